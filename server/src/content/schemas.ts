@@ -1,0 +1,159 @@
+import { z } from '@hono/zod-openapi';
+import { cutShapeSchema, dishShapeSchema, illustrationIdSchema } from './illustrationIds.js';
+import {
+  allergenIdSchema,
+  articleTopicSchema,
+  dietSchema,
+  foodGroupSchema,
+  reviewerRoleSchema,
+  stageSchema,
+  textureSchema,
+} from './vocabulary.js';
+
+function createTextSchema(maxLength: number): z.ZodString {
+  return z.string().trim().min(1).max(maxLength);
+}
+
+const slugSchema = z
+  .string()
+  .max(80)
+  .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
+const colorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
+const conditionCodeSchema = z.string().regex(/^[A-Z]\d{2}(\.\d{1,4})?$/);
+
+const servingsSchema = z
+  .array(
+    z
+      .object({ texture: textureSchema, cut: cutShapeSchema, text: createTextSchema(240) })
+      .openapi('Serving'),
+  )
+  .max(4);
+
+export const foodInputSchema = z.object({
+  id: slugSchema,
+  name: createTextSchema(60),
+  aliases: z.array(createTextSchema(60)).max(20),
+  group: foodGroupSchema,
+  /** A value above 36 marks a food to avoid throughout the app's age range. */
+  minAgeMonths: z.int().min(4).max(216),
+  /** Required for publishing when minAgeMonths is above 6. */
+  minAgeReason: createTextSchema(300).nullable(),
+  allergenIds: z.array(allergenIdSchema),
+  /** The most restrictive diet that permits the food. */
+  diet: dietSchema,
+  isIronRich: z.boolean(),
+  illustrationId: illustrationIdSchema,
+  /** Tint of a drawn illustration. */
+  color: colorSchema,
+  /** Tint of the cut pictures: the color of the prepared food. */
+  servingColor: colorSchema,
+  /** At most one serving per texture. A stage that ends before minAgeMonths is empty. */
+  servingByStage: z.object({
+    1: servingsSchema,
+    2: servingsSchema,
+    3: servingsSchema,
+    4: servingsSchema,
+  }),
+  chokingNote: createTextSchema(400),
+  /** Advice on labels, hygiene or nutrition that applies at every stage. */
+  generalNote: createTextSchema(400).nullable(),
+  reviewerRole: reviewerRoleSchema,
+});
+
+export const allergenInputSchema = z.object({
+  id: allergenIdSchema,
+  name: createTextSchema(30),
+  order: z.int().min(1).max(9),
+  minAgeMonths: z.int().min(4).max(36),
+  /** The most restrictive diet that permits the allergen. */
+  diet: dietSchema,
+  /** One step per line. */
+  howTo: createTextSchema(1500),
+  startAmount: createTextSchema(300),
+  maintenanceInstructions: createTextSchema(500),
+  conditionCode: conditionCodeSchema,
+  reviewerRole: reviewerRoleSchema,
+});
+
+export const healthInfoInputSchema = z.object({
+  /** The ICD-10-CM condition code. */
+  id: conditionCodeSchema,
+  title: createTextSchema(100),
+  /** Plain text. A blank line separates paragraphs. */
+  summary: createTextSchema(2500),
+  sourceName: createTextSchema(100),
+  url: z.url({ protocol: /^https$/ }).max(500),
+  reviewerRole: reviewerRoleSchema,
+});
+
+const ingredientSchema = z
+  .object({
+    name: createTextSchema(100),
+    qty: z.number().positive().max(10_000),
+    /** Empty for a count, such as 2 pears. */
+    unit: z.string().trim().max(20),
+    /** Null only for water. */
+    foodId: slugSchema.nullable(),
+  })
+  .openapi('Ingredient');
+
+const servingNoteSchema = createTextSchema(300).nullable();
+
+export const recipeInputSchema = z.object({
+  id: slugSchema,
+  title: createTextSchema(80),
+  /** The earliest stage that the recipe suits. */
+  stage: stageSchema,
+  textures: z.array(textureSchema).min(1),
+  audience: z.enum(['baby', 'family']).openapi('Audience'),
+  baseServings: z.int().min(1).max(8),
+  /** Total time, cooking included. */
+  prepMinutes: z.int().min(1).max(600),
+  ingredients: z.array(ingredientSchema).min(1).max(30),
+  steps: z.array(createTextSchema(500)).min(1).max(20),
+  /** Null for the stages before `stage`. */
+  servingNoteByStage: z.object({
+    1: servingNoteSchema,
+    2: servingNoteSchema,
+    3: servingNoteSchema,
+    4: servingNoteSchema,
+  }),
+  storageNote: createTextSchema(300),
+  isFreezable: z.boolean(),
+  dishShape: dishShapeSchema,
+  color: colorSchema,
+  /** The main ingredients, pictured on each side of the dish. */
+  featuredFoodIds: z.array(slugSchema).min(1).max(2),
+  reviewerRole: reviewerRoleSchema,
+  premium: z.boolean(),
+});
+
+export const tipInputSchema = z.object({
+  id: slugSchema,
+  stage: stageSchema,
+  dayIndex: z.int().min(0).max(100_000),
+  body: createTextSchema(280),
+  reviewerRole: reviewerRoleSchema,
+  premium: z.boolean(),
+});
+
+export const articleInputSchema = z.object({
+  id: slugSchema,
+  stage: stageSchema,
+  topic: articleTopicSchema,
+  title: createTextSchema(80),
+  /** Shown in lists and in the preview of a locked article. */
+  summary: createTextSchema(200),
+  /** Markdown. */
+  body: createTextSchema(20_000),
+  illustrationId: illustrationIdSchema,
+  reviewerRole: reviewerRoleSchema,
+  premium: z.boolean(),
+});
+
+export type FoodInput = z.infer<typeof foodInputSchema>;
+export type AllergenInput = z.infer<typeof allergenInputSchema>;
+export type HealthInfoInput = z.infer<typeof healthInfoInputSchema>;
+export type RecipeInput = z.infer<typeof recipeInputSchema>;
+export type TipInput = z.infer<typeof tipInputSchema>;
+export type ArticleInput = z.infer<typeof articleInputSchema>;
