@@ -1,0 +1,71 @@
+import { daysInWeek } from 'date-fns/constants';
+import type { AllergenId, Baby } from '@/lib/types';
+import { MAX_AGE_MONTHS } from './age';
+import { addCalendarMonths, countDaysBetween, isIsoDate, type IsoDate } from './dates';
+import { collectFieldErrors, type FieldErrors } from './validation';
+
+export const MAX_BABY_NAME_LENGTH = 30;
+const MAX_PRETERM_WEEKS = 20;
+const MAX_POST_TERM_WEEKS = 4;
+
+/** The values of the baby form. `birthDate` is empty until a date is chosen. */
+export type BabyDraft = Omit<Baby, 'id' | 'createdAt' | 'updatedAt' | 'deleted'>;
+
+export const EMPTY_BABY_DRAFT: BabyDraft = {
+  name: '',
+  birthDate: '',
+  dueDate: null,
+  feedingStyle: 'mix',
+  foodSource: 'mix',
+  knownAllergenIds: [],
+  eczemaSeverity: 'none',
+  diet: 'omnivore',
+};
+
+/** With `savedBaby`, an unchanged birth date is exempt from the limits that depend on `today`. */
+export function validateBabyDraft(
+  draft: BabyDraft,
+  today: IsoDate,
+  savedBaby?: Baby,
+): FieldErrors<BabyDraft> {
+  const isBirthDateUnchanged = draft.birthDate === savedBaby?.birthDate;
+  return collectFieldErrors<BabyDraft>({
+    name: validateName(draft.name.trim()),
+    birthDate: isBirthDateUnchanged ? undefined : validateBirthDate(draft.birthDate, today),
+    dueDate: validateDueDate(draft),
+  });
+}
+
+export function getRemovedAllergenIds(savedBaby: Baby, draft: BabyDraft): AllergenId[] {
+  return savedBaby.knownAllergenIds.filter((id) => !draft.knownAllergenIds.includes(id));
+}
+
+function validateName(name: string): string | undefined {
+  if (name === '') return 'Enter your baby’s name.';
+  if (name.length > MAX_BABY_NAME_LENGTH) {
+    return `Name can have up to ${MAX_BABY_NAME_LENGTH} characters.`;
+  }
+  return undefined;
+}
+
+function validateBirthDate(birthDate: IsoDate, today: IsoDate): string | undefined {
+  if (!isIsoDate(birthDate)) return 'Choose a birth date.';
+  if (birthDate > today) return 'Birth date can’t be in the future.';
+  if (addCalendarMonths(birthDate, MAX_AGE_MONTHS) < today) {
+    return `Birth date must be within the last ${MAX_AGE_MONTHS} months.`;
+  }
+  return undefined;
+}
+
+function validateDueDate({ birthDate, dueDate }: BabyDraft): string | undefined {
+  if (dueDate === null || !isIsoDate(birthDate)) return undefined;
+  if (!isIsoDate(dueDate)) return 'Choose a due date, or leave it empty.';
+  const pretermWeeks = countDaysBetween(birthDate, dueDate) / daysInWeek;
+  if (pretermWeeks > MAX_PRETERM_WEEKS) {
+    return `Due date can be up to ${MAX_PRETERM_WEEKS} weeks after the birth date.`;
+  }
+  if (pretermWeeks < -MAX_POST_TERM_WEEKS) {
+    return `Due date can be up to ${MAX_POST_TERM_WEEKS} weeks before the birth date.`;
+  }
+  return undefined;
+}

@@ -1,0 +1,61 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar date as `YYYY-MM-DD`. String comparison gives chronological order. */
+export type IsoDate = string;
+
+/** An instant with the UTC offset (east positive) of the location where it was logged. */
+export type LogTime = { eatenAt: string; utcOffsetMinutes: number };
+
+/** Returns the calendar date of `date` in the device's time zone. */
+export function toIsoDate(date: Date): IsoDate {
+  return formatISO(date, { representation: 'date' });
+}
+
+/** Returns the start of `date` in the device's time zone. */
+export function parseIsoDate(date: IsoDate): Date {
+  return parseISO(date);
+}
+
+export function isIsoDate(value: string): boolean {
+  return /^\d{4}-\d{2}-\d{2}$/.test(value) && isValid(parseISO(value));
+}
+
+export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {
+  return toIsoDate(addDays(parseIsoDate(date), dayCount));
+}
+
+/** A result on a missing day (Feb 31) falls on the month's last day. */
+export function addCalendarMonths(date: IsoDate, monthCount: number): IsoDate {
+  return toIsoDate(addMonths(parseIsoDate(date), monthCount));
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
+  return differenceInCalendarDays(parseIsoDate(endDate), parseIsoDate(startDate));
+}
+
+export function listDates(startDate: IsoDate, dayCount: number): IsoDate[] {
+  return Array.from({ length: dayCount }, (_, index) => addCalendarDays(startDate, index));
+}
+
+/** Returns the device's UTC offset at `date`, east positive. */
+export function getUtcOffsetMinutes(date: Date): number {
+  // Subtraction, unlike negation, does not produce -0 in UTC.
+  return 0 - date.getTimezoneOffset();
+}
+
+/** Returns a Date whose UTC fields hold the wall clock at that offset. Format it in UTC. */
+export function toWallClock(instant: string, utcOffsetMinutes: number): Date {
+  return new Date(Date.parse(instant) + utcOffsetMinutes * millisecondsInMinute);
+}
+
+/** Returns the calendar date at the location of the log, whatever the device's time zone. */
+export function getLogDate({ eatenAt, utcOffsetMinutes }: LogTime): IsoDate {
+  return toWallClock(eatenAt, utcOffsetMinutes).toISOString().slice(0, 10);
+}

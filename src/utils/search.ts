@@ -1,0 +1,80 @@
+/** Letters that Unicode decomposition leaves intact, with their search equivalents. */
+const LETTER_EQUIVALENTS: Record<string, string> = {
+  œ: 'oe',
+  æ: 'ae',
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+};
+const EQUIVALENT_LETTERS = new RegExp(`[${Object.keys(LETTER_EQUIVALENTS).join('')}]`, 'g');
+
+/**
+ * Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points. Marks of other scripts
+ * (Devanagari vowels, Japanese dakuten) distinguish words and are kept.
+ */
+const OPTIONAL_MARKS = /[\u0300-\u036f\u05b0-\u05bc\u064b-\u0652]/g;
+const APOSTROPHES = /['’]/g;
+const WORD_SEPARATORS = /[\s\-–,()/]+/g;
+
+/** Lower ranks sort first. */
+const RANK = { exact: 0, namePrefix: 1, aliasPrefix: 2, wordPrefix: 3, substring: 4 };
+
+type SearchEntry<Item> = {
+  item: Item;
+  /** The normalized name and aliases, each between two line feeds. */
+  terms: string;
+};
+
+export type SearchIndex<Item> = SearchEntry<Item>[];
+
+/** Custom food ids contain the result, so a change here splits the history of existing foods. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(OPTIONAL_MARKS, '')
+    .replace(EQUIVALENT_LETTERS, (letter) => LETTER_EQUIVALENTS[letter] ?? letter)
+    .replace(APOSTROPHES, '')
+    .replace(WORD_SEPARATORS, ' ')
+    .trim()
+    .normalize('NFC');
+}
+
+/** `getTerms` returns the item's name first, then its aliases. */
+export function buildSearchIndex<Item>(
+  items: Item[],
+  getTerms: (item: Item) => string[],
+): SearchIndex<Item> {
+  return items.map((item) => ({
+    item,
+    terms: `\n${getTerms(item).map(normalizeText).join('\n')}\n`,
+  }));
+}
+
+/** Returns the matches, best first, in index order within a rank. A blank query matches all. */
+export function searchItems<Item>(index: SearchIndex<Item>, query: string): Item[] {
+  const normalizedQuery = normalizeText(query);
+  if (normalizedQuery === '') return index.map((entry) => entry.item);
+  return index
+    .filter((entry) => entry.terms.includes(normalizedQuery))
+    .map((entry) => ({ item: entry.item, rank: getRank(entry.terms, normalizedQuery) }))
+    .sort((first, second) => first.rank - second.rank)
+    .map((match) => match.item);
+}
+
+/** Returns the first item whose name or alias equals `query` after normalization. */
+export function findExactMatch<Item>(index: SearchIndex<Item>, query: string): Item | undefined {
+  const term = `\n${normalizeText(query)}\n`;
+  return index.find((entry) => entry.terms.includes(term))?.item;
+}
+
+function getRank(terms: string, query: string): number {
+  if (terms.includes(`\n${query}\n`)) return RANK.exact;
+  if (terms.startsWith(`\n${query}`)) return RANK.namePrefix;
+  if (terms.includes(`\n${query}`)) return RANK.aliasPrefix;
+  if (terms.includes(` ${query}`)) return RANK.wordPrefix;
+  return RANK.substring;
+}
