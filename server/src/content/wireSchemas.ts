@@ -1,0 +1,62 @@
+import { z } from '@hono/zod-openapi';
+import {
+  allergenInputSchema,
+  articleInputSchema,
+  foodInputSchema,
+  healthInfoInputSchema,
+  recipeInputSchema,
+  tipInputSchema,
+} from './schemas.js';
+import { allergenIdSchema, dietSchema } from './vocabulary.js';
+
+const reviewedAt = z.iso.datetime().nullable();
+
+function createLockableSchema<Schema extends z.ZodType>(schema: Schema): z.ZodNullable<Schema> {
+  return schema.nullable().describe('Null when the item is premium and the account is free.');
+}
+
+export const foodSchema = foodInputSchema
+  .extend({ status: z.enum(['published', 'archived']), reviewedAt })
+  .openapi('Food');
+
+export const allergenSchema = allergenInputSchema.extend({ reviewedAt }).openapi('Allergen');
+
+export const tipSchema = tipInputSchema
+  .extend({ body: createLockableSchema(tipInputSchema.shape.body), reviewedAt })
+  .openapi('Tip');
+
+export const articleSchema = articleInputSchema
+  .extend({
+    body: createLockableSchema(articleInputSchema.shape.body),
+    readingMinutes: z.int(),
+    reviewedAt,
+  })
+  .openapi('Article');
+
+export const recipeSchema = recipeInputSchema
+  .extend({
+    ingredients: createLockableSchema(recipeInputSchema.shape.ingredients),
+    steps: createLockableSchema(recipeInputSchema.shape.steps),
+    servingNoteByStage: createLockableSchema(recipeInputSchema.shape.servingNoteByStage),
+    storageNote: createLockableSchema(recipeInputSchema.shape.storageNote),
+    foodIds: z.array(z.string()),
+    allergenIds: z.array(allergenIdSchema),
+    diet: dietSchema,
+    minAgeMonths: z.int().describe('The highest of the stage’s first month and its foods’ ages.'),
+    reviewedAt,
+  })
+  .openapi('Recipe');
+
+export const healthInfoSchema = healthInfoInputSchema
+  .omit({ id: true })
+  .extend({ reviewedAt })
+  .openapi('HealthInfo');
+
+/** The item that `GET /content/{type}` sends, by type. */
+export interface WireItems {
+  tips: z.infer<typeof tipSchema>;
+  articles: z.infer<typeof articleSchema>;
+  recipes: z.infer<typeof recipeSchema>;
+  foods: z.infer<typeof foodSchema>;
+  allergens: z.infer<typeof allergenSchema>;
+}
