@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import type { AllergenId } from '@/lib/types';
+import { FoodIllustration } from './FoodIllustration';
+import { ALLERGEN_PICTURES } from './foodPictures';
+
+type AllergenIllustrationProps = {
+  allergenId: AllergenId;
+  size: number;
+};
+
+export function AllergenIllustration({
+  allergenId,
+  size,
+}: AllergenIllustrationProps): ReactElement {
+  return <FoodIllustration food={ALLERGEN_PICTURES[allergenId]} size={size} />;
+}

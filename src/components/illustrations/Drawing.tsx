@@ -1,0 +1,26 @@
+import { useId, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { buildSvgDocument, type Canvas } from './drawings/svgDocument';
+
+type DrawingProps = {
+  markup: string;
+  canvas: Canvas;
+  tint: string;
+  width: number;
+};
+
+/** Renders drawing markup. SvgXml parses it again only when the markup or the tint changes. */
+export function Drawing({ markup, canvas, tint, width }: DrawingProps): ReactElement {
+  const idPrefix = useId();
+  const xml = useMemo(
+    () => buildSvgDocument(markup, { canvas, tint, idPrefix }),
+    [markup, canvas, tint, idPrefix],
+  );
+
+  return (
+    <View aria-hidden className="pointer-events-none">
+      <SvgXml xml={xml} width={width} height={(width * canvas.height) / canvas.width} />
+    </View>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import type { FoodPicture } from './foodPictures';
+import { Illustration } from './Illustration';
+
+type FoodIllustrationProps = {
+  food: FoodPicture;
+  size: number;
+};
+
+export function FoodIllustration({ food, size }: FoodIllustrationProps): ReactElement {
+  return <Illustration id={food.illustrationId} color={food.color} size={size} />;
+}

@@ -1,0 +1,66 @@
+import { darkenColor, lightenColor } from './colors';
+
+/** A drawing's coordinate space. The origin is at its center. */
+export type Canvas = { width: number; height: number };
+
+export const FOOD_CANVAS: Canvas = { width: 64, height: 64 };
+export const CUT_CANVAS: Canvas = { width: 100, height: 100 };
+export const DISH_CANVAS: Canvas = { width: 100, height: 76 };
+
+type SvgOptions = {
+  canvas: Canvas;
+  /** `#RRGGBB`, or `currentColor` in a browser. Native gradient stops cannot use `currentColor`. */
+  tint: string;
+  /** A browser resolves gradient ids across the page, so each instance needs its own prefix. */
+  idPrefix: string;
+};
+
+const TONE_PATTERN = /(light|dark)\((#?\w+)\)/g;
+const GRADIENT_PATTERN = /(shade|cylinder|glow)\((#?\w+)\)/g;
+
+function buildStop(offset: number, color: string, opacity = 1): string {
+  return `<stop offset="${offset}" stop-color="${color}" stop-opacity="${opacity}"/>`;
+}
+
+function buildGradient(id: string, kind: string, color: string): string {
+  if (kind === 'glow') {
+    const stops = buildStop(0, color, 0.7) + buildStop(0.5, color, 0.35) + buildStop(1, color, 0);
+    return `<radialGradient id="${id}">${stops}</radialGradient>`;
+  }
+  const shadowStops = buildStop(0.55, color) + buildStop(1, darkenColor(color));
+  if (kind === 'cylinder') {
+    const stops =
+      buildStop(0, darkenColor(color)) + buildStop(0.3, lightenColor(color)) + shadowStops;
+    return `<linearGradient id="${id}" x1="1.12" x2="-.08">${stops}</linearGradient>`;
+  }
+  const stops = buildStop(0, lightenColor(color)) + shadowStops;
+  return `<radialGradient id="${id}" cx=".6" cy=".3" r=".76">${stops}</radialGradient>`;
+}
+
+/**
+ * Turns a drawing into a standalone SVG document. A drawing is SVG markup whose paints may also be:
+ * - `tint`: the color of the food or recipe, also valid as the argument of the functions below;
+ * - `light(color)` and `dark(color)`: a flat highlight or shadow tone;
+ * - `shade(color)` and `cylinder(color)`: a rounded or upright solid, lit from the upper right;
+ * - `glow(color)`: a spot that fades to transparent, in place of a blur filter.
+ *
+ * Shapes have no fill by default, and strokes have round caps and joins.
+ */
+export function buildSvgDocument(markup: string, { canvas, tint, idPrefix }: SvgOptions): string {
+  const gradientsById = new Map<string, string>();
+  const body = markup
+    .replace(/\btint\b/g, tint)
+    .replace(TONE_PATTERN, (_match, tone: string, color: string) =>
+      tone === 'light' ? lightenColor(color) : darkenColor(color),
+    )
+    .replace(GRADIENT_PATTERN, (_match, kind: string, color: string) => {
+      const id = `${idPrefix}-${kind}-${color.replace('#', '')}`;
+      gradientsById.set(id, buildGradient(id, kind, color));
+      return `url(#${id})`;
+    });
+  const viewBox = [-canvas.width / 2, -canvas.height / 2, canvas.width, canvas.height].join(' ');
+
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" fill="none" stroke-linecap="round" stroke-linejoin="round">
+    <defs>${[...gradientsById.values()].join('')}</defs>${body}
+  </svg>`;
+}
