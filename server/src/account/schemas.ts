@@ -1,0 +1,39 @@
+import { z } from '@hono/zod-openapi';
+import { emailSchema, instantSchema, textSchema, uuidSchema } from '../http/schemas.js';
+
+export const roleSchema = z.enum(['owner', 'member']).openapi('Role');
+
+export const displayNameSchema = textSchema.trim().min(1).max(60).nullable();
+
+export const userSchema = z
+  .object({
+    id: uuidSchema,
+    email: emailSchema,
+    displayName: displayNameSchema,
+    householdId: uuidSchema,
+    role: roleSchema,
+    tipNotifications: z.boolean(),
+    createdAt: instantSchema,
+  })
+  .openapi('User');
+
+export const accountUpdateSchema = userSchema
+  .pick({ displayName: true, tipNotifications: true })
+  .partial()
+  .openapi('AccountUpdate');
+
+/** What happens to a household with other members when its owner deletes their account. */
+export const householdChoiceSchema = z
+  .object({
+    successorUserId: uuidSchema.optional(),
+    deleteHousehold: z.enum(['true', 'false']).optional(),
+  })
+  .refine((choice) => !(choice.successorUserId && choice.deleteHousehold === 'true'), {
+    path: ['deleteHousehold'],
+    error: 'Invalid combination: successorUserId is also set',
+  });
+
+export type Role = z.infer<typeof roleSchema>;
+export type User = z.infer<typeof userSchema>;
+export type AccountUpdate = z.infer<typeof accountUpdateSchema>;
+export type HouseholdChoice = z.infer<typeof householdChoiceSchema>;

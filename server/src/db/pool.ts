@@ -1,0 +1,57 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { OperatorError } from '../operatorError.js';
+
+/** A pool, or the client of a transaction. */
+export type Queryable = Pick<pg.Pool, 'query'>;
+
+const CONNECTION_TIMEOUT_MS = 5_000;
+
+function createTypeParsers(): pg.TypeOverrides {
+  const parsers = new pg.TypeOverrides();
+  // The default parser turns a calendar date into an instant in the process's time zone.
+  parsers.setTypeParser(pg.types.builtins.DATE, String);
+  // Revisions and counts stay below Number.MAX_SAFE_INTEGER.
+  parsers.setTypeParser(pg.types.builtins.INT8, Number);
+  return parsers;
+}
+
+/** Creates a pool that connects on first use and replaces the connections that it loses. */
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    types: createTypeParsers(),
+  });
+  // An 'error' event without a listener ends the process. The pool listens to idle clients only.
+  pool.on('error', (err) => logger.debug({ err }, 'Removed an idle database connection'));
+  pool.on('connect', (client) => {
+    client.on('error', (err) => logger.warn({ err }, 'Lost a database connection'));
+  });
+  return pool;
+}
+
+/** Creates a pool and checks that the database answers. */
+export async function connectPool(databaseUrl: string, logger: Logger): Promise<pg.Pool> {
+  const pool = createPool(databaseUrl, logger);
+  await pool.query('SELECT 1').catch(async (error: NodeJS.ErrnoException) => {
+    await pool.end();
+    const { host, port, database } = new pg.Client(databaseUrl);
+    const reason = error.message || error.code;
+    throw new OperatorError(
+      `Cannot connect to PostgreSQL at ${host}:${port}/${database} (${reason}). Check DATABASE_URL.`,
+      { cause: error },
+    );
+  });
+  return pool;
+}
+
+/** Returns the row of a statement that always yields exactly one. */
+export function getOnlyRow<Row>({ rows }: { rows: Row[] }): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`rows.length must be 1, received ${rows.length}`);
+  }
+  return row;
+}

@@ -1,0 +1,56 @@
+import { createRoute } from '@hono/zod-openapi';
+import type { AppDependencies } from '../dependencies.js';
+import { ApiError } from '../http/errors.js';
+import { enforceRateLimit } from '../http/rateLimits.js';
+import {
+  createRouter,
+  describeErrorResponse,
+  describeJsonBody,
+  describeJsonResponse,
+  type Router,
+} from '../http/router.js';
+import { claimPurchase, getEntitlement } from './queries.js';
+import { entitlementSchema, receiptRequestSchema } from './schemas.js';
+
+const getEntitlementRoute = createRoute({
+  method: 'get',
+  path: '/entitlement',
+  summary: "Get the household's entitlement",
+  responses: { 200: describeJsonResponse(entitlementSchema, 'The current entitlement.') },
+});
+
+const submitReceiptRoute = createRoute({
+  method: 'post',
+  path: '/entitlement',
+  summary: 'Submit the store receipt of a purchase or a renewal',
+  request: { body: describeJsonBody(receiptRequestSchema) },
+  responses: {
+    200: describeJsonResponse(entitlementSchema, 'The entitlement with the purchase applied.'),
+    409: describeErrorResponse('receipt_already_used'),
+    422: describeErrorResponse('invalid_receipt'),
+    429: describeErrorResponse('rate_limited'),
+  },
+});
+
+export function createEntitlementRoutes(dependencies: AppDependencies): Router {
+  const { pool, receiptVerifier, clock } = dependencies;
+  const router = createRouter();
+
+  router.openapi(getEntitlementRoute, async (c) => {
+    return c.json(await getEntitlement(pool, c.var.user, clock.now()), 200);
+  });
+
+  router.openapi(submitReceiptRoute, async (c) => {
+    const { user } = c.var;
+    await enforceRateLimit(dependencies, 'receiptsPerUser', user.id);
+    const purchase = await receiptVerifier.verifyReceipt(c.req.valid('json').receipt);
+    if (!purchase) throw new ApiError('invalid_receipt', 'The store did not confirm receipt');
+
+    const isClaimed = await claimPurchase(pool, user.id, purchase);
+    if (!isClaimed)
+      throw new ApiError('receipt_already_used', 'receipt belongs to another account');
+    return c.json(await getEntitlement(pool, user, clock.now()), 200);
+  });
+
+  return router;
+}

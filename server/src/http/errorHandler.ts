@@ -1,0 +1,31 @@
+import type { Context, ErrorHandler } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import { routePath } from 'hono/route';
+import type { Logger } from 'pino';
+import { ApiError, type ErrorBody } from './errors.js';
+
+function sendError(c: Context, error: ApiError): Response {
+  return c.json(error.body, error.status, error.headers);
+}
+
+export function handleNotFound(c: Context): Response {
+  return sendError(c, new ApiError('not_found', `No route for ${c.req.method} ${c.req.path}`));
+}
+
+export function createErrorHandler(logger: Logger): ErrorHandler {
+  return (error, c) => {
+    if (error instanceof HTTPException) {
+      const message = error.message || `Request refused with status ${error.status}`;
+      return c.json({ code: 'invalid_request', message } satisfies ErrorBody, error.status);
+    }
+    const apiError =
+      error instanceof ApiError
+        ? error
+        : new ApiError('internal_error', 'Internal server error', { cause: error });
+    if (apiError.status >= 500) {
+      const details = { err: apiError.cause, method: c.req.method, route: routePath(c) };
+      logger.error(details, apiError.message);
+    }
+    return sendError(c, apiError);
+  };
+}

@@ -1,0 +1,45 @@
+import { OpenAPIHono, type z } from '@hono/zod-openapi';
+import type { User } from '../account/schemas.js';
+import { ApiError, errorBodySchema } from './errors.js';
+import { describeValidationError } from './validation.js';
+
+export interface AppEnv {
+  /** Set by requireSession. */
+  Variables: { user: User; sessionToken: string };
+}
+
+export type Router = OpenAPIHono<AppEnv>;
+
+interface JsonContent<Schema> {
+  content: { 'application/json': { schema: Schema } };
+}
+
+export function createRouter(): Router {
+  return new OpenAPIHono<AppEnv>({
+    defaultHook: (result) => {
+      if (result.success) return;
+      const input = 'data' in result ? result.data : undefined;
+      const { code, message, fieldErrors } = describeValidationError(result.error, input);
+      throw new ApiError(code, message, { fieldErrors });
+    },
+  });
+}
+
+export function describeJsonBody<Schema extends z.ZodType>(
+  schema: Schema,
+): JsonContent<Schema> & { required: true } {
+  return { required: true, content: { 'application/json': { schema } } };
+}
+
+export function describeJsonResponse<Schema extends z.ZodType>(
+  schema: Schema,
+  description: string,
+): JsonContent<Schema> & { description: string } {
+  return { description, content: { 'application/json': { schema } } };
+}
+
+export function describeErrorResponse(
+  description: string,
+): JsonContent<typeof errorBodySchema> & { description: string } {
+  return describeJsonResponse(errorBodySchema, description);
+}

@@ -1,0 +1,46 @@
+import { z } from '@hono/zod-openapi';
+
+/** PostgreSQL refuses a whole statement that contains a NUL or a lone surrogate. */
+export function isStorableText(text: string): boolean {
+  return !/[\0\p{Surrogate}]/u.test(text);
+}
+
+/** PostgreSQL has no year 0000. */
+function hasStorableYear(isoValue: string): boolean {
+  return !isoValue.startsWith('0000');
+}
+
+export const textSchema = z
+  .string()
+  .refine(isStorableText, 'Invalid text: contains a NUL character or a lone surrogate');
+
+/** Lower-cased as PostgreSQL returns it, so that ids can be compared as strings. */
+export const uuidSchema = z.guid().toLowerCase();
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, { abort: true })
+  .check(z.email());
+
+export const dateSchema = z.iso.date().refine(hasStorableYear, 'Invalid year: 0000');
+
+/** Normalized to the form of toISOString(), so that instants can be compared as strings. */
+export const instantSchema = z.iso
+  .datetime({ abort: true })
+  .refine(hasStorableYear, 'Invalid year: 0000')
+  .overwrite((instant) => new Date(instant).toISOString());
+
+/** Unlike z.array().max(), refuses an oversized array before it validates any element. */
+export function createArraySchema<Item extends z.ZodType>(
+  itemSchema: Item,
+  maxLength: number,
+): z.ZodType<z.output<Item>[]> {
+  return z.preprocess((input, context) => {
+    if (Array.isArray(input) && input.length > maxLength) {
+      context.addIssue({ code: 'too_big', origin: 'array', maximum: maxLength, inclusive: true });
+    }
+    return input;
+  }, z.array(itemSchema).max(maxLength));
+}

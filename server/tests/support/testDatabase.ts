@@ -1,0 +1,16 @@
+import type { Pool } from 'pg';
+import { afterAll, inject } from 'vitest';
+import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
+import { createPool } from '../../src/db/pool.js';
+import { createLogger } from '../../src/logger.js';
+
+/** Clones the migrated template for a test file. Call it at the top level of the file. */
+export async function setUpTestDatabase(): Promise<{ databaseUrl: string; pool: Pool }> {
+  const databaseUrl = await createTemporaryDatabase(inject('templateDatabaseUrl'));
+  const pool = createPool(databaseUrl, createLogger('silent'));
+  afterAll(async () => {
+    await pool.end();
+    await dropDatabase(databaseUrl);
+  });
+  return { databaseUrl, pool };
+}
