@@ -1,0 +1,50 @@
+import type { Queryable } from '@/db/database';
+import { defineKeyValueTable } from '@/db/keyValueTable';
+import type { Allergen, Article, Entitlement, Food, Recipe, Tip } from '@/lib/types';
+
+export interface ContentByType {
+  foods: Food;
+  allergens: Allergen;
+  tips: Tip;
+  articles: Article;
+  recipes: Recipe;
+}
+
+export type ContentType = keyof ContentByType;
+
+export interface ContentList<Type extends ContentType> {
+  items: ContentByType[Type][];
+  cursor: string;
+  /** The entitlement under which `items` were downloaded. `cursor` is valid only for it. */
+  entitlement: Entitlement['entitlement'];
+}
+
+type ContentLists = { [Type in ContentType]: ContentList<Type> };
+
+export interface ContentCache {
+  /** Returns the same object until `set` replaces it, or null if `type` was never downloaded. */
+  get<Type extends ContentType>(type: Type): Promise<ContentLists[Type] | null>;
+  set<Type extends ContentType>(type: Type, list: ContentLists[Type]): Promise<void>;
+}
+
+const contentListsTable = defineKeyValueTable<ContentLists>('content_lists');
+
+/** Screens always use a whole list, so each is one SQLite row, parsed once and kept in memory. */
+export function createContentCache(database: Queryable): ContentCache {
+  const parsedLists: Partial<ContentLists> = {};
+
+  return {
+    async get(type) {
+      if (!parsedLists[type]) {
+        const storedList = await contentListsTable.get(database, type);
+        // A concurrent call may have filled the entry in the meantime.
+        if (storedList) parsedLists[type] ??= storedList;
+      }
+      return parsedLists[type] ?? null;
+    },
+    async set(type, list) {
+      await contentListsTable.set(database, type, list);
+      parsedLists[type] = list;
+    },
+  };
+}

@@ -1,0 +1,122 @@
+import { selectJson, type Queryable } from '@/db/database';
+import {
+  RECORD_TABLES,
+  RECORD_TYPES,
+  type RecordByType,
+  type RecordType,
+  type ServerRow,
+  type SyncedRecord,
+} from '@/db/recordTypes';
+import type { ErrorDetails } from '@/lib/apiClient';
+
+/** Identifies one state of an outbox entry: a later local write increments `version`. */
+export interface EntryVersion {
+  id: number;
+  version: number;
+}
+
+export interface PendingEntry extends EntryVersion {
+  record: SyncedRecord;
+  baseRevision: number | null;
+}
+
+export interface OutboxBatch {
+  type: RecordType;
+  entries: PendingEntry[];
+}
+
+export type FlaggedRecord = {
+  [Type in RecordType]: {
+    entryId: number;
+    type: Type;
+    record: RecordByType[Type];
+    /** Null when the server has never stored the record. */
+    serverRow: (RecordByType[Type] & Pick<ServerRow, 'revision'>) | null;
+    error: ErrorDetails;
+  };
+}[RecordType];
+
+/** Returns the oldest pending entries of the first type in push order that has any. */
+export async function selectNextBatch(
+  snapshot: Queryable,
+  maxEntryCount: number,
+): Promise<OutboxBatch | null> {
+  for (const type of RECORD_TYPES) {
+    const entries = await selectJson<PendingEntry>(
+      snapshot,
+      `SELECT json_object(
+         'id', id, 'version', version, 'record', json(data), 'baseRevision', base_revision
+       ) AS data
+       FROM outbox
+       JOIN ${RECORD_TABLES[type]} USING (record_key)
+       WHERE record_type = ? AND error IS NULL
+       ORDER BY id
+       LIMIT ?`,
+      [type, maxEntryCount],
+    );
+    if (entries.length > 0) return { type, entries };
+  }
+  return null;
+}
+
+/** Deletes the entries that are still at the given version, and returns their count. */
+export async function deleteUnchangedEntries(
+  transaction: Queryable,
+  entries: EntryVersion[],
+): Promise<number> {
+  const { changes } = await transaction.runAsync(
+    `DELETE FROM outbox
+     WHERE (id, version) IN (SELECT value ->> 'id', value ->> 'version' FROM json_each(?))`,
+    [JSON.stringify(entries, ['id', 'version'])],
+  );
+  return changes;
+}
+
+/** Flags the entries that are still at the given version. */
+export async function flagUnchangedEntries(
+  transaction: Queryable,
+  entries: (EntryVersion & { error: ErrorDetails })[],
+): Promise<void> {
+  await transaction.runAsync(
+    `UPDATE outbox
+     SET error = rejected.value -> 'error'
+     FROM json_each(?) AS rejected
+     WHERE outbox.id = rejected.value ->> 'id' AND version = rejected.value ->> 'version'`,
+    [JSON.stringify(entries)],
+  );
+}
+
+export async function selectFlaggedRecords(database: Queryable): Promise<FlaggedRecord[]> {
+  const queries = RECORD_TYPES.map((type) =>
+    selectJson<FlaggedRecord>(
+      database,
+      `SELECT json_object(
+         'entryId', id, 'type', record_type, 'record', json(data),
+         'serverRow', json(server_row), 'error', json(error)
+       ) AS data
+       FROM outbox
+       JOIN ${RECORD_TABLES[type]} USING (record_key)
+       WHERE record_type = ? AND error IS NOT NULL
+       ORDER BY id`,
+      [type],
+    ),
+  );
+  return (await Promise.all(queries)).flat();
+}
+
+export async function unflagEntry(database: Queryable, entryId: number): Promise<void> {
+  await database.runAsync(
+    `UPDATE outbox
+     SET error = NULL
+     WHERE id = ?`,
+    [entryId],
+  );
+}
+
+export async function deleteEntry(transaction: Queryable, entryId: number): Promise<void> {
+  await transaction.runAsync(
+    `DELETE FROM outbox
+     WHERE id = ?`,
+    [entryId],
+  );
+}

@@ -1,0 +1,66 @@
+import { selectJson, type Queryable } from '@/db/database';
+import type { Question } from '@/lib/types';
+
+/** `sending` and `failed` questions exist only on this phone. */
+export type LocalQuestionStatus = 'sending' | 'failed' | 'waiting' | 'answered';
+
+export interface LocalQuestion extends Omit<Question, 'status'> {
+  status: LocalQuestionStatus;
+}
+
+/** Returns the newest question first. */
+export function selectQuestions(database: Queryable): Promise<LocalQuestion[]> {
+  return selectJson(
+    database,
+    `SELECT data
+     FROM questions
+     ORDER BY created_at DESC, id`,
+  );
+}
+
+export function selectPendingQuestions(database: Queryable): Promise<LocalQuestion[]> {
+  return selectJson(
+    database,
+    `SELECT data
+     FROM questions
+     WHERE status = 'sending'
+     ORDER BY created_at`,
+  );
+}
+
+export async function upsertQuestions(
+  database: Queryable,
+  questions: LocalQuestion[],
+): Promise<void> {
+  await database.runAsync(
+    `INSERT OR REPLACE INTO questions (id, data)
+     SELECT value ->> 'id', value
+     FROM json_each(?)`,
+    [JSON.stringify(questions)],
+  );
+}
+
+export async function requeueFailedQuestion(database: Queryable, id: string): Promise<void> {
+  await database.runAsync(
+    `UPDATE questions
+     SET data = json_set(data, '$.status', 'sending')
+     WHERE id = ? AND status = 'failed'`,
+    [id],
+  );
+}
+
+export async function deleteFailedQuestion(database: Queryable, id: string): Promise<void> {
+  await database.runAsync(
+    `DELETE FROM questions
+     WHERE id = ? AND status = 'failed'`,
+    [id],
+  );
+}
+
+export async function deleteSentQuestions(transaction: Queryable): Promise<void> {
+  await transaction.runAsync(
+    `DELETE FROM questions
+     WHERE status IN ('waiting', 'answered')`,
+    [],
+  );
+}

@@ -1,0 +1,66 @@
+import { selectFirstJson, selectJson, type Queryable } from '@/db/database';
+import type { AllergenProgress, Baby, CustomFood, FoodLog, FoodState } from '@/lib/types';
+
+/** Returns the babies that are not deleted, in order of creation. */
+export function selectBabies(database: Queryable): Promise<Baby[]> {
+  return selectJson(
+    database,
+    `SELECT data
+     FROM babies
+     WHERE NOT deleted
+     ORDER BY created_at, record_key`,
+  );
+}
+
+/** Returns null for a deleted baby. */
+export function selectBaby(database: Queryable, babyId: string): Promise<Baby | null> {
+  return selectFirstJson(
+    database,
+    `SELECT data
+     FROM babies
+     WHERE record_key = ? AND NOT deleted`,
+    [babyId],
+  );
+}
+
+export function selectCustomFoods(database: Queryable): Promise<CustomFood[]> {
+  return selectJson(
+    database,
+    `SELECT data
+     FROM custom_foods
+     ORDER BY record_key`,
+  );
+}
+
+/** Also returns a deleted log, so that its deletion can be undone. */
+export function selectFoodLog(database: Queryable, logId: string): Promise<FoodLog | null> {
+  return selectFirstJson(
+    database,
+    `SELECT data
+     FROM food_logs
+     WHERE record_key = ?`,
+    [logId],
+  );
+}
+
+export function selectFoodStates(database: Queryable, babyId: string): Promise<FoodState[]> {
+  return selectJson(
+    database,
+    `SELECT data
+     FROM food_states
+     WHERE baby_id = ?
+     ORDER BY record_key`,
+    [babyId],
+  );
+}
+
+export function selectProgress(database: Queryable, babyId: string): Promise<AllergenProgress[]> {
+  return selectJson(
+    database,
+    `SELECT data
+     FROM allergen_progress
+     WHERE baby_id = ?
+     ORDER BY record_key`,
+    [babyId],
+  );
+}

@@ -1,0 +1,24 @@
+import { defineKeyValueTable } from '@/db/keyValueTable';
+import type { Entitlement, HealthInfo, Member, ReceivedInvitation, User } from '@/lib/types';
+
+export type AccountUpdate = Partial<Pick<User, 'displayName' | 'tipNotifications'>>;
+
+/** State that outlives an expired session. */
+export const accountStateTable = defineKeyValueTable<{
+  /** Its `householdId` names the household that the local records and the outbox belong to. */
+  user: User;
+  pendingUpdate: AccountUpdate;
+}>('account_state');
+
+/** State that the next sign-in downloads again. */
+export const serverCacheTable = defineKeyValueTable<{
+  isFirstPullComplete: boolean;
+  lastSyncedAt: string;
+  changesCursor: string;
+  members: Member[];
+  entitlement: Entitlement;
+  receivedInvitations: ReceivedInvitation[];
+}>('server_cache');
+
+/** Keyed by condition code. */
+export const healthInfoTable = defineKeyValueTable<Record<string, HealthInfo>>('health_info');

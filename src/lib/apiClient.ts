@@ -1,0 +1,121 @@
+import { create, isAxiosError, type AxiosError, type AxiosRequestConfig } from 'axios';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+/** A request that failed with 401 can be repeated after the next sign-in. */
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+
+export interface ErrorDetails {
+  code: string;
+  message: string;
+  fieldErrors?: Record<string, string[]>;
+}
+
+/** Every failure of a request. `status` is null when no response arrived. */
+export class ApiError extends Error {
+  readonly status: number | null;
+  readonly code: string;
+  readonly fieldErrors: ErrorDetails['fieldErrors'];
+
+  constructor(status: number | null, details: ErrorDetails) {
+    super(details.message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = details.code;
+    this.fieldErrors = details.fieldErrors;
+  }
+
+  getDetails(): ErrorDetails {
+    return { code: this.code, message: this.message, fieldErrors: this.fieldErrors };
+  }
+}
+
+/** Returns true for a network failure or a timeout. */
+export function isOfflineError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === null;
+}
+
+/** Returns true when the server refused a request, so that repeating it would not help. */
+export function isRefusal(error: unknown): error is ApiError {
+  if (!(error instanceof ApiError) || error.status === null) return false;
+  const isClientError = error.status >= 400 && error.status < 500;
+  return isClientError && !RETRYABLE_CLIENT_STATUSES.includes(error.status);
+}
+
+/** Resolves with the refusal of `request`, or null on success. Any other failure rejects. */
+export async function catchRefusal(request: Promise<unknown>): Promise<ApiError | null> {
+  try {
+    await request;
+    return null;
+  } catch (error) {
+    if (isRefusal(error)) return error;
+    throw error;
+  }
+}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+type QueryParameters = Record<string, string | boolean>;
+
+/** Each method resolves with the response body, or rejects with an `ApiError`. */
+export interface ApiClient {
+  get: <Body>(path: string, query?: QueryParameters) => Promise<Body>;
+  post: <Body = void>(path: string, body?: object) => Promise<Body>;
+  put: <Body = void>(path: string, body: object) => Promise<Body>;
+  patch: <Body = void>(path: string, body: object) => Promise<Body>;
+  delete: (path: string, query?: QueryParameters) => Promise<void>;
+}
+
+export type HttpConfig = Pick<AxiosRequestConfig, 'baseURL' | 'adapter'>;
+
+interface ApiClientOptions {
+  token?: string;
+  /** Aborts the requests in flight and fails all later ones. */
+  signal?: AbortSignal;
+  onUnauthorized?: () => void;
+}
+
+export function createApiClient(
+  httpConfig: HttpConfig,
+  { token, signal, onUnauthorized }: ApiClientOptions = {},
+): ApiClient {
+  const client = create({
+    ...httpConfig,
+    signal,
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    // A 200 that is not JSON, such as a proxy's page, must not count as the server's answer.
+    responseType: 'json',
+    transitional: { silentJSONParsing: false },
+  });
+
+  async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+    try {
+      const response = await client.request<Body>(config);
+      return response.data;
+    } catch (error) {
+      if (!isAxiosError<Partial<ErrorDetails> | null>(error)) throw error;
+      if (error.response?.status === 401) onUnauthorized?.();
+      throw toApiError(error);
+    }
+  }
+
+  return {
+    get: (url, params) => sendRequest({ method: 'GET', url, params }),
+    post: (url, data) => sendRequest({ method: 'POST', url, data }),
+    put: (url, data) => sendRequest({ method: 'PUT', url, data }),
+    patch: (url, data) => sendRequest({ method: 'PATCH', url, data }),
+    delete: (url, params) => sendRequest({ method: 'DELETE', url, params }),
+  };
+}
+
+function toApiError({ response, message }: AxiosError<Partial<ErrorDetails> | null>): ApiError {
+  if (!response) return new ApiError(null, { code: 'network_error', message });
+
+  return new ApiError(response.status, {
+    code: response.data?.code ?? 'unexpected_response',
+    message: response.data?.message ?? message,
+    fieldErrors: response.data?.fieldErrors,
+  });
+}

@@ -1,0 +1,33 @@
+import { accountStateTable, type AccountUpdate } from '@/db/stateTables';
+import { assertValid, type FieldErrors } from '@/domain/validation';
+import type { Session } from '@/services/session';
+
+export const MAX_DISPLAY_NAME_LENGTH = 30;
+
+export function validateDisplayName(displayName: string): FieldErrors<{ displayName: string }> {
+  if (displayName.trim().length <= MAX_DISPLAY_NAME_LENGTH) return {};
+  return { displayName: `Your name can have up to ${MAX_DISPLAY_NAME_LENGTH} characters.` };
+}
+
+/** A blank `displayName` removes the name. */
+export async function setDisplayName(session: Session, displayName: string): Promise<void> {
+  assertValid(validateDisplayName(displayName));
+  await updateAccount(session, { displayName: displayName.trim() || null });
+}
+
+export function setTipNotifications(session: Session, isEnabled: boolean): Promise<void> {
+  return updateAccount(session, { tipNotifications: isEnabled });
+}
+
+/** Changes `session.user` at once and queues `update` for the server. */
+async function updateAccount(session: Session, update: AccountUpdate): Promise<void> {
+  await session.database.runTransaction(async (transaction) => {
+    const storedUser = (await accountStateTable.get(transaction, 'user')) ?? session.user;
+    const pendingUpdate = await accountStateTable.get(transaction, 'pendingUpdate');
+    await accountStateTable.set(transaction, 'user', { ...storedUser, ...update });
+    await accountStateTable.set(transaction, 'pendingUpdate', { ...pendingUpdate, ...update });
+  });
+  session.user = { ...session.user, ...update };
+  session.changes.emit('account');
+  void session.sync.request('full');
+}

@@ -1,0 +1,56 @@
+import {
+  queueReceipt,
+  selectLatestReceiptResult,
+  selectReceiptResult,
+  type ReceiptResult,
+} from '@/db/receiptQueries';
+import { serverCacheTable } from '@/db/stateTables';
+import type { Entitlement } from '@/lib/types';
+import type { Session } from '@/services/session';
+
+export interface Subscription {
+  isPremium: boolean;
+  /** In the past for an ended subscription, and null if the household never had one. */
+  expiresAt: string | null;
+  /** False when another member of the household pays. */
+  isPurchaser: boolean;
+  /** The result of this phone's latest receipt, including one that was sent in the background. */
+  latestReceipt: ReceiptResult | null;
+}
+
+const FREE_ENTITLEMENT: Entitlement = {
+  entitlement: 'free',
+  entitlementExpiresAt: null,
+  isPurchaser: false,
+};
+
+/** Compares the expiry with `now`, so premium content also locks without a connection. */
+export async function getSubscription({ database }: Session, now: Date): Promise<Subscription> {
+  const stored = (await serverCacheTable.get(database, 'entitlement')) ?? FREE_ENTITLEMENT;
+  const expiresAt = stored.entitlementExpiresAt;
+  const hasExpired = expiresAt !== null && new Date(expiresAt) <= now;
+
+  return {
+    isPremium: stored.entitlement === 'premium' && !hasExpired,
+    expiresAt,
+    isPurchaser: stored.isPurchaser,
+    latestReceipt: await selectLatestReceiptResult(database),
+  };
+}
+
+/**
+ * Stores the receipt of a purchase or restore, then syncs, which sends it and downloads the premium
+ * content. If the result is `pending`, later syncs send the receipt until the server answers.
+ */
+export async function submitReceipt(session: Session, receipt: string): Promise<ReceiptResult> {
+  await queueReceipt(session.database, receipt);
+  session.changes.emit('account');
+  await Promise.allSettled([session.sync.run('full')]);
+  return (await selectReceiptResult(session.database, receipt)) ?? { status: 'pending' };
+}
+
+/** Submits the store's current receipt, unless this phone has submitted it before. */
+export async function submitRenewalReceipt(session: Session, receipt: string): Promise<void> {
+  const previousResult = await selectReceiptResult(session.database, receipt);
+  if (!previousResult) await submitReceipt(session, receipt);
+}

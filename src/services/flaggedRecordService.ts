@@ -1,0 +1,37 @@
+import {
+  deleteEntry,
+  selectFlaggedRecords,
+  unflagEntry,
+  type FlaggedRecord,
+} from '@/db/outboxQueries';
+import { getRecordKey } from '@/db/recordTypes';
+import { removeRecord, storeServerRows } from '@/db/recordWrites';
+import type { Session } from '@/services/session';
+
+/** Returns the records that the server refused. Saving an edit to one queues it again. */
+export function listFlaggedRecords(session: Session): Promise<FlaggedRecord[]> {
+  return session.database.readSnapshot(selectFlaggedRecords);
+}
+
+export async function retryFlaggedRecord(session: Session, entryId: number): Promise<void> {
+  await unflagEntry(session.database, entryId);
+  session.changes.emit('household');
+  void session.sync.request('household');
+}
+
+/**
+ * Restores the server's row. A record that the server never stored is removed instead, a baby
+ * together with its records. Has no effect if the record is no longer flagged.
+ */
+export async function discardFlaggedRecord(session: Session, entryId: number): Promise<void> {
+  await session.database.runTransaction(async (transaction) => {
+    const flaggedRecords = await selectFlaggedRecords(transaction);
+    const flagged = flaggedRecords.find((candidate) => candidate.entryId === entryId);
+    if (!flagged) return;
+
+    await deleteEntry(transaction, entryId);
+    if (flagged.serverRow) await storeServerRows(transaction, flagged.type, [flagged.serverRow]);
+    else await removeRecord(transaction, flagged.type, getRecordKey(flagged.record));
+  });
+  session.changes.emit('household');
+}

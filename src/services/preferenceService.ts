@@ -1,0 +1,34 @@
+import { defineKeyValueTable } from '@/db/keyValueTable';
+import type { Session } from '@/services/session';
+
+/** One user's settings on this phone. They are never synced. */
+export interface Preferences {
+  activeBabyId: string | null;
+  tipTime: { hour: number; minute: number };
+  /** The foods passed over with "Show another" on `date`, by baby id. */
+  skippedSuggestions: Record<string, { date: string; foodIds: string[] }>;
+}
+
+const DEFAULT_PREFERENCES: Preferences = {
+  activeBabyId: null,
+  tipTime: { hour: 9, minute: 0 },
+  skippedSuggestions: {},
+};
+
+const preferencesTable = defineKeyValueTable<Preferences>('preferences');
+
+export async function getPreference<Key extends keyof Preferences>(
+  session: Session,
+  key: Key,
+): Promise<Preferences[Key]> {
+  return (await preferencesTable.get(session.database, key)) ?? DEFAULT_PREFERENCES[key];
+}
+
+export async function setPreference<Key extends keyof Preferences>(
+  session: Session,
+  key: Key,
+  value: Preferences[Key],
+): Promise<void> {
+  await preferencesTable.set(session.database, key, value);
+  session.changes.emit('personal');
+}

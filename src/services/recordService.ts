@@ -1,0 +1,24 @@
+import type { Queryable } from '@/db/database';
+import type { RecordChanges } from '@/db/recordTypes';
+import { writeLocalChanges } from '@/db/recordWrites';
+import type { Session } from '@/services/session';
+
+/** Commits `changes` and their outbox entries in one transaction, then requests a sync. */
+export function saveRecords(session: Session, changes: RecordChanges): Promise<void> {
+  return updateRecords(session, () => Promise.resolve(changes));
+}
+
+/**
+ * Saves changes that depend on stored records. `buildChanges` reads them through `transaction`, so
+ * no pull can land between the read and the write.
+ */
+export async function updateRecords(
+  session: Session,
+  buildChanges: (transaction: Queryable) => Promise<RecordChanges>,
+): Promise<void> {
+  await session.database.runTransaction(async (transaction) => {
+    await writeLocalChanges(transaction, await buildChanges(transaction));
+  });
+  session.changes.emit('household');
+  void session.sync.request('household');
+}

@@ -1,0 +1,48 @@
+import { clearHouseholdData } from '@/db/resetQueries';
+import { accountStateTable, serverCacheTable } from '@/db/stateTables';
+import { catchRefusal } from '@/lib/apiClient';
+import type { ReceivedInvitation, User } from '@/lib/types';
+import type { SyncContext } from '@/sync/syncContext';
+
+export async function syncAccount(context: SyncContext): Promise<void> {
+  await pushAccountUpdate(context);
+  await pullAccount(context);
+}
+
+/** A refused update is dropped, and the next pull restores the server's values. */
+async function pushAccountUpdate({ api, database }: SyncContext): Promise<void> {
+  const sentUpdate = await accountStateTable.get(database, 'pendingUpdate');
+  if (!sentUpdate) return;
+
+  await catchRefusal(api.patch('/account', sentUpdate));
+  await database.runTransaction(async (transaction) => {
+    const currentUpdate = await accountStateTable.get(transaction, 'pendingUpdate');
+    const isUnchanged = JSON.stringify(currentUpdate) === JSON.stringify(sentUpdate);
+    if (isUnchanged) await accountStateTable.delete(transaction, 'pendingUpdate');
+  });
+}
+
+/**
+ * Stores the server's user. A new household id commits together with the removal of the former
+ * household's outbox, so a queued write is only ever sent with the id that it was made for.
+ */
+export async function pullAccount(context: SyncContext): Promise<void> {
+  let user = await context.api.get<User>('/account');
+  const hasHouseholdChanged = user.householdId !== context.user.householdId;
+
+  await context.database.runTransaction(async (transaction) => {
+    if (hasHouseholdChanged) await clearHouseholdData(transaction);
+    user = { ...user, ...(await accountStateTable.get(transaction, 'pendingUpdate')) };
+    await accountStateTable.set(transaction, 'user', user);
+  });
+  context.user = user;
+
+  context.changes.emit('account');
+  if (hasHouseholdChanged) context.changes.emit('household');
+}
+
+export async function pullInvitations({ api, database, changes }: SyncContext): Promise<void> {
+  const { items } = await api.get<{ items: ReceivedInvitation[] }>('/invitations');
+  await serverCacheTable.set(database, 'receivedInvitations', items);
+  changes.emit('account');
+}

@@ -1,0 +1,71 @@
+import type { ContentByType, ContentType } from '@/db/contentCache';
+import { hasErrorCode, type ApiClient } from '@/lib/apiClient';
+import type { Entitlement } from '@/lib/types';
+import { pullEntitlement } from '@/sync/entitlementSync';
+import { INITIAL_CURSOR } from '@/sync/pull';
+import type { SyncContext } from '@/sync/syncContext';
+import { waitForAll } from '@/sync/waitForAll';
+
+const CONTENT_TYPES: readonly ContentType[] = ['foods', 'allergens', 'tips', 'articles', 'recipes'];
+
+interface ContentChanges<Item> {
+  /** The cursor that was requested. */
+  since: string;
+  items: Item[];
+  removedIds: string[];
+  cursor: string;
+}
+
+/** Pulls the entitlement, which decides whether premium bodies are sent, then every content type. */
+export async function pullContent(context: SyncContext): Promise<void> {
+  const { entitlement } = await pullEntitlement(context);
+  await waitForAll(CONTENT_TYPES.map((type) => pullContentType(context, type, entitlement)));
+}
+
+/** The cached list stays in use until its replacement has arrived. */
+async function pullContentType<Type extends ContentType>(
+  { api, content, changes }: SyncContext,
+  type: Type,
+  entitlement: Entitlement['entitlement'],
+): Promise<void> {
+  const cachedList = await content.get(type);
+  const cachedCursor = cachedList?.entitlement === entitlement ? cachedList.cursor : INITIAL_CURSOR;
+  const received = await fetchChanges(api, type, cachedCursor);
+  const items = applyChanges(cachedList?.items ?? [], received);
+
+  const hasNewItems = items !== cachedList?.items;
+  if (hasNewItems || received.cursor !== cachedCursor) {
+    await content.set(type, { items, cursor: received.cursor, entitlement });
+  }
+  if (hasNewItems) changes.emit('content');
+}
+
+async function fetchChanges<Type extends ContentType>(
+  api: ApiClient,
+  type: Type,
+  since: string,
+): Promise<ContentChanges<ContentByType[Type]>> {
+  try {
+    const body = await api.get<ContentChanges<ContentByType[Type]>>(`/content/${type}`, { since });
+    return { ...body, since };
+  } catch (error) {
+    if (since === INITIAL_CURSOR || !hasErrorCode(error, 'cursor_expired')) throw error;
+    return fetchChanges(api, type, INITIAL_CURSOR);
+  }
+}
+
+/** Returns `cachedItems` itself when nothing changed. */
+function applyChanges<Item extends { id: string }>(
+  cachedItems: Item[],
+  { since, items, removedIds }: ContentChanges<Item>,
+): Item[] {
+  if (since === INITIAL_CURSOR) return sortById(items);
+
+  const outdatedIds = new Set([...removedIds, ...items.map((item) => item.id)]);
+  if (outdatedIds.size === 0) return cachedItems;
+  return sortById([...cachedItems.filter((item) => !outdatedIds.has(item.id)), ...items]);
+}
+
+function sortById<Item extends { id: string }>(items: Item[]): Item[] {
+  return [...items].sort((first, second) => (first.id < second.id ? -1 : 1));
+}

@@ -1,0 +1,39 @@
+import {
+  selectPendingReceipts,
+  updateReceiptResult,
+  type ReceiptResult,
+} from '@/db/receiptQueries';
+import { serverCacheTable } from '@/db/stateTables';
+import { isRefusal } from '@/lib/apiClient';
+import type { Entitlement } from '@/lib/types';
+import type { SyncContext } from '@/sync/syncContext';
+
+/** Sends each pending receipt. A receipt stays pending until the server accepts or refuses it. */
+export async function pushReceipts(context: SyncContext): Promise<void> {
+  for (const receipt of await selectPendingReceipts(context.database)) {
+    const result = await sendReceipt(context, receipt);
+    await updateReceiptResult(context.database, receipt, result);
+    context.changes.emit('account');
+  }
+}
+
+async function sendReceipt(
+  { api, database }: SyncContext,
+  receipt: string,
+): Promise<ReceiptResult> {
+  try {
+    const entitlement = await api.post<Entitlement>('/entitlement', { receipt });
+    await serverCacheTable.set(database, 'entitlement', entitlement);
+    return { status: 'accepted' };
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    return { status: 'refused', error: error.getDetails() };
+  }
+}
+
+export async function pullEntitlement(context: SyncContext): Promise<Entitlement> {
+  const entitlement = await context.api.get<Entitlement>('/entitlement');
+  await serverCacheTable.set(context.database, 'entitlement', entitlement);
+  context.changes.emit('account');
+  return entitlement;
+}

@@ -1,0 +1,36 @@
+import { serverCacheTable } from '@/db/stateTables';
+import { pullAccount, pullInvitations, syncAccount } from '@/sync/accountSync';
+import { pullContent } from '@/sync/contentSync';
+import { pushReceipts } from '@/sync/entitlementSync';
+import { syncFavorites } from '@/sync/favoriteSync';
+import { refreshHealthInfo } from '@/sync/healthInfoSync';
+import { syncHousehold } from '@/sync/householdSync';
+import { syncQuestions } from '@/sync/questionSync';
+import type { SyncContext } from '@/sync/syncContext';
+import type { SyncScope } from '@/sync/syncEngine';
+import { waitForAll } from '@/sync/waitForAll';
+
+/** Syncs the household first, so that no failure of another resource can delay a log. */
+export async function performSync(context: SyncContext, scope: SyncScope): Promise<void> {
+  const { hasMemberChanges } = await syncHousehold(context);
+
+  // A change of members can also change the user's role and the household's entitlement.
+  if (scope === 'full' || hasMemberChanges) {
+    await waitForAll([
+      syncAccount(context),
+      pushReceipts(context).finally(() => pullContent(context)),
+      refreshHealthInfo(context),
+      syncFavorites(context),
+      syncQuestions(context),
+      pullInvitations(context),
+    ]);
+  }
+  await serverCacheTable.set(context.database, 'lastSyncedAt', new Date().toISOString());
+}
+
+/** Downloads what the app needs to choose and show its first screen after sign-in. */
+export async function performFirstPull(context: SyncContext): Promise<void> {
+  await pullAccount(context);
+  await waitForAll([syncHousehold(context), pullContent(context), pullInvitations(context)]);
+  await serverCacheTable.set(context.database, 'isFirstPullComplete', true);
+}

@@ -1,0 +1,47 @@
+import type { Queryable } from '@/db/database';
+import { RECORD_TYPES, type RecordType, type ServerRow } from '@/db/recordTypes';
+import { storeServerRows } from '@/db/recordWrites';
+import { serverCacheTable } from '@/db/stateTables';
+import type { Member } from '@/lib/types';
+import type { SyncContext } from '@/sync/syncContext';
+
+/** The `since` value that requests everything. */
+export const INITIAL_CURSOR = '0';
+
+interface ChangesPage extends Record<RecordType, ServerRow[]> {
+  members: Member[] | null;
+  cursor: string;
+  hasMore: boolean;
+}
+
+export interface PullSummary {
+  hasMemberChanges: boolean;
+}
+
+/** Pulls every page since the stored cursor. A page commits with its cursor, so a pull can resume. */
+export async function pullChanges(context: SyncContext): Promise<PullSummary> {
+  const { api, database, changes } = context;
+  let hasMemberChanges = false;
+
+  while (true) {
+    const page = await api.get<ChangesPage>('/changes', {
+      householdId: context.user.householdId,
+      since: (await serverCacheTable.get(database, 'changesCursor')) ?? INITIAL_CURSOR,
+    });
+    await database.runTransaction((transaction) => storePage(transaction, page));
+
+    if (hasChanges(page)) changes.emit('household');
+    if (page.members) hasMemberChanges = true;
+    if (!page.hasMore) return { hasMemberChanges };
+  }
+}
+
+async function storePage(transaction: Queryable, page: ChangesPage): Promise<void> {
+  for (const type of RECORD_TYPES) await storeServerRows(transaction, type, page[type]);
+  if (page.members) await serverCacheTable.set(transaction, 'members', page.members);
+  await serverCacheTable.set(transaction, 'changesCursor', page.cursor);
+}
+
+function hasChanges(page: ChangesPage): boolean {
+  return page.members !== null || RECORD_TYPES.some((type) => page[type].length > 0);
+}
