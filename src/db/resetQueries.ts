@@ -34,6 +34,7 @@ export async function clearSyncedData(transaction: Queryable): Promise<void> {
 /**
  * Queues every record for a server that was restored from a backup. Revisions from before the
  * restore are dropped, so the server merges each record with whatever version it still has.
+ * Flagged records are included, since the restore may have caused their refusal.
  */
 export async function requeueAllRecords(transaction: Queryable): Promise<void> {
   for (const type of RECORD_TYPES) {
@@ -43,7 +44,7 @@ export async function requeueAllRecords(transaction: Queryable): Promise<void> {
        SELECT ?, record_key
        FROM ${RECORD_TABLES[type]}
        WHERE TRUE
-       ON CONFLICT DO UPDATE SET server_row = NULL`,
+       ON CONFLICT DO UPDATE SET server_row = NULL, error = NULL`,
       [type],
     );
   }

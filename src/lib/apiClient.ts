@@ -7,7 +7,7 @@ const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 export interface ErrorDetails {
   code: string;
   message: string;
-  fieldErrors?: Record<string, string[]>;
+  fieldErrors?: Record<string, string>;
 }
 
 /** Every failure of a request. `status` is null when no response arrived. */
