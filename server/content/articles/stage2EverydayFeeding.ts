@@ -1,6 +1,6 @@
 import type { ArticleInput } from '../../src/content/schemas.js';
 
-export const stage2NutritionArticles: ArticleInput[] = [
+export const stage2EverydayFeedingArticles: ArticleInput[] = [
   {
     id: 'pouches-jars-and-labels',
     stage: 2,
