@@ -11,7 +11,15 @@ import { stage2FruitAndDesserts } from './stage2FruitAndDesserts.js';
 import { stage2MeatAndFish } from './stage2MeatAndFish.js';
 import { stage2VegetableBowls } from './stage2VegetableBowls.js';
 import { stage3Breakfasts } from './stage3Breakfasts.js';
+import { stage3FamilyDinners } from './stage3FamilyDinners.js';
+import { stage3FingerFoods } from './stage3FingerFoods.js';
+import { stage3FruitAndDesserts } from './stage3FruitAndDesserts.js';
+import { stage3PastaAndGrains } from './stage3PastaAndGrains.js';
+import { stage4AmericanDinners } from './stage4AmericanDinners.js';
+import { stage4BreakfastsAndSnacks } from './stage4BreakfastsAndSnacks.js';
 import { stage4FrenchDinners } from './stage4FrenchDinners.js';
+import { stage4QuickLunches } from './stage4QuickLunches.js';
+import { stage4WorldDinners } from './stage4WorldDinners.js';
 
 export const starterRecipes: RecipeInput[] = [
   ...stage1AnimalAllergenIntroductions,
@@ -26,5 +34,13 @@ export const starterRecipes: RecipeInput[] = [
   ...stage2MeatAndFish,
   ...stage2VegetableBowls,
   ...stage3Breakfasts,
+  ...stage3FamilyDinners,
+  ...stage3FingerFoods,
+  ...stage3FruitAndDesserts,
+  ...stage3PastaAndGrains,
+  ...stage4AmericanDinners,
+  ...stage4BreakfastsAndSnacks,
   ...stage4FrenchDinners,
+  ...stage4QuickLunches,
+  ...stage4WorldDinners,
 ];
