@@ -10,7 +10,7 @@ export const starterAllergens: AllergenInput[] = [
     howTo: `Once a few first foods have gone well, pick a morning at home when your baby is healthy.
 Hard-boil an egg until both the yolk and the white are firm.
 Mash yolk and white together, then stir a little into a familiar purée.
-Offer the tip of a spoon and wait 10 minutes. If all is well, give the rest slowly.
+Offer a taste on the tip of a spoon and wait 10 minutes. If all is well, give the rest slowly.
 Stay close for 2 hours. If you see a reaction, stop and get medical advice before any more egg.`,
     startAmount:
       '¼ teaspoon of well-cooked egg, then ½ teaspoon next time. On later days, build to about 1 teaspoon and then about a third of an egg.',
@@ -103,7 +103,7 @@ After a reaction, stop, get medical advice and hold off on the other tree nuts t
     startAmount:
       'About ¼ teaspoon of one nut, finely ground or as thinned butter. On later days, try about ½ teaspoon and then about 1 teaspoon. Start small again with each new nut.',
     maintenanceInstructions:
-      'Offer about 1 to 2 teaspoons of the nuts you have introduced twice a week, ground or as thinned butter. Use a mixed nut butter only once your baby has tried every nut in it. Whole nuts wait until age 5.',
+      'Offer about 1 to 2 teaspoons twice a week, finely ground or as thinned butter, and include each nut that has gone well. Use a mixed nut butter only once your baby has tried every nut in it. Whole nuts wait until age 5.',
     conditionCode: 'Z91.018',
     reviewerRole: 'allergist',
   },

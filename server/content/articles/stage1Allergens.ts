@@ -21,7 +21,7 @@ Egg and peanut come first in Spoonlet because the evidence is strongest for them
 
 1. Choose a day when your baby is well. Be at home, early in the day, with an adult free to watch.
 2. Stir about ¼ teaspoon of one allergen into a familiar food. Cook egg and seafood fully, and thin nut butters until runny.
-3. Offer the tip of a spoon, then wait 10 minutes.
+3. Offer a taste on the tip of a spoon, then wait 10 minutes.
 4. If nothing changes, give the rest at your baby’s pace.
 5. Watch for 2 hours, and stay alert for vomiting up to 4.
 
@@ -116,7 +116,7 @@ Milder signs in **two parts of the body**, such as a few hives plus vomiting, ar
 
 1. If epinephrine has been prescribed, give it at once. Antihistamines don’t treat a severe reaction.
 2. Keep your baby lying flat, not upright on your shoulder. If breathing is hard, let your baby sit with legs out. If vomiting or unconscious, lay your baby on one side.
-3. If there is no improvement after 5 minutes, give the second epinephrine device if you have one.
+3. If there is no improvement after 5 minutes, use a second epinephrine device if you have one.
 4. Start CPR if your baby is unresponsive and not breathing normally.
 
 ## When to call the doctor

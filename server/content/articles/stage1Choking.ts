@@ -30,7 +30,7 @@ Choking means that something is blocking the airway. You may notice:
 - Struggling to breathe, or being unable to cry
 - Skin turning blue or gray. On darker skin, look at the gums, inside the lips and at the nails
 
-Don’t wait for a color change. Shout for help, lift your baby out of the chair and have someone call emergency services. Give **5 back blows**, then **5 chest thrusts with the heel of one hand**, and keep alternating. Never use abdominal thrusts under 12 months. The full steps are in “Choking first aid under 12 months.”
+Don’t wait for a color change. Shout for help, lift your baby out of the chair and have someone call emergency services. Give **5 back blows**, then **5 chest thrusts with the heel of one hand**, and keep alternating. Begin CPR if your baby stops responding. Never use abdominal thrusts under 12 months. The full steps are in “Choking first aid under 12 months.”
 
 ## Making choking less likely
 

@@ -15,7 +15,7 @@ Everything here is for foods your baby has eaten without a reaction. Leave out a
 
 Advice ranges from at least once a week to a few times a week. Twice a week is a practical aim for most allergens, and once or twice for fish and shellfish.
 
-Peanut is the only one with a guideline amount. For higher-risk babies whose doctor has approved it, that is about 2 teaspoons of smooth peanut butter, thinned, three times a week. For the others, an ordinary baby-sized serving will do.
+Only peanut has a guideline amount to keep up. For higher-risk babies whose doctor has approved it, that is about 2 teaspoons of smooth peanut butter, thinned, three times a week. For the others, an ordinary baby-sized serving will do.
 
 ## Let them share a bowl
 
@@ -36,7 +36,7 @@ Colds, travel and refused dinners happen to everyone. After a missed week, just 
 
 Ask before restarting if the gap has been long and your baby has severe eczema or another food allergy. Ask, too, if your household can’t serve a food regularly.
 
-A reaction can occasionally appear after earlier tastes went well. Stop the food and get medical advice. For trouble breathing, facial swelling, repeated vomiting, widespread hives or floppiness, call emergency services.
+A reaction can occasionally appear after earlier tastes went well. Stop the food and get medical advice. For trouble breathing, facial swelling, repeated vomiting, widespread hives, floppiness or signs in two parts of the body, call emergency services.
 
 ## Where this comes from
 

@@ -123,7 +123,7 @@ Some foods click on the second try and some on the twentieth. A few may never be
 
 ## When to call the doctor
 
-Trying again is for dislikes, never for reactions. If a food was followed by hives, a new rash or vomiting, stop it and get medical advice first. Swelling of the lips or face, trouble breathing or repeated vomiting needs emergency services.
+Trying again is for dislikes, never for reactions. If a food was followed by hives, a new rash or vomiting, stop it and get medical advice first. Call emergency services for swollen lips or face, trouble breathing, repeated vomiting, floppiness, or hives that spread or come with vomiting.
 
 It’s also worth a call if your baby refuses nearly everything for more than a week or two.
 

@@ -138,7 +138,9 @@ Babies often eat less in the first weeks, then make up for it with milk at home.
 
 ## When to call the doctor
 
-Call if staff report a rash, hives or vomiting after a meal, and ask them for the time and the ingredients. Check in, too, if your baby keeps refusing both food and milk through the day.
+Call if staff report a rash, a few hives or a single vomit after a meal, and ask them for the time and the ingredients. Check in, too, if your baby keeps refusing both food and milk through the day.
+
+Staff should call emergency services for trouble breathing, a swollen face or lips, repeated vomiting, floppiness, or hives that spread or come with vomiting.
 
 ## Where this comes from
 

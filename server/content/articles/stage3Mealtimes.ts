@@ -182,7 +182,7 @@ That leaves a great deal: ratatouille, leek and potato soup, soft lentils, fish 
 
 ## How much meat?
 
-French parents are usually told about 2 teaspoons of meat or fish a day before age 1. American advice puts more weight on getting enough iron. A middle path is to offer something rich in iron daily, from meat or plants, and let appetite settle the amount.
+French parents are usually advised to serve about 2 teaspoons of meat or fish a day before age 1. American advice puts more weight on getting enough iron. A middle path is to offer something rich in iron daily, from meat or plants, and let appetite settle the amount.
 
 ## When to call the doctor
 

@@ -39,7 +39,7 @@ Parties need an extra look, with bowls of nuts on low tables and older children 
 
 A big bite or a disliked texture can bring a noisy gag or a strong cough. Stay close and let your child clear it.
 
-A child who can’t speak, cry or cough with force is choking. Have someone call emergency services, and alternate 5 back blows with 5 abdominal thrusts. The full steps are in “Choking first aid from age 1.”
+A child who can’t speak, cry or cough with force is choking. Have someone call emergency services, and alternate 5 back blows with 5 abdominal thrusts. Start CPR if your child stops responding. The full steps are in “Choking first aid from age 1.”
 
 ## When to call the doctor
 

@@ -137,6 +137,6 @@ See the doctor or dentist if you notice white or brown marks on the teeth, or if
 The sugar advice follows the US Centers for Disease Control and Prevention (CDC) and Santé publique France. The CDC also advises against using food as a reward or a punishment.`,
     illustrationId: 'birthday_cake',
     reviewerRole: 'dietitian',
-    premium: true,
+    premium: false,
   },
 ];

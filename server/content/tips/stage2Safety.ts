@@ -117,7 +117,7 @@ export const stage2SafetyTips: TipInput[] = [
     id: 'color-changes-on-darker-skin',
     stage: 2,
     dayIndex: 42,
-    body: 'On brown or black skin, a blue or gray tinge shows best on the gums, inner lips and palms. If you see it, call emergency services.',
+    body: 'If your baby turns blue or gray, call emergency services. On brown or black skin, the change shows best on the gums, inner lips and palms.',
     reviewerRole: 'pediatrician',
     premium: false,
   },

@@ -13,7 +13,7 @@ export const stage3NutritionTips: TipInput[] = [
     id: 'milk-feeds-ease-off',
     stage: 3,
     dayIndex: 5,
-    body: 'As meals grow, milk feeds often ease toward about three a day. Let your baby set the pace.',
+    body: 'From about 10 months, milk feeds often ease toward three a day as meals grow. Let your baby set the pace.',
     reviewerRole: 'pediatrician',
     premium: true,
   },

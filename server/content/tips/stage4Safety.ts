@@ -125,7 +125,7 @@ export const stage4SafetyTips: TipInput[] = [
     id: 'empty-mouth-before-play',
     stage: 4,
     dayIndex: 48,
-    body: 'Some toddlers store food in their cheeks. To prevent choking, ask for a big lion roar before play or a nap.',
+    body: 'Some toddlers store food in their cheeks. To lower the risk of choking, check that the mouth is empty before play or a nap.',
     reviewerRole: 'feeding_therapist',
     premium: false,
   },
