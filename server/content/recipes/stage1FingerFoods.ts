@@ -51,7 +51,7 @@ export const stage1FingerFoods: RecipeInput[] = [
       'Mix the oil and zest, and roll the warm florets in it.',
     ],
     servingNoteByStage: {
-      1: 'Hold out a cooled floret stalk first. Your baby uses it as a handle and gnaws the soft top.',
+      1: 'Offer one cooled floret. Your baby uses the stalk as a handle and gnaws the soft top.',
       2: 'Let your baby choose from a couple on the tray, and remove a stalk once it is chewed short.',
       3: 'Cut the tops into tiny florets and chop the stalks finely.',
       4: 'Stand small, tender trees up on the plate to make a forest.',
@@ -208,7 +208,7 @@ export const stage1FingerFoods: RecipeInput[] = [
     ingredients: [
       { name: 'Ground beef', qty: 160, unit: 'g', foodId: 'ground-beef' },
       { name: 'Zucchini, finely grated', qty: 80, unit: 'g', foodId: 'zucchini' },
-      { name: 'Infant oat cereal', qty: 4, unit: 'tbsp', foodId: 'infant-oat-cereal' },
+      { name: 'Plain infant oat cereal', qty: 4, unit: 'tbsp', foodId: 'infant-oat-cereal' },
       { name: 'Dried oregano', qty: 0.25, unit: 'tsp', foodId: 'oregano' },
     ],
     steps: [

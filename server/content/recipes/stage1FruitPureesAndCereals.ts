@@ -20,8 +20,8 @@ export const stage1FruitPureesAndCereals: RecipeInput[] = [
     ],
     servingNoteByStage: {
       1: 'Offer a little on the tip of a spoon, cool or lukewarm, and wait for your baby to lean in.',
-      2: 'A potato masher gives just the right amount of texture now.',
-      3: 'Keep the poached pear in small dice. They are slippery, and good fun to chase.',
+      2: 'A hand masher gives just the right amount of texture now.',
+      3: 'Keep the poached pear in small, squashable dice. They are slippery, and good fun to chase.',
       4: 'Serve it as a compote for the afternoon goûter, with the soft pieces cut small.',
     },
     storageNote:
@@ -158,7 +158,7 @@ export const stage1FruitPureesAndCereals: RecipeInput[] = [
       1: 'Rich and silky, so a few cool spoonfuls go a long way.',
       2: 'Smear some on the tray for your baby to explore and lick off their hands.',
       3: 'Save a cooked chunk of mango, dice it finely and fold it in.',
-      4: 'Serve it cold in a little cup, where it sets like a soft pudding.',
+      4: 'Serve it cold in a little cup, as a soft pudding.',
     },
     storageNote:
       'Chill for up to 2 days or freeze for 1 month. Whisk after thawing if the coconut has separated.',

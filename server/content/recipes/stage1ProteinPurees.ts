@@ -137,7 +137,7 @@ export const stage1ProteinPurees: RecipeInput[] = [
       4: 'Cook it down until thick and serve it with a spoon and a fork.',
     },
     storageNote:
-      'One day is the limit in the refrigerator. Frozen portions last 1 month and should be reheated once, to 165 °F (74 °C).',
+      'The limit in the refrigerator is 1 day. Frozen portions last 1 month and should be reheated once, to 165 °F (74 °C).',
     isFreezable: true,
     dishShape: 'puree_bowl',
     color: '#E8913F',

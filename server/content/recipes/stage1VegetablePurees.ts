@@ -52,7 +52,7 @@ export const stage1VegetablePurees: RecipeInput[] = [
     steps: [
       'Bring the water to a boil, add the broccoli and cook, covered, for 5 minutes.',
       'Tip in the peas and simmer for 4 minutes more, until both are tender and still bright.',
-      'Lift the vegetables into a blender with the oil and half the cooking water. Blend until no pea skins show.',
+      'Cool for a few minutes, then lift the vegetables into a blender with the oil and half the cooking water. Blend until no pea skins show.',
       'Set your baby’s share aside, then thin the rest into a soup with the remaining cooking water.',
     ],
     servingNoteByStage: {

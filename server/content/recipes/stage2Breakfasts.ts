@@ -17,7 +17,7 @@ export const stage2Breakfasts: RecipeInput[] = [
     ],
     steps: [
       'Simmer the oats in the water for 5 minutes, stirring, until soft.',
-      'Stir in the pear and blueberries and cook for 3 minutes, until the berries burst.',
+      'Stir in the pear, leaving out any large pieces of skin, and the blueberries. Cook for 3 minutes, until the berries burst.',
       'Crush each berry with the back of the spoon. Spread your baby’s portion on a plate to cool, since fruit holds heat.',
     ],
     servingNoteByStage: {
@@ -46,7 +46,7 @@ export const stage2Breakfasts: RecipeInput[] = [
     ingredients: [
       { name: 'Small ripe bananas', qty: 1, unit: '', foodId: 'banana' },
       { name: 'Eggs', qty: 1, unit: '', foodId: 'egg' },
-      { name: 'Infant oat cereal', qty: 3, unit: 'tbsp', foodId: 'infant-oat-cereal' },
+      { name: 'Plain infant oat cereal', qty: 3, unit: 'tbsp', foodId: 'infant-oat-cereal' },
       { name: 'Canola oil', qty: 1, unit: 'tsp', foodId: 'canola-oil' },
     ],
     steps: [

@@ -82,7 +82,7 @@ export const stage2FingerFoods: RecipeInput[] = [
     prepMinutes: 15,
     ingredients: [
       { name: 'Plain medium-firm tofu', qty: 160, unit: 'g', foodId: 'tofu' },
-      { name: 'Infant oat cereal', qty: 2, unit: 'tbsp', foodId: 'infant-oat-cereal' },
+      { name: 'Plain infant oat cereal', qty: 2, unit: 'tbsp', foodId: 'infant-oat-cereal' },
       { name: 'Ground ginger', qty: 0.25, unit: 'tsp', foodId: 'ginger' },
       { name: 'Canola oil', qty: 2, unit: 'tsp', foodId: 'canola-oil' },
     ],
@@ -156,7 +156,7 @@ export const stage2FingerFoods: RecipeInput[] = [
       { name: 'Olive oil', qty: 3, unit: 'tsp', foodId: 'olive-oil' },
     ],
     steps: [
-      'Heat the oven to 375 °F (190 °C). Grind the oats to a flour in a food processor.',
+      'Heat the oven to 375 °F (190 °C). Grind the oats to a powder in a food processor.',
       'Add everything else and process until no whole or half chickpeas remain.',
       'With wet hands, pat into palm-size patties on a lined baking sheet.',
       'Bake for 16 minutes, turning halfway, until they hold together but are still moist inside.',

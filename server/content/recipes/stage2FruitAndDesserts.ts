@@ -147,7 +147,7 @@ export const stage2FruitAndDesserts: RecipeInput[] = [
     ingredients: [
       { name: 'Fully ripe papaya', qty: 150, unit: 'g', foodId: 'papaya' },
       { name: 'Lime juice', qty: 0.5, unit: 'tsp', foodId: 'lime' },
-      { name: 'Infant oat cereal', qty: 2, unit: 'tsp', foodId: 'infant-oat-cereal' },
+      { name: 'Plain infant oat cereal', qty: 2, unit: 'tsp', foodId: 'infant-oat-cereal' },
     ],
     steps: [
       'Peel the papaya and scrape out every black seed.',

@@ -49,7 +49,7 @@ export const stage2MeatAndFish: RecipeInput[] = [
       { name: 'Carrot, peeled and grated', qty: 100, unit: 'g', foodId: 'carrot' },
       { name: 'Fine couscous', qty: 40, unit: 'g', foodId: 'couscous' },
       { name: 'Ground cinnamon', qty: 0.25, unit: 'tsp', foodId: 'cinnamon' },
-      { name: 'Water', qty: 300, unit: 'ml', foodId: null },
+      { name: 'Water', qty: 225, unit: 'ml', foodId: null },
     ],
     steps: [
       'Cook the lamb in a dry pan for 4 minutes, crushing it into tiny crumbs. Spoon off the fat.',
@@ -99,7 +99,7 @@ export const stage2MeatAndFish: RecipeInput[] = [
       4: 'Cut the pork into slivers across the grain and serve them on the mash.',
     },
     storageNote:
-      'Refrigerate what you need for the next 1 day, and freeze the rest for 1 month. Reheat once to 165 °F (74 °C).',
+      'A portion keeps for 1 day in the refrigerator, and the rest for 1 month frozen. Reheat once to 165 °F (74 °C).',
     isFreezable: true,
     dishShape: 'chunky_bowl',
     color: '#E6B965',
@@ -228,10 +228,10 @@ export const stage2MeatAndFish: RecipeInput[] = [
       { name: 'Onion, grated', qty: 30, unit: 'g', foodId: 'onion' },
       { name: 'Tiny egg-free pasta stars', qty: 60, unit: 'g', foodId: 'pasta' },
       { name: 'Olive oil', qty: 2, unit: 'tsp', foodId: 'olive-oil' },
-      { name: 'Water', qty: 360, unit: 'ml', foodId: null },
+      { name: 'Water', qty: 270, unit: 'ml', foodId: null },
     ],
     steps: [
-      'Soften the carrot and onion in the oil for 4 minutes. Add the beef and work it with a potato masher until fine and browned.',
+      'Soften the carrot and onion in the oil for 4 minutes. Add the beef and work it with a masher until fine and browned.',
       'Pour in the tomatoes and water. Cover and simmer for 15 minutes, taking the beef past 160 °F (71 °C).',
       'Add the pasta and cook for 10 minutes, stirring often, until it is very soft and the sauce is thick.',
     ],

@@ -95,7 +95,7 @@ export const stage2VegetableBowls: RecipeInput[] = [
     steps: [
       'Slice off the celery root’s knobbly skin. Cube it with the potatoes and boil both in the water for 20 minutes.',
       'Warm the hazelnut meal in the butter over low heat for 2 minutes, until it smells toasty.',
-      'Drain the vegetables and mash them with the hazelnut butter and a ladle of their cooking water.',
+      'Drain the vegetables and mash them with the nutty butter and a ladle of their cooking water.',
     ],
     servingNoteByStage: {
       1: null,
@@ -245,7 +245,7 @@ export const stage2VegetableBowls: RecipeInput[] = [
       1: null,
       2: 'The mushroom bits should be no bigger than crumbs. Serve it loose and lukewarm.',
       3: 'Let spoonfuls firm up on a plate, then break them into soft bites.',
-      4: 'Cook the chopped mushrooms separately and put them in a well in the middle.',
+      4: 'Hold back some of the cooked mushrooms and heap them in a well in the middle.',
     },
     storageNote:
       'Refrigerate for 2 days at most. Reheat once, mashing in water until it is creamy and steaming.',

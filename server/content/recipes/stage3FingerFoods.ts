@@ -20,7 +20,7 @@ export const stage3FingerFoods: RecipeInput[] = [
       'Steam the potatoes for 15 minutes, adding the salmon for the last 9, until it reaches 145 °F (63 °C).',
       'Flake the fish onto a plate and search it for bones. Mash the potatoes dry.',
       'Combine both with the chives and lemon juice, cool for 5 minutes and press into small, flat cakes.',
-      'Cook in the oil in a nonstick pan for 3 minutes a side, turning only once.',
+      'Cook in the oil in a nonstick pan over medium heat for 3 minutes a side, turning only once, until hot through.',
     ],
     servingNoteByStage: {
       1: null,
@@ -215,7 +215,7 @@ export const stage3FingerFoods: RecipeInput[] = [
       1: null,
       2: null,
       3: 'Quarter each bite, peeling off any browned, chewy rim.',
-      4: 'Cut them in two and tuck them into a chilled lunch box.',
+      4: 'Cut them in quarters and tuck them into a chilled lunch box.',
     },
     storageNote:
       'Eat within 1 day from the refrigerator, or freeze for 1 month and reheat once until piping hot.',

@@ -2,6 +2,43 @@ import type { RecipeInput } from '../../src/content/schemas.js';
 
 export const stage4BreakfastsAndSnacks: RecipeInput[] = [
   {
+    id: 'clementine-cottage-cheese',
+    title: 'Clementine cottage cheese cup',
+    stage: 4,
+    textures: ['mixed'],
+    audience: 'baby',
+    baseServings: 1,
+    prepMinutes: 5,
+    ingredients: [
+      {
+        name: 'Pasteurized low-sodium cottage cheese, small curd',
+        qty: 50,
+        unit: 'g',
+        foodId: 'cottage-cheese',
+      },
+      { name: 'Clementines', qty: 1, unit: '', foodId: 'clementine' },
+    ],
+    steps: [
+      'Start the clementine’s peel and let your toddler finish the job.',
+      'Slip each segment out of its membrane over a cup, removing any seeds, and break the flesh into small pieces.',
+      'Stir in the cottage cheese so that it picks up the juice.',
+    ],
+    servingNoteByStage: {
+      1: null,
+      2: null,
+      3: null,
+      4: 'Serve it cold with a small spoon. Whole segments are slippery and hard to chew, so keep them skinned and broken up.',
+    },
+    storageNote:
+      'Mix just before serving. The prepared fruit keeps for 2 days in the refrigerator.',
+    isFreezable: false,
+    dishShape: 'cup',
+    color: '#FAD9A6',
+    featuredFoodIds: ['clementine', 'cottage-cheese'],
+    reviewerRole: 'dietitian',
+    premium: true,
+  },
+  {
     id: 'crepes-with-applesauce',
     title: 'Crêpes with applesauce',
     stage: 4,
@@ -19,7 +56,7 @@ export const stage4BreakfastsAndSnacks: RecipeInput[] = [
     steps: [
       'Make a well in the flour, add the eggs and whisk in the milk gradually, then half the butter. Rest for 20 minutes in the refrigerator.',
       'Wipe a pan with a little of the remaining butter over medium heat. Pour in a small ladle of batter and tilt to coat.',
-      'Cook for 1 minute, until the edges brown, then flip and cook for 45 seconds, until dry and fully set.',
+      'Cook for 1 minute, until the edges brown, then flip and cook for 45 seconds, until dry and firm, with no shiny batter.',
       'Spread each crêpe thinly with applesauce.',
     ],
     servingNoteByStage: {
@@ -59,7 +96,7 @@ export const stage4BreakfastsAndSnacks: RecipeInput[] = [
       'Heat the oven to 350 °F (180 °C) and line a loaf pan with parchment.',
       'Simmer the dates in the water for 5 minutes. Blend with the yogurt and oil until completely smooth, then blend in the eggs.',
       'Pour into a bowl and stir in the flour, baking powder and zest.',
-      'Bake for 35 to 40 minutes, until a skewer comes out clean. A smaller batch is done sooner. Cool on a rack.',
+      'Bake for 35 to 40 minutes, until the middle is firm and a skewer comes out clean. A smaller batch is done sooner. Cool on a rack.',
     ],
     servingNoteByStage: {
       1: null,
@@ -96,7 +133,7 @@ export const stage4BreakfastsAndSnacks: RecipeInput[] = [
     steps: [
       'Soak the cornmeal in the milk for 10 minutes to take away its grit. Heat the oven to 375 °F (190 °C) and set out silicone muffin cups.',
       'Beat in the pumpkin, eggs and butter, then fold in the flour and baking powder.',
-      'Fill the cups three-quarters full and bake for 18 to 20 minutes, until the tops spring back and a toothpick comes out dry.',
+      'Fill the cups three-quarters full and bake for 18 to 20 minutes, until the tops are firm and a toothpick comes out dry.',
     ],
     servingNoteByStage: {
       1: null,
@@ -175,46 +212,6 @@ export const stage4BreakfastsAndSnacks: RecipeInput[] = [
     dishShape: 'cup',
     color: '#A673B5',
     featuredFoodIds: ['blueberry', 'kefir'],
-    reviewerRole: 'dietitian',
-    premium: true,
-  },
-  {
-    id: 'soft-apple-tart',
-    title: 'Soft apple tart',
-    stage: 4,
-    textures: ['finger'],
-    audience: 'family',
-    baseServings: 6,
-    prepMinutes: 70,
-    ingredients: [
-      { name: 'All-purpose flour', qty: 150, unit: 'g', foodId: 'wheat-flour' },
-      { name: 'Cold unsalted butter, grated', qty: 60, unit: 'g', foodId: 'butter' },
-      {
-        name: 'Plain pasteurized whole-milk fromage blanc',
-        qty: 75,
-        unit: 'g',
-        foodId: 'fromage-blanc',
-      },
-      { name: 'Unsweetened applesauce', qty: 150, unit: 'g', foodId: 'applesauce' },
-      { name: 'Golden apples, peeled and cored', qty: 3, unit: '', foodId: 'apple' },
-    ],
-    steps: [
-      'Work the flour, butter and fromage blanc into a tender dough and chill it for 20 minutes. Heat the oven to 375 °F (190 °C).',
-      'Roll it into a thin round on parchment and spread with the applesauce.',
-      'Slice the apples paper-thin and overlap them in circles on top.',
-      'Cover loosely with foil and bake for 20 minutes, then uncover for 18, until the apples are completely soft and the base is cooked.',
-    ],
-    servingNoteByStage: {
-      1: null,
-      2: null,
-      3: null,
-      4: 'Cut small pieces from the center, where the pastry is softest, and lift off any slices that have dried out.',
-    },
-    storageNote: 'Cover and refrigerate for 2 days, or freeze wedges for 1 month.',
-    isFreezable: true,
-    dishShape: 'tart',
-    color: '#EBB964',
-    featuredFoodIds: ['apple', 'butter'],
     reviewerRole: 'dietitian',
     premium: true,
   },

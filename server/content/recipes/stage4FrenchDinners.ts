@@ -175,7 +175,7 @@ export const stage4FrenchDinners: RecipeInput[] = [
       'Beat the buckwheat flour, egg and water hard for 2 minutes, then rest the batter in the refrigerator for 30 minutes.',
       'Meanwhile, cook the mushrooms in a third of the butter for 10 minutes, until soft and dry.',
       'Melt a dab of the remaining butter in a hot nonstick pan and swirl in a thin layer of batter. Cook for 2 minutes, until the edges lift, and turn.',
-      'Scatter on some mushrooms and cheese, cook for 1 to 2 minutes until the galette is fully set, and fold into a square. Repeat with the rest.',
+      'Scatter on some mushrooms and cheese, cook for 1 to 2 minutes until the galette is firm right through, and fold into a square. Repeat with the rest.',
     ],
     servingNoteByStage: {
       1: null,
