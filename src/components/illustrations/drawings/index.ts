@@ -1,11 +1,43 @@
-import { drawShape } from './primitives';
-import { PUREE_BOWL, TOP_VIEW_PLATE } from './tableware';
+import { BOTTLE_MARKUP } from './bottles';
+import { BOWL_DISH_MARKUP } from './bowlDishes';
+import { BOWL_FOOD_MARKUP } from './bowlFoods';
+import { CHEESE_MARKUP } from './cheeses';
+import { CUT_MARKUP } from './cuts';
+import { FLAVORING_MARKUP } from './flavorings';
+import { FRUIT_MARKUP } from './fruits';
+import { GRAIN_MARKUP } from './grains';
+import { HERB_MARKUP } from './herbs';
+import { JAR_MARKUP } from './jars';
+import { LEAFY_VEGETABLE_MARKUP } from './leafyVegetables';
+import { LEGUME_MARKUP } from './legumes';
+import { MEAT_MARKUP } from './meats';
+import { NUT_MARKUP } from './nuts';
+import { PLATE_DISH_MARKUP } from './plateDishes';
+import { ROOT_VEGETABLE_MARKUP } from './rootVegetables';
+import { SEAFOOD_MARKUP } from './seafood';
+import { VEGETABLE_MARKUP } from './vegetables';
 
 /** Content can name an id that is newer than this app version, so any lookup may miss. */
 type MarkupById = Readonly<Record<string, string>>;
 
-export const FOOD_DRAWINGS: MarkupById = { puree_bowl: drawShape(PUREE_BOWL, [0, 1, 0, 0.66]) };
-export const CUT_DRAWINGS: MarkupById = {
-  puree: `${TOP_VIEW_PLATE}<circle r="26" fill="shade(tint)"/>`,
+export const FOOD_DRAWINGS: MarkupById = {
+  ...BOTTLE_MARKUP,
+  ...BOWL_FOOD_MARKUP,
+  ...CHEESE_MARKUP,
+  ...FLAVORING_MARKUP,
+  ...FRUIT_MARKUP,
+  ...GRAIN_MARKUP,
+  ...HERB_MARKUP,
+  ...JAR_MARKUP,
+  ...LEAFY_VEGETABLE_MARKUP,
+  ...LEGUME_MARKUP,
+  ...MEAT_MARKUP,
+  ...NUT_MARKUP,
+  ...ROOT_VEGETABLE_MARKUP,
+  ...SEAFOOD_MARKUP,
+  ...VEGETABLE_MARKUP,
 };
-export const DISH_DRAWINGS: MarkupById = { puree_bowl: PUREE_BOWL };
+
+export const CUT_DRAWINGS: MarkupById = CUT_MARKUP;
+
+export const DISH_DRAWINGS: MarkupById = { ...BOWL_DISH_MARKUP, ...PLATE_DISH_MARKUP };
