@@ -5,7 +5,7 @@ import { addCalendarMonths, countDaysBetween, parseIsoDate, type IsoDate } from 
 
 export const MAX_AGE_MONTHS = 36;
 export const SOLIDS_START_MONTHS = 6;
-const EARLIEST_SOLIDS_MONTHS = 4;
+export const EARLIEST_SOLIDS_MONTHS = 4;
 const PRETERM_THRESHOLD_DAYS = 21;
 const CORRECTION_END_MONTHS = 24;
 

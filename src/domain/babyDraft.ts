@@ -1,5 +1,6 @@
 import { daysInWeek } from 'date-fns/constants';
 import type { AllergenId, Baby } from '@/lib/types';
+import { getChangedFields, removeDuplicates } from '@/utils/collections';
 import { MAX_AGE_MONTHS } from './age';
 import { addCalendarMonths, countDaysBetween, isIsoDate, type IsoDate } from './dates';
 import { collectFieldErrors, type FieldErrors } from './validation';
@@ -38,6 +39,31 @@ export function validateBabyDraft(
 
 export function getRemovedAllergenIds(savedBaby: Baby, draft: BabyDraft): AllergenId[] {
   return savedBaby.knownAllergenIds.filter((id) => !draft.knownAllergenIds.includes(id));
+}
+
+export function buildBaby(id: string, draft: BabyDraft, now: Date): Baby {
+  const createdAt = now.toISOString();
+  return { ...draft, id, name: draft.name.trim(), createdAt, updatedAt: createdAt, deleted: false };
+}
+
+/**
+ * Applies only what the form changed from `originalBaby`, so an allergy that was pulled while the
+ * form was open survives.
+ */
+export function applyBabyEdit(
+  storedBaby: Baby,
+  originalBaby: Baby,
+  draft: BabyDraft,
+  now: Date,
+): Baby {
+  const removedAllergenIds = getRemovedAllergenIds(originalBaby, draft);
+  const allergenIds = removeDuplicates([...storedBaby.knownAllergenIds, ...draft.knownAllergenIds]);
+  return {
+    ...storedBaby,
+    ...getChangedFields<BabyDraft>(originalBaby, { ...draft, name: draft.name.trim() }),
+    knownAllergenIds: allergenIds.filter((id) => !removedAllergenIds.includes(id)),
+    updatedAt: now.toISOString(),
+  };
 }
 
 function validateName(name: string): string | undefined {

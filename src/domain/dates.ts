@@ -59,3 +59,18 @@ export function toWallClock(instant: string, utcOffsetMinutes: number): Date {
 export function getLogDate({ eatenAt, utcOffsetMinutes }: LogTime): IsoDate {
   return toWallClock(eatenAt, utcOffsetMinutes).toISOString().slice(0, 10);
 }
+
+/** Returns the days since 1970-01-01: the rotation offset of choices that change daily. */
+export function getEpochDay(date: IsoDate): number {
+  return countDaysBetween('1970-01-01', date);
+}
+
+/** Returns the latest of ISO dates, or of ISO instants in UTC, or null for an empty list. */
+export function getLatest(isoValues: string[]): string | null {
+  return [...isoValues].sort().pop() ?? null;
+}
+
+/** Returns the first of the `dayCount` calendar days that end with `endDate`. */
+export function getPeriodStart(endDate: IsoDate, dayCount: number): IsoDate {
+  return addCalendarDays(endDate, 1 - dayCount);
+}

@@ -28,9 +28,19 @@ export const householdRecordsMigration = `
     amount TEXT AS (data ->> 'amount') STORED,
     liking TEXT AS (data ->> 'liking') STORED,
     reaction TEXT AS (data ->> 'reaction') STORED,
+    has_reaction INTEGER AS (reaction <> 'none' OR json_array_length(data, '$.symptoms') > 0) STORED,
     deleted INTEGER AS (data ->> 'deleted') STORED,
     data TEXT NOT NULL
   );
+
+  CREATE INDEX food_logs_by_food
+    ON food_logs (baby_id, food_id, eaten_at, liking, local_date, amount, reaction)
+    WHERE NOT deleted;
+  CREATE INDEX food_logs_by_date ON food_logs (baby_id, local_date) WHERE NOT deleted;
+  CREATE INDEX food_logs_by_meal ON food_logs (meal_id, baby_id) WHERE NOT deleted;
+  CREATE INDEX food_logs_with_reaction
+    ON food_logs (baby_id, eaten_at)
+    WHERE NOT deleted AND has_reaction;
 
   CREATE TABLE food_states (
     record_key TEXT PRIMARY KEY NOT NULL,

@@ -1,0 +1,118 @@
+import { selectJson, type Queryable, type SqlValue } from '@/db/database';
+import type { IsoDate } from '@/domain/dates';
+import type { FoodTally } from '@/domain/feedingHistory';
+import type { FoodLog } from '@/lib/types';
+
+type TallyRow = Omit<FoodTally, 'latestLog'> & FoodTally['latestLog'];
+
+/** Returns one aggregate per logged food, most recently offered first. */
+export async function selectFoodTallies(database: Queryable, babyId: string): Promise<FoodTally[]> {
+  // With a single max(), SQLite takes the bare columns `local_date` and `liking` from that row.
+  const rows = await database.getAllAsync<TallyRow>(
+    `SELECT
+       food_id AS foodId,
+       count(*) AS offerCount,
+       sum(amount <> 'none') AS eatenCount,
+       max(eaten_at) AS eatenAt,
+       local_date AS date,
+       liking,
+       (SELECT eaten_at
+        FROM food_logs
+        WHERE baby_id = logs.baby_id AND food_id = logs.food_id AND NOT deleted
+          AND amount <> 'none' AND reaction = 'none'
+        ORDER BY eaten_at DESC
+        LIMIT 1) AS lastToleratedAt
+     FROM food_logs AS logs
+     WHERE baby_id = ? AND NOT deleted
+     GROUP BY food_id
+     ORDER BY eatenAt DESC, food_id`,
+    [babyId],
+  );
+  return rows.map(({ eatenAt, date, liking, ...counts }) => ({
+    ...counts,
+    latestLog: { eatenAt, date, liking },
+  }));
+}
+
+export function selectBabyLogs(database: Queryable, babyId: string): Promise<FoodLog[]> {
+  return selectLogs(database, 'baby_id = ?', [babyId]);
+}
+
+/** Both dates are inclusive, and refer to the date at the location of each log. */
+export function selectLogsBetween(
+  database: Queryable,
+  babyId: string,
+  startDate: IsoDate,
+  endDate: IsoDate,
+): Promise<FoodLog[]> {
+  return selectLogs(database, 'baby_id = ? AND local_date BETWEEN ? AND ?', [
+    babyId,
+    startDate,
+    endDate,
+  ]);
+}
+
+/** Includes logs dated after the device's date, as they are after westward travel. */
+export function selectLogsSince(
+  database: Queryable,
+  babyId: string,
+  startDate: IsoDate,
+): Promise<FoodLog[]> {
+  return selectLogs(database, 'baby_id = ? AND local_date >= ?', [babyId, startDate]);
+}
+
+export function selectLogsOfFoods(
+  database: Queryable,
+  babyId: string,
+  foodIds: string[],
+): Promise<FoodLog[]> {
+  const condition = 'baby_id = ? AND food_id IN (SELECT value FROM json_each(?))';
+  return selectLogs(database, condition, [babyId, JSON.stringify(foodIds)]);
+}
+
+/** Returns the logs of every baby that shared the meal. */
+export function selectMealLogs(database: Queryable, mealId: string): Promise<FoodLog[]> {
+  return selectLogs(database, 'meal_id = ?', [mealId]);
+}
+
+export function selectReactionLogs(database: Queryable, babyId: string): Promise<FoodLog[]> {
+  return selectLogs(database, 'baby_id = ? AND has_reaction', [babyId]);
+}
+
+/** Returns all of the baby's logs in the meals that have a reaction. */
+export function selectReactionMealLogs(database: Queryable, babyId: string): Promise<FoodLog[]> {
+  const condition = `(meal_id, baby_id) IN (
+    SELECT meal_id, baby_id
+    FROM food_logs
+    WHERE baby_id = ? AND NOT deleted AND has_reaction
+  )`;
+  return selectLogs(database, condition, [babyId]);
+}
+
+/** Also returns deleted logs, so that their deletion can be undone. */
+export function selectLogsById(database: Queryable, logIds: string[]): Promise<FoodLog[]> {
+  return selectJson(
+    database,
+    `SELECT data
+     FROM food_logs
+     WHERE record_key IN (SELECT value FROM json_each(?))
+     ORDER BY food_id`,
+    [JSON.stringify(logIds)],
+  );
+}
+
+/** Returns the logs that meet the SQL `condition` and are not deleted, newest first. */
+function selectLogs(
+  database: Queryable,
+  condition: string,
+  parameters: SqlValue[],
+): Promise<FoodLog[]> {
+  return selectJson(
+    database,
+    `SELECT data
+     FROM food_logs
+     WHERE NOT deleted AND ${condition}
+     ORDER BY eaten_at DESC, meal_id, food_id`,
+    parameters,
+  );
+}

@@ -1,0 +1,98 @@
+import type { Allergen, AllergenId } from '@/lib/types';
+import { sortByKeys } from '@/utils/collections';
+import { hasPeanutRisk, type Exposure } from './allergenActions';
+import type { AllergenStatus } from './allergenState';
+import { fitsDiet, isSelectableFood, sortFoodsByName, type FoodSummary } from './catalog';
+import { countDaysBetween, type IsoDate } from './dates';
+import { isFoodEaten } from './feedingHistory';
+import { getAllergenStatus, type FeedingProfile } from './feedingProfile';
+import { getFoodStatus, type FoodStatus } from './foodStatus';
+
+const REOFFER_INTERVAL_DAYS = 7;
+const MULTI_SPECIES_ALLERGEN_IDS: AllergenId[] = ['treenut', 'fish', 'shellfish'];
+
+export type TimelineEntry = AllergenStatus & {
+  allergen: Allergen;
+  daysSinceOffered: number | null;
+  /** Null unless the allergen is in progress. */
+  exposure: Exposure | null;
+  isReofferDue: boolean;
+  isBelowMinAge: boolean;
+  isOutsideDiet: boolean;
+  /** Peanut that is not started, for a baby who should see the doctor first. */
+  isHighRisk: boolean;
+};
+
+/** The foods of an allergen whose species are separate exposures: almond does not clear cashew. */
+export type SpeciesProgress = { eatenFoods: FoodSummary[]; uneatenFoods: FoodSummary[] };
+
+export function buildTimelineEntry(
+  profile: FeedingProfile,
+  allergen: Allergen,
+  exposure: Exposure | null,
+): TimelineEntry {
+  const status = getAllergenStatus(profile, allergen.id);
+  return {
+    ...status,
+    allergen,
+    daysSinceOffered: countDaysSinceOffered(status, profile.today),
+    exposure: status.state === 'in_progress' ? exposure : null,
+    isReofferDue: isReofferDue(status, profile.today),
+    isBelowMinAge: allergen.minAgeMonths > profile.age.feedingMonths,
+    isOutsideDiet: !fitsDiet(allergen, profile.baby.diet),
+    isHighRisk: status.state === 'not_started' && hasPeanutRisk(profile, allergen.id),
+  };
+}
+
+/** `currentExposure` belongs to the allergen in progress, if there is one. */
+export function buildTimeline(
+  profile: FeedingProfile,
+  allergens: Allergen[],
+  currentExposure: Exposure | null,
+): TimelineEntry[] {
+  return sortByKeys(allergens, (allergen) => [allergen.order]).map((allergen) =>
+    buildTimelineEntry(profile, allergen, currentExposure),
+  );
+}
+
+/** Returns the allergen in progress, else the first not started that fits the age and the diet. */
+export function findNextStep(timeline: TimelineEntry[]): TimelineEntry | null {
+  const current = timeline.find((entry) => entry.state === 'in_progress');
+  const firstEligible = timeline.find(
+    (entry) => entry.state === 'not_started' && !entry.isBelowMinAge && !entry.isOutsideDiet,
+  );
+  return current ?? firstEligible ?? null;
+}
+
+export function isReofferDue(status: AllergenStatus, today: IsoDate): boolean {
+  if (status.state !== 'introduced') return false;
+  const dayCount = countDaysSinceOffered(status, today);
+  return dayCount === null || dayCount >= REOFFER_INTERVAL_DAYS;
+}
+
+/** Returns the foods that contain the allergen, by name. An archived food needs a log. */
+export function listAllergenFoods(profile: FeedingProfile, allergenId: AllergenId): FoodStatus[] {
+  const foods = [...profile.catalog.values()]
+    .filter((food) => food.allergenIds.includes(allergenId))
+    .filter((food) => isSelectableFood(food) || profile.tallies.has(food.id));
+  return sortFoodsByName(foods).map((food) => getFoodStatus(profile, food));
+}
+
+export function getSpeciesProgress(
+  profile: FeedingProfile,
+  allergenId: AllergenId,
+): SpeciesProgress | null {
+  if (!MULTI_SPECIES_ALLERGEN_IDS.includes(allergenId)) return null;
+  const foods = listAllergenFoods(profile, allergenId).map((status) => status.food);
+  return {
+    eatenFoods: foods.filter((food) => isFoodEaten(profile, food.id)),
+    uneatenFoods: foods.filter(
+      (food) => !isFoodEaten(profile, food.id) && food.minAgeMonths <= profile.age.feedingMonths,
+    ),
+  };
+}
+
+function countDaysSinceOffered({ lastOfferedDate }: AllergenStatus, today: IsoDate): number | null {
+  // After westward travel, a log's date can be later than the device's.
+  return lastOfferedDate === null ? null : Math.max(0, countDaysBetween(lastOfferedDate, today));
+}

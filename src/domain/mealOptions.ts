@@ -1,0 +1,84 @@
+import type { Baby } from '@/lib/types';
+import { removeDuplicates } from '@/utils/collections';
+import {
+  buildSearchIndex,
+  findExactMatch,
+  normalizeText,
+  searchItems,
+  type SearchIndex,
+} from '@/utils/search';
+import { EARLIEST_SOLIDS_MONTHS } from './age';
+import {
+  getFood,
+  getFoodSearchTerms,
+  isSelectableFood,
+  sortFoodsByName,
+  type Catalog,
+  type FoodSummary,
+} from './catalog';
+import type { FeedingProfile } from './feedingProfile';
+import type { MealDraft } from './mealDraft';
+import { getFoodWarnings, hasExclusion, type FeedingWarning } from './warnings';
+
+const SHORTCUT_FOOD_COUNT = 12;
+
+/** What the Log sheet offers. It holds all that a keystroke or a tap needs, so neither waits. */
+export type MealOptions = {
+  catalog: Catalog;
+  foodIndex: SearchIndex<FoodSummary>;
+  /** Recently offered foods, followed by common first foods while the history is short. */
+  shortcutFoods: FoodSummary[];
+  /** One for each baby of the household. */
+  profiles: FeedingProfile[];
+};
+
+export type FoodSearchResults = {
+  foods: FoodSummary[];
+  /** The name for the "Add" row, or null when the query is blank or names a known food. */
+  newFoodName: string | null;
+};
+
+export type MealWarning = { baby: Baby; food: FoodSummary; warnings: FeedingWarning[] };
+
+export function buildMealOptions(
+  activeProfile: FeedingProfile,
+  profiles: FeedingProfile[],
+): MealOptions {
+  const { catalog } = activeProfile;
+  const foods = sortFoodsByName([...catalog.values()].filter(isSelectableFood));
+  return {
+    catalog,
+    foodIndex: buildSearchIndex(foods, getFoodSearchTerms),
+    shortcutFoods: listShortcutFoods(activeProfile, foods),
+    profiles,
+  };
+}
+
+export function searchFoods({ foodIndex }: MealOptions, query: string): FoodSearchResults {
+  const isNewName = normalizeText(query) !== '' && !findExactMatch(foodIndex, query);
+  return { foods: searchItems(foodIndex, query), newFoodName: isNewName ? query.trim() : null };
+}
+
+/** Warnings never block saving, because an accident must be recorded. */
+export function getMealWarnings(
+  { catalog, profiles }: MealOptions,
+  { babyIds, foodIds }: Pick<MealDraft, 'babyIds' | 'foodIds'>,
+): MealWarning[] {
+  const foods = foodIds.map((foodId) => getFood(catalog, foodId));
+  return profiles
+    .filter(({ baby }) => babyIds.includes(baby.id))
+    .flatMap((profile) =>
+      foods.map((food) => ({ baby: profile.baby, food, warnings: getFoodWarnings(profile, food) })),
+    )
+    .filter(({ warnings }) => warnings.length > 0);
+}
+
+function listShortcutFoods(profile: FeedingProfile, foods: FoodSummary[]): FoodSummary[] {
+  const recentFoods = [...profile.tallies.keys()].map((foodId) => getFood(profile.catalog, foodId));
+  const firstFoods = foods.filter(
+    (food) => food.status === 'published' && food.minAgeMonths === EARLIEST_SOLIDS_MONTHS,
+  );
+  return removeDuplicates([...recentFoods, ...firstFoods])
+    .filter((food) => isSelectableFood(food) && !hasExclusion(getFoodWarnings(profile, food)))
+    .slice(0, SHORTCUT_FOOD_COUNT);
+}

@@ -1,0 +1,34 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { subDays } from 'date-fns/subDays';
+import { getUtcOffsetMinutes } from './dates';
+import type { MealDraft } from './mealDraft';
+
+/** Returns the value for the time control: its local fields hold the meal's wall clock. */
+export function getPickerTime({ time }: MealDraft, now: Date): Date {
+  if (time === null) return now;
+  const eatenAt = new Date(time.eatenAt);
+  return addMinutes(eatenAt, time.utcOffsetMinutes - getUtcOffsetMinutes(eatenAt));
+}
+
+/** A meal that was logged in another time zone stays in that zone. */
+export function selectPickerTime(draft: MealDraft, pickerTime: Date): MealDraft {
+  const deviceOffset = getUtcOffsetMinutes(pickerTime);
+  const utcOffsetMinutes = getForeignOffset(draft) ?? deviceOffset;
+  const eatenAt = addMinutes(pickerTime, deviceOffset - utcOffsetMinutes).toISOString();
+  return { ...draft, time: { eatenAt, utcOffsetMinutes } };
+}
+
+/** Moves the meal to yesterday and keeps its time of day. */
+export function selectYesterday(draft: MealDraft, now: Date): MealDraft {
+  const pickerTime = getPickerTime(draft, now);
+  const dayCount = differenceInCalendarDays(pickerTime, now) + 1;
+  return selectPickerTime(draft, subDays(pickerTime, dayCount));
+}
+
+/** Returns the draft's UTC offset if it differs from the device's offset at that instant. */
+function getForeignOffset({ time }: MealDraft): number | null {
+  if (time === null) return null;
+  const deviceOffset = getUtcOffsetMinutes(new Date(time.eatenAt));
+  return time.utcOffsetMinutes === deviceOffset ? null : time.utcOffsetMinutes;
+}

@@ -1,0 +1,61 @@
+import type { FoodLog, Member, Reaction } from '@/lib/types';
+import { groupBy, type NonEmptyArray } from '@/utils/collections';
+import { getFood, type Catalog, type FoodSummary } from './catalog';
+import { getLogDate, type IsoDate, type LogTime } from './dates';
+import { getWorstReaction } from './reactions';
+
+/** A log with the records that it refers to. */
+export type LogEntry = {
+  log: FoodLog;
+  food: FoodSummary;
+  /** Null in a household of one, and for a former member. */
+  author: Member | null;
+};
+
+/** One baby's logs that share a `mealId` and a time. */
+export type Meal = LogTime & {
+  /** Unique within a list of meals. */
+  key: string;
+  mealId: string;
+  babyId: string;
+  date: IsoDate;
+  entries: NonEmptyArray<LogEntry>;
+  logIds: string[];
+  worstReaction: Reaction;
+  author: Member | null;
+};
+
+export function buildLogEntries(logs: FoodLog[], catalog: Catalog, members: Member[]): LogEntry[] {
+  const authors = members.length > 1 ? members : [];
+  return logs.map((log) => ({
+    log,
+    food: getFood(catalog, log.foodId),
+    author: authors.find((member) => member.userId === log.createdByUserId) ?? null,
+  }));
+}
+
+/** Keeps the order of `entries`. A log whose time was edited alone becomes a meal of its own. */
+export function groupIntoMeals(entries: LogEntry[]): Meal[] {
+  const groups = groupBy(entries, ({ log }) => getMealKey(log));
+  return [...groups.values()].map(buildMeal);
+}
+
+export function getMealKey({ babyId, mealId, eatenAt }: FoodLog): string {
+  return `${babyId} ${mealId} ${eatenAt}`;
+}
+
+export function buildMeal(entries: NonEmptyArray<LogEntry>): Meal {
+  const [{ log, author }] = entries;
+  return {
+    key: log.id,
+    mealId: log.mealId,
+    babyId: log.babyId,
+    eatenAt: log.eatenAt,
+    utcOffsetMinutes: log.utcOffsetMinutes,
+    date: getLogDate(log),
+    entries,
+    logIds: entries.map((entry) => entry.log.id),
+    worstReaction: getWorstReaction(entries.map((entry) => entry.log.reaction)),
+    author,
+  };
+}

@@ -1,0 +1,67 @@
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import type { FoodLog } from '@/lib/types';
+import { validateNote } from './mealDraft';
+import type { Meal } from './meals';
+import { combineReactions, hasReaction, type ReactionValues } from './reactions';
+import { collectFieldErrors, type FieldErrors } from './validation';
+
+/** The values of the "Report a reaction" form, for one meal of one baby. */
+export type ReactionReport = ReactionValues & {
+  /** The logs of the selected foods. */
+  logIds: string[];
+  onsetAt: Date;
+  note: string;
+};
+
+export function createReactionReport(meal: Meal, now: Date): ReactionReport {
+  return { logIds: meal.logIds, reaction: 'mild', symptoms: [], onsetAt: now, note: '' };
+}
+
+/** `logs` are the stored logs of `report.logIds`. */
+export function validateReactionReport(
+  report: ReactionReport,
+  logs: FoodLog[],
+  now: Date,
+): FieldErrors<ReactionReport> {
+  return collectFieldErrors<ReactionReport>({
+    logIds: logs.length > 0 ? undefined : 'Choose at least one food.',
+    reaction: hasReaction(report)
+      ? undefined
+      : 'Choose what you noticed, or how strong the reaction was.',
+    onsetAt: validateOnset(report.onsetAt, logs, now),
+    note: logs.map((log) => validateNote(appendNote(log, report))).find(Boolean),
+  });
+}
+
+/**
+ * Adds to what the log records: it never lowers a severity or drops a symptom. It also restores a
+ * log that another device deleted while the form was open.
+ */
+export function applyReactionReport(log: FoodLog, report: ReactionReport, now: Date): FoodLog {
+  // The time control has no seconds, so an onset in the meal's minute can precede `eatenAt`.
+  const onsetAt = max([report.onsetAt, log.eatenAt]);
+  return {
+    ...log,
+    ...combineReactions(log, report),
+    reactionOnsetAt: min([onsetAt, log.reactionOnsetAt ?? onsetAt]).toISOString(),
+    note: appendNote(log, report) || null,
+    updatedAt: now.toISOString(),
+    deleted: false,
+  };
+}
+
+function appendNote(log: FoodLog, report: ReactionReport): string {
+  const savedNote = log.note ?? '';
+  const newNote = report.note.trim();
+  return savedNote.endsWith(newNote) ? savedNote : `${savedNote}\n${newNote}`.trim();
+}
+
+function validateOnset(onsetAt: Date, logs: FoodLog[], now: Date): string | undefined {
+  if (onsetAt > now) return 'The start time can’t be in the future.';
+  if (logs.some((log) => onsetAt < startOfMinute(log.eatenAt))) {
+    return 'The start time can’t be before the meal.';
+  }
+  return undefined;
+}

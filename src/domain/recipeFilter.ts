@@ -1,0 +1,80 @@
+import type { AllergenId, Audience, Diet, Stage, Texture } from '@/lib/types';
+import { buildSearchIndex, searchItems, type SearchIndex } from '@/utils/search';
+import { isAllergenExcluded } from './allergenState';
+import { fitsDiet, getFoodSearchTerms, type FoodSummary } from './catalog';
+import { isFoodAvoided, isFoodPaused, listRecordedFoods } from './feedingHistory';
+import type { FeedingProfile } from './feedingProfile';
+import type { RecipeListing } from './recipeListing';
+
+export const PREP_MINUTES_OPTIONS = [15, 30, 60];
+
+/** Null, or an empty list, places no restriction. */
+export type RecipeFilter = {
+  /** A recipe's stage is a minimum, so this also matches the earlier stages. */
+  stage: Stage | null;
+  texture: Texture | null;
+  audience: Audience | null;
+  maxPrepMinutes: number | null;
+  diet: Diet | null;
+  excludedAllergenIds: AllergenId[];
+  excludedFoods: FoodSummary[];
+};
+
+export const EMPTY_RECIPE_FILTER: RecipeFilter = {
+  stage: null,
+  texture: null,
+  audience: null,
+  maxPrepMinutes: null,
+  diet: null,
+  excludedAllergenIds: [],
+  excludedFoods: [],
+};
+
+export function getDefaultRecipeFilter(profile: FeedingProfile): RecipeFilter {
+  const { diet } = profile.baby;
+  return {
+    ...EMPTY_RECIPE_FILTER,
+    stage: profile.age.stage,
+    diet: diet === 'omnivore' ? null : diet,
+    excludedAllergenIds: profile.allergenStatuses
+      .filter(isAllergenExcluded)
+      .map((status) => status.allergenId),
+    excludedFoods: listRecordedFoods(profile).filter(
+      ({ id }) => isFoodAvoided(profile, id) || isFoodPaused(profile, id),
+    ),
+  };
+}
+
+/** Indexes the title and the ingredients' foods, which a locked recipe also has. */
+export function buildRecipeIndex(listings: RecipeListing[]): SearchIndex<RecipeListing> {
+  return buildSearchIndex(listings, ({ recipe, foods }) => [
+    recipe.title,
+    ...foods.flatMap(getFoodSearchTerms),
+  ]);
+}
+
+export function filterRecipes(
+  index: SearchIndex<RecipeListing>,
+  filter: RecipeFilter,
+  query: string,
+): RecipeListing[] {
+  return searchItems(index, query).filter((listing) => matchesFilter(listing, filter));
+}
+
+/** Favorites ignore the filter: one with an excluded allergen stays, with its warning. */
+export function filterFavorites(index: SearchIndex<RecipeListing>, query: string): RecipeListing[] {
+  return searchItems(index, query).filter((listing) => listing.isFavorite);
+}
+
+function matchesFilter({ recipe, allergenIds }: RecipeListing, filter: RecipeFilter): boolean {
+  const { stage, texture, audience, maxPrepMinutes, diet } = filter;
+  return (
+    (stage === null || recipe.stage <= stage) &&
+    (texture === null || recipe.textures.includes(texture)) &&
+    (audience === null || recipe.audience === audience) &&
+    (maxPrepMinutes === null || recipe.prepMinutes <= maxPrepMinutes) &&
+    (diet === null || fitsDiet(recipe, diet)) &&
+    !filter.excludedAllergenIds.some((allergenId) => allergenIds.includes(allergenId)) &&
+    !filter.excludedFoods.some((food) => recipe.foodIds.includes(food.id))
+  );
+}

@@ -1,0 +1,121 @@
+import type { AllergenId, Baby, FoodLog, Texture } from '@/lib/types';
+import { groupBy, sortByKeys } from '@/utils/collections';
+import type { BabyAge } from './age';
+import type { AllergenStatus } from './allergenState';
+import { sortFoodsByName, type FoodSummary } from './catalog';
+import type { IsoDate } from './dates';
+import { isFoodEaten, listRecordedFoods } from './feedingHistory';
+import { getAllergenStatus, type FeedingProfile } from './feedingProfile';
+import { getFoodStatus, type FoodStatus } from './foodStatus';
+import type { ReactionEvent } from './reactionHistory';
+import {
+  getAllergenRestriction,
+  getFoodRestriction,
+  getFoodWarnings,
+  type Restriction,
+} from './warnings';
+
+type ReportHeader = { baby: Baby; age: BabyAge; date: IsoDate };
+
+export type RestrictedFood = { food: FoodSummary; reason: Restriction };
+
+export type AllergenRecord = AllergenStatus & {
+  /** The logs of its foods with an amount other than none. */
+  exposureCount: number;
+  eatenFoods: FoodSummary[];
+};
+
+export type DoctorReport = ReportHeader & {
+  /** Newest first. */
+  reactions: ReactionEvent[];
+  allergens: AllergenRecord[];
+  restrictedFoods: RestrictedFood[];
+  /** By name. */
+  triedFoods: FoodStatus[];
+};
+
+export type DaycareSheet = ReportHeader & {
+  restrictedAllergens: { allergenId: AllergenId; reason: Restriction }[];
+  restrictedFoods: RestrictedFood[];
+  /** Not started or in progress: first exposures belong at home. */
+  unintroducedAllergenIds: AllergenId[];
+  /** Foods already eaten that have no warning and whose allergens are all introduced. */
+  eatenFoods: FoodSummary[];
+  /** The textures eaten recently, most frequent first. */
+  textures: Texture[];
+};
+
+export function buildDoctorReport(
+  profile: FeedingProfile,
+  reactions: ReactionEvent[],
+): DoctorReport {
+  const foods = sortFoodsByName(listRecordedFoods(profile));
+  return {
+    ...buildHeader(profile),
+    reactions,
+    allergens: profile.allergenStatuses.map((status) =>
+      buildAllergenRecord(profile, status, foods),
+    ),
+    restrictedFoods: listRestrictedFoods(profile, foods),
+    triedFoods: foods
+      .map((food) => getFoodStatus(profile, food))
+      .filter((status) => status.isTried),
+  };
+}
+
+export function buildDaycareSheet(profile: FeedingProfile, recentLogs: FoodLog[]): DaycareSheet {
+  const foods = sortFoodsByName(listRecordedFoods(profile));
+  return {
+    ...buildHeader(profile),
+    restrictedAllergens: profile.allergenStatuses.flatMap((status) => {
+      const reason = getAllergenRestriction(status);
+      return reason ? [{ allergenId: status.allergenId, reason }] : [];
+    }),
+    restrictedFoods: listRestrictedFoods(profile, foods),
+    unintroducedAllergenIds: profile.allergenStatuses
+      .filter((status) => status.state !== 'introduced' && !getAllergenRestriction(status))
+      .map((status) => status.allergenId),
+    eatenFoods: foods.filter((food) => isEstablishedFood(profile, food)),
+    textures: rankTextures(recentLogs),
+  };
+}
+
+function buildHeader({ baby, age, today }: FeedingProfile): ReportHeader {
+  return { baby, age, date: today };
+}
+
+function buildAllergenRecord(
+  profile: FeedingProfile,
+  status: AllergenStatus,
+  foods: FoodSummary[],
+): AllergenRecord {
+  const eatenFoods = foods.filter(
+    (food) => food.allergenIds.includes(status.allergenId) && isFoodEaten(profile, food.id),
+  );
+  const exposureCount = eatenFoods.reduce(
+    (total, food) => total + (profile.tallies.get(food.id)?.eatenCount ?? 0),
+    0,
+  );
+  return { ...status, exposureCount, eatenFoods };
+}
+
+function listRestrictedFoods(profile: FeedingProfile, foods: FoodSummary[]): RestrictedFood[] {
+  return foods.flatMap((food) => {
+    const reason = getFoodRestriction(profile, food.id);
+    return reason ? [{ food, reason }] : [];
+  });
+}
+
+function isEstablishedFood(profile: FeedingProfile, food: FoodSummary): boolean {
+  return (
+    isFoodEaten(profile, food.id) &&
+    getFoodWarnings(profile, food).length === 0 &&
+    food.allergenIds.every((id) => getAllergenStatus(profile, id).state === 'introduced')
+  );
+}
+
+function rankTextures(logs: FoodLog[]): Texture[] {
+  const eatenLogs = logs.filter((log) => log.amount !== 'none');
+  const groups = [...groupBy(eatenLogs, (log) => log.form).values()];
+  return sortByKeys(groups, (group) => [-group.length]).map(([log]) => log.form);
+}

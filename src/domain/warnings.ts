@@ -1,0 +1,85 @@
+import type { AllergenId } from '@/lib/types';
+import type { AllergenStatus } from './allergenState';
+import { mayContainAllergen, type FoodSummary } from './catalog';
+import { getFoodReactionLogs, isFoodAvoided, isFoodPaused } from './feedingHistory';
+import type { FeedingProfile } from './feedingProfile';
+import { hasUnresolvedMildReaction } from './reactions';
+
+/** `doctor_check` follows a mild reaction. */
+export type Restriction = 'avoided' | 'paused' | 'doctor_check';
+
+/** A reason for caution about serving a food or a recipe to one baby. */
+export type FeedingWarning =
+  | { type: 'allergen'; reason: Restriction; allergenId: AllergenId }
+  | { type: 'food'; reason: Restriction | 'unknown_allergens'; food: FoodSummary }
+  | { type: 'age'; reason: 'too_early'; minAgeMonths: number; minAgeReason: string | null };
+
+/** A single food, or a recipe with its ingredients. */
+type Dish = {
+  foods: FoodSummary[];
+  allergenIds: AllergenId[];
+  minAgeMonths: number;
+  minAgeReason: string | null;
+};
+
+const REASON_RANKS: Record<FeedingWarning['reason'], number> = {
+  avoided: 0,
+  paused: 1,
+  too_early: 2,
+  doctor_check: 3,
+  unknown_allergens: 4,
+};
+
+/** Returns the warnings, most serious first. Only a dish with none may be recommended. */
+export function getDishWarnings(profile: FeedingProfile, dish: Dish): FeedingWarning[] {
+  const warnings: FeedingWarning[] = [];
+  for (const status of profile.allergenStatuses) {
+    const reason = getAllergenRestriction(status);
+    if (reason && mayDishContainAllergen(dish, status.allergenId)) {
+      warnings.push({ type: 'allergen', reason, allergenId: status.allergenId });
+    }
+  }
+  for (const food of dish.foods) {
+    const reason = getFoodRestriction(profile, food.id);
+    if (reason) warnings.push({ type: 'food', reason, food });
+    if (food.status === 'unknown') {
+      warnings.push({ type: 'food', reason: 'unknown_allergens', food });
+    }
+  }
+  const { minAgeMonths, minAgeReason } = dish;
+  if (minAgeMonths > profile.age.feedingMonths) {
+    warnings.push({ type: 'age', reason: 'too_early', minAgeMonths, minAgeReason });
+  }
+  return warnings.sort((first, second) => REASON_RANKS[first.reason] - REASON_RANKS[second.reason]);
+}
+
+export function getFoodWarnings(profile: FeedingProfile, food: FoodSummary): FeedingWarning[] {
+  const { allergenIds, minAgeMonths, minAgeReason } = food;
+  return getDishWarnings(profile, { foods: [food], allergenIds, minAgeMonths, minAgeReason });
+}
+
+/** Reports whether the dish is avoided or paused, itself or through an allergen. */
+export function hasExclusion(warnings: FeedingWarning[]): boolean {
+  return warnings.some(({ reason }) => reason === 'avoided' || reason === 'paused');
+}
+
+function mayDishContainAllergen(dish: Dish, allergenId: AllergenId): boolean {
+  return (
+    dish.allergenIds.includes(allergenId) ||
+    dish.foods.some((food) => mayContainAllergen(food, allergenId))
+  );
+}
+
+export function getAllergenRestriction(status: AllergenStatus): Restriction | null {
+  if (status.state === 'avoid') return 'avoided';
+  if (status.state === 'paused') return 'paused';
+  return status.needsDoctorCheck ? 'doctor_check' : null;
+}
+
+export function getFoodRestriction(profile: FeedingProfile, foodId: string): Restriction | null {
+  if (isFoodAvoided(profile, foodId)) return 'avoided';
+  if (isFoodPaused(profile, foodId)) return 'paused';
+  const lastToleratedAt = profile.tallies.get(foodId)?.lastToleratedAt ?? null;
+  const reactionLogs = getFoodReactionLogs(profile, foodId);
+  return hasUnresolvedMildReaction(reactionLogs, lastToleratedAt) ? 'doctor_check' : null;
+}

@@ -1,0 +1,73 @@
+import { selectProgress } from '@/db/recordQueries';
+import {
+  checkAllergenAction,
+  type AllergenAction,
+  type AllergenConfirmation,
+  type AllergenRefusal,
+} from '@/domain/allergenActions';
+import { applyAllergenAction, buildInitialProgress } from '@/domain/allergenProgress';
+import { toIsoDate } from '@/domain/dates';
+import { getAllergenStatus } from '@/domain/feedingProfile';
+import type { ReactionEvent } from '@/domain/reactionHistory';
+import type { AllergenId, FoodLog } from '@/lib/types';
+import { loadExposure } from '@/services/allergenService';
+import { findContentItem } from '@/services/contentService';
+import { loadFeedingProfile } from '@/services/feedingProfileService';
+import { listReactionsOfLogs } from '@/services/reactionService';
+import { updateRecords } from '@/services/recordService';
+import type { Session } from '@/services/session';
+
+export type AllergenActionRequest = {
+  babyId: string;
+  allergenId: AllergenId;
+  action: AllergenAction;
+};
+
+export type AllergenActionResult =
+  { status: 'done' | 'declined' } | { status: 'refused'; refusal: AllergenRefusal };
+
+/** Asks the parent. `reactions` are those behind the pause, which `doctor_consulted` must show. */
+export type ConfirmAllergenAction = (
+  confirmation: AllergenConfirmation,
+  reactions: ReactionEvent[],
+) => Promise<boolean>;
+
+/** Calls `confirmAction` once for each confirmation that the action needs. */
+export async function performAllergenAction(
+  session: Session,
+  request: AllergenActionRequest,
+  confirmAction: ConfirmAllergenAction,
+  now: Date,
+): Promise<AllergenActionResult> {
+  const { babyId, allergenId, action } = request;
+  const allergen = await findContentItem(session, 'allergens', allergenId);
+  if (!allergen)
+    throw new Error(`allergenId must be a downloaded allergen, received ${allergenId}`);
+
+  const profile = await loadFeedingProfile(session, babyId, toIsoDate(now));
+  const exposure = await loadExposure(session, profile, allergenId);
+  const { refusal, confirmations } = checkAllergenAction(profile, allergen, exposure, action);
+  if (refusal) return { status: 'refused', refusal };
+
+  const { pausingLogs } = getAllergenStatus(profile, allergenId);
+  const reactions = await listReactionsOfLogs(session, babyId, pausingLogs);
+  for (const confirmation of confirmations) {
+    if (!(await confirmAction(confirmation, reactions))) return { status: 'declined' };
+  }
+  await saveProgress(session, request, pausingLogs, now);
+  return { status: 'done' };
+}
+
+function saveProgress(
+  session: Session,
+  { babyId, allergenId, action }: AllergenActionRequest,
+  shownLogs: FoodLog[],
+  now: Date,
+): Promise<void> {
+  return updateRecords(session, async (transaction) => {
+    const records = await selectProgress(transaction, babyId);
+    const storedProgress = records.find((record) => record.allergenId === allergenId);
+    const progress = storedProgress ?? buildInitialProgress(babyId, allergenId, now);
+    return { progress: [applyAllergenAction(progress, action, shownLogs, now)] };
+  });
+}

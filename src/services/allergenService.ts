@@ -1,0 +1,117 @@
+import { selectLogsOfFoods } from '@/db/foodLogQueries';
+import {
+  ACTIONS_BY_STATE,
+  checkAllergenAction,
+  getExposure,
+  type AllergenActionCheck,
+  type Exposure,
+} from '@/domain/allergenActions';
+import {
+  buildTimeline,
+  buildTimelineEntry,
+  findNextStep,
+  getSpeciesProgress,
+  listAllergenFoods,
+  type SpeciesProgress,
+  type TimelineEntry,
+} from '@/domain/allergenTimeline';
+import type { IsoDate } from '@/domain/dates';
+import { listRecordedFoods } from '@/domain/feedingHistory';
+import type { FeedingProfile } from '@/domain/feedingProfile';
+import type { FoodStatus } from '@/domain/foodStatus';
+import type { LogEntry } from '@/domain/meals';
+import type { ReactionEvent } from '@/domain/reactionHistory';
+import type { Allergen, AllergenId, FoodLog } from '@/lib/types';
+import { findContentItem, listContent } from '@/services/contentService';
+import { loadFeedingProfile } from '@/services/feedingProfileService';
+import { loadLogEntries } from '@/services/mealService';
+import { listReactionsOfLogs } from '@/services/reactionService';
+import type { Session } from '@/services/session';
+
+export type AllergenTimeline = {
+  entries: TimelineEntry[];
+  introducedCount: number;
+  nextStep: TimelineEntry | null;
+};
+
+export type AllergenStep = TimelineEntry & {
+  /** The buttons for the current state, each with the reason why it would be refused. */
+  actions: AllergenActionCheck[];
+  foods: FoodStatus[];
+  /** Null except for tree nuts, fish and shellfish. */
+  species: SpeciesProgress | null;
+  reactions: ReactionEvent[];
+  /** Newest first. */
+  entries: LogEntry[];
+};
+
+/** Returns null until the allergens have been downloaded once. */
+export async function getAllergenTimeline(
+  session: Session,
+  babyId: string,
+  today: IsoDate,
+): Promise<AllergenTimeline | null> {
+  const allergens = await listContent(session, 'allergens');
+  if (!allergens) return null;
+  return loadTimeline(session, await loadFeedingProfile(session, babyId, today), allergens);
+}
+
+/** Returns null for an id that is not among the downloaded allergens. */
+export async function getAllergenStep(
+  session: Session,
+  babyId: string,
+  allergenId: string,
+  today: IsoDate,
+): Promise<AllergenStep | null> {
+  const allergen = await findContentItem(session, 'allergens', allergenId);
+  if (!allergen) return null;
+
+  const profile = await loadFeedingProfile(session, babyId, today);
+  const logs = await loadAllergenLogs(session, profile, allergen.id);
+  const exposure = getExposure(profile, allergen.id, logs);
+  const entry = buildTimelineEntry(profile, allergen, exposure);
+  return {
+    ...entry,
+    actions: ACTIONS_BY_STATE[entry.state].map((action) =>
+      checkAllergenAction(profile, allergen, exposure, action),
+    ),
+    foods: listAllergenFoods(profile, allergen.id),
+    species: getSpeciesProgress(profile, allergen.id),
+    reactions: await listReactionsOfLogs(session, babyId, entry.reactionLogs),
+    entries: await loadLogEntries(session, logs),
+  };
+}
+
+export async function loadTimeline(
+  session: Session,
+  profile: FeedingProfile,
+  allergens: Allergen[],
+): Promise<AllergenTimeline> {
+  const current = profile.allergenStatuses.find((status) => status.state === 'in_progress');
+  const exposure = current ? await loadExposure(session, profile, current.allergenId) : null;
+  const entries = buildTimeline(profile, allergens, exposure);
+  return {
+    entries,
+    introducedCount: entries.filter((entry) => entry.state === 'introduced').length,
+    nextStep: findNextStep(entries),
+  };
+}
+
+export async function loadExposure(
+  session: Session,
+  profile: FeedingProfile,
+  allergenId: AllergenId,
+): Promise<Exposure> {
+  return getExposure(profile, allergenId, await loadAllergenLogs(session, profile, allergenId));
+}
+
+function loadAllergenLogs(
+  session: Session,
+  profile: FeedingProfile,
+  allergenId: AllergenId,
+): Promise<FoodLog[]> {
+  const foodIds = listRecordedFoods(profile)
+    .filter((food) => food.allergenIds.includes(allergenId))
+    .map((food) => food.id);
+  return selectLogsOfFoods(session.database, profile.baby.id, foodIds);
+}

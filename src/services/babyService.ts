@@ -1,0 +1,71 @@
+import type { Queryable } from '@/db/database';
+import { selectBabies, selectBaby, selectProgress } from '@/db/recordQueries';
+import { resetProgress } from '@/domain/allergenProgress';
+import {
+  applyBabyEdit,
+  buildBaby,
+  getRemovedAllergenIds,
+  validateBabyDraft,
+  type BabyDraft,
+} from '@/domain/babyDraft';
+import { toIsoDate } from '@/domain/dates';
+import { assertValid, ValidationError } from '@/domain/validation';
+import type { Baby } from '@/lib/types';
+import { saveRecords, updateRecords } from '@/services/recordService';
+import type { Session } from '@/services/session';
+
+export function listBabies(session: Session): Promise<Baby[]> {
+  return selectBabies(session.database);
+}
+
+export async function requireBaby(database: Queryable, babyId: string): Promise<Baby> {
+  const baby = await selectBaby(database, babyId);
+  if (!baby) throw new Error(`babyId must name a baby that is not deleted, received ${babyId}`);
+  return baby;
+}
+
+export async function createBaby(session: Session, draft: BabyDraft, now: Date): Promise<Baby> {
+  assertValid(validateBabyDraft(draft, toIsoDate(now)));
+  const baby = buildBaby(session.generateId(), draft, now);
+  await saveRecords(session, { babies: [baby] });
+  return baby;
+}
+
+/**
+ * `originalBaby` is the record that the form opened with. Removing a known allergy resets the
+ * allergen's stored state to not started.
+ */
+export async function updateBaby(
+  session: Session,
+  originalBaby: Baby,
+  draft: BabyDraft,
+  now: Date,
+): Promise<void> {
+  assertValid(validateBabyDraft(draft, toIsoDate(now), originalBaby));
+  const removedAllergenIds = getRemovedAllergenIds(originalBaby, draft);
+  if (removedAllergenIds.length > 0 && session.user.role !== 'owner') {
+    throw new ValidationError({
+      knownAllergenIds: 'Only the household’s owner can remove a known allergy.',
+    });
+  }
+  await updateRecords(session, async (transaction) => {
+    const storedBaby = await requireBaby(transaction, originalBaby.id);
+    const storedProgress = await selectProgress(transaction, originalBaby.id);
+    return {
+      babies: [applyBabyEdit(storedBaby, originalBaby, draft, now)],
+      progress: storedProgress
+        .filter(({ allergenId }) => removedAllergenIds.includes(allergenId))
+        .map((progress) => resetProgress(progress, now)),
+    };
+  });
+}
+
+/** The baby's logs and progress are removed once the server accepts the tombstone. */
+export async function deleteBaby(session: Session, babyId: string, now: Date): Promise<void> {
+  const { role } = session.user;
+  if (role !== 'owner')
+    throw new Error(`user.role must be owner to delete a baby, received ${role}`);
+  await saveRecords(session, {
+    babies: [{ id: babyId, updatedAt: now.toISOString(), deleted: true }],
+  });
+}

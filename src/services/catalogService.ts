@@ -1,0 +1,33 @@
+import { selectCustomFoods } from '@/db/recordQueries';
+import { buildCatalog, type Catalog } from '@/domain/catalog';
+import {
+  buildCustomFood,
+  getCustomFoodId,
+  validateCustomFoodDraft,
+  type CustomFoodDraft,
+} from '@/domain/customFood';
+import { assertValid } from '@/domain/validation';
+import { listContent } from '@/services/contentService';
+import { updateRecords } from '@/services/recordService';
+import type { Session } from '@/services/session';
+
+/** Before the first download it holds custom foods only, and any other logged food is unknown. */
+export async function loadCatalog(session: Session): Promise<Catalog> {
+  const foods = await listContent(session, 'foods');
+  return buildCatalog(foods ?? [], await selectCustomFoods(session.database));
+}
+
+/** Returns the food's id. */
+export async function saveCustomFood(
+  session: Session,
+  draft: CustomFoodDraft,
+  now: Date,
+): Promise<string> {
+  assertValid(validateCustomFoodDraft(draft));
+  const foodId = getCustomFoodId(draft.name);
+  await updateRecords(session, async (transaction) => {
+    const savedFood = (await selectCustomFoods(transaction)).find(({ id }) => id === foodId);
+    return { customFoods: [buildCustomFood(draft, savedFood, now)] };
+  });
+  return foodId;
+}

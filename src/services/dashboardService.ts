@@ -1,0 +1,89 @@
+import type { BabyAge } from '@/domain/age';
+import type { TimelineEntry } from '@/domain/allergenTimeline';
+import { selectDashboardArticles } from '@/domain/articles';
+import { toIsoDate } from '@/domain/dates';
+import type { FeedingProfile } from '@/domain/feedingProfile';
+import { getPauses, type Pauses } from '@/domain/pauses';
+import type { RecipeListing } from '@/domain/recipeListing';
+import { recommendRecipes } from '@/domain/recipeRanking';
+import type { FoodSuggestion } from '@/domain/suggestion';
+import { getDailyTip, type DailyTip } from '@/domain/tips';
+import { countFoodsByTab, listTriedFoods, type TrackerCounts } from '@/domain/tracker';
+import type { Article } from '@/lib/types';
+import { loadTimeline } from '@/services/allergenService';
+import { listContent } from '@/services/contentService';
+import { getSubscription } from '@/services/entitlementService';
+import { loadFeedingProfile } from '@/services/feedingProfileService';
+import { loadRecipeListings } from '@/services/recipeService';
+import type { Session } from '@/services/session';
+import { loadSuggestion } from '@/services/suggestionService';
+
+/** The prompts to offer food. All are empty under 4 months. */
+type FeedingPrompts = {
+  suggestion: FoodSuggestion | null;
+  nextAllergenStep: TimelineEntry | null;
+  /** The allergens that share the re-offer card. */
+  reofferReminders: TimelineEntry[];
+  recipes: RecipeListing[];
+};
+
+export type Dashboard = FeedingPrompts & {
+  age: BabyAge;
+  counts: Omit<TrackerCounts, 'notYet'>;
+  /** While any exist, the Dashboard reminds the parent to talk to the doctor. */
+  pauses: Pauses;
+  dailyTip: DailyTip;
+  articles: Article[];
+  /** True until every type of content has been downloaded once. */
+  isContentMissing: boolean;
+};
+
+const NO_PROMPTS: FeedingPrompts = {
+  suggestion: null,
+  nextAllergenStep: null,
+  reofferReminders: [],
+  recipes: [],
+};
+
+export async function getDashboard(
+  session: Session,
+  babyId: string,
+  now: Date,
+): Promise<Dashboard> {
+  const profile = await loadFeedingProfile(session, babyId, toIsoDate(now));
+  const { baby, age, today } = profile;
+  const { isPremium } = await getSubscription(session, now);
+  const tips = await listContent(session, 'tips');
+  const articles = await listContent(session, 'articles');
+  const prompts = age.phase === 'not_ready' ? NO_PROMPTS : await loadPrompts(session, profile, now);
+  const { tried, liked, toRetry } = countFoodsByTab(listTriedFoods(profile));
+  return {
+    ...(prompts ?? NO_PROMPTS),
+    age,
+    counts: { tried, liked, toRetry },
+    pauses: getPauses(profile),
+    dailyTip: getDailyTip(tips ?? [], baby, today, isPremium),
+    articles: selectDashboardArticles(articles ?? [], age, today, isPremium),
+    isContentMissing: !prompts || !tips || !articles,
+  };
+}
+
+/** Returns null until the content that the prompts depend on has been downloaded. */
+async function loadPrompts(
+  session: Session,
+  profile: FeedingProfile,
+  now: Date,
+): Promise<FeedingPrompts | null> {
+  const foods = await listContent(session, 'foods');
+  const allergens = await listContent(session, 'allergens');
+  const recipes = await listContent(session, 'recipes');
+  if (!foods || !allergens || !recipes) return null;
+
+  const timeline = await loadTimeline(session, profile, allergens);
+  return {
+    suggestion: await loadSuggestion(session, profile, foods),
+    nextAllergenStep: timeline.nextStep,
+    reofferReminders: timeline.entries.filter((entry) => entry.isReofferDue),
+    recipes: recommendRecipes(profile, await loadRecipeListings(session, profile, recipes, now)),
+  };
+}

@@ -1,0 +1,71 @@
+import { selectLogsOfFoods } from '@/db/foodLogQueries';
+import type { BabyAge } from '@/domain/age';
+import type { AllergenStatus } from '@/domain/allergenState';
+import { getFood } from '@/domain/catalog';
+import type { IsoDate } from '@/domain/dates';
+import { getFoodReactionLogs, isFoodAvoided, isFoodPaused } from '@/domain/feedingHistory';
+import { getAllergenStatus } from '@/domain/feedingProfile';
+import { getFoodStatus, type FoodStatus } from '@/domain/foodStatus';
+import type { LogEntry } from '@/domain/meals';
+import type { ReactionEvent } from '@/domain/reactionHistory';
+import { buildTracker, type Tracker } from '@/domain/tracker';
+import type { Food } from '@/lib/types';
+import { findContentItem, listContent } from '@/services/contentService';
+import { loadFeedingProfile } from '@/services/feedingProfileService';
+import { loadLogEntries } from '@/services/mealService';
+import { listReactionsOfLogs } from '@/services/reactionService';
+import type { Session } from '@/services/session';
+
+export type FoodTracker = Tracker & {
+  /** True until the food catalog has been downloaded once. */
+  isContentMissing: boolean;
+};
+
+export type FoodDetail = FoodStatus & {
+  /** Servings and notes. Null for a custom or unknown food. */
+  content: Food | null;
+  age: BabyAge;
+  allergenStatuses: AllergenStatus[];
+  /** The value of the "avoid this food" switch. */
+  isAvoided: boolean;
+  /** Whether a reaction has paused the food itself, until `resumeFood`. */
+  isPaused: boolean;
+  reactions: ReactionEvent[];
+  /** Newest first. */
+  entries: LogEntry[];
+};
+
+export async function getTracker(
+  session: Session,
+  babyId: string,
+  today: IsoDate,
+): Promise<FoodTracker> {
+  const profile = await loadFeedingProfile(session, babyId, today);
+  const foods = await listContent(session, 'foods');
+  return { ...buildTracker(profile), isContentMissing: foods === null };
+}
+
+/** Returns null for an id that is neither in the catalog nor in the baby's records. */
+export async function getFoodDetail(
+  session: Session,
+  babyId: string,
+  foodId: string,
+  today: IsoDate,
+): Promise<FoodDetail | null> {
+  const profile = await loadFeedingProfile(session, babyId, today);
+  const { catalog, tallies, foodStates } = profile;
+  if (!catalog.has(foodId) && !tallies.has(foodId) && !foodStates.has(foodId)) return null;
+
+  const food = getFood(catalog, foodId);
+  const logs = await selectLogsOfFoods(session.database, babyId, [foodId]);
+  return {
+    ...getFoodStatus(profile, food),
+    content: await findContentItem(session, 'foods', foodId),
+    age: profile.age,
+    allergenStatuses: food.allergenIds.map((allergenId) => getAllergenStatus(profile, allergenId)),
+    isAvoided: isFoodAvoided(profile, foodId),
+    isPaused: isFoodPaused(profile, foodId),
+    reactions: await listReactionsOfLogs(session, babyId, getFoodReactionLogs(profile, foodId)),
+    entries: await loadLogEntries(session, logs),
+  };
+}

@@ -1,0 +1,60 @@
+export type NonEmptyArray<Item> = [Item, ...Item[]];
+
+/** Groups and their items keep the input order. Hermes has no Map.groupBy. */
+export function groupBy<Item, Key>(
+  items: Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, NonEmptyArray<Item>> {
+  const groups = new Map<Key, NonEmptyArray<Item>>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function indexBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item> {
+  return new Map(items.map((item) => [getKey(item), item]));
+}
+
+export function removeDuplicates<Item>(items: Item[]): Item[] {
+  return [...new Set(items)];
+}
+
+/** Removes `item` if it is present, and appends it otherwise. */
+export function toggleItem<Item>(items: Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
+
+/** Returns a copy in ascending order of the keys. A later key breaks ties of the earlier ones. */
+export function sortByKeys<Item>(items: Item[], getKeys: (item: Item) => number[]): Item[] {
+  return items
+    .map((item) => ({ item, keys: getKeys(item) }))
+    .sort((first, second) => compareKeys(first.keys, second.keys))
+    .map((entry) => entry.item);
+}
+
+function compareKeys(firstKeys: number[], secondKeys: number[]): number {
+  const index = firstKeys.findIndex((key, keyIndex) => key !== secondKeys[keyIndex]);
+  return (firstKeys[index] ?? 0) - (secondKeys[index] ?? 0);
+}
+
+/** Returns a copy that starts at index `offset` modulo the length. `offset` can be negative. */
+export function rotateItems<Item>(items: Item[], offset: number): Item[] {
+  const startIndex = offset % items.length;
+  return [...items.slice(startIndex), ...items.slice(0, startIndex)];
+}
+
+/** Returns the fields of `after` that differ from those of `before` by strict equality. */
+export function getChangedFields<Fields extends object>(
+  before: Fields,
+  after: Fields,
+): Partial<Fields> {
+  const changedFields: Partial<Fields> = {};
+  for (const key in after) {
+    if (after[key] !== before[key]) changedFields[key] = after[key];
+  }
+  return changedFields;
+}

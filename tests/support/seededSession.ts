@@ -1,0 +1,30 @@
+import type { RecordChanges } from '@/db/recordTypes';
+import { writeLocalChanges } from '@/db/recordWrites';
+import type { Article, Baby, Food, Recipe, Tip, User } from '@/lib/types';
+import type { Session } from '@/services/session';
+import { buildBaby } from '@tests/support/factories';
+import { TEST_ALLERGENS, TEST_FOODS } from '@tests/support/testContent';
+import { createTestSession, seedContent } from '@tests/support/testSession';
+
+export type SessionSeed = RecordChanges & {
+  /** Overrides for the default baby. `babies` replaces that baby. */
+  baby?: Partial<Baby>;
+  user?: Partial<User>;
+  foods?: Food[];
+  recipes?: Recipe[];
+  tips?: Tip[];
+  articles?: Article[];
+};
+
+/** Opens a session that never syncs, with the default baby, the test catalog and `seed`. */
+export async function createSeededSession(seed: SessionSeed = {}): Promise<Session> {
+  const session = await createTestSession({ user: seed.user });
+  await session.disconnect();
+  await seedContent(session, 'foods', seed.foods ?? TEST_FOODS);
+  await seedContent(session, 'allergens', TEST_ALLERGENS);
+  await seedContent(session, 'recipes', seed.recipes ?? []);
+  await seedContent(session, 'tips', seed.tips ?? []);
+  await seedContent(session, 'articles', seed.articles ?? []);
+  await writeLocalChanges(session.database, { babies: [buildBaby(seed.baby)], ...seed });
+  return session;
+}
