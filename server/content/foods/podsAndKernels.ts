@@ -1,0 +1,136 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const podsAndKernels: FoodInput[] = [
+  {
+    id: 'peas',
+    name: 'Peas',
+    aliases: ['green peas', 'garden peas', 'frozen peas', 'petits pois'],
+    group: 'vegetable',
+    minAgeMonths: 4,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'pea_pod',
+    color: '#6FB83C',
+    servingColor: '#8CC152',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Boil for 5 minutes, blend, and push through a sieve to catch the skins.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Crush thoroughly with a drop of oil and a little mint, leaving none whole.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Bind mashed peas with potato and shape into soft, flat cakes.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Roughly mash and stir into polenta or any other thick, spoonable dish.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Press cooked peas flat with the back of a fork and scatter a few on the tray.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Keep squashing them, and invite your toddler to flatten each one with you.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'flattened',
+          text: 'Give them a quick press with a masher before they go into stews and pies.',
+        },
+      ],
+    },
+    chokingNote:
+      'Whole peas are small, round and quick to roll backward. Cook and flatten them. Raw pods and crunchy dried peas are too hard.',
+    generalNote:
+      'Frozen peas are as nourishing as fresh. Peas are not one of the nine main allergens, though a few children do react to them.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'green-beans',
+    name: 'Green beans',
+    aliases: ['string beans', 'French beans', 'runner beans', 'haricots verts'],
+    group: 'vegetable',
+    minAgeMonths: 4,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'green_beans',
+    color: '#5DB044',
+    servingColor: '#7DB25A',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Boil extra-fine beans for 12 minutes, blend at length and sieve out any threads.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'From 6 months, split a long bean lengthwise, remove the seeds and cook until limp.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Pulse soft beans with potato, since a fork alone won’t break the pods.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Offer a few floppy, split pods in a bundle, which is easier to grab than one.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Simmer in crushed tomato for 25 minutes, then chop finely.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Halve tender beans along the seam and snip into short bits.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Serve soft, split beans tossed in garlic oil, cooked well past the squeaky stage.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Chop small and let them go tender in a thick vegetable soup.',
+        },
+      ],
+    },
+    chokingNote:
+      'Trim the ends and pull off strings. Crisp beans break into firm little tubes, so cook them soft and flatten any large seeds.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+];
