@@ -9,6 +9,11 @@ import { DEV_SETTINGS } from './settings.js';
 
 export const OPENAPI_FILE_URL = new URL('../openapi.json', import.meta.url);
 
+/** OpenAPI allows only string discriminators, and the API's one union has a boolean. */
+function omitDiscriminator(key: string, value: unknown): unknown {
+  return key === 'discriminator' ? undefined : value;
+}
+
 /** Returns the text of openapi.json. No request is handled, so the pool never connects. */
 export function renderOpenApiDocument(): string {
   const config = parseConfig(DEV_SETTINGS);
@@ -36,5 +41,5 @@ export function renderOpenApiDocument(): string {
     },
     security: [{ session: [] }],
   });
-  return `${JSON.stringify(document, null, 2)}\n`;
+  return `${JSON.stringify(document, omitDiscriminator, 2)}\n`;
 }

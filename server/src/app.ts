@@ -1,11 +1,20 @@
+import { createAccountRoutes } from './account/routes.js';
 import { requireSession } from './auth/requireSession.js';
 import { createAuthRoutes } from './auth/routes.js';
+import { createBabyRoutes } from './babies/routes.js';
+import { createContentRoutes } from './content/routes.js';
 import type { AppDependencies } from './dependencies.js';
 import { createEntitlementRoutes } from './entitlement/routes.js';
+import { createFavoriteRoutes } from './favorites/routes.js';
+import { createHouseholdRoutes } from './households/routes.js';
 import { createErrorHandler, handleNotFound } from './http/errorHandler.js';
 import { limitBodySize, logRequests } from './http/middleware.js';
 import { createRouter, type Router } from './http/router.js';
+import { createInvitationRoutes } from './invitations/routes.js';
+import { createLegalRoutes } from './legal/routes.js';
 import { createProbeRoutes } from './probes/routes.js';
+import { createQuestionRoutes } from './questions/routes.js';
+import { createSyncRoutes } from './sync/routes.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
 /** Fits a full batch in which every field has its maximum length. */
@@ -20,10 +29,19 @@ export function createApp(dependencies: AppDependencies): Router {
   app.put('*', limitBodySize(MAX_BATCH_BODY_BYTES));
 
   app.route('/', createProbeRoutes(dependencies));
+  app.route('/', createLegalRoutes());
   app.route('/', createAuthRoutes(dependencies));
 
   // Every route that is mounted after this middleware requires a parent's session.
   app.use(requireSession(dependencies));
+  app.route('/', createContentRoutes(dependencies));
+  app.route('/', createAccountRoutes(dependencies));
+  app.route('/', createHouseholdRoutes(dependencies));
+  app.route('/', createInvitationRoutes(dependencies));
+  app.route('/', createBabyRoutes(dependencies));
+  app.route('/', createSyncRoutes(dependencies));
+  app.route('/', createFavoriteRoutes(dependencies));
+  app.route('/', createQuestionRoutes(dependencies));
   app.route('/', createEntitlementRoutes(dependencies));
 
   return app;

@@ -1,5 +1,6 @@
 import { getOnlyRow, type Queryable } from '../db/pool.js';
-import type { User } from './schemas.js';
+import { createHousehold } from '../households/queries.js';
+import type { AccountUpdate, User } from './schemas.js';
 
 export const USER_COLUMNS = `
   id, email, display_name AS "displayName", household_id AS "householdId", role,
@@ -17,24 +18,31 @@ export async function findUserByEmail(client: Queryable, email: string): Promise
 
 /** Creates a user who owns a new, empty household. */
 export async function createUser(client: Queryable, email: string, now: Date): Promise<User> {
+  const householdId = await createHousehold(client);
   const result = await client.query<User>(
-    `WITH household AS (INSERT INTO households DEFAULT VALUES RETURNING id)
-     INSERT INTO users (email, household_id, role, created_at)
-     SELECT $1, id, 'owner', $2
-     FROM household
+    `INSERT INTO users (email, household_id, role, created_at)
+     VALUES ($1, $2, 'owner', $3)
      RETURNING ${USER_COLUMNS}`,
-    [email, now],
+    [email, householdId, now],
   );
   return getOnlyRow(result);
 }
 
-export async function updateUserSettings(client: Queryable, user: User): Promise<void> {
-  await client.query(
+/** Changes only the fields that `update` has. A null displayName clears the name. */
+export async function updateUser(
+  client: Queryable,
+  userId: string,
+  update: AccountUpdate,
+): Promise<User> {
+  const result = await client.query<User>(
     `UPDATE users
-     SET display_name = $2, tip_notifications = $3
-     WHERE id = $1`,
-    [user.id, user.displayName, user.tipNotifications],
+     SET display_name = CASE WHEN $2 THEN $3 ELSE display_name END,
+         tip_notifications = coalesce($4, tip_notifications)
+     WHERE id = $1
+     RETURNING ${USER_COLUMNS}`,
+    [userId, update.displayName !== undefined, update.displayName, update.tipNotifications],
   );
+  return getOnlyRow(result);
 }
 
 /** Deletes a user and the rows keyed by their email address. Foreign keys delete the rest. */

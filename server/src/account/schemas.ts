@@ -26,9 +26,9 @@ export const accountUpdateSchema = userSchema
 export const householdChoiceSchema = z
   .object({
     successorUserId: uuidSchema.optional(),
-    deleteHousehold: z.enum(['true', 'false']).optional(),
+    deleteHousehold: z.stringbool().optional().openapi({ type: 'boolean' }),
   })
-  .refine((choice) => !(choice.successorUserId && choice.deleteHousehold === 'true'), {
+  .refine((choice) => !(choice.successorUserId && choice.deleteHousehold), {
     path: ['deleteHousehold'],
     error: 'Invalid combination: successorUserId is also set',
   });

@@ -1,0 +1,27 @@
+import { createRoute, z } from '@hono/zod-openapi';
+import type { AppDependencies } from '../dependencies.js';
+import { createRouter, describeJsonResponse, type Router } from '../http/router.js';
+import { createStoredSchema } from '../sync/resource.js';
+import { listBabies } from './queries.js';
+import { babyResource } from './resource.js';
+
+const babyListSchema = z.object({ items: z.array(createStoredSchema(babyResource)) });
+
+const listBabiesRoute = createRoute({
+  method: 'get',
+  path: '/babies',
+  summary: "List the household's babies",
+  responses: {
+    200: describeJsonResponse(babyListSchema, 'In order of creation, without tombstones.'),
+  },
+});
+
+export function createBabyRoutes({ pool }: AppDependencies): Router {
+  const router = createRouter();
+
+  router.openapi(listBabiesRoute, async (c) => {
+    return c.json({ items: await listBabies(pool, c.var.user.householdId) }, 200);
+  });
+
+  return router;
+}

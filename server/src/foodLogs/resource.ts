@@ -1,0 +1,42 @@
+import { selectLater } from '../sync/merge.js';
+import type { SyncedResource } from '../sync/resource.js';
+import { findFoodLogs, upsertFoodLogs } from './queries.js';
+import {
+  foodLogKeySchema,
+  foodLogSchema,
+  reactionSchema,
+  type FoodLog,
+  type FoodLogKey,
+} from './schemas.js';
+
+function getSeverity(log: FoodLog): number {
+  return reactionSchema.options.indexOf(log.reaction);
+}
+
+/**
+ * The later edit wins, except that the side with the worse reaction supplies every field that
+ * could hide that reaction.
+ */
+function mergeFoodLogs(stored: FoodLog, pushed: FoodLog): FoodLog {
+  const later = selectLater(stored, pushed);
+  if (stored.reaction === pushed.reaction) return later;
+
+  const worse = getSeverity(pushed) > getSeverity(stored) ? pushed : stored;
+  const { reaction, symptoms, reactionOnsetAt, babyId, foodId, deleted } = worse;
+  return { ...later, reaction, symptoms, reactionOnsetAt, babyId, foodId, deleted };
+}
+
+export const foodLogResource: SyncedResource<FoodLogKey, FoodLog> = {
+  name: 'FoodLog',
+  path: '/foodlogs',
+  keySchema: foodLogKeySchema,
+  schema: foodLogSchema,
+  formatKey: (key) => key.id,
+  findRows: findFoodLogs,
+  upsertRows: upsertFoodLogs,
+  merge: mergeFoodLogs,
+  getBabyId: (log) => log.babyId,
+  getServerFields: ({ stored, user }) => ({
+    createdByUserId: stored ? stored.createdByUserId : user.id,
+  }),
+};

@@ -1,0 +1,87 @@
+import type { Role, User } from '../account/schemas.js';
+import { getOnlyRow, type Queryable } from '../db/pool.js';
+import type { Member } from './schemas.js';
+
+/** $1 is the household's id. */
+export const SELECT_MEMBERS = `
+  SELECT id AS "userId", email, display_name AS "displayName", role
+  FROM users
+  WHERE household_id = $1
+  ORDER BY role = 'owner' DESC, created_at, email`;
+
+export async function listMembers(client: Queryable, householdId: string): Promise<Member[]> {
+  const { rows } = await client.query<Member>(SELECT_MEMBERS, [householdId]);
+  return rows;
+}
+
+/**
+ * Returns null when the user has left `user.householdId`. The user's row is locked too, because
+ * PostgreSQL rereads only locked rows after it has waited for a lock.
+ */
+export async function lockMembership(
+  client: Queryable,
+  user: User,
+): Promise<{ role: Role; revision: number } | null> {
+  const { rows } = await client.query<{ role: Role; revision: number }>({
+    name: 'lock_membership',
+    text: `SELECT role, revision
+           FROM households
+           JOIN users ON users.household_id = households.id
+           WHERE households.id = $1 AND users.id = $2
+           FOR NO KEY UPDATE OF households, users`,
+    values: [user.householdId, user.id],
+  });
+  return rows[0] ?? null;
+}
+
+/** Locks in id order, so that two transactions that need the same households cannot deadlock. */
+export async function lockHouseholds(client: Queryable, householdIds: string[]): Promise<void> {
+  await client.query(
+    `SELECT id
+     FROM households
+     WHERE id = ANY($1)
+     ORDER BY id
+     FOR NO KEY UPDATE`,
+    [householdIds],
+  );
+}
+
+export async function createHousehold(client: Queryable): Promise<string> {
+  const result = await client.query<{ id: string }>(
+    `INSERT INTO households
+     DEFAULT VALUES
+     RETURNING id`,
+  );
+  return getOnlyRow(result).id;
+}
+
+/** Deletes a household without members, and all of its records. */
+export async function deleteHousehold(client: Queryable, householdId: string): Promise<void> {
+  await client.query(
+    `DELETE FROM households
+     WHERE id = $1`,
+    [householdId],
+  );
+}
+
+export async function setMembership(
+  client: Queryable,
+  membership: { userId: string; householdId: string; role: Role },
+): Promise<void> {
+  await client.query(
+    `UPDATE users
+     SET household_id = $2, role = $3
+     WHERE id = $1`,
+    [membership.userId, membership.householdId, membership.role],
+  );
+}
+
+/** Makes the next pull of each device include the member list. */
+export async function markMembersChanged(client: Queryable, householdId: string): Promise<void> {
+  await client.query(
+    `UPDATE households
+     SET revision = revision + 1, members_revision = revision + 1
+     WHERE id = $1`,
+    [householdId],
+  );
+}

@@ -1,0 +1,98 @@
+import type { User } from '../account/schemas.js';
+import { getOnlyRow, type Queryable } from '../db/pool.js';
+import type { ReceivedInvitation, SentInvitation } from './schemas.js';
+
+const SENT_INVITATION_COLUMNS = 'id, email, format_instant(expires_at) AS "expiresAt"';
+
+export async function listSentInvitations(
+  client: Queryable,
+  householdId: string,
+  now: Date,
+): Promise<SentInvitation[]> {
+  const { rows } = await client.query<SentInvitation>(
+    `SELECT ${SENT_INVITATION_COLUMNS}
+     FROM invitations
+     WHERE household_id = $1 AND expires_at > $2
+     ORDER BY expires_at, email`,
+    [householdId, now],
+  );
+  return rows;
+}
+
+export async function listReceivedInvitations(
+  client: Queryable,
+  invitee: User,
+  now: Date,
+): Promise<ReceivedInvitation[]> {
+  const { rows } = await client.query<ReceivedInvitation>(
+    `SELECT invitations.id, display_name AS "inviterName", users.email AS "inviterEmail",
+            format_instant(expires_at) AS "expiresAt"
+     FROM invitations
+     JOIN users ON users.id = invitations.inviter_user_id
+     WHERE invitations.email = $1 AND invitations.household_id <> $2 AND expires_at > $3
+     ORDER BY expires_at DESC`,
+    [invitee.email, invitee.householdId, now],
+  );
+  return rows;
+}
+
+export async function findInvitingHouseholdId(
+  client: Queryable,
+  invitee: User,
+  invitationId: string,
+  now: Date,
+): Promise<string | null> {
+  const { rows } = await client.query<{ householdId: string }>(
+    `SELECT household_id AS "householdId"
+     FROM invitations
+     WHERE id = $1 AND email = $2 AND household_id <> $3 AND expires_at > $4`,
+    [invitationId, invitee.email, invitee.householdId, now],
+  );
+  return rows[0]?.householdId ?? null;
+}
+
+/** Inviting an address again renews its invitation. */
+export async function upsertInvitation(
+  client: Queryable,
+  inviter: User,
+  email: string,
+  expiresAt: Date,
+): Promise<SentInvitation> {
+  const result = await client.query<SentInvitation>(
+    `INSERT INTO invitations (household_id, inviter_user_id, email, expires_at)
+     VALUES ($1, $2, $3, $4)
+     ON CONFLICT (household_id, email) DO UPDATE
+     SET expires_at = $4
+     RETURNING ${SENT_INVITATION_COLUMNS}`,
+    [inviter.householdId, inviter.id, email, expiresAt],
+  );
+  return getOnlyRow(result);
+}
+
+/** Returns whether the household had the invitation. */
+export async function deleteSentInvitation(
+  client: Queryable,
+  householdId: string,
+  invitationId: string,
+): Promise<boolean> {
+  const { rowCount } = await client.query(
+    `DELETE FROM invitations
+     WHERE id = $1 AND household_id = $2`,
+    [invitationId, householdId],
+  );
+  return rowCount === 1;
+}
+
+/** Returns whether the invitee had the invitation. */
+export async function deleteReceivedInvitation(
+  client: Queryable,
+  invitee: User,
+  invitationId: string,
+): Promise<boolean> {
+  const { rowCount } = await client.query(
+    `DELETE FROM invitations
+     WHERE id = $1 AND email = $2`,
+    [invitationId, invitee.email],
+  );
+  return rowCount === 1;
+}

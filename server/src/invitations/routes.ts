@@ -1,0 +1,116 @@
+import { createRoute } from '@hono/zod-openapi';
+import { userSchema } from '../account/schemas.js';
+import type { AppDependencies } from '../dependencies.js';
+import { assertOwner } from '../households/access.js';
+import {
+  createRouter,
+  describeErrorResponse,
+  describeJsonBody,
+  describeJsonResponse,
+  type Router,
+} from '../http/router.js';
+import { acceptInvitation } from './acceptInvitation.js';
+import { createInvitationNotFoundError } from './errors.js';
+import {
+  deleteReceivedInvitation,
+  deleteSentInvitation,
+  listReceivedInvitations,
+} from './queries.js';
+import {
+  invitationParamsSchema,
+  invitationRequestSchema,
+  receivedInvitationListSchema,
+  sentInvitationSchema,
+} from './schemas.js';
+import { sendInvitation } from './sendInvitation.js';
+
+const sendInvitationRoute = createRoute({
+  method: 'post',
+  path: '/household/invitations',
+  summary: 'Invite a caregiver by email',
+  request: { body: describeJsonBody(invitationRequestSchema) },
+  responses: {
+    200: describeJsonResponse(sentInvitationSchema, 'The new or renewed invitation.'),
+    403: describeErrorResponse('owner_required'),
+    409: describeErrorResponse('already_member'),
+    429: describeErrorResponse('rate_limited'),
+    503: describeErrorResponse('mail_unavailable'),
+  },
+});
+
+const withdrawInvitationRoute = createRoute({
+  method: 'delete',
+  path: '/household/invitations/{id}',
+  summary: 'Withdraw an invitation',
+  request: { params: invitationParamsSchema },
+  responses: {
+    204: { description: 'The invitation can no longer be accepted.' },
+    403: describeErrorResponse('owner_required'),
+    404: describeErrorResponse('not_found'),
+  },
+});
+
+const listInvitationsRoute = createRoute({
+  method: 'get',
+  path: '/invitations',
+  summary: "List the pending invitations to the user's address",
+  responses: { 200: describeJsonResponse(receivedInvitationListSchema, 'Newest first.') },
+});
+
+const acceptInvitationRoute = createRoute({
+  method: 'post',
+  path: '/invitations/{id}/accept',
+  summary: 'Accept an invitation',
+  request: { params: invitationParamsSchema },
+  responses: {
+    200: describeJsonResponse(userSchema, 'The user, as a member of the inviting household.'),
+    404: describeErrorResponse('not_found'),
+    409: describeErrorResponse('household_not_empty, household_has_members'),
+  },
+});
+
+const declineInvitationRoute = createRoute({
+  method: 'post',
+  path: '/invitations/{id}/decline',
+  summary: 'Decline an invitation',
+  request: { params: invitationParamsSchema },
+  responses: {
+    204: { description: 'The invitation is deleted.' },
+    404: describeErrorResponse('not_found'),
+  },
+});
+
+export function createInvitationRoutes(dependencies: AppDependencies): Router {
+  const { pool, clock } = dependencies;
+  const router = createRouter();
+
+  router.openapi(sendInvitationRoute, async (c) => {
+    return c.json(await sendInvitation(dependencies, c.var.user, c.req.valid('json').email), 200);
+  });
+
+  router.openapi(withdrawInvitationRoute, async (c) => {
+    const { id } = c.req.valid('param');
+    assertOwner(c.var.user);
+    const wasPending = await deleteSentInvitation(pool, c.var.user.householdId, id);
+    if (!wasPending) throw createInvitationNotFoundError(id);
+    return c.body(null, 204);
+  });
+
+  router.openapi(listInvitationsRoute, async (c) => {
+    return c.json({ items: await listReceivedInvitations(pool, c.var.user, clock.now()) }, 200);
+  });
+
+  router.openapi(acceptInvitationRoute, async (c) => {
+    const { id } = c.req.valid('param');
+    return c.json(await acceptInvitation(pool, c.var.user, id, clock.now()), 200);
+  });
+
+  router.openapi(declineInvitationRoute, async (c) => {
+    const { id } = c.req.valid('param');
+    const wasPending = await deleteReceivedInvitation(pool, c.var.user, id);
+    if (!wasPending) throw createInvitationNotFoundError(id);
+    return c.body(null, 204);
+  });
+
+  return router;
+}

@@ -1,0 +1,25 @@
+import { z } from '@hono/zod-openapi';
+import { displayNameSchema } from '../account/schemas.js';
+import { emailSchema, instantSchema, uuidSchema } from '../http/schemas.js';
+
+export const invitationParamsSchema = z.object({ id: uuidSchema });
+
+export const invitationRequestSchema = z.object({ email: emailSchema });
+
+export const sentInvitationSchema = z
+  .object({ id: uuidSchema, email: emailSchema, expiresAt: instantSchema })
+  .openapi('SentInvitation');
+
+const receivedInvitationSchema = z
+  .object({
+    id: uuidSchema,
+    inviterName: displayNameSchema,
+    inviterEmail: emailSchema,
+    expiresAt: instantSchema,
+  })
+  .openapi('ReceivedInvitation');
+
+export const receivedInvitationListSchema = z.object({ items: z.array(receivedInvitationSchema) });
+
+export type SentInvitation = z.infer<typeof sentInvitationSchema>;
+export type ReceivedInvitation = z.infer<typeof receivedInvitationSchema>;

@@ -1,0 +1,47 @@
+import type { LegalDocument } from './LegalPage.js';
+
+export const privacy: LegalDocument = {
+  title: 'Privacy',
+  summary:
+    'We keep what you enter so that it reaches your other phones and the caregivers you invite. Spoonlet has no ads, analytics or trackers.',
+  sections: [
+    {
+      heading: 'What we store',
+      paragraphs: [
+        'About you: your email address, the name you choose to show, your daily tip setting, your favorite recipes, your questions and the addresses you invite.',
+        'About your babies: name, birth date, due date, feeding preferences, eczema and allergies, along with the foods, reactions, notes and allergen steps you record. Each log includes its time and your phone’s time zone offset.',
+        'About a subscription: the store’s transaction number and the date it ends. We never receive your payment details.',
+      ],
+    },
+    {
+      heading: 'Who can see it',
+      paragraphs: [
+        'Everyone in your household sees its babies and their records, and each other’s names and email addresses. They don’t see your favorites or questions. Someone you invite sees your name and email address.',
+        'When you ask a question, our editors see its text with your baby’s age, feeding style and allergies, but not your names or email address.',
+        'The people who run our server can access its database. Sign-in codes and invitations pass through our email provider.',
+      ],
+    },
+    {
+      heading: 'On your phone',
+      paragraphs: [
+        'The app keeps a copy of your records so that it works offline, and removes it when you sign out. Reports and exports are made on your phone and go only where you send them. The daily tip is scheduled on your phone too.',
+        'Spoonlet doesn’t ask for your location, contacts, camera or photos.',
+      ],
+    },
+    {
+      heading: 'Security',
+      paragraphs: [
+        'A sign-in code works once, for 10 minutes. You are signed out after about 90 days without using the app. We store codes and sessions only in hashed form.',
+        'To limit abuse, we count requests under a hash of your email or network address for about a day. Our application logs contain no names, email addresses or notes.',
+      ],
+    },
+    {
+      heading: 'Deleting your data',
+      paragraphs: [
+        'Deleting a baby erases their details, logs and allergen steps from our database. A single deleted log is hidden, and stays stored until that baby is deleted.',
+        'Deleting your account erases it from our database right away, with your favorites and questions. Your household’s records are erased too, unless the household continues with another caregiver. In that case the logs you entered stay with it, no longer linked to you.',
+        'Erased data can remain in a backup until that backup is deleted.',
+      ],
+    },
+  ],
+};

@@ -1,0 +1,26 @@
+import { z } from '@hono/zod-openapi';
+import { allergenIdSchema } from '../content/vocabulary.js';
+import { reactionSchema } from '../foodLogs/schemas.js';
+import { createArraySchema, instantSchema, uuidSchema } from '../http/schemas.js';
+
+export const acknowledgedReactionsSchema = createArraySchema(
+  z.object({ logId: uuidSchema, reaction: reactionSchema }).openapi('AcknowledgedReaction'),
+  200,
+);
+
+export const progressKeySchema = z.object({ babyId: uuidSchema, allergenId: allergenIdSchema });
+
+export const progressSchema = progressKeySchema
+  .extend({
+    state: z
+      .enum(['not_started', 'in_progress', 'introduced', 'paused', 'avoid'])
+      .openapi('AllergenState'),
+    startedAt: instantSchema.nullable(),
+    introducedAt: instantSchema.nullable(),
+    acknowledgedReactions: acknowledgedReactionsSchema,
+    updatedAt: instantSchema,
+  })
+  .openapi('AllergenProgress');
+
+export type ProgressKey = z.infer<typeof progressKeySchema>;
+export type AllergenProgress = z.infer<typeof progressSchema>;

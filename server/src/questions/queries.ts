@@ -1,0 +1,38 @@
+import type { Queryable } from '../db/pool.js';
+import type { Question, QuestionRequest } from './schemas.js';
+
+const QUESTION_COLUMNS = `
+  id, baby_id AS "babyId", text,
+  CASE WHEN answer IS NULL THEN 'open' ELSE 'answered' END AS status,
+  answer, answered_by_role AS "answeredByRole", format_instant(answered_at) AS "answeredAt",
+  format_instant(created_at) AS "createdAt"`;
+
+export async function listQuestions(client: Queryable, userId: string): Promise<Question[]> {
+  const { rows } = await client.query<Question>(
+    `SELECT ${QUESTION_COLUMNS}
+     FROM questions
+     WHERE user_id = $1
+     ORDER BY created_at DESC, id`,
+    [userId],
+  );
+  return rows;
+}
+
+/** For an id in use, returns the user's stored question unchanged, or null if it is not theirs. */
+export async function createQuestion(
+  client: Queryable,
+  userId: string,
+  request: QuestionRequest,
+  now: Date,
+): Promise<Question | null> {
+  const { rows } = await client.query<Question>(
+    `INSERT INTO questions (id, user_id, baby_id, text, created_at)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (id) DO UPDATE
+     SET created_at = questions.created_at
+     WHERE questions.user_id = $2
+     RETURNING ${QUESTION_COLUMNS}`,
+    [request.id, userId, request.babyId, request.text, now],
+  );
+  return rows[0] ?? null;
+}

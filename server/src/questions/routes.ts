@@ -1,0 +1,51 @@
+import { createRoute } from '@hono/zod-openapi';
+import type { AppDependencies } from '../dependencies.js';
+import { ApiError } from '../http/errors.js';
+import { enforceRateLimit } from '../http/rateLimits.js';
+import {
+  createRouter,
+  describeErrorResponse,
+  describeJsonBody,
+  describeJsonResponse,
+  type Router,
+} from '../http/router.js';
+import { createQuestion, listQuestions } from './queries.js';
+import { questionListSchema, questionRequestSchema, questionSchema } from './schemas.js';
+
+const listQuestionsRoute = createRoute({
+  method: 'get',
+  path: '/questions',
+  summary: "List the user's questions",
+  responses: { 200: describeJsonResponse(questionListSchema, 'Newest first.') },
+});
+
+const askQuestionRoute = createRoute({
+  method: 'post',
+  path: '/questions',
+  summary: 'Ask a question',
+  request: { body: describeJsonBody(questionRequestSchema) },
+  responses: {
+    200: describeJsonResponse(questionSchema, 'The new or existing question.'),
+    409: describeErrorResponse('id_conflict'),
+    429: describeErrorResponse('rate_limited'),
+  },
+});
+
+export function createQuestionRoutes(dependencies: AppDependencies): Router {
+  const { pool, clock } = dependencies;
+  const router = createRouter();
+
+  router.openapi(listQuestionsRoute, async (c) => {
+    return c.json({ items: await listQuestions(pool, c.var.user.id) }, 200);
+  });
+
+  router.openapi(askQuestionRoute, async (c) => {
+    const request = c.req.valid('json');
+    await enforceRateLimit(dependencies, 'questionsPerUser', c.var.user.id);
+    const question = await createQuestion(pool, c.var.user.id, request, clock.now());
+    if (!question) throw new ApiError('id_conflict', `id ${request.id} is already in use`);
+    return c.json(question, 200);
+  });
+
+  return router;
+}

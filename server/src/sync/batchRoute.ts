@@ -1,0 +1,78 @@
+import { createRoute, z } from '@hono/zod-openapi';
+import type { Pool } from 'pg';
+import { assertHousehold } from '../households/access.js';
+import { errorBodySchema } from '../http/errors.js';
+import {
+  describeErrorResponse,
+  describeJsonBody,
+  describeJsonResponse,
+  type Router,
+} from '../http/router.js';
+import { createArraySchema, uuidSchema } from '../http/schemas.js';
+import { pushBatch } from './pushBatch.js';
+import {
+  createStoredSchema,
+  pushFieldsSchema,
+  type SyncedRecord,
+  type SyncedResource,
+} from './resource.js';
+import { pushStatusSchema } from './schemas.js';
+
+const MAX_BATCH_SIZE = 500;
+
+function createBatchSchema(
+  itemSchema: z.ZodType,
+): z.ZodType<{ householdId: string; items: unknown[] }> {
+  return z.object({
+    householdId: uuidSchema,
+    items: createArraySchema(itemSchema, MAX_BATCH_SIZE),
+  });
+}
+
+function createResultsSchema(name: string, storedSchema: z.ZodType): z.ZodType {
+  const resultSchema = z.object({
+    status: pushStatusSchema,
+    item: z.union([storedSchema, z.null()]),
+    error: errorBodySchema.optional(),
+  });
+  return z.object({ results: z.array(resultSchema.openapi(`${name}PushResult`)) });
+}
+
+/**
+ * Documents the route with its strict item schema, and serves a copy that accepts any item.
+ * pushBatch then validates the items one by one, so that an invalid item never fails its batch.
+ */
+export function registerBatchRoute<Key, Item extends Key & SyncedRecord>(
+  router: Router,
+  pool: Pool,
+  resource: SyncedResource<Key, Item>,
+): void {
+  const { name, path, schema } = resource;
+  const pushedSchema = schema.and(pushFieldsSchema).openapi(`Pushed${name}`);
+  const resultsSchema = createResultsSchema(name, createStoredSchema(resource));
+  const documentedRoute = createRoute({
+    method: 'put',
+    path,
+    summary: `Push ${name} records`,
+    request: { body: describeJsonBody(createBatchSchema(pushedSchema)) },
+    responses: {
+      200: describeJsonResponse(
+        resultsSchema,
+        'One result per item, in order, with its stored row.',
+      ),
+      409: describeErrorResponse('household_changed'),
+    },
+  });
+  const servedRoute = createRoute({
+    ...documentedRoute,
+    hide: true,
+    request: { body: describeJsonBody(createBatchSchema(z.unknown())) },
+  });
+
+  router.openAPIRegistry.registerPath(documentedRoute);
+  router.openapi(servedRoute, async (c) => {
+    const { householdId, items } = c.req.valid('json');
+    assertHousehold(c.var.user, householdId);
+    return c.json({ results: await pushBatch(pool, c.var.user, resource, items) }, 200);
+  });
+}

@@ -1,0 +1,34 @@
+import type { z } from '@hono/zod-openapi';
+import type { ErrorBody } from '../http/errors.js';
+import { describeValidationError } from '../http/validation.js';
+import { pushFieldsSchema, type SyncedRecord, type SyncedResource } from './resource.js';
+
+export interface ValidItem<Item> {
+  isValid: true;
+  record: Item;
+  baseRevision: number | null;
+}
+
+interface InvalidItem {
+  isValid: false;
+  error: ErrorBody;
+}
+
+/** An invalid item keeps its key where that is valid, so that its result can hold the stored row. */
+export type ParsedItem<Key, Item> = (ValidItem<Item> | InvalidItem) & { key: Key | undefined };
+
+export function parseItem<Key, Item extends Key & SyncedRecord>(
+  resource: SyncedResource<Key, Item>,
+  input: unknown,
+): ParsedItem<Key, Item> {
+  function describeInvalidItem(error: z.ZodError): ParsedItem<Key, Item> {
+    const key = resource.keySchema.safeParse(input).data;
+    return { isValid: false, key, error: describeValidationError(error, input) };
+  }
+
+  const record = resource.schema.safeParse(input);
+  if (!record.success) return describeInvalidItem(record.error);
+  const pushFields = pushFieldsSchema.safeParse(input);
+  if (!pushFields.success) return describeInvalidItem(pushFields.error);
+  return { isValid: true, key: record.data, record: record.data, ...pushFields.data };
+}

@@ -1,0 +1,112 @@
+import { BABY_JSON } from '../babies/queries.js';
+import { CUSTOM_FOOD_COLUMNS } from '../customFoods/queries.js';
+import type { Queryable } from '../db/pool.js';
+import { FOOD_LOG_COLUMNS } from '../foodLogs/queries.js';
+import { FOOD_STATE_COLUMNS } from '../foodStates/queries.js';
+import { SELECT_MEMBERS } from '../households/queries.js';
+import { PROGRESS_COLUMNS } from '../progress/queries.js';
+import type { CursorPosition } from './cursors.js';
+import type { Changes } from './schemas.js';
+
+const PAGE_SIZE = 1000;
+
+type ChangePage = Omit<Changes, 'cursor'> & { lastRevision: number };
+
+function buildPageSelect(table: string, columns: string): string {
+  return `SELECT ${columns}
+          FROM ${table}
+          WHERE household_id = $1 AND revision > $2 AND revision <= page.last_revision
+          ORDER BY revision`;
+}
+
+function buildJsonArray(select: string): string {
+  return `(SELECT coalesce(json_agg(item), '[]') FROM (${select}) AS item)`;
+}
+
+/** One statement, so that the rows and the revision that they reach come from one snapshot. */
+const SELECT_CHANGE_PAGE = `
+  WITH
+    next_page AS (
+      SELECT revision AS first_revision
+      FROM (
+        SELECT household_id, revision FROM babies
+        UNION ALL SELECT household_id, revision FROM custom_foods
+        UNION ALL SELECT household_id, revision FROM food_logs
+        UNION ALL SELECT household_id, revision FROM food_states
+        UNION ALL SELECT household_id, revision FROM allergen_progress
+      ) AS revisions
+      WHERE household_id = $1 AND revision > $2
+      ORDER BY revision
+      OFFSET ${PAGE_SIZE}
+      LIMIT 1
+    ),
+    page AS (
+      SELECT
+        coalesce(first_revision - 1, revision) AS last_revision,
+        first_revision IS NOT NULL AS has_more,
+        members_revision
+      FROM households
+      LEFT JOIN next_page ON true
+      WHERE id = $1
+    )
+  SELECT
+    to_json(ARRAY(${buildPageSelect('babies', BABY_JSON)})) AS babies,
+    ${buildJsonArray(buildPageSelect('custom_foods', CUSTOM_FOOD_COLUMNS))} AS "customFoods",
+    ${buildJsonArray(buildPageSelect('food_logs', FOOD_LOG_COLUMNS))} AS "foodLogs",
+    ${buildJsonArray(buildPageSelect('food_states', FOOD_STATE_COLUMNS))} AS "foodStates",
+    ${buildJsonArray(buildPageSelect('allergen_progress', PROGRESS_COLUMNS))} AS progress,
+    CASE WHEN members_revision > $2 THEN ${buildJsonArray(SELECT_MEMBERS)} END AS members,
+    last_revision AS "lastRevision",
+    has_more AS "hasMore"
+  FROM page`;
+
+export async function findChangePage(
+  client: Queryable,
+  householdId: string,
+  sinceRevision: number,
+): Promise<ChangePage | null> {
+  const { rows } = await client.query<ChangePage>({
+    name: 'find_change_page',
+    text: SELECT_CHANGE_PAGE,
+    values: [householdId, sinceRevision],
+  });
+  return rows[0] ?? null;
+}
+
+export async function findCounter(
+  client: Queryable,
+  householdId: string,
+): Promise<CursorPosition | null> {
+  const { rows } = await client.query<CursorPosition>({
+    name: 'find_household_counter',
+    text: `SELECT cursor_epoch AS epoch, revision
+           FROM households
+           WHERE id = $1`,
+    values: [householdId],
+  });
+  return rows[0] ?? null;
+}
+
+/** The caller must hold the household's lock. */
+export async function setRevision(
+  client: Queryable,
+  householdId: string,
+  revision: number,
+): Promise<void> {
+  await client.query({
+    name: 'set_household_revision',
+    text: `UPDATE households
+           SET revision = $2
+           WHERE id = $1`,
+    values: [householdId, revision],
+  });
+}
+
+/** Starts `epoch` in every household, and continues each revision counter from that value. */
+export async function expireHouseholdCursors(client: Queryable, epoch: number): Promise<void> {
+  await client.query(
+    `UPDATE households
+     SET cursor_epoch = $1, revision = greatest(revision, $1)`,
+    [epoch],
+  );
+}

@@ -1,0 +1,49 @@
+import { createRoute } from '@hono/zod-openapi';
+import { compress } from 'hono/compress';
+import { babyResource } from '../babies/resource.js';
+import { customFoodResource } from '../customFoods/resource.js';
+import type { AppDependencies } from '../dependencies.js';
+import { foodLogResource } from '../foodLogs/resource.js';
+import { foodStateResource } from '../foodStates/resource.js';
+import { assertHousehold } from '../households/access.js';
+import {
+  createRouter,
+  describeErrorResponse,
+  describeJsonResponse,
+  type Router,
+} from '../http/router.js';
+import { progressResource } from '../progress/resource.js';
+import { registerBatchRoute } from './batchRoute.js';
+import { pullChanges } from './pullChanges.js';
+import { changesQuerySchema, changesSchema } from './schemas.js';
+
+const pullChangesRoute = createRoute({
+  method: 'get',
+  path: '/changes',
+  summary: "Pull the household's changes since a cursor",
+  request: { query: changesQuerySchema },
+  responses: {
+    200: describeJsonResponse(changesSchema, 'One page of changed rows, tombstones included.'),
+    409: describeErrorResponse('household_changed'),
+    410: describeErrorResponse('cursor_expired'),
+  },
+});
+
+export function createSyncRoutes({ pool }: AppDependencies): Router {
+  const router = createRouter();
+
+  registerBatchRoute(router, pool, babyResource);
+  registerBatchRoute(router, pool, customFoodResource);
+  registerBatchRoute(router, pool, foodLogResource);
+  registerBatchRoute(router, pool, foodStateResource);
+  registerBatchRoute(router, pool, progressResource);
+
+  router.use(pullChangesRoute.path, compress());
+  router.openapi(pullChangesRoute, async (c) => {
+    const { householdId, since } = c.req.valid('query');
+    assertHousehold(c.var.user, householdId);
+    return c.json(await pullChanges(pool, householdId, since), 200);
+  });
+
+  return router;
+}
