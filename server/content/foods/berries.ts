@@ -138,4 +138,235 @@ export const berries: FoodInput[] = [
     generalNote: 'Dark blue poop and bits of skin in the diaper are normal the next day.',
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'raspberry',
+    name: 'Raspberry',
+    aliases: ['raspberries', 'framboise'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'raspberry',
+    color: '#EE3B6A',
+    servingColor: '#E24A72',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Press through a sieve for a seedless coulis and mix with a sweeter fruit.',
+        },
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Ripe ones collapse under a fork, with no cooking needed.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Crush into thick porridge, leaving the seeds for a new sensation.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Squash several into a little heap that can be raked up by hand.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Warm frozen raspberries until bubbling, then cool for a quick sauce.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Tear each berry open and lay it flat for pincer practice.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Press soft berries lightly, and pull large or firm ones in half first.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Crush with ripe peach for a no-sugar take on peach Melba.',
+        },
+      ],
+    },
+    chokingNote:
+      'Softer than most berries, but a firm one can still go down whole. Flatten or tear them, and thaw frozen ones fully.',
+    generalNote: 'Red specks in the diaper are usually just the berries.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'blackberry',
+    name: 'Blackberry',
+    aliases: ['blackberries', 'bramble', 'boysenberry', 'mûre'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'blackberry',
+    color: '#4B2C6B',
+    servingColor: '#5B3470',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Stew with apple for 8 minutes, blend, and sieve out the coarse seeds.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Mash dull-black, fully ripe berries and pick out any hard centers.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Simmer to a pulp and paint thinly over toast. A bib is wise.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop finely and streak through warm semolina or oats.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Halve from top to bottom, then squash each half.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'quartered',
+          text: 'Cut lengthwise into quarters, straight through the core.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Bake with pear until the berries burst, then crush and serve warm.',
+        },
+      ],
+    },
+    chokingNote:
+      'Unlike a raspberry, it has a solid core and keeps its plug-like shape. Mash, flatten or quarter each one.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'grape',
+    name: 'Grapes',
+    aliases: ['seedless grapes', 'red grapes', 'green grapes', 'raisin frais'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'grape',
+    color: '#7A4BB0',
+    servingColor: '#B8D070',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend seedless grapes, strain out the skins and stir into thick cereal.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Peel, mince to a pulp and fold into a mashed fruit.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Roast until they burst, then chop finely into soft grains.',
+        },
+        {
+          texture: 'finger',
+          cut: 'quartered',
+          text: 'Peel and quarter lengthwise. Cut large or crisp grapes into eighths.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'quartered',
+          text: 'Quarter from stem end to tip. Halves and crosswise rounds are still too big.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Dice the quarters into a moist chicken or couscous salad.',
+        },
+      ],
+    },
+    chokingNote:
+      'A whole grape can seal a child’s airway completely. Remove seeds and quarter lengthwise until at least age 4, and never serve them frozen.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'raisins',
+    name: 'Raisins',
+    aliases: ['sultanas', 'golden raisins', 'dried currants', 'raisins secs'],
+    group: 'fruit',
+    minAgeMonths: 9,
+    minAgeReason:
+      'Dried fruit is chewy and clumps together. From about 9 months, when your baby manages lumps, it can go into food once cooked soft and minced.',
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'raisins',
+    color: '#70393F',
+    servingColor: '#7A4A3C',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Simmer for 10 minutes until swollen, then mince a few into porridge.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Cook until plump and chop finely before adding to couscous or pilaf.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Bake softened, minced raisins into a tender muffin and serve it in pieces.',
+        },
+      ],
+    },
+    chokingNote:
+      'Straight from the box, raisins are a choking hazard until at least age 4, and so are the coated kinds. Cook them soft and mince.',
+    generalNote: 'Their sugar sticks to teeth, so they are better in a meal than as a snack.',
+    reviewerRole: 'dietitian',
+  },
 ];

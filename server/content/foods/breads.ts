@@ -68,4 +68,386 @@ export const breads: FoodInput[] = [
       'Loaves can also contain milk, egg, soy or sesame, and some have honey, which must wait until 12 months even when baked. Compare labels for the lowest sodium.',
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'baguette',
+    name: 'Baguette',
+    aliases: ['French bread', 'French stick', 'crusty bread', 'ficelle', 'quignon de pain'],
+    group: 'grain',
+    minAgeMonths: 9,
+    minAgeReason:
+      'A baguette has a sharp crust and a stretchy middle, both harder to manage than toast. It is easier from about 9 months, with some chewing practice.',
+    allergenIds: ['wheat'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'baguette',
+    color: '#E8AA66',
+    servingColor: '#E3B872',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Trim the crust, toast thin slices lightly, moisten and tear into small pieces.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Soak yesterday’s slices in soup until they fall apart.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Make thin, lightly toasted tartines with a moist topping, cutting off hard edges.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Bake stale cubes into a soft, fully set savory bread pudding.',
+        },
+      ],
+    },
+    chokingNote:
+      'The traditional heel of bread softens as it is gnawed, and a large gummy piece can break away. Thin, toasted slices are easier to handle.',
+    generalNote:
+      'Baguette is saltier than it tastes, so a slice is enough. Seeded ones may carry sesame.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'pita',
+    name: 'Pita',
+    aliases: ['pitta', 'pita bread', 'pocket bread', 'pain pita', 'pain libanais'],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['wheat'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'flatbread',
+    color: '#EFC08E',
+    servingColor: '#E8C88E',
+    servingByStage: {
+      1: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Split into a single layer, toast lightly and cut a strip two fingers wide.',
+        },
+      ],
+      2: [
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Cover a thin strip with a film of bean purée to soften it.',
+        },
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Soak torn scraps in warm lentil soup and mash them in.',
+        },
+      ],
+      3: [
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Snip one layer into small squares and dab with something moist.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Serve warm, thin triangles for scooping up dips.',
+        },
+      ],
+    },
+    chokingNote:
+      'A double layer is dense and chewy, and pita chips are sharp. Open the pocket and toast it only until it is no longer doughy.',
+    generalNote:
+      'Check for sesame, and compare sodium. Naan and other flatbreads often contain milk or egg.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'breadcrumbs',
+    name: 'Breadcrumbs',
+    aliases: ['bread crumbs', 'panko', 'chapelure'],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['wheat'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'fine_grain_bowl',
+    color: '#DDA35A',
+    servingColor: '#DDB574',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'sprinkle',
+          text: 'Simmer a teaspoon of fine, plain crumbs in a runny purée to thicken it.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Soak in water and mix into meat or bean fingers to keep them tender.',
+        },
+      ],
+      2: [
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Press avocado spears into very fine crumbs so they don’t slip.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Stir into juicy baked tomato, where they swell and soften.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Use to bind soft fish cakes, then break those into bits.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Coat thin strips of fish or zucchini lightly and bake until just golden.',
+        },
+      ],
+    },
+    chokingNote:
+      'Loose, dry crumbs can be inhaled, and a deep-fried crust is scratchy. Use them soaked, or as a thin coat on moist food.',
+    generalNote:
+      'Seasoned crumbs are salty and can include milk, egg, soy, sesame or honey. Plain or homemade ones are simpler.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'wheat-flour',
+    name: 'Wheat flour',
+    aliases: [
+      'flour',
+      'all-purpose flour',
+      'plain flour',
+      'whole wheat flour',
+      'spelt flour',
+      'farine de blé',
+    ],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['wheat'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'flour_sack',
+    color: '#FFFAF0',
+    servingColor: '#EFDDB4',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Cook a little in oil, whisk in vegetable purée and simmer for 5 minutes.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Make a simple banana batter, cook it right through and cut into soft strips.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Thicken a sauce with it to hold minced vegetables together.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Use a spoonful to bind tender vegetable fritters.',
+        },
+      ],
+      3: [
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Bake unsweetened mini muffins and crumble them into small pieces.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Cut thin crêpes or a soft savory loaf into fingers.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Simmer little dumplings until cooked through, then chop them into the stew.',
+        },
+      ],
+    },
+    chokingNote:
+      'Underbaked centers and dense dumplings turn to paste in the mouth. What you bake should crumble rather than ball up.',
+    generalNote:
+      'Raw flour can carry bacteria, so no tasting dough or batter. Spelt, kamut and durum are all wheat.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'pancake',
+    name: 'Pancake',
+    aliases: ['pancakes', 'crêpe', 'pikelet', 'waffle', 'gaufre'],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['egg', 'milk', 'wheat'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'pancakes',
+    color: '#E5A755',
+    servingColor: '#E9BC6E',
+    servingByStage: {
+      1: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Cook a sugar-free pancake right through and cut strips two fingers wide.',
+        },
+      ],
+      2: [
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Moisten strips with a thin coat of fruit purée in place of syrup.',
+        },
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Soak torn pieces in warm applesauce and mash them soft.',
+        },
+      ],
+      3: [
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Cut into small squares and offer a few at once, as babies like to stuff them in.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Slice into slim triangles, or cut a crêpe into short ribbons.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Top bite-size pieces with crushed berries for fork practice.',
+        },
+      ],
+    },
+    chokingNote:
+      'A gummy middle or a tightly rolled crêpe can form a wad. Cook through, serve flat, and crush any berries in the batter.',
+    generalNote:
+      'A standard batter has egg, milk and wheat, so introduce each one separately first. Mixes and frozen ones often add sugar, salt or soy, and sometimes honey.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'corn-tortilla',
+    name: 'Corn tortilla',
+    aliases: ['soft corn taco', 'tortilla de maíz', 'tortilla de maïs'],
+    group: 'grain',
+    minAgeMonths: 9,
+    minAgeReason:
+      'Corn tortillas tear into dry, leathery pieces. They are easier at about 9 months, once your baby can move food around and chew it.',
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'tortilla',
+    color: '#F7CF63',
+    servingColor: '#EFD283',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Simmer torn tortilla in tomato broth until it breaks down, then mash.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Steam until floppy, smear with mashed beans and cut into tiny pieces.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Warm in a damp towel and cut into narrow strips, with fillings on the side.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Chop up a mild, saucy enchilada to eat with a spoon.',
+        },
+      ],
+    },
+    chokingNote:
+      'Tortilla chips, tostadas and hard taco shells break into sharp shards and wait until at least age 4. Serve only soft, moistened tortillas.',
+    generalNote:
+      'Traditional ones are just corn, water and mineral lime, but some brands blend in wheat.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'flour-tortilla',
+    name: 'Flour tortilla',
+    aliases: ['wrap', 'tortilla wrap', 'wheat tortilla', 'tortilla de blé'],
+    group: 'grain',
+    minAgeMonths: 9,
+    minAgeReason:
+      'Soft wraps turn gummy and stick to the roof of the mouth. Wait until about 9 months, when your baby is better at clearing sticky food.',
+    allergenIds: ['wheat'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'tortilla',
+    color: '#F6E2BA',
+    servingColor: '#F2E0B6',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Warm in a dry pan until no longer doughy, add a thin topping and cut small.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Make a thin quesadilla, let it cool and slice it into narrow wedges.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Snip into small squares and stir through a bowl of mashed beans and avocado.',
+        },
+      ],
+    },
+    chokingNote:
+      'Rolled pinwheels and folded burrito ends make a thick plug of dough. Keep it flat and lightly toasted.',
+    generalNote:
+      'Wraps can be high in sodium. Some are made with lard, soy or milk, so check the label for your child’s diet and allergies.',
+    reviewerRole: 'dietitian',
+  },
 ];

@@ -65,4 +65,457 @@ export const leafyGreens: FoodInput[] = [
       'Serve with tomato or citrus to help its iron absorb. Spinach is high in nitrates, which change as leftovers sit, so chill it promptly and use within a day, or freeze.',
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'kale',
+    name: 'Kale',
+    aliases: ['cavolo nero', 'curly kale', 'collard greens', 'chou kale', 'chou frisé'],
+    group: 'vegetable',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'kale',
+    color: '#2F8A5B',
+    servingColor: '#3E7A4A',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Strip from the ribs, boil for 10 minutes and blend with sweet potato.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Mince well-cooked leaves to specks and mix into mashed white beans.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Fold finely chopped, boiled kale through soft squash cakes.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Braise with garlic for 20 minutes and chop into potato for colcannon.',
+        },
+        {
+          texture: 'finger',
+          cut: 'minced',
+          text: 'Offer pinches of soft, minced kale glossed with olive oil.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'shredded',
+          text: 'Simmer short, fine ribbons in a bean soup until silky.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Blend blanched leaves with oil and lemon and spread thinly on toast.',
+        },
+      ],
+    },
+    chokingNote:
+      'The ribs stay tough, and kale chips shatter into dry flakes that catch in the throat. Use only the leaf, cooked soft and chopped.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'swiss-chard',
+    name: 'Swiss chard',
+    aliases: ['chard', 'rainbow chard', 'silverbeet', 'blette', 'bette à carde'],
+    group: 'vegetable',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'swiss_chard',
+    color: '#358F4C',
+    servingColor: '#4C8A4C',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Boil the green part for 5 minutes, drain and blend with zucchini.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Chop wilted leaves to a paste and stir into soft polenta.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Bind minced, cooked leaves with mashed lentils into tender patties.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'String the stalks, simmer for 15 minutes and mince with the leaves.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Cut the colorful stalks crosswise into tiny pieces and cook until soft.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Bake chopped, precooked stalks and leaves into a gratin.',
+        },
+        { texture: 'finger', cut: 'strip', text: 'Slice a soft chard fritter into fingers.' },
+      ],
+    },
+    chokingNote:
+      'The stalks have strings like celery, and big wet leaves can drape over the throat. Pull the strings and chop both parts small.',
+    generalNote:
+      'Chard is rich in nitrates. Pour off its cooking water, vary your greens, and eat or freeze leftovers within a day.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'bok-choy',
+    name: 'Bok choy',
+    aliases: ['pak choi', 'pak choy', 'baby bok choy', 'chou pak-choï'],
+    group: 'vegetable',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'bok_choy',
+    color: '#4FAA48',
+    servingColor: '#8FC276',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Rinse out the grit, steam for 8 minutes and blend into rice porridge.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Mince soft stems and leaves and mix them into mashed pumpkin.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Braise with ginger until limp and chop finely over soft noodles.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Cut the juicy white stems across the grain and steam until squashable.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Slice stems thinly crosswise and cook a few minutes longer than your own.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'shredded',
+          text: 'Snip the leaves into short shreds and wilt them in unsalted broth.',
+        },
+      ],
+    },
+    chokingNote:
+      'A whole cooked leaf trails long fibers, so part can be swallowed while the rest is still in the mouth. Cut across the stem into short pieces.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'cabbage',
+    name: 'Cabbage',
+    aliases: [
+      'green cabbage',
+      'red cabbage',
+      'Savoy cabbage',
+      'napa cabbage',
+      'chou vert',
+      'chou rouge',
+    ],
+    group: 'vegetable',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'cabbage',
+    color: '#9CD066',
+    servingColor: '#C3DB94',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Steam tender inner leaves for 12 minutes and blend with apple or potato.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Braise until silky, mince, and fold into a root vegetable mash.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Mix finely chopped, cooked cabbage with potato for soft bubble and squeak.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Stew with tomato and ground meat, like a chopped-up cabbage roll.',
+        },
+        {
+          texture: 'finger',
+          cut: 'shredded',
+          text: 'Cook fine shreds until floppy and cut them fingertip short.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'shredded',
+          text: 'Offer a tangle of short, slow-cooked red cabbage ribbons.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Simmer small squares in a country soup for half an hour.',
+        },
+      ],
+    },
+    chokingNote:
+      'Raw cabbage and coleslaw are too crunchy to break down without molars. Cut out the core and thick ribs, and cook the rest soft.',
+    generalNote:
+      'Some extra gas is normal. Sauerkraut and kimchi are very salty, so plain cabbage suits babies better.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'brussels-sprouts',
+    name: 'Brussels sprouts',
+    aliases: ['Brussel sprouts', 'choux de Bruxelles'],
+    group: 'vegetable',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'brussels_sprouts',
+    color: '#7DBF48',
+    servingColor: '#94BC5E',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Trim, halve and steam for 12 minutes, then blend with parsnip to sweeten.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Cook until very soft, chop, then mash with oil so no whole leaves remain.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Crush cooked sprouts into leftover mash and pat into small cakes.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'shredded',
+          text: 'Shred finely and braise in a covered pan for 10 minutes.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Quarter soft sprouts, cut out the stem and chop once more.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'quartered',
+          text: 'Quarter lengthwise, steam, then roast briefly. Pull off any brittle leaves.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop roasted sprouts into a creamy pasta or grain dish.',
+        },
+      ],
+    },
+    chokingNote:
+      'A whole sprout is a firm ball, and halves are still bulky. Cook until the center is soft and cut into quarters or smaller.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'endive',
+    name: 'Endive',
+    aliases: ['Belgian endive', 'chicory', 'witloof', 'chicon'],
+    group: 'vegetable',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'endive',
+    color: '#EEF0B4',
+    servingColor: '#EEEBB8',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Cut out the bitter cone, braise for 20 minutes and blend with potato.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Cook with apple until melting, then mince and mash together.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop braised endive finely into a mild white sauce.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Slice soft, cooked leaves crosswise into small squares.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Cut up your toddler’s share of an endive gratin into short pieces.',
+        },
+        {
+          texture: 'finger',
+          cut: 'shredded',
+          text: 'Offer a few hair-thin shreds from the tender tips as a first salad.',
+        },
+      ],
+    },
+    chokingNote:
+      'Cooked endive separates into long, slippery strands, and the raw base is stiff. Always cut it across the leaf.',
+    generalNote: 'Bitter flavors can take ten or more tries, and a single lick counts.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'lettuce',
+    name: 'Lettuce',
+    aliases: ['romaine', 'butter lettuce', 'iceberg', 'salad leaves', 'laitue', 'salade verte'],
+    group: 'vegetable',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'lettuce',
+    color: '#8FD04A',
+    servingColor: '#A9D46F',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Wilt a few leaves with peas for 5 minutes and blend, as French cooks do.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Braise a lettuce heart until limp and mince it into mashed potato.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop washed butter lettuce to confetti and mix it with avocado.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'shredded',
+          text: 'Cut tender leaves into short, fine ribbons and moisten with olive oil.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Stir finely chopped lettuce into a taco bowl with mashed beans.',
+        },
+      ],
+    },
+    chokingNote:
+      'Pieces of leaf cling to the tongue and palate and often cause gagging. Shred finely, leave out hard ribs and offer water alongside.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'raw-sprouts',
+    name: 'Raw sprouts',
+    aliases: [
+      'alfalfa sprouts',
+      'raw bean sprouts',
+      'mung bean sprouts',
+      'graines germées',
+      'pousses de haricot mungo',
+    ],
+    group: 'vegetable',
+    minAgeMonths: 60,
+    minAgeReason:
+      'Sprouts grow in warm, damp conditions that also suit Salmonella and E. coli, and rinsing doesn’t remove them. Leave raw sprouts off the plate until at least age 5.',
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'sprouts',
+    color: '#B6D96A',
+    servingColor: '#DDE8B8',
+    servingByStage: { 1: [], 2: [], 3: [], 4: [] },
+    chokingNote:
+      'The thin strands tangle into a clump that is hard to chew. Look for them in sandwiches, salads and spring rolls before sharing.',
+    generalNote:
+      'This is about sprouted seeds and beans, raw or barely cooked. Brussels sprouts are a different food, fine from 6 months.',
+    reviewerRole: 'pediatrician',
+  },
 ];

@@ -70,4 +70,452 @@ export const legumes: FoodInput[] = [
       'Begin with a spoonful or two while the gut gets used to the fiber. Lentils are outside the nine main allergens, but reactions do occur.',
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'green-lentils',
+    name: 'Green lentils',
+    aliases: ['brown lentils', 'Puy lentils', 'French lentils', 'lentilles vertes'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'seed_bowl',
+    color: '#85904F',
+    servingColor: '#8E8552',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Simmer for 35–40 minutes, blend with carrot and sieve if the skins are coarse.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Crush very soft lentils with their cooking water and a little oil.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Pulse with cooked mushroom and bake as moist, flat patties.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Stew with shallot and thyme, then half-mash so they hold together.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Press tender lentils under a fork and offer them in small clusters.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Serve a warm, saucy lentil salad, cooked softer than you would for yourself.',
+        },
+        { texture: 'finger', cut: 'strip', text: 'Cut a tender lentil loaf into fingers.' },
+      ],
+    },
+    chokingNote:
+      'They keep their shape and can stay beady, especially if cooked with tomato from the start. Simmer until one smears under your finger.',
+    generalNote:
+      'Add tomato, pepper or lemon at the end, as vitamin C helps the body use their iron. Canned ones only need a good rinse.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'split-peas',
+    name: 'Split peas',
+    aliases: ['yellow split peas', 'green split peas', 'pease pudding', 'pois cassés'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'seed_bowl',
+    color: '#9CC453',
+    servingColor: '#B5BC5C',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Simmer for about an hour, until they dissolve, then blend and thin.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Beat into a soft mash with carrot. They have no skins to strain out.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Spread a thin layer of yellow pea purée and olive oil on toast.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Serve a thick, ham-free soup with soft bits of potato.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Bake the cold mash as little cakes and break them into bites.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Offer purée de pois cassés as a side that sticks to the spoon.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Pan-cook soft fritters of mashed split peas and mint.',
+        },
+      ],
+    },
+    chokingNote:
+      'Old split peas can stay hard however long they boil, so check for gritty ones. Leftovers set solid and need thinning.',
+    generalNote:
+      'Peas are related to peanuts. Most children with a peanut allergy eat them without trouble, but ask your doctor if that applies.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'chickpeas',
+    name: 'Chickpeas',
+    aliases: ['garbanzo beans', 'chana', 'chickpea flour', 'gram flour', 'pois chiches'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'chickpeas',
+    color: '#EBC27C',
+    servingColor: '#E3C183',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Rinse canned chickpeas, simmer for 10 minutes and blend with water and oil.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Cook chickpea flour into a thick porridge, let it set and cut soft panisse sticks.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Rub off the loose skins and mash well with roasted pepper.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Crush with sweet potato and cumin and bake like a soft, flat falafel.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Mash into a mild spinach curry, leaving none whole.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Squash each soft chickpea flat and discard the skin that slips off.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Go on flattening them one by one, and toss with oil and paprika.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Run a masher through your toddler’s bowl of chickpea stew.',
+        },
+      ],
+    },
+    chokingNote:
+      'Round and firm, a whole chickpea is a hazard until at least age 4. Mash or flatten them, and skip the crunchy roasted kind.',
+    generalNote:
+      'Not one of the nine main allergens, but children who react to lentils or peas sometimes react to chickpeas too.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'black-beans',
+    name: 'Black beans',
+    aliases: ['turtle beans', 'frijoles negros', 'haricots noirs'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'beans',
+    color: '#463C52',
+    servingColor: '#54404A',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend soft-cooked beans with warm water until the skins are just specks.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Smear a little smooth bean paste along a soft sweet potato wedge.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Mash in a pan with oil and cumin for salt-free refried beans.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Form crushed beans and ground oats into tender fingers and bake.',
+        },
+      ],
+      3: [
+        { texture: 'mixed', cut: 'mash', text: 'Crush with soft rice and finely chopped tomato.' },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Pinch each bean until it splits. They are easy to spot on a pale tray.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Spread mashed beans inside a thin quesadilla and cut it into strips.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'flattened',
+          text: 'Press the beans with a fork before they go into a burrito bowl.',
+        },
+      ],
+    },
+    chokingNote:
+      'Small, smooth beans can be swallowed or inhaled whole. Cook until creamy inside, then mash or flatten them.',
+    generalNote:
+      'Rinsing canned beans washes away some of the salt. Dark flecks in the diaper are only the skins.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'kidney-beans',
+    name: 'Kidney beans',
+    aliases: ['red beans', 'red kidney beans', 'rajma', 'haricots rouges'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'kidney_beans',
+    color: '#8F3843',
+    servingColor: '#9A4440',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend rinsed, canned beans with tomato, then sieve out the thick skins.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Pop the floury insides from their skins and mash with oil.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Grind with cooked beet into soft, flat burgers.',
+        },
+      ],
+      3: [
+        { texture: 'mixed', cut: 'mash', text: 'Crush into a gentle rajma made without chili.' },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Split each bean lengthwise and press the halves flat.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Take out a portion of chili before the heat goes in, and mash it roughly.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Serve squashed beans with a little lime as a quick snack.',
+        },
+      ],
+    },
+    chokingNote:
+      'Large and tough-skinned, a whole kidney bean can block the airway. Flatten or mash every one.',
+    generalNote:
+      'Undercooked kidney beans cause severe vomiting. Soak dried ones overnight, drain, boil hard for at least 10 minutes, then simmer until soft. A slow cooker alone isn’t hot enough. Canned ones are already cooked.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'white-beans',
+    name: 'White beans',
+    aliases: ['cannellini beans', 'navy beans', 'haricot beans', 'butter beans', 'haricots blancs'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'beans',
+    color: '#F7EBD2',
+    servingColor: '#F0E4C8',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend well-cooked beans with olive oil. They are the creamiest of all.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Thin the purée and coat a strip of toast lightly.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Fork into cauliflower or squash, adding iron with hardly any change in taste.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Pat mashed beans and minced rosemary into soft cakes.',
+        },
+      ],
+      3: [
+        { texture: 'mixed', cut: 'mash', text: 'Crush into a thick minestrone with tiny pasta.' },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Slip the skins off large beans and squash them into flat pieces.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Simmer in plain tomato sauce and half-mash for homemade baked beans.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Warm in garlic oil and press each one flat before serving.',
+        },
+      ],
+    },
+    chokingNote:
+      'Their loose skins and smooth shape let them slide down unchewed. Cook soft, and flatten even the small ones.',
+    generalNote:
+      'Dried beans need a soak, a hard 10-minute boil and a long simmer. Canned baked beans come with a good deal of sugar and salt.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'hummus',
+    name: 'Hummus',
+    aliases: ['houmous', 'hoummos', 'humous'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['sesame'],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'hummus',
+    color: '#E9C98E',
+    servingColor: '#E3C795',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Once sesame has been tried, thin smooth, unsalted hummus with water for the spoon.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Dab a thin coat on a soft-cooked carrot stick.',
+        },
+      ],
+      2: [
+        { texture: 'mashed', cut: 'mash', text: 'Mix half and half with mashed beet or avocado.' },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Spread lightly on toast fingers, right to the edges.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Loosen with lemon and use as a sauce for soft grains.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Coat pasta spirals in a little for a no-cook lunch.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Teach dipping with steamed vegetables or soft pita, rather than raw sticks.',
+        },
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Add a spoonful to a bowl of couscous and chopped tomato.',
+        },
+      ],
+    },
+    chokingNote:
+      'Thick hummus can be pasty, so thin it. Take off toppings such as whole chickpeas, pine nuts and olives.',
+    generalNote:
+      'The tahini in it is sesame. Store-bought tubs are saltier, so keep to a spoonful or so before 12 months, and check flavored ones for nuts or milk.',
+    reviewerRole: 'dietitian',
+  },
 ];

@@ -170,4 +170,180 @@ export const milksAndYogurts: FoodInput[] = [
       'More than about 3 cups a day can crowd out iron-rich food. Breastfeeding can carry on alongside for as long as you both like.',
     reviewerRole: 'pediatrician',
   },
+  {
+    id: 'greek-yogurt',
+    name: 'Greek yogurt',
+    aliases: ['Greek yoghurt', 'strained yogurt', 'yaourt grec', 'yaourt à la grecque'],
+    group: 'dairy',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'yogurt_cup',
+    color: '#3F74CF',
+    servingColor: '#FCF9F0',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Loosen a spoonful of the plain, full-fat kind with fruit purée or water.',
+        },
+      ],
+      2: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Serve it thick. It stays on a self-fed spoon even upside down.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Coat the tip of a soft pear wedge for your baby to lick and gnaw.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Stir into lentils or a mild curry to cool it and make it creamy.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Toss soft pasta pieces in a light coat with lemon and dill.',
+        },
+      ],
+      4: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Set out a dollop as a dip, or use it wherever you would use mayonnaise.',
+        },
+      ],
+    },
+    chokingNote:
+      'A big, thick spoonful can be hard to clear, so keep them small. Frozen yogurt drops and bark are hard enough to choke on.',
+    generalNote:
+      'It has about twice the protein of regular yogurt, so a few spoonfuls are enough. Choose pasteurized, and watch for honey flavors before 12 months and gelatin if you are vegetarian.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'fromage-blanc',
+    name: 'Fromage blanc',
+    aliases: ['fromage frais', 'petit-suisse', 'quark', 'faisselle'],
+    group: 'dairy',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'cream_bowl',
+    color: '#FFFBF2',
+    servingColor: '#FDFBF4',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Offer a few teaspoons, plain and smooth. It is less tangy than yogurt.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Marble with unsweetened apple compote for a classic goûter.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Smooth half a plain petit-suisse over strips of toast.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Beat with minced chives and spoon over crushed potato.',
+        },
+      ],
+      4: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'End the meal with a small pot, topped with mashed berries instead of sugar.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Bake into a soft, fully set cake and cut into fingers.',
+        },
+      ],
+    },
+    chokingNote: 'Low risk, as it is smooth. Peel all of the paper wrapper from a petit-suisse.',
+    generalNote:
+      'Choose pasteurized and full fat, since farm-made pots can be raw milk. Children’s flavored ones are usually sweetened, and some brands use animal rennet.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'kefir',
+    name: 'Kefir',
+    aliases: ['milk kefir', 'cultured milk', 'kéfir de lait', 'lait fermenté'],
+    group: 'dairy',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'milk_bottle',
+    color: '#62C4A8',
+    servingColor: '#FAF7EE',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Stir a spoonful of plain, whole-milk kefir into cereal or fruit purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Mash with banana, which balances its sour, faintly fizzy taste.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Use it in batter for especially tender pancake strips.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Pour over fine oats and leave in the fridge until soft.',
+        },
+      ],
+      4: [
+        {
+          texture: 'puree',
+          cut: 'cup',
+          text: 'Now it can be a drink: a small cup, counted as part of the day’s milk.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Mix with dill as a pourable dressing for cooked vegetables.',
+        },
+      ],
+    },
+    chokingNote:
+      'It runs off a spoon quickly and can make a young baby splutter, so thicken it with food.',
+    generalNote:
+      'Buy it pasteurized and unsweetened. Before 12 months use it in food only, so it doesn’t displace breast milk or formula.',
+    reviewerRole: 'dietitian',
+  },
 ];

@@ -60,4 +60,381 @@ export const oilsAndFats: FoodInput[] = [
       'Babies need plenty of fat, and French guidance adds some to every homemade dish. If a peppery oil makes your baby cough, try a milder one.',
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'canola-oil',
+    name: 'Canola oil',
+    aliases: ['rapeseed oil', 'huile de colza'],
+    group: 'fat',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'oil_bottle',
+    color: '#FBD13F',
+    servingColor: '#EDD064',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'drizzle',
+          text: 'Add up to a teaspoon to a homemade purée. Its taste is barely noticeable.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'drizzle',
+          text: 'Enrich a lean mash of white fish or vegetables just before serving.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Wipe a film over the pan so fritters cook without a hard crust.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Take turns with olive oil in daily meals for a wider mix of fats.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Whisk with lemon for a mild first vinaigrette.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Use it to keep homemade muffins moist, and serve them in pieces.',
+        },
+      ],
+    },
+    chokingNote:
+      'Stir it in thoroughly so that it doesn’t pool on the spoon, as plain oil can go down the wrong way.',
+    generalNote: 'A good everyday source of omega-3 fat.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'sesame-oil',
+    name: 'Sesame oil',
+    aliases: ['toasted sesame oil', 'gingelly oil', 'huile de sésame'],
+    group: 'fat',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['sesame'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'oil_bottle',
+    color: '#D2852E',
+    servingColor: '#C98F3C',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'drizzle',
+          text: 'Once sesame has been tried, add a drop or two to carrot purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'drizzle',
+          text: 'Scent congee or mashed tofu with a few drops after cooking.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Toss chopped noodles and greens in about ¼ teaspoon.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Rub a trace over small, steamed broccoli pieces.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Finish a stir-fry with it for big flavor and no added salt.',
+        },
+      ],
+    },
+    chokingNote:
+      'A few drops pose little risk, but oiled noodles slide down fast, so cut them short.',
+    generalNote:
+      'It is usually unrefined and can trigger a sesame allergy. It has too little protein to introduce or keep up sesame, so use thinned tahini for that.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'butter',
+    name: 'Butter',
+    aliases: ['unsalted butter', 'beurre', 'beurre doux'],
+    group: 'fat',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'butter',
+    color: '#F8CE52',
+    servingColor: '#F9E48E',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'drizzle',
+          text: 'Melt a hazelnut-size dab of unsalted butter into hot vegetable purée.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Let a thin scrape soak into warm toast strips to soften them.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'drizzle',
+          text: 'Mash a little into potato, carrot or rutabaga.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Stir through tiny pasta so that it doesn’t clump.',
+        },
+        {
+          texture: 'finger',
+          cut: 'drizzle',
+          text: 'Gloss soft vegetable cubes with a few melted drops.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Hand over a blunt spreader and let your toddler butter the toast.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Melt with lemon and parsley as a simple sauce for fish.',
+        },
+      ],
+    },
+    chokingNote: 'A cold chunk is firm and slippery, so melt it or spread it.',
+    generalNote:
+      'Butter has enough milk protein to cause a reaction, but too little to be a good way of introducing milk. Choose unsalted and pasteurized.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'ghee',
+    name: 'Ghee',
+    aliases: ['clarified butter', 'desi ghee', 'beurre clarifié'],
+    group: 'fat',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'spread_jar',
+    color: '#FBCB45',
+    servingColor: '#F2CC58',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'drizzle',
+          text: 'Melt ¼ teaspoon into smooth dal or rice porridge.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'drizzle',
+          text: 'Stir a little through soft khichdi just before serving.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Brush over sweet potato wedges before they go in the oven.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Warm ground cumin in it, then mix into chopped vegetables.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Use it as the cooking fat for mild family curries.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Soften a warm roti with a thin smear and tear it into small pieces.',
+        },
+      ],
+    },
+    chokingNote:
+      'Ghee itself is low risk. Strain out whole spices and curry leaves that were fried in it.',
+    generalNote:
+      'Clarifying leaves traces of milk protein, so ghee is not suitable with a milk allergy.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'creme-fraiche',
+    name: 'Crème fraîche',
+    aliases: ['sour cream', 'soured cream', 'heavy cream', 'double cream', 'crème épaisse'],
+    group: 'fat',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'dairy_tub',
+    color: '#F2909C',
+    servingColor: '#FDF8E8',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Round out a bitter green purée with half a teaspoon.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Use a small spoonful to moisten mashed fish or chicken.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Warm with minced mushrooms for a sauce that won’t split.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Dab onto bits of potato pancake so they are less dry.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Swirl into soup, which also helps to cool it down.',
+        },
+      ],
+    },
+    chokingNote:
+      'Smooth and low risk. A creamy sauce can hide bones or big pieces, so check the food before you coat it.',
+    generalNote:
+      'Pick a pasteurized tub, not one marked “crue.” It counts as a fat rather than a serving of dairy.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'coconut-milk',
+    name: 'Coconut milk',
+    aliases: ['canned coconut milk', 'coconut cream', 'lait de coco', 'crème de coco'],
+    group: 'fat',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'coconut_milk',
+    color: '#4FBFB0',
+    servingColor: '#FBF8F1',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend a spoonful of the canned, unsweetened kind into pumpkin or mango.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Simmer red lentils in half coconut milk and half water.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Use it in dairy-free baked oatmeal, cut into soft bars.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Cook rice in it until collapsing, then mash with ripe fruit.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Stir extra into your toddler’s curry to calm the spices.',
+        },
+      ],
+    },
+    chokingNote: 'The cream sets into waxy lumps in a cool can. Warm and stir until smooth.',
+    generalNote:
+      'This is a cooking ingredient and can’t replace breast milk, formula or dairy as a drink. Powdered coconut milk often contains cow’s milk protein.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'olives',
+    name: 'Olives',
+    aliases: ['black olives', 'green olives', 'Kalamata olives', 'olives noires', 'olives vertes'],
+    group: 'fat',
+    minAgeMonths: 12,
+    minAgeReason:
+      'Olives are cured in brine and stay very salty even after rinsing, so they wait until the first birthday.',
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'olives',
+    color: '#8FAE3A',
+    servingColor: '#7F8A45',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Pit, rinse and mince one or two into a sauce or grain salad.',
+        },
+        {
+          texture: 'finger',
+          cut: 'minced',
+          text: 'Scatter finely chopped olive over toast spread with ricotta or avocado.',
+        },
+      ],
+    },
+    chokingNote:
+      'Whole olives are a hazard with or without the pit, and so are rings. Check for pit fragments and mince them until at least age 4.',
+    generalNote: 'Stuffed olives and tapenade can contain anchovy, almond or cheese.',
+    reviewerRole: 'dietitian',
+  },
 ];

@@ -70,4 +70,292 @@ export const oilyFish: FoodInput[] = [
       'Low in mercury and rich in omega-3 fats. Cook to 145 °F (63 °C). Smoked, cured and raw salmon are not for babies or toddlers.',
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'sardines',
+    name: 'Sardines',
+    aliases: ['canned sardines', 'tinned sardines', 'pilchards', 'sardines à l’huile'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['fish'],
+    diet: 'pescatarian',
+    isIronRich: true,
+    illustrationId: 'sardines',
+    color: '#8FB2CC',
+    servingColor: '#BFA48E',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Rinse a canned fillet, lift out the spine and blend with sweet potato.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Mash to a paste with oil and spread thinly on a strip of toast.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Crush with avocado and lemon for salt-free rillettes.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Mix boned sardine with potato and parsley into small, soft cakes.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Melt a fillet into tomato sauce for tiny pasta.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flaked',
+          text: 'Open the fish flat, remove the bones and break it into little pieces.',
+        },
+      ],
+      4: [
+        { texture: 'finger', cut: 'strip', text: 'Offer a boned half fillet to pick up and bite.' },
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Fork through warm, crushed potatoes with chives.',
+        },
+      ],
+    },
+    chokingNote:
+      'Canned bones are soft, but the spine can still come away in one piece, so take it out. Fresh sardines have too many fine bones to clear easily.',
+    generalNote:
+      'Low in mercury, with iron and omega-3 fats. Choose cans in water or olive oil with no salt added.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'atlantic-mackerel',
+    name: 'Atlantic mackerel',
+    aliases: ['Boston mackerel', 'canned Atlantic mackerel', 'maquereau commun'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['fish'],
+    diet: 'pescatarian',
+    isIronRich: true,
+    illustrationId: 'mackerel',
+    color: '#4A9DB5',
+    servingColor: '#CDB49A',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Poach a fillet for 8 minutes, skin and bone it, and blend with parsnip.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Mash the rich flesh with cooked beet or apple to balance its strong taste.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Work into a smooth pâté with lemon and spread lightly on toast.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Mix small, boned flakes into moist rice with a little ginger.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flaked',
+          text: 'Offer soft pieces from either side of the fillet’s bony center line.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'flaked',
+          text: 'Bake for 12 minutes and serve about an ounce, lifted off the skin.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Drain plain canned fillets and crush them into a potato salad.',
+        },
+      ],
+    },
+    chokingNote:
+      'A row of stiff pin bones runs down the middle of each fillet. Cut that strip out entirely, then check the rest by hand.',
+    generalNote:
+      'Check the name: Atlantic mackerel is low in mercury, but king mackerel is high and not for children. Cook it very fresh, to 145 °F (63 °C), and skip the smoked kind.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'trout',
+    name: 'Trout',
+    aliases: ['rainbow trout', 'steelhead', 'truite'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['fish'],
+    diet: 'pescatarian',
+    isIronRich: false,
+    illustrationId: 'trout',
+    color: '#8FA878',
+    servingColor: '#F4B196',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Steam a fillet for 7 minutes, check it for bones and blend with zucchini.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Bake in parchment and offer a boned, skinless piece as long as your finger.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Crush the delicate flesh into celeriac or potato mash.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Press flakes and mashed peas into tender little cakes.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Stir through soft, chopped leeks with a squeeze of lemon.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flaked',
+          text: 'Spread small flakes on a dark plate, where stray bones are easier to see.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'flaked',
+          text: 'Share a pan-cooked fillet, leaving off the classic sliced almonds.',
+        },
+        { texture: 'mixed', cut: 'flaked', text: 'Fold into creamy pasta with dill.' },
+      ],
+    },
+    chokingNote:
+      'Trout bones are hair-fine and nearly clear. Fillets are easier than whole fish, but still press through every bite.',
+    generalNote:
+      'Farmed rainbow trout is a low-mercury choice. For fish you catch, check local advisories. Cook until opaque, at 145 °F (63 °C).',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'canned-light-tuna',
+    name: 'Canned light tuna',
+    aliases: ['skipjack tuna', 'chunk light tuna', 'tinned skipjack', 'thon listao en conserve'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['fish'],
+    diet: 'pescatarian',
+    isIronRich: true,
+    illustrationId: 'canned_fish',
+    color: '#4FA3DE',
+    servingColor: '#DDB9A2',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Drain, rinse and blend a teaspoon with plenty of moist vegetable purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Mash finely with avocado, since tuna alone is dry.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Combine with mashed white beans and warm through as soft patties.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Break up well and simmer in a tomato and zucchini sauce.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flaked',
+          text: 'Dress small flakes with olive oil so they are easy to swallow.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Spread a moist tuna mash thinly over toast squares.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Bake about an ounce into a soft noodle casserole.',
+        },
+      ],
+    },
+    chokingNote:
+      'Dry tuna packs into a dense lump. Break it up, moisten it and look out for the odd bone.',
+    generalNote:
+      'Choose light or skipjack. Albacore (white) tuna has more mercury, and bigeye is not for children. Keep to about an ounce, once or twice a week, taking turns with other fish. The broth in some cans contains soy.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'swordfish',
+    name: 'Swordfish and high-mercury fish',
+    aliases: [
+      'shark',
+      'marlin',
+      'king mackerel',
+      'bigeye tuna',
+      'orange roughy',
+      'tilefish',
+      'espadon',
+      'requin',
+    ],
+    group: 'protein',
+    minAgeMonths: 192,
+    minAgeReason:
+      'These large, long-lived fish build up mercury, which harms the developing brain and nerves. Cooking doesn’t remove it, so leave them out throughout childhood.',
+    allergenIds: ['fish'],
+    diet: 'pescatarian',
+    isIronRich: false,
+    illustrationId: 'swordfish',
+    color: '#5684C4',
+    servingColor: '#E8D5BE',
+    servingByStage: { 1: [], 2: [], 3: [], 4: [] },
+    chokingNote:
+      'The dense steaks are hard to chew, but mercury is the main concern, and no cut or texture changes that.',
+    generalNote:
+      'The list is swordfish, shark, marlin, king mackerel, bigeye tuna, orange roughy and Gulf of Mexico tilefish. Salmon, cod and sardines are good swaps. The harm comes from mercury adding up over time, so if your child had a bite, just mention it to the doctor.',
+    reviewerRole: 'pediatrician',
+  },
 ];

@@ -138,4 +138,254 @@ export const orchardFruit: FoodInput[] = [
       'Pear draws water into the gut, which can help when poop turns firm after starting solids.',
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'fig',
+    name: 'Fig',
+    aliases: ['figs', 'fresh fig', 'figue'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'fig',
+    color: '#7C4287',
+    servingColor: '#C9647A',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Scoop the jammy center from a ripe fresh fig and blend it with pear.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Peel a large, very soft half and press it flat for your baby to gum.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Crush the pulp into porridge. The crackly seeds are fine to leave in.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Use ripe fig as a spread, in a thin layer over a toast strip.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Roast for 15 minutes, chop finely and spoon over soft grains.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Cut off the stem and dice small, peeling first if the skin is thick.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'quartered',
+          text: 'Quarter a soft fig from stem to base, and halve the quarters of a big one.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Simmer a dried fig until plump, then mince it into a stew.',
+        },
+      ],
+    },
+    chokingNote:
+      'The stem is woody, and dried figs are too tough to chew unless cooked soft and minced.',
+    generalNote:
+      'Figs loosen stools, so half of one is a good start. The white sap of unripe fruit can irritate lips and skin.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'persimmon',
+    name: 'Persimmon',
+    aliases: ['kaki', 'Sharon fruit', 'Fuyu', 'Hachiya', 'plaquemine'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'persimmon',
+    color: '#FF8324',
+    servingColor: '#F7923A',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Wait until it feels like a water balloon, then scoop out the pulp and blend.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Break up the jelly-like lobes with a fork and stir into oat cereal.',
+        },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Peel a squat Fuyu, cut wide wedges and steam unless they already squash easily.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Fold ripe pulp through warm millet with a dusting of cinnamon.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Cut a soft, peeled Fuyu into little cubes, checking for seeds.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Slice fully ripe, peeled fruit into thin half-moons.',
+        },
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Halve a custardy one, lift out any seeds and let your toddler spoon it up.',
+        },
+      ],
+    },
+    chokingNote:
+      'Fuyu persimmons are often sold as hard as apples. Ripen or cook them, and remove the tough skin and slick, flat seeds.',
+    generalNote:
+      'An unripe, acorn-shaped Hachiya dries the mouth and is hard to digest. Serve that kind only when completely soft.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'pomegranate',
+    name: 'Pomegranate',
+    aliases: ['pomegranate seeds', 'pomegranate arils', 'grenade'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'pomegranate',
+    color: '#DB2A48',
+    servingColor: '#C92F4E',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Crush the arils through a sieve and stir a little of the pulp into apple purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Color mashed banana with a spoonful of sieved pulp, discarding the pips.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Press a few arils through a strainer over soft eggplant or lentils.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop soft-seeded arils very finely and mix them into a moist grain dish.',
+        },
+      ],
+    },
+    chokingNote:
+      'Each aril is a small, slippery bead with a hard pip. Sieve them for babies and mince them for toddlers, rather than serving them whole.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'kiwi',
+    name: 'Kiwi',
+    aliases: ['kiwifruit', 'kiwi fruit', 'golden kiwi', 'kiwi jaune'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'kiwi',
+    color: '#9BD133',
+    servingColor: '#9CCB4A',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Peel a soft kiwi and blend briefly with banana. Golden ones are the mildest.',
+        },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Offer a peeled, lengthwise half of very ripe fruit with the white core cut out.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Crush the flesh, seeds included, and mellow it with avocado.',
+        },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Cut long, yielding wedges and dip one end in oat cereal as a handle.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Mince over iron-fortified cereal, where its vitamin C does the most good.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Dice the soft outer flesh into little pieces for pinching.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Quarter lengthwise, then slice thinly into small fans.',
+        },
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Stand a ripe half in an egg cup, loosen the flesh and offer a spoon.',
+        },
+      ],
+    },
+    chokingNote:
+      'Look for the hard spike under the stem end, and cut out a firm core. Grape-size kiwi berries need quartering lengthwise.',
+    generalNote:
+      'Its acid can redden the skin it touches. Kiwi can also cause true allergy, so start small and get medical advice for hives, swelling or vomiting.',
+    reviewerRole: 'dietitian',
+  },
 ];

@@ -79,4 +79,269 @@ export const pastas: FoodInput[] = [
       'Most dried pasta is only wheat. Fresh and filled kinds often add egg or milk, so read the label and log egg pasta as egg noodles.',
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'couscous',
+    name: 'Couscous',
+    aliases: ['whole wheat couscous', 'graine de couscous', 'semoule de couscous'],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['wheat'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'fine_grain_bowl',
+    color: '#F2D68C',
+    servingColor: '#EFD9A0',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Soak fine couscous in extra boiling water and blend with stewed carrot.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'soft_grains',
+          text: 'Stir a spoonful into vegetable purée for a fine, even texture.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Press with mashed squash into soft, flat cakes.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Drench in unsalted broth and crush in some tender turnip and zucchini.',
+        },
+        {
+          texture: 'finger',
+          cut: 'soft_grains',
+          text: 'Serve damp enough to clump, so small fingers can gather it.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Share the family couscous, minus the merguez, harissa and whole chickpeas.',
+        },
+      ],
+    },
+    chokingNote:
+      'Dry, fluffy couscous is easy to inhale, so always moisten it. Pearl couscous is round and slippery and needs mashing.',
+    generalNote:
+      'It looks like a grain of its own but is tiny wheat pasta. Leave out the salty seasoning packet.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'semolina',
+    name: 'Semolina',
+    aliases: ['farina', 'cream of wheat', 'sooji', 'rava', 'semoule fine', 'semoule de blé'],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['wheat'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'flour_sack',
+    color: '#F6DA8A',
+    servingColor: '#F4E4B4',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Rain into simmering water and whisk for 4 minutes. About ¼ teaspoon is a first taste.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Cook a spoonful in vegetable soup to thicken it, as French parents do.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Chill a stiff batch and slice it into smooth, soft sticks.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Make a moist upma with minced vegetables and no whole spices or nuts.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Set with fruit purée in a dish, then cut into little squares.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Serve as a warm vanilla pudding, sweetened with ripe banana.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Bake thin, Roman-style semolina rounds and cut them up.',
+        },
+      ],
+    },
+    chokingNote:
+      'It forms gummy lumps with dry centers if added too fast. Whisk well, and thin it again as it cools.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'egg-noodles',
+    name: 'Egg noodles',
+    aliases: [
+      'egg pasta',
+      'fresh pasta',
+      'tagliatelle',
+      'spaetzle',
+      'pâtes aux œufs',
+      'pâtes aux oeufs',
+      'nouilles aux œufs',
+    ],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['egg', 'wheat'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'noodles',
+    color: '#F8CF5E',
+    servingColor: '#F3D477',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Boil until very soft and blend with carrot and unsalted broth.',
+        },
+        {
+          texture: 'finger',
+          cut: 'pasta',
+          text: 'Drape a few wide, well-cooked noodles over the bowl’s edge for grabbing.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Chop soft noodles to the size of rice and mix into a vegetable mash.',
+        },
+        {
+          texture: 'finger',
+          cut: 'pasta',
+          text: 'Toss broad noodles in a little oil so they come apart one at a time.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'pasta',
+          text: 'Snip into a thick, homemade chicken noodle soup.',
+        },
+        { texture: 'finger', cut: 'pasta', text: 'Cut flat noodles into postage-stamp pieces.' },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'pasta',
+          text: 'Cut short and serve under a stew, or stir-fried with soft vegetables.',
+        },
+        {
+          texture: 'finger',
+          cut: 'pasta',
+          text: 'Offer finger-length strands of tagliatelle to pick up and slurp.',
+        },
+      ],
+    },
+    chokingNote:
+      'Long strands can trail down the throat, and cold noodles stick in a lump. Separate them and cut thin ones short.',
+    generalNote:
+      'These carry two allergens, so introduce egg and wheat separately first. Instant noodle seasoning is far too salty for little ones.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'rice-noodles',
+    name: 'Rice noodles',
+    aliases: [
+      'rice vermicelli',
+      'pho noodles',
+      'rice sticks',
+      'nouilles de riz',
+      'vermicelles de riz',
+    ],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'noodles',
+    color: '#F8F0DE',
+    servingColor: '#F7F2E4',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Boil until they break easily and blend with squash and a little water.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Snip cooked vermicelli into tiny lengths and stir into a thick purée.',
+        },
+        {
+          texture: 'finger',
+          cut: 'pasta',
+          text: 'Offer one wide, flat noodle at a time, boiled until it has no spring.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop into a mild coconut broth with minced greens.',
+        },
+        {
+          texture: 'finger',
+          cut: 'pasta',
+          text: 'Rinse soft noodles so they don’t clump, then cut into inch-long bits.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'pasta',
+          text: 'Set aside a short-cut portion of pad thai before the sauce and peanuts go in.',
+        },
+        {
+          texture: 'finger',
+          cut: 'pasta',
+          text: 'Serve cool, snipped noodles with lime and a drop of oil.',
+        },
+      ],
+    },
+    chokingNote:
+      'Noodles that are only soaked stay elastic, and vermicelli tangles into a ball. Boil them soft and use scissors.',
+    generalNote:
+      'A few brands add wheat starch. As with rice, chill leftovers quickly and use them within a day.',
+    reviewerRole: 'dietitian',
+  },
 ];

@@ -133,4 +133,130 @@ export const podsAndKernels: FoodInput[] = [
     generalNote: null,
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'corn',
+    name: 'Corn',
+    aliases: ['sweetcorn', 'sweet corn', 'corn on the cob', 'maize', 'maïs'],
+    group: 'vegetable',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'corn',
+    color: '#FFCE3D',
+    servingColor: '#F8D64E',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Boil kernels for 5 minutes, blend with water and sieve out the hulls.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Grate a cooked cob on a box grater for a naturally creamy mash.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Blend kernels into a batter and cook as soft, smooth fritters.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Pulse until every kernel is broken and stir into potato chowder.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Bake puréed corn into a moist spoon bread and cut it small.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Crush or blend the kernels before adding them to chili or rice.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Make tender griddle cakes with mashed corn and chives.',
+        },
+      ],
+    },
+    chokingNote:
+      'Whole kernels are a choking hazard even when cooked, so purée or mash them until at least age 4. Baby corn is too firm and round.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'okra',
+    name: 'Okra',
+    aliases: ['lady’s fingers', 'bhindi', 'gombo'],
+    group: 'vegetable',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'okra',
+    color: '#68B244',
+    servingColor: '#7FAE58',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Simmer small pods for 12 minutes and blend with tomato until the seeds vanish.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Mince cooked okra into a mash. Its slippery juice helps things go down.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Split a large pod, scrape out the seeds and steam until limp.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Stew finely chopped pods with onion until very soft.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Quarter lengthwise, cook until tender and chop into short bits.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'quartered',
+          text: 'Roast lengthwise quarters until soft, which makes them less slimy.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Split, chop and simmer in a mild, sausage-free gumbo.',
+        },
+      ],
+    },
+    chokingNote:
+      'Cut off the hard cap and discard woody pods. Split okra lengthwise, since rounds and small whole pods slide back easily.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
 ];

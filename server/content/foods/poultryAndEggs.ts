@@ -139,4 +139,206 @@ export const poultryAndEggs: FoodInput[] = [
       'Cook to 165 °F (74 °C). Dark meat has more iron and stays moister. Nuggets are salty and usually contain wheat, often with egg or milk.',
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'turkey',
+    name: 'Turkey',
+    aliases: ['ground turkey', 'turkey mince', 'roast turkey', 'dinde', 'escalope de dinde'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'omnivore',
+    isIronRich: true,
+    illustrationId: 'roast_turkey',
+    color: '#D98A45',
+    servingColor: '#E2C6A6',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Simmer thigh meat until tender and blend with sweet potato and extra broth.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Mix ground turkey with pumpkin purée and bake as moist, finger-length logs.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Cook ground turkey in a little water, crumble finely and add to mashed squash.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Steam flat patties with a spoonful of oil mixed in, since the meat is lean.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Stew in a chili-free chili with well-crushed beans.',
+        },
+        {
+          texture: 'finger',
+          cut: 'shredded',
+          text: 'Snip dark roast meat into short wisps and dampen them with broth.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'quartered',
+          text: 'Quarter soft turkey meatballs lengthwise and serve with a dipping sauce.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop leftovers finely into a creamy sauce with vegetables.',
+        },
+      ],
+    },
+    chokingNote:
+      'Turkey dries out fast and then balls up in the mouth. Keep it moist, and remove the skin and the needle-like tendons in the leg.',
+    generalNote:
+      'It is done at 165 °F (74 °C). Deli slices and brined holiday birds carry a lot of salt.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'duck',
+    name: 'Duck',
+    aliases: ['duck leg', 'duck breast', 'canard', 'magret'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'omnivore',
+    isIronRich: true,
+    illustrationId: 'duck_breast',
+    color: '#D9737B',
+    servingColor: '#A87358',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Braise a skinned leg for 90 minutes, bone it and blend with turnip or pear.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Mince the tender leg meat into parsnip mash with a little of its juice.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Pat finely chopped duck and potato into soft cakes.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Layer minced duck under mash for a baby parmentier.',
+        },
+        {
+          texture: 'finger',
+          cut: 'shredded',
+          text: 'Pull slow-cooked leg into fine threads and cut them short.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'shredded',
+          text: 'Serve moist shreds with soft noodles or strips of pancake.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Cook a slice of breast well done, then mince it into stewed plum.',
+        },
+      ],
+    },
+    chokingNote:
+      'The skin and fat are rubbery, and well-done breast is tough unless minced. Feel through leg meat for small, sharp bones.',
+    generalNote:
+      'Pink duck is for adults: cook your child’s to 165 °F (74 °C). Confit and smoked duck are cured in salt.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'chicken-liver',
+    name: 'Chicken liver',
+    aliases: ['liver', 'foie de volaille', 'foie de poulet'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'omnivore',
+    isIronRich: true,
+    illustrationId: 'liver',
+    color: '#8F3B40',
+    servingColor: '#8E5E4E',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Trim, simmer for 10 minutes and blend a teaspoon into carrot or apple purée.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Blend cooked liver with oil and spread a very thin layer on a toast strip.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Mash a teaspoon with soft onion and potato to mellow the flavor.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Hide a little minced liver in a batch of soft beef patties.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop a small piece finely and cook it into tomato sauce.',
+        },
+        {
+          texture: 'finger',
+          cut: 'minced',
+          text: 'Crumble a teaspoon of moist, fully cooked liver onto the tray.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Stir a couple of teaspoons through soft, saucy rice.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Offer a homemade, well-cooked liver spread on toast fingers.',
+        },
+      ],
+    },
+    chokingNote:
+      'Trim away the stringy connective tissue. Cooked liver is dense and pasty, so mash or crumble it with something wet.',
+    generalNote:
+      'Very rich in iron, and so rich in vitamin A that too much is harmful: keep to 1–2 teaspoons, no more than once a week. Cook to 165 °F (74 °C), and skip store-bought pâté.',
+    reviewerRole: 'dietitian',
+  },
 ];

@@ -65,4 +65,184 @@ export const shellfish: FoodInput[] = [
       'Low in mercury. Frozen shrimp is often brined, so compare sodium. Doing well with shrimp doesn’t clear other shellfish: treat each as a first taste.',
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'crab',
+    name: 'Crab',
+    aliases: ['crabmeat', 'white crab meat', 'crabe', 'tourteau'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['shellfish'],
+    diet: 'pescatarian',
+    isIronRich: false,
+    illustrationId: 'crab',
+    color: '#F7406B',
+    servingColor: '#F7D5C4',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend fully cooked white meat with corn or potato purée, about ¼ teaspoon at first.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Chop the strands short and mash them with avocado.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Bind picked crab with lots of potato into soft cakes and heat through.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'shredded',
+          text: 'Stir fine shreds into hot congee or a thick soup.',
+        },
+        { texture: 'finger', cut: 'flaked', text: 'Rub lumps apart into small, soft wisps.' },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Break a tender, lightly seasoned crab cake into pieces.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'shredded',
+          text: 'Toss a spoonful through short pasta with lemon.',
+        },
+      ],
+    },
+    chokingNote:
+      'Slivers of shell and clear cartilage hide even in picked crab. Spread it out and go through it twice with your fingertips.',
+    generalNote:
+      'Use white meat only, in small portions, as it is naturally salty. Imitation crab (surimi) is a different food made from fish, often with wheat and egg.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'mussels',
+    name: 'Mussels',
+    aliases: ['mussel', 'moules'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['shellfish'],
+    diet: 'pescatarian',
+    isIronRich: true,
+    illustrationId: 'mussels',
+    color: '#454A78',
+    servingColor: '#EDA866',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Steam until wide open, then blend one shelled mussel with potato. Offer just a taste.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Trim the dark, rubbery rim and mince the soft middle into a leek mash.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop cooked mussels very finely and simmer in tomato sauce.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Mix minced mussel into a soft potato fritter and break it up.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Mince two or three from a pot cooked without wine, and stir into soft rice.',
+        },
+        {
+          texture: 'finger',
+          cut: 'minced',
+          text: 'Offer finely chopped pieces on the plate, with the shells out of reach.',
+        },
+      ],
+    },
+    chokingNote:
+      'A whole mussel is slippery, chewy and just the wrong size. Pull off the beard, check for shell chips and mince it.',
+    generalNote:
+      'Buy from a trusted seller, cook thoroughly and discard any that stay shut. Mussels are mollusks: they count as shellfish here, but US labels don’t have to flag them.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'scallops',
+    name: 'Scallops',
+    aliases: [
+      'sea scallops',
+      'bay scallops',
+      'noix de Saint-Jacques',
+      'coquille Saint-Jacques',
+      'pétoncle',
+    ],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['shellfish'],
+    diet: 'pescatarian',
+    isIronRich: false,
+    illustrationId: 'scallop',
+    color: '#FFB48F',
+    servingColor: '#F8EBD8',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Poach until opaque to the center and blend a small piece with cauliflower.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Mince cooked scallop finely and fold it into pea purée.',
+        },
+      ],
+      3: [
+        { texture: 'mixed', cut: 'minced', text: 'Chop small and mix with slowly melted leeks.' },
+        {
+          texture: 'finger',
+          cut: 'shredded',
+          text: 'Pull a steamed scallop apart along its grain into short, soft threads.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'shredded',
+          text: 'Cook your toddler’s one longer than yours, trim the seared crust and shred it.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Stir finely chopped scallop into a creamy risotto.',
+        },
+      ],
+    },
+    chokingNote:
+      'Round and springy like a marshmallow, and little bay scallops are the riskiest. Remove the tough side muscle, then shred or mince.',
+    generalNote:
+      'Serve only the white meat, never raw or translucent. Scallops are mollusks, so treat them as a new food even if shrimp went well.',
+    reviewerRole: 'dietitian',
+  },
 ];

@@ -70,4 +70,215 @@ export const soyFoods: FoodInput[] = [
       'US advice is to offer soy early like other allergens, while France discourages it before age 3 because of its isoflavones. Your doctor can help you choose.',
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'edamame',
+    name: 'Edamame',
+    aliases: ['soybeans', 'soya beans', 'green soybeans', 'fèves de soja'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['soy'],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'edamame',
+    color: '#86C440',
+    servingColor: '#9CC964',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Boil shelled beans for 10 minutes, slip off the skins and blend with water.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Pulse in a processor with avocado, as they are too firm for a fork.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Blend with oil and lemon into a green spread for toast.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop well-boiled beans finely and crush into soft rice.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Cook until very soft, split each bean in two and squash the halves.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Pop them from the pod yourself, then crush each one before it reaches the plate.',
+        },
+        { texture: 'mixed', cut: 'mash', text: 'Smash roughly and toss through noodles.' },
+      ],
+    },
+    chokingNote:
+      'Firmer and slicker than other beans, whole edamame are a hazard until at least age 4. Never offer the pod, which shoots beans into the mouth.',
+    generalNote:
+      'These are young soybeans, so buy them unsalted and treat them as a soy exposure. French guidance holds soy foods until age 3, while US guidance includes them from the start.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'tempeh',
+    name: 'Tempeh',
+    aliases: ['tempe', 'fermented soybean cake', 'tempeh de soja'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['soy'],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'tempeh',
+    color: '#DFB878',
+    servingColor: '#D2B080',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Steam for 15 minutes to remove the bitterness, then blend with squash and water.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Grate, simmer in coconut milk and mash until no whole beans are left.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Grind steamed tempeh with sweet potato and shape into soft fingers.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Mince and stew in tomato sauce, like a meatless ragù.',
+        },
+        { texture: 'finger', cut: 'flattened', text: 'Braise, crumble and press the crumbs flat.' },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Slice very thinly, so the beans are cut through, and simmer until tender.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Cook fine crumbles with mild spices and plenty of sauce for tacos.',
+        },
+      ],
+    },
+    chokingNote:
+      'It breaks apart into whole, firm soybeans and fries up hard. Steam it first, then grate, mince or thinly slice.',
+    generalNote:
+      'Always cook it through. Marinated and multigrain kinds can add salt, wheat or sesame. France advises against soy before age 3, unlike the US, so ask your doctor if you are unsure.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'soy-yogurt',
+    name: 'Soy yogurt',
+    aliases: ['soya yoghurt', 'soya yogurt', 'yaourt au soja', 'dessert au soja nature'],
+    group: 'dairy',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['soy'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'yogurt_cup',
+    color: '#86C440',
+    servingColor: '#F6EFDC',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Use about ¼ teaspoon of the plain, unsweetened kind as an easy first taste of soy.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Thicken with mashed banana, since it is often runnier than dairy yogurt.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Soak oats in it overnight in the fridge and add minced fruit.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Use a thin smear to moisten small pieces of muffin.',
+        },
+      ],
+      4: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Serve a small bowl with a spoon, or as a cool topping for dal.',
+        },
+      ],
+    },
+    chokingNote:
+      'Smooth and low risk on its own. Check fruit-on-the-bottom cups for whole berries or firm chunks.',
+    generalNote:
+      'Pick one with added calcium and no sugar. Some babies with a milk allergy also react to soy, so ask the doctor first in that case. French guidance discourages soy before age 3, while US guidance doesn’t.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'soy-milk',
+    name: 'Soy milk',
+    aliases: ['soya milk', 'soy drink', 'soy beverage', 'lait de soja', 'boisson au soja'],
+    group: 'dairy',
+    minAgeMonths: 12,
+    minAgeReason:
+      'No plant drink has the nourishment a baby gets from breast milk or formula, so it waits until the first birthday.',
+    allergenIds: ['soy'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'soy_milk',
+    color: '#86C440',
+    servingColor: '#F5ECD6',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'puree',
+          cut: 'cup',
+          text: 'Offer fortified, unsweetened soy milk in a cup with meals. Shake it, as calcium settles.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Use it in place of dairy in porridge, sauces and batters.',
+        },
+      ],
+    },
+    chokingNote:
+      'Thin drinks flow fast, so pour a little at a time and have your toddler sit down to drink.',
+    generalNote:
+      'In US guidance, fortified soy is the only plant drink that can stand in for dairy. France discourages soy before age 3 because of its isoflavones, so talk with your doctor before making it the daily drink. It is not the same as soy formula.',
+    reviewerRole: 'pediatrician',
+  },
 ];

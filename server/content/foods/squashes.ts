@@ -138,4 +138,138 @@ export const squashes: FoodInput[] = [
     generalNote: 'Despite the name, it is no relation to nuts.',
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'pumpkin',
+    name: 'Pumpkin',
+    aliases: [
+      'canned pumpkin',
+      'kabocha',
+      'red kuri squash',
+      'potiron',
+      'potimarron',
+      'citrouille',
+    ],
+    group: 'vegetable',
+    minAgeMonths: 4,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'pumpkin',
+    color: '#FF8A24',
+    servingColor: '#F59433',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Roast a pie pumpkin for 45 minutes and blend, or open a can of plain purée.',
+        },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'From 6 months, steam a peeled crescent of a dense kind, such as kabocha.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Stir mashed pumpkin into oatmeal with a pinch of cinnamon.',
+        },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Bake rindless wedges until soft but still able to hold their shape.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Crush into a loose risotto or a coconut lentil stew.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Steam small cubes for only 8–10 minutes, or they fall apart when pinched.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'puree',
+          text: 'Make a thick velouté to spoon up or sip from a little cup.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Add purée to pancake batter for soft orange rounds.',
+        },
+      ],
+    },
+    chokingNote:
+      'Scrape out the stringy center and all the seeds. Whole pumpkin seeds are a hazard even when roasted.',
+    generalNote: 'Check that a can says 100% pumpkin. Pie filling looks the same but is sweetened.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'cucumber',
+    name: 'Cucumber',
+    aliases: ['cucumbers', 'English cucumber', 'concombre'],
+    group: 'vegetable',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'cucumber',
+    color: '#62AB45',
+    servingColor: '#D3E8B0',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Peel, seed and blend with avocado for a cool, no-cook purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'grated',
+          text: 'Grate peeled flesh finely, squeeze it and stir into a creamy mash.',
+        },
+        {
+          texture: 'finger',
+          cut: 'spear',
+          text: 'Peel and seed a long spear, steam until squashable, then chill.',
+        },
+      ],
+      3: [
+        { texture: 'mixed', cut: 'minced', text: 'Mince with mint for a mild raita or tzatziki.' },
+        {
+          texture: 'finger',
+          cut: 'grated',
+          text: 'Coarsely grate peeled cucumber and offer it in small pinches.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Cut peeled half-moons so thin that they fold over.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop very finely with tomato and oil for a spoonable salad.',
+        },
+      ],
+    },
+    chokingNote:
+      'Raw cucumber snaps into firm chunks, especially once teeth arrive. Avoid rounds, cubes and whole mini cucumbers. Grate it, shave it or cook it.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
 ];

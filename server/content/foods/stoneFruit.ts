@@ -69,4 +69,437 @@ export const stoneFruit: FoodInput[] = [
     generalNote: null,
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'apricot',
+    name: 'Apricot',
+    aliases: ['apricots', 'abricot'],
+    group: 'fruit',
+    minAgeMonths: 4,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'stone_fruit',
+    color: '#FFA53A',
+    servingColor: '#FAA94A',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Pit, poach for 5–8 minutes and blend. Add pear if the fruit is tart.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'From 6 months, flatten a large, poached half after slipping off its skin.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Stew until the halves collapse, lift out the skins and crush.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Cook down to a thick, sugar-free compote and spread thinly on toast.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop finely into a lamb or lentil stew for a gentle sweetness.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Cut fragrant, squashy fruit into bits no bigger than a pea.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'quartered',
+          text: 'Twist open, discard the pit and cut ripe fruit into slim lengthwise quarters.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Simmer dried apricots for 15 minutes, then mince them into oatmeal.',
+        },
+      ],
+    },
+    chokingNote:
+      'The pit is small enough to swallow, so never hand over a whole apricot. Dried ones must be cooked soft and minced.',
+    generalNote:
+      'The kernel inside the pit is poisonous. Bright orange dried apricots contain sulfites, while brown ones usually don’t.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'nectarine',
+    name: 'Nectarine',
+    aliases: ['nectarines', 'brugnon'],
+    group: 'fruit',
+    minAgeMonths: 4,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'stone_fruit',
+    color: '#EE4B3C',
+    servingColor: '#FBB85A',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Peel with a knife, cut the flesh from the pit and blend, steaming it first if firm.',
+        },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'From 6 months, slice off a whole ripe cheek, peel it and let your baby gnaw.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Bake pitted halves for 15 minutes, pull off the skin and mash.',
+        },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Choose fruit that gives along its seam, and cut broad, peeled wedges.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop with its juices into cooled quinoa for a summer breakfast.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Make small, skinless cubes and set them on a dry tray so they don’t skate.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Cut slim crescents, so that each has only a thread of skin.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Soften diced nectarine in a pan with ginger and spoon it over pancakes.',
+        },
+      ],
+    },
+    chokingNote:
+      'Nectarines are often sold crunchy, and their smooth skin comes off in sheets. Ripen until soft, remove the pit, and peel for babies.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'plum',
+    name: 'Plum',
+    aliases: ['plums', 'greengage', 'mirabelle', 'quetsche', 'reine-claude', 'prune fraîche'],
+    group: 'fruit',
+    minAgeMonths: 4,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'stone_fruit',
+    color: '#83358C',
+    servingColor: '#D9605E',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Stew pitted plums for 10 minutes, then sieve out the sour skins.',
+        },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'From 6 months, offer half of a large, very ripe plum, pitted and peeled.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Roast until bubbling, cool, and crush the flesh into mashed apple.',
+        },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Peel and cut thick wedges from a plum soft enough to drip.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Cook with cinnamon and chop, skins too, into breakfast cereal.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Dice peeled, ripe flesh small, feeling for the pit’s sharp tip.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'quartered',
+          text: 'Pit small plums such as mirabelles and quarter lengthwise. Slice big ones thinly.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Serve a chunky plum compote beside pork or on its own.',
+        },
+      ],
+    },
+    chokingNote:
+      'Little plums are as risky as grapes when whole or halved. Always take out the pit, and cook any fruit that is still firm.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'cherry',
+    name: 'Cherry',
+    aliases: ['cherries', 'cerise', 'griotte'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'cherry',
+    color: '#D61F4A',
+    servingColor: '#A82846',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Pit, simmer for 5 minutes and blend until the skins disappear.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Mince pitted cherries and crush them into mashed banana.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Cook to a pulp, mash well and smear over a strip of pancake.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Thaw frozen sweet cherries and chop finely into oatmeal.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Pit, quarter, then press each piece flat with your thumb.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'quartered',
+          text: 'Remove the pit and cut lengthwise into four, every time.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'quartered',
+          text: 'Bake pitted quarters into a fully set, fruit-sweetened clafoutis.',
+        },
+      ],
+    },
+    chokingNote:
+      'Both the round fruit and its pit are hazards until at least age 4. Check even bags labeled pitted, since a few pits slip through.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'prune',
+    name: 'Prunes',
+    aliases: ['dried plum', 'prune purée', 'pruneau', 'pruneaux'],
+    group: 'fruit',
+    minAgeMonths: 4,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'prune',
+    color: '#553154',
+    servingColor: '#6E4140',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Simmer pitted prunes for 10 minutes and blend with enough water to run off a spoon.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Stir a teaspoon or two of stewed, mashed prune into porridge.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Loosen the purée and spread a thin layer on a finger of toast.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Stew until plump, mince, and mix with crushed pear.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Blend into a soft oat bake and break off small pieces.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Let minced prunes melt into a slow-cooked tagine.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Mix stewed, finely chopped prunes through small breakfast pancakes.',
+        },
+      ],
+    },
+    chokingNote:
+      'Whole prunes are sticky and chewy, and pitted ones can still hide fragments. Open each one, cook it soft, then mince or blend.',
+    generalNote:
+      'A little often helps with firm stools. Call the doctor if constipation lasts, hurts or comes with blood.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'date',
+    name: 'Dates',
+    aliases: ['Medjool date', 'Deglet Noor', 'date paste', 'datte'],
+    group: 'fruit',
+    minAgeMonths: 9,
+    minAgeReason:
+      'Dates are very sticky and intensely sweet. We suggest waiting until about 9 months, when your baby handles thicker textures and knows plenty of plainer flavors.',
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'date',
+    color: '#96502B',
+    servingColor: '#8C5A36',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Pit, simmer until soft and blend to a thin paste. Stir a little into cereal.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Use the paste to flavor a moist oat bake, broken into small bits.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Peel, cook until soft and mince into porridge or a carrot stew.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Thin date paste with water and spread it sparingly on toast.',
+        },
+      ],
+    },
+    chokingNote:
+      'Whole dates, chopped dried dates and date energy balls all form a dense, gummy lump. Remove the long pit, cook soft, and mince or blend.',
+    generalNote: 'They cling to teeth, so serve them with a meal and some water.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'lychee',
+    name: 'Lychee',
+    aliases: ['litchi', 'lichee', 'letchi'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'lychee',
+    color: '#EE5468',
+    servingColor: '#F7EEE4',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Peel and pit one fully ripe lychee and blend it into another fruit.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Mince the flesh to a pulp and stir it into rice porridge.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop very finely with mango, since the pieces are too slick to pick up.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Pit, open flat and cut lengthwise into thin slivers.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Rinse canned lychees of their syrup and dice finely into fruit salad.',
+        },
+      ],
+    },
+    chokingNote:
+      'Round, springy and slippery, with a smooth pit: never serve one whole or halved. Lychee jelly cups are a serious hazard too.',
+    generalNote:
+      'Offer only a little ripe fruit, with a meal. The seeds and unripe fruit contain a substance that can lower a child’s blood sugar.',
+    reviewerRole: 'dietitian',
+  },
 ];

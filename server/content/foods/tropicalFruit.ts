@@ -206,4 +206,366 @@ export const tropicalFruit: FoodInput[] = [
     generalNote: 'The sap in the peel can irritate skin, so peel it before handing it over.',
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'papaya',
+    name: 'Papaya',
+    aliases: ['pawpaw', 'papaye'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'papaya',
+    color: '#FF8A3D',
+    servingColor: '#FA8A50',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Scrape out every seed and blend the ripe, orange flesh on its own.',
+        },
+        {
+          texture: 'finger',
+          cut: 'spear',
+          text: 'Peel a wide spear from a mostly yellow fruit. It should be as soft as avocado.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Mash with a drop of lime, which lifts its musky flavor.',
+        },
+        {
+          texture: 'finger',
+          cut: 'spear',
+          text: 'Use a crinkle cutter on ripe spears to make them less slippery.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop into coconut porridge for a breakfast full of vitamin C.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Offer small, melting cubes, two or three at a time.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Lay out thin, peeled slices to cut with the side of a fork.',
+        },
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Serve a seeded quarter as a boat and help your toddler scoop.',
+        },
+      ],
+    },
+    chokingNote:
+      'The round, slick seeds must all come out. Green papaya is hard and needs cooking until soft.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'pineapple',
+    name: 'Pineapple',
+    aliases: ['canned pineapple', 'crushed pineapple', 'ananas'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'pineapple',
+    color: '#FFC247',
+    servingColor: '#FADB5F',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend ripe, cored flesh, sieve out the fibers and mix with banana.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Drain crushed pineapple canned in juice, mince it and stir into a mash.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Roast for 20 minutes to tame the tingle, then chop finely into oatmeal.',
+        },
+        { texture: 'finger', cut: 'minced', text: 'Cut across the fibers into tiny, tender bits.' },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Slice ripe fruit thinly across the grain, with the core and eyes removed.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Simmer small pieces until soft in a mild sweet-and-sour dish.',
+        },
+      ],
+    },
+    chokingNote:
+      'The core is woody and even ripe flesh is stringy. Canned chunks are firm and slippery, so cut those small too.',
+    generalNote:
+      'Fresh pineapple has an enzyme that can sting the mouth and redden the skin it touches. Cooked or canned is gentler.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'guava',
+    name: 'Guava',
+    aliases: ['pink guava', 'goyave', 'guayaba'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'guava',
+    color: '#9CCB45',
+    servingColor: '#F59A94',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Peel, simmer for 10 minutes and push through a sieve to remove the seeds.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Scoop out the seedy center and mash the soft flesh around it.',
+        },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Poach a peeled, seeded quarter until it bends and squashes.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'puree',
+          text: 'Stir sieved pulp into lumpy porridge for a floral change.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Cut the ripe, seedless shell into small pieces.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Thinly slice soft, perfumed guava once the seeds are out.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Stew seeded pieces with cinnamon and serve them in their juice.',
+        },
+      ],
+    },
+    chokingNote:
+      'The seeds are as hard as grit and survive a blender. Sieve or scoop them out, and cook crunchy green varieties until soft.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'passion-fruit',
+    name: 'Passion fruit',
+    aliases: ['passionfruit', 'maracuja', 'granadilla', 'fruit de la passion'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'passion_fruit',
+    color: '#7B3462',
+    servingColor: '#F6BE3C',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Sieve the pulp and stir half a teaspoon into mango or banana purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'drizzle',
+          text: 'Trickle strained pulp over a mild mash. Wrinkled fruit is the sweetest.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Warm the pulp to free it from the seeds, strain, and mix into oats.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Spoon seedless pulp over diced soft fruit as a tangy dressing.',
+        },
+      ],
+    },
+    chokingNote:
+      'The crunchy seeds come in a slippery clump that can slide back all at once. Strain them out, and keep the shell off the tray.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'plantain',
+    name: 'Plantain',
+    aliases: ['cooking banana', 'plátano macho', 'maduros', 'banane plantain'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'plantain',
+    color: '#A9C63F',
+    servingColor: '#F0CB6A',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Boil a black-skinned plantain for 15 minutes, peel, and blend with plenty of water.',
+        },
+        {
+          texture: 'finger',
+          cut: 'spear',
+          text: 'Quarter a very ripe one lengthwise and steam until it squashes easily.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Mash while hot with oil and cooking water, like a loose mangú.',
+        },
+        {
+          texture: 'finger',
+          cut: 'spear',
+          text: 'Bake ripe spears under foil for 25 minutes so they stay moist.',
+        },
+      ],
+      3: [
+        { texture: 'mixed', cut: 'mash', text: 'Crush boiled plantain into soupy mashed beans.' },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Pan-cook small, sweet cubes with a lid on until soft all through.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Sauté long, ripe slices gently and trim any chewy, caramelized edges.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Simmer diced yellow plantain in a stew until it starts to break up.',
+        },
+      ],
+    },
+    chokingNote:
+      'Always cook it. Plantain firms up as it cools, so test it again before serving. Chips and crisp tostones are too hard.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'coconut',
+    name: 'Coconut',
+    aliases: ['shredded coconut', 'desiccated coconut', 'noix de coco', 'coco râpée'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'coconut',
+    color: '#8B5E4B',
+    servingColor: '#FAF6EC',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'sprinkle',
+          text: 'Simmer a pinch of finely ground, unsweetened coconut in smooth porridge.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'sprinkle',
+          text: 'Soak fine coconut in warm water, then mash it with banana.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Dust mango spears lightly with finely ground coconut for grip.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'grated',
+          text: 'Cook finely grated coconut into dal until it softens.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Bake it into moist banana bites and break them up.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Stir a spoonful of fine shreds into overnight oats.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Add to soft sweet potato cakes for a little chew.',
+        },
+      ],
+    },
+    chokingNote:
+      'Fresh chunks and toasted chips are as hard as nuts, and dry shreds can be inhaled. Use it finely grated, on or in moist food.',
+    generalNote:
+      'US labels no longer count coconut as a tree nut, though older packs may. Allergy to it is uncommon.',
+    reviewerRole: 'dietitian',
+  },
 ];

@@ -134,4 +134,406 @@ export const wholeGrains: FoodInput[] = [
       'Rice takes up arsenic from soil, so rotate it with other grains. Chill leftovers within an hour and use within 24 hours. Repeated vomiting 1–4 hours after rice is rare and needs emergency care.',
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'barley',
+    name: 'Barley',
+    aliases: ['pearl barley', 'barley flakes', 'orge', 'orge perlé'],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'grain_bowl',
+    color: '#DDBE85',
+    servingColor: '#DFCBA0',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Simmer barley flakes for 15 minutes and blend into a smooth porridge.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Cook pearl barley for an hour, then pulse with vegetables until no grain is whole.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Grind cooked barley with mushroom and shape into soft, flat cakes.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Crush swollen grains into a thick soup with a potato masher.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Press very soft, saucy grains flat and offer them in little clumps.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Cook like risotto until the grains split, and mash your toddler’s share.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Bind mashed barley and beans into tender burgers.',
+        },
+      ],
+    },
+    chokingNote:
+      'The kernels stay plump and chewy, and are a choking hazard when whole. Cook them very soft, then mash or grind and moisten.',
+    generalNote:
+      'Barley is not wheat, but it does contain gluten. If your child has a wheat allergy or celiac disease, ask the doctor first.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'buckwheat',
+    name: 'Buckwheat',
+    aliases: ['kasha', 'buckwheat flour', 'sarrasin', 'blé noir'],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'grain_bowl',
+    color: '#A6774E',
+    servingColor: '#BFA184',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Grind the groats and whisk into simmering water for 8 minutes, until creamy.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Cook groats until they burst and mash with pear to soften the earthy taste.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Make a thick, tender pancake from the flour and cut it into fingers.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Crush soft kasha with slow-cooked onion and a spoonful of broth.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Tear a moist buckwheat pancake into pinchable scraps.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Slice a soft Breton galette into ribbons, leaving off the brittle rim.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Serve well-cooked groats lightly mashed under a stew.',
+        },
+      ],
+    },
+    chokingNote:
+      'Dry or toasted groats are hard little pyramids. Cook them to a porridge and mash, and never use them as a crunchy topping.',
+    generalNote:
+      'Buckwheat is a seed unrelated to wheat, though it can rarely cause an allergy of its own. Soba noodles and pancake mixes usually include wheat too.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'bulgur',
+    name: 'Bulgur',
+    aliases: ['bulgur wheat', 'bulghur', 'cracked wheat', 'boulgour'],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['wheat'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'grain_bowl',
+    color: '#D6A45C',
+    servingColor: '#D5B27A',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Simmer fine bulgur with red lentils for 20 minutes and blend into a thick soup.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Boil the fine grade until mushy, rather than just soaking it, and mash with squash.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Knead soft bulgur with cooked lentils into moist, finger-shaped köfte.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Cook in plenty of tomato sauce and crush with the back of a spoon.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Break a tender bulgur and vegetable patty into small bites.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Make a juicy tabbouleh with well-cooked fine bulgur and minced herbs.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Bake with ground lamb as flat, soft kibbeh, without the pine nuts.',
+        },
+      ],
+    },
+    chokingNote:
+      'Coarse or soaked-only bulgur is gritty and scatters in the mouth. Choose a fine grade, boil it soft and keep it moist.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'millet',
+    name: 'Millet',
+    aliases: ['millet flakes', 'ragi', 'bajra', 'mil'],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'seed_bowl',
+    color: '#F1CE62',
+    servingColor: '#EED68E',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Whisk millet flour into water and simmer for 10 minutes for a mild porridge.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Cook one part millet in four of water for 30 minutes, then mash with fruit.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Let thick millet porridge set in a dish and slice it into soft bars.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Stir burst, creamy grains into pumpkin or a loose dal.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Cut set porridge into small cubes and warm them with a little oil.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Serve in place of rice, crushed into plenty of sauce.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Shape with grated carrot into tender baked croquettes, pressed flat.',
+        },
+      ],
+    },
+    chokingNote:
+      'Millet dries into loose beads as it cools. Cook it with extra water and mash it into something moist.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'quinoa',
+    name: 'Quinoa',
+    aliases: ['white quinoa', 'quinoa flakes', 'flocons de quinoa'],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'seed_bowl',
+    color: '#E4C896',
+    servingColor: '#E6D5A8',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Rinse well, simmer for 20 minutes and blend with a sweet vegetable.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Mash soft quinoa into avocado so the grains hold together.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Bind with sweet potato and bake into soft fingers.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Cook in coconut milk until the little tails uncurl and it turns creamy.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Crumble a moist quinoa cake into pieces, which is tidier than loose grains.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Mix with crushed beans and tomato for a scoopable bowl.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Pan-cook small quinoa and broccoli fritters until just set.',
+        },
+      ],
+    },
+    chokingNote:
+      'Dry grains scatter across the tongue and can set off coughing. White quinoa cooks softer than red or black. Serve it moist.',
+    generalNote:
+      'Rinsing removes its bitter coating. It is normal to see the grains again in the diaper.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'polenta',
+    name: 'Polenta',
+    aliases: ['cornmeal', 'grits', 'maize meal', 'semoule de maïs'],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'fine_grain_bowl',
+    color: '#FFCB3D',
+    servingColor: '#F6D062',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Whisk fine cornmeal into five times as much water and cook until smooth and loose.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Let a thicker batch set, then cut soft fingers and serve them just warm.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Serve creamy, with a spoonful of mashed vegetables swirled in.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Brush set sticks with oil and bake for 10 minutes, without crisping them.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Use as a soft bed for finely chopped ragù or ratatouille.',
+        },
+        { texture: 'finger', cut: 'diced', text: 'Cut cooled polenta into small, tender cubes.' },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Top thin triangles with tomato sauce, like soft pizza slices.',
+        },
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'A thick bowlful clings to the spoon, which helps new self-feeders.',
+        },
+      ],
+    },
+    chokingNote: 'Whisk out lumps, and trim the rubbery skin that forms as it sets.',
+    generalNote: 'Polenta holds heat for a long time. Stir and test the center before serving.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'popcorn',
+    name: 'Popcorn',
+    aliases: ['kettle corn', 'pop-corn', 'maïs soufflé', 'maïs éclaté'],
+    group: 'grain',
+    minAgeMonths: 60,
+    minAgeReason:
+      'Popcorn is light enough to breathe in and doesn’t dissolve. It is a hazard until at least age 4, and we follow the more cautious advice of age 5.',
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'popcorn',
+    color: '#FBE7B5',
+    servingColor: '#FAF0D0',
+    servingByStage: { 1: [], 2: [], 3: [], 4: [] },
+    chokingNote:
+      'Hulls, half-popped kernels and even the fluffy parts can lodge in the airway, and no way of preparing it fixes that. Coughing or wheezing after eating some needs prompt medical care.',
+    generalNote:
+      'For a shared movie snack, try melt-in-the-mouth puffs or soft fruit, eaten sitting up.',
+    reviewerRole: 'pediatrician',
+  },
 ];

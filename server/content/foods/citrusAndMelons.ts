@@ -1,0 +1,493 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const citrusAndMelons: FoodInput[] = [
+  {
+    id: 'orange',
+    name: 'Orange',
+    aliases: ['oranges', 'navel orange', 'blood orange', 'orange sanguine'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'citrus',
+    color: '#FF9421',
+    servingColor: '#FDA130',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Cut the flesh free of its membranes and blend a little into carrot purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Crush skinless segments and stir the pulp into mashed sweet potato.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Offer a large segment with the membrane cut away, pressed until it loosens.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop the bare flesh into lentils, where it helps the iron absorb.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Break membrane-free segments into small, juicy nuggets.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Cut each seeded segment into three or four, peeling off any thick membrane.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Toss small pieces with a little cinnamon for a Moroccan-style dessert.',
+        },
+      ],
+    },
+    chokingNote:
+      'The membrane turns into a tough wad once the juice is sucked out. Remove it for babies, along with pith and seeds.',
+    generalNote:
+      'Citrus can leave flat redness around the mouth or a sore bottom. Juice as a drink waits until 12 months.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'clementine',
+    name: 'Clementine',
+    aliases: ['mandarin', 'tangerine', 'satsuma', 'mandarine'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'clementine',
+    color: '#FF9A2E',
+    servingColor: '#FD9A38',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend seedless segments, sieve, and use the pulp to thin mashed banana.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Nick each segment, slip off its skin and crush the inside with a fork.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Drain mandarins canned in juice and chop them finely into cereal.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Peel the thin skin from each segment and pull the flesh into bits.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Let your toddler help with the peel, then snip each segment into thirds.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop finely over soft cooked beets for a sweet winter salad.',
+        },
+      ],
+    },
+    chokingNote:
+      'A whole segment is just small enough to swallow and big enough to stick. Cut them up, canned ones too, and check for stray seeds.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'grapefruit',
+    name: 'Grapefruit',
+    aliases: ['pink grapefruit', 'pamplemousse'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'grapefruit',
+    color: '#FF6F6A',
+    servingColor: '#F78B7B',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend a teaspoon of pink flesh, free of all pith, with ripe pear.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Scrape out some pulp and mash it with avocado to round off the bitterness.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Tease the flesh into its tiny juice sacs and scatter them over oatmeal.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Lift the flesh out of its membranes and cut it small.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Serve bare pieces with no sugar on top. A puckered face isn’t always a no.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop with orange and mint for a fruit cup to eat with a spoon.',
+        },
+      ],
+    },
+    chokingNote:
+      'Its membranes are thicker than an orange’s and can’t be chewed through. Remove them and the seeds at every stage.',
+    generalNote:
+      'Grapefruit changes how some medicines work. If your child takes any, ask the pharmacist first.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'lemon',
+    name: 'Lemon',
+    aliases: ['lemon juice', 'lemon zest', 'citron', 'citron jaune'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'lemon',
+    color: '#FFDB3D',
+    servingColor: '#F9E763',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'drizzle',
+          text: 'Add two or three drops of strained juice to a green vegetable purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'drizzle',
+          text: 'Squeeze a little over mashed beans to brighten them without salt.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Grate a touch of washed zest very finely into porridge.',
+        },
+        {
+          texture: 'finger',
+          cut: 'drizzle',
+          text: 'Sprinkle juice on small flakes of fish or soft broccoli.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Squeeze some into a spoon and let your toddler season their own plate.',
+        },
+      ],
+    },
+    chokingNote:
+      'Strain out the slippery seeds. Rind can be bitten off a wedge, so stick to juice and fine zest.',
+    generalNote:
+      'The acid stings chapped skin and is hard on new teeth, so use it in food rather than for sucking.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'lime',
+    name: 'Lime',
+    aliases: ['lime juice', 'key lime', 'citron vert', 'limette'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'citrus',
+    color: '#7CC433',
+    servingColor: '#BCD95F',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'drizzle',
+          text: 'A few drops wake up a mild purée of papaya or avocado.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'drizzle',
+          text: 'Stir a small squeeze through mashed black beans or sweet potato.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Finish a coconut dal with juice once it is off the heat.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Add finely grated zest and a little juice to noodles or soft rice.',
+        },
+        {
+          texture: 'finger',
+          cut: 'drizzle',
+          text: 'Squeeze over thin slices of ripe mango for a tangy snack.',
+        },
+      ],
+    },
+    chokingNote:
+      'Use only the juice and finely grated zest. The thin, hard rind tears into pieces that can’t be chewed.',
+    generalNote:
+      'Lime juice on skin can cause a burn-like rash in sunlight. Wash hands and face before going outside.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'cantaloupe',
+    name: 'Cantaloupe',
+    aliases: ['melon', 'rockmelon', 'muskmelon', 'melon charentais'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'melon_slice',
+    color: '#FFA24F',
+    servingColor: '#FBB072',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend the soft inner flesh and thicken it with a little oat cereal.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Cut a wide, thin slice of very ripe melon, with no rind or seeds.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Grate ripe flesh into a bowl and crush it with banana.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Offer long, bendy slabs, trimming away the firm green edge.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Mince with a leaf of basil and serve cool on a spoon.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Chop thin slices into small, flat pieces that squash easily.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Serve slim, rindless crescents for taking bites.',
+        },
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend into a chilled soup as a starter on a hot day.',
+        },
+      ],
+    },
+    chokingNote:
+      'Melon balls and firm cubes are slippery and airway-shaped. Choose fragrant, soft fruit and keep the pieces thin and flat.',
+    generalNote:
+      'The netted rind traps bacteria. Scrub it before cutting, and refrigerate cut melon right away.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'honeydew',
+    name: 'Honeydew',
+    aliases: ['honeydew melon', 'green melon', 'Galia melon', 'melon vert', 'melon miel'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'melon_slice',
+    color: '#C4E582',
+    servingColor: '#CFE6A0',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Purée the sweetest flesh, nearest the seeds, with avocado for body.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'grated',
+          text: 'Grate finely, pour off some juice and fold into thick cereal.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Shave broad ribbons from a ripe melon with a vegetable peeler.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop finely with peeled cucumber for a cooling spoonful.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Tear paper-thin shavings into stamp-size pieces.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Slice thinly enough to bend without snapping, and skip the pre-cut chunks.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Mince with kiwi and a squeeze of lime for a green fruit salad.',
+        },
+      ],
+    },
+    chokingNote:
+      'Honeydew stays firmer than other melons, even when ripe. Shave or thinly slice it, and never serve balls or cubes.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'watermelon',
+    name: 'Watermelon',
+    aliases: ['seedless watermelon', 'pastèque', 'melon d’eau'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'watermelon',
+    color: '#F4436A',
+    servingColor: '#F7707A',
+    servingByStage: {
+      1: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Crush seeded flesh to a slush and stir in cereal so it stays on the spoon.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Cut a flat, rindless slab two fingers wide, and pick out all the seeds.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Fork it up with strawberry and drain off the extra juice.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Serve thin, fridge-cool planks, which can soothe teething gums.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop finely with a little mint and offer from a spoon.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Cut thin pieces about as wide as a fingernail from the tender heart.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Offer thin, seeded triangles with the hard rind trimmed away.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Dice small with ripe tomato for a juicy summer salad.',
+        },
+      ],
+    },
+    chokingNote:
+      'Remove the seeds and avoid balls or big cubes. A rush of juice can make a baby cough, so offer one piece at a time.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+];

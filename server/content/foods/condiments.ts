@@ -1,0 +1,192 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const condiments: FoodInput[] = [
+  {
+    id: 'baking-powder',
+    name: 'Baking powder',
+    aliases: ['raising agent', 'levure chimique', 'poudre à lever', 'poudre à pâte'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'powder_tin',
+    color: '#E8584F',
+    servingColor: '#EFD9A6',
+    servingByStage: {
+      1: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'A small pinch in the batter makes pancake strips lighter and easier to gum.',
+        },
+      ],
+      2: [
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Use about ¼ teaspoon in a batch of vegetable fritters to keep them airy.',
+        },
+      ],
+      3: [
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Sift well into mini muffins, and serve one, broken up.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Bake family loaves as usual and cut a slice into fingers.',
+        },
+      ],
+    },
+    chokingNote:
+      'Use it only in food that gets cooked. The dry powder foams in the mouth, so keep the can away from little helpers.',
+    generalNote:
+      'It is high in sodium, so use only what the recipe needs. French levure chimique often contains wheat flour or starch. Baking soda is much stronger and is not a straight swap.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'mustard',
+    name: 'Mustard',
+    aliases: ['Dijon mustard', 'yellow mustard', 'mustard powder', 'moutarde'],
+    group: 'other',
+    minAgeMonths: 9,
+    minAgeReason:
+      'Prepared mustard is salty and sharp enough to sting. From about 9 months, a little cooked into a shared dish is plenty.',
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'mustard',
+    color: '#F2BE24',
+    servingColor: '#DDB53A',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Cook a knife tip of smooth mustard into a creamy sauce, which tames its heat.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Whisk a dab into vinaigrette for soft leeks or green beans.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Brush a trace over fish or chicken before baking, then flake or shred.',
+        },
+      ],
+    },
+    chokingNote:
+      'Choose smooth over whole-grain. A lick of strong mustard can make a child gasp with food in their mouth, so always mix it in.',
+    generalNote:
+      'Mustard is a labeled allergen in Europe and Canada, so start small. Honey mustard must wait until 12 months, and some jars contain wheat or egg.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'pesto',
+    name: 'Pesto',
+    aliases: ['basil pesto', 'green pesto', 'pesto alla genovese', 'pesto au basilic'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['treenut', 'milk'],
+    diet: 'omnivore',
+    isIronRich: false,
+    illustrationId: 'pesto',
+    color: '#6DA33C',
+    servingColor: '#6FA043',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Once its nuts and milk have each been tried, blend ¼ teaspoon into potato purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Stir a little smooth, low-salt pesto through mashed beans.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Thin with oil and lightly coat large pasta spirals.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Swirl half a teaspoon into a thick vegetable soup.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Toss with small flakes of fish or soft zucchini cubes.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'pasta',
+          text: 'Stretch a spoonful from the jar with puréed peas for less salt per bowl.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Skim over toast and top with finely chopped tomato.',
+        },
+      ],
+    },
+    chokingNote:
+      'Rustic pesto can hold whole pine nuts or chunks of cashew. Blend until it feels smooth between your fingers.',
+    generalNote:
+      'Jars often swap pine nuts for cashews, and some contain peanut or egg, so read the label each time. The cheese is usually made with animal rennet and may be raw milk: look for pasteurized, or make your own.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'soy-sauce',
+    name: 'Soy sauce',
+    aliases: ['soya sauce', 'shoyu', 'sauce soja'],
+    group: 'other',
+    minAgeMonths: 12,
+    minAgeReason:
+      'A single teaspoon holds close to a baby’s whole daily salt limit, and reduced-sodium kinds are still very salty. Wait until after the first birthday.',
+    allergenIds: ['soy', 'wheat'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'soy_sauce',
+    color: '#55301F',
+    servingColor: '#5E3A26',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Stir a few drops of a reduced-sodium sauce into your toddler’s noodles or rice.',
+        },
+      ],
+    },
+    chokingNote:
+      'It is a thin liquid with little choking risk, but the caps of takeout bottles and torn packet corners are hazards.',
+    generalNote:
+      'It is brewed from both soy and wheat, and is not a good way to introduce either. France discourages soy foods before age 3. Keep the bottle out of reach, as drinking it can cause salt poisoning.',
+    reviewerRole: 'dietitian',
+  },
+];

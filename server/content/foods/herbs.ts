@@ -1,0 +1,463 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const herbs: FoodInput[] = [
+  {
+    id: 'basil',
+    name: 'Basil',
+    aliases: ['sweet basil', 'Thai basil', 'basilic'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'basil',
+    color: '#4DB045',
+    servingColor: '#4F9E4C',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend one washed leaf into zucchini or tomato purée after cooking.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Chop to specks and crush into white beans with olive oil.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Stir into pasta sauce at the last minute to keep its perfume.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Fleck thin strawberry or peach pieces with a little minced leaf.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Let your toddler pick and sniff the leaves, then chop them over dinner.',
+        },
+      ],
+    },
+    chokingNote:
+      'A whole wet leaf can plaster itself to the palate. Chop finely and leave out the stems.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'chives',
+    name: 'Chives',
+    aliases: ['garlic chives', 'ciboulette'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'chives',
+    color: '#55AE48',
+    servingColor: '#5BA552',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend two or three blades into potato purée for the mildest onion taste.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'sprinkle',
+          text: 'Snip as finely as you can into mashed egg or avocado.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Add a pinch to omelet or fritter strips before cooking.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Mix into plain yogurt as a sauce for flaked fish.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Offer a pinch of green confetti to scatter on soup.',
+        },
+      ],
+    },
+    chokingNote:
+      'Long blades act like threads in the throat. Snip them into tiny rings with scissors.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'cilantro',
+    name: 'Cilantro',
+    aliases: ['fresh coriander', 'coriander leaves', 'dhania', 'coriandre'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'cilantro',
+    color: '#5DB848',
+    servingColor: '#56A653',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Whirl a few well-rinsed leaves into carrot purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Mince and mash with black beans and a drop of lime.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Add finely chopped leaves to dal just as it comes off the heat.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Mix into soft fish cakes and break them into bites.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Serve it chopped on the side, so your toddler can choose how much.',
+        },
+      ],
+    },
+    chokingNote: 'Sprigs wilt into long strings in hot food. Chop leaves and stems very short.',
+    generalNote: 'It tastes soapy to some people, so a firm refusal may simply be in the genes.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'dill',
+    name: 'Dill',
+    aliases: ['dill weed', 'fresh dill', 'aneth'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'dill',
+    color: '#68B24F',
+    servingColor: '#6BAA5C',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend one small frond with peas or a fish and potato purée.',
+        },
+      ],
+      2: [
+        { texture: 'mashed', cut: 'minced', text: 'Chop the feathery tips into mashed beet.' },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Roll steamed carrot sticks in oil and a pinch of minced dill.',
+        },
+      ],
+      3: [{ texture: 'mixed', cut: 'minced', text: 'Stir through grated cucumber and yogurt.' }],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Add to salmon, potato salad or chicken soup right before serving.',
+        },
+      ],
+    },
+    chokingNote:
+      'The fronds can mat together, and the stalks are wiry. Use only the tips, finely chopped.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'mint',
+    name: 'Mint',
+    aliases: ['spearmint', 'fresh mint', 'menthe'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'mint',
+    color: '#45BD72',
+    servingColor: '#58B072',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'One spearmint leaf is enough to freshen a batch of pea purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Mince very finely and add to crushed melon or zucchini.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Mix a pinch into moist couscous or ground lamb.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Toss small, flat watermelon pieces with a few green specks.',
+        },
+      ],
+      4: [
+        { texture: 'mixed', cut: 'minced', text: 'Chop into fruit salad or a cooling yogurt dip.' },
+      ],
+    },
+    chokingNote:
+      'The slightly furry leaves catch on the tongue. Strip them from the stem and mince.',
+    generalNote:
+      'Use the leaf only. Peppermint oil and menthol can affect a young child’s breathing, and mint candies are a choking hazard.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'oregano',
+    name: 'Oregano',
+    aliases: ['dried oregano', 'marjoram', 'origan', 'marjolaine'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'oregano',
+    color: '#6CA852',
+    servingColor: '#7A9A58',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'sprinkle',
+          text: 'Rub a few dried flakes to dust and simmer them in tomato purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'sprinkle',
+          text: 'Cook a small pinch with eggplant before mashing.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Season potato wedges with powdered oregano and lemon, then bake soft.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Add early to meat sauce or beans, so the flakes have time to soften.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Crumble into the sauce on pizza toast for a familiar pizzeria smell.',
+        },
+      ],
+    },
+    chokingNote:
+      'Dried oregano often includes sharp bits of stalk. Rub it through your fingers or a sieve first.',
+    generalNote: 'Oil of oregano is a concentrated supplement and is not for young children.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'parsley',
+    name: 'Parsley',
+    aliases: ['flat-leaf parsley', 'curly parsley', 'persil'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'parsley',
+    color: '#389C45',
+    servingColor: '#4A9A48',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Drop a few leaves into the steamer for the last minute and blend them in.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Chop almost to a paste and stir into lentils or mashed carrot.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Knead a spoonful, minced, into soft meat or bean patties.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Soften with garlic in oil for a gentle persillade on vegetables.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Use it often and visibly, so green specks become an ordinary sight.',
+        },
+      ],
+    },
+    chokingNote:
+      'Curly sprigs are scratchy and tickle the throat. Flat-leaf is softer, and both need fine chopping.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'rosemary',
+    name: 'Rosemary',
+    aliases: ['fresh rosemary', 'romarin'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'rosemary',
+    color: '#4E9470',
+    servingColor: '#63896A',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Simmer a sprig with squash, then remove it and any loose needles before blending.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'drizzle',
+          text: 'Warm a sprig in olive oil, strain, and mash the oil into beans right away.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Dust root vegetable sticks with a little ground rosemary before roasting.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Mince a few young leaves to powder and cook them in a lamb stew.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Bake very finely chopped leaves onto soft potato wedges.',
+        },
+      ],
+    },
+    chokingNote:
+      'The needles stay stiff and sharp even after cooking, especially when dried. Grind them or take them out.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'thyme',
+    name: 'Thyme',
+    aliases: ['lemon thyme', 'fresh thyme', 'thym'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'thyme',
+    color: '#74A05C',
+    servingColor: '#7C9A68',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Lay a sprig in the steamer with carrots or apple, and discard it before blending.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'sprinkle',
+          text: 'Strip a few tiny leaves into parsnip as it cooks, then mash.',
+        },
+      ],
+      3: [
+        { texture: 'mixed', cut: 'sprinkle', text: 'Simmer the leaves in lentils or ratatouille.' },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Roast peach or squash with a pinch and cut into soft bits.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Show your toddler how to slide the leaves off the stem into the pot, before heating.',
+        },
+      ],
+    },
+    chokingNote:
+      'The leaves are tiny, but the twigs are like splinters. Count sprigs in and out of the pot, along with any bay leaf.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+];

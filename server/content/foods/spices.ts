@@ -1,0 +1,426 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const spices: FoodInput[] = [
+  {
+    id: 'cinnamon',
+    name: 'Cinnamon',
+    aliases: ['ground cinnamon', 'Ceylon cinnamon', 'cannelle'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'cinnamon',
+    color: '#B5642F',
+    servingColor: '#B9743F',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'sprinkle',
+          text: 'Mix a tiny pinch thoroughly into apple or pear purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'sprinkle',
+          text: 'Cook into oatmeal, where it suggests sweetness without sugar.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Blend with oil and rub over sweet potato wedges before baking.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Try it in savory food, such as a lamb and carrot stew.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Whisk into the egg for well-cooked French toast fingers.',
+        },
+      ],
+    },
+    chokingNote:
+      'Dry powder can be breathed in and cause a coughing fit, so stir it in. Remove sticks and splinters of bark.',
+    generalNote:
+      'It can leave flat redness where it touches the skin. If you use it daily, Ceylon cinnamon is a better choice than cassia.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'cumin',
+    name: 'Cumin',
+    aliases: ['ground cumin', 'jeera', 'cumin moulu'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'spice_jar',
+    color: '#A87C42',
+    servingColor: '#A9803F',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'sprinkle',
+          text: 'Simmer a small pinch of ground cumin with carrots before blending.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'sprinkle',
+          text: 'Warm in oil for 30 seconds, then stir into mashed chickpeas.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Season oiled cauliflower florets lightly and roast until soft.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Use it to give beans or ground meat a taco flavor with no heat.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Stir toasted, ground cumin into a yogurt dip or the family’s soup.',
+        },
+      ],
+    },
+    chokingNote: 'Whole seeds are hard and pointed and can catch in the throat. Use it ground.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'ginger',
+    name: 'Ginger',
+    aliases: ['fresh ginger', 'ground ginger', 'root ginger', 'gingembre'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'ginger',
+    color: '#E8A462',
+    servingColor: '#E0BC72',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Cook one thin slice with pear or carrot and lift it out before blending.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'grated',
+          text: 'Grate a speck to a paste and simmer it in rice porridge.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'grated',
+          text: 'Soften a little with garlic as the start of a mild stir-fry.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Add a pinch of ground ginger to pumpkin pancakes, torn small.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'grated',
+          text: 'Build up slowly in broths and curries, as it can taste hot.',
+        },
+      ],
+    },
+    chokingNote:
+      'Slices stay woody and look like potato in a stew, so remove them. Candied ginger is too chewy.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'nutmeg',
+    name: 'Nutmeg',
+    aliases: ['ground nutmeg', 'muscade', 'noix de muscade'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'nutmeg',
+    color: '#A06C45',
+    servingColor: '#A06E48',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'sprinkle',
+          text: 'One light stroke of the grater seasons a whole batch of spinach purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'sprinkle',
+          text: 'Add the barest dusting to mashed potato or pumpkin and mix well.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Grate a trace into white sauce for cauliflower.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'A small pinch is enough for the family’s gratin or rice pudding.',
+        },
+      ],
+    },
+    chokingNote:
+      'A whole nutmeg is a hard ball that could block the airway. Put it away as soon as you have grated it.',
+    generalNote:
+      'Nutmeg is a seed, not a tree nut. A pinch in cooking is fine, but spoonfuls are poisonous, so store the jar out of reach.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'paprika',
+    name: 'Paprika',
+    aliases: ['sweet paprika', 'smoked paprika', 'pimentón dulce', 'paprika doux'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'spice_jar',
+    color: '#DE4328',
+    servingColor: '#D4532F',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'sprinkle',
+          text: 'Cook a pinch of the sweet kind into squash or lentil purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'sprinkle',
+          text: 'Stir into mashed white beans with oil for color and gentle warmth.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Mix with oil and coat soft potato sticks before baking.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Simmer with chicken and peppers for a finely chopped paprikash.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Try mild smoked paprika in beans for a bacon-like taste without salt.',
+        },
+      ],
+    },
+    chokingNote:
+      'Loose powder on top of food can make a baby cough or rub it into their eyes. Mix it with oil or sauce.',
+    generalNote: 'Taste it first, since hot and sweet paprika look alike.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'turmeric',
+    name: 'Turmeric',
+    aliases: ['ground turmeric', 'haldi', 'curcuma'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'turmeric',
+    color: '#F9A51A',
+    servingColor: '#EDA91F',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'sprinkle',
+          text: 'Add a knife tip to lentils as they simmer, then blend.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'sprinkle',
+          text: 'Cook a pinch with cauliflower and potato for a golden mash.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Tint soft rice or scrambled tofu with a little. Too much turns bitter.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Whisk a trace into an omelet, cook it firm and cut it small.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Use in everyday curries and soups, with a bib you don’t mind staining.',
+        },
+      ],
+    },
+    chokingNote:
+      'Cook the powder into moist food. The fresh root is hard and must be finely grated.',
+    generalNote:
+      'Buy a well-known packaged brand, since some loose turmeric has been found to contain lead. Keep to cooking amounts, with no supplements.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'curry-powder',
+    name: 'Mild curry powder',
+    aliases: ['curry spice', 'korma powder', 'curry doux', 'poudre de curry'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'spice_jar',
+    color: '#DDA226',
+    servingColor: '#D49A2E',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'sprinkle',
+          text: 'Warm a pinch of a chili-free blend in oil and add to sweet potato purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'sprinkle',
+          text: 'Simmer with split peas and coconut milk, then mash.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Season soft vegetable cakes with just enough to smell.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Cook into minced chicken and apple for a first curry.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Make one mild pot for everyone, and add chili to the adults’ plates.',
+        },
+      ],
+    },
+    chokingNote:
+      'Use a finely ground blend, and pick whole cardamom pods, cloves and leaves out of any curry.',
+    generalNote:
+      'Blends vary: look for salt, chili, mustard and wheat on the label. Curry pastes can also contain shrimp, fish or peanut.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'vanilla',
+    name: 'Vanilla',
+    aliases: ['vanilla bean', 'vanilla pod', 'vanilla extract', 'vanille'],
+    group: 'other',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'vanilla',
+    color: '#5F3D30',
+    servingColor: '#EAD9B0',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Poach pears with a piece of split pod, and remove it before blending.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'sprinkle',
+          text: 'Scrape a few seeds into plain yogurt or porridge.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Add a drop of alcohol-free vanilla to baked oat fingers.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Simmer the seeds in semolina for a pudding that needs no sugar.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Use a little extract in fully baked muffins, served in pieces.',
+        },
+      ],
+    },
+    chokingNote: 'The seeds are as fine as dust, but the pod is leathery. Always take it out.',
+    generalNote:
+      'Extract is about one-third alcohol, so keep it for baking and store it out of reach. Vanilla paste and vanilla sugar are sweetened.',
+    reviewerRole: 'dietitian',
+  },
+];

@@ -1,0 +1,300 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const whiteFish: FoodInput[] = [
+  {
+    id: 'cod',
+    name: 'Cod',
+    aliases: ['cod fillet', 'Pacific cod', 'cabillaud', 'morue fraîche'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['fish'],
+    diet: 'pescatarian',
+    isIronRich: false,
+    illustrationId: 'fish_fillet',
+    color: '#FBF0E4',
+    servingColor: '#F8F2E6',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Poach for 8 minutes, bone and blend with carrot. Try about ¼ teaspoon the first time.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flaked',
+          text: 'Once tasted, offer one or two of the large, moist flakes from a cooked loin.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Beat with potato and olive oil for a salt-free brandade.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Shape cod and mash into soft fingers, since the plain fish falls apart.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Simmer in tomato and fennel, then break into small flakes.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flaked',
+          text: 'Halve the big flakes and gloss them with a little oil.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Bake strips in a thin crumb coat for homemade fish fingers.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Tuck into a creamy fish pie under mashed potato.',
+        },
+      ],
+    },
+    chokingNote:
+      'Even boneless loins can hold a stray bone, and overcooked cod turns rubbery. Flake it with your fingers before serving.',
+    generalNote:
+      'Mild and low in mercury, so a good first fish. Cook to 145 °F (63 °C). Salt cod stays too salty even after soaking.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'haddock',
+    name: 'Haddock',
+    aliases: ['fresh haddock', 'scrod', 'églefin', 'aiglefin'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['fish'],
+    diet: 'pescatarian',
+    isIronRich: false,
+    illustrationId: 'fish_fillet',
+    color: '#F7E4CE',
+    servingColor: '#F6EFE0',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Steam unsmoked fillet for 6–8 minutes and blend, boned, with leek and potato.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Its fine flakes mash easily into crushed peas with some poaching water.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Make soft haddock and parsnip cakes and cut them in half.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Stir into a thick chowder at the end, cooking until opaque.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flaked',
+          text: 'Serve small, skinless flakes while still warm and moist.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Make a mild kedgeree with fresh haddock and soft, saucy rice.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flaked',
+          text: 'On fish and chips night, share the white fish from inside the batter.',
+        },
+      ],
+    },
+    chokingNote:
+      'Fillets are usually sold with the skin on and a few bones at the thick end. Remove both.',
+    generalNote:
+      'Low in mercury. In France, fish sold as haddock is smoked and salty, so ask for églefin instead.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'sole',
+    name: 'Sole',
+    aliases: ['Dover sole', 'lemon sole', 'filet de sole'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['fish'],
+    diet: 'pescatarian',
+    isIronRich: false,
+    illustrationId: 'flatfish',
+    color: '#C2A073',
+    servingColor: '#FAF5EA',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Steam a thin fillet for 4–5 minutes. It blends very smoothly with green beans.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Lift a cooked, boned strip carefully onto the tray. It will melt as it is gummed.',
+        },
+      ],
+      2: [
+        { texture: 'mashed', cut: 'mash', text: 'Press with a fork into soft spinach and potato.' },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Bake with a little oil and offer the fillet in finger-wide lengths.',
+        },
+      ],
+      3: [
+        { texture: 'mixed', cut: 'flaked', text: 'Crumble into tiny pasta with a drop of lemon.' },
+        {
+          texture: 'finger',
+          cut: 'flaked',
+          text: 'Pinch the tender flesh into small pieces, checking the edges.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Share a gently pan-cooked fillet, cut in strips, without any crisp parts.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Serve in a light sauce with soft carrots, for spoon or fork.',
+        },
+      ],
+    },
+    chokingNote:
+      'A fringe of tiny bones runs around the edge of a flatfish. Trim it generously, even when the fish was filleted for you.',
+    generalNote:
+      'A lean, low-mercury fish. It is ready when opaque all through, at 145 °F (63 °C).',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'tilapia',
+    name: 'Tilapia',
+    aliases: ['tilapia fillet', 'mojarra', 'filet de tilapia'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['fish'],
+    diet: 'pescatarian',
+    isIronRich: false,
+    illustrationId: 'fish_fillet',
+    color: '#FAD9CF',
+    servingColor: '#F4EADA',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Bake under foil for 12 minutes, bone, and blend with butternut squash.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Cut along the fillet’s seam for a soft, cooked strip that holds together.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Mash with ripe plantain or avocado, as the lean flesh needs moisture.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Steam boned strips with ginger until they flake when pressed.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Poach in coconut milk and crush into the sauce.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flaked',
+          text: 'Season with cumin, cook through and separate into little bites.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'flaked',
+          text: 'Serve taco night in parts: fish flakes, avocado and soft tortilla strips.',
+        },
+        { texture: 'mixed', cut: 'flaked', text: 'Simmer in a mild tomato and pepper stew.' },
+      ],
+    },
+    chokingNote:
+      'Feel for a short line of bones near the head end of the fillet, and trim thin edges that have cooked hard.',
+    generalNote:
+      'Low in mercury and very mild. Thaw frozen fillets in the fridge, out of their vacuum pack, and cook to 145 °F (63 °C).',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'fish-sticks',
+    name: 'Fish sticks',
+    aliases: ['fish fingers', 'breaded fish', 'poisson pané', 'bâtonnets de poisson'],
+    group: 'protein',
+    minAgeMonths: 12,
+    minAgeReason:
+      'The coating is salty and can bake hard, so these fit better after the first birthday. Plain fish is fine from 6 months.',
+    allergenIds: ['fish', 'wheat'],
+    diet: 'pescatarian',
+    isIronRich: false,
+    illustrationId: 'fish_sticks',
+    color: '#EDA240',
+    servingColor: '#E8B05C',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Bake until hot in the center, cool, and split lengthwise. Trim hard corners.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Break one up into mashed potato or crushed peas to soften the coating.',
+        },
+      ],
+    },
+    chokingNote:
+      'Toddlers tend to push in a whole stick, and an overbaked crust is sharp. Split them, and glance inside for bones.',
+    generalNote:
+      'The breading often has egg, milk or soy as well as wheat, so read each box. Most are made of pollock or cod, both low in mercury.',
+    reviewerRole: 'dietitian',
+  },
+];
