@@ -1,17 +1,6 @@
-import type { AllergenId, Food, FoodGroup } from '@/lib/types';
+import type { AllergenId, Food } from '@/lib/types';
 
 export type FoodPicture = Pick<Food, 'illustrationId' | 'color'>;
-
-/** Pictures for custom foods. Each suggests its group without depicting a specific food. */
-export const FOOD_GROUP_PICTURES: Record<FoodGroup, FoodPicture> = {
-  fruit: { illustrationId: 'puree_bowl', color: '#F2607A' },
-  vegetable: { illustrationId: 'puree_bowl', color: '#7DBF48' },
-  grain: { illustrationId: 'grain_bowl', color: '#E6C27F' },
-  protein: { illustrationId: 'curd_bowl', color: '#C27A52' },
-  dairy: { illustrationId: 'cream_bowl', color: '#FFFBF2' },
-  fat: { illustrationId: 'oil_bottle', color: '#F2C53D' },
-  other: { illustrationId: 'puree_bowl', color: '#F8A04B' },
-};
 
 export const ALLERGEN_PICTURES: Record<AllergenId, FoodPicture> = {
   egg: { illustrationId: 'egg', color: '#E3A56E' },

@@ -1,6 +1,5 @@
-import { drawGrainEar } from './grains';
 import { SOYBEAN_POD } from './legumes';
-import { drawShape, drawTube } from './primitives';
+import { drawShape, drawTube, scatterSegments } from './primitives';
 import { drawLeaf, drawSphere } from './sharedShapes';
 
 function drawDroplet(color: string): string {
@@ -32,7 +31,9 @@ const MAPLE_LEAF =
 export const BOTTLE_MARKUP = {
   milk_carton: drawCarton(drawShape(drawDroplet('tint'), [0, 0, 0, 1.3])),
   soy_milk: drawCarton(drawShape(SOYBEAN_POD, [0, 0, -48, 0.55])),
-  rice_drink: drawCarton(drawShape(drawGrainEar('tint'), [0, 0, 20, 0.48])),
+  rice_drink: drawCarton(`
+    <circle r="13" fill="tint"/>
+    ${drawTube(scatterSegments(9, 9, 9, 3), 2.8, '#FFFFFF')}`),
   oil_bottle: drawBottle('#B9784A', drawDroplet('tint')),
   olive_oil: drawBottle(
     '#4E8548',

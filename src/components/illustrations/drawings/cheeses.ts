@@ -44,7 +44,7 @@ export const CHEESE_MARKUP = {
   parmesan: `
     <path d="M-28 7 12-23Q26-19 28-7V16L-28 22z" fill="#D9A248" stroke="#D9A248" stroke-width="2"/>
     <path d="M-29 7 23-6V17.5L-29 23z" fill="shade(tint)"/>
-    <path d="M-29 7 8-21Q21-17 23-6z" fill="light(tint)"/>
+    <path d="M-29 7 8-21Q21-17 23-6z" fill="#FBE9B4" stroke="dark(tint)" stroke-width=".5"/>
     ${drawShape(`<path d="${scatterSegments(22, 20, 7, 0.8)}" stroke="dark(tint)"/>`, [0, 10, -10])}
     ${drawTube('M4 27l6-2M15 24l5 3M24 23l4-1', 3)}`,
   ricotta: `

@@ -18,8 +18,8 @@ const FORK = `
 
 /** The soft food that carries a sprinkle or a drizzle. */
 const BASE_FOOD = `
-  <path d="M-29 0C-30-17-16-28 0-28S30-17 29 0 17 29 0 28-28 17-29 0z" fill="shade(#F6E4C6)"/>
-  <path d="M-22 4C-25-18 8-29 20-10M21 6C17 21-4 25-14 16" stroke="#FFF7E6" stroke-width="2.5"/>`;
+  <path d="M-29 0C-30-17-16-28 0-28S30-17 29 0 17 29 0 28-28 17-29 0z" fill="shade(#F2D9AE)"/>
+  <path d="M-22 4C-25-18 8-29 20-10M21 6C17 21-4 25-14 16" stroke="#FCEDCF" stroke-width="2.5"/>`;
 
 const SPEAR = `
   <path d="M-3-28C8-24 11 16 1 28-1 30-5 29-6 26-3 8-4-10-7-25Q-7-29-3-28z" fill="dark(tint)" stroke="dark(tint)" stroke-width="2"/>

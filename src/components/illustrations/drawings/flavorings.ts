@@ -26,10 +26,9 @@ export const FLAVORING_MARKUP = {
       <path d="${radiateSegments(11, 8, 14)}${radiateSegments(5, 2, 6)}" stroke="#8A552E" stroke-width="1.8"/>
     </g>`,
   turmeric: `
-    ${drawTube('M-8-4-12-20M6-11 20-4', 10, '#CF9152')}
-    ${drawTube('M-22 6Q-4-4 14-21', 14, '#CF9152')}
-    <path d="M-13-6l5 9M-4-12l6 8M5-19l6 8" stroke="#A3683A" stroke-width="1.2"/>
-    ${drawShape(drawSphere(7), [-22, 6])}
+    ${drawTube('M-22 6C-12 4 0-6 12-22M-10 0Q-16-10-14-19M0-8Q10-6 22-11', 11, '#CF9152')}
+    <path d="M-18-9l7-2M-6-8l6 6M3-17l7 5M13-12l1 8" stroke="#A3683A" stroke-width="1.1"/>
+    ${drawShape(drawSphere(5.5), [-23, 6], [-20, 22, 0, 1.2])}
     <path d="M-11 27C0 20 4 6 10 6S20 20 30 27Q10 34-11 27z" fill="shade(tint)"/>`,
   vanilla: `
     ${drawTube('M-27 24Q8 10 22-27M-22 29Q16 18 28-17', 4.6)}

@@ -1,7 +1,7 @@
 import { drawShape, drawTube, extrudeShape, scatterSegments } from './primitives';
 
 /** An ear of grain, 62 high. */
-export function drawGrainEar(color: string): string {
+function drawGrainEar(color: string): string {
   const kernel = `<path d="M0 0C-6-3-5-10 0-15 5-10 6-3 0 0z" fill="shade(${color})"/>`;
   const kernelPair = drawShape(kernel, [0, 0, -40], [0, 0, 40]);
   return `
@@ -15,12 +15,9 @@ const FARFALLE = `
   <path d="M-10-3-3-1M-10 4-3 1M10-4 3-1M10 3 3 1" stroke="dark(tint)" stroke-width="1.5"/>
   ${drawTube('M0-3v6', 4)}`;
 
-const TORTILLA = extrudeShape(
-  `
-  <ellipse rx="28" ry="19" fill="shade(tint)"/>
-  <path d="${scatterSegments(13, 23, 15, 1.5)}" stroke="#C4823F" stroke-width="2.6" opacity=".5"/>`,
-  1.8,
-);
+const TORTILLA = `
+  <ellipse rx="29" ry="22" fill="shade(tint)" stroke="dark(tint)" stroke-width=".8"/>
+  <path d="${scatterSegments(16, 25, 18, 0.8)}" stroke="#C4823F" stroke-width="2.6" opacity=".5"/>`;
 
 const STAR_PUFF = `
   <path d="M-5-8C-4-17 4-17 5-8 15-11 18-3 9 2 16 11 7 16 0 9-7 16-16 11-9 2-18-3-15-11-5-8z" fill="shade(tint)" stroke="dark(tint)" stroke-width=".6"/>
@@ -29,7 +26,14 @@ const STAR_PUFF = `
 export const GRAIN_MARKUP = {
   wheat: drawShape(drawGrainEar('tint'), [-10, 1, -18, 0.95], [9, 0, 18]),
   pasta: drawShape(FARFALLE, [-8, -12, -22, 1.08], [8, 12, 14, 1.12]),
-  tortilla: drawShape(TORTILLA, [1, 7, 4], [-1, 0, -3], [1, -7, -8]),
+  tortilla: `
+    ${drawShape(TORTILLA, [0, 1], [0, -3, -6])}
+    <g transform="translate(3 9) rotate(-24)">
+      <path d="M-22-8H22C28-8 28 8 22 8H-22z" fill="shade(tint)" stroke="dark(tint)"/>
+      <ellipse cx="-22" rx="5" ry="8" fill="#C4823F" stroke="light(tint)" stroke-width="1.6"/>
+      <path d="M-22 7c-5-8 0-14 2-8q0 5-2 3" stroke="light(tint)" stroke-width="1.4"/>
+      <path d="M-9-3h1M-1 3h1M8-2h1M17 3h1" stroke="#C4823F" stroke-width="2.6" opacity=".6"/>
+    </g>`,
   star_puffs: drawShape(STAR_PUFF, [0, -15, 10], [-15, 13, -20], [16, 12, 30]),
   noodles: `
     ${drawTube('M-23 5C-22-14 8-14 8 5', 3.8)}${drawTube('M-18 5C-17-8 3-8 3 5M6-3C14-9 23-3 23 5', 3.8)}${drawTube('M-13 6C-12-2-2-2-2 6M8 2c5-4 10-1 10 4', 3.8)}
@@ -44,10 +48,11 @@ export const GRAIN_MARKUP = {
     <circle cy="11" r="13.5" fill="#FFF6E3"/>
     ${drawShape(drawGrainEar('#E5A533'), [0, 11, 20, 0.38])}`,
   cereal_box: `
-    <path d="M-22-25-13-30V30L-22 25z" fill="dark(tint)" stroke="dark(tint)" stroke-width="1.5"/>
-    <rect x="-15" y="-30.5" width="39" height="61" rx="3" fill="shade(tint)"/>
-    ${drawShape(drawGrainEar('#FFF0C4'), [5, -17, 70, 0.46])}
-    <path d="M-8 8C-5-7 14-7 17 8z" fill="shade(#F6E0B0)"/>
-    <path d="M11 3 18-6" stroke="#E8584F" stroke-width="3"/>
-    <path d="M-10.5 7h30C19 28-10 28-10.5 7z" fill="shade(#FFFFFF)"/>`,
+    <path d="M-23-30-15-24V30L-23 24z" fill="dark(tint)" stroke="dark(tint)" stroke-width="1.5"/>
+    <path d="M-23-30H15L23-24H-15z" fill="light(tint)" stroke="light(tint)" stroke-width="1.5"/>
+    <rect x="-15" y="-24" width="39" height="55" rx="2" fill="shade(tint)"/>
+    ${drawShape(drawGrainEar('#FFF0C4'), [4, -13, 76, 0.46])}
+    <path d="M-8 11C-5-4 14-4 17 11z" fill="shade(#F6E0B0)"/>
+    <path d="M11 6 18-3" stroke="#E8584F" stroke-width="3"/>
+    <path d="M-10.5 10h30C19 31-10 31-10.5 10z" fill="shade(#FFFFFF)"/>`,
 };

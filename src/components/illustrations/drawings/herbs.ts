@@ -23,8 +23,8 @@ function drawBunch(leaf: string): string {
 }
 
 const MINT_LEAF = `
-  <path d="M0 0Q-10-1-11-8L-13-11-11-13-12-17-9-18-9-23-5-23-4-27 0-31 4-27 5-23 9-23 9-18 12-17 11-13 13-11 11-8Q10-1 0 0z" fill="shade(tint)"/>
-  <path d="M0 0V-25M0-5-7-11M0-5 7-11M0-13-5-18M0-13 5-18" stroke="dark(tint)"/>`;
+  <path d="M0 0Q-9-1-9-7-12-10-10-13-11-18-8-19-8-24-4-25-3-29 0-30 3-29 4-25 8-24 8-19 11-18 10-13 12-10 9-7 9-1 0 0z" fill="shade(tint)"/>
+  <path d="M0 0V-25M0-5-6-11M0-5 6-11M0-13-5-18M0-13 5-18" stroke="dark(tint)"/>`;
 
 const PARSLEY_LEAF = `
   <path d="M0 0-9-2-8-5-13-9-9-10-10-14-4-11-6-18-3-17 0-23 3-17 6-18 4-11 10-14 9-10 13-9 8-5 9-2z" fill="shade(tint)" stroke="tint" stroke-width="1.4"/>
@@ -45,7 +45,8 @@ export const HERB_MARKUP = {
   basil: `
     ${drawTube('M0 0Q1 18-3 29', 3)}
     ${drawShape(LEAF, [0, 5, 0, 1.8], [0, 13, -68, 1.65], [0, 13, 68, 1.65], [0, 8, -28, 0.85], [0, 8, 32, 0.85])}`,
-  mint: drawTube('M0 0V29', 3) + drawShape(MINT_LEAF, [0, 13, -75], [0, 13, 75], [0, 4, 0, 1.1]),
+  mint:
+    drawTube('M-3 17q0 7-3 12', 3) + drawShape(MINT_LEAF, [-3, 19, -46, 1.2], [-3, 19, 24, 1.65]),
   parsley: drawBunch(PARSLEY_LEAF),
   cilantro: drawBunch(CILANTRO_LEAF),
   dill: drawBunch(DILL_FROND),

@@ -70,7 +70,7 @@ export const LEAFY_VEGETABLE_MARKUP = {
   ),
   endive: drawShape(ENDIVE, [-11, -1, -14, 0.95], [11, 2, 22]),
   celery: `
-    <g transform="rotate(35)">
+    <g transform="translate(-3 2) rotate(35) scale(.96)">
       ${drawShape(drawLeaf('#55AE48'), [-9, -17, -60, 0.7], [9, -17, 60, 0.7], [-8, -18, -15, 0.8], [8, -18, 15, 0.8], [0, -20, 0, 0.8])}
       ${drawTube('M-10-16Q-5 6-6 27M10-16Q5 6 6 27', 8.5)}
       ${drawTube('M0-18V28', 9.5)}

@@ -17,8 +17,8 @@ const CHICKPEA = `
 
 const TEMPEH_SLICE = extrudeShape(
   `
-  <rect x="-25" y="-10" width="50" height="20" rx="4" fill="shade(#F8EDD6)"/>
-  ${drawTube(scatterSegments(17, 22, 7.5, 2), 3.8)}`,
+  <rect x="-25" y="-10" width="50" height="20" rx="4" fill="shade(#F8EDD6)" stroke="tint"/>
+  ${drawShape('<path d="M-21 1l2-2M-12-1l2 2M-3 0h3M7 1l2-2M16-1l2 2" stroke="tint" stroke-width="4.6"/>', [0, -6], [3, 0], [0, 6])}`,
   6,
 );
 
@@ -29,8 +29,8 @@ export const LEGUME_MARKUP = {
     CHICKPEA,
     [-10, -16, -30],
     [13, -14, 40],
-    [-20, 6, -80],
-    [20, 9, 100],
+    [-18, 6, -80],
+    [18, 9, 100],
     [0, 1, 10],
     [-3, 20, -120],
   ),

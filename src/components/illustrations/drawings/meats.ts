@@ -1,4 +1,4 @@
-import { drawShape, drawTube, extrudeShape } from './primitives';
+import { drawShape, drawTube, extrudeShape, scatterSegments } from './primitives';
 import { drawHighlight, HERB_GARNISH } from './sharedShapes';
 
 const FAT_COLOR = '#FBE8D8';
@@ -7,6 +7,10 @@ const DUCK_SLICE = `
   <path d="M-12 5C-13-12 13-12 12 5Q0 10-12 5z" fill="shade(tint)" stroke="#B0605A"/>
   <path d="M-12 1C-9-11 9-11 12 1" stroke="${FAT_COLOR}" stroke-width="3"/>
   <path d="M-13 0C-9-13 9-13 13 0" stroke="#C27A38" stroke-width="1.8"/>`;
+
+const LIVER_LOBE = `
+  <path d="M-14 2C-14-12 6-12 16-3Q18 0 13 2C4 4-12 16-14 2z" fill="shade(tint)"/>
+  ${drawHighlight(-2, -4, 5)}`;
 
 const TURKEY_LEG = `
   ${drawTube('M0-8v-14M-2.5-24h.1M2.5-24h.1', 5, FAT_COLOR)}
@@ -38,11 +42,11 @@ export const MEAT_MARKUP = {
     <path d="M-16-13-6 1M-6-19 6-3M6-22 16-8M-19-3 2-21M-7 0 16-21M8-4l15-13" stroke="#A85E28" stroke-width="1.4"/>
     ${drawShape(DUCK_SLICE, [16, 12, 12], [1, 17, 4], [-14, 21, -6])}`,
   ground_meat: `
-    <rect x="-31" y="6" width="62" height="19" rx="9" fill="shade(#E3E0EE)"/>
-    <path d="M-25 12C-26-26 26-26 25 12z" fill="dark(tint)"/>
-    ${drawShape(drawTube('M-22 2q4-6 9-2t9-1 9 0 9 0 8 3', 4.6), [0, -16, 0, 0.62], [0, -12, 180, 0.8], [0, -7, 0, 0.95], [0, -2, 180], [0, 3, 0, 1.05], [0, 9, 180, 1.08], [0, 13, 0, 1.08])}
-    <path d="M-14-6h1M3-12h1M10-1h1M-6 4h1M-18 10h1M16 12h1M2 13h1" stroke="${FAT_COLOR}" stroke-width="1.6"/>
-    ${drawShape(HERB_GARNISH, [2, -15])}`,
+    <rect x="-31" y="2" width="62" height="23" rx="10" fill="shade(#E3E0EE)"/>
+    <path d="M-24 12C-26-24 26-24 24 12Q0 24-24 12z" fill="dark(tint)"/>
+    ${drawShape(drawTube(scatterSegments(44, 24, 10, 3.5), 4), [0, 9], [0, -3, 180, 0.85], [0, -10, 0, 0.6])}
+    <path d="${scatterSegments(16, 21, 15, 1.2)}" stroke="${FAT_COLOR}" stroke-width="1.5"/>
+    ${drawShape(HERB_GARNISH, [2, -14])}`,
   ham: `
     <path d="M-8-22C12-26 30-14 30 2 30 16 12 26-8 24z" fill="shade(#C9663F)"/>
     <path d="M8-18 26 6M14-4l8 18M20-14 14-4M27-4 13 14" stroke="#9E4628" stroke-width="1.3"/>
@@ -50,10 +54,9 @@ export const MEAT_MARKUP = {
     <path d="M-9 1-12-14M-9 1 4 8M-9 1-20 11" stroke="light(tint)" stroke-width="1.8"/>
     <circle cx="-9" cy="1" r="4" fill="#E3B9A0" stroke="#FFF7EA" stroke-width="2.6"/>`,
   liver: `
-    ${extrudeShape('<path d="M0-16C12-24 32-18 29-5 27 5 12 14 2 11z" fill="shade(tint)"/>', 3)}
-    ${extrudeShape('<path d="M-28-2C-28-22-4-25 6-16 12-6 6 8-6 14-22 26-29 18-28-2z" fill="shade(tint)"/>', 3)}
-    ${drawHighlight(-7, -11, 9)}${drawHighlight(20, -11, 6)}
-    ${drawShape(HERB_GARNISH, [13, 26, 10, 1.4])}`,
+    <ellipse cy="5" rx="31" ry="23" fill="shade(#E3E0EE)"/>
+    ${drawShape(LIVER_LOBE, [-8, -7, -5, 1.15], [12, 0, 50, 1.1], [-8, 11, 10, 1.15])}
+    ${drawShape(HERB_GARNISH, [13, 23, 10, 1.1])}`,
   roast_turkey: `
     <ellipse cy="18" rx="31" ry="9" fill="shade(#E3E0EE)"/>
     ${drawShape(TURKEY_LEG, [6, -3, 25, 0.95])}

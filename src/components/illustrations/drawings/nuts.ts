@@ -39,7 +39,7 @@ const PUFF = `
 
 export const NUT_MARKUP = {
   almond: drawShape(ALMOND, [-12, -3, -18, 1.65], [13, 6, 28, 1.65]),
-  cashew: drawShape(CASHEW, [-12, -7, 20, 1.25], [14, 8, 200, 1.25]),
+  cashew: drawShape(CASHEW, [-12, -7, 20, 1.25], [12, 9, 200, 1.25]),
   hazelnut: drawShape(HAZELNUT, [-11, -8, -20, 1.35], [12, 10, 20, 1.35]),
   pistachio: drawShape(PISTACHIO, [-13, -3, -20, 1.5], [13, 5, 24, 1.5]),
   pecan: drawShape(PECAN, [-13, -2, -12], [13, 3, 20]),

@@ -1,11 +1,11 @@
 import { drawShape, drawTube, extrudeShape, scatterSegments } from './primitives';
-import { drawSphere, HERB_GARNISH, PATTY, WEDGE } from './sharedShapes';
+import { HERB_GARNISH, PATTY, WEDGE } from './sharedShapes';
 import { SIDE_VIEW_PLATE, TABLE_SHADOW } from './tableware';
 
 const CRUMB_TEXTURE = `<path d="${scatterSegments(11, 10, 9, 0.8)}" stroke="dark(tint)" stroke-width="1.4"/>`;
 const BROWNED_SPOT = '<ellipse rx="7" ry="4" fill="glow(#B8651F)"/>';
 
-const MEATBALL = drawSphere(12) + CRUMB_TEXTURE;
+const MEATBALL = `<ellipse rx="13.5" ry="10.5" fill="shade(tint)"/>${drawTube(scatterSegments(16, 12, 9, 1), 3)}`;
 
 const FINGER = `
   <rect x="-25" y="-5" width="50" height="14" rx="5" fill="dark(tint)"/>
@@ -50,8 +50,8 @@ export const PLATE_DISH_MARKUP = {
     ${drawShape(HERB_GARNISH, [0, -13])}`,
   meatballs: `
     ${SIDE_VIEW_PLATE}
-    ${drawShape(MEATBALL, [-11, -4], [13, -4], [1, -17], [-23, 7], [24, 7], [0, 11])}
-    ${drawShape(HERB_GARNISH, [1, -25])}`,
+    ${drawShape(MEATBALL, [-12, -2], [13, -2], [1, -13], [-24, 8, 10], [24, 8, -10], [0, 12])}
+    ${drawShape(HERB_GARNISH, [1, -20])}`,
   fingers: SIDE_VIEW_PLATE + drawShape(FINGER, [-8, -1, -10], [6, 12, -10], [2, -9, 14]),
   pancakes: SIDE_VIEW_PLATE + drawShape(PANCAKE, [0, 6], [-1, -2], [1, -10], [0, -18, -2, 0.96]),
   crepes: SIDE_VIEW_PLATE + drawShape(FOLDED_CREPE, [-13, -3, -18, 1.05], [13, 3, 14, 1.1]),

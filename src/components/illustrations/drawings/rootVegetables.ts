@@ -26,7 +26,7 @@ export const ROOT_VEGETABLE_MARKUP = {
       <path d="M-17 6q4 3 9 3M-11 16l6 2M9 13l6-3" stroke="dark(tint)" stroke-width="1.4"/>
     </g>`,
   turnip: `
-    <g transform="rotate(-18)">
+    <g transform="rotate(-18) scale(.97)">
       ${LEAF_TOP}${TAPROOT}
       <path d="M-20.4 6C-22-18 22-18 20.4 6Q15 3 10 7 5 4 0 8-5 4-10 7-15 3-20.4 6z" fill="shade(#AE5CAD)"/>
       ${drawHighlight(8, -4, 7)}
@@ -55,14 +55,14 @@ export const ROOT_VEGETABLE_MARKUP = {
     </g>`,
   shallot: drawShape(SHALLOT, [-12, -1, -14], [13, 3, 22, 0.95]),
   fennel: `
-    <path d="M-16-18l-9-4m9 4-5-10m5 10 2-10M0-21l-6-7m6 7v-10m0 10 6-7M16-18l9-4m-9 4 5-10m-5 10-2-10" stroke="#55AE48" stroke-width="2.2"/>
+    <path d="M-16-18l-9-4m9 4-5-10m5 10 2-10M0-21l-6-7m6 7v-9m0 9 6-7M16-18l9-4m-9 4 5-10m-5 10-2-10" stroke="#55AE48" stroke-width="2.2"/>
     ${drawTube('M-9 2-16-16M0 0v-19M9 2 16-16', 7, '#A5D45C')}
     <path d="M-13-4H13C32 14 20 30 0 30S-32 14-13-4z" fill="shade(tint)"/>
     <path d="M14-5C32 14 20 30 0 30-6 18 6 8 8-5z" fill="shade(#EAF3CE)"/>
     <path d="M-14-5C-32 14-18 33 8 29 8 16-6 10-8-5z" fill="shade(#F1F6DC)"/>
     <path d="M-14 5q-5 12 3 21M-9 9q0 9 6 17M15 6q4 9-1 18" stroke="#BFD68F"/>`,
   leek: `
-    <g transform="rotate(40)">
+    <g transform="translate(-2 1) rotate(40) scale(.96)">
       <path d="M-3 30-5 35M0 30v6M3 30l2 5" stroke="#D2B583" stroke-width="1.6"/>
       <path d="M-6 0-6-35 6-36 6 0z" fill="shade(#35904C)"/>
       <path d="M7 2Q8-14 18-28L9-33Q2-16-5-6z" fill="shade(#4BA84A)"/>

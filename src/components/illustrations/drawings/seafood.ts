@@ -29,18 +29,18 @@ const MUSSEL_SHELL =
   '<path d="M0 27C-20 10-17-26 0-27 17-26 12 6 0 27z" fill="shade(tint)" stroke="light(tint)"/>';
 
 export const SEAFOOD_MARKUP = {
-  fish: `<g transform="rotate(-15) scale(.95 1.3)">${drawFish()}</g>`,
+  fish: `<g transform="rotate(-15) scale(.9 1.3)">${drawFish()}</g>`,
   trout: drawShape(
     drawFish(`
     <path d="M-15 1Q2 3 18 0" stroke="#F28C96" stroke-width="4.5"/>
     <path d="M-11-7h.1M-6-4h.1M-2-8h.1M3-4h.1M7-6h.1M12-3h.1" stroke="#47543F" stroke-width="1.7"/>`),
-    [0, 0, -30, 1.02],
+    [-2.5, 3, -30, 1.02],
   ),
   mackerel: drawShape(
     drawFish(
       '<path d="M-12-10l2 4-2 4M-6-10l2 4-2 5M0-10l2 4-2 5M6-8l2 3-2 4M12-6l1 2-1 3" stroke="#24506E" stroke-width="1.9"/>',
     ),
-    [0, 0, -30, 1.02],
+    [-2.5, 3, -30, 1.02],
   ),
   sardines: drawShape(
     `<g transform="scale(.9 .66)">${drawFish('<path d="M-10-2H10" stroke="#4A6785" stroke-width="2" stroke-dasharray=".1 5"/>')}</g>`,
@@ -49,7 +49,7 @@ export const SEAFOOD_MARKUP = {
     [-1, 18, -8],
   ),
   swordfish: `
-    <g transform="rotate(32) translate(8 0) scale(.8)">
+    <g transform="rotate(32) translate(6.5 0) scale(.8)">
       <path d="M-27-4-54 0-27 2zM-14-9Q-10-28 4-28-2-18 2-9zM-12 8-2 21-3 8z" fill="shade(tint)" stroke="tint" stroke-width="1.5"/>
       ${drawFish()}
     </g>`,

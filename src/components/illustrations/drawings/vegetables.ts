@@ -31,7 +31,7 @@ const SQUASH_OUTLINE = 'M0-26C13-26 9-10 11-3 23 12 16 27 0 27S-23 12-11-3C-9-10
 
 export const VEGETABLE_MARKUP = {
   asparagus: `
-    <g transform="rotate(35)">
+    <g transform="translate(-2 2) rotate(35)">
       ${drawShape(ASPARAGUS_SPEAR, [-9, 1, -9, 0.95], [9, 1, 9, 0.95], [0, -1])}
       ${drawTube('M-10 12q10 3 20 0', 4, '#FF8A65')}
     </g>`,
