@@ -13,9 +13,13 @@ export interface RecipeComputedFields {
 
 type IngredientFood = Pick<FoodInput, 'allergenIds' | 'diet' | 'minAgeMonths'>;
 
-interface RecipeOutline {
+export interface RecipeOutline {
   stage: RecipeInput['stage'];
   ingredients: { foodId: string | null }[];
+}
+
+export function listFoodIds(recipe: RecipeOutline): string[] {
+  return [...new Set(recipe.ingredients.flatMap(({ foodId }) => foodId ?? []))];
 }
 
 /** Throws on a linked food that `foodsById` lacks, since skipping it would drop its allergens. */
@@ -23,7 +27,7 @@ export function computeRecipeFields(
   recipe: RecipeOutline,
   foodsById: ReadonlyMap<string, IngredientFood>,
 ): RecipeComputedFields {
-  const foodIds = [...new Set(recipe.ingredients.flatMap(({ foodId }) => foodId ?? []))];
+  const foodIds = listFoodIds(recipe);
   const foods = foodIds.map((foodId) => {
     const food = foodsById.get(foodId);
     if (!food) throw new Error(`foodId must refer to a stored food, received "${foodId}"`);

@@ -10,7 +10,7 @@ import {
   textureSchema,
 } from './vocabulary.js';
 
-function createTextSchema(maxLength: number): z.ZodString {
+export function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().min(1).max(maxLength);
 }
 
@@ -18,8 +18,10 @@ const slugSchema = z
   .string()
   .max(80)
   .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
-const colorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
-const conditionCodeSchema = z.string().regex(/^[A-Z]\d{2}(\.\d{1,4})?$/);
+export const colorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
+export const conditionCodeSchema = z
+  .string()
+  .regex(/^[A-Z]\d{2}(\.\d{1,4})?$/, 'Enter an ICD-10-CM code, such as Z91.010.');
 
 const servingsSchema = z
   .array(
@@ -82,14 +84,19 @@ export const healthInfoInputSchema = z.object({
   /** Plain text. A blank line separates paragraphs. */
   summary: createTextSchema(2500),
   sourceName: createTextSchema(100),
-  url: z.url({ protocol: /^https$/ }).max(500),
+  url: z
+    .url({ protocol: /^https$/, error: 'Enter a web address that starts with https://.' })
+    .max(500),
   reviewerRole: reviewerRoleSchema,
 });
 
 const ingredientSchema = z
   .object({
     name: createTextSchema(100),
-    qty: z.number().positive().max(10_000),
+    qty: z
+      .number('Enter a number, such as 2, 0.5 or ½.')
+      .positive('Enter more than 0.')
+      .max(10_000, 'Enter no more than 10,000.'),
     /** Empty for a count, such as 2 pears. */
     unit: z.string().trim().max(20),
     /** Null only for water. */

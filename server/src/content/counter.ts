@@ -1,0 +1,38 @@
+import type { Pool } from 'pg';
+import { getOnlyRow, type Queryable } from '../db/pool.js';
+import { withTransaction } from '../db/transaction.js';
+import type { CursorPosition } from '../sync/cursors.js';
+
+/**
+ * Runs `operation` in a transaction with a new content revision. Writers take turns on the
+ * counter's row, so revisions commit in order and a cursor never skips an item.
+ */
+export function withContentRevision<Result>(
+  pool: Pool,
+  operation: (client: Queryable) => Promise<Result>,
+): Promise<Result> {
+  return withTransaction(pool, async (client) => {
+    await client.query(
+      `UPDATE content_counter
+       SET revision = revision + 1`,
+    );
+    return operation(client);
+  });
+}
+
+export async function getContentCounter(client: Queryable): Promise<CursorPosition> {
+  const result = await client.query<CursorPosition>({
+    name: 'get_content_counter',
+    text: `SELECT cursor_epoch AS epoch, revision
+           FROM content_counter`,
+  });
+  return getOnlyRow(result);
+}
+
+export async function expireContentCursors(client: Queryable, epoch: number): Promise<void> {
+  await client.query(
+    `UPDATE content_counter
+     SET cursor_epoch = $1, revision = greatest(revision, $1)`,
+    [epoch],
+  );
+}

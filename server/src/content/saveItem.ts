@@ -1,0 +1,87 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Queryable } from '../db/pool.js';
+import { computeRecipeFields, type RecipeComputedFields } from './computedFields.js';
+import type { ContentItem, Review, StoredItem } from './contentTypes.js';
+import { assessFoodChange, updateAffectedRecipes } from './foodChanges.js';
+import { findItemIssues } from './itemChecks.js';
+import type { FieldIssue } from './publishingRules.js';
+import { storeItems } from './queries.js';
+import { loadRecipeFoods } from './recipeFoods.js';
+import type { FoodInput, RecipeInput } from './schemas.js';
+
+interface ItemChange extends Pick<ContentItem, 'type' | 'data' | 'status' | 'updatedAt'> {
+  updatedBy: string;
+  stored: StoredItem | null;
+  marksReviewed: boolean;
+  /** Whether the published recipes that a food's change invalidates may become drafts. */
+  allowsUnpublishing: boolean;
+}
+
+export type SaveResult =
+  | { outcome: 'saved'; id: string }
+  | { outcome: 'invalid'; issues: FieldIssue[] }
+  | { outcome: 'invalidatesRecipes'; recipes: StoredItem<'recipes'>[] };
+
+/** These fields hold no advice, so a change to them keeps an item's review. */
+const UNREVIEWED_FIELDS = new Set([
+  'premium',
+  'dayIndex',
+  'order',
+  'illustrationId',
+  'color',
+  'servingColor',
+  'dishShape',
+  'featuredFoodIds',
+]);
+
+function isFoodChange(change: ItemChange): change is ItemChange & { data: FoodInput } {
+  return change.type === 'foods';
+}
+
+function isRecipeChange(change: ItemChange): change is ItemChange & { data: RecipeInput } {
+  return change.type === 'recipes';
+}
+
+function pickReviewedFields(data: object): object {
+  return Object.fromEntries(Object.entries(data).filter(([name]) => !UNREVIEWED_FIELDS.has(name)));
+}
+
+function resolveReview(change: ItemChange): Review | null {
+  const { stored, data, updatedAt, updatedBy } = change;
+  if (change.marksReviewed) return { reviewedAt: updatedAt.toISOString(), reviewedBy: updatedBy };
+  if (!stored) return null;
+  const isUnchanged = isDeepStrictEqual(pickReviewedFields(stored.data), pickReviewedFields(data));
+  return isUnchanged ? stored.review : null;
+}
+
+async function resolveComputedFields(
+  client: Queryable,
+  change: ItemChange,
+): Promise<RecipeComputedFields | null> {
+  if (!isRecipeChange(change)) return null;
+  const foods = await loadRecipeFoods(client, [change.data]);
+  return computeRecipeFields(change.data, foods.all);
+}
+
+/**
+ * Validates and stores an editor's change, and writes nothing unless the outcome is `saved`.
+ * `client` must come from withContentRevision.
+ */
+export async function saveItem(client: Queryable, change: ItemChange): Promise<SaveResult> {
+  const { type, data, status, updatedAt, updatedBy } = change;
+  const issues = await findItemIssues(client, change);
+  if (issues.length > 0) return { outcome: 'invalid', issues };
+
+  if (isFoodChange(change)) {
+    const impact = await assessFoodChange(client, change);
+    if (impact.invalidatedRecipes.length > 0 && !change.allowsUnpublishing) {
+      return { outcome: 'invalidatesRecipes', recipes: impact.invalidatedRecipes };
+    }
+    await updateAffectedRecipes(client, impact, { updatedAt, updatedBy });
+  }
+
+  const computedFields = await resolveComputedFields(client, change);
+  const review = resolveReview(change);
+  await storeItems(client, [{ type, data, computedFields, status, review, updatedAt, updatedBy }]);
+  return { outcome: 'saved', id: data.id };
+}
