@@ -1,8 +1,11 @@
 import { drawShape, drawTube, scatterSegments } from './primitives';
-import { drawCube, FUSILLI, HERB_GARNISH } from './sharedShapes';
-import { FILLED_BOWL, OPEN_CUP, PUREE_BOWL, TABLE_SHADOW } from './tableware';
+import { FUSILLI, HERB_GARNISH } from './sharedShapes';
+import { FILLED_BOWL, PUREE_BOWL, TABLE_SHADOW } from './tableware';
 
-const CHUNK = drawShape(drawCube(), [0, 0, 0, 0.42]);
+const CHUNK = `
+  <ellipse cy="2" rx="6.4" ry="4" fill="dark(tint)" opacity=".6"/>
+  <rect x="-5.5" y="-4.5" width="11" height="8.5" rx="3.6" fill="shade(tint)"/>
+  <path d="M-2-2.4h4" stroke="light(tint)" stroke-width="2"/>`;
 const CHUNKS = drawShape(
   CHUNK,
   [-10, -23, 20],
@@ -63,8 +66,18 @@ export const BOWL_DISH_MARKUP = {
     <path d="M-29 5l1 17M-20 8l1 18M-10 10v18M0 10v19M10 10v18M20 8l-1 18M29 5l-1 17" stroke="#E3D5C5" stroke-width="2.4"/>
     <ellipse cy="-9" rx="38" ry="15" fill="cylinder(#FF8A65)"/>
     <ellipse cy="-12" rx="38" ry="14.5" fill="#FFFFFF" stroke="#EFE7DA" stroke-width=".6"/>
-    <path d="M-33-13C-32-35 32-35 33-13 31 3-31 3-33-13z" fill="shade(tint)"/>
-    <ellipse cx="-3" cy="-16" rx="24" ry="10" fill="glow(#C97A2B)" opacity=".7"/>
-    <path d="M6-25q11 1 17 6" stroke="#FFFFFF" stroke-width="2" opacity=".5"/>`,
-  cup: OPEN_CUP,
+    <path d="M-33-12C-32-30 32-30 33-12 31 3-31 3-33-12z" fill="shade(tint)"/>
+    <path d="M-21-11Q-2-2 20-11M-13-16q12 5 26-1" stroke="light(tint)" stroke-width="2.4"/>
+    ${drawShape(HERB_GARNISH, [0, -17, 0, 1.1])}`,
+  cup: `
+    ${TABLE_SHADOW}
+    <path d="M-30-17-25 23C-23 36 23 36 25 23L30-17z" fill="cylinder(#CFEAF5)"/>
+    <ellipse cy="-17" rx="30" ry="10" fill="#B5DDEE" stroke="#F0FAFE" stroke-width="1.8"/>
+    <path d="M-27-13-22.5 21C-20 32 20 32 22.5 21L27-13z" fill="cylinder(tint)"/>
+    <ellipse cy="-14" rx="27" ry="8" fill="tint"/>
+    ${drawTube('M13-16 25-34', 6, '#FF8A65')}
+    <path d="M-23-13C-21-24-8-22-3-32 6-28 19-23 22-13 12-5-12-5-23-13z" fill="shade(tint)"/>
+    <path d="M-14-16Q0-10 13-18M-7-23q6 2 12-2" stroke="light(tint)" stroke-width="2.2"/>
+    <path d="M-30-17C-29-3.5 29-3.5 30-17" stroke="#F0FAFE" stroke-width="2.2"/>
+    <path d="M20 0 18 19" stroke="#FFFFFF" stroke-width="3" opacity=".5"/>`,
 };

@@ -33,6 +33,11 @@ export const CHEESE_MARKUP = {
     <path d="M0-9 24 .5V18L0 10z" fill="shade(#FDE9AE)"/>
     <path d="M0 10 24 18Q12 24-6 23.5z" fill="dark(tint)"/>
     <path d="M7 1h.1M16 8h.1M18 2h.1" stroke="#E3C070" stroke-width="3"/>`,
+  feta: `
+    ${BOARD}
+    ${drawShape(drawCube(), [-4, -2, 0, 1.7], [19, 13, 20, 0.5], [9, 20, -15, 0.36])}
+    <path d="M-12-14h1M-2-17h1M3-12h1M-5-9h.1M3 1h1M11-2v1M8 8h.1M1 11h.1M-18 1h1M-11 9h.1M-10 1h.1" stroke="#CDBFA8" stroke-width="1.8"/>
+    <ellipse cx="-19" cy="18" rx="6.5" ry="4.8" fill="shade(#6E4666)"/>`,
   mozzarella: `
     ${BOARD}
     ${drawShape(drawSphere(19), [-4, -22, 0, 0.28], [-6, -2])}

@@ -1,6 +1,6 @@
 import { drawShape, drawTube, extrudeShape, scatterSegments } from './primitives';
 import { drawCube, drawHighlight, drawSphere, FUSILLI, PATTY, WEDGE } from './sharedShapes';
-import { OPEN_CUP, TOP_VIEW_PLATE } from './tableware';
+import { TABLE_SHADOW, TOP_VIEW_PLATE } from './tableware';
 
 function drawOnPlate(markup: string): string {
   return TOP_VIEW_PLATE + extrudeShape(markup, 1.8, '#A9C2CC');
@@ -22,9 +22,9 @@ const BASE_FOOD = `
   <path d="M-22 4C-25-18 8-29 20-10M21 6C17 21-4 25-14 16" stroke="#FCEDCF" stroke-width="2.5"/>`;
 
 const SPEAR = `
-  <path d="M-3-28C8-24 11 16 1 28-1 30-5 29-6 26-3 8-4-10-7-25Q-7-29-3-28z" fill="dark(tint)" stroke="dark(tint)" stroke-width="2"/>
-  <path d="M-3-28C6-22 8 14-1 28Q-5 29-6 26C-3 8-4-10-7-25Q-7-29-3-28z" fill="tint"/>
-  <path d="M-4-24Q2 0-3 24" stroke="light(tint)" stroke-width="3"/>`;
+  <path d="M-6-29 3-27Q11 0 4 27L-5 29Q-3 0-6-29z" fill="tint" stroke="dark(tint)" stroke-width="1.2"/>
+  <path d="M3-26.5Q11 0 4 26.5" stroke="dark(tint)" stroke-width="2.4"/>
+  <path d="M-5.4-28.3-1-27.3Q3.5 0 0 27.3L-4.4 28.3Q-2.4 0-5.4-28.3z" fill="light(tint)"/>`;
 
 const STRIP = extrudeShape(
   `
@@ -72,6 +72,15 @@ const FLAKE = extrudeShape(
   <path d="M-7 2Q0-6 8 0" stroke="light(tint)" stroke-width="1.5"/>`,
   1.5,
 );
+
+const OPEN_CUP = `
+  ${TABLE_SHADOW}
+  ${drawTube('M-22-14C-43-18-41 14-19 14M22-14C43-18 41 14 19 14', 6, '#FF8A65')}
+  <path d="M-26-25-20 25C-18 35 18 35 20 25L26-25z" fill="cylinder(#BFE6F5)"/>
+  <ellipse cy="-25" rx="26" ry="8" fill="#A9D8EC" stroke="#E6F7FD" stroke-width="1.8"/>
+  <path d="M-21.5-10-17.5 23C-15 31 15 31 17.5 23L21.5-10z" fill="cylinder(tint)"/>
+  <ellipse cy="-10" rx="21.5" ry="5.5" fill="light(tint)"/>
+  <path d="M16-1 13.5 20" stroke="#FFFFFF" stroke-width="3" opacity=".5"/>`;
 
 export const CUT_MARKUP = {
   puree: drawOnPlate(`

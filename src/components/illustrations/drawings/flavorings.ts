@@ -1,5 +1,5 @@
 import { drawShape, drawTube, radiateSegments } from './primitives';
-import { drawSphere } from './sharedShapes';
+import { drawCube, drawSphere } from './sharedShapes';
 
 const CINNAMON_STICK = `
   <rect x="-7" y="-28" width="14" height="54" rx="4" fill="cylinder(tint)"/>
@@ -33,6 +33,11 @@ export const FLAVORING_MARKUP = {
   vanilla: `
     ${drawTube('M-27 24Q8 10 22-27M-22 29Q16 18 28-17', 4.6)}
     ${drawShape(drawShape(VANILLA_PETAL, [0, 0], [0, 0, 72], [0, 0, 144], [0, 0, 216], [0, 0, 288]) + drawSphere(4.5, '#F9BE35'), [-8, -5, 0, 1.2])}`,
+  sugar: `
+    ${drawTube('M-21 6C-33 2-31 18-18 18M21 6C33 2 31 18 18 18', 3.6)}
+    <ellipse cy="1" rx="24" ry="7" fill="dark(tint)"/>
+    ${drawShape(drawCube('#F3F5FA'), [0, -17, 8, 0.85], [-10, -2, -12, 0.85], [11, -2, 14, 0.85])}
+    <path d="M-24 1C-20 10 20 10 24 1 28 37-28 37-24 1z" fill="shade(tint)"/>`,
   marshmallow:
     drawShape(drawMarshmallow('tint'), [0, -13, 8, 0.95], [15, 12, 16, 0.92]) +
     drawShape(drawMarshmallow('#F8F1EC'), [-14, 12, -14, 0.92]),

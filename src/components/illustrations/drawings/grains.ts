@@ -16,8 +16,8 @@ const FARFALLE = `
   ${drawTube('M0-3v6', 4)}`;
 
 const TORTILLA = `
-  <ellipse rx="29" ry="22" fill="shade(tint)" stroke="dark(tint)" stroke-width=".8"/>
-  <path d="${scatterSegments(16, 25, 18, 0.8)}" stroke="#C4823F" stroke-width="2.6" opacity=".5"/>`;
+  <ellipse rx="26" ry="17" fill="light(tint)" stroke="dark(tint)" stroke-width=".8"/>
+  <ellipse rx="24.5" ry="15.5" fill="tint"/>`;
 
 const STAR_PUFF = `
   <path d="M-5-8C-4-17 4-17 5-8 15-11 18-3 9 2 16 11 7 16 0 9-7 16-16 11-9 2-18-3-15-11-5-8z" fill="shade(tint)" stroke="dark(tint)" stroke-width=".6"/>
@@ -27,13 +27,9 @@ export const GRAIN_MARKUP = {
   wheat: drawShape(drawGrainEar('tint'), [-10, 1, -18, 0.95], [9, 0, 18]),
   pasta: drawShape(FARFALLE, [-8, -12, -22, 1.08], [8, 12, 14, 1.12]),
   tortilla: `
-    ${drawShape(TORTILLA, [0, 1], [0, -3, -6])}
-    <g transform="translate(3 9) rotate(-24)">
-      <path d="M-22-8H22C28-8 28 8 22 8H-22z" fill="shade(tint)" stroke="dark(tint)"/>
-      <ellipse cx="-22" rx="5" ry="8" fill="#C4823F" stroke="light(tint)" stroke-width="1.6"/>
-      <path d="M-22 7c-5-8 0-14 2-8q0 5-2 3" stroke="light(tint)" stroke-width="1.4"/>
-      <path d="M-9-3h1M-1 3h1M8-2h1M17 3h1" stroke="#C4823F" stroke-width="2.6" opacity=".6"/>
-    </g>`,
+    <ellipse cy="8" rx="31.5" ry="19" fill="shade(#D9693F)"/>
+    ${drawShape(TORTILLA, [0, 5, 3], [-1, 1.5, -4], [1, -2, 4], [0, -6, -5])}
+    ${drawShape(`<path d="${scatterSegments(15, 22, 13, 0.8)}" stroke="#B8702F" stroke-width="2.6" opacity=".55"/>`, [0, -6])}`,
   star_puffs: drawShape(STAR_PUFF, [0, -15, 10], [-15, 13, -20], [16, 12, 30]),
   noodles: `
     ${drawTube('M-23 5C-22-14 8-14 8 5', 3.8)}${drawTube('M-18 5C-17-8 3-8 3 5M6-3C14-9 23-3 23 5', 3.8)}${drawTube('M-13 6C-12-2-2-2-2 6M8 2c5-4 10-1 10 4', 3.8)}

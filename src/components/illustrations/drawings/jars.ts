@@ -1,6 +1,6 @@
 import { PEANUT } from './nuts';
 import { drawShape, drawTube, radiateSegments, scatterSegments } from './primitives';
-import { drawLeaf } from './sharedShapes';
+import { drawLeaf, drawSeed } from './sharedShapes';
 
 /** A glass jar filled with the tint. `emblem` is centered on its label. */
 function drawJar(lidColor: string, emblem: string): string {
@@ -39,6 +39,10 @@ export const JAR_MARKUP = {
   baby_food_jar: drawJar('#7DBF48', CARROT),
   peanut_butter: drawJar('#E8484F', drawShape(PEANUT, [0, 0, -35, 0.9])),
   sunflower_butter: drawJar('#FBBF24', SUNFLOWER),
+  tahini: drawJar(
+    '#52B8A5',
+    drawShape(drawSeed('#DDB878'), [0, -5, 0, 0.42], [-7, 5, -120, 0.42], [7, 5, 120, 0.42]),
+  ),
   spread_jar: drawJar('#C98A45', drawHeapedSpoon('tint')),
   coconut_milk: drawCan(`
     <path d="M-14-3C-14 19 14 19 14-3z" fill="shade(#8B5E4B)"/>

@@ -25,6 +25,10 @@ const FISH_STICK = extrudeShape(
   3.5,
 );
 
+const SALMON_SLICE = `
+  <path d="M-27 3C-24-12-10-5 0-9S22-11 28-3C24 10 12 5 2 9S-20 11-27 3z" fill="shade(tint)" stroke="dark(tint)" stroke-width=".6"/>
+  <path d="M-19-4q6 5 2 12M-9-5q6 6 2 14M2-8q6 6 2 14M13-9q6 6 2 14" stroke="#FFC7A8" stroke-width="1.4"/>`;
+
 const MUSSEL_SHELL =
   '<path d="M0 27C-20 10-17-26 0-27 17-26 12 6 0 27z" fill="shade(tint)" stroke="light(tint)"/>';
 
@@ -67,6 +71,9 @@ export const SEAFOOD_MARKUP = {
       ${extrudeShape(extrudeShape('<path d="M-28 0C-22-16 10-16 26-11Q30-9 29-3L28 7Q27 10 22 10H-24Q-30 9-28 0z" fill="shade(tint)"/>', 7), 2.5, '#8E9BAD')}
       <path d="M-18-7q8 7 0 16v6M-8-11q10 9 1 20v6M3-12q10 10 1 21v6M14-12q10 10 1 21v6" stroke="#FFDCC8" stroke-width="1.7"/>
     </g>`,
+  smoked_salmon:
+    drawShape(SALMON_SLICE, [-2, -15, -14], [0, -2, -12], [0, 11, -10]) +
+    drawShape(LEMON_SLICE, [19, 20]),
   fish_fillet: `
     ${extrudeShape('<path d="M-29 12C-28-12 0-26 28-23Q31-21 28-16C18 6-2 22-24 19Q-29 18-29 12z" fill="shade(tint)" stroke="dark(tint)" stroke-width=".7"/>', 4.5, '#9AA8B8')}
     <path d="M-24 13Q2 0 24-19M-19-1l4 9 0 8M-10-9l5 11 1 10M0-14l5 10 1 10M10-18l4 7 1 8" stroke="#DDB3A0" stroke-width="1.4"/>

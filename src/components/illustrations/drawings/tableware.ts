@@ -1,5 +1,3 @@
-import { drawTube } from './primitives';
-
 /** A plate seen from above, on CUT_CANVAS. The well is pale blue so that white foods stay visible. */
 export const TOP_VIEW_PLATE = `
   <circle cy="1.5" r="48" fill="#D9CFC0"/>
@@ -34,13 +32,3 @@ export const PUREE_BOWL = `
   <path d="M-24-13c-3-11 44-13 46-2 1 9-31 10-32 2 0-4 13-5 17-2" stroke="dark(tint)" stroke-width="3.4" opacity=".5"/>
   <path d="M-24-14.5c-3-11 44-13 46-2 1 9-31 10-32 2 0-4 13-5 17-2" stroke="light(tint)" stroke-width="3"/>
   <path d="M-6-24.2c8-1 17 0 22 2M-3-18q4-.7 8 .3" stroke="#FFFFFF" stroke-width="1.1" opacity=".6"/>`;
-
-/** A two-handled open cup on DISH_CANVAS, filled with the tint. */
-export const OPEN_CUP = `
-  ${TABLE_SHADOW}
-  ${drawTube('M-22-14C-43-18-41 14-19 14M22-14C43-18 41 14 19 14', 6, '#FF8A65')}
-  <path d="M-26-25-20 25C-18 35 18 35 20 25L26-25z" fill="cylinder(#BFE6F5)"/>
-  <ellipse cy="-25" rx="26" ry="8" fill="#A9D8EC" stroke="#E6F7FD" stroke-width="1.8"/>
-  <path d="M-21.5-10-17.5 23C-15 31 15 31 17.5 23L21.5-10z" fill="cylinder(tint)"/>
-  <ellipse cy="-10" rx="21.5" ry="5.5" fill="light(tint)"/>
-  <path d="M16-1 13.5 20" stroke="#FFFFFF" stroke-width="3" opacity=".5"/>`;
