@@ -1,4 +1,5 @@
 import { createAccountRoutes } from './account/routes.js';
+import { createAdminRoutes } from './admin/routes.js';
 import { requireSession } from './auth/requireSession.js';
 import { createAuthRoutes } from './auth/routes.js';
 import { createBabyRoutes } from './babies/routes.js';
@@ -25,6 +26,9 @@ export function createApp(dependencies: AppDependencies): Router {
   app.onError(createErrorHandler(dependencies.logger));
   app.notFound(handleNotFound);
   app.use(logRequests(dependencies.logger));
+  // The editor site has its own sessions, body limit and error pages.
+  app.route('/admin', createAdminRoutes(dependencies));
+
   app.on(['POST', 'PATCH'], '*', limitBodySize(MAX_BODY_BYTES));
   app.put('*', limitBodySize(MAX_BATCH_BODY_BYTES));
 

@@ -38,8 +38,7 @@ export const INPUT_SCHEMAS: { [Type in ContentType]: z.ZodType<ContentInputs[Typ
   health: healthInfoInputSchema,
 };
 
-export const CONTENT_STATUSES = ['draft', 'published', 'archived'] as const;
-export type ContentStatus = (typeof CONTENT_STATUSES)[number];
+export type ContentStatus = 'draft' | 'published' | 'archived';
 
 export interface Review {
   reviewedAt: string;

@@ -20,7 +20,7 @@ interface ItemChange extends Pick<ContentItem, 'type' | 'data' | 'status' | 'upd
 export type SaveResult =
   | { outcome: 'saved'; id: string }
   | { outcome: 'invalid'; issues: FieldIssue[] }
-  | { outcome: 'invalidatesRecipes'; recipes: StoredItem<'recipes'>[] };
+  | { outcome: 'invalidatesRecipes'; invalidatedRecipes: StoredItem<'recipes'>[] };
 
 /** These fields hold no advice, so a change to them keeps an item's review. */
 const UNREVIEWED_FIELDS = new Set([
@@ -75,7 +75,7 @@ export async function saveItem(client: Queryable, change: ItemChange): Promise<S
   if (isFoodChange(change)) {
     const impact = await assessFoodChange(client, change);
     if (impact.invalidatedRecipes.length > 0 && !change.allowsUnpublishing) {
-      return { outcome: 'invalidatesRecipes', recipes: impact.invalidatedRecipes };
+      return { outcome: 'invalidatesRecipes', invalidatedRecipes: impact.invalidatedRecipes };
     }
     await updateAffectedRecipes(client, impact, { updatedAt, updatedBy });
   }

@@ -29,7 +29,7 @@ const servingsSchema = z
       .object({ texture: textureSchema, cut: cutShapeSchema, text: createTextSchema(240) })
       .openapi('Serving'),
   )
-  .max(4);
+  .max(textureSchema.options.length);
 
 export const foodInputSchema = z.object({
   id: slugSchema,
@@ -106,6 +106,8 @@ const ingredientSchema = z
 
 const servingNoteSchema = createTextSchema(300).nullable();
 
+export const RECIPE_LIST_LIMITS = { ingredients: 30, steps: 20, featuredFoodIds: 2 };
+
 export const recipeInputSchema = z.object({
   id: slugSchema,
   title: createTextSchema(80),
@@ -116,8 +118,8 @@ export const recipeInputSchema = z.object({
   baseServings: z.int().min(1).max(8),
   /** Total time, cooking included. */
   prepMinutes: z.int().min(1).max(600),
-  ingredients: z.array(ingredientSchema).min(1).max(30),
-  steps: z.array(createTextSchema(500)).min(1).max(20),
+  ingredients: z.array(ingredientSchema).min(1).max(RECIPE_LIST_LIMITS.ingredients),
+  steps: z.array(createTextSchema(500)).min(1).max(RECIPE_LIST_LIMITS.steps),
   /** Null for the stages before `stage`. */
   servingNoteByStage: z.object({
     1: servingNoteSchema,
@@ -130,7 +132,7 @@ export const recipeInputSchema = z.object({
   dishShape: dishShapeSchema,
   color: colorSchema,
   /** The main ingredients, pictured on each side of the dish. */
-  featuredFoodIds: z.array(slugSchema).min(1).max(2),
+  featuredFoodIds: z.array(slugSchema).min(1).max(RECIPE_LIST_LIMITS.featuredFoodIds),
   reviewerRole: reviewerRoleSchema,
   premium: z.boolean(),
 });

@@ -1,0 +1,16 @@
+import type { ContentLibrary } from '../src/content/contentTypes.js';
+import { starterAllergens } from './allergens.js';
+import { starterArticles } from './articles/index.js';
+import { starterFoods } from './foods/index.js';
+import { starterHealthInfo } from './healthInfo.js';
+import { starterRecipes } from './recipes/index.js';
+import { starterTips } from './tips/index.js';
+
+export const starterLibrary: ContentLibrary = {
+  tips: starterTips,
+  articles: starterArticles,
+  recipes: starterRecipes,
+  foods: starterFoods,
+  allergens: starterAllergens,
+  health: starterHealthInfo,
+};

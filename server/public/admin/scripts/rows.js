@@ -1,0 +1,34 @@
+import { fetchElement, reportFailure } from './submission.js';
+
+const ROW_OFFSETS = { add: 0, remove: 0, up: -1, down: 1 };
+
+function findFocusTarget(list, action, rowIndex) {
+  const row = list.querySelectorAll('.row')[rowIndex + ROW_OFFSETS[action]];
+  if (!row) return list.querySelector('.add-row');
+  const sameButton = row.querySelector(`button[value^="${action}:"]:enabled`);
+  return sameButton ?? row.querySelector('input, select, textarea');
+}
+
+async function runRowCommand(form, button) {
+  const [, action, listId, rowIndex] = /^(\w+):(.+)\.(\d+)$/.exec(button.value);
+  const list = document.getElementById(listId);
+  // Text typed in the list during the request would be lost with it.
+  list.inert = true;
+  try {
+    const updatedList = await fetchElement(form, button, listId);
+    list.replaceWith(updatedList);
+    findFocusTarget(updatedList, action, Number(rowIndex)).focus();
+    form.dispatchEvent(new Event('input'));
+  } finally {
+    list.inert = false;
+  }
+}
+
+/** Adds, removes and moves rows without reloading the page. */
+export function enhanceRows(form) {
+  form.addEventListener('submit', (event) => {
+    if (event.submitter?.name !== 'rowCommand') return;
+    event.preventDefault();
+    reportFailure(() => runRowCommand(form, event.submitter));
+  });
+}

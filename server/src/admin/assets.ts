@@ -1,0 +1,71 @@
+import { readdirSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono, type MiddlewareHandler } from 'hono';
+import { etag } from 'hono/etag';
+import { HTTPException } from 'hono/http-exception';
+import { colorSchema } from '../content/schemas.js';
+import { DEFAULT_TINT, PICTURE_IDS } from './pictures.js';
+
+const PUBLIC_DIRECTORY = fileURLToPath(new URL('../../public', import.meta.url));
+
+const FONT_MODULES = [
+  '@fontsource/inter/files/inter-latin-400-normal.woff2',
+  '@fontsource/inter/files/inter-latin-600-normal.woff2',
+  '@fontsource/quicksand/files/quicksand-latin-700-normal.woff2',
+];
+
+const tintSchema = colorSchema.catch(DEFAULT_TINT);
+
+/** Maps "set/id" to the picture's file, which is an SVG or a WebP. */
+function indexPictureFiles(): Map<string, string> {
+  const filesByKey = new Map<string, string>();
+  for (const set of Object.keys(PICTURE_IDS)) {
+    const directory = path.join(PUBLIC_DIRECTORY, 'illustrations', set);
+    for (const fileName of readdirSync(directory)) {
+      filesByKey.set(`${set}/${path.parse(fileName).name}`, path.join(directory, fileName));
+    }
+  }
+  return filesByKey;
+}
+
+function setCacheControl(directives: string): MiddlewareHandler {
+  return async (c, next) => {
+    await next();
+    if (c.res.ok) c.header('Cache-Control', directives);
+  };
+}
+
+/** Styles, scripts, fonts and pictures. They need no session, since the sign-in page uses them. */
+export function createAssetRoutes(): Hono {
+  const router = new Hono();
+  const cacheForOneDay = setCacheControl('public, max-age=86400');
+
+  for (const fontModule of FONT_MODULES) {
+    const file = createRequire(import.meta.url).resolve(fontModule);
+    router.get(`/fonts/${path.basename(file)}`, cacheForOneDay, serveStatic({ path: file }));
+  }
+
+  const pictureFiles = indexPictureFiles();
+  router.get('/illustrations/:set/:id', cacheForOneDay, async (c) => {
+    const file = pictureFiles.get(`${c.req.param('set')}/${c.req.param('id')}`);
+    if (file?.endsWith('.webp')) {
+      return c.body(await readFile(file), 200, { 'Content-Type': 'image/webp' });
+    }
+    if (!file?.endsWith('.svg')) throw new HTTPException(404);
+    const tint = tintSchema.parse(c.req.query('color'));
+    const svg = (await readFile(file, 'utf8')).replace('<svg ', `<svg color="${tint}" `);
+    return c.body(svg, 200, { 'Content-Type': 'image/svg+xml' });
+  });
+
+  const serveFile = serveStatic({
+    root: path.join(PUBLIC_DIRECTORY, 'admin'),
+    rewriteRequestPath: (requestPath) => requestPath.replace('/admin/assets', ''),
+  });
+  router.on('GET', ['/styles/*', '/scripts/*'], etag(), setCacheControl('no-cache'), serveFile);
+
+  return router;
+}

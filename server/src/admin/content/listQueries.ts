@@ -1,0 +1,47 @@
+import type { ContentType, StoredItem } from '../../content/contentTypes.js';
+import { ITEM_COLUMNS } from '../../content/queries.js';
+import { getOnlyRow, type Queryable } from '../../db/pool.js';
+import type { FormValues } from '../forms/fields.js';
+import { getCountLimit, getOffset, PAGE_SIZE, pageNumberSchema, type Page } from '../paging.js';
+
+/** In the order of the parameters of MATCHING_ITEMS, from $2. */
+const FILTER_NAMES = ['search', 'status', 'stage', 'category', 'access', 'review'];
+
+const MATCHING_ITEMS = `
+  FROM content_items
+  WHERE type = $1
+    AND ($2::text IS NULL OR search_vector @@ to_search_query($2))
+    AND ($3::text IS NULL OR status = $3)
+    AND ($4::text IS NULL OR stage::text = $4)
+    AND ($5::text IS NULL OR category = $5)
+    AND ($6::text IS NULL OR premium = ($6 = 'premium'))
+    AND CASE $7::text
+      WHEN 'pending' THEN reviewed_at IS NULL AND status <> 'archived'
+      WHEN 'reviewed' THEN reviewed_at IS NOT NULL
+      ELSE true
+    END`;
+
+/** `query` holds the filters and the page number. An empty filter matches everything. */
+export async function loadItemPage(
+  client: Queryable,
+  type: ContentType,
+  query: FormValues,
+): Promise<Page<StoredItem>> {
+  const pageNumber = pageNumberSchema.parse(query.get('page'));
+  const parameters = [type, ...FILTER_NAMES.map((name) => query.get(name)?.trim() || null)];
+  const [{ rows }, countResult] = await Promise.all([
+    client.query<StoredItem>(
+      `SELECT ${ITEM_COLUMNS}
+       ${MATCHING_ITEMS}
+       ORDER BY sort_key, id
+       LIMIT $8 OFFSET $9`,
+      [...parameters, PAGE_SIZE, getOffset(pageNumber)],
+    ),
+    client.query<{ count: number }>(
+      `SELECT count(*)
+       FROM (SELECT ${MATCHING_ITEMS} LIMIT $8) AS matches`,
+      [...parameters, getCountLimit(pageNumber)],
+    ),
+  ]);
+  return { rows, pageNumber, rowCount: getOnlyRow(countResult).count };
+}

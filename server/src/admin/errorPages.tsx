@@ -1,0 +1,58 @@
+import type { ErrorHandler } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import { routePath } from 'hono/route';
+import type { Logger } from 'pino';
+import { ApiError } from '../http/errors.js';
+import { PublicLayout } from './components/PublicLayout.js';
+
+const UNEXPECTED_ERROR = {
+  pictureIds: ['adhesive_bandage'],
+  title: 'Something went wrong',
+  introduction: 'Go back to the previous page and try again in a moment.',
+};
+
+const ERRORS_BY_STATUS: Record<number, typeof UNEXPECTED_ERROR> = {
+  403: {
+    pictureIds: ['shield'],
+    title: 'That form wasn’t accepted',
+    introduction: 'It didn’t come from the editor site, so nothing was changed.',
+  },
+  404: {
+    pictureIds: ['magnifying_glass'],
+    title: 'Page not found',
+    introduction: 'The link may be mistyped, or what it pointed to is gone.',
+  },
+  413: {
+    pictureIds: ['books'],
+    title: 'That’s too much text',
+    introduction: 'Go back to the previous page, shorten it and save again.',
+  },
+  429: {
+    pictureIds: ['clock'],
+    title: 'Too many tries',
+    introduction: 'Signing in is paused for up to an hour. Please try again later.',
+  },
+  503: {
+    pictureIds: ['adhesive_bandage'],
+    title: 'The email wasn’t sent',
+    introduction: 'Spoonlet can’t send email right now. Please try again in a few minutes.',
+  },
+};
+
+export function createErrorPageHandler(logger: Logger): ErrorHandler {
+  return (error, c) => {
+    const status = error instanceof HTTPException || error instanceof ApiError ? error.status : 500;
+    if (status >= 500) {
+      const details = { err: error.cause ?? error, method: c.req.method, route: routePath(c) };
+      logger.error(details, 'Editor site request failed');
+    }
+    c.status(status);
+    return c.render(
+      <PublicLayout {...(ERRORS_BY_STATUS[status] ?? UNEXPECTED_ERROR)}>
+        <a class="button primary" href="/admin">
+          Go to the editor site
+        </a>
+      </PublicLayout>,
+    );
+  };
+}

@@ -1,0 +1,39 @@
+import type { JSX } from 'hono/jsx/jsx-runtime';
+import { Icon } from '../../components/Icon.js';
+import { Picture } from '../../components/Picture.js';
+import { formatIdentifier } from '../../labels.js';
+import { PICTURE_IDS } from '../../pictures.js';
+import type { PictureField } from '../fields.js';
+import { getText } from '../formValues.js';
+import type { ControlProps } from './controlProps.js';
+import { Fieldset } from './Fieldset.js';
+
+export function PictureControl(props: ControlProps<PictureField>): JSX.Element {
+  const { path, field, form } = props;
+  const selectedId = getText(form.values, path);
+  const color = field.colorPath && getText(form.values, field.colorPath);
+  return (
+    <Fieldset {...props}>
+      <details class="picker">
+        <summary>
+          <span class="picker-selection">
+            <Picture set={field.pictureSet} id={selectedId} color={color} />
+            <span>{formatIdentifier(selectedId) || 'Choose a picture'}</span>
+          </span>
+          <Icon name="chevron-down" />
+        </summary>
+        <input type="search" aria-label="Search pictures" placeholder="Search pictures" />
+        <div class="picker-options">
+          {PICTURE_IDS[field.pictureSet].map((id) => (
+            <label class="option">
+              <input type="radio" name={path} value={id} checked={id === selectedId} />
+              <Picture set={field.pictureSet} id={id} />
+              <span>{formatIdentifier(id)}</span>
+            </label>
+          ))}
+          <p class="picker-empty caption">No picture has that name. Try a shorter word.</p>
+        </div>
+      </details>
+    </Fieldset>
+  );
+}

@@ -1,0 +1,73 @@
+import { Hono, type MiddlewareHandler } from 'hono';
+import { compress } from 'hono/compress';
+import { csrf } from 'hono/csrf';
+import { HTTPException } from 'hono/http-exception';
+import { jsxRenderer } from 'hono/jsx-renderer';
+import { secureHeaders } from 'hono/secure-headers';
+import { trimTrailingSlash } from 'hono/trailing-slash';
+import type { AppDependencies } from '../dependencies.js';
+import { limitBodySize } from '../http/middleware.js';
+import { createAssetRoutes } from './assets.js';
+import { CONTENT_DEFINITIONS } from './content/definitions/index.js';
+import { createEditRoutes } from './content/editRoutes.js';
+import { createListRoutes } from './content/listRoutes.js';
+import { createErrorPageHandler } from './errorPages.js';
+import { createOverviewRoutes } from './overview/routes.js';
+import { countQuestions } from './questions/queries.js';
+import { createQuestionRoutes } from './questions/routes.js';
+import type { AdminEnv, AdminRouter } from './router.js';
+import { createSignInRoutes } from './signIn/routes.js';
+import { endSession, requireStaffSession, SIGN_IN_PATH } from './signIn/sessionCookie.js';
+import { createStaffRoutes } from './staff/routes.js';
+
+/** Fits the longest article in any script, URL-encoded, together with its baseline copy. */
+const MAX_FORM_BYTES = 1024 * 1024;
+
+function setSecurityHeaders(): MiddlewareHandler {
+  return secureHeaders({
+    contentSecurityPolicy: {
+      defaultSrc: ["'self'"],
+      baseUri: ["'none'"],
+      formAction: ["'self'"],
+      frameAncestors: ["'none'"],
+      objectSrc: ["'none'"],
+    },
+    // With the default, no-referrer, forms are posted with "Origin: null".
+    referrerPolicy: 'same-origin',
+  });
+}
+
+/** The editor site. Mount it at /admin. */
+export function createAdminRoutes(dependencies: AppDependencies): AdminRouter {
+  const { pool, config, logger } = dependencies;
+  const router = new Hono<AdminEnv>();
+  router.onError(createErrorPageHandler(logger));
+  router.use(setSecurityHeaders(), trimTrailingSlash(), compress(), jsxRenderer());
+  router.use(csrf({ origin: new URL(config.publicUrl).origin }), limitBodySize(MAX_FORM_BYTES));
+
+  router.route('/assets', createAssetRoutes());
+  router.route('/sign-in', createSignInRoutes(dependencies));
+
+  // Every route that is mounted after this middleware requires a staff session.
+  router.use(requireStaffSession(dependencies), async (c, next) => {
+    c.header('Cache-Control', 'private, no-cache');
+    c.set('openQuestionCount', await countQuestions(pool, 'open'));
+    await next();
+  });
+  router.route('/', createOverviewRoutes(dependencies));
+  router.route('/questions', createQuestionRoutes(dependencies));
+  router.route('/staff', createStaffRoutes(dependencies));
+  for (const definition of CONTENT_DEFINITIONS) {
+    router.route(`/${definition.type}`, createListRoutes(dependencies, definition));
+    router.route(`/${definition.type}`, createEditRoutes(dependencies, definition));
+  }
+  router.post('/sign-out', async (c) => {
+    await endSession(c, pool);
+    return c.redirect(SIGN_IN_PATH, 303);
+  });
+  router.all('*', () => {
+    throw new HTTPException(404);
+  });
+
+  return router;
+}

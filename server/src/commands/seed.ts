@@ -1,0 +1,8 @@
+import { starterLibrary } from '../../content/index.js';
+import { seedContent } from '../content/seed.js';
+import { runCommand } from './runCommand.js';
+
+await runCommand(async (pool) => {
+  const addedCount = await seedContent(pool, starterLibrary, new Date());
+  return `Starter items added: ${addedCount}.`;
+});
