@@ -31,7 +31,7 @@ export const babyFoods: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Use a thin layer to moisten toast strips.',
+          text: 'Moisten toast strips with a thin layer, which makes them easier to gum.',
         },
       ],
       3: [
@@ -380,7 +380,7 @@ export const babyFoods: FoodInput[] = [
         {
           texture: 'mashed',
           cut: 'mash',
-          text: 'Soften a handful in water and mash them into banana.',
+          text: 'Soften in water and mash into banana, building up from one puff to a handful.',
         },
         {
           texture: 'finger',
@@ -393,7 +393,7 @@ export const babyFoods: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'diced',
-          text: 'Snap into short pieces, and offer sips of water between them.',
+          text: 'Break into short pieces that melt quickly, and offer sips of water between them.',
         },
       ],
       4: [

@@ -435,7 +435,7 @@ export const breads: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'wedge',
-          text: 'Make a thin quesadilla, let it cool and slice it into narrow wedges.',
+          text: 'Make a thin quesadilla with little cheese, let it cool and slice it into narrow wedges.',
         },
         {
           texture: 'mixed',

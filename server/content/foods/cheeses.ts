@@ -151,7 +151,11 @@ export const cheeses: FoodInput[] = [
         },
       ],
       2: [
-        { texture: 'mashed', cut: 'mash', text: 'Mash a little with cooked salmon or peas.' },
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Mash a teaspoon into cooked salmon or crushed peas to hold them together.',
+        },
         {
           texture: 'finger',
           cut: 'thin_spread',
@@ -188,7 +192,7 @@ export const cheeses: FoodInput[] = [
   {
     id: 'ricotta',
     name: 'Ricotta',
-    aliases: ['whole-milk ricotta', 'brousse'],
+    aliases: ['ricotta cheese', 'brousse'],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -345,7 +349,11 @@ export const cheeses: FoodInput[] = [
           cut: 'mash',
           text: 'Let a spoonful melt through chopped zucchini and pasta.',
         },
-        { texture: 'finger', cut: 'minced', text: 'Offer a few tiny, soft crumbs to pinch.' },
+        {
+          texture: 'finger',
+          cut: 'minced',
+          text: 'Crumble it while cold, then offer a few tiny, soft bits to pinch.',
+        },
       ],
       4: [
         {
@@ -387,7 +395,11 @@ export const cheeses: FoodInput[] = [
         },
       ],
       2: [
-        { texture: 'mashed', cut: 'minced', text: 'Crumble finely and mash into a soft dal.' },
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Rub to fine crumbs between your fingers and mash into a soft dal.',
+        },
         {
           texture: 'finger',
           cut: 'patty',
@@ -427,8 +439,8 @@ export const cheeses: FoodInput[] = [
   },
   {
     id: 'gruyere',
-    name: 'Gruyère',
-    aliases: ['Swiss cheese', 'Emmental', 'Comté', 'fromage râpé'],
+    name: 'Gruyère, pasteurized',
+    aliases: ['Swiss cheese', 'Emmental', 'fromage râpé'],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -462,7 +474,7 @@ export const cheeses: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'grated',
-          text: 'Mix a teaspoon into coquillettes while they are steaming.',
+          text: 'Mix a teaspoon, grated, into coquillettes while they are steaming.',
         },
         {
           texture: 'finger',
@@ -491,7 +503,7 @@ export const cheeses: FoodInput[] = [
   },
   {
     id: 'parmesan',
-    name: 'Parmesan',
+    name: 'Parmesan, pasteurized',
     aliases: ['parmesan cheese', 'grated parmesan', 'parmesan râpé'],
     group: 'dairy',
     minAgeMonths: 6,
@@ -547,7 +559,15 @@ export const cheeses: FoodInput[] = [
   {
     id: 'brie',
     name: 'Brie, cooked',
-    aliases: ['Camembert', 'Coulommiers', 'soft-ripened cheese', 'fromage à croûte fleurie'],
+    aliases: [
+      'Camembert',
+      'Coulommiers',
+      'ripened goat cheese',
+      'bûche de chèvre',
+      'soft blue cheese',
+      'soft-ripened cheese',
+      'fromage à croûte fleurie',
+    ],
     group: 'dairy',
     minAgeMonths: 12,
     minAgeReason:
@@ -587,6 +607,8 @@ export const cheeses: FoodInput[] = [
     aliases: [
       'unpasteurized cheese',
       'unpasteurised cheese',
+      'Comté',
+      'Parmigiano-Reggiano',
       'Reblochon',
       'Roquefort',
       'Morbier',
@@ -608,5 +630,42 @@ export const cheeses: FoodInput[] = [
     generalNote:
       'Look for “raw milk” or “au lait cru” on the label, and ask at markets. Raw milk, cream and yogurt carry the same risk. If your child has had some, call the doctor about any fever, vomiting or diarrhea, and right away if there is blood.',
     reviewerRole: 'pediatrician',
+  },
+  {
+    id: 'feta',
+    name: 'Feta',
+    aliases: ['feta cheese', 'Greek salad cheese'],
+    group: 'dairy',
+    minAgeMonths: 12,
+    minAgeReason:
+      'Feta is stored in brine and is one of the saltiest cheeses. Ricotta or fresh goat cheese is a gentler choice before 12 months.',
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'paneer',
+    color: '#FFFDF7',
+    servingColor: '#FCFAF2',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Rinse, then crumble a teaspoon finely over warm lentils or roasted vegetables.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Mix a little into soft spinach fritters, where it is the only salt needed.',
+        },
+      ],
+    },
+    chokingNote:
+      'The cubes sold for salads are firm enough to lodge in the throat. Crush them to small crumbs.',
+    generalNote:
+      'Check that it is pasteurized. Sheep and goat milk count as the milk allergen, and traditional feta may be set with animal rennet.',
+    reviewerRole: 'dietitian',
   },
 ];

@@ -189,4 +189,73 @@ export const condiments: FoodInput[] = [
       'It is brewed from both soy and wheat, and is not a good way to introduce either. France discourages soy foods before age 3. Keep the bottle out of reach, as drinking it can cause salt poisoning.',
     reviewerRole: 'dietitian',
   },
+  {
+    id: 'salt',
+    name: 'Salt',
+    aliases: ['table salt', 'sea salt', 'sel'],
+    group: 'other',
+    minAgeMonths: 12,
+    minAgeReason:
+      'Young kidneys need salt kept under 1 g a day, and babies get all they need from milk and plain food. Add none before the first birthday.',
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'salt',
+    color: '#C9CFE0',
+    servingColor: '#F4F1EA',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Toddlers need none added. If you salt the family pot lightly, they can share it.',
+        },
+      ],
+    },
+    chokingNote:
+      'Salt is not a choking risk, but a mouthful can poison a small child, so keep the shaker and salt dough out of reach.',
+    generalNote:
+      'From 1 to 3 years the limit is 2 g a day (800 mg of sodium), counting bread and cheese. Stock cubes, gravy and takeout use it up fast. Herbs, lemon and mild spices bring flavor instead.',
+    reviewerRole: 'pediatrician',
+  },
+  {
+    id: 'mayonnaise',
+    name: 'Mayonnaise, store-bought',
+    aliases: ['mayo', 'jarred mayonnaise', 'mayonnaise en pot'],
+    group: 'other',
+    minAgeMonths: 12,
+    minAgeReason:
+      'Jarred mayonnaise has added salt and often sugar, so we suggest saving it for after 12 months. Mashed avocado does the same job until then.',
+    allergenIds: ['egg'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'spread_jar',
+    color: '#FBF1C9',
+    servingColor: '#F9F0CC',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Use a teaspoon from a jar to moisten flaked fish or chopped hard-boiled egg.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Spread a thin film on toast so that finely chopped fillings stay put.',
+        },
+      ],
+    },
+    chokingNote:
+      'Smooth and low risk, but deli salads made with it often hide raw celery, grapes or nuts.',
+    generalNote:
+      'Choose one made with pasteurized egg. Homemade and restaurant mayonnaise or aioli often uses raw egg and is not for babies or toddlers. Jars may also contain mustard or soy.',
+    reviewerRole: 'dietitian',
+  },
 ];

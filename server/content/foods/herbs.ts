@@ -181,14 +181,24 @@ export const herbs: FoodInput[] = [
         },
       ],
       2: [
-        { texture: 'mashed', cut: 'minced', text: 'Chop the feathery tips into mashed beet.' },
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Chop the feathery tips finely and fold a pinch into mashed beet.',
+        },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Roll steamed carrot sticks in oil and a pinch of minced dill.',
         },
       ],
-      3: [{ texture: 'mixed', cut: 'minced', text: 'Stir through grated cucumber and yogurt.' }],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Stir a little, minced, through finely grated cucumber and yogurt.',
+        },
+      ],
       4: [
         {
           texture: 'mixed',

@@ -179,7 +179,11 @@ export const leafyGreens: FoodInput[] = [
           cut: 'diced',
           text: 'Bake chopped, precooked stalks and leaves into a gratin.',
         },
-        { texture: 'finger', cut: 'strip', text: 'Slice a soft chard fritter into fingers.' },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Cook minced leaves into a thick, soft fritter and slice it into fingers.',
+        },
       ],
     },
     chokingNote:

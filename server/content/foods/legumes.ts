@@ -119,9 +119,13 @@ export const legumes: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'soft_grains',
-          text: 'Serve a warm, saucy lentil salad, cooked softer than you would for yourself.',
+          text: 'Serve a warm, saucy lentil salad, cooked extra soft and lightly crushed.',
         },
-        { texture: 'finger', cut: 'strip', text: 'Cut a tender lentil loaf into fingers.' },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Bake mashed lentils and grated carrot into a tender loaf, cut in fingers.',
+        },
       ],
     },
     chokingNote:
@@ -172,7 +176,7 @@ export const legumes: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'diced',
-          text: 'Bake the cold mash as little cakes and break them into bites.',
+          text: 'Bake leftover split pea mash as little cakes and break them into bites.',
         },
       ],
       4: [
@@ -516,6 +520,134 @@ export const legumes: FoodInput[] = [
       'Thick hummus can be pasty, so thin it. Take off toppings such as whole chickpeas, pine nuts and olives.',
     generalNote:
       'The tahini in it is sesame. Store-bought tubs are saltier, so keep to a spoonful or so before 12 months, and check flavored ones for nuts or milk.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'mung-beans',
+    name: 'Mung beans',
+    aliases: ['moong dal', 'split mung beans', 'green gram', 'haricots mungo'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'seed_bowl',
+    color: '#6E9E45',
+    servingColor: '#E6C85A',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Simmer split, hulled moong dal for 25 minutes and whisk until smooth.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Cook with rice into a loose khichdi and mash the two together.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Blend soaked dal into a batter, cook it through as a soft pancake and slice.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Boil whole green mung beans until they burst, then crush with pumpkin.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Steam a moong dal batter into a spongy cake and cut it into tiny squares.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Share a mild mung stew, lightly mashed, with any whole spices removed.',
+        },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Add grated zucchini to a moong pancake and serve it in slim triangles.',
+        },
+      ],
+    },
+    chokingNote:
+      'A few whole mung beans in every batch stay as hard as pebbles. Mash to find them, or use the split kind.',
+    generalNote:
+      'Among the easiest beans to digest. Raw mung bean sprouts are a different matter and are not for young children.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'pinto-beans',
+    name: 'Pinto beans',
+    aliases: ['borlotti beans', 'cranberry beans', 'frijoles pintos', 'haricots pinto'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'beans',
+    color: '#C08A68',
+    servingColor: '#B98468',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Simmer soaked beans with onion until creamy, then blend with some of their broth.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Crush with avocado while warm. Their thin skins break down easily.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Spread a loose bean mash along a soft polenta finger.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Mash into stewed zucchini and tomato with a pinch of oregano.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Press plump beans flat under a glass and offer a few at a time.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Top thin toast with mashed beans for a toddler’s mollete.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Serve brothy beans from the pot, crushed in the bowl with a fork.',
+        },
+      ],
+    },
+    chokingNote:
+      'Cooked pintos swell to about the width of a child’s airway. Make sure each one is broken before it reaches the plate.',
+    generalNote:
+      'Boil dried beans hard for 10 minutes before simmering. Canned refried beans are often salty and made with lard.',
     reviewerRole: 'dietitian',
   },
 ];

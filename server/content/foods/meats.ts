@@ -4,7 +4,7 @@ export const meats: FoodInput[] = [
   {
     id: 'beef',
     name: 'Beef',
-    aliases: ['steak', 'stewing beef', 'pot roast', 'brisket', 'bœuf', 'boeuf'],
+    aliases: ['steak', 'stewing beef', 'pot roast', 'brisket', 'bœuf'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -4,14 +4,7 @@ export const milksAndYogurts: FoodInput[] = [
   {
     id: 'yogurt',
     name: 'Yogurt',
-    aliases: [
-      'plain yogurt',
-      'whole-milk yogurt',
-      'natural yoghurt',
-      'yoghurt',
-      'yaourt',
-      'yogourt',
-    ],
+    aliases: ['plain yogurt', 'full-fat yogurt', 'natural yoghurt', 'yoghurt', 'yaourt', 'yogourt'],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -135,6 +128,7 @@ export const milksAndYogurts: FoodInput[] = [
     id: 'milk-drink',
     name: 'Cow’s milk as a drink',
     aliases: [
+      'milk to drink',
       'cup of milk',
       'whole milk to drink',
       'goat milk to drink',
@@ -290,7 +284,7 @@ export const milksAndYogurts: FoodInput[] = [
   {
     id: 'kefir',
     name: 'Kefir',
-    aliases: ['milk kefir', 'cultured milk', 'kéfir de lait', 'lait fermenté'],
+    aliases: ['dairy kefir', 'cultured milk', 'kéfir de lait', 'lait fermenté'],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -344,6 +338,44 @@ export const milksAndYogurts: FoodInput[] = [
       'It runs off a spoon quickly and can make a young baby splutter, so thicken it with food.',
     generalNote:
       'Buy it pasteurized and unsweetened. Before 12 months use it in food only, so it doesn’t displace breast milk or formula.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'sweetened-yogurt',
+    name: 'Sweetened yogurt',
+    aliases: [
+      'flavored yogurt',
+      'flavoured yoghurt',
+      'yogurt tube',
+      'yaourt sucré',
+      'yaourt aromatisé',
+    ],
+    group: 'dairy',
+    minAgeMonths: 24,
+    minAgeReason:
+      'One small cup can hold two or three teaspoons of added sugar, which is best left until age 2. Plain yogurt with mashed fruit works from 6 months.',
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'yogurt_cup',
+    color: '#F2809C',
+    servingColor: '#F8C9D2',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'From age 2, try it half and half with plain yogurt. It still tastes sweet.',
+        },
+      ],
+    },
+    chokingNote:
+      'Skip the crunchy toppers and candy mix-ins, and serve tubes thawed, at the table.',
+    generalNote:
+      'Some contain honey, which must wait until 12 months, or gelatin. Yogurt flavored only with fruit purée isn’t sweetened in this sense.',
     reviewerRole: 'dietitian',
   },
 ];

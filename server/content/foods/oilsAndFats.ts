@@ -190,7 +190,7 @@ export const oilsAndFats: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'drizzle',
-          text: 'Melt a hazelnut-size dab of unsalted butter into hot vegetable purée.',
+          text: 'Melt a pea-size dab of unsalted butter into hot vegetable purée.',
         },
         {
           texture: 'finger',

@@ -88,7 +88,7 @@ export const oilyFish: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Rinse a canned fillet, lift out the spine and blend with sweet potato.',
+          text: 'Rinse a canned fillet, lift out the bones and blend a little with sweet potato.',
         },
         {
           texture: 'finger',
@@ -255,7 +255,11 @@ export const oilyFish: FoodInput[] = [
           cut: 'flaked',
           text: 'Share a pan-cooked fillet, leaving off the classic sliced almonds.',
         },
-        { texture: 'mixed', cut: 'flaked', text: 'Fold into creamy pasta with dill.' },
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Fold boned flakes into creamy pasta with dill just before serving.',
+        },
       ],
     },
     chokingNote:
@@ -267,7 +271,13 @@ export const oilyFish: FoodInput[] = [
   {
     id: 'canned-light-tuna',
     name: 'Canned light tuna',
-    aliases: ['skipjack tuna', 'chunk light tuna', 'tinned skipjack', 'thon listao en conserve'],
+    aliases: [
+      'tuna (light)',
+      'skipjack tuna',
+      'chunk light tuna',
+      'tinned skipjack',
+      'thon listao en conserve',
+    ],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -356,6 +366,56 @@ export const oilyFish: FoodInput[] = [
       'The dense steaks are hard to chew, but mercury is the main concern, and no cut or texture changes that.',
     generalNote:
       'The list is swordfish, shark, marlin, king mackerel, bigeye tuna, orange roughy and Gulf of Mexico tilefish. Salmon, cod and sardines are good swaps. The harm comes from mercury adding up over time, so if your child had a bite, just mention it to the doctor.',
+    reviewerRole: 'pediatrician',
+  },
+  {
+    id: 'albacore-tuna',
+    name: 'Albacore tuna',
+    aliases: ['white tuna', 'tuna steak', 'yellowfin tuna', 'thon blanc', 'thon germon'],
+    group: 'protein',
+    minAgeMonths: 48,
+    minAgeReason:
+      'Albacore and yellowfin carry about three times the mercury of canned light tuna. We suggest choosing light tuna or salmon instead through the toddler years.',
+    allergenIds: ['fish'],
+    diet: 'pescatarian',
+    isIronRich: false,
+    illustrationId: 'canned_fish',
+    color: '#3FA58A',
+    servingColor: '#EBD3BE',
+    servingByStage: { 1: [], 2: [], 3: [], 4: [] },
+    chokingNote:
+      'Solid white tuna and tuna steaks break into dry, dense chunks that are hard for a young child to chew.',
+    generalNote:
+      'A serving eaten by accident is no cause for alarm. Just pick low-mercury fish next time. Steaks sold as ahi may be bigeye, which is higher still.',
+    reviewerRole: 'pediatrician',
+  },
+  {
+    id: 'smoked-salmon',
+    name: 'Smoked or raw salmon',
+    aliases: [
+      'smoked salmon',
+      'lox',
+      'gravlax',
+      'salmon sushi',
+      'sashimi',
+      'saumon fumé',
+      'saumon cru',
+    ],
+    group: 'protein',
+    minAgeMonths: 60,
+    minAgeReason:
+      'Cold-smoked, cured and raw fish are never cooked, so they can carry Listeria or parasites. Wait until about age 5. Fully cooked fresh salmon is fine from 6 months.',
+    allergenIds: ['fish'],
+    diet: 'pescatarian',
+    isIronRich: false,
+    illustrationId: 'salmon_fillet',
+    color: '#F26B45',
+    servingColor: '#F58B6A',
+    servingByStage: { 1: [], 2: [], 3: [], 4: [] },
+    chokingNote:
+      'The silky slices stretch instead of breaking up, and sushi adds chewy seaweed and tightly packed rice.',
+    generalNote:
+      'Cooking smoked salmon until steaming deals with the germs, but it is still very salty.',
     reviewerRole: 'pediatrician',
   },
 ];

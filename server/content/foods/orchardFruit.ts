@@ -342,7 +342,7 @@ export const orchardFruit: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'wedge',
-          text: 'Offer a peeled, lengthwise half of very ripe fruit with the white core cut out.',
+          text: 'Offer a long, peeled wedge of a large, very ripe kiwi with the white core cut out.',
         },
       ],
       2: [

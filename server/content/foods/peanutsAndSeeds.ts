@@ -33,7 +33,7 @@ export const peanutsAndSeeds: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'drizzle',
-          text: 'Loosen 2 teaspoons with as much warm water or more, and stir into oatmeal.',
+          text: 'After first tastes, thin 2 teaspoons with 2–3 of warm water and stir into oatmeal.',
         },
         {
           texture: 'finger',
@@ -104,7 +104,7 @@ export const peanutsAndSeeds: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'drizzle',
-          text: 'Thin a teaspoon and mix it into mashed banana, which hides the bitterness.',
+          text: 'Build up to a teaspoon, thinned and mixed into banana to hide the bitterness.',
         },
         {
           texture: 'finger',
@@ -350,7 +350,11 @@ export const peanutsAndSeeds: FoodInput[] = [
         },
       ],
       2: [
-        { texture: 'mashed', cut: 'sprinkle', text: 'Simmer half a teaspoon with stewed fruit.' },
+        {
+          texture: 'mashed',
+          cut: 'sprinkle',
+          text: 'Simmer half a teaspoon with stewed fruit to thicken its juices.',
+        },
         {
           texture: 'finger',
           cut: 'patty',

@@ -4,7 +4,7 @@ export const poultryAndEggs: FoodInput[] = [
   {
     id: 'egg',
     name: 'Egg',
-    aliases: ['eggs', 'omelet', 'omelette', 'scrambled egg', 'hard-boiled egg', 'œuf', 'oeuf'],
+    aliases: ['eggs', 'omelet', 'omelette', 'scrambled egg', 'hard-boiled egg', 'œuf'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -181,7 +181,7 @@ export const poultryAndEggs: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'minced',
-          text: 'Stew in a chili-free chili with well-crushed beans.',
+          text: 'Stew ground turkey with tomato, cumin and well-crushed beans.',
         },
         {
           texture: 'finger',

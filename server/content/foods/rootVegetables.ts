@@ -72,7 +72,7 @@ export const rootVegetables: FoodInput[] = [
   {
     id: 'sweet-potato',
     name: 'Sweet potato',
-    aliases: ['sweet potatoes', 'patate douce', 'kumara'],
+    aliases: ['sweet potatoes', 'garnet yam', 'patate douce', 'kumara'],
     group: 'vegetable',
     minAgeMonths: 4,
     minAgeReason: null,

@@ -104,7 +104,11 @@ export const shellfish: FoodInput[] = [
           cut: 'shredded',
           text: 'Stir fine shreds into hot congee or a thick soup.',
         },
-        { texture: 'finger', cut: 'flaked', text: 'Rub lumps apart into small, soft wisps.' },
+        {
+          texture: 'finger',
+          cut: 'flaked',
+          text: 'Rub cooked lumps apart into small, soft wisps for picking up.',
+        },
       ],
       4: [
         {

@@ -121,7 +121,11 @@ export const soyFoods: FoodInput[] = [
           cut: 'flattened',
           text: 'Pop them from the pod yourself, then crush each one before it reaches the plate.',
         },
-        { texture: 'mixed', cut: 'mash', text: 'Smash roughly and toss through noodles.' },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Smash soft-boiled beans until none is whole and toss through noodles.',
+        },
       ],
     },
     chokingNote:

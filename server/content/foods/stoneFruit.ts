@@ -228,8 +228,8 @@ export const stoneFruit: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'wedge',
-          text: 'From 6 months, offer half of a large, very ripe plum, pitted and peeled.',
+          cut: 'flattened',
+          text: 'From 6 months, pit and peel half of a large, very ripe plum and press it flat.',
         },
       ],
       2: [
@@ -367,7 +367,7 @@ export const stoneFruit: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Loosen the purée and spread a thin layer on a finger of toast.',
+          text: 'Loosen prune purée and spread a thin layer on a finger of toast.',
         },
       ],
       3: [
@@ -427,7 +427,7 @@ export const stoneFruit: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'diced',
-          text: 'Use the paste to flavor a moist oat bake, broken into small bits.',
+          text: 'Use smooth date paste to flavor a moist oat bake, broken into small bits.',
         },
       ],
       4: [

@@ -214,4 +214,62 @@ export const sweetsAndDrinks: FoodInput[] = [
       'Gummies often contain gelatin. Gummy vitamins, fruit snacks and cough drops carry the same choking risk.',
     reviewerRole: 'pediatrician',
   },
+  {
+    id: 'added-sugar',
+    name: 'Added sugar',
+    aliases: ['sugar', 'brown sugar', 'cane sugar', 'agave syrup', 'sucre'],
+    group: 'other',
+    minAgeMonths: 24,
+    minAgeReason:
+      'Sugar decays new teeth and takes up room in a very small appetite, so it is best left until age 2. The sugars in whole fruit and plain dairy don’t count.',
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'birthday_cake',
+    color: '#F7B6C8',
+    servingColor: '#EFD3A0',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'From age 2, use a light sprinkle where it matters, such as in a tart compote.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'After the second birthday, serve a little soft cake with a meal, without fuss.',
+        },
+      ],
+    },
+    chokingNote:
+      'Sugar cubes, pearl decorations and lumps of fondant are hard or sticky, so pick them off.',
+    generalNote:
+      'It hides in cereals, cookies and sauces, also as syrup or juice concentrate. Sugar-free sweeteners wait until 2 as well. Cakes and cookies usually contain egg, milk and wheat, so log those too.',
+    reviewerRole: 'pediatrician',
+  },
+  {
+    id: 'caffeinated-drinks',
+    name: 'Cola, tea and coffee',
+    aliases: ['soda', 'iced tea', 'green tea', 'energy drink', 'café', 'thé'],
+    group: 'other',
+    minAgeMonths: 60,
+    minAgeReason:
+      'No amount of caffeine is known to suit babies and toddlers, and these drinks are often sugary too. We suggest leaving them out through the preschool years.',
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'cup_with_straw',
+    color: '#E5384F',
+    servingColor: '#7A4A34',
+    servingByStage: { 1: [], 2: [], 3: [], 4: [] },
+    chokingNote:
+      'Ice cubes and bubble tea pearls can block a small airway. Keep hot cups well out of reach too, as they can still scald after many minutes.',
+    generalNote:
+      'Tea and coffee also make it harder to absorb iron. A toddler who wants to join in is often happy with water in a special cup.',
+    reviewerRole: 'pediatrician',
+  },
 ];

@@ -33,7 +33,7 @@ export const treeNuts: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'sprinkle',
-          text: 'Cook a teaspoon of fine almond flour into porridge.',
+          text: 'Cook fine almond flour into porridge, working up from a pinch to a teaspoon.',
         },
         {
           texture: 'finger',
@@ -167,7 +167,7 @@ export const treeNuts: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'sprinkle',
-          text: 'Rub off the skins, grind to a flour and stir into warm semolina.',
+          text: 'Rub off the skins, grind to a flour and stir a little into warm porridge.',
         },
         {
           texture: 'finger',
@@ -231,7 +231,7 @@ export const treeNuts: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'sprinkle',
-          text: 'Mix a teaspoon of ground walnut into oatmeal with stewed apple.',
+          text: 'Once it is familiar, mix a teaspoon of finely ground walnut into apple oatmeal.',
         },
         { texture: 'finger', cut: 'patty', text: 'Work the fine meal into soft lentil patties.' },
       ],
@@ -308,14 +308,14 @@ export const treeNuts: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'diced',
-          text: 'Add the meal to pumpkin pancakes and tear them small.',
+          text: 'Add finely ground pecan to pumpkin pancakes and tear them small.',
         },
       ],
       4: [
         {
           texture: 'mixed',
           cut: 'sprinkle',
-          text: 'Stir into warm peaches for the taste of cobbler without the crunch.',
+          text: 'Stir the fine meal into warm peaches for the taste of cobbler without the crunch.',
         },
         {
           texture: 'finger',
@@ -440,7 +440,11 @@ export const treeNuts: FoodInput[] = [
           cut: 'sprinkle',
           text: 'Grind your toddler’s share before it goes on pilaf or couscous.',
         },
-        { texture: 'finger', cut: 'patty', text: 'Knead the paste into soft, flat lamb kofta.' },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Knead finely ground pine nuts into soft, flat lamb kofta.',
+        },
       ],
     },
     chokingNote:

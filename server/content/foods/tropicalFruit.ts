@@ -55,7 +55,7 @@ export const tropicalFruit: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'spear',
-          text: 'Offer a half split lengthwise for practice at taking bites, or small pieces with a fork.',
+          text: 'Offer long, ripe spears for practice at taking bites, or small pieces with a fork.',
         },
         {
           texture: 'mashed',

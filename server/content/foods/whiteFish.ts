@@ -4,7 +4,7 @@ export const whiteFish: FoodInput[] = [
   {
     id: 'cod',
     name: 'Cod',
-    aliases: ['cod fillet', 'Pacific cod', 'cabillaud', 'morue fraîche'],
+    aliases: ['cod fillet', 'white fish', 'Pacific cod', 'cabillaud', 'morue fraîche'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -157,7 +157,7 @@ export const whiteFish: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'strip',
-          text: 'Lift a cooked, boned strip carefully onto the tray. It will melt as it is gummed.',
+          text: 'Lift a cooked, boned strip carefully onto the tray. It flakes apart when gummed.',
         },
       ],
       2: [
@@ -251,7 +251,11 @@ export const whiteFish: FoodInput[] = [
           cut: 'flaked',
           text: 'Serve taco night in parts: fish flakes, avocado and soft tortilla strips.',
         },
-        { texture: 'mixed', cut: 'flaked', text: 'Simmer in a mild tomato and pepper stew.' },
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Simmer boned pieces in a mild tomato and pepper stew until they flake.',
+        },
       ],
     },
     chokingNote:
@@ -295,6 +299,70 @@ export const whiteFish: FoodInput[] = [
       'Toddlers tend to push in a whole stick, and an overbaked crust is sharp. Split them, and glance inside for bones.',
     generalNote:
       'The breading often has egg, milk or soy as well as wheat, so read each box. Most are made of pollock or cod, both low in mercury.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'pollock',
+    name: 'Pollock',
+    aliases: ['Alaska pollock', 'coley', 'saithe', 'colin d’Alaska', 'lieu noir'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['fish'],
+    diet: 'pescatarian',
+    isIronRich: false,
+    illustrationId: 'fish_fillet',
+    color: '#EFE6DA',
+    servingColor: '#F5EDE0',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Steam a frozen portion for about 12 minutes, check for bones and blend with pumpkin.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Crush the short, lean flakes with broccoli and a teaspoon of oil.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Squeeze out the water after cooking and press with carrot mash into soft cakes.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Bake under a blanket of ratatouille, then fork the two together.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flaked',
+          text: 'Pull a poached portion into small pieces and keep them wet with its broth.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Simmer in a mild coconut curry until opaque and falling apart.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Make little fish burgers and serve them in quarters, without the bun.',
+        },
+      ],
+    },
+    chokingNote:
+      'Frozen blocks are pressed from many fillets, so a bone can turn up anywhere. Flake the whole portion, and discard dry corners.',
+    generalNote:
+      'An inexpensive, low-mercury fish. Frozen centers cook slowly, so check for 145 °F (63 °C) in the middle.',
     reviewerRole: 'dietitian',
   },
 ];

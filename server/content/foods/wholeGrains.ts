@@ -536,4 +536,68 @@ export const wholeGrains: FoodInput[] = [
       'For a shared movie snack, try melt-in-the-mouth puffs or soft fruit, eaten sitting up.',
     reviewerRole: 'pediatrician',
   },
+  {
+    id: 'teff',
+    name: 'Teff',
+    aliases: ['teff flour', 'teff porridge', 'farine de teff'],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'fine_grain_bowl',
+    color: '#A67852',
+    servingColor: '#A9805E',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Whisk the flour into cold water, then simmer for 8 minutes to a thin, malty cream.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Cook the tiny grains for 20 minutes and beat in some ripe banana.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Make soft, spongy teff pancakes and cut them into wide ribbons.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Serve as a savory porridge under mild red lentils.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Bake the flour into a moist pumpkin loaf and break off small bits.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Stir a spoonful into the morning oats as they cook, for extra iron.',
+        },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Let the porridge set like polenta and warm it in thin wedges.',
+        },
+      ],
+    },
+    chokingNote:
+      'The grains are as small as poppy seeds, but the porridge sets into a firm gel. Whisk in water to loosen leftovers.',
+    generalNote:
+      'Teff has no gluten, but injera from shops and restaurants is often made with wheat or barley as well.',
+    reviewerRole: 'dietitian',
+  },
 ];
