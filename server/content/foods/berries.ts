@@ -217,7 +217,7 @@ export const berries: FoodInput[] = [
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'blackberry',
-    color: '#4B2C6B',
+    color: '#5F3F8A',
     servingColor: '#5B3470',
     servingByStage: {
       1: [
@@ -339,7 +339,7 @@ export const berries: FoodInput[] = [
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'raisins',
-    color: '#70393F',
+    color: '#8A4B4B',
     servingColor: '#7A4A3C',
     servingByStage: {
       1: [],
@@ -359,7 +359,7 @@ export const berries: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Bake softened, minced raisins into a tender muffin and serve it in pieces.',
         },
       ],

@@ -642,7 +642,7 @@ export const cheeses: FoodInput[] = [
     allergenIds: ['milk'],
     diet: 'vegetarian',
     isIronRich: false,
-    illustrationId: 'paneer',
+    illustrationId: 'feta',
     color: '#FFFDF7',
     servingColor: '#FCFAF2',
     servingByStage: {

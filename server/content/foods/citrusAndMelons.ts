@@ -336,7 +336,7 @@ export const citrusAndMelons: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'thin_slice',
           text: 'Chop thin slices into small, flat pieces that squash easily.',
         },
       ],
@@ -468,7 +468,7 @@ export const citrusAndMelons: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'thin_slice',
           text: 'Cut thin pieces about as wide as a fingernail from the tender heart.',
         },
       ],

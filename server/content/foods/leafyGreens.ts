@@ -42,7 +42,7 @@ export const leafyGreens: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Bake it into a soft fritter and break that into small bites.',
         },
       ],

@@ -47,7 +47,7 @@ export const legumes: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Break a moist lentil patty into bits that are easy to pinch.',
         },
       ],
@@ -175,7 +175,7 @@ export const legumes: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Bake leftover split pea mash as little cakes and break them into bites.',
         },
       ],
@@ -278,7 +278,7 @@ export const legumes: FoodInput[] = [
     diet: 'vegan',
     isIronRich: true,
     illustrationId: 'beans',
-    color: '#463C52',
+    color: '#5A5068',
     servingColor: '#54404A',
     servingByStage: {
       1: [

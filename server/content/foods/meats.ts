@@ -54,7 +54,7 @@ export const meats: FoodInput[] = [
         },
         {
           texture: 'mixed',
-          cut: 'diced',
+          cut: 'minced',
           text: 'Cut spoon-tender stew meat to the size of a pea and serve it in sauce.',
         },
       ],
@@ -335,7 +335,7 @@ export const meats: FoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'diced',
+          cut: 'minced',
           text: 'Cut tender veal stew into pea-size bits and serve with soft noodles.',
         },
         {

@@ -408,7 +408,7 @@ export const oilyFish: FoodInput[] = [
     allergenIds: ['fish'],
     diet: 'pescatarian',
     isIronRich: false,
-    illustrationId: 'salmon_fillet',
+    illustrationId: 'smoked_salmon',
     color: '#F26B45',
     servingColor: '#F58B6A',
     servingByStage: { 1: [], 2: [], 3: [], 4: [] },

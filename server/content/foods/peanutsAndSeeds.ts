@@ -89,7 +89,7 @@ export const peanutsAndSeeds: FoodInput[] = [
     allergenIds: ['sesame'],
     diet: 'vegan',
     isIronRich: false,
-    illustrationId: 'sesame',
+    illustrationId: 'tahini',
     color: '#E8D1A0',
     servingColor: '#DCC08F',
     servingByStage: {
@@ -184,7 +184,7 @@ export const peanutsAndSeeds: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Bake into soft oat bars and break them into crumbs to pinch.',
         },
       ],
@@ -369,7 +369,7 @@ export const peanutsAndSeeds: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Bake into moist muffins and offer them in small pieces.',
         },
       ],

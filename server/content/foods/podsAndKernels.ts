@@ -174,7 +174,7 @@ export const podsAndKernels: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Bake puréed corn into a moist spoon bread and cut it small.',
         },
       ],

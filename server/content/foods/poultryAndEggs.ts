@@ -128,7 +128,7 @@ export const poultryAndEggs: FoodInput[] = [
         },
         {
           texture: 'mixed',
-          cut: 'diced',
+          cut: 'minced',
           text: 'Simmer pea-size pieces in a mild curry or pot pie filling until tender.',
         },
       ],

@@ -381,7 +381,7 @@ export const spices: FoodInput[] = [
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'vanilla',
-    color: '#5F3D30',
+    color: '#7D5440',
     servingColor: '#EAD9B0',
     servingByStage: {
       1: [

@@ -348,7 +348,7 @@ export const stoneFruit: FoodInput[] = [
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'prune',
-    color: '#553154',
+    color: '#6E4470',
     servingColor: '#6E4140',
     servingByStage: {
       1: [
@@ -378,7 +378,7 @@ export const stoneFruit: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Blend into a soft oat bake and break off small pieces.',
         },
       ],
@@ -426,7 +426,7 @@ export const stoneFruit: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Use smooth date paste to flavor a moist oat bake, broken into small bits.',
         },
       ],
@@ -491,7 +491,7 @@ export const stoneFruit: FoodInput[] = [
         },
         {
           texture: 'mixed',
-          cut: 'diced',
+          cut: 'minced',
           text: 'Rinse canned lychees of their syrup and dice finely into fruit salad.',
         },
       ],

@@ -225,7 +225,7 @@ export const sweetsAndDrinks: FoodInput[] = [
     allergenIds: [],
     diet: 'vegan',
     isIronRich: false,
-    illustrationId: 'birthday_cake',
+    illustrationId: 'sugar',
     color: '#F7B6C8',
     servingColor: '#EFD3A0',
     servingByStage: {
@@ -240,7 +240,7 @@ export const sweetsAndDrinks: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'After the second birthday, serve a little soft cake with a meal, without fuss.',
         },
       ],

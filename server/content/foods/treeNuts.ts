@@ -49,7 +49,7 @@ export const treeNuts: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Bake soft, unsweetened muffins with almond flour and crumble them small.',
         },
       ],
@@ -183,8 +183,8 @@ export const treeNuts: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
-          text: 'Bake finely ground hazelnut into a soft banana loaf and cube it small.',
+          cut: 'patty',
+          text: 'Bake finely ground hazelnut into a soft banana cake and crumble it small.',
         },
       ],
       4: [
@@ -255,7 +255,7 @@ export const treeNuts: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'patty',
           text: 'Use it ground, never chopped, in banana bread cut into fingers.',
         },
       ],
@@ -307,7 +307,7 @@ export const treeNuts: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Add finely ground pecan to pumpkin pancakes and tear them small.',
         },
       ],

@@ -545,8 +545,8 @@ export const tropicalFruit: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
-          text: 'Bake it into moist banana bites and break them up.',
+          cut: 'patty',
+          text: 'Bake fine shreds into moist banana bites and break them up.',
         },
       ],
       4: [

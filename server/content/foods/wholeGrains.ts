@@ -239,7 +239,7 @@ export const wholeGrains: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Tear a moist buckwheat pancake into pinchable scraps.',
         },
       ],
@@ -303,7 +303,7 @@ export const wholeGrains: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Break a tender bulgur and vegetable patty into small bites.',
         },
       ],
@@ -429,7 +429,7 @@ export const wholeGrains: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Crumble a moist quinoa cake into pieces, which is tidier than loose grains.',
         },
       ],
