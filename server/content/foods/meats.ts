@@ -444,7 +444,7 @@ export const meats: FoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'shredded',
           text: 'From age 2, if at all: peel, quarter lengthwise, then cut into short, narrow strips.',
         },
         {
