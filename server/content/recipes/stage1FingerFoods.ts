@@ -88,7 +88,7 @@ export const stage1FingerFoods: RecipeInput[] = [
       4: 'Give your toddler a blunt knife to cut a spear into bites.',
     },
     storageNote:
-      'Cut just before the meal. Spare avocado keeps, tightly wrapped, for 2 days in the refrigerator.',
+      'Cut just before the meal. Spare avocado keeps, tightly wrapped, for 1 day in the refrigerator.',
     isFreezable: false,
     dishShape: 'wedges',
     color: '#B4CC62',
@@ -208,7 +208,12 @@ export const stage1FingerFoods: RecipeInput[] = [
     ingredients: [
       { name: 'Ground beef', qty: 160, unit: 'g', foodId: 'ground-beef' },
       { name: 'Zucchini, finely grated', qty: 80, unit: 'g', foodId: 'zucchini' },
-      { name: 'Plain infant oat cereal', qty: 4, unit: 'tbsp', foodId: 'infant-oat-cereal' },
+      {
+        name: 'Infant oat cereal, without wheat, milk or soy',
+        qty: 4,
+        unit: 'tbsp',
+        foodId: 'infant-oat-cereal',
+      },
       { name: 'Dried oregano', qty: 0.25, unit: 'tsp', foodId: 'oregano' },
     ],
     steps: [

@@ -76,7 +76,7 @@ export const stage1FruitPureesAndCereals: RecipeInput[] = [
     prepMinutes: 5,
     ingredients: [
       {
-        name: 'Plain iron-fortified infant oat cereal',
+        name: 'Fortified infant oat cereal, without wheat, milk or soy',
         qty: 1,
         unit: 'tbsp',
         foodId: 'infant-oat-cereal',

@@ -157,6 +157,7 @@ export const stage1PlantAllergenIntroductions: RecipeInput[] = [
       { name: 'Very ripe mango, peeled', qty: 80, unit: 'g', foodId: 'mango' },
     ],
     steps: [
+      'US guidance offers soy early, while France discourages it before age 3. Your doctor can help you choose.',
       'Steam the tofu for 4 minutes, until hot right through. Drain, cool and beat it smooth with a fork.',
       'Purée the mango separately. It should be a fruit your baby has already tried.',
       'For the first soy meal, be at home with the day ahead and a baby who is well. Fold the amount in the serving note into a little mango.',

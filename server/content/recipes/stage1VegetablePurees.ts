@@ -234,7 +234,7 @@ export const stage1VegetablePurees: RecipeInput[] = [
     storageNote:
       'The soup keeps for 2 days chilled or 1 month frozen. Whisk it as it reheats to steaming, and reheat only once.',
     isFreezable: true,
-    dishShape: 'stew_pot',
+    dishShape: 'puree_bowl',
     color: '#DCE0A2',
     featuredFoodIds: ['leek', 'potato'],
     reviewerRole: 'dietitian',
@@ -265,7 +265,7 @@ export const stage1VegetablePurees: RecipeInput[] = [
       4: 'Stir chopped wilted spinach through a rough mash and let your toddler spot the green flecks.',
     },
     storageNote:
-      'Chill as soon as it has cooled and use within 2 days, or freeze it the same day for up to 1 month.',
+      'Chill as soon as it has cooled and use within 1 day, or freeze it the same day for up to 1 month.',
     isFreezable: true,
     dishShape: 'puree_bowl',
     color: '#A3A844',

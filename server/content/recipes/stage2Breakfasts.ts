@@ -46,7 +46,12 @@ export const stage2Breakfasts: RecipeInput[] = [
     ingredients: [
       { name: 'Small ripe bananas', qty: 1, unit: '', foodId: 'banana' },
       { name: 'Eggs', qty: 1, unit: '', foodId: 'egg' },
-      { name: 'Plain infant oat cereal', qty: 3, unit: 'tbsp', foodId: 'infant-oat-cereal' },
+      {
+        name: 'Infant oat cereal, without wheat, milk or soy',
+        qty: 3,
+        unit: 'tbsp',
+        foodId: 'infant-oat-cereal',
+      },
       { name: 'Canola oil', qty: 1, unit: 'tsp', foodId: 'canola-oil' },
     ],
     steps: [

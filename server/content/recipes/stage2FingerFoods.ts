@@ -82,7 +82,12 @@ export const stage2FingerFoods: RecipeInput[] = [
     prepMinutes: 15,
     ingredients: [
       { name: 'Plain medium-firm tofu', qty: 160, unit: 'g', foodId: 'tofu' },
-      { name: 'Plain infant oat cereal', qty: 2, unit: 'tbsp', foodId: 'infant-oat-cereal' },
+      {
+        name: 'Infant oat cereal, without wheat, milk or soy',
+        qty: 2,
+        unit: 'tbsp',
+        foodId: 'infant-oat-cereal',
+      },
       { name: 'Ground ginger', qty: 0.25, unit: 'tsp', foodId: 'ginger' },
       { name: 'Canola oil', qty: 2, unit: 'tsp', foodId: 'canola-oil' },
     ],

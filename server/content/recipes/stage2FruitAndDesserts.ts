@@ -147,7 +147,12 @@ export const stage2FruitAndDesserts: RecipeInput[] = [
     ingredients: [
       { name: 'Fully ripe papaya', qty: 150, unit: 'g', foodId: 'papaya' },
       { name: 'Lime juice', qty: 0.5, unit: 'tsp', foodId: 'lime' },
-      { name: 'Plain infant oat cereal', qty: 2, unit: 'tsp', foodId: 'infant-oat-cereal' },
+      {
+        name: 'Infant oat cereal, without wheat, milk or soy',
+        qty: 2,
+        unit: 'tsp',
+        foodId: 'infant-oat-cereal',
+      },
     ],
     steps: [
       'Peel the papaya and scrape out every black seed.',
@@ -157,7 +162,7 @@ export const stage2FruitAndDesserts: RecipeInput[] = [
       1: null,
       2: 'Serve it juicy, with small lumps that melt on the tongue.',
       3: 'Cut the papaya into little cubes and use the cereal as a coating for grip.',
-      4: 'Offer thin, soft slices and let your toddler squeeze on the lime.',
+      4: 'Offer thin, soft slices and let your toddler squeeze on the lime. Wash hands afterward, as lime juice can irritate skin in the sun.',
     },
     storageNote:
       'Freshest on the day, though it keeps for 2 days chilled. Stir it if it has jelled.',

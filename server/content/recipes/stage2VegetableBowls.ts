@@ -141,7 +141,7 @@ export const stage2VegetableBowls: RecipeInput[] = [
     storageNote:
       'It sets solid in the refrigerator, where it keeps for 2 days. Freeze for 1 month, and reheat once with water.',
     isFreezable: true,
-    dishShape: 'stew_pot',
+    dishShape: 'puree_bowl',
     color: '#A6B855',
     featuredFoodIds: ['split-peas', 'lettuce'],
     reviewerRole: 'dietitian',

@@ -107,7 +107,7 @@ export const stage3Breakfasts: RecipeInput[] = [
       4: 'Let your toddler do the spreading with the back of a spoon, then cut the toast into strips.',
     },
     storageNote:
-      'The spread browns but keeps for 2 days in the refrigerator with wrap pressed onto it. Toast the bread fresh.',
+      'The spread browns but keeps for 1 day in the refrigerator with wrap pressed onto it. Toast the bread fresh.',
     isFreezable: false,
     dishShape: 'toast',
     color: '#A9C66B',

@@ -182,7 +182,7 @@ export const stage3FamilyDinners: RecipeInput[] = [
     steps: [
       'Let the shallots and carrots sweat in the oil for 5 minutes.',
       'Add the lentils and water, cover and simmer for 30 minutes.',
-      'Stir in the chard and cook for 10 minutes, until a lentil smears between your fingers. Brighten with the lemon juice.',
+      'Boil the chard in a separate pan for 2 minutes and drain it. Stir it into the lentils and cook for 10 minutes, until a lentil smears between your fingers. Brighten with the lemon juice.',
     ],
     servingNoteByStage: {
       1: null,
@@ -190,7 +190,7 @@ export const stage3FamilyDinners: RecipeInput[] = [
       3: 'Mash the lentils with some of their liquid, leaving the soft carrot dice to pick out.',
       4: 'Crush lightly so they stay on the spoon. The lemon helps the body take in their iron.',
     },
-    storageNote: 'Keep them in their liquid for 2 days in the refrigerator, or freeze for 1 month.',
+    storageNote: 'Keep them in their liquid for 1 day in the refrigerator, or freeze for 1 month.',
     isFreezable: true,
     dishShape: 'stew_pot',
     color: '#8A8248',

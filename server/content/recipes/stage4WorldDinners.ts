@@ -69,7 +69,7 @@ export const stage4WorldDinners: RecipeInput[] = [
       4: 'Grated paneer takes the place of the usual cubes, which are too firm and springy for now. Serve it warm with a spoon.',
     },
     storageNote:
-      'Refrigerate promptly for up to 2 days or freeze for 1 month, and reheat a single time until steaming.',
+      'Refrigerate promptly for up to 1 day or freeze for 1 month, and reheat a single time until steaming.',
     isFreezable: true,
     dishShape: 'stew_pot',
     color: '#5E9A48',
