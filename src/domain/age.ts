@@ -9,6 +9,8 @@ export const EARLIEST_SOLIDS_MONTHS = 4;
 const PRETERM_THRESHOLD_DAYS = 21;
 const CORRECTION_END_MONTHS = 24;
 
+export const STAGES: Stage[] = [1, 2, 3, 4];
+
 /** `end` is exclusive. Younger babies are in stage 1 and older children stay in stage 4. */
 export const STAGE_MONTHS: Record<Stage, { start: number; end: number }> = {
   1: { start: EARLIEST_SOLIDS_MONTHS, end: 7 },

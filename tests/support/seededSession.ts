@@ -1,6 +1,7 @@
 import type { RecordChanges } from '@/db/recordTypes';
 import { writeLocalChanges } from '@/db/recordWrites';
-import type { Article, Baby, Food, Recipe, Tip, User } from '@/lib/types';
+import { serverCacheTable } from '@/db/stateTables';
+import type { Article, Baby, Food, Member, Recipe, Tip, User } from '@/lib/types';
 import type { Session } from '@/services/session';
 import { buildBaby } from '@tests/support/factories';
 import { TEST_ALLERGENS, TEST_FOODS } from '@tests/support/testContent';
@@ -10,21 +11,31 @@ export type SessionSeed = RecordChanges & {
   /** Overrides for the default baby. `babies` replaces that baby. */
   baby?: Partial<Baby>;
   user?: Partial<User>;
+  members?: Member[];
+  /** The end of the household's subscription. */
+  premiumExpiresAt?: string;
   foods?: Food[];
   recipes?: Recipe[];
   tips?: Tip[];
   articles?: Article[];
 };
 
-/** Opens a session that never syncs, with the default baby, the test catalog and `seed`. */
+/** Opens an offline session with the default baby, the test catalog and `seed`. */
 export async function createSeededSession(seed: SessionSeed = {}): Promise<Session> {
   const session = await createTestSession({ user: seed.user });
-  await session.disconnect();
   await seedContent(session, 'foods', seed.foods ?? TEST_FOODS);
   await seedContent(session, 'allergens', TEST_ALLERGENS);
   await seedContent(session, 'recipes', seed.recipes ?? []);
   await seedContent(session, 'tips', seed.tips ?? []);
   await seedContent(session, 'articles', seed.articles ?? []);
   await writeLocalChanges(session.database, { babies: [buildBaby(seed.baby)], ...seed });
+  if (seed.members) await serverCacheTable.set(session.database, 'members', seed.members);
+  if (seed.premiumExpiresAt) {
+    await serverCacheTable.set(session.database, 'entitlement', {
+      entitlement: 'premium',
+      entitlementExpiresAt: seed.premiumExpiresAt,
+      isPurchaser: true,
+    });
+  }
   return session;
 }

@@ -1,0 +1,136 @@
+import fc from 'fast-check';
+import { selectJson } from '@/db/database';
+import type { AllergenAction } from '@/domain/allergenActions';
+import { selectYesterday } from '@/domain/mealTime';
+import type { AllergenId, FoodLog, Liking, Reaction, SymptomId } from '@/lib/types';
+import { performAllergenAction } from '@/services/allergenActionService';
+import { requireBaby, updateBaby } from '@/services/babyService';
+import { resumeFood, setFoodAvoided, setFoodToRetry } from '@/services/foodStateService';
+import { deleteLogs, openMealDraft, restoreLogs, saveMeal } from '@/services/mealService';
+import { reportReaction } from '@/services/reactionService';
+import { saveRecords } from '@/services/recordService';
+import type { Session } from '@/services/session';
+import { toggleItem } from '@/utils/collections';
+import { acceptConfirmation } from '@tests/support/confirmations';
+import { BABY_ID, buildProgress } from '@tests/support/factories';
+import { TEST_FOODS } from '@tests/support/testContent';
+
+/** `toString` identifies the command in a counterexample. */
+export type Command = {
+  toString: () => string;
+  run: (session: Session, now: Date) => Promise<unknown>;
+};
+
+function defineCommand<Input>(
+  name: string,
+  inputs: { [Key in keyof Input]: fc.Arbitrary<Input[Key]> },
+  run: (session: Session, input: Input, now: Date) => Promise<unknown>,
+): fc.Arbitrary<Command> {
+  return fc.record<Input>(inputs).map((input) => ({
+    run: (session: Session, now: Date) => run(session, input, now),
+    toString: () => `${name} ${JSON.stringify(input)}`,
+  }));
+}
+
+/** Selects among all logs in order of insertion, deleted ones included. */
+async function findLog(session: Session, logIndex: number): Promise<FoodLog | undefined> {
+  const logs = await selectJson<FoodLog>(
+    session.database,
+    'SELECT data FROM food_logs ORDER BY rowid',
+  );
+  return logs[logIndex % logs.length];
+}
+
+const foodId = fc.constantFrom(...TEST_FOODS.map((food) => food.id));
+const allergenId = fc.constantFrom<AllergenId>('egg', 'milk', 'wheat', 'treenut');
+const action = fc.constantFrom<AllergenAction>('start', 'pause', 'introduce', 'resume');
+const reaction = fc.constantFrom<Reaction>('none', 'none', 'none', 'mild', 'moderate', 'severe');
+const symptom = fc.constantFrom<SymptomId>(
+  'contact_erythema',
+  'pruritic_rash',
+  'single_vomiting',
+  'wheeze',
+);
+const liking = fc.constantFrom<Liking>('loved', 'neutral', 'refused');
+const logIndex = fc.nat();
+
+const logMeal = defineCommand(
+  'logMeal',
+  {
+    foodIds: fc.uniqueArray(foodId, { minLength: 1, maxLength: 2 }),
+    reaction,
+    liking,
+    isBackdated: fc.boolean(),
+  },
+  async (session, { isBackdated, ...values }, now) => {
+    const draft = { ...(await openMealDraft(session, { babyId: BABY_ID })), ...values };
+    await saveMeal(
+      session,
+      isBackdated ? selectYesterday(draft, now) : draft,
+      acceptConfirmation,
+      now,
+    );
+  },
+);
+
+export const commandArbitrary: fc.Arbitrary<Command> = fc.oneof(
+  { arbitrary: logMeal, weight: 4 },
+  defineCommand('editFood', { logIndex, foodId, reaction }, async (session, input, now) => {
+    const log = await findLog(session, input.logIndex);
+    if (!log) return;
+    const draft = await openMealDraft(session, { logIds: [log.id] });
+    const changes = { foodIds: [input.foodId], reaction: input.reaction };
+    await saveMeal(session, { ...draft, ...changes }, acceptConfirmation, now);
+  }),
+  defineCommand('editReaction', { logIndex, reaction }, async (session, input, now) => {
+    const log = await findLog(session, input.logIndex);
+    if (!log) return;
+    const draft = await openMealDraft(session, { logIds: [log.id] });
+    await saveMeal(
+      session,
+      { ...draft, reaction: input.reaction, symptoms: [] },
+      acceptConfirmation,
+      now,
+    );
+  }),
+  defineCommand('deleteOrRestoreLog', { logIndex }, async (session, input, now) => {
+    const log = await findLog(session, input.logIndex);
+    if (log?.deleted) await restoreLogs(session, [log.id], now);
+    else if (log) await deleteLogs(session, [log.id], acceptConfirmation, now);
+  }),
+  defineCommand('reportReaction', { logIndex, symptom }, async (session, input, now) => {
+    const log = await findLog(session, input.logIndex);
+    if (!log) return;
+    await reportReaction(
+      session,
+      { logIds: [log.id], reaction: 'none', symptoms: [input.symptom], onsetAt: now, note: '' },
+      now,
+    );
+  }),
+  {
+    arbitrary: defineCommand(
+      'performAllergenAction',
+      { allergenId, action },
+      (session, input, now) =>
+        performAllergenAction(session, { babyId: BABY_ID, ...input }, acceptConfirmation, now),
+    ),
+    weight: 4,
+  },
+  defineCommand('receiveStaleIntroduction', { allergenId }, (session, input) =>
+    saveRecords(session, { progress: [buildProgress({ ...input, state: 'introduced' })] }),
+  ),
+  defineCommand('toggleKnownAllergy', { allergenId }, async (session, input, now) => {
+    const baby = await requireBaby(session.database, BABY_ID);
+    const knownAllergenIds = toggleItem(baby.knownAllergenIds, input.allergenId);
+    await updateBaby(session, baby, { ...baby, knownAllergenIds }, now);
+  }),
+  defineCommand('setFoodAvoided', { foodId, isAvoided: fc.boolean() }, (session, input, now) =>
+    setFoodAvoided(session, { babyId: BABY_ID, foodId: input.foodId }, input.isAvoided, now),
+  ),
+  defineCommand('setFoodToRetry', { foodId }, (session, input, now) =>
+    setFoodToRetry(session, { babyId: BABY_ID, ...input }, true, now),
+  ),
+  defineCommand('resumeFood', { foodId }, (session, input, now) =>
+    resumeFood(session, { babyId: BABY_ID, ...input }, acceptConfirmation, now),
+  ),
+);

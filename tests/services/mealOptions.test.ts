@@ -1,0 +1,166 @@
+import { selectCustomFoods } from '@/db/recordQueries';
+import { getMealWarnings, searchFoods, type MealOptions } from '@/domain/mealOptions';
+import type { FeedingWarning } from '@/domain/warnings';
+import type { FoodLog } from '@/lib/types';
+import { saveCustomFood } from '@/services/catalogService';
+import { getMealOptions } from '@/services/mealService';
+import {
+  BABY_ID,
+  buildBaby,
+  buildCustomFood,
+  buildFood,
+  buildFoodLog,
+  buildFoodState,
+  buildProgress,
+  NOW,
+  TODAY,
+} from '@tests/support/factories';
+import { createSeededSession, type SessionSeed } from '@tests/support/seededSession';
+
+async function loadOptions(seed: SessionSeed = {}): Promise<MealOptions> {
+  return getMealOptions(await createSeededSession(seed), BABY_ID, TODAY);
+}
+
+async function listWarnings(foodId: string, seed: SessionSeed): Promise<FeedingWarning[]> {
+  const draft = { babyIds: [BABY_ID], foodIds: [foodId] };
+  return getMealWarnings(await loadOptions(seed), draft).flatMap(({ warnings }) => warnings);
+}
+
+describe('warnings', () => {
+  it.each<[string, string, SessionSeed, object]>([
+    [
+      'a known allergy',
+      'yogurt',
+      { baby: { knownAllergenIds: ['milk'] } },
+      { reason: 'avoided', allergenId: 'milk' },
+    ],
+    [
+      'a paused allergen',
+      'egg-noodles',
+      { progress: [buildProgress({ state: 'paused' })] },
+      { reason: 'paused', allergenId: 'egg' },
+    ],
+    [
+      'an avoided food',
+      'banana',
+      { foodStates: [buildFoodState({ isAvoided: true })] },
+      { type: 'food', reason: 'avoided' },
+    ],
+    [
+      'a paused food',
+      'oats',
+      { foodLogs: [buildFoodLog({ foodId: 'oats', reaction: 'moderate' })] },
+      { type: 'food', reason: 'paused' },
+    ],
+    [
+      'honey at 8 months',
+      'honey',
+      { baby: { birthDate: '2026-05-01' } },
+      { reason: 'too_early', minAgeMonths: 12 },
+    ],
+    [
+      'a food above the corrected age',
+      'oats',
+      { baby: { dueDate: '2026-08-01' } },
+      { reason: 'too_early', minAgeMonths: 6 },
+    ],
+    ['a food missing from the catalog', 'satay', {}, { reason: 'unknown_allergens' }],
+  ])('cover %s', async (_description, foodId, seed, expected) => {
+    expect(await listWarnings(foodId, seed)).toMatchObject([expected]);
+  });
+
+  it('name only the baby that they apply to', async () => {
+    const twin = buildBaby({ id: 'twin', name: 'Noé', knownAllergenIds: ['egg'] });
+    const options = await loadOptions({ babies: [buildBaby(), twin] });
+
+    expect(
+      getMealWarnings(options, { babyIds: [BABY_ID, 'twin'], foodIds: ['egg', 'pear'] }),
+    ).toMatchObject([{ baby: { name: 'Noé' }, food: { id: 'egg' } }]);
+  });
+});
+
+describe('after a mild reaction', () => {
+  const mildLog = buildFoodLog({ reaction: 'mild', eatenAt: '2027-01-05T12:00:00.000Z' });
+
+  it.each<[string, FoodLog[]]>([
+    ['no other log', []],
+    ['an earlier log without a reaction', [buildFoodLog({ eatenAt: '2027-01-04T12:00:00.000Z' })]],
+    ['a later log with nothing eaten', [buildFoodLog({ amount: 'none' })]],
+  ])('the doctor comes first with %s', async (_description, otherLogs) => {
+    expect(await listWarnings('banana', { foodLogs: [mildLog, ...otherLogs] })).toMatchObject([
+      { reason: 'doctor_check' },
+    ]);
+  });
+
+  it('a later log without a reaction ends the warning', async () => {
+    expect(await listWarnings('banana', { foodLogs: [mildLog, buildFoodLog()] })).toEqual([]);
+  });
+
+  it('contact redness alone has no warning', async () => {
+    expect(
+      await listWarnings('banana', { foodLogs: [{ ...mildLog, symptoms: ['contact_erythema'] }] }),
+    ).toEqual([]);
+  });
+
+  it('the warning covers other foods with the allergen', async () => {
+    expect(await listWarnings('cheddar', { foodLogs: [{ ...mildLog, foodId: 'yogurt' }] })).toEqual(
+      [{ type: 'allergen', reason: 'doctor_check', allergenId: 'milk' }],
+    );
+  });
+});
+
+describe('shortcut foods', () => {
+  it('are the recent foods that are not paused, then first foods', async () => {
+    const { shortcutFoods } = await loadOptions({
+      foodLogs: [
+        buildFoodLog({ foodId: 'oats', eatenAt: '2027-01-05T12:00:00.000Z' }),
+        buildFoodLog({ foodId: 'pear' }),
+        buildFoodLog({ foodId: 'egg', reaction: 'severe' }),
+      ],
+    });
+
+    expect(shortcutFoods.map((food) => food.id)).toEqual(['pear', 'oats', 'banana']);
+  });
+});
+
+describe('searchFoods', () => {
+  it.each([
+    [' Fufu ', 'Fufu'],
+    ['Ban', 'Ban'],
+    ['BANANA', null],
+    ['courgette', null],
+    [' injera ', null],
+    ['  ', null],
+  ])('gives the query %j the Add row %j', async (query, expected) => {
+    const options = await loadOptions({ customFoods: [buildCustomFood()] });
+
+    expect(searchFoods(options, query).newFoodName).toBe(expected);
+  });
+
+  it('leaves out archived foods', async () => {
+    const options = await loadOptions({ foods: [buildFood({ status: 'archived' })] });
+
+    expect(searchFoods(options, 'banana').foods).toEqual([]);
+  });
+});
+
+describe('saveCustomFood', () => {
+  it('treats "Injera" and " injera " as one food and keeps its allergens', async () => {
+    const session = await createSeededSession();
+
+    await saveCustomFood(session, { name: 'Injera', group: 'grain', allergenIds: ['wheat'] }, NOW);
+    await saveCustomFood(session, { name: ' injera ', group: 'grain', allergenIds: [] }, NOW);
+
+    expect(await selectCustomFoods(session.database)).toMatchObject([
+      { id: 'custom:injera', name: 'Injera', allergenIds: ['wheat'] },
+    ]);
+  });
+
+  it.each([' ', '()', 'x'.repeat(61)])('refuses the name %j', async (name) => {
+    const session = await createSeededSession();
+
+    await expect(saveCustomFood(session, buildCustomFood({ name }), NOW)).rejects.toHaveProperty(
+      'fieldErrors.name',
+    );
+  });
+});
