@@ -17,7 +17,7 @@ export const stage2Breakfasts: RecipeInput[] = [
     ],
     steps: [
       'Simmer the oats in the water for 5 minutes, stirring, until soft.',
-      'Stir in the pear, leaving out any large pieces of skin, and the blueberries. Cook for 3 minutes, until the berries burst.',
+      'Peel the pear before you grate it. Stir it in with the blueberries and cook for 3 minutes, until the berries burst.',
       'Crush each berry with the back of the spoon. Spread your baby’s portion on a plate to cool, since fruit holds heat.',
     ],
     servingNoteByStage: {
