@@ -3,35 +3,31 @@ import type { IsoDate } from '@/domain/dates';
 import type { FoodTally } from '@/domain/feedingHistory';
 import type { FoodLog } from '@/lib/types';
 
-type TallyRow = Omit<FoodTally, 'latestLog'> & FoodTally['latestLog'];
-
 /** Returns one aggregate per logged food, most recently offered first. */
-export async function selectFoodTallies(database: Queryable, babyId: string): Promise<FoodTally[]> {
+export function selectFoodTallies(database: Queryable, babyId: string): Promise<FoodTally[]> {
   // With a single max(), SQLite takes the bare columns `local_date` and `liking` from that row.
-  const rows = await database.getAllAsync<TallyRow>(
-    `SELECT
-       food_id AS foodId,
-       count(*) AS offerCount,
-       sum(amount <> 'none') AS eatenCount,
-       max(eaten_at) AS eatenAt,
-       local_date AS date,
-       liking,
-       (SELECT eaten_at
-        FROM food_logs
-        WHERE baby_id = logs.baby_id AND food_id = logs.food_id AND NOT deleted
-          AND amount <> 'none' AND reaction = 'none'
-        ORDER BY eaten_at DESC
-        LIMIT 1) AS lastToleratedAt
+  return selectJson(
+    database,
+    `SELECT json_object(
+       'foodId', food_id,
+       'offerCount', count(*),
+       'eatenCount', sum(amount <> 'none'),
+       'latestLog', json_object('eatenAt', max(eaten_at), 'date', local_date, 'liking', liking),
+       'lastToleratedAt', (
+         SELECT eaten_at
+         FROM food_logs
+         WHERE baby_id = logs.baby_id AND food_id = logs.food_id AND NOT deleted
+           AND amount <> 'none' AND reaction = 'none'
+         ORDER BY eaten_at DESC
+         LIMIT 1
+       )
+     ) AS data
      FROM food_logs AS logs
      WHERE baby_id = ? AND NOT deleted
      GROUP BY food_id
-     ORDER BY eatenAt DESC, food_id`,
+     ORDER BY max(eaten_at) DESC, food_id`,
     [babyId],
   );
-  return rows.map(({ eatenAt, date, liking, ...counts }) => ({
-    ...counts,
-    latestLog: { eatenAt, date, liking },
-  }));
 }
 
 export function selectBabyLogs(database: Queryable, babyId: string): Promise<FoodLog[]> {

@@ -4,7 +4,7 @@ import { hasPeanutRisk, type Exposure } from './allergenActions';
 import type { AllergenStatus } from './allergenState';
 import { fitsDiet, isSelectableFood, sortFoodsByName, type FoodSummary } from './catalog';
 import { countDaysBetween, type IsoDate } from './dates';
-import { isFoodEaten } from './feedingHistory';
+import { isFoodEaten, isFoodExcluded } from './feedingHistory';
 import { getAllergenStatus, type FeedingProfile } from './feedingProfile';
 import { getFoodStatus, type FoodStatus } from './foodStatus';
 
@@ -19,6 +19,8 @@ export type TimelineEntry = AllergenStatus & {
   isReofferDue: boolean;
   isBelowMinAge: boolean;
   isOutsideDiet: boolean;
+  /** All of its foods that the baby has a record of are avoided or paused, so it is not prompted. */
+  hasOnlyExcludedFoods: boolean;
   /** Peanut that is not started, for a baby who should see the doctor first. */
   isHighRisk: boolean;
 };
@@ -37,7 +39,8 @@ export function buildTimelineEntry(
     allergen,
     daysSinceOffered: countDaysSinceOffered(status, profile.today),
     exposure: status.state === 'in_progress' ? exposure : null,
-    isReofferDue: isReofferDue(status, profile.today),
+    isReofferDue: isReofferDue(profile, status),
+    hasOnlyExcludedFoods: hasOnlyExcludedFoods(profile, allergen.id),
     isBelowMinAge: allergen.minAgeMonths > profile.age.feedingMonths,
     isOutsideDiet: !fitsDiet(allergen, profile.baby.diet),
     isHighRisk: status.state === 'not_started' && hasPeanutRisk(profile, allergen.id),
@@ -59,14 +62,19 @@ export function buildTimeline(
 export function findNextStep(timeline: TimelineEntry[]): TimelineEntry | null {
   const current = timeline.find((entry) => entry.state === 'in_progress');
   const firstEligible = timeline.find(
-    (entry) => entry.state === 'not_started' && !entry.isBelowMinAge && !entry.isOutsideDiet,
+    (entry) =>
+      entry.state === 'not_started' &&
+      !entry.isBelowMinAge &&
+      !entry.isOutsideDiet &&
+      !entry.hasOnlyExcludedFoods,
   );
   return current ?? firstEligible ?? null;
 }
 
-export function isReofferDue(status: AllergenStatus, today: IsoDate): boolean {
-  if (status.state !== 'introduced') return false;
-  const dayCount = countDaysSinceOffered(status, today);
+export function isReofferDue(profile: FeedingProfile, status: AllergenStatus): boolean {
+  if (status.state !== 'introduced' || hasOnlyExcludedFoods(profile, status.allergenId))
+    return false;
+  const dayCount = countDaysSinceOffered(status, profile.today);
   return dayCount === null || dayCount >= REOFFER_INTERVAL_DAYS;
 }
 
@@ -90,6 +98,14 @@ export function getSpeciesProgress(
       (food) => !isFoodEaten(profile, food.id) && food.minAgeMonths <= profile.age.feedingMonths,
     ),
   };
+}
+
+/** Avoiding the food egg speaks for its allergen. Avoiding chocolate (`minAgeReason`) does not. */
+function hasOnlyExcludedFoods(profile: FeedingProfile, allergenId: AllergenId): boolean {
+  const foods = profile.recordedFoods.filter(
+    (food) => food.allergenIds.includes(allergenId) && food.minAgeReason === null,
+  );
+  return foods.length > 0 && foods.every((food) => isFoodExcluded(profile, food.id));
 }
 
 function countDaysSinceOffered({ lastOfferedDate }: AllergenStatus, today: IsoDate): number | null {

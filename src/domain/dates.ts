@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { millisecondsInMinute } from 'date-fns/constants';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
@@ -37,7 +36,8 @@ export function addCalendarMonths(date: IsoDate, monthCount: number): IsoDate {
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return differenceInCalendarDays(parseIsoDate(endDate), parseIsoDate(startDate));
+  // Date.parse reads a date without a time as UTC, where every day has the same length.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 export function listDates(startDate: IsoDate, dayCount: number): IsoDate[] {

@@ -29,7 +29,6 @@ export type FeedingHistory = {
   reactionLogs: FoodLog[];
 };
 
-/** Returns the foods that have a log or a stored state. */
 export function listRecordedFoods({ catalog, tallies, foodStates }: FeedingHistory): FoodSummary[] {
   const foodIds = removeDuplicates([...tallies.keys(), ...foodStates.keys()]);
   return foodIds.map((foodId) => getFood(catalog, foodId));
@@ -51,6 +50,10 @@ export function isFoodPaused(history: FeedingHistory, foodId: string): boolean {
 
 export function isFoodAvoided(history: FeedingHistory, foodId: string): boolean {
   return history.foodStates.get(foodId)?.isAvoided ?? false;
+}
+
+export function isFoodExcluded(history: FeedingHistory, foodId: string): boolean {
+  return isFoodAvoided(history, foodId) || isFoodPaused(history, foodId);
 }
 
 export function isFoodEaten(history: FeedingHistory, foodId: string): boolean {

@@ -1,14 +1,21 @@
 import type { AllergenId } from '@/lib/types';
+import { indexBy } from '@/utils/collections';
 import { getBabyAge, type BabyAge } from './age';
 import { getAllergenStatuses, type AllergenStatus } from './allergenState';
+import type { FoodSummary } from './catalog';
 import type { IsoDate } from './dates';
-import type { FeedingHistory } from './feedingHistory';
+import { listRecordedFoods, type FeedingHistory } from './feedingHistory';
+import { listRestrictedFoods, type RestrictedFood } from './restrictions';
 
 /** A baby's history with the values that most rules derive from it on one day. */
 export type FeedingProfile = FeedingHistory & {
   today: IsoDate;
   age: BabyAge;
   allergenStatuses: AllergenStatus[];
+  /** The foods that have a log or a stored state. */
+  recordedFoods: FoodSummary[];
+  /** By food id. */
+  restrictedFoods: Map<string, RestrictedFood>;
 };
 
 export function buildFeedingProfile(history: FeedingHistory, today: IsoDate): FeedingProfile {
@@ -17,6 +24,8 @@ export function buildFeedingProfile(history: FeedingHistory, today: IsoDate): Fe
     today,
     age: getBabyAge(history.baby, today),
     allergenStatuses: getAllergenStatuses(history),
+    recordedFoods: listRecordedFoods(history),
+    restrictedFoods: indexBy(listRestrictedFoods(history), ({ food }) => food.id),
   };
 }
 

@@ -2,7 +2,7 @@ import type { AllergenId, Audience, Diet, Stage, Texture } from '@/lib/types';
 import { buildSearchIndex, searchItems, type SearchIndex } from '@/utils/search';
 import { isAllergenExcluded } from './allergenState';
 import { fitsDiet, getFoodSearchTerms, type FoodSummary } from './catalog';
-import { isFoodAvoided, isFoodPaused, listRecordedFoods } from './feedingHistory';
+import { isFoodExcluded } from './feedingHistory';
 import type { FeedingProfile } from './feedingProfile';
 import type { RecipeListing } from './recipeListing';
 
@@ -39,9 +39,7 @@ export function getDefaultRecipeFilter(profile: FeedingProfile): RecipeFilter {
     excludedAllergenIds: profile.allergenStatuses
       .filter(isAllergenExcluded)
       .map((status) => status.allergenId),
-    excludedFoods: listRecordedFoods(profile).filter(
-      ({ id }) => isFoodAvoided(profile, id) || isFoodPaused(profile, id),
-    ),
+    excludedFoods: profile.recordedFoods.filter(({ id }) => isFoodExcluded(profile, id)),
   };
 }
 

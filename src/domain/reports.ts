@@ -4,20 +4,14 @@ import type { BabyAge } from './age';
 import type { AllergenStatus } from './allergenState';
 import { sortFoodsByName, type FoodSummary } from './catalog';
 import type { IsoDate } from './dates';
-import { isFoodEaten, listRecordedFoods } from './feedingHistory';
+import { isFoodEaten } from './feedingHistory';
 import { getAllergenStatus, type FeedingProfile } from './feedingProfile';
 import { getFoodStatus, type FoodStatus } from './foodStatus';
 import type { ReactionEvent } from './reactionHistory';
-import {
-  getAllergenRestriction,
-  getFoodRestriction,
-  getFoodWarnings,
-  type Restriction,
-} from './warnings';
+import { getAllergenRestriction, type RestrictedFood, type Restriction } from './restrictions';
+import { getFoodWarnings } from './warnings';
 
 type ReportHeader = { baby: Baby; age: BabyAge; date: IsoDate };
-
-export type RestrictedFood = { food: FoodSummary; reason: Restriction };
 
 export type AllergenRecord = AllergenStatus & {
   /** The logs of its foods with an amount other than none. */
@@ -49,14 +43,14 @@ export function buildDoctorReport(
   profile: FeedingProfile,
   reactions: ReactionEvent[],
 ): DoctorReport {
-  const foods = sortFoodsByName(listRecordedFoods(profile));
+  const foods = sortFoodsByName(profile.recordedFoods);
   return {
     ...buildHeader(profile),
     reactions,
     allergens: profile.allergenStatuses.map((status) =>
       buildAllergenRecord(profile, status, foods),
     ),
-    restrictedFoods: listRestrictedFoods(profile, foods),
+    restrictedFoods: foods.flatMap((food) => profile.restrictedFoods.get(food.id) ?? []),
     triedFoods: foods
       .map((food) => getFoodStatus(profile, food))
       .filter((status) => status.isTried),
@@ -64,14 +58,14 @@ export function buildDoctorReport(
 }
 
 export function buildDaycareSheet(profile: FeedingProfile, recentLogs: FoodLog[]): DaycareSheet {
-  const foods = sortFoodsByName(listRecordedFoods(profile));
+  const foods = sortFoodsByName(profile.recordedFoods);
   return {
     ...buildHeader(profile),
     restrictedAllergens: profile.allergenStatuses.flatMap((status) => {
       const reason = getAllergenRestriction(status);
       return reason ? [{ allergenId: status.allergenId, reason }] : [];
     }),
-    restrictedFoods: listRestrictedFoods(profile, foods),
+    restrictedFoods: foods.flatMap((food) => profile.restrictedFoods.get(food.id) ?? []),
     unintroducedAllergenIds: profile.allergenStatuses
       .filter((status) => status.state !== 'introduced' && !getAllergenRestriction(status))
       .map((status) => status.allergenId),
@@ -97,13 +91,6 @@ function buildAllergenRecord(
     0,
   );
   return { ...status, exposureCount, eatenFoods };
-}
-
-function listRestrictedFoods(profile: FeedingProfile, foods: FoodSummary[]): RestrictedFood[] {
-  return foods.flatMap((food) => {
-    const reason = getFoodRestriction(profile, food.id);
-    return reason ? [{ food, reason }] : [];
-  });
 }
 
 function isEstablishedFood(profile: FeedingProfile, food: FoodSummary): boolean {

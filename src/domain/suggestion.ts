@@ -52,9 +52,11 @@ function rankCandidates(profile: FeedingProfile, foods: Food[], group: FoodGroup
   ]);
 }
 
+/** A food with a `minAgeReason`, such as bacon or juice, is never suggested, even once allowed. */
 function isCandidate(profile: FeedingProfile, food: Food): boolean {
   return (
     food.status === 'published' &&
+    food.minAgeReason === null &&
     !profile.tallies.has(food.id) &&
     fitsDiet(food, profile.baby.diet) &&
     !food.allergenIds.some((allergenId) => isAllergenNotStarted(profile, allergenId)) &&

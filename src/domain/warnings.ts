@@ -1,12 +1,7 @@
 import type { AllergenId } from '@/lib/types';
-import type { AllergenStatus } from './allergenState';
 import { mayContainAllergen, type FoodSummary } from './catalog';
-import { getFoodReactionLogs, isFoodAvoided, isFoodPaused } from './feedingHistory';
 import type { FeedingProfile } from './feedingProfile';
-import { hasUnresolvedMildReaction } from './reactions';
-
-/** `doctor_check` follows a mild reaction. */
-export type Restriction = 'avoided' | 'paused' | 'doctor_check';
+import { getAllergenRestriction, type Restriction } from './restrictions';
 
 /** A reason for caution about serving a food or a recipe to one baby. */
 export type FeedingWarning =
@@ -40,8 +35,8 @@ export function getDishWarnings(profile: FeedingProfile, dish: Dish): FeedingWar
     }
   }
   for (const food of dish.foods) {
-    const reason = getFoodRestriction(profile, food.id);
-    if (reason) warnings.push({ type: 'food', reason, food });
+    const restrictedFood = profile.restrictedFoods.get(food.id);
+    if (restrictedFood) warnings.push({ type: 'food', ...restrictedFood });
     if (food.status === 'unknown') {
       warnings.push({ type: 'food', reason: 'unknown_allergens', food });
     }
@@ -68,18 +63,4 @@ function mayDishContainAllergen(dish: Dish, allergenId: AllergenId): boolean {
     dish.allergenIds.includes(allergenId) ||
     dish.foods.some((food) => mayContainAllergen(food, allergenId))
   );
-}
-
-export function getAllergenRestriction(status: AllergenStatus): Restriction | null {
-  if (status.state === 'avoid') return 'avoided';
-  if (status.state === 'paused') return 'paused';
-  return status.needsDoctorCheck ? 'doctor_check' : null;
-}
-
-export function getFoodRestriction(profile: FeedingProfile, foodId: string): Restriction | null {
-  if (isFoodAvoided(profile, foodId)) return 'avoided';
-  if (isFoodPaused(profile, foodId)) return 'paused';
-  const lastToleratedAt = profile.tallies.get(foodId)?.lastToleratedAt ?? null;
-  const reactionLogs = getFoodReactionLogs(profile, foodId);
-  return hasUnresolvedMildReaction(reactionLogs, lastToleratedAt) ? 'doctor_check' : null;
 }

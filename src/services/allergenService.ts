@@ -16,7 +16,6 @@ import {
   type TimelineEntry,
 } from '@/domain/allergenTimeline';
 import type { IsoDate } from '@/domain/dates';
-import { listRecordedFoods } from '@/domain/feedingHistory';
 import type { FeedingProfile } from '@/domain/feedingProfile';
 import type { FoodStatus } from '@/domain/foodStatus';
 import type { LogEntry } from '@/domain/meals';
@@ -110,7 +109,7 @@ function loadAllergenLogs(
   profile: FeedingProfile,
   allergenId: AllergenId,
 ): Promise<FoodLog[]> {
-  const foodIds = listRecordedFoods(profile)
+  const foodIds = profile.recordedFoods
     .filter((food) => food.allergenIds.includes(allergenId))
     .map((food) => food.id);
   return selectLogsOfFoods(session.database, profile.baby.id, foodIds);

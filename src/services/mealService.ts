@@ -11,7 +11,7 @@ import { buildMealLogs, createEditDraft, setLogDeleted } from '@/domain/mealLogs
 import { buildMealOptions, type MealOptions } from '@/domain/mealOptions';
 import { buildLogEntries, type LogEntry } from '@/domain/meals';
 import { getEndedPauses, hasPauses, type Pauses } from '@/domain/pauses';
-import { applySeverityFloor, getReactionNotice, type ReactionNotice } from '@/domain/reactions';
+import { getReactionNotice, type ReactionNotice } from '@/domain/reactions';
 import { assertValid } from '@/domain/validation';
 import type { FoodLog } from '@/lib/types';
 import { listBabies, requireBaby } from '@/services/babyService';
@@ -64,14 +64,16 @@ export async function saveMeal(
   now: Date,
 ): Promise<SavedMeal | null> {
   assertValid(validateMealDraft(draft, now));
-  if (draft.originalLogs) {
-    const changedLogs = await prepareMealLogs(session, session.database, draft, now);
-    if (!(await confirmEndedPauses(session, changedLogs, confirmPauseEnd))) return null;
-  }
+  const changedLogs = await prepareMealLogs(session, session.database, draft, now);
+  const isEdit = draft.originalLogs !== null;
+  if (isEdit && !(await confirmEndedPauses(session, changedLogs, confirmPauseEnd))) return null;
+
+  // The logs are built again, because a pull or another save can land before the transaction.
   await updateRecords(session, async (transaction) => ({
     foodLogs: await prepareMealLogs(session, transaction, draft, now),
   }));
-  return { mealId: draft.mealId, notice: getReactionNotice([applySeverityFloor(draft).reaction]) };
+  const reactions = changedLogs.filter((log) => !log.deleted).map((log) => log.reaction);
+  return { mealId: draft.mealId, notice: getReactionNotice(reactions) };
 }
 
 /** Returns false, and deletes nothing, if the parent declines. `restoreLogs` is the undo. */

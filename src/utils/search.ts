@@ -48,9 +48,18 @@ export function buildSearchIndex<Item>(
   items: Item[],
   getTerms: (item: Item) => string[],
 ): SearchIndex<Item> {
+  // Recipes share most of their terms, so each distinct term is normalized once.
+  const normalizedTerms = new Map<string, string>();
+
+  function normalizeTerm(term: string): string {
+    const normalizedTerm = normalizedTerms.get(term) ?? normalizeText(term);
+    normalizedTerms.set(term, normalizedTerm);
+    return normalizedTerm;
+  }
+
   return items.map((item) => ({
     item,
-    terms: `\n${getTerms(item).map(normalizeText).join('\n')}\n`,
+    terms: `\n${getTerms(item).map(normalizeTerm).join('\n')}\n`,
   }));
 }
 

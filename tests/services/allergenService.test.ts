@@ -10,12 +10,14 @@ import {
   buildCustomFood,
   buildFood,
   buildFoodLog,
+  buildFoodState,
   buildProgress,
   TODAY,
 } from '@tests/support/factories';
 import { createSeededSession, type SessionSeed } from '@tests/support/seededSession';
 
 const severeEggLog = buildFoodLog({ foodId: 'egg', reaction: 'severe' });
+const avoidedEgg = buildFoodState({ foodId: 'egg', isAvoided: true });
 const introducedEgg = buildProgress({ state: 'introduced' });
 
 async function loadStep(allergenId: AllergenId, seed: SessionSeed): Promise<AllergenStep | null> {
@@ -134,6 +136,7 @@ describe('next allergen step', () => {
       'milk',
     ],
     ['the first that fits the diet', { baby: { diet: 'vegan' } }, 'peanut'],
+    ['not egg when the food egg is avoided', { foodStates: [avoidedEgg] }, 'peanut'],
     ['none at 5 months', { baby: { birthDate: '2026-08-01' } }, undefined],
   ])('is %s', async (_description, seed, expected) => {
     expect((await loadTimeline(seed))?.nextStep?.allergenId).toBe(expected);
@@ -172,6 +175,19 @@ describe('re-offer reminder', () => {
       expect(step).toMatchObject({ daysSinceOffered, isReofferDue });
     },
   );
+
+  it.each([
+    ['egg', false],
+    ['egg-noodles', true],
+  ])('with the food egg avoided and only %s logged is %s', async (foodId, isReofferDue) => {
+    const step = await loadStep('egg', {
+      foodLogs: [buildFoodLog({ foodId, eatenAt: '2026-12-20T12:00:00.000Z' })],
+      foodStates: [avoidedEgg],
+      progress: [introducedEgg],
+    });
+
+    expect(step).toMatchObject({ isReofferDue });
+  });
 });
 
 describe('species', () => {

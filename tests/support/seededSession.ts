@@ -1,3 +1,4 @@
+import type { DatabaseStore } from '@/db/database';
 import type { RecordChanges } from '@/db/recordTypes';
 import { writeLocalChanges } from '@/db/recordWrites';
 import { serverCacheTable } from '@/db/stateTables';
@@ -21,8 +22,8 @@ export type SessionSeed = RecordChanges & {
 };
 
 /** Opens an offline session with the default baby, the test catalog and `seed`. */
-export async function createSeededSession(seed: SessionSeed = {}): Promise<Session> {
-  const session = await createTestSession({ user: seed.user });
+export async function createSeededSession(seed: SessionSeed = {}, databaseStore?: DatabaseStore): Promise<Session> {
+  const session = await createTestSession({ user: seed.user, databaseStore });
   await seedContent(session, 'foods', seed.foods ?? TEST_FOODS);
   await seedContent(session, 'allergens', TEST_ALLERGENS);
   await seedContent(session, 'recipes', seed.recipes ?? []);
