@@ -24,7 +24,7 @@ const WEIGHTS = {
 /** Returns the recipes best first, and those with a warning last. Ties rotate daily. */
 export function rankRecipes(profile: FeedingProfile, listings: RecipeListing[]): RecipeListing[] {
   const dueAllergenIds = profile.allergenStatuses
-    .filter((status) => isReofferDue(status, profile.today))
+    .filter((status) => isReofferDue(profile, status))
     .map((status) => status.allergenId);
   const offset = getEpochDay(profile.today) * RECOMMENDATION_COUNT;
   return sortByKeys(rotateItems(listings, offset), (listing) => [

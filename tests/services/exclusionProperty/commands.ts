@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { selectJson } from '@/db/database';
 import type { AllergenAction } from '@/domain/allergenActions';
 import { selectYesterday } from '@/domain/mealTime';

@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { toIsoDate } from '@/domain/dates';
 import { filterRecipes } from '@/domain/recipeFilter';
 import { rankSuggestions } from '@/domain/suggestion';
