@@ -185,9 +185,9 @@ export const babyFoods: FoodInput[] = [
     name: 'Infant oat cereal',
     aliases: [
       'baby oatmeal',
-      'baby porridge',
       'fortified oat cereal',
       'céréales infantiles à l’avoine',
+      'plain baby porridge',
     ],
     group: 'grain',
     minAgeMonths: 4,

@@ -272,7 +272,7 @@ export const berries: FoodInput[] = [
   {
     id: 'grape',
     name: 'Grapes',
-    aliases: ['seedless grapes', 'red grapes', 'green grapes', 'raisin frais'],
+    aliases: ['seedless grapes', 'red grapes', 'green grapes', 'raisin frais', 'grape'],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,

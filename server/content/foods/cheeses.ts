@@ -4,7 +4,15 @@ export const cheeses: FoodInput[] = [
   {
     id: 'cheddar',
     name: 'Cheddar',
-    aliases: ['cheddar cheese', 'mild cheddar', 'Colby', 'Monterey Jack', 'Red Leicester'],
+    aliases: [
+      'cheddar cheese',
+      'mild cheddar',
+      'Colby',
+      'Monterey Jack',
+      'Red Leicester',
+      'cheese',
+      'fromage',
+    ],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -192,7 +200,7 @@ export const cheeses: FoodInput[] = [
   {
     id: 'ricotta',
     name: 'Ricotta',
-    aliases: ['ricotta cheese', 'brousse'],
+    aliases: ['ricotta cheese', 'brousse', 'cheese', 'fromage'],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -249,7 +257,14 @@ export const cheeses: FoodInput[] = [
   {
     id: 'mozzarella',
     name: 'Mozzarella',
-    aliases: ['fresh mozzarella', 'string cheese', 'bocconcini', 'mozzarella di bufala'],
+    aliases: [
+      'fresh mozzarella',
+      'string cheese',
+      'bocconcini',
+      'mozzarella di bufala',
+      'cheese',
+      'fromage',
+    ],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -313,7 +328,7 @@ export const cheeses: FoodInput[] = [
   {
     id: 'goat-cheese',
     name: 'Fresh goat cheese',
-    aliases: ['goat’s cheese', 'chèvre frais', 'fromage de chèvre frais'],
+    aliases: ['goat’s cheese', 'chèvre frais', 'fromage de chèvre frais', 'goat cheese'],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -376,7 +391,7 @@ export const cheeses: FoodInput[] = [
   {
     id: 'paneer',
     name: 'Paneer',
-    aliases: ['panir', 'chenna', 'fromage indien'],
+    aliases: ['panir', 'chenna', 'fromage indien', 'cheese', 'fromage'],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -440,7 +455,7 @@ export const cheeses: FoodInput[] = [
   {
     id: 'gruyere',
     name: 'Gruyère, pasteurized',
-    aliases: ['Swiss cheese', 'Emmental', 'fromage râpé'],
+    aliases: ['Swiss cheese', 'Emmental', 'fromage râpé', 'cheese', 'fromage'],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,

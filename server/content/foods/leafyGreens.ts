@@ -504,6 +504,7 @@ export const leafyGreens: FoodInput[] = [
       'mung bean sprouts',
       'graines germées',
       'pousses de haricot mungo',
+      'sprouts',
     ],
     group: 'vegetable',
     minAgeMonths: 60,

@@ -4,7 +4,7 @@ export const legumes: FoodInput[] = [
   {
     id: 'red-lentils',
     name: 'Red lentils',
-    aliases: ['split red lentils', 'masoor dal', 'dal', 'dhal', 'lentilles corail'],
+    aliases: ['split red lentils', 'masoor dal', 'dal', 'dhal', 'lentilles corail', 'lentils'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -270,7 +270,7 @@ export const legumes: FoodInput[] = [
   {
     id: 'black-beans',
     name: 'Black beans',
-    aliases: ['turtle beans', 'frijoles negros', 'haricots noirs'],
+    aliases: ['turtle beans', 'frijoles negros', 'haricots noirs', 'beans'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -335,7 +335,7 @@ export const legumes: FoodInput[] = [
   {
     id: 'kidney-beans',
     name: 'Kidney beans',
-    aliases: ['red beans', 'red kidney beans', 'rajma', 'haricots rouges'],
+    aliases: ['red beans', 'red kidney beans', 'rajma', 'haricots rouges', 'beans'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -395,7 +395,14 @@ export const legumes: FoodInput[] = [
   {
     id: 'white-beans',
     name: 'White beans',
-    aliases: ['cannellini beans', 'navy beans', 'haricot beans', 'butter beans', 'haricots blancs'],
+    aliases: [
+      'cannellini beans',
+      'navy beans',
+      'haricot beans',
+      'butter beans',
+      'haricots blancs',
+      'beans',
+    ],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -589,7 +596,7 @@ export const legumes: FoodInput[] = [
   {
     id: 'pinto-beans',
     name: 'Pinto beans',
-    aliases: ['borlotti beans', 'cranberry beans', 'frijoles pintos', 'haricots pinto'],
+    aliases: ['borlotti beans', 'cranberry beans', 'frijoles pintos', 'haricots pinto', 'beans'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -4,7 +4,7 @@ export const meats: FoodInput[] = [
   {
     id: 'beef',
     name: 'Beef',
-    aliases: ['steak', 'stewing beef', 'pot roast', 'brisket', 'bœuf'],
+    aliases: ['steak', 'stewing beef', 'pot roast', 'brisket', 'bœuf', 'meat'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -71,11 +71,10 @@ export const meats: FoodInput[] = [
     aliases: [
       'beef mince',
       'minced beef',
-      'hamburger',
-      'meatballs',
       'steak haché',
       'bœuf haché',
       'boeuf haché',
+      'hamburger meat',
     ],
     group: 'protein',
     minAgeMonths: 6,
@@ -145,7 +144,7 @@ export const meats: FoodInput[] = [
   {
     id: 'lamb',
     name: 'Lamb',
-    aliases: ['ground lamb', 'lamb mince', 'mutton', 'agneau', 'gigot'],
+    aliases: ['ground lamb', 'lamb mince', 'mutton', 'agneau', 'gigot', 'meat'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -221,6 +220,7 @@ export const meats: FoodInput[] = [
       'pulled pork',
       'porc',
       'filet mignon de porc',
+      'meat',
     ],
     group: 'protein',
     minAgeMonths: 6,
@@ -353,7 +353,7 @@ export const meats: FoodInput[] = [
   {
     id: 'ham',
     name: 'Ham',
-    aliases: ['cooked ham', 'deli ham', 'gammon', 'jambon blanc', 'jambon cuit'],
+    aliases: ['cooked ham', 'deli ham', 'gammon', 'jambon blanc', 'jambon cuit', 'deli meat'],
     group: 'protein',
     minAgeMonths: 12,
     minAgeReason:
@@ -426,7 +426,7 @@ export const meats: FoodInput[] = [
   {
     id: 'hot-dog',
     name: 'Hot dog',
-    aliases: ['frankfurter', 'wiener', 'sausage', 'saucisse', 'knack'],
+    aliases: ['frankfurter', 'wiener', 'sausage', 'saucisse', 'knack', 'hot dogs', 'sausages'],
     group: 'protein',
     minAgeMonths: 24,
     minAgeReason:

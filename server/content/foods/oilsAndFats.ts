@@ -297,7 +297,14 @@ export const oilsAndFats: FoodInput[] = [
   {
     id: 'creme-fraiche',
     name: 'Crème fraîche',
-    aliases: ['sour cream', 'soured cream', 'heavy cream', 'double cream', 'crème épaisse'],
+    aliases: [
+      'sour cream',
+      'soured cream',
+      'heavy cream',
+      'double cream',
+      'crème épaisse',
+      'cream',
+    ],
     group: 'fat',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -404,7 +411,14 @@ export const oilsAndFats: FoodInput[] = [
   {
     id: 'olives',
     name: 'Olives',
-    aliases: ['black olives', 'green olives', 'Kalamata olives', 'olives noires', 'olives vertes'],
+    aliases: [
+      'black olives',
+      'green olives',
+      'Kalamata olives',
+      'olives noires',
+      'olives vertes',
+      'olive',
+    ],
     group: 'fat',
     minAgeMonths: 12,
     minAgeReason:

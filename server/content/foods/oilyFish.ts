@@ -4,7 +4,7 @@ export const oilyFish: FoodInput[] = [
   {
     id: 'salmon',
     name: 'Salmon',
-    aliases: ['canned salmon', 'salmon fillet', 'saumon'],
+    aliases: ['canned salmon', 'salmon fillet', 'saumon', 'fish', 'poisson'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -73,7 +73,14 @@ export const oilyFish: FoodInput[] = [
   {
     id: 'sardines',
     name: 'Sardines',
-    aliases: ['canned sardines', 'tinned sardines', 'pilchards', 'sardines à l’huile'],
+    aliases: [
+      'canned sardines',
+      'tinned sardines',
+      'pilchards',
+      'sardines à l’huile',
+      'fish',
+      'poisson',
+    ],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -138,7 +145,7 @@ export const oilyFish: FoodInput[] = [
   {
     id: 'atlantic-mackerel',
     name: 'Atlantic mackerel',
-    aliases: ['Boston mackerel', 'canned Atlantic mackerel', 'maquereau commun'],
+    aliases: ['Boston mackerel', 'canned Atlantic mackerel', 'maquereau commun', 'oily fish'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -202,7 +209,7 @@ export const oilyFish: FoodInput[] = [
   {
     id: 'trout',
     name: 'Trout',
-    aliases: ['rainbow trout', 'steelhead', 'truite'],
+    aliases: ['rainbow trout', 'steelhead', 'truite', 'fish', 'poisson'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -272,11 +279,14 @@ export const oilyFish: FoodInput[] = [
     id: 'canned-light-tuna',
     name: 'Canned light tuna',
     aliases: [
-      'tuna (light)',
       'skipjack tuna',
       'chunk light tuna',
       'tinned skipjack',
       'thon listao en conserve',
+      'tuna',
+      'tuna fish',
+      'canned tuna',
+      'thon',
     ],
     group: 'protein',
     minAgeMonths: 6,
@@ -371,7 +381,15 @@ export const oilyFish: FoodInput[] = [
   {
     id: 'albacore-tuna',
     name: 'Albacore tuna',
-    aliases: ['white tuna', 'tuna steak', 'yellowfin tuna', 'thon blanc', 'thon germon'],
+    aliases: [
+      'white tuna',
+      'tuna steak',
+      'yellowfin tuna',
+      'thon blanc',
+      'thon germon',
+      'canned tuna (white)',
+      'ahi tuna',
+    ],
     group: 'protein',
     minAgeMonths: 48,
     minAgeReason:

@@ -13,6 +13,7 @@ export const pastas: FoodInput[] = [
       'pastina',
       'pâtes',
       'coquillettes',
+      'noodles',
     ],
     group: 'grain',
     minAgeMonths: 6,

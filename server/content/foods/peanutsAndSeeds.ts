@@ -11,6 +11,7 @@ export const peanutsAndSeeds: FoodInput[] = [
       'groundnut paste',
       'beurre de cacahuète',
       'beurre d’arachide',
+      'ground peanuts',
     ],
     group: 'protein',
     minAgeMonths: 6,
@@ -71,6 +72,33 @@ export const peanutsAndSeeds: FoodInput[] = [
     generalNote:
       'If your baby has severe eczema or an egg allergy, see the doctor before any peanut. At any age, begin with a spoon tip, wait 10 minutes, give the rest slowly and watch for 2 hours. Choose a jar with no honey, sugar or salt.',
     reviewerRole: 'dietitian',
+  },
+  {
+    id: 'whole-peanuts',
+    name: 'Whole peanuts',
+    aliases: [
+      'peanuts',
+      'chopped peanuts',
+      'crunchy peanut butter',
+      'chunky peanut butter',
+      'cacahuètes entières',
+    ],
+    group: 'protein',
+    minAgeMonths: 60,
+    minAgeReason:
+      'A peanut, or half of one, can block a small airway or be breathed into a lung. Whole and chopped peanuts wait until age 5, and so do the pieces in crunchy peanut butter.',
+    allergenIds: ['peanut'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'peanut',
+    color: '#D9A566',
+    servingColor: '#D9A566',
+    servingByStage: { 1: [], 2: [], 3: [], 4: [] },
+    chokingNote:
+      'Look for pieces on noodles and in satay sauce, snack bars and cookies. A cough or wheeze that starts after eating one needs prompt medical care, and trouble breathing is an emergency.',
+    generalNote:
+      'Peanut itself needn’t wait: smooth peanut butter, thinned, can start at about 6 months. With severe eczema or an egg allergy, see the doctor first.',
+    reviewerRole: 'pediatrician',
   },
   {
     id: 'tahini',
@@ -138,7 +166,7 @@ export const peanutsAndSeeds: FoodInput[] = [
       ],
     },
     chokingNote:
-      'Straight from the jar it glues itself to the palate. It thickens with the first splash of water, so keep adding until it runs.',
+      'Straight from the jar it glues itself to the palate. It thickens with the first splash of water, so keep adding until it runs. Grind whole sesame seeds finely.',
     generalNote:
       'Tahini is ground sesame, and an easy way to keep sesame on the menu about twice a week. Stir the oil back in before measuring.',
     reviewerRole: 'dietitian',
@@ -273,7 +301,7 @@ export const peanutsAndSeeds: FoodInput[] = [
   {
     id: 'chia-seeds',
     name: 'Chia seeds',
-    aliases: ['chia', 'ground chia', 'chia pudding', 'graines de chia'],
+    aliases: ['chia', 'ground chia', 'graines de chia'],
     group: 'fat',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -4,7 +4,7 @@ export const podsAndKernels: FoodInput[] = [
   {
     id: 'peas',
     name: 'Peas',
-    aliases: ['green peas', 'garden peas', 'frozen peas', 'petits pois'],
+    aliases: ['green peas', 'garden peas', 'frozen peas', 'petits pois', 'pea'],
     group: 'vegetable',
     minAgeMonths: 4,
     minAgeReason: null,

@@ -67,13 +67,48 @@ export const poultryAndEggs: FoodInput[] = [
     chokingNote:
       'Dry yolk is pasty and boiled white is slippery. Moisten the one, cut up the other, and never offer a whole egg, even a quail’s.',
     generalNote:
-      'Cook until white and yolk are both firm, and skip raw batter, mousse and homemade mayonnaise. Duck and quail eggs count as the same allergen. Once egg is going well, offer it about twice a week.',
+      'Cook until white and yolk are both firm, and skip raw batter, mousse and homemade mayonnaise. Duck and quail eggs count as the same allergen. Once egg is going well, offer it about twice a week. If an omelet or scramble has milk, butter or cheese in it, log that too.',
     reviewerRole: 'dietitian',
+  },
+  {
+    id: 'raw-egg',
+    name: 'Raw or runny egg',
+    aliases: [
+      'raw egg',
+      'runny yolk',
+      'soft-boiled egg',
+      'poached egg',
+      'homemade mayonnaise',
+      'œuf à la coque',
+    ],
+    group: 'protein',
+    minAgeMonths: 60,
+    minAgeReason:
+      'Egg that isn’t cooked firm can carry Salmonella, which hits young children hardest. We suggest waiting until age 5. Egg with a firm yolk and white can start at about 6 months.',
+    allergenIds: ['egg'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'cooking',
+    color: '#F6C445',
+    servingColor: '#F6C445',
+    servingByStage: { 1: [], 2: [], 3: [], 4: [] },
+    chokingNote:
+      'The concern is infection rather than choking, and mixing raw egg into other food doesn’t remove it.',
+    generalNote:
+      'Mousse, tiramisu, hollandaise and uncooked batter usually contain it too. The UK makes an exception for hen eggs with the British Lion stamp. If your child has had some, call the doctor about any fever, vomiting or diarrhea.',
+    reviewerRole: 'pediatrician',
   },
   {
     id: 'chicken',
     name: 'Chicken',
-    aliases: ['chicken thigh', 'chicken breast', 'ground chicken', 'roast chicken', 'poulet'],
+    aliases: [
+      'chicken thigh',
+      'chicken breast',
+      'ground chicken',
+      'roast chicken',
+      'poulet',
+      'meat',
+    ],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -142,7 +177,14 @@ export const poultryAndEggs: FoodInput[] = [
   {
     id: 'turkey',
     name: 'Turkey',
-    aliases: ['ground turkey', 'turkey mince', 'roast turkey', 'dinde', 'escalope de dinde'],
+    aliases: [
+      'ground turkey',
+      'turkey mince',
+      'roast turkey',
+      'dinde',
+      'escalope de dinde',
+      'meat',
+    ],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -140,7 +140,7 @@ export const rootVegetables: FoodInput[] = [
   {
     id: 'potato',
     name: 'Potato',
-    aliases: ['potatoes', 'mashed potato', 'pomme de terre', 'jacket potato'],
+    aliases: ['potatoes', 'pomme de terre', 'jacket potato', 'plain mashed potato'],
     group: 'vegetable',
     minAgeMonths: 4,
     minAgeReason: null,
@@ -202,7 +202,8 @@ export const rootVegetables: FoodInput[] = [
     },
     chokingNote:
       'Dry potato clumps in the mouth, and whole baby potatoes are too round. Potato chips are sharp and wait until at least age 4.',
-    generalNote: 'Cut away sprouts, and discard potatoes that have turned green.',
+    generalNote:
+      'Cut away sprouts, and discard potatoes that have turned green. Family and store-bought mash usually contains milk or butter, so log that too.',
     reviewerRole: 'dietitian',
   },
   {

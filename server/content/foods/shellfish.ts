@@ -4,7 +4,7 @@ export const shellfish: FoodInput[] = [
   {
     id: 'shrimp',
     name: 'Shrimp',
-    aliases: ['prawn', 'prawns', 'crevette', 'gambas'],
+    aliases: ['prawn', 'prawns', 'crevette', 'gambas', 'shellfish'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -68,7 +68,7 @@ export const shellfish: FoodInput[] = [
   {
     id: 'crab',
     name: 'Crab',
-    aliases: ['crabmeat', 'white crab meat', 'crabe', 'tourteau'],
+    aliases: ['crabmeat', 'white crab meat', 'crabe', 'tourteau', 'shellfish'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -132,7 +132,7 @@ export const shellfish: FoodInput[] = [
   {
     id: 'mussels',
     name: 'Mussels',
-    aliases: ['mussel', 'moules'],
+    aliases: ['mussel', 'moules', 'shellfish'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -197,6 +197,7 @@ export const shellfish: FoodInput[] = [
       'noix de Saint-Jacques',
       'coquille Saint-Jacques',
       'pétoncle',
+      'shellfish',
     ],
     group: 'protein',
     minAgeMonths: 6,

@@ -4,7 +4,7 @@ export const soyFoods: FoodInput[] = [
   {
     id: 'tofu',
     name: 'Tofu',
-    aliases: ['bean curd', 'silken tofu', 'firm tofu', 'tofu soyeux'],
+    aliases: ['bean curd', 'silken tofu', 'firm tofu', 'tofu soyeux', 'soy', 'soya'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -73,7 +73,14 @@ export const squashes: FoodInput[] = [
   {
     id: 'butternut-squash',
     name: 'Butternut squash',
-    aliases: ['butternut', 'winter squash', 'acorn squash', 'courge butternut', 'doubeurre'],
+    aliases: [
+      'butternut',
+      'winter squash',
+      'acorn squash',
+      'courge butternut',
+      'doubeurre',
+      'squash',
+    ],
     group: 'vegetable',
     minAgeMonths: 4,
     minAgeReason: null,

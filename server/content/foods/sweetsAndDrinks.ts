@@ -129,6 +129,38 @@ export const sweetsAndDrinks: FoodInput[] = [
     reviewerRole: 'pediatrician',
   },
   {
+    id: 'oat-drink',
+    name: 'Oat drink',
+    aliases: ['oat milk', 'oat beverage', 'lait d’avoine', 'boisson à l’avoine'],
+    group: 'other',
+    minAgeMonths: 12,
+    minAgeReason:
+      'Oat drink is mostly water and starch, and would take the place of the breast milk or formula that a baby grows on. It waits until the first birthday.',
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'milk_carton',
+    color: '#C9A66B',
+    servingColor: '#EADBC0',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'puree',
+          cut: 'cup',
+          text: 'Offer a small cup of an unsweetened, fortified one now and then, with a meal.',
+        },
+      ],
+    },
+    chokingNote:
+      'Have your toddler sit down to drink it, and put the carton’s small screw cap out of reach.',
+    generalNote:
+      'It has too little protein to stand in for dairy, so ask the doctor before making it a daily drink. Blends can include nuts, soy or rice.',
+    reviewerRole: 'dietitian',
+  },
+  {
     id: 'chocolate',
     name: 'Chocolate',
     aliases: ['milk chocolate', 'dark chocolate', 'chocolate chips', 'hot chocolate', 'chocolat'],

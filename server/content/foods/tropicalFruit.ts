@@ -209,7 +209,7 @@ export const tropicalFruit: FoodInput[] = [
   {
     id: 'papaya',
     name: 'Papaya',
-    aliases: ['pawpaw', 'papaye'],
+    aliases: ['papaye'],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -4,7 +4,15 @@ export const whiteFish: FoodInput[] = [
   {
     id: 'cod',
     name: 'Cod',
-    aliases: ['cod fillet', 'white fish', 'Pacific cod', 'cabillaud', 'morue fraîche'],
+    aliases: [
+      'cod fillet',
+      'white fish',
+      'Pacific cod',
+      'cabillaud',
+      'morue fraîche',
+      'fish',
+      'poisson',
+    ],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -73,7 +81,7 @@ export const whiteFish: FoodInput[] = [
   {
     id: 'haddock',
     name: 'Haddock',
-    aliases: ['fresh haddock', 'scrod', 'églefin', 'aiglefin'],
+    aliases: ['fresh haddock', 'scrod', 'églefin', 'aiglefin', 'fish', 'poisson'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -137,7 +145,7 @@ export const whiteFish: FoodInput[] = [
   {
     id: 'sole',
     name: 'Sole',
-    aliases: ['Dover sole', 'lemon sole', 'filet de sole'],
+    aliases: ['Dover sole', 'lemon sole', 'filet de sole', 'fish', 'poisson'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -198,7 +206,7 @@ export const whiteFish: FoodInput[] = [
   {
     id: 'tilapia',
     name: 'Tilapia',
-    aliases: ['tilapia fillet', 'mojarra', 'filet de tilapia'],
+    aliases: ['tilapia fillet', 'mojarra', 'filet de tilapia', 'fish', 'poisson'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -304,7 +312,15 @@ export const whiteFish: FoodInput[] = [
   {
     id: 'pollock',
     name: 'Pollock',
-    aliases: ['Alaska pollock', 'coley', 'saithe', 'colin d’Alaska', 'lieu noir'],
+    aliases: [
+      'Alaska pollock',
+      'coley',
+      'saithe',
+      'colin d’Alaska',
+      'lieu noir',
+      'fish',
+      'poisson',
+    ],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -67,13 +67,13 @@ export const wholeGrains: FoodInput[] = [
     chokingNote:
       'Porridge stiffens as it cools, so loosen it if it turns gluey. Granola, dry muesli and chewy oat bars are choking hazards.',
     generalNote:
-      'Oats are not wheat but are often milled beside it, so check the label if your child has a wheat allergy. Rarely, oats cause repeated vomiting 1–4 hours later, which needs emergency care.',
+      'If you make porridge with milk, log the milk too. Oats are not wheat but are often milled beside it, so check the label if your child has a wheat allergy. Rarely, oats cause repeated vomiting 1–4 hours later, which needs emergency care.',
     reviewerRole: 'dietitian',
   },
   {
     id: 'rice',
     name: 'Rice',
-    aliases: ['white rice', 'brown rice', 'basmati', 'risotto', 'baby rice', 'rice cereal', 'riz'],
+    aliases: ['white rice', 'brown rice', 'basmati', 'baby rice', 'rice cereal', 'riz'],
     group: 'grain',
     minAgeMonths: 4,
     minAgeReason: null,
@@ -131,7 +131,7 @@ export const wholeGrains: FoodInput[] = [
     chokingNote:
       'Loose, dry grains are easy to inhale, and tight balls of sticky rice are hard to clear. Mash and moisten it. Mochi is too chewy at any stage.',
     generalNote:
-      'Rice takes up arsenic from soil, so rotate it with other grains. Chill leftovers within an hour and use within 24 hours. Repeated vomiting 1–4 hours after rice is rare and needs emergency care.',
+      'Rice takes up arsenic from soil, so rotate it with other grains. Boxed rice cereal can contain milk or soy. Chill leftovers within an hour and use within 24 hours. Repeated vomiting 1–4 hours after rice is rare and needs emergency care.',
     reviewerRole: 'dietitian',
   },
   {
