@@ -49,7 +49,7 @@ export const babyFoods: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Bake it into muffins in place of sugar and serve them in pieces.',
         },
       ],
@@ -384,16 +384,16 @@ export const babyFoods: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'spear',
-          text: 'Once peanut is going well, offer one long puff that melts in the mouth.',
+          cut: 'sprinkle',
+          text: 'Once peanut is going well, crush a few to a powder and roll a ripe banana spear in it.',
         },
       ],
       3: [
         { texture: 'mixed', cut: 'sprinkle', text: 'Crumble to a powder and stir into oatmeal.' },
         {
           texture: 'finger',
-          cut: 'diced',
-          text: 'Break into short pieces that melt quickly, and offer sips of water between them.',
+          cut: 'flattened',
+          text: 'Break into short pieces, pinch them flat and offer one at a time, with sips of water.',
         },
       ],
       4: [

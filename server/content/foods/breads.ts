@@ -277,7 +277,7 @@ export const breads: FoodInput[] = [
       3: [
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Bake unsweetened mini muffins and crumble them into small pieces.',
         },
       ],

@@ -155,7 +155,7 @@ export const cheeses: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Soften first, then spread a sheer layer on lightly toasted bread.',
+          text: 'With dairy and wheat both familiar, soften it and spread a sheer layer on light toast.',
         },
       ],
       2: [
@@ -220,7 +220,7 @@ export const cheeses: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Spread lightly over a wide finger of toast.',
+          text: 'Spread lightly along a soft wedge of cooked pear or sweet potato.',
         },
       ],
       2: [
@@ -235,8 +235,8 @@ export const cheeses: FoodInput[] = [
         { texture: 'mixed', cut: 'mash', text: 'Dot through tiny pasta with minced spinach.' },
         {
           texture: 'finger',
-          cut: 'diced',
-          text: 'Bake until just set, cool, and cut into tender little cubes.',
+          cut: 'minced',
+          text: 'Bake until just set, cool, and crumble into tender little bits.',
         },
       ],
       4: [

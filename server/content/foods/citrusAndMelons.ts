@@ -480,8 +480,8 @@ export const citrusAndMelons: FoodInput[] = [
         },
         {
           texture: 'mixed',
-          cut: 'diced',
-          text: 'Dice small with ripe tomato for a juicy summer salad.',
+          cut: 'minced',
+          text: 'Chop thin slices finely with ripe tomato for a juicy summer salad.',
         },
       ],
     },

@@ -32,7 +32,7 @@ export const condiments: FoodInput[] = [
       3: [
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Sift well into mini muffins, and serve one, broken up.',
         },
       ],
@@ -179,7 +179,7 @@ export const condiments: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'drizzle',
-          text: 'Stir a few drops of a reduced-sodium sauce into your toddler’s noodles or rice.',
+          text: 'Best added after your toddler’s share is out. Otherwise, keep to a few drops of a reduced-sodium kind.',
         },
       ],
     },
@@ -211,7 +211,7 @@ export const condiments: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'sprinkle',
-          text: 'Toddlers need none added. If you salt the family pot lightly, they can share it.',
+          text: 'Toddlers need none added. Take out their portion first, then salt the rest.',
         },
       ],
     },

@@ -177,7 +177,7 @@ export const herbs: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Blend one small frond with peas or a fish and potato purée.',
+          text: 'Blend one small frond into pea or potato purée.',
         },
       ],
       2: [

@@ -329,7 +329,7 @@ export const legumes: FoodInput[] = [
     chokingNote:
       'Small, smooth beans can be swallowed or inhaled whole. Cook until creamy inside, then mash or flatten them.',
     generalNote:
-      'Rinsing canned beans washes away some of the salt. Dark flecks in the diaper are only the skins.',
+      'Soak dried beans and boil them hard for 10 minutes before simmering. Rinsing canned ones washes away some of the salt. Dark flecks in the diaper are only the skins.',
     reviewerRole: 'dietitian',
   },
   {
@@ -422,7 +422,7 @@ export const legumes: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Thin the purée and coat a strip of toast lightly.',
+          text: 'Thin the purée and lightly coat a stick of soft-cooked squash.',
         },
       ],
       2: [
@@ -611,7 +611,7 @@ export const legumes: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Simmer soaked beans with onion until creamy, then blend with some of their broth.',
+          text: 'Boil soaked beans hard for 10 minutes, simmer until creamy and blend with some broth.',
         },
       ],
       2: [

@@ -108,7 +108,7 @@ export const oilsAndFats: FoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Use it to keep homemade muffins moist, and serve them in pieces.',
         },
       ],
@@ -195,7 +195,7 @@ export const oilsAndFats: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Let a thin scrape soak into warm toast strips to soften them.',
+          text: 'After dairy and wheat have each been tried, let a thin scrape soak into toast strips.',
         },
       ],
       2: [

@@ -95,12 +95,12 @@ export const oilyFish: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Rinse a canned fillet, lift out the bones and blend a little with sweet potato.',
+          text: 'Rinse a canned fillet, lift out the bones and blend with sweet potato. Begin with about ¼ teaspoon of fish.',
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Mash to a paste with oil and spread thinly on a strip of toast.',
+          text: 'After first tastes, mash boned fish with oil and spread thinly on a soft potato wedge.',
         },
       ],
       2: [
@@ -160,7 +160,7 @@ export const oilyFish: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Poach a fillet for 8 minutes, skin and bone it, and blend with parsnip.',
+          text: 'Poach a fillet for 8 minutes, skin and bone it, and blend with parsnip. Keep a first try to about ¼ teaspoon.',
         },
       ],
       2: [
@@ -224,12 +224,12 @@ export const oilyFish: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Steam a fillet for 7 minutes, check it for bones and blend with zucchini.',
+          text: 'Steam a fillet for 7 minutes, check it for bones and blend with zucchini. If trout is new, offer about ¼ teaspoon.',
         },
         {
           texture: 'finger',
           cut: 'strip',
-          text: 'Bake in parchment and offer a boned, skinless piece as long as your finger.',
+          text: 'Once trout has gone well, bake it in parchment and offer a boned, skinless piece as long as your finger.',
         },
       ],
       2: [
@@ -302,7 +302,7 @@ export const oilyFish: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Drain, rinse and blend a teaspoon with plenty of moist vegetable purée.',
+          text: 'Drain, rinse and blend into moist vegetable purée, using about ¼ teaspoon at first.',
         },
       ],
       2: [

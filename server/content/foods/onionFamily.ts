@@ -77,7 +77,7 @@ export const onionFamily: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Wash well, steam the white part for 15 minutes and blend with potato.',
+          text: 'Wash well, steam the white part for 15 minutes, blend with cooked potato and sieve out the threads.',
         },
       ],
       2: [

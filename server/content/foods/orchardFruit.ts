@@ -60,7 +60,7 @@ export const orchardFruit: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'grated',
-          text: 'Finely grate peeled apple into oatmeal for a fresher taste with no hard pieces.',
+          text: 'Finely grate peeled apple into oatmeal as it simmers, so the shreds cook soft.',
         },
       ],
     },

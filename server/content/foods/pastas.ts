@@ -228,7 +228,7 @@ export const pastas: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Boil until very soft and blend with carrot and unsalted broth.',
+          text: 'Once egg and wheat have each gone well, boil until very soft and blend with carrot.',
         },
         {
           texture: 'finger',

@@ -410,7 +410,7 @@ export const peanutsAndSeeds: FoodInput[] = [
       ],
     },
     chokingNote:
-      'Whole flaxseeds are slick and hard, and pass through undigested. Use them finely ground and mixed into wet food.',
+      'Whole flaxseeds are slick and hard, and pass through undigested. Use them finely ground, mixed into wet food or as a thin coat on it.',
     generalNote:
       'A plant source of omega-3 fats that also loosens stools. Keep amounts small, preferably cooked, and store the meal in the fridge.',
     reviewerRole: 'dietitian',

@@ -337,7 +337,7 @@ export const poultryAndEggs: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Blend cooked liver with oil and spread a very thin layer on a toast strip.',
+          text: 'Blend cooked liver with oil and spread a very thin layer on a soft carrot stick.',
         },
       ],
       2: [

@@ -60,7 +60,7 @@ export const rootVegetables: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'grated',
-          text: 'Grate on the finest holes and soften in orange juice for carottes râpées.',
+          text: 'Grate finely, steam for 3 minutes until limp and dress with oil for soft carottes râpées.',
         },
       ],
     },
@@ -340,7 +340,7 @@ export const rootVegetables: FoodInput[] = [
     chokingNote:
       'Beets stay firm and slippery longer than other roots, and vacuum-packed ones often need more cooking. Never serve baby beets whole.',
     generalNote:
-      'Pink pee or red poop for a day or two is normal after beets. They are high in nitrates, so keep portions small at first and chill leftovers promptly.',
+      'Pink pee or red poop for a day or two is normal after beets. They are high in nitrates, so keep portions small at first, chill leftovers promptly and use them within a day.',
     reviewerRole: 'dietitian',
   },
   {
@@ -599,7 +599,7 @@ export const rootVegetables: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'grated',
-          text: 'Grate a little very finely into mashed avocado for a peppery taste.',
+          text: 'Grate finely, blanch until limp and stir into mashed avocado for a peppery taste.',
         },
       ],
     },

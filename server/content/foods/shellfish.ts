@@ -147,7 +147,7 @@ export const shellfish: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Steam until wide open, then blend one shelled mussel with potato. Offer just a taste.',
+          text: 'Steam until wide open, then blend one shelled mussel with potato. Offer about ¼ teaspoon to begin.',
         },
       ],
       2: [
@@ -213,7 +213,7 @@ export const shellfish: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Poach until opaque to the center and blend a small piece with cauliflower.',
+          text: 'Poach until opaque to the center and blend with cauliflower. Give about ¼ teaspoon the first time.',
         },
       ],
       2: [

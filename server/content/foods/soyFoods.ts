@@ -88,7 +88,7 @@ export const soyFoods: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Boil shelled beans for 10 minutes, slip off the skins and blend with water.',
+          text: 'Boil shelled beans for 10 minutes, slip off the skins and blend with water. If soy is new, start with about ¼ teaspoon.',
         },
       ],
       2: [
@@ -152,7 +152,7 @@ export const soyFoods: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Steam for 15 minutes to remove the bitterness, then blend with squash and water.',
+          text: 'Once soy is familiar, steam for 15 minutes to remove the bitterness, then blend with squash and water.',
         },
       ],
       2: [

@@ -413,7 +413,7 @@ export const spices: FoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'patty',
           text: 'Use a little extract in fully baked muffins, served in pieces.',
         },
       ],

@@ -19,7 +19,7 @@ export const squashes: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Steam for 8 minutes and blend with no added water. It has plenty of its own.',
+          text: 'Steam for 8 minutes and blend until no flecks of skin are left. It needs no added water.',
         },
         {
           texture: 'finger',
@@ -170,7 +170,7 @@ export const squashes: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Roast a pie pumpkin for 45 minutes and blend, or open a can of plain purée.',
+          text: 'Roast a seeded pie pumpkin for 45 minutes and blend just the flesh, or thin plain canned purée.',
         },
         {
           texture: 'finger',

@@ -19,7 +19,7 @@ export const stalksAndFlorets: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Steam the florets for 10 minutes and blend with water or a little potato.',
+          text: 'Steam the florets for 10 minutes and blend with water until no buds can be felt.',
         },
         {
           texture: 'finger',

@@ -19,7 +19,7 @@ export const stoneFruit: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Dip in boiling water for 30 seconds, slip off the skin, pit and blend.',
+          text: 'Peel and pit a ripe peach, steam for 5 minutes and blend until completely smooth.',
         },
         {
           texture: 'finger',
@@ -87,7 +87,7 @@ export const stoneFruit: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Pit, poach for 5–8 minutes and blend. Add pear if the fruit is tart.',
+          text: 'Pit, poach for 5–8 minutes, blend and sieve out the skins. Add pear if it is tart.',
         },
         {
           texture: 'finger',
@@ -355,7 +355,7 @@ export const stoneFruit: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Simmer pitted prunes for 10 minutes and blend with enough water to run off a spoon.',
+          text: 'Simmer pitted prunes for 10 minutes, blend with water until runny and sieve. A teaspoon is plenty.',
         },
       ],
       2: [

@@ -128,7 +128,7 @@ export const tropicalFruit: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'diced',
-          text: 'Soft chunks are easy to stab, which makes them good for a first fork.',
+          text: 'Small, ripe pieces are easy to stab, which makes them good for a first fork.',
         },
       ],
     },
@@ -156,7 +156,7 @@ export const tropicalFruit: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Blend the ripe cheeks, then sieve if your mango is a stringy kind.',
+          text: 'Peel the ripe cheeks and blend until smooth, sieving if your mango is a stringy kind.',
         },
         {
           texture: 'finger',

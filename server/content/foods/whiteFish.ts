@@ -96,7 +96,7 @@ export const whiteFish: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Steam unsmoked fillet for 6–8 minutes and blend, boned, with leek and potato.',
+          text: 'Steam unsmoked fillet for 6–8 minutes and blend, boned, with leek and potato. Start at about ¼ teaspoon.',
         },
       ],
       2: [
@@ -139,7 +139,7 @@ export const whiteFish: FoodInput[] = [
     chokingNote:
       'Fillets are usually sold with the skin on and a few bones at the thick end. Remove both.',
     generalNote:
-      'Low in mercury. In France, fish sold as haddock is smoked and salty, so ask for églefin instead.',
+      'Low in mercury, and done at 145 °F (63 °C). In France, fish sold as haddock is smoked and salty, so ask for églefin instead.',
     reviewerRole: 'dietitian',
   },
   {
@@ -160,12 +160,12 @@ export const whiteFish: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Steam a thin fillet for 4–5 minutes. It blends very smoothly with green beans.',
+          text: 'Steam a thin fillet for 4–5 minutes, bone it and blend with green beans. About ¼ teaspoon is enough on day one.',
         },
         {
           texture: 'finger',
           cut: 'strip',
-          text: 'Lift a cooked, boned strip carefully onto the tray. It flakes apart when gummed.',
+          text: 'When sole is familiar, lift a cooked, boned strip onto the tray. It flakes apart when gummed.',
         },
       ],
       2: [
@@ -221,12 +221,12 @@ export const whiteFish: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Bake under foil for 12 minutes, bone, and blend with butternut squash.',
+          text: 'Bake under foil for 12 minutes, bone, and blend with butternut squash. Introduce it with about ¼ teaspoon.',
         },
         {
           texture: 'finger',
           cut: 'strip',
-          text: 'Cut along the fillet’s seam for a soft, cooked strip that holds together.',
+          text: 'After a few small tastes, cut along the cooked fillet’s seam for a soft, boned strip.',
         },
       ],
       2: [
@@ -335,7 +335,7 @@ export const whiteFish: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Steam a frozen portion for about 12 minutes, check for bones and blend with pumpkin.',
+          text: 'Steam a frozen portion for about 12 minutes, check for bones and blend with pumpkin. Build up from about ¼ teaspoon.',
         },
       ],
       2: [
