@@ -84,7 +84,7 @@ export const stage2Breakfasts: RecipeInput[] = [
     prepMinutes: 490,
     ingredients: [
       { name: 'Quick-cooking oats', qty: 80, unit: 'g', foodId: 'oats' },
-      { name: 'Plain whole-milk yogurt', qty: 150, unit: 'g', foodId: 'yogurt' },
+      { name: 'Plain pasteurized whole-milk yogurt', qty: 150, unit: 'g', foodId: 'yogurt' },
       { name: 'Apples, peeled and finely grated', qty: 1, unit: '', foodId: 'apple' },
       { name: 'Water', qty: 100, unit: 'ml', foodId: null },
       { name: 'Ground flaxseed', qty: 2, unit: 'tsp', foodId: 'flaxseed' },
@@ -96,7 +96,7 @@ export const stage2Breakfasts: RecipeInput[] = [
     ],
     servingNoteByStage: {
       1: null,
-      2: 'Take the chill off for a few minutes and offer it on a loaded spoon. It should be creamy, not pasty.',
+      2: 'Take the chill off for a few minutes and offer it on a loaded spoon. It should be creamy, not pasty, so blend it if any oats still feel chewy.',
       3: 'It grips a spoon even upside down, which helps a baby who is learning to scoop.',
       4: 'Serve it in a small cup. Your toddler can help with the stirring the night before.',
     },
@@ -118,7 +118,12 @@ export const stage2Breakfasts: RecipeInput[] = [
     baseServings: 2,
     prepMinutes: 10,
     ingredients: [
-      { name: 'Sliced bread, low-sodium, no seeds or honey', qty: 50, unit: 'g', foodId: 'bread' },
+      {
+        name: 'Sliced bread, low-sodium, no seeds or honey (check the label for other allergens)',
+        qty: 50,
+        unit: 'g',
+        foodId: 'bread',
+      },
       { name: 'Eggs', qty: 1, unit: '', foodId: 'egg' },
       { name: 'Whole milk', qty: 3, unit: 'tbsp', foodId: 'whole-milk' },
       { name: 'Ground cinnamon', qty: 0.25, unit: 'tsp', foodId: 'cinnamon' },
@@ -131,7 +136,7 @@ export const stage2Breakfasts: RecipeInput[] = [
     ],
     servingNoteByStage: {
       1: null,
-      2: 'Offer one cooled finger, long enough to poke out of a closed fist.',
+      2: 'Wait until egg, dairy and wheat have each been introduced. Offer one cooled finger, long enough to poke out of a closed fist.',
       3: 'Snip into small squares and put down only a few at once.',
       4: 'Cut into strips for your toddler to spear with a fork.',
     },
@@ -152,7 +157,12 @@ export const stage2Breakfasts: RecipeInput[] = [
     baseServings: 1,
     prepMinutes: 5,
     ingredients: [
-      { name: 'Sliced bread, low-sodium, no seeds or honey', qty: 25, unit: 'g', foodId: 'bread' },
+      {
+        name: 'Sliced bread, low-sodium, no seeds or honey (check the label for other allergens)',
+        qty: 25,
+        unit: 'g',
+        foodId: 'bread',
+      },
       {
         name: 'Smooth unsalted, unsweetened peanut butter',
         qty: 1,
@@ -203,7 +213,7 @@ export const stage2Breakfasts: RecipeInput[] = [
     ],
     servingNoteByStage: {
       1: null,
-      2: 'Mash a spoonful with a drop of water, or leave a few large, soft curds to grab.',
+      2: 'With egg and dairy both familiar, mash a spoonful with a drop of water, or leave a few large, soft curds to grab.',
       3: 'Break it into small curds and scatter them on the tray.',
       4: 'Serve from the family pan with a small fork. The ricotta keeps well-cooked eggs tender.',
     },

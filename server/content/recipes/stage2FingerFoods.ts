@@ -123,7 +123,12 @@ export const stage2FingerFoods: RecipeInput[] = [
       { name: 'Olive oil', qty: 3, unit: 'tsp', foodId: 'olive-oil' },
       { name: 'Ground cumin', qty: 0.5, unit: 'tsp', foodId: 'cumin' },
       { name: 'Water', qty: 180, unit: 'ml', foodId: null },
-      { name: 'Plain whole-milk Greek yogurt', qty: 120, unit: 'g', foodId: 'greek-yogurt' },
+      {
+        name: 'Plain pasteurized whole-milk Greek yogurt',
+        qty: 120,
+        unit: 'g',
+        foodId: 'greek-yogurt',
+      },
       { name: 'Fresh mint, minced', qty: 1, unit: 'tsp', foodId: 'mint' },
     ],
     steps: [
@@ -203,7 +208,7 @@ export const stage2FingerFoods: RecipeInput[] = [
     ],
     servingNoteByStage: {
       1: null,
-      2: 'Choose a pale, soft fritter and slice it into three strips.',
+      2: 'Once egg and wheat have each gone well, choose a pale, soft fritter and slice it into three strips.',
       3: 'Pull one into shaggy little pieces, leaving out any crisp edges.',
       4: 'Serve them whole, warm or cold, to eat by hand.',
     },

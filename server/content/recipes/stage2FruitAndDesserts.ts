@@ -91,7 +91,7 @@ export const stage2FruitAndDesserts: RecipeInput[] = [
     servingNoteByStage: {
       1: null,
       2: 'Give one bar at a time. It should break and mash easily between your fingers.',
-      3: 'Snap it into small bits, with water on hand.',
+      3: 'Crumble it into small, soft bits, with water on hand.',
       4: 'Pack a couple for an outing, to eat sitting down and never in the stroller or car.',
     },
     storageNote:

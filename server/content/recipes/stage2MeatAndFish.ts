@@ -130,7 +130,7 @@ export const stage2MeatAndFish: RecipeInput[] = [
     ],
     servingNoteByStage: {
       1: null,
-      2: 'Mash the flakes in well and offer it by spoon, or in soft heaps on the tray.',
+      2: 'Mash the flakes in well and offer it by spoon, or in soft heaps on the tray. If salmon is a new fish, start with ¼ tsp of it and watch for 2 hours.',
       3: 'Keep some pink flakes on the side to pinch. The peas stay crushed.',
       4: 'Pat it into a small cake and let your toddler break in with a fork.',
     },
@@ -262,7 +262,12 @@ export const stage2MeatAndFish: RecipeInput[] = [
       { name: 'No-salt-added canned sardines, drained', qty: 30, unit: 'g', foodId: 'sardines' },
       { name: 'Ripe tomatoes', qty: 0.5, unit: '', foodId: 'tomato' },
       { name: 'Olive oil', qty: 1, unit: 'tsp', foodId: 'olive-oil' },
-      { name: 'Sliced bread, low-sodium, no seeds or honey', qty: 40, unit: 'g', foodId: 'bread' },
+      {
+        name: 'Sliced bread, low-sodium, no seeds or honey (check the label for other allergens)',
+        qty: 40,
+        unit: 'g',
+        foodId: 'bread',
+      },
     ],
     steps: [
       'Open the sardines and lift away the backbone, small bones and skin.',
@@ -271,7 +276,7 @@ export const stage2MeatAndFish: RecipeInput[] = [
     ],
     servingNoteByStage: {
       1: null,
-      2: 'Cut strips two fingers wide. If sardine is a new fish, offer ¼ tsp of the paste alone first and watch for 2 hours.',
+      2: 'For a baby who knows wheat, cut strips two fingers wide. If sardine is a new fish, offer ¼ tsp of the paste alone first and watch for 2 hours.',
       3: 'Serve stamp-size pieces, a couple at a time to discourage cheek stuffing.',
       4: 'Slice it into slim tartines and share a few, as bold flavors go down better in company.',
     },

@@ -99,7 +99,7 @@ export const stage2VegetableBowls: RecipeInput[] = [
     ],
     servingNoteByStage: {
       1: null,
-      2: 'Serve it as a soft mash once dairy is familiar. If hazelnut is new, give just ¼ tsp and watch for 2 hours.',
+      2: 'Serve it as a soft mash once dairy and hazelnut have each been introduced on their own.',
       3: 'Save a few cooked cubes, cut them small and set them next to the mash.',
       4: 'A bistro side for the whole table. Nuts stay finely ground on your toddler’s plate.',
     },
@@ -213,7 +213,7 @@ export const stage2VegetableBowls: RecipeInput[] = [
       4: 'Serve it as a dip, with thin sticks of very soft cooked beet.',
     },
     storageNote:
-      'Keeps for 2 days in a closed container in the refrigerator, or 1 month frozen. Stir after thawing.',
+      'Beets are high in nitrates, so chill it promptly and use it within 1 day, or freeze for 1 month. Stir after thawing.',
     isFreezable: true,
     dishShape: 'puree_bowl',
     color: '#D4508A',

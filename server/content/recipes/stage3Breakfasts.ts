@@ -12,7 +12,7 @@ export const stage3Breakfasts: RecipeInput[] = [
     ingredients: [
       { name: 'Very ripe bananas', qty: 2, unit: '', foodId: 'banana' },
       { name: 'Eggs', qty: 1, unit: '', foodId: 'egg' },
-      { name: 'Plain whole-milk yogurt', qty: 80, unit: 'g', foodId: 'yogurt' },
+      { name: 'Plain pasteurized whole-milk yogurt', qty: 80, unit: 'g', foodId: 'yogurt' },
       { name: 'Canola oil', qty: 3, unit: 'tbsp', foodId: 'canola-oil' },
       { name: 'All-purpose flour', qty: 140, unit: 'g', foodId: 'wheat-flour' },
       { name: 'Baking powder', qty: 1.5, unit: 'tsp', foodId: 'baking-powder' },
@@ -27,7 +27,7 @@ export const stage3Breakfasts: RecipeInput[] = [
     servingNoteByStage: {
       1: null,
       2: null,
-      3: 'Break one muffin into pea-size pieces and offer water with it.',
+      3: 'Egg, dairy and wheat should each be familiar first. Break one muffin into pea-size pieces and offer water with it.',
       4: 'Quarter them from top to bottom for breakfast or a seated snack.',
     },
     storageNote:
@@ -93,7 +93,12 @@ export const stage3Breakfasts: RecipeInput[] = [
         foodId: 'white-beans',
       },
       { name: 'Lemon juice', qty: 1, unit: 'tsp', foodId: 'lemon' },
-      { name: 'Sliced bread, low-sodium, no seeds or honey', qty: 100, unit: 'g', foodId: 'bread' },
+      {
+        name: 'Sliced bread, low-sodium, no seeds or honey (check the label for other allergens)',
+        qty: 100,
+        unit: 'g',
+        foodId: 'bread',
+      },
     ],
     steps: [
       'Crush the beans on a plate until not one is left whole.',
@@ -141,7 +146,7 @@ export const stage3Breakfasts: RecipeInput[] = [
     servingNoteByStage: {
       1: null,
       2: null,
-      3: 'Cut half a pancake into pieces about the size of your little fingernail.',
+      3: 'After egg, dairy and wheat have each been tried, cut half a pancake into pieces about the size of your little fingernail.',
       4: 'Slice into wedges, and say what makes them green if your toddler asks.',
     },
     storageNote:

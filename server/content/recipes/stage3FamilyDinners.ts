@@ -133,7 +133,12 @@ export const stage3FamilyDinners: RecipeInput[] = [
       { name: 'Cauliflower, in small florets', qty: 300, unit: 'g', foodId: 'cauliflower' },
       { name: 'Onions, minced', qty: 1, unit: '', foodId: 'onion' },
       { name: 'Unsweetened coconut milk', qty: 240, unit: 'ml', foodId: 'coconut-milk' },
-      { name: 'Mild salt-free curry powder', qty: 2, unit: 'tsp', foodId: 'curry-powder' },
+      {
+        name: 'Mild salt-free curry powder (check the label for allergens)',
+        qty: 2,
+        unit: 'tsp',
+        foodId: 'curry-powder',
+      },
       { name: 'Canola oil', qty: 1, unit: 'tbsp', foodId: 'canola-oil' },
       { name: 'Water', qty: 160, unit: 'ml', foodId: null },
     ],
@@ -301,7 +306,12 @@ export const stage3FamilyDinners: RecipeInput[] = [
       },
       { name: 'Lemon juice', qty: 1.5, unit: 'tsp', foodId: 'lemon' },
       { name: 'Fresh dill, minced', qty: 1.5, unit: 'tsp', foodId: 'dill' },
-      { name: 'Sliced bread, low-sodium, no seeds or honey', qty: 120, unit: 'g', foodId: 'bread' },
+      {
+        name: 'Sliced bread, low-sodium, no seeds or honey (check the label for other allergens)',
+        qty: 120,
+        unit: 'g',
+        foodId: 'bread',
+      },
     ],
     steps: [
       'Steam the mackerel for 6 minutes, until it flakes and reaches 145 °F (63 °C).',
@@ -311,7 +321,7 @@ export const stage3FamilyDinners: RecipeInput[] = [
     servingNoteByStage: {
       1: null,
       2: null,
-      3: 'Spread thinly on crustless toast and cut it small, or offer a teaspoon of rillettes by itself.',
+      3: 'Spread thinly on crustless toast and cut it small, or offer a teaspoon of rillettes by itself. Introduce mackerel, dairy and wheat separately first.',
       4: 'Serve toast strips with a small pot of rillettes, for an apéritif at the table.',
     },
     storageNote: 'Keep the spread cold and finish it within 1 day. It does not freeze.',

@@ -47,7 +47,12 @@ export const stage3FingerFoods: RecipeInput[] = [
     prepMinutes: 40,
     ingredients: [
       { name: 'Ground beef', qty: 400, unit: 'g', foodId: 'ground-beef' },
-      { name: 'Plain breadcrumbs, no seeds or honey', qty: 50, unit: 'g', foodId: 'breadcrumbs' },
+      {
+        name: 'Plain breadcrumbs, no seeds or honey (check the label for other allergens)',
+        qty: 50,
+        unit: 'g',
+        foodId: 'breadcrumbs',
+      },
       { name: 'Whole milk', qty: 80, unit: 'ml', foodId: 'whole-milk' },
       { name: 'No-salt-added crushed tomatoes', qty: 600, unit: 'g', foodId: 'canned-tomato' },
       { name: 'Garlic cloves, grated', qty: 2, unit: '', foodId: 'garlic' },
@@ -83,7 +88,12 @@ export const stage3FingerFoods: RecipeInput[] = [
     baseServings: 2,
     prepMinutes: 10,
     ingredients: [
-      { name: 'Small low-sodium flour tortillas', qty: 1, unit: '', foodId: 'flour-tortilla' },
+      {
+        name: 'Small low-sodium flour tortillas (check the label for other allergens)',
+        qty: 1,
+        unit: '',
+        foodId: 'flour-tortilla',
+      },
       {
         name: 'No-salt-added canned black beans, rinsed',
         qty: 50,
@@ -163,9 +173,14 @@ export const stage3FingerFoods: RecipeInput[] = [
     ingredients: [
       { name: 'Ground lamb', qty: 400, unit: 'g', foodId: 'lamb' },
       { name: 'Onion, finely grated', qty: 80, unit: 'g', foodId: 'onion' },
-      { name: 'Plain breadcrumbs, no seeds or honey', qty: 40, unit: 'g', foodId: 'breadcrumbs' },
+      {
+        name: 'Plain breadcrumbs, no seeds or honey (check the label for other allergens)',
+        qty: 40,
+        unit: 'g',
+        foodId: 'breadcrumbs',
+      },
       { name: 'Ground cumin', qty: 1, unit: 'tsp', foodId: 'cumin' },
-      { name: 'Plain whole-milk yogurt', qty: 200, unit: 'g', foodId: 'yogurt' },
+      { name: 'Plain pasteurized whole-milk yogurt', qty: 200, unit: 'g', foodId: 'yogurt' },
       { name: 'Cucumber, peeled and seeded', qty: 120, unit: 'g', foodId: 'cucumber' },
       { name: 'Fresh mint, minced', qty: 2, unit: 'tsp', foodId: 'mint' },
     ],

@@ -10,7 +10,12 @@ export const stage3FruitAndDesserts: RecipeInput[] = [
     baseServings: 1,
     prepMinutes: 5,
     ingredients: [
-      { name: 'Plain whole-milk Greek yogurt', qty: 60, unit: 'g', foodId: 'greek-yogurt' },
+      {
+        name: 'Plain pasteurized whole-milk Greek yogurt',
+        qty: 60,
+        unit: 'g',
+        foodId: 'greek-yogurt',
+      },
       { name: 'Very ripe kiwis', qty: 0.5, unit: '', foodId: 'kiwi' },
       { name: 'Unsalted pistachios, finely ground', qty: 1, unit: 'tsp', foodId: 'pistachio' },
     ],
@@ -58,7 +63,7 @@ export const stage3FruitAndDesserts: RecipeInput[] = [
     servingNoteByStage: {
       1: null,
       2: null,
-      3: 'Cool a thin slice and cut it into small cubes, squashing any bigger bits of cherry.',
+      3: 'For a baby who already eats egg, dairy and wheat. Cool a thin slice and cut it into small cubes, squashing any bigger bits of cherry.',
       4: 'Serve a wedge for dessert, still made with chopped cherries rather than whole ones.',
     },
     storageNote: 'Refrigerate and finish within 1 day. It goes watery after freezing.',

@@ -60,7 +60,7 @@ export const stage3PastaAndGrains: RecipeInput[] = [
     servingNoteByStage: {
       1: null,
       2: null,
-      3: 'Snip the spirals into thirds. If cashew is new, offer only ¼ tsp of the pesto today and watch for 2 hours.',
+      3: 'Snip the spirals into thirds. Save this dish until wheat and cashew have each been introduced, even if other nuts have gone well.',
       4: 'Whole soft spirals are easy to stab with a fork. Introduce cashew on its own first if your toddler has not had it.',
     },
     storageNote:
@@ -102,7 +102,7 @@ export const stage3PastaAndGrains: RecipeInput[] = [
       1: null,
       2: null,
       3: 'Only after peanut has been introduced. Cut the noodles into ½-inch (1 cm) lengths, and add water if the sauce turns tacky.',
-      4: 'Leave the noodles a little longer for slurping, and keep them slippery, not clumped.',
+      4: 'Snip the noodles to about 1 inch (2.5 cm), and keep them slippery, not clumped.',
     },
     storageNote:
       'Chill within 1 hour and use within 1 day, as with any rice dish. The noodles break up if frozen.',
@@ -178,7 +178,7 @@ export const stage3PastaAndGrains: RecipeInput[] = [
     servingNoteByStage: {
       1: null,
       2: null,
-      3: 'Mash it with the back of a spoon and offer it from clean fingers or a bowl. Remember that ghee counts as dairy.',
+      3: 'Mash it with the back of a spoon and let your baby scoop it from the bowl. Remember that ghee counts as dairy.',
       4: 'Keep it soft and spoonable. It is a comforting dinner on a low-appetite day.',
     },
     storageNote:
@@ -224,7 +224,7 @@ export const stage3PastaAndGrains: RecipeInput[] = [
       4: 'A small bowl counts as one of the week’s two fish meals.',
     },
     storageNote:
-      'Leftovers keep for 1 day chilled or 1 month frozen. The orzo drinks up the sauce, so add water when you reheat it.',
+      'Leftovers keep for 1 day chilled or 1 month frozen. The orzo drinks up the sauce, so add water and reheat it once, until steaming.',
     isFreezable: true,
     dishShape: 'pasta',
     color: '#E0714A',

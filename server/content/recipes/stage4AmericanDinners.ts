@@ -104,8 +104,13 @@ export const stage4AmericanDinners: RecipeInput[] = [
     prepMinutes: 35,
     ingredients: [
       { name: 'Chicken tenderloins, tendons removed', qty: 480, unit: 'g', foodId: 'chicken' },
-      { name: 'Plain whole-milk yogurt', qty: 100, unit: 'g', foodId: 'yogurt' },
-      { name: 'Fine plain breadcrumbs, no seeds', qty: 100, unit: 'g', foodId: 'breadcrumbs' },
+      { name: 'Plain pasteurized whole-milk yogurt', qty: 100, unit: 'g', foodId: 'yogurt' },
+      {
+        name: 'Fine plain breadcrumbs, no seeds (check the label for other allergens)',
+        qty: 100,
+        unit: 'g',
+        foodId: 'breadcrumbs',
+      },
       { name: 'Sweet paprika', qty: 1, unit: 'tsp', foodId: 'paprika' },
       { name: 'Olive oil', qty: 2, unit: 'tbsp', foodId: 'olive-oil' },
     ],
@@ -150,7 +155,12 @@ export const stage4AmericanDinners: RecipeInput[] = [
       { name: 'Unsweetened applesauce', qty: 80, unit: 'g', foodId: 'applesauce' },
       { name: 'Sweet smoked paprika', qty: 1, unit: 'tsp', foodId: 'paprika' },
       { name: 'Canola oil', qty: 1, unit: 'tbsp', foodId: 'canola-oil' },
-      { name: 'Sliced bread, low-sodium, no seeds or honey', qty: 200, unit: 'g', foodId: 'bread' },
+      {
+        name: 'Sliced bread, low-sodium, no seeds or honey (check the label for other allergens)',
+        qty: 200,
+        unit: 'g',
+        foodId: 'bread',
+      },
     ],
     steps: [
       'Sauté the bell pepper and onion in the oil for 7 minutes.',
@@ -259,8 +269,18 @@ export const stage4AmericanDinners: RecipeInput[] = [
     ingredients: [
       { name: 'Cooked real crabmeat, not imitation', qty: 320, unit: 'g', foodId: 'crab' },
       { name: 'Eggs', qty: 1, unit: '', foodId: 'egg' },
-      { name: 'Plain whole-milk Greek yogurt', qty: 60, unit: 'g', foodId: 'greek-yogurt' },
-      { name: 'Fine plain breadcrumbs, no seeds', qty: 50, unit: 'g', foodId: 'breadcrumbs' },
+      {
+        name: 'Plain pasteurized whole-milk Greek yogurt',
+        qty: 60,
+        unit: 'g',
+        foodId: 'greek-yogurt',
+      },
+      {
+        name: 'Fine plain breadcrumbs, no seeds (check the label for other allergens)',
+        qty: 50,
+        unit: 'g',
+        foodId: 'breadcrumbs',
+      },
       { name: 'Lemon juice', qty: 2, unit: 'tsp', foodId: 'lemon' },
       { name: 'Sweet paprika', qty: 0.5, unit: 'tsp', foodId: 'paprika' },
       { name: 'Olive oil', qty: 1, unit: 'tbsp', foodId: 'olive-oil' },
@@ -274,7 +294,7 @@ export const stage4AmericanDinners: RecipeInput[] = [
       1: null,
       2: null,
       3: null,
-      4: 'One small cake, broken up, is enough, as crab is naturally salty. If crab is new, start with ¼ tsp and watch for 2 hours, even if other shellfish went well.',
+      4: 'One small cake, broken up, is enough, as crab is naturally salty. It also has egg, dairy and wheat, so introduce crab on its own first, even if other shellfish went well.',
     },
     storageNote:
       'Use within 1 day from the refrigerator, or freeze for 1 month. Reheat once, until steaming inside.',

@@ -83,7 +83,7 @@ export const stage4BreakfastsAndSnacks: RecipeInput[] = [
     baseServings: 8,
     prepMinutes: 60,
     ingredients: [
-      { name: 'Plain whole-milk yogurt', qty: 125, unit: 'g', foodId: 'yogurt' },
+      { name: 'Plain pasteurized whole-milk yogurt', qty: 125, unit: 'g', foodId: 'yogurt' },
       { name: 'Soft dates, pitted and chopped', qty: 140, unit: 'g', foodId: 'date' },
       { name: 'Water', qty: 120, unit: 'ml', foodId: null },
       { name: 'Eggs', qty: 2, unit: '', foodId: 'egg' },
@@ -159,7 +159,7 @@ export const stage4BreakfastsAndSnacks: RecipeInput[] = [
     prepMinutes: 250,
     ingredients: [
       { name: 'Very ripe mango, peeled and chopped', qty: 300, unit: 'g', foodId: 'mango' },
-      { name: 'Plain whole-milk yogurt', qty: 180, unit: 'g', foodId: 'yogurt' },
+      { name: 'Plain pasteurized whole-milk yogurt', qty: 180, unit: 'g', foodId: 'yogurt' },
       { name: 'Lime juice', qty: 1, unit: 'tsp', foodId: 'lime' },
     ],
     steps: [

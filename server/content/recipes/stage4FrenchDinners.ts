@@ -110,7 +110,7 @@ export const stage4FrenchDinners: RecipeInput[] = [
       4: 'Cut a slim wedge into bites and break off the hard rim of the crust. Check the cheese label, as traditional Gruyère is not pasteurized.',
     },
     storageNote:
-      'Chill for 1 day, or wrap slices and freeze for 1 month. Reheat in the oven to 165 °F (74 °C).',
+      'Chill for 1 day, or wrap slices and freeze for 1 month. Reheat once in the oven to 165 °F (74 °C).',
     isFreezable: true,
     dishShape: 'tart',
     color: '#EDC468',

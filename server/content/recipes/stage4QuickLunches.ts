@@ -10,17 +10,22 @@ export const stage4QuickLunches: RecipeInput[] = [
     baseServings: 2,
     prepMinutes: 15,
     ingredients: [
-      { name: 'Pitas, without seeds', qty: 2, unit: '', foodId: 'pita' },
-      { name: 'No-salt-added crushed tomatoes', qty: 80, unit: 'g', foodId: 'canned-tomato' },
+      {
+        name: 'Pitas, without seeds (check the label for other allergens)',
+        qty: 2,
+        unit: '',
+        foodId: 'pita',
+      },
+      { name: 'No-salt-added crushed tomatoes', qty: 120, unit: 'g', foodId: 'canned-tomato' },
       { name: 'Pasteurized mozzarella, grated', qty: 60, unit: 'g', foodId: 'mozzarella' },
       { name: 'Mushrooms, minced', qty: 40, unit: 'g', foodId: 'mushroom' },
       { name: 'Dried oregano', qty: 0.5, unit: 'tsp', foodId: 'oregano' },
       { name: 'Olive oil', qty: 1, unit: 'tsp', foodId: 'olive-oil' },
     ],
     steps: [
-      'Heat the oven to 425 °F (220 °C). Stir the oregano into the tomatoes and spread right to the edges of the pitas, which keeps them soft.',
-      'Toss the mushrooms in the oil and scatter them on, followed by a light layer of mozzarella.',
-      'Bake for 8 minutes, until the mushrooms are tender and the cheese has melted.',
+      'Heat the oven to 375 °F (190 °C). Cook the mushrooms in the oil for 5 minutes, until soft.',
+      'Split each pita into two thin rounds, since a double layer is too chewy. Stir the oregano into the tomatoes and spread right to the edges, which keeps them soft.',
+      'Scatter on the mushrooms and a light layer of mozzarella. Bake for 5 minutes, until the cheese has melted but the base still bends.',
     ],
     servingNoteByStage: {
       1: null,
@@ -45,7 +50,12 @@ export const stage4QuickLunches: RecipeInput[] = [
     baseServings: 2,
     prepMinutes: 15,
     ingredients: [
-      { name: 'Sliced bread, low-sodium, no seeds or honey', qty: 120, unit: 'g', foodId: 'bread' },
+      {
+        name: 'Sliced bread, low-sodium, no seeds or honey (check the label for other allergens)',
+        qty: 120,
+        unit: 'g',
+        foodId: 'bread',
+      },
       { name: 'Broccoli tops, finely chopped', qty: 100, unit: 'g', foodId: 'broccoli' },
       { name: 'Pasteurized Gruyère-style cheese, grated', qty: 40, unit: 'g', foodId: 'gruyere' },
       { name: 'Pasteurized crème fraîche', qty: 2, unit: 'tbsp', foodId: 'creme-fraiche' },

@@ -87,7 +87,7 @@ export const stage4WorldDinners: RecipeInput[] = [
     prepMinutes: 15,
     ingredients: [
       { name: 'Tilapia fillets', qty: 400, unit: 'g', foodId: 'tilapia' },
-      { name: 'Small soft corn tortillas', qty: 8, unit: '', foodId: 'corn-tortilla' },
+      { name: 'Small soft tortillas, 100% corn', qty: 8, unit: '', foodId: 'corn-tortilla' },
       { name: 'Ripe avocados', qty: 2, unit: '', foodId: 'avocado' },
       { name: 'Very ripe mango, finely chopped', qty: 120, unit: 'g', foodId: 'mango' },
       { name: 'Lime juice', qty: 4, unit: 'tsp', foodId: 'lime' },
