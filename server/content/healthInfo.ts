@@ -20,7 +20,7 @@ While you wait, look for egg in mayonnaise, pancakes, muffins, meatballs, fresh 
     title: 'About peanut allergy',
     summary: `A peanut allergy means the body treats peanut protein as a threat. A reaction tends to show within 2 hours, often as a rash or a few hives on the face. A severe reaction at a baby’s first taste is very rare.
 
-It is an emergency if your child wheezes, struggles to breathe, keeps coughing or vomiting, has a swollen face, lips or tongue, or turns pale or floppy. So are hives all over, or hives together with vomiting. Give epinephrine if it has been prescribed, and call emergency services right away.
+It is an emergency if your child wheezes, struggles to breathe, keeps coughing or vomiting, has a swollen face, lips or tongue, or turns pale or floppy. So are hives all over, or signs in two parts of the body, such as a few hives with vomiting. Give epinephrine if it has been prescribed, and call emergency services right away.
 
 A mild reaction doesn’t predict the next one, so stop peanut and talk to your child’s doctor, who can work out whether this is an allergy. A photo of the skin, the amount eaten and the timing all help.
 
@@ -34,7 +34,7 @@ Until then, check labels for peanut, groundnut and arachis. It is in satay, mixe
     title: 'About milk allergy',
     summary: `A milk allergy is an immune reaction to proteins in cow’s milk. It can be quick, with hives or vomiting within 2 hours, or slow, with worse eczema or tummy trouble up to 3 days later. These signs have many other causes, so it takes a doctor to sort them out.
 
-Call emergency services if breathing is hard or noisy, the face, lips or tongue swell, hives spread over the body or come with vomiting, or your baby vomits again and again or goes pale or limp. Use prescribed epinephrine right away. For blood in the poop, call the doctor today.
+Call emergency services if breathing is hard or noisy, the face, lips or tongue swell, hives spread over the body, or your baby vomits again and again or goes pale or limp. Call too for signs in two parts of the body, such as a rash with vomiting. Use prescribed epinephrine right away. For blood in the poop, call the doctor today.
 
 For anything milder, stop the food that came before the reaction and talk to your baby’s doctor. If your baby drinks formula, call the same day to ask about feeds. Milk is a staple, so lasting changes are a decision to make together.
 

@@ -165,7 +165,7 @@ US guidance starts at about 6 months and puts nutrients first, especially iron a
 
 ## Where they agree
 
-- Nothing but milk before 4 months.
+- Nothing but breast milk or formula before 4 months.
 - Common allergens shouldn’t be put off.
 - Added sugar can wait.
 - A baby is never forced to eat. Appetite decides the amount.

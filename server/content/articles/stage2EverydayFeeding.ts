@@ -69,7 +69,7 @@ Spread the food in shallow dishes so it cools fast, and get it into the refriger
 Freeze portions in a covered ice cube tray, then tip them into a bag marked with the date and ingredients. As a cautious rule, keep homemade food:
 
 - **2 days** in the refrigerator
-- **1 day** if it contains meat, fish, egg or rice
+- **1 day** if it contains meat, fish, egg, rice, spinach, chard or beets
 - **1 month** in the freezer
 
 Freezing is the way to keep it. Home canning isn’t suitable for baby food.

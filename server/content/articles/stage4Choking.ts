@@ -21,7 +21,7 @@ export const stage4ChokingArticles: ArticleInput[] = [
 
 - **Grapes and cherry tomatoes:** cut lengthwise into quarters.
 - **Cherries, berries and melon:** remove any pits, then cut small or mash.
-- **Hot dogs and sausages:** best skipped for their salt. Otherwise cut short, narrow strips, never rounds.
+- **Hot dogs and sausages:** best skipped for their salt, and we suggest none before age 2. After that, cut short, narrow strips, never rounds.
 - **Cheese cubes and string cheese:** grate, or cut into short, thin strips.
 - **Raw carrot and apple:** cook until soft.
 - **Meat:** remove bones, cook until tender and cut small.
@@ -47,7 +47,7 @@ Get your child checked after any choking episode. A cough or wheeze that begins 
 
 ## Where this comes from
 
-The hazard list follows the US Centers for Disease Control and Prevention (CDC). The age of 4 follows the American Academy of Pediatrics, and 5 for whole nuts follows the UK National Health Service (NHS). Cutting lengthwise and softening dried fruit are our own added precautions.`,
+The hazard list follows the US Centers for Disease Control and Prevention (CDC). The age of 4 follows the American Academy of Pediatrics, and 5 for whole nuts follows the UK National Health Service (NHS). Cutting lengthwise, softening dried fruit and the age for hot dogs are our own added precautions.`,
     illustrationId: 'grape',
     reviewerRole: 'pediatrician',
     premium: false,
