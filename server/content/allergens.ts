@@ -1,4 +1,5 @@
 import type { AllergenInput } from '../src/content/schemas.js';
+import { EMERGENCY_STEP } from './emergencyStep.js';
 
 export const starterAllergens: AllergenInput[] = [
   {
@@ -11,7 +12,8 @@ export const starterAllergens: AllergenInput[] = [
 Hard-boil an egg until both the yolk and the white are firm.
 Mash yolk and white together, then stir a little into a familiar purée.
 Offer a taste on the tip of a spoon and wait 10 minutes. If all is well, give the rest slowly.
-Stay close for 2 hours. If you see a reaction, stop and get medical advice before any more egg.`,
+Stay close for 2 hours. If you see a reaction, stop and get medical advice before any more egg.
+${EMERGENCY_STEP}`,
     startAmount:
       '¼ teaspoon of well-cooked egg, then ½ teaspoon next time. On later days, build to about 1 teaspoon and then about a third of an egg.',
     maintenanceInstructions:
@@ -29,7 +31,8 @@ Stay close for 2 hours. If you see a reaction, stop and get medical advice befor
 Choose a day at home when your baby is well and already eats a few other foods.
 Thin smooth peanut butter with warm water until runny. Lumps of it, and whole or chopped peanuts, can cause choking.
 Give a spoon-tip and wait 10 minutes. If nothing changes, offer the rest slowly.
-Watch for 2 hours. At any sign of a reaction, stop and get medical advice.`,
+Watch for 2 hours. At any sign of a reaction, stop and get medical advice.
+${EMERGENCY_STEP}`,
     startAmount:
       '¼ teaspoon of smooth peanut butter, thinned, then ½ teaspoon next time. On later days, build to about 1 teaspoon and then 2.',
     maintenanceInstructions:
@@ -47,7 +50,8 @@ Watch for 2 hours. At any sign of a reaction, stop and get medical advice.`,
 Serve it at home, early on a day when your baby is well, alone or with a familiar fruit.
 Begin with a dab on the spoon, and carry on after 10 minutes if all is well.
 Watch closely for 2 hours, and for vomiting up to 4. Eczema or tummy changes can take up to 3 days.
-If you notice a reaction, stop the yogurt and get medical advice.`,
+If you notice a reaction, stop the yogurt and get medical advice.
+${EMERGENCY_STEP}`,
     startAmount:
       'About ¼ teaspoon of plain yogurt. On later days, try about ½ teaspoon, then about 1 teaspoon, then a small serving.',
     maintenanceInstructions:
@@ -64,7 +68,8 @@ If you notice a reaction, stop the yogurt and get medical advice.`,
     howTo: `Pick plain wheat infant cereal or semolina, and check the label for other allergens.
 Make a smooth, loose porridge with water, breast milk or your baby’s usual formula.
 At a home breakfast when your baby is well, offer a small taste. Continue after 10 minutes if nothing changes.
-Keep your baby in view for 2 hours. After any reaction, stop and get medical advice before more wheat.`,
+Keep your baby in view for 2 hours. After any reaction, stop and get medical advice before more wheat.
+${EMERGENCY_STEP}`,
     startAmount:
       'About ¼ teaspoon of wheat porridge. On later days, try about ½ teaspoon, then about 1 teaspoon, then a few spoonfuls.',
     maintenanceInstructions:
@@ -81,7 +86,8 @@ Keep your baby in view for 2 hours. After any reaction, stop and get medical adv
     howTo: `Loosen smooth tahini with warm water. Straight from the jar, it is sticky enough to cause choking.
 Mix it into a purée your baby knows. A sweet one softens the bitterness.
 Offer a spoon-tip at home, in the daytime, when your baby is well. If 10 minutes pass quietly, give the rest.
-Stay nearby for 2 hours. If there is a reaction, stop and get medical advice before more sesame.`,
+Stay nearby for 2 hours. If there is a reaction, stop and get medical advice before more sesame.
+${EMERGENCY_STEP}`,
     startAmount:
       'About ¼ teaspoon of tahini, thinned. On later days, try about ½ teaspoon and then about 1 teaspoon.',
     maintenanceInstructions:
@@ -99,7 +105,8 @@ Stay nearby for 2 hours. If there is a reaction, stop and get medical advice bef
 Stir thinned smooth nut butter or finely ground nut into a familiar purée. Whole nuts, pieces and sticky lumps can cause choking.
 On a morning at home when your baby is well, give a tiny taste. Offer the rest after 10 minutes if all is calm.
 Watch for 2 hours with each new nut.
-After a reaction, stop, get medical advice and hold off on the other tree nuts too.`,
+After a reaction, stop, get medical advice and hold off on the other tree nuts too.
+${EMERGENCY_STEP}`,
     startAmount:
       'About ¼ teaspoon of one nut, finely ground or as thinned butter. On later days, try about ½ teaspoon and then about 1 teaspoon. Start small again with each new nut.',
     maintenanceInstructions:
@@ -117,7 +124,8 @@ After a reaction, stop, get medical advice and hold off on the other tree nuts t
 To start, mash soft tofu into a familiar food. Skip soy sauce, which is salty and contains wheat.
 Give a small taste at home, early on a day when your baby is well. Go on after 10 minutes if nothing changes.
 Watch for 2 hours, and stay alert for vomiting up to 4 hours after the meal.
-If your baby reacts, stop and get medical advice before more soy.`,
+If your baby reacts, stop and get medical advice before more soy.
+${EMERGENCY_STEP}`,
     startAmount:
       'About ¼ teaspoon of mashed soft tofu. On later days, try about ½ teaspoon, then about 1 teaspoon, then a small serving.',
     maintenanceInstructions:
@@ -135,7 +143,8 @@ If your baby reacts, stop and get medical advice before more soy.`,
 Cook it to 145 °F (63 °C). Remove the skin, feel for every bone and mash it with a familiar vegetable.
 At a home lunch when your baby is well, offer a spoon-tip. Give the rest after 10 minutes if all is well.
 Keep watch for the next 2 hours.
-After a reaction, stop and get medical advice before offering any kind of fish.`,
+After a reaction, stop and get medical advice before offering any kind of fish.
+${EMERGENCY_STEP}`,
     startAmount:
       'About ¼ teaspoon of cooked, mashed fish. On later days, try about ½ teaspoon, then about 1 teaspoon, then a small serving.',
     maintenanceInstructions:
@@ -153,7 +162,8 @@ After a reaction, stop and get medical advice before offering any kind of fish.`
 Cook it until opaque throughout, remove all shell, and purée or finely mince it into a familiar food. Whole shrimp can cause choking.
 Offer a tiny taste at home, in the daytime, when your baby is well. Continue after 10 minutes if you see no change.
 Stay with your baby for the next 2 hours.
-If there is a reaction, stop and get medical advice before trying any shellfish again.`,
+If there is a reaction, stop and get medical advice before trying any shellfish again.
+${EMERGENCY_STEP}`,
     startAmount:
       'About ¼ teaspoon of cooked, puréed shrimp or crab. On later days, try about ½ teaspoon, then about 1 teaspoon, then a small serving.',
     maintenanceInstructions:

@@ -88,7 +88,7 @@ Stop the suspected food until you have talked to the doctor, and don’t serve i
 
 ## Where this comes from
 
-The description of FPIES follows the 2017 international FPIES guidelines and Yale Medicine. Slower reactions, and the caution about cutting out staples, follow the UK National Health Service (NHS).`,
+The description of FPIES follows Yale Medicine and criteria published in the Italian Journal of Pediatrics. Slower reactions, and the caution about cutting out staples, follow the UK National Health Service (NHS).`,
     illustrationId: 'clock',
     reviewerRole: 'allergist',
     premium: false,

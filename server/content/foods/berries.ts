@@ -117,7 +117,7 @@ export const berries: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'flattened',
-          text: 'Press each ripe berry into a flat disc between your finger and thumb.',
+          text: 'Press each ripe berry into a flat disk between your finger and thumb.',
         },
       ],
       4: [

@@ -296,7 +296,7 @@ export const orchardFruit: FoodInput[] = [
         {
           texture: 'mashed',
           cut: 'mash',
-          text: 'Color mashed banana with a spoonful of sieved pulp, discarding the pips.',
+          text: 'Color mashed banana with a spoonful of sieved pulp, discarding the seeds.',
         },
       ],
       3: [
@@ -315,7 +315,7 @@ export const orchardFruit: FoodInput[] = [
       ],
     },
     chokingNote:
-      'Each aril is a small, slippery bead with a hard pip. Sieve them for babies and mince them for toddlers, rather than serving them whole.',
+      'Each aril is a small, slippery bead with a hard seed. Sieve them for babies and mince them for toddlers, rather than serving them whole.',
     generalNote: null,
     reviewerRole: 'dietitian',
   },

@@ -1,4 +1,5 @@
 import type { RecipeInput } from '../../src/content/schemas.js';
+import { EMERGENCY_STEP } from '../emergencyStep.js';
 
 export const stage1AnimalAllergenIntroductions: RecipeInput[] = [
   {
@@ -19,7 +20,7 @@ export const stage1AnimalAllergenIntroductions: RecipeInput[] = [
       'Blend the whole egg with the water until smooth. Mash the avocado, which your baby should already know, in another bowl.',
       'For a first taste, pick a morning at home when your baby is well. Stir the amount in the serving note into a spoonful of avocado.',
       'Give a spoon tip, wait 10 minutes, then offer the rest slowly. Watch for 2 hours. At any sign of a reaction, stop and get medical advice.',
-      'Call emergency services at once for trouble breathing, a swollen face, lips or tongue, hives all over, repeated vomiting, a pale or floppy baby, or signs in two parts of the body, such as a few hives with vomiting.',
+      EMERGENCY_STEP,
     ],
     servingNoteByStage: {
       1: 'First time: just ¼ tsp of the egg, mixed into avocado. If all goes well, try ½ tsp, then 1 tsp, then a full serving on later days.',
@@ -53,7 +54,7 @@ export const stage1AnimalAllergenIntroductions: RecipeInput[] = [
       'If this is the first dairy food, serve it at home, early in the day, to a baby who is well. Mix only the amount in the serving note into some peach.',
       'Offer a dab and wait 10 minutes before going on. Stay close for 2 hours, and alert for vomiting up to 4. Stop and get medical advice if you see a reaction.',
       'Once your baby is up to a full serving, swirl all the peach through the yogurt.',
-      'Call emergency services at once for trouble breathing, a swollen face, lips or tongue, hives all over, repeated vomiting, a pale or floppy baby, or signs in two parts of the body, such as a few hives with vomiting.',
+      EMERGENCY_STEP,
     ],
     servingNoteByStage: {
       1: 'Start with ¼ tsp of yogurt in a spoonful of peach. On later days, move to ½ tsp, 1 tsp and then the whole bowl.',
@@ -89,7 +90,7 @@ export const stage1AnimalAllergenIntroductions: RecipeInput[] = [
       'Steam the cod for 6 to 8 minutes, until opaque, flaking and 145 °F (63 °C). Rub it between your fingers to find any bones, then blend it with the remaining water.',
       'Introduce fish at lunch, at home, when your baby is well and already eats potato. Add only the amount in the serving note.',
       'Start with the tip of a spoon and pause for 10 minutes. Watch for 2 hours after the meal. If a reaction appears, stop and get medical advice.',
-      'Call emergency services at once for trouble breathing, a swollen face, lips or tongue, hives all over, repeated vomiting, a pale or floppy baby, or signs in two parts of the body, such as a few hives with vomiting.',
+      EMERGENCY_STEP,
     ],
     servingNoteByStage: {
       1: 'Mix ¼ tsp of cod into a little potato the first time. Step up to ½ tsp, 1 tsp and a full serving on other days.',
@@ -129,7 +130,7 @@ export const stage1AnimalAllergenIntroductions: RecipeInput[] = [
       'Simmer the shrimp for 3 to 4 minutes, until opaque throughout. Check for shell, chop, and blend with the remaining water to a paste with no rubbery bits.',
       'Choose a daytime meal at home when your baby is well, and stir the amount in the serving note into a spoonful of carrot.',
       'Let your baby taste a tiny bit, wait 10 minutes and continue slowly. Keep watch for 2 hours. Stop and get medical advice for any reaction.',
-      'Call emergency services at once for trouble breathing, a swollen face, lips or tongue, hives all over, repeated vomiting, a pale or floppy baby, or signs in two parts of the body, such as a few hives with vomiting.',
+      EMERGENCY_STEP,
     ],
     servingNoteByStage: {
       1: 'Use ¼ tsp of shrimp paste on day one, then ½ tsp, 1 tsp and a full serving on later days. Eating fish does not rule out a shellfish allergy.',

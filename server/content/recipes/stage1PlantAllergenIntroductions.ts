@@ -1,4 +1,5 @@
 import type { RecipeInput } from '../../src/content/schemas.js';
+import { EMERGENCY_STEP } from '../emergencyStep.js';
 
 export const stage1PlantAllergenIntroductions: RecipeInput[] = [
   {
@@ -24,7 +25,7 @@ export const stage1PlantAllergenIntroductions: RecipeInput[] = [
       'Warm the water and work it into the peanut butter until it drips off the spoon. Never give it thick or in a lump.',
       'Mash the banana smooth and stir in the amount from the serving note.',
       'Offer a spoon tip, wait 10 minutes, then give the rest slowly. Watch for 2 hours, and stop and get medical advice if your baby reacts.',
-      'Call emergency services at once for trouble breathing, a swollen face, lips or tongue, hives all over, repeated vomiting, a pale or floppy baby, or signs in two parts of the body, such as a few hives with vomiting.',
+      EMERGENCY_STEP,
     ],
     servingNoteByStage: {
       1: 'First time: ¼ tsp of the thinned peanut butter in banana. Go to ½ tsp, 1 tsp and a full serving on later days. With severe eczema or egg allergy, see the doctor first.',
@@ -57,7 +58,7 @@ export const stage1PlantAllergenIntroductions: RecipeInput[] = [
       'Bring the water to a simmer and rain in the semolina, whisking. Cook for 4 minutes, until creamy, then cool.',
       'Plan the first taste for a morning at home, with a baby who is well and used to apple. Stir the amount in the serving note into some applesauce.',
       'Give a very small taste, and the rest after 10 minutes. Keep an eye on your baby for 2 hours. If there is a reaction, stop and get medical advice.',
-      'Call emergency services at once for trouble breathing, a swollen face, lips or tongue, hives all over, repeated vomiting, a pale or floppy baby, or signs in two parts of the body, such as a few hives with vomiting.',
+      EMERGENCY_STEP,
     ],
     servingNoteByStage: {
       1: 'Offer ¼ tsp of cooked semolina in applesauce first. Increase to ½ tsp, 1 tsp and a full serving over the following days.',
@@ -92,7 +93,7 @@ export const stage1PlantAllergenIntroductions: RecipeInput[] = [
       'Stir the remaining water into the tahini. It stiffens at first, then relaxes into a thin cream.',
       'On a day when your baby is well and you are at home, mix the amount in the serving note into a spoonful of cooled purée.',
       'Wait 10 minutes after the first lick before offering more, then watch for 2 hours. A reaction means stopping and getting medical advice.',
-      'Call emergency services at once for trouble breathing, a swollen face, lips or tongue, hives all over, repeated vomiting, a pale or floppy baby, or signs in two parts of the body, such as a few hives with vomiting.',
+      EMERGENCY_STEP,
     ],
     servingNoteByStage: {
       1: 'Begin with ¼ tsp of the thinned tahini. Follow with ½ tsp, 1 tsp and a full serving, each on a different day.',
@@ -127,7 +128,7 @@ export const stage1PlantAllergenIntroductions: RecipeInput[] = [
       'Loosen the almond butter with the water, warmed, until it pours and has no clumps.',
       'Add the amount in the serving note to a spoonful of pear. Serve it at home, in the daytime, when your baby is well.',
       'Try a spoon tip first and leave 10 minutes before the rest. Watch for 2 hours, stopping and getting medical advice if anything appears.',
-      'Call emergency services at once for trouble breathing, a swollen face, lips or tongue, hives all over, repeated vomiting, a pale or floppy baby, or signs in two parts of the body, such as a few hives with vomiting.',
+      EMERGENCY_STEP,
     ],
     servingNoteByStage: {
       1: 'Use ¼ tsp of thinned almond butter at first, then ½ tsp, 1 tsp and a full serving on later days. Other tree nuts each need their own introduction.',
@@ -162,7 +163,7 @@ export const stage1PlantAllergenIntroductions: RecipeInput[] = [
       'Purée the mango separately. It should be a fruit your baby has already tried.',
       'For the first soy meal, be at home with the day ahead and a baby who is well. Fold the amount in the serving note into a little mango.',
       'Give a small dab, hold off for 10 minutes, then carry on. Observe your baby for 2 hours, and for vomiting up to 4. Stop and get medical advice if you notice a reaction.',
-      'Call emergency services at once for trouble breathing, a swollen face, lips or tongue, hives all over, repeated vomiting, a pale or floppy baby, or signs in two parts of the body, such as a few hives with vomiting.',
+      EMERGENCY_STEP,
     ],
     servingNoteByStage: {
       1: 'Stir ¼ tsp of tofu into mango for the first taste. On later days, offer ½ tsp, 1 tsp and then about 2 tbsp.',

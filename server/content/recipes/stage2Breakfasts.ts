@@ -218,7 +218,7 @@ export const stage2Breakfasts: RecipeInput[] = [
       4: 'Serve from the family pan with a small fork. The ricotta keeps well-cooked eggs tender.',
     },
     storageNote:
-      'Best straight away. Unserved eggs keep for 1 day in the refrigerator, and turn rubbery if frozen.',
+      'Best right away. Unserved eggs keep for 1 day in the refrigerator, and turn rubbery if frozen.',
     isFreezable: false,
     dishShape: 'omelet',
     color: '#F6CF65',

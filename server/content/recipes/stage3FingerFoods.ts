@@ -145,12 +145,12 @@ export const stage3FingerFoods: RecipeInput[] = [
     steps: [
       'Heat the oven to 375 °F (190 °C). Mellow the onion and garlic in half the oil for 4 minutes.',
       'Process them with the chickpeas, parsley, cumin, flour and water to a green paste with no large pieces.',
-      'Shape into flat discs rather than balls, brush with the remaining oil and bake on parchment for 18 minutes, until set.',
+      'Shape into flat disks rather than balls, brush with the remaining oil and bake on parchment for 18 minutes, until set.',
     ],
     servingNoteByStage: {
       1: null,
       2: null,
-      3: 'Break a disc into small bits and sprinkle with water if they seem dry.',
+      3: 'Break a disk into small bits and sprinkle with water if they seem dry.',
       4: 'Serve them halved, with a cup of water within reach.',
     },
     storageNote:

@@ -202,7 +202,7 @@ export const stage3FruitAndDesserts: RecipeInput[] = [
       3: 'Put a few thin, flat pieces on the tray at a time, and expect juice to the elbows.',
       4: 'Serve it in a cup with a spoon. Keep the pieces flat, with no melon balls or big cubes.',
     },
-    storageNote: 'Refrigerate straight after cutting and eat within 2 days.',
+    storageNote: 'Refrigerate right after cutting and eat within 2 days.',
     isFreezable: false,
     dishShape: 'chunky_bowl',
     color: '#F26B72',
