@@ -327,46 +327,4 @@ export const berries: FoodInput[] = [
     generalNote: null,
     reviewerRole: 'dietitian',
   },
-  {
-    id: 'raisins',
-    name: 'Raisins',
-    aliases: ['sultanas', 'golden raisins', 'dried currants', 'raisins secs'],
-    group: 'fruit',
-    minAgeMonths: 9,
-    minAgeReason:
-      'Dried fruit is chewy and clumps together. From about 9 months, when your baby manages lumps, it can go into food once cooked soft and minced.',
-    allergenIds: [],
-    diet: 'vegan',
-    isIronRich: false,
-    illustrationId: 'raisins',
-    color: '#8A4B4B',
-    servingColor: '#7A4A3C',
-    servingByStage: {
-      1: [],
-      2: [],
-      3: [
-        {
-          texture: 'mixed',
-          cut: 'minced',
-          text: 'Simmer for 10 minutes until swollen, then mince a few into porridge.',
-        },
-      ],
-      4: [
-        {
-          texture: 'mixed',
-          cut: 'minced',
-          text: 'Cook until plump and chop finely before adding to couscous or pilaf.',
-        },
-        {
-          texture: 'finger',
-          cut: 'patty',
-          text: 'Bake softened, minced raisins into a tender muffin and serve it in pieces.',
-        },
-      ],
-    },
-    chokingNote:
-      'Straight from the box, raisins are a choking hazard until at least age 4, and so are the coated kinds. Cook them soft and mince.',
-    generalNote: 'Their sugar sticks to teeth, so they are better in a meal than as a snack.',
-    reviewerRole: 'dietitian',
-  },
 ];

@@ -1,68 +1,118 @@
 import type { FoodInput } from '../../src/content/schemas.js';
+import { almondsAndOtherNuts } from './almondsAndOtherNuts.js';
+import { babyCereals } from './babyCereals.js';
 import { babyFoods } from './babyFoods.js';
+import { bakingSpices } from './bakingSpices.js';
+import { beans } from './beans.js';
+import { beefAndVeal } from './beefAndVeal.js';
 import { berries } from './berries.js';
 import { breads } from './breads.js';
-import { cheeses } from './cheeses.js';
-import { citrusAndMelons } from './citrusAndMelons.js';
+import { cabbages } from './cabbages.js';
+import { cashewsAndPistachios } from './cashewsAndPistachios.js';
+import { cerealGrains } from './cerealGrains.js';
+import { citrus } from './citrus.js';
 import { condiments } from './condiments.js';
-import { herbs } from './herbs.js';
+import { cornProducts } from './cornProducts.js';
+import { dairyFats } from './dairyFats.js';
+import { delayedCheeses } from './delayedCheeses.js';
+import { delayedFish } from './delayedFish.js';
+import { driedFruit } from './driedFruit.js';
+import { firmCheeses } from './firmCheeses.js';
+import { floretsAndMushrooms } from './floretsAndMushrooms.js';
+import { flourAndBatters } from './flourAndBatters.js';
+import { freshCheeses } from './freshCheeses.js';
 import { leafyGreens } from './leafyGreens.js';
-import { legumes } from './legumes.js';
-import { meats } from './meats.js';
-import { milksAndYogurts } from './milksAndYogurts.js';
+import { lentilsAndChickpeas } from './lentilsAndChickpeas.js';
+import { melons } from './melons.js';
+import { milks } from './milks.js';
 import { nightshades } from './nightshades.js';
-import { oilsAndFats } from './oilsAndFats.js';
 import { oilyFish } from './oilyFish.js';
 import { onionFamily } from './onionFamily.js';
 import { orchardFruit } from './orchardFruit.js';
 import { pastas } from './pastas.js';
-import { peanutsAndSeeds } from './peanutsAndSeeds.js';
+import { peanuts } from './peanuts.js';
+import { plantFats } from './plantFats.js';
 import { podsAndKernels } from './podsAndKernels.js';
+import { porkAndLamb } from './porkAndLamb.js';
 import { poultryAndEggs } from './poultryAndEggs.js';
-import { rootVegetables } from './rootVegetables.js';
+import { savoryRoots } from './savoryRoots.js';
+import { savorySpices } from './savorySpices.js';
+import { seedButters } from './seedButters.js';
+import { seeds } from './seeds.js';
 import { shellfish } from './shellfish.js';
+import { smallGrains } from './smallGrains.js';
 import { soyFoods } from './soyFoods.js';
-import { spices } from './spices.js';
 import { squashes } from './squashes.js';
-import { stalksAndFlorets } from './stalksAndFlorets.js';
+import { stalks } from './stalks.js';
 import { stoneFruit } from './stoneFruit.js';
+import { sweetRoots } from './sweetRoots.js';
+import { sweetTropicalFruit } from './sweetTropicalFruit.js';
 import { sweetsAndDrinks } from './sweetsAndDrinks.js';
-import { treeNuts } from './treeNuts.js';
-import { tropicalFruit } from './tropicalFruit.js';
+import { tartFruit } from './tartFruit.js';
+import { tenderHerbs } from './tenderHerbs.js';
+import { tropicalStaples } from './tropicalStaples.js';
+import { tubers } from './tubers.js';
+import { walnutsAndPecans } from './walnutsAndPecans.js';
 import { whiteFish } from './whiteFish.js';
-import { wholeGrains } from './wholeGrains.js';
+import { woodyHerbs } from './woodyHerbs.js';
+import { yogurts } from './yogurts.js';
 
 export const starterFoods: FoodInput[] = [
+  ...almondsAndOtherNuts,
+  ...babyCereals,
   ...babyFoods,
+  ...bakingSpices,
+  ...beans,
+  ...beefAndVeal,
   ...berries,
   ...breads,
-  ...cheeses,
-  ...citrusAndMelons,
+  ...cabbages,
+  ...cashewsAndPistachios,
+  ...cerealGrains,
+  ...citrus,
   ...condiments,
-  ...herbs,
+  ...cornProducts,
+  ...dairyFats,
+  ...delayedCheeses,
+  ...delayedFish,
+  ...driedFruit,
+  ...firmCheeses,
+  ...floretsAndMushrooms,
+  ...flourAndBatters,
+  ...freshCheeses,
   ...leafyGreens,
-  ...legumes,
-  ...meats,
-  ...milksAndYogurts,
+  ...lentilsAndChickpeas,
+  ...melons,
+  ...milks,
   ...nightshades,
-  ...oilsAndFats,
   ...oilyFish,
   ...onionFamily,
   ...orchardFruit,
   ...pastas,
-  ...peanutsAndSeeds,
+  ...peanuts,
+  ...plantFats,
   ...podsAndKernels,
+  ...porkAndLamb,
   ...poultryAndEggs,
-  ...rootVegetables,
+  ...savoryRoots,
+  ...savorySpices,
+  ...seedButters,
+  ...seeds,
   ...shellfish,
+  ...smallGrains,
   ...soyFoods,
-  ...spices,
   ...squashes,
-  ...stalksAndFlorets,
+  ...stalks,
   ...stoneFruit,
+  ...sweetRoots,
+  ...sweetTropicalFruit,
   ...sweetsAndDrinks,
-  ...treeNuts,
-  ...tropicalFruit,
+  ...tartFruit,
+  ...tenderHerbs,
+  ...tropicalStaples,
+  ...tubers,
+  ...walnutsAndPecans,
   ...whiteFish,
-  ...wholeGrains,
+  ...woodyHerbs,
+  ...yogurts,
 ];

@@ -273,43 +273,6 @@ export const whiteFish: FoodInput[] = [
     reviewerRole: 'dietitian',
   },
   {
-    id: 'fish-sticks',
-    name: 'Fish sticks',
-    aliases: ['fish fingers', 'breaded fish', 'poisson pané', 'bâtonnets de poisson'],
-    group: 'protein',
-    minAgeMonths: 12,
-    minAgeReason:
-      'The coating is salty and can bake hard, so these fit better after the first birthday. Plain fish is fine from 6 months.',
-    allergenIds: ['fish', 'wheat'],
-    diet: 'pescatarian',
-    isIronRich: false,
-    illustrationId: 'fish_sticks',
-    color: '#EDA240',
-    servingColor: '#E8B05C',
-    servingByStage: {
-      1: [],
-      2: [],
-      3: [],
-      4: [
-        {
-          texture: 'finger',
-          cut: 'strip',
-          text: 'Bake until hot in the center, cool, and split lengthwise. Trim hard corners.',
-        },
-        {
-          texture: 'mixed',
-          cut: 'flaked',
-          text: 'Break one up into mashed potato or crushed peas to soften the coating.',
-        },
-      ],
-    },
-    chokingNote:
-      'Toddlers tend to push in a whole stick, and an overbaked crust is sharp. Split them, and glance inside for bones.',
-    generalNote:
-      'The breading often has egg, milk or soy as well as wheat, so read each box. Most are made of pollock or cod, both low in mercury.',
-    reviewerRole: 'dietitian',
-  },
-  {
     id: 'pollock',
     name: 'Pollock',
     aliases: [

@@ -1,6 +1,6 @@
 import type { FoodInput } from '../../src/content/schemas.js';
 
-export const herbs: FoodInput[] = [
+export const tenderHerbs: FoodInput[] = [
   {
     id: 'basil',
     name: 'Basil',
@@ -263,59 +263,6 @@ export const herbs: FoodInput[] = [
     reviewerRole: 'dietitian',
   },
   {
-    id: 'oregano',
-    name: 'Oregano',
-    aliases: ['dried oregano', 'marjoram', 'origan', 'marjolaine'],
-    group: 'other',
-    minAgeMonths: 6,
-    minAgeReason: null,
-    allergenIds: [],
-    diet: 'vegan',
-    isIronRich: false,
-    illustrationId: 'oregano',
-    color: '#6CA852',
-    servingColor: '#7A9A58',
-    servingByStage: {
-      1: [
-        {
-          texture: 'puree',
-          cut: 'sprinkle',
-          text: 'Rub a few dried flakes to dust and simmer them in tomato purée.',
-        },
-      ],
-      2: [
-        {
-          texture: 'mashed',
-          cut: 'sprinkle',
-          text: 'Cook a small pinch with eggplant before mashing.',
-        },
-        {
-          texture: 'finger',
-          cut: 'sprinkle',
-          text: 'Season potato wedges with powdered oregano and lemon, then bake soft.',
-        },
-      ],
-      3: [
-        {
-          texture: 'mixed',
-          cut: 'sprinkle',
-          text: 'Add early to meat sauce or beans, so the flakes have time to soften.',
-        },
-      ],
-      4: [
-        {
-          texture: 'finger',
-          cut: 'sprinkle',
-          text: 'Crumble into the sauce on pizza toast for a familiar pizzeria smell.',
-        },
-      ],
-    },
-    chokingNote:
-      'Dried oregano often includes sharp bits of stalk. Rub it through your fingers or a sieve first.',
-    generalNote: 'Oil of oregano is a concentrated supplement and is not for young children.',
-    reviewerRole: 'dietitian',
-  },
-  {
     id: 'parsley',
     name: 'Parsley',
     aliases: ['flat-leaf parsley', 'curly parsley', 'persil'],
@@ -365,108 +312,6 @@ export const herbs: FoodInput[] = [
     },
     chokingNote:
       'Curly sprigs are scratchy and tickle the throat. Flat-leaf is softer, and both need fine chopping.',
-    generalNote: null,
-    reviewerRole: 'dietitian',
-  },
-  {
-    id: 'rosemary',
-    name: 'Rosemary',
-    aliases: ['fresh rosemary', 'romarin'],
-    group: 'other',
-    minAgeMonths: 6,
-    minAgeReason: null,
-    allergenIds: [],
-    diet: 'vegan',
-    isIronRich: false,
-    illustrationId: 'rosemary',
-    color: '#4E9470',
-    servingColor: '#63896A',
-    servingByStage: {
-      1: [
-        {
-          texture: 'puree',
-          cut: 'puree',
-          text: 'Simmer a sprig with squash, then remove it and any loose needles before blending.',
-        },
-      ],
-      2: [
-        {
-          texture: 'mashed',
-          cut: 'drizzle',
-          text: 'Warm a sprig in olive oil, strain, and mash the oil into beans right away.',
-        },
-        {
-          texture: 'finger',
-          cut: 'sprinkle',
-          text: 'Dust root vegetable sticks with a little ground rosemary before roasting.',
-        },
-      ],
-      3: [
-        {
-          texture: 'mixed',
-          cut: 'minced',
-          text: 'Mince a few young leaves to powder and cook them in a lamb stew.',
-        },
-      ],
-      4: [
-        {
-          texture: 'finger',
-          cut: 'sprinkle',
-          text: 'Bake very finely chopped leaves onto soft potato wedges.',
-        },
-      ],
-    },
-    chokingNote:
-      'The needles stay stiff and sharp even after cooking, especially when dried. Grind them or take them out.',
-    generalNote: null,
-    reviewerRole: 'dietitian',
-  },
-  {
-    id: 'thyme',
-    name: 'Thyme',
-    aliases: ['lemon thyme', 'fresh thyme', 'thym'],
-    group: 'other',
-    minAgeMonths: 6,
-    minAgeReason: null,
-    allergenIds: [],
-    diet: 'vegan',
-    isIronRich: false,
-    illustrationId: 'thyme',
-    color: '#74A05C',
-    servingColor: '#7C9A68',
-    servingByStage: {
-      1: [
-        {
-          texture: 'puree',
-          cut: 'puree',
-          text: 'Lay a sprig in the steamer with carrots or apple, and discard it before blending.',
-        },
-      ],
-      2: [
-        {
-          texture: 'mashed',
-          cut: 'sprinkle',
-          text: 'Strip a few tiny leaves into parsnip as it cooks, then mash.',
-        },
-      ],
-      3: [
-        { texture: 'mixed', cut: 'sprinkle', text: 'Simmer the leaves in lentils or ratatouille.' },
-        {
-          texture: 'finger',
-          cut: 'sprinkle',
-          text: 'Roast peach or squash with a pinch and cut into soft bits.',
-        },
-      ],
-      4: [
-        {
-          texture: 'mixed',
-          cut: 'sprinkle',
-          text: 'Show your toddler how to slide the leaves off the stem into the pot, before heating.',
-        },
-      ],
-    },
-    chokingNote:
-      'The leaves are tiny, but the twigs are like splinters. Count sprigs in and out of the pot, along with any bay leaf.',
     generalNote: null,
     reviewerRole: 'dietitian',
   },

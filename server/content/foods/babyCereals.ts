@@ -1,0 +1,179 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const babyCereals: FoodInput[] = [
+  {
+    id: 'infant-oat-cereal',
+    name: 'Infant oat cereal',
+    aliases: [
+      'baby oatmeal',
+      'fortified oat cereal',
+      'céréales infantiles à l’avoine',
+      'plain baby porridge',
+    ],
+    group: 'grain',
+    minAgeMonths: 4,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'cereal_box',
+    color: '#5DB8E8',
+    servingColor: '#EADBB8',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Mix 1 tablespoon with about 4 of breast milk, formula or water, until runny.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Use less liquid for a thicker bowl, and add crushed fruit for vitamin C.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Roll slippery fruit spears in the dry flakes for grip and extra iron.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Stir a spoonful into thin soups or stews so they stay on the spoon.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Swap it for half the flour in soft pancakes, torn into bits.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Keep adding it to regular oatmeal if your toddler eats little meat.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Use up the box as a binder in tender, flat meatballs.',
+        },
+      ],
+    },
+    chokingNote: 'Serve it from a spoon. Cereal in a bottle is a choking risk.',
+    generalNote:
+      'Choose an iron-fortified, unsweetened one. Some brands include wheat, milk or soy, so read the label before the first bowl.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'infant-wheat-cereal',
+    name: 'Infant wheat cereal',
+    aliases: [
+      'baby wheat cereal',
+      'multigrain baby cereal',
+      'céréales infantiles au blé',
+      'farine infantile',
+    ],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['wheat'],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'cereal_box',
+    color: '#F7B23B',
+    servingColor: '#E5CC9C',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'For a first taste of wheat, stir about ¼ teaspoon into a purée your baby knows.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Build up to a small bowl, made thick and mixed with mashed pear.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Bake with banana into soft fingers that dissolve as they are gummed.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Top with minced berries or stewed fruit for something to chew.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Serve warm as a quick breakfast that keeps both wheat and iron on the menu.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Stir into fritter batter to soak up the juice from grated vegetables.',
+        },
+      ],
+    },
+    chokingNote:
+      'It keeps thickening as it stands, so stir out dry lumps and thin it again. Never add it to a bottle.',
+    generalNote:
+      'Many contain milk or soy as well. Look for added iron, and pass over honey or cookie flavors.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'baby-puffs',
+    name: 'Baby puffs',
+    aliases: ['puffs', 'cereal puffs', 'melty puffs', 'soufflés pour bébé'],
+    group: 'grain',
+    minAgeMonths: 9,
+    minAgeReason:
+      'Puffs are small and dry. They suit babies who can pick up little pieces and mash with their jaws, usually at around 9 months.',
+    allergenIds: ['wheat'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'star_puffs',
+    color: '#F7CF8A',
+    servingColor: '#EFD29A',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Put out two or three at a time, after checking that one melts in your own mouth.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Crush a few over fruit purée and let them soften.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Offer a small handful at the table, next to something more filling.',
+        },
+      ],
+    },
+    chokingNote:
+      'Stale puffs turn chewy and stop dissolving, so seal the tub and test one. Don’t hand them out in the car or stroller.',
+    generalNote:
+      'Many brands contain wheat, so they are counted as wheat here, and some add milk or soy. If your label differs, add that brand as your own food with its allergens.',
+    reviewerRole: 'dietitian',
+  },
+];

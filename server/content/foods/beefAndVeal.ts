@@ -1,0 +1,207 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const beefAndVeal: FoodInput[] = [
+  {
+    id: 'beef',
+    name: 'Beef',
+    aliases: ['steak', 'stewing beef', 'pot roast', 'brisket', 'bœuf', 'meat'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'omnivore',
+    isIronRich: true,
+    illustrationId: 'steak',
+    color: '#D9405A',
+    servingColor: '#8F5B43',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Braise chuck for 2–3 hours and blend with cooking liquid and a root vegetable.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Mince slow-cooked beef to crumbs and stir into mashed potato with its juices.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Press finely chopped pot roast and sweet potato into soft, flat cakes.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop unsalted stew finely, crushing the vegetables in to keep it moist.',
+        },
+        {
+          texture: 'finger',
+          cut: 'shredded',
+          text: 'Tease fall-apart beef into threads and snip them short.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'shredded',
+          text: 'Offer moist shreds of brisket or roast. Steak is still hard work, so mince it.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Cut spoon-tender stew meat to the size of a pea and serve it in sauce.',
+        },
+      ],
+    },
+    chokingNote:
+      'Chunks of steak are too tough for a child to grind down. Trim fat and gristle, cook until the meat falls apart and cut across the grain.',
+    generalNote:
+      'One of the best sources of easily absorbed iron and zinc. Cook to at least 160 °F (71 °C), with no rare meat at this age.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'ground-beef',
+    name: 'Ground beef',
+    aliases: [
+      'beef mince',
+      'minced beef',
+      'steak haché',
+      'bœuf haché',
+      'boeuf haché',
+      'hamburger meat',
+    ],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'omnivore',
+    isIronRich: true,
+    illustrationId: 'ground_meat',
+    color: '#DB5560',
+    servingColor: '#93624A',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Simmer in a little water until cooked through, then blend with tomato or squash.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Mix with soaked oats and bake finger-shaped logs that break apart easily.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Break into fine crumbs as it cooks and stir into a smooth vegetable sauce.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Poach large, flattened meatballs in tomato so they stay tender.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Spoon up a slow-simmered bolognese made without salt.',
+        },
+        {
+          texture: 'finger',
+          cut: 'minced',
+          text: 'Scatter soft, saucy crumbles on the tray for picking up.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Slice a juicy, well-done burger into narrow strips, or quarter soft meatballs.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Tuck it under mashed potato for cottage pie or hachis parmentier.',
+        },
+      ],
+    },
+    chokingNote:
+      'Small, round meatballs can seal an airway, and overbrowned crumbs go hard. Flatten or quarter meatballs and keep the meat moist.',
+    generalNote:
+      'Grinding spreads bacteria through the meat, so the center must reach 160 °F (71 °C). Color alone can mislead. Bought meatballs often contain egg, wheat or milk.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'veal',
+    name: 'Veal',
+    aliases: ['ground veal', 'veal cutlet', 'veau', 'escalope de veau'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'omnivore',
+    isIronRich: true,
+    illustrationId: 'cutlet',
+    color: '#EE9A98',
+    servingColor: '#D8B49C',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Simmer a small piece for 20 minutes and blend 2 teaspoons with green beans.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Grind cooked veal finely and fold it into carrot mash with a little oil.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Poach soft, flat patties of ground veal and grated zucchini.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop meat from an unsalted blanquette with its leeks and carrots.',
+        },
+        {
+          texture: 'finger',
+          cut: 'shredded',
+          text: 'Flake long-braised shoulder into small, silky pieces.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Cut tender veal stew into pea-size bits and serve with soft noodles.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Bake a moist veal loaf and slice it into narrow fingers.',
+        },
+      ],
+    },
+    chokingNote:
+      'A quickly fried cutlet is too chewy unless minced. Stewing cuts have slippery pockets of gristle, so pick those out.',
+    generalNote: 'Milder than beef, with somewhat less iron. Cook it to 160 °F (71 °C).',
+    reviewerRole: 'dietitian',
+  },
+];

@@ -1,0 +1,116 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const delayedCheeses: FoodInput[] = [
+  {
+    id: 'brie',
+    name: 'Brie, cooked',
+    aliases: [
+      'Camembert',
+      'Coulommiers',
+      'ripened goat cheese',
+      'bûche de chèvre',
+      'soft blue cheese',
+      'soft-ripened cheese',
+      'fromage à croûte fleurie',
+    ],
+    group: 'dairy',
+    minAgeMonths: 12,
+    minAgeReason:
+      'Soft cheeses with a white rind can carry Listeria even when pasteurized, so young children should have them only cooked through. They are salty too, so we suggest waiting until 12 months.',
+    allergenIds: ['milk'],
+    diet: 'omnivore',
+    isIronRich: false,
+    illustrationId: 'brie',
+    color: '#FBE7A8',
+    servingColor: '#F8EBC4',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Only cooked: melt pasteurized brie into a dish until steaming throughout, then cool.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Bake until bubbling in the center, let it cool to warm and spread thinly on toast.',
+        },
+      ],
+    },
+    chokingNote:
+      'The rind turns leathery in the oven, and melted cheese sets into a sticky lump. Remove the rind and use a thin layer.',
+    generalNote:
+      'The same cooked-only rule covers Camembert, ripened goat cheese and soft blue cheese. Just warm or runny is not enough.',
+    reviewerRole: 'pediatrician',
+  },
+  {
+    id: 'feta',
+    name: 'Feta',
+    aliases: ['feta cheese', 'Greek salad cheese'],
+    group: 'dairy',
+    minAgeMonths: 12,
+    minAgeReason:
+      'Feta is stored in brine and is one of the saltiest cheeses. Ricotta or fresh goat cheese is a gentler choice before 12 months.',
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'feta',
+    color: '#FFFDF7',
+    servingColor: '#FCFAF2',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Rinse, then crumble a teaspoon finely over warm lentils or roasted vegetables.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Mix a little into soft spinach fritters, where it is the only salt needed.',
+        },
+      ],
+    },
+    chokingNote:
+      'The cubes sold for salads are firm enough to lodge in the throat. Crush them to small crumbs.',
+    generalNote:
+      'Check that it is pasteurized. Sheep and goat milk count as the milk allergen, and traditional feta may be set with animal rennet.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'raw-milk-cheese',
+    name: 'Raw-milk cheese',
+    aliases: [
+      'unpasteurized cheese',
+      'unpasteurised cheese',
+      'Comté',
+      'Parmigiano-Reggiano',
+      'Reblochon',
+      'Roquefort',
+      'Morbier',
+      'fromage au lait cru',
+    ],
+    group: 'dairy',
+    minAgeMonths: 60,
+    minAgeReason:
+      'Unpasteurized milk can carry E. coli, Listeria and Salmonella, which can make a young child very ill and damage the kidneys. Wait until at least age 5.',
+    allergenIds: ['milk'],
+    diet: 'omnivore',
+    isIronRich: false,
+    illustrationId: 'cheese_wheel',
+    color: '#E3A852',
+    servingColor: '#F3DFA6',
+    servingByStage: { 1: [], 2: [], 3: [], 4: [] },
+    chokingNote:
+      'Infection is the concern here, and grating it or cutting off the rind doesn’t help. Offer a pasteurized cheese, grated or in thin strips.',
+    generalNote:
+      'Look for “raw milk” or “au lait cru” on the label, and ask at markets. Raw milk, cream and yogurt carry the same risk. If your child has had some, call the doctor about any fever, vomiting or diarrhea, and right away if there is blood.',
+    reviewerRole: 'pediatrician',
+  },
+];

@@ -1,0 +1,157 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const driedFruit: FoodInput[] = [
+  {
+    id: 'raisins',
+    name: 'Raisins',
+    aliases: ['sultanas', 'golden raisins', 'dried currants', 'raisins secs'],
+    group: 'fruit',
+    minAgeMonths: 9,
+    minAgeReason:
+      'Dried fruit is chewy and clumps together. From about 9 months, when your baby manages lumps, it can go into food once cooked soft and minced.',
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'raisins',
+    color: '#8A4B4B',
+    servingColor: '#7A4A3C',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Simmer for 10 minutes until swollen, then mince a few into porridge.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Cook until plump and chop finely before adding to couscous or pilaf.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Bake softened, minced raisins into a tender muffin and serve it in pieces.',
+        },
+      ],
+    },
+    chokingNote:
+      'Straight from the box, raisins are a choking hazard until at least age 4, and so are the coated kinds. Cook them soft and mince.',
+    generalNote: 'Their sugar sticks to teeth, so they are better in a meal than as a snack.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'prune',
+    name: 'Prunes',
+    aliases: ['dried plum', 'prune purée', 'pruneau', 'pruneaux'],
+    group: 'fruit',
+    minAgeMonths: 4,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'prune',
+    color: '#6E4470',
+    servingColor: '#6E4140',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Simmer pitted prunes for 10 minutes, blend with water until runny and sieve. A teaspoon is plenty.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Stir a teaspoon or two of stewed, mashed prune into porridge.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Loosen prune purée and spread a thin layer on a finger of toast.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Stew until plump, mince, and mix with crushed pear.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Blend into a soft oat bake and break off small pieces.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Let minced prunes melt into a slow-cooked tagine.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Mix stewed, finely chopped prunes through small breakfast pancakes.',
+        },
+      ],
+    },
+    chokingNote:
+      'Whole prunes are sticky and chewy, and pitted ones can still hide fragments. Open each one, cook it soft, then mince or blend.',
+    generalNote:
+      'A little often helps with firm stools. Call the doctor if constipation lasts, hurts or comes with blood.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'date',
+    name: 'Dates',
+    aliases: ['Medjool date', 'Deglet Noor', 'date paste', 'datte'],
+    group: 'fruit',
+    minAgeMonths: 9,
+    minAgeReason:
+      'Dates are very sticky and intensely sweet. We suggest waiting until about 9 months, when your baby handles thicker textures and knows plenty of plainer flavors.',
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'date',
+    color: '#96502B',
+    servingColor: '#8C5A36',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Pit, simmer until soft and blend to a thin paste. Stir a little into cereal.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Use smooth date paste to flavor a moist oat bake, broken into small bits.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Peel, cook until soft and mince into porridge or a carrot stew.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Thin date paste with water and spread it sparingly on toast.',
+        },
+      ],
+    },
+    chokingNote:
+      'Whole dates, chopped dried dates and date energy balls all form a dense, gummy lump. Remove the long pit, cook soft, and mince or blend.',
+    generalNote: 'They cling to teeth, so serve them with a meal and some water.',
+    reviewerRole: 'dietitian',
+  },
+];

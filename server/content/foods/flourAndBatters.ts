@@ -1,0 +1,193 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const flourAndBatters: FoodInput[] = [
+  {
+    id: 'wheat-flour',
+    name: 'Wheat flour',
+    aliases: [
+      'flour',
+      'all-purpose flour',
+      'plain flour',
+      'whole wheat flour',
+      'spelt flour',
+      'farine de blé',
+    ],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['wheat'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'flour_sack',
+    color: '#FFFAF0',
+    servingColor: '#EFDDB4',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Cook a little in oil, whisk in vegetable purée and simmer for 5 minutes.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Make a simple banana batter, cook it right through and cut into soft strips.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Thicken a sauce with it to hold minced vegetables together.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Use a spoonful to bind tender vegetable fritters.',
+        },
+      ],
+      3: [
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Bake unsweetened mini muffins and crumble them into small pieces.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Cut thin crêpes or a soft savory loaf into fingers.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Simmer little dumplings until cooked through, then chop them into the stew.',
+        },
+      ],
+    },
+    chokingNote:
+      'Underbaked centers and dense dumplings turn to paste in the mouth. What you bake should crumble rather than ball up.',
+    generalNote:
+      'Raw flour can carry bacteria, so no tasting dough or batter. Spelt, kamut and durum are all wheat.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'breadcrumbs',
+    name: 'Breadcrumbs',
+    aliases: ['bread crumbs', 'panko', 'chapelure'],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['wheat'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'fine_grain_bowl',
+    color: '#DDA35A',
+    servingColor: '#DDB574',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'sprinkle',
+          text: 'Simmer a teaspoon of fine, plain crumbs in a runny purée to thicken it.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Soak in water and mix into meat or bean fingers to keep them tender.',
+        },
+      ],
+      2: [
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Press avocado spears into very fine crumbs so they don’t slip.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Stir into juicy baked tomato, where they swell and soften.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Use to bind soft fish cakes, then break those into bits.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Coat thin strips of fish or zucchini lightly and bake until just golden.',
+        },
+      ],
+    },
+    chokingNote:
+      'Loose, dry crumbs can be inhaled, and a deep-fried crust is scratchy. Use them soaked, or as a thin coat on moist food.',
+    generalNote:
+      'Seasoned crumbs are salty and can include milk, egg, soy, sesame or honey. Plain or homemade ones are simpler.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'pancake',
+    name: 'Pancake',
+    aliases: ['pancakes', 'crêpe', 'pikelet', 'waffle', 'gaufre'],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['egg', 'milk', 'wheat'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'pancakes',
+    color: '#E5A755',
+    servingColor: '#E9BC6E',
+    servingByStage: {
+      1: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Cook a sugar-free pancake right through and cut strips two fingers wide.',
+        },
+      ],
+      2: [
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Moisten strips with a thin coat of fruit purée in place of syrup.',
+        },
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Soak torn pieces in warm applesauce and mash them soft.',
+        },
+      ],
+      3: [
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Cut into small squares and offer a few at once, as babies like to stuff them in.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Slice into slim triangles, or cut a crêpe into short ribbons.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Top bite-size pieces with crushed berries for fork practice.',
+        },
+      ],
+    },
+    chokingNote:
+      'A gummy middle or a tightly rolled crêpe can form a wad. Cook through, serve flat, and crush any berries in the batter.',
+    generalNote:
+      'A standard batter has egg, milk and wheat, so introduce each one separately first. Mixes and frozen ones often add sugar, salt or soy, and sometimes honey.',
+    reviewerRole: 'dietitian',
+  },
+];

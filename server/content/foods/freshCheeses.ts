@@ -1,0 +1,312 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const freshCheeses: FoodInput[] = [
+  {
+    id: 'cottage-cheese',
+    name: 'Cottage cheese',
+    aliases: ['small-curd cottage cheese', 'fromage cottage'],
+    group: 'dairy',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'curd_bowl',
+    color: '#FFF9EA',
+    servingColor: '#FBF8EE',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend a teaspoon of a low-sodium one with peach until the curds are gone.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Crush small curds into avocado for a softly bumpy texture.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Blend into oat pancake batter and cook until set.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Serve a spoonful as it comes, with minced tomato or melon.',
+        },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Drain a few soft curds and press them flat for picking up.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Offer a small bowl with diced ripe fruit, or stir it into warm pasta.',
+        },
+      ],
+    },
+    chokingNote:
+      'Choose small, soft curds and mash any large ones. Squeaky cheese curds are a different, rubbery food and a choking hazard.',
+    generalNote:
+      'Surprisingly salty, so compare tubs and keep portions small before 12 months. Look for pasteurized, whole-milk versions.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'cream-cheese',
+    name: 'Cream cheese',
+    aliases: ['soft cheese spread', 'fromage à tartiner', 'fromage à la crème'],
+    group: 'dairy',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'dairy_tub',
+    color: '#8FA9C9',
+    servingColor: '#FCF8EC',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Melt half a teaspoon into warm zucchini purée to make it velvety.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'With dairy and wheat both familiar, soften it and spread a sheer layer on light toast.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Mash a teaspoon into cooked salmon or crushed peas to hold them together.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Beat with crushed raspberries and skim over pancake strips.',
+        },
+      ],
+      3: [
+        { texture: 'mixed', cut: 'mash', text: 'Thin with pasta water for a one-minute sauce.' },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Use a scrape to stick minced soft vegetables to toast squares.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Make thin, open toast sandwiches. Bagels are still too dense and chewy.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Stir a spoonful into chopped spinach for a creamy side.',
+        },
+      ],
+    },
+    chokingNote:
+      'A cold lump sticks to the palate. Spread it thinly or melt it in, and mash foil-wrapped cubes rather than serving them whole.',
+    generalNote:
+      'Choose plain, pasteurized and full fat. It has less calcium and protein than most cheeses, and flavored tubs may hide honey, nuts or fish.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'ricotta',
+    name: 'Ricotta',
+    aliases: ['ricotta cheese', 'brousse', 'cheese', 'fromage'],
+    group: 'dairy',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'ricotta',
+    color: '#FFFAEE',
+    servingColor: '#FCF9EF',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Whip with a little water or pear purée to smooth out the graininess.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Spread lightly along a soft wedge of cooked pear or sweet potato.',
+        },
+      ],
+      2: [
+        { texture: 'mashed', cut: 'mash', text: 'Fold into mashed squash with a hint of nutmeg.' },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Cook soft ricotta and lemon pancakes, small enough to hold.',
+        },
+      ],
+      3: [
+        { texture: 'mixed', cut: 'mash', text: 'Dot through tiny pasta with minced spinach.' },
+        {
+          texture: 'finger',
+          cut: 'minced',
+          text: 'Bake until just set, cool, and crumble into tender little bits.',
+        },
+      ],
+      4: [
+        { texture: 'mixed', cut: 'mash', text: 'Chop up a portion of lasagna or stuffed shells.' },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Top toast with a thin layer and some crushed fig or strawberry.',
+        },
+      ],
+    },
+    chokingNote:
+      'Fresh ricotta is soft and low risk, though it needs moistening if it has dried out. Ricotta salata is hard and salty.',
+    generalNote:
+      'One of the lowest-salt cheeses, which makes it a good first one. Check that it is pasteurized.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'goat-cheese',
+    name: 'Fresh goat cheese',
+    aliases: ['goat’s cheese', 'chèvre frais', 'fromage de chèvre frais', 'goat cheese'],
+    group: 'dairy',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'cheese_log',
+    color: '#FFF9EC',
+    servingColor: '#FCFAF3',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend half a teaspoon of pasteurized, rindless cheese into beet purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Crush a little into warm sweet potato for a gentle tang.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Soften with a drop of water and spread thinly on toast.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Let a spoonful melt through chopped zucchini and pasta.',
+        },
+        {
+          texture: 'finger',
+          cut: 'minced',
+          text: 'Crumble it while cold, then offer a few tiny, soft bits to pinch.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Serve on a thin tartine with ripe pear, as a first cheese course.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Crumble finely over lentils or into a fully set omelet.',
+        },
+      ],
+    },
+    chokingNote: 'It is tacky and clings in a lump, so crumble it finely or spread it thin.',
+    generalNote:
+      'Use only fresh, pasteurized goat cheese with no rind. Ripened logs with a white rind can carry Listeria unless cooked until steaming. It is not an option for a cow’s milk allergy. Some contain honey or animal rennet.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'paneer',
+    name: 'Paneer',
+    aliases: ['panir', 'chenna', 'fromage indien', 'cheese', 'fromage'],
+    group: 'dairy',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'paneer',
+    color: '#FFF6DF',
+    servingColor: '#FAF3DE',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Simmer for 5 minutes and blend with spinach or peas until smooth.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'minced',
+          text: 'Rub to fine crumbs between your fingers and mash into a soft dal.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Grate, mix with potato and pat into tender tikkis.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Scramble the crumbs with tomato and turmeric for a mild bhurji.',
+        },
+        {
+          texture: 'finger',
+          cut: 'grated',
+          text: 'Soak in hot water to soften, then grate into short shreds.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Cut short, narrow strips and warm them gently, without browning.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop the cubes in a family curry down to small crumbs.',
+        },
+      ],
+    },
+    chokingNote:
+      'Paneer doesn’t melt, so the usual cubes stay firm and springy, more so when fried. Crumble it, grate it or cut thin strips.',
+    generalNote:
+      'Usually made without salt or rennet. Buy it pasteurized, or make your own from pasteurized whole milk.',
+    reviewerRole: 'dietitian',
+  },
+];

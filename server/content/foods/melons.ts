@@ -1,0 +1,204 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const melons: FoodInput[] = [
+  {
+    id: 'cantaloupe',
+    name: 'Cantaloupe',
+    aliases: ['melon', 'rockmelon', 'muskmelon', 'melon charentais'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'melon_slice',
+    color: '#FFA24F',
+    servingColor: '#FBB072',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend the soft inner flesh and thicken it with a little oat cereal.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Cut a wide, thin slice of very ripe melon, with no rind or seeds.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Grate ripe flesh into a bowl and crush it with banana.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Offer long, bendy slabs, trimming away the firm green edge.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Mince with a leaf of basil and serve cool on a spoon.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Chop thin slices into small, flat pieces that squash easily.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Serve slim, rindless crescents for taking bites.',
+        },
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend into a chilled soup as a starter on a hot day.',
+        },
+      ],
+    },
+    chokingNote:
+      'Melon balls and firm cubes are slippery and airway-shaped. Choose fragrant, soft fruit and keep the pieces thin and flat.',
+    generalNote:
+      'The netted rind traps bacteria. Scrub it before cutting, and refrigerate cut melon right away.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'honeydew',
+    name: 'Honeydew',
+    aliases: ['honeydew melon', 'green melon', 'Galia melon', 'melon vert', 'melon miel'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'melon_slice',
+    color: '#C4E582',
+    servingColor: '#CFE6A0',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Purée the sweetest flesh, nearest the seeds, with avocado for body.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'grated',
+          text: 'Grate finely, pour off some juice and fold into thick cereal.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Shave broad ribbons from a ripe melon with a vegetable peeler.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop finely with peeled cucumber for a cooling spoonful.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Tear paper-thin shavings into stamp-size pieces.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Slice thinly enough to bend without snapping, and skip the pre-cut chunks.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Mince with kiwi and a squeeze of lime for a green fruit salad.',
+        },
+      ],
+    },
+    chokingNote:
+      'Honeydew stays firmer than other melons, even when ripe. Shave or thinly slice it, and never serve balls or cubes.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'watermelon',
+    name: 'Watermelon',
+    aliases: ['seedless watermelon', 'pastèque', 'melon d’eau'],
+    group: 'fruit',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'watermelon',
+    color: '#F4436A',
+    servingColor: '#F7707A',
+    servingByStage: {
+      1: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Crush seeded flesh to a slush and stir in cereal so it stays on the spoon.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Cut a flat, rindless slab two fingers wide, and pick out all the seeds.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Fork it up with strawberry and drain off the extra juice.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Serve thin, fridge-cool planks, which can soothe teething gums.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop finely with a little mint and offer from a spoon.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'Cut thin pieces about as wide as a fingernail from the tender heart.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Offer thin, seeded triangles with the hard rind trimmed away.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop thin slices finely with ripe tomato for a juicy summer salad.',
+        },
+      ],
+    },
+    chokingNote:
+      'Remove the seeds and avoid balls or big cubes. A rush of juice can make a baby cough, so offer one piece at a time.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+];

@@ -1,0 +1,174 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const milks: FoodInput[] = [
+  {
+    id: 'whole-milk',
+    name: 'Milk in cooking',
+    aliases: [
+      'whole milk in cooking',
+      'full-fat milk in cooking',
+      'lait entier en cuisine',
+      'milk',
+      'whole milk',
+      'cow’s milk',
+      'lait',
+    ],
+    group: 'dairy',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'milk_carton',
+    color: '#58AEEA',
+    servingColor: '#FCFAF2',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Once dairy has been tried, loosen a vegetable purée with a splash of whole milk.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Simmer porridge in it, or beat a few spoonfuls into mashed potato.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Use it in a batter for thin, soft pancakes and cut them into ribbons.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Make an unsalted white sauce to coat chopped vegetables or fish.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Bake into a fully set savory flan and cut small, wobbly cubes.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Cook into soups, gratins and fruit-sweetened semolina pudding.',
+        },
+      ],
+    },
+    chokingNote:
+      'Lift off the skin that forms on heated milk, as it can cling in the mouth. Whisk lumps out of sauces.',
+    generalNote:
+      'Pasteurized whole milk is fine in food from 6 months. As a drink it waits until 12 months, because it can’t replace breast milk or formula.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'milk-drink',
+    name: 'Cow’s milk as a drink',
+    aliases: [
+      'milk to drink',
+      'cup of milk',
+      'whole milk to drink',
+      'goat milk to drink',
+      'growing-up milk',
+      'lait de vache à boire',
+      'lait de croissance',
+      'milk',
+      'whole milk',
+      'cow’s milk',
+      'lait',
+    ],
+    group: 'dairy',
+    minAgeMonths: 12,
+    minAgeReason:
+      'Before the first birthday, cow’s milk has too little iron, is hard on the kidneys and can irritate the gut. The same goes for goat and sheep milk. Yogurt, cheese and milk in cooking are fine from 6 months.',
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'milk_glass',
+    color: '#F5F3FA',
+    servingColor: '#FCFAF2',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'puree',
+          cut: 'cup',
+          text: 'Offer pasteurized whole milk in an open or straw cup, about 2 cups over the day.',
+        },
+      ],
+    },
+    chokingNote:
+      'Serve it sitting upright, never from a propped bottle or lying in bed, and don’t thicken a bottle with cereal.',
+    generalNote:
+      'More than about 3 cups a day can crowd out iron-rich food. Breastfeeding can carry on alongside for as long as you both like.',
+    reviewerRole: 'pediatrician',
+  },
+  {
+    id: 'kefir',
+    name: 'Kefir',
+    aliases: ['dairy kefir', 'cultured milk', 'kéfir de lait', 'lait fermenté'],
+    group: 'dairy',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['milk'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    illustrationId: 'milk_bottle',
+    color: '#62C4A8',
+    servingColor: '#FAF7EE',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Stir a spoonful of plain, whole-milk kefir into cereal or fruit purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Mash with banana, which balances its sour, faintly fizzy taste.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Use it in batter for especially tender pancake strips.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Pour over fine oats and leave in the fridge until soft.',
+        },
+      ],
+      4: [
+        {
+          texture: 'puree',
+          cut: 'cup',
+          text: 'Now it can be a drink: a small cup, counted as part of the day’s milk.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Mix with dill as a pourable dressing for cooked vegetables.',
+        },
+      ],
+    },
+    chokingNote:
+      'It runs off a spoon quickly and can make a young baby splutter, so thicken it with food.',
+    generalNote:
+      'Buy it pasteurized and unsweetened. Before 12 months use it in food only, so it doesn’t displace breast milk or formula.',
+    reviewerRole: 'dietitian',
+  },
+];

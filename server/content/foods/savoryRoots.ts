@@ -1,0 +1,269 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const savoryRoots: FoodInput[] = [
+  {
+    id: 'celeriac',
+    name: 'Celeriac',
+    aliases: ['celery root', 'céleri-rave'],
+    group: 'vegetable',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'celeriac',
+    color: '#E3CD9C',
+    servingColor: '#EFE6C8',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Pare thickly, boil cubes for 20 minutes and blend with a little pear.',
+        },
+        {
+          texture: 'finger',
+          cut: 'spear',
+          text: 'Cut chunky sticks from the center and steam until soft, about 18 minutes.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Mash half and half with potato for a mild celery flavor.',
+        },
+        {
+          texture: 'finger',
+          cut: 'spear',
+          text: 'Braise batons in a covered dish with oil and water until they bend.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop cooked celeriac into soft lentils with thyme.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Boil small cubes with a squeeze of lemon to keep them pale and tender.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Bake it whole until a knife slides in, then peel and cut slim wedges.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'grated',
+          text: 'Blanch grated celeriac until limp and dress it for a soft rémoulade.',
+        },
+      ],
+    },
+    chokingNote:
+      'Raw celeriac, including the deli salad, is tough and wiry. Trim off all the knobbly skin and any spongy center, then cook it soft.',
+    generalNote:
+      'It is a form of celery, which European labels list as an allergen. Reactions in babies are uncommon.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'turnip',
+    name: 'Turnip',
+    aliases: ['turnips', 'white turnip', 'navet'],
+    group: 'vegetable',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'turnip',
+    color: '#FBF3E4',
+    servingColor: '#F4EEDC',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Choose small, young turnips. Peel, steam for 15 minutes and blend with carrot.',
+        },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Simmer big, peeled wedges until translucent and easy to crush.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Drain very well, as turnip is watery, and mash with a starchy potato.',
+        },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Braise wedges in oil and a splash of water to mellow the peppery taste.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Lift one from an unsalted stew and chop it finely with some broth.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Steam little cubes for 10 minutes and blot them dry.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'quartered',
+          text: 'Quarter baby turnips lengthwise and roast, covered, until melting.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Cook in small pieces with the other vegetables for couscous.',
+        },
+      ],
+    },
+    chokingNote:
+      'A fibrous layer lies just under the skin, so peel deeply. Baby turnips are too round to serve whole.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'rutabaga',
+    name: 'Rutabaga',
+    aliases: ['swede', 'neeps', 'yellow turnip', 'chou-navet'],
+    group: 'vegetable',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'turnip',
+    color: '#F3D183',
+    servingColor: '#F2C46B',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Cut off the waxed skin, boil for 30 minutes and blend with sweet potato.',
+        },
+        {
+          texture: 'finger',
+          cut: 'spear',
+          text: 'Boil thick fingers until deep gold and soft. They take longer than carrots.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Crush well with carrot and oil, hunting down any firm lumps.',
+        },
+        {
+          texture: 'finger',
+          cut: 'spear',
+          text: 'Steam sticks until tender, then warm them in the oven with rosemary.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Fold rough mash through saucy ground meat or lentils.',
+        },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Cut pea-size cubes and simmer for 20 minutes before the squash test.',
+        },
+      ],
+      4: [
+        { texture: 'finger', cut: 'spear', text: 'Parboil and bake as soft, golden oven fries.' },
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Use it as a sweeter topping on the family’s shepherd’s pie.',
+        },
+      ],
+    },
+    chokingNote:
+      'One of the densest roots, it can seem done outside while still hard within. Squash a piece from the middle of the pot to be sure.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'radish',
+    name: 'Radish',
+    aliases: ['radishes', 'daikon', 'mooli', 'radis'],
+    group: 'vegetable',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'radish',
+    color: '#EE3A62',
+    servingColor: '#F5CFD4',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Steam for 15 minutes, which takes away the heat, and blend with potato.',
+        },
+        {
+          texture: 'finger',
+          cut: 'spear',
+          text: 'Simmer a peeled baton of daikon for 25 minutes, until it crushes easily.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Roast red radishes under foil until soft, then mash them thoroughly.',
+        },
+        {
+          texture: 'finger',
+          cut: 'spear',
+          text: 'Braise daikon sticks with a slice of ginger until translucent.',
+        },
+      ],
+      3: [
+        { texture: 'mixed', cut: 'minced', text: 'Chop cooked radish finely into rice porridge.' },
+        {
+          texture: 'finger',
+          cut: 'diced',
+          text: 'Dice braised radish small. It turns juicy and mild, like turnip.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'quartered',
+          text: 'Quarter lengthwise and cook in a covered pan until no crunch remains.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'grated',
+          text: 'Grate finely, blanch until limp and stir into mashed avocado for a peppery taste.',
+        },
+      ],
+    },
+    chokingNote:
+      'A raw radish is hard and round, a risky pair. Don’t serve it whole or in chunks, even for teething.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+];

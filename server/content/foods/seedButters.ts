@@ -1,0 +1,139 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const seedButters: FoodInput[] = [
+  {
+    id: 'tahini',
+    name: 'Tahini',
+    aliases: [
+      'sesame',
+      'sesame paste',
+      'ground sesame seeds',
+      'tahina',
+      'tahin',
+      'purée de sésame',
+    ],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['sesame'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'tahini',
+    color: '#E8D1A0',
+    servingColor: '#DCC08F',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Whisk with water until pourable, and stir about ¼ teaspoon into a known purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Build up to a teaspoon, thinned and mixed into banana to hide the bitterness.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Brush a thin, watered-down coat over roasted carrot sticks.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Blend into soft eggplant with lemon for a salt-free baba ganoush.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Toss small cauliflower pieces, cooked soft, in a thin film of tahini sauce.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Thin with lemon and water and let your toddler drizzle it over dinner.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Spread a very thin layer on toast and top with crushed fruit.',
+        },
+      ],
+    },
+    chokingNote:
+      'Straight from the jar it glues itself to the palate. It thickens with the first splash of water, so keep adding until it runs. Grind whole sesame seeds finely.',
+    generalNote:
+      'Tahini is ground sesame, and an easy way to keep sesame on the menu about twice a week. Stir the oil back in before measuring.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'sunflower-seed-butter',
+    name: 'Sunflower seed butter',
+    aliases: ['sunflower butter', 'ground sunflower seeds', 'purée de graines de tournesol'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'sunflower_butter',
+    color: '#C4975A',
+    servingColor: '#C4A070',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Whisk half a teaspoon with warm water until runny and mix into cereal.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Thin well and stir through mashed pear or pumpkin.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Cut it with applesauce and brush lightly over a toast strip.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Loosen with coconut milk to dress chopped noodles.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Bake into soft oat bars and break them into crumbs to pinch.',
+        },
+      ],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Spread very thinly on toast for a daycare lunch without nuts.',
+        },
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Make a runny dip with lime for steamed vegetables.',
+        },
+      ],
+    },
+    chokingNote:
+      'It is every bit as sticky as peanut butter, so no spoonfuls or thick layers. Whole sunflower seeds are a hazard too.',
+    generalNote:
+      'Look for an unsweetened jar, and check for shared equipment if your child has a nut allergy. It doesn’t count as a peanut or tree nut exposure. It can turn baked goods green, harmlessly.',
+    reviewerRole: 'dietitian',
+  },
+];

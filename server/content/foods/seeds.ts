@@ -1,0 +1,243 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const seeds: FoodInput[] = [
+  {
+    id: 'pumpkin-seeds',
+    name: 'Pumpkin seeds, ground',
+    aliases: ['pepitas', 'pumpkin seed butter', 'graines de courge moulues'],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: true,
+    illustrationId: 'seeds',
+    color: '#7FA04A',
+    servingColor: '#93A65E',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'sprinkle',
+          text: 'Mill hulled, unsalted seeds to a powder and stir a pinch into purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'sprinkle',
+          text: 'Add a teaspoon of the meal to porridge for extra iron and zinc.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Roll avocado spears in the fine green powder.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Blend with cooked tomato into a smooth, mild pipián sauce.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Use the ground seeds to firm up soft bean cakes, served in bits.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Keep a jar of it ground for your toddler to stir into soup.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Try smooth pumpkin seed butter, barely spread, on toast.',
+        },
+      ],
+    },
+    chokingNote:
+      'Whole seeds are flat, hard and easy to inhale, and the white shells splinter. Use hulled seeds, finely ground.',
+    generalNote: null,
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'chia-seeds',
+    name: 'Chia seeds',
+    aliases: ['chia', 'ground chia', 'graines de chia'],
+    group: 'fat',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'seed_scoop',
+    color: '#5C5763',
+    servingColor: '#9A948C',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Soak ½ teaspoon of ground chia in runny fruit purée for 15 minutes.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Stir ground chia into crushed berries and wait until it sets like jam.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Spread a little well-soaked chia jam on toast fingers.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Soak milled chia overnight in coconut milk and offer a few loose spoonfuls.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'soft_grains',
+          text: 'Serve a small pudding of milled chia and mango, whisked free of clumps.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Use ground, soaked chia to bind egg-free pancakes.',
+        },
+      ],
+    },
+    chokingNote:
+      'Dry chia swells on contact with saliva and can clump in the throat. Grind it and soak it fully before serving.',
+    generalNote: 'Very high in fiber, so a teaspoon or so a day is plenty for a baby.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'flaxseed',
+    name: 'Flaxseed, ground',
+    aliases: ['linseed', 'flax meal', 'milled flax', 'graines de lin moulues'],
+    group: 'fat',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'seeds',
+    color: '#A3622F',
+    servingColor: '#B48A56',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'sprinkle',
+          text: 'Cook a pinch of finely ground flax into cereal, adding water as it thickens.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'sprinkle',
+          text: 'Simmer half a teaspoon with stewed fruit to thicken its juices.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Soak the meal in three times as much water to bind soft fritters.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Stir a little into hot lentils or a vegetable stew.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Bake into moist muffins and offer them in small pieces.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Add up to a teaspoon to the morning porridge as it cooks.',
+        },
+      ],
+    },
+    chokingNote:
+      'Whole flaxseeds are slick and hard, and pass through undigested. Use them finely ground, mixed into wet food or as a thin coat on it.',
+    generalNote:
+      'A plant source of omega-3 fats that also loosens stools. Keep amounts small, preferably cooked, and store the meal in the fridge.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'hemp-seeds',
+    name: 'Hemp seeds',
+    aliases: ['hemp hearts', 'hulled hemp', 'graines de chanvre'],
+    group: 'fat',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: [],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'seed_scoop',
+    color: '#CFC592',
+    servingColor: '#D5CFA0',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend half a teaspoon of hulled hearts into a purée until creamy.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'sprinkle',
+          text: 'Crush the hearts finely and mash them into banana.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Give slippery kiwi or mango a light coat of ground hemp.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Grind and stir into tomato sauce, where they all but vanish.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Let your toddler pinch ground hemp over oatmeal and mix it in.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Add a spoonful of milled hearts to soft veggie burgers.',
+        },
+      ],
+    },
+    chokingNote:
+      'Buy hulled hearts, since whole hemp seeds have a hard shell. Grind them and serve on or in moist food.',
+    generalNote:
+      'They bring protein, fat and some iron. Hemp hearts sold as food are not intoxicating.',
+    reviewerRole: 'dietitian',
+  },
+];

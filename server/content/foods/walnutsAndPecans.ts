@@ -1,0 +1,142 @@
+import type { FoodInput } from '../../src/content/schemas.js';
+
+export const walnutsAndPecans: FoodInput[] = [
+  {
+    id: 'walnut',
+    name: 'Walnut, ground or butter',
+    aliases: [
+      'ground walnuts',
+      'walnut butter',
+      'noix moulues',
+      'noix de Grenoble en poudre',
+      'ground tree nuts',
+      'tree nut butter',
+    ],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['treenut'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'walnut',
+    color: '#CB9456',
+    servingColor: '#BE9668',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Grind to a fine meal and stir about ¼ teaspoon into banana purée.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Once it is familiar, mix a teaspoon of finely ground walnut into apple oatmeal.',
+        },
+        { texture: 'finger', cut: 'patty', text: 'Work the fine meal into soft lentil patties.' },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Blend with roasted pepper and water into a smooth, thin sauce.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Dust moist bits of cooked beet with walnut powder.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Stir finely ground walnut through saucy pasta, as you would grated cheese.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Use it ground, never chopped, in banana bread cut into fingers.',
+        },
+      ],
+    },
+    chokingNote:
+      'Craggy walnut pieces turn up in breads, brownies and salads, and are hazards until age 5. Serve it only as fine meal or thinned butter.',
+    generalNote:
+      'Walnut and pecan allergies often go together. Keep the ground nut in the freezer, since its omega-3 oils spoil quickly.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'pecan',
+    name: 'Pecan, ground or butter',
+    aliases: [
+      'ground pecans',
+      'pecan butter',
+      'noix de pécan moulues',
+      'pacane',
+      'ground tree nuts',
+      'tree nut butter',
+    ],
+    group: 'protein',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['treenut'],
+    diet: 'vegan',
+    isIronRich: false,
+    illustrationId: 'pecan',
+    color: '#A3562E',
+    servingColor: '#B57F52',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Blend to a smooth butter, thin it, and try about ¼ teaspoon in sweet potato.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Pulse with a spoonful of oats to get a powder, then cook it into porridge.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Coat soft squash sticks in a little finely ground pecan.',
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Run watered-down pecan butter over chopped baked apple.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Add finely ground pecan to pumpkin pancakes and tear them small.',
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Stir the fine meal into warm peaches for the taste of cobbler without the crunch.',
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Give toast the thinnest layer of smooth pecan butter and some cinnamon.',
+        },
+      ],
+    },
+    chokingNote:
+      'Pecans crumble unevenly, so rub the meal between your fingers to find hard bits. Halves, pieces and pralines wait until age 5.',
+    generalNote:
+      'A close cousin of walnut. After a reaction to any tree nut, try no others until the doctor has advised.',
+    reviewerRole: 'dietitian',
+  },
+];
