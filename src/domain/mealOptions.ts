@@ -54,9 +54,17 @@ export function buildMealOptions(
   };
 }
 
+/**
+ * A query without a match lists the foods that its words name, so "scrambled eggs" leads to egg and
+ * not only to a custom food that may lack the allergen.
+ */
 export function searchFoods({ foodIndex }: MealOptions, query: string): FoodSearchResults {
+  const matches = searchItems(foodIndex, query);
   const isNewName = normalizeText(query) !== '' && !findExactMatch(foodIndex, query);
-  return { foods: searchItems(foodIndex, query), newFoodName: isNewName ? query.trim() : null };
+  return {
+    foods: matches.length > 0 ? matches : listNamedFoods(foodIndex, query),
+    newFoodName: isNewName ? query.trim() : null,
+  };
 }
 
 /** Warnings never block saving, because an accident must be recorded. */
@@ -71,6 +79,11 @@ export function getMealWarnings(
       foods.map((food) => ({ baby: profile.baby, food, warnings: getFoodWarnings(profile, food) })),
     )
     .filter(({ warnings }) => warnings.length > 0);
+}
+
+function listNamedFoods(foodIndex: SearchIndex<FoodSummary>, query: string): FoodSummary[] {
+  const words = normalizeText(query).split(' ');
+  return removeDuplicates(words.flatMap((word) => findExactMatch(foodIndex, word) ?? []));
 }
 
 function listShortcutFoods(profile: FeedingProfile, foods: FoodSummary[]): FoodSummary[] {

@@ -17,6 +17,7 @@ const EQUIVALENT_LETTERS = new RegExp(`[${Object.keys(LETTER_EQUIVALENTS).join('
  */
 const OPTIONAL_MARKS = /[\u0300-\u036f\u05b0-\u05bc\u064b-\u0652]/g;
 const APOSTROPHES = /['’]/g;
+const MIN_PLURAL_LENGTH = 5;
 const WORD_SEPARATORS = /[\s\-–,()/]+/g;
 
 /** Lower ranks sort first. */
@@ -63,13 +64,18 @@ export function buildSearchIndex<Item>(
   }));
 }
 
-/** Returns the matches, best first, in index order within a rank. A blank query matches all. */
+/**
+ * Returns the items that contain every word of `query`, best first, in index order within a rank.
+ * A blank query matches all.
+ */
 export function searchItems<Item>(index: SearchIndex<Item>, query: string): Item[] {
   const normalizedQuery = normalizeText(query);
   if (normalizedQuery === '') return index.map((entry) => entry.item);
+  const prefix = removePluralSuffix(normalizedQuery);
+  const words = normalizedQuery.split(' ').map(removePluralSuffix);
   return index
-    .filter((entry) => entry.terms.includes(normalizedQuery))
-    .map((entry) => ({ item: entry.item, rank: getRank(entry.terms, normalizedQuery) }))
+    .filter((entry) => words.every((word) => entry.terms.includes(word)))
+    .map((entry) => ({ item: entry.item, rank: getRank(entry.terms, normalizedQuery, prefix) }))
     .sort((first, second) => first.rank - second.rank)
     .map((match) => match.item);
 }
@@ -80,10 +86,15 @@ export function findExactMatch<Item>(index: SearchIndex<Item>, query: string): I
   return index.find((entry) => entry.terms.includes(term))?.item;
 }
 
-function getRank(terms: string, query: string): number {
+/** Lets "peanuts" match "peanut butter". A short word is kept, since it may be partly typed. */
+function removePluralSuffix(word: string): string {
+  return word.length >= MIN_PLURAL_LENGTH ? word.replace(/s$/, '') : word;
+}
+
+function getRank(terms: string, query: string, prefix: string): number {
   if (terms.includes(`\n${query}\n`)) return RANK.exact;
-  if (terms.startsWith(`\n${query}`)) return RANK.namePrefix;
-  if (terms.includes(`\n${query}`)) return RANK.aliasPrefix;
-  if (terms.includes(` ${query}`)) return RANK.wordPrefix;
+  if (terms.startsWith(`\n${prefix}`)) return RANK.namePrefix;
+  if (terms.includes(`\n${prefix}`)) return RANK.aliasPrefix;
+  if (terms.includes(` ${prefix}`)) return RANK.wordPrefix;
   return RANK.substring;
 }

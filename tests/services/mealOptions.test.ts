@@ -137,6 +137,10 @@ describe('searchFoods', () => {
     expect(searchFoods(options, query).newFoodName).toBe(expected);
   });
 
+  it('lists the foods named in an unknown dish', async () => {
+    expect(searchFoods(await loadOptions(), 'scrambled egg').foods).toMatchObject([{ id: 'egg' }]);
+  });
+
   it('leaves out archived foods', async () => {
     const options = await loadOptions({ foods: [buildFood({ status: 'archived' })] });
 
