@@ -1,6 +1,6 @@
 import type { Queryable } from '@/db/database';
 import { defineKeyValueTable } from '@/db/keyValueTable';
-import type { Allergen, Article, Entitlement, Food, Recipe, Tip } from '@/lib/types';
+import type { Allergen, Article, Food, Recipe, Tip } from '@/lib/types';
 
 export interface ContentByType {
   foods: Food;
@@ -12,19 +12,17 @@ export interface ContentByType {
 
 export type ContentType = keyof ContentByType;
 
-export interface ContentList<Type extends ContentType> {
+interface ContentList<Type extends ContentType> {
   items: ContentByType[Type][];
   cursor: string;
-  /** The entitlement under which `items` were downloaded. `cursor` is valid only for it. */
-  entitlement: Entitlement['entitlement'];
 }
 
 type ContentLists = { [Type in ContentType]: ContentList<Type> };
 
 export interface ContentCache {
   /** Returns the same object until `set` replaces it, or null if `type` was never downloaded. */
-  get<Type extends ContentType>(type: Type): Promise<ContentLists[Type] | null>;
-  set<Type extends ContentType>(type: Type, list: ContentLists[Type]): Promise<void>;
+  get<Type extends ContentType>(type: Type): Promise<ContentList<Type> | null>;
+  set<Type extends ContentType>(type: Type, list: ContentList<Type>): Promise<void>;
 }
 
 const contentListsTable = defineKeyValueTable<ContentLists>('content_lists');
@@ -42,7 +40,7 @@ export function createContentCache(database: Queryable): ContentCache {
       }
       return parsedLists[type] ?? null;
     },
-    async set(type, list) {
+    async set<Type extends ContentType>(type: Type, list: ContentLists[Type]) {
       await contentListsTable.set(database, type, list);
       parsedLists[type] = list;
     },

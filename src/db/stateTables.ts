@@ -1,7 +1,12 @@
 import { defineKeyValueTable } from '@/db/keyValueTable';
-import type { Entitlement, HealthInfo, Member, ReceivedInvitation, User } from '@/lib/types';
-
-export type AccountUpdate = Partial<Pick<User, 'displayName' | 'tipNotifications'>>;
+import type {
+  AccountUpdate,
+  Entitlement,
+  HealthInfo,
+  Member,
+  ReceivedInvitation,
+  User,
+} from '@/lib/types';
 
 /** State that outlives an expired session. */
 export const accountStateTable = defineKeyValueTable<{

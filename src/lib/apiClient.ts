@@ -1,19 +1,19 @@
 import { create, isAxiosError, type AxiosError, type AxiosRequestConfig } from 'axios';
+import type { ErrorBody } from '@/lib/types';
 
-const REQUEST_TIMEOUT_MS = 20_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 /** A request that failed with 401 can be repeated after the next sign-in. */
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
-export interface ErrorDetails {
-  code: string;
-  message: string;
-  fieldErrors?: Record<string, string>;
+/** The server's error body, or its equivalent for a failure that has none. */
+export interface ErrorDetails extends Omit<ErrorBody, 'code'> {
+  code: ErrorBody['code'] | 'network_error' | 'unexpected_response';
 }
 
 /** Every failure of a request. `status` is null when no response arrived. */
 export class ApiError extends Error {
   readonly status: number | null;
-  readonly code: string;
+  readonly code: ErrorDetails['code'];
   readonly fieldErrors: ErrorDetails['fieldErrors'];
 
   constructor(status: number | null, details: ErrorDetails) {
@@ -52,7 +52,7 @@ export async function catchRefusal(request: Promise<unknown>): Promise<ApiError 
   }
 }
 
-export function hasErrorCode(error: unknown, code: string): boolean {
+export function hasErrorCode(error: unknown, code: ErrorDetails['code']): boolean {
   return error instanceof ApiError && error.code === code;
 }
 

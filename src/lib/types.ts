@@ -46,3 +46,9 @@ export type Question = Schemas['Question'];
 export type Member = Schemas['Member'];
 export type SentInvitation = Schemas['SentInvitation'];
 export type ReceivedInvitation = Schemas['ReceivedInvitation'];
+export type Household = Schemas['Household'];
+export type AccountUpdate = Schemas['AccountUpdate'];
+
+export type SignIn = Schemas['SignIn'];
+export type Changes = Schemas['Changes'];
+export type ErrorBody = Schemas['ErrorBody'];

@@ -1,5 +1,6 @@
-import { accountStateTable, type AccountUpdate } from '@/db/stateTables';
+import { accountStateTable } from '@/db/stateTables';
 import { assertValid, type FieldErrors } from '@/domain/validation';
+import type { AccountUpdate } from '@/lib/types';
 import type { Session } from '@/services/session';
 
 export const MAX_DISPLAY_NAME_LENGTH = 30;
@@ -29,5 +30,5 @@ async function updateAccount(session: Session, update: AccountUpdate): Promise<v
   });
   session.user = { ...session.user, ...update };
   session.changes.emit('account');
-  void session.sync.request('full');
+  void session.sync.request('personal');
 }

@@ -14,5 +14,5 @@ export async function setFavorite(
 ): Promise<void> {
   await queueFavoriteChange(session.database, { recipeId, isFavorite }, now.toISOString());
   session.changes.emit('personal');
-  void session.sync.request('full');
+  void session.sync.request('personal');
 }

@@ -1,7 +1,7 @@
 import { selectBabies } from '@/db/recordQueries';
 import { serverCacheTable } from '@/db/stateTables';
-import { hasErrorCode } from '@/lib/apiClient';
-import type { ReceivedInvitation, SentInvitation } from '@/lib/types';
+import { catchRefusal } from '@/lib/apiClient';
+import type { Household, ReceivedInvitation, SentInvitation } from '@/lib/types';
 import type { Session } from '@/services/session';
 
 /** Returns the invitations as of the latest full sync. The other functions need a connection. */
@@ -14,28 +14,36 @@ export async function acceptInvitation(
   session: Session,
   invitationId: string,
 ): Promise<'joined' | 'householdNotEmpty'> {
-  // Joining clears the local records, and the server cannot count a baby that it has not stored.
+  const { householdId } = session.user;
   await session.sync.run('household');
+  // An earlier attempt may have succeeded without its response arriving.
+  if (session.user.householdId !== householdId && session.user.role === 'member') return 'joined';
+
+  // Joining clears the local records, and the server cannot count a baby that it has not stored.
   const babies = await selectBabies(session.database);
   if (babies.length > 0) return 'householdNotEmpty';
 
-  try {
-    await session.api.post(`/invitations/${invitationId}/accept`);
-  } catch (error) {
-    if (hasErrorCode(error, 'household_not_empty')) return 'householdNotEmpty';
-    throw error;
-  }
-  await session.sync.run('full');
+  await answerInvitation(session, invitationId, 'accept');
   return 'joined';
 }
 
-export async function declineInvitation(session: Session, invitationId: string): Promise<void> {
-  await session.api.post(`/invitations/${invitationId}/decline`);
+export function declineInvitation(session: Session, invitationId: string): Promise<void> {
+  return answerInvitation(session, invitationId, 'decline');
+}
+
+/** Syncs after a refusal too, so that an expired or withdrawn invitation leaves the list. */
+async function answerInvitation(
+  session: Session,
+  invitationId: string,
+  answer: 'accept' | 'decline',
+): Promise<void> {
+  const refusal = await catchRefusal(session.api.post(`/invitations/${invitationId}/${answer}`));
   await session.sync.run('full');
+  if (refusal) throw refusal;
 }
 
 export async function fetchSentInvitations(session: Session): Promise<SentInvitation[]> {
-  const { invitations } = await session.api.get<{ invitations: SentInvitation[] }>('/household');
+  const { invitations } = await session.api.get<Household>('/household');
   return invitations;
 }
 

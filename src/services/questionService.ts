@@ -47,13 +47,13 @@ export async function askQuestion(
   };
   await upsertQuestions(session.database, [question]);
   session.changes.emit('personal');
-  void session.sync.request('full');
+  void session.sync.request('personal');
 }
 
 export async function retryQuestion(session: Session, questionId: string): Promise<void> {
   await requeueFailedQuestion(session.database, questionId);
   session.changes.emit('personal');
-  void session.sync.request('full');
+  void session.sync.request('personal');
 }
 
 /** Removes a failed question. */

@@ -4,7 +4,7 @@ import { openDatabase } from '@/db/openDatabase';
 import { accountStateTable } from '@/db/stateTables';
 import { createApiClient, type HttpConfig } from '@/lib/apiClient';
 import { createEmitter } from '@/lib/emitter';
-import type { User } from '@/lib/types';
+import type { SignIn } from '@/lib/types';
 import { performSync } from '@/sync/performSync';
 import type { SyncContext } from '@/sync/syncContext';
 import { SyncEngine } from '@/sync/syncEngine';
@@ -25,11 +25,8 @@ export interface SessionDependencies {
   generateId: () => string;
 }
 
-export interface Credentials {
-  token: string;
-  /** The user at the time of sign-in. */
-  user: User;
-}
+/** The token, and the user as of sign-in. */
+export type Credentials = SignIn;
 
 /** Opens the user's local data without using the network. */
 export async function openSession(

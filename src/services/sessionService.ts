@@ -64,7 +64,9 @@ export class SessionManager {
    */
   async verifyCode(email: string, code: string): Promise<void> {
     await this.enqueueTask(async () => {
-      if (this.getSession()) return;
+      const currentEmail = this.getSession()?.user.email;
+      if (currentEmail === email.trim().toLowerCase()) return;
+      if (currentEmail) throw new Error('email must match the current session; sign out first');
 
       const api = this.createClient();
       const credentials = await api.post<Credentials>('/auth/verify', { email, code });
@@ -84,12 +86,19 @@ export class SessionManager {
     });
   }
 
-  /** Deletes the user's local data, unsynced records included. Needs no connection. */
+  /**
+   * Deletes the user's local data, and needs no connection. Before the first pull is complete, the
+   * user has had no warning about unsynced records from an expired session, so those stay.
+   */
   async signOut(): Promise<void> {
     const session = this.getSession();
     if (!session) return;
 
-    await this.enqueueTask(() => this.deleteSession(session));
+    await this.enqueueTask(() =>
+      this.state.status === 'firstPullPending'
+        ? this.suspendSession(session, { hasExpired: false })
+        : this.deleteSession(session),
+    );
     // If this request fails, the token is already gone from the phone and expires on the server.
     await Promise.allSettled([this.createClient(session.token).post('/auth/signout')]);
   }
@@ -109,17 +118,20 @@ export class SessionManager {
 
   private async startSession(credentials: Credentials): Promise<void> {
     const session = await openSession(this.dependencies, credentials, () => {
-      void this.enqueueTask(() => this.expireSession(session));
+      void this.enqueueTask(() => this.suspendSession(session, { hasExpired: true }));
     });
     const isFirstPullComplete = await serverCacheTable.get(session.database, 'isFirstPullComplete');
     this.setState({ status: isFirstPullComplete ? 'signedIn' : 'firstPullPending', session });
   }
 
-  /** Clears the token last: if the app is killed before that, the next 401 repeats these steps. */
-  private async expireSession(session: Session): Promise<void> {
+  /**
+   * Ends `session` and keeps only its unsynced data. The token is cleared last: if the app is killed
+   * before that, the next 401 repeats these steps.
+   */
+  private async suspendSession(session: Session, reason: { hasExpired: boolean }): Promise<void> {
     if (session !== this.getSession()) return;
 
-    this.setState({ status: 'signedOut', hasExpired: true });
+    this.setState({ status: 'signedOut', ...reason });
     await session.disconnect();
     await session.database.runTransaction(clearSyncedData);
     await session.database.close();
@@ -127,12 +139,12 @@ export class SessionManager {
   }
 
   private async deleteSession(session: Session): Promise<void> {
+    if (session !== this.getSession()) return;
+
     await this.dependencies.tokenStore.clear();
-    if (session === this.getSession()) {
-      this.setState({ status: 'signedOut', hasExpired: false });
-      await session.disconnect();
-      await session.database.close();
-    }
+    this.setState({ status: 'signedOut', hasExpired: false });
+    await session.disconnect();
+    await session.database.close();
     await this.dependencies.databaseStore.delete(getDatabaseName(session.user.id));
   }
 

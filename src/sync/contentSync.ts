@@ -1,7 +1,5 @@
 import type { ContentByType, ContentType } from '@/db/contentCache';
 import { hasErrorCode, type ApiClient } from '@/lib/apiClient';
-import type { Entitlement } from '@/lib/types';
-import { pullEntitlement } from '@/sync/entitlementSync';
 import { INITIAL_CURSOR } from '@/sync/pull';
 import type { SyncContext } from '@/sync/syncContext';
 import { waitForAll } from '@/sync/waitForAll';
@@ -16,26 +14,23 @@ interface ContentChanges<Item> {
   cursor: string;
 }
 
-/** Pulls the entitlement, which decides whether premium bodies are sent, then every content type. */
-export async function pullContent(context: SyncContext): Promise<void> {
-  const { entitlement } = await pullEntitlement(context);
-  await waitForAll(CONTENT_TYPES.map((type) => pullContentType(context, type, entitlement)));
+/** A cursor records the entitlement, so the server resends the premium items when that changes. */
+export function pullContent(context: SyncContext): Promise<void> {
+  return waitForAll(CONTENT_TYPES.map((type) => pullContentType(context, type)));
 }
 
 /** The cached list stays in use until its replacement has arrived. */
 async function pullContentType<Type extends ContentType>(
   { api, content, changes }: SyncContext,
   type: Type,
-  entitlement: Entitlement['entitlement'],
 ): Promise<void> {
   const cachedList = await content.get(type);
-  const cachedCursor = cachedList?.entitlement === entitlement ? cachedList.cursor : INITIAL_CURSOR;
-  const received = await fetchChanges(api, type, cachedCursor);
+  const received = await fetchChanges(api, type, cachedList?.cursor ?? INITIAL_CURSOR);
   const items = applyChanges(cachedList?.items ?? [], received);
 
   const hasNewItems = items !== cachedList?.items;
-  if (hasNewItems || received.cursor !== cachedCursor) {
-    await content.set(type, { items, cursor: received.cursor, entitlement });
+  if (hasNewItems || received.cursor !== received.since) {
+    await content.set(type, { items, cursor: received.cursor });
   }
   if (hasNewItems) changes.emit('content');
 }

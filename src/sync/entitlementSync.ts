@@ -31,9 +31,7 @@ async function sendReceipt(
   }
 }
 
-export async function pullEntitlement(context: SyncContext): Promise<Entitlement> {
-  const entitlement = await context.api.get<Entitlement>('/entitlement');
-  await serverCacheTable.set(context.database, 'entitlement', entitlement);
-  context.changes.emit('account');
-  return entitlement;
+export async function pullEntitlement({ api, database, changes }: SyncContext): Promise<void> {
+  await serverCacheTable.set(database, 'entitlement', await api.get<Entitlement>('/entitlement'));
+  changes.emit('account');
 }

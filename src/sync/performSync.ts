@@ -1,7 +1,7 @@
 import { serverCacheTable } from '@/db/stateTables';
 import { pullAccount, pullInvitations, syncAccount } from '@/sync/accountSync';
 import { pullContent } from '@/sync/contentSync';
-import { pushReceipts } from '@/sync/entitlementSync';
+import { pullEntitlement, pushReceipts } from '@/sync/entitlementSync';
 import { syncFavorites } from '@/sync/favoriteSync';
 import { refreshHealthInfo } from '@/sync/healthInfoSync';
 import { syncHousehold } from '@/sync/householdSync';
@@ -17,13 +17,12 @@ export async function performSync(context: SyncContext, scope: SyncScope): Promi
   // A change of members can also change the user's role and the household's entitlement.
   if (scope === 'full' || hasMemberChanges) {
     await waitForAll([
-      syncAccount(context),
-      pushReceipts(context).finally(() => pullContent(context)),
-      refreshHealthInfo(context),
-      syncFavorites(context),
-      syncQuestions(context),
+      syncPersonalData(context),
+      syncSubscriptionAndContent(context),
       pullInvitations(context),
     ]);
+  } else if (scope === 'personal') {
+    await syncPersonalData(context);
   }
   await serverCacheTable.set(context.database, 'lastSyncedAt', new Date().toISOString());
 }
@@ -31,6 +30,24 @@ export async function performSync(context: SyncContext, scope: SyncScope): Promi
 /** Downloads what the app needs to choose and show its first screen after sign-in. */
 export async function performFirstPull(context: SyncContext): Promise<void> {
   await pullAccount(context);
-  await waitForAll([syncHousehold(context), pullContent(context), pullInvitations(context)]);
+  await waitForAll([
+    syncHousehold(context),
+    pullEntitlement(context),
+    pullContent(context),
+    pullInvitations(context),
+  ]);
   await serverCacheTable.set(context.database, 'isFirstPullComplete', true);
+}
+
+function syncPersonalData(context: SyncContext): Promise<void> {
+  return waitForAll([syncAccount(context), syncFavorites(context), syncQuestions(context)]);
+}
+
+/** Sends receipts first, since they unlock content. Their failure does not prevent the pulls. */
+async function syncSubscriptionAndContent(context: SyncContext): Promise<void> {
+  try {
+    await pushReceipts(context);
+  } finally {
+    await waitForAll([pullEntitlement(context), pullContent(context), refreshHealthInfo(context)]);
+  }
 }

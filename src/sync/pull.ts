@@ -1,18 +1,12 @@
 import type { Queryable } from '@/db/database';
-import { RECORD_TYPES, type RecordType, type ServerRow } from '@/db/recordTypes';
+import { RECORD_TYPES } from '@/db/recordTypes';
 import { storeServerRows } from '@/db/recordWrites';
 import { serverCacheTable } from '@/db/stateTables';
-import type { Member } from '@/lib/types';
+import type { Changes } from '@/lib/types';
 import type { SyncContext } from '@/sync/syncContext';
 
 /** The `since` value that requests everything. */
 export const INITIAL_CURSOR = '0';
-
-interface ChangesPage extends Record<RecordType, ServerRow[]> {
-  members: Member[] | null;
-  cursor: string;
-  hasMore: boolean;
-}
 
 export interface PullSummary {
   hasMemberChanges: boolean;
@@ -24,7 +18,7 @@ export async function pullChanges(context: SyncContext): Promise<PullSummary> {
   let hasMemberChanges = false;
 
   while (true) {
-    const page = await api.get<ChangesPage>('/changes', {
+    const page = await api.get<Changes>('/changes', {
       householdId: context.user.householdId,
       since: (await serverCacheTable.get(database, 'changesCursor')) ?? INITIAL_CURSOR,
     });
@@ -36,12 +30,12 @@ export async function pullChanges(context: SyncContext): Promise<PullSummary> {
   }
 }
 
-async function storePage(transaction: Queryable, page: ChangesPage): Promise<void> {
+async function storePage(transaction: Queryable, page: Changes): Promise<void> {
   for (const type of RECORD_TYPES) await storeServerRows(transaction, type, page[type]);
   if (page.members) await serverCacheTable.set(transaction, 'members', page.members);
   await serverCacheTable.set(transaction, 'changesCursor', page.cursor);
 }
 
-function hasChanges(page: ChangesPage): boolean {
+function hasChanges(page: Changes): boolean {
   return page.members !== null || RECORD_TYPES.some((type) => page[type].length > 0);
 }

@@ -4,8 +4,11 @@ import { getRetryDelayMs } from '@/sync/backoff';
 
 const SYNC_INTERVAL_MS = 30_000;
 
-/** `household` covers the shared records. `full` adds content and the account's own data. */
-export type SyncScope = 'household' | 'full';
+/**
+ * `household` covers the shared records. `personal` adds the account, favorites and questions.
+ * `full` also adds the subscription, content and invitations.
+ */
+export type SyncScope = 'household' | 'personal' | 'full';
 
 export interface SyncFailure {
   /** `local` is a failure on the phone itself, such as a full disk. */

@@ -3,31 +3,46 @@ import type { Database, DatabaseStore, SqlValue } from '@/db/database';
 
 export interface SqlJsDatabaseStore extends DatabaseStore {
   listNames: () => string[];
+  /** Acts as the end of the process: open transactions roll back and later statements fail. */
+  closeConnections: () => Promise<void>;
+  /** Called before each statement. */
+  onStatement?: () => void;
 }
 
 /** Stands in for expo-sqlite. A database keeps its data between connections until it is deleted. */
 export function createSqlJsDatabaseStore(): SqlJsDatabaseStore {
-  const databases = new Map<string, SqlJsDatabase>();
+  const connections = new Map<string, SqlJsConnection>();
 
-  return {
+  const store: SqlJsDatabaseStore = {
     async open(name) {
       const sqlJs = await initSqlJs();
-      const database = databases.get(name) ?? new sqlJs.Database();
-      databases.set(name, database);
-      return new SqlJsConnection(database);
+      const database = connections.get(name)?.database ?? new sqlJs.Database();
+      const connection = new SqlJsConnection(database, () => store.onStatement?.());
+      connections.set(name, connection);
+      return connection;
     },
     async delete(name) {
-      databases.get(name)?.close();
-      databases.delete(name);
+      const connection = connections.get(name);
+      if (!connection?.isClosed) throw new Error(`Database ${name} is missing or still open`);
+      connection.database.close();
+      connections.delete(name);
     },
-    listNames: () => [...databases.keys()],
+    async closeConnections() {
+      await Promise.all([...connections.values()].map((connection) => connection.closeAsync()));
+    },
+    listNames: () => [...connections.keys()],
   };
+  return store;
 }
 
 class SqlJsConnection implements Database {
-  private isClosed = false;
+  isClosed = false;
+  private isInTransaction = false;
 
-  constructor(private readonly database: SqlJsDatabase) {}
+  constructor(
+    readonly database: SqlJsDatabase,
+    private readonly onStatement: () => void,
+  ) {}
 
   async execAsync(sql: string): Promise<void> {
     this.getOpenDatabase().run(sql);
@@ -54,21 +69,29 @@ class SqlJsConnection implements Database {
   }
 
   async withTransactionAsync(task: () => Promise<void>): Promise<void> {
-    await this.execAsync('BEGIN');
+    this.getOpenDatabase().run('BEGIN');
+    this.isInTransaction = true;
     try {
       await task();
-      await this.execAsync('COMMIT');
-    } catch (error) {
-      await this.execAsync('ROLLBACK');
-      throw error;
+      this.getOpenDatabase().run('COMMIT');
+      this.isInTransaction = false;
+    } finally {
+      this.rollBackOpenTransaction();
     }
   }
 
   async closeAsync(): Promise<void> {
     this.isClosed = true;
+    this.rollBackOpenTransaction();
+  }
+
+  private rollBackOpenTransaction(): void {
+    if (this.isInTransaction) this.database.run('ROLLBACK');
+    this.isInTransaction = false;
   }
 
   private getOpenDatabase(): SqlJsDatabase {
+    this.onStatement();
     if (this.isClosed) throw new Error('The database connection is closed');
     return this.database;
   }

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { AxiosError, type AxiosAdapter } from 'axios';
+import type { AxiosAdapter } from 'axios';
 import type { ContentByType, ContentType } from '@/db/contentCache';
+import type { DatabaseStore } from '@/db/database';
 import type { User } from '@/lib/types';
 import { openSession, type Session } from '@/services/session';
 import { createSqlJsDatabaseStore } from '@tests/support/sqlJsDatabase';
+import { dropRequest } from '@tests/support/testNetwork';
 
 export const TEST_USER: User = {
   id: '00000000-0000-4000-8000-0000000000a1',
@@ -15,21 +17,20 @@ export const TEST_USER: User = {
   createdAt: '2027-01-01T00:00:00.000Z',
 };
 
-export const failAsOffline: AxiosAdapter = (config) =>
-  Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
-
 interface TestSessionOptions {
   user?: Partial<User>;
   adapter?: AxiosAdapter;
+  databaseStore?: DatabaseStore;
 }
 
 /** Opens a real session on an empty in-memory database. By default it has no connection. */
 export function createTestSession({
   user,
-  adapter = failAsOffline,
+  adapter = dropRequest,
+  databaseStore = createSqlJsDatabaseStore(),
 }: TestSessionOptions = {}): Promise<Session> {
   return openSession(
-    { httpConfig: { adapter }, databaseStore: createSqlJsDatabaseStore(), generateId: randomUUID },
+    { httpConfig: { adapter }, databaseStore, generateId: randomUUID },
     { token: 'test-token', user: { ...TEST_USER, ...user } },
   );
 }
@@ -40,5 +41,5 @@ export function seedContent<Type extends ContentType>(
   type: Type,
   items: ContentByType[Type][],
 ): Promise<void> {
-  return session.content.set(type, { items, cursor: '1', entitlement: 'free' });
+  return session.content.set(type, { items, cursor: '1' });
 }

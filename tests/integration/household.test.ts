@@ -1,0 +1,153 @@
+import { deleteBaby, listBabies } from '@/services/babyService';
+import { leaveHousehold, listMembers, removeMember } from '@/services/householdService';
+import {
+  acceptInvitation,
+  declineInvitation,
+  fetchSentInvitations,
+  listReceivedInvitations,
+  withdrawInvitation,
+} from '@/services/invitationService';
+import { getSyncStatus } from '@/services/syncStatusService';
+import { BABY_ID, buildBaby, buildCustomFood, buildFoodLog, NOW } from '@tests/support/factories';
+import { listStoredRecords } from '@tests/support/storedRecords';
+import { dropRequest, dropResponse, sendWithInvalidToken } from '@tests/support/testNetwork';
+import { createDeviceWithBaby, createInvitee, createMember, signInAgain } from './devices';
+
+/** Returns a member who was removed while a baby edit, a custom food and a log were queued. */
+async function createRemovedMember() {
+  const owner = await createDeviceWithBaby();
+  const member = await createMember(owner);
+  await member.save({
+    babies: [buildBaby({ name: 'Edited' })],
+    customFoods: [buildCustomFood()],
+    foodLogs: [buildFoodLog()],
+  });
+  await removeMember(owner.session, member.session.user.id);
+  return { owner, member };
+}
+
+describe('invitations', () => {
+  it('gives the invitee the household’s babies and members on acceptance', async () => {
+    const { invitee, invitation } = await createInvitee(await createDeviceWithBaby());
+
+    expect(await acceptInvitation(invitee.session, invitation.id)).toBe('joined');
+    expect(invitee.session.user.role).toBe('member');
+    expect(await listBabies(invitee.session)).toMatchObject([{ id: BABY_ID }]);
+    expect(await listMembers(invitee.session)).toHaveLength(2);
+    expect(await listReceivedInvitations(invitee.session)).toEqual([]);
+  });
+
+  it('can be accepted again after the response was lost', async () => {
+    const { invitee, invitation } = await createInvitee(await createDeviceWithBaby());
+    invitee.network.intercept(`POST /invitations/${invitation.id}/accept`, dropResponse);
+    await expect(acceptInvitation(invitee.session, invitation.id)).rejects.toThrow('Network Error');
+
+    expect(await acceptInvitation(invitee.session, invitation.id)).toBe('joined');
+  });
+
+  it('refuses an invitee whose only baby the server has not stored', async () => {
+    const { invitee, invitation } = await createInvitee(await createDeviceWithBaby());
+    const rejectedBaby = buildBaby({ name: 'x'.repeat(31) });
+    await invitee.save({ babies: [rejectedBaby] });
+
+    expect(await acceptInvitation(invitee.session, invitation.id)).toBe('householdNotEmpty');
+    expect(await listBabies(invitee.session)).toEqual([rejectedBaby]);
+  });
+
+  it('admits an invitee whose baby deletion is still queued', async () => {
+    const { invitee, invitation } = await createInvitee(await createDeviceWithBaby());
+    await invitee.save({ babies: [buildBaby()] });
+    await invitee.sync();
+    await deleteBaby(invitee.session, BABY_ID, NOW);
+
+    expect(await acceptInvitation(invitee.session, invitation.id)).toBe('joined');
+  });
+
+  it('removes a declined invitation on both sides', async () => {
+    const owner = await createDeviceWithBaby();
+    const { invitee, invitation } = await createInvitee(owner);
+
+    await declineInvitation(invitee.session, invitation.id);
+
+    expect(await listReceivedInvitations(invitee.session)).toEqual([]);
+    expect(await fetchSentInvitations(owner.session)).toEqual([]);
+  });
+
+  it('lists a sent invitation until it is withdrawn', async () => {
+    const owner = await createDeviceWithBaby();
+    const { invitee, invitation } = await createInvitee(owner);
+    const sentInvitations = await fetchSentInvitations(owner.session);
+
+    await withdrawInvitation(owner.session, invitation.id);
+
+    expect(sentInvitations).toMatchObject([{ email: invitee.email }]);
+    expect(await fetchSentInvitations(owner.session)).toEqual([]);
+  });
+
+  it.each([
+    ['accepting', acceptInvitation],
+    ['declining', declineInvitation],
+  ])('drops a withdrawn invitation from the list when %s it fails', async (_name, respond) => {
+    const owner = await createDeviceWithBaby();
+    const { invitee, invitation } = await createInvitee(owner);
+    await withdrawInvitation(owner.session, invitation.id);
+
+    await expect(respond(invitee.session, invitation.id)).rejects.toMatchObject({
+      code: 'not_found',
+    });
+    expect(await listReceivedInvitations(invitee.session)).toEqual([]);
+  });
+});
+
+describe('the end of a membership', () => {
+  it('clears the removed member’s phone, queued writes included', async () => {
+    const { member } = await createRemovedMember();
+
+    await member.sync();
+
+    expect(await listStoredRecords(member.session, 'babies')).toEqual([]);
+    expect(await listStoredRecords(member.session, 'foodLogs')).toEqual([]);
+    expect(await listMembers(member.session)).toMatchObject([{ email: member.email }]);
+    expect(await getSyncStatus(member.session)).toMatchObject({ pendingCount: 0, flaggedCount: 0 });
+  });
+
+  it('lets the queued writes land in neither household, also across a restart', async () => {
+    const { owner, member } = await createRemovedMember();
+    member.network.intercept('GET /account', dropRequest);
+    await expect(member.sync()).rejects.toMatchObject({ code: 'network_error' });
+
+    await member.restart();
+    await member.sync();
+    await owner.sync();
+
+    const { session } = await signInAgain(member);
+    expect(await listStoredRecords(session, 'babies')).toEqual([]);
+    expect(await listStoredRecords(session, 'customFoods')).toEqual([]);
+    expect(await listStoredRecords(owner.session, 'babies')).toEqual([buildBaby()]);
+  });
+
+  it('drops writes that a 401 kept when the next sign-in has another household', async () => {
+    const { member } = await createRemovedMember();
+    member.network.intercept('PUT /babies', sendWithInvalidToken);
+    await expect(member.sync()).rejects.toMatchObject({ status: 401 });
+
+    await member.signIn();
+
+    expect(await listStoredRecords(member.session, 'babies')).toEqual([]);
+    expect(await listStoredRecords(member.session, 'customFoods')).toEqual([]);
+  });
+
+  it('sends the queued logs of a member who leaves', async () => {
+    const owner = await createDeviceWithBaby();
+    const member = await createMember(owner);
+    await member.save({ foodLogs: [buildFoodLog()] });
+
+    await leaveHousehold(member.session);
+    await owner.sync();
+
+    expect(await listBabies(member.session)).toEqual([]);
+    expect(await listStoredRecords(owner.session, 'foodLogs')).toMatchObject([
+      { createdByUserId: member.session.user.id },
+    ]);
+  });
+});
