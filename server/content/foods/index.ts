@@ -17,6 +17,7 @@ import { dairyFats } from './dairyFats.js';
 import { delayedCheeses } from './delayedCheeses.js';
 import { delayedFish } from './delayedFish.js';
 import { driedFruit } from './driedFruit.js';
+import { eggs } from './eggs.js';
 import { firmCheeses } from './firmCheeses.js';
 import { floretsAndMushrooms } from './floretsAndMushrooms.js';
 import { flourAndBatters } from './flourAndBatters.js';
@@ -34,7 +35,7 @@ import { peanuts } from './peanuts.js';
 import { plantFats } from './plantFats.js';
 import { podsAndKernels } from './podsAndKernels.js';
 import { porkAndLamb } from './porkAndLamb.js';
-import { poultryAndEggs } from './poultryAndEggs.js';
+import { poultry } from './poultry.js';
 import { savoryRoots } from './savoryRoots.js';
 import { savorySpices } from './savorySpices.js';
 import { seedButters } from './seedButters.js';
@@ -76,6 +77,7 @@ export const starterFoods: FoodInput[] = [
   ...delayedCheeses,
   ...delayedFish,
   ...driedFruit,
+  ...eggs,
   ...firmCheeses,
   ...floretsAndMushrooms,
   ...flourAndBatters,
@@ -93,7 +95,7 @@ export const starterFoods: FoodInput[] = [
   ...plantFats,
   ...podsAndKernels,
   ...porkAndLamb,
-  ...poultryAndEggs,
+  ...poultry,
   ...savoryRoots,
   ...savorySpices,
   ...seedButters,
