@@ -22,7 +22,10 @@ export type SessionSeed = RecordChanges & {
 };
 
 /** Opens an offline session with the default baby, the test catalog and `seed`. */
-export async function createSeededSession(seed: SessionSeed = {}, databaseStore?: DatabaseStore): Promise<Session> {
+export async function createSeededSession(
+  seed: SessionSeed = {},
+  databaseStore?: DatabaseStore,
+): Promise<Session> {
   const session = await createTestSession({ user: seed.user, databaseStore });
   await seedContent(session, 'foods', seed.foods ?? TEST_FOODS);
   await seedContent(session, 'allergens', TEST_ALLERGENS);
