@@ -1,7 +1,14 @@
+import { Agent } from 'node:http';
 import { AxiosError, getAdapter, type AxiosAdapter } from 'axios';
 
+/** Shorter than the server's keep-alive timeout, so no request meets a closing socket. */
+const IDLE_SOCKET_TIMEOUT_MS = 2000;
+
+// Jest loads axios once per test file, and each copy adds listeners to the global agent's sockets.
+const httpAgent = new Agent({ keepAlive: true, timeout: IDLE_SOCKET_TIMEOUT_MS });
+
 /** An adapter that performs the real HTTP request. */
-export const sendRequest = getAdapter('http');
+export const sendRequest: AxiosAdapter = (config) => getAdapter('http')({ ...config, httpAgent });
 
 export const dropRequest: AxiosAdapter = (config) =>
   Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));

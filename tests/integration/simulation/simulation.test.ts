@@ -10,6 +10,9 @@ import { runFaultySync } from './faultySync';
 import { scheduleArbitrary, type Step } from './schedule';
 import { SimulatedParent } from './simulatedParent';
 
+// No invariant involves content, and downloading it at every sign-in would dominate the run time.
+jest.mock('@/sync/contentSync');
+
 const SCHEDULE_COUNT = Number(process.env.SIMULATION_SCHEDULE_COUNT ?? 25);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const SCHEDULE_TIMEOUT_MS = 20_000;
