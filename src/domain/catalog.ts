@@ -57,7 +57,7 @@ export function buildCatalog(foods: FoodSummary[], customFoods: CustomFood[]): C
   return indexBy([...foods, ...customFoods.map(summarizeCustomFood)], (food) => food.id);
 }
 
-export function summarizeCustomFood({ id, name, group, allergenIds }: CustomFood): FoodSummary {
+function summarizeCustomFood({ id, name, group, allergenIds }: CustomFood): FoodSummary {
   return {
     ...GENERIC_FOOD,
     ...GROUP_PICTURES[group],

@@ -7,9 +7,12 @@ import { isFoodPaused, type FeedingHistory } from './feedingHistory';
 /** What reactions have paused. A manual pause is not included. */
 export type Pauses = { allergenIds: AllergenId[]; foods: FoodSummary[] };
 
-export function getPauses(history: FeedingHistory): Pauses {
+export function getPauses(
+  history: FeedingHistory,
+  allergenStatuses = getAllergenStatuses(history),
+): Pauses {
   return {
-    allergenIds: getAllergenStatuses(history)
+    allergenIds: allergenStatuses
       .filter((status) => status.pauseCause === 'reaction')
       .map((status) => status.allergenId),
     foods: removeDuplicates(history.reactionLogs.map((log) => log.foodId))

@@ -61,7 +61,7 @@ export async function getDashboard(
     ...(prompts ?? NO_PROMPTS),
     age,
     counts: { tried, liked, toRetry },
-    pauses: getPauses(profile),
+    pauses: getPauses(profile, profile.allergenStatuses),
     dailyTip: getDailyTip(tips ?? [], baby, today, isPremium),
     articles: selectDashboardArticles(articles ?? [], age, today, isPremium),
     isContentMissing: !prompts || !tips || !articles,

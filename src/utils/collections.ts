@@ -37,8 +37,11 @@ export function sortByKeys<Item>(items: Item[], getKeys: (item: Item) => number[
 }
 
 function compareKeys(firstKeys: number[], secondKeys: number[]): number {
-  const index = firstKeys.findIndex((key, keyIndex) => key !== secondKeys[keyIndex]);
-  return (firstKeys[index] ?? 0) - (secondKeys[index] ?? 0);
+  for (let index = 0; index < firstKeys.length; index += 1) {
+    const difference = (firstKeys[index] ?? 0) - (secondKeys[index] ?? 0);
+    if (difference !== 0) return difference;
+  }
+  return 0;
 }
 
 /** Returns a copy that starts at index `offset` modulo the length. `offset` can be negative. */
