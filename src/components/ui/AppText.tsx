@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+const variantClasses = {
+  title: 'font-display text-title',
+  headline: 'font-display text-headline',
+  section: 'font-display text-section',
+  item: 'font-display text-item',
+  body: 'font-regular text-body',
+  label: 'font-strong text-body',
+  control: 'font-strong text-control',
+  caption: 'font-regular text-caption',
+  captionStrong: 'font-strong text-caption',
+  overline: 'font-strong text-overline uppercase tracking-[0.5px]',
+};
+
+const colorClasses = {
+  text: 'text-text',
+  heading: 'text-heading',
+  muted: 'text-muted',
+  link: 'text-link',
+  coral: 'text-coral',
+  green: 'text-green',
+  blue: 'text-blue',
+  yellow: 'text-yellow',
+  purple: 'text-purple',
+  red: 'text-red',
+  gray: 'text-gray',
+  'on-primary': 'text-on-primary',
+  'on-emergency': 'text-on-emergency',
+  'hero-accent': 'text-hero-accent',
+};
+
+export type TextColor = keyof typeof colorClasses;
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof variantClasses;
+  color?: TextColor;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  className = '',
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      className={`${variantClasses[variant]} ${colorClasses[color]} ${className}`}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useCurrentOverlay } from '@/contexts/OverlayContext';
+import { useBackPress } from '@/hooks/useBackPress';
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface ConfirmDialogProps extends Confirmation {
+  onAnswer: (isConfirmed: boolean) => void;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  onAnswer,
+}: ConfirmDialogProps): ReactNode {
+  const { isClosing, close } = useCurrentOverlay();
+
+  function submitAnswer(isConfirmed: boolean): void {
+    close();
+    onAnswer(isConfirmed);
+  }
+
+  useBackPress(() => submitAnswer(false));
+
+  if (isClosing) {
+    return null;
+  }
+  return (
+    <View className="flex-1 items-center justify-center bg-backdrop px-6 py-16">
+      <View
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={() => submitAnswer(false)}
+        className="max-h-full w-full max-w-96 rounded-sheet bg-surface"
+      >
+        <ScrollView alwaysBounceVertical={false}>
+          <View className="gap-2 p-5 pb-3">
+            <AppText role="heading" variant="section">
+              {title}
+            </AppText>
+            <AppText color="muted" className="mb-3">
+              {message}
+            </AppText>
+            <Button
+              variant={isDestructive ? 'destructive' : 'primary'}
+              label={confirmLabel}
+              onPress={() => submitAnswer(true)}
+            />
+            <Button variant="link" label={cancelLabel} onPress={() => submitAnswer(false)} />
+          </View>
+        </ScrollView>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { GradientName } from '@/lib/theme';
+import { GradientPanel } from './GradientPanel';
+import { ScreenContent } from './ScreenContent';
+import { ScreenHeader } from './ScreenHeader';
+
+const COLLAPSE_OFFSET = 140;
+
+interface HeroContentProps {
+  /** Appears in the header once the picture has scrolled away. */
+  title: string;
+  gradient: GradientName;
+  picture: ReactNode;
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+/** The header and scrolling content of a detail screen that opens with a large picture. */
+export function HeroContent({
+  title,
+  gradient,
+  picture,
+  action,
+  children,
+}: HeroContentProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [isCollapsed, setIsCollapsed] = useState(false);
+
+  const hero = (
+    <GradientPanel
+      gradient={gradient}
+      className="mb-3 rounded-b-sheet"
+      style={{ paddingTop: insets.top }}
+    >
+      <View className="h-52 items-center justify-end pb-4">{picture}</View>
+    </GradientPanel>
+  );
+
+  return (
+    <>
+      <View
+        className={`absolute inset-x-0 top-0 z-10 ${isCollapsed ? 'bg-background' : 'bg-transparent'}`}
+      >
+        <ScreenHeader title={isCollapsed ? title : undefined} action={action} />
+      </View>
+      <ScreenContent
+        hero={hero}
+        onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET)}
+      >
+        {children}
+      </ScreenContent>
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { useTheme } from '@/hooks/useTheme';
+import type { ColorToken } from '@/lib/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorToken;
+}
+
+/** Decorative: the enclosing control or the adjacent text carries the accessible name. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Illustration, type PictureId } from '@/components/illustrations/Illustration';
+import type { Tone } from '@/lib/theme';
+import { AppText } from './AppText';
+import { Tile } from './Tile';
+
+interface PageIntroProps {
+  pictureId: PictureId;
+  title: string;
+  message: string;
+  tone?: Tone;
+}
+
+/** Opens a screen that has a single task. */
+export function PageIntro({
+  pictureId,
+  title,
+  message,
+  tone = 'coral',
+}: PageIntroProps): ReactElement {
+  return (
+    <View className="gap-1 py-2">
+      <Tile tone={tone} size="large">
+        <Illustration id={pictureId} size={42} />
+      </Tile>
+      <AppText role="heading" variant="title" color="heading" className="mt-3">
+        {title}
+      </AppText>
+      <AppText color="muted">{message}</AppText>
+    </View>
+  );
+}

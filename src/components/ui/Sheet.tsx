@@ -1,0 +1,125 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCurrentOverlay } from '@/contexts/OverlayContext';
+import { useBackPress } from '@/hooks/useBackPress';
+import { ActionFooter } from './ActionFooter';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetDecorations';
+import { useConfirmDiscard } from './useConfirm';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const ANIMATION_CONFIG = { duration: 220 };
+const TOP_MARGIN = 16;
+
+interface SheetProps {
+  title: string;
+  children: ReactNode;
+  /** A full-height sheet pins its header and footer. Any other sheet fits its content. */
+  isFullHeight?: boolean;
+  headerAction?: ReactNode;
+  footer?: ReactNode;
+  /** Makes dismissing the sheet ask first. `close()` of useCurrentOverlay never asks. */
+  hasUnsavedChanges?: boolean;
+  /** False for content with its own vertical gesture, such as a picker wheel. */
+  isContentDraggable?: boolean;
+  scrollRef?: Ref<BottomSheetScrollViewMethods>;
+}
+
+/** The root of a component that is shown with useOpenOverlay. */
+export function Sheet({
+  title,
+  children,
+  isFullHeight = false,
+  headerAction,
+  footer,
+  hasUnsavedChanges = false,
+  isContentDraggable = true,
+  scrollRef,
+}: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { isClosing, close } = useCurrentOverlay();
+  const confirmDiscard = useConfirmDiscard();
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(-1);
+
+  async function dismissSheet(): Promise<void> {
+    if (isClosing) {
+      return;
+    }
+    if (!hasUnsavedChanges || (await confirmDiscard())) {
+      close();
+    } else {
+      sheetRef.current?.expand();
+    }
+  }
+
+  useBackPress(dismissSheet);
+
+  useEffect(() => {
+    if (isClosing) {
+      sheetRef.current?.forceClose();
+    }
+  }, [isClosing]);
+
+  const header = (
+    <View className="flex-row items-center gap-1 pb-2 pl-4 pr-2">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
+        <AppText role="heading" variant="section" numberOfLines={2} className="shrink">
+          {title}
+        </AppText>
+        {headerAction}
+      </View>
+      <IconButton variant="plain" icon="close" label="Close" onPress={dismissSheet} />
+    </View>
+  );
+  const footerBar = footer ? (
+    <ActionFooter>{footer}</ActionFooter>
+  ) : (
+    <View style={{ height: insets.bottom }} />
+  );
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={dismissSheet}
+      className="flex-1"
+    >
+      <SheetBackdrop animatedIndex={animatedIndex} onPress={dismissSheet} />
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={ANIMATION_CONFIG}
+        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        enableDynamicSizing={!isFullHeight}
+        enablePanDownToClose
+        enableContentPanningGesture={isContentDraggable}
+        topInset={insets.top + TOP_MARGIN}
+        keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
+        keyboardBlurBehavior="restore"
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={dismissSheet}
+      >
+        {isFullHeight && header}
+        <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+          {!isFullHeight && header}
+          <View className="gap-4 px-4 pb-5 pt-1">{children}</View>
+          {!isFullHeight && footerBar}
+        </BottomSheetScrollView>
+        {isFullHeight && footerBar}
+      </BottomSheet>
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { ListRow } from './ListRow';
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+/** The whole row is the switch, so that a thumb cannot miss it. */
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+  const trackClasses = isOn ? 'items-end bg-primary' : 'items-start bg-track';
+
+  return (
+    <Pressable
+      role="switch"
+      aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      className="active:opacity-60"
+    >
+      <ListRow
+        {...rowProps}
+        trailing={
+          <View className={`w-[52px] rounded-full p-[3px] ${trackClasses}`}>
+            <View className="h-[26px] w-[26px] rounded-full bg-switch-thumb" />
+          </View>
+        }
+      />
+    </Pressable>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import type { ToastAction } from '@/lib/toast';
+import { Announcement } from './Announcement';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+
+/** Clears the tab bar and the floating button above it. */
+const BOTTOM_OFFSET = 140;
+
+type ToastCardProps = ToastConfigParams<{ action?: ToastAction }>;
+
+function ToastCard({
+  type,
+  text1 = '',
+  props,
+  isVisible,
+  hide,
+}: ToastCardProps): ReactElement | null {
+  const { action } = props;
+
+  function runAction(): void {
+    hide();
+    action?.onPress();
+  }
+
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <View className="w-full px-4">
+      <Announcement message={text1}>
+        <View className="min-h-[52px] flex-row items-center gap-2.5 rounded-button border border-track bg-surface px-4 shadow-card">
+          {type === 'error' ? (
+            <Icon name="alert-circle" color="red" />
+          ) : (
+            <Icon name="checkmark-circle" color="green" />
+          )}
+          <AppText variant="control" className="flex-1 py-3">
+            {text1}
+          </AppText>
+          {action && <Button variant="link" label={action.label} onPress={runAction} />}
+        </View>
+      </Announcement>
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = {
+  success: (toastProps) => <ToastCard {...toastProps} />,
+  error: (toastProps) => <ToastCard {...toastProps} />,
+};
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
+}

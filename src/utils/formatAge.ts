@@ -1,0 +1,15 @@
+import type { AgeSpan } from '@/domain/age';
+import { formatCount } from './formatText';
+
+const NO_BREAK_SPACE = '\u00A0';
+
+export function formatAge({ months, weeks }: AgeSpan): string {
+  if (months === 0) return weeks === 0 ? 'Newborn' : formatCount(weeks, 'week');
+  if (weeks === 0) return formatCount(months, 'month');
+  const weeksText = formatCount(weeks, 'week').replace(' ', NO_BREAK_SPACE);
+  return `${formatCount(months, 'month')}, ${weeksText}`;
+}
+
+export function formatShortAge({ months, weeks }: AgeSpan): string {
+  return months === 0 ? `${weeks} wk` : `${months} mo`;
+}

@@ -1,0 +1,24 @@
+import type { AllergenId, ReviewerRole } from '@/lib/types';
+import { ALLERGEN_LABELS, REVIEWER_ROLE_LABELS } from './labels';
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Returns "a", "a and b" or "a, b and c". Hermes has no Intl.ListFormat. */
+export function formatList(items: readonly string[]): string {
+  if (items.length <= 1) return items.join('');
+  return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+/** Returns lower-case names for use inside a sentence. */
+export function formatAllergenList(allergenIds: readonly AllergenId[]): string {
+  return formatList(allergenIds.map((allergenId) => ALLERGEN_LABELS[allergenId].toLowerCase()));
+}
+
+export type ReviewedItem = { reviewerRole: ReviewerRole; reviewedAt: string | null };
+
+export function formatReviewStatus({ reviewerRole, reviewedAt }: ReviewedItem): string {
+  const role = REVIEWER_ROLE_LABELS[reviewerRole];
+  return reviewedAt === null ? `${role.title} review pending` : `Reviewed by ${role.withArticle}`;
+}
