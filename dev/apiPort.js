@@ -1,0 +1,1 @@
+exports.API_PORT = process.env.PORT ?? '4000';

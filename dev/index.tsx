@@ -1,0 +1,33 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { App } from '@/App';
+import { createNativeServices } from '@/platform/nativeServices';
+import type { PlatformServices } from '@/platform/types';
+import { createBrowserServices } from './standIns/browserServices';
+import { fakeBilling } from './standIns/fakeBilling';
+import { StandInDialogHost } from './standIns/StandInDialogHost';
+
+function createDevServices(): PlatformServices {
+  const apiPort: string = Constants.expoConfig?.extra?.apiPort;
+  if (Platform.OS === 'web') {
+    return createBrowserServices(apiPort);
+  }
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  return { ...createNativeServices(`http://${hostname}:${apiPort}`), billing: fakeBilling };
+}
+
+const services = createDevServices();
+
+function DevApp(): ReactElement {
+  return (
+    <>
+      <App services={services} />
+      <StandInDialogHost />
+    </>
+  );
+}
+
+registerRootComponent(DevApp);

@@ -1,0 +1,51 @@
+import { TextInput } from 'react-native';
+import { sqliteDatabaseStore } from '@/platform/sqliteDatabaseStore';
+import type { PlatformServices } from '@/platform/types';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserNotifications } from './browserNotifications';
+import { fakeBilling } from './fakeBilling';
+import { requestChoice } from './StandInDialogHost';
+
+const SESSION_KEY = 'spoonlet.session';
+/** Playwright sets this key to the address of its own server. */
+const API_URL_KEY = 'spoonlet.apiUrl';
+const DEFAULT_FONT_SIZE = 16;
+
+function downloadFile(fileName: string, mimeType: string, text: string): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+}
+
+export function createBrowserServices(apiPort: string): PlatformServices {
+  // BottomSheetTextInput calls this method on blur, and react-native-web lacks it.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+
+  return {
+    apiUrl: localStorage.getItem(API_URL_KEY) ?? `http://${location.hostname}:${apiPort}`,
+    tokenStore: {
+      get: async () => localStorage.getItem(SESSION_KEY),
+      set: async (value) => localStorage.setItem(SESSION_KEY, value),
+      clear: async () => localStorage.removeItem(SESSION_KEY),
+    },
+    databaseStore: sqliteDatabaseStore,
+    billing: fakeBilling,
+    notifications: browserNotifications,
+    documentSharing: {
+      sharePdf: async (fileName, html) => downloadFile(`${fileName}.html`, 'text/html', html),
+      shareCsv: async (fileName, csv) => downloadFile(fileName, 'text/csv', csv),
+    },
+    systemSettings: {
+      async openAppSettings() {
+        await requestChoice('System settings', 'A phone opens Spoonlet’s settings here.', ['Done']);
+      },
+      getFontScale: () =>
+        parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE,
+    },
+    backHandler: {
+      addEventListener: () => ({ remove: () => {} }),
+    },
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}

@@ -1,0 +1,35 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import { useCurrentOverlay } from '@/contexts/OverlayContext';
+import type { DateTimePickerProps } from './types';
+
+export function AndroidDateTimePicker({
+  mode,
+  initialValue,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+}: DateTimePickerProps): null {
+  const { close } = useCurrentOverlay();
+
+  const openDialog = useEffectEvent(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: initialValue,
+      minimumDate,
+      maximumDate,
+      onDismiss: close,
+      onError: close,
+      onValueChange(_event, date) {
+        close();
+        onConfirm(date);
+      },
+    });
+  });
+
+  useEffect(() => {
+    openDialog();
+  }, []);
+
+  return null;
+}

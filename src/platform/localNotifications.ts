@@ -1,0 +1,46 @@
+import * as ExpoNotifications from 'expo-notifications';
+import type { Notifications } from './types';
+
+const CHANNEL_ID = 'daily-tip';
+
+export const localNotifications: Notifications = {
+  async hasPermission() {
+    const permission = await ExpoNotifications.getPermissionsAsync();
+    return permission.granted;
+  },
+
+  async requestPermission() {
+    // Android 13 and later show the permission prompt only once a channel exists.
+    await createChannel();
+    const permission = await ExpoNotifications.requestPermissionsAsync();
+    return permission.granted;
+  },
+
+  async replaceSchedule(notifications) {
+    await ExpoNotifications.cancelAllScheduledNotificationsAsync();
+    await createChannel();
+    for (const { date, title, body } of notifications) {
+      await ExpoNotifications.scheduleNotificationAsync({
+        content: { title, body },
+        trigger: {
+          type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+          date,
+          channelId: CHANNEL_ID,
+        },
+      });
+    }
+  },
+
+  subscribeToTaps(listener) {
+    const subscription = ExpoNotifications.addNotificationResponseReceivedListener(listener);
+    return () => subscription.remove();
+  },
+};
+
+/** Does nothing on iOS. */
+async function createChannel(): Promise<void> {
+  await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Daily tip',
+    importance: ExpoNotifications.AndroidImportance.DEFAULT,
+  });
+}

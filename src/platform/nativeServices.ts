@@ -1,0 +1,27 @@
+import * as Linking from 'expo-linking';
+import { BackHandler, PixelRatio, Platform } from 'react-native';
+import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { IosDateTimePicker } from './IosDateTimePicker';
+import { localNotifications } from './localNotifications';
+import { secureTokenStore } from './secureTokenStore';
+import { shareSheet } from './shareSheet';
+import { sqliteDatabaseStore } from './sqliteDatabaseStore';
+import { storeBilling } from './storeBilling';
+import type { PlatformServices } from './types';
+
+export function createNativeServices(apiUrl: string): PlatformServices {
+  return {
+    apiUrl,
+    tokenStore: secureTokenStore,
+    databaseStore: sqliteDatabaseStore,
+    billing: storeBilling,
+    notifications: localNotifications,
+    documentSharing: shareSheet,
+    systemSettings: {
+      openAppSettings: Linking.openSettings,
+      getFontScale: PixelRatio.getFontScale,
+    },
+    backHandler: BackHandler,
+    DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+  };
+}

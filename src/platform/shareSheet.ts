@@ -1,0 +1,32 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import type { DocumentSharing } from './types';
+
+/** In points. iOS takes page margins from this option, and Android from the CSS `@page` rule. */
+const PDF_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+
+/** Deletes the previous export, so that at most one stays in the cache. */
+function prepareExportFile(fileName: string): File {
+  const exportDirectory = new Directory(Paths.cache, 'exports');
+  if (exportDirectory.exists) {
+    exportDirectory.delete();
+  }
+  exportDirectory.create();
+  return new File(exportDirectory, fileName);
+}
+
+export const shareSheet: DocumentSharing = {
+  async sharePdf(fileName, html) {
+    const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS });
+    const file = prepareExportFile(fileName);
+    await new File(uri).move(file);
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  async shareCsv(fileName, csv) {
+    const file = prepareExportFile(fileName);
+    file.write(csv);
+    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  },
+};

@@ -1,0 +1,81 @@
+import type { ComponentType } from 'react';
+import type { BackHandlerStatic } from 'react-native';
+import type { DatabaseStore } from '@/db/database';
+import type { TokenStore } from '@/services/sessionService';
+
+export type PlanId = 'monthly' | 'yearly';
+
+export interface Offer {
+  planId: PlanId;
+  /** The price of one period, in the currency's major unit. */
+  price: number;
+  currencyCode: string;
+}
+
+/** Proof of a purchase. Only the server's ReceiptVerifier interprets `receipt`. */
+export interface StorePurchase {
+  receipt: string;
+}
+
+export type PurchaseResult =
+  ({ status: 'purchased' } & StorePurchase) | { status: 'canceled' | 'failed' };
+
+/** The app store's billing. Every method rejects when the store is unreachable. */
+export interface Billing {
+  /** Resolves to an empty list when purchases are unavailable. */
+  getOffers(): Promise<Offer[]>;
+  purchase(planId: PlanId): Promise<PurchaseResult>;
+  /** Like getEntitlement, but may ask the user to sign in to the store. */
+  restore(): Promise<StorePurchase | null>;
+  /** Resolves to the store account's active subscription, if it has one. */
+  getEntitlement(): Promise<StorePurchase | null>;
+  openManagement(): Promise<void>;
+}
+
+export interface LocalNotification {
+  date: Date;
+  title: string;
+  body: string;
+}
+
+export interface Notifications {
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<boolean>;
+  /** Cancels every scheduled notification, then schedules `notifications`. */
+  replaceSchedule(notifications: LocalNotification[]): Promise<void>;
+  /** Returns a function that ends the subscription. */
+  subscribeToTaps(listener: () => void): () => void;
+}
+
+export interface DocumentSharing {
+  sharePdf(fileName: string, html: string): Promise<void>;
+  shareCsv(fileName: string, csv: string): Promise<void>;
+}
+
+export interface SystemSettings {
+  openAppSettings(): Promise<void>;
+  getFontScale(): number;
+}
+
+export interface DateTimePickerProps {
+  title: string;
+  mode: 'date' | 'time';
+  initialValue: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onConfirm: (value: Date) => void;
+}
+
+/** What the app needs from the device. Each entry point passes its own to <App>. */
+export interface PlatformServices {
+  apiUrl: string;
+  tokenStore: TokenStore;
+  databaseStore: DatabaseStore;
+  billing: Billing;
+  notifications: Notifications;
+  documentSharing: DocumentSharing;
+  systemSettings: SystemSettings;
+  backHandler: Pick<BackHandlerStatic, 'addEventListener'>;
+  /** An overlay that closes itself. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
