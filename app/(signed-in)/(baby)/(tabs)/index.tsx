@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { DashboardContent } from '@/components/dashboard/DashboardContent';
+import { TabHeader } from '@/components/navigation/TabHeader';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { useActiveBaby } from '@/contexts/BabiesContext';
+import { useDashboard } from '@/hooks/useDashboard';
+import { useCurrentHour } from '@/hooks/useToday';
+
+function getGreeting(hour: number): string {
+  if (hour < 5 || hour >= 18) return 'Good evening';
+  return hour < 12 ? 'Good morning' : 'Good afternoon';
+}
+
+export default function DashboardScreen(): ReactElement {
+  const dashboardQuery = useDashboard(useActiveBaby().id);
+  const hour = useCurrentHour();
+
+  return (
+    <Screen>
+      <TabHeader title="Today" greeting={getGreeting(hour)} />
+      <QueryView query={dashboardQuery}>
+        {(dashboard) => <DashboardContent dashboard={dashboard} />}
+      </QueryView>
+    </Screen>
+  );
+}

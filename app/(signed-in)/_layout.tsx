@@ -1,0 +1,25 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSessionState } from '@/contexts/SessionContext';
+import { BabiesProvider } from '@/providers/BabiesProvider';
+import { OverlayProvider } from '@/providers/OverlayProvider';
+import { SessionProvider } from '@/providers/SessionProvider';
+
+export { ErrorScreen as ErrorBoundary } from '@/components/navigation/ErrorScreen';
+
+export default function SignedInLayout(): ReactNode {
+  const sessionState = useSessionState();
+
+  if (sessionState.status !== 'signedIn') return null;
+  return (
+    <SessionProvider session={sessionState.session}>
+      <BabiesProvider>
+        <OverlayProvider>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(baby)" />
+          </Stack>
+        </OverlayProvider>
+      </BabiesProvider>
+    </SessionProvider>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { BabyForm } from '@/components/babies/BabyForm';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
+import type { BabyDraft } from '@/domain/babyDraft';
+import { useBabyActions } from '@/hooks/useBabyActions';
+import { useBabyForm } from '@/hooks/useBabyForm';
+
+export default function NewBabyScreen(): ReactElement {
+  const form = useBabyForm();
+  const { createBaby } = useBabyActions();
+  const leaveScreen = useUnsavedChangesGuard(form.hasChanges);
+
+  async function saveBaby(draft: BabyDraft): Promise<void> {
+    await createBaby(draft);
+    leaveScreen();
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Add a baby" />
+      <BabyForm form={form} onSave={saveBaby} />
+    </Screen>
+  );
+}

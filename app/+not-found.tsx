@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { MessageScreen } from '@/components/ui/MessageScreen';
+
+export default function NotFoundScreen(): ReactElement {
+  return (
+    <MessageScreen
+      pictureId="compass"
+      tone="purple"
+      title="We can’t find that page"
+      message="The link may be old or incomplete."
+    >
+      <Button label="Back to Spoonlet" onPress={() => router.dismissTo('/')} />
+    </MessageScreen>
+  );
+}

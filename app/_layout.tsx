@@ -1,0 +1,24 @@
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { RootNavigator } from '@/components/navigation/RootNavigator';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { AppThemeProvider } from '@/providers/AppThemeProvider';
+import { SessionManagerProvider } from '@/providers/SessionManagerProvider';
+
+export { ErrorScreen as ErrorBoundary } from '@/components/navigation/ErrorScreen';
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <AppThemeProvider>
+        <SessionManagerProvider>
+          <RootNavigator />
+        </SessionManagerProvider>
+        <ToastHost />
+      </AppThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

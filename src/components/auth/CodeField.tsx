@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { AppTextInput } from '@/components/ui/AppTextInput';
+import { FormField } from '@/components/ui/FormField';
+import { getInputFrameClasses } from '@/components/ui/inputClasses';
+
+export const CODE_LENGTH = 6;
+
+interface CodeFieldProps {
+  code: string;
+  onChange: (code: string) => void;
+  hasError: boolean;
+}
+
+/** One real input, so that paste and autofill work. `maxLength` would cut a pasted "123 456". */
+export function CodeField({ code, onChange, hasError }: CodeFieldProps): ReactElement {
+  return (
+    <FormField label="Sign-in code">
+      <AppTextInput
+        autoFocus
+        variant="code"
+        aria-label="Sign-in code"
+        placeholder={'–'.repeat(CODE_LENGTH)}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        maxFontSizeMultiplier={1.5}
+        value={code}
+        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        className={`py-3.5 focus:border-link ${getInputFrameClasses(hasError)}`}
+      />
+    </FormField>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { useConfirm } from '@/components/ui/useConfirm';
+import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
+import { useUser } from '@/contexts/SessionContext';
+import { getRemovedAllergenIds, type BabyDraft } from '@/domain/babyDraft';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useBabyActions } from '@/hooks/useBabyActions';
+import { useBabyForm } from '@/hooks/useBabyForm';
+import type { Baby } from '@/lib/types';
+import { formatAllergenList } from '@/utils/formatText';
+import { BabyForm } from './BabyForm';
+
+interface BabyEditorProps {
+  /** The record as it was when the screen opened. */
+  baby: Baby;
+}
+
+export function BabyEditor({ baby }: BabyEditorProps): ReactElement {
+  const { role } = useUser();
+  const form = useBabyForm(baby);
+  const babyActions = useBabyActions();
+  const requestConfirmation = useConfirm();
+  const leaveScreen = useUnsavedChangesGuard(form.hasChanges);
+
+  async function confirmAllergyRemoval(draft: BabyDraft): Promise<boolean> {
+    const removedAllergenIds = getRemovedAllergenIds(baby, draft);
+    if (removedAllergenIds.length === 0) return true;
+    return requestConfirmation({
+      title: 'Remove a known allergy?',
+      message: `${baby.name} may be shown foods and recipes with ${formatAllergenList(removedAllergenIds)} again. Talk to your doctor first.`,
+      confirmLabel: 'Remove and save',
+    });
+  }
+
+  async function saveBaby(draft: BabyDraft): Promise<void> {
+    if (!(await confirmAllergyRemoval(draft))) return;
+    await babyActions.updateBaby(baby, draft);
+    leaveScreen();
+  }
+
+  const deleteBaby = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${baby.name}?`,
+      message:
+        'This removes every food log, reaction and allergen step, on every phone. It can’t be undone.',
+      confirmLabel: 'Delete for good',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await babyActions.deleteBaby(baby.id);
+    leaveScreen();
+  });
+
+  return (
+    <BabyForm form={form} onSave={saveBaby}>
+      {role === 'owner' && (
+        <Button
+          variant="destructiveLink"
+          icon="trash-outline"
+          label={`Delete ${baby.name}`}
+          className="self-start"
+          onPress={deleteBaby.run}
+        />
+      )}
+    </BabyForm>
+  );
+}

@@ -1,0 +1,45 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
+import { ActionFooter } from '@/components/ui/ActionFooter';
+import { Button } from '@/components/ui/Button';
+import { ScreenContent } from '@/components/ui/ScreenContent';
+import type { BabyDraft } from '@/domain/babyDraft';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { DraftForm } from '@/hooks/useDraftForm';
+import { BabyFeedingFields } from './BabyFeedingFields';
+import { BabyIdentityFields } from './BabyIdentityFields';
+import { BabyOptionalFields } from './BabyOptionalFields';
+import { KnownAllergiesField } from './KnownAllergiesField';
+
+interface BabyFormProps {
+  form: DraftForm<BabyDraft>;
+  onSave: (draft: BabyDraft) => Promise<void>;
+  /** Shown after the fields. */
+  children?: ReactNode;
+}
+
+export function BabyForm({ form, onSave, children }: BabyFormProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+
+  const saveBaby = useAsyncAction(() =>
+    form.submit(onSave, (errors) => {
+      if (errors.name || errors.birthDate) scrollRef.current?.scrollTo({ y: 0 });
+      else scrollRef.current?.scrollToEnd();
+    }),
+  );
+
+  return (
+    <>
+      <ScreenContent ref={scrollRef} className="gap-5 pb-6">
+        <BabyIdentityFields form={form} />
+        <BabyFeedingFields form={form} />
+        <KnownAllergiesField form={form} />
+        <BabyOptionalFields form={form} />
+        {children}
+      </ScreenContent>
+      <ActionFooter>
+        <Button label="Save" isLoading={saveBaby.isRunning} onPress={saveBaby.run} />
+      </ActionFooter>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Columns } from '@/components/ui/Columns';
+import { DateField } from '@/components/ui/DateField';
+import { TextField } from '@/components/ui/TextField';
+import { SOLIDS_START_MONTHS } from '@/domain/age';
+import type { BabyDraft } from '@/domain/babyDraft';
+import { addCalendarMonths } from '@/domain/dates';
+import type { DraftForm } from '@/hooks/useDraftForm';
+import { useToday } from '@/hooks/useToday';
+
+interface BabyIdentityFieldsProps {
+  form: DraftForm<BabyDraft>;
+}
+
+export function BabyIdentityFields({ form }: BabyIdentityFieldsProps): ReactElement {
+  const today = useToday();
+
+  return (
+    <Columns>
+      <TextField
+        label="Name"
+        placeholder="First name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+        value={form.draft.name}
+        onChangeText={(name) => form.update({ name })}
+        error={form.errors.name}
+      />
+      <DateField
+        label="Birth date"
+        value={form.draft.birthDate || null}
+        defaultDate={addCalendarMonths(today, -SOLIDS_START_MONTHS)}
+        maximumDate={today}
+        onChange={(birthDate) => form.update({ birthDate })}
+        error={form.errors.birthDate}
+      />
+    </Columns>
+  );
+}

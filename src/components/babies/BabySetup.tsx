@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Illustration } from '@/components/illustrations/Illustration';
+import { ProfileButton } from '@/components/navigation/ProfileButton';
+import { AppText } from '@/components/ui/AppText';
+import { HeaderBar } from '@/components/ui/HeaderBar';
+import { Screen } from '@/components/ui/Screen';
+import { Tile } from '@/components/ui/Tile';
+import { useBabyActions } from '@/hooks/useBabyActions';
+import { useBabyForm } from '@/hooks/useBabyForm';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { BabyForm } from './BabyForm';
+
+export function BabySetup(): ReactElement {
+  const form = useBabyForm();
+  const { createBaby } = useBabyActions();
+  const isCompact = useIsCompactLayout();
+
+  return (
+    <Screen>
+      <HeaderBar>
+        {!isCompact && (
+          <Tile tone="yellow">
+            <Illustration id="baby" size={38} />
+          </Tile>
+        )}
+        <View className="flex-1 pl-1">
+          <AppText role="heading" variant="headline" color="heading">
+            Meet your baby
+          </AppText>
+          {!isCompact && (
+            <AppText variant="caption" color="muted">
+              You can change any of this later.
+            </AppText>
+          )}
+        </View>
+        <ProfileButton />
+      </HeaderBar>
+      <BabyForm form={form} onSave={createBaby} />
+    </Screen>
+  );
+}

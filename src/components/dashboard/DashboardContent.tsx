@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { DownloadRetry } from '@/components/content/DownloadRetry';
+import { Columns } from '@/components/ui/Columns';
+import { ScreenContent } from '@/components/ui/ScreenContent';
+import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
+import type { Dashboard } from '@/services/dashboardService';
+import { DashboardShortcuts } from './DashboardShortcuts';
+import { ReadinessCard } from './ReadinessCard';
+import { StageCard } from './StageCard';
+import { SuggestionCard } from './SuggestionCard';
+import { TipCard } from './TipCard';
+
+interface DashboardContentProps {
+  dashboard: Dashboard;
+}
+
+export function DashboardContent({ dashboard }: DashboardContentProps): ReactElement {
+  const { age, suggestion, nextAllergenStep } = dashboard;
+  const refreshControl = useSyncRefreshControl();
+
+  return (
+    <ScreenContent refreshControl={refreshControl} className="gap-3 pb-24">
+      <StageCard age={age} counts={dashboard.counts} />
+      <DashboardShortcuts isReadyForSolids={age.phase !== 'not_ready'} />
+      {age.phase === 'early' && <ReadinessCard />}
+      <TipCard dailyTip={dashboard.dailyTip} />
+      {(suggestion || nextAllergenStep) && (
+        <Columns>{suggestion && <SuggestionCard suggestion={suggestion} />}</Columns>
+      )}
+      {dashboard.isContentMissing && <DownloadRetry title="Guidance isn’t on this phone yet" />}
+    </ScreenContent>
+  );
+}

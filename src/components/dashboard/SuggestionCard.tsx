@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { FoodTile } from '@/components/foods/FoodTile';
+import { useActiveBaby } from '@/contexts/BabiesContext';
+import type { FoodSuggestion } from '@/domain/suggestion';
+import { useSkipSuggestion } from '@/hooks/useDashboard';
+import { openFoodDetail } from '@/lib/navigation';
+import { FOOD_GROUP_LABELS, TEXTURE_LABELS } from '@/utils/labels';
+import { PromptCard } from './PromptCard';
+
+function describeReason({ food, isLeastOfferedGroup }: FoodSuggestion): string {
+  if (isLeastOfferedGroup)
+    return `There’s room for more ${FOOD_GROUP_LABELS[food.group].toLowerCase()} this week`;
+  return food.isIronRich ? 'A new food that’s rich in iron' : 'A new taste for this age';
+}
+
+interface SuggestionCardProps {
+  suggestion: FoodSuggestion;
+}
+
+export function SuggestionCard({ suggestion }: SuggestionCardProps): ReactElement {
+  const { food, serving } = suggestion;
+  const skipSuggestion = useSkipSuggestion(useActiveBaby().id);
+
+  return (
+    <PromptCard
+      overline="Try next"
+      tile={<FoodTile food={food} size="small" />}
+      title={food.name}
+      subtitle={TEXTURE_LABELS[serving.texture]}
+      message={describeReason(suggestion)}
+      onPress={() => openFoodDetail(food.id)}
+      actionLabel="Show another"
+      onAction={() => skipSuggestion.run(food.id)}
+    />
+  );
+}

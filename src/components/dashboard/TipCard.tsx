@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Illustration } from '@/components/illustrations/Illustration';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Tile } from '@/components/ui/Tile';
+import type { DailyTip } from '@/domain/tips';
+import { formatReviewStatus } from '@/utils/formatText';
+
+interface TipCardProps {
+  dailyTip: DailyTip;
+}
+
+export function TipCard({ dailyTip: { tip, lockedTip } }: TipCardProps): ReactNode {
+  if (!tip && !lockedTip) return null;
+  return (
+    <Card padding="none">
+      {tip && (
+        <View className="flex-row gap-3 p-3.5">
+          <Tile tone="yellow" size="small">
+            <Illustration id="light_bulb" size={28} />
+          </Tile>
+          <View className="flex-1 gap-0.5">
+            <AppText role="heading" variant="overline" color="muted">
+              {lockedTip ? 'A tip for you' : 'Today’s tip'}
+            </AppText>
+            <AppText>{tip.body ?? 'Connect to download today’s tip.'}</AppText>
+            <AppText variant="caption" color="muted">
+              {formatReviewStatus(tip)}
+            </AppText>
+          </View>
+        </View>
+      )}
+      {lockedTip && (
+        <View className={`mx-3.5 border-border ${tip ? 'border-t' : 'border-t-0'}`}>
+          <Button
+            variant="link"
+            icon="lock-closed-outline"
+            label="Unlock today’s tip"
+            onPress={() => router.navigate('/paywall')}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { FoodIllustration } from '@/components/illustrations/FoodIllustration';
+import { Tile } from '@/components/ui/Tile';
+import type { FoodSummary } from '@/domain/catalog';
+import type { Tone } from '@/lib/theme';
+import type { FoodGroup } from '@/lib/types';
+
+export const FOOD_GROUP_TONES: Record<FoodGroup, Tone> = {
+  fruit: 'coral',
+  vegetable: 'green',
+  grain: 'yellow',
+  protein: 'blue',
+  dairy: 'purple',
+  fat: 'yellow',
+  other: 'gray',
+};
+
+const PICTURE_SIZES = { small: 30, medium: 40 };
+
+interface FoodTileProps {
+  food: FoodSummary;
+  size?: keyof typeof PICTURE_SIZES;
+}
+
+export function FoodTile({ food, size = 'medium' }: FoodTileProps): ReactElement {
+  return (
+    <Tile tone={FOOD_GROUP_TONES[food.group]} size={size}>
+      <FoodIllustration food={food} size={PICTURE_SIZES[size]} />
+    </Tile>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { MessageScreen } from '@/components/ui/MessageScreen';
+
+export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <MessageScreen
+      pictureId="adhesive_bandage"
+      title="Something went wrong"
+      message="Everything you saved is still on this phone."
+    >
+      <Button label="Try again" icon="refresh" onPress={retry} />
+    </MessageScreen>
+  );
+}

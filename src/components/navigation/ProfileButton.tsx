@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import type { SyncStatus } from '@/services/syncStatusService';
+
+const INDICATORS = {
+  flagged: { icon: 'alert-circle', color: 'yellow', label: 'Profile, some changes need a look' },
+  offline: { icon: 'cloud-offline', color: 'muted', label: 'Profile, not syncing right now' },
+} as const;
+
+function getIndicatorName(status: SyncStatus | undefined): keyof typeof INDICATORS | null {
+  if (status && status.flaggedCount > 0) return 'flagged';
+  return status?.lastFailure ? 'offline' : null;
+}
+
+export function ProfileButton(): ReactElement {
+  const indicatorName = getIndicatorName(useSyncStatus().data);
+  const indicator = indicatorName && INDICATORS[indicatorName];
+
+  return (
+    <View>
+      <IconButton
+        icon="person-outline"
+        label={indicator?.label ?? 'Profile'}
+        onPress={() => router.navigate('/profile')}
+      />
+      {indicator && (
+        <View className="pointer-events-none absolute -right-1 -top-1 rounded-full bg-background p-0.5">
+          <Icon name={indicator.icon} size={16} color={indicator.color} />
+        </View>
+      )}
+    </View>
+  );
+}
