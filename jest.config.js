@@ -1,17 +1,35 @@
-const moduleNameMapper = {
-  '^@/(.*)$': '<rootDir>/src/$1',
-  '^@assets/(.*)$': '<rootDir>/assets/$1',
-  '^@tests/(.*)$': '<rootDir>/tests/$1',
-  '^axios$': 'axios/dist/node/axios.cjs',
+const sharedConfig = {
+  roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/tests'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@assets/(.*)$': '<rootDir>/assets/$1',
+    '^@tests/(.*)$': '<rootDir>/tests/$1',
+    '^axios$': 'axios/dist/node/axios.cjs',
+  },
 };
 
+function createNativeProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    globalSetup: '<rootDir>/tests/support/compileStyles.js',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNative.js'],
+    testMatch: ['<rootDir>/tests/{screens,platform}/**/*.test.{ts,tsx}'],
+  };
+}
+
 module.exports = {
+  // The first render in each worker transforms the whole app.
+  testTimeout: 120_000,
   projects: [
     {
+      ...sharedConfig,
       displayName: 'logic',
-      roots: ['<rootDir>/src', '<rootDir>/tests'],
       testMatch: ['<rootDir>/tests/{domain,db,sync,services,utils}/**/*.test.ts'],
-      moduleNameMapper,
     },
+    createNativeProject('ios'),
+    createNativeProject('android'),
   ],
 };

@@ -1,0 +1,32 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+import sirv from 'sirv';
+import { startServerProcess } from '@tests/support/serverProcess';
+
+const DEV_DIRECTORY = path.resolve(__dirname, '../../dev');
+
+/** Exports the dev entry point for the browser, and serves it on a free port. */
+async function startPreviewServer(): Promise<Server> {
+  const exportArguments = ['export', '--platform', 'web'];
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...exportArguments], {
+    cwd: DEV_DIRECTORY,
+  });
+  const server = createServer(sirv(path.join(DEV_DIRECTORY, 'dist'), { single: true }));
+  await once(server.listen(0, 'localhost'), 'listening');
+  return server.unref();
+}
+
+/** E2E_APP_URL names a running preview, such as that of `npm run dev`, and skips the export. */
+export default async function setUpServers(): Promise<() => Promise<void>> {
+  if (!process.env.E2E_APP_URL) {
+    const { port } = (await startPreviewServer()).address() as AddressInfo;
+    process.env.E2E_APP_URL = `http://localhost:${port}`;
+  }
+  const server = await startServerProcess();
+  process.env.E2E_SERVER_URL = server.url;
+  process.env.E2E_DATABASE_NAME = server.databaseName;
+  return server.stop;
+}

@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './e2e/support/chromium';
+
+export default defineConfig({
+  globalSetup: './e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    actionTimeout: 20_000,
+    locale: 'en-US',
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'app', testDir: 'e2e/app' },
+    { name: 'admin', testDir: 'e2e/admin' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },
+  ],
+});

@@ -1,0 +1,50 @@
+import axios, { type AxiosAdapter } from 'axios';
+import { renderRouter } from 'expo-router/testing-library';
+import { PlatformServicesContext } from '@/contexts/PlatformServicesContext';
+import { serverCacheTable } from '@/db/stateTables';
+import type { PlatformServices } from '@/platform/types';
+import type { Session } from '@/services/session';
+import { NOW } from '@tests/support/factories';
+import { createSeededSession, type SessionSeed } from '@tests/support/seededSession';
+import { dropRequest } from '@tests/support/testNetwork';
+import { createTestServices } from '@tests/support/testPlatform';
+
+export interface AppOptions extends SessionSeed {
+  isSignedOut?: boolean;
+  services?: Partial<PlatformServices>;
+  /** Adapters by route, such as `GET /household`. Every other request fails as offline. */
+  routes?: Record<string, AxiosAdapter>;
+  /** Runs on the seeded data before the app starts. */
+  prepareSession?: (session: Session) => Promise<unknown>;
+}
+
+export function respondWithJson(data: unknown): AxiosAdapter {
+  return async (config) => ({ status: 200, statusText: 'OK', headers: {}, config, data });
+}
+
+async function storeSignedInSession(services: PlatformServices, options: AppOptions) {
+  const session = await createSeededSession(options, services.databaseStore);
+  await serverCacheTable.set(session.database, 'isFirstPullComplete', true);
+  await options.prepareSession?.(session);
+  await services.tokenStore.set(JSON.stringify({ token: session.token, user: session.user }));
+}
+
+/** Renders the whole app at `path` on a real SQLite database, with fake timers set to NOW. */
+export async function renderApp(path: string, options: AppOptions = {}) {
+  const services = { ...createTestServices(), ...options.services };
+  if (!options.isSignedOut) await storeSignedInSession(services, options);
+
+  axios.defaults.adapter = (config) => {
+    const adapter =
+      options.routes?.[`${config.method?.toUpperCase()} ${config.url}`] ?? dropRequest;
+    return adapter(config);
+  };
+  jest.useFakeTimers({ now: NOW });
+  renderRouter('app', {
+    initialUrl: path,
+    wrapper: ({ children }) => (
+      <PlatformServicesContext value={services}>{children}</PlatformServicesContext>
+    ),
+  });
+  return services;
+}

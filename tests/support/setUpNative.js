@@ -1,0 +1,31 @@
+require('react-native-gesture-handler/jestSetup');
+require('react-native-css-interop/dist/runtime/components');
+require('react-native-css-interop/dist/runtime/native/styles').injectData(
+  require('../../.expo/styles.json'),
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+}));
+// The Reanimated mock returns the raw value from makeMutable; @gorhom/bottom-sheet calls get() on it.
+const reanimatedMock = require('react-native-reanimated/mock');
+reanimatedMock.makeMutable = reanimatedMock.useSharedValue;
+reanimatedMock.useReducedMotion = () => false;
+// The Android picker requires the RNCDatePicker TurboModule at import time.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => {} }) }));
+jest.mock('expo-localization', () => ({
+  useLocales: jest.fn(() => [{ languageTag: 'en-US', regionCode: 'US' }]),
+  useCalendars: jest.fn(() => [{ uses24hourClock: false, firstWeekday: 1 }]),
+}));
+// The test renderer has no native views, and the sheet warns when its scroll view has no tag.
+jest.mock('@gorhom/bottom-sheet/lib/commonjs/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));

@@ -1,0 +1,35 @@
+import { Platform } from 'react-native';
+import { AndroidDateTimePicker } from '@/platform/AndroidDateTimePicker';
+import { IosDateTimePicker } from '@/platform/IosDateTimePicker';
+import { storeBilling } from '@/platform/storeBilling';
+import type { PlatformServices } from '@/platform/types';
+import { createSqlJsDatabaseStore } from '@tests/support/sqlJsDatabase';
+
+export function createTestServices(): PlatformServices {
+  let storedToken: string | null = null;
+
+  return {
+    apiUrl: 'https://api.spoonlet.test',
+    tokenStore: {
+      get: async () => storedToken,
+      set: async (value) => {
+        storedToken = value;
+      },
+      clear: async () => {
+        storedToken = null;
+      },
+    },
+    databaseStore: createSqlJsDatabaseStore(),
+    billing: { ...storeBilling, openManagement: jest.fn(async () => {}) },
+    notifications: {
+      hasPermission: jest.fn(async () => true),
+      requestPermission: jest.fn(async () => true),
+      replaceSchedule: jest.fn(async () => {}),
+      subscribeToTaps: jest.fn(() => () => {}),
+    },
+    documentSharing: { sharePdf: jest.fn(async () => {}), shareCsv: jest.fn(async () => {}) },
+    systemSettings: { openAppSettings: jest.fn(async () => {}), getFontScale: () => 1 },
+    backHandler: { addEventListener: jest.fn(() => ({ remove: () => {} })) },
+    DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+  };
+}
