@@ -1,11 +1,11 @@
 import { createRoute } from '@hono/zod-openapi';
-import { compress } from 'hono/compress';
 import { babyResource } from '../babies/resource.js';
 import { customFoodResource } from '../customFoods/resource.js';
 import type { AppDependencies } from '../dependencies.js';
 import { foodLogResource } from '../foodLogs/resource.js';
 import { foodStateResource } from '../foodStates/resource.js';
 import { assertHousehold } from '../households/access.js';
+import { sendCompressedJson } from '../http/compression.js';
 import {
   createRouter,
   describeErrorResponse,
@@ -38,11 +38,10 @@ export function createSyncRoutes({ pool }: AppDependencies): Router {
   registerBatchRoute(router, pool, foodStateResource);
   registerBatchRoute(router, pool, progressResource);
 
-  router.use(pullChangesRoute.path, compress());
   router.openapi(pullChangesRoute, async (c) => {
     const { householdId, since } = c.req.valid('query');
     assertHousehold(c.var.user, householdId);
-    return c.json(await pullChanges(pool, householdId, since), 200);
+    return sendCompressedJson(c, await pullChanges(pool, householdId, since));
   });
 
   return router;

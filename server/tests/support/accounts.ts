@@ -12,7 +12,7 @@ export interface Account {
   api: ApiClient;
 }
 
-type SignInServer = Pick<TestServer, 'api' | 'mailer'>;
+export type SignInServer = Pick<TestServer, 'api' | 'mailer'>;
 
 export function generateEmail(): string {
   return `${randomUUID()}@example.com`;

@@ -1,0 +1,35 @@
+import { promisify } from 'node:util';
+import { constants, gzip } from 'node:zlib';
+import type { Context, TypedResponse } from 'hono';
+import { accepts } from 'hono/accepts';
+
+const MIN_COMPRESSED_LENGTH = 1024;
+
+const gzipAsync = promisify(gzip);
+
+type JsonResponse<Body> = Response & TypedResponse<Body, 200, 'json'>;
+
+function acceptsGzip(c: Context): boolean {
+  return (
+    accepts(c, { header: 'Accept-Encoding', supports: ['gzip'], default: 'identity' }) === 'gzip'
+  );
+}
+
+/**
+ * Sends `body` as JSON, gzipped if it is large. For frequent requests, in place of hono's
+ * compress(), which pipes even an empty JSON body through a CompressionStream.
+ */
+export async function sendCompressedJson<Body>(
+  c: Context,
+  body: Body,
+): Promise<JsonResponse<Body>> {
+  const text = JSON.stringify(body);
+  const isCompressed = text.length >= MIN_COMPRESSED_LENGTH && acceptsGzip(c);
+  const content = isCompressed ? await gzipAsync(text, { level: constants.Z_BEST_SPEED }) : text;
+  const headers = {
+    'Content-Type': 'application/json',
+    Vary: 'Accept-Encoding',
+    ...(isCompressed && { 'Content-Encoding': 'gzip' }),
+  };
+  return new Response(content, { headers }) as JsonResponse<Body>;
+}

@@ -1,0 +1,58 @@
+import { describe, expect, it } from 'vitest';
+import { DAY_MS } from '../../src/time.js';
+import { signIn } from '../support/accounts.js';
+import { findTablesContaining } from '../support/databaseState.js';
+import { setUpTestServer } from '../support/testServer.js';
+
+const server = await setUpTestServer();
+
+describe('a session', () => {
+  it('has a token of 256 bits', async () => {
+    const { token } = await signIn(server);
+
+    expect(Buffer.from(token, 'base64url')).toHaveLength(32);
+  });
+
+  it('is stored without its token', async () => {
+    const { token } = await signIn(server);
+
+    expect(await findTablesContaining(server.pool, token)).toEqual([]);
+  });
+
+  it.each(['', 'Bearer', 'Bearer unknown', 'Basic dXNlcg=='])(
+    'is not opened by the header "%s"',
+    async (header) => {
+      const response = await server.api.withHeaders({ Authorization: header }).get('/account');
+
+      expect(response).toMatchObject({ status: 401, body: { code: 'unauthorized' } });
+    },
+  );
+
+  it('expires after 90 days without a request', async () => {
+    const { api } = await signIn(server);
+
+    server.clock.advance(90 * DAY_MS);
+
+    expect(await api.get('/account')).toMatchObject({ status: 401 });
+  });
+
+  it('is extended by a request', async () => {
+    const { api } = await signIn(server);
+    server.clock.advance(89 * DAY_MS);
+    await api.get('/account');
+
+    server.clock.advance(89 * DAY_MS);
+
+    expect(await api.get('/account')).toMatchObject({ status: 200 });
+  });
+
+  it("ends on sign-out, and leaves the user's other sessions", async () => {
+    const first = await signIn(server);
+    const second = await signIn(server, first.user.email);
+
+    await first.api.post('/auth/signout');
+
+    expect(await first.api.get('/account')).toMatchObject({ status: 401 });
+    expect(await second.api.get('/account')).toMatchObject({ status: 200 });
+  });
+});

@@ -1,0 +1,76 @@
+import { describe, expect, it } from 'vitest';
+import { signIn } from '../support/accounts.js';
+import { createOwner } from '../support/households.js';
+import { buildFoodLog } from '../support/records.js';
+import { pushRecords } from '../support/sync.js';
+import { setUpTestServer } from '../support/testServer.js';
+
+const server = await setUpTestServer();
+
+describe('the size limits', () => {
+  it.each([
+    { method: 'POST', path: '/questions', byteCount: 256 * 1024, expectedStatus: 400 },
+    { method: 'POST', path: '/questions', byteCount: 256 * 1024 + 1, expectedStatus: 413 },
+    { method: 'PATCH', path: '/account', byteCount: 256 * 1024 + 1, expectedStatus: 413 },
+    { method: 'PUT', path: '/foodlogs', byteCount: 4 * 1024 * 1024, expectedStatus: 400 },
+    { method: 'PUT', path: '/foodlogs', byteCount: 4 * 1024 * 1024 + 1, expectedStatus: 413 },
+  ])('give $method of $byteCount bytes a $expectedStatus', async (request) => {
+    const { api } = await signIn(server);
+
+    const response = await api.sendText(
+      request.method,
+      request.path,
+      ' '.repeat(request.byteCount),
+    );
+
+    expect(response.status).toBe(request.expectedStatus);
+  });
+
+  it('apply to a chunked body', async () => {
+    const response = await fetch(`${server.url}/auth/code`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: new Blob([' '.repeat(256 * 1024 + 1)]).stream(),
+      duplex: 'half',
+    });
+
+    expect(await response.json()).toEqual({
+      code: 'payload_too_large',
+      message: 'The request body must be at most 262144 bytes',
+    });
+  });
+
+  it('refuse an oversized array without validating its elements', async () => {
+    const owner = await createOwner(server);
+    const log = { ...buildFoodLog(), symptoms: new Array<number>(1_000_000).fill(0) };
+
+    const [result] = await pushRecords(owner, '/foodlogs', [log]);
+
+    expect(result?.error?.fieldErrors).toEqual({
+      symptoms: 'Too big: expected array to have <=22 items',
+    });
+  });
+});
+
+describe('an unknown route', () => {
+  it('gets the common error shape', async () => {
+    const { api } = await signIn(server);
+
+    expect(await api.get('/meals')).toMatchObject({
+      status: 404,
+      body: { code: 'not_found', message: 'No route for GET /meals' },
+    });
+  });
+});
+
+describe('the legal pages', () => {
+  it.each([
+    { path: '/terms', heading: '<h1>Terms of use</h1>' },
+    { path: '/privacy', heading: '<h1>Privacy</h1>' },
+  ])('serve $path without a session', async ({ path, heading }) => {
+    const response = await server.api.get(path);
+
+    expect(response.body).toContain(heading);
+    expect(response.headers.get('Content-Security-Policy')).toContain("default-src 'none'");
+  });
+});

@@ -1,0 +1,84 @@
+import { describe, expect, it, vi } from 'vitest';
+import { generateEmail } from '../support/accounts.js';
+import { findTablesContaining, interleaveRequest, WAIT_OPTIONS } from '../support/databaseState.js';
+import { createOwner } from '../support/households.js';
+import { buildFoodLog } from '../support/records.js';
+import { startProductionServer } from '../support/serverProcess.js';
+import { REFUSED_EMAIL, setUpSmtpServer } from '../support/smtpServer.js';
+import { pullPage, requestPush, storeRecord } from '../support/sync.js';
+import { startTcpProxy } from '../support/tcpProxy.js';
+import { setUpTestDatabase } from '../support/testDatabase.js';
+
+const { databaseUrl, pool } = await setUpTestDatabase();
+const smtp = await setUpSmtpServer();
+
+describe('a database outage', () => {
+  it('leaves the server live but not ready, and signs no one out', async () => {
+    const proxy = await startTcpProxy(databaseUrl);
+    const { api } = await createOwner(await startProductionServer(proxy.url, smtp));
+
+    proxy.stop();
+
+    expect(await api.get('/readyz')).toMatchObject({ status: 503 });
+    expect(await api.get('/account')).toMatchObject({ status: 500 });
+    expect(await api.get('/livez')).toMatchObject({ status: 200 });
+  });
+
+  it('fails a push in mid-transaction, whose retry succeeds once the database is back', async () => {
+    const proxy = await startTcpProxy(databaseUrl);
+    const owner = await createOwner(await startProductionServer(proxy.url, smtp));
+    const log = buildFoodLog();
+
+    const interruptedPush = await interleaveRequest(pool, owner.user.householdId, {
+      sendRequest: () => requestPush(owner, '/foodlogs', [log]),
+      whileBlocked: () => proxy.stop(),
+    });
+    await proxy.restart();
+    await storeRecord(owner, '/foodlogs', log);
+
+    expect(interruptedPush.status).toBe(500);
+    expect(await pullPage(owner)).toMatchObject({ foodLogs: [{ id: log.id }] });
+  });
+});
+
+describe('an SMTP failure', () => {
+  it('is a 503, logged with the setting to check, when the mail server is down', async () => {
+    const proxy = await startTcpProxy(smtp.url);
+    const server = await startProductionServer(databaseUrl, { ...smtp, url: proxy.url });
+    proxy.stop();
+
+    const response = await server.api.post('/auth/code', { email: generateEmail() });
+
+    expect(response).toMatchObject({ status: 503, body: { code: 'mail_unavailable' } });
+    await expect.poll(server.getOutput, WAIT_OPTIONS).toContain('Check SMTP_URL');
+  });
+
+  it("is logged without the recipient's address", async () => {
+    const server = await startProductionServer(databaseUrl, smtp);
+
+    await server.api.post('/auth/code', { email: REFUSED_EMAIL });
+
+    await expect.poll(server.getOutput, WAIT_OPTIONS).toContain('RCPT TO');
+    expect(server.getOutput()).not.toContain(REFUSED_EMAIL);
+  });
+});
+
+describe('SIGTERM', () => {
+  it('lets a request in progress finish, then exits with 0', async () => {
+    const server = await startProductionServer(databaseUrl, smtp);
+    const owner = await createOwner(server);
+    const log = buildFoodLog();
+
+    const response = await interleaveRequest(pool, owner.user.householdId, {
+      sendRequest: () => requestPush(owner, '/foodlogs', [log]),
+      whileBlocked: async () => {
+        server.child.kill('SIGTERM');
+        await vi.waitUntil(() => server.getOutput().includes('Draining'), WAIT_OPTIONS);
+      },
+    });
+
+    expect(response.body).toMatchObject({ results: [{ status: 'accepted' }] });
+    expect(await server.exitCode).toBe(0);
+    expect(await findTablesContaining(pool, log.id)).toEqual(['food_logs']);
+  });
+});

@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import type { Baby, BabyRecord } from '../../src/babies/schemas.js';
+import type { CustomFood } from '../../src/customFoods/schemas.js';
+import type { FoodLog } from '../../src/foodLogs/schemas.js';
+import type { FoodState } from '../../src/foodStates/schemas.js';
+import type { AllergenProgress } from '../../src/progress/schemas.js';
+import type { QuestionRequest } from '../../src/questions/schemas.js';
+
+/** Ids are scoped to a household, so every test household can use this one. */
+export const BABY_ID = '0b5e1c2a-7d3f-4e6a-9b8c-1d2e3f4a5b6c';
+
+export const EARLIER_INSTANT = '2027-01-04T11:00:00.000Z';
+export const DEFAULT_INSTANT = '2027-01-04T12:00:00.000Z';
+export const LATER_INSTANT = '2027-01-04T13:00:00.000Z';
+
+export function buildBaby(overrides: Partial<Baby> = {}): Baby {
+  return {
+    id: BABY_ID,
+    name: 'Léa',
+    birthDate: '2026-06-20',
+    dueDate: null,
+    feedingStyle: 'mix',
+    foodSource: 'homemade',
+    knownAllergenIds: [],
+    eczemaSeverity: 'none',
+    diet: 'omnivore',
+    createdAt: DEFAULT_INSTANT,
+    updatedAt: DEFAULT_INSTANT,
+    deleted: false,
+    ...overrides,
+  };
+}
+
+export function buildBabyTombstone(): BabyRecord {
+  return { id: BABY_ID, updatedAt: DEFAULT_INSTANT, deleted: true };
+}
+
+export function buildCustomFood(overrides: Partial<CustomFood> = {}): CustomFood {
+  return {
+    id: 'custom:injera',
+    name: 'Injera',
+    group: 'grain',
+    allergenIds: [],
+    updatedAt: DEFAULT_INSTANT,
+    ...overrides,
+  };
+}
+
+export function buildFoodLog(overrides: Partial<FoodLog> = {}): FoodLog {
+  return {
+    id: randomUUID(),
+    babyId: BABY_ID,
+    foodId: 'banana',
+    mealId: randomUUID(),
+    eatenAt: DEFAULT_INSTANT,
+    utcOffsetMinutes: -300,
+    form: 'mashed',
+    amount: 'some',
+    liking: 'liked',
+    reaction: 'none',
+    symptoms: [],
+    reactionOnsetAt: null,
+    note: null,
+    recipeId: null,
+    createdByUserId: null,
+    updatedAt: DEFAULT_INSTANT,
+    deleted: false,
+    ...overrides,
+  };
+}
+
+export function buildFoodLogs(logCount: number, overrides: Partial<FoodLog> = {}): FoodLog[] {
+  return Array.from({ length: logCount }, () => buildFoodLog(overrides));
+}
+
+export function buildFoodState(overrides: Partial<FoodState> = {}): FoodState {
+  return {
+    babyId: BABY_ID,
+    foodId: 'banana',
+    retryOverride: null,
+    retryOverrideAt: null,
+    isAvoided: false,
+    acknowledgedReactions: [],
+    updatedAt: DEFAULT_INSTANT,
+    ...overrides,
+  };
+}
+
+export function buildProgress(overrides: Partial<AllergenProgress> = {}): AllergenProgress {
+  return {
+    babyId: BABY_ID,
+    allergenId: 'egg',
+    state: 'in_progress',
+    startedAt: DEFAULT_INSTANT,
+    introducedAt: null,
+    acknowledgedReactions: [],
+    updatedAt: DEFAULT_INSTANT,
+    ...overrides,
+  };
+}
+
+export function buildQuestionRequest(overrides: Partial<QuestionRequest> = {}): QuestionRequest {
+  return { id: randomUUID(), babyId: BABY_ID, text: 'How often should I offer egg?', ...overrides };
+}
