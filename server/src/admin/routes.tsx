@@ -6,7 +6,7 @@ import { jsxRenderer } from 'hono/jsx-renderer';
 import { secureHeaders } from 'hono/secure-headers';
 import { trimTrailingSlash } from 'hono/trailing-slash';
 import type { AppDependencies } from '../dependencies.js';
-import { limitBodySize } from '../http/middleware.js';
+import { limitBodySize } from '../http/bodySize.js';
 import { createAssetRoutes } from './assets.js';
 import { CONTENT_DEFINITIONS } from './content/definitions/index.js';
 import { createEditRoutes } from './content/editRoutes.js';
