@@ -21,7 +21,7 @@ export interface PictureReference {
   color?: string;
 }
 
-export const DEFAULT_TINT = '#F5A04A';
+export const DEFAULT_TINT = '#F8A04B';
 
 export function getPictureUrl({ set = 'pictures', id, color }: PictureReference): string {
   const path = `/admin/assets/illustrations/${set}/${encodeURIComponent(id)}`;

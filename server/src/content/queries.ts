@@ -47,6 +47,18 @@ export async function listTitles(client: Queryable, type: ContentType): Promise<
   return rows;
 }
 
+/** Maps each illustration id in use to the color of one food that uses it. */
+export async function loadIllustrationColors(client: Queryable): Promise<Map<string, string>> {
+  const { rows } = await client.query<[string, string]>({
+    rowMode: 'array',
+    text: `SELECT data ->> 'illustrationId', max(data ->> 'color')
+           FROM content_items
+           WHERE type = 'foods'
+           GROUP BY data ->> 'illustrationId'`,
+  });
+  return new Map(rows);
+}
+
 /** Returns no item that was never published. */
 export async function listChangedItems<Type extends ContentType>(
   client: Queryable,

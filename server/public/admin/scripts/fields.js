@@ -10,10 +10,24 @@ function filterPictures(searchInput) {
   }
 }
 
+/** Choosing a picture that is offered in its own color also chooses that color. */
 function showSelectedPicture(radio) {
-  const parts = radio.closest('.option').querySelectorAll('img, span');
-  const selection = radio.closest('.picker').querySelector('.picker-selection');
-  selection.replaceChildren(...Array.from(parts, (part) => part.cloneNode(true)));
+  const picker = radio.closest('.picker');
+  const [image, label] = radio.closest('.option').querySelectorAll('img, span');
+  picker
+    .querySelector('.picker-selection')
+    .replaceChildren(image.cloneNode(), label.cloneNode(true));
+  if (radio.dataset.color)
+    radio.form.elements[picker.dataset.colorPath].value = radio.dataset.color;
+}
+
+function tintPictures(colorInput) {
+  const selector = `[data-color-path="${colorInput.name}"] img:not([data-color] + img)`;
+  for (const image of document.querySelectorAll(selector)) {
+    const url = new URL(image.src);
+    url.searchParams.set('color', colorInput.value);
+    image.src = url;
+  }
 }
 
 /** Enter in a picker would otherwise submit the form. On a picture it closes the picker. */
@@ -30,6 +44,9 @@ export function enhanceFields(form) {
     if (target.matches('.picker [type="search"]')) filterPictures(target);
     if (target.matches('.picker [type="radio"]')) showSelectedPicture(target);
     if (target.matches('textarea, [type="text"]')) updateCounter(target);
+  });
+  form.addEventListener('change', ({ target }) => {
+    if (target.type === 'color') tintPictures(target);
   });
   form.addEventListener('keydown', (event) => {
     if (event.key === 'Enter' && event.target.matches('.picker input')) handlePickerEnter(event);

@@ -28,7 +28,7 @@
 
 .button {
   padding: 0 1.125rem;
-  border: 1px solid var(--control-border);
+  border: 1px solid var(--button-border);
   background: var(--surface);
   color: var(--text);
   &:hover {

@@ -113,4 +113,8 @@
     display: inline-block;
     min-width: 1.5rem;
   }
+
+  & a:not(:hover) {
+    text-decoration: none;
+  }
 }

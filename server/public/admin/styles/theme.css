@@ -26,7 +26,8 @@
   --surface: light-dark(#ffffff, #232b2f);
   --surface-sunken: light-dark(#fcfaf2, #1d2428);
   --border: light-dark(#efe7d6, #333d42);
-  --control-border: light-dark(#8a9499, #6f7e85);
+  --button-border: light-dark(#d9d0ba, #4b575d);
+  --control-border: light-dark(#999382, #6f7e85);
   --text: light-dark(#263238, #f5f1e8);
   --heading: light-dark(#455a64, #f5f1e8);
   --muted: light-dark(#566972, #a9b6bc);

@@ -1,7 +1,20 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
+import type { FieldIssue } from '../../content/publishingRules.js';
 import { Banner } from '../components/Banner.js';
 import type { FormState } from './controls/controlProps.js';
-import { findAncestry, listFieldNodes, type Fields } from './fields.js';
+import {
+  findAncestry,
+  isWithinPath,
+  listFieldNodes,
+  type FieldNode,
+  type Fields,
+} from './fields.js';
+
+/** Omits the outermost label of a nested field: "Step 2" needs no "Steps" before it. */
+function formatFieldName(ancestry: FieldNode[]): string {
+  const nodes = ancestry.length > 1 ? ancestry.slice(1) : ancestry;
+  return nodes.map(({ field }) => field.label).join(' › ');
+}
 
 interface ErrorSummaryProps {
   fields: Fields;
@@ -10,16 +23,19 @@ interface ErrorSummaryProps {
 
 export function ErrorSummary({ fields, form }: ErrorSummaryProps): JSX.Element | null {
   if (form.issues.length === 0) return null;
+  const nodes = listFieldNodes(fields);
+  const getFieldIndex = (issue: FieldIssue): number =>
+    nodes.findIndex((node) => isWithinPath(issue.path, node.path));
+  const issues = form.issues.toSorted((a, b) => getFieldIndex(a) - getFieldIndex(b));
   return (
     <Banner variant="error" title="Nothing was saved yet. Please check the following.">
       <ul>
-        {form.issues.map(({ path, message }) => {
-          const ancestry = findAncestry(listFieldNodes(fields), path, form.values);
-          const fieldName = ancestry.map(({ field }) => field.label).join(' › ');
+        {issues.map(({ path, message }) => {
+          const ancestry = findAncestry(nodes, path, form.values);
           const target = ancestry.at(-1);
           return (
             <li>
-              {target && <a href={`#${target.path}`}>{fieldName}:</a>} {message}
+              {target && <a href={`#${target.path}`}>{formatFieldName(ancestry)}:</a>} {message}
             </li>
           );
         })}

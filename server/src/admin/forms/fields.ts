@@ -45,6 +45,8 @@ export interface PictureField extends FieldBase {
   pictureSet: PictureSet;
   /** The path of the color field that tints the chosen picture. */
   colorPath?: string;
+  /** Tints of the pictures to choose from, by id. They default to the color field's value. */
+  optionColors?: ReadonlyMap<string, string>;
 }
 
 export interface GroupField extends FieldBase {

@@ -1,4 +1,5 @@
 import type { HonoRequest } from 'hono';
+import { HTTPException } from 'hono/http-exception';
 import {
   listChildNodes,
   type ChoiceField,
@@ -18,7 +19,10 @@ export function decodeFormValues(encodedValues: string): FormValues {
   );
 }
 
+/** Refuses other content types, since the CSRF middleware checks only those of forms. */
 export async function readFormValues(request: HonoRequest): Promise<FormValues> {
+  const contentType = request.header('Content-Type');
+  if (!contentType?.startsWith('application/x-www-form-urlencoded')) throw new HTTPException(415);
   return decodeFormValues(await request.text());
 }
 

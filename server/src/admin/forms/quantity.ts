@@ -8,7 +8,7 @@ const AMBIGUOUS_PATTERN = /^[1-9]\d*,\d{3}$/;
 /** Parses `0.5`, `0,5`, `1/2`, `½`, `1 1/2` and `1½`. Returns null for anything else. */
 export function parseQuantity(text: string): number | null {
   const normalizedText = text
-    .replace(VULGAR_FRACTION_PATTERN, (fraction) => ` ${fraction.normalize('NFKD')}`)
+    .replace(VULGAR_FRACTION_PATTERN, (fraction) => ` ${fraction.normalize('NFKD')} `)
     .trim();
   if (AMBIGUOUS_PATTERN.test(normalizedText)) return null;
   if (DECIMAL_PATTERN.test(normalizedText)) return Number(normalizedText.replace(',', '.'));

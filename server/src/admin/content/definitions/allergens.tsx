@@ -1,20 +1,21 @@
 import type { AllergenId } from '../../../content/vocabulary.js';
 import { Picture } from '../../components/Picture.js';
 import type { FormSection } from '../../forms/fields.js';
+import type { PictureReference } from '../../pictures.js';
 import type { ContentDefinition } from '../definition.js';
 import { AllergenPreview } from '../previews/AllergenPreview.js';
 import { DIET_FIELD, loadItemOptions, MIN_AGE_FIELD, REVIEWER_ROLE_FIELD } from './sharedFields.js';
 
-const ALLERGEN_PICTURE_IDS: Record<AllergenId, string> = {
-  egg: 'egg',
-  peanut: 'peanut',
-  milk: 'milk_glass',
-  wheat: 'wheat',
-  sesame: 'sesame',
-  treenut: 'almond',
-  soy: 'edamame',
-  fish: 'fish',
-  shellfish: 'shrimp',
+const ALLERGEN_PICTURES: Record<AllergenId, PictureReference> = {
+  egg: { id: 'egg' },
+  peanut: { id: 'peanut' },
+  milk: { id: 'milk_carton', color: '#58AEEA' },
+  wheat: { id: 'wheat', color: '#EDB548' },
+  sesame: { id: 'sesame', color: '#E8D1A0' },
+  treenut: { id: 'mixed_nuts', color: '#C27A43' },
+  soy: { id: 'edamame', color: '#86C440' },
+  fish: { id: 'fish', color: '#58A8DE' },
+  shellfish: { id: 'shrimp' },
 };
 
 const INTRODUCTION_SECTION: FormSection = {
@@ -39,7 +40,7 @@ export const allergenDefinition: ContentDefinition<'allergens'> = {
   initialValues: null,
   archiveWarning: null,
   summarizeItem: ({ data }) => ({
-    tile: <Picture id={ALLERGEN_PICTURE_IDS[data.id]} />,
+    tile: <Picture {...ALLERGEN_PICTURES[data.id]} />,
     details: [`Position ${data.order}`, `From ${data.minAgeMonths} months`],
   }),
   loadSections: async ({ client }) => [
@@ -62,9 +63,6 @@ export const allergenDefinition: ContentDefinition<'allergens'> = {
     { title: 'Review', fields: { reviewerRole: REVIEWER_ROLE_FIELD } },
   ],
   renderPreview: (values, { stored }) => (
-    <AllergenPreview
-      values={values}
-      pictureId={stored ? ALLERGEN_PICTURE_IDS[stored.data.id] : ''}
-    />
+    <AllergenPreview values={values} picture={stored && ALLERGEN_PICTURES[stored.data.id]} />
   ),
 };

@@ -1,4 +1,4 @@
-import { listRecipesWithFood } from '../../../content/queries.js';
+import { listRecipesWithFood, loadIllustrationColors } from '../../../content/queries.js';
 import { textureSchema } from '../../../content/vocabulary.js';
 import { Picture } from '../../components/Picture.js';
 import type { Field, FormSection } from '../../forms/fields.js';
@@ -35,49 +35,51 @@ const SERVING_FIELD: Field = {
   },
 };
 
-const SECTIONS: FormSection[] = [
-  {
-    title: 'Basics',
-    fields: {
-      name: { kind: 'text', label: 'Name', width: 'half' },
-      group: { kind: 'select', label: 'Food group', options: FOOD_GROUP_LABELS, width: 'half' },
-      aliases: {
-        kind: 'lines',
-        label: 'Other names',
-        hint: 'One per line. Parents find the food by these too, as “courgette” finds zucchini.',
-      },
-      diet: DIET_FIELD,
-      isIronRich: { kind: 'toggle', label: 'Rich in iron', width: 'half' },
+const BASICS_SECTION: FormSection = {
+  title: 'Basics',
+  fields: {
+    name: { kind: 'text', label: 'Name', width: 'half' },
+    group: { kind: 'select', label: 'Food group', options: FOOD_GROUP_LABELS, width: 'half' },
+    aliases: {
+      kind: 'lines',
+      label: 'Other names',
+      hint: 'One per line. Parents find the food by these too, as “courgette” finds zucchini.',
+    },
+    diet: DIET_FIELD,
+    isIronRich: { kind: 'toggle', label: 'Rich in iron', width: 'half' },
+  },
+};
+
+const SAFETY_SECTION: FormSection = {
+  title: 'Safety',
+  fields: {
+    allergenIds: {
+      kind: 'checkboxes',
+      label: 'Allergens',
+      hint: 'A correction also updates every recipe that uses this food.',
+      options: ALLERGEN_LABELS,
+    },
+    minAgeMonths: { ...MIN_AGE_FIELD, hint: 'Over 36 marks a food to avoid at every stage.' },
+    minAgeReason: {
+      kind: 'text',
+      label: 'Reason to wait',
+      hint: 'Needed when the minimum age is over 6 months.',
+      lineCount: 2,
+      isNullable: true,
+    },
+    chokingNote: { kind: 'text', label: 'Choking note', lineCount: 2 },
+    generalNote: {
+      kind: 'text',
+      label: 'General note',
+      hint: 'Optional advice on labels, hygiene or nutrition.',
+      lineCount: 2,
+      isNullable: true,
     },
   },
-  {
-    title: 'Safety',
-    fields: {
-      allergenIds: {
-        kind: 'checkboxes',
-        label: 'Allergens',
-        hint: 'A correction also updates every recipe that uses this food.',
-        options: ALLERGEN_LABELS,
-      },
-      minAgeMonths: { ...MIN_AGE_FIELD, hint: 'Over 36 marks a food to avoid at every stage.' },
-      minAgeReason: {
-        kind: 'text',
-        label: 'Reason to wait',
-        hint: 'Needed when the minimum age is over 6 months.',
-        lineCount: 2,
-        isNullable: true,
-      },
-      chokingNote: { kind: 'text', label: 'Choking note', lineCount: 2 },
-      generalNote: {
-        kind: 'text',
-        label: 'General note',
-        hint: 'Optional advice on labels, hygiene or nutrition.',
-        lineCount: 2,
-        isNullable: true,
-      },
-    },
-  },
-  {
+};
+
+function createPicturesSection(optionColors: Map<string, string>): FormSection {
+  return {
     title: 'Pictures',
     fields: {
       illustrationId: {
@@ -85,6 +87,7 @@ const SECTIONS: FormSection[] = [
         label: 'Illustration',
         pictureSet: 'pictures',
         colorPath: 'color',
+        optionColors,
       },
       color: {
         kind: 'color',
@@ -99,25 +102,25 @@ const SECTIONS: FormSection[] = [
         width: 'half',
       },
     },
-  },
-  {
-    title: 'How to serve',
-    description: 'Give at least one way for each stage from the minimum age, one per texture.',
-    fields: {
-      servingByStage: {
-        kind: 'group',
-        label: 'Servings',
-        fields: createFieldsByStage((label) => ({
-          kind: 'list',
-          label,
-          row: SERVING_FIELD,
-          maxRowCount: textureSchema.options.length,
-        })),
-      },
+  };
+}
+
+const SERVING_SECTION: FormSection = {
+  title: 'How to serve',
+  description: 'Give at least one way for each stage from the minimum age, one per texture.',
+  fields: {
+    servingByStage: {
+      kind: 'group',
+      label: 'Servings',
+      fields: createFieldsByStage((label) => ({
+        kind: 'list',
+        label,
+        row: SERVING_FIELD,
+        maxRowCount: textureSchema.options.length,
+      })),
     },
   },
-  { title: 'Review', fields: { reviewerRole: REVIEWER_ROLE_FIELD } },
-];
+};
 
 export const foodDefinition: ContentDefinition<'foods'> = {
   type: 'foods',
@@ -144,7 +147,13 @@ export const foodDefinition: ContentDefinition<'foods'> = {
       formatAllergens(data.allergenIds),
     ],
   }),
-  loadSections: () => SECTIONS,
+  loadSections: async ({ client }) => [
+    BASICS_SECTION,
+    SAFETY_SECTION,
+    createPicturesSection(await loadIllustrationColors(client)),
+    SERVING_SECTION,
+    { title: 'Review', fields: { reviewerRole: REVIEWER_ROLE_FIELD } },
+  ],
   async renderPreview(values, { client, stored }) {
     const recipes = stored ? await listRecipesWithFood(client, stored.data.id) : [];
     return <FoodPreview values={values} recipeCount={recipes.length} />;

@@ -2,17 +2,18 @@ import type { JSX } from 'hono/jsx/jsx-runtime';
 import { Picture } from '../../components/Picture.js';
 import type { FormValues } from '../../forms/fields.js';
 import { getText, splitLines } from '../../forms/formValues.js';
+import type { PictureReference } from '../../pictures.js';
 
 interface AllergenPreviewProps {
   values: FormValues;
-  pictureId: string;
+  picture: PictureReference | null;
 }
 
-export function AllergenPreview({ values, pictureId }: AllergenPreviewProps): JSX.Element {
+export function AllergenPreview({ values, picture }: AllergenPreviewProps): JSX.Element {
   return (
     <>
       <div class="preview-hero" data-tone="purple">
-        <Picture id={pictureId} />
+        {picture && <Picture {...picture} />}
       </div>
       <h3>{values.get('name') || 'Unnamed allergen'}</h3>
       <p class="eyebrow">Start with</p>

@@ -50,6 +50,7 @@ export function ListControl({ renderRow, ...props }: ListControlProps): JSX.Elem
   const addCommand = formatRowCommand('add', `${path}.${rows.length}`);
   return (
     <Fieldset {...props}>
+      <input type="hidden" name={path} value={rows.length} />
       <ol class="rows">
         {rows.map((row, index) => (
           <li class="row">

@@ -14,7 +14,7 @@ export function PictureControl(props: ControlProps<PictureField>): JSX.Element {
   const color = field.colorPath && getText(form.values, field.colorPath);
   return (
     <Fieldset {...props}>
-      <details class="picker">
+      <details class="picker" data-color-path={field.colorPath}>
         <summary>
           <span class="picker-selection">
             <Picture set={field.pictureSet} id={selectedId} color={color} />
@@ -26,8 +26,18 @@ export function PictureControl(props: ControlProps<PictureField>): JSX.Element {
         <div class="picker-options">
           {PICTURE_IDS[field.pictureSet].map((id) => (
             <label class="option">
-              <input type="radio" name={path} value={id} checked={id === selectedId} />
-              <Picture set={field.pictureSet} id={id} />
+              <input
+                type="radio"
+                name={path}
+                value={id}
+                checked={id === selectedId}
+                data-color={field.optionColors?.get(id)}
+              />
+              <Picture
+                set={field.pictureSet}
+                id={id}
+                color={field.optionColors?.get(id) ?? color}
+              />
               <span>{formatIdentifier(id)}</span>
             </label>
           ))}

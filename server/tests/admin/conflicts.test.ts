@@ -1,0 +1,76 @@
+import { describe, expect, it } from 'vitest';
+import { signIn } from '../support/accounts.js';
+import { publishItems, pullItem } from '../support/content.js';
+import { buildFood } from '../support/contentFactories.js';
+import {
+  getFieldValue,
+  getItemId,
+  listTexts,
+  signInEditor,
+  type AdminPage,
+  type FormChanges,
+} from '../support/editorClient.js';
+import { setUpTestServer } from '../support/testServer.js';
+
+const server = await setUpTestServer();
+const parent = await signIn(server);
+const firstEditor = await signInEditor(server);
+const secondEditor = await signInEditor(server);
+
+async function openFood(): Promise<AdminPage> {
+  const food = buildFood();
+  await publishItems(server, { foods: [food] });
+  return secondEditor.open(`/admin/foods/${food.id}`);
+}
+
+/** Returns the page that the second editor gets. */
+async function saveFromSameVersion(first: FormChanges, second: FormChanges): Promise<AdminPage> {
+  const page = await openFood();
+  await firstEditor.submit(page, { intent: 'save', ...first });
+  return secondEditor.submit(page, { intent: 'save', ...second });
+}
+
+describe('the second of two editors', () => {
+  it('is told, keeps their text and sees the other’s', async () => {
+    const page = await saveFromSameVersion({ chokingNote: 'First' }, { chokingNote: 'Second' });
+
+    expect(page.status).toBe(409);
+    expect(page.$('[role=alert]').text()).toContain(`${firstEditor.email} saved this`);
+    expect(getFieldValue(page, 'chokingNote')).toBe('Second');
+    expect(listTexts(page, '.conflicts dd')).toEqual(['First']);
+    expect((await pullItem(parent, 'foods', getItemId(page)))?.chokingNote).toBe('First');
+  });
+
+  it('keeps the changes of both by saving again', async () => {
+    const page = await saveFromSameVersion(
+      { allergenIds: 'sesame', 'servingByStage.1.0.text': 'Thin it.' },
+      { chokingNote: 'Second' },
+    );
+
+    await secondEditor.submit(page, { intent: 'save' });
+
+    expect(await pullItem(parent, 'foods', getItemId(page))).toMatchObject({
+      allergenIds: ['sesame'],
+      servingByStage: { 1: [{ text: 'Thin it.' }] },
+      chokingNote: 'Second',
+    });
+  });
+
+  it('cannot mark as reviewed a text that they have not seen', async () => {
+    const page = await saveFromSameVersion({ chokingNote: 'Unseen' }, { intent: 'review' });
+
+    expect(getFieldValue(page, 'chokingNote')).toBe('Unseen');
+    expect(await pullItem(parent, 'foods', getItemId(page))).toMatchObject({ reviewedAt: null });
+  });
+
+  it('is detected when both save at the same moment', async () => {
+    const page = await openFood();
+
+    const results = await Promise.all([
+      firstEditor.submit(page, { chokingNote: 'First', intent: 'save' }),
+      secondEditor.submit(page, { chokingNote: 'Second', intent: 'save' }),
+    ]);
+
+    expect(results.map(({ status }) => status).toSorted()).toEqual([200, 409]);
+  });
+});

@@ -1,0 +1,111 @@
+import { describe, expect, it } from 'vitest';
+import { starterLibrary } from '../../content/index.js';
+import { computeRecipeFields } from '../../src/content/computedFields.js';
+import { allergenIdSchema, foodGroupSchema } from '../../src/content/vocabulary.js';
+
+const { foods, tips, articles, allergens } = starterLibrary;
+const foodsById = new Map(foods.map((food) => [food.id, food]));
+const recipes = starterLibrary.recipes.map((recipe) => ({
+  ...recipe,
+  ...computeRecipeFields(recipe, foodsById),
+}));
+const freeRecipes = recipes.filter((recipe) => !recipe.premium);
+
+const CORE_TOPICS = ['starting_solids', 'gagging_choking', 'picky_eating', 'french_american'];
+
+function listDuplicates(values: string[]): string[] {
+  return values.filter((value, index) => values.indexOf(value) !== index);
+}
+
+describe('the starter library', () => {
+  it.each([
+    ['foods', 220],
+    ['recipes', 140],
+    ['articles', 40],
+  ] as const)('has enough %s (%i)', (type, minimumCount) => {
+    expect(starterLibrary[type].length).toBeGreaterThanOrEqual(minimumCount);
+  });
+
+  it('has foods in every group', () => {
+    expect(new Set(foods.map(({ group }) => group))).toEqual(new Set(foodGroupSchema.options));
+  });
+
+  it('has the nine allergens in the order of introduction', () => {
+    const orderedIds = allergens.toSorted((a, b) => a.order - b.order).map(({ id }) => id);
+
+    expect(orderedIds.join(' ')).toBe('egg peanut milk wheat sesame treenut soy fish shellfish');
+  });
+
+  it('has articles of 300 to 600 words', () => {
+    const wordCounts = articles.map(({ body }) => body.match(/[\p{L}\d]\S*/gu)?.length ?? 0);
+
+    expect(Math.min(...wordCounts)).toBeGreaterThanOrEqual(300);
+    expect(Math.max(...wordCounts)).toBeLessThanOrEqual(600);
+  });
+
+  it('makes about a third of the recipes and half of the tips free', () => {
+    expect(freeRecipes.length / recipes.length).toBeCloseTo(1 / 3, 1);
+    expect(tips.filter((tip) => !tip.premium).length / tips.length).toBeCloseTo(1 / 2, 1);
+  });
+
+  it.each(allergenIdSchema.options)('has a free stage 1 recipe that introduces only %s', (id) => {
+    const firstRecipes = freeRecipes.filter(({ stage }) => stage === 1);
+
+    expect(firstRecipes.map(({ allergenIds }) => allergenIds)).toContainEqual([id]);
+  });
+
+  it.each(Object.entries(starterLibrary))('repeats no id among %s', (_, items) => {
+    expect(listDuplicates(items.map(({ id }) => id))).toEqual([]);
+  });
+
+  it.each(
+    Object.entries({
+      'food name': foods.map(({ name }) => name),
+      'choking note': foods.map(({ chokingNote }) => chokingNote),
+      'serving text': foods
+        .flatMap(({ servingByStage }) => Object.values(servingByStage).flat())
+        .map(({ text }) => text),
+      'recipe title': recipes.map(({ title }) => title),
+      'set of ingredients': recipes.map(({ foodIds }) => foodIds.toSorted().join()),
+      tip: tips.map(({ body }) => body),
+    }),
+  )('repeats no %s', (_, texts) => {
+    expect(listDuplicates(texts)).toEqual([]);
+  });
+});
+
+describe.each([
+  { stage: 1, tipCount: 35 },
+  { stage: 2, tipCount: 45 },
+  { stage: 3, tipCount: 50 },
+  { stage: 4, tipCount: 70 },
+])('stage $stage', ({ stage, tipCount }) => {
+  const isInStage = (item: { stage: number }): boolean => item.stage === stage;
+  const stageTips = tips.filter(isInStage).toSorted((a, b) => a.dayIndex - b.dayIndex);
+
+  it(`has ${tipCount} tips on consecutive days`, () => {
+    expect(stageTips.length).toBeGreaterThanOrEqual(tipCount);
+    expect(stageTips.map(({ dayIndex }) => dayIndex)).toEqual([...stageTips.keys()]);
+  });
+
+  it('starts with a free tip', () => {
+    expect(stageTips[0]).toMatchObject({ premium: false });
+  });
+
+  it('has 30 recipes', () => {
+    expect(recipes.filter(isInStage).length).toBeGreaterThanOrEqual(30);
+  });
+
+  it('has three free vegetarian recipes without milk or egg', () => {
+    const matches = freeRecipes
+      .filter(isInStage)
+      .filter(({ diet }) => diet === 'vegan' || diet === 'vegetarian')
+      .filter(({ allergenIds }) => !allergenIds.includes('milk') && !allergenIds.includes('egg'));
+
+    expect(matches.length).toBeGreaterThanOrEqual(3);
+  });
+
+  it.each(CORE_TOPICS)('has an article on %s', (topic) => {
+    expect(articles.filter(isInStage).map((article) => article.topic)).toContain(topic);
+  });
+});
