@@ -1,0 +1,58 @@
+import * as Linking from 'expo-linking';
+import { useLocales } from 'expo-localization';
+import { useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { getEmergencyNumber } from '@/domain/emergencyNumber';
+
+/** The phone's region can differ from where the family is, so the local number is named too. */
+export function EmergencyCallButton(): ReactElement {
+  const [{ regionCode }] = useLocales();
+  const [hasCallFailed, setHasCallFailed] = useState(false);
+  const phoneNumber = getEmergencyNumber(regionCode);
+
+  // Not a useAsyncAction: an attempt that never settles must not block the next one.
+  function startCall(): void {
+    setHasCallFailed(false);
+    Linking.openURL(`tel:${phoneNumber}`).catch(() => setHasCallFailed(true));
+  }
+
+  if (phoneNumber === null) {
+    return (
+      <Notice
+        tone="red"
+        icon="call"
+        title="Call your local emergency number"
+        message="Dial it from any phone and ask for an ambulance."
+      />
+    );
+  }
+  return (
+    <View className="gap-1">
+      <Pressable
+        role="button"
+        aria-label={`Call ${phoneNumber}`}
+        onPress={startCall}
+        className="min-h-[60px] flex-row items-center justify-center gap-2.5 rounded-button bg-emergency px-5 py-2 active:opacity-70"
+      >
+        <Icon name="call" size={24} color="on-emergency" />
+        <AppText variant="section" color="on-emergency">
+          Call {phoneNumber}
+        </AppText>
+      </Pressable>
+      {hasCallFailed ? (
+        <ErrorNotice
+          title={`Dial ${phoneNumber} from any phone`}
+          message="The call didn’t start. You can also dial your local emergency number."
+        />
+      ) : (
+        <AppText variant="caption" color="muted" className="text-center">
+          or your local emergency number
+        </AppText>
+      )}
+    </View>
+  );
+}
