@@ -12,3 +12,21 @@ export function navigateBack(): void {
 export function openFoodDetail(foodId: string): void {
   router.navigate({ pathname: '/foods/[foodId]', params: { foodId } });
 }
+
+/** Closes every screen above the tabs. */
+export function openDashboard(): void {
+  if (router.canDismiss()) {
+    router.dismissTo('/');
+  } else {
+    router.navigate('/');
+  }
+}
+
+/** Returns false for anything that could leave the app, such as a URL from a deep link. */
+export function isInAppPath(path: string): boolean {
+  return /^(\/[\w-]+)+$/.test(path);
+}
+
+export function openAllergenStep(allergenId: string): void {
+  router.push({ pathname: '/allergens/[allergenId]', params: { allergenId } });
+}

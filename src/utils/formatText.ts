@@ -22,3 +22,11 @@ export function formatReviewStatus({ reviewerRole, reviewedAt }: ReviewedItem): 
   const role = REVIEWER_ROLE_LABELS[reviewerRole];
   return reviewedAt === null ? `${role.title} review pending` : `Reviewed by ${role.withArticle}`;
 }
+
+/** Returns the trimmed lines of `text` that are not blank. */
+export function splitLines(text: string): string[] {
+  return text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter((line) => line !== '');
+}

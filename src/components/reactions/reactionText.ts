@@ -2,10 +2,13 @@ import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import type { Meal } from '@/domain/meals';
 import type { Pauses } from '@/domain/pauses';
 import { SYMPTOMS } from '@/domain/symptoms';
-import type { SymptomId } from '@/lib/types';
+import type { Baby, SymptomId } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { formatCount, formatList } from '@/utils/formatText';
 import { ALLERGEN_LABELS } from '@/utils/labels';
+
+/** Matches "Oats" and "Tree nuts", but not "Hummus" or "Watercress". */
+const PLURAL_NAME_PATTERN = /[^su]s$/;
 
 export function formatMealFoods({ entries }: Meal): string {
   return formatList(entries.map(({ food }) => food.name));
@@ -17,9 +20,24 @@ export function formatSymptoms(symptomIds: SymptomId[]): string {
 }
 
 /** A food that has the name of its allergen appears once. */
-export function formatPauses({ allergenIds, foods }: Pauses): string {
+function listPausedNames({ allergenIds, foods }: Pauses): string[] {
   const allergenNames = allergenIds.map((allergenId) => ALLERGEN_LABELS[allergenId]);
-  return formatList(removeDuplicates([...allergenNames, ...foods.map((food) => food.name)]));
+  return removeDuplicates([...allergenNames, ...foods.map((food) => food.name)]);
+}
+
+export function formatPauses(pauses: Pauses): string {
+  return formatList(listPausedNames(pauses));
+}
+
+export function describePauses(pauses: Pauses): string {
+  const subject = formatPauses(pauses);
+  const isPlural = listPausedNames(pauses).length > 1 || PLURAL_NAME_PATTERN.test(subject);
+  return `${subject} ${isPlural ? 'are' : 'is'} paused`;
+}
+
+/** Names the baby only when exactly one can be meant. */
+export function formatDoctor([baby, ...otherBabies]: Baby[]): string {
+  return baby && otherBabies.length === 0 ? `${baby.name}’s doctor` : 'your child’s doctor';
 }
 
 export function describeDelay(delayMinutes: number): string {

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 
 interface StepListProps {
-  steps: readonly string[];
+  steps: readonly ReactNode[];
 }
 
 export function StepList({ steps }: StepListProps): ReactElement {

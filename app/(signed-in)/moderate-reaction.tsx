@@ -1,0 +1,65 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { EmergencyRow } from '@/components/emergency/EmergencyRow';
+import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
+import { HealthTopicRow } from '@/components/reactions/HealthTopicRow';
+import { MealPauseNotices } from '@/components/reactions/MealPauseNotices';
+import { formatDoctor } from '@/components/reactions/reactionText';
+import { ActionFooter } from '@/components/ui/ActionFooter';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { HeaderBar } from '@/components/ui/HeaderBar';
+import { PageIntro } from '@/components/ui/PageIntro';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenContent } from '@/components/ui/ScreenContent';
+import { StepList } from '@/components/ui/StepList';
+import { useBabies } from '@/contexts/BabiesContext';
+import { useMealReactions } from '@/hooks/useReactions';
+import { navigateBack } from '@/lib/navigation';
+import { indexBy } from '@/utils/collections';
+
+const NEXT_STEPS = [
+  'Stop the food until you’ve talked to the doctor.',
+  'Stay close for 2 hours, and watch for vomiting for up to 4.',
+  'If it gets worse, or shows in a second part of the body, call emergency services.',
+];
+
+export default function ModerateReactionScreen(): ReactElement {
+  const { mealId } = useLocalSearchParams<{ mealId?: string }>();
+  const reactionsQuery = useMealReactions(mealId);
+  const { babies } = useBabies();
+  const events = reactionsQuery.data?.flatMap((mealReaction) => mealReaction.events) ?? [];
+  const topicsByCode = indexBy(
+    events.flatMap((event) => event.healthTopics),
+    (topic) => topic.conditionCode,
+  );
+
+  return (
+    <Screen>
+      <HeaderBar />
+      <ScreenContent>
+        <PageIntro
+          pictureId="stethoscope"
+          tone="blue"
+          title={`Call ${formatDoctor(babies)} today`}
+          message="You did well to notice. A photo of any skin changes will help."
+        />
+        <MealPauseNotices query={reactionsQuery} />
+        <Card>
+          <StepList steps={NEXT_STEPS} />
+        </Card>
+        <RowGroup>
+          <EmergencyRow />
+          {[...topicsByCode.values()].map((topic) => (
+            <HealthTopicRow key={topic.conditionCode} topic={topic} />
+          ))}
+        </RowGroup>
+      </ScreenContent>
+      <ActionFooter>
+        <DoctorDisclaimer />
+        <Button label="Got it" onPress={navigateBack} />
+      </ActionFooter>
+    </Screen>
+  );
+}

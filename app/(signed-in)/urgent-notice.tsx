@@ -1,0 +1,60 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { EmergencyCallButton } from '@/components/emergency/EmergencyCallButton';
+import { EmergencySigns } from '@/components/emergency/EmergencySigns';
+import { UrgentNoticeHeader } from '@/components/emergency/UrgentNoticeHeader';
+import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
+import { MealPauseNotices } from '@/components/reactions/MealPauseNotices';
+import { formatDoctor } from '@/components/reactions/reactionText';
+import { ActionFooter } from '@/components/ui/ActionFooter';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenContent } from '@/components/ui/ScreenContent';
+import { useBabies } from '@/contexts/BabiesContext';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useMealReactions } from '@/hooks/useReactions';
+import { navigateBack } from '@/lib/navigation';
+
+/** Below this width the signs would push the call button off screen, so the footer pins it. */
+const MIN_INLINE_CALL_WIDTH = 350;
+
+export default function UrgentNoticeScreen(): ReactElement {
+  const { mealId } = useLocalSearchParams<{ mealId?: string }>();
+  const reactionsQuery = useMealReactions(mealId);
+  const { babies } = useBabies();
+  const isCallPinned = useIsCompactLayout(MIN_INLINE_CALL_WIDTH);
+
+  const closeAction = (
+    <>
+      <DoctorDisclaimer />
+      <Button variant="outline" label="Close" onPress={navigateBack} />
+    </>
+  );
+
+  return (
+    <Screen>
+      <UrgentNoticeHeader />
+      <ScreenContent className="gap-3 pb-3">
+        <AppText role="heading" variant={isCallPinned ? 'section' : 'title'} color="heading">
+          Call emergency services now if you see
+        </AppText>
+        <EmergencySigns />
+        {!isCallPinned && <EmergencyCallButton />}
+        <AppText>
+          Give epinephrine now if it was prescribed.{' '}
+          <AppText variant="label">Keep your child lying flat</AppText>, never held upright: on
+          their side if vomiting or unconscious, or sitting with legs out if breathing is hard.
+        </AppText>
+        <AppText>
+          Stop offering the food and{' '}
+          <AppText variant="label">contact {formatDoctor(babies)}</AppText>, even if things seem
+          better.
+        </AppText>
+        <MealPauseNotices query={reactionsQuery} />
+        {isCallPinned && closeAction}
+      </ScreenContent>
+      <ActionFooter>{isCallPinned ? <EmergencyCallButton /> : closeAction}</ActionFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+
+/** A row of a RowGroup that opens the Urgent Notice. */
+export function EmergencyRow(): ReactElement {
+  return (
+    <ListRow
+      title="Get emergency help"
+      titleColor="red"
+      subtitle="Trouble breathing, swelling, repeated vomiting or other serious signs"
+      leading={<IconTile icon="medkit" tone="red" />}
+      onPress={() => router.navigate('/urgent-notice')}
+    />
+  );
+}

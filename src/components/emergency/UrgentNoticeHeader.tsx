@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { HeaderBar } from '@/components/ui/HeaderBar';
+import { Icon } from '@/components/ui/Icon';
+
+export function UrgentNoticeHeader(): ReactElement {
+  return (
+    <HeaderBar>
+      <View className="h-12 w-12 items-center justify-center rounded-full bg-red-tint">
+        <Icon name="alert-circle" size={32} color="red" />
+      </View>
+      <Pressable
+        role="button"
+        onPress={() => router.navigate('/first-aid')}
+        className="min-h-12 shrink flex-row items-center gap-1 rounded-sheet border-2 border-red bg-surface py-1 pl-4 pr-2.5 active:opacity-70"
+      >
+        <AppText variant="label" color="red" className="shrink">
+          Choking? First aid
+        </AppText>
+        <Icon name="chevron-forward" size={18} color="red" />
+      </Pressable>
+    </HeaderBar>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { hasErrorCode, isOfflineError } from '@/lib/apiClient';
+import { getErrorMessage } from '@/lib/errorMessages';
+
+function describeFailure(error: unknown): { title: string; message: string } {
+  if (isOfflineError(error)) {
+    return {
+      title: 'Health information needs a connection.',
+      message: 'Once you’ve opened it online, it stays on this phone.',
+    };
+  }
+  if (hasErrorCode(error, 'not_found')) {
+    return {
+      title: 'This summary isn’t available',
+      message: 'Your doctor can point you to good reading.',
+    };
+  }
+  return { title: 'This didn’t load', message: getErrorMessage(error) };
+}
+
+interface HealthInfoFailureProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function HealthInfoFailure({ error, onRetry }: HealthInfoFailureProps): ReactElement {
+  return (
+    <EmptyState pictureId="cloud" tone="blue" {...describeFailure(error)}>
+      <Button label="Try again" icon="refresh" onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,47 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import type { ReactElement } from 'react';
+import { ReviewerNote } from '@/components/content/ReviewerNote';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { PageIntro } from '@/components/ui/PageIntro';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { HealthInfo } from '@/lib/types';
+import { splitLines } from '@/utils/formatText';
+
+interface HealthSummaryProps {
+  healthInfo: HealthInfo;
+}
+
+export function HealthSummary({ healthInfo }: HealthSummaryProps): ReactElement {
+  const openSource = useAsyncAction(() => openBrowserAsync(healthInfo.url));
+
+  return (
+    <>
+      <PageIntro
+        pictureId="open_book"
+        tone="blue"
+        title={healthInfo.title}
+        message="General reading. It can’t tell you what your child has."
+      />
+      <Card className="gap-3">
+        {splitLines(healthInfo.summary).map((paragraph, index) => (
+          <AppText key={index}>{paragraph}</AppText>
+        ))}
+        <ReviewerNote item={healthInfo} />
+      </Card>
+      <RowGroup>
+        <ListRow
+          title="Read the full text"
+          subtitle={healthInfo.sourceName}
+          leading={<IconTile icon="globe-outline" tone="blue" />}
+          trailing={<Icon name="open-outline" size={18} color="muted" />}
+          onPress={openSource.run}
+        />
+      </RowGroup>
+    </>
+  );
+}

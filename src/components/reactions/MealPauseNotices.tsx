@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Notice } from '@/components/ui/Notice';
+import { useBabies } from '@/contexts/BabiesContext';
+import { hasPauses } from '@/domain/pauses';
+import type { Query } from '@/hooks/useSessionQuery';
+import type { MealReaction } from '@/services/reactionService';
+import { describePauses } from './reactionText';
+
+interface MealPauseNoticesProps {
+  query: Query<MealReaction[]>;
+}
+
+/** Says what a meal's reaction paused. Renders nothing while `query` loads. */
+export function MealPauseNotices({ query }: MealPauseNoticesProps): ReactNode {
+  const { babies } = useBabies();
+
+  if (query.error) {
+    return (
+      <Notice
+        tone="yellow"
+        icon="pause-circle"
+        title="We couldn’t show what is paused"
+        message="Hold off on every food from this meal."
+      />
+    );
+  }
+  return query.data
+    ?.filter(({ pauses }) => hasPauses(pauses))
+    .map(({ baby, pauses }) => (
+      <Notice
+        key={baby.id}
+        tone="yellow"
+        icon="pause-circle"
+        title={describePauses(pauses)}
+        message={babies.length > 1 ? `Your log for ${baby.name} is saved.` : 'Your log is saved.'}
+      />
+    ));
+}
