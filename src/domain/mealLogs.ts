@@ -1,7 +1,7 @@
 import type { FoodLog } from '@/lib/types';
 import { getChangedFields, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
-import { getUtcOffsetMinutes } from './dates';
 import { getAmountForLiking, getFoodLiking, type MealDraft } from './mealDraft';
+import { getMealTime } from './mealTime';
 import {
   applySeverityFloor,
   combineReactions,
@@ -124,7 +124,7 @@ function getEditedReaction(
 function getServingValues(draft: MealDraft, foodId: string, now: Date): ServingValues {
   const liking = getFoodLiking(draft, foodId);
   return {
-    ...(draft.time ?? { eatenAt: now.toISOString(), utcOffsetMinutes: getUtcOffsetMinutes(now) }),
+    ...getMealTime(draft, now),
     form: draft.form,
     amount: getAmountForLiking(draft, liking),
     liking,

@@ -1,8 +1,13 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { subDays } from 'date-fns/subDays';
-import { getUtcOffsetMinutes } from './dates';
+import { getUtcOffsetMinutes, type LogTime } from './dates';
 import type { MealDraft } from './mealDraft';
+
+/** A draft without a time is eaten at `now`, in the device's time zone. */
+export function getMealTime({ time }: MealDraft, now: Date): LogTime {
+  return time ?? { eatenAt: now.toISOString(), utcOffsetMinutes: getUtcOffsetMinutes(now) };
+}
 
 /** Returns the value for the time control: its local fields hold the meal's wall clock. */
 export function getPickerTime({ time }: MealDraft, now: Date): Date {

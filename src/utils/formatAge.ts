@@ -1,3 +1,4 @@
+import { monthsInYear } from 'date-fns/constants';
 import type { AgeSpan } from '@/domain/age';
 import { formatCount } from './formatText';
 
@@ -12,4 +13,10 @@ export function formatAge({ months, weeks }: AgeSpan): string {
 
 export function formatShortAge({ months, weeks }: AgeSpan): string {
   return months === 0 ? `${weeks} wk` : `${months} mo`;
+}
+
+/** Returns months, or years for a whole number of years above one. */
+export function formatMinimumAge(months: number): string {
+  const isWholeYears = months > monthsInYear && months % monthsInYear === 0;
+  return isWholeYears ? formatCount(months / monthsInYear, 'year') : formatCount(months, 'month');
 }

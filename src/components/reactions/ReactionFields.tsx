@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
@@ -43,6 +43,8 @@ interface ReactionFieldsProps {
   onChange: (value: ReactionValues) => void;
   label?: string;
   error?: string;
+  /** Shown above the symptoms, when they are shown. */
+  children?: ReactNode;
 }
 
 /** The form that shows these fields pins SevereReactionCall in its footer. */
@@ -51,6 +53,7 @@ export function ReactionFields({
   onChange,
   label = 'Any reaction?',
   error,
+  children,
 }: ReactionFieldsProps): ReactElement {
   const [areSymptomsRequested, setAreSymptomsRequested] = useState(symptoms.length > 0);
   const floor = getSeverityFloor(symptoms);
@@ -72,6 +75,7 @@ export function ReactionFields({
       </FormField>
       {areSymptomsRequested || hasReaction({ reaction, symptoms }) ? (
         <View className="gap-3 pt-4">
+          {children}
           <FormField label="What did you notice?">
             <SymptomPicker
               values={symptoms}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { DashboardContent } from '@/components/dashboard/DashboardContent';
+import { LogFoodButton } from '@/components/logging/LogFoodButton';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -22,6 +23,7 @@ export default function DashboardScreen(): ReactElement {
       <QueryView query={dashboardQuery}>
         {(dashboard) => <DashboardContent dashboard={dashboard} />}
       </QueryView>
+      <LogFoodButton />
     </Screen>
   );
 }

@@ -1,0 +1,40 @@
+import { expect } from '@playwright/test';
+import type { Liking, Reaction } from '@/lib/types';
+import { LIKING_LABELS, REACTION_LABELS } from '@/utils/labels';
+import type { Phone } from './phone';
+
+interface FoodLogInput {
+  foodName: string;
+  liking?: Liking;
+  reaction?: Reaction;
+  isYesterday?: boolean;
+}
+
+/** Adds the food with exactly this name to the open Log sheet, through its search. */
+export async function selectFood(phone: Phone, foodName: string): Promise<void> {
+  await phone.fillField('Search or add a food', foodName);
+  const nameText = phone.page.getByText(foodName, { exact: true });
+  await phone.page.getByRole('button').filter({ has: nameText }).click();
+}
+
+/** Saves the open Log sheet and waits until it has closed. */
+export async function saveLogSheet(phone: Phone): Promise<void> {
+  await phone.tapButton('Save');
+  await expect(phone.page.getByPlaceholder('Search or add a food')).toHaveCount(0);
+}
+
+/** Starts on a tab that has the Log food button. */
+export async function logFood(
+  phone: Phone,
+  { foodName, liking, reaction, isYesterday }: FoodLogInput,
+): Promise<void> {
+  await phone.tapButton('Log food');
+  await selectFood(phone, foodName);
+  if (liking) await phone.tap('radio', LIKING_LABELS[liking]);
+  if (reaction) await phone.tap('radio', REACTION_LABELS[reaction]);
+  if (isYesterday) {
+    await phone.tapButton('Meal time: Now');
+    await phone.tapButton('Yesterday');
+  }
+  await saveLogSheet(phone);
+}

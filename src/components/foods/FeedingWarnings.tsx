@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { Notice } from '@/components/ui/Notice';
+import { hasExclusion, type FeedingWarning } from '@/domain/warnings';
+import { formatMinimumAge } from '@/utils/formatAge';
+import { formatAllergenList } from '@/utils/formatText';
+
+export const WARNING_STYLES = {
+  avoided: { tone: 'red', icon: 'ban', label: 'Avoid' },
+  paused: { tone: 'yellow', icon: 'pause-circle', label: 'Paused' },
+  too_early: { tone: 'yellow', icon: 'time', label: 'Too early' },
+  doctor_check: { tone: 'blue', icon: 'medical', label: 'Check with your doctor first' },
+  unknown_allergens: { tone: 'gray', icon: 'help-circle', label: 'Check the label' },
+} as const;
+
+function describeWarning(warning: FeedingWarning, babyName: string): string {
+  if (warning.type === 'age') {
+    const advice = `Wait until ${formatMinimumAge(warning.minAgeMonths)}.`;
+    return warning.minAgeReason ? `${advice} ${warning.minAgeReason}` : advice;
+  }
+  if (warning.type === 'allergen') {
+    const allergenName = formatAllergenList([warning.allergenId]);
+    const allergenMessages = {
+      avoided: `${babyName} has a known allergy to ${allergenName}.`,
+      paused: `The allergen timeline has ${allergenName} on pause.`,
+      doctor_check: `${babyName} had a mild reaction after a food with ${allergenName}.`,
+    };
+    return allergenMessages[warning.reason];
+  }
+  const foodName = warning.food.name.toLowerCase();
+  const foodMessages = {
+    avoided: `Your family marked ${foodName} as a food to avoid.`,
+    paused: `There was a reaction after ${foodName}, so talk to your doctor first.`,
+    doctor_check: `${babyName} had a mild reaction after ${foodName}.`,
+    unknown_allergens: `This phone doesn’t have the allergens of ${foodName} yet.`,
+  };
+  return foodMessages[warning.reason];
+}
+
+interface FeedingWarningsProps {
+  /** Most serious first. */
+  warnings: FeedingWarning[];
+  babyName: string;
+  /** Names the food where several are on screen. */
+  subject?: string;
+  /** Actions shown under the message. */
+  children?: ReactNode;
+}
+
+export function FeedingWarnings({
+  warnings,
+  babyName,
+  subject,
+  children,
+}: FeedingWarningsProps): ReactNode {
+  const [mainWarning] = warnings;
+  if (!mainWarning) return null;
+
+  const { tone, icon, label } = WARNING_STYLES[mainWarning.reason];
+  const isBabyNamed = hasExclusion(warnings) || mainWarning.type === 'age';
+  const title = isBabyNamed ? `${label} for ${babyName}` : label;
+
+  return (
+    <Notice
+      tone={tone}
+      icon={icon}
+      title={subject ? `${subject} · ${title}` : title}
+      message={warnings.map((warning) => describeWarning(warning, babyName)).join(' ')}
+    >
+      {children}
+    </Notice>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { CustomFoodSheet } from '@/components/foods/CustomFoodSheet';
+import { FoodTile } from '@/components/foods/FoodTile';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useOpenOverlay } from '@/contexts/OverlayContext';
+import type { FoodSummary } from '@/domain/catalog';
+import { validateCustomFoodDraft, type CustomFoodDraft } from '@/domain/customFood';
+import { searchFoods, type MealOptions } from '@/domain/mealOptions';
+import { formatAllergenList } from '@/utils/formatText';
+import { FOOD_GROUP_LABELS } from '@/utils/labels';
+
+const MAX_RESULT_COUNT = 12;
+
+function describeFood({ group, allergenIds }: FoodSummary): string {
+  return allergenIds.length > 0
+    ? `Contains ${formatAllergenList(allergenIds)}`
+    : FOOD_GROUP_LABELS[group];
+}
+
+interface FoodSearchResultsProps {
+  options: MealOptions;
+  searchText: string;
+  onSelect: (foodId: string) => void;
+}
+
+export function FoodSearchResults({
+  options,
+  searchText,
+  onSelect,
+}: FoodSearchResultsProps): ReactElement {
+  const openOverlay = useOpenOverlay();
+  const { foods, newFoodName } = searchFoods(options, searchText);
+  const newFood: CustomFoodDraft = { name: searchText.trim(), group: 'other', allergenIds: [] };
+  const nameError = validateCustomFoodDraft(newFood).name;
+
+  if (nameError !== undefined) return <ErrorNotice message={nameError} />;
+  return (
+    <RowGroup>
+      {foods.slice(0, MAX_RESULT_COUNT).map((food) => (
+        <ListRow
+          key={food.id}
+          title={food.name}
+          titleVariant="item"
+          subtitle={describeFood(food)}
+          leading={<FoodTile food={food} size="small" />}
+          trailing={<Icon name="add-circle-outline" size={24} color="link" />}
+          onPress={() => onSelect(food.id)}
+        />
+      ))}
+      {newFoodName !== null && (
+        <ListRow
+          title={`Add “${newFoodName}”`}
+          titleColor="link"
+          subtitle="As a food of your own"
+          leading={<IconTile icon="add" tone="coral" />}
+          onPress={() =>
+            openOverlay(
+              <CustomFoodSheet initialDraft={newFood} saveLabel="Add food" onSaved={onSelect} />,
+            )
+          }
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { useCurrentOverlay } from '@/contexts/OverlayContext';
+import { useDeleteLogs } from './useDeleteLogs';
+import { useOpenLogSheet } from './useOpenLogSheet';
+
+interface LogActionsSheetProps {
+  title: string;
+  /** One log, or the logs of one meal. */
+  logIds: string[];
+  /** Rows shown above Edit and Delete. */
+  children?: ReactNode;
+}
+
+export function LogActionsSheet({ title, logIds, children }: LogActionsSheetProps): ReactElement {
+  const { close } = useCurrentOverlay();
+  const openLogSheet = useOpenLogSheet();
+  const deleteLogs = useDeleteLogs();
+
+  function selectEdit(): void {
+    close();
+    openLogSheet({ logIds });
+  }
+
+  function selectDelete(): void {
+    close();
+    deleteLogs(logIds);
+  }
+
+  return (
+    <Sheet title={title}>
+      <RowGroup>
+        {children}
+        <ListRow
+          title="Edit"
+          leading={<IconTile icon="create" tone="blue" />}
+          trailing={null}
+          onPress={selectEdit}
+        />
+        <ListRow
+          title="Delete"
+          titleColor="red"
+          leading={<IconTile icon="trash" tone="red" />}
+          trailing={null}
+          onPress={selectDelete}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}

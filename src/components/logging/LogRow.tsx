@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ReactionBadge } from '@/components/reactions/ReactionBadge';
+import { formatSymptoms } from '@/components/reactions/reactionText';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { useOpenOverlay } from '@/contexts/OverlayContext';
+import type { LogEntry } from '@/domain/meals';
+import { hasReaction } from '@/domain/reactions';
+import { useAuthorName } from '@/hooks/useAuthorName';
+import type { DateFormatter } from '@/utils/formatDate';
+import { AMOUNT_LABELS, LIKING_LABELS, TEXTURE_LABELS } from '@/utils/labels';
+import { LikingFace } from './LikingFace';
+import { LogActionsSheet } from './LogActionsSheet';
+import { SwipeableLog } from './SwipeableLog';
+
+interface LogRowProps {
+  entry: LogEntry;
+  dateFormatter: DateFormatter;
+  showsFood?: boolean;
+}
+
+export function LogRow({
+  entry: { log, food },
+  dateFormatter,
+  showsFood = false,
+}: LogRowProps): ReactElement {
+  const openOverlay = useOpenOverlay();
+  const getAuthorName = useAuthorName();
+  const authorName = getAuthorName(log.createdByUserId);
+  const timeText = dateFormatter.formatLogTime(log);
+  const fullTitle = `${food.name} · ${timeText}`;
+
+  return (
+    <SwipeableLog logIds={[log.id]}>
+      <Card padding="none" className="flex-row items-center gap-3 py-3 pl-3.5 pr-1">
+        <LikingFace liking={log.liking} size={32} />
+        <View accessible className="flex-1 gap-0.5">
+          <AppText variant="label">{showsFood ? fullTitle : timeText}</AppText>
+          <AppText variant="caption" color="muted">
+            {LIKING_LABELS[log.liking]} · {TEXTURE_LABELS[log.form]} · {AMOUNT_LABELS[log.amount]}
+          </AppText>
+          {hasReaction(log) && (
+            <View className="items-start gap-1 py-1">
+              <ReactionBadge reaction={log.reaction} />
+              {log.symptoms.length > 0 && (
+                <AppText variant="caption">{formatSymptoms(log.symptoms)}</AppText>
+              )}
+            </View>
+          )}
+          {log.note !== null && <AppText variant="caption">“{log.note}”</AppText>}
+          {authorName !== null && (
+            <AppText variant="caption" color="muted">
+              Logged by {authorName}
+            </AppText>
+          )}
+        </View>
+        <IconButton
+          variant="plain"
+          icon="ellipsis-horizontal"
+          label={`Edit or delete: ${fullTitle}`}
+          onPress={() => openOverlay(<LogActionsSheet title={fullTitle} logIds={[log.id]} />)}
+        />
+      </Card>
+    </SwipeableLog>
+  );
+}

@@ -1,0 +1,52 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/TextField';
+import { MAX_NOTE_LENGTH, type MealDraft } from '@/domain/mealDraft';
+import type { DraftForm } from '@/hooks/useDraftForm';
+
+interface MealNoteFieldProps {
+  form: DraftForm<MealDraft>;
+  /** The sheet shrinks for the keyboard, but does not scroll to the focused field by itself. */
+  onKeyboardShow: () => void;
+}
+
+export function MealNoteField({
+  form: { draft, errors, update },
+  onKeyboardShow,
+}: MealNoteFieldProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(draft.note !== '');
+  const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(() => {
+    if (!isFocused) return;
+    const subscription = Keyboard.addListener('keyboardDidShow', onKeyboardShow);
+    return () => subscription.remove();
+  }, [isFocused, onKeyboardShow]);
+
+  if (!isExpanded) {
+    return (
+      <Button
+        variant="link"
+        icon="create-outline"
+        label="Add a note"
+        className="-mt-2 self-start"
+        onPress={() => setIsExpanded(true)}
+      />
+    );
+  }
+  return (
+    <TextField
+      multiline
+      autoFocus={draft.note === ''}
+      label="Note"
+      placeholder="Anything you’d like to remember"
+      value={draft.note}
+      characterLimit={MAX_NOTE_LENGTH}
+      error={errors.note}
+      onChangeText={(note) => update({ note })}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { useOpenOverlay } from '@/contexts/OverlayContext';
+import type { MealDraft } from '@/domain/mealDraft';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { DraftForm } from '@/hooks/useDraftForm';
+import { MealTimeSheet } from './MealTimeSheet';
+
+interface MealTimeButtonProps {
+  form: DraftForm<MealDraft>;
+}
+
+export function MealTimeButton({ form: { draft, update } }: MealTimeButtonProps): ReactElement {
+  const openOverlay = useOpenOverlay();
+  const { formatLogTime } = useDateFormatter();
+  const label = draft.time ? formatLogTime(draft.time) : 'Now';
+
+  return (
+    <Chip
+      label={label}
+      accessibilityLabel={`Meal time: ${label}`}
+      leading={<Icon name="time-outline" size={16} />}
+      trailingIcon="chevron-down"
+      onPress={() =>
+        openOverlay(<MealTimeSheet initialDraft={draft} onChange={(time) => update({ time })} />)
+      }
+    />
+  );
+}

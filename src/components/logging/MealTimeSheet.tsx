@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { useCurrentOverlay, useOpenOverlay } from '@/contexts/OverlayContext';
+import { usePlatformServices } from '@/contexts/PlatformServicesContext';
+import { getLogDate } from '@/domain/dates';
+import { validateMealDraft, type MealDraft } from '@/domain/mealDraft';
+import { getMealTime, getPickerTime, selectPickerTime, selectYesterday } from '@/domain/mealTime';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+
+const PICKER_TITLES = { date: 'Day', time: 'Time' };
+
+interface MealTimeSheetProps {
+  initialDraft: MealDraft;
+  /** Called on every change, so dismissing the sheet loses nothing. */
+  onChange: (time: MealDraft['time']) => void;
+}
+
+export function MealTimeSheet({ initialDraft, onChange }: MealTimeSheetProps): ReactElement {
+  const { DateTimePicker } = usePlatformServices();
+  const { close } = useCurrentOverlay();
+  const openOverlay = useOpenOverlay();
+  const { formatRelativeDate, formatTime } = useDateFormatter();
+  const [draft, setDraft] = useState(initialDraft);
+  const time = getMealTime(draft, new Date());
+  const error = validateMealDraft(draft, new Date()).time;
+
+  function selectShortcut(shortcutTime: MealDraft['time']): void {
+    onChange(shortcutTime);
+    close();
+  }
+
+  function applyPickerTime(pickerTime: Date): void {
+    const newDraft = selectPickerTime(draft, pickerTime);
+    setDraft(newDraft);
+    onChange(newDraft.time);
+  }
+
+  function openPicker(mode: keyof typeof PICKER_TITLES): void {
+    const now = new Date();
+    openOverlay(
+      <DateTimePicker
+        title={PICKER_TITLES[mode]}
+        mode={mode}
+        initialValue={getPickerTime(draft, now)}
+        maximumDate={mode === 'date' ? now : undefined}
+        onConfirm={applyPickerTime}
+      />,
+    );
+  }
+
+  return (
+    <Sheet
+      title="When was it?"
+      footer={<Button label="Use this time" isDisabled={error !== undefined} onPress={close} />}
+    >
+      <Columns>
+        <Button variant="tinted" label="Now" onPress={() => selectShortcut(null)} />
+        <Button
+          variant="tinted"
+          label="Yesterday"
+          onPress={() => selectShortcut(selectYesterday(draft, new Date()).time)}
+        />
+      </Columns>
+      <RowGroup>
+        <ListRow
+          title={PICKER_TITLES.date}
+          subtitle={formatRelativeDate(getLogDate(time))}
+          leading={<IconTile icon="calendar" tone="blue" />}
+          onPress={() => openPicker('date')}
+        />
+        <ListRow
+          title={PICKER_TITLES.time}
+          subtitle={formatTime(time.eatenAt, time.utcOffsetMinutes)}
+          leading={<IconTile icon="time" tone="purple" />}
+          onPress={() => openPicker('time')}
+        />
+      </RowGroup>
+      {error !== undefined && <ErrorNotice message={error} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { FeedingWarnings } from '@/components/foods/FeedingWarnings';
+import { Announcement } from '@/components/ui/Announcement';
+import type { MealDraft } from '@/domain/mealDraft';
+import { getMealWarnings, type MealOptions } from '@/domain/mealOptions';
+
+interface MealWarningsProps {
+  draft: MealDraft;
+  options: MealOptions;
+}
+
+export function MealWarnings({ draft, options }: MealWarningsProps): ReactNode {
+  return getMealWarnings(options, draft).map(({ baby, food, warnings }) => (
+    <Announcement
+      key={`${baby.id} ${food.id}`}
+      message={`${food.name}: a warning for ${baby.name}`}
+    >
+      <FeedingWarnings warnings={warnings} babyName={baby.name} subject={food.name} />
+    </Announcement>
+  ));
+}

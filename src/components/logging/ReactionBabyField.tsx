@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { FormField } from '@/components/ui/FormField';
+import { RadioChips } from '@/components/ui/RadioChips';
+import { useBabies } from '@/contexts/BabiesContext';
+import type { MealDraft } from '@/domain/mealDraft';
+import type { DraftForm } from '@/hooks/useDraftForm';
+
+interface ReactionBabyFieldProps {
+  form: DraftForm<MealDraft>;
+}
+
+export function ReactionBabyField({ form: { draft, update } }: ReactionBabyFieldProps): ReactNode {
+  const babies = useBabies().babies.filter(({ id }) => draft.babyIds.includes(id));
+  const reactionBaby = babies.find(({ id }) => id === draft.reactionBabyId);
+
+  if (babies.length < 2) return null;
+  return (
+    <FormField label="Who reacted?">
+      <RadioChips
+        label="Who reacted?"
+        options={[
+          ...babies.map(({ id, name }) => ({ value: id, label: `Only ${name}` })),
+          { value: null, label: babies.length === 2 ? 'Both' : 'All of them' },
+        ]}
+        value={reactionBaby?.id ?? null}
+        onChange={(reactionBabyId) => update({ reactionBabyId })}
+      />
+    </FormField>
+  );
+}

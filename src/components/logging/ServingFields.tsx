@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { FormField } from '@/components/ui/FormField';
+import { createOptions } from '@/components/ui/option';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { listAmountOptions, type MealDraft } from '@/domain/mealDraft';
+import type { DraftForm } from '@/hooks/useDraftForm';
+import { AMOUNT_LABELS, TEXTURE_LABELS } from '@/utils/labels';
+
+interface ServingFieldsProps {
+  form: DraftForm<MealDraft>;
+}
+
+export function ServingFields({ form: { draft, update } }: ServingFieldsProps): ReactElement {
+  return (
+    <FormField label="Texture and amount">
+      <SegmentedControl
+        label="Texture"
+        options={createOptions(TEXTURE_LABELS)}
+        value={draft.form}
+        onChange={(texture) => update({ form: texture })}
+      />
+      <SegmentedControl
+        label="Amount"
+        options={listAmountOptions(draft).map((value) => ({ value, label: AMOUNT_LABELS[value] }))}
+        value={draft.amount}
+        onChange={(amount) => update({ amount })}
+      />
+    </FormField>
+  );
+}

@@ -1,0 +1,15 @@
+import { formatPauses } from '@/components/reactions/reactionText';
+import { useConfirm } from '@/components/ui/useConfirm';
+import type { ConfirmPauseEnd } from '@/services/mealService';
+
+export function useConfirmPauseEnd(confirmLabel: string): ConfirmPauseEnd {
+  const requestConfirmation = useConfirm();
+  return (pauses) =>
+    requestConfirmation({
+      title: 'This will end a pause',
+      message: `This reaction paused ${formatPauses(pauses).toLowerCase()}. Without it, the pause will end. Go on only if it was logged by mistake.`,
+      confirmLabel,
+      cancelLabel: 'Keep the pause',
+      isDestructive: true,
+    });
+}

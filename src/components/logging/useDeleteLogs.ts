@@ -1,0 +1,20 @@
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useMealActions } from '@/hooks/useMealActions';
+import { showSuccessToast } from '@/lib/toast';
+import { useConfirmPauseEnd } from './useConfirmPauseEnd';
+
+/** Returns a function that deletes logs and offers Undo. It asks first if a pause would end. */
+export function useDeleteLogs(): (logIds: string[]) => void {
+  const { deleteLogs, restoreLogs } = useMealActions();
+  const confirmPauseEnd = useConfirmPauseEnd('Delete and end the pause');
+  const undoDeletion = useAsyncAction(restoreLogs);
+
+  const deletion = useAsyncAction(async (logIds: string[]) => {
+    if (!(await deleteLogs(logIds, confirmPauseEnd))) return;
+    showSuccessToast(logIds.length === 1 ? 'Log deleted' : 'Meal deleted', {
+      label: 'Undo',
+      onPress: () => undoDeletion.run(logIds),
+    });
+  });
+  return deletion.run;
+}
