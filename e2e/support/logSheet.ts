@@ -38,3 +38,14 @@ export async function logFood(
   }
   await saveLogSheet(phone);
 }
+
+/** Drags the first log of a history to the left. */
+export async function swipeLogRow(phone: Phone): Promise<void> {
+  const menuButton = phone.getByRole('button', /^Edit or delete/).first();
+  await menuButton.hover();
+  const { x, y } = await menuButton.evaluate((element) => element.getBoundingClientRect());
+  await phone.page.mouse.move(x - 10, y);
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(x - 200, y, { steps: 10 });
+  await phone.page.mouse.up();
+}

@@ -1,22 +1,12 @@
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { hasExclusion, type FeedingWarning } from '@/domain/warnings';
-import { formatMinimumAge } from '@/utils/formatAge';
 import { formatAllergenList } from '@/utils/formatText';
-
-export const WARNING_STYLES = {
-  avoided: { tone: 'red', icon: 'ban', label: 'Avoid' },
-  paused: { tone: 'yellow', icon: 'pause-circle', label: 'Paused' },
-  too_early: { tone: 'yellow', icon: 'time', label: 'Too early' },
-  doctor_check: { tone: 'blue', icon: 'medical', label: 'Check with your doctor first' },
-  unknown_allergens: { tone: 'gray', icon: 'help-circle', label: 'Check the label' },
-} as const;
+import { describeMinimumAge } from './foodText';
+import { WARNING_STYLES } from './warningStyles';
 
 function describeWarning(warning: FeedingWarning, babyName: string): string {
-  if (warning.type === 'age') {
-    const advice = `Wait until ${formatMinimumAge(warning.minAgeMonths)}.`;
-    return warning.minAgeReason ? `${advice} ${warning.minAgeReason}` : advice;
-  }
+  if (warning.type === 'age') return describeMinimumAge(warning);
   if (warning.type === 'allergen') {
     const allergenName = formatAllergenList([warning.allergenId]);
     const allergenMessages = {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { CustomFoodSheet } from '@/components/foods/CustomFoodSheet';
+import { describeFood } from '@/components/foods/foodText';
 import { FoodTile } from '@/components/foods/FoodTile';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Icon } from '@/components/ui/Icon';
@@ -7,19 +8,10 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
-import type { FoodSummary } from '@/domain/catalog';
 import { validateCustomFoodDraft, type CustomFoodDraft } from '@/domain/customFood';
 import { searchFoods, type MealOptions } from '@/domain/mealOptions';
-import { formatAllergenList } from '@/utils/formatText';
-import { FOOD_GROUP_LABELS } from '@/utils/labels';
 
 const MAX_RESULT_COUNT = 12;
-
-function describeFood({ group, allergenIds }: FoodSummary): string {
-  return allergenIds.length > 0
-    ? `Contains ${formatAllergenList(allergenIds)}`
-    : FOOD_GROUP_LABELS[group];
-}
 
 interface FoodSearchResultsProps {
   options: MealOptions;

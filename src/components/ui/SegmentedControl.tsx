@@ -41,7 +41,11 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             className={`min-h-11 grow items-center justify-center rounded-control border px-1 active:opacity-70 ${fillClasses} ${opacityClass}`}
           >
-            <AppText variant="control" color={isSelected ? 'text' : 'muted'}>
+            <AppText
+              variant="control"
+              color={isSelected ? 'text' : 'muted'}
+              className="text-center"
+            >
               {option.label}
             </AppText>
           </Pressable>

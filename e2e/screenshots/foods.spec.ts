@@ -1,0 +1,76 @@
+import { buildCustomFood, buildFoodLog } from '@tests/support/factories';
+import { createAccount, createDemoAccount, getPastDate, getPastInstant } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { swipeLogRow } from '../support/logSheet';
+import type { Phone } from '../support/phone';
+import { captureScreen } from '../support/screenshots';
+
+async function captureFood(phone: Phone, foodId: string, name: string) {
+  await phone.launchApp(`/foods/${encodeURIComponent(foodId)}`);
+  await expect(phone.getByRole('heading', 'History')).toBeVisible();
+  await captureScreen(phone, name);
+}
+
+test('food tracker', async ({ phone }) => {
+  await phone.signIn(await createDemoAccount());
+  await phone.tap('tab', 'Foods');
+  await captureScreen(phone, 'foods');
+
+  await phone.tap('radio', /^Not Yet/);
+  await captureScreen(phone, 'foods-not-yet');
+
+  await phone.tap('radio', /^Tried/);
+  await phone.fillField('Search foods', 'cashew');
+  await captureScreen(phone, 'foods-search');
+
+  await phone.fillField('Search foods', 'pierogi');
+  await captureScreen(phone, 'foods-no-results');
+});
+
+for (const [state, months] of Object.entries({ empty: 6, 'not-ready': 3 })) {
+  test(`food tracker, ${state}`, async ({ phone }) => {
+    await phone.signIn(await createAccount({ baby: { birthDate: getPastDate({ months }) } }));
+    await phone.tap('tab', 'Foods');
+    await captureScreen(phone, `foods-${state}`);
+  });
+}
+
+test('food detail', async ({ phone }) => {
+  await phone.signIn(await createDemoAccount());
+  await captureFood(phone, 'honey', 'food-too-early');
+  await captureFood(phone, 'tahini', 'food-avoided');
+  await captureFood(phone, 'avocado', 'food');
+
+  await swipeLogRow(phone);
+  await captureScreen(phone, 'food-history');
+});
+
+test('paused food', async ({ phone }) => {
+  await phone.signIn(await createDemoAccount());
+  await captureFood(phone, 'cashew', 'food-paused');
+
+  await phone
+    .getByRole('button', /^Edit or delete/)
+    .first()
+    .click();
+  await captureScreen(phone, 'food-log-menu');
+
+  await phone.tapButton('Edit');
+  await captureScreen(phone, 'log-edit');
+
+  await phone.tapButton('Close');
+  await phone
+    .getByRole('button', /^Edit or delete/)
+    .first()
+    .click();
+  await phone.tapButton('Delete');
+  await captureScreen(phone, 'food-pause-end');
+});
+
+test('foods outside the guide', async ({ phone }) => {
+  const customFoods = [buildCustomFood({ allergenIds: ['wheat'] })];
+  const foodLogs = [buildFoodLog({ foodId: 'dragon-stew', eatenAt: getPastInstant({ days: 1 }) })];
+  await phone.signIn(await createAccount({ customFoods, foodLogs }));
+  await captureFood(phone, 'custom:injera', 'food-custom');
+  await captureFood(phone, 'dragon-stew', 'food-unknown');
+});

@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { buildBaby } from '@tests/support/factories';
+import { createAccount, createDemoAccount, getPastDate } from '../support/accounts';
+import { test } from '../support/fixtures';
+import { saveLogSheet, selectFood } from '../support/logSheet';
+import { captureScreen } from '../support/screenshots';
+
+test('log sheet', async ({ phone }) => {
+  await phone.signIn(await createDemoAccount());
+  await phone.tapButton('Log food');
+  await phone.page.getByRole('checkbox').first().click();
+  await captureScreen(phone, 'log-sheet');
+
+  await phone.fillField('Search or add a food', 'pe');
+  await captureScreen(phone, 'log-search');
+
+  await phone.fillField('Search or add a food', 'Grandma’s pierogi');
+  await phone.tapButton(/^Add “/);
+  await phone.tap('checkbox', 'Wheat');
+  await captureScreen(phone, 'log-custom-food');
+
+  await phone.tapButton('Add food');
+  await phone.tapButton('Choose for each food');
+  await phone.tap('radio', 'Grandma’s pierogi: Refused');
+  await captureScreen(phone, 'log-several-foods');
+
+  await phone.tapButton('Meal time: Now');
+  await captureScreen(phone, 'log-time');
+
+  await phone.tapButton('Yesterday');
+  await phone.tapButton('Add a note');
+  await phone.fillField('Note', 'Held the spoon for the first time.');
+  await captureScreen(phone, 'log-note');
+  await saveLogSheet(phone);
+});
+
+test('log sheet with twins', async ({ phone }) => {
+  const birthDate = getPastDate({ months: 8 });
+  const twin = buildBaby({ id: randomUUID(), name: 'Marie-Charlotte Anne Joséphine', birthDate });
+  const babies = [buildBaby({ birthDate, knownAllergenIds: ['egg'] }), twin];
+  await phone.signIn(await createAccount({ babies }));
+  await phone.tapButton('Log food');
+  await phone.tapButton('Save');
+  await captureScreen(phone, 'log-error');
+
+  await phone.tap('checkbox', twin.name);
+  await selectFood(phone, 'Egg');
+  await selectFood(phone, 'Honey');
+  await captureScreen(phone, 'log-warnings');
+
+  await phone.tap('radio', 'Mild');
+  await phone.tap('checkbox', 'Swollen lips or face');
+  await captureScreen(phone, 'log-severe');
+
+  await phone.tapButton('Close');
+  await captureScreen(phone, 'log-discard');
+});

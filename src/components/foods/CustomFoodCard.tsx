@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useOpenOverlay } from '@/contexts/OverlayContext';
+import type { FoodSummary } from '@/domain/catalog';
+import { FOOD_GROUP_LABELS } from '@/utils/labels';
+import { CustomFoodSheet } from './CustomFoodSheet';
+
+interface CustomFoodCardProps {
+  food: FoodSummary;
+}
+
+export function CustomFoodCard({ food }: CustomFoodCardProps): ReactElement {
+  const openOverlay = useOpenOverlay();
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          title={`Your own food · ${FOOD_GROUP_LABELS[food.group]}`}
+          subtitle="Change its group or add an allergen"
+          leading={<IconTile icon="create" tone="coral" />}
+          onPress={() => openOverlay(<CustomFoodSheet initialDraft={food} saveLabel="Save" />)}
+        />
+      </RowGroup>
+      <Notice
+        tone="yellow"
+        icon="shield-checkmark"
+        title="Choking safety"
+        message="We have no serving guide for this food. Make it soft enough to squash between your finger and thumb, and never hard, round or sticky."
+      />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { LogHistory } from '@/components/logging/LogHistory';
+import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
+import { AppText } from '@/components/ui/AppText';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import type { FoodDetail } from '@/services/foodService';
+import { formatCount } from '@/utils/formatText';
+import { formatOfferCount } from './foodText';
+
+interface FoodHistoryProps {
+  detail: FoodDetail;
+}
+
+export function FoodHistory({ detail: { entries, reactions } }: FoodHistoryProps): ReactElement {
+  if (entries.length === 0) {
+    return (
+      <Section title="History">
+        <AppText color="muted">Not offered yet. Each taste you log will appear here.</AppText>
+      </Section>
+    );
+  }
+  return (
+    <Section
+      title="History"
+      action={
+        <AppText variant="caption" color="muted">
+          {formatOfferCount(entries.length)}
+        </AppText>
+      }
+    >
+      {reactions.length > 0 && (
+        <RowGroup>
+          <ListRow
+            title={`${formatCount(reactions.length, 'reaction')} recorded`}
+            subtitle="Open the reaction history"
+            leading={<IconTile icon="pulse" tone="purple" />}
+            onPress={() => router.navigate('/reactions')}
+          />
+        </RowGroup>
+      )}
+      <LogHistory entries={entries} />
+      {reactions.length > 0 && <DoctorDisclaimer />}
+    </Section>
+  );
+}

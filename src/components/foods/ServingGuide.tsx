@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { ReviewerNote } from '@/components/content/ReviewerNote';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { STAGES, type BabyAge } from '@/domain/age';
+import { listServings } from '@/domain/servings';
+import type { Food } from '@/lib/types';
+import { STAGE_AGE_LABELS } from '@/utils/labels';
+import { ServingCards } from './ServingCards';
+
+const STAGE_OPTIONS = STAGES.map((stage) => ({ value: stage, label: STAGE_AGE_LABELS[stage] }));
+
+interface ServingGuideProps {
+  food: Food;
+  age: BabyAge;
+}
+
+export function ServingGuide({ food, age }: ServingGuideProps): ReactElement {
+  const [stage, setStage] = useState(age.stage);
+
+  return (
+    <>
+      {food.status === 'archived' && (
+        <Notice
+          tone="gray"
+          icon="archive"
+          title="No longer in the food guide"
+          message="This advice isn’t kept up to date. Your history stays."
+        />
+      )}
+      <SegmentedControl
+        label="How to serve it at"
+        options={STAGE_OPTIONS}
+        value={stage}
+        onChange={setStage}
+      />
+      <ServingCards food={food} servings={listServings(food, stage, age)} />
+      <Notice
+        tone="yellow"
+        icon="shield-checkmark"
+        title="Choking safety"
+        message={food.chokingNote}
+      />
+      {food.generalNote !== null && (
+        <Card className="gap-1">
+          <AppText role="heading" variant="item">
+            Good to know
+          </AppText>
+          <AppText>{food.generalNote}</AppText>
+        </Card>
+      )}
+      <ReviewerNote item={food} />
+    </>
+  );
+}

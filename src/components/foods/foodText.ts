@@ -1,0 +1,22 @@
+import type { FoodSummary } from '@/domain/catalog';
+import { formatMinimumAge } from '@/utils/formatAge';
+import { formatAllergenList } from '@/utils/formatText';
+import { FOOD_GROUP_LABELS } from '@/utils/labels';
+
+type MinimumAge = Pick<FoodSummary, 'minAgeMonths' | 'minAgeReason'>;
+
+export function describeFood({ group, allergenIds, isIronRich }: FoodSummary): string {
+  const groupLabel = FOOD_GROUP_LABELS[group];
+  if (allergenIds.length > 0) return `${groupLabel} · Contains ${formatAllergenList(allergenIds)}`;
+  return isIronRich ? `${groupLabel} · Rich in iron` : groupLabel;
+}
+
+export function describeMinimumAge({ minAgeMonths, minAgeReason }: MinimumAge): string {
+  const advice = `Wait until ${formatMinimumAge(minAgeMonths)}.`;
+  return minAgeReason ? `${advice} ${minAgeReason}` : advice;
+}
+
+export function formatOfferCount(offerCount: number): string {
+  if (offerCount === 1) return 'Offered once';
+  return offerCount === 2 ? 'Offered twice' : `Offered ${offerCount} times`;
+}

@@ -1,0 +1,70 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { DownloadRetry } from '@/components/content/DownloadRetry';
+import { AppText } from '@/components/ui/AppText';
+import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
+import type { FoodStatus } from '@/domain/foodStatus';
+import { filterTracker, type TrackerFilter } from '@/domain/tracker';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { FoodTracker } from '@/services/foodService';
+import { TrackerEmptyState } from './TrackerEmptyState';
+import { TrackerFilters } from './TrackerFilters';
+import { TrackerRow } from './TrackerRow';
+
+interface TrackerListProps {
+  tracker: FoodTracker;
+  filter: TrackerFilter;
+  onFilterChange: (changes: Partial<TrackerFilter>) => void;
+}
+
+export function TrackerList({ tracker, filter, onFilterChange }: TrackerListProps): ReactElement {
+  const dateFormatter = useDateFormatter();
+  const refreshControl = useSyncRefreshControl();
+  const { rows, otherMatches } = filterTracker(tracker, filter);
+
+  function renderRow({ item, index }: ListRenderItemInfo<FoodStatus>): ReactElement {
+    const section = index < rows.length ? rows : otherMatches;
+    return (
+      <View className="px-4">
+        {item === otherMatches[0] && (
+          <AppText role="heading" variant="overline" color="muted" className="pb-2 pt-3">
+            Outside this list
+          </AppText>
+        )}
+        <TrackerRow
+          status={item}
+          dateFormatter={dateFormatter}
+          isFirst={item === section[0]}
+          isLast={item === section.at(-1)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={[...rows, ...otherMatches]}
+      renderItem={renderRow}
+      keyExtractor={({ food }) => food.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      ListHeaderComponent={
+        <TrackerFilters filter={filter} counts={tracker.counts} onChange={onFilterChange} />
+      }
+      ListEmptyComponent={
+        tracker.isContentMissing ? null : (
+          <TrackerEmptyState filter={filter} onFilterChange={onFilterChange} />
+        )
+      }
+      ListFooterComponent={
+        <View className="pb-24">
+          {tracker.isContentMissing && (
+            <DownloadRetry title="The food guide isn’t on this phone yet" />
+          )}
+        </View>
+      }
+    />
+  );
+}

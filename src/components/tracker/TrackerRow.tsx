@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { FoodTile } from '@/components/foods/FoodTile';
+import { describeFood, describeMinimumAge, formatOfferCount } from '@/components/foods/foodText';
+import { WARNING_STYLES } from '@/components/foods/warningStyles';
+import { LikingFace } from '@/components/logging/LikingFace';
+import { ReactionBadge } from '@/components/reactions/ReactionBadge';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import type { FoodStatus } from '@/domain/foodStatus';
+import { openFoodDetail } from '@/lib/navigation';
+import type { DateFormatter } from '@/utils/formatDate';
+import { LIKING_LABELS } from '@/utils/labels';
+
+function describeStatus(status: FoodStatus, { formatRelativeDate }: DateFormatter): string {
+  const { food, offerCount, lastOfferedDate, warnings } = status;
+  if (lastOfferedDate)
+    return `${formatOfferCount(offerCount)} · ${formatRelativeDate(lastOfferedDate)}`;
+  return warnings.some(({ type }) => type === 'age')
+    ? describeMinimumAge(food)
+    : describeFood(food);
+}
+
+interface TrackerRowProps {
+  status: FoodStatus;
+  dateFormatter: DateFormatter;
+  /** The first and last rows of a section round the corners of its card. */
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export function TrackerRow({
+  status,
+  dateFormatter,
+  isFirst,
+  isLast,
+}: TrackerRowProps): ReactElement {
+  const { food, latestLiking, worstReaction } = status;
+  const [mainWarning] = status.warnings;
+  const topClass = isFirst ? 'rounded-t-card' : 'rounded-t-none';
+  const bottomClass = isLast ? 'rounded-b-card' : 'rounded-b-none';
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => openFoodDetail(food.id)}
+      className={`bg-surface px-3.5 active:bg-gray-tint ${topClass} ${bottomClass}`}
+    >
+      <View
+        className={`flex-row items-center gap-3 border-border py-3 ${isFirst ? 'border-t-0' : 'border-t'}`}
+      >
+        <FoodTile food={food} />
+        <View className="flex-1 gap-0.5">
+          <AppText variant="item">{food.name}</AppText>
+          <AppText variant="caption" color="muted">
+            {describeStatus(status, dateFormatter)}
+          </AppText>
+          {(mainWarning || worstReaction !== 'none') && (
+            <View className="flex-row flex-wrap gap-1.5 pt-1">
+              <ReactionBadge reaction={worstReaction} />
+              {mainWarning && <Badge {...WARNING_STYLES[mainWarning.reason]} />}
+            </View>
+          )}
+        </View>
+        {latestLiking ? (
+          <View role="img" aria-label={LIKING_LABELS[latestLiking]}>
+            <LikingFace liking={latestLiking} size={28} />
+          </View>
+        ) : (
+          <Icon name="chevron-forward" size={18} color="muted" />
+        )}
+      </View>
+    </Pressable>
+  );
+}

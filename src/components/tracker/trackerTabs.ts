@@ -1,0 +1,14 @@
+import { createOptions } from '@/components/ui/option';
+import type { TrackerTab } from '@/domain/tracker';
+
+export const TRACKER_TAB_OPTIONS = createOptions<TrackerTab>({
+  tried: 'Tried',
+  liked: 'Liked',
+  toRetry: 'To Retry',
+  notYet: 'Not Yet',
+});
+
+/** A missing or unknown route parameter selects Tried. */
+export function parseTrackerTab(parameter: string | undefined): TrackerTab {
+  return TRACKER_TAB_OPTIONS.find(({ value }) => value === parameter)?.value ?? 'tried';
+}
