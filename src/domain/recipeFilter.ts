@@ -1,4 +1,5 @@
 import type { AllergenId, Audience, Diet, Stage, Texture } from '@/lib/types';
+import { removeDuplicates } from '@/utils/collections';
 import { buildSearchIndex, searchItems, type SearchIndex } from '@/utils/search';
 import { isAllergenExcluded } from './allergenState';
 import { fitsDiet, getFoodSearchTerms, type FoodSummary } from './catalog';
@@ -40,6 +41,24 @@ export function getDefaultRecipeFilter(profile: FeedingProfile): RecipeFilter {
       .filter(isAllergenExcluded)
       .map((status) => status.allergenId),
     excludedFoods: profile.recordedFoods.filter(({ id }) => isFoodExcluded(profile, id)),
+  };
+}
+
+export function hasDefaultExclusions(filter: RecipeFilter, defaultFilter: RecipeFilter): boolean {
+  const excludedFoodIds = filter.excludedFoods.map((food) => food.id);
+  return (
+    defaultFilter.excludedAllergenIds.every((id) => filter.excludedAllergenIds.includes(id)) &&
+    defaultFilter.excludedFoods.every((food) => excludedFoodIds.includes(food.id))
+  );
+}
+
+/** Keeps the allergens that the parent added to `filter`. */
+export function restoreExclusions(filter: RecipeFilter, defaultFilter: RecipeFilter): RecipeFilter {
+  const allergenIds = [...defaultFilter.excludedAllergenIds, ...filter.excludedAllergenIds];
+  return {
+    ...filter,
+    excludedAllergenIds: removeDuplicates(allergenIds),
+    excludedFoods: defaultFilter.excludedFoods,
   };
 }
 

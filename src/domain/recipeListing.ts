@@ -17,6 +17,8 @@ export type RecipeListing = {
   allergenIds: AllergenId[];
   /** Its allergens that the baby has not started. */
   newAllergenIds: AllergenId[];
+  /** Can exceed `recipe.minAgeMonths`, since finger food waits until 6 months. */
+  minAgeMonths: number;
   warnings: FeedingWarning[];
   isLocked: boolean;
   isFavorite: boolean;
@@ -39,6 +41,7 @@ export function buildRecipeListing(
     featuredFoods: recipe.featuredFoodIds.map((foodId) => getFood(profile.catalog, foodId)),
     allergenIds,
     newAllergenIds: allergenIds.filter((allergenId) => isAllergenNotStarted(profile, allergenId)),
+    minAgeMonths,
     warnings: getDishWarnings(profile, { foods, allergenIds, minAgeMonths, minAgeReason }),
     isLocked: isContentLocked(recipe, access.isPremium),
     isFavorite: access.favoriteRecipeIds.includes(recipe.id),

@@ -6,6 +6,8 @@ import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
 import type { Dashboard } from '@/services/dashboardService';
 import { DashboardShortcuts } from './DashboardShortcuts';
 import { ReadinessCard } from './ReadinessCard';
+import { RecommendedArticles } from './RecommendedArticles';
+import { RecommendedRecipes } from './RecommendedRecipes';
 import { StageCard } from './StageCard';
 import { SuggestionCard } from './SuggestionCard';
 import { TipCard } from './TipCard';
@@ -27,6 +29,8 @@ export function DashboardContent({ dashboard }: DashboardContentProps): ReactEle
       {(suggestion || nextAllergenStep) && (
         <Columns>{suggestion && <SuggestionCard suggestion={suggestion} />}</Columns>
       )}
+      <RecommendedRecipes listings={dashboard.recipes} />
+      <RecommendedArticles articles={dashboard.articles} phase={age.phase} />
       {dashboard.isContentMissing && <DownloadRetry title="Guidance isn’t on this phone yet" />}
     </ScreenContent>
   );

@@ -6,6 +6,7 @@ const variantClasses = {
   headline: 'font-display text-headline',
   section: 'font-display text-section',
   item: 'font-display text-item',
+  cardTitle: 'font-display text-body',
   body: 'font-regular text-body',
   label: 'font-strong text-body',
   control: 'font-strong text-control',
@@ -14,7 +15,7 @@ const variantClasses = {
   overline: 'font-strong text-overline uppercase tracking-[0.5px]',
 };
 
-const colorClasses = {
+export const textColorClasses = {
   text: 'text-text',
   heading: 'text-heading',
   muted: 'text-muted',
@@ -31,7 +32,7 @@ const colorClasses = {
   'hero-accent': 'text-hero-accent',
 };
 
-export type TextColor = keyof typeof colorClasses;
+export type TextColor = keyof typeof textColorClasses;
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof variantClasses;
@@ -46,7 +47,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      className={`${variantClasses[variant]} ${colorClasses[color]} ${className}`}
+      className={`${variantClasses[variant]} ${textColorClasses[color]} ${className}`}
       {...textProps}
     />
   );

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { AdviceBrowser } from '@/components/advice/AdviceBrowser';
+import { TabHeader } from '@/components/navigation/TabHeader';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { useActiveBaby } from '@/contexts/BabiesContext';
+import { getBabyAge } from '@/domain/age';
+import { useArticleIndex } from '@/hooks/useArticles';
+import { useQuestions } from '@/hooks/useQuestions';
+import { useToday } from '@/hooks/useToday';
+
+export default function AdviceScreen(): ReactElement {
+  const { stage } = getBabyAge(useActiveBaby(), useToday());
+  const articleIndexQuery = useArticleIndex();
+  const questionsQuery = useQuestions();
+
+  return (
+    <Screen>
+      <TabHeader title="Advice" />
+      <QueryView query={articleIndexQuery}>
+        {(articleIndex) => (
+          <QueryView query={questionsQuery}>
+            {(questions) => (
+              <AdviceBrowser
+                key={stage}
+                articleIndex={articleIndex}
+                questions={questions}
+                initialStage={stage}
+              />
+            )}
+          </QueryView>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

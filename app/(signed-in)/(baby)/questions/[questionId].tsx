@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { QuestionDetail } from '@/components/advice/QuestionDetail';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenContent } from '@/components/ui/ScreenContent';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
+import { useQuestions } from '@/hooks/useQuestions';
+
+export default function QuestionScreen(): ReactElement {
+  const { questionId } = useLocalSearchParams<{ questionId: string }>();
+  const questionsQuery = useQuestions();
+  const refreshControl = useSyncRefreshControl();
+
+  return (
+    <Screen>
+      <ScreenHeader title="Your question" />
+      <QueryView query={questionsQuery}>
+        {(questions) => (
+          <ScreenContent refreshControl={refreshControl}>
+            <QuestionDetail question={questions.find(({ id }) => id === questionId)} />
+          </ScreenContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

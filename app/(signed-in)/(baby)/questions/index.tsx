@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { openQuestionForm } from '@/components/advice/openQuestionForm';
+import { QuestionCard } from '@/components/advice/QuestionCard';
+import { ContentList } from '@/components/content/ContentList';
+import { ActionFooter } from '@/components/ui/ActionFooter';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useQuestions } from '@/hooks/useQuestions';
+
+function NoQuestions(): ReactElement {
+  return (
+    <EmptyState
+      pictureId="speech_balloon"
+      tone="purple"
+      title="No questions yet"
+      message="Wondering about a meal? No question is too small."
+    />
+  );
+}
+
+export default function QuestionsScreen(): ReactElement {
+  const questionsQuery = useQuestions();
+  const dateFormatter = useDateFormatter();
+
+  return (
+    <Screen>
+      <ScreenHeader title="Your questions" />
+      <QueryView query={questionsQuery}>
+        {(questions) => (
+          <ContentList
+            data={questions}
+            keyExtractor={(question) => question.id}
+            renderItem={({ item }) => (
+              <View className="px-1.5 py-1">
+                <QuestionCard question={item} dateFormatter={dateFormatter} />
+              </View>
+            )}
+            ListEmptyComponent={NoQuestions}
+          />
+        )}
+      </QueryView>
+      <ActionFooter>
+        <Button label="Ask a question" onPress={openQuestionForm} />
+      </ActionFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { NotForEmergenciesNotice } from '@/components/advice/NotForEmergenciesNotice';
+import { ActionFooter } from '@/components/ui/ActionFooter';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenContent } from '@/components/ui/ScreenContent';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TextField } from '@/components/ui/TextField';
+import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
+import { useActiveBaby } from '@/contexts/BabiesContext';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useQuestionActions, useQuestionForm } from '@/hooks/useQuestions';
+import { showSuccessToast } from '@/lib/toast';
+
+export default function NewQuestionScreen(): ReactElement {
+  const baby = useActiveBaby();
+  const form = useQuestionForm(baby.id);
+  const { askQuestion } = useQuestionActions();
+  const leaveScreen = useUnsavedChangesGuard(form.hasChanges);
+
+  const sendQuestion = useAsyncAction(() =>
+    form.submit(async (draft) => {
+      await askQuestion(draft);
+      showSuccessToast('Got it. The reply will appear in Advice.');
+      leaveScreen();
+    }),
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title="Ask a question" />
+      <ScreenContent className="gap-4 pb-6">
+        <TextField
+          label="Your question"
+          hint={`Our team also sees ${baby.name}’s age, feeding style and allergies, but no name or email address.`}
+          placeholder="Is it okay to eat only two spoonfuls?"
+          multiline
+          value={form.draft.text}
+          onChangeText={(text) => form.update({ text })}
+          error={form.errors.text}
+          characterLimit={form.maxLength}
+        />
+        <NotForEmergenciesNotice />
+      </ScreenContent>
+      <ActionFooter>
+        <Button
+          icon="paper-plane-outline"
+          label="Send question"
+          isLoading={sendQuestion.isRunning}
+          onPress={sendQuestion.run}
+        />
+      </ActionFooter>
+    </Screen>
+  );
+}

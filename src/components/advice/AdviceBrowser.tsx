@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { DownloadRetry } from '@/components/content/DownloadRetry';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { HorizontalList } from '@/components/ui/HorizontalList';
+import { RadioChips } from '@/components/ui/RadioChips';
+import { SearchField } from '@/components/ui/SearchField';
+import type { LocalQuestion } from '@/db/questionQueries';
+import { STAGES } from '@/domain/age';
+import { groupArticles, type ArticleListing } from '@/domain/articles';
+import type { Stage } from '@/lib/types';
+import { STAGE_AGE_LABELS } from '@/utils/labels';
+import type { SearchIndex } from '@/utils/search';
+import { ArticleList } from './ArticleList';
+import { AskQuestionCard } from './AskQuestionCard';
+import { openQuestionForm } from './openQuestionForm';
+import { RecentQuestions } from './RecentQuestions';
+
+const STAGE_OPTIONS = STAGES.map((stage) => ({ value: stage, label: STAGE_AGE_LABELS[stage] }));
+
+function NoArticles(): ReactElement {
+  return (
+    <EmptyState
+      pictureId="magnifying_glass"
+      tone="purple"
+      title="No articles found"
+      message="Try another word, or ask us directly."
+    >
+      <Button variant="tinted" label="Ask a question" onPress={openQuestionForm} />
+    </EmptyState>
+  );
+}
+
+interface AdviceBrowserProps {
+  /** Null until the articles have been downloaded once. */
+  articleIndex: SearchIndex<ArticleListing> | null;
+  questions: LocalQuestion[];
+  initialStage: Stage;
+}
+
+export function AdviceBrowser({
+  articleIndex,
+  questions,
+  initialStage,
+}: AdviceBrowserProps): ReactElement {
+  const [query, setQuery] = useState('');
+  const [stage, setStage] = useState(initialStage);
+  const isSearching = query.trim() !== '';
+
+  const header = (
+    <View className="gap-3 px-1.5 pt-1">
+      <SearchField label="Search advice" value={query} onChangeText={setQuery} />
+      {!isSearching && (
+        <>
+          <AskQuestionCard />
+          <RecentQuestions questions={questions} />
+          <HorizontalList>
+            <RadioChips label="Stage" options={STAGE_OPTIONS} value={stage} onChange={setStage} />
+          </HorizontalList>
+        </>
+      )}
+    </View>
+  );
+
+  return (
+    <ArticleList
+      sections={groupArticles(articleIndex ?? [], { stage, query })}
+      showsStage={isSearching}
+      header={header}
+      emptyState={
+        articleIndex ? <NoArticles /> : <DownloadRetry title="Advice isn’t on this phone yet" />
+      }
+    />
+  );
+}

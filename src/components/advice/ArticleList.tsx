@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ContentList } from '@/components/content/ContentList';
+import { Section } from '@/components/ui/Section';
+import type { ArticleSection } from '@/domain/articles';
+import { ArticleCard } from './ArticleCard';
+import { ARTICLE_TOPICS } from './articleTopics';
+
+interface ArticleListProps {
+  sections: ArticleSection[];
+  showsStage: boolean;
+  header: ReactElement;
+  emptyState: ReactElement;
+}
+
+export function ArticleList({
+  sections,
+  showsStage,
+  header,
+  emptyState,
+}: ArticleListProps): ReactElement {
+  const rows = sections.flatMap(({ listings }) =>
+    listings.map((listing, index) => ({ ...listing, isFirstOfTopic: index === 0 })),
+  );
+
+  return (
+    <ContentList
+      data={rows}
+      keyExtractor={({ article }) => article.id}
+      renderItem={({ item: { article, isLocked, isFirstOfTopic } }) => (
+        <View className={`gap-2 px-1.5 ${isFirstOfTopic ? 'pt-3' : 'pt-2'}`}>
+          {isFirstOfTopic && <Section title={ARTICLE_TOPICS[article.topic].label} />}
+          <ArticleCard article={article} isLocked={isLocked} showsStage={showsStage} />
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+    />
+  );
+}

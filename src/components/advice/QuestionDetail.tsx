@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import type { LocalQuestion } from '@/db/questionQueries';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { navigateBack } from '@/lib/navigation';
+import { FailedQuestionActions } from './FailedQuestionActions';
+import { NotForEmergenciesNotice } from './NotForEmergenciesNotice';
+import { describeQuestionStatus } from './questionStatus';
+
+interface QuestionDetailProps {
+  question: LocalQuestion | undefined;
+}
+
+export function QuestionDetail({ question }: QuestionDetailProps): ReactElement {
+  const { formatInstant } = useDateFormatter();
+
+  if (!question) {
+    return (
+      <EmptyState
+        pictureId="speech_balloon"
+        tone="purple"
+        title="We can’t find this question"
+        message="It may have been discarded."
+      />
+    );
+  }
+
+  const { tone, icon, label, explanation } = describeQuestionStatus(question);
+  return (
+    <>
+      <Card className="gap-1.5">
+        <AppText variant="caption" color="muted">
+          {formatInstant(question.createdAt)}
+        </AppText>
+        <AppText variant="label" selectable>
+          {question.text}
+        </AppText>
+      </Card>
+      {question.answer === null ? (
+        <>
+          <Notice tone={tone} icon={icon} title={label} message={explanation} />
+          {question.status === 'failed' && (
+            <FailedQuestionActions questionId={question.id} onDiscarded={navigateBack} />
+          )}
+          <NotForEmergenciesNotice />
+        </>
+      ) : (
+        <>
+          <Card className="items-start gap-3">
+            <Badge tone={tone} icon={icon} label={label} />
+            <AppText selectable className="max-w-full">
+              {question.answer}
+            </AppText>
+          </Card>
+          <AppText variant="caption" color="muted">
+            {explanation}
+          </AppText>
+        </>
+      )}
+    </>
+  );
+}

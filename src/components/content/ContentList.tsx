@@ -1,0 +1,28 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
+
+const HORIZONTAL_PADDING = 10;
+const BOTTOM_PADDING = 16;
+
+/** A virtualized list with pull-to-refresh. Its header and rows complete the gutter with `px-1.5`. */
+export function ContentList<Item>(listProps: FlashListProps<Item>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const refreshControl = useSyncRefreshControl();
+
+  return (
+    <FlashList
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // By default the list follows a row that a search moves, which scrolls the search field away.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingHorizontal: HORIZONTAL_PADDING,
+        paddingBottom: insets.bottom + BOTTOM_PADDING,
+      }}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ActionFooter } from '@/components/ui/ActionFooter';
+import { Button } from '@/components/ui/Button';
+
+export function UnlockFooter(): ReactElement {
+  return (
+    <ActionFooter>
+      <Button
+        icon="lock-open-outline"
+        label="Unlock with Premium"
+        onPress={() => router.navigate('/paywall')}
+      />
+    </ActionFooter>
+  );
+}

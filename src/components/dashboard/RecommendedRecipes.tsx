@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { RecipeCard } from '@/components/recipes/RecipeCard';
+import { Button } from '@/components/ui/Button';
+import { HorizontalList } from '@/components/ui/HorizontalList';
+import { Section } from '@/components/ui/Section';
+import { useActiveBaby } from '@/contexts/BabiesContext';
+import type { RecipeListing } from '@/domain/recipeListing';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+
+const CARD_WIDTH = 164;
+const LARGE_TEXT_CARD_WIDTH = 270;
+
+interface RecommendedRecipesProps {
+  listings: RecipeListing[];
+}
+
+export function RecommendedRecipes({ listings }: RecommendedRecipesProps): ReactNode {
+  const baby = useActiveBaby();
+  const cardWidth = useIsCompactLayout() ? LARGE_TEXT_CARD_WIDTH : CARD_WIDTH;
+
+  if (listings.length === 0) return null;
+  return (
+    <Section
+      title={`Recipes for ${baby.name}`}
+      action={
+        <Button
+          variant="link"
+          label="See all"
+          accessibilityLabel="See all recipes"
+          onPress={() => router.navigate('/recipes')}
+        />
+      }
+    >
+      <HorizontalList>
+        {listings.map((listing) => (
+          <RecipeCard key={listing.recipe.id} listing={listing} width={cardWidth} />
+        ))}
+      </HorizontalList>
+    </Section>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import type { RecipeListing } from '@/domain/recipeListing';
+import { useToggleFavorite } from '@/hooks/useRecipes';
+
+const sizes = {
+  small: { classes: 'h-8 w-8 shadow-none', iconSize: 18 },
+  large: { classes: 'h-11 w-11 shadow-card', iconSize: 22 },
+};
+
+interface FavoriteButtonProps {
+  listing: RecipeListing;
+  /** The size of the visible circle. The touch target is always 44 points. */
+  size: keyof typeof sizes;
+}
+
+export function FavoriteButton({ listing, size }: FavoriteButtonProps): ReactElement {
+  const { recipe, isFavorite } = listing;
+  const { classes, iconSize } = sizes[size];
+  const toggleFavorite = useToggleFavorite(listing);
+
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={`Favorite: ${recipe.title}`}
+      aria-checked={isFavorite}
+      onPress={() => toggleFavorite.run()}
+      className="h-11 w-11 items-center justify-center active:opacity-60"
+    >
+      <View className={`items-center justify-center rounded-full bg-surface ${classes}`}>
+        <Icon
+          name={isFavorite ? 'heart' : 'heart-outline'}
+          size={iconSize}
+          color={isFavorite ? 'link' : 'text'}
+        />
+      </View>
+    </Pressable>
+  );
+}

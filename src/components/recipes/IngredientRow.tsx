@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { FoodIllustration } from '@/components/illustrations/FoodIllustration';
+import { Illustration } from '@/components/illustrations/Illustration';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import type { FoodSummary } from '@/domain/catalog';
+import type { IngredientDetail } from '@/domain/recipeDetail';
+import { openFoodDetail } from '@/lib/navigation';
+
+const PICTURE_SIZE = 30;
+
+function FoodLink({ food }: { food: FoodSummary }): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={`How to serve ${food.name}`}
+      onPress={() => openFoodDetail(food.id)}
+      className="flex-row items-center gap-0.5 self-stretch active:opacity-60"
+    >
+      <FoodIllustration food={food} size={PICTURE_SIZE} />
+      <Icon name="chevron-forward" size={16} color="muted" />
+    </Pressable>
+  );
+}
+
+interface IngredientRowProps {
+  ingredient: IngredientDetail;
+  quantity: string;
+  babyName: string;
+}
+
+export function IngredientRow({
+  ingredient,
+  quantity,
+  babyName,
+}: IngredientRowProps): ReactElement {
+  const { name, food, isNew } = ingredient;
+  const [isChecked, setIsChecked] = useState(false);
+  const textColor = isChecked ? 'muted' : 'text';
+
+  return (
+    <View className="flex-row gap-2">
+      <Pressable
+        role="checkbox"
+        aria-checked={isChecked}
+        onPress={() => setIsChecked(!isChecked)}
+        className="min-h-[52px] flex-1 flex-row items-center gap-2.5 py-2.5 active:opacity-60"
+      >
+        <Icon
+          name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={isChecked ? 'green' : 'muted'}
+        />
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <AppText
+            color={textColor}
+            className={`shrink ${isChecked ? 'line-through' : 'no-underline'}`}
+          >
+            <AppText variant="label" color={textColor}>
+              {quantity}
+            </AppText>{' '}
+            {name}
+          </AppText>
+          {isNew && <Badge tone="purple" label={`New for ${babyName}`} />}
+        </View>
+      </Pressable>
+      <View className="w-12 flex-row items-center">
+        {food ? <FoodLink food={food} /> : <Illustration id="droplet" size={PICTURE_SIZE} />}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+
+interface NoFavoritesProps {
+  isSearching: boolean;
+  onBrowse: () => void;
+}
+
+export function NoFavorites({ isSearching, onBrowse }: NoFavoritesProps): ReactElement {
+  return (
+    <EmptyState
+      pictureId="heart"
+      title={isSearching ? 'No favorites match' : 'No favorites yet'}
+      message="Tap the heart on a recipe to keep it here."
+    >
+      <Button variant="tinted" label="Browse recipes" onPress={onBrowse} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { openContent } from '@/components/content/openContent';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import type { RecipeListing } from '@/domain/recipeListing';
+import { formatDuration } from '@/utils/formatDuration';
+import { FavoriteButton } from './FavoriteButton';
+import { RecipeCardCover } from './RecipeCardCover';
+import { AUDIENCE_LABELS, getWarningBadge } from './recipeLabels';
+
+interface RecipeCardProps {
+  listing: RecipeListing;
+  width: number;
+}
+
+export function RecipeCard({ listing, width }: RecipeCardProps): ReactElement {
+  const { recipe, isLocked, isFavorite } = listing;
+  const warningBadge = getWarningBadge(listing.warnings);
+  const summary = `${formatDuration(recipe.prepMinutes)} · ${AUDIENCE_LABELS[recipe.audience]}`;
+  const labelParts = [
+    recipe.title,
+    warningBadge?.label,
+    `from ${listing.minAgeMonths} months`,
+    summary,
+    isLocked && 'Premium',
+  ];
+
+  return (
+    <View className="grow" style={{ width }}>
+      <Card
+        padding="none"
+        accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+        onPress={() => openContent(`/recipes/${recipe.id}`, isLocked)}
+        className="grow"
+      >
+        <RecipeCardCover listing={listing} width={width} />
+        <View className="grow items-start gap-1.5 p-3 pt-2.5">
+          <AppText variant="cardTitle" className="max-w-full grow">
+            {recipe.title}
+          </AppText>
+          {warningBadge && <Badge {...warningBadge} />}
+          <View className="max-w-full flex-row items-center gap-1">
+            <Icon name="time-outline" size={15} color="muted" />
+            <AppText variant="caption" color="muted" className="shrink">
+              {summary}
+            </AppText>
+          </View>
+        </View>
+      </Card>
+      {(!isLocked || isFavorite) && (
+        <View className="absolute right-0 top-0">
+          <FavoriteButton listing={listing} size="small" />
+        </View>
+      )}
+    </View>
+  );
+}

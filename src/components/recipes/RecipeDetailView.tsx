@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { ReviewerNote } from '@/components/content/ReviewerNote';
+import { UnavailableBody } from '@/components/content/UnavailableBody';
+import { UnlockFooter } from '@/components/content/UnlockFooter';
+import { FeedingWarnings } from '@/components/foods/FeedingWarnings';
+import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
+import { ActionFooter } from '@/components/ui/ActionFooter';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { HeroContent } from '@/components/ui/HeroContent';
+import type { RecipeDetail } from '@/domain/recipeDetail';
+import type { Baby } from '@/lib/types';
+import { FavoriteButton } from './FavoriteButton';
+import { NewAllergenNotice } from './NewAllergenNotice';
+import { RecipeInstructions } from './RecipeInstructions';
+import { RecipePicture } from './RecipePicture';
+import { RecipeTags } from './RecipeTags';
+import { getRecipeTone } from './recipeTone';
+
+const PICTURE_WIDTH = 280;
+
+interface RecipeDetailViewProps {
+  detail: RecipeDetail;
+  baby: Baby;
+}
+
+export function RecipeDetailView({ detail, baby }: RecipeDetailViewProps): ReactElement {
+  const { recipe, body, warnings, newAllergenIds, isLocked, mealPrefill } = detail;
+  const openLogSheet = useOpenLogSheet();
+
+  return (
+    <>
+      <HeroContent
+        title={recipe.title}
+        gradient={getRecipeTone(recipe.id)}
+        picture={<RecipePicture listing={detail} width={PICTURE_WIDTH} />}
+        action={<FavoriteButton listing={detail} size="large" />}
+      >
+        <AppText role="heading" variant="headline" color="heading">
+          {recipe.title}
+        </AppText>
+        <RecipeTags listing={detail} />
+        <FeedingWarnings warnings={warnings} babyName={baby.name} />
+        {newAllergenIds.length > 0 && (
+          <NewAllergenNotice allergenIds={newAllergenIds} babyName={baby.name} />
+        )}
+        {body ? (
+          <RecipeInstructions detail={detail} body={body} babyName={baby.name} />
+        ) : (
+          <UnavailableBody noun="recipe" isLocked={isLocked} />
+        )}
+        <ReviewerNote item={recipe} />
+      </HeroContent>
+      {isLocked && <UnlockFooter />}
+      {body && (
+        <ActionFooter>
+          <Button
+            icon="checkmark-circle-outline"
+            label="Log as eaten"
+            onPress={() => openLogSheet({ babyId: baby.id, ...mealPrefill })}
+          />
+        </ActionFooter>
+      )}
+    </>
+  );
+}

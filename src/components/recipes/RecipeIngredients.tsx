@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import type { IngredientDetail } from '@/domain/recipeDetail';
+import { formatScaledQuantity } from '@/domain/recipeScaling';
+import type { Audience, Recipe } from '@/lib/types';
+import { IngredientRow } from './IngredientRow';
+import { ServingsScaler } from './ServingsScaler';
+
+const SERVING_SIZE_NOTES: Record<Audience, string> = {
+  baby: 'Servings are child-size.',
+  family: 'Servings are adult-size, so your baby needs only a little.',
+};
+
+interface RecipeIngredientsProps {
+  recipe: Recipe;
+  ingredients: IngredientDetail[];
+  babyName: string;
+}
+
+export function RecipeIngredients({
+  recipe,
+  ingredients,
+  babyName,
+}: RecipeIngredientsProps): ReactElement {
+  const [servings, setServings] = useState(recipe.baseServings);
+
+  return (
+    <Section
+      title="Ingredients"
+      action={<ServingsScaler servings={servings} onChange={setServings} />}
+    >
+      <RowGroup>
+        {ingredients.map((ingredient, index) => (
+          <IngredientRow
+            key={`${index}:${ingredient.name}`}
+            ingredient={ingredient}
+            quantity={formatScaledQuantity(ingredient, recipe.baseServings, servings)}
+            babyName={babyName}
+          />
+        ))}
+      </RowGroup>
+      <AppText variant="caption" color="muted">
+        {SERVING_SIZE_NOTES[recipe.audience]} Check the labels of packaged foods for allergens.
+      </AppText>
+    </Section>
+  );
+}

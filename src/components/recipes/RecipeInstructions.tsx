@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { StepList } from '@/components/ui/StepList';
+import type { RecipeBody, RecipeDetail } from '@/domain/recipeDetail';
+import { RecipeIngredients } from './RecipeIngredients';
+
+interface RecipeInstructionsProps {
+  detail: RecipeDetail;
+  body: RecipeBody;
+  babyName: string;
+}
+
+export function RecipeInstructions({
+  detail,
+  body,
+  babyName,
+}: RecipeInstructionsProps): ReactElement {
+  const { recipe, age, warnings } = detail;
+  // Under a warning, naming the baby would read as a recommendation.
+  const servingTitle =
+    warnings.length > 0 ? 'How it’s served' : `For ${babyName}, at ${age.actual.months} months`;
+
+  return (
+    <>
+      {body.servingNote !== null && (
+        <Notice tone="blue" title={servingTitle} message={body.servingNote} />
+      )}
+      <RecipeIngredients recipe={recipe} ingredients={body.ingredients} babyName={babyName} />
+      <Section title="Steps">
+        <StepList steps={body.steps} />
+      </Section>
+      {body.storageNote !== null && (
+        <Section title="Storage">
+          <Card className="flex-row gap-3">
+            <IconTile icon={recipe.isFreezable ? 'snow' : 'cube-outline'} tone="blue" />
+            <AppText className="flex-1 self-center">{body.storageNote}</AppText>
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}

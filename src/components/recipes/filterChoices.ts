@@ -1,0 +1,40 @@
+import { createOptions, type Option } from '@/components/ui/option';
+import { STAGES } from '@/domain/age';
+import { PREP_MINUTES_OPTIONS, type RecipeFilter } from '@/domain/recipeFilter';
+import { DIET_LABELS, STAGE_AGE_LABELS, TEXTURE_LABELS } from '@/utils/labels';
+
+type ChoiceField = Exclude<keyof RecipeFilter, 'excludedAllergenIds' | 'excludedFoods'>;
+
+interface FilterChoice {
+  field: ChoiceField;
+  label: string;
+  options: Option<RecipeFilter[ChoiceField]>[];
+}
+
+/** The single-choice filters, in the order of the filter sheet and the chip row. */
+export const FILTER_CHOICES: FilterChoice[] = [
+  {
+    field: 'stage',
+    label: 'Stage',
+    options: STAGES.map((stage) => ({ value: stage, label: `Up to ${STAGE_AGE_LABELS[stage]}` })),
+  },
+  { field: 'texture', label: 'Texture', options: createOptions(TEXTURE_LABELS) },
+  {
+    field: 'audience',
+    label: 'Who it’s for',
+    options: createOptions({ baby: 'For baby', family: 'For the family' }),
+  },
+  {
+    field: 'maxPrepMinutes',
+    label: 'Prep time',
+    options: PREP_MINUTES_OPTIONS.map((minutes) => ({
+      value: minutes,
+      label: `${minutes} min or less`,
+    })),
+  },
+  {
+    field: 'diet',
+    label: 'Diet',
+    options: createOptions(DIET_LABELS).filter((option) => option.value !== 'omnivore'),
+  },
+];

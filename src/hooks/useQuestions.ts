@@ -1,0 +1,48 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { useSession } from '@/contexts/SessionContext';
+import type { LocalQuestion } from '@/db/questionQueries';
+import { sortQuestionsByActivity } from '@/domain/questions';
+import {
+  askQuestion,
+  discardQuestion,
+  listQuestions,
+  MAX_QUESTION_LENGTH,
+  retryQuestion,
+  validateQuestion,
+  type QuestionDraft,
+} from '@/services/questionService';
+import { useDraftForm, type DraftForm } from './useDraftForm';
+import { useSessionQuery, type Query } from './useSessionQuery';
+
+interface QuestionActions {
+  askQuestion: (draft: QuestionDraft) => Promise<void>;
+  retryQuestion: (questionId: string) => Promise<void>;
+  discardQuestion: (questionId: string) => Promise<void>;
+}
+
+/** Checks for answers when the screen gains focus, since the periodic sync does not pull them. */
+export function useQuestions(): Query<LocalQuestion[]> {
+  const { sync } = useSession();
+  useFocusEffect(useCallback(() => void sync.request('personal'), [sync]));
+
+  return useSessionQuery(['questions'], async (session) =>
+    sortQuestionsByActivity(await listQuestions(session)),
+  );
+}
+
+export function useQuestionForm(babyId: string): DraftForm<QuestionDraft> & { maxLength: number } {
+  const form = useDraftForm<QuestionDraft>({ babyId, text: '' }, ({ text }) =>
+    validateQuestion(text),
+  );
+  return { ...form, maxLength: MAX_QUESTION_LENGTH };
+}
+
+export function useQuestionActions(): QuestionActions {
+  const session = useSession();
+  return {
+    askQuestion: (draft) => askQuestion(session, draft, new Date()),
+    retryQuestion: (questionId) => retryQuestion(session, questionId),
+    discardQuestion: (questionId) => discardQuestion(session, questionId),
+  };
+}

@@ -1,0 +1,27 @@
+import { useSession } from '@/contexts/SessionContext';
+import type { RecipeDetail } from '@/domain/recipeDetail';
+import type { RecipeListing } from '@/domain/recipeListing';
+import { setFavorite } from '@/services/favoriteService';
+import { getRecipeDetail, getRecipeLibrary, type RecipeLibrary } from '@/services/recipeService';
+import { useAsyncAction, type AsyncAction } from './useAsyncAction';
+import { useSessionQuery, type Query } from './useSessionQuery';
+import { useToday } from './useToday';
+
+export function useRecipeLibrary(babyId: string): Query<RecipeLibrary | null> {
+  const today = useToday();
+  return useSessionQuery(['recipeLibrary', babyId, today], (session) =>
+    getRecipeLibrary(session, babyId, new Date()),
+  );
+}
+
+export function useRecipeDetail(babyId: string, recipeId: string): Query<RecipeDetail | null> {
+  const today = useToday();
+  return useSessionQuery(['recipeDetail', babyId, recipeId, today], (session) =>
+    getRecipeDetail(session, babyId, recipeId, new Date()),
+  );
+}
+
+export function useToggleFavorite({ recipe, isFavorite }: RecipeListing): AsyncAction {
+  const session = useSession();
+  return useAsyncAction(() => setFavorite(session, recipe.id, !isFavorite, new Date()));
+}
