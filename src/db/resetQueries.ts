@@ -2,18 +2,20 @@ import type { Queryable } from '@/db/database';
 import { deleteSyncedFavorites } from '@/db/favoriteQueries';
 import { deleteSentQuestions } from '@/db/questionQueries';
 import { RECORD_TABLES, RECORD_TYPES } from '@/db/recordTypes';
-import { serverCacheTable } from '@/db/stateTables';
+import { serverCacheTable, type EndedMembership } from '@/db/stateTables';
 
 async function clearTables(transaction: Queryable, tableNames: string[]): Promise<void> {
   for (const tableName of tableNames) await transaction.runAsync(`DELETE FROM ${tableName}`, []);
 }
 
 /** Removes everything that belongs to the user's former household, queued writes included. */
-export async function clearHouseholdData(transaction: Queryable): Promise<void> {
-  await clearTables(transaction, ['outbox', ...Object.values(RECORD_TABLES)]);
+export async function clearHouseholdData(transaction: Queryable): Promise<EndedMembership> {
+  const { changes: lostRecordCount } = await transaction.runAsync('DELETE FROM outbox', []);
+  await clearTables(transaction, Object.values(RECORD_TABLES));
   await serverCacheTable.delete(transaction, 'changesCursor');
   await serverCacheTable.delete(transaction, 'members');
   await serverCacheTable.delete(transaction, 'entitlement');
+  return { lostRecordCount };
 }
 
 /** Removes everything that the server also has. Unsynced and flagged data and preferences stay. */

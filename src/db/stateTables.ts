@@ -8,11 +8,18 @@ import type {
   User,
 } from '@/lib/types';
 
+/** Left behind when a member's household is cleared, until the user has read what happened. */
+export interface EndedMembership {
+  /** Pending and flagged records that never reached the household. */
+  lostRecordCount: number;
+}
+
 /** State that outlives an expired session. */
 export const accountStateTable = defineKeyValueTable<{
   /** Its `householdId` names the household that the local records and the outbox belong to. */
   user: User;
   pendingUpdate: AccountUpdate;
+  endedMembership: EndedMembership;
 }>('account_state');
 
 /** State that the next sign-in downloads again. */

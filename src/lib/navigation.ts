@@ -28,5 +28,5 @@ export function isInAppPath(path: string): boolean {
 }
 
 export function openAllergenStep(allergenId: string): void {
-  router.push({ pathname: '/allergens/[allergenId]', params: { allergenId } });
+  router.navigate({ pathname: '/allergens/[allergenId]', params: { allergenId } });
 }

@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { SWRConfig, type SWRConfiguration } from 'swr';
 import { SessionContext } from '@/contexts/SessionContext';
 import { useQueryRevalidation } from '@/hooks/useSessionQuery';
+import { useRenewalCheck } from '@/hooks/useSubscription';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
+import { useTipNotifications } from '@/hooks/useTipNotifications';
 import type { Session } from '@/services/session';
 
 const swrConfiguration: SWRConfiguration = {
@@ -19,6 +21,8 @@ const swrConfiguration: SWRConfiguration = {
 function SessionEffects(): null {
   useQueryRevalidation();
   useSyncTriggers();
+  useRenewalCheck();
+  useTipNotifications();
   return null;
 }
 

@@ -1,4 +1,4 @@
-import { serverCacheTable } from '@/db/stateTables';
+import { accountStateTable, serverCacheTable, type EndedMembership } from '@/db/stateTables';
 import type { Member } from '@/lib/types';
 import type { Session } from '@/services/session';
 
@@ -17,4 +17,15 @@ export async function removeMember(session: Session, userId: string): Promise<vo
 export async function leaveHousehold(session: Session): Promise<void> {
   await session.sync.run('household');
   await removeMember(session, session.user.id);
+  await dismissEndedMembership(session);
+}
+
+/** Returns null unless the user lost access to a household and has not been told yet. */
+export function getEndedMembership(session: Session): Promise<EndedMembership | null> {
+  return accountStateTable.get(session.database, 'endedMembership');
+}
+
+export async function dismissEndedMembership(session: Session): Promise<void> {
+  await accountStateTable.delete(session.database, 'endedMembership');
+  session.changes.emit('account');
 }

@@ -1,10 +1,11 @@
 import { defineKeyValueTable } from '@/db/keyValueTable';
+import type { TimeOfDay } from '@/domain/tipSchedule';
 import type { Session } from '@/services/session';
 
 /** One user's settings on this phone. They are never synced. */
 export interface Preferences {
   activeBabyId: string | null;
-  tipTime: { hour: number; minute: number };
+  tipTime: TimeOfDay;
   /** The foods passed over with "Show another" on `date`, by baby id. */
   skippedSuggestions: Record<string, { date: string; foodIds: string[] }>;
 }

@@ -29,9 +29,15 @@ async function pushAccountUpdate({ api, database }: SyncContext): Promise<void> 
 export async function pullAccount(context: SyncContext): Promise<void> {
   let user = await context.api.get<User>('/account');
   const hasHouseholdChanged = user.householdId !== context.user.householdId;
+  // A removed member becomes the owner of a new, empty household.
+  const wasRemoved = hasHouseholdChanged && user.role === 'owner';
 
   await context.database.runTransaction(async (transaction) => {
-    if (hasHouseholdChanged) await clearHouseholdData(transaction);
+    if (hasHouseholdChanged) {
+      const membership = await clearHouseholdData(transaction);
+      if (wasRemoved) await accountStateTable.set(transaction, 'endedMembership', membership);
+      else await accountStateTable.delete(transaction, 'endedMembership');
+    }
     user = { ...user, ...(await accountStateTable.get(transaction, 'pendingUpdate')) };
     await accountStateTable.set(transaction, 'user', user);
   });

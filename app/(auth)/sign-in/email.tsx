@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { LegalConsent } from '@/components/auth/LegalConsent';
 import { ActionFooter } from '@/components/ui/ActionFooter';
 import { Button } from '@/components/ui/Button';
 import { EmailField, INVALID_EMAIL_MESSAGE } from '@/components/ui/EmailField';
@@ -44,6 +45,7 @@ export default function EmailScreen(): ReactElement {
         {error !== null && !isEmailInvalid && (
           <ErrorNotice title={SIGN_IN_FAILURE_MESSAGE} message={getErrorMessage(error)} />
         )}
+        <LegalConsent />
       </ScreenContent>
       <ActionFooter>
         <Button label="Send code" isLoading={requestCode.isRunning} onPress={requestCode.run} />

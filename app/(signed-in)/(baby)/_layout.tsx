@@ -1,13 +1,20 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BabySetup } from '@/components/babies/BabySetup';
+import { MembershipGate } from '@/components/caregivers/MembershipGate';
 import { useBabies } from '@/contexts/BabiesContext';
 
 /** The routes of this group are about the active baby. Without one, Baby Setup replaces them. */
 export default function BabyLayout(): ReactElement {
   const { activeBaby } = useBabies();
 
-  if (!activeBaby) return <BabySetup />;
+  if (!activeBaby) {
+    return (
+      <MembershipGate>
+        <BabySetup />
+      </MembershipGate>
+    );
+  }
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { DeleteAccountForm } from '@/components/profile/DeleteAccountForm';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useMembers } from '@/hooks/useMembers';
+
+export default function DeleteAccountScreen(): ReactElement {
+  const membersQuery = useMembers();
+
+  return (
+    <Screen>
+      <ScreenHeader title="Delete account" />
+      <QueryView query={membersQuery}>
+        {(members) => <DeleteAccountForm members={members} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { ActionFooter } from '@/components/ui/ActionFooter';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { HeaderBar } from '@/components/ui/HeaderBar';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenContent } from '@/components/ui/ScreenContent';
+import type { EndedMembership } from '@/db/stateTables';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useMembershipActions } from '@/hooks/useMembership';
+import { formatCount } from '@/utils/formatText';
+
+interface EndedMembershipScreenProps {
+  membership: EndedMembership;
+}
+
+export function EndedMembershipScreen({
+  membership: { lostRecordCount },
+}: EndedMembershipScreenProps): ReactElement {
+  const { dismissEndedMembership } = useMembershipActions();
+  const dismissScreen = useAsyncAction(dismissEndedMembership);
+
+  return (
+    <Screen>
+      <HeaderBar />
+      <ScreenContent>
+        <EmptyState
+          pictureId="house"
+          tone="purple"
+          title="You’re no longer in this family"
+          message="Its owner removed you or closed the family, or you left it. Its babies and logs have been cleared from this phone. Your account is still yours."
+        />
+        {lostRecordCount > 0 && (
+          <Notice
+            tone="yellow"
+            icon="alert-circle"
+            title={`${formatCount(lostRecordCount, 'change')} didn’t reach the family`}
+            message="If you logged a reaction lately, please tell the baby’s parent yourself."
+          />
+        )}
+      </ScreenContent>
+      <ActionFooter>
+        <Button label="Continue" onPress={dismissScreen.run} />
+      </ActionFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { ProfileButton } from '@/components/navigation/ProfileButton';
+import { HeaderBar } from '@/components/ui/HeaderBar';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { useMembershipNotices, type MembershipNotices } from '@/hooks/useMembership';
+import { EndedMembershipScreen } from './EndedMembershipScreen';
+import { InvitationView } from './InvitationView';
+
+interface MembershipGateProps {
+  children: ReactNode;
+}
+
+/** Shows an ended membership, then each invitation, and only then `children`. */
+export function MembershipGate({ children }: MembershipGateProps): ReactElement {
+  const query = useMembershipNotices();
+
+  function renderStep({
+    endedMembership,
+    invitations: [invitation],
+  }: MembershipNotices): ReactNode {
+    if (endedMembership) return <EndedMembershipScreen membership={endedMembership} />;
+    if (!invitation) return children;
+    return (
+      <Screen>
+        <View className="self-end">
+          <HeaderBar>
+            <ProfileButton />
+          </HeaderBar>
+        </View>
+        <InvitationView invitation={invitation} />
+      </Screen>
+    );
+  }
+
+  return (
+    <View className="flex-1 bg-background">
+      <QueryView query={query}>{renderStep}</QueryView>
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useSentInvitations } from '@/hooks/useInvitations';
+import { getErrorMessage } from '@/lib/errorMessages';
+import { SentInvitationRow } from './SentInvitationRow';
+
+export function SentInvitations(): ReactNode {
+  const { data: invitations, error, reload } = useSentInvitations();
+  const dateFormatter = useDateFormatter();
+
+  if (error) {
+    return (
+      <Notice
+        tone="blue"
+        icon="cloud-offline-outline"
+        title="Invitations didn’t load"
+        message={getErrorMessage(error)}
+      >
+        <Button variant="link" label="Try again" className="self-start" onPress={reload} />
+      </Notice>
+    );
+  }
+  if (!invitations) {
+    return (
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Loading invitations"
+        className="h-16 rounded-card bg-gray-tint"
+      />
+    );
+  }
+  if (invitations.length === 0) return null;
+  return (
+    <Section title="Invited">
+      <RowGroup>
+        {invitations.map((invitation) => (
+          <SentInvitationRow
+            key={invitation.id}
+            invitation={invitation}
+            dateFormatter={dateFormatter}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

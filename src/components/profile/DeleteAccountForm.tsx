@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { ActionFooter } from '@/components/ui/ActionFooter';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ScreenContent } from '@/components/ui/ScreenContent';
+import { useConfirm } from '@/components/ui/useConfirm';
+import { useSessionManager, useUser } from '@/contexts/SessionContext';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { hasErrorCode, isOfflineError } from '@/lib/apiClient';
+import { getErrorMessage } from '@/lib/errorMessages';
+import { showErrorToast, showSuccessToast } from '@/lib/toast';
+import type { Member, User } from '@/lib/types';
+import type { HouseholdChoice } from '@/services/sessionService';
+import { DeletionChecklist } from './DeletionChecklist';
+import { HouseholdChoiceField } from './HouseholdChoiceField';
+
+interface DeleteAccountFormProps {
+  members: Member[];
+}
+
+function describeDeletion(user: User, choice: HouseholdChoice | undefined): string {
+  const isHandedOver = choice !== undefined && 'successorUserId' in choice;
+  if (user.role === 'member' || isHandedOver) {
+    return 'Your account, favorites and questions will be erased. The family keeps its babies and logs.';
+  }
+  return 'Your account will be erased, with every baby, log, reaction, favorite and question.';
+}
+
+function getDeletionErrorMessage(error: unknown): string {
+  if (isOfflineError(error)) return 'Deleting your account needs a connection.';
+  if (hasErrorCode(error, 'household_choice_required') || hasErrorCode(error, 'not_found')) {
+    return 'Your caregivers just changed. Please check what happens to your family and try again.';
+  }
+  return getErrorMessage(error);
+}
+
+export function DeleteAccountForm({ members }: DeleteAccountFormProps): ReactElement {
+  const user = useUser();
+  const sessionManager = useSessionManager();
+  const requestConfirmation = useConfirm();
+  const [choice, setChoice] = useState<HouseholdChoice>();
+  const successors = members.filter((member) => member.userId !== user.id);
+  const needsChoice = user.role === 'owner' && successors.length > 0;
+  const applicableChoice = needsChoice ? choice : undefined;
+
+  const deleteAccount = useAsyncAction(
+    async () => {
+      const isConfirmed = await requestConfirmation({
+        title: 'Delete your account for good?',
+        message: `${describeDeletion(user, applicableChoice)} It can’t be undone.`,
+        confirmLabel: 'Delete for good',
+        cancelLabel: 'Keep my account',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      await sessionManager.deleteAccount(applicableChoice);
+      showSuccessToast('Your account was deleted');
+    },
+    (error) => showErrorToast(getDeletionErrorMessage(error)),
+  );
+
+  return (
+    <>
+      <ScreenContent className="gap-4 pb-6">
+        <AppText color="muted">
+          {needsChoice
+            ? 'Your account, favorites and questions will be erased. Your caregivers keep their own accounts.'
+            : describeDeletion(user, undefined)}
+        </AppText>
+        {needsChoice && (
+          <HouseholdChoiceField successors={successors} value={choice} onChange={setChoice} />
+        )}
+        <DeletionChecklist />
+      </ScreenContent>
+      <ActionFooter>
+        <Button
+          variant="destructive"
+          label="Delete my account"
+          isDisabled={needsChoice && !choice}
+          isLoading={deleteAccount.isRunning}
+          onPress={deleteAccount.run}
+        />
+      </ActionFooter>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ManageSubscriptionButton } from '@/components/subscription/ManageSubscriptionButton';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { useBabies } from '@/contexts/BabiesContext';
+
+export function DeletionChecklist(): ReactElement {
+  const { babies } = useBabies();
+
+  return (
+    <Section title="Before you go">
+      <RowGroup>
+        <ListRow
+          title="This doesn’t cancel a subscription"
+          subtitle="If you pay for Premium, cancel it in the store too, or it keeps renewing."
+          leading={<IconTile icon="card-outline" tone="yellow" />}
+        />
+        <ManageSubscriptionButton />
+      </RowGroup>
+      {babies.length > 0 && (
+        <RowGroup>
+          <ListRow
+            title="Keep a copy"
+            subtitle="Export the foods and reactions you logged"
+            leading={<IconTile icon="document-text-outline" tone="blue" />}
+            onPress={() => router.navigate('/reports')}
+          />
+        </RowGroup>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Avatar } from '@/components/ui/Avatar';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { useBabies } from '@/contexts/BabiesContext';
+import { useUser } from '@/contexts/SessionContext';
+import { getBabyAge } from '@/domain/age';
+import type { IsoDate } from '@/domain/dates';
+import { useMembers } from '@/hooks/useMembers';
+import { useToday } from '@/hooks/useToday';
+import type { Baby, Member } from '@/lib/types';
+import { formatAge } from '@/utils/formatAge';
+import { formatMemberName } from '@/utils/formatMember';
+import { formatAllergenList, formatList } from '@/utils/formatText';
+
+function describeBaby(baby: Baby, today: IsoDate): string {
+  const age = formatAge(getBabyAge(baby, today).actual);
+  if (baby.knownAllergenIds.length === 0) return age;
+  return `${age} · Avoids ${formatAllergenList(baby.knownAllergenIds)}`;
+}
+
+function describeCaregivers(otherMembers: Member[]): string {
+  if (otherMembers.length === 0) return 'Share with a partner or nanny';
+  return `You share with ${formatList(otherMembers.map(formatMemberName))}`;
+}
+
+export function FamilySection(): ReactElement {
+  const user = useUser();
+  const { babies } = useBabies();
+  const today = useToday();
+  const otherMembers = useMembers().data?.filter((member) => member.userId !== user.id);
+
+  return (
+    <Section title="Family">
+      <RowGroup>
+        {babies.map((baby) => (
+          <ListRow
+            key={baby.id}
+            title={baby.name}
+            subtitle={describeBaby(baby, today)}
+            leading={<Avatar name={baby.name} />}
+            onPress={() => router.navigate(`/babies/${baby.id}`)}
+          />
+        ))}
+        <ListRow
+          title="Add a baby"
+          leading={<IconTile icon="add" tone="coral" />}
+          onPress={() => router.navigate('/babies/new')}
+        />
+        <ListRow
+          title="Caregivers"
+          subtitle={otherMembers && describeCaregivers(otherMembers)}
+          leading={<IconTile icon="people-outline" tone="purple" />}
+          onPress={() => router.navigate('/profile/caregivers')}
+        />
+        {babies.length > 0 && (
+          <ListRow
+            title="Reports and export"
+            subtitle="For the doctor or daycare"
+            leading={<IconTile icon="document-text-outline" tone="blue" />}
+            onPress={() => router.navigate('/reports')}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ContentList } from '@/components/content/ContentList';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { ScreenContent } from '@/components/ui/ScreenContent';
+import type { FlaggedRecord } from '@/db/outboxQueries';
+import type { Catalog } from '@/domain/catalog';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { FlaggedRecordCard } from './FlaggedRecordCard';
+
+interface FlaggedRecordListProps {
+  records: FlaggedRecord[];
+  catalog: Catalog;
+}
+
+export function FlaggedRecordList({ records, catalog }: FlaggedRecordListProps): ReactElement {
+  const dateFormatter = useDateFormatter();
+
+  if (records.length === 0) {
+    return (
+      <ScreenContent>
+        <EmptyState
+          pictureId="sparkles"
+          tone="green"
+          title="Nothing needs a look"
+          message="Anything you edited or retried is sent as soon as Spoonlet can connect."
+        >
+          <Button label="Back to Profile" onPress={() => router.dismissTo('/profile')} />
+        </EmptyState>
+      </ScreenContent>
+    );
+  }
+  return (
+    <ContentList
+      data={records}
+      keyExtractor={(flagged) => String(flagged.entryId)}
+      ListHeaderComponent={
+        <View className="p-1.5">
+          <Notice
+            tone="yellow"
+            icon="alert-circle"
+            message="These changes are on this phone only. Other phones won’t see them until they sync."
+          />
+        </View>
+      }
+      renderItem={({ item }) => (
+        <View className="p-1.5">
+          <FlaggedRecordCard flagged={item} catalog={catalog} dateFormatter={dateFormatter} />
+        </View>
+      )}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { formatCount } from '@/utils/formatText';
+
+export function FlaggedRecordsLink(): ReactNode {
+  const flaggedCount = useSyncStatus().data?.flaggedCount;
+
+  if (!flaggedCount) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        title={`${formatCount(flaggedCount, 'change needs', 'changes need')} a look`}
+        subtitle="Saved on this phone, but not synced"
+        leading={<IconTile icon="alert-circle" tone="yellow" />}
+        onPress={() => router.navigate('/profile/flagged')}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useManualSync } from '@/hooks/useManualSync';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import type { Tone } from '@/lib/theme';
+import type { SyncStatus } from '@/services/syncStatusService';
+import type { SyncFailure } from '@/sync/syncEngine';
+import { formatCount } from '@/utils/formatText';
+
+interface SyncSummary {
+  title: string;
+  icon: IconName;
+  tone: Tone;
+  advice?: string;
+}
+
+const FAILURE_SUMMARIES: Record<SyncFailure['kind'], SyncSummary> = {
+  offline: {
+    title: 'You’re offline',
+    icon: 'cloud-offline-outline',
+    tone: 'gray',
+    advice: 'Keep logging. We’ll sync once you’re connected.',
+  },
+  server: {
+    title: 'Syncing is delayed',
+    icon: 'time-outline',
+    tone: 'yellow',
+    advice: 'The trouble is on our side. We’ll keep trying.',
+  },
+  local: {
+    title: 'This phone couldn’t sync',
+    icon: 'alert-circle-outline',
+    tone: 'yellow',
+    advice: 'Check that it has free storage.',
+  },
+};
+
+function summarizeSync({ lastFailure, pendingCount, flaggedCount }: SyncStatus): SyncSummary {
+  if (lastFailure) return FAILURE_SUMMARIES[lastFailure.kind];
+  if (pendingCount > 0)
+    return { title: 'Sending your changes', icon: 'cloud-upload-outline', tone: 'blue' };
+  if (flaggedCount > 0)
+    return {
+      title: `Synced, except ${formatCount(flaggedCount, 'change')}`,
+      icon: 'alert-circle-outline',
+      tone: 'yellow',
+    };
+  return { title: 'Everything is synced', icon: 'cloud-done-outline', tone: 'green' };
+}
+
+interface SyncStatusRowProps {
+  status: SyncStatus;
+}
+
+function SyncStatusRow({ status }: SyncStatusRowProps): ReactElement {
+  const { formatInstant } = useDateFormatter();
+  const { title, icon, tone, advice } = summarizeSync(status);
+  const lines = [
+    advice,
+    status.pendingCount > 0 &&
+      `${formatCount(status.pendingCount, 'change')} waiting on this phone`,
+    status.lastSyncedAt && `Last synced: ${formatInstant(status.lastSyncedAt)}`,
+  ];
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={lines.filter(Boolean).join('\n')}
+      leading={<IconTile icon={icon} tone={tone} />}
+    />
+  );
+}
+
+export function SyncSection(): ReactElement {
+  const { data: status } = useSyncStatus();
+  const manualSync = useManualSync();
+
+  return (
+    <Section title="Sync">
+      <RowGroup>
+        {status && <SyncStatusRow status={status} />}
+        <Button
+          variant="link"
+          icon="sync-outline"
+          label="Sync now"
+          isLoading={manualSync.isRunning}
+          onPress={manualSync.run}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

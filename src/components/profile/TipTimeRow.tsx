@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { useOpenOverlay } from '@/contexts/OverlayContext';
+import { usePlatformServices } from '@/contexts/PlatformServicesContext';
+import { getUtcOffsetMinutes } from '@/domain/dates';
+import { combineDateAndTime, type TimeOfDay } from '@/domain/tipSchedule';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useTipSettingActions } from '@/hooks/useTipSettings';
+import { useToday } from '@/hooks/useToday';
+
+interface TipTimeRowProps {
+  time: TimeOfDay;
+}
+
+export function TipTimeRow({ time }: TipTimeRowProps): ReactElement {
+  const { DateTimePicker } = usePlatformServices();
+  const { setTipTime } = useTipSettingActions();
+  const { formatTime } = useDateFormatter();
+  const openOverlay = useOpenOverlay();
+  const instant = combineDateAndTime(useToday(), time);
+
+  const saveTime = useAsyncAction((date: Date) =>
+    setTipTime({ hour: date.getHours(), minute: date.getMinutes() }),
+  );
+
+  function openPicker(): void {
+    openOverlay(
+      <DateTimePicker
+        title="Daily tip time"
+        mode="time"
+        initialValue={instant}
+        onConfirm={saveTime.run}
+      />,
+    );
+  }
+
+  return (
+    <ListRow
+      title="Time"
+      subtitle={`Every day at ${formatTime(instant.toISOString(), getUtcOffsetMinutes(instant))}`}
+      leading={<IconTile icon="time-outline" tone="purple" />}
+      onPress={openPicker}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { FlaggedRecord } from '@/db/outboxQueries';
+import { getFood, type Catalog } from '@/domain/catalog';
+import type { ErrorDetails } from '@/lib/apiClient';
+import { ALLERGEN_LABELS, ALLERGEN_STATE_LABELS } from '@/utils/labels';
+
+const REFUSAL_REASONS: Partial<Record<ErrorDetails['code'], string>> = {
+  owner_required: 'Only the family’s owner can delete a baby or remove a known allergy.',
+  baby_deleted: 'This baby was deleted on another phone.',
+  baby_not_found: 'This baby’s details need to sync first. Retry once they have.',
+  invalid_request: 'One of its details couldn’t be accepted. Check it and save it again.',
+  payload_too_large: 'It was too large to send.',
+};
+
+export function describeRefusal({ error }: FlaggedRecord): string {
+  return REFUSAL_REASONS[error.code] ?? 'Spoonlet couldn’t accept it this time. Please retry.';
+}
+
+export function getFlaggedTitle(
+  { type, record, serverRow }: FlaggedRecord,
+  catalog: Catalog,
+): string {
+  switch (type) {
+    case 'babies':
+      if (!record.deleted) return `${record.name}’s details`;
+      return serverRow?.deleted === false ? `Deleting ${serverRow.name}` : 'Deleting a baby';
+    case 'customFoods':
+      return `Your food “${record.name}”`;
+    case 'foodLogs':
+      return `${getFood(catalog, record.foodId).name} log${record.deleted ? ', deleted' : ''}`;
+    case 'foodStates':
+      return `${getFood(catalog, record.foodId).name} status`;
+    case 'progress':
+      return `${ALLERGEN_LABELS[record.allergenId]}: ${ALLERGEN_STATE_LABELS[record.state].toLowerCase()}`;
+  }
+}
+
+export function describeDiscard({ type, record, serverRow }: FlaggedRecord): string {
+  if (type === 'babies') {
+    return serverRow
+      ? 'This baby’s details, known allergies included, go back to how they were last synced.'
+      : 'This baby was never synced, so they will be erased with all their logs.';
+  }
+  const outcome = serverRow
+    ? 'It goes back to how it was last synced.'
+    : 'It was never synced, so it will be erased.';
+  const hasReaction = type === 'foodLogs' && !record.deleted && record.reaction !== 'none';
+  return hasReaction
+    ? `${outcome} It records a reaction, so a pause that it caused may end.`
+    : outcome;
+}

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { CustomFoodSheet } from '@/components/foods/CustomFoodSheet';
+import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
+import { useOpenOverlay } from '@/contexts/OverlayContext';
+import type { FlaggedRecord } from '@/db/outboxQueries';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useBabyActions } from '@/hooks/useBabyActions';
+import { openAllergenStep, openFoodDetail } from '@/lib/navigation';
+import type { Baby } from '@/lib/types';
+
+type OpenEditor = () => void;
+
+/** Returns null when there is nothing to edit: a deletion, or a record whose baby is gone. */
+export function useFlaggedRecordEditor(
+  { type, record }: FlaggedRecord,
+  baby: Baby | undefined,
+): OpenEditor | null {
+  const openOverlay = useOpenOverlay();
+  const openLogSheet = useOpenLogSheet();
+  const { selectBaby } = useBabyActions();
+
+  const openForBaby = useAsyncAction(async (babyId: string, openScreen: OpenEditor) => {
+    await selectBaby(babyId);
+    openScreen();
+  });
+
+  if (type === 'customFoods') {
+    return () => openOverlay(<CustomFoodSheet initialDraft={record} saveLabel="Save" />);
+  }
+  if (!baby) return null;
+  switch (type) {
+    case 'babies':
+      return () => router.navigate(`/babies/${baby.id}`);
+    case 'foodLogs':
+      return record.deleted ? null : () => openLogSheet({ logIds: [record.id] });
+    case 'foodStates':
+      return () => openForBaby.run(baby.id, () => openFoodDetail(record.foodId));
+    case 'progress':
+      return () => openForBaby.run(baby.id, () => openAllergenStep(record.allergenId));
+  }
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import type { Checkout } from '@/hooks/useCheckout';
+import { useOpenLegalPage } from '@/hooks/useOpenLegalPage';
+import type { Offer } from '@/platform/types';
+import { CheckoutNotice } from './CheckoutNotice';
+import { PLAN_LABELS } from './planLabels';
+import { usePriceFormatter } from './usePriceFormatter';
+
+interface CheckoutActionsProps {
+  checkout: Checkout;
+  /** Undefined while there is nothing to buy. */
+  offer: Offer | undefined;
+}
+
+export function CheckoutActions({ checkout, offer }: CheckoutActionsProps): ReactElement {
+  const { purchase, restore, failure } = checkout;
+  const formatPrice = usePriceFormatter();
+  const openLegalPage = useOpenLegalPage();
+
+  return (
+    <View>
+      <View className="gap-2.5">
+        {failure && <CheckoutNotice failure={failure} />}
+        {offer && (
+          <>
+            <Button
+              label={`Subscribe for ${formatPrice(offer.price, offer.currencyCode)} ${PLAN_LABELS[offer.planId].period}`}
+              isLoading={purchase.isRunning}
+              isDisabled={restore.isRunning}
+              onPress={() => purchase.run(offer.planId)}
+            />
+            <AppText variant="caption" color="muted" className="text-center">
+              Renews automatically. Cancel any time in Profile.
+            </AppText>
+          </>
+        )}
+      </View>
+      <View className="flex-row flex-wrap justify-center gap-x-5">
+        <Button
+          variant="link"
+          label="Restore purchases"
+          isLoading={restore.isRunning}
+          isDisabled={purchase.isRunning}
+          onPress={restore.run}
+        />
+        <Button variant="link" label="Terms" onPress={() => openLegalPage('terms')} />
+        <Button variant="link" label="Privacy" onPress={() => openLegalPage('privacy')} />
+      </View>
+    </View>
+  );
+}

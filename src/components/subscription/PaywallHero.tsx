@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DishIllustration } from '@/components/illustrations/DishIllustration';
+import { Illustration } from '@/components/illustrations/Illustration';
+import { GradientPanel } from '@/components/ui/GradientPanel';
+import { pictureColors } from '@/lib/theme';
+
+export function PaywallHero(): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <GradientPanel
+      gradient="coral"
+      className="mb-3 rounded-b-sheet"
+      style={{ paddingTop: insets.top }}
+    >
+      <View className="h-44 flex-row items-end justify-center pb-4">
+        <View className="gap-3 pb-4">
+          <View className="-mr-3 self-end">
+            <Illustration id="sparkles" size={40} />
+          </View>
+          <Illustration id="peach" size={60} />
+        </View>
+        <DishIllustration shape="puree_bowl" color={pictureColors.greenPuree} width={176} />
+        <View className="pb-2">
+          <Illustration id="strawberry" size={60} />
+        </View>
+      </View>
+    </GradientPanel>
+  );
+}

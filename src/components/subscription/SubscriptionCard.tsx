@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Illustration } from '@/components/illustrations/Illustration';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Tile } from '@/components/ui/Tile';
+import { toIsoDate } from '@/domain/dates';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { Subscription } from '@/services/entitlementService';
+import type { DateFormatter } from '@/utils/formatDate';
+import { ManageSubscriptionButton } from './ManageSubscriptionButton';
+
+interface SubscriptionCardProps {
+  subscription: Subscription;
+}
+
+function describeSubscription(
+  { isPremium, isPurchaser, expiresAt, latestReceipt }: Subscription,
+  { formatDate }: DateFormatter,
+): { title: string; subtitle: string } {
+  const expiryDate = expiresAt && formatDate(toIsoDate(new Date(expiresAt)));
+
+  if (isPremium) {
+    const status = isPurchaser ? 'Active' : 'Shared by your family';
+    return {
+      title: 'Spoonlet Premium',
+      subtitle: expiryDate ? `${status} until ${expiryDate}` : status,
+    };
+  }
+  if (latestReceipt?.status === 'pending') {
+    return {
+      title: 'Confirming your purchase',
+      subtitle: 'Premium opens as soon as Spoonlet can connect.',
+    };
+  }
+  if (expiryDate) {
+    return {
+      title: 'Premium has ended',
+      subtitle: `It ended on ${expiryDate}. Your history and reports are all still here.`,
+    };
+  }
+  return { title: 'Free plan', subtitle: 'Premium opens every recipe, tip and article.' };
+}
+
+export function SubscriptionCard({ subscription }: SubscriptionCardProps): ReactElement {
+  const dateFormatter = useDateFormatter();
+  const { isPremium, isPurchaser } = subscription;
+
+  return (
+    <RowGroup>
+      <ListRow
+        {...describeSubscription(subscription, dateFormatter)}
+        leading={
+          <Tile tone="yellow" size="small">
+            <Illustration id={isPremium ? 'crown' : 'sparkles'} size={28} />
+          </Tile>
+        }
+        onPress={isPremium ? undefined : () => router.navigate('/paywall')}
+      />
+      {isPurchaser && <ManageSubscriptionButton />}
+    </RowGroup>
+  );
+}

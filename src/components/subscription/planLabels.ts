@@ -1,0 +1,6 @@
+import type { PlanId } from '@/platform/types';
+
+export const PLAN_LABELS: Record<PlanId, { name: string; period: string }> = {
+  monthly: { name: 'Monthly', period: 'a month' },
+  yearly: { name: 'Yearly', period: 'a year' },
+};
