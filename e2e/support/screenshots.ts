@@ -38,3 +38,11 @@ export async function captureScreen({ page }: Phone, name: string): Promise<void
   await saveScreenshot(page, 'large-text', name);
   await setDisplay(page, PHONE_VIEWPORT, '100%');
 }
+
+/** Leaves room above the heading for a header that floats over the content. */
+export async function scrollToHeading(phone: Phone, name: string): Promise<void> {
+  await phone.getByRole('heading', name).evaluate((element) => {
+    element.style.scrollMarginTop = '76px';
+    element.scrollIntoView();
+  });
+}

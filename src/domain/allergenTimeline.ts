@@ -78,12 +78,20 @@ export function isReofferDue(profile: FeedingProfile, status: AllergenStatus): b
   return dayCount === null || dayCount >= REOFFER_INTERVAL_DAYS;
 }
 
-/** Returns the foods that contain the allergen, by name. An archived food needs a log. */
+/**
+ * Returns the foods that contain the allergen: most offered first, then those with no age hazard
+ * and the fewest other allergens, then by name. An archived food needs a log.
+ */
 export function listAllergenFoods(profile: FeedingProfile, allergenId: AllergenId): FoodStatus[] {
   const foods = [...profile.catalog.values()]
     .filter((food) => food.allergenIds.includes(allergenId))
     .filter((food) => isSelectableFood(food) || profile.tallies.has(food.id));
-  return sortFoodsByName(foods).map((food) => getFoodStatus(profile, food));
+  const statuses = sortFoodsByName(foods).map((food) => getFoodStatus(profile, food));
+  return sortByKeys(statuses, ({ offerCount, food }) => [
+    -offerCount,
+    Number(food.minAgeReason !== null),
+    food.allergenIds.length,
+  ]);
 }
 
 export function getSpeciesProgress(

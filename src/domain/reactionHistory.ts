@@ -2,7 +2,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { Allergen, AllergenId, FoodLog, SymptomId } from '@/lib/types';
 import { groupBy, removeDuplicates } from '@/utils/collections';
 import type { FoodSummary } from './catalog';
-import { buildMeal, getMealKey, type LogEntry, type Meal } from './meals';
+import { buildMeal, getMealKey, listMealNotes, type LogEntry, type Meal } from './meals';
 import { hasReaction } from './reactions';
 
 const OTHER_FOOD_CONDITION_CODE = 'Z91.018';
@@ -68,7 +68,10 @@ export function getHealthTopics(
   return topics;
 }
 
-export function getReactionDelayMinutes({ eatenAt, reactionOnsetAt }: FoodLog): number | null {
+export function getReactionDelayMinutes({
+  eatenAt,
+  reactionOnsetAt,
+}: Pick<FoodLog, 'eatenAt' | 'reactionOnsetAt'>): number | null {
   if (reactionOnsetAt === null || reactionOnsetAt < eatenAt) return null;
   return differenceInMinutes(reactionOnsetAt, eatenAt, { roundingMethod: 'round' });
 }
@@ -86,7 +89,7 @@ function buildEvent(meal: Meal, mealEntries: LogEntry[], allergens: Allergen[]):
     symptoms: log.symptoms,
     reactionOnsetAt: log.reactionOnsetAt,
     delayMinutes: getReactionDelayMinutes(log),
-    notes: removeDuplicates(meal.entries.flatMap((entry) => entry.log.note ?? [])),
+    notes: listMealNotes(meal),
     allergenIds: removeDuplicates(foods.flatMap((food) => food.allergenIds)),
     otherFoods: otherEntries.map((entry) => entry.food),
     healthTopics: getHealthTopics(foods, log.symptoms, allergens),

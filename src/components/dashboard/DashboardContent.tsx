@@ -4,10 +4,13 @@ import { Columns } from '@/components/ui/Columns';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
 import type { Dashboard } from '@/services/dashboardService';
+import { AllergenStepCard } from './AllergenStepCard';
 import { DashboardShortcuts } from './DashboardShortcuts';
+import { PauseReminderCard } from './PauseReminderCard';
 import { ReadinessCard } from './ReadinessCard';
 import { RecommendedArticles } from './RecommendedArticles';
 import { RecommendedRecipes } from './RecommendedRecipes';
+import { ReofferCard } from './ReofferCard';
 import { StageCard } from './StageCard';
 import { SuggestionCard } from './SuggestionCard';
 import { TipCard } from './TipCard';
@@ -24,11 +27,16 @@ export function DashboardContent({ dashboard }: DashboardContentProps): ReactEle
     <ScreenContent refreshControl={refreshControl} className="gap-3 pb-24">
       <StageCard age={age} counts={dashboard.counts} />
       <DashboardShortcuts isReadyForSolids={age.phase !== 'not_ready'} />
+      <PauseReminderCard pauses={dashboard.pauses} />
       {age.phase === 'early' && <ReadinessCard />}
       <TipCard dailyTip={dashboard.dailyTip} />
       {(suggestion || nextAllergenStep) && (
-        <Columns>{suggestion && <SuggestionCard suggestion={suggestion} />}</Columns>
+        <Columns>
+          {suggestion && <SuggestionCard suggestion={suggestion} />}
+          {nextAllergenStep && <AllergenStepCard entry={nextAllergenStep} />}
+        </Columns>
       )}
+      <ReofferCard entries={dashboard.reofferReminders} />
       <RecommendedRecipes listings={dashboard.recipes} />
       <RecommendedArticles articles={dashboard.articles} phase={age.phase} />
       {dashboard.isContentMissing && <DownloadRetry title="Guidance isn’t on this phone yet" />}

@@ -9,16 +9,26 @@ interface ShortcutButtonProps {
   tone: Tone;
   label: string;
   onPress: () => void;
+  /** Puts the icon above the label, for a row of longer labels. */
+  isStacked?: boolean;
 }
 
 /** Grows to share a wrapping row with its siblings. */
-export function ShortcutButton({ icon, tone, label, onPress }: ShortcutButtonProps): ReactElement {
+export function ShortcutButton({
+  icon,
+  tone,
+  label,
+  onPress,
+  isStacked = false,
+}: ShortcutButtonProps): ReactElement {
+  const layoutClasses = isStacked ? 'flex-col gap-0.5' : 'flex-row gap-1.5';
+
   return (
     <Card
       padding="none"
       accessibilityLabel={label}
       onPress={onPress}
-      className="min-h-11 grow flex-row items-center justify-center gap-1.5 px-2 py-2"
+      className={`min-h-11 grow items-center justify-center px-2 py-2 ${layoutClasses}`}
     >
       <Icon name={icon} size={18} color={tone} />
       <AppText variant="control" className="shrink">

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Timeline } from '@/components/allergens/Timeline';
+import { TimelineShortcuts } from '@/components/allergens/TimelineShortcuts';
+import { DownloadRetry } from '@/components/content/DownloadRetry';
+import { TabHeader } from '@/components/navigation/TabHeader';
+import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenContent } from '@/components/ui/ScreenContent';
+import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
+import { useActiveBaby } from '@/contexts/BabiesContext';
+import { useAllergenTimeline } from '@/hooks/useAllergens';
+
+export default function AllergenTimelineScreen(): ReactElement {
+  const timelineQuery = useAllergenTimeline(useActiveBaby().id);
+  const refreshControl = useSyncRefreshControl();
+
+  return (
+    <Screen>
+      <TabHeader title="Allergens" />
+      <ScreenContent refreshControl={refreshControl}>
+        <TimelineShortcuts />
+        <QueryView query={timelineQuery}>
+          {(timeline) =>
+            timeline ? (
+              <Timeline timeline={timeline} />
+            ) : (
+              <DownloadRetry title="The timeline isn’t on this phone yet" />
+            )
+          }
+        </QueryView>
+        <DoctorDisclaimer />
+      </ScreenContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
+import { ReactionHistoryList } from '@/components/reactions/ReactionHistoryList';
+import { ActionFooter } from '@/components/ui/ActionFooter';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useActiveBaby } from '@/contexts/BabiesContext';
+import { useReactionHistory } from '@/hooks/useReactions';
+
+export default function ReactionHistoryScreen(): ReactElement {
+  const baby = useActiveBaby();
+  const historyQuery = useReactionHistory(baby.id);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={`Reactions · ${baby.name}`}
+        action={
+          <IconButton
+            icon="medkit"
+            color="red"
+            label="Get emergency help"
+            onPress={() => router.navigate('/urgent-notice')}
+          />
+        }
+      />
+      <QueryView query={historyQuery}>
+        {(events) => <ReactionHistoryList events={events} />}
+      </QueryView>
+      <ActionFooter>
+        <DoctorDisclaimer />
+        <Button
+          label="Report a reaction"
+          icon="add"
+          onPress={() => router.navigate('/reactions/report')}
+        />
+      </ActionFooter>
+    </Screen>
+  );
+}

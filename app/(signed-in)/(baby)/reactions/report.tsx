@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { EmergencyRow } from '@/components/emergency/EmergencyRow';
+import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
+import { RecentMealList } from '@/components/reactions/RecentMealList';
+import { QueryView } from '@/components/ui/QueryView';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenContent } from '@/components/ui/ScreenContent';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
+import { useActiveBaby } from '@/contexts/BabiesContext';
+import { useRecentMeals } from '@/hooks/useReactions';
+
+export default function ReportReactionScreen(): ReactElement {
+  const baby = useActiveBaby();
+  const mealsQuery = useRecentMeals(baby.id);
+  const refreshControl = useSyncRefreshControl();
+
+  return (
+    <Screen>
+      <ScreenHeader title="Report a reaction" />
+      <ScreenContent refreshControl={refreshControl}>
+        <RowGroup>
+          <EmergencyRow />
+        </RowGroup>
+        <QueryView query={mealsQuery}>
+          {(meals) => <RecentMealList baby={baby} meals={meals} />}
+        </QueryView>
+        <DoctorDisclaimer />
+      </ScreenContent>
+    </Screen>
+  );
+}

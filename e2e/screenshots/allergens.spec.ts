@@ -1,0 +1,107 @@
+import { buildFoodLog, buildProgress } from '@tests/support/factories';
+import { createAccount, createDemoAccount, getPastDate, getPastInstant } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { captureScreen, scrollToHeading } from '../support/screenshots';
+
+test('allergen timeline and a step in progress', async ({ phone }) => {
+  await phone.signIn(await createDemoAccount());
+  await phone.tap('tab', 'Allergens');
+  await expect(phone.getByText('4 of 9')).toBeVisible();
+  await captureScreen(phone, 'allergens');
+
+  await phone.tapButton(/^Fish, In progress/);
+  await captureScreen(phone, 'allergen-in-progress');
+  await scrollToHeading(phone, 'How to introduce it');
+  await captureScreen(phone, 'allergen-guide');
+  await scrollToHeading(phone, 'Foods that contain it');
+  await captureScreen(phone, 'allergen-foods');
+  await phone.tapButton('Log fish');
+  await captureScreen(phone, 'allergen-food-choice');
+  await phone.tapButton('Close');
+  await phone.tapButton('Mark introduced');
+  await captureScreen(phone, 'allergen-more-days');
+});
+
+test('allergen steps that are not in progress', async ({ phone }) => {
+  await phone.signIn(await createDemoAccount());
+  await phone.tap('tab', 'Allergens');
+
+  await phone.tapButton(/^Egg, Introduced/);
+  await captureScreen(phone, 'allergen-introduced');
+  await phone.tapButton('Pause');
+  await captureScreen(phone, 'allergen-paused-by-hand');
+  await phone.tapButton('Back');
+
+  await phone.tapButton(/^Sesame, Avoid/);
+  await captureScreen(phone, 'allergen-avoid');
+  await phone.tapButton('Back');
+
+  await phone.tapButton(/^Soy, Not started/);
+  await captureScreen(phone, 'allergen-not-started');
+  await phone.tapButton('Start');
+  await captureScreen(phone, 'allergen-blocked');
+});
+
+test('allergen steps after a reaction to egg', async ({ phone }) => {
+  const reactionLog = buildFoodLog({
+    foodId: 'egg',
+    eatenAt: getPastInstant({ days: 3 }),
+    reaction: 'moderate',
+    symptoms: ['localized_urticaria'],
+  });
+  await phone.signIn(await createAccount({ foodLogs: [reactionLog] }));
+  await phone.tap('tab', 'Allergens');
+
+  await phone.tapButton(/^Peanut, /);
+  await captureScreen(phone, 'allergen-peanut-risk');
+  await phone.tapButton('Start');
+  await captureScreen(phone, 'allergen-peanut-confirmation');
+  await phone.tapButton('Not yet');
+  await phone.tapButton('Back');
+
+  await phone.tapButton(/^Egg, Paused/);
+  await captureScreen(phone, 'allergen-paused');
+  await phone.tapButton('Resume');
+  await captureScreen(phone, 'allergen-resume-confirmation');
+  await phone.tapButton('Yes, our doctor agreed');
+  await captureScreen(phone, 'allergen-resumed');
+});
+
+test('allergens that are due again', async ({ phone }) => {
+  const eatenAt = getPastInstant({ days: 9 });
+  const foodLogs = [
+    buildFoodLog({ foodId: 'egg', eatenAt }),
+    buildFoodLog({ foodId: 'tahini', eatenAt, reaction: 'mild' }),
+  ];
+  const progress = [
+    buildProgress({ allergenId: 'egg', state: 'introduced' }),
+    buildProgress({ allergenId: 'sesame', state: 'introduced' }),
+  ];
+  await phone.signIn(await createAccount({ foodLogs, progress }));
+  await scrollToHeading(phone, 'It’s been a little while');
+  await captureScreen(phone, 'dashboard-reoffer');
+
+  await phone.tap('tab', 'Allergens');
+  await captureScreen(phone, 'allergens-reoffer');
+  await phone.tapButton(/^Sesame, /);
+  await captureScreen(phone, 'allergen-mild-reaction');
+});
+
+test('allergens under 4 months', async ({ phone }) => {
+  await phone.signIn(await createAccount({ baby: { birthDate: getPastDate({ months: 3 }) } }));
+  await phone.tap('tab', 'Allergens');
+  await expect(phone.getByText('0 of 9')).toBeVisible();
+  await captureScreen(phone, 'allergens-not-ready');
+
+  await phone.tapButton(/^Egg, /);
+  await phone.tapButton('Start');
+  await captureScreen(phone, 'allergen-too-early');
+});
+
+test('allergens that were never downloaded', async ({ phone }) => {
+  await phone.page.route('**/content/allergens?*', (route) => route.abort());
+  await phone.signIn(await createAccount());
+  await phone.tap('tab', 'Allergens');
+  await expect(phone.getByText('The timeline isn’t on this phone yet')).toBeVisible();
+  await captureScreen(phone, 'allergens-not-downloaded');
+});

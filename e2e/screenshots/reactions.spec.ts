@@ -1,0 +1,90 @@
+import { buildFoodLog } from '@tests/support/factories';
+import { createAccount, createDemoAccount, getPastInstant } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/phone';
+import { captureScreen, scrollToHeading } from '../support/screenshots';
+
+async function openReportSheet(phone: Phone, babyName: string): Promise<void> {
+  const eggLog = buildFoodLog({ foodId: 'egg', eatenAt: getPastInstant({ minutes: 90 }) });
+  const bananaLog = buildFoodLog({ mealId: eggLog.mealId, eatenAt: eggLog.eatenAt });
+  await phone.signIn(
+    await createAccount({ baby: { name: babyName }, foodLogs: [eggLog, bananaLog] }),
+  );
+  await phone.tapButton('See timeline');
+  await phone.tapButton('Report a reaction');
+  await phone.tapButton(/^Banana and Egg/);
+}
+
+test('reaction history and recent meals', async ({ phone }) => {
+  await phone.signIn(await createDemoAccount());
+  await phone.tapButton('Reactions');
+  await expect(phone.getByText('About reactions to tree nuts')).toBeVisible();
+  await captureScreen(phone, 'reactions');
+  await phone.tapButton('Report a reaction');
+  await captureScreen(phone, 'reaction-meals');
+});
+
+test('no reactions and no recent meals', async ({ phone }) => {
+  await phone.signIn(await createAccount());
+  await phone.tapButton('Reactions');
+  await captureScreen(phone, 'reactions-empty');
+  await phone.tapButton('Report a reaction');
+  await captureScreen(phone, 'reaction-meals-empty');
+});
+
+test('severe reaction', async ({ phone }) => {
+  await openReportSheet(phone, 'Léa');
+  await captureScreen(phone, 'reaction-report');
+
+  await phone.tap('checkbox', 'Banana');
+  await phone.tap('checkbox', 'Egg');
+  await phone.tapButton('Save');
+  await captureScreen(phone, 'reaction-report-error');
+
+  await phone.tap('checkbox', 'Egg');
+  await phone.tapButton('Tummy');
+  await phone.tap('checkbox', 'Vomiting again and again');
+  await captureScreen(phone, 'reaction-report-severe');
+
+  await phone.tapButton('Save');
+  await expect(phone.getByText('Your log is saved.')).toBeVisible();
+  await captureScreen(phone, 'urgent-notice-paused');
+  await phone.tapButton('Close');
+  await captureScreen(phone, 'reactions-severe');
+});
+
+test('moderate reaction', async ({ phone }) => {
+  await openReportSheet(phone, 'Marie-Charlotte Anne Joséphine');
+  await phone.tap('checkbox', 'Puffy eyes');
+  await phone.tapButton('Save');
+  await expect(phone.getByText('Your log is saved.')).toBeVisible();
+  await captureScreen(phone, 'reaction-moderate');
+});
+
+test('emergency help', async ({ phone }) => {
+  await phone.signIn(await createAccount());
+  await phone.tapButton('Emergency');
+  await captureScreen(phone, 'urgent-notice');
+  await phone.tapButton('Choking? First aid');
+  await captureScreen(phone, 'first-aid');
+  await phone.tap('radio', '12 months and up');
+  await scrollToHeading(phone, 'If it’s choking');
+  await captureScreen(phone, 'first-aid-child');
+});
+
+test('health info', async ({ phone }) => {
+  await phone.signIn(await createAccount());
+  await phone.tapButton(/^Allergen step/);
+  await phone.goOffline();
+  await phone.tapButton('About reactions to egg');
+  await expect(phone.getByText('needs a connection')).toBeVisible();
+  await captureScreen(phone, 'health-info-offline');
+
+  await phone.tapButton('Back');
+  await phone.goOnline();
+  await phone.tapButton('About reactions to egg');
+  await expect(phone.getByRole('heading', 'About egg allergy')).toBeVisible();
+  await captureScreen(phone, 'health-info');
+  await scrollToHeading(phone, 'About egg allergy');
+  await captureScreen(phone, 'health-info-source');
+});

@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ActionFooter } from '@/components/ui/ActionFooter';
+import { Button } from '@/components/ui/Button';
+import { useActiveBaby } from '@/contexts/BabiesContext';
+import type { AllergenAction, AllergenRefusal } from '@/domain/allergenActions';
+import { usePerformAllergenAction } from '@/hooks/useAllergens';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { showSuccessToast } from '@/lib/toast';
+import type { AllergenStep } from '@/services/allergenService';
+import { RefusalNotice } from './RefusalNotice';
+import { useConfirmAllergenAction } from './useConfirmAllergenAction';
+
+const ACTION_BUTTONS = {
+  start: { label: 'Start', icon: 'play' },
+  introduce: { label: 'Mark introduced', icon: 'checkmark' },
+  pause: { label: 'Pause', variant: 'outline' },
+  resume: { label: 'Resume', icon: 'play', variant: 'outline' },
+} as const;
+
+const SUCCESS_VERBS: Record<AllergenAction, string> = {
+  start: 'started',
+  introduce: 'introduced',
+  pause: 'paused',
+  resume: 'resumed',
+};
+
+/** Returns the up-to-date form of `refusal`, or null once its cause has ended. */
+function getCurrentRefusal(step: AllergenStep, refusal: AllergenRefusal): AllergenRefusal | null {
+  if (refusal.reason === 'wrong_state') return refusal;
+  return step.actions.find((check) => check.refusal?.reason === refusal.reason)?.refusal ?? null;
+}
+
+interface AllergenActionsProps {
+  step: AllergenStep;
+}
+
+export function AllergenActions({ step }: AllergenActionsProps): ReactNode {
+  const { allergen, actions } = step;
+  const baby = useActiveBaby();
+  const performAction = usePerformAllergenAction(useConfirmAllergenAction(baby.name, allergen));
+  const [lastRefusal, setLastRefusal] = useState<AllergenRefusal | null>(null);
+  const refusal = lastRefusal && getCurrentRefusal(step, lastRefusal);
+
+  const submitAction = useAsyncAction(async (action: AllergenAction) => {
+    const result = await performAction({ babyId: baby.id, allergenId: allergen.id, action });
+    setLastRefusal(result.status === 'refused' ? result.refusal : null);
+    if (result.status === 'done') showSuccessToast(`${allergen.name} ${SUCCESS_VERBS[action]}`);
+  });
+
+  if (actions.length === 0) return null;
+  return (
+    <ActionFooter>
+      {refusal && <RefusalNotice refusal={refusal} allergen={allergen} />}
+      <View className="flex-row flex-wrap gap-2">
+        {actions.map(({ action }) => (
+          <Button
+            key={action}
+            {...ACTION_BUTTONS[action]}
+            className="max-w-full grow"
+            onPress={() => submitAction.run(action)}
+          />
+        ))}
+      </View>
+    </ActionFooter>
+  );
+}

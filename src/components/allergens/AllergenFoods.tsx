@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from 'react';
+import { TrackerRow } from '@/components/tracker/TrackerRow';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import type { SpeciesProgress } from '@/domain/allergenTimeline';
+import type { FoodSummary } from '@/domain/catalog';
+import type { FoodStatus } from '@/domain/foodStatus';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { formatList } from '@/utils/formatText';
+
+const PREVIEW_FOOD_COUNT = 4;
+
+function formatFoodNames(foods: FoodSummary[]): string {
+  return formatList(foods.map((food) => food.name)) || 'none';
+}
+
+function describeSpecies({ eatenFoods, uneatenFoods }: SpeciesProgress): string {
+  return `Tried: ${formatFoodNames(eatenFoods)}.\nNot yet: ${formatFoodNames(uneatenFoods)}.`;
+}
+
+interface AllergenFoodsProps {
+  foods: FoodStatus[];
+  species: SpeciesProgress | null;
+}
+
+export function AllergenFoods({ foods, species }: AllergenFoodsProps): ReactNode {
+  const dateFormatter = useDateFormatter();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleFoods = isExpanded ? foods : foods.slice(0, PREVIEW_FOOD_COUNT);
+
+  if (foods.length === 0) return null;
+  return (
+    <Section title="Foods that contain it">
+      {species && (
+        <Notice
+          tone="blue"
+          icon="information-circle"
+          title="Each kind is a new first taste"
+          message={describeSpecies(species)}
+        />
+      )}
+      <Card padding="none">
+        {visibleFoods.map((status, index) => (
+          <TrackerRow
+            key={status.food.id}
+            status={status}
+            dateFormatter={dateFormatter}
+            isFirst={index === 0}
+            isLast={index === visibleFoods.length - 1}
+          />
+        ))}
+      </Card>
+      {visibleFoods.length < foods.length && (
+        <Button
+          variant="link"
+          label={`Show all ${foods.length} foods`}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ReviewerNote } from '@/components/content/ReviewerNote';
+import { Illustration, type PictureId } from '@/components/illustrations/Illustration';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { StepList } from '@/components/ui/StepList';
+import { Tile } from '@/components/ui/Tile';
+import type { Allergen } from '@/lib/types';
+import { splitLines } from '@/utils/formatText';
+
+interface AmountRowProps {
+  pictureId: PictureId;
+  title: string;
+  text: string;
+}
+
+function AmountRow({ pictureId, title, text }: AmountRowProps): ReactElement {
+  return (
+    <View className="flex-row gap-3 py-3.5">
+      <Tile tone="yellow" size="small">
+        <Illustration id={pictureId} size={28} />
+      </Tile>
+      <View className="flex-1 gap-0.5">
+        <AppText variant="label">{title}</AppText>
+        <AppText>{text}</AppText>
+      </View>
+    </View>
+  );
+}
+
+interface AllergenGuideProps {
+  allergen: Allergen;
+}
+
+export function AllergenGuide({ allergen }: AllergenGuideProps): ReactElement {
+  return (
+    <>
+      <Section title="How much">
+        <RowGroup>
+          <AmountRow pictureId="spoon" title="Start with" text={allergen.startAmount} />
+          <AmountRow
+            pictureId="calendar"
+            title="Once it’s introduced"
+            text={allergen.maintenanceInstructions}
+          />
+        </RowGroup>
+      </Section>
+      <Section title="How to introduce it">
+        <Card className="gap-3">
+          <StepList steps={splitLines(allergen.howTo)} />
+          <ReviewerNote item={allergen} />
+        </Card>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import type { TimelineEntry } from '@/domain/allergenTimeline';
+import {
+  describeCaution,
+  describeLastOffer,
+  describeNextAction,
+  formatDayProgress,
+} from './allergenText';
+import { DayProgress } from './DayProgress';
+
+function getTitle(entry: TimelineEntry): string {
+  if (entry.exposure) return formatDayProgress(entry.exposure);
+  if (describeCaution(entry)) return 'Hold off for now';
+  return entry.isReofferDue ? 'Time to offer again' : 'Keep it on the menu';
+}
+
+interface AllergenProgressCardProps {
+  /** In progress or introduced. */
+  entry: TimelineEntry;
+  onLog: () => void;
+}
+
+export function AllergenProgressCard({ entry, onLog }: AllergenProgressCardProps): ReactElement {
+  const { allergen, exposure } = entry;
+  const canPrompt = describeCaution(entry) === null;
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <AppText variant="item">{getTitle(entry)}</AppText>
+        <AppText variant="caption" color="muted">
+          {describeLastOffer(entry)}
+        </AppText>
+      </View>
+      {exposure && <DayProgress dayCount={exposure.dayCount} />}
+      {exposure && canPrompt && <AppText color="muted">{describeNextAction(entry)}.</AppText>}
+      {canPrompt && (
+        <Button
+          variant="tinted"
+          icon="add"
+          label={`Log ${allergen.name.toLowerCase()}`}
+          onPress={onLog}
+        />
+      )}
+    </Card>
+  );
+}

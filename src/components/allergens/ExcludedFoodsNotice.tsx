@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import type { FoodStatus } from '@/domain/foodStatus';
+import { hasExclusion } from '@/domain/warnings';
+import { openFoodDetail } from '@/lib/navigation';
+import { formatList } from '@/utils/formatText';
+
+interface ExcludedFoodsNoticeProps {
+  foods: FoodStatus[];
+}
+
+/** Resuming an allergen does not end the pause of the food that caused the reaction. */
+export function ExcludedFoodsNotice({ foods }: ExcludedFoodsNoticeProps): ReactNode {
+  const excludedFoods = foods
+    .filter(({ warnings }) => hasExclusion(warnings.filter(({ type }) => type === 'food')))
+    .map(({ food }) => food);
+
+  if (excludedFoods.length === 0) return null;
+  return (
+    <Notice
+      tone="yellow"
+      icon="pause-circle"
+      title={`On hold in Foods: ${formatList(excludedFoods.map((food) => food.name))}`}
+      message="A paused or avoided food stays that way until you change it on its own page."
+    >
+      {excludedFoods.map((food) => (
+        <Button
+          key={food.id}
+          variant="link"
+          label={`Open ${food.name}`}
+          className="self-start"
+          onPress={() => openFoodDetail(food.id)}
+        />
+      ))}
+    </Notice>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { Announcement } from '@/components/ui/Announcement';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { EARLIEST_SOLIDS_MONTHS } from '@/domain/age';
+import { REQUIRED_EXPOSURE_DAYS, type AllergenRefusal } from '@/domain/allergenActions';
+import { openAllergenStep } from '@/lib/navigation';
+import type { Allergen } from '@/lib/types';
+import { formatAllergenList, formatCount } from '@/utils/formatText';
+import { ALLERGEN_STATE_LABELS } from '@/utils/labels';
+
+function describeRefusal(
+  refusal: AllergenRefusal,
+  allergen: Allergen,
+): { title: string; message: string } {
+  const allergenName = allergen.name.toLowerCase();
+  switch (refusal.reason) {
+    case 'another_in_progress':
+      return {
+        title: `You’re introducing ${formatAllergenList([refusal.allergenId])}`,
+        message: `Before ${allergenName}, finish or pause the current one first.`,
+      };
+    case 'more_days_needed':
+      return {
+        title: `${formatCount(refusal.remainingDayCount, 'more day')} needed`,
+        message: `Log ${allergenName} as eaten on ${REQUIRED_EXPOSURE_DAYS} separate days, with no more than a mild reaction. A stronger reaction restarts the count.`,
+      };
+    case 'not_ready':
+      return {
+        title: 'It’s too early',
+        message: `No solid food before ${EARLIEST_SOLIDS_MONTHS} months. Most babies start ${allergenName} at about ${allergen.minAgeMonths} months.`,
+      };
+    case 'wrong_state':
+      return {
+        title: 'This just changed',
+        message: `It’s now marked “${ALLERGEN_STATE_LABELS[refusal.state]}”. Take another look before going on.`,
+      };
+  }
+}
+
+interface RefusalNoticeProps {
+  refusal: AllergenRefusal;
+  allergen: Allergen;
+}
+
+/** Scrolls at large text sizes, so that the footer's buttons stay on screen. */
+export function RefusalNotice({ refusal, allergen }: RefusalNoticeProps): ReactElement {
+  const { title, message } = describeRefusal(refusal, allergen);
+
+  return (
+    <ScrollView tabIndex={0} alwaysBounceVertical={false} className="max-h-72">
+      <Announcement message={`${title}. ${message}`}>
+        <Notice tone="yellow" icon="hand-left" title={title} message={message}>
+          {refusal.reason === 'another_in_progress' && (
+            <Button
+              variant="link"
+              label={`Go to ${formatAllergenList([refusal.allergenId])}`}
+              className="-mb-2 self-start"
+              onPress={() => openAllergenStep(refusal.allergenId)}
+            />
+          )}
+        </Notice>
+      </Announcement>
+    </ScrollView>
+  );
+}

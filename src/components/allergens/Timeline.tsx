@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { AllergenTimeline } from '@/services/allergenService';
+import { TimelineRow } from './TimelineRow';
+import { TimelineSummary } from './TimelineSummary';
+
+interface TimelineProps {
+  timeline: AllergenTimeline;
+}
+
+export function Timeline({ timeline }: TimelineProps): ReactElement {
+  const dateFormatter = useDateFormatter();
+
+  return (
+    <>
+      <TimelineSummary timeline={timeline} />
+      <View className="gap-2">
+        <View className="absolute bottom-8 left-2 top-0 w-0.5 bg-border" />
+        {timeline.entries.map((entry) => (
+          <TimelineRow
+            key={entry.allergenId}
+            entry={entry}
+            isNextStep={entry === timeline.nextStep}
+            dateFormatter={dateFormatter}
+          />
+        ))}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import type { TimelineEntry } from '@/domain/allergenTimeline';
+import { openAllergenStep } from '@/lib/navigation';
+import type { AllergenState } from '@/lib/types';
+import type { DateFormatter } from '@/utils/formatDate';
+import { ALLERGEN_STATE_LABELS } from '@/utils/labels';
+import { AllergenStateBadge } from './AllergenStateBadge';
+import { describeEntryStatus, describeLastOffer } from './allergenText';
+import { AllergenTile } from './AllergenTile';
+
+const markerClasses: Record<AllergenState, string> = {
+  not_started: 'bg-track',
+  in_progress: 'bg-blue',
+  introduced: 'bg-green',
+  paused: 'bg-yellow',
+  avoid: 'bg-red',
+};
+
+function formatCaption(entry: TimelineEntry, status: string | null): string {
+  if (status === null) return describeLastOffer(entry);
+  return entry.daysSinceOffered === null ? status : `${status} · ${describeLastOffer(entry)}`;
+}
+
+interface TimelineRowProps {
+  entry: TimelineEntry;
+  isNextStep: boolean;
+  dateFormatter: DateFormatter;
+}
+
+export function TimelineRow({ entry, isNextStep, dateFormatter }: TimelineRowProps): ReactElement {
+  const { allergen, state } = entry;
+  const caption = formatCaption(entry, describeEntryStatus(entry, isNextStep, dateFormatter));
+  const borderClass = state === 'in_progress' ? 'border-blue' : 'border-transparent';
+
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <View className="rounded-full bg-background p-1">
+        <View className={`h-2.5 w-2.5 rounded-full ${markerClasses[state]}`} />
+      </View>
+      <Card
+        padding="none"
+        accessibilityLabel={`${allergen.name}, ${ALLERGEN_STATE_LABELS[state]}, ${caption}`}
+        onPress={() => openAllergenStep(allergen.id)}
+        className={`flex-1 flex-row items-center gap-2.5 border-2 px-2.5 py-2 ${borderClass}`}
+      >
+        <AllergenTile entry={entry} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <AppText variant="item">{allergen.name}</AppText>
+            <AllergenStateBadge state={state} />
+          </View>
+          <AppText variant="caption" color="muted">
+            {caption}
+          </AppText>
+        </View>
+      </Card>
+    </View>
+  );
+}

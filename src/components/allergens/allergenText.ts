@@ -1,0 +1,53 @@
+import { REQUIRED_EXPOSURE_DAYS, type Exposure } from '@/domain/allergenActions';
+import type { TimelineEntry } from '@/domain/allergenTimeline';
+import { getLogDate } from '@/domain/dates';
+import type { DateFormatter } from '@/utils/formatDate';
+
+export const DOCTOR_CHECK_TEXT = 'Check with your doctor first';
+
+export function formatDayProgress({ dayCount }: Exposure): string {
+  return `${dayCount} of ${REQUIRED_EXPOSURE_DAYS} days`;
+}
+
+export function describeLastOffer({ daysSinceOffered }: TimelineEntry): string {
+  if (daysSinceOffered === null) return 'Not offered yet';
+  if (daysSinceOffered === 0) return 'Offered today';
+  return daysSinceOffered === 1 ? 'Offered yesterday' : `Offered ${daysSinceOffered} days ago`;
+}
+
+/** Returns the text that replaces any prompt to offer the allergen, or null if it may be prompted. */
+export function describeCaution(entry: TimelineEntry): string | null {
+  if (entry.needsDoctorCheck || entry.isHighRisk) return DOCTOR_CHECK_TEXT;
+  return entry.hasOnlyExcludedFoods ? 'A food with it is on hold' : null;
+}
+
+/** For an allergen that is not started or in progress. */
+export function describeNextAction(entry: TimelineEntry): string {
+  const { exposure } = entry;
+  const caution = describeCaution(entry);
+  if (caution) return caution;
+  if (!exposure) return 'Start on a calm day at home';
+  if (exposure.dayCount === REQUIRED_EXPOSURE_DAYS) return 'Ready to be marked introduced';
+  if (exposure.isCountedToday) return 'Today counts. Offer it again on another day';
+  if (exposure.dayCount === 0) return 'Offer a small taste, early in the day';
+  return 'Offer it again today, early in the day';
+}
+
+/** Returns what a timeline row says beside its state, if anything. */
+export function describeEntryStatus(
+  entry: TimelineEntry,
+  isNextStep: boolean,
+  { formatDate }: DateFormatter,
+): string | null {
+  const [pausingLog] = entry.pausingLogs;
+  const caution = describeCaution(entry);
+  if (entry.state === 'avoid') return 'Known allergy';
+  if (pausingLog) return `Reaction on ${formatDate(getLogDate(pausingLog), 'monthDay')}`;
+  if (caution) return caution;
+  if (entry.exposure) return formatDayProgress(entry.exposure);
+  if (entry.isReofferDue) return 'Time to offer again';
+  if (entry.state !== 'not_started') return null;
+  if (isNextStep) return 'Up next';
+  if (entry.isOutsideDiet) return 'Not in your diet';
+  return entry.isBelowMinAge ? `From ${entry.allergen.minAgeMonths} months` : null;
+}

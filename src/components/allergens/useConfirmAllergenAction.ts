@@ -1,0 +1,29 @@
+import { useConfirmDoctor } from '@/components/reactions/useConfirmDoctor';
+import { useConfirm } from '@/components/ui/useConfirm';
+import type { Allergen } from '@/lib/types';
+import type { ConfirmAllergenAction } from '@/services/allergenActionService';
+
+export function useConfirmAllergenAction(
+  babyName: string,
+  allergen: Allergen,
+): ConfirmAllergenAction {
+  const requestConfirmation = useConfirm();
+  const confirmDoctor = useConfirmDoctor();
+  const allergenName = allergen.name.toLowerCase();
+
+  const messages = {
+    peanut_risk: `With severe eczema, an egg allergy or a reaction to egg, ${babyName} should see the doctor before any peanut. A test or a supervised first taste may come first, so book soon.`,
+    mild_reaction: `${babyName} had a mild reaction after a food with ${allergenName}. The next one can be different, so get medical advice before going on.`,
+    below_min_age: `Most babies start ${allergenName} at about ${allergen.minAgeMonths} months. Start ${babyName} earlier only if your doctor advises it.`,
+  };
+
+  return (confirmation, reactions) => {
+    if (confirmation === 'doctor_consulted') return confirmDoctor(reactions);
+    return requestConfirmation({
+      title: 'Talk to your doctor first',
+      message: messages[confirmation],
+      confirmLabel: 'Our doctor agreed',
+      cancelLabel: 'Not yet',
+    });
+  };
+}

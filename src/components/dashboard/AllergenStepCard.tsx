@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { describeNextAction, formatDayProgress } from '@/components/allergens/allergenText';
+import { AllergenTile } from '@/components/allergens/AllergenTile';
+import type { TimelineEntry } from '@/domain/allergenTimeline';
+import { openAllergenStep } from '@/lib/navigation';
+import { PromptCard } from './PromptCard';
+
+interface AllergenStepCardProps {
+  entry: TimelineEntry;
+}
+
+export function AllergenStepCard({ entry }: AllergenStepCardProps): ReactElement {
+  return (
+    <PromptCard
+      overline="Allergen step"
+      tile={<AllergenTile entry={entry} />}
+      title={entry.allergen.name}
+      subtitle={entry.exposure ? formatDayProgress(entry.exposure) : 'Up next'}
+      message={describeNextAction(entry)}
+      onPress={() => openAllergenStep(entry.allergenId)}
+      actionLabel="See timeline"
+      onAction={() => router.navigate('/allergens')}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { describePauses } from '@/components/reactions/reactionText';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { hasPauses, type Pauses } from '@/domain/pauses';
+import { openAllergenStep, openFoodDetail } from '@/lib/navigation';
+
+function openFirstPause({ allergenIds: [allergenId], foods: [food] }: Pauses): void {
+  if (allergenId) openAllergenStep(allergenId);
+  else if (food) openFoodDetail(food.id);
+}
+
+interface PauseReminderCardProps {
+  pauses: Pauses;
+}
+
+export function PauseReminderCard({ pauses }: PauseReminderCardProps): ReactNode {
+  if (!hasPauses(pauses)) return null;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => openFirstPause(pauses)}
+      className="flex-row items-center gap-2.5 overflow-hidden rounded-control bg-yellow-tint pr-3 active:opacity-70"
+    >
+      <View className="w-1 self-stretch bg-yellow" />
+      <Icon name="pause-circle" size={24} color="yellow" />
+      <View className="flex-1 py-2.5">
+        <AppText variant="control" color="yellow">
+          Talk to your doctor about a reaction
+        </AppText>
+        <AppText variant="caption" color="yellow">
+          {describePauses(pauses)} until then.
+        </AppText>
+      </View>
+      <Icon name="chevron-forward" size={18} color="yellow" />
+    </Pressable>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { describeCaution, describeLastOffer } from '@/components/allergens/allergenText';
+import { AllergenTile } from '@/components/allergens/AllergenTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import type { TimelineEntry } from '@/domain/allergenTimeline';
+import { openAllergenStep } from '@/lib/navigation';
+
+function getReminderTitle(entry: TimelineEntry): string {
+  const { name } = entry.allergen;
+  const caution = describeCaution(entry);
+  return caution ? `${name}: ${caution.toLowerCase()}` : `Offer ${name.toLowerCase()} again`;
+}
+
+interface ReofferCardProps {
+  entries: TimelineEntry[];
+}
+
+export function ReofferCard({ entries }: ReofferCardProps): ReactNode {
+  if (entries.length === 0) return null;
+  return (
+    <Section title="It’s been a little while">
+      <RowGroup>
+        {entries.map((entry) => (
+          <ListRow
+            key={entry.allergenId}
+            title={getReminderTitle(entry)}
+            subtitle={describeLastOffer(entry)}
+            leading={<AllergenTile entry={entry} />}
+            onPress={() => openAllergenStep(entry.allergenId)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,104 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { set } from 'date-fns/set';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { FormField } from '@/components/ui/FormField';
+import { Icon } from '@/components/ui/Icon';
+import { RadioChips } from '@/components/ui/RadioChips';
+import { useOpenDatePicker } from '@/components/ui/useOpenDatePicker';
+import { useOpenOverlay } from '@/contexts/OverlayContext';
+import { usePlatformServices } from '@/contexts/PlatformServicesContext';
+import { getUtcOffsetMinutes, parseIsoDate, toIsoDate, type IsoDate } from '@/domain/dates';
+import { getReactionDelayMinutes } from '@/domain/reactionHistory';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { describeDelay } from './reactionText';
+
+const DELAY_OPTIONS = [
+  { value: 0, label: 'Right away' },
+  { value: 15, label: '15 min later' },
+  { value: 30, label: '30 min later' },
+  { value: 60, label: '1 hour later' },
+  { value: 120, label: '2 hours later' },
+];
+
+function combineDateAndTime(date: IsoDate, time: Date): Date {
+  return set(parseIsoDate(date), { hours: time.getHours(), minutes: time.getMinutes() });
+}
+
+interface OnsetFieldProps {
+  eatenAt: string;
+  /** Delays that end after this instant are not offered. */
+  openedAt: Date;
+  value: Date;
+  onChange: (value: Date) => void;
+  error?: string;
+}
+
+export function OnsetField({
+  eatenAt,
+  openedAt,
+  value,
+  onChange,
+  error,
+}: OnsetFieldProps): ReactElement {
+  const { DateTimePicker } = usePlatformServices();
+  const openOverlay = useOpenOverlay();
+  const openDatePicker = useOpenDatePicker();
+  const { formatRelativeDate, formatTime } = useDateFormatter();
+  const onsetDate = toIsoDate(value);
+  const dateText = formatRelativeDate(onsetDate);
+  const timeText = formatTime(value.toISOString(), getUtcOffsetMinutes(value));
+  const delayMinutes = getReactionDelayMinutes({ eatenAt, reactionOnsetAt: value.toISOString() });
+
+  function pickDate(): void {
+    openDatePicker({
+      title: 'Start day',
+      initialDate: onsetDate,
+      maximumDate: toIsoDate(new Date()),
+      onConfirm: (date) => onChange(combineDateAndTime(date, value)),
+    });
+  }
+
+  function pickTime(): void {
+    openOverlay(
+      <DateTimePicker
+        title="Start time"
+        mode="time"
+        initialValue={value}
+        onConfirm={(time) => onChange(combineDateAndTime(onsetDate, time))}
+      />,
+    );
+  }
+
+  return (
+    <FormField
+      label="When did it start?"
+      hint={delayMinutes === null ? 'This is before the meal' : describeDelay(delayMinutes)}
+      error={error}
+    >
+      <View className="flex-row flex-wrap gap-2">
+        <Chip
+          label={dateText}
+          accessibilityLabel={`Start day: ${dateText}`}
+          leading={<Icon name="calendar-outline" size={18} />}
+          trailingIcon="chevron-down"
+          onPress={pickDate}
+        />
+        <Chip
+          label={timeText}
+          accessibilityLabel={`Start time: ${timeText}`}
+          leading={<Icon name="time-outline" size={18} />}
+          trailingIcon="chevron-down"
+          onPress={pickTime}
+        />
+      </View>
+      <RadioChips
+        label="Time after the meal"
+        options={DELAY_OPTIONS.filter((option) => addMinutes(eatenAt, option.value) <= openedAt)}
+        value={delayMinutes}
+        onChange={(minutes) => onChange(addMinutes(eatenAt, minutes))}
+      />
+    </FormField>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { FoodTile } from '@/components/foods/FoodTile';
+import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { RowGroup } from '@/components/ui/RowGroup';
+import type { ReactionEvent } from '@/domain/reactionHistory';
+import type { DateFormatter } from '@/utils/formatDate';
+import { formatAllergenList, formatList } from '@/utils/formatText';
+import { HealthTopicRow } from './HealthTopicRow';
+import { ReactionBadge } from './ReactionBadge';
+import { describeDelay, formatMealFoods, formatSymptoms } from './reactionText';
+
+interface DetailRowProps {
+  icon: IconName;
+  text: string;
+}
+
+function DetailRow({ icon, text }: DetailRowProps): ReactElement {
+  return (
+    <View className="flex-row gap-2">
+      <Icon name={icon} size={17} color="muted" />
+      <AppText variant="caption" color="muted" className="flex-1">
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+interface ReactionCardProps {
+  event: ReactionEvent;
+  dateFormatter: DateFormatter;
+}
+
+export function ReactionCard({ event, dateFormatter }: ReactionCardProps): ReactElement {
+  const { symptoms, delayMinutes, allergenIds, notes } = event;
+  const openLogSheet = useOpenLogSheet();
+  const foodNames = formatMealFoods(event);
+  const otherFoodNames = formatList(event.otherFoods.map((food) => food.name));
+
+  return (
+    <RowGroup>
+      <View className="gap-2 py-3.5">
+        <View className="-mr-2 flex-row items-start gap-3">
+          <FoodTile food={event.entries[0].food} size="small" />
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
+            <View className="max-w-full">
+              <AppText variant="item">{foodNames}</AppText>
+              <AppText variant="caption" color="muted">
+                {dateFormatter.formatLogTime(event)}
+              </AppText>
+            </View>
+            <ReactionBadge reaction={event.worstReaction} />
+          </View>
+          <IconButton
+            variant="plain"
+            icon="create-outline"
+            color="link"
+            label={`Edit reaction to ${foodNames}`}
+            onPress={() => openLogSheet({ logIds: event.logIds })}
+          />
+        </View>
+        {symptoms.length > 0 && <AppText>{formatSymptoms(symptoms)}</AppText>}
+        {delayMinutes !== null && (
+          <DetailRow icon="time-outline" text={describeDelay(delayMinutes)} />
+        )}
+        {allergenIds.length > 0 && (
+          <DetailRow icon="pricetag-outline" text={`Contains ${formatAllergenList(allergenIds)}`} />
+        )}
+        {otherFoodNames !== '' && (
+          <DetailRow icon="restaurant-outline" text={`Also in this meal: ${otherFoodNames}`} />
+        )}
+        {notes.length > 0 && <DetailRow icon="chatbubble-outline" text={notes.join('\n')} />}
+      </View>
+      {event.healthTopics.map((topic) => (
+        <HealthTopicRow key={topic.conditionCode} topic={topic} />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { Reaction } from '@/lib/types';
+import { SevereReactionCall } from './SevereReactionCall';
+
+interface ReactionFormFooterProps {
+  reaction: Reaction;
+  onSave: () => Promise<void>;
+}
+
+/** The pinned footer of a form with ReactionFields. A failure is not a toast, which could cover the call. */
+export function ReactionFormFooter({ reaction, onSave }: ReactionFormFooterProps): ReactElement {
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const saveForm = useAsyncAction(
+    () => {
+      setHasFailed(false);
+      return onSave();
+    },
+    () => setHasFailed(true),
+  );
+
+  return (
+    <>
+      {hasFailed && (
+        <ErrorNotice message="That didn’t save. Everything is still here, so please try again." />
+      )}
+      <SevereReactionCall reaction={reaction} />
+      <Button
+        label="Save"
+        variant={reaction === 'severe' ? 'outline' : 'primary'}
+        isLoading={saveForm.isRunning}
+        onPress={saveForm.run}
+      />
+    </>
+  );
+}

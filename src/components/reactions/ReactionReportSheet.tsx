@@ -1,0 +1,113 @@
+import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { router } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { CheckboxChips } from '@/components/ui/CheckboxChips';
+import { FormField } from '@/components/ui/FormField';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { useCurrentOverlay } from '@/contexts/OverlayContext';
+import { MAX_NOTE_LENGTH } from '@/domain/mealDraft';
+import type { Meal } from '@/domain/meals';
+import {
+  createReactionReport,
+  validateReactionReport,
+  type ReactionReport,
+} from '@/domain/reactionReport';
+import type { FieldErrors } from '@/domain/validation';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useReportReaction } from '@/hooks/useReactions';
+import { showSuccessToast } from '@/lib/toast';
+import { OnsetField } from './OnsetField';
+import { openReactionNotice } from './openReactionNotice';
+import { ReactionFields } from './ReactionFields';
+import { ReactionFormFooter } from './ReactionFormFooter';
+import { formatMealFoods } from './reactionText';
+
+interface ReactionReportSheetProps {
+  babyName: string;
+  meal: Meal;
+}
+
+export function ReactionReportSheet({ babyName, meal }: ReactionReportSheetProps): ReactElement {
+  const { close } = useCurrentOverlay();
+  const { formatLogTime } = useDateFormatter();
+  const reportReaction = useReportReaction();
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+
+  function validateReport(report: ReactionReport): FieldErrors<ReactionReport> {
+    const logs = meal.entries.map(({ log }) => log).filter(({ id }) => report.logIds.includes(id));
+    return validateReactionReport(report, logs, new Date());
+  }
+
+  const form = useDraftForm(createReactionReport(meal, new Date()), validateReport);
+  const { draft, errors, update } = form;
+
+  async function saveReport(report: ReactionReport): Promise<void> {
+    const notice = await reportReaction(report);
+    close();
+    router.dismissTo('/reactions');
+    if (notice) openReactionNotice(notice, meal.mealId);
+    else showSuccessToast('Reaction saved');
+    void notificationAsync(NotificationFeedbackType.Warning);
+  }
+
+  function submitReport(): Promise<void> {
+    return form.submit(saveReport, ({ reaction }) => {
+      if (reaction) scrollRef.current?.scrollTo({ y: 0 });
+      else scrollRef.current?.scrollToEnd();
+    });
+  }
+
+  return (
+    <Sheet
+      title={`${babyName}’s reaction`}
+      isFullHeight
+      hasUnsavedChanges={form.hasChanges}
+      scrollRef={scrollRef}
+      footer={<ReactionFormFooter reaction={draft.reaction} onSave={submitReport} />}
+    >
+      <AppText color="muted">
+        After {formatMealFoods(meal)} · {formatLogTime(meal)}
+      </AppText>
+      <ReactionFields
+        label="How strong is it?"
+        value={draft}
+        error={errors.reaction}
+        onChange={update}
+      />
+      <OnsetField
+        eatenAt={meal.eatenAt}
+        openedAt={form.initialDraft.onsetAt}
+        value={draft.onsetAt}
+        error={errors.onsetAt}
+        onChange={(onsetAt) => update({ onsetAt })}
+      />
+      {meal.entries.length > 1 && (
+        <FormField
+          label="Which foods could it be?"
+          hint="If you’re not sure, keep them all."
+          error={errors.logIds}
+        >
+          <CheckboxChips
+            label="Which foods could it be?"
+            options={meal.entries.map(({ log, food }) => ({ value: log.id, label: food.name }))}
+            values={draft.logIds}
+            onChange={(logIds) => update({ logIds })}
+          />
+        </FormField>
+      )}
+      <TextField
+        label="Note"
+        placeholder="Anything else for the doctor (optional)"
+        multiline
+        characterLimit={MAX_NOTE_LENGTH}
+        value={draft.note}
+        error={errors.note}
+        onChangeText={(note) => update({ note })}
+      />
+    </Sheet>
+  );
+}
