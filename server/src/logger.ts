@@ -1,8 +1,13 @@
-import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import pino, { type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
 /** Omits an error's other properties: those of a pg error can quote a whole row. */
 function serializeError(error: NodeJS.ErrnoException): object {
   return { type: error.name, code: error.code, message: error.message, stack: error.stack };
+}
+
+/** Writes to stdout in batches, which saves a system call per request. Pino flushes it on exit. */
+export function createBufferedStdout(): DestinationStream {
+  return pino.destination({ sync: false, minLength: 4096, periodicFlush: 250 });
 }
 
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {

@@ -3,14 +3,14 @@ import { parseConfig, parseSmtpConfig } from './config.js';
 import { connectPool } from './db/pool.js';
 import { systemClock, type AppDependencies } from './dependencies.js';
 import { refusingReceiptVerifier } from './entitlement/receiptVerifier.js';
-import { createLogger } from './logger.js';
+import { createBufferedStdout, createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { runMain } from './operatorError.js';
 import { runServer } from './server.js';
 
 await runMain(async () => {
   const config = parseConfig(process.env);
-  const logger = createLogger(config.logLevel);
+  const logger = createLogger(config.logLevel, createBufferedStdout());
   const dependencies: AppDependencies = {
     mailer: createSmtpMailer(parseSmtpConfig(process.env)),
     pool: await connectPool(config.databaseUrl, logger),

@@ -94,3 +94,7 @@ export function formatIdentifier(identifier: string): string {
 export function formatAllergens(allergenIds: AllergenId[]): string {
   return allergenIds.map((allergenId) => ALLERGEN_LABELS[allergenId]).join(', ');
 }
+
+export function formatPictureName(pictureId: string): string {
+  return formatIdentifier(pictureId.replace('puree', 'purée'));
+}

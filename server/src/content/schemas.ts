@@ -132,7 +132,7 @@ export const recipeInputSchema = z.object({
   dishShape: dishShapeSchema,
   color: colorSchema,
   /** The main ingredients, pictured on each side of the dish. */
-  featuredFoodIds: z.array(slugSchema).min(1).max(RECIPE_LIST_LIMITS.featuredFoodIds),
+  featuredFoodIds: z.array(slugSchema).max(RECIPE_LIST_LIMITS.featuredFoodIds),
   reviewerRole: reviewerRoleSchema,
   premium: z.boolean(),
 });

@@ -16,14 +16,13 @@ function acceptsGzip(c: Context): boolean {
 }
 
 /**
- * Sends `body` as JSON, gzipped if it is large. For frequent requests, in place of hono's
+ * Sends the JSON text of a `Body`, gzipped if it is large. For frequent requests, in place of hono's
  * compress(), which pipes even an empty JSON body through a CompressionStream.
  */
 export async function sendCompressedJson<Body>(
   c: Context,
-  body: Body,
+  text: string,
 ): Promise<JsonResponse<Body>> {
-  const text = JSON.stringify(body);
   const isCompressed = text.length >= MIN_COMPRESSED_LENGTH && acceptsGzip(c);
   const content = isCompressed ? await gzipAsync(text, { level: constants.Z_BEST_SPEED }) : text;
   const headers = {

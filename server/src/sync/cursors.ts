@@ -18,6 +18,11 @@ export function formatCursor({ epoch, revision }: CursorPosition): string {
   return `${epoch}.${revision}`;
 }
 
+/** Returns the SQL equivalent of formatCursor. */
+export function buildCursorSql(epochColumn: string, revisionColumn: string): string {
+  return `${epochColumn} || '.' || ${revisionColumn}`;
+}
+
 /** Returns the last revision that `cursor` covers. Throws unless `counter` can have issued it. */
 export function resolveCursor(cursor: string, counter: CursorPosition): number {
   if (cursor === INITIAL_CURSOR) return 0;

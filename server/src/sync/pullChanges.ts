@@ -1,10 +1,10 @@
 import type { Pool } from 'pg';
 import { createHouseholdChangedError } from '../households/access.js';
-import { formatCursor, resolveCursor } from './cursors.js';
+import { resolveCursor } from './cursors.js';
 import { findChangePage, findCounter } from './queries.js';
 import type { Changes } from './schemas.js';
 
-const NO_CHANGES = {
+const NO_CHANGES: Omit<Changes, 'cursor'> = {
   babies: [],
   customFoods: [],
   foodLogs: [],
@@ -14,21 +14,19 @@ const NO_CHANGES = {
   hasMore: false,
 };
 
-/** Returns the next page of the household's changes after `cursor`. */
+/** Returns the next page of the household's changes after `cursor`, as JSON text. */
 export async function pullChanges(
   pool: Pool,
   householdId: string,
   cursor: string,
-): Promise<Changes> {
+): Promise<string> {
   const counter = await findCounter(pool, householdId);
   if (!counter) throw createHouseholdChangedError(householdId);
 
   const sinceRevision = resolveCursor(cursor, counter);
-  if (sinceRevision === counter.revision) return { ...NO_CHANGES, cursor };
+  if (sinceRevision === counter.revision) return JSON.stringify({ ...NO_CHANGES, cursor });
 
   const page = await findChangePage(pool, householdId, sinceRevision);
   if (!page) throw createHouseholdChangedError(householdId);
-
-  const { lastRevision, ...changes } = page;
-  return { ...changes, cursor: formatCursor({ epoch: counter.epoch, revision: lastRevision }) };
+  return page;
 }

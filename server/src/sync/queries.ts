@@ -5,12 +5,9 @@ import { FOOD_LOG_COLUMNS } from '../foodLogs/queries.js';
 import { FOOD_STATE_COLUMNS } from '../foodStates/queries.js';
 import { SELECT_MEMBERS } from '../households/queries.js';
 import { PROGRESS_COLUMNS } from '../progress/queries.js';
-import type { CursorPosition } from './cursors.js';
-import type { Changes } from './schemas.js';
+import { buildCursorSql, type CursorPosition } from './cursors.js';
 
 const PAGE_SIZE = 1000;
-
-type ChangePage = Omit<Changes, 'cursor'> & { lastRevision: number };
 
 function buildPageSelect(table: string, columns: string): string {
   return `SELECT ${columns}
@@ -19,8 +16,8 @@ function buildPageSelect(table: string, columns: string): string {
           ORDER BY revision`;
 }
 
-function buildJsonArray(select: string): string {
-  return `(SELECT coalesce(json_agg(item), '[]') FROM (${select}) AS item)`;
+function buildRowArray(select: string): string {
+  return `ARRAY(SELECT item FROM (${select}) AS item)`;
 }
 
 /** One statement, so that the rows and the revision that they reach come from one snapshot. */
@@ -44,33 +41,39 @@ const SELECT_CHANGE_PAGE = `
       SELECT
         coalesce(first_revision - 1, revision) AS last_revision,
         first_revision IS NOT NULL AS has_more,
-        members_revision
+        members_revision,
+        cursor_epoch
       FROM households
       LEFT JOIN next_page ON true
       WHERE id = $1
+    ),
+    changes AS (
+      SELECT
+        ARRAY(${buildPageSelect('babies', BABY_JSON)}) AS babies,
+        ${buildRowArray(buildPageSelect('custom_foods', CUSTOM_FOOD_COLUMNS))} AS "customFoods",
+        ${buildRowArray(buildPageSelect('food_logs', FOOD_LOG_COLUMNS))} AS "foodLogs",
+        ${buildRowArray(buildPageSelect('food_states', FOOD_STATE_COLUMNS))} AS "foodStates",
+        ${buildRowArray(buildPageSelect('allergen_progress', PROGRESS_COLUMNS))} AS progress,
+        CASE WHEN members_revision > $2 THEN ${buildRowArray(SELECT_MEMBERS)} END AS members,
+        ${buildCursorSql('cursor_epoch', 'last_revision')} AS cursor,
+        has_more AS "hasMore"
+      FROM page
     )
-  SELECT
-    to_json(ARRAY(${buildPageSelect('babies', BABY_JSON)})) AS babies,
-    ${buildJsonArray(buildPageSelect('custom_foods', CUSTOM_FOOD_COLUMNS))} AS "customFoods",
-    ${buildJsonArray(buildPageSelect('food_logs', FOOD_LOG_COLUMNS))} AS "foodLogs",
-    ${buildJsonArray(buildPageSelect('food_states', FOOD_STATE_COLUMNS))} AS "foodStates",
-    ${buildJsonArray(buildPageSelect('allergen_progress', PROGRESS_COLUMNS))} AS progress,
-    CASE WHEN members_revision > $2 THEN ${buildJsonArray(SELECT_MEMBERS)} END AS members,
-    last_revision AS "lastRevision",
-    has_more AS "hasMore"
-  FROM page`;
+  SELECT to_json(changes)::text AS json
+  FROM changes`;
 
+/** Returns a Changes object as JSON text, which the server sends without parsing it. */
 export async function findChangePage(
   client: Queryable,
   householdId: string,
   sinceRevision: number,
-): Promise<ChangePage | null> {
-  const { rows } = await client.query<ChangePage>({
+): Promise<string | null> {
+  const { rows } = await client.query<{ json: string }>({
     name: 'find_change_page',
     text: SELECT_CHANGE_PAGE,
     values: [householdId, sinceRevision],
   });
-  return rows[0] ?? null;
+  return rows[0]?.json ?? null;
 }
 
 export async function findCounter(

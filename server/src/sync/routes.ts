@@ -15,7 +15,7 @@ import {
 import { progressResource } from '../progress/resource.js';
 import { registerBatchRoute } from './batchRoute.js';
 import { pullChanges } from './pullChanges.js';
-import { changesQuerySchema, changesSchema } from './schemas.js';
+import { changesQuerySchema, changesSchema, type Changes } from './schemas.js';
 
 const pullChangesRoute = createRoute({
   method: 'get',
@@ -41,7 +41,7 @@ export function createSyncRoutes({ pool }: AppDependencies): Router {
   router.openapi(pullChangesRoute, async (c) => {
     const { householdId, since } = c.req.valid('query');
     assertHousehold(c.var.user, householdId);
-    return sendCompressedJson(c, await pullChanges(pool, householdId, since));
+    return sendCompressedJson<Changes>(c, await pullChanges(pool, householdId, since));
   });
 
   return router;

@@ -24,7 +24,7 @@ export class ApiClient {
       redirect: 'manual',
     });
     const isJson = response.headers.get('Content-Type')?.startsWith('application/json');
-    const body = isJson ? await response.json() : await response.text();
+    const body: unknown = isJson ? await response.json() : await response.text();
     return { status: response.status, headers: response.headers, body: body as Body };
   }
 

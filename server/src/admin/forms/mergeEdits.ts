@@ -1,4 +1,4 @@
-import { formatIdentifier } from '../labels.js';
+import { formatPictureName } from '../labels.js';
 import {
   isWithinPath,
   listChildNodes,
@@ -48,7 +48,7 @@ function describeValue(node: FieldNode, values: FormValues): string {
     case 'toggle':
       return values.has(path) ? 'Yes' : 'No';
     case 'picture':
-      return formatIdentifier(text);
+      return formatPictureName(text);
     case 'color':
       return text.toUpperCase();
     default:
