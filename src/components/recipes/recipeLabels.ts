@@ -1,4 +1,4 @@
-import { WARNING_STYLES } from '@/components/foods/FeedingWarnings';
+import { WARNING_STYLES } from '@/components/foods/warningStyles';
 import type { BadgeProps } from '@/components/ui/Badge';
 import { hasExclusion, type FeedingWarning } from '@/domain/warnings';
 import type { Audience } from '@/lib/types';
