@@ -21,7 +21,10 @@ const WEIGHTS = {
   newAllergen: -8,
 };
 
-/** Returns the recipes best first, and those with a warning last. Ties rotate daily. */
+/**
+ * Returns the recipes best first, and those with a warning last. Among equals, unlocked recipes
+ * come first, and the order rotates daily.
+ */
 export function rankRecipes(profile: FeedingProfile, listings: RecipeListing[]): RecipeListing[] {
   const dueAllergenIds = profile.allergenStatuses
     .filter((status) => isReofferDue(profile, status))
@@ -30,6 +33,7 @@ export function rankRecipes(profile: FeedingProfile, listings: RecipeListing[]):
   return sortByKeys(rotateItems(listings, offset), (listing) => [
     Number(listing.warnings.length > 0),
     -scoreRecipe(profile, listing, dueAllergenIds),
+    Number(listing.isLocked),
   ]);
 }
 

@@ -23,6 +23,13 @@ export function removeDuplicates<Item>(items: Item[]): Item[] {
   return [...new Set(items)];
 }
 
+/** The last chunk can be shorter than `chunkSize`. */
+export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, chunkIndex) =>
+    items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
+  );
+}
+
 /** Removes `item` if it is present, and appends it otherwise. */
 export function toggleItem<Item>(items: Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];

@@ -155,6 +155,15 @@ describe('ranking', () => {
     ]);
   });
 
+  it.each(['a', 'b'])(
+    'lists the unlocked recipe %s before an equally good locked one',
+    async (freeId) => {
+      const recipes = ['a', 'b'].map((id) => buildRecipe({ id, premium: id !== freeId }));
+
+      expect((await listRecipeIds({ recipes }))[0]).toBe(freeId);
+    },
+  );
+
   it('gives the Dashboard three recipes, unlocked first', async () => {
     const recipes = ['a', 'b', 'c', 'd'].map((id) => buildRecipe({ id, premium: id === 'b' }));
 

@@ -7,6 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import type { FoodSummary } from '@/domain/catalog';
 import type { IngredientDetail } from '@/domain/recipeDetail';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { openFoodDetail } from '@/lib/navigation';
 
 const PICTURE_SIZE = 30;
@@ -38,6 +39,8 @@ export function IngredientRow({
 }: IngredientRowProps): ReactElement {
   const { name, food, isNew } = ingredient;
   const [isChecked, setIsChecked] = useState(false);
+  const isCompact = useIsCompactLayout();
+  const decorationClass = isChecked ? 'line-through' : 'no-underline';
   const textColor = isChecked ? 'muted' : 'text';
 
   return (
@@ -53,17 +56,20 @@ export function IngredientRow({
           size={24}
           color={isChecked ? 'green' : 'muted'}
         />
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <AppText
-            color={textColor}
-            className={`shrink ${isChecked ? 'line-through' : 'no-underline'}`}
-          >
+        <View className="flex-1 gap-1">
+          <View className={`gap-x-2 ${isCompact ? 'flex-col' : 'flex-row'}`}>
+            <AppText color={textColor} className={`shrink grow ${decorationClass}`}>
+              {name}
+            </AppText>
             <AppText variant="label" color={textColor}>
               {quantity}
-            </AppText>{' '}
-            {name}
-          </AppText>
-          {isNew && <Badge tone="purple" label={`New for ${babyName}`} />}
+            </AppText>
+          </View>
+          {isNew && (
+            <View className="items-start">
+              <Badge tone="purple" label={`New for ${babyName}`} />
+            </View>
+          )}
         </View>
       </Pressable>
       <View className="w-12 flex-row items-center">

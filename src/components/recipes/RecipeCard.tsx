@@ -29,7 +29,7 @@ export function RecipeCard({ listing, width }: RecipeCardProps): ReactElement {
   ];
 
   return (
-    <View className="grow" style={{ width }}>
+    <View style={{ width }}>
       <Card
         padding="none"
         accessibilityLabel={labelParts.filter(Boolean).join(', ')}

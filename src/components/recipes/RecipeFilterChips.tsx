@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { HorizontalList } from '@/components/ui/HorizontalList';
 import type { RecipeFilter } from '@/domain/recipeFilter';
-import { removeDuplicates } from '@/utils/collections';
 import { ALLERGEN_LABELS } from '@/utils/labels';
 import { FILTER_CHOICES } from './filterChoices';
+
+const MAX_NAMED_EXCLUSIONS = 3;
 
 interface ActiveFilter {
   label: string;
@@ -12,20 +13,33 @@ interface ActiveFilter {
   clearedFields: Partial<RecipeFilter>;
 }
 
-/** Allergens and foods share one chip, since a reaction to egg pauses both under the same name. */
+/** A food is not named when one of its allergens already excludes it. */
+function listExcludedNames({ excludedAllergenIds, excludedFoods }: RecipeFilter): string[] {
+  const otherFoods = excludedFoods.filter(
+    (food) => !food.allergenIds.some((allergenId) => excludedAllergenIds.includes(allergenId)),
+  );
+  return [
+    ...excludedAllergenIds.map((allergenId) => ALLERGEN_LABELS[allergenId]),
+    ...otherFoods.map((food) => food.name),
+  ];
+}
+
+function formatExclusions(names: string[]): string {
+  const label = `No ${names.slice(0, MAX_NAMED_EXCLUSIONS).join(', ').toLowerCase()}`;
+  const remainingCount = names.length - MAX_NAMED_EXCLUSIONS;
+  return remainingCount > 0 ? `${label} +${remainingCount}` : label;
+}
+
 function listActiveFilters(filter: RecipeFilter): ActiveFilter[] {
   const choices = FILTER_CHOICES.flatMap(({ field, options }) => {
     const option = options.find(({ value }) => value === filter[field]);
     return option ? [{ label: option.label, clearedFields: { [field]: null } }] : [];
   });
-  const excludedNames = removeDuplicates([
-    ...filter.excludedAllergenIds.map((allergenId) => ALLERGEN_LABELS[allergenId]),
-    ...filter.excludedFoods.map((food) => food.name),
-  ]);
+  const excludedNames = listExcludedNames(filter);
   if (excludedNames.length === 0) return choices;
 
-  const label = `No ${excludedNames.join(', ').toLowerCase()}`;
-  return [{ label, clearedFields: { excludedAllergenIds: [], excludedFoods: [] } }, ...choices];
+  const clearedFields = { excludedAllergenIds: [], excludedFoods: [] };
+  return [{ label: formatExclusions(excludedNames), clearedFields }, ...choices];
 }
 
 interface RecipeFilterChipsProps {

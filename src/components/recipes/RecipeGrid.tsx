@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { ContentList } from '@/components/content/ContentList';
 import type { RecipeListing } from '@/domain/recipeListing';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { splitIntoChunks } from '@/utils/collections';
 import { RecipeCard } from './RecipeCard';
 
 const GUTTER = 16;
@@ -20,22 +21,22 @@ export function RecipeGrid({ listings, header, emptyState }: RecipeGridProps): R
   const columnCount = useIsCompactLayout() ? 1 : 2;
   const cardWidth = (width - 2 * GUTTER - (columnCount - 1) * COLUMN_GAP) / columnCount;
 
-  const renderCard = useCallback(
-    ({ item }: ListRenderItemInfo<RecipeListing>) => (
-      <View className="grow p-1.5">
-        <RecipeCard listing={item} width={cardWidth} />
+  const renderRow = useCallback(
+    ({ item: row }: ListRenderItemInfo<RecipeListing[]>) => (
+      <View className="flex-row justify-between p-1.5">
+        {row.map((listing, columnIndex) => (
+          <RecipeCard key={columnIndex} listing={listing} width={cardWidth} />
+        ))}
       </View>
     ),
     [cardWidth],
   );
 
+  // With `numColumns`, FlashList 2.0 keeps stale row heights after a search, and cards overlap.
   return (
     <ContentList
-      key={columnCount}
-      data={listings}
-      numColumns={columnCount}
-      keyExtractor={({ recipe }) => recipe.id}
-      renderItem={renderCard}
+      data={splitIntoChunks(listings, columnCount)}
+      renderItem={renderRow}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
     />

@@ -1,7 +1,10 @@
 import { createOptions, type Option } from '@/components/ui/option';
 import { STAGES } from '@/domain/age';
 import { PREP_MINUTES_OPTIONS, type RecipeFilter } from '@/domain/recipeFilter';
-import { DIET_LABELS, STAGE_AGE_LABELS, TEXTURE_LABELS } from '@/utils/labels';
+import type { Stage } from '@/lib/types';
+import { DIET_LABELS, TEXTURE_LABELS } from '@/utils/labels';
+
+const STAGE_END_LABELS: Record<Stage, string> = { 1: '6 mo', 2: '8 mo', 3: '11 mo', 4: '3 years' };
 
 type ChoiceField = Exclude<keyof RecipeFilter, 'excludedAllergenIds' | 'excludedFoods'>;
 
@@ -16,7 +19,7 @@ export const FILTER_CHOICES: FilterChoice[] = [
   {
     field: 'stage',
     label: 'Stage',
-    options: STAGES.map((stage) => ({ value: stage, label: `Up to ${STAGE_AGE_LABELS[stage]}` })),
+    options: STAGES.map((stage) => ({ value: stage, label: `Up to ${STAGE_END_LABELS[stage]}` })),
   },
   { field: 'texture', label: 'Texture', options: createOptions(TEXTURE_LABELS) },
   {

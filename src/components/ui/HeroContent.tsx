@@ -43,7 +43,7 @@ export function HeroContent({
       <View
         className={`absolute inset-x-0 top-0 z-10 ${isCollapsed ? 'bg-background' : 'bg-transparent'}`}
       >
-        <ScreenHeader title={isCollapsed ? title : undefined} action={action} />
+        <ScreenHeader title={isCollapsed ? title : undefined} action={action} isCondensed />
       </View>
       <ScreenContent
         hero={hero}

@@ -6,18 +6,24 @@ import { HeaderBar } from './HeaderBar';
 interface ScreenHeaderProps {
   title?: string;
   action?: ReactNode;
+  /** Shows one small line, for a title that the content also has in full. */
+  isCondensed?: boolean;
 }
 
-export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  action,
+  isCondensed = false,
+}: ScreenHeaderProps): ReactElement {
   return (
     <HeaderBar>
       <BackButton />
       {title !== undefined && (
         <AppText
           role="heading"
-          variant="headline"
+          variant={isCondensed ? 'section' : 'headline'}
           color="heading"
-          numberOfLines={2}
+          numberOfLines={isCondensed ? 1 : 2}
           className="ml-1 flex-1"
         >
           {title}
