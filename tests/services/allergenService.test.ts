@@ -209,3 +209,11 @@ describe('species', () => {
     expect((await loadStep('milk', {}))?.species).toBeNull();
   });
 });
+
+describe('foods that contain the allergen', () => {
+  it('lists an offered food before the others', async () => {
+    const step = await loadStep('milk', { foodLogs: [buildFoodLog({ foodId: 'yogurt' })] });
+
+    expect(step?.foods.map(({ food }) => food.id)).toEqual(['yogurt', 'cheddar']);
+  });
+});

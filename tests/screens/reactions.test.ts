@@ -1,0 +1,150 @@
+import { screen } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
+import type { HealthInfo } from '@/lib/types';
+import { buildFoodLog } from '@tests/support/factories';
+import { answerPicker, tap, tapButton } from '@tests/support/gestures';
+import { renderApp, respondWithJson } from '@tests/support/renderApp';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+
+const DOCTOR_LINE = 'Spoonlet can’t diagnose. Talk to your doctor.';
+
+const FPIES_INFO: HealthInfo = {
+  title: 'About FPIES',
+  summary: 'It affects the gut.',
+  sourceName: 'Example Health',
+  url: 'https://health.example/fpies',
+  reviewerRole: 'allergist',
+  reviewedAt: null,
+};
+
+async function openReportSheet() {
+  const meal = { mealId: 'breakfast', eatenAt: new Date(2027, 0, 9, 9).toISOString() };
+  await renderApp('/allergens', {
+    foodLogs: [buildFoodLog({ ...meal, foodId: 'egg' }), buildFoodLog({ ...meal, foodId: 'oats' })],
+  });
+  await tapButton('Report a reaction');
+  await tapButton(/Egg and Oats/);
+}
+
+describe('the doctor line', () => {
+  it.each([
+    '/allergens',
+    '/allergens/egg',
+    '/reactions',
+    '/reactions/report',
+    '/urgent-notice',
+    '/moderate-reaction',
+    '/first-aid',
+    '/health/Z91.018',
+  ])('is on %s', async (path) => {
+    await renderApp(path);
+
+    expect(await screen.findByText(DOCTOR_LINE)).toBeVisible();
+  });
+
+  it('is in the report sheet', async () => {
+    await openReportSheet();
+
+    expect(screen.getByText(DOCTOR_LINE)).toBeVisible();
+  });
+});
+
+describe('Report a reaction', () => {
+  it('selects Severe and offers the call for mild signs in two body systems', async () => {
+    await openReportSheet();
+    await tap('checkbox', 'New or itchy rash');
+    expect(screen.queryByText('Call 911')).toBeNull();
+
+    await tapButton(/Tummy/);
+    await tap('checkbox', 'Loose poop or upset tummy');
+
+    expect(screen.getByRole('radio', { name: 'Severe' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Moderate' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Call 911' })).toBeVisible();
+  });
+
+  it('opens the Urgent Notice with every food of the meal paused', async () => {
+    await openReportSheet();
+
+    await tap('checkbox', 'Swollen lips or face');
+    await tapButton('Save');
+
+    expect(await screen.findByText('Egg and Oats are paused')).toBeVisible();
+    expect(screen.getByText('Call emergency services now if you see')).toBeVisible();
+  });
+
+  it('opens the moderate screen with only the selected food paused', async () => {
+    await openReportSheet();
+
+    await tap('checkbox', 'Puffy eyes');
+    await tap('checkbox', 'Oats');
+    await tapButton('Save');
+
+    expect(await screen.findByText('Egg is paused')).toBeVisible();
+    expect(screen.getByText('Call Léa’s doctor today')).toBeVisible();
+  });
+
+  it('shows a mild reaction in the history with its delay and the rest of the meal', async () => {
+    await openReportSheet();
+
+    await tap('checkbox', 'Oats');
+    await tapButton(/^Start time/);
+    await answerPicker(new Date(2027, 0, 9, 10, 20));
+    await tapButton('Save');
+
+    expect(await screen.findByText('Also in this meal: Oats')).toBeVisible();
+    expect(screen.getByText('Started 1 hour 20 minutes after the meal')).toBeVisible();
+  });
+
+  it('refuses an onset before the meal and keeps the symptoms', async () => {
+    await openReportSheet();
+    await tap('checkbox', 'Puffy eyes');
+
+    await tapButton(/^Start day/);
+    await answerPicker(new Date(2027, 0, 8));
+    await tapButton('Save');
+
+    expect(screen.getByText('The start time can’t be before the meal.')).toBeVisible();
+    expect(screen.getByRole('checkbox', { name: 'Puffy eyes' })).toBeChecked();
+  });
+});
+
+describe('reaction history', () => {
+  const foodLogs = [
+    buildFoodLog({ foodId: 'oats', reaction: 'severe', symptoms: ['repeated_vomiting'] }),
+  ];
+
+  it('opens a reaction for editing', async () => {
+    await renderApp('/reactions', { foodLogs });
+
+    await tapButton('Edit reaction to Oats');
+
+    expect(await screen.findByRole('radio', { name: 'Severe' })).toBeChecked();
+  });
+
+  it('leads from repeated vomiting to the FPIES source without showing its code', async () => {
+    const routes = { 'GET /health/K52.21': respondWithJson(FPIES_INFO) };
+    await renderApp('/reactions', { foodLogs, routes });
+
+    await tapButton(/About repeated vomiting and FPIES/);
+    await tapButton(/Read the full text/);
+
+    expect(screen.getByText('It affects the gut.')).toBeVisible();
+    expect(screen.queryByText(/K52/)).toBeNull();
+    expect(openBrowserAsync).toHaveBeenCalledWith('https://health.example/fpies');
+  });
+});
+
+describe('Health Info', () => {
+  it('loads on retry once the connection is back', async () => {
+    const routes = {};
+    await renderApp('/health/K52.21', { routes });
+    await screen.findByText('Health information needs a connection.');
+
+    Object.assign(routes, { 'GET /health/K52.21': respondWithJson(FPIES_INFO) });
+    await tapButton('Try again');
+
+    expect(await screen.findByText('About FPIES')).toBeVisible();
+  });
+});

@@ -1,0 +1,28 @@
+import { describeDelay, describePauses } from '@/components/reactions/reactionText';
+import { buildFood } from '@tests/support/factories';
+
+describe('describeDelay', () => {
+  it.each([
+    [0, 'Started during the meal'],
+    [1, 'Started 1 minute after the meal'],
+    [120, 'Started 2 hours after the meal'],
+    [1565, 'Started 1 day 2 hours after the meal'],
+  ])('describes %i minutes', (delayMinutes, expected) => {
+    expect(describeDelay(delayMinutes)).toBe(expected);
+  });
+});
+
+describe('describePauses', () => {
+  it.each([
+    ['Oats', 'Oats are paused'],
+    ['Hummus', 'Hummus is paused'],
+  ])('agrees the verb with %s', (name, expected) => {
+    expect(describePauses({ allergenIds: [], foods: [buildFood({ name })] })).toBe(expected);
+  });
+
+  it('names a food and the allergen of the same name once', () => {
+    const foods = [buildFood({ name: 'Egg' })];
+
+    expect(describePauses({ allergenIds: ['egg'], foods })).toBe('Egg is paused');
+  });
+});
