@@ -87,7 +87,7 @@ module.exports = defineConfig([
   restrictImports(['src/services/**'], [...REACT_LAYERS, ...DEVICE_PACKAGES]),
   restrictImports(['src/{db,sync}/**'], [...REACT_LAYERS, ...DEVICE_PACKAGES, '@/services/*']),
   restrictImports(
-    ['src/{domain,utils}/**'],
+    ['src/{domain,reports,utils}/**'],
     [...REACT_LAYERS, ...DEVICE_PACKAGES, ...STORAGE_LAYERS, '@/services/*', '@/lib/apiClient'],
   ),
 ]);

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { daysInWeek, millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
@@ -73,4 +73,15 @@ export function getLatest(isoValues: string[]): string | null {
 /** Returns the first of the `dayCount` calendar days that end with `endDate`. */
 export function getPeriodStart(endDate: IsoDate, dayCount: number): IsoDate {
   return addCalendarDays(endDate, 1 - dayCount);
+}
+
+/** `firstWeekday` is 1 for Sunday through 7 for Saturday. */
+export function getWeekStart(date: IsoDate, firstWeekday: number): IsoDate {
+  const weekday = parseIsoDate(date).getDay() + 1;
+  const elapsedDays = (weekday - firstWeekday + daysInWeek) % daysInWeek;
+  return addCalendarDays(date, -elapsedDays);
+}
+
+export function getWeekEnd(startDate: IsoDate): IsoDate {
+  return addCalendarDays(startDate, daysInWeek - 1);
 }

@@ -3,7 +3,7 @@ import type { AllergenId, FoodGroup, Reaction } from '@/lib/types';
 import { groupBy, indexBy, sortByKeys } from '@/utils/collections';
 import { ALLERGEN_IDS } from './allergenState';
 import { MAIN_FOOD_GROUPS, type FoodSummary } from './catalog';
-import { listDates, type IsoDate } from './dates';
+import { getWeekEnd, listDates, type IsoDate } from './dates';
 import { groupIntoMeals, type LogEntry, type Meal } from './meals';
 import { getWorstReaction } from './reactions';
 
@@ -20,6 +20,8 @@ export type DiaryDay = {
 };
 
 export type DiaryWeek = {
+  startDate: IsoDate;
+  endDate: IsoDate;
   days: DiaryDay[];
   /** The different foods offered in each main group. */
   variety: { group: FoodGroup; foods: FoodSummary[] }[];
@@ -39,6 +41,8 @@ export function buildDiaryWeek(startDate: IsoDate, entries: LogEntry[]): DiaryWe
   );
   const foodsByGroup = groupBy([...foodsById.values()], (food) => food.group);
   return {
+    startDate,
+    endDate: getWeekEnd(startDate),
     days,
     variety: MAIN_FOOD_GROUPS.map((group) => ({ group, foods: foodsByGroup.get(group) ?? [] })),
     ironRichDayCount: days.filter((day) => day.isIronRich).length,

@@ -24,8 +24,8 @@ export type MealDraft = Pick<
   originalLogs: NonEmptyArray<FoodLog> | null;
 };
 
-/** All that "Log again" and "Log as eaten" carry over: never a reaction, a symptom or a note. */
-export type MealPrefill = Partial<Pick<MealDraft, 'foodIds' | 'recipeId'>>;
+/** All that a new meal can start with: never a reaction, a symptom or a note. */
+export type MealPrefill = Partial<Pick<MealDraft, 'foodIds' | 'recipeId' | 'time'>>;
 
 export function createMealDraft(mealId: string, baby: Baby, prefill: MealPrefill = {}): MealDraft {
   return {
@@ -40,7 +40,7 @@ export function createMealDraft(mealId: string, baby: Baby, prefill: MealPrefill
     reaction: 'none',
     symptoms: [],
     reactionBabyId: null,
-    time: null,
+    time: prefill.time ?? null,
     note: '',
     originalLogs: null,
   };

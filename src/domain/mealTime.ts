@@ -1,12 +1,18 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { subDays } from 'date-fns/subDays';
-import { getUtcOffsetMinutes, type LogTime } from './dates';
+import {
+  countDaysBetween,
+  getUtcOffsetMinutes,
+  toIsoDate,
+  type IsoDate,
+  type LogTime,
+} from './dates';
 import type { MealDraft } from './mealDraft';
 
 /** A draft without a time is eaten at `now`, in the device's time zone. */
 export function getMealTime({ time }: MealDraft, now: Date): LogTime {
-  return time ?? { eatenAt: now.toISOString(), utcOffsetMinutes: getUtcOffsetMinutes(now) };
+  return time ?? toLogTime(now);
 }
 
 /** Returns the value for the time control: its local fields hold the meal's wall clock. */
@@ -29,6 +35,16 @@ export function selectYesterday(draft: MealDraft, now: Date): MealDraft {
   const pickerTime = getPickerTime(draft, now);
   const dayCount = differenceInCalendarDays(pickerTime, now) + 1;
   return selectPickerTime(draft, subDays(pickerTime, dayCount));
+}
+
+/** Returns the time of day of `now` on an earlier `date`, and null for today or later. */
+export function getBackdatedTime(date: IsoDate, now: Date): LogTime | null {
+  const dayCount = countDaysBetween(date, toIsoDate(now));
+  return dayCount > 0 ? toLogTime(subDays(now, dayCount)) : null;
+}
+
+function toLogTime(date: Date): LogTime {
+  return { eatenAt: date.toISOString(), utcOffsetMinutes: getUtcOffsetMinutes(date) };
 }
 
 /** Returns the draft's UTC offset if it differs from the device's offset at that instant. */

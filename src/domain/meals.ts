@@ -1,5 +1,5 @@
-import type { FoodLog, Member, Reaction } from '@/lib/types';
-import { groupBy, type NonEmptyArray } from '@/utils/collections';
+import type { FoodLog, Reaction } from '@/lib/types';
+import { groupBy, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
 import { getFood, type Catalog, type FoodSummary } from './catalog';
 import { getLogDate, type IsoDate, type LogTime } from './dates';
 import { getWorstReaction } from './reactions';
@@ -8,8 +8,6 @@ import { getWorstReaction } from './reactions';
 export type LogEntry = {
   log: FoodLog;
   food: FoodSummary;
-  /** Null in a household of one, and for a former member. */
-  author: Member | null;
 };
 
 /** One baby's logs that share a `mealId` and a time. */
@@ -22,15 +20,12 @@ export type Meal = LogTime & {
   entries: NonEmptyArray<LogEntry>;
   logIds: string[];
   worstReaction: Reaction;
-  author: Member | null;
 };
 
-export function buildLogEntries(logs: FoodLog[], catalog: Catalog, members: Member[]): LogEntry[] {
-  const authors = members.length > 1 ? members : [];
+export function buildLogEntries(logs: FoodLog[], catalog: Catalog): LogEntry[] {
   return logs.map((log) => ({
     log,
     food: getFood(catalog, log.foodId),
-    author: authors.find((member) => member.userId === log.createdByUserId) ?? null,
   }));
 }
 
@@ -45,7 +40,7 @@ export function getMealKey({ babyId, mealId, eatenAt }: FoodLog): string {
 }
 
 export function buildMeal(entries: NonEmptyArray<LogEntry>): Meal {
-  const [{ log, author }] = entries;
+  const [{ log }] = entries;
   return {
     key: log.id,
     mealId: log.mealId,
@@ -56,6 +51,9 @@ export function buildMeal(entries: NonEmptyArray<LogEntry>): Meal {
     entries,
     logIds: entries.map((entry) => entry.log.id),
     worstReaction: getWorstReaction(entries.map((entry) => entry.log.reaction)),
-    author,
   };
+}
+
+export function listMealNotes({ entries }: Meal): string[] {
+  return removeDuplicates(entries.flatMap((entry) => entry.log.note ?? []));
 }

@@ -11,7 +11,7 @@ import type { ReactionEvent } from './reactionHistory';
 import { getAllergenRestriction, type RestrictedFood, type Restriction } from './restrictions';
 import { getFoodWarnings } from './warnings';
 
-type ReportHeader = { baby: Baby; age: BabyAge; date: IsoDate };
+export type ReportHeader = { baby: Baby; age: BabyAge; date: IsoDate };
 
 export type AllergenRecord = AllergenStatus & {
   /** The logs of its foods with an amount other than none. */

@@ -1,6 +1,5 @@
-import { daysInWeek } from 'date-fns/constants';
 import { selectLogsBetween } from '@/db/foodLogQueries';
-import { addCalendarDays, type IsoDate } from '@/domain/dates';
+import { getWeekEnd, type IsoDate } from '@/domain/dates';
 import { buildDiaryWeek, type DiaryWeek } from '@/domain/diary';
 import { loadLogEntries } from '@/services/mealService';
 import type { Session } from '@/services/session';
@@ -11,7 +10,7 @@ export async function getDiaryWeek(
   babyId: string,
   startDate: IsoDate,
 ): Promise<DiaryWeek> {
-  const endDate = addCalendarDays(startDate, daysInWeek - 1);
+  const endDate = getWeekEnd(startDate);
   const logs = await selectLogsBetween(session.database, babyId, startDate, endDate);
   return buildDiaryWeek(startDate, await loadLogEntries(session, logs));
 }

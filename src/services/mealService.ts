@@ -17,7 +17,6 @@ import type { FoodLog } from '@/lib/types';
 import { listBabies, requireBaby } from '@/services/babyService';
 import { loadCatalog } from '@/services/catalogService';
 import { loadFeedingHistory, loadFeedingProfile } from '@/services/feedingProfileService';
-import { listMembers } from '@/services/householdService';
 import { updateRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 import { removeDuplicates } from '@/utils/collections';
@@ -94,9 +93,9 @@ export function restoreLogs(session: Session, logIds: string[], now: Date): Prom
   return setLogsDeleted(session, logIds, false, now);
 }
 
-/** Adds the food and the author to each log. */
+/** Adds the food to each log. */
 export async function loadLogEntries(session: Session, logs: FoodLog[]): Promise<LogEntry[]> {
-  return buildLogEntries(logs, await loadCatalog(session), await listMembers(session));
+  return buildLogEntries(logs, await loadCatalog(session));
 }
 
 async function prepareMealLogs(

@@ -1,14 +1,16 @@
 import { selectBabyLogs, selectLogsSince } from '@/db/foodLogQueries';
 import { getPeriodStart, type IsoDate } from '@/domain/dates';
-import type { LogEntry } from '@/domain/meals';
 import {
   buildDaycareSheet,
   buildDoctorReport,
   type DaycareSheet,
   type DoctorReport,
 } from '@/domain/reports';
+import type { CsvRow } from '@/reports/logsCsv';
+import { listBabies } from '@/services/babyService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';
 import { loadLogEntries } from '@/services/mealService';
+import { listMembers } from '@/services/householdService';
 import { listReactions } from '@/services/reactionService';
 import type { Session } from '@/services/session';
 
@@ -33,7 +35,16 @@ export async function getDaycareSheet(
   return buildDaycareSheet(profile, await selectLogsSince(session.database, babyId, startDate));
 }
 
-/** Returns the rows of the CSV export: every log of the baby, newest first. */
-export async function listLogEntries(session: Session, babyId: string): Promise<LogEntry[]> {
-  return loadLogEntries(session, await selectBabyLogs(session.database, babyId));
+/** Returns every log of the household, baby by baby and newest first. */
+export async function listExportRows(session: Session): Promise<CsvRow[]> {
+  const members = await listMembers(session);
+  const rows: CsvRow[] = [];
+  for (const baby of await listBabies(session)) {
+    const logs = await selectBabyLogs(session.database, baby.id);
+    for (const entry of await loadLogEntries(session, logs)) {
+      const author = members.find(({ userId }) => userId === entry.log.createdByUserId);
+      rows.push({ ...entry, baby, author });
+    }
+  }
+  return rows;
 }

@@ -1,5 +1,11 @@
-import type { AllergenId, ReviewerRole } from '@/lib/types';
-import { ALLERGEN_LABELS, REVIEWER_ROLE_LABELS } from './labels';
+import type { AllergenId, FoodLog, ReviewerRole } from '@/lib/types';
+import {
+  ALLERGEN_LABELS,
+  AMOUNT_LABELS,
+  LIKING_LABELS,
+  REVIEWER_ROLE_LABELS,
+  TEXTURE_LABELS,
+} from './labels';
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -29,4 +35,8 @@ export function splitLines(text: string): string[] {
     .split('\n')
     .map((line) => line.trim())
     .filter((line) => line !== '');
+}
+
+export function formatLogSummary({ liking, form, amount }: FoodLog): string {
+  return `${LIKING_LABELS[liking]} · ${TEXTURE_LABELS[form]} · ${AMOUNT_LABELS[amount]}`;
 }

@@ -1,4 +1,4 @@
-import { getDaycareSheet, getDoctorReport, listLogEntries } from '@/services/reportService';
+import { getDaycareSheet, getDoctorReport, listExportRows } from '@/services/reportService';
 import type { Session } from '@/services/session';
 import {
   BABY_ID,
@@ -85,8 +85,8 @@ describe('getDaycareSheet', () => {
   });
 });
 
-describe('listLogEntries', () => {
+describe('listExportRows', () => {
   it('has every log that is not deleted', async () => {
-    expect(await listLogEntries(session, BABY_ID)).toHaveLength(8);
+    expect(await listExportRows(session)).toHaveLength(8);
   });
 });

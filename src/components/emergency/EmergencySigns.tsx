@@ -3,20 +3,12 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { EMERGENCY_SIGNS } from '@/domain/emergencySigns';
 
-const MAIN_SIGNS = [
-  'Trouble breathing',
-  'Swollen face, lips or tongue',
-  'Repeated vomiting',
-  'Pale, floppy or hard to wake',
-  'Hives all over',
-];
-
-/** Must cover every symptom and combination whose severity floor is severe. */
 export function EmergencySigns(): ReactElement {
   return (
     <RowGroup>
-      {MAIN_SIGNS.map((sign) => (
+      {EMERGENCY_SIGNS.main.map((sign) => (
         <View key={sign} className="flex-row items-center gap-2.5 py-2.5">
           <Icon name="warning" color="red" />
           <AppText variant="item" className="flex-1">
@@ -25,8 +17,8 @@ export function EmergencySigns(): ReactElement {
         </View>
       ))}
       <AppText variant="caption" className="py-2.5">
-        Also for wheezing, nonstop coughing, a hoarse cry, trouble swallowing, severe diarrhea, or{' '}
-        <AppText variant="captionStrong">signs in two parts of the body</AppText>, like hives with
+        Also for {EMERGENCY_SIGNS.other}, or{' '}
+        <AppText variant="captionStrong">{EMERGENCY_SIGNS.combination}</AppText>, like hives with
         vomiting.
       </AppText>
     </RowGroup>

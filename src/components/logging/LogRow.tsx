@@ -10,7 +10,7 @@ import type { LogEntry } from '@/domain/meals';
 import { hasReaction } from '@/domain/reactions';
 import { useAuthorName } from '@/hooks/useAuthorName';
 import type { DateFormatter } from '@/utils/formatDate';
-import { AMOUNT_LABELS, LIKING_LABELS, TEXTURE_LABELS } from '@/utils/labels';
+import { formatLogSummary } from '@/utils/formatText';
 import { LikingFace } from './LikingFace';
 import { LogActionsSheet } from './LogActionsSheet';
 import { SwipeableLog } from './SwipeableLog';
@@ -39,7 +39,7 @@ export function LogRow({
         <View accessible className="flex-1 gap-0.5">
           <AppText variant="label">{showsFood ? fullTitle : timeText}</AppText>
           <AppText variant="caption" color="muted">
-            {LIKING_LABELS[log.liking]} · {TEXTURE_LABELS[log.form]} · {AMOUNT_LABELS[log.amount]}
+            {formatLogSummary(log)}
           </AppText>
           {hasReaction(log) && (
             <View className="items-start gap-1 py-1">

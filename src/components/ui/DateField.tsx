@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { useOpenOverlay } from '@/contexts/OverlayContext';
-import { usePlatformServices } from '@/contexts/PlatformServicesContext';
-import { parseIsoDate, toIsoDate, type IsoDate } from '@/domain/dates';
+import type { IsoDate } from '@/domain/dates';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { AppText } from './AppText';
 import { FormField } from './FormField';
 import { Icon } from './Icon';
 import { getInputFrameClasses } from './inputClasses';
+import { useOpenDatePicker } from './useOpenDatePicker';
 
 interface DateFieldProps {
   label: string;
@@ -29,21 +28,17 @@ export function DateField({
   hint,
   error,
 }: DateFieldProps): ReactElement {
-  const { DateTimePicker } = usePlatformServices();
-  const openOverlay = useOpenOverlay();
+  const openDatePicker = useOpenDatePicker();
   const { formatDate } = useDateFormatter();
   const valueText = value ? formatDate(value) : 'Choose a date';
 
   function openPicker(): void {
-    openOverlay(
-      <DateTimePicker
-        title={label}
-        mode="date"
-        initialValue={parseIsoDate(value ?? defaultDate)}
-        maximumDate={maximumDate ? parseIsoDate(maximumDate) : undefined}
-        onConfirm={(date) => onChange(toIsoDate(date))}
-      />,
-    );
+    openDatePicker({
+      title: label,
+      initialDate: value ?? defaultDate,
+      maximumDate,
+      onConfirm: onChange,
+    });
   }
 
   return (

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Section } from '@/components/ui/Section';
+import type { DiaryDay } from '@/domain/diary';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { MealCard } from './MealCard';
+
+interface DayMealsProps {
+  day: DiaryDay;
+}
+
+export function DayMeals({ day }: DayMealsProps): ReactElement {
+  const { formatRelativeDate } = useDateFormatter();
+
+  return (
+    <Section title={formatRelativeDate(day.date)}>
+      {day.meals.map((meal) => (
+        <MealCard key={meal.key} meal={meal} />
+      ))}
+      {day.meals.length === 0 && (
+        <EmptyState
+          pictureId="bowl_with_spoon"
+          tone="yellow"
+          title="No meals logged"
+          message="Add one for this day if you like. There’s no need to log every bite."
+        />
+      )}
+    </Section>
+  );
+}

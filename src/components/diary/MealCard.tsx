@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { LogActionsSheet } from '@/components/logging/LogActionsSheet';
+import { SwipeableLog } from '@/components/logging/SwipeableLog';
+import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { useOpenOverlay } from '@/contexts/OverlayContext';
+import { listMealNotes, type Meal } from '@/domain/meals';
+import { useAuthorName } from '@/hooks/useAuthorName';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { MealFoodRow } from './MealFoodRow';
+
+interface MealCardProps {
+  meal: Meal;
+}
+
+export function MealCard({ meal }: MealCardProps): ReactElement {
+  const openOverlay = useOpenOverlay();
+  const openLogSheet = useOpenLogSheet();
+  const getAuthorName = useAuthorName();
+  const { formatTime, formatLogTime } = useDateFormatter();
+  const timeText = formatTime(meal.eatenAt, meal.utcOffsetMinutes);
+  const authorName = getAuthorName(meal.entries[0].log.createdByUserId);
+  const foodIds = meal.entries.map(({ food }) => food.id);
+
+  return (
+    <SwipeableLog logIds={meal.logIds}>
+      <Card padding="none" className="px-4 pt-1">
+        <View className="-mr-3 flex-row items-center">
+          <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+            <AppText role="heading" variant="item">
+              {timeText}
+            </AppText>
+            {authorName !== null && (
+              <AppText variant="caption" color="muted" className="shrink">
+                Logged by {authorName}
+              </AppText>
+            )}
+          </View>
+          <IconButton
+            variant="plain"
+            icon="ellipsis-horizontal"
+            label={`Edit or delete the ${timeText} meal`}
+            onPress={() =>
+              openOverlay(<LogActionsSheet title={formatLogTime(meal)} logIds={meal.logIds} />)
+            }
+          />
+        </View>
+        <View className="gap-2 border-b border-border pb-3">
+          {meal.entries.map((entry) => (
+            <MealFoodRow key={entry.log.id} entry={entry} />
+          ))}
+          {listMealNotes(meal).map((note) => (
+            <AppText key={note} variant="caption">
+              “{note}”
+            </AppText>
+          ))}
+        </View>
+        <Button
+          variant="link"
+          icon="repeat"
+          label="Log this meal again"
+          onPress={() => openLogSheet({ babyId: meal.babyId, foodIds })}
+        />
+      </Card>
+    </SwipeableLog>
+  );
+}

@@ -1,0 +1,65 @@
+import { daysInWeek } from 'date-fns/constants';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { useOpenDatePicker } from '@/components/ui/useOpenDatePicker';
+import { addCalendarDays, type IsoDate } from '@/domain/dates';
+import type { DiaryWeek } from '@/domain/diary';
+import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useToday } from '@/hooks/useToday';
+
+interface WeekNavigatorProps {
+  week: DiaryWeek;
+  selectedDate: IsoDate;
+  onSelectDate: (date: IsoDate) => void;
+}
+
+export function WeekNavigator({
+  week,
+  selectedDate,
+  onSelectDate,
+}: WeekNavigatorProps): ReactElement {
+  const today = useToday();
+  const { formatDate } = useDateFormatter();
+  const openDatePicker = useOpenDatePicker();
+  const rangeText = `${formatDate(week.startDate, 'monthDay')} – ${formatDate(week.endDate)}`;
+
+  function moveByWeeks(weekCount: number): void {
+    const date = addCalendarDays(selectedDate, weekCount * daysInWeek);
+    onSelectDate(date > today ? today : date);
+  }
+
+  return (
+    <View className="flex-row items-center gap-1">
+      <IconButton
+        variant="plain"
+        icon="chevron-back"
+        label="Previous week"
+        onPress={() => moveByWeeks(-1)}
+      />
+      <Button
+        variant="link"
+        icon="calendar-outline"
+        label={rangeText}
+        accessibilityLabel={`${rangeText}, go to a date`}
+        className="flex-1"
+        onPress={() =>
+          openDatePicker({
+            title: 'Go to a date',
+            initialDate: selectedDate,
+            maximumDate: today,
+            onConfirm: onSelectDate,
+          })
+        }
+      />
+      <IconButton
+        variant="plain"
+        icon="chevron-forward"
+        label="Next week"
+        isDisabled={week.endDate >= today}
+        onPress={() => moveByWeeks(1)}
+      />
+    </View>
+  );
+}

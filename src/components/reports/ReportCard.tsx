@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { Illustration, type PictureId } from '@/components/illustrations/Illustration';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Tile } from '@/components/ui/Tile';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { Tone } from '@/lib/theme';
+
+interface ReportCardProps {
+  pictureId: PictureId;
+  tone: Tone;
+  title: string;
+  format: string;
+  description: string;
+  actionLabel: string;
+  onShare: () => Promise<void>;
+}
+
+export function ReportCard({
+  pictureId,
+  tone,
+  title,
+  format,
+  description,
+  actionLabel,
+  onShare,
+}: ReportCardProps): ReactElement {
+  const shareReport = useAsyncAction(onShare);
+
+  return (
+    <Card padding="none" className="px-4 pb-4 pt-1">
+      <ListRow
+        title={title}
+        titleVariant="item"
+        subtitle={format}
+        leading={
+          <Tile tone={tone}>
+            <Illustration id={pictureId} size={36} />
+          </Tile>
+        }
+      />
+      <AppText color="muted" className="mb-3">
+        {description}
+      </AppText>
+      <Button
+        variant="tinted"
+        icon="share-outline"
+        label={actionLabel}
+        isLoading={shareReport.isRunning}
+        onPress={shareReport.run}
+      />
+    </Card>
+  );
+}

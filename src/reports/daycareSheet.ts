@@ -1,0 +1,68 @@
+import type { FoodSummary } from '@/domain/catalog';
+import { EMERGENCY_SIGNS } from '@/domain/emergencySigns';
+import type { DaycareSheet } from '@/domain/reports';
+import type { DateFormatter } from '@/utils/formatDate';
+import { formatAllergenList } from '@/utils/formatText';
+import { DIET_LABELS, FOOD_GROUP_LABELS, TEXTURE_LABELS } from '@/utils/labels';
+import { html, type Html } from './html';
+import { renderDocument, renderNames } from './reportLayout';
+import { renderRestrictions } from './restrictions';
+
+/** Keeps the sheet on one page. The foods to avoid are never shortened. */
+const MAX_FOODS_PER_GROUP = 28;
+
+function renderFoodsToAvoid(sheet: DaycareSheet): Html {
+  const { baby, unintroducedAllergenIds } = sheet;
+  const unintroducedAllergens = formatAllergenList(unintroducedAllergenIds);
+
+  return html`<section class="alert">
+    <h2>Do not serve</h2>
+    ${renderRestrictions(sheet.restrictedAllergens, sheet.restrictedFoods)}
+    ${unintroducedAllergens && html`<p><b>Not introduced at home yet, so please leave out:</b> ${unintroducedAllergens}.</p>`}
+    ${baby.diet !== 'omnivore' && html`<p><b>Diet:</b> ${DIET_LABELS[baby.diet]}</p>`}
+  </section>`;
+}
+
+function renderEatenFoods(foods: FoodSummary[]): Html {
+  if (foods.length === 0) return html`<p>None recorded.</p>`;
+
+  const paragraphs = Object.entries(FOOD_GROUP_LABELS).map(([group, label]) => {
+    const groupFoods = foods.filter((food) => food.group === group);
+    const omittedCount = groupFoods.length - MAX_FOODS_PER_GROUP;
+    const names = renderNames(groupFoods.slice(0, MAX_FOODS_PER_GROUP));
+    const omission = omittedCount > 0 && ` and ${omittedCount} more`;
+    return groupFoods.length > 0 && html`<p><b>${label}:</b> ${names}${omission}</p>`;
+  });
+  return html`${paragraphs}`;
+}
+
+function renderEmergencySigns(emergencyNumber: string | null): Html {
+  const callTarget = emergencyNumber ? `${emergencyNumber} or your local` : 'your local';
+
+  return html`<section class="alert">
+    <h2>Call ${callTarget} emergency number if you see</h2>
+    <ul>
+      ${EMERGENCY_SIGNS.main.map((sign) => html`<li><b>${sign}</b></li>`)}
+    </ul>
+    <p>
+      Also call for ${EMERGENCY_SIGNS.other}, or ${EMERGENCY_SIGNS.combination}. Give epinephrine at
+      once if it was prescribed. Keep the child lying flat, or on their side if vomiting. Then call
+      the family.
+    </p>
+  </section>`;
+}
+
+export function renderDaycareSheet(
+  sheet: DaycareSheet,
+  formatter: DateFormatter,
+  emergencyNumber: string | null,
+): string {
+  const textures = sheet.textures.map((texture) => TEXTURE_LABELS[texture]).join(', ');
+  const content = html`${renderFoodsToAvoid(sheet)}
+    <h2>Foods already eaten</h2>
+    ${renderEatenFoods(sheet.eatenFoods)}
+    <h2>Current textures</h2>
+    <p><b>${textures || 'Ask the family'}.</b> Always seated upright, with an adult watching.</p>
+    ${renderEmergencySigns(emergencyNumber)}`;
+  return renderDocument('Food sheet for daycare', sheet, formatter, content);
+}

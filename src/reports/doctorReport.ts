@@ -1,0 +1,151 @@
+import { toIsoDate, type IsoDate } from '@/domain/dates';
+import type { FoodStatus } from '@/domain/foodStatus';
+import type { ReactionEvent } from '@/domain/reactionHistory';
+import type { AllergenRecord, DoctorReport } from '@/domain/reports';
+import { SYMPTOMS } from '@/domain/symptoms';
+import type { Reaction } from '@/lib/types';
+import type { DateFormatter } from '@/utils/formatDate';
+import { formatDuration } from '@/utils/formatDuration';
+import { formatAllergenList } from '@/utils/formatText';
+import {
+  ALLERGEN_LABELS,
+  ALLERGEN_STATE_LABELS,
+  DIET_LABELS,
+  ECZEMA_LABELS,
+  FEEDING_STYLE_LABELS,
+  FOOD_GROUP_LABELS,
+  REACTION_LABELS,
+} from '@/utils/labels';
+import { html, type Html } from './html';
+import { renderDocument, renderNames, renderTable } from './reportLayout';
+import { renderRestrictions } from './restrictions';
+
+function renderSeverity(reaction: Reaction): Html {
+  return html`<span class="${reaction}">${REACTION_LABELS[reaction]}</span>`;
+}
+
+function renderBabyDetails({ baby }: DoctorReport, { formatDate }: DateFormatter): Html {
+  return html`<ul>
+    <li><b>Known allergies:</b> ${formatAllergenList(baby.knownAllergenIds) || 'None recorded'}</li>
+    <li><b>Eczema:</b> ${ECZEMA_LABELS[baby.eczemaSeverity]}</li>
+    <li><b>Feeding style:</b> ${FEEDING_STYLE_LABELS[baby.feedingStyle]}</li>
+    <li><b>Diet:</b> ${DIET_LABELS[baby.diet]}</li>
+    ${baby.dueDate && html`<li><b>Due date:</b> ${formatDate(baby.dueDate)}</li>`}
+  </ul>`;
+}
+
+function renderReactionFoods({ entries, allergenIds, otherFoods }: ReactionEvent): Html {
+  return html`<b>${renderNames(entries.map((entry) => entry.food))}</b>
+    ${allergenIds.length > 0 && html`<br /><small>Contains ${formatAllergenList(allergenIds)}</small>`}
+    ${otherFoods.length > 0 && html`<br /><small>Same meal: ${renderNames(otherFoods)}</small>`}`;
+}
+
+function renderSymptoms({ symptoms, notes }: ReactionEvent): Html {
+  const labels = symptoms.map((symptomId) => SYMPTOMS[symptomId].label);
+  return html`${labels.join('; ') || 'Not recorded'}${notes.map((note) => html`<p class="note" dir="auto">${note}</p>`)}`;
+}
+
+function renderReactions(
+  reactions: ReactionEvent[],
+  { formatDate, formatTime }: DateFormatter,
+): Html {
+  function renderMealTime({ date, eatenAt, utcOffsetMinutes }: ReactionEvent): Html {
+    return html`${formatDate(date)}<br />${formatTime(eatenAt, utcOffsetMinutes)}`;
+  }
+
+  function formatDelay({ delayMinutes }: ReactionEvent): string {
+    return delayMinutes === null ? 'Not recorded' : formatDuration(delayMinutes);
+  }
+
+  return renderTable(
+    [
+      { title: 'Meal', widthPercent: 15, renderCell: renderMealTime },
+      { title: 'Foods', widthPercent: 26, renderCell: renderReactionFoods },
+      { title: 'Symptoms and notes', widthPercent: 33, renderCell: renderSymptoms },
+      {
+        title: 'Severity',
+        widthPercent: 12,
+        renderCell: (row) => renderSeverity(row.worstReaction),
+      },
+      { title: 'Began after', widthPercent: 14, renderCell: formatDelay },
+    ],
+    reactions,
+  );
+}
+
+function renderAllergenState({ state, pauseCause }: AllergenRecord): Html {
+  return html`<span class="${state}">${ALLERGEN_STATE_LABELS[state]}</span>
+    ${pauseCause === 'reaction' && html`<br /><small>after a reaction</small>`}`;
+}
+
+function renderAllergens(
+  allergens: AllergenRecord[],
+  formatOptionalDate: (date: IsoDate | null) => string,
+): Html {
+  function formatDay(instant: string | null): string {
+    return formatOptionalDate(instant && toIsoDate(new Date(instant)));
+  }
+
+  function renderAllergen({ allergenId, eatenFoods }: AllergenRecord): Html {
+    return html`<b>${ALLERGEN_LABELS[allergenId]}</b><br /><small
+        >${renderNames(eatenFoods)}</small
+      >`;
+  }
+
+  return renderTable(
+    [
+      { title: 'Allergen', widthPercent: 29, renderCell: renderAllergen },
+      { title: 'State', widthPercent: 15, renderCell: renderAllergenState },
+      { title: 'Started', widthPercent: 15, renderCell: (row) => formatDay(row.startedAt) },
+      { title: 'Introduced', widthPercent: 15, renderCell: (row) => formatDay(row.introducedAt) },
+      {
+        title: 'Last offered',
+        widthPercent: 15,
+        renderCell: (row) => formatOptionalDate(row.lastOfferedDate),
+      },
+      { title: 'Times eaten', widthPercent: 11, renderCell: (row) => row.exposureCount },
+    ],
+    allergens,
+  );
+}
+
+function renderTriedFoods(
+  foods: FoodStatus[],
+  formatOptionalDate: (date: IsoDate | null) => string,
+): Html {
+  return renderTable(
+    [
+      { title: 'Food', widthPercent: 36, renderCell: (row) => row.food.name },
+      { title: 'Group', widthPercent: 16, renderCell: (row) => FOOD_GROUP_LABELS[row.food.group] },
+      { title: 'Times offered', widthPercent: 16, renderCell: (row) => row.offerCount },
+      {
+        title: 'Last offered',
+        widthPercent: 16,
+        renderCell: (row) => formatOptionalDate(row.lastOfferedDate),
+      },
+      {
+        title: 'Worst reaction',
+        widthPercent: 16,
+        renderCell: (row) => renderSeverity(row.worstReaction),
+      },
+    ],
+    foods,
+  );
+}
+
+export function renderDoctorReport(report: DoctorReport, formatter: DateFormatter): string {
+  function formatOptionalDate(date: IsoDate | null): string {
+    return date ? formatter.formatDate(date) : '–';
+  }
+
+  const content = html`${renderBabyDetails(report, formatter)}
+    <h2>Reactions (${report.reactions.length})</h2>
+    ${renderReactions(report.reactions, formatter)}
+    <h2>Allergens</h2>
+    ${renderAllergens(report.allergens, formatOptionalDate)}
+    <h2>Foods on hold</h2>
+    ${renderRestrictions([], report.restrictedFoods)}
+    <h2>Foods tried (${report.triedFoods.length})</h2>
+    ${renderTriedFoods(report.triedFoods, formatOptionalDate)}`;
+  return renderDocument('Feeding and allergy report', report, formatter, content);
+}

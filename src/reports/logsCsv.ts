@@ -1,0 +1,64 @@
+import { toWallClock } from '@/domain/dates';
+import type { LogEntry } from '@/domain/meals';
+import { getReactionDelayMinutes } from '@/domain/reactionHistory';
+import { SYMPTOMS } from '@/domain/symptoms';
+import type { Baby, Member } from '@/lib/types';
+import { formatMemberName } from '@/utils/formatMember';
+import {
+  ALLERGEN_LABELS,
+  AMOUNT_LABELS,
+  FOOD_GROUP_LABELS,
+  LIKING_LABELS,
+  REACTION_LABELS,
+  TEXTURE_LABELS,
+} from '@/utils/labels';
+
+/** Without it, Excel reads the file in the system's legacy encoding. */
+const BYTE_ORDER_MARK = '\uFEFF';
+const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]/;
+const NUMBER_OR_DATE_PATTERN = /^[\d\s.,:/%-]+$/;
+
+export type CsvRow = LogEntry & { baby: Baby; author: Member | undefined };
+
+/** An apostrophe stops a spreadsheet from evaluating or converting what a user typed. */
+function forceText(text: string): string {
+  return FORMULA_PATTERN.test(text) || NUMBER_OR_DATE_PATTERN.test(text) ? `'${text}` : text;
+}
+
+function getLocalTimestamp({ log }: CsvRow): string {
+  return toWallClock(log.eatenAt, log.utcOffsetMinutes).toISOString();
+}
+
+function formatAllergens({ food }: CsvRow): string {
+  if (food.status === 'unknown') return 'Unknown';
+  return food.allergenIds.map((allergenId) => ALLERGEN_LABELS[allergenId]).join(', ');
+}
+
+const COLUMNS: Record<string, (row: CsvRow) => string> = {
+  Date: (row) => getLocalTimestamp(row).slice(0, 10),
+  Time: (row) => getLocalTimestamp(row).slice(11, 16),
+  Baby: ({ baby }) => forceText(baby.name),
+  Food: ({ food }) => forceText(food.name),
+  'Food group': ({ food }) => FOOD_GROUP_LABELS[food.group],
+  Allergens: formatAllergens,
+  Texture: ({ log }) => TEXTURE_LABELS[log.form],
+  Amount: ({ log }) => AMOUNT_LABELS[log.amount],
+  Liking: ({ log }) => LIKING_LABELS[log.liking],
+  Reaction: ({ log }) => REACTION_LABELS[log.reaction],
+  Symptoms: ({ log }) => log.symptoms.map((symptomId) => SYMPTOMS[symptomId].label).join(' / '),
+  'Minutes to reaction': ({ log }) => String(getReactionDelayMinutes(log) ?? ''),
+  Note: ({ log }) => forceText(log.note ?? ''),
+  'Logged by': ({ author }) => (author ? forceText(formatMemberName(author)) : ''),
+};
+
+function formatLine(cells: string[]): string {
+  const quotedCells = cells.map((cell) => `"${cell.replaceAll('"', '""')}"`);
+  return `${quotedCells.join(',')}\r\n`;
+}
+
+/** Returns RFC 4180 text. Dates and times are those at the location of each log. */
+export function renderLogsCsv(rows: CsvRow[]): string {
+  const cellFormatters = Object.values(COLUMNS);
+  const lines = rows.map((row) => formatLine(cellFormatters.map((formatCell) => formatCell(row))));
+  return BYTE_ORDER_MARK + formatLine(Object.keys(COLUMNS)) + lines.join('');
+}

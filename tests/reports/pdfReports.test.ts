@@ -1,0 +1,115 @@
+import { renderDaycareSheet } from '@/reports/daycareSheet';
+import { renderDoctorReport } from '@/reports/doctorReport';
+import { getDaycareSheet, getDoctorReport } from '@/services/reportService';
+import { createDateFormatter } from '@/utils/formatDate';
+import {
+  BABY_ID,
+  buildCustomFood,
+  buildFoodLog,
+  buildFoodState,
+  TODAY,
+} from '@tests/support/factories';
+import { createSeededSession, type SessionSeed } from '@tests/support/seededSession';
+
+const formatter = createDateFormatter({ languageTag: 'en-US', uses24HourClock: false }, TODAY);
+
+const MARKUP_SEED: SessionSeed = {
+  baby: { name: '<img src=x>' },
+  customFoods: [buildCustomFood({ name: '<img src=y>' })],
+  foodLogs: [buildFoodLog({ foodId: 'custom:injera', reaction: 'moderate', note: '<img src=z>' })],
+};
+
+async function createDoctorReport(seed: SessionSeed) {
+  const session = await createSeededSession(seed);
+  return renderDoctorReport(await getDoctorReport(session, BABY_ID, TODAY), formatter);
+}
+
+async function createDaycareSheet(seed: SessionSeed, emergencyNumber: string | null = '911') {
+  const session = await createSeededSession(seed);
+  return renderDaycareSheet(
+    await getDaycareSheet(session, BABY_ID, TODAY),
+    formatter,
+    emergencyNumber,
+  );
+}
+
+function extractText(markup: string) {
+  return markup.replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' ');
+}
+
+function buildCustomFoods(count: number) {
+  return Array.from({ length: count }, (_, index) =>
+    buildCustomFood({ id: `custom:dish ${index}`, name: `Dish ${index}` }),
+  );
+}
+
+describe('the doctor report', () => {
+  it('puts reactions first', async () => {
+    expect(extractText(await createDoctorReport({}))).toMatch(
+      /Reactions \(0\).*Allergens.*Foods tried \(0\)/,
+    );
+  });
+
+  it('lists a reaction with its food, symptoms, severity and delay', async () => {
+    const log = buildFoodLog({
+      foodId: 'egg',
+      reaction: 'moderate',
+      symptoms: ['eyelid_swelling'],
+      reactionOnsetAt: '2027-01-08T12:25:00.000Z',
+    });
+
+    const text = extractText(await createDoctorReport({ foodLogs: [log] }));
+
+    expect(text).toContain('Jan 8, 2027 12:00 PM Egg Contains egg Puffy eyes Moderate 25 min');
+  });
+
+  it('counts the exposures to an allergen across its foods', async () => {
+    const foodLogs = [buildFoodLog({ foodId: 'yogurt' }), buildFoodLog({ foodId: 'cheddar' })];
+
+    const text = extractText(await createDoctorReport({ foodLogs }));
+
+    expect(text).toContain('Milk Cheddar , Yogurt Not started – – Jan 8, 2027 2');
+  });
+
+  it('escapes markup in names and notes', async () => {
+    const markup = await createDoctorReport(MARKUP_SEED);
+
+    expect(markup).not.toContain('<img');
+    expect(markup).toContain('&#60;img src=z&#62;');
+  });
+});
+
+describe('the daycare sheet', () => {
+  it('lists a known allergy under the foods not to serve', async () => {
+    const markup = await createDaycareSheet({ baby: { knownAllergenIds: ['milk'] } });
+
+    expect(extractText(markup)).toContain('Do not serve Anything with milk (known allergy)');
+  });
+
+  it('shortens a long list of foods already eaten', async () => {
+    const customFoods = buildCustomFoods(40);
+    const foodLogs = customFoods.map(({ id }) => buildFoodLog({ foodId: id }));
+
+    expect(await createDaycareSheet({ customFoods, foodLogs })).toContain('and 12 more');
+  });
+
+  it('never shortens the foods to avoid', async () => {
+    const customFoods = buildCustomFoods(40);
+    const foodStates = customFoods.map(({ id }) => buildFoodState({ foodId: id, isAvoided: true }));
+
+    const markup = await createDaycareSheet({ customFoods, foodStates });
+
+    expect(markup.match(/Dish \d+/g)).toHaveLength(40);
+  });
+
+  it('names no number for an unknown region', async () => {
+    expect(await createDaycareSheet({}, null)).toContain('Call your local emergency number');
+  });
+
+  it('escapes markup in names', async () => {
+    const markup = await createDaycareSheet(MARKUP_SEED);
+
+    expect(markup).not.toContain('<img');
+    expect(markup).toContain('&#60;img src=y&#62;');
+  });
+});
