@@ -7,7 +7,7 @@ const sharedColors = {
   'hero-progress': '#C2410C',
   'hero-surface': '#FFFFFFB8',
   'switch-thumb': '#FFFFFF',
-  backdrop: '#10151899',
+  backdrop: '#05080AA6',
 };
 
 const lightColors = {

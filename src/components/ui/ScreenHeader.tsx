@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 import { HeaderBar } from './HeaderBar';
@@ -15,6 +16,8 @@ export function ScreenHeader({
   action,
   isCondensed = false,
 }: ScreenHeaderProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+
   return (
     <HeaderBar>
       <BackButton />

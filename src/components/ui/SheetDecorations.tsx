@@ -24,7 +24,9 @@ export function SheetBackdrop({ animatedIndex, onPress }: SheetBackdropProps): R
 }
 
 export function SheetBackground(): ReactElement {
-  return <View className="pointer-events-none absolute inset-0 rounded-t-sheet bg-background" />;
+  return (
+    <View className="pointer-events-none absolute -inset-px rounded-t-sheet border border-border bg-background" />
+  );
 }
 
 export function SheetHandle(): ReactElement {
