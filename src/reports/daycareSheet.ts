@@ -9,7 +9,7 @@ import { renderDocument, renderNames } from './reportLayout';
 import { renderRestrictions } from './restrictions';
 
 /** Keeps the sheet on one page. The foods to avoid are never shortened. */
-const MAX_FOODS_PER_GROUP = 28;
+const MAX_FOODS_PER_GROUP = 20;
 
 function renderFoodsToAvoid(sheet: DaycareSheet): Html {
   const { baby, unintroducedAllergenIds } = sheet;
@@ -58,11 +58,10 @@ export function renderDaycareSheet(
   emergencyNumber: string | null,
 ): string {
   const textures = sheet.textures.map((texture) => TEXTURE_LABELS[texture]).join(', ');
-  const content = html`${renderFoodsToAvoid(sheet)}
+  const content = html`${renderFoodsToAvoid(sheet)} ${renderEmergencySigns(emergencyNumber)}
     <h2>Foods already eaten</h2>
     ${renderEatenFoods(sheet.eatenFoods)}
     <h2>Current textures</h2>
-    <p><b>${textures || 'Ask the family'}.</b> Always seated upright, with an adult watching.</p>
-    ${renderEmergencySigns(emergencyNumber)}`;
+    <p><b>${textures || 'Ask the family'}.</b> Always seated upright, with an adult watching.</p>`;
   return renderDocument('Food sheet for daycare', sheet, formatter, content);
 }

@@ -10,7 +10,7 @@ const STYLES = `
   @page { margin: 36pt; }
   body { margin: 0; color: ${colors.text}; font: 9.5pt/1.4 -apple-system, Roboto, sans-serif;
     overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
-  header { padding-bottom: 8pt; border-bottom: 3pt solid ${colors.primary}; }
+  header { margin-bottom: 8pt; padding-bottom: 8pt; border-bottom: 3pt solid ${colors.primary}; }
   h1 { margin: 0; font-size: 20pt; }
   h2 { margin: 14pt 0 4pt; font-size: 12.5pt; break-after: avoid; }
   p, ul { margin: 3pt 0; }
@@ -20,8 +20,7 @@ const STYLES = `
   th, td { padding: 3.5pt 6pt; text-align: left; vertical-align: top;
     border-bottom: 0.5pt solid ${colors.track}; }
   th { background: ${colors['gray-tint']}; font-size: 8.5pt; }
-  footer { margin-top: 14pt; }
-  footer, small { color: ${colors.muted}; font-size: 8.5pt; }
+  small { color: ${colors.muted}; font-size: 8.5pt; }
   .overline { color: ${colors.link}; font-weight: bold; }
   .note { white-space: pre-wrap; font-style: italic; }
   .alert { margin-top: 12pt; padding: 8pt 12pt; border: 1.5pt solid ${colors.red}; border-radius: 8pt; }
@@ -60,9 +59,9 @@ export function renderTable<Row>(columns: Column<Row>[], rows: Row[]): Html {
   </table>`;
 }
 
-/** Isolates each name, so that right-to-left text does not reorder its neighbors. */
+/** A name can contain commas, or right-to-left text that must not reorder its neighbors. */
 export function renderNames(items: { name: string }[]): Html {
-  return html`${items.map(({ name }, index) => html`${index > 0 && ', '}<bdi>${name}</bdi>`)}`;
+  return html`${items.map(({ name }, index) => html`${index > 0 && ' · '}<bdi>${name}</bdi>`)}`;
 }
 
 export function renderDocument(
@@ -87,9 +86,9 @@ export function renderDocument(
           <p class="overline">${title} · ${formatDate(date)}</p>
           <h1>${baby.name}</h1>
           <p>Born ${formatDate(baby.birthDate)} · ${formatAge(age.actual)}${correctedAge}</p>
+          <small>Made with Spoonlet from the family’s own records. It is not a diagnosis.</small>
         </header>
         ${content}
-        <footer>Made with Spoonlet from the family’s own records. It is not a diagnosis.</footer>
       </body>
     </html>`.markup;
 }

@@ -24,7 +24,7 @@ export function ScreenHeader({
       {title !== undefined && (
         <AppText
           role="heading"
-          variant={isCondensed ? 'section' : 'headline'}
+          variant={isCondensed || isCompact ? 'section' : 'headline'}
           color="heading"
           numberOfLines={isCondensed ? 1 : 2}
           className="ml-1 flex-1"
