@@ -1,11 +1,8 @@
 import { Agent } from 'node:http';
 import { AxiosError, getAdapter, type AxiosAdapter } from 'axios';
 
-/** Shorter than the server's keep-alive timeout, so no request meets a closing socket. */
-const IDLE_SOCKET_TIMEOUT_MS = 2000;
-
-// Jest loads axios once per test file, and each copy adds listeners to the global agent's sockets.
-const httpAgent = new Agent({ keepAlive: true, timeout: IDLE_SOCKET_TIMEOUT_MS });
+// No keep-alive: sql.js blocks the event loop, so a socket that the server closed could be reused.
+const httpAgent = new Agent();
 
 /** An adapter that performs the real HTTP request. */
 export const sendRequest: AxiosAdapter = (config) => getAdapter('http')({ ...config, httpAgent });
@@ -28,9 +25,9 @@ export function respondWithJson(data: object): AxiosAdapter {
   return (config) => Promise.resolve({ status: 200, statusText: '', headers: {}, config, data });
 }
 
-export function respondWithError(status: number): AxiosAdapter {
+export function respondWithError(status: number, code?: string): AxiosAdapter {
   return (config) => {
-    const response = { status, statusText: '', headers: {}, config, data: null };
+    const response = { status, statusText: '', headers: {}, config, data: { code } };
     return Promise.reject(new AxiosError(`Status ${status}`, undefined, config, null, response));
   };
 }
