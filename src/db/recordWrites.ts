@@ -68,12 +68,14 @@ export async function storeServerRows(
   if (type === 'babies') await applyBabyTombstones(transaction, rows);
 
   const rowsJson = serializeByKey(rows);
+  // An upsert, because SQLite plans the equivalent UPDATE FROM as one JSON scan per outbox entry.
   await transaction.runAsync(
-    `UPDATE outbox
-     SET server_row = received.value
-     FROM json_each(?) AS received
-     WHERE record_type = ? AND record_key = received.key`,
-    [rowsJson, type],
+    `INSERT INTO outbox (record_type, record_key, server_row)
+     SELECT ?, key, value
+     FROM json_each(?)
+     WHERE EXISTS (SELECT 1 FROM outbox WHERE record_type = ? AND record_key = key)
+     ON CONFLICT DO UPDATE SET server_row = excluded.server_row`,
+    [type, rowsJson, type],
   );
   await transaction.runAsync(
     `INSERT INTO ${RECORD_TABLES[type]} (record_key, base_revision, data)
