@@ -10,6 +10,7 @@ test('allergen timeline and a step in progress', async ({ phone }) => {
   await captureScreen(phone, 'allergens');
 
   await phone.tapButton(/^Fish, In progress/);
+  await expect(phone.getByText('Log fish')).toBeVisible();
   await captureScreen(phone, 'allergen-in-progress');
   await scrollToHeading(phone, 'How to introduce it');
   await captureScreen(phone, 'allergen-guide');
@@ -19,6 +20,7 @@ test('allergen timeline and a step in progress', async ({ phone }) => {
   await captureScreen(phone, 'allergen-food-choice');
   await phone.tapButton('Close');
   await phone.tapButton('Mark introduced');
+  await expect(phone.getByText('1 more day needed')).toBeVisible();
   await captureScreen(phone, 'allergen-more-days');
 });
 
@@ -27,18 +29,24 @@ test('allergen steps that are not in progress', async ({ phone }) => {
   await phone.tap('tab', 'Allergens');
 
   await phone.tapButton(/^Egg, Introduced/);
+  await expect(phone.getByText('Log egg')).toBeVisible();
   await captureScreen(phone, 'allergen-introduced');
   await phone.tapButton('Pause');
+  await phone.tapButton('Pause it');
+  await expect(phone.getByText('Taking a break')).toBeVisible();
   await captureScreen(phone, 'allergen-paused-by-hand');
   await phone.tapButton('Back');
 
   await phone.tapButton(/^Sesame, Avoid/);
+  await expect(phone.getByText('Edit known allergies')).toBeVisible();
   await captureScreen(phone, 'allergen-avoid');
   await phone.tapButton('Back');
 
   await phone.tapButton(/^Soy, Not started/);
+  await expect(phone.getByText('How to introduce it')).toBeVisible();
   await captureScreen(phone, 'allergen-not-started');
   await phone.tapButton('Start');
+  await expect(phone.getByText('finish or pause')).toBeVisible();
   await captureScreen(phone, 'allergen-blocked');
 });
 
@@ -53,17 +61,22 @@ test('allergen steps after a reaction to egg', async ({ phone }) => {
   await phone.tap('tab', 'Allergens');
 
   await phone.tapButton(/^Peanut, /);
+  await expect(phone.getByText('How to introduce it')).toBeVisible();
   await captureScreen(phone, 'allergen-peanut-risk');
   await phone.tapButton('Start');
+  await expect(phone.getByText('Our doctor agreed')).toBeVisible();
   await captureScreen(phone, 'allergen-peanut-confirmation');
   await phone.tapButton('Not yet');
   await phone.tapButton('Back');
 
   await phone.tapButton(/^Egg, Paused/);
+  await expect(phone.getByText('Paused after a reaction')).toBeVisible();
   await captureScreen(phone, 'allergen-paused');
   await phone.tapButton('Resume');
+  await expect(phone.getByText('Keep it paused')).toBeVisible();
   await captureScreen(phone, 'allergen-resume-confirmation');
   await phone.tapButton('Yes, our doctor agreed');
+  await expect(phone.getByText('On hold in Foods')).toBeVisible();
   await captureScreen(phone, 'allergen-resumed');
 });
 
@@ -82,8 +95,10 @@ test('allergens that are due again', async ({ phone }) => {
   await captureScreen(phone, 'dashboard-reoffer');
 
   await phone.tap('tab', 'Allergens');
+  await expect(phone.getByText('2 of 9')).toBeVisible();
   await captureScreen(phone, 'allergens-reoffer');
   await phone.tapButton(/^Sesame, /);
+  await expect(phone.getByText('Hold off for now')).toBeVisible();
   await captureScreen(phone, 'allergen-mild-reaction');
 });
 
@@ -95,6 +110,7 @@ test('allergens under 4 months', async ({ phone }) => {
 
   await phone.tapButton(/^Egg, /);
   await phone.tapButton('Start');
+  await expect(phone.getByText('It’s too early')).toBeVisible();
   await captureScreen(phone, 'allergen-too-early');
 });
 

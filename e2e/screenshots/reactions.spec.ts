@@ -21,14 +21,17 @@ test('reaction history and recent meals', async ({ phone }) => {
   await expect(phone.getByText('About reactions to tree nuts')).toBeVisible();
   await captureScreen(phone, 'reactions');
   await phone.tapButton('Report a reaction');
+  await expect(phone.getByText('eat before it?')).toBeVisible();
   await captureScreen(phone, 'reaction-meals');
 });
 
 test('no reactions and no recent meals', async ({ phone }) => {
   await phone.signIn(await createAccount());
   await phone.tapButton('Reactions');
+  await expect(phone.getByText('No reactions logged')).toBeVisible();
   await captureScreen(phone, 'reactions-empty');
   await phone.tapButton('Report a reaction');
+  await expect(phone.getByText('No recent meals')).toBeVisible();
   await captureScreen(phone, 'reaction-meals-empty');
 });
 
@@ -50,6 +53,7 @@ test('severe reaction', async ({ phone }) => {
   await expect(phone.getByText('Your log is saved.')).toBeVisible();
   await captureScreen(phone, 'urgent-notice-paused');
   await phone.tapButton('Close');
+  await expect(phone.getByText('Also in this meal')).toBeVisible();
   await captureScreen(phone, 'reactions-severe');
 });
 

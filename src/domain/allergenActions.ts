@@ -17,9 +17,10 @@ export type AllergenRefusal =
 /**
  * What the parent confirms before an action: `doctor_consulted` about the reactions behind a pause,
  * and advice to see the doctor for `peanut_risk`, `mild_reaction` and `below_min_age`.
+ * `ends_introduced` warns that resuming leads to in progress, not back to introduced.
  */
 export type AllergenConfirmation =
-  'doctor_consulted' | 'peanut_risk' | 'mild_reaction' | 'below_min_age';
+  'doctor_consulted' | 'peanut_risk' | 'mild_reaction' | 'below_min_age' | 'ends_introduced';
 
 export type AllergenActionCheck = {
   action: AllergenAction;
@@ -117,6 +118,7 @@ function getConfirmations(
   if (action === 'resume' && status.pauseCause === 'reaction') {
     confirmations.push('doctor_consulted');
   }
+  if (action === 'pause' && status.state === 'introduced') confirmations.push('ends_introduced');
   if (action === 'introduce' && exposure.hasMildReaction) confirmations.push('mild_reaction');
   if (action === 'start') {
     if (hasPeanutRisk(profile, allergen.id)) confirmations.push('peanut_risk');

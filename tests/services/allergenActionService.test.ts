@@ -152,6 +152,15 @@ describe('pause and resume', () => {
     expect((await runAction('pause', 'egg', { progress: [buildProgress()] })).state).toBe('paused');
   });
 
+  it('asks before pausing an introduced allergen', async () => {
+    const progress = [buildProgress({ state: 'introduced' })];
+
+    expect(await runAction('pause', 'egg', { progress })).toMatchObject({
+      confirmations: ['ends_introduced'],
+      state: 'paused',
+    });
+  });
+
   it.each<[string, SessionSeed, AllergenConfirmation[]]>([
     ['by hand without the doctor', { progress: [buildProgress({ state: 'paused' })] }, []],
     ['by a reaction with the doctor', { foodLogs: [severeEggLog] }, ['doctor_consulted']],

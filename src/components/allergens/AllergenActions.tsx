@@ -40,9 +40,11 @@ export function AllergenActions({ step }: AllergenActionsProps): ReactNode {
   const baby = useActiveBaby();
   const performAction = usePerformAllergenAction(useConfirmAllergenAction(baby.name, allergen));
   const [lastRefusal, setLastRefusal] = useState<AllergenRefusal | null>(null);
+  const [lastAction, setLastAction] = useState<AllergenAction | null>(null);
   const refusal = lastRefusal && getCurrentRefusal(step, lastRefusal);
 
   const submitAction = useAsyncAction(async (action: AllergenAction) => {
+    setLastAction(action);
     const result = await performAction({ babyId: baby.id, allergenId: allergen.id, action });
     setLastRefusal(result.status === 'refused' ? result.refusal : null);
     if (result.status === 'done') showSuccessToast(`${allergen.name} ${SUCCESS_VERBS[action]}`);
@@ -57,6 +59,7 @@ export function AllergenActions({ step }: AllergenActionsProps): ReactNode {
           <Button
             key={action}
             {...ACTION_BUTTONS[action]}
+            isLoading={submitAction.isRunning && action === lastAction}
             className="max-w-full grow"
             onPress={() => submitAction.run(action)}
           />

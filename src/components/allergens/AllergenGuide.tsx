@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { ReviewerNote } from '@/components/content/ReviewerNote';
 import { Illustration, type PictureId } from '@/components/illustrations/Illustration';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { StepList } from '@/components/ui/StepList';
@@ -33,27 +32,34 @@ function AmountRow({ pictureId, title, text }: AmountRowProps): ReactElement {
 
 interface AllergenGuideProps {
   allergen: Allergen;
+  isIntroduced: boolean;
 }
 
-export function AllergenGuide({ allergen }: AllergenGuideProps): ReactElement {
+/** Until the allergen is introduced, the full serving comes last, apart from the start amount. */
+export function AllergenGuide({ allergen, isIntroduced }: AllergenGuideProps): ReactElement {
+  const maintenanceCard = (
+    <RowGroup>
+      <AmountRow
+        pictureId="calendar"
+        title={isIntroduced ? 'How often' : 'Once it’s introduced'}
+        text={allergen.maintenanceInstructions}
+      />
+    </RowGroup>
+  );
+
   return (
     <>
-      <Section title="How much">
+      {isIntroduced && maintenanceCard}
+      <Section title="How to introduce it">
         <RowGroup>
           <AmountRow pictureId="spoon" title="Start with" text={allergen.startAmount} />
-          <AmountRow
-            pictureId="calendar"
-            title="Once it’s introduced"
-            text={allergen.maintenanceInstructions}
-          />
+          <View className="gap-3 py-4">
+            <StepList steps={splitLines(allergen.howTo)} />
+            <ReviewerNote item={allergen} />
+          </View>
         </RowGroup>
       </Section>
-      <Section title="How to introduce it">
-        <Card className="gap-3">
-          <StepList steps={splitLines(allergen.howTo)} />
-          <ReviewerNote item={allergen} />
-        </Card>
-      </Section>
+      {!isIntroduced && maintenanceCard}
     </>
   );
 }

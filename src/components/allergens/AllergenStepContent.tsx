@@ -58,7 +58,7 @@ export function AllergenStepContent({ step }: AllergenStepContentProps): ReactEl
         <AllergenProgressCard entry={step} onLog={openFoodSheet} />
       )}
       <AllergenReactions reactions={step.reactions} />
-      {canOffer && <AllergenGuide allergen={allergen} />}
+      {canOffer && <AllergenGuide allergen={allergen} isIntroduced={state === 'introduced'} />}
       <ReactionHelp allergen={allergen} />
       <DoctorDisclaimer />
       <AllergenFoods foods={step.foods} species={step.species} />

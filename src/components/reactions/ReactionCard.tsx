@@ -45,14 +45,11 @@ export function ReactionCard({ event, dateFormatter }: ReactionCardProps): React
       <View className="gap-2 py-3.5">
         <View className="-mr-2 flex-row items-start gap-3">
           <FoodTile food={event.entries[0].food} size="small" />
-          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
-            <View className="max-w-full">
-              <AppText variant="item">{foodNames}</AppText>
-              <AppText variant="caption" color="muted">
-                {dateFormatter.formatLogTime(event)}
-              </AppText>
-            </View>
-            <ReactionBadge reaction={event.worstReaction} />
+          <View className="flex-1">
+            <AppText variant="item">{foodNames}</AppText>
+            <AppText variant="caption" color="muted">
+              {dateFormatter.formatLogTime(event)}
+            </AppText>
           </View>
           <IconButton
             variant="plain"
@@ -62,7 +59,10 @@ export function ReactionCard({ event, dateFormatter }: ReactionCardProps): React
             onPress={() => openLogSheet({ logIds: event.logIds })}
           />
         </View>
-        {symptoms.length > 0 && <AppText>{formatSymptoms(symptoms)}</AppText>}
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <ReactionBadge reaction={event.worstReaction} />
+          {symptoms.length > 0 && <AppText className="shrink">{formatSymptoms(symptoms)}</AppText>}
+        </View>
         {delayMinutes !== null && (
           <DetailRow icon="time-outline" text={describeDelay(delayMinutes)} />
         )}

@@ -18,7 +18,7 @@ export default function ReactionHistoryScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader
-        title={`Reactions · ${baby.name}`}
+        title={`${baby.name}’s reactions`}
         action={
           <IconButton
             icon="medkit"
