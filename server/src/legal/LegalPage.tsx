@@ -13,7 +13,18 @@ function formatColorVariables(colors: Record<string, string>): string {
   return `:root { ${declarations.join(' ')} }`;
 }
 
+/** Uses a font file of the editor site, whose assets need no session. */
+function formatFontFace(family: string, weight: number): string {
+  const url = `/admin/assets/fonts/${family.toLowerCase()}-latin-${weight}-normal.woff2`;
+  return `@font-face {
+    font-family: ${family}; font-weight: ${weight}; font-display: swap; src: url(${url});
+  }`;
+}
+
 const STYLES = `
+  ${formatFontFace('Inter', 400)}
+  ${formatFontFace('Inter', 600)}
+  ${formatFontFace('Quicksand', 700)}
   ${formatColorVariables(lightColors)}
   @media (prefers-color-scheme: dark) { ${formatColorVariables(darkColors)} }
   body {

@@ -7,7 +7,11 @@ import { terms } from './terms.js';
 export function createLegalRoutes(): Router {
   const router = createRouter();
   const setPageHeaders = secureHeaders({
-    contentSecurityPolicy: { defaultSrc: ["'none'"], styleSrc: ["'unsafe-inline'"] },
+    contentSecurityPolicy: {
+      defaultSrc: ["'none'"],
+      fontSrc: ["'self'"],
+      styleSrc: ["'unsafe-inline'"],
+    },
   });
 
   router.get('/terms', setPageHeaders, (c) => c.html(<LegalPage {...terms} />));

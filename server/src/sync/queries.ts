@@ -8,6 +8,16 @@ import { PROGRESS_COLUMNS } from '../progress/queries.js';
 import { buildCursorSql, type CursorPosition } from './cursors.js';
 
 const PAGE_SIZE = 1000;
+const SYNCED_TABLES = ['babies', 'custom_foods', 'food_logs', 'food_states', 'allergen_progress'];
+
+/** Without its own limit, each table would be read to its last revision for every page. */
+function buildRevisionSelect(table: string): string {
+  return `(SELECT revision
+           FROM ${table}
+           WHERE household_id = $1 AND revision > $2
+           ORDER BY revision
+           LIMIT ${PAGE_SIZE + 1})`;
+}
 
 function buildPageSelect(table: string, columns: string): string {
   return `SELECT ${columns}
@@ -25,14 +35,7 @@ const SELECT_CHANGE_PAGE = `
   WITH
     next_page AS (
       SELECT revision AS first_revision
-      FROM (
-        SELECT household_id, revision FROM babies
-        UNION ALL SELECT household_id, revision FROM custom_foods
-        UNION ALL SELECT household_id, revision FROM food_logs
-        UNION ALL SELECT household_id, revision FROM food_states
-        UNION ALL SELECT household_id, revision FROM allergen_progress
-      ) AS revisions
-      WHERE household_id = $1 AND revision > $2
+      FROM (${SYNCED_TABLES.map(buildRevisionSelect).join(' UNION ALL ')}) AS revisions
       ORDER BY revision
       OFFSET ${PAGE_SIZE}
       LIMIT 1

@@ -73,4 +73,13 @@ describe('the legal pages', () => {
     expect(response.body).toContain(heading);
     expect(response.headers.get('Content-Security-Policy')).toContain("default-src 'none'");
   });
+
+  it('refer to fonts that the server has', async () => {
+    const { body } = await server.api.get<string>('/terms');
+    const fontPaths = body.match(/\/admin\/\S+\.woff2/g) ?? [];
+
+    const responses = await Promise.all(fontPaths.map((path) => server.api.get(path)));
+
+    expect(responses.map(({ status }) => status)).toEqual([200, 200, 200]);
+  });
 });

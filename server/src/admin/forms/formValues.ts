@@ -26,7 +26,7 @@ export async function readFormValues(request: HonoRequest): Promise<FormValues> 
   return decodeFormValues(await request.text());
 }
 
-export function readQueryValues(request: HonoRequest): FormValues {
+export function readQueryValues(request: Pick<HonoRequest, 'url'>): FormValues {
   return decodeFormValues(new URL(request.url).search);
 }
 
