@@ -98,6 +98,17 @@ describe('publishing', () => {
       { topic: 'gagging_choking', premium: 'on' },
       'Premium: Articles on choking, allergies and reactions are always free.',
     ],
+    [
+      'recipes',
+      {
+        ingredients: '1',
+        'ingredients.0.foodId': '',
+        featuredFoodIds: '0',
+        'featuredFoodIds.0': [],
+        'ingredients.1.foodId': [],
+      },
+      'Ingredient 1 › Linked food: Link “Oats” to a food, so that its allergens are counted. Only water needs no link.',
+    ],
     ['foods', { name: 'pear' }, 'Name: Pear is already in the catalog.'],
     ['health', { id: 'Z91.012' }, 'Condition code: Another item already has this code.'],
   ])('refuses %s with %o, naming the field', async (type, changes, expectedError) => {

@@ -6,7 +6,8 @@ function updateCounter(control) {
 function filterPictures(searchInput) {
   const query = searchInput.value.trim().toLowerCase();
   for (const option of searchInput.closest('.picker').querySelectorAll('.option')) {
-    option.hidden = !option.textContent.toLowerCase().includes(query);
+    const names = `${option.textContent} ${option.control.value.replaceAll('_', ' ')}`;
+    option.hidden = !names.toLowerCase().includes(query);
   }
 }
 

@@ -21,3 +21,7 @@ for (const form of document.querySelectorAll('form[data-editor]')) {
 }
 
 guardSubmissions();
+
+// On a narrow screen the navigation scrolls sideways.
+const currentLink = document.querySelector('.navigation [aria-current]');
+currentLink?.parentElement.scrollTo({ left: currentLink.offsetLeft - window.innerWidth / 3 });

@@ -5,7 +5,7 @@
 }
 
 html {
-  scroll-padding-block: 9rem 2rem;
+  scroll-padding-block: 9rem 5rem;
 }
 
 body {

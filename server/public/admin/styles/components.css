@@ -176,15 +176,15 @@
 .dialog {
   width: min(27rem, 100% - 2rem);
   margin: auto;
-  border: 0;
+  border: 1px solid var(--border);
   border-radius: 28px;
   color: inherit;
   &::backdrop {
     background: var(--backdrop);
   }
 
-  & p {
-    margin-block: 0.5rem 1.25rem;
+  & .dialog-body {
+    margin-block: 0.625rem 1.5rem;
   }
 
   & .cluster {

@@ -136,7 +136,7 @@ input[type='color'] {
 
 .option {
   position: relative;
-  border: 1px solid var(--border);
+  border: 1px solid var(--button-border);
   background: var(--surface);
   & input {
     position: absolute;

@@ -203,7 +203,18 @@
   }
 
   .page {
-    padding-inline: 1rem;
+    padding: 1rem 1rem 6rem;
+  }
+
+  form > .page-header > .cluster:has(button) {
+    position: fixed;
+    z-index: 2;
+    inset: auto 0 0;
+    flex-wrap: nowrap;
+    justify-content: end;
+    padding: 0.625rem 1rem;
+    border-top: 1px solid var(--border);
+    background: var(--surface);
   }
 
   .page-title h1 {

@@ -92,11 +92,12 @@
   border-collapse: collapse;
   font-variant-numeric: tabular-nums;
   & :is(th, td) {
-    padding-block: 0.625rem;
+    padding: 0.625rem 0 0.625rem 0.5rem;
     text-align: right;
   }
 
   & th:first-child {
+    padding-left: 0;
     text-align: left;
   }
 

@@ -36,7 +36,7 @@
   --on-primary: #263238;
   --danger: #b3261e;
   --on-danger: #ffffff;
-  --backdrop: rgb(23 28 31 / 0.55);
+  --backdrop: light-dark(rgb(23 28 31 / 0.45), rgb(0 0 0 / 0.65));
 
   --coral-tint: light-dark(#ffe6dc, #45291f);
   --coral-text: light-dark(#a8350f, #ffb59c);

@@ -1,7 +1,7 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { Icon } from '../../components/Icon.js';
 import { Picture } from '../../components/Picture.js';
-import { formatIdentifier } from '../../labels.js';
+import { formatPictureName } from '../../labels.js';
 import { PICTURE_IDS } from '../../pictures.js';
 import type { PictureField } from '../fields.js';
 import { getText } from '../formValues.js';
@@ -18,7 +18,7 @@ export function PictureControl(props: ControlProps<PictureField>): JSX.Element {
         <summary>
           <span class="picker-selection">
             <Picture set={field.pictureSet} id={selectedId} color={color} />
-            <span>{formatIdentifier(selectedId) || 'Choose a picture'}</span>
+            <span>{formatPictureName(selectedId) || 'Choose a picture'}</span>
           </span>
           <Icon name="chevron-down" />
         </summary>
@@ -38,7 +38,7 @@ export function PictureControl(props: ControlProps<PictureField>): JSX.Element {
                 id={id}
                 color={field.optionColors?.get(id) ?? color}
               />
-              <span>{formatIdentifier(id)}</span>
+              <span>{formatPictureName(id)}</span>
             </label>
           ))}
           <p class="picker-empty caption">No picture has that name. Try a shorter word.</p>
