@@ -38,7 +38,7 @@ export function groupArticles(
   { stage, query }: ArticleFilter,
 ): ArticleSection[] {
   const hasQuery = query.trim() !== '';
-  const matches = searchItems(index, query).filter(
+  const matches = searchArticles(index, query).filter(
     ({ article }) => hasQuery || article.stage === stage,
   );
   const groups = groupBy(matches, ({ article }) => article.topic);
@@ -59,6 +59,15 @@ export function selectDashboardArticles(
     return sortByKeys(candidates, getSortKeys).slice(0, NOT_READY_ARTICLE_COUNT);
   }
   return rotateItems(candidates, getEpochDay(today)).slice(0, 1);
+}
+
+/** Falls back to the unlocked bodies when no title or summary matches. */
+function searchArticles(index: SearchIndex<ArticleListing>, query: string): ArticleListing[] {
+  const matches = searchItems(index, query);
+  if (matches.length > 0) return matches;
+  const unlockedListings = index.map(({ item }) => item).filter(({ isLocked }) => !isLocked);
+  const bodyIndex = buildSearchIndex(unlockedListings, ({ article }) => [article.body ?? '']);
+  return searchItems(bodyIndex, query);
 }
 
 function getSortKeys(article: Article): number[] {

@@ -28,6 +28,12 @@ describe('articles', () => {
     expect(await listSectionArticleIds({ stage: 2, query: 'gouter' })).toEqual([['snacks']]);
   });
 
+  it('are searched by their unlocked body when no title or summary matches', async () => {
+    expect(await listSectionArticleIds({ stage: 2, query: 'one meal a day' })).toEqual([
+      ['first-meals', 'snacks'],
+    ]);
+  });
+
   it.each([
     ['iron', true],
     ['first-meals', false],

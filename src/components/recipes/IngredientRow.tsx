@@ -11,6 +11,11 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { openFoodDetail } from '@/lib/navigation';
 
 const PICTURE_SIZE = 30;
+const MAX_BADGE_NAME_LENGTH = 12;
+
+function formatNewFoodLabel(babyName: string): string {
+  return babyName.length > MAX_BADGE_NAME_LENGTH ? 'New food' : `New for ${babyName}`;
+}
 
 function FoodLink({ food }: { food: FoodSummary }): ReactElement {
   return (
@@ -67,7 +72,7 @@ export function IngredientRow({
           </View>
           {isNew && (
             <View className="items-start">
-              <Badge tone="purple" label={`New for ${babyName}`} />
+              <Badge tone="purple" label={formatNewFoodLabel(babyName)} />
             </View>
           )}
         </View>

@@ -18,7 +18,7 @@ function NoQuestions(): ReactElement {
       pictureId="speech_balloon"
       tone="purple"
       title="No questions yet"
-      message="Wondering about a meal? No question is too small."
+      message="Ask us anything about feeding your baby."
     />
   );
 }
