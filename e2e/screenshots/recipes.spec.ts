@@ -1,0 +1,87 @@
+import { addYears } from 'date-fns/addYears';
+import { createAccount, createDemoAccount } from '../support/accounts';
+import { getServerUrl } from '../support/environment';
+import { expect, test } from '../support/fixtures';
+import { addSubscription } from '../support/households';
+import { openRecipe, searchRecipes } from '../support/recipes';
+import { captureScreen, scrollToHeading } from '../support/screenshots';
+
+test('recipe list', async ({ phone }) => {
+  await phone.signIn(await createDemoAccount());
+  await phone.getByText('min read').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'dashboard-recipes');
+
+  await phone.tapButton('See all recipes');
+  await expect(phone.getByRole('button', 'Filters')).toBeVisible();
+  await captureScreen(phone, 'recipes');
+
+  await phone.tapButton('Filters');
+  await captureScreen(phone, 'recipes-filters');
+  await phone.tapButton('Close');
+
+  await searchRecipes(phone, 'tahini');
+  await captureScreen(phone, 'recipes-hidden-by-filters');
+
+  await phone.tapButton(/^Remove filter: No /);
+  await captureScreen(phone, 'recipes-exclusions-off');
+
+  await searchRecipes(phone, 'dragon fruit');
+  await captureScreen(phone, 'recipes-no-results');
+
+  await phone.tapButton('Clear search');
+  await phone.tap('radio', 'Favorites');
+  await captureScreen(phone, 'recipes-favorites');
+
+  await phone.tap('checkbox', 'Favorite: Little banana pancakes');
+  await expect(phone.getByText('No favorites yet')).toBeVisible();
+  await captureScreen(phone, 'recipes-favorites-empty');
+});
+
+test('recipe detail', async ({ phone }) => {
+  await phone.signIn(await createDemoAccount());
+  await openRecipe(phone, 'Pear and blueberry porridge');
+  await captureScreen(phone, 'recipe');
+
+  await phone.tap('checkbox', /Rolled oats/);
+  await scrollToHeading(phone, 'Ingredients');
+  await captureScreen(phone, 'recipe-steps');
+});
+
+test('recipe warnings with a long name', async ({ phone }) => {
+  const name = 'Marie-Charlotte Anne Joséphine';
+  await phone.signIn(await createAccount({ baby: { name, knownAllergenIds: ['milk'] } }));
+  await searchRecipes(phone, 'egg');
+  await captureScreen(phone, 'recipes-search');
+
+  await openRecipe(phone, 'Little banana pancakes');
+  await captureScreen(phone, 'recipe-new-allergen');
+
+  await phone.launchApp('/recipes/strawberry-fromage-blanc');
+  await expect(phone.getByText('has a known allergy to milk')).toBeVisible();
+  await captureScreen(phone, 'recipe-warning');
+
+  await scrollToHeading(phone, 'Ingredients');
+  await captureScreen(phone, 'recipe-new-foods');
+});
+
+test('unavailable recipes', async ({ phone }) => {
+  const email = await createAccount();
+  await phone.signIn(email);
+  await phone.launchApp('/recipes/withdrawn');
+  await expect(phone.getByText('no longer available')).toBeVisible();
+  await captureScreen(phone, 'recipe-withdrawn');
+
+  await phone.launchApp('/recipes/blackberry-chia-pudding');
+  await expect(phone.getByRole('button', 'Unlock with Premium')).toBeVisible();
+  await captureScreen(phone, 'recipe-locked');
+
+  await phone.page.route(`${getServerUrl()}/content/**`, (route) => route.abort());
+  await addSubscription(email, addYears(new Date(), 1));
+  await phone.page.reload();
+  await expect(phone.getByText('The full recipe isn’t on this phone yet')).toBeVisible();
+  await captureScreen(phone, 'recipe-not-downloaded');
+
+  await phone.launchApp('/recipes/published-today');
+  await expect(phone.getByText('This recipe isn’t on this phone')).toBeVisible();
+  await captureScreen(phone, 'recipe-not-cached');
+});

@@ -1,0 +1,109 @@
+import { screen } from 'expo-router/testing-library';
+import type { Recipe } from '@/lib/types';
+import { buildFoodLog } from '@tests/support/factories';
+import { tap, tapButton } from '@tests/support/gestures';
+import { renderApp, type AppOptions } from '@tests/support/renderApp';
+import { OMELET, PORRIDGE, PREMIUM_OAT_BARS, YOGURT_BOWL } from '@tests/support/testRecipes';
+
+async function renderRecipe(recipe: Recipe, options: AppOptions = {}) {
+  await renderApp(`/recipes/${recipe.id}`, { recipes: [recipe], ...options });
+  await screen.findByRole('heading', { name: recipe.title });
+}
+
+describe('Recipe Detail', () => {
+  it('shows the serving note of the baby’s stage', async () => {
+    await renderRecipe(PORRIDGE, { baby: { birthDate: '2026-03-01' } });
+
+    expect(screen.getByText('For Léa, at 10 months')).toBeVisible();
+    expect(screen.getByText('Leave lumps.')).toBeVisible();
+  });
+
+  it('warns about a known allergen, and does not address the serving note to the baby', async () => {
+    await renderRecipe(YOGURT_BOWL, { baby: { knownAllergenIds: ['milk'] } });
+
+    expect(screen.getByText('Léa has a known allergy to milk.')).toBeVisible();
+    expect(screen.queryByText(/^For Léa/)).toBeNull();
+  });
+
+  it('links an allergen that is not started to its step', async () => {
+    await renderRecipe(OMELET);
+    expect(screen.getByText('Léa hasn’t started egg yet')).toBeVisible();
+
+    await tapButton('About egg');
+
+    expect(screen).toHavePathname('/allergens/egg');
+  });
+
+  it.each([
+    ['Fewer servings', 2, '1 serving', '50 g'],
+    ['More servings', 7, '8 servings', '110 g'],
+  ])(
+    'scales with "%s" and stops at the limit',
+    async (buttonName, baseServings, servingsText, quantity) => {
+      await renderRecipe({ ...PORRIDGE, baseServings });
+
+      await tapButton(buttonName);
+
+      expect(screen.getByText(servingsText)).toBeVisible();
+      expect(screen.getByText(quantity)).toBeVisible();
+      expect(screen.getByRole('button', { name: buttonName })).toBeDisabled();
+    },
+  );
+
+  it('keeps an ingredient checked while scaling', async () => {
+    await renderRecipe(PORRIDGE);
+
+    await tap('checkbox', /Rolled oats/);
+    await tapButton('More servings');
+
+    expect(screen.getByRole('checkbox', { name: /Rolled oats.*150 g/ })).toBeChecked();
+  });
+
+  it('marks only the foods that the baby has not eaten', async () => {
+    await renderRecipe(OMELET, { foodLogs: [buildFoodLog({ foodId: 'egg' })] });
+
+    expect(screen.getByRole('checkbox', { name: /Zucchini/ })).toHaveTextContent(/New for Léa/);
+    expect(screen.getByRole('checkbox', { name: /Eggs/ })).not.toHaveTextContent(/New for Léa/);
+  });
+
+  it('opens Food Detail from an ingredient', async () => {
+    await renderRecipe(PORRIDGE);
+
+    await tapButton('How to serve Oats');
+
+    expect(screen).toHavePathname('/foods/oats');
+  });
+
+  it('prefills the Log sheet with its foods', async () => {
+    await renderRecipe(OMELET);
+
+    await tapButton('Log as eaten');
+
+    expect(await screen.findByRole('checkbox', { name: 'Egg' })).toBeChecked();
+    expect(screen.getByRole('checkbox', { name: 'Zucchini' })).toBeChecked();
+  });
+
+  it('hides a cached premium body after the subscription ends, and offers to unlock it', async () => {
+    await renderRecipe(PREMIUM_OAT_BARS, { premiumExpiresAt: '2027-01-01T00:00:00.000Z' });
+    expect(screen.queryByText('Ingredients')).toBeNull();
+
+    await tapButton('Unlock with Premium');
+
+    expect(screen).toHavePathname('/paywall');
+  });
+
+  it('offers a subscriber a retry when only the preview is downloaded', async () => {
+    const preview = { ...PREMIUM_OAT_BARS, ingredients: null, steps: null };
+
+    await renderRecipe(preview, { premiumExpiresAt: '2028-01-01T00:00:00.000Z' });
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeVisible();
+    expect(screen.queryByText('Unlock with Premium')).toBeNull();
+  });
+
+  it('does not call an uncached recipe withdrawn while offline', async () => {
+    await renderApp('/recipes/published-today');
+
+    expect(await screen.findByText('This recipe isn’t on this phone')).toBeVisible();
+  });
+});

@@ -1,0 +1,150 @@
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+import { setFavorite } from '@/services/favoriteService';
+import { BABY_ID, buildBaby, NOW } from '@tests/support/factories';
+import { fillField, tap, tapButton } from '@tests/support/gestures';
+import { renderApp, type AppOptions } from '@tests/support/renderApp';
+import { OMELET, PORRIDGE, PREMIUM_OAT_BARS, YOGURT_BOWL } from '@tests/support/testRecipes';
+
+const SEARCH_LABEL = 'Search recipes or ingredients';
+
+async function renderRecipes(options: AppOptions = {}) {
+  await renderApp('/recipes', {
+    baby: { knownAllergenIds: ['milk'] },
+    recipes: [OMELET, PORRIDGE, YOGURT_BOWL],
+    ...options,
+  });
+  await screen.findAllByRole('button', { name: /from \d+ months/ });
+}
+
+function listCardTitles(): string[] {
+  const cards = screen.queryAllByRole('button', { name: /from \d+ months/ });
+  return cards.map((card) => card.props.accessibilityLabel.split(',')[0]).sort();
+}
+
+describe('Recipes', () => {
+  it('leaves out a known allergen by default', async () => {
+    await renderRecipes();
+
+    expect(listCardTitles()).toEqual(['Omelet', 'Porridge']);
+  });
+
+  it('warns on the card once the allergen filter is removed, and can restore it', async () => {
+    await renderRecipes();
+
+    await tapButton('Remove filter: No milk');
+    expect(await screen.findByText('Contains milk')).toBeVisible();
+
+    await tapButton('Leave them out');
+    expect(listCardTitles()).toEqual(['Omelet', 'Porridge']);
+  });
+
+  it('finds a recipe by an ingredient’s other name', async () => {
+    await renderRecipes();
+
+    await fillField(SEARCH_LABEL, 'courgette');
+
+    expect(listCardTitles()).toEqual(['Omelet']);
+  });
+
+  it('says when the filter hides every match', async () => {
+    await renderRecipes();
+
+    await fillField(SEARCH_LABEL, 'yogurt');
+
+    expect(screen.getByText('Your filters are hiding 1 recipe.')).toBeVisible();
+  });
+
+  it.each(['Up to 6 mo', 'Finger food', 'For the family', '15 min or less'])(
+    'applies the filter "%s"',
+    async (optionLabel) => {
+      await renderRecipes();
+
+      await tapButton('Filters');
+      await tap('radio', optionLabel);
+      await tapButton('Apply');
+
+      await screen.findByRole('button', { name: `Remove filter: ${optionLabel}` });
+      expect(listCardTitles()).toEqual(['Omelet']);
+    },
+  );
+
+  it('restores the baby’s allergens on Reset', async () => {
+    await renderRecipes();
+    await tapButton('Remove filter: No milk');
+
+    await tapButton('Filters');
+    await tapButton('Reset');
+
+    expect(screen.getByRole('checkbox', { name: 'Milk' })).toBeChecked();
+  });
+
+  it('does not carry a cleared filter over to another baby', async () => {
+    const twin = buildBaby({
+      id: '00000000-0000-4000-8000-0000000000c2',
+      name: 'Noé',
+      knownAllergenIds: ['milk'],
+    });
+    await renderRecipes({ babies: [buildBaby({ knownAllergenIds: ['milk'] }), twin] });
+    await tapButton('Remove filter: No milk');
+
+    await tapButton(/^Switch baby/);
+    await tap('radio', /Noé/);
+
+    await screen.findByRole('radio', { name: 'For Noé' });
+    expect(screen.getByRole('button', { name: 'Remove filter: No milk' })).toBeVisible();
+  });
+
+  it('leaves out an allergy that is added after the filter was changed', async () => {
+    await renderRecipes();
+    await tapButton('Remove filter: No milk');
+
+    await act(async () => router.push(`/babies/${BABY_ID}`));
+    await tap('checkbox', 'Egg');
+    await tapButton('Save');
+
+    await screen.findByRole('button', { name: 'Remove filter: No egg, milk' });
+    expect(listCardTitles()).toEqual(['Porridge']);
+  });
+
+  it('lists a recipe under Favorites after a tap on its heart', async () => {
+    await renderRecipes();
+
+    await tap('checkbox', 'Favorite: Porridge');
+    await tap('radio', 'Favorites');
+
+    expect(listCardTitles()).toEqual(['Porridge']);
+  });
+
+  it('keeps a favorite that contains a known allergen, with a warning', async () => {
+    await renderRecipes({
+      prepareSession: (session) => setFavorite(session, YOGURT_BOWL.id, true, NOW),
+    });
+
+    await tap('radio', 'Favorites');
+
+    expect(screen.getByRole('button', { name: /^Yogurt bowl, Contains milk/ })).toBeVisible();
+  });
+
+  it('opens the Paywall from a locked card', async () => {
+    await renderRecipes({ recipes: [PREMIUM_OAT_BARS] });
+
+    await tapButton(/^Oat bars.*Premium$/);
+
+    expect(screen).toHavePathname('/paywall');
+    expect(screen).toHaveSearchParams({ next: '/recipes/oat-bars' });
+  });
+});
+
+describe('Dashboard recipes', () => {
+  it('recommends only recipes without the baby’s allergens', async () => {
+    await renderApp('/', {
+      baby: { knownAllergenIds: ['milk'] },
+      recipes: [PORRIDGE, YOGURT_BOWL],
+    });
+
+    await screen.findByText('Recipes for Léa');
+
+    expect(listCardTitles()).toEqual(['Porridge']);
+  });
+});
