@@ -33,10 +33,11 @@ test('owner', async ({ phone }) => {
 
   await phone.goOnline();
   await phone.tapButton('Invite a caregiver');
+  await captureScreen(phone, 'caregivers-invite');
   await phone.fillField('Email address', 'nanny');
   await phone.tapButton('Send invitation');
   await expect(phone.getByText('Enter an email address like')).toBeVisible();
-  await captureScreen(phone, 'caregivers-invite');
+  await captureScreen(phone, 'caregivers-invite-error');
 });
 
 test('member', async ({ phone }) => {

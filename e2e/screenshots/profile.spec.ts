@@ -3,10 +3,10 @@ import { expect, test } from '../support/fixtures';
 import { addMember } from '../support/households';
 import { logFood } from '../support/logSheet';
 import type { Phone } from '../support/phone';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, scrollToHeading } from '../support/screenshots';
 
 async function captureSection(phone: Phone, heading: string, name: string): Promise<void> {
-  await phone.getByRole('heading', heading).evaluate((element) => element.scrollIntoView());
+  await scrollToHeading(phone, heading);
   await captureScreen(phone, name);
 }
 
@@ -14,6 +14,7 @@ test('profile', async ({ phone }) => {
   await phone.signIn(await createDemoAccount());
   await phone.tapButton('Profile');
   await expect(phone.getByText('Everything is synced')).toBeVisible();
+  await expect(phone.getByText('Share with a partner')).toBeVisible();
   await captureScreen(phone, 'profile');
 
   await phone.tapButton(/^Edit your name/);
@@ -83,6 +84,7 @@ test('account deletion', async ({ phone }) => {
   await phone.tapButton('Delete my account');
   await captureScreen(phone, 'delete-account-confirmation');
   await phone.tapButton('Delete for good');
+  await expect(phone.getByText('Your caregivers just changed')).toBeVisible();
   await phone.tap('radio', /^Hand it over to Sam/);
   await expect(phone.getByText('Your caregivers just changed')).toBeHidden();
   await captureScreen(phone, 'delete-account-owner');

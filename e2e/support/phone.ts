@@ -6,6 +6,7 @@ type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const FIRST_PULL_TIMEOUT_MS = 45_000;
 
 /** The app in its own browser context, with its own storage and connection. */
 export class Phone {
@@ -41,7 +42,9 @@ export class Phone {
     await this.launchApp();
     await this.requestCode(email);
     await this.fillField('Sign-in code', await fetchSignInCode(getServerUrl(), email));
-    await expect(this.page).toHaveURL('/');
+    await expect(this.getByRole('button', /^Profile/)).toBeVisible({
+      timeout: FIRST_PULL_TIMEOUT_MS,
+    });
   }
 
   /** A string matches the whole accessible name. Screens under a sheet are not searched. */

@@ -20,7 +20,7 @@ const lightColors = {
   heading: '#455A64',
   muted: '#566972',
   link: '#C2410C',
-  band: '#FFBCA0',
+  band: '#FFC4AB',
   'coral-tint': '#FFE6DC',
   coral: '#A8350F',
   'green-tint': '#E7F3D8',

@@ -1,9 +1,10 @@
 import { buildArticleIndex, buildArticleListing, type ArticleListing } from '@/domain/articles';
 import { toIsoDate } from '@/domain/dates';
+import { isPremiumAt } from '@/domain/premium';
 import { getDailyTip, type DailyTip } from '@/domain/tips';
 import { requireBaby } from '@/services/babyService';
 import { findContentItem, listContent } from '@/services/contentService';
-import { getSubscription } from '@/services/entitlementService';
+import { getSubscription, loadEntitlement } from '@/services/entitlementService';
 import type { Session } from '@/services/session';
 import type { SearchIndex } from '@/utils/search';
 
@@ -38,10 +39,8 @@ export async function listDailyTips(
 ): Promise<DailyTip[]> {
   const baby = await requireBaby(session.database, babyId);
   const tips = await listContent(session, 'tips');
-  return Promise.all(
-    times.map(async (time) => {
-      const { isPremium } = await getSubscription(session, time);
-      return getDailyTip(tips ?? [], baby, toIsoDate(time), isPremium);
-    }),
+  const entitlement = await loadEntitlement(session);
+  return times.map((time) =>
+    getDailyTip(tips ?? [], baby, toIsoDate(time), isPremiumAt(entitlement, time)),
   );
 }

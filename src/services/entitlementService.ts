@@ -5,6 +5,7 @@ import {
   type ReceiptResult,
 } from '@/db/receiptQueries';
 import { serverCacheTable } from '@/db/stateTables';
+import { isPremiumAt } from '@/domain/premium';
 import type { Entitlement } from '@/lib/types';
 import type { Session } from '@/services/session';
 
@@ -24,17 +25,21 @@ const FREE_ENTITLEMENT: Entitlement = {
   isPurchaser: false,
 };
 
-/** Compares the expiry with `now`, so premium content also locks without a connection. */
-export async function getSubscription({ database }: Session, now: Date): Promise<Subscription> {
-  const stored = (await serverCacheTable.get(database, 'entitlement')) ?? FREE_ENTITLEMENT;
-  const expiresAt = stored.entitlementExpiresAt;
-  const hasExpired = expiresAt !== null && new Date(expiresAt) <= now;
+export async function loadEntitlement({ database }: Session): Promise<Entitlement> {
+  return (await serverCacheTable.get(database, 'entitlement')) ?? FREE_ENTITLEMENT;
+}
+
+export async function getSubscription(session: Session, now: Date): Promise<Subscription> {
+  // A sync stores the entitlement before it marks the receipt accepted. Reading in the opposite
+  // order never pairs an accepted receipt with the entitlement from before it.
+  const latestReceipt = await selectLatestReceiptResult(session.database);
+  const entitlement = await loadEntitlement(session);
 
   return {
-    isPremium: stored.entitlement === 'premium' && !hasExpired,
-    expiresAt,
-    isPurchaser: stored.isPurchaser,
-    latestReceipt: await selectLatestReceiptResult(database),
+    isPremium: isPremiumAt(entitlement, now),
+    expiresAt: entitlement.entitlementExpiresAt,
+    isPurchaser: entitlement.isPurchaser,
+    latestReceipt,
   };
 }
 

@@ -24,7 +24,7 @@ export function DeletionChecklist(): ReactElement {
         <RowGroup>
           <ListRow
             title="Keep a copy"
-            subtitle="Export the foods and reactions you logged"
+            subtitle="Export your logs and reactions"
             leading={<IconTile icon="document-text-outline" tone="blue" />}
             onPress={() => router.navigate('/reports')}
           />

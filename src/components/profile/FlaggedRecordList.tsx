@@ -42,7 +42,7 @@ export function FlaggedRecordList({ records, catalog }: FlaggedRecordListProps):
           <Notice
             tone="yellow"
             icon="alert-circle"
-            message="These changes are on this phone only. Other phones won’t see them until they sync."
+            message="These changes are saved on this phone only. Other phones can’t see them yet."
           />
         </View>
       }

@@ -25,7 +25,7 @@ const FAILURE_SUMMARIES: Record<SyncFailure['kind'], SyncSummary> = {
     title: 'You’re offline',
     icon: 'cloud-offline-outline',
     tone: 'gray',
-    advice: 'Keep logging. We’ll sync once you’re connected.',
+    advice: 'Keep logging. We’ll sync later.',
   },
   server: {
     title: 'Syncing is delayed',

@@ -15,9 +15,9 @@ export function PaywallHero(): ReactElement {
       className="mb-3 rounded-b-sheet"
       style={{ paddingTop: insets.top }}
     >
-      <View className="h-44 flex-row items-end justify-center pb-4">
+      <View className="h-48 flex-row items-end justify-center pb-4">
         <View className="gap-3 pb-4">
-          <View className="-mr-3 self-end">
+          <View className="self-end">
             <Illustration id="sparkles" size={40} />
           </View>
           <Illustration id="peach" size={60} />

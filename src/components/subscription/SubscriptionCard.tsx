@@ -39,7 +39,7 @@ function describeSubscription(
       subtitle: `It ended on ${expiryDate}. Your history and reports are all still here.`,
     };
   }
-  return { title: 'Free plan', subtitle: 'Premium opens every recipe, tip and article.' };
+  return { title: 'Free plan', subtitle: 'See what Premium adds' };
 }
 
 export function SubscriptionCard({ subscription }: SubscriptionCardProps): ReactElement {

@@ -1,0 +1,53 @@
+import type { AxiosAdapter } from 'axios';
+import type { Member } from '@/lib/types';
+import { buildBaby } from '@tests/support/factories';
+import { respondWithJson } from '@tests/support/testNetwork';
+import { TEST_USER } from '@tests/support/testSession';
+
+export const OWNER: Member = {
+  userId: TEST_USER.id,
+  email: TEST_USER.email,
+  displayName: null,
+  role: 'owner',
+};
+
+export const CAREGIVER: Member = {
+  userId: '00000000-0000-4000-8000-0000000000a2',
+  email: 'sam@spoonlet.test',
+  displayName: 'Sam',
+  role: 'member',
+};
+
+const NO_ITEMS = respondWithJson({ items: [] });
+const NO_CONTENT_CHANGES = respondWithJson({ items: [], removedIds: [], cursor: '1' });
+
+/** Routes for `renderApp` that accept the default baby and report nothing new. */
+export const ONLINE_ROUTES: Record<string, AxiosAdapter> = {
+  'PUT /babies': respondWithJson({
+    results: [{ status: 'accepted', item: { ...buildBaby(), revision: 1 } }],
+  }),
+  'GET /changes': respondWithJson({
+    babies: [],
+    customFoods: [],
+    foodLogs: [],
+    foodStates: [],
+    progress: [],
+    members: null,
+    cursor: '1',
+    hasMore: false,
+  }),
+  'GET /account': respondWithJson(TEST_USER),
+  'GET /entitlement': respondWithJson({
+    entitlement: 'free',
+    entitlementExpiresAt: null,
+    isPurchaser: false,
+  }),
+  'GET /favorites': NO_ITEMS,
+  'GET /questions': NO_ITEMS,
+  'GET /invitations': NO_ITEMS,
+  'GET /content/foods': NO_CONTENT_CHANGES,
+  'GET /content/allergens': NO_CONTENT_CHANGES,
+  'GET /content/tips': NO_CONTENT_CHANGES,
+  'GET /content/articles': NO_CONTENT_CHANGES,
+  'GET /content/recipes': NO_CONTENT_CHANGES,
+};
