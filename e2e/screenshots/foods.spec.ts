@@ -3,7 +3,7 @@ import { createAccount, createDemoAccount, getPastDate, getPastInstant } from '.
 import { expect, test } from '../support/fixtures';
 import { swipeLogRow } from '../support/logSheet';
 import type { Phone } from '../support/phone';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, scrollToHeading } from '../support/screenshots';
 
 async function captureFood(phone: Phone, foodId: string, name: string) {
   await phone.launchApp(`/foods/${encodeURIComponent(foodId)}`);
@@ -14,13 +14,14 @@ async function captureFood(phone: Phone, foodId: string, name: string) {
 test('food tracker', async ({ phone }) => {
   await phone.signIn(await createDemoAccount());
   await phone.tap('tab', 'Foods');
+  await expect(phone.getByRole('radio', /^Tried/)).toBeVisible();
   await captureScreen(phone, 'foods');
 
   await phone.tap('radio', /^Not Yet/);
   await captureScreen(phone, 'foods-not-yet');
 
   await phone.tap('radio', /^Tried/);
-  await phone.fillField('Search foods', 'cashew');
+  await phone.fillField('Search foods', 'ho');
   await captureScreen(phone, 'foods-search');
 
   await phone.fillField('Search foods', 'pierogi');
@@ -31,6 +32,7 @@ for (const [state, months] of Object.entries({ empty: 6, 'not-ready': 3 })) {
   test(`food tracker, ${state}`, async ({ phone }) => {
     await phone.signIn(await createAccount({ baby: { birthDate: getPastDate({ months }) } }));
     await phone.tap('tab', 'Foods');
+    await expect(phone.getByRole('radio', 'Tried 0')).toBeVisible();
     await captureScreen(phone, `foods-${state}`);
   });
 }
@@ -41,6 +43,7 @@ test('food detail', async ({ phone }) => {
   await captureFood(phone, 'tahini', 'food-avoided');
   await captureFood(phone, 'avocado', 'food');
 
+  await scrollToHeading(phone, 'History');
   await swipeLogRow(phone);
   await captureScreen(phone, 'food-history');
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildBaby } from '@tests/support/factories';
 import { createAccount, createDemoAccount, getPastDate } from '../support/accounts';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { saveLogSheet, selectFood } from '../support/logSheet';
 import { captureScreen } from '../support/screenshots';
 
@@ -41,6 +41,7 @@ test('log sheet with twins', async ({ phone }) => {
   await phone.signIn(await createAccount({ babies }));
   await phone.tapButton('Log food');
   await phone.tapButton('Save');
+  await expect(phone.getByText('Choose at least one food.')).toBeVisible();
   await captureScreen(phone, 'log-error');
 
   await phone.tap('checkbox', twin.name);

@@ -29,3 +29,7 @@ jest.mock('expo-localization', () => ({
 jest.mock('@gorhom/bottom-sheet/lib/commonjs/utilities/findNodeHandle', () => ({
   findNodeHandle: () => 1,
 }));
+// Metro resolves the source, whose callbacks Babel turns into worklets. Jest resolves the CommonJS build.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);

@@ -18,8 +18,8 @@ function describeWarning(warning: FeedingWarning, babyName: string): string {
   }
   const foodName = warning.food.name.toLowerCase();
   const foodMessages = {
-    avoided: `Your family marked ${foodName} as a food to avoid.`,
-    paused: `There was a reaction after ${foodName}, so talk to your doctor first.`,
+    avoided: `Your family chose to avoid ${foodName}.`,
+    paused: `${babyName} had a reaction after ${foodName}. Talk to your doctor first.`,
     doctor_check: `${babyName} had a mild reaction after ${foodName}.`,
     unknown_allergens: `This phone doesn’t have the allergens of ${foodName} yet.`,
   };

@@ -5,6 +5,7 @@ import { ActionFooter } from '@/components/ui/ActionFooter';
 import { Button } from '@/components/ui/Button';
 import { HeroContent } from '@/components/ui/HeroContent';
 import { useActiveBaby } from '@/contexts/BabiesContext';
+import { hasExclusion } from '@/domain/warnings';
 import type { FoodDetail } from '@/services/foodService';
 import { CustomFoodCard } from './CustomFoodCard';
 import { FoodHeading } from './FoodHeading';
@@ -32,7 +33,13 @@ export function FoodDetailContent({ detail }: FoodDetailContentProps): ReactElem
       >
         <FoodHeading detail={detail} />
         <FoodWarnings detail={detail} />
-        {content && <ServingGuide food={content} age={detail.age} />}
+        {content && (
+          <ServingGuide
+            food={content}
+            age={detail.age}
+            isExcluded={hasExclusion(detail.warnings)}
+          />
+        )}
         {food.status === 'custom' && <CustomFoodCard food={food} />}
         <FoodSwitches detail={detail} />
         <FoodHistory detail={detail} />

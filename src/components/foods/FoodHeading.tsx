@@ -4,6 +4,7 @@ import { AllergenIllustration } from '@/components/illustrations/AllergenIllustr
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Chip } from '@/components/ui/Chip';
+import { hasExclusion } from '@/domain/warnings';
 import { openAllergenStep } from '@/lib/navigation';
 import type { FoodDetail } from '@/services/foodService';
 import { formatMinimumAge } from '@/utils/formatAge';
@@ -28,7 +29,9 @@ export function FoodHeading({ detail }: FoodHeadingProps): ReactElement {
             <Badge tone="coral" label={`From ${formatMinimumAge(content.minAgeMonths)}`} />
           )}
           {food.isIronRich && <Badge tone="purple" icon="barbell" label="Rich in iron" />}
-          {detail.isLiked && <Badge tone="green" icon="heart" label="Liked" />}
+          {detail.isLiked && !hasExclusion(detail.warnings) && (
+            <Badge tone="green" icon="heart" label="Liked" />
+          )}
         </View>
       </View>
       {allergenStatuses.length > 0 && (

@@ -28,7 +28,7 @@ export function ServingCards({ food, servings }: ServingCardsProps): ReactElemen
       <RowGroup>
         <ListRow
           title="Not at this age"
-          subtitle={`It can wait until ${formatMinimumAge(startMonths)}.`}
+          subtitle={`Wait until ${formatMinimumAge(startMonths)}.`}
           leading={<IconTile icon="time" tone="gray" />}
         />
       </RowGroup>

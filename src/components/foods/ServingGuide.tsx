@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ReviewerNote } from '@/components/content/ReviewerNote';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -15,11 +16,24 @@ const STAGE_OPTIONS = STAGES.map((stage) => ({ value: stage, label: STAGE_AGE_LA
 interface ServingGuideProps {
   food: Food;
   age: BabyAge;
+  /** An avoided or paused food starts collapsed, so that the page does not invite serving it. */
+  isExcluded: boolean;
 }
 
-export function ServingGuide({ food, age }: ServingGuideProps): ReactElement {
+export function ServingGuide({ food, age, isExcluded }: ServingGuideProps): ReactElement {
   const [stage, setStage] = useState(age.stage);
+  const [isExpanded, setIsExpanded] = useState(false);
 
+  if (isExcluded && !isExpanded) {
+    return (
+      <Button
+        variant="link"
+        icon="book-outline"
+        label="Show the serving guide"
+        onPress={() => setIsExpanded(true)}
+      />
+    );
+  }
   return (
     <>
       {food.status === 'archived' && (

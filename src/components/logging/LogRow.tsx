@@ -30,14 +30,14 @@ export function LogRow({
   const getAuthorName = useAuthorName();
   const authorName = getAuthorName(log.createdByUserId);
   const timeText = dateFormatter.formatLogTime(log);
-  const fullTitle = `${food.name} · ${timeText}`;
 
   return (
     <SwipeableLog logIds={[log.id]}>
       <Card padding="none" className="flex-row items-center gap-3 py-3 pl-3.5 pr-1">
         <LikingFace liking={log.liking} size={32} />
         <View accessible className="flex-1 gap-0.5">
-          <AppText variant="label">{showsFood ? fullTitle : timeText}</AppText>
+          {showsFood && <AppText variant="item">{food.name}</AppText>}
+          <AppText variant={showsFood ? 'caption' : 'label'}>{timeText}</AppText>
           <AppText variant="caption" color="muted">
             {formatLogSummary(log)}
           </AppText>
@@ -59,8 +59,8 @@ export function LogRow({
         <IconButton
           variant="plain"
           icon="ellipsis-horizontal"
-          label={`Edit or delete: ${fullTitle}`}
-          onPress={() => openOverlay(<LogActionsSheet title={fullTitle} logIds={[log.id]} />)}
+          label={`Edit or delete: ${food.name}, ${timeText}`}
+          onPress={() => openOverlay(<LogActionsSheet title={timeText} logIds={[log.id]} />)}
         />
       </Card>
     </SwipeableLog>

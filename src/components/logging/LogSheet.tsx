@@ -1,5 +1,7 @@
 import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ReactionFormFooter } from '@/components/reactions/ReactionFormFooter';
+import { SevereReactionCall } from '@/components/reactions/SevereReactionCall';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { useBabies } from '@/contexts/BabiesContext';
@@ -8,9 +10,9 @@ import type { FieldErrors } from '@/domain/validation';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useMealOptions } from '@/hooks/useMealOptions';
 import type { Baby } from '@/lib/types';
-import { LogSheetFooter } from './LogSheetFooter';
 import { MealFields } from './MealFields';
 import { MealTimeButton } from './MealTimeButton';
+import { useSaveMeal } from './useSaveMeal';
 
 function getTitle({ babyIds, originalLogs }: MealDraft, babies: Baby[]): string {
   if (originalLogs) return originalLogs.length === 1 ? 'Edit log' : 'Edit meal';
@@ -28,10 +30,9 @@ export function LogSheet({ baby, initialDraft }: LogSheetProps): ReactElement {
   const { babies } = useBabies();
   const optionsQuery = useMealOptions(baby.id);
   const form = useDraftForm(initialDraft, (draft) => validateMealDraft(draft, new Date()));
+  const saveMeal = useSaveMeal();
   const [searchText, setSearchText] = useState('');
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
-  // Saving during a search would drop the food that was typed but not yet chosen.
-  const hasFooter = searchText.trim() === '' || form.draft.reaction === 'severe';
 
   function scrollToEnd(): void {
     scrollRef.current?.scrollToEnd();
@@ -42,12 +43,22 @@ export function LogSheet({ baby, initialDraft }: LogSheetProps): ReactElement {
     else scrollRef.current?.scrollTo({ y: 0 });
   }
 
+  /** Saving during a search would drop the typed food, so only the emergency call stays then. */
+  function renderFooter(): ReactNode {
+    const { reaction } = form.draft;
+    if (searchText.trim() !== '')
+      return reaction === 'severe' && <SevereReactionCall reaction={reaction} />;
+    return (
+      <ReactionFormFooter reaction={reaction} onSave={() => form.submit(saveMeal, scrollToError)} />
+    );
+  }
+
   return (
     <Sheet
       isFullHeight
       title={getTitle(form.draft, babies)}
       headerAction={<MealTimeButton form={form} />}
-      footer={hasFooter && <LogSheetFooter form={form} onInvalid={scrollToError} />}
+      footer={renderFooter()}
       hasUnsavedChanges={form.hasChanges}
       scrollRef={scrollRef}
     >

@@ -68,7 +68,7 @@ export function MealFields({
           <ReactionFields value={draft} onChange={form.update}>
             <ReactionBabyField form={form} />
           </ReactionFields>
-          <MealNoteField form={form} onKeyboardShow={onRevealNote} />
+          <MealNoteField form={form} onReveal={onRevealNote} />
         </>
       )}
     </>

@@ -7,22 +7,27 @@ import type { DraftForm } from '@/hooks/useDraftForm';
 
 interface MealNoteFieldProps {
   form: DraftForm<MealDraft>;
-  /** The sheet shrinks for the keyboard, but does not scroll to the focused field by itself. */
-  onKeyboardShow: () => void;
+  /** Scrolls the field into view. The sheet shrinks for the keyboard, but does not scroll. */
+  onReveal: () => void;
 }
 
 export function MealNoteField({
   form: { draft, errors, update },
-  onKeyboardShow,
+  onReveal,
 }: MealNoteFieldProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(draft.note !== '');
   const [isFocused, setIsFocused] = useState(false);
 
   useEffect(() => {
     if (!isFocused) return;
-    const subscription = Keyboard.addListener('keyboardDidShow', onKeyboardShow);
+    const subscription = Keyboard.addListener('keyboardDidShow', onReveal);
     return () => subscription.remove();
-  }, [isFocused, onKeyboardShow]);
+  }, [isFocused, onReveal]);
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    onReveal();
+  }
 
   if (!isExpanded) {
     return (
@@ -45,7 +50,7 @@ export function MealNoteField({
       characterLimit={MAX_NOTE_LENGTH}
       error={errors.note}
       onChangeText={(note) => update({ note })}
-      onFocus={() => setIsFocused(true)}
+      onFocus={handleFocus}
       onBlur={() => setIsFocused(false)}
     />
   );

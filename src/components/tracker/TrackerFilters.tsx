@@ -11,7 +11,7 @@ import { FOOD_GROUP_LABELS } from '@/utils/labels';
 import { TRACKER_TAB_OPTIONS } from './trackerTabs';
 
 const GROUP_OPTIONS = [{ value: null, label: 'All' }, ...createOptions(FOOD_GROUP_LABELS)];
-const MIN_SINGLE_LINE_TABS_WIDTH = 375;
+const MIN_INLINE_COUNTS_WIDTH = 385;
 
 interface TrackerFiltersProps {
   filter: TrackerFilter;
@@ -20,14 +20,17 @@ interface TrackerFiltersProps {
 }
 
 export function TrackerFilters({ filter, counts, onChange }: TrackerFiltersProps): ReactElement {
-  const countSeparator = useIsCompactLayout(MIN_SINGLE_LINE_TABS_WIDTH) ? '\n' : ' ';
+  const isNarrow = useIsCompactLayout(MIN_INLINE_COUNTS_WIDTH);
+  const areTabsWrapped = useIsCompactLayout();
+  // On a narrow phone the counts go under the labels, so that the four tabs share one row.
+  const countSeparator = isNarrow && !areTabsWrapped ? '\n' : ' ';
   const tabOptions = TRACKER_TAB_OPTIONS.map(({ value, label }) => ({
     value,
     label: `${label}${countSeparator}${counts[value]}`,
   }));
 
   return (
-    <View className="gap-2.5 px-4 pb-2.5 pt-1">
+    <View className="gap-2.5 px-1.5 pb-2.5 pt-1">
       <SearchField
         label="Search foods"
         value={filter.query}

@@ -1,9 +1,9 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ContentList } from '@/components/content/ContentList';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
 import { AppText } from '@/components/ui/AppText';
-import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
 import type { FoodStatus } from '@/domain/foodStatus';
 import { filterTracker, type TrackerFilter } from '@/domain/tracker';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
@@ -20,13 +20,12 @@ interface TrackerListProps {
 
 export function TrackerList({ tracker, filter, onFilterChange }: TrackerListProps): ReactElement {
   const dateFormatter = useDateFormatter();
-  const refreshControl = useSyncRefreshControl();
   const { rows, otherMatches } = filterTracker(tracker, filter);
 
   function renderRow({ item, index }: ListRenderItemInfo<FoodStatus>): ReactElement {
     const section = index < rows.length ? rows : otherMatches;
     return (
-      <View className="px-4">
+      <View className="px-1.5">
         {item === otherMatches[0] && (
           <AppText role="heading" variant="overline" color="muted" className="pb-2 pt-3">
             Outside this list
@@ -43,13 +42,10 @@ export function TrackerList({ tracker, filter, onFilterChange }: TrackerListProp
   }
 
   return (
-    <FlashList
+    <ContentList
       data={[...rows, ...otherMatches]}
       renderItem={renderRow}
       keyExtractor={({ food }) => food.id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
       ListHeaderComponent={
         <TrackerFilters filter={filter} counts={tracker.counts} onChange={onFilterChange} />
       }

@@ -1,0 +1,164 @@
+import { screen } from 'expo-router/testing-library';
+import { buildCustomFood, buildFood, buildFoodLog, buildFoodState } from '@tests/support/factories';
+import { tap, tapButton } from '@tests/support/gestures';
+import { renderApp } from '@tests/support/renderApp';
+import { TEST_USER } from '@tests/support/testSession';
+
+const BANANA_PATH = '/foods/banana';
+const LOG_MENU = /^Edit or delete/;
+
+describe('guidance', () => {
+  it('suggests no finger food at 5 months', async () => {
+    await renderApp(BANANA_PATH, { baby: { birthDate: '2026-08-01' } });
+
+    expect(await screen.findByText('Mash with a fork.')).toBeVisible();
+    expect(screen.getByText('Pair it only with foods Léa already eats.')).toBeVisible();
+    expect(screen.queryByText('Finger food')).toBeNull();
+  });
+
+  it('shows the servings of an avoided food only on request', async () => {
+    await renderApp('/foods/yogurt', { baby: { knownAllergenIds: ['milk'] } });
+    await screen.findByText('Léa has a known allergy to milk.');
+    expect(screen.queryByText('Mash with a fork.')).toBeNull();
+
+    await tapButton('Show the serving guide');
+
+    expect(screen.getByText('Mash with a fork.')).toBeVisible();
+  });
+
+  it('opens the Allergen Step from an allergen tag', async () => {
+    await renderApp('/foods/yogurt');
+
+    await tapButton('Contains milk · Not started');
+
+    expect(screen).toHavePathname('/allergens/milk');
+  });
+
+  it('marks an archived food', async () => {
+    await renderApp(BANANA_PATH, { foods: [buildFood({ status: 'archived' })] });
+
+    expect(await screen.findByText('No longer in the food guide')).toBeVisible();
+  });
+
+  it('offers a retry for a food that is not on the phone', async () => {
+    await renderApp('/foods/quince');
+
+    expect(await screen.findByText('This food isn’t on this phone')).toBeVisible();
+  });
+
+  it('adds an allergen to a custom food', async () => {
+    await renderApp('/foods/custom%3Ainjera', { customFoods: [buildCustomFood()] });
+
+    await tapButton(/^Your own food/);
+    await tap('checkbox', 'Wheat');
+    await tapButton('Save');
+
+    expect(await screen.findByRole('button', { name: /^Contains wheat/ })).toBeVisible();
+  });
+});
+
+describe('food state', () => {
+  it('marks a liked food to retry', async () => {
+    await renderApp(BANANA_PATH, { foodLogs: [buildFoodLog()] });
+
+    await tap('switch', 'Mark to retry');
+
+    expect(screen.getByRole('switch', { name: 'Mark to retry' })).toBeChecked();
+  });
+
+  it('replaces the retry switch with a warning once the food is avoided', async () => {
+    await renderApp(BANANA_PATH, { foodLogs: [buildFoodLog()] });
+
+    await tap('switch', 'Avoid this food');
+
+    expect(await screen.findByText('Avoid for Léa')).toBeVisible();
+    expect(screen.queryByRole('switch', { name: 'Mark to retry' })).toBeNull();
+  });
+
+  it('asks before it stops avoiding a food', async () => {
+    await renderApp(BANANA_PATH, { foodStates: [buildFoodState({ isAvoided: true })] });
+
+    await tap('switch', 'Avoid this food');
+    await tapButton('Keep avoiding');
+
+    expect(screen.getByRole('switch', { name: 'Avoid this food' })).toBeChecked();
+  });
+
+  it('ends a pause after the doctor confirmation', async () => {
+    await renderApp(BANANA_PATH, { foodLogs: [buildFoodLog({ reaction: 'moderate' })] });
+    await screen.findByText('Paused for Léa');
+
+    await tapButton('Resume this food');
+    await tapButton('Yes, our doctor agreed');
+
+    expect(await screen.findByRole('switch', { name: 'Mark to retry' })).toBeVisible();
+    expect(screen.queryByText('Paused for Léa')).toBeNull();
+  });
+});
+
+describe('history', () => {
+  it('logs the food again without its reaction or note', async () => {
+    await renderApp(BANANA_PATH, { foodLogs: [buildFoodLog({ reaction: 'mild', note: 'Rash' })] });
+
+    await tapButton('Log again');
+
+    expect(await screen.findByRole('checkbox', { name: 'Banana' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'None' })).toBeChecked();
+    expect(screen.getByRole('button', { name: 'Add a note' })).toBeOnTheScreen();
+  });
+
+  it('shows an edit', async () => {
+    await renderApp(BANANA_PATH, { foodLogs: [buildFoodLog()] });
+    await tapButton(LOG_MENU);
+    await tapButton('Edit');
+
+    await tap('radio', 'Lots');
+    await tapButton('Save');
+
+    expect(await screen.findByText('Liked · Mashed · Lots')).toBeVisible();
+  });
+
+  it('keeps the sheet open when the parent declines to end a pause', async () => {
+    await renderApp(BANANA_PATH, { foodLogs: [buildFoodLog({ reaction: 'moderate' })] });
+    await tapButton(LOG_MENU);
+    await tapButton('Edit');
+
+    await tap('radio', 'None');
+    await tapButton('Save');
+    await tapButton('Keep the pause');
+
+    expect(screen.getByRole('heading', { name: 'Edit log' })).toBeOnTheScreen();
+  });
+
+  it('restores a deleted log and its pause with Undo', async () => {
+    await renderApp(BANANA_PATH, { foodLogs: [buildFoodLog({ reaction: 'moderate' })] });
+    await tapButton(LOG_MENU);
+    await tapButton('Delete');
+    await tapButton('Delete and end the pause');
+    await screen.findByText(/^Not offered yet/);
+
+    await tapButton('Undo');
+
+    expect(await screen.findByText('Paused for Léa')).toBeVisible();
+  });
+
+  it('names the author in a household with several members', async () => {
+    await renderApp(BANANA_PATH, {
+      foodLogs: [buildFoodLog({ createdByUserId: 'sam' })],
+      members: [
+        { userId: TEST_USER.id, email: TEST_USER.email, displayName: null, role: 'owner' },
+        { userId: 'sam', email: 'sam@spoonlet.test', displayName: 'Sam', role: 'member' },
+      ],
+    });
+
+    expect(await screen.findByText('Logged by Sam')).toBeVisible();
+  });
+
+  it('mounts 300 logs a page at a time', async () => {
+    await renderApp(BANANA_PATH, { foodLogs: Array.from({ length: 300 }, () => buildFoodLog()) });
+
+    await tapButton('Show earlier (295)');
+
+    expect(screen.getAllByLabelText(LOG_MENU)).toHaveLength(25);
+  });
+});

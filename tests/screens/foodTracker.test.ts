@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+import { buildFood, buildFoodLog } from '@tests/support/factories';
+import { fillField, tap, tapButton } from '@tests/support/gestures';
+import { renderApp } from '@tests/support/renderApp';
+
+describe('Food Tracker', () => {
+  it('shows the offer count, last date, worst reaction and latest liking', async () => {
+    const earlierLog = buildFoodLog({ eatenAt: '2027-01-02T12:00:00.000Z', reaction: 'mild' });
+    await renderApp('/foods', { foodLogs: [earlierLog, buildFoodLog({ liking: 'loved' })] });
+
+    expect(await screen.findByText('Offered twice · Yesterday')).toBeOnTheScreen();
+    expect(screen.getByText('Mild')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Loved')).toBeOnTheScreen();
+  });
+
+  it('opens on the tab of a Dashboard count', async () => {
+    const foodLogs = [buildFoodLog(), buildFoodLog({ foodId: 'pear', liking: 'refused' })];
+    await renderApp('/', { foodLogs });
+
+    await tapButton('1 To retry');
+
+    expect(await screen.findByText('Pear')).toBeOnTheScreen();
+    expect(screen.queryByText('Banana')).toBeNull();
+  });
+
+  it('filters by food group', async () => {
+    await renderApp('/foods?tab=notYet');
+
+    await tap('radio', 'Dairy');
+
+    expect(screen.getByText('Yogurt')).toBeOnTheScreen();
+    expect(screen.queryByText('Banana')).toBeNull();
+  });
+
+  it('finds a food above the baby’s age and says why it waits', async () => {
+    await renderApp('/foods');
+
+    await fillField('Search foods', 'honey');
+
+    expect(screen.getByText('Wait until 12 months. Risk of infant botulism.')).toBeOnTheScreen();
+  });
+
+  it('clears a search that has no results', async () => {
+    await renderApp('/foods', { foodLogs: [buildFoodLog()] });
+    await fillField('Search foods', 'pierogi');
+
+    await tapButton('Clear filters');
+
+    expect(screen.getByText('Banana')).toBeOnTheScreen();
+  });
+
+  it('mounts only the first rows of 2,000 foods', async () => {
+    const foods = Array.from({ length: 2000 }, (_, index) =>
+      buildFood({ id: `food-${index}`, name: `Food ${index}` }),
+    );
+    await renderApp('/foods?tab=notYet', { foods });
+
+    expect((await screen.findAllByText(/^Food \d+$/)).length).toBeLessThan(40);
+  });
+
+  it('has no Log food button under 4 months', async () => {
+    await renderApp('/foods', { baby: { birthDate: '2026-10-01' } });
+
+    expect(await screen.findByText('Just milk for now')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Log food' })).toBeNull();
+  });
+});

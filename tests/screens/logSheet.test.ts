@@ -1,0 +1,182 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import * as dashboardContentModule from '@/components/dashboard/DashboardContent';
+import { buildFoodLog, NOW } from '@tests/support/factories';
+import { answerPicker, fillField, tap, tapButton } from '@tests/support/gestures';
+import { FOOD_SEARCH_LABEL, renderLogSheet, selectFood } from '@tests/support/logSheet';
+import { createSqlJsDatabaseStore } from '@tests/support/sqlJsDatabase';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => {}),
+}));
+
+async function enterNote(note: string) {
+  await tapButton('Add a note');
+  await fillField('Note', note);
+}
+
+describe('saving a meal', () => {
+  it('logs one food with the defaults in three taps', async () => {
+    const listLogs = await renderLogSheet({ baby: { feedingStyle: 'puree' } });
+
+    await tap('checkbox', 'Banana');
+    await tapButton('Save');
+
+    expect(await screen.findByText('Meal logged')).toBeOnTheScreen();
+    expect(notificationAsync).toHaveBeenLastCalledWith('success');
+    expect(await listLogs()).toMatchObject([
+      { foodId: 'banana', form: 'puree', amount: 'some', liking: 'liked', reaction: 'none' },
+    ]);
+  });
+
+  it('logs four recent foods as one meal in six taps', async () => {
+    const foodLogs = ['pear', 'oats', 'beef', 'zucchini'].map((foodId) => buildFoodLog({ foodId }));
+    const listLogs = await renderLogSheet({ foodLogs });
+
+    for (const foodName of ['Pear', 'Oats', 'Beef', 'Zucchini']) await tap('checkbox', foodName);
+    await tapButton('Save');
+
+    const newLogs = (await listLogs()).filter((log) => log.eatenAt >= NOW.toISOString());
+    expect(newLogs).toHaveLength(4);
+    expect(new Set(newLogs.map((log) => log.mealId)).size).toBe(1);
+  });
+
+  it('writes one meal for three quick taps on Save', async () => {
+    const listLogs = await renderLogSheet();
+    await tap('checkbox', 'Banana');
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+
+    await act(async () => {
+      for (let tapCount = 0; tapCount < 3; tapCount += 1) fireEvent.press(saveButton);
+    });
+
+    expect(await listLogs()).toHaveLength(1);
+  });
+
+  it('saves a different liking for one food', async () => {
+    const listLogs = await renderLogSheet();
+    await tap('checkbox', 'Banana');
+    await selectFood('Zucchini', ' COURGETTE ');
+
+    await tapButton('Choose for each food');
+    await tap('radio', 'Zucchini: Refused');
+    await tapButton('Save');
+
+    const summaries = (await listLogs()).map((log) => `${log.foodId} ${log.liking} ${log.amount}`);
+    expect(summaries.sort()).toEqual(['banana liked some', 'zucchini refused none']);
+  });
+
+  it('keeps the entries after a failed save, and saves them on the next tap', async () => {
+    const databaseStore = createSqlJsDatabaseStore();
+    const listLogs = await renderLogSheet({ services: { databaseStore } });
+    await tap('checkbox', 'Banana');
+    await enterNote('Held the spoon');
+    databaseStore.onStatement = jest.fn().mockImplementationOnce(() => {
+      throw new Error('database or disk is full');
+    });
+
+    await tapButton('Save');
+    expect(screen.getByText(/^That didn’t save/)).toBeOnTheScreen();
+    await tapButton('Save');
+
+    expect(await listLogs()).toMatchObject([{ foodId: 'banana', note: 'Held the spoon' }]);
+  });
+});
+
+describe('fields', () => {
+  it('asks for a food', async () => {
+    await renderLogSheet();
+
+    await tapButton('Save');
+
+    expect(screen.getByText('Choose at least one food.')).toBeOnTheScreen();
+  });
+
+  it('preselects None eaten for a refusal', async () => {
+    await renderLogSheet();
+
+    await tap('radio', 'Refused');
+
+    expect(screen.getByRole('radio', { name: 'None eaten' })).toBeChecked();
+  });
+
+  it('refuses a note over the limit and keeps its text', async () => {
+    await renderLogSheet();
+    await tap('checkbox', 'Banana');
+    await enterNote('a'.repeat(501));
+
+    await tapButton('Save');
+
+    expect(screen.getByText(/up to 500 characters. Remove 1/)).toBeOnTheScreen();
+    expect(screen.getByText('501 / 500')).toBeOnTheScreen();
+  });
+
+  it('adds a custom food with the allergens on its label', async () => {
+    const listLogs = await renderLogSheet({ baby: { knownAllergenIds: ['wheat'] } });
+
+    await selectFood('Add “Injera”', ' Injera ');
+    await tap('radio', 'Grains');
+    await tap('checkbox', 'Wheat');
+    await tapButton('Add food');
+    expect(await screen.findByText('Léa has a known allergy to wheat.')).toBeOnTheScreen();
+    await tapButton('Save');
+
+    expect(await listLogs()).toMatchObject([{ foodId: 'custom:injera' }]);
+  });
+
+  it('asks before discarding changes', async () => {
+    await renderLogSheet();
+    await tap('checkbox', 'Banana');
+
+    await tapButton('Close');
+    await tapButton('Keep editing');
+
+    expect(screen.getByRole('checkbox', { name: 'Banana' })).toBeChecked();
+  });
+
+  it('does not render the screen behind it while typing', async () => {
+    const renderDashboard = jest.spyOn(dashboardContentModule, 'DashboardContent');
+    await renderLogSheet();
+    expect(renderDashboard).toHaveBeenCalled();
+    renderDashboard.mockClear();
+
+    await enterNote('Held the spoon');
+    await fillField(FOOD_SEARCH_LABEL, 'pea');
+
+    expect(renderDashboard).not.toHaveBeenCalled();
+  });
+});
+
+describe('time control', () => {
+  beforeEach(async () => {
+    await renderLogSheet();
+    await tap('checkbox', 'Banana');
+    await tapButton('Meal time: Now');
+  });
+
+  it('moves the meal to yesterday in one tap', async () => {
+    await tapButton('Yesterday');
+
+    expect(screen.getByRole('button', { name: /^Meal time: Yesterday, 12:00/ })).toBeOnTheScreen();
+  });
+
+  it('takes a day from the native picker', async () => {
+    await tapButton('Day');
+    await answerPicker(new Date(2027, 0, 5, 12));
+    await tapButton('Use this time');
+
+    expect(screen.getByRole('button', { name: /^Meal time: Tuesday, 12:00/ })).toBeOnTheScreen();
+  });
+
+  it('refuses a future time', async () => {
+    await tapButton('Time');
+    await answerPicker(new Date(2027, 0, 9, 18));
+    expect(screen.getByRole('button', { name: 'Use this time' })).toBeDisabled();
+
+    await tapButton('Close');
+    await tapButton('Save');
+
+    expect(screen.getByText('The time can’t be in the future.')).toBeOnTheScreen();
+  });
+});

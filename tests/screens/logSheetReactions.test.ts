@@ -1,0 +1,67 @@
+import { screen } from 'expo-router/testing-library';
+import { BABY_ID, buildBaby } from '@tests/support/factories';
+import { fillField, tap, tapButton } from '@tests/support/gestures';
+import { FOOD_SEARCH_LABEL, renderLogSheet, selectFood } from '@tests/support/logSheet';
+
+const TWIN_ID = '00000000-0000-4000-8000-0000000000c2';
+const TWINS = [buildBaby(), buildBaby({ id: TWIN_ID, name: 'Noé', knownAllergenIds: ['milk'] })];
+
+describe('warnings', () => {
+  it('warns about honey at 7 months and still saves it', async () => {
+    const listLogs = await renderLogSheet();
+
+    await selectFood('Honey');
+    expect(screen.getByText('Honey · Too early for Léa')).toBeOnTheScreen();
+    await tapButton('Save');
+
+    expect(await listLogs()).toMatchObject([{ foodId: 'honey' }]);
+  });
+
+  it('names the twin who has the allergy', async () => {
+    await renderLogSheet({ babies: TWINS });
+
+    await tap('checkbox', 'Noé');
+    await selectFood('Yogurt');
+
+    expect(screen.getByText(/^Yogurt · /)).toHaveTextContent('Yogurt · Avoid for Noé');
+  });
+});
+
+describe('reactions', () => {
+  it('keeps the emergency call, and hides Save, during a search', async () => {
+    await renderLogSheet();
+
+    await tap('radio', 'Severe');
+    await fillField(FOOD_SEARCH_LABEL, 'egg');
+
+    expect(screen.getByRole('button', { name: 'Call 911' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  });
+
+  it.each([
+    ['Severe', '/urgent-notice'],
+    ['Moderate', '/moderate-reaction'],
+    ['Mild', '/'],
+  ])('follows a %s reaction with %s', async (reactionLabel, expectedPathname) => {
+    await renderLogSheet();
+    await selectFood('Egg');
+
+    await tap('radio', reactionLabel);
+    await tapButton('Save');
+
+    expect(screen).toHavePathname(expectedPathname);
+  });
+
+  it('records the reaction only for the twin who had it', async () => {
+    const listLogs = await renderLogSheet({ babies: TWINS });
+    await tap('checkbox', 'Noé');
+    await tap('checkbox', 'Banana');
+
+    await tap('radio', 'Mild');
+    await tap('radio', 'Only Noé');
+    await tapButton('Save');
+
+    const reactions = (await listLogs()).map((log) => [log.babyId, log.reaction]);
+    expect(Object.fromEntries(reactions)).toEqual({ [BABY_ID]: 'none', [TWIN_ID]: 'mild' });
+  });
+});
