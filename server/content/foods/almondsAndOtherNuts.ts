@@ -3,7 +3,7 @@ import type { FoodInput } from '../../src/content/schemas.js';
 export const almondsAndOtherNuts: FoodInput[] = [
   {
     id: 'almond',
-    name: 'Almond, ground or butter',
+    name: 'Almond (ground)',
     aliases: [
       'almond butter',
       'ground almonds',
@@ -76,7 +76,7 @@ export const almondsAndOtherNuts: FoodInput[] = [
   },
   {
     id: 'hazelnut',
-    name: 'Hazelnut, ground or butter',
+    name: 'Hazelnut (ground)',
     aliases: [
       'hazelnut butter',
       'ground hazelnuts',
@@ -148,7 +148,7 @@ export const almondsAndOtherNuts: FoodInput[] = [
   },
   {
     id: 'pine-nut',
-    name: 'Pine nut, ground',
+    name: 'Pine nut (ground)',
     aliases: [
       'ground pine nuts',
       'pine kernels',

@@ -3,7 +3,7 @@ import type { FoodInput } from '../../src/content/schemas.js';
 export const cashewsAndPistachios: FoodInput[] = [
   {
     id: 'cashew',
-    name: 'Cashew, ground or butter',
+    name: 'Cashew (ground)',
     aliases: [
       'cashew butter',
       'ground cashews',
@@ -74,7 +74,7 @@ export const cashewsAndPistachios: FoodInput[] = [
   },
   {
     id: 'pistachio',
-    name: 'Pistachio, ground or butter',
+    name: 'Pistachio (ground)',
     aliases: [
       'ground pistachios',
       'pistachio butter',

@@ -223,7 +223,7 @@ export const condiments: FoodInput[] = [
   },
   {
     id: 'mayonnaise',
-    name: 'Mayonnaise, store-bought',
+    name: 'Mayonnaise (store-bought)',
     aliases: ['mayo', 'jarred mayonnaise', 'mayonnaise en pot'],
     group: 'other',
     minAgeMonths: 12,

@@ -3,7 +3,7 @@ import type { FoodInput } from '../../src/content/schemas.js';
 export const delayedCheeses: FoodInput[] = [
   {
     id: 'brie',
-    name: 'Brie, cooked',
+    name: 'Brie (cooked)',
     aliases: [
       'Camembert',
       'Coulommiers',

@@ -146,7 +146,7 @@ export const firmCheeses: FoodInput[] = [
   },
   {
     id: 'gruyere',
-    name: 'Gruyère, pasteurized',
+    name: 'Gruyère (pasteurized)',
     aliases: ['Swiss cheese', 'Emmental', 'fromage râpé', 'cheese', 'fromage'],
     group: 'dairy',
     minAgeMonths: 6,
@@ -210,7 +210,7 @@ export const firmCheeses: FoodInput[] = [
   },
   {
     id: 'parmesan',
-    name: 'Parmesan, pasteurized',
+    name: 'Parmesan (pasteurized)',
     aliases: ['parmesan cheese', 'grated parmesan', 'parmesan râpé'],
     group: 'dairy',
     minAgeMonths: 6,

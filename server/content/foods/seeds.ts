@@ -3,7 +3,7 @@ import type { FoodInput } from '../../src/content/schemas.js';
 export const seeds: FoodInput[] = [
   {
     id: 'pumpkin-seeds',
-    name: 'Pumpkin seeds, ground',
+    name: 'Pumpkin seeds (ground)',
     aliases: ['pepitas', 'pumpkin seed butter', 'graines de courge moulues'],
     group: 'protein',
     minAgeMonths: 6,
@@ -124,7 +124,7 @@ export const seeds: FoodInput[] = [
   },
   {
     id: 'flaxseed',
-    name: 'Flaxseed, ground',
+    name: 'Flaxseed (ground)',
     aliases: ['linseed', 'flax meal', 'milled flax', 'graines de lin moulues'],
     group: 'fat',
     minAgeMonths: 6,

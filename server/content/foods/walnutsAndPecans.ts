@@ -3,7 +3,7 @@ import type { FoodInput } from '../../src/content/schemas.js';
 export const walnutsAndPecans: FoodInput[] = [
   {
     id: 'walnut',
-    name: 'Walnut, ground or butter',
+    name: 'Walnut (ground)',
     aliases: [
       'ground walnuts',
       'walnut butter',
@@ -70,7 +70,7 @@ export const walnutsAndPecans: FoodInput[] = [
   },
   {
     id: 'pecan',
-    name: 'Pecan, ground or butter',
+    name: 'Pecan (ground)',
     aliases: [
       'ground pecans',
       'pecan butter',
