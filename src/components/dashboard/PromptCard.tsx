@@ -31,25 +31,25 @@ export function PromptCard({
       <Pressable
         role="button"
         onPress={onPress}
-        className="grow gap-2 p-3.5 pb-2.5 active:opacity-60"
+        className="grow gap-1.5 p-3 pb-2.5 active:opacity-60"
       >
-        <AppText variant="overline" color="muted">
-          {overline}
-        </AppText>
-        <View className="flex-row flex-wrap items-center gap-2">
+        <View className="flex-row items-center gap-1.5">
           {tile}
-          <View className="max-w-full">
-            <AppText variant="item">{title}</AppText>
-            <AppText variant="caption" color="muted">
-              {subtitle}
-            </AppText>
-          </View>
+          <AppText variant="overline" color="muted" className="flex-1">
+            {overline}
+          </AppText>
+        </View>
+        <View>
+          <AppText variant="item">{title}</AppText>
+          <AppText variant="captionStrong" color="muted">
+            {subtitle}
+          </AppText>
         </View>
         <AppText variant="caption" color="muted">
           {message}
         </AppText>
       </Pressable>
-      <View className="mx-3.5 border-t border-border">
+      <View className="mx-3 border-t border-border">
         <Button variant="link" label={actionLabel} onPress={onAction} />
       </View>
     </Card>
