@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { EmergencyCallButton } from '@/components/emergency/EmergencyCallButton';
 import { EmergencySigns } from '@/components/emergency/EmergencySigns';
 import { UrgentNoticeHeader } from '@/components/emergency/UrgentNoticeHeader';
@@ -16,14 +17,16 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useMealReactions } from '@/hooks/useReactions';
 import { navigateBack } from '@/lib/navigation';
 
-/** Below this width the signs would push the call button off screen, so the footer pins it. */
-const MIN_INLINE_CALL_WIDTH = 350;
+/** In a smaller window the signs could push the call button out of view, so the footer pins it. */
+const MIN_INLINE_CALL_WINDOW = { width: 350, height: 760 };
 
 export default function UrgentNoticeScreen(): ReactElement {
   const { mealId } = useLocalSearchParams<{ mealId?: string }>();
   const reactionsQuery = useMealReactions(mealId);
   const { babies } = useBabies();
-  const isCallPinned = useIsCompactLayout(MIN_INLINE_CALL_WIDTH);
+  const { height } = useWindowDimensions();
+  const isCompact = useIsCompactLayout(MIN_INLINE_CALL_WINDOW.width);
+  const isCallPinned = isCompact || height < MIN_INLINE_CALL_WINDOW.height;
 
   const closeAction = (
     <>
@@ -35,7 +38,7 @@ export default function UrgentNoticeScreen(): ReactElement {
   return (
     <Screen>
       <UrgentNoticeHeader />
-      <ScreenContent className="gap-3 pb-3">
+      <ScreenContent className="gap-2.5 pb-3">
         <AppText role="heading" variant={isCallPinned ? 'section' : 'title'} color="heading">
           Call emergency services now if you see
         </AppText>

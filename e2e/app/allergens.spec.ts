@@ -85,3 +85,11 @@ test('Health Info that was viewed before opens offline after a restart', async (
 
   await expect(phone.getByRole('heading', 'About egg allergy')).toBeVisible();
 });
+
+test('the emergency call is in view on a short phone', async ({ phone }) => {
+  await phone.page.setViewportSize({ width: 360, height: 560 });
+
+  await phone.tapButton('Emergency');
+
+  await expect(phone.getByRole('button', 'Call 911')).toBeInViewport({ ratio: 1 });
+});

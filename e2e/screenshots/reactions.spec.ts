@@ -76,6 +76,16 @@ test('emergency help', async ({ phone }) => {
   await captureScreen(phone, 'first-aid-child');
 });
 
+test('emergency help in an unknown region', async ({ phone }) => {
+  await phone.page.addInitScript(() =>
+    Object.defineProperty(navigator, 'languages', { value: ['en-KE'] }),
+  );
+  await phone.signIn(await createAccount());
+  await phone.tapButton('Emergency');
+  await expect(phone.getByText('Call your local emergency number')).toBeVisible();
+  await captureScreen(phone, 'urgent-notice-unknown-region');
+});
+
 test('health info', async ({ phone }) => {
   await phone.signIn(await createAccount());
   await phone.tapButton(/^Allergen step/);
@@ -89,6 +99,6 @@ test('health info', async ({ phone }) => {
   await phone.tapButton('About reactions to egg');
   await expect(phone.getByRole('heading', 'About egg allergy')).toBeVisible();
   await captureScreen(phone, 'health-info');
-  await scrollToHeading(phone, 'About egg allergy');
+  await phone.getByText('Spoonlet can’t diagnose').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'health-info-source');
 });

@@ -15,8 +15,11 @@ export type ReactionReport = ReactionValues & {
   note: string;
 };
 
+/** Starts from the meal's recorded reaction, so that a second body system selects Severe at once. */
 export function createReactionReport(meal: Meal, now: Date): ReactionReport {
-  return { logIds: meal.logIds, reaction: 'mild', symptoms: [], onsetAt: now, note: '' };
+  const logs = meal.entries.map((entry) => entry.log);
+  const values = logs.reduce<ReactionValues>(combineReactions, { reaction: 'mild', symptoms: [] });
+  return { ...values, logIds: meal.logIds, onsetAt: now, note: '' };
 }
 
 /** `logs` are the stored logs of `report.logIds`. */

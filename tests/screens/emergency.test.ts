@@ -64,7 +64,7 @@ describe('choking first aid', () => {
     await renderApp(path);
 
     await tapButton('Emergency');
-    await tapButton(/Choking\? First aid/);
+    await tapButton(/Choking\?/);
 
     expect(await screen.findByText('Give 5 back blows')).toBeVisible();
   });

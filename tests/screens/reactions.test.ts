@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
-import type { HealthInfo } from '@/lib/types';
+import type { FoodLog, HealthInfo } from '@/lib/types';
 import { buildFoodLog } from '@tests/support/factories';
 import { answerPicker, tap, tapButton } from '@tests/support/gestures';
 import { renderApp, respondWithJson } from '@tests/support/renderApp';
@@ -18,10 +18,13 @@ const FPIES_INFO: HealthInfo = {
   reviewedAt: null,
 };
 
-async function openReportSheet() {
+async function openReportSheet(eggOverrides: Partial<FoodLog> = {}) {
   const meal = { mealId: 'breakfast', eatenAt: new Date(2027, 0, 9, 9).toISOString() };
   await renderApp('/allergens', {
-    foodLogs: [buildFoodLog({ ...meal, foodId: 'egg' }), buildFoodLog({ ...meal, foodId: 'oats' })],
+    foodLogs: [
+      buildFoodLog({ ...meal, foodId: 'egg', ...eggOverrides }),
+      buildFoodLog({ ...meal, foodId: 'oats' }),
+    ],
   });
   await tapButton('Report a reaction');
   await tapButton(/Egg and Oats/);
@@ -61,6 +64,15 @@ describe('Report a reaction', () => {
 
     expect(screen.getByRole('radio', { name: 'Severe' })).toBeChecked();
     expect(screen.getByRole('radio', { name: 'Moderate' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Call 911' })).toBeVisible();
+  });
+
+  it('counts a symptom that was logged earlier toward the two body systems', async () => {
+    await openReportSheet({ reaction: 'moderate', symptoms: ['localized_urticaria'] });
+
+    await tapButton(/Tummy/);
+    await tap('checkbox', /^Vomited once/);
+
     expect(screen.getByRole('button', { name: 'Call 911' })).toBeVisible();
   });
 

@@ -28,7 +28,7 @@ export function ExcludedFoodsNotice({ foods }: ExcludedFoodsNoticeProps): ReactN
         <Button
           key={food.id}
           variant="link"
-          label={`Open ${food.name}`}
+          label={`Review ${food.name.toLowerCase()}`}
           className="self-start"
           onPress={() => openFoodDetail(food.id)}
         />

@@ -9,14 +9,14 @@ export function EmergencySigns(): ReactElement {
   return (
     <RowGroup>
       {EMERGENCY_SIGNS.main.map((sign) => (
-        <View key={sign} className="flex-row items-center gap-2.5 py-2.5">
+        <View key={sign} className="flex-row items-center gap-2.5 py-2">
           <Icon name="warning" color="red" />
           <AppText variant="item" className="flex-1">
             {sign}
           </AppText>
         </View>
       ))}
-      <AppText variant="caption" className="py-2.5">
+      <AppText variant="caption" className="py-2">
         Also for {EMERGENCY_SIGNS.other}, or{' '}
         <AppText variant="captionStrong">{EMERGENCY_SIGNS.combination}</AppText>, like hives with
         vomiting.

@@ -17,7 +17,7 @@ export function UrgentNoticeHeader(): ReactElement {
         className="min-h-12 shrink flex-row items-center gap-1 rounded-sheet border-2 border-red bg-surface py-1 pl-4 pr-2.5 active:opacity-70"
       >
         <AppText variant="label" color="red" className="shrink">
-          Choking? First aid
+          Choking? First&nbsp;aid
         </AppText>
         <Icon name="chevron-forward" size={18} color="red" />
       </Pressable>

@@ -8,7 +8,7 @@ function describeFailure(error: unknown): { title: string; message: string } {
   if (isOfflineError(error)) {
     return {
       title: 'Health information needs a connection.',
-      message: 'Once you’ve opened it online, it stays on this phone.',
+      message: 'Open it once while you’re online. After that it works offline.',
     };
   }
   if (hasErrorCode(error, 'not_found')) {

@@ -25,7 +25,7 @@ export function HealthSummary({ healthInfo }: HealthSummaryProps): ReactElement 
         pictureId="open_book"
         tone="blue"
         title={healthInfo.title}
-        message="General reading. It can’t tell you what your child has."
+        message="General reading, not a diagnosis."
       />
       <Card className="gap-3">
         {splitLines(healthInfo.summary).map((paragraph, index) => (
