@@ -2,6 +2,7 @@ import { clearHouseholdData } from '@/db/resetQueries';
 import { accountStateTable, serverCacheTable } from '@/db/stateTables';
 import { catchRefusal } from '@/lib/apiClient';
 import type { ReceivedInvitation, User } from '@/lib/types';
+import { hasSameJson, writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
 
 export async function syncAccount(context: SyncContext): Promise<void> {
@@ -17,7 +18,7 @@ async function pushAccountUpdate({ api, database }: SyncContext): Promise<void> 
   await catchRefusal(api.patch('/account', sentUpdate));
   await database.runTransaction(async (transaction) => {
     const currentUpdate = await accountStateTable.get(transaction, 'pendingUpdate');
-    const isUnchanged = JSON.stringify(currentUpdate) === JSON.stringify(sentUpdate);
+    const isUnchanged = hasSameJson(currentUpdate, sentUpdate);
     if (isUnchanged) await accountStateTable.delete(transaction, 'pendingUpdate');
   });
 }
@@ -41,14 +42,17 @@ export async function pullAccount(context: SyncContext): Promise<void> {
     user = { ...user, ...(await accountStateTable.get(transaction, 'pendingUpdate')) };
     await accountStateTable.set(transaction, 'user', user);
   });
-  context.user = user;
+  if (hasSameJson(user, context.user)) return;
 
+  context.user = user;
   context.changes.emit('account');
   if (hasHouseholdChanged) context.changes.emit('household');
 }
 
-export async function pullInvitations({ api, database, changes }: SyncContext): Promise<void> {
-  const { items } = await api.get<{ items: ReceivedInvitation[] }>('/invitations');
-  await serverCacheTable.set(database, 'receivedInvitations', items);
-  changes.emit('account');
+export async function pullInvitations(context: SyncContext): Promise<void> {
+  const { items } = await context.api.get<{ items: ReceivedInvitation[] }>('/invitations');
+  await writeAndEmitChange(context, 'account', {
+    read: (transaction) => serverCacheTable.get(transaction, 'receivedInvitations'),
+    write: (transaction) => serverCacheTable.set(transaction, 'receivedInvitations', items),
+  });
 }

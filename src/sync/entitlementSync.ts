@@ -6,6 +6,7 @@ import {
 import { serverCacheTable } from '@/db/stateTables';
 import { isRefusal } from '@/lib/apiClient';
 import type { Entitlement } from '@/lib/types';
+import { writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
 
 /** Sends each pending receipt. A receipt stays pending until the server accepts or refuses it. */
@@ -31,7 +32,10 @@ async function sendReceipt(
   }
 }
 
-export async function pullEntitlement({ api, database, changes }: SyncContext): Promise<void> {
-  await serverCacheTable.set(database, 'entitlement', await api.get<Entitlement>('/entitlement'));
-  changes.emit('account');
+export async function pullEntitlement(context: SyncContext): Promise<void> {
+  const entitlement = await context.api.get<Entitlement>('/entitlement');
+  await writeAndEmitChange(context, 'account', {
+    read: (transaction) => serverCacheTable.get(transaction, 'entitlement'),
+    write: (transaction) => serverCacheTable.set(transaction, 'entitlement', entitlement),
+  });
 }

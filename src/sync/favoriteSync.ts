@@ -1,23 +1,28 @@
 import {
   completeFavoriteChange,
   replaceSyncedFavorites,
+  selectFavoriteRecipeIds,
   selectPendingFavoriteChanges,
   type FavoriteChange,
 } from '@/db/favoriteQueries';
 import { catchRefusal, type ApiClient } from '@/lib/apiClient';
 import type { Favorite } from '@/lib/types';
+import { writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
 
 /** A refused change, such as one for a withdrawn recipe, is undone by the list pulled after it. */
-export async function syncFavorites({ api, database, changes }: SyncContext): Promise<void> {
+export async function syncFavorites(context: SyncContext): Promise<void> {
+  const { api, database } = context;
   for (const change of await selectPendingFavoriteChanges(database)) {
     await catchRefusal(sendFavoriteChange(api, change));
     await completeFavoriteChange(database, change);
   }
 
   const { items } = await api.get<{ items: Favorite[] }>('/favorites');
-  await database.runTransaction((transaction) => replaceSyncedFavorites(transaction, items));
-  changes.emit('personal');
+  await writeAndEmitChange(context, 'personal', {
+    read: selectFavoriteRecipeIds,
+    write: (transaction) => replaceSyncedFavorites(transaction, items),
+  });
 }
 
 function sendFavoriteChange(

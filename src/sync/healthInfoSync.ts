@@ -1,14 +1,19 @@
 import { healthInfoTable } from '@/db/stateTables';
 import { catchRefusal } from '@/lib/apiClient';
 import type { HealthInfo } from '@/lib/types';
+import { writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
 
 export async function pullHealthInfo(
-  { api, database }: SyncContext,
+  context: SyncContext,
   conditionCode: string,
 ): Promise<HealthInfo> {
-  const healthInfo = await api.get<HealthInfo>(`/health/${encodeURIComponent(conditionCode)}`);
-  await healthInfoTable.set(database, conditionCode, healthInfo);
+  const path = `/health/${encodeURIComponent(conditionCode)}`;
+  const healthInfo = await context.api.get<HealthInfo>(path);
+  await writeAndEmitChange(context, 'content', {
+    read: (transaction) => healthInfoTable.get(transaction, conditionCode),
+    write: (transaction) => healthInfoTable.set(transaction, conditionCode, healthInfo),
+  });
   return healthInfo;
 }
 
@@ -16,7 +21,9 @@ export async function pullHealthInfo(
 export async function refreshHealthInfo(context: SyncContext): Promise<void> {
   for (const conditionCode of await healthInfoTable.listKeys(context.database)) {
     const refusal = await catchRefusal(pullHealthInfo(context, conditionCode));
-    if (refusal?.status === 404) await healthInfoTable.delete(context.database, conditionCode);
-    context.changes.emit('content');
+    if (refusal?.status === 404) {
+      await healthInfoTable.delete(context.database, conditionCode);
+      context.changes.emit('content');
+    }
   }
 }

@@ -48,6 +48,7 @@ async function syncSubscriptionAndContent(context: SyncContext): Promise<void> {
   try {
     await pushReceipts(context);
   } finally {
-    await waitForAll([pullEntitlement(context), pullContent(context), refreshHealthInfo(context)]);
+    await waitForAll([pullEntitlement(context), pullContent(context)]);
+    await refreshHealthInfo(context);
   }
 }

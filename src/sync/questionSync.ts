@@ -1,11 +1,13 @@
 import {
   deleteSentQuestions,
   selectPendingQuestions,
+  selectQuestions,
   upsertQuestions,
   type LocalQuestion,
 } from '@/db/questionQueries';
 import { catchRefusal } from '@/lib/apiClient';
 import type { Question } from '@/lib/types';
+import { writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
 
 /** Pulls first, so that answers arrive even while the rate limit holds back new questions. */
@@ -14,13 +16,15 @@ export async function syncQuestions(context: SyncContext): Promise<void> {
   await pushQuestions(context);
 }
 
-async function pullQuestions({ api, database, changes }: SyncContext): Promise<void> {
-  const { items } = await api.get<{ items: Question[] }>('/questions');
-  await database.runTransaction(async (transaction) => {
-    await deleteSentQuestions(transaction);
-    await upsertQuestions(transaction, items.map(toLocalQuestion));
+async function pullQuestions(context: SyncContext): Promise<void> {
+  const { items } = await context.api.get<{ items: Question[] }>('/questions');
+  await writeAndEmitChange(context, 'personal', {
+    read: selectQuestions,
+    write: async (transaction) => {
+      await deleteSentQuestions(transaction);
+      await upsertQuestions(transaction, items.map(toLocalQuestion));
+    },
   });
-  changes.emit('personal');
 }
 
 async function pushQuestions({ api, database, changes }: SyncContext): Promise<void> {

@@ -19,6 +19,17 @@ describe('a full sync', () => {
     expect(await listContent(device.session, 'foods')).toBe(foods);
   });
 
+  it('reports no data change when nothing changed', async () => {
+    const device = await createDeviceWithBaby();
+    await getHealthInfo(device.session, CONDITION_CODE);
+    const listener = jest.fn();
+    device.session.changes.subscribe(listener);
+
+    await device.sync('full');
+
+    expect(listener.mock.calls).toEqual([['syncStatus'], ['syncStatus']]);
+  });
+
   it('sends logs although content fails', async () => {
     const device = await createDeviceWithBaby();
     await device.save({ foodLogs: [buildFoodLog()] });

@@ -37,6 +37,16 @@ export class ExpectedState {
     });
   }
 
+  /** A reaction that a device showed may drop only if some parent saw it and retracted it. */
+  assertReactionsKept(previousLogs: FoodLog[], logs: FoodLog[]): void {
+    const lostLogs = previousLogs.filter((previous) => {
+      const log = logs.find(({ id }) => id === previous.id);
+      const retractedSeverity = this.historiesByLogId.get(previous.id)?.maxRetractedSeverity ?? -1;
+      return !log || Math.max(getSeverity(log), retractedSeverity) < getSeverity(previous);
+    });
+    expect(lostLogs).toEqual([]);
+  }
+
   assertBabies(babies: Baby[]): void {
     expect(babies).toHaveLength(this.allergiesByBabyId.size);
     for (const baby of babies) {

@@ -7,7 +7,7 @@ import {
   sendRequest,
   sendWithInvalidToken,
 } from '@tests/support/testNetwork';
-import type { Fault, SyncPlan } from './schedule';
+import type { Edit, Fault, SyncPlan } from './schedule';
 import type { SimulatedParent } from './simulatedParent';
 
 const ADAPTERS_BY_FAULT: Record<Fault, AxiosAdapter> = {
@@ -50,9 +50,9 @@ function injectFaults(parent: SimulatedParent, plan: SyncPlan): () => boolean {
   }
 
   /** The crash is suspended for the edit, because only a completed save must survive. */
-  async function applyInFlightEdit(): Promise<void> {
+  async function applyInFlightEdit(edit: Edit): Promise<void> {
     databaseStore.onStatement = undefined;
-    if (plan.inFlightEdit) await parent.applyEdit(plan.inFlightEdit);
+    await parent.applyEdit(edit);
     databaseStore.onStatement = countStatement;
   }
 
@@ -60,7 +60,8 @@ function injectFaults(parent: SimulatedParent, plan: SyncPlan): () => boolean {
   network.defaultAdapter = (config) => {
     const requestIndex = requestCount++;
     const response = ADAPTERS_BY_FAULT[plan.faults[requestIndex] ?? 'none'](config);
-    return requestIndex === 0 ? response.finally(applyInFlightEdit) : response;
+    const edit = plan.inFlightEdits[requestIndex];
+    return edit ? response.finally(() => applyInFlightEdit(edit)) : response;
   };
   return () => statementCount > crashStatementIndex;
 }

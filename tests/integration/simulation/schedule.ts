@@ -11,15 +11,15 @@ export type Fault = (typeof FAULTS)[number] | 'none';
 export type Edit =
   | { kind: 'addBaby' }
   | { kind: 'addAllergy'; babyIndex: number; allergenId: AllergenId }
-  | { kind: 'addLog'; babyIndex: number; reaction: Reaction }
-  | { kind: 'setNote' | 'deleteLog'; logIndex: number }
-  | { kind: 'setReaction'; logIndex: number; reaction: Reaction };
+  | { kind: 'addLog'; babyIndex: number }
+  | { kind: 'setNote' | 'raiseReaction' | 'clearReaction' | 'deleteLog'; logIndex: number }
+  | { kind: 'setNoteOnQueuedLogs' };
 
 export interface SyncPlan {
   /** What happens to each request of the sync, in order. Later requests succeed. */
   faults: Fault[];
-  /** Saved while the first request is in flight. */
-  inFlightEdit: Edit | null;
+  /** What the parent saves while each request is in flight, in order. */
+  inFlightEdits: Edit[];
   /** The app is killed before the SQL statement with this index, and restarted. */
   crashStatementIndex: number | null;
 }
@@ -31,7 +31,6 @@ export type Step =
 
 // Indexes are small, so that devices often edit the same record.
 const index = fc.nat(2);
-const reaction = fc.constantFrom(...REACTIONS_BY_SEVERITY);
 const allergenId = fc.constantFrom('egg', 'milk', 'peanut', 'sesame');
 
 function withWeight<Value>(weight: number, arbitrary: fc.Arbitrary<Value>) {
@@ -41,15 +40,18 @@ function withWeight<Value>(weight: number, arbitrary: fc.Arbitrary<Value>) {
 const edit: fc.Arbitrary<Edit> = fc.oneof(
   withWeight(1, fc.record({ kind: fc.constant('addBaby') })),
   withWeight(2, fc.record({ kind: fc.constant('addAllergy'), babyIndex: index, allergenId })),
-  withWeight(3, fc.record({ kind: fc.constant('addLog'), babyIndex: index, reaction })),
+  withWeight(3, fc.record({ kind: fc.constant('addLog'), babyIndex: index })),
   withWeight(6, fc.record({ kind: fc.constant('setNote'), logIndex: index })),
+  withWeight(4, fc.record({ kind: fc.constant('raiseReaction'), logIndex: index })),
+  withWeight(1, fc.record({ kind: fc.constant('clearReaction'), logIndex: index })),
   withWeight(1, fc.record({ kind: fc.constant('deleteLog'), logIndex: index })),
-  withWeight(4, fc.record({ kind: fc.constant('setReaction'), logIndex: index, reaction })),
 );
+
+const inFlightEdit = fc.oneof(edit, fc.constant<Edit>({ kind: 'setNoteOnQueuedLogs' }));
 
 const plan: fc.Arbitrary<SyncPlan> = fc.record({
   faults: fc.array(fc.oneof(fc.constant('none'), fc.constantFrom(...FAULTS)), { maxLength: 3 }),
-  inFlightEdit: fc.option(edit, { freq: 3 }),
+  inFlightEdits: fc.array(inFlightEdit, { maxLength: 2 }),
   crashStatementIndex: fc.oneof(withWeight(3, fc.constant(null)), withWeight(1, fc.nat(30))),
 });
 

@@ -1,3 +1,4 @@
+import { selectJson } from '@/db/database';
 import type { Baby, FoodLog } from '@/lib/types';
 import { listBabies } from '@/services/babyService';
 import { buildBaby, buildFoodLog, NOW } from '@tests/support/factories';
@@ -5,11 +6,17 @@ import { getItemModulo } from '@tests/support/getItemModulo';
 import { listStoredRecords } from '@tests/support/storedRecords';
 import type { TestDevice } from '@tests/support/testDevice';
 import type { ExpectedState } from './expectedState';
-import type { Edit } from './schedule';
+import { REACTIONS_BY_SEVERITY, type Edit } from './schedule';
+
+function raiseReaction(log: FoodLog): FoodLog {
+  const nextSeverity = REACTIONS_BY_SEVERITY.indexOf(log.reaction) + 1;
+  return { ...log, reaction: REACTIONS_BY_SEVERITY[nextSeverity] ?? log.reaction };
+}
 
 /** Makes edits on one device with its own clock, and reports each one to `expectedState`. */
 export class SimulatedParent {
   private editCount = 0;
+  private shownLogs: FoodLog[] = [];
 
   constructor(
     readonly device: TestDevice,
@@ -31,30 +38,50 @@ export class SimulatedParent {
       }
       case 'addLog': {
         const { id: babyId } = await this.getBaby(edit.babyIndex);
-        return this.saveLog(
-          buildFoodLog({ id: this.getEditId(), babyId, reaction: edit.reaction }),
-        );
+        return this.saveLog(buildFoodLog({ id: this.getEditId(), babyId }));
       }
       case 'setNote':
-        return this.editLog(edit.logIndex, { note: this.getEditId() });
-      case 'setReaction':
-        return this.editLog(edit.logIndex, { reaction: edit.reaction });
+        return this.editLog(edit.logIndex, (log) => ({ ...log, note: this.getEditId() }));
+      case 'raiseReaction':
+        return this.editLog(edit.logIndex, raiseReaction);
+      case 'clearReaction':
+        return this.editLog(edit.logIndex, (log) => ({ ...log, reaction: 'none' }));
       case 'deleteLog':
-        return this.editLog(edit.logIndex, { deleted: true });
+        return this.editLog(edit.logIndex, (log) => ({ ...log, deleted: true }));
+      case 'setNoteOnQueuedLogs':
+        return this.setNoteOnQueuedLogs();
     }
+  }
+
+  /** Checks the logs against those of the previous call, before a later edit can mask a loss. */
+  async assertShownLogsKept(): Promise<void> {
+    const logs = await listStoredRecords(this.device.session, 'foodLogs');
+    this.expectedState.assertReactionsKept(this.shownLogs, logs);
+    this.shownLogs = logs;
   }
 
   private async getBaby(babyIndex: number): Promise<Baby> {
     return getItemModulo(await listBabies(this.device.session), babyIndex);
   }
 
-  private async editLog(logIndex: number, changes: Partial<FoodLog>): Promise<void> {
+  private async editLog(logIndex: number, changeLog: (log: FoodLog) => FoodLog): Promise<void> {
     const logs = await listStoredRecords(this.device.session, 'foodLogs');
     const visibleLogs = logs.filter((log) => !log.deleted);
     if (visibleLogs.length === 0) return;
 
     const shownLog = getItemModulo(visibleLogs, logIndex);
-    await this.saveLog({ ...shownLog, ...changes }, shownLog);
+    await this.saveLog(changeLog(shownLog), shownLog);
+  }
+
+  private async setNoteOnQueuedLogs(): Promise<void> {
+    const queuedLogs = await selectJson<FoodLog>(
+      this.device.session.database,
+      `SELECT data
+       FROM outbox
+       JOIN food_logs USING (record_key)
+       WHERE record_type = 'foodLogs' AND NOT deleted`,
+    );
+    for (const log of queuedLogs) await this.saveLog({ ...log, note: this.getEditId() });
   }
 
   private async saveBaby(baby: Baby): Promise<void> {

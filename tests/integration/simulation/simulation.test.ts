@@ -61,6 +61,7 @@ async function runSchedule(steps: Step[]): Promise<void> {
   for (const step of steps) {
     await runStep(parents, step);
     await renewExpiredSessions(devices);
+    for (const parent of parents) await parent.assertShownLogsKept();
   }
 
   // The first round empties every outbox, and the second pulls the result.
