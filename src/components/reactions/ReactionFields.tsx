@@ -47,7 +47,7 @@ interface ReactionFieldsProps {
   children?: ReactNode;
 }
 
-/** The form that shows these fields pins SevereReactionCall in its footer. */
+/** The form that shows these fields needs ReactionFormFooter for the emergency call. */
 export function ReactionFields({
   value: { reaction, symptoms },
   onChange,

@@ -10,7 +10,7 @@ interface ReactionFormFooterProps {
   onSave: () => Promise<void>;
 }
 
-/** The pinned footer of a form with ReactionFields. A failure is not a toast, which could cover the call. */
+/** Shows a failure inline, because a toast could cover the call button. */
 export function ReactionFormFooter({ reaction, onSave }: ReactionFormFooterProps): ReactElement {
   const [hasFailed, setHasFailed] = useState(false);
 
