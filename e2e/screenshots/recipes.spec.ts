@@ -78,7 +78,7 @@ test('unavailable recipes', async ({ phone }) => {
   await phone.page.route(`${getServerUrl()}/content/**`, (route) => route.abort());
   await addSubscription(email, addYears(new Date(), 1));
   await phone.page.reload();
-  await expect(phone.getByText('The full recipe isn’t on this phone yet')).toBeVisible();
+  await expect(phone.getByText('The full recipe isn’t here yet')).toBeVisible();
   await captureScreen(phone, 'recipe-not-downloaded');
 
   await phone.launchApp('/recipes/published-today');

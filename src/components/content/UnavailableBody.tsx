@@ -10,7 +10,7 @@ interface UnavailableBodyProps {
 
 /** Follows the preview of a premium item whose body is locked or not downloaded yet. */
 export function UnavailableBody({ noun, isLocked }: UnavailableBodyProps): ReactElement {
-  if (!isLocked) return <DownloadRetry title={`The full ${noun} isn’t on this phone yet`} />;
+  if (!isLocked) return <DownloadRetry title={`The full ${noun} isn’t here yet`} />;
   return (
     <EmptyState
       pictureId="lock"

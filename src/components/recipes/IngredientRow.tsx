@@ -44,7 +44,7 @@ export function IngredientRow({
 }: IngredientRowProps): ReactElement {
   const { name, food, isNew } = ingredient;
   const [isChecked, setIsChecked] = useState(false);
-  const isCompact = useIsCompactLayout();
+  const layoutClasses = useIsCompactLayout() ? 'flex-col items-stretch' : 'flex-row items-center';
   const decorationClass = isChecked ? 'line-through' : 'no-underline';
   const textColor = isChecked ? 'muted' : 'text';
 
@@ -61,20 +61,16 @@ export function IngredientRow({
           size={24}
           color={isChecked ? 'green' : 'muted'}
         />
-        <View className="flex-1 gap-1">
-          <View className={`gap-x-2 ${isCompact ? 'flex-col' : 'flex-row'}`}>
-            <AppText color={textColor} className={`shrink grow ${decorationClass}`}>
+        <View className={`flex-1 gap-x-2 ${layoutClasses}`}>
+          <View className="max-w-full shrink grow items-start gap-1">
+            <AppText color={textColor} className={`max-w-full ${decorationClass}`}>
               {name}
             </AppText>
-            <AppText variant="label" color={textColor}>
-              {quantity}
-            </AppText>
+            {isNew && <Badge tone="purple" label={formatNewFoodLabel(babyName)} />}
           </View>
-          {isNew && (
-            <View className="items-start">
-              <Badge tone="purple" label={formatNewFoodLabel(babyName)} />
-            </View>
-          )}
+          <AppText variant="label" color={textColor} className="shrink-0">
+            {quantity}
+          </AppText>
         </View>
       </Pressable>
       <View className="w-12 flex-row items-center">
