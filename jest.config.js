@@ -27,7 +27,7 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'logic',
-      testMatch: ['<rootDir>/tests/{domain,db,sync,services,reports,utils}/**/*.test.ts'],
+      testMatch: ['<rootDir>/tests/{config,domain,db,sync,services,reports,utils}/**/*.test.ts'],
     },
     createNativeProject('ios'),
     createNativeProject('android'),

@@ -1,0 +1,59 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+import { darkTheme, lightTheme } from '@/lib/theme';
+
+const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+
+/** Returns the app config with the result of every config plugin. Writes no native project. */
+function introspectConfig(apiUrl: string | undefined) {
+  const output = execFileSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
+    {
+      cwd: ROOT_DIRECTORY,
+      env: { ...process.env, EXPO_NO_DOTENV: '1', SPOONLET_API_URL: apiUrl },
+      encoding: 'utf8',
+      stdio: 'pipe',
+    },
+  );
+  return JSON.parse(output);
+}
+
+describe('SPOONLET_API_URL', () => {
+  it.each([undefined, 'http://api.example.com', 'https://'])('rejects %p', (apiUrl) => {
+    expect(() => introspectConfig(apiUrl)).toThrow('SPOONLET_API_URL must be an https:// URL');
+  });
+});
+
+describe('store build config', () => {
+  const config = introspectConfig('https://api.example.com');
+  const { ios, android } = config._internal.modResults;
+
+  it('passes the API address to the app', () => {
+    expect(config.extra.apiUrl).toBe('https://api.example.com');
+  });
+
+  it('has no iOS entitlement', () => {
+    expect(ios.entitlements).toEqual({});
+  });
+
+  it('forbids arbitrary HTTP loads on iOS', () => {
+    expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+  });
+
+  it('removes the Android permission for remote push', () => {
+    expect(android.manifest.manifest['uses-permission']).toContainEqual({
+      $: { 'android:name': 'com.google.android.c2dm.permission.RECEIVE', 'tools:node': 'remove' },
+    });
+  });
+
+  it.each([
+    ['colors', lightTheme],
+    ['colorsNight', darkTheme],
+  ])('sets the accent in the Android %s to the link color', (resourceName, theme) => {
+    expect(android[resourceName].resources.color).toContainEqual({
+      $: { name: 'colorAccent' },
+      _: theme.colors.link,
+    });
+  });
+});
