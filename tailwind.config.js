@@ -11,8 +11,20 @@ function createColorVariables(theme) {
   return mapEntries(theme.colors, ([token, color]) => [`--color-${token}`, color]);
 }
 
+function convertToRem(points) {
+  return `${points / POINTS_PER_REM}rem`;
+}
+
 function createFontSize(size, lineHeight) {
-  return [`${size / POINTS_PER_REM}rem`, `${lineHeight / POINTS_PER_REM}rem`];
+  return [convertToRem(size), convertToRem(lineHeight)];
+}
+
+/**
+ * Sets React Native's `boxShadow` style. NativeWind's own shadow classes use `elevation` on Android,
+ * which also draws a view above the siblings that follow it.
+ */
+function createShadow(shadow) {
+  return { 'box-shadow': shadow, '-rn-box-shadow': `"${shadow}"` };
 }
 
 /** @type {import('tailwindcss').Config} */
@@ -41,12 +53,14 @@ module.exports = {
       control: createFontSize(14, 19),
       caption: createFontSize(13, 18),
       overline: createFontSize(12, 16),
+      // With a line height, iOS draws the text of a single-line input below its center.
+      input: convertToRem(15),
+      'code-input': convertToRem(28),
     },
+    boxShadow: {},
     extend: {
       fontFamily: fontFamilies,
       borderRadius: { control: '14px', button: '16px', card: '20px', sheet: '28px' },
-      boxShadow: { card: '0 2px 8px #5A461414', floating: '0 6px 14px #C2410C47' },
-      elevation: { card: 1, floating: 6 },
     },
   },
   plugins: [
@@ -54,6 +68,11 @@ module.exports = {
       addBase({
         ':root': createColorVariables(lightTheme),
         '@media (prefers-color-scheme: dark)': { ':root': createColorVariables(darkTheme) },
+      }),
+    ({ addUtilities }) =>
+      addUtilities({
+        '.shadow-card': createShadow('0 2px 8px #5A461414'),
+        '.shadow-floating': createShadow('0 6px 14px #C2410C47'),
       }),
   ],
 };

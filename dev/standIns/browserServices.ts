@@ -19,7 +19,7 @@ function downloadFile(fileName: string, mimeType: string, text: string): void {
 }
 
 export function createBrowserServices(apiPort: string): PlatformServices {
-  // BottomSheetTextInput calls this method on blur, and react-native-web lacks it.
+  // The keyboard handling of sheets and scroll views calls this method, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
   return {
@@ -46,6 +46,7 @@ export function createBrowserServices(apiPort: string): PlatformServices {
     backHandler: {
       addEventListener: () => ({ remove: () => {} }),
     },
+    screenReader: { sendAccessibilityEvent: () => {} },
     DateTimePicker: BrowserDateTimePicker,
   };
 }

@@ -1,6 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
+import { getErrorMessage } from '@/lib/errorMessages';
+import { showErrorToast } from '@/lib/toast';
 import type { DateTimePickerProps } from './types';
 
 export function AndroidDateTimePicker({
@@ -19,7 +21,10 @@ export function AndroidDateTimePicker({
       minimumDate,
       maximumDate,
       onDismiss: close,
-      onError: close,
+      onError(error) {
+        close();
+        showErrorToast(getErrorMessage(error));
+      },
       onValueChange(_event, date) {
         close();
         onConfirm(date);

@@ -2,6 +2,18 @@ import * as ExpoNotifications from 'expo-notifications';
 import type { Notifications } from './types';
 
 const CHANNEL_ID = 'daily-tip';
+/** iOS truncates a trigger date to seconds, and rejects one that is not in the future. */
+const MIN_LEAD_TIME_MS = 2000;
+
+// Without a handler, a notification that fires while the app is in the foreground is discarded.
+ExpoNotifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
 
 export const localNotifications: Notifications = {
   async hasPermission() {
@@ -12,7 +24,9 @@ export const localNotifications: Notifications = {
   async requestPermission() {
     // Android 13 and later show the permission prompt only once a channel exists.
     await createChannel();
-    const permission = await ExpoNotifications.requestPermissionsAsync();
+    const permission = await ExpoNotifications.requestPermissionsAsync({
+      ios: { allowAlert: true },
+    });
     return permission.granted;
   },
 
@@ -20,6 +34,7 @@ export const localNotifications: Notifications = {
     await ExpoNotifications.cancelAllScheduledNotificationsAsync();
     await createChannel();
     for (const { date, title, body } of notifications) {
+      if (date.getTime() - Date.now() < MIN_LEAD_TIME_MS) continue;
       await ExpoNotifications.scheduleNotificationAsync({
         content: { title, body },
         trigger: {

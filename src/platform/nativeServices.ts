@@ -1,5 +1,5 @@
 import * as Linking from 'expo-linking';
-import { BackHandler, PixelRatio, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, PixelRatio, Platform } from 'react-native';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { localNotifications } from './localNotifications';
@@ -22,6 +22,7 @@ export function createNativeServices(apiUrl: string): PlatformServices {
       getFontScale: PixelRatio.getFontScale,
     },
     backHandler: BackHandler,
+    screenReader: AccessibilityInfo,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
   };
 }

@@ -5,6 +5,8 @@ import type { DocumentSharing } from './types';
 
 /** In points. iOS takes page margins from this option, and Android from the CSS `@page` rule. */
 const PDF_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+/** In percent. Android's WebView otherwise applies the system's text size to the page. */
+const PDF_TEXT_ZOOM = 100;
 
 /** Deletes the previous export, so that at most one stays in the cache. */
 function prepareExportFile(fileName: string): File {
@@ -18,7 +20,7 @@ function prepareExportFile(fileName: string): File {
 
 export const shareSheet: DocumentSharing = {
   async sharePdf(fileName, html) {
-    const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS });
+    const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS, textZoom: PDF_TEXT_ZOOM });
     const file = prepareExportFile(fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

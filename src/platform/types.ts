@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { BackHandlerStatic } from 'react-native';
+import type { AccessibilityInfoStatic, BackHandlerStatic } from 'react-native';
 import type { DatabaseStore } from '@/db/database';
 import type { TokenStore } from '@/services/sessionService';
 
@@ -76,6 +76,7 @@ export interface PlatformServices {
   documentSharing: DocumentSharing;
   systemSettings: SystemSettings;
   backHandler: Pick<BackHandlerStatic, 'addEventListener'>;
+  screenReader: Pick<AccessibilityInfoStatic, 'sendAccessibilityEvent'>;
   /** An overlay that closes itself. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -30,6 +30,7 @@ export function createTestServices(): PlatformServices {
     documentSharing: { sharePdf: jest.fn(async () => {}), shareCsv: jest.fn(async () => {}) },
     systemSettings: { openAppSettings: jest.fn(async () => {}), getFontScale: () => 1 },
     backHandler: { addEventListener: jest.fn(() => ({ remove: () => {} })) },
+    screenReader: { sendAccessibilityEvent: jest.fn() },
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
   };
 }

@@ -1,17 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 interface ActionFooterProps {
   children: ReactNode;
+  /** For a sheet that fits its content, where a change of height interrupts the closing animation. */
+  hasFixedInset?: boolean;
 }
 
 /** Keeps a screen's main action under the thumb, above the home bar and the keyboard. */
-export function ActionFooter({ children }: ActionFooterProps): ReactElement {
+export function ActionFooter({ children, hasFixedInset = false }: ActionFooterProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardHeight() > 0;
+  const paddingBottom = isKeyboardVisible && !hasFixedInset ? 0 : insets.bottom;
 
   return (
-    <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
+    <View className="border-t border-border bg-surface" style={{ paddingBottom }}>
       <View className="gap-2 px-4 py-3">{children}</View>
     </View>
   );

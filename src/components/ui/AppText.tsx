@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 const variantClasses = {
@@ -37,6 +37,7 @@ export type TextColor = keyof typeof textColorClasses;
 interface AppTextProps extends TextProps {
   variant?: keyof typeof variantClasses;
   color?: TextColor;
+  ref?: Ref<Text>;
 }
 
 export function AppText({

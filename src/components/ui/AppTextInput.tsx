@@ -7,8 +7,9 @@ import { useTheme } from '@/hooks/useTheme';
 cssInterop(BottomSheetTextInput, { className: 'style' });
 
 const variantClasses = {
-  body: 'font-regular text-body',
-  code: 'text-center font-strong text-title tracking-[8px]',
+  singleLine: 'font-regular text-input',
+  multiline: 'font-regular text-body',
+  code: 'text-center font-strong text-code-input tracking-[8px]',
 };
 
 interface AppTextInputProps extends TextInputProps {
@@ -17,7 +18,7 @@ interface AppTextInputProps extends TextInputProps {
 
 /** A themed input. Inside a sheet it also tells the sheet to make room for the keyboard. */
 export function AppTextInput({
-  variant = 'body',
+  variant = 'singleLine',
   className = '',
   ...inputProps
 }: AppTextInputProps): ReactElement {

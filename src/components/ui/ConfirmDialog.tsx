@@ -4,6 +4,7 @@ import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { useBackPress } from '@/hooks/useBackPress';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { OverlayTitle } from './OverlayTitle';
 
 export interface Confirmation {
   title: string;
@@ -48,9 +49,7 @@ export function ConfirmDialog({
       >
         <ScrollView alwaysBounceVertical={false}>
           <View className="gap-2 p-5 pb-3">
-            <AppText role="heading" variant="section">
-              {title}
-            </AppText>
+            <OverlayTitle>{title}</OverlayTitle>
             <AppText color="muted" className="mb-3">
               {message}
             </AppText>

@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon';
 
 const variantClasses = {
   raised: 'bg-surface shadow-card',
-  plain: 'bg-transparent shadow-none',
+  plain: 'bg-transparent',
 };
 
 interface IconButtonProps {

@@ -8,17 +8,23 @@ interface RadioChipsProps<Value> {
   options: readonly Option<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** Required inside a HorizontalList, where a rounding error in Yoga can wrap the last chip. */
+  isSingleLine?: boolean;
 }
 
-/** Wraps onto several lines, or stays on one inside a HorizontalList. */
 export function RadioChips<Value>({
   label,
   options,
   value,
   onChange,
+  isSingleLine = false,
 }: RadioChipsProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row gap-2 ${isSingleLine ? 'flex-nowrap' : 'flex-wrap'}`}
+    >
       {options.map((option) => (
         <Chip
           key={option.label}

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { revealFocusedInput } from './revealFocusedInput';
 
 interface ScreenContentProps extends Pick<ScrollViewProps, 'refreshControl' | 'onScroll'> {
   children: ReactNode;
@@ -8,23 +9,28 @@ interface ScreenContentProps extends Pick<ScrollViewProps, 'refreshControl' | 'o
   hero?: ReactNode;
   /** Classes of the padded column that holds `children`. */
   className?: string;
-  ref?: Ref<ScrollView>;
+  ref?: RefObject<ScrollView | null>;
 }
 
 export function ScreenContent({
   children,
   hero,
   className = 'gap-3 pb-6',
+  ref,
   ...scrollProps
 }: ScreenContentProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const defaultScrollRef = useRef<ScrollView>(null);
+  const scrollRef = ref ?? defaultScrollRef;
 
   return (
     <ScrollView
+      ref={scrollRef}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
+      onLayout={(event) => revealFocusedInput(event.currentTarget, scrollRef.current)}
       {...scrollProps}
     >
       {hero}

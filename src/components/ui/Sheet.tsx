@@ -2,15 +2,16 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { useBackPress } from '@/hooks/useBackPress';
 import { ActionFooter } from './ActionFooter';
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { OverlayTitle } from './OverlayTitle';
+import { revealFocusedInput } from './revealFocusedInput';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetDecorations';
 import { useConfirmDiscard } from './useConfirm';
 
@@ -29,7 +30,7 @@ interface SheetProps {
   hasUnsavedChanges?: boolean;
   /** False for content with its own vertical gesture, such as a picker wheel. */
   isContentDraggable?: boolean;
-  scrollRef?: Ref<BottomSheetScrollViewMethods>;
+  scrollRef?: RefObject<BottomSheetScrollViewMethods | null>;
 }
 
 /** The root of a component that is shown with useOpenOverlay. */
@@ -47,6 +48,8 @@ export function Sheet({
   const { isClosing, close } = useCurrentOverlay();
   const confirmDiscard = useConfirmDiscard();
   const sheetRef = useRef<BottomSheet>(null);
+  const defaultScrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = scrollRef ?? defaultScrollRef;
   const animatedIndex = useSharedValue(-1);
 
   async function dismissSheet(): Promise<void> {
@@ -71,16 +74,16 @@ export function Sheet({
   const header = (
     <View className="flex-row items-center gap-1 pb-2 pl-4 pr-2">
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
-        <AppText role="heading" variant="section" numberOfLines={2} className="shrink">
+        <OverlayTitle numberOfLines={2} className="shrink">
           {title}
-        </AppText>
+        </OverlayTitle>
         {headerAction}
       </View>
       <IconButton variant="plain" icon="close" label="Close" onPress={dismissSheet} />
     </View>
   );
   const footerBar = footer ? (
-    <ActionFooter>{footer}</ActionFooter>
+    <ActionFooter hasFixedInset={!isFullHeight}>{footer}</ActionFooter>
   ) : (
     <View style={{ height: insets.bottom }} />
   );
@@ -113,7 +116,11 @@ export function Sheet({
         onClose={dismissSheet}
       >
         {isFullHeight && header}
-        <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          ref={contentRef}
+          keyboardShouldPersistTaps="handled"
+          onLayout={(event) => revealFocusedInput(event.currentTarget, contentRef.current)}
+        >
           {!isFullHeight && header}
           <View className="gap-4 px-4 pb-5 pt-1">{children}</View>
           {!isFullHeight && footerBar}

@@ -27,6 +27,7 @@ export function TextField({
   return (
     <FormField label={label} hint={hint} error={error}>
       <AppTextInput
+        variant={inputProps.multiline ? 'multiline' : 'singleLine'}
         aria-label={label}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         className={`px-3.5 py-3 focus:border-link ${getInputFrameClasses(error !== undefined)} ${heightClass}`}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import type { ToastAction } from '@/lib/toast';
 import { Announcement } from './Announcement';
 import { AppText } from './AppText';
@@ -10,6 +11,8 @@ import { Icon } from './Icon';
 
 /** Clears the tab bar and the floating button above it. */
 const BOTTOM_OFFSET = 140;
+/** Clears an ActionFooter above the keyboard. */
+const KEYBOARD_OFFSET = 84;
 
 type ToastCardProps = ToastConfigParams<{ action?: ToastAction }>;
 
@@ -56,7 +59,9 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return (
-    <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
-  );
+  // The library avoids the keyboard on iOS only, and an edge-to-edge Android window does not resize.
+  const keyboardHeight = useKeyboardHeight();
+  const bottomOffset = insets.bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET);
+
+  return <Toast config={toastConfig} position="bottom" bottomOffset={bottomOffset} />;
 }

@@ -1,0 +1,59 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { shareSheet } from '@/platform/shareSheet';
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+function getExportFile(fileName: string): File {
+  return new File(Paths.cache, 'exports', fileName);
+}
+
+beforeEach(() => {
+  const printedFile = new File(Paths.cache, 'printed.pdf');
+  printedFile.write('%PDF');
+  jest.mocked(printToFileAsync).mockResolvedValue({ uri: printedFile.uri, numberOfPages: 1 });
+});
+
+describe('shareSheet', () => {
+  it('shares the printed PDF under the given file name', async () => {
+    await shareSheet.sharePdf('report.pdf', '<p>Léa</p>');
+
+    const file = getExportFile('report.pdf');
+    expect(await file.text()).toBe('%PDF');
+    expect(shareAsync).toHaveBeenLastCalledWith(file.uri, {
+      mimeType: 'application/pdf',
+      UTI: 'com.adobe.pdf',
+    });
+  });
+
+  it('prints with page margins and independently of the system text size', async () => {
+    await shareSheet.sharePdf('report.pdf', '<p>Léa</p>');
+
+    expect(printToFileAsync).toHaveBeenLastCalledWith({
+      html: '<p>Léa</p>',
+      margins: { top: 36, right: 36, bottom: 36, left: 36 },
+      textZoom: 100,
+    });
+  });
+
+  it('shares a CSV file with the given content', async () => {
+    await shareSheet.shareCsv('logs.csv', '"Léa","Banana"');
+
+    const file = getExportFile('logs.csv');
+    expect(await file.text()).toBe('"Léa","Banana"');
+    expect(shareAsync).toHaveBeenLastCalledWith(
+      file.uri,
+      expect.objectContaining({ mimeType: 'text/csv' }),
+    );
+  });
+
+  it('deletes the previous export', async () => {
+    await shareSheet.shareCsv('first.csv', 'first');
+    await shareSheet.shareCsv('second.csv', 'second');
+
+    expect(getExportFile('first.csv').exists).toBe(false);
+    expect(getExportFile('second.csv').exists).toBe(true);
+  });
+});
