@@ -61,7 +61,7 @@ describe('Food Tracker', () => {
   it('has no Log food button under 4 months', async () => {
     await renderApp('/foods', { baby: { birthDate: '2026-10-01' } });
 
-    expect(await screen.findByText('Just milk for now')).toBeOnTheScreen();
+    expect(await screen.findByText('Breast milk or formula for now')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Log food' })).toBeNull();
   });
 });

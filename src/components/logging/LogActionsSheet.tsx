@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -11,11 +11,9 @@ interface LogActionsSheetProps {
   title: string;
   /** One log, or the logs of one meal. */
   logIds: string[];
-  /** Rows shown above Edit and Delete. */
-  children?: ReactNode;
 }
 
-export function LogActionsSheet({ title, logIds, children }: LogActionsSheetProps): ReactElement {
+export function LogActionsSheet({ title, logIds }: LogActionsSheetProps): ReactElement {
   const { close } = useCurrentOverlay();
   const openLogSheet = useOpenLogSheet();
   const deleteLogs = useDeleteLogs();
@@ -33,7 +31,6 @@ export function LogActionsSheet({ title, logIds, children }: LogActionsSheetProp
   return (
     <Sheet title={title}>
       <RowGroup>
-        {children}
         <ListRow
           title="Edit"
           leading={<IconTile icon="create" tone="blue" />}

@@ -10,7 +10,7 @@ const EMPTY_TABS: Record<TrackerTab, EmptyStateProps> = {
   tried: {
     pictureId: 'bowl_with_spoon',
     title: 'First tastes go here',
-    message: 'Log a food to start the list. Even a lick counts.',
+    message: 'Log a food to begin. Even a lick counts.',
   },
   liked: {
     pictureId: 'face_loved',
@@ -64,7 +64,7 @@ export function TrackerEmptyState({
       <EmptyState
         pictureId="baby_bottle"
         tone="blue"
-        title="Just milk for now"
+        title="Breast milk or formula for now"
         message={`Foods will appear as ${baby.name} gets ready for them. Search for any food to read ahead.`}
       />
     );
