@@ -3,7 +3,7 @@ import type { FoodLog } from '../../src/foodLogs/schemas.js';
 /** Foods that alternate in one part of a meal, each with the index of its first day. */
 export type Rotation = Record<string, number>;
 
-export interface DailyMeal {
+interface DailyMeal {
   hours: number;
   rotations: Rotation[];
 }
@@ -41,7 +41,7 @@ export const DAILY_MEALS: DailyMeal[] = [
 
 export const LOVED_FOOD_IDS = ['banana', 'mango', 'sweet-potato', 'avocado', 'yogurt', 'pasta'];
 
-export type Snack = Pick<FoodLog, 'foodId'> & Partial<FoodLog> & { dayIndex: number };
+type Snack = Pick<FoodLog, 'foodId'> & Partial<FoodLog> & { dayIndex: number };
 
 /** Single offers, which provide the refusals, the reactions and the allergen in progress. */
 export const SNACKS: Snack[] = [

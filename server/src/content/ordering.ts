@@ -10,7 +10,7 @@ const ORDER_FIELDS = {
 type OrderedType = keyof typeof ORDER_FIELDS;
 
 /** One step in a direction, or a position counted from 1. */
-export type Destination = 'up' | 'down' | number;
+type Destination = 'up' | 'down' | number;
 
 export function isOrderedType(type: ContentType): type is OrderedType {
   return type in ORDER_FIELDS;

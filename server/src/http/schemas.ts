@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 
 /** PostgreSQL refuses a whole statement that contains a NUL or a lone surrogate. */
-export function isStorableText(text: string): boolean {
+function isStorableText(text: string): boolean {
   return !/[\0\p{Surrogate}]/u.test(text);
 }
 

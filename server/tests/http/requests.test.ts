@@ -27,12 +27,14 @@ describe('the size limits', () => {
   });
 
   it('apply to a chunked body', async () => {
-    const response = await fetch(`${server.url}/auth/code`, {
+    const request = {
       method: 'POST',
       headers: { 'Content-Type': 'application/json' },
       body: new Blob([' '.repeat(256 * 1024 + 1)]).stream(),
-      duplex: 'half',
-    });
+      duplex: 'half' as const,
+    };
+
+    const response = await fetch(`${server.url}/auth/code`, request);
 
     expect(await response.json()).toEqual({
       code: 'payload_too_large',

@@ -21,7 +21,7 @@ interface Submission {
   now: Date;
 }
 
-export type SubmitResult =
+type SubmitResult =
   SaveResult | { outcome: 'conflict'; values: FormValues; conflicts: FieldConflict[] };
 
 const DUPLICATE_ID_ISSUE = { path: 'id', message: 'Another item already has this code.' };

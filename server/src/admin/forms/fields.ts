@@ -23,7 +23,7 @@ export interface TextField extends FieldBase {
   autofocus?: boolean;
 }
 
-export interface ParsedTextField extends FieldBase {
+interface ParsedTextField extends FieldBase {
   /** `lines` parses to one string per line; `quantity` accepts fractions. */
   kind: 'integer' | 'quantity' | 'lines';
 }
@@ -36,7 +36,7 @@ export interface ChoiceField extends FieldBase {
   emptyLabel?: string;
 }
 
-export interface SimpleField extends FieldBase {
+interface SimpleField extends FieldBase {
   kind: 'toggle' | 'color';
 }
 
@@ -49,7 +49,7 @@ export interface PictureField extends FieldBase {
   optionColors?: ReadonlyMap<string, string>;
 }
 
-export interface GroupField extends FieldBase {
+interface GroupField extends FieldBase {
   kind: 'group';
   fields: Fields;
 }

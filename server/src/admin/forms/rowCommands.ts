@@ -8,7 +8,7 @@ import {
   type FormValues,
 } from './fields.js';
 
-export type RowAction = 'add' | 'remove' | 'up' | 'down';
+type RowAction = 'add' | 'remove' | 'up' | 'down';
 
 const COMMAND_PATTERN = /^(add|remove|up|down):(.+)\.(\d+)$/;
 
