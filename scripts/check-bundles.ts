@@ -1,0 +1,69 @@
+// Exports the production bundles, and fails if one contains dev code or exceeds its size budget.
+import { execFileSync } from 'node:child_process';
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../dist');
+const BYTES_PER_MEGABYTE = 1_000_000;
+const ANDROID_BUDGET_MEGABYTES = { bytecode: 6, assets: 3 };
+const EXCLUDED_SOURCE_PATTERN = /^\/(dev|e2e|server|tests)\//;
+
+interface PlatformFiles {
+  bundle: string;
+  assets: { path: string }[];
+}
+
+function readOutputJson<Value>(fileName: string): Value {
+  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, fileName), 'utf8'));
+}
+
+function sumMegabytes(fileNames: string[]): number {
+  const sizes = [...new Set(fileNames)].map(
+    (fileName) => statSync(path.join(OUTPUT_DIRECTORY, fileName)).size,
+  );
+  return sizes.reduce((total, size) => total + size, 0) / BYTES_PER_MEGABYTE;
+}
+
+function exportBundles(): void {
+  execFileSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
+    {
+      env: { SPOONLET_API_URL: 'https://api.spoonlet.example', ...process.env },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
+}
+
+function assertOnlyProductionSources({ bundle }: PlatformFiles): void {
+  const { sources } = readOutputJson<{ sources: string[] }>(`${bundle}.map`);
+  if (!sources.includes('/index.tsx'))
+    throw new Error(`The source map of ${bundle} does not list /index.tsx`);
+
+  const excludedSources = sources.filter((source) => EXCLUDED_SOURCE_PATTERN.test(source));
+  if (excludedSources.length > 0)
+    throw new Error(`${bundle} must not contain ${excludedSources.join(', ')}`);
+  console.log(`${bundle}: ${sources.length} modules, none from dev/`);
+}
+
+function assertWithinBudget(
+  name: keyof typeof ANDROID_BUDGET_MEGABYTES,
+  fileNames: string[],
+): void {
+  const megabytes = sumMegabytes(fileNames);
+  const summary = `Android ${name}: ${megabytes.toFixed(2)} MB, budget ${ANDROID_BUDGET_MEGABYTES[name]} MB`;
+  if (megabytes > ANDROID_BUDGET_MEGABYTES[name]) throw new Error(summary);
+  console.log(summary);
+}
+
+exportBundles();
+const { ios, android } = readOutputJson<{ fileMetadata: Record<'ios' | 'android', PlatformFiles> }>(
+  'metadata.json',
+).fileMetadata;
+assertOnlyProductionSources(ios);
+assertOnlyProductionSources(android);
+assertWithinBudget(
+  'assets',
+  android.assets.map((asset) => asset.path),
+);
+assertWithinBudget('bytecode', [android.bundle]);
