@@ -20,6 +20,7 @@ interface FakeSubscription {
 }
 
 let subscription: FakeSubscription | null = null;
+let offersResponse = Promise.resolve(OFFERS);
 
 async function assertStoreReachable(): Promise<void> {
   const { isConnected } = await getNetworkStateAsync();
@@ -37,7 +38,7 @@ async function getStorePurchase(): Promise<StorePurchase | null> {
 export const fakeBilling: Billing = {
   async getOffers() {
     await assertStoreReachable();
-    return OFFERS;
+    return offersResponse;
   },
 
   async purchase(planId) {
@@ -61,9 +62,11 @@ export const fakeBilling: Billing = {
   async openManagement() {
     const action = await requestChoice(
       STORE_NAME,
-      'The app sends a renewal when it next enters the foreground.',
-      ['Renew', 'Done'],
+      'The app sends a renewal when it next enters the foreground. Offers return when the app restarts.',
+      ['Renew', 'Remove offers', 'Block offers', 'Done'],
     );
+    if (action === 'Remove offers') offersResponse = Promise.resolve([]);
+    if (action === 'Block offers') offersResponse = new Promise(() => {});
     if (action === 'Renew' && subscription) {
       subscription.expiresAt = addMonths(
         subscription.expiresAt,

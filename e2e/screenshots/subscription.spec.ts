@@ -49,14 +49,15 @@ test.describe('free account', () => {
 
   test('purchase', async ({ phone }) => {
     await phone.tapButton(/^Free plan/);
-    await phone.page.route('**/entitlement', (route) => route.abort());
-    await purchasePlan(phone, 'Succeed');
+    await phone.tapButton(/^Subscribe for/);
+    await expect(phone.getByText('Sandbox store')).toBeVisible();
+    await phone.goOffline();
+    await phone.tapButton('Succeed');
     await captureState(phone, 'Your purchase is saved', 'paywall-unconfirmed');
 
     const recipesRoute = new Promise<Route>((resolve) => {
       void phone.page.route('**/content/recipes*', resolve, { times: 1 });
     });
-    await phone.page.unroute('**/entitlement');
     await phone.goOnline();
     await captureState(phone, 'Opening Premium', 'paywall-confirming');
 
@@ -68,10 +69,22 @@ test.describe('free account', () => {
   });
 });
 
-test('expired subscription', async ({ phone }) => {
+test('expired subscription, and a store without offers', async ({ phone }) => {
   const email = await createAccount();
   await addSubscription(email, subDays(new Date(), 3));
   await phone.signIn(email);
   await phone.tapButton('Profile');
   await captureState(phone, 'Premium has ended', 'profile-expired');
+
+  await phone.tapButton('Manage or cancel subscription');
+  await phone.tapButton('Block offers');
+  await phone.tapButton(/^Premium has ended/);
+  await expect(phone.getByRole('progressbar', 'Loading prices')).toBeVisible();
+  await captureScreen(phone, 'paywall-loading');
+
+  await phone.tapButton('Close');
+  await phone.tapButton('Manage or cancel subscription');
+  await phone.tapButton('Remove offers');
+  await phone.tapButton(/^Premium has ended/);
+  await captureState(phone, 'Purchases aren’t available', 'paywall-unavailable');
 });

@@ -1,5 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
-import { screen } from 'expo-router/testing-library';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { Notifications } from '@/platform/types';
 import { ONLINE_ROUTES } from '@tests/support/accountFixtures';
 import { enterForeground } from '@tests/support/appState';
@@ -8,6 +7,7 @@ import { answerPicker, tap, tapButton } from '@tests/support/gestures';
 import { renderApp, type AppOptions } from '@tests/support/renderApp';
 import { respondWithError, respondWithJson } from '@tests/support/testNetwork';
 import { createTestServices } from '@tests/support/testPlatform';
+import { TEST_USER } from '@tests/support/testSession';
 
 const TIPS_ON: AppOptions = { tips: [buildTip()], user: { tipNotifications: true } };
 
@@ -87,6 +87,7 @@ describe('scheduled tips', () => {
   ])('are canceled by $cause', async ({ buttons }) => {
     const routes = {
       ...ONLINE_ROUTES,
+      'GET /account': respondWithJson({ ...TEST_USER, ...TIPS_ON.user }),
       'DELETE /account': respondWithJson({}),
       'GET /household': respondWithError(401),
     };

@@ -16,7 +16,7 @@ function buildSignOutConfirmation(unsyncedCount: number): Confirmation {
     return {
       title: 'Sign out?',
       message: 'Everything is saved to your account, and comes back when you sign in again.',
-      confirmLabel: 'Sign out',
+      confirmLabel: 'Yes, sign out',
     };
   }
   return {

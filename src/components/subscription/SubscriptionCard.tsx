@@ -44,7 +44,9 @@ function describeSubscription(
 
 export function SubscriptionCard({ subscription }: SubscriptionCardProps): ReactElement {
   const dateFormatter = useDateFormatter();
-  const { isPremium, isPurchaser } = subscription;
+  const { isPremium, isPurchaser, latestReceipt } = subscription;
+  // The store keeps billing whether or not the server has accepted the receipt.
+  const isManageable = isPurchaser || latestReceipt !== null;
 
   return (
     <RowGroup>
@@ -57,7 +59,7 @@ export function SubscriptionCard({ subscription }: SubscriptionCardProps): React
         }
         onPress={isPremium ? undefined : () => router.navigate('/paywall')}
       />
-      {isPurchaser && <ManageSubscriptionButton />}
+      {isManageable && <ManageSubscriptionButton />}
     </RowGroup>
   );
 }
