@@ -14,7 +14,7 @@ const VARIANTS = [
 /** Rejects on a broken image. */
 async function loadImages(page: Page): Promise<void> {
   await page.evaluate(async () => {
-    const images = [...document.images].filter((image) => image.checkVisibility());
+    const images = Array.from(document.images).filter((image) => image.checkVisibility());
     for (const image of images) image.loading = 'eager';
     await Promise.all(images.map((image) => image.decode()));
   });
