@@ -2,7 +2,7 @@ import { selectFirstJson, type Queryable } from '@/db/database';
 
 type KeyOf<Schema> = keyof Schema & string;
 
-export interface KeyValueTable<Schema> {
+interface KeyValueTable<Schema> {
   get<Key extends KeyOf<Schema>>(database: Queryable, key: Key): Promise<Schema[Key] | null>;
   set<Key extends KeyOf<Schema>>(database: Queryable, key: Key, value: Schema[Key]): Promise<void>;
   delete(database: Queryable, key: KeyOf<Schema>): Promise<void>;

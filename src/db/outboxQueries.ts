@@ -15,7 +15,7 @@ export interface EntryVersion {
   version: number;
 }
 
-export interface PendingEntry extends EntryVersion {
+interface PendingEntry extends EntryVersion {
   record: SyncedRecord;
   baseRevision: number | null;
 }

@@ -1,5 +1,5 @@
 import { selectFirstJson, selectJson, type Queryable } from '@/db/database';
-import type { AllergenProgress, Baby, CustomFood, FoodLog, FoodState } from '@/lib/types';
+import type { AllergenProgress, Baby, CustomFood, FoodState } from '@/lib/types';
 
 /** Returns the babies that are not deleted, in order of creation. */
 export function selectBabies(database: Queryable): Promise<Baby[]> {
@@ -29,17 +29,6 @@ export function selectCustomFoods(database: Queryable): Promise<CustomFood[]> {
     `SELECT data
      FROM custom_foods
      ORDER BY record_key`,
-  );
-}
-
-/** Also returns a deleted log, so that its deletion can be undone. */
-export function selectFoodLog(database: Queryable, logId: string): Promise<FoodLog | null> {
-  return selectFirstJson(
-    database,
-    `SELECT data
-     FROM food_logs
-     WHERE record_key = ?`,
-    [logId],
   );
 }
 

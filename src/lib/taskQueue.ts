@@ -1,5 +1,5 @@
 /** Runs `task` after every task enqueued before it has settled. */
-export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 export function createTaskQueue(): EnqueueTask {
   let tail: Promise<unknown> = Promise.resolve();

@@ -3,7 +3,7 @@ import { assertValid, type FieldErrors } from '@/domain/validation';
 import type { AccountUpdate } from '@/lib/types';
 import type { Session } from '@/services/session';
 
-export const MAX_DISPLAY_NAME_LENGTH = 30;
+const MAX_DISPLAY_NAME_LENGTH = 30;
 
 export function validateDisplayName(displayName: string): FieldErrors<{ displayName: string }> {
   if (displayName.trim().length <= MAX_DISPLAY_NAME_LENGTH) return {};

@@ -8,7 +8,7 @@ import {
 import { assertValid, type FieldErrors } from '@/domain/validation';
 import type { Session } from '@/services/session';
 
-export const MIN_QUESTION_LENGTH = 10;
+const MIN_QUESTION_LENGTH = 10;
 export const MAX_QUESTION_LENGTH = 1000;
 
 export type QuestionDraft = Pick<LocalQuestion, 'babyId' | 'text'>;

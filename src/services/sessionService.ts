@@ -19,7 +19,7 @@ export interface TokenStore {
   clear: () => Promise<void>;
 }
 
-export interface SessionManagerDependencies extends SessionDependencies {
+interface SessionManagerDependencies extends SessionDependencies {
   tokenStore: TokenStore;
 }
 

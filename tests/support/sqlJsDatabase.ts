@@ -1,7 +1,7 @@
 import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 import type { Database, DatabaseStore, SqlValue } from '@/db/database';
 
-export interface SqlJsDatabaseStore extends DatabaseStore {
+interface SqlJsDatabaseStore extends DatabaseStore {
   listNames: () => string[];
   /** Acts as the end of the process: open transactions roll back and later statements fail. */
   closeConnections: () => Promise<void>;
