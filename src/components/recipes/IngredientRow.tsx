@@ -45,6 +45,7 @@ export function IngredientRow({
   const { name, food, isNew } = ingredient;
   const [isChecked, setIsChecked] = useState(false);
   const layoutClasses = useIsCompactLayout() ? 'flex-col items-stretch' : 'flex-row items-center';
+  const label = `${name}, ${quantity}`;
   const decorationClass = isChecked ? 'line-through' : 'no-underline';
   const textColor = isChecked ? 'muted' : 'text';
 
@@ -52,6 +53,7 @@ export function IngredientRow({
     <View className="flex-row gap-2">
       <Pressable
         role="checkbox"
+        aria-label={isNew ? `${label}, new for ${babyName}` : label}
         aria-checked={isChecked}
         onPress={() => setIsChecked(!isChecked)}
         className="min-h-[52px] flex-1 flex-row items-center gap-2.5 py-2.5 active:opacity-60"
