@@ -44,7 +44,9 @@ export function IngredientRow({
 }: IngredientRowProps): ReactElement {
   const { name, food, isNew } = ingredient;
   const [isChecked, setIsChecked] = useState(false);
-  const layoutClasses = useIsCompactLayout() ? 'flex-col items-stretch' : 'flex-row items-center';
+  const layoutClasses = useIsCompactLayout()
+    ? 'flex-col-reverse items-stretch'
+    : 'flex-row items-center';
   const label = `${name}, ${quantity}`;
   const decorationClass = isChecked ? 'line-through' : 'no-underline';
   const textColor = isChecked ? 'muted' : 'text';
