@@ -28,6 +28,7 @@ test.describe('free account', () => {
     await captureState(phone, 'We can’t reach the store', 'paywall-unreachable');
 
     await phone.goOnline();
+    await phone.tapButton('Try again');
     await captureState(phone, 'Save 44%', 'paywall');
 
     await purchasePlan(phone, 'Cancel');

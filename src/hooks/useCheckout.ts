@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { usePlatformServices } from '@/contexts/PlatformServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useAsyncAction, type AsyncAction } from '@/hooks/useAsyncAction';
@@ -40,9 +40,11 @@ function getReceiptFailure({ latestReceipt }: Subscription): CheckoutFailure | n
     : 'receiptInvalid';
 }
 
+/** Each mount asks the store anew, so it shows no cached price and waits for no earlier request. */
 export function useOffers(): Query<Offer[]> {
   const { billing } = usePlatformServices();
-  return useSessionQuery(['offers'], () => billing.getOffers());
+  const mountId = useId();
+  return useSessionQuery(['offers', mountId], () => billing.getOffers());
 }
 
 export function useCheckout(subscription: Subscription): Checkout {

@@ -1,5 +1,5 @@
 import { useSession } from '@/contexts/SessionContext';
-import { useSessionQuery, type Query } from '@/hooks/useSessionQuery';
+import { SYNC_STATUS_QUERY, useSessionQuery, type Query } from '@/hooks/useSessionQuery';
 import type { ReceivedInvitation, SentInvitation } from '@/lib/types';
 import {
   acceptInvitation,
@@ -21,9 +21,9 @@ export function useReceivedInvitations(): Query<ReceivedInvitation[]> {
   return useSessionQuery(['receivedInvitations'], listReceivedInvitations);
 }
 
-/** Needs a connection. */
+/** Needs a connection. They are not stored on the phone, so each sync reloads them. */
 export function useSentInvitations(): Query<SentInvitation[]> {
-  return useSessionQuery(['sentInvitations'], fetchSentInvitations);
+  return useSessionQuery([SYNC_STATUS_QUERY, 'sentInvitations'], fetchSentInvitations);
 }
 
 export function useInvitationActions(): InvitationActions {
