@@ -6,6 +6,10 @@ import { answerPicker, tap, tapButton } from '@tests/support/gestures';
 import { renderApp, respondWithJson } from '@tests/support/renderApp';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+// On Android the sheet's body has opacity 0 until a layout pass, which the test renderer never runs.
+jest.mock('@gorhom/bottom-sheet/lib/commonjs/components/bottomSheet/BottomSheetBody', () => ({
+  BottomSheetBody: 'BottomSheetBody',
+}));
 
 const DOCTOR_LINE = 'Spoonlet can’t diagnose. Talk to your doctor.';
 
@@ -133,6 +137,14 @@ describe('reaction history', () => {
     await tapButton('Edit reaction to Oats');
 
     expect(await screen.findByRole('radio', { name: 'Severe' })).toBeChecked();
+  });
+
+  it('says that the allergens of a food missing from the catalog are unknown', async () => {
+    await renderApp('/reactions', {
+      foodLogs: [buildFoodLog({ foodId: 'satay', reaction: 'mild' })],
+    });
+
+    expect(await screen.findByText('Allergens unknown: check the label')).toBeVisible();
   });
 
   it('leads from repeated vomiting to the FPIES source without showing its code', async () => {

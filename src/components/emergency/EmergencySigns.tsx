@@ -16,7 +16,7 @@ export function EmergencySigns(): ReactElement {
           </AppText>
         </View>
       ))}
-      <AppText variant="caption" className="py-2">
+      <AppText variant="caption" className="pb-3 pt-2">
         Also for {EMERGENCY_SIGNS.other}, or{' '}
         <AppText variant="captionStrong">{EMERGENCY_SIGNS.combination}</AppText>, like hives with
         vomiting.

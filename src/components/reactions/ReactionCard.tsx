@@ -69,6 +69,9 @@ export function ReactionCard({ event, dateFormatter }: ReactionCardProps): React
         {allergenIds.length > 0 && (
           <DetailRow icon="pricetag-outline" text={`Contains ${formatAllergenList(allergenIds)}`} />
         )}
+        {event.entries.some(({ food }) => food.status === 'unknown') && (
+          <DetailRow icon="help-circle-outline" text="Allergens unknown: check the label" />
+        )}
         {otherFoodNames !== '' && (
           <DetailRow icon="restaurant-outline" text={`Also in this meal: ${otherFoodNames}`} />
         )}
