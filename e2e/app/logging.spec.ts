@@ -1,6 +1,6 @@
 import { createAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { logFood, swipeLogRow } from '../support/logSheet';
+import { logFood, openLogSheet, swipeLogRow } from '../support/logSheet';
 
 const BANANA_ROW = /^Banana/;
 
@@ -74,7 +74,7 @@ test('a swipe deletes a log, and Undo restores it', async ({ phone }) => {
 
 test('an emergency symptom brings the call button into view', async ({ phone }) => {
   await phone.signIn(await createAccount());
-  await phone.tapButton('Log food');
+  await openLogSheet(phone);
   await phone.tap('radio', 'Mild');
 
   await phone.tap('checkbox', 'Swollen lips or face');

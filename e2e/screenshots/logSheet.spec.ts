@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { buildBaby } from '@tests/support/factories';
 import { createAccount, createDemoAccount, getPastDate } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { saveLogSheet, selectFood } from '../support/logSheet';
+import { openLogSheet, saveLogSheet, selectFood } from '../support/logSheet';
 import { captureScreen } from '../support/screenshots';
 
 test('log sheet', async ({ phone }) => {
   await phone.signIn(await createDemoAccount());
-  await phone.tapButton('Log food');
+  await openLogSheet(phone);
   await phone.page.getByRole('checkbox').first().click();
   await captureScreen(phone, 'log-sheet');
 
@@ -39,7 +39,7 @@ test('log sheet with twins', async ({ phone }) => {
   const twin = buildBaby({ id: randomUUID(), name: 'Marie-Charlotte Anne Joséphine', birthDate });
   const babies = [buildBaby({ birthDate, knownAllergenIds: ['egg'] }), twin];
   await phone.signIn(await createAccount({ babies }));
-  await phone.tapButton('Log food');
+  await openLogSheet(phone);
   await phone.tapButton('Save');
   await expect(phone.getByText('Choose at least one food.')).toBeVisible();
   await captureScreen(phone, 'log-error');

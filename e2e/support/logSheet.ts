@@ -10,6 +10,12 @@ interface FoodLogInput {
   isYesterday?: boolean;
 }
 
+/** Waits for the opening animation, during which a click would scroll the sheet's container. */
+export async function openLogSheet(phone: Phone): Promise<void> {
+  await phone.tapButton('Log food');
+  await expect(phone.getByRole('button', 'Save')).toBeInViewport({ ratio: 1 });
+}
+
 /** Adds the food with exactly this name to the open Log sheet, through its search. */
 export async function selectFood(phone: Phone, foodName: string): Promise<void> {
   await phone.fillField('Search or add a food', foodName);
@@ -28,7 +34,7 @@ export async function logFood(
   phone: Phone,
   { foodName, liking, reaction, isYesterday }: FoodLogInput,
 ): Promise<void> {
-  await phone.tapButton('Log food');
+  await openLogSheet(phone);
   await selectFood(phone, foodName);
   if (liking) await phone.tap('radio', LIKING_LABELS[liking]);
   if (reaction) await phone.tap('radio', REACTION_LABELS[reaction]);

@@ -1,5 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_NOTE_LENGTH, type MealDraft } from '@/domain/mealDraft';
@@ -7,7 +6,7 @@ import type { DraftForm } from '@/hooks/useDraftForm';
 
 interface MealNoteFieldProps {
   form: DraftForm<MealDraft>;
-  /** Scrolls the field into view. The sheet shrinks for the keyboard, but does not scroll. */
+  /** Scrolls the field into view. */
   onReveal: () => void;
 }
 
@@ -16,18 +15,6 @@ export function MealNoteField({
   onReveal,
 }: MealNoteFieldProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(draft.note !== '');
-  const [isFocused, setIsFocused] = useState(false);
-
-  useEffect(() => {
-    if (!isFocused) return;
-    const subscription = Keyboard.addListener('keyboardDidShow', onReveal);
-    return () => subscription.remove();
-  }, [isFocused, onReveal]);
-
-  function handleFocus(): void {
-    setIsFocused(true);
-    onReveal();
-  }
 
   if (!isExpanded) {
     return (
@@ -50,8 +37,7 @@ export function MealNoteField({
       characterLimit={MAX_NOTE_LENGTH}
       error={errors.note}
       onChangeText={(note) => update({ note })}
-      onFocus={handleFocus}
-      onBlur={() => setIsFocused(false)}
+      onFocus={onReveal}
     />
   );
 }

@@ -44,6 +44,7 @@ export function TrackerFilters({ filter, counts, onChange }: TrackerFiltersProps
       />
       <HorizontalList>
         <RadioChips
+          isSingleLine
           label="Food group"
           options={GROUP_OPTIONS}
           value={filter.group}
