@@ -12,6 +12,7 @@ export default function FirstSyncScreen(): ReactElement {
   const sessionManager = useSessionManager();
   const [error, setError] = useState<unknown>(null);
   const completeSignIn = useAsyncAction(() => sessionManager.completeSignIn(), setError);
+  const signOut = useAsyncAction(() => sessionManager.signOut());
 
   const startFirstSync = useEffectEvent(completeSignIn.run);
   useEffect(() => {
@@ -27,6 +28,7 @@ export default function FirstSyncScreen(): ReactElement {
         message={getErrorMessage(error)}
       >
         <Button label="Try again" icon="refresh" onPress={completeSignIn.run} />
+        <Button variant="link" label="Start over" onPress={signOut.run} />
       </MessageScreen>
     );
   }

@@ -26,7 +26,7 @@ export function DashboardContent({ dashboard }: DashboardContentProps): ReactEle
   return (
     <ScreenContent refreshControl={refreshControl} className="gap-3 pb-24">
       <StageCard age={age} counts={dashboard.counts} />
-      <DashboardShortcuts isReadyForSolids={age.phase !== 'not_ready'} />
+      <DashboardShortcuts isEmergencyOnly={age.phase === 'not_ready'} />
       <PauseReminderCard pauses={dashboard.pauses} />
       {age.phase === 'early' && <ReadinessCard />}
       <TipCard dailyTip={dashboard.dailyTip} />

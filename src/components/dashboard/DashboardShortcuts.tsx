@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { ShortcutButton } from '@/components/ui/ShortcutButton';
 
 interface DashboardShortcutsProps {
-  isReadyForSolids: boolean;
+  isEmergencyOnly: boolean;
 }
 
-export function DashboardShortcuts({ isReadyForSolids }: DashboardShortcutsProps): ReactElement {
+export function DashboardShortcuts({ isEmergencyOnly }: DashboardShortcutsProps): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
-      {isReadyForSolids && (
+      {!isEmergencyOnly && (
         <>
           <ShortcutButton
             icon="calendar"

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { DashboardContent } from '@/components/dashboard/DashboardContent';
+import { DashboardShortcuts } from '@/components/dashboard/DashboardShortcuts';
 import { LogFoodButton } from '@/components/logging/LogFoodButton';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { QueryView } from '@/components/ui/QueryView';
@@ -15,11 +17,18 @@ function getGreeting(hour: number): string {
 
 export default function DashboardScreen(): ReactElement {
   const dashboardQuery = useDashboard(useActiveBaby().id);
+  const isLoaded = dashboardQuery.data !== undefined && !dashboardQuery.error;
   const hour = useCurrentHour();
 
   return (
     <Screen>
       <TabHeader title="Today" greeting={getGreeting(hour)} />
+      {/* Emergency help must not wait for the query. */}
+      {!isLoaded && (
+        <View className="px-4 pt-1">
+          <DashboardShortcuts isEmergencyOnly />
+        </View>
+      )}
       <QueryView query={dashboardQuery}>
         {(dashboard) => <DashboardContent dashboard={dashboard} />}
       </QueryView>
