@@ -16,6 +16,8 @@ export function requireSession({ pool, clock }: AppDependencies): MiddlewareHand
     }
     c.set('user', user);
     c.set('sessionToken', token);
+    // Without this header, iOS stores the response in a disk cache that outlives the session.
+    c.header('Cache-Control', 'no-store');
     await next();
   };
 }

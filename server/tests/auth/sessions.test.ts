@@ -28,6 +28,14 @@ describe('a session', () => {
     },
   );
 
+  it('gets responses that no cache may store', async () => {
+    const { api } = await signIn(server);
+
+    const { headers } = await api.get('/account');
+
+    expect(headers.get('Cache-Control')).toBe('no-store');
+  });
+
   it('expires after 90 days without a request', async () => {
     const { api } = await signIn(server);
 
