@@ -1,5 +1,23 @@
 import type { LocalQuestion } from '@/db/questionQueries';
 import { sortByKeys } from '@/utils/collections';
+import type { FieldErrors } from './validation';
+
+const MIN_QUESTION_LENGTH = 10;
+export const MAX_QUESTION_LENGTH = 1000;
+
+export type QuestionDraft = Pick<LocalQuestion, 'babyId' | 'text'>;
+
+/** The minimum counts code points, as the server does. */
+export function validateQuestion(draft: QuestionDraft): FieldErrors<QuestionDraft> {
+  const text = draft.text.trim();
+  if ([...text].length < MIN_QUESTION_LENGTH) {
+    return { text: `Your question needs at least ${MIN_QUESTION_LENGTH} characters.` };
+  }
+  if (text.length > MAX_QUESTION_LENGTH) {
+    return { text: `Your question can have up to ${MAX_QUESTION_LENGTH} characters.` };
+  }
+  return {};
+}
 
 /** Failed questions come first. A new answer moves its question up, however old the question is. */
 export function sortQuestionsByActivity(questions: LocalQuestion[]): LocalQuestion[] {

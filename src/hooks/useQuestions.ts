@@ -2,17 +2,13 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useSession } from '@/contexts/SessionContext';
 import type { LocalQuestion } from '@/db/questionQueries';
-import { sortQuestionsByActivity } from '@/domain/questions';
+import { sortQuestionsByActivity, type QuestionDraft } from '@/domain/questions';
 import {
   askQuestion,
   discardQuestion,
   listQuestions,
-  MAX_QUESTION_LENGTH,
   retryQuestion,
-  validateQuestion,
-  type QuestionDraft,
 } from '@/services/questionService';
-import { useDraftForm, type DraftForm } from './useDraftForm';
 import { useSessionQuery, type Query } from './useSessionQuery';
 
 interface QuestionActions {
@@ -29,13 +25,6 @@ export function useQuestions(): Query<LocalQuestion[]> {
   return useSessionQuery(['questions'], async (session) =>
     sortQuestionsByActivity(await listQuestions(session)),
   );
-}
-
-export function useQuestionForm(babyId: string): DraftForm<QuestionDraft> & { maxLength: number } {
-  const form = useDraftForm<QuestionDraft>({ babyId, text: '' }, ({ text }) =>
-    validateQuestion(text),
-  );
-  return { ...form, maxLength: MAX_QUESTION_LENGTH };
 }
 
 export function useQuestionActions(): QuestionActions {

@@ -5,24 +5,9 @@ import {
   upsertQuestions,
   type LocalQuestion,
 } from '@/db/questionQueries';
-import { assertValid, type FieldErrors } from '@/domain/validation';
+import { validateQuestion, type QuestionDraft } from '@/domain/questions';
+import { assertValid } from '@/domain/validation';
 import type { Session } from '@/services/session';
-
-const MIN_QUESTION_LENGTH = 10;
-export const MAX_QUESTION_LENGTH = 1000;
-
-export type QuestionDraft = Pick<LocalQuestion, 'babyId' | 'text'>;
-
-export function validateQuestion(text: string): FieldErrors<QuestionDraft> {
-  const { length } = text.trim();
-  if (length < MIN_QUESTION_LENGTH) {
-    return { text: `Your question needs at least ${MIN_QUESTION_LENGTH} characters.` };
-  }
-  if (length > MAX_QUESTION_LENGTH) {
-    return { text: `Your question can have up to ${MAX_QUESTION_LENGTH} characters.` };
-  }
-  return {};
-}
 
 /** Returns the newest question first. */
 export function listQuestions(session: Session): Promise<LocalQuestion[]> {
@@ -34,7 +19,7 @@ export async function askQuestion(
   draft: QuestionDraft,
   now: Date,
 ): Promise<void> {
-  assertValid(validateQuestion(draft.text));
+  assertValid(validateQuestion(draft));
   const question: LocalQuestion = {
     id: session.generateId(),
     babyId: draft.babyId,

@@ -56,7 +56,13 @@ export function AdviceBrowser({
           <AskQuestionCard />
           <RecentQuestions questions={questions} />
           <HorizontalList>
-            <RadioChips label="Stage" options={STAGE_OPTIONS} value={stage} onChange={setStage} />
+            <RadioChips
+              isSingleLine
+              label="Stage"
+              options={STAGE_OPTIONS}
+              value={stage}
+              onChange={setStage}
+            />
           </HorizontalList>
         </>
       )}

@@ -5,7 +5,7 @@ import type { RecipeListing } from '@/domain/recipeListing';
 import { useToggleFavorite } from '@/hooks/useRecipes';
 
 const sizes = {
-  small: { classes: 'h-8 w-8 shadow-none', iconSize: 18 },
+  small: { classes: 'h-8 w-8', iconSize: 18 },
   large: { classes: 'h-11 w-11 shadow-card', iconSize: 22 },
 };
 

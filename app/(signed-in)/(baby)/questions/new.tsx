@@ -8,13 +8,15 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
 import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
 import { useActiveBaby } from '@/contexts/BabiesContext';
+import { MAX_QUESTION_LENGTH, validateQuestion, type QuestionDraft } from '@/domain/questions';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useQuestionActions, useQuestionForm } from '@/hooks/useQuestions';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useQuestionActions } from '@/hooks/useQuestions';
 import { showSuccessToast } from '@/lib/toast';
 
 export default function NewQuestionScreen(): ReactElement {
   const baby = useActiveBaby();
-  const form = useQuestionForm(baby.id);
+  const form = useDraftForm<QuestionDraft>({ babyId: baby.id, text: '' }, validateQuestion);
   const { askQuestion } = useQuestionActions();
   const leaveScreen = useUnsavedChangesGuard(form.hasChanges);
 
@@ -38,7 +40,7 @@ export default function NewQuestionScreen(): ReactElement {
           value={form.draft.text}
           onChangeText={(text) => form.update({ text })}
           error={form.errors.text}
-          characterLimit={form.maxLength}
+          characterLimit={MAX_QUESTION_LENGTH}
         />
         <NotForEmergenciesNotice />
       </ScreenContent>

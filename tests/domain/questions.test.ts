@@ -1,0 +1,7 @@
+import { validateQuestion } from '@/domain/questions';
+
+it('counts an emoji as one character toward the minimum', () => {
+  expect(validateQuestion({ babyId: null, text: 'Is 🥜 ok??' })).toEqual({
+    text: 'Your question needs at least 10 characters.',
+  });
+});
