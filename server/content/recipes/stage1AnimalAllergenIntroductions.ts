@@ -4,7 +4,7 @@ import { EMERGENCY_STEP } from '../emergencyStep.js';
 export const stage1AnimalAllergenIntroductions: RecipeInput[] = [
   {
     id: 'first-egg-with-avocado',
-    title: 'First egg with avocado',
+    title: 'Egg with avocado',
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
@@ -39,7 +39,7 @@ export const stage1AnimalAllergenIntroductions: RecipeInput[] = [
   },
   {
     id: 'first-yogurt-with-peach',
-    title: 'First yogurt with peach',
+    title: 'Yogurt with peach',
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
@@ -73,7 +73,7 @@ export const stage1AnimalAllergenIntroductions: RecipeInput[] = [
   },
   {
     id: 'first-fish-with-potato',
-    title: 'First fish with potato',
+    title: 'Fish with potato',
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
@@ -109,7 +109,7 @@ export const stage1AnimalAllergenIntroductions: RecipeInput[] = [
   },
   {
     id: 'first-shrimp-with-carrot',
-    title: 'First shrimp with carrot',
+    title: 'Shrimp with carrot',
     stage: 1,
     textures: ['puree'],
     audience: 'baby',

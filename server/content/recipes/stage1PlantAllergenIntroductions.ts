@@ -4,7 +4,7 @@ import { EMERGENCY_STEP } from '../emergencyStep.js';
 export const stage1PlantAllergenIntroductions: RecipeInput[] = [
   {
     id: 'first-peanut-with-banana',
-    title: 'First peanut with banana',
+    title: 'Peanut with banana',
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
@@ -43,7 +43,7 @@ export const stage1PlantAllergenIntroductions: RecipeInput[] = [
   },
   {
     id: 'first-wheat-with-apple',
-    title: 'First wheat with apple',
+    title: 'Wheat with apple',
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
@@ -77,7 +77,7 @@ export const stage1PlantAllergenIntroductions: RecipeInput[] = [
   },
   {
     id: 'first-sesame-with-sweet-potato',
-    title: 'First sesame with sweet potato',
+    title: 'Sesame with sweet potato',
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
@@ -112,7 +112,7 @@ export const stage1PlantAllergenIntroductions: RecipeInput[] = [
   },
   {
     id: 'first-almond-with-pear',
-    title: 'First almond with pear',
+    title: 'Almond with pear',
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
@@ -147,7 +147,7 @@ export const stage1PlantAllergenIntroductions: RecipeInput[] = [
   },
   {
     id: 'first-tofu-with-mango',
-    title: 'First tofu with mango',
+    title: 'Tofu with mango',
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
