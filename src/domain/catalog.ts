@@ -1,5 +1,5 @@
 import type { AllergenId, CustomFood, Diet, Food, FoodGroup } from '@/lib/types';
-import { indexBy } from '@/utils/collections';
+import { indexBy, removeDuplicates } from '@/utils/collections';
 import { EARLIEST_SOLIDS_MONTHS } from './age';
 import { CUSTOM_FOOD_ID_PREFIX } from './customFood';
 
@@ -97,6 +97,7 @@ export function sortFoodsByName(foods: FoodSummary[]): FoodSummary[] {
   return [...foods].sort((first, second) => nameCollator.compare(first.name, second.name));
 }
 
-export function getFoodSearchTerms(food: FoodSummary): string[] {
-  return [food.name, ...food.aliases];
+/** The name "Cashew (ground)" also gives the term "Cashew". */
+export function getFoodSearchTerms({ name, aliases }: FoodSummary): string[] {
+  return removeDuplicates([name, name.replace(/ \(.*\)$/, ''), ...aliases]);
 }

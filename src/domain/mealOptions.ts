@@ -38,7 +38,7 @@ export type FoodSearchResults = {
   newFoodName: string | null;
 };
 
-export type MealWarning = { baby: Baby; food: FoodSummary; warnings: FeedingWarning[] };
+type MealWarning = { baby: Baby; food: FoodSummary; warnings: FeedingWarning[] };
 
 export function buildMealOptions(
   activeProfile: FeedingProfile,
@@ -62,7 +62,7 @@ export function searchFoods({ foodIndex }: MealOptions, query: string): FoodSear
   const matches = searchItems(foodIndex, query);
   const isNewName = normalizeText(query) !== '' && !findExactMatch(foodIndex, query);
   return {
-    foods: matches.length > 0 ? matches : listNamedFoods(foodIndex, query),
+    foods: matches.length > 0 ? matches : findFoodsInQuery(foodIndex, query),
     newFoodName: isNewName ? query.trim() : null,
   };
 }
@@ -81,9 +81,11 @@ export function getMealWarnings(
     .filter(({ warnings }) => warnings.length > 0);
 }
 
-function listNamedFoods(foodIndex: SearchIndex<FoodSummary>, query: string): FoodSummary[] {
+/** Looks up each word of `query`, and each pair of adjacent words. */
+function findFoodsInQuery(foodIndex: SearchIndex<FoodSummary>, query: string): FoodSummary[] {
   const words = normalizeText(query).split(' ');
-  return removeDuplicates(words.flatMap((word) => findExactMatch(foodIndex, word) ?? []));
+  const phrases = words.flatMap((word, index) => [words.slice(index, index + 2).join(' '), word]);
+  return removeDuplicates(phrases.flatMap((phrase) => findExactMatch(foodIndex, phrase) ?? []));
 }
 
 function listShortcutFoods(profile: FeedingProfile, foods: FoodSummary[]): FoodSummary[] {

@@ -80,10 +80,16 @@ export function searchItems<Item>(index: SearchIndex<Item>, query: string): Item
     .map((match) => match.item);
 }
 
-/** Returns the first item whose name or alias equals `query` after normalization. */
+/** Returns the first item whose name or alias equals `query`, or its singular, once normalized. */
 export function findExactMatch<Item>(index: SearchIndex<Item>, query: string): Item | undefined {
-  const term = `\n${normalizeText(query)}\n`;
-  return index.find((entry) => entry.terms.includes(term))?.item;
+  const normalizedQuery = normalizeText(query);
+  const singular = removePluralSuffix(normalizedQuery);
+  return index.find(({ terms }) => hasTerm(terms, normalizedQuery) || hasTerm(terms, singular))
+    ?.item;
+}
+
+function hasTerm(terms: string, term: string): boolean {
+  return terms.includes(`\n${term}\n`);
 }
 
 /** Lets "peanuts" match "peanut butter". A short word is kept, since it may be partly typed. */
@@ -92,7 +98,7 @@ function removePluralSuffix(word: string): string {
 }
 
 function getRank(terms: string, query: string, prefix: string): number {
-  if (terms.includes(`\n${query}\n`)) return RANK.exact;
+  if (hasTerm(terms, query)) return RANK.exact;
   if (terms.startsWith(`\n${prefix}`)) return RANK.namePrefix;
   if (terms.includes(`\n${prefix}`)) return RANK.aliasPrefix;
   if (terms.includes(` ${prefix}`)) return RANK.wordPrefix;
