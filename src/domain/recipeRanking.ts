@@ -1,5 +1,6 @@
 import type { AllergenId } from '@/lib/types';
 import { rotateItems, sortByKeys } from '@/utils/collections';
+import { hasPeanutRisk } from './allergenActions';
 import { isReofferDue } from './allergenTimeline';
 import { fitsDiet } from './catalog';
 import { getEpochDay } from './dates';
@@ -42,11 +43,17 @@ export function recommendRecipes(
   profile: FeedingProfile,
   listings: RecipeListing[],
 ): RecipeListing[] {
-  const candidates = listings.filter(
-    ({ recipe, warnings }) => warnings.length === 0 && fitsDiet(recipe, profile.baby.diet),
-  );
+  const candidates = listings.filter((listing) => isRecommendable(profile, listing));
   const ranked = sortByKeys(rankRecipes(profile, candidates), ({ isLocked }) => [Number(isLocked)]);
   return ranked.slice(0, RECOMMENDATION_COUNT);
+}
+
+function isRecommendable(profile: FeedingProfile, listing: RecipeListing): boolean {
+  return (
+    listing.warnings.length === 0 &&
+    fitsDiet(listing.recipe, profile.baby.diet) &&
+    !listing.newAllergenIds.some((allergenId) => hasPeanutRisk(profile, allergenId))
+  );
 }
 
 function scoreRecipe(

@@ -87,6 +87,12 @@ describe('exclusions', () => {
     ]);
   });
 
+  it('keep a first peanut off the Dashboard with severe eczema', async () => {
+    const recipes = [buildRecipe({ allergenIds: ['peanut'] })];
+
+    expect(await listRecommendedIds({ baby: { eczemaSeverity: 'severe' }, recipes })).toEqual([]);
+  });
+
   it('keep finger food off the Dashboard at 5 months', async () => {
     const recipes = (['finger', 'puree'] as const).map((texture) =>
       buildRecipe({
@@ -154,6 +160,17 @@ describe('ranking', () => {
       'other',
     ]);
   });
+
+  it.each(['a', 'b'])(
+    'lists the recipe %s last when its allergen is not started',
+    async (eggId) => {
+      const recipes = ['a', 'b'].map((id) =>
+        buildRecipe({ id, allergenIds: id === eggId ? ['egg'] : [] }),
+      );
+
+      expect((await listRecipeIds({ recipes }))[1]).toBe(eggId);
+    },
+  );
 
   it.each(['a', 'b'])(
     'lists the unlocked recipe %s before an equally good locked one',
