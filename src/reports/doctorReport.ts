@@ -35,8 +35,11 @@ function renderBabyDetails({ baby }: DoctorReport, { formatDate }: DateFormatter
 }
 
 function renderReactionFoods({ entries, allergenIds, otherFoods }: ReactionEvent): Html {
-  return html`<b>${renderNames(entries.map((entry) => entry.food))}</b>
+  const foods = entries.map((entry) => entry.food);
+  const unknownFoods = foods.filter((food) => food.status === 'unknown');
+  return html`<b>${renderNames(foods)}</b>
     ${allergenIds.length > 0 && html`<br /><small>Contains ${formatAllergenList(allergenIds)}</small>`}
+    ${unknownFoods.length > 0 && html`<br /><small>Allergens unknown: ${renderNames(unknownFoods)}</small>`}
     ${otherFoods.length > 0 && html`<br /><small>Same meal: ${renderNames(otherFoods)}</small>`}`;
 }
 

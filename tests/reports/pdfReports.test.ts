@@ -63,6 +63,14 @@ describe('the doctor report', () => {
     expect(text).toContain('Jan 8, 2027 12:00 PM Egg Contains egg Puffy eyes Moderate 25 min');
   });
 
+  it('says when the allergens of a reaction’s food are unknown', async () => {
+    const foodLogs = [buildFoodLog({ foodId: 'satay', reaction: 'moderate' })];
+
+    expect(extractText(await createDoctorReport({ foodLogs }))).toContain(
+      'Allergens unknown: Satay',
+    );
+  });
+
   it('counts the exposures to an allergen across its foods', async () => {
     const foodLogs = [buildFoodLog({ foodId: 'yogurt' }), buildFoodLog({ foodId: 'cheddar' })];
 
