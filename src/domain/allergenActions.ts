@@ -2,7 +2,7 @@ import type { Allergen, AllergenId, AllergenState, FoodLog } from '@/lib/types';
 import type { AllergenStatus } from './allergenState';
 import { getLatest, getLogDate } from './dates';
 import { getAllergenStatus, type FeedingProfile } from './feedingProfile';
-import { isPausingReaction } from './reactions';
+import { getReactionTime, isPausingReaction } from './reactions';
 
 export const REQUIRED_EXPOSURE_DAYS = 2;
 
@@ -86,7 +86,7 @@ export function hasPeanutRisk(profile: FeedingProfile, allergenId: AllergenId): 
 
 function getLastReactionAt({ reactionLogs }: AllergenStatus): string | null {
   const logs = reactionLogs.filter((log) => isPausingReaction(log.reaction));
-  return getLatest(logs.flatMap((log) => [log.eatenAt, log.reactionOnsetAt ?? log.eatenAt]));
+  return getLatest(logs.map(getReactionTime));
 }
 
 function getRefusal(
@@ -119,7 +119,9 @@ function getConfirmations(
     confirmations.push('doctor_consulted');
   }
   if (action === 'pause' && status.state === 'introduced') confirmations.push('ends_introduced');
-  if (action === 'introduce' && exposure.hasMildReaction) confirmations.push('mild_reaction');
+  if (action === 'introduce' && (exposure.hasMildReaction || status.needsDoctorCheck)) {
+    confirmations.push('mild_reaction');
+  }
   if (action === 'start') {
     if (hasPeanutRisk(profile, allergen.id)) confirmations.push('peanut_risk');
     if (status.needsDoctorCheck) confirmations.push('mild_reaction');

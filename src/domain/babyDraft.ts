@@ -3,9 +3,9 @@ import type { AllergenId, Baby } from '@/lib/types';
 import { getChangedFields, removeDuplicates } from '@/utils/collections';
 import { MAX_AGE_MONTHS } from './age';
 import { addCalendarMonths, countDaysBetween, isIsoDate, type IsoDate } from './dates';
-import { collectFieldErrors, type FieldErrors } from './validation';
+import { collectFieldErrors, sanitizeText, type FieldErrors } from './validation';
 
-export const MAX_BABY_NAME_LENGTH = 30;
+const MAX_BABY_NAME_LENGTH = 30;
 const MAX_PRETERM_WEEKS = 20;
 const MAX_POST_TERM_WEEKS = 4;
 
@@ -31,7 +31,7 @@ export function validateBabyDraft(
 ): FieldErrors<BabyDraft> {
   const isBirthDateUnchanged = draft.birthDate === savedBaby?.birthDate;
   return collectFieldErrors<BabyDraft>({
-    name: validateName(draft.name.trim()),
+    name: validateName(sanitizeText(draft.name)),
     birthDate: isBirthDateUnchanged ? undefined : validateBirthDate(draft.birthDate, today),
     dueDate: validateDueDate(draft),
   });
@@ -43,7 +43,14 @@ export function getRemovedAllergenIds(savedBaby: Baby, draft: BabyDraft): Allerg
 
 export function buildBaby(id: string, draft: BabyDraft, now: Date): Baby {
   const createdAt = now.toISOString();
-  return { ...draft, id, name: draft.name.trim(), createdAt, updatedAt: createdAt, deleted: false };
+  return {
+    ...draft,
+    id,
+    name: sanitizeText(draft.name),
+    createdAt,
+    updatedAt: createdAt,
+    deleted: false,
+  };
 }
 
 /**
@@ -60,7 +67,7 @@ export function applyBabyEdit(
   const allergenIds = removeDuplicates([...storedBaby.knownAllergenIds, ...draft.knownAllergenIds]);
   return {
     ...storedBaby,
-    ...getChangedFields<BabyDraft>(originalBaby, { ...draft, name: draft.name.trim() }),
+    ...getChangedFields<BabyDraft>(originalBaby, { ...draft, name: sanitizeText(draft.name) }),
     knownAllergenIds: allergenIds.filter((id) => !removedAllergenIds.includes(id)),
     updatedAt: now.toISOString(),
   };

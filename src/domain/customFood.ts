@@ -1,7 +1,7 @@
 import type { CustomFood } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { normalizeText } from '@/utils/search';
-import type { FieldErrors } from './validation';
+import { sanitizeText, type FieldErrors } from './validation';
 
 export const CUSTOM_FOOD_ID_PREFIX = 'custom:';
 const MAX_FOOD_NAME_LENGTH = 60;
@@ -10,13 +10,14 @@ export type CustomFoodDraft = Pick<CustomFood, 'name' | 'group' | 'allergenIds'>
 
 /** Two devices that add the same name produce the same id. */
 export function getCustomFoodId(name: string): string {
-  return CUSTOM_FOOD_ID_PREFIX + normalizeText(name);
+  return CUSTOM_FOOD_ID_PREFIX + normalizeText(sanitizeText(name));
 }
 
-export function validateCustomFoodDraft({ name }: CustomFoodDraft): FieldErrors<CustomFoodDraft> {
+export function validateCustomFoodDraft(draft: CustomFoodDraft): FieldErrors<CustomFoodDraft> {
+  const name = sanitizeText(draft.name);
   const normalizedName = normalizeText(name);
   if (normalizedName === '') return { name: 'Enter the food’s name.' };
-  if (Math.max(name.trim().length, normalizedName.length) > MAX_FOOD_NAME_LENGTH) {
+  if (Math.max(name.length, normalizedName.length) > MAX_FOOD_NAME_LENGTH) {
     return { name: `Food name can have up to ${MAX_FOOD_NAME_LENGTH} characters.` };
   }
   return {};
@@ -30,7 +31,7 @@ export function buildCustomFood(
 ): CustomFood {
   return {
     id: getCustomFoodId(draft.name),
-    name: savedFood?.name ?? draft.name.trim(),
+    name: savedFood?.name ?? sanitizeText(draft.name),
     group: draft.group,
     allergenIds: removeDuplicates([...(savedFood?.allergenIds ?? []), ...draft.allergenIds]),
     updatedAt: now.toISOString(),

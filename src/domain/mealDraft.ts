@@ -2,7 +2,7 @@ import type { Amount, Baby, FoodLog, Liking } from '@/lib/types';
 import { removeDuplicates, type NonEmptyArray } from '@/utils/collections';
 import type { LogTime } from './dates';
 import { STYLE_TEXTURES } from './textures';
-import { collectFieldErrors, type FieldErrors } from './validation';
+import { collectFieldErrors, sanitizeText, type FieldErrors } from './validation';
 
 export const MAX_NOTE_LENGTH = 500;
 
@@ -82,7 +82,7 @@ export function validateMealDraft(draft: MealDraft, now: Date): FieldErrors<Meal
 }
 
 export function validateNote(note: string): string | undefined {
-  const excessLength = note.trim().length - MAX_NOTE_LENGTH;
+  const excessLength = sanitizeText(note).length - MAX_NOTE_LENGTH;
   if (excessLength <= 0) return undefined;
   return `A meal’s note can have up to ${MAX_NOTE_LENGTH} characters. Remove ${excessLength}.`;
 }

@@ -9,8 +9,9 @@ import {
   isReactionAtLeast,
   type ReactionValues,
 } from './reactions';
+import { sanitizeText } from './validation';
 
-export type SaveContext = { now: Date; userId: string; generateId: () => string };
+type SaveContext = { now: Date; userId: string; generateId: () => string };
 
 /** Identifies a log within a meal. */
 type LogTarget = Pick<FoodLog, 'babyId' | 'foodId'>;
@@ -22,9 +23,7 @@ type ServingValues = Pick<
 
 /** Opens one log, or one baby's meal, for editing. It shows the log with the worst reaction. */
 export function createEditDraft(logs: NonEmptyArray<FoodLog>): MealDraft {
-  const log = logs.reduce((worst, other) =>
-    isReactionAtLeast(worst.reaction, other.reaction) ? worst : other,
-  );
+  const log = findWorstLog(logs);
   const otherLikingLogs = logs.filter((other) => other.liking !== log.liking);
   return {
     mealId: log.mealId,
@@ -66,15 +65,18 @@ export function setLogDeleted(log: FoodLog, deleted: boolean, now: Date): FoodLo
   return { ...log, deleted, updatedAt: now.toISOString() };
 }
 
+/** A food that an edit adds or corrects takes the meal's reaction together with its onset. */
 function createLog(target: LogTarget, draft: MealDraft, context: SaveContext): FoodLog {
+  const reaction = getReactionValues(draft, target.babyId);
+  const originalOnsetAt = draft.originalLogs && findWorstLog(draft.originalLogs).reactionOnsetAt;
   return {
     id: context.generateId(),
     ...target,
     ...getServingValues(draft, target.foodId, context.now),
-    ...getReactionValues(draft, target.babyId),
+    ...reaction,
     mealId: draft.mealId,
     recipeId: draft.recipeId,
-    reactionOnsetAt: null,
+    reactionOnsetAt: hasReaction(reaction) ? originalOnsetAt : null,
     createdByUserId: context.userId,
     updatedAt: context.now.toISOString(),
     deleted: false,
@@ -128,7 +130,7 @@ function getServingValues(draft: MealDraft, foodId: string, now: Date): ServingV
     form: draft.form,
     amount: getAmountForLiking(draft, liking),
     liking,
-    note: draft.note.trim() || null,
+    note: sanitizeText(draft.note) || null,
   };
 }
 
@@ -137,6 +139,14 @@ function getReactionValues(draft: MealDraft, babyId: string): ReactionValues {
   const isForAnotherBaby = draft.babyIds.some((id) => id === reactionBabyId && id !== babyId);
   if (isForAnotherBaby) return { reaction: 'none', symptoms: [] };
   return applySeverityFloor({ reaction, symptoms });
+}
+
+/** Contact redness has no severity, but outranks a log without symptoms. */
+function findWorstLog(logs: NonEmptyArray<FoodLog>): FoodLog {
+  return logs.reduce(
+    (worst, other) => (isReactionAtLeast(worst.reaction, other.reaction) ? worst : other),
+    logs.find(hasReaction) ?? logs[0],
+  );
 }
 
 function isSameTarget(first: LogTarget, second: LogTarget): boolean {

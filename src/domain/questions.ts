@@ -1,6 +1,6 @@
 import type { LocalQuestion } from '@/db/questionQueries';
 import { sortByKeys } from '@/utils/collections';
-import type { FieldErrors } from './validation';
+import { sanitizeText, type FieldErrors } from './validation';
 
 const MIN_QUESTION_LENGTH = 10;
 export const MAX_QUESTION_LENGTH = 1000;
@@ -9,7 +9,7 @@ export type QuestionDraft = Pick<LocalQuestion, 'babyId' | 'text'>;
 
 /** The minimum counts code points, as the server does. */
 export function validateQuestion(draft: QuestionDraft): FieldErrors<QuestionDraft> {
-  const text = draft.text.trim();
+  const text = sanitizeText(draft.text);
   if ([...text].length < MIN_QUESTION_LENGTH) {
     return { text: `Your question needs at least ${MIN_QUESTION_LENGTH} characters.` };
   }

@@ -5,7 +5,7 @@ import type { FoodLog } from '@/lib/types';
 import { validateNote } from './mealDraft';
 import type { Meal } from './meals';
 import { combineReactions, hasReaction, type ReactionValues } from './reactions';
-import { collectFieldErrors, type FieldErrors } from './validation';
+import { collectFieldErrors, sanitizeText, type FieldErrors } from './validation';
 
 /** The values of the "Report a reaction" form, for one meal of one baby. */
 export type ReactionReport = ReactionValues & {
@@ -57,13 +57,15 @@ export function applyReactionReport(log: FoodLog, report: ReactionReport, now: D
 
 function appendNote(log: FoodLog, report: ReactionReport): string {
   const savedNote = log.note ?? '';
-  const newNote = report.note.trim();
+  const newNote = sanitizeText(report.note);
   return savedNote.endsWith(newNote) ? savedNote : `${savedNote}\n${newNote}`.trim();
 }
 
+/** A meal dated after `now` by another device's clock sets no minimum, or no onset would be valid. */
 function validateOnset(onsetAt: Date, logs: FoodLog[], now: Date): string | undefined {
   if (onsetAt > now) return 'The start time can’t be in the future.';
-  if (logs.some((log) => onsetAt < startOfMinute(log.eatenAt))) {
+  const pastLogs = logs.filter((log) => log.eatenAt <= now.toISOString());
+  if (pastLogs.some((log) => onsetAt < startOfMinute(log.eatenAt))) {
     return 'The start time can’t be before the meal.';
   }
   return undefined;

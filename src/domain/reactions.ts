@@ -77,6 +77,11 @@ export function acknowledgeReactions(
   return [...otherEntries, ...logs.map((log) => ({ logId: log.id, reaction: log.reaction }))];
 }
 
+/** Returns the recorded onset, or `eatenAt` when there is none or the meal was moved past it. */
+export function getReactionTime({ eatenAt, reactionOnsetAt }: FoodLog): string {
+  return reactionOnsetAt !== null && reactionOnsetAt > eatenAt ? reactionOnsetAt : eatenAt;
+}
+
 /**
  * Reports whether prompts to offer again must become "check with your doctor first".
  * `lastToleratedAt` is the latest `eatenAt` of a log with something eaten and no reaction.
@@ -87,7 +92,7 @@ export function hasUnresolvedMildReaction(
 ): boolean {
   return logs
     .filter((log) => log.reaction === 'mild' && !isContactIrritation(log))
-    .some((log) => lastToleratedAt === null || log.eatenAt >= lastToleratedAt);
+    .some((log) => lastToleratedAt === null || getReactionTime(log) >= lastToleratedAt);
 }
 
 function isContactIrritation({ symptoms }: FoodLog): boolean {

@@ -1,19 +1,19 @@
 import { accountStateTable } from '@/db/stateTables';
-import { assertValid, type FieldErrors } from '@/domain/validation';
+import { assertValid, sanitizeText, type FieldErrors } from '@/domain/validation';
 import type { AccountUpdate } from '@/lib/types';
 import type { Session } from '@/services/session';
 
 const MAX_DISPLAY_NAME_LENGTH = 30;
 
 export function validateDisplayName(displayName: string): FieldErrors<{ displayName: string }> {
-  if (displayName.trim().length <= MAX_DISPLAY_NAME_LENGTH) return {};
+  if (sanitizeText(displayName).length <= MAX_DISPLAY_NAME_LENGTH) return {};
   return { displayName: `Your name can have up to ${MAX_DISPLAY_NAME_LENGTH} characters.` };
 }
 
 /** A blank `displayName` removes the name. */
 export async function setDisplayName(session: Session, displayName: string): Promise<void> {
   assertValid(validateDisplayName(displayName));
-  await updateAccount(session, { displayName: displayName.trim() || null });
+  await updateAccount(session, { displayName: sanitizeText(displayName) || null });
 }
 
 export function setTipNotifications(session: Session, isEnabled: boolean): Promise<void> {

@@ -6,7 +6,7 @@ import {
   type LocalQuestion,
 } from '@/db/questionQueries';
 import { validateQuestion, type QuestionDraft } from '@/domain/questions';
-import { assertValid } from '@/domain/validation';
+import { assertValid, sanitizeText } from '@/domain/validation';
 import type { Session } from '@/services/session';
 
 /** Returns the newest question first. */
@@ -23,7 +23,7 @@ export async function askQuestion(
   const question: LocalQuestion = {
     id: session.generateId(),
     babyId: draft.babyId,
-    text: draft.text.trim(),
+    text: sanitizeText(draft.text),
     status: 'sending',
     answer: null,
     answeredByRole: null,

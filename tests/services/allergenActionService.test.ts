@@ -80,6 +80,14 @@ describe('start', () => {
       state: 'in_progress',
     });
   });
+
+  it('asks about the doctor after a mild reaction', async () => {
+    const foodLogs = [buildEggLog(4, { reaction: 'mild' })];
+
+    expect(await runAction('start', 'egg', { foodLogs })).toMatchObject({
+      confirmations: ['mild_reaction'],
+    });
+  });
 });
 
 describe('introduce', () => {
@@ -138,6 +146,14 @@ describe('introduce', () => {
     expect(
       await introduceEgg([buildEggLog(4, { reaction: 'mild' }), buildEggLog(5)]),
     ).toMatchObject({ confirmations: ['mild_reaction'], state: 'introduced' });
+  });
+
+  it('asks about the doctor after a mild reaction with nothing eaten', async () => {
+    const mildLog = buildEggLog(6, { reaction: 'mild', amount: 'none' });
+
+    expect(await introduceEgg([buildEggLog(4), buildEggLog(5), mildLog])).toMatchObject({
+      confirmations: ['mild_reaction'],
+    });
   });
 });
 

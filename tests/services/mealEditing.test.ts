@@ -5,11 +5,16 @@ import { getDashboard } from '@/services/dashboardService';
 import { deleteLogs, openMealDraft, restoreLogs, saveMeal } from '@/services/mealService';
 import { saveRecords } from '@/services/recordService';
 import { acceptConfirmation, declineConfirmation } from '@tests/support/confirmations';
-import { BABY_ID, buildFoodLog, NOW } from '@tests/support/factories';
+import { BABY_ID, buildBaby, buildFoodLog, NOW } from '@tests/support/factories';
 import { createSeededSession } from '@tests/support/seededSession';
 
 const bananaLog = buildFoodLog({ mealId: 'meal', liking: 'refused', amount: 'taste' });
-const eggLog = buildFoodLog({ mealId: 'meal', foodId: 'egg', reaction: 'moderate' });
+const eggLog = buildFoodLog({
+  mealId: 'meal',
+  foodId: 'egg',
+  reaction: 'moderate',
+  reactionOnsetAt: '2027-01-08T13:30:00.000Z',
+});
 
 /** Edits `logIds` in the meal of banana and egg, and returns the baby's logs. */
 async function editMeal(logIds: string[], changes: Partial<MealDraft>): Promise<FoodLog[]> {
@@ -46,6 +51,39 @@ describe('editing', () => {
       bananaLog,
       { foodId: 'yogurt', reaction: 'moderate', eatenAt: eggLog.eatenAt },
     ]);
+  });
+
+  it('moves the onset to a corrected food', async () => {
+    expect(await editMeal([eggLog.id], { foodIds: ['yogurt'] })).toMatchObject([
+      bananaLog,
+      { foodId: 'yogurt', reactionOnsetAt: '2027-01-08T13:30:00.000Z' },
+    ]);
+  });
+
+  it('opens a meal with the contact redness of its second food', async () => {
+    const pearLog = buildFoodLog({
+      mealId: 'meal',
+      foodId: 'pear',
+      symptoms: ['contact_erythema'],
+    });
+    const session = await createSeededSession({ foodLogs: [bananaLog, pearLog] });
+
+    const draft = await openMealDraft(session, { logIds: [bananaLog.id, pearLog.id] });
+
+    expect(draft.symptoms).toEqual(['contact_erythema']);
+  });
+
+  it('does not change a twin’s log of the same meal', async () => {
+    const twinLog = buildFoodLog({ mealId: 'meal', foodId: 'egg', babyId: 'twin' });
+    const session = await createSeededSession({
+      babies: [buildBaby(), buildBaby({ id: 'twin' })],
+      foodLogs: [eggLog, twinLog],
+    });
+    const draft = await openMealDraft(session, { logIds: [eggLog.id] });
+
+    await saveMeal(session, { ...draft, foodIds: ['yogurt'] }, acceptConfirmation, NOW);
+
+    expect(await selectBabyLogs(session.database, 'twin')).toEqual([twinLog]);
   });
 
   it('moves the reaction to a corrected food that the meal already has', async () => {

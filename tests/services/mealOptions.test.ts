@@ -86,7 +86,7 @@ describe('after a mild reaction', () => {
     ['no other log', []],
     ['an earlier log without a reaction', [buildFoodLog({ eatenAt: '2027-01-04T12:00:00.000Z' })]],
     ['a later log with nothing eaten', [buildFoodLog({ amount: 'none' })]],
-  ])('the doctor comes first with %s', async (_description, otherLogs) => {
+  ])('the warning stays with %s', async (_description, otherLogs) => {
     expect(await listWarnings('banana', { foodLogs: [mildLog, ...otherLogs] })).toMatchObject([
       { reason: 'doctor_check' },
     ]);
@@ -94,6 +94,15 @@ describe('after a mild reaction', () => {
 
   it('a later log without a reaction ends the warning', async () => {
     expect(await listWarnings('banana', { foodLogs: [mildLog, buildFoodLog()] })).toEqual([]);
+  });
+
+  it('a log between the meal and a delayed onset does not end the warning', async () => {
+    const delayedLog = { ...mildLog, reactionOnsetAt: '2027-01-06T08:00:00.000Z' };
+    const dinnerLog = buildFoodLog({ eatenAt: '2027-01-05T18:00:00.000Z' });
+
+    expect(await listWarnings('banana', { foodLogs: [delayedLog, dinnerLog] })).toMatchObject([
+      { reason: 'doctor_check' },
+    ]);
   });
 
   it('contact redness alone has no warning', async () => {
@@ -137,11 +146,20 @@ describe('searchFoods', () => {
     expect(searchFoods(options, query).newFoodName).toBe(expected);
   });
 
-  it('lists the foods named in an unknown dish', async () => {
+  it('lists the foods named in a query without a match', async () => {
     expect(searchFoods(await loadOptions(), 'scrambled egg').foods).toMatchObject([{ id: 'egg' }]);
   });
 
-  it('leaves out archived foods', async () => {
+  it.each(['cashew', 'Cashews'])(
+    'has no Add row for %j beside "Cashew (ground)"',
+    async (query) => {
+      const options = await loadOptions({ foods: [buildFood({ name: 'Cashew (ground)' })] });
+
+      expect(searchFoods(options, query).newFoodName).toBeNull();
+    },
+  );
+
+  it('omits archived foods', async () => {
     const options = await loadOptions({ foods: [buildFood({ status: 'archived' })] });
 
     expect(searchFoods(options, 'banana').foods).toEqual([]);
@@ -160,7 +178,20 @@ describe('saveCustomFood', () => {
     ]);
   });
 
-  it.each([' ', '()', 'x'.repeat(61)])('refuses the name %j', async (name) => {
+  it.each([
+    ['Crème  Brûlée', 'custom:creme brulee'],
+    ['🥜 bar', 'custom:🥜 bar'],
+    ['मूंग दाल', 'custom:मूंग दाल'],
+    ['Fu\0fu\uD83E', 'custom:fufu'],
+  ])('stores the name %j with the id %j', async (name, expectedId) => {
+    const session = await createSeededSession();
+
+    await saveCustomFood(session, buildCustomFood({ name }), NOW);
+
+    expect(await selectCustomFoods(session.database)).toMatchObject([{ id: expectedId }]);
+  });
+
+  it.each([' ', '\0', '()', 'x'.repeat(61)])('refuses the name %j', async (name) => {
     const session = await createSeededSession();
 
     await expect(saveCustomFood(session, buildCustomFood({ name }), NOW)).rejects.toHaveProperty(

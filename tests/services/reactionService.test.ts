@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { selectBabyLogs } from '@/db/foodLogQueries';
 import { createReactionReport, type ReactionReport } from '@/domain/reactionReport';
 import type { FoodLog } from '@/lib/types';
@@ -83,6 +84,13 @@ describe('reportReaction', () => {
     expect(await listReactions(session, BABY_ID)).toMatchObject([
       { symptoms: ['localized_urticaria', 'single_vomiting'], delayMinutes: 10 },
     ]);
+  });
+
+  it('accepts a meal that another device’s clock dated in the future', async () => {
+    const eatenAt = addMinutes(NOW, 5).toISOString();
+    const session = await createSeededSession({ foodLogs: [{ ...eggLog, eatenAt }] });
+
+    expect(await reportLatestMeal(session, { symptoms: ['wheeze'] })).toBe('urgent');
   });
 
   it('appends its note once, however often it is saved', async () => {
