@@ -74,7 +74,7 @@ export function createAuthRoutes(dependencies: AppDependencies): Router {
       return { token: await createSession(client, user.id, now), user };
     });
     if (!signIn) throw new ApiError('invalid_code', 'code is wrong, expired or already used');
-    return c.json(signIn, 200);
+    return c.json(signIn, 200, { 'Cache-Control': 'no-store' });
   });
 
   router.use(signOutRoute.path, requireSession(dependencies));

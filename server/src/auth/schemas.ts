@@ -8,7 +8,7 @@ export const verificationRequestSchema = z.object({
   email: emailSchema,
   code: z
     .string()
-    .trim()
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
     .regex(/^\d{6}$/, 'Invalid code: expected 6 digits'),
 });
 

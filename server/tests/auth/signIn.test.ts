@@ -77,6 +77,22 @@ describe('POST /auth/verify', () => {
     expect(response.body).toMatchObject({ user });
   });
 
+  it.each([' ', '-'])('accepts a code typed in two groups with "%s"', async (separator) => {
+    const email = generateEmail();
+    const code = await requestCode(server, email);
+
+    expect(await verifyCode(email, code.slice(0, 3) + separator + code.slice(3))).toBe(200);
+  });
+
+  it('forbids caching of the token', async () => {
+    const email = generateEmail();
+    const code = await requestCode(server, email);
+
+    const { headers } = await server.api.post('/auth/verify', { email, code });
+
+    expect(headers.get('Cache-Control')).toBe('no-store');
+  });
+
   it('refuses a wrong code', async () => {
     const email = generateEmail();
     const code = getWrongCode(await requestCode(server, email));

@@ -18,7 +18,7 @@ function describeTooBig(issue: z.core.$ZodRawIssue<z.core.$ZodIssueTooBig>): str
   return `Shorten this to ${maximum} characters. It has ${formatCount(issue.input.length)}.`;
 }
 
-/** Words an issue for editors. A message declared in the schema takes precedence. */
+/** Returns an issue's message for editors. A message declared in the schema takes precedence. */
 function describeIssue(issue: z.core.$ZodRawIssue): string {
   switch (issue.code) {
     case 'too_small':

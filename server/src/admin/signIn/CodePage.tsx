@@ -23,7 +23,7 @@ export function CodePage({ form }: CodePageProps): JSX.Element {
   return (
     <PublicLayout
       title="Check your email"
-      introduction={`If ${email} belongs to an editor, a code is on its way.`}
+      introduction={`We sent a code to ${email}.`}
       pictureIds={['sparkles']}
     >
       <form class="stack" method="post" action={`${SIGN_IN_PATH}/code`}>

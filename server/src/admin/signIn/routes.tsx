@@ -8,7 +8,7 @@ import {
 import type { AppDependencies } from '../../dependencies.js';
 import { getClientAddress } from '../../http/clientAddress.js';
 import { enforceRateLimit } from '../../http/rateLimits.js';
-import { findStaffMember, type StaffMember } from '../../staff/queries.js';
+import { findStaffMember } from '../../staff/queries.js';
 import { createStaffSession } from '../../staff/sessions.js';
 import { createFormState } from '../forms/controls/controlProps.js';
 import type { FormValues } from '../forms/fields.js';
@@ -23,14 +23,20 @@ const WRONG_CODE_ISSUE = {
   message: 'That code is wrong or has expired. Check it, or send a new one.',
 };
 
-async function verifyCode(
+const NOT_STAFF_ISSUE = {
+  path: 'code',
+  message: 'This address isn’t on the staff. Ask an editor to add it, or use another email.',
+};
+
+/** Returns the form's email address if its code is valid. */
+async function verifyEmail(
   { pool, clock }: AppDependencies,
   values: FormValues,
-): Promise<StaffMember | null> {
+): Promise<string | null> {
   const { success, data } = verificationRequestSchema.safeParse(Object.fromEntries(values));
   if (!success) return null;
   const isValid = await consumeSignInCode(pool, { ...data, purpose: 'staff' }, clock.now());
-  return isValid ? findStaffMember(pool, data.email) : null;
+  return isValid ? data.email : null;
 }
 
 export function createSignInRoutes(dependencies: AppDependencies): Hono {
@@ -49,17 +55,20 @@ export function createSignInRoutes(dependencies: AppDependencies): Hono {
     const { email } = request.data;
     const clientAddress = getClientAddress(c, config);
     await enforceCodeRequestLimits(dependencies, { email, purpose: 'staff', clientAddress });
-    if (await findStaffMember(pool, email)) await sendSignInCode(dependencies, email, 'staff');
+    // Every address gets a code, so that neither latency nor a mail failure reveals who is staff.
+    await sendSignInCode(dependencies, email, 'staff');
     return c.render(<CodePage form={createFormState(new URLSearchParams({ email }))} />);
   });
 
   router.post('/code', async (c) => {
     await enforceRateLimit(dependencies, 'verificationsPerClient', getClientAddress(c, config));
     const values = await readFormValues(c.req);
-    const staffMember = await verifyCode(dependencies, values);
+    const email = await verifyEmail(dependencies, values);
+    const staffMember = email && (await findStaffMember(pool, email));
     if (!staffMember) {
+      const issue = email ? NOT_STAFF_ISSUE : WRONG_CODE_ISSUE;
       c.status(422);
-      return c.render(<CodePage form={{ values, issues: [WRONG_CODE_ISSUE] }} />);
+      return c.render(<CodePage form={{ values, issues: [issue] }} />);
     }
     setSessionCookie(c, await createStaffSession(pool, staffMember.id, clock.now()), config);
     return c.redirect('/admin', 303);

@@ -21,7 +21,7 @@ export function setSessionCookie(c: Context, token: string, config: Config): voi
     path: COOKIE_PATH,
     httpOnly: true,
     sameSite: 'Lax',
-    secure: config.publicUrl.startsWith('https:'),
+    secure: new URL(config.publicUrl).protocol === 'https:',
     maxAge: STAFF_SESSION_LIFETIME_MS / SECOND_MS,
   });
 }
