@@ -1,6 +1,7 @@
 import type { User } from '../account/schemas.js';
+import type { Queryable } from '../db/pool.js';
 import type { AppDependencies } from '../dependencies.js';
-import { assertOwner } from '../households/access.js';
+import { assertOwner, withHouseholdLock } from '../households/access.js';
 import { listMembers } from '../households/queries.js';
 import { ApiError } from '../http/errors.js';
 import { enforceRateLimit } from '../http/rateLimits.js';
@@ -12,6 +13,14 @@ import type { SentInvitation } from './schemas.js';
 
 const LIFETIME_DAYS = 7;
 
+async function assertCanInvite(client: Queryable, inviter: User, email: string): Promise<void> {
+  assertOwner(inviter);
+  const members = await listMembers(client, inviter.householdId);
+  if (members.some((member) => member.email === email)) {
+    throw new ApiError('already_member', `email ${email} belongs to a member of the household`);
+  }
+}
+
 /** Sends the mail first, so that a mail failure leaves no pending invitation. */
 export async function sendInvitation(
   dependencies: AppDependencies,
@@ -19,14 +28,14 @@ export async function sendInvitation(
   email: string,
 ): Promise<SentInvitation> {
   const { pool, mailer, clock } = dependencies;
-  assertOwner(inviter);
-  const members = await listMembers(pool, inviter.householdId);
-  if (members.some((member) => member.email === email)) {
-    throw new ApiError('already_member', `email ${email} belongs to a member of the household`);
-  }
+  await assertCanInvite(pool, inviter, email);
   await enforceRateLimit(dependencies, 'invitationsPerUser', inviter.email);
-
   await sendMail(mailer, buildInvitationMail({ email, inviter, lifetimeDays: LIFETIME_DAYS }));
+
   const expiresAt = addMilliseconds(clock.now(), LIFETIME_DAYS * DAY_MS);
-  return upsertInvitation(pool, inviter, email, expiresAt);
+  return withHouseholdLock(pool, inviter, async (client, { user }) => {
+    // An invitee who joined during delivery could use this invitation to return after a removal.
+    await assertCanInvite(client, user, email);
+    return upsertInvitation(client, user, email, expiresAt);
+  });
 }

@@ -64,6 +64,18 @@ describe('sending an invitation', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'already_member' } });
   });
 
+  it('is refused when the invitee accepts an earlier one during mail delivery', async () => {
+    const { owner, invitee, id } = await createInvitation();
+    vi.spyOn(server.mailer, 'send').mockImplementationOnce(async () => {
+      await invitee.api.post(`/invitations/${id}/accept`);
+    });
+
+    const response = await owner.api.post('/household/invitations', { email: invitee.user.email });
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'already_member' } });
+    expect(await owner.api.get('/household')).toMatchObject({ body: { invitations: [] } });
+  });
+
   it('is rate-limited', async () => {
     const { owner, invitee } = await createInvitation();
     await inviteAccount(owner, invitee);

@@ -12,7 +12,7 @@ import { setUpTestServer } from '../support/testServer.js';
 
 const server = await setUpTestServer();
 
-const ROLES = ['owner', 'member', 'invitee', 'outsider', 'anonymous'] as const;
+const ROLES = ['owner', 'member', 'invitee', 'nonMember', 'anonymous'] as const;
 const ANY_SESSION = [200, 200, 200, 200, 401];
 const HOUSEHOLD_ONLY = [200, 200, 409, 409, 401];
 
@@ -57,7 +57,7 @@ const EXPECTED_STATUSES: Record<string, number[]> = {
 
 async function getClient(scenario: ApiScenario, role: (typeof ROLES)[number]): Promise<ApiClient> {
   if (role === 'anonymous') return server.api;
-  const account = role === 'outsider' ? await signIn(server) : scenario[role];
+  const account = role === 'nonMember' ? await signIn(server) : scenario[role];
   return account.api;
 }
 
