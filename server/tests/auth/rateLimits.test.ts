@@ -61,6 +61,18 @@ describe('the limits per client address', () => {
     expect(statuses).toEqual([204, 204, 204]);
   });
 
+  it('count the addresses of one IPv6 /64 network together', async () => {
+    const addresses = ['2001:db8::1', '2001:db8::a:2', '2001:db8:0:1::1', '2001:db8:0:0:b::3'];
+
+    expect(await requestCodes(proxiedServer, addresses)).toEqual([204, 204, 204, 429]);
+  });
+
+  it('count IPv4-mapped addresses separately', async () => {
+    const addresses = ['::ffff:192.0.2.1', '::ffff:192.0.2.2', '::ffff:192.0.2.3'];
+
+    expect(await requestCodes(proxiedServer, addresses)).toEqual([204, 204, 204]);
+  });
+
   it('ignore the entries that a client sent to the trusted proxy', async () => {
     const headers = ['a, 192.0.2.1', 'b, 192.0.2.1', 'c, 192.0.2.1'];
 
