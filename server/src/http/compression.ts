@@ -4,6 +4,8 @@ import type { Context, TypedResponse } from 'hono';
 import { accepts } from 'hono/accepts';
 
 const MIN_COMPRESSED_LENGTH = 1024;
+/** Each output chunk is one task in the thread pool, and a typical full page fits in this one. */
+const GZIP_OPTIONS = { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024 };
 
 const gzipAsync = promisify(gzip);
 
@@ -24,11 +26,8 @@ export async function sendCompressedJson<Body>(
   text: string,
 ): Promise<JsonResponse<Body>> {
   const isCompressed = text.length >= MIN_COMPRESSED_LENGTH && acceptsGzip(c);
-  const content = isCompressed ? await gzipAsync(text, { level: constants.Z_BEST_SPEED }) : text;
-  const headers = {
-    'Content-Type': 'application/json',
-    Vary: 'Accept-Encoding',
-    ...(isCompressed && { 'Content-Encoding': 'gzip' }),
-  };
-  return new Response(content, { headers }) as JsonResponse<Body>;
+  const content = isCompressed ? await gzipAsync(text, GZIP_OPTIONS) : text;
+  if (isCompressed) c.header('Content-Encoding', 'gzip');
+  const headers = { 'Content-Type': 'application/json', Vary: 'Accept-Encoding' };
+  return c.newResponse(content, 200, headers) as JsonResponse<Body>;
 }

@@ -10,6 +10,12 @@ function hasStorableYear(isoValue: string): boolean {
   return !isoValue.startsWith('0000');
 }
 
+/** Devices send the normalized form, and a Date round trip would dominate a batch's validation. */
+function normalizeInstant(instant: string): string {
+  const isNormalized = instant.length === 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
+  return isNormalized ? instant : new Date(instant).toISOString();
+}
+
 export const textSchema = z
   .string()
   .refine(isStorableText, 'Invalid text: contains a NUL character or a lone surrogate');
@@ -30,7 +36,7 @@ export const dateSchema = z.iso.date().refine(hasStorableYear, 'Invalid year: 00
 export const instantSchema = z.iso
   .datetime({ abort: true })
   .refine(hasStorableYear, 'Invalid year: 0000')
-  .overwrite((instant) => new Date(instant).toISOString());
+  .overwrite(normalizeInstant);
 
 /** Unlike z.array().max(), refuses an oversized array before it validates any element. */
 export function createArraySchema<Item extends z.ZodType>(

@@ -39,11 +39,11 @@ export class BatchResolver<Key, Item extends Key & SyncedRecord> {
   }
 
   resolveItem(item: ParsedItem<Key, Item>): PushResult<Item> {
-    const outcome: Outcome = item.isValid
+    const { status, error }: Outcome = item.isValid
       ? this.#applyItem(item)
       : { status: 'rejected', error: item.error };
     const row = item.key === undefined ? undefined : this.#findRow(item.key);
-    return { ...outcome, item: row ?? null };
+    return { status, item: row ?? null, error };
   }
 
   /** Returns the rows that the items changed, and the last revision issued to them. */

@@ -68,11 +68,12 @@ export function registerBatchRoute<Key, Item extends Key & SyncedRecord>(
     hide: true,
     request: { body: describeJsonBody(createBatchSchema(z.unknown())) },
   });
+  const compiledResource = { ...resource, schema: z.compile(schema) };
 
   router.openAPIRegistry.registerPath(documentedRoute);
   router.openapi(servedRoute, async (c) => {
     const { householdId, items } = c.req.valid('json');
     assertHousehold(c.var.user, householdId);
-    return c.json({ results: await pushBatch(pool, c.var.user, resource, items) }, 200);
+    return c.json({ results: await pushBatch(pool, c.var.user, compiledResource, items) }, 200);
   });
 }

@@ -75,10 +75,16 @@ describe('GET /changes', () => {
     expect(response.headers.get('Content-Encoding')).toBe('gzip');
   });
 
-  it("refuses a householdId that is not the user's", async () => {
-    const [owner, outsider] = [await createOwner(server), await createOwner(server)];
+  it('forbids caching', async () => {
+    const response = await requestPull(await createOwner(server));
 
-    const response = await requestPull({ ...outsider, user: owner.user });
+    expect(response.headers.get('Cache-Control')).toBe('no-store');
+  });
+
+  it("refuses a householdId that is not the user's", async () => {
+    const [owner, nonMember] = [await createOwner(server), await createOwner(server)];
+
+    const response = await requestPull({ ...nonMember, user: owner.user });
 
     expect(response).toMatchObject({ status: 409, body: { code: 'household_changed' } });
   });

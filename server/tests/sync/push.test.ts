@@ -121,19 +121,19 @@ describe.each(RESOURCES)('PUT $path', ({ path, listName, record, edit }) => {
   });
 
   it("leaves another household's row with the same key unchanged", async () => {
-    const [owner, outsider] = [await createOwner(server), await createOwner(server)];
+    const [owner, nonMember] = [await createOwner(server), await createOwner(server)];
     const stored = await storeRecord(owner, path, record);
 
-    await storeRecord(outsider, path, { ...record, ...edit, baseRevision: stored.revision });
+    await storeRecord(nonMember, path, { ...record, ...edit, baseRevision: stored.revision });
 
     const changes = await pullPage(owner);
     expect(changes[listName]).toContainEqual(stored);
   });
 
   it("refuses a householdId that is not the user's", async () => {
-    const [owner, outsider] = [await createOwner(server), await createOwner(server)];
+    const [owner, nonMember] = [await createOwner(server), await createOwner(server)];
 
-    const response = await requestPush({ ...outsider, user: owner.user }, path, [record]);
+    const response = await requestPush({ ...nonMember, user: owner.user }, path, [record]);
 
     expect(response).toMatchObject({ status: 409, body: { code: 'household_changed' } });
   });
