@@ -11,7 +11,7 @@ const databaseSettingsSchema = z.object({
 
 const smtpConfigSchema = z
   .object({ SMTP_URL: z.url({ protocol: /^smtps?$/ }), MAIL_FROM: z.string().includes('@') })
-  .transform((settings) => ({ url: settings.SMTP_URL, from: settings.MAIL_FROM }));
+  .transform((settings) => ({ smtpUrl: settings.SMTP_URL, mailFrom: settings.MAIL_FROM }));
 
 const configSchema = databaseSettingsSchema
   .extend({
@@ -60,8 +60,8 @@ export function parseConfig(environment: Environment): Config {
   return parseSettings(configSchema, environment);
 }
 
-export function parseSmtpConfig(environment: Environment): SmtpConfig {
-  return parseSettings(smtpConfigSchema, environment);
+export function parseProductionConfig(environment: Environment): Config & SmtpConfig {
+  return parseSettings(configSchema.and(smtpConfigSchema), environment);
 }
 
 export function parseDatabaseUrl(environment: Environment): string {

@@ -1,5 +1,6 @@
 import { createApp } from './app.js';
-import { parseConfig, parseSmtpConfig } from './config.js';
+import { parseProductionConfig } from './config.js';
+import { assertMigrated } from './db/migrationStatus.js';
 import { connectPool } from './db/pool.js';
 import { systemClock, type AppDependencies } from './dependencies.js';
 import { refusingReceiptVerifier } from './entitlement/receiptVerifier.js';
@@ -9,11 +10,14 @@ import { runMain } from './operatorError.js';
 import { runServer } from './server.js';
 
 await runMain(async () => {
-  const config = parseConfig(process.env);
+  const config = parseProductionConfig(process.env);
   const logger = createLogger(config.logLevel, createBufferedStdout());
+  const pool = await connectPool(config.databaseUrl, logger);
+  await assertMigrated(pool);
+
   const dependencies: AppDependencies = {
-    mailer: createSmtpMailer(parseSmtpConfig(process.env)),
-    pool: await connectPool(config.databaseUrl, logger),
+    pool,
+    mailer: createSmtpMailer(config),
     receiptVerifier: refusingReceiptVerifier,
     clock: systemClock,
     logger,

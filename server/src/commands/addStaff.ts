@@ -1,3 +1,4 @@
+import { assertMigrated } from '../db/migrationStatus.js';
 import { emailSchema } from '../http/schemas.js';
 import { OperatorError } from '../operatorError.js';
 import { addStaffMember } from '../staff/queries.js';
@@ -11,6 +12,7 @@ await runCommand(async (pool) => {
       `EMAIL must be one email address, received "${argument}". Usage: npm run staff:add -- EMAIL`,
     );
   }
+  await assertMigrated(pool);
   const isAdded = await addStaffMember(pool, email, new Date());
   return isAdded
     ? `Added ${email}, who can sign in at /admin.`

@@ -1,9 +1,7 @@
-import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import type { Pool } from 'pg';
 import { createLogger } from '../logger.js';
-
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+import { MIGRATIONS_DIRECTORY, MIGRATIONS_TABLE } from './migrationStatus.js';
 
 /** Applies the pending migrations in one transaction and returns their names. */
 export async function applyMigrations(pool: Pool): Promise<string[]> {
@@ -12,7 +10,7 @@ export async function applyMigrations(pool: Pool): Promise<string[]> {
     const migrations = await runner({
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,
-      migrationsTable: 'migrations',
+      migrationsTable: MIGRATIONS_TABLE,
       direction: 'up',
       singleTransaction: true,
       advisoryLockMode: 'wait',

@@ -6,6 +6,8 @@ import { OperatorError } from '../operatorError.js';
 import { SECOND_MS } from '../time.js';
 import type { Router } from './router.js';
 
+/** Longer than a proxy's usual 60 seconds, so that it never reuses a connection as it closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 75 * SECOND_MS;
 const DRAIN_TIMEOUT_MS = 25 * SECOND_MS;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
@@ -28,6 +30,7 @@ async function drainConnections(server: Server): Promise<void> {
 export async function startListener(app: Router, port: number): Promise<Listener> {
   const handleRequest = getRequestListener(app.fetch);
   const server = createServer((request, response) => void handleRequest(request, response));
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server.listen(port), 'listening').catch((cause: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot listen on port ${port} (${cause.code}). Check PORT.`, {
       cause,

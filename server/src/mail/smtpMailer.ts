@@ -12,10 +12,10 @@ interface SmtpFailure {
   responseCode?: number;
 }
 
-export function createSmtpMailer({ url, from }: SmtpConfig): Mailer {
-  const { host } = new URL(url);
+export function createSmtpMailer({ smtpUrl, mailFrom }: SmtpConfig): Mailer {
+  const { host } = new URL(smtpUrl);
   const transport = createTransport({
-    url,
+    url: smtpUrl,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
@@ -23,7 +23,7 @@ export function createSmtpMailer({ url, from }: SmtpConfig): Mailer {
   });
   return {
     async send(mail) {
-      await transport.sendMail({ ...mail, from }).catch((failure: SmtpFailure) => {
+      await transport.sendMail({ ...mail, from: mailFrom }).catch((failure: SmtpFailure) => {
         // The failure's message is omitted, because SMTP replies quote the recipient's address.
         const details = JSON.stringify(failure, ['code', 'command', 'responseCode']);
         throw new Error(`SMTP delivery through ${host} failed: ${details}. Check SMTP_URL.`);

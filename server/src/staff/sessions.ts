@@ -48,11 +48,3 @@ export async function deleteStaffSession(client: Queryable, token: string): Prom
     [hashSecret(token)],
   );
 }
-
-export async function deleteExpiredStaffSessions(client: Queryable, now: Date): Promise<void> {
-  await client.query(
-    `DELETE FROM staff_sessions
-     WHERE expires_at <= $1`,
-    [now],
-  );
-}

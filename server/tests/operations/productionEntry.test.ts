@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { fakeReceiptVerifier } from '../../dev/fakeReceiptVerifier.js';
 import { DEMO_EMAIL } from '../../dev/seedDevData.js';
 import { signIn } from '../support/accounts.js';
+import { findTablesContaining, WAIT_OPTIONS } from '../support/databaseState.js';
 import {
   buildProductionSettings,
   spawnEntry,
@@ -9,9 +10,9 @@ import {
 } from '../support/serverProcess.js';
 import { setUpSmtpServer } from '../support/smtpServer.js';
 import { startTcpProxy } from '../support/tcpProxy.js';
-import { setUpTestDatabase } from '../support/testDatabase.js';
+import { createUnmigratedDatabase, setUpTestDatabase } from '../support/testDatabase.js';
 
-const { databaseUrl } = await setUpTestDatabase();
+const { databaseUrl, pool } = await setUpTestDatabase();
 const smtp = await setUpSmtpServer();
 
 describe('the production entry', () => {
@@ -47,13 +48,36 @@ describe('the production entry', () => {
     expect(await api.get(`/dev/codes/${DEMO_EMAIL}`)).toMatchObject({ status: 404 });
   });
 
+  it('deletes expired rows at startup', async () => {
+    await pool.query(
+      `INSERT INTO sign_in_codes (email, purpose, code_hash, expires_at)
+       VALUES ('expired@example.com', 'parent', '', '2020-01-01')`,
+    );
+
+    await startProductionServer(databaseUrl, smtp);
+
+    await expect
+      .poll(() => findTablesContaining(pool, 'expired@example.com'), WAIT_OPTIONS)
+      .toEqual([]);
+  });
+
   it('exits with one line that names the missing settings', async () => {
     const entry = spawnEntry('src/main.ts', {});
 
     expect(await entry.exitCode).toBe(1);
     expect(entry.getOutput()).toBe(
-      'Invalid settings. DATABASE_URL: required but not set; PUBLIC_URL: required but not set\n',
+      'Invalid settings. DATABASE_URL: required but not set; PUBLIC_URL: required but not set; ' +
+        'SMTP_URL: required but not set; MAIL_FROM: required but not set\n',
     );
+  });
+
+  it('does not start while migrations are pending', async () => {
+    const settings = buildProductionSettings(await createUnmigratedDatabase(), smtp.url);
+
+    const entry = spawnEntry('src/main.ts', settings);
+
+    expect(await entry.exitCode).toBe(1);
+    expect(entry.getOutput()).toContain('Run npm run migrate.');
   });
 
   it("exits with one line that names an unreachable database's address and setting", async () => {

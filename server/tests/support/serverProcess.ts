@@ -13,8 +13,12 @@ interface EntryProcess {
 }
 
 /** Runs an entry point with only `settings` in its environment, until the current test finishes. */
-export function spawnEntry(entryPath: string, settings: Record<string, string>): EntryProcess {
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+export function spawnEntry(
+  entryPath: string,
+  settings: Record<string, string>,
+  commandArguments: string[] = [],
+): EntryProcess {
+  const child = spawn(process.execPath, ['--import', 'tsx', entryPath, ...commandArguments], {
     cwd: new URL('../..', import.meta.url),
     env: settings,
   });

@@ -5,8 +5,9 @@ import type { Account } from './accounts.js';
 import type { ApiResponse } from './apiClient.js';
 
 function getSuccessBody<Body>({ status, body }: ApiResponse<Body>): Body {
-  if (status !== 200)
+  if (status !== 200) {
     throw new Error(`Expected status 200, received ${status}: ${JSON.stringify(body)}`);
+  }
   return body;
 }
 

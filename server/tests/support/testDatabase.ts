@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import { afterAll, inject } from 'vitest';
+import { afterAll, inject, onTestFinished } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { createPool } from '../../src/db/pool.js';
 import { createLogger } from '../../src/logger.js';
@@ -13,4 +13,11 @@ export async function setUpTestDatabase(): Promise<{ databaseUrl: string; pool: 
     await dropDatabase(databaseUrl);
   });
   return { databaseUrl, pool };
+}
+
+/** Returns the URL of an empty database that exists until the current test finishes. */
+export async function createUnmigratedDatabase(): Promise<string> {
+  const databaseUrl = await createTemporaryDatabase();
+  onTestFinished(() => dropDatabase(databaseUrl));
+  return databaseUrl;
 }
