@@ -67,8 +67,8 @@ const WIRE_CONVERTERS: {
   allergens: ({ data }, { reviewedAt }) => ({ ...data, reviewedAt }),
 };
 
-/** An archived food stays on phones, so that the logs that refer to it keep their allergens. */
-function isKeptOnPhones({ type, status }: StoredItem): boolean {
+/** An archived food stays on devices, so that the logs that refer to it keep their allergens. */
+function isSentToDevices({ type, status }: StoredItem): boolean {
   return status === 'published' || (type === 'foods' && status === 'archived');
 }
 
@@ -85,10 +85,10 @@ export async function pullContentChanges<Type extends PulledType>(
   if (since === cursor) return { items: [], removedIds: [], cursor };
 
   const changedItems = await listChangedItems(client, type, { sinceRevision, includesAllPremium });
-  const items = changedItems.filter(isKeptOnPhones).map((item) => {
+  const items = changedItems.filter(isSentToDevices).map((item) => {
     const reviewedAt = item.review?.reviewedAt ?? null;
     return WIRE_CONVERTERS[type](item, { reviewedAt, isPremium });
   });
-  const removedItems = changedItems.filter((item) => !isKeptOnPhones(item));
+  const removedItems = changedItems.filter((item) => !isSentToDevices(item));
   return { items, removedIds: removedItems.map(({ data }) => data.id), cursor };
 }

@@ -4,8 +4,8 @@ import { withTransaction } from '../db/transaction.js';
 import type { CursorPosition } from '../sync/cursors.js';
 
 /**
- * Runs `operation` in a transaction with a new content revision. Writers take turns on the
- * counter's row, so revisions commit in order and a cursor never skips an item.
+ * Runs `operation` in a transaction with a new content revision. The counter's row lock
+ * serializes writers, so revisions commit in order and a cursor never skips an item.
  */
 export function withContentRevision<Result>(
   pool: Pool,

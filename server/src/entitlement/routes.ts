@@ -47,8 +47,9 @@ export function createEntitlementRoutes(dependencies: AppDependencies): Router {
     if (!purchase) throw new ApiError('invalid_receipt', 'The store did not confirm receipt');
 
     const isClaimed = await claimPurchase(pool, user.id, purchase);
-    if (!isClaimed)
+    if (!isClaimed) {
       throw new ApiError('receipt_already_used', 'receipt belongs to another account');
+    }
     return c.json(await getEntitlement(pool, user, clock.now()), 200);
   });
 

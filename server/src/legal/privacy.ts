@@ -16,8 +16,8 @@ export const privacy: LegalDocument = {
     {
       heading: 'Who can see it',
       paragraphs: [
-        'Everyone in your household sees its babies and their records, and each other’s names and email addresses. They don’t see your favorites or questions. Someone you invite sees your name and email address.',
-        'When you ask a question, our editors see its text with your baby’s age, feeding style and allergies, but not your names or email address.',
+        'Everyone in your household sees its babies and their records, each other’s names and email addresses, and when the household’s subscription ends. They don’t see your favorites or questions. Someone you invite sees your name and email address.',
+        'When you ask a question, our editors see its text with your baby’s age, feeding style and allergies, but not your name, your baby’s name or your email address, unless you write them in the question.',
         'The people who run our server can access its database. Sign-in codes and invitations pass through our email provider.',
       ],
     },
@@ -32,13 +32,14 @@ export const privacy: LegalDocument = {
       heading: 'Security',
       paragraphs: [
         'A sign-in code works once, for 10 minutes. You are signed out after about 90 days without using the app. We store codes and sessions only in hashed form.',
-        'To limit abuse, we count requests under a hash of your email or network address for about a day. Our application logs contain no names, email addresses or notes.',
+        'To limit abuse, we count requests under a hash of your account, email address or network address, for up to about a day. Our application logs contain no names, email addresses or notes.',
       ],
     },
     {
       heading: 'Deleting your data',
       paragraphs: [
-        'Deleting a baby erases their details, logs and allergen steps from our database. A single deleted log is hidden, and stays stored until that baby is deleted.',
+        'Deleting a baby erases their details, logs and allergen steps from our database. A single deleted log is hidden, and stays stored until that baby is deleted. Foods you added stay with the household, and questions with the account that asked them.',
+        'If you leave a household or are removed from it, the logs you entered stay with it.',
         'Deleting your account erases it from our database right away, with your favorites and questions. Your household’s records are erased too, unless the household continues with another caregiver. In that case the logs you entered stay with it, no longer linked to you.',
         'Erased data can remain in a backup until that backup is deleted.',
       ],

@@ -50,11 +50,11 @@ describe('a question', () => {
   });
 
   it('cannot be read by another user who sends its id', async () => {
-    const [author, outsider] = [await signIn(server), await signIn(server)];
+    const [author, nonMember] = [await signIn(server), await signIn(server)];
     const request = buildQuestionRequest();
     await author.api.post('/questions', request);
 
-    const response = await outsider.api.post('/questions', request);
+    const response = await nonMember.api.post('/questions', request);
 
     expect(response).toMatchObject({ status: 409, body: { code: 'id_conflict' } });
   });

@@ -18,8 +18,9 @@ function showSelectedPicture(radio) {
   picker
     .querySelector('.picker-selection')
     .replaceChildren(image.cloneNode(), label.cloneNode(true));
-  if (radio.dataset.color)
+  if (radio.dataset.color) {
     radio.form.elements[picker.dataset.colorPath].value = radio.dataset.color;
+  }
 }
 
 function tintPictures(colorInput) {
