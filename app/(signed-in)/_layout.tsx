@@ -7,6 +7,8 @@ import { SessionProvider } from '@/providers/SessionProvider';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/navigation/ErrorScreen';
 
+export const unstable_settings = { anchor: '(baby)' };
+
 export default function SignedInLayout(): ReactNode {
   const sessionState = useSessionState();
 

@@ -29,7 +29,7 @@ test('acceptance check 2: at 6 months 2 weeks the Dashboard shows stage 1, a tip
   await expect(phone.getByText('6 months, 2 weeks')).toBeVisible();
   await expect(phone.getByText('Stage 1 · First tastes')).toBeVisible();
   await expect(phone.getByRole('heading', 'Today’s tip')).toBeVisible();
-  await expect(phone.getByRole('button', /^0 (Tried|Liked|To retry)$/)).toHaveCount(3);
+  await expect(phone.getByRole('button', /^0 (Tried|Liked|To Retry)$/)).toHaveCount(3);
 });
 
 test('an address typed with capitals and spaces opens the existing account', async ({ phone }) => {

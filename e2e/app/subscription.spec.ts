@@ -1,13 +1,13 @@
 import { createAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
+import { searchRecipes } from '../support/recipes';
 
 const FIRST_STEP = 'Simmer the blackberries';
 
 async function openPremiumRecipe(phone: Phone): Promise<void> {
   await phone.signIn(await createAccount());
-  await phone.tap('tab', 'Recipes');
-  await phone.fillField('Search recipes or ingredients', 'Blackberry chia');
+  await searchRecipes(phone, 'Blackberry chia');
   await phone.tapButton(/^Blackberry chia pudding/);
 }
 

@@ -19,8 +19,16 @@ async function startPreviewServer(): Promise<Server> {
   return server.unref();
 }
 
+/** Returns a time zone whose hour is 12 at `now`. Etc/GMT+N is N hours west of UTC. */
+function getNoonTimeZone(now: Date): string {
+  const westOffsetHours = now.getUTCHours() - 12;
+  return `Etc/GMT${westOffsetHours < 0 ? '' : '+'}${westOffsetHours}`;
+}
+
 /** E2E_APP_URL names a running preview, such as that of `npm run dev`, and skips the export. */
 export default async function setUpServers(): Promise<() => Promise<void>> {
+  // The server and the workers inherit TZ, so no test runs across midnight.
+  process.env.TZ = getNoonTimeZone(new Date());
   if (!process.env.E2E_APP_URL) {
     const { port } = (await startPreviewServer()).address() as AddressInfo;
     process.env.E2E_APP_URL = `http://localhost:${port}`;

@@ -17,7 +17,11 @@ export class Phone {
   }
 
   static async create(browser: Browser): Promise<Phone> {
-    const context = await browser.newContext({ baseURL: getAppUrl(), viewport: PHONE_VIEWPORT });
+    const context = await browser.newContext({
+      baseURL: getAppUrl(),
+      viewport: PHONE_VIEWPORT,
+      timezoneId: process.env.TZ,
+    });
     await context.addInitScript(
       (apiUrl) => localStorage.setItem('spoonlet.apiUrl', apiUrl),
       getServerUrl(),
@@ -37,12 +41,15 @@ export class Phone {
     await expect(this.getByRole('heading', 'Check your email')).toBeVisible();
   }
 
-  /** Launches the app, signs in and waits for the first pull. */
+  /** Launches the app, signs in, and waits for the first pull and the first screen's data. */
   async signIn(email: string): Promise<void> {
     await this.launchApp();
     await this.requestCode(email);
     await this.fillField('Sign-in code', await fetchSignInCode(getServerUrl(), email));
     await expect(this.getByRole('button', /^Profile/)).toBeVisible({
+      timeout: FIRST_PULL_TIMEOUT_MS,
+    });
+    await expect(this.getByRole('progressbar', 'Loading')).toHaveCount(0, {
       timeout: FIRST_PULL_TIMEOUT_MS,
     });
   }

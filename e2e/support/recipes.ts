@@ -7,7 +7,7 @@ export function getRecipeCard(phone: Phone, title: string): Locator {
 
 export async function searchRecipes(phone: Phone, query: string): Promise<void> {
   await phone.tap('tab', 'Recipes');
-  await phone.fillField('Search recipes or ingredients', query);
+  await phone.fillField('Recipe or ingredient', query);
 }
 
 export async function openRecipe(phone: Phone, title: string): Promise<void> {

@@ -1,9 +1,9 @@
 import { createContext, type ReactElement } from 'react';
 import { useRequiredContext } from './useRequiredContext';
 
-export type OpenOverlay = (element: ReactElement) => void;
+type OpenOverlay = (element: ReactElement) => void;
 
-export interface CurrentOverlay {
+interface CurrentOverlay {
   /** True from `close()` until the overlay unmounts. */
   isClosing: boolean;
   close: () => void;

@@ -40,6 +40,6 @@ export function useQueryRevalidation(): void {
     [session, mutate],
   );
 
-  // Results that depend on the time, such as a subscription's expiry, age in the background.
+  // Results that depend on the time, such as a subscription's expiry, become stale in the background.
   useOnForeground(() => void mutate(() => true));
 }

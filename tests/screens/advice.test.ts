@@ -6,8 +6,6 @@ import { fillField, tap, tapButton } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 import { PORRIDGE } from '@tests/support/testRecipes';
 
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
-
 const articles = [
   buildArticle(),
   buildArticle({ id: 'iron', title: 'Iron', topic: 'nutrition', premium: true }),

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import * as babyService from '@/services/babyService';
 import { BABY_ID } from '@tests/support/factories';
 import { answerPicker, fillField, tap, tapButton } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
+import { createTestSession } from '@tests/support/testSession';
 
 const EDIT_PATH = `/babies/${BABY_ID}`;
 
@@ -19,6 +21,19 @@ describe('Baby Setup', () => {
     await submitBaby('Noé', new Date(2026, 5, 25));
 
     expect(await screen.findByText('6 months, 2 weeks')).toBeVisible();
+  });
+
+  it('creates one baby when Save is tapped again before the Dashboard appears', async () => {
+    const { databaseStore } = await renderApp('/', { babies: [] });
+    await screen.findByText('Meet your baby');
+    jest.spyOn(babyService, 'listBabies').mockReturnValue(new Promise(() => {}));
+
+    await submitBaby('Noé', new Date(2026, 5, 25));
+    await tapButton('Save');
+
+    const session = await createTestSession({ databaseStore });
+    jest.mocked(babyService.listBabies).mockRestore();
+    expect(await babyService.listBabies(session)).toHaveLength(1);
   });
 
   it('names each missing field', async () => {

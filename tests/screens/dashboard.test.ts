@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
+import { TWIN } from '@tests/support/accountFixtures';
 import {
   buildArticle,
   buildBaby,
@@ -17,7 +17,7 @@ it('shows the age, the stage and the counts', async () => {
 
   expect(await screen.findByText('7 months, 2 weeks')).toBeVisible();
   expect(screen.getByText('Stage 2 · New textures')).toBeVisible();
-  expect(screen.getAllByLabelText(/^(2 Tried|1 Liked|1 To retry)$/)).toHaveLength(3);
+  expect(screen.getAllByLabelText(/^(2 Tried|1 Liked|1 To Retry)$/)).toHaveLength(3);
 });
 
 it('shows both ages of a preterm baby', async () => {
@@ -68,10 +68,9 @@ it('suggests another food on request', async () => {
 });
 
 it('shows the counts of the baby that is switched to', async () => {
-  const twin = buildBaby({ id: randomUUID(), name: 'Noé', createdAt: '2027-01-02T12:00:00.000Z' });
   await renderApp('/', {
-    babies: [buildBaby(), twin],
-    foodLogs: [buildFoodLog({ babyId: twin.id })],
+    babies: [buildBaby(), TWIN],
+    foodLogs: [buildFoodLog({ babyId: TWIN.id })],
   });
 
   await tapButton('Switch baby, now Léa');

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
+import { CAREGIVER, OWNER } from '@tests/support/accountFixtures';
 import { buildFoodLog } from '@tests/support/factories';
 import { tap, tapButton } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
@@ -27,16 +28,9 @@ it('shows the meals of the previous week', async () => {
 });
 
 it('names the author in a family with several members', async () => {
-  const nanny = {
-    userId: randomUUID(),
-    email: 'sam@spoonlet.test',
-    displayName: 'Sam',
-    role: 'member',
-  } as const;
-
   await renderApp('/diary', {
-    foodLogs: [buildFoodLog({ eatenAt, createdByUserId: nanny.userId })],
-    members: [{ ...TEST_USER, userId: TEST_USER.id }, nanny],
+    foodLogs: [buildFoodLog({ eatenAt, createdByUserId: CAREGIVER.userId })],
+    members: [OWNER, CAREGIVER],
   });
 
   expect(await screen.findByText('Logged by Sam')).toBeVisible();

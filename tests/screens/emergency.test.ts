@@ -34,6 +34,16 @@ describe('Urgent Notice', () => {
     expect(screen.getByText('Dial 911 from any phone')).toBeVisible();
   });
 
+  it('dismisses an earlier toast, which could cover the call button', async () => {
+    await renderApp('/allergens/egg');
+    await tapButton('Start');
+    await screen.findByText('Egg started');
+
+    await tapButton(/Get emergency help/);
+
+    expect(screen.queryByText('Egg started')).toBeNull();
+  });
+
   it('guesses no number in an unknown region', async () => {
     setRegion(null);
     await renderApp('/urgent-notice');

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { tapButton } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 
@@ -26,4 +27,13 @@ it('recovers from a failure at startup on retry', async () => {
 
   expect(await screen.findByText('Continue with email')).toBeVisible();
   consoleError.mockRestore();
+});
+
+it.each(['/foods/banana', '/first-aid'])('has the Dashboard under a link to %s', async (path) => {
+  await renderApp(path);
+  await screen.findByRole('button', { name: 'Back' });
+
+  await act(async () => router.back());
+
+  expect(await screen.findByText('7 months, 2 weeks')).toBeVisible();
 });

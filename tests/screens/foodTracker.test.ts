@@ -17,7 +17,7 @@ describe('Food Tracker', () => {
     const foodLogs = [buildFoodLog(), buildFoodLog({ foodId: 'pear', liking: 'refused' })];
     await renderApp('/', { foodLogs });
 
-    await tapButton('1 To retry');
+    await tapButton('1 To Retry');
 
     expect(await screen.findByText('Pear')).toBeOnTheScreen();
     expect(screen.queryByText('Banana')).toBeNull();

@@ -1,10 +1,10 @@
 import { screen } from 'expo-router/testing-library';
+import { TWIN } from '@tests/support/accountFixtures';
 import { BABY_ID, buildBaby } from '@tests/support/factories';
 import { fillField, tap, tapButton } from '@tests/support/gestures';
 import { FOOD_SEARCH_LABEL, renderLogSheet, selectFood } from '@tests/support/logSheet';
 
-const TWIN_ID = '00000000-0000-4000-8000-0000000000c2';
-const TWINS = [buildBaby(), buildBaby({ id: TWIN_ID, name: 'Noé', knownAllergenIds: ['milk'] })];
+const TWINS = [buildBaby(), TWIN];
 
 describe('warnings', () => {
   it('warns about honey at 7 months and still saves it', async () => {
@@ -62,6 +62,6 @@ describe('reactions', () => {
     await tapButton('Save');
 
     const reactions = (await listLogs()).map((log) => [log.babyId, log.reaction]);
-    expect(Object.fromEntries(reactions)).toEqual({ [BABY_ID]: 'none', [TWIN_ID]: 'mild' });
+    expect(Object.fromEntries(reactions)).toEqual({ [BABY_ID]: 'none', [TWIN.id]: 'mild' });
   });
 });

@@ -3,13 +3,8 @@ import { openBrowserAsync } from 'expo-web-browser';
 import type { FoodLog, HealthInfo } from '@/lib/types';
 import { buildFoodLog } from '@tests/support/factories';
 import { answerPicker, tap, tapButton } from '@tests/support/gestures';
-import { renderApp, respondWithJson } from '@tests/support/renderApp';
-
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
-// On Android the sheet's body has opacity 0 until a layout pass, which the test renderer never runs.
-jest.mock('@gorhom/bottom-sheet/lib/commonjs/components/bottomSheet/BottomSheetBody', () => ({
-  BottomSheetBody: 'BottomSheetBody',
-}));
+import { renderApp } from '@tests/support/renderApp';
+import { respondWithJson } from '@tests/support/testNetwork';
 
 const DOCTOR_LINE = 'Spoonlet can’t diagnose. Talk to your doctor.';
 
@@ -110,7 +105,7 @@ describe('Report a reaction', () => {
     await tapButton('Save');
 
     expect(await screen.findByText('Also in this meal: Oats')).toBeVisible();
-    expect(screen.getByText('Started 1 hour 20 minutes after the meal')).toBeVisible();
+    expect(screen.getByText('Started 1 hr 20 min after the meal')).toBeVisible();
   });
 
   it('refuses an onset before the meal and keeps the symptoms', async () => {

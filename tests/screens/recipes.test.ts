@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { setFavorite } from '@/services/favoriteService';
+import { TWIN } from '@tests/support/accountFixtures';
 import { BABY_ID, buildBaby, NOW } from '@tests/support/factories';
 import { fillField, tap, tapButton } from '@tests/support/gestures';
 import { renderApp, type AppOptions } from '@tests/support/renderApp';
 import { OMELET, PORRIDGE, PREMIUM_OAT_BARS, YOGURT_BOWL } from '@tests/support/testRecipes';
 
-const SEARCH_LABEL = 'Search recipes or ingredients';
+const SEARCH_LABEL = 'Recipe or ingredient';
 
 async function renderRecipes(options: AppOptions = {}) {
   await renderApp('/recipes', {
@@ -80,12 +81,7 @@ describe('Recipes', () => {
   });
 
   it('does not carry a cleared filter over to another baby', async () => {
-    const twin = buildBaby({
-      id: '00000000-0000-4000-8000-0000000000c2',
-      name: 'Noé',
-      knownAllergenIds: ['milk'],
-    });
-    await renderRecipes({ babies: [buildBaby({ knownAllergenIds: ['milk'] }), twin] });
+    await renderRecipes({ babies: [buildBaby({ knownAllergenIds: ['milk'] }), TWIN] });
     await tapButton('Remove filter: No milk');
 
     await tapButton(/^Switch baby/);

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { fillField, tapButton } from '@tests/support/gestures';
-import { renderApp, respondWithJson, type AppOptions } from '@tests/support/renderApp';
-import { dropRequest, respondWithError } from '@tests/support/testNetwork';
+import { renderApp, type AppOptions } from '@tests/support/renderApp';
+import { dropRequest, respondWithError, respondWithJson } from '@tests/support/testNetwork';
 import { TEST_USER } from '@tests/support/testSession';
 
 const FAILURE_MESSAGE = 'Sign-in didn’t complete, try again.';
@@ -9,7 +9,7 @@ const FAILURE_MESSAGE = 'Sign-in didn’t complete, try again.';
 async function requestCode(routes: AppOptions['routes'] = {}) {
   await renderApp('/', {
     isSignedOut: true,
-    routes: { 'POST /auth/code': respondWithJson(''), ...routes },
+    routes: { 'POST /auth/code': respondWithJson({}), ...routes },
   });
   await tapButton('Continue with email');
   await fillField('Email address', TEST_USER.email);
@@ -50,7 +50,7 @@ it('submits the digits of a pasted code', async () => {
 });
 
 it('resends the code after 30 seconds', async () => {
-  const sendCode = jest.fn(respondWithJson(''));
+  const sendCode = jest.fn(respondWithJson({}));
   await requestCode({ 'POST /auth/code': sendCode });
 
   await act(() => jest.advanceTimersByTimeAsync(30_000));
@@ -79,4 +79,10 @@ it('returns to Welcome when the server ends the session', async () => {
   await renderApp('/', { routes: { 'PUT /babies': respondWithError(401, 'unauthorized') } });
 
   expect(await screen.findByText(/^You were signed out/)).toBeVisible();
+});
+
+it('asks for the address when a link opens the code screen without one', async () => {
+  await renderApp('/sign-in/code', { isSignedOut: true });
+
+  expect(await screen.findByLabelText('Email address')).toBeVisible();
 });

@@ -18,6 +18,14 @@ export const CAREGIVER: Member = {
   role: 'member',
 };
 
+/** Created after the default baby, which therefore stays the active one. */
+export const TWIN = buildBaby({
+  id: '00000000-0000-4000-8000-0000000000c2',
+  name: 'Noé',
+  knownAllergenIds: ['milk'],
+  createdAt: '2027-01-02T12:00:00.000Z',
+});
+
 const NO_ITEMS = respondWithJson({ items: [] });
 const NO_CONTENT_CHANGES = respondWithJson({ items: [], removedIds: [], cursor: '1' });
 

@@ -18,10 +18,6 @@ export interface AppOptions extends SessionSeed {
   prepareSession?: (session: Session) => Promise<unknown>;
 }
 
-export function respondWithJson(data: unknown): AxiosAdapter {
-  return async (config) => ({ status: 200, statusText: 'OK', headers: {}, config, data });
-}
-
 async function storeSignedInSession(services: PlatformServices, options: AppOptions) {
   const session = await createSeededSession(options, services.databaseStore);
   await serverCacheTable.set(session.database, 'isFirstPullComplete', true);

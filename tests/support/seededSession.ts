@@ -15,6 +15,8 @@ export type SessionSeed = RecordChanges & {
   members?: Member[];
   /** The end of the household's subscription. */
   premiumExpiresAt?: string;
+  /** Leaves the content cache as it is before the first download. */
+  isContentMissing?: boolean;
   foods?: Food[];
   recipes?: Recipe[];
   tips?: Tip[];
@@ -27,11 +29,13 @@ export async function createSeededSession(
   databaseStore?: DatabaseStore,
 ): Promise<Session> {
   const session = await createTestSession({ user: seed.user, databaseStore });
-  await seedContent(session, 'foods', seed.foods ?? TEST_FOODS);
-  await seedContent(session, 'allergens', TEST_ALLERGENS);
-  await seedContent(session, 'recipes', seed.recipes ?? []);
-  await seedContent(session, 'tips', seed.tips ?? []);
-  await seedContent(session, 'articles', seed.articles ?? []);
+  if (!seed.isContentMissing) {
+    await seedContent(session, 'foods', seed.foods ?? TEST_FOODS);
+    await seedContent(session, 'allergens', TEST_ALLERGENS);
+    await seedContent(session, 'recipes', seed.recipes ?? []);
+    await seedContent(session, 'tips', seed.tips ?? []);
+    await seedContent(session, 'articles', seed.articles ?? []);
+  }
   await writeLocalChanges(session.database, { babies: [buildBaby(seed.baby)], ...seed });
   if (seed.members) await serverCacheTable.set(session.database, 'members', seed.members);
   if (seed.premiumExpiresAt) {

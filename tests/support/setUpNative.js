@@ -1,3 +1,4 @@
+/* global beforeAll */
 require('react-native-gesture-handler/jestSetup');
 require('react-native-css-interop/dist/runtime/components');
 require('react-native-css-interop/dist/runtime/native/styles').injectData(
@@ -20,6 +21,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => {} }) }));
 jest.mock('expo-localization', () => ({
   useLocales: jest.fn(() => [{ languageTag: 'en-US', regionCode: 'US' }]),
@@ -33,3 +35,11 @@ jest.mock('@gorhom/bottom-sheet/lib/commonjs/utilities/findNodeHandle', () => ({
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+
+// On Android the sheet's body has opacity 0 until a layout pass, which the test renderer never runs.
+jest.mock('@gorhom/bottom-sheet/lib/commonjs/components/bottomSheet/BottomSheetBody', () => ({
+  BottomSheetBody: 'BottomSheetBody',
+}));
+
+// Compiling the WebAssembly takes real time, which a query under fake timers does not wait for.
+beforeAll(() => require('sql.js')());

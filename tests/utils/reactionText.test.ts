@@ -4,9 +4,9 @@ import { buildFood } from '@tests/support/factories';
 describe('describeDelay', () => {
   it.each([
     [0, 'Started during the meal'],
-    [1, 'Started 1 minute after the meal'],
-    [120, 'Started 2 hours after the meal'],
-    [1565, 'Started 1 day 2 hours after the meal'],
+    [1, 'Started 1 min after the meal'],
+    [120, 'Started 2 hr after the meal'],
+    [1565, 'Started 26 hr 5 min after the meal'],
   ])('describes %i minutes', (delayMinutes, expected) => {
     expect(describeDelay(delayMinutes)).toBe(expected);
   });

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CODE_LENGTH, CodeField } from '@/components/auth/CodeField';
@@ -22,7 +22,7 @@ function describeFailure(error: unknown): string {
 }
 
 export default function CodeScreen(): ReactElement {
-  const { email } = useLocalSearchParams<{ email: string }>();
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const sessionManager = useSessionManager();
   const [code, setCode] = useState('');
   const [error, setError] = useState<unknown>(null);
@@ -36,6 +36,8 @@ export default function CodeScreen(): ReactElement {
     setError(null);
     if (newCode.length === CODE_LENGTH && newCode !== code) void verifyCode.run(newCode);
   }
+
+  if (email === '') return <Redirect href="/sign-in/email" />;
 
   return (
     <Screen>

@@ -4,6 +4,9 @@ import { BabySetup } from '@/components/babies/BabySetup';
 import { MembershipGate } from '@/components/caregivers/MembershipGate';
 import { useBabies } from '@/contexts/BabiesContext';
 
+/** Puts the tabs under a deep-linked route, so that the system's back action stays in the app. */
+export const unstable_settings = { anchor: '(tabs)' };
+
 /** The routes of this group are about the active baby. Without one, Baby Setup replaces them. */
 export default function BabyLayout(): ReactElement {
   const { activeBaby } = useBabies();

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { BabyEditor } from '@/components/babies/BabyEditor';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -8,14 +8,13 @@ import { useBabies } from '@/contexts/BabiesContext';
 
 export default function EditBabyScreen(): ReactElement {
   const { babyId } = useLocalSearchParams<{ babyId: string }>();
-  const { babies } = useBabies();
-  const [originalBaby] = useState(() => babies.find((baby) => baby.id === babyId));
+  const baby = useBabies().babies.find(({ id }) => id === babyId);
 
   return (
     <Screen>
       <ScreenHeader title="Baby details" />
-      {originalBaby ? (
-        <BabyEditor baby={originalBaby} />
+      {baby ? (
+        <BabyEditor baby={baby} />
       ) : (
         <EmptyState
           pictureId="teddy_bear"

@@ -1,23 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
+import { STAGE_OPTIONS } from '@/components/content/stageOptions';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HorizontalList } from '@/components/ui/HorizontalList';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { SearchField } from '@/components/ui/SearchField';
 import type { LocalQuestion } from '@/db/questionQueries';
-import { STAGES } from '@/domain/age';
 import { groupArticles, type ArticleListing } from '@/domain/articles';
+import { openQuestionForm } from '@/lib/navigation';
 import type { Stage } from '@/lib/types';
-import { STAGE_AGE_LABELS } from '@/utils/labels';
 import type { SearchIndex } from '@/utils/search';
 import { ArticleList } from './ArticleList';
 import { AskQuestionCard } from './AskQuestionCard';
-import { openQuestionForm } from './openQuestionForm';
 import { RecentQuestions } from './RecentQuestions';
-
-const STAGE_OPTIONS = STAGES.map((stage) => ({ value: stage, label: STAGE_AGE_LABELS[stage] }));
 
 function NoArticles(): ReactElement {
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { openContent } from '@/components/content/openContent';
 import { Illustration } from '@/components/illustrations/Illustration';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Tile } from '@/components/ui/Tile';
+import { openContent } from '@/lib/navigation';
 import type { Article } from '@/lib/types';
 import { STAGE_AGE_LABELS } from '@/utils/labels';
 import { ARTICLE_TOPICS } from './articleTopics';

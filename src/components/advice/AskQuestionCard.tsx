@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { GradientPanel } from '@/components/ui/GradientPanel';
 import { Icon } from '@/components/ui/Icon';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
-import { openQuestionForm } from './openQuestionForm';
+import { openQuestionForm } from '@/lib/navigation';
 
 export function AskQuestionCard(): ReactElement {
   const isCompact = useIsCompactLayout();

@@ -13,7 +13,7 @@ import { describeQuestionStatus } from './questionStatus';
 
 const PREVIEW_LINE_COUNT = 2;
 
-/** Keeps a paragraph break from using up a line of the preview. */
+/** A blank line would count toward PREVIEW_LINE_COUNT. */
 function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ');
 }

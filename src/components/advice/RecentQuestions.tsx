@@ -6,7 +6,7 @@ import type { LocalQuestion } from '@/db/questionQueries';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { QuestionCard } from './QuestionCard';
 
-/** Few enough to leave the articles in view. */
+/** A higher count pushes the articles out of the viewport. */
 const RECENT_QUESTION_COUNT = 2;
 
 interface RecentQuestionsProps {

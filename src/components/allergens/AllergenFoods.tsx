@@ -1,23 +1,20 @@
 import { useState, type ReactNode } from 'react';
+import { formatFoodList } from '@/components/foods/foodText';
 import { TrackerRow } from '@/components/tracker/TrackerRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import type { SpeciesProgress } from '@/domain/allergenTimeline';
-import type { FoodSummary } from '@/domain/catalog';
+import type { SpeciesProgress } from '@/domain/allergenFoods';
 import type { FoodStatus } from '@/domain/foodStatus';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { formatList } from '@/utils/formatText';
 
 const PREVIEW_FOOD_COUNT = 4;
 
-function formatFoodNames(foods: FoodSummary[]): string {
-  return formatList(foods.map((food) => food.name)) || 'none';
-}
-
 function describeSpecies({ eatenFoods, uneatenFoods }: SpeciesProgress): string {
-  return `Tried: ${formatFoodNames(eatenFoods)}.\nNot yet: ${formatFoodNames(uneatenFoods)}.`;
+  const eatenNames = formatFoodList(eatenFoods) || 'none';
+  const uneatenNames = formatFoodList(uneatenFoods) || 'none';
+  return `Tried: ${eatenNames}.\nNot yet: ${uneatenNames}.`;
 }
 
 interface AllergenFoodsProps {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LogHistory } from '@/components/logging/LogHistory';
@@ -71,7 +72,11 @@ export function AllergenStepContent({ step }: AllergenStepContentProps): ReactEl
             Meals with {allergen.name.toLowerCase()} will show up here.
           </AppText>
         )}
-        <LogHistory entries={step.entries} showsFood />
+        <LogHistory
+          entries={step.entries}
+          showsFood
+          onSeeAll={() => router.navigate(`/allergens/${allergen.id}/logs`)}
+        />
       </Section>
     </>
   );

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { formatFoodList } from '@/components/foods/foodText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { FoodStatus } from '@/domain/foodStatus';
 import { hasExclusion } from '@/domain/warnings';
 import { openFoodDetail } from '@/lib/navigation';
-import { formatList } from '@/utils/formatText';
 
 interface ExcludedFoodsNoticeProps {
   foods: FoodStatus[];
@@ -21,7 +21,7 @@ export function ExcludedFoodsNotice({ foods }: ExcludedFoodsNoticeProps): ReactN
     <Notice
       tone="yellow"
       icon="pause-circle"
-      title={`On hold in Foods: ${formatList(excludedFoods.map((food) => food.name))}`}
+      title={`On hold in Foods: ${formatFoodList(excludedFoods)}`}
       message="A paused or avoided food stays that way until you change it on its own page."
     >
       {excludedFoods.map((food) => (

@@ -1,9 +1,9 @@
+import { DOCTOR_CHECK_TEXT } from '@/components/foods/foodText';
 import { REQUIRED_EXPOSURE_DAYS, type Exposure } from '@/domain/allergenActions';
 import type { TimelineEntry } from '@/domain/allergenTimeline';
 import { getLogDate } from '@/domain/dates';
+import { formatMinimumAge } from '@/utils/formatAge';
 import type { DateFormatter } from '@/utils/formatDate';
-
-export const DOCTOR_CHECK_TEXT = 'Check with your doctor first';
 
 export function formatDayProgress({ dayCount }: Exposure): string {
   return `${dayCount} of ${REQUIRED_EXPOSURE_DAYS} days`;
@@ -49,5 +49,5 @@ export function describeEntryStatus(
   if (entry.state !== 'not_started') return null;
   if (isNextStep) return 'Up next';
   if (entry.isOutsideDiet) return 'Not in your diet';
-  return entry.isBelowMinAge ? `From ${entry.allergen.minAgeMonths} months` : null;
+  return entry.isBelowMinAge ? `From ${formatMinimumAge(entry.allergen.minAgeMonths)}` : null;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
@@ -12,19 +12,20 @@ import { formatAllergenList } from '@/utils/formatText';
 import { BabyForm } from './BabyForm';
 
 interface BabyEditorProps {
-  /** The record as it was when the screen opened. */
   baby: Baby;
 }
 
 export function BabyEditor({ baby }: BabyEditorProps): ReactElement {
   const { role } = useUser();
-  const form = useBabyForm(baby);
+  // Saving applies only the differences from this snapshot, so an edit that syncs meanwhile stays.
+  const [originalBaby] = useState(baby);
+  const form = useBabyForm(originalBaby);
   const babyActions = useBabyActions();
   const requestConfirmation = useConfirm();
   const leaveScreen = useUnsavedChangesGuard(form.hasChanges);
 
   async function confirmAllergyRemoval(draft: BabyDraft): Promise<boolean> {
-    const removedAllergenIds = getRemovedAllergenIds(baby, draft);
+    const removedAllergenIds = getRemovedAllergenIds(originalBaby, draft);
     if (removedAllergenIds.length === 0) return true;
     return requestConfirmation({
       title: 'Remove a known allergy?',
@@ -35,7 +36,7 @@ export function BabyEditor({ baby }: BabyEditorProps): ReactElement {
 
   async function saveBaby(draft: BabyDraft): Promise<void> {
     if (!(await confirmAllergyRemoval(draft))) return;
-    await babyActions.updateBaby(baby, draft);
+    await babyActions.updateBaby(originalBaby, draft);
     leaveScreen();
   }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Illustration } from '@/components/illustrations/Illustration';
 import { ProfileButton } from '@/components/navigation/ProfileButton';
@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { Screen } from '@/components/ui/Screen';
 import { Tile } from '@/components/ui/Tile';
+import type { BabyDraft } from '@/domain/babyDraft';
 import { useBabyActions } from '@/hooks/useBabyActions';
 import { useBabyForm } from '@/hooks/useBabyForm';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
@@ -15,6 +16,14 @@ export function BabySetup(): ReactElement {
   const form = useBabyForm();
   const { createBaby } = useBabyActions();
   const isCompact = useIsCompactLayout();
+  const isCreatedRef = useRef(false);
+
+  // This form stays mounted after a save, until the babies query has reloaded.
+  async function createBabyOnce(draft: BabyDraft): Promise<void> {
+    if (isCreatedRef.current) return;
+    await createBaby(draft);
+    isCreatedRef.current = true;
+  }
 
   return (
     <Screen>
@@ -36,7 +45,7 @@ export function BabySetup(): ReactElement {
         </View>
         <ProfileButton />
       </HeaderBar>
-      <BabyForm form={form} onSave={createBaby} />
+      <BabyForm form={form} onSave={createBabyOnce} />
     </Screen>
   );
 }

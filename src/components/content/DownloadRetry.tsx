@@ -7,7 +7,7 @@ interface DownloadRetryProps {
   title: string;
 }
 
-/** Stands where content that was never downloaded would be. */
+/** The placeholder for content that has not been downloaded. */
 export function DownloadRetry({ title }: DownloadRetryProps): ReactElement {
   const manualSync = useManualSync();
 

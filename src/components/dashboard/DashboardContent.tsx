@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
+import { ShortcutRow, type Shortcut } from '@/components/navigation/ShortcutRow';
 import { Columns } from '@/components/ui/Columns';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
 import type { Dashboard } from '@/services/dashboardService';
 import { AllergenStepCard } from './AllergenStepCard';
-import { DashboardShortcuts } from './DashboardShortcuts';
 import { PauseReminderCard } from './PauseReminderCard';
 import { ReadinessCard } from './ReadinessCard';
 import { RecommendedArticles } from './RecommendedArticles';
@@ -14,6 +14,11 @@ import { ReofferCard } from './ReofferCard';
 import { StageCard } from './StageCard';
 import { SuggestionCard } from './SuggestionCard';
 import { TipCard } from './TipCard';
+
+const SHORTCUTS: Shortcut[] = [
+  { label: 'Diary', icon: 'calendar', tone: 'blue', path: '/diary' },
+  { label: 'Reactions', icon: 'pulse', tone: 'purple', path: '/reactions' },
+];
 
 interface DashboardContentProps {
   dashboard: Dashboard;
@@ -26,7 +31,7 @@ export function DashboardContent({ dashboard }: DashboardContentProps): ReactEle
   return (
     <ScreenContent refreshControl={refreshControl} className="gap-3 pb-24">
       <StageCard age={age} counts={dashboard.counts} />
-      <DashboardShortcuts isEmergencyOnly={age.phase === 'not_ready'} />
+      <ShortcutRow shortcuts={age.phase === 'not_ready' ? [] : SHORTCUTS} />
       <PauseReminderCard pauses={dashboard.pauses} />
       {age.phase === 'early' && <ReadinessCard />}
       <TipCard dailyTip={dashboard.dailyTip} />

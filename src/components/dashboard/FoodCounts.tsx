@@ -1,14 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { TRACKER_TAB_LABELS } from '@/components/tracker/trackerTabs';
 import { AppText } from '@/components/ui/AppText';
 import type { Dashboard } from '@/services/dashboardService';
 
-const COUNTED_TABS = [
-  { tab: 'tried', label: 'Tried' },
-  { tab: 'liked', label: 'Liked' },
-  { tab: 'toRetry', label: 'To retry' },
-] as const;
+const COUNTED_TABS = ['tried', 'liked', 'toRetry'] as const;
 
 interface FoodCountsProps {
   counts: Dashboard['counts'];
@@ -17,11 +14,11 @@ interface FoodCountsProps {
 export function FoodCounts({ counts }: FoodCountsProps): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
-      {COUNTED_TABS.map(({ tab, label }) => (
+      {COUNTED_TABS.map((tab) => (
         <Pressable
           key={tab}
           role="button"
-          aria-label={`${counts[tab]} ${label}`}
+          aria-label={`${counts[tab]} ${TRACKER_TAB_LABELS[tab]}`}
           onPress={() => router.navigate({ pathname: '/foods', params: { tab } })}
           className="min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-control bg-hero-surface px-1.5 active:opacity-70"
         >
@@ -29,7 +26,7 @@ export function FoodCounts({ counts }: FoodCountsProps): ReactElement {
             {counts[tab]}
           </AppText>
           <AppText variant="caption" color="on-primary">
-            {label}
+            {TRACKER_TAB_LABELS[tab]}
           </AppText>
         </Pressable>
       ))}

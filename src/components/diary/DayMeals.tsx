@@ -10,12 +10,12 @@ interface DayMealsProps {
 }
 
 export function DayMeals({ day }: DayMealsProps): ReactElement {
-  const { formatRelativeDate } = useDateFormatter();
+  const dateFormatter = useDateFormatter();
 
   return (
-    <Section title={formatRelativeDate(day.date)}>
+    <Section title={dateFormatter.formatRelativeDate(day.date)}>
       {day.meals.map((meal) => (
-        <MealCard key={meal.key} meal={meal} />
+        <MealCard key={meal.key} meal={meal} dateFormatter={dateFormatter} />
       ))}
       {day.meals.length === 0 && (
         <EmptyState

@@ -10,18 +10,19 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import { listMealNotes, type Meal } from '@/domain/meals';
 import { useAuthorName } from '@/hooks/useAuthorName';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { DateFormatter } from '@/utils/formatDate';
 import { MealFoodRow } from './MealFoodRow';
 
 interface MealCardProps {
   meal: Meal;
+  dateFormatter: DateFormatter;
 }
 
-export function MealCard({ meal }: MealCardProps): ReactElement {
+export function MealCard({ meal, dateFormatter }: MealCardProps): ReactElement {
   const openOverlay = useOpenOverlay();
   const openLogSheet = useOpenLogSheet();
   const getAuthorName = useAuthorName();
-  const { formatTime, formatLogTime } = useDateFormatter();
+  const { formatTime, formatLogTime } = dateFormatter;
   const timeText = formatTime(meal.eatenAt, meal.utcOffsetMinutes);
   const authorName = getAuthorName(meal.entries[0].log.createdByUserId);
   const foodIds = meal.entries.map(({ food }) => food.id);

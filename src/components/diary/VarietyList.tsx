@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { formatFoodList } from '@/components/foods/foodText';
 import { FoodTile } from '@/components/foods/FoodTile';
 import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { DiaryWeek } from '@/domain/diary';
-import { formatCount, formatList } from '@/utils/formatText';
+import { formatCount } from '@/utils/formatText';
 import { FOOD_GROUP_LABELS } from '@/utils/labels';
 
 interface VarietyListProps {
@@ -26,7 +27,7 @@ export function VarietyList({ variety }: VarietyListProps): ReactElement {
             <View
               accessible
               role="img"
-              aria-label={formatList(foods.map((food) => food.name))}
+              aria-label={formatFoodList(foods)}
               className="flex-row flex-wrap gap-1.5"
             >
               {foods.map((food) => (

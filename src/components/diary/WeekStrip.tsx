@@ -13,12 +13,12 @@ function describeDay(day: DiaryDay): string {
   return day.worstReaction === 'none' ? mealsText : `${mealsText}, with a reaction`;
 }
 
-interface DayMarkProps {
+interface DayIndicatorProps {
   day: DiaryDay;
   isSelected: boolean;
 }
 
-function DayMark({ day, isSelected }: DayMarkProps): ReactElement | null {
+function DayIndicator({ day, isSelected }: DayIndicatorProps): ReactElement | null {
   if (day.worstReaction !== 'none')
     return <Icon name="alert-circle" size={13} color={isSelected ? 'on-primary' : 'yellow'} />;
   if (day.meals.length > 0)
@@ -62,7 +62,7 @@ export function WeekStrip({ days, selectedDate, onSelectDate }: WeekStripProps):
               {parseIsoDate(day.date).getDate()}
             </GridText>
             <View className="h-4 justify-center">
-              <DayMark day={day} isSelected={isSelected} />
+              <DayIndicator day={day} isSelected={isSelected} />
             </View>
           </Pressable>
         );

@@ -1,18 +1,22 @@
 import * as Linking from 'expo-linking';
 import { useLocales } from 'expo-localization';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { getEmergencyNumber } from '@/domain/emergencyNumber';
+import { hideToast } from '@/lib/toast';
 
 /** The phone's region can differ from where the family is, so the local number is named too. */
 export function EmergencyCallButton(): ReactElement {
   const [{ regionCode }] = useLocales();
   const [hasCallFailed, setHasCallFailed] = useState(false);
   const phoneNumber = getEmergencyNumber(regionCode);
+
+  // A toast from an earlier action could cover this button.
+  useEffect(hideToast, []);
 
   // Not a useAsyncAction: an attempt that never settles must not block the next one.
   function startCall(): void {

@@ -15,7 +15,9 @@ interface FoodHistoryProps {
   detail: FoodDetail;
 }
 
-export function FoodHistory({ detail: { entries, reactions } }: FoodHistoryProps): ReactElement {
+export function FoodHistory({
+  detail: { food, entries, reactions },
+}: FoodHistoryProps): ReactElement {
   if (entries.length === 0) {
     return (
       <Section title="History">
@@ -42,7 +44,12 @@ export function FoodHistory({ detail: { entries, reactions } }: FoodHistoryProps
           />
         </RowGroup>
       )}
-      <LogHistory entries={entries} />
+      <LogHistory
+        entries={entries}
+        onSeeAll={() =>
+          router.navigate({ pathname: '/foods/[foodId]/logs', params: { foodId: food.id } })
+        }
+      />
       {reactions.length > 0 && <DoctorDisclaimer />}
     </Section>
   );

@@ -10,8 +10,8 @@ import { useActiveBaby } from '@/contexts/BabiesContext';
 import { SOLIDS_START_MONTHS } from '@/domain/age';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { Food, Serving } from '@/lib/types';
-import { formatMinimumAge } from '@/utils/formatAge';
 import { TEXTURE_LABELS } from '@/utils/labels';
+import { describeMinimumAge } from './foodText';
 
 interface ServingCardsProps {
   food: Food;
@@ -23,12 +23,12 @@ export function ServingCards({ food, servings }: ServingCardsProps): ReactElemen
   const widthClass = useIsCompactLayout() ? 'basis-full' : 'basis-2/5';
 
   if (servings.length === 0) {
-    const startMonths = Math.max(food.minAgeMonths, SOLIDS_START_MONTHS);
+    const minAgeMonths = Math.max(food.minAgeMonths, SOLIDS_START_MONTHS);
     return (
       <RowGroup>
         <ListRow
           title="Not at this age"
-          subtitle={`Wait until ${formatMinimumAge(startMonths)}.`}
+          subtitle={describeMinimumAge({ minAgeMonths, minAgeReason: null })}
           leading={<IconTile icon="time" tone="gray" />}
         />
       </RowGroup>

@@ -1,17 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { ReviewerNote } from '@/components/content/ReviewerNote';
+import { STAGE_OPTIONS } from '@/components/content/stageOptions';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { STAGES, type BabyAge } from '@/domain/age';
+import type { BabyAge } from '@/domain/age';
 import { listServings } from '@/domain/servings';
 import type { Food } from '@/lib/types';
-import { STAGE_AGE_LABELS } from '@/utils/labels';
 import { ServingCards } from './ServingCards';
-
-const STAGE_OPTIONS = STAGES.map((stage) => ({ value: stage, label: STAGE_AGE_LABELS[stage] }));
 
 interface ServingGuideProps {
   food: Food;

@@ -1,9 +1,15 @@
 import type { FoodSummary } from '@/domain/catalog';
 import { formatMinimumAge } from '@/utils/formatAge';
-import { formatAllergenList } from '@/utils/formatText';
+import { formatAllergenList, formatList } from '@/utils/formatText';
 import { FOOD_GROUP_LABELS } from '@/utils/labels';
 
+export const DOCTOR_CHECK_TEXT = 'Check with your doctor first';
+
 type MinimumAge = Pick<FoodSummary, 'minAgeMonths' | 'minAgeReason'>;
+
+export function formatFoodList(foods: FoodSummary[]): string {
+  return formatList(foods.map((food) => food.name));
+}
 
 export function describeFood({ group, allergenIds, isIronRich }: FoodSummary): string {
   const groupLabel = FOOD_GROUP_LABELS[group];

@@ -3,10 +3,10 @@ import type { AllergenId } from '@/lib/types';
 import { FoodIllustration } from './FoodIllustration';
 import { ALLERGEN_PICTURES } from './foodPictures';
 
-type AllergenIllustrationProps = {
+interface AllergenIllustrationProps {
   allergenId: AllergenId;
   size: number;
-};
+}
 
 export function AllergenIllustration({
   allergenId,

@@ -5,11 +5,11 @@ import { DISH_DRAWINGS } from './drawings';
 import { DISH_CANVAS } from './drawings/svgDocument';
 import { SIDE_VIEW_PLATE } from './drawings/tableware';
 
-type DishIllustrationProps = {
+interface DishIllustrationProps {
   shape: DishShape;
   color: string;
   width: number;
-};
+}
 
 /** A dish in perspective. A shape that is newer than this app version shows an empty plate. */
 export function DishIllustration({ shape, color, width }: DishIllustrationProps): ReactElement {

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { buildSvgDocument, type Canvas } from './drawings/svgDocument';
 
-type DrawingProps = {
+interface DrawingProps {
   markup: string;
   canvas: Canvas;
   tint: string;
   width: number;
-};
+}
 
 /** Renders drawing markup. SvgXml parses it again only when the markup or the tint changes. */
 export function Drawing({ markup, canvas, tint, width }: DrawingProps): ReactElement {

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import type { FoodPicture } from './foodPictures';
 import { Illustration } from './Illustration';
 
-type FoodIllustrationProps = {
+interface FoodIllustrationProps {
   food: FoodPicture;
   size: number;
-};
+}
 
 export function FoodIllustration({ food, size }: FoodIllustrationProps): ReactElement {
   return <Illustration id={food.illustrationId} color={food.color} size={size} />;

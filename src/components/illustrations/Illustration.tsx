@@ -15,12 +15,12 @@ const EMOJI_ASSETS: Partial<Record<PictureId, number>> = {
   ...INTERFACE_EMOJI,
 };
 
-type IllustrationProps = {
+interface IllustrationProps {
   id: PictureId;
   /** Tint of a drawn picture, as `#RRGGBB`. Emoji ignore it. */
   color?: string;
   size: number;
-};
+}
 
 /** A decorative square picture. An id that is newer than this app version shows an empty plate. */
 export function Illustration({ id, color = DEFAULT_TINT, size }: IllustrationProps): ReactElement {

@@ -9,13 +9,13 @@ const ASPECT_RATIO = 16 / 10;
 const DISH_WIDTH_RATIO = 0.68;
 const FOOD_WIDTH_RATIO = 0.26;
 
-type RecipeIllustrationProps = {
+interface RecipeIllustrationProps {
   dishShape: DishShape;
   color: string;
   /** The main ingredients. Only the first two are shown. */
   foods: readonly FoodPicture[];
   width: number;
-};
+}
 
 export function RecipeIllustration({
   dishShape,

@@ -5,11 +5,11 @@ import { CUT_DRAWINGS } from './drawings';
 import { CUT_CANVAS } from './drawings/svgDocument';
 import { TOP_VIEW_PLATE } from './drawings/tableware';
 
-type ServingIllustrationProps = {
+interface ServingIllustrationProps {
   cut: CutShape;
   color: string;
   size: number;
-};
+}
 
 /** The cut on a plate, seen from above. A cut that is newer than this app version shows no food. */
 export function ServingIllustration({ cut, color, size }: ServingIllustrationProps): ReactElement {

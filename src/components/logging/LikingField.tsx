@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { formatFoodList } from '@/components/foods/foodText';
 import { Button } from '@/components/ui/Button';
 import { ChoiceCards } from '@/components/ui/ChoiceCards';
 import { FormField } from '@/components/ui/FormField';
@@ -7,7 +8,6 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { getFood, type Catalog } from '@/domain/catalog';
 import { getFoodLiking, selectFoodLiking, selectLiking, type MealDraft } from '@/domain/mealDraft';
 import type { DraftForm } from '@/hooks/useDraftForm';
-import { formatList } from '@/utils/formatText';
 import { LIKING_LABELS } from '@/utils/labels';
 import { FoodLikingRow } from './FoodLikingRow';
 import { LikingFace } from './LikingFace';
@@ -25,10 +25,7 @@ export function LikingField({ form: { draft, update }, catalog }: LikingFieldPro
   const isPerFood = hasOverride || (isPerFoodRequested && hasSeveralFoods);
 
   return (
-    <FormField
-      label="How did it go?"
-      hint={hasSeveralFoods ? formatList(foods.map((food) => food.name)) : undefined}
-    >
+    <FormField label="How did it go?" hint={hasSeveralFoods ? formatFoodList(foods) : undefined}>
       <ChoiceCards
         label="How did it go?"
         options={createOptions(LIKING_LABELS)}

@@ -1,28 +1,26 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import type { LogEntry } from '@/domain/meals';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { LogRow } from './LogRow';
 
-const INITIAL_ROW_COUNT = 5;
-const PAGE_SIZE = 20;
+const PREVIEW_LOG_COUNT = 5;
 
 interface LogHistoryProps {
   /** Newest first. */
   entries: LogEntry[];
   showsFood?: boolean;
+  onSeeAll: () => void;
 }
 
-/** Mounts its rows a page at a time, since it scrolls with a screen and cannot be virtualized. */
-export function LogHistory({ entries, showsFood }: LogHistoryProps): ReactElement {
+/** Previews the latest logs. LogList shows all of them, virtualized. */
+export function LogHistory({ entries, showsFood, onSeeAll }: LogHistoryProps): ReactElement {
   const dateFormatter = useDateFormatter();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const hiddenCount = entries.length - rowCount;
 
   return (
     <View className="gap-2">
-      {entries.slice(0, rowCount).map((entry) => (
+      {entries.slice(0, PREVIEW_LOG_COUNT).map((entry) => (
         <LogRow
           key={entry.log.id}
           entry={entry}
@@ -30,12 +28,8 @@ export function LogHistory({ entries, showsFood }: LogHistoryProps): ReactElemen
           showsFood={showsFood}
         />
       ))}
-      {hiddenCount > 0 && (
-        <Button
-          variant="link"
-          label={`Show earlier (${hiddenCount})`}
-          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-        />
+      {entries.length > PREVIEW_LOG_COUNT && (
+        <Button variant="link" label={`See all ${entries.length} logs`} onPress={onSeeAll} />
       )}
     </View>
   );

@@ -1,5 +1,6 @@
 import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCloseOnBabyRemoval } from '@/components/babies/useCloseOnBabyRemoval';
 import { ReactionFormFooter } from '@/components/reactions/ReactionFormFooter';
 import { SevereReactionCall } from '@/components/reactions/SevereReactionCall';
 import { QueryView } from '@/components/ui/QueryView';
@@ -34,6 +35,8 @@ export function LogSheet({ baby, initialDraft }: LogSheetProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
 
+  useCloseOnBabyRemoval(baby);
+
   function scrollToEnd(): void {
     scrollRef.current?.scrollToEnd();
   }
@@ -46,8 +49,7 @@ export function LogSheet({ baby, initialDraft }: LogSheetProps): ReactElement {
   /** Saving during a search would drop the typed food, so only the emergency call stays then. */
   function renderFooter(): ReactNode {
     const { reaction } = form.draft;
-    if (searchText.trim() !== '')
-      return reaction === 'severe' && <SevereReactionCall reaction={reaction} />;
+    if (searchText.trim() !== '') return reaction === 'severe' && <SevereReactionCall />;
     return (
       <ReactionFormFooter reaction={reaction} onSave={() => form.submit(saveMeal, scrollToError)} />
     );
@@ -69,7 +71,7 @@ export function LogSheet({ baby, initialDraft }: LogSheetProps): ReactElement {
             options={options}
             searchText={searchText}
             onSearchTextChange={setSearchText}
-            onRevealNote={scrollToEnd}
+            onNoteFocus={scrollToEnd}
           />
         )}
       </QueryView>

@@ -21,7 +21,7 @@ interface MealFieldsProps {
   options: MealOptions;
   searchText: string;
   onSearchTextChange: (searchText: string) => void;
-  onRevealNote: () => void;
+  onNoteFocus: () => void;
 }
 
 /** During a search, the results replace the other fields, since the keyboard leaves little room. */
@@ -30,7 +30,7 @@ export function MealFields({
   options,
   searchText,
   onSearchTextChange,
-  onRevealNote,
+  onNoteFocus,
 }: MealFieldsProps): ReactElement {
   const { draft, errors } = form;
   const [addedFoodIds, setAddedFoodIds] = useState(draft.foodIds);
@@ -68,7 +68,7 @@ export function MealFields({
           <ReactionFields value={draft} onChange={form.update}>
             <ReactionBabyField form={form} />
           </ReactionFields>
-          <MealNoteField form={form} onReveal={onRevealNote} />
+          <MealNoteField form={form} onFocus={onNoteFocus} />
         </>
       )}
     </>

@@ -6,13 +6,13 @@ import type { DraftForm } from '@/hooks/useDraftForm';
 
 interface MealNoteFieldProps {
   form: DraftForm<MealDraft>;
-  /** Scrolls the field into view. */
-  onReveal: () => void;
+
+  onFocus: () => void;
 }
 
 export function MealNoteField({
   form: { draft, errors, update },
-  onReveal,
+  onFocus,
 }: MealNoteFieldProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(draft.note !== '');
 
@@ -37,7 +37,7 @@ export function MealNoteField({
       characterLimit={MAX_NOTE_LENGTH}
       error={errors.note}
       onChangeText={(note) => update({ note })}
-      onFocus={onReveal}
+      onFocus={onFocus}
     />
   );
 }

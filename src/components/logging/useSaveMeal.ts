@@ -1,28 +1,24 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { openReactionNotice } from '@/components/reactions/openReactionNotice';
+import { useBabies } from '@/contexts/BabiesContext';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import type { MealDraft } from '@/domain/mealDraft';
 import { useMealActions } from '@/hooks/useMealActions';
-import { showSuccessToast } from '@/lib/toast';
+import { showSaveOutcome } from './showSaveOutcome';
 import { useConfirmPauseEnd } from './useConfirmPauseEnd';
 
 /** Returns a function that saves the draft, closes the sheet and opens a reaction's notice. */
 export function useSaveMeal(): (draft: MealDraft) => Promise<void> {
+  const { babies } = useBabies();
   const { saveMeal } = useMealActions();
   const { close } = useCurrentOverlay();
   const confirmPauseEnd = useConfirmPauseEnd('Save and end the pause');
 
   return async (draft) => {
-    const savedMeal = await saveMeal(draft, confirmPauseEnd);
+    // A sync can remove one of the selected babies while the sheet is open.
+    const babyIds = draft.babyIds.filter((babyId) => babies.some(({ id }) => id === babyId));
+    const savedMeal = await saveMeal({ ...draft, babyIds }, confirmPauseEnd);
     if (!savedMeal) return;
 
-    const { notice, mealId } = savedMeal;
     close();
-    openReactionNotice(notice, mealId);
-    void notificationAsync(
-      notice ? NotificationFeedbackType.Warning : NotificationFeedbackType.Success,
-    );
-    // A toast could cover the Urgent Notice's call button.
-    if (notice !== 'urgent') showSuccessToast(draft.originalLogs ? 'Changes saved' : 'Meal logged');
+    showSaveOutcome(savedMeal, draft.originalLogs ? 'Changes saved' : 'Meal logged');
   };
 }

@@ -1,5 +1,4 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { set } from 'date-fns/set';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
@@ -9,22 +8,17 @@ import { RadioChips } from '@/components/ui/RadioChips';
 import { useOpenDatePicker } from '@/components/ui/useOpenDatePicker';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import { usePlatformServices } from '@/contexts/PlatformServicesContext';
-import { getUtcOffsetMinutes, parseIsoDate, toIsoDate, type IsoDate } from '@/domain/dates';
+import { getUtcOffsetMinutes, toIsoDate, type IsoDate } from '@/domain/dates';
 import { getReactionDelayMinutes } from '@/domain/reactionHistory';
+import { combineDateAndTime } from '@/domain/tipSchedule';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { formatDuration } from '@/utils/formatDuration';
 import { describeDelay } from './reactionText';
 
 const DELAY_OPTIONS = [
   { value: 0, label: 'Right away' },
-  { value: 15, label: '15 min later' },
-  { value: 30, label: '30 min later' },
-  { value: 60, label: '1 hour later' },
-  { value: 120, label: '2 hours later' },
+  ...[15, 30, 60, 120].map((value) => ({ value, label: `${formatDuration(value)} later` })),
 ];
-
-function combineDateAndTime(date: IsoDate, time: Date): Date {
-  return set(parseIsoDate(date), { hours: time.getHours(), minutes: time.getMinutes() });
-}
 
 interface OnsetFieldProps {
   eatenAt: string;
@@ -51,22 +45,26 @@ export function OnsetField({
   const timeText = formatTime(value.toISOString(), getUtcOffsetMinutes(value));
   const delayMinutes = getReactionDelayMinutes({ eatenAt, reactionOnsetAt: value.toISOString() });
 
-  function pickDate(): void {
+  function changeOnset(date: IsoDate, time: Date): void {
+    onChange(combineDateAndTime(date, { hour: time.getHours(), minute: time.getMinutes() }));
+  }
+
+  function openDayPicker(): void {
     openDatePicker({
       title: 'Start day',
       initialDate: onsetDate,
       maximumDate: toIsoDate(new Date()),
-      onConfirm: (date) => onChange(combineDateAndTime(date, value)),
+      onConfirm: (date) => changeOnset(date, value),
     });
   }
 
-  function pickTime(): void {
+  function openTimePicker(): void {
     openOverlay(
       <DateTimePicker
         title="Start time"
         mode="time"
         initialValue={value}
-        onConfirm={(time) => onChange(combineDateAndTime(onsetDate, time))}
+        onConfirm={(time) => changeOnset(onsetDate, time)}
       />,
     );
   }
@@ -83,14 +81,14 @@ export function OnsetField({
           accessibilityLabel={`Start day: ${dateText}`}
           leading={<Icon name="calendar-outline" size={18} />}
           trailingIcon="chevron-down"
-          onPress={pickDate}
+          onPress={openDayPicker}
         />
         <Chip
           label={timeText}
           accessibilityLabel={`Start time: ${timeText}`}
           leading={<Icon name="time-outline" size={18} />}
           trailingIcon="chevron-down"
-          onPress={pickTime}
+          onPress={openTimePicker}
         />
       </View>
       <RadioChips

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { formatFoodList } from '@/components/foods/foodText';
 import { FoodTile } from '@/components/foods/FoodTile';
 import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
 import { AppText } from '@/components/ui/AppText';
@@ -8,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { ReactionEvent } from '@/domain/reactionHistory';
 import type { DateFormatter } from '@/utils/formatDate';
-import { formatAllergenList, formatList } from '@/utils/formatText';
+import { formatAllergenList } from '@/utils/formatText';
 import { HealthTopicRow } from './HealthTopicRow';
 import { ReactionBadge } from './ReactionBadge';
 import { describeDelay, formatMealFoods, formatSymptoms } from './reactionText';
@@ -38,7 +39,7 @@ export function ReactionCard({ event, dateFormatter }: ReactionCardProps): React
   const { symptoms, delayMinutes, allergenIds, notes } = event;
   const openLogSheet = useOpenLogSheet();
   const foodNames = formatMealFoods(event);
-  const otherFoodNames = formatList(event.otherFoods.map((food) => food.name));
+  const otherFoodNames = formatFoodList(event.otherFoods);
 
   return (
     <RowGroup>

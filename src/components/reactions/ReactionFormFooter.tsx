@@ -27,7 +27,7 @@ export function ReactionFormFooter({ reaction, onSave }: ReactionFormFooterProps
       {hasFailed && (
         <ErrorNotice message="That didn’t save. Everything is still here, so please try again." />
       )}
-      <SevereReactionCall reaction={reaction} />
+      {reaction === 'severe' && <SevereReactionCall />}
       <Button
         label="Save"
         variant={reaction === 'severe' ? 'outline' : 'primary'}

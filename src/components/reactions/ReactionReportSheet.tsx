@@ -1,7 +1,8 @@
 import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
+import { useCloseOnBabyRemoval } from '@/components/babies/useCloseOnBabyRemoval';
+import { showSaveOutcome } from '@/components/logging/showSaveOutcome';
 import { AppText } from '@/components/ui/AppText';
 import { CheckboxChips } from '@/components/ui/CheckboxChips';
 import { FormField } from '@/components/ui/FormField';
@@ -19,23 +20,24 @@ import type { FieldErrors } from '@/domain/validation';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useReportReaction } from '@/hooks/useReactions';
-import { showSuccessToast } from '@/lib/toast';
+import type { Baby } from '@/lib/types';
 import { OnsetField } from './OnsetField';
-import { openReactionNotice } from './openReactionNotice';
 import { ReactionFields } from './ReactionFields';
 import { ReactionFormFooter } from './ReactionFormFooter';
 import { formatMealFoods } from './reactionText';
 
 interface ReactionReportSheetProps {
-  babyName: string;
+  baby: Baby;
   meal: Meal;
 }
 
-export function ReactionReportSheet({ babyName, meal }: ReactionReportSheetProps): ReactElement {
+export function ReactionReportSheet({ baby, meal }: ReactionReportSheetProps): ReactElement {
   const { close } = useCurrentOverlay();
   const { formatLogTime } = useDateFormatter();
   const reportReaction = useReportReaction();
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+
+  useCloseOnBabyRemoval(baby);
 
   function validateReport(report: ReactionReport): FieldErrors<ReactionReport> {
     const logs = meal.entries.map(({ log }) => log).filter(({ id }) => report.logIds.includes(id));
@@ -49,9 +51,7 @@ export function ReactionReportSheet({ babyName, meal }: ReactionReportSheetProps
     const notice = await reportReaction(report);
     close();
     router.dismissTo('/reactions');
-    if (notice) openReactionNotice(notice, meal.mealId);
-    else showSuccessToast('Reaction saved');
-    void notificationAsync(NotificationFeedbackType.Warning);
+    showSaveOutcome({ mealId: meal.mealId, notice }, 'Reaction saved');
   }
 
   function submitReport(): Promise<void> {
@@ -63,7 +63,7 @@ export function ReactionReportSheet({ babyName, meal }: ReactionReportSheetProps
 
   return (
     <Sheet
-      title={`${babyName}’s reaction`}
+      title={`${baby.name}’s reaction`}
       isFullHeight
       hasUnsavedChanges={form.hasChanges}
       scrollRef={scrollRef}

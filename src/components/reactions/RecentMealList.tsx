@@ -54,7 +54,7 @@ export function RecentMealList({ baby, meals }: RecentMealListProps): ReactEleme
             titleVariant="item"
             subtitle={describeMeal(meal)}
             leading={<FoodTile food={meal.entries[0].food} size="small" />}
-            onPress={() => openOverlay(<ReactionReportSheet babyName={baby.name} meal={meal} />)}
+            onPress={() => openOverlay(<ReactionReportSheet baby={baby} meal={meal} />)}
           />
         ))}
       </RowGroup>

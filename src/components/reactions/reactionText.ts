@@ -1,10 +1,10 @@
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import type { Meal } from '@/domain/meals';
 import type { Pauses } from '@/domain/pauses';
 import { SYMPTOMS } from '@/domain/symptoms';
 import type { Baby, SymptomId } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
-import { formatCount, formatList } from '@/utils/formatText';
+import { formatDuration } from '@/utils/formatDuration';
+import { formatList } from '@/utils/formatText';
 import { ALLERGEN_LABELS } from '@/utils/labels';
 
 /** Matches "Oats" and "Tree nuts", but not "Hummus" or "Watercress". */
@@ -42,14 +42,5 @@ export function formatDoctor([baby, ...otherBabies]: Baby[]): string {
 
 export function describeDelay(delayMinutes: number): string {
   if (delayMinutes === 0) return 'Started during the meal';
-  const units = [
-    { name: 'day', count: Math.floor(delayMinutes / minutesInDay) },
-    { name: 'hour', count: Math.floor((delayMinutes % minutesInDay) / minutesInHour) },
-    { name: 'minute', count: delayMinutes < minutesInDay ? delayMinutes % minutesInHour : 0 },
-  ];
-  const duration = units
-    .filter(({ count }) => count > 0)
-    .map(({ count, name }) => formatCount(count, name))
-    .join(' ');
-  return `Started ${duration} after the meal`;
+  return `Started ${formatDuration(delayMinutes)} after the meal`;
 }

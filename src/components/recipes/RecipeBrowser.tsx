@@ -12,7 +12,7 @@ import {
   restoreExclusions,
 } from '@/domain/recipeFilter';
 import { useRecipeFilter } from '@/hooks/useRecipeFilter';
-import type { RecipeLibrary } from '@/services/recipeService';
+import type { RecipeCatalog } from '@/services/recipeService';
 import { searchItems } from '@/utils/search';
 import { ExclusionsOffNotice } from './ExclusionsOffNotice';
 import { NoFavorites } from './NoFavorites';
@@ -22,12 +22,12 @@ import { RecipeFilterSheet } from './RecipeFilterSheet';
 import { RecipeGrid } from './RecipeGrid';
 
 interface RecipeBrowserProps {
-  library: RecipeLibrary;
+  catalog: RecipeCatalog;
   babyName: string;
 }
 
-export function RecipeBrowser({ library, babyName }: RecipeBrowserProps): ReactElement {
-  const { index, defaultFilter } = library;
+export function RecipeBrowser({ catalog, babyName }: RecipeBrowserProps): ReactElement {
+  const { index, defaultFilter } = catalog;
   const openOverlay = useOpenOverlay();
   const [query, setQuery] = useState('');
   const [tab, setTab] = useState<'forBaby' | 'favorites'>('forBaby');
@@ -50,11 +50,7 @@ export function RecipeBrowser({ library, babyName }: RecipeBrowserProps): ReactE
     <View className="gap-2.5 px-1.5 py-1">
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <SearchField
-            label="Search recipes or ingredients"
-            value={query}
-            onChangeText={setQuery}
-          />
+          <SearchField label="Recipe or ingredient" value={query} onChangeText={setQuery} />
         </View>
         {isFiltered && (
           <IconButton icon="options-outline" label="Filters" onPress={openFilterSheet} />

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { openContent } from '@/components/content/openContent';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import type { RecipeListing } from '@/domain/recipeListing';
+import { openContent } from '@/lib/navigation';
 import { formatDuration } from '@/utils/formatDuration';
 import { FavoriteButton } from './FavoriteButton';
 import { RecipeCardCover } from './RecipeCardCover';

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { RecipeListing } from '@/domain/recipeListing';
 import { tintClasses } from '@/lib/theme';
-import { formatMinAge } from './recipeLabels';
+import { formatAgeBadge } from './recipeLabels';
 import { RecipePicture } from './RecipePicture';
 import { getRecipeTone } from './recipeTone';
 
@@ -25,7 +25,7 @@ export function RecipeCardCover({ listing, width }: RecipeCardCoverProps): React
     <View className={`items-center rounded-t-card pb-1 pt-7 ${tintClasses[tone]}`}>
       <RecipePicture listing={listing} width={pictureWidth} />
       <View className="absolute left-2 top-2 rounded-bl-[4px] rounded-br-[12px] rounded-tl-[12px] rounded-tr-[4px] bg-surface px-2 py-1">
-        <AppText variant="captionStrong">{formatMinAge(listing.minAgeMonths)}</AppText>
+        <AppText variant="captionStrong">{formatAgeBadge(listing.minAgeMonths)}</AppText>
       </View>
       {listing.isLocked && (
         <View

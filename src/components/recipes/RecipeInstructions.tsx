@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { StepList } from '@/components/ui/StepList';
 import type { RecipeBody, RecipeDetail } from '@/domain/recipeDetail';
+import { formatCount } from '@/utils/formatText';
 import { RecipeIngredients } from './RecipeIngredients';
 
 interface RecipeInstructionsProps {
@@ -22,7 +23,9 @@ export function RecipeInstructions({
   const { recipe, age, warnings } = detail;
   // Under a warning, naming the baby would read as a recommendation.
   const servingTitle =
-    warnings.length > 0 ? 'How it’s served' : `For ${babyName}, at ${age.actual.months} months`;
+    warnings.length > 0
+      ? 'How it’s served'
+      : `For ${babyName}, at ${formatCount(age.actual.months, 'month')}`;
 
   return (
     <>

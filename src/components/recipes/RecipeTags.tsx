@@ -5,7 +5,7 @@ import type { RecipeListing } from '@/domain/recipeListing';
 import { formatDuration } from '@/utils/formatDuration';
 import { formatAllergenList } from '@/utils/formatText';
 import { TEXTURE_LABELS } from '@/utils/labels';
-import { AUDIENCE_LABELS, formatMinAge } from './recipeLabels';
+import { AUDIENCE_LABELS, formatAgeBadge } from './recipeLabels';
 
 const AUDIENCE_ICONS = { baby: 'happy', family: 'people' } as const;
 
@@ -18,7 +18,7 @@ export function RecipeTags({ listing }: RecipeTagsProps): ReactElement {
 
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      <Badge tone="coral" label={formatMinAge(minAgeMonths)} />
+      <Badge tone="coral" label={formatAgeBadge(minAgeMonths)} />
       <Badge tone="gray" icon="time-outline" label={formatDuration(recipe.prepMinutes)} />
       <Badge
         tone="purple"

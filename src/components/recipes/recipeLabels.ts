@@ -8,7 +8,7 @@ import { ALLERGEN_LABELS } from '@/utils/labels';
 
 export const AUDIENCE_LABELS: Record<Audience, string> = { baby: 'Baby', family: 'Family' };
 
-export function formatMinAge(months: number): string {
+export function formatAgeBadge(months: number): string {
   return `${months} mo+`;
 }
 

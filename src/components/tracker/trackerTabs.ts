@@ -1,12 +1,14 @@
 import { createOptions } from '@/components/ui/option';
 import type { TrackerTab } from '@/domain/tracker';
 
-export const TRACKER_TAB_OPTIONS = createOptions<TrackerTab>({
+export const TRACKER_TAB_LABELS: Record<TrackerTab, string> = {
   tried: 'Tried',
   liked: 'Liked',
   toRetry: 'To Retry',
   notYet: 'Not Yet',
-});
+};
+
+export const TRACKER_TAB_OPTIONS = createOptions(TRACKER_TAB_LABELS);
 
 /** A missing or unknown route parameter selects Tried. */
 export function parseTrackerTab(parameter: string | undefined): TrackerTab {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DashboardContent } from '@/components/dashboard/DashboardContent';
-import { DashboardShortcuts } from '@/components/dashboard/DashboardShortcuts';
 import { LogFoodButton } from '@/components/logging/LogFoodButton';
+import { ShortcutRow } from '@/components/navigation/ShortcutRow';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -26,7 +26,7 @@ export default function DashboardScreen(): ReactElement {
       {/* Emergency help must not wait for the query. */}
       {!isLoaded && (
         <View className="px-4 pt-1">
-          <DashboardShortcuts isEmergencyOnly />
+          <ShortcutRow />
         </View>
       )}
       <QueryView query={dashboardQuery}>

@@ -3,40 +3,34 @@ import type { ReactElement } from 'react';
 import { AllergenActions } from '@/components/allergens/AllergenActions';
 import { AllergenStepContent } from '@/components/allergens/AllergenStepContent';
 import { ALLERGEN_STATE_STYLES } from '@/components/allergens/allergenStyles';
+import { DetailScreen } from '@/components/content/DetailScreen';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
 import { AllergenIllustration } from '@/components/illustrations/AllergenIllustration';
 import { HeroContent } from '@/components/ui/HeroContent';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useAllergenStep } from '@/hooks/useAllergens';
 
 export default function AllergenStepScreen(): ReactElement {
   const { allergenId } = useLocalSearchParams<{ allergenId: string }>();
   const stepQuery = useAllergenStep(useActiveBaby().id, allergenId);
-  const step = stepQuery.data;
 
-  if (!step || stepQuery.error) {
-    return (
-      <Screen>
-        <ScreenHeader />
-        <QueryView query={stepQuery}>
-          {() => <DownloadRetry title="This guide isn’t on this phone yet" />}
-        </QueryView>
-      </Screen>
-    );
-  }
   return (
-    <Screen>
-      <HeroContent
-        title={step.allergen.name}
-        gradient={ALLERGEN_STATE_STYLES[step.state].tone}
-        picture={<AllergenIllustration allergenId={step.allergenId} size={148} />}
-      >
-        <AllergenStepContent step={step} />
-      </HeroContent>
-      <AllergenActions step={step} />
-    </Screen>
+    <DetailScreen
+      query={stepQuery}
+      missingState={<DownloadRetry title="This guide isn’t on this phone yet" />}
+    >
+      {(step) => (
+        <>
+          <HeroContent
+            title={step.allergen.name}
+            gradient={ALLERGEN_STATE_STYLES[step.state].tone}
+            picture={<AllergenIllustration allergenId={step.allergenId} size={148} />}
+          >
+            <AllergenStepContent step={step} />
+          </HeroContent>
+          <AllergenActions step={step} />
+        </>
+      )}
+    </DetailScreen>
   );
 }

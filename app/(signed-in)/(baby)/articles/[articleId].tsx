@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ArticleView } from '@/components/advice/ArticleView';
-import { ContentScreen } from '@/components/content/ContentScreen';
+import { DetailScreen } from '@/components/content/DetailScreen';
+import { MissingContent } from '@/components/content/MissingContent';
 import { useArticle } from '@/hooks/useArticles';
 
 export default function ArticleScreen(): ReactElement {
@@ -9,8 +10,8 @@ export default function ArticleScreen(): ReactElement {
   const articleQuery = useArticle(articleId);
 
   return (
-    <ContentScreen noun="article" query={articleQuery}>
+    <DetailScreen query={articleQuery} missingState={<MissingContent noun="article" />}>
       {(listing) => <ArticleView listing={listing} />}
-    </ContentScreen>
+    </DetailScreen>
   );
 }

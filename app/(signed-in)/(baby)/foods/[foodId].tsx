@@ -1,10 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { DetailScreen } from '@/components/content/DetailScreen';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
 import { FoodDetailContent } from '@/components/foods/FoodDetailContent';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useFoodDetail } from '@/hooks/useFoodDetail';
 
@@ -12,19 +10,12 @@ export default function FoodDetailScreen(): ReactElement {
   const { foodId } = useLocalSearchParams<{ foodId: string }>();
   const detailQuery = useFoodDetail(useActiveBaby().id, foodId);
 
-  if (detailQuery.data && !detailQuery.error) {
-    return (
-      <Screen>
-        <FoodDetailContent key={foodId} detail={detailQuery.data} />
-      </Screen>
-    );
-  }
   return (
-    <Screen>
-      <ScreenHeader />
-      <QueryView query={detailQuery}>
-        {() => <DownloadRetry title="This food isn’t on this phone" />}
-      </QueryView>
-    </Screen>
+    <DetailScreen
+      query={detailQuery}
+      missingState={<DownloadRetry title="This food isn’t on this phone" />}
+    >
+      {(detail) => <FoodDetailContent key={foodId} detail={detail} />}
+    </DetailScreen>
   );
 }

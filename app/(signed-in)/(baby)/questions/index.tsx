@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { openQuestionForm } from '@/components/advice/openQuestionForm';
 import { QuestionCard } from '@/components/advice/QuestionCard';
 import { ContentList } from '@/components/content/ContentList';
 import { ActionFooter } from '@/components/ui/ActionFooter';
@@ -11,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useQuestions } from '@/hooks/useQuestions';
+import { openQuestionForm } from '@/lib/navigation';
 
 function NoQuestions(): ReactElement {
   return (

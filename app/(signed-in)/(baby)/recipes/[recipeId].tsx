@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ContentScreen } from '@/components/content/ContentScreen';
+import { DetailScreen } from '@/components/content/DetailScreen';
+import { MissingContent } from '@/components/content/MissingContent';
 import { RecipeDetailView } from '@/components/recipes/RecipeDetailView';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useRecipeDetail } from '@/hooks/useRecipes';
@@ -11,8 +12,8 @@ export default function RecipeDetailScreen(): ReactElement {
   const detailQuery = useRecipeDetail(baby.id, recipeId);
 
   return (
-    <ContentScreen noun="recipe" query={detailQuery}>
+    <DetailScreen query={detailQuery} missingState={<MissingContent noun="recipe" />}>
       {(detail) => <RecipeDetailView key={recipeId} detail={detail} baby={baby} />}
-    </ContentScreen>
+    </DetailScreen>
   );
 }

@@ -4,32 +4,27 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { Query } from '@/hooks/useSessionQuery';
-import { MissingContent, type ContentNoun } from './MissingContent';
 
-interface ContentScreenProps<Item> {
-  noun: ContentNoun;
+interface DetailScreenProps<Item> {
   query: Query<Item | null>;
+  /** Shown when the result of `query` is null. */
+  missingState: ReactNode;
   /** Renders the item with its own header. */
   children: (item: Item) => ReactNode;
 }
 
-/** The screen of one recipe or article, with its loading, error and missing states. */
-export function ContentScreen<Item>({
-  noun,
+/** The screen of one food, allergen, recipe or article, with its loading and error states. */
+export function DetailScreen<Item>({
   query,
+  missingState,
   children,
-}: ContentScreenProps<Item>): ReactElement {
+}: DetailScreenProps<Item>): ReactElement {
   if (query.data && !query.error) return <Screen>{children(query.data)}</Screen>;
+
   return (
     <Screen>
       <ScreenHeader />
-      <QueryView query={query}>
-        {() => (
-          <ScreenContent>
-            <MissingContent noun={noun} />
-          </ScreenContent>
-        )}
-      </QueryView>
+      <QueryView query={query}>{() => <ScreenContent>{missingState}</ScreenContent>}</QueryView>
     </Screen>
   );
 }

@@ -1,0 +1,7 @@
+import { STAGES } from '@/domain/age';
+import { STAGE_AGE_LABELS } from '@/utils/labels';
+
+export const STAGE_OPTIONS = STAGES.map((stage) => ({
+  value: stage,
+  label: STAGE_AGE_LABELS[stage],
+}));

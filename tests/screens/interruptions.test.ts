@@ -1,0 +1,79 @@
+import { act, screen } from '@testing-library/react-native';
+import type { DatabaseStore } from '@/db/database';
+import { deleteBaby } from '@/services/babyService';
+import { TWIN } from '@tests/support/accountFixtures';
+import { enterForeground } from '@tests/support/appState';
+import { BABY_ID, buildBaby, buildFoodLog, NOW } from '@tests/support/factories';
+import { fillField, tap, tapButton } from '@tests/support/gestures';
+import { renderLogSheet } from '@tests/support/logSheet';
+import { renderApp } from '@tests/support/renderApp';
+import { createSqlJsDatabaseStore } from '@tests/support/sqlJsDatabase';
+import { respondWithError } from '@tests/support/testNetwork';
+import { createTestSession } from '@tests/support/testSession';
+
+const REMOVAL_MESSAGE = 'Léa is no longer on this phone, so this wasn’t saved.';
+
+/** Stores the tombstone as a sync would, and reloads the app's queries. */
+async function removeBaby(databaseStore: DatabaseStore, babyId = BABY_ID) {
+  await deleteBaby(await createTestSession({ databaseStore }), babyId, NOW);
+  await enterForeground();
+}
+
+describe('a baby that is deleted on another phone', () => {
+  it.each([
+    { sheetName: 'Log sheet', path: '/', buttonName: 'Log food' },
+    { sheetName: 'reaction sheet', path: '/reactions/report', buttonName: /^Banana/ },
+  ])('closes the $sheetName with an explanation', async ({ path, buttonName }) => {
+    const { databaseStore } = await renderApp(path, { foodLogs: [buildFoodLog()] });
+    await tapButton(buttonName);
+
+    await removeBaby(databaseStore);
+
+    expect(await screen.findByText(REMOVAL_MESSAGE)).toBeOnTheScreen();
+    expect(await screen.findByText('Meet your baby')).toBeVisible();
+  });
+
+  it('does not block a shared meal from being saved for the other baby', async () => {
+    const databaseStore = createSqlJsDatabaseStore();
+    const listLogs = await renderLogSheet({
+      babies: [buildBaby(), TWIN],
+      services: { databaseStore },
+    });
+    await tap('checkbox', 'Noé');
+    await tap('checkbox', 'Banana');
+    await removeBaby(databaseStore, TWIN.id);
+
+    await tapButton('Save');
+
+    expect(await listLogs()).toMatchObject([{ babyId: BABY_ID, foodId: 'banana' }]);
+  });
+
+  it('replaces its edit form with an explanation', async () => {
+    const { databaseStore } = await renderApp(`/babies/${BABY_ID}`);
+    await fillField('Name', 'Léa Rose');
+
+    await removeBaby(databaseStore);
+
+    expect(await screen.findByText('We can’t find this baby')).toBeVisible();
+  });
+});
+
+describe('a session that expires', () => {
+  it.each([
+    { formName: 'sheet', path: '/foods/banana', buttonName: 'Log this food', optionName: 'Loved' },
+    { formName: 'screen', path: '/profile', buttonName: 'Add a baby', optionName: 'Purées' },
+  ])(
+    'returns to Welcome from a $formName with unsaved changes',
+    async ({ path, buttonName, optionName }) => {
+      const routes = {};
+      await renderApp(path, { routes });
+      await tapButton(buttonName);
+      await tap('radio', optionName);
+
+      Object.assign(routes, { 'PUT /babies': respondWithError(401, 'unauthorized') });
+      await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+      expect(await screen.findByText(/^You were signed out/)).toBeVisible();
+    },
+  );
+});

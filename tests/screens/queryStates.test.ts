@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+import * as dashboardService from '@/services/dashboardService';
+import { ONLINE_ROUTES } from '@tests/support/accountFixtures';
+import { tapButton } from '@tests/support/gestures';
+import { renderApp } from '@tests/support/renderApp';
+import { TEST_ALLERGENS, TEST_FOODS } from '@tests/support/testContent';
+import { respondWithJson } from '@tests/support/testNetwork';
+import { PORRIDGE } from '@tests/support/testRecipes';
+
+describe('the Dashboard query', () => {
+  let getDashboard: jest.SpyInstance;
+
+  beforeEach(() => {
+    getDashboard = jest.spyOn(dashboardService, 'getDashboard');
+  });
+
+  afterEach(() => getDashboard.mockRestore());
+
+  it('shows a failure, and its data after a retry', async () => {
+    getDashboard.mockRejectedValue(new Error('SQLITE_IOERR'));
+    await renderApp('/');
+    await screen.findByText('This didn’t load');
+    getDashboard.mockRestore();
+
+    await tapButton('Try again');
+
+    expect(await screen.findByText('7 months, 2 weeks')).toBeVisible();
+  });
+
+  it('keeps Emergency available after a failure', async () => {
+    getDashboard.mockRejectedValue(new Error('SQLITE_IOERR'));
+    await renderApp('/');
+    await screen.findByText('This didn’t load');
+
+    await tapButton('Emergency');
+
+    expect(await screen.findByRole('button', { name: 'Call 911' })).toBeVisible();
+  });
+
+  it('keeps Emergency available while it is pending', async () => {
+    getDashboard.mockReturnValue(new Promise(() => {}));
+    await renderApp('/');
+
+    await tapButton('Emergency');
+
+    expect(await screen.findByRole('button', { name: 'Call 911' })).toBeVisible();
+  });
+});
+
+describe('content that was never downloaded', () => {
+  it.each([
+    { type: 'foods', path: '/foods?tab=notYet', items: TEST_FOODS, expectedText: 'Banana' },
+    { type: 'allergens', path: '/allergens', items: TEST_ALLERGENS, expectedText: 'Sesame' },
+    { type: 'recipes', path: '/recipes', items: [PORRIDGE], expectedText: 'Porridge' },
+  ] as const)('downloads the $type on retry', async ({ type, path, items, expectedText }) => {
+    const routes = {};
+    await renderApp(path, { routes, isContentMissing: true });
+    await screen.findByText(/isn’t on this phone yet$/);
+    Object.assign(routes, ONLINE_ROUTES, {
+      'GET /content/foods': respondWithJson({ items: TEST_FOODS, removedIds: [], cursor: '1' }),
+      [`GET /content/${type}`]: respondWithJson({ items, removedIds: [], cursor: '1' }),
+    });
+
+    await tapButton('Try again');
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+});
