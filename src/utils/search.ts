@@ -18,7 +18,8 @@ const EQUIVALENT_LETTERS = new RegExp(`[${Object.keys(LETTER_EQUIVALENTS).join('
 const OPTIONAL_MARKS = /[\u0300-\u036f\u05b0-\u05bc\u064b-\u0652]/g;
 const APOSTROPHES = /['’]/g;
 const MIN_PLURAL_LENGTH = 5;
-const WORD_SEPARATORS = /[\s\-–,()/]+/g;
+/** Includes `%`, which expo-router would decode twice in a custom food's id. */
+const WORD_SEPARATORS = /[\s\-–,()/%]+/g;
 
 /** Lower ranks sort first. */
 const RANK = { exact: 0, namePrefix: 1, aliasPrefix: 2, wordPrefix: 3, substring: 4 };
