@@ -1,10 +1,10 @@
 import { selectJson, type Queryable, type SqlValue } from '@/db/database';
 import type { IsoDate } from '@/domain/dates';
-import type { FoodTally } from '@/domain/feedingHistory';
+import type { LogAggregate } from '@/domain/feedingHistory';
 import type { FoodLog } from '@/lib/types';
 
 /** Returns one aggregate per logged food, most recently offered first. */
-export function selectFoodTallies(database: Queryable, babyId: string): Promise<FoodTally[]> {
+export function selectLogAggregates(database: Queryable, babyId: string): Promise<LogAggregate[]> {
   // With a single max(), SQLite takes the bare columns `local_date` and `liking` from that row.
   return selectJson(
     database,

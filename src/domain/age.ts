@@ -55,6 +55,11 @@ export function getBabyAge(baby: BirthDates, today: IsoDate): BabyAge {
   };
 }
 
+/** Reports whether the baby has reached the minimum age of a food, allergen or recipe. */
+export function fitsAge(item: { minAgeMonths: number }, age: BabyAge): boolean {
+  return item.minAgeMonths <= age.feedingMonths;
+}
+
 /** Never negative. An anniversary on a missing day (Feb 31) falls on the month's last day. */
 function getCompletedMonths(startDate: IsoDate, today: IsoDate): number {
   const monthCount = differenceInCalendarMonths(parseIsoDate(today), parseIsoDate(startDate));

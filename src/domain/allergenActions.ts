@@ -1,7 +1,9 @@
 import type { Allergen, AllergenId, AllergenState, FoodLog } from '@/lib/types';
+import { fitsAge } from './age';
 import type { AllergenStatus } from './allergenState';
-import { getLatest, getLogDate } from './dates';
-import { getAllergenStatus, type FeedingProfile } from './feedingProfile';
+import { getLatestIsoValue, getLogDate } from './dates';
+import { findAllergenInProgress, getAllergenStatus, type FeedingProfile } from './feedingProfile';
+import { isLogEaten } from './meals';
 import { getReactionTime, isPausingReaction } from './reactions';
 
 export const REQUIRED_EXPOSURE_DAYS = 2;
@@ -52,7 +54,7 @@ export function getExposure(
 ): Exposure {
   const lastReactionAt = getLastReactionAt(getAllergenStatus(profile, allergenId));
   const countedLogs = logs.filter(
-    (log) => log.amount !== 'none' && (lastReactionAt === null || log.eatenAt > lastReactionAt),
+    (log) => isLogEaten(log) && (lastReactionAt === null || log.eatenAt > lastReactionAt),
   );
   const dates = new Set(countedLogs.map(getLogDate));
   return {
@@ -86,7 +88,7 @@ export function hasPeanutRisk(profile: FeedingProfile, allergenId: AllergenId): 
 
 function getLastReactionAt({ reactionLogs }: AllergenStatus): string | null {
   const logs = reactionLogs.filter((log) => isPausingReaction(log.reaction));
-  return getLatest(logs.map(getReactionTime));
+  return getLatestIsoValue(logs.map(getReactionTime));
 }
 
 function getRefusal(
@@ -103,7 +105,7 @@ function getRefusal(
     return remainingDayCount > 0 ? { reason: 'more_days_needed', remainingDayCount } : null;
   }
   if (profile.age.phase === 'not_ready') return { reason: 'not_ready' };
-  const current = profile.allergenStatuses.find((status) => status.state === 'in_progress');
+  const current = findAllergenInProgress(profile);
   return current ? { reason: 'another_in_progress', allergenId: current.allergenId } : null;
 }
 
@@ -125,7 +127,7 @@ function getConfirmations(
   if (action === 'start') {
     if (hasPeanutRisk(profile, allergen.id)) confirmations.push('peanut_risk');
     if (status.needsDoctorCheck) confirmations.push('mild_reaction');
-    if (allergen.minAgeMonths > profile.age.feedingMonths) confirmations.push('below_min_age');
+    if (!fitsAge(allergen, profile.age)) confirmations.push('below_min_age');
   }
   return confirmations;
 }

@@ -1,7 +1,7 @@
 import type { AllergenId, AllergenProgress, AllergenState, FoodLog } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import { getFood, mayContainAllergen } from './catalog';
-import { getLatest, type IsoDate } from './dates';
+import { getLatestIsoValue, type IsoDate } from './dates';
 import type { FeedingHistory } from './feedingHistory';
 import { getPausingLogs, hasUnresolvedMildReaction } from './reactions';
 
@@ -48,20 +48,22 @@ export function isAllergenExcluded({ state }: AllergenStatus): boolean {
 function buildStatus(history: FeedingHistory, allergenId: AllergenId): AllergenStatus {
   const { baby, catalog } = history;
   const progress = history.progress.find((record) => record.allergenId === allergenId);
-  const tallies = [...history.tallies.values()].filter((tally) =>
-    getFood(catalog, tally.foodId).allergenIds.includes(allergenId),
+  const logAggregates = [...history.logAggregates.values()].filter((aggregate) =>
+    getFood(catalog, aggregate.foodId).allergenIds.includes(allergenId),
   );
   const reactionLogs = history.reactionLogs.filter((log) =>
     mayContainAllergen(getFood(catalog, log.foodId), allergenId),
   );
   const pausingLogs = getPausingLogs(reactionLogs, progress?.acknowledgedReactions ?? []);
-  const lastToleratedAt = getLatest(tallies.flatMap((tally) => tally.lastToleratedAt ?? []));
+  const lastToleratedAt = getLatestIsoValue(
+    logAggregates.flatMap((aggregate) => aggregate.lastToleratedAt ?? []),
+  );
   return {
     ...resolveState(baby.knownAllergenIds.includes(allergenId), pausingLogs, progress),
     allergenId,
     startedAt: progress?.startedAt ?? null,
     introducedAt: progress?.introducedAt ?? null,
-    lastOfferedDate: getLatest(tallies.map((tally) => tally.latestLog.date)),
+    lastOfferedDate: getLatestIsoValue(logAggregates.map((aggregate) => aggregate.latestLog.date)),
     reactionLogs,
     pausingLogs,
     needsDoctorCheck: hasUnresolvedMildReaction(reactionLogs, lastToleratedAt),

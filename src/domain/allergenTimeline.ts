@@ -1,15 +1,14 @@
 import type { Allergen, AllergenId } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
+import { fitsAge } from './age';
 import { hasPeanutRisk, type Exposure } from './allergenActions';
 import type { AllergenStatus } from './allergenState';
-import { fitsDiet, isSelectableFood, sortFoodsByName, type FoodSummary } from './catalog';
+import { fitsDiet } from './catalog';
 import { countDaysBetween, type IsoDate } from './dates';
-import { isFoodEaten, isFoodExcluded } from './feedingHistory';
+import { isFoodExcluded } from './feedingHistory';
 import { getAllergenStatus, type FeedingProfile } from './feedingProfile';
-import { getFoodStatus, type FoodStatus } from './foodStatus';
 
 const REOFFER_INTERVAL_DAYS = 7;
-const MULTI_SPECIES_ALLERGEN_IDS: AllergenId[] = ['treenut', 'fish', 'shellfish'];
 
 export type TimelineEntry = AllergenStatus & {
   allergen: Allergen;
@@ -25,9 +24,6 @@ export type TimelineEntry = AllergenStatus & {
   isHighRisk: boolean;
 };
 
-/** The foods of an allergen whose species are separate exposures: almond does not clear cashew. */
-export type SpeciesProgress = { eatenFoods: FoodSummary[]; uneatenFoods: FoodSummary[] };
-
 export function buildTimelineEntry(
   profile: FeedingProfile,
   allergen: Allergen,
@@ -41,7 +37,7 @@ export function buildTimelineEntry(
     exposure: status.state === 'in_progress' ? exposure : null,
     isReofferDue: isReofferDue(profile, status),
     hasOnlyExcludedFoods: hasOnlyExcludedFoods(profile, allergen.id),
-    isBelowMinAge: allergen.minAgeMonths > profile.age.feedingMonths,
+    isBelowMinAge: !fitsAge(allergen, profile.age),
     isOutsideDiet: !fitsDiet(allergen, profile.baby.diet),
     isHighRisk: status.state === 'not_started' && hasPeanutRisk(profile, allergen.id),
   };
@@ -72,43 +68,13 @@ export function findNextStep(timeline: TimelineEntry[]): TimelineEntry | null {
 }
 
 export function isReofferDue(profile: FeedingProfile, status: AllergenStatus): boolean {
-  if (status.state !== 'introduced' || hasOnlyExcludedFoods(profile, status.allergenId))
-    return false;
+  if (status.state !== 'introduced') return false;
+  if (hasOnlyExcludedFoods(profile, status.allergenId)) return false;
   const dayCount = countDaysSinceOffered(status, profile.today);
   return dayCount === null || dayCount >= REOFFER_INTERVAL_DAYS;
 }
 
-/**
- * Returns the foods that contain the allergen: most offered first, then those with no age hazard
- * and the fewest other allergens, then by name. An archived food needs a log.
- */
-export function listAllergenFoods(profile: FeedingProfile, allergenId: AllergenId): FoodStatus[] {
-  const foods = [...profile.catalog.values()]
-    .filter((food) => food.allergenIds.includes(allergenId))
-    .filter((food) => isSelectableFood(food) || profile.tallies.has(food.id));
-  const statuses = sortFoodsByName(foods).map((food) => getFoodStatus(profile, food));
-  return sortByKeys(statuses, ({ offerCount, food }) => [
-    -offerCount,
-    Number(food.minAgeReason !== null),
-    food.allergenIds.length,
-  ]);
-}
-
-export function getSpeciesProgress(
-  profile: FeedingProfile,
-  allergenId: AllergenId,
-): SpeciesProgress | null {
-  if (!MULTI_SPECIES_ALLERGEN_IDS.includes(allergenId)) return null;
-  const foods = listAllergenFoods(profile, allergenId).map((status) => status.food);
-  return {
-    eatenFoods: foods.filter((food) => isFoodEaten(profile, food.id)),
-    uneatenFoods: foods.filter(
-      (food) => !isFoodEaten(profile, food.id) && food.minAgeMonths <= profile.age.feedingMonths,
-    ),
-  };
-}
-
-/** Avoiding the food egg speaks for its allergen. Avoiding chocolate (`minAgeReason`) does not. */
+/** Ignores a food with a `minAgeReason`, such as chocolate, which is avoided for another reason. */
 function hasOnlyExcludedFoods(profile: FeedingProfile, allergenId: AllergenId): boolean {
   const foods = profile.recordedFoods.filter(
     (food) => food.allergenIds.includes(allergenId) && food.minAgeReason === null,

@@ -1,9 +1,10 @@
 import { daysInWeek } from 'date-fns/constants';
 import type { AllergenId, Baby } from '@/lib/types';
 import { getChangedFields, removeDuplicates } from '@/utils/collections';
+import { countCharacters, sanitizeText } from '@/utils/text';
 import { MAX_AGE_MONTHS } from './age';
 import { addCalendarMonths, countDaysBetween, isIsoDate, type IsoDate } from './dates';
-import { collectFieldErrors, sanitizeText, type FieldErrors } from './validation';
+import { collectFieldErrors, type FieldErrors } from './validation';
 
 const MAX_BABY_NAME_LENGTH = 30;
 const MAX_PRETERM_WEEKS = 20;
@@ -75,7 +76,7 @@ export function applyBabyEdit(
 
 function validateName(name: string): string | undefined {
   if (name === '') return 'Enter your baby’s name.';
-  if (name.length > MAX_BABY_NAME_LENGTH) {
+  if (countCharacters(name) > MAX_BABY_NAME_LENGTH) {
     return `Name can have up to ${MAX_BABY_NAME_LENGTH} characters.`;
   }
   return undefined;

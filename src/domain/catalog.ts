@@ -29,8 +29,8 @@ export const MAIN_FOOD_GROUPS: FoodGroup[] = ['fruit', 'vegetable', 'grain', 'pr
 
 const DIET_RANKS: Record<Diet, number> = { vegan: 0, vegetarian: 1, pescatarian: 2, omnivore: 3 };
 
-/** Each picture suggests its group without depicting a specific food. */
-const GROUP_PICTURES: Record<FoodGroup, Pick<Food, 'illustrationId' | 'color'>> = {
+/** Each illustration suggests its group without depicting a specific food. */
+const GROUP_ILLUSTRATIONS: Record<FoodGroup, Pick<Food, 'illustrationId' | 'color'>> = {
   fruit: { illustrationId: 'puree_bowl', color: '#F2607A' },
   vegetable: { illustrationId: 'puree_bowl', color: '#7DBF48' },
   grain: { illustrationId: 'grain_bowl', color: '#E6C27F' },
@@ -48,7 +48,7 @@ const GENERIC_FOOD: Omit<FoodSummary, 'id' | 'name' | 'status'> = {
   allergenIds: [],
   diet: 'vegan',
   isIronRich: false,
-  ...GROUP_PICTURES.other,
+  ...GROUP_ILLUSTRATIONS.other,
 };
 
 const nameCollator = new Intl.Collator();
@@ -60,7 +60,7 @@ export function buildCatalog(foods: FoodSummary[], customFoods: CustomFood[]): C
 function summarizeCustomFood({ id, name, group, allergenIds }: CustomFood): FoodSummary {
   return {
     ...GENERIC_FOOD,
-    ...GROUP_PICTURES[group],
+    ...GROUP_ILLUSTRATIONS[group],
     id,
     name,
     group,

@@ -1,7 +1,8 @@
 import type { CustomFood } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { normalizeText } from '@/utils/search';
-import { sanitizeText, type FieldErrors } from './validation';
+import { countCharacters, sanitizeText } from '@/utils/text';
+import type { FieldErrors } from './validation';
 
 export const CUSTOM_FOOD_ID_PREFIX = 'custom:';
 const MAX_FOOD_NAME_LENGTH = 60;
@@ -17,7 +18,7 @@ export function validateCustomFoodDraft(draft: CustomFoodDraft): FieldErrors<Cus
   const name = sanitizeText(draft.name);
   const normalizedName = normalizeText(name);
   if (normalizedName === '') return { name: 'Enter the food’s name.' };
-  if (Math.max(name.length, normalizedName.length) > MAX_FOOD_NAME_LENGTH) {
+  if (Math.max(countCharacters(name), countCharacters(normalizedName)) > MAX_FOOD_NAME_LENGTH) {
     return { name: `Food name can have up to ${MAX_FOOD_NAME_LENGTH} characters.` };
   }
   return {};

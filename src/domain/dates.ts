@@ -66,7 +66,7 @@ export function getEpochDay(date: IsoDate): number {
 }
 
 /** Returns the latest of ISO dates, or of ISO instants in UTC, or null for an empty list. */
-export function getLatest(isoValues: string[]): string | null {
+export function getLatestIsoValue(isoValues: string[]): string | null {
   return [...isoValues].sort().pop() ?? null;
 }
 

@@ -4,7 +4,7 @@ import { groupBy, indexBy, sortByKeys } from '@/utils/collections';
 import { ALLERGEN_IDS } from './allergenState';
 import { MAIN_FOOD_GROUPS, type FoodSummary } from './catalog';
 import { getWeekEnd, listDates, type IsoDate } from './dates';
-import { groupIntoMeals, type LogEntry, type Meal } from './meals';
+import { groupIntoMeals, isLogEaten, type LogEntry, type Meal } from './meals';
 import { getWorstReaction } from './reactions';
 
 /** `isIronRich` and `allergenIds` describe what was eaten, so they skip the amount none. */
@@ -52,7 +52,7 @@ export function buildDiaryWeek(startDate: IsoDate, entries: LogEntry[]): DiaryWe
 function buildDay(date: IsoDate, meals: Meal[]): DiaryDay {
   const eatenFoods = meals
     .flatMap((meal) => meal.entries)
-    .filter(({ log }) => log.amount !== 'none')
+    .filter(({ log }) => isLogEaten(log))
     .map((entry) => entry.food);
   return {
     date,

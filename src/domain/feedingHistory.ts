@@ -5,7 +5,7 @@ import type { IsoDate } from './dates';
 import { getPausingLogs } from './reactions';
 
 /** The aggregate of one baby's logs of one food. */
-export type FoodTally = {
+export type LogAggregate = {
   foodId: string;
   offerCount: number;
   /** The log with the greatest `eatenAt`. */
@@ -21,7 +21,7 @@ export type FeedingHistory = {
   baby: Baby;
   catalog: Catalog;
   /** By food id, most recently offered first. */
-  tallies: Map<string, FoodTally>;
+  logAggregates: Map<string, LogAggregate>;
   /** By food id. */
   foodStates: Map<string, FoodState>;
   progress: AllergenProgress[];
@@ -29,9 +29,19 @@ export type FeedingHistory = {
   reactionLogs: FoodLog[];
 };
 
-export function listRecordedFoods({ catalog, tallies, foodStates }: FeedingHistory): FoodSummary[] {
-  const foodIds = removeDuplicates([...tallies.keys(), ...foodStates.keys()]);
+/** Returns the foods that have a log or a stored state. */
+export function listRecordedFoods({
+  catalog,
+  logAggregates,
+  foodStates,
+}: FeedingHistory): FoodSummary[] {
+  const foodIds = removeDuplicates([...logAggregates.keys(), ...foodStates.keys()]);
   return foodIds.map((foodId) => getFood(catalog, foodId));
+}
+
+/** Returns the foods with a log, most recently offered first. */
+export function listTriedFoods({ catalog, logAggregates }: FeedingHistory): FoodSummary[] {
+  return [...logAggregates.keys()].map((foodId) => getFood(catalog, foodId));
 }
 
 export function getFoodReactionLogs(history: FeedingHistory, foodId: string): FoodLog[] {
@@ -56,11 +66,15 @@ export function isFoodExcluded(history: FeedingHistory, foodId: string): boolean
   return isFoodAvoided(history, foodId) || isFoodPaused(history, foodId);
 }
 
+export function isFoodTried(history: FeedingHistory, foodId: string): boolean {
+  return history.logAggregates.has(foodId);
+}
+
 export function isFoodEaten(history: FeedingHistory, foodId: string): boolean {
-  return (history.tallies.get(foodId)?.eatenCount ?? 0) > 0;
+  return (history.logAggregates.get(foodId)?.eatenCount ?? 0) > 0;
 }
 
 export function isFoodLiked(history: FeedingHistory, foodId: string): boolean {
-  const liking = history.tallies.get(foodId)?.latestLog.liking;
+  const liking = history.logAggregates.get(foodId)?.latestLog.liking;
   return liking === 'loved' || liking === 'liked';
 }

@@ -35,6 +35,10 @@ export function getAllergenStatus(profile: FeedingProfile, allergenId: AllergenI
   return status;
 }
 
+export function findAllergenInProgress(profile: FeedingProfile): AllergenStatus | undefined {
+  return profile.allergenStatuses.find((status) => status.state === 'in_progress');
+}
+
 export function isAllergenNotStarted(profile: FeedingProfile, allergenId: AllergenId): boolean {
   return getAllergenStatus(profile, allergenId).state === 'not_started';
 }

@@ -1,8 +1,8 @@
 import type { FoodState, Liking, Reaction } from '@/lib/types';
-import { SOLIDS_START_MONTHS } from './age';
+import { fitsAge, SOLIDS_START_MONTHS } from './age';
 import { isSelectableFood, type FoodSummary } from './catalog';
-import { getLatest, type IsoDate } from './dates';
-import { getFoodReactionLogs, isFoodLiked, type FoodTally } from './feedingHistory';
+import { getLatestIsoValue, type IsoDate } from './dates';
+import { getFoodReactionLogs, isFoodLiked, type LogAggregate } from './feedingHistory';
 import type { FeedingProfile } from './feedingProfile';
 import { getWorstReaction } from './reactions';
 import { getFoodWarnings, hasExclusion, type FeedingWarning } from './warnings';
@@ -25,36 +25,40 @@ export type FoodStatus = {
 type RetryOverride = Pick<FoodState, 'retryOverride' | 'retryOverrideAt'>;
 
 export function getFoodStatus(profile: FeedingProfile, food: FoodSummary): FoodStatus {
-  const tally = profile.tallies.get(food.id);
-  const isTried = tally !== undefined;
+  const aggregate = profile.logAggregates.get(food.id);
+  const isTried = aggregate !== undefined;
   const warnings = getFoodWarnings(profile, food);
   const reactions = getFoodReactionLogs(profile, food.id).map((log) => log.reaction);
   const canRetry = isTried && !hasExclusion(warnings) && !isAvoidedAtAge(profile, food);
   return {
     food,
-    offerCount: tally?.offerCount ?? 0,
-    lastOfferedDate: tally?.latestLog.date ?? null,
-    latestLiking: tally?.latestLog.liking ?? null,
+    offerCount: aggregate?.offerCount ?? 0,
+    lastOfferedDate: aggregate?.latestLog.date ?? null,
+    latestLiking: aggregate?.latestLog.liking ?? null,
     worstReaction: getWorstReaction(reactions),
     warnings,
     isTried,
     isLiked: isFoodLiked(profile, food.id),
-    isToRetry: canRetry && isRetryDue(tally, profile.foodStates.get(food.id)),
-    isNotYet: !isTried && isSelectableFood(food) && food.minAgeMonths <= profile.age.feedingMonths,
+    isToRetry: canRetry && isRetryDue(aggregate, profile.foodStates.get(food.id)),
+    isNotYet: !isTried && isSelectableFood(food) && fitsAge(food, profile.age),
     canRetry,
   };
+}
+
+export function listFoodStatuses(profile: FeedingProfile, foods: FoodSummary[]): FoodStatus[] {
+  return foods.map((food) => getFoodStatus(profile, food));
 }
 
 /** The override is dated no earlier than the latest log, which another clock may have written. */
 export function buildRetryOverride(
   isToRetry: boolean,
-  tally: FoodTally | undefined,
+  aggregate: LogAggregate | undefined,
   now: Date,
 ): RetryOverride {
   const instant = now.toISOString();
   return {
     retryOverride: isToRetry ? 'retry' : 'done',
-    retryOverrideAt: getLatest([instant, tally?.latestLog.eatenAt ?? instant]),
+    retryOverrideAt: getLatestIsoValue([instant, aggregate?.latestLog.eatenAt ?? instant]),
   };
 }
 
@@ -64,7 +68,7 @@ function isAvoidedAtAge(profile: FeedingProfile, food: FoodSummary): boolean {
 }
 
 /** A log eaten after the override ends it. */
-function isRetryDue({ latestLog }: FoodTally, state: RetryOverride | undefined): boolean {
+function isRetryDue({ latestLog }: LogAggregate, state: RetryOverride | undefined): boolean {
   if (state?.retryOverride && state.retryOverrideAt && state.retryOverrideAt >= latestLog.eatenAt) {
     return state.retryOverride === 'retry';
   }

@@ -1,8 +1,9 @@
 import type { Amount, Baby, FoodLog, Liking } from '@/lib/types';
 import { removeDuplicates, type NonEmptyArray } from '@/utils/collections';
+import { countCharacters } from '@/utils/text';
 import type { LogTime } from './dates';
 import { STYLE_TEXTURES } from './textures';
-import { collectFieldErrors, sanitizeText, type FieldErrors } from './validation';
+import { collectFieldErrors, type FieldErrors } from './validation';
 
 export const MAX_NOTE_LENGTH = 500;
 
@@ -24,7 +25,7 @@ export type MealDraft = Pick<
   originalLogs: NonEmptyArray<FoodLog> | null;
 };
 
-/** All that a new meal can start with: never a reaction, a symptom or a note. */
+/** The fields that a new meal can start with: never a reaction, a symptom or a note. */
 export type MealPrefill = Partial<Pick<MealDraft, 'foodIds' | 'recipeId' | 'time'>>;
 
 export function createMealDraft(mealId: string, baby: Baby, prefill: MealPrefill = {}): MealDraft {
@@ -82,7 +83,7 @@ export function validateMealDraft(draft: MealDraft, now: Date): FieldErrors<Meal
 }
 
 export function validateNote(note: string): string | undefined {
-  const excessLength = sanitizeText(note).length - MAX_NOTE_LENGTH;
+  const excessLength = countCharacters(note) - MAX_NOTE_LENGTH;
   if (excessLength <= 0) return undefined;
   return `A meal’s note can have up to ${MAX_NOTE_LENGTH} characters. Remove ${excessLength}.`;
 }

@@ -1,5 +1,6 @@
 import type { FoodLog } from '@/lib/types';
 import { getChangedFields, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
+import { sanitizeText } from '@/utils/text';
 import { getAmountForLiking, getFoodLiking, type MealDraft } from './mealDraft';
 import { getMealTime } from './mealTime';
 import {
@@ -9,7 +10,6 @@ import {
   isReactionAtLeast,
   type ReactionValues,
 } from './reactions';
-import { sanitizeText } from './validation';
 
 type SaveContext = { now: Date; userId: string; generateId: () => string };
 

@@ -16,13 +16,14 @@ import {
   type Catalog,
   type FoodSummary,
 } from './catalog';
+import { listTriedFoods } from './feedingHistory';
 import type { FeedingProfile } from './feedingProfile';
 import type { MealDraft } from './mealDraft';
 import { getFoodWarnings, hasExclusion, type FeedingWarning } from './warnings';
 
 const SHORTCUT_FOOD_COUNT = 12;
 
-/** What the Log sheet offers. It holds all that a keystroke or a tap needs, so neither waits. */
+/** What the Log sheet offers. Search and warnings read it synchronously, with no query. */
 export type MealOptions = {
   catalog: Catalog;
   foodIndex: SearchIndex<FoodSummary>;
@@ -89,11 +90,10 @@ function findFoodsInQuery(foodIndex: SearchIndex<FoodSummary>, query: string): F
 }
 
 function listShortcutFoods(profile: FeedingProfile, foods: FoodSummary[]): FoodSummary[] {
-  const recentFoods = [...profile.tallies.keys()].map((foodId) => getFood(profile.catalog, foodId));
   const firstFoods = foods.filter(
     (food) => food.status === 'published' && food.minAgeMonths === EARLIEST_SOLIDS_MONTHS,
   );
-  return removeDuplicates([...recentFoods, ...firstFoods])
+  return removeDuplicates([...listTriedFoods(profile), ...firstFoods])
     .filter((food) => isSelectableFood(food) && !hasExclusion(getFoodWarnings(profile, food)))
     .slice(0, SHORTCUT_FOOD_COUNT);
 }

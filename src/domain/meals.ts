@@ -23,16 +23,18 @@ export type Meal = LogTime & {
 };
 
 export function buildLogEntries(logs: FoodLog[], catalog: Catalog): LogEntry[] {
-  return logs.map((log) => ({
-    log,
-    food: getFood(catalog, log.foodId),
-  }));
+  return logs.map((log) => ({ log, food: getFood(catalog, log.foodId) }));
 }
 
 /** Keeps the order of `entries`. A log whose time was edited alone becomes a meal of its own. */
 export function groupIntoMeals(entries: LogEntry[]): Meal[] {
   const groups = groupBy(entries, ({ log }) => getMealKey(log));
   return [...groups.values()].map(buildMeal);
+}
+
+/** A log with the amount none records an offer, but no exposure. */
+export function isLogEaten(log: FoodLog): boolean {
+  return log.amount !== 'none';
 }
 
 export function getMealKey({ babyId, mealId, eatenAt }: FoodLog): string {

@@ -1,19 +1,19 @@
 import type { LocalQuestion } from '@/db/questionQueries';
 import { sortByKeys } from '@/utils/collections';
-import { sanitizeText, type FieldErrors } from './validation';
+import { countCharacters } from '@/utils/text';
+import type { FieldErrors } from './validation';
 
 const MIN_QUESTION_LENGTH = 10;
 export const MAX_QUESTION_LENGTH = 1000;
 
 export type QuestionDraft = Pick<LocalQuestion, 'babyId' | 'text'>;
 
-/** The minimum counts code points, as the server does. */
 export function validateQuestion(draft: QuestionDraft): FieldErrors<QuestionDraft> {
-  const text = sanitizeText(draft.text);
-  if ([...text].length < MIN_QUESTION_LENGTH) {
+  const characterCount = countCharacters(draft.text);
+  if (characterCount < MIN_QUESTION_LENGTH) {
     return { text: `Your question needs at least ${MIN_QUESTION_LENGTH} characters.` };
   }
-  if (text.length > MAX_QUESTION_LENGTH) {
+  if (characterCount > MAX_QUESTION_LENGTH) {
     return { text: `Your question can have up to ${MAX_QUESTION_LENGTH} characters.` };
   }
   return {};

@@ -42,8 +42,8 @@ export function buildReactionEvents(
   });
 }
 
-/** Returns the reading for a reaction. Repeated vomiting adds the FPIES summary. */
-export function getHealthTopics(
+/** Returns the Health Info links for a reaction. Repeated vomiting adds the FPIES summary. */
+function getHealthTopics(
   foods: FoodSummary[],
   symptoms: SymptomId[],
   allergens: Allergen[],

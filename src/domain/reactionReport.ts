@@ -2,10 +2,11 @@ import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import type { FoodLog } from '@/lib/types';
+import { sanitizeText } from '@/utils/text';
 import { validateNote } from './mealDraft';
 import type { Meal } from './meals';
 import { combineReactions, hasReaction, type ReactionValues } from './reactions';
-import { collectFieldErrors, sanitizeText, type FieldErrors } from './validation';
+import { collectFieldErrors, type FieldErrors } from './validation';
 
 /** The values of the "Report a reaction" form, for one meal of one baby. */
 export type ReactionReport = ReactionValues & {

@@ -9,7 +9,7 @@ import type { RecipeListing } from './recipeListing';
 
 export const PREP_MINUTES_OPTIONS = [15, 30, 60];
 
-/** Null, or an empty list, places no restriction. */
+/** Null, or an empty list, matches every recipe. */
 export type RecipeFilter = {
   /** A recipe's stage is a minimum, so this also matches the earlier stages. */
   stage: Stage | null;

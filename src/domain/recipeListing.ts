@@ -4,7 +4,7 @@ import { SOLIDS_START_MONTHS, STAGE_MONTHS } from './age';
 import { getFood, type FoodSummary } from './catalog';
 import { isAllergenNotStarted, type FeedingProfile } from './feedingProfile';
 import { isContentLocked } from './premium';
-import { getDishWarnings, type FeedingWarning } from './warnings';
+import { getFeedingWarnings, type FeedingWarning } from './warnings';
 
 /** The state of the user that recipe screens depend on. */
 export type RecipeAccess = { isPremium: boolean; favoriteRecipeIds: string[] };
@@ -17,7 +17,7 @@ export type RecipeListing = {
   allergenIds: AllergenId[];
   /** Its allergens that the baby has not started. */
   newAllergenIds: AllergenId[];
-  /** Can exceed `recipe.minAgeMonths`, since finger food waits until 6 months. */
+  /** Can exceed `recipe.minAgeMonths`, since the minimum for finger food is 6 months. */
   minAgeMonths: number;
   warnings: FeedingWarning[];
   isLocked: boolean;
@@ -42,7 +42,7 @@ export function buildRecipeListing(
     allergenIds,
     newAllergenIds: allergenIds.filter((allergenId) => isAllergenNotStarted(profile, allergenId)),
     minAgeMonths,
-    warnings: getDishWarnings(profile, { foods, allergenIds, minAgeMonths, minAgeReason }),
+    warnings: getFeedingWarnings(profile, { foods, allergenIds, minAgeMonths, minAgeReason }),
     isLocked: isContentLocked(recipe, access.isPremium),
     isFavorite: access.favoriteRecipeIds.includes(recipe.id),
   };

@@ -6,7 +6,8 @@ import { sortFoodsByName, type FoodSummary } from './catalog';
 import type { IsoDate } from './dates';
 import { isFoodEaten } from './feedingHistory';
 import { getAllergenStatus, type FeedingProfile } from './feedingProfile';
-import { getFoodStatus, type FoodStatus } from './foodStatus';
+import { listFoodStatuses, type FoodStatus } from './foodStatus';
+import { isLogEaten } from './meals';
 import type { ReactionEvent } from './reactionHistory';
 import { getAllergenRestriction, type RestrictedFood, type Restriction } from './restrictions';
 import { getFoodWarnings } from './warnings';
@@ -50,10 +51,8 @@ export function buildDoctorReport(
     allergens: profile.allergenStatuses.map((status) =>
       buildAllergenRecord(profile, status, foods),
     ),
-    restrictedFoods: foods.flatMap((food) => profile.restrictedFoods.get(food.id) ?? []),
-    triedFoods: foods
-      .map((food) => getFoodStatus(profile, food))
-      .filter((status) => status.isTried),
+    restrictedFoods: listRestrictionsOfFoods(profile, foods),
+    triedFoods: listFoodStatuses(profile, foods).filter((status) => status.isTried),
   };
 }
 
@@ -65,7 +64,7 @@ export function buildDaycareSheet(profile: FeedingProfile, recentLogs: FoodLog[]
       const reason = getAllergenRestriction(status);
       return reason ? [{ allergenId: status.allergenId, reason }] : [];
     }),
-    restrictedFoods: foods.flatMap((food) => profile.restrictedFoods.get(food.id) ?? []),
+    restrictedFoods: listRestrictionsOfFoods(profile, foods),
     unintroducedAllergenIds: profile.allergenStatuses
       .filter((status) => status.state !== 'introduced' && !getAllergenRestriction(status))
       .map((status) => status.allergenId),
@@ -78,6 +77,10 @@ function buildHeader({ baby, age, today }: FeedingProfile): ReportHeader {
   return { baby, age, date: today };
 }
 
+function listRestrictionsOfFoods(profile: FeedingProfile, foods: FoodSummary[]): RestrictedFood[] {
+  return foods.flatMap((food) => profile.restrictedFoods.get(food.id) ?? []);
+}
+
 function buildAllergenRecord(
   profile: FeedingProfile,
   status: AllergenStatus,
@@ -87,7 +90,7 @@ function buildAllergenRecord(
     (food) => food.allergenIds.includes(status.allergenId) && isFoodEaten(profile, food.id),
   );
   const exposureCount = eatenFoods.reduce(
-    (total, food) => total + (profile.tallies.get(food.id)?.eatenCount ?? 0),
+    (total, food) => total + (profile.logAggregates.get(food.id)?.eatenCount ?? 0),
     0,
   );
   return { ...status, exposureCount, eatenFoods };
@@ -102,7 +105,7 @@ function isEstablishedFood(profile: FeedingProfile, food: FoodSummary): boolean 
 }
 
 function rankTextures(logs: FoodLog[]): Texture[] {
-  const eatenLogs = logs.filter((log) => log.amount !== 'none');
+  const eatenLogs = logs.filter(isLogEaten);
   const groups = [...groupBy(eatenLogs, (log) => log.form).values()];
   return sortByKeys(groups, (group) => [-group.length]).map(([log]) => log.form);
 }

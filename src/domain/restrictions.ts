@@ -32,7 +32,7 @@ export function listRestrictedFoods(history: FeedingHistory): RestrictedFood[] {
 function getFoodRestriction(history: FeedingHistory, foodId: string): Restriction | null {
   if (isFoodAvoided(history, foodId)) return 'avoided';
   if (isFoodPaused(history, foodId)) return 'paused';
-  const lastToleratedAt = history.tallies.get(foodId)?.lastToleratedAt ?? null;
+  const lastToleratedAt = history.logAggregates.get(foodId)?.lastToleratedAt ?? null;
   const reactionLogs = getFoodReactionLogs(history, foodId);
   return hasUnresolvedMildReaction(reactionLogs, lastToleratedAt) ? 'doctor_check' : null;
 }

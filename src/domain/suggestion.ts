@@ -2,6 +2,7 @@ import type { Food, FoodGroup, FoodLog, Serving } from '@/lib/types';
 import { groupBy, rotateItems, sortByKeys } from '@/utils/collections';
 import { fitsDiet, getFood, MAIN_FOOD_GROUPS, type FoodSummary } from './catalog';
 import { getEpochDay } from './dates';
+import { isFoodTried } from './feedingHistory';
 import { isAllergenNotStarted, type FeedingProfile } from './feedingProfile';
 import { isTextureSuggestible, STYLE_TEXTURES } from './textures';
 import { getFoodWarnings } from './warnings';
@@ -57,7 +58,7 @@ function isCandidate(profile: FeedingProfile, food: Food): boolean {
   return (
     food.status === 'published' &&
     food.minAgeReason === null &&
-    !profile.tallies.has(food.id) &&
+    !isFoodTried(profile, food.id) &&
     fitsDiet(food, profile.baby.diet) &&
     !food.allergenIds.some((allergenId) => isAllergenNotStarted(profile, allergenId)) &&
     getFoodWarnings(profile, food).length === 0

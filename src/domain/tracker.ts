@@ -1,8 +1,9 @@
 import type { FoodGroup } from '@/lib/types';
 import { buildSearchIndex, searchItems, type SearchIndex } from '@/utils/search';
-import { getFood, getFoodSearchTerms, isSelectableFood, sortFoodsByName } from './catalog';
+import { getFoodSearchTerms, isSelectableFood, sortFoodsByName } from './catalog';
+import { isFoodTried, listTriedFoods } from './feedingHistory';
 import type { FeedingProfile } from './feedingProfile';
-import { getFoodStatus, type FoodStatus } from './foodStatus';
+import { listFoodStatuses, type FoodStatus } from './foodStatus';
 
 export type TrackerTab = 'tried' | 'liked' | 'toRetry' | 'notYet';
 
@@ -12,7 +13,7 @@ export type TrackerFilter = { tab: TrackerTab; group: FoodGroup | null; query: s
 
 export type Tracker = { counts: TrackerCounts; index: SearchIndex<FoodStatus> };
 
-export type TrackerResults = {
+type TrackerResults = {
   rows: FoodStatus[];
   /** Search matches outside the tab, including foods above the baby's age. */
   otherMatches: FoodStatus[];
@@ -25,12 +26,6 @@ const TAB_PREDICATES: Record<TrackerTab, (status: FoodStatus) => boolean> = {
   notYet: (status) => status.isNotYet,
 };
 
-/** Returns the foods with a log, most recently offered first. */
-export function listTriedFoods(profile: FeedingProfile): FoodStatus[] {
-  const foodIds = [...profile.tallies.keys()];
-  return foodIds.map((foodId) => getFoodStatus(profile, getFood(profile.catalog, foodId)));
-}
-
 export function countFoodsByTab(statuses: FoodStatus[]): TrackerCounts {
   return {
     tried: statuses.filter(TAB_PREDICATES.tried).length,
@@ -42,12 +37,12 @@ export function countFoodsByTab(statuses: FoodStatus[]): TrackerCounts {
 
 export function buildTracker(profile: FeedingProfile): Tracker {
   const untriedFoods = [...profile.catalog.values()].filter(
-    (food) => isSelectableFood(food) && !profile.tallies.has(food.id),
+    (food) => isSelectableFood(food) && !isFoodTried(profile, food.id),
   );
-  const statuses = [
+  const statuses = listFoodStatuses(profile, [
     ...listTriedFoods(profile),
-    ...sortFoodsByName(untriedFoods).map((food) => getFoodStatus(profile, food)),
-  ];
+    ...sortFoodsByName(untriedFoods),
+  ]);
   return {
     counts: countFoodsByTab(statuses),
     index: buildSearchIndex(statuses, (status) => getFoodSearchTerms(status.food)),

@@ -1,6 +1,3 @@
-/** Matches one code point: NUL, or a surrogate without its pair. */
-const UNSTORABLE_CHARACTER = /^[\0\uD800-\uDFFF]$/;
-
 /** Messages for the parent, keyed by form field. Empty when the form is valid. */
 export type FieldErrors<Form> = Partial<Record<keyof Form, string>>;
 
@@ -12,12 +9,6 @@ export class ValidationError extends Error {
     this.name = 'ValidationError';
     this.fieldErrors = fieldErrors;
   }
-}
-
-/** Trims `text` and removes the invisible characters that the server would reject its record for. */
-export function sanitizeText(text: string): string {
-  const characters = Array.from(text).filter((character) => !UNSTORABLE_CHARACTER.test(character));
-  return characters.join('').trim();
 }
 
 /** Drops the fields whose check returned no message. */

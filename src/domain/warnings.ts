@@ -1,4 +1,5 @@
 import type { AllergenId } from '@/lib/types';
+import { fitsAge } from './age';
 import { mayContainAllergen, type FoodSummary } from './catalog';
 import type { FeedingProfile } from './feedingProfile';
 import { getAllergenRestriction, type Restriction } from './restrictions';
@@ -10,7 +11,7 @@ export type FeedingWarning =
   | { type: 'age'; reason: 'too_early'; minAgeMonths: number; minAgeReason: string | null };
 
 /** A single food, or a recipe with its ingredients. */
-type Dish = {
+type WarningSubject = {
   foods: FoodSummary[];
   allergenIds: AllergenId[];
   minAgeMonths: number;
@@ -25,24 +26,27 @@ const REASON_RANKS: Record<FeedingWarning['reason'], number> = {
   unknown_allergens: 4,
 };
 
-/** Returns the warnings, most serious first. Only a dish with none may be recommended. */
-export function getDishWarnings(profile: FeedingProfile, dish: Dish): FeedingWarning[] {
+/** Returns the warnings, most serious first. Only a subject with none may be recommended. */
+export function getFeedingWarnings(
+  profile: FeedingProfile,
+  subject: WarningSubject,
+): FeedingWarning[] {
   const warnings: FeedingWarning[] = [];
   for (const status of profile.allergenStatuses) {
     const reason = getAllergenRestriction(status);
-    if (reason && mayDishContainAllergen(dish, status.allergenId)) {
+    if (reason && maySubjectContainAllergen(subject, status.allergenId)) {
       warnings.push({ type: 'allergen', reason, allergenId: status.allergenId });
     }
   }
-  for (const food of dish.foods) {
+  for (const food of subject.foods) {
     const restrictedFood = profile.restrictedFoods.get(food.id);
     if (restrictedFood) warnings.push({ type: 'food', ...restrictedFood });
     if (food.status === 'unknown') {
       warnings.push({ type: 'food', reason: 'unknown_allergens', food });
     }
   }
-  const { minAgeMonths, minAgeReason } = dish;
-  if (minAgeMonths > profile.age.feedingMonths) {
+  if (!fitsAge(subject, profile.age)) {
+    const { minAgeMonths, minAgeReason } = subject;
     warnings.push({ type: 'age', reason: 'too_early', minAgeMonths, minAgeReason });
   }
   return warnings.sort((first, second) => REASON_RANKS[first.reason] - REASON_RANKS[second.reason]);
@@ -50,17 +54,17 @@ export function getDishWarnings(profile: FeedingProfile, dish: Dish): FeedingWar
 
 export function getFoodWarnings(profile: FeedingProfile, food: FoodSummary): FeedingWarning[] {
   const { allergenIds, minAgeMonths, minAgeReason } = food;
-  return getDishWarnings(profile, { foods: [food], allergenIds, minAgeMonths, minAgeReason });
+  return getFeedingWarnings(profile, { foods: [food], allergenIds, minAgeMonths, minAgeReason });
 }
 
-/** Reports whether the dish is avoided or paused, itself or through an allergen. */
+/** Reports whether the food or recipe is avoided or paused, itself or through an allergen. */
 export function hasExclusion(warnings: FeedingWarning[]): boolean {
   return warnings.some(({ reason }) => reason === 'avoided' || reason === 'paused');
 }
 
-function mayDishContainAllergen(dish: Dish, allergenId: AllergenId): boolean {
+function maySubjectContainAllergen(subject: WarningSubject, allergenId: AllergenId): boolean {
   return (
-    dish.allergenIds.includes(allergenId) ||
-    dish.foods.some((food) => mayContainAllergen(food, allergenId))
+    subject.allergenIds.includes(allergenId) ||
+    subject.foods.some((food) => mayContainAllergen(food, allergenId))
   );
 }

@@ -2,15 +2,15 @@ import { useSession } from '@/contexts/SessionContext';
 import type { RecipeDetail } from '@/domain/recipeDetail';
 import type { RecipeListing } from '@/domain/recipeListing';
 import { setFavorite } from '@/services/favoriteService';
-import { getRecipeDetail, getRecipeLibrary, type RecipeLibrary } from '@/services/recipeService';
+import { getRecipeDetail, getRecipeCatalog, type RecipeCatalog } from '@/services/recipeService';
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
 import { useSessionQuery, type Query } from './useSessionQuery';
 import { useToday } from './useToday';
 
-export function useRecipeLibrary(babyId: string): Query<RecipeLibrary | null> {
+export function useRecipeCatalog(babyId: string): Query<RecipeCatalog | null> {
   const today = useToday();
-  return useSessionQuery(['recipeLibrary', babyId, today], (session) =>
-    getRecipeLibrary(session, babyId, new Date()),
+  return useSessionQuery(['recipeCatalog', babyId, today], (session) =>
+    getRecipeCatalog(session, babyId, new Date()),
   );
 }
 

@@ -7,10 +7,12 @@ export const SIGN_IN_FAILURE_MESSAGE = 'Sign-in didn’t complete, try again.';
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ValidationError) return Object.values(error.fieldErrors).join(' ');
   if (isOfflineError(error)) return 'Spoonlet can’t connect. Check your connection and try again.';
-  if (hasErrorCode(error, 'rate_limited'))
+  if (hasErrorCode(error, 'rate_limited')) {
     return 'That was too many tries. Please wait a while and try again.';
-  if (hasErrorCode(error, 'mail_unavailable'))
+  }
+  if (hasErrorCode(error, 'mail_unavailable')) {
     return 'We couldn’t send the email. Please try again in a few minutes.';
+  }
   if (error instanceof ApiError) return 'Something went wrong on our side. Please try again.';
   return 'That didn’t work. Please try again.';
 }

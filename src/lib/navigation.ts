@@ -30,3 +30,12 @@ export function isInAppPath(path: string): boolean {
 export function openAllergenStep(allergenId: string): void {
   router.navigate({ pathname: '/allergens/[allergenId]', params: { allergenId } });
 }
+
+/** A locked item opens the Paywall, which continues to `path` after a purchase. */
+export function openContent(path: string, isLocked: boolean): void {
+  router.navigate(isLocked ? { pathname: '/paywall', params: { next: path } } : path);
+}
+
+export function openQuestionForm(): void {
+  router.navigate('/questions/new');
+}

@@ -38,7 +38,7 @@ const lightColors = {
 };
 
 export type ColorToken = keyof typeof lightColors;
-export type ColorPalette = Record<ColorToken, string>;
+type ColorPalette = Record<ColorToken, string>;
 
 /** A hue that has a text token and a `-tint` background token. */
 export type Tone = 'coral' | 'green' | 'blue' | 'yellow' | 'purple' | 'red' | 'gray';
@@ -134,4 +134,4 @@ export const tintClasses: Record<Tone, string> = {
 };
 
 /** Tints of the decorative dishes on screens that show no particular food. */
-export const pictureColors = { orangePuree: '#F59A45', greenPuree: '#93C55B' };
+export const illustrationColors = { orangePuree: '#F59A45', greenPuree: '#93C55B' };

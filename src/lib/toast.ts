@@ -16,3 +16,7 @@ export function showSuccessToast(message: string, action?: ToastAction): void {
 export function showErrorToast(message: string): void {
   Toast.show({ type: 'error', text1: message, props: {}, visibilityTime: LONG_DURATION_MS });
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -29,7 +29,7 @@ const STYLES = `
   .moderate, .paused { color: ${colors.yellow}; font-weight: bold; }
 `;
 
-export interface Column<Row> {
+interface Column<Row> {
   title: string;
   widthPercent: number;
   renderCell: (row: Row) => Html | string | number;

@@ -1,12 +1,13 @@
 import { accountStateTable } from '@/db/stateTables';
-import { assertValid, sanitizeText, type FieldErrors } from '@/domain/validation';
+import { assertValid, type FieldErrors } from '@/domain/validation';
 import type { AccountUpdate } from '@/lib/types';
 import type { Session } from '@/services/session';
+import { countCharacters, sanitizeText } from '@/utils/text';
 
 const MAX_DISPLAY_NAME_LENGTH = 30;
 
 export function validateDisplayName(displayName: string): FieldErrors<{ displayName: string }> {
-  if (sanitizeText(displayName).length <= MAX_DISPLAY_NAME_LENGTH) return {};
+  if (countCharacters(displayName) <= MAX_DISPLAY_NAME_LENGTH) return {};
   return { displayName: `Your name can have up to ${MAX_DISPLAY_NAME_LENGTH} characters.` };
 }
 

@@ -4,7 +4,7 @@ import { isPremiumAt } from '@/domain/premium';
 import { getDailyTip, type DailyTip } from '@/domain/tips';
 import { requireBaby } from '@/services/babyService';
 import { findContentItem, listContent } from '@/services/contentService';
-import { getSubscription, loadEntitlement } from '@/services/entitlementService';
+import { hasPremium, loadEntitlement } from '@/services/entitlementService';
 import type { Session } from '@/services/session';
 import type { SearchIndex } from '@/utils/search';
 
@@ -15,7 +15,7 @@ export async function getArticleIndex(
 ): Promise<SearchIndex<ArticleListing> | null> {
   const articles = await listContent(session, 'articles');
   if (!articles) return null;
-  const { isPremium } = await getSubscription(session, now);
+  const isPremium = await hasPremium(session, now);
   return buildArticleIndex(articles.map((article) => buildArticleListing(article, isPremium)));
 }
 
@@ -27,7 +27,7 @@ export async function getArticle(
 ): Promise<ArticleListing | null> {
   const article = await findContentItem(session, 'articles', articleId);
   if (!article) return null;
-  const { isPremium } = await getSubscription(session, now);
+  const isPremium = await hasPremium(session, now);
   return buildArticleListing(article, isPremium);
 }
 

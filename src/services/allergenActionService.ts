@@ -41,8 +41,9 @@ export async function performAllergenAction(
 ): Promise<AllergenActionResult> {
   const { babyId, allergenId, action } = request;
   const allergen = await findContentItem(session, 'allergens', allergenId);
-  if (!allergen)
+  if (!allergen) {
     throw new Error(`allergenId must be a downloaded allergen, received ${allergenId}`);
+  }
 
   const profile = await loadFeedingProfile(session, babyId, toIsoDate(now));
   const exposure = await loadExposure(session, profile, allergenId);

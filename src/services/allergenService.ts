@@ -7,16 +7,18 @@ import {
   type Exposure,
 } from '@/domain/allergenActions';
 import {
-  buildTimeline,
-  buildTimelineEntry,
-  findNextStep,
   getSpeciesProgress,
   listAllergenFoods,
   type SpeciesProgress,
+} from '@/domain/allergenFoods';
+import {
+  buildTimeline,
+  buildTimelineEntry,
+  findNextStep,
   type TimelineEntry,
 } from '@/domain/allergenTimeline';
 import type { IsoDate } from '@/domain/dates';
-import type { FeedingProfile } from '@/domain/feedingProfile';
+import { findAllergenInProgress, type FeedingProfile } from '@/domain/feedingProfile';
 import type { FoodStatus } from '@/domain/foodStatus';
 import type { LogEntry } from '@/domain/meals';
 import type { ReactionEvent } from '@/domain/reactionHistory';
@@ -86,7 +88,7 @@ export async function loadTimeline(
   profile: FeedingProfile,
   allergens: Allergen[],
 ): Promise<AllergenTimeline> {
-  const current = profile.allergenStatuses.find((status) => status.state === 'in_progress');
+  const current = findAllergenInProgress(profile);
   const exposure = current ? await loadExposure(session, profile, current.allergenId) : null;
   const entries = buildTimeline(profile, allergens, exposure);
   return {

@@ -45,7 +45,7 @@ export async function updateBaby(
   const removedAllergenIds = getRemovedAllergenIds(originalBaby, draft);
   if (removedAllergenIds.length > 0 && session.user.role !== 'owner') {
     throw new ValidationError({
-      knownAllergenIds: 'Only the household’s owner can remove a known allergy.',
+      knownAllergenIds: 'Only the family’s owner can remove a known allergy.',
     });
   }
   await updateRecords(session, async (transaction) => {
@@ -63,8 +63,9 @@ export async function updateBaby(
 /** The baby's logs and progress are removed once the server accepts the tombstone. */
 export async function deleteBaby(session: Session, babyId: string, now: Date): Promise<void> {
   const { role } = session.user;
-  if (role !== 'owner')
+  if (role !== 'owner') {
     throw new Error(`user.role must be owner to delete a baby, received ${role}`);
+  }
   await saveRecords(session, {
     babies: [{ id: babyId, updatedAt: now.toISOString(), deleted: true }],
   });

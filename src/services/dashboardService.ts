@@ -2,17 +2,19 @@ import type { BabyAge } from '@/domain/age';
 import type { TimelineEntry } from '@/domain/allergenTimeline';
 import { selectDashboardArticles } from '@/domain/articles';
 import { toIsoDate } from '@/domain/dates';
+import { listTriedFoods } from '@/domain/feedingHistory';
 import type { FeedingProfile } from '@/domain/feedingProfile';
+import { listFoodStatuses } from '@/domain/foodStatus';
 import { getPauses, type Pauses } from '@/domain/pauses';
 import type { RecipeListing } from '@/domain/recipeListing';
 import { recommendRecipes } from '@/domain/recipeRanking';
 import type { FoodSuggestion } from '@/domain/suggestion';
 import { getDailyTip, type DailyTip } from '@/domain/tips';
-import { countFoodsByTab, listTriedFoods, type TrackerCounts } from '@/domain/tracker';
+import { countFoodsByTab, type TrackerCounts } from '@/domain/tracker';
 import type { Article } from '@/lib/types';
 import { loadTimeline } from '@/services/allergenService';
 import { listContent } from '@/services/contentService';
-import { getSubscription } from '@/services/entitlementService';
+import { hasPremium } from '@/services/entitlementService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';
 import { loadRecipeListings } from '@/services/recipeService';
 import type { Session } from '@/services/session';
@@ -52,11 +54,12 @@ export async function getDashboard(
 ): Promise<Dashboard> {
   const profile = await loadFeedingProfile(session, babyId, toIsoDate(now));
   const { baby, age, today } = profile;
-  const { isPremium } = await getSubscription(session, now);
+  const isPremium = await hasPremium(session, now);
   const tips = await listContent(session, 'tips');
   const articles = await listContent(session, 'articles');
   const prompts = age.phase === 'not_ready' ? NO_PROMPTS : await loadPrompts(session, profile, now);
-  const { tried, liked, toRetry } = countFoodsByTab(listTriedFoods(profile));
+  const triedStatuses = listFoodStatuses(profile, listTriedFoods(profile));
+  const { tried, liked, toRetry } = countFoodsByTab(triedStatuses);
   return {
     ...(prompts ?? NO_PROMPTS),
     age,

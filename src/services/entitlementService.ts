@@ -29,6 +29,10 @@ export async function loadEntitlement({ database }: Session): Promise<Entitlemen
   return (await serverCacheTable.get(database, 'entitlement')) ?? FREE_ENTITLEMENT;
 }
 
+export async function hasPremium(session: Session, now: Date): Promise<boolean> {
+  return isPremiumAt(await loadEntitlement(session), now);
+}
+
 export async function getSubscription(session: Session, now: Date): Promise<Subscription> {
   // A sync stores the entitlement before it marks the receipt accepted. Reading in the opposite
   // order never pairs an accepted receipt with the entitlement from before it.

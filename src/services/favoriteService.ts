@@ -1,5 +1,5 @@
 import { queueFavoriteChange, selectFavoriteRecipeIds } from '@/db/favoriteQueries';
-import type { Session } from '@/services/session';
+import { publishLocalChange, type Session } from '@/services/session';
 
 /** Returns the newest favorite first. */
 export function listFavoriteRecipeIds(session: Session): Promise<string[]> {
@@ -13,6 +13,5 @@ export async function setFavorite(
   now: Date,
 ): Promise<void> {
   await queueFavoriteChange(session.database, { recipeId, isFavorite }, now.toISOString());
-  session.changes.emit('personal');
-  void session.sync.request('personal');
+  publishLocalChange(session, 'personal');
 }

@@ -1,4 +1,4 @@
-import { selectFoodTallies, selectReactionLogs } from '@/db/foodLogQueries';
+import { selectLogAggregates, selectReactionLogs } from '@/db/foodLogQueries';
 import { selectFoodStates, selectProgress } from '@/db/recordQueries';
 import type { IsoDate } from '@/domain/dates';
 import type { FeedingHistory } from '@/domain/feedingHistory';
@@ -17,7 +17,10 @@ export async function loadFeedingHistory(
   return session.database.readSnapshot(async (snapshot) => ({
     baby: await requireBaby(snapshot, babyId),
     catalog,
-    tallies: indexBy(await selectFoodTallies(snapshot, babyId), (tally) => tally.foodId),
+    logAggregates: indexBy(
+      await selectLogAggregates(snapshot, babyId),
+      (aggregate) => aggregate.foodId,
+    ),
     foodStates: indexBy(await selectFoodStates(snapshot, babyId), (state) => state.foodId),
     progress: await selectProgress(snapshot, babyId),
     reactionLogs: await selectReactionLogs(snapshot, babyId),

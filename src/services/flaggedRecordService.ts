@@ -6,7 +6,7 @@ import {
 } from '@/db/outboxQueries';
 import { getRecordKey } from '@/db/recordTypes';
 import { removeRecord, storeServerRows } from '@/db/recordWrites';
-import type { Session } from '@/services/session';
+import { publishLocalChange, type Session } from '@/services/session';
 
 /** Returns the records that the server refused. Saving an edit to one queues it again. */
 export function listFlaggedRecords(session: Session): Promise<FlaggedRecord[]> {
@@ -15,8 +15,7 @@ export function listFlaggedRecords(session: Session): Promise<FlaggedRecord[]> {
 
 export async function retryFlaggedRecord(session: Session, entryId: number): Promise<void> {
   await unflagEntry(session.database, entryId);
-  session.changes.emit('household');
-  void session.sync.request('household');
+  publishLocalChange(session, 'household');
 }
 
 /**

@@ -53,8 +53,8 @@ export async function getFoodDetail(
   today: IsoDate,
 ): Promise<FoodDetail | null> {
   const profile = await loadFeedingProfile(session, babyId, today);
-  const { catalog, tallies, foodStates } = profile;
-  if (!catalog.has(foodId) && !tallies.has(foodId) && !foodStates.has(foodId)) return null;
+  const { catalog, logAggregates, foodStates } = profile;
+  if (!catalog.has(foodId) && !logAggregates.has(foodId) && !foodStates.has(foodId)) return null;
 
   const food = getFood(catalog, foodId);
   const logs = await selectLogsOfFoods(session.database, babyId, [foodId]);

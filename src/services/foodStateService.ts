@@ -9,7 +9,7 @@ import { listReactionsOfLogs } from '@/services/reactionService';
 import { updateRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 
-export type FoodStateKey = Pick<FoodState, 'babyId' | 'foodId'>;
+type FoodStateKey = Pick<FoodState, 'babyId' | 'foodId'>;
 
 type FoodStateValues = Omit<FoodState, keyof FoodStateKey | 'updatedAt'>;
 
@@ -26,8 +26,8 @@ export async function setFoodToRetry(
   isToRetry: boolean,
   now: Date,
 ): Promise<void> {
-  const { tallies } = await loadFeedingHistory(session, key.babyId);
-  const override = buildRetryOverride(isToRetry, tallies.get(key.foodId), now);
+  const { logAggregates } = await loadFeedingHistory(session, key.babyId);
+  const override = buildRetryOverride(isToRetry, logAggregates.get(key.foodId), now);
   await updateFoodState(session, key, now, () => override);
 }
 

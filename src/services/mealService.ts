@@ -50,8 +50,9 @@ export async function openMealDraft(session: Session, source: MealSource): Promi
     return createMealDraft(session.generateId(), baby, source);
   }
   const [firstLog, ...otherLogs] = await selectLogsById(session.database, source.logIds);
-  if (!firstLog)
+  if (!firstLog) {
     throw new Error(`logIds must name a stored log, received [${source.logIds.join()}]`);
+  }
   return createEditDraft([firstLog, ...otherLogs]);
 }
 
@@ -67,7 +68,7 @@ export async function saveMeal(
   const isEdit = draft.originalLogs !== null;
   if (isEdit && !(await confirmEndedPauses(session, changedLogs, confirmPauseEnd))) return null;
 
-  // The logs are built again, because a pull or another save can land before the transaction.
+  // The logs are built again, because a pull or another save can commit before the transaction.
   await updateRecords(session, async (transaction) => ({
     foodLogs: await prepareMealLogs(session, transaction, draft, now),
   }));

@@ -3,10 +3,10 @@ import type { TimeOfDay } from '@/domain/tipSchedule';
 import type { Session } from '@/services/session';
 
 /** One user's settings on this phone. They are never synced. */
-export interface Preferences {
+interface Preferences {
   activeBabyId: string | null;
   tipTime: TimeOfDay;
-  /** The foods passed over with "Show another" on `date`, by baby id. */
+  /** The foods skipped with "Show another" on `date`, by baby id. */
   skippedSuggestions: Record<string, { date: string; foodIds: string[] }>;
 }
 

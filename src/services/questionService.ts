@@ -6,8 +6,9 @@ import {
   type LocalQuestion,
 } from '@/db/questionQueries';
 import { validateQuestion, type QuestionDraft } from '@/domain/questions';
-import { assertValid, sanitizeText } from '@/domain/validation';
-import type { Session } from '@/services/session';
+import { assertValid } from '@/domain/validation';
+import { publishLocalChange, type Session } from '@/services/session';
+import { sanitizeText } from '@/utils/text';
 
 /** Returns the newest question first. */
 export function listQuestions(session: Session): Promise<LocalQuestion[]> {
@@ -31,14 +32,12 @@ export async function askQuestion(
     createdAt: now.toISOString(),
   };
   await upsertQuestions(session.database, [question]);
-  session.changes.emit('personal');
-  void session.sync.request('personal');
+  publishLocalChange(session, 'personal');
 }
 
 export async function retryQuestion(session: Session, questionId: string): Promise<void> {
   await requeueFailedQuestion(session.database, questionId);
-  session.changes.emit('personal');
-  void session.sync.request('personal');
+  publishLocalChange(session, 'personal');
 }
 
 /** Removes a failed question. */

@@ -6,24 +6,24 @@ import { buildRecipeListing, type RecipeAccess, type RecipeListing } from '@/dom
 import { rankRecipes } from '@/domain/recipeRanking';
 import type { Recipe } from '@/lib/types';
 import { findContentItem, listContent } from '@/services/contentService';
-import { getSubscription } from '@/services/entitlementService';
+import { hasPremium } from '@/services/entitlementService';
 import { listFavoriteRecipeIds } from '@/services/favoriteService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';
 import type { Session } from '@/services/session';
 import type { SearchIndex } from '@/utils/search';
 
-export type RecipeLibrary = {
+export type RecipeCatalog = {
   /** Every recipe, best for the baby first. */
   index: SearchIndex<RecipeListing>;
   defaultFilter: RecipeFilter;
 };
 
 /** Returns null until the recipes have been downloaded once. */
-export async function getRecipeLibrary(
+export async function getRecipeCatalog(
   session: Session,
   babyId: string,
   now: Date,
-): Promise<RecipeLibrary | null> {
+): Promise<RecipeCatalog | null> {
   const recipes = await listContent(session, 'recipes');
   if (!recipes) return null;
 
@@ -60,6 +60,6 @@ export async function loadRecipeListings(
 }
 
 async function loadRecipeAccess(session: Session, now: Date): Promise<RecipeAccess> {
-  const { isPremium } = await getSubscription(session, now);
+  const isPremium = await hasPremium(session, now);
   return { isPremium, favoriteRecipeIds: await listFavoriteRecipeIds(session) };
 }

@@ -1,7 +1,7 @@
 import type { Queryable } from '@/db/database';
 import type { RecordChanges } from '@/db/recordTypes';
 import { writeLocalChanges } from '@/db/recordWrites';
-import type { Session } from '@/services/session';
+import { publishLocalChange, type Session } from '@/services/session';
 
 /** Commits `changes` and their outbox entries in one transaction, then requests a sync. */
 export function saveRecords(session: Session, changes: RecordChanges): Promise<void> {
@@ -10,7 +10,7 @@ export function saveRecords(session: Session, changes: RecordChanges): Promise<v
 
 /**
  * Saves changes that depend on stored records. `buildChanges` reads them through `transaction`, so
- * no pull can land between the read and the write.
+ * no pull can commit between the read and the write.
  */
 export async function updateRecords(
   session: Session,
@@ -19,6 +19,5 @@ export async function updateRecords(
   await session.database.runTransaction(async (transaction) => {
     await writeLocalChanges(transaction, await buildChanges(transaction));
   });
-  session.changes.emit('household');
-  void session.sync.request('household');
+  publishLocalChange(session, 'household');
 }

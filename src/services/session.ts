@@ -14,7 +14,7 @@ export interface Session extends SyncContext {
   readonly token: string;
   readonly sync: SyncEngine;
   readonly generateId: () => string;
-  /** Ends all use of the network for good, and resolves once no sync is running. */
+  /** Permanently ends all use of the network, and resolves once no sync is running. */
   readonly disconnect: () => Promise<void>;
 }
 
@@ -55,4 +55,10 @@ export async function openSession(
   }
 
   return Object.assign(context, { token, sync, generateId, disconnect });
+}
+
+/** Follows a queued local write: screens reload, and a sync sends the write. */
+export function publishLocalChange(session: Session, scope: 'household' | 'personal'): void {
+  session.changes.emit(scope);
+  void session.sync.request(scope);
 }

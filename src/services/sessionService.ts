@@ -59,7 +59,7 @@ export class SessionManager {
   }
 
   /**
-   * Signs in and finishes the first pull. If only the pull fails, the code is spent and the state
+   * Signs in and finishes the first pull. If only the pull fails, the code is consumed and the state
    * stays `firstPullPending`, also after a restart, until `completeSignIn` succeeds.
    */
   async verifyCode(email: string, code: string): Promise<void> {
@@ -99,7 +99,7 @@ export class SessionManager {
         ? this.suspendSession(session, { hasExpired: false })
         : this.deleteSession(session),
     );
-    // If this request fails, the token is already gone from the phone and expires on the server.
+    // If this request fails, the token is already deleted from the phone and expires on the server.
     await Promise.allSettled([this.createClient(session.token).post('/auth/signout')]);
   }
 

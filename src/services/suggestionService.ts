@@ -22,7 +22,7 @@ export async function loadSuggestion(
   return selectSuggestion(rankSuggestions(profile, foods, weekLogs), skippedFoodIds);
 }
 
-/** "Show another": passes over `foodId` for the rest of the day, on this device. */
+/** "Show another": skips `foodId` for the rest of the day, on this device. */
 export async function skipSuggestion(
   session: Session,
   babyId: string,

@@ -8,7 +8,7 @@ import {
   type LogTime,
 } from '@/domain/dates';
 
-export interface DateLocale {
+interface DateLocale {
   languageTag: string;
   /** Null leaves the choice to `languageTag`. */
   uses24HourClock: boolean | null;

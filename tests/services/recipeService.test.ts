@@ -9,7 +9,7 @@ import type { Recipe } from '@/lib/types';
 import { getDashboard } from '@/services/dashboardService';
 import { setFavorite } from '@/services/favoriteService';
 import { openMealDraft } from '@/services/mealService';
-import { getRecipeDetail, getRecipeLibrary } from '@/services/recipeService';
+import { getRecipeDetail, getRecipeCatalog } from '@/services/recipeService';
 import {
   BABY_ID,
   buildFoodLog,
@@ -30,10 +30,10 @@ async function listRecipeIds(
   overrides: Partial<RecipeFilter> = {},
   query = '',
 ): Promise<string[]> {
-  const library = await getRecipeLibrary(await createSeededSession(seed), BABY_ID, NOW);
-  if (!library) throw new Error('The session has no recipes');
-  const filter = { ...library.defaultFilter, ...overrides };
-  return filterRecipes(library.index, filter, query).map(({ recipe }) => recipe.id);
+  const catalog = await getRecipeCatalog(await createSeededSession(seed), BABY_ID, NOW);
+  if (!catalog) throw new Error('The session has no recipes');
+  const filter = { ...catalog.defaultFilter, ...overrides };
+  return filterRecipes(catalog.index, filter, query).map(({ recipe }) => recipe.id);
 }
 
 async function listRecommendedIds(seed: SessionSeed): Promise<string[]> {
@@ -80,9 +80,9 @@ describe('exclusions', () => {
     const session = await createSeededSession(milkAllergySeed);
     await setFavorite(session, 'porridge', true, NOW);
 
-    const library = await getRecipeLibrary(session, BABY_ID, NOW);
+    const catalog = await getRecipeCatalog(session, BABY_ID, NOW);
 
-    expect(filterFavorites(library?.index ?? [], '')).toMatchObject([
+    expect(filterFavorites(catalog?.index ?? [], '')).toMatchObject([
       { warnings: [{ allergenId: 'milk' }] },
     ]);
   });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { DishIllustration } from '@/components/illustrations/DishIllustration';
 import { Illustration, type PictureId } from '@/components/illustrations/Illustration';
 import { ServingIllustration } from '@/components/illustrations/ServingIllustration';
-import { pictureColors, type GradientName } from '@/lib/theme';
+import { illustrationColors, type GradientName } from '@/lib/theme';
 
 export interface ValuePageContent {
   title: string;
@@ -22,7 +22,7 @@ export const VALUE_PAGES: ValuePageContent[] = [
     renderCenter: (sceneSize) => (
       <DishIllustration
         shape="puree_bowl"
-        color={pictureColors.orangePuree}
+        color={illustrationColors.orangePuree}
         width={sceneSize * 0.68}
       />
     ),
@@ -41,7 +41,7 @@ export const VALUE_PAGES: ValuePageContent[] = [
     gradient: 'green',
     pictureIds: ['carrot', 'pear', 'mango', 'face_loved', 'face_liked'],
     renderCenter: (sceneSize) => (
-      <ServingIllustration cut="spear" color={pictureColors.orangePuree} size={sceneSize * 0.6} />
+      <ServingIllustration cut="spear" color={illustrationColors.orangePuree} size={sceneSize * 0.6} />
     ),
   },
 ];

@@ -6,14 +6,14 @@ import { FormField } from '@/components/ui/FormField';
 import { createOptions } from '@/components/ui/option';
 import type { BabyDraft } from '@/domain/babyDraft';
 import type { DraftForm } from '@/hooks/useDraftForm';
-import { pictureColors } from '@/lib/theme';
+import { illustrationColors } from '@/lib/theme';
 import type { FeedingStyle, FoodSource } from '@/lib/types';
 import { FEEDING_STYLE_LABELS, FOOD_SOURCE_LABELS } from '@/utils/labels';
 
 const FEEDING_STYLE_PICTURES: Record<FeedingStyle, ReactElement> = {
-  puree: <Illustration id="puree_bowl" color={pictureColors.orangePuree} size={52} />,
-  blw: <ServingIllustration cut="spear" color={pictureColors.greenPuree} size={52} />,
-  mix: <ServingIllustration cut="mash" color={pictureColors.orangePuree} size={52} />,
+  puree: <Illustration id="puree_bowl" color={illustrationColors.orangePuree} size={52} />,
+  blw: <ServingIllustration cut="spear" color={illustrationColors.greenPuree} size={52} />,
+  mix: <ServingIllustration cut="mash" color={illustrationColors.orangePuree} size={52} />,
 };
 
 const FOOD_SOURCE_PICTURE_IDS: Record<FoodSource, PictureId> = {

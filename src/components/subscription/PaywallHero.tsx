@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DishIllustration } from '@/components/illustrations/DishIllustration';
 import { Illustration } from '@/components/illustrations/Illustration';
 import { GradientPanel } from '@/components/ui/GradientPanel';
-import { pictureColors } from '@/lib/theme';
+import { illustrationColors } from '@/lib/theme';
 
 export function PaywallHero(): ReactElement {
   const insets = useSafeAreaInsets();
@@ -22,7 +22,7 @@ export function PaywallHero(): ReactElement {
           </View>
           <Illustration id="peach" size={60} />
         </View>
-        <DishIllustration shape="puree_bowl" color={pictureColors.greenPuree} width={176} />
+        <DishIllustration shape="puree_bowl" color={illustrationColors.greenPuree} width={176} />
         <View className="pb-2">
           <Illustration id="strawberry" size={60} />
         </View>

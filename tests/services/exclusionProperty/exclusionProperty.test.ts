@@ -7,7 +7,7 @@ import { filterTracker } from '@/domain/tracker';
 import { getDashboard } from '@/services/dashboardService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';
 import { getTracker } from '@/services/foodService';
-import { getRecipeLibrary } from '@/services/recipeService';
+import { getRecipeCatalog } from '@/services/recipeService';
 import type { Session } from '@/services/session';
 import { BABY_ID, buildRecipe, NOW } from '@tests/support/factories';
 import { createSeededSession } from '@tests/support/seededSession';
@@ -28,12 +28,12 @@ async function listPromptedIds(session: Session, now: Date): Promise<ItemIds> {
   const dashboard = await getDashboard(session, BABY_ID, now);
   const tracker = await getTracker(session, BABY_ID, toIsoDate(now));
   const profile = await loadFeedingProfile(session, BABY_ID, toIsoDate(now));
-  const library = await getRecipeLibrary(session, BABY_ID, now);
-  if (!library) throw new Error('The session has no recipes');
+  const catalog = await getRecipeCatalog(session, BABY_ID, now);
+  if (!catalog) throw new Error('The session has no recipes');
 
   const listings = [
     ...dashboard.recipes,
-    ...filterRecipes(library.index, library.defaultFilter, ''),
+    ...filterRecipes(catalog.index, catalog.defaultFilter, ''),
   ];
   const allergenPrompts = [dashboard.nextAllergenStep, ...dashboard.reofferReminders];
   const foodPrompts = [

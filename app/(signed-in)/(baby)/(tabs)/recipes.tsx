@@ -6,19 +6,19 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { useRecipeLibrary } from '@/hooks/useRecipes';
+import { useRecipeCatalog } from '@/hooks/useRecipes';
 
 export default function RecipesScreen(): ReactElement {
   const baby = useActiveBaby();
-  const libraryQuery = useRecipeLibrary(baby.id);
+  const catalogQuery = useRecipeCatalog(baby.id);
 
   return (
     <Screen>
       <TabHeader title="Recipes" />
-      <QueryView query={libraryQuery}>
-        {(library) =>
-          library ? (
-            <RecipeBrowser key={baby.id} library={library} babyName={baby.name} />
+      <QueryView query={catalogQuery}>
+        {(catalog) =>
+          catalog ? (
+            <RecipeBrowser key={baby.id} catalog={catalog} babyName={baby.name} />
           ) : (
             <ScreenContent>
               <DownloadRetry title="The recipe book isn’t on this phone yet" />
