@@ -84,8 +84,8 @@ function createLog(target: LogTarget, draft: MealDraft, context: SaveContext): F
 }
 
 /**
- * Applies only the fields changed in the sheet, so an edit pulled while it was open survives.
- * Returns null for a log of the meal that the draft does not concern.
+ * Applies only the fields changed in the sheet, so an edit pulled while it was open survives, as
+ * does a note that it did not show. Returns null for a log of the meal that the draft does not concern.
  */
 function updateLog(log: FoodLog, draft: MealDraft, now: Date): FoodLog | null {
   const isSelected = draft.babyIds.includes(log.babyId) && draft.foodIds.includes(log.foodId);
@@ -101,6 +101,9 @@ function updateLog(log: FoodLog, draft: MealDraft, now: Date): FoodLog | null {
     getServingValues(originalDraft, log.foodId, now),
     getServingValues(draft, log.foodId, now),
   );
+  const hasHiddenNote = originalLog.note !== null && originalLog.note !== originalDraft.note;
+  if (hasHiddenNote) delete changedValues.note;
+
   const editedReaction = getEditedReaction(originalLog, originalDraft, draft);
   const reaction = isSameReaction(log, originalLog)
     ? editedReaction

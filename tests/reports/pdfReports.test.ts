@@ -39,7 +39,7 @@ function extractText(markup: string) {
 
 function buildCustomFoods(count: number) {
   return Array.from({ length: count }, (_, index) =>
-    buildCustomFood({ id: `custom:dish ${index}`, name: `Dish ${index}` }),
+    buildCustomFood({ id: `custom:food ${index}`, name: `Food ${index}` }),
   );
 }
 
@@ -107,7 +107,7 @@ describe('the daycare sheet', () => {
 
     const markup = await createDaycareSheet({ customFoods, foodStates });
 
-    expect(markup.match(/Dish \d+/g)).toHaveLength(40);
+    expect(markup.match(/Food \d+/g)).toHaveLength(40);
   });
 
   it('names no number for an unknown region', async () => {

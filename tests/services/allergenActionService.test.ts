@@ -142,6 +142,18 @@ describe('introduce', () => {
     expect(outcome).toMatchObject({ refusal: { remainingDayCount: 1 } });
   });
 
+  it('does not count a log eaten before the onset of a delayed reaction', async () => {
+    const delayedLog = { ...severeEggLog, reactionOnsetAt: '2027-01-06T08:00:00.000Z' };
+    const outcome = await runAction('introduce', 'egg', {
+      foodLogs: [delayedLog, buildEggLog(5), buildEggLog(8)],
+      progress: [
+        buildProgress({ acknowledgedReactions: [{ logId: delayedLog.id, reaction: 'severe' }] }),
+      ],
+    });
+
+    expect(outcome).toMatchObject({ refusal: { remainingDayCount: 1 } });
+  });
+
   it('asks about the doctor when a counted log was mild', async () => {
     expect(
       await introduceEgg([buildEggLog(4, { reaction: 'mild' }), buildEggLog(5)]),

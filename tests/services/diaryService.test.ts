@@ -28,7 +28,7 @@ describe('getDiaryWeek', () => {
     ]);
   });
 
-  it('places each log on the date where it was logged', async () => {
+  it('assigns each log to the date where it was logged', async () => {
     const { days } = await loadWeek({
       foodLogs: [
         buildFoodLog({ eatenAt: '2027-01-07T10:00:00.000Z', utcOffsetMinutes: 840 }),

@@ -32,10 +32,33 @@ describe('editing', () => {
     ]);
   });
 
+  it('is followed by the Urgent Notice when it adds an emergency symptom', async () => {
+    const session = await createSeededSession({ foodLogs: [bananaLog] });
+    const draft = await openMealDraft(session, { logIds: [bananaLog.id] });
+
+    expect(
+      await saveMeal(session, { ...draft, symptoms: ['wheeze'] }, acceptConfirmation, NOW),
+    ).toMatchObject({ notice: 'urgent' });
+  });
+
   it('keeps the differences between foods when a meal’s note changes', async () => {
     expect(await editMeal([bananaLog.id, eggLog.id], { note: 'Lunch' })).toMatchObject([
       { note: 'Lunch', liking: 'refused', amount: 'taste', reaction: 'none' },
       { note: 'Lunch', liking: 'liked', amount: 'some', reaction: 'moderate' },
+    ]);
+  });
+
+  it('keeps a food’s own note that the meal’s sheet did not show', async () => {
+    const session = await createSeededSession({
+      foodLogs: [{ ...bananaLog, note: 'Gagged' }, eggLog],
+    });
+    const draft = await openMealDraft(session, { logIds: [bananaLog.id, eggLog.id] });
+
+    await saveMeal(session, { ...draft, note: 'Lunch' }, acceptConfirmation, NOW);
+
+    expect(await selectBabyLogs(session.database, BABY_ID)).toMatchObject([
+      { note: 'Gagged' },
+      { note: 'Lunch' },
     ]);
   });
 

@@ -89,4 +89,13 @@ describe('listExportRows', () => {
   it('has every log that is not deleted', async () => {
     expect(await listExportRows(session)).toHaveLength(8);
   });
+
+  it('has the logs after a subscription ends', async () => {
+    const expiredSession = await createSeededSession({
+      foodLogs: [buildFoodLog()],
+      premiumExpiresAt: '2027-01-01T00:00:00.000Z',
+    });
+
+    expect(await listExportRows(expiredSession)).toHaveLength(1);
+  });
 });

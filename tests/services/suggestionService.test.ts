@@ -48,7 +48,7 @@ describe('the suggested food', () => {
   it.each<[string, Partial<Food>, SessionSeed]>([
     ['already tried', {}, { foodLogs: [buildFoodLog()] }],
     ['above the age', { minAgeMonths: 9 }, {}],
-    ['one that had to wait', { minAgeMonths: 7, minAgeReason: 'High in salt.' }, {}],
+    ['one with a minAgeReason', { minAgeMonths: 7, minAgeReason: 'High in salt.' }, {}],
     ['archived', { status: 'archived' }, {}],
     ['outside the five main groups', { group: 'fat' }, {}],
     ['against the diet', { diet: 'pescatarian' }, { baby: { diet: 'vegetarian' } }],
