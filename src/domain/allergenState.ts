@@ -1,8 +1,8 @@
 import type { AllergenId, AllergenProgress, AllergenState, FoodLog } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
-import { getFood, mayContainAllergen } from './catalog';
+import { getFood, mayContainAllergen, type FoodSummary } from './catalog';
 import { getLatestIsoValue, type IsoDate } from './dates';
-import type { FeedingHistory } from './feedingHistory';
+import { listTriedFoods, type FeedingHistory } from './feedingHistory';
 import { getPausingLogs, hasUnresolvedMildReaction } from './reactions';
 
 export const ALLERGEN_IDS: AllergenId[] = [
@@ -38,19 +38,26 @@ export type AllergenStatus = ResolvedState & {
 
 /** Computes the state of all nine allergens. No other code interprets a stored state. */
 export function getAllergenStatuses(history: FeedingHistory): AllergenStatus[] {
-  return pauseLaterStarts(ALLERGEN_IDS.map((allergenId) => buildStatus(history, allergenId)));
+  const triedFoods = listTriedFoods(history);
+  return pauseLaterStarts(
+    ALLERGEN_IDS.map((allergenId) => buildStatus(history, triedFoods, allergenId)),
+  );
 }
 
 export function isAllergenExcluded({ state }: AllergenStatus): boolean {
   return state === 'avoid' || state === 'paused';
 }
 
-function buildStatus(history: FeedingHistory, allergenId: AllergenId): AllergenStatus {
+function buildStatus(
+  history: FeedingHistory,
+  triedFoods: FoodSummary[],
+  allergenId: AllergenId,
+): AllergenStatus {
   const { baby, catalog } = history;
   const progress = history.progress.find((record) => record.allergenId === allergenId);
-  const logAggregates = [...history.logAggregates.values()].filter((aggregate) =>
-    getFood(catalog, aggregate.foodId).allergenIds.includes(allergenId),
-  );
+  const logAggregates = triedFoods
+    .filter((food) => food.allergenIds.includes(allergenId))
+    .flatMap((food) => history.logAggregates.get(food.id) ?? []);
   const reactionLogs = history.reactionLogs.filter((log) =>
     mayContainAllergen(getFood(catalog, log.foodId), allergenId),
   );
