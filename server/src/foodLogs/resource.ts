@@ -13,15 +13,21 @@ function getSeverity(log: FoodLog): number {
   return reactionSchema.options.indexOf(log.reaction);
 }
 
+/** Positive when `first` has the worse reaction: a higher severity, or else more symptoms. */
+function compareReactions(first: FoodLog, second: FoodLog): number {
+  return getSeverity(first) - getSeverity(second) || first.symptoms.length - second.symptoms.length;
+}
+
 /**
  * The later edit wins, except that the side with the worse reaction supplies every field that
  * could hide that reaction.
  */
 function mergeFoodLogs(stored: FoodLog, pushed: FoodLog): FoodLog {
   const later = selectLater(stored, pushed);
-  if (stored.reaction === pushed.reaction) return later;
+  const comparison = compareReactions(pushed, stored);
+  if (comparison === 0) return later;
 
-  const worse = getSeverity(pushed) > getSeverity(stored) ? pushed : stored;
+  const worse = comparison > 0 ? pushed : stored;
   const { reaction, symptoms, reactionOnsetAt, babyId, foodId, deleted } = worse;
   return { ...later, reaction, symptoms, reactionOnsetAt, babyId, foodId, deleted };
 }

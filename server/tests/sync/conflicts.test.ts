@@ -95,6 +95,27 @@ describe('a conflict', () => {
     expect(result).toMatchObject({ status: 'merged', item: { state: 'introduced' } });
   });
 
+  it('keeps stored symptoms that a later edit of the same severity never saw', async () => {
+    const stored = buildFoodLog({
+      reaction: 'severe',
+      symptoms: ['wheeze'],
+      reactionOnsetAt: DEFAULT_INSTANT,
+    });
+
+    const result = await pushConflict('/foodlogs', stored, {
+      symptoms: [],
+      reactionOnsetAt: null,
+      note: 'Later',
+      updatedAt: LATER_INSTANT,
+    });
+
+    expect(result?.item).toMatchObject({
+      symptoms: ['wheeze'],
+      reactionOnsetAt: DEFAULT_INSTANT,
+      note: 'Later',
+    });
+  });
+
   it('keeps a stored reaction that a later deletion never saw', async () => {
     const stored = buildFoodLog({ reaction: 'severe' });
 
