@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from 'expo-router/testing-library';
-import { upsertQuestions, type LocalQuestion } from '@/db/questionQueries';
+import { upsertQuestions } from '@/db/questionQueries';
+import type { LocalQuestion } from '@/domain/questions';
 import { fillField, tapButton } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 
@@ -51,6 +52,15 @@ describe('Ask a question', () => {
 
     expect(screen.getByText('Your question can have up to 1000 characters.')).toBeVisible();
     expect(screen.getByText('1001 / 1000')).toBeVisible();
+  });
+
+  it('counts an emoji as one character, in the counter and for the minimum', async () => {
+    await typeQuestion('Is 🥑 ok?');
+
+    await tapButton('Send question');
+
+    expect(screen.getByText('8 / 1000')).toBeVisible();
+    expect(screen.getByText('Your question needs at least 10 characters.')).toBeVisible();
   });
 
   it('asks before leaving typed text', async () => {

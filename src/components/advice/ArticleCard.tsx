@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { Illustration } from '@/components/illustrations/Illustration';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { Tile } from '@/components/ui/Tile';
+import { PictureTile } from '@/components/ui/PictureTile';
 import { openContent } from '@/lib/navigation';
 import type { Article } from '@/lib/types';
 import { STAGE_AGE_LABELS } from '@/utils/labels';
@@ -37,9 +36,10 @@ export function ArticleCard({
         titleVariant="item"
         subtitle={subtitle}
         leading={
-          <Tile tone={ARTICLE_TOPICS[article.topic].tone}>
-            <Illustration id={article.illustrationId} size={38} />
-          </Tile>
+          <PictureTile
+            pictureId={article.illustrationId}
+            tone={ARTICLE_TOPICS[article.topic].tone}
+          />
         }
         trailing={
           <Icon name={isLocked ? 'lock-closed' : 'chevron-forward'} size={18} color="muted" />

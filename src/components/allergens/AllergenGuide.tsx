@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReviewerNote } from '@/components/content/ReviewerNote';
-import { Illustration, type PictureId } from '@/components/illustrations/Illustration';
+import type { PictureId } from '@/components/illustrations/Illustration';
 import { AppText } from '@/components/ui/AppText';
+import { PictureTile } from '@/components/ui/PictureTile';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { StepList } from '@/components/ui/StepList';
-import { Tile } from '@/components/ui/Tile';
 import type { Allergen } from '@/lib/types';
 import { splitLines } from '@/utils/formatText';
 
@@ -19,9 +19,7 @@ interface AmountRowProps {
 function AmountRow({ pictureId, title, text }: AmountRowProps): ReactElement {
   return (
     <View className="flex-row gap-3 py-3.5">
-      <Tile tone="yellow" size="small">
-        <Illustration id={pictureId} size={28} />
-      </Tile>
+      <PictureTile pictureId={pictureId} tone="yellow" size="small" />
       <View className="flex-1 gap-0.5">
         <AppText variant="label">{title}</AppText>
         <AppText>{text}</AppText>

@@ -1,11 +1,10 @@
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Illustration } from '@/components/illustrations/Illustration';
 import { ProfileButton } from '@/components/navigation/ProfileButton';
 import { AppText } from '@/components/ui/AppText';
 import { HeaderBar } from '@/components/ui/HeaderBar';
+import { PictureTile } from '@/components/ui/PictureTile';
 import { Screen } from '@/components/ui/Screen';
-import { Tile } from '@/components/ui/Tile';
 import type { BabyDraft } from '@/domain/babyDraft';
 import { useBabyActions } from '@/hooks/useBabyActions';
 import { useBabyForm } from '@/hooks/useBabyForm';
@@ -28,11 +27,7 @@ export function BabySetup(): ReactElement {
   return (
     <Screen>
       <HeaderBar>
-        {!isCompact && (
-          <Tile tone="yellow">
-            <Illustration id="baby" size={38} />
-          </Tile>
-        )}
+        {!isCompact && <PictureTile pictureId="baby" tone="yellow" />}
         <View className="flex-1 pl-1">
           <AppText role="heading" variant="headline" color="heading">
             Meet your baby

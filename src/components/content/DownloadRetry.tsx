@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { RetryState } from '@/components/ui/RetryState';
 import { useManualSync } from '@/hooks/useManualSync';
 
 interface DownloadRetryProps {
@@ -12,18 +11,11 @@ export function DownloadRetry({ title }: DownloadRetryProps): ReactElement {
   const manualSync = useManualSync();
 
   return (
-    <EmptyState
-      pictureId="cloud"
-      tone="blue"
+    <RetryState
       title={title}
       message="Connect once to download it. After that it works offline."
-    >
-      <Button
-        label="Try again"
-        icon="refresh"
-        isLoading={manualSync.isRunning}
-        onPress={manualSync.run}
-      />
-    </EmptyState>
+      isRetrying={manualSync.isRunning}
+      onRetry={manualSync.run}
+    />
   );
 }

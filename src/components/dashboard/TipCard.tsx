@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Illustration } from '@/components/illustrations/Illustration';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Tile } from '@/components/ui/Tile';
+import { PictureTile } from '@/components/ui/PictureTile';
 import type { DailyTip } from '@/domain/tips';
 import { formatReviewStatus } from '@/utils/formatText';
 
@@ -19,9 +18,7 @@ export function TipCard({ dailyTip: { tip, lockedTip } }: TipCardProps): ReactNo
     <Card padding="none">
       {tip && (
         <View className="flex-row gap-3 p-3.5">
-          <Tile tone="yellow" size="small">
-            <Illustration id="light_bulb" size={28} />
-          </Tile>
+          <PictureTile pictureId="light_bulb" tone="yellow" size="small" />
           <View className="flex-1 gap-0.5">
             <AppText role="heading" variant="overline" color="muted">
               {lockedTip ? 'A tip for you' : 'Today’s tip'}

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { RetryState } from '@/components/ui/RetryState';
 import { hasErrorCode, isOfflineError } from '@/lib/apiClient';
 import { getErrorMessage } from '@/lib/errorMessages';
 
-function describeFailure(error: unknown): { title: string; message: string } {
+function describeFailure(error: unknown): { title?: string; message: string } {
   if (isOfflineError(error)) {
     return {
       title: 'Health information needs a connection.',
@@ -17,7 +16,7 @@ function describeFailure(error: unknown): { title: string; message: string } {
       message: 'Your doctor can point you to good reading.',
     };
   }
-  return { title: 'This didn’t load', message: getErrorMessage(error) };
+  return { message: getErrorMessage(error) };
 }
 
 interface HealthInfoFailureProps {
@@ -26,9 +25,5 @@ interface HealthInfoFailureProps {
 }
 
 export function HealthInfoFailure({ error, onRetry }: HealthInfoFailureProps): ReactElement {
-  return (
-    <EmptyState pictureId="cloud" tone="blue" {...describeFailure(error)}>
-      <Button label="Try again" icon="refresh" onPress={onRetry} />
-    </EmptyState>
-  );
+  return <RetryState {...describeFailure(error)} onRetry={onRetry} />;
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Illustration, type PictureId } from '@/components/illustrations/Illustration';
+import type { PictureId } from '@/components/illustrations/Illustration';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { Tile } from '@/components/ui/Tile';
+import { PictureTile } from '@/components/ui/PictureTile';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { Tone } from '@/lib/theme';
 
@@ -35,11 +35,7 @@ export function ReportCard({
         title={title}
         titleVariant="item"
         subtitle={format}
-        leading={
-          <Tile tone={tone}>
-            <Illustration id={pictureId} size={36} />
-          </Tile>
-        }
+        leading={<PictureTile pictureId={pictureId} tone={tone} />}
       />
       <AppText color="muted" className="mb-3">
         {description}

@@ -9,7 +9,7 @@ interface ActionFooterProps {
   hasFixedInset?: boolean;
 }
 
-/** Keeps a screen's main action under the thumb, above the home bar and the keyboard. */
+/** Pins a screen's main action above the home bar and the keyboard. */
 export function ActionFooter({ children, hasFixedInset = false }: ActionFooterProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardHeight() > 0;

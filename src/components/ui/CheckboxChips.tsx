@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { toggleItem } from '@/utils/collections';
 import { Chip } from './Chip';
 import type { Option } from './option';
 
 interface CheckboxChipsProps<Value> {
   label: string;
   options: readonly Option<Value>[];
-  values: readonly Value[];
+  values: Value[];
   onChange: (values: Value[]) => void;
   lockedValues?: readonly Value[];
 }
@@ -18,13 +19,6 @@ export function CheckboxChips<Value>({
   onChange,
   lockedValues = [],
 }: CheckboxChipsProps<Value>): ReactElement {
-  function toggleValue(toggledValue: Value): void {
-    const isSelected = values.includes(toggledValue);
-    onChange(
-      isSelected ? values.filter((value) => value !== toggledValue) : [...values, toggledValue],
-    );
-  }
-
   return (
     <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map((option) => {
@@ -37,7 +31,7 @@ export function CheckboxChips<Value>({
             isSelected={values.includes(option.value)}
             isDisabled={isLocked}
             trailingIcon={isLocked ? 'lock-closed' : undefined}
-            onPress={() => toggleValue(option.value)}
+            onPress={() => onChange(toggleItem(values, option.value))}
           />
         );
       })}

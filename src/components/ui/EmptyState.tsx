@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Illustration, type PictureId } from '@/components/illustrations/Illustration';
+import type { PictureId } from '@/components/illustrations/Illustration';
 import type { Tone } from '@/lib/theme';
 import { AppText } from './AppText';
-import { Tile } from './Tile';
+import { PictureTile } from './PictureTile';
 
 export interface EmptyStateProps {
   pictureId: PictureId;
@@ -23,9 +23,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-8">
-      <Tile tone={tone} size="hero">
-        <Illustration id={pictureId} size={68} />
-      </Tile>
+      <PictureTile pictureId={pictureId} tone={tone} size="hero" />
       <AppText role="heading" variant="section" className="mt-2 text-center">
         {title}
       </AppText>

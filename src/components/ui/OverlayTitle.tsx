@@ -3,7 +3,7 @@ import type { Text, TextProps } from 'react-native';
 import { usePlatformServices } from '@/contexts/PlatformServicesContext';
 import { AppText } from './AppText';
 
-/** Outlasts a sheet's opening animation: a screen reader does not focus an off-screen element. */
+/** Longer than a sheet's opening animation: a screen reader does not focus an off-screen element. */
 const FOCUS_DELAY_MS = 400;
 
 /** An overlay is a plain view, so the system does not move the screen reader's focus into it. */

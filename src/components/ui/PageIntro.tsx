@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Illustration, type PictureId } from '@/components/illustrations/Illustration';
+import type { PictureId } from '@/components/illustrations/Illustration';
 import type { Tone } from '@/lib/theme';
 import { AppText } from './AppText';
-import { Tile } from './Tile';
+import { PictureTile } from './PictureTile';
 
 interface PageIntroProps {
   pictureId: PictureId;
@@ -21,9 +21,7 @@ export function PageIntro({
 }: PageIntroProps): ReactElement {
   return (
     <View className="gap-1 py-2">
-      <Tile tone={tone} size="large">
-        <Illustration id={pictureId} size={42} />
-      </Tile>
+      <PictureTile pictureId={pictureId} tone={tone} size="large" />
       <AppText role="heading" variant="title" color="heading" className="mt-3">
         {title}
       </AppText>

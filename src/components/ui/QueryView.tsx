@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Query } from '@/hooks/useSessionQuery';
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
+import { RetryState } from './RetryState';
 import { Skeleton } from './Skeleton';
 
 interface QueryViewProps<Data> {
@@ -14,14 +13,7 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
   if (query.error) {
     return (
-      <EmptyState
-        pictureId="cloud"
-        tone="blue"
-        title="This didn’t load"
-        message="Everything you saved is still on this phone."
-      >
-        <Button label="Try again" icon="refresh" onPress={query.reload} />
-      </EmptyState>
+      <RetryState message="Everything you saved is still on this phone." onRetry={query.reload} />
     );
   }
   if (query.data === undefined) {

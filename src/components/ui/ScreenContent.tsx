@@ -1,7 +1,7 @@
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { revealFocusedInput } from './revealFocusedInput';
+import { scrollToFocusedInput } from './scrollToFocusedInput';
 
 interface ScreenContentProps extends Pick<ScrollViewProps, 'refreshControl' | 'onScroll'> {
   children: ReactNode;
@@ -30,7 +30,7 @@ export function ScreenContent({
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
-      onLayout={(event) => revealFocusedInput(event.currentTarget, scrollRef.current)}
+      onLayout={(event) => scrollToFocusedInput(event.currentTarget, scrollRef.current)}
       {...scrollProps}
     >
       {hero}

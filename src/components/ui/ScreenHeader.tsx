@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { navigateBack } from '@/lib/navigation';
 import { AppText } from './AppText';
-import { BackButton } from './BackButton';
 import { HeaderBar } from './HeaderBar';
+import { IconButton } from './IconButton';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -20,7 +21,7 @@ export function ScreenHeader({
 
   return (
     <HeaderBar>
-      <BackButton />
+      <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />
       {title !== undefined && (
         <AppText
           role="heading"

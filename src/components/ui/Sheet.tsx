@@ -11,7 +11,7 @@ import { useBackPress } from '@/hooks/useBackPress';
 import { ActionFooter } from './ActionFooter';
 import { IconButton } from './IconButton';
 import { OverlayTitle } from './OverlayTitle';
-import { revealFocusedInput } from './revealFocusedInput';
+import { scrollToFocusedInput } from './scrollToFocusedInput';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetDecorations';
 import { useConfirmDiscard } from './useConfirm';
 
@@ -119,7 +119,7 @@ export function Sheet({
         <BottomSheetScrollView
           ref={contentRef}
           keyboardShouldPersistTaps="handled"
-          onLayout={(event) => revealFocusedInput(event.currentTarget, contentRef.current)}
+          onLayout={(event) => scrollToFocusedInput(event.currentTarget, contentRef.current)}
         >
           {!isFullHeight && header}
           <View className="gap-4 px-4 pb-5 pt-1">{children}</View>

@@ -10,7 +10,7 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the switch, so that a thumb cannot miss it. */
+/** The whole row is the switch's touch target. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const trackClasses = isOn ? 'items-end bg-primary' : 'items-start bg-track';
 

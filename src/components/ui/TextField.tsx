@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
+import { countCharacters } from '@/utils/text';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
 import { FormField } from './FormField';
@@ -21,7 +22,7 @@ export function TextField({
   characterLimit,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const characterCount = inputProps.value.trim().length;
+  const characterCount = countCharacters(inputProps.value);
   const heightClass = inputProps.multiline ? 'h-32' : '';
 
   return (

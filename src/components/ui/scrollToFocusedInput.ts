@@ -7,7 +7,7 @@ const BOTTOM_MARGIN = 32;
  * Scrolls the focused input back into `viewport` after the keyboard has shrunk it. An input that is
  * taller than `viewport` keeps its top edge visible.
  */
-export function revealFocusedInput(
+export function scrollToFocusedInput(
   viewport: HostInstance,
   scrollView: Pick<ScrollView, 'scrollTo'> | null,
 ): void {
