@@ -62,7 +62,7 @@ test('a caregiver who leaves returns to Baby Setup', async ({ phone }) => {
   await expect(phone.getByRole('heading', 'Meet your baby')).toBeVisible();
 });
 
-test('a declined invitation gives way to Baby Setup', async ({ phone }) => {
+test('a declined invitation is followed by Baby Setup', async ({ phone }) => {
   const { email } = await inviteCaregiver(await createAccount(), generateEmail());
   await phone.signIn(email);
 

@@ -1,6 +1,6 @@
 import { createAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import type { Phone } from '../support/phone';
+import { DOWNLOAD_TIMEOUT_MS, type Phone } from '../support/phone';
 import { searchRecipes } from '../support/recipes';
 
 const FIRST_STEP = 'Simmer the blackberries';
@@ -19,7 +19,7 @@ test('acceptance check 11: a purchase opens the premium recipe, and Profile show
 
   await phone.tapButton('Subscribe for $39.99 a year');
   await phone.tapButton('Succeed');
-  await expect(phone.getByText(FIRST_STEP)).toBeVisible();
+  await expect(phone.getByText(FIRST_STEP)).toBeVisible({ timeout: DOWNLOAD_TIMEOUT_MS });
 
   await phone.tapButton('Back');
   await phone.tapButton('Profile');
@@ -37,5 +37,5 @@ test('retries a receipt that failed to send, then opens the recipe', async ({ ph
   await expect(phone.getByRole('heading', 'Your purchase is saved')).toBeVisible();
   await phone.goOnline();
 
-  await expect(phone.getByText(FIRST_STEP)).toBeVisible();
+  await expect(phone.getByText(FIRST_STEP)).toBeVisible({ timeout: DOWNLOAD_TIMEOUT_MS });
 });

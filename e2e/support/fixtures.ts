@@ -1,5 +1,4 @@
 import { test as baseTest, expect, type Browser } from '@playwright/test';
-import { getServerUrl } from './environment';
 import { Phone } from './phone';
 
 async function providePhone(
@@ -14,7 +13,7 @@ async function providePhone(
 
 /** `page` is a desktop browser whose base URL is the server's, for the editor site. */
 export const test = baseTest.extend<{ phone: Phone; secondPhone: Phone }>({
-  baseURL: ({}, provide) => provide(getServerUrl()),
+  baseURL: process.env.E2E_SERVER_URL,
   phone: providePhone,
   secondPhone: providePhone,
 });

@@ -6,7 +6,8 @@ type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
-const FIRST_PULL_TIMEOUT_MS = 45_000;
+/** For a step that waits for a download of the content. */
+export const DOWNLOAD_TIMEOUT_MS = 45_000;
 
 /** The app in its own browser context, with its own storage and connection. */
 export class Phone {
@@ -47,10 +48,10 @@ export class Phone {
     await this.requestCode(email);
     await this.fillField('Sign-in code', await fetchSignInCode(getServerUrl(), email));
     await expect(this.getByRole('button', /^Profile/)).toBeVisible({
-      timeout: FIRST_PULL_TIMEOUT_MS,
+      timeout: DOWNLOAD_TIMEOUT_MS,
     });
     await expect(this.getByRole('progressbar', 'Loading')).toHaveCount(0, {
-      timeout: FIRST_PULL_TIMEOUT_MS,
+      timeout: DOWNLOAD_TIMEOUT_MS,
     });
   }
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { Article } from '@/lib/types';
 import { buildArticle } from '@tests/support/factories';
-import { fillField, tap, tapButton } from '@tests/support/gestures';
+import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 import { PORRIDGE } from '@tests/support/testRecipes';
 
@@ -24,7 +24,7 @@ describe('Advice', () => {
     await renderApp('/advice', { articles });
     expect(await screen.findByText('First meals')).toBeVisible();
 
-    await tap('radio', '6 mo');
+    await tapByRole('radio', '6 mo');
 
     expect(screen.getByText('Signs of readiness')).toBeVisible();
     expect(screen.queryByText('First meals')).toBeNull();
@@ -77,7 +77,7 @@ describe('Article', () => {
 
     fireEvent.press(screen.getByText('old'));
     fireEvent.press(screen.getByText('call'));
-    await tap('link', 'Guide');
+    await tapByRole('link', 'Guide');
 
     expect(jest.mocked(openBrowserAsync).mock.calls).toEqual([['https://example.org/guide']]);
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as babyService from '@/services/babyService';
 import { BABY_ID } from '@tests/support/factories';
-import { answerPicker, fillField, tap, tapButton } from '@tests/support/gestures';
+import { answerPicker, fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 import { createTestSession } from '@tests/support/testSession';
 
@@ -102,7 +102,7 @@ describe('editing a baby', () => {
   it('asks before removing a known allergy', async () => {
     await renderApp(EDIT_PATH, { baby: { knownAllergenIds: ['milk'] } });
 
-    await tap('checkbox', 'Milk');
+    await tapByRole('checkbox', 'Milk');
     await tapButton('Save');
 
     expect(screen.getByText('Remove a known allergy?')).toBeVisible();

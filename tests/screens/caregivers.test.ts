@@ -3,11 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { serverCacheTable } from '@/db/stateTables';
 import type { Session } from '@/services/session';
 import { CAREGIVER, ONLINE_ROUTES, OWNER } from '@tests/support/accountFixtures';
+import { enterForeground } from '@tests/support/appState';
 import { buildFoodLog } from '@tests/support/factories';
 import { fillField, tapButton } from '@tests/support/gestures';
 import { renderApp, type AppOptions } from '@tests/support/renderApp';
-import { respondWithError, respondWithJson } from '@tests/support/testNetwork';
-import { TEST_USER } from '@tests/support/testSession';
+import { dropRequest, respondWithError, respondWithJson } from '@tests/support/testNetwork';
+import { createTestSession, TEST_USER } from '@tests/support/testSession';
 
 const CAREGIVERS_PATH = '/profile/caregivers';
 const EXPIRES_AT = new Date(2027, 0, 16, 12).toISOString();
@@ -96,6 +97,24 @@ describe('a received invitation', () => {
 
     expect(await screen.findByText('From Sam')).toBeVisible();
     expect(screen.queryByText('Meet your baby')).toBeNull();
+  });
+
+  it('keeps the text of Baby Setup when it arrives during typing', async () => {
+    const routes = {
+      ...ONLINE_ROUTES,
+      'POST /invitations/invitation/decline': respondWithJson({}),
+    };
+    const { databaseStore } = await renderApp('/', { babies: [], routes });
+    await fillField('Name', 'Noé');
+    await storeInvitation(await createTestSession({ databaseStore }));
+    Object.assign(routes, { 'GET /invitations': dropRequest });
+    await enterForeground();
+    await tapButton('Decline');
+    Object.assign(routes, ONLINE_ROUTES);
+
+    await tapButton('Decline invitation');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Noé');
   });
 
   it('stays open when joining fails offline', async () => {

@@ -3,7 +3,7 @@ import type { Notifications } from '@/platform/types';
 import { ONLINE_ROUTES } from '@tests/support/accountFixtures';
 import { enterForeground } from '@tests/support/appState';
 import { buildTip } from '@tests/support/factories';
-import { answerPicker, tap, tapButton } from '@tests/support/gestures';
+import { answerPicker, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp, type AppOptions } from '@tests/support/renderApp';
 import { respondWithError, respondWithJson } from '@tests/support/testNetwork';
 import { createTestServices } from '@tests/support/testPlatform';
@@ -25,7 +25,7 @@ describe('the daily tip switch', () => {
     await findSwitch(false);
     expect(notifications.requestPermission).not.toHaveBeenCalled();
 
-    await tap('switch', 'Daily tip');
+    await tapByRole('switch', 'Daily tip');
 
     expect(await findSwitch(true)).toBeVisible();
     expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
@@ -47,7 +47,7 @@ describe('the daily tip switch', () => {
       services: { notifications },
     });
 
-    await tap('switch', 'Daily tip');
+    await tapByRole('switch', 'Daily tip');
     await tapButton('Open settings');
 
     expect(await findSwitch(false)).toBeVisible();
@@ -59,7 +59,7 @@ describe('the daily tip switch', () => {
     const { notifications } = await renderApp('/profile', TIPS_ON);
     await findSwitch(true);
 
-    await tap('switch', 'Daily tip');
+    await tapByRole('switch', 'Daily tip');
 
     expect(getSchedule(notifications)).toEqual([]);
   });

@@ -7,7 +7,7 @@ import {
   buildFoodLog,
   buildTip,
 } from '@tests/support/factories';
-import { tap, tapButton } from '@tests/support/gestures';
+import { tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 
 it('shows the age, the stage and the counts', async () => {
@@ -74,7 +74,7 @@ it('shows the counts of the baby that is switched to', async () => {
   });
 
   await tapButton('Switch baby, now Léa');
-  await tap('radio', /Noé/);
+  await tapByRole('radio', /Noé/);
 
   expect(await screen.findByLabelText('1 Tried')).toBeVisible();
 });

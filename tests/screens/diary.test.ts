@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { CAREGIVER, OWNER } from '@tests/support/accountFixtures';
 import { buildFoodLog } from '@tests/support/factories';
-import { tap, tapButton } from '@tests/support/gestures';
+import { tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 import { TEST_USER } from '@tests/support/testSession';
 
@@ -57,10 +57,10 @@ it('logs a meal again', async () => {
 
 it('adds a meal to the selected day', async () => {
   await renderApp('/diary', { foodLogs: BREAKFAST });
-  await tap('radio', 'Tuesday, 0 meals');
+  await tapByRole('radio', 'Tuesday, 0 meals');
 
   await tapButton('Add a meal');
-  await tap('checkbox', 'Beef');
+  await tapByRole('checkbox', 'Beef');
   await tapButton('Save');
 
   expect(await screen.findByRole('radio', { name: 'Tuesday, 1 meal' })).toBeVisible();
@@ -78,7 +78,7 @@ it('deletes every food of a meal', async () => {
 it('shows the days of the week with iron and with each allergen', async () => {
   await renderApp('/diary', { foodLogs: [...BREAKFAST, buildFoodLog({ foodId: 'egg' })] });
 
-  await tap('radio', 'Whole week');
+  await tapByRole('radio', 'Whole week');
 
   expect(screen.getByLabelText('1 day: Saturday')).toBeVisible();
   expect(screen.getByLabelText('Egg: Friday and Saturday')).toBeVisible();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { useLocales, type Locale } from 'expo-localization';
 import { Linking } from 'react-native';
 import * as reactionService from '@/services/reactionService';
-import { tap, tapButton } from '@tests/support/gestures';
+import { tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 
 function setRegion(regionCode: string | null) {
@@ -91,7 +91,7 @@ describe('choking first aid', () => {
   it('switches to the steps of the other age group', async () => {
     await renderApp('/first-aid');
 
-    await tap('radio', '12 months and up');
+    await tapByRole('radio', '12 months and up');
 
     expect(screen.getByText('Give 5 abdominal thrusts')).toBeVisible();
   });

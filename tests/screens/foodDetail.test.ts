@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { CAREGIVER, OWNER } from '@tests/support/accountFixtures';
 import { buildCustomFood, buildFood, buildFoodLog, buildFoodState } from '@tests/support/factories';
-import { tap, tapButton } from '@tests/support/gestures';
+import { tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 
 const BANANA_PATH = '/foods/banana';
@@ -50,7 +50,7 @@ describe('guidance', () => {
     await renderApp('/foods/custom%3Ainjera', { customFoods: [buildCustomFood()] });
 
     await tapButton(/^Your own food/);
-    await tap('checkbox', 'Wheat');
+    await tapByRole('checkbox', 'Wheat');
     await tapButton('Save');
 
     expect(await screen.findByRole('button', { name: /^Contains wheat/ })).toBeVisible();
@@ -61,7 +61,7 @@ describe('food state', () => {
   it('marks a liked food to retry', async () => {
     await renderApp(BANANA_PATH, { foodLogs: [buildFoodLog()] });
 
-    await tap('switch', 'Mark to retry');
+    await tapByRole('switch', 'Mark to retry');
 
     expect(screen.getByRole('switch', { name: 'Mark to retry' })).toBeChecked();
   });
@@ -69,7 +69,7 @@ describe('food state', () => {
   it('replaces the retry switch with a warning once the food is avoided', async () => {
     await renderApp(BANANA_PATH, { foodLogs: [buildFoodLog()] });
 
-    await tap('switch', 'Avoid this food');
+    await tapByRole('switch', 'Avoid this food');
 
     expect(await screen.findByText('Avoid for Léa')).toBeVisible();
     expect(screen.queryByRole('switch', { name: 'Mark to retry' })).toBeNull();
@@ -78,7 +78,7 @@ describe('food state', () => {
   it('asks before it stops avoiding a food', async () => {
     await renderApp(BANANA_PATH, { foodStates: [buildFoodState({ isAvoided: true })] });
 
-    await tap('switch', 'Avoid this food');
+    await tapByRole('switch', 'Avoid this food');
     await tapButton('Keep avoiding');
 
     expect(screen.getByRole('switch', { name: 'Avoid this food' })).toBeChecked();
@@ -112,7 +112,7 @@ describe('history', () => {
     await tapButton(LOG_MENU);
     await tapButton('Edit');
 
-    await tap('radio', 'Lots');
+    await tapByRole('radio', 'Lots');
     await tapButton('Save');
 
     expect(await screen.findByText('Liked · Mashed · Lots')).toBeVisible();
@@ -123,7 +123,7 @@ describe('history', () => {
     await tapButton(LOG_MENU);
     await tapButton('Edit');
 
-    await tap('radio', 'None');
+    await tapByRole('radio', 'None');
     await tapButton('Save');
     await tapButton('Keep the pause');
 

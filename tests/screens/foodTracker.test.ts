@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildFood, buildFoodLog } from '@tests/support/factories';
-import { fillField, tap, tapButton } from '@tests/support/gestures';
+import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 
 describe('Food Tracker', () => {
@@ -26,7 +26,7 @@ describe('Food Tracker', () => {
   it('filters by food group', async () => {
     await renderApp('/foods?tab=notYet');
 
-    await tap('radio', 'Dairy');
+    await tapByRole('radio', 'Dairy');
 
     expect(screen.getByText('Yogurt')).toBeOnTheScreen();
     expect(screen.queryByText('Banana')).toBeNull();

@@ -4,7 +4,7 @@ import { deleteBaby } from '@/services/babyService';
 import { TWIN } from '@tests/support/accountFixtures';
 import { enterForeground } from '@tests/support/appState';
 import { BABY_ID, buildBaby, buildFoodLog, NOW } from '@tests/support/factories';
-import { fillField, tap, tapButton } from '@tests/support/gestures';
+import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderLogSheet } from '@tests/support/logSheet';
 import { renderApp } from '@tests/support/renderApp';
 import { createSqlJsDatabaseStore } from '@tests/support/sqlJsDatabase';
@@ -39,8 +39,8 @@ describe('a baby that is deleted on another phone', () => {
       babies: [buildBaby(), TWIN],
       services: { databaseStore },
     });
-    await tap('checkbox', 'Noé');
-    await tap('checkbox', 'Banana');
+    await tapByRole('checkbox', 'Noé');
+    await tapByRole('checkbox', 'Banana');
     await removeBaby(databaseStore, TWIN.id);
 
     await tapButton('Save');
@@ -68,7 +68,7 @@ describe('a session that expires', () => {
       const routes = {};
       await renderApp(path, { routes });
       await tapButton(buttonName);
-      await tap('radio', optionName);
+      await tapByRole('radio', optionName);
 
       Object.assign(routes, { 'PUT /babies': respondWithError(401, 'unauthorized') });
       await act(() => jest.advanceTimersByTimeAsync(60_000));

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import * as dashboardContentModule from '@/components/dashboard/DashboardContent';
 import { buildFoodLog, NOW } from '@tests/support/factories';
-import { answerPicker, fillField, tap, tapButton } from '@tests/support/gestures';
+import { answerPicker, fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { FOOD_SEARCH_LABEL, renderLogSheet, selectFood } from '@tests/support/logSheet';
 import { createSqlJsDatabaseStore } from '@tests/support/sqlJsDatabase';
 
@@ -20,7 +20,7 @@ describe('saving a meal', () => {
   it('logs one food with the defaults in three taps', async () => {
     const listLogs = await renderLogSheet({ baby: { feedingStyle: 'puree' } });
 
-    await tap('checkbox', 'Banana');
+    await tapByRole('checkbox', 'Banana');
     await tapButton('Save');
 
     expect(await screen.findByText('Meal logged')).toBeOnTheScreen();
@@ -34,7 +34,8 @@ describe('saving a meal', () => {
     const foodLogs = ['pear', 'oats', 'beef', 'zucchini'].map((foodId) => buildFoodLog({ foodId }));
     const listLogs = await renderLogSheet({ foodLogs });
 
-    for (const foodName of ['Pear', 'Oats', 'Beef', 'Zucchini']) await tap('checkbox', foodName);
+    for (const foodName of ['Pear', 'Oats', 'Beef', 'Zucchini'])
+      await tapByRole('checkbox', foodName);
     await tapButton('Save');
 
     const newLogs = (await listLogs()).filter((log) => log.eatenAt >= NOW.toISOString());
@@ -44,7 +45,7 @@ describe('saving a meal', () => {
 
   it('writes one meal for three quick taps on Save', async () => {
     const listLogs = await renderLogSheet();
-    await tap('checkbox', 'Banana');
+    await tapByRole('checkbox', 'Banana');
     const saveButton = screen.getByRole('button', { name: 'Save' });
 
     await act(async () => {
@@ -56,11 +57,11 @@ describe('saving a meal', () => {
 
   it('saves a different liking for one food', async () => {
     const listLogs = await renderLogSheet();
-    await tap('checkbox', 'Banana');
+    await tapByRole('checkbox', 'Banana');
     await selectFood('Zucchini', ' COURGETTE ');
 
     await tapButton('Choose for each food');
-    await tap('radio', 'Zucchini: Refused');
+    await tapByRole('radio', 'Zucchini: Refused');
     await tapButton('Save');
 
     const summaries = (await listLogs()).map((log) => `${log.foodId} ${log.liking} ${log.amount}`);
@@ -70,7 +71,7 @@ describe('saving a meal', () => {
   it('keeps the entries after a failed save, and saves them on the next tap', async () => {
     const databaseStore = createSqlJsDatabaseStore();
     const listLogs = await renderLogSheet({ services: { databaseStore } });
-    await tap('checkbox', 'Banana');
+    await tapByRole('checkbox', 'Banana');
     await enterNote('Held the spoon');
     databaseStore.onStatement = jest.fn().mockImplementationOnce(() => {
       throw new Error('database or disk is full');
@@ -96,14 +97,14 @@ describe('fields', () => {
   it('preselects None eaten for a refusal', async () => {
     await renderLogSheet();
 
-    await tap('radio', 'Refused');
+    await tapByRole('radio', 'Refused');
 
     expect(screen.getByRole('radio', { name: 'None eaten' })).toBeChecked();
   });
 
   it('refuses a note over the limit and keeps its text', async () => {
     await renderLogSheet();
-    await tap('checkbox', 'Banana');
+    await tapByRole('checkbox', 'Banana');
     await enterNote('a'.repeat(501));
 
     await tapButton('Save');
@@ -116,8 +117,8 @@ describe('fields', () => {
     const listLogs = await renderLogSheet({ baby: { knownAllergenIds: ['wheat'] } });
 
     await selectFood('Add “Injera”', ' Injera ');
-    await tap('radio', 'Grains');
-    await tap('checkbox', 'Wheat');
+    await tapByRole('radio', 'Grains');
+    await tapByRole('checkbox', 'Wheat');
     await tapButton('Add food');
     expect(await screen.findByText('Léa has a known allergy to wheat.')).toBeOnTheScreen();
     await tapButton('Save');
@@ -127,7 +128,7 @@ describe('fields', () => {
 
   it('asks before discarding changes', async () => {
     await renderLogSheet();
-    await tap('checkbox', 'Banana');
+    await tapByRole('checkbox', 'Banana');
 
     await tapButton('Close');
     await tapButton('Keep editing');
@@ -151,7 +152,7 @@ describe('fields', () => {
 describe('time control', () => {
   beforeEach(async () => {
     await renderLogSheet();
-    await tap('checkbox', 'Banana');
+    await tapByRole('checkbox', 'Banana');
     await tapButton('Meal time: Now');
   });
 

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { TWIN } from '@tests/support/accountFixtures';
 import { BABY_ID, buildBaby } from '@tests/support/factories';
-import { fillField, tap, tapButton } from '@tests/support/gestures';
+import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { FOOD_SEARCH_LABEL, renderLogSheet, selectFood } from '@tests/support/logSheet';
 
 const TWINS = [buildBaby(), TWIN];
@@ -20,7 +20,7 @@ describe('warnings', () => {
   it('names the twin who has the allergy', async () => {
     await renderLogSheet({ babies: TWINS });
 
-    await tap('checkbox', 'Noé');
+    await tapByRole('checkbox', 'Noé');
     await selectFood('Yogurt');
 
     expect(screen.getByText(/^Yogurt · /)).toHaveTextContent('Yogurt · Avoid for Noé');
@@ -31,7 +31,7 @@ describe('reactions', () => {
   it('keeps the emergency call, and hides Save, during a search', async () => {
     await renderLogSheet();
 
-    await tap('radio', 'Severe');
+    await tapByRole('radio', 'Severe');
     await fillField(FOOD_SEARCH_LABEL, 'egg');
 
     expect(screen.getByRole('button', { name: 'Call 911' })).toBeOnTheScreen();
@@ -46,7 +46,7 @@ describe('reactions', () => {
     await renderLogSheet();
     await selectFood('Egg');
 
-    await tap('radio', reactionLabel);
+    await tapByRole('radio', reactionLabel);
     await tapButton('Save');
 
     expect(screen).toHavePathname(expectedPathname);
@@ -54,11 +54,11 @@ describe('reactions', () => {
 
   it('records the reaction only for the twin who had it', async () => {
     const listLogs = await renderLogSheet({ babies: TWINS });
-    await tap('checkbox', 'Noé');
-    await tap('checkbox', 'Banana');
+    await tapByRole('checkbox', 'Noé');
+    await tapByRole('checkbox', 'Banana');
 
-    await tap('radio', 'Mild');
-    await tap('radio', 'Only Noé');
+    await tapByRole('radio', 'Mild');
+    await tapByRole('radio', 'Only Noé');
     await tapButton('Save');
 
     const reactions = (await listLogs()).map((log) => [log.babyId, log.reaction]);

@@ -3,7 +3,7 @@ import type { Billing } from '@/platform/types';
 import { ONLINE_ROUTES } from '@tests/support/accountFixtures';
 import { enterForeground } from '@tests/support/appState';
 import { buildRecipe } from '@tests/support/factories';
-import { tap, tapButton } from '@tests/support/gestures';
+import { tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 import { dropRequest, respondWithError, respondWithJson } from '@tests/support/testNetwork';
 
@@ -87,7 +87,7 @@ describe('a purchase', () => {
   it('buys the selected plan and opens the item with its body', async () => {
     const { billing } = await renderPaywall();
 
-    await tap('radio', /Monthly/);
+    await tapByRole('radio', /Monthly/);
     await tapButton('Subscribe for $5.99 a month');
 
     expect(await screen.findByText(RECIPE_STEP)).toBeVisible();

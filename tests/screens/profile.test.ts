@@ -2,11 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { CAREGIVER, ONLINE_ROUTES, OWNER } from '@tests/support/accountFixtures';
 import { buildFoodLog } from '@tests/support/factories';
-import { fillField, tap, tapButton } from '@tests/support/gestures';
+import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 import { respondWithError, respondWithJson } from '@tests/support/testNetwork';
-
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
 describe('Profile', () => {
   it('saves the user’s name without a connection', async () => {
@@ -142,7 +140,7 @@ describe('account deletion', () => {
     });
     expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeDisabled();
 
-    await tap('radio', choiceName);
+    await tapByRole('radio', choiceName);
     await tapButton('Delete my account');
     await tapButton('Delete for good');
 

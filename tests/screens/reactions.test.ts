@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { FoodLog, HealthInfo } from '@/lib/types';
 import { buildFoodLog } from '@tests/support/factories';
-import { answerPicker, tap, tapButton } from '@tests/support/gestures';
+import { answerPicker, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 import { respondWithJson } from '@tests/support/testNetwork';
 
@@ -55,11 +55,11 @@ describe('the doctor line', () => {
 describe('Report a reaction', () => {
   it('selects Severe and offers the call for mild signs in two body systems', async () => {
     await openReportSheet();
-    await tap('checkbox', 'New or itchy rash');
+    await tapByRole('checkbox', 'New or itchy rash');
     expect(screen.queryByText('Call 911')).toBeNull();
 
     await tapButton(/Tummy/);
-    await tap('checkbox', 'Loose poop or upset tummy');
+    await tapByRole('checkbox', 'Loose poop or upset tummy');
 
     expect(screen.getByRole('radio', { name: 'Severe' })).toBeChecked();
     expect(screen.getByRole('radio', { name: 'Moderate' })).toBeDisabled();
@@ -70,7 +70,7 @@ describe('Report a reaction', () => {
     await openReportSheet({ reaction: 'moderate', symptoms: ['localized_urticaria'] });
 
     await tapButton(/Tummy/);
-    await tap('checkbox', /^Vomited once/);
+    await tapByRole('checkbox', /^Vomited once/);
 
     expect(screen.getByRole('button', { name: 'Call 911' })).toBeVisible();
   });
@@ -78,7 +78,7 @@ describe('Report a reaction', () => {
   it('opens the Urgent Notice with every food of the meal paused', async () => {
     await openReportSheet();
 
-    await tap('checkbox', 'Swollen lips or face');
+    await tapByRole('checkbox', 'Swollen lips or face');
     await tapButton('Save');
 
     expect(await screen.findByText('Egg and Oats are paused')).toBeVisible();
@@ -88,8 +88,8 @@ describe('Report a reaction', () => {
   it('opens the moderate screen with only the selected food paused', async () => {
     await openReportSheet();
 
-    await tap('checkbox', 'Puffy eyes');
-    await tap('checkbox', 'Oats');
+    await tapByRole('checkbox', 'Puffy eyes');
+    await tapByRole('checkbox', 'Oats');
     await tapButton('Save');
 
     expect(await screen.findByText('Egg is paused')).toBeVisible();
@@ -99,7 +99,7 @@ describe('Report a reaction', () => {
   it('shows a mild reaction in the history with its delay and the rest of the meal', async () => {
     await openReportSheet();
 
-    await tap('checkbox', 'Oats');
+    await tapByRole('checkbox', 'Oats');
     await tapButton(/^Start time/);
     await answerPicker(new Date(2027, 0, 9, 10, 20));
     await tapButton('Save');
@@ -110,7 +110,7 @@ describe('Report a reaction', () => {
 
   it('refuses an onset before the meal and keeps the symptoms', async () => {
     await openReportSheet();
-    await tap('checkbox', 'Puffy eyes');
+    await tapByRole('checkbox', 'Puffy eyes');
 
     await tapButton(/^Start day/);
     await answerPicker(new Date(2027, 0, 8));

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import type { Recipe } from '@/lib/types';
 import { buildFoodLog } from '@tests/support/factories';
-import { tap, tapButton } from '@tests/support/gestures';
+import { tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp, type AppOptions } from '@tests/support/renderApp';
 import { OMELET, PORRIDGE, PREMIUM_OAT_BARS, YOGURT_BOWL } from '@tests/support/testRecipes';
 
@@ -53,7 +53,7 @@ describe('Recipe Detail', () => {
   it('keeps an ingredient checked while scaling', async () => {
     await renderRecipe(PORRIDGE);
 
-    await tap('checkbox', /Rolled oats/);
+    await tapByRole('checkbox', /Rolled oats/);
     await tapButton('More servings');
 
     expect(screen.getByRole('checkbox', { name: /Rolled oats.*150 g/ })).toBeChecked();

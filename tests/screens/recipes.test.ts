@@ -3,7 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { setFavorite } from '@/services/favoriteService';
 import { TWIN } from '@tests/support/accountFixtures';
 import { BABY_ID, buildBaby, NOW } from '@tests/support/factories';
-import { fillField, tap, tapButton } from '@tests/support/gestures';
+import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp, type AppOptions } from '@tests/support/renderApp';
 import { OMELET, PORRIDGE, PREMIUM_OAT_BARS, YOGURT_BOWL } from '@tests/support/testRecipes';
 
@@ -62,7 +62,7 @@ describe('Recipes', () => {
       await renderRecipes();
 
       await tapButton('Filters');
-      await tap('radio', optionLabel);
+      await tapByRole('radio', optionLabel);
       await tapButton('Apply');
 
       await screen.findByRole('button', { name: `Remove filter: ${optionLabel}` });
@@ -85,7 +85,7 @@ describe('Recipes', () => {
     await tapButton('Remove filter: No milk');
 
     await tapButton(/^Switch baby/);
-    await tap('radio', /Noé/);
+    await tapByRole('radio', /Noé/);
 
     await screen.findByRole('radio', { name: 'For Noé' });
     expect(screen.getByRole('button', { name: 'Remove filter: No milk' })).toBeVisible();
@@ -96,7 +96,7 @@ describe('Recipes', () => {
     await tapButton('Remove filter: No milk');
 
     await act(async () => router.push(`/babies/${BABY_ID}`));
-    await tap('checkbox', 'Egg');
+    await tapByRole('checkbox', 'Egg');
     await tapButton('Save');
 
     await screen.findByRole('button', { name: 'Remove filter: No egg, milk' });
@@ -106,8 +106,8 @@ describe('Recipes', () => {
   it('lists a recipe under Favorites after a tap on its heart', async () => {
     await renderRecipes();
 
-    await tap('checkbox', 'Favorite: Porridge');
-    await tap('radio', 'Favorites');
+    await tapByRole('checkbox', 'Favorite: Porridge');
+    await tapByRole('radio', 'Favorites');
 
     expect(listCardTitles()).toEqual(['Porridge']);
   });
@@ -117,7 +117,7 @@ describe('Recipes', () => {
       prepareSession: (session) => setFavorite(session, YOGURT_BOWL.id, true, NOW),
     });
 
-    await tap('radio', 'Favorites');
+    await tapByRole('radio', 'Favorites');
 
     expect(screen.getByRole('button', { name: /^Yogurt bowl, Contains milk/ })).toBeVisible();
   });

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 type Name = string | RegExp;
 
-export async function tap(role: string, name: Name) {
+export async function tapByRole(role: string, name: Name) {
   const element = await screen.findByRole(role, { name });
   await act(async () => {
     fireEvent.press(element);
@@ -12,7 +12,7 @@ export async function tap(role: string, name: Name) {
 }
 
 export function tapButton(name: Name) {
-  return tap('button', name);
+  return tapByRole('button', name);
 }
 
 export async function fillField(label: string, text: string) {

@@ -8,6 +8,25 @@ import { useMembershipNotices, type MembershipNotices } from '@/hooks/useMembers
 import { EndedMembershipScreen } from './EndedMembershipScreen';
 import { InvitationView } from './InvitationView';
 
+function renderNotice({
+  endedMembership,
+  invitations: [invitation],
+}: MembershipNotices): ReactNode {
+  if (endedMembership) return <EndedMembershipScreen membership={endedMembership} />;
+  if (!invitation) return null;
+
+  return (
+    <Screen>
+      <View className="self-end">
+        <HeaderBar>
+          <ProfileButton />
+        </HeaderBar>
+      </View>
+      <InvitationView invitation={invitation} />
+    </Screen>
+  );
+}
+
 interface MembershipGateProps {
   children: ReactNode;
 }
@@ -16,27 +35,21 @@ interface MembershipGateProps {
 export function MembershipGate({ children }: MembershipGateProps): ReactElement {
   const query = useMembershipNotices();
 
-  function renderStep({
-    endedMembership,
-    invitations: [invitation],
-  }: MembershipNotices): ReactNode {
-    if (endedMembership) return <EndedMembershipScreen membership={endedMembership} />;
-    if (!invitation) return children;
+  function renderContent(notices: MembershipNotices): ReactElement {
+    const notice = renderNotice(notices);
+
     return (
-      <Screen>
-        <View className="self-end">
-          <HeaderBar>
-            <ProfileButton />
-          </HeaderBar>
-        </View>
-        <InvitationView invitation={invitation} />
-      </Screen>
+      <>
+        {notice}
+        {/* Hidden, not unmounted, so that a form keeps its input when an invitation arrives. */}
+        <View className={`flex-1 ${notice ? 'hidden' : 'flex'}`}>{children}</View>
+      </>
     );
   }
 
   return (
     <View className="flex-1 bg-background">
-      <QueryView query={query}>{renderStep}</QueryView>
+      <QueryView query={query}>{renderContent}</QueryView>
     </View>
   );
 }

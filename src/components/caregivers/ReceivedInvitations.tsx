@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Illustration } from '@/components/illustrations/Illustration';
 import { ListRow } from '@/components/ui/ListRow';
+import { PictureTile } from '@/components/ui/PictureTile';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Tile } from '@/components/ui/Tile';
 import { useReceivedInvitations } from '@/hooks/useInvitations';
 import { formatInviterName } from '@/utils/formatMember';
 
@@ -18,11 +17,7 @@ export function ReceivedInvitations(): ReactNode {
           key={invitation.id}
           title="You’re invited to join a family"
           subtitle={`From ${formatInviterName(invitation)}`}
-          leading={
-            <Tile tone="purple" size="small">
-              <Illustration id="party_popper" size={28} />
-            </Tile>
-          }
+          leading={<PictureTile pictureId="party_popper" tone="purple" size="small" />}
           onPress={() => router.navigate(`/profile/invitations/${invitation.id}`)}
         />
       ))}

@@ -6,8 +6,8 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCurrentOverlay, useOpenOverlay } from '@/contexts/OverlayContext';
-import { usePlatformServices } from '@/contexts/PlatformServicesContext';
+import { useOpenDateTimePicker } from '@/components/ui/useOpenDateTimePicker';
+import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { getLogDate } from '@/domain/dates';
 import { validateMealDraft, type MealDraft } from '@/domain/mealDraft';
 import { getMealTime, getPickerTime, selectPickerTime, selectYesterday } from '@/domain/mealTime';
@@ -22,9 +22,8 @@ interface MealTimeSheetProps {
 }
 
 export function MealTimeSheet({ initialDraft, onChange }: MealTimeSheetProps): ReactElement {
-  const { DateTimePicker } = usePlatformServices();
   const { close } = useCurrentOverlay();
-  const openOverlay = useOpenOverlay();
+  const openDateTimePicker = useOpenDateTimePicker();
   const { formatRelativeDate, formatTime } = useDateFormatter();
   const [draft, setDraft] = useState(initialDraft);
   const time = getMealTime(draft, new Date());
@@ -43,15 +42,13 @@ export function MealTimeSheet({ initialDraft, onChange }: MealTimeSheetProps): R
 
   function openPicker(mode: keyof typeof PICKER_TITLES): void {
     const now = new Date();
-    openOverlay(
-      <DateTimePicker
-        title={PICKER_TITLES[mode]}
-        mode={mode}
-        initialValue={getPickerTime(draft, now)}
-        maximumDate={mode === 'date' ? now : undefined}
-        onConfirm={applyPickerTime}
-      />,
-    );
+    openDateTimePicker({
+      title: PICKER_TITLES[mode],
+      mode,
+      initialValue: getPickerTime(draft, now),
+      maximumDate: mode === 'date' ? now : undefined,
+      onConfirm: applyPickerTime,
+    });
   }
 
   return (

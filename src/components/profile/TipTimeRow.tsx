@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { useOpenOverlay } from '@/contexts/OverlayContext';
-import { usePlatformServices } from '@/contexts/PlatformServicesContext';
+import { useOpenDateTimePicker } from '@/components/ui/useOpenDateTimePicker';
 import { getUtcOffsetMinutes } from '@/domain/dates';
 import { combineDateAndTime, type TimeOfDay } from '@/domain/tipSchedule';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -15,10 +14,9 @@ interface TipTimeRowProps {
 }
 
 export function TipTimeRow({ time }: TipTimeRowProps): ReactElement {
-  const { DateTimePicker } = usePlatformServices();
   const { setTipTime } = useTipSettingActions();
   const { formatTime } = useDateFormatter();
-  const openOverlay = useOpenOverlay();
+  const openDateTimePicker = useOpenDateTimePicker();
   const instant = combineDateAndTime(useToday(), time);
 
   const saveTime = useAsyncAction((date: Date) =>
@@ -26,14 +24,12 @@ export function TipTimeRow({ time }: TipTimeRowProps): ReactElement {
   );
 
   function openPicker(): void {
-    openOverlay(
-      <DateTimePicker
-        title="Daily tip time"
-        mode="time"
-        initialValue={instant}
-        onConfirm={saveTime.run}
-      />,
-    );
+    openDateTimePicker({
+      title: 'Daily tip time',
+      mode: 'time',
+      initialValue: instant,
+      onConfirm: saveTime.run,
+    });
   }
 
   return (

@@ -6,8 +6,7 @@ import { FormField } from '@/components/ui/FormField';
 import { Icon } from '@/components/ui/Icon';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { useOpenDatePicker } from '@/components/ui/useOpenDatePicker';
-import { useOpenOverlay } from '@/contexts/OverlayContext';
-import { usePlatformServices } from '@/contexts/PlatformServicesContext';
+import { useOpenDateTimePicker } from '@/components/ui/useOpenDateTimePicker';
 import { getUtcOffsetMinutes, toIsoDate, type IsoDate } from '@/domain/dates';
 import { getReactionDelayMinutes } from '@/domain/reactionHistory';
 import { combineDateAndTime } from '@/domain/tipSchedule';
@@ -36,8 +35,7 @@ export function OnsetField({
   onChange,
   error,
 }: OnsetFieldProps): ReactElement {
-  const { DateTimePicker } = usePlatformServices();
-  const openOverlay = useOpenOverlay();
+  const openDateTimePicker = useOpenDateTimePicker();
   const openDatePicker = useOpenDatePicker();
   const { formatRelativeDate, formatTime } = useDateFormatter();
   const onsetDate = toIsoDate(value);
@@ -59,14 +57,12 @@ export function OnsetField({
   }
 
   function openTimePicker(): void {
-    openOverlay(
-      <DateTimePicker
-        title="Start time"
-        mode="time"
-        initialValue={value}
-        onConfirm={(time) => changeOnset(onsetDate, time)}
-      />,
-    );
+    openDateTimePicker({
+      title: 'Start time',
+      mode: 'time',
+      initialValue: value,
+      onConfirm: (time) => changeOnset(onsetDate, time),
+    });
   }
 
   return (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { LegalLinks } from '@/components/content/LegalLinks';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import type { Checkout } from '@/hooks/useCheckout';
-import { useOpenLegalPage } from '@/hooks/useOpenLegalPage';
 import type { Offer } from '@/platform/types';
 import { CheckoutNotice } from './CheckoutNotice';
 import { PLAN_LABELS } from './planLabels';
@@ -18,7 +18,6 @@ interface CheckoutActionsProps {
 export function CheckoutActions({ checkout, offer }: CheckoutActionsProps): ReactElement {
   const { purchase, restore, failure } = checkout;
   const formatPrice = usePriceFormatter();
-  const openLegalPage = useOpenLegalPage();
 
   return (
     <View>
@@ -46,8 +45,7 @@ export function CheckoutActions({ checkout, offer }: CheckoutActionsProps): Reac
           isDisabled={purchase.isRunning}
           onPress={restore.run}
         />
-        <Button variant="link" label="Terms" onPress={() => openLegalPage('terms')} />
-        <Button variant="link" label="Privacy" onPress={() => openLegalPage('privacy')} />
+        <LegalLinks />
       </View>
     </View>
   );

@@ -1,20 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DishIllustration } from '@/components/illustrations/DishIllustration';
 import { Illustration } from '@/components/illustrations/Illustration';
-import { GradientPanel } from '@/components/ui/GradientPanel';
+import { HeroPanel } from '@/components/ui/HeroPanel';
 import { illustrationColors } from '@/lib/theme';
 
 export function PaywallHero(): ReactElement {
-  const insets = useSafeAreaInsets();
-
   return (
-    <GradientPanel
-      gradient="coral"
-      className="mb-3 rounded-b-sheet"
-      style={{ paddingTop: insets.top }}
-    >
+    <HeroPanel gradient="coral">
       <View className="h-48 flex-row items-end justify-center pb-4">
         <View className="gap-3 pb-4">
           <View className="self-end">
@@ -27,6 +20,6 @@ export function PaywallHero(): ReactElement {
           <Illustration id="strawberry" size={60} />
         </View>
       </View>
-    </GradientPanel>
+    </HeroPanel>
   );
 }

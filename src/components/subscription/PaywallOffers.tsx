@@ -26,7 +26,7 @@ export function PaywallOffers({ checkout }: PaywallOffersProps): ReactElement {
   const offers = offersQuery.data ?? [];
   const selectedOffer = offers.find((offer) => offer.planId === planId) ?? offers[0];
 
-  function revealFailure(): void {
+  function scrollToFailure(): void {
     if (checkout.failure) scrollRef.current?.scrollToEnd();
   }
 
@@ -45,7 +45,7 @@ export function PaywallOffers({ checkout }: PaywallOffersProps): ReactElement {
         selectedPlanId={selectedOffer?.planId}
         onSelect={setPlanId}
       />
-      <View className="mt-auto" onLayout={revealFailure}>
+      <View className="mt-auto" onLayout={scrollToFailure}>
         <CheckoutActions checkout={checkout} offer={selectedOffer} />
       </View>
     </ScreenContent>

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Illustration } from '@/components/illustrations/Illustration';
 import { ListRow } from '@/components/ui/ListRow';
+import { PictureTile } from '@/components/ui/PictureTile';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Tile } from '@/components/ui/Tile';
 import { toIsoDate } from '@/domain/dates';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import type { Subscription } from '@/services/entitlementService';
@@ -53,9 +52,7 @@ export function SubscriptionCard({ subscription }: SubscriptionCardProps): React
       <ListRow
         {...describeSubscription(subscription, dateFormatter)}
         leading={
-          <Tile tone="yellow" size="small">
-            <Illustration id={isPremium ? 'crown' : 'sparkles'} size={28} />
-          </Tile>
+          <PictureTile pictureId={isPremium ? 'crown' : 'sparkles'} tone="yellow" size="small" />
         }
         onPress={isPremium ? undefined : () => router.navigate('/paywall')}
       />

@@ -1,8 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GradientName } from '@/lib/theme';
-import { GradientPanel } from './GradientPanel';
+import { HeroPanel } from './HeroPanel';
 import { ScreenContent } from './ScreenContent';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -25,17 +24,12 @@ export function HeroContent({
   action,
   children,
 }: HeroContentProps): ReactElement {
-  const insets = useSafeAreaInsets();
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   const hero = (
-    <GradientPanel
-      gradient={gradient}
-      className="mb-3 rounded-b-sheet"
-      style={{ paddingTop: insets.top }}
-    >
+    <HeroPanel gradient={gradient}>
       <View className="h-52 items-center justify-end pb-4">{picture}</View>
-    </GradientPanel>
+    </HeroPanel>
   );
 
   return (
