@@ -33,8 +33,9 @@ export const householdRecordsMigration = `
     data TEXT NOT NULL
   );
 
+  -- Covers selectLogAggregates. With DESC, its max() is final at the first row of each food.
   CREATE INDEX food_logs_by_food
-    ON food_logs (baby_id, food_id, eaten_at, liking, local_date, amount, reaction)
+    ON food_logs (baby_id, food_id, eaten_at DESC, liking, local_date, amount, reaction)
     WHERE NOT deleted;
   CREATE INDEX food_logs_by_date ON food_logs (baby_id, local_date) WHERE NOT deleted;
   CREATE INDEX food_logs_by_meal ON food_logs (meal_id, baby_id) WHERE NOT deleted;
