@@ -1,12 +1,5 @@
 import { selectJson, type Queryable } from '@/db/database';
-import type { Question } from '@/lib/types';
-
-/** `sending` and `failed` questions exist only on this phone. */
-export type LocalQuestionStatus = 'sending' | 'failed' | 'waiting' | 'answered';
-
-export interface LocalQuestion extends Omit<Question, 'status'> {
-  status: LocalQuestionStatus;
-}
+import type { LocalQuestion } from '@/domain/questions';
 
 /** Returns the newest question first. */
 export function selectQuestions(database: Queryable): Promise<LocalQuestion[]> {

@@ -102,7 +102,7 @@ export async function updateBaseRevisions(
   );
 }
 
-/** Removes a record and its outbox entry from this device only. A baby takes its records along. */
+/** Removes a record and its outbox entry from this device only. A baby cascades to its records. */
 export async function removeRecord(
   transaction: Queryable,
   type: RecordType,

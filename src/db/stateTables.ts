@@ -8,7 +8,7 @@ import type {
   User,
 } from '@/lib/types';
 
-/** Left behind when a member's household is cleared, until the user has read what happened. */
+/** Stored when a member's household is cleared, until the user dismisses the explanation. */
 export interface EndedMembership {
   /** Pending and flagged records that never reached the household. */
   lostRecordCount: number;

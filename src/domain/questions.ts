@@ -1,10 +1,17 @@
-import type { LocalQuestion } from '@/db/questionQueries';
+import type { Question } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import { countCharacters } from '@/utils/text';
 import type { FieldErrors } from './validation';
 
 const MIN_QUESTION_LENGTH = 10;
 export const MAX_QUESTION_LENGTH = 1000;
+
+/** `sending` and `failed` questions exist only on this phone. */
+export type LocalQuestionStatus = 'sending' | 'failed' | 'waiting' | 'answered';
+
+export interface LocalQuestion extends Omit<Question, 'status'> {
+  status: LocalQuestionStatus;
+}
 
 export type QuestionDraft = Pick<LocalQuestion, 'babyId' | 'text'>;
 

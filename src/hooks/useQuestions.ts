@@ -1,8 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useSession } from '@/contexts/SessionContext';
-import type { LocalQuestion } from '@/db/questionQueries';
-import { sortQuestionsByActivity, type QuestionDraft } from '@/domain/questions';
+import {
+  sortQuestionsByActivity,
+  type LocalQuestion,
+  type QuestionDraft,
+} from '@/domain/questions';
 import {
   askQuestion,
   discardQuestion,

@@ -3,9 +3,8 @@ import {
   requeueFailedQuestion,
   selectQuestions,
   upsertQuestions,
-  type LocalQuestion,
 } from '@/db/questionQueries';
-import { validateQuestion, type QuestionDraft } from '@/domain/questions';
+import { validateQuestion, type LocalQuestion, type QuestionDraft } from '@/domain/questions';
 import { assertValid } from '@/domain/validation';
 import { publishLocalChange, type Session } from '@/services/session';
 import { sanitizeText } from '@/utils/text';

@@ -3,14 +3,14 @@ import {
   selectPendingQuestions,
   selectQuestions,
   upsertQuestions,
-  type LocalQuestion,
 } from '@/db/questionQueries';
+import type { LocalQuestion } from '@/domain/questions';
 import { catchRefusal } from '@/lib/apiClient';
 import type { Question } from '@/lib/types';
 import { writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
 
-/** Pulls first, so that answers arrive even while the rate limit holds back new questions. */
+/** Pulls first, so that answers arrive even while the rate limit blocks new questions. */
 export async function syncQuestions(context: SyncContext): Promise<void> {
   await pullQuestions(context);
   await pushQuestions(context);

@@ -111,7 +111,7 @@ describe('the end of a membership', () => {
     expect(await getSyncStatus(member.session)).toMatchObject({ pendingCount: 0, flaggedCount: 0 });
   });
 
-  it('lets the queued writes land in neither household, also across a restart', async () => {
+  it('sends the queued writes to neither household, also across a restart', async () => {
     const { owner, member } = await createRemovedMember();
     member.network.intercept('GET /account', dropRequest);
     await expect(member.sync()).rejects.toMatchObject({ code: 'network_error' });

@@ -17,7 +17,7 @@ async function expireSession(device: TestDevice): Promise<void> {
   device.network.setOnline(true);
 }
 
-/** Spends a code and stops before the first pull has stored anything. */
+/** Consumes a code and stops before the first pull has stored anything. */
 async function signInWithoutFirstPull(device: TestDevice): Promise<void> {
   device.network.intercept('GET /account', dropRequest);
   await expect(device.signIn()).rejects.toMatchObject(NETWORK_ERROR);

@@ -4,7 +4,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import type { LocalQuestion } from '@/db/questionQueries';
+import type { LocalQuestion } from '@/domain/questions';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { navigateBack } from '@/lib/navigation';
 import { FailedQuestionActions } from './FailedQuestionActions';

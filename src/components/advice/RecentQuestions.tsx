@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import type { LocalQuestion } from '@/db/questionQueries';
+import type { LocalQuestion } from '@/domain/questions';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { QuestionCard } from './QuestionCard';
 

@@ -64,11 +64,11 @@ export class ExpectedState {
 
 function getGuaranteedFields(history: LogHistory): Partial<FoodLog> {
   const { id, note } = history.latestVersion;
-  const hasStandingReaction = history.maxReportedSeverity > history.maxRetractedSeverity;
+  const hasUnretractedReaction = history.maxReportedSeverity > history.maxRetractedSeverity;
   return {
     id,
     ...(history.editorIndexes.size === 1 && { note }),
-    ...(hasStandingReaction && {
+    ...(hasUnretractedReaction && {
       reaction: REACTIONS_BY_SEVERITY[history.maxReportedSeverity],
       deleted: false,
     }),
