@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { MessageScreen } from '@/components/ui/MessageScreen';
 import { useSessionManager } from '@/contexts/SessionContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/contexts/ThemeContext';
 import { getErrorMessage, SIGN_IN_FAILURE_MESSAGE } from '@/lib/errorMessages';
 
 export default function FirstSyncScreen(): ReactElement {

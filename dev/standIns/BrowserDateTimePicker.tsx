@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { getInputFrameClasses } from '@/components/ui/inputClasses';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/contexts/ThemeContext';
 import type { DateTimePickerProps } from '@/platform/types';
 
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { MessageScreen } from '@/components/ui/MessageScreen';
 import { useManualSync } from '@/hooks/useManualSync';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/contexts/ThemeContext';
 
 interface PurchaseConfirmationProps {
   /** True once an attempt to send the receipt has failed. */

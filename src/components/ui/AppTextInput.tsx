@@ -2,7 +2,7 @@ import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-she
 import { cssInterop } from 'nativewind';
 import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/contexts/ThemeContext';
 
 cssInterop(BottomSheetTextInput, { className: 'style' });
 

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/contexts/ThemeContext';
 import type { ColorToken } from '@/lib/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useManualSync } from '@/hooks/useManualSync';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/contexts/ThemeContext';
 
 /** Returns the `refreshControl` of a list that syncs on pull-to-refresh. */
 export function useSyncRefreshControl(): ReactElement<RefreshControlProps> {
