@@ -1,11 +1,9 @@
 import './global.css';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
 import { PlatformServicesContext } from '@/contexts/PlatformServicesContext';
-import { ThemeContext } from '@/contexts/ThemeContext';
-import { darkTheme, lightTheme } from '@/lib/theme';
 import type { PlatformServices } from '@/platform/types';
+import { ColorSchemeProvider } from '@/providers/ColorSchemeProvider';
 
 const routeContext = require.context('../app');
 
@@ -14,13 +12,11 @@ interface AppProps {
 }
 
 export function App({ services }: AppProps): ReactElement {
-  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
-
   return (
     <PlatformServicesContext value={services}>
-      <ThemeContext value={theme}>
+      <ColorSchemeProvider>
         <ExpoRoot context={routeContext} />
-      </ThemeContext>
+      </ColorSchemeProvider>
     </PlatformServicesContext>
   );
 }
