@@ -21,6 +21,8 @@ function downloadFile(fileName: string, mimeType: string, text: string): void {
 export function createBrowserServices(apiPort: string): PlatformServices {
   // The keyboard handling of sheets and scroll views calls this method, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  // Inputs draw their own focus border, and a phone adds no outline to it.
+  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: 0 }</style>');
 
   return {
     apiUrl: localStorage.getItem(API_URL_KEY) ?? `http://${location.hostname}:${apiPort}`,

@@ -59,6 +59,7 @@ test('paused food', async ({ phone }) => {
   await captureScreen(phone, 'food-log-menu');
 
   await phone.tapButton('Edit');
+  await expect(phone.getByRole('heading', 'Edit log')).toBeInViewport();
   await captureScreen(phone, 'log-edit');
 
   await phone.tapButton('Close');

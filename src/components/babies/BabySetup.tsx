@@ -11,10 +11,12 @@ import { useBabyForm } from '@/hooks/useBabyForm';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { BabyForm } from './BabyForm';
 
+const MIN_FULL_HEADER_WIDTH = 355;
+
 export function BabySetup(): ReactElement {
   const form = useBabyForm();
   const { createBaby } = useBabyActions();
-  const isCompact = useIsCompactLayout();
+  const isCompact = useIsCompactLayout(MIN_FULL_HEADER_WIDTH);
   const isCreatedRef = useRef(false);
 
   // This form stays mounted after a save, until the babies query has reloaded.

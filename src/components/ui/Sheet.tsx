@@ -107,6 +107,7 @@ export function Sheet({
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
         enableDynamicSizing={!isFullHeight}
         enablePanDownToClose
+        overDragResistanceFactor={0}
         enableContentPanningGesture={isContentDraggable}
         topInset={insets.top + TOP_MARGIN}
         keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
