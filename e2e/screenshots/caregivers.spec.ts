@@ -4,7 +4,7 @@ import {
   addMember,
   createClientFor,
   inviteCaregiver,
-  nameAccount,
+  setDisplayName,
   openCaregivers,
 } from '../support/households';
 import { logFood } from '../support/logSheet';
@@ -12,7 +12,7 @@ import { captureScreen } from '../support/screenshots';
 
 async function createOwner(): Promise<string> {
   const email = await createAccount();
-  await nameAccount(email, 'Camille');
+  await setDisplayName(email, 'Camille');
   return email;
 }
 

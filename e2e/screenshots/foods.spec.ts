@@ -78,3 +78,16 @@ test('foods outside the guide', async ({ phone }) => {
   await captureFood(phone, 'custom:injera', 'food-custom');
   await captureFood(phone, 'dragon-stew', 'food-unknown');
 });
+
+test('full log history', async ({ phone }) => {
+  await phone.signIn(await createDemoAccount());
+  for (const [name, path] of [
+    ['food-logs', '/foods/avocado'],
+    ['allergen-logs', '/allergens/egg'],
+  ] as const) {
+    await phone.launchApp(path);
+    await phone.tapButton(/^See all \d+ logs$/);
+    await expect(phone.page).toHaveURL(`${path}/logs`);
+    await captureScreen(phone, name);
+  }
+});

@@ -8,7 +8,7 @@ export async function createClientFor(email: string): Promise<ApiClient> {
   return createAuthorizedClient(await fetchCredentials(email));
 }
 
-export async function nameAccount(email: string, displayName: string): Promise<void> {
+export async function setDisplayName(email: string, displayName: string): Promise<void> {
   const api = await createClientFor(email);
   await api.patch('/account', { displayName });
 }
