@@ -41,7 +41,11 @@ export const VALUE_PAGES: ValuePageContent[] = [
     gradient: 'green',
     pictureIds: ['carrot', 'pear', 'mango', 'face_loved', 'face_liked'],
     renderCenter: (sceneSize) => (
-      <ServingIllustration cut="spear" color={illustrationColors.orangePuree} size={sceneSize * 0.6} />
+      <ServingIllustration
+        cut="spear"
+        color={illustrationColors.orangePuree}
+        size={sceneSize * 0.6}
+      />
     ),
   },
 ];
