@@ -6,7 +6,7 @@ import { getServerUrl } from '../support/environment';
 
 const MAX_TAB_COUNT = 80;
 
-async function tabTo(target: Locator): Promise<void> {
+async function tabToElement(target: Locator): Promise<void> {
   await target.waitFor();
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount += 1) {
     await target.page().keyboard.press('Tab');
@@ -29,7 +29,7 @@ test('signs in and skips the navigation', async ({ page }) => {
   await submitText(page, email);
   await expect(getField(page, '6-digit code')).toBeFocused();
   await submitText(page, await fetchSignInCode(getServerUrl(), email));
-  await tabTo(page.getByRole('link', { name: 'Skip to content' }));
+  await tabToElement(page.getByRole('link', { name: 'Skip to content' }));
   await page.keyboard.press('Enter');
   await page.keyboard.press('Tab');
 
@@ -38,20 +38,20 @@ test('signs in and skips the navigation', async ({ page }) => {
 
 test('keeps the focus on a step while adding, moving and removing it', async ({ page }) => {
   await page.goto('/admin/recipes/new');
-  await tabTo(getField(page, 'Step 1'));
+  await tabToElement(getField(page, 'Step 1'));
   await page.keyboard.type('Mash.');
 
-  await tabTo(getButton(page, 'Add step'));
+  await tabToElement(getButton(page, 'Add step'));
   await page.keyboard.press('Enter');
   await expect(getField(page, 'Step 2')).toBeFocused();
   await page.keyboard.type('Peel.');
 
-  await tabTo(getButton(page, 'Move step 2 up'));
+  await tabToElement(getButton(page, 'Move step 2 up'));
   await page.keyboard.press('Enter');
   await expect(getField(page, 'Step 1')).toBeFocused();
   await expect(getField(page, 'Step 1')).toHaveValue('Peel.');
 
-  await tabTo(getButton(page, 'Remove step 2'));
+  await tabToElement(getButton(page, 'Remove step 2'));
   await page.keyboard.press('Enter');
   await expect(getButton(page, 'Add step')).toBeFocused();
 });
@@ -60,7 +60,7 @@ test('finds and chooses an illustration', async ({ page }) => {
   await page.goto('/admin/foods/new');
   const summary = getGroup(page, 'Illustration').locator('summary');
 
-  await tabTo(summary);
+  await tabToElement(summary);
   await page.keyboard.press('Enter');
   await page.keyboard.press('Tab');
   await submitText(page, 'fenn');
@@ -75,7 +75,7 @@ test('finds and chooses an illustration', async ({ page }) => {
 
 test('goes from the error summary to the field', async ({ page }) => {
   await page.goto('/admin/articles/new');
-  await tabTo(getField(page, 'Title'));
+  await tabToElement(getField(page, 'Title'));
   await submitText(page, 'Picnics');
   await expect(page.getByRole('alert')).toBeFocused();
 
@@ -91,7 +91,7 @@ test('reorders tips and returns the focus to the moved one', async ({ page }) =>
   await page.goto('/admin/tips?search=quokka');
   const rows = page.getByRole('listitem');
 
-  await tabTo(rows.last().getByRole('button', { name: 'Move up' }));
+  await tabToElement(rows.last().getByRole('button', { name: 'Move up' }));
   await page.keyboard.press('Enter');
 
   await expect(rows.getByRole('link')).toHaveText(['Quokka second', 'Quokka first']);
@@ -100,7 +100,7 @@ test('reorders tips and returns the focus to the moved one', async ({ page }) =>
 
 test('closes a confirmation with Escape', async ({ page }) => {
   await saveDraftTip(page, 4, 'Eat together when you can.');
-  await tabTo(getButton(page, 'Archive'));
+  await tabToElement(getButton(page, 'Archive'));
   await page.keyboard.press('Enter');
   await page.keyboard.press('Tab');
   await expect(page.getByRole('dialog').locator(':focus')).toBeVisible();

@@ -17,7 +17,7 @@ await subscribe(server, subscriber);
 await publishItems(server, starterLibrary);
 
 /** Bypasses fetch, which would decompress the body. */
-async function download(path: string): Promise<{ body: ArrayBuffer; byteCount: number }> {
+async function downloadContent(path: string): Promise<{ body: ArrayBuffer; byteCount: number }> {
   const headers = { ...subscriber.api.headers, 'Accept-Encoding': 'gzip' };
   const response = await server.app.request(path, { headers });
   const body = await response.arrayBuffer();
@@ -55,7 +55,7 @@ describe.each(CONTENT_DEFINITIONS)('the seeded $type', (definition) => {
 it('downloads in full in under 300 KB', async () => {
   let totalByteCount = 0;
   for (const type of PULLED_TYPES) {
-    const { body, byteCount } = await download(`/content/${type}?since=0`);
+    const { body, byteCount } = await downloadContent(`/content/${type}?since=0`);
     const changes: unknown = JSON.parse(gunzipSync(body).toString());
     expect(changes).toHaveProperty('items.length', starterLibrary[type].length);
     totalByteCount += byteCount;
@@ -67,7 +67,7 @@ it('downloads in full in under 300 KB', async () => {
 it.each(PULLED_TYPES)('answers for unchanged %s in under 1 KB', async (type) => {
   const { cursor } = await pullContent(subscriber, type);
 
-  const { byteCount } = await download(`/content/${type}?since=${cursor}`);
+  const { byteCount } = await downloadContent(`/content/${type}?since=${cursor}`);
 
   expect(byteCount).toBeLessThan(1000);
   expect(await pullContent(subscriber, type, cursor)).toEqual({
