@@ -14,7 +14,10 @@ async function startPreviewServer(): Promise<Server> {
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...exportArguments], {
     cwd: DEV_DIRECTORY,
   });
-  const server = createServer(sirv(path.join(DEV_DIRECTORY, 'dist'), { single: true }));
+  // By default, sirv takes a route with a dot, such as /health/Z91.010, for a missing file.
+  const server = createServer(
+    sirv(path.join(DEV_DIRECTORY, 'dist'), { single: true, ignores: false }),
+  );
   await once(server.listen(0, 'localhost'), 'listening');
   return server.unref();
 }
