@@ -11,6 +11,12 @@ const SESSION_KEY = 'spoonlet.session';
 const API_URL_KEY = 'spoonlet.apiUrl';
 const DEFAULT_FONT_SIZE = 16;
 
+/** Removes the browser's focus outline and Tailwind's gray for empty inputs. A phone has neither. */
+const INPUT_STYLES = `<style>
+  input, textarea { outline: 0 }
+  :is(input, textarea):placeholder-shown { color: var(--color-muted) }
+</style>`;
+
 function downloadFile(fileName: string, mimeType: string, text: string): void {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
@@ -21,8 +27,7 @@ function downloadFile(fileName: string, mimeType: string, text: string): void {
 export function createBrowserServices(apiPort: string): PlatformServices {
   // The keyboard handling of sheets and scroll views calls this method, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
-  // Inputs draw their own focus border, and a phone adds no outline to it.
-  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: 0 }</style>');
+  document.head.insertAdjacentHTML('beforeend', INPUT_STYLES);
 
   return {
     apiUrl: localStorage.getItem(API_URL_KEY) ?? `http://${location.hostname}:${apiPort}`,
