@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { MessageScreen } from '@/components/ui/MessageScreen';
 import { useSessionManager } from '@/contexts/SessionContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useTheme } from '@/contexts/ThemeContext';
 import { getErrorMessage, SIGN_IN_FAILURE_MESSAGE } from '@/lib/errorMessages';
 

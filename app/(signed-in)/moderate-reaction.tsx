@@ -15,7 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import { StepList } from '@/components/ui/StepList';
 import { useBabies } from '@/contexts/BabiesContext';
-import { useMealReactions } from '@/hooks/useReactions';
+import { useMealReactions } from '@/hooks/reactions/useReactions';
 import { navigateBack } from '@/lib/navigation';
 import { indexBy } from '@/utils/collections';
 

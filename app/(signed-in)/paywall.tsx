@@ -6,7 +6,7 @@ import { HeaderBar } from '@/components/ui/HeaderBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useSubscription } from '@/hooks/useSubscription';
+import { useSubscription } from '@/hooks/subscription/useSubscription';
 import { navigateBack } from '@/lib/navigation';
 
 export default function PaywallScreen(): ReactElement {

@@ -13,8 +13,8 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import { useBabies } from '@/contexts/BabiesContext';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
-import { useMealReactions } from '@/hooks/useReactions';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
+import { useMealReactions } from '@/hooks/reactions/useReactions';
 import { navigateBack } from '@/lib/navigation';
 
 /** In a smaller window the signs could push the call button out of view, so the footer pins it. */

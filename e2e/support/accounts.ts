@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { sub } from 'date-fns/sub';
-import { toIsoDate } from '@/domain/dates';
+import { toIsoDate } from '@/utils/dates';
 import { createApiClient, type ApiClient } from '@/lib/apiClient';
 import type { AllergenProgress, Baby, CustomFood, FoodLog, FoodState } from '@/lib/types';
 import type { Credentials } from '@/services/session';

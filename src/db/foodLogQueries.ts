@@ -1,6 +1,6 @@
 import { selectJson, type Queryable, type SqlValue } from '@/db/database';
-import type { IsoDate } from '@/domain/dates';
-import type { LogAggregate } from '@/domain/feedingHistory';
+import type { IsoDate } from '@/utils/dates';
+import type { LogAggregate } from '@/domain/foods/feedingHistory';
 import type { FoodLog } from '@/lib/types';
 
 /** Returns one aggregate per logged food, most recently offered first. */

@@ -1,5 +1,5 @@
 import { selectJson, type Queryable } from '@/db/database';
-import type { LocalQuestion } from '@/domain/questions';
+import type { LocalQuestion } from '@/domain/advice/questions';
 
 /** Returns the newest question first. */
 export function selectQuestions(database: Queryable): Promise<LocalQuestion[]> {

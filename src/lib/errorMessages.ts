@@ -1,4 +1,4 @@
-import { ValidationError } from '@/domain/validation';
+import { ValidationError } from '@/utils/validation';
 import { ApiError, hasErrorCode, isOfflineError } from './apiClient';
 
 export const SIGN_IN_FAILURE_MESSAGE = 'Sign-in didn’t complete, try again.';

@@ -3,7 +3,7 @@ import { HeaderBar } from '@/components/ui/HeaderBar';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { BabiesContext } from '@/contexts/BabiesContext';
-import { useBabiesQuery } from '@/hooks/useBabiesQuery';
+import { useBabiesQuery } from '@/hooks/babies/useBabiesQuery';
 
 interface BabiesProviderProps {
   children: ReactNode;

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { SWRConfig, type SWRConfiguration } from 'swr';
 import { SessionContext } from '@/contexts/SessionContext';
-import { useQueryRevalidation } from '@/hooks/useSessionQuery';
-import { useRenewalCheck } from '@/hooks/useSubscription';
-import { useSyncTriggers } from '@/hooks/useSyncTriggers';
-import { useTipNotifications } from '@/hooks/useTipNotifications';
+import { useQueryRevalidation } from '@/hooks/session/useSessionQuery';
+import { useRenewalCheck } from '@/hooks/subscription/useSubscription';
+import { useSyncTriggers } from '@/hooks/session/useSyncTriggers';
+import { useTipNotifications } from '@/hooks/profile/useTipNotifications';
 import type { Session } from '@/services/session';
 
 const swrConfiguration: SWRConfiguration = {

@@ -1,6 +1,6 @@
-import type { FoodSummary } from '@/domain/catalog';
-import { EMERGENCY_SIGNS } from '@/domain/emergencySigns';
-import type { DaycareSheet } from '@/domain/reports';
+import type { FoodSummary } from '@/domain/foods/catalog';
+import { EMERGENCY_SIGNS } from '@/domain/emergency/emergencySigns';
+import type { DaycareSheet } from '@/domain/reports/reports';
 import type { DateFormatter } from '@/utils/formatDate';
 import { formatAllergenList } from '@/utils/formatText';
 import { DIET_LABELS, FOOD_GROUP_LABELS, TEXTURE_LABELS } from '@/utils/labels';

@@ -1,8 +1,8 @@
-import { toIsoDate, type IsoDate } from '@/domain/dates';
-import type { FoodStatus } from '@/domain/foodStatus';
-import type { ReactionEvent } from '@/domain/reactionHistory';
-import type { AllergenRecord, DoctorReport } from '@/domain/reports';
-import { SYMPTOMS } from '@/domain/symptoms';
+import { toIsoDate, type IsoDate } from '@/utils/dates';
+import type { FoodStatus } from '@/domain/foods/foodStatus';
+import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
+import type { AllergenRecord, DoctorReport } from '@/domain/reports/reports';
+import { SYMPTOMS } from '@/domain/reactions/symptoms';
 import type { Reaction } from '@/lib/types';
 import type { DateFormatter } from '@/utils/formatDate';
 import { formatDuration } from '@/utils/formatDuration';

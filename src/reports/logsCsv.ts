@@ -1,7 +1,7 @@
-import { toWallClock } from '@/domain/dates';
-import type { LogEntry } from '@/domain/meals';
-import { getReactionDelayMinutes } from '@/domain/reactionHistory';
-import { SYMPTOMS } from '@/domain/symptoms';
+import { toWallClock } from '@/utils/dates';
+import type { LogEntry } from '@/domain/logging/meals';
+import { getReactionDelayMinutes } from '@/domain/reactions/reactionHistory';
+import { SYMPTOMS } from '@/domain/reactions/symptoms';
 import type { Baby, Member } from '@/lib/types';
 import { formatMemberName } from '@/utils/formatMember';
 import {

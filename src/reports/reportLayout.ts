@@ -1,6 +1,6 @@
-import type { ReportHeader } from '@/domain/reports';
+import type { ReportHeader } from '@/domain/reports/reports';
 import { lightTheme } from '@/lib/theme';
-import { formatAge } from '@/utils/formatAge';
+import { formatAge } from '@/domain/babies/formatAge';
 import type { DateFormatter } from '@/utils/formatDate';
 import { html, type Html } from './html';
 

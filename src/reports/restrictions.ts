@@ -1,5 +1,5 @@
-import type { DaycareSheet } from '@/domain/reports';
-import type { RestrictedFood, Restriction } from '@/domain/restrictions';
+import type { DaycareSheet } from '@/domain/reports/reports';
+import type { RestrictedFood, Restriction } from '@/domain/foods/restrictions';
 import { ALLERGEN_LABELS } from '@/utils/labels';
 import { html, type Html } from './html';
 

@@ -1,5 +1,5 @@
 import { accountStateTable } from '@/db/stateTables';
-import { assertValid, type FieldErrors } from '@/domain/validation';
+import { assertValid, type FieldErrors } from '@/utils/validation';
 import type { AccountUpdate } from '@/lib/types';
 import type { Session } from '@/services/session';
 import { countCharacters, sanitizeText } from '@/utils/text';

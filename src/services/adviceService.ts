@@ -1,7 +1,11 @@
-import { buildArticleIndex, buildArticleListing, type ArticleListing } from '@/domain/articles';
-import { toIsoDate } from '@/domain/dates';
-import { isPremiumAt } from '@/domain/premium';
-import { getDailyTip, type DailyTip } from '@/domain/tips';
+import {
+  buildArticleIndex,
+  buildArticleListing,
+  type ArticleListing,
+} from '@/domain/advice/articles';
+import { toIsoDate } from '@/utils/dates';
+import { isPremiumAt } from '@/domain/subscription/premium';
+import { getDailyTip, type DailyTip } from '@/domain/dashboard/tips';
 import { requireBaby } from '@/services/babyService';
 import { findContentItem, listContent } from '@/services/contentService';
 import { hasPremium, loadEntitlement } from '@/services/entitlementService';

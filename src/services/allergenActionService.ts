@@ -4,11 +4,11 @@ import {
   type AllergenAction,
   type AllergenConfirmation,
   type AllergenRefusal,
-} from '@/domain/allergenActions';
-import { applyAllergenAction, buildInitialProgress } from '@/domain/allergenProgress';
-import { toIsoDate } from '@/domain/dates';
-import { getAllergenStatus } from '@/domain/feedingProfile';
-import type { ReactionEvent } from '@/domain/reactionHistory';
+} from '@/domain/allergens/allergenActions';
+import { applyAllergenAction, buildInitialProgress } from '@/domain/allergens/allergenProgress';
+import { toIsoDate } from '@/utils/dates';
+import { getAllergenStatus } from '@/domain/foods/feedingProfile';
+import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
 import type { AllergenId, FoodLog } from '@/lib/types';
 import { loadExposure } from '@/services/allergenService';
 import { findContentItem } from '@/services/contentService';

@@ -5,23 +5,23 @@ import {
   getExposure,
   type AllergenActionCheck,
   type Exposure,
-} from '@/domain/allergenActions';
+} from '@/domain/allergens/allergenActions';
 import {
   getSpeciesProgress,
   listAllergenFoods,
   type SpeciesProgress,
-} from '@/domain/allergenFoods';
+} from '@/domain/allergens/allergenFoods';
 import {
   buildTimeline,
   buildTimelineEntry,
   findNextStep,
   type TimelineEntry,
-} from '@/domain/allergenTimeline';
-import type { IsoDate } from '@/domain/dates';
-import { findAllergenInProgress, type FeedingProfile } from '@/domain/feedingProfile';
-import type { FoodStatus } from '@/domain/foodStatus';
-import type { LogEntry } from '@/domain/meals';
-import type { ReactionEvent } from '@/domain/reactionHistory';
+} from '@/domain/allergens/allergenTimeline';
+import type { IsoDate } from '@/utils/dates';
+import { findAllergenInProgress, type FeedingProfile } from '@/domain/foods/feedingProfile';
+import type { FoodStatus } from '@/domain/foods/foodStatus';
+import type { LogEntry } from '@/domain/logging/meals';
+import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
 import type { Allergen, AllergenId, FoodLog } from '@/lib/types';
 import { findContentItem, listContent } from '@/services/contentService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';

@@ -1,15 +1,15 @@
 import type { Queryable } from '@/db/database';
 import { selectBabies, selectBaby, selectProgress } from '@/db/recordQueries';
-import { resetProgress } from '@/domain/allergenProgress';
+import { resetProgress } from '@/domain/allergens/allergenProgress';
 import {
   applyBabyEdit,
   buildBaby,
   getRemovedAllergenIds,
   validateBabyDraft,
   type BabyDraft,
-} from '@/domain/babyDraft';
-import { toIsoDate } from '@/domain/dates';
-import { assertValid, ValidationError } from '@/domain/validation';
+} from '@/domain/babies/babyDraft';
+import { toIsoDate } from '@/utils/dates';
+import { assertValid, ValidationError } from '@/utils/validation';
 import type { Baby } from '@/lib/types';
 import { saveRecords, updateRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';

@@ -1,12 +1,12 @@
 import { selectCustomFoods } from '@/db/recordQueries';
-import { buildCatalog, type Catalog } from '@/domain/catalog';
+import { buildCatalog, type Catalog } from '@/domain/foods/catalog';
 import {
   buildCustomFood,
   getCustomFoodId,
   validateCustomFoodDraft,
   type CustomFoodDraft,
-} from '@/domain/customFood';
-import { assertValid } from '@/domain/validation';
+} from '@/domain/foods/customFood';
+import { assertValid } from '@/utils/validation';
 import { listContent } from '@/services/contentService';
 import { updateRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';

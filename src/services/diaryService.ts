@@ -1,6 +1,6 @@
 import { selectLogsBetween } from '@/db/foodLogQueries';
-import { getWeekEnd, type IsoDate } from '@/domain/dates';
-import { buildDiaryWeek, type DiaryWeek } from '@/domain/diary';
+import { getWeekEnd, type IsoDate } from '@/utils/dates';
+import { buildDiaryWeek, type DiaryWeek } from '@/domain/diary/diary';
 import { loadLogEntries } from '@/services/mealService';
 import type { Session } from '@/services/session';
 

@@ -5,7 +5,7 @@ import {
   type ReceiptResult,
 } from '@/db/receiptQueries';
 import { serverCacheTable } from '@/db/stateTables';
-import { isPremiumAt } from '@/domain/premium';
+import { isPremiumAt } from '@/domain/subscription/premium';
 import type { Entitlement } from '@/lib/types';
 import type { Session } from '@/services/session';
 

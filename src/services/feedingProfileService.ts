@@ -1,8 +1,8 @@
 import { selectLogAggregates, selectReactionLogs } from '@/db/foodLogQueries';
 import { selectFoodStates, selectProgress } from '@/db/recordQueries';
-import type { IsoDate } from '@/domain/dates';
-import type { FeedingHistory } from '@/domain/feedingHistory';
-import { buildFeedingProfile, type FeedingProfile } from '@/domain/feedingProfile';
+import type { IsoDate } from '@/utils/dates';
+import type { FeedingHistory } from '@/domain/foods/feedingHistory';
+import { buildFeedingProfile, type FeedingProfile } from '@/domain/foods/feedingProfile';
 import { requireBaby } from '@/services/babyService';
 import { loadCatalog } from '@/services/catalogService';
 import type { Session } from '@/services/session';

@@ -1,8 +1,8 @@
 import { selectFoodStates } from '@/db/recordQueries';
-import { getFoodPausingLogs } from '@/domain/feedingHistory';
-import { buildRetryOverride } from '@/domain/foodStatus';
-import type { ReactionEvent } from '@/domain/reactionHistory';
-import { acknowledgeReactions } from '@/domain/reactions';
+import { getFoodPausingLogs } from '@/domain/foods/feedingHistory';
+import { buildRetryOverride } from '@/domain/foods/foodStatus';
+import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
+import { acknowledgeReactions } from '@/domain/reactions/reactions';
 import type { FoodState } from '@/lib/types';
 import { loadFeedingHistory } from '@/services/feedingProfileService';
 import { listReactionsOfLogs } from '@/services/reactionService';

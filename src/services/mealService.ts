@@ -1,18 +1,18 @@
 import type { Queryable } from '@/db/database';
 import { selectLogsById, selectMealLogs } from '@/db/foodLogQueries';
-import type { IsoDate } from '@/domain/dates';
+import type { IsoDate } from '@/utils/dates';
 import {
   createMealDraft,
   validateMealDraft,
   type MealDraft,
   type MealPrefill,
-} from '@/domain/mealDraft';
-import { buildMealLogs, createEditDraft, setLogDeleted } from '@/domain/mealLogs';
-import { buildMealOptions, type MealOptions } from '@/domain/mealOptions';
-import { buildLogEntries, type LogEntry } from '@/domain/meals';
-import { getEndedPauses, hasPauses, type Pauses } from '@/domain/pauses';
-import { getReactionNotice, type ReactionNotice } from '@/domain/reactions';
-import { assertValid } from '@/domain/validation';
+} from '@/domain/logging/mealDraft';
+import { buildMealLogs, createEditDraft, setLogDeleted } from '@/domain/logging/mealLogs';
+import { buildMealOptions, type MealOptions } from '@/domain/logging/mealOptions';
+import { buildLogEntries, type LogEntry } from '@/domain/logging/meals';
+import { getEndedPauses, hasPauses, type Pauses } from '@/domain/reactions/pauses';
+import { getReactionNotice, type ReactionNotice } from '@/domain/reactions/reactions';
+import { assertValid } from '@/utils/validation';
 import type { FoodLog } from '@/lib/types';
 import { listBabies, requireBaby } from '@/services/babyService';
 import { loadCatalog } from '@/services/catalogService';

@@ -1,5 +1,5 @@
 import { defineKeyValueTable } from '@/db/keyValueTable';
-import type { TimeOfDay } from '@/domain/tipSchedule';
+import type { TimeOfDay } from '@/domain/dashboard/tipSchedule';
 import type { Session } from '@/services/session';
 
 /** One user's settings on this phone. They are never synced. */

@@ -4,8 +4,12 @@ import {
   selectQuestions,
   upsertQuestions,
 } from '@/db/questionQueries';
-import { validateQuestion, type LocalQuestion, type QuestionDraft } from '@/domain/questions';
-import { assertValid } from '@/domain/validation';
+import {
+  validateQuestion,
+  type LocalQuestion,
+  type QuestionDraft,
+} from '@/domain/advice/questions';
+import { assertValid } from '@/utils/validation';
 import { publishLocalChange, type Session } from '@/services/session';
 import { sanitizeText } from '@/utils/text';
 

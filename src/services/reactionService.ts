@@ -4,17 +4,17 @@ import {
   selectMealLogs,
   selectReactionMealLogs,
 } from '@/db/foodLogQueries';
-import { getPeriodStart, type IsoDate } from '@/domain/dates';
-import { groupIntoMeals, type Meal } from '@/domain/meals';
-import { getMealPauses, type Pauses } from '@/domain/pauses';
-import { buildReactionEvents, type ReactionEvent } from '@/domain/reactionHistory';
+import { getPeriodStart, type IsoDate } from '@/utils/dates';
+import { groupIntoMeals, type Meal } from '@/domain/logging/meals';
+import { getMealPauses, type Pauses } from '@/domain/reactions/pauses';
+import { buildReactionEvents, type ReactionEvent } from '@/domain/reactions/reactionHistory';
 import {
   applyReactionReport,
   validateReactionReport,
   type ReactionReport,
-} from '@/domain/reactionReport';
-import { getReactionNotice, type ReactionNotice } from '@/domain/reactions';
-import { assertValid } from '@/domain/validation';
+} from '@/domain/reactions/reactionReport';
+import { getReactionNotice, type ReactionNotice } from '@/domain/reactions/reactions';
+import { assertValid } from '@/utils/validation';
 import type { Baby, FoodLog } from '@/lib/types';
 import { listBabies } from '@/services/babyService';
 import { listContent } from '@/services/contentService';

@@ -1,9 +1,17 @@
-import { toIsoDate } from '@/domain/dates';
-import type { FeedingProfile } from '@/domain/feedingProfile';
-import { buildRecipeDetail, type RecipeDetail } from '@/domain/recipeDetail';
-import { buildRecipeIndex, getDefaultRecipeFilter, type RecipeFilter } from '@/domain/recipeFilter';
-import { buildRecipeListing, type RecipeAccess, type RecipeListing } from '@/domain/recipeListing';
-import { rankRecipes } from '@/domain/recipeRanking';
+import { toIsoDate } from '@/utils/dates';
+import type { FeedingProfile } from '@/domain/foods/feedingProfile';
+import { buildRecipeDetail, type RecipeDetail } from '@/domain/recipes/recipeDetail';
+import {
+  buildRecipeIndex,
+  getDefaultRecipeFilter,
+  type RecipeFilter,
+} from '@/domain/recipes/recipeFilter';
+import {
+  buildRecipeListing,
+  type RecipeAccess,
+  type RecipeListing,
+} from '@/domain/recipes/recipeListing';
+import { rankRecipes } from '@/domain/recipes/recipeRanking';
 import type { Recipe } from '@/lib/types';
 import { findContentItem, listContent } from '@/services/contentService';
 import { hasPremium } from '@/services/entitlementService';

@@ -1,11 +1,11 @@
 import { selectBabyLogs, selectLogsSince } from '@/db/foodLogQueries';
-import { getPeriodStart, type IsoDate } from '@/domain/dates';
+import { getPeriodStart, type IsoDate } from '@/utils/dates';
 import {
   buildDaycareSheet,
   buildDoctorReport,
   type DaycareSheet,
   type DoctorReport,
-} from '@/domain/reports';
+} from '@/domain/reports/reports';
 import type { CsvRow } from '@/reports/logsCsv';
 import { listBabies } from '@/services/babyService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';

@@ -1,8 +1,12 @@
 import { daysInWeek } from 'date-fns/constants';
 import { selectLogsSince } from '@/db/foodLogQueries';
-import { getPeriodStart, type IsoDate } from '@/domain/dates';
-import type { FeedingProfile } from '@/domain/feedingProfile';
-import { rankSuggestions, selectSuggestion, type FoodSuggestion } from '@/domain/suggestion';
+import { getPeriodStart, type IsoDate } from '@/utils/dates';
+import type { FeedingProfile } from '@/domain/foods/feedingProfile';
+import {
+  rankSuggestions,
+  selectSuggestion,
+  type FoodSuggestion,
+} from '@/domain/dashboard/suggestion';
 import type { Food } from '@/lib/types';
 import { getPreference, setPreference } from '@/services/preferenceService';
 import type { Session } from '@/services/session';

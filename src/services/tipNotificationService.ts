@@ -1,4 +1,4 @@
-import { combineDateAndTime, listNotificationTimes } from '@/domain/tipSchedule';
+import { combineDateAndTime, listNotificationTimes } from '@/domain/dashboard/tipSchedule';
 import { createTaskQueue } from '@/lib/taskQueue';
 import type { LocalNotification, Notifications } from '@/platform/types';
 import { listDailyTips } from '@/services/adviceService';

@@ -4,7 +4,7 @@ import {
   selectQuestions,
   upsertQuestions,
 } from '@/db/questionQueries';
-import type { LocalQuestion } from '@/domain/questions';
+import type { LocalQuestion } from '@/domain/advice/questions';
 import { catchRefusal } from '@/lib/apiClient';
 import type { Question } from '@/lib/types';
 import { writeAndEmitChange } from '@/sync/changeDetection';

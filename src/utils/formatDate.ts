@@ -6,7 +6,7 @@ import {
   toWallClock,
   type IsoDate,
   type LogTime,
-} from '@/domain/dates';
+} from './dates';
 
 interface DateLocale {
   languageTag: string;

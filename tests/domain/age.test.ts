@@ -1,4 +1,4 @@
-import { getBabyAge } from '@/domain/age';
+import { getBabyAge } from '@/domain/babies/age';
 import { buildBaby } from '@tests/support/factories';
 import { setTimeZone } from '@tests/support/timeZone';
 

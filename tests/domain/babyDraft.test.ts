@@ -1,4 +1,4 @@
-import { EMPTY_BABY_DRAFT, validateBabyDraft } from '@/domain/babyDraft';
+import { EMPTY_BABY_DRAFT, validateBabyDraft } from '@/domain/babies/babyDraft';
 import { buildBaby, TODAY } from '@tests/support/factories';
 
 describe('validateBabyDraft', () => {

@@ -1,4 +1,4 @@
-import { getWeekStart } from '@/domain/dates';
+import { getWeekStart } from '@/utils/dates';
 
 describe('getWeekStart', () => {
   it.each([

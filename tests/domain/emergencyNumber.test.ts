@@ -1,4 +1,4 @@
-import { getEmergencyNumber } from '@/domain/emergencyNumber';
+import { getEmergencyNumber } from '@/domain/emergency/emergencyNumber';
 
 it.each([
   ['US', '911'],

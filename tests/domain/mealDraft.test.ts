@@ -3,9 +3,9 @@ import {
   listAmountOptions,
   selectLiking,
   validateMealDraft,
-} from '@/domain/mealDraft';
-import { createEditDraft } from '@/domain/mealLogs';
-import { getPickerTime, selectPickerTime, selectYesterday } from '@/domain/mealTime';
+} from '@/domain/logging/mealDraft';
+import { createEditDraft } from '@/domain/logging/mealLogs';
+import { getPickerTime, selectPickerTime, selectYesterday } from '@/domain/logging/mealTime';
 import { buildBaby, buildFoodLog, NOW } from '@tests/support/factories';
 import { setTimeZone } from '@tests/support/timeZone';
 

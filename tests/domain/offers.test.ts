@@ -1,4 +1,4 @@
-import { getSavingPercent } from '@/domain/offers';
+import { getSavingPercent } from '@/domain/subscription/offers';
 import type { Offer, PlanId } from '@/platform/types';
 
 function buildOffer(planId: PlanId, price: number): Offer {

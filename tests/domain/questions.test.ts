@@ -1,4 +1,4 @@
-import { validateQuestion } from '@/domain/questions';
+import { validateQuestion } from '@/domain/advice/questions';
 
 it('counts an emoji as one character toward the maximum', () => {
   expect(validateQuestion({ babyId: null, text: '🥜'.repeat(1000) })).toEqual({});

@@ -1,5 +1,5 @@
-import { applySeverityFloor, getSeverityFloor } from '@/domain/reactions';
-import { BODY_AREAS, SYMPTOMS } from '@/domain/symptoms';
+import { applySeverityFloor, getSeverityFloor } from '@/domain/reactions/reactions';
+import { BODY_AREAS, SYMPTOMS } from '@/domain/reactions/symptoms';
 import type { Reaction, SymptomId } from '@/lib/types';
 
 describe('getSeverityFloor', () => {

@@ -3,7 +3,7 @@ import {
   hasDefaultExclusions,
   restoreExclusions,
   type RecipeFilter,
-} from '@/domain/recipeFilter';
+} from '@/domain/recipes/recipeFilter';
 import { buildFood } from '@tests/support/factories';
 
 const defaultFilter: RecipeFilter = {

@@ -1,4 +1,4 @@
-import { formatScaledQuantity } from '@/domain/recipeScaling';
+import { formatScaledQuantity } from '@/domain/recipes/recipeScaling';
 
 it.each([
   [100, 'g', 2, 5, '250 g'],

@@ -1,5 +1,5 @@
-import { getBabyAge } from '@/domain/age';
-import { listServings } from '@/domain/servings';
+import { getBabyAge } from '@/domain/babies/age';
+import { listServings } from '@/domain/foods/servings';
 import type { Food, Stage } from '@/lib/types';
 import { buildBaby, buildFood, TODAY } from '@tests/support/factories';
 

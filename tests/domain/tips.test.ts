@@ -1,4 +1,4 @@
-import { getDailyTip } from '@/domain/tips';
+import { getDailyTip } from '@/domain/dashboard/tips';
 import type { Tip } from '@/lib/types';
 import { buildBaby, buildTip } from '@tests/support/factories';
 

@@ -1,5 +1,5 @@
 import type { RecordChanges } from '@/db/recordTypes';
-import type { MealDraft } from '@/domain/mealDraft';
+import type { MealDraft } from '@/domain/logging/mealDraft';
 import { performAllergenAction } from '@/services/allergenActionService';
 import { getAllergenStep } from '@/services/allergenService';
 import { deleteBaby, listBabies } from '@/services/babyService';

@@ -1,4 +1,4 @@
-import { searchFoods, type MealOptions } from '@/domain/mealOptions';
+import { searchFoods, type MealOptions } from '@/domain/logging/mealOptions';
 import { getMealOptions } from '@/services/mealService';
 import { BABY_ID, TODAY } from '@tests/support/factories';
 import { createDeviceWithBaby } from './devices';

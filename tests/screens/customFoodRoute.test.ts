@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { getCustomFoodId } from '@/domain/customFood';
+import { getCustomFoodId } from '@/domain/foods/customFood';
 import { buildCustomFood, buildFoodLog } from '@tests/support/factories';
 import { tapButton } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from 'expo-router/testing-library';
 import { upsertQuestions } from '@/db/questionQueries';
-import type { LocalQuestion } from '@/domain/questions';
+import type { LocalQuestion } from '@/domain/advice/questions';
 import { fillField, tapButton } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 

@@ -1,4 +1,4 @@
-import { groupArticles, type ArticleFilter } from '@/domain/articles';
+import { groupArticles, type ArticleFilter } from '@/domain/advice/articles';
 import { getArticle, getArticleIndex, listDailyTips } from '@/services/adviceService';
 import { BABY_ID, buildArticle, buildTip, NOW } from '@tests/support/factories';
 import { createSeededSession } from '@tests/support/seededSession';

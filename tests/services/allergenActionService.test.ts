@@ -2,7 +2,7 @@ import type {
   AllergenAction,
   AllergenConfirmation,
   AllergenRefusal,
-} from '@/domain/allergenActions';
+} from '@/domain/allergens/allergenActions';
 import type { AllergenId, AllergenState, FoodLog } from '@/lib/types';
 import {
   performAllergenAction,

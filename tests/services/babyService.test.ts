@@ -1,4 +1,4 @@
-import { EMPTY_BABY_DRAFT } from '@/domain/babyDraft';
+import { EMPTY_BABY_DRAFT } from '@/domain/babies/babyDraft';
 import { getAllergenStep } from '@/services/allergenService';
 import { createBaby, deleteBaby, listBabies, updateBaby } from '@/services/babyService';
 import {

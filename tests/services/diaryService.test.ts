@@ -1,4 +1,4 @@
-import type { DiaryWeek } from '@/domain/diary';
+import type { DiaryWeek } from '@/domain/diary/diary';
 import { getDiaryWeek } from '@/services/diaryService';
 import { BABY_ID, buildFoodLog } from '@tests/support/factories';
 import { createSeededSession, type SessionSeed } from '@tests/support/seededSession';

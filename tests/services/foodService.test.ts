@@ -1,4 +1,4 @@
-import { filterTracker } from '@/domain/tracker';
+import { filterTracker } from '@/domain/tracker/tracker';
 import { getFoodDetail, getTracker, type FoodDetail } from '@/services/foodService';
 import { resumeFood, setFoodAvoided, setFoodToRetry } from '@/services/foodStateService';
 import { saveRecords } from '@/services/recordService';

@@ -1,5 +1,5 @@
 import { selectBabyLogs } from '@/db/foodLogQueries';
-import type { MealDraft } from '@/domain/mealDraft';
+import type { MealDraft } from '@/domain/logging/mealDraft';
 import type { FoodLog } from '@/lib/types';
 import { getDashboard } from '@/services/dashboardService';
 import { deleteLogs, openMealDraft, restoreLogs, saveMeal } from '@/services/mealService';

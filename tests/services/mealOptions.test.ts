@@ -1,6 +1,6 @@
 import { selectCustomFoods } from '@/db/recordQueries';
-import { getMealWarnings, searchFoods, type MealOptions } from '@/domain/mealOptions';
-import type { FeedingWarning } from '@/domain/warnings';
+import { getMealWarnings, searchFoods, type MealOptions } from '@/domain/logging/mealOptions';
+import type { FeedingWarning } from '@/domain/foods/warnings';
 import type { FoodLog } from '@/lib/types';
 import { saveCustomFood } from '@/services/catalogService';
 import { getMealOptions } from '@/services/mealService';

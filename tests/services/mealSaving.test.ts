@@ -4,7 +4,7 @@ import {
   selectFoodLiking,
   selectLiking,
   type MealDraft,
-} from '@/domain/mealDraft';
+} from '@/domain/logging/mealDraft';
 import type { FoodLog } from '@/lib/types';
 import { openMealDraft, saveMeal } from '@/services/mealService';
 import { acceptConfirmation } from '@tests/support/confirmations';

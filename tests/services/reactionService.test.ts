@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { selectBabyLogs } from '@/db/foodLogQueries';
-import { createReactionReport, type ReactionReport } from '@/domain/reactionReport';
+import { createReactionReport, type ReactionReport } from '@/domain/reactions/reactionReport';
 import type { FoodLog } from '@/lib/types';
 import {
   listMealReactions,

@@ -1,10 +1,10 @@
-import type { RecipeDetail } from '@/domain/recipeDetail';
+import type { RecipeDetail } from '@/domain/recipes/recipeDetail';
 import {
   EMPTY_RECIPE_FILTER,
   filterFavorites,
   filterRecipes,
   type RecipeFilter,
-} from '@/domain/recipeFilter';
+} from '@/domain/recipes/recipeFilter';
 import type { Recipe } from '@/lib/types';
 import { getDashboard } from '@/services/dashboardService';
 import { setFavorite } from '@/services/favoriteService';

@@ -1,4 +1,4 @@
-import type { FoodSuggestion } from '@/domain/suggestion';
+import type { FoodSuggestion } from '@/domain/dashboard/suggestion';
 import type { Food } from '@/lib/types';
 import { getDashboard } from '@/services/dashboardService';
 import { skipSuggestion } from '@/services/suggestionService';

@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useSessionManager } from '@/contexts/SessionContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { hasErrorCode } from '@/lib/apiClient';
 import { getErrorMessage, SIGN_IN_FAILURE_MESSAGE } from '@/lib/errorMessages';
 

@@ -9,10 +9,10 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { getBackdatedTime } from '@/domain/mealTime';
-import type { IsoDate } from '@/domain/dates';
-import { useDiaryWeek } from '@/hooks/useDiary';
-import { useToday } from '@/hooks/useToday';
+import { getBackdatedTime } from '@/domain/logging/mealTime';
+import type { IsoDate } from '@/utils/dates';
+import { useDiaryWeek } from '@/hooks/diary/useDiary';
+import { useToday } from '@/hooks/ui/useToday';
 
 export default function DiaryScreen(): ReactElement {
   const baby = useActiveBaby();

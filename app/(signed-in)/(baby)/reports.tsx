@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { useReportSharing } from '@/hooks/useReportSharing';
+import { useReportSharing } from '@/hooks/reports/useReportSharing';
 
 export default function ReportsScreen(): ReactElement {
   const baby = useActiveBaby();

@@ -3,9 +3,9 @@ import { BabyForm } from '@/components/babies/BabyForm';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
-import type { BabyDraft } from '@/domain/babyDraft';
-import { useBabyActions } from '@/hooks/useBabyActions';
-import { useBabyForm } from '@/hooks/useBabyForm';
+import type { BabyDraft } from '@/domain/babies/babyDraft';
+import { useBabyActions } from '@/hooks/babies/useBabyActions';
+import { useBabyForm } from '@/hooks/babies/useBabyForm';
 
 export default function NewBabyScreen(): ReactElement {
   const form = useBabyForm();

@@ -9,7 +9,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useHealthInfo } from '@/hooks/useHealthInfo';
+import { useHealthInfo } from '@/hooks/reactions/useHealthInfo';
 
 export default function HealthInfoScreen(): ReactElement {
   const { conditionCode } = useLocalSearchParams<{ conditionCode: string }>();

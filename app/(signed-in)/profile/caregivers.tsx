@@ -16,7 +16,7 @@ import { Section } from '@/components/ui/Section';
 import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import { useUser } from '@/contexts/SessionContext';
-import { useMembers } from '@/hooks/useMembers';
+import { useMembers } from '@/hooks/caregivers/useMembers';
 
 export default function CaregiversScreen(): ReactElement {
   const isOwner = useUser().role === 'owner';

@@ -3,7 +3,7 @@ import { DeleteAccountForm } from '@/components/profile/DeleteAccountForm';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useMembers } from '@/hooks/useMembers';
+import { useMembers } from '@/hooks/caregivers/useMembers';
 
 export default function DeleteAccountScreen(): ReactElement {
   const membersQuery = useMembers();

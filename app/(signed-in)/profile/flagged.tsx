@@ -3,7 +3,7 @@ import { FlaggedRecordList } from '@/components/profile/FlaggedRecordList';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useFlaggedRecords } from '@/hooks/useFlaggedRecords';
+import { useFlaggedRecords } from '@/hooks/profile/useFlaggedRecords';
 
 export default function FlaggedRecordsScreen(): ReactElement {
   const query = useFlaggedRecords();

@@ -16,7 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
-import { useSubscription } from '@/hooks/useSubscription';
+import { useSubscription } from '@/hooks/subscription/useSubscription';
 
 export default function ProfileScreen(): ReactElement {
   const subscriptionQuery = useSubscription();

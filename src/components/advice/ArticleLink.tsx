@@ -1,7 +1,7 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement, ReactNode } from 'react';
 import { Text } from 'react-native';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 
 const HTTPS_URL = /^https:\/\//i;
 

@@ -8,7 +8,7 @@ import { Illustration } from '@/components/illustrations/Illustration';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { HeroContent } from '@/components/ui/HeroContent';
-import type { ArticleListing } from '@/domain/articles';
+import type { ArticleListing } from '@/domain/advice/articles';
 import { STAGE_AGE_LABELS } from '@/utils/labels';
 import { ARTICLE_TOPICS } from './articleTopics';
 import { markdownRules } from './markdownRules';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useQuestionActions } from '@/hooks/useQuestions';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useQuestionActions } from '@/hooks/advice/useQuestions';
 
 interface FailedQuestionActionsProps {
   questionId: string;

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import type { LocalQuestion } from '@/domain/questions';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { LocalQuestion } from '@/domain/advice/questions';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { QuestionCard } from './QuestionCard';
 
 /** A higher count pushes the articles out of the viewport. */

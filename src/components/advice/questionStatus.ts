@@ -1,5 +1,5 @@
 import type { BadgeProps } from '@/components/ui/Badge';
-import type { LocalQuestion, LocalQuestionStatus } from '@/domain/questions';
+import type { LocalQuestion, LocalQuestionStatus } from '@/domain/advice/questions';
 import { REVIEWER_ROLE_LABELS } from '@/utils/labels';
 
 type StatusDescription = BadgeProps & { explanation: string };

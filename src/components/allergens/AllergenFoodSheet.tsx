@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
-import type { FoodSummary } from '@/domain/catalog';
+import type { FoodSummary } from '@/domain/foods/catalog';
 
 interface AllergenFoodSheetProps {
   foods: FoodSummary[];

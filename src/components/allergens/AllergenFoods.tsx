@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import type { SpeciesProgress } from '@/domain/allergenFoods';
-import type { FoodStatus } from '@/domain/foodStatus';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { SpeciesProgress } from '@/domain/allergens/allergenFoods';
+import type { FoodStatus } from '@/domain/foods/foodStatus';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 
 const PREVIEW_FOOD_COUNT = 4;
 

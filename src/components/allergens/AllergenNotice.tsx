@@ -4,8 +4,8 @@ import { DOCTOR_CHECK_TEXT } from '@/components/foods/foodText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import type { TimelineEntry } from '@/domain/allergenTimeline';
-import { formatMinimumAge } from '@/utils/formatAge';
+import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
+import { formatMinimumAge } from '@/domain/babies/formatAge';
 import { ALLERGEN_STATE_STYLES } from './allergenStyles';
 
 const DOCTOR_CHECK_PROPS = {

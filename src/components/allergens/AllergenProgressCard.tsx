@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import type { TimelineEntry } from '@/domain/allergenTimeline';
+import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import {
   describeCaution,
   describeLastOffer,

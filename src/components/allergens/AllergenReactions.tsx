@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { ReactionCard } from '@/components/reactions/ReactionCard';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
-import type { ReactionEvent } from '@/domain/reactionHistory';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 
 const PREVIEW_REACTION_COUNT = 3;
 

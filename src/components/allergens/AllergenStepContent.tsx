@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
-import { isAllergenExcluded } from '@/domain/allergenState';
+import { isAllergenExcluded } from '@/domain/allergens/allergenState';
 import type { AllergenStep } from '@/services/allergenService';
 import { AllergenFoods } from './AllergenFoods';
 import { AllergenFoodSheet } from './AllergenFoodSheet';

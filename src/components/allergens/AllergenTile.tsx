@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AllergenIllustration } from '@/components/illustrations/AllergenIllustration';
 import { Tile } from '@/components/ui/Tile';
-import type { TimelineEntry } from '@/domain/allergenTimeline';
+import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { ALLERGEN_STATE_STYLES } from './allergenStyles';
 
 interface AllergenTileProps {

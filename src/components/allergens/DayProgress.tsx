@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { REQUIRED_EXPOSURE_DAYS } from '@/domain/allergenActions';
+import { REQUIRED_EXPOSURE_DAYS } from '@/domain/allergens/allergenActions';
 
 interface DayProgressProps {
   dayCount: number;

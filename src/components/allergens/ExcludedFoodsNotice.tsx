@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { formatFoodList } from '@/components/foods/foodText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import type { FoodStatus } from '@/domain/foodStatus';
-import { hasExclusion } from '@/domain/warnings';
+import type { FoodStatus } from '@/domain/foods/foodStatus';
+import { hasExclusion } from '@/domain/foods/warnings';
 import { openFoodDetail } from '@/lib/navigation';
 
 interface ExcludedFoodsNoticeProps {

@@ -3,7 +3,7 @@ import { Pressable } from 'react-native';
 import { AllergenIllustration } from '@/components/illustrations/AllergenIllustration';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import type { TimelineEntry } from '@/domain/allergenTimeline';
+import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { openAllergenStep } from '@/lib/navigation';
 
 interface NextStepButtonProps {

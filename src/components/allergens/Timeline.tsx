@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import type { AllergenTimeline } from '@/services/allergenService';
 import { TimelineRow } from './TimelineRow';
 import { TimelineSummary } from './TimelineSummary';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import type { TimelineEntry } from '@/domain/allergenTimeline';
+import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { openAllergenStep } from '@/lib/navigation';
 import type { AllergenState } from '@/lib/types';
 import type { DateFormatter } from '@/utils/formatDate';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ShortcutRow, type Shortcut } from '@/components/navigation/ShortcutRow';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 
 const MIN_SINGLE_ROW_WIDTH = 350;
 

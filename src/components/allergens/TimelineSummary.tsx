@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { GradientPanel } from '@/components/ui/GradientPanel';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import type { AllergenTimeline } from '@/services/allergenService';
 import { NextStepButton } from './NextStepButton';
 import { ProgressRing } from './ProgressRing';

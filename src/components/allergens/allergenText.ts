@@ -1,8 +1,8 @@
 import { DOCTOR_CHECK_TEXT } from '@/components/foods/foodText';
-import { REQUIRED_EXPOSURE_DAYS, type Exposure } from '@/domain/allergenActions';
-import type { TimelineEntry } from '@/domain/allergenTimeline';
-import { getLogDate } from '@/domain/dates';
-import { formatMinimumAge } from '@/utils/formatAge';
+import { REQUIRED_EXPOSURE_DAYS, type Exposure } from '@/domain/allergens/allergenActions';
+import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
+import { getLogDate } from '@/utils/dates';
+import { formatMinimumAge } from '@/domain/babies/formatAge';
 import type { DateFormatter } from '@/utils/formatDate';
 
 export function formatDayProgress({ dayCount }: Exposure): string {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useSessionManager } from '@/contexts/SessionContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useCountdown } from '@/hooks/useCountdown';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useCountdown } from '@/hooks/auth/useCountdown';
 import { showSuccessToast } from '@/lib/toast';
 
 const RESEND_DELAY_SECONDS = 30;

@@ -4,8 +4,8 @@ import { ServingIllustration } from '@/components/illustrations/ServingIllustrat
 import { ChoiceCards } from '@/components/ui/ChoiceCards';
 import { FormField } from '@/components/ui/FormField';
 import { createOptions } from '@/components/ui/option';
-import type { BabyDraft } from '@/domain/babyDraft';
-import type { DraftForm } from '@/hooks/useDraftForm';
+import type { BabyDraft } from '@/domain/babies/babyDraft';
+import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { illustrationColors } from '@/lib/theme';
 import type { FeedingStyle, FoodSource } from '@/lib/types';
 import { FEEDING_STYLE_LABELS, FOOD_SOURCE_LABELS } from '@/utils/labels';

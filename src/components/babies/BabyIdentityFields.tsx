@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { Columns } from '@/components/ui/Columns';
 import { DateField } from '@/components/ui/DateField';
 import { TextField } from '@/components/ui/TextField';
-import { SOLIDS_START_MONTHS } from '@/domain/age';
-import type { BabyDraft } from '@/domain/babyDraft';
-import { addCalendarMonths } from '@/domain/dates';
-import type { DraftForm } from '@/hooks/useDraftForm';
-import { useToday } from '@/hooks/useToday';
+import { SOLIDS_START_MONTHS } from '@/domain/babies/age';
+import type { BabyDraft } from '@/domain/babies/babyDraft';
+import { addCalendarMonths } from '@/utils/dates';
+import type { DraftForm } from '@/hooks/ui/useDraftForm';
+import { useToday } from '@/hooks/ui/useToday';
 
 interface BabyIdentityFieldsProps {
   form: DraftForm<BabyDraft>;

@@ -6,9 +6,9 @@ import { FormField } from '@/components/ui/FormField';
 import { createOptions } from '@/components/ui/option';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { EMPTY_BABY_DRAFT, type BabyDraft } from '@/domain/babyDraft';
-import type { DraftForm } from '@/hooks/useDraftForm';
-import { useToday } from '@/hooks/useToday';
+import { EMPTY_BABY_DRAFT, type BabyDraft } from '@/domain/babies/babyDraft';
+import type { DraftForm } from '@/hooks/ui/useDraftForm';
+import { useToday } from '@/hooks/ui/useToday';
 import { DIET_LABELS, ECZEMA_LABELS } from '@/utils/labels';
 
 const OPTIONAL_FIELDS = ['dueDate', 'eczemaSeverity', 'diet'] as const;

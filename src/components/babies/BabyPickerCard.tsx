@@ -4,10 +4,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { GradientPanel } from '@/components/ui/GradientPanel';
 import { Icon } from '@/components/ui/Icon';
-import { getBabyAge } from '@/domain/age';
-import { useToday } from '@/hooks/useToday';
+import { getBabyAge } from '@/domain/babies/age';
+import { useToday } from '@/hooks/ui/useToday';
 import type { Baby } from '@/lib/types';
-import { formatAge } from '@/utils/formatAge';
+import { formatAge } from '@/domain/babies/formatAge';
 import { formatAllergenList } from '@/utils/formatText';
 import { STAGE_TONES } from './stageTones';
 

@@ -6,8 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { useBabies } from '@/contexts/BabiesContext';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useBabyActions } from '@/hooks/useBabyActions';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useBabyActions } from '@/hooks/babies/useBabyActions';
 import { BabyPickerCard } from './BabyPickerCard';
 
 export function BabyPickerSheet(): ReactElement {

@@ -5,11 +5,11 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
-import { getBabyAge } from '@/domain/age';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
-import { useToday } from '@/hooks/useToday';
+import { getBabyAge } from '@/domain/babies/age';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
+import { useToday } from '@/hooks/ui/useToday';
 import { tintClasses } from '@/lib/theme';
-import { formatShortAge } from '@/utils/formatAge';
+import { formatShortAge } from '@/domain/babies/formatAge';
 import { BabyPickerSheet } from './BabyPickerSheet';
 import { STAGE_TONES } from './stageTones';
 

@@ -5,10 +5,10 @@ import { AppText } from '@/components/ui/AppText';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { PictureTile } from '@/components/ui/PictureTile';
 import { Screen } from '@/components/ui/Screen';
-import type { BabyDraft } from '@/domain/babyDraft';
-import { useBabyActions } from '@/hooks/useBabyActions';
-import { useBabyForm } from '@/hooks/useBabyForm';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import type { BabyDraft } from '@/domain/babies/babyDraft';
+import { useBabyActions } from '@/hooks/babies/useBabyActions';
+import { useBabyForm } from '@/hooks/babies/useBabyForm';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { BabyForm } from './BabyForm';
 
 const MIN_FULL_HEADER_WIDTH = 355;

@@ -3,8 +3,8 @@ import { CheckboxChips } from '@/components/ui/CheckboxChips';
 import { FormField } from '@/components/ui/FormField';
 import { createOptions } from '@/components/ui/option';
 import { useUser } from '@/contexts/SessionContext';
-import type { BabyDraft } from '@/domain/babyDraft';
-import type { DraftForm } from '@/hooks/useDraftForm';
+import type { BabyDraft } from '@/domain/babies/babyDraft';
+import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { ALLERGEN_LABELS } from '@/utils/labels';
 
 interface KnownAllergiesFieldProps {

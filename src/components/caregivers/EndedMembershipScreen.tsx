@@ -7,8 +7,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import type { EndedMembership } from '@/db/stateTables';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useMembershipActions } from '@/hooks/useMembership';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useMembershipActions } from '@/hooks/caregivers/useMembership';
 import { formatCount } from '@/utils/formatText';
 
 interface EndedMembershipScreenProps {

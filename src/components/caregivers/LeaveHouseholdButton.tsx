@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useCountUnsyncedChanges } from '@/hooks/useCountUnsyncedChanges';
-import { useMembershipActions } from '@/hooks/useMembership';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useCountUnsyncedChanges } from '@/hooks/session/useCountUnsyncedChanges';
+import { useMembershipActions } from '@/hooks/caregivers/useMembership';
 import { openDashboard } from '@/lib/navigation';
 import { showSuccessToast } from '@/lib/toast';
 import { formatCount } from '@/utils/formatText';

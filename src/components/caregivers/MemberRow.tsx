@@ -4,8 +4,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useUser } from '@/contexts/SessionContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useMembershipActions } from '@/hooks/useMembership';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useMembershipActions } from '@/hooks/caregivers/useMembership';
 import type { Member } from '@/lib/types';
 import { formatMemberName } from '@/utils/formatMember';
 

@@ -4,7 +4,7 @@ import { ProfileButton } from '@/components/navigation/ProfileButton';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useMembershipNotices, type MembershipNotices } from '@/hooks/useMembership';
+import { useMembershipNotices, type MembershipNotices } from '@/hooks/caregivers/useMembership';
 import { EndedMembershipScreen } from './EndedMembershipScreen';
 import { InvitationView } from './InvitationView';
 

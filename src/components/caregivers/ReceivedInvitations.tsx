@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { PictureTile } from '@/components/ui/PictureTile';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useReceivedInvitations } from '@/hooks/useInvitations';
+import { useReceivedInvitations } from '@/hooks/caregivers/useInvitations';
 import { formatInviterName } from '@/utils/formatMember';
 
 export function ReceivedInvitations(): ReactNode {

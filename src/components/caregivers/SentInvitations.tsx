@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useSentInvitations } from '@/hooks/useInvitations';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
+import { useSentInvitations } from '@/hooks/caregivers/useInvitations';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { SentInvitationRow } from './SentInvitationRow';
 

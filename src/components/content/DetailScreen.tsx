@@ -3,7 +3,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import type { Query } from '@/hooks/useSessionQuery';
+import type { Query } from '@/hooks/session/useSessionQuery';
 
 interface DetailScreenProps<Item> {
   query: Query<Item | null>;

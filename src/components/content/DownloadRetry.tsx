@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { RetryState } from '@/components/ui/RetryState';
-import { useManualSync } from '@/hooks/useManualSync';
+import { useManualSync } from '@/hooks/session/useManualSync';
 
 interface DownloadRetryProps {
   title: string;

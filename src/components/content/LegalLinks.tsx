@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { useOpenLegalPage } from '@/hooks/useOpenLegalPage';
+import { useOpenLegalPage } from '@/hooks/content/useOpenLegalPage';
 
 export function LegalLinks(): ReactElement {
   const openLegalPage = useOpenLegalPage();

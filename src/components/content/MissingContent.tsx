@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useSyncStatus } from '@/hooks/session/useSyncStatus';
 import { DownloadRetry } from './DownloadRetry';
 
 const LIBRARY_PATHS = { recipe: '/recipes', article: '/advice' };

@@ -1,4 +1,4 @@
-import { STAGES } from '@/domain/age';
+import { STAGES } from '@/domain/babies/age';
 import { STAGE_AGE_LABELS } from '@/utils/labels';
 
 export const STAGE_OPTIONS = STAGES.map((stage) => ({

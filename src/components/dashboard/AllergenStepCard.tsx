@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { describeNextAction, formatDayProgress } from '@/components/allergens/allergenText';
 import { AllergenTile } from '@/components/allergens/AllergenTile';
-import type { TimelineEntry } from '@/domain/allergenTimeline';
+import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { openAllergenStep } from '@/lib/navigation';
 import { PromptCard } from './PromptCard';
 

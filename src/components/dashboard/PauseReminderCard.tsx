@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { describePauses } from '@/components/reactions/reactionText';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { hasPauses, type Pauses } from '@/domain/pauses';
+import { hasPauses, type Pauses } from '@/domain/reactions/pauses';
 import { openAllergenStep, openFoodDetail } from '@/lib/navigation';
 
 function openFirstPause({ allergenIds: [allergenId], foods: [food] }: Pauses): void {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ArticleCard } from '@/components/advice/ArticleCard';
 import { Section } from '@/components/ui/Section';
-import type { FeedingPhase } from '@/domain/age';
+import type { FeedingPhase } from '@/domain/babies/age';
 import type { Article } from '@/lib/types';
 
 interface RecommendedArticlesProps {

@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { HorizontalList } from '@/components/ui/HorizontalList';
 import { Section } from '@/components/ui/Section';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import type { RecipeListing } from '@/domain/recipeListing';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import type { RecipeListing } from '@/domain/recipes/recipeListing';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 
 const CARD_WIDTH = 164;
 const LARGE_TEXT_CARD_WIDTH = 270;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { STAGES } from '@/domain/age';
+import { STAGES } from '@/domain/babies/age';
 import type { Stage } from '@/lib/types';
 
 interface StageProgressProps {

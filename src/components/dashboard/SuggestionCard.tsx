@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { FoodTile } from '@/components/foods/FoodTile';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import type { FoodSuggestion } from '@/domain/suggestion';
-import { useSkipSuggestion } from '@/hooks/useDashboard';
+import type { FoodSuggestion } from '@/domain/dashboard/suggestion';
+import { useSkipSuggestion } from '@/hooks/dashboard/useDashboard';
 import { openFoodDetail } from '@/lib/navigation';
 import { FOOD_GROUP_LABELS, TEXTURE_LABELS } from '@/utils/labels';
 import { PromptCard } from './PromptCard';

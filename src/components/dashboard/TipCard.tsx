@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { PictureTile } from '@/components/ui/PictureTile';
-import type { DailyTip } from '@/domain/tips';
+import type { DailyTip } from '@/domain/dashboard/tips';
 import { formatReviewStatus } from '@/utils/formatText';
 
 interface TipCardProps {

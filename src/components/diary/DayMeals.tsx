@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
-import type { DiaryDay } from '@/domain/diary';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { DiaryDay } from '@/domain/diary/diary';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { MealCard } from './MealCard';
 
 interface DayMealsProps {

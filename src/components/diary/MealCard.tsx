@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
-import { listMealNotes, type Meal } from '@/domain/meals';
-import { useAuthorName } from '@/hooks/useAuthorName';
+import { listMealNotes, type Meal } from '@/domain/logging/meals';
+import { useAuthorName } from '@/hooks/caregivers/useAuthorName';
 import type { DateFormatter } from '@/utils/formatDate';
 import { MealFoodRow } from './MealFoodRow';
 

@@ -5,7 +5,7 @@ import { LikingFace } from '@/components/logging/LikingFace';
 import { ReactionBadge } from '@/components/reactions/ReactionBadge';
 import { formatSymptoms } from '@/components/reactions/reactionText';
 import { AppText } from '@/components/ui/AppText';
-import type { LogEntry } from '@/domain/meals';
+import type { LogEntry } from '@/domain/logging/meals';
 import { openFoodDetail } from '@/lib/navigation';
 import { formatLogSummary } from '@/utils/formatText';
 

@@ -4,7 +4,7 @@ import { formatFoodList } from '@/components/foods/foodText';
 import { FoodTile } from '@/components/foods/FoodTile';
 import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/RowGroup';
-import type { DiaryWeek } from '@/domain/diary';
+import type { DiaryWeek } from '@/domain/diary/diary';
 import { formatCount } from '@/utils/formatText';
 import { FOOD_GROUP_LABELS } from '@/utils/labels';
 

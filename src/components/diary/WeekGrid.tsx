@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import type { DiaryDay } from '@/domain/diary';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import type { DiaryDay } from '@/domain/diary/diary';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { formatList } from '@/utils/formatText';
 import { GridText } from './GridText';
 

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useOpenDatePicker } from '@/components/ui/useOpenDatePicker';
-import { addCalendarDays, type IsoDate } from '@/domain/dates';
-import type { DiaryWeek } from '@/domain/diary';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useToday } from '@/hooks/useToday';
+import { addCalendarDays, type IsoDate } from '@/utils/dates';
+import type { DiaryWeek } from '@/domain/diary/diary';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
+import { useToday } from '@/hooks/ui/useToday';
 
 interface WeekNavigatorProps {
   week: DiaryWeek;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { parseIsoDate, type IsoDate } from '@/domain/dates';
-import type { DiaryDay } from '@/domain/diary';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useToday } from '@/hooks/useToday';
+import { parseIsoDate, type IsoDate } from '@/utils/dates';
+import type { DiaryDay } from '@/domain/diary/diary';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
+import { useToday } from '@/hooks/ui/useToday';
 import { formatCount } from '@/utils/formatText';
 import { GridText } from './GridText';
 

@@ -7,9 +7,9 @@ import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StepList } from '@/components/ui/StepList';
 import { useBabies } from '@/contexts/BabiesContext';
-import { getBabyAge } from '@/domain/age';
-import type { IsoDate } from '@/domain/dates';
-import { useToday } from '@/hooks/useToday';
+import { getBabyAge } from '@/domain/babies/age';
+import type { IsoDate } from '@/utils/dates';
+import { useToday } from '@/hooks/ui/useToday';
 import type { Baby } from '@/lib/types';
 import { FIRST_AID_STEPS, type FirstAidAgeGroup } from './firstAidSteps';
 

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { getEmergencyNumber } from '@/domain/emergencyNumber';
+import { getEmergencyNumber } from '@/domain/emergency/emergencyNumber';
 import { hideToast } from '@/lib/toast';
 
 /** The phone's region can differ from where the family is, so the local number is named too. */

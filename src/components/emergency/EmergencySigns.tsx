@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { EMERGENCY_SIGNS } from '@/domain/emergencySigns';
+import { EMERGENCY_SIGNS } from '@/domain/emergency/emergencySigns';
 
 export function EmergencySigns(): ReactElement {
   return (

@@ -4,7 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
-import type { FoodSummary } from '@/domain/catalog';
+import type { FoodSummary } from '@/domain/foods/catalog';
 import { FOOD_GROUP_LABELS } from '@/utils/labels';
 import { CustomFoodSheet } from './CustomFoodSheet';
 

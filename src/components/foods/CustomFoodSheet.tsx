@@ -6,10 +6,10 @@ import { createOptions } from '@/components/ui/option';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
-import { validateCustomFoodDraft, type CustomFoodDraft } from '@/domain/customFood';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useDraftForm } from '@/hooks/useDraftForm';
-import { useMealActions } from '@/hooks/useMealActions';
+import { validateCustomFoodDraft, type CustomFoodDraft } from '@/domain/foods/customFood';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useDraftForm } from '@/hooks/ui/useDraftForm';
+import { useMealActions } from '@/hooks/logging/useMealActions';
 import { ALLERGEN_LABELS, FOOD_GROUP_LABELS } from '@/utils/labels';
 
 interface CustomFoodSheetProps {

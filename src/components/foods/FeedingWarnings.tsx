@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
-import { hasExclusion, type FeedingWarning } from '@/domain/warnings';
+import { hasExclusion, type FeedingWarning } from '@/domain/foods/warnings';
 import { formatAllergenList } from '@/utils/formatText';
 import { describeMinimumAge } from './foodText';
 import { WARNING_STYLES } from './warningStyles';

@@ -5,7 +5,7 @@ import { ActionFooter } from '@/components/ui/ActionFooter';
 import { Button } from '@/components/ui/Button';
 import { HeroContent } from '@/components/ui/HeroContent';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { hasExclusion } from '@/domain/warnings';
+import { hasExclusion } from '@/domain/foods/warnings';
 import type { FoodDetail } from '@/services/foodService';
 import { CustomFoodCard } from './CustomFoodCard';
 import { FoodHeading } from './FoodHeading';

@@ -4,10 +4,10 @@ import { AllergenIllustration } from '@/components/illustrations/AllergenIllustr
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Chip } from '@/components/ui/Chip';
-import { hasExclusion } from '@/domain/warnings';
+import { hasExclusion } from '@/domain/foods/warnings';
 import { openAllergenStep } from '@/lib/navigation';
 import type { FoodDetail } from '@/services/foodService';
-import { formatMinimumAge } from '@/utils/formatAge';
+import { formatMinimumAge } from '@/domain/babies/formatAge';
 import { formatAllergenList } from '@/utils/formatText';
 import { ALLERGEN_STATE_LABELS } from '@/utils/labels';
 

@@ -3,8 +3,8 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useFoodStateActions } from '@/hooks/useFoodStateActions';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useFoodStateActions } from '@/hooks/foodDetail/useFoodStateActions';
 import type { FoodDetail } from '@/services/foodService';
 
 interface FoodSwitchesProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FoodIllustration } from '@/components/illustrations/FoodIllustration';
 import { Tile } from '@/components/ui/Tile';
-import type { FoodSummary } from '@/domain/catalog';
+import type { FoodSummary } from '@/domain/foods/catalog';
 import type { Tone } from '@/lib/theme';
 import type { FoodGroup } from '@/lib/types';
 

@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import type { BabyAge } from '@/domain/age';
-import { listServings } from '@/domain/servings';
+import type { BabyAge } from '@/domain/babies/age';
+import { listServings } from '@/domain/foods/servings';
 import type { Food } from '@/lib/types';
 import { ServingCards } from './ServingCards';
 

@@ -1,5 +1,5 @@
-import type { FoodSummary } from '@/domain/catalog';
-import { formatMinimumAge } from '@/utils/formatAge';
+import type { FoodSummary } from '@/domain/foods/catalog';
+import { formatMinimumAge } from '@/domain/babies/formatAge';
 import { formatAllergenList, formatList } from '@/utils/formatText';
 import { FOOD_GROUP_LABELS } from '@/utils/labels';
 

@@ -1,5 +1,5 @@
 import type { BadgeProps } from '@/components/ui/Badge';
-import type { FeedingWarning } from '@/domain/warnings';
+import type { FeedingWarning } from '@/domain/foods/warnings';
 import { DOCTOR_CHECK_TEXT } from './foodText';
 
 export const WARNING_STYLES: Record<FeedingWarning['reason'], BadgeProps> = {

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { FoodIllustration } from '@/components/illustrations/FoodIllustration';
 import { Chip } from '@/components/ui/Chip';
 import { HorizontalList } from '@/components/ui/HorizontalList';
-import { getFood } from '@/domain/catalog';
-import type { MealDraft } from '@/domain/mealDraft';
-import type { MealOptions } from '@/domain/mealOptions';
-import type { DraftForm } from '@/hooks/useDraftForm';
+import { getFood } from '@/domain/foods/catalog';
+import type { MealDraft } from '@/domain/logging/mealDraft';
+import type { MealOptions } from '@/domain/logging/mealOptions';
+import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { removeDuplicates, toggleItem } from '@/utils/collections';
 
 const SHORTCUT_ROW_INDEXES = [0, 1];

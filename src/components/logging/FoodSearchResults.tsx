@@ -8,8 +8,8 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
-import { validateCustomFoodDraft, type CustomFoodDraft } from '@/domain/customFood';
-import { searchFoods, type MealOptions } from '@/domain/mealOptions';
+import { validateCustomFoodDraft, type CustomFoodDraft } from '@/domain/foods/customFood';
+import { searchFoods, type MealOptions } from '@/domain/logging/mealOptions';
 
 const MAX_RESULT_COUNT = 12;
 

@@ -5,9 +5,14 @@ import { ChoiceCards } from '@/components/ui/ChoiceCards';
 import { FormField } from '@/components/ui/FormField';
 import { createOptions } from '@/components/ui/option';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { getFood, type Catalog } from '@/domain/catalog';
-import { getFoodLiking, selectFoodLiking, selectLiking, type MealDraft } from '@/domain/mealDraft';
-import type { DraftForm } from '@/hooks/useDraftForm';
+import { getFood, type Catalog } from '@/domain/foods/catalog';
+import {
+  getFoodLiking,
+  selectFoodLiking,
+  selectLiking,
+  type MealDraft,
+} from '@/domain/logging/mealDraft';
+import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { LIKING_LABELS } from '@/utils/labels';
 import { FoodLikingRow } from './FoodLikingRow';
 import { LikingFace } from './LikingFace';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { getBabyAge } from '@/domain/age';
-import { useToday } from '@/hooks/useToday';
+import { getBabyAge } from '@/domain/babies/age';
+import { useToday } from '@/hooks/ui/useToday';
 import { useOpenLogSheet } from './useOpenLogSheet';
 
 /** Renders nothing for a baby under 4 months. */

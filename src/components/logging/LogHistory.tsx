@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import type { LogEntry } from '@/domain/meals';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { LogEntry } from '@/domain/logging/meals';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { LogRow } from './LogRow';
 
 const PREVIEW_LOG_COUNT = 5;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ContentList } from '@/components/content/ContentList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { LogEntry } from '@/domain/meals';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { LogEntry } from '@/domain/logging/meals';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { LogRow } from './LogRow';
 
 interface LogListProps {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { CheckboxChips } from '@/components/ui/CheckboxChips';
 import { FormField } from '@/components/ui/FormField';
 import { useBabies } from '@/contexts/BabiesContext';
-import type { MealDraft } from '@/domain/mealDraft';
-import type { DraftForm } from '@/hooks/useDraftForm';
+import type { MealDraft } from '@/domain/logging/mealDraft';
+import type { DraftForm } from '@/hooks/ui/useDraftForm';
 
 interface MealBabiesFieldProps {
   form: DraftForm<MealDraft>;

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import { MAX_NOTE_LENGTH, type MealDraft } from '@/domain/mealDraft';
-import type { DraftForm } from '@/hooks/useDraftForm';
+import { MAX_NOTE_LENGTH, type MealDraft } from '@/domain/logging/mealDraft';
+import type { DraftForm } from '@/hooks/ui/useDraftForm';
 
 interface MealNoteFieldProps {
   form: DraftForm<MealDraft>;

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
-import type { MealDraft } from '@/domain/mealDraft';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
-import type { DraftForm } from '@/hooks/useDraftForm';
+import type { MealDraft } from '@/domain/logging/mealDraft';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
+import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { MealTimeSheet } from './MealTimeSheet';
 
 interface MealTimeButtonProps {

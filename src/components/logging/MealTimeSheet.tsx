@@ -8,10 +8,15 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { useOpenDateTimePicker } from '@/components/ui/useOpenDateTimePicker';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
-import { getLogDate } from '@/domain/dates';
-import { validateMealDraft, type MealDraft } from '@/domain/mealDraft';
-import { getMealTime, getPickerTime, selectPickerTime, selectYesterday } from '@/domain/mealTime';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { getLogDate } from '@/utils/dates';
+import { validateMealDraft, type MealDraft } from '@/domain/logging/mealDraft';
+import {
+  getMealTime,
+  getPickerTime,
+  selectPickerTime,
+  selectYesterday,
+} from '@/domain/logging/mealTime';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 
 const PICKER_TITLES = { date: 'Day', time: 'Time' };
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { FeedingWarnings } from '@/components/foods/FeedingWarnings';
 import { Announcement } from '@/components/ui/Announcement';
-import type { MealDraft } from '@/domain/mealDraft';
-import { getMealWarnings, type MealOptions } from '@/domain/mealOptions';
+import type { MealDraft } from '@/domain/logging/mealDraft';
+import { getMealWarnings, type MealOptions } from '@/domain/logging/mealOptions';
 
 interface MealWarningsProps {
   draft: MealDraft;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { FormField } from '@/components/ui/FormField';
 import { createOptions } from '@/components/ui/option';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { listAmountOptions, type MealDraft } from '@/domain/mealDraft';
-import type { DraftForm } from '@/hooks/useDraftForm';
+import { listAmountOptions, type MealDraft } from '@/domain/logging/mealDraft';
+import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { AMOUNT_LABELS, TEXTURE_LABELS } from '@/utils/labels';
 
 interface ServingFieldsProps {

@@ -1,5 +1,5 @@
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useMealActions } from '@/hooks/useMealActions';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useMealActions } from '@/hooks/logging/useMealActions';
 import { showSuccessToast } from '@/lib/toast';
 import { useConfirmPauseEnd } from './useConfirmPauseEnd';
 

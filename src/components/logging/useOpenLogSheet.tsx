@@ -1,7 +1,7 @@
 import { useBabies } from '@/contexts/BabiesContext';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useMealActions } from '@/hooks/useMealActions';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useMealActions } from '@/hooks/logging/useMealActions';
 import type { MealSource } from '@/services/mealService';
 import { LogSheet } from './LogSheet';
 

@@ -1,7 +1,7 @@
 import { useBabies } from '@/contexts/BabiesContext';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
-import type { MealDraft } from '@/domain/mealDraft';
-import { useMealActions } from '@/hooks/useMealActions';
+import type { MealDraft } from '@/domain/logging/mealDraft';
+import { useMealActions } from '@/hooks/logging/useMealActions';
 import { showSaveOutcome } from './showSaveOutcome';
 import { useConfirmPauseEnd } from './useConfirmPauseEnd';
 

@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { useSessionState } from '@/contexts/SessionContext';
-import { useAppFonts } from '@/hooks/useAppFonts';
+import { useAppFonts } from '@/hooks/ui/useAppFonts';
 
 export function RootNavigator(): ReactNode {
   const { status } = useSessionState();

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { BabyPill } from '@/components/babies/BabyPill';
 import { AppText } from '@/components/ui/AppText';
 import { HeaderBar } from '@/components/ui/HeaderBar';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { ProfileButton } from './ProfileButton';
 
 interface TabHeaderProps {

@@ -4,7 +4,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { useOpenLegalPage } from '@/hooks/useOpenLegalPage';
+import { useOpenLegalPage } from '@/hooks/content/useOpenLegalPage';
 
 export function AboutSection(): ReactElement {
   const openLegalPage = useOpenLegalPage();

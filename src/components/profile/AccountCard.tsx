@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import { useUser } from '@/contexts/SessionContext';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { formatMemberName } from '@/utils/formatMember';
 import { DisplayNameSheet } from './DisplayNameSheet';
 

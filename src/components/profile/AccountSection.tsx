@@ -7,8 +7,8 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useSessionManager } from '@/contexts/SessionContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useCountUnsyncedChanges } from '@/hooks/useCountUnsyncedChanges';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useCountUnsyncedChanges } from '@/hooks/session/useCountUnsyncedChanges';
 import { formatCount } from '@/utils/formatText';
 
 function buildSignOutConfirmation(unsyncedCount: number): Confirmation {

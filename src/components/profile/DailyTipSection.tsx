@@ -7,8 +7,8 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { usePlatformServices } from '@/contexts/PlatformServicesContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useTipSettingActions, useTipSettings } from '@/hooks/useTipSettings';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useTipSettingActions, useTipSettings } from '@/hooks/profile/useTipSettings';
 import { TipTimeRow } from './TipTimeRow';
 
 function PermissionNotice(): ReactElement {

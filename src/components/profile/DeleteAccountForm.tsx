@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useSessionManager, useUser } from '@/contexts/SessionContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { hasErrorCode, isOfflineError } from '@/lib/apiClient';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';

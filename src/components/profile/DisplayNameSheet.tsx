@@ -3,8 +3,8 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useDisplayNameForm } from '@/hooks/useDisplayNameForm';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useDisplayNameForm } from '@/hooks/profile/useDisplayNameForm';
 
 export function DisplayNameSheet(): ReactElement {
   const { close } = useCurrentOverlay();

@@ -7,12 +7,12 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useBabies } from '@/contexts/BabiesContext';
 import { useUser } from '@/contexts/SessionContext';
-import { getBabyAge } from '@/domain/age';
-import type { IsoDate } from '@/domain/dates';
-import { useMembers } from '@/hooks/useMembers';
-import { useToday } from '@/hooks/useToday';
+import { getBabyAge } from '@/domain/babies/age';
+import type { IsoDate } from '@/utils/dates';
+import { useMembers } from '@/hooks/caregivers/useMembers';
+import { useToday } from '@/hooks/ui/useToday';
 import type { Baby, Member } from '@/lib/types';
-import { formatAge } from '@/utils/formatAge';
+import { formatAge } from '@/domain/babies/formatAge';
 import { formatMemberName } from '@/utils/formatMember';
 import { formatAllergenList, formatList } from '@/utils/formatText';
 

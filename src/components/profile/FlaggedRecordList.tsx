@@ -7,8 +7,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import type { FlaggedRecord } from '@/db/outboxQueries';
-import type { Catalog } from '@/domain/catalog';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { Catalog } from '@/domain/foods/catalog';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { FlaggedRecordCard } from './FlaggedRecordCard';
 
 interface FlaggedRecordListProps {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useSyncStatus } from '@/hooks/session/useSyncStatus';
 import { formatCount } from '@/utils/formatText';
 
 export function FlaggedRecordsLink(): ReactNode {

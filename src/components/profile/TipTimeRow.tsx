@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useOpenDateTimePicker } from '@/components/ui/useOpenDateTimePicker';
-import { getUtcOffsetMinutes } from '@/domain/dates';
-import { combineDateAndTime, type TimeOfDay } from '@/domain/tipSchedule';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useTipSettingActions } from '@/hooks/useTipSettings';
-import { useToday } from '@/hooks/useToday';
+import { getUtcOffsetMinutes } from '@/utils/dates';
+import { combineDateAndTime, type TimeOfDay } from '@/domain/dashboard/tipSchedule';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
+import { useTipSettingActions } from '@/hooks/profile/useTipSettings';
+import { useToday } from '@/hooks/ui/useToday';
 
 interface TipTimeRowProps {
   time: TimeOfDay;

@@ -1,5 +1,5 @@
 import type { FlaggedRecord } from '@/db/outboxQueries';
-import { getFood, type Catalog } from '@/domain/catalog';
+import { getFood, type Catalog } from '@/domain/foods/catalog';
 import type { ErrorDetails } from '@/lib/apiClient';
 import { ALLERGEN_LABELS, ALLERGEN_STATE_LABELS } from '@/utils/labels';
 

@@ -3,8 +3,8 @@ import { CustomFoodSheet } from '@/components/foods/CustomFoodSheet';
 import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import type { FlaggedRecord } from '@/db/outboxQueries';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useBabyActions } from '@/hooks/useBabyActions';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useBabyActions } from '@/hooks/babies/useBabyActions';
 import { openAllergenStep, openFoodDetail } from '@/lib/navigation';
 import type { Baby } from '@/lib/types';
 

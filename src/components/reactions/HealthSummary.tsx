@@ -8,7 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { PageIntro } from '@/components/ui/PageIntro';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import type { HealthInfo } from '@/lib/types';
 import { splitLines } from '@/utils/formatText';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import type { HealthTopic } from '@/domain/reactionHistory';
+import type { HealthTopic } from '@/domain/reactions/reactionHistory';
 import { formatAllergenList } from '@/utils/formatText';
 
 function getTopicTitle({ type, allergenIds }: HealthTopic): string {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useBabies } from '@/contexts/BabiesContext';
-import { hasPauses } from '@/domain/pauses';
-import type { Query } from '@/hooks/useSessionQuery';
+import { hasPauses } from '@/domain/reactions/pauses';
+import type { Query } from '@/hooks/session/useSessionQuery';
 import type { MealReaction } from '@/services/reactionService';
 import { describePauses } from './reactionText';
 

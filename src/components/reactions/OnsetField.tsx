@@ -7,10 +7,10 @@ import { Icon } from '@/components/ui/Icon';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { useOpenDatePicker } from '@/components/ui/useOpenDatePicker';
 import { useOpenDateTimePicker } from '@/components/ui/useOpenDateTimePicker';
-import { getUtcOffsetMinutes, toIsoDate, type IsoDate } from '@/domain/dates';
-import { getReactionDelayMinutes } from '@/domain/reactionHistory';
-import { combineDateAndTime } from '@/domain/tipSchedule';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { getUtcOffsetMinutes, toIsoDate, type IsoDate } from '@/utils/dates';
+import { getReactionDelayMinutes } from '@/domain/reactions/reactionHistory';
+import { combineDateAndTime } from '@/domain/dashboard/tipSchedule';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { formatDuration } from '@/utils/formatDuration';
 import { describeDelay } from './reactionText';
 

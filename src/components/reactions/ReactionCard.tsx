@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { RowGroup } from '@/components/ui/RowGroup';
-import type { ReactionEvent } from '@/domain/reactionHistory';
+import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
 import type { DateFormatter } from '@/utils/formatDate';
 import { formatAllergenList } from '@/utils/formatText';
 import { HealthTopicRow } from './HealthTopicRow';

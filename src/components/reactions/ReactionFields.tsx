@@ -11,7 +11,7 @@ import {
   hasReaction,
   isReactionAtLeast,
   type ReactionValues,
-} from '@/domain/reactions';
+} from '@/domain/reactions/reactions';
 import { REACTION_LABELS } from '@/utils/labels';
 import { DoctorDisclaimer } from './DoctorDisclaimer';
 import { SymptomPicker } from './SymptomPicker';

@@ -6,8 +6,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import type { ReactionEvent } from '@/domain/reactionHistory';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { ReactionCard } from './ReactionCard';
 
 function DoctorReportLink(): ReactElement {

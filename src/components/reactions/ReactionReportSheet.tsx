@@ -9,17 +9,17 @@ import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
-import { MAX_NOTE_LENGTH } from '@/domain/mealDraft';
-import type { Meal } from '@/domain/meals';
+import { MAX_NOTE_LENGTH } from '@/domain/logging/mealDraft';
+import type { Meal } from '@/domain/logging/meals';
 import {
   createReactionReport,
   validateReactionReport,
   type ReactionReport,
-} from '@/domain/reactionReport';
-import type { FieldErrors } from '@/domain/validation';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useDraftForm } from '@/hooks/useDraftForm';
-import { useReportReaction } from '@/hooks/useReactions';
+} from '@/domain/reactions/reactionReport';
+import type { FieldErrors } from '@/utils/validation';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
+import { useDraftForm } from '@/hooks/ui/useDraftForm';
+import { useReportReaction } from '@/hooks/reactions/useReactions';
 import type { Baby } from '@/lib/types';
 import { OnsetField } from './OnsetField';
 import { ReactionFields } from './ReactionFields';

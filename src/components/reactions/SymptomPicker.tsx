@@ -4,7 +4,7 @@ import { CheckboxChips } from '@/components/ui/CheckboxChips';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { BODY_AREAS, SYMPTOMS } from '@/domain/symptoms';
+import { BODY_AREAS, SYMPTOMS } from '@/domain/reactions/symptoms';
 import type { SymptomId } from '@/lib/types';
 import { formatSymptoms } from './reactionText';
 

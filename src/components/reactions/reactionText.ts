@@ -1,6 +1,6 @@
-import type { Meal } from '@/domain/meals';
-import type { Pauses } from '@/domain/pauses';
-import { SYMPTOMS } from '@/domain/symptoms';
+import type { Meal } from '@/domain/logging/meals';
+import type { Pauses } from '@/domain/reactions/pauses';
+import { SYMPTOMS } from '@/domain/reactions/symptoms';
 import type { Baby, SymptomId } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { formatDuration } from '@/utils/formatDuration';

@@ -1,6 +1,6 @@
 import { useConfirm } from '@/components/ui/useConfirm';
-import type { ReactionEvent } from '@/domain/reactionHistory';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { REACTION_LABELS } from '@/utils/labels';
 import { formatMealFoods, formatSymptoms } from './reactionText';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import type { RecipeListing } from '@/domain/recipeListing';
-import { useToggleFavorite } from '@/hooks/useRecipes';
+import type { RecipeListing } from '@/domain/recipes/recipeListing';
+import { useToggleFavorite } from '@/hooks/recipes/useRecipes';
 
 const sizes = {
   small: { classes: 'h-8 w-8', iconSize: 18 },

@@ -5,9 +5,9 @@ import { Illustration } from '@/components/illustrations/Illustration';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
-import type { FoodSummary } from '@/domain/catalog';
-import type { IngredientDetail } from '@/domain/recipeDetail';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import type { FoodSummary } from '@/domain/foods/catalog';
+import type { IngredientDetail } from '@/domain/recipes/recipeDetail';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { openFoodDetail } from '@/lib/navigation';
 
 const PICTURE_SIZE = 30;

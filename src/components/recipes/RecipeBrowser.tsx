@@ -10,8 +10,8 @@ import {
   filterRecipes,
   hasDefaultExclusions,
   restoreExclusions,
-} from '@/domain/recipeFilter';
-import { useRecipeFilter } from '@/hooks/useRecipeFilter';
+} from '@/domain/recipes/recipeFilter';
+import { useRecipeFilter } from '@/hooks/recipes/useRecipeFilter';
 import type { RecipeCatalog } from '@/services/recipeService';
 import { searchItems } from '@/utils/search';
 import { ExclusionsOffNotice } from './ExclusionsOffNotice';

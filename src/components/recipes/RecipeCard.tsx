@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import type { RecipeListing } from '@/domain/recipeListing';
+import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { openContent } from '@/lib/navigation';
 import { formatDuration } from '@/utils/formatDuration';
 import { FavoriteButton } from './FavoriteButton';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import type { RecipeListing } from '@/domain/recipeListing';
+import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { tintClasses } from '@/lib/theme';
 import { formatAgeBadge } from './recipeLabels';
 import { RecipePicture } from './RecipePicture';

@@ -8,7 +8,7 @@ import { ActionFooter } from '@/components/ui/ActionFooter';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { HeroContent } from '@/components/ui/HeroContent';
-import type { RecipeDetail } from '@/domain/recipeDetail';
+import type { RecipeDetail } from '@/domain/recipes/recipeDetail';
 import type { Baby } from '@/lib/types';
 import { FavoriteButton } from './FavoriteButton';
 import { NewAllergenNotice } from './NewAllergenNotice';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { HorizontalList } from '@/components/ui/HorizontalList';
-import type { RecipeFilter } from '@/domain/recipeFilter';
+import type { RecipeFilter } from '@/domain/recipes/recipeFilter';
 import { ALLERGEN_LABELS } from '@/utils/labels';
 import { FILTER_CHOICES } from './filterChoices';
 

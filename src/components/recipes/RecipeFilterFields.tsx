@@ -3,8 +3,8 @@ import { CheckboxChips } from '@/components/ui/CheckboxChips';
 import { FormField } from '@/components/ui/FormField';
 import { createOptions } from '@/components/ui/option';
 import { RadioChips } from '@/components/ui/RadioChips';
-import type { FoodSummary } from '@/domain/catalog';
-import type { RecipeFilter } from '@/domain/recipeFilter';
+import type { FoodSummary } from '@/domain/foods/catalog';
+import type { RecipeFilter } from '@/domain/recipes/recipeFilter';
 import { ALLERGEN_LABELS } from '@/utils/labels';
 import { FILTER_CHOICES } from './filterChoices';
 

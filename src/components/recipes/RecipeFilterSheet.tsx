@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
-import type { RecipeFilter } from '@/domain/recipeFilter';
+import type { RecipeFilter } from '@/domain/recipes/recipeFilter';
 import { formatCount } from '@/utils/formatText';
 import { RecipeFilterFields } from './RecipeFilterFields';
 

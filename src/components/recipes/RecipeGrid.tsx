@@ -2,8 +2,8 @@ import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ContentList } from '@/components/content/ContentList';
-import type { RecipeListing } from '@/domain/recipeListing';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import type { RecipeListing } from '@/domain/recipes/recipeListing';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { splitIntoChunks } from '@/utils/collections';
 import { RecipeCard } from './RecipeCard';
 

@@ -5,7 +5,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { StepList } from '@/components/ui/StepList';
-import type { RecipeBody, RecipeDetail } from '@/domain/recipeDetail';
+import type { RecipeBody, RecipeDetail } from '@/domain/recipes/recipeDetail';
 import { formatCount } from '@/utils/formatText';
 import { RecipeIngredients } from './RecipeIngredients';
 

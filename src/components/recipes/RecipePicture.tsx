@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { RecipeIllustration } from '@/components/illustrations/RecipeIllustration';
-import type { RecipeListing } from '@/domain/recipeListing';
+import type { RecipeListing } from '@/domain/recipes/recipeListing';
 
 interface RecipePictureProps {
   listing: RecipeListing;

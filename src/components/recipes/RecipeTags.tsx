@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
-import type { RecipeListing } from '@/domain/recipeListing';
+import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { formatDuration } from '@/utils/formatDuration';
 import { formatAllergenList } from '@/utils/formatText';
 import { TEXTURE_LABELS } from '@/utils/labels';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/recipeScaling';
+import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/recipes/recipeScaling';
 import { formatCount } from '@/utils/formatText';
 
 interface ServingsScalerProps {

@@ -1,6 +1,6 @@
 import { createOptions, type Option } from '@/components/ui/option';
-import { STAGES } from '@/domain/age';
-import { PREP_MINUTES_OPTIONS, type RecipeFilter } from '@/domain/recipeFilter';
+import { STAGES } from '@/domain/babies/age';
+import { PREP_MINUTES_OPTIONS, type RecipeFilter } from '@/domain/recipes/recipeFilter';
 import type { Stage } from '@/lib/types';
 import { DIET_LABELS, TEXTURE_LABELS } from '@/utils/labels';
 

@@ -1,6 +1,6 @@
 import { WARNING_STYLES } from '@/components/foods/warningStyles';
 import type { BadgeProps } from '@/components/ui/Badge';
-import { hasExclusion, type FeedingWarning } from '@/domain/warnings';
+import { hasExclusion, type FeedingWarning } from '@/domain/foods/warnings';
 import type { Audience } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { formatList } from '@/utils/formatText';

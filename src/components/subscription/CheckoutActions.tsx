@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { LegalLinks } from '@/components/content/LegalLinks';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import type { Checkout } from '@/hooks/useCheckout';
+import type { Checkout } from '@/hooks/subscription/useCheckout';
 import type { Offer } from '@/platform/types';
 import { CheckoutNotice } from './CheckoutNotice';
 import { PLAN_LABELS } from './planLabels';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Announcement } from '@/components/ui/Announcement';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Notice } from '@/components/ui/Notice';
-import type { CheckoutFailure } from '@/hooks/useCheckout';
+import type { CheckoutFailure } from '@/hooks/subscription/useCheckout';
 
 const NOTICES: Record<CheckoutFailure, { message: string; isError: boolean }> = {
   canceled: { message: 'Purchase canceled. You weren’t charged.', isError: false },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { usePlatformServices } from '@/contexts/PlatformServicesContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { showErrorToast } from '@/lib/toast';
 
 export function ManageSubscriptionButton(): ReactElement {

@@ -3,7 +3,7 @@ import { View, type ScrollView } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { CheckList } from '@/components/ui/CheckList';
 import { ScreenContent } from '@/components/ui/ScreenContent';
-import { useOffers, type Checkout } from '@/hooks/useCheckout';
+import { useOffers, type Checkout } from '@/hooks/subscription/useCheckout';
 import type { PlanId } from '@/platform/types';
 import { CheckoutActions } from './CheckoutActions';
 import { OfferPicker } from './OfferPicker';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { MessageScreen } from '@/components/ui/MessageScreen';
-import { useManualSync } from '@/hooks/useManualSync';
+import { useManualSync } from '@/hooks/session/useManualSync';
 import { useTheme } from '@/contexts/ThemeContext';
 
 interface PurchaseConfirmationProps {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { getBabyAge } from '@/domain/age';
-import type { TrackerFilter, TrackerTab } from '@/domain/tracker';
-import { useToday } from '@/hooks/useToday';
+import { getBabyAge } from '@/domain/babies/age';
+import type { TrackerFilter, TrackerTab } from '@/domain/tracker/tracker';
+import { useToday } from '@/hooks/ui/useToday';
 
 const EMPTY_TABS: Record<TrackerTab, EmptyStateProps> = {
   tried: {

@@ -5,8 +5,8 @@ import { createOptions } from '@/components/ui/option';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import type { TrackerCounts, TrackerFilter } from '@/domain/tracker';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import type { TrackerCounts, TrackerFilter } from '@/domain/tracker/tracker';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { FOOD_GROUP_LABELS } from '@/utils/labels';
 import { TRACKER_TAB_OPTIONS } from './trackerTabs';
 

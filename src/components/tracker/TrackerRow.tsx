@@ -8,7 +8,7 @@ import { ReactionBadge } from '@/components/reactions/ReactionBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
-import type { FoodStatus } from '@/domain/foodStatus';
+import type { FoodStatus } from '@/domain/foods/foodStatus';
 import { openFoodDetail } from '@/lib/navigation';
 import type { DateFormatter } from '@/utils/formatDate';
 import { LIKING_LABELS } from '@/utils/labels';

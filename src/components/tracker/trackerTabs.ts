@@ -1,5 +1,5 @@
 import { createOptions } from '@/components/ui/option';
-import type { TrackerTab } from '@/domain/tracker';
+import type { TrackerTab } from '@/domain/tracker/tracker';
 
 export const TRACKER_TAB_LABELS: Record<TrackerTab, string> = {
   tried: 'Tried',

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { AppText } from './AppText';
 import type { Option } from './option';
 import { getSelectionClasses } from './selectionClasses';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
-import { useBackPress } from '@/hooks/useBackPress';
+import { useBackPress } from '@/hooks/ui/useBackPress';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { OverlayTitle } from './OverlayTitle';

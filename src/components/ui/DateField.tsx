@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import type { IsoDate } from '@/domain/dates';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
+import type { IsoDate } from '@/utils/dates';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { AppText } from './AppText';
 import { FormField } from './FormField';
 import { Icon } from './Icon';

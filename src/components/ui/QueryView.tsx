@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Query } from '@/hooks/useSessionQuery';
+import type { Query } from '@/hooks/session/useSessionQuery';
 import { RetryState } from './RetryState';
 import { Skeleton } from './Skeleton';
 

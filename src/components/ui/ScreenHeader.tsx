@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { navigateBack } from '@/lib/navigation';
 import { AppText } from './AppText';
 import { HeaderBar } from './HeaderBar';

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
-import { useBackPress } from '@/hooks/useBackPress';
+import { useBackPress } from '@/hooks/ui/useBackPress';
 import { ActionFooter } from './ActionFooter';
 import { IconButton } from './IconButton';
 import { OverlayTitle } from './OverlayTitle';

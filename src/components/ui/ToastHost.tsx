@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { useKeyboardHeight } from '@/hooks/ui/useKeyboardHeight';
 import type { ToastAction } from '@/lib/toast';
 import { Announcement } from './Announcement';
 import { AppText } from './AppText';

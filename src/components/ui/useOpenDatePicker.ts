@@ -1,4 +1,4 @@
-import { parseIsoDate, toIsoDate, type IsoDate } from '@/domain/dates';
+import { parseIsoDate, toIsoDate, type IsoDate } from '@/utils/dates';
 import { useOpenDateTimePicker } from './useOpenDateTimePicker';
 
 interface DatePickerRequest {

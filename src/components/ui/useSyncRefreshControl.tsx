@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { useManualSync } from '@/hooks/useManualSync';
+import { useManualSync } from '@/hooks/session/useManualSync';
 import { useTheme } from '@/contexts/ThemeContext';
 
 /** Returns the `refreshControl` of a list that syncs on pull-to-refresh. */

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { selectJson } from '@/db/database';
-import type { AllergenAction } from '@/domain/allergenActions';
-import { selectYesterday } from '@/domain/mealTime';
+import type { AllergenAction } from '@/domain/allergens/allergenActions';
+import { selectYesterday } from '@/domain/logging/mealTime';
 import type { AllergenId, FoodLog, Liking, Reaction, SymptomId } from '@/lib/types';
 import { performAllergenAction } from '@/services/allergenActionService';
 import { requireBaby, updateBaby } from '@/services/babyService';

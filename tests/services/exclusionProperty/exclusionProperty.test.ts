@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import * as fc from 'fast-check';
-import { toIsoDate } from '@/domain/dates';
-import { filterRecipes } from '@/domain/recipeFilter';
-import { rankSuggestions } from '@/domain/suggestion';
-import { filterTracker } from '@/domain/tracker';
+import { toIsoDate } from '@/utils/dates';
+import { filterRecipes } from '@/domain/recipes/recipeFilter';
+import { rankSuggestions } from '@/domain/dashboard/suggestion';
+import { filterTracker } from '@/domain/tracker/tracker';
 import { getDashboard } from '@/services/dashboardService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';
 import { getTracker } from '@/services/foodService';

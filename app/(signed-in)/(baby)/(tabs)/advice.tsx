@@ -4,10 +4,10 @@ import { TabHeader } from '@/components/navigation/TabHeader';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { getBabyAge } from '@/domain/age';
-import { useArticleIndex } from '@/hooks/useArticles';
-import { useQuestions } from '@/hooks/useQuestions';
-import { useToday } from '@/hooks/useToday';
+import { getBabyAge } from '@/domain/babies/age';
+import { useArticleIndex } from '@/hooks/advice/useArticles';
+import { useQuestions } from '@/hooks/advice/useQuestions';
+import { useToday } from '@/hooks/ui/useToday';
 
 export default function AdviceScreen(): ReactElement {
   const { stage } = getBabyAge(useActiveBaby(), useToday());

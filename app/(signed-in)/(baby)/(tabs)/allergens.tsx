@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { useAllergenTimeline } from '@/hooks/useAllergens';
+import { useAllergenTimeline } from '@/hooks/allergens/useAllergens';
 
 export default function AllergenTimelineScreen(): ReactElement {
   const timelineQuery = useAllergenTimeline(useActiveBaby().id);

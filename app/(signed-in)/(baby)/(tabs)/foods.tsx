@@ -7,8 +7,8 @@ import { parseTrackerTab } from '@/components/tracker/trackerTabs';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import type { TrackerFilter } from '@/domain/tracker';
-import { useFoodTracker } from '@/hooks/useFoodTracker';
+import type { TrackerFilter } from '@/domain/tracker/tracker';
+import { useFoodTracker } from '@/hooks/tracker/useFoodTracker';
 
 export default function FoodTrackerScreen(): ReactElement {
   const params = useLocalSearchParams<{ tab?: string }>();

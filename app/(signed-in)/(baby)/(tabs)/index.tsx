@@ -7,8 +7,8 @@ import { TabHeader } from '@/components/navigation/TabHeader';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { useDashboard } from '@/hooks/useDashboard';
-import { useCurrentHour } from '@/hooks/useToday';
+import { useDashboard } from '@/hooks/dashboard/useDashboard';
+import { useCurrentHour } from '@/hooks/ui/useToday';
 
 function getGreeting(hour: number): string {
   if (hour < 5 || hour >= 18) return 'Good evening';

@@ -6,7 +6,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { useRecipeCatalog } from '@/hooks/useRecipes';
+import { useRecipeCatalog } from '@/hooks/recipes/useRecipes';
 
 export default function RecipesScreen(): ReactElement {
   const baby = useActiveBaby();

@@ -8,7 +8,7 @@ import { DownloadRetry } from '@/components/content/DownloadRetry';
 import { AllergenIllustration } from '@/components/illustrations/AllergenIllustration';
 import { HeroContent } from '@/components/ui/HeroContent';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { useAllergenStep } from '@/hooks/useAllergens';
+import { useAllergenStep } from '@/hooks/allergens/useAllergens';
 
 export default function AllergenStepScreen(): ReactElement {
   const { allergenId } = useLocalSearchParams<{ allergenId: string }>();

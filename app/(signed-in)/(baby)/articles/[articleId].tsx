@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ArticleView } from '@/components/advice/ArticleView';
 import { DetailScreen } from '@/components/content/DetailScreen';
 import { MissingContent } from '@/components/content/MissingContent';
-import { useArticle } from '@/hooks/useArticles';
+import { useArticle } from '@/hooks/advice/useArticles';
 
 export default function ArticleScreen(): ReactElement {
   const { articleId } = useLocalSearchParams<{ articleId: string }>();

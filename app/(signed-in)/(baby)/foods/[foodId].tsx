@@ -4,7 +4,7 @@ import { DetailScreen } from '@/components/content/DetailScreen';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
 import { FoodDetailContent } from '@/components/foods/FoodDetailContent';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { useFoodDetail } from '@/hooks/useFoodDetail';
+import { useFoodDetail } from '@/hooks/foodDetail/useFoodDetail';
 
 export default function FoodDetailScreen(): ReactElement {
   const { foodId } = useLocalSearchParams<{ foodId: string }>();

@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
-import { useQuestions } from '@/hooks/useQuestions';
+import { useQuestions } from '@/hooks/advice/useQuestions';
 
 export default function QuestionScreen(): ReactElement {
   const { questionId } = useLocalSearchParams<{ questionId: string }>();

@@ -8,8 +8,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useDateFormatter } from '@/hooks/useDateFormatter';
-import { useQuestions } from '@/hooks/useQuestions';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
+import { useQuestions } from '@/hooks/advice/useQuestions';
 import { openQuestionForm } from '@/lib/navigation';
 
 function NoQuestions(): ReactElement {

@@ -8,10 +8,14 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
 import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { MAX_QUESTION_LENGTH, validateQuestion, type QuestionDraft } from '@/domain/questions';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useDraftForm } from '@/hooks/useDraftForm';
-import { useQuestionActions } from '@/hooks/useQuestions';
+import {
+  MAX_QUESTION_LENGTH,
+  validateQuestion,
+  type QuestionDraft,
+} from '@/domain/advice/questions';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useDraftForm } from '@/hooks/ui/useDraftForm';
+import { useQuestionActions } from '@/hooks/advice/useQuestions';
 import { showSuccessToast } from '@/lib/toast';
 
 export default function NewQuestionScreen(): ReactElement {

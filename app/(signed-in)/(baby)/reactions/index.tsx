@@ -9,7 +9,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { useReactionHistory } from '@/hooks/useReactions';
+import { useReactionHistory } from '@/hooks/reactions/useReactions';
 
 export default function ReactionHistoryScreen(): ReactElement {
   const baby = useActiveBaby();

@@ -9,7 +9,7 @@ import { ScreenContent } from '@/components/ui/ScreenContent';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { useRecentMeals } from '@/hooks/useReactions';
+import { useRecentMeals } from '@/hooks/reactions/useReactions';
 
 export default function ReportReactionScreen(): ReactElement {
   const baby = useActiveBaby();

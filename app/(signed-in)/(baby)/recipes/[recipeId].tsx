@@ -4,7 +4,7 @@ import { DetailScreen } from '@/components/content/DetailScreen';
 import { MissingContent } from '@/components/content/MissingContent';
 import { RecipeDetailView } from '@/components/recipes/RecipeDetailView';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { useRecipeDetail } from '@/hooks/useRecipes';
+import { useRecipeDetail } from '@/hooks/recipes/useRecipes';
 
 export default function RecipeDetailScreen(): ReactElement {
   const { recipeId } = useLocalSearchParams<{ recipeId: string }>();

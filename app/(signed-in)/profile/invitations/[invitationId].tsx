@@ -4,7 +4,7 @@ import { InvitationView } from '@/components/caregivers/InvitationView';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useReceivedInvitations } from '@/hooks/useInvitations';
+import { useReceivedInvitations } from '@/hooks/caregivers/useInvitations';
 import { navigateBack } from '@/lib/navigation';
 
 export default function InvitationScreen(): ReactElement {

@@ -5,7 +5,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { useAllergenStep } from '@/hooks/useAllergens';
+import { useAllergenStep } from '@/hooks/allergens/useAllergens';
 
 export default function AllergenLogsScreen(): ReactElement {
   const { allergenId } = useLocalSearchParams<{ allergenId: string }>();

@@ -5,7 +5,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { useFoodDetail } from '@/hooks/useFoodDetail';
+import { useFoodDetail } from '@/hooks/foodDetail/useFoodDetail';
 
 export default function FoodLogsScreen(): ReactElement {
   const { foodId } = useLocalSearchParams<{ foodId: string }>();

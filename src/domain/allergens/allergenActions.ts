@@ -1,0 +1,137 @@
+import type { Allergen, AllergenId, AllergenState, FoodLog } from '@/lib/types';
+import { fitsAge } from '@/domain/babies/age';
+import type { AllergenStatus } from './allergenState';
+import { getLatestIsoValue, getLogDate } from '@/utils/dates';
+import {
+  findAllergenInProgress,
+  getAllergenStatus,
+  type FeedingProfile,
+} from '@/domain/foods/feedingProfile';
+import { isLogEaten } from '@/domain/logging/meals';
+import { getReactionTime, isPausingReaction } from '@/domain/reactions/reactions';
+
+export const REQUIRED_EXPOSURE_DAYS = 2;
+
+export type AllergenAction = 'start' | 'pause' | 'introduce' | 'resume';
+
+export type AllergenRefusal =
+  | { reason: 'wrong_state'; state: AllergenState }
+  | { reason: 'not_ready' }
+  | { reason: 'another_in_progress'; allergenId: AllergenId }
+  | { reason: 'more_days_needed'; remainingDayCount: number };
+
+/**
+ * What the parent confirms before an action: `doctor_consulted` about the reactions behind a pause,
+ * and advice to see the doctor for `peanut_risk`, `mild_reaction` and `below_min_age`.
+ * `ends_introduced` warns that resuming leads to in progress, not back to introduced.
+ */
+export type AllergenConfirmation =
+  'doctor_consulted' | 'peanut_risk' | 'mild_reaction' | 'below_min_age' | 'ends_introduced';
+
+export type AllergenActionCheck = {
+  action: AllergenAction;
+  refusal: AllergenRefusal | null;
+  confirmations: AllergenConfirmation[];
+};
+
+/** The logs that count toward "Mark introduced". */
+export type Exposure = {
+  /** Separate days, at most REQUIRED_EXPOSURE_DAYS. */
+  dayCount: number;
+  hasMildReaction: boolean;
+  isCountedToday: boolean;
+};
+
+export const ACTIONS_BY_STATE: Record<AllergenState, AllergenAction[]> = {
+  not_started: ['start'],
+  in_progress: ['introduce', 'pause'],
+  introduced: ['pause'],
+  paused: ['resume'],
+  avoid: [],
+};
+
+/** `logs` are those of foods with the allergen. A moderate or severe reaction resets the count. */
+export function getExposure(
+  profile: FeedingProfile,
+  allergenId: AllergenId,
+  logs: FoodLog[],
+): Exposure {
+  const lastReactionAt = getLastReactionAt(getAllergenStatus(profile, allergenId));
+  const countedLogs = logs.filter(
+    (log) => isLogEaten(log) && (lastReactionAt === null || log.eatenAt > lastReactionAt),
+  );
+  const dates = new Set(countedLogs.map(getLogDate));
+  return {
+    dayCount: Math.min(dates.size, REQUIRED_EXPOSURE_DAYS),
+    hasMildReaction: countedLogs.some((log) => log.reaction === 'mild'),
+    isCountedToday: dates.has(profile.today),
+  };
+}
+
+export function checkAllergenAction(
+  profile: FeedingProfile,
+  allergen: Allergen,
+  exposure: Exposure,
+  action: AllergenAction,
+): AllergenActionCheck {
+  const refusal = getRefusal(profile, allergen, exposure, action);
+  const confirmations = refusal ? [] : getConfirmations(profile, allergen, exposure, action);
+  return { action, refusal, confirmations };
+}
+
+/** Reports whether the allergen is peanut for a baby with severe eczema or a reaction to egg. */
+export function hasPeanutRisk(profile: FeedingProfile, allergenId: AllergenId): boolean {
+  if (allergenId !== 'peanut') return false;
+  const egg = getAllergenStatus(profile, 'egg');
+  return (
+    profile.baby.eczemaSeverity === 'severe' ||
+    egg.state === 'avoid' ||
+    egg.pauseCause === 'reaction'
+  );
+}
+
+function getLastReactionAt({ reactionLogs }: AllergenStatus): string | null {
+  const logs = reactionLogs.filter((log) => isPausingReaction(log.reaction));
+  return getLatestIsoValue(logs.map(getReactionTime));
+}
+
+function getRefusal(
+  profile: FeedingProfile,
+  allergen: Allergen,
+  exposure: Exposure,
+  action: AllergenAction,
+): AllergenRefusal | null {
+  const { state } = getAllergenStatus(profile, allergen.id);
+  if (!ACTIONS_BY_STATE[state].includes(action)) return { reason: 'wrong_state', state };
+  if (action === 'pause') return null;
+  if (action === 'introduce') {
+    const remainingDayCount = REQUIRED_EXPOSURE_DAYS - exposure.dayCount;
+    return remainingDayCount > 0 ? { reason: 'more_days_needed', remainingDayCount } : null;
+  }
+  if (profile.age.phase === 'not_ready') return { reason: 'not_ready' };
+  const current = findAllergenInProgress(profile);
+  return current ? { reason: 'another_in_progress', allergenId: current.allergenId } : null;
+}
+
+function getConfirmations(
+  profile: FeedingProfile,
+  allergen: Allergen,
+  exposure: Exposure,
+  action: AllergenAction,
+): AllergenConfirmation[] {
+  const status = getAllergenStatus(profile, allergen.id);
+  const confirmations: AllergenConfirmation[] = [];
+  if (action === 'resume' && status.pauseCause === 'reaction') {
+    confirmations.push('doctor_consulted');
+  }
+  if (action === 'pause' && status.state === 'introduced') confirmations.push('ends_introduced');
+  if (action === 'introduce' && (exposure.hasMildReaction || status.needsDoctorCheck)) {
+    confirmations.push('mild_reaction');
+  }
+  if (action === 'start') {
+    if (hasPeanutRisk(profile, allergen.id)) confirmations.push('peanut_risk');
+    if (status.needsDoctorCheck) confirmations.push('mild_reaction');
+    if (!fitsAge(allergen, profile.age)) confirmations.push('below_min_age');
+  }
+  return confirmations;
+}

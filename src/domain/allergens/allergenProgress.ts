@@ -1,0 +1,58 @@
+import type { AllergenId, AllergenProgress, AllergenState, FoodLog } from '@/lib/types';
+import type { AllergenAction } from './allergenActions';
+import { acknowledgeReactions } from '@/domain/reactions/reactions';
+
+const STATE_AFTER_ACTION: Record<AllergenAction, AllergenState> = {
+  start: 'in_progress',
+  pause: 'paused',
+  introduce: 'introduced',
+  resume: 'in_progress',
+};
+
+/** Resume acknowledges only `shownLogs`, so a reaction that the parent has not seen still pauses. */
+export function applyAllergenAction(
+  progress: AllergenProgress,
+  action: AllergenAction,
+  shownLogs: FoodLog[],
+  now: Date,
+): AllergenProgress {
+  const updatedAt = now.toISOString();
+  const next = { ...progress, state: STATE_AFTER_ACTION[action], updatedAt };
+  switch (action) {
+    case 'start':
+      return { ...next, startedAt: updatedAt };
+    case 'pause':
+      return next;
+    case 'introduce':
+      return { ...next, introducedAt: updatedAt };
+    case 'resume':
+      return {
+        ...next,
+        startedAt: progress.startedAt ?? updatedAt,
+        introducedAt: null,
+        acknowledgedReactions: acknowledgeReactions(progress.acknowledgedReactions, shownLogs),
+      };
+  }
+}
+
+export function buildInitialProgress(
+  babyId: string,
+  allergenId: AllergenId,
+  now: Date,
+): AllergenProgress {
+  return {
+    babyId,
+    allergenId,
+    state: 'not_started',
+    startedAt: null,
+    introducedAt: null,
+    acknowledgedReactions: [],
+    updatedAt: now.toISOString(),
+  };
+}
+
+/** Applies when a known allergy is removed. Acknowledged reactions stay acknowledged. */
+export function resetProgress(progress: AllergenProgress, now: Date): AllergenProgress {
+  const { babyId, allergenId, acknowledgedReactions } = progress;
+  return { ...buildInitialProgress(babyId, allergenId, now), acknowledgedReactions };
+}

@@ -1,0 +1,101 @@
+import type { AllergenId, AllergenProgress, AllergenState, FoodLog } from '@/lib/types';
+import { sortByKeys } from '@/utils/collections';
+import { getFood, mayContainAllergen, type FoodSummary } from '@/domain/foods/catalog';
+import { getLatestIsoValue, type IsoDate } from '@/utils/dates';
+import { listTriedFoods, type FeedingHistory } from '@/domain/foods/feedingHistory';
+import { getPausingLogs, hasUnresolvedMildReaction } from '@/domain/reactions/reactions';
+
+export const ALLERGEN_IDS: AllergenId[] = [
+  'egg',
+  'peanut',
+  'milk',
+  'wheat',
+  'sesame',
+  'treenut',
+  'soy',
+  'fish',
+  'shellfish',
+];
+
+type ResolvedState = {
+  state: AllergenState;
+  /** Null unless `state` is paused. */
+  pauseCause: 'reaction' | 'manual' | null;
+};
+
+export type AllergenStatus = ResolvedState & {
+  allergenId: AllergenId;
+  startedAt: string | null;
+  introducedAt: string | null;
+  lastOfferedDate: IsoDate | null;
+  /** Reactions to any food that may contain the allergen, newest first. */
+  reactionLogs: FoodLog[];
+  /** The moderate and severe reactions that are not acknowledged, newest first. */
+  pausingLogs: FoodLog[];
+  /** After a mild reaction: prompts to offer it become "check with your doctor first". */
+  needsDoctorCheck: boolean;
+};
+
+/** Computes the state of all nine allergens. No other code interprets a stored state. */
+export function getAllergenStatuses(history: FeedingHistory): AllergenStatus[] {
+  const triedFoods = listTriedFoods(history);
+  return pauseLaterStarts(
+    ALLERGEN_IDS.map((allergenId) => buildStatus(history, triedFoods, allergenId)),
+  );
+}
+
+export function isAllergenExcluded({ state }: AllergenStatus): boolean {
+  return state === 'avoid' || state === 'paused';
+}
+
+function buildStatus(
+  history: FeedingHistory,
+  triedFoods: FoodSummary[],
+  allergenId: AllergenId,
+): AllergenStatus {
+  const { baby, catalog } = history;
+  const progress = history.progress.find((record) => record.allergenId === allergenId);
+  const logAggregates = triedFoods
+    .filter((food) => food.allergenIds.includes(allergenId))
+    .flatMap((food) => history.logAggregates.get(food.id) ?? []);
+  const reactionLogs = history.reactionLogs.filter((log) =>
+    mayContainAllergen(getFood(catalog, log.foodId), allergenId),
+  );
+  const pausingLogs = getPausingLogs(reactionLogs, progress?.acknowledgedReactions ?? []);
+  const lastToleratedAt = getLatestIsoValue(
+    logAggregates.flatMap((aggregate) => aggregate.lastToleratedAt ?? []),
+  );
+  return {
+    ...resolveState(baby.knownAllergenIds.includes(allergenId), pausingLogs, progress),
+    allergenId,
+    startedAt: progress?.startedAt ?? null,
+    introducedAt: progress?.introducedAt ?? null,
+    lastOfferedDate: getLatestIsoValue(logAggregates.map((aggregate) => aggregate.latestLog.date)),
+    reactionLogs,
+    pausingLogs,
+    needsDoctorCheck: hasUnresolvedMildReaction(reactionLogs, lastToleratedAt),
+  };
+}
+
+/** A reaction outranks the stored state, so a stale "introduced" cannot hide it. */
+function resolveState(
+  isKnownAllergy: boolean,
+  pausingLogs: FoodLog[],
+  progress: AllergenProgress | undefined,
+): ResolvedState {
+  if (isKnownAllergy) return { state: 'avoid', pauseCause: null };
+  if (pausingLogs.length > 0) return { state: 'paused', pauseCause: 'reaction' };
+  const state = progress?.state ?? 'not_started';
+  return { state, pauseCause: state === 'paused' ? 'manual' : null };
+}
+
+/** Two devices can each start an allergen offline. Only the earliest start stays in progress. */
+function pauseLaterStarts(statuses: AllergenStatus[]): AllergenStatus[] {
+  const inProgress = statuses.filter((status) => status.state === 'in_progress');
+  const [, ...laterStarts] = sortByKeys(inProgress, ({ startedAt }) => [
+    startedAt === null ? Infinity : Date.parse(startedAt),
+  ]);
+  return statuses.map((status) =>
+    laterStarts.includes(status) ? { ...status, state: 'paused', pauseCause: 'manual' } : status,
+  );
+}

@@ -1,0 +1,88 @@
+import type { Allergen, AllergenId } from '@/lib/types';
+import { sortByKeys } from '@/utils/collections';
+import { fitsAge } from '@/domain/babies/age';
+import { hasPeanutRisk, type Exposure } from './allergenActions';
+import type { AllergenStatus } from './allergenState';
+import { fitsDiet } from '@/domain/foods/catalog';
+import { countDaysBetween, type IsoDate } from '@/utils/dates';
+import { isFoodExcluded } from '@/domain/foods/feedingHistory';
+import { getAllergenStatus, type FeedingProfile } from '@/domain/foods/feedingProfile';
+
+const REOFFER_INTERVAL_DAYS = 7;
+
+export type TimelineEntry = AllergenStatus & {
+  allergen: Allergen;
+  daysSinceOffered: number | null;
+  /** Null unless the allergen is in progress. */
+  exposure: Exposure | null;
+  isReofferDue: boolean;
+  isBelowMinAge: boolean;
+  isOutsideDiet: boolean;
+  /** All of its foods that the baby has a record of are avoided or paused, so it is not prompted. */
+  hasOnlyExcludedFoods: boolean;
+  /** Peanut that is not started, for a baby who should see the doctor first. */
+  isHighRisk: boolean;
+};
+
+export function buildTimelineEntry(
+  profile: FeedingProfile,
+  allergen: Allergen,
+  exposure: Exposure | null,
+): TimelineEntry {
+  const status = getAllergenStatus(profile, allergen.id);
+  return {
+    ...status,
+    allergen,
+    daysSinceOffered: countDaysSinceOffered(status, profile.today),
+    exposure: status.state === 'in_progress' ? exposure : null,
+    isReofferDue: isReofferDue(profile, status),
+    hasOnlyExcludedFoods: hasOnlyExcludedFoods(profile, allergen.id),
+    isBelowMinAge: !fitsAge(allergen, profile.age),
+    isOutsideDiet: !fitsDiet(allergen, profile.baby.diet),
+    isHighRisk: status.state === 'not_started' && hasPeanutRisk(profile, allergen.id),
+  };
+}
+
+/** `currentExposure` belongs to the allergen in progress, if there is one. */
+export function buildTimeline(
+  profile: FeedingProfile,
+  allergens: Allergen[],
+  currentExposure: Exposure | null,
+): TimelineEntry[] {
+  return sortByKeys(allergens, (allergen) => [allergen.order]).map((allergen) =>
+    buildTimelineEntry(profile, allergen, currentExposure),
+  );
+}
+
+/** Returns the allergen in progress, else the first not started that fits the age and the diet. */
+export function findNextStep(timeline: TimelineEntry[]): TimelineEntry | null {
+  const current = timeline.find((entry) => entry.state === 'in_progress');
+  const firstEligible = timeline.find(
+    (entry) =>
+      entry.state === 'not_started' &&
+      !entry.isBelowMinAge &&
+      !entry.isOutsideDiet &&
+      !entry.hasOnlyExcludedFoods,
+  );
+  return current ?? firstEligible ?? null;
+}
+
+export function isReofferDue(profile: FeedingProfile, status: AllergenStatus): boolean {
+  if (status.state !== 'introduced') return false;
+  if (hasOnlyExcludedFoods(profile, status.allergenId)) return false;
+  const dayCount = countDaysSinceOffered(status, profile.today);
+  return dayCount === null || dayCount >= REOFFER_INTERVAL_DAYS;
+}
+
+/** Ignores a food with a `minAgeReason`, such as chocolate, which is avoided for another reason. */
+function hasOnlyExcludedFoods(profile: FeedingProfile, allergenId: AllergenId): boolean {
+  const foods = profile.recordedFoods.filter(
+    (food) => food.allergenIds.includes(allergenId) && food.minAgeReason === null,
+  );
+  return foods.length > 0 && foods.every((food) => isFoodExcluded(profile, food.id));
+}
+
+function countDaysSinceOffered({ lastOfferedDate }: AllergenStatus, today: IsoDate): number | null {
+  // After westward travel, a log's date can be later than the device's.
+  return lastOfferedDate === null ? null : Math.max(0, countDaysBetween(lastOfferedDate, today));
+}

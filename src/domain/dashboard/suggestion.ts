@@ -1,0 +1,74 @@
+import type { Food, FoodGroup, FoodLog, Serving } from '@/lib/types';
+import { groupBy, rotateItems, sortByKeys } from '@/utils/collections';
+import { fitsDiet, getFood, MAIN_FOOD_GROUPS, type FoodSummary } from '@/domain/foods/catalog';
+import { getEpochDay } from '@/utils/dates';
+import { isFoodTried } from '@/domain/foods/feedingHistory';
+import { isAllergenNotStarted, type FeedingProfile } from '@/domain/foods/feedingProfile';
+import { isTextureSuggestible, STYLE_TEXTURES } from '@/domain/foods/textures';
+import { getFoodWarnings } from '@/domain/foods/warnings';
+
+export type FoodSuggestion = {
+  food: FoodSummary;
+  /** How to serve it at the baby's stage, in the baby's feeding style where possible. */
+  serving: Serving;
+  /** False when a group with fewer offers in the last 7 days had no candidate. */
+  isLeastOfferedGroup: boolean;
+};
+
+/**
+ * Returns every candidate for the next food, best first: by the group's offers in `weekLogs` (the
+ * last 7 days), then iron-rich foods, then the simplest first foods. Ties rotate daily.
+ */
+export function rankSuggestions(
+  profile: FeedingProfile,
+  foods: Food[],
+  weekLogs: FoodLog[],
+): FoodSuggestion[] {
+  const logsByGroup = groupBy(weekLogs, (log) => getFood(profile.catalog, log.foodId).group);
+  const countOffers = (group: FoodGroup): number => logsByGroup.get(group)?.length ?? 0;
+  const minOfferCount = Math.min(...MAIN_FOOD_GROUPS.map(countOffers));
+  return sortByKeys(MAIN_FOOD_GROUPS, (group) => [countOffers(group)])
+    .flatMap((group) => rankCandidates(profile, foods, group))
+    .flatMap((food) => {
+      const serving = findServing(profile, food);
+      const isLeastOfferedGroup = countOffers(food.group) === minOfferCount;
+      return serving ? [{ food, serving, isLeastOfferedGroup }] : [];
+    });
+}
+
+/** "Show another" appends to `skippedFoodIds`. Once all are skipped, the candidates repeat. */
+export function selectSuggestion(
+  suggestions: FoodSuggestion[],
+  skippedFoodIds: string[],
+): FoodSuggestion | null {
+  const unskipped = suggestions.find(({ food }) => !skippedFoodIds.includes(food.id));
+  return unskipped ?? suggestions[skippedFoodIds.length % suggestions.length] ?? null;
+}
+
+function rankCandidates(profile: FeedingProfile, foods: Food[], group: FoodGroup): Food[] {
+  const candidates = foods.filter((food) => food.group === group && isCandidate(profile, food));
+  return sortByKeys(rotateItems(candidates, getEpochDay(profile.today)), (food) => [
+    food.isIronRich ? 0 : 1,
+    food.minAgeMonths,
+  ]);
+}
+
+/** A food with a `minAgeReason`, such as bacon or juice, is never suggested, even once allowed. */
+function isCandidate(profile: FeedingProfile, food: Food): boolean {
+  return (
+    food.status === 'published' &&
+    food.minAgeReason === null &&
+    !isFoodTried(profile, food.id) &&
+    fitsDiet(food, profile.baby.diet) &&
+    !food.allergenIds.some((allergenId) => isAllergenNotStarted(profile, allergenId)) &&
+    getFoodWarnings(profile, food).length === 0
+  );
+}
+
+function findServing({ baby, age }: FeedingProfile, food: Food): Serving | undefined {
+  const servings = food.servingByStage[age.stage].filter(({ texture }) =>
+    isTextureSuggestible(texture, age),
+  );
+  const styleTextures = STYLE_TEXTURES[baby.feedingStyle];
+  return servings.find(({ texture }) => styleTextures.includes(texture)) ?? servings[0];
+}

@@ -1,0 +1,80 @@
+import type { AllergenProgress, Baby, FoodLog, FoodState, Liking } from '@/lib/types';
+import { removeDuplicates } from '@/utils/collections';
+import { getFood, type Catalog, type FoodSummary } from './catalog';
+import type { IsoDate } from '@/utils/dates';
+import { getPausingLogs } from '@/domain/reactions/reactions';
+
+/** The aggregate of one baby's logs of one food. */
+export type LogAggregate = {
+  foodId: string;
+  offerCount: number;
+  /** The log with the greatest `eatenAt`. */
+  latestLog: { eatenAt: string; date: IsoDate; liking: Liking };
+  /** The logs with an amount other than none. */
+  eatenCount: number;
+  /** The greatest `eatenAt` of a log with something eaten and no reaction. */
+  lastToleratedAt: string | null;
+};
+
+/** The stored facts about one baby that the rules read. Deleted logs are excluded. */
+export type FeedingHistory = {
+  baby: Baby;
+  catalog: Catalog;
+  /** By food id, most recently offered first. */
+  logAggregates: Map<string, LogAggregate>;
+  /** By food id. */
+  foodStates: Map<string, FoodState>;
+  progress: AllergenProgress[];
+  /** Every log with a reaction or a symptom, newest first. */
+  reactionLogs: FoodLog[];
+};
+
+/** Returns the foods that have a log or a stored state. */
+export function listRecordedFoods({
+  catalog,
+  logAggregates,
+  foodStates,
+}: FeedingHistory): FoodSummary[] {
+  const foodIds = removeDuplicates([...logAggregates.keys(), ...foodStates.keys()]);
+  return foodIds.map((foodId) => getFood(catalog, foodId));
+}
+
+/** Returns the foods with a log, most recently offered first. */
+export function listTriedFoods({ catalog, logAggregates }: FeedingHistory): FoodSummary[] {
+  return [...logAggregates.keys()].map((foodId) => getFood(catalog, foodId));
+}
+
+export function getFoodReactionLogs(history: FeedingHistory, foodId: string): FoodLog[] {
+  return history.reactionLogs.filter((log) => log.foodId === foodId);
+}
+
+/** Returns the logs that pause the food itself, whatever its allergens. */
+export function getFoodPausingLogs(history: FeedingHistory, foodId: string): FoodLog[] {
+  const acknowledged = history.foodStates.get(foodId)?.acknowledgedReactions ?? [];
+  return getPausingLogs(getFoodReactionLogs(history, foodId), acknowledged);
+}
+
+export function isFoodPaused(history: FeedingHistory, foodId: string): boolean {
+  return getFoodPausingLogs(history, foodId).length > 0;
+}
+
+export function isFoodAvoided(history: FeedingHistory, foodId: string): boolean {
+  return history.foodStates.get(foodId)?.isAvoided ?? false;
+}
+
+export function isFoodExcluded(history: FeedingHistory, foodId: string): boolean {
+  return isFoodAvoided(history, foodId) || isFoodPaused(history, foodId);
+}
+
+export function isFoodTried(history: FeedingHistory, foodId: string): boolean {
+  return history.logAggregates.has(foodId);
+}
+
+export function isFoodEaten(history: FeedingHistory, foodId: string): boolean {
+  return (history.logAggregates.get(foodId)?.eatenCount ?? 0) > 0;
+}
+
+export function isFoodLiked(history: FeedingHistory, foodId: string): boolean {
+  const liking = history.logAggregates.get(foodId)?.latestLog.liking;
+  return liking === 'loved' || liking === 'liked';
+}

@@ -1,0 +1,76 @@
+import type { FoodState, Liking, Reaction } from '@/lib/types';
+import { fitsAge, SOLIDS_START_MONTHS } from '@/domain/babies/age';
+import { isSelectableFood, type FoodSummary } from './catalog';
+import { getLatestIsoValue, type IsoDate } from '@/utils/dates';
+import { getFoodReactionLogs, isFoodLiked, type LogAggregate } from './feedingHistory';
+import type { FeedingProfile } from './feedingProfile';
+import { getWorstReaction } from '@/domain/reactions/reactions';
+import { getFoodWarnings, hasExclusion, type FeedingWarning } from './warnings';
+
+export type FoodStatus = {
+  food: FoodSummary;
+  offerCount: number;
+  lastOfferedDate: IsoDate | null;
+  latestLiking: Liking | null;
+  worstReaction: Reaction;
+  warnings: FeedingWarning[];
+  isTried: boolean;
+  isLiked: boolean;
+  isToRetry: boolean;
+  isNotYet: boolean;
+  /** Whether the "mark to retry" toggle applies. Its value is `isToRetry`. */
+  canRetry: boolean;
+};
+
+type RetryOverride = Pick<FoodState, 'retryOverride' | 'retryOverrideAt'>;
+
+export function getFoodStatus(profile: FeedingProfile, food: FoodSummary): FoodStatus {
+  const aggregate = profile.logAggregates.get(food.id);
+  const isTried = aggregate !== undefined;
+  const warnings = getFoodWarnings(profile, food);
+  const reactions = getFoodReactionLogs(profile, food.id).map((log) => log.reaction);
+  const canRetry = isTried && !hasExclusion(warnings) && !isAvoidedAtAge(profile, food);
+  return {
+    food,
+    offerCount: aggregate?.offerCount ?? 0,
+    lastOfferedDate: aggregate?.latestLog.date ?? null,
+    latestLiking: aggregate?.latestLog.liking ?? null,
+    worstReaction: getWorstReaction(reactions),
+    warnings,
+    isTried,
+    isLiked: isFoodLiked(profile, food.id),
+    isToRetry: canRetry && isRetryDue(aggregate, profile.foodStates.get(food.id)),
+    isNotYet: !isTried && isSelectableFood(food) && fitsAge(food, profile.age),
+    canRetry,
+  };
+}
+
+export function listFoodStatuses(profile: FeedingProfile, foods: FoodSummary[]): FoodStatus[] {
+  return foods.map((food) => getFoodStatus(profile, food));
+}
+
+/** The override is dated no earlier than the latest log, which another clock may have written. */
+export function buildRetryOverride(
+  isToRetry: boolean,
+  aggregate: LogAggregate | undefined,
+  now: Date,
+): RetryOverride {
+  const instant = now.toISOString();
+  return {
+    retryOverride: isToRetry ? 'retry' : 'done',
+    retryOverrideAt: getLatestIsoValue([instant, aggregate?.latestLog.eatenAt ?? instant]),
+  };
+}
+
+/** A minimum age above the usual start of solids marks a hazard, such as honey or whole nuts. */
+function isAvoidedAtAge(profile: FeedingProfile, food: FoodSummary): boolean {
+  return food.minAgeMonths > Math.max(profile.age.feedingMonths, SOLIDS_START_MONTHS);
+}
+
+/** A log eaten after the override ends it. */
+function isRetryDue({ latestLog }: LogAggregate, state: RetryOverride | undefined): boolean {
+  if (state?.retryOverride && state.retryOverrideAt && state.retryOverrideAt >= latestLog.eatenAt) {
+    return state.retryOverride === 'retry';
+  }
+  return latestLog.liking === 'refused' || latestLog.liking === 'neutral';
+}

@@ -1,0 +1,99 @@
+import type { Baby } from '@/lib/types';
+import { removeDuplicates } from '@/utils/collections';
+import {
+  buildSearchIndex,
+  findExactMatch,
+  normalizeText,
+  searchItems,
+  type SearchIndex,
+} from '@/utils/search';
+import { EARLIEST_SOLIDS_MONTHS } from '@/domain/babies/age';
+import {
+  getFood,
+  getFoodSearchTerms,
+  isSelectableFood,
+  sortFoodsByName,
+  type Catalog,
+  type FoodSummary,
+} from '@/domain/foods/catalog';
+import { listTriedFoods } from '@/domain/foods/feedingHistory';
+import type { FeedingProfile } from '@/domain/foods/feedingProfile';
+import type { MealDraft } from './mealDraft';
+import { getFoodWarnings, hasExclusion, type FeedingWarning } from '@/domain/foods/warnings';
+
+const SHORTCUT_FOOD_COUNT = 12;
+
+/** What the Log sheet offers. Search and warnings read it synchronously, with no query. */
+export type MealOptions = {
+  catalog: Catalog;
+  foodIndex: SearchIndex<FoodSummary>;
+  /** Recently offered foods, followed by common first foods while the history is short. */
+  shortcutFoods: FoodSummary[];
+  /** One for each baby of the household. */
+  profiles: FeedingProfile[];
+};
+
+export type FoodSearchResults = {
+  foods: FoodSummary[];
+  /** The name for the "Add" row, or null when the query is blank or names a known food. */
+  newFoodName: string | null;
+};
+
+type MealWarning = { baby: Baby; food: FoodSummary; warnings: FeedingWarning[] };
+
+export function buildMealOptions(
+  activeProfile: FeedingProfile,
+  profiles: FeedingProfile[],
+): MealOptions {
+  const { catalog } = activeProfile;
+  const foods = sortFoodsByName([...catalog.values()].filter(isSelectableFood));
+  return {
+    catalog,
+    foodIndex: buildSearchIndex(foods, getFoodSearchTerms),
+    shortcutFoods: listShortcutFoods(activeProfile, foods),
+    profiles,
+  };
+}
+
+/**
+ * A query without a match lists the foods that its words name, so "scrambled eggs" leads to egg and
+ * not only to a custom food that may lack the allergen.
+ */
+export function searchFoods({ foodIndex }: MealOptions, query: string): FoodSearchResults {
+  const matches = searchItems(foodIndex, query);
+  const isNewName = normalizeText(query) !== '' && !findExactMatch(foodIndex, query);
+  return {
+    foods: matches.length > 0 ? matches : findFoodsInQuery(foodIndex, query),
+    newFoodName: isNewName ? query.trim() : null,
+  };
+}
+
+/** Warnings never block saving, because an accident must be recorded. */
+export function getMealWarnings(
+  { catalog, profiles }: MealOptions,
+  { babyIds, foodIds }: Pick<MealDraft, 'babyIds' | 'foodIds'>,
+): MealWarning[] {
+  const foods = foodIds.map((foodId) => getFood(catalog, foodId));
+  return profiles
+    .filter(({ baby }) => babyIds.includes(baby.id))
+    .flatMap((profile) =>
+      foods.map((food) => ({ baby: profile.baby, food, warnings: getFoodWarnings(profile, food) })),
+    )
+    .filter(({ warnings }) => warnings.length > 0);
+}
+
+/** Looks up each word of `query`, and each pair of adjacent words. */
+function findFoodsInQuery(foodIndex: SearchIndex<FoodSummary>, query: string): FoodSummary[] {
+  const words = normalizeText(query).split(' ');
+  const phrases = words.flatMap((word, index) => [words.slice(index, index + 2).join(' '), word]);
+  return removeDuplicates(phrases.flatMap((phrase) => findExactMatch(foodIndex, phrase) ?? []));
+}
+
+function listShortcutFoods(profile: FeedingProfile, foods: FoodSummary[]): FoodSummary[] {
+  const firstFoods = foods.filter(
+    (food) => food.status === 'published' && food.minAgeMonths === EARLIEST_SOLIDS_MONTHS,
+  );
+  return removeDuplicates([...listTriedFoods(profile), ...firstFoods])
+    .filter((food) => isSelectableFood(food) && !hasExclusion(getFoodWarnings(profile, food)))
+    .slice(0, SHORTCUT_FOOD_COUNT);
+}

@@ -1,0 +1,55 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { subDays } from 'date-fns/subDays';
+import {
+  countDaysBetween,
+  getUtcOffsetMinutes,
+  toIsoDate,
+  type IsoDate,
+  type LogTime,
+} from '@/utils/dates';
+import type { MealDraft } from './mealDraft';
+
+/** A draft without a time is eaten at `now`, in the device's time zone. */
+export function getMealTime({ time }: MealDraft, now: Date): LogTime {
+  return time ?? toLogTime(now);
+}
+
+/** Returns the value for the time control: its local fields hold the meal's wall clock. */
+export function getPickerTime({ time }: MealDraft, now: Date): Date {
+  if (time === null) return now;
+  const eatenAt = new Date(time.eatenAt);
+  return addMinutes(eatenAt, time.utcOffsetMinutes - getUtcOffsetMinutes(eatenAt));
+}
+
+/** A meal that was logged in another time zone stays in that zone. */
+export function selectPickerTime(draft: MealDraft, pickerTime: Date): MealDraft {
+  const deviceOffset = getUtcOffsetMinutes(pickerTime);
+  const utcOffsetMinutes = getForeignOffset(draft) ?? deviceOffset;
+  const eatenAt = addMinutes(pickerTime, deviceOffset - utcOffsetMinutes).toISOString();
+  return { ...draft, time: { eatenAt, utcOffsetMinutes } };
+}
+
+/** Moves the meal to yesterday and keeps its time of day. */
+export function selectYesterday(draft: MealDraft, now: Date): MealDraft {
+  const pickerTime = getPickerTime(draft, now);
+  const dayCount = differenceInCalendarDays(pickerTime, now) + 1;
+  return selectPickerTime(draft, subDays(pickerTime, dayCount));
+}
+
+/** Returns the time of day of `now` on an earlier `date`, and null for today or later. */
+export function getBackdatedTime(date: IsoDate, now: Date): LogTime | null {
+  const dayCount = countDaysBetween(date, toIsoDate(now));
+  return dayCount > 0 ? toLogTime(subDays(now, dayCount)) : null;
+}
+
+function toLogTime(date: Date): LogTime {
+  return { eatenAt: date.toISOString(), utcOffsetMinutes: getUtcOffsetMinutes(date) };
+}
+
+/** Returns the draft's UTC offset if it differs from the device's offset at that instant. */
+function getForeignOffset({ time }: MealDraft): number | null {
+  if (time === null) return null;
+  const deviceOffset = getUtcOffsetMinutes(new Date(time.eatenAt));
+  return time.utcOffsetMinutes === deviceOffset ? null : time.utcOffsetMinutes;
+}

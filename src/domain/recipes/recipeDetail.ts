@@ -1,0 +1,65 @@
+import type { Ingredient, Recipe } from '@/lib/types';
+import type { BabyAge } from '@/domain/babies/age';
+import { getFood, type FoodSummary } from '@/domain/foods/catalog';
+import { isFoodEaten } from '@/domain/foods/feedingHistory';
+import type { FeedingProfile } from '@/domain/foods/feedingProfile';
+import type { MealPrefill } from '@/domain/logging/mealDraft';
+import { buildRecipeListing, type RecipeAccess, type RecipeListing } from './recipeListing';
+
+export type IngredientDetail = Ingredient & {
+  /** Null for water. */
+  food: FoodSummary | null;
+  /** True for a food that the baby has not eaten. */
+  isNew: boolean;
+};
+
+export type RecipeBody = {
+  ingredients: IngredientDetail[];
+  steps: string[];
+  /** For the baby's stage. Null when the recipe is for a later stage. */
+  servingNote: string | null;
+  storageNote: string | null;
+};
+
+export type RecipeDetail = RecipeListing & {
+  age: BabyAge;
+  /** Null when the recipe is locked, or unlocked with only its preview downloaded. */
+  body: RecipeBody | null;
+  /** For "Log as eaten". */
+  mealPrefill: MealPrefill;
+};
+
+export function buildRecipeDetail(
+  profile: FeedingProfile,
+  recipe: Recipe,
+  access: RecipeAccess,
+): RecipeDetail {
+  const listing = buildRecipeListing(profile, recipe, access);
+  return {
+    ...listing,
+    age: profile.age,
+    body: listing.isLocked ? null : buildBody(profile, recipe),
+    mealPrefill: { foodIds: recipe.foodIds, recipeId: recipe.id },
+  };
+}
+
+function buildBody(profile: FeedingProfile, recipe: Recipe): RecipeBody | null {
+  const { ingredients, steps, servingNoteByStage, storageNote } = recipe;
+  if (!ingredients || !steps) return null;
+  return {
+    ingredients: ingredients.map((ingredient) => buildIngredientDetail(profile, ingredient)),
+    steps,
+    servingNote: servingNoteByStage?.[profile.age.stage] ?? null,
+    storageNote,
+  };
+}
+
+function buildIngredientDetail(profile: FeedingProfile, ingredient: Ingredient): IngredientDetail {
+  const { foodId } = ingredient;
+  if (foodId === null) return { ...ingredient, food: null, isNew: false };
+  return {
+    ...ingredient,
+    food: getFood(profile.catalog, foodId),
+    isNew: !isFoodEaten(profile, foodId),
+  };
+}

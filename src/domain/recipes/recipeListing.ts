@@ -1,0 +1,59 @@
+import type { AllergenId, Recipe } from '@/lib/types';
+import { removeDuplicates } from '@/utils/collections';
+import { SOLIDS_START_MONTHS, STAGE_MONTHS } from '@/domain/babies/age';
+import { getFood, type FoodSummary } from '@/domain/foods/catalog';
+import { isAllergenNotStarted, type FeedingProfile } from '@/domain/foods/feedingProfile';
+import { isContentLocked } from '@/domain/subscription/premium';
+import { getFeedingWarnings, type FeedingWarning } from '@/domain/foods/warnings';
+
+/** The state of the user that recipe screens depend on. */
+export type RecipeAccess = { isPremium: boolean; favoriteRecipeIds: string[] };
+
+/** A recipe as it applies to one baby and one user. */
+export type RecipeListing = {
+  recipe: Recipe;
+  foods: FoodSummary[];
+  featuredFoods: FoodSummary[];
+  allergenIds: AllergenId[];
+  /** Its allergens that the baby has not started. */
+  newAllergenIds: AllergenId[];
+  /** Can exceed `recipe.minAgeMonths`, since the minimum for finger food is 6 months. */
+  minAgeMonths: number;
+  warnings: FeedingWarning[];
+  isLocked: boolean;
+  isFavorite: boolean;
+};
+
+export function buildRecipeListing(
+  profile: FeedingProfile,
+  recipe: Recipe,
+  access: RecipeAccess,
+): RecipeListing {
+  const foods = recipe.foodIds.map((foodId) => getFood(profile.catalog, foodId));
+  // Foods and recipes are downloaded separately, so either can hold the newer allergen tag.
+  const allergenIds = removeDuplicates([recipe, ...foods].flatMap((item) => item.allergenIds));
+  const minAgeMonths = getMinAgeMonths(recipe, foods);
+  const minAgeReason =
+    foods.find((food) => food.minAgeMonths === minAgeMonths)?.minAgeReason ?? null;
+  return {
+    recipe,
+    foods,
+    featuredFoods: recipe.featuredFoodIds.map((foodId) => getFood(profile.catalog, foodId)),
+    allergenIds,
+    newAllergenIds: allergenIds.filter((allergenId) => isAllergenNotStarted(profile, allergenId)),
+    minAgeMonths,
+    warnings: getFeedingWarnings(profile, { foods, allergenIds, minAgeMonths, minAgeReason }),
+    isLocked: isContentLocked(recipe, access.isPremium),
+    isFavorite: access.favoriteRecipeIds.includes(recipe.id),
+  };
+}
+
+function getMinAgeMonths(recipe: Recipe, foods: FoodSummary[]): number {
+  const isFingerFoodOnly = recipe.textures.every((texture) => texture === 'finger');
+  return Math.max(
+    recipe.minAgeMonths,
+    STAGE_MONTHS[recipe.stage].start,
+    isFingerFoodOnly ? SOLIDS_START_MONTHS : 0,
+    ...foods.map((food) => food.minAgeMonths),
+  );
+}

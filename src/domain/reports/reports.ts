@@ -1,0 +1,115 @@
+import type { AllergenId, Baby, FoodLog, Texture } from '@/lib/types';
+import { groupBy, sortByKeys } from '@/utils/collections';
+import type { BabyAge } from '@/domain/babies/age';
+import type { AllergenStatus } from '@/domain/allergens/allergenState';
+import { sortFoodsByName, type FoodSummary } from '@/domain/foods/catalog';
+import type { IsoDate } from '@/utils/dates';
+import { isFoodEaten } from '@/domain/foods/feedingHistory';
+import { getAllergenStatus, type FeedingProfile } from '@/domain/foods/feedingProfile';
+import { listFoodStatuses, type FoodStatus } from '@/domain/foods/foodStatus';
+import { isLogEaten } from '@/domain/logging/meals';
+import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
+import {
+  getAllergenRestriction,
+  type RestrictedFood,
+  type Restriction,
+} from '@/domain/foods/restrictions';
+import { getFoodWarnings } from '@/domain/foods/warnings';
+
+export type ReportHeader = { baby: Baby; age: BabyAge; date: IsoDate };
+
+export type AllergenRecord = AllergenStatus & {
+  /** The logs of its foods with an amount other than none. */
+  exposureCount: number;
+  eatenFoods: FoodSummary[];
+};
+
+export type DoctorReport = ReportHeader & {
+  /** Newest first. */
+  reactions: ReactionEvent[];
+  allergens: AllergenRecord[];
+  restrictedFoods: RestrictedFood[];
+  /** By name. */
+  triedFoods: FoodStatus[];
+};
+
+export type DaycareSheet = ReportHeader & {
+  restrictedAllergens: { allergenId: AllergenId; reason: Restriction }[];
+  restrictedFoods: RestrictedFood[];
+  /** Not started or in progress: first exposures belong at home. */
+  unintroducedAllergenIds: AllergenId[];
+  /** Foods already eaten that have no warning and whose allergens are all introduced. */
+  eatenFoods: FoodSummary[];
+  /** The textures eaten recently, most frequent first. */
+  textures: Texture[];
+};
+
+export function buildDoctorReport(
+  profile: FeedingProfile,
+  reactions: ReactionEvent[],
+): DoctorReport {
+  const foods = sortFoodsByName(profile.recordedFoods);
+  return {
+    ...buildHeader(profile),
+    reactions,
+    allergens: profile.allergenStatuses.map((status) =>
+      buildAllergenRecord(profile, status, foods),
+    ),
+    restrictedFoods: listRestrictionsOfFoods(profile, foods),
+    triedFoods: listFoodStatuses(profile, foods).filter((status) => status.isTried),
+  };
+}
+
+export function buildDaycareSheet(profile: FeedingProfile, recentLogs: FoodLog[]): DaycareSheet {
+  const foods = sortFoodsByName(profile.recordedFoods);
+  return {
+    ...buildHeader(profile),
+    restrictedAllergens: profile.allergenStatuses.flatMap((status) => {
+      const reason = getAllergenRestriction(status);
+      return reason ? [{ allergenId: status.allergenId, reason }] : [];
+    }),
+    restrictedFoods: listRestrictionsOfFoods(profile, foods),
+    unintroducedAllergenIds: profile.allergenStatuses
+      .filter((status) => status.state !== 'introduced' && !getAllergenRestriction(status))
+      .map((status) => status.allergenId),
+    eatenFoods: foods.filter((food) => isEstablishedFood(profile, food)),
+    textures: rankTextures(recentLogs),
+  };
+}
+
+function buildHeader({ baby, age, today }: FeedingProfile): ReportHeader {
+  return { baby, age, date: today };
+}
+
+function listRestrictionsOfFoods(profile: FeedingProfile, foods: FoodSummary[]): RestrictedFood[] {
+  return foods.flatMap((food) => profile.restrictedFoods.get(food.id) ?? []);
+}
+
+function buildAllergenRecord(
+  profile: FeedingProfile,
+  status: AllergenStatus,
+  foods: FoodSummary[],
+): AllergenRecord {
+  const eatenFoods = foods.filter(
+    (food) => food.allergenIds.includes(status.allergenId) && isFoodEaten(profile, food.id),
+  );
+  const exposureCount = eatenFoods.reduce(
+    (total, food) => total + (profile.logAggregates.get(food.id)?.eatenCount ?? 0),
+    0,
+  );
+  return { ...status, exposureCount, eatenFoods };
+}
+
+function isEstablishedFood(profile: FeedingProfile, food: FoodSummary): boolean {
+  return (
+    isFoodEaten(profile, food.id) &&
+    getFoodWarnings(profile, food).length === 0 &&
+    food.allergenIds.every((id) => getAllergenStatus(profile, id).state === 'introduced')
+  );
+}
+
+function rankTextures(logs: FoodLog[]): Texture[] {
+  const eatenLogs = logs.filter(isLogEaten);
+  const groups = [...groupBy(eatenLogs, (log) => log.form).values()];
+  return sortByKeys(groups, (group) => [-group.length]).map(([log]) => log.form);
+}

@@ -1,0 +1,40 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { useSession } from '@/contexts/SessionContext';
+import {
+  sortQuestionsByActivity,
+  type LocalQuestion,
+  type QuestionDraft,
+} from '@/domain/advice/questions';
+import {
+  askQuestion,
+  discardQuestion,
+  listQuestions,
+  retryQuestion,
+} from '@/services/questionService';
+import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
+
+interface QuestionActions {
+  askQuestion: (draft: QuestionDraft) => Promise<void>;
+  retryQuestion: (questionId: string) => Promise<void>;
+  discardQuestion: (questionId: string) => Promise<void>;
+}
+
+/** Checks for answers when the screen gains focus, since the periodic sync does not pull them. */
+export function useQuestions(): Query<LocalQuestion[]> {
+  const { sync } = useSession();
+  useFocusEffect(useCallback(() => void sync.request('personal'), [sync]));
+
+  return useSessionQuery(['questions'], async (session) =>
+    sortQuestionsByActivity(await listQuestions(session)),
+  );
+}
+
+export function useQuestionActions(): QuestionActions {
+  const session = useSession();
+  return {
+    askQuestion: (draft) => askQuestion(session, draft, new Date()),
+    retryQuestion: (questionId) => retryQuestion(session, questionId),
+    discardQuestion: (questionId) => discardQuestion(session, questionId),
+  };
+}

@@ -1,0 +1,31 @@
+import { useSession } from '@/contexts/SessionContext';
+import type { BabyDraft } from '@/domain/babies/babyDraft';
+import type { Baby } from '@/lib/types';
+import { createBaby, deleteBaby, updateBaby } from '@/services/babyService';
+import { setPreference } from '@/services/preferenceService';
+
+interface BabyActions {
+  selectBaby: (babyId: string) => Promise<void>;
+  /** The new baby becomes the active one. */
+  createBaby: (draft: BabyDraft) => Promise<void>;
+  updateBaby: (originalBaby: Baby, draft: BabyDraft) => Promise<void>;
+  deleteBaby: (babyId: string) => Promise<void>;
+}
+
+export function useBabyActions(): BabyActions {
+  const session = useSession();
+
+  function selectBaby(babyId: string): Promise<void> {
+    return setPreference(session, 'activeBabyId', babyId);
+  }
+
+  return {
+    selectBaby,
+    async createBaby(draft) {
+      const baby = await createBaby(session, draft, new Date());
+      await selectBaby(baby.id);
+    },
+    updateBaby: (originalBaby, draft) => updateBaby(session, originalBaby, draft, new Date()),
+    deleteBaby: (babyId) => deleteBaby(session, babyId, new Date()),
+  };
+}

@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import useSWR, { useSWRConfig, type SWRConfiguration } from 'swr';
+import { useSession } from '@/contexts/SessionContext';
+import type { Session } from '@/services/session';
+import { useOnForeground } from '@/hooks/ui/useOnForeground';
+
+/** Queries whose key starts with this name also reload when a sync starts or ends. */
+export const SYNC_STATUS_QUERY = 'syncStatus';
+
+/** A name, then every value that the result depends on. */
+type QueryKey = readonly [name: string, ...parameters: unknown[]];
+
+export interface Query<Data> {
+  /** Undefined until the first result. */
+  data: Data | undefined;
+  error: unknown;
+  reload: () => void;
+}
+
+/** Runs a service read, and runs it again whenever the session's data changes. */
+export function useSessionQuery<Data>(
+  key: QueryKey,
+  readData: (session: Session) => Promise<Data>,
+  options?: Pick<SWRConfiguration, 'keepPreviousData'>,
+): Query<Data> {
+  const session = useSession();
+  const { data, error, mutate } = useSWR<Data, unknown>(key, () => readData(session), options);
+  return { data, error, reload: () => void mutate() };
+}
+
+export function useQueryRevalidation(): void {
+  const session = useSession();
+  const { mutate } = useSWRConfig();
+
+  useEffect(
+    () =>
+      session.changes.subscribe((scope) => {
+        void mutate((key) => scope !== 'syncStatus' || (key as QueryKey)[0] === SYNC_STATUS_QUERY);
+      }),
+    [session, mutate],
+  );
+
+  // Results that depend on the time, such as a subscription's expiry, become stale in the background.
+  useOnForeground(() => void mutate(() => true));
+}

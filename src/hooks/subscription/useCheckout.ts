@@ -1,0 +1,76 @@
+import { useId, useState } from 'react';
+import { usePlatformServices } from '@/contexts/PlatformServicesContext';
+import { useSession } from '@/contexts/SessionContext';
+import { useAsyncAction, type AsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
+import type { Billing, Offer, PlanId, StorePurchase } from '@/platform/types';
+import { getSubscription, submitReceipt, type Subscription } from '@/services/entitlementService';
+
+export type CheckoutFailure =
+  | 'canceled'
+  | 'failed'
+  | 'storeUnreachable'
+  | 'nothingToRestore'
+  | 'receiptAlreadyUsed'
+  | 'receiptInvalid';
+
+export interface Checkout {
+  purchase: AsyncAction<[planId: PlanId]>;
+  restore: AsyncAction;
+  /** Why the latest attempt left the user without premium. */
+  failure: CheckoutFailure | null;
+}
+
+async function requestPurchase(
+  billing: Billing,
+  planId: PlanId,
+): Promise<StorePurchase | CheckoutFailure> {
+  const result = await billing.purchase(planId);
+  return result.status === 'purchased' ? result : result.status;
+}
+
+async function requestRestore(billing: Billing): Promise<StorePurchase | CheckoutFailure> {
+  return (await billing.restore()) ?? 'nothingToRestore';
+}
+
+function getReceiptFailure({ latestReceipt }: Subscription): CheckoutFailure | null {
+  if (latestReceipt?.status !== 'refused') return null;
+  return latestReceipt.error.code === 'receipt_already_used'
+    ? 'receiptAlreadyUsed'
+    : 'receiptInvalid';
+}
+
+/** Each mount asks the store anew, so it shows no cached price and waits for no earlier request. */
+export function useOffers(): Query<Offer[]> {
+  const { billing } = usePlatformServices();
+  const mountId = useId();
+  return useSessionQuery(['offers', mountId], () => billing.getOffers());
+}
+
+export function useCheckout(subscription: Subscription): Checkout {
+  const session = useSession();
+  const { billing } = usePlatformServices();
+  const [storeFailure, setStoreFailure] = useState<CheckoutFailure | null>(null);
+
+  async function completeCheckout(
+    request: Promise<StorePurchase | CheckoutFailure>,
+  ): Promise<void> {
+    setStoreFailure(null);
+    const outcome = await request.catch((): CheckoutFailure => 'storeUnreachable');
+    if (typeof outcome === 'string') {
+      setStoreFailure(outcome);
+      return;
+    }
+
+    const { status } = await submitReceipt(session, outcome.receipt);
+    const { isPremium } = await getSubscription(session, new Date());
+    // The server also accepts the receipt of a subscription that has ended.
+    if (status === 'accepted' && !isPremium) setStoreFailure('nothingToRestore');
+  }
+
+  const purchase = useAsyncAction((planId: PlanId) =>
+    completeCheckout(requestPurchase(billing, planId)),
+  );
+  const restore = useAsyncAction(() => completeCheckout(requestRestore(billing)));
+  return { purchase, restore, failure: storeFailure ?? getReceiptFailure(subscription) };
+}

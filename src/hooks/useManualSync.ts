@@ -1,8 +1,0 @@
-import { useSession } from '@/contexts/SessionContext';
-import { useAsyncAction, type AsyncAction } from './useAsyncAction';
-
-/** A full sync that the parent asks for, by pulling to refresh or tapping a retry. */
-export function useManualSync(): AsyncAction {
-  const { sync } = useSession();
-  return useAsyncAction(() => sync.run('full'));
-}
