@@ -2,7 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { RootNavigator } from '@/components/navigation/RootNavigator';
-import { ToastHost } from '@/components/ui/ToastHost';
+import { ToastHost } from '@/components/ui/overlays/ToastHost';
 import { AppThemeProvider } from '@/providers/AppThemeProvider';
 import { SessionManagerProvider } from '@/providers/SessionManagerProvider';
 

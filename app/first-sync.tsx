@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { MessageScreen } from '@/components/ui/MessageScreen';
+import { Button } from '@/components/ui/buttons/Button';
+import { MessageScreen } from '@/components/ui/feedback/MessageScreen';
 import { useSessionManager } from '@/contexts/SessionContext';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useTheme } from '@/contexts/ThemeContext';

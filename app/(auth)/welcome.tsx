@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ValuePager } from '@/components/auth/ValuePager';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
+import { Button } from '@/components/ui/buttons/Button';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Screen } from '@/components/ui/layout/Screen';
 import { useSessionState } from '@/contexts/SessionContext';
 
 export default function WelcomeScreen(): ReactElement {

@@ -3,12 +3,12 @@ import { ChokingSteps } from '@/components/emergency/ChokingSteps';
 import { EmergencyCallButton } from '@/components/emergency/EmergencyCallButton';
 import { GaggingComparison } from '@/components/emergency/GaggingComparison';
 import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
-import { ActionFooter } from '@/components/ui/ActionFooter';
-import { AppText } from '@/components/ui/AppText';
-import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenContent } from '@/components/ui/ScreenContent';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ActionFooter } from '@/components/ui/layout/ActionFooter';
+import { AppText } from '@/components/ui/display/AppText';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
+import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 
 export default function FirstAidScreen(): ReactElement {
   return (

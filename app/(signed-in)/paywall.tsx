@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Paywall } from '@/components/subscription/Paywall';
-import { HeaderBar } from '@/components/ui/HeaderBar';
-import { IconButton } from '@/components/ui/IconButton';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
+import { HeaderBar } from '@/components/ui/layout/HeaderBar';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { QueryView } from '@/components/ui/feedback/QueryView';
+import { Screen } from '@/components/ui/layout/Screen';
 import { useSubscription } from '@/hooks/subscription/useSubscription';
 import { navigateBack } from '@/lib/navigation';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Modal, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { AppText } from '@/components/ui/display/AppText';
+import { Button } from '@/components/ui/buttons/Button';
 
 interface StandInDialog {
   title: string;

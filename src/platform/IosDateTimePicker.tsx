@@ -1,8 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
+import { Button } from '@/components/ui/buttons/Button';
+import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import type { DateTimePickerProps } from './types';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { HeaderBar } from '@/components/ui/HeaderBar';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
+import { HeaderBar } from '@/components/ui/layout/HeaderBar';
+import { QueryView } from '@/components/ui/feedback/QueryView';
+import { Screen } from '@/components/ui/layout/Screen';
 import { BabiesContext } from '@/contexts/BabiesContext';
 import { useBabiesQuery } from '@/hooks/babies/useBabiesQuery';
 

@@ -9,9 +9,9 @@ import {
 } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { ActionFooter } from '@/components/ui/ActionFooter';
-import { ScreenContent } from '@/components/ui/ScreenContent';
-import { ToastHost } from '@/components/ui/ToastHost';
+import { ActionFooter } from '@/components/ui/layout/ActionFooter';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
+import { ToastHost } from '@/components/ui/overlays/ToastHost';
 
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const EVENT_PREFIX = Platform.OS === 'ios' ? 'keyboardWill' : 'keyboardDid';

@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
-import { Card } from '@/components/ui/Card';
-import { TextField } from '@/components/ui/TextField';
+import { Card } from '@/components/ui/layout/Card';
+import { TextField } from '@/components/ui/forms/TextField';
 
 describe('native styles', () => {
   it('draws a card with boxShadow', () => {

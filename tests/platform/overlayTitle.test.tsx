@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { OverlayTitle } from '@/components/ui/OverlayTitle';
+import { OverlayTitle } from '@/components/ui/overlays/OverlayTitle';
 import { PlatformServicesContext } from '@/contexts/PlatformServicesContext';
 import { createTestServices } from '@tests/support/testPlatform';
 

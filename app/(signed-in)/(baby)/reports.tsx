@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { BabyPill } from '@/components/babies/BabyPill';
 import { ReportCard } from '@/components/reports/ReportCard';
-import { AppText } from '@/components/ui/AppText';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenContent } from '@/components/ui/ScreenContent';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { AppText } from '@/components/ui/display/AppText';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
+import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useReportSharing } from '@/hooks/reports/useReportSharing';
 

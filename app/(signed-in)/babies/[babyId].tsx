@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BabyEditor } from '@/components/babies/BabyEditor';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 import { useBabies } from '@/contexts/BabiesContext';
 
 export default function EditBabyScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { BabyForm } from '@/components/babies/BabyForm';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
+import { useUnsavedChangesGuard } from '@/components/ui/forms/useUnsavedChangesGuard';
 import type { BabyDraft } from '@/domain/babies/babyDraft';
 import { useBabyActions } from '@/hooks/babies/useBabyActions';
 import { useBabyForm } from '@/hooks/babies/useBabyForm';

@@ -4,11 +4,11 @@ import { EmergencyRow } from '@/components/emergency/EmergencyRow';
 import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
 import { HealthInfoFailure } from '@/components/reactions/HealthInfoFailure';
 import { HealthSummary } from '@/components/reactions/HealthSummary';
-import { QueryView } from '@/components/ui/QueryView';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenContent } from '@/components/ui/ScreenContent';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { QueryView } from '@/components/ui/feedback/QueryView';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
+import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 import { useHealthInfo } from '@/hooks/reactions/useHealthInfo';
 
 export default function HealthInfoScreen(): ReactElement {

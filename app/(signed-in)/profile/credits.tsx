@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { CREDITS, MIT_LICENSE_TEXT } from '@/components/profile/credits';
-import { AppText } from '@/components/ui/AppText';
-import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenContent } from '@/components/ui/ScreenContent';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Section } from '@/components/ui/Section';
+import { AppText } from '@/components/ui/display/AppText';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
+import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
+import { Section } from '@/components/ui/layout/Section';
 
 export default function CreditsScreen(): ReactElement {
   return (

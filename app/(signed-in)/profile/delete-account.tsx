@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { DeleteAccountForm } from '@/components/profile/DeleteAccountForm';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { QueryView } from '@/components/ui/feedback/QueryView';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 import { useMembers } from '@/hooks/caregivers/useMembers';
 
 export default function DeleteAccountScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { FlaggedRecordList } from '@/components/profile/FlaggedRecordList';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { QueryView } from '@/components/ui/feedback/QueryView';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 import { useFlaggedRecords } from '@/hooks/profile/useFlaggedRecords';
 
 export default function FlaggedRecordsScreen(): ReactElement {

@@ -10,12 +10,12 @@ import { FamilySection } from '@/components/profile/FamilySection';
 import { FlaggedRecordsLink } from '@/components/profile/FlaggedRecordsLink';
 import { SyncSection } from '@/components/profile/SyncSection';
 import { SubscriptionCard } from '@/components/subscription/SubscriptionCard';
-import { AppText } from '@/components/ui/AppText';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenContent } from '@/components/ui/ScreenContent';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Section } from '@/components/ui/Section';
+import { AppText } from '@/components/ui/display/AppText';
+import { QueryView } from '@/components/ui/feedback/QueryView';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
+import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
+import { Section } from '@/components/ui/layout/Section';
 import { useSubscription } from '@/hooks/subscription/useSubscription';
 
 export default function ProfileScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
-import { PictureTile } from '@/components/ui/PictureTile';
+import { Card } from '@/components/ui/layout/Card';
+import { Icon } from '@/components/ui/display/Icon';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { PictureTile } from '@/components/ui/display/PictureTile';
 import { openContent } from '@/lib/navigation';
 import type { Article } from '@/lib/types';
 import { STAGE_AGE_LABELS } from '@/utils/labels';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ContentList } from '@/components/content/ContentList';
-import { Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/layout/Section';
 import type { ArticleSection } from '@/domain/advice/articles';
 import { ArticleCard } from './ArticleCard';
 import { ARTICLE_TOPICS } from './articleTopics';

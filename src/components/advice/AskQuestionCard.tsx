@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Illustration } from '@/components/illustrations/Illustration';
-import { Banner } from '@/components/ui/Banner';
-import { Icon } from '@/components/ui/Icon';
+import { Banner } from '@/components/ui/feedback/Banner';
+import { Icon } from '@/components/ui/display/Icon';
 import { openQuestionForm } from '@/lib/navigation';
 
 export function AskQuestionCard(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { useConfirm } from '@/components/ui/useConfirm';
+import { Button } from '@/components/ui/buttons/Button';
+import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useQuestionActions } from '@/hooks/advice/useQuestions';
 

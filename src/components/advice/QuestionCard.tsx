@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
+import { AppText } from '@/components/ui/display/AppText';
+import { Badge } from '@/components/ui/display/Badge';
+import { Card } from '@/components/ui/layout/Card';
 import { toIsoDate } from '@/utils/dates';
 import { getLatestActivityTime, type LocalQuestion } from '@/domain/advice/questions';
 import type { DateFormatter } from '@/utils/formatDate';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
+import { AppText } from '@/components/ui/display/AppText';
+import { Badge } from '@/components/ui/display/Badge';
+import { Card } from '@/components/ui/layout/Card';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { Notice } from '@/components/ui/feedback/Notice';
 import type { LocalQuestion } from '@/domain/advice/questions';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { navigateBack } from '@/lib/navigation';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/buttons/Button';
 import type { LocalQuestion } from '@/domain/advice/questions';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { QuestionCard } from './QuestionCard';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display';
-import { AppText } from '@/components/ui/AppText';
+import { AppText } from '@/components/ui/display/AppText';
 import { ArticleLink } from './ArticleLink';
 
 const MAJOR_HEADING_TYPES = ['heading1', 'heading2'];

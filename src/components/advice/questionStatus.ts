@@ -1,4 +1,4 @@
-import type { BadgeProps } from '@/components/ui/Badge';
+import type { BadgeProps } from '@/components/ui/display/Badge';
 import type { LocalQuestion, LocalQuestionStatus } from '@/domain/advice/questions';
 import { REVIEWER_ROLE_LABELS } from '@/utils/labels';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { ActionFooter } from '@/components/ui/ActionFooter';
-import { Button } from '@/components/ui/Button';
+import { ActionFooter } from '@/components/ui/layout/ActionFooter';
+import { Button } from '@/components/ui/buttons/Button';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import type { AllergenAction, AllergenRefusal } from '@/domain/allergens/allergenActions';
 import { usePerformAllergenAction } from '@/hooks/allergens/useAllergens';

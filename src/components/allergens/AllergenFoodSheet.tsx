@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FoodIllustration } from '@/components/illustrations/FoodIllustration';
-import { Chip } from '@/components/ui/Chip';
-import { Icon } from '@/components/ui/Icon';
-import { Sheet } from '@/components/ui/Sheet';
+import { Chip } from '@/components/ui/forms/Chip';
+import { Icon } from '@/components/ui/display/Icon';
+import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import type { FoodSummary } from '@/domain/foods/catalog';
 

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { formatFoodList } from '@/components/foods/foodText';
 import { TrackerRow } from '@/components/tracker/TrackerRow';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
-import { Section } from '@/components/ui/Section';
+import { Button } from '@/components/ui/buttons/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Section } from '@/components/ui/layout/Section';
 import type { SpeciesProgress } from '@/domain/allergens/allergenFoods';
 import type { FoodStatus } from '@/domain/foods/foodStatus';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';

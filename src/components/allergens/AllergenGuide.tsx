@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReviewerNote } from '@/components/content/ReviewerNote';
 import type { PictureId } from '@/components/illustrations/Illustration';
-import { AppText } from '@/components/ui/AppText';
-import { PictureTile } from '@/components/ui/PictureTile';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
-import { StepList } from '@/components/ui/StepList';
+import { AppText } from '@/components/ui/display/AppText';
+import { PictureTile } from '@/components/ui/display/PictureTile';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { Section } from '@/components/ui/layout/Section';
+import { StepList } from '@/components/ui/display/StepList';
 import type { Allergen } from '@/lib/types';
 import { splitLines } from '@/utils/formatText';
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import { DOCTOR_CHECK_TEXT } from '@/components/foods/foodText';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Button } from '@/components/ui/buttons/Button';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { formatMinimumAge } from '@/domain/babies/formatAge';

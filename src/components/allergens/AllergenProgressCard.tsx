@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { AppText } from '@/components/ui/display/AppText';
+import { Button } from '@/components/ui/buttons/Button';
+import { Card } from '@/components/ui/layout/Card';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import {
   describeCaution,

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ReactionCard } from '@/components/reactions/ReactionCard';
-import { Button } from '@/components/ui/Button';
-import { Section } from '@/components/ui/Section';
+import { Button } from '@/components/ui/buttons/Button';
+import { Section } from '@/components/ui/layout/Section';
 import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Badge } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/display/Badge';
 import type { AllergenState } from '@/lib/types';
 import { ALLERGEN_STATE_LABELS } from '@/utils/labels';
 import { ALLERGEN_STATE_STYLES } from './allergenStyles';

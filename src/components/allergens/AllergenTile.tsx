@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { AllergenIllustration } from '@/components/illustrations/AllergenIllustration';
-import { Tile } from '@/components/ui/Tile';
+import { Tile } from '@/components/ui/display/Tile';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { ALLERGEN_STATE_STYLES } from './allergenStyles';
 

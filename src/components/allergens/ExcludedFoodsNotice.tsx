@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { formatFoodList } from '@/components/foods/foodText';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Button } from '@/components/ui/buttons/Button';
+import { Notice } from '@/components/ui/feedback/Notice';
 import type { FoodStatus } from '@/domain/foods/foodStatus';
 import { hasExclusion } from '@/domain/foods/warnings';
 import { openFoodDetail } from '@/lib/navigation';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { AllergenIllustration } from '@/components/illustrations/AllergenIllustration';
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { AppText } from '@/components/ui/display/AppText';
+import { Icon } from '@/components/ui/display/Icon';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { openAllergenStep } from '@/lib/navigation';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { Announcement } from '@/components/ui/Announcement';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Announcement } from '@/components/ui/feedback/Announcement';
+import { Button } from '@/components/ui/buttons/Button';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { EARLIEST_SOLIDS_MONTHS } from '@/domain/babies/age';
 import { REQUIRED_EXPOSURE_DAYS, type AllergenRefusal } from '@/domain/allergens/allergenActions';
 import { openAllergenStep } from '@/lib/navigation';

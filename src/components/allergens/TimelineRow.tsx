@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { AppText } from '@/components/ui/display/AppText';
+import { Card } from '@/components/ui/layout/Card';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { openAllergenStep } from '@/lib/navigation';
 import type { AllergenState } from '@/lib/types';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { GradientPanel } from '@/components/ui/GradientPanel';
+import { AppText } from '@/components/ui/display/AppText';
+import { GradientPanel } from '@/components/ui/layout/GradientPanel';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import type { AllergenTimeline } from '@/services/allergenService';
 import { NextStepButton } from './NextStepButton';

@@ -1,4 +1,4 @@
-import type { BadgeProps } from '@/components/ui/Badge';
+import type { BadgeProps } from '@/components/ui/display/Badge';
 import type { AllergenState } from '@/lib/types';
 
 export const ALLERGEN_STATE_STYLES: Record<AllergenState, Omit<BadgeProps, 'label'>> = {

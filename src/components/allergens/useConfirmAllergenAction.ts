@@ -1,5 +1,5 @@
 import { useConfirmDoctor } from '@/components/reactions/useConfirmDoctor';
-import { useConfirm } from '@/components/ui/useConfirm';
+import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import type { Allergen } from '@/lib/types';
 import type { ConfirmAllergenAction } from '@/services/allergenActionService';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { AppTextInput } from '@/components/ui/AppTextInput';
-import { FormField } from '@/components/ui/FormField';
-import { getInputFrameClasses } from '@/components/ui/inputClasses';
+import { AppTextInput } from '@/components/ui/forms/AppTextInput';
+import { FormField } from '@/components/ui/forms/FormField';
+import { getInputFrameClasses } from '@/components/ui/forms/inputClasses';
 
 export const CODE_LENGTH = 6;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LegalLinks } from '@/components/content/LegalLinks';
-import { AppText } from '@/components/ui/AppText';
+import { AppText } from '@/components/ui/display/AppText';
 
 export function LegalConsent(): ReactElement {
   return (

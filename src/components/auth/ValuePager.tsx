@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '@/components/ui/AppText';
-import { GradientPanel } from '@/components/ui/GradientPanel';
+import { AppText } from '@/components/ui/display/AppText';
+import { GradientPanel } from '@/components/ui/layout/GradientPanel';
 import { VALUE_PAGES, type ValuePageContent } from './valuePages';
 import { ValueScene } from './ValueScene';
 

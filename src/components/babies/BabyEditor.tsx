@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { useConfirm } from '@/components/ui/useConfirm';
-import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
+import { Button } from '@/components/ui/buttons/Button';
+import { useConfirm } from '@/components/ui/overlays/useConfirm';
+import { useUnsavedChangesGuard } from '@/components/ui/forms/useUnsavedChangesGuard';
 import { useUser } from '@/contexts/SessionContext';
 import { getRemovedAllergenIds, type BabyDraft } from '@/domain/babies/babyDraft';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';

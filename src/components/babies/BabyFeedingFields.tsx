@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Illustration, type PictureId } from '@/components/illustrations/Illustration';
 import { ServingIllustration } from '@/components/illustrations/ServingIllustration';
-import { ChoiceCards } from '@/components/ui/ChoiceCards';
-import { FormField } from '@/components/ui/FormField';
-import { createOptions } from '@/components/ui/option';
+import { ChoiceCards } from '@/components/ui/forms/ChoiceCards';
+import { FormField } from '@/components/ui/forms/FormField';
+import { createOptions } from '@/components/ui/forms/option';
 import type { BabyDraft } from '@/domain/babies/babyDraft';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { illustrationColors } from '@/lib/theme';

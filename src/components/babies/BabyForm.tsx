@@ -1,8 +1,8 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
-import { ActionFooter } from '@/components/ui/ActionFooter';
-import { Button } from '@/components/ui/Button';
-import { ScreenContent } from '@/components/ui/ScreenContent';
+import { ActionFooter } from '@/components/ui/layout/ActionFooter';
+import { Button } from '@/components/ui/buttons/Button';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
 import type { BabyDraft } from '@/domain/babies/babyDraft';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Columns } from '@/components/ui/Columns';
-import { DateField } from '@/components/ui/DateField';
-import { TextField } from '@/components/ui/TextField';
+import { Columns } from '@/components/ui/layout/Columns';
+import { DateField } from '@/components/ui/forms/DateField';
+import { TextField } from '@/components/ui/forms/TextField';
 import { SOLIDS_START_MONTHS } from '@/domain/babies/age';
 import type { BabyDraft } from '@/domain/babies/babyDraft';
 import { addCalendarMonths } from '@/utils/dates';

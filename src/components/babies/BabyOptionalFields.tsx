@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { DateField } from '@/components/ui/DateField';
-import { FormField } from '@/components/ui/FormField';
-import { createOptions } from '@/components/ui/option';
-import { RadioChips } from '@/components/ui/RadioChips';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Button } from '@/components/ui/buttons/Button';
+import { DateField } from '@/components/ui/forms/DateField';
+import { FormField } from '@/components/ui/forms/FormField';
+import { createOptions } from '@/components/ui/forms/option';
+import { RadioChips } from '@/components/ui/forms/RadioChips';
+import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import { EMPTY_BABY_DRAFT, type BabyDraft } from '@/domain/babies/babyDraft';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { useToday } from '@/hooks/ui/useToday';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Avatar } from '@/components/ui/Avatar';
-import { GradientPanel } from '@/components/ui/GradientPanel';
-import { Icon } from '@/components/ui/Icon';
+import { AppText } from '@/components/ui/display/AppText';
+import { Avatar } from '@/components/ui/display/Avatar';
+import { GradientPanel } from '@/components/ui/layout/GradientPanel';
+import { Icon } from '@/components/ui/display/Icon';
 import { getBabyAge } from '@/domain/babies/age';
 import { useToday } from '@/hooks/ui/useToday';
 import type { Baby } from '@/lib/types';

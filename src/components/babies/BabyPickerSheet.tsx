@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { Sheet } from '@/components/ui/Sheet';
+import { AppText } from '@/components/ui/display/AppText';
+import { Icon } from '@/components/ui/display/Icon';
+import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useBabies } from '@/contexts/BabiesContext';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';

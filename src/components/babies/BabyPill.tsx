@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Avatar } from '@/components/ui/Avatar';
-import { Icon } from '@/components/ui/Icon';
+import { AppText } from '@/components/ui/display/AppText';
+import { Avatar } from '@/components/ui/display/Avatar';
+import { Icon } from '@/components/ui/display/Icon';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import { getBabyAge } from '@/domain/babies/age';

@@ -1,10 +1,10 @@
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProfileButton } from '@/components/navigation/ProfileButton';
-import { AppText } from '@/components/ui/AppText';
-import { HeaderBar } from '@/components/ui/HeaderBar';
-import { PictureTile } from '@/components/ui/PictureTile';
-import { Screen } from '@/components/ui/Screen';
+import { AppText } from '@/components/ui/display/AppText';
+import { HeaderBar } from '@/components/ui/layout/HeaderBar';
+import { PictureTile } from '@/components/ui/display/PictureTile';
+import { Screen } from '@/components/ui/layout/Screen';
 import type { BabyDraft } from '@/domain/babies/babyDraft';
 import { useBabyActions } from '@/hooks/babies/useBabyActions';
 import { useBabyForm } from '@/hooks/babies/useBabyForm';

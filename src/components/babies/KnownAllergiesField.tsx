@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { CheckboxChips } from '@/components/ui/CheckboxChips';
-import { FormField } from '@/components/ui/FormField';
-import { createOptions } from '@/components/ui/option';
+import { CheckboxChips } from '@/components/ui/forms/CheckboxChips';
+import { FormField } from '@/components/ui/forms/FormField';
+import { createOptions } from '@/components/ui/forms/option';
 import { useUser } from '@/contexts/SessionContext';
 import type { BabyDraft } from '@/domain/babies/babyDraft';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';

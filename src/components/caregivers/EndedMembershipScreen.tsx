@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActionFooter } from '@/components/ui/ActionFooter';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { HeaderBar } from '@/components/ui/HeaderBar';
-import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenContent } from '@/components/ui/ScreenContent';
+import { ActionFooter } from '@/components/ui/layout/ActionFooter';
+import { Button } from '@/components/ui/buttons/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { HeaderBar } from '@/components/ui/layout/HeaderBar';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
 import type { EndedMembership } from '@/db/stateTables';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useMembershipActions } from '@/hooks/caregivers/useMembership';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ActionFooter } from '@/components/ui/ActionFooter';
-import { Button } from '@/components/ui/Button';
-import { useConfirm } from '@/components/ui/useConfirm';
+import { ActionFooter } from '@/components/ui/layout/ActionFooter';
+import { Button } from '@/components/ui/buttons/Button';
+import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useInvitationActions } from '@/hooks/caregivers/useInvitations';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Avatar } from '@/components/ui/Avatar';
-import { CheckList } from '@/components/ui/CheckList';
-import { ListRow } from '@/components/ui/ListRow';
-import { PageIntro } from '@/components/ui/PageIntro';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { ScreenContent } from '@/components/ui/ScreenContent';
+import { Avatar } from '@/components/ui/display/Avatar';
+import { CheckList } from '@/components/ui/display/CheckList';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { PageIntro } from '@/components/ui/layout/PageIntro';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
 import { useBabies } from '@/contexts/BabiesContext';
 import { toIsoDate } from '@/utils/dates';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';

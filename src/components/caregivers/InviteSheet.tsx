@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { EmailField, INVALID_EMAIL_MESSAGE } from '@/components/ui/EmailField';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { Sheet } from '@/components/ui/Sheet';
+import { AppText } from '@/components/ui/display/AppText';
+import { Button } from '@/components/ui/buttons/Button';
+import { EmailField, INVALID_EMAIL_MESSAGE } from '@/components/ui/forms/EmailField';
+import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
+import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useInvitationActions } from '@/hooks/caregivers/useInvitations';

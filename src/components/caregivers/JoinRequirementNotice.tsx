@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { useUser } from '@/contexts/SessionContext';
 import type { Baby } from '@/lib/types';
 import { formatList } from '@/utils/formatText';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { useConfirm } from '@/components/ui/useConfirm';
+import { Button } from '@/components/ui/buttons/Button';
+import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useCountUnsyncedChanges } from '@/hooks/session/useCountUnsyncedChanges';
 import { useMembershipActions } from '@/hooks/caregivers/useMembership';

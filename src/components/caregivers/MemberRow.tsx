@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Avatar } from '@/components/ui/Avatar';
-import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
-import { useConfirm } from '@/components/ui/useConfirm';
+import { Avatar } from '@/components/ui/display/Avatar';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import { useUser } from '@/contexts/SessionContext';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useMembershipActions } from '@/hooks/caregivers/useMembership';

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { ProfileButton } from '@/components/navigation/ProfileButton';
-import { HeaderBar } from '@/components/ui/HeaderBar';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
+import { HeaderBar } from '@/components/ui/layout/HeaderBar';
+import { QueryView } from '@/components/ui/feedback/QueryView';
+import { Screen } from '@/components/ui/layout/Screen';
 import { useMembershipNotices, type MembershipNotices } from '@/hooks/caregivers/useMembership';
 import { EndedMembershipScreen } from './EndedMembershipScreen';
 import { InvitationView } from './InvitationView';

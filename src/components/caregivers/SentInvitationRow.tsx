@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '@/components/ui/IconButton';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { useConfirm } from '@/components/ui/useConfirm';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { IconTile } from '@/components/ui/display/IconTile';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import { toIsoDate } from '@/utils/dates';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useInvitationActions } from '@/hooks/caregivers/useInvitations';

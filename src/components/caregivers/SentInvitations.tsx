@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { Button } from '@/components/ui/buttons/Button';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { Section } from '@/components/ui/layout/Section';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { useSentInvitations } from '@/hooks/caregivers/useInvitations';
 import { getErrorMessage } from '@/lib/errorMessages';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Illustration } from '@/components/illustrations/Illustration';
-import { Banner } from '@/components/ui/Banner';
+import { Banner } from '@/components/ui/feedback/Banner';
 
 export function SharingIntro(): ReactElement {
   return (

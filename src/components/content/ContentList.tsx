@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
+import { useSyncRefreshControl } from '@/components/ui/feedback/useSyncRefreshControl';
 
 const HORIZONTAL_PADDING = 10;
 const BOTTOM_PADDING = 16;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/buttons/Button';
 import { useOpenLegalPage } from '@/hooks/content/useOpenLegalPage';
 
 export function LegalLinks(): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/ui/AppText';
-import { Notice } from '@/components/ui/Notice';
+import { AppText } from '@/components/ui/display/AppText';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { formatReviewStatus, type ReviewedItem } from '@/utils/formatText';
 
 interface ReviewerNoteProps {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { DownloadRetry } from './DownloadRetry';
 import type { ContentNoun } from './MissingContent';
 

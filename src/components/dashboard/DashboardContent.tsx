@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
 import { ShortcutRow, type Shortcut } from '@/components/navigation/ShortcutRow';
-import { Columns } from '@/components/ui/Columns';
-import { ScreenContent } from '@/components/ui/ScreenContent';
-import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
+import { Columns } from '@/components/ui/layout/Columns';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
+import { useSyncRefreshControl } from '@/components/ui/feedback/useSyncRefreshControl';
 import type { Dashboard } from '@/services/dashboardService';
 import { AllergenStepCard } from './AllergenStepCard';
 import { PauseReminderCard } from './PauseReminderCard';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { TRACKER_TAB_LABELS } from '@/components/tracker/trackerTabs';
-import { AppText } from '@/components/ui/AppText';
+import { AppText } from '@/components/ui/display/AppText';
 import type { Dashboard } from '@/services/dashboardService';
 
 const COUNTED_TABS = ['tried', 'liked', 'toRetry'] as const;

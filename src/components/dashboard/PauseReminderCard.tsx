@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { describePauses } from '@/components/reactions/reactionText';
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { AppText } from '@/components/ui/display/AppText';
+import { Icon } from '@/components/ui/display/Icon';
 import { hasPauses, type Pauses } from '@/domain/reactions/pauses';
 import { openAllergenStep, openFoodDetail } from '@/lib/navigation';
 

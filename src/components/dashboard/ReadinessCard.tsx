@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { CheckList } from '@/components/ui/CheckList';
+import { AppText } from '@/components/ui/display/AppText';
+import { Card } from '@/components/ui/layout/Card';
+import { CheckList } from '@/components/ui/display/CheckList';
 
 const READINESS_SIGNS = [
   'Stays seated with a steady head',

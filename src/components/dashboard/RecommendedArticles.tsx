@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ArticleCard } from '@/components/advice/ArticleCard';
-import { Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/layout/Section';
 import type { FeedingPhase } from '@/domain/babies/age';
 import type { Article } from '@/lib/types';
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RecipeCard } from '@/components/recipes/RecipeCard';
-import { Button } from '@/components/ui/Button';
-import { HorizontalList } from '@/components/ui/HorizontalList';
-import { Section } from '@/components/ui/Section';
+import { Button } from '@/components/ui/buttons/Button';
+import { HorizontalList } from '@/components/ui/layout/HorizontalList';
+import { Section } from '@/components/ui/layout/Section';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';

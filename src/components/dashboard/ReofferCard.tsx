@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { describeCaution, describeLastOffer } from '@/components/allergens/allergenText';
 import { AllergenTile } from '@/components/allergens/AllergenTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { Section } from '@/components/ui/layout/Section';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { openAllergenStep } from '@/lib/navigation';
 

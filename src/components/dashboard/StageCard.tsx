@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Illustration, type PictureId } from '@/components/illustrations/Illustration';
-import { AppText } from '@/components/ui/AppText';
-import { GradientPanel } from '@/components/ui/GradientPanel';
+import { AppText } from '@/components/ui/display/AppText';
+import { GradientPanel } from '@/components/ui/layout/GradientPanel';
 import type { BabyAge } from '@/domain/babies/age';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import type { Stage } from '@/lib/types';

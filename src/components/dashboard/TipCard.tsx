@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { PictureTile } from '@/components/ui/PictureTile';
+import { AppText } from '@/components/ui/display/AppText';
+import { Button } from '@/components/ui/buttons/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { PictureTile } from '@/components/ui/display/PictureTile';
 import type { DailyTip } from '@/domain/dashboard/tips';
 import { formatReviewStatus } from '@/utils/formatText';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Section } from '@/components/ui/Section';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { Section } from '@/components/ui/layout/Section';
 import type { DiaryDay } from '@/domain/diary/diary';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { MealCard } from './MealCard';

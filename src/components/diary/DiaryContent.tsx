@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { createOptions } from '@/components/ui/option';
-import { ScreenContent } from '@/components/ui/ScreenContent';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
+import { createOptions } from '@/components/ui/forms/option';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
+import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
+import { useSyncRefreshControl } from '@/components/ui/feedback/useSyncRefreshControl';
 import type { IsoDate } from '@/utils/dates';
 import type { DiaryWeek } from '@/domain/diary/diary';
 import { DayMeals } from './DayMeals';

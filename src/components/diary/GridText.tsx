@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text } from 'react-native';
-import { textColorClasses, type TextColor } from '@/components/ui/AppText';
+import { textColorClasses, type TextColor } from '@/components/ui/display/AppText';
 
 const variantClasses = {
   weekday: 'font-strong text-[12px]',

@@ -4,7 +4,7 @@ import { FoodTile } from '@/components/foods/FoodTile';
 import { LikingFace } from '@/components/logging/LikingFace';
 import { ReactionBadge } from '@/components/reactions/ReactionBadge';
 import { formatSymptoms } from '@/components/reactions/reactionText';
-import { AppText } from '@/components/ui/AppText';
+import { AppText } from '@/components/ui/display/AppText';
 import type { LogEntry } from '@/domain/logging/meals';
 import { openFoodDetail } from '@/lib/navigation';
 import { formatLogSummary } from '@/utils/formatText';

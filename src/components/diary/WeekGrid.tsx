@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { AppText } from '@/components/ui/display/AppText';
+import { Card } from '@/components/ui/layout/Card';
+import { Icon } from '@/components/ui/display/Icon';
 import type { DiaryDay } from '@/domain/diary/diary';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';

@@ -1,9 +1,9 @@
 import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { useOpenDatePicker } from '@/components/ui/useOpenDatePicker';
+import { Button } from '@/components/ui/buttons/Button';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { useOpenDatePicker } from '@/components/ui/forms/useOpenDatePicker';
 import { addCalendarDays, type IsoDate } from '@/utils/dates';
 import type { DiaryWeek } from '@/domain/diary/diary';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';

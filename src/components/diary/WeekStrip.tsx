@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/display/Icon';
 import { parseIsoDate, type IsoDate } from '@/utils/dates';
 import type { DiaryDay } from '@/domain/diary/diary';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { AllergenIllustration } from '@/components/illustrations/AllergenIllustration';
 import { Illustration } from '@/components/illustrations/Illustration';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
-import { Section } from '@/components/ui/Section';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Section } from '@/components/ui/layout/Section';
 import { ALLERGEN_IDS } from '@/domain/allergens/allergenState';
 import type { DiaryWeek } from '@/domain/diary/diary';
 import { formatCount } from '@/utils/formatText';

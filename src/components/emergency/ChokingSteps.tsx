@@ -1,11 +1,11 @@
 import { monthsInYear } from 'date-fns/constants';
 import { Fragment, useState, type ReactElement } from 'react';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { createOptions } from '@/components/ui/option';
-import { Section } from '@/components/ui/Section';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { StepList } from '@/components/ui/StepList';
+import { AppText } from '@/components/ui/display/AppText';
+import { Card } from '@/components/ui/layout/Card';
+import { createOptions } from '@/components/ui/forms/option';
+import { Section } from '@/components/ui/layout/Section';
+import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
+import { StepList } from '@/components/ui/display/StepList';
 import { useBabies } from '@/contexts/BabiesContext';
 import { getBabyAge } from '@/domain/babies/age';
 import type { IsoDate } from '@/utils/dates';

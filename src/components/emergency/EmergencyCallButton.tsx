@@ -2,10 +2,10 @@ import * as Linking from 'expo-linking';
 import { useLocales } from 'expo-localization';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
+import { AppText } from '@/components/ui/display/AppText';
+import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
+import { Icon } from '@/components/ui/display/Icon';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { getEmergencyNumber } from '@/domain/emergency/emergencyNumber';
 import { hideToast } from '@/lib/toast';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
+import { IconTile } from '@/components/ui/display/IconTile';
+import { ListRow } from '@/components/ui/layout/ListRow';
 
 /** A row of a RowGroup that opens the Urgent Notice. */
 export function EmergencyRow(): ReactElement {

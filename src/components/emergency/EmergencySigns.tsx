@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { AppText } from '@/components/ui/display/AppText';
+import { Icon } from '@/components/ui/display/Icon';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { EMERGENCY_SIGNS } from '@/domain/emergency/emergencySigns';
 
 export function EmergencySigns(): ReactElement {

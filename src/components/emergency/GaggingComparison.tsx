@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Columns } from '@/components/ui/Columns';
-import { Icon } from '@/components/ui/Icon';
+import { AppText } from '@/components/ui/display/AppText';
+import { Columns } from '@/components/ui/layout/Columns';
+import { Icon } from '@/components/ui/display/Icon';
 import { tintClasses } from '@/lib/theme';
 
 const CONDITIONS = [

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { HeaderBar } from '@/components/ui/HeaderBar';
-import { Icon } from '@/components/ui/Icon';
+import { AppText } from '@/components/ui/display/AppText';
+import { HeaderBar } from '@/components/ui/layout/HeaderBar';
+import { Icon } from '@/components/ui/display/Icon';
 
 export function UrgentNoticeHeader(): ReactElement {
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { IconTile } from '@/components/ui/display/IconTile';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import type { FoodSummary } from '@/domain/foods/catalog';
 import { FOOD_GROUP_LABELS } from '@/utils/labels';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { CheckboxChips } from '@/components/ui/CheckboxChips';
-import { FormField } from '@/components/ui/FormField';
-import { createOptions } from '@/components/ui/option';
-import { RadioChips } from '@/components/ui/RadioChips';
-import { Sheet } from '@/components/ui/Sheet';
+import { Button } from '@/components/ui/buttons/Button';
+import { CheckboxChips } from '@/components/ui/forms/CheckboxChips';
+import { FormField } from '@/components/ui/forms/FormField';
+import { createOptions } from '@/components/ui/forms/option';
+import { RadioChips } from '@/components/ui/forms/RadioChips';
+import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { validateCustomFoodDraft, type CustomFoodDraft } from '@/domain/foods/customFood';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { hasExclusion, type FeedingWarning } from '@/domain/foods/warnings';
 import { formatAllergenList } from '@/utils/formatText';
 import { describeMinimumAge } from './foodText';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { FoodIllustration } from '@/components/illustrations/FoodIllustration';
 import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
-import { ActionFooter } from '@/components/ui/ActionFooter';
-import { Button } from '@/components/ui/Button';
-import { HeroContent } from '@/components/ui/HeroContent';
+import { ActionFooter } from '@/components/ui/layout/ActionFooter';
+import { Button } from '@/components/ui/buttons/Button';
+import { HeroContent } from '@/components/ui/layout/HeroContent';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { hasExclusion } from '@/domain/foods/warnings';
 import type { FoodDetail } from '@/services/foodService';

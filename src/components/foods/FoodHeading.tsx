@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AllergenIllustration } from '@/components/illustrations/AllergenIllustration';
-import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
-import { Chip } from '@/components/ui/Chip';
+import { AppText } from '@/components/ui/display/AppText';
+import { Badge } from '@/components/ui/display/Badge';
+import { Chip } from '@/components/ui/forms/Chip';
 import { hasExclusion } from '@/domain/foods/warnings';
 import { openAllergenStep } from '@/lib/navigation';
 import type { FoodDetail } from '@/services/foodService';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useConfirm } from '@/components/ui/useConfirm';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { SwitchRow } from '@/components/ui/forms/SwitchRow';
+import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useFoodStateActions } from '@/hooks/foodDetail/useFoodStateActions';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FoodIllustration } from '@/components/illustrations/FoodIllustration';
-import { Tile } from '@/components/ui/Tile';
+import { Tile } from '@/components/ui/display/Tile';
 import type { FoodSummary } from '@/domain/foods/catalog';
 import type { Tone } from '@/lib/theme';
 import type { FoodGroup } from '@/lib/types';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useConfirmDoctor } from '@/components/reactions/useConfirmDoctor';
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/buttons/Button';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useFoodStateActions } from '@/hooks/foodDetail/useFoodStateActions';

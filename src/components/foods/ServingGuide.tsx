@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { ReviewerNote } from '@/components/content/ReviewerNote';
 import { STAGE_OPTIONS } from '@/components/content/stageOptions';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { AppText } from '@/components/ui/display/AppText';
+import { Button } from '@/components/ui/buttons/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import type { BabyAge } from '@/domain/babies/age';
 import { listServings } from '@/domain/foods/servings';
 import type { Food } from '@/lib/types';

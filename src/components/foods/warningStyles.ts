@@ -1,4 +1,4 @@
-import type { BadgeProps } from '@/components/ui/Badge';
+import type { BadgeProps } from '@/components/ui/display/Badge';
 import type { FeedingWarning } from '@/domain/foods/warnings';
 import { DOCTOR_CHECK_TEXT } from './foodText';
 

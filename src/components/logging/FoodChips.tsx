@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FoodIllustration } from '@/components/illustrations/FoodIllustration';
-import { Chip } from '@/components/ui/Chip';
-import { HorizontalList } from '@/components/ui/HorizontalList';
+import { Chip } from '@/components/ui/forms/Chip';
+import { HorizontalList } from '@/components/ui/layout/HorizontalList';
 import { getFood } from '@/domain/foods/catalog';
 import type { MealDraft } from '@/domain/logging/mealDraft';
 import type { MealOptions } from '@/domain/logging/mealOptions';

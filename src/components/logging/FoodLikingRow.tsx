@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { createOptions } from '@/components/ui/option';
-import { getSelectionClasses } from '@/components/ui/selectionClasses';
+import { AppText } from '@/components/ui/display/AppText';
+import { createOptions } from '@/components/ui/forms/option';
+import { getSelectionClasses } from '@/components/ui/forms/selectionClasses';
 import type { Liking } from '@/lib/types';
 import { LIKING_LABELS } from '@/utils/labels';
 import { LikingFace } from './LikingFace';

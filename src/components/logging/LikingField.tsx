@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { formatFoodList } from '@/components/foods/foodText';
-import { Button } from '@/components/ui/Button';
-import { ChoiceCards } from '@/components/ui/ChoiceCards';
-import { FormField } from '@/components/ui/FormField';
-import { createOptions } from '@/components/ui/option';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Button } from '@/components/ui/buttons/Button';
+import { ChoiceCards } from '@/components/ui/forms/ChoiceCards';
+import { FormField } from '@/components/ui/forms/FormField';
+import { createOptions } from '@/components/ui/forms/option';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { getFood, type Catalog } from '@/domain/foods/catalog';
 import {
   getFoodLiking,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Sheet } from '@/components/ui/Sheet';
+import { IconTile } from '@/components/ui/display/IconTile';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { useDeleteLogs } from './useDeleteLogs';
 import { useOpenLogSheet } from './useOpenLogSheet';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FloatingButton } from '@/components/ui/FloatingButton';
+import { FloatingButton } from '@/components/ui/buttons/FloatingButton';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { getBabyAge } from '@/domain/babies/age';
 import { useToday } from '@/hooks/ui/useToday';

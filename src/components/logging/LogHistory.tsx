@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/buttons/Button';
 import type { LogEntry } from '@/domain/logging/meals';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { LogRow } from './LogRow';

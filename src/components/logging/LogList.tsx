@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ContentList } from '@/components/content/ContentList';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import type { LogEntry } from '@/domain/logging/meals';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { LogRow } from './LogRow';

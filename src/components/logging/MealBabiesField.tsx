@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { CheckboxChips } from '@/components/ui/CheckboxChips';
-import { FormField } from '@/components/ui/FormField';
+import { CheckboxChips } from '@/components/ui/forms/CheckboxChips';
+import { FormField } from '@/components/ui/forms/FormField';
 import { useBabies } from '@/contexts/BabiesContext';
 import type { MealDraft } from '@/domain/logging/mealDraft';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';

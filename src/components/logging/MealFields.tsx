@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { ReactionFields } from '@/components/reactions/ReactionFields';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { SearchField } from '@/components/ui/SearchField';
+import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
+import { SearchField } from '@/components/ui/forms/SearchField';
 import type { MealDraft } from '@/domain/logging/mealDraft';
 import type { MealOptions } from '@/domain/logging/mealOptions';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';

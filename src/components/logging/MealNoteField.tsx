@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { TextField } from '@/components/ui/TextField';
+import { Button } from '@/components/ui/buttons/Button';
+import { TextField } from '@/components/ui/forms/TextField';
 import { MAX_NOTE_LENGTH, type MealDraft } from '@/domain/logging/mealDraft';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Chip } from '@/components/ui/Chip';
-import { Icon } from '@/components/ui/Icon';
+import { Chip } from '@/components/ui/forms/Chip';
+import { Icon } from '@/components/ui/display/Icon';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import type { MealDraft } from '@/domain/logging/mealDraft';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { FeedingWarnings } from '@/components/foods/FeedingWarnings';
-import { Announcement } from '@/components/ui/Announcement';
+import { Announcement } from '@/components/ui/feedback/Announcement';
 import type { MealDraft } from '@/domain/logging/mealDraft';
 import { getMealWarnings, type MealOptions } from '@/domain/logging/mealOptions';
 

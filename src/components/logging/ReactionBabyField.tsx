@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { FormField } from '@/components/ui/FormField';
-import { RadioChips } from '@/components/ui/RadioChips';
+import { FormField } from '@/components/ui/forms/FormField';
+import { RadioChips } from '@/components/ui/forms/RadioChips';
 import { useBabies } from '@/contexts/BabiesContext';
 import type { MealDraft } from '@/domain/logging/mealDraft';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';

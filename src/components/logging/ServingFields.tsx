@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { FormField } from '@/components/ui/FormField';
-import { createOptions } from '@/components/ui/option';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { FormField } from '@/components/ui/forms/FormField';
+import { createOptions } from '@/components/ui/forms/option';
+import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import { listAmountOptions, type MealDraft } from '@/domain/logging/mealDraft';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { AMOUNT_LABELS, TEXTURE_LABELS } from '@/utils/labels';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { AppText } from '@/components/ui/display/AppText';
+import { Icon } from '@/components/ui/display/Icon';
 import { tintClasses } from '@/lib/theme';
 import { useDeleteLogs } from './useDeleteLogs';
 import { useOpenLogSheet } from './useOpenLogSheet';

@@ -1,5 +1,5 @@
 import { formatPauses } from '@/components/reactions/reactionText';
-import { useConfirm } from '@/components/ui/useConfirm';
+import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import type { ConfirmPauseEnd } from '@/services/mealService';
 
 export function useConfirmPauseEnd(confirmLabel: string): ConfirmPauseEnd {

@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { MessageScreen } from '@/components/ui/MessageScreen';
+import { Button } from '@/components/ui/buttons/Button';
+import { MessageScreen } from '@/components/ui/feedback/MessageScreen';
 
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
   return (

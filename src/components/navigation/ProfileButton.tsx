@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
+import { Icon } from '@/components/ui/display/Icon';
+import { IconButton } from '@/components/ui/buttons/IconButton';
 import { useSyncStatus } from '@/hooks/session/useSyncStatus';
 import type { SyncStatus } from '@/services/syncStatusService';
 

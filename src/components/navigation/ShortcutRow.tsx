@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { IconName } from '@/components/ui/Icon';
-import { ShortcutButton } from '@/components/ui/ShortcutButton';
+import type { IconName } from '@/components/ui/display/Icon';
+import { ShortcutButton } from '@/components/ui/buttons/ShortcutButton';
 import type { Tone } from '@/lib/theme';
 
 export interface Shortcut {

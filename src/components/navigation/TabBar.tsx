@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/display/Icon';
 
 const TABS = [
   { routeName: 'index', label: 'Today', icon: 'home' },

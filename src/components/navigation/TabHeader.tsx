@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BabyPill } from '@/components/babies/BabyPill';
-import { AppText } from '@/components/ui/AppText';
-import { HeaderBar } from '@/components/ui/HeaderBar';
+import { AppText } from '@/components/ui/display/AppText';
+import { HeaderBar } from '@/components/ui/layout/HeaderBar';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { ProfileButton } from './ProfileButton';
 

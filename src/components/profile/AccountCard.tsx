@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Avatar } from '@/components/ui/Avatar';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { AppText } from '@/components/ui/display/AppText';
+import { Avatar } from '@/components/ui/display/Avatar';
+import { Card } from '@/components/ui/layout/Card';
+import { Icon } from '@/components/ui/display/Icon';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import { useUser } from '@/contexts/SessionContext';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { Confirmation } from '@/components/ui/ConfirmDialog';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
-import { useConfirm } from '@/components/ui/useConfirm';
+import type { Confirmation } from '@/components/ui/overlays/ConfirmDialog';
+import { IconTile } from '@/components/ui/display/IconTile';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { Section } from '@/components/ui/layout/Section';
+import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import { useSessionManager } from '@/contexts/SessionContext';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useCountUnsyncedChanges } from '@/hooks/session/useCountUnsyncedChanges';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { Announcement } from '@/components/ui/Announcement';
-import { Button } from '@/components/ui/Button';
-import { IconTile } from '@/components/ui/IconTile';
-import { Notice } from '@/components/ui/Notice';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Announcement } from '@/components/ui/feedback/Announcement';
+import { Button } from '@/components/ui/buttons/Button';
+import { IconTile } from '@/components/ui/display/IconTile';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { Section } from '@/components/ui/layout/Section';
+import { SwitchRow } from '@/components/ui/forms/SwitchRow';
 import { usePlatformServices } from '@/contexts/PlatformServicesContext';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useTipSettingActions, useTipSettings } from '@/hooks/profile/useTipSettings';

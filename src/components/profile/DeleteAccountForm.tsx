@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { ActionFooter } from '@/components/ui/ActionFooter';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { ScreenContent } from '@/components/ui/ScreenContent';
-import { useConfirm } from '@/components/ui/useConfirm';
+import { ActionFooter } from '@/components/ui/layout/ActionFooter';
+import { AppText } from '@/components/ui/display/AppText';
+import { Button } from '@/components/ui/buttons/Button';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
+import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import { useSessionManager, useUser } from '@/contexts/SessionContext';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { hasErrorCode, isOfflineError } from '@/lib/apiClient';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
+import { Button } from '@/components/ui/buttons/Button';
+import { Sheet } from '@/components/ui/overlays/Sheet';
+import { TextField } from '@/components/ui/forms/TextField';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useDisplayNameForm } from '@/hooks/profile/useDisplayNameForm';

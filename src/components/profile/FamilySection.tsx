@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Avatar } from '@/components/ui/Avatar';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { Avatar } from '@/components/ui/display/Avatar';
+import { IconTile } from '@/components/ui/display/IconTile';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { Section } from '@/components/ui/layout/Section';
 import { useBabies } from '@/contexts/BabiesContext';
 import { useUser } from '@/contexts/SessionContext';
 import { getBabyAge } from '@/domain/babies/age';

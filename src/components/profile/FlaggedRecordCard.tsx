@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReactionBadge } from '@/components/reactions/ReactionBadge';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { useConfirm } from '@/components/ui/useConfirm';
+import { AppText } from '@/components/ui/display/AppText';
+import { Button } from '@/components/ui/buttons/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import { useBabies } from '@/contexts/BabiesContext';
 import type { FlaggedRecord } from '@/db/outboxQueries';
 import type { Catalog } from '@/domain/foods/catalog';

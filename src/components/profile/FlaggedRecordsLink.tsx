@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { IconTile } from '@/components/ui/display/IconTile';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { useSyncStatus } from '@/hooks/session/useSyncStatus';
 import { formatCount } from '@/utils/formatText';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RadioCard } from '@/components/ui/RadioCard';
-import { Section } from '@/components/ui/Section';
+import { RadioCard } from '@/components/ui/forms/RadioCard';
+import { Section } from '@/components/ui/layout/Section';
 import type { Member } from '@/lib/types';
 import type { HouseholdChoice } from '@/services/sessionService';
 import { formatMemberName } from '@/utils/formatMember';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import type { IconName } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { Button } from '@/components/ui/buttons/Button';
+import type { IconName } from '@/components/ui/display/Icon';
+import { IconTile } from '@/components/ui/display/IconTile';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { Section } from '@/components/ui/layout/Section';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { useManualSync } from '@/hooks/session/useManualSync';
 import { useSyncStatus } from '@/hooks/session/useSyncStatus';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { useOpenDateTimePicker } from '@/components/ui/useOpenDateTimePicker';
+import { IconTile } from '@/components/ui/display/IconTile';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { useOpenDateTimePicker } from '@/components/ui/forms/useOpenDateTimePicker';
 import { getUtcOffsetMinutes } from '@/utils/dates';
 import { combineDateAndTime, type TimeOfDay } from '@/domain/dashboard/tipSchedule';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';

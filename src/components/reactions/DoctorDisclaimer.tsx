@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/ui/AppText';
+import { AppText } from '@/components/ui/display/AppText';
 
 export function DoctorDisclaimer(): ReactElement {
   return (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { RetryState } from '@/components/ui/RetryState';
+import { RetryState } from '@/components/ui/feedback/RetryState';
 import { hasErrorCode, isOfflineError } from '@/lib/apiClient';
 import { getErrorMessage } from '@/lib/errorMessages';
 

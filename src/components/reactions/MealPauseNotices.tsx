@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { useBabies } from '@/contexts/BabiesContext';
 import { hasPauses } from '@/domain/reactions/pauses';
 import type { Query } from '@/hooks/session/useSessionQuery';

@@ -1,12 +1,12 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
-import { FormField } from '@/components/ui/FormField';
-import { Icon } from '@/components/ui/Icon';
-import { RadioChips } from '@/components/ui/RadioChips';
-import { useOpenDatePicker } from '@/components/ui/useOpenDatePicker';
-import { useOpenDateTimePicker } from '@/components/ui/useOpenDateTimePicker';
+import { Chip } from '@/components/ui/forms/Chip';
+import { FormField } from '@/components/ui/forms/FormField';
+import { Icon } from '@/components/ui/display/Icon';
+import { RadioChips } from '@/components/ui/forms/RadioChips';
+import { useOpenDatePicker } from '@/components/ui/forms/useOpenDatePicker';
+import { useOpenDateTimePicker } from '@/components/ui/forms/useOpenDateTimePicker';
 import { getUtcOffsetMinutes, toIsoDate, type IsoDate } from '@/utils/dates';
 import { getReactionDelayMinutes } from '@/domain/reactions/reactionHistory';
 import { combineDateAndTime } from '@/domain/dashboard/tipSchedule';

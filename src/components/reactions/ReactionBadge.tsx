@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Badge } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/display/Badge';
 import type { Reaction } from '@/lib/types';
 import { REACTION_LABELS } from '@/utils/labels';
 

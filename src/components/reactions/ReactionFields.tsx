@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { FormField } from '@/components/ui/FormField';
-import { Notice } from '@/components/ui/Notice';
-import { createOptions } from '@/components/ui/option';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Button } from '@/components/ui/buttons/Button';
+import { FormField } from '@/components/ui/forms/FormField';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { createOptions } from '@/components/ui/forms/option';
+import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import {
   applySeverityFloor,
   getSeverityFloor,

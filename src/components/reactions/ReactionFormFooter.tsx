@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { Button } from '@/components/ui/buttons/Button';
+import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import type { Reaction } from '@/lib/types';
 import { SevereReactionCall } from './SevereReactionCall';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { FoodTile } from '@/components/foods/FoodTile';
 import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { Button } from '@/components/ui/buttons/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { Section } from '@/components/ui/layout/Section';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import type { Meal } from '@/domain/logging/meals';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { EmergencyCallButton } from '@/components/emergency/EmergencyCallButton';
-import { Announcement } from '@/components/ui/Announcement';
-import { AppText } from '@/components/ui/AppText';
+import { Announcement } from '@/components/ui/feedback/Announcement';
+import { AppText } from '@/components/ui/display/AppText';
 
 const MESSAGE = 'This may be an emergency. Call first.';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { CheckboxChips } from '@/components/ui/CheckboxChips';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { CheckboxChips } from '@/components/ui/forms/CheckboxChips';
+import { Icon } from '@/components/ui/display/Icon';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { BODY_AREAS, SYMPTOMS } from '@/domain/reactions/symptoms';
 import type { SymptomId } from '@/lib/types';
 import { formatSymptoms } from './reactionText';

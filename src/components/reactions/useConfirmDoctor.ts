@@ -1,4 +1,4 @@
-import { useConfirm } from '@/components/ui/useConfirm';
+import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { REACTION_LABELS } from '@/utils/labels';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/display/Icon';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { useToggleFavorite } from '@/hooks/recipes/useRecipes';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Button } from '@/components/ui/buttons/Button';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { openAllergenStep } from '@/lib/navigation';
 import type { AllergenId } from '@/lib/types';
 import { formatAllergenList } from '@/utils/formatText';

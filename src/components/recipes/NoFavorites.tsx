@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Button } from '@/components/ui/buttons/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
 
 interface NoFavoritesProps {
   isSearching: boolean;

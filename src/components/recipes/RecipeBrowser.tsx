@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui/IconButton';
-import { createOptions } from '@/components/ui/option';
-import { SearchField } from '@/components/ui/SearchField';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { createOptions } from '@/components/ui/forms/option';
+import { SearchField } from '@/components/ui/forms/SearchField';
+import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import {
   filterFavorites,

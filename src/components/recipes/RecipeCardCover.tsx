@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { AppText } from '@/components/ui/display/AppText';
+import { Icon } from '@/components/ui/display/Icon';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { tintClasses } from '@/lib/theme';
 import { formatAgeBadge } from './recipeLabels';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Chip } from '@/components/ui/Chip';
-import { HorizontalList } from '@/components/ui/HorizontalList';
+import { Chip } from '@/components/ui/forms/Chip';
+import { HorizontalList } from '@/components/ui/layout/HorizontalList';
 import type { RecipeFilter } from '@/domain/recipes/recipeFilter';
 import { ALLERGEN_LABELS } from '@/utils/labels';
 import { FILTER_CHOICES } from './filterChoices';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { CheckboxChips } from '@/components/ui/CheckboxChips';
-import { FormField } from '@/components/ui/FormField';
-import { createOptions } from '@/components/ui/option';
-import { RadioChips } from '@/components/ui/RadioChips';
+import { CheckboxChips } from '@/components/ui/forms/CheckboxChips';
+import { FormField } from '@/components/ui/forms/FormField';
+import { createOptions } from '@/components/ui/forms/option';
+import { RadioChips } from '@/components/ui/forms/RadioChips';
 import type { FoodSummary } from '@/domain/foods/catalog';
 import type { RecipeFilter } from '@/domain/recipes/recipeFilter';
 import { ALLERGEN_LABELS } from '@/utils/labels';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Columns } from '@/components/ui/Columns';
-import { Sheet } from '@/components/ui/Sheet';
+import { AppText } from '@/components/ui/display/AppText';
+import { Button } from '@/components/ui/buttons/Button';
+import { Columns } from '@/components/ui/layout/Columns';
+import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import type { RecipeFilter } from '@/domain/recipes/recipeFilter';
 import { formatCount } from '@/utils/formatText';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { AppText } from '@/components/ui/AppText';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { AppText } from '@/components/ui/display/AppText';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { Section } from '@/components/ui/layout/Section';
 import type { IngredientDetail } from '@/domain/recipes/recipeDetail';
 import { formatScaledQuantity } from '@/domain/recipes/recipeScaling';
 import type { Audience, Recipe } from '@/lib/types';

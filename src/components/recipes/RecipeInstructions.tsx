@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
-import { Notice } from '@/components/ui/Notice';
-import { Section } from '@/components/ui/Section';
-import { StepList } from '@/components/ui/StepList';
+import { AppText } from '@/components/ui/display/AppText';
+import { Card } from '@/components/ui/layout/Card';
+import { IconTile } from '@/components/ui/display/IconTile';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Section } from '@/components/ui/layout/Section';
+import { StepList } from '@/components/ui/display/StepList';
 import type { RecipeBody, RecipeDetail } from '@/domain/recipes/recipeDetail';
 import { formatCount } from '@/utils/formatText';
 import { RecipeIngredients } from './RecipeIngredients';

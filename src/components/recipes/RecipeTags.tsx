@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/display/Badge';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { formatDuration } from '@/utils/formatDuration';
 import { formatAllergenList } from '@/utils/formatText';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { IconButton } from '@/components/ui/IconButton';
+import { AppText } from '@/components/ui/display/AppText';
+import { IconButton } from '@/components/ui/buttons/IconButton';
 import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/recipes/recipeScaling';
 import { formatCount } from '@/utils/formatText';
 

@@ -1,4 +1,4 @@
-import { createOptions, type Option } from '@/components/ui/option';
+import { createOptions, type Option } from '@/components/ui/forms/option';
 import { STAGES } from '@/domain/babies/age';
 import { PREP_MINUTES_OPTIONS, type RecipeFilter } from '@/domain/recipes/recipeFilter';
 import type { Stage } from '@/lib/types';

@@ -1,5 +1,5 @@
 import { WARNING_STYLES } from '@/components/foods/warningStyles';
-import type { BadgeProps } from '@/components/ui/Badge';
+import type { BadgeProps } from '@/components/ui/display/Badge';
 import { hasExclusion, type FeedingWarning } from '@/domain/foods/warnings';
 import type { Audience } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';

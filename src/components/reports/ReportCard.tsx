@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { PictureId } from '@/components/illustrations/Illustration';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
-import { PictureTile } from '@/components/ui/PictureTile';
+import { AppText } from '@/components/ui/display/AppText';
+import { Button } from '@/components/ui/buttons/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { PictureTile } from '@/components/ui/display/PictureTile';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import type { Tone } from '@/lib/theme';
 

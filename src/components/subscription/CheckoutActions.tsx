@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LegalLinks } from '@/components/content/LegalLinks';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { AppText } from '@/components/ui/display/AppText';
+import { Button } from '@/components/ui/buttons/Button';
 import type { Checkout } from '@/hooks/subscription/useCheckout';
 import type { Offer } from '@/platform/types';
 import { CheckoutNotice } from './CheckoutNotice';

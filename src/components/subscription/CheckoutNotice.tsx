@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Announcement } from '@/components/ui/Announcement';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
-import { Notice } from '@/components/ui/Notice';
+import { Announcement } from '@/components/ui/feedback/Announcement';
+import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
+import { Notice } from '@/components/ui/feedback/Notice';
 import type { CheckoutFailure } from '@/hooks/subscription/useCheckout';
 
 const NOTICES: Record<CheckoutFailure, { message: string; isError: boolean }> = {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/buttons/Button';
 import { usePlatformServices } from '@/contexts/PlatformServicesContext';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { showErrorToast } from '@/lib/toast';

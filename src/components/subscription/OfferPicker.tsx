@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
-import { RadioCard } from '@/components/ui/RadioCard';
+import { Badge } from '@/components/ui/display/Badge';
+import { Button } from '@/components/ui/buttons/Button';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { RadioCard } from '@/components/ui/forms/RadioCard';
 import { getMonthlyPrice, getSavingPercent } from '@/domain/subscription/offers';
 import type { Query } from '@/hooks/session/useSessionQuery';
 import type { Offer, PlanId } from '@/platform/types';

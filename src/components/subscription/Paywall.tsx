@@ -1,7 +1,7 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { MessageScreen } from '@/components/ui/MessageScreen';
+import { Button } from '@/components/ui/buttons/Button';
+import { MessageScreen } from '@/components/ui/feedback/MessageScreen';
 import { useCheckout } from '@/hooks/subscription/useCheckout';
 import { useSyncStatus } from '@/hooks/session/useSyncStatus';
 import { isInAppPath, navigateBack } from '@/lib/navigation';

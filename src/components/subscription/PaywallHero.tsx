@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DishIllustration } from '@/components/illustrations/DishIllustration';
 import { Illustration } from '@/components/illustrations/Illustration';
-import { HeroPanel } from '@/components/ui/HeroPanel';
+import { HeroPanel } from '@/components/ui/layout/HeroPanel';
 import { illustrationColors } from '@/lib/theme';
 
 export function PaywallHero(): ReactElement {

@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { CheckList } from '@/components/ui/CheckList';
-import { ScreenContent } from '@/components/ui/ScreenContent';
+import { AppText } from '@/components/ui/display/AppText';
+import { CheckList } from '@/components/ui/display/CheckList';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
 import { useOffers, type Checkout } from '@/hooks/subscription/useCheckout';
 import type { PlanId } from '@/platform/types';
 import { CheckoutActions } from './CheckoutActions';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ListRow } from '@/components/ui/ListRow';
-import { PictureTile } from '@/components/ui/PictureTile';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { PictureTile } from '@/components/ui/display/PictureTile';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { toIsoDate } from '@/utils/dates';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import type { Subscription } from '@/services/entitlementService';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
+import { Button } from '@/components/ui/buttons/Button';
+import { EmptyState, type EmptyStateProps } from '@/components/ui/feedback/EmptyState';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { getBabyAge } from '@/domain/babies/age';
 import type { TrackerFilter, TrackerTab } from '@/domain/tracker/tracker';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { HorizontalList } from '@/components/ui/HorizontalList';
-import { createOptions } from '@/components/ui/option';
-import { RadioChips } from '@/components/ui/RadioChips';
-import { SearchField } from '@/components/ui/SearchField';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { HorizontalList } from '@/components/ui/layout/HorizontalList';
+import { createOptions } from '@/components/ui/forms/option';
+import { RadioChips } from '@/components/ui/forms/RadioChips';
+import { SearchField } from '@/components/ui/forms/SearchField';
+import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import type { TrackerCounts, TrackerFilter } from '@/domain/tracker/tracker';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { FOOD_GROUP_LABELS } from '@/utils/labels';

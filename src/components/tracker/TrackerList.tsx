@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ContentList } from '@/components/content/ContentList';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
-import { AppText } from '@/components/ui/AppText';
+import { AppText } from '@/components/ui/display/AppText';
 import type { FoodStatus } from '@/domain/foods/foodStatus';
 import { filterTracker, type TrackerFilter } from '@/domain/tracker/tracker';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';

@@ -5,9 +5,9 @@ import { describeFood, describeMinimumAge, formatOfferCount } from '@/components
 import { WARNING_STYLES } from '@/components/foods/warningStyles';
 import { LikingFace } from '@/components/logging/LikingFace';
 import { ReactionBadge } from '@/components/reactions/ReactionBadge';
-import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
+import { AppText } from '@/components/ui/display/AppText';
+import { Badge } from '@/components/ui/display/Badge';
+import { Icon } from '@/components/ui/display/Icon';
 import type { FoodStatus } from '@/domain/foods/foodStatus';
 import { openFoodDetail } from '@/lib/navigation';
 import type { DateFormatter } from '@/utils/formatDate';

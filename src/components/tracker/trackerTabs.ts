@@ -1,4 +1,4 @@
-import { createOptions } from '@/components/ui/option';
+import { createOptions } from '@/components/ui/forms/option';
 import type { TrackerTab } from '@/domain/tracker/tracker';
 
 export const TRACKER_TAB_LABELS: Record<TrackerTab, string> = {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { AdviceBrowser } from '@/components/advice/AdviceBrowser';
 import { TabHeader } from '@/components/navigation/TabHeader';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
+import { QueryView } from '@/components/ui/feedback/QueryView';
+import { Screen } from '@/components/ui/layout/Screen';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { getBabyAge } from '@/domain/babies/age';
 import { useArticleIndex } from '@/hooks/advice/useArticles';

@@ -4,10 +4,10 @@ import { TimelineShortcuts } from '@/components/allergens/TimelineShortcuts';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenContent } from '@/components/ui/ScreenContent';
-import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
+import { QueryView } from '@/components/ui/feedback/QueryView';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
+import { useSyncRefreshControl } from '@/components/ui/feedback/useSyncRefreshControl';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useAllergenTimeline } from '@/hooks/allergens/useAllergens';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { RecipeBrowser } from '@/components/recipes/RecipeBrowser';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenContent } from '@/components/ui/ScreenContent';
+import { QueryView } from '@/components/ui/feedback/QueryView';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useRecipeCatalog } from '@/hooks/recipes/useRecipes';
 

@@ -6,7 +6,7 @@ import { ALLERGEN_STATE_STYLES } from '@/components/allergens/allergenStyles';
 import { DetailScreen } from '@/components/content/DetailScreen';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
 import { AllergenIllustration } from '@/components/illustrations/AllergenIllustration';
-import { HeroContent } from '@/components/ui/HeroContent';
+import { HeroContent } from '@/components/ui/layout/HeroContent';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useAllergenStep } from '@/hooks/allergens/useAllergens';
 

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { QuestionDetail } from '@/components/advice/QuestionDetail';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenContent } from '@/components/ui/ScreenContent';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
+import { QueryView } from '@/components/ui/feedback/QueryView';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
+import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
+import { useSyncRefreshControl } from '@/components/ui/feedback/useSyncRefreshControl';
 import { useQuestions } from '@/hooks/advice/useQuestions';
 
 export default function QuestionScreen(): ReactElement {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { NotForEmergenciesNotice } from '@/components/advice/NotForEmergenciesNotice';
-import { ActionFooter } from '@/components/ui/ActionFooter';
-import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenContent } from '@/components/ui/ScreenContent';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { TextField } from '@/components/ui/TextField';
-import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
+import { ActionFooter } from '@/components/ui/layout/ActionFooter';
+import { Button } from '@/components/ui/buttons/Button';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
+import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
+import { TextField } from '@/components/ui/forms/TextField';
+import { useUnsavedChangesGuard } from '@/components/ui/forms/useUnsavedChangesGuard';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import {
   MAX_QUESTION_LENGTH,

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
 import { ReactionHistoryList } from '@/components/reactions/ReactionHistoryList';
-import { ActionFooter } from '@/components/ui/ActionFooter';
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ActionFooter } from '@/components/ui/layout/ActionFooter';
+import { Button } from '@/components/ui/buttons/Button';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { QueryView } from '@/components/ui/feedback/QueryView';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useReactionHistory } from '@/hooks/reactions/useReactions';
 

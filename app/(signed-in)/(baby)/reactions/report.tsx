@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { EmergencyRow } from '@/components/emergency/EmergencyRow';
 import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
 import { RecentMealList } from '@/components/reactions/RecentMealList';
-import { QueryView } from '@/components/ui/QueryView';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenContent } from '@/components/ui/ScreenContent';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useSyncRefreshControl } from '@/components/ui/useSyncRefreshControl';
+import { QueryView } from '@/components/ui/feedback/QueryView';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
+import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
+import { useSyncRefreshControl } from '@/components/ui/feedback/useSyncRefreshControl';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useRecentMeals } from '@/hooks/reactions/useReactions';
 

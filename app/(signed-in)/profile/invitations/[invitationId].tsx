@@ -1,9 +1,9 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { InvitationView } from '@/components/caregivers/InvitationView';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { QueryView } from '@/components/ui/feedback/QueryView';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 import { useReceivedInvitations } from '@/hooks/caregivers/useInvitations';
 import { navigateBack } from '@/lib/navigation';
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { ListRow } from './ListRow';
+import { ListRow } from '@/components/ui/layout/ListRow';
 
 interface SwitchRowProps {
   title: string;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
-import { AppText, type TextColor } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { AppText, type TextColor } from '@/components/ui/display/AppText';
+import { Icon, type IconName } from '@/components/ui/display/Icon';
 
 const variants = {
   primary: { classes: 'min-h-[52px] px-5 bg-primary', color: 'on-primary' },

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { tintClasses, type Tone } from '@/lib/theme';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { AppText } from '@/components/ui/display/AppText';
+import { Icon, type IconName } from '@/components/ui/display/Icon';
 
 const edgeClasses: Record<Tone, string> = {
   coral: 'bg-coral',

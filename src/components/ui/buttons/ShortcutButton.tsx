@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '@/lib/theme';
-import { AppText } from './AppText';
-import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
+import { AppText } from '@/components/ui/display/AppText';
+import { Card } from '@/components/ui/layout/Card';
+import { Icon, type IconName } from '@/components/ui/display/Icon';
 
 interface ShortcutButtonProps {
   icon: IconName;

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Announcement } from './Announcement';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Announcement } from '@/components/ui/feedback/Announcement';
+import { AppText } from '@/components/ui/display/AppText';
+import { Icon } from '@/components/ui/display/Icon';
 
 interface FormFieldProps {
   label: string;

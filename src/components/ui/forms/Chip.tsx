@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { AppText } from '@/components/ui/display/AppText';
+import { Icon, type IconName } from '@/components/ui/display/Icon';
 import { getSelectionClasses } from './selectionClasses';
 
 interface ChipProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
 import { countCharacters } from '@/utils/text';
-import { AppText } from './AppText';
+import { AppText } from '@/components/ui/display/AppText';
 import { AppTextInput } from './AppTextInput';
 import { FormField } from './FormField';
 import { getInputFrameClasses } from './inputClasses';

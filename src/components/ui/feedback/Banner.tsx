@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
-import { AppText } from './AppText';
-import { GradientPanel } from './GradientPanel';
+import { AppText } from '@/components/ui/display/AppText';
+import { GradientPanel } from '@/components/ui/layout/GradientPanel';
 
 interface BannerProps {
   picture: ReactNode;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button } from './Button';
+import { Button } from '@/components/ui/buttons/Button';
 import { EmptyState } from './EmptyState';
 
 interface RetryStateProps {

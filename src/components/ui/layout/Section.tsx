@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from './AppText';
+import { AppText } from '@/components/ui/display/AppText';
 
 interface SectionProps {
   title: string;

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import type { IsoDate } from '@/utils/dates';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
-import { AppText } from './AppText';
+import { AppText } from '@/components/ui/display/AppText';
 import { FormField } from './FormField';
-import { Icon } from './Icon';
+import { Icon } from '@/components/ui/display/Icon';
 import { getInputFrameClasses } from './inputClasses';
 import { useOpenDatePicker } from './useOpenDatePicker';
 

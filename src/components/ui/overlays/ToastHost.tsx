@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useKeyboardHeight } from '@/hooks/ui/useKeyboardHeight';
 import type { ToastAction } from '@/lib/toast';
-import { Announcement } from './Announcement';
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { Icon } from './Icon';
+import { Announcement } from '@/components/ui/feedback/Announcement';
+import { AppText } from '@/components/ui/display/AppText';
+import { Button } from '@/components/ui/buttons/Button';
+import { Icon } from '@/components/ui/display/Icon';
 
 /** Clears the tab bar and the floating button above it. */
 const BOTTOM_OFFSET = 140;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText } from './AppText';
+import { AppText } from '@/components/ui/display/AppText';
 import type { Option } from './option';
 
 interface SegmentedControlProps<Value> {

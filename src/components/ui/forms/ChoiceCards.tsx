@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
-import { AppText } from './AppText';
+import { AppText } from '@/components/ui/display/AppText';
 import type { Option } from './option';
 import { getSelectionClasses } from './selectionClasses';
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { AppText } from '@/components/ui/display/AppText';
+import { Icon } from '@/components/ui/display/Icon';
 
 interface RadioCardProps {
   title: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card } from './Card';
+import { Card } from '@/components/ui/layout/Card';
 
 const ROW_COUNT = 4;
 

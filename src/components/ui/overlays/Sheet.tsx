@@ -8,10 +8,10 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { useBackPress } from '@/hooks/ui/useBackPress';
-import { ActionFooter } from './ActionFooter';
-import { IconButton } from './IconButton';
+import { ActionFooter } from '@/components/ui/layout/ActionFooter';
+import { IconButton } from '@/components/ui/buttons/IconButton';
 import { OverlayTitle } from './OverlayTitle';
-import { scrollToFocusedInput } from './scrollToFocusedInput';
+import { scrollToFocusedInput } from '@/components/ui/layout/scrollToFocusedInput';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetDecorations';
 import { useConfirmDiscard } from './useConfirm';
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { Text, TextProps } from 'react-native';
 import { usePlatformServices } from '@/contexts/PlatformServicesContext';
-import { AppText } from './AppText';
+import { AppText } from '@/components/ui/display/AppText';
 
 /** Longer than a sheet's opening animation: a screen reader does not focus an off-screen element. */
 const FOCUS_DELAY_MS = 400;

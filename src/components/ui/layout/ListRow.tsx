@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { AppText, type TextColor } from './AppText';
-import { Icon } from './Icon';
+import { AppText, type TextColor } from '@/components/ui/display/AppText';
+import { Icon } from '@/components/ui/display/Icon';
 
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 py-3';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { PictureId } from '@/components/illustrations/Illustration';
 import type { Tone } from '@/lib/theme';
-import { AppText } from './AppText';
-import { PictureTile } from './PictureTile';
+import { AppText } from '@/components/ui/display/AppText';
+import { PictureTile } from '@/components/ui/display/PictureTile';
 
 interface PageIntroProps {
   pictureId: PictureId;

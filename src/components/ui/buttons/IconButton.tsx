@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import type { ColorToken } from '@/lib/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconName } from '@/components/ui/display/Icon';
 
 const variantClasses = {
   raised: 'bg-surface shadow-card',

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { useBackPress } from '@/hooks/ui/useBackPress';
-import { AppText } from './AppText';
-import { Button } from './Button';
+import { AppText } from '@/components/ui/display/AppText';
+import { Button } from '@/components/ui/buttons/Button';
 import { OverlayTitle } from './OverlayTitle';
 
 export interface Confirmation {

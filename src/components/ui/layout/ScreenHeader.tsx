@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { navigateBack } from '@/lib/navigation';
-import { AppText } from './AppText';
+import { AppText } from '@/components/ui/display/AppText';
 import { HeaderBar } from './HeaderBar';
-import { IconButton } from './IconButton';
+import { IconButton } from '@/components/ui/buttons/IconButton';
 
 interface ScreenHeaderProps {
   title?: string;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppTextInput } from './AppTextInput';
-import { Icon } from './Icon';
-import { IconButton } from './IconButton';
+import { Icon } from '@/components/ui/display/Icon';
+import { IconButton } from '@/components/ui/buttons/IconButton';
 import { getInputFrameClasses } from './inputClasses';
 
 interface SearchFieldProps {

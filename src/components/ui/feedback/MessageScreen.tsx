@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { HeaderBar } from './HeaderBar';
-import { Screen } from './Screen';
-import { ScreenContent } from './ScreenContent';
+import { HeaderBar } from '@/components/ui/layout/HeaderBar';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
 
 /** A screen that holds only an EmptyState. */
 export function MessageScreen(props: EmptyStateProps): ReactElement {

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { navigateBack } from '@/lib/navigation';
-import { useConfirmDiscard } from './useConfirm';
+import { useConfirmDiscard } from '@/components/ui/overlays/useConfirm';
 
 /**
  * Asks before the back button or gesture leaves a screen that has unsaved changes. Returns a
