@@ -2,7 +2,7 @@ import { useBabies } from '@/contexts/BabiesContext';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import type { MealDraft } from '@/domain/logging/mealDraft';
 import { useMealActions } from '@/hooks/logging/useMealActions';
-import { showSaveOutcome } from './showSaveOutcome';
+import { showSaveOutcome } from '@/components/reactions/showSaveOutcome';
 import { useConfirmPauseEnd } from './useConfirmPauseEnd';
 
 /** Returns a function that saves the draft, closes the sheet and opens a reaction's notice. */

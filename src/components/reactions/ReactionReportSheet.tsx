@@ -2,7 +2,7 @@ import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { useCloseOnBabyRemoval } from '@/components/babies/useCloseOnBabyRemoval';
-import { showSaveOutcome } from '@/components/logging/showSaveOutcome';
+import { showSaveOutcome } from './showSaveOutcome';
 import { AppText } from '@/components/ui/display/AppText';
 import { CheckboxChips } from '@/components/ui/forms/CheckboxChips';
 import { FormField } from '@/components/ui/forms/FormField';

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DetailScreen } from '@/components/content/DetailScreen';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
-import { FoodDetailContent } from '@/components/foods/FoodDetailContent';
+import { FoodDetailContent } from '@/components/foodDetail/FoodDetailContent';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useFoodDetail } from '@/hooks/foodDetail/useFoodDetail';
 

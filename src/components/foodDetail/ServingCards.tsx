@@ -11,7 +11,7 @@ import { SOLIDS_START_MONTHS } from '@/domain/babies/age';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import type { Food, Serving } from '@/lib/types';
 import { TEXTURE_LABELS } from '@/utils/labels';
-import { describeMinimumAge } from './foodText';
+import { describeMinimumAge } from '@/components/foods/foodText';
 
 interface ServingCardsProps {
   food: Food;

@@ -6,7 +6,7 @@ import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useFoodStateActions } from '@/hooks/foodDetail/useFoodStateActions';
 import { showSuccessToast } from '@/lib/toast';
 import type { FoodDetail } from '@/services/foodService';
-import { FeedingWarnings } from './FeedingWarnings';
+import { FeedingWarnings } from '@/components/foods/FeedingWarnings';
 
 interface FoodWarningsProps {
   detail: FoodDetail;

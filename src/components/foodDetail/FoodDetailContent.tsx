@@ -11,7 +11,7 @@ import { CustomFoodCard } from './CustomFoodCard';
 import { FoodHeading } from './FoodHeading';
 import { FoodHistory } from './FoodHistory';
 import { FoodSwitches } from './FoodSwitches';
-import { FOOD_GROUP_TONES } from './FoodTile';
+import { FOOD_GROUP_TONES } from '@/components/foods/FoodTile';
 import { FoodWarnings } from './FoodWarnings';
 import { ServingGuide } from './ServingGuide';
 

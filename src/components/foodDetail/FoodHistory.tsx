@@ -9,7 +9,7 @@ import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { Section } from '@/components/ui/layout/Section';
 import type { FoodDetail } from '@/services/foodService';
 import { formatCount } from '@/utils/formatText';
-import { formatOfferCount } from './foodText';
+import { formatOfferCount } from '@/components/foods/foodText';
 
 interface FoodHistoryProps {
   detail: FoodDetail;

@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import type { FoodSummary } from '@/domain/foods/catalog';
 import { FOOD_GROUP_LABELS } from '@/utils/labels';
-import { CustomFoodSheet } from './CustomFoodSheet';
+import { CustomFoodSheet } from '@/components/foods/CustomFoodSheet';
 
 interface CustomFoodCardProps {
   food: FoodSummary;
