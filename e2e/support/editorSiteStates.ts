@@ -49,7 +49,7 @@ async function openFirstItem(page: Page, listPath: string): Promise<void> {
   await page.getByRole('listitem').getByRole('link').first().click();
 }
 
-async function submitRefusedForm(page: Page, buttonName: string, message: string): Promise<void> {
+async function submitInvalidForm(page: Page, buttonName: string, message: string): Promise<void> {
   await getButton(page, buttonName).click();
   await expect(page.getByText(message).first()).toBeVisible();
 }
@@ -63,7 +63,7 @@ const INTERACTIVE_STATES: Record<string, ShowState> = {
   'sign-in-wrong-code': async (page) => {
     await requestEditorCode(page, 'camille@example.com');
     await getField(page, '6-digit code').fill('123456');
-    await submitRefusedForm(page, 'Sign in', 'That code is wrong');
+    await submitInvalidForm(page, 'Sign in', 'That code is wrong');
   },
   overview: async (page) => {
     await askQuestion('Can I give yogurt made from sheep’s milk instead?');
@@ -78,7 +78,7 @@ const INTERACTIVE_STATES: Record<string, ShowState> = {
     await fillNewRecipe(page, 'Banana with honey');
     await getButton(page, 'Add ingredient').click();
     await fillIngredient(page, 2, 'Honey');
-    await submitRefusedForm(page, 'Publish', 'Honey must wait');
+    await submitInvalidForm(page, 'Publish', 'Honey must wait');
   },
   'food-archive-dialog': async (page) => {
     await page.goto('/admin/foods/salmon');
@@ -87,7 +87,7 @@ const INTERACTIVE_STATES: Record<string, ShowState> = {
   'food-affects-recipes': async (page) => {
     await page.goto('/admin/foods/salmon');
     await getButton(page, 'Archive').click();
-    await submitRefusedForm(page, 'Archive food', 'Not saved yet');
+    await submitInvalidForm(page, 'Archive food', 'Not saved yet');
   },
   'tip-reviewed': async (page) => {
     await saveDraftTip(page, 4, 'Serve one familiar food beside each new one.');
@@ -103,7 +103,7 @@ const INTERACTIVE_STATES: Record<string, ShowState> = {
     await expect(otherPage.getByRole('status')).toContainText('marked as reviewed');
     await otherPage.close();
     await getField(page, 'Text').fill('Offer water in an open cup with meals.');
-    await submitRefusedForm(page, 'Save draft', 'while you were editing');
+    await submitInvalidForm(page, 'Save draft', 'while you were editing');
   },
   'tip-move-dialog': async (page) => {
     await page.goto('/admin/tips');

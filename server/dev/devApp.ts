@@ -4,7 +4,7 @@ import { createApp } from '../src/app.js';
 import type { AppDependencies } from '../src/dependencies.js';
 import { createErrorHandler, handleNotFound } from '../src/http/errorHandler.js';
 import { ApiError } from '../src/http/errors.js';
-import { createRouter, describeJsonBody, type Router } from '../src/http/router.js';
+import { createRouter, defineJsonBody, type Router } from '../src/http/router.js';
 import { emailSchema } from '../src/http/schemas.js';
 import { createDemoAccountIfMissing } from './demo/demoAccount.js';
 import type { MemoryMailer } from './memoryMailer.js';
@@ -21,7 +21,7 @@ const getCodeRoute = createRoute({
 const createDemoAccountRoute = createRoute({
   method: 'post',
   path: '/dev/demo-accounts',
-  request: { body: describeJsonBody(addressSchema) },
+  request: { body: defineJsonBody(addressSchema) },
   responses: { 200: { description: 'The user. A new account has the demo history.' } },
 });
 

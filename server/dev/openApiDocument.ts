@@ -2,7 +2,7 @@ import { createApp } from '../src/app.js';
 import { parseConfig } from '../src/config.js';
 import { createPool } from '../src/db/pool.js';
 import { systemClock } from '../src/dependencies.js';
-import { refusingReceiptVerifier } from '../src/entitlement/receiptVerifier.js';
+import { rejectingReceiptVerifier } from '../src/entitlement/receiptVerifier.js';
 import { createLogger } from '../src/logger.js';
 import { MemoryMailer } from './memoryMailer.js';
 import { DEV_SETTINGS } from './settings.js';
@@ -21,7 +21,7 @@ export function renderOpenApiDocument(): string {
   const app = createApp({
     pool: createPool(config.databaseUrl, logger),
     mailer: new MemoryMailer(),
-    receiptVerifier: refusingReceiptVerifier,
+    receiptVerifier: rejectingReceiptVerifier,
     clock: systemClock,
     logger,
     config,

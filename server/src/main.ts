@@ -3,7 +3,7 @@ import { parseProductionConfig } from './config.js';
 import { assertMigrated } from './db/migrationStatus.js';
 import { connectPool } from './db/pool.js';
 import { systemClock, type AppDependencies } from './dependencies.js';
-import { refusingReceiptVerifier } from './entitlement/receiptVerifier.js';
+import { rejectingReceiptVerifier } from './entitlement/receiptVerifier.js';
 import { createBufferedStdout, createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { runMain } from './operatorError.js';
@@ -18,7 +18,7 @@ await runMain(async () => {
   const dependencies: AppDependencies = {
     pool,
     mailer: createSmtpMailer(config),
-    receiptVerifier: refusingReceiptVerifier,
+    receiptVerifier: rejectingReceiptVerifier,
     clock: systemClock,
     logger,
     config,

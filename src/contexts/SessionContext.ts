@@ -20,7 +20,7 @@ export function useSession(): Session {
   return useRequiredContext(SessionContext, 'SessionContext');
 }
 
-export function useUser(): User {
+export function useSignedInUser(): User {
   const session = useSession();
   return useSyncExternalStore(session.changes.subscribe, () => session.user);
 }

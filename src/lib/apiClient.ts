@@ -35,19 +35,19 @@ export function isOfflineError(error: unknown): boolean {
 }
 
 /** Returns true when the server refused a request, so that repeating it would not help. */
-export function isRefusal(error: unknown): error is ApiError {
+export function isPermanentError(error: unknown): error is ApiError {
   if (!(error instanceof ApiError) || error.status === null) return false;
   const isClientError = error.status >= 400 && error.status < 500;
   return isClientError && !RETRYABLE_CLIENT_STATUSES.includes(error.status);
 }
 
-/** Resolves with the refusal of `request`, or null on success. Any other failure rejects. */
-export async function catchRefusal(request: Promise<unknown>): Promise<ApiError | null> {
+/** Resolves with the rejection of `request`, or null on success. Any other failure rejects. */
+export async function catchPermanentError(request: Promise<unknown>): Promise<ApiError | null> {
   try {
     await request;
     return null;
   } catch (error) {
-    if (isRefusal(error)) return error;
+    if (isPermanentError(error)) return error;
     throw error;
   }
 }

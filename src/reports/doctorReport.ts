@@ -5,7 +5,7 @@ import type { AllergenRecord, DoctorReport } from '@/domain/reports/reports';
 import { SYMPTOMS } from '@/domain/reactions/symptoms';
 import type { Reaction } from '@/lib/types';
 import type { DateFormatter } from '@/utils/formatDate';
-import { formatDuration } from '@/utils/formatDuration';
+import { formatMinutes } from '@/utils/formatMinutes';
 import { formatAllergenList } from '@/utils/formatText';
 import {
   ALLERGEN_LABELS,
@@ -57,7 +57,7 @@ function renderReactions(
   }
 
   function formatDelay({ delayMinutes }: ReactionEvent): string {
-    return delayMinutes === null ? 'Not recorded' : formatDuration(delayMinutes);
+    return delayMinutes === null ? 'Not recorded' : formatMinutes(delayMinutes);
   }
 
   return renderTable(

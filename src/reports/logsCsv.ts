@@ -21,7 +21,7 @@ const NUMBER_OR_DATE_PATTERN = /^[\d\s.,:/%-]+$/;
 export type CsvRow = LogEntry & { baby: Baby; author: Member | undefined };
 
 /** An apostrophe stops a spreadsheet from evaluating or converting what a user typed. */
-function forceText(text: string): string {
+function escapeFormula(text: string): string {
   return FORMULA_PATTERN.test(text) || NUMBER_OR_DATE_PATTERN.test(text) ? `'${text}` : text;
 }
 
@@ -37,8 +37,8 @@ function formatAllergens({ food }: CsvRow): string {
 const COLUMNS: Record<string, (row: CsvRow) => string> = {
   Date: (row) => getLocalTimestamp(row).slice(0, 10),
   Time: (row) => getLocalTimestamp(row).slice(11, 16),
-  Baby: ({ baby }) => forceText(baby.name),
-  Food: ({ food }) => forceText(food.name),
+  Baby: ({ baby }) => escapeFormula(baby.name),
+  Food: ({ food }) => escapeFormula(food.name),
   'Food group': ({ food }) => FOOD_GROUP_LABELS[food.group],
   Allergens: formatAllergens,
   Texture: ({ log }) => TEXTURE_LABELS[log.form],
@@ -47,8 +47,8 @@ const COLUMNS: Record<string, (row: CsvRow) => string> = {
   Reaction: ({ log }) => REACTION_LABELS[log.reaction],
   Symptoms: ({ log }) => log.symptoms.map((symptomId) => SYMPTOMS[symptomId].label).join(' / '),
   'Minutes to reaction': ({ log }) => String(getReactionDelayMinutes(log) ?? ''),
-  Note: ({ log }) => forceText(log.note ?? ''),
-  'Logged by': ({ author }) => (author ? forceText(formatMemberName(author)) : ''),
+  Note: ({ log }) => escapeFormula(log.note ?? ''),
+  'Logged by': ({ author }) => (author ? escapeFormula(formatMemberName(author)) : ''),
 };
 
 function formatLine(cells: string[]): string {

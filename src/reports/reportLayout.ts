@@ -1,6 +1,6 @@
 import type { ReportHeader } from '@/domain/reports/reports';
 import { lightTheme } from '@/lib/theme';
-import { formatAge } from '@/domain/babies/formatAge';
+import { formatAgeSpan } from '@/domain/babies/formatAgeSpan';
 import type { DateFormatter } from '@/utils/formatDate';
 import { html, type Html } from './html';
 
@@ -70,7 +70,7 @@ export function renderDocument(
   { formatDate }: DateFormatter,
   content: Html,
 ): string {
-  const correctedAge = age.corrected && ` (corrected: ${formatAge(age.corrected)})`;
+  const correctedAge = age.corrected && ` (corrected: ${formatAgeSpan(age.corrected)})`;
 
   return html`<!doctype html>
     <html lang="en">
@@ -85,7 +85,7 @@ export function renderDocument(
         <header>
           <p class="overline">${title} · ${formatDate(date)}</p>
           <h1>${baby.name}</h1>
-          <p>Born ${formatDate(baby.birthDate)} · ${formatAge(age.actual)}${correctedAge}</p>
+          <p>Born ${formatDate(baby.birthDate)} · ${formatAgeSpan(age.actual)}${correctedAge}</p>
           <small>Made with Spoonlet from the family’s own records. It is not a diagnosis.</small>
         </header>
         ${content}

@@ -31,5 +31,5 @@ async function updateAccount(session: Session, update: AccountUpdate): Promise<v
   });
   session.user = { ...session.user, ...update };
   session.changes.emit('account');
-  void session.sync.request('personal');
+  void session.sync.requestSync('personal');
 }

@@ -3,7 +3,7 @@ import {
   checkAllergenAction,
   type AllergenAction,
   type AllergenConfirmation,
-  type AllergenRefusal,
+  type AllergenRejection,
 } from '@/domain/allergens/allergenActions';
 import { applyAllergenAction, buildInitialProgress } from '@/domain/allergens/allergenProgress';
 import { toIsoDate } from '@/utils/dates';
@@ -24,7 +24,7 @@ export type AllergenActionRequest = {
 };
 
 export type AllergenActionResult =
-  { status: 'done' | 'declined' } | { status: 'refused'; refusal: AllergenRefusal };
+  { status: 'done' | 'declined' } | { status: 'refused'; rejection: AllergenRejection };
 
 /** Asks the parent. `reactions` are those behind the pause, which `doctor_consulted` must show. */
 export type ConfirmAllergenAction = (
@@ -47,8 +47,8 @@ export async function performAllergenAction(
 
   const profile = await loadFeedingProfile(session, babyId, toIsoDate(now));
   const exposure = await loadExposure(session, profile, allergenId);
-  const { refusal, confirmations } = checkAllergenAction(profile, allergen, exposure, action);
-  if (refusal) return { status: 'refused', refusal };
+  const { rejection, confirmations } = checkAllergenAction(profile, allergen, exposure, action);
+  if (rejection) return { status: 'refused', rejection };
 
   const { pausingLogs } = getAllergenStatus(profile, allergenId);
   const reactions = await listReactionsOfLogs(session, babyId, pausingLogs);

@@ -1,6 +1,6 @@
 import type { BabyAge } from '@/domain/babies/age';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
-import { selectDashboardArticles } from '@/domain/advice/articles';
+import { listDashboardArticles } from '@/domain/advice/articles';
 import { toIsoDate } from '@/utils/dates';
 import { listTriedFoods } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
@@ -66,7 +66,7 @@ export async function getDashboard(
     counts: { tried, liked, toRetry },
     pauses: getPauses(profile, profile.allergenStatuses),
     dailyTip: getDailyTip(tips ?? [], baby, today, isPremium),
-    articles: selectDashboardArticles(articles ?? [], age, today, isPremium),
+    articles: listDashboardArticles(articles ?? [], age, today, isPremium),
     isContentMissing: !prompts || !tips || !articles,
   };
 }

@@ -54,7 +54,7 @@ export async function getSubscription(session: Session, now: Date): Promise<Subs
 export async function submitReceipt(session: Session, receipt: string): Promise<ReceiptResult> {
   await queueReceipt(session.database, receipt);
   session.changes.emit('account');
-  await Promise.allSettled([session.sync.run('full')]);
+  await Promise.allSettled([session.sync.runSync('full')]);
   return (await selectReceiptResult(session.database, receipt)) ?? { status: 'pending' };
 }
 

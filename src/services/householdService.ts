@@ -10,12 +10,12 @@ export async function listMembers(session: Session): Promise<Member[]> {
 /** Needs a connection. */
 export async function removeMember(session: Session, userId: string): Promise<void> {
   await session.api.delete(`/household/members/${userId}`);
-  await session.sync.run('household');
+  await session.sync.runSync('household');
 }
 
 /** Needs a connection. Sends the queued records to the household before leaving it. */
 export async function leaveHousehold(session: Session): Promise<void> {
-  await session.sync.run('household');
+  await session.sync.runSync('household');
   await removeMember(session, session.user.id);
   await dismissEndedMembership(session);
 }

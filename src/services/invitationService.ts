@@ -1,6 +1,6 @@
 import { selectBabies } from '@/db/recordQueries';
 import { serverCacheTable } from '@/db/stateTables';
-import { catchRefusal } from '@/lib/apiClient';
+import { catchPermanentError } from '@/lib/apiClient';
 import type { Household, ReceivedInvitation, SentInvitation } from '@/lib/types';
 import type { Session } from '@/services/session';
 
@@ -15,7 +15,7 @@ export async function acceptInvitation(
   invitationId: string,
 ): Promise<'joined' | 'householdNotEmpty'> {
   const { householdId } = session.user;
-  await session.sync.run('household');
+  await session.sync.runSync('household');
   // An earlier attempt may have succeeded without its response arriving.
   if (session.user.householdId !== householdId && session.user.role === 'member') return 'joined';
 
@@ -31,15 +31,17 @@ export function declineInvitation(session: Session, invitationId: string): Promi
   return answerInvitation(session, invitationId, 'decline');
 }
 
-/** Syncs after a refusal too, so that an expired or withdrawn invitation leaves the list. */
+/** Syncs after a rejection too, so that an expired or withdrawn invitation leaves the list. */
 async function answerInvitation(
   session: Session,
   invitationId: string,
   answer: 'accept' | 'decline',
 ): Promise<void> {
-  const refusal = await catchRefusal(session.api.post(`/invitations/${invitationId}/${answer}`));
-  await session.sync.run('full');
-  if (refusal) throw refusal;
+  const rejection = await catchPermanentError(
+    session.api.post(`/invitations/${invitationId}/${answer}`),
+  );
+  await session.sync.runSync('full');
+  if (rejection) throw rejection;
 }
 
 export async function fetchSentInvitations(session: Session): Promise<SentInvitation[]> {

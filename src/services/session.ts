@@ -60,5 +60,5 @@ export async function openSession(
 /** Follows a queued local write: screens reload, and a sync sends the write. */
 export function publishLocalChange(session: Session, scope: 'household' | 'personal'): void {
   session.changes.emit(scope);
-  void session.sync.request(scope);
+  void session.sync.requestSync(scope);
 }

@@ -110,7 +110,7 @@ export class SessionManager {
       if (!session) throw new Error(`deleteAccount needs a session, state is ${this.state.status}`);
 
       // The household may outlive the account, so it gets the logs that are still queued.
-      await session.sync.run('household');
+      await session.sync.runSync('household');
       await session.api.delete('/account', choice);
       await this.deleteSession(session);
     });

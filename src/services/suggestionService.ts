@@ -4,7 +4,7 @@ import { getPeriodStart, type IsoDate } from '@/utils/dates';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import {
   rankSuggestions,
-  selectSuggestion,
+  getSuggestedFood,
   type FoodSuggestion,
 } from '@/domain/dashboard/suggestion';
 import type { Food } from '@/lib/types';
@@ -23,7 +23,7 @@ export async function loadSuggestion(
     getPeriodStart(today, daysInWeek),
   );
   const skippedFoodIds = await listSkippedFoodIds(session, baby.id, today);
-  return selectSuggestion(rankSuggestions(profile, foods, weekLogs), skippedFoodIds);
+  return getSuggestedFood(rankSuggestions(profile, foods, weekLogs), skippedFoodIds);
 }
 
 /** "Show another": skips `foodId` for the rest of the day, on this device. */

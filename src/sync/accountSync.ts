@@ -1,6 +1,6 @@
 import { clearHouseholdData } from '@/db/resetQueries';
 import { accountStateTable, serverCacheTable } from '@/db/stateTables';
-import { catchRefusal } from '@/lib/apiClient';
+import { catchPermanentError } from '@/lib/apiClient';
 import type { ReceivedInvitation, User } from '@/lib/types';
 import { hasSameJson, writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
@@ -15,7 +15,7 @@ async function pushAccountUpdate({ api, database }: SyncContext): Promise<void> 
   const sentUpdate = await accountStateTable.get(database, 'pendingUpdate');
   if (!sentUpdate) return;
 
-  await catchRefusal(api.patch('/account', sentUpdate));
+  await catchPermanentError(api.patch('/account', sentUpdate));
   await database.runTransaction(async (transaction) => {
     const currentUpdate = await accountStateTable.get(transaction, 'pendingUpdate');
     const isUnchanged = hasSameJson(currentUpdate, sentUpdate);

@@ -4,7 +4,7 @@ import {
   type ReceiptResult,
 } from '@/db/receiptQueries';
 import { serverCacheTable } from '@/db/stateTables';
-import { isRefusal } from '@/lib/apiClient';
+import { isPermanentError } from '@/lib/apiClient';
 import type { Entitlement } from '@/lib/types';
 import { writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
@@ -27,7 +27,7 @@ async function sendReceipt(
     await serverCacheTable.set(database, 'entitlement', entitlement);
     return { status: 'accepted' };
   } catch (error) {
-    if (!isRefusal(error)) throw error;
+    if (!isPermanentError(error)) throw error;
     return { status: 'refused', error: error.getDetails() };
   }
 }

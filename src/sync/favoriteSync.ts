@@ -5,7 +5,7 @@ import {
   selectPendingFavoriteChanges,
   type FavoriteChange,
 } from '@/db/favoriteQueries';
-import { catchRefusal, type ApiClient } from '@/lib/apiClient';
+import { catchPermanentError, type ApiClient } from '@/lib/apiClient';
 import type { Favorite } from '@/lib/types';
 import { writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
@@ -14,7 +14,7 @@ import type { SyncContext } from '@/sync/syncContext';
 export async function syncFavorites(context: SyncContext): Promise<void> {
   const { api, database } = context;
   for (const change of await selectPendingFavoriteChanges(database)) {
-    await catchRefusal(sendFavoriteChange(api, change));
+    await catchPermanentError(sendFavoriteChange(api, change));
     await completeFavoriteChange(database, change);
   }
 

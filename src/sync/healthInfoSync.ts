@@ -1,5 +1,5 @@
 import { healthInfoTable } from '@/db/stateTables';
-import { catchRefusal } from '@/lib/apiClient';
+import { catchPermanentError } from '@/lib/apiClient';
 import type { HealthInfo } from '@/lib/types';
 import { writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
@@ -20,8 +20,8 @@ export async function pullHealthInfo(
 /** Updates the summaries that were viewed before, and removes those that were withdrawn. */
 export async function refreshHealthInfo(context: SyncContext): Promise<void> {
   for (const conditionCode of await healthInfoTable.listKeys(context.database)) {
-    const refusal = await catchRefusal(pullHealthInfo(context, conditionCode));
-    if (refusal?.status === 404) {
+    const rejection = await catchPermanentError(pullHealthInfo(context, conditionCode));
+    if (rejection?.status === 404) {
       await healthInfoTable.delete(context.database, conditionCode);
       context.changes.emit('content');
     }

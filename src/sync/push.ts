@@ -8,7 +8,7 @@ import {
 } from '@/db/outboxQueries';
 import type { RecordType, ServerRow } from '@/db/recordTypes';
 import { storeServerRows, updateBaseRevisions } from '@/db/recordWrites';
-import { isRefusal, type ErrorDetails } from '@/lib/apiClient';
+import { isPermanentError, type ErrorDetails } from '@/lib/apiClient';
 import type { SyncContext } from '@/sync/syncContext';
 
 const MAX_BATCH_SIZE = 500;
@@ -45,7 +45,7 @@ export async function pushOutbox(context: SyncContext): Promise<void> {
   }
 }
 
-/** Returns one result per entry. A refusal of the whole request rejects every entry. */
+/** Returns one result per entry. A rejection of the whole request rejects every entry. */
 async function sendBatch(context: SyncContext, batch: OutboxBatch): Promise<PushResult[]> {
   try {
     const { results } = await context.api.put<{ results: PushResult[] }>(PUSH_PATHS[batch.type], {
@@ -54,7 +54,7 @@ async function sendBatch(context: SyncContext, batch: OutboxBatch): Promise<Push
     });
     return results;
   } catch (error) {
-    if (!isRefusal(error) || error.code === 'household_changed') throw error;
+    if (!isPermanentError(error) || error.code === 'household_changed') throw error;
     const rejection: PushResult = { status: 'rejected', item: null, error: error.getDetails() };
     return batch.entries.map(() => rejection);
   }

@@ -5,7 +5,7 @@ import {
   upsertQuestions,
 } from '@/db/questionQueries';
 import type { LocalQuestion } from '@/domain/advice/questions';
-import { catchRefusal } from '@/lib/apiClient';
+import { catchPermanentError } from '@/lib/apiClient';
 import type { Question } from '@/lib/types';
 import { writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
@@ -30,8 +30,8 @@ async function pullQuestions(context: SyncContext): Promise<void> {
 async function pushQuestions({ api, database, changes }: SyncContext): Promise<void> {
   for (const question of await selectPendingQuestions(database)) {
     const { id, babyId, text } = question;
-    const refusal = await catchRefusal(api.post('/questions', { id, babyId, text }));
-    await upsertQuestions(database, [{ ...question, status: refusal ? 'failed' : 'waiting' }]);
+    const rejection = await catchPermanentError(api.post('/questions', { id, babyId, text }));
+    await upsertQuestions(database, [{ ...question, status: rejection ? 'failed' : 'waiting' }]);
     changes.emit('personal');
   }
 }

@@ -43,7 +43,7 @@ export class SyncEngine {
   /** Runs a full sync, then syncs periodically and retries failures until `stop`. */
   start(): void {
     this.isStarted = true;
-    void this.request('full');
+    void this.requestSync('full');
   }
 
   /** Resolves once no sync is running. */
@@ -54,12 +54,12 @@ export class SyncEngine {
   }
 
   /** Syncs if the engine is started. Never rejects: a failure is reported by `getActivity`. */
-  async request(scope: SyncScope): Promise<void> {
-    if (this.isStarted) await Promise.allSettled([this.run(scope)]);
+  async requestSync(scope: SyncScope): Promise<void> {
+    if (this.isStarted) await Promise.allSettled([this.runSync(scope)]);
   }
 
   /** Syncs everything written before the call, even if the engine is stopped. Rejects on failure. */
-  run(scope: SyncScope): Promise<void> {
+  runSync(scope: SyncScope): Promise<void> {
     const run = this.waitingRuns.get(scope) ?? this.enqueueTask(() => this.executeRun(scope));
     this.waitingRuns.set(scope, run);
     return run;
@@ -99,7 +99,7 @@ export class SyncEngine {
 
   private scheduleRun(delayMs: number): void {
     if (!this.isStarted) return;
-    this.timer = setTimeout(() => void this.request(this.scheduledScope), delayMs);
+    this.timer = setTimeout(() => void this.requestSync(this.scheduledScope), delayMs);
   }
 
   private setActivity(activity: SyncActivity): void {

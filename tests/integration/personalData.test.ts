@@ -117,12 +117,12 @@ describe('questions', () => {
     const { device, question } = await createDeviceWithQuestion();
     device.network.intercept('POST /questions', respondWithError(400));
     await device.sync('full');
-    const refusedQuestions = await listQuestions(device.session);
+    const rejectedQuestions = await listQuestions(device.session);
 
     await resolveFailure(device.session, question.id);
     await device.sync('full');
 
-    expect(refusedQuestions).toEqual([{ ...question, status: 'failed' }]);
+    expect(rejectedQuestions).toEqual([{ ...question, status: 'failed' }]);
     expect(await listQuestions(device.session)).toMatchObject(expected);
   });
 });

@@ -1,7 +1,7 @@
 import type {
   AllergenAction,
   AllergenConfirmation,
-  AllergenRefusal,
+  AllergenRejection,
 } from '@/domain/allergens/allergenActions';
 import type { AllergenId, AllergenState, FoodLog } from '@/lib/types';
 import {
@@ -59,12 +59,15 @@ describe('start', () => {
     });
   });
 
-  it.each<[AllergenRefusal, SessionSeed]>([
+  it.each<[AllergenRejection, SessionSeed]>([
     [{ reason: 'another_in_progress', allergenId: 'egg' }, { progress: [buildProgress()] }],
     [{ reason: 'wrong_state', state: 'avoid' }, { baby: { knownAllergenIds: ['peanut'] } }],
     [{ reason: 'not_ready' }, { baby: { birthDate: '2026-10-01' } }],
-  ])('is refused with %j', async (refusal, seed) => {
-    expect(await runAction('start', 'peanut', seed)).toMatchObject({ status: 'refused', refusal });
+  ])('is refused with %j', async (rejection, seed) => {
+    expect(await runAction('start', 'peanut', seed)).toMatchObject({
+      status: 'refused',
+      rejection,
+    });
   });
 
   it.each<[string, SessionSeed, AllergenConfirmation[]]>([
@@ -105,7 +108,7 @@ describe('introduce', () => {
     ['nothing eaten on the second day', [buildEggLog(4), buildEggLog(5, { amount: 'none' })]],
   ])('needs one more day after %s', async (_description, foodLogs) => {
     expect(await introduceEgg(foodLogs)).toMatchObject({
-      refusal: { reason: 'more_days_needed', remainingDayCount: 1 },
+      rejection: { reason: 'more_days_needed', remainingDayCount: 1 },
       state: 'in_progress',
     });
   });
@@ -139,7 +142,7 @@ describe('introduce', () => {
       ],
     });
 
-    expect(outcome).toMatchObject({ refusal: { remainingDayCount: 1 } });
+    expect(outcome).toMatchObject({ rejection: { remainingDayCount: 1 } });
   });
 
   it('does not count a log eaten before the onset of a delayed reaction', async () => {
@@ -151,7 +154,7 @@ describe('introduce', () => {
       ],
     });
 
-    expect(outcome).toMatchObject({ refusal: { remainingDayCount: 1 } });
+    expect(outcome).toMatchObject({ rejection: { remainingDayCount: 1 } });
   });
 
   it('asks about the doctor when a counted log was mild', async () => {
@@ -203,7 +206,7 @@ describe('pause and resume', () => {
     const seed = { foodLogs: [severeEggLog], progress: [buildProgress({ allergenId: 'milk' })] };
 
     expect(await runAction('resume', 'egg', seed)).toMatchObject({
-      refusal: { reason: 'another_in_progress', allergenId: 'milk' },
+      rejection: { reason: 'another_in_progress', allergenId: 'milk' },
       state: 'paused',
     });
   });

@@ -11,7 +11,7 @@ describe('saveRecords', () => {
     const session = await createTestSession();
     const listener = jest.fn();
     session.changes.subscribe(listener);
-    const requestSync = jest.spyOn(session.sync, 'request');
+    const requestSync = jest.spyOn(session.sync, 'requestSync');
 
     await saveRecords(session, CHANGES);
 

@@ -67,7 +67,7 @@ export class TestDevice {
   }
 
   sync(scope: SyncScope = 'household'): Promise<void> {
-    return this.session.sync.run(scope);
+    return this.session.sync.runSync(scope);
   }
 
   /** Returns the state after all queued transitions, such as the one that a 401 starts. */

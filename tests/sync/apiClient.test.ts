@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { createApiClient, isOfflineError, isRefusal } from '@/lib/apiClient';
+import { createApiClient, isOfflineError, isPermanentError } from '@/lib/apiClient';
 
 let server: Server;
 
@@ -71,9 +71,9 @@ describe('createApiClient', () => {
     [413, true],
     [429, false],
     [500, false],
-  ])('classifies status %d as isRefusal = %s', async (status, expected) => {
+  ])('classifies status %d as isPermanentError = %s', async (status, expected) => {
     const client = await createClient(respondWith(status, '{}'));
 
-    expect(await client.get('/changes').catch(isRefusal)).toBe(expected);
+    expect(await client.get('/changes').catch(isPermanentError)).toBe(expected);
   });
 });

@@ -37,7 +37,7 @@ describe('SyncEngine', () => {
     engine.start();
 
     await engine.stop();
-    await engine.request('household');
+    await engine.requestSync('household');
     await jest.advanceTimersByTimeAsync(600_000);
 
     expect(performSync).toHaveBeenCalledTimes(1);
@@ -49,7 +49,7 @@ describe('SyncEngine', () => {
     engine.start();
     await jest.advanceTimersByTimeAsync(1);
 
-    for (let count = 0; count < 3; count += 1) void engine.request('household');
+    for (let count = 0; count < 3; count += 1) void engine.requestSync('household');
 
     await jest.advanceTimersByTimeAsync(998);
     expect(performSync.mock.calls).toEqual([['full']]);
@@ -77,7 +77,7 @@ describe('SyncEngine', () => {
     performSync.mockRejectedValueOnce(OFFLINE_ERROR);
     engine.start();
 
-    await engine.request('household');
+    await engine.requestSync('household');
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(performSync.mock.calls).toEqual([['full'], ['household'], ['full'], ['household']]);
@@ -102,9 +102,9 @@ describe('SyncEngine', () => {
     const { engine, performSync } = createEngine();
     performSync.mockRejectedValueOnce(error);
 
-    await expect(engine.run('household')).rejects.toBe(error);
+    await expect(engine.runSync('household')).rejects.toBe(error);
     expect(engine.getActivity().lastFailure).toMatchObject({ kind });
-    await engine.run('household');
+    await engine.runSync('household');
     expect(engine.getActivity().lastFailure).toBeNull();
   });
 });

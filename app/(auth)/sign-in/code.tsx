@@ -15,7 +15,7 @@ import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { hasErrorCode } from '@/lib/apiClient';
 import { getErrorMessage, SIGN_IN_FAILURE_MESSAGE } from '@/lib/errorMessages';
 
-function describeFailure(error: unknown): string {
+function formatFailure(error: unknown): string {
   if (hasErrorCode(error, 'invalid_request')) return `Enter all ${CODE_LENGTH} digits of the code.`;
   if (hasErrorCode(error, 'invalid_code')) return 'That code is wrong or has expired.';
   return getErrorMessage(error);
@@ -51,7 +51,7 @@ export default function CodeScreen(): ReactElement {
         />
         <CodeField code={code} onChange={changeCode} hasError={error !== null} />
         {error !== null && (
-          <ErrorNotice title={SIGN_IN_FAILURE_MESSAGE} message={describeFailure(error)} />
+          <ErrorNotice title={SIGN_IN_FAILURE_MESSAGE} message={formatFailure(error)} />
         )}
         <View className="flex-row flex-wrap justify-between gap-x-4">
           <ResendCodeButton email={email} onResent={() => changeCode('')} />

@@ -15,11 +15,11 @@ import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 import { Section } from '@/components/ui/layout/Section';
 import { useSyncRefreshControl } from '@/components/ui/feedback/useSyncRefreshControl';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
-import { useUser } from '@/contexts/SessionContext';
+import { useSignedInUser } from '@/contexts/SessionContext';
 import { useMembers } from '@/hooks/caregivers/useMembers';
 
 export default function CaregiversScreen(): ReactElement {
-  const isOwner = useUser().role === 'owner';
+  const isOwner = useSignedInUser().role === 'owner';
   const membersQuery = useMembers();
   const openOverlay = useOpenOverlay();
   const refreshControl = useSyncRefreshControl();

@@ -4,9 +4,9 @@ import { withHouseholdLock } from '../households/access.js';
 import { markMembersChanged } from '../households/queries.js';
 import {
   createRouter,
-  describeErrorResponse,
-  describeJsonBody,
-  describeJsonResponse,
+  defineErrorResponse,
+  defineJsonBody,
+  defineJsonResponse,
   type Router,
 } from '../http/router.js';
 import { deleteAccount } from './deleteAccount.js';
@@ -17,15 +17,15 @@ const getAccountRoute = createRoute({
   method: 'get',
   path: '/account',
   summary: 'Get the signed-in user',
-  responses: { 200: describeJsonResponse(userSchema, 'The user.') },
+  responses: { 200: defineJsonResponse(userSchema, 'The user.') },
 });
 
 const updateAccountRoute = createRoute({
   method: 'patch',
   path: '/account',
   summary: "Update the user's settings",
-  request: { body: describeJsonBody(accountUpdateSchema) },
-  responses: { 200: describeJsonResponse(userSchema, 'The updated user.') },
+  request: { body: defineJsonBody(accountUpdateSchema) },
+  responses: { 200: defineJsonResponse(userSchema, 'The updated user.') },
 });
 
 const deleteAccountRoute = createRoute({
@@ -35,9 +35,9 @@ const deleteAccountRoute = createRoute({
   request: { query: householdChoiceSchema },
   responses: {
     204: { description: "The user's data and sessions are deleted." },
-    403: describeErrorResponse('owner_required'),
-    404: describeErrorResponse('not_found'),
-    409: describeErrorResponse('household_choice_required'),
+    403: defineErrorResponse('owner_required'),
+    404: defineErrorResponse('not_found'),
+    409: defineErrorResponse('household_choice_required'),
   },
 });
 

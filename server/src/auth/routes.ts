@@ -7,9 +7,9 @@ import { ApiError } from '../http/errors.js';
 import { enforceRateLimit } from '../http/rateLimits.js';
 import {
   createRouter,
-  describeErrorResponse,
-  describeJsonBody,
-  describeJsonResponse,
+  defineErrorResponse,
+  defineJsonBody,
+  defineJsonResponse,
   type Router,
 } from '../http/router.js';
 import { requireSession } from './requireSession.js';
@@ -22,11 +22,11 @@ const requestCodeRoute = createRoute({
   path: '/auth/code',
   summary: 'Mail a sign-in code',
   security: [],
-  request: { body: describeJsonBody(codeRequestSchema) },
+  request: { body: defineJsonBody(codeRequestSchema) },
   responses: {
     204: { description: 'The code was mailed, whether or not the address has an account.' },
-    429: describeErrorResponse('rate_limited'),
-    503: describeErrorResponse('mail_unavailable'),
+    429: defineErrorResponse('rate_limited'),
+    503: defineErrorResponse('mail_unavailable'),
   },
 });
 
@@ -35,11 +35,11 @@ const verifyCodeRoute = createRoute({
   path: '/auth/verify',
   summary: 'Exchange a sign-in code for a session',
   security: [],
-  request: { body: describeJsonBody(verificationRequestSchema) },
+  request: { body: defineJsonBody(verificationRequestSchema) },
   responses: {
-    200: describeJsonResponse(signInSchema, 'The session. A first sign-in creates the account.'),
-    400: describeErrorResponse('invalid_code'),
-    429: describeErrorResponse('rate_limited'),
+    200: defineJsonResponse(signInSchema, 'The session. A first sign-in creates the account.'),
+    400: defineErrorResponse('invalid_code'),
+    429: defineErrorResponse('rate_limited'),
   },
 });
 

@@ -2,11 +2,11 @@ import type { Queryable } from '../db/pool.js';
 import type { ErrorBody } from '../http/errors.js';
 import { findBabies } from './queries.js';
 
-export function describeDeletedBaby(babyId: string): ErrorBody {
+export function createDeletedBabyError(babyId: string): ErrorBody {
   return { code: 'baby_deleted', message: `Baby ${babyId} was deleted` };
 }
 
-function describeMissingBaby(babyId: string): ErrorBody {
+function createMissingBabyError(babyId: string): ErrorBody {
   return { code: 'baby_not_found', message: `The household has no baby ${babyId}` };
 }
 
@@ -23,8 +23,8 @@ export async function findBabyErrors(
   const babies = await findBabies(client, householdId, keys);
   for (const babyId of babyIds) {
     const baby = babies.find(({ id }) => id === babyId);
-    if (!baby) errorsByBabyId.set(babyId, describeMissingBaby(babyId));
-    else if (baby.deleted) errorsByBabyId.set(babyId, describeDeletedBaby(babyId));
+    if (!baby) errorsByBabyId.set(babyId, createMissingBabyError(babyId));
+    else if (baby.deleted) errorsByBabyId.set(babyId, createDeletedBabyError(babyId));
   }
   return errorsByBabyId;
 }

@@ -1,7 +1,7 @@
 import type { ErrorBody } from '../http/errors.js';
-import { getUnion, selectLater } from '../sync/merge.js';
+import { getUnion, getLastUpdated } from '../sync/merge.js';
 import type { SyncedResource, Write } from '../sync/resource.js';
-import { describeDeletedBaby } from './babyErrors.js';
+import { createDeletedBabyError } from './babyErrors.js';
 import { findBabies, upsertBabies } from './queries.js';
 import { babyKeySchema, babyRecordSchema, type BabyKey, type BabyRecord } from './schemas.js';
 
@@ -10,7 +10,7 @@ function mergeBabies(stored: BabyRecord, pushed: BabyRecord): BabyRecord {
   if (stored.deleted) return stored;
   if (pushed.deleted) return pushed;
   return {
-    ...selectLater(stored, pushed),
+    ...getLastUpdated(stored, pushed),
     knownAllergenIds: getUnion(stored.knownAllergenIds, pushed.knownAllergenIds),
   };
 }
@@ -25,7 +25,7 @@ function findOwnerOnlyAction({ stored, resolved }: Write<BabyRecord>): string | 
 
 function findBabyRejection(write: Write<BabyRecord>): ErrorBody | undefined {
   const { stored, pushed, user } = write;
-  if (stored?.deleted && !pushed.deleted) return describeDeletedBaby(stored.id);
+  if (stored?.deleted && !pushed.deleted) return createDeletedBabyError(stored.id);
   if (user.role === 'owner') return undefined;
 
   const action = findOwnerOnlyAction(write);

@@ -1,6 +1,6 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { AppDependencies } from '../dependencies.js';
-import { createRouter, describeJsonResponse, type Router } from '../http/router.js';
+import { createRouter, defineJsonResponse, type Router } from '../http/router.js';
 import { createStoredSchema } from '../sync/resource.js';
 import { listBabies } from './queries.js';
 import { babyResource } from './resource.js';
@@ -12,7 +12,7 @@ const listBabiesRoute = createRoute({
   path: '/babies',
   summary: "List the household's babies",
   responses: {
-    200: describeJsonResponse(babyListSchema, 'In order of creation, without tombstones.'),
+    200: defineJsonResponse(babyListSchema, 'In order of creation, without tombstones.'),
   },
 });
 

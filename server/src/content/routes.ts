@@ -5,8 +5,8 @@ import { getEntitlement } from '../entitlement/queries.js';
 import { ApiError } from '../http/errors.js';
 import {
   createRouter,
-  describeErrorResponse,
-  describeJsonResponse,
+  defineErrorResponse,
+  defineJsonResponse,
   type Router,
 } from '../http/router.js';
 import { contentCursorSchema, pullContentChanges, type PulledType } from './changes.js';
@@ -35,8 +35,8 @@ const getHealthInfoRoute = createRoute({
   summary: 'Get the health summary of an ICD-10-CM condition',
   request: { params: z.object({ conditionCode: conditionCodeSchema }) },
   responses: {
-    200: describeJsonResponse(healthInfoSchema, 'The published summary.'),
-    404: describeErrorResponse('not_found'),
+    200: defineJsonResponse(healthInfoSchema, 'The published summary.'),
+    404: defineErrorResponse('not_found'),
   },
 });
 
@@ -56,8 +56,8 @@ export function createContentRoutes({ pool, clock }: AppDependencies): Router {
       summary: `Get the ${type} that changed since a cursor`,
       request: { query: z.object({ since: contentCursorSchema.default('0') }) },
       responses: {
-        200: describeJsonResponse(changesSchema, 'The changed items and the withdrawn ids.'),
-        410: describeErrorResponse('cursor_expired'),
+        200: defineJsonResponse(changesSchema, 'The changed items and the withdrawn ids.'),
+        410: defineErrorResponse('cursor_expired'),
       },
     });
     router.openapi(pullRoute, async (c) => {

@@ -1,4 +1,4 @@
-import { getUnion, selectLater } from '../sync/merge.js';
+import { getUnion, getLastUpdated } from '../sync/merge.js';
 import type { SyncedResource } from '../sync/resource.js';
 import { findCustomFoods, upsertCustomFoods } from './queries.js';
 import {
@@ -11,7 +11,7 @@ import {
 /** The later edit wins, and keeps the allergens of both. */
 function mergeCustomFoods(stored: CustomFood, pushed: CustomFood): CustomFood {
   return {
-    ...selectLater(stored, pushed),
+    ...getLastUpdated(stored, pushed),
     allergenIds: getUnion(stored.allergenIds, pushed.allergenIds),
   };
 }

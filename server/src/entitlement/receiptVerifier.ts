@@ -13,6 +13,6 @@ export interface ReceiptVerifier {
 }
 
 /** Refuses every receipt: without a store integration, no purchase can be confirmed. */
-export const refusingReceiptVerifier: ReceiptVerifier = {
+export const rejectingReceiptVerifier: ReceiptVerifier = {
   verifyReceipt: () => Promise.resolve(null),
 };

@@ -4,9 +4,9 @@ import { ApiError } from '../http/errors.js';
 import { enforceRateLimit } from '../http/rateLimits.js';
 import {
   createRouter,
-  describeErrorResponse,
-  describeJsonBody,
-  describeJsonResponse,
+  defineErrorResponse,
+  defineJsonBody,
+  defineJsonResponse,
   type Router,
 } from '../http/router.js';
 import { claimPurchase, getEntitlement } from './queries.js';
@@ -16,19 +16,19 @@ const getEntitlementRoute = createRoute({
   method: 'get',
   path: '/entitlement',
   summary: "Get the household's entitlement",
-  responses: { 200: describeJsonResponse(entitlementSchema, 'The current entitlement.') },
+  responses: { 200: defineJsonResponse(entitlementSchema, 'The current entitlement.') },
 });
 
 const submitReceiptRoute = createRoute({
   method: 'post',
   path: '/entitlement',
   summary: 'Submit the store receipt of a purchase or a renewal',
-  request: { body: describeJsonBody(receiptRequestSchema) },
+  request: { body: defineJsonBody(receiptRequestSchema) },
   responses: {
-    200: describeJsonResponse(entitlementSchema, 'The entitlement with the purchase applied.'),
-    409: describeErrorResponse('receipt_already_used'),
-    422: describeErrorResponse('invalid_receipt'),
-    429: describeErrorResponse('rate_limited'),
+    200: defineJsonResponse(entitlementSchema, 'The entitlement with the purchase applied.'),
+    409: defineErrorResponse('receipt_already_used'),
+    422: defineErrorResponse('invalid_receipt'),
+    429: defineErrorResponse('rate_limited'),
   },
 });
 

@@ -1,11 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import type { AppDependencies } from '../dependencies.js';
-import {
-  createRouter,
-  describeJsonBody,
-  describeJsonResponse,
-  type Router,
-} from '../http/router.js';
+import { createRouter, defineJsonBody, defineJsonResponse, type Router } from '../http/router.js';
 import { addFavorite, deleteFavorite, listFavorites } from './queries.js';
 import { favoriteKeySchema, favoriteListSchema, favoriteSchema } from './schemas.js';
 
@@ -13,15 +8,15 @@ const listFavoritesRoute = createRoute({
   method: 'get',
   path: '/favorites',
   summary: "List the user's favorite recipes",
-  responses: { 200: describeJsonResponse(favoriteListSchema, 'Newest first.') },
+  responses: { 200: defineJsonResponse(favoriteListSchema, 'Newest first.') },
 });
 
 const addFavoriteRoute = createRoute({
   method: 'put',
   path: '/favorites',
   summary: 'Add a favorite',
-  request: { body: describeJsonBody(favoriteKeySchema) },
-  responses: { 200: describeJsonResponse(favoriteSchema, 'The new or existing favorite.') },
+  request: { body: defineJsonBody(favoriteKeySchema) },
+  responses: { 200: defineJsonResponse(favoriteSchema, 'The new or existing favorite.') },
 });
 
 const deleteFavoriteRoute = createRoute({

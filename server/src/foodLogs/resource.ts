@@ -1,4 +1,4 @@
-import { selectLater } from '../sync/merge.js';
+import { getLastUpdated } from '../sync/merge.js';
 import type { SyncedResource } from '../sync/resource.js';
 import { findFoodLogs, upsertFoodLogs } from './queries.js';
 import {
@@ -23,7 +23,7 @@ function compareReactions(first: FoodLog, second: FoodLog): number {
  * could hide that reaction.
  */
 function mergeFoodLogs(stored: FoodLog, pushed: FoodLog): FoodLog {
-  const later = selectLater(stored, pushed);
+  const later = getLastUpdated(stored, pushed);
   const comparison = compareReactions(pushed, stored);
   if (comparison === 0) return later;
 

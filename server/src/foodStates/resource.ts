@@ -1,4 +1,4 @@
-import { selectLater } from '../sync/merge.js';
+import { getLastUpdated } from '../sync/merge.js';
 import type { SyncedResource } from '../sync/resource.js';
 import { findFoodStates, upsertFoodStates } from './queries.js';
 import {
@@ -10,7 +10,7 @@ import {
 
 /** The later edit wins, and the food is avoided if either side avoids it. */
 function mergeFoodStates(stored: FoodState, pushed: FoodState): FoodState {
-  return { ...selectLater(stored, pushed), isAvoided: stored.isAvoided || pushed.isAvoided };
+  return { ...getLastUpdated(stored, pushed), isAvoided: stored.isAvoided || pushed.isAvoided };
 }
 
 export const foodStateResource: SyncedResource<FoodStateKey, FoodState> = {

@@ -2,8 +2,8 @@ import { createRoute, z } from '@hono/zod-openapi';
 import type { AppDependencies } from '../dependencies.js';
 import {
   createRouter,
-  describeErrorResponse,
-  describeJsonResponse,
+  defineErrorResponse,
+  defineJsonResponse,
   type Router,
 } from '../http/router.js';
 import { uuidSchema } from '../http/schemas.js';
@@ -16,7 +16,7 @@ const getHouseholdRoute = createRoute({
   method: 'get',
   path: '/household',
   summary: "Get the user's household",
-  responses: { 200: describeJsonResponse(householdSchema, 'Members and pending invitations.') },
+  responses: { 200: defineJsonResponse(householdSchema, 'Members and pending invitations.') },
 });
 
 const removeMemberRoute = createRoute({
@@ -26,9 +26,9 @@ const removeMemberRoute = createRoute({
   request: { params: z.object({ userId: uuidSchema }) },
   responses: {
     204: { description: 'The former member owns a new, empty household.' },
-    403: describeErrorResponse('owner_required'),
-    404: describeErrorResponse('not_found'),
-    409: describeErrorResponse('owner_cannot_leave'),
+    403: defineErrorResponse('owner_required'),
+    404: defineErrorResponse('not_found'),
+    409: defineErrorResponse('owner_cannot_leave'),
   },
 });
 

@@ -1,7 +1,7 @@
 import { OpenAPIHono, type z } from '@hono/zod-openapi';
 import type { User } from '../account/schemas.js';
 import { ApiError, errorBodySchema } from './errors.js';
-import { describeValidationError } from './validation.js';
+import { createValidationErrorBody } from './validation.js';
 
 export interface AppEnv {
   /** Set by requireSession. */
@@ -19,27 +19,27 @@ export function createRouter(): Router {
     defaultHook: (result) => {
       if (result.success) return;
       const input = 'data' in result ? result.data : undefined;
-      const { code, message, fieldErrors } = describeValidationError(result.error, input);
+      const { code, message, fieldErrors } = createValidationErrorBody(result.error, input);
       throw new ApiError(code, message, { fieldErrors });
     },
   });
 }
 
-export function describeJsonBody<Schema extends z.ZodType>(
+export function defineJsonBody<Schema extends z.ZodType>(
   schema: Schema,
 ): JsonContent<Schema> & { required: true } {
   return { required: true, content: { 'application/json': { schema } } };
 }
 
-export function describeJsonResponse<Schema extends z.ZodType>(
+export function defineJsonResponse<Schema extends z.ZodType>(
   schema: Schema,
   description: string,
 ): JsonContent<Schema> & { description: string } {
   return { description, content: { 'application/json': { schema } } };
 }
 
-export function describeErrorResponse(
+export function defineErrorResponse(
   description: string,
 ): JsonContent<typeof errorBodySchema> & { description: string } {
-  return describeJsonResponse(errorBodySchema, description);
+  return defineJsonResponse(errorBodySchema, description);
 }

@@ -13,7 +13,7 @@ function getValueAtPath(input: unknown, path: PropertyKey[]): unknown {
   return value;
 }
 
-function describeValue(value: unknown): string {
+function formatValue(value: unknown): string {
   if (value === undefined) return 'missing';
   if (Array.isArray(value)) return `an array of length ${value.length}`;
   if (typeof value === 'object' && value !== null) return 'an object';
@@ -24,10 +24,10 @@ function describeValue(value: unknown): string {
 }
 
 /** Describes why `input` failed validation, naming each invalid field and its value. */
-export function describeValidationError(error: z.ZodError, input: unknown): ErrorBody {
+export function createValidationErrorBody(error: z.ZodError, input: unknown): ErrorBody {
   const issues = error.issues.slice(0, MAX_REPORTED_ISSUES).map((issue) => ({
     field: issue.path.join('.') || 'input',
-    value: describeValue(getValueAtPath(input, issue.path)),
+    value: formatValue(getValueAtPath(input, issue.path)),
     reason: issue.message,
   }));
   return {

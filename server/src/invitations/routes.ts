@@ -4,9 +4,9 @@ import type { AppDependencies } from '../dependencies.js';
 import { assertOwner } from '../households/access.js';
 import {
   createRouter,
-  describeErrorResponse,
-  describeJsonBody,
-  describeJsonResponse,
+  defineErrorResponse,
+  defineJsonBody,
+  defineJsonResponse,
   type Router,
 } from '../http/router.js';
 import { acceptInvitation } from './acceptInvitation.js';
@@ -28,13 +28,13 @@ const sendInvitationRoute = createRoute({
   method: 'post',
   path: '/household/invitations',
   summary: 'Invite a caregiver by email',
-  request: { body: describeJsonBody(invitationRequestSchema) },
+  request: { body: defineJsonBody(invitationRequestSchema) },
   responses: {
-    200: describeJsonResponse(sentInvitationSchema, 'The new or renewed invitation.'),
-    403: describeErrorResponse('owner_required'),
-    409: describeErrorResponse('already_member'),
-    429: describeErrorResponse('rate_limited'),
-    503: describeErrorResponse('mail_unavailable'),
+    200: defineJsonResponse(sentInvitationSchema, 'The new or renewed invitation.'),
+    403: defineErrorResponse('owner_required'),
+    409: defineErrorResponse('already_member'),
+    429: defineErrorResponse('rate_limited'),
+    503: defineErrorResponse('mail_unavailable'),
   },
 });
 
@@ -45,8 +45,8 @@ const withdrawInvitationRoute = createRoute({
   request: { params: invitationParamsSchema },
   responses: {
     204: { description: 'The invitation can no longer be accepted.' },
-    403: describeErrorResponse('owner_required'),
-    404: describeErrorResponse('not_found'),
+    403: defineErrorResponse('owner_required'),
+    404: defineErrorResponse('not_found'),
   },
 });
 
@@ -54,7 +54,7 @@ const listInvitationsRoute = createRoute({
   method: 'get',
   path: '/invitations',
   summary: "List the pending invitations to the user's address",
-  responses: { 200: describeJsonResponse(receivedInvitationListSchema, 'Newest first.') },
+  responses: { 200: defineJsonResponse(receivedInvitationListSchema, 'Newest first.') },
 });
 
 const acceptInvitationRoute = createRoute({
@@ -63,9 +63,9 @@ const acceptInvitationRoute = createRoute({
   summary: 'Accept an invitation',
   request: { params: invitationParamsSchema },
   responses: {
-    200: describeJsonResponse(userSchema, 'The user, as a member of the inviting household.'),
-    404: describeErrorResponse('not_found'),
-    409: describeErrorResponse('household_not_empty, household_has_members'),
+    200: defineJsonResponse(userSchema, 'The user, as a member of the inviting household.'),
+    404: defineErrorResponse('not_found'),
+    409: defineErrorResponse('household_not_empty, household_has_members'),
   },
 });
 
@@ -76,7 +76,7 @@ const declineInvitationRoute = createRoute({
   request: { params: invitationParamsSchema },
   responses: {
     204: { description: 'The invitation is deleted.' },
-    404: describeErrorResponse('not_found'),
+    404: defineErrorResponse('not_found'),
   },
 });
 

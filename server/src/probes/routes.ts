@@ -3,8 +3,8 @@ import type { AppDependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import {
   createRouter,
-  describeErrorResponse,
-  describeJsonResponse,
+  defineErrorResponse,
+  defineJsonResponse,
   type Router,
 } from '../http/router.js';
 
@@ -16,7 +16,7 @@ const livenessRoute = createRoute({
   path: '/livez',
   summary: 'Liveness probe',
   security: [],
-  responses: { 200: describeJsonResponse(probeSchema, 'The process handles requests.') },
+  responses: { 200: defineJsonResponse(probeSchema, 'The process handles requests.') },
 });
 
 const readinessRoute = createRoute({
@@ -25,8 +25,8 @@ const readinessRoute = createRoute({
   summary: 'Readiness probe',
   security: [],
   responses: {
-    200: describeJsonResponse(probeSchema, 'The database answers.'),
-    503: describeErrorResponse('database_unavailable'),
+    200: defineJsonResponse(probeSchema, 'The database answers.'),
+    503: defineErrorResponse('database_unavailable'),
   },
 });
 

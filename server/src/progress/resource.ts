@@ -1,4 +1,4 @@
-import { selectLater } from '../sync/merge.js';
+import { getLastUpdated } from '../sync/merge.js';
 import type { SyncedResource } from '../sync/resource.js';
 import { findProgress, upsertProgress } from './queries.js';
 import {
@@ -17,6 +17,6 @@ export const progressResource: SyncedResource<ProgressKey, AllergenProgress> = {
   findRows: findProgress,
   upsertRows: upsertProgress,
   // No field is a safety field: the app derives a reaction's pause from the logs.
-  merge: selectLater,
+  merge: getLastUpdated,
   getBabyId: (progress) => progress.babyId,
 };

@@ -4,9 +4,9 @@ import { ApiError } from '../http/errors.js';
 import { enforceRateLimit } from '../http/rateLimits.js';
 import {
   createRouter,
-  describeErrorResponse,
-  describeJsonBody,
-  describeJsonResponse,
+  defineErrorResponse,
+  defineJsonBody,
+  defineJsonResponse,
   type Router,
 } from '../http/router.js';
 import { createQuestion, listQuestions } from './queries.js';
@@ -16,18 +16,18 @@ const listQuestionsRoute = createRoute({
   method: 'get',
   path: '/questions',
   summary: "List the user's questions",
-  responses: { 200: describeJsonResponse(questionListSchema, 'Newest first.') },
+  responses: { 200: defineJsonResponse(questionListSchema, 'Newest first.') },
 });
 
 const askQuestionRoute = createRoute({
   method: 'post',
   path: '/questions',
   summary: 'Ask a question',
-  request: { body: describeJsonBody(questionRequestSchema) },
+  request: { body: defineJsonBody(questionRequestSchema) },
   responses: {
-    200: describeJsonResponse(questionSchema, 'The new or existing question.'),
-    409: describeErrorResponse('id_conflict'),
-    429: describeErrorResponse('rate_limited'),
+    200: defineJsonResponse(questionSchema, 'The new or existing question.'),
+    409: defineErrorResponse('id_conflict'),
+    429: defineErrorResponse('rate_limited'),
   },
 });
 

@@ -3,9 +3,9 @@ import type { Pool } from 'pg';
 import { assertHousehold } from '../households/access.js';
 import { errorBodySchema } from '../http/errors.js';
 import {
-  describeErrorResponse,
-  describeJsonBody,
-  describeJsonResponse,
+  defineErrorResponse,
+  defineJsonBody,
+  defineJsonResponse,
   type Router,
 } from '../http/router.js';
 import { createArraySchema, uuidSchema } from '../http/schemas.js';
@@ -54,19 +54,16 @@ export function registerBatchRoute<Key, Item extends Key & SyncedRecord>(
     method: 'put',
     path,
     summary: `Push ${name} records`,
-    request: { body: describeJsonBody(createBatchSchema(pushedSchema)) },
+    request: { body: defineJsonBody(createBatchSchema(pushedSchema)) },
     responses: {
-      200: describeJsonResponse(
-        resultsSchema,
-        'One result per item, in order, with its stored row.',
-      ),
-      409: describeErrorResponse('household_changed'),
+      200: defineJsonResponse(resultsSchema, 'One result per item, in order, with its stored row.'),
+      409: defineErrorResponse('household_changed'),
     },
   });
   const servedRoute = createRoute({
     ...documentedRoute,
     hide: true,
-    request: { body: describeJsonBody(createBatchSchema(z.unknown())) },
+    request: { body: defineJsonBody(createBatchSchema(z.unknown())) },
   });
   const compiledResource = { ...resource, schema: z.compile(schema) };
 

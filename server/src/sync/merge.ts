@@ -1,7 +1,7 @@
 import type { SyncedRecord } from './resource.js';
 
 /** Returns the record with the later `updatedAt`, and the stored one on a tie. */
-export function selectLater<Item extends SyncedRecord>(stored: Item, pushed: Item): Item {
+export function getLastUpdated<Item extends SyncedRecord>(stored: Item, pushed: Item): Item {
   return pushed.updatedAt > stored.updatedAt ? pushed : stored;
 }
 

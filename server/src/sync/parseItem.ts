@@ -1,6 +1,6 @@
 import type { z } from '@hono/zod-openapi';
 import type { ErrorBody } from '../http/errors.js';
-import { describeValidationError } from '../http/validation.js';
+import { createValidationErrorBody } from '../http/validation.js';
 import { pushFieldsSchema, type SyncedRecord, type SyncedResource } from './resource.js';
 
 export interface ValidItem<Item> {
@@ -21,14 +21,14 @@ export function parseItem<Key, Item extends Key & SyncedRecord>(
   resource: SyncedResource<Key, Item>,
   input: unknown,
 ): ParsedItem<Key, Item> {
-  function describeInvalidItem(error: z.ZodError): ParsedItem<Key, Item> {
+  function createInvalidItem(error: z.ZodError): ParsedItem<Key, Item> {
     const key = resource.keySchema.safeParse(input).data;
-    return { isValid: false, key, error: describeValidationError(error, input) };
+    return { isValid: false, key, error: createValidationErrorBody(error, input) };
   }
 
   const record = resource.schema.safeParse(input);
-  if (!record.success) return describeInvalidItem(record.error);
+  if (!record.success) return createInvalidItem(record.error);
   const pushFields = pushFieldsSchema.safeParse(input);
-  if (!pushFields.success) return describeInvalidItem(pushFields.error);
+  if (!pushFields.success) return createInvalidItem(pushFields.error);
   return { isValid: true, key: record.data, record: record.data, ...pushFields.data };
 }

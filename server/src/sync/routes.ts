@@ -8,8 +8,8 @@ import { assertHousehold } from '../households/access.js';
 import { sendCompressedJson } from '../http/compression.js';
 import {
   createRouter,
-  describeErrorResponse,
-  describeJsonResponse,
+  defineErrorResponse,
+  defineJsonResponse,
   type Router,
 } from '../http/router.js';
 import { progressResource } from '../progress/resource.js';
@@ -23,9 +23,9 @@ const pullChangesRoute = createRoute({
   summary: "Pull the household's changes since a cursor",
   request: { query: changesQuerySchema },
   responses: {
-    200: describeJsonResponse(changesSchema, 'One page of changed rows, tombstones included.'),
-    409: describeErrorResponse('household_changed'),
-    410: describeErrorResponse('cursor_expired'),
+    200: defineJsonResponse(changesSchema, 'One page of changed rows, tombstones included.'),
+    409: defineErrorResponse('household_changed'),
+    410: defineErrorResponse('cursor_expired'),
   },
 });
 

@@ -4,7 +4,7 @@ import { findTablesContaining, interleaveRequest, WAIT_OPTIONS } from '../suppor
 import { createOwner } from '../support/households.js';
 import { buildFoodLog } from '../support/records.js';
 import { startProductionServer } from '../support/serverProcess.js';
-import { REFUSED_EMAIL, setUpSmtpServer } from '../support/smtpServer.js';
+import { REJECTED_EMAIL, setUpSmtpServer } from '../support/smtpServer.js';
 import { pullPage, requestPush, storeRecord } from '../support/sync.js';
 import { startTcpProxy } from '../support/tcpProxy.js';
 import { setUpTestDatabase } from '../support/testDatabase.js';
@@ -56,10 +56,10 @@ describe('an SMTP failure', () => {
   it("is logged without the recipient's address", async () => {
     const server = await startProductionServer(databaseUrl, smtp);
 
-    await server.api.post('/auth/code', { email: REFUSED_EMAIL });
+    await server.api.post('/auth/code', { email: REJECTED_EMAIL });
 
     await expect.poll(server.getOutput, WAIT_OPTIONS).toContain('RCPT TO');
-    expect(server.getOutput()).not.toContain(REFUSED_EMAIL);
+    expect(server.getOutput()).not.toContain(REJECTED_EMAIL);
   });
 });
 

@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll } from 'vitest';
 import { MemoryMailer } from '../../dev/memoryMailer.js';
 
-export const REFUSED_EMAIL = 'refused@example.com';
+export const REJECTED_EMAIL = 'refused@example.com';
 
 export interface TestSmtpServer {
   url: string;
@@ -19,7 +19,7 @@ export async function setUpSmtpServer(): Promise<TestSmtpServer> {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onRcptTo: ({ address }, _session, callback) => {
-      callback(address === REFUSED_EMAIL ? new Error(`No mailbox ${address}`) : undefined);
+      callback(address === REJECTED_EMAIL ? new Error(`No mailbox ${address}`) : undefined);
     },
     onData: (stream, { envelope }, callback) => {
       const to = envelope.rcptTo.map(({ address }) => address).join();

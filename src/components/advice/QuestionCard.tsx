@@ -8,7 +8,7 @@ import { toIsoDate } from '@/utils/dates';
 import { getLatestActivityTime, type LocalQuestion } from '@/domain/advice/questions';
 import type { DateFormatter } from '@/utils/formatDate';
 import { FailedQuestionActions } from './FailedQuestionActions';
-import { describeQuestionStatus } from './questionStatus';
+import { formatQuestionStatus } from './questionStatus';
 
 const PREVIEW_LINE_COUNT = 2;
 
@@ -23,7 +23,7 @@ interface QuestionCardProps {
 }
 
 export function QuestionCard({ question, dateFormatter }: QuestionCardProps): ReactElement {
-  const { tone, icon, label } = describeQuestionStatus(question);
+  const { tone, icon, label } = formatQuestionStatus(question);
 
   return (
     <Card padding="none">

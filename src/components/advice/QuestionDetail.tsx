@@ -9,7 +9,7 @@ import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { navigateBack } from '@/lib/navigation';
 import { FailedQuestionActions } from './FailedQuestionActions';
 import { NotForEmergenciesNotice } from './NotForEmergenciesNotice';
-import { describeQuestionStatus } from './questionStatus';
+import { formatQuestionStatus } from './questionStatus';
 
 interface QuestionDetailProps {
   question: LocalQuestion | undefined;
@@ -29,7 +29,7 @@ export function QuestionDetail({ question }: QuestionDetailProps): ReactElement 
     );
   }
 
-  const { tone, icon, label, explanation } = describeQuestionStatus(question);
+  const { tone, icon, label, explanation } = formatQuestionStatus(question);
   return (
     <>
       <Card className="gap-1.5">

@@ -33,10 +33,7 @@ const STATUS_DESCRIPTIONS: Record<LocalQuestionStatus, StatusDescription> = {
   },
 };
 
-export function describeQuestionStatus({
-  status,
-  answeredByRole,
-}: LocalQuestion): StatusDescription {
+export function formatQuestionStatus({ status, answeredByRole }: LocalQuestion): StatusDescription {
   const description = STATUS_DESCRIPTIONS[status];
   if (answeredByRole === null) return description;
   return {

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { ActionFooter } from '@/components/ui/layout/ActionFooter';
 import { Button } from '@/components/ui/buttons/Button';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import type { AllergenAction, AllergenRefusal } from '@/domain/allergens/allergenActions';
+import type { AllergenAction, AllergenRejection } from '@/domain/allergens/allergenActions';
 import { usePerformAllergenAction } from '@/hooks/allergens/useAllergens';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { showSuccessToast } from '@/lib/toast';
 import type { AllergenStep } from '@/services/allergenService';
-import { RefusalNotice } from './RefusalNotice';
+import { RejectionNotice } from './RejectionNotice';
 import { useConfirmAllergenAction } from './useConfirmAllergenAction';
 
 const ACTION_BUTTONS = {
@@ -25,10 +25,15 @@ const SUCCESS_VERBS: Record<AllergenAction, string> = {
   resume: 'resumed',
 };
 
-/** Returns the up-to-date form of `refusal`, or null once its cause has ended. */
-function getCurrentRefusal(step: AllergenStep, refusal: AllergenRefusal): AllergenRefusal | null {
-  if (refusal.reason === 'wrong_state') return refusal;
-  return step.actions.find((check) => check.refusal?.reason === refusal.reason)?.refusal ?? null;
+/** Returns the up-to-date form of `rejection`, or null once its cause has ended. */
+function getCurrentRejection(
+  step: AllergenStep,
+  rejection: AllergenRejection,
+): AllergenRejection | null {
+  if (rejection.reason === 'wrong_state') return rejection;
+  return (
+    step.actions.find((check) => check.rejection?.reason === rejection.reason)?.rejection ?? null
+  );
 }
 
 interface AllergenActionsProps {
@@ -39,21 +44,21 @@ export function AllergenActions({ step }: AllergenActionsProps): ReactNode {
   const { allergen, actions } = step;
   const baby = useActiveBaby();
   const performAction = usePerformAllergenAction(useConfirmAllergenAction(baby.name, allergen));
-  const [lastRefusal, setLastRefusal] = useState<AllergenRefusal | null>(null);
+  const [lastRejection, setLastRejection] = useState<AllergenRejection | null>(null);
   const [lastAction, setLastAction] = useState<AllergenAction | null>(null);
-  const refusal = lastRefusal && getCurrentRefusal(step, lastRefusal);
+  const rejection = lastRejection && getCurrentRejection(step, lastRejection);
 
   const submitAction = useAsyncAction(async (action: AllergenAction) => {
     setLastAction(action);
     const result = await performAction({ babyId: baby.id, allergenId: allergen.id, action });
-    setLastRefusal(result.status === 'refused' ? result.refusal : null);
+    setLastRejection(result.status === 'refused' ? result.rejection : null);
     if (result.status === 'done') showSuccessToast(`${allergen.name} ${SUCCESS_VERBS[action]}`);
   });
 
   if (actions.length === 0) return null;
   return (
     <ActionFooter>
-      {refusal && <RefusalNotice refusal={refusal} allergen={allergen} />}
+      {rejection && <RejectionNotice rejection={rejection} allergen={allergen} />}
       <View className="flex-row flex-wrap gap-2">
         {actions.map(({ action }) => (
           <Button

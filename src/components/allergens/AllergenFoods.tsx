@@ -11,7 +11,7 @@ import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 
 const PREVIEW_FOOD_COUNT = 4;
 
-function describeSpecies({ eatenFoods, uneatenFoods }: SpeciesProgress): string {
+function formatSpecies({ eatenFoods, uneatenFoods }: SpeciesProgress): string {
   const eatenNames = formatFoodList(eatenFoods) || 'none';
   const uneatenNames = formatFoodList(uneatenFoods) || 'none';
   return `Tried: ${eatenNames}.\nNot yet: ${uneatenNames}.`;
@@ -35,7 +35,7 @@ export function AllergenFoods({ foods, species }: AllergenFoodsProps): ReactNode
           tone="blue"
           icon="information-circle"
           title="Each kind is a new first taste"
-          message={describeSpecies(species)}
+          message={formatSpecies(species)}
         />
       )}
       <Card padding="none">

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/buttons/Button';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
-import { formatMinimumAge } from '@/domain/babies/formatAge';
+import { formatMinimumAge } from '@/domain/babies/formatAgeSpan';
 import { ALLERGEN_STATE_STYLES } from './allergenStyles';
 
 const DOCTOR_CHECK_PROPS = {

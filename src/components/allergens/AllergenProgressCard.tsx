@@ -5,16 +5,16 @@ import { Button } from '@/components/ui/buttons/Button';
 import { Card } from '@/components/ui/layout/Card';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import {
-  describeCaution,
-  describeLastOffer,
-  describeNextAction,
+  formatCaution,
+  formatLastOffer,
+  formatNextAction,
   formatDayProgress,
 } from './allergenText';
 import { DayProgress } from './DayProgress';
 
 function getTitle(entry: TimelineEntry): string {
   if (entry.exposure) return formatDayProgress(entry.exposure);
-  if (describeCaution(entry)) return 'Hold off for now';
+  if (formatCaution(entry)) return 'Hold off for now';
   return entry.isReofferDue ? 'Time to offer again' : 'Keep it on the menu';
 }
 
@@ -26,18 +26,18 @@ interface AllergenProgressCardProps {
 
 export function AllergenProgressCard({ entry, onLog }: AllergenProgressCardProps): ReactElement {
   const { allergen, exposure } = entry;
-  const canPrompt = describeCaution(entry) === null;
+  const canPrompt = formatCaution(entry) === null;
 
   return (
     <Card className="gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <AppText variant="item">{getTitle(entry)}</AppText>
         <AppText variant="caption" color="muted">
-          {describeLastOffer(entry)}
+          {formatLastOffer(entry)}
         </AppText>
       </View>
       {exposure && <DayProgress dayCount={exposure.dayCount} />}
-      {exposure && canPrompt && <AppText color="muted">{describeNextAction(entry)}.</AppText>}
+      {exposure && canPrompt && <AppText color="muted">{formatNextAction(entry)}.</AppText>}
       {canPrompt && (
         <Button
           variant="tinted"

@@ -8,7 +8,7 @@ import type { AllergenState } from '@/lib/types';
 import type { DateFormatter } from '@/utils/formatDate';
 import { ALLERGEN_STATE_LABELS } from '@/utils/labels';
 import { AllergenStateBadge } from './AllergenStateBadge';
-import { describeEntryStatus, describeLastOffer } from './allergenText';
+import { formatEntryStatus, formatLastOffer } from './allergenText';
 import { AllergenTile } from './AllergenTile';
 
 const markerClasses: Record<AllergenState, string> = {
@@ -20,8 +20,8 @@ const markerClasses: Record<AllergenState, string> = {
 };
 
 function formatCaption(entry: TimelineEntry, status: string | null): string {
-  if (status === null) return describeLastOffer(entry);
-  return entry.daysSinceOffered === null ? status : `${status} · ${describeLastOffer(entry)}`;
+  if (status === null) return formatLastOffer(entry);
+  return entry.daysSinceOffered === null ? status : `${status} · ${formatLastOffer(entry)}`;
 }
 
 interface TimelineRowProps {
@@ -32,7 +32,7 @@ interface TimelineRowProps {
 
 export function TimelineRow({ entry, isNextStep, dateFormatter }: TimelineRowProps): ReactElement {
   const { allergen, state } = entry;
-  const caption = formatCaption(entry, describeEntryStatus(entry, isNextStep, dateFormatter));
+  const caption = formatCaption(entry, formatEntryStatus(entry, isNextStep, dateFormatter));
   const borderClass = state === 'in_progress' ? 'border-blue' : 'border-transparent';
 
   return (

@@ -2,29 +2,29 @@ import { DOCTOR_CHECK_TEXT } from '@/components/foods/foodText';
 import { REQUIRED_EXPOSURE_DAYS, type Exposure } from '@/domain/allergens/allergenActions';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { getLogDate } from '@/utils/dates';
-import { formatMinimumAge } from '@/domain/babies/formatAge';
+import { formatMinimumAge } from '@/domain/babies/formatAgeSpan';
 import type { DateFormatter } from '@/utils/formatDate';
 
 export function formatDayProgress({ dayCount }: Exposure): string {
   return `${dayCount} of ${REQUIRED_EXPOSURE_DAYS} days`;
 }
 
-export function describeLastOffer({ daysSinceOffered }: TimelineEntry): string {
+export function formatLastOffer({ daysSinceOffered }: TimelineEntry): string {
   if (daysSinceOffered === null) return 'Not offered yet';
   if (daysSinceOffered === 0) return 'Offered today';
   return daysSinceOffered === 1 ? 'Offered yesterday' : `Offered ${daysSinceOffered} days ago`;
 }
 
 /** Returns the text that replaces any prompt to offer the allergen, or null if it may be prompted. */
-export function describeCaution(entry: TimelineEntry): string | null {
+export function formatCaution(entry: TimelineEntry): string | null {
   if (entry.needsDoctorCheck || entry.isHighRisk) return DOCTOR_CHECK_TEXT;
   return entry.hasOnlyExcludedFoods ? 'A food with it is on hold' : null;
 }
 
 /** For an allergen that is not started or in progress. */
-export function describeNextAction(entry: TimelineEntry): string {
+export function formatNextAction(entry: TimelineEntry): string {
   const { exposure } = entry;
-  const caution = describeCaution(entry);
+  const caution = formatCaution(entry);
   if (caution) return caution;
   if (!exposure) return 'Start on a calm day at home';
   if (exposure.dayCount === REQUIRED_EXPOSURE_DAYS) return 'Ready to be marked introduced';
@@ -34,13 +34,13 @@ export function describeNextAction(entry: TimelineEntry): string {
 }
 
 /** Returns what a timeline row says beside its state, if anything. */
-export function describeEntryStatus(
+export function formatEntryStatus(
   entry: TimelineEntry,
   isNextStep: boolean,
   { formatDate }: DateFormatter,
 ): string | null {
   const [pausingLog] = entry.pausingLogs;
-  const caution = describeCaution(entry);
+  const caution = formatCaution(entry);
   if (entry.state === 'avoid') return 'Known allergy';
   if (pausingLog) return `Reaction on ${formatDate(getLogDate(pausingLog), 'monthDay')}`;
   if (caution) return caution;

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/buttons/Button';
 import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import { useUnsavedChangesGuard } from '@/components/ui/forms/useUnsavedChangesGuard';
-import { useUser } from '@/contexts/SessionContext';
+import { useSignedInUser } from '@/contexts/SessionContext';
 import { getRemovedAllergenIds, type BabyDraft } from '@/domain/babies/babyDraft';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useBabyActions } from '@/hooks/babies/useBabyActions';
@@ -16,7 +16,7 @@ interface BabyEditorProps {
 }
 
 export function BabyEditor({ baby }: BabyEditorProps): ReactElement {
-  const { role } = useUser();
+  const { role } = useSignedInUser();
   // Saving applies only the differences from this snapshot, so an edit that syncs meanwhile stays.
   const [originalBaby] = useState(baby);
   const form = useBabyForm(originalBaby);

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/display/Icon';
 import { getBabyAge } from '@/domain/babies/age';
 import { useToday } from '@/hooks/ui/useToday';
 import type { Baby } from '@/lib/types';
-import { formatAge } from '@/domain/babies/formatAge';
+import { formatAgeSpan } from '@/domain/babies/formatAgeSpan';
 import { formatAllergenList } from '@/utils/formatText';
 import { STAGE_TONES } from './stageTones';
 
@@ -34,7 +34,7 @@ export function BabyPickerCard({ baby, isSelected, onPress }: BabyPickerCardProp
         <Avatar name={baby.name} size="large" />
         <View className="flex-1">
           <AppText variant="section">{baby.name}</AppText>
-          <AppText variant="caption">{formatAge(age.actual)}</AppText>
+          <AppText variant="caption">{formatAgeSpan(age.actual)}</AppText>
           {baby.knownAllergenIds.length > 0 && (
             <AppText variant="captionStrong">
               Avoids {formatAllergenList(baby.knownAllergenIds)}

@@ -9,7 +9,7 @@ import { getBabyAge } from '@/domain/babies/age';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { useToday } from '@/hooks/ui/useToday';
 import { tintClasses } from '@/lib/theme';
-import { formatShortAge } from '@/domain/babies/formatAge';
+import { formatShortAge } from '@/domain/babies/formatAgeSpan';
 import { BabyPickerSheet } from './BabyPickerSheet';
 import { STAGE_TONES } from './stageTones';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { CheckboxChips } from '@/components/ui/forms/CheckboxChips';
 import { FormField } from '@/components/ui/forms/FormField';
 import { createOptions } from '@/components/ui/forms/option';
-import { useUser } from '@/contexts/SessionContext';
+import { useSignedInUser } from '@/contexts/SessionContext';
 import type { BabyDraft } from '@/domain/babies/babyDraft';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { ALLERGEN_LABELS } from '@/utils/labels';
@@ -12,7 +12,7 @@ interface KnownAllergiesFieldProps {
 }
 
 export function KnownAllergiesField({ form }: KnownAllergiesFieldProps): ReactElement {
-  const { role } = useUser();
+  const { role } = useSignedInUser();
   const lockedAllergenIds = role === 'owner' ? [] : form.initialDraft.knownAllergenIds;
   const hint =
     lockedAllergenIds.length > 0

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/feedback/Notice';
-import { useUser } from '@/contexts/SessionContext';
+import { useSignedInUser } from '@/contexts/SessionContext';
 import type { Baby } from '@/lib/types';
 import { formatList } from '@/utils/formatText';
 
@@ -10,7 +10,7 @@ interface JoinRequirementNoticeProps {
 
 /** Explains why a user who has babies cannot join, since joining never deletes or merges data. */
 export function JoinRequirementNotice({ babies }: JoinRequirementNoticeProps): ReactElement {
-  const { role } = useUser();
+  const { role } = useSignedInUser();
   const babyNames = formatList(babies.map((baby) => baby.name));
   const requirement =
     role === 'owner'

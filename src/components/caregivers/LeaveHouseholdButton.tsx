@@ -8,7 +8,7 @@ import { openDashboard } from '@/lib/navigation';
 import { showSuccessToast } from '@/lib/toast';
 import { formatCount } from '@/utils/formatText';
 
-function describeLeaving(unsyncedCount: number): string {
+function formatLeaveWarning(unsyncedCount: number): string {
   const message =
     'Its babies and logs leave this phone and stay with the family. You’d need a new invitation to come back.';
   if (unsyncedCount === 0) return message;
@@ -23,7 +23,7 @@ export function LeaveHouseholdButton(): ReactElement {
   const leaveHousehold = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: 'Leave this family?',
-      message: describeLeaving(await countUnsyncedChanges()),
+      message: formatLeaveWarning(await countUnsyncedChanges()),
       confirmLabel: 'Leave',
       cancelLabel: 'Stay',
       isDestructive: true,

@@ -3,7 +3,7 @@ import { Avatar } from '@/components/ui/display/Avatar';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { useConfirm } from '@/components/ui/overlays/useConfirm';
-import { useUser } from '@/contexts/SessionContext';
+import { useSignedInUser } from '@/contexts/SessionContext';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useMembershipActions } from '@/hooks/caregivers/useMembership';
 import type { Member } from '@/lib/types';
@@ -16,7 +16,7 @@ interface MemberRowProps {
 }
 
 export function MemberRow({ member }: MemberRowProps): ReactElement {
-  const user = useUser();
+  const user = useSignedInUser();
   const membershipActions = useMembershipActions();
   const requestConfirmation = useConfirm();
   const isCurrentUser = member.userId === user.id;

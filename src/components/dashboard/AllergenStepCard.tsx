@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { describeNextAction, formatDayProgress } from '@/components/allergens/allergenText';
+import { formatNextAction, formatDayProgress } from '@/components/allergens/allergenText';
 import { AllergenTile } from '@/components/allergens/AllergenTile';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { openAllergenStep } from '@/lib/navigation';
@@ -17,7 +17,7 @@ export function AllergenStepCard({ entry }: AllergenStepCardProps): ReactElement
       tile={<AllergenTile entry={entry} />}
       title={entry.allergen.name}
       subtitle={entry.exposure ? formatDayProgress(entry.exposure) : 'Up next'}
-      message={describeNextAction(entry)}
+      message={formatNextAction(entry)}
       onPress={() => openAllergenStep(entry.allergenId)}
       actionLabel="See timeline"
       onAction={() => router.navigate('/allergens')}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { describePauses } from '@/components/reactions/reactionText';
+import { formatPauseSummary } from '@/components/reactions/reactionText';
 import { AppText } from '@/components/ui/display/AppText';
 import { Icon } from '@/components/ui/display/Icon';
 import { hasPauses, type Pauses } from '@/domain/reactions/pauses';
@@ -30,7 +30,7 @@ export function PauseReminderCard({ pauses }: PauseReminderCardProps): ReactNode
           Talk to your doctor about a reaction
         </AppText>
         <AppText variant="caption" color="yellow">
-          {describePauses(pauses)} until then.
+          {formatPauseSummary(pauses)} until then.
         </AppText>
       </View>
       <Icon name="chevron-forward" size={18} color="yellow" />

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { RecipeCard } from '@/components/recipes/RecipeCard';
+import { RecipeTile } from '@/components/recipes/RecipeTile';
 import { Button } from '@/components/ui/buttons/Button';
 import { HorizontalList } from '@/components/ui/layout/HorizontalList';
 import { Section } from '@/components/ui/layout/Section';
@@ -34,7 +34,7 @@ export function RecommendedRecipes({ listings }: RecommendedRecipesProps): React
     >
       <HorizontalList>
         {listings.map((listing) => (
-          <RecipeCard key={listing.recipe.id} listing={listing} width={cardWidth} />
+          <RecipeTile key={listing.recipe.id} listing={listing} width={cardWidth} />
         ))}
       </HorizontalList>
     </Section>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { describeCaution, describeLastOffer } from '@/components/allergens/allergenText';
+import { formatCaution, formatLastOffer } from '@/components/allergens/allergenText';
 import { AllergenTile } from '@/components/allergens/AllergenTile';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
@@ -9,7 +9,7 @@ import { openAllergenStep } from '@/lib/navigation';
 
 function getReminderTitle(entry: TimelineEntry): string {
   const { name } = entry.allergen;
-  const caution = describeCaution(entry);
+  const caution = formatCaution(entry);
   return caution ? `${name}: ${caution.toLowerCase()}` : `Offer ${name.toLowerCase()} again`;
 }
 
@@ -26,7 +26,7 @@ export function ReofferCard({ entries }: ReofferCardProps): ReactNode {
           <ListRow
             key={entry.allergenId}
             title={getReminderTitle(entry)}
-            subtitle={describeLastOffer(entry)}
+            subtitle={formatLastOffer(entry)}
             leading={<AllergenTile entry={entry} />}
             onPress={() => openAllergenStep(entry.allergenId)}
           />

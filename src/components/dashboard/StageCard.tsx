@@ -7,7 +7,7 @@ import type { BabyAge } from '@/domain/babies/age';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import type { Stage } from '@/lib/types';
 import type { Dashboard } from '@/services/dashboardService';
-import { formatAge } from '@/domain/babies/formatAge';
+import { formatAgeSpan } from '@/domain/babies/formatAgeSpan';
 import { STAGE_NAMES } from '@/utils/labels';
 import { FoodCounts } from './FoodCounts';
 import { StageProgress } from './StageProgress';
@@ -38,11 +38,11 @@ export function StageCard({ age, counts }: StageCardProps): ReactElement {
             {isReady ? `Stage ${age.stage} · ${STAGE_NAMES[age.stage]}` : 'Not ready yet'}
           </AppText>
           <AppText variant="headline" color="on-primary">
-            {formatAge(age.actual)}
+            {formatAgeSpan(age.actual)}
           </AppText>
           {age.corrected && (
             <AppText variant="caption" color="on-primary">
-              Corrected age: {formatAge(age.corrected)}
+              Corrected age: {formatAgeSpan(age.corrected)}
             </AppText>
           )}
           {isReady && <StageProgress stage={age.stage} progress={age.stageProgress} />}

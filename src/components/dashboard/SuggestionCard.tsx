@@ -7,7 +7,7 @@ import { openFoodDetail } from '@/lib/navigation';
 import { FOOD_GROUP_LABELS, TEXTURE_LABELS } from '@/utils/labels';
 import { PromptCard } from './PromptCard';
 
-function describeReason({ food, isLeastOfferedGroup }: FoodSuggestion): string {
+function formatReason({ food, isLeastOfferedGroup }: FoodSuggestion): string {
   if (isLeastOfferedGroup)
     return `There’s room for more ${FOOD_GROUP_LABELS[food.group].toLowerCase()} this week`;
   return food.isIronRich ? 'A new food that’s rich in iron' : 'A new taste for this age';
@@ -27,7 +27,7 @@ export function SuggestionCard({ suggestion }: SuggestionCardProps): ReactElemen
       tile={<FoodTile food={food} size="small" />}
       title={food.name}
       subtitle={TEXTURE_LABELS[serving.texture]}
-      message={describeReason(suggestion)}
+      message={formatReason(suggestion)}
       onPress={() => openFoodDetail(food.id)}
       actionLabel="Show another"
       onAction={() => skipSuggestion.run(food.id)}

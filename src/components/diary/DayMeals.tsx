@@ -3,7 +3,7 @@ import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { Section } from '@/components/ui/layout/Section';
 import type { DiaryDay } from '@/domain/diary/diary';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
-import { MealCard } from './MealCard';
+import { DiaryMeal } from './DiaryMeal';
 
 interface DayMealsProps {
   day: DiaryDay;
@@ -15,7 +15,7 @@ export function DayMeals({ day }: DayMealsProps): ReactElement {
   return (
     <Section title={dateFormatter.formatRelativeDate(day.date)}>
       {day.meals.map((meal) => (
-        <MealCard key={meal.key} meal={meal} dateFormatter={dateFormatter} />
+        <DiaryMeal key={meal.key} meal={meal} dateFormatter={dateFormatter} />
       ))}
       {day.meals.length === 0 && (
         <EmptyState

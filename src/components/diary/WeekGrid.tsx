@@ -40,7 +40,7 @@ export function WeekGrid({ days, rows }: WeekGridProps): ReactElement {
   const { formatDate } = useDateFormatter();
   const isCompact = useIsCompactLayout();
 
-  function describeRow({ label, isEatenOn }: WeekGridRow): string {
+  function formatRowLabel({ label, isEatenOn }: WeekGridRow): string {
     const weekdays = days.filter(isEatenOn).map((day) => formatDate(day.date, 'weekday'));
     return `${label}: ${formatList(weekdays) || 'not logged this week'}`;
   }
@@ -59,7 +59,7 @@ export function WeekGrid({ days, rows }: WeekGridProps): ReactElement {
           key={row.label}
           accessible
           role="img"
-          aria-label={describeRow(row)}
+          aria-label={formatRowLabel(row)}
           className="flex-row flex-wrap items-center"
         >
           <View className={`flex-row items-center gap-2 ${isCompact ? 'w-full' : 'w-[104px]'}`}>

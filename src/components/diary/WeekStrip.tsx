@@ -8,7 +8,7 @@ import { useToday } from '@/hooks/ui/useToday';
 import { formatCount } from '@/utils/formatText';
 import { GridText } from './GridText';
 
-function describeDay(day: DiaryDay): string {
+function formatDayLabel(day: DiaryDay): string {
   const mealsText = formatCount(day.meals.length, 'meal');
   return day.worstReaction === 'none' ? mealsText : `${mealsText}, with a reaction`;
 }
@@ -49,7 +49,7 @@ export function WeekStrip({ days, selectedDate, onSelectDate }: WeekStripProps):
           <Pressable
             key={day.date}
             role="radio"
-            aria-label={`${formatDate(day.date, 'weekday')}, ${describeDay(day)}`}
+            aria-label={`${formatDate(day.date, 'weekday')}, ${formatDayLabel(day)}`}
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onSelectDate(day.date)}

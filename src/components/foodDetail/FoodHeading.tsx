@@ -7,7 +7,7 @@ import { Chip } from '@/components/ui/forms/Chip';
 import { hasExclusion } from '@/domain/foods/warnings';
 import { openAllergenStep } from '@/lib/navigation';
 import type { FoodDetail } from '@/services/foodService';
-import { formatMinimumAge } from '@/domain/babies/formatAge';
+import { formatMinimumAge } from '@/domain/babies/formatAgeSpan';
 import { formatAllergenList } from '@/utils/formatText';
 import { ALLERGEN_STATE_LABELS } from '@/utils/labels';
 

@@ -11,7 +11,7 @@ import { SOLIDS_START_MONTHS } from '@/domain/babies/age';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import type { Food, Serving } from '@/lib/types';
 import { TEXTURE_LABELS } from '@/utils/labels';
-import { describeMinimumAge } from '@/components/foods/foodText';
+import { formatAgeRestriction } from '@/components/foods/foodText';
 
 interface ServingCardsProps {
   food: Food;
@@ -28,7 +28,7 @@ export function ServingCards({ food, servings }: ServingCardsProps): ReactElemen
       <RowGroup>
         <ListRow
           title="Not at this age"
-          subtitle={describeMinimumAge({ minAgeMonths, minAgeReason: null })}
+          subtitle={formatAgeRestriction({ minAgeMonths, minAgeReason: null })}
           leading={<IconTile icon="time" tone="gray" />}
         />
       </RowGroup>

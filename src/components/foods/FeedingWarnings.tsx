@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { hasExclusion, type FeedingWarning } from '@/domain/foods/warnings';
 import { formatAllergenList } from '@/utils/formatText';
-import { describeMinimumAge } from './foodText';
+import { formatAgeRestriction } from './foodText';
 import { WARNING_STYLES } from './warningStyles';
 
-function describeWarning(warning: FeedingWarning, babyName: string): string {
-  if (warning.type === 'age') return describeMinimumAge(warning);
+function formatWarning(warning: FeedingWarning, babyName: string): string {
+  if (warning.type === 'age') return formatAgeRestriction(warning);
   if (warning.type === 'allergen') {
     const allergenName = formatAllergenList([warning.allergenId]);
     const allergenMessages = {
@@ -54,7 +54,7 @@ export function FeedingWarnings({
       tone={tone}
       icon={icon}
       title={subject ? `${subject} · ${title}` : title}
-      message={warnings.map((warning) => describeWarning(warning, babyName)).join(' ')}
+      message={warnings.map((warning) => formatWarning(warning, babyName)).join(' ')}
     >
       {children}
     </Notice>

@@ -1,5 +1,5 @@
 import type { FoodSummary } from '@/domain/foods/catalog';
-import { formatMinimumAge } from '@/domain/babies/formatAge';
+import { formatMinimumAge } from '@/domain/babies/formatAgeSpan';
 import { formatAllergenList, formatList } from '@/utils/formatText';
 import { FOOD_GROUP_LABELS } from '@/utils/labels';
 
@@ -11,13 +11,13 @@ export function formatFoodList(foods: FoodSummary[]): string {
   return formatList(foods.map((food) => food.name));
 }
 
-export function describeFood({ group, allergenIds, isIronRich }: FoodSummary): string {
+export function formatFoodCaption({ group, allergenIds, isIronRich }: FoodSummary): string {
   const groupLabel = FOOD_GROUP_LABELS[group];
   if (allergenIds.length > 0) return `${groupLabel} · Contains ${formatAllergenList(allergenIds)}`;
   return isIronRich ? `${groupLabel} · Rich in iron` : groupLabel;
 }
 
-export function describeMinimumAge({ minAgeMonths, minAgeReason }: MinimumAge): string {
+export function formatAgeRestriction({ minAgeMonths, minAgeReason }: MinimumAge): string {
   const advice = `Wait until ${formatMinimumAge(minAgeMonths)}.`;
   return minAgeReason ? `${advice} ${minAgeReason}` : advice;
 }

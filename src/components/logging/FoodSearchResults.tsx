@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { CustomFoodSheet } from '@/components/foods/CustomFoodSheet';
-import { describeFood } from '@/components/foods/foodText';
+import { formatFoodCaption } from '@/components/foods/foodText';
 import { FoodTile } from '@/components/foods/FoodTile';
 import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
 import { Icon } from '@/components/ui/display/Icon';
@@ -37,7 +37,7 @@ export function FoodSearchResults({
           key={food.id}
           title={food.name}
           titleVariant="item"
-          subtitle={describeFood(food)}
+          subtitle={formatFoodCaption(food)}
           leading={<FoodTile food={food} size="small" />}
           trailing={<Icon name="add-circle-outline" size={24} color="link" />}
           onPress={() => onSelect(food.id)}

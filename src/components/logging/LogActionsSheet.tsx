@@ -18,12 +18,12 @@ export function LogActionsSheet({ title, logIds }: LogActionsSheetProps): ReactE
   const openLogSheet = useOpenLogSheet();
   const deleteLogs = useDeleteLogs();
 
-  function selectEdit(): void {
+  function handleEdit(): void {
     close();
     openLogSheet({ logIds });
   }
 
-  function selectDelete(): void {
+  function handleDelete(): void {
     close();
     deleteLogs(logIds);
   }
@@ -35,14 +35,14 @@ export function LogActionsSheet({ title, logIds }: LogActionsSheetProps): ReactE
           title="Edit"
           leading={<IconTile icon="create" tone="blue" />}
           trailing={null}
-          onPress={selectEdit}
+          onPress={handleEdit}
         />
         <ListRow
           title="Delete"
           titleColor="red"
           leading={<IconTile icon="trash" tone="red" />}
           trailing={null}
-          onPress={selectDelete}
+          onPress={handleDelete}
         />
       </RowGroup>
     </Sheet>

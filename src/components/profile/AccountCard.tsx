@@ -5,14 +5,14 @@ import { Avatar } from '@/components/ui/display/Avatar';
 import { Card } from '@/components/ui/layout/Card';
 import { Icon } from '@/components/ui/display/Icon';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
-import { useUser } from '@/contexts/SessionContext';
+import { useSignedInUser } from '@/contexts/SessionContext';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { formatMemberName } from '@/utils/formatMember';
 import { DisplayNameSheet } from './DisplayNameSheet';
 
 /** The lower edge of the profile's coral band, and the card that overlaps it. */
 export function AccountCard(): ReactElement {
-  const user = useUser();
+  const user = useSignedInUser();
   const openOverlay = useOpenOverlay();
   const isCompact = useIsCompactLayout();
 

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/display/AppText';
 import { Button } from '@/components/ui/buttons/Button';
 import { ScreenContent } from '@/components/ui/layout/ScreenContent';
 import { useConfirm } from '@/components/ui/overlays/useConfirm';
-import { useSessionManager, useUser } from '@/contexts/SessionContext';
+import { useSessionManager, useSignedInUser } from '@/contexts/SessionContext';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { hasErrorCode, isOfflineError } from '@/lib/apiClient';
 import { getErrorMessage } from '@/lib/errorMessages';
@@ -18,7 +18,7 @@ interface DeleteAccountFormProps {
   members: Member[];
 }
 
-function describeDeletion(user: User, choice: HouseholdChoice | undefined): string {
+function formatDeletionWarning(user: User, choice: HouseholdChoice | undefined): string {
   const isHandedOver = choice !== undefined && 'successorUserId' in choice;
   if (user.role === 'member' || isHandedOver) {
     return 'Your account, favorites and questions will be erased. The family keeps its babies and logs.';
@@ -35,7 +35,7 @@ function getDeletionErrorMessage(error: unknown): string {
 }
 
 export function DeleteAccountForm({ members }: DeleteAccountFormProps): ReactElement {
-  const user = useUser();
+  const user = useSignedInUser();
   const sessionManager = useSessionManager();
   const requestConfirmation = useConfirm();
   const [choice, setChoice] = useState<HouseholdChoice>();
@@ -47,7 +47,7 @@ export function DeleteAccountForm({ members }: DeleteAccountFormProps): ReactEle
     async () => {
       const isConfirmed = await requestConfirmation({
         title: 'Delete your account for good?',
-        message: `${describeDeletion(user, applicableChoice)} It can’t be undone.`,
+        message: `${formatDeletionWarning(user, applicableChoice)} It can’t be undone.`,
         confirmLabel: 'Delete for good',
         cancelLabel: 'Keep my account',
         isDestructive: true,
@@ -65,7 +65,7 @@ export function DeleteAccountForm({ members }: DeleteAccountFormProps): ReactEle
         <AppText color="muted">
           {needsChoice
             ? 'Your account, favorites and questions will be erased. Your caregivers keep their own accounts.'
-            : describeDeletion(user, undefined)}
+            : formatDeletionWarning(user, undefined)}
         </AppText>
         {needsChoice && (
           <HouseholdChoiceField successors={successors} value={choice} onChange={setChoice} />

@@ -6,29 +6,29 @@ import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { Section } from '@/components/ui/layout/Section';
 import { useBabies } from '@/contexts/BabiesContext';
-import { useUser } from '@/contexts/SessionContext';
+import { useSignedInUser } from '@/contexts/SessionContext';
 import { getBabyAge } from '@/domain/babies/age';
 import type { IsoDate } from '@/utils/dates';
 import { useMembers } from '@/hooks/caregivers/useMembers';
 import { useToday } from '@/hooks/ui/useToday';
 import type { Baby, Member } from '@/lib/types';
-import { formatAge } from '@/domain/babies/formatAge';
+import { formatAgeSpan } from '@/domain/babies/formatAgeSpan';
 import { formatMemberName } from '@/utils/formatMember';
 import { formatAllergenList, formatList } from '@/utils/formatText';
 
-function describeBaby(baby: Baby, today: IsoDate): string {
-  const age = formatAge(getBabyAge(baby, today).actual);
+function formatBabyCaption(baby: Baby, today: IsoDate): string {
+  const age = formatAgeSpan(getBabyAge(baby, today).actual);
   if (baby.knownAllergenIds.length === 0) return age;
   return `${age} · Avoids ${formatAllergenList(baby.knownAllergenIds)}`;
 }
 
-function describeCaregivers(otherMembers: Member[]): string {
+function formatCaregivers(otherMembers: Member[]): string {
   if (otherMembers.length === 0) return 'Share with a partner or nanny';
   return `You share with ${formatList(otherMembers.map(formatMemberName))}`;
 }
 
 export function FamilySection(): ReactElement {
-  const user = useUser();
+  const user = useSignedInUser();
   const { babies } = useBabies();
   const today = useToday();
   const otherMembers = useMembers().data?.filter((member) => member.userId !== user.id);
@@ -40,7 +40,7 @@ export function FamilySection(): ReactElement {
           <ListRow
             key={baby.id}
             title={baby.name}
-            subtitle={describeBaby(baby, today)}
+            subtitle={formatBabyCaption(baby, today)}
             leading={<Avatar name={baby.name} />}
             onPress={() => router.navigate(`/babies/${baby.id}`)}
           />
@@ -52,7 +52,7 @@ export function FamilySection(): ReactElement {
         />
         <ListRow
           title="Caregivers"
-          subtitle={otherMembers && describeCaregivers(otherMembers)}
+          subtitle={otherMembers && formatCaregivers(otherMembers)}
           leading={<IconTile icon="people-outline" tone="purple" />}
           onPress={() => router.navigate('/profile/caregivers')}
         />

@@ -11,7 +11,7 @@ import type { Catalog } from '@/domain/foods/catalog';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useFlaggedRecordActions } from '@/hooks/profile/useFlaggedRecords';
 import type { DateFormatter } from '@/utils/formatDate';
-import { describeDiscard, describeRefusal, getFlaggedTitle } from './flaggedRecordText';
+import { formatDiscardWarning, formatRejection, getFlaggedTitle } from './flaggedRecordText';
 import { useFlaggedRecordEditor } from './useFlaggedRecordEditor';
 
 interface FlaggedRecordCardProps {
@@ -41,7 +41,7 @@ export function FlaggedRecordCard({
   const discardRecord = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: 'Discard this change?',
-      message: describeDiscard(flagged),
+      message: formatDiscardWarning(flagged),
       confirmLabel: 'Discard',
       cancelLabel: 'Keep it',
       isDestructive: true,
@@ -62,7 +62,7 @@ export function FlaggedRecordCard({
         </View>
         {type === 'foodLogs' && <ReactionBadge reaction={record.reaction} />}
       </View>
-      <AppText>{describeRefusal(flagged)}</AppText>
+      <AppText>{formatRejection(flagged)}</AppText>
       <View className="flex-row flex-wrap gap-x-5 border-t border-border pt-1">
         {openEditor && (
           <Button

@@ -3,7 +3,7 @@ import { getFood, type Catalog } from '@/domain/foods/catalog';
 import type { ErrorDetails } from '@/lib/apiClient';
 import { ALLERGEN_LABELS, ALLERGEN_STATE_LABELS } from '@/utils/labels';
 
-const REFUSAL_REASONS: Partial<Record<ErrorDetails['code'], string>> = {
+const REJECTION_REASONS: Partial<Record<ErrorDetails['code'], string>> = {
   owner_required: 'Only the family’s owner can delete a baby or remove a known allergy.',
   baby_deleted: 'This baby was deleted on another phone.',
   baby_not_found: 'This baby’s details need to sync first. Retry once they have.',
@@ -11,8 +11,8 @@ const REFUSAL_REASONS: Partial<Record<ErrorDetails['code'], string>> = {
   payload_too_large: 'It was too large to send.',
 };
 
-export function describeRefusal({ error }: FlaggedRecord): string {
-  return REFUSAL_REASONS[error.code] ?? 'Spoonlet couldn’t accept it this time. Please retry.';
+export function formatRejection({ error }: FlaggedRecord): string {
+  return REJECTION_REASONS[error.code] ?? 'Spoonlet couldn’t accept it this time. Please retry.';
 }
 
 export function getFlaggedTitle(
@@ -34,7 +34,7 @@ export function getFlaggedTitle(
   }
 }
 
-export function describeDiscard({ type, record, serverRow }: FlaggedRecord): string {
+export function formatDiscardWarning({ type, record, serverRow }: FlaggedRecord): string {
   if (type === 'babies') {
     return serverRow
       ? 'This baby’s details, known allergies included, go back to how they were last synced.'

@@ -3,7 +3,7 @@ import { RetryState } from '@/components/ui/feedback/RetryState';
 import { hasErrorCode, isOfflineError } from '@/lib/apiClient';
 import { getErrorMessage } from '@/lib/errorMessages';
 
-function describeFailure(error: unknown): { title?: string; message: string } {
+function formatFailure(error: unknown): { title?: string; message: string } {
   if (isOfflineError(error)) {
     return {
       title: 'Health information needs a connection.',
@@ -25,5 +25,5 @@ interface HealthInfoFailureProps {
 }
 
 export function HealthInfoFailure({ error, onRetry }: HealthInfoFailureProps): ReactElement {
-  return <RetryState {...describeFailure(error)} onRetry={onRetry} />;
+  return <RetryState {...formatFailure(error)} onRetry={onRetry} />;
 }

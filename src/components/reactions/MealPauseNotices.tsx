@@ -4,7 +4,7 @@ import { useBabies } from '@/contexts/BabiesContext';
 import { hasPauses } from '@/domain/reactions/pauses';
 import type { Query } from '@/hooks/session/useSessionQuery';
 import type { MealReaction } from '@/services/reactionService';
-import { describePauses } from './reactionText';
+import { formatPauseSummary } from './reactionText';
 
 interface MealPauseNoticesProps {
   query: Query<MealReaction[]>;
@@ -31,7 +31,7 @@ export function MealPauseNotices({ query }: MealPauseNoticesProps): ReactNode {
         key={baby.id}
         tone="yellow"
         icon="pause-circle"
-        title={describePauses(pauses)}
+        title={formatPauseSummary(pauses)}
         message={babies.length > 1 ? `Your log for ${baby.name} is saved.` : 'Your log is saved.'}
       />
     ));

@@ -11,12 +11,12 @@ import { getUtcOffsetMinutes, toIsoDate, type IsoDate } from '@/utils/dates';
 import { getReactionDelayMinutes } from '@/domain/reactions/reactionHistory';
 import { combineDateAndTime } from '@/domain/dashboard/tipSchedule';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
-import { formatDuration } from '@/utils/formatDuration';
-import { describeDelay } from './reactionText';
+import { formatMinutes } from '@/utils/formatMinutes';
+import { formatOnsetDelay } from './reactionText';
 
 const DELAY_OPTIONS = [
   { value: 0, label: 'Right away' },
-  ...[15, 30, 60, 120].map((value) => ({ value, label: `${formatDuration(value)} later` })),
+  ...[15, 30, 60, 120].map((value) => ({ value, label: `${formatMinutes(value)} later` })),
 ];
 
 interface OnsetFieldProps {
@@ -68,7 +68,7 @@ export function OnsetField({
   return (
     <FormField
       label="When did it start?"
-      hint={delayMinutes === null ? 'This is before the meal' : describeDelay(delayMinutes)}
+      hint={delayMinutes === null ? 'This is before the meal' : formatOnsetDelay(delayMinutes)}
       error={error}
     >
       <View className="flex-row flex-wrap gap-2">

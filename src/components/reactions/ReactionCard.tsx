@@ -12,7 +12,7 @@ import type { DateFormatter } from '@/utils/formatDate';
 import { formatAllergenList } from '@/utils/formatText';
 import { HealthTopicRow } from './HealthTopicRow';
 import { ReactionBadge } from './ReactionBadge';
-import { describeDelay, formatMealFoods, formatSymptoms } from './reactionText';
+import { formatOnsetDelay, formatMealFoods, formatSymptoms } from './reactionText';
 
 interface DetailRowProps {
   icon: IconName;
@@ -65,7 +65,7 @@ export function ReactionCard({ event, dateFormatter }: ReactionCardProps): React
           {symptoms.length > 0 && <AppText className="shrink">{formatSymptoms(symptoms)}</AppText>}
         </View>
         {delayMinutes !== null && (
-          <DetailRow icon="time-outline" text={describeDelay(delayMinutes)} />
+          <DetailRow icon="time-outline" text={formatOnsetDelay(delayMinutes)} />
         )}
         {allergenIds.length > 0 && (
           <DetailRow icon="pricetag-outline" text={`Contains ${formatAllergenList(allergenIds)}`} />

@@ -28,7 +28,7 @@ export function RecentMealList({ baby, meals }: RecentMealListProps): ReactEleme
     openLogSheet({ babyId: baby.id });
   }
 
-  function describeMeal(meal: Meal): string {
+  function formatMealCaption(meal: Meal): string {
     if (meal.worstReaction === 'none') return formatLogTime(meal);
     return `${formatLogTime(meal)} · ${REACTION_LABELS[meal.worstReaction]} reaction`;
   }
@@ -52,7 +52,7 @@ export function RecentMealList({ baby, meals }: RecentMealListProps): ReactEleme
             key={meal.key}
             title={formatMealFoods(meal)}
             titleVariant="item"
-            subtitle={describeMeal(meal)}
+            subtitle={formatMealCaption(meal)}
             leading={<FoodTile food={meal.entries[0].food} size="small" />}
             onPress={() => openOverlay(<ReactionReportSheet baby={baby} meal={meal} />)}
           />

@@ -3,7 +3,7 @@ import type { Pauses } from '@/domain/reactions/pauses';
 import { SYMPTOMS } from '@/domain/reactions/symptoms';
 import type { Baby, SymptomId } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
-import { formatDuration } from '@/utils/formatDuration';
+import { formatMinutes } from '@/utils/formatMinutes';
 import { formatList } from '@/utils/formatText';
 import { ALLERGEN_LABELS } from '@/utils/labels';
 
@@ -29,7 +29,7 @@ export function formatPauses(pauses: Pauses): string {
   return formatList(listPausedNames(pauses));
 }
 
-export function describePauses(pauses: Pauses): string {
+export function formatPauseSummary(pauses: Pauses): string {
   const subject = formatPauses(pauses);
   const isPlural = listPausedNames(pauses).length > 1 || PLURAL_NAME_PATTERN.test(subject);
   return `${subject} ${isPlural ? 'are' : 'is'} paused`;
@@ -40,7 +40,7 @@ export function formatDoctor([baby, ...otherBabies]: Baby[]): string {
   return baby && otherBabies.length === 0 ? `${baby.name}’s doctor` : 'your child’s doctor';
 }
 
-export function describeDelay(delayMinutes: number): string {
+export function formatOnsetDelay(delayMinutes: number): string {
   if (delayMinutes === 0) return 'Started during the meal';
-  return `Started ${formatDuration(delayMinutes)} after the meal`;
+  return `Started ${formatMinutes(delayMinutes)} after the meal`;
 }

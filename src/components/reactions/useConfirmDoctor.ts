@@ -11,7 +11,7 @@ export function useConfirmDoctor(): (reactions: ReactionEvent[]) => Promise<bool
   const requestConfirmation = useConfirm();
   const { formatDate } = useDateFormatter();
 
-  function describeReaction(event: ReactionEvent): string {
+  function formatReaction(event: ReactionEvent): string {
     const severity = REACTION_LABELS[event.worstReaction];
     const summary = `${severity} reaction on ${formatDate(event.date)}: ${formatMealFoods(event)}`;
     return `${summary}\n${formatSymptoms(event.symptoms)}`.trim();
@@ -20,7 +20,7 @@ export function useConfirmDoctor(): (reactions: ReactionEvent[]) => Promise<bool
   return (reactions) =>
     requestConfirmation({
       title: 'Have you talked to your doctor?',
-      message: [...reactions.map(describeReaction), INSTRUCTION].join('\n\n'),
+      message: [...reactions.map(formatReaction), INSTRUCTION].join('\n\n'),
       confirmLabel: 'Yes, our doctor agreed',
       cancelLabel: 'Keep it paused',
     });

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/display/AppText';
 import { Badge } from '@/components/ui/display/Badge';
 import { Icon } from '@/components/ui/display/Icon';
 import type { FoodSummary } from '@/domain/foods/catalog';
-import type { IngredientDetail } from '@/domain/recipes/recipeDetail';
+import type { LinkedIngredient } from '@/domain/recipes/recipeDetail';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { openFoodDetail } from '@/lib/navigation';
 
@@ -32,7 +32,7 @@ function FoodLink({ food }: { food: FoodSummary }): ReactElement {
 }
 
 interface IngredientRowProps {
-  ingredient: IngredientDetail;
+  ingredient: LinkedIngredient;
   quantity: string;
   babyName: string;
 }

@@ -5,7 +5,7 @@ import { ContentList } from '@/components/content/ContentList';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { splitIntoChunks } from '@/utils/collections';
-import { RecipeCard } from './RecipeCard';
+import { RecipeTile } from './RecipeTile';
 
 const GUTTER = 16;
 const COLUMN_GAP = 12;
@@ -25,7 +25,7 @@ export function RecipeGrid({ listings, header, emptyState }: RecipeGridProps): R
     ({ item: row }: ListRenderItemInfo<RecipeListing[]>) => (
       <View className="flex-row justify-between p-1.5">
         {row.map((listing, columnIndex) => (
-          <RecipeCard key={columnIndex} listing={listing} width={cardWidth} />
+          <RecipeTile key={columnIndex} listing={listing} width={cardWidth} />
         ))}
       </View>
     ),

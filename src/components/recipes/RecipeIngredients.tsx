@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/display/AppText';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { Section } from '@/components/ui/layout/Section';
-import type { IngredientDetail } from '@/domain/recipes/recipeDetail';
+import type { LinkedIngredient } from '@/domain/recipes/recipeDetail';
 import { formatScaledQuantity } from '@/domain/recipes/recipeScaling';
 import type { Audience, Recipe } from '@/lib/types';
 import { IngredientRow } from './IngredientRow';
@@ -15,7 +15,7 @@ const SERVING_SIZE_NOTES: Record<Audience, string> = {
 
 interface RecipeIngredientsProps {
   recipe: Recipe;
-  ingredients: IngredientDetail[];
+  ingredients: LinkedIngredient[];
   babyName: string;
 }
 

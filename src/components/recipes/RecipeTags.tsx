@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/display/Badge';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
-import { formatDuration } from '@/utils/formatDuration';
+import { formatMinutes } from '@/utils/formatMinutes';
 import { formatAllergenList } from '@/utils/formatText';
 import { TEXTURE_LABELS } from '@/utils/labels';
 import { AUDIENCE_LABELS, formatAgeBadge } from './recipeLabels';
@@ -19,7 +19,7 @@ export function RecipeTags({ listing }: RecipeTagsProps): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-1.5">
       <Badge tone="coral" label={formatAgeBadge(minAgeMonths)} />
-      <Badge tone="gray" icon="time-outline" label={formatDuration(recipe.prepMinutes)} />
+      <Badge tone="gray" icon="time-outline" label={formatMinutes(recipe.prepMinutes)} />
       <Badge
         tone="purple"
         icon={AUDIENCE_ICONS[recipe.audience]}

@@ -29,7 +29,7 @@ export function OfferPicker({ query, selectedPlanId, onSelect }: OfferPickerProp
   const formatPrice = usePriceFormatter();
   const offers = query.data;
 
-  function describeBilling(offer: Offer): string {
+  function formatBilling(offer: Offer): string {
     if (offer.planId === 'monthly') return 'Billed monthly';
     return `${formatPrice(getMonthlyPrice(offer), offer.currencyCode)} a month, billed yearly`;
   }
@@ -65,7 +65,7 @@ export function OfferPicker({ query, selectedPlanId, onSelect }: OfferPickerProp
           <RadioCard
             key={offer.planId}
             title={PLAN_LABELS[offer.planId].name}
-            subtitle={describeBilling(offer)}
+            subtitle={formatBilling(offer)}
             badge={savingPercent > 0 && <Badge tone="green" label={`Save ${savingPercent}%`} />}
             detail={formatPrice(offer.price, offer.currencyCode)}
             isSelected={offer.planId === selectedPlanId}

@@ -13,7 +13,7 @@ interface SubscriptionCardProps {
   subscription: Subscription;
 }
 
-function describeSubscription(
+function formatSubscription(
   { isPremium, isPurchaser, expiresAt, latestReceipt }: Subscription,
   { formatDate }: DateFormatter,
 ): { title: string; subtitle: string } {
@@ -50,7 +50,7 @@ export function SubscriptionCard({ subscription }: SubscriptionCardProps): React
   return (
     <RowGroup>
       <ListRow
-        {...describeSubscription(subscription, dateFormatter)}
+        {...formatSubscription(subscription, dateFormatter)}
         leading={
           <PictureTile pictureId={isPremium ? 'crown' : 'sparkles'} tone="yellow" size="small" />
         }

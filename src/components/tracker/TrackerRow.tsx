@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { FoodTile } from '@/components/foods/FoodTile';
-import { describeFood, describeMinimumAge, formatOfferCount } from '@/components/foods/foodText';
+import {
+  formatFoodCaption,
+  formatAgeRestriction,
+  formatOfferCount,
+} from '@/components/foods/foodText';
 import { WARNING_STYLES } from '@/components/foods/warningStyles';
 import { LikingFace } from '@/components/logging/LikingFace';
 import { ReactionBadge } from '@/components/reactions/ReactionBadge';
@@ -13,13 +17,13 @@ import { openFoodDetail } from '@/lib/navigation';
 import type { DateFormatter } from '@/utils/formatDate';
 import { LIKING_LABELS } from '@/utils/labels';
 
-function describeStatus(status: FoodStatus, { formatRelativeDate }: DateFormatter): string {
+function formatStatus(status: FoodStatus, { formatRelativeDate }: DateFormatter): string {
   const { food, offerCount, lastOfferedDate, warnings } = status;
   if (lastOfferedDate)
     return `${formatOfferCount(offerCount)} · ${formatRelativeDate(lastOfferedDate)}`;
   return warnings.some(({ type }) => type === 'age')
-    ? describeMinimumAge(food)
-    : describeFood(food);
+    ? formatAgeRestriction(food)
+    : formatFoodCaption(food);
 }
 
 interface TrackerRowProps {
@@ -54,7 +58,7 @@ export function TrackerRow({
         <View className="flex-1 gap-0.5">
           <AppText variant="item">{food.name}</AppText>
           <AppText variant="caption" color="muted">
-            {describeStatus(status, dateFormatter)}
+            {formatStatus(status, dateFormatter)}
           </AppText>
           {(mainWarning || worstReaction !== 'none') && (
             <View className="flex-row flex-wrap gap-1.5 pt-1">

@@ -46,7 +46,7 @@ export function groupArticles(
 }
 
 /** Returns the day's unlocked article for the stage or, under 4 months, a short reading list. */
-export function selectDashboardArticles(
+export function listDashboardArticles(
   articles: Article[],
   age: BabyAge,
   today: IsoDate,

@@ -1,5 +1,5 @@
 import type { Allergen, AllergenId, AllergenState, FoodLog } from '@/lib/types';
-import { fitsAge } from '@/domain/babies/age';
+import { meetsMinimumAge } from '@/domain/babies/age';
 import type { AllergenStatus } from './allergenState';
 import { getLatestIsoValue, getLogDate } from '@/utils/dates';
 import {
@@ -14,7 +14,7 @@ export const REQUIRED_EXPOSURE_DAYS = 2;
 
 export type AllergenAction = 'start' | 'pause' | 'introduce' | 'resume';
 
-export type AllergenRefusal =
+export type AllergenRejection =
   | { reason: 'wrong_state'; state: AllergenState }
   | { reason: 'not_ready' }
   | { reason: 'another_in_progress'; allergenId: AllergenId }
@@ -30,7 +30,7 @@ export type AllergenConfirmation =
 
 export type AllergenActionCheck = {
   action: AllergenAction;
-  refusal: AllergenRefusal | null;
+  rejection: AllergenRejection | null;
   confirmations: AllergenConfirmation[];
 };
 
@@ -74,9 +74,9 @@ export function checkAllergenAction(
   exposure: Exposure,
   action: AllergenAction,
 ): AllergenActionCheck {
-  const refusal = getRefusal(profile, allergen, exposure, action);
-  const confirmations = refusal ? [] : getConfirmations(profile, allergen, exposure, action);
-  return { action, refusal, confirmations };
+  const rejection = getRejection(profile, allergen, exposure, action);
+  const confirmations = rejection ? [] : getConfirmations(profile, allergen, exposure, action);
+  return { action, rejection, confirmations };
 }
 
 /** Reports whether the allergen is peanut for a baby with severe eczema or a reaction to egg. */
@@ -95,12 +95,12 @@ function getLastReactionAt({ reactionLogs }: AllergenStatus): string | null {
   return getLatestIsoValue(logs.map(getReactionTime));
 }
 
-function getRefusal(
+function getRejection(
   profile: FeedingProfile,
   allergen: Allergen,
   exposure: Exposure,
   action: AllergenAction,
-): AllergenRefusal | null {
+): AllergenRejection | null {
   const { state } = getAllergenStatus(profile, allergen.id);
   if (!ACTIONS_BY_STATE[state].includes(action)) return { reason: 'wrong_state', state };
   if (action === 'pause') return null;
@@ -131,7 +131,7 @@ function getConfirmations(
   if (action === 'start') {
     if (hasPeanutRisk(profile, allergen.id)) confirmations.push('peanut_risk');
     if (status.needsDoctorCheck) confirmations.push('mild_reaction');
-    if (!fitsAge(allergen, profile.age)) confirmations.push('below_min_age');
+    if (!meetsMinimumAge(allergen, profile.age)) confirmations.push('below_min_age');
   }
   return confirmations;
 }

@@ -1,6 +1,6 @@
 import type { AllergenId } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
-import { fitsAge } from '@/domain/babies/age';
+import { meetsMinimumAge } from '@/domain/babies/age';
 import { isSelectableFood, sortFoodsByName, type FoodSummary } from '@/domain/foods/catalog';
 import { isFoodEaten, isFoodTried } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
@@ -36,7 +36,7 @@ export function getSpeciesProgress(
   return {
     eatenFoods: foods.filter((food) => isFoodEaten(profile, food.id)),
     uneatenFoods: foods.filter(
-      (food) => !isFoodEaten(profile, food.id) && fitsAge(food, profile.age),
+      (food) => !isFoodEaten(profile, food.id) && meetsMinimumAge(food, profile.age),
     ),
   };
 }

@@ -1,9 +1,9 @@
 import type { Allergen, AllergenId } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
-import { fitsAge } from '@/domain/babies/age';
+import { meetsMinimumAge } from '@/domain/babies/age';
 import { hasPeanutRisk, type Exposure } from './allergenActions';
 import type { AllergenStatus } from './allergenState';
-import { fitsDiet } from '@/domain/foods/catalog';
+import { matchesDiet } from '@/domain/foods/catalog';
 import { countDaysBetween, type IsoDate } from '@/utils/dates';
 import { isFoodExcluded } from '@/domain/foods/feedingHistory';
 import { getAllergenStatus, type FeedingProfile } from '@/domain/foods/feedingProfile';
@@ -37,8 +37,8 @@ export function buildTimelineEntry(
     exposure: status.state === 'in_progress' ? exposure : null,
     isReofferDue: isReofferDue(profile, status),
     hasOnlyExcludedFoods: hasOnlyExcludedFoods(profile, allergen.id),
-    isBelowMinAge: !fitsAge(allergen, profile.age),
-    isOutsideDiet: !fitsDiet(allergen, profile.baby.diet),
+    isBelowMinAge: !meetsMinimumAge(allergen, profile.age),
+    isOutsideDiet: !matchesDiet(allergen, profile.baby.diet),
     isHighRisk: status.state === 'not_started' && hasPeanutRisk(profile, allergen.id),
   };
 }

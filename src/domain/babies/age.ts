@@ -56,7 +56,7 @@ export function getBabyAge(baby: BirthDates, today: IsoDate): BabyAge {
 }
 
 /** Reports whether the baby has reached the minimum age of a food, allergen or recipe. */
-export function fitsAge(item: { minAgeMonths: number }, age: BabyAge): boolean {
+export function meetsMinimumAge(item: { minAgeMonths: number }, age: BabyAge): boolean {
   return item.minAgeMonths <= age.feedingMonths;
 }
 

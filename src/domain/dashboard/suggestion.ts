@@ -1,6 +1,6 @@
 import type { Food, FoodGroup, FoodLog, Serving } from '@/lib/types';
 import { groupBy, rotateItems, sortByKeys } from '@/utils/collections';
-import { fitsDiet, getFood, MAIN_FOOD_GROUPS, type FoodSummary } from '@/domain/foods/catalog';
+import { matchesDiet, getFood, MAIN_FOOD_GROUPS, type FoodSummary } from '@/domain/foods/catalog';
 import { getEpochDay } from '@/utils/dates';
 import { isFoodTried } from '@/domain/foods/feedingHistory';
 import { isAllergenNotStarted, type FeedingProfile } from '@/domain/foods/feedingProfile';
@@ -37,7 +37,7 @@ export function rankSuggestions(
 }
 
 /** "Show another" appends to `skippedFoodIds`. Once all are skipped, the candidates repeat. */
-export function selectSuggestion(
+export function getSuggestedFood(
   suggestions: FoodSuggestion[],
   skippedFoodIds: string[],
 ): FoodSuggestion | null {
@@ -59,7 +59,7 @@ function isCandidate(profile: FeedingProfile, food: Food): boolean {
     food.status === 'published' &&
     food.minAgeReason === null &&
     !isFoodTried(profile, food.id) &&
-    fitsDiet(food, profile.baby.diet) &&
+    matchesDiet(food, profile.baby.diet) &&
     !food.allergenIds.some((allergenId) => isAllergenNotStarted(profile, allergenId)) &&
     getFoodWarnings(profile, food).length === 0
   );

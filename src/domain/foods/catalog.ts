@@ -89,7 +89,7 @@ export function isSelectableFood(food: FoodSummary): boolean {
 }
 
 /** `item.diet` is the most restrictive diet that permits the food, allergen or recipe. */
-export function fitsDiet(item: { diet: Diet }, diet: Diet): boolean {
+export function matchesDiet(item: { diet: Diet }, diet: Diet): boolean {
   return DIET_RANKS[item.diet] <= DIET_RANKS[diet];
 }
 

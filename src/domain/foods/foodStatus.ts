@@ -1,5 +1,5 @@
 import type { FoodState, Liking, Reaction } from '@/lib/types';
-import { fitsAge, SOLIDS_START_MONTHS } from '@/domain/babies/age';
+import { meetsMinimumAge, SOLIDS_START_MONTHS } from '@/domain/babies/age';
 import { isSelectableFood, type FoodSummary } from './catalog';
 import { getLatestIsoValue, type IsoDate } from '@/utils/dates';
 import { getFoodReactionLogs, isFoodLiked, type LogAggregate } from './feedingHistory';
@@ -40,7 +40,7 @@ export function getFoodStatus(profile: FeedingProfile, food: FoodSummary): FoodS
     isTried,
     isLiked: isFoodLiked(profile, food.id),
     isToRetry: canRetry && isRetryDue(aggregate, profile.foodStates.get(food.id)),
-    isNotYet: !isTried && isSelectableFood(food) && fitsAge(food, profile.age),
+    isNotYet: !isTried && isSelectableFood(food) && meetsMinimumAge(food, profile.age),
     canRetry,
   };
 }

@@ -1,5 +1,5 @@
 import type { AllergenId } from '@/lib/types';
-import { fitsAge } from '@/domain/babies/age';
+import { meetsMinimumAge } from '@/domain/babies/age';
 import { mayContainAllergen, type FoodSummary } from './catalog';
 import type { FeedingProfile } from './feedingProfile';
 import { getAllergenRestriction, type Restriction } from './restrictions';
@@ -45,7 +45,7 @@ export function getFeedingWarnings(
       warnings.push({ type: 'food', reason: 'unknown_allergens', food });
     }
   }
-  if (!fitsAge(subject, profile.age)) {
+  if (!meetsMinimumAge(subject, profile.age)) {
     const { minAgeMonths, minAgeReason } = subject;
     warnings.push({ type: 'age', reason: 'too_early', minAgeMonths, minAgeReason });
   }

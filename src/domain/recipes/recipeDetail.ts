@@ -6,7 +6,7 @@ import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import type { MealPrefill } from '@/domain/logging/mealDraft';
 import { buildRecipeListing, type RecipeAccess, type RecipeListing } from './recipeListing';
 
-export type IngredientDetail = Ingredient & {
+export type LinkedIngredient = Ingredient & {
   /** Null for water. */
   food: FoodSummary | null;
   /** True for a food that the baby has not eaten. */
@@ -14,7 +14,7 @@ export type IngredientDetail = Ingredient & {
 };
 
 export type RecipeBody = {
-  ingredients: IngredientDetail[];
+  ingredients: LinkedIngredient[];
   steps: string[];
   /** For the baby's stage. Null when the recipe is for a later stage. */
   servingNote: string | null;
@@ -54,7 +54,7 @@ function buildBody(profile: FeedingProfile, recipe: Recipe): RecipeBody | null {
   };
 }
 
-function buildIngredientDetail(profile: FeedingProfile, ingredient: Ingredient): IngredientDetail {
+function buildIngredientDetail(profile: FeedingProfile, ingredient: Ingredient): LinkedIngredient {
   const { foodId } = ingredient;
   if (foodId === null) return { ...ingredient, food: null, isNew: false };
   return {

@@ -2,7 +2,7 @@ import type { AllergenId, Audience, Diet, Stage, Texture } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { buildSearchIndex, searchItems, type SearchIndex } from '@/utils/search';
 import { isAllergenExcluded } from '@/domain/allergens/allergenState';
-import { fitsDiet, getFoodSearchTerms, type FoodSummary } from '@/domain/foods/catalog';
+import { matchesDiet, getFoodSearchTerms, type FoodSummary } from '@/domain/foods/catalog';
 import { isFoodExcluded } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import type { RecipeListing } from './recipeListing';
@@ -90,7 +90,7 @@ function matchesFilter({ recipe, allergenIds }: RecipeListing, filter: RecipeFil
     (texture === null || recipe.textures.includes(texture)) &&
     (audience === null || recipe.audience === audience) &&
     (maxPrepMinutes === null || recipe.prepMinutes <= maxPrepMinutes) &&
-    (diet === null || fitsDiet(recipe, diet)) &&
+    (diet === null || matchesDiet(recipe, diet)) &&
     !filter.excludedAllergenIds.some((allergenId) => allergenIds.includes(allergenId)) &&
     !filter.excludedFoods.some((food) => recipe.foodIds.includes(food.id))
   );

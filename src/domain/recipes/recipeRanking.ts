@@ -2,7 +2,7 @@ import type { AllergenId } from '@/lib/types';
 import { rotateItems, sortByKeys } from '@/utils/collections';
 import { hasPeanutRisk } from '@/domain/allergens/allergenActions';
 import { isReofferDue } from '@/domain/allergens/allergenTimeline';
-import { fitsDiet } from '@/domain/foods/catalog';
+import { matchesDiet } from '@/domain/foods/catalog';
 import { getEpochDay } from '@/utils/dates';
 import { isFoodLiked } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
@@ -51,7 +51,7 @@ export function recommendRecipes(
 function isRecommendable(profile: FeedingProfile, listing: RecipeListing): boolean {
   return (
     listing.warnings.length === 0 &&
-    fitsDiet(listing.recipe, profile.baby.diet) &&
+    matchesDiet(listing.recipe, profile.baby.diet) &&
     !listing.newAllergenIds.some((allergenId) => hasPeanutRisk(profile, allergenId))
   );
 }

@@ -23,7 +23,7 @@ interface QuestionActions {
 /** Checks for answers when the screen gains focus, since the periodic sync does not pull them. */
 export function useQuestions(): Query<LocalQuestion[]> {
   const { sync } = useSession();
-  useFocusEffect(useCallback(() => void sync.request('personal'), [sync]));
+  useFocusEffect(useCallback(() => void sync.requestSync('personal'), [sync]));
 
   return useSessionQuery(['questions'], async (session) =>
     sortQuestionsByActivity(await listQuestions(session)),

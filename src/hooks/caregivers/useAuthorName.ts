@@ -1,4 +1,4 @@
-import { useUser } from '@/contexts/SessionContext';
+import { useSignedInUser } from '@/contexts/SessionContext';
 import { useMembers } from './useMembers';
 import { formatMemberName } from '@/utils/formatMember';
 
@@ -7,7 +7,7 @@ import { formatMemberName } from '@/utils/formatMember';
  * with one member, and for a null `userId`.
  */
 export function useAuthorName(): (userId: string | null) => string | null {
-  const user = useUser();
+  const user = useSignedInUser();
   const { data: members = [] } = useMembers();
 
   return (userId) => {

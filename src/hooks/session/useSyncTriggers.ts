@@ -14,7 +14,7 @@ export function useSyncTriggers(): void {
       if (appState === 'background') void sync.stop();
     });
     const networkSubscription = addNetworkStateListener(({ isConnected }) => {
-      if (isConnected) void sync.request('full');
+      if (isConnected) void sync.requestSync('full');
     });
     return () => {
       appStateSubscription.remove();

@@ -11,7 +11,7 @@ import { EditPage, type EditState } from './EditPage.js';
 import { getInitialValues, loadItemForm, type ItemForm } from './itemForm.js';
 import { SAVE_INTENTS, submitItem, type SaveIntent } from './submitItem.js';
 
-function selectNotice(intent: SaveIntent, { stored }: ItemForm): NoticeId {
+function getNoticeId(intent: SaveIntent, { stored }: ItemForm): NoticeId {
   if (intent === 'publish') return 'published';
   if (intent === 'archive') return 'archived';
   if (intent === 'review') return 'reviewed';
@@ -48,7 +48,7 @@ export function createEditRoutes(
     });
     if (result.outcome === 'saved') {
       const itemPath = getItemPath(definition.type, result.id);
-      return redirectWithNotice(c, itemPath, selectNotice(intent, itemForm));
+      return redirectWithNotice(c, itemPath, getNoticeId(intent, itemForm));
     }
     c.status(result.outcome === 'invalid' ? 422 : 409);
     return renderForm(c, { itemForm, values, ...result });

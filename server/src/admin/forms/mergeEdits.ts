@@ -23,21 +23,21 @@ interface ConcurrentEdits {
   submitted: FormValues;
 }
 
-function describeChildren(node: FieldNode, values: FormValues): string[] {
+function formatChildren(node: FieldNode, values: FormValues): string[] {
   return listChildNodes(node, values)
-    .map((child) => ({ label: child.field.label, text: describeValue(child, values) }))
+    .map((child) => ({ label: child.field.label, text: formatValue(child, values) }))
     .filter(({ text }) => text !== '')
     .map(({ label, text }) => `${label}: ${text}`);
 }
 
-function describeValue(node: FieldNode, values: FormValues): string {
+function formatValue(node: FieldNode, values: FormValues): string {
   const { path, field } = node;
   const text = getText(values, path).trim();
   switch (field.kind) {
     case 'group':
-      return describeChildren(node, values).join(' · ');
+      return formatChildren(node, values).join(' · ');
     case 'list':
-      return describeChildren(node, values).join('\n');
+      return formatChildren(node, values).join('\n');
     case 'select':
     case 'radios':
     case 'checkboxes':
@@ -67,9 +67,9 @@ export function mergeEdits(
   const entries: [string, string][] = [];
   const conflicts: FieldConflict[] = [];
   for (const node of listFieldNodes(fields)) {
-    const baselineText = describeValue(node, baseline);
-    const storedText = describeValue(node, stored);
-    const submittedText = describeValue(node, submitted);
+    const baselineText = formatValue(node, baseline);
+    const storedText = formatValue(node, stored);
+    const submittedText = formatValue(node, submitted);
 
     const source = submittedText === baselineText ? stored : submitted;
     entries.push(...[...source].filter(([path]) => isWithinPath(path, node.path)));

@@ -6,25 +6,25 @@ type Validation<Data> = { isValid: true; data: Data } | { isValid: false; issues
 
 const CHOICE_REQUIRED_MESSAGE = 'Choose one.';
 
-function describeTooSmall(issue: z.core.$ZodRawIssue<z.core.$ZodIssueTooSmall>): string {
+function formatMinimumIssue(issue: z.core.$ZodRawIssue<z.core.$ZodIssueTooSmall>): string {
   if (issue.origin === 'string') return 'Fill in this field.';
   if (issue.origin === 'array') return 'At least one is needed.';
   return `Enter ${issue.inclusive ? 'at least' : 'more than'} ${issue.minimum}.`;
 }
 
-function describeTooBig(issue: z.core.$ZodRawIssue<z.core.$ZodIssueTooBig>): string {
+function formatMaximumIssue(issue: z.core.$ZodRawIssue<z.core.$ZodIssueTooBig>): string {
   const maximum = formatCount(issue.maximum);
   if (typeof issue.input !== 'string') return `Enter no more than ${maximum}.`;
   return `Shorten this to ${maximum} characters. It has ${formatCount(issue.input.length)}.`;
 }
 
 /** Returns an issue's message for editors. A message declared in the schema takes precedence. */
-function describeIssue(issue: z.core.$ZodRawIssue): string {
+function formatIssue(issue: z.core.$ZodRawIssue): string {
   switch (issue.code) {
     case 'too_small':
-      return describeTooSmall(issue);
+      return formatMinimumIssue(issue);
     case 'too_big':
-      return describeTooBig(issue);
+      return formatMaximumIssue(issue);
     case 'invalid_type':
       return issue.expected === 'number' ? 'Enter a whole number.' : CHOICE_REQUIRED_MESSAGE;
     case 'invalid_format':
@@ -37,7 +37,7 @@ function describeIssue(issue: z.core.$ZodRawIssue): string {
 }
 
 export function validateInput<Data>(schema: z.ZodType<Data>, input: unknown): Validation<Data> {
-  const result = schema.safeParse(input, { error: describeIssue });
+  const result = schema.safeParse(input, { error: formatIssue });
   if (result.success) return { isValid: true, data: result.data };
   const issues = result.error.issues.map(({ path, message }) => ({
     path: path.join('.'),

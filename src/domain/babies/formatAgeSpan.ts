@@ -4,7 +4,7 @@ import { formatCount } from '@/utils/formatText';
 
 const NO_BREAK_SPACE = '\u00A0';
 
-export function formatAge({ months, weeks }: AgeSpan): string {
+export function formatAgeSpan({ months, weeks }: AgeSpan): string {
   if (months === 0) return weeks === 0 ? 'Newborn' : formatCount(weeks, 'week');
   if (weeks === 0) return formatCount(months, 'month');
   const weeksText = formatCount(weeks, 'week').replace(' ', NO_BREAK_SPACE);

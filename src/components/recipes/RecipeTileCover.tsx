@@ -11,12 +11,12 @@ import { getRecipeTone } from './recipeTone';
 const PICTURE_WIDTH_RATIO = 0.9;
 const MAX_PICTURE_WIDTH = 200;
 
-interface RecipeCardCoverProps {
+interface RecipeTileCoverProps {
   listing: RecipeListing;
   width: number;
 }
 
-export function RecipeCardCover({ listing, width }: RecipeCardCoverProps): ReactElement {
+export function RecipeTileCover({ listing, width }: RecipeTileCoverProps): ReactElement {
   const tone = getRecipeTone(listing.recipe.id);
   const pictureWidth = Math.min(width * PICTURE_WIDTH_RATIO, MAX_PICTURE_WIDTH);
   const lockOffsetClass = listing.isFavorite ? 'right-11' : 'right-1.5';

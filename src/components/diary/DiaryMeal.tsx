@@ -13,12 +13,12 @@ import { useAuthorName } from '@/hooks/caregivers/useAuthorName';
 import type { DateFormatter } from '@/utils/formatDate';
 import { MealFoodRow } from './MealFoodRow';
 
-interface MealCardProps {
+interface DiaryMealProps {
   meal: Meal;
   dateFormatter: DateFormatter;
 }
 
-export function MealCard({ meal, dateFormatter }: MealCardProps): ReactElement {
+export function DiaryMeal({ meal, dateFormatter }: DiaryMealProps): ReactElement {
   const openOverlay = useOpenOverlay();
   const openLogSheet = useOpenLogSheet();
   const getAuthorName = useAuthorName();

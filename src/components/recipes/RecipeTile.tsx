@@ -6,20 +6,20 @@ import { Card } from '@/components/ui/layout/Card';
 import { Icon } from '@/components/ui/display/Icon';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { openContent } from '@/lib/navigation';
-import { formatDuration } from '@/utils/formatDuration';
+import { formatMinutes } from '@/utils/formatMinutes';
 import { FavoriteButton } from './FavoriteButton';
-import { RecipeCardCover } from './RecipeCardCover';
+import { RecipeTileCover } from './RecipeTileCover';
 import { AUDIENCE_LABELS, getWarningBadge } from './recipeLabels';
 
-interface RecipeCardProps {
+interface RecipeTileProps {
   listing: RecipeListing;
   width: number;
 }
 
-export function RecipeCard({ listing, width }: RecipeCardProps): ReactElement {
+export function RecipeTile({ listing, width }: RecipeTileProps): ReactElement {
   const { recipe, isLocked, isFavorite } = listing;
   const warningBadge = getWarningBadge(listing.warnings);
-  const summary = `${formatDuration(recipe.prepMinutes)} · ${AUDIENCE_LABELS[recipe.audience]}`;
+  const summary = `${formatMinutes(recipe.prepMinutes)} · ${AUDIENCE_LABELS[recipe.audience]}`;
   const labelParts = [
     recipe.title,
     warningBadge?.label,
@@ -36,7 +36,7 @@ export function RecipeCard({ listing, width }: RecipeCardProps): ReactElement {
         onPress={() => openContent(`/recipes/${recipe.id}`, isLocked)}
         className="grow"
       >
-        <RecipeCardCover listing={listing} width={width} />
+        <RecipeTileCover listing={listing} width={width} />
         <View className="grow items-start gap-1.5 p-3 pt-2.5">
           <AppText variant="cardTitle" className="max-w-full grow">
             {recipe.title}

@@ -4,26 +4,26 @@ import { Announcement } from '@/components/ui/feedback/Announcement';
 import { Button } from '@/components/ui/buttons/Button';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { EARLIEST_SOLIDS_MONTHS } from '@/domain/babies/age';
-import { REQUIRED_EXPOSURE_DAYS, type AllergenRefusal } from '@/domain/allergens/allergenActions';
+import { REQUIRED_EXPOSURE_DAYS, type AllergenRejection } from '@/domain/allergens/allergenActions';
 import { openAllergenStep } from '@/lib/navigation';
 import type { Allergen } from '@/lib/types';
 import { formatAllergenList, formatCount } from '@/utils/formatText';
 import { ALLERGEN_STATE_LABELS } from '@/utils/labels';
 
-function describeRefusal(
-  refusal: AllergenRefusal,
+function formatRejection(
+  rejection: AllergenRejection,
   allergen: Allergen,
 ): { title: string; message: string } {
   const allergenName = allergen.name.toLowerCase();
-  switch (refusal.reason) {
+  switch (rejection.reason) {
     case 'another_in_progress':
       return {
-        title: `You’re introducing ${formatAllergenList([refusal.allergenId])}`,
+        title: `You’re introducing ${formatAllergenList([rejection.allergenId])}`,
         message: `Before ${allergenName}, finish or pause the current one first.`,
       };
     case 'more_days_needed':
       return {
-        title: `${formatCount(refusal.remainingDayCount, 'more day')} needed`,
+        title: `${formatCount(rejection.remainingDayCount, 'more day')} needed`,
         message: `Log ${allergenName} as eaten on ${REQUIRED_EXPOSURE_DAYS} separate days, with no more than a mild reaction. A stronger reaction restarts the count.`,
       };
     case 'not_ready':
@@ -34,30 +34,30 @@ function describeRefusal(
     case 'wrong_state':
       return {
         title: 'This just changed',
-        message: `It’s now marked “${ALLERGEN_STATE_LABELS[refusal.state]}”. Take another look before going on.`,
+        message: `It’s now marked “${ALLERGEN_STATE_LABELS[rejection.state]}”. Take another look before going on.`,
       };
   }
 }
 
-interface RefusalNoticeProps {
-  refusal: AllergenRefusal;
+interface RejectionNoticeProps {
+  rejection: AllergenRejection;
   allergen: Allergen;
 }
 
 /** Scrolls at large text sizes, so that the footer's buttons stay on screen. */
-export function RefusalNotice({ refusal, allergen }: RefusalNoticeProps): ReactElement {
-  const { title, message } = describeRefusal(refusal, allergen);
+export function RejectionNotice({ rejection, allergen }: RejectionNoticeProps): ReactElement {
+  const { title, message } = formatRejection(rejection, allergen);
 
   return (
     <ScrollView tabIndex={0} alwaysBounceVertical={false} className="max-h-72">
       <Announcement message={`${title}. ${message}`}>
         <Notice tone="yellow" icon="hand-left" title={title} message={message}>
-          {refusal.reason === 'another_in_progress' && (
+          {rejection.reason === 'another_in_progress' && (
             <Button
               variant="link"
-              label={`Go to ${formatAllergenList([refusal.allergenId])}`}
+              label={`Go to ${formatAllergenList([rejection.allergenId])}`}
               className="-mb-2 self-start"
-              onPress={() => openAllergenStep(refusal.allergenId)}
+              onPress={() => openAllergenStep(rejection.allergenId)}
             />
           )}
         </Notice>

@@ -1,7 +1,7 @@
 import { minutesInHour } from 'date-fns/constants';
 
 /** Returns "45 min", "1 hr" or "8 hr 10 min". */
-export function formatDuration(totalMinutes: number): string {
+export function formatMinutes(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / minutesInHour);
   const minutes = totalMinutes % minutesInHour;
   if (hours === 0) return `${minutes} min`;
