@@ -1,4 +1,3 @@
-import type { Recipe } from '@/lib/types';
 import { createAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { createClientFor } from '../support/households';
@@ -8,7 +7,7 @@ const PORRIDGE = 'Pear and blueberry porridge';
 
 async function fetchMilkRecipeTitles(email: string): Promise<string[]> {
   const api = await createClientFor(email);
-  const { items } = await api.get<{ items: Recipe[] }>('/content/recipes', { since: '0' });
+  const { items } = await api.get('/content/recipes');
   return items
     .filter((recipe) => recipe.allergenIds.includes('milk') && recipe.stage <= 2)
     .map((recipe) => recipe.title);

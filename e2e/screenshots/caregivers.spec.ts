@@ -54,7 +54,7 @@ test('member', async ({ phone }) => {
   await phone.tapButton('Stay');
 
   const ownerApi = await createClientFor(ownerEmail);
-  await ownerApi.delete(`/household/members/${user.id}`);
+  await ownerApi.delete('/household/members/{userId}', { path: { userId: user.id } });
   await phone.goOnline();
   await phone.tapButton('Back');
   await phone.tapButton('Back');

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
+import axios from 'axios';
 import { sub } from 'date-fns/sub';
 import { toIsoDate } from '@/utils/dates';
 import { createApiClient, type ApiClient } from '@/lib/apiClient';
@@ -36,9 +37,9 @@ export function generateEmail(name = 'parent'): string {
 
 export async function fetchCredentials(email: string): Promise<Credentials> {
   const api = createApiClient({ baseURL: getServerUrl() });
-  await api.post('/auth/code', { email });
+  await api.post('/auth/code', { body: { email } });
   const code = await fetchSignInCode(getServerUrl(), email);
-  return api.post<Credentials>('/auth/verify', { email, code });
+  return api.post('/auth/verify', { body: { email, code } });
 }
 
 export function createAuthorizedClient({ token }: Credentials): ApiClient {
@@ -49,7 +50,7 @@ export function createAuthorizedClient({ token }: Credentials): ApiClient {
 export async function createAccount({ baby, ...seed }: AccountSeed = {}): Promise<string> {
   const credentials = await fetchCredentials(generateEmail());
   const { email, householdId } = credentials.user;
-  const api = createAuthorizedClient(credentials);
+  const headers = { Authorization: `Bearer ${credentials.token}` };
   const defaultBaby = buildBaby({
     birthDate: getPastDate({ months: 7, days: 17 }),
     createdAt: new Date().toISOString(),
@@ -58,8 +59,9 @@ export async function createAccount({ baby, ...seed }: AccountSeed = {}): Promis
 
   for (const [type, records] of Object.entries({ babies: [defaultBaby], ...seed })) {
     const items = records.map((record) => ({ ...record, baseRevision: null }));
-    const response = await api.put(`/${type.toLowerCase()}`, { householdId, items });
-    expect(response).toMatchObject({ results: items.map(() => ({ status: 'accepted' })) });
+    const url = `${getServerUrl()}/${type.toLowerCase()}`;
+    const response = await axios.put(url, { householdId, items }, { headers });
+    expect(response.data).toMatchObject({ results: items.map(() => ({ status: 'accepted' })) });
   }
   return email;
 }
@@ -67,6 +69,6 @@ export async function createAccount({ baby, ...seed }: AccountSeed = {}): Promis
 /** Creates an account with the dev server's demo history and returns its email address. */
 export async function createDemoAccount(): Promise<string> {
   const email = generateEmail();
-  await createApiClient({ baseURL: getServerUrl() }).post('/dev/demo-accounts', { email });
+  await axios.post(`${getServerUrl()}/dev/demo-accounts`, { email });
   return email;
 }

@@ -41,7 +41,7 @@ async function askQuestion(text: string): Promise<void> {
   const babyId = randomUUID();
   const email = await createAccount({ baby: { id: babyId, knownAllergenIds: ['milk'] } });
   const api = createAuthorizedClient(await fetchCredentials(email));
-  await api.post('/questions', { id: randomUUID(), babyId, text });
+  await api.post('/questions', { body: { id: randomUUID(), babyId, text } });
 }
 
 async function openFirstItem(page: Page, listPath: string): Promise<void> {

@@ -10,12 +10,12 @@ export async function createClientFor(email: string): Promise<ApiClient> {
 
 export async function setDisplayName(email: string, displayName: string): Promise<void> {
   const api = await createClientFor(email);
-  await api.patch('/account', { displayName });
+  await api.patch('/account', { body: { displayName } });
 }
 
 export async function inviteCaregiver(ownerEmail: string, email: string): Promise<SentInvitation> {
   const api = await createClientFor(ownerEmail);
-  return api.post<SentInvitation>('/household/invitations', { email });
+  return api.post('/household/invitations', { body: { email } });
 }
 
 /** Creates an account in the owner's household and returns its email address. */
@@ -23,15 +23,15 @@ export async function addMember(ownerEmail: string, displayName: string): Promis
   const email = generateEmail('caregiver');
   const invitation = await inviteCaregiver(ownerEmail, email);
   const api = await createClientFor(email);
-  await api.post(`/invitations/${invitation.id}/accept`);
-  await api.patch('/account', { displayName });
+  await api.post('/invitations/{id}/accept', { path: { id: invitation.id } });
+  await api.patch('/account', { body: { displayName } });
   return email;
 }
 
 export async function addSubscription(email: string, expiresAt: Date): Promise<void> {
   const api = await createClientFor(email);
   const purchase = { store: 'fake', transactionId: randomUUID(), planId: 'yearly', expiresAt };
-  await api.post('/entitlement', { receipt: JSON.stringify(purchase) });
+  await api.post('/entitlement', { body: { receipt: JSON.stringify(purchase) } });
 }
 
 export async function openCaregivers(phone: Phone): Promise<void> {

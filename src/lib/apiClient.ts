@@ -1,4 +1,5 @@
 import { create, isAxiosError, type AxiosError, type AxiosRequestConfig } from 'axios';
+import type { ApiMethod, RequestFunction } from '@/lib/apiTypes';
 import type { ErrorBody } from '@/lib/types';
 
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -56,15 +57,13 @@ export function hasErrorCode(error: unknown, code: ErrorDetails['code']): boolea
   return error instanceof ApiError && error.code === code;
 }
 
-type QueryParameters = Record<string, string | boolean>;
-
 /** Each method resolves with the response body, or rejects with an `ApiError`. */
-export interface ApiClient {
-  get: <Body>(path: string, query?: QueryParameters) => Promise<Body>;
-  post: <Body = void>(path: string, body?: object) => Promise<Body>;
-  put: <Body = void>(path: string, body: object) => Promise<Body>;
-  patch: <Body = void>(path: string, body: object) => Promise<Body>;
-  delete: (path: string, query?: QueryParameters) => Promise<void>;
+export type ApiClient = { [Method in ApiMethod]: RequestFunction<Method> };
+
+interface UntypedRequestOptions {
+  path?: unknown;
+  query?: unknown;
+  body?: unknown;
 }
 
 export type HttpConfig = Pick<AxiosRequestConfig, 'baseURL' | 'adapter'>;
@@ -90,9 +89,14 @@ export function createApiClient(
     transitional: { silentJSONParsing: false },
   });
 
-  async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+  async function sendRequest<Body>(
+    method: ApiMethod,
+    route: string,
+    { path, query, body }: UntypedRequestOptions = {},
+  ): Promise<Body> {
     try {
-      const response = await client.request<Body>(config);
+      const url = fillRoute(route, path ?? {});
+      const response = await client.request<Body>({ method, url, params: query, data: body });
       return response.data;
     } catch (error) {
       if (!isAxiosError<Partial<ErrorDetails> | null>(error)) throw error;
@@ -102,12 +106,19 @@ export function createApiClient(
   }
 
   return {
-    get: (url, params) => sendRequest({ method: 'GET', url, params }),
-    post: (url, data) => sendRequest({ method: 'POST', url, data }),
-    put: (url, data) => sendRequest({ method: 'PUT', url, data }),
-    patch: (url, data) => sendRequest({ method: 'PATCH', url, data }),
-    delete: (url, params) => sendRequest({ method: 'DELETE', url, params }),
+    get: (route, ...[options]) => sendRequest('get', route, options),
+    post: (route, ...[options]) => sendRequest('post', route, options),
+    put: (route, ...[options]) => sendRequest('put', route, options),
+    patch: (route, ...[options]) => sendRequest('patch', route, options),
+    delete: (route, ...[options]) => sendRequest('delete', route, options),
   };
+}
+
+function fillRoute(route: string, pathParameters: object): string {
+  return Object.entries(pathParameters).reduce(
+    (url, [name, value]) => url.replace(`{${name}}`, encodeURIComponent(value)),
+    route,
+  );
 }
 
 function toApiError({ response, message }: AxiosError<Partial<ErrorDetails> | null>): ApiError {

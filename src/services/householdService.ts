@@ -9,7 +9,7 @@ export async function listMembers(session: Session): Promise<Member[]> {
 
 /** Needs a connection. */
 export async function removeMember(session: Session, userId: string): Promise<void> {
-  await session.api.delete(`/household/members/${userId}`);
+  await session.api.delete('/household/members/{userId}', { path: { userId } });
   await session.sync.runSync('household');
 }
 

@@ -1,7 +1,7 @@
 import { selectBabies } from '@/db/recordQueries';
 import { serverCacheTable } from '@/db/stateTables';
 import { catchPermanentError } from '@/lib/apiClient';
-import type { Household, ReceivedInvitation, SentInvitation } from '@/lib/types';
+import type { ReceivedInvitation, SentInvitation } from '@/lib/types';
 import type { Session } from '@/services/session';
 
 /** Returns the invitations as of the latest full sync. The other functions need a connection. */
@@ -38,23 +38,23 @@ async function answerInvitation(
   answer: 'accept' | 'decline',
 ): Promise<void> {
   const rejection = await catchPermanentError(
-    session.api.post(`/invitations/${invitationId}/${answer}`),
+    session.api.post(`/invitations/{id}/${answer}`, { path: { id: invitationId } }),
   );
   await session.sync.runSync('full');
   if (rejection) throw rejection;
 }
 
 export async function fetchSentInvitations(session: Session): Promise<SentInvitation[]> {
-  const { invitations } = await session.api.get<Household>('/household');
+  const { invitations } = await session.api.get('/household');
   return invitations;
 }
 
 export async function sendInvitation(session: Session, email: string): Promise<void> {
-  await session.api.post('/household/invitations', { email });
+  await session.api.post('/household/invitations', { body: { email } });
   session.changes.emit('account');
 }
 
 export async function withdrawInvitation(session: Session, invitationId: string): Promise<void> {
-  await session.api.delete(`/household/invitations/${invitationId}`);
+  await session.api.delete('/household/invitations/{id}', { path: { id: invitationId } });
   session.changes.emit('account');
 }

@@ -55,7 +55,7 @@ export class SessionManager {
   }
 
   requestCode(email: string): Promise<void> {
-    return this.createClient().post('/auth/code', { email });
+    return this.createClient().post('/auth/code', { body: { email } });
   }
 
   /**
@@ -69,7 +69,7 @@ export class SessionManager {
       if (currentEmail) throw new Error('email must match the current session; sign out first');
 
       const api = this.createClient();
-      const credentials = await api.post<Credentials>('/auth/verify', { email, code });
+      const credentials = await api.post('/auth/verify', { body: { email, code } });
       await this.dependencies.tokenStore.set(JSON.stringify(credentials));
       await this.startSession(credentials);
     });
@@ -111,7 +111,7 @@ export class SessionManager {
 
       // The household may outlive the account, so it gets the logs that are still queued.
       await session.sync.runSync('household');
-      await session.api.delete('/account', choice);
+      await session.api.delete('/account', { query: choice });
       await this.deleteSession(session);
     });
   }

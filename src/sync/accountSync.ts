@@ -1,7 +1,6 @@
 import { clearHouseholdData } from '@/db/resetQueries';
 import { accountStateTable, serverCacheTable } from '@/db/stateTables';
 import { catchPermanentError } from '@/lib/apiClient';
-import type { ReceivedInvitation, User } from '@/lib/types';
 import { hasSameJson, writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
 
@@ -15,7 +14,7 @@ async function pushAccountUpdate({ api, database }: SyncContext): Promise<void> 
   const sentUpdate = await accountStateTable.get(database, 'pendingUpdate');
   if (!sentUpdate) return;
 
-  await catchPermanentError(api.patch('/account', sentUpdate));
+  await catchPermanentError(api.patch('/account', { body: sentUpdate }));
   await database.runTransaction(async (transaction) => {
     const currentUpdate = await accountStateTable.get(transaction, 'pendingUpdate');
     const isUnchanged = hasSameJson(currentUpdate, sentUpdate);
@@ -28,7 +27,7 @@ async function pushAccountUpdate({ api, database }: SyncContext): Promise<void> 
  * household's outbox, so a queued write is only ever sent with the id that it was made for.
  */
 export async function pullAccount(context: SyncContext): Promise<void> {
-  let user = await context.api.get<User>('/account');
+  let user = await context.api.get('/account');
   const hasHouseholdChanged = user.householdId !== context.user.householdId;
   // A removed member becomes the owner of a new, empty household.
   const wasRemoved = hasHouseholdChanged && user.role === 'owner';
@@ -50,7 +49,7 @@ export async function pullAccount(context: SyncContext): Promise<void> {
 }
 
 export async function pullInvitations(context: SyncContext): Promise<void> {
-  const { items } = await context.api.get<{ items: ReceivedInvitation[] }>('/invitations');
+  const { items } = await context.api.get('/invitations');
   await writeAndEmitChange(context, 'account', {
     read: (transaction) => serverCacheTable.get(transaction, 'receivedInvitations'),
     write: (transaction) => serverCacheTable.set(transaction, 'receivedInvitations', items),

@@ -1,18 +1,17 @@
 import type { ContentByType, ContentType } from '@/db/contentCache';
 import { hasErrorCode, type ApiClient } from '@/lib/apiClient';
+import type { ResponseBody } from '@/lib/apiTypes';
 import { INITIAL_CURSOR } from '@/sync/pull';
 import type { SyncContext } from '@/sync/syncContext';
 import { waitForAll } from '@/sync/waitForAll';
 
 const CONTENT_TYPES: readonly ContentType[] = ['foods', 'allergens', 'tips', 'articles', 'recipes'];
 
-interface ContentChanges<Item> {
+type ContentChanges<Item> = Omit<ResponseBody<'get', `/content/${ContentType}`>, 'items'> & {
+  items: Item[];
   /** The cursor that was requested. */
   since: string;
-  items: Item[];
-  removedIds: string[];
-  cursor: string;
-}
+};
 
 /** A cursor records the entitlement, so the server resends the premium items when that changes. */
 export function pullContent(context: SyncContext): Promise<void> {
@@ -41,8 +40,9 @@ async function fetchChanges<Type extends ContentType>(
   since: string,
 ): Promise<ContentChanges<ContentByType[Type]>> {
   try {
-    const body = await api.get<ContentChanges<ContentByType[Type]>>(`/content/${type}`, { since });
-    return { ...body, since };
+    const body = await api.get<`/content/${ContentType}`>(`/content/${type}`, { query: { since } });
+    // TypeScript cannot relate the items of a union of routes to `Type`.
+    return { ...body, since } as ContentChanges<ContentByType[Type]>;
   } catch (error) {
     if (since === INITIAL_CURSOR || !hasErrorCode(error, 'cursor_expired')) throw error;
     return fetchChanges(api, type, INITIAL_CURSOR);

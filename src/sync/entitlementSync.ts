@@ -5,7 +5,6 @@ import {
 } from '@/db/receiptQueries';
 import { serverCacheTable } from '@/db/stateTables';
 import { isPermanentError } from '@/lib/apiClient';
-import type { Entitlement } from '@/lib/types';
 import { writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
 
@@ -23,7 +22,7 @@ async function sendReceipt(
   receipt: string,
 ): Promise<ReceiptResult> {
   try {
-    const entitlement = await api.post<Entitlement>('/entitlement', { receipt });
+    const entitlement = await api.post('/entitlement', { body: { receipt } });
     await serverCacheTable.set(database, 'entitlement', entitlement);
     return { status: 'accepted' };
   } catch (error) {
@@ -33,7 +32,7 @@ async function sendReceipt(
 }
 
 export async function pullEntitlement(context: SyncContext): Promise<void> {
-  const entitlement = await context.api.get<Entitlement>('/entitlement');
+  const entitlement = await context.api.get('/entitlement');
   await writeAndEmitChange(context, 'account', {
     read: (transaction) => serverCacheTable.get(transaction, 'entitlement'),
     write: (transaction) => serverCacheTable.set(transaction, 'entitlement', entitlement),

@@ -6,7 +6,6 @@ import {
   type FavoriteChange,
 } from '@/db/favoriteQueries';
 import { catchPermanentError, type ApiClient } from '@/lib/apiClient';
-import type { Favorite } from '@/lib/types';
 import { writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
 
@@ -18,16 +17,17 @@ export async function syncFavorites(context: SyncContext): Promise<void> {
     await completeFavoriteChange(database, change);
   }
 
-  const { items } = await api.get<{ items: Favorite[] }>('/favorites');
+  const { items } = await api.get('/favorites');
   await writeAndEmitChange(context, 'personal', {
     read: selectFavoriteRecipeIds,
     write: (transaction) => replaceSyncedFavorites(transaction, items),
   });
 }
 
-function sendFavoriteChange(
+async function sendFavoriteChange(
   api: ApiClient,
   { recipeId, isFavorite }: FavoriteChange,
 ): Promise<void> {
-  return isFavorite ? api.put('/favorites', { recipeId }) : api.delete('/favorites', { recipeId });
+  if (isFavorite) await api.put('/favorites', { body: { recipeId } });
+  else await api.delete('/favorites', { query: { recipeId } });
 }

@@ -8,8 +8,7 @@ export async function pullHealthInfo(
   context: SyncContext,
   conditionCode: string,
 ): Promise<HealthInfo> {
-  const path = `/health/${encodeURIComponent(conditionCode)}`;
-  const healthInfo = await context.api.get<HealthInfo>(path);
+  const healthInfo = await context.api.get('/health/{conditionCode}', { path: { conditionCode } });
   await writeAndEmitChange(context, 'content', {
     read: (transaction) => healthInfoTable.get(transaction, conditionCode),
     write: (transaction) => healthInfoTable.set(transaction, conditionCode, healthInfo),

@@ -18,9 +18,9 @@ export async function pullChanges(context: SyncContext): Promise<PullSummary> {
   let hasMemberChanges = false;
 
   while (true) {
-    const page = await api.get<Changes>('/changes', {
-      householdId: context.user.householdId,
-      since: (await serverCacheTable.get(database, 'changesCursor')) ?? INITIAL_CURSOR,
+    const since = (await serverCacheTable.get(database, 'changesCursor')) ?? INITIAL_CURSOR;
+    const page = await api.get('/changes', {
+      query: { householdId: context.user.householdId, since },
     });
     await database.runTransaction((transaction) => storePage(transaction, page));
 

@@ -9,17 +9,20 @@ import {
 import type { RecordType, ServerRow } from '@/db/recordTypes';
 import { storeServerRows, updateBaseRevisions } from '@/db/recordWrites';
 import { isPermanentError, type ErrorDetails } from '@/lib/apiClient';
+import type { ApiPath, RequestBody } from '@/lib/apiTypes';
 import type { SyncContext } from '@/sync/syncContext';
 
 const MAX_BATCH_SIZE = 500;
 
-const PUSH_PATHS: Record<RecordType, string> = {
+const PUSH_PATHS = {
   babies: '/babies',
   customFoods: '/customfoods',
   foodLogs: '/foodlogs',
   foodStates: '/foodstates',
   progress: '/progress',
-};
+} as const satisfies Record<RecordType, ApiPath<'put'>>;
+
+type PushBody = RequestBody<'put', (typeof PUSH_PATHS)[RecordType]>;
 
 type PushResult =
   | { status: 'accepted'; item: ServerRow }
@@ -48,11 +51,12 @@ export async function pushOutbox(context: SyncContext): Promise<void> {
 /** Returns one result per entry. A rejection of the whole request rejects every entry. */
 async function sendBatch(context: SyncContext, batch: OutboxBatch): Promise<PushResult[]> {
   try {
-    const { results } = await context.api.put<{ results: PushResult[] }>(PUSH_PATHS[batch.type], {
+    const body = {
       householdId: context.user.householdId,
       items: batch.entries.map(({ record, baseRevision }) => ({ ...record, baseRevision })),
-    });
-    return results;
+    } as PushBody;
+    const { results } = await context.api.put(PUSH_PATHS[batch.type], { body });
+    return results as PushResult[];
   } catch (error) {
     if (!isPermanentError(error) || error.code === 'household_changed') throw error;
     const rejection: PushResult = { status: 'rejected', item: null, error: error.getDetails() };

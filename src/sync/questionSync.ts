@@ -17,7 +17,7 @@ export async function syncQuestions(context: SyncContext): Promise<void> {
 }
 
 async function pullQuestions(context: SyncContext): Promise<void> {
-  const { items } = await context.api.get<{ items: Question[] }>('/questions');
+  const { items } = await context.api.get('/questions');
   await writeAndEmitChange(context, 'personal', {
     read: selectQuestions,
     write: async (transaction) => {
@@ -30,7 +30,9 @@ async function pullQuestions(context: SyncContext): Promise<void> {
 async function pushQuestions({ api, database, changes }: SyncContext): Promise<void> {
   for (const question of await selectPendingQuestions(database)) {
     const { id, babyId, text } = question;
-    const rejection = await catchPermanentError(api.post('/questions', { id, babyId, text }));
+    const rejection = await catchPermanentError(
+      api.post('/questions', { body: { id, babyId, text } }),
+    );
     await upsertQuestions(database, [{ ...question, status: rejection ? 'failed' : 'waiting' }]);
     changes.emit('personal');
   }

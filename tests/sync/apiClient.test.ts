@@ -24,10 +24,18 @@ describe('createApiClient', () => {
       response.end(JSON.stringify([headers.authorization, url]));
     });
 
-    expect(await client.get('/changes', { since: '0' })).toEqual([
+    expect(await client.get('/content/tips', { query: { since: '0' } })).toEqual([
       'Bearer abc',
-      '/changes?since=0',
+      '/content/tips?since=0',
     ]);
+  });
+
+  it('encodes a path parameter', async () => {
+    const client = await createClient(({ url }, response) => response.end(JSON.stringify({ url })));
+
+    const body = await client.get('/health/{conditionCode}', { path: { conditionCode: 'a/b?' } });
+
+    expect(body).toEqual({ url: '/health/a%2Fb%3F' });
   });
 
   it('rejects with the fields of the server’s error', async () => {
@@ -38,13 +46,16 @@ describe('createApiClient', () => {
     };
     const client = await createClient(respondWith(400, JSON.stringify(body)));
 
-    await expect(client.post('/auth/code')).rejects.toMatchObject({ status: 400, ...body });
+    await expect(client.post('/auth/code', { body: { email: '' } })).rejects.toMatchObject({
+      status: 400,
+      ...body,
+    });
   });
 
   it.each([200, 502])('rejects an HTML page with status %d as unexpected', async (status) => {
     const client = await createClient(respondWith(status, '<html></html>'));
 
-    await expect(client.get('/changes')).rejects.toMatchObject({
+    await expect(client.get('/account')).rejects.toMatchObject({
       status,
       code: 'unexpected_response',
     });
@@ -53,7 +64,7 @@ describe('createApiClient', () => {
   it('reports a dropped connection as offline', async () => {
     const client = await createClient((request) => request.destroy());
 
-    expect(await client.get('/changes').catch(isOfflineError)).toBe(true);
+    expect(await client.get('/account').catch(isOfflineError)).toBe(true);
   });
 
   it('calls onUnauthorized for a 401', async () => {
@@ -74,6 +85,6 @@ describe('createApiClient', () => {
   ])('classifies status %d as isPermanentError = %s', async (status, expected) => {
     const client = await createClient(respondWith(status, '{}'));
 
-    expect(await client.get('/changes').catch(isPermanentError)).toBe(expected);
+    expect(await client.get('/account').catch(isPermanentError)).toBe(expected);
   });
 });
