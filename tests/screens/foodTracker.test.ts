@@ -23,6 +23,29 @@ describe('Food Tracker', () => {
     expect(screen.queryByText('Banana')).toBeNull();
   });
 
+  it('drops an earlier search and group each time that a Dashboard count opens it', async () => {
+    await renderApp('/', { foodLogs: [buildFoodLog()] });
+    await tapButton('1 Tried');
+    await fillField('Search foods', 'honey');
+    await tapByRole('radio', 'Dairy');
+    await tapByRole('tab', 'Today');
+
+    await tapButton('1 Tried');
+
+    expect(await screen.findByText('Banana')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Search foods')).toHaveDisplayValue('');
+  });
+
+  it('keeps the search after a return from Food Detail', async () => {
+    await renderApp('/foods?tab=tried');
+    await fillField('Search foods', 'honey');
+    await tapButton(/Honey/);
+
+    await tapButton('Back');
+
+    expect(screen.getByLabelText('Search foods')).toHaveDisplayValue('honey');
+  });
+
   it('filters by food group', async () => {
     await renderApp('/foods?tab=notYet');
 
