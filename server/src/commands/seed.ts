@@ -1,10 +1,22 @@
 import { starterLibrary } from '../../content/index.js';
-import { seedContent } from '../content/seed.js';
+import { seedContent, type SkippedItem } from '../content/seed.js';
 import { assertMigrated } from '../db/migrationStatus.js';
 import { runCommand } from './runCommand.js';
 
+function formatSkippedItem({ type, id, fields }: SkippedItem): string {
+  return `Kept an editor's version of /admin/${type}/${id}, which differs in: ${fields.join(', ')}`;
+}
+
+function formatUnpublishedRecipe(id: string): string {
+  return `Made /admin/recipes/${id} a draft, because it breaks a publishing rule`;
+}
+
 await runCommand(async (pool) => {
   await assertMigrated(pool);
-  const addedCount = await seedContent(pool, starterLibrary, new Date());
-  return `Starter items added: ${addedCount}.`;
+  const result = await seedContent(pool, starterLibrary, new Date());
+  return [
+    `Starter items added: ${result.addedCount}. Updated: ${result.updatedCount}.`,
+    ...result.skippedItems.map(formatSkippedItem),
+    ...result.unpublishedRecipeIds.map(formatUnpublishedRecipe),
+  ].join('\n');
 });

@@ -53,8 +53,10 @@ export interface ContentItem<Type extends ContentType = ContentType> {
   computedFields: RecipeComputedFields | null;
   status: ContentStatus;
   review: Review | null;
+  /** False while `data`, apart from its position, is as `seed` stored it. */
+  isEdited: boolean;
   updatedAt: Date;
-  /** An editor's email address, or null for an unchanged starter item. */
+  /** An editor's email address, or null if `seed` stored the item last. */
   updatedBy: string | null;
 }
 

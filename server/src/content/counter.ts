@@ -20,6 +20,18 @@ export function withContentRevision<Result>(
   });
 }
 
+/**
+ * Undoes the increment if no item took the new revision, so that phones' cursors stay current.
+ * `client` must come from withContentRevision, and must write nothing afterwards.
+ */
+export async function releaseUnusedRevision(client: Queryable): Promise<void> {
+  await client.query(
+    `UPDATE content_counter AS counter
+     SET revision = revision - 1
+     WHERE NOT EXISTS (SELECT FROM content_items WHERE revision = counter.revision)`,
+  );
+}
+
 export async function getContentCounter(client: Queryable): Promise<CursorPosition> {
   const result = await client.query<CursorPosition>({
     name: 'get_content_counter',

@@ -16,6 +16,11 @@ export function isOrderedType(type: ContentType): type is OrderedType {
   return type in ORDER_FIELDS;
 }
 
+export function pickOrderFields(data: object): object {
+  const names = Object.values(ORDER_FIELDS).map(({ name }) => name);
+  return Object.fromEntries(Object.entries(data).filter(([name]) => names.includes(name)));
+}
+
 export async function getNextDayIndex(client: Queryable, stage: string): Promise<number> {
   const result = await client.query<{ dayIndex: number }>(
     `SELECT coalesce(max((data ->> 'dayIndex')::integer) + 1, 0) AS "dayIndex"

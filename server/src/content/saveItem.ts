@@ -1,5 +1,5 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { Queryable } from '../db/pool.js';
+import { hasChangedAdvice, listChangedFields } from './changedFields.js';
 import { computeRecipeFields, type RecipeComputedFields } from './computedFields.js';
 import type { ContentItem, Review, StoredItem } from './contentTypes.js';
 import { assessFoodChange, updateAffectedRecipes } from './foodChanges.js';
@@ -22,18 +22,6 @@ export type SaveResult =
   | { outcome: 'invalid'; issues: FieldIssue[] }
   | { outcome: 'invalidatesRecipes'; invalidatedRecipes: StoredItem<'recipes'>[] };
 
-/** These fields hold no advice, so a change to them keeps an item's review. */
-const UNREVIEWED_FIELDS = new Set([
-  'premium',
-  'dayIndex',
-  'order',
-  'illustrationId',
-  'color',
-  'servingColor',
-  'dishShape',
-  'featuredFoodIds',
-]);
-
 function isFoodChange(change: ItemChange): change is ItemChange & { data: FoodInput } {
   return change.type === 'foods';
 }
@@ -42,16 +30,15 @@ function isRecipeChange(change: ItemChange): change is ItemChange & { data: Reci
   return change.type === 'recipes';
 }
 
-function pickReviewedFields(data: object): object {
-  return Object.fromEntries(Object.entries(data).filter(([name]) => !UNREVIEWED_FIELDS.has(name)));
+function isEditedAfter({ stored, data }: ItemChange): boolean {
+  return !stored || stored.isEdited || listChangedFields(stored.data, data).length > 0;
 }
 
 function resolveReview(change: ItemChange): Review | null {
   const { stored, data, updatedAt, updatedBy } = change;
   if (change.marksReviewed) return { reviewedAt: updatedAt.toISOString(), reviewedBy: updatedBy };
   if (!stored) return null;
-  const isUnchanged = isDeepStrictEqual(pickReviewedFields(stored.data), pickReviewedFields(data));
-  return isUnchanged ? stored.review : null;
+  return hasChangedAdvice(stored.data, data) ? null : stored.review;
 }
 
 async function resolveComputedFields(
@@ -82,6 +69,9 @@ export async function saveItem(client: Queryable, change: ItemChange): Promise<S
 
   const computedFields = await resolveComputedFields(client, change);
   const review = resolveReview(change);
-  await storeItems(client, [{ type, data, computedFields, status, review, updatedAt, updatedBy }]);
+  const isEdited = isEditedAfter(change);
+  await storeItems(client, [
+    { type, data, computedFields, status, review, isEdited, updatedAt, updatedBy },
+  ]);
   return { outcome: 'saved', id: data.id };
 }

@@ -16,7 +16,7 @@ describe('seedContent', () => {
     await publishItems(server, { tips: [storedTip] });
     const { cursor } = await pullContent(parent, 'tips');
 
-    const addedCount = await publishItems(server, { tips: [storedTip, missingTip] });
+    const { addedCount } = await publishItems(server, { tips: [storedTip, missingTip] });
 
     expect(addedCount).toBe(1);
     expect((await pullContent(parent, 'tips', cursor)).items).toMatchObject([missingTip]);

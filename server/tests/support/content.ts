@@ -1,13 +1,16 @@
 import type { ContentChanges, PulledType } from '../../src/content/changes.js';
 import type { ContentLibrary } from '../../src/content/contentTypes.js';
-import { seedContent } from '../../src/content/seed.js';
+import { seedContent, type SeedResult } from '../../src/content/seed.js';
 import type { WireItems } from '../../src/content/wireSchemas.js';
 import type { Account } from './accounts.js';
 import type { TestServer } from './testServer.js';
 
 const EMPTY_LIBRARY = { tips: [], articles: [], recipes: [], foods: [], allergens: [], health: [] };
 
-export function publishItems(server: TestServer, items: Partial<ContentLibrary>): Promise<number> {
+export function publishItems(
+  server: TestServer,
+  items: Partial<ContentLibrary>,
+): Promise<SeedResult> {
   return seedContent(server.pool, { ...EMPTY_LIBRARY, ...items }, server.clock.now());
 }
 

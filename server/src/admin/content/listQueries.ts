@@ -1,5 +1,5 @@
 import type { ContentType, StoredItem } from '../../content/contentTypes.js';
-import { ITEM_COLUMNS } from '../../content/queries.js';
+import { selectItems } from '../../content/queries.js';
 import { getOnlyRow, type Queryable } from '../../db/pool.js';
 import type { FormValues } from '../forms/fields.js';
 import { getCountLimit, getOffset, PAGE_SIZE, pageNumberSchema, type Page } from '../paging.js';
@@ -29,10 +29,10 @@ export async function loadItemPage(
 ): Promise<Page<StoredItem>> {
   const pageNumber = pageNumberSchema.parse(query.get('page'));
   const parameters = [type, ...FILTER_NAMES.map((name) => query.get(name)?.trim() || null)];
-  const [{ rows }, countResult] = await Promise.all([
-    client.query<StoredItem>(
-      `SELECT ${ITEM_COLUMNS}
-       ${MATCHING_ITEMS}
+  const [rows, countResult] = await Promise.all([
+    selectItems(
+      client,
+      `${MATCHING_ITEMS}
        ORDER BY sort_key, id
        LIMIT $8 OFFSET $9`,
       [...parameters, PAGE_SIZE, getOffset(pageNumber)],

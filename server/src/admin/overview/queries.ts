@@ -1,5 +1,5 @@
 import type { ContentStatus, ContentType, StoredItem } from '../../content/contentTypes.js';
-import { ITEM_COLUMNS } from '../../content/queries.js';
+import { selectItems } from '../../content/queries.js';
 import type { Stage } from '../../content/vocabulary.js';
 import type { Queryable } from '../../db/pool.js';
 
@@ -26,14 +26,13 @@ export function countItems(groups: ItemGroup[], isIncluded: (group: ItemGroup) =
   return groups.filter(isIncluded).reduce((total, group) => total + group.itemCount, 0);
 }
 
-export async function listLatestDrafts(client: Queryable, limit: number): Promise<StoredItem[]> {
-  const { rows } = await client.query<StoredItem>(
-    `SELECT ${ITEM_COLUMNS}
-     FROM content_items
+export function listLatestDrafts(client: Queryable, limit: number): Promise<StoredItem[]> {
+  return selectItems(
+    client,
+    `FROM content_items
      WHERE status = 'draft'
      ORDER BY updated_at DESC, id
      LIMIT $1`,
     [limit],
   );
-  return rows;
 }
