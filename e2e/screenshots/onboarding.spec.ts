@@ -2,6 +2,7 @@ import { fetchSignInCode } from '@tests/support/serverProcess';
 import { createAccount, generateEmail, getPastDate } from '../support/accounts';
 import { getServerUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { fulfillWithError } from '../support/responses';
 import { captureScreen } from '../support/screenshots';
 
 test('welcome', async ({ phone }) => {
@@ -43,7 +44,9 @@ test('sign-in', async ({ phone }) => {
 
 test('expired session', async ({ phone }) => {
   await phone.signIn(await createAccount());
-  await phone.page.route('**/changes?*', (route) => route.fulfill({ status: 401, json: {} }));
+  await phone.page.route('**/changes?*', (route) =>
+    fulfillWithError(route, 401, { code: 'unauthorized' }),
+  );
   await phone.launchApp();
   await expect(phone.getByText('You were signed out')).toBeVisible();
   await captureScreen(phone, 'welcome-signed-out');

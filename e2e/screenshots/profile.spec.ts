@@ -3,6 +3,7 @@ import { expect, test } from '../support/fixtures';
 import { addMember } from '../support/households';
 import { logFood } from '../support/logSheet';
 import type { Phone } from '../support/phone';
+import { fulfillWithError } from '../support/responses';
 import { captureScreen, scrollToHeading } from '../support/screenshots';
 
 async function captureSection(phone: Phone, heading: string, name: string): Promise<void> {
@@ -57,7 +58,7 @@ test('unsynced and flagged records', async ({ phone }) => {
   await phone.tapButton('Stay signed in');
 
   const refusal = { code: 'invalid_request', message: 'items is invalid' };
-  await phone.page.route('**/foodlogs', (route) => route.fulfill({ status: 400, json: refusal }));
+  await phone.page.route('**/foodlogs', (route) => fulfillWithError(route, 400, refusal));
   await phone.goOnline();
   await phone.tapButton(/^2 changes need a look/);
   await expect(phone.getByText('Banana log')).toBeVisible();

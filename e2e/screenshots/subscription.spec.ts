@@ -4,6 +4,7 @@ import { createAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { addSubscription } from '../support/households';
 import type { Phone } from '../support/phone';
+import { fulfillWithError } from '../support/responses';
 import { captureScreen } from '../support/screenshots';
 
 async function captureState(phone: Phone, expectedText: string, name: string): Promise<void> {
@@ -41,9 +42,7 @@ test.describe('free account', () => {
     await captureState(phone, 'no active subscription', 'paywall-nothing-to-restore');
 
     const refusal = { code: 'receipt_already_used', message: 'receipt belongs to another account' };
-    await phone.page.route('**/entitlement', (route) =>
-      route.fulfill({ status: 409, json: refusal }),
-    );
+    await phone.page.route('**/entitlement', (route) => fulfillWithError(route, 409, refusal));
     await purchasePlan(phone, 'Succeed');
     await captureState(phone, 'another Spoonlet account', 'paywall-receipt-used');
   });

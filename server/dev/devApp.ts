@@ -2,6 +2,7 @@ import { createRoute, z } from '@hono/zod-openapi';
 import { cors } from 'hono/cors';
 import { createApp } from '../src/app.js';
 import type { AppDependencies } from '../src/dependencies.js';
+import { API_MARKER_HEADER } from '../src/http/apiMarker.js';
 import { createErrorHandler, handleNotFound } from '../src/http/errorHandler.js';
 import { ApiError } from '../src/http/errors.js';
 import { createRouter, defineJsonBody, type Router } from '../src/http/router.js';
@@ -31,7 +32,7 @@ export function createDevApp(dependencies: AppDependencies & { mailer: MemoryMai
   const app = createRouter();
   app.onError(createErrorHandler(logger));
   app.notFound(handleNotFound);
-  app.use(cors({ exposeHeaders: ['Retry-After'] }));
+  app.use(cors({ exposeHeaders: ['Retry-After', API_MARKER_HEADER] }));
 
   app.openapi(getCodeRoute, (c) => {
     const { email } = c.req.valid('param');

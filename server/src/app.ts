@@ -8,6 +8,7 @@ import type { AppDependencies } from './dependencies.js';
 import { createEntitlementRoutes } from './entitlement/routes.js';
 import { createFavoriteRoutes } from './favorites/routes.js';
 import { createHouseholdRoutes } from './households/routes.js';
+import { setApiMarker } from './http/apiMarker.js';
 import { limitBodySize } from './http/bodySize.js';
 import { createErrorHandler, handleNotFound } from './http/errorHandler.js';
 import { logRequests } from './http/requestLog.js';
@@ -30,6 +31,7 @@ export function createApp(dependencies: AppDependencies): Router {
   // The editor site has its own sessions, body limit and error pages.
   app.route('/admin', createAdminRoutes(dependencies));
 
+  app.use(setApiMarker);
   app.on(['POST', 'PATCH'], '*', limitBodySize(MAX_BODY_BYTES));
   app.put('*', limitBodySize(MAX_BATCH_BODY_BYTES));
 

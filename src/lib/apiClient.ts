@@ -1,10 +1,13 @@
-import { create, isAxiosError, type AxiosError, type AxiosRequestConfig } from 'axios';
+import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { ApiMethod, RequestFunction } from '@/lib/apiTypes';
 import type { ErrorBody } from '@/lib/types';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 /** A request that failed with 401 can be repeated after the next sign-in. */
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+
+/** Our server sets this header on every response. A proxy or a captive portal does not. */
+export const API_MARKER_HEADER = 'spoonlet-api';
 
 /** The server's error body, or its equivalent for a failure that has none. */
 export interface ErrorDetails extends Omit<ErrorBody, 'code'> {
@@ -38,6 +41,7 @@ export function isOfflineError(error: unknown): boolean {
 /** Returns true when the server refused a request, so that repeating it would not help. */
 export function isPermanentError(error: unknown): error is ApiError {
   if (!(error instanceof ApiError) || error.status === null) return false;
+  if (error.code === 'unexpected_response') return false;
   const isClientError = error.status >= 400 && error.status < 500;
   return isClientError && !RETRYABLE_CLIENT_STATUSES.includes(error.status);
 }
@@ -84,9 +88,7 @@ export function createApiClient(
     signal,
     timeout: REQUEST_TIMEOUT_MS,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
-    // A 200 that is not JSON, such as a proxy's page, must not count as the server's answer.
-    responseType: 'json',
-    transitional: { silentJSONParsing: false },
+    validateStatus: null,
   });
 
   async function sendRequest<Body>(
@@ -94,15 +96,14 @@ export function createApiClient(
     route: string,
     { path, query, body }: UntypedRequestOptions = {},
   ): Promise<Body> {
-    try {
-      const url = fillRoute(route, path ?? {});
-      const response = await client.request<Body>({ method, url, params: query, data: body });
-      return response.data;
-    } catch (error) {
-      if (!isAxiosError<Partial<ErrorDetails> | null>(error)) throw error;
-      if (error.response?.status === 401) onUnauthorized?.();
-      throw toApiError(error);
-    }
+    const response = await client
+      .request({ method, url: fillRoute(route, path ?? {}), params: query, data: body })
+      .catch(throwNetworkError);
+    assertServerResponse(response);
+    if (response.status < 300) return response.data;
+
+    if (response.status === 401) onUnauthorized?.();
+    throw new ApiError(response.status, response.data);
   }
 
   return {
@@ -121,12 +122,18 @@ function fillRoute(route: string, pathParameters: object): string {
   );
 }
 
-function toApiError({ response, message }: AxiosError<Partial<ErrorDetails> | null>): ApiError {
-  if (!response) return new ApiError(null, { code: 'network_error', message });
+function throwNetworkError(error: unknown): never {
+  if (!isAxiosError(error)) throw error;
+  throw new ApiError(null, { code: 'network_error', message: error.message });
+}
 
-  return new ApiError(response.status, {
-    code: response.data?.code ?? 'unexpected_response',
-    message: response.data?.message ?? message,
-    fieldErrors: response.data?.fieldErrors,
+/** axios leaves a body that is not JSON as a string. */
+function assertServerResponse({ status, headers, data }: AxiosResponse<unknown>): void {
+  const hasExpectedBody = status === 204 || (typeof data === 'object' && data !== null);
+  if (headers[API_MARKER_HEADER] && hasExpectedBody) return;
+
+  throw new ApiError(status, {
+    code: 'unexpected_response',
+    message: `The response with status ${status} lacks ${API_MARKER_HEADER} or a JSON body`,
   });
 }

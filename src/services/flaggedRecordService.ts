@@ -18,6 +18,15 @@ export async function retryFlaggedRecord(session: Session, entryId: number): Pro
   publishLocalChange(session, 'household');
 }
 
+export async function retryAllFlaggedRecords(session: Session): Promise<void> {
+  await session.database.runTransaction(async (transaction) => {
+    for (const { entryId } of await selectFlaggedRecords(transaction)) {
+      await unflagEntry(transaction, entryId);
+    }
+  });
+  publishLocalChange(session, 'household');
+}
+
 /**
  * Restores the server's row. A record that the server never stored is removed instead, a baby
  * together with its records. Has no effect if the record is no longer flagged.

@@ -107,6 +107,21 @@ describe('a flagged log', () => {
     expect(await screen.findByText('Everything is synced')).toBeVisible();
   });
 
+  it('syncs together with the others on Retry all', async () => {
+    const foodLogs = [foodLog, buildFoodLog()];
+    const routes = { ...ONLINE_ROUTES, 'PUT /foodlogs': respondWithError(400, 'invalid_request') };
+    await renderApp('/profile', { foodLogs, routes });
+    await tapButton(/^2 changes need a look/);
+    routes['PUT /foodlogs'] = respondWithJson({
+      results: foodLogs.map((log) => ({ status: 'accepted', item: { ...log, revision: 2 } })),
+    });
+
+    await tapButton('Retry all');
+    await tapButton('Back to Profile');
+
+    expect(await screen.findByText('Everything is synced')).toBeVisible();
+  });
+
   it('warns about its reaction before it is discarded', async () => {
     await openFlaggedLog();
 

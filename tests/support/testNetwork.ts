@@ -1,5 +1,6 @@
 import { Agent } from 'node:http';
 import { AxiosError, getAdapter, type AxiosAdapter } from 'axios';
+import { API_MARKER_HEADER } from '@/lib/apiClient';
 
 // No keep-alive: sql.js blocks the event loop, so a socket that the server closed could be reused.
 const httpAgent = new Agent();
@@ -21,15 +22,21 @@ export const sendWithInvalidToken: AxiosAdapter = (config) => {
   return sendRequest(config);
 };
 
+function respondWith(status: number, data: unknown, headers: Record<string, string>): AxiosAdapter {
+  return (config) => Promise.resolve({ status, statusText: '', headers, config, data });
+}
+
 export function respondWithJson(data: object): AxiosAdapter {
-  return (config) => Promise.resolve({ status: 200, statusText: '', headers: {}, config, data });
+  return respondWith(200, data, { [API_MARKER_HEADER]: '1' });
 }
 
 export function respondWithError(status: number, code?: string): AxiosAdapter {
-  return (config) => {
-    const response = { status, statusText: '', headers: {}, config, data: { code } };
-    return Promise.reject(new AxiosError(`Status ${status}`, undefined, config, null, response));
-  };
+  return respondWith(status, { code }, { [API_MARKER_HEADER]: '1' });
+}
+
+/** The request never reaches our server. */
+export function respondAsProxy(status: number, data: unknown): AxiosAdapter {
+  return respondWith(status, data, {});
 }
 
 /** Runs `task` after the server has handled the request and before the client gets the response. */

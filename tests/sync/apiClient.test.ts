@@ -1,7 +1,14 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { createApiClient, isOfflineError, isPermanentError } from '@/lib/apiClient';
+import {
+  API_MARKER_HEADER,
+  createApiClient,
+  isOfflineError,
+  isPermanentError,
+} from '@/lib/apiClient';
+
+const SERVER_HEADERS = { [API_MARKER_HEADER]: '1' };
 
 let server: Server;
 
@@ -13,7 +20,7 @@ async function createClient(handleRequest: RequestListener, onUnauthorized?: () 
 }
 
 function respondWith(status: number, body: string): RequestListener {
-  return (_request, response) => response.writeHead(status).end(body);
+  return (_request, response) => response.writeHead(status, SERVER_HEADERS).end(body);
 }
 
 afterEach(() => once(server.close(), 'close'));
@@ -21,7 +28,7 @@ afterEach(() => once(server.close(), 'close'));
 describe('createApiClient', () => {
   it('sends the bearer token and the query', async () => {
     const client = await createClient(({ headers, url }, response) => {
-      response.end(JSON.stringify([headers.authorization, url]));
+      response.writeHead(200, SERVER_HEADERS).end(JSON.stringify([headers.authorization, url]));
     });
 
     expect(await client.get('/content/tips', { query: { since: '0' } })).toEqual([
@@ -31,7 +38,9 @@ describe('createApiClient', () => {
   });
 
   it('encodes a path parameter', async () => {
-    const client = await createClient(({ url }, response) => response.end(JSON.stringify({ url })));
+    const client = await createClient(({ url }, response) =>
+      response.writeHead(200, SERVER_HEADERS).end(JSON.stringify({ url })),
+    );
 
     const body = await client.get('/health/{conditionCode}', { path: { conditionCode: 'a/b?' } });
 

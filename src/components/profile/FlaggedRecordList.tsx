@@ -5,9 +5,12 @@ import { ContentList } from '@/components/content/ContentList';
 import { Button } from '@/components/ui/buttons/Button';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { Notice } from '@/components/ui/feedback/Notice';
+import { ActionFooter } from '@/components/ui/layout/ActionFooter';
 import { ScreenContent } from '@/components/ui/layout/ScreenContent';
 import type { FlaggedRecord } from '@/db/outboxQueries';
 import type { Catalog } from '@/domain/foods/catalog';
+import { useFlaggedRecordActions } from '@/hooks/profile/useFlaggedRecords';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { FlaggedRecordCard } from './FlaggedRecordCard';
 
@@ -18,6 +21,7 @@ interface FlaggedRecordListProps {
 
 export function FlaggedRecordList({ records, catalog }: FlaggedRecordListProps): ReactElement {
   const dateFormatter = useDateFormatter();
+  const retryAll = useAsyncAction(useFlaggedRecordActions().retryAllRecords);
 
   if (records.length === 0) {
     return (
@@ -34,23 +38,35 @@ export function FlaggedRecordList({ records, catalog }: FlaggedRecordListProps):
     );
   }
   return (
-    <ContentList
-      data={records}
-      keyExtractor={(flagged) => String(flagged.entryId)}
-      ListHeaderComponent={
-        <View className="p-1.5">
-          <Notice
-            tone="yellow"
-            icon="alert-circle"
-            message="These changes are saved on this phone only. Other phones can’t see them yet."
+    <>
+      <ContentList
+        data={records}
+        keyExtractor={(flagged) => String(flagged.entryId)}
+        ListHeaderComponent={
+          <View className="p-1.5">
+            <Notice
+              tone="yellow"
+              icon="alert-circle"
+              message="These changes are saved on this phone only. Other phones can’t see them yet."
+            />
+          </View>
+        }
+        renderItem={({ item }) => (
+          <View className="p-1.5">
+            <FlaggedRecordCard flagged={item} catalog={catalog} dateFormatter={dateFormatter} />
+          </View>
+        )}
+      />
+      {records.length > 1 && (
+        <ActionFooter>
+          <Button
+            icon="sync-outline"
+            label="Retry all"
+            isLoading={retryAll.isRunning}
+            onPress={retryAll.run}
           />
-        </View>
-      }
-      renderItem={({ item }) => (
-        <View className="p-1.5">
-          <FlaggedRecordCard flagged={item} catalog={catalog} dateFormatter={dateFormatter} />
-        </View>
+        </ActionFooter>
       )}
-    />
+    </>
   );
 }

@@ -6,6 +6,7 @@ import { loadCatalog } from '@/services/catalogService';
 import {
   discardFlaggedRecord,
   listFlaggedRecords,
+  retryAllFlaggedRecords,
   retryFlaggedRecord,
 } from '@/services/flaggedRecordService';
 
@@ -16,6 +17,7 @@ interface FlaggedRecords {
 
 interface FlaggedRecordActions {
   retryRecord: (entryId: number) => Promise<void>;
+  retryAllRecords: () => Promise<void>;
   discardRecord: (entryId: number) => Promise<void>;
 }
 
@@ -31,6 +33,7 @@ export function useFlaggedRecordActions(): FlaggedRecordActions {
 
   return {
     retryRecord: (entryId) => retryFlaggedRecord(session, entryId),
+    retryAllRecords: () => retryAllFlaggedRecords(session),
     discardRecord: (entryId) => discardFlaggedRecord(session, entryId),
   };
 }
