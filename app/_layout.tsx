@@ -8,6 +8,9 @@ import { SessionManagerProvider } from '@/providers/SessionManagerProvider';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/navigation/ErrorScreen';
 
+/** Puts the app under a deep-linked emergency route, so that the system's back action stays in it. */
+export const unstable_settings = { anchor: '(signed-in)' };
+
 void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement {

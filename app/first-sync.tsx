@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { EmergencyHelpLink } from '@/components/emergency/EmergencyHelpLink';
 import { Button } from '@/components/ui/buttons/Button';
 import { MessageScreen } from '@/components/ui/feedback/MessageScreen';
 import { useSessionManager } from '@/contexts/SessionContext';
@@ -29,6 +30,7 @@ export default function FirstSyncScreen(): ReactElement {
       >
         <Button label="Try again" icon="refresh" onPress={completeSignIn.run} />
         <Button variant="link" label="Start over" onPress={signOut.run} />
+        <EmergencyHelpLink />
       </MessageScreen>
     );
   }
@@ -39,6 +41,7 @@ export default function FirstSyncScreen(): ReactElement {
       message="We’re bringing everything onto this phone, so it works offline too."
     >
       <ActivityIndicator aria-label="Loading" color={colors.link} />
+      <EmergencyHelpLink />
     </MessageScreen>
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmergencyHelpLink } from '@/components/emergency/EmergencyHelpLink';
 import { ValuePager } from '@/components/auth/ValuePager';
 import { Button } from '@/components/ui/buttons/Button';
 import { Notice } from '@/components/ui/feedback/Notice';
@@ -16,7 +17,7 @@ export default function WelcomeScreen(): ReactElement {
   return (
     <Screen>
       <ValuePager />
-      <View className="gap-3 px-4 pb-4 pt-2" style={{ marginBottom: insets.bottom }}>
+      <View className="gap-2 px-4 py-2" style={{ marginBottom: insets.bottom }}>
         {hasExpired && (
           <Notice
             tone="blue"
@@ -29,6 +30,7 @@ export default function WelcomeScreen(): ReactElement {
           icon="mail-outline"
           onPress={() => router.navigate('/sign-in/email')}
         />
+        <EmergencyHelpLink />
       </View>
     </Screen>
   );

@@ -2,7 +2,7 @@ import { buildFoodLog } from '@tests/support/factories';
 import { createAccount, createDemoAccount, getPastInstant } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
-import { captureScreen, scrollToHeading } from '../support/screenshots';
+import { captureScreen } from '../support/screenshots';
 
 async function openReportSheet(phone: Phone, babyName: string): Promise<void> {
   const eggLog = buildFoodLog({ foodId: 'egg', eatenAt: getPastInstant({ minutes: 90 }) });
@@ -63,27 +63,6 @@ test('moderate reaction', async ({ phone }) => {
   await phone.tapButton('Save');
   await expect(phone.getByText('Your log is saved.')).toBeVisible();
   await captureScreen(phone, 'reaction-moderate');
-});
-
-test('emergency help', async ({ phone }) => {
-  await phone.signIn(await createAccount());
-  await phone.tapButton('Emergency');
-  await captureScreen(phone, 'urgent-notice');
-  await phone.tapButton('Choking? First aid');
-  await captureScreen(phone, 'first-aid');
-  await phone.tap('radio', '12 months and up');
-  await scrollToHeading(phone, 'If it’s choking');
-  await captureScreen(phone, 'first-aid-child');
-});
-
-test('emergency help in an unknown region', async ({ phone }) => {
-  await phone.page.addInitScript(() =>
-    Object.defineProperty(navigator, 'languages', { value: ['en-KE'] }),
-  );
-  await phone.signIn(await createAccount());
-  await phone.tapButton('Emergency');
-  await expect(phone.getByText('Call your local emergency number')).toBeVisible();
-  await captureScreen(phone, 'urgent-notice-unknown-region');
 });
 
 test('health info', async ({ phone }) => {

@@ -39,3 +39,7 @@ export function openContent(path: string, isLocked: boolean): void {
 export function openQuestionForm(): void {
   router.navigate('/questions/new');
 }
+
+export function openUrgentNotice(): void {
+  router.navigate('/urgent-notice');
+}

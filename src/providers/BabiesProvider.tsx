@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { EmergencyHelpLink } from '@/components/emergency/EmergencyHelpLink';
 import { HeaderBar } from '@/components/ui/layout/HeaderBar';
 import { QueryView } from '@/components/ui/feedback/QueryView';
 import { Screen } from '@/components/ui/layout/Screen';
@@ -15,7 +16,7 @@ export function BabiesProvider({ children }: BabiesProviderProps): ReactElement 
   if (query.data === undefined) {
     return (
       <Screen>
-        <HeaderBar />
+        <HeaderBar>{query.error !== undefined && <EmergencyHelpLink />}</HeaderBar>
         <QueryView query={query}>{() => null}</QueryView>
       </Screen>
     );

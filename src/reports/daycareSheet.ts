@@ -1,5 +1,7 @@
 import type { FoodSummary } from '@/domain/foods/catalog';
+import { ANAPHYLAXIS_STEPS } from '@/domain/emergency/anaphylaxisSteps';
 import { EMERGENCY_SIGNS } from '@/domain/emergency/emergencySigns';
+import type { FirstAidStep } from '@/domain/emergency/firstAidSteps';
 import type { DaycareSheet } from '@/domain/reports/reports';
 import type { DateFormatter } from '@/utils/formatDate';
 import { formatAllergenList } from '@/utils/formatText';
@@ -36,7 +38,15 @@ function renderEatenFoods(foods: FoodSummary[]): Html {
   return html`${paragraphs}`;
 }
 
-function renderEmergencySigns(emergencyNumber: string | null): Html {
+function renderEmergencyStep(
+  { title, instruction, exceptions = [] }: FirstAidStep,
+  index: number,
+): Html {
+  const sentences = [instruction, ...exceptions.map((exception) => exception.instruction)];
+  return html`<p><b>${index + 1}. ${title}.</b> ${sentences.join(' ')}</p>`;
+}
+
+function renderEmergencyPlan(emergencyNumber: string | null): Html {
   const callTarget = emergencyNumber ? `${emergencyNumber} or your local` : 'your local';
 
   return html`<section class="alert">
@@ -44,11 +54,9 @@ function renderEmergencySigns(emergencyNumber: string | null): Html {
     <ul>
       ${EMERGENCY_SIGNS.main.map((sign) => html`<li><b>${sign}</b></li>`)}
     </ul>
-    <p>
-      Also call for ${EMERGENCY_SIGNS.other}, or ${EMERGENCY_SIGNS.combination}. Give epinephrine at
-      once if it was prescribed. Keep the child lying flat, or on their side if vomiting. Then call
-      the family.
-    </p>
+    <p>Also call for ${EMERGENCY_SIGNS.other}, or ${EMERGENCY_SIGNS.combination}.</p>
+    ${ANAPHYLAXIS_STEPS.map(renderEmergencyStep)}
+    <p>Then call the family.</p>
   </section>`;
 }
 
@@ -58,7 +66,7 @@ export function renderDaycareSheet(
   emergencyNumber: string | null,
 ): string {
   const textures = sheet.textures.map((texture) => TEXTURE_LABELS[texture]).join(', ');
-  const content = html`${renderFoodsToAvoid(sheet)} ${renderEmergencySigns(emergencyNumber)}
+  const content = html`${renderFoodsToAvoid(sheet)} ${renderEmergencyPlan(emergencyNumber)}
     <h2>Foods already eaten</h2>
     ${renderEatenFoods(sheet.eatenFoods)}
     <h2>Current textures</h2>

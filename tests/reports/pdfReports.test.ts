@@ -110,6 +110,12 @@ describe('the daycare sheet', () => {
     expect(markup.match(/Food \d+/g)).toHaveLength(40);
   });
 
+  it('gives epinephrine first, then the call, each position, the second dose and CPR', async () => {
+    expect(extractText(await createDaycareSheet({}))).toMatch(
+      /1\. Give epinephrine first.*ambulance.*lying flat.*Never held upright.*on one side.*sitting with legs out.*after 5 minutes.*CPR/,
+    );
+  });
+
   it('names no number for an unknown region', async () => {
     expect(await createDaycareSheet({}, null)).toContain('Call your local emergency number');
   });

@@ -25,7 +25,9 @@ jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => {} }) }));
 jest.mock('expo-localization', () => ({
   useLocales: jest.fn(() => [{ languageTag: 'en-US', regionCode: 'US' }]),
-  useCalendars: jest.fn(() => [{ uses24hourClock: false, firstWeekday: 1 }]),
+  useCalendars: jest.fn(() => [
+    { uses24hourClock: false, firstWeekday: 1, timeZone: 'America/New_York' },
+  ]),
 }));
 // The test renderer has no native views, and the sheet warns when its scroll view has no tag.
 jest.mock('@gorhom/bottom-sheet/lib/commonjs/utilities/findNodeHandle', () => ({

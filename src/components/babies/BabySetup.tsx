@@ -1,5 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { EmergencyIconButton } from '@/components/emergency/EmergencyIconButton';
 import { ProfileButton } from '@/components/navigation/ProfileButton';
 import { AppText } from '@/components/ui/display/AppText';
 import { HeaderBar } from '@/components/ui/layout/HeaderBar';
@@ -11,7 +12,7 @@ import { useBabyForm } from '@/hooks/babies/useBabyForm';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { BabyForm } from './BabyForm';
 
-const MIN_FULL_HEADER_WIDTH = 355;
+const MIN_FULL_HEADER_WIDTH = 385;
 
 export function BabySetup(): ReactElement {
   const form = useBabyForm();
@@ -40,6 +41,7 @@ export function BabySetup(): ReactElement {
             </AppText>
           )}
         </View>
+        <EmergencyIconButton />
         <ProfileButton />
       </HeaderBar>
       <BabyForm form={form} onSave={createBabyOnce} />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { EmergencyHelpLink } from '@/components/emergency/EmergencyHelpLink';
 import { ActionFooter } from '@/components/ui/layout/ActionFooter';
 import { Button } from '@/components/ui/buttons/Button';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
@@ -42,6 +43,7 @@ export function EndedMembershipScreen({
       </ScreenContent>
       <ActionFooter>
         <Button label="Continue" onPress={dismissScreen.run} />
+        <EmergencyHelpLink />
       </ActionFooter>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { EmergencyIconButton } from '@/components/emergency/EmergencyIconButton';
 import { ProfileButton } from '@/components/navigation/ProfileButton';
 import { HeaderBar } from '@/components/ui/layout/HeaderBar';
 import { QueryView } from '@/components/ui/feedback/QueryView';
@@ -19,6 +20,7 @@ function renderNotice({
     <Screen>
       <View className="self-end">
         <HeaderBar>
+          <EmergencyIconButton />
           <ProfileButton />
         </HeaderBar>
       </View>

@@ -1,51 +1,28 @@
-import { monthsInYear } from 'date-fns/constants';
-import { Fragment, useState, type ReactElement } from 'react';
-import { AppText } from '@/components/ui/display/AppText';
-import { Card } from '@/components/ui/layout/Card';
-import { createOptions } from '@/components/ui/forms/option';
+import type { ReactElement } from 'react';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { Section } from '@/components/ui/layout/Section';
-import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
-import { StepList } from '@/components/ui/display/StepList';
-import { useBabies } from '@/contexts/BabiesContext';
-import { getBabyAge } from '@/domain/babies/age';
-import type { IsoDate } from '@/utils/dates';
-import { useToday } from '@/hooks/ui/useToday';
-import type { Baby } from '@/lib/types';
-import { FIRST_AID_STEPS, type FirstAidAgeGroup } from './firstAidSteps';
+import { CHOKING_STEPS } from '@/domain/emergency/chokingSteps';
+import { CPR_STEPS } from '@/domain/emergency/cprSteps';
+import { AgeGroupControl, type AgeGroupControlProps } from './AgeGroupControl';
+import { FirstAidStepList } from './FirstAidStepList';
 
-const AGE_GROUP_OPTIONS = createOptions<FirstAidAgeGroup>({
-  infant: 'Under 12 months',
-  child: '12 months and up',
-});
-
-/** First aid goes by actual age, never by corrected age. */
-function getAgeGroup(baby: Baby | null, today: IsoDate): FirstAidAgeGroup {
-  return baby && getBabyAge(baby, today).actual.months >= monthsInYear ? 'child' : 'infant';
-}
-
-export function ChokingSteps(): ReactElement {
-  const { activeBaby } = useBabies();
-  const today = useToday();
-  const [ageGroup, setAgeGroup] = useState(() => getAgeGroup(activeBaby, today));
-
-  const steps = FIRST_AID_STEPS[ageGroup].map(({ title, instruction }) => (
-    <Fragment key={title}>
-      <AppText variant="item">{title}</AppText>
-      {`\n${instruction}`}
-    </Fragment>
-  ));
-
+/** Includes CPR, so that a parent whose child stops responding only has to scroll. */
+export function ChokingSteps({ ageGroup, onAgeGroupChange }: AgeGroupControlProps): ReactElement {
   return (
-    <Section title="If it’s choking">
-      <SegmentedControl
-        label="Age"
-        options={AGE_GROUP_OPTIONS}
-        value={ageGroup}
-        onChange={setAgeGroup}
+    <>
+      <Section title="If it’s choking">
+        <AgeGroupControl ageGroup={ageGroup} onAgeGroupChange={onAgeGroupChange} />
+        <FirstAidStepList steps={CHOKING_STEPS[ageGroup]} />
+      </Section>
+      <Notice
+        tone="yellow"
+        icon="hand-left"
+        title="No blind finger sweeps"
+        message="Take out only an object you can see. Always get a medical check afterward."
       />
-      <Card>
-        <StepList steps={steps} />
-      </Card>
-    </Section>
+      <Section title="Not responding? Start CPR">
+        <FirstAidStepList steps={CPR_STEPS[ageGroup]} />
+      </Section>
+    </>
   );
 }

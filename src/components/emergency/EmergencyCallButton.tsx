@@ -1,19 +1,17 @@
 import * as Linking from 'expo-linking';
-import { useLocales } from 'expo-localization';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/display/AppText';
 import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
 import { Icon } from '@/components/ui/display/Icon';
 import { Notice } from '@/components/ui/feedback/Notice';
-import { getEmergencyNumber } from '@/domain/emergency/emergencyNumber';
+import { useEmergencyNumber } from '@/hooks/emergency/useEmergencyNumber';
 import { hideToast } from '@/lib/toast';
 
-/** The phone's region can differ from where the family is, so the local number is named too. */
+/** The phone's settings can differ from where the family is, so the local number is named too. */
 export function EmergencyCallButton(): ReactElement {
-  const [{ regionCode }] = useLocales();
   const [hasCallFailed, setHasCallFailed] = useState(false);
-  const phoneNumber = getEmergencyNumber(regionCode);
+  const phoneNumber = useEmergencyNumber();
 
   // A toast from an earlier action could cover this button.
   useEffect(hideToast, []);

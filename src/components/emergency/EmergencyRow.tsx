@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { IconTile } from '@/components/ui/display/IconTile';
 import { ListRow } from '@/components/ui/layout/ListRow';
+import { openUrgentNotice } from '@/lib/navigation';
 
 /** A row of a RowGroup that opens the Urgent Notice. */
 export function EmergencyRow(): ReactElement {
@@ -11,7 +11,7 @@ export function EmergencyRow(): ReactElement {
       titleColor="red"
       subtitle="Trouble breathing, swelling, repeated vomiting or other serious signs"
       leading={<IconTile icon="medkit" tone="red" />}
-      onPress={() => router.navigate('/urgent-notice')}
+      onPress={openUrgentNotice}
     />
   );
 }

@@ -9,18 +9,18 @@ const CONDITIONS = [
   {
     title: 'Choking',
     tone: 'red',
-    icon: 'volume-mute',
+    icon: 'alert-circle',
     signs:
-      'Silent, or a cough with no sound. Can’t breathe properly. May turn blue: check gums, inner lips and nails.',
+      'A weak cough, no cry, high-pitched breaths or silence. Can’t breathe properly. May turn blue: check gums, inner lips and nails.',
     response: 'An emergency. Start first aid at once.',
   },
   {
     title: 'Gagging',
     tone: 'blue',
-    icon: 'volume-high',
+    icon: 'eye',
     signs:
-      'Noisy, and a normal reflex. May flush red, retch or vomit, with watery eyes and the tongue forward.',
-    response: 'Stay close, and let a loud cough work.',
+      'A strong, loud cough or retching, with breaths in between. May flush red or vomit, with watery eyes and the tongue forward.',
+    response: 'A normal reflex. Stay close and let it work.',
   },
 ] as const;
 

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
+import { IconButton } from '@/components/ui/buttons/IconButton';
 import { AppText } from '@/components/ui/display/AppText';
 import { HeaderBar } from '@/components/ui/layout/HeaderBar';
 import { Icon } from '@/components/ui/display/Icon';
+import { navigateBack } from '@/lib/navigation';
 
 export function UrgentNoticeHeader(): ReactElement {
   return (
     <HeaderBar>
-      <View className="h-12 w-12 items-center justify-center rounded-full bg-red-tint">
-        <Icon name="alert-circle" size={32} color="red" />
-      </View>
+      <IconButton icon="close" label="Close" onPress={navigateBack} />
       <Pressable
         role="button"
         onPress={() => router.navigate('/first-aid')}

@@ -1,7 +1,6 @@
-import { useLocales } from 'expo-localization';
 import { usePlatformServices } from '@/contexts/PlatformServicesContext';
 import { useSession } from '@/contexts/SessionContext';
-import { getEmergencyNumber } from '@/domain/emergency/emergencyNumber';
+import { useEmergencyNumber } from '@/hooks/emergency/useEmergencyNumber';
 import { renderDaycareSheet } from '@/reports/daycareSheet';
 import { renderDoctorReport } from '@/reports/doctorReport';
 import { renderLogsCsv } from '@/reports/logsCsv';
@@ -18,7 +17,7 @@ interface ReportSharing {
 export function useReportSharing(babyId: string): ReportSharing {
   const session = useSession();
   const { documentSharing } = usePlatformServices();
-  const [{ regionCode }] = useLocales();
+  const emergencyNumber = useEmergencyNumber();
   const formatter = useDateFormatter();
   const today = useToday();
 
@@ -29,7 +28,7 @@ export function useReportSharing(babyId: string): ReportSharing {
     },
     async shareDaycareSheet() {
       const sheet = await getDaycareSheet(session, babyId, today);
-      const html = renderDaycareSheet(sheet, formatter, getEmergencyNumber(regionCode));
+      const html = renderDaycareSheet(sheet, formatter, emergencyNumber);
       await documentSharing.sharePdf(`spoonlet-daycare-sheet-${today}.pdf`, html);
     },
     async shareLogsCsv() {
