@@ -117,7 +117,7 @@ Milder signs in **two parts of the body**, such as a few hives plus vomiting, ar
 1. If epinephrine has been prescribed, give it at once. Antihistamines don’t treat a severe reaction.
 2. Keep your baby lying flat, not upright on your shoulder. If breathing is hard, let your baby sit with legs out. If vomiting or unconscious, lay your baby on one side.
 3. If there is no improvement after 5 minutes, use a second epinephrine device if you have one.
-4. Start CPR if your baby is unresponsive and not breathing normally.
+4. Start CPR if your baby is unresponsive and not breathing normally: 30 chest compressions, then 2 breaths, and repeat.
 
 ## When to call the doctor
 

@@ -6,14 +6,14 @@ export const stage1ChokingArticles: ArticleInput[] = [
     stage: 1,
     topic: 'gagging_choking',
     title: 'Gagging or choking: how to tell them apart',
-    summary: 'Gagging is noisy and normal. Choking is often silent and needs you at once.',
-    body: `Nearly every baby gags while learning to eat, and nearly every parent’s heart skips when it happens. The quickest way to tell what you’re seeing is to listen. **Loud coughing or retching means air is moving. A baby who can’t cough, cry or breathe needs first aid now.**
+    summary: 'A strong cough or retch is normal. A weak cough, no cry or high-pitched breaths mean choking.',
+    body: `Nearly every baby gags while learning to eat, and nearly every parent’s heart skips when it happens. What matters is whether enough air is moving, and a choking baby can still make some noise. **A strong, loud cough or cry means your baby can breathe. A weak cough, no cry, high-pitched breaths or silence needs first aid now.**
 
 ## What gagging looks like
 
 Gagging is a reflex that moves food forward when it has gone too far back. You may notice:
 
-- Coughing, sputtering or retching
+- Strong coughing or retching, with breaths in between
 - The tongue pushing out
 - Watery eyes and a flushed face
 - Sometimes a little vomit
@@ -26,11 +26,12 @@ Stay close, keep your baby upright and let the reflex work. Don’t reach into t
 
 Choking means that something is blocking the airway. You may notice:
 
-- Silence, or a cough with no sound or force
+- A weak cough, or no sound at all
+- Soft or high-pitched sounds when breathing in
 - Struggling to breathe, or being unable to cry
 - Skin turning blue or gray. On darker skin, look at the gums, inside the lips and at the nails
 
-Don’t wait for a color change. Shout for help, lift your baby out of the chair and have someone call emergency services. Give **5 back blows**, then **5 chest thrusts with the heel of one hand**, and keep alternating. Begin CPR if your baby stops responding. Never use abdominal thrusts under 12 months. The full steps are in “Choking first aid under 12 months.”
+Don’t wait for a color change. Shout for help, lift your baby out of the chair and have someone call emergency services. Give **5 back blows**, then **5 chest thrusts with the heel of one hand**, and keep alternating. If your baby stops responding, give CPR: 30 chest compressions, then 2 breaths, and repeat. Never use abdominal thrusts under 12 months. The full steps are in “Choking first aid under 12 months.”
 
 ## Making choking less likely
 
@@ -55,21 +56,26 @@ The signs follow the UK National Health Service (NHS), and prevention follows th
     stage: 1,
     topic: 'gagging_choking',
     title: 'Choking first aid under 12 months',
-    summary: 'Five back blows, five chest thrusts, and when to call. Read it on a calm day.',
-    body: `Use these steps if your baby can’t breathe, cry or cough with any force. If your baby is coughing loudly, stay close and let the cough work.
+    summary: 'Five back blows, five chest thrusts and CPR. No Heimlich maneuver at this age.',
+    body: `Use these steps if your baby has a weak cough, can’t cry, makes high-pitched sounds when breathing in, or can’t breathe at all. If your baby is coughing loudly, stay close and let the cough work.
 
 ## What to do
 
 1. **Shout for help** and lift your baby out of the chair. Have someone call emergency services while you begin.
 2. **Give 5 back blows.** Lay your baby face down along your forearm or thigh, with the head supported and lower than the chest. Strike firmly between the shoulder blades.
-3. **Give 5 chest thrusts.** Turn your baby face up, still supporting the head. Push on the breastbone with the heel of one hand.
+3. **Give 5 chest thrusts.** Turn your baby face up, with the head supported and low. Push on the breastbone, just below the nipple line, with the heel of one hand.
 4. **Keep alternating** 5 back blows and 5 chest thrusts until the object comes out or your baby stops responding.
 
 If you are alone and the first round hasn’t worked, call emergency services on speakerphone and keep going.
 
 ## If your baby stops responding
 
-Lay your baby on a firm, flat surface. Call emergency services if no one has yet, and **begin CPR**. The dispatcher will talk you through it.
+Lay your baby face up on a firm, flat surface. Call emergency services on speakerphone if no one has yet, and begin CPR:
+
+1. **Give 30 chest compressions.** With the heel of one hand on the breastbone, push down about 1½ inches (4 cm), 100 to 120 times a minute.
+2. **Look in the mouth,** and take out an object only if you can see it.
+3. **Give 2 breaths.** Lift the chin until the face points straight up. Seal your mouth over the mouth and nose, and blow gently until the chest rises.
+4. **Repeat,** following the dispatcher, until your baby breathes normally or help takes over.
 
 ## What not to do
 

@@ -24,7 +24,7 @@ A thin purée with firm bits floating in it is one of the trickiest textures. Th
 
 ## If your baby objects
 
-Some spitting and a little noisy gagging are part of learning. To make it easier:
+Some spitting and a little gagging are part of learning. To make it easier:
 
 - Try the new texture at the start of the meal, when energy is highest.
 - Keep the old texture on the plate beside it.
@@ -76,7 +76,7 @@ Some soft foods turn gluey in the mouth. Fresh, doughy bread can form a ball, so
 - Let your baby pick up the food and put it in. Don’t place pieces in the mouth.
 - If too big a bite comes off, give your baby a moment to push it out. You can show how by sticking out your own tongue.
 
-Noisy gagging is common with new shapes. If your baby can’t cough, cry or breathe, that is choking. Have someone call emergency services while you alternate 5 back blows with 5 chest thrusts, using the heel of one hand. Begin CPR if your baby stops responding.
+Gagging, with a strong cough or retch, is common with new shapes. A weak cough, no cry, high-pitched breaths or silence is choking. Have someone call emergency services while you alternate 5 back blows with 5 chest thrusts, using the heel of one hand. If your baby stops responding, give CPR: 30 chest compressions, then 2 breaths, and repeat.
 
 ## When to call the doctor
 

@@ -81,7 +81,7 @@ Food is for sitting down, however much your baby would like to crawl off with it
 
 ## If your baby chokes
 
-A baby who can’t cough, cry or breathe needs help at once. Have someone call emergency services. Give 5 back blows with your baby face down and the head low, then turn your baby over for 5 chest thrusts with the heel of one hand. Repeat until the object is out, and start CPR if your baby stops responding. If you’re alone, call on speakerphone after the first round.
+A weak cough, no cry, high-pitched breaths or silence is choking, and needs help at once. Have someone call emergency services. Give 5 back blows with your baby face down and the head low, then turn your baby over for 5 chest thrusts with the heel of one hand. Repeat until the object is out. If you’re alone, call on speakerphone after the first round. If your baby stops responding, give CPR: 30 chest compressions, then 2 breaths, and repeat.
 
 ## When to call the doctor
 

@@ -37,9 +37,9 @@ Parties need an extra look, with bowls of nuts on low tables and older children 
 
 ## Gagging still happens
 
-A big bite or a disliked texture can bring a noisy gag or a strong cough. Stay close and let your child clear it.
+A big bite or a disliked texture can bring a gag or a strong, loud cough. Stay close and let your child clear it.
 
-A child who can’t speak, cry or cough with force is choking. Have someone call emergency services, and alternate 5 back blows with 5 abdominal thrusts. Start CPR if your child stops responding. The full steps are in “Choking first aid from age 1.”
+A child with a weak cough or high-pitched breaths, or who can’t speak or cry, is choking. Have someone call emergency services, and alternate 5 back blows with 5 abdominal thrusts. If your child stops responding, give CPR: 30 chest compressions, then 2 breaths, and repeat. The full steps are in “Choking first aid from age 1.”
 
 ## When to call the doctor
 
@@ -58,8 +58,8 @@ The hazard list follows the US Centers for Disease Control and Prevention (CDC).
     topic: 'gagging_choking',
     title: 'Choking first aid from age 1',
     summary:
-      'The steps change at the first birthday: five back blows, then five abdominal thrusts.',
-    body: `Act at once if your child can’t breathe, speak or cry, or has a cough with no sound behind it. If the cough is loud and strong, encourage it and keep watching.
+      'From the first birthday: five back blows, five abdominal thrusts (the Heimlich maneuver) and CPR.',
+    body: `Act at once if your child can’t breathe, speak or cry, has a weak cough, or makes high-pitched sounds when breathing in. If the cough is loud and strong, encourage it and keep watching.
 
 ## What to do
 
@@ -72,9 +72,14 @@ On your own? If one round hasn’t cleared it, call emergency services on speake
 
 ## If your child stops responding
 
-Lower your child onto a firm, flat surface and **start CPR**. Make sure emergency services have been called, and follow the dispatcher’s instructions.
+Lay your child face up on a firm, flat surface. Make sure emergency services have been called, and start CPR:
 
-Remove an object from the mouth only if you can see it. Never sweep blindly with a finger, and don’t offer water or bread to push it down.
+1. **Give 30 chest compressions.** With the heel of one hand on the lower half of the breastbone, push down about 2 inches (5 cm), 100 to 120 times a minute.
+2. **Look in the mouth,** and remove an object only if you can see it.
+3. **Give 2 breaths.** Tilt the head back, lift the chin and pinch the nose shut. Seal your mouth over the mouth, and blow until the chest rises.
+4. **Repeat,** following the dispatcher, until your child breathes normally or help takes over.
+
+Never sweep blindly with a finger, and don’t offer water or bread to push it down.
 
 ## When to call the doctor
 

@@ -32,7 +32,7 @@ Trouble breathing, a hoarse voice, swelling of the tongue, lips or face, repeate
 1. Give prescribed epinephrine at once. Antihistamines can’t do its job.
 2. Call emergency services.
 3. Keep your child lying flat, not standing, walking or held upright. Sitting with legs out is fine if breathing is hard. If your child is vomiting or unconscious, roll them onto one side.
-4. If there’s no improvement after 5 minutes, use a second epinephrine device if you have one. Start CPR if your child is unresponsive and not breathing normally.
+4. If there’s no improvement after 5 minutes, use a second epinephrine device if you have one. Start CPR if your child is unresponsive and not breathing normally: 30 chest compressions, then 2 breaths, and repeat.
 
 Your child needs to be observed in the hospital, even after perking up.
 

@@ -21,7 +21,7 @@ export const stage1SafetyTips: TipInput[] = [
     id: 'gagging-is-noisy',
     stage: 1,
     dayIndex: 8,
-    body: 'Gagging is noisy and part of learning. Choking is often silent and needs first aid at once. Read the steps before you need them.',
+    body: 'Gagging with a strong cough is part of learning. A weak cough, no cry, high-pitched breaths or silence is choking: start first aid.',
     reviewerRole: 'pediatrician',
     premium: false,
   },

@@ -5,7 +5,7 @@ export const stage2SafetyTips: TipInput[] = [
     id: 'calm-during-a-gag',
     stage: 2,
     dayIndex: 2,
-    body: 'If your baby gags noisily, stay close and keep your fingers out of the mouth. Reaching in can push food deeper.',
+    body: 'If your baby gags with a strong cough, stay close and keep your fingers out of the mouth. Reaching in can push food deeper.',
     reviewerRole: 'feeding_therapist',
     premium: false,
   },

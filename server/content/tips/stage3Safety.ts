@@ -101,7 +101,7 @@ export const stage3SafetyTips: TipInput[] = [
     id: 'let-a-loud-cough-work',
     stage: 3,
     dayIndex: 34,
-    body: 'A loud cough means air is moving, so stay close and let it work. If it turns silent, start choking first aid.',
+    body: 'Stay close and let a strong, loud cough work. For a weak cough, no cry, high-pitched breaths or silence, start choking first aid.',
     reviewerRole: 'pediatrician',
     premium: false,
   },
