@@ -9,10 +9,11 @@ const createEntryRouteListeners: ComponentProps<typeof Stack>['screenListeners']
   navigation,
 }) => ({
   state() {
-    const { routeNames, routes } = navigation.getState();
-    const [entryName] = routeNames;
-    if (!entryName || routes[0]?.name === entryName) return;
-    navigation.reset({ routes: [{ name: entryName }, ...routes] });
+    const state = navigation.getState();
+    const [name] = state.routeNames;
+    if (!name || state.routes[0]?.name === name) return;
+    const routes = [{ key: name, name }, ...state.routes];
+    navigation.reset({ ...state, routes, index: routes.length - 1 });
   },
 });
 
