@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { dropDatabase, getDatabaseUrl } from './postgres';
+import { dropDatabase, executeSql, getDatabaseUrl } from './postgres';
 
 export const SERVER_DIRECTORY = path.resolve(__dirname, '..', '..', 'server');
 
@@ -18,11 +18,18 @@ export interface ServerProcess {
   stop: () => Promise<void>;
 }
 
-/** Starts the server's dev entry on a new database, by default on a free port. */
-export async function startServerProcess(requestedPort?: number): Promise<ServerProcess> {
-  const port = requestedPort ?? (await findFreePort());
-  const url = `http://localhost:${port}`;
+/** Starts the server's dev entry on a free port and a new database, loaded from the SQL in `dump`. */
+export async function startServerProcess({ dump }: { dump?: string } = {}): Promise<ServerProcess> {
   const databaseName = `spoonlet_test_${randomBytes(8).toString('hex')}`;
+  if (dump) {
+    await executeSql(
+      'postgres',
+      `CREATE DATABASE ${databaseName} TEMPLATE template0 ENCODING 'UTF8'`,
+    );
+    await executeSql(databaseName, dump);
+  }
+  const port = await findFreePort();
+  const url = `http://localhost:${port}`;
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, PORT: String(port), DATABASE_URL: getDatabaseUrl(databaseName) },

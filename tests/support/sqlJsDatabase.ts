@@ -3,6 +3,7 @@ import type { Database, DatabaseStore, SqlValue } from '@/db/database';
 
 interface SqlJsDatabaseStore extends DatabaseStore {
   listNames: () => string[];
+  importFile: (name: string, contents: Uint8Array) => Promise<void>;
   /** Acts as the end of the process: open transactions roll back and later statements fail. */
   closeConnections: () => Promise<void>;
   /** Called before each statement. */
@@ -13,13 +14,20 @@ interface SqlJsDatabaseStore extends DatabaseStore {
 export function createSqlJsDatabaseStore(): SqlJsDatabaseStore {
   const connections = new Map<string, SqlJsConnection>();
 
+  function openConnection(name: string, database: SqlJsDatabase): SqlJsConnection {
+    const connection = new SqlJsConnection(database, () => store.onStatement?.());
+    connections.set(name, connection);
+    return connection;
+  }
+
   const store: SqlJsDatabaseStore = {
     async open(name) {
       const sqlJs = await initSqlJs();
-      const database = connections.get(name)?.database ?? new sqlJs.Database();
-      const connection = new SqlJsConnection(database, () => store.onStatement?.());
-      connections.set(name, connection);
-      return connection;
+      return openConnection(name, connections.get(name)?.database ?? new sqlJs.Database());
+    },
+    async importFile(name, contents) {
+      const sqlJs = await initSqlJs();
+      openConnection(name, new sqlJs.Database(contents));
     },
     async delete(name) {
       const connection = connections.get(name);

@@ -1,6 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { withPool } from '../../dev/databases.js';
+import { applyMigrations } from '../../src/db/migrations.js';
 import { findStaffMember } from '../../src/staff/queries.js';
 import { createOwner } from '../support/households.js';
+import { loadReleaseDump } from '../support/releaseFixture.js';
 import { spawnEntry } from '../support/serverProcess.js';
 import { pullPage, requestPull } from '../support/sync.js';
 import { createUnmigratedDatabase } from '../support/testDatabase.js';
@@ -41,6 +44,18 @@ describe('the seed command', () => {
 
     expect(exitCode).toBe(1);
     expect(output).toMatch(/^Pending migrations: 0001_accounts, .+ Run npm run migrate\.\n$/);
+  });
+
+  it('prints each item that keeps an editor’s version', async () => {
+    const databaseUrl = await createUnmigratedDatabase();
+    await loadReleaseDump(databaseUrl);
+    await withPool(databaseUrl, applyMigrations);
+
+    const { output } = await runCommand('seed', databaseUrl);
+
+    expect(output).toContain(
+      "Kept an editor's version of /admin/recipes/poached-pear-puree, which differs in: title",
+    );
   });
 });
 

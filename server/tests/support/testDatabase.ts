@@ -4,9 +4,11 @@ import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { createPool } from '../../src/db/pool.js';
 import { createLogger } from '../../src/logger.js';
 
-/** Clones the migrated template for a test file. Call it at the top level of the file. */
-export async function setUpTestDatabase(): Promise<{ databaseUrl: string; pool: Pool }> {
-  const databaseUrl = await createTemporaryDatabase(inject('templateDatabaseUrl'));
+/** Clones a migrated template for a test file. Call it at the top level of the file. */
+export async function setUpTestDatabase(
+  templateUrl = inject('templateDatabaseUrl'),
+): Promise<{ databaseUrl: string; pool: Pool }> {
+  const databaseUrl = await createTemporaryDatabase(templateUrl);
   const pool = createPool(databaseUrl, createLogger('silent'));
   afterAll(async () => {
     await pool.end();

@@ -36,8 +36,11 @@ export interface TestServer extends AppDependencies {
 }
 
 /** Serves the application on its own database. Call it at the top level of a test file. */
-export async function setUpTestServer(settings: Record<string, string> = {}): Promise<TestServer> {
-  const { databaseUrl, pool } = await setUpTestDatabase();
+export async function setUpTestServer(
+  settings: Record<string, string> = {},
+  templateUrl?: string,
+): Promise<TestServer> {
+  const { databaseUrl, pool } = await setUpTestDatabase(templateUrl);
   const logLines: string[] = [];
   const dependencies = {
     pool,

@@ -1,0 +1,52 @@
+import pg from 'pg';
+import { expect, it } from 'vitest';
+import { withPool } from '../../dev/databases.js';
+import { applyMigrations } from '../../src/db/migrations.js';
+import {
+  loadReleaseDump,
+  RELEASE_RESPONSES,
+  setUpUpgradedServer,
+} from '../support/releaseFixture.js';
+import { createUnmigratedDatabase } from '../support/testDatabase.js';
+
+const { server } = await setUpUpgradedServer();
+
+async function listDataTables(pool: pg.Pool): Promise<string[]> {
+  const { rows } = await pool.query<{ name: string }>(
+    `SELECT tablename AS name
+     FROM pg_tables
+     WHERE schemaname = 'public' AND tablename <> 'migrations'`,
+  );
+  return rows.map(({ name }) => name);
+}
+
+/** Each 1.0 table has its primary key among its first three columns. */
+async function readTables(pool: pg.Pool, tableNames: string[]): Promise<object> {
+  const rowsByTable: Record<string, unknown[]> = {};
+  for (const name of tableNames) {
+    const result = await pool.query(`SELECT * FROM ${pg.escapeIdentifier(name)} ORDER BY 1, 2, 3`);
+    rowsByTable[name] = result.rows;
+  }
+  return rowsByTable;
+}
+
+it('keeps every value of every 1.0 row through the migrations', async () => {
+  const databaseUrl = await createUnmigratedDatabase();
+  await loadReleaseDump(databaseUrl);
+
+  await withPool(databaseUrl, async (pool) => {
+    const tableNames = await listDataTables(pool);
+    const expectedRows = await readTables(pool, tableNames);
+
+    await applyMigrations(pool);
+
+    expect(tableNames).toHaveLength(18);
+    expect(await readTables(pool, tableNames)).toMatchObject(expectedRows);
+  });
+});
+
+it.each(RELEASE_RESPONSES)('answers GET $path to the $role as 1.0 did', async (expected) => {
+  const api = server.api.withHeaders({ Authorization: `Bearer ${expected.token}` });
+
+  expect(await api.get(expected.path)).toMatchObject({ status: 200, body: expected.body });
+});
