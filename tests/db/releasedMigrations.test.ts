@@ -1,0 +1,24 @@
+import { createHash } from 'node:crypto';
+import { openDatabase } from '@/db/openDatabase';
+import { createSqlJsDatabaseStore } from '@tests/support/sqlJsDatabase';
+
+/** SHA-256 of each migration's SQL, in order. Append each release's, and never change an entry. */
+const RELEASED_CHECKSUMS = [
+  '55fba12dea3d2efe8b8b9a6640f6ea594440d83c891d440178ae6029db2e10a1',
+  '9599b61c0befda5b6256a67f964b20efdd534dc50f9e95e7ba9965248992c84f',
+];
+
+async function listExecutedMigrations(): Promise<string[]> {
+  const store = createSqlJsDatabaseStore();
+  const connection = await store.open('empty.db');
+  const executeSql = jest.spyOn(connection, 'execAsync');
+  await openDatabase({ ...store, open: async () => connection }, 'user');
+  return executeSql.mock.calls.map(([sql]) => sql).filter((sql) => !sql.startsWith('PRAGMA'));
+}
+
+it('runs the released migrations first, unchanged and in their order', async () => {
+  const migrations = await listExecutedMigrations();
+
+  const checksums = migrations.map((sql) => createHash('sha256').update(sql).digest('hex'));
+  expect(checksums.slice(0, RELEASED_CHECKSUMS.length)).toEqual(RELEASED_CHECKSUMS);
+});
