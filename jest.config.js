@@ -27,6 +27,8 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'logic',
+      // The starter content in server/ imports TypeScript files by their .js names.
+      moduleNameMapper: { ...sharedConfig.moduleNameMapper, '^(\\..+)\\.js$': ['$1.ts', '$1.js'] },
       testMatch: ['<rootDir>/tests/{config,domain,db,sync,services,reports,utils}/**/*.test.ts'],
     },
     createNativeProject('ios'),

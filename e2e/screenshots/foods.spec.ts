@@ -24,6 +24,9 @@ test('food tracker', async ({ phone }) => {
   await phone.fillField('Search foods', 'ho');
   await captureScreen(phone, 'foods-search');
 
+  await phone.fillField('Search foods', 'yoghert');
+  await captureScreen(phone, 'foods-near-match');
+
   await phone.fillField('Search foods', 'pierogi');
   await captureScreen(phone, 'foods-no-results');
 });

@@ -14,6 +14,9 @@ test('log sheet', async ({ phone }) => {
   await phone.fillField('Search or add a food', 'pe');
   await captureScreen(phone, 'log-search');
 
+  await phone.fillField('Search or add a food', 'avacado');
+  await captureScreen(phone, 'log-near-match');
+
   await phone.fillField('Search or add a food', 'Grandma’s pierogi');
   await phone.tapButton(/^Add “/);
   await phone.tap('checkbox', 'Wheat');

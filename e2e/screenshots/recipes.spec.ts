@@ -25,6 +25,9 @@ test('recipe list', async ({ phone }) => {
   await phone.tapButton(/^Remove filter: No /);
   await captureScreen(phone, 'recipes-exclusions-off');
 
+  await searchRecipes(phone, 'brocolli');
+  await captureScreen(phone, 'recipes-near-match');
+
   await searchRecipes(phone, 'dragon fruit');
   await captureScreen(phone, 'recipes-no-results');
 

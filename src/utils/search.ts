@@ -1,3 +1,6 @@
+import { removeDuplicates } from './collections';
+import { getWordStem } from './spelling';
+
 /** Letters that Unicode decomposition leaves intact, with their search equivalents. */
 const LETTER_EQUIVALENTS: Record<string, string> = {
   œ: 'oe',
@@ -17,20 +20,25 @@ const EQUIVALENT_LETTERS = new RegExp(`[${Object.keys(LETTER_EQUIVALENTS).join('
  */
 const OPTIONAL_MARKS = /[\u0300-\u036f\u05b0-\u05bc\u064b-\u0652]/g;
 const APOSTROPHES = /['’]/g;
-const MIN_PLURAL_LENGTH = 5;
 /** Includes `%`, which expo-router would decode twice in a custom food's id. */
 const WORD_SEPARATORS = /[\s\-–,()/%]+/g;
 
-/** Lower ranks sort first. */
-const RANK = { exact: 0, namePrefix: 1, aliasPrefix: 2, wordPrefix: 3, substring: 4 };
+/** Thai, Japanese, Chinese and Korean, which do not separate the words of a name. */
+const UNSPACED_SCRIPTS = /[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]/;
+const PATTERN_SYNTAX = /[.*+?^${}()|[\]\\]/g;
+/** The shortest part of a compound word: "berry" ends "strawberry", but "oat" does not end "goat". */
+const MIN_PART_LENGTH = 3;
 
 type SearchEntry<Item> = {
   item: Item;
-  /** The normalized name and aliases, each between two line feeds. */
+  /** The normalized name and aliases, as in "\n sweet potato \n kumara \n". */
   terms: string;
 };
 
 export type SearchIndex<Item> = SearchEntry<Item>[];
+
+/** An index is rebuilt after each write and often never searched, so these are built on first use. */
+const termTables = new WeakMap<SearchIndex<unknown>, Map<string, number[]>>();
 
 /** Custom food ids contain the result, so a change here splits the history of existing foods. */
 export function normalizeText(text: string): string {
@@ -61,47 +69,100 @@ export function buildSearchIndex<Item>(
 
   return items.map((item) => ({
     item,
-    terms: `\n${getTerms(item).map(normalizeTerm).join('\n')}\n`,
+    terms: `\n ${getTerms(item).map(normalizeTerm).join(' \n ')} \n`,
   }));
 }
 
 /**
- * Returns the items that contain every word of `query`, best first, in index order within a rank.
+ * Returns the items that match every word of `query`, best first, in index order within a rank.
  * A blank query matches all.
  */
 export function searchItems<Item>(index: SearchIndex<Item>, query: string): Item[] {
   const normalizedQuery = normalizeText(query);
   if (normalizedQuery === '') return index.map((entry) => entry.item);
-  const prefix = removePluralSuffix(normalizedQuery);
-  const words = normalizedQuery.split(' ').map(removePluralSuffix);
-  return index
-    .filter((entry) => words.every((word) => entry.terms.includes(word)))
-    .map((entry) => ({ item: entry.item, rank: getRank(entry.terms, normalizedQuery, prefix) }))
-    .sort((first, second) => first.rank - second.rank)
-    .map((match) => match.item);
+
+  const words = normalizedQuery.split(' ');
+  const entries = words.reduce(
+    (matches, word, wordIndex) =>
+      // A short word that the user has finished is not a prefix: "no egg" must not find egg noodles.
+      word.length < MIN_PART_LENGTH && wordIndex < words.length - 1
+        ? filterByWord(matches, `${word} `)
+        : filterByWord(matches, word),
+    index,
+  );
+  return rankEntries(entries, normalizedQuery, new Set(listExactMatches(index, query)));
 }
 
-/** Returns the first item whose name or alias equals `query`, or its singular, once normalized. */
-export function findExactMatch<Item>(index: SearchIndex<Item>, query: string): Item | undefined {
+/** Returns the items with a name or alias that equals `query`, in the singular or the plural. */
+export function listExactMatches<Item>(index: SearchIndex<Item>, query: string): Item[] {
   const normalizedQuery = normalizeText(query);
-  const singular = removePluralSuffix(normalizedQuery);
-  return index.find(({ terms }) => hasTerm(terms, normalizedQuery) || hasTerm(terms, singular))
-    ?.item;
+  const termTable = getTermTable(index);
+  const terms = [normalizedQuery, `${normalizedQuery}s`, ...listSingularForms(normalizedQuery)];
+  return removeDuplicates(terms.flatMap((term) => termTable.get(term) ?? []))
+    .flatMap((entryIndex) => index[entryIndex] ?? [])
+    .map(({ item }) => item);
 }
 
-function hasTerm(terms: string, term: string): boolean {
-  return terms.includes(`\n${term}\n`);
+/** Returns each distinct normalized name and alias. */
+export function listIndexedTerms(index: SearchIndex<unknown>): string[] {
+  return [...getTermTable(index).keys()];
 }
 
-/** Lets "peanuts" match "peanut butter". A short word is kept, since it may be partly typed. */
-function removePluralSuffix(word: string): string {
-  return word.length >= MIN_PLURAL_LENGTH ? word.replace(/s$/, '') : word;
+/** Maps each term to the indexes of the entries that have it. */
+function getTermTable(index: SearchIndex<unknown>): Map<string, number[]> {
+  const cachedTable = termTables.get(index);
+  if (cachedTable) return cachedTable;
+
+  const table = new Map<string, number[]>();
+  index.forEach(({ terms }, entryIndex) => {
+    for (const term of terms.trim().split(' \n ')) {
+      const entryIndexes = table.get(term);
+      if (entryIndexes) entryIndexes.push(entryIndex);
+      else table.set(term, [entryIndex]);
+    }
+  });
+  termTables.set(index, table);
+  return table;
 }
 
-function getRank(terms: string, query: string, prefix: string): number {
-  if (hasTerm(terms, query)) return RANK.exact;
-  if (terms.startsWith(`\n${prefix}`)) return RANK.namePrefix;
-  if (terms.includes(`\n${prefix}`)) return RANK.aliasPrefix;
-  if (terms.includes(` ${prefix}`)) return RANK.wordPrefix;
-  return RANK.substring;
+function listSingularForms(text: string): string[] {
+  const stem = getWordStem(text);
+  return stem === text ? [text] : removeDuplicates([text.replace(/s$/, ''), stem]);
+}
+
+/** Keeps the entries with a word that starts with `word`, is its singular, or ends with either. */
+function filterByWord<Item>(entries: SearchIndex<Item>, word: string): SearchIndex<Item> {
+  const prefix = UNSPACED_SCRIPTS.test(word) ? word.trim() : ` ${word}`;
+  if (word.trim().length < MIN_PART_LENGTH) {
+    return entries.filter(({ terms }) => terms.includes(prefix));
+  }
+  const forms = listSingularForms(word).map((form) => form.replace(PATTERN_SYNTAX, '\\$&'));
+  const wordEnding = new RegExp(`( |\\S{${MIN_PART_LENGTH}})(${forms.join('|')})s? `);
+  // Every form contains this, and `includes` is much cheaper than the pattern.
+  const sharedText = getWordStem(word).replace(/y$/, '');
+  return entries.filter(
+    ({ terms }) => terms.includes(sharedText) && (terms.includes(prefix) || wordEnding.test(terms)),
+  );
+}
+
+function rankEntries<Item>(
+  entries: SearchIndex<Item>,
+  query: string,
+  exactItems: Set<Item>,
+): Item[] {
+  const [singular] = listSingularForms(query);
+  const wordPrefix = ` ${singular}`;
+  const termPrefix = `\n${wordPrefix}`;
+  const nameMatches: Item[] = [];
+  const aliasMatches: Item[] = [];
+  const wordMatches: Item[] = [];
+  const otherMatches: Item[] = [];
+  entries.forEach(({ item, terms }) => {
+    if (exactItems.has(item)) return;
+    if (terms.startsWith(termPrefix)) nameMatches.push(item);
+    else if (terms.includes(termPrefix)) aliasMatches.push(item);
+    else if (terms.includes(wordPrefix)) wordMatches.push(item);
+    else otherMatches.push(item);
+  });
+  return [...exactItems].concat(nameMatches, aliasMatches, wordMatches, otherMatches);
 }

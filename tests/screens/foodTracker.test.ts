@@ -63,6 +63,15 @@ describe('Food Tracker', () => {
     expect(screen.getByText('Wait until 12 months. Risk of infant botulism.')).toBeOnTheScreen();
   });
 
+  it('offers a near match for a misspelled food', async () => {
+    await renderApp('/foods');
+
+    await fillField('Search foods', 'bannana');
+
+    expect(screen.getByText('Did you mean')).toBeOnTheScreen();
+    expect(screen.getByText('Banana')).toBeOnTheScreen();
+  });
+
   it('clears a search that has no results', async () => {
     await renderApp('/foods', { foodLogs: [buildFoodLog()] });
     await fillField('Search foods', 'pierogi');

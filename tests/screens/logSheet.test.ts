@@ -113,6 +113,15 @@ describe('fields', () => {
     expect(screen.getByText('501 / 500')).toBeOnTheScreen();
   });
 
+  it('logs the near match that the parent chooses for a misspelled food', async () => {
+    const listLogs = await renderLogSheet();
+
+    await selectFood('Banana', 'bannana');
+    await tapButton('Save');
+
+    expect(await listLogs()).toMatchObject([{ foodId: 'banana' }]);
+  });
+
   it('adds a custom food with the allergens on its label', async () => {
     const listLogs = await renderLogSheet({ baby: { knownAllergenIds: ['wheat'] } });
 

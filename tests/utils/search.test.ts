@@ -13,6 +13,9 @@ describe('searchItems', () => {
     ['black eyed', 'Black-eyed peas'],
     ["cow's milk", 'Cow’s milk'],
     ['peanuts', 'Peanut butter'],
+    ['cherries', 'Cherry'],
+    ['mangoes', 'Mango'],
+    ['berries', 'Strawberry'],
     ['boeuf', 'Bœuf'],
     ['ŒUF', 'Oeuf'],
     ['griess', 'Grieß'],
@@ -31,6 +34,10 @@ describe('searchItems', () => {
     ['かき', 'かぎ'],
     ['दिल', 'दाल'],
     ['.*', 'Pear'],
+    ['p[e*', 'Pear'],
+    ['oat', 'Goat cheese'],
+    ['ice', 'Rice'],
+    ['peas', 'Peach'],
   ])('does not match %j with %j', (query, name) => {
     expect(searchNames([[name]], query)).toEqual([]);
   });
@@ -48,7 +55,7 @@ describe('searchItems', () => {
     expect(searchNames(items, 'blueberry pear')).toEqual(['Porridge']);
   });
 
-  it('ranks exact, name prefix, alias prefix, word prefix and substring matches in that order', () => {
+  it('ranks exact, name prefix, alias prefix, word prefix and compound matches in that order', () => {
     const items = [['Chickpeas'], ['Split peas'], ['Groundnut', 'peanut'], ['Peach'], ['Pea']];
 
     expect(searchNames(items, 'pea')).toEqual([

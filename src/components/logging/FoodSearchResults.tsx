@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { CustomFoodSheet } from '@/components/foods/CustomFoodSheet';
 import { formatFoodCaption } from '@/components/foods/foodText';
 import { FoodTile } from '@/components/foods/FoodTile';
 import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
+import { AppText } from '@/components/ui/display/AppText';
 import { Icon } from '@/components/ui/display/Icon';
 import { IconTile } from '@/components/ui/display/IconTile';
 import { ListRow } from '@/components/ui/layout/ListRow';
@@ -11,7 +13,9 @@ import { useOpenOverlay } from '@/contexts/OverlayContext';
 import { validateCustomFoodDraft, type CustomFoodDraft } from '@/domain/foods/customFood';
 import { searchFoods, type MealOptions } from '@/domain/logging/mealOptions';
 
-const MAX_RESULT_COUNT = 12;
+const MAX_MATCH_COUNT = 12;
+/** Few enough to keep the Add row above the keyboard. */
+const MAX_NEAR_MATCH_COUNT = 3;
 
 interface FoodSearchResultsProps {
   options: MealOptions;
@@ -25,37 +29,48 @@ export function FoodSearchResults({
   onSelect,
 }: FoodSearchResultsProps): ReactElement {
   const openOverlay = useOpenOverlay();
-  const { foods, newFoodName } = searchFoods(options, searchText);
+  const { matches, nearMatches, newFoodName } = searchFoods(options, searchText);
+  const foods = [
+    ...matches.slice(0, MAX_MATCH_COUNT),
+    ...nearMatches.slice(0, MAX_NEAR_MATCH_COUNT),
+  ];
   const newFood: CustomFoodDraft = { name: searchText.trim(), group: 'other', allergenIds: [] };
   const nameError = validateCustomFoodDraft(newFood).name;
 
   if (nameError !== undefined) return <ErrorNotice message={nameError} />;
   return (
-    <RowGroup>
-      {foods.slice(0, MAX_RESULT_COUNT).map((food) => (
-        <ListRow
-          key={food.id}
-          title={food.name}
-          titleVariant="item"
-          subtitle={formatFoodCaption(food)}
-          leading={<FoodTile food={food} size="small" />}
-          trailing={<Icon name="add-circle-outline" size={24} color="link" />}
-          onPress={() => onSelect(food.id)}
-        />
-      ))}
-      {newFoodName !== null && (
-        <ListRow
-          title={`Add “${newFoodName}”`}
-          titleColor="link"
-          subtitle="As a food of your own"
-          leading={<IconTile icon="add" tone="coral" />}
-          onPress={() =>
-            openOverlay(
-              <CustomFoodSheet initialDraft={newFood} saveLabel="Add food" onSaved={onSelect} />,
-            )
-          }
-        />
+    <View className="gap-2">
+      {nearMatches.length > 0 && (
+        <AppText role="heading" variant="overline" color="muted">
+          Did you mean
+        </AppText>
       )}
-    </RowGroup>
+      <RowGroup>
+        {foods.map((food) => (
+          <ListRow
+            key={food.id}
+            title={food.name}
+            titleVariant="item"
+            subtitle={formatFoodCaption(food)}
+            leading={<FoodTile food={food} size="small" />}
+            trailing={<Icon name="add-circle-outline" size={24} color="link" />}
+            onPress={() => onSelect(food.id)}
+          />
+        ))}
+        {newFoodName !== null && (
+          <ListRow
+            title={`Add “${newFoodName}”`}
+            titleColor="link"
+            subtitle="As a food of your own"
+            leading={<IconTile icon="add" tone="coral" />}
+            onPress={() =>
+              openOverlay(
+                <CustomFoodSheet initialDraft={newFood} saveLabel="Add food" onSaved={onSelect} />,
+              )
+            }
+          />
+        )}
+      </RowGroup>
+    </View>
   );
 }

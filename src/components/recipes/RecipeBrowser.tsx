@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/buttons/IconButton';
+import { AppText } from '@/components/ui/display/AppText';
 import { createOptions } from '@/components/ui/forms/option';
 import { SearchField } from '@/components/ui/forms/SearchField';
 import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
@@ -10,10 +11,10 @@ import {
   filterRecipes,
   hasDefaultExclusions,
   restoreExclusions,
+  searchRecipes,
 } from '@/domain/recipes/recipeFilter';
 import { useRecipeFilter } from '@/hooks/recipes/useRecipeFilter';
 import type { RecipeCatalog } from '@/services/recipeService';
-import { searchItems } from '@/utils/search';
 import { ExclusionsOffNotice } from './ExclusionsOffNotice';
 import { NoFavorites } from './NoFavorites';
 import { NoRecipes } from './NoRecipes';
@@ -33,6 +34,7 @@ export function RecipeBrowser({ catalog, babyName }: RecipeBrowserProps): ReactE
   const [tab, setTab] = useState<'forBaby' | 'favorites'>('forBaby');
   const [filter, setFilter] = useRecipeFilter(defaultFilter);
   const isFiltered = tab === 'forBaby';
+  const search = searchRecipes(index, query);
   const listings = isFiltered ? filterRecipes(index, filter, query) : filterFavorites(index, query);
 
   function openFilterSheet(): void {
@@ -71,10 +73,15 @@ export function RecipeBrowser({ catalog, babyName }: RecipeBrowserProps): ReactE
           onRestore={() => setFilter(restoreExclusions(filter, defaultFilter))}
         />
       )}
+      {search.isNearMatch && listings.length > 0 && (
+        <AppText role="heading" variant="overline" color="muted">
+          Did you mean
+        </AppText>
+      )}
     </View>
   );
   const emptyState = isFiltered ? (
-    <NoRecipes hiddenCount={searchItems(index, query).length} onOpenFilters={openFilterSheet} />
+    <NoRecipes hiddenCount={search.listings.length} onOpenFilters={openFilterSheet} />
   ) : (
     <NoFavorites isSearching={query.trim() !== ''} onBrowse={() => setTab('forBaby')} />
   );

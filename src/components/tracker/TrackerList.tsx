@@ -20,15 +20,16 @@ interface TrackerListProps {
 
 export function TrackerList({ tracker, filter, onFilterChange }: TrackerListProps): ReactElement {
   const dateFormatter = useDateFormatter();
-  const { rows, otherMatches } = filterTracker(tracker, filter);
+  const { rows, otherMatches, nearMatches } = filterTracker(tracker, filter);
+  const otherRows = [...otherMatches, ...nearMatches];
 
   function renderRow({ item, index }: ListRenderItemInfo<FoodStatus>): ReactElement {
-    const section = index < rows.length ? rows : otherMatches;
+    const section = index < rows.length ? rows : otherRows;
     return (
       <View className="px-1.5">
-        {item === otherMatches[0] && (
+        {item === otherRows[0] && (
           <AppText role="heading" variant="overline" color="muted" className="pb-2 pt-3">
-            Outside this list
+            {nearMatches.length > 0 ? 'Did you mean' : 'Outside this list'}
           </AppText>
         )}
         <TrackerRow
@@ -43,7 +44,7 @@ export function TrackerList({ tracker, filter, onFilterChange }: TrackerListProp
 
   return (
     <ContentList
-      data={[...rows, ...otherMatches]}
+      data={[...rows, ...otherRows]}
       renderItem={renderRow}
       keyExtractor={({ food }) => food.id}
       ListHeaderComponent={

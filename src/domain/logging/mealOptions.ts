@@ -2,9 +2,8 @@ import type { Baby } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import {
   buildSearchIndex,
-  findExactMatch,
+  listExactMatches,
   normalizeText,
-  searchItems,
   type SearchIndex,
 } from '@/utils/search';
 import { EARLIEST_SOLIDS_MONTHS } from '@/domain/babies/age';
@@ -18,6 +17,7 @@ import {
 } from '@/domain/foods/catalog';
 import { listTriedFoods } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
+import { searchFoodIndex, type SearchResults } from '@/domain/foods/foodSearch';
 import type { MealDraft } from './mealDraft';
 import { getFoodWarnings, hasExclusion, type FeedingWarning } from '@/domain/foods/warnings';
 
@@ -33,8 +33,7 @@ export type MealOptions = {
   profiles: FeedingProfile[];
 };
 
-export type FoodSearchResults = {
-  foods: FoodSummary[];
+export type FoodSearchResults = SearchResults<FoodSummary> & {
   /** The name for the "Add" row, or null when the query is blank or names a known food. */
   newFoodName: string | null;
 };
@@ -55,15 +54,10 @@ export function buildMealOptions(
   };
 }
 
-/**
- * A query without a match lists the foods that its words name, so "scrambled eggs" leads to egg and
- * not only to a custom food that may lack the allergen.
- */
 export function searchFoods({ foodIndex }: MealOptions, query: string): FoodSearchResults {
-  const matches = searchItems(foodIndex, query);
-  const isNewName = normalizeText(query) !== '' && !findExactMatch(foodIndex, query);
+  const isNewName = normalizeText(query) !== '' && listExactMatches(foodIndex, query).length === 0;
   return {
-    foods: matches.length > 0 ? matches : findFoodsInQuery(foodIndex, query),
+    ...searchFoodIndex(foodIndex, query, (food) => food.allergenIds),
     newFoodName: isNewName ? query.trim() : null,
   };
 }
@@ -80,13 +74,6 @@ export function getMealWarnings(
       foods.map((food) => ({ baby: profile.baby, food, warnings: getFoodWarnings(profile, food) })),
     )
     .filter(({ warnings }) => warnings.length > 0);
-}
-
-/** Looks up each word of `query`, and each pair of adjacent words. */
-function findFoodsInQuery(foodIndex: SearchIndex<FoodSummary>, query: string): FoodSummary[] {
-  const words = normalizeText(query).split(' ');
-  const phrases = words.flatMap((word, index) => [words.slice(index, index + 2).join(' '), word]);
-  return removeDuplicates(phrases.flatMap((phrase) => findExactMatch(foodIndex, phrase) ?? []));
 }
 
 function listShortcutFoods(profile: FeedingProfile, foods: FoodSummary[]): FoodSummary[] {

@@ -1,10 +1,11 @@
 import type { AllergenId, Audience, Diet, Stage, Texture } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
-import { buildSearchIndex, searchItems, type SearchIndex } from '@/utils/search';
+import { buildSearchIndex, type SearchIndex } from '@/utils/search';
 import { isAllergenExcluded } from '@/domain/allergens/allergenState';
 import { matchesDiet, getFoodSearchTerms, type FoodSummary } from '@/domain/foods/catalog';
 import { isFoodExcluded } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
+import { searchFoodIndex } from '@/domain/foods/foodSearch';
 import type { RecipeListing } from './recipeListing';
 
 export const PREP_MINUTES_OPTIONS = [15, 30, 60];
@@ -70,17 +71,27 @@ export function buildRecipeIndex(listings: RecipeListing[]): SearchIndex<RecipeL
   ]);
 }
 
+/** Returns the matches of `query` or, if it has none, its near matches. */
+export function searchRecipes(
+  index: SearchIndex<RecipeListing>,
+  query: string,
+): { listings: RecipeListing[]; isNearMatch: boolean } {
+  const { matches, nearMatches } = searchFoodIndex(index, query, ({ allergenIds }) => allergenIds);
+  const isNearMatch = nearMatches.length > 0;
+  return { listings: isNearMatch ? nearMatches : matches, isNearMatch };
+}
+
 export function filterRecipes(
   index: SearchIndex<RecipeListing>,
   filter: RecipeFilter,
   query: string,
 ): RecipeListing[] {
-  return searchItems(index, query).filter((listing) => matchesFilter(listing, filter));
+  return searchRecipes(index, query).listings.filter((listing) => matchesFilter(listing, filter));
 }
 
 /** Favorites ignore the filter: one with an excluded allergen stays, with its warning. */
 export function filterFavorites(index: SearchIndex<RecipeListing>, query: string): RecipeListing[] {
-  return searchItems(index, query).filter((listing) => listing.isFavorite);
+  return searchRecipes(index, query).listings.filter((listing) => listing.isFavorite);
 }
 
 function matchesFilter({ recipe, allergenIds }: RecipeListing, filter: RecipeFilter): boolean {

@@ -1,8 +1,9 @@
 import type { FoodGroup } from '@/lib/types';
-import { buildSearchIndex, searchItems, type SearchIndex } from '@/utils/search';
+import { buildSearchIndex, type SearchIndex } from '@/utils/search';
 import { getFoodSearchTerms, isSelectableFood, sortFoodsByName } from '@/domain/foods/catalog';
 import { isFoodTried, listTriedFoods } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
+import { searchFoodIndex } from '@/domain/foods/foodSearch';
 import { listFoodStatuses, type FoodStatus } from '@/domain/foods/foodStatus';
 
 export type TrackerTab = 'tried' | 'liked' | 'toRetry' | 'notYet';
@@ -17,6 +18,8 @@ type TrackerResults = {
   rows: FoodStatus[];
   /** Search matches outside the tab, including foods above the baby's age. */
   otherMatches: FoodStatus[];
+  /** What a query without a match may mean, from every tab. */
+  nearMatches: FoodStatus[];
 };
 
 const TAB_PREDICATES: Record<TrackerTab, (status: FoodStatus) => boolean> = {
@@ -51,12 +54,14 @@ export function buildTracker(profile: FeedingProfile): Tracker {
 
 export function filterTracker(tracker: Tracker, filter: TrackerFilter): TrackerResults {
   const isInTab = TAB_PREDICATES[filter.tab];
-  const matches = searchItems(tracker.index, filter.query).filter(
-    ({ food }) => filter.group === null || food.group === filter.group,
-  );
+  const isInGroup = ({ food }: FoodStatus): boolean =>
+    filter.group === null || food.group === filter.group;
+  const results = searchFoodIndex(tracker.index, filter.query, ({ food }) => food.allergenIds);
+  const matches = results.matches.filter(isInGroup);
   const hasQuery = filter.query.trim() !== '';
   return {
     rows: matches.filter(isInTab),
     otherMatches: hasQuery ? matches.filter((status) => !isInTab(status)) : [],
+    nearMatches: results.nearMatches.filter(isInGroup),
   };
 }

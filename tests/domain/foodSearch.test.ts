@@ -1,0 +1,139 @@
+import { searchFoods, type MealOptions } from '@/domain/logging/mealOptions';
+import { getMealOptions } from '@/services/mealService';
+import { BABY_ID, TODAY } from '@tests/support/factories';
+import { createSeededSession } from '@tests/support/seededSession';
+import { STARTER_FOODS } from '../../scripts/starterContent';
+
+let options: MealOptions;
+
+beforeAll(async () => {
+  const session = await createSeededSession({ foods: STARTER_FOODS });
+  options = await getMealOptions(session, BABY_ID, TODAY);
+});
+
+function listOfferedFoods(query: string) {
+  const { matches, nearMatches } = searchFoods(options, query);
+  return [...matches, ...nearMatches];
+}
+
+function listOfferedIds(query: string) {
+  return listOfferedFoods(query).map(({ id }) => id);
+}
+
+describe('a match among the starter foods', () => {
+  it.each([
+    ['cheese', 'cheddar', 'milk'],
+    ['fish', 'cod', 'fish'],
+    ['tuna', 'canned-light-tuna', 'fish'],
+    ['milk', 'milk-drink', 'milk'],
+    ['peanut', 'peanut-butter', 'peanut'],
+    ['toast', 'bread', 'wheat'],
+    ['eggs', 'egg', 'egg'],
+    ['cashews', 'cashew', 'treenut'],
+    ['prawns', 'shrimp', 'shellfish'],
+  ])('finds %j as %s, with %s and no Add row', (query, foodId, allergenId) => {
+    const { matches, newFoodName } = searchFoods(options, query);
+
+    expect(matches[0]?.id).toBe(foodId);
+    expect(matches[0]?.allergenIds).toContain(allergenId);
+    expect(newFoodName).toBeNull();
+  });
+
+  it.each([
+    ['mashed banana', 'banana'],
+    ['whole grapes', 'grape'],
+    ['scrambled eggs', 'egg'],
+    ['Pear purée', 'pear'],
+    ['steamed broccoli florets', 'broccoli'],
+    ['lactose-free milk', 'milk-drink'],
+    ['banana?', 'banana'],
+  ])('ignores the preparation in %j', (query, foodId) => {
+    expect(searchFoods(options, query).matches[0]?.id).toBe(foodId);
+  });
+
+  it.each([
+    ['egg plant', 'eggplant'],
+    ['chick peas', 'chickpeas'],
+  ])('joins the words of %j', (query, foodId) => {
+    expect(listOfferedIds(query)).toEqual([foodId]);
+  });
+
+  it('does not find goat cheese for "oat"', () => {
+    expect(listOfferedIds('oat')).toEqual(['oats', 'oat-drink', 'infant-oat-cereal']);
+  });
+
+  it('does not settle "yam" as sweet potato', () => {
+    expect(searchFoods(options, 'yam')).toMatchObject({
+      matches: [{ id: 'sweet-potato' }, { id: 'taro' }],
+      newFoodName: 'yam',
+    });
+  });
+});
+
+describe('a near match among the starter foods', () => {
+  it.each([
+    ['avacado', 'avocado'],
+    ['bannana', 'banana'],
+    ['zuchini', 'zucchini'],
+    ['brocolli', 'broccoli'],
+    ['kashew', 'cashew'],
+    ['mlik', 'milk-drink'],
+    ['avaca', 'avocado'],
+    ['mashed avacado', 'avocado'],
+    ['peanutbutter', 'peanut-butter'],
+    ['sweetpotato', 'sweet-potato'],
+  ])('offers %j as %s beside the Add row', (query, foodId) => {
+    const { matches, nearMatches, newFoodName } = searchFoods(options, query);
+
+    expect([matches, nearMatches[0]?.id, newFoodName]).toEqual([[], foodId, query]);
+  });
+
+  it.each([
+    ['salted cashews', ['cashew']],
+    ['sweet potato fries', ['sweet-potato']],
+    ['strawberry yogurt', ['strawberry', 'yogurt']],
+    ['bannana bread', ['banana', 'bread']],
+    ['rice with butter', ['rice', 'butter']],
+    ['porridge without banana', ['oats']],
+  ])('offers the foods that %j names', (query, foodIds) => {
+    expect(searchFoods(options, query).nearMatches.map(({ id }) => id)).toEqual(foodIds);
+  });
+
+  it('leads "whole cashews" to the choking hazard before the ground nut', () => {
+    expect(searchFoods(options, 'whole cashews').nearMatches).toMatchObject([
+      { id: 'whole-nuts' },
+      { id: 'cashew' },
+    ]);
+  });
+
+  it.each(['xqzzy', '???', 'banana '.repeat(20) + 'xqzzy'])('is absent for %j', (query) => {
+    expect(listOfferedIds(query)).toEqual([]);
+  });
+});
+
+describe('a qualifier', () => {
+  it.each([
+    ['breast milk', 'milk'],
+    ['breastmilk', 'milk'],
+    ['brest milk', 'milk'],
+    ['almond milk', 'milk'],
+    ['almondmilk', 'milk'],
+    ['almnd milk', 'milk'],
+    ['macadamia milk', 'milk'],
+    ['dairy-free yogurt', 'milk'],
+    ['coconut yogurt', 'milk'],
+    ['vegan cheddar', 'milk'],
+    ['cocoa butter', 'milk'],
+    ['fish sauce', 'fish'],
+    ['gluten free bread', 'wheat'],
+    ['lentil pasta', 'wheat'],
+    ['no egg pasta', 'egg'],
+    ['egg-free mayo', 'egg'],
+  ])('keeps %j from offering a food with %s', (query, allergenId) => {
+    expect(listOfferedFoods(query).flatMap((food) => food.allergenIds)).not.toContain(allergenId);
+  });
+
+  it('leads "almond milk" to almond', () => {
+    expect(listOfferedIds('almond milk')).toEqual(['almond']);
+  });
+});
