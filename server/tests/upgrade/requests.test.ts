@@ -75,8 +75,12 @@ const RECEIPT =
 
 const { server, ownerApi } = await setUpUpgradedServer();
 
-async function pushItem(path: string, item: object) {
-  const { body } = await ownerApi.put<{ results: { item: { revision: number } }[] }>(path, {
+interface PushResult {
+  item: { revision: number };
+}
+
+async function pushItem(path: string, item: object): Promise<PushResult | undefined> {
+  const { body } = await ownerApi.put<{ results: PushResult[] }>(path, {
     householdId: RELEASE_HOUSEHOLD_ID,
     items: [item],
   });
