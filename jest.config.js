@@ -3,6 +3,7 @@ const sharedConfig = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@assets/(.*)$': '<rootDir>/assets/$1',
+    '^@shared/(.*)$': '<rootDir>/server/src/shared/$1',
     '^@tests/(.*)$': '<rootDir>/tests/$1',
     '^axios$': 'axios/dist/node/axios.cjs',
   },

@@ -33,4 +33,5 @@ export default defineConfig(
     files: ['{src,content}/**/*.{ts,tsx}'],
     rules: { 'no-restricted-imports': ['error', { patterns: [appImports, devImports] }] },
   },
+  { files: ['tests/**'], rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
 );

@@ -6,9 +6,10 @@ import {
 } from '@/db/database';
 import { householdRecordsMigration } from '@/db/migrations/001HouseholdRecords';
 import { accountDataMigration } from '@/db/migrations/002AccountData';
+import { fieldEditsMigration } from '@/db/migrations/003FieldEdits';
 
 /** Append only. SQLite's `user_version` holds the number of migrations applied. */
-const MIGRATIONS = [householdRecordsMigration, accountDataMigration];
+const MIGRATIONS = [householdRecordsMigration, accountDataMigration, fieldEditsMigration];
 
 export function getDatabaseName(userId: string): string {
   return `spoonlet-${userId}.db`;

@@ -1,6 +1,6 @@
 import { selectJson, type Queryable } from '@/db/database';
 import {
-  RECORD_TABLES,
+  getRecordTable,
   RECORD_TYPES,
   type RecordByType,
   type RecordType,
@@ -8,16 +8,20 @@ import {
   type SyncedRecord,
 } from '@/db/recordTypes';
 import type { ErrorDetails } from '@/lib/apiClient';
+import type { Edit } from '@/lib/types';
 
 /** Identifies one state of an outbox entry: a later local write increments `version`. */
-export interface EntryVersion {
+interface EntryVersion {
   id: number;
   version: number;
 }
 
-interface PendingEntry extends EntryVersion {
+export interface PendingEntry extends EntryVersion {
   record: SyncedRecord;
   baseRevision: number | null;
+  edits: Edit[];
+  /** The row to return to a restored server. Null once it is returned. */
+  returnedRow: ServerRow | null;
 }
 
 export interface OutboxBatch {
@@ -45,10 +49,11 @@ export async function selectNextBatch(
     const entries = await selectJson<PendingEntry>(
       snapshot,
       `SELECT json_object(
-         'id', id, 'version', version, 'record', json(data), 'baseRevision', base_revision
+         'id', id, 'version', version, 'record', json(data), 'baseRevision', base_revision,
+         'edits', json(edits), 'returnedRow', json(iif(is_return_pending, server_row, NULL))
        ) AS data
        FROM outbox
-       JOIN ${RECORD_TABLES[type]} USING (record_key)
+       JOIN ${getRecordTable(type)} USING (record_key)
        WHERE record_type = ? AND error IS NULL
        ORDER BY id
        LIMIT ?`,
@@ -70,6 +75,25 @@ export async function deleteUnchangedEntries(
     [JSON.stringify(entries, ['id', 'version'])],
   );
   return changes;
+}
+
+/** Deletes the entries whose row was returned, unless they have edits to push next. */
+export async function completeReturns(
+  transaction: Queryable,
+  entries: EntryVersion[],
+): Promise<void> {
+  const idsJson = JSON.stringify(entries.map(({ id }) => id));
+  await transaction.runAsync(
+    `DELETE FROM outbox
+     WHERE id IN (SELECT value FROM json_each(?)) AND edits = '[]'`,
+    [idsJson],
+  );
+  await transaction.runAsync(
+    `UPDATE outbox
+     SET is_return_pending = FALSE
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    [idsJson],
+  );
 }
 
 /** Flags the entries that are still at the given version. */
@@ -95,7 +119,7 @@ export async function selectFlaggedRecords(database: Queryable): Promise<Flagged
          'serverRow', json(server_row), 'error', json(error)
        ) AS data
        FROM outbox
-       JOIN ${RECORD_TABLES[type]} USING (record_key)
+       JOIN ${getRecordTable(type)} USING (record_key)
        WHERE record_type = ? AND error IS NOT NULL
        ORDER BY id`,
       [type],

@@ -1,45 +1,98 @@
-import type {
-  AllergenProgress,
-  Baby,
-  BabyTombstone,
-  CustomFood,
-  FoodLog,
-  FoodState,
-} from '@/lib/types';
+import type { ApiPath } from '@/lib/apiTypes';
+import type { Changes } from '@/lib/types';
 
-/** The household's synced records, keyed as in the response of GET /changes. */
-export interface RecordByType {
-  babies: Baby | BabyTombstone;
-  customFoods: CustomFood;
-  foodLogs: FoodLog;
-  foodStates: FoodState;
-  progress: AllergenProgress;
-}
+/** The names of the record lists in the response of GET /changes. */
+export type RecordType = Exclude<keyof Changes, 'members' | 'cursor' | 'hasMore'>;
 
-export type RecordType = keyof RecordByType;
+type WithoutRevision<Row> = Row extends unknown ? Omit<Row, 'revision'> : never;
+type FieldOf<Item> = Item extends unknown ? keyof Item & string : never;
+
+export type RecordByType = { [Type in RecordType]: WithoutRevision<Changes[Type][number]> };
 export type SyncedRecord = RecordByType[RecordType];
 export type ServerRow = SyncedRecord & { revision: number };
 export type RecordChanges = { [Type in RecordType]?: RecordByType[Type][] };
 
+interface RecordDescriptor<Item> {
+  table: string;
+  path: ApiPath<'put'>;
+  getKey: (record: Item) => string;
+  /** True if the table has a `baby_id`, and a baby's deletion removes its records. */
+  isBabyScoped: boolean;
+  /**
+   * The server merges conflicts. Until it has, a queued record follows the server in these fields,
+   * unless its edits touch one of them. So a push that keeps failing hides no partner's entry.
+   */
+  safetyFields: FieldOf<Item>[];
+}
+
+type RecordDescriptors = { [Type in RecordType]: RecordDescriptor<RecordByType[Type]> };
+
 /** In push order: a type precedes the types that refer to it. */
-export const RECORD_TYPES: readonly RecordType[] = [
-  'babies',
-  'customFoods',
-  'foodLogs',
-  'foodStates',
-  'progress',
-];
+export const RECORD_DESCRIPTORS = {
+  babies: {
+    table: 'babies',
+    path: '/babies',
+    getKey: (baby) => baby.id,
+    isBabyScoped: false,
+    safetyFields: ['knownAllergenIds', 'eczemaSeverity', 'deleted'],
+  },
+  customFoods: {
+    table: 'custom_foods',
+    path: '/customfoods',
+    getKey: (food) => food.id,
+    isBabyScoped: false,
+    safetyFields: ['allergenIds'],
+  },
+  foodLogs: {
+    table: 'food_logs',
+    path: '/foodlogs',
+    getKey: (log) => log.id,
+    isBabyScoped: true,
+    safetyFields: [
+      'reaction',
+      'symptoms',
+      'reactionOnsetAt',
+      'reactionDurationMinutes',
+      'treatments',
+      'reactionNote',
+      'reportedByUserId',
+      'isRuledOut',
+      'babyId',
+      'deleted',
+    ],
+  },
+  foodStates: {
+    table: 'food_states',
+    path: '/foodstates',
+    getKey: (state) => `${state.babyId}/${state.foodId}`,
+    isBabyScoped: true,
+    safetyFields: ['isAvoided', 'avoidReason'],
+  },
+  progress: {
+    table: 'allergen_progress',
+    path: '/progress',
+    getKey: (progress) => `${progress.babyId}/${progress.allergenId}`,
+    isBabyScoped: true,
+    safetyFields: ['state', 'startedAt', 'introducedAt'],
+  },
+} satisfies RecordDescriptors;
 
-export const RECORD_TABLES: Record<RecordType, string> = {
-  babies: 'babies',
-  customFoods: 'custom_foods',
-  foodLogs: 'food_logs',
-  foodStates: 'food_states',
-  progress: 'allergen_progress',
-};
+export const RECORD_TYPES = Object.keys(RECORD_DESCRIPTORS) as RecordType[];
 
-export function getRecordKey(record: SyncedRecord): string {
-  if ('id' in record) return record.id;
-  if ('foodId' in record) return `${record.babyId}/${record.foodId}`;
-  return `${record.babyId}/${record.allergenId}`;
+export function getRecordTable(type: RecordType): string {
+  return RECORD_DESCRIPTORS[type].table;
+}
+
+export function getRecordKey<Type extends RecordType>(
+  type: Type,
+  record: RecordByType[Type],
+): string {
+  const descriptors: RecordDescriptors = RECORD_DESCRIPTORS;
+  return descriptors[type].getKey(record);
+}
+
+/** Returns a JSON object for `json_each`, so that one statement handles any number of records. */
+export function serializeByKey(type: RecordType, records: SyncedRecord[]): string {
+  const entries = records.map((record) => [getRecordKey(type, record), record]);
+  return JSON.stringify(Object.fromEntries(entries));
 }

@@ -1,23 +1,20 @@
-import type { Queryable } from '@/db/database';
+import { selectJson, type Queryable } from '@/db/database';
 import {
   getRecordKey,
-  RECORD_TABLES,
+  getRecordTable,
+  RECORD_DESCRIPTORS,
   RECORD_TYPES,
+  serializeByKey,
   type RecordChanges,
   type RecordType,
-  type ServerRow,
   type SyncedRecord,
 } from '@/db/recordTypes';
+import { getChangedFields, indexBy } from '@/utils/collections';
 
-const BABY_SCOPED_TYPES: readonly RecordType[] = ['foodLogs', 'foodStates', 'progress'];
-
-/** Returns a JSON object for `json_each`, so that one statement writes any number of records. */
-function serializeByKey(records: SyncedRecord[]): string {
-  const entries = records.map((record) => [getRecordKey(record), record]);
-  return JSON.stringify(Object.fromEntries(entries));
-}
-
-/** Stores local edits with their outbox entries. Editing a flagged record queues it again. */
+/**
+ * Stores local edits with their outbox entries. A record that differs only in `updatedAt` is
+ * skipped. Editing a flagged record queues it again.
+ */
 export async function writeLocalChanges(
   transaction: Queryable,
   changes: RecordChanges,
@@ -26,80 +23,6 @@ export async function writeLocalChanges(
     const records = changes[type] ?? [];
     if (records.length > 0) await writeLocalRecords(transaction, type, records);
   }
-}
-
-async function writeLocalRecords(
-  transaction: Queryable,
-  type: RecordType,
-  records: SyncedRecord[],
-): Promise<void> {
-  const recordsJson = serializeByKey(records);
-  // A record without an outbox entry equals the server's row, which its new entry preserves.
-  // SQLite needs a WHERE clause to parse ON CONFLICT after a SELECT.
-  await transaction.runAsync(
-    `INSERT INTO outbox (record_type, record_key, server_row)
-     SELECT ?, edited.key, json_set(stored.data, '$.revision', stored.base_revision)
-     FROM json_each(?) AS edited
-     LEFT JOIN ${RECORD_TABLES[type]} AS stored ON stored.record_key = edited.key
-     WHERE TRUE
-     ON CONFLICT DO UPDATE SET version = version + 1, error = NULL`,
-    [type, recordsJson],
-  );
-  await transaction.runAsync(
-    `INSERT INTO ${RECORD_TABLES[type]} (record_key, data)
-     SELECT key, value
-     FROM json_each(?)
-     WHERE TRUE
-     ON CONFLICT DO UPDATE SET data = excluded.data`,
-    [recordsJson],
-  );
-}
-
-/**
- * Stores rows received from the server. A pending or flagged record keeps its local data, and its
- * outbox entry takes the row. A baby's tombstone is final, so it overrides local edits.
- */
-export async function storeServerRows(
-  transaction: Queryable,
-  type: RecordType,
-  rows: ServerRow[],
-): Promise<void> {
-  if (rows.length === 0) return;
-  if (type === 'babies') await applyBabyTombstones(transaction, rows);
-
-  const rowsJson = serializeByKey(rows);
-  // An upsert, because SQLite plans the equivalent UPDATE FROM as one JSON scan per outbox entry.
-  await transaction.runAsync(
-    `INSERT INTO outbox (record_type, record_key, server_row)
-     SELECT ?, key, value
-     FROM json_each(?)
-     WHERE EXISTS (SELECT 1 FROM outbox WHERE record_type = ? AND record_key = key)
-     ON CONFLICT DO UPDATE SET server_row = excluded.server_row`,
-    [type, rowsJson, type],
-  );
-  await transaction.runAsync(
-    `INSERT INTO ${RECORD_TABLES[type]} (record_key, base_revision, data)
-     SELECT key, value ->> 'revision', json_remove(value, '$.revision')
-     FROM json_each(?)
-     WHERE NOT EXISTS (SELECT 1 FROM outbox WHERE record_type = ? AND record_key = key)
-     ON CONFLICT DO UPDATE SET base_revision = excluded.base_revision, data = excluded.data`,
-    [rowsJson, type],
-  );
-}
-
-/** Makes the revision of each row the base of the local record, whose data stays as it is. */
-export async function updateBaseRevisions(
-  transaction: Queryable,
-  type: RecordType,
-  rows: ServerRow[],
-): Promise<void> {
-  await transaction.runAsync(
-    `UPDATE ${RECORD_TABLES[type]}
-     SET base_revision = accepted.value ->> 'revision'
-     FROM json_each(?) AS accepted
-     WHERE record_key = accepted.key`,
-    [serializeByKey(rows)],
-  );
 }
 
 /** Removes a record and its outbox entry from this device only. A baby cascades to its records. */
@@ -111,15 +34,79 @@ export async function removeRecord(
   await removeMatchingRecords(transaction, type, 'record_key', recordKey);
   if (type !== 'babies') return;
 
-  for (const scopedType of BABY_SCOPED_TYPES) {
+  for (const scopedType of RECORD_TYPES.filter((other) => RECORD_DESCRIPTORS[other].isBabyScoped)) {
     await removeMatchingRecords(transaction, scopedType, 'baby_id', recordKey);
   }
 }
 
-async function applyBabyTombstones(transaction: Queryable, babies: ServerRow[]): Promise<void> {
-  for (const baby of babies) {
-    if ('deleted' in baby && baby.deleted) await removeRecord(transaction, 'babies', baby.id);
-  }
+async function writeLocalRecords(
+  transaction: Queryable,
+  type: RecordType,
+  records: SyncedRecord[],
+): Promise<void> {
+  const recordsByKey = indexBy(records, (record) => getRecordKey(type, record));
+  const storedByKey = await selectRecordsByKey(transaction, type, [...recordsByKey.keys()]);
+  const edits = [...recordsByKey]
+    .map(([key, record]) => ({
+      key,
+      record,
+      fields: listEditedFields(storedByKey.get(key), record),
+    }))
+    .filter(({ fields }) => fields === null || fields.length > 0);
+  if (edits.length === 0) return;
+
+  // A record without an outbox entry equals the server's row, which its new entry preserves.
+  // SQLite needs a WHERE clause to parse ON CONFLICT after a SELECT.
+  await transaction.runAsync(
+    `INSERT INTO outbox (record_type, record_key, server_row, edits)
+     SELECT ?, edited.key, json_set(stored.data, '$.revision', stored.base_revision),
+       json_array(json_object('id', hex(randomblob(8)), 'fields', json(edited.value)))
+     FROM json_each(?) AS edited
+     LEFT JOIN ${getRecordTable(type)} AS stored ON stored.record_key = edited.key
+     WHERE TRUE
+     ON CONFLICT DO UPDATE
+     SET version = version + 1, error = NULL, edits = json_insert(edits, '$[#]', excluded.edits -> 0)`,
+    [type, JSON.stringify(Object.fromEntries(edits.map(({ key, fields }) => [key, fields])))],
+  );
+  const editedRecords = edits.map(({ record }) => record);
+  await upsertRecordData(transaction, type, editedRecords);
+}
+
+/** Keeps each record's base revision. */
+export async function upsertRecordData(
+  transaction: Queryable,
+  type: RecordType,
+  records: SyncedRecord[],
+): Promise<void> {
+  await transaction.runAsync(
+    `INSERT INTO ${getRecordTable(type)} (record_key, data)
+     SELECT key, value
+     FROM json_each(?)
+     WHERE TRUE
+     ON CONFLICT DO UPDATE SET data = excluded.data`,
+    [serializeByKey(type, records)],
+  );
+}
+
+async function selectRecordsByKey(
+  transaction: Queryable,
+  type: RecordType,
+  keys: string[],
+): Promise<Map<string, SyncedRecord>> {
+  const records = await selectJson<SyncedRecord>(
+    transaction,
+    `SELECT data
+     FROM ${getRecordTable(type)}
+     WHERE record_key IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(keys)],
+  );
+  return indexBy(records, (record) => getRecordKey(type, record));
+}
+
+/** Returns null for a new record. */
+function listEditedFields(stored: SyncedRecord | undefined, record: SyncedRecord): string[] | null {
+  if (!stored) return null;
+  return Object.keys(getChangedFields(stored, record)).filter((field) => field !== 'updatedAt');
 }
 
 async function removeMatchingRecords(
@@ -131,11 +118,11 @@ async function removeMatchingRecords(
   await transaction.runAsync(
     `DELETE FROM outbox
      WHERE record_type = ?
-       AND record_key IN (SELECT record_key FROM ${RECORD_TABLES[type]} WHERE ${column} = ?)`,
+       AND record_key IN (SELECT record_key FROM ${getRecordTable(type)} WHERE ${column} = ?)`,
     [type, value],
   );
   await transaction.runAsync(
-    `DELETE FROM ${RECORD_TABLES[type]}
+    `DELETE FROM ${getRecordTable(type)}
      WHERE ${column} = ?`,
     [value],
   );

@@ -1,7 +1,7 @@
 import type { Queryable } from '@/db/database';
 import { deleteSyncedFavorites } from '@/db/favoriteQueries';
 import { deleteSentQuestions } from '@/db/questionQueries';
-import { RECORD_TABLES, RECORD_TYPES } from '@/db/recordTypes';
+import { getRecordTable, RECORD_TYPES } from '@/db/recordTypes';
 import { serverCacheTable, type EndedMembership } from '@/db/stateTables';
 
 async function clearTables(transaction: Queryable, tableNames: string[]): Promise<void> {
@@ -11,7 +11,7 @@ async function clearTables(transaction: Queryable, tableNames: string[]): Promis
 /** Removes everything that belongs to the user's former household, queued writes included. */
 export async function clearHouseholdData(transaction: Queryable): Promise<EndedMembership> {
   const { changes: lostRecordCount } = await transaction.runAsync('DELETE FROM outbox', []);
-  await clearTables(transaction, Object.values(RECORD_TABLES));
+  await clearTables(transaction, RECORD_TYPES.map(getRecordTable));
   await serverCacheTable.delete(transaction, 'changesCursor');
   await serverCacheTable.delete(transaction, 'members');
   await serverCacheTable.delete(transaction, 'entitlement');
@@ -22,7 +22,7 @@ export async function clearHouseholdData(transaction: Queryable): Promise<EndedM
 export async function clearSyncedData(transaction: Queryable): Promise<void> {
   for (const type of RECORD_TYPES) {
     await transaction.runAsync(
-      `DELETE FROM ${RECORD_TABLES[type]}
+      `DELETE FROM ${getRecordTable(type)}
        WHERE record_key NOT IN (SELECT record_key FROM outbox WHERE record_type = ?)`,
       [type],
     );
@@ -34,19 +34,17 @@ export async function clearSyncedData(transaction: Queryable): Promise<void> {
 }
 
 /**
- * Queues every record for a server that was restored from a backup. Revisions from before the
- * restore are dropped, so the server merges each record with whatever version it still has.
- * Flagged records are included, since the restore may have caused their refusal.
+ * Queues every row that the server once had, for a server that was restored from a backup. Flagged
+ * records are included, since the restore may have caused their rejection.
  */
 export async function requeueAllRecords(transaction: Queryable): Promise<void> {
   for (const type of RECORD_TYPES) {
-    await transaction.runAsync(`UPDATE ${RECORD_TABLES[type]} SET base_revision = NULL`, []);
     await transaction.runAsync(
-      `INSERT INTO outbox (record_type, record_key)
-       SELECT ?, record_key
-       FROM ${RECORD_TABLES[type]}
+      `INSERT INTO outbox (record_type, record_key, server_row, is_return_pending)
+       SELECT ?, record_key, json_set(data, '$.revision', base_revision), TRUE
+       FROM ${getRecordTable(type)}
        WHERE TRUE
-       ON CONFLICT DO UPDATE SET server_row = NULL, error = NULL`,
+       ON CONFLICT DO UPDATE SET is_return_pending = server_row IS NOT NULL, error = NULL`,
       [type],
     );
   }

@@ -18,6 +18,8 @@ export type Amount = Schemas['Amount'];
 export type Liking = Schemas['Liking'];
 export type Reaction = Schemas['Reaction'];
 export type SymptomId = Schemas['SymptomId'];
+export type TreatmentId = Schemas['TreatmentId'];
+export type AvoidReason = Schemas['AvoidReason'];
 export type AllergenState = Schemas['AllergenState'];
 export type AllergenId = Schemas['AllergenId'];
 export type FoodGroup = Schemas['FoodGroup'];
@@ -51,4 +53,6 @@ export type AccountUpdate = Schemas['AccountUpdate'];
 
 export type SignIn = Schemas['SignIn'];
 export type Changes = Schemas['Changes'];
+export type Edit = Schemas['Edit'];
+export type PushFields = Schemas['PushFields'];
 export type ErrorBody = Schemas['ErrorBody'];

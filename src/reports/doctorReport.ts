@@ -2,7 +2,7 @@ import { toIsoDate, type IsoDate } from '@/utils/dates';
 import type { FoodStatus } from '@/domain/foods/foodStatus';
 import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
 import type { AllergenRecord, DoctorReport } from '@/domain/reports/reports';
-import { SYMPTOMS } from '@/domain/reactions/symptoms';
+import { getSymptomLabel } from '@/domain/reactions/symptoms';
 import type { Reaction } from '@/lib/types';
 import type { DateFormatter } from '@/utils/formatDate';
 import { formatMinutes } from '@/utils/formatMinutes';
@@ -44,7 +44,7 @@ function renderReactionFoods({ entries, allergenIds, otherFoods }: ReactionEvent
 }
 
 function renderSymptoms({ symptoms, notes }: ReactionEvent): Html {
-  const labels = symptoms.map((symptomId) => SYMPTOMS[symptomId].label);
+  const labels = symptoms.map(getSymptomLabel);
   return html`${labels.join('; ') || 'Not recorded'}${notes.map((note) => html`<p class="note" dir="auto">${note}</p>`)}`;
 }
 

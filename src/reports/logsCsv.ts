@@ -1,7 +1,7 @@
 import { toWallClock } from '@/utils/dates';
 import type { LogEntry } from '@/domain/logging/meals';
 import { getReactionDelayMinutes } from '@/domain/reactions/reactionHistory';
-import { SYMPTOMS } from '@/domain/reactions/symptoms';
+import { getSymptomLabel } from '@/domain/reactions/symptoms';
 import type { Baby, Member } from '@/lib/types';
 import { formatMemberName } from '@/utils/formatMember';
 import {
@@ -45,7 +45,7 @@ const COLUMNS: Record<string, (row: CsvRow) => string> = {
   Amount: ({ log }) => AMOUNT_LABELS[log.amount],
   Liking: ({ log }) => LIKING_LABELS[log.liking],
   Reaction: ({ log }) => REACTION_LABELS[log.reaction],
-  Symptoms: ({ log }) => log.symptoms.map((symptomId) => SYMPTOMS[symptomId].label).join(' / '),
+  Symptoms: ({ log }) => log.symptoms.map(getSymptomLabel).join(' / '),
   'Minutes to reaction': ({ log }) => String(getReactionDelayMinutes(log) ?? ''),
   Note: ({ log }) => escapeFormula(log.note ?? ''),
   'Logged by': ({ author }) => (author ? escapeFormula(formatMemberName(author)) : ''),

@@ -5,7 +5,8 @@ import {
   type FlaggedRecord,
 } from '@/db/outboxQueries';
 import { getRecordKey } from '@/db/recordTypes';
-import { removeRecord, storeServerRows } from '@/db/recordWrites';
+import { removeRecord } from '@/db/recordWrites';
+import { storeServerRows } from '@/db/serverRowWrites';
 import { publishLocalChange, type Session } from '@/services/session';
 
 /** Returns the records that the server refused. Saving an edit to one queues it again. */
@@ -39,7 +40,7 @@ export async function discardFlaggedRecord(session: Session, entryId: number): P
 
     await deleteEntry(transaction, entryId);
     if (flagged.serverRow) await storeServerRows(transaction, flagged.type, [flagged.serverRow]);
-    else await removeRecord(transaction, flagged.type, getRecordKey(flagged.record));
+    else await removeRecord(transaction, flagged.type, getRecordKey(flagged.type, flagged.record));
   });
   session.changes.emit('household');
 }

@@ -17,6 +17,7 @@ const INITIAL_VALUES: FoodStateValues = {
   retryOverride: null,
   retryOverrideAt: null,
   isAvoided: false,
+  avoidReason: null,
   acknowledgedReactions: [],
 };
 

@@ -1,8 +1,9 @@
 import { clearHouseholdData } from '@/db/resetQueries';
 import { accountStateTable, serverCacheTable } from '@/db/stateTables';
 import { catchPermanentError } from '@/lib/apiClient';
-import { hasSameJson, writeAndEmitChange } from '@/sync/changeDetection';
+import { writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
+import { hasSameJson } from '@/utils/collections';
 
 export async function syncAccount(context: SyncContext): Promise<void> {
   await pushAccountUpdate(context);

@@ -1,13 +1,10 @@
 import type { Queryable } from '@/db/database';
 import type { ChangeScope, SyncContext } from '@/sync/syncContext';
+import { hasSameJson } from '@/utils/collections';
 
 interface StoredValue {
   read: (transaction: Queryable) => Promise<unknown>;
   write: (transaction: Queryable) => Promise<void>;
-}
-
-export function hasSameJson(first: unknown, second: unknown): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
 }
 
 /** Runs `write`, and emits `scope` only if that changed the result of `read`. */

@@ -1,6 +1,6 @@
 import type { Queryable } from '@/db/database';
-import { RECORD_TYPES } from '@/db/recordTypes';
-import { storeServerRows } from '@/db/recordWrites';
+import { RECORD_TYPES, type RecordType, type ServerRow } from '@/db/recordTypes';
+import { storeServerRows } from '@/db/serverRowWrites';
 import { serverCacheTable } from '@/db/stateTables';
 import type { Changes } from '@/lib/types';
 import type { SyncContext } from '@/sync/syncContext';
@@ -31,11 +31,16 @@ export async function pullChanges(context: SyncContext): Promise<PullSummary> {
 }
 
 async function storePage(transaction: Queryable, page: Changes): Promise<void> {
-  for (const type of RECORD_TYPES) await storeServerRows(transaction, type, page[type]);
+  for (const type of RECORD_TYPES) await storeServerRows(transaction, type, getRows(page, type));
   if (page.members) await serverCacheTable.set(transaction, 'members', page.members);
   await serverCacheTable.set(transaction, 'changesCursor', page.cursor);
 }
 
 function hasChanges(page: Changes): boolean {
-  return page.members !== null || RECORD_TYPES.some((type) => page[type].length > 0);
+  return page.members !== null || RECORD_TYPES.some((type) => getRows(page, type).length > 0);
+}
+
+/** A server of an earlier release sends no list for a type that it does not know. */
+function getRows(page: Partial<Changes>, type: RecordType): ServerRow[] {
+  return page[type] ?? [];
 }

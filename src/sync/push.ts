@@ -1,33 +1,28 @@
 import type { Queryable } from '@/db/database';
 import {
+  completeReturns,
   deleteUnchangedEntries,
   flagUnchangedEntries,
   selectNextBatch,
-  type EntryVersion,
   type OutboxBatch,
+  type PendingEntry,
 } from '@/db/outboxQueries';
-import type { RecordType, ServerRow } from '@/db/recordTypes';
-import { storeServerRows, updateBaseRevisions } from '@/db/recordWrites';
+import { RECORD_DESCRIPTORS, type RecordType, type SyncedRecord } from '@/db/recordTypes';
+import { storeServerRows } from '@/db/serverRowWrites';
 import { isPermanentError, type ErrorDetails } from '@/lib/apiClient';
-import type { ApiPath, RequestBody } from '@/lib/apiTypes';
+import type { RequestBody, ResponseBody } from '@/lib/apiTypes';
+import type { PushFields } from '@/lib/types';
 import type { SyncContext } from '@/sync/syncContext';
+import { removeDuplicates } from '@/utils/collections';
 
-const MAX_BATCH_SIZE = 500;
+export const MAX_BATCH_SIZE = 500;
+export const MAX_PUSHED_EDIT_COUNT = 20;
 
-const PUSH_PATHS = {
-  babies: '/babies',
-  customFoods: '/customfoods',
-  foodLogs: '/foodlogs',
-  foodStates: '/foodstates',
-  progress: '/progress',
-} as const satisfies Record<RecordType, ApiPath<'put'>>;
+type PushPath = (typeof RECORD_DESCRIPTORS)[RecordType]['path'];
 
-type PushBody = RequestBody<'put', (typeof PUSH_PATHS)[RecordType]>;
-
-type PushResult =
-  | { status: 'accepted'; item: ServerRow }
-  | { status: 'merged'; item: ServerRow }
-  | { status: 'rejected'; item: ServerRow | null; error: ErrorDetails };
+type PushResult = Omit<ResponseBody<'put', PushPath>['results'][number], 'error'> & {
+  error?: ErrorDetails;
+};
 
 /**
  * Pushes until no entry is pending. Each batch is chosen anew in push order, so a baby saved during
@@ -48,15 +43,31 @@ export async function pushOutbox(context: SyncContext): Promise<void> {
   }
 }
 
+/** After a restore, an entry first returns the server's former row. Its edits follow in a later batch. */
+function buildPushedItem(entry: PendingEntry): SyncedRecord & PushFields {
+  const { record, baseRevision, edits, returnedRow } = entry;
+  if (returnedRow) return { ...returnedRow, baseRevision: returnedRow.revision, isReturned: true };
+
+  const editedFields = edits.map((edit) => edit.fields);
+  const areFieldsKnown = editedFields.every((fields) => fields !== null);
+  return {
+    ...record,
+    baseRevision,
+    changedFields: areFieldsKnown ? removeDuplicates(editedFields.flat()) : undefined,
+    edits: edits.slice(-MAX_PUSHED_EDIT_COUNT),
+  };
+}
+
 /** Returns one result per entry. A rejection of the whole request rejects every entry. */
-async function sendBatch(context: SyncContext, batch: OutboxBatch): Promise<PushResult[]> {
+async function sendBatch({ api, user }: SyncContext, batch: OutboxBatch): Promise<PushResult[]> {
+  // The items were read from the table of `batch.type`, so they are those of its path.
+  const body = {
+    householdId: user.householdId,
+    items: batch.entries.map(buildPushedItem),
+  } as RequestBody<'put', PushPath>;
   try {
-    const body = {
-      householdId: context.user.householdId,
-      items: batch.entries.map(({ record, baseRevision }) => ({ ...record, baseRevision })),
-    } as PushBody;
-    const { results } = await context.api.put(PUSH_PATHS[batch.type], { body });
-    return results as PushResult[];
+    const { results } = await api.put(RECORD_DESCRIPTORS[batch.type].path, { body });
+    return results;
   } catch (error) {
     if (!isPermanentError(error) || error.code === 'household_changed') throw error;
     const rejection: PushResult = { status: 'rejected', item: null, error: error.getDetails() };
@@ -64,13 +75,13 @@ async function sendBatch(context: SyncContext, batch: OutboxBatch): Promise<Push
   }
 }
 
-function pairWithEntries(batch: OutboxBatch, results: PushResult[]): (EntryVersion & PushResult)[] {
-  return batch.entries.map(({ id, version }, index) => {
+function pairWithEntries(batch: OutboxBatch, results: PushResult[]): (PendingEntry & PushResult)[] {
+  return batch.entries.map((entry, index) => {
     const result = results[index];
     if (!result) {
       throw new Error(`results.length must be ${batch.entries.length}, received ${results.length}`);
     }
-    return { id, version, ...result };
+    return { ...entry, ...result };
   });
 }
 
@@ -79,19 +90,16 @@ async function applyResults(
   batch: OutboxBatch,
   results: PushResult[],
 ): Promise<void> {
-  const entryResults = pairWithEntries(batch, results);
-  const stored = entryResults.filter((result) => result.status !== 'rejected');
-  const rejected = entryResults.filter((result) => result.status === 'rejected');
+  const entries = pairWithEntries(batch, results);
+  const storedEdits = entries.filter(({ error, returnedRow }) => !error && !returnedRow);
+  const storedReturns = entries.filter(({ error, returnedRow }) => !error && returnedRow);
+  const rejections = entries.flatMap(({ id, version, error }) =>
+    error ? { id, version, error } : [],
+  );
 
-  const deletedCount = await deleteUnchangedEntries(transaction, stored);
-  if (deletedCount < stored.length) {
-    // An edit made in flight builds on an accepted row. It has not seen a merged row, so it keeps
-    // its old base revision and is merged in turn.
-    const accepted = stored.filter((result) => result.status === 'accepted');
-    const acceptedRows = accepted.map((result) => result.item);
-    await updateBaseRevisions(transaction, batch.type, acceptedRows);
-  }
-  await flagUnchangedEntries(transaction, rejected);
+  await deleteUnchangedEntries(transaction, storedEdits);
+  if (storedReturns.length > 0) await completeReturns(transaction, storedReturns);
+  if (rejections.length > 0) await flagUnchangedEntries(transaction, rejections);
 
   const serverRows = results.flatMap((result) => result.item ?? []);
   await storeServerRows(transaction, batch.type, serverRows);

@@ -57,14 +57,18 @@ export function rotateItems<Item>(items: Item[], offset: number): Item[] {
   return [...items.slice(startIndex), ...items.slice(0, startIndex)];
 }
 
-/** Returns the fields of `after` that differ from those of `before` by strict equality. */
+export function hasSameJson(first: unknown, second: unknown): boolean {
+  return first === second || JSON.stringify(first) === JSON.stringify(second);
+}
+
+/** Returns the fields of `after` whose values differ from those of `before`. */
 export function getChangedFields<Fields extends object>(
   before: Fields,
   after: Fields,
 ): Partial<Fields> {
   const changedFields: Partial<Fields> = {};
   for (const key in after) {
-    if (after[key] !== before[key]) changedFields[key] = after[key];
+    if (!hasSameJson(after[key], before[key])) changedFields[key] = after[key];
   }
   return changedFields;
 }

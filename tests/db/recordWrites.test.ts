@@ -1,6 +1,7 @@
 import { openDatabase } from '@/db/openDatabase';
 import { selectNextBatch } from '@/db/outboxQueries';
-import { storeServerRows, writeLocalChanges } from '@/db/recordWrites';
+import { writeLocalChanges } from '@/db/recordWrites';
+import { storeServerRows } from '@/db/serverRowWrites';
 import { BABY_ID, buildBaby, buildFoodLog } from '@tests/support/factories';
 import { createSqlJsDatabaseStore } from '@tests/support/sqlJsDatabase';
 
@@ -36,7 +37,7 @@ describe('writeLocalChanges', () => {
 });
 
 describe('storeServerRows', () => {
-  it('stores a page of 1,000 logs in two statements', async () => {
+  it('stores a page of 1,000 logs in one statement', async () => {
     const store = createSqlJsDatabaseStore();
     const database = await createDatabase(store);
     const rows = Array.from({ length: 1000 }, (_, revision) => ({ ...buildFoodLog(), revision }));
@@ -44,7 +45,7 @@ describe('storeServerRows', () => {
 
     await storeServerRows(database, 'foodLogs', rows);
 
-    expect(store.onStatement).toHaveBeenCalledTimes(2);
+    expect(store.onStatement).toHaveBeenCalledTimes(1);
     expect(await database.getAllAsync('SELECT 1 FROM food_logs', [])).toHaveLength(1000);
   });
 

@@ -1,5 +1,5 @@
 import { applySeverityFloor, getSeverityFloor } from '@/domain/reactions/reactions';
-import { BODY_AREAS, SYMPTOMS } from '@/domain/reactions/symptoms';
+import { BODY_AREAS, SYMPTOM_LABELS } from '@/domain/reactions/symptoms';
 import type { Reaction, SymptomId } from '@/lib/types';
 
 describe('getSeverityFloor', () => {
@@ -62,6 +62,6 @@ describe('BODY_AREAS', () => {
   it('lists each symptom once', () => {
     const symptomIds = BODY_AREAS.flatMap((area) => area.symptomIds);
 
-    expect(symptomIds.sort()).toEqual(Object.keys(SYMPTOMS).sort());
+    expect(symptomIds.sort()).toEqual(Object.keys(SYMPTOM_LABELS).sort());
   });
 });

@@ -91,7 +91,7 @@ describe('flagged records', () => {
     await discardFlaggedRecord(first.session, entryId);
 
     expect(await listStoredRecords(first.session, 'foodLogs')).toEqual([
-      { ...log, reaction: 'severe' },
+      { ...log, reaction: 'severe', reportedByUserId: first.session.user.id },
     ]);
   });
 

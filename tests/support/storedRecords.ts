@@ -1,5 +1,5 @@
 import { selectJson } from '@/db/database';
-import { RECORD_TABLES, type RecordByType, type RecordType } from '@/db/recordTypes';
+import { getRecordTable, type RecordByType, type RecordType } from '@/db/recordTypes';
 import type { Session } from '@/services/session';
 
 /** Returns every record of `type` in the phone's database by key, tombstones included. */
@@ -10,7 +10,7 @@ export function listStoredRecords<Type extends RecordType>(
   return selectJson(
     session.database,
     `SELECT data
-     FROM ${RECORD_TABLES[type]}
+     FROM ${getRecordTable(type)}
      ORDER BY record_key`,
   );
 }

@@ -6,8 +6,9 @@ import { babyResource } from '../../src/babies/resource.js';
 import { addFavorite } from '../../src/favorites/queries.js';
 import { foodLogResource } from '../../src/foodLogs/resource.js';
 import { progressResource } from '../../src/progress/resource.js';
+import type { SyncedRecord } from '../../src/records/record.js';
+import type { SyncedResource } from '../../src/records/resource.js';
 import { pushBatch } from '../../src/sync/pushBatch.js';
-import type { SyncedRecord, SyncedResource } from '../../src/sync/resource.js';
 import { getDemoInstant, TODAY_INDEX } from './calendar.js';
 import { buildDemoBaby, buildDemoProgress } from './demoBaby.js';
 import { buildDemoLogs } from './demoLogs.js';
@@ -19,10 +20,10 @@ const ANSWER =
   'feels familiar. Offer a little every few days beside something she enjoys, and let her ' +
   'decide how much to eat.';
 
-async function pushNewRecords<Key, Item extends Key & SyncedRecord>(
+async function pushNewRecords<Item extends SyncedRecord>(
   pool: Pool,
   user: User,
-  resource: SyncedResource<Key, Item>,
+  resource: SyncedResource<Item>,
   records: Item[],
 ): Promise<void> {
   const items = records.map((record) => ({ ...record, baseRevision: null }));

@@ -1,22 +1,27 @@
 import type { ErrorBody } from '../http/errors.js';
-import { getUnion, getLastUpdated } from '../sync/merge.js';
-import type { SyncedResource, Write } from '../sync/resource.js';
-import { createDeletedBabyError } from './babyErrors.js';
-import { findBabies, upsertBabies } from './queries.js';
-import { babyKeySchema, babyRecordSchema, type BabyKey, type BabyRecord } from './schemas.js';
+import type { Side } from '../records/merge.js';
+import { getHigherRanked, getUnion } from '../records/mergeValues.js';
+import type { SyncedResource, Write } from '../records/resource.js';
+import { createDeletedBabyError } from './errors.js';
+import {
+  babyKeySchema,
+  babyRecordSchema,
+  eczemaSeveritySchema,
+  type BabyRecord,
+} from './schemas.js';
 
-/** A deletion is final. Otherwise the later edit wins, and keeps the allergies of both. */
-function mergeBabies(stored: BabyRecord, pushed: BabyRecord): BabyRecord {
-  if (stored.deleted) return stored;
-  if (pushed.deleted) return pushed;
-  return {
-    ...getLastUpdated(stored, pushed),
-    knownAllergenIds: getUnion(stored.knownAllergenIds, pushed.knownAllergenIds),
-  };
+/** A deletion is final. */
+function keepTombstone(
+  merged: BabyRecord,
+  stored: Side<BabyRecord>,
+  pushed: Side<BabyRecord>,
+): BabyRecord {
+  return [stored.record, pushed.record].find((baby) => baby.deleted) ?? merged;
 }
 
-function findOwnerOnlyAction({ stored, resolved }: Write<BabyRecord>): string | undefined {
-  if (stored?.deleted) return undefined;
+/** Returns the action of `write` that only the owner may take, unless the user is the owner. */
+function findForbiddenAction({ stored, resolved, user }: Write<BabyRecord>): string | undefined {
+  if (user.role === 'owner' || stored?.deleted) return undefined;
   if (resolved.deleted) return `delete baby ${resolved.id}`;
 
   const removedId = stored?.knownAllergenIds.find((id) => !resolved.knownAllergenIds.includes(id));
@@ -24,22 +29,54 @@ function findOwnerOnlyAction({ stored, resolved }: Write<BabyRecord>): string | 
 }
 
 function findBabyRejection(write: Write<BabyRecord>): ErrorBody | undefined {
-  const { stored, pushed, user } = write;
-  if (stored?.deleted && !pushed.deleted) return createDeletedBabyError(stored.id);
-  if (user.role === 'owner') return undefined;
+  if (write.stored?.deleted && !write.pushed.deleted)
+    return createDeletedBabyError(write.stored.id);
 
-  const action = findOwnerOnlyAction(write);
+  const action = findForbiddenAction(write);
   return action ? { code: 'owner_required', message: `Only the owner can ${action}` } : undefined;
 }
 
-export const babyResource: SyncedResource<BabyKey, BabyRecord> = {
+/** A deletion or a removed allergy waits for the owner's phone to return it. */
+function restrictReturnedBaby(write: Write<BabyRecord>): BabyRecord {
+  const { stored, resolved } = write;
+  if (!stored || !findForbiddenAction(write)) return resolved;
+  if (stored.deleted || resolved.deleted) return stored;
+  return {
+    ...resolved,
+    knownAllergenIds: getUnion(stored.knownAllergenIds, resolved.knownAllergenIds),
+  };
+}
+
+export const babyResource: SyncedResource<BabyRecord> = {
   name: 'Baby',
   path: '/babies',
+  table: 'babies',
   keySchema: babyKeySchema,
   schema: babyRecordSchema,
-  formatKey: (key) => key.id,
-  findRows: findBabies,
-  upsertRows: upsertBabies,
-  merge: mergeBabies,
+  columns: {
+    id: ['id', 'uuid'],
+    name: ['name', 'text'],
+    birthDate: ['birth_date', 'date'],
+    dueDate: ['due_date', 'date'],
+    feedingStyle: ['feeding_style', 'text'],
+    foodSource: ['food_source', 'text'],
+    knownAllergenIds: ['known_allergen_ids', 'text[]'],
+    eczemaSeverity: ['eczema_severity', 'text'],
+    diet: ['diet', 'text'],
+    createdAt: ['created_at', 'timestamptz'],
+    updatedAt: ['updated_at', 'timestamptz'],
+    deleted: ['deleted', 'boolean'],
+  },
+  hasEmptyTombstones: true,
+  getBabyId: null,
+  mergeRules: {
+    cautiousFields: {
+      knownAllergenIds: getUnion,
+      eczemaSeverity: (stored, pushed) =>
+        getHigherRanked(eczemaSeveritySchema.options, stored, pushed),
+    },
+    applyRecordRules: keepTombstone,
+  },
   findRejection: findBabyRejection,
+  restrictReturnedRow: restrictReturnedBaby,
 };

@@ -1,7 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { AppDependencies } from '../dependencies.js';
 import { createRouter, defineJsonResponse, type Router } from '../http/router.js';
-import { createStoredSchema } from '../sync/resource.js';
+import { createStoredSchema } from '../records/schemas.js';
 import { listBabies } from './queries.js';
 import { babyResource } from './resource.js';
 

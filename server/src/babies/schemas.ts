@@ -8,6 +8,9 @@ import {
   uuidSchema,
 } from '../http/schemas.js';
 
+/** Ordered from the mildest to the worst. */
+export const eczemaSeveritySchema = z.enum(['none', 'mild', 'severe']).openapi('EczemaSeverity');
+
 export const babyKeySchema = z.object({ id: uuidSchema });
 
 const babySchema = babyKeySchema
@@ -18,7 +21,7 @@ const babySchema = babyKeySchema
     feedingStyle: z.enum(['puree', 'blw', 'mix']).openapi('FeedingStyle'),
     foodSource: z.enum(['homemade', 'storebought', 'mix']).openapi('FoodSource'),
     knownAllergenIds: createArraySchema(allergenIdSchema, allergenIdSchema.options.length),
-    eczemaSeverity: z.enum(['none', 'mild', 'severe']).openapi('EczemaSeverity'),
+    eczemaSeverity: eczemaSeveritySchema,
     diet: dietSchema,
     createdAt: instantSchema,
     updatedAt: instantSchema,
@@ -32,6 +35,5 @@ const babyTombstoneSchema = babyKeySchema
 
 export const babyRecordSchema = z.discriminatedUnion('deleted', [babySchema, babyTombstoneSchema]);
 
-export type BabyKey = z.infer<typeof babyKeySchema>;
 export type Baby = z.infer<typeof babySchema>;
 export type BabyRecord = z.infer<typeof babyRecordSchema>;

@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import type { Queryable } from '../db/pool.js';
-import { cursorSchema, formatCursor, resolveCursor } from '../sync/cursors.js';
+import { cursorSchema, formatCursor, resolveCursor } from '../http/cursors.js';
 import { computeReadingMinutes } from './computedFields.js';
 import type { StoredItem } from './contentTypes.js';
 import { getContentCounter } from './counter.js';

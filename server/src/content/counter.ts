@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import { getOnlyRow, type Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
-import type { CursorPosition } from '../sync/cursors.js';
+import type { CursorPosition } from '../http/cursors.js';
 
 /**
  * Runs `operation` in a transaction with a new content revision. The counter's row lock

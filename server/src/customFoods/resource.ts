@@ -1,28 +1,20 @@
-import { getUnion, getLastUpdated } from '../sync/merge.js';
-import type { SyncedResource } from '../sync/resource.js';
-import { findCustomFoods, upsertCustomFoods } from './queries.js';
-import {
-  customFoodKeySchema,
-  customFoodSchema,
-  type CustomFood,
-  type CustomFoodKey,
-} from './schemas.js';
+import { getUnion } from '../records/mergeValues.js';
+import type { SyncedResource } from '../records/resource.js';
+import { customFoodKeySchema, customFoodSchema, type CustomFood } from './schemas.js';
 
-/** The later edit wins, and keeps the allergens of both. */
-function mergeCustomFoods(stored: CustomFood, pushed: CustomFood): CustomFood {
-  return {
-    ...getLastUpdated(stored, pushed),
-    allergenIds: getUnion(stored.allergenIds, pushed.allergenIds),
-  };
-}
-
-export const customFoodResource: SyncedResource<CustomFoodKey, CustomFood> = {
+export const customFoodResource: SyncedResource<CustomFood> = {
   name: 'CustomFood',
   path: '/customfoods',
+  table: 'custom_foods',
   keySchema: customFoodKeySchema,
   schema: customFoodSchema,
-  formatKey: (key) => key.id,
-  findRows: findCustomFoods,
-  upsertRows: upsertCustomFoods,
-  merge: mergeCustomFoods,
+  columns: {
+    id: ['id', 'text'],
+    name: ['name', 'text'],
+    group: ['food_group', 'text'],
+    allergenIds: ['allergen_ids', 'text[]'],
+    updatedAt: ['updated_at', 'timestamptz'],
+  },
+  getBabyId: null,
+  mergeRules: { cautiousFields: { allergenIds: getUnion } },
 };

@@ -21,5 +21,4 @@ export const customFoodSchema = customFoodKeySchema
   })
   .openapi('CustomFood');
 
-export type CustomFoodKey = z.infer<typeof customFoodKeySchema>;
 export type CustomFood = z.infer<typeof customFoodSchema>;

@@ -1,48 +1,81 @@
-import { getLastUpdated } from '../sync/merge.js';
-import type { SyncedResource } from '../sync/resource.js';
-import { findFoodLogs, upsertFoodLogs } from './queries.js';
-import {
-  foodLogKeySchema,
-  foodLogSchema,
-  reactionSchema,
-  type FoodLog,
-  type FoodLogKey,
-} from './schemas.js';
+import type { ErrorBody } from '../http/errors.js';
+import { createValidationErrorBody } from '../http/validation.js';
+import type { SyncedResource, Write } from '../records/resource.js';
+import { hasReaction } from '../shared/severity.js';
+import { foodLogMergeRules } from './mergeRules.js';
+import { firstNotesSchema, foodLogKeySchema, foodLogSchema, type FoodLog } from './schemas.js';
+import { listNewSuspects } from './suspects.js';
 
-function getSeverity(log: FoodLog): number {
-  return reactionSchema.options.indexOf(log.reaction);
+/** Only a merge lengthens a note, so the entry limit holds until a meal has had a note. */
+function findLogRejection(write: Write<FoodLog>): ErrorBody | undefined {
+  const { pushed, storedGroup, isConflict } = write;
+  const hasStoredNote = storedGroup.some((log) => log.note !== null || log.reactionNote !== null);
+  if (hasStoredNote || isConflict) return undefined;
+
+  const { error } = firstNotesSchema.safeParse(pushed);
+  return error && createValidationErrorBody(error, pushed);
 }
 
-/** Positive when `first` has the worse reaction: a higher severity, or else more symptoms. */
-function compareReactions(first: FoodLog, second: FoodLog): number {
-  return getSeverity(first) - getSeverity(second) || first.symptoms.length - second.symptoms.length;
+/** A returned row keeps its author if that user is still a member. */
+function getAuthorId(write: Write<FoodLog>, pushedId: string | null): string | null {
+  if (!write.isReturned) return write.user.id;
+  return write.memberIds.find((id) => id === pushedId) ?? null;
 }
 
-/**
- * The later edit wins, except that the side with the worse reaction supplies every field that
- * could hide that reaction.
- */
-function mergeFoodLogs(stored: FoodLog, pushed: FoodLog): FoodLog {
-  const later = getLastUpdated(stored, pushed);
-  const comparison = compareReactions(pushed, stored);
-  if (comparison === 0) return later;
+function getReporterId(write: Write<FoodLog>): string | null {
+  const { pushed, stored, resolved, storedGroup } = write;
+  if (!hasReaction(resolved)) return null;
+  if (stored && hasReaction(stored)) return stored.reportedByUserId;
 
-  const worse = comparison > 0 ? pushed : stored;
-  const { reaction, symptoms, reactionOnsetAt, babyId, foodId, deleted } = worse;
-  return { ...later, reaction, symptoms, reactionOnsetAt, babyId, foodId, deleted };
+  const reportedLog = storedGroup.find(
+    (log) => log.babyId === resolved.babyId && !log.deleted && hasReaction(log),
+  );
+  return reportedLog ? reportedLog.reportedByUserId : getAuthorId(write, pushed.reportedByUserId);
 }
 
-export const foodLogResource: SyncedResource<FoodLogKey, FoodLog> = {
+function getLogServerFields(write: Write<FoodLog>): Partial<FoodLog> {
+  const { pushed, stored, resolved } = write;
+  return {
+    createdByUserId: stored ? stored.createdByUserId : getAuthorId(write, pushed.createdByUserId),
+    reportedByUserId: getReporterId(write),
+    isRuledOut: resolved.isRuledOut && !hasReaction(resolved),
+  };
+}
+
+export const foodLogResource: SyncedResource<FoodLog> = {
   name: 'FoodLog',
   path: '/foodlogs',
+  table: 'food_logs',
   keySchema: foodLogKeySchema,
   schema: foodLogSchema,
-  formatKey: (key) => key.id,
-  findRows: findFoodLogs,
-  upsertRows: upsertFoodLogs,
-  merge: mergeFoodLogs,
+  columns: {
+    id: ['id', 'uuid'],
+    babyId: ['baby_id', 'uuid'],
+    foodId: ['food_id', 'text'],
+    mealId: ['meal_id', 'uuid'],
+    eatenAt: ['eaten_at', 'timestamptz'],
+    utcOffsetMinutes: ['utc_offset_minutes', 'smallint'],
+    form: ['form', 'text'],
+    amount: ['amount', 'text'],
+    liking: ['liking', 'text'],
+    reaction: ['reaction', 'text'],
+    symptoms: ['symptoms', 'text[]'],
+    reactionOnsetAt: ['reaction_onset_at', 'timestamptz'],
+    reactionDurationMinutes: ['reaction_duration_minutes', 'integer'],
+    treatments: ['treatments', 'text[]'],
+    reactionNote: ['reaction_note', 'text'],
+    isRuledOut: ['is_ruled_out', 'boolean'],
+    note: ['note', 'text'],
+    recipeId: ['recipe_id', 'text'],
+    createdByUserId: ['created_by_user_id', 'uuid'],
+    reportedByUserId: ['reported_by_user_id', 'uuid'],
+    updatedAt: ['updated_at', 'timestamptz'],
+    deleted: ['deleted', 'boolean'],
+  },
+  groupField: 'mealId',
   getBabyId: (log) => log.babyId,
-  getServerFields: ({ stored, user }) => ({
-    createdByUserId: stored ? stored.createdByUserId : user.id,
-  }),
+  mergeRules: foodLogMergeRules,
+  findRejection: findLogRejection,
+  getServerFields: getLogServerFields,
+  reconcileGroup: listNewSuspects,
 };

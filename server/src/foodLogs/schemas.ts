@@ -2,41 +2,42 @@ import { z } from '@hono/zod-openapi';
 import { textureSchema } from '../content/vocabulary.js';
 import { recipeIdSchema } from '../favorites/schemas.js';
 import { createArraySchema, instantSchema, textSchema, uuidSchema } from '../http/schemas.js';
+import { REACTIONS, SYMPTOM_RULES, type SymptomId } from '../shared/severity.js';
 
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
+const MAX_REACTION_DURATION_MINUTES = 30 * 24 * 60;
+export const MAX_NOTE_LENGTH = 500;
+const MAX_MERGED_NOTE_LENGTH = 10_000;
 
 /** The id of a catalog food or of a custom food. */
 export const foodIdSchema = textSchema.min(1).max(300);
 
-/** Ordered from the mildest to the worst. */
-export const reactionSchema = z.enum(['none', 'mild', 'moderate', 'severe']).openapi('Reaction');
+export const reactionSchema = z.enum(REACTIONS).openapi('Reaction');
 
-const symptomIdSchema = z
+const symptomIdSchema = z.enum(Object.keys(SYMPTOM_RULES) as SymptomId[]).openapi('SymptomId');
+
+/** What was given or done for a reaction. */
+const treatmentIdSchema = z
   .enum([
-    'dyspnea',
-    'wheeze',
-    'persistent_cough',
-    'hoarseness',
-    'dysphagia',
-    'tongue_swelling',
-    'pallor_or_cyanosis',
-    'lethargy',
-    'facial_swelling',
-    'generalized_urticaria',
-    'repeated_vomiting',
-    'severe_diarrhea',
-    'eyelid_swelling',
-    'single_vomiting',
-    'inconsolable_crying',
-    'localized_urticaria',
-    'pruritic_rash',
-    'rhinoconjunctivitis',
-    'mild_diarrhea',
-    'eczema_flare',
-    'bloody_stool',
-    'contact_erythema',
+    'observation',
+    'skin_cleaning',
+    'antihistamine',
+    'epinephrine',
+    'other_medicine',
+    'doctor_call',
+    'emergency_call',
+    'emergency_visit',
   ])
-  .openapi('SymptomId');
+  .openapi('TreatmentId');
+
+const noteSchema = textSchema
+  .max(MAX_MERGED_NOTE_LENGTH)
+  .nullable()
+  .describe(`A meal's first note has at most ${MAX_NOTE_LENGTH} characters.`);
+
+const firstNoteSchema = z.string().max(MAX_NOTE_LENGTH).nullable();
+
+export const firstNotesSchema = z.object({ note: firstNoteSchema, reactionNote: firstNoteSchema });
 
 export const foodLogKeySchema = z.object({ id: uuidSchema });
 
@@ -57,15 +58,30 @@ export const foodLogSchema = foodLogKeySchema
     reaction: reactionSchema,
     symptoms: createArraySchema(symptomIdSchema, symptomIdSchema.options.length),
     reactionOnsetAt: instantSchema.nullable(),
-    note: textSchema.max(500).nullable(),
+    reactionDurationMinutes: z
+      .int()
+      .min(1)
+      .max(MAX_REACTION_DURATION_MINUTES)
+      .nullable()
+      .default(null),
+    treatments: createArraySchema(treatmentIdSchema, treatmentIdSchema.options.length).default([]),
+    reactionNote: noteSchema.default(null),
+    isRuledOut: z
+      .boolean()
+      .default(false)
+      .describe("True once a parent has excluded the food from its meal's reaction."),
+    note: noteSchema,
     recipeId: recipeIdSchema.nullable(),
     createdByUserId: uuidSchema
       .nullable()
       .describe('Set by the server on creation. Null once that account is deleted.'),
+    reportedByUserId: uuidSchema
+      .nullable()
+      .default(null)
+      .describe('Set by the server to the user who first reported the reaction, if known.'),
     updatedAt: instantSchema,
     deleted: z.boolean(),
   })
   .openapi('FoodLog');
 
-export type FoodLogKey = z.infer<typeof foodLogKeySchema>;
 export type FoodLog = z.infer<typeof foodLogSchema>;

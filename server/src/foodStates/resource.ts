@@ -1,26 +1,39 @@
-import { getLastUpdated } from '../sync/merge.js';
-import type { SyncedResource } from '../sync/resource.js';
-import { findFoodStates, upsertFoodStates } from './queries.js';
+import { getHigherRanked, getUnion } from '../records/mergeValues.js';
+import type { SyncedResource } from '../records/resource.js';
 import {
+  avoidReasonSchema,
   foodStateKeySchema,
   foodStateSchema,
   type FoodState,
-  type FoodStateKey,
 } from './schemas.js';
 
-/** The later edit wins, and the food is avoided if either side avoids it. */
-function mergeFoodStates(stored: FoodState, pushed: FoodState): FoodState {
-  return { ...getLastUpdated(stored, pushed), isAvoided: stored.isAvoided || pushed.isAvoided };
-}
-
-export const foodStateResource: SyncedResource<FoodStateKey, FoodState> = {
+export const foodStateResource: SyncedResource<FoodState> = {
   name: 'FoodState',
   path: '/foodstates',
+  table: 'food_states',
   keySchema: foodStateKeySchema,
   schema: foodStateSchema,
-  formatKey: (key) => `${key.babyId}/${key.foodId}`,
-  findRows: findFoodStates,
-  upsertRows: upsertFoodStates,
-  merge: mergeFoodStates,
+  columns: {
+    babyId: ['baby_id', 'uuid'],
+    foodId: ['food_id', 'text'],
+    retryOverride: ['retry_override', 'text'],
+    retryOverrideAt: ['retry_override_at', 'timestamptz'],
+    isAvoided: ['is_avoided', 'boolean'],
+    avoidReason: ['avoid_reason', 'text'],
+    acknowledgedReactions: ['acknowledged_reactions', 'jsonb'],
+    updatedAt: ['updated_at', 'timestamptz'],
+  },
   getBabyId: (state) => state.babyId,
+  mergeRules: {
+    cautiousFields: {
+      isAvoided: (stored, pushed) => stored || pushed,
+      avoidReason: (stored, pushed) =>
+        getHigherRanked([null, ...avoidReasonSchema.options], stored, pushed),
+      acknowledgedReactions: getUnion,
+    },
+    linkedFields: [
+      ['retryOverride', 'retryOverrideAt'],
+      ['isAvoided', 'avoidReason'],
+    ],
+  },
 };

@@ -3,6 +3,11 @@ import { foodIdSchema } from '../foodLogs/schemas.js';
 import { instantSchema, uuidSchema } from '../http/schemas.js';
 import { acknowledgedReactionsSchema } from '../progress/schemas.js';
 
+/** Ordered from the least cautious to the most. */
+export const avoidReasonSchema = z
+  .enum(['family_choice', 'intolerance', 'fpies', 'allergy'])
+  .openapi('AvoidReason');
+
 export const foodStateKeySchema = z.object({ babyId: uuidSchema, foodId: foodIdSchema });
 
 export const foodStateSchema = foodStateKeySchema
@@ -12,10 +17,13 @@ export const foodStateSchema = foodStateKeySchema
       .nullable()
       .describe('When the override was set. A log eaten later ends it.'),
     isAvoided: z.boolean(),
+    avoidReason: z
+      .union([avoidReasonSchema, z.null()])
+      .default(null)
+      .describe('Null until the parent gives one. Applies only while isAvoided is true.'),
     acknowledgedReactions: acknowledgedReactionsSchema,
     updatedAt: instantSchema,
   })
   .openapi('FoodState');
 
-export type FoodStateKey = z.infer<typeof foodStateKeySchema>;
 export type FoodState = z.infer<typeof foodStateSchema>;

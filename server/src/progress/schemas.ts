@@ -22,5 +22,4 @@ export const progressSchema = progressKeySchema
   })
   .openapi('AllergenProgress');
 
-export type ProgressKey = z.infer<typeof progressKeySchema>;
 export type AllergenProgress = z.infer<typeof progressSchema>;

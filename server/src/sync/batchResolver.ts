@@ -1,8 +1,9 @@
-import { isDeepStrictEqual } from 'node:util';
-import type { User } from '../account/schemas.js';
 import type { ErrorBody } from '../http/errors.js';
-import type { ParsedItem, ValidItem } from './parseItem.js';
-import type { Stored, SyncedRecord, SyncedResource, Write } from './resource.js';
+import { listKeyFields, type RecordKey } from '../records/queries.js';
+import { listDifferingFields, type Stored, type SyncedRecord } from '../records/record.js';
+import type { GroupRow, Row, SyncedResource } from '../records/resource.js';
+import { applyItem, updateRow, type ItemContext } from './applyItem.js';
+import type { ParsedItem } from './parseItem.js';
 import type { PushStatus } from './schemas.js';
 
 export interface PushResult<Item> {
@@ -11,76 +12,126 @@ export interface PushResult<Item> {
   error?: ErrorBody;
 }
 
-type Outcome = Omit<PushResult<unknown>, 'item'>;
-
 /** The state that a batch applies to, as read under the household's lock. */
-interface BatchState<Item> {
-  user: User;
+interface BatchState<Item> extends Pick<
+  ItemContext<Item>,
+  'user' | 'memberIds' | 'errorsByBabyId'
+> {
   revision: number;
-  storedRows: Stored<Item>[];
-  errorsByBabyId: Map<string, ErrorBody>;
+  storedRows: Row<Item>[];
+}
+
+/** An item's result before the groups are reconciled. */
+interface Outcome extends Omit<PushResult<unknown>, 'item'> {
+  key: RecordKey | undefined;
 }
 
 /**
  * Applies the items of one batch in memory, in order. A repeated key therefore sees the row of its
  * earlier occurrence, and yields one row to write.
  */
-export class BatchResolver<Key, Item extends Key & SyncedRecord> {
-  readonly #resource: SyncedResource<Key, Item>;
+export class BatchResolver<Item extends SyncedRecord> {
+  readonly #resource: SyncedResource<Item>;
   readonly #state: BatchState<Item>;
-  readonly #rowsByKey: Map<string, Stored<Item>>;
+  readonly #keyFields: string[];
+  readonly #storedGroups: Map<unknown, Row<Item>[]>;
+  readonly #rowsByKey = new Map<string, GroupRow<Item>>();
   #revision: number;
 
-  constructor(resource: SyncedResource<Key, Item>, state: BatchState<Item>) {
+  constructor(resource: SyncedResource<Item>, state: BatchState<Item>) {
     this.#resource = resource;
     this.#state = state;
-    this.#rowsByKey = new Map(state.storedRows.map((row) => [resource.formatKey(row), row]));
+    this.#keyFields = listKeyFields(resource);
+    this.#storedGroups = this.#groupRows(state.storedRows);
     this.#revision = state.revision;
+    for (const row of state.storedRows) this.#setRow({ write: undefined, ...row });
   }
 
-  resolveItem(item: ParsedItem<Key, Item>): PushResult<Item> {
-    const { status, error }: Outcome = item.isValid
-      ? this.#applyItem(item)
-      : { status: 'rejected', error: item.error };
-    const row = item.key === undefined ? undefined : this.#findRow(item.key);
-    return { status, item: row ?? null, error };
+  /** Returns one result per item, each with the row as it is after the whole batch. */
+  resolveItems(items: ParsedItem<Item>[]): PushResult<Item>[] {
+    const outcomes = items.map((item) => this.#applyItem(item));
+    const lastItemRevision = this.#revision;
+    this.#reconcileGroups();
+    return outcomes.map((outcome) => this.#buildResult(outcome, lastItemRevision));
   }
 
   /** Returns the rows that the items changed, and the last revision issued to them. */
-  getChanges(): { rows: Stored<Item>[]; revision: number } {
+  getChanges(): { rows: Row<Item>[]; revision: number } {
     const rows = [...this.#rowsByKey.values()].filter((row) => row.revision > this.#state.revision);
     return { rows, revision: this.#revision };
   }
 
-  #applyItem({ record: pushed, baseRevision }: ValidItem<Item>): Outcome {
-    const stored = this.#findRow(pushed);
-    const isConflict = stored !== undefined && stored.revision !== baseRevision;
-    const resolved = isConflict ? this.#resource.merge(stored, pushed) : pushed;
-    const write = { pushed, stored, resolved, user: this.#state.user };
+  #applyItem(item: ParsedItem<Item>): Outcome {
+    const { key } = item;
+    if (!item.isValid) return { key, status: 'rejected', error: item.error };
 
-    const error = this.#findRejection(write);
-    if (error) return { status: 'rejected', error };
+    const { user, memberIds, errorsByBabyId, revision } = this.#state;
+    const storedRow = this.#findRow(item.record);
+    const groupRows = this.#storedGroups.get(this.#getGroupId(item.record)) ?? [];
+    const { error, change } = applyItem(item, {
+      resource: this.#resource,
+      user,
+      memberIds,
+      errorsByBabyId,
+      storedRow,
+      storedGroup: groupRows.map((row) => row.record),
+      firstRevision: revision + 1,
+      nextRevision: this.#revision + 1,
+    });
+    if (error) return { key, status: 'rejected', error };
 
-    this.#setRow({ ...resolved, ...this.#resource.getServerFields?.(write) });
-    return { status: isConflict ? 'merged' : 'accepted' };
+    if (change) this.#setRow({ write: change.write, ...change.row });
+    const isMerged = storedRow && storedRow.revision !== item.pushFields.baseRevision;
+    return { key, status: isMerged ? 'merged' : 'accepted' };
   }
 
-  #findRejection(write: Write<Item>): ErrorBody | undefined {
-    const { getBabyId, findRejection } = this.#resource;
-    const babyError = getBabyId && this.#state.errorsByBabyId.get(getBabyId(write.pushed));
-    return babyError ?? findRejection?.(write);
+  #reconcileGroups(): void {
+    const { reconcileGroup } = this.#resource;
+    if (!reconcileGroup) return;
+
+    const groups = this.#groupRows([...this.#rowsByKey.values()]);
+    for (const record of [...groups.values()].flatMap(reconcileGroup)) {
+      const row = this.#findRow(record);
+      if (!row || listDifferingFields(record, row.record).length === 0) continue;
+      this.#setRow({ ...row, ...updateRow(row, record, this.#revision + 1) });
+    }
   }
 
-  #findRow(key: Key): Stored<Item> | undefined {
-    return this.#rowsByKey.get(this.#resource.formatKey(key));
+  /** An accepted row that its group changed afterwards no longer equals what the phone pushed. */
+  #buildResult({ key, status, error }: Outcome, lastItemRevision: number): PushResult<Item> {
+    const row = key && this.#findRow(key);
+    if (!row) return { status, item: null, error };
+
+    const hasChangedAgain = status === 'accepted' && row.revision > lastItemRevision;
+    const item = { revision: row.revision, ...row.record };
+    return { status: hasChangedAgain ? 'merged' : status, item, error };
   }
 
-  /** An unchanged row keeps its revision, so that a retried push causes no conflict elsewhere. */
-  #setRow(record: Item): void {
-    const stored = this.#findRow(record);
-    if (stored && isDeepStrictEqual(stored, { ...record, revision: stored.revision })) return;
+  #groupRows<GroupedRow extends Row<Item>>(rows: GroupedRow[]): Map<unknown, GroupedRow[]> {
+    const groups = new Map<unknown, GroupedRow[]>();
+    if (!this.#resource.groupField) return groups;
 
-    this.#revision += 1;
-    this.#rowsByKey.set(this.#resource.formatKey(record), { ...record, revision: this.#revision });
+    for (const row of rows) {
+      const groupId = this.#getGroupId(row.record);
+      groups.set(groupId, [...(groups.get(groupId) ?? []), row]);
+    }
+    return groups;
+  }
+
+  #getGroupId(record: SyncedRecord): unknown {
+    return this.#resource.groupField && record[this.#resource.groupField];
+  }
+
+  #formatKey(key: RecordKey): string {
+    return this.#keyFields.map((field) => key[field]).join('/');
+  }
+
+  #findRow(key: RecordKey): GroupRow<Item> | undefined {
+    return this.#rowsByKey.get(this.#formatKey(key));
+  }
+
+  #setRow(row: GroupRow<Item>): void {
+    this.#rowsByKey.set(this.#formatKey(row.record), row);
+    this.#revision = Math.max(this.#revision, row.revision);
   }
 }

@@ -9,13 +9,9 @@ import {
   type Router,
 } from '../http/router.js';
 import { createArraySchema, uuidSchema } from '../http/schemas.js';
+import { createStoredSchema, pushFieldsSchema } from '../records/schemas.js';
 import { pushBatch } from './pushBatch.js';
-import {
-  createStoredSchema,
-  pushFieldsSchema,
-  type SyncedRecord,
-  type SyncedResource,
-} from './resource.js';
+import { RESOURCES, type RecordType } from './resources.js';
 import { pushStatusSchema } from './schemas.js';
 
 const MAX_BATCH_SIZE = 500;
@@ -42,11 +38,12 @@ function createResultsSchema(name: string, storedSchema: z.ZodType): z.ZodType {
  * Documents the route with its strict item schema, and serves a copy that accepts any item.
  * pushBatch then validates the items one by one, so that an invalid item never fails its batch.
  */
-export function registerBatchRoute<Key, Item extends Key & SyncedRecord>(
+export function registerBatchRoute<Type extends RecordType>(
   router: Router,
   pool: Pool,
-  resource: SyncedResource<Key, Item>,
+  type: Type,
 ): void {
+  const resource = RESOURCES[type];
   const { name, path, schema } = resource;
   const pushedSchema = schema.and(pushFieldsSchema).openapi(`Pushed${name}`);
   const resultsSchema = createResultsSchema(name, createStoredSchema(resource));

@@ -1,12 +1,17 @@
 import type { z } from '@hono/zod-openapi';
 import type { ErrorBody } from '../http/errors.js';
 import { createValidationErrorBody } from '../http/validation.js';
-import { pushFieldsSchema, type SyncedRecord, type SyncedResource } from './resource.js';
+import type { RecordKey } from '../records/queries.js';
+import type { SyncedRecord } from '../records/record.js';
+import type { SyncedResource } from '../records/resource.js';
+import { pushFieldsSchema, type PushFields } from '../records/schemas.js';
 
 export interface ValidItem<Item> {
   isValid: true;
   record: Item;
-  baseRevision: number | null;
+  /** The fields of `record` that hold their default because the input lacks them. */
+  omittedFields: string[];
+  pushFields: PushFields;
 }
 
 interface InvalidItem {
@@ -15,13 +20,13 @@ interface InvalidItem {
 }
 
 /** An invalid item keeps its key where that is valid, so that its result can hold the stored row. */
-export type ParsedItem<Key, Item> = (ValidItem<Item> | InvalidItem) & { key: Key | undefined };
+export type ParsedItem<Item> = (ValidItem<Item> | InvalidItem) & { key: RecordKey | undefined };
 
-export function parseItem<Key, Item extends Key & SyncedRecord>(
-  resource: SyncedResource<Key, Item>,
+export function parseItem<Item extends SyncedRecord>(
+  resource: SyncedResource<Item>,
   input: unknown,
-): ParsedItem<Key, Item> {
-  function createInvalidItem(error: z.ZodError): ParsedItem<Key, Item> {
+): ParsedItem<Item> {
+  function createInvalidItem(error: z.ZodError): ParsedItem<Item> {
     const key = resource.keySchema.safeParse(input).data;
     return { isValid: false, key, error: createValidationErrorBody(error, input) };
   }
@@ -30,5 +35,12 @@ export function parseItem<Key, Item extends Key & SyncedRecord>(
   if (!record.success) return createInvalidItem(record.error);
   const pushFields = pushFieldsSchema.safeParse(input);
   if (!pushFields.success) return createInvalidItem(pushFields.error);
-  return { isValid: true, key: record.data, record: record.data, ...pushFields.data };
+
+  return {
+    isValid: true,
+    key: record.data,
+    record: record.data,
+    omittedFields: Object.keys(record.data).filter((field) => !(field in (input as object))),
+    pushFields: pushFields.data,
+  };
 }

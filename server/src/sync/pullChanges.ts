@@ -1,15 +1,11 @@
 import type { Pool } from 'pg';
 import { createHouseholdChangedError } from '../households/access.js';
-import { resolveCursor } from './cursors.js';
+import { resolveCursor } from '../http/cursors.js';
 import { findChangePage, findCounter } from './queries.js';
-import type { Changes } from './schemas.js';
+import { RECORD_TYPES } from './resources.js';
 
-const NO_CHANGES: Omit<Changes, 'cursor'> = {
-  babies: [],
-  customFoods: [],
-  foodLogs: [],
-  foodStates: [],
-  progress: [],
+const EMPTY_PAGE = {
+  ...Object.fromEntries(RECORD_TYPES.map((type) => [type, []])),
   members: null,
   hasMore: false,
 };
@@ -24,7 +20,7 @@ export async function pullChanges(
   if (!counter) throw createHouseholdChangedError(householdId);
 
   const sinceRevision = resolveCursor(cursor, counter);
-  if (sinceRevision === counter.revision) return JSON.stringify({ ...NO_CHANGES, cursor });
+  if (sinceRevision === counter.revision) return JSON.stringify({ ...EMPTY_PAGE, cursor });
 
   const page = await findChangePage(pool, householdId, sinceRevision);
   if (!page) throw createHouseholdChangedError(householdId);

@@ -1,37 +1,63 @@
 import type { Pool } from 'pg';
 import type { User } from '../account/schemas.js';
-import { findBabyErrors } from '../babies/babyErrors.js';
+import type { Queryable } from '../db/pool.js';
 import { withHouseholdLock } from '../households/access.js';
+import { listMembers } from '../households/queries.js';
+import { findRows, upsertRows } from '../records/queries.js';
+import type { SyncedRecord } from '../records/record.js';
+import type { SyncedResource } from '../records/resource.js';
+import { deleteRecordsOfDeletedBabies, findBabyErrors } from './babyScope.js';
 import { BatchResolver, type PushResult } from './batchResolver.js';
-import { parseItem } from './parseItem.js';
+import { parseItem, type ParsedItem } from './parseItem.js';
 import { setRevision } from './queries.js';
-import type { SyncedRecord, SyncedResource } from './resource.js';
+import { RESOURCES } from './resources.js';
 
 /** Stores a batch in the user's household, and returns one result per input, in order. */
-export function pushBatch<Key, Item extends Key & SyncedRecord>(
+export function pushBatch<Item extends SyncedRecord>(
   pool: Pool,
   sessionUser: User,
-  resource: SyncedResource<Key, Item>,
+  resource: SyncedResource<Item>,
   inputs: unknown[],
 ): Promise<PushResult<Item>[]> {
-  const { householdId } = sessionUser;
   const items = inputs.map((input) => parseItem(resource, input));
+
+  return withHouseholdLock(pool, sessionUser, (client, lock) =>
+    storeItems(client, lock, resource, items),
+  );
+}
+
+/** The caller must hold the lock of `user.householdId`, whose counter is at `revision`. */
+async function storeItems<Item extends SyncedRecord>(
+  client: Queryable,
+  { user, revision }: { user: User; revision: number },
+  resource: SyncedResource<Item>,
+  items: ParsedItem<Item>[],
+): Promise<PushResult<Item>[]> {
+  const { householdId } = user;
+  const validItems = items.filter((item) => item.isValid);
   const keys = items.map((item) => item.key).filter((key) => key !== undefined);
-  const records = items.filter((item) => item.isValid).map((item) => item.record);
+  const storedRows = await findRows(client, resource, householdId, keys);
+
+  const records = [...validItems, ...storedRows].map(({ record }) => record);
   const babyIds = new Set(resource.getBabyId && records.map(resource.getBabyId));
+  const errorsByBabyId = await findBabyErrors(client, householdId, [...babyIds]);
 
-  return withHouseholdLock(pool, sessionUser, async (client, { user, revision }) => {
-    const storedRows = await resource.findRows(client, householdId, keys);
-    const errorsByBabyId = await findBabyErrors(client, householdId, [...babyIds]);
+  const hasReturnedRow = validItems.some((item) => item.pushFields.isReturned);
+  const members = hasReturnedRow ? await listMembers(client, householdId) : [];
+  const memberIds = members.map((member) => member.userId);
 
-    const resolver = new BatchResolver(resource, { user, revision, storedRows, errorsByBabyId });
-    const results = items.map((item) => resolver.resolveItem(item));
+  const state = { user, revision, storedRows, errorsByBabyId, memberIds };
+  const resolver = new BatchResolver(resource, state);
+  const results = resolver.resolveItems(items);
 
-    const changes = resolver.getChanges();
-    if (changes.rows.length > 0) {
-      await resource.upsertRows(client, householdId, changes.rows);
-      await setRevision(client, householdId, changes.revision);
-    }
-    return results;
-  });
+  const changes = resolver.getChanges();
+  if (changes.rows.length === 0) return results;
+
+  await upsertRows(client, resource, householdId, changes.rows);
+  await setRevision(client, householdId, changes.revision);
+  const isBabyBatch = resource.table === RESOURCES.babies.table;
+  if (isBabyBatch && changes.rows.some(({ record }) => record.deleted)) {
+    await deleteRecordsOfDeletedBabies(client, householdId);
+  }
+  return results;
 }

@@ -1,33 +1,31 @@
-import { BABY_JSON } from '../babies/queries.js';
-import { CUSTOM_FOOD_COLUMNS } from '../customFoods/queries.js';
 import type { Queryable } from '../db/pool.js';
-import { FOOD_LOG_COLUMNS } from '../foodLogs/queries.js';
-import { FOOD_STATE_COLUMNS } from '../foodStates/queries.js';
 import { SELECT_MEMBERS } from '../households/queries.js';
-import { PROGRESS_COLUMNS } from '../progress/queries.js';
-import { buildCursorSql, type CursorPosition } from './cursors.js';
+import { buildCursorSql, type CursorPosition } from '../http/cursors.js';
+import { buildFieldList, buildItemJson } from '../records/queries.js';
+import { RECORD_TYPES, RESOURCES, type RecordType } from './resources.js';
 
 const PAGE_SIZE = 1000;
-const SYNCED_TABLES = ['babies', 'custom_foods', 'food_logs', 'food_states', 'allergen_progress'];
 
 /** Without its own limit, each table would be read to its last revision for every page. */
-function buildRevisionSelect(table: string): string {
+function buildRevisionSelect(type: RecordType): string {
   return `(SELECT revision
-           FROM ${table}
+           FROM ${RESOURCES[type].table}
            WHERE household_id = $1 AND revision > $2
            ORDER BY revision
            LIMIT ${PAGE_SIZE + 1})`;
 }
 
-function buildPageSelect(table: string, columns: string): string {
-  return `SELECT ${columns}
-          FROM ${table}
-          WHERE household_id = $1 AND revision > $2 AND revision <= page.last_revision
-          ORDER BY revision`;
-}
-
-function buildRowArray(select: string): string {
-  return `ARRAY(SELECT item FROM (${select}) AS item)`;
+function buildRecordList(type: RecordType): string {
+  const resource = RESOURCES[type];
+  return `ARRAY(
+            SELECT ${buildItemJson(resource)}
+            FROM (
+              SELECT ${buildFieldList(resource)}, revision
+              FROM ${resource.table}
+              WHERE household_id = $1 AND revision > $2 AND revision <= page.last_revision
+              ORDER BY revision
+            ) AS item
+          ) AS "${type}"`;
 }
 
 /** One statement, so that the rows and the revision that they reach come from one snapshot. */
@@ -35,7 +33,7 @@ const SELECT_CHANGE_PAGE = `
   WITH
     next_page AS (
       SELECT revision AS first_revision
-      FROM (${SYNCED_TABLES.map(buildRevisionSelect).join(' UNION ALL ')}) AS revisions
+      FROM (${RECORD_TYPES.map(buildRevisionSelect).join(' UNION ALL ')}) AS revisions
       ORDER BY revision
       OFFSET ${PAGE_SIZE}
       LIMIT 1
@@ -52,12 +50,10 @@ const SELECT_CHANGE_PAGE = `
     ),
     changes AS (
       SELECT
-        ARRAY(${buildPageSelect('babies', BABY_JSON)}) AS babies,
-        ${buildRowArray(buildPageSelect('custom_foods', CUSTOM_FOOD_COLUMNS))} AS "customFoods",
-        ${buildRowArray(buildPageSelect('food_logs', FOOD_LOG_COLUMNS))} AS "foodLogs",
-        ${buildRowArray(buildPageSelect('food_states', FOOD_STATE_COLUMNS))} AS "foodStates",
-        ${buildRowArray(buildPageSelect('allergen_progress', PROGRESS_COLUMNS))} AS progress,
-        CASE WHEN members_revision > $2 THEN ${buildRowArray(SELECT_MEMBERS)} END AS members,
+        ${RECORD_TYPES.map(buildRecordList).join(', ')},
+        CASE
+          WHEN members_revision > $2 THEN ARRAY(SELECT member FROM (${SELECT_MEMBERS}) AS member)
+        END AS members,
         ${buildCursorSql('cursor_epoch', 'last_revision')} AS cursor,
         has_more AS "hasMore"
       FROM page

@@ -1,9 +1,5 @@
 import { createRoute } from '@hono/zod-openapi';
-import { babyResource } from '../babies/resource.js';
-import { customFoodResource } from '../customFoods/resource.js';
 import type { AppDependencies } from '../dependencies.js';
-import { foodLogResource } from '../foodLogs/resource.js';
-import { foodStateResource } from '../foodStates/resource.js';
 import { assertHousehold } from '../households/access.js';
 import { sendCompressedJson } from '../http/compression.js';
 import {
@@ -12,9 +8,9 @@ import {
   defineJsonResponse,
   type Router,
 } from '../http/router.js';
-import { progressResource } from '../progress/resource.js';
 import { registerBatchRoute } from './batchRoute.js';
 import { pullChanges } from './pullChanges.js';
+import { RECORD_TYPES } from './resources.js';
 import { changesQuerySchema, changesSchema, type Changes } from './schemas.js';
 
 const pullChangesRoute = createRoute({
@@ -32,11 +28,7 @@ const pullChangesRoute = createRoute({
 export function createSyncRoutes({ pool }: AppDependencies): Router {
   const router = createRouter();
 
-  registerBatchRoute(router, pool, babyResource);
-  registerBatchRoute(router, pool, customFoodResource);
-  registerBatchRoute(router, pool, foodLogResource);
-  registerBatchRoute(router, pool, foodStateResource);
-  registerBatchRoute(router, pool, progressResource);
+  for (const type of RECORD_TYPES) registerBatchRoute(router, pool, type);
 
   router.openapi(pullChangesRoute, async (c) => {
     const { householdId, since } = c.req.valid('query');

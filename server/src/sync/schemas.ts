@@ -1,25 +1,22 @@
 import { z } from '@hono/zod-openapi';
-import { babyResource } from '../babies/resource.js';
-import { customFoodResource } from '../customFoods/resource.js';
-import { foodLogResource } from '../foodLogs/resource.js';
-import { foodStateResource } from '../foodStates/resource.js';
 import { memberSchema } from '../households/schemas.js';
+import { cursorSchema } from '../http/cursors.js';
 import { uuidSchema } from '../http/schemas.js';
-import { progressResource } from '../progress/resource.js';
-import { cursorSchema } from './cursors.js';
-import { createStoredSchema } from './resource.js';
+import type { Stored } from '../records/record.js';
+import { createStoredSchema } from '../records/schemas.js';
+import { RECORD_TYPES, RESOURCES, type RecordByType, type RecordType } from './resources.js';
 
 export const pushStatusSchema = z.enum(['accepted', 'merged', 'rejected']).openapi('PushStatus');
 
 export const changesQuerySchema = z.object({ householdId: uuidSchema, since: cursorSchema });
 
+const recordListSchemas = Object.fromEntries(
+  RECORD_TYPES.map((type) => [type, z.array(createStoredSchema<unknown>(RESOURCES[type]))]),
+) as { [Type in RecordType]: z.ZodArray<z.ZodType<Stored<RecordByType[Type]>>> };
+
 export const changesSchema = z
   .object({
-    babies: z.array(createStoredSchema(babyResource)),
-    customFoods: z.array(createStoredSchema(customFoodResource)),
-    foodLogs: z.array(createStoredSchema(foodLogResource)),
-    foodStates: z.array(createStoredSchema(foodStateResource)),
-    progress: z.array(createStoredSchema(progressResource)),
+    ...recordListSchemas,
     members: z.array(memberSchema).nullable().describe('Null when unchanged since the cursor.'),
     cursor: cursorSchema,
     hasMore: z.boolean(),

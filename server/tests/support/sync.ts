@@ -1,5 +1,5 @@
 import type { PushResult } from '../../src/sync/batchResolver.js';
-import type { Stored } from '../../src/sync/resource.js';
+import type { Stored } from '../../src/records/record.js';
 import type { Changes } from '../../src/sync/schemas.js';
 import type { Account } from './accounts.js';
 import type { ApiResponse } from './apiClient.js';

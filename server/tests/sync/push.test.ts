@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { buildEdit, pushConcurrentEdits } from '../support/conflicts.js';
 import { createOwner, createSharedHousehold } from '../support/households.js';
 import {
   buildBaby,
@@ -41,7 +42,7 @@ const RESOURCES = [
   {
     path: '/foodlogs',
     listName: 'foodLogs',
-    record: buildFoodLog(),
+    record: buildFoodLog({ reaction: 'severe' }),
     edit: {
       foodId: 'custom:injera',
       mealId: randomUUID(),
@@ -54,6 +55,9 @@ const RESOURCES = [
       symptoms: ['pruritic_rash'],
       reactionOnsetAt: LATER_INSTANT,
       note: ' =1+1, "ごはん" 🥑\n<b>\\\'; --',
+      reactionDurationMinutes: 45,
+      treatments: ['antihistamine'],
+      reactionNote: 'On the cheeks',
       recipeId: 'flatbread',
       deleted: true,
     },
@@ -66,6 +70,7 @@ const RESOURCES = [
       retryOverride: 'done',
       retryOverrideAt: LATER_INSTANT,
       isAvoided: true,
+      avoidReason: 'fpies',
       acknowledgedReactions,
     },
   },
@@ -157,5 +162,37 @@ describe("a log's author", () => {
     const stored = await storeRecord(owner, '/foodlogs', edit);
 
     expect(stored).toMatchObject({ note: 'Edited', createdByUserId: member.user.id });
+  });
+});
+
+describe("a reaction's reporter", () => {
+  it("is the member who added it to the owner's log", async () => {
+    const { owner, member } = await createSharedHousehold(server);
+    const log = await storeRecord(owner, '/foodlogs', buildFoodLog());
+
+    const stored = await storeRecord(member, '/foodlogs', buildEdit(log, { reaction: 'mild' }));
+
+    expect(stored.reportedByUserId).toBe(member.user.id);
+  });
+
+  it('stays the same when another member edits the reaction', async () => {
+    const { owner, member } = await createSharedHousehold(server);
+    const log = await storeRecord(member, '/foodlogs', buildFoodLog({ reaction: 'mild' }));
+
+    const stored = await storeRecord(owner, '/foodlogs', buildEdit(log, { reaction: 'severe' }));
+
+    expect(stored.reportedByUserId).toBe(member.user.id);
+  });
+});
+
+describe('a merged note of more than 500 characters', () => {
+  it('can be edited', async () => {
+    const owner = await createOwner(server);
+    const notes = [{ note: 'a'.repeat(400) }, { note: 'b'.repeat(400) }];
+    const log = await pushConcurrentEdits(owner, '/foodlogs', buildFoodLog(), notes);
+
+    const stored = await storeRecord(owner, '/foodlogs', buildEdit(log, { note: `${log.note}c` }));
+
+    expect(stored.note).toHaveLength(802);
   });
 });

@@ -4,7 +4,7 @@ import { CheckboxChips } from '@/components/ui/forms/CheckboxChips';
 import { Icon } from '@/components/ui/display/Icon';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
-import { BODY_AREAS, SYMPTOMS } from '@/domain/reactions/symptoms';
+import { BODY_AREAS, getSymptomLabel } from '@/domain/reactions/symptoms';
 import type { SymptomId } from '@/lib/types';
 import { formatSymptoms } from './reactionText';
 
@@ -42,7 +42,7 @@ export function SymptomPicker({ values, onChange }: SymptomPickerProps): ReactEl
               <View className="pb-4">
                 <CheckboxChips
                   label={label}
-                  options={symptomIds.map((value) => ({ value, label: SYMPTOMS[value].label }))}
+                  options={symptomIds.map((value) => ({ value, label: getSymptomLabel(value) }))}
                   values={values}
                   onChange={onChange}
                 />

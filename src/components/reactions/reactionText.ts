@@ -1,6 +1,6 @@
 import type { Meal } from '@/domain/logging/meals';
 import type { Pauses } from '@/domain/reactions/pauses';
-import { SYMPTOMS } from '@/domain/reactions/symptoms';
+import { getSymptomLabel } from '@/domain/reactions/symptoms';
 import type { Baby, SymptomId } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { formatMinutes } from '@/utils/formatMinutes';
@@ -16,7 +16,7 @@ export function formatMealFoods({ entries }: Meal): string {
 
 /** Labels contain commas, so a dot separates them. */
 export function formatSymptoms(symptomIds: SymptomId[]): string {
-  return symptomIds.map((symptomId) => SYMPTOMS[symptomId].label).join(' · ');
+  return symptomIds.map(getSymptomLabel).join(' · ');
 }
 
 /** A food that has the name of its allergen appears once. */

@@ -77,7 +77,12 @@ function createLog(target: LogTarget, draft: MealDraft, context: SaveContext): F
     mealId: draft.mealId,
     recipeId: draft.recipeId,
     reactionOnsetAt: hasReaction(reaction) ? originalOnsetAt : null,
+    reactionDurationMinutes: null,
+    treatments: [],
+    reactionNote: null,
+    isRuledOut: false,
     createdByUserId: context.userId,
+    reportedByUserId: hasReaction(reaction) ? context.userId : null,
     updatedAt: context.now.toISOString(),
     deleted: false,
   };

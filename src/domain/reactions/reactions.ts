@@ -1,50 +1,18 @@
-import type { AcknowledgedReaction, FoodLog, Reaction, SymptomId } from '@/lib/types';
-import { removeDuplicates } from '@/utils/collections';
-import { SYMPTOMS } from './symptoms';
+import { isReactionAtLeast } from '@shared/severity';
+import type { AcknowledgedReaction, FoodLog, Reaction } from '@/lib/types';
 
-const SEVERITY_RANKS: Record<Reaction, number> = { none: 0, mild: 1, moderate: 2, severe: 3 };
-
-export type ReactionValues = Pick<FoodLog, 'reaction' | 'symptoms'>;
+export {
+  applySeverityFloor,
+  combineReactions,
+  exceedsReaction,
+  getSeverityFloor,
+  getWorstReaction,
+  hasReaction,
+  isReactionAtLeast,
+  type ReactionValues,
+} from '@shared/severity';
 
 export type ReactionNotice = 'urgent' | 'moderate';
-
-/** Contact redness alone has no severity, but is still part of the reaction history. */
-export function hasReaction({ reaction, symptoms }: ReactionValues): boolean {
-  return reaction !== 'none' || symptoms.length > 0;
-}
-
-export function isReactionAtLeast(reaction: Reaction, minimum: Reaction): boolean {
-  return SEVERITY_RANKS[reaction] >= SEVERITY_RANKS[minimum];
-}
-
-export function getWorstReaction(reactions: Reaction[]): Reaction {
-  return reactions.reduce(
-    (worst, reaction) => (isReactionAtLeast(worst, reaction) ? worst : reaction),
-    'none',
-  );
-}
-
-/** Returns the lowest severity that the symptoms allow. Two body systems always mean severe. */
-export function getSeverityFloor(symptomIds: SymptomId[]): Reaction {
-  const symptoms = symptomIds.map((id) => SYMPTOMS[id]);
-  const systems = new Set(symptoms.flatMap((symptom) => symptom.system ?? []));
-  if (systems.size >= 2) return 'severe';
-  return getWorstReaction(symptoms.map((symptom) => symptom.floor));
-}
-
-/** Raises `reaction` to the floor of `symptoms`. Forms call it after a change to either field. */
-export function applySeverityFloor<Values extends ReactionValues>(values: Values): Values {
-  const reaction = getWorstReaction([values.reaction, getSeverityFloor(values.symptoms)]);
-  return { ...values, reaction };
-}
-
-/** Returns the worse severity with the symptoms of both. */
-export function combineReactions(first: ReactionValues, second: ReactionValues): ReactionValues {
-  return applySeverityFloor({
-    reaction: getWorstReaction([first.reaction, second.reaction]),
-    symptoms: removeDuplicates([...first.symptoms, ...second.symptoms]),
-  });
-}
 
 /** Returns the screen that follows saving these reactions, if any. */
 export function getReactionNotice(reactions: Reaction[]): ReactionNotice | null {

@@ -1,72 +1,34 @@
-import type { Reaction, SymptomId } from '@/lib/types';
+import type { SymptomId } from '@/lib/types';
 
-type BodySystem =
-  'respiratory' | 'cardiovascular' | 'skin' | 'gastrointestinal' | 'neurologic' | 'nasal';
-
-type Symptom = {
-  label: string;
-  /** Null for a delayed symptom, which the two-system rule does not count. */
-  system: BodySystem | null;
-  /** The minimum severity. `severe` marks an emergency sign. */
-  floor: Reaction;
+export const SYMPTOM_LABELS: Record<SymptomId, string> = {
+  dyspnea: 'Trouble breathing',
+  wheeze: 'Wheezing or noisy breathing',
+  persistent_cough: 'Coughing that won’t stop',
+  hoarseness: 'Hoarse cry or voice',
+  dysphagia: 'Trouble swallowing or sudden heavy drooling',
+  tongue_swelling: 'Swollen tongue',
+  pallor_or_cyanosis: 'Pale, gray or blue skin or lips',
+  lethargy: 'Floppy, fainted or hard to wake',
+  facial_swelling: 'Swollen lips or face',
+  generalized_urticaria: 'Hives or redness all over',
+  repeated_vomiting: 'Vomiting again and again',
+  severe_diarrhea: 'Sudden, severe diarrhea',
+  eyelid_swelling: 'Puffy eyes',
+  single_vomiting: 'Vomited once (not spit-up or gagging)',
+  inconsolable_crying: 'Sudden crying, can’t be soothed',
+  localized_urticaria: 'A few hives (raised bumps)',
+  pruritic_rash: 'New or itchy rash',
+  rhinoconjunctivitis: 'Sudden sneezing, runny nose or itchy eyes',
+  mild_diarrhea: 'Loose poop or upset tummy',
+  eczema_flare: 'Eczema got worse',
+  bloody_stool: 'Blood in poop',
+  contact_erythema: 'Flat redness only where food touched',
 };
 
-export const SYMPTOMS: Record<SymptomId, Symptom> = {
-  dyspnea: { label: 'Trouble breathing', system: 'respiratory', floor: 'severe' },
-  wheeze: { label: 'Wheezing or noisy breathing', system: 'respiratory', floor: 'severe' },
-  persistent_cough: { label: 'Coughing that won’t stop', system: 'respiratory', floor: 'severe' },
-  hoarseness: { label: 'Hoarse cry or voice', system: 'respiratory', floor: 'severe' },
-  dysphagia: {
-    label: 'Trouble swallowing or sudden heavy drooling',
-    system: 'respiratory',
-    floor: 'severe',
-  },
-  tongue_swelling: { label: 'Swollen tongue', system: 'respiratory', floor: 'severe' },
-  pallor_or_cyanosis: {
-    label: 'Pale, gray or blue skin or lips',
-    system: 'cardiovascular',
-    floor: 'severe',
-  },
-  lethargy: { label: 'Floppy, fainted or hard to wake', system: 'cardiovascular', floor: 'severe' },
-  facial_swelling: { label: 'Swollen lips or face', system: 'skin', floor: 'severe' },
-  generalized_urticaria: { label: 'Hives or redness all over', system: 'skin', floor: 'severe' },
-  repeated_vomiting: {
-    label: 'Vomiting again and again',
-    system: 'gastrointestinal',
-    floor: 'severe',
-  },
-  severe_diarrhea: {
-    label: 'Sudden, severe diarrhea',
-    system: 'gastrointestinal',
-    floor: 'severe',
-  },
-  eyelid_swelling: { label: 'Puffy eyes', system: 'skin', floor: 'moderate' },
-  single_vomiting: {
-    label: 'Vomited once (not spit-up or gagging)',
-    system: 'gastrointestinal',
-    floor: 'moderate',
-  },
-  inconsolable_crying: {
-    label: 'Sudden crying, can’t be soothed',
-    system: 'neurologic',
-    floor: 'moderate',
-  },
-  localized_urticaria: { label: 'A few hives (raised bumps)', system: 'skin', floor: 'moderate' },
-  pruritic_rash: { label: 'New or itchy rash', system: 'skin', floor: 'mild' },
-  rhinoconjunctivitis: {
-    label: 'Sudden sneezing, runny nose or itchy eyes',
-    system: 'nasal',
-    floor: 'mild',
-  },
-  mild_diarrhea: { label: 'Loose poop or upset tummy', system: 'gastrointestinal', floor: 'mild' },
-  eczema_flare: { label: 'Eczema got worse', system: null, floor: 'mild' },
-  bloody_stool: { label: 'Blood in poop', system: null, floor: 'moderate' },
-  contact_erythema: {
-    label: 'Flat redness only where food touched',
-    system: 'skin',
-    floor: 'none',
-  },
-};
+/** A phone with a later release can send an id that has no label here. */
+export function getSymptomLabel(symptomId: SymptomId): string {
+  return SYMPTOM_LABELS[symptomId] ?? 'Another symptom (update Spoonlet to see it)';
+}
 
 /** The chips in display order. A body area can span several body systems. */
 export const BODY_AREAS: { label: string; symptomIds: SymptomId[] }[] = [

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { ApiError } from '../http/errors.js';
+import { ApiError } from './errors.js';
 
 /** A position in a revision counter. Expiring the cursors starts a new epoch. */
 export interface CursorPosition {

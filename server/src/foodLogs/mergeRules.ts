@@ -1,0 +1,75 @@
+import type { MergeRules, Side } from '../records/merge.js';
+import { getUnion, mergeTexts } from '../records/mergeValues.js';
+import {
+  applySeverityFloor,
+  exceedsReaction,
+  getWorstReaction,
+  hasReaction,
+} from '../shared/severity.js';
+import type { FoodLog } from './schemas.js';
+
+const REACTION_FIELDS = [
+  'reaction',
+  'symptoms',
+  'reactionOnsetAt',
+  'reactionDurationMinutes',
+  'treatments',
+  'reactionNote',
+] as const satisfies (keyof FoodLog)[];
+
+export function includesReactionField(fields: string[]): boolean {
+  return REACTION_FIELDS.some((field) => fields.includes(field));
+}
+
+/** Reports whether `side` records a reaction, or a part of one, that `other` had not seen. */
+function hasUnseenReaction(side: Side<FoodLog>, other: Side<FoodLog>): boolean {
+  if (side.record.deleted || !hasReaction(side.record)) return false;
+  if (includesReactionField(side.changedFields)) return true;
+  return side.hasUnknownChanges && exceedsReaction(side.record, other.record);
+}
+
+/** Undoes each change of `other` that would hide a reaction of `side` that it had not seen. */
+function keepUnseenReaction(merged: FoodLog, side: Side<FoodLog>, other: Side<FoodLog>): FoodLog {
+  if (!hasUnseenReaction(side, other)) return merged;
+
+  const { record, changedFields } = side;
+  const log = { ...merged, deleted: false };
+  if (!hasReaction(other.record)) {
+    Object.assign(log, Object.fromEntries(REACTION_FIELDS.map((field) => [field, record[field]])));
+  }
+  if (log.amount === 'none') log.amount = record.amount;
+  const isOwnMoveUndone = changedFields.includes('babyId') && hasUnseenReaction(other, side);
+  if (!isOwnMoveUndone) log.babyId = record.babyId;
+  return applySeverityFloor(log);
+}
+
+/** A parent who ruled a log out had not seen the food that `side` corrected it to. */
+function resetRulingOfOtherFood(
+  merged: FoodLog,
+  side: Side<FoodLog>,
+  other: Side<FoodLog>,
+): FoodLog {
+  if (merged.foodId === other.record.foodId || side.record.isRuledOut) return merged;
+  return { ...merged, isRuledOut: false };
+}
+
+function applyLogRules(merged: FoodLog, stored: Side<FoodLog>, pushed: Side<FoodLog>): FoodLog {
+  let log = merged;
+  for (const applyRule of [keepUnseenReaction, resetRulingOfOtherFood]) {
+    log = applyRule(log, stored, pushed);
+    log = applyRule(log, pushed, stored);
+  }
+  return log;
+}
+
+export const foodLogMergeRules: MergeRules<FoodLog> = {
+  cautiousFields: {
+    reaction: (stored, pushed) => getWorstReaction([stored, pushed]),
+    symptoms: getUnion,
+    treatments: getUnion,
+    note: mergeTexts,
+    reactionNote: mergeTexts,
+  },
+  linkedFields: [['eatenAt', 'utcOffsetMinutes']],
+  applyRecordRules: applyLogRules,
+};

@@ -1,0 +1,92 @@
+import type { Queryable } from '../db/pool.js';
+import { createUnknownHistory, type ChangeHistory } from './changeHistory.js';
+import type { Column, RecordTable, Row, SyncedResource } from './resource.js';
+
+/** The key fields of a record, and possibly others. */
+export type RecordKey = Record<string, unknown>;
+
+export function listKeyFields({ keySchema }: RecordTable): string[] {
+  return Object.keys(keySchema.shape);
+}
+
+function getColumn({ table, columns }: RecordTable, field: string): Column {
+  const column = columns[field];
+  if (!column) throw new Error(`field must be a column of ${table}, received ${field}`);
+  return column;
+}
+
+/** Returns a select list that names each column by its field, and formats instants. */
+export function buildFieldList({ columns }: RecordTable): string {
+  const expressions = Object.entries(columns).map(([field, [name, sqlType]]) =>
+    sqlType === 'timestamptz' ? `format_instant(${name}) AS "${field}"` : `${name} AS "${field}"`,
+  );
+  return expressions.join(', ');
+}
+
+/** Returns an expression for the JSON of `item`, a row of the fields of buildFieldList. */
+export function buildItemJson({ hasEmptyTombstones }: RecordTable): string {
+  if (!hasEmptyTombstones) return 'to_json(item)';
+  return 'CASE WHEN item.deleted THEN json_strip_nulls(to_json(item)) ELSE to_json(item) END';
+}
+
+/**
+ * Returns the rows of `keys` and of their groups. With a composite key, it also returns the rows
+ * whose key combines parts of several `keys`.
+ */
+export async function findRows<Item>(
+  client: Queryable,
+  resource: SyncedResource<Item>,
+  householdId: string,
+  keys: RecordKey[],
+): Promise<Row<Item>[]> {
+  const values: unknown[] = [householdId];
+
+  function buildCondition(field: string): string {
+    values.push([...new Set(keys.map((key) => key[field]))]);
+    return `stored.${getColumn(resource, field)[0]} = ANY($${values.length})`;
+  }
+
+  const keyCondition = listKeyFields(resource).map(buildCondition).join(' AND ');
+  const groupCondition = resource.groupField ? buildCondition(resource.groupField) : 'false';
+  const { rows } = await client.query<
+    Omit<Row<Item>, 'history'> & { history: ChangeHistory | null }
+  >({
+    name: `find_${resource.table}`,
+    text: `SELECT ${buildItemJson(resource)} AS record, revision, change_history AS history
+           FROM ${resource.table} AS stored, LATERAL (SELECT ${buildFieldList(resource)}) AS item
+           WHERE household_id = $1 AND (${keyCondition} OR ${groupCondition})`,
+    values,
+  });
+  return rows.map((row) => ({
+    ...row,
+    history: row.history ?? createUnknownHistory(row.revision),
+  }));
+}
+
+/** A field that a record lacks sets its column to null. */
+export async function upsertRows<Item>(
+  client: Queryable,
+  resource: SyncedResource<Item>,
+  householdId: string,
+  rows: Row<Item>[],
+): Promise<void> {
+  const columns = Object.entries<Column>({
+    ...resource.columns,
+    revision: ['revision', 'bigint'],
+    history: ['change_history', 'json'],
+  });
+  const names = columns.map(([, [name]]) => name);
+  const definitions = columns.map(([field, [, sqlType]]) => `"${field}" ${sqlType}`);
+  const keyNames = listKeyFields(resource).map((field) => getColumn(resource, field)[0]);
+  const items = rows.map(({ record, revision, history }) => ({ revision, history, ...record }));
+
+  await client.query({
+    name: `upsert_${resource.table}`,
+    text: `INSERT INTO ${resource.table} (household_id, ${names.join(', ')})
+           SELECT $1, item.*
+           FROM json_to_recordset($2) AS item (${definitions.join(', ')})
+           ON CONFLICT (household_id, ${keyNames.join(', ')}) DO UPDATE
+           SET ${names.map((name) => `${name} = excluded.${name}`).join(', ')}`,
+    values: [householdId, JSON.stringify(items)],
+  });
+}

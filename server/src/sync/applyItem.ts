@@ -1,0 +1,138 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { ErrorBody } from '../http/errors.js';
+import {
+  addAppliedEdit,
+  addCheckpoint,
+  createHistory,
+  includesVersion,
+  keepRestoredRevision,
+  setFieldRevisions,
+} from '../records/changeHistory.js';
+import { mergeRecords, NO_CHANGES } from '../records/merge.js';
+import { getUnion } from '../records/mergeValues.js';
+import { listDifferingFields, type SyncedRecord } from '../records/record.js';
+import type { Row, SyncedResource, Write } from '../records/resource.js';
+import type { PushFields } from '../records/schemas.js';
+import { getChangesBySide, type ChangesBySide } from './changesBySide.js';
+import type { ValidItem } from './parseItem.js';
+
+export interface ItemContext<Item> extends Pick<Write<Item>, 'user' | 'memberIds' | 'storedGroup'> {
+  resource: SyncedResource<Item>;
+  errorsByBabyId: Map<string, ErrorBody>;
+  storedRow: Row<Item> | undefined;
+  /** The batch's first revision. The rows that one batch creates count as created together. */
+  firstRevision: number;
+  nextRevision: number;
+}
+
+/** Empty when the item changes nothing. */
+interface ItemOutcome<Item> {
+  error?: ErrorBody;
+  change?: { row: Row<Item>; write: Write<Item> };
+}
+
+const NEW_ROW_CHANGES: ChangesBySide = { stored: NO_CHANGES, pushed: NO_CHANGES };
+
+/** Returns the row that results from one valid item. */
+export function applyItem<Item extends SyncedRecord>(
+  item: ValidItem<Item>,
+  context: ItemContext<Item>,
+): ItemOutcome<Item> {
+  const { resource, storedRow, user, memberIds, storedGroup } = context;
+  const { pushFields } = item;
+  if (storedRow && isAlreadyApplied(storedRow, pushFields)) return {};
+
+  const changes = storedRow ? getChangesBySide(storedRow, pushFields) : NEW_ROW_CHANGES;
+  const write: Write<Item> = {
+    pushed: item.record,
+    stored: storedRow?.record,
+    resolved: storedRow ? mergeItem(resource, storedRow, item, changes) : item.record,
+    isConflict: (storedRow?.revision ?? null) !== pushFields.baseRevision,
+    storedGroup,
+    user,
+    memberIds,
+    ...pushFields,
+  };
+
+  const babyId = resource.getBabyId?.(write.resolved);
+  const babyError = babyId && context.errorsByBabyId.get(babyId);
+  if (babyError) return { error: babyError };
+  return write.isReturned ? applyReturnedRow(write, context) : applyEdit(write, changes, context);
+}
+
+/** Returns `storedRow` with a new record. `touchedFields` count as changed, whatever their values. */
+export function updateRow<Item extends SyncedRecord>(
+  storedRow: Row<Item>,
+  record: Item,
+  revision: number,
+  touchedFields: string[] = [],
+): Row<Item> {
+  const history = keepRestoredRevision(storedRow.history, storedRow.revision, revision);
+  const knownFields = touchedFields.filter((field) => Object.hasOwn(record, field));
+  const fields = [...knownFields, ...listDifferingFields(record, storedRow.record)];
+  return { record, revision, history: setFieldRevisions(history, fields, revision) };
+}
+
+function isAlreadyApplied({ history, revision }: Row<unknown>, pushFields: PushFields): boolean {
+  const { baseRevision, edits, isReturned } = pushFields;
+  if (isReturned) return includesVersion(history, revision, baseRevision ?? 0);
+  return history.appliedEdits.some(({ id }) => id === edits?.at(-1)?.id);
+}
+
+function mergeItem<Item extends SyncedRecord>(
+  resource: SyncedResource<Item>,
+  { record: stored, revision }: Row<Item>,
+  { record, omittedFields, pushFields }: ValidItem<Item>,
+  changes: ChangesBySide,
+): Item {
+  const keptValues = Object.fromEntries(omittedFields.map((field) => [field, stored[field]]));
+  const merged = mergeRecords(
+    { ...changes.stored, record: stored },
+    { ...changes.pushed, record: { ...record, ...keptValues } },
+    resource.mergeRules,
+  );
+  const isStoredLater = revision !== pushFields.baseRevision && stored.updatedAt > record.updatedAt;
+  return { ...merged, updatedAt: isStoredLater ? stored.updatedAt : record.updatedAt };
+}
+
+function applyEdit<Item extends SyncedRecord>(
+  write: Write<Item>,
+  changes: ChangesBySide,
+  { resource, storedRow, firstRevision, nextRevision: revision }: ItemContext<Item>,
+): ItemOutcome<Item> {
+  const error = resource.findRejection?.(write);
+  if (error) return { error };
+
+  const record = { ...write.resolved, ...resource.getServerFields?.(write) };
+  const editId = write.edits?.at(-1)?.id;
+  // Without an edit id, only its lack of effect identifies a retried push.
+  if (!editId && isDeepStrictEqual(record, write.stored)) return {};
+
+  const row = storedRow
+    ? updateRow(storedRow, record, revision, changes.pushed.changedFields)
+    : { record, revision, history: createHistory(firstRevision) };
+  if (editId) {
+    const mergedFields = storedRow ? listDifferingFields(write.resolved, write.pushed) : [];
+    const unseenFields = getUnion(changes.stored.changedFields, mergedFields);
+    row.history = addAppliedEdit(row.history, { id: editId, revision, unseenFields });
+  }
+  return { change: { row, write } };
+}
+
+function applyReturnedRow<Item extends SyncedRecord>(
+  write: Write<Item>,
+  { resource, storedRow, nextRevision: revision }: ItemContext<Item>,
+): ItemOutcome<Item> {
+  const permitted = resource.restrictReturnedRow?.(write) ?? write.resolved;
+  const record = { ...permitted, ...resource.getServerFields?.(write) };
+  const claimedRevision = Math.min(write.baseRevision ?? 0, revision);
+  // A restricted version counts as the one before it, so that another user can return it whole.
+  const returnedRevision = permitted === write.resolved ? claimedRevision : claimedRevision - 1;
+
+  const previousHistory = storedRow
+    ? keepRestoredRevision(storedRow.history, storedRow.revision, revision)
+    : createHistory(returnedRevision);
+  const checkpoint = { revision: returnedRevision, storedRevision: revision };
+  const history = addCheckpoint(previousHistory, checkpoint);
+  return { change: { row: { record, revision, history }, write } };
+}

@@ -1,0 +1,33 @@
+import { babyResource } from '../babies/resource.js';
+import type { BabyRecord } from '../babies/schemas.js';
+import { customFoodResource } from '../customFoods/resource.js';
+import type { CustomFood } from '../customFoods/schemas.js';
+import { foodLogResource } from '../foodLogs/resource.js';
+import type { FoodLog } from '../foodLogs/schemas.js';
+import { foodStateResource } from '../foodStates/resource.js';
+import type { FoodState } from '../foodStates/schemas.js';
+import { progressResource } from '../progress/resource.js';
+import type { AllergenProgress } from '../progress/schemas.js';
+import type { SyncedResource } from '../records/resource.js';
+
+/** Keyed by the name of the type's list in the response of GET /changes. */
+export interface RecordByType {
+  babies: BabyRecord;
+  customFoods: CustomFood;
+  foodLogs: FoodLog;
+  foodStates: FoodState;
+  progress: AllergenProgress;
+}
+
+export type RecordType = keyof RecordByType;
+
+/** The push routes, the pull and a baby's deletion are all derived from this table. */
+export const RESOURCES: { [Type in RecordType]: SyncedResource<RecordByType[Type]> } = {
+  babies: babyResource,
+  customFoods: customFoodResource,
+  foodLogs: foodLogResource,
+  foodStates: foodStateResource,
+  progress: progressResource,
+};
+
+export const RECORD_TYPES = Object.keys(RESOURCES) as RecordType[];
