@@ -2,7 +2,7 @@ import { selectFoodStates } from '@/db/recordQueries';
 import { getFoodPausingLogs } from '@/domain/foods/feedingHistory';
 import { buildRetryOverride } from '@/domain/foods/foodStatus';
 import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
-import { acknowledgeReactions } from '@/domain/reactions/reactions';
+import { acknowledgeReactions } from '@/domain/reactions/acknowledgements';
 import type { FoodState } from '@/lib/types';
 import { loadFeedingHistory } from '@/services/feedingProfileService';
 import { listReactionsOfLogs } from '@/services/reactionService';

@@ -1,6 +1,6 @@
 import type { AllergenId, AllergenProgress, AllergenState, FoodLog } from '@/lib/types';
 import type { AllergenAction } from './allergenActions';
-import { acknowledgeReactions } from '@/domain/reactions/reactions';
+import { acknowledgeReactions } from '@/domain/reactions/acknowledgements';
 
 const STATE_AFTER_ACTION: Record<AllergenAction, AllergenState> = {
   start: 'in_progress',

@@ -3,7 +3,8 @@ import { sortByKeys } from '@/utils/collections';
 import { getFood, mayContainAllergen, type FoodSummary } from '@/domain/foods/catalog';
 import { getLatestIsoValue, type IsoDate } from '@/utils/dates';
 import { listTriedFoods, type FeedingHistory } from '@/domain/foods/feedingHistory';
-import { getPausingLogs, hasUnresolvedMildReaction } from '@/domain/reactions/reactions';
+import { getPausingLogs } from '@/domain/reactions/acknowledgements';
+import { hasUnresolvedMildReaction } from '@/domain/reactions/reactions';
 
 export const ALLERGEN_IDS: AllergenId[] = [
   'egg',

@@ -2,7 +2,7 @@ import type { AllergenProgress, Baby, FoodLog, FoodState, Liking } from '@/lib/t
 import { removeDuplicates } from '@/utils/collections';
 import { getFood, type Catalog, type FoodSummary } from './catalog';
 import type { IsoDate } from '@/utils/dates';
-import { getPausingLogs } from '@/domain/reactions/reactions';
+import { getPausingLogs } from '@/domain/reactions/acknowledgements';
 
 /** The aggregate of one baby's logs of one food. */
 export type LogAggregate = {

@@ -1,5 +1,5 @@
 import { isReactionAtLeast } from '@shared/severity';
-import type { AcknowledgedReaction, FoodLog, Reaction } from '@/lib/types';
+import type { FoodLog, Reaction } from '@/lib/types';
 
 export {
   applySeverityFloor,
@@ -22,27 +22,6 @@ export function getReactionNotice(reactions: Reaction[]): ReactionNotice | null 
 
 export function isPausingReaction(reaction: Reaction): boolean {
   return isReactionAtLeast(reaction, 'moderate');
-}
-
-/** Returns the logs behind a pause. A log raised above its acknowledged severity pauses again. */
-export function getPausingLogs(logs: FoodLog[], acknowledged: AcknowledgedReaction[]): FoodLog[] {
-  return logs.filter(
-    (log) => isPausingReaction(log.reaction) && !isAcknowledged(log, acknowledged),
-  );
-}
-
-function isAcknowledged(log: FoodLog, acknowledged: AcknowledgedReaction[]): boolean {
-  return acknowledged.some(
-    (entry) => entry.logId === log.id && isReactionAtLeast(entry.reaction, log.reaction),
-  );
-}
-
-export function acknowledgeReactions(
-  acknowledged: AcknowledgedReaction[],
-  logs: FoodLog[],
-): AcknowledgedReaction[] {
-  const otherEntries = acknowledged.filter(({ logId }) => logs.every((log) => log.id !== logId));
-  return [...otherEntries, ...logs.map((log) => ({ logId: log.id, reaction: log.reaction }))];
 }
 
 /** Returns the recorded onset, or `eatenAt` when there is none or the meal was moved past it. */
