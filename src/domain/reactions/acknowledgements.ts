@@ -1,5 +1,5 @@
 import type { AcknowledgedReaction, FoodLog } from '@/lib/types';
-import { isPausingReaction } from './reactions';
+import { isPausingReaction, isReactionAtLeast } from './reactions';
 
 /** Returns the logs behind a pause. A log raised above its acknowledged severity pauses again. */
 export function getPausingLogs(logs: FoodLog[], acknowledged: AcknowledgedReaction[]): FoodLog[] {
