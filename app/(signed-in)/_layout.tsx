@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { SevereAlertHost } from '@/components/alerts/SevereAlertHost';
 import { useSessionState } from '@/contexts/SessionContext';
 import { BabiesProvider } from '@/providers/BabiesProvider';
 import { OverlayProvider } from '@/providers/OverlayProvider';
@@ -20,6 +21,7 @@ export default function SignedInLayout(): ReactNode {
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(baby)" />
           </Stack>
+          <SevereAlertHost />
         </OverlayProvider>
       </BabiesProvider>
     </SessionProvider>

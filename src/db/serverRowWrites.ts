@@ -8,6 +8,7 @@ import {
   type SyncedRecord,
 } from '@/db/recordTypes';
 import { removeRecord, upsertRecordData } from '@/db/recordWrites';
+import { queueSevereAlerts } from '@/db/severeAlertQueries';
 import type { Edit } from '@/lib/types';
 
 /** A server row whose record has an outbox entry. */
@@ -28,6 +29,11 @@ export async function storeServerRows(
 ): Promise<void> {
   if (rows.length === 0) return;
   if (type === 'babies') await applyBabyTombstones(transaction, rows);
+  if (type === 'foodLogs')
+    await queueSevereAlerts(
+      transaction,
+      rows.filter((row) => 'reaction' in row),
+    );
 
   const rowsJson = serializeByKey(type, rows);
   const { changes: storedCount } = await transaction.runAsync(
