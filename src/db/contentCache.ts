@@ -1,3 +1,4 @@
+import { addFoodDefaults } from '@/db/contentDefaults';
 import type { Queryable } from '@/db/database';
 import { defineKeyValueTable } from '@/db/keyValueTable';
 import type { Allergen, Article, Food, Recipe, Tip } from '@/lib/types';
@@ -25,6 +26,11 @@ export interface ContentCache {
   set<Type extends ContentType>(type: Type, list: ContentList<Type>): Promise<void>;
 }
 
+const LIST_UPGRADES: { [Type in ContentType]?: (list: ContentLists[Type]) => ContentLists[Type] } =
+  {
+    foods: (list) => ({ ...list, items: list.items.map(addFoodDefaults) }),
+  };
+
 const contentListsTable = defineKeyValueTable<ContentLists>('content_lists');
 
 /** Screens always use a whole list, so each is one SQLite row, parsed once and kept in memory. */
@@ -36,7 +42,7 @@ export function createContentCache(database: Queryable): ContentCache {
       if (!parsedLists[type]) {
         const storedList = await contentListsTable.get(database, type);
         // A concurrent call may have filled the entry in the meantime.
-        if (storedList) parsedLists[type] ??= storedList;
+        if (storedList) parsedLists[type] ??= LIST_UPGRADES[type]?.(storedList) ?? storedList;
       }
       return parsedLists[type] ?? null;
     },

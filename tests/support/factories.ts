@@ -24,8 +24,8 @@ export const NOW = new Date(2027, 0, 9, 12);
 const UPDATED_AT = '2027-01-01T12:00:00.000Z';
 
 const SERVINGS: Serving[] = [
-  { texture: 'mashed', cut: 'mash', text: 'Mash with a fork.' },
-  { texture: 'finger', cut: 'spear', text: 'Cut into soft spears.' },
+  { texture: 'mashed', cut: 'mash', text: 'Mash with a fork.', foodIds: [] },
+  { texture: 'finger', cut: 'spear', text: 'Cut into soft spears.', foodIds: [] },
 ];
 
 export function buildBaby(overrides: Partial<Baby> = {}): Baby {
@@ -121,6 +121,11 @@ export function buildFood(overrides: Partial<Food> = {}): Food {
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isLowInAllergenProtein: false,
+    isSpecies: false,
+    sourceFoodIds: [],
+    isSeasoning: false,
+    isStapleDrink: false,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'banana',

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const almondsAndOtherNuts: FoodInput[] = [
+export const almondsAndOtherNuts: SparseFoodInput[] = [
   {
     id: 'almond',
     name: 'Almond (ground)',
@@ -18,6 +18,7 @@ export const almondsAndOtherNuts: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['treenut'],
+    isSpecies: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'almond',
@@ -29,6 +30,7 @@ export const almondsAndOtherNuts: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Thin about ¼ teaspoon of smooth almond butter with water and mix into pear purée.',
+          foodIds: ['pear'],
         },
       ],
       2: [
@@ -36,11 +38,13 @@ export const almondsAndOtherNuts: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Cook fine almond flour into porridge, working up from a pinch to a teaspoon.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Roll slippery peach wedges in finely ground almond for a better grip.',
+          foodIds: ['peach'],
         },
       ],
       3: [
@@ -48,11 +52,13 @@ export const almondsAndOtherNuts: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Water down smooth almond butter and trickle it over stewed apricot.',
+          foodIds: ['apricot'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Bake soft, unsweetened muffins with almond flour and crumble them small.',
+          foodIds: ['egg', 'wheat-flour'],
         },
       ],
       4: [
@@ -60,6 +66,7 @@ export const almondsAndOtherNuts: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread smooth almond butter very thinly over slices of ripe pear.',
+          foodIds: ['pear'],
         },
         {
           texture: 'mixed',
@@ -90,6 +97,7 @@ export const almondsAndOtherNuts: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['treenut'],
+    isSpecies: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'hazelnut',
@@ -101,6 +109,7 @@ export const almondsAndOtherNuts: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Dilute about ¼ teaspoon of pure hazelnut butter and blend it into apple purée.',
+          foodIds: ['apple'],
         },
       ],
       2: [
@@ -108,11 +117,13 @@ export const almondsAndOtherNuts: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Rub off the skins, grind to a flour and stir a little into warm porridge.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Pat a little hazelnut flour onto ripe pear wedges.',
+          foodIds: ['pear'],
         },
       ],
       3: [
@@ -120,11 +131,13 @@ export const almondsAndOtherNuts: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Thin the butter and stir it into parsnip or pumpkin soup.',
+          foodIds: ['parsnip', 'pumpkin'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Bake finely ground hazelnut into a soft banana cake and crumble it small.',
+          foodIds: ['egg', 'wheat-flour', 'banana'],
         },
       ],
       4: [
@@ -132,6 +145,7 @@ export const almondsAndOtherNuts: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Mash smooth hazelnut butter with banana for a thinly spread tartine.',
+          foodIds: ['banana', 'bread'],
         },
         {
           texture: 'mixed',
@@ -160,6 +174,7 @@ export const almondsAndOtherNuts: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['treenut'],
+    isSpecies: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'pine_nut',
@@ -171,6 +186,7 @@ export const almondsAndOtherNuts: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Pound to a smooth paste, thin with water and add about ¼ teaspoon to zucchini purée.',
+          foodIds: ['zucchini'],
         },
       ],
       2: [
@@ -178,6 +194,7 @@ export const almondsAndOtherNuts: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Blend with olive oil and stir a little into mashed white beans.',
+          foodIds: ['olive-oil', 'white-beans'],
         },
       ],
       3: [
@@ -185,11 +202,13 @@ export const almondsAndOtherNuts: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Toast lightly, grind fine and mix into chopped spinach.',
+          foodIds: ['spinach'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Coat soft pasta pieces in a thin sauce of blended pine nuts and basil.',
+          foodIds: ['pasta', 'basil'],
         },
       ],
       4: [
@@ -197,11 +216,13 @@ export const almondsAndOtherNuts: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Grind your toddler’s share before it goes on pilaf or couscous.',
+          foodIds: ['rice', 'couscous'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Knead finely ground pine nuts into soft, flat lamb kofta.',
+          foodIds: ['lamb'],
         },
       ],
     },
@@ -229,6 +250,7 @@ export const almondsAndOtherNuts: FoodInput[] = [
     minAgeReason:
       'Young children can’t grind nuts with their teeth, and a piece can block the airway or be breathed into a lung. Whole and chopped nuts wait until age 5.',
     allergenIds: ['peanut', 'treenut'],
+    sourceFoodIds: ['whole-peanuts'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'mixed_nuts',

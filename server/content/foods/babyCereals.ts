@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const babyCereals: FoodInput[] = [
+export const babyCereals: SparseFoodInput[] = [
   {
     id: 'infant-oat-cereal',
     name: 'Infant oat cereal',
@@ -14,6 +14,7 @@ export const babyCereals: FoodInput[] = [
     minAgeMonths: 4,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['oats'],
     diet: 'vegan',
     isIronRich: true,
     illustrationId: 'cereal_box',
@@ -49,6 +50,7 @@ export const babyCereals: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Swap it for half the flour in soft pancakes, torn into bits.',
+          foodIds: ['wheat-flour', 'pancake'],
         },
       ],
       4: [
@@ -56,11 +58,13 @@ export const babyCereals: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Keep adding it to regular oatmeal if your toddler eats little meat.',
+          foodIds: ['beef'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Use up the box as a binder in tender, flat meatballs.',
+          foodIds: ['beef'],
         },
       ],
     },
@@ -82,6 +86,7 @@ export const babyCereals: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['wheat'],
+    sourceFoodIds: ['wheat-flour'],
     diet: 'vegan',
     isIronRich: true,
     illustrationId: 'cereal_box',
@@ -100,11 +105,13 @@ export const babyCereals: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Build up to a small bowl, made thick and mixed with mashed pear.',
+          foodIds: ['pear'],
         },
         {
           texture: 'finger',
           cut: 'strip',
           text: 'Bake with banana into soft fingers that dissolve as they are gummed.',
+          foodIds: ['banana'],
         },
       ],
       3: [
@@ -112,6 +119,7 @@ export const babyCereals: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Top with minced berries or stewed fruit for something to chew.',
+          foodIds: ['strawberry'],
         },
       ],
       4: [
@@ -124,6 +132,7 @@ export const babyCereals: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Stir into fritter batter to soak up the juice from grated vegetables.',
+          foodIds: ['egg'],
         },
       ],
     },
@@ -142,6 +151,8 @@ export const babyCereals: FoodInput[] = [
     minAgeReason:
       'Puffs are small and dry. They suit babies who can pick up little pieces and mash with their jaws, usually at around 9 months.',
     allergenIds: ['wheat'],
+    isLowInAllergenProtein: true,
+    sourceFoodIds: ['rice', 'wheat-flour'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'star_puffs',

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const babyFoods: FoodInput[] = [
+export const babyFoods: SparseFoodInput[] = [
   {
     id: 'applesauce',
     name: 'Applesauce',
@@ -9,6 +9,7 @@ export const babyFoods: FoodInput[] = [
     minAgeMonths: 4,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['apple'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'applesauce',
@@ -27,11 +28,13 @@ export const babyFoods: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Thicken with oats or crushed fruit to move on from perfectly smooth.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Moisten toast strips with a thin layer, which makes them easier to gum.',
+          foodIds: ['bread'],
         },
       ],
       3: [
@@ -45,12 +48,13 @@ export const babyFoods: FoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Serve in a small bowl for dessert, or as a dip for pork or pancakes.',
+          text: 'Serve in a small bowl for dessert, and let your toddler work the spoon.',
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Bake it into muffins in place of sugar and serve them in pieces.',
+          foodIds: ['egg', 'wheat-flour'],
         },
       ],
     },
@@ -92,6 +96,7 @@ export const babyFoods: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Stir into lumpy porridge or mashed banana to add some texture.',
+          foodIds: ['oats', 'banana'],
         },
       ],
       3: [
@@ -104,6 +109,7 @@ export const babyFoods: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread a little on pancake pieces for an easy meal away from home.',
+          foodIds: ['pancake'],
         },
       ],
       4: [
@@ -152,18 +158,21 @@ export const babyFoods: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Add fork-crushed potato or lentils, plus a little oil if the jar has none.',
+          foodIds: ['potato', 'red-lentils'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread on a toast finger so your baby can self-feed it.',
+          foodIds: ['bread'],
         },
       ],
       3: [
         {
           texture: 'mixed',
           cut: 'soft_grains',
-          text: 'Mix with tiny pasta or quinoa to keep textures moving along.',
+          text: 'Mix with well-cooked quinoa to keep textures moving along.',
+          foodIds: ['quinoa'],
         },
       ],
       4: [

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const bakingSpices: FoodInput[] = [
+export const bakingSpices: SparseFoodInput[] = [
   {
     id: 'cinnamon',
     name: 'Cinnamon',
@@ -9,6 +9,7 @@ export const bakingSpices: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'cinnamon',
@@ -20,6 +21,7 @@ export const bakingSpices: FoodInput[] = [
           texture: 'puree',
           cut: 'sprinkle',
           text: 'Mix a tiny pinch thoroughly into apple or pear purée.',
+          foodIds: ['apple', 'pear'],
         },
       ],
       2: [
@@ -27,11 +29,13 @@ export const bakingSpices: FoodInput[] = [
           texture: 'mashed',
           cut: 'sprinkle',
           text: 'Cook into oatmeal, where it suggests sweetness without sugar.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Blend with oil and rub over sweet potato wedges before baking.',
+          foodIds: ['sweet-potato'],
         },
       ],
       3: [
@@ -39,13 +43,15 @@ export const bakingSpices: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Try it in savory food, such as a lamb and carrot stew.',
+          foodIds: ['lamb', 'carrot'],
         },
       ],
       4: [
         {
           texture: 'finger',
           cut: 'sprinkle',
-          text: 'Whisk into the egg for well-cooked French toast fingers.',
+          text: 'Toss pear wedges in a pinch of it and bake them until soft and fragrant.',
+          foodIds: ['pear'],
         },
       ],
     },
@@ -63,6 +69,7 @@ export const bakingSpices: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'ginger',
@@ -74,6 +81,7 @@ export const bakingSpices: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Cook one thin slice with pear or carrot and lift it out before blending.',
+          foodIds: ['pear', 'carrot'],
         },
       ],
       2: [
@@ -81,6 +89,7 @@ export const bakingSpices: FoodInput[] = [
           texture: 'mashed',
           cut: 'grated',
           text: 'Grate a speck to a paste and simmer it in rice porridge.',
+          foodIds: ['rice'],
         },
       ],
       3: [
@@ -88,11 +97,13 @@ export const bakingSpices: FoodInput[] = [
           texture: 'mixed',
           cut: 'grated',
           text: 'Soften a little with garlic as the start of a mild stir-fry.',
+          foodIds: ['garlic'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Add a pinch of ground ginger to pumpkin pancakes, torn small.',
+          foodIds: ['pumpkin', 'pancake'],
         },
       ],
       4: [
@@ -116,6 +127,7 @@ export const bakingSpices: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'nutmeg',
@@ -127,6 +139,7 @@ export const bakingSpices: FoodInput[] = [
           texture: 'puree',
           cut: 'sprinkle',
           text: 'One light stroke of the grater seasons a whole batch of spinach purée.',
+          foodIds: ['spinach'],
         },
       ],
       2: [
@@ -134,20 +147,23 @@ export const bakingSpices: FoodInput[] = [
           texture: 'mashed',
           cut: 'sprinkle',
           text: 'Add the barest dusting to mashed potato or pumpkin and mix well.',
+          foodIds: ['potato', 'pumpkin'],
         },
       ],
       3: [
         {
           texture: 'mixed',
           cut: 'sprinkle',
-          text: 'Grate a trace into white sauce for cauliflower.',
+          text: 'Grate a trace over crushed cauliflower and stir it in while it is hot.',
+          foodIds: ['cauliflower'],
         },
       ],
       4: [
         {
           texture: 'mixed',
           cut: 'sprinkle',
-          text: 'A small pinch is enough for the family’s gratin or rice pudding.',
+          text: 'A small pinch is enough for the family’s whole pot of pumpkin soup.',
+          foodIds: ['pumpkin'],
         },
       ],
     },
@@ -165,6 +181,7 @@ export const bakingSpices: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'vanilla',
@@ -176,6 +193,7 @@ export const bakingSpices: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Poach pears with a piece of split pod, and remove it before blending.',
+          foodIds: ['pear'],
         },
       ],
       2: [
@@ -183,25 +201,29 @@ export const bakingSpices: FoodInput[] = [
           texture: 'mashed',
           cut: 'sprinkle',
           text: 'Scrape a few seeds into plain yogurt or porridge.',
+          foodIds: ['yogurt', 'oats'],
         },
         {
           texture: 'finger',
           cut: 'strip',
           text: 'Add a drop of alcohol-free vanilla to baked oat fingers.',
+          foodIds: ['oats'],
         },
       ],
       3: [
         {
           texture: 'mixed',
           cut: 'sprinkle',
-          text: 'Simmer the seeds in semolina for a pudding that needs no sugar.',
+          text: 'Simmer the seeds with millet for a pudding that needs no sugar.',
+          foodIds: ['millet'],
         },
       ],
       4: [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Use a little extract in fully baked muffins, served in pieces.',
+          text: 'Use a little extract in soft banana and oat rounds, baked right through.',
+          foodIds: ['banana', 'oats'],
         },
       ],
     },

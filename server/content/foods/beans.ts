@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const beans: FoodInput[] = [
+export const beans: SparseFoodInput[] = [
   {
     id: 'black-beans',
     name: 'Black beans',
@@ -25,6 +25,7 @@ export const beans: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Smear a little smooth bean paste along a soft sweet potato wedge.',
+          foodIds: ['sweet-potato'],
         },
       ],
       2: [
@@ -32,15 +33,22 @@ export const beans: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Mash in a pan with oil and cumin for salt-free refried beans.',
+          foodIds: ['cumin'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Form crushed beans and ground oats into tender fingers and bake.',
+          foodIds: ['oats'],
         },
       ],
       3: [
-        { texture: 'mixed', cut: 'mash', text: 'Crush with soft rice and finely chopped tomato.' },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Crush with soft rice and finely chopped tomato.',
+          foodIds: ['rice', 'tomato'],
+        },
         {
           texture: 'finger',
           cut: 'flattened',
@@ -52,6 +60,7 @@ export const beans: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread mashed beans inside a thin quesadilla and cut it into strips.',
+          foodIds: ['cheddar', 'flour-tortilla'],
         },
         {
           texture: 'mixed',
@@ -85,6 +94,7 @@ export const beans: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend rinsed, canned beans with tomato, then sieve out the thick skins.',
+          foodIds: ['tomato'],
         },
       ],
       2: [
@@ -97,6 +107,7 @@ export const beans: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Grind with cooked beet into soft, flat burgers.',
+          foodIds: ['beet'],
         },
       ],
       3: [
@@ -117,6 +128,7 @@ export const beans: FoodInput[] = [
           texture: 'finger',
           cut: 'flattened',
           text: 'Serve squashed beans with a little lime as a quick snack.',
+          foodIds: ['lime'],
         },
       ],
     },
@@ -152,11 +164,13 @@ export const beans: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend well-cooked beans with olive oil. They are the creamiest of all.',
+          foodIds: ['olive-oil'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Thin the purée and lightly coat a stick of soft-cooked squash.',
+          foodIds: ['butternut-squash'],
         },
       ],
       2: [
@@ -164,15 +178,22 @@ export const beans: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Fork into cauliflower or squash, adding iron with hardly any change in taste.',
+          foodIds: ['cauliflower', 'butternut-squash'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Pat mashed beans and minced rosemary into soft cakes.',
+          foodIds: ['rosemary'],
         },
       ],
       3: [
-        { texture: 'mixed', cut: 'mash', text: 'Crush into a thick minestrone with tiny pasta.' },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Crush into a thick minestrone with tiny pasta.',
+          foodIds: ['pasta'],
+        },
         {
           texture: 'finger',
           cut: 'flattened',
@@ -184,11 +205,13 @@ export const beans: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Simmer in plain tomato sauce and half-mash for homemade baked beans.',
+          foodIds: ['tomato'],
         },
         {
           texture: 'finger',
           cut: 'flattened',
           text: 'Warm in garlic oil and press each one flat before serving.',
+          foodIds: ['garlic'],
         },
       ],
     },
@@ -224,6 +247,7 @@ export const beans: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Cook with rice into a loose khichdi and mash the two together.',
+          foodIds: ['rice'],
         },
         {
           texture: 'finger',
@@ -236,6 +260,7 @@ export const beans: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Boil whole green mung beans until they burst, then crush with pumpkin.',
+          foodIds: ['pumpkin'],
         },
         {
           texture: 'finger',
@@ -253,6 +278,7 @@ export const beans: FoodInput[] = [
           texture: 'finger',
           cut: 'wedge',
           text: 'Add grated zucchini to a moong pancake and serve it in slim triangles.',
+          foodIds: ['zucchini'],
         },
       ],
     },
@@ -288,11 +314,13 @@ export const beans: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush with avocado while warm. Their thin skins break down easily.',
+          foodIds: ['avocado'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread a loose bean mash along a soft polenta finger.',
+          foodIds: ['polenta'],
         },
       ],
       3: [
@@ -300,6 +328,7 @@ export const beans: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Mash into stewed zucchini and tomato with a pinch of oregano.',
+          foodIds: ['zucchini', 'tomato', 'oregano'],
         },
         {
           texture: 'finger',
@@ -312,6 +341,7 @@ export const beans: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Top thin toast with mashed beans for a toddler’s mollete.',
+          foodIds: ['bread'],
         },
         {
           texture: 'mixed',

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const beefAndVeal: FoodInput[] = [
+export const beefAndVeal: SparseFoodInput[] = [
   {
     id: 'beef',
     name: 'Beef',
@@ -27,11 +27,13 @@ export const beefAndVeal: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Mince slow-cooked beef to crumbs and stir into mashed potato with its juices.',
+          foodIds: ['potato'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Press finely chopped pot roast and sweet potato into soft, flat cakes.',
+          foodIds: ['sweet-potato'],
         },
       ],
       3: [
@@ -80,6 +82,7 @@ export const beefAndVeal: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['beef'],
     diet: 'omnivore',
     isIronRich: true,
     illustrationId: 'ground_meat',
@@ -91,11 +94,13 @@ export const beefAndVeal: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Simmer in a little water until cooked through, then blend with tomato or squash.',
+          foodIds: ['tomato', 'butternut-squash'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Mix with soaked oats and bake finger-shaped logs that break apart easily.',
+          foodIds: ['oats'],
         },
       ],
       2: [
@@ -108,6 +113,7 @@ export const beefAndVeal: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Poach large, flattened meatballs in tomato so they stay tender.',
+          foodIds: ['tomato'],
         },
       ],
       3: [
@@ -132,6 +138,7 @@ export const beefAndVeal: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Tuck it under mashed potato for cottage pie or hachis parmentier.',
+          foodIds: ['potato'],
         },
       ],
     },
@@ -149,6 +156,7 @@ export const beefAndVeal: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['beef'],
     diet: 'omnivore',
     isIronRich: true,
     illustrationId: 'cutlet',
@@ -160,6 +168,7 @@ export const beefAndVeal: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Simmer a small piece for 20 minutes and blend 2 teaspoons with green beans.',
+          foodIds: ['green-beans'],
         },
       ],
       2: [
@@ -167,11 +176,13 @@ export const beefAndVeal: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Grind cooked veal finely and fold it into carrot mash with a little oil.',
+          foodIds: ['carrot'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Poach soft, flat patties of ground veal and grated zucchini.',
+          foodIds: ['zucchini'],
         },
       ],
       3: [
@@ -179,6 +190,7 @@ export const beefAndVeal: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop meat from an unsalted blanquette with its leeks and carrots.',
+          foodIds: ['leek', 'carrot'],
         },
         {
           texture: 'finger',
@@ -191,6 +203,7 @@ export const beefAndVeal: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Cut tender veal stew into pea-size bits and serve with soft noodles.',
+          foodIds: ['pasta'],
         },
         {
           texture: 'finger',

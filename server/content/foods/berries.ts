@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const berries: FoodInput[] = [
+export const berries: SparseFoodInput[] = [
   {
     id: 'strawberry',
     name: 'Strawberry',
@@ -20,6 +20,7 @@ export const berries: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Hull and blend ripe berries, alone or with banana to soften the tang.',
+          foodIds: ['banana'],
         },
         {
           texture: 'mashed',
@@ -32,11 +33,13 @@ export const berries: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Fork-crush and ripple through oatmeal. The tiny seeds can stay.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Smear crushed berry over a toast finger, like a fresh jam.',
+          foodIds: ['bread'],
         },
       ],
       3: [
@@ -44,6 +47,7 @@ export const berries: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop finely and leave for 5 minutes to turn juicy, then spoon over cereal.',
+          foodIds: ['infant-oat-cereal'],
         },
         {
           texture: 'finger',
@@ -61,6 +65,7 @@ export const berries: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Dice small with a shred of mint for a spoonable fruit salad.',
+          foodIds: ['mint'],
         },
       ],
     },
@@ -94,6 +99,7 @@ export const berries: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Cook until jammy, crush every berry and stir into smooth porridge.',
+          foodIds: ['oats'],
         },
       ],
       2: [
@@ -101,11 +107,13 @@ export const berries: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Thaw or warm the berries and crush them into banana, leaving none whole.',
+          foodIds: ['banana'],
         },
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Mash into an oat batter and cook as soft little pancakes to hold.',
+          text: 'Mash with ground oats and cook as soft little cakes to hold.',
+          foodIds: ['oats'],
         },
       ],
       3: [
@@ -130,6 +138,7 @@ export const berries: FoodInput[] = [
           texture: 'mixed',
           cut: 'flattened',
           text: 'Squash a handful into oatmeal. Toddlers love to help with the popping.',
+          foodIds: ['oats'],
         },
       ],
     },
@@ -169,6 +178,7 @@ export const berries: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush into thick porridge, leaving the seeds for a new sensation.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
@@ -198,6 +208,7 @@ export const berries: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Crush with ripe peach for a no-sugar take on peach Melba.',
+          foodIds: ['peach'],
         },
       ],
     },
@@ -225,6 +236,7 @@ export const berries: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Stew with apple for 8 minutes, blend, and sieve out the coarse seeds.',
+          foodIds: ['apple'],
         },
       ],
       2: [
@@ -237,6 +249,7 @@ export const berries: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Simmer to a pulp and paint thinly over toast. A bib is wise.',
+          foodIds: ['bread'],
         },
       ],
       3: [
@@ -244,6 +257,7 @@ export const berries: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop finely and streak through warm semolina or oats.',
+          foodIds: ['semolina', 'oats'],
         },
         {
           texture: 'finger',
@@ -261,6 +275,7 @@ export const berries: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Bake with pear until the berries burst, then crush and serve warm.',
+          foodIds: ['pear'],
         },
       ],
     },
@@ -288,6 +303,7 @@ export const berries: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend seedless grapes, strain out the skins and stir into thick cereal.',
+          foodIds: ['infant-oat-cereal'],
         },
       ],
       2: [
@@ -319,6 +335,7 @@ export const berries: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Dice the quarters into a moist chicken or couscous salad.',
+          foodIds: ['chicken', 'couscous'],
         },
       ],
     },

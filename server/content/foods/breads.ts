@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const breads: FoodInput[] = [
+export const breads: SparseFoodInput[] = [
   {
     id: 'bread',
     name: 'Bread',
@@ -17,6 +17,7 @@ export const breads: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['wheat'],
+    sourceFoodIds: ['wheat-flour'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'bread',
@@ -40,11 +41,13 @@ export const breads: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Top toast fingers with a thin layer of avocado or fruit purée.',
+          foodIds: ['avocado'],
         },
         {
           texture: 'mashed',
           cut: 'mash',
           text: 'Simmer stale bread with tomato until it falls apart into a soft pap.',
+          foodIds: ['tomato'],
         },
       ],
       3: [
@@ -77,6 +80,7 @@ export const breads: FoodInput[] = [
     minAgeReason:
       'A baguette has a sharp crust and a stretchy middle, both harder to manage than toast. It is easier from about 9 months, with some chewing practice.',
     allergenIds: ['wheat'],
+    sourceFoodIds: ['wheat-flour'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'baguette',
@@ -107,6 +111,7 @@ export const breads: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Bake stale cubes into a soft, fully set savory bread pudding.',
+          foodIds: ['bread', 'egg', 'whole-milk'],
         },
       ],
     },
@@ -124,6 +129,7 @@ export const breads: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['wheat'],
+    sourceFoodIds: ['wheat-flour'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'flatbread',
@@ -142,11 +148,13 @@ export const breads: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Cover a thin strip with a film of bean purée to soften it.',
+          foodIds: ['white-beans'],
         },
         {
           texture: 'mashed',
           cut: 'mash',
           text: 'Soak torn scraps in warm lentil soup and mash them in.',
+          foodIds: ['red-lentils'],
         },
       ],
       3: [
@@ -179,6 +187,7 @@ export const breads: FoodInput[] = [
     minAgeReason:
       'Soft wraps turn gummy and stick to the roof of the mouth. Wait until about 9 months, when your baby is better at clearing sticky food.',
     allergenIds: ['wheat'],
+    sourceFoodIds: ['wheat-flour'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'tortilla',
@@ -199,11 +208,13 @@ export const breads: FoodInput[] = [
           texture: 'finger',
           cut: 'wedge',
           text: 'Make a thin quesadilla with little cheese, let it cool and slice it into narrow wedges.',
+          foodIds: ['cheddar'],
         },
         {
           texture: 'mixed',
           cut: 'diced',
           text: 'Snip into small squares and stir through a bowl of mashed beans and avocado.',
+          foodIds: ['white-beans', 'avocado'],
         },
       ],
     },

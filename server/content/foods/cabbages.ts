@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const cabbages: FoodInput[] = [
+export const cabbages: SparseFoodInput[] = [
   {
     id: 'kale',
     name: 'Kale',
@@ -20,6 +20,7 @@ export const cabbages: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Strip from the ribs, boil for 10 minutes and blend with sweet potato.',
+          foodIds: ['sweet-potato'],
         },
       ],
       2: [
@@ -27,11 +28,13 @@ export const cabbages: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Mince well-cooked leaves to specks and mix into mashed white beans.',
+          foodIds: ['white-beans'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Fold finely chopped, boiled kale through soft squash cakes.',
+          foodIds: ['butternut-squash'],
         },
       ],
       3: [
@@ -39,11 +42,13 @@ export const cabbages: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Braise with garlic for 20 minutes and chop into potato for colcannon.',
+          foodIds: ['garlic', 'potato'],
         },
         {
           texture: 'finger',
           cut: 'minced',
           text: 'Offer pinches of soft, minced kale glossed with olive oil.',
+          foodIds: ['olive-oil'],
         },
       ],
       4: [
@@ -51,11 +56,13 @@ export const cabbages: FoodInput[] = [
           texture: 'mixed',
           cut: 'shredded',
           text: 'Simmer short, fine ribbons in a bean soup until silky.',
+          foodIds: ['white-beans'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Blend blanched leaves with oil and lemon and spread thinly on toast.',
+          foodIds: ['lemon', 'bread'],
         },
       ],
     },
@@ -83,6 +90,7 @@ export const cabbages: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Rinse out the grit, steam for 8 minutes and blend into rice porridge.',
+          foodIds: ['rice'],
         },
       ],
       2: [
@@ -90,6 +98,7 @@ export const cabbages: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Mince soft stems and leaves and mix them into mashed pumpkin.',
+          foodIds: ['pumpkin'],
         },
       ],
       3: [
@@ -97,6 +106,7 @@ export const cabbages: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Braise with ginger until limp and chop finely over soft noodles.',
+          foodIds: ['ginger', 'pasta'],
         },
         {
           texture: 'finger',
@@ -148,6 +158,7 @@ export const cabbages: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Steam tender inner leaves for 12 minutes and blend with apple or potato.',
+          foodIds: ['apple', 'potato'],
         },
       ],
       2: [
@@ -160,6 +171,7 @@ export const cabbages: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Mix finely chopped, cooked cabbage with potato for soft bubble and squeak.',
+          foodIds: ['potato'],
         },
       ],
       3: [
@@ -167,6 +179,7 @@ export const cabbages: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Stew with tomato and ground meat, like a chopped-up cabbage roll.',
+          foodIds: ['tomato', 'beef'],
         },
         {
           texture: 'finger',
@@ -212,6 +225,7 @@ export const cabbages: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Trim, halve and steam for 12 minutes, then blend with parsnip to sweeten.',
+          foodIds: ['parsnip'],
         },
       ],
       2: [
@@ -248,6 +262,7 @@ export const cabbages: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop roasted sprouts into a creamy pasta or grain dish.',
+          foodIds: ['pasta', 'whole-milk'],
         },
       ],
     },

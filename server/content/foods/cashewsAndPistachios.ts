@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const cashewsAndPistachios: FoodInput[] = [
+export const cashewsAndPistachios: SparseFoodInput[] = [
   {
     id: 'cashew',
     name: 'Cashew (ground)',
@@ -16,6 +16,7 @@ export const cashewsAndPistachios: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['treenut'],
+    isSpecies: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'cashew',
@@ -39,6 +40,7 @@ export const cashewsAndPistachios: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Loosen the butter with mango purée and wipe a film over toast.',
+          foodIds: ['mango', 'bread'],
         },
       ],
       3: [
@@ -51,18 +53,21 @@ export const cashewsAndPistachios: FoodInput[] = [
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Toss small banana pieces in cashews ground to a powder.',
+          foodIds: ['banana'],
         },
       ],
       4: [
         {
           texture: 'mixed',
           cut: 'drizzle',
-          text: 'Blend with roasted squash into a silky pasta sauce.',
+          text: 'Blend with roasted squash into a silky sauce to spoon over dinner.',
+          foodIds: ['butternut-squash'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Scrape smooth cashew butter thinly across a pancake and slice it.',
+          foodIds: ['pancake'],
         },
       ],
     },
@@ -87,6 +92,7 @@ export const cashewsAndPistachios: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['treenut'],
+    isSpecies: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'pistachio',
@@ -105,11 +111,13 @@ export const cashewsAndPistachios: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Fold the green powder through mashed apricot or rice porridge.',
+          foodIds: ['apricot', 'rice'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Press one end of a banana spear into finely ground pistachio.',
+          foodIds: ['banana'],
         },
       ],
       3: [
@@ -117,23 +125,27 @@ export const cashewsAndPistachios: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Blend with basil, oil and water until perfectly smooth, for pasta.',
+          foodIds: ['basil', 'pasta'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Scatter a pinch of the powder on thin strawberry slices.',
+          foodIds: ['strawberry'],
         },
       ],
       4: [
         {
           texture: 'mixed',
           cut: 'sprinkle',
-          text: 'Cook ground pistachio into a creamy, fruit-sweetened kheer.',
+          text: 'Stir ground pistachio into warm stewed peaches, so the powder is moist.',
+          foodIds: ['peach'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread pure, smooth pistachio butter very thinly on a crêpe.',
+          foodIds: ['pancake'],
         },
       ],
     },

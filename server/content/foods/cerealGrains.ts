@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const cerealGrains: FoodInput[] = [
+export const cerealGrains: SparseFoodInput[] = [
   {
     id: 'oats',
     name: 'Oats',
@@ -25,6 +25,7 @@ export const cerealGrains: FoodInput[] = [
           texture: 'finger',
           cut: 'strip',
           text: 'From 6 months, bake oats with mashed banana and cut into soft, moist fingers.',
+          foodIds: ['banana'],
         },
       ],
       2: [
@@ -61,6 +62,7 @@ export const cerealGrains: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Make small oat and banana griddle cakes, and freeze some for busy mornings.',
+          foodIds: ['banana'],
         },
       ],
     },
@@ -101,6 +103,7 @@ export const cerealGrains: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Mash soft rice with squash and press it into flat, moist cakes.',
+          foodIds: ['butternut-squash'],
         },
       ],
       3: [
@@ -120,6 +123,7 @@ export const cerealGrains: FoodInput[] = [
           texture: 'mixed',
           cut: 'soft_grains',
           text: 'Moisten the family’s rice with sauce or dal and give it a quick mash.',
+          foodIds: ['red-lentils'],
         },
         {
           texture: 'finger',
@@ -165,6 +169,7 @@ export const cerealGrains: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Grind cooked barley with mushroom and shape into soft, flat cakes.',
+          foodIds: ['mushroom'],
         },
       ],
       3: [
@@ -189,6 +194,7 @@ export const cerealGrains: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Bind mashed barley and beans into tender burgers.',
+          foodIds: ['white-beans'],
         },
       ],
     },
@@ -217,6 +223,7 @@ export const cerealGrains: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Simmer fine bulgur with red lentils for 20 minutes and blend into a thick soup.',
+          foodIds: ['red-lentils'],
         },
       ],
       2: [
@@ -224,11 +231,13 @@ export const cerealGrains: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Boil the fine grade until mushy, rather than just soaking it, and mash with squash.',
+          foodIds: ['butternut-squash'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Knead soft bulgur with cooked lentils into moist, finger-shaped köfte.',
+          foodIds: ['red-lentils'],
         },
       ],
       3: [
@@ -236,6 +245,7 @@ export const cerealGrains: FoodInput[] = [
           texture: 'mixed',
           cut: 'soft_grains',
           text: 'Cook in plenty of tomato sauce and crush with the back of a spoon.',
+          foodIds: ['tomato'],
         },
         {
           texture: 'finger',
@@ -253,6 +263,7 @@ export const cerealGrains: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Bake with ground lamb as flat, soft kibbeh, without the pine nuts.',
+          foodIds: ['lamb'],
         },
       ],
     },

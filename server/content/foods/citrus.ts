@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const citrus: FoodInput[] = [
+export const citrus: SparseFoodInput[] = [
   {
     id: 'orange',
     name: 'Orange',
@@ -20,6 +20,7 @@ export const citrus: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Cut the flesh free of its membranes and blend a little into carrot purée.',
+          foodIds: ['carrot'],
         },
       ],
       2: [
@@ -27,6 +28,7 @@ export const citrus: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush skinless segments and stir the pulp into mashed sweet potato.',
+          foodIds: ['sweet-potato'],
         },
         {
           texture: 'finger',
@@ -39,6 +41,7 @@ export const citrus: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop the bare flesh into lentils, where it helps the iron absorb.',
+          foodIds: ['red-lentils'],
         },
         {
           texture: 'finger',
@@ -56,6 +59,7 @@ export const citrus: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Toss small pieces with a little cinnamon for a Moroccan-style dessert.',
+          foodIds: ['cinnamon'],
         },
       ],
     },
@@ -84,6 +88,7 @@ export const citrus: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend seedless segments, sieve, and use the pulp to thin mashed banana.',
+          foodIds: ['banana'],
         },
       ],
       2: [
@@ -98,6 +103,7 @@ export const citrus: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Drain mandarins canned in juice and chop them finely into cereal.',
+          foodIds: ['infant-oat-cereal'],
         },
         {
           texture: 'finger',
@@ -115,6 +121,7 @@ export const citrus: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop finely over soft cooked beets for a sweet winter salad.',
+          foodIds: ['beet'],
         },
       ],
     },
@@ -142,6 +149,7 @@ export const citrus: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend a teaspoon of pink flesh, free of all pith, with ripe pear.',
+          foodIds: ['pear'],
         },
       ],
       2: [
@@ -149,6 +157,7 @@ export const citrus: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Scrape out some pulp and mash it with avocado to round off the bitterness.',
+          foodIds: ['avocado'],
         },
       ],
       3: [
@@ -156,6 +165,7 @@ export const citrus: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Tease the flesh into its tiny juice sacs and scatter them over oatmeal.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
@@ -173,6 +183,7 @@ export const citrus: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop with orange and mint for a fruit cup to eat with a spoon.',
+          foodIds: ['orange', 'mint'],
         },
       ],
     },
@@ -208,6 +219,7 @@ export const citrus: FoodInput[] = [
           texture: 'mashed',
           cut: 'drizzle',
           text: 'Squeeze a little over mashed beans to brighten them without salt.',
+          foodIds: ['white-beans'],
         },
       ],
       3: [
@@ -215,11 +227,13 @@ export const citrus: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Grate a touch of washed zest very finely into porridge.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
           cut: 'drizzle',
-          text: 'Sprinkle juice on small flakes of fish or soft broccoli.',
+          text: 'Sprinkle a little juice on small pieces of soft broccoli.',
+          foodIds: ['broccoli'],
         },
       ],
       4: [
@@ -255,6 +269,7 @@ export const citrus: FoodInput[] = [
           texture: 'puree',
           cut: 'drizzle',
           text: 'A few drops wake up a mild purée of papaya or avocado.',
+          foodIds: ['papaya', 'avocado'],
         },
       ],
       2: [
@@ -262,6 +277,7 @@ export const citrus: FoodInput[] = [
           texture: 'mashed',
           cut: 'drizzle',
           text: 'Stir a small squeeze through mashed black beans or sweet potato.',
+          foodIds: ['black-beans', 'sweet-potato'],
         },
       ],
       3: [
@@ -269,6 +285,7 @@ export const citrus: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Finish a coconut dal with juice once it is off the heat.',
+          foodIds: ['coconut', 'red-lentils'],
         },
       ],
       4: [
@@ -276,11 +293,13 @@ export const citrus: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Add finely grated zest and a little juice to noodles or soft rice.',
+          foodIds: ['pasta', 'rice'],
         },
         {
           texture: 'finger',
           cut: 'drizzle',
           text: 'Squeeze over thin slices of ripe mango for a tangy snack.',
+          foodIds: ['mango'],
         },
       ],
     },

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const condiments: FoodInput[] = [
+export const condiments: SparseFoodInput[] = [
   {
     id: 'baking-powder',
     name: 'Baking powder',
@@ -9,6 +9,7 @@ export const condiments: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'powder_tin',
@@ -19,28 +20,32 @@ export const condiments: FoodInput[] = [
         {
           texture: 'finger',
           cut: 'strip',
-          text: 'A small pinch in the batter makes pancake strips lighter and easier to gum.',
+          text: 'A small pinch makes baked banana and oat strips lighter and easier to gum.',
+          foodIds: ['banana', 'oats'],
         },
       ],
       2: [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Use about ¼ teaspoon in a batch of vegetable fritters to keep them airy.',
+          text: 'Use about ¼ teaspoon in a batch of chickpea flour patties to keep them airy.',
+          foodIds: ['chickpeas'],
         },
       ],
       3: [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Sift well into mini muffins, and serve one, broken up.',
+          text: 'Mix it well into little sweet potato cakes, and serve one, broken up.',
+          foodIds: ['sweet-potato'],
         },
       ],
       4: [
         {
           texture: 'finger',
           cut: 'strip',
-          text: 'Bake family loaves as usual and cut a slice into fingers.',
+          text: 'A teaspoon lifts a whole tray of baked oatmeal. Cut a square into fingers.',
+          foodIds: ['oats'],
         },
       ],
     },
@@ -59,6 +64,7 @@ export const condiments: FoodInput[] = [
     minAgeReason:
       'Prepared mustard is salty and sharp enough to sting. From about 9 months, a little cooked into a shared dish is plenty.',
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'mustard',
@@ -71,7 +77,8 @@ export const condiments: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'drizzle',
-          text: 'Cook a knife tip of smooth mustard into a creamy sauce, which tames its heat.',
+          text: 'Cook a knife tip of smooth mustard with soft leeks, which tames its heat.',
+          foodIds: ['leek'],
         },
       ],
       4: [
@@ -79,11 +86,13 @@ export const condiments: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Whisk a dab into vinaigrette for soft leeks or green beans.',
+          foodIds: ['leek', 'green-beans'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Brush a trace over fish or chicken before baking, then flake or shred.',
+          foodIds: ['cod', 'chicken'],
         },
       ],
     },
@@ -101,6 +110,7 @@ export const condiments: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['treenut', 'milk'],
+    sourceFoodIds: ['basil', 'parmesan', 'garlic'],
     diet: 'omnivore',
     isIronRich: false,
     illustrationId: 'pesto',
@@ -112,6 +122,7 @@ export const condiments: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Once its nuts and milk have each been tried, blend ¼ teaspoon into potato purée.',
+          foodIds: ['potato'],
         },
       ],
       2: [
@@ -119,11 +130,13 @@ export const condiments: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Stir a little smooth, low-salt pesto through mashed beans.',
+          foodIds: ['white-beans'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Thin with oil and lightly coat large pasta spirals.',
+          foodIds: ['pasta'],
         },
       ],
       3: [
@@ -136,6 +149,7 @@ export const condiments: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Toss with small flakes of fish or soft zucchini cubes.',
+          foodIds: ['cod', 'zucchini'],
         },
       ],
       4: [
@@ -143,11 +157,13 @@ export const condiments: FoodInput[] = [
           texture: 'mixed',
           cut: 'pasta',
           text: 'Stretch a spoonful from the jar with puréed peas for less salt per bowl.',
+          foodIds: ['peas'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Skim over toast and top with finely chopped tomato.',
+          foodIds: ['bread', 'tomato'],
         },
       ],
     },
@@ -166,6 +182,9 @@ export const condiments: FoodInput[] = [
     minAgeReason:
       'A single teaspoon holds close to a baby’s whole daily salt limit, and reduced-sodium kinds are still very salty. Wait until after the first birthday.',
     allergenIds: ['soy', 'wheat'],
+    isLowInAllergenProtein: true,
+    sourceFoodIds: ['edamame', 'wheat-flour'],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'soy_sauce',
@@ -198,6 +217,7 @@ export const condiments: FoodInput[] = [
     minAgeReason:
       'Young kidneys need salt kept under 1 g a day, and babies get all they need from milk and plain food. Add none before the first birthday.',
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'salt',
@@ -230,6 +250,8 @@ export const condiments: FoodInput[] = [
     minAgeReason:
       'Jarred mayonnaise has added salt and often sugar, so we suggest saving it for after 12 months. Mashed avocado does the same job until then.',
     allergenIds: ['egg'],
+    isLowInAllergenProtein: true,
+    sourceFoodIds: ['egg'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'spread_jar',
@@ -243,12 +265,14 @@ export const condiments: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'mash',
-          text: 'Use a teaspoon from a jar to moisten flaked fish or chopped hard-boiled egg.',
+          text: 'Use a teaspoon from a jar to moisten crushed potato or chopped hard-boiled egg.',
+          foodIds: ['potato'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread a thin film on toast so that finely chopped fillings stay put.',
+          foodIds: ['bread'],
         },
       ],
     },

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const cornProducts: FoodInput[] = [
+export const cornProducts: SparseFoodInput[] = [
   {
     id: 'polenta',
     name: 'Polenta',
@@ -9,6 +9,7 @@ export const cornProducts: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['corn'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'fine_grain_bowl',
@@ -44,6 +45,7 @@ export const cornProducts: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Use as a soft bed for finely chopped ragù or ratatouille.',
+          foodIds: ['beef', 'eggplant', 'tomato', 'zucchini'],
         },
         { texture: 'finger', cut: 'diced', text: 'Cut cooled polenta into small, tender cubes.' },
       ],
@@ -52,6 +54,7 @@ export const cornProducts: FoodInput[] = [
           texture: 'finger',
           cut: 'wedge',
           text: 'Top thin triangles with tomato sauce, like soft pizza slices.',
+          foodIds: ['tomato'],
         },
         {
           texture: 'mashed',
@@ -73,6 +76,7 @@ export const cornProducts: FoodInput[] = [
     minAgeReason:
       'Corn tortillas tear into dry, leathery pieces. They are easier at about 9 months, once your baby can move food around and chew it.',
     allergenIds: [],
+    sourceFoodIds: ['corn'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'tortilla',
@@ -86,11 +90,13 @@ export const cornProducts: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Simmer torn tortilla in tomato broth until it breaks down, then mash.',
+          foodIds: ['tomato'],
         },
         {
           texture: 'finger',
           cut: 'diced',
           text: 'Steam until floppy, smear with mashed beans and cut into tiny pieces.',
+          foodIds: ['white-beans'],
         },
       ],
       4: [
@@ -121,6 +127,7 @@ export const cornProducts: FoodInput[] = [
     minAgeReason:
       'Popcorn is light enough to breathe in and doesn’t dissolve. It is a hazard until at least age 4, and we follow the more cautious advice of age 5.',
     allergenIds: [],
+    sourceFoodIds: ['corn'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'popcorn',

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const dairyFats: FoodInput[] = [
+export const dairyFats: SparseFoodInput[] = [
   {
     id: 'butter',
     name: 'Butter',
@@ -9,6 +9,9 @@ export const dairyFats: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['milk'],
+    isLowInAllergenProtein: true,
+    sourceFoodIds: ['whole-milk'],
+    isSeasoning: true,
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'butter',
@@ -25,6 +28,7 @@ export const dairyFats: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'After dairy and wheat have each been tried, let a thin scrape soak into toast strips.',
+          foodIds: ['bread'],
         },
       ],
       2: [
@@ -32,6 +36,7 @@ export const dairyFats: FoodInput[] = [
           texture: 'mashed',
           cut: 'drizzle',
           text: 'Mash a little into potato, carrot or rutabaga.',
+          foodIds: ['potato', 'carrot', 'rutabaga'],
         },
       ],
       3: [
@@ -39,6 +44,7 @@ export const dairyFats: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Stir through tiny pasta so that it doesn’t clump.',
+          foodIds: ['pasta'],
         },
         {
           texture: 'finger',
@@ -51,11 +57,13 @@ export const dairyFats: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Hand over a blunt spreader and let your toddler butter the toast.',
+          foodIds: ['bread'],
         },
         {
           texture: 'mixed',
           cut: 'drizzle',
-          text: 'Melt with lemon and parsley as a simple sauce for fish.',
+          text: 'Melt with lemon and parsley as a simple sauce for soft vegetables.',
+          foodIds: ['lemon', 'parsley'],
         },
       ],
     },
@@ -72,6 +80,9 @@ export const dairyFats: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['milk'],
+    isLowInAllergenProtein: true,
+    sourceFoodIds: ['butter'],
+    isSeasoning: true,
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'spread_jar',
@@ -83,6 +94,7 @@ export const dairyFats: FoodInput[] = [
           texture: 'puree',
           cut: 'drizzle',
           text: 'Melt ¼ teaspoon into smooth dal or rice porridge.',
+          foodIds: ['red-lentils', 'rice'],
         },
       ],
       2: [
@@ -90,11 +102,13 @@ export const dairyFats: FoodInput[] = [
           texture: 'mashed',
           cut: 'drizzle',
           text: 'Stir a little through soft khichdi just before serving.',
+          foodIds: ['rice'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Brush over sweet potato wedges before they go in the oven.',
+          foodIds: ['sweet-potato'],
         },
       ],
       3: [
@@ -102,6 +116,7 @@ export const dairyFats: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Warm ground cumin in it, then mix into chopped vegetables.',
+          foodIds: ['cumin'],
         },
       ],
       4: [
@@ -114,6 +129,7 @@ export const dairyFats: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Soften a warm roti with a thin smear and tear it into small pieces.',
+          foodIds: ['flour-tortilla'],
         },
       ],
     },
@@ -138,6 +154,8 @@ export const dairyFats: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['milk'],
+    isLowInAllergenProtein: true,
+    sourceFoodIds: ['whole-milk'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'dairy_tub',
@@ -155,7 +173,8 @@ export const dairyFats: FoodInput[] = [
         {
           texture: 'mashed',
           cut: 'mash',
-          text: 'Use a small spoonful to moisten mashed fish or chicken.',
+          text: 'Use a small spoonful to moisten finely minced chicken or a dry mash.',
+          foodIds: ['chicken'],
         },
       ],
       3: [
@@ -163,11 +182,13 @@ export const dairyFats: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Warm with minced mushrooms for a sauce that won’t split.',
+          foodIds: ['mushroom'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Dab onto bits of potato pancake so they are less dry.',
+          foodIds: ['potato', 'pancake'],
         },
       ],
       4: [

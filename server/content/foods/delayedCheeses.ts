@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const delayedCheeses: FoodInput[] = [
+export const delayedCheeses: SparseFoodInput[] = [
   {
     id: 'brie',
     name: 'Brie (cooked)',
@@ -18,6 +18,7 @@ export const delayedCheeses: FoodInput[] = [
     minAgeReason:
       'Soft cheeses with a white rind can carry Listeria even when pasteurized, so young children should have them only cooked through. They are salty too, so we suggest waiting until 12 months.',
     allergenIds: ['milk'],
+    sourceFoodIds: ['whole-milk'],
     diet: 'omnivore',
     isIronRich: false,
     illustrationId: 'brie',
@@ -37,6 +38,7 @@ export const delayedCheeses: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Bake until bubbling in the center, let it cool to warm and spread thinly on toast.',
+          foodIds: ['bread'],
         },
       ],
     },
@@ -55,6 +57,7 @@ export const delayedCheeses: FoodInput[] = [
     minAgeReason:
       'Feta is stored in brine and is one of the saltiest cheeses. Ricotta or fresh goat cheese is a gentler choice before 12 months.',
     allergenIds: ['milk'],
+    sourceFoodIds: ['whole-milk'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'feta',
@@ -69,11 +72,13 @@ export const delayedCheeses: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Rinse, then crumble a teaspoon finely over warm lentils or roasted vegetables.',
+          foodIds: ['red-lentils'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Mix a little into soft spinach fritters, where it is the only salt needed.',
+          foodIds: ['spinach', 'egg', 'wheat-flour'],
         },
       ],
     },
@@ -101,6 +106,7 @@ export const delayedCheeses: FoodInput[] = [
     minAgeReason:
       'Unpasteurized milk can carry E. coli, Listeria and Salmonella, which can make a young child very ill and damage the kidneys. Wait until at least age 5.',
     allergenIds: ['milk'],
+    sourceFoodIds: ['whole-milk'],
     diet: 'omnivore',
     isIronRich: false,
     illustrationId: 'cheese_wheel',

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const delayedFish: FoodInput[] = [
+export const delayedFish: SparseFoodInput[] = [
   {
     id: 'fish-sticks',
     name: 'Fish sticks',
@@ -10,6 +10,7 @@ export const delayedFish: FoodInput[] = [
     minAgeReason:
       'The coating is salty and can bake hard, so these fit better after the first birthday. Plain fish is fine from 6 months.',
     allergenIds: ['fish', 'wheat'],
+    sourceFoodIds: ['breadcrumbs'],
     diet: 'pescatarian',
     isIronRich: false,
     illustrationId: 'fish_sticks',
@@ -29,6 +30,7 @@ export const delayedFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Break one up into mashed potato or crushed peas to soften the coating.',
+          foodIds: ['potato', 'peas'],
         },
       ],
     },
@@ -55,6 +57,7 @@ export const delayedFish: FoodInput[] = [
     minAgeReason:
       'Cold-smoked, cured and raw fish are never cooked, so they can carry Listeria or parasites. Wait until about age 5. Fully cooked fresh salmon is fine from 6 months.',
     allergenIds: ['fish'],
+    sourceFoodIds: ['salmon'],
     diet: 'pescatarian',
     isIronRich: false,
     illustrationId: 'smoked_salmon',
@@ -84,6 +87,7 @@ export const delayedFish: FoodInput[] = [
     minAgeReason:
       'Albacore and yellowfin carry about three times the mercury of canned light tuna. We suggest choosing light tuna or salmon instead through the toddler years.',
     allergenIds: ['fish'],
+    isSpecies: true,
     diet: 'pescatarian',
     isIronRich: false,
     illustrationId: 'canned_fish',

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const driedFruit: FoodInput[] = [
+export const driedFruit: SparseFoodInput[] = [
   {
     id: 'raisins',
     name: 'Raisins',
@@ -10,6 +10,7 @@ export const driedFruit: FoodInput[] = [
     minAgeReason:
       'Dried fruit is chewy and clumps together. From about 9 months, when your baby manages lumps, it can go into food once cooked soft and minced.',
     allergenIds: [],
+    sourceFoodIds: ['grape'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'raisins',
@@ -23,18 +24,21 @@ export const driedFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Simmer for 10 minutes until swollen, then mince a few into porridge.',
+          foodIds: ['oats'],
         },
       ],
       4: [
         {
           texture: 'mixed',
           cut: 'minced',
-          text: 'Cook until plump and chop finely before adding to couscous or pilaf.',
+          text: 'Cook until plump and chop finely before adding to a moist pilaf.',
+          foodIds: ['rice'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Bake softened, minced raisins into a tender muffin and serve it in pieces.',
+          foodIds: ['egg', 'wheat-flour'],
         },
       ],
     },
@@ -51,6 +55,7 @@ export const driedFruit: FoodInput[] = [
     minAgeMonths: 4,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['plum'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'prune',
@@ -69,11 +74,13 @@ export const driedFruit: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Stir a teaspoon or two of stewed, mashed prune into porridge.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Loosen prune purée and spread a thin layer on a finger of toast.',
+          foodIds: ['bread'],
         },
       ],
       3: [
@@ -81,11 +88,13 @@ export const driedFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Stew until plump, mince, and mix with crushed pear.',
+          foodIds: ['pear'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Blend into a soft oat bake and break off small pieces.',
+          foodIds: ['oats'],
         },
       ],
       4: [
@@ -98,6 +107,7 @@ export const driedFruit: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Mix stewed, finely chopped prunes through small breakfast pancakes.',
+          foodIds: ['pancake'],
         },
       ],
     },
@@ -129,11 +139,13 @@ export const driedFruit: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Pit, simmer until soft and blend to a thin paste. Stir a little into cereal.',
+          foodIds: ['infant-oat-cereal'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Use smooth date paste to flavor a moist oat bake, broken into small bits.',
+          foodIds: ['oats'],
         },
       ],
       4: [
@@ -141,11 +153,13 @@ export const driedFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Peel, cook until soft and mince into porridge or a carrot stew.',
+          foodIds: ['oats', 'carrot'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Thin date paste with water and spread it sparingly on toast.',
+          foodIds: ['bread'],
         },
       ],
     },

@@ -1,10 +1,19 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const eggs: FoodInput[] = [
+export const eggs: SparseFoodInput[] = [
   {
     id: 'egg',
     name: 'Egg',
-    aliases: ['eggs', 'omelet', 'omelette', 'scrambled egg', 'hard-boiled egg', 'œuf'],
+    aliases: [
+      'eggs',
+      'omelet',
+      'omelette',
+      'scrambled egg',
+      'hard-boiled egg',
+      'egg yolk',
+      'egg white',
+      'œuf',
+    ],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -32,6 +41,7 @@ export const eggs: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Mash a hard-boiled egg with avocado so the yolk isn’t dry.',
+          foodIds: ['avocado'],
         },
         {
           texture: 'finger',
@@ -61,6 +71,7 @@ export const eggs: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop hard-boiled egg with a creamy dressing of mashed avocado and lemon.',
+          foodIds: ['avocado', 'lemon'],
         },
       ],
     },
@@ -86,6 +97,7 @@ export const eggs: FoodInput[] = [
     minAgeReason:
       'Egg that isn’t cooked firm can carry Salmonella, which hits young children hardest. We suggest waiting until age 5. Egg with a firm yolk and white can start at about 6 months.',
     allergenIds: ['egg'],
+    sourceFoodIds: ['egg'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'cooking',

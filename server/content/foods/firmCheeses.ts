@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const firmCheeses: FoodInput[] = [
+export const firmCheeses: SparseFoodInput[] = [
   {
     id: 'cheddar',
     name: 'Cheddar',
@@ -17,6 +17,7 @@ export const firmCheeses: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['milk'],
+    sourceFoodIds: ['whole-milk'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'cheese_block',
@@ -28,6 +29,7 @@ export const firmCheeses: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Melt a small pinch of finely grated cheddar into hot cauliflower purée, then cool.',
+          foodIds: ['cauliflower'],
         },
       ],
       2: [
@@ -35,11 +37,13 @@ export const firmCheeses: FoodInput[] = [
           texture: 'mashed',
           cut: 'grated',
           text: 'Stir a little through warm mashed potato until it disappears.',
+          foodIds: ['potato'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Melt a sparse layer on toast, cool it and slice into fingers.',
+          foodIds: ['bread'],
         },
       ],
       3: [
@@ -47,6 +51,7 @@ export const firmCheeses: FoodInput[] = [
           texture: 'mixed',
           cut: 'grated',
           text: 'Grate over crushed beans. A sharp one gives more flavor for less salt.',
+          foodIds: ['white-beans'],
         },
         {
           texture: 'finger',
@@ -64,6 +69,7 @@ export const firmCheeses: FoodInput[] = [
           texture: 'mixed',
           cut: 'grated',
           text: 'Melt into a smooth sauce for homemade macaroni and cheese.',
+          foodIds: ['pasta'],
         },
       ],
     },
@@ -88,6 +94,7 @@ export const firmCheeses: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['milk'],
+    sourceFoodIds: ['whole-milk'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'mozzarella',
@@ -99,6 +106,7 @@ export const firmCheeses: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Mince a teaspoon of fresh mozzarella and blend it well into tomato and potato.',
+          foodIds: ['tomato', 'potato'],
         },
       ],
       2: [
@@ -111,6 +119,7 @@ export const firmCheeses: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Melt a few shreds on toast, let them cool and cut right through into strips.',
+          foodIds: ['bread'],
         },
       ],
       3: [
@@ -118,6 +127,7 @@ export const firmCheeses: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Mince with peeled tomato and basil for a spoonable caprese.',
+          foodIds: ['tomato', 'basil'],
         },
         {
           texture: 'finger',
@@ -135,6 +145,7 @@ export const firmCheeses: FoodInput[] = [
           texture: 'mixed',
           cut: 'grated',
           text: 'Scatter thinly over a pasta bake and snip through any stretchy patches.',
+          foodIds: ['pasta'],
         },
       ],
     },
@@ -152,6 +163,7 @@ export const firmCheeses: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['milk'],
+    sourceFoodIds: ['whole-milk'],
     diet: 'omnivore',
     isIronRich: false,
     illustrationId: 'swiss_cheese',
@@ -163,6 +175,7 @@ export const firmCheeses: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Melt a pinch of a pasteurized Swiss-style cheese into leek purée.',
+          foodIds: ['leek'],
         },
       ],
       2: [
@@ -170,11 +183,13 @@ export const firmCheeses: FoodInput[] = [
           texture: 'mashed',
           cut: 'grated',
           text: 'Grate finely over hot mashed pumpkin and stir until no strings remain.',
+          foodIds: ['pumpkin'],
         },
         {
           texture: 'finger',
           cut: 'strip',
           text: 'Add a little to a well-cooked omelet and slice it into fingers.',
+          foodIds: ['egg'],
         },
       ],
       3: [
@@ -182,6 +197,7 @@ export const firmCheeses: FoodInput[] = [
           texture: 'mixed',
           cut: 'grated',
           text: 'Mix a teaspoon, grated, into coquillettes while they are steaming.',
+          foodIds: ['pasta'],
         },
         {
           texture: 'finger',
@@ -216,6 +232,7 @@ export const firmCheeses: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['milk'],
+    sourceFoodIds: ['whole-milk'],
     diet: 'omnivore',
     isIronRich: false,
     illustrationId: 'parmesan',
@@ -234,11 +251,13 @@ export const firmCheeses: FoodInput[] = [
           texture: 'mashed',
           cut: 'sprinkle',
           text: 'Season polenta with a pinch, in place of any salt.',
+          foodIds: ['polenta'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Dust lightly over soft broccoli while it is still hot.',
+          foodIds: ['broccoli'],
         },
       ],
       3: [
@@ -246,6 +265,7 @@ export const firmCheeses: FoodInput[] = [
           texture: 'mixed',
           cut: 'grated',
           text: 'Melt about half a teaspoon into a bowl of risotto.',
+          foodIds: ['rice'],
         },
       ],
       4: [
@@ -254,7 +274,12 @@ export const firmCheeses: FoodInput[] = [
           cut: 'sprinkle',
           text: 'Put a teaspoon in a dish for your toddler to sprinkle on dinner.',
         },
-        { texture: 'finger', cut: 'patty', text: 'Grate a little into soft zucchini fritters.' },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Grate a little into soft zucchini fritters.',
+          foodIds: ['zucchini', 'egg', 'wheat-flour'],
+        },
       ],
     },
     chokingNote:

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const floretsAndMushrooms: FoodInput[] = [
+export const floretsAndMushrooms: SparseFoodInput[] = [
   {
     id: 'broccoli',
     name: 'Broccoli',
@@ -32,6 +32,7 @@ export const floretsAndMushrooms: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush the tender tops with olive oil, leaving the little buds for texture.',
+          foodIds: ['olive-oil'],
         },
         {
           texture: 'finger',
@@ -56,6 +57,7 @@ export const floretsAndMushrooms: FoodInput[] = [
           texture: 'finger',
           cut: 'floret',
           text: 'Roast oiled florets with garlic for 20 minutes, covered at first so they soften.',
+          foodIds: ['garlic'],
         },
         {
           texture: 'mixed',
@@ -101,6 +103,7 @@ export const floretsAndMushrooms: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush with a fork and season with a pinch of cumin or turmeric.',
+          foodIds: ['cumin', 'turmeric'],
         },
         {
           texture: 'finger',
@@ -113,6 +116,7 @@ export const floretsAndMushrooms: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop into a mild cheese sauce or a soft potato curry.',
+          foodIds: ['cheddar', 'potato'],
         },
         {
           texture: 'finger',
@@ -157,6 +161,7 @@ export const floretsAndMushrooms: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Boil frozen artichoke bottoms for 15 minutes and blend with potato and oil.',
+          foodIds: ['potato'],
         },
         {
           texture: 'finger',
@@ -169,11 +174,13 @@ export const floretsAndMushrooms: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush the cooked heart with white beans and a little lemon.',
+          foodIds: ['white-beans', 'lemon'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Blend to a soft pâté and spread it thinly on toast.',
+          foodIds: ['bread'],
         },
       ],
       3: [
@@ -181,6 +188,7 @@ export const floretsAndMushrooms: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop only the softest inner part and stir it into small pasta.',
+          foodIds: ['pasta'],
         },
         {
           texture: 'finger',
@@ -198,6 +206,7 @@ export const floretsAndMushrooms: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Braise chopped hearts with carrot and thyme until spoon-tender.',
+          foodIds: ['carrot', 'thyme'],
         },
       ],
     },
@@ -226,6 +235,7 @@ export const floretsAndMushrooms: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Sauté for 10 minutes, then blend with potato and water until smooth.',
+          foodIds: ['potato'],
         },
       ],
       2: [
@@ -233,11 +243,13 @@ export const floretsAndMushrooms: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Mince to crumbs, cook until the pan is dry and stir into polenta.',
+          foodIds: ['polenta'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Work cooked, minced mushroom into soft bean or beef patties.',
+          foodIds: ['white-beans', 'beef'],
         },
       ],
       3: [
@@ -258,7 +270,12 @@ export const floretsAndMushrooms: FoodInput[] = [
           cut: 'thin_slice',
           text: 'Halve the caps, slice thinly and sauté until completely soft.',
         },
-        { texture: 'mixed', cut: 'minced', text: 'Chop small for a creamy stroganoff or risotto.' },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop small for a creamy stroganoff or risotto.',
+          foodIds: ['beef', 'creme-fraiche', 'rice'],
+        },
       ],
     },
     chokingNote:

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const flourAndBatters: FoodInput[] = [
+export const flourAndBatters: SparseFoodInput[] = [
   {
     id: 'wheat-flour',
     name: 'Wheat flour',
@@ -32,6 +32,7 @@ export const flourAndBatters: FoodInput[] = [
           texture: 'finger',
           cut: 'strip',
           text: 'Make a simple banana batter, cook it right through and cut into soft strips.',
+          foodIds: ['banana', 'egg'],
         },
       ],
       2: [
@@ -44,13 +45,15 @@ export const flourAndBatters: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Use a spoonful to bind tender vegetable fritters.',
+          foodIds: ['egg'],
         },
       ],
       3: [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Bake unsweetened mini muffins and crumble them into small pieces.',
+          text: 'Knead a spoonful into mashed potato, cook it as soft little cakes and break them up.',
+          foodIds: ['potato'],
         },
       ],
       4: [
@@ -58,6 +61,7 @@ export const flourAndBatters: FoodInput[] = [
           texture: 'finger',
           cut: 'strip',
           text: 'Cut thin crêpes or a soft savory loaf into fingers.',
+          foodIds: ['pancake', 'egg'],
         },
         {
           texture: 'mixed',
@@ -80,6 +84,7 @@ export const flourAndBatters: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['wheat'],
+    sourceFoodIds: ['bread'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'fine_grain_bowl',
@@ -96,6 +101,7 @@ export const flourAndBatters: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Soak in water and mix into meat or bean fingers to keep them tender.',
+          foodIds: ['beef', 'white-beans'],
         },
       ],
       2: [
@@ -103,6 +109,7 @@ export const flourAndBatters: FoodInput[] = [
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Press avocado spears into very fine crumbs so they don’t slip.',
+          foodIds: ['avocado'],
         },
       ],
       3: [
@@ -110,18 +117,21 @@ export const flourAndBatters: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Stir into juicy baked tomato, where they swell and soften.',
+          foodIds: ['tomato'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Use to bind soft fish cakes, then break those into bits.',
+          foodIds: ['cod'],
         },
       ],
       4: [
         {
           texture: 'finger',
           cut: 'strip',
-          text: 'Coat thin strips of fish or zucchini lightly and bake until just golden.',
+          text: 'Coat thin strips of zucchini lightly and bake until just golden.',
+          foodIds: ['zucchini'],
         },
       ],
     },
@@ -139,6 +149,7 @@ export const flourAndBatters: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['egg', 'milk', 'wheat'],
+    sourceFoodIds: ['egg', 'whole-milk', 'wheat-flour'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'pancakes',
@@ -162,6 +173,7 @@ export const flourAndBatters: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Soak torn pieces in warm applesauce and mash them soft.',
+          foodIds: ['applesauce'],
         },
       ],
       3: [
@@ -181,6 +193,7 @@ export const flourAndBatters: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Top bite-size pieces with crushed berries for fork practice.',
+          foodIds: ['strawberry'],
         },
       ],
     },

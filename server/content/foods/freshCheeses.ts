@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const freshCheeses: FoodInput[] = [
+export const freshCheeses: SparseFoodInput[] = [
   {
     id: 'cottage-cheese',
     name: 'Cottage cheese',
@@ -9,6 +9,7 @@ export const freshCheeses: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['milk'],
+    sourceFoodIds: ['whole-milk'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'curd_bowl',
@@ -20,6 +21,7 @@ export const freshCheeses: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend a teaspoon of a low-sodium one with peach until the curds are gone.',
+          foodIds: ['peach'],
         },
       ],
       2: [
@@ -27,11 +29,13 @@ export const freshCheeses: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush small curds into avocado for a softly bumpy texture.',
+          foodIds: ['avocado'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Blend into oat pancake batter and cook until set.',
+          foodIds: ['oats', 'pancake', 'egg', 'wheat-flour'],
         },
       ],
       3: [
@@ -39,6 +43,7 @@ export const freshCheeses: FoodInput[] = [
           texture: 'mixed',
           cut: 'soft_grains',
           text: 'Serve a spoonful as it comes, with minced tomato or melon.',
+          foodIds: ['tomato', 'cantaloupe'],
         },
         {
           texture: 'finger',
@@ -50,7 +55,7 @@ export const freshCheeses: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'soft_grains',
-          text: 'Offer a small bowl with diced ripe fruit, or stir it into warm pasta.',
+          text: 'Offer a small bowl with diced ripe fruit. The curds cling well to a spoon.',
         },
       ],
     },
@@ -68,6 +73,7 @@ export const freshCheeses: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['milk'],
+    sourceFoodIds: ['whole-milk'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'dairy_tub',
@@ -79,31 +85,40 @@ export const freshCheeses: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Melt half a teaspoon into warm zucchini purée to make it velvety.',
+          foodIds: ['zucchini'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'With dairy and wheat both familiar, soften it and spread a sheer layer on light toast.',
+          foodIds: ['bread'],
         },
       ],
       2: [
         {
           texture: 'mashed',
           cut: 'mash',
-          text: 'Mash a teaspoon into cooked salmon or crushed peas to hold them together.',
+          text: 'Mash a teaspoon into crushed peas to hold them together.',
+          foodIds: ['peas'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Beat with crushed raspberries and skim over pancake strips.',
+          foodIds: ['raspberry', 'pancake'],
         },
       ],
       3: [
-        { texture: 'mixed', cut: 'mash', text: 'Thin with pasta water for a one-minute sauce.' },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Melt into chopped vegetables with some of their cooking water for a one-minute sauce.',
+        },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Use a scrape to stick minced soft vegetables to toast squares.',
+          foodIds: ['bread'],
         },
       ],
       4: [
@@ -111,11 +126,13 @@ export const freshCheeses: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Make thin, open toast sandwiches. Bagels are still too dense and chewy.',
+          foodIds: ['bread'],
         },
         {
           texture: 'mixed',
           cut: 'mash',
           text: 'Stir a spoonful into chopped spinach for a creamy side.',
+          foodIds: ['spinach'],
         },
       ],
     },
@@ -133,6 +150,7 @@ export const freshCheeses: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['milk'],
+    sourceFoodIds: ['whole-milk'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'ricotta',
@@ -144,23 +162,36 @@ export const freshCheeses: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Whip with a little water or pear purée to smooth out the graininess.',
+          foodIds: ['pear'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread lightly along a soft wedge of cooked pear or sweet potato.',
+          foodIds: ['pear', 'sweet-potato'],
         },
       ],
       2: [
-        { texture: 'mashed', cut: 'mash', text: 'Fold into mashed squash with a hint of nutmeg.' },
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Fold into mashed squash with a hint of nutmeg.',
+          foodIds: ['butternut-squash', 'nutmeg'],
+        },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Cook soft ricotta and lemon pancakes, small enough to hold.',
+          foodIds: ['lemon', 'pancake'],
         },
       ],
       3: [
-        { texture: 'mixed', cut: 'mash', text: 'Dot through tiny pasta with minced spinach.' },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Dot through tiny pasta with minced spinach.',
+          foodIds: ['pasta', 'spinach'],
+        },
         {
           texture: 'finger',
           cut: 'minced',
@@ -168,11 +199,17 @@ export const freshCheeses: FoodInput[] = [
         },
       ],
       4: [
-        { texture: 'mixed', cut: 'mash', text: 'Chop up a portion of lasagna or stuffed shells.' },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Stir a spoonful into tomato sauce to make the family’s dinner milder.',
+          foodIds: ['tomato'],
+        },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Top toast with a thin layer and some crushed fig or strawberry.',
+          foodIds: ['bread', 'fig', 'strawberry'],
         },
       ],
     },
@@ -201,6 +238,7 @@ export const freshCheeses: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend half a teaspoon of pasteurized, rindless cheese into beet purée.',
+          foodIds: ['beet'],
         },
       ],
       2: [
@@ -208,11 +246,13 @@ export const freshCheeses: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush a little into warm sweet potato for a gentle tang.',
+          foodIds: ['sweet-potato'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Soften with a drop of water and spread thinly on toast.',
+          foodIds: ['bread'],
         },
       ],
       3: [
@@ -220,6 +260,7 @@ export const freshCheeses: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Let a spoonful melt through chopped zucchini and pasta.',
+          foodIds: ['zucchini', 'pasta'],
         },
         {
           texture: 'finger',
@@ -232,11 +273,13 @@ export const freshCheeses: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Serve on a thin tartine with ripe pear, as a first cheese course.',
+          foodIds: ['bread', 'pear'],
         },
         {
           texture: 'mixed',
           cut: 'minced',
-          text: 'Crumble finely over lentils or into a fully set omelet.',
+          text: 'Crumble finely over warm lentils and let it soften.',
+          foodIds: ['red-lentils'],
         },
       ],
     },
@@ -253,6 +296,7 @@ export const freshCheeses: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['milk'],
+    sourceFoodIds: ['whole-milk'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'paneer',
@@ -264,6 +308,7 @@ export const freshCheeses: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Simmer for 5 minutes and blend with spinach or peas until smooth.',
+          foodIds: ['spinach', 'peas'],
         },
       ],
       2: [
@@ -271,11 +316,13 @@ export const freshCheeses: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Rub to fine crumbs between your fingers and mash into a soft dal.',
+          foodIds: ['red-lentils'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Grate, mix with potato and pat into tender tikkis.',
+          foodIds: ['potato'],
         },
       ],
       3: [
@@ -283,6 +330,7 @@ export const freshCheeses: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Scramble the crumbs with tomato and turmeric for a mild bhurji.',
+          foodIds: ['tomato', 'turmeric'],
         },
         {
           texture: 'finger',

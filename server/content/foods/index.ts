@@ -1,6 +1,7 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import { foodInputSchema, type FoodInput } from '../../src/content/schemas.js';
 import { almondsAndOtherNuts } from './almondsAndOtherNuts.js';
 import { babyCereals } from './babyCereals.js';
+import { babyDrinks } from './babyDrinks.js';
 import { babyFoods } from './babyFoods.js';
 import { bakingSpices } from './bakingSpices.js';
 import { beans } from './beans.js';
@@ -61,6 +62,7 @@ import { yogurts } from './yogurts.js';
 export const starterFoods: FoodInput[] = [
   ...almondsAndOtherNuts,
   ...babyCereals,
+  ...babyDrinks,
   ...babyFoods,
   ...bakingSpices,
   ...beans,
@@ -117,4 +119,4 @@ export const starterFoods: FoodInput[] = [
   ...whiteFish,
   ...woodyHerbs,
   ...yogurts,
-];
+].map((food) => foodInputSchema.parse(food));

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const leafyGreens: FoodInput[] = [
+export const leafyGreens: SparseFoodInput[] = [
   {
     id: 'spinach',
     name: 'Spinach',
@@ -20,6 +20,7 @@ export const leafyGreens: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Wilt for 3 minutes, drain, and blend with potato or pear until no flecks cling.',
+          foodIds: ['potato', 'pear'],
         },
       ],
       2: [
@@ -27,11 +28,13 @@ export const leafyGreens: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Chop cooked leaves very finely and stir through mashed sweet potato.',
+          foodIds: ['sweet-potato'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Work minced, squeezed spinach into soft potato cakes.',
+          foodIds: ['potato'],
         },
       ],
       3: [
@@ -39,23 +42,26 @@ export const leafyGreens: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Drop a cube of frozen chopped spinach into simmering dal and cook it through.',
+          foodIds: ['red-lentils'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Bake it into a soft fritter and break that into small bites.',
+          foodIds: ['egg', 'wheat-flour'],
         },
       ],
       4: [
         {
           texture: 'mixed',
           cut: 'minced',
-          text: 'Snip wilted leaves into curries, sauces or a creamy gratin.',
+          text: 'Snip wilted leaves into curries, sauces or a thick soup.',
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Blend a handful into batter for bright green pancakes.',
+          foodIds: ['egg', 'wheat-flour', 'pancake'],
         },
       ],
     },
@@ -84,6 +90,7 @@ export const leafyGreens: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Boil the green part for 5 minutes, drain and blend with zucchini.',
+          foodIds: ['zucchini'],
         },
       ],
       2: [
@@ -91,11 +98,13 @@ export const leafyGreens: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Chop wilted leaves to a paste and stir into soft polenta.',
+          foodIds: ['polenta'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Bind minced, cooked leaves with mashed lentils into tender patties.',
+          foodIds: ['red-lentils'],
         },
       ],
       3: [
@@ -114,12 +123,14 @@ export const leafyGreens: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'diced',
-          text: 'Bake chopped, precooked stalks and leaves into a gratin.',
+          text: 'Braise chopped stalks and leaves with tomato until both are soft.',
+          foodIds: ['tomato'],
         },
         {
           texture: 'finger',
           cut: 'strip',
           text: 'Cook minced leaves into a thick, soft fritter and slice it into fingers.',
+          foodIds: ['egg', 'wheat-flour'],
         },
       ],
     },
@@ -148,6 +159,7 @@ export const leafyGreens: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Cut out the bitter cone, braise for 20 minutes and blend with potato.',
+          foodIds: ['potato'],
         },
       ],
       2: [
@@ -155,6 +167,7 @@ export const leafyGreens: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Cook with apple until melting, then mince and mash together.',
+          foodIds: ['apple'],
         },
       ],
       3: [
@@ -162,6 +175,7 @@ export const leafyGreens: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop braised endive finely into a mild white sauce.',
+          foodIds: ['wheat-flour', 'whole-milk'],
         },
         {
           texture: 'finger',
@@ -174,6 +188,7 @@ export const leafyGreens: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Cut up your toddler’s share of an endive gratin into short pieces.',
+          foodIds: ['gruyere', 'whole-milk'],
         },
         {
           texture: 'finger',
@@ -206,6 +221,7 @@ export const leafyGreens: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Wilt a few leaves with peas for 5 minutes and blend, as French cooks do.',
+          foodIds: ['peas'],
         },
       ],
       2: [
@@ -213,6 +229,7 @@ export const leafyGreens: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Braise a lettuce heart until limp and mince it into mashed potato.',
+          foodIds: ['potato'],
         },
       ],
       3: [
@@ -220,6 +237,7 @@ export const leafyGreens: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop washed butter lettuce to confetti and mix it with avocado.',
+          foodIds: ['avocado'],
         },
       ],
       4: [
@@ -227,11 +245,13 @@ export const leafyGreens: FoodInput[] = [
           texture: 'finger',
           cut: 'shredded',
           text: 'Cut tender leaves into short, fine ribbons and moisten with olive oil.',
+          foodIds: ['olive-oil'],
         },
         {
           texture: 'mixed',
           cut: 'minced',
           text: 'Stir finely chopped lettuce into a taco bowl with mashed beans.',
+          foodIds: ['corn-tortilla', 'white-beans'],
         },
       ],
     },

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const lentilsAndChickpeas: FoodInput[] = [
+export const lentilsAndChickpeas: SparseFoodInput[] = [
   {
     id: 'red-lentils',
     name: 'Red lentils',
@@ -9,6 +9,7 @@ export const lentilsAndChickpeas: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['green-lentils'],
     diet: 'vegan',
     isIronRich: true,
     illustrationId: 'seed_bowl',
@@ -20,6 +21,7 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Rinse, simmer for 20 minutes until they dissolve, and blend with carrot.',
+          foodIds: ['carrot'],
         },
         {
           texture: 'finger',
@@ -37,6 +39,7 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Mix cooked lentils with ground oats and bake into soft fingers.',
+          foodIds: ['oats'],
         },
       ],
       3: [
@@ -44,6 +47,7 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Simmer with tomato and chopped spinach for a lumpier, iron-rich bowl.',
+          foodIds: ['tomato', 'spinach'],
         },
         {
           texture: 'finger',
@@ -61,6 +65,7 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Pan-cook tender lentil and carrot fritters for dipping.',
+          foodIds: ['carrot', 'egg', 'wheat-flour'],
         },
       ],
     },
@@ -89,6 +94,7 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Simmer for 35–40 minutes, blend with carrot and sieve if the skins are coarse.',
+          foodIds: ['carrot'],
         },
       ],
       2: [
@@ -101,6 +107,7 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Pulse with cooked mushroom and bake as moist, flat patties.',
+          foodIds: ['mushroom'],
         },
       ],
       3: [
@@ -108,6 +115,7 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Stew with shallot and thyme, then half-mash so they hold together.',
+          foodIds: ['shallot', 'thyme'],
         },
         {
           texture: 'finger',
@@ -125,6 +133,7 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'finger',
           cut: 'strip',
           text: 'Bake mashed lentils and grated carrot into a tender loaf, cut in fingers.',
+          foodIds: ['carrot'],
         },
       ],
     },
@@ -142,6 +151,7 @@ export const lentilsAndChickpeas: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['peas'],
     diet: 'vegan',
     isIronRich: true,
     illustrationId: 'seed_bowl',
@@ -160,11 +170,13 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Beat into a soft mash with carrot. They have no skins to strain out.',
+          foodIds: ['carrot'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread a thin layer of yellow pea purée and olive oil on toast.',
+          foodIds: ['olive-oil', 'bread'],
         },
       ],
       3: [
@@ -172,6 +184,7 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Serve a thick, ham-free soup with soft bits of potato.',
+          foodIds: ['potato'],
         },
         {
           texture: 'finger',
@@ -189,6 +202,7 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Pan-cook soft fritters of mashed split peas and mint.',
+          foodIds: ['egg', 'wheat-flour', 'mint'],
         },
       ],
     },
@@ -229,11 +243,13 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Rub off the loose skins and mash well with roasted pepper.',
+          foodIds: ['bell-pepper'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Crush with sweet potato and cumin and bake like a soft, flat falafel.',
+          foodIds: ['sweet-potato', 'cumin'],
         },
       ],
       3: [
@@ -241,6 +257,7 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Mash into a mild spinach curry, leaving none whole.',
+          foodIds: ['spinach'],
         },
         {
           texture: 'finger',
@@ -253,6 +270,7 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'finger',
           cut: 'flattened',
           text: 'Go on flattening them one by one, and toss with oil and paprika.',
+          foodIds: ['paprika'],
         },
         {
           texture: 'mixed',
@@ -275,6 +293,7 @@ export const lentilsAndChickpeas: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['sesame'],
+    sourceFoodIds: ['chickpeas', 'tahini', 'lemon', 'garlic'],
     diet: 'vegan',
     isIronRich: true,
     illustrationId: 'hummus',
@@ -291,14 +310,21 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Dab a thin coat on a soft-cooked carrot stick.',
+          foodIds: ['carrot'],
         },
       ],
       2: [
-        { texture: 'mashed', cut: 'mash', text: 'Mix half and half with mashed beet or avocado.' },
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Mix half and half with mashed beet or avocado.',
+          foodIds: ['beet', 'avocado'],
+        },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread lightly on toast fingers, right to the edges.',
+          foodIds: ['bread'],
         },
       ],
       3: [
@@ -311,6 +337,7 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Coat pasta spirals in a little for a no-cook lunch.',
+          foodIds: ['pasta'],
         },
       ],
       4: [
@@ -318,11 +345,13 @@ export const lentilsAndChickpeas: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Teach dipping with steamed vegetables or soft pita, rather than raw sticks.',
+          foodIds: ['pita'],
         },
         {
           texture: 'mashed',
           cut: 'mash',
-          text: 'Add a spoonful to a bowl of couscous and chopped tomato.',
+          text: 'Mash a spoonful into the soft middle of a baked potato.',
+          foodIds: ['potato'],
         },
       ],
     },

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const melons: FoodInput[] = [
+export const melons: SparseFoodInput[] = [
   {
     id: 'cantaloupe',
     name: 'Cantaloupe',
@@ -20,6 +20,7 @@ export const melons: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend the soft inner flesh and thicken it with a little oat cereal.',
+          foodIds: ['infant-oat-cereal'],
         },
         {
           texture: 'finger',
@@ -32,6 +33,7 @@ export const melons: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Grate ripe flesh into a bowl and crush it with banana.',
+          foodIds: ['banana'],
         },
         {
           texture: 'finger',
@@ -44,6 +46,7 @@ export const melons: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Mince with a leaf of basil and serve cool on a spoon.',
+          foodIds: ['basil'],
         },
         {
           texture: 'finger',
@@ -89,6 +92,7 @@ export const melons: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Purée the sweetest flesh, nearest the seeds, with avocado for body.',
+          foodIds: ['avocado'],
         },
       ],
       2: [
@@ -96,6 +100,7 @@ export const melons: FoodInput[] = [
           texture: 'mashed',
           cut: 'grated',
           text: 'Grate finely, pour off some juice and fold into thick cereal.',
+          foodIds: ['infant-oat-cereal'],
         },
         {
           texture: 'finger',
@@ -108,6 +113,7 @@ export const melons: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop finely with peeled cucumber for a cooling spoonful.',
+          foodIds: ['cucumber'],
         },
         {
           texture: 'finger',
@@ -125,6 +131,7 @@ export const melons: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Mince with kiwi and a squeeze of lime for a green fruit salad.',
+          foodIds: ['kiwi', 'lime'],
         },
       ],
     },
@@ -152,6 +159,7 @@ export const melons: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush seeded flesh to a slush and stir in cereal so it stays on the spoon.',
+          foodIds: ['infant-oat-cereal'],
         },
         {
           texture: 'finger',
@@ -164,6 +172,7 @@ export const melons: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Fork it up with strawberry and drain off the extra juice.',
+          foodIds: ['strawberry'],
         },
         {
           texture: 'finger',
@@ -176,6 +185,7 @@ export const melons: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop finely with a little mint and offer from a spoon.',
+          foodIds: ['mint'],
         },
         {
           texture: 'finger',
@@ -193,6 +203,7 @@ export const melons: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop thin slices finely with ripe tomato for a juicy summer salad.',
+          foodIds: ['tomato'],
         },
       ],
     },

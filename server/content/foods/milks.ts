@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const milks: FoodInput[] = [
+export const milks: SparseFoodInput[] = [
   {
     id: 'whole-milk',
     name: 'Milk in cooking',
@@ -35,30 +35,35 @@ export const milks: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Simmer porridge in it, or beat a few spoonfuls into mashed potato.',
+          foodIds: ['oats', 'potato'],
         },
         {
           texture: 'finger',
           cut: 'strip',
           text: 'Use it in a batter for thin, soft pancakes and cut them into ribbons.',
+          foodIds: ['egg', 'wheat-flour', 'pancake'],
         },
       ],
       3: [
         {
           texture: 'mixed',
           cut: 'mash',
-          text: 'Make an unsalted white sauce to coat chopped vegetables or fish.',
+          text: 'Poach chopped cauliflower in a little, then crush the two together.',
+          foodIds: ['cauliflower'],
         },
         {
           texture: 'finger',
           cut: 'diced',
           text: 'Bake into a fully set savory flan and cut small, wobbly cubes.',
+          foodIds: ['egg'],
         },
       ],
       4: [
         {
           texture: 'mixed',
           cut: 'soft_grains',
-          text: 'Cook into soups, gratins and fruit-sweetened semolina pudding.',
+          text: 'Cook into soups or a soft, fruit-sweetened rice pudding.',
+          foodIds: ['rice'],
         },
       ],
     },
@@ -89,6 +94,7 @@ export const milks: FoodInput[] = [
     minAgeReason:
       'Before the first birthday, cow’s milk has too little iron, is hard on the kidneys and can irritate the gut. The same goes for goat and sheep milk. Yogurt, cheese and milk in cooking are fine from 6 months.',
     allergenIds: ['milk'],
+    sourceFoodIds: ['whole-milk'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'milk_glass',
@@ -120,6 +126,7 @@ export const milks: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['milk'],
+    sourceFoodIds: ['whole-milk'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'milk_bottle',
@@ -131,6 +138,7 @@ export const milks: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Stir a spoonful of plain, whole-milk kefir into cereal or fruit purée.',
+          foodIds: ['infant-oat-cereal'],
         },
       ],
       2: [
@@ -138,11 +146,13 @@ export const milks: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Mash with banana, which balances its sour, faintly fizzy taste.',
+          foodIds: ['banana'],
         },
         {
           texture: 'finger',
           cut: 'strip',
           text: 'Use it in batter for especially tender pancake strips.',
+          foodIds: ['egg', 'wheat-flour', 'pancake'],
         },
       ],
       3: [
@@ -150,6 +160,7 @@ export const milks: FoodInput[] = [
           texture: 'mixed',
           cut: 'soft_grains',
           text: 'Pour over fine oats and leave in the fridge until soft.',
+          foodIds: ['oats'],
         },
       ],
       4: [
@@ -162,6 +173,7 @@ export const milks: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Mix with dill as a pourable dressing for cooked vegetables.',
+          foodIds: ['dill'],
         },
       ],
     },

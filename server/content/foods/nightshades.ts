@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const nightshades: FoodInput[] = [
+export const nightshades: SparseFoodInput[] = [
   {
     id: 'tomato',
     name: 'Tomato',
@@ -32,11 +32,13 @@ export const nightshades: FoodInput[] = [
           texture: 'mashed',
           cut: 'grated',
           text: 'Rub a cut half on a grater and stir the pulp into mashed beans.',
+          foodIds: ['white-beans'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Smear ripe pulp and a little oil over toast, Catalan style.',
+          foodIds: ['bread'],
         },
       ],
       3: [
@@ -44,6 +46,7 @@ export const nightshades: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop peeled tomato finely and warm it with basil for a quick sauce.',
+          foodIds: ['basil'],
         },
         {
           texture: 'finger',
@@ -57,7 +60,12 @@ export const nightshades: FoodInput[] = [
           cut: 'wedge',
           text: 'Slice a large tomato into thin wedges, cutting out the hard core.',
         },
-        { texture: 'mixed', cut: 'diced', text: 'Dice into couscous, which soaks up the juice.' },
+        {
+          texture: 'mixed',
+          cut: 'diced',
+          text: 'Dice into couscous, which soaks up the juice.',
+          foodIds: ['couscous'],
+        },
       ],
     },
     chokingNote:
@@ -74,6 +82,7 @@ export const nightshades: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['tomato'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'cherry_tomato',
@@ -92,10 +101,16 @@ export const nightshades: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Cook until collapsed, pinch off the skins and crush into polenta.',
+          foodIds: ['polenta'],
         },
       ],
       3: [
-        { texture: 'mixed', cut: 'minced', text: 'Chop finely and stir through mashed avocado.' },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop finely and stir through mashed avocado.',
+          foodIds: ['avocado'],
+        },
         {
           texture: 'finger',
           cut: 'quartered',
@@ -136,6 +151,7 @@ export const nightshades: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['tomato'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'canned_tomato',
@@ -147,6 +163,7 @@ export const nightshades: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Simmer passata for 15 minutes and blend a spoonful with meat or lentils.',
+          foodIds: ['beef', 'red-lentils'],
         },
       ],
       2: [
@@ -154,11 +171,13 @@ export const nightshades: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Cook crushed tomatoes with grated carrot to soften their sharpness.',
+          foodIds: ['carrot'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Reduce to a thick sauce and coat soft pasta or polenta fingers with it.',
+          foodIds: ['pasta', 'polenta'],
         },
       ],
       3: [
@@ -178,6 +197,7 @@ export const nightshades: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread thinly on toasted pita as the base of a little pizza.',
+          foodIds: ['pita'],
         },
       ],
     },
@@ -206,6 +226,7 @@ export const nightshades: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Roast a red pepper for 30 minutes, peel, seed and blend with sweet potato.',
+          foodIds: ['sweet-potato'],
         },
         {
           texture: 'finger',
@@ -218,6 +239,7 @@ export const nightshades: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Chop peeled, roasted flesh to a pulp and mash it with chickpeas.',
+          foodIds: ['chickpeas'],
         },
         {
           texture: 'finger',
@@ -230,6 +252,7 @@ export const nightshades: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Stew finely chopped pepper with tomato for a mild piperade.',
+          foodIds: ['tomato'],
         },
         {
           texture: 'finger',
@@ -242,6 +265,7 @@ export const nightshades: FoodInput[] = [
           texture: 'finger',
           cut: 'strip',
           text: 'Sauté thin strips until limp for your toddler’s share of fajitas.',
+          foodIds: ['flour-tortilla'],
         },
         {
           texture: 'mixed',
@@ -286,11 +310,13 @@ export const nightshades: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Chop roasted flesh across its strands and mash with a little lemon.',
+          foodIds: ['lemon'],
         },
         {
           texture: 'finger',
           cut: 'spear',
           text: 'Steam skinless spears for 15 minutes and brush them with cumin oil.',
+          foodIds: ['cumin'],
         },
       ],
       3: [
@@ -298,6 +324,7 @@ export const nightshades: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Simmer in tomato until it melts, then chop into a sauce.',
+          foodIds: ['tomato'],
         },
         {
           texture: 'finger',
@@ -315,6 +342,7 @@ export const nightshades: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Cut up a portion of mild moussaka or eggplant curry.',
+          foodIds: ['lamb', 'whole-milk'],
         },
       ],
     },

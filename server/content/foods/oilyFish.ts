@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const oilyFish: FoodInput[] = [
+export const oilyFish: SparseFoodInput[] = [
   {
     id: 'salmon',
     name: 'Salmon',
@@ -9,6 +9,7 @@ export const oilyFish: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['fish'],
+    isSpecies: true,
     diet: 'pescatarian',
     isIronRich: false,
     illustrationId: 'salmon_fillet',
@@ -20,6 +21,7 @@ export const oilyFish: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Steam for 10 minutes, bone and blend with potato. A first taste is about ¼ teaspoon.',
+          foodIds: ['potato'],
         },
         {
           texture: 'finger',
@@ -32,11 +34,13 @@ export const oilyFish: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Mash poached salmon with avocado, feeling for bones as you go.',
+          foodIds: ['avocado'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Bind cooked flakes with sweet potato into soft cakes that fit a fist.',
+          foodIds: ['sweet-potato'],
         },
       ],
       3: [
@@ -44,6 +48,7 @@ export const oilyFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Fold small flakes through crushed peas with a pinch of dill.',
+          foodIds: ['peas', 'dill'],
         },
         {
           texture: 'finger',
@@ -61,6 +66,7 @@ export const oilyFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Stir no-salt-added canned salmon, bones picked out, into a potato chowder.',
+          foodIds: ['potato', 'whole-milk'],
         },
       ],
     },
@@ -85,6 +91,7 @@ export const oilyFish: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['fish'],
+    isSpecies: true,
     diet: 'pescatarian',
     isIronRich: true,
     illustrationId: 'sardines',
@@ -96,11 +103,13 @@ export const oilyFish: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Rinse a canned fillet, lift out the bones and blend with sweet potato. Begin with about ¼ teaspoon of fish.',
+          foodIds: ['sweet-potato'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'After first tastes, mash boned fish with oil and spread thinly on a soft potato wedge.',
+          foodIds: ['potato'],
         },
       ],
       2: [
@@ -108,11 +117,13 @@ export const oilyFish: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush with avocado and lemon for salt-free rillettes.',
+          foodIds: ['avocado', 'lemon'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Mix boned sardine with potato and parsley into small, soft cakes.',
+          foodIds: ['potato', 'parsley'],
         },
       ],
       3: [
@@ -120,6 +131,7 @@ export const oilyFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Melt a fillet into tomato sauce for tiny pasta.',
+          foodIds: ['tomato', 'pasta'],
         },
         {
           texture: 'finger',
@@ -133,6 +145,7 @@ export const oilyFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Fork through warm, crushed potatoes with chives.',
+          foodIds: ['potato', 'chives'],
         },
       ],
     },
@@ -150,6 +163,7 @@ export const oilyFish: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['fish'],
+    isSpecies: true,
     diet: 'pescatarian',
     isIronRich: true,
     illustrationId: 'mackerel',
@@ -161,6 +175,7 @@ export const oilyFish: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Poach a fillet for 8 minutes, skin and bone it, and blend with parsnip. Keep a first try to about ¼ teaspoon.',
+          foodIds: ['parsnip'],
         },
       ],
       2: [
@@ -168,11 +183,13 @@ export const oilyFish: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Mash the rich flesh with cooked beet or apple to balance its strong taste.',
+          foodIds: ['beet', 'apple'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Work into a smooth pâté with lemon and spread lightly on toast.',
+          foodIds: ['lemon', 'bread'],
         },
       ],
       3: [
@@ -180,6 +197,7 @@ export const oilyFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Mix small, boned flakes into moist rice with a little ginger.',
+          foodIds: ['rice', 'ginger'],
         },
         {
           texture: 'finger',
@@ -197,6 +215,7 @@ export const oilyFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Drain plain canned fillets and crush them into a potato salad.',
+          foodIds: ['potato'],
         },
       ],
     },
@@ -214,6 +233,7 @@ export const oilyFish: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['fish'],
+    isSpecies: true,
     diet: 'pescatarian',
     isIronRich: false,
     illustrationId: 'trout',
@@ -225,6 +245,7 @@ export const oilyFish: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Steam a fillet for 7 minutes, check it for bones and blend with zucchini. If trout is new, offer about ¼ teaspoon.',
+          foodIds: ['zucchini'],
         },
         {
           texture: 'finger',
@@ -237,11 +258,13 @@ export const oilyFish: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush the delicate flesh into celeriac or potato mash.',
+          foodIds: ['celeriac', 'potato'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Press flakes and mashed peas into tender little cakes.',
+          foodIds: ['peas'],
         },
       ],
       3: [
@@ -249,6 +272,7 @@ export const oilyFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Stir through soft, chopped leeks with a squeeze of lemon.',
+          foodIds: ['leek', 'lemon'],
         },
         {
           texture: 'finger',
@@ -266,6 +290,7 @@ export const oilyFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Fold boned flakes into creamy pasta with dill just before serving.',
+          foodIds: ['pasta', 'whole-milk', 'dill'],
         },
       ],
     },
@@ -292,6 +317,7 @@ export const oilyFish: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['fish'],
+    isSpecies: true,
     diet: 'pescatarian',
     isIronRich: true,
     illustrationId: 'canned_fish',
@@ -310,11 +336,13 @@ export const oilyFish: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Mash finely with avocado, since tuna alone is dry.',
+          foodIds: ['avocado'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Combine with mashed white beans and warm through as soft patties.',
+          foodIds: ['white-beans'],
         },
       ],
       3: [
@@ -322,11 +350,13 @@ export const oilyFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Break up well and simmer in a tomato and zucchini sauce.',
+          foodIds: ['tomato', 'zucchini'],
         },
         {
           texture: 'finger',
           cut: 'flaked',
           text: 'Dress small flakes with olive oil so they are easy to swallow.',
+          foodIds: ['olive-oil'],
         },
       ],
       4: [
@@ -334,11 +364,13 @@ export const oilyFish: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread a moist tuna mash thinly over toast squares.',
+          foodIds: ['bread'],
         },
         {
           texture: 'mixed',
           cut: 'flaked',
-          text: 'Bake about an ounce into a soft noodle casserole.',
+          text: 'Fork about an ounce into a baked potato, with oil to keep it moist.',
+          foodIds: ['potato'],
         },
       ],
     },

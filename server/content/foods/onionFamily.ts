@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const onionFamily: FoodInput[] = [
+export const onionFamily: SparseFoodInput[] = [
   {
     id: 'onion',
     name: 'Onion',
@@ -27,6 +27,7 @@ export const onionFamily: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Cook minced onion slowly until sweet and mash it with lentils.',
+          foodIds: ['red-lentils'],
         },
       ],
       3: [
@@ -78,6 +79,7 @@ export const onionFamily: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Wash well, steam the white part for 15 minutes, blend with cooked potato and sieve out the threads.',
+          foodIds: ['potato'],
         },
       ],
       2: [
@@ -90,6 +92,7 @@ export const onionFamily: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Fold melted, minced leek into soft potato cakes.',
+          foodIds: ['potato'],
         },
       ],
       3: [
@@ -97,6 +100,7 @@ export const onionFamily: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Cook down for 20 minutes into a fondue de poireaux to go with fish.',
+          foodIds: ['cod'],
         },
         {
           texture: 'finger',
@@ -109,11 +113,13 @@ export const onionFamily: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Serve a thick leek and potato soup with soft pieces left in.',
+          foodIds: ['potato'],
         },
         {
           texture: 'finger',
           cut: 'strip',
           text: 'Bake chopped leek into a firm, crustless quiche and cut it into fingers.',
+          foodIds: ['egg', 'whole-milk'],
         },
       ],
     },
@@ -130,6 +136,7 @@ export const onionFamily: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'garlic',
@@ -155,11 +162,13 @@ export const onionFamily: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Crush and cook gently in oil before adding greens or beans.',
+          foodIds: ['white-beans'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Dust soft potato cubes with a little garlic powder before baking.',
+          foodIds: ['potato'],
         },
       ],
       4: [
@@ -172,6 +181,7 @@ export const onionFamily: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread roasted garlic and oil thinly on toast for a soft garlic bread.',
+          foodIds: ['bread'],
         },
       ],
     },
@@ -200,6 +210,7 @@ export const onionFamily: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Steam half a shallot with green beans and blend for a gentle onion note.',
+          foodIds: ['green-beans'],
         },
       ],
       2: [
@@ -207,13 +218,15 @@ export const onionFamily: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Soften in oil for 5 minutes without browning, then add to crushed peas.',
+          foodIds: ['peas'],
         },
       ],
       3: [
         {
           texture: 'mixed',
           cut: 'minced',
-          text: 'Melt into the pan before making risotto or a sauce for fish.',
+          text: 'Mince it and let it melt in the pan before making risotto.',
+          foodIds: ['rice'],
         },
       ],
       4: [
@@ -221,11 +234,13 @@ export const onionFamily: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Cook until translucent and toss with warm potatoes or lentils.',
+          foodIds: ['potato', 'red-lentils'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Roast in the skin, squeeze out the soft middle and mash it onto toast.',
+          foodIds: ['bread'],
         },
       ],
     },

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const orchardFruit: FoodInput[] = [
+export const orchardFruit: SparseFoodInput[] = [
   {
     id: 'apple',
     name: 'Apple',
@@ -37,6 +37,7 @@ export const orchardFruit: FoodInput[] = [
           texture: 'finger',
           cut: 'wedge',
           text: 'Poach peeled wedges with cinnamon for about 10 minutes, until squashable.',
+          foodIds: ['cinnamon'],
         },
       ],
       3: [
@@ -44,6 +45,7 @@ export const orchardFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Stew chopped apple until it collapses and swirl it into porridge.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
@@ -61,6 +63,7 @@ export const orchardFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'grated',
           text: 'Finely grate peeled apple into oatmeal as it simmers, so the shreds cook soft.',
+          foodIds: ['oats'],
         },
       ],
     },
@@ -112,6 +115,7 @@ export const orchardFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop a ripe pear finely and stir it through mashed parsnip or oats.',
+          foodIds: ['parsnip', 'oats'],
         },
         {
           texture: 'finger',
@@ -129,6 +133,7 @@ export const orchardFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Poach with vanilla, chop, and serve in its juice with a spoon.',
+          foodIds: ['vanilla'],
         },
       ],
     },
@@ -157,6 +162,7 @@ export const orchardFruit: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Scoop the jammy center from a ripe fresh fig and blend it with pear.',
+          foodIds: ['pear'],
         },
         {
           texture: 'finger',
@@ -169,11 +175,13 @@ export const orchardFruit: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush the pulp into porridge. The crackly seeds are fine to leave in.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Use ripe fig as a spread, in a thin layer over a toast strip.',
+          foodIds: ['bread'],
         },
       ],
       3: [
@@ -233,6 +241,7 @@ export const orchardFruit: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Break up the jelly-like lobes with a fork and stir into oat cereal.',
+          foodIds: ['infant-oat-cereal'],
         },
         {
           texture: 'finger',
@@ -245,6 +254,7 @@ export const orchardFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Fold ripe pulp through warm millet with a dusting of cinnamon.',
+          foodIds: ['millet', 'cinnamon'],
         },
         {
           texture: 'finger',
@@ -290,6 +300,7 @@ export const orchardFruit: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Crush the arils through a sieve and stir a little of the pulp into apple purée.',
+          foodIds: ['apple'],
         },
       ],
       2: [
@@ -297,6 +308,7 @@ export const orchardFruit: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Color mashed banana with a spoonful of sieved pulp, discarding the seeds.',
+          foodIds: ['banana'],
         },
       ],
       3: [
@@ -304,6 +316,7 @@ export const orchardFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Press a few arils through a strainer over soft eggplant or lentils.',
+          foodIds: ['eggplant', 'red-lentils'],
         },
       ],
       4: [

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const pastas: FoodInput[] = [
+export const pastas: SparseFoodInput[] = [
   {
     id: 'pasta',
     name: 'Pasta',
@@ -19,6 +19,7 @@ export const pastas: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['wheat'],
+    sourceFoodIds: ['wheat-flour'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'pasta',
@@ -71,6 +72,7 @@ export const pastas: FoodInput[] = [
           texture: 'finger',
           cut: 'pasta',
           text: 'Soft bow ties with olive oil work warm or cold, by hand or by fork.',
+          foodIds: ['olive-oil'],
         },
       ],
     },
@@ -88,6 +90,7 @@ export const pastas: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['wheat'],
+    sourceFoodIds: ['wheat-flour'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'fine_grain_bowl',
@@ -99,6 +102,7 @@ export const pastas: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Soak fine couscous in extra boiling water and blend with stewed carrot.',
+          foodIds: ['carrot'],
         },
       ],
       2: [
@@ -111,6 +115,7 @@ export const pastas: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Press with mashed squash into soft, flat cakes.',
+          foodIds: ['butternut-squash'],
         },
       ],
       3: [
@@ -118,6 +123,7 @@ export const pastas: FoodInput[] = [
           texture: 'mixed',
           cut: 'soft_grains',
           text: 'Drench in unsalted broth and crush in some tender turnip and zucchini.',
+          foodIds: ['turnip', 'zucchini'],
         },
         {
           texture: 'finger',
@@ -147,6 +153,7 @@ export const pastas: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['wheat'],
+    sourceFoodIds: ['wheat-flour'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'flour_sack',
@@ -189,6 +196,7 @@ export const pastas: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Serve as a warm vanilla pudding, sweetened with ripe banana.',
+          foodIds: ['vanilla', 'banana'],
         },
         {
           texture: 'finger',
@@ -218,6 +226,7 @@ export const pastas: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['egg', 'wheat'],
+    sourceFoodIds: ['egg', 'wheat-flour'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'noodles',
@@ -229,6 +238,7 @@ export const pastas: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Once egg and wheat have each gone well, boil until very soft and blend with carrot.',
+          foodIds: ['carrot'],
         },
         {
           texture: 'finger',
@@ -253,6 +263,7 @@ export const pastas: FoodInput[] = [
           texture: 'mixed',
           cut: 'pasta',
           text: 'Snip into a thick, homemade chicken noodle soup.',
+          foodIds: ['chicken'],
         },
         { texture: 'finger', cut: 'pasta', text: 'Cut flat noodles into postage-stamp pieces.' },
       ],
@@ -289,6 +300,7 @@ export const pastas: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['rice'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'noodles',
@@ -300,6 +312,7 @@ export const pastas: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Boil until they break easily and blend with squash and a little water.',
+          foodIds: ['butternut-squash'],
         },
       ],
       2: [
@@ -319,6 +332,7 @@ export const pastas: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop into a mild coconut broth with minced greens.',
+          foodIds: ['coconut'],
         },
         {
           texture: 'finger',
@@ -336,6 +350,7 @@ export const pastas: FoodInput[] = [
           texture: 'finger',
           cut: 'pasta',
           text: 'Serve cool, snipped noodles with lime and a drop of oil.',
+          foodIds: ['lime'],
         },
       ],
     },

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const peanuts: FoodInput[] = [
+export const peanuts: SparseFoodInput[] = [
   {
     id: 'peanut-butter',
     name: 'Peanut butter',
@@ -35,11 +35,13 @@ export const peanuts: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'After first tastes, thin 2 teaspoons with 2–3 of warm water and stir into oatmeal.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Thin with fruit purée and spread a see-through layer on a toast strip.',
+          foodIds: ['bread'],
         },
       ],
       3: [
@@ -47,11 +49,13 @@ export const peanuts: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Beat a little smooth peanut butter into mashed sweet potato until no streaks remain.',
+          foodIds: ['sweet-potato'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Scrape very thinly over toast, then cut into small squares.',
+          foodIds: ['bread'],
         },
       ],
       4: [
@@ -59,11 +63,13 @@ export const peanuts: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Keep it smooth and thinly spread, with crushed raspberries in place of jelly.',
+          foodIds: ['raspberry'],
         },
         {
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Whisk with warm water and lime into a thin sauce for noodles.',
+          foodIds: ['lime', 'pasta'],
         },
       ],
     },
@@ -81,6 +87,7 @@ export const peanuts: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['peanut'],
+    sourceFoodIds: ['peanut-butter', 'corn'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'peanut_puffs',
@@ -99,15 +106,22 @@ export const peanuts: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Soften in water and mash into banana, building up from one puff to a handful.',
+          foodIds: ['banana'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Once peanut is going well, crush a few to a powder and roll a ripe banana spear in it.',
+          foodIds: ['banana'],
         },
       ],
       3: [
-        { texture: 'mixed', cut: 'sprinkle', text: 'Crumble to a powder and stir into oatmeal.' },
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Crumble to a powder and stir into oatmeal.',
+          foodIds: ['oats'],
+        },
         {
           texture: 'finger',
           cut: 'flattened',

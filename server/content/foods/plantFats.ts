@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const plantFats: FoodInput[] = [
+export const plantFats: SparseFoodInput[] = [
   {
     id: 'olive-oil',
     name: 'Olive oil',
@@ -9,6 +9,7 @@ export const plantFats: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'olive_oil',
@@ -32,6 +33,7 @@ export const plantFats: FoodInput[] = [
           texture: 'mashed',
           cut: 'drizzle',
           text: 'Mash a little into beans or potato to make them easier to swallow.',
+          foodIds: ['white-beans', 'potato'],
         },
       ],
       3: [
@@ -39,6 +41,7 @@ export const plantFats: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Use it to soften onion and garlic as the base of a shared sauce.',
+          foodIds: ['onion', 'garlic'],
         },
       ],
       4: [
@@ -51,6 +54,7 @@ export const plantFats: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Brush on toast fingers and rub with ripe tomato.',
+          foodIds: ['bread', 'tomato'],
         },
       ],
     },
@@ -68,6 +72,7 @@ export const plantFats: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'oil_bottle',
@@ -85,12 +90,13 @@ export const plantFats: FoodInput[] = [
         {
           texture: 'mashed',
           cut: 'drizzle',
-          text: 'Enrich a lean mash of white fish or vegetables just before serving.',
+          text: 'Enrich a lean vegetable mash with a little just before serving.',
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Wipe a film over the pan so fritters cook without a hard crust.',
+          foodIds: ['egg', 'wheat-flour'],
         },
       ],
       3: [
@@ -105,11 +111,13 @@ export const plantFats: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Whisk with lemon for a mild first vinaigrette.',
+          foodIds: ['lemon'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Use it to keep homemade muffins moist, and serve them in pieces.',
+          foodIds: ['egg', 'wheat-flour'],
         },
       ],
     },
@@ -126,6 +134,8 @@ export const plantFats: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['sesame'],
+    isLowInAllergenProtein: true,
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'oil_bottle',
@@ -137,13 +147,15 @@ export const plantFats: FoodInput[] = [
           texture: 'puree',
           cut: 'drizzle',
           text: 'Once sesame has been tried, add a drop or two to carrot purée.',
+          foodIds: ['carrot'],
         },
       ],
       2: [
         {
           texture: 'mashed',
           cut: 'drizzle',
-          text: 'Scent congee or mashed tofu with a few drops after cooking.',
+          text: 'Scent congee with a few drops after cooking.',
+          foodIds: ['rice'],
         },
       ],
       3: [
@@ -151,11 +163,13 @@ export const plantFats: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Toss chopped noodles and greens in about ¼ teaspoon.',
+          foodIds: ['pasta'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Rub a trace over small, steamed broccoli pieces.',
+          foodIds: ['broccoli'],
         },
       ],
       4: [
@@ -180,6 +194,7 @@ export const plantFats: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['coconut'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'coconut_milk',
@@ -191,6 +206,7 @@ export const plantFats: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend a spoonful of the canned, unsweetened kind into pumpkin or mango.',
+          foodIds: ['pumpkin', 'mango'],
         },
       ],
       2: [
@@ -198,11 +214,13 @@ export const plantFats: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Simmer red lentils in half coconut milk and half water.',
+          foodIds: ['red-lentils'],
         },
         {
           texture: 'finger',
           cut: 'strip',
           text: 'Use it in dairy-free baked oatmeal, cut into soft bars.',
+          foodIds: ['oats'],
         },
       ],
       3: [
@@ -210,6 +228,7 @@ export const plantFats: FoodInput[] = [
           texture: 'mixed',
           cut: 'soft_grains',
           text: 'Cook rice in it until collapsing, then mash with ripe fruit.',
+          foodIds: ['rice'],
         },
       ],
       4: [
@@ -260,6 +279,7 @@ export const plantFats: FoodInput[] = [
           texture: 'finger',
           cut: 'minced',
           text: 'Scatter finely chopped olive over toast spread with ricotta or avocado.',
+          foodIds: ['bread', 'ricotta', 'avocado'],
         },
       ],
     },

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const podsAndKernels: FoodInput[] = [
+export const podsAndKernels: SparseFoodInput[] = [
   {
     id: 'peas',
     name: 'Peas',
@@ -27,11 +27,13 @@ export const podsAndKernels: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush thoroughly with a drop of oil and a little mint, leaving none whole.',
+          foodIds: ['mint'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Bind mashed peas with potato and shape into soft, flat cakes.',
+          foodIds: ['potato'],
         },
       ],
       3: [
@@ -39,6 +41,7 @@ export const podsAndKernels: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Roughly mash and stir into polenta or any other thick, spoonable dish.',
+          foodIds: ['polenta'],
         },
         {
           texture: 'finger',
@@ -96,6 +99,7 @@ export const podsAndKernels: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Pulse soft beans with potato, since a fork alone won’t break the pods.',
+          foodIds: ['potato'],
         },
         {
           texture: 'finger',
@@ -108,6 +112,7 @@ export const podsAndKernels: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Simmer in crushed tomato for 25 minutes, then chop finely.',
+          foodIds: ['tomato'],
         },
         {
           texture: 'finger',
@@ -120,6 +125,7 @@ export const podsAndKernels: FoodInput[] = [
           texture: 'finger',
           cut: 'strip',
           text: 'Serve soft, split beans tossed in garlic oil, cooked well past the squeaky stage.',
+          foodIds: ['garlic'],
         },
         {
           texture: 'mixed',
@@ -164,18 +170,21 @@ export const podsAndKernels: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Blend kernels into a batter and cook as soft, smooth fritters.',
+          foodIds: ['egg', 'wheat-flour'],
         },
       ],
       3: [
         {
           texture: 'mixed',
           cut: 'mash',
-          text: 'Pulse until every kernel is broken and stir into potato chowder.',
+          text: 'Pulse until every kernel is broken and stir into a thick potato soup.',
+          foodIds: ['potato'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Bake puréed corn into a moist spoon bread and cut it small.',
+          foodIds: ['egg', 'whole-milk'],
         },
       ],
       4: [
@@ -183,11 +192,13 @@ export const podsAndKernels: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Crush or blend the kernels before adding them to chili or rice.',
+          foodIds: ['rice'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Make tender griddle cakes with mashed corn and chives.',
+          foodIds: ['chives'],
         },
       ],
     },
@@ -215,6 +226,7 @@ export const podsAndKernels: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Simmer small pods for 12 minutes and blend with tomato until the seeds vanish.',
+          foodIds: ['tomato'],
         },
       ],
       2: [
@@ -234,6 +246,7 @@ export const podsAndKernels: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Stew finely chopped pods with onion until very soft.',
+          foodIds: ['onion'],
         },
         {
           texture: 'finger',

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const porkAndLamb: FoodInput[] = [
+export const porkAndLamb: SparseFoodInput[] = [
   {
     id: 'lamb',
     name: 'Lamb',
@@ -20,11 +20,13 @@ export const porkAndLamb: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Stew shoulder for 2 hours, skim the fat and blend with carrot and broth.',
+          foodIds: ['carrot'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Shape ground lamb and mashed eggplant into soft kofta and bake through.',
+          foodIds: ['eggplant'],
         },
       ],
       2: [
@@ -32,11 +34,13 @@ export const porkAndLamb: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Mince braised lamb with stewed apricot and mix into a mash.',
+          foodIds: ['apricot'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Flatten minted lamb meatballs and simmer them until they crumble easily.',
+          foodIds: ['mint'],
         },
       ],
       3: [
@@ -44,6 +48,7 @@ export const porkAndLamb: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop a mild tagine finely and spoon it over moist couscous.',
+          foodIds: ['couscous'],
         },
         {
           texture: 'finger',
@@ -61,6 +66,7 @@ export const porkAndLamb: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Serve ground lamb in shepherd’s pie with plenty of sauce.',
+          foodIds: ['potato'],
         },
       ],
     },
@@ -97,11 +103,13 @@ export const porkAndLamb: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Poach tenderloin pieces for 15 minutes and blend with stewed apple.',
+          foodIds: ['apple'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Steam fingers of ground pork and grated pear until cooked through and soft.',
+          foodIds: ['pear'],
         },
       ],
       2: [
@@ -109,11 +117,13 @@ export const porkAndLamb: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Stir finely minced, cooked pork into congee with a little ginger.',
+          foodIds: ['rice', 'ginger'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Make flat, salt-free breakfast patties with sage and mashed sweet potato.',
+          foodIds: ['sweet-potato'],
         },
       ],
       3: [
@@ -121,6 +131,7 @@ export const porkAndLamb: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Simmer ground pork with finely chopped cabbage until both are tender.',
+          foodIds: ['cabbage'],
         },
         {
           texture: 'finger',
@@ -138,6 +149,7 @@ export const porkAndLamb: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Mince a slice of the family roast and moisten it with applesauce.',
+          foodIds: ['applesauce'],
         },
       ],
     },
@@ -156,6 +168,7 @@ export const porkAndLamb: FoodInput[] = [
     minAgeReason:
       'Ham is cured with more salt than a baby’s kidneys handle well. After the first birthday it can be an occasional food, in small amounts.',
     allergenIds: [],
+    sourceFoodIds: ['pork'],
     diet: 'omnivore',
     isIronRich: false,
     illustrationId: 'ham',
@@ -175,6 +188,7 @@ export const porkAndLamb: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Mince half a slice into hot coquillettes, and add no other salt.',
+          foodIds: ['pasta'],
         },
       ],
     },
@@ -193,6 +207,7 @@ export const porkAndLamb: FoodInput[] = [
     minAgeReason:
       'Even one slice uses up much of a baby’s daily salt limit. Save it for after 12 months, and then as a seasoning now and again.',
     allergenIds: [],
+    sourceFoodIds: ['pork'],
     diet: 'omnivore',
     isIronRich: false,
     illustrationId: 'bacon',
@@ -212,6 +227,7 @@ export const porkAndLamb: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Add a little finely chopped, cooked bacon to soft potato cakes.',
+          foodIds: ['potato'],
         },
       ],
     },
@@ -229,6 +245,7 @@ export const porkAndLamb: FoodInput[] = [
     minAgeReason:
       'Hot dogs and sausages are very salty, and their shape makes them one of the most dangerous choking foods. They are best skipped, and we suggest none before age 2.',
     allergenIds: [],
+    sourceFoodIds: ['pork', 'beef'],
     diet: 'omnivore',
     isIronRich: false,
     illustrationId: 'hot_dog',

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const poultry: FoodInput[] = [
+export const poultry: SparseFoodInput[] = [
   {
     id: 'chicken',
     name: 'Chicken',
@@ -27,11 +27,13 @@ export const poultry: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Poach boneless thigh for 25 minutes and blend with its broth and a carrot.',
+          foodIds: ['carrot'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Shape ground chicken and grated zucchini into soft fingers, then steam through.',
+          foodIds: ['zucchini'],
         },
       ],
       2: [
@@ -44,6 +46,7 @@ export const poultry: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Bake flat, tender patties with grated apple. They should crumble when pinched.',
+          foodIds: ['apple'],
         },
       ],
       3: [
@@ -103,11 +106,13 @@ export const poultry: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Simmer thigh meat until tender and blend with sweet potato and extra broth.',
+          foodIds: ['sweet-potato'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Mix ground turkey with pumpkin purée and bake as moist, finger-length logs.',
+          foodIds: ['pumpkin'],
         },
       ],
       2: [
@@ -115,6 +120,7 @@ export const poultry: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Cook ground turkey in a little water, crumble finely and add to mashed squash.',
+          foodIds: ['butternut-squash'],
         },
         {
           texture: 'finger',
@@ -127,6 +133,7 @@ export const poultry: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Stew ground turkey with tomato, cumin and well-crushed beans.',
+          foodIds: ['tomato', 'cumin', 'white-beans'],
         },
         {
           texture: 'finger',
@@ -144,6 +151,7 @@ export const poultry: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop leftovers finely into a creamy sauce with vegetables.',
+          foodIds: ['whole-milk'],
         },
       ],
     },
@@ -172,6 +180,7 @@ export const poultry: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Braise a skinned leg for 90 minutes, bone it and blend with turnip or pear.',
+          foodIds: ['turnip', 'pear'],
         },
       ],
       2: [
@@ -179,11 +188,13 @@ export const poultry: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Mince the tender leg meat into parsnip mash with a little of its juice.',
+          foodIds: ['parsnip'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Pat finely chopped duck and potato into soft cakes.',
+          foodIds: ['potato'],
         },
       ],
       3: [
@@ -203,11 +214,13 @@ export const poultry: FoodInput[] = [
           texture: 'finger',
           cut: 'shredded',
           text: 'Serve moist shreds with soft noodles or strips of pancake.',
+          foodIds: ['pasta', 'pancake'],
         },
         {
           texture: 'mixed',
           cut: 'minced',
           text: 'Cook a slice of breast well done, then mince it into stewed plum.',
+          foodIds: ['plum'],
         },
       ],
     },
@@ -225,6 +238,7 @@ export const poultry: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['chicken'],
     diet: 'omnivore',
     isIronRich: true,
     illustrationId: 'liver',
@@ -236,11 +250,13 @@ export const poultry: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Trim, simmer for 10 minutes and blend a teaspoon into carrot or apple purée.',
+          foodIds: ['carrot', 'apple'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Blend cooked liver with oil and spread a very thin layer on a soft carrot stick.',
+          foodIds: ['carrot'],
         },
       ],
       2: [
@@ -248,11 +264,13 @@ export const poultry: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Mash a teaspoon with soft onion and potato to mellow the flavor.',
+          foodIds: ['onion', 'potato'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Hide a little minced liver in a batch of soft beef patties.',
+          foodIds: ['beef'],
         },
       ],
       3: [
@@ -260,6 +278,7 @@ export const poultry: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop a small piece finely and cook it into tomato sauce.',
+          foodIds: ['tomato'],
         },
         {
           texture: 'finger',
@@ -272,11 +291,13 @@ export const poultry: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Stir a couple of teaspoons through soft, saucy rice.',
+          foodIds: ['rice'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Offer a homemade, well-cooked liver spread on toast fingers.',
+          foodIds: ['bread'],
         },
       ],
     },

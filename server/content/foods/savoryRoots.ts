@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const savoryRoots: FoodInput[] = [
+export const savoryRoots: SparseFoodInput[] = [
   {
     id: 'celeriac',
     name: 'Celeriac',
@@ -20,6 +20,7 @@ export const savoryRoots: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Pare thickly, boil cubes for 20 minutes and blend with a little pear.',
+          foodIds: ['pear'],
         },
         {
           texture: 'finger',
@@ -32,6 +33,7 @@ export const savoryRoots: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Mash half and half with potato for a mild celery flavor.',
+          foodIds: ['potato'],
         },
         {
           texture: 'finger',
@@ -44,11 +46,13 @@ export const savoryRoots: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop cooked celeriac into soft lentils with thyme.',
+          foodIds: ['red-lentils', 'thyme'],
         },
         {
           texture: 'finger',
           cut: 'diced',
           text: 'Boil small cubes with a squeeze of lemon to keep them pale and tender.',
+          foodIds: ['lemon'],
         },
       ],
       4: [
@@ -61,6 +65,7 @@ export const savoryRoots: FoodInput[] = [
           texture: 'mixed',
           cut: 'grated',
           text: 'Blanch grated celeriac until limp and dress it for a soft rémoulade.',
+          foodIds: ['mayonnaise'],
         },
       ],
     },
@@ -89,6 +94,7 @@ export const savoryRoots: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Choose small, young turnips. Peel, steam for 15 minutes and blend with carrot.',
+          foodIds: ['carrot'],
         },
         {
           texture: 'finger',
@@ -101,6 +107,7 @@ export const savoryRoots: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Drain very well, as turnip is watery, and mash with a starchy potato.',
+          foodIds: ['potato'],
         },
         {
           texture: 'finger',
@@ -130,6 +137,7 @@ export const savoryRoots: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Cook in small pieces with the other vegetables for couscous.',
+          foodIds: ['couscous'],
         },
       ],
     },
@@ -157,11 +165,13 @@ export const savoryRoots: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Cut off the waxed skin, boil for 30 minutes and blend with sweet potato.',
+          foodIds: ['sweet-potato'],
         },
         {
           texture: 'finger',
           cut: 'spear',
           text: 'Boil thick fingers until deep gold and soft. They take longer than carrots.',
+          foodIds: ['carrot'],
         },
       ],
       2: [
@@ -169,11 +179,13 @@ export const savoryRoots: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush well with carrot and oil, hunting down any firm lumps.',
+          foodIds: ['carrot'],
         },
         {
           texture: 'finger',
           cut: 'spear',
           text: 'Steam sticks until tender, then warm them in the oven with rosemary.',
+          foodIds: ['rosemary'],
         },
       ],
       3: [
@@ -181,6 +193,7 @@ export const savoryRoots: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Fold rough mash through saucy ground meat or lentils.',
+          foodIds: ['beef', 'red-lentils'],
         },
         {
           texture: 'finger',
@@ -194,6 +207,7 @@ export const savoryRoots: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Use it as a sweeter topping on the family’s shepherd’s pie.',
+          foodIds: ['lamb', 'potato'],
         },
       ],
     },
@@ -221,6 +235,7 @@ export const savoryRoots: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Steam for 15 minutes, which takes away the heat, and blend with potato.',
+          foodIds: ['potato'],
         },
         {
           texture: 'finger',
@@ -238,10 +253,16 @@ export const savoryRoots: FoodInput[] = [
           texture: 'finger',
           cut: 'spear',
           text: 'Braise daikon sticks with a slice of ginger until translucent.',
+          foodIds: ['ginger'],
         },
       ],
       3: [
-        { texture: 'mixed', cut: 'minced', text: 'Chop cooked radish finely into rice porridge.' },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop cooked radish finely into rice porridge.',
+          foodIds: ['rice'],
+        },
         {
           texture: 'finger',
           cut: 'diced',
@@ -258,6 +279,7 @@ export const savoryRoots: FoodInput[] = [
           texture: 'mixed',
           cut: 'grated',
           text: 'Grate finely, blanch until limp and stir into mashed avocado for a peppery taste.',
+          foodIds: ['avocado'],
         },
       ],
     },

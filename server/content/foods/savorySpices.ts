@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const savorySpices: FoodInput[] = [
+export const savorySpices: SparseFoodInput[] = [
   {
     id: 'cumin',
     name: 'Cumin',
@@ -9,6 +9,7 @@ export const savorySpices: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'spice_jar',
@@ -20,6 +21,7 @@ export const savorySpices: FoodInput[] = [
           texture: 'puree',
           cut: 'sprinkle',
           text: 'Simmer a small pinch of ground cumin with carrots before blending.',
+          foodIds: ['carrot'],
         },
       ],
       2: [
@@ -27,11 +29,13 @@ export const savorySpices: FoodInput[] = [
           texture: 'mashed',
           cut: 'sprinkle',
           text: 'Warm in oil for 30 seconds, then stir into mashed chickpeas.',
+          foodIds: ['chickpeas'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Season oiled cauliflower florets lightly and roast until soft.',
+          foodIds: ['cauliflower'],
         },
       ],
       3: [
@@ -39,13 +43,14 @@ export const savorySpices: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Use it to give beans or ground meat a taco flavor with no heat.',
+          foodIds: ['white-beans', 'beef'],
         },
       ],
       4: [
         {
           texture: 'mixed',
           cut: 'sprinkle',
-          text: 'Stir toasted, ground cumin into a yogurt dip or the family’s soup.',
+          text: 'Stir toasted, ground cumin into the family’s soup for a deeper flavor.',
         },
       ],
     },
@@ -61,6 +66,7 @@ export const savorySpices: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'spice_jar',
@@ -72,6 +78,7 @@ export const savorySpices: FoodInput[] = [
           texture: 'puree',
           cut: 'sprinkle',
           text: 'Cook a pinch of the sweet kind into squash or lentil purée.',
+          foodIds: ['butternut-squash', 'red-lentils'],
         },
       ],
       2: [
@@ -79,11 +86,13 @@ export const savorySpices: FoodInput[] = [
           texture: 'mashed',
           cut: 'sprinkle',
           text: 'Stir into mashed white beans with oil for color and gentle warmth.',
+          foodIds: ['white-beans'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Mix with oil and coat soft potato sticks before baking.',
+          foodIds: ['potato'],
         },
       ],
       3: [
@@ -91,6 +100,7 @@ export const savorySpices: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Simmer with chicken and peppers for a finely chopped paprikash.',
+          foodIds: ['chicken', 'bell-pepper'],
         },
       ],
       4: [
@@ -98,6 +108,7 @@ export const savorySpices: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Try mild smoked paprika in beans for a bacon-like taste without salt.',
+          foodIds: ['white-beans'],
         },
       ],
     },
@@ -114,6 +125,7 @@ export const savorySpices: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'turmeric',
@@ -125,6 +137,7 @@ export const savorySpices: FoodInput[] = [
           texture: 'puree',
           cut: 'sprinkle',
           text: 'Add a knife tip to lentils as they simmer, then blend.',
+          foodIds: ['red-lentils'],
         },
       ],
       2: [
@@ -132,18 +145,21 @@ export const savorySpices: FoodInput[] = [
           texture: 'mashed',
           cut: 'sprinkle',
           text: 'Cook a pinch with cauliflower and potato for a golden mash.',
+          foodIds: ['cauliflower', 'potato'],
         },
       ],
       3: [
         {
           texture: 'mixed',
           cut: 'sprinkle',
-          text: 'Tint soft rice or scrambled tofu with a little. Too much turns bitter.',
+          text: 'Tint soft rice with a little as it cooks. Too much turns bitter.',
+          foodIds: ['rice'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Whisk a trace into an omelet, cook it firm and cut it small.',
+          foodIds: ['egg'],
         },
       ],
       4: [
@@ -168,6 +184,7 @@ export const savorySpices: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'spice_jar',
@@ -179,6 +196,7 @@ export const savorySpices: FoodInput[] = [
           texture: 'puree',
           cut: 'sprinkle',
           text: 'Warm a pinch of a chili-free blend in oil and add to sweet potato purée.',
+          foodIds: ['sweet-potato'],
         },
       ],
       2: [
@@ -186,6 +204,7 @@ export const savorySpices: FoodInput[] = [
           texture: 'mashed',
           cut: 'sprinkle',
           text: 'Simmer with split peas and coconut milk, then mash.',
+          foodIds: ['split-peas', 'coconut-milk'],
         },
         {
           texture: 'finger',
@@ -198,6 +217,7 @@ export const savorySpices: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Cook into minced chicken and apple for a first curry.',
+          foodIds: ['chicken', 'apple'],
         },
       ],
       4: [

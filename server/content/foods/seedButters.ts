@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const seedButters: FoodInput[] = [
+export const seedButters: SparseFoodInput[] = [
   {
     id: 'tahini',
     name: 'Tahini',
@@ -34,11 +34,13 @@ export const seedButters: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Build up to a teaspoon, thinned and mixed into banana to hide the bitterness.',
+          foodIds: ['banana'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Brush a thin, watered-down coat over roasted carrot sticks.',
+          foodIds: ['carrot'],
         },
       ],
       3: [
@@ -46,11 +48,13 @@ export const seedButters: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Blend into soft eggplant with lemon for a salt-free baba ganoush.',
+          foodIds: ['eggplant', 'lemon'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Toss small cauliflower pieces, cooked soft, in a thin film of tahini sauce.',
+          foodIds: ['cauliflower'],
         },
       ],
       4: [
@@ -58,11 +62,13 @@ export const seedButters: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Thin with lemon and water and let your toddler drizzle it over dinner.',
+          foodIds: ['lemon'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread a very thin layer on toast and top with crushed fruit.',
+          foodIds: ['bread'],
         },
       ],
     },
@@ -91,6 +97,7 @@ export const seedButters: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Whisk half a teaspoon with warm water until runny and mix into cereal.',
+          foodIds: ['infant-oat-cereal'],
         },
       ],
       2: [
@@ -98,11 +105,13 @@ export const seedButters: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Thin well and stir through mashed pear or pumpkin.',
+          foodIds: ['pear', 'pumpkin'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Cut it with applesauce and brush lightly over a toast strip.',
+          foodIds: ['applesauce', 'bread'],
         },
       ],
       3: [
@@ -110,11 +119,13 @@ export const seedButters: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Loosen with coconut milk to dress chopped noodles.',
+          foodIds: ['coconut-milk', 'pasta'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Bake into soft oat bars and break them into crumbs to pinch.',
+          foodIds: ['oats'],
         },
       ],
       4: [
@@ -122,11 +133,13 @@ export const seedButters: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread very thinly on toast for a daycare lunch without nuts.',
+          foodIds: ['bread'],
         },
         {
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Make a runny dip with lime for steamed vegetables.',
+          foodIds: ['lime'],
         },
       ],
     },

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const seeds: FoodInput[] = [
+export const seeds: SparseFoodInput[] = [
   {
     id: 'pumpkin-seeds',
     name: 'Pumpkin seeds (ground)',
@@ -27,11 +27,13 @@ export const seeds: FoodInput[] = [
           texture: 'mashed',
           cut: 'sprinkle',
           text: 'Add a teaspoon of the meal to porridge for extra iron and zinc.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Roll avocado spears in the fine green powder.',
+          foodIds: ['avocado'],
         },
       ],
       3: [
@@ -39,11 +41,13 @@ export const seeds: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Blend with cooked tomato into a smooth, mild pipián sauce.',
+          foodIds: ['tomato'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Use the ground seeds to firm up soft bean cakes, served in bits.',
+          foodIds: ['white-beans'],
         },
       ],
       4: [
@@ -56,6 +60,7 @@ export const seeds: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Try smooth pumpkin seed butter, barely spread, on toast.',
+          foodIds: ['bread'],
         },
       ],
     },
@@ -90,11 +95,13 @@ export const seeds: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Stir ground chia into crushed berries and wait until it sets like jam.',
+          foodIds: ['strawberry'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread a little well-soaked chia jam on toast fingers.',
+          foodIds: ['bread'],
         },
       ],
       3: [
@@ -102,6 +109,7 @@ export const seeds: FoodInput[] = [
           texture: 'mixed',
           cut: 'soft_grains',
           text: 'Soak milled chia overnight in coconut milk and offer a few loose spoonfuls.',
+          foodIds: ['coconut-milk'],
         },
       ],
       4: [
@@ -109,11 +117,13 @@ export const seeds: FoodInput[] = [
           texture: 'mixed',
           cut: 'soft_grains',
           text: 'Serve a small pudding of milled chia and mango, whisked free of clumps.',
+          foodIds: ['mango'],
         },
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Use ground, soaked chia to bind egg-free pancakes.',
+          text: 'Use ground, soaked chia to bind soft oat cakes, in place of egg.',
+          foodIds: ['oats'],
         },
       ],
     },
@@ -141,6 +151,7 @@ export const seeds: FoodInput[] = [
           texture: 'puree',
           cut: 'sprinkle',
           text: 'Cook a pinch of finely ground flax into cereal, adding water as it thickens.',
+          foodIds: ['infant-oat-cereal'],
         },
       ],
       2: [
@@ -153,6 +164,7 @@ export const seeds: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Soak the meal in three times as much water to bind soft fritters.',
+          foodIds: ['egg', 'wheat-flour'],
         },
       ],
       3: [
@@ -160,11 +172,13 @@ export const seeds: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Stir a little into hot lentils or a vegetable stew.',
+          foodIds: ['red-lentils'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Bake into moist muffins and offer them in small pieces.',
+          foodIds: ['egg', 'wheat-flour'],
         },
       ],
       4: [
@@ -172,6 +186,7 @@ export const seeds: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Add up to a teaspoon to the morning porridge as it cooks.',
+          foodIds: ['oats'],
         },
       ],
     },
@@ -207,11 +222,13 @@ export const seeds: FoodInput[] = [
           texture: 'mashed',
           cut: 'sprinkle',
           text: 'Crush the hearts finely and mash them into banana.',
+          foodIds: ['banana'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Give slippery kiwi or mango a light coat of ground hemp.',
+          foodIds: ['kiwi', 'mango'],
         },
       ],
       3: [
@@ -219,6 +236,7 @@ export const seeds: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Grind and stir into tomato sauce, where they all but vanish.',
+          foodIds: ['tomato'],
         },
       ],
       4: [
@@ -226,6 +244,7 @@ export const seeds: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Let your toddler pinch ground hemp over oatmeal and mix it in.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',

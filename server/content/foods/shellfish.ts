@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const shellfish: FoodInput[] = [
+export const shellfish: SparseFoodInput[] = [
   {
     id: 'shrimp',
     name: 'Shrimp',
@@ -9,6 +9,7 @@ export const shellfish: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['shellfish'],
+    isSpecies: true,
     diet: 'pescatarian',
     isIronRich: false,
     illustrationId: 'shrimp',
@@ -20,6 +21,7 @@ export const shellfish: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Peel, cook until opaque and blend smooth with squash. Begin with about ¼ teaspoon.',
+          foodIds: ['butternut-squash'],
         },
       ],
       2: [
@@ -27,11 +29,13 @@ export const shellfish: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Mince cooked shrimp almost to a paste and mix with mashed avocado.',
+          foodIds: ['avocado'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Grind with plenty of potato and cook through as soft, flat cakes.',
+          foodIds: ['potato'],
         },
       ],
       3: [
@@ -39,6 +43,7 @@ export const shellfish: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop very finely and stir into creamy polenta, like shrimp and grits.',
+          foodIds: ['polenta'],
         },
         {
           texture: 'finger',
@@ -50,12 +55,13 @@ export const shellfish: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'minced',
-          text: 'Mince your toddler’s share before it joins the noodles or mild curry.',
+          text: 'Mince your toddler’s share before it joins a mild curry or stew.',
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Pan-cook tender fritters of minced shrimp and zucchini, then tear them up.',
+          foodIds: ['egg', 'wheat-flour', 'zucchini'],
         },
       ],
     },
@@ -73,6 +79,7 @@ export const shellfish: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['shellfish'],
+    isSpecies: true,
     diet: 'pescatarian',
     isIronRich: false,
     illustrationId: 'crab',
@@ -84,6 +91,7 @@ export const shellfish: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend fully cooked white meat with corn or potato purée, about ¼ teaspoon at first.',
+          foodIds: ['corn', 'potato'],
         },
       ],
       2: [
@@ -91,11 +99,13 @@ export const shellfish: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Chop the strands short and mash them with avocado.',
+          foodIds: ['avocado'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Bind picked crab with lots of potato into soft cakes and heat through.',
+          foodIds: ['potato'],
         },
       ],
       3: [
@@ -103,6 +113,7 @@ export const shellfish: FoodInput[] = [
           texture: 'mixed',
           cut: 'shredded',
           text: 'Stir fine shreds into hot congee or a thick soup.',
+          foodIds: ['rice'],
         },
         {
           texture: 'finger',
@@ -120,6 +131,7 @@ export const shellfish: FoodInput[] = [
           texture: 'mixed',
           cut: 'shredded',
           text: 'Toss a spoonful through short pasta with lemon.',
+          foodIds: ['pasta', 'lemon'],
         },
       ],
     },
@@ -137,6 +149,7 @@ export const shellfish: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['shellfish'],
+    isSpecies: true,
     diet: 'pescatarian',
     isIronRich: true,
     illustrationId: 'mussels',
@@ -148,6 +161,7 @@ export const shellfish: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Steam until wide open, then blend one shelled mussel with potato. Offer about ¼ teaspoon to begin.',
+          foodIds: ['potato'],
         },
       ],
       2: [
@@ -155,6 +169,7 @@ export const shellfish: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Trim the dark, rubbery rim and mince the soft middle into a leek mash.',
+          foodIds: ['leek'],
         },
       ],
       3: [
@@ -162,11 +177,13 @@ export const shellfish: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop cooked mussels very finely and simmer in tomato sauce.',
+          foodIds: ['tomato'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Mix minced mussel into a soft potato fritter and break it up.',
+          foodIds: ['potato', 'egg', 'wheat-flour'],
         },
       ],
       4: [
@@ -174,6 +191,7 @@ export const shellfish: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Mince two or three from a pot cooked without wine, and stir into soft rice.',
+          foodIds: ['rice'],
         },
         {
           texture: 'finger',
@@ -203,6 +221,7 @@ export const shellfish: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['shellfish'],
+    isSpecies: true,
     diet: 'pescatarian',
     isIronRich: false,
     illustrationId: 'scallop',
@@ -214,6 +233,7 @@ export const shellfish: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Poach until opaque to the center and blend with cauliflower. Give about ¼ teaspoon the first time.',
+          foodIds: ['cauliflower'],
         },
       ],
       2: [
@@ -221,10 +241,16 @@ export const shellfish: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Mince cooked scallop finely and fold it into pea purée.',
+          foodIds: ['peas'],
         },
       ],
       3: [
-        { texture: 'mixed', cut: 'minced', text: 'Chop small and mix with slowly melted leeks.' },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Chop small and mix with slowly melted leeks.',
+          foodIds: ['leek'],
+        },
         {
           texture: 'finger',
           cut: 'shredded',
@@ -241,6 +267,7 @@ export const shellfish: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Stir finely chopped scallop into a creamy risotto.',
+          foodIds: ['rice'],
         },
       ],
     },

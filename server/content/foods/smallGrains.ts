@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const smallGrains: FoodInput[] = [
+export const smallGrains: SparseFoodInput[] = [
   {
     id: 'buckwheat',
     name: 'Buckwheat',
@@ -27,6 +27,7 @@ export const smallGrains: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Cook groats until they burst and mash with pear to soften the earthy taste.',
+          foodIds: ['pear'],
         },
         {
           texture: 'finger',
@@ -39,6 +40,7 @@ export const smallGrains: FoodInput[] = [
           texture: 'mixed',
           cut: 'soft_grains',
           text: 'Crush soft kasha with slow-cooked onion and a spoonful of broth.',
+          foodIds: ['onion'],
         },
         {
           texture: 'finger',
@@ -103,6 +105,7 @@ export const smallGrains: FoodInput[] = [
           texture: 'mixed',
           cut: 'soft_grains',
           text: 'Stir burst, creamy grains into pumpkin or a loose dal.',
+          foodIds: ['pumpkin', 'red-lentils'],
         },
         {
           texture: 'finger',
@@ -120,6 +123,7 @@ export const smallGrains: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Shape with grated carrot into tender baked croquettes, pressed flat.',
+          foodIds: ['carrot'],
         },
       ],
     },
@@ -154,11 +158,13 @@ export const smallGrains: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Mash soft quinoa into avocado so the grains hold together.',
+          foodIds: ['avocado'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Bind with sweet potato and bake into soft fingers.',
+          foodIds: ['sweet-potato'],
         },
       ],
       3: [
@@ -166,6 +172,7 @@ export const smallGrains: FoodInput[] = [
           texture: 'mixed',
           cut: 'soft_grains',
           text: 'Cook in coconut milk until the little tails uncurl and it turns creamy.',
+          foodIds: ['coconut-milk'],
         },
         {
           texture: 'finger',
@@ -178,11 +185,13 @@ export const smallGrains: FoodInput[] = [
           texture: 'mixed',
           cut: 'soft_grains',
           text: 'Mix with crushed beans and tomato for a scoopable bowl.',
+          foodIds: ['white-beans', 'tomato'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Pan-cook small quinoa and broccoli fritters until just set.',
+          foodIds: ['broccoli', 'egg', 'wheat-flour'],
         },
       ],
     },
@@ -218,6 +227,7 @@ export const smallGrains: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Cook the tiny grains for 20 minutes and beat in some ripe banana.',
+          foodIds: ['banana'],
         },
         {
           texture: 'finger',
@@ -230,11 +240,13 @@ export const smallGrains: FoodInput[] = [
           texture: 'mixed',
           cut: 'soft_grains',
           text: 'Serve as a savory porridge under mild red lentils.',
+          foodIds: ['red-lentils'],
         },
         {
           texture: 'finger',
           cut: 'diced',
           text: 'Bake the flour into a moist pumpkin loaf and break off small bits.',
+          foodIds: ['pumpkin'],
         },
       ],
       4: [
@@ -242,6 +254,7 @@ export const smallGrains: FoodInput[] = [
           texture: 'mixed',
           cut: 'soft_grains',
           text: 'Stir a spoonful into the morning oats as they cook, for extra iron.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',

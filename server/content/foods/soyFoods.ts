@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const soyFoods: FoodInput[] = [
+export const soyFoods: SparseFoodInput[] = [
   {
     id: 'tofu',
     name: 'Tofu',
@@ -9,6 +9,7 @@ export const soyFoods: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['soy'],
+    sourceFoodIds: ['edamame'],
     diet: 'vegan',
     isIronRich: true,
     illustrationId: 'tofu',
@@ -32,6 +33,7 @@ export const soyFoods: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Warm soft tofu through and crush it with pumpkin or avocado.',
+          foodIds: ['pumpkin', 'avocado'],
         },
         {
           texture: 'finger',
@@ -44,6 +46,7 @@ export const soyFoods: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Crumble and scramble with turmeric and finely chopped tomato.',
+          foodIds: ['turmeric', 'tomato'],
         },
         {
           texture: 'finger',
@@ -56,11 +59,13 @@ export const soyFoods: FoodInput[] = [
           texture: 'finger',
           cut: 'strip',
           text: 'Bake thin strips with ginger and garlic, keeping the middle tender.',
+          foodIds: ['ginger', 'garlic'],
         },
         {
           texture: 'mixed',
           cut: 'diced',
           text: 'Slip tiny, soft cubes into noodles or a mild coconut curry.',
+          foodIds: ['pasta', 'coconut'],
         },
       ],
     },
@@ -96,11 +101,13 @@ export const soyFoods: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Pulse in a processor with avocado, as they are too firm for a fork.',
+          foodIds: ['avocado'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Blend with oil and lemon into a green spread for toast.',
+          foodIds: ['lemon', 'bread'],
         },
       ],
       3: [
@@ -108,6 +115,7 @@ export const soyFoods: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop well-boiled beans finely and crush into soft rice.',
+          foodIds: ['rice'],
         },
         {
           texture: 'finger',
@@ -125,6 +133,7 @@ export const soyFoods: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Smash soft-boiled beans until none is whole and toss through noodles.',
+          foodIds: ['pasta'],
         },
       ],
     },
@@ -142,6 +151,7 @@ export const soyFoods: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['soy'],
+    sourceFoodIds: ['edamame'],
     diet: 'vegan',
     isIronRich: true,
     illustrationId: 'tempeh',
@@ -153,6 +163,7 @@ export const soyFoods: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Once soy is familiar, steam for 15 minutes to remove the bitterness, then blend with squash and water.',
+          foodIds: ['butternut-squash'],
         },
       ],
       2: [
@@ -160,11 +171,13 @@ export const soyFoods: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Grate, simmer in coconut milk and mash until no whole beans are left.',
+          foodIds: ['coconut-milk'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Grind steamed tempeh with sweet potato and shape into soft fingers.',
+          foodIds: ['sweet-potato'],
         },
       ],
       3: [
@@ -172,6 +185,7 @@ export const soyFoods: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Mince and stew in tomato sauce, like a meatless ragù.',
+          foodIds: ['tomato'],
         },
         { texture: 'finger', cut: 'flattened', text: 'Braise, crumble and press the crumbs flat.' },
       ],
@@ -185,6 +199,7 @@ export const soyFoods: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Cook fine crumbles with mild spices and plenty of sauce for tacos.',
+          foodIds: ['corn-tortilla'],
         },
       ],
     },
@@ -202,6 +217,7 @@ export const soyFoods: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['soy'],
+    sourceFoodIds: ['edamame'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'yogurt_cup',
@@ -220,6 +236,7 @@ export const soyFoods: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Thicken with mashed banana, since it is often runnier than dairy yogurt.',
+          foodIds: ['banana'],
         },
       ],
       3: [
@@ -227,11 +244,13 @@ export const soyFoods: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Soak oats in it overnight in the fridge and add minced fruit.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Use a thin smear to moisten small pieces of muffin.',
+          foodIds: ['egg', 'wheat-flour'],
         },
       ],
       4: [
@@ -239,6 +258,7 @@ export const soyFoods: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Serve a small bowl with a spoon, or as a cool topping for dal.',
+          foodIds: ['red-lentils'],
         },
       ],
     },
@@ -257,6 +277,7 @@ export const soyFoods: FoodInput[] = [
     minAgeReason:
       'No plant drink has the nourishment a baby gets from breast milk or formula, so it waits until the first birthday.',
     allergenIds: ['soy'],
+    sourceFoodIds: ['edamame'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'soy_milk',
@@ -275,7 +296,8 @@ export const soyFoods: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'soft_grains',
-          text: 'Use it in place of dairy in porridge, sauces and batters.',
+          text: 'Cook porridge or a sauce with it, in place of dairy.',
+          foodIds: ['oats'],
         },
       ],
     },

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const squashes: FoodInput[] = [
+export const squashes: SparseFoodInput[] = [
   {
     id: 'zucchini',
     name: 'Zucchini',
@@ -32,11 +32,13 @@ export const squashes: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Cook, drain well and crush with a little potato to give it body.',
+          foodIds: ['potato'],
         },
         {
           texture: 'finger',
           cut: 'spear',
           text: 'Roast finger-length spears in olive oil for 20 minutes, until limp and golden.',
+          foodIds: ['olive-oil'],
         },
       ],
       3: [
@@ -61,6 +63,7 @@ export const squashes: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Stew with tomato and eggplant for a share of the family ratatouille.',
+          foodIds: ['tomato', 'eggplant'],
         },
       ],
     },
@@ -120,6 +123,7 @@ export const squashes: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Crush roughly into well-cooked red lentils with a pinch of cumin.',
+          foodIds: ['red-lentils', 'cumin'],
         },
         {
           texture: 'finger',
@@ -132,6 +136,7 @@ export const squashes: FoodInput[] = [
           texture: 'finger',
           cut: 'wedge',
           text: 'Roast peeled half-moons with thyme, stopping before the edges turn chewy.',
+          foodIds: ['thyme'],
         },
         {
           texture: 'mixed',
@@ -183,6 +188,7 @@ export const squashes: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Stir mashed pumpkin into oatmeal with a pinch of cinnamon.',
+          foodIds: ['oats', 'cinnamon'],
         },
         {
           texture: 'finger',
@@ -195,6 +201,7 @@ export const squashes: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Crush into a loose risotto or a coconut lentil stew.',
+          foodIds: ['rice', 'coconut', 'red-lentils'],
         },
         {
           texture: 'finger',
@@ -212,6 +219,7 @@ export const squashes: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Add purée to pancake batter for soft orange rounds.',
+          foodIds: ['pancake', 'egg', 'wheat-flour'],
         },
       ],
     },
@@ -239,6 +247,7 @@ export const squashes: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Peel, seed and blend with avocado for a cool, no-cook purée.',
+          foodIds: ['avocado'],
         },
       ],
       2: [
@@ -254,7 +263,12 @@ export const squashes: FoodInput[] = [
         },
       ],
       3: [
-        { texture: 'mixed', cut: 'minced', text: 'Mince with mint for a mild raita or tzatziki.' },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Mince with mint for a mild raita or tzatziki.',
+          foodIds: ['mint', 'yogurt'],
+        },
         {
           texture: 'finger',
           cut: 'grated',
@@ -271,6 +285,7 @@ export const squashes: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop very finely with tomato and oil for a spoonable salad.',
+          foodIds: ['tomato'],
         },
       ],
     },

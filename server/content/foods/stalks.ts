@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const stalks: FoodInput[] = [
+export const stalks: SparseFoodInput[] = [
   {
     id: 'asparagus',
     name: 'Asparagus',
@@ -20,6 +20,7 @@ export const stalks: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Steam the top halves for 10 minutes, blend with potato and sieve.',
+          foodIds: ['potato'],
         },
         {
           texture: 'finger',
@@ -32,6 +33,7 @@ export const stalks: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Mash just the tender tips with olive oil and a drop of lemon.',
+          foodIds: ['olive-oil', 'lemon'],
         },
         {
           texture: 'finger',
@@ -44,6 +46,7 @@ export const stalks: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Cut cooked stalks finely across the fibers and stir into risotto.',
+          foodIds: ['rice'],
         },
         {
           texture: 'finger',
@@ -61,6 +64,7 @@ export const stalks: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Toss short, split pieces through spring pasta once fully tender.',
+          foodIds: ['pasta'],
         },
       ],
     },
@@ -95,6 +99,7 @@ export const stalks: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Mince and soften with onion and carrot as the base of a lentil mash.',
+          foodIds: ['onion', 'carrot', 'red-lentils'],
         },
       ],
       3: [
@@ -114,6 +119,7 @@ export const stalks: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Dice small and give it a long simmer in stew or bolognese.',
+          foodIds: ['beef'],
         },
         {
           texture: 'finger',
@@ -147,6 +153,7 @@ export const stalks: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Steam the inner bulb for 20 minutes, blend with pear and sieve if stringy.',
+          foodIds: ['pear'],
         },
         {
           texture: 'finger',
@@ -159,6 +166,7 @@ export const stalks: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Chop soft fennel across the grain and mash it with potato.',
+          foodIds: ['potato'],
         },
         {
           texture: 'finger',
@@ -171,6 +179,7 @@ export const stalks: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Melt minced fennel in olive oil and spoon it over flaked fish.',
+          foodIds: ['olive-oil', 'cod'],
         },
         {
           texture: 'finger',
@@ -188,6 +197,7 @@ export const stalks: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Bake chopped fennel with tomato until it can be cut with a spoon.',
+          foodIds: ['tomato'],
         },
       ],
     },

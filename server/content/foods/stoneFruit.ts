@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const stoneFruit: FoodInput[] = [
+export const stoneFruit: SparseFoodInput[] = [
   {
     id: 'peach',
     name: 'Peach',
@@ -32,6 +32,7 @@ export const stoneFruit: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush peeled flesh and thicken the juice with a spoonful of oat cereal.',
+          foodIds: ['infant-oat-cereal'],
         },
         {
           texture: 'finger',
@@ -44,6 +45,7 @@ export const stoneFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop peeled peach into cooled porridge, juice and all.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
@@ -88,6 +90,7 @@ export const stoneFruit: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Pit, poach for 5–8 minutes, blend and sieve out the skins. Add pear if it is tart.',
+          foodIds: ['pear'],
         },
         {
           texture: 'finger',
@@ -105,6 +108,7 @@ export const stoneFruit: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Cook down to a thick, sugar-free compote and spread thinly on toast.',
+          foodIds: ['bread'],
         },
       ],
       3: [
@@ -112,6 +116,7 @@ export const stoneFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop finely into a lamb or lentil stew for a gentle sweetness.',
+          foodIds: ['lamb', 'red-lentils'],
         },
         {
           texture: 'finger',
@@ -129,6 +134,7 @@ export const stoneFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Simmer dried apricots for 15 minutes, then mince them into oatmeal.',
+          foodIds: ['oats'],
         },
       ],
     },
@@ -181,6 +187,7 @@ export const stoneFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop with its juices into cooled quinoa for a summer breakfast.',
+          foodIds: ['quinoa'],
         },
         {
           texture: 'finger',
@@ -198,6 +205,7 @@ export const stoneFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Soften diced nectarine in a pan with ginger and spoon it over pancakes.',
+          foodIds: ['ginger', 'pancake'],
         },
       ],
     },
@@ -237,6 +245,7 @@ export const stoneFruit: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Roast until bubbling, cool, and crush the flesh into mashed apple.',
+          foodIds: ['apple'],
         },
         {
           texture: 'finger',
@@ -249,6 +258,7 @@ export const stoneFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Cook with cinnamon and chop, skins too, into breakfast cereal.',
+          foodIds: ['cinnamon', 'infant-oat-cereal'],
         },
         {
           texture: 'finger',
@@ -266,6 +276,7 @@ export const stoneFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Serve a chunky plum compote beside pork or on its own.',
+          foodIds: ['pork'],
         },
       ],
     },
@@ -300,11 +311,13 @@ export const stoneFruit: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Mince pitted cherries and crush them into mashed banana.',
+          foodIds: ['banana'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Cook to a pulp, mash well and smear over a strip of pancake.',
+          foodIds: ['pancake'],
         },
       ],
       3: [
@@ -312,6 +325,7 @@ export const stoneFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Thaw frozen sweet cherries and chop finely into oatmeal.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
@@ -329,6 +343,7 @@ export const stoneFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'quartered',
           text: 'Bake pitted quarters into a fully set, fruit-sweetened clafoutis.',
+          foodIds: ['egg', 'wheat-flour', 'whole-milk'],
         },
       ],
     },

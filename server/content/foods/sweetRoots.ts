@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const sweetRoots: FoodInput[] = [
+export const sweetRoots: SparseFoodInput[] = [
   {
     id: 'carrot',
     name: 'Carrot',
@@ -44,6 +44,7 @@ export const sweetRoots: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop well-cooked carrot finely into lentils or a meat sauce.',
+          foodIds: ['red-lentils', 'beef'],
         },
         {
           texture: 'finger',
@@ -100,6 +101,7 @@ export const sweetRoots: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Boil with a piece of apple and mash the two together.',
+          foodIds: ['apple'],
         },
         {
           texture: 'finger',
@@ -112,6 +114,7 @@ export const sweetRoots: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Crush coarsely with carrot and a scrape of nutmeg.',
+          foodIds: ['carrot', 'nutmeg'],
         },
         {
           texture: 'finger',
@@ -156,6 +159,7 @@ export const sweetRoots: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Boil whole for about 45 minutes, rub off the skin and blend with potato.',
+          foodIds: ['potato'],
         },
         {
           texture: 'finger',
@@ -180,6 +184,7 @@ export const sweetRoots: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Mince tender beet and stir it through soft quinoa with dill.',
+          foodIds: ['quinoa', 'dill'],
         },
         {
           texture: 'finger',
@@ -192,6 +197,7 @@ export const sweetRoots: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_slice',
           text: 'Cut well-cooked beets into thin half-moons and dress with olive oil.',
+          foodIds: ['olive-oil'],
         },
         {
           texture: 'mixed',

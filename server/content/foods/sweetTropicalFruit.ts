@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const sweetTropicalFruit: FoodInput[] = [
+export const sweetTropicalFruit: SparseFoodInput[] = [
   {
     id: 'mango',
     name: 'Mango',
@@ -37,6 +37,7 @@ export const sweetTropicalFruit: FoodInput[] = [
           texture: 'finger',
           cut: 'spear',
           text: 'Coat soft slices in dry infant oat cereal, since mango slides out of wet hands.',
+          foodIds: ['infant-oat-cereal'],
         },
       ],
       3: [
@@ -44,6 +45,7 @@ export const sweetTropicalFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop finely and stir into mashed lentils for a sweet, mild dal.',
+          foodIds: ['red-lentils'],
         },
         {
           texture: 'finger',
@@ -61,6 +63,7 @@ export const sweetTropicalFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Mince with avocado and cilantro as a gentle salsa for family tacos.',
+          foodIds: ['avocado', 'cilantro', 'corn-tortilla'],
         },
       ],
     },
@@ -100,6 +103,7 @@ export const sweetTropicalFruit: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Mash with a drop of lime, which lifts its musky flavor.',
+          foodIds: ['lime'],
         },
         {
           texture: 'finger',
@@ -112,6 +116,7 @@ export const sweetTropicalFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop into coconut porridge for a breakfast full of vitamin C.',
+          foodIds: ['coconut', 'oats'],
         },
         {
           texture: 'finger',
@@ -175,6 +180,7 @@ export const sweetTropicalFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'puree',
           text: 'Stir sieved pulp into lumpy porridge for a floral change.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
@@ -192,6 +198,7 @@ export const sweetTropicalFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'diced',
           text: 'Stew seeded pieces with cinnamon and serve them in their juice.',
+          foodIds: ['cinnamon'],
         },
       ],
     },
@@ -226,6 +233,7 @@ export const sweetTropicalFruit: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Mince the flesh to a pulp and stir it into rice porridge.',
+          foodIds: ['rice'],
         },
       ],
       3: [
@@ -233,6 +241,7 @@ export const sweetTropicalFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Chop very finely with mango, since the pieces are too slick to pick up.',
+          foodIds: ['mango'],
         },
       ],
       4: [

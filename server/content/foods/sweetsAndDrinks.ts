@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const sweetsAndDrinks: FoodInput[] = [
+export const sweetsAndDrinks: SparseFoodInput[] = [
   {
     id: 'honey',
     name: 'Honey',
@@ -29,6 +29,7 @@ export const sweetsAndDrinks: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'If you do use it, a faint scrape of runny honey on toast is enough.',
+          foodIds: ['bread'],
         },
       ],
     },
@@ -60,12 +61,14 @@ export const sweetsAndDrinks: FoodInput[] = [
         {
           texture: 'mixed',
           cut: 'drizzle',
-          text: 'From age 2, stir about half a teaspoon into oatmeal or yogurt now and then.',
+          text: 'From age 2, stir about half a teaspoon into oatmeal now and then.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'After the second birthday, brush a little over pancake strips rather than pouring.',
+          foodIds: ['pancake'],
         },
       ],
     },
@@ -116,6 +119,7 @@ export const sweetsAndDrinks: FoodInput[] = [
     minAgeReason:
       'Rice drinks can contain more arsenic than is good for a small body, and they offer very little protein or fat. They wait until age 5.',
     allergenIds: [],
+    sourceFoodIds: ['rice'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'rice_drink',
@@ -137,6 +141,7 @@ export const sweetsAndDrinks: FoodInput[] = [
     minAgeReason:
       'Oat drink is mostly water and starch, and would take the place of the breast milk or formula that a baby grows on. It waits until the first birthday.',
     allergenIds: [],
+    sourceFoodIds: ['oats'],
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'milk_carton',
@@ -169,6 +174,8 @@ export const sweetsAndDrinks: FoodInput[] = [
     minAgeReason:
       'Chocolate brings both added sugar and caffeine, and each is best left until age 2.',
     allergenIds: ['milk', 'soy'],
+    isLowInAllergenProtein: true,
+    sourceFoodIds: ['whole-milk'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'chocolate',
@@ -183,6 +190,7 @@ export const sweetsAndDrinks: FoodInput[] = [
           texture: 'mixed',
           cut: 'grated',
           text: 'From age 2, grate a little over warm pear or porridge so that it melts.',
+          foodIds: ['pear', 'oats'],
         },
         {
           texture: 'finger',
@@ -255,6 +263,7 @@ export const sweetsAndDrinks: FoodInput[] = [
     minAgeReason:
       'Sugar decays new teeth and takes up room in a very small appetite, so it is best left until age 2. The sugars in whole fruit and plain dairy don’t count.',
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'sugar',
@@ -274,6 +283,7 @@ export const sweetsAndDrinks: FoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'After the second birthday, serve a little soft cake with a meal, without fuss.',
+          foodIds: ['egg', 'wheat-flour'],
         },
       ],
     },

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const tartFruit: FoodInput[] = [
+export const tartFruit: SparseFoodInput[] = [
   {
     id: 'kiwi',
     name: 'Kiwi',
@@ -20,6 +20,7 @@ export const tartFruit: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Peel a soft kiwi and blend briefly with banana. Golden ones are the mildest.',
+          foodIds: ['banana'],
         },
         {
           texture: 'finger',
@@ -32,11 +33,13 @@ export const tartFruit: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush the flesh, seeds included, and mellow it with avocado.',
+          foodIds: ['avocado'],
         },
         {
           texture: 'finger',
           cut: 'wedge',
           text: 'Cut long, yielding wedges and dip one end in oat cereal as a handle.',
+          foodIds: ['infant-oat-cereal'],
         },
       ],
       3: [
@@ -44,6 +47,7 @@ export const tartFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Mince over iron-fortified cereal, where its vitamin C does the most good.',
+          foodIds: ['infant-oat-cereal'],
         },
         {
           texture: 'finger',
@@ -89,6 +93,7 @@ export const tartFruit: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend ripe, cored flesh, sieve out the fibers and mix with banana.',
+          foodIds: ['banana'],
         },
       ],
       2: [
@@ -103,6 +108,7 @@ export const tartFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Roast for 20 minutes to tame the tingle, then chop finely into oatmeal.',
+          foodIds: ['oats'],
         },
         { texture: 'finger', cut: 'minced', text: 'Cut across the fibers into tiny, tender bits.' },
       ],
@@ -144,6 +150,7 @@ export const tartFruit: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Sieve the pulp and stir half a teaspoon into mango or banana purée.',
+          foodIds: ['mango', 'banana'],
         },
       ],
       2: [
@@ -158,6 +165,7 @@ export const tartFruit: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Warm the pulp to free it from the seeds, strain, and mix into oats.',
+          foodIds: ['oats'],
         },
       ],
       4: [

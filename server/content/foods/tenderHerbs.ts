@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const tenderHerbs: FoodInput[] = [
+export const tenderHerbs: SparseFoodInput[] = [
   {
     id: 'basil',
     name: 'Basil',
@@ -9,6 +9,7 @@ export const tenderHerbs: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'basil',
@@ -20,6 +21,7 @@ export const tenderHerbs: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend one washed leaf into zucchini or tomato purée after cooking.',
+          foodIds: ['zucchini', 'tomato'],
         },
       ],
       2: [
@@ -27,6 +29,7 @@ export const tenderHerbs: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Chop to specks and crush into white beans with olive oil.',
+          foodIds: ['white-beans', 'olive-oil'],
         },
       ],
       3: [
@@ -34,11 +37,13 @@ export const tenderHerbs: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Stir into pasta sauce at the last minute to keep its perfume.',
+          foodIds: ['pasta'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Fleck thin strawberry or peach pieces with a little minced leaf.',
+          foodIds: ['strawberry', 'peach'],
         },
       ],
       4: [
@@ -62,6 +67,7 @@ export const tenderHerbs: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'chives',
@@ -73,25 +79,29 @@ export const tenderHerbs: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend two or three blades into potato purée for the mildest onion taste.',
+          foodIds: ['potato'],
         },
       ],
       2: [
         {
           texture: 'mashed',
           cut: 'sprinkle',
-          text: 'Snip as finely as you can into mashed egg or avocado.',
+          text: 'Snip as finely as you can into mashed avocado.',
+          foodIds: ['avocado'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Add a pinch to omelet or fritter strips before cooking.',
+          foodIds: ['egg', 'wheat-flour'],
         },
       ],
       3: [
         {
           texture: 'mixed',
           cut: 'sprinkle',
-          text: 'Mix into plain yogurt as a sauce for flaked fish.',
+          text: 'Stir a pinch through crushed peas once they are off the heat.',
+          foodIds: ['peas'],
         },
       ],
       4: [
@@ -115,6 +125,7 @@ export const tenderHerbs: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'cilantro',
@@ -126,6 +137,7 @@ export const tenderHerbs: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Whirl a few well-rinsed leaves into carrot purée.',
+          foodIds: ['carrot'],
         },
       ],
       2: [
@@ -133,6 +145,7 @@ export const tenderHerbs: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Mince and mash with black beans and a drop of lime.',
+          foodIds: ['black-beans', 'lime'],
         },
       ],
       3: [
@@ -140,11 +153,13 @@ export const tenderHerbs: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Add finely chopped leaves to dal just as it comes off the heat.',
+          foodIds: ['red-lentils'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Mix into soft fish cakes and break them into bites.',
+          foodIds: ['cod'],
         },
       ],
       4: [
@@ -167,6 +182,7 @@ export const tenderHerbs: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'dill',
@@ -178,6 +194,7 @@ export const tenderHerbs: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend one small frond into pea or potato purée.',
+          foodIds: ['peas', 'potato'],
         },
       ],
       2: [
@@ -185,25 +202,29 @@ export const tenderHerbs: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Chop the feathery tips finely and fold a pinch into mashed beet.',
+          foodIds: ['beet'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Roll steamed carrot sticks in oil and a pinch of minced dill.',
+          foodIds: ['carrot'],
         },
       ],
       3: [
         {
           texture: 'mixed',
           cut: 'minced',
-          text: 'Stir a little, minced, through finely grated cucumber and yogurt.',
+          text: 'Stir a little, minced, through finely grated cucumber.',
+          foodIds: ['cucumber'],
         },
       ],
       4: [
         {
           texture: 'mixed',
           cut: 'sprinkle',
-          text: 'Add to salmon, potato salad or chicken soup right before serving.',
+          text: 'Add to warm potatoes or a vegetable soup right before serving.',
+          foodIds: ['potato'],
         },
       ],
     },
@@ -220,6 +241,7 @@ export const tenderHerbs: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'mint',
@@ -231,6 +253,7 @@ export const tenderHerbs: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'One spearmint leaf is enough to freshen a batch of pea purée.',
+          foodIds: ['peas'],
         },
       ],
       2: [
@@ -238,6 +261,7 @@ export const tenderHerbs: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Mince very finely and add to crushed melon or zucchini.',
+          foodIds: ['cantaloupe', 'zucchini'],
         },
       ],
       3: [
@@ -245,15 +269,21 @@ export const tenderHerbs: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Mix a pinch into moist couscous or ground lamb.',
+          foodIds: ['couscous', 'lamb'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Toss small, flat watermelon pieces with a few green specks.',
+          foodIds: ['watermelon'],
         },
       ],
       4: [
-        { texture: 'mixed', cut: 'minced', text: 'Chop into fruit salad or a cooling yogurt dip.' },
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Let your toddler smell a leaf, then chop it finely into fruit salad.',
+        },
       ],
     },
     chokingNote:
@@ -270,6 +300,7 @@ export const tenderHerbs: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'parsley',
@@ -288,11 +319,13 @@ export const tenderHerbs: FoodInput[] = [
           texture: 'mashed',
           cut: 'minced',
           text: 'Chop almost to a paste and stir into lentils or mashed carrot.',
+          foodIds: ['red-lentils', 'carrot'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Knead a spoonful, minced, into soft meat or bean patties.',
+          foodIds: ['beef', 'white-beans'],
         },
       ],
       3: [
@@ -300,6 +333,7 @@ export const tenderHerbs: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Soften with garlic in oil for a gentle persillade on vegetables.',
+          foodIds: ['garlic'],
         },
       ],
       4: [

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const tropicalStaples: FoodInput[] = [
+export const tropicalStaples: SparseFoodInput[] = [
   {
     id: 'banana',
     name: 'Banana',
@@ -37,6 +37,7 @@ export const tropicalStaples: FoodInput[] = [
           texture: 'finger',
           cut: 'spear',
           text: 'Roll ripe spears in finely ground oats so they stay put in a small fist.',
+          foodIds: ['oats'],
         },
       ],
       3: [
@@ -44,6 +45,7 @@ export const tropicalStaples: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Chop roughly and fold through warm oatmeal, where it turns soft and sweet.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
@@ -61,6 +63,7 @@ export const tropicalStaples: FoodInput[] = [
           texture: 'mashed',
           cut: 'thin_spread',
           text: 'Squash onto toast fingers for a breakfast your toddler can help make.',
+          foodIds: ['bread'],
         },
       ],
     },
@@ -108,7 +111,12 @@ export const tropicalStaples: FoodInput[] = [
         },
       ],
       3: [
-        { texture: 'mixed', cut: 'mash', text: 'Crush boiled plantain into soupy mashed beans.' },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Crush boiled plantain into soupy mashed beans.',
+          foodIds: ['white-beans'],
+        },
         {
           texture: 'finger',
           cut: 'diced',
@@ -157,6 +165,7 @@ export const tropicalStaples: FoodInput[] = [
           texture: 'finger',
           cut: 'spear',
           text: 'Peel and cut a thick spear. A dusting of ground oats makes it easier to hold.',
+          foodIds: ['oats'],
         },
       ],
       2: [
@@ -176,6 +185,7 @@ export const tropicalStaples: FoodInput[] = [
           texture: 'mashed',
           cut: 'thin_spread',
           text: 'Crush with a squeeze of lime and spread thinly on strips of toast.',
+          foodIds: ['lime', 'bread'],
         },
         {
           texture: 'finger',
@@ -188,6 +198,7 @@ export const tropicalStaples: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Make a mild guacamole with minced tomato, and skip the salt and chili.',
+          foodIds: ['tomato'],
         },
         {
           texture: 'finger',
@@ -221,6 +232,7 @@ export const tropicalStaples: FoodInput[] = [
           texture: 'puree',
           cut: 'sprinkle',
           text: 'Simmer a pinch of finely ground, unsweetened coconut in smooth porridge.',
+          foodIds: ['oats'],
         },
       ],
       2: [
@@ -228,11 +240,13 @@ export const tropicalStaples: FoodInput[] = [
           texture: 'mashed',
           cut: 'sprinkle',
           text: 'Soak fine coconut in warm water, then mash it with banana.',
+          foodIds: ['banana'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Dust mango spears lightly with finely ground coconut for grip.',
+          foodIds: ['mango'],
         },
       ],
       3: [
@@ -240,11 +254,13 @@ export const tropicalStaples: FoodInput[] = [
           texture: 'mixed',
           cut: 'grated',
           text: 'Cook finely grated coconut into dal until it softens.',
+          foodIds: ['red-lentils'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Bake fine shreds into moist banana bites and break them up.',
+          foodIds: ['banana'],
         },
       ],
       4: [
@@ -252,11 +268,13 @@ export const tropicalStaples: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Stir a spoonful of fine shreds into overnight oats.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Add to soft sweet potato cakes for a little chew.',
+          foodIds: ['sweet-potato'],
         },
       ],
     },

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const tubers: FoodInput[] = [
+export const tubers: SparseFoodInput[] = [
   {
     id: 'potato',
     name: 'Potato',
@@ -32,6 +32,7 @@ export const tubers: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Mash loosely with olive oil and some cooking water, with no salt.',
+          foodIds: ['olive-oil'],
         },
         {
           texture: 'finger',
@@ -44,6 +45,7 @@ export const tubers: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Crush with cooked leek or peas, keeping it moist and a little lumpy.',
+          foodIds: ['leek', 'peas'],
         },
         {
           texture: 'finger',
@@ -61,6 +63,7 @@ export const tubers: FoodInput[] = [
           texture: 'mixed',
           cut: 'thin_slice',
           text: 'Layer thin slices in a gratin and bake until a spoon cuts through.',
+          foodIds: ['gruyere', 'whole-milk'],
         },
       ],
     },
@@ -106,6 +109,7 @@ export const tubers: FoodInput[] = [
           texture: 'finger',
           cut: 'wedge',
           text: 'Toss skinless wedges in oil and mild paprika and roast until tender, not crisp.',
+          foodIds: ['paprika'],
         },
       ],
       3: [
@@ -113,6 +117,7 @@ export const tubers: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Crush together with mashed black beans and a splash of water.',
+          foodIds: ['black-beans'],
         },
         {
           texture: 'finger',
@@ -164,6 +169,7 @@ export const tubers: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Mash hot taro with coconut milk until loose and no longer gummy.',
+          foodIds: ['coconut-milk'],
         },
         {
           texture: 'finger',

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const walnutsAndPecans: FoodInput[] = [
+export const walnutsAndPecans: SparseFoodInput[] = [
   {
     id: 'walnut',
     name: 'Walnut (ground)',
@@ -16,6 +16,7 @@ export const walnutsAndPecans: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['treenut'],
+    isSpecies: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'walnut',
@@ -27,6 +28,7 @@ export const walnutsAndPecans: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Grind to a fine meal and stir about ¼ teaspoon into banana purée.',
+          foodIds: ['banana'],
         },
       ],
       2: [
@@ -34,31 +36,41 @@ export const walnutsAndPecans: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Once it is familiar, mix a teaspoon of finely ground walnut into apple oatmeal.',
+          foodIds: ['apple', 'oats'],
         },
-        { texture: 'finger', cut: 'patty', text: 'Work the fine meal into soft lentil patties.' },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Work the fine meal into soft lentil patties.',
+          foodIds: ['red-lentils'],
+        },
       ],
       3: [
         {
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Blend with roasted pepper and water into a smooth, thin sauce.',
+          foodIds: ['bell-pepper'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Dust moist bits of cooked beet with walnut powder.',
+          foodIds: ['beet'],
         },
       ],
       4: [
         {
           texture: 'mixed',
           cut: 'sprinkle',
-          text: 'Stir finely ground walnut through saucy pasta, as you would grated cheese.',
+          text: 'Stir finely ground walnut through a loose risotto to make it richer.',
+          foodIds: ['rice'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Use it ground, never chopped, in banana bread cut into fingers.',
+          foodIds: ['egg', 'wheat-flour', 'banana'],
         },
       ],
     },
@@ -83,6 +95,7 @@ export const walnutsAndPecans: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['treenut'],
+    isSpecies: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'pecan',
@@ -94,6 +107,7 @@ export const walnutsAndPecans: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend to a smooth butter, thin it, and try about ¼ teaspoon in sweet potato.',
+          foodIds: ['sweet-potato'],
         },
       ],
       2: [
@@ -101,11 +115,13 @@ export const walnutsAndPecans: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Pulse with a spoonful of oats to get a powder, then cook it into porridge.',
+          foodIds: ['oats'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Coat soft squash sticks in a little finely ground pecan.',
+          foodIds: ['butternut-squash'],
         },
       ],
       3: [
@@ -113,11 +129,13 @@ export const walnutsAndPecans: FoodInput[] = [
           texture: 'mixed',
           cut: 'drizzle',
           text: 'Run watered-down pecan butter over chopped baked apple.',
+          foodIds: ['apple'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Add finely ground pecan to pumpkin pancakes and tear them small.',
+          foodIds: ['pumpkin', 'pancake'],
         },
       ],
       4: [
@@ -125,11 +143,13 @@ export const walnutsAndPecans: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Stir the fine meal into warm peaches for the taste of cobbler without the crunch.',
+          foodIds: ['peach'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Give toast the thinnest layer of smooth pecan butter and some cinnamon.',
+          foodIds: ['bread', 'cinnamon'],
         },
       ],
     },

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const whiteFish: FoodInput[] = [
+export const whiteFish: SparseFoodInput[] = [
   {
     id: 'cod',
     name: 'Cod',
@@ -17,6 +17,7 @@ export const whiteFish: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['fish'],
+    isSpecies: true,
     diet: 'pescatarian',
     isIronRich: false,
     illustrationId: 'fish_fillet',
@@ -28,6 +29,7 @@ export const whiteFish: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Poach for 8 minutes, bone and blend with carrot. Try about ¼ teaspoon the first time.',
+          foodIds: ['carrot'],
         },
         {
           texture: 'finger',
@@ -40,6 +42,7 @@ export const whiteFish: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Beat with potato and olive oil for a salt-free brandade.',
+          foodIds: ['potato', 'olive-oil'],
         },
         {
           texture: 'finger',
@@ -52,6 +55,7 @@ export const whiteFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Simmer in tomato and fennel, then break into small flakes.',
+          foodIds: ['tomato', 'fennel'],
         },
         {
           texture: 'finger',
@@ -64,11 +68,13 @@ export const whiteFish: FoodInput[] = [
           texture: 'finger',
           cut: 'strip',
           text: 'Bake strips in a thin crumb coat for homemade fish fingers.',
+          foodIds: ['breadcrumbs'],
         },
         {
           texture: 'mixed',
           cut: 'flaked',
-          text: 'Tuck into a creamy fish pie under mashed potato.',
+          text: 'Tuck the flakes under mashed potato with soft leeks, and bake as a pie.',
+          foodIds: ['potato', 'leek'],
         },
       ],
     },
@@ -86,6 +92,7 @@ export const whiteFish: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['fish'],
+    isSpecies: true,
     diet: 'pescatarian',
     isIronRich: false,
     illustrationId: 'fish_fillet',
@@ -97,6 +104,7 @@ export const whiteFish: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Steam unsmoked fillet for 6–8 minutes and blend, boned, with leek and potato. Start at about ¼ teaspoon.',
+          foodIds: ['leek', 'potato'],
         },
       ],
       2: [
@@ -104,11 +112,13 @@ export const whiteFish: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Its fine flakes mash easily into crushed peas with some poaching water.',
+          foodIds: ['peas'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Make soft haddock and parsnip cakes and cut them in half.',
+          foodIds: ['parsnip'],
         },
       ],
       3: [
@@ -116,6 +126,7 @@ export const whiteFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Stir into a thick chowder at the end, cooking until opaque.',
+          foodIds: ['whole-milk'],
         },
         {
           texture: 'finger',
@@ -128,6 +139,7 @@ export const whiteFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Make a mild kedgeree with fresh haddock and soft, saucy rice.',
+          foodIds: ['rice'],
         },
         {
           texture: 'finger',
@@ -150,6 +162,7 @@ export const whiteFish: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['fish'],
+    isSpecies: true,
     diet: 'pescatarian',
     isIronRich: false,
     illustrationId: 'flatfish',
@@ -161,6 +174,7 @@ export const whiteFish: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Steam a thin fillet for 4–5 minutes, bone it and blend with green beans. About ¼ teaspoon is enough on day one.',
+          foodIds: ['green-beans'],
         },
         {
           texture: 'finger',
@@ -169,7 +183,12 @@ export const whiteFish: FoodInput[] = [
         },
       ],
       2: [
-        { texture: 'mashed', cut: 'mash', text: 'Press with a fork into soft spinach and potato.' },
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Press with a fork into soft spinach and potato.',
+          foodIds: ['spinach', 'potato'],
+        },
         {
           texture: 'finger',
           cut: 'strip',
@@ -177,7 +196,12 @@ export const whiteFish: FoodInput[] = [
         },
       ],
       3: [
-        { texture: 'mixed', cut: 'flaked', text: 'Crumble into tiny pasta with a drop of lemon.' },
+        {
+          texture: 'mixed',
+          cut: 'flaked',
+          text: 'Crumble into tiny pasta with a drop of lemon.',
+          foodIds: ['pasta', 'lemon'],
+        },
         {
           texture: 'finger',
           cut: 'flaked',
@@ -194,6 +218,7 @@ export const whiteFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Serve in a light sauce with soft carrots, for spoon or fork.',
+          foodIds: ['carrot'],
         },
       ],
     },
@@ -211,6 +236,7 @@ export const whiteFish: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['fish'],
+    isSpecies: true,
     diet: 'pescatarian',
     isIronRich: false,
     illustrationId: 'fish_fillet',
@@ -222,6 +248,7 @@ export const whiteFish: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Bake under foil for 12 minutes, bone, and blend with butternut squash. Introduce it with about ¼ teaspoon.',
+          foodIds: ['butternut-squash'],
         },
         {
           texture: 'finger',
@@ -234,11 +261,13 @@ export const whiteFish: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Mash with ripe plantain or avocado, as the lean flesh needs moisture.',
+          foodIds: ['plantain', 'avocado'],
         },
         {
           texture: 'finger',
           cut: 'strip',
           text: 'Steam boned strips with ginger until they flake when pressed.',
+          foodIds: ['ginger'],
         },
       ],
       3: [
@@ -246,11 +275,13 @@ export const whiteFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Poach in coconut milk and crush into the sauce.',
+          foodIds: ['coconut-milk'],
         },
         {
           texture: 'finger',
           cut: 'flaked',
           text: 'Season with cumin, cook through and separate into little bites.',
+          foodIds: ['cumin'],
         },
       ],
       4: [
@@ -258,11 +289,13 @@ export const whiteFish: FoodInput[] = [
           texture: 'finger',
           cut: 'flaked',
           text: 'Serve taco night in parts: fish flakes, avocado and soft tortilla strips.',
+          foodIds: ['corn-tortilla', 'avocado'],
         },
         {
           texture: 'mixed',
           cut: 'flaked',
           text: 'Simmer boned pieces in a mild tomato and pepper stew until they flake.',
+          foodIds: ['tomato', 'bell-pepper'],
         },
       ],
     },
@@ -288,6 +321,7 @@ export const whiteFish: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['fish'],
+    isSpecies: true,
     diet: 'pescatarian',
     isIronRich: false,
     illustrationId: 'fish_fillet',
@@ -299,6 +333,7 @@ export const whiteFish: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Steam a frozen portion for about 12 minutes, check for bones and blend with pumpkin. Build up from about ¼ teaspoon.',
+          foodIds: ['pumpkin'],
         },
       ],
       2: [
@@ -306,11 +341,13 @@ export const whiteFish: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Crush the short, lean flakes with broccoli and a teaspoon of oil.',
+          foodIds: ['broccoli'],
         },
         {
           texture: 'finger',
           cut: 'patty',
           text: 'Squeeze out the water after cooking and press with carrot mash into soft cakes.',
+          foodIds: ['carrot'],
         },
       ],
       3: [
@@ -318,6 +355,7 @@ export const whiteFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Bake under a blanket of ratatouille, then fork the two together.',
+          foodIds: ['eggplant', 'tomato', 'zucchini'],
         },
         {
           texture: 'finger',
@@ -330,6 +368,7 @@ export const whiteFish: FoodInput[] = [
           texture: 'mixed',
           cut: 'flaked',
           text: 'Simmer in a mild coconut curry until opaque and falling apart.',
+          foodIds: ['coconut'],
         },
         {
           texture: 'finger',

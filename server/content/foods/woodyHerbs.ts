@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const woodyHerbs: FoodInput[] = [
+export const woodyHerbs: SparseFoodInput[] = [
   {
     id: 'oregano',
     name: 'Oregano',
@@ -9,6 +9,7 @@ export const woodyHerbs: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'oregano',
@@ -20,6 +21,7 @@ export const woodyHerbs: FoodInput[] = [
           texture: 'puree',
           cut: 'sprinkle',
           text: 'Rub a few dried flakes to dust and simmer them in tomato purée.',
+          foodIds: ['tomato'],
         },
       ],
       2: [
@@ -27,11 +29,13 @@ export const woodyHerbs: FoodInput[] = [
           texture: 'mashed',
           cut: 'sprinkle',
           text: 'Cook a small pinch with eggplant before mashing.',
+          foodIds: ['eggplant'],
         },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Season potato wedges with powdered oregano and lemon, then bake soft.',
+          foodIds: ['potato', 'lemon'],
         },
       ],
       3: [
@@ -39,13 +43,15 @@ export const woodyHerbs: FoodInput[] = [
           texture: 'mixed',
           cut: 'sprinkle',
           text: 'Add early to meat sauce or beans, so the flakes have time to soften.',
+          foodIds: ['beef', 'white-beans'],
         },
       ],
       4: [
         {
           texture: 'finger',
           cut: 'sprinkle',
-          text: 'Crumble into the sauce on pizza toast for a familiar pizzeria smell.',
+          text: 'Crumble over zucchini sticks before roasting for a familiar pizzeria smell.',
+          foodIds: ['zucchini'],
         },
       ],
     },
@@ -62,6 +68,7 @@ export const woodyHerbs: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'rosemary',
@@ -73,6 +80,7 @@ export const woodyHerbs: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Simmer a sprig with squash, then remove it and any loose needles before blending.',
+          foodIds: ['butternut-squash'],
         },
       ],
       2: [
@@ -80,6 +88,7 @@ export const woodyHerbs: FoodInput[] = [
           texture: 'mashed',
           cut: 'drizzle',
           text: 'Warm a sprig in olive oil, strain, and mash the oil into beans right away.',
+          foodIds: ['olive-oil', 'white-beans'],
         },
         {
           texture: 'finger',
@@ -92,6 +101,7 @@ export const woodyHerbs: FoodInput[] = [
           texture: 'mixed',
           cut: 'minced',
           text: 'Mince a few young leaves to powder and cook them in a lamb stew.',
+          foodIds: ['lamb'],
         },
       ],
       4: [
@@ -99,6 +109,7 @@ export const woodyHerbs: FoodInput[] = [
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Bake very finely chopped leaves onto soft potato wedges.',
+          foodIds: ['potato'],
         },
       ],
     },
@@ -115,6 +126,7 @@ export const woodyHerbs: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'thyme',
@@ -126,6 +138,7 @@ export const woodyHerbs: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Lay a sprig in the steamer with carrots or apple, and discard it before blending.',
+          foodIds: ['carrot', 'apple'],
         },
       ],
       2: [
@@ -133,14 +146,21 @@ export const woodyHerbs: FoodInput[] = [
           texture: 'mashed',
           cut: 'sprinkle',
           text: 'Strip a few tiny leaves into parsnip as it cooks, then mash.',
+          foodIds: ['parsnip'],
         },
       ],
       3: [
-        { texture: 'mixed', cut: 'sprinkle', text: 'Simmer the leaves in lentils or ratatouille.' },
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'Simmer the leaves in lentils or ratatouille.',
+          foodIds: ['red-lentils', 'eggplant', 'tomato', 'zucchini'],
+        },
         {
           texture: 'finger',
           cut: 'sprinkle',
           text: 'Roast peach or squash with a pinch and cut into soft bits.',
+          foodIds: ['peach', 'butternut-squash'],
         },
       ],
       4: [

@@ -1,6 +1,6 @@
-import type { FoodInput } from '../../src/content/schemas.js';
+import type { SparseFoodInput } from '../../src/content/schemas.js';
 
-export const yogurts: FoodInput[] = [
+export const yogurts: SparseFoodInput[] = [
   {
     id: 'yogurt',
     name: 'Yogurt',
@@ -9,6 +9,7 @@ export const yogurts: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['milk'],
+    sourceFoodIds: ['whole-milk'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'yogurt_cup',
@@ -39,11 +40,13 @@ export const yogurts: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Go savory, with finely grated cucumber and a little mint.',
+          foodIds: ['cucumber', 'mint'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Spread over strips of toast or pancake for a hand-held version.',
+          foodIds: ['bread', 'pancake'],
         },
       ],
       4: [
@@ -73,6 +76,7 @@ export const yogurts: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['milk'],
+    sourceFoodIds: ['yogurt'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'yogurt_cup',
@@ -96,6 +100,7 @@ export const yogurts: FoodInput[] = [
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Coat the tip of a soft pear wedge for your baby to lick and gnaw.',
+          foodIds: ['pear'],
         },
       ],
       3: [
@@ -103,11 +108,13 @@ export const yogurts: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Stir into lentils or a mild curry to cool it and make it creamy.',
+          foodIds: ['red-lentils'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Toss soft pasta pieces in a light coat with lemon and dill.',
+          foodIds: ['pasta', 'lemon', 'dill'],
         },
       ],
       4: [
@@ -132,6 +139,7 @@ export const yogurts: FoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['milk'],
+    sourceFoodIds: ['whole-milk'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'cream_bowl',
@@ -150,11 +158,13 @@ export const yogurts: FoodInput[] = [
           texture: 'mashed',
           cut: 'mash',
           text: 'Marble with unsweetened apple compote for a classic goûter.',
+          foodIds: ['apple'],
         },
         {
           texture: 'finger',
           cut: 'thin_spread',
           text: 'Smooth half a plain petit-suisse over strips of toast.',
+          foodIds: ['bread'],
         },
       ],
       3: [
@@ -162,6 +172,7 @@ export const yogurts: FoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Beat with minced chives and spoon over crushed potato.',
+          foodIds: ['chives', 'potato'],
         },
       ],
       4: [
@@ -169,11 +180,13 @@ export const yogurts: FoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'End the meal with a small pot, topped with mashed berries instead of sugar.',
+          foodIds: ['strawberry'],
         },
         {
           texture: 'finger',
           cut: 'strip',
           text: 'Bake into a soft, fully set cake and cut into fingers.',
+          foodIds: ['egg', 'wheat-flour'],
         },
       ],
     },
@@ -197,6 +210,7 @@ export const yogurts: FoodInput[] = [
     minAgeReason:
       'One small cup can hold two or three teaspoons of added sugar, which is best left until age 2. Plain yogurt with mashed fruit works from 6 months.',
     allergenIds: ['milk'],
+    sourceFoodIds: ['yogurt'],
     diet: 'vegetarian',
     isIronRich: false,
     illustrationId: 'yogurt_cup',

@@ -1,5 +1,6 @@
 import type { Queryable } from '../db/pool.js';
 import type { ContentInputs, ContentItem, ContentType } from './contentTypes.js';
+import { findFoodLinkIssues } from './foodLinks.js';
 import {
   findAllergenIssues,
   findArticleIssues,
@@ -23,7 +24,7 @@ async function checkFood({ client, data, isPublished }: Check<'foods'>): Promise
     .filter(({ id, status }) => id !== data.id && status === 'published')
     .filter(({ title }) => title.toLowerCase() === data.name.toLowerCase())
     .map(({ title }) => ({ path: 'name', message: `${title} is already in the catalog.` }));
-  return [...nameIssues, ...findFoodIssues(data)];
+  return [...nameIssues, ...findFoodIssues(data), ...(await findFoodLinkIssues(client, data))];
 }
 
 async function checkRecipe({ client, data, isPublished }: Check<'recipes'>): Promise<FieldIssue[]> {

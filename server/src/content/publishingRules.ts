@@ -1,5 +1,5 @@
 import type { AllergenInput, ArticleInput, FoodInput, RecipeInput } from './schemas.js';
-import { isStageBeforeAge } from './stages.js';
+import { isStageBeforeAge, STAGE_AGE_RANGES } from './stages.js';
 import { STAGES, type ArticleTopic, type Stage } from './vocabulary.js';
 
 export interface FieldIssue {
@@ -19,7 +19,7 @@ const SAFETY_TOPICS: ArticleTopic[] = ['gagging_choking', 'allergens'];
 const WATER_PATTERN =
   /^((cold|cool|cooled|lukewarm|warm|hot|boiled|boiling|filtered|tap),? )*water(,? (for|to|as|plus more) [a-z ]+)?$/i;
 
-function listIssues(path: string, message: string | null): FieldIssue[] {
+export function listIssues(path: string, message: string | null): FieldIssue[] {
   return message === null ? [] : [{ path, message }];
 }
 
@@ -40,8 +40,15 @@ function checkMinAgeReason(food: FoodInput): string | null {
   return `Tell parents why this food waits until ${food.minAgeMonths} months.`;
 }
 
+function checkMinAge({ minAgeMonths, isStapleDrink }: FoodInput): string | null {
+  const { firstMonth } = STAGE_AGE_RANGES[1];
+  if (minAgeMonths >= firstMonth || isStapleDrink) return null;
+  return `Enter at least ${firstMonth}. Only breast milk and formula come earlier.`;
+}
+
 export function findFoodIssues(food: FoodInput): FieldIssue[] {
   return [
+    ...listIssues('minAgeMonths', checkMinAge(food)),
     ...listIssues('minAgeReason', checkMinAgeReason(food)),
     ...STAGES.flatMap((stage) => listIssues(`servingByStage.${stage}`, checkServings(food, stage))),
   ];

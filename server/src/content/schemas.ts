@@ -23,13 +23,21 @@ export const conditionCodeSchema = z
   .string()
   .regex(/^[A-Z]\d{2}(\.\d{1,4})?$/, 'Enter an ICD-10-CM code, such as Z91.010.');
 
-const servingsSchema = z
-  .array(
-    z
-      .object({ texture: textureSchema, cut: cutShapeSchema, text: createTextSchema(240) })
-      .openapi('Serving'),
-  )
-  .max(textureSchema.options.length);
+export const MAX_FOOD_LINK_COUNT = 8;
+
+const foodLinksSchema = z.array(slugSchema).max(MAX_FOOD_LINK_COUNT).default([]);
+
+const servingSchema = z
+  .object({
+    texture: textureSchema,
+    cut: cutShapeSchema,
+    text: createTextSchema(240),
+    /** The other foods that `text` names. */
+    foodIds: foodLinksSchema,
+  })
+  .openapi('Serving');
+
+const servingsSchema = z.array(servingSchema).max(textureSchema.options.length);
 
 export const foodInputSchema = z.object({
   id: slugSchema,
@@ -37,10 +45,20 @@ export const foodInputSchema = z.object({
   aliases: z.array(createTextSchema(60)).max(20),
   group: foodGroupSchema,
   /** A value above 36 marks a food to avoid throughout the app's age range. */
-  minAgeMonths: z.int().min(4).max(216),
+  minAgeMonths: z.int().min(0).max(216),
   /** Required for publishing when minAgeMonths is above 6. */
   minAgeReason: createTextSchema(300).nullable(),
   allergenIds: z.array(allergenIdSchema),
+  /** The food warns of its allergens, but never counts as an exposure to them, like butter. */
+  isLowInAllergenProtein: z.boolean().default(false),
+  /** The food is one species of tree nut, fish or shellfish. */
+  isSpecies: z.boolean().default(false),
+  /** The foods that it is directly made from. */
+  sourceFoodIds: foodLinksSchema,
+  /** An oil, herb or spice. */
+  isSeasoning: z.boolean().default(false),
+  /** Breast milk, formula or water: a baby depends on it, so no reaction pauses it. */
+  isStapleDrink: z.boolean().default(false),
   /** The most restrictive diet that permits the food. */
   diet: dietSchema,
   isIronRich: z.boolean(),
@@ -161,6 +179,8 @@ export const articleInputSchema = z.object({
 });
 
 export type FoodInput = z.infer<typeof foodInputSchema>;
+/** A food that may omit the fields with a default. */
+export type SparseFoodInput = z.input<typeof foodInputSchema>;
 export type AllergenInput = z.infer<typeof allergenInputSchema>;
 export type HealthInfoInput = z.infer<typeof healthInfoInputSchema>;
 export type RecipeInput = z.infer<typeof recipeInputSchema>;

@@ -9,7 +9,7 @@ import type {
 } from '../../src/content/schemas.js';
 
 export const SERVINGS: FoodInput['servingByStage'][1] = [
-  { texture: 'mashed', cut: 'mash', text: 'Mash with a fork.' },
+  { texture: 'mashed', cut: 'mash', text: 'Mash with a fork.', foodIds: [] },
 ];
 
 export function buildFood(overrides: Partial<FoodInput> = {}): FoodInput {
@@ -22,6 +22,11 @@ export function buildFood(overrides: Partial<FoodInput> = {}): FoodInput {
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    isLowInAllergenProtein: false,
+    isSpecies: false,
+    sourceFoodIds: [],
+    isSeasoning: false,
+    isStapleDrink: false,
     diet: 'vegan',
     isIronRich: false,
     illustrationId: 'pear',

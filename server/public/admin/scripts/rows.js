@@ -3,9 +3,11 @@ import { fetchElement, reportFailure } from './submission.js';
 const ROW_OFFSETS = { add: 0, remove: 0, up: -1, down: 1 };
 
 function findFocusTarget(list, action, rowIndex) {
-  const row = list.querySelectorAll('.row')[rowIndex + ROW_OFFSETS[action]];
-  if (!row) return list.querySelector('.add-row');
-  const sameButton = row.querySelector(`button[value^="${action}:"]:enabled`);
+  // A row can hold a list of its own, so only direct children are searched.
+  const rows = list.querySelector('.rows');
+  const row = rows.children[rowIndex + ROW_OFFSETS[action]];
+  if (!row) return rows.nextElementSibling;
+  const sameButton = row.querySelector(`:scope > .row-actions [value^="${action}:"]:enabled`);
   return sameButton ?? row.querySelector('input, select, textarea');
 }
 

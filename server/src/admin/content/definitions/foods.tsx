@@ -1,7 +1,8 @@
 import { listRecipesWithFood, loadIllustrationColors } from '../../../content/queries.js';
+import { MAX_FOOD_LINK_COUNT } from '../../../content/schemas.js';
 import { textureSchema } from '../../../content/vocabulary.js';
 import { Picture } from '../../components/Picture.js';
-import type { Field, FormSection } from '../../forms/fields.js';
+import type { Field, FormSection, ListField, Options } from '../../forms/fields.js';
 import {
   ALLERGEN_LABELS,
   FOOD_GROUP_LABELS,
@@ -15,25 +16,38 @@ import {
   createFieldsByStage,
   createFilter,
   DIET_FIELD,
+  loadItemOptions,
   MIN_AGE_FIELD,
   REVIEWER_ROLE_FIELD,
 } from './sharedFields.js';
 
-const SERVING_FIELD: Field = {
-  kind: 'group',
-  label: 'Serving',
-  fields: {
-    texture: { kind: 'select', label: 'Texture', options: TEXTURE_LABELS, width: 'half' },
-    cut: {
-      kind: 'picture',
-      label: 'Cut picture',
-      pictureSet: 'cuts',
-      colorPath: 'servingColor',
-      width: 'half',
+function createFoodLinksField(label: string, rowLabel: string, foodOptions: Options): ListField {
+  return {
+    kind: 'list',
+    label,
+    row: { kind: 'select', label: rowLabel, options: foodOptions },
+    maxRowCount: MAX_FOOD_LINK_COUNT,
+  };
+}
+
+function createServingField(foodOptions: Options): Field {
+  return {
+    kind: 'group',
+    label: 'Serving',
+    fields: {
+      texture: { kind: 'select', label: 'Texture', options: TEXTURE_LABELS, width: 'half' },
+      cut: {
+        kind: 'picture',
+        label: 'Cut picture',
+        pictureSet: 'cuts',
+        colorPath: 'servingColor',
+        width: 'half',
+      },
+      text: { kind: 'text', label: 'Instructions', lineCount: 2 },
+      foodIds: createFoodLinksField('Other foods it names', 'Named food', foodOptions),
     },
-    text: { kind: 'text', label: 'Instructions', lineCount: 2 },
-  },
-};
+  };
+}
 
 const BASICS_SECTION: FormSection = {
   title: 'Basics',
@@ -47,6 +61,7 @@ const BASICS_SECTION: FormSection = {
     },
     diet: DIET_FIELD,
     isIronRich: { kind: 'toggle', label: 'Rich in iron', width: 'half' },
+    isSeasoning: { kind: 'toggle', label: 'Seasoning', hint: 'An oil, herb or spice.' },
   },
 };
 
@@ -59,7 +74,25 @@ const SAFETY_SECTION: FormSection = {
       hint: 'A correction also updates every recipe that uses this food.',
       options: ALLERGEN_LABELS,
     },
+    isLowInAllergenProtein: {
+      kind: 'toggle',
+      label: 'Too little protein to introduce',
+      hint: 'Like butter: it warns of its allergen, but never counts as a taste of it.',
+      width: 'half',
+    },
+    isSpecies: {
+      kind: 'toggle',
+      label: 'One species',
+      hint: 'Like cashew or cod: it gets its own first taste.',
+      width: 'half',
+    },
     minAgeMonths: { ...MIN_AGE_FIELD, hint: 'Over 36 marks a food to avoid at every stage.' },
+    isStapleDrink: {
+      kind: 'toggle',
+      label: 'Never paused',
+      hint: 'Only for a drink that a baby depends on, like formula.',
+      width: 'half',
+    },
     minAgeReason: {
       kind: 'text',
       label: 'Reason to wait',
@@ -77,6 +110,15 @@ const SAFETY_SECTION: FormSection = {
     },
   },
 };
+
+function createSourcesSection(foodOptions: Options): FormSection {
+  return {
+    title: 'What it’s made from',
+    description:
+      'A baby who can’t have oats can’t have oat cereal, and a reaction to it pauses oats.',
+    fields: { sourceFoodIds: createFoodLinksField('Made from', 'Source food', foodOptions) },
+  };
+}
 
 function createPicturesSection(optionColors: Map<string, string>): FormSection {
   return {
@@ -105,22 +147,25 @@ function createPicturesSection(optionColors: Map<string, string>): FormSection {
   };
 }
 
-const SERVING_SECTION: FormSection = {
-  title: 'How to serve',
-  description: 'Give at least one way for each stage from the minimum age, one per texture.',
-  fields: {
-    servingByStage: {
-      kind: 'group',
-      label: 'Servings',
-      fields: createFieldsByStage((label) => ({
-        kind: 'list',
-        label,
-        row: SERVING_FIELD,
-        maxRowCount: textureSchema.options.length,
-      })),
+function createServingSection(foodOptions: Options): FormSection {
+  return {
+    title: 'How to serve',
+    description:
+      'Give at least one way for each stage from the minimum age, one per texture. Link the other foods that it names, so that it is hidden from a baby who can’t have them.',
+    fields: {
+      servingByStage: {
+        kind: 'group',
+        label: 'Servings',
+        fields: createFieldsByStage((label) => ({
+          kind: 'list',
+          label,
+          row: createServingField(foodOptions),
+          maxRowCount: textureSchema.options.length,
+        })),
+      },
     },
-  },
-};
+  };
+}
 
 export const foodDefinition: ContentDefinition<'foods'> = {
   type: 'foods',
@@ -147,13 +192,17 @@ export const foodDefinition: ContentDefinition<'foods'> = {
       formatAllergens(data.allergenIds),
     ],
   }),
-  loadSections: async ({ client }) => [
-    BASICS_SECTION,
-    SAFETY_SECTION,
-    createPicturesSection(await loadIllustrationColors(client)),
-    SERVING_SECTION,
-    { title: 'Review', fields: { reviewerRole: REVIEWER_ROLE_FIELD } },
-  ],
+  async loadSections({ client }) {
+    const foodOptions = await loadItemOptions(client, 'foods');
+    return [
+      BASICS_SECTION,
+      SAFETY_SECTION,
+      createSourcesSection(foodOptions),
+      createPicturesSection(await loadIllustrationColors(client)),
+      createServingSection(foodOptions),
+      { title: 'Review', fields: { reviewerRole: REVIEWER_ROLE_FIELD } },
+    ];
+  },
   async renderPreview(values, { client, stored }) {
     const recipes = stored ? await listRecipesWithFood(client, stored.data.id) : [];
     return <FoodPreview values={values} recipeCount={recipes.length} />;
