@@ -31,7 +31,7 @@ test('acceptance check 8: a milk allergy hides milk recipes until the filter is 
 
   for (const title of milkRecipeTitles) {
     await searchRecipes(phone, title);
-    await expect(getRecipeCard(phone, title)).toContainText('Contains milk');
+    await expect(getRecipeCard(phone, title)).toContainText('Don’t give: milk');
   }
 });
 

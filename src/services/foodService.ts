@@ -2,19 +2,21 @@ import { selectLogsOfFoods } from '@/db/foodLogQueries';
 import type { BabyAge } from '@/domain/babies/age';
 import type { AllergenStatus } from '@/domain/allergens/allergenState';
 import { getFood } from '@/domain/foods/catalog';
-import type { IsoDate } from '@/utils/dates';
+import { toIsoDate, type IsoDate } from '@/utils/dates';
 import { getFoodReactionLogs, isFoodAvoided, isFoodPaused } from '@/domain/foods/feedingHistory';
 import { getAllergenStatus } from '@/domain/foods/feedingProfile';
 import { getFoodStatus, type FoodStatus } from '@/domain/foods/foodStatus';
 import type { LogEntry } from '@/domain/logging/meals';
 import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
 import { buildTracker, type Tracker } from '@/domain/tracker/tracker';
-import type { Food } from '@/lib/types';
+import { buildFoodGuide, type FoodGuide } from '@/domain/foods/servings';
+import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { findContentItem, listContent } from '@/services/contentService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';
 import { loadLogEntries } from '@/services/mealService';
 import { listReactionsOfLogs } from '@/services/reactionService';
 import type { Session } from '@/services/session';
+import { listRecipesWithFood } from '@/services/recipeService';
 
 export type FoodTracker = Tracker & {
   /** True until the food catalog has been downloaded once. */
@@ -23,7 +25,9 @@ export type FoodTracker = Tracker & {
 
 export type FoodDetail = FoodStatus & {
   /** Servings and notes. Null for a custom or unknown food. */
-  content: Food | null;
+  content: FoodGuide | null;
+  /** The recipes with the food that the baby can have, best first. */
+  recipes: RecipeListing[];
   age: BabyAge;
   allergenStatuses: AllergenStatus[];
   /** The value of the "avoid this food" switch. */
@@ -50,17 +54,19 @@ export async function getFoodDetail(
   session: Session,
   babyId: string,
   foodId: string,
-  today: IsoDate,
+  now: Date,
 ): Promise<FoodDetail | null> {
-  const profile = await loadFeedingProfile(session, babyId, today);
+  const profile = await loadFeedingProfile(session, babyId, toIsoDate(now));
   const { catalog, logAggregates, foodStates } = profile;
   if (!catalog.has(foodId) && !logAggregates.has(foodId) && !foodStates.has(foodId)) return null;
 
   const food = getFood(catalog, foodId);
   const logs = await selectLogsOfFoods(session.database, babyId, [foodId]);
+  const content = await findContentItem(session, 'foods', foodId);
   return {
     ...getFoodStatus(profile, food),
-    content: await findContentItem(session, 'foods', foodId),
+    content: content && buildFoodGuide(profile, content),
+    recipes: await listRecipesWithFood(session, profile, foodId, now),
     age: profile.age,
     allergenStatuses: food.allergenIds.map((allergenId) => getAllergenStatus(profile, allergenId)),
     isAvoided: isFoodAvoided(profile, foodId),

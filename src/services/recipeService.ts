@@ -11,7 +11,7 @@ import {
   type RecipeAccess,
   type RecipeListing,
 } from '@/domain/recipes/recipeListing';
-import { rankRecipes } from '@/domain/recipes/recipeRanking';
+import { listSuitableRecipes, rankRecipes } from '@/domain/recipes/recipeRanking';
 import type { Recipe } from '@/lib/types';
 import { findContentItem, listContent } from '@/services/contentService';
 import { hasPremium } from '@/services/entitlementService';
@@ -55,6 +55,17 @@ export async function getRecipeDetail(
 
   const profile = await loadFeedingProfile(session, babyId, toIsoDate(now));
   return buildRecipeDetail(profile, recipe, await loadRecipeAccess(session, now));
+}
+
+export async function listRecipesWithFood(
+  session: Session,
+  profile: FeedingProfile,
+  foodId: string,
+  now: Date,
+): Promise<RecipeListing[]> {
+  const allRecipes = (await listContent(session, 'recipes')) ?? [];
+  const recipes = allRecipes.filter((recipe) => recipe.foodIds.includes(foodId));
+  return listSuitableRecipes(profile, await loadRecipeListings(session, profile, recipes, now));
 }
 
 export async function loadRecipeListings(

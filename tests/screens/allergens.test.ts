@@ -146,7 +146,7 @@ describe('Dashboard allergen cards', () => {
     const foodLogs = [buildEggLog({ reaction: 'mild' })];
     await renderApp('/', { progress: [EGG_IN_PROGRESS], foodLogs });
 
-    expect(await screen.findByText('Check with your doctor first')).toBeVisible();
+    expect(await screen.findByText('Ask the doctor first')).toBeVisible();
     expect(screen.queryByText(/Offer it again/)).toBeNull();
   });
 
@@ -164,7 +164,7 @@ describe('Dashboard allergen cards', () => {
     });
 
     expect(await screen.findByText('Offer egg again')).toBeVisible();
-    expect(screen.getByText('Milk: check with your doctor first')).toBeVisible();
+    expect(screen.getByText('Milk: ask the doctor first')).toBeVisible();
   });
 
   it('reminds of the doctor while a food without an allergen is paused', async () => {

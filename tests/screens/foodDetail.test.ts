@@ -1,8 +1,15 @@
 import { screen } from 'expo-router/testing-library';
 import { CAREGIVER, OWNER } from '@tests/support/accountFixtures';
-import { buildCustomFood, buildFood, buildFoodLog, buildFoodState } from '@tests/support/factories';
+import {
+  buildCustomFood,
+  buildFood,
+  buildFoodLog,
+  buildFoodState,
+  buildRecipe,
+} from '@tests/support/factories';
 import { tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
+import { RELATED_FOODS } from '@tests/support/relatedFoods';
 
 const BANANA_PATH = '/foods/banana';
 const LOG_MENU = /^Edit or delete/;
@@ -57,6 +64,56 @@ describe('guidance', () => {
   });
 });
 
+describe('the answer', () => {
+  it('is in the header', async () => {
+    await renderApp(BANANA_PATH, { foodLogs: [buildFoodLog()] });
+
+    expect(await screen.findByText('Eats already')).toBeVisible();
+  });
+
+  it('links to the avoided food that this one is made from', async () => {
+    const foodStates = [buildFoodState({ foodId: 'oats', isAvoided: true })];
+    await renderApp('/foods/oat-cereal', { foods: RELATED_FOODS, foodStates });
+
+    await tapButton('Review oats');
+
+    expect(screen).toHavePathname('/foods/oats');
+  });
+
+  it('hides a serving that names a food to avoid, and says so', async () => {
+    await renderApp('/foods/cauliflower', {
+      foods: RELATED_FOODS,
+      baby: { knownAllergenIds: ['milk'] },
+    });
+
+    expect(await screen.findByText(/^We left out the ideas/)).toBeVisible();
+    expect(screen.queryByText('Mash with cheddar.')).toBeNull();
+  });
+});
+
+describe('recipes', () => {
+  const recipes = ['pear', 'zucchini', 'oats', 'yogurt'].map((id) =>
+    buildRecipe({ id, title: `Mash of ${id}`, foodIds: ['banana', id] }),
+  );
+
+  it('opens one that uses the food', async () => {
+    await renderApp('/foods/pear', { recipes });
+    await screen.findByRole('heading', { name: 'Make it with pear' });
+
+    await tapButton(/^Mash of/);
+
+    expect(screen).toHavePathname('/recipes/pear');
+  });
+
+  it('lists all that the baby can have', async () => {
+    await renderApp(BANANA_PATH, { recipes, baby: { knownAllergenIds: ['milk'] } });
+
+    await tapButton('See all');
+
+    expect(await screen.findAllByRole('button', { name: /^Mash of/ })).toHaveLength(3);
+  });
+});
+
 describe('food state', () => {
   it('marks a liked food to retry', async () => {
     await renderApp(BANANA_PATH, { foodLogs: [buildFoodLog()] });
@@ -71,7 +128,7 @@ describe('food state', () => {
 
     await tapByRole('switch', 'Avoid this food');
 
-    expect(await screen.findByText('Avoid for Léa')).toBeVisible();
+    expect(await screen.findByText('Not for Léa: banana')).toBeVisible();
     expect(screen.queryByRole('switch', { name: 'Mark to retry' })).toBeNull();
   });
 
@@ -86,13 +143,13 @@ describe('food state', () => {
 
   it('ends a pause after the doctor confirmation', async () => {
     await renderApp(BANANA_PATH, { foodLogs: [buildFoodLog({ reaction: 'moderate' })] });
-    await screen.findByText('Paused for Léa');
+    await screen.findByText(/^Not for Léa/);
 
     await tapButton('Resume this food');
     await tapButton('Yes, our doctor agreed');
 
     expect(await screen.findByRole('switch', { name: 'Mark to retry' })).toBeVisible();
-    expect(screen.queryByText('Paused for Léa')).toBeNull();
+    expect(screen.queryByText(/^Not for Léa/)).toBeNull();
   });
 });
 
@@ -139,7 +196,7 @@ describe('history', () => {
 
     await tapButton('Undo');
 
-    expect(await screen.findByText('Paused for Léa')).toBeVisible();
+    expect(await screen.findByText(/^Not for Léa/)).toBeVisible();
   });
 
   it('names the author in a household with several members', async () => {

@@ -23,7 +23,7 @@ describe('warnings', () => {
     await tapByRole('checkbox', 'Noé');
     await selectFood('Yogurt');
 
-    expect(screen.getByText(/^Yogurt · /)).toHaveTextContent('Yogurt · Avoid for Noé');
+    expect(screen.getByText(/^Yogurt · /)).toHaveTextContent('Yogurt · Not for Noé: milk');
   });
 });
 

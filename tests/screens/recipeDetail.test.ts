@@ -25,9 +25,30 @@ describe('Recipe Detail', () => {
     expect(screen.queryByText(/^For Léa/)).toBeNull();
   });
 
+  it('names the corrected age above the serving note of a preterm baby', async () => {
+    await renderRecipe(PORRIDGE, { baby: { birthDate: '2026-03-01', dueDate: '2026-05-01' } });
+
+    expect(screen.getByText('For Léa, at 8 months of corrected age')).toBeVisible();
+  });
+
+  it('shows a diet note, and does not address a meat recipe to a vegetarian baby', async () => {
+    await renderRecipe({ ...PORRIDGE, diet: 'omnivore' }, { baby: { diet: 'vegetarian' } });
+
+    expect(screen.getByText('Léa’s diet is vegetarian.')).toBeVisible();
+    expect(screen.queryByText(/^For Léa/)).toBeNull();
+  });
+
+  it('sends a baby with an egg allergy to the doctor before peanut', async () => {
+    const recipe = { ...PORRIDGE, foodIds: ['peanut-butter'] };
+
+    await renderRecipe(recipe, { baby: { knownAllergenIds: ['egg'] } });
+
+    expect(screen.getByText('Ask the doctor first')).toBeVisible();
+  });
+
   it('links an allergen that is not started to its step', async () => {
     await renderRecipe(OMELET);
-    expect(screen.getByText('Léa hasn’t started egg yet')).toBeVisible();
+    expect(screen.getByText('First taste of egg')).toBeVisible();
 
     await tapButton('About egg');
 
@@ -62,8 +83,8 @@ describe('Recipe Detail', () => {
   it('marks only the foods that the baby has not eaten', async () => {
     await renderRecipe(OMELET, { foodLogs: [buildFoodLog({ foodId: 'egg' })] });
 
-    expect(screen.getByRole('checkbox', { name: /Zucchini/ })).toHaveTextContent(/New for Léa/);
-    expect(screen.getByRole('checkbox', { name: /Eggs/ })).not.toHaveTextContent(/New for Léa/);
+    expect(screen.getByRole('checkbox', { name: /Zucchini/ })).toHaveTextContent(/New/);
+    expect(screen.getByRole('checkbox', { name: /Eggs/ })).not.toHaveTextContent(/New/);
   });
 
   it('opens Food Detail from an ingredient', async () => {

@@ -34,7 +34,7 @@ describe('Recipes', () => {
     await renderRecipes();
 
     await tapButton('Remove filter: No milk');
-    expect(await screen.findByText('Contains milk')).toBeVisible();
+    expect(await screen.findByText('Don’t give: milk')).toBeVisible();
 
     await tapButton('Leave them out');
     expect(listCardTitles()).toEqual(['Omelet', 'Porridge']);
@@ -119,7 +119,7 @@ describe('Recipes', () => {
 
     await tapByRole('radio', 'Favorites');
 
-    expect(screen.getByRole('button', { name: /^Yogurt bowl, Contains milk/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: /^Yogurt bowl, Don’t give: milk/ })).toBeVisible();
   });
 
   it('opens the Paywall from a locked card', async () => {

@@ -145,7 +145,7 @@ describe('next allergen step', () => {
   it('advises the doctor before peanut after a reaction to egg', async () => {
     expect((await loadTimeline({ foodLogs: [severeEggLog] }))?.nextStep).toMatchObject({
       allergenId: 'peanut',
-      isHighRisk: true,
+      verdict: { reasons: [{ type: 'peanut_risk' }] },
     });
   });
 

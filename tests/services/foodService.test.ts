@@ -19,7 +19,7 @@ const EARLIER = '2027-01-04T12:00:00.000Z';
 const LATER = '2027-01-11T12:00:00.000Z';
 
 function getBanana(session: Session): Promise<FoodDetail | null> {
-  return getFoodDetail(session, BABY_ID, 'banana', TODAY);
+  return getFoodDetail(session, BABY_ID, 'banana', NOW);
 }
 
 describe('food status', () => {
@@ -174,7 +174,14 @@ describe('getTracker', () => {
     expect(filterTracker(tracker, { tab: 'notYet', group: null, query: 'honey' })).toMatchObject({
       rows: [],
       otherMatches: [
-        { warnings: [{ reason: 'too_early', minAgeReason: 'Risk of infant botulism.' }] },
+        {
+          verdict: {
+            reasons: [
+              { type: 'age', minAgeReason: 'Risk of infant botulism.' },
+              { type: 'new_food' },
+            ],
+          },
+        },
       ],
     });
   });
@@ -193,6 +200,6 @@ describe('getTracker', () => {
 
 describe('getFoodDetail', () => {
   it('returns null for an id that nothing refers to', async () => {
-    expect(await getFoodDetail(await createSeededSession(), BABY_ID, 'missing', TODAY)).toBeNull();
+    expect(await getFoodDetail(await createSeededSession(), BABY_ID, 'missing', NOW)).toBeNull();
   });
 });

@@ -83,7 +83,7 @@ describe('exclusions', () => {
     const catalog = await getRecipeCatalog(session, BABY_ID, NOW);
 
     expect(filterFavorites(catalog?.index ?? [], '')).toMatchObject([
-      { warnings: [{ allergenId: 'milk' }] },
+      { verdict: { level: 'dont_give' } },
     ]);
   });
 
@@ -190,17 +190,19 @@ describe('ranking', () => {
 
 describe('getRecipeDetail', () => {
   it('warns about an excluded allergen', async () => {
-    expect((await loadDetail(milkAllergySeed))?.warnings).toEqual([
-      { type: 'allergen', reason: 'avoided', allergenId: 'milk' },
-    ]);
+    expect((await loadDetail(milkAllergySeed))?.verdict.reasons[0]).toMatchObject({
+      type: 'allergen',
+      restriction: 'avoided',
+      allergenId: 'milk',
+    });
   });
 
   it('has the serving note of the stage, and marks new foods', async () => {
     expect((await loadDetail({ recipes: [buildRecipe()] }))?.body).toMatchObject({
       servingNote: 'Serve it thick.',
       ingredients: [
-        { foodId: 'oats', isNew: true },
-        { name: 'Water', isNew: false },
+        { foodId: 'oats', verdict: { level: 'new' } },
+        { name: 'Water', verdict: null },
       ],
     });
   });

@@ -3,10 +3,22 @@ import { buildAllergen, buildFood } from '@tests/support/factories';
 
 /** A small catalog with each kind of food that a rule distinguishes. */
 export const TEST_FOODS: Food[] = [
-  buildFood({ id: 'almond', name: 'Almond', group: 'protein', allergenIds: ['treenut'] }),
+  buildFood({
+    id: 'almond',
+    name: 'Almond',
+    group: 'protein',
+    allergenIds: ['treenut'],
+    isSpecies: true,
+  }),
   buildFood({ id: 'banana', name: 'Banana', minAgeMonths: 4 }),
   buildFood({ id: 'beef', name: 'Beef', group: 'protein', diet: 'omnivore', isIronRich: true }),
-  buildFood({ id: 'cashew', name: 'Cashew', group: 'protein', allergenIds: ['treenut'] }),
+  buildFood({
+    id: 'cashew',
+    name: 'Cashew',
+    group: 'protein',
+    allergenIds: ['treenut'],
+    isSpecies: true,
+  }),
   buildFood({ id: 'cheddar', name: 'Cheddar', group: 'dairy', allergenIds: ['milk'] }),
   buildFood({ id: 'egg', name: 'Egg', group: 'protein', allergenIds: ['egg'] }),
   buildFood({

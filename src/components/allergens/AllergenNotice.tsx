@@ -1,18 +1,12 @@
 import { router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
-import { DOCTOR_CHECK_TEXT } from '@/components/foods/foodText';
+import { VerdictNotice } from '@/components/foods/VerdictNotice';
 import { Button } from '@/components/ui/buttons/Button';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
-import { formatMinimumAge } from '@/domain/babies/formatAgeSpan';
 import { ALLERGEN_STATE_STYLES } from './allergenStyles';
-
-const DOCTOR_CHECK_PROPS = {
-  tone: 'yellow',
-  icon: 'alert-circle',
-  title: DOCTOR_CHECK_TEXT,
-} as const;
+import { formatStartAge } from './allergenText';
 
 /** The conditions are in order of priority. */
 function getNoticeProps(
@@ -34,19 +28,6 @@ function getNoticeProps(
       message: `Don’t offer foods with ${allergenName} until you’ve talked to ${babyName}’s doctor.`,
     };
   }
-  if (entry.isHighRisk) {
-    return {
-      ...DOCTOR_CHECK_PROPS,
-      message:
-        'Babies with severe eczema, an egg allergy or a reaction to egg should see the doctor before any peanut.',
-    };
-  }
-  if (entry.needsDoctorCheck) {
-    return {
-      ...DOCTOR_CHECK_PROPS,
-      message: `${babyName} had a mild reaction. Get medical advice before offering ${allergenName} again.`,
-    };
-  }
   if (entry.pauseCause === 'manual') {
     return {
       ...ALLERGEN_STATE_STYLES.paused,
@@ -54,11 +35,12 @@ function getNoticeProps(
       message: 'It stays out of suggestions and recipes until you resume.',
     };
   }
-  if (entry.state === 'not_started' && entry.isBelowMinAge) {
+  const startAge = formatStartAge(entry);
+  if (entry.state === 'not_started' && startAge !== null) {
     return {
       tone: 'blue',
       icon: 'time',
-      title: `From about ${formatMinimumAge(entry.allergen.minAgeMonths)}`,
+      title: startAge,
       message: 'Start earlier only if your doctor advises it.',
     };
   }
@@ -72,6 +54,9 @@ interface AllergenNoticeProps {
 /** Shows the most serious reason not to offer the allergen, if there is one. */
 export function AllergenNotice({ entry }: AllergenNoticeProps): ReactNode {
   const baby = useActiveBaby();
+  if (entry.verdict.level === 'ask_doctor') {
+    return <VerdictNotice verdict={entry.verdict} babyName={baby.name} />;
+  }
   const noticeProps = getNoticeProps(entry, baby.name);
   if (!noticeProps) return null;
   return (

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { formatFoodList } from '@/components/foods/foodText';
-import { Button } from '@/components/ui/buttons/Button';
+import { ReviewFoodLinks } from '@/components/foods/ReviewFoodLinks';
 import { Notice } from '@/components/ui/feedback/Notice';
 import type { FoodStatus } from '@/domain/foods/foodStatus';
-import { hasExclusion } from '@/domain/foods/warnings';
-import { openFoodDetail } from '@/lib/navigation';
+import { listExcludingFoods } from '@/domain/foods/verdict';
+import { removeDuplicates } from '@/utils/collections';
 
 interface ExcludedFoodsNoticeProps {
   foods: FoodStatus[];
@@ -12,9 +12,9 @@ interface ExcludedFoodsNoticeProps {
 
 /** Resuming an allergen does not end the pause of the food that caused the reaction. */
 export function ExcludedFoodsNotice({ foods }: ExcludedFoodsNoticeProps): ReactNode {
-  const excludedFoods = foods
-    .filter(({ warnings }) => hasExclusion(warnings.filter(({ type }) => type === 'food')))
-    .map(({ food }) => food);
+  const excludedFoods = removeDuplicates(
+    foods.flatMap(({ verdict }) => listExcludingFoods(verdict)),
+  );
 
   if (excludedFoods.length === 0) return null;
   return (
@@ -24,15 +24,7 @@ export function ExcludedFoodsNotice({ foods }: ExcludedFoodsNoticeProps): ReactN
       title={`On hold in Foods: ${formatFoodList(excludedFoods)}`}
       message="A paused or avoided food stays that way until you change it on its own page."
     >
-      {excludedFoods.map((food) => (
-        <Button
-          key={food.id}
-          variant="link"
-          label={`Review ${food.name.toLowerCase()}`}
-          className="self-start"
-          onPress={() => openFoodDetail(food.id)}
-        />
-      ))}
+      <ReviewFoodLinks foods={excludedFoods} />
     </Notice>
   );
 }

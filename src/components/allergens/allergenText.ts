@@ -1,9 +1,8 @@
-import { DOCTOR_CHECK_TEXT } from '@/components/foods/foodText';
 import { REQUIRED_EXPOSURE_DAYS, type Exposure } from '@/domain/allergens/allergenActions';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { getLogDate } from '@/utils/dates';
-import { formatMinimumAge } from '@/domain/babies/formatAgeSpan';
 import type { DateFormatter } from '@/utils/formatDate';
+import { formatAgeLimit, formatVerdictLabel } from '@/domain/foods/verdictText';
 
 export function formatDayProgress({ dayCount }: Exposure): string {
   return `${dayCount} of ${REQUIRED_EXPOSURE_DAYS} days`;
@@ -17,7 +16,7 @@ export function formatLastOffer({ daysSinceOffered }: TimelineEntry): string {
 
 /** Returns the text that replaces any prompt to offer the allergen, or null if it may be prompted. */
 export function formatCaution(entry: TimelineEntry): string | null {
-  if (entry.needsDoctorCheck || entry.isHighRisk) return DOCTOR_CHECK_TEXT;
+  if (entry.verdict.level === 'ask_doctor') return formatVerdictLabel(entry.verdict);
   return entry.hasOnlyExcludedFoods ? 'A food with it is on hold' : null;
 }
 
@@ -49,5 +48,11 @@ export function formatEntryStatus(
   if (entry.state !== 'not_started') return null;
   if (isNextStep) return 'Up next';
   if (entry.isOutsideDiet) return 'Not in your diet';
-  return entry.isBelowMinAge ? `From ${formatMinimumAge(entry.allergen.minAgeMonths)}` : null;
+  return formatStartAge(entry);
+}
+
+/** Returns null once the baby has reached the allergen's minimum age. */
+export function formatStartAge({ verdict }: TimelineEntry): string | null {
+  const reason = verdict.reasons.find((candidate) => candidate.type === 'age');
+  return reason ? `From ${formatAgeLimit(reason)}` : null;
 }

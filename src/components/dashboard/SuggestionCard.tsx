@@ -6,8 +6,11 @@ import { useSkipSuggestion } from '@/hooks/dashboard/useDashboard';
 import { openFoodDetail } from '@/lib/navigation';
 import { FOOD_GROUP_LABELS, TEXTURE_LABELS } from '@/utils/labels';
 import { PromptCard } from './PromptCard';
+import { listFirstTastes } from '@/domain/foods/verdict';
+import { formatVerdictLabel } from '@/domain/foods/verdictText';
 
-function formatReason({ food, isLeastOfferedGroup }: FoodSuggestion): string {
+function formatReason({ food, verdict, isLeastOfferedGroup }: FoodSuggestion): string {
+  if (listFirstTastes(verdict).length > 0) return formatVerdictLabel(verdict);
   if (isLeastOfferedGroup)
     return `There’s room for more ${FOOD_GROUP_LABELS[food.group].toLowerCase()} this week`;
   return food.isIronRich ? 'A new food that’s rich in iron' : 'A new taste for this age';

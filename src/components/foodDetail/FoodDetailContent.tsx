@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
-import { FoodIllustration } from '@/components/illustrations/FoodIllustration';
 import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
 import { ActionFooter } from '@/components/ui/layout/ActionFooter';
 import { Button } from '@/components/ui/buttons/Button';
-import { HeroContent } from '@/components/ui/layout/HeroContent';
+import { ScreenContent } from '@/components/ui/layout/ScreenContent';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { hasExclusion } from '@/domain/foods/warnings';
+import { isRecommendable } from '@/domain/foods/verdict';
 import type { FoodDetail } from '@/services/foodService';
 import { CustomFoodCard } from './CustomFoodCard';
-import { FoodHeading } from './FoodHeading';
+import { FoodHeader } from './FoodHeader';
 import { FoodHistory } from './FoodHistory';
+import { FoodRecipes } from './FoodRecipes';
 import { FoodSwitches } from './FoodSwitches';
-import { FOOD_GROUP_TONES } from '@/components/foods/FoodTile';
-import { FoodWarnings } from './FoodWarnings';
+import { FoodTags } from './FoodTags';
+import { FoodVerdictNotice } from './FoodVerdictNotice';
 import { ServingGuide } from './ServingGuide';
 
 interface FoodDetailContentProps {
@@ -26,29 +26,27 @@ export function FoodDetailContent({ detail }: FoodDetailContentProps): ReactElem
 
   return (
     <>
-      <HeroContent
-        title={food.name}
-        gradient={FOOD_GROUP_TONES[food.group]}
-        picture={<FoodIllustration food={food} size={144} />}
-      >
-        <FoodHeading detail={detail} />
-        <FoodWarnings detail={detail} />
+      <FoodHeader status={detail} />
+      <ScreenContent>
+        <FoodTags detail={detail} />
+        <FoodVerdictNotice detail={detail} />
         {content && (
           <ServingGuide
             food={content}
             age={detail.age}
-            isExcluded={hasExclusion(detail.warnings)}
+            isExcluded={detail.verdict.level === 'dont_give'}
           />
         )}
         {food.status === 'custom' && <CustomFoodCard food={food} />}
+        <FoodRecipes detail={detail} />
         <FoodSwitches detail={detail} />
         <FoodHistory detail={detail} />
-      </HeroContent>
+      </ScreenContent>
       <ActionFooter>
         <Button
           icon="add"
           label={detail.isTried ? 'Log again' : 'Log this food'}
-          variant={detail.warnings.length > 0 ? 'outline' : 'primary'}
+          variant={isRecommendable(detail.verdict) ? 'primary' : 'outline'}
           onPress={() => openLogSheet({ babyId: baby.id, foodIds: [food.id] })}
         />
       </ActionFooter>

@@ -7,12 +7,11 @@ import { Card } from '@/components/ui/layout/Card';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import type { BabyAge } from '@/domain/babies/age';
-import { listServings } from '@/domain/foods/servings';
-import type { Food } from '@/lib/types';
+import type { FoodGuide } from '@/domain/foods/servings';
 import { ServingCards } from './ServingCards';
 
 interface ServingGuideProps {
-  food: Food;
+  food: FoodGuide;
   age: BabyAge;
   /** An avoided or paused food starts collapsed, so that the page does not invite serving it. */
   isExcluded: boolean;
@@ -48,7 +47,7 @@ export function ServingGuide({ food, age, isExcluded }: ServingGuideProps): Reac
         value={stage}
         onChange={setStage}
       />
-      <ServingCards food={food} servings={listServings(food, stage, age)} />
+      <ServingCards food={food} stage={stage} age={age} />
       <Notice
         tone="yellow"
         icon="shield-checkmark"

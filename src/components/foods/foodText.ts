@@ -1,11 +1,6 @@
 import type { FoodSummary } from '@/domain/foods/catalog';
-import { formatMinimumAge } from '@/domain/babies/formatAgeSpan';
 import { formatAllergenList, formatList } from '@/utils/formatText';
 import { FOOD_GROUP_LABELS } from '@/utils/labels';
-
-export const DOCTOR_CHECK_TEXT = 'Check with your doctor first';
-
-type MinimumAge = Pick<FoodSummary, 'minAgeMonths' | 'minAgeReason'>;
 
 export function formatFoodList(foods: FoodSummary[]): string {
   return formatList(foods.map((food) => food.name));
@@ -15,11 +10,6 @@ export function formatFoodCaption({ group, allergenIds, isIronRich }: FoodSummar
   const groupLabel = FOOD_GROUP_LABELS[group];
   if (allergenIds.length > 0) return `${groupLabel} · Contains ${formatAllergenList(allergenIds)}`;
   return isIronRich ? `${groupLabel} · Rich in iron` : groupLabel;
-}
-
-export function formatAgeRestriction({ minAgeMonths, minAgeReason }: MinimumAge): string {
-  const advice = `Wait until ${formatMinimumAge(minAgeMonths)}.`;
-  return minAgeReason ? `${advice} ${minAgeReason}` : advice;
 }
 
 export function formatOfferCount(offerCount: number): string {

@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CustomFoodSheet } from '@/components/foods/CustomFoodSheet';
-import { formatFoodCaption } from '@/components/foods/foodText';
-import { FoodTile } from '@/components/foods/FoodTile';
 import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
 import { AppText } from '@/components/ui/display/AppText';
-import { Icon } from '@/components/ui/display/Icon';
 import { IconTile } from '@/components/ui/display/IconTile';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import { validateCustomFoodDraft, type CustomFoodDraft } from '@/domain/foods/customFood';
-import { searchFoods, type MealOptions } from '@/domain/logging/mealOptions';
+import { getStrictestVerdict, searchFoods, type MealOptions } from '@/domain/logging/mealOptions';
+import { FoodSearchRow } from './FoodSearchRow';
 
 const MAX_MATCH_COUNT = 12;
 /** Few enough to keep the Add row above the keyboard. */
@@ -19,12 +17,14 @@ const MAX_NEAR_MATCH_COUNT = 3;
 
 interface FoodSearchResultsProps {
   options: MealOptions;
+  babyIds: string[];
   searchText: string;
   onSelect: (foodId: string) => void;
 }
 
 export function FoodSearchResults({
   options,
+  babyIds,
   searchText,
   onSelect,
 }: FoodSearchResultsProps): ReactElement {
@@ -47,13 +47,10 @@ export function FoodSearchResults({
       )}
       <RowGroup>
         {foods.map((food) => (
-          <ListRow
+          <FoodSearchRow
             key={food.id}
-            title={food.name}
-            titleVariant="item"
-            subtitle={formatFoodCaption(food)}
-            leading={<FoodTile food={food} size="small" />}
-            trailing={<Icon name="add-circle-outline" size={24} color="link" />}
+            food={food}
+            verdict={getStrictestVerdict(options, babyIds, food)}
             onPress={() => onSelect(food.id)}
           />
         ))}

@@ -54,7 +54,12 @@ export function MealFields({
           onChangeText={onSearchTextChange}
         />
         {isSearching ? (
-          <FoodSearchResults options={options} searchText={searchText} onSelect={addFood} />
+          <FoodSearchResults
+            babyIds={draft.babyIds}
+            options={options}
+            searchText={searchText}
+            onSelect={addFood}
+          />
         ) : (
           <FoodChips form={form} options={options} addedFoodIds={addedFoodIds} />
         )}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FeedingWarnings } from '@/components/foods/FeedingWarnings';
+import { VerdictNotice } from '@/components/foods/VerdictNotice';
 import { Announcement } from '@/components/ui/feedback/Announcement';
 import type { MealDraft } from '@/domain/logging/mealDraft';
 import { getMealWarnings, type MealOptions } from '@/domain/logging/mealOptions';
@@ -10,12 +10,12 @@ interface MealWarningsProps {
 }
 
 export function MealWarnings({ draft, options }: MealWarningsProps): ReactNode {
-  return getMealWarnings(options, draft).map(({ baby, food, warnings }) => (
+  return getMealWarnings(options, draft).map(({ baby, food, verdict }) => (
     <Announcement
-      key={`${baby.id} ${food.id}`}
-      message={`${food.name}: a warning for ${baby.name}`}
+      key={`${baby.id} ${food?.id ?? ''}`}
+      message={`${food?.name ?? 'This meal'}: a warning for ${baby.name}`}
     >
-      <FeedingWarnings warnings={warnings} babyName={baby.name} subject={food.name} />
+      <VerdictNotice verdict={verdict} babyName={baby.name} subject={food?.name} />
     </Announcement>
   ));
 }

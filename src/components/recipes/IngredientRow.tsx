@@ -3,19 +3,15 @@ import { Pressable, View } from 'react-native';
 import { FoodIllustration } from '@/components/illustrations/FoodIllustration';
 import { Illustration } from '@/components/illustrations/Illustration';
 import { AppText } from '@/components/ui/display/AppText';
-import { Badge } from '@/components/ui/display/Badge';
+import { VerdictBadge } from '@/components/foods/VerdictBadge';
 import { Icon } from '@/components/ui/display/Icon';
 import type { FoodSummary } from '@/domain/foods/catalog';
 import type { LinkedIngredient } from '@/domain/recipes/recipeDetail';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { openFoodDetail } from '@/lib/navigation';
+import { formatVerdictLabel } from '@/domain/foods/verdictText';
 
 const PICTURE_SIZE = 30;
-const MAX_BADGE_NAME_LENGTH = 12;
-
-function formatNewFoodLabel(babyName: string): string {
-  return babyName.length > MAX_BADGE_NAME_LENGTH ? 'New food' : `New for ${babyName}`;
-}
 
 function FoodLink({ food }: { food: FoodSummary }): ReactElement {
   return (
@@ -34,15 +30,11 @@ function FoodLink({ food }: { food: FoodSummary }): ReactElement {
 interface IngredientRowProps {
   ingredient: LinkedIngredient;
   quantity: string;
-  babyName: string;
 }
 
-export function IngredientRow({
-  ingredient,
-  quantity,
-  babyName,
-}: IngredientRowProps): ReactElement {
-  const { name, food, isNew } = ingredient;
+export function IngredientRow({ ingredient, quantity }: IngredientRowProps): ReactElement {
+  const { name, food } = ingredient;
+  const verdict = ingredient.verdict?.level === 'eats_already' ? null : ingredient.verdict;
   const [isChecked, setIsChecked] = useState(false);
   const layoutClasses = useIsCompactLayout()
     ? 'flex-col-reverse items-stretch'
@@ -55,7 +47,7 @@ export function IngredientRow({
     <View className="flex-row gap-2">
       <Pressable
         role="checkbox"
-        aria-label={isNew ? `${label}, new for ${babyName}` : label}
+        aria-label={verdict ? `${label}, ${formatVerdictLabel(verdict)}` : label}
         aria-checked={isChecked}
         onPress={() => setIsChecked(!isChecked)}
         className="min-h-[52px] flex-1 flex-row items-center gap-2.5 py-2.5 active:opacity-60"
@@ -70,7 +62,7 @@ export function IngredientRow({
             <AppText color={textColor} className={`max-w-full ${decorationClass}`}>
               {name}
             </AppText>
-            {isNew && <Badge tone="purple" label={formatNewFoodLabel(babyName)} />}
+            {verdict && <VerdictBadge verdict={verdict} />}
           </View>
           <AppText variant="label" color={textColor} className="shrink-0">
             {quantity}

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ReviewerNote } from '@/components/content/ReviewerNote';
 import { UnavailableBody } from '@/components/content/UnavailableBody';
 import { UnlockFooter } from '@/components/content/UnlockFooter';
-import { FeedingWarnings } from '@/components/foods/FeedingWarnings';
 import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
 import { ActionFooter } from '@/components/ui/layout/ActionFooter';
 import { AppText } from '@/components/ui/display/AppText';
@@ -11,11 +10,11 @@ import { HeroContent } from '@/components/ui/layout/HeroContent';
 import type { RecipeDetail } from '@/domain/recipes/recipeDetail';
 import type { Baby } from '@/lib/types';
 import { FavoriteButton } from './FavoriteButton';
-import { NewAllergenNotice } from './NewAllergenNotice';
 import { RecipeInstructions } from './RecipeInstructions';
 import { RecipePicture } from './RecipePicture';
 import { RecipeTags } from './RecipeTags';
 import { getRecipeTone } from './recipeTone';
+import { RecipeVerdictNotice } from './RecipeVerdictNotice';
 
 const PICTURE_WIDTH = 280;
 
@@ -25,7 +24,7 @@ interface RecipeDetailViewProps {
 }
 
 export function RecipeDetailView({ detail, baby }: RecipeDetailViewProps): ReactElement {
-  const { recipe, body, warnings, newAllergenIds, isLocked, mealPrefill } = detail;
+  const { recipe, body, verdict, isLocked, mealPrefill } = detail;
   const openLogSheet = useOpenLogSheet();
 
   return (
@@ -40,10 +39,7 @@ export function RecipeDetailView({ detail, baby }: RecipeDetailViewProps): React
           {recipe.title}
         </AppText>
         <RecipeTags listing={detail} />
-        <FeedingWarnings warnings={warnings} babyName={baby.name} />
-        {newAllergenIds.length > 0 && (
-          <NewAllergenNotice allergenIds={newAllergenIds} babyName={baby.name} />
-        )}
+        <RecipeVerdictNotice verdict={verdict} babyName={baby.name} />
         {body ? (
           <RecipeInstructions detail={detail} body={body} babyName={baby.name} />
         ) : (

@@ -12,7 +12,7 @@ const COLUMN_GAP = 12;
 
 interface RecipeGridProps {
   listings: RecipeListing[];
-  header: ReactElement;
+  header?: ReactElement;
   emptyState: ReactElement;
 }
 

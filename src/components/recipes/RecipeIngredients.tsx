@@ -16,14 +16,9 @@ const SERVING_SIZE_NOTES: Record<Audience, string> = {
 interface RecipeIngredientsProps {
   recipe: Recipe;
   ingredients: LinkedIngredient[];
-  babyName: string;
 }
 
-export function RecipeIngredients({
-  recipe,
-  ingredients,
-  babyName,
-}: RecipeIngredientsProps): ReactElement {
+export function RecipeIngredients({ recipe, ingredients }: RecipeIngredientsProps): ReactElement {
   const [servings, setServings] = useState(recipe.baseServings);
 
   return (
@@ -37,7 +32,6 @@ export function RecipeIngredients({
             key={`${index}:${ingredient.name}`}
             ingredient={ingredient}
             quantity={formatScaledQuantity(ingredient, recipe.baseServings, servings)}
-            babyName={babyName}
           />
         ))}
       </RowGroup>

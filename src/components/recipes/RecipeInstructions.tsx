@@ -6,7 +6,8 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { Section } from '@/components/ui/layout/Section';
 import { StepList } from '@/components/ui/display/StepList';
 import type { RecipeBody, RecipeDetail } from '@/domain/recipes/recipeDetail';
-import { formatCount } from '@/utils/formatText';
+import { formatFeedingAge } from '@/domain/babies/formatAgeSpan';
+import { isRecommendable } from '@/domain/foods/verdict';
 import { RecipeIngredients } from './RecipeIngredients';
 
 interface RecipeInstructionsProps {
@@ -20,19 +21,18 @@ export function RecipeInstructions({
   body,
   babyName,
 }: RecipeInstructionsProps): ReactElement {
-  const { recipe, age, warnings } = detail;
-  // Under a warning, naming the baby would read as a recommendation.
-  const servingTitle =
-    warnings.length > 0
-      ? 'How it’s served'
-      : `For ${babyName}, at ${formatCount(age.actual.months, 'month')}`;
+  const { recipe, age, verdict } = detail;
+  // Under a caution, naming the baby would read as a recommendation.
+  const servingTitle = isRecommendable(verdict)
+    ? `For ${babyName}, at ${formatFeedingAge(age)}`
+    : 'How it’s served';
 
   return (
     <>
       {body.servingNote !== null && (
         <Notice tone="blue" title={servingTitle} message={body.servingNote} />
       )}
-      <RecipeIngredients recipe={recipe} ingredients={body.ingredients} babyName={babyName} />
+      <RecipeIngredients recipe={recipe} ingredients={body.ingredients} />
       <Section title="Steps">
         <StepList steps={body.steps} />
       </Section>

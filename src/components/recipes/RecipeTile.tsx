@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/display/AppText';
-import { Badge } from '@/components/ui/display/Badge';
+import { VerdictBadge } from '@/components/foods/VerdictBadge';
 import { Card } from '@/components/ui/layout/Card';
 import { Icon } from '@/components/ui/display/Icon';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
@@ -9,7 +9,9 @@ import { openContent } from '@/lib/navigation';
 import { formatMinutes } from '@/utils/formatMinutes';
 import { FavoriteButton } from './FavoriteButton';
 import { RecipeTileCover } from './RecipeTileCover';
-import { AUDIENCE_LABELS, getWarningBadge } from './recipeLabels';
+import { AUDIENCE_LABELS } from './recipeLabels';
+import { needsAttention } from '@/domain/foods/verdict';
+import { formatVerdictSummary } from '@/domain/foods/verdictText';
 
 interface RecipeTileProps {
   listing: RecipeListing;
@@ -17,12 +19,11 @@ interface RecipeTileProps {
 }
 
 export function RecipeTile({ listing, width }: RecipeTileProps): ReactElement {
-  const { recipe, isLocked, isFavorite } = listing;
-  const warningBadge = getWarningBadge(listing.warnings);
+  const { recipe, verdict, isLocked, isFavorite } = listing;
   const summary = `${formatMinutes(recipe.prepMinutes)} · ${AUDIENCE_LABELS[recipe.audience]}`;
   const labelParts = [
     recipe.title,
-    warningBadge?.label,
+    needsAttention(verdict) && formatVerdictSummary(verdict),
     `from ${listing.minAgeMonths} months`,
     summary,
     isLocked && 'Premium',
@@ -41,7 +42,7 @@ export function RecipeTile({ listing, width }: RecipeTileProps): ReactElement {
           <AppText variant="cardTitle" className="max-w-full grow">
             {recipe.title}
           </AppText>
-          {warningBadge && <Badge {...warningBadge} />}
+          {needsAttention(verdict) && <VerdictBadge verdict={verdict} showsCause />}
           <View className="max-w-full flex-row items-center gap-1">
             <Icon name="time-outline" size={15} color="muted" />
             <AppText variant="caption" color="muted" className="shrink">

@@ -1,29 +1,25 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { FoodTile } from '@/components/foods/FoodTile';
-import {
-  formatFoodCaption,
-  formatAgeRestriction,
-  formatOfferCount,
-} from '@/components/foods/foodText';
-import { WARNING_STYLES } from '@/components/foods/warningStyles';
+import { formatFoodCaption, formatOfferCount } from '@/components/foods/foodText';
+import { VerdictBadge } from '@/components/foods/VerdictBadge';
 import { LikingFace } from '@/components/logging/LikingFace';
 import { ReactionBadge } from '@/components/reactions/ReactionBadge';
 import { AppText } from '@/components/ui/display/AppText';
-import { Badge } from '@/components/ui/display/Badge';
 import { Icon } from '@/components/ui/display/Icon';
 import type { FoodStatus } from '@/domain/foods/foodStatus';
 import { openFoodDetail } from '@/lib/navigation';
 import type { DateFormatter } from '@/utils/formatDate';
 import { LIKING_LABELS } from '@/utils/labels';
+import { needsAttention } from '@/domain/foods/verdict';
+import { formatAgeReason } from '@/domain/foods/verdictText';
 
 function formatStatus(status: FoodStatus, { formatRelativeDate }: DateFormatter): string {
-  const { food, offerCount, lastOfferedDate, warnings } = status;
+  const { food, offerCount, lastOfferedDate, verdict } = status;
   if (lastOfferedDate)
     return `${formatOfferCount(offerCount)} · ${formatRelativeDate(lastOfferedDate)}`;
-  return warnings.some(({ type }) => type === 'age')
-    ? formatAgeRestriction(food)
-    : formatFoodCaption(food);
+  const ageReason = verdict.reasons.find((reason) => reason.type === 'age');
+  return ageReason ? formatAgeReason(ageReason) : formatFoodCaption(food);
 }
 
 interface TrackerRowProps {
@@ -40,8 +36,7 @@ export function TrackerRow({
   isFirst,
   isLast,
 }: TrackerRowProps): ReactElement {
-  const { food, latestLiking, worstReaction } = status;
-  const [mainWarning] = status.warnings;
+  const { food, latestLiking, worstReaction, verdict } = status;
   const topClass = isFirst ? 'rounded-t-card' : 'rounded-t-none';
   const bottomClass = isLast ? 'rounded-b-card' : 'rounded-b-none';
 
@@ -60,10 +55,10 @@ export function TrackerRow({
           <AppText variant="caption" color="muted">
             {formatStatus(status, dateFormatter)}
           </AppText>
-          {(mainWarning || worstReaction !== 'none') && (
+          {(needsAttention(verdict) || worstReaction !== 'none') && (
             <View className="flex-row flex-wrap gap-1.5 pt-1">
               <ReactionBadge reaction={worstReaction} />
-              {mainWarning && <Badge {...WARNING_STYLES[mainWarning.reason]} />}
+              {needsAttention(verdict) && <VerdictBadge verdict={verdict} />}
             </View>
           )}
         </View>

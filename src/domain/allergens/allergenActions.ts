@@ -9,6 +9,8 @@ import {
 } from '@/domain/foods/feedingProfile';
 import { isLogEaten } from '@/domain/logging/meals';
 import { getReactionTime, isPausingReaction } from '@/domain/reactions/reactions';
+import { getFood, isAllergenExposure } from '@/domain/foods/catalog';
+import { hasPeanutRisk } from './peanutRisk';
 
 export const REQUIRED_EXPOSURE_DAYS = 2;
 
@@ -57,9 +59,9 @@ export function getExposure(
   logs: FoodLog[],
 ): Exposure {
   const lastReactionAt = getLastReactionAt(getAllergenStatus(profile, allergenId));
-  const countedLogs = logs.filter(
-    (log) => isLogEaten(log) && (lastReactionAt === null || log.eatenAt > lastReactionAt),
-  );
+  const countedLogs = logs
+    .filter((log) => isAllergenExposure(getFood(profile.catalog, log.foodId), allergenId))
+    .filter((log) => isLogEaten(log) && (lastReactionAt === null || log.eatenAt > lastReactionAt));
   const dates = new Set(countedLogs.map(getLogDate));
   return {
     dayCount: Math.min(dates.size, REQUIRED_EXPOSURE_DAYS),
@@ -77,17 +79,6 @@ export function checkAllergenAction(
   const rejection = getRejection(profile, allergen, exposure, action);
   const confirmations = rejection ? [] : getConfirmations(profile, allergen, exposure, action);
   return { action, rejection, confirmations };
-}
-
-/** Reports whether the allergen is peanut for a baby with severe eczema or a reaction to egg. */
-export function hasPeanutRisk(profile: FeedingProfile, allergenId: AllergenId): boolean {
-  if (allergenId !== 'peanut') return false;
-  const egg = getAllergenStatus(profile, 'egg');
-  return (
-    profile.baby.eczemaSeverity === 'severe' ||
-    egg.state === 'avoid' ||
-    egg.pauseCause === 'reaction'
-  );
 }
 
 function getLastReactionAt({ reactionLogs }: AllergenStatus): string | null {
@@ -128,8 +119,10 @@ function getConfirmations(
   if (action === 'introduce' && (exposure.hasMildReaction || status.needsDoctorCheck)) {
     confirmations.push('mild_reaction');
   }
+  if ((action === 'start' || action === 'resume') && hasPeanutRisk(profile, allergen.id)) {
+    confirmations.push('peanut_risk');
+  }
   if (action === 'start') {
-    if (hasPeanutRisk(profile, allergen.id)) confirmations.push('peanut_risk');
     if (status.needsDoctorCheck) confirmations.push('mild_reaction');
     if (!meetsMinimumAge(allergen, profile.age)) confirmations.push('below_min_age');
   }

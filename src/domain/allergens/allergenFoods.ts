@@ -2,18 +2,17 @@ import type { AllergenId } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import { meetsMinimumAge } from '@/domain/babies/age';
 import { isSelectableFood, sortFoodsByName, type FoodSummary } from '@/domain/foods/catalog';
-import { isFoodEaten, isFoodTried } from '@/domain/foods/feedingHistory';
+import { isFoodTried } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { listFoodStatuses, type FoodStatus } from '@/domain/foods/foodStatus';
+import { isMultiSpeciesAllergen } from '@/domain/foods/foodSources';
 
-const MULTI_SPECIES_ALLERGEN_IDS: AllergenId[] = ['treenut', 'fish', 'shellfish'];
-
-/** The foods of an allergen whose species are separate exposures: almond does not clear cashew. */
+/** The species of tree nuts, fish or shellfish. */
 export type SpeciesProgress = { eatenFoods: FoodSummary[]; uneatenFoods: FoodSummary[] };
 
 /**
- * Returns the foods that contain the allergen: most offered first, then those with no age hazard
- * and the fewest other allergens, then by name. An archived food needs a log.
+ * Returns the foods that contain the allergen: most offered first, then exposures with no age
+ * hazard and the fewest other allergens, then by name. An archived food needs a log.
  */
 export function listAllergenFoods(profile: FeedingProfile, allergenId: AllergenId): FoodStatus[] {
   const foods = [...profile.catalog.values()]
@@ -22,6 +21,7 @@ export function listAllergenFoods(profile: FeedingProfile, allergenId: AllergenI
   const statuses = listFoodStatuses(profile, sortFoodsByName(foods));
   return sortByKeys(statuses, ({ offerCount, food }) => [
     -offerCount,
+    Number(food.isLowInAllergenProtein),
     Number(food.minAgeReason !== null),
     food.allergenIds.length,
   ]);
@@ -31,12 +31,13 @@ export function getSpeciesProgress(
   profile: FeedingProfile,
   allergenId: AllergenId,
 ): SpeciesProgress | null {
-  if (!MULTI_SPECIES_ALLERGEN_IDS.includes(allergenId)) return null;
-  const foods = listAllergenFoods(profile, allergenId).map((status) => status.food);
+  if (!isMultiSpeciesAllergen(allergenId)) return null;
+  const statuses = listAllergenFoods(profile, allergenId).filter(({ food }) => food.isSpecies);
+  const isEaten = ({ food }: FoodStatus): boolean => profile.eatenSpeciesIds.has(food.id);
   return {
-    eatenFoods: foods.filter((food) => isFoodEaten(profile, food.id)),
-    uneatenFoods: foods.filter(
-      (food) => !isFoodEaten(profile, food.id) && meetsMinimumAge(food, profile.age),
-    ),
+    eatenFoods: statuses.filter(isEaten).map(({ food }) => food),
+    uneatenFoods: statuses
+      .filter((status) => !isEaten(status) && meetsMinimumAge(status.food, profile.age))
+      .map(({ food }) => food),
   };
 }

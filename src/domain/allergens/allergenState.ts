@@ -1,8 +1,19 @@
 import type { AllergenId, AllergenProgress, AllergenState, FoodLog } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
-import { getFood, mayContainAllergen, type FoodSummary } from '@/domain/foods/catalog';
+import {
+  getFood,
+  isAllergenExposure,
+  mayContainAllergen,
+  type FoodSummary,
+} from '@/domain/foods/catalog';
 import { getLatestIsoValue, type IsoDate } from '@/utils/dates';
-import { listTriedFoods, type FeedingHistory } from '@/domain/foods/feedingHistory';
+import {
+  getLastToleratedAt,
+  isFoodEaten,
+  listRecordedFoods,
+  type FeedingHistory,
+} from '@/domain/foods/feedingHistory';
+import { isSameExposure } from '@/domain/foods/foodSources';
 import { getPausingLogs } from '@/domain/reactions/acknowledgements';
 import { hasUnresolvedMildReaction } from '@/domain/reactions/reactions';
 
@@ -28,7 +39,12 @@ export type AllergenStatus = ResolvedState & {
   allergenId: AllergenId;
   startedAt: string | null;
   introducedAt: string | null;
+  /** The latest offer of a food that counts as an exposure. */
   lastOfferedDate: IsoDate | null;
+  /** The baby has eaten a food that counts as an exposure. */
+  isTasted: boolean;
+  /** The allergen was marked introduced, or an exposure had no reaction. */
+  isTolerated: boolean;
   /** Reactions to any food that may contain the allergen, newest first. */
   reactionLogs: FoodLog[];
   /** The moderate and severe reactions that are not acknowledged, newest first. */
@@ -39,9 +55,9 @@ export type AllergenStatus = ResolvedState & {
 
 /** Computes the state of all nine allergens. No other code interprets a stored state. */
 export function getAllergenStatuses(history: FeedingHistory): AllergenStatus[] {
-  const triedFoods = listTriedFoods(history);
+  const recordedFoods = listRecordedFoods(history);
   return pauseLaterStarts(
-    ALLERGEN_IDS.map((allergenId) => buildStatus(history, triedFoods, allergenId)),
+    ALLERGEN_IDS.map((allergenId) => buildStatus(history, recordedFoods, allergenId)),
   );
 }
 
@@ -51,30 +67,35 @@ export function isAllergenExcluded({ state }: AllergenStatus): boolean {
 
 function buildStatus(
   history: FeedingHistory,
-  triedFoods: FoodSummary[],
+  recordedFoods: FoodSummary[],
   allergenId: AllergenId,
 ): AllergenStatus {
   const { baby, catalog } = history;
   const progress = history.progress.find((record) => record.allergenId === allergenId);
-  const logAggregates = triedFoods
-    .filter((food) => food.allergenIds.includes(allergenId))
-    .flatMap((food) => history.logAggregates.get(food.id) ?? []);
+  const exposureFoods = recordedFoods.filter((food) => isAllergenExposure(food, allergenId));
+  const logAggregates = exposureFoods.flatMap((food) => history.logAggregates.get(food.id) ?? []);
   const reactionLogs = history.reactionLogs.filter((log) =>
     mayContainAllergen(getFood(catalog, log.foodId), allergenId),
   );
   const pausingLogs = getPausingLogs(reactionLogs, progress?.acknowledgedReactions ?? []);
-  const lastToleratedAt = getLatestIsoValue(
-    logAggregates.flatMap((aggregate) => aggregate.lastToleratedAt ?? []),
-  );
+  const wasIntroduced = progress?.state === 'introduced' || Boolean(progress?.introducedAt);
   return {
     ...resolveState(baby.knownAllergenIds.includes(allergenId), pausingLogs, progress),
     allergenId,
     startedAt: progress?.startedAt ?? null,
     introducedAt: progress?.introducedAt ?? null,
     lastOfferedDate: getLatestIsoValue(logAggregates.map((aggregate) => aggregate.latestLog.date)),
+    isTasted: exposureFoods.some((food) => isFoodEaten(history, food.id)),
+    isTolerated: wasIntroduced || getLastToleratedAt(history, exposureFoods) !== null,
     reactionLogs,
     pausingLogs,
-    needsDoctorCheck: hasUnresolvedMildReaction(reactionLogs, lastToleratedAt),
+    needsDoctorCheck: reactionLogs.some((log) => {
+      const food = getFood(catalog, log.foodId);
+      const equivalents = exposureFoods.filter((other) =>
+        isSameExposure(catalog, allergenId, food, other),
+      );
+      return hasUnresolvedMildReaction([log], getLastToleratedAt(history, [food, ...equivalents]));
+    }),
   };
 }
 

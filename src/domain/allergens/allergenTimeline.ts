@@ -1,12 +1,11 @@
 import type { Allergen, AllergenId } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
-import { meetsMinimumAge } from '@/domain/babies/age';
-import { hasPeanutRisk, type Exposure } from './allergenActions';
+import type { Exposure } from './allergenActions';
 import type { AllergenStatus } from './allergenState';
-import { matchesDiet } from '@/domain/foods/catalog';
 import { countDaysBetween, type IsoDate } from '@/utils/dates';
-import { isFoodExcluded } from '@/domain/foods/feedingHistory';
 import { getAllergenStatus, type FeedingProfile } from '@/domain/foods/feedingProfile';
+import { isExcludedBySource } from '@/domain/foods/restrictionReasons';
+import { getAllergenVerdict, type Verdict } from '@/domain/foods/verdict';
 
 const REOFFER_INTERVAL_DAYS = 7;
 
@@ -20,8 +19,7 @@ export type TimelineEntry = AllergenStatus & {
   isOutsideDiet: boolean;
   /** All of its foods that the baby has a record of are avoided or paused, so it is not prompted. */
   hasOnlyExcludedFoods: boolean;
-  /** Peanut that is not started, for a baby who should see the doctor first. */
-  isHighRisk: boolean;
+  verdict: Verdict;
 };
 
 export function buildTimelineEntry(
@@ -30,6 +28,7 @@ export function buildTimelineEntry(
   exposure: Exposure | null,
 ): TimelineEntry {
   const status = getAllergenStatus(profile, allergen.id);
+  const verdict = getAllergenVerdict(profile, allergen);
   return {
     ...status,
     allergen,
@@ -37,9 +36,9 @@ export function buildTimelineEntry(
     exposure: status.state === 'in_progress' ? exposure : null,
     isReofferDue: isReofferDue(profile, status),
     hasOnlyExcludedFoods: hasOnlyExcludedFoods(profile, allergen.id),
-    isBelowMinAge: !meetsMinimumAge(allergen, profile.age),
-    isOutsideDiet: !matchesDiet(allergen, profile.baby.diet),
-    isHighRisk: status.state === 'not_started' && hasPeanutRisk(profile, allergen.id),
+    isBelowMinAge: verdict.reasons.some(({ type }) => type === 'age'),
+    isOutsideDiet: verdict.reasons.some(({ type }) => type === 'diet'),
+    verdict,
   };
 }
 
@@ -79,7 +78,7 @@ function hasOnlyExcludedFoods(profile: FeedingProfile, allergenId: AllergenId): 
   const foods = profile.recordedFoods.filter(
     (food) => food.allergenIds.includes(allergenId) && food.minAgeReason === null,
   );
-  return foods.length > 0 && foods.every((food) => isFoodExcluded(profile, food.id));
+  return foods.length > 0 && foods.every((food) => isExcludedBySource(profile, food));
 }
 
 function countDaysSinceOffered({ lastOfferedDate }: AllergenStatus, today: IsoDate): number | null {

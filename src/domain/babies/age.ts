@@ -7,7 +7,7 @@ export const MAX_AGE_MONTHS = 36;
 export const SOLIDS_START_MONTHS = 6;
 export const EARLIEST_SOLIDS_MONTHS = 4;
 const PRETERM_THRESHOLD_DAYS = 21;
-const CORRECTION_END_MONTHS = 24;
+export const CORRECTION_END_MONTHS = 24;
 
 export const STAGES: Stage[] = [1, 2, 3, 4];
 

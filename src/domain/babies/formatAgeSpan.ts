@@ -1,5 +1,5 @@
 import { monthsInYear } from 'date-fns/constants';
-import type { AgeSpan } from './age';
+import type { AgeSpan, BabyAge } from './age';
 import { formatCount } from '@/utils/formatText';
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -19,4 +19,10 @@ export function formatShortAge({ months, weeks }: AgeSpan): string {
 export function formatMinimumAge(months: number): string {
   const isWholeYears = months > monthsInYear && months % monthsInYear === 0;
   return isWholeYears ? formatCount(months / monthsInYear, 'year') : formatCount(months, 'month');
+}
+
+/** Returns the age that feeding advice is chosen by. */
+export function formatFeedingAge({ feedingMonths, corrected }: BabyAge): string {
+  const months = formatCount(feedingMonths, 'month');
+  return corrected ? `${months} of corrected age` : months;
 }

@@ -1,14 +1,21 @@
 import type { Food, FoodGroup, FoodLog, Serving } from '@/lib/types';
 import { groupBy, rotateItems, sortByKeys } from '@/utils/collections';
-import { matchesDiet, getFood, MAIN_FOOD_GROUPS, type FoodSummary } from '@/domain/foods/catalog';
+import { getFood, MAIN_FOOD_GROUPS, type FoodSummary } from '@/domain/foods/catalog';
 import { getEpochDay } from '@/utils/dates';
 import { isFoodTried } from '@/domain/foods/feedingHistory';
 import { isAllergenNotStarted, type FeedingProfile } from '@/domain/foods/feedingProfile';
-import { isTextureSuggestible, STYLE_TEXTURES } from '@/domain/foods/textures';
-import { getFoodWarnings } from '@/domain/foods/warnings';
+import { getStageServings } from '@/domain/foods/servings';
+import { STYLE_TEXTURES } from '@/domain/foods/textures';
+import {
+  getFoodVerdict,
+  isRecommendable,
+  listFirstTastes,
+  type Verdict,
+} from '@/domain/foods/verdict';
 
 export type FoodSuggestion = {
   food: FoodSummary;
+  verdict: Verdict;
   /** How to serve it at the baby's stage, in the baby's feeding style where possible. */
   serving: Serving;
   /** False when a group with fewer offers in the last 7 days had no candidate. */
@@ -32,7 +39,10 @@ export function rankSuggestions(
     .flatMap((food) => {
       const serving = findServing(profile, food);
       const isLeastOfferedGroup = countOffers(food.group) === minOfferCount;
-      return serving ? [{ food, serving, isLeastOfferedGroup }] : [];
+      const verdict = getFoodVerdict(profile, food);
+      return serving && isRecommendable(verdict)
+        ? [{ food, verdict, serving, isLeastOfferedGroup }]
+        : [];
     });
 }
 
@@ -59,16 +69,14 @@ function isCandidate(profile: FeedingProfile, food: Food): boolean {
     food.status === 'published' &&
     food.minAgeReason === null &&
     !isFoodTried(profile, food.id) &&
-    matchesDiet(food, profile.baby.diet) &&
-    !food.allergenIds.some((allergenId) => isAllergenNotStarted(profile, allergenId)) &&
-    getFoodWarnings(profile, food).length === 0
+    !food.allergenIds.some((allergenId) => isAllergenNotStarted(profile, allergenId))
   );
 }
 
-function findServing({ baby, age }: FeedingProfile, food: Food): Serving | undefined {
-  const servings = food.servingByStage[age.stage].filter(({ texture }) =>
-    isTextureSuggestible(texture, age),
+function findServing(profile: FeedingProfile, food: Food): Serving | undefined {
+  const servings = getStageServings(profile, food, profile.age.stage).servings.filter(
+    ({ verdict }) => listFirstTastes(verdict).length === 0,
   );
-  const styleTextures = STYLE_TEXTURES[baby.feedingStyle];
+  const styleTextures = STYLE_TEXTURES[profile.baby.feedingStyle];
   return servings.find(({ texture }) => styleTextures.includes(texture)) ?? servings[0];
 }

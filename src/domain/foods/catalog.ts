@@ -13,6 +13,11 @@ export type FoodSummary = Pick<
   | 'minAgeMonths'
   | 'minAgeReason'
   | 'allergenIds'
+  | 'isLowInAllergenProtein'
+  | 'isSpecies'
+  | 'sourceFoodIds'
+  | 'isSeasoning'
+  | 'isStapleDrink'
   | 'diet'
   | 'isIronRich'
   | 'illustrationId'
@@ -46,6 +51,11 @@ const GENERIC_FOOD: Omit<FoodSummary, 'id' | 'name' | 'status'> = {
   minAgeMonths: EARLIEST_SOLIDS_MONTHS,
   minAgeReason: null,
   allergenIds: [],
+  isLowInAllergenProtein: false,
+  isSpecies: false,
+  sourceFoodIds: [],
+  isSeasoning: false,
+  isStapleDrink: false,
   diet: 'vegan',
   isIronRich: false,
   ...GROUP_ILLUSTRATIONS.other,
@@ -83,6 +93,11 @@ export function mayContainAllergen(food: FoodSummary, allergenId: AllergenId): b
   return food.status === 'unknown' || food.allergenIds.includes(allergenId);
 }
 
+/** Butter contains milk, but too little of its protein to introduce it or keep it up. */
+export function isAllergenExposure(food: FoodSummary, allergenId: AllergenId): boolean {
+  return food.allergenIds.includes(allergenId) && !food.isLowInAllergenProtein;
+}
+
 /** Archived and unknown foods appear only in a baby's history. */
 export function isSelectableFood(food: FoodSummary): boolean {
   return food.status === 'published' || food.status === 'custom';
@@ -97,7 +112,11 @@ export function sortFoodsByName(foods: FoodSummary[]): FoodSummary[] {
   return [...foods].sort((first, second) => nameCollator.compare(first.name, second.name));
 }
 
-/** The name "Cashew (ground)" also gives the term "Cashew". */
-export function getFoodSearchTerms({ name, aliases }: FoodSummary): string[] {
-  return removeDuplicates([name, name.replace(/ \(.*\)$/, ''), ...aliases]);
+/** Returns "Cashew" for "Cashew (ground)". */
+export function getPlainFoodName({ name }: FoodSummary): string {
+  return name.replace(/ \(.*\)$/, '');
+}
+
+export function getFoodSearchTerms(food: FoodSummary): string[] {
+  return removeDuplicates([food.name, getPlainFoodName(food), ...food.aliases]);
 }

@@ -1,7 +1,7 @@
 import type { AllergenProgress, Baby, FoodLog, FoodState, Liking } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { getFood, type Catalog, type FoodSummary } from './catalog';
-import type { IsoDate } from '@/utils/dates';
+import { getLatestIsoValue, type IsoDate } from '@/utils/dates';
 import { getPausingLogs } from '@/domain/reactions/acknowledgements';
 
 /** The aggregate of one baby's logs of one food. */
@@ -50,6 +50,7 @@ export function getFoodReactionLogs(history: FeedingHistory, foodId: string): Fo
 
 /** Returns the logs that pause the food itself, whatever its allergens. */
 export function getFoodPausingLogs(history: FeedingHistory, foodId: string): FoodLog[] {
+  if (history.catalog.get(foodId)?.isStapleDrink) return [];
   const acknowledged = history.foodStates.get(foodId)?.acknowledgedReactions ?? [];
   return getPausingLogs(getFoodReactionLogs(history, foodId), acknowledged);
 }
@@ -72,6 +73,13 @@ export function isFoodTried(history: FeedingHistory, foodId: string): boolean {
 
 export function isFoodEaten(history: FeedingHistory, foodId: string): boolean {
   return (history.logAggregates.get(foodId)?.eatenCount ?? 0) > 0;
+}
+
+/** Returns when any of `foods` was last eaten without a reaction. */
+export function getLastToleratedAt(history: FeedingHistory, foods: FoodSummary[]): string | null {
+  return getLatestIsoValue(
+    foods.flatMap(({ id }) => history.logAggregates.get(id)?.lastToleratedAt ?? []),
+  );
 }
 
 export function isFoodLiked(history: FeedingHistory, foodId: string): boolean {

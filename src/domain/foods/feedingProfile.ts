@@ -4,8 +4,14 @@ import { getBabyAge, type BabyAge } from '@/domain/babies/age';
 import { getAllergenStatuses, type AllergenStatus } from '@/domain/allergens/allergenState';
 import type { FoodSummary } from './catalog';
 import type { IsoDate } from '@/utils/dates';
-import { listRecordedFoods, type FeedingHistory } from './feedingHistory';
-import { listRestrictedFoods, type RestrictedFood } from './restrictions';
+import { isFoodEaten, listRecordedFoods, type FeedingHistory } from './feedingHistory';
+import { listFoodWithSources } from './foodSources';
+import {
+  indexSourceRestrictions,
+  listRestrictedFoods,
+  type RestrictedFood,
+  type SourceRestriction,
+} from './restrictions';
 
 /** A baby's history with the values that most rules derive from it on one day. */
 export type FeedingProfile = FeedingHistory & {
@@ -16,17 +22,32 @@ export type FeedingProfile = FeedingHistory & {
   recordedFoods: FoodSummary[];
   /** By food id. */
   restrictedFoods: Map<string, RestrictedFood>;
+  /** By the id of the source. */
+  sourceRestrictions: Map<string, SourceRestriction[]>;
+  /** The tree nuts, fish and shellfish eaten, themselves or in a food made from them. */
+  eatenSpeciesIds: Set<string>;
 };
 
 export function buildFeedingProfile(history: FeedingHistory, today: IsoDate): FeedingProfile {
+  const recordedFoods = listRecordedFoods(history);
+  const restrictedFoods = listRestrictedFoods(history);
   return {
     ...history,
     today,
     age: getBabyAge(history.baby, today),
     allergenStatuses: getAllergenStatuses(history),
-    recordedFoods: listRecordedFoods(history),
-    restrictedFoods: indexBy(listRestrictedFoods(history), ({ food }) => food.id),
+    recordedFoods,
+    restrictedFoods: indexBy(restrictedFoods, ({ food }) => food.id),
+    sourceRestrictions: indexSourceRestrictions(history.catalog, restrictedFoods),
+    eatenSpeciesIds: new Set(listEatenSpecies(history, recordedFoods).map(({ id }) => id)),
   };
+}
+
+function listEatenSpecies(history: FeedingHistory, recordedFoods: FoodSummary[]): FoodSummary[] {
+  return recordedFoods
+    .filter((food) => isFoodEaten(history, food.id) && !food.isLowInAllergenProtein)
+    .flatMap((food) => listFoodWithSources(history.catalog, food))
+    .filter((food) => food.isSpecies);
 }
 
 export function getAllergenStatus(profile: FeedingProfile, allergenId: AllergenId): AllergenStatus {

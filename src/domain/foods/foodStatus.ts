@@ -5,7 +5,7 @@ import { getLatestIsoValue, type IsoDate } from '@/utils/dates';
 import { getFoodReactionLogs, isFoodLiked, type LogAggregate } from './feedingHistory';
 import type { FeedingProfile } from './feedingProfile';
 import { getWorstReaction } from '@/domain/reactions/reactions';
-import { getFoodWarnings, hasExclusion, type FeedingWarning } from './warnings';
+import { getFoodVerdict, type Verdict } from './verdict';
 
 export type FoodStatus = {
   food: FoodSummary;
@@ -13,7 +13,7 @@ export type FoodStatus = {
   lastOfferedDate: IsoDate | null;
   latestLiking: Liking | null;
   worstReaction: Reaction;
-  warnings: FeedingWarning[];
+  verdict: Verdict;
   isTried: boolean;
   isLiked: boolean;
   isToRetry: boolean;
@@ -27,16 +27,16 @@ type RetryOverride = Pick<FoodState, 'retryOverride' | 'retryOverrideAt'>;
 export function getFoodStatus(profile: FeedingProfile, food: FoodSummary): FoodStatus {
   const aggregate = profile.logAggregates.get(food.id);
   const isTried = aggregate !== undefined;
-  const warnings = getFoodWarnings(profile, food);
+  const verdict = getFoodVerdict(profile, food);
   const reactions = getFoodReactionLogs(profile, food.id).map((log) => log.reaction);
-  const canRetry = isTried && !hasExclusion(warnings) && !isAvoidedAtAge(profile, food);
+  const canRetry = isTried && verdict.level !== 'dont_give' && !isAvoidedAtAge(profile, food);
   return {
     food,
     offerCount: aggregate?.offerCount ?? 0,
     lastOfferedDate: aggregate?.latestLog.date ?? null,
     latestLiking: aggregate?.latestLog.liking ?? null,
     worstReaction: getWorstReaction(reactions),
-    warnings,
+    verdict,
     isTried,
     isLiked: isFoodLiked(profile, food.id),
     isToRetry: canRetry && isRetryDue(aggregate, profile.foodStates.get(food.id)),

@@ -1,20 +1,56 @@
 import type { Food, Serving, Stage } from '@/lib/types';
-import { SOLIDS_START_MONTHS, STAGE_MONTHS, type BabyAge } from '@/domain/babies/age';
+import { SOLIDS_START_MONTHS, STAGE_MONTHS } from '@/domain/babies/age';
+import { getFood } from './catalog';
+import type { FeedingProfile } from './feedingProfile';
 import { isTextureSuggestible } from './textures';
+import { getVerdict, isRecommendable, type Verdict } from './verdict';
+
+export type ServingAdvice = Serving & {
+  /** For the other foods that the serving names. */
+  verdict: Verdict;
+};
+
+export type StageServings = {
+  servings: ServingAdvice[];
+  /** The servings left out because they name a food that the baby cannot have. */
+  hiddenCount: number;
+};
+
+/** A food's content as it applies to one baby. */
+export type FoodGuide = Omit<Food, 'servingByStage'> & { stages: Record<Stage, StageServings> };
+
+export function buildFoodGuide(profile: FeedingProfile, food: Food): FoodGuide {
+  return {
+    ...food,
+    stages: {
+      1: getStageServings(profile, food, 1),
+      2: getStageServings(profile, food, 2),
+      3: getStageServings(profile, food, 3),
+      4: getStageServings(profile, food, 4),
+    },
+  };
+}
 
 /**
- * Returns the servings to show for `stage`. The list is empty while the baby could be in that stage
- * and still below the food's minimum age, as with a hot dog at 13 months.
+ * There are no servings while the baby could be in `stage` and still below the food's minimum age,
+ * as with a hot dog at 13 months.
  */
-export function listServings(food: Food, stage: Stage, age: BabyAge): Serving[] {
-  const earliestMonths = Math.max(
-    age.feedingMonths,
-    STAGE_MONTHS[stage].start,
-    SOLIDS_START_MONTHS,
-  );
-  if (food.minAgeMonths > earliestMonths) return [];
+export function getStageServings(profile: FeedingProfile, food: Food, stage: Stage): StageServings {
+  const { age, catalog } = profile;
+  const stageMonths = Math.max(age.feedingMonths, STAGE_MONTHS[stage].start);
+  if (food.minAgeMonths > Math.max(stageMonths, SOLIDS_START_MONTHS)) {
+    return { servings: [], hiddenCount: 0 };
+  }
 
-  const servings = food.servingByStage[stage];
-  if (stage !== age.stage) return servings;
-  return servings.filter(({ texture }) => isTextureSuggestible(texture, age));
+  // The named foods are judged at the age at which the baby can first have this serving.
+  const feedingMonths = Math.max(stageMonths, food.minAgeMonths);
+  const servingProfile = { ...profile, age: { ...age, feedingMonths } };
+  const candidates = food.servingByStage[stage]
+    .filter(({ texture }) => stage !== age.stage || isTextureSuggestible(texture, age))
+    .map((serving) => {
+      const foods = serving.foodIds.map((foodId) => getFood(catalog, foodId));
+      return { ...serving, verdict: getVerdict(servingProfile, { foods }) };
+    });
+  const servings = candidates.filter(({ verdict }) => isRecommendable(verdict));
+  return { servings, hiddenCount: candidates.length - servings.length };
 }

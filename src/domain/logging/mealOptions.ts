@@ -1,5 +1,5 @@
 import type { Baby } from '@/lib/types';
-import { removeDuplicates } from '@/utils/collections';
+import { removeDuplicates, sortByKeys } from '@/utils/collections';
 import {
   buildSearchIndex,
   listExactMatches,
@@ -19,7 +19,14 @@ import { listTriedFoods } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { searchFoodIndex, type SearchResults } from '@/domain/foods/foodSearch';
 import type { MealDraft } from './mealDraft';
-import { getFoodWarnings, hasExclusion, type FeedingWarning } from '@/domain/foods/warnings';
+import {
+  getFoodVerdict,
+  getVerdict,
+  isRecommendable,
+  listFirstTastes,
+  type Verdict,
+} from '@/domain/foods/verdict';
+import { VERDICT_LEVELS } from '@/domain/foods/verdictReasons';
 
 const SHORTCUT_FOOD_COUNT = 12;
 
@@ -38,7 +45,8 @@ export type FoodSearchResults = SearchResults<FoodSummary> & {
   newFoodName: string | null;
 };
 
-type MealWarning = { baby: Baby; food: FoodSummary; warnings: FeedingWarning[] };
+/** `food` is null for a warning about the meal as a whole. */
+type MealWarning = { baby: Baby; food: FoodSummary | null; verdict: Verdict };
 
 export function buildMealOptions(
   activeProfile: FeedingProfile,
@@ -70,17 +78,41 @@ export function getMealWarnings(
   const foods = foodIds.map((foodId) => getFood(catalog, foodId));
   return profiles
     .filter(({ baby }) => babyIds.includes(baby.id))
-    .flatMap((profile) =>
-      foods.map((food) => ({ baby: profile.baby, food, warnings: getFoodWarnings(profile, food) })),
-    )
-    .filter(({ warnings }) => warnings.length > 0);
+    .flatMap((profile) => listBabyWarnings(profile, foods));
+}
+
+/** Returns the most serious of the food's verdicts for the babies of a meal. */
+export function getStrictestVerdict(
+  { profiles }: MealOptions,
+  babyIds: string[],
+  food: FoodSummary,
+): Verdict | undefined {
+  const verdicts = profiles
+    .filter(({ baby }) => babyIds.includes(baby.id))
+    .map((profile) => getFoodVerdict(profile, food));
+  return sortByKeys(verdicts, ({ level }) => [VERDICT_LEVELS.indexOf(level)])[0];
+}
+
+function listBabyWarnings(profile: FeedingProfile, foods: FoodSummary[]): MealWarning[] {
+  const { baby } = profile;
+  const warnings = foods
+    .map((food) => ({ baby, food, verdict: getFoodVerdict(profile, food) }))
+    .filter(({ verdict }) => !isRecommendable(verdict));
+  const otherFoods = foods.filter((food) => warnings.every((warning) => warning.food !== food));
+  const verdict = getVerdict(profile, { foods: otherFoods });
+  return listFirstTastes(verdict).length > 1
+    ? [...warnings, { baby, food: null, verdict }]
+    : warnings;
 }
 
 function listShortcutFoods(profile: FeedingProfile, foods: FoodSummary[]): FoodSummary[] {
   const firstFoods = foods.filter(
-    (food) => food.status === 'published' && food.minAgeMonths === EARLIEST_SOLIDS_MONTHS,
+    (food) =>
+      food.status === 'published' &&
+      food.minAgeMonths === EARLIEST_SOLIDS_MONTHS &&
+      !food.isStapleDrink,
   );
   return removeDuplicates([...listTriedFoods(profile), ...firstFoods])
-    .filter((food) => isSelectableFood(food) && !hasExclusion(getFoodWarnings(profile, food)))
+    .filter((food) => isSelectableFood(food) && getFoodVerdict(profile, food).level !== 'dont_give')
     .slice(0, SHORTCUT_FOOD_COUNT);
 }

@@ -1,16 +1,15 @@
 import type { Ingredient, Recipe } from '@/lib/types';
 import type { BabyAge } from '@/domain/babies/age';
 import { getFood, type FoodSummary } from '@/domain/foods/catalog';
-import { isFoodEaten } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import type { MealPrefill } from '@/domain/logging/mealDraft';
 import { buildRecipeListing, type RecipeAccess, type RecipeListing } from './recipeListing';
+import { getFoodVerdict, type Verdict } from '@/domain/foods/verdict';
 
 export type LinkedIngredient = Ingredient & {
   /** Null for water. */
   food: FoodSummary | null;
-  /** True for a food that the baby has not eaten. */
-  isNew: boolean;
+  verdict: Verdict | null;
 };
 
 export type RecipeBody = {
@@ -56,10 +55,7 @@ function buildBody(profile: FeedingProfile, recipe: Recipe): RecipeBody | null {
 
 function buildIngredientDetail(profile: FeedingProfile, ingredient: Ingredient): LinkedIngredient {
   const { foodId } = ingredient;
-  if (foodId === null) return { ...ingredient, food: null, isNew: false };
-  return {
-    ...ingredient,
-    food: getFood(profile.catalog, foodId),
-    isNew: !isFoodEaten(profile, foodId),
-  };
+  if (foodId === null) return { ...ingredient, food: null, verdict: null };
+  const food = getFood(profile.catalog, foodId);
+  return { ...ingredient, food, verdict: getFoodVerdict(profile, food) };
 }

@@ -7,6 +7,7 @@ import { isFoodExcluded } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { searchFoodIndex } from '@/domain/foods/foodSearch';
 import type { RecipeListing } from './recipeListing';
+import { listExcludingFoods } from '@/domain/foods/verdict';
 
 export const PREP_MINUTES_OPTIONS = [15, 30, 60];
 
@@ -94,7 +95,8 @@ export function filterFavorites(index: SearchIndex<RecipeListing>, query: string
   return searchRecipes(index, query).listings.filter((listing) => listing.isFavorite);
 }
 
-function matchesFilter({ recipe, allergenIds }: RecipeListing, filter: RecipeFilter): boolean {
+function matchesFilter(listing: RecipeListing, filter: RecipeFilter): boolean {
+  const { recipe, allergenIds, verdict } = listing;
   const { stage, texture, audience, maxPrepMinutes, diet } = filter;
   return (
     (stage === null || recipe.stage <= stage) &&
@@ -103,6 +105,8 @@ function matchesFilter({ recipe, allergenIds }: RecipeListing, filter: RecipeFil
     (maxPrepMinutes === null || recipe.prepMinutes <= maxPrepMinutes) &&
     (diet === null || matchesDiet(recipe, diet)) &&
     !filter.excludedAllergenIds.some((allergenId) => allergenIds.includes(allergenId)) &&
-    !filter.excludedFoods.some((food) => recipe.foodIds.includes(food.id))
+    !listExcludingFoods(verdict).some((food) =>
+      filter.excludedFoods.some(({ id }) => id === food.id),
+    )
   );
 }

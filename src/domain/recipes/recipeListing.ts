@@ -2,9 +2,9 @@ import type { AllergenId, Recipe } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { SOLIDS_START_MONTHS, STAGE_MONTHS } from '@/domain/babies/age';
 import { getFood, type FoodSummary } from '@/domain/foods/catalog';
-import { isAllergenNotStarted, type FeedingProfile } from '@/domain/foods/feedingProfile';
+import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { isContentLocked } from '@/domain/subscription/premium';
-import { getFeedingWarnings, type FeedingWarning } from '@/domain/foods/warnings';
+import { getVerdict, type Verdict } from '@/domain/foods/verdict';
 
 /** The state of the user that recipe screens depend on. */
 export type RecipeAccess = { isPremium: boolean; favoriteRecipeIds: string[] };
@@ -15,11 +15,9 @@ export type RecipeListing = {
   foods: FoodSummary[];
   featuredFoods: FoodSummary[];
   allergenIds: AllergenId[];
-  /** Its allergens that the baby has not started. */
-  newAllergenIds: AllergenId[];
   /** Can exceed `recipe.minAgeMonths`, since the minimum for finger food is 6 months. */
   minAgeMonths: number;
-  warnings: FeedingWarning[];
+  verdict: Verdict;
   isLocked: boolean;
   isFavorite: boolean;
 };
@@ -33,16 +31,18 @@ export function buildRecipeListing(
   // Foods and recipes are downloaded separately, so either can hold the newer allergen tag.
   const allergenIds = removeDuplicates([recipe, ...foods].flatMap((item) => item.allergenIds));
   const minAgeMonths = getMinAgeMonths(recipe, foods);
-  const minAgeReason =
-    foods.find((food) => food.minAgeMonths === minAgeMonths)?.minAgeReason ?? null;
+  const verdict = getVerdict(profile, {
+    foods,
+    allergenIds: allergenIds.filter((id) => !foods.some((food) => food.allergenIds.includes(id))),
+    limits: { minAgeMonths, minAgeReason: null, diet: recipe.diet },
+  });
   return {
     recipe,
     foods,
     featuredFoods: recipe.featuredFoodIds.map((foodId) => getFood(profile.catalog, foodId)),
     allergenIds,
-    newAllergenIds: allergenIds.filter((allergenId) => isAllergenNotStarted(profile, allergenId)),
     minAgeMonths,
-    warnings: getFeedingWarnings(profile, { foods, allergenIds, minAgeMonths, minAgeReason }),
+    verdict,
     isLocked: isContentLocked(recipe, access.isPremium),
     isFavorite: access.favoriteRecipeIds.includes(recipe.id),
   };

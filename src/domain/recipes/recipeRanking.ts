@@ -1,13 +1,12 @@
 import type { AllergenId } from '@/lib/types';
 import { rotateItems, sortByKeys } from '@/utils/collections';
-import { hasPeanutRisk } from '@/domain/allergens/allergenActions';
 import { isReofferDue } from '@/domain/allergens/allergenTimeline';
-import { matchesDiet } from '@/domain/foods/catalog';
 import { getEpochDay } from '@/utils/dates';
 import { isFoodLiked } from '@/domain/foods/feedingHistory';
-import type { FeedingProfile } from '@/domain/foods/feedingProfile';
+import { isAllergenNotStarted, type FeedingProfile } from '@/domain/foods/feedingProfile';
 import type { RecipeListing } from './recipeListing';
 import { STYLE_TEXTURES } from '@/domain/foods/textures';
+import { isRecommendable, type Verdict } from '@/domain/foods/verdict';
 
 const RECOMMENDATION_COUNT = 3;
 const SHORT_PREP_MINUTES = 15;
@@ -23,7 +22,7 @@ const WEIGHTS = {
 };
 
 /**
- * Returns the recipes best first, and those with a warning last. Among equals, unlocked recipes
+ * Returns the recipes best first, and those with a caution last. Among equals, unlocked recipes
  * come first, and the order rotates daily.
  */
 export function rankRecipes(profile: FeedingProfile, listings: RecipeListing[]): RecipeListing[] {
@@ -32,33 +31,41 @@ export function rankRecipes(profile: FeedingProfile, listings: RecipeListing[]):
     .map((status) => status.allergenId);
   const offset = getEpochDay(profile.today) * RECOMMENDATION_COUNT;
   return sortByKeys(rotateItems(listings, offset), (listing) => [
-    Number(listing.warnings.length > 0),
+    Number(!isRecommendable(listing.verdict)),
     -scoreRecipe(profile, listing, dueAllergenIds),
     Number(listing.isLocked),
   ]);
 }
 
-/** Returns the Dashboard's cards. A locked recipe appears only when too few others qualify. */
+/** Returns the recipes that the baby can have, best first, and the locked ones last. */
+export function listSuitableRecipes(
+  profile: FeedingProfile,
+  listings: RecipeListing[],
+): RecipeListing[] {
+  const candidates = listings.filter(({ verdict }) => isRecommendable(verdict));
+  return sortByKeys(rankRecipes(profile, candidates), ({ isLocked }) => [Number(isLocked)]);
+}
+
+/** Returns the Dashboard's cards. */
 export function recommendRecipes(
   profile: FeedingProfile,
   listings: RecipeListing[],
 ): RecipeListing[] {
-  const candidates = listings.filter((listing) => isRecommendable(profile, listing));
-  const ranked = sortByKeys(rankRecipes(profile, candidates), ({ isLocked }) => [Number(isLocked)]);
-  return ranked.slice(0, RECOMMENDATION_COUNT);
+  return listSuitableRecipes(profile, listings).slice(0, RECOMMENDATION_COUNT);
 }
 
-function isRecommendable(profile: FeedingProfile, listing: RecipeListing): boolean {
-  return (
-    listing.warnings.length === 0 &&
-    matchesDiet(listing.recipe, profile.baby.diet) &&
-    !listing.newAllergenIds.some((allergenId) => hasPeanutRisk(profile, allergenId))
-  );
+/** Counts the allergens that are not started, and the new species of those that are. */
+function countNewAllergens(profile: FeedingProfile, { reasons }: Verdict): number {
+  return reasons
+    .filter((reason) => reason.type === 'first_allergen')
+    .filter(
+      ({ allergenId, species }) => species !== null || isAllergenNotStarted(profile, allergenId),
+    ).length;
 }
 
 function scoreRecipe(
   profile: FeedingProfile,
-  { recipe, allergenIds, newAllergenIds }: RecipeListing,
+  { recipe, allergenIds, verdict }: RecipeListing,
   dueAllergenIds: AllergenId[],
 ): number {
   const { feedingStyle, foodSource } = profile.baby;
@@ -74,6 +81,6 @@ function scoreRecipe(
     WEIGHTS.shortPrep * Number(fitsShortPrep) +
     WEIGHTS.likedFood * Number(hasLikedFood) +
     WEIGHTS.dueAllergen * Number(hasDueAllergen) +
-    WEIGHTS.newAllergen * newAllergenIds.length
+    WEIGHTS.newAllergen * countNewAllergens(profile, verdict)
   );
 }

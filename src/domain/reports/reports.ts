@@ -2,10 +2,10 @@ import type { AllergenId, Baby, FoodLog, Texture } from '@/lib/types';
 import { groupBy, sortByKeys } from '@/utils/collections';
 import type { BabyAge } from '@/domain/babies/age';
 import type { AllergenStatus } from '@/domain/allergens/allergenState';
-import { sortFoodsByName, type FoodSummary } from '@/domain/foods/catalog';
+import { isAllergenExposure, sortFoodsByName, type FoodSummary } from '@/domain/foods/catalog';
 import type { IsoDate } from '@/utils/dates';
 import { isFoodEaten } from '@/domain/foods/feedingHistory';
-import { getAllergenStatus, type FeedingProfile } from '@/domain/foods/feedingProfile';
+import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { listFoodStatuses, type FoodStatus } from '@/domain/foods/foodStatus';
 import { isLogEaten } from '@/domain/logging/meals';
 import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
@@ -14,12 +14,12 @@ import {
   type RestrictedFood,
   type Restriction,
 } from '@/domain/foods/restrictions';
-import { getFoodWarnings } from '@/domain/foods/warnings';
+import { getFoodVerdict } from '@/domain/foods/verdict';
 
 export type ReportHeader = { baby: Baby; age: BabyAge; date: IsoDate };
 
 export type AllergenRecord = AllergenStatus & {
-  /** The logs of its foods with an amount other than none. */
+  /** The logs with an amount other than none, of foods with enough of its protein. */
   exposureCount: number;
   eatenFoods: FoodSummary[];
 };
@@ -38,7 +38,7 @@ export type DaycareSheet = ReportHeader & {
   restrictedFoods: RestrictedFood[];
   /** Not started or in progress: first exposures belong at home. */
   unintroducedAllergenIds: AllergenId[];
-  /** Foods already eaten that have no warning and whose allergens are all introduced. */
+  /** The foods at the level `eats_already`. */
   eatenFoods: FoodSummary[];
   /** The textures eaten recently, most frequent first. */
   textures: Texture[];
@@ -72,7 +72,7 @@ export function buildDaycareSheet(profile: FeedingProfile, recentLogs: FoodLog[]
     unintroducedAllergenIds: profile.allergenStatuses
       .filter((status) => status.state !== 'introduced' && !getAllergenRestriction(status))
       .map((status) => status.allergenId),
-    eatenFoods: foods.filter((food) => isEstablishedFood(profile, food)),
+    eatenFoods: foods.filter((food) => getFoodVerdict(profile, food).level === 'eats_already'),
     textures: rankTextures(recentLogs),
   };
 }
@@ -91,21 +91,13 @@ function buildAllergenRecord(
   foods: FoodSummary[],
 ): AllergenRecord {
   const eatenFoods = foods.filter(
-    (food) => food.allergenIds.includes(status.allergenId) && isFoodEaten(profile, food.id),
+    (food) => isAllergenExposure(food, status.allergenId) && isFoodEaten(profile, food.id),
   );
   const exposureCount = eatenFoods.reduce(
     (total, food) => total + (profile.logAggregates.get(food.id)?.eatenCount ?? 0),
     0,
   );
   return { ...status, exposureCount, eatenFoods };
-}
-
-function isEstablishedFood(profile: FeedingProfile, food: FoodSummary): boolean {
-  return (
-    isFoodEaten(profile, food.id) &&
-    getFoodWarnings(profile, food).length === 0 &&
-    food.allergenIds.every((id) => getAllergenStatus(profile, id).state === 'introduced')
-  );
 }
 
 function rankTextures(logs: FoodLog[]): Texture[] {

@@ -5,6 +5,6 @@ import { useToday } from '@/hooks/ui/useToday';
 export function useFoodDetail(babyId: string, foodId: string): Query<FoodDetail | null> {
   const today = useToday();
   return useSessionQuery(['foodDetail', babyId, foodId, today], (session) =>
-    getFoodDetail(session, babyId, foodId, today),
+    getFoodDetail(session, babyId, foodId, new Date()),
   );
 }

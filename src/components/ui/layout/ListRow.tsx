@@ -11,6 +11,8 @@ interface ListRowProps {
   /** `item` suits content such as a food or an article; `label` suits a setting. */
   titleVariant?: 'item' | 'label';
   titleColor?: TextColor;
+  /** Shown under the text. */
+  badge?: ReactNode;
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`. Null shows nothing. */
   trailing?: ReactNode;
@@ -22,6 +24,7 @@ export function ListRow({
   subtitle,
   titleVariant = 'label',
   titleColor,
+  badge,
   leading,
   trailing,
   onPress,
@@ -38,6 +41,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {badge && <View className="flex-row pt-0.5">{badge}</View>}
       </View>
       {trailing}
     </>

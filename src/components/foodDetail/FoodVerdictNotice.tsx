@@ -6,24 +6,28 @@ import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useFoodStateActions } from '@/hooks/foodDetail/useFoodStateActions';
 import { showSuccessToast } from '@/lib/toast';
 import type { FoodDetail } from '@/services/foodService';
-import { FeedingWarnings } from '@/components/foods/FeedingWarnings';
+import { VerdictNotice } from '@/components/foods/VerdictNotice';
+import { ReviewFoodLinks } from '@/components/foods/ReviewFoodLinks';
+import { listExcludingFoods } from '@/domain/foods/verdict';
 
-interface FoodWarningsProps {
+interface FoodVerdictNoticeProps {
   detail: FoodDetail;
 }
 
 /** Resuming ends the food's own pause. An allergen's pause ends on its Allergen Step. */
-export function FoodWarnings({ detail }: FoodWarningsProps): ReactElement {
+export function FoodVerdictNotice({ detail }: FoodVerdictNoticeProps): ReactElement {
   const baby = useActiveBaby();
   const { resumeFood } = useFoodStateActions(baby.id, detail.food.id);
   const confirmDoctor = useConfirmDoctor();
+  const otherFoods = listExcludingFoods(detail.verdict).filter(({ id }) => id !== detail.food.id);
 
   const endPause = useAsyncAction(async () => {
     if (await resumeFood(confirmDoctor)) showSuccessToast('Doctor’s go-ahead saved');
   });
 
   return (
-    <FeedingWarnings warnings={detail.warnings} babyName={baby.name}>
+    <VerdictNotice verdict={detail.verdict} babyName={baby.name}>
+      <ReviewFoodLinks foods={otherFoods} />
       {detail.isPaused && (
         <Button
           variant="outline"
@@ -32,6 +36,6 @@ export function FoodWarnings({ detail }: FoodWarningsProps): ReactElement {
           onPress={endPause.run}
         />
       )}
-    </FeedingWarnings>
+    </VerdictNotice>
   );
 }

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { Icon } from '@/components/ui/display/Icon';
+import { Tile } from '@/components/ui/display/Tile';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { formatVerdictLabel } from '@/domain/foods/verdictText';
+import type { RecipeListing } from '@/domain/recipes/recipeListing';
+import { openContent } from '@/lib/navigation';
+import { formatMinutes } from '@/utils/formatMinutes';
+import { RecipePicture } from './RecipePicture';
+import { AUDIENCE_LABELS } from './recipeLabels';
+import { getRecipeTone } from './recipeTone';
+import { needsAttention } from '@/domain/foods/verdict';
+
+const PICTURE_WIDTH = 72;
+
+interface RecipeRowProps {
+  listing: RecipeListing;
+}
+
+export function RecipeRow({ listing }: RecipeRowProps): ReactElement {
+  const { recipe, verdict, isLocked } = listing;
+  const details = [
+    formatMinutes(recipe.prepMinutes),
+    needsAttention(verdict) ? formatVerdictLabel(verdict) : AUDIENCE_LABELS[recipe.audience],
+    isLocked && 'Premium',
+  ];
+
+  return (
+    <ListRow
+      title={recipe.title}
+      subtitle={details.filter(Boolean).join(' · ')}
+      leading={
+        <Tile tone={getRecipeTone(recipe.id)} size="medium">
+          <RecipePicture listing={{ ...listing, featuredFoods: [] }} width={PICTURE_WIDTH} />
+        </Tile>
+      }
+      trailing={isLocked ? <Icon name="lock-closed" size={16} color="muted" /> : undefined}
+      onPress={() => openContent(`/recipes/${recipe.id}`, isLocked)}
+    />
+  );
+}

@@ -1,0 +1,137 @@
+import { meetsMinimumAge } from '@/domain/babies/age';
+import type { Allergen, AllergenId } from '@/lib/types';
+import { groupBy, sortByKeys } from '@/utils/collections';
+import { matchesDiet, type FoodSummary } from './catalog';
+import { isFoodEaten } from './feedingHistory';
+import type { FeedingProfile } from './feedingProfile';
+import { listFirstAllergenReasons } from './firstAllergens';
+import {
+  listAllergenReasons,
+  listIngredientReasons,
+  listPrecautionaryReasons,
+  listUnnamedAllergenReasons,
+} from './restrictionReasons';
+import {
+  getReasonKey,
+  getReasonLevel,
+  VERDICT_LEVELS,
+  type FirstAllergenReason,
+  type VerdictLevel,
+  type VerdictReason,
+} from './verdictReasons';
+
+/** The answer to "can this baby have this?". */
+export type Verdict = {
+  level: VerdictLevel;
+  /** Every reason that applies, most serious first. */
+  reasons: VerdictReason[];
+};
+
+type Limits = Pick<FoodSummary, 'minAgeMonths' | 'minAgeReason' | 'diet'>;
+
+/** A food, a serving, a meal, a dish, a recipe or a label. */
+export type VerdictSubject = {
+  foods: FoodSummary[];
+  /** Contained, also as a trace, in ingredients other than `foods`. Nuts or fish mean any species. */
+  allergenIds?: AllergenId[];
+  /** Named in a "may contain" statement. */
+  precautionaryFoods?: FoodSummary[];
+  precautionaryAllergenIds?: AllergenId[];
+  /** The names of ingredients whose allergens are not known. */
+  unknownIngredients?: string[];
+  /** The subject's own limits, which apply in addition to those of `foods`. */
+  limits?: Limits;
+};
+
+const CAUTION_LEVELS: VerdictLevel[] = ['dont_give', 'ask_doctor', 'too_early', 'not_in_diet'];
+
+export function getVerdict(profile: FeedingProfile, subject: VerdictSubject): Verdict {
+  const { foods, allergenIds = [], unknownIngredients = [], limits } = subject;
+  const { precautionaryFoods = [], precautionaryAllergenIds = [] } = subject;
+  const reasons = [
+    ...foods.flatMap((food) => listIngredientReasons(profile, food)),
+    ...allergenIds.flatMap((allergenId) => listUnnamedAllergenReasons(profile, allergenId)),
+    ...listPrecautionaryReasons(profile, precautionaryFoods, precautionaryAllergenIds),
+    ...listLimitReasons(profile, limits ? [...foods, limits] : foods),
+    ...foods.flatMap((food) => listNoveltyReasons(profile, food)),
+    ...allergenIds.flatMap((allergenId) => listFirstAllergenReasons(profile, allergenId, null)),
+    ...unknownIngredients.map((name) => ({ type: 'unknown_ingredient' as const, name })),
+  ];
+  return buildVerdict(reasons, foods.length > 0 ? 'eats_already' : 'new');
+}
+
+export function getFoodVerdict(profile: FeedingProfile, food: FoodSummary): Verdict {
+  return getVerdict(profile, { foods: [food] });
+}
+
+/** Returns only the cautions about offering an allergen in whichever food the parent chooses. */
+export function getAllergenVerdict(profile: FeedingProfile, allergen: Allergen): Verdict {
+  const reasons = [
+    ...listAllergenReasons(profile, allergen.id),
+    ...listLimitReasons(profile, [{ ...allergen, minAgeReason: null }]),
+  ];
+  return buildVerdict(reasons, 'new');
+}
+
+/** The app never suggests, recommends or prompts a subject at such a level. */
+export function isCaution(level: VerdictLevel): boolean {
+  return CAUTION_LEVELS.includes(level);
+}
+
+/** False for the two ordinary levels, which lists leave unmarked. */
+export function needsAttention({ level }: Verdict): boolean {
+  return level !== 'new' && level !== 'eats_already';
+}
+
+export function isRecommendable({ level, reasons }: Verdict): boolean {
+  return !isCaution(level) && reasons.every(({ type }) => type !== 'unknown_ingredient');
+}
+
+/** Returns the avoided and paused foods that exclude the subject, directly or through a source. */
+export function listExcludingFoods({ reasons }: Verdict): FoodSummary[] {
+  return reasons.flatMap((reason) =>
+    reason.type === 'food' && getReasonLevel(reason) === 'dont_give' ? reason.food : [],
+  );
+}
+
+/** Returns the allergens and species that the baby has never eaten. A meal should have only one. */
+export function listFirstTastes({ reasons }: Verdict): FirstAllergenReason[] {
+  return reasons
+    .filter((reason) => reason.type === 'first_allergen')
+    .filter(({ isTasted }) => !isTasted);
+}
+
+function buildVerdict(allReasons: VerdictReason[], defaultLevel: VerdictLevel): Verdict {
+  const reasons = allReasons.length > 1 ? rankDistinctReasons(allReasons) : allReasons;
+  return { level: reasons[0] ? getReasonLevel(reasons[0]) : defaultLevel, reasons };
+}
+
+function rankDistinctReasons(reasons: VerdictReason[]): VerdictReason[] {
+  const distinctReasons = [...groupBy(reasons, getReasonKey).values()].map(([first]) => first);
+  return sortByKeys(distinctReasons, (reason) => [VERDICT_LEVELS.indexOf(getReasonLevel(reason))]);
+}
+
+function listLimitReasons({ age, baby }: FeedingProfile, allLimits: Limits[]): VerdictReason[] {
+  const reasons: VerdictReason[] = [];
+  const minAgeMonths = Math.max(...allLimits.map((limits) => limits.minAgeMonths));
+  const ageLimit = allLimits.find((limits) => limits.minAgeMonths === minAgeMonths);
+  if (ageLimit && !meetsMinimumAge(ageLimit, age)) {
+    const correctedMonths = age.corrected?.months ?? null;
+    reasons.push({
+      type: 'age',
+      minAgeMonths,
+      minAgeReason: ageLimit.minAgeReason,
+      correctedMonths,
+    });
+  }
+  if (allLimits.some((limits) => !matchesDiet(limits, baby.diet))) {
+    reasons.push({ type: 'diet', diet: baby.diet });
+  }
+  return reasons;
+}
+
+function listNoveltyReasons(profile: FeedingProfile, food: FoodSummary): VerdictReason[] {
+  if (food.status === 'unknown') return [{ type: 'unknown_ingredient', name: food.name }];
+  const reasons = food.allergenIds.flatMap((id) => listFirstAllergenReasons(profile, id, food));
+  return isFoodEaten(profile, food.id) ? reasons : [...reasons, { type: 'new_food', food }];
+}
