@@ -1,7 +1,7 @@
 import { getFood } from '@/domain/foods/catalog';
 import { getFoodVerdict, getVerdict, type VerdictSubject } from '@/domain/foods/verdict';
 import { getPauses } from '@/domain/reactions/pauses';
-import type { AllergenId } from '@/lib/types';
+import type { AllergenId, AvoidReason } from '@/lib/types';
 import { buildFood, buildFoodLog, buildFoodState, buildProgress } from '@tests/support/factories';
 import { loadSeededProfile } from '@tests/support/seededProfile';
 import type { SessionSeed } from '@tests/support/seededSession';
@@ -17,8 +17,8 @@ function seedEaten(foodId: string) {
   return { foodLogs: [buildFoodLog({ foodId })] };
 }
 
-function seedAvoided(foodId: string) {
-  return { foodStates: [buildFoodState({ foodId, isAvoided: true })] };
+function seedAvoided(foodId: string, avoidReason: AvoidReason | null = null) {
+  return { foodStates: [buildFoodState({ foodId, isAvoided: true, avoidReason })] };
 }
 
 function seedReaction(foodId: string) {
@@ -135,6 +135,45 @@ describe('species', () => {
 
   it('an avoided species excludes unnamed nuts', async () => {
     expect(await getLevel('pesto', seedAvoided('cashew'))).toBe('dont_give');
+  });
+});
+
+describe('a food allergy', () => {
+  it.each([
+    ['oat-cereal', 'oats', 'dont_give'],
+    ['oat-cereal', 'oat-drink', 'dont_give'],
+    ['cashew-cream', 'cashew', 'dont_give'],
+    ['rusks', 'pear', 'ask_doctor'],
+    ['cashew', 'almond', 'ask_doctor'],
+    ['yogurt', 'cheddar', 'ask_doctor'],
+    ['egg', 'peanut-butter', 'ask_doctor'],
+    ['oats', 'pear', 'new'],
+  ])('to %s makes untried %s %s', async (allergyFoodId, foodId, expected) => {
+    expect(await getLevel(foodId, seedAvoided(allergyFoodId, 'allergy'))).toBe(expected);
+  });
+
+  it('to one species leaves a species that the baby eats', async () => {
+    const seed = {
+      ...seedAvoided('cashew', 'allergy'),
+      ...seedEaten('almond'),
+      ...seedIntroduced('treenut'),
+    };
+
+    expect(await getLevel('almond', seed)).toBe('eats_already');
+  });
+
+  it('to a mixture leaves an allergen that was tolerated since', async () => {
+    const seed = {
+      ...seedAvoided('egg-noodles', 'fpies'),
+      ...seedEaten('egg'),
+      ...seedIntroduced('egg'),
+    };
+
+    expect(await getLevel('egg', seed)).toBe('eats_already');
+  });
+
+  it('is not implied by a family choice', async () => {
+    expect(await getLevel('almond', seedAvoided('cashew', 'family_choice'))).toBe('first_allergen');
   });
 });
 

@@ -45,6 +45,7 @@ export type AllergenStatus = ResolvedState & {
   isTasted: boolean;
   /** The allergen was marked introduced, or an exposure had no reaction. */
   isTolerated: boolean;
+  lastToleratedAt: string | null;
   /** Reactions to any food that may contain the allergen, newest first. */
   reactionLogs: FoodLog[];
   /** The moderate and severe reactions that are not acknowledged, newest first. */
@@ -78,6 +79,7 @@ function buildStatus(
     mayContainAllergen(getFood(catalog, log.foodId), allergenId),
   );
   const pausingLogs = getPausingLogs(reactionLogs, progress?.acknowledgedReactions ?? []);
+  const lastToleratedAt = getLastToleratedAt(history, exposureFoods);
   const wasIntroduced = progress?.state === 'introduced' || Boolean(progress?.introducedAt);
   return {
     ...resolveState(baby.knownAllergenIds.includes(allergenId), pausingLogs, progress),
@@ -86,7 +88,8 @@ function buildStatus(
     introducedAt: progress?.introducedAt ?? null,
     lastOfferedDate: getLatestIsoValue(logAggregates.map((aggregate) => aggregate.latestLog.date)),
     isTasted: exposureFoods.some((food) => isFoodEaten(history, food.id)),
-    isTolerated: wasIntroduced || getLastToleratedAt(history, exposureFoods) !== null,
+    isTolerated: wasIntroduced || lastToleratedAt !== null,
+    lastToleratedAt,
     reactionLogs,
     pausingLogs,
     needsDoctorCheck: reactionLogs.some((log) => {

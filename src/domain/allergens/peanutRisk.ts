@@ -8,6 +8,7 @@ export function hasPeanutRisk(profile: FeedingProfile, allergenId: AllergenId): 
   return (
     profile.baby.eczemaSeverity === 'severe' ||
     egg.state === 'avoid' ||
-    egg.pauseCause === 'reaction'
+    egg.pauseCause === 'reaction' ||
+    profile.allergyFoods.some((food) => food.allergenIds.includes('egg'))
   );
 }

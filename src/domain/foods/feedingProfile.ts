@@ -8,6 +8,7 @@ import { isFoodEaten, listRecordedFoods, type FeedingHistory } from './feedingHi
 import { listFoodWithSources } from './foodSources';
 import {
   indexSourceRestrictions,
+  isFoodAllergy,
   listRestrictedFoods,
   type RestrictedFood,
   type SourceRestriction,
@@ -24,6 +25,8 @@ export type FeedingProfile = FeedingHistory & {
   restrictedFoods: Map<string, RestrictedFood>;
   /** By the id of the source. */
   sourceRestrictions: Map<string, SourceRestriction[]>;
+  /** The foods avoided for an allergy or FPIES. */
+  allergyFoods: FoodSummary[];
   /** The tree nuts, fish and shellfish eaten, themselves or in a food made from them. */
   eatenSpeciesIds: Set<string>;
 };
@@ -39,6 +42,7 @@ export function buildFeedingProfile(history: FeedingHistory, today: IsoDate): Fe
     recordedFoods,
     restrictedFoods: indexBy(restrictedFoods, ({ food }) => food.id),
     sourceRestrictions: indexSourceRestrictions(history.catalog, restrictedFoods),
+    allergyFoods: restrictedFoods.filter(isFoodAllergy).map(({ food }) => food),
     eatenSpeciesIds: new Set(listEatenSpecies(history, recordedFoods).map(({ id }) => id)),
   };
 }

@@ -6,6 +6,7 @@ import { getAllergenStatus, type FeedingProfile } from './feedingProfile';
 import { listFoodWithSources, listSpecies } from './foodSources';
 import { getAllergenRestriction, hasMildReactionSinceTolerated } from './restrictions';
 import type { AllergenReason, FoodReason, VerdictReason } from './verdictReasons';
+import { listAllergiesSharingAllergen, listAllergiesSharingSource } from './relatedAllergies';
 
 /** Returns the restrictions of the food itself and of its sources, whatever its allergens. */
 function listSourceReasons(profile: FeedingProfile, ingredient: FoodSummary): FoodReason[] {
@@ -25,36 +26,41 @@ export function isExcludedBySource(profile: FeedingProfile, food: FoodSummary): 
 }
 
 export function listIngredientReasons(profile: FeedingProfile, food: FoodSummary): VerdictReason[] {
-  const reasons: VerdictReason[] = [];
-  for (const allergenId of food.allergenIds) {
-    if (food.isStapleDrink && getAllergenStatus(profile, allergenId).state === 'paused') {
-      reasons.push({ type: 'staple_drink', food, allergenId });
-    } else if (listSpecies(profile.catalog, food, allergenId).length > 0) {
-      reasons.push(...listAllergenReasons(profile, allergenId));
-    } else {
-      reasons.push(...listUnnamedAllergenReasons(profile, allergenId));
-    }
+  return [
+    ...food.allergenIds.flatMap((allergenId) =>
+      listContainedAllergenReasons(profile, allergenId, food),
+    ),
+    ...(food.status === 'unknown' ? listPrecautionaryReasons(profile, [], ALLERGEN_IDS) : []),
+    ...listSourceReasons(profile, food),
+    ...listAllergiesSharingSource(profile, food),
+  ];
+}
+
+/** `food` is the ingredient that has the allergen, or null when no food of the catalog does. */
+export function listContainedAllergenReasons(
+  profile: FeedingProfile,
+  allergenId: AllergenId,
+  food: FoodSummary | null,
+): VerdictReason[] {
+  if (food?.isStapleDrink && getAllergenStatus(profile, allergenId).state === 'paused') {
+    return [{ type: 'staple_drink', food, allergenId }];
   }
-  if (food.status === 'unknown') {
-    reasons.push(...listPrecautionaryReasons(profile, [], ALLERGEN_IDS));
-  }
-  return [...reasons, ...listSourceReasons(profile, food)];
+  const reasons = listAllergenReasons(profile, allergenId, food);
+  // Nuts or fish whose species is not named can be any species.
+  const isSpeciesNamed = food !== null && listSpecies(profile.catalog, food, allergenId).length > 0;
+  return isSpeciesNamed ? reasons : [...reasons, ...listSpeciesReasons(profile, allergenId)];
 }
 
 export function listAllergenReasons(
   profile: FeedingProfile,
   allergenId: AllergenId,
+  food: FoodSummary | null,
 ): VerdictReason[] {
-  const reasons = listStateReasons(profile, allergenId, false);
+  const reasons = [
+    ...listStateReasons(profile, allergenId, false),
+    ...listAllergiesSharingAllergen(profile, allergenId, food),
+  ];
   return hasPeanutRisk(profile, allergenId) ? [...reasons, { type: 'peanut_risk' }] : reasons;
-}
-
-/** An allergen whose species is not named, such as "nuts", can be any species. */
-export function listUnnamedAllergenReasons(
-  profile: FeedingProfile,
-  allergenId: AllergenId,
-): VerdictReason[] {
-  return [...listAllergenReasons(profile, allergenId), ...listSpeciesReasons(profile, allergenId)];
 }
 
 /** Returns the restrictions of what a subject only may contain. */

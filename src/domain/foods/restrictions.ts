@@ -1,3 +1,4 @@
+import type { AvoidReason } from '@/lib/types';
 import { groupBy, removeDuplicates } from '@/utils/collections';
 import type { AllergenStatus } from '@/domain/allergens/allergenState';
 import { getFood, type Catalog, type FoodSummary } from './catalog';
@@ -14,12 +15,16 @@ import { hasUnresolvedMildReaction } from '@/domain/reactions/reactions';
 /** `doctor_check` follows a mild reaction. */
 export type Restriction = 'avoided' | 'paused' | 'doctor_check';
 
-export type RestrictedFood = { food: FoodSummary; reason: Restriction };
+export type RestrictedFood = {
+  food: FoodSummary;
+  reason: Restriction;
+  /** Null unless the food is avoided and the parent gave a reason. */
+  avoidReason: AvoidReason | null;
+};
 
 /** The restriction of `food`, which applies to `source` and to everything made from `source`. */
-export type SourceRestriction = {
+export type SourceRestriction = Pick<RestrictedFood, 'food' | 'avoidReason'> & {
   restriction: Restriction;
-  food: FoodSummary;
   source: FoodSummary;
 };
 
@@ -29,13 +34,19 @@ export function getAllergenRestriction(status: AllergenStatus): Restriction | nu
   return status.needsDoctorCheck ? 'doctor_check' : null;
 }
 
+export function isFoodAllergy({ avoidReason }: RestrictedFood): boolean {
+  return avoidReason === 'allergy' || avoidReason === 'fpies';
+}
+
 /** Returns the foods that are restricted themselves, whatever the state of their allergens. */
 export function listRestrictedFoods(history: FeedingHistory): RestrictedFood[] {
   const foodIds = [...history.reactionLogs.map((log) => log.foodId), ...history.foodStates.keys()];
   return removeDuplicates(foodIds).flatMap((foodId) => {
     const food = getFood(history.catalog, foodId);
     const reason = getFoodRestriction(history, food);
-    return reason ? [{ food, reason }] : [];
+    const state = history.foodStates.get(foodId);
+    const avoidReason = state?.isAvoided ? state.avoidReason : null;
+    return reason ? [{ food, reason, avoidReason }] : [];
   });
 }
 
@@ -45,9 +56,9 @@ export function indexSourceRestrictions(
   restrictedFoods: RestrictedFood[],
 ): Map<string, SourceRestriction[]> {
   const restrictions = restrictedFoods.flatMap((restrictedFood) => {
-    const { food, reason: restriction } = restrictedFood;
+    const { food, avoidReason, reason: restriction } = restrictedFood;
     const sources = listRestrictedSources(catalog, restrictedFood);
-    return sources.map((source) => ({ restriction, food, source }));
+    return sources.map((source) => ({ restriction, food, avoidReason, source }));
   });
   return groupBy(restrictions, ({ source }) => source.id);
 }
@@ -69,13 +80,20 @@ function getFoodRestriction(history: FeedingHistory, food: FoodSummary): Restric
   return hasMildReactionSinceTolerated(history, food, food) ? 'doctor_check' : null;
 }
 
-/**
- * A reaction to oat cereal restricts oats, but avoiding ham does not restrict pork. A source with
- * an allergen follows that allergen's state instead, which the doctor can clear on its own.
- */
-function listRestrictedSources(catalog: Catalog, { food, reason }: RestrictedFood): FoodSummary[] {
+/** A reaction or an allergy to ham restricts pork, but choosing to avoid ham does not. */
+function listRestrictedSources(catalog: Catalog, restrictedFood: RestrictedFood): FoodSummary[] {
+  const { food, reason } = restrictedFood;
+  const foods = listFoodWithSources(catalog, food);
+  if (isFoodAllergy(restrictedFood)) {
+    // The sources of a mixture are left out, because the allergy could be to any of them.
+    return foods.slice(0, foods.findIndex((item, index) => !isFormOf(item, foods[index + 1])) + 1);
+  }
   if (reason === 'avoided') return [food];
-  return listFoodWithSources(catalog, food).filter(
-    (source) => source === food || source.allergenIds.length === 0,
-  );
+  // A source with an allergen follows that allergen's state, which the doctor can clear on its own.
+  return foods.filter((source) => source === food || source.allergenIds.length === 0);
+}
+
+/** Reports whether `food` is made from `source` alone. */
+function isFormOf(food: FoodSummary, source: FoodSummary | undefined): boolean {
+  return food.sourceFoodIds.length === 1 && food.allergenIds.length === source?.allergenIds.length;
 }

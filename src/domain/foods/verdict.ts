@@ -7,9 +7,9 @@ import type { FeedingProfile } from './feedingProfile';
 import { listFirstAllergenReasons } from './firstAllergens';
 import {
   listAllergenReasons,
+  listContainedAllergenReasons,
   listIngredientReasons,
   listPrecautionaryReasons,
-  listUnnamedAllergenReasons,
 } from './restrictionReasons';
 import {
   getReasonKey,
@@ -50,7 +50,7 @@ export function getVerdict(profile: FeedingProfile, subject: VerdictSubject): Ve
   const { precautionaryFoods = [], precautionaryAllergenIds = [] } = subject;
   const reasons = [
     ...foods.flatMap((food) => listIngredientReasons(profile, food)),
-    ...allergenIds.flatMap((allergenId) => listUnnamedAllergenReasons(profile, allergenId)),
+    ...allergenIds.flatMap((allergenId) => listContainedAllergenReasons(profile, allergenId, null)),
     ...listPrecautionaryReasons(profile, precautionaryFoods, precautionaryAllergenIds),
     ...listLimitReasons(profile, limits ? [...foods, limits] : foods),
     ...foods.flatMap((food) => listNoveltyReasons(profile, food)),
@@ -67,7 +67,7 @@ export function getFoodVerdict(profile: FeedingProfile, food: FoodSummary): Verd
 /** Returns only the cautions about offering an allergen in whichever food the parent chooses. */
 export function getAllergenVerdict(profile: FeedingProfile, allergen: Allergen): Verdict {
   const reasons = [
-    ...listAllergenReasons(profile, allergen.id),
+    ...listAllergenReasons(profile, allergen.id, null),
     ...listLimitReasons(profile, [{ ...allergen, minAgeReason: null }]),
   ];
   return buildVerdict(reasons, 'new');
@@ -107,8 +107,8 @@ function buildVerdict(allReasons: VerdictReason[], defaultLevel: VerdictLevel): 
 }
 
 function rankDistinctReasons(reasons: VerdictReason[]): VerdictReason[] {
-  const distinctReasons = [...groupBy(reasons, getReasonKey).values()].map(([first]) => first);
-  return sortByKeys(distinctReasons, (reason) => [VERDICT_LEVELS.indexOf(getReasonLevel(reason))]);
+  const ranked = sortByKeys(reasons, (reason) => [VERDICT_LEVELS.indexOf(getReasonLevel(reason))]);
+  return [...groupBy(ranked, getReasonKey).values()].map(([first]) => first);
 }
 
 function listLimitReasons({ age, baby }: FeedingProfile, allLimits: Limits[]): VerdictReason[] {

@@ -81,9 +81,10 @@ export function getReasonLevel(reason: VerdictReason): VerdictLevel {
   }
 }
 
-/** Reasons with the same key state the same fact, reached through different ingredients. */
+/** Reasons with the same key state the same fact, so only the most serious is kept. */
 export function getReasonKey(reason: VerdictReason): string {
   if (reason.type === 'first_allergen' && reason.species) return `species ${reason.species.id}`;
+  if (reason.type === 'related_allergy') return `food ${reason.food.id}`;
   if ('food' in reason) return `${reason.type} ${reason.food.id}`;
   if ('allergenId' in reason) return `${reason.type} ${reason.allergenId}`;
   return 'name' in reason ? `${reason.type} ${reason.name}` : reason.type;

@@ -1,5 +1,6 @@
 import { CORRECTION_END_MONTHS } from '@/domain/babies/age';
 import { formatMinimumAge } from '@/domain/babies/formatAgeSpan';
+import type { AvoidReason } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { formatAllergenList, formatCount, formatList } from '@/utils/formatText';
 import { DIET_LABELS } from '@/utils/labels';
@@ -22,6 +23,13 @@ export const VERDICT_LABELS: Record<VerdictLevel, string> = {
   first_allergen: 'First taste of an allergen',
   new: 'New',
   eats_already: 'Eats already',
+};
+
+const AVOID_VERBS: Record<AvoidReason, string> = {
+  allergy: 'is allergic to',
+  fpies: 'has FPIES to',
+  intolerance: 'doesn’t tolerate',
+  family_choice: 'avoids',
 };
 
 export type VerdictText = { title: string; message: string };
@@ -148,11 +156,11 @@ function formatAllergenReason(reason: AllergenReason, babyName: string): string 
 }
 
 function formatFoodReason(reason: FoodReason, babyName: string): string {
-  const { restriction, food, source, ingredient } = reason;
+  const { restriction, avoidReason, food, source, ingredient } = reason;
   const origin = food.id === source.id ? '' : `, made from ${formatFoodName(source)}`;
   const name = formatFoodName(food) + origin;
   const sentence = {
-    avoided: `${babyName} avoids ${name}.`,
+    avoided: `${babyName} ${AVOID_VERBS[avoidReason ?? 'family_choice']} ${name}.`,
     paused: `${babyName} had a reaction after ${name}. Talk to your doctor first.`,
     doctor_check: `${babyName} had a mild reaction after ${name}.`,
   }[restriction];
