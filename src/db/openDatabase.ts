@@ -7,9 +7,15 @@ import {
 import { householdRecordsMigration } from '@/db/migrations/001HouseholdRecords';
 import { accountDataMigration } from '@/db/migrations/002AccountData';
 import { fieldEditsMigration } from '@/db/migrations/003FieldEdits';
+import { doctorVisitsMigration } from '@/db/migrations/004DoctorVisits';
 
 /** Append only. SQLite's `user_version` holds the number of migrations applied. */
-const MIGRATIONS = [householdRecordsMigration, accountDataMigration, fieldEditsMigration];
+const MIGRATIONS = [
+  householdRecordsMigration,
+  accountDataMigration,
+  fieldEditsMigration,
+  doctorVisitsMigration,
+];
 
 export function getDatabaseName(userId: string): string {
   return `spoonlet-${userId}.db`;

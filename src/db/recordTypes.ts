@@ -36,6 +36,13 @@ export const RECORD_DESCRIPTORS = {
     isBabyScoped: false,
     safetyFields: ['knownAllergenIds', 'eczemaSeverity', 'deleted'],
   },
+  contacts: {
+    table: 'contacts',
+    path: '/contacts',
+    getKey: (contact) => contact.id,
+    isBabyScoped: false,
+    safetyFields: [],
+  },
   customFoods: {
     table: 'custom_foods',
     path: '/customfoods',
@@ -60,6 +67,13 @@ export const RECORD_DESCRIPTORS = {
       'babyId',
       'deleted',
     ],
+  },
+  doctorVisits: {
+    table: 'doctor_visits',
+    path: '/doctorvisits',
+    getKey: (visit) => visit.id,
+    isBabyScoped: true,
+    safetyFields: [],
   },
   foodStates: {
     table: 'food_states',

@@ -56,7 +56,10 @@ export async function resumeFood(
   if (!(await confirmDoctorConsulted(reactions))) return false;
 
   await updateFoodState(session, key, now, (values) => ({
-    acknowledgedReactions: acknowledgeReactions(values.acknowledgedReactions, logs),
+    acknowledgedReactions: acknowledgeReactions(
+      values.acknowledgedReactions,
+      logs.map((log) => ({ ...log, logId: log.id })),
+    ),
   }));
   return true;
 }

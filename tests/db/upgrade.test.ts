@@ -93,6 +93,17 @@ describe('the services on a 1.0 phone', () => {
     expect(await listStoredRecords(session, type as RecordType)).toMatchObject(records);
   });
 
+  it.each(['foodStates', 'progress'] as const)(
+    'return %s whose acknowledgements cover the symptoms logged so far',
+    async (type) => {
+      const records = await listStoredRecords(session, type);
+
+      expect(records.flatMap((record) => record.acknowledgedReactions)).toMatchObject([
+        { reaction: 'mild', symptoms: ['localized_urticaria'] },
+      ]);
+    },
+  );
+
   it.each(Object.entries(expected.content))('return the cached %s', async (type, items) => {
     expect(await listContent(session, type as ContentType)).toMatchObject(items);
   });

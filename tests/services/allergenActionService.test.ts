@@ -11,7 +11,8 @@ import {
 } from '@/services/allergenActionService';
 import { getAllergenStep } from '@/services/allergenService';
 import { saveRecords } from '@/services/recordService';
-import { declineConfirmation } from '@tests/support/confirmations';
+import { getDoctorReport } from '@/services/reportService';
+import { acceptConfirmation, declineConfirmation } from '@tests/support/confirmations';
 import { BABY_ID, buildFoodLog, buildProgress, NOW, TODAY } from '@tests/support/factories';
 import { createSeededSession, type SessionSeed } from '@tests/support/seededSession';
 import { setTimeZone } from '@tests/support/timeZone';
@@ -200,6 +201,21 @@ describe('pause and resume', () => {
       confirmations,
       state: 'in_progress',
     });
+  });
+
+  it('keeps the introduction date through a pause, a resume and a second introduction', async () => {
+    const introducedAt = '2027-01-05T18:00:00.000Z';
+    const session = await createSeededSession({
+      foodLogs: [buildEggLog(4), buildEggLog(5)],
+      progress: [buildProgress({ state: 'introduced', introducedAt })],
+    });
+
+    for (const action of ['pause', 'resume', 'introduce'] as const) {
+      await performAllergenAction(session, { ...resumeRequest, action }, acceptConfirmation, NOW);
+    }
+
+    const { allergens } = await getDoctorReport(session, BABY_ID, TODAY);
+    expect(allergens[0]).toMatchObject({ allergenId: 'egg', state: 'introduced', introducedAt });
   });
 
   it('resumes only one allergen at a time', async () => {

@@ -36,7 +36,9 @@ export const ONLINE_ROUTES: Record<string, AxiosAdapter> = {
   }),
   'GET /changes': respondWithJson({
     babies: [],
+    contacts: [],
     customFoods: [],
+    doctorVisits: [],
     foodLogs: [],
     foodStates: [],
     progress: [],

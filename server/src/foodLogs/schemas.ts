@@ -16,6 +16,8 @@ export const reactionSchema = z.enum(REACTIONS).openapi('Reaction');
 
 const symptomIdSchema = z.enum(Object.keys(SYMPTOM_RULES) as SymptomId[]).openapi('SymptomId');
 
+export const symptomsSchema = createArraySchema(symptomIdSchema, symptomIdSchema.options.length);
+
 /** What was given or done for a reaction. */
 const treatmentIdSchema = z
   .enum([
@@ -56,7 +58,7 @@ export const foodLogSchema = foodLogKeySchema
     amount: z.enum(['none', 'taste', 'some', 'lots']).openapi('Amount'),
     liking: z.enum(['loved', 'liked', 'neutral', 'refused']).openapi('Liking'),
     reaction: reactionSchema,
-    symptoms: createArraySchema(symptomIdSchema, symptomIdSchema.options.length),
+    symptoms: symptomsSchema,
     reactionOnsetAt: instantSchema.nullable(),
     reactionDurationMinutes: z
       .int()

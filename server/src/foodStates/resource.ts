@@ -1,3 +1,4 @@
+import { loadSymptomCompletion } from '../acknowledgements/missingSymptoms.js';
 import { getHigherRanked, getUnion } from '../records/mergeValues.js';
 import type { SyncedResource } from '../records/resource.js';
 import {
@@ -36,4 +37,5 @@ export const foodStateResource: SyncedResource<FoodState> = {
       ['isAvoided', 'avoidReason'],
     ],
   },
+  loadCompletion: loadSymptomCompletion,
 };

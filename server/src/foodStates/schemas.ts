@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
+import { acknowledgedReactionsSchema } from '../acknowledgements/schemas.js';
 import { foodIdSchema } from '../foodLogs/schemas.js';
 import { instantSchema, uuidSchema } from '../http/schemas.js';
-import { acknowledgedReactionsSchema } from '../progress/schemas.js';
 
 /** Ordered from the least cautious to the most. */
 export const avoidReasonSchema = z

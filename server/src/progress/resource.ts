@@ -1,3 +1,4 @@
+import { loadSymptomCompletion } from '../acknowledgements/missingSymptoms.js';
 import { mayHaveChanged, type Side } from '../records/merge.js';
 import { getUnion } from '../records/mergeValues.js';
 import type { SyncedResource } from '../records/resource.js';
@@ -39,4 +40,5 @@ export const progressResource: SyncedResource<AllergenProgress> = {
     cautiousFields: { acknowledgedReactions: getUnion },
     applyRecordRules: keepIntroduction,
   },
+  loadCompletion: loadSymptomCompletion,
 };

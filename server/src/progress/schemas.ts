@@ -1,12 +1,7 @@
 import { z } from '@hono/zod-openapi';
+import { acknowledgedReactionsSchema } from '../acknowledgements/schemas.js';
 import { allergenIdSchema } from '../content/vocabulary.js';
-import { reactionSchema } from '../foodLogs/schemas.js';
-import { createArraySchema, instantSchema, uuidSchema } from '../http/schemas.js';
-
-export const acknowledgedReactionsSchema = createArraySchema(
-  z.object({ logId: uuidSchema, reaction: reactionSchema }).openapi('AcknowledgedReaction'),
-  200,
-);
+import { instantSchema, uuidSchema } from '../http/schemas.js';
 
 export const progressKeySchema = z.object({ babyId: uuidSchema, allergenId: allergenIdSchema });
 

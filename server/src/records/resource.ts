@@ -1,5 +1,6 @@
 import type { z } from '@hono/zod-openapi';
 import type { User } from '../account/schemas.js';
+import type { Queryable } from '../db/pool.js';
 import type { ErrorBody } from '../http/errors.js';
 import type { ChangeHistory } from './changeHistory.js';
 import type { MergeRules } from './merge.js';
@@ -47,6 +48,8 @@ export interface GroupRow<Item> extends Row<Item> {
   write: Write<Item> | undefined;
 }
 
+export type CompleteRecord<Item> = (pushed: Item, stored: Item | undefined) => Item;
+
 /** What the sync protocol needs to know about one type of household record. */
 export interface SyncedResource<Item> extends RecordTable {
   /** The stem of the resource's OpenAPI component names. */
@@ -59,6 +62,12 @@ export interface SyncedResource<Item> extends RecordTable {
   /** Null unless the records belong to a baby, who must exist and whose deletion deletes them. */
   getBabyId: ((item: Item) => string) | null;
   mergeRules: MergeRules<Item>;
+  /** Prepares to fill in the values that an earlier release omits and that have no fixed default. */
+  loadCompletion?: (
+    client: Queryable,
+    householdId: string,
+    pushedRecords: Item[],
+  ) => Promise<CompleteRecord<Item>>;
   findRejection?: (write: Write<Item>) => ErrorBody | undefined;
   /** Returns `write.resolved` without the changes that the user may not return after a restore. */
   restrictReturnedRow?: (write: Write<Item>) => Item;

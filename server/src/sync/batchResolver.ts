@@ -1,7 +1,7 @@
 import type { ErrorBody } from '../http/errors.js';
 import { listKeyFields, type RecordKey } from '../records/queries.js';
 import { listDifferingFields, type Stored, type SyncedRecord } from '../records/record.js';
-import type { GroupRow, Row, SyncedResource } from '../records/resource.js';
+import type { CompleteRecord, GroupRow, Row, SyncedResource } from '../records/resource.js';
 import { applyItem, updateRow, type ItemContext } from './applyItem.js';
 import type { ParsedItem } from './parseItem.js';
 import type { PushStatus } from './schemas.js';
@@ -19,6 +19,7 @@ interface BatchState<Item> extends Pick<
 > {
   revision: number;
   storedRows: Row<Item>[];
+  completeRecord: CompleteRecord<Item> | undefined;
 }
 
 /** An item's result before the groups are reconciled. */
@@ -65,10 +66,12 @@ export class BatchResolver<Item extends SyncedRecord> {
     const { key } = item;
     if (!item.isValid) return { key, status: 'rejected', error: item.error };
 
-    const { user, memberIds, errorsByBabyId, revision } = this.#state;
+    const { user, memberIds, errorsByBabyId, revision, completeRecord } = this.#state;
     const storedRow = this.#findRow(item.record);
     const groupRows = this.#storedGroups.get(this.#getGroupId(item.record)) ?? [];
-    const { error, change } = applyItem(item, {
+    const record = completeRecord?.(item.record, storedRow?.record) ?? item.record;
+    const completedItem = { ...item, record };
+    const { error, change } = applyItem(completedItem, {
       resource: this.#resource,
       user,
       memberIds,

@@ -46,7 +46,10 @@ async function storeItems<Item extends SyncedRecord>(
   const members = hasReturnedRow ? await listMembers(client, householdId) : [];
   const memberIds = members.map((member) => member.userId);
 
-  const state = { user, revision, storedRows, errorsByBabyId, memberIds };
+  const pushedRecords = validItems.map((item) => item.record);
+  const completeRecord = await resource.loadCompletion?.(client, householdId, pushedRecords);
+
+  const state = { user, revision, storedRows, errorsByBabyId, memberIds, completeRecord };
   const resolver = new BatchResolver(resource, state);
   const results = resolver.resolveItems(items);
 

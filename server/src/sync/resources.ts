@@ -1,7 +1,11 @@
 import { babyResource } from '../babies/resource.js';
 import type { BabyRecord } from '../babies/schemas.js';
+import { contactResource } from '../contacts/resource.js';
+import type { Contact } from '../contacts/schemas.js';
 import { customFoodResource } from '../customFoods/resource.js';
 import type { CustomFood } from '../customFoods/schemas.js';
+import { doctorVisitResource } from '../doctorVisits/resource.js';
+import type { DoctorVisit } from '../doctorVisits/schemas.js';
 import { foodLogResource } from '../foodLogs/resource.js';
 import type { FoodLog } from '../foodLogs/schemas.js';
 import { foodStateResource } from '../foodStates/resource.js';
@@ -13,7 +17,9 @@ import type { SyncedResource } from '../records/resource.js';
 /** Keyed by the name of the type's list in the response of GET /changes. */
 export interface RecordByType {
   babies: BabyRecord;
+  contacts: Contact;
   customFoods: CustomFood;
+  doctorVisits: DoctorVisit;
   foodLogs: FoodLog;
   foodStates: FoodState;
   progress: AllergenProgress;
@@ -24,7 +30,9 @@ export type RecordType = keyof RecordByType;
 /** The push routes, the pull and a baby's deletion are all derived from this table. */
 export const RESOURCES: { [Type in RecordType]: SyncedResource<RecordByType[Type]> } = {
   babies: babyResource,
+  contacts: contactResource,
   customFoods: customFoodResource,
+  doctorVisits: doctorVisitResource,
   foodLogs: foodLogResource,
   foodStates: foodStateResource,
   progress: progressResource,

@@ -3,7 +3,9 @@ import { generateEmail, signIn, type Account } from './accounts.js';
 import { createSharedHousehold, inviteAccount } from './households.js';
 import {
   buildBaby,
+  buildContact,
   buildCustomFood,
+  buildDoctorVisit,
   buildFoodLog,
   buildFoodState,
   buildProgress,
@@ -65,7 +67,9 @@ export async function createApiScenario(server: TestServer): Promise<ApiScenario
     'PUT /babies': buildPushRequest(
       buildBaby({ knownAllergenIds: ['egg'], updatedAt: LATER_INSTANT }),
     ),
+    'PUT /contacts': buildPushRequest(buildContact()),
     'PUT /customfoods': buildPushRequest(buildCustomFood({ allergenIds: ['wheat'] })),
+    'PUT /doctorvisits': buildPushRequest(buildDoctorVisit()),
     'PUT /foodlogs': buildPushRequest(buildFoodLog({ symptoms: ['contact_erythema'] })),
     'PUT /foodstates': buildPushRequest(buildFoodState({ acknowledgedReactions })),
     'PUT /progress': buildPushRequest(buildProgress({ acknowledgedReactions })),

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Baby, BabyRecord } from '../../src/babies/schemas.js';
+import type { Contact } from '../../src/contacts/schemas.js';
 import type { CustomFood } from '../../src/customFoods/schemas.js';
+import type { DoctorVisit, VisitOutcome } from '../../src/doctorVisits/schemas.js';
 import type { FoodLog } from '../../src/foodLogs/schemas.js';
 import type { FoodState } from '../../src/foodStates/schemas.js';
 import type { AllergenProgress } from '../../src/progress/schemas.js';
@@ -42,6 +44,60 @@ export function buildCustomFood(overrides: Partial<CustomFood> = {}): CustomFood
     group: 'grain',
     allergenIds: [],
     updatedAt: DEFAULT_INSTANT,
+    ...overrides,
+  };
+}
+
+export function buildContact(overrides: Partial<Contact> = {}): Contact {
+  return {
+    id: randomUUID(),
+    name: 'Mom',
+    phoneNumber: '555-0142',
+    createdAt: DEFAULT_INSTANT,
+    updatedAt: DEFAULT_INSTANT,
+    deleted: false,
+    ...overrides,
+  };
+}
+
+/** Returns the outcomes for egg and for banana, which one meal paused. */
+export function buildVisitOutcomes(
+  eggAnswer: VisitOutcome['answer'],
+  bananaAnswer: VisitOutcome['answer'],
+): VisitOutcome[] {
+  const reaction = { date: '2027-01-02', reaction: 'moderate' } as const;
+  return [
+    {
+      type: 'allergen',
+      allergenId: 'egg',
+      answer: eggAnswer,
+      reactions: [
+        { ...reaction, logId: randomUUID(), foodId: 'egg', symptoms: ['single_vomiting'] },
+      ],
+      isAlreadyEaten: false,
+    },
+    {
+      type: 'food',
+      foodId: 'banana',
+      answer: bananaAnswer,
+      reactions: [
+        { ...reaction, logId: randomUUID(), foodId: 'banana', symptoms: ['single_vomiting'] },
+      ],
+      previousAvoidance: { isAvoided: false, avoidReason: null },
+    },
+  ];
+}
+
+export function buildDoctorVisit(overrides: Partial<DoctorVisit> = {}): DoctorVisit {
+  return {
+    id: randomUUID(),
+    babyId: BABY_ID,
+    date: '2027-01-04',
+    outcomes: buildVisitOutcomes('waiting', 'waiting'),
+    note: null,
+    createdAt: DEFAULT_INSTANT,
+    updatedAt: DEFAULT_INSTANT,
+    deleted: false,
     ...overrides,
   };
 }

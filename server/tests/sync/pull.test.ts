@@ -24,7 +24,9 @@ describe('GET /changes', () => {
 
     expect(await pullPage(owner, cursor)).toEqual({
       babies: [],
+      contacts: [],
       customFoods: [],
+      doctorVisits: [],
       foodLogs: [],
       foodStates: [],
       progress: [],

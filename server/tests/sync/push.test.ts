@@ -16,7 +16,9 @@ import { setUpTestServer } from '../support/testServer.js';
 
 const server = await setUpTestServer();
 
-const acknowledgedReactions = [{ logId: randomUUID(), reaction: 'moderate' }];
+const acknowledgedReactions = [
+  { logId: randomUUID(), reaction: 'moderate', symptoms: ['single_vomiting'] },
+];
 const RESOURCES = [
   {
     path: '/babies',

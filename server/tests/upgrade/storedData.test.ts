@@ -45,6 +45,19 @@ it('keeps every value of every 1.0 row through the migrations', async () => {
   });
 });
 
+it.each(['allergen_progress', 'food_states'])(
+  'adds the symptoms logged so far to the acknowledgements in %s',
+  async (tableName) => {
+    const { rows } = await server.pool.query(
+      `SELECT acknowledged_reactions AS entries
+       FROM ${tableName}
+       WHERE acknowledged_reactions <> '[]'`,
+    );
+
+    expect(rows).toMatchObject([{ entries: [{ symptoms: ['localized_urticaria'] }] }]);
+  },
+);
+
 it.each(RELEASE_RESPONSES)('answers GET $path to the $role as 1.0 did', async (expected) => {
   const api = server.api.withHeaders({ Authorization: `Bearer ${expected.token}` });
 

@@ -23,6 +23,10 @@ export function getFlaggedTitle(
     case 'babies':
       if (!record.deleted) return `${record.name}’s details`;
       return serverRow?.deleted === false ? `Deleting ${serverRow.name}` : 'Deleting a baby';
+    case 'contacts':
+      return `${record.name}’s phone number`;
+    case 'doctorVisits':
+      return 'A doctor’s visit';
     case 'customFoods':
       return `Your food “${record.name}”`;
     case 'foodLogs':

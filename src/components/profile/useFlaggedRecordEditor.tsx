@@ -31,6 +31,9 @@ export function useFlaggedRecordEditor(
   switch (type) {
     case 'babies':
       return () => router.navigate(`/babies/${baby.id}`);
+    case 'contacts':
+    case 'doctorVisits':
+      return null;
     case 'foodLogs':
       return record.deleted ? null : () => openLogSheet({ logIds: [record.id] });
     case 'foodStates':

@@ -1,3 +1,5 @@
+import { RESET_CURSOR_SQL } from './resetCursor';
+
 const LOG_DEFAULTS = `
   '$.reactionDurationMinutes', NULL, '$.treatments', json('[]'), '$.reactionNote', NULL,
   '$.isRuledOut', json('false'), '$.reportedByUserId', NULL`;
@@ -20,8 +22,5 @@ export const fieldEditsMigration = `
   SET server_row = json_insert(server_row, '$.avoidReason', NULL)
   WHERE record_type = 'foodStates';
 
-  -- Pulls every row again. The cursor keeps its epoch, so that a restore is still detected.
-  UPDATE server_cache
-  SET data = json_quote(rtrim(data ->> '$', '0123456789') || '0')
-  WHERE key = 'changesCursor';
+  ${RESET_CURSOR_SQL}
 `;

@@ -24,13 +24,15 @@ export function applyAllergenAction(
     case 'pause':
       return next;
     case 'introduce':
-      return { ...next, introducedAt: updatedAt };
+      return { ...next, introducedAt: progress.introducedAt ?? updatedAt };
     case 'resume':
       return {
         ...next,
         startedAt: progress.startedAt ?? updatedAt,
-        introducedAt: null,
-        acknowledgedReactions: acknowledgeReactions(progress.acknowledgedReactions, shownLogs),
+        acknowledgedReactions: acknowledgeReactions(
+          progress.acknowledgedReactions,
+          shownLogs.map((log) => ({ ...log, logId: log.id })),
+        ),
       };
   }
 }

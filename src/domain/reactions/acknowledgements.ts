@@ -1,23 +1,37 @@
 import type { AcknowledgedReaction, FoodLog } from '@/lib/types';
-import { isPausingReaction, isReactionAtLeast } from './reactions';
+import { exceedsReaction, isPausingReaction, type ReactionValues } from './reactions';
 
-/** Returns the logs behind a pause. A log raised above its acknowledged severity pauses again. */
+/** One log's reaction, as a doctor heard of it. */
+export type ReportedReaction = ReactionValues & { logId: string };
+
+/**
+ * Returns the logs behind a pause. A log that has gained severity or a symptom since its
+ * acknowledgement pauses again.
+ */
 export function getPausingLogs(logs: FoodLog[], acknowledged: AcknowledgedReaction[]): FoodLog[] {
   return logs.filter(
-    (log) => isPausingReaction(log.reaction) && !isAcknowledged(log, acknowledged),
+    ({ id, reaction, symptoms }) =>
+      isPausingReaction(reaction) &&
+      !isAcknowledged({ logId: id, reaction, symptoms }, acknowledged),
   );
 }
 
-function isAcknowledged(log: FoodLog, acknowledged: AcknowledgedReaction[]): boolean {
+export function isAcknowledged(
+  reported: ReportedReaction,
+  acknowledged: AcknowledgedReaction[],
+): boolean {
   return acknowledged.some(
-    (entry) => entry.logId === log.id && isReactionAtLeast(entry.reaction, log.reaction),
+    ({ logId, reaction, symptoms = [] }) =>
+      logId === reported.logId && !exceedsReaction(reported, { reaction, symptoms }),
   );
 }
 
 export function acknowledgeReactions(
   acknowledged: AcknowledgedReaction[],
-  logs: FoodLog[],
+  reactions: ReportedReaction[],
 ): AcknowledgedReaction[] {
-  const otherEntries = acknowledged.filter(({ logId }) => logs.every((log) => log.id !== logId));
-  return [...otherEntries, ...logs.map((log) => ({ logId: log.id, reaction: log.reaction }))];
+  const newEntries = reactions
+    .filter((reported) => !isAcknowledged(reported, acknowledged))
+    .map(({ logId, reaction, symptoms }) => ({ logId, reaction, symptoms }));
+  return [...acknowledged, ...newEntries];
 }

@@ -42,9 +42,14 @@ function hasUnacknowledgedReaction(
 ): boolean {
   return logs
     .filter((log) => log.foodId === foodId && !log.deleted)
-    .some((log) => {
-      const acknowledgedAs = acknowledged.find(({ logId }) => logId === log.id)?.reaction;
-      if (log.reaction === 'severe') return acknowledgedAs !== 'severe';
-      return log.reaction === 'moderate' && acknowledgedAs === undefined;
-    });
+    .filter((log) => log.reaction === 'moderate' || log.reaction === 'severe')
+    .some((log) => !acknowledged.some((entry) => coversLog(entry, log)));
+}
+
+function coversLog({ logId, reaction, symptoms }: AcknowledgedReaction, log: FoodLog): boolean {
+  return (
+    logId === log.id &&
+    (reaction === 'severe' || reaction === log.reaction) &&
+    log.symptoms.every((symptomId) => symptoms?.includes(symptomId))
+  );
 }
