@@ -98,6 +98,12 @@ describe('sources', () => {
     expect(await getLevel('oats', seedAvoided('oat-drink'))).toBe('new');
   });
 
+  it('avoiding the food of a reaction keeps the pause of its source', async () => {
+    const seed = { ...seedReaction('oat-cereal'), ...seedAvoided('oat-cereal') };
+
+    expect(await getLevel('oats', seed)).toBe('dont_give');
+  });
+
   const mildLog = buildFoodLog({ foodId: 'oat-cereal', reaction: 'mild', eatenAt: EARLIER });
 
   it('a mild reaction sends its source to the doctor', async () => {

@@ -41,7 +41,7 @@ export function buildFeedingProfile(history: FeedingHistory, today: IsoDate): Fe
     allergenStatuses: getAllergenStatuses(history),
     recordedFoods,
     restrictedFoods: indexBy(restrictedFoods, ({ food }) => food.id),
-    sourceRestrictions: indexSourceRestrictions(history.catalog, restrictedFoods),
+    sourceRestrictions: indexSourceRestrictions(history, restrictedFoods),
     allergyFoods: restrictedFoods.filter(isFoodAllergy).map(({ food }) => food),
     eatenSpeciesIds: new Set(listEatenSpecies(history, recordedFoods).map(({ id }) => id)),
   };

@@ -29,7 +29,11 @@ export function getFoodStatus(profile: FeedingProfile, food: FoodSummary): FoodS
   const isTried = aggregate !== undefined;
   const verdict = getFoodVerdict(profile, food);
   const reactions = getFoodReactionLogs(profile, food.id).map((log) => log.reaction);
-  const canRetry = isTried && verdict.level !== 'dont_give' && !isAvoidedAtAge(profile, food);
+  const canRetry =
+    isTried &&
+    !food.isStapleDrink &&
+    verdict.level !== 'dont_give' &&
+    !isAvoidedAtAge(profile, food);
   return {
     food,
     offerCount: aggregate?.offerCount ?? 0,

@@ -1,7 +1,7 @@
 import type { AvoidReason } from '@/lib/types';
 import { groupBy, removeDuplicates } from '@/utils/collections';
 import type { AllergenStatus } from '@/domain/allergens/allergenState';
-import { getFood, type Catalog, type FoodSummary } from './catalog';
+import { getFood, type FoodSummary } from './catalog';
 import {
   getFoodReactionLogs,
   getLastToleratedAt,
@@ -43,7 +43,9 @@ export function listRestrictedFoods(history: FeedingHistory): RestrictedFood[] {
   const foodIds = [...history.reactionLogs.map((log) => log.foodId), ...history.foodStates.keys()];
   return removeDuplicates(foodIds).flatMap((foodId) => {
     const food = getFood(history.catalog, foodId);
-    const reason = getFoodRestriction(history, food);
+    const reason = isFoodAvoided(history, foodId)
+      ? 'avoided'
+      : getReactionRestriction(history, food);
     const state = history.foodStates.get(foodId);
     const avoidReason = state?.isAvoided ? state.avoidReason : null;
     return reason ? [{ food, reason, avoidReason }] : [];
@@ -52,14 +54,13 @@ export function listRestrictedFoods(history: FeedingHistory): RestrictedFood[] {
 
 /** Returns the restrictions by the id of their source. */
 export function indexSourceRestrictions(
-  catalog: Catalog,
+  history: FeedingHistory,
   restrictedFoods: RestrictedFood[],
 ): Map<string, SourceRestriction[]> {
-  const restrictions = restrictedFoods.flatMap((restrictedFood) => {
-    const { food, avoidReason, reason: restriction } = restrictedFood;
-    const sources = listRestrictedSources(catalog, restrictedFood);
-    return sources.map((source) => ({ restriction, food, avoidReason, source }));
-  });
+  const restrictions = restrictedFoods.flatMap((restrictedFood) => [
+    ...spreadAvoidance(history, restrictedFood),
+    ...spreadReaction(history, restrictedFood.food),
+  ]);
   return groupBy(restrictions, ({ source }) => source.id);
 }
 
@@ -73,24 +74,34 @@ export function hasMildReactionSinceTolerated(
   return hasUnresolvedMildReaction(reactionLogs, getLastToleratedAt(history, [toleratedFood]));
 }
 
-function getFoodRestriction(history: FeedingHistory, food: FoodSummary): Restriction | null {
-  if (isFoodAvoided(history, food.id)) return 'avoided';
+function getReactionRestriction(history: FeedingHistory, food: FoodSummary): Restriction | null {
   if (food.isStapleDrink) return null;
   if (isFoodPaused(history, food.id)) return 'paused';
   return hasMildReactionSinceTolerated(history, food, food) ? 'doctor_check' : null;
 }
 
-/** A reaction or an allergy to ham restricts pork, but choosing to avoid ham does not. */
-function listRestrictedSources(catalog: Catalog, restrictedFood: RestrictedFood): FoodSummary[] {
-  const { food, reason } = restrictedFood;
-  const foods = listFoodWithSources(catalog, food);
-  if (isFoodAllergy(restrictedFood)) {
-    // The sources of a mixture are left out, because the allergy could be to any of them.
-    return foods.slice(0, foods.findIndex((item, index) => !isFormOf(item, foods[index + 1])) + 1);
-  }
-  if (reason === 'avoided') return [food];
-  // A source with an allergen follows that allergen's state, which the doctor can clear on its own.
-  return foods.filter((source) => source === food || source.allergenIds.length === 0);
+/** A source with an allergen follows that allergen's state, which the doctor can clear on its own. */
+function spreadReaction(history: FeedingHistory, food: FoodSummary): SourceRestriction[] {
+  const restriction = getReactionRestriction(history, food);
+  if (!restriction) return [];
+  return listFoodWithSources(history.catalog, food)
+    .filter((source) => source === food || source.allergenIds.length === 0)
+    .map((source) => ({ restriction, food, avoidReason: null, source }));
+}
+
+/** An allergy to ham restricts pork, but choosing to avoid ham does not. */
+function spreadAvoidance(
+  { catalog }: FeedingHistory,
+  restrictedFood: RestrictedFood,
+): SourceRestriction[] {
+  const { food, reason: restriction, avoidReason } = restrictedFood;
+  if (restriction !== 'avoided') return [];
+  const foods = isFoodAllergy(restrictedFood) ? listFoodWithSources(catalog, food) : [food];
+  // The sources of a mixture are left out, because the allergy could be to any of them.
+  const lastIndex = foods.findIndex((item, index) => !isFormOf(item, foods[index + 1]));
+  return foods
+    .slice(0, lastIndex + 1)
+    .map((source) => ({ restriction, food, avoidReason, source }));
 }
 
 /** Reports whether `food` is made from `source` alone. */
