@@ -12,8 +12,8 @@ import { saveRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 import { toggleItem } from '@/utils/collections';
 import { acceptConfirmation } from '@tests/support/confirmations';
-import { BABY_ID, buildProgress } from '@tests/support/factories';
-import { TEST_FOODS } from '@tests/support/testContent';
+import { BABY_ID, buildFoodState, buildProgress } from '@tests/support/factories';
+import { RELATED_FOODS } from '@tests/support/relatedFoods';
 
 /** `toString` identifies the command in a counterexample. */
 export type Command = {
@@ -41,7 +41,7 @@ async function findLog(session: Session, logIndex: number): Promise<FoodLog | un
   return logs[logIndex % logs.length];
 }
 
-const foodId = fc.constantFrom(...TEST_FOODS.map((food) => food.id));
+const foodId = fc.constantFrom(...RELATED_FOODS.map((food) => food.id));
 const allergenId = fc.constantFrom<AllergenId>('egg', 'milk', 'wheat', 'treenut');
 const action = fc.constantFrom<AllergenAction>('start', 'pause', 'introduce', 'resume');
 const reaction = fc.constantFrom<Reaction>('none', 'none', 'none', 'mild', 'moderate', 'severe');
@@ -126,6 +126,11 @@ export const commandArbitrary: fc.Arbitrary<Command> = fc.oneof(
   }),
   defineCommand('setFoodAvoided', { foodId, isAvoided: fc.boolean() }, (session, input, now) =>
     setFoodAvoided(session, { babyId: BABY_ID, foodId: input.foodId }, input.isAvoided, now),
+  ),
+  defineCommand('receiveFoodAllergy', { foodId }, (session, input) =>
+    saveRecords(session, {
+      foodStates: [buildFoodState({ ...input, isAvoided: true, avoidReason: 'allergy' })],
+    }),
   ),
   defineCommand('setFoodToRetry', { foodId }, (session, input, now) =>
     setFoodToRetry(session, { babyId: BABY_ID, ...input }, true, now),

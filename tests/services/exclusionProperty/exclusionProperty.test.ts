@@ -3,63 +3,70 @@ import * as fc from 'fast-check';
 import { toIsoDate } from '@/utils/dates';
 import { filterRecipes } from '@/domain/recipes/recipeFilter';
 import { rankSuggestions } from '@/domain/dashboard/suggestion';
+import { getStageServings } from '@/domain/foods/servings';
 import { filterTracker } from '@/domain/tracker/tracker';
 import { getDashboard } from '@/services/dashboardService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';
 import { getTracker } from '@/services/foodService';
 import { getRecipeCatalog } from '@/services/recipeService';
 import type { Session } from '@/services/session';
-import { BABY_ID, buildRecipe, NOW } from '@tests/support/factories';
+import { BABY_ID, buildFood, buildRecipe, NOW } from '@tests/support/factories';
 import { createSeededSession } from '@tests/support/seededSession';
-import { TEST_FOODS } from '@tests/support/testContent';
+import { buildServingsNaming, RELATED_FOODS } from '@tests/support/relatedFoods';
 import { commandArbitrary, type Command } from './commands';
-import { computeExcludedIds, type ItemIds } from './oracle';
+import { computeExcludedIds } from './oracle';
 
 const SEED = 20270109;
 const RUN_COUNT = 100;
 const TIMEOUT_MS = 300_000;
 
-const recipes = TEST_FOODS.map(({ id, allergenIds }) =>
-  buildRecipe({ id, foodIds: [id], allergenIds }),
-);
+/** No command names it, so an app that suggests nothing fails on it. */
+const CONTROL_FOOD = buildFood({ id: 'quince', servingByStage: buildServingsNaming('quince') });
+
+const foods = [...RELATED_FOODS, CONTROL_FOOD];
+const recipes = foods.map(({ id, allergenIds }) => buildRecipe({ id, foodIds: [id], allergenIds }));
 
 /** Returns all that the app prompts the parent to offer, including every "Show another" food. */
-async function listPromptedIds(session: Session, now: Date): Promise<ItemIds> {
+async function listPromptedIds(session: Session, now: Date) {
   const dashboard = await getDashboard(session, BABY_ID, now);
   const tracker = await getTracker(session, BABY_ID, toIsoDate(now));
   const profile = await loadFeedingProfile(session, BABY_ID, toIsoDate(now));
   const catalog = await getRecipeCatalog(session, BABY_ID, now);
   if (!catalog) throw new Error('The session has no recipes');
 
-  const listings = [
-    ...dashboard.recipes,
-    ...filterRecipes(catalog.index, catalog.defaultFilter, ''),
-  ];
+  const listings = filterRecipes(catalog.index, catalog.defaultFilter, '');
   const allergenPrompts = [dashboard.nextAllergenStep, ...dashboard.reofferReminders];
-  const foodPrompts = [
-    dashboard.suggestion,
-    ...rankSuggestions(profile, TEST_FOODS, []),
-    ...filterTracker(tracker, { tab: 'toRetry', group: null, query: '' }).rows,
-  ];
+  const suggestions = [dashboard.suggestion ?? [], rankSuggestions(profile, foods, [])].flat();
+  const retries = filterTracker(tracker, { tab: 'toRetry', group: null, query: '' }).rows;
+  const servings = foods.flatMap(
+    (food) => getStageServings(profile, food, profile.age.stage).servings,
+  );
   return {
     allergenIds: allergenPrompts.flatMap((prompt) => prompt?.allergenId ?? []),
-    foodIds: [
-      ...foodPrompts.flatMap((prompt) => prompt?.food.id ?? []),
-      ...listings.flatMap(({ recipe }) => recipe.foodIds),
-    ],
+    suggestedIds: suggestions.flatMap(({ food, serving }) => [food.id, ...serving.foodIds]),
+    recommendedIds: dashboard.recipes.flatMap(({ recipe }) => recipe.foodIds),
+    listedIds: listings.flatMap(({ recipe }) => recipe.foodIds),
+    retryIds: retries.map(({ food }) => food.id),
+    servingIds: servings.flatMap((serving) => serving.foodIds),
   };
 }
 
-async function checkAfterEachCommand(commands: Command[]): Promise<void> {
-  const session = await createSeededSession({ recipes });
+async function checkAfterEachCommand(commands: Command[]) {
+  const session = await createSeededSession({ foods, recipes });
   for (const [commandIndex, command] of commands.entries()) {
     const now = addDays(NOW, commandIndex);
     await command.run(session, now);
 
     const excluded = await computeExcludedIds(session);
     const prompted = await listPromptedIds(session, now);
-    expect(prompted.allergenIds.filter((id) => excluded.allergenIds.includes(id))).toEqual([]);
-    expect(prompted.foodIds.filter((id) => excluded.foodIds.includes(id))).toEqual([]);
+    const { allergenIds, ...foodIdLists } = prompted;
+    const foodIds = Object.values(foodIdLists).flat();
+    expect(allergenIds.filter((id) => excluded.allergenIds.includes(id))).toEqual([]);
+    expect(foodIds.filter((id) => excluded.foodIds.includes(id))).toEqual([]);
+    expect(prompted.suggestedIds).toContain(CONTROL_FOOD.id);
+    expect(prompted.listedIds).toContain(CONTROL_FOOD.id);
+    expect(prompted.servingIds).toContain(CONTROL_FOOD.id);
+    expect(prompted.recommendedIds).not.toEqual([]);
   }
 }
 

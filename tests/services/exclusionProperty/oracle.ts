@@ -1,9 +1,22 @@
 import { selectJson } from '@/db/database';
 import type { AcknowledgedReaction, AllergenProgress, Baby, FoodLog, FoodState } from '@/lib/types';
 import type { Session } from '@/services/session';
-import { TEST_ALLERGENS, TEST_FOODS } from '@tests/support/testContent';
+import { RELATED_FOODS } from '@tests/support/relatedFoods';
+import { TEST_ALLERGENS } from '@tests/support/testContent';
 
-export type ItemIds = { allergenIds: string[]; foodIds: string[] };
+type ItemIds = { allergenIds: string[]; foodIds: string[] };
+
+/** Direct and indirect sources, written out so that no traversal is shared with the app. */
+const SOURCE_IDS: Record<string, string[]> = {
+  'oat-cereal': ['oats'],
+  'oat-drink': ['oats'],
+  rusks: ['oat-cereal', 'oats', 'pear'],
+  'ground-beef': ['beef'],
+  'cashew-cream': ['cashew'],
+};
+const POSSIBLE_SPECIES_IDS: Record<string, string[]> = { pesto: ['almond', 'cashew'] };
+const MIXTURE_ID = 'rusks';
+const STAPLE_DRINK_IDS = ['breast-milk', 'formula', 'water'];
 
 /** Derives what is avoided or paused from the raw rows of one baby, using nothing in src/domain. */
 export async function computeExcludedIds({ database }: Session): Promise<ItemIds> {
@@ -17,21 +30,31 @@ export async function computeExcludedIds({ database }: Session): Promise<ItemIds
 
   const allergenIds = TEST_ALLERGENS.map(({ id }) => id).filter((allergenId) => {
     const record = progress.find((row) => row.allergenId === allergenId);
-    const foods = TEST_FOODS.filter((food) => food.allergenIds.includes(allergenId));
+    const foods = RELATED_FOODS.filter((food) => food.allergenIds.includes(allergenId));
     return (
       babies.some((baby) => baby.knownAllergenIds.includes(allergenId)) ||
       record?.state === 'paused' ||
       foods.some((food) => hasUnacknowledgedReaction(logs, food.id, record?.acknowledgedReactions))
     );
   });
-  const foods = TEST_FOODS.filter((food) => {
-    const state = states.find((row) => row.foodId === food.id);
-    return (
-      state?.isAvoided ||
-      hasUnacknowledgedReaction(logs, food.id, state?.acknowledgedReactions) ||
-      food.allergenIds.some((allergenId) => allergenIds.includes(allergenId))
-    );
+  const restrictedIds = RELATED_FOODS.flatMap(({ id }) => {
+    const state = states.find((row) => row.foodId === id);
+    const isPaused =
+      !STAPLE_DRINK_IDS.includes(id) &&
+      hasUnacknowledgedReaction(logs, id, state?.acknowledgedReactions);
+    const isAllergy = state?.isAvoided && state.avoidReason === 'allergy' && id !== MIXTURE_ID;
+    const sourceIds = SOURCE_IDS[id] ?? [];
+    if (isAllergy) return [id, ...sourceIds];
+    // After a reaction, cashew follows the state of tree nuts.
+    if (isPaused) return [id, ...sourceIds.filter((sourceId) => sourceId !== 'cashew')];
+    return state?.isAvoided ? [id] : [];
   });
+  const foods = RELATED_FOODS.filter(
+    (food) =>
+      [food.id, ...(SOURCE_IDS[food.id] ?? []), ...(POSSIBLE_SPECIES_IDS[food.id] ?? [])].some(
+        (id) => restrictedIds.includes(id),
+      ) || food.allergenIds.some((allergenId) => allergenIds.includes(allergenId)),
+  );
   return { allergenIds, foodIds: foods.map((food) => food.id) };
 }
 
