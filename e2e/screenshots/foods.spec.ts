@@ -1,4 +1,4 @@
-import { buildCustomFood, buildFoodLog } from '@tests/support/factories';
+import { buildCustomFood, buildFoodLog, buildFoodState } from '@tests/support/factories';
 import { createAccount, createDemoAccount, getPastDate, getPastInstant } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { swipeLogRow } from '../support/logSheet';
@@ -46,9 +46,28 @@ test('food detail', async ({ phone }) => {
   await captureFood(phone, 'tahini', 'food-avoided');
   await captureFood(phone, 'avocado', 'food');
 
+  await scrollToHeading(phone, 'Make it with avocado');
+  await captureScreen(phone, 'food-recipes');
+
   await scrollToHeading(phone, 'History');
   await swipeLogRow(phone);
   await captureScreen(phone, 'food-history');
+});
+
+test('the answer for related foods', async ({ phone }) => {
+  const foodStates = [buildFoodState({ foodId: 'oats', isAvoided: true, avoidReason: 'fpies' })];
+  const foodLogs = [
+    buildFoodLog({ foodId: 'yogurt', reaction: 'moderate', eatenAt: getPastInstant({ days: 1 }) }),
+  ];
+  await phone.signIn(await createAccount({ foodStates, foodLogs }));
+  await captureFood(phone, 'infant-oat-cereal', 'food-made-from');
+  await captureFood(phone, 'infant-formula', 'food-formula');
+  await captureFood(phone, 'peanut-butter', 'food-first-taste');
+
+  await phone.launchApp('/foods/carrot');
+  await phone.tapButton('See all');
+  await expect(phone.page).toHaveURL('/foods/carrot/recipes');
+  await captureScreen(phone, 'food-all-recipes');
 });
 
 test('paused food', async ({ phone }) => {

@@ -59,3 +59,12 @@ test('log sheet with twins', async ({ phone }) => {
   await phone.tapButton('Close');
   await captureScreen(phone, 'log-discard');
 });
+
+test('log sheet with two first allergens', async ({ phone }) => {
+  await phone.signIn(await createAccount());
+  await openLogSheet(phone);
+  await selectFood(phone, 'Egg');
+  await selectFood(phone, 'Tahini');
+  await expect(phone.getByText('First taste of egg and sesame')).toBeVisible();
+  await captureScreen(phone, 'log-first-allergens');
+});
