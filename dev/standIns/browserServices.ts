@@ -1,12 +1,11 @@
 import { TextInput } from 'react-native';
 import { sqliteDatabaseStore } from '@/platform/sqliteDatabaseStore';
-import type { PlatformServices } from '@/platform/types';
+import type { PlatformServices, TokenStore } from '@/platform/types';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserNotifications } from './browserNotifications';
 import { fakeBilling } from './fakeBilling';
 import { requestChoice } from './StandInDialogHost';
 
-const SESSION_KEY = 'spoonlet.session';
 /** Playwright sets this key to the address of its own server. */
 const API_URL_KEY = 'spoonlet.apiUrl';
 const DEFAULT_FONT_SIZE = 16;
@@ -24,6 +23,14 @@ function downloadFile(fileName: string, mimeType: string, text: string): void {
   link.click();
 }
 
+function createLocalStorageStore(key: string): TokenStore {
+  return {
+    get: async () => localStorage.getItem(key),
+    set: async (value) => localStorage.setItem(key, value),
+    clear: async () => localStorage.removeItem(key),
+  };
+}
+
 export function createBrowserServices(apiPort: string): PlatformServices {
   // The keyboard handling of sheets and scroll views calls this method, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
@@ -31,17 +38,15 @@ export function createBrowserServices(apiPort: string): PlatformServices {
 
   return {
     apiUrl: localStorage.getItem(API_URL_KEY) ?? `http://${location.hostname}:${apiPort}`,
-    tokenStore: {
-      get: async () => localStorage.getItem(SESSION_KEY),
-      set: async (value) => localStorage.setItem(SESSION_KEY, value),
-      clear: async () => localStorage.removeItem(SESSION_KEY),
-    },
+    tokenStore: createLocalStorageStore('spoonlet.session'),
+    endedSessionStore: createLocalStorageStore('spoonlet.endedSessions'),
     databaseStore: sqliteDatabaseStore,
     billing: fakeBilling,
     notifications: browserNotifications,
     documentSharing: {
       sharePdf: async (fileName, html) => downloadFile(`${fileName}.html`, 'text/html', html),
       shareCsv: async (fileName, csv) => downloadFile(fileName, 'text/csv', csv),
+      deleteExports: () => {},
     },
     systemSettings: {
       async openAppSettings() {

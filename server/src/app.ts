@@ -1,6 +1,7 @@
 import { createAccountRoutes } from './account/routes.js';
 import { createAdminRoutes } from './admin/routes.js';
 import { requireSession } from './auth/requireSession.js';
+import { requireCurrentEpoch } from './auth/restoreEpoch.js';
 import { createAuthRoutes } from './auth/routes.js';
 import { createBabyRoutes } from './babies/routes.js';
 import { createContentRoutes } from './content/routes.js';
@@ -17,6 +18,7 @@ import { createInvitationRoutes } from './invitations/routes.js';
 import { createLegalRoutes } from './legal/routes.js';
 import { createProbeRoutes } from './probes/routes.js';
 import { createQuestionRoutes } from './questions/routes.js';
+import { createRecoveryRoutes } from './recovery/routes.js';
 import { createSyncRoutes } from './sync/routes.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
@@ -42,6 +44,9 @@ export function createApp(dependencies: AppDependencies): Router {
   // Every route that is mounted after this middleware requires a parent's session.
   app.use(requireSession(dependencies));
   app.route('/', createContentRoutes(dependencies));
+  app.route('/', createRecoveryRoutes(dependencies));
+
+  app.use(requireCurrentEpoch);
   app.route('/', createAccountRoutes(dependencies));
   app.route('/', createHouseholdRoutes(dependencies));
   app.route('/', createInvitationRoutes(dependencies));

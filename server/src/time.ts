@@ -1,3 +1,4 @@
+export const MICROSECONDS_PER_MS = 1000;
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;

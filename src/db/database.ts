@@ -26,6 +26,8 @@ export interface QueuedDatabase extends Queryable {
   runTransaction(task: (transaction: Queryable) => Promise<void>): Promise<void>;
   /** Runs several reads with no write between them. */
   readSnapshot<Result>(task: (snapshot: Queryable) => Promise<Result>): Promise<Result>;
+  /** Leaves no deleted row in the file's free space or in its write-ahead log. */
+  purgeDeletedRows(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -43,6 +45,8 @@ export function createQueuedDatabase(database: Database): QueuedDatabase {
     runTransaction: (task) =>
       enqueueTask(() => database.withTransactionAsync(() => task(database))),
     readSnapshot: (task) => enqueueTask(() => task(database)),
+    purgeDeletedRows: () =>
+      enqueueTask(() => database.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
     close: () => enqueueTask(() => database.closeAsync()),
   };
 }

@@ -54,7 +54,11 @@ export async function completeFavoriteChange(
   );
 }
 
-export async function deleteSyncedFavorites(transaction: Queryable): Promise<void> {
+export async function requeueFavorites(transaction: Queryable): Promise<void> {
+  await transaction.runAsync('UPDATE favorites SET is_pending = TRUE', []);
+}
+
+async function deleteSyncedFavorites(transaction: Queryable): Promise<void> {
   await transaction.runAsync(
     `DELETE FROM favorites
      WHERE NOT is_pending`,

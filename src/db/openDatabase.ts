@@ -26,6 +26,8 @@ export async function openDatabase(store: DatabaseStore, userId: string): Promis
   const database = await store.open(getDatabaseName(userId));
   try {
     await database.execAsync('PRAGMA journal_mode = WAL');
+    // By default, SQLite leaves the bytes of a deleted row in the file.
+    await database.execAsync('PRAGMA secure_delete = ON');
     await applyMigrations(database);
   } catch (error) {
     await database.closeAsync();

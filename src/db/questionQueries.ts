@@ -11,16 +11,6 @@ export function selectQuestions(database: Queryable): Promise<LocalQuestion[]> {
   );
 }
 
-export function selectPendingQuestions(database: Queryable): Promise<LocalQuestion[]> {
-  return selectJson(
-    database,
-    `SELECT data
-     FROM questions
-     WHERE status = 'sending'
-     ORDER BY created_at`,
-  );
-}
-
 export async function upsertQuestions(
   database: Queryable,
   questions: LocalQuestion[],
@@ -47,13 +37,5 @@ export async function deleteFailedQuestion(database: Queryable, id: string): Pro
     `DELETE FROM questions
      WHERE id = ? AND status = 'failed'`,
     [id],
-  );
-}
-
-export async function deleteSentQuestions(transaction: Queryable): Promise<void> {
-  await transaction.runAsync(
-    `DELETE FROM questions
-     WHERE status IN ('waiting', 'answered')`,
-    [],
   );
 }

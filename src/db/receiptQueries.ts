@@ -13,6 +13,15 @@ export async function queueReceipt(database: Queryable, receipt: string): Promis
   );
 }
 
+export async function requeueLatestAcceptedReceipt(transaction: Queryable): Promise<void> {
+  await transaction.runAsync(
+    `UPDATE receipts
+     SET result = '{"status":"pending"}'
+     WHERE id = (SELECT max(id) FROM receipts WHERE status = 'accepted')`,
+    [],
+  );
+}
+
 export async function selectPendingReceipts(database: Queryable): Promise<string[]> {
   const rows = await database.getAllAsync<{ receipt: string }>(
     `SELECT receipt

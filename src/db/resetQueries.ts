@@ -1,6 +1,4 @@
 import type { Queryable } from '@/db/database';
-import { deleteSyncedFavorites } from '@/db/favoriteQueries';
-import { deleteSentQuestions } from '@/db/questionQueries';
 import { getRecordTable, RECORD_TYPES } from '@/db/recordTypes';
 import { serverCacheTable, type EndedMembership } from '@/db/stateTables';
 
@@ -18,19 +16,16 @@ export async function clearHouseholdData(transaction: Queryable): Promise<EndedM
   return { lostRecordCount };
 }
 
-/** Removes everything that the server also has. Unsynced and flagged data and preferences stay. */
-export async function clearSyncedData(transaction: Queryable): Promise<void> {
-  for (const type of RECORD_TYPES) {
-    await transaction.runAsync(
-      `DELETE FROM ${getRecordTable(type)}
-       WHERE record_key NOT IN (SELECT record_key FROM outbox WHERE record_type = ?)`,
-      [type],
-    );
-  }
-  await transaction.runAsync('UPDATE outbox SET server_row = NULL', []);
-  await deleteSyncedFavorites(transaction);
-  await deleteSentQuestions(transaction);
-  await clearTables(transaction, ['server_cache', 'content_lists', 'health_info']);
+/** Removes what belongs to the user alone. */
+export async function clearPersonalData(transaction: Queryable): Promise<void> {
+  await clearTables(transaction, [
+    'account_state',
+    'favorites',
+    'health_info',
+    'preferences',
+    'questions',
+    'receipts',
+  ]);
 }
 
 /**

@@ -1,6 +1,7 @@
 import { defineKeyValueTable } from '@/db/keyValueTable';
 import type {
   AccountUpdate,
+  Checkpoint,
   Entitlement,
   HealthInfo,
   Member,
@@ -12,17 +13,19 @@ import type {
 export interface EndedMembership {
   /** Pending and flagged records that never reached the household. */
   lostRecordCount: number;
+  /** The records belonged to an earlier account with the same email. */
+  isAccountDeleted?: boolean;
 }
 
-/** State that outlives an expired session. */
 export const accountStateTable = defineKeyValueTable<{
   /** Its `householdId` names the household that the local records and the outbox belong to. */
   user: User;
+  checkpoint: Checkpoint;
   pendingUpdate: AccountUpdate;
   endedMembership: EndedMembership;
 }>('account_state');
 
-/** State that the next sign-in downloads again. */
+/** State that a sync can download again. */
 export const serverCacheTable = defineKeyValueTable<{
   isFirstPullComplete: boolean;
   lastSyncedAt: string;

@@ -3,8 +3,7 @@ import type { ApiMethod, RequestFunction } from '@/lib/apiTypes';
 import type { ErrorBody } from '@/lib/types';
 
 const REQUEST_TIMEOUT_MS = 30_000;
-/** A request that failed with 401 can be repeated after the next sign-in. */
-const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+const RETRYABLE_CLIENT_STATUSES = [408, 429];
 
 /** Our server sets this header on every response. A proxy or a captive portal does not. */
 export const API_MARKER_HEADER = 'spoonlet-api';
@@ -38,10 +37,20 @@ export function isOfflineError(error: unknown): boolean {
   return error instanceof ApiError && error.status === null;
 }
 
+/** Returns true when the phone's household or epoch is outdated, until the account is reconciled. */
+export function isStaleCheckpointError(error: unknown): boolean {
+  return hasErrorCode(error, 'household_changed') || hasErrorCode(error, 'server_restored');
+}
+
+/** Returns true when the error concerns the session, and says nothing about the request itself. */
+export function isSessionError(error: unknown): boolean {
+  return (error instanceof ApiError && error.status === 401) || isStaleCheckpointError(error);
+}
+
 /** Returns true when the server refused a request, so that repeating it would not help. */
 export function isPermanentError(error: unknown): error is ApiError {
   if (!(error instanceof ApiError) || error.status === null) return false;
-  if (error.code === 'unexpected_response') return false;
+  if (error.code === 'unexpected_response' || isSessionError(error)) return false;
   const isClientError = error.status >= 400 && error.status < 500;
   return isClientError && !RETRYABLE_CLIENT_STATUSES.includes(error.status);
 }
@@ -76,12 +85,14 @@ interface ApiClientOptions {
   token?: string;
   /** Aborts the requests in flight and fails all later ones. */
   signal?: AbortSignal;
-  onUnauthorized?: () => void;
+  /** Returns the restore epoch that the local data belongs to. The server refuses any other. */
+  getEpoch?: () => number | undefined;
+  onUnauthorized?: (error: ApiError) => void;
 }
 
 export function createApiClient(
   httpConfig: HttpConfig,
-  { token, signal, onUnauthorized }: ApiClientOptions = {},
+  { token, signal, getEpoch, onUnauthorized }: ApiClientOptions = {},
 ): ApiClient {
   const client = create({
     ...httpConfig,
@@ -96,14 +107,16 @@ export function createApiClient(
     route: string,
     { path, query, body }: UntypedRequestOptions = {},
   ): Promise<Body> {
+    const headers = { 'Spoonlet-Epoch': getEpoch?.() };
     const response = await client
-      .request({ method, url: fillRoute(route, path ?? {}), params: query, data: body })
+      .request({ method, url: fillRoute(route, path ?? {}), headers, params: query, data: body })
       .catch(throwNetworkError);
     assertServerResponse(response);
     if (response.status < 300) return response.data;
 
-    if (response.status === 401) onUnauthorized?.();
-    throw new ApiError(response.status, response.data);
+    const error = new ApiError(response.status, response.data);
+    if (response.status === 401) onUnauthorized?.(error);
+    throw error;
   }
 
   return {

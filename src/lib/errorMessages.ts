@@ -13,6 +13,9 @@ export function getErrorMessage(error: unknown): string {
   if (hasErrorCode(error, 'mail_unavailable')) {
     return 'We couldn’t send the email. Please try again in a few minutes.';
   }
+  if (hasErrorCode(error, 'membership_unconfirmed')) {
+    return 'This phone is still waiting to rejoin your family. Profile says what you can do.';
+  }
   if (error instanceof ApiError) return 'Something went wrong on our side. Please try again.';
   return 'That didn’t work. Please try again.';
 }

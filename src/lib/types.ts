@@ -58,6 +58,8 @@ export type ReceivedInvitation = Schemas['ReceivedInvitation'];
 export type Household = Schemas['Household'];
 export type AccountUpdate = Schemas['AccountUpdate'];
 
+export type Checkpoint = Schemas['Checkpoint'];
+export type Reconciliation = Schemas['Reconciliation'];
 export type SignIn = Schemas['SignIn'];
 export type Changes = Schemas['Changes'];
 export type Edit = Schemas['Edit'];

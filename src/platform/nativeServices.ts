@@ -3,7 +3,7 @@ import { AccessibilityInfo, BackHandler, PixelRatio, Platform } from 'react-nati
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { localNotifications } from './localNotifications';
-import { secureTokenStore } from './secureTokenStore';
+import { secureEndedSessionStore, secureTokenStore } from './secureTokenStore';
 import { shareSheet } from './shareSheet';
 import { sqliteDatabaseStore } from './sqliteDatabaseStore';
 import { storeBilling } from './storeBilling';
@@ -13,6 +13,7 @@ export function createNativeServices(apiUrl: string): PlatformServices {
   return {
     apiUrl,
     tokenStore: secureTokenStore,
+    endedSessionStore: secureEndedSessionStore,
     databaseStore: sqliteDatabaseStore,
     billing: storeBilling,
     notifications: localNotifications,

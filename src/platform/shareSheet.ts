@@ -8,17 +8,26 @@ const PDF_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 /** In percent. Android's WebView otherwise applies the system's text size to the page. */
 const PDF_TEXT_ZOOM = 100;
 
+function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
+function deleteExports(): void {
+  const exportDirectory = getExportDirectory();
+  if (exportDirectory.exists) exportDirectory.delete();
+}
+
 /** Deletes the previous export, so that at most one stays in the cache. */
 function prepareExportFile(fileName: string): File {
-  const exportDirectory = new Directory(Paths.cache, 'exports');
-  if (exportDirectory.exists) {
-    exportDirectory.delete();
-  }
+  deleteExports();
+  const exportDirectory = getExportDirectory();
   exportDirectory.create();
   return new File(exportDirectory, fileName);
 }
 
 export const shareSheet: DocumentSharing = {
+  deleteExports,
+
   async sharePdf(fileName, html) {
     const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS, textZoom: PDF_TEXT_ZOOM });
     const file = prepareExportFile(fileName);

@@ -1,7 +1,13 @@
 import type { ComponentType } from 'react';
 import type { AccessibilityInfoStatic, BackHandlerStatic } from 'react-native';
 import type { DatabaseStore } from '@/db/database';
-import type { TokenStore } from '@/services/sessionService';
+
+/** Secure storage for one string. */
+export interface TokenStore {
+  get: () => Promise<string | null>;
+  set: (value: string) => Promise<void>;
+  clear: () => Promise<void>;
+}
 
 export type PlanId = 'monthly' | 'yearly';
 
@@ -50,6 +56,8 @@ export interface Notifications {
 export interface DocumentSharing {
   sharePdf(fileName: string, html: string): Promise<void>;
   shareCsv(fileName: string, csv: string): Promise<void>;
+  /** Deletes the files that were written for sharing. */
+  deleteExports: () => void;
 }
 
 export interface SystemSettings {
@@ -70,6 +78,7 @@ export interface DateTimePickerProps {
 export interface PlatformServices {
   apiUrl: string;
   tokenStore: TokenStore;
+  endedSessionStore: TokenStore;
   databaseStore: DatabaseStore;
   billing: Billing;
   notifications: Notifications;

@@ -1,8 +1,9 @@
+import { loadCheckpoint } from '@/db/checkpointQueries';
 import { createContentCache } from '@/db/contentCache';
 import type { DatabaseStore } from '@/db/database';
 import { openDatabase } from '@/db/openDatabase';
 import { accountStateTable } from '@/db/stateTables';
-import { createApiClient, type HttpConfig } from '@/lib/apiClient';
+import { createApiClient, type ApiError, type HttpConfig } from '@/lib/apiClient';
 import { createEmitter } from '@/lib/emitter';
 import type { SignIn } from '@/lib/types';
 import { performSync } from '@/sync/performSync';
@@ -12,6 +13,8 @@ import { SyncEngine } from '@/sync/syncEngine';
 /** The signed-in user's context, and the first parameter of every service function. */
 export interface Session extends SyncContext {
   readonly token: string;
+  /** The user's id when the database was created. A restore can give the user a new id. */
+  readonly databaseId: string;
   readonly sync: SyncEngine;
   readonly generateId: () => string;
   /** Permanently ends all use of the network, and resolves once no sync is running. */
@@ -23,26 +26,41 @@ export interface SessionDependencies {
   databaseStore: DatabaseStore;
   /** Returns a random UUID. */
   generateId: () => string;
+  /** Deletes the reports and exports that were written for sharing. */
+  deleteExports: () => void;
 }
 
 /** The token, and the user as of sign-in. */
 export type Credentials = SignIn;
 
+interface SessionOptions {
+  /** Defaults to the user's id. */
+  databaseId?: string;
+  onUnauthorized?: (error: ApiError) => void;
+}
+
 /** Opens the user's local data without using the network. */
 export async function openSession(
-  { httpConfig, databaseStore, generateId }: SessionDependencies,
+  { httpConfig, databaseStore, generateId, deleteExports }: SessionDependencies,
   { token, user }: Credentials,
-  onUnauthorized?: () => void,
+  { databaseId = user.id, onUnauthorized }: SessionOptions = {},
 ): Promise<Session> {
-  const database = await openDatabase(databaseStore, user.id);
+  const database = await openDatabase(databaseStore, databaseId);
   const abortController = new AbortController();
   const context: SyncContext = {
     // The stored user takes precedence: queued writes belong to its household.
     user: (await accountStateTable.get(database, 'user')) ?? user,
+    checkpoint: await loadCheckpoint(database),
     database,
     content: createContentCache(database),
-    api: createApiClient(httpConfig, { token, signal: abortController.signal, onUnauthorized }),
+    api: createApiClient(httpConfig, {
+      token,
+      signal: abortController.signal,
+      getEpoch: () => context.checkpoint?.epoch,
+      onUnauthorized,
+    }),
     changes: createEmitter(),
+    deleteExports,
   };
   const sync = new SyncEngine({
     performSync: (scope) => performSync(context, scope),
@@ -54,7 +72,7 @@ export async function openSession(
     return sync.stop();
   }
 
-  return Object.assign(context, { token, sync, generateId, disconnect });
+  return Object.assign(context, { token, databaseId, sync, generateId, disconnect });
 }
 
 /** Follows a queued local write: screens reload, and a sync sends the write. */

@@ -1,9 +1,11 @@
 import { getDatabaseName } from '@/db/openDatabase';
-import { clearSyncedData } from '@/db/resetQueries';
 import { serverCacheTable } from '@/db/stateTables';
-import { createApiClient, type ApiClient } from '@/lib/apiClient';
+import { createApiClient, hasErrorCode, isSessionError, type ApiClient } from '@/lib/apiClient';
 import { createEmitter } from '@/lib/emitter';
 import { createTaskQueue } from '@/lib/taskQueue';
+import type { User } from '@/lib/types';
+import type { TokenStore } from '@/platform/types';
+import { EndedSessions } from '@/services/endedSessions';
 import {
   openSession,
   type Credentials,
@@ -12,20 +14,17 @@ import {
 } from '@/services/session';
 import { performFirstPull } from '@/sync/performSync';
 
-/** Secure storage for one string. */
-export interface TokenStore {
-  get: () => Promise<string | null>;
-  set: (value: string) => Promise<void>;
-  clear: () => Promise<void>;
-}
-
 interface SessionManagerDependencies extends SessionDependencies {
   tokenStore: TokenStore;
+  endedSessionStore: TokenStore;
 }
+
+/** Null on a cold start and after the user signs out. */
+export type SignOutReason = 'expired' | 'accountDeleted' | null;
 
 export type SessionState =
   | { status: 'restoring' }
-  | { status: 'signedOut'; hasExpired: boolean }
+  | { status: 'signedOut'; reason: SignOutReason }
   | { status: 'firstPullPending'; session: Session }
   | { status: 'signedIn'; session: Session };
 
@@ -36,9 +35,12 @@ export type HouseholdChoice = { successorUserId: string } | { deleteHousehold: t
 export class SessionManager {
   private readonly enqueueTask = createTaskQueue();
   private readonly stateChanges = createEmitter<SessionState>();
+  private readonly endedSessions: EndedSessions;
   private state: SessionState = { status: 'restoring' };
 
-  constructor(private readonly dependencies: SessionManagerDependencies) {}
+  constructor(private readonly dependencies: SessionManagerDependencies) {
+    this.endedSessions = new EndedSessions(dependencies.endedSessionStore);
+  }
 
   readonly subscribe = this.stateChanges.subscribe;
   readonly getState = (): SessionState => this.state;
@@ -50,7 +52,7 @@ export class SessionManager {
 
       const storedCredentials = await this.dependencies.tokenStore.get();
       if (storedCredentials) await this.startSession(JSON.parse(storedCredentials));
-      else this.setState({ status: 'signedOut', hasExpired: false });
+      else this.setState({ status: 'signedOut', reason: null });
     });
   }
 
@@ -88,64 +90,97 @@ export class SessionManager {
 
   /**
    * Deletes the user's local data, and needs no connection. Before the first pull is complete, the
-   * user has had no warning about unsynced records from an expired session, so those stay.
+   * user has had no warning about the records of a lost session, so those stay.
    */
   async signOut(): Promise<void> {
     const session = this.getSession();
     if (!session) return;
 
-    await this.enqueueTask(() =>
-      this.state.status === 'firstPullPending'
-        ? this.suspendSession(session, { hasExpired: false })
-        : this.deleteSession(session),
-    );
-    // If this request fails, the token is already deleted from the phone and expires on the server.
-    await Promise.allSettled([this.createClient(session.token).post('/auth/signout')]);
+    await this.enqueueTask(async () => {
+      if (this.state.status === 'firstPullPending') await this.suspendSession(session, null);
+      else await this.deleteSession(session, null);
+      await this.endedSessions.addUnrevokedToken(session.token);
+    });
+    await this.revokeTokens();
   }
 
-  /** Needs a connection. An owner with members must pass `choice`. */
-  deleteAccount(choice?: HouseholdChoice): Promise<void> {
+  /** Ends signed-out sessions on the server. A token whose request fails waits for the next call. */
+  async revokeTokens(): Promise<void> {
+    const tokens = await this.endedSessions.listUnrevokedTokens();
+    await Promise.allSettled(tokens.map((token) => this.revokeToken(token)));
+  }
+
+  /**
+   * Needs a connection. `confirmedRole` is the role whose consequences the user was shown. An owner
+   * with members must pass `choice`.
+   */
+  deleteAccount(confirmedRole: User['role'], choice?: HouseholdChoice): Promise<void> {
     return this.enqueueTask(async () => {
       const session = this.getSession();
       if (!session) throw new Error(`deleteAccount needs a session, state is ${this.state.status}`);
 
-      // The household may outlive the account, so it gets the logs that are still queued.
-      await session.sync.runSync('household');
-      await session.api.delete('/account', { query: choice });
-      await this.deleteSession(session);
+      try {
+        // The household may outlive the account, so it gets the logs that are still queued.
+        await session.sync.runSync('household');
+        await session.api.delete('/account', { query: { confirmedRole, ...choice } });
+      } catch (error) {
+        if (!hasErrorCode(error, 'account_deleted')) throw error;
+      }
+      await this.deleteSession(session, 'accountDeleted');
     });
   }
 
+  private async revokeToken(token: string): Promise<void> {
+    try {
+      await this.createClient(token).post('/auth/signout');
+    } catch (error) {
+      if (!isSessionError(error)) throw error;
+    }
+    await this.endedSessions.removeUnrevokedToken(token);
+  }
+
   private async startSession(credentials: Credentials): Promise<void> {
-    const session = await openSession(this.dependencies, credentials, () => {
-      void this.enqueueTask(() => this.suspendSession(session, { hasExpired: true }));
+    const session: Session = await openSession(this.dependencies, credentials, {
+      databaseId: await this.endedSessions.findDatabaseId(credentials.user.email),
+      onUnauthorized: (error) => {
+        void this.enqueueTask(() =>
+          error.code === 'account_deleted'
+            ? this.deleteSession(session, 'accountDeleted')
+            : this.suspendSession(session, 'expired'),
+        );
+      },
     });
     const isFirstPullComplete = await serverCacheTable.get(session.database, 'isFirstPullComplete');
     this.setState({ status: isFirstPullComplete ? 'signedIn' : 'firstPullPending', session });
   }
 
   /**
-   * Ends `session` and keeps only its unsynced data. The token is cleared last: if the app is killed
-   * before that, the next 401 repeats these steps.
+   * Ends `session` and keeps its database for the next sign-in with the same email, since the server
+   * may have lost the synced rows too.
    */
-  private async suspendSession(session: Session, reason: { hasExpired: boolean }): Promise<void> {
+  private async suspendSession(session: Session, reason: SignOutReason): Promise<void> {
     if (session !== this.getSession()) return;
 
-    this.setState({ status: 'signedOut', ...reason });
+    this.setState({ status: 'signedOut', reason });
     await session.disconnect();
-    await session.database.runTransaction(clearSyncedData);
+    await this.endedSessions.retainDatabase(session.user.email, session.databaseId);
+    await serverCacheTable.delete(session.database, 'isFirstPullComplete');
     await session.database.close();
+    session.deleteExports();
     await this.dependencies.tokenStore.clear();
   }
 
-  private async deleteSession(session: Session): Promise<void> {
+  /** The token is cleared last, so that an app that is killed midway leaves no orphaned database. */
+  private async deleteSession(session: Session, reason: SignOutReason): Promise<void> {
     if (session !== this.getSession()) return;
 
-    await this.dependencies.tokenStore.clear();
-    this.setState({ status: 'signedOut', hasExpired: false });
+    this.setState({ status: 'signedOut', reason });
     await session.disconnect();
     await session.database.close();
-    await this.dependencies.databaseStore.delete(getDatabaseName(session.user.id));
+    await this.dependencies.databaseStore.delete(getDatabaseName(session.databaseId));
+    await this.endedSessions.releaseDatabase(session.user.email);
+    session.deleteExports();
+    await this.dependencies.tokenStore.clear();
   }
 
   private createClient(token?: string): ApiClient {

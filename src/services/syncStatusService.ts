@@ -3,6 +3,8 @@ import { selectUnsyncedCounts, type UnsyncedCounts } from '@/db/unsyncedCountQue
 import type { Session } from '@/services/session';
 import type { SyncActivity } from '@/sync/syncEngine';
 
+const FLUSH_TIMEOUT_MS = 8_000;
+
 export interface SyncStatus extends SyncActivity, UnsyncedCounts {
   lastSyncedAt: string | null;
 }
@@ -11,4 +13,13 @@ export async function getSyncStatus({ database, sync }: Session): Promise<SyncSt
   const counts = await selectUnsyncedCounts(database);
   const lastSyncedAt = await serverCacheTable.get(database, 'lastSyncedAt');
   return { ...sync.getActivity(), ...counts, lastSyncedAt };
+}
+
+/** Tries to send the pending changes. Resolves when that has succeeded, failed or timed out. */
+export async function flushPendingChanges(session: Session): Promise<void> {
+  const { pendingCount } = await selectUnsyncedCounts(session.database);
+  if (pendingCount === 0) return;
+
+  const timeout = new Promise((resolve) => setTimeout(resolve, FLUSH_TIMEOUT_MS));
+  await Promise.race([session.sync.requestSync('full'), timeout]);
 }

@@ -11,13 +11,22 @@ import type { SyncContext } from '@/sync/syncContext';
 
 /** A refused change, such as one for a withdrawn recipe, is undone by the list pulled after it. */
 export async function syncFavorites(context: SyncContext): Promise<void> {
-  const { api, database } = context;
+  try {
+    await pushFavorites(context);
+  } finally {
+    await pullFavorites(context);
+  }
+}
+
+async function pushFavorites({ api, database }: SyncContext): Promise<void> {
   for (const change of await selectPendingFavoriteChanges(database)) {
     await catchPermanentError(sendFavoriteChange(api, change));
     await completeFavoriteChange(database, change);
   }
+}
 
-  const { items } = await api.get('/favorites');
+async function pullFavorites(context: SyncContext): Promise<void> {
+  const { items } = await context.api.get('/favorites');
   await writeAndEmitChange(context, 'personal', {
     read: selectFavoriteRecipeIds,
     write: (transaction) => replaceSyncedFavorites(transaction, items),

@@ -1,17 +1,22 @@
 import { requeueAllRecords } from '@/db/resetQueries';
-import { hasErrorCode } from '@/lib/apiClient';
-import { pullAccount } from '@/sync/accountSync';
+import { hasErrorCode, isSessionError, isStaleCheckpointError } from '@/lib/apiClient';
 import { pullChanges, type PullSummary } from '@/sync/pull';
 import { pushOutbox } from '@/sync/push';
+import { reconcileAccount } from '@/sync/reconcileAccount';
 import type { SyncContext } from '@/sync/syncContext';
 
+interface HouseholdSyncResult extends PullSummary {
+  /** Set when the push failed and the pull succeeded. */
+  pushError: unknown;
+}
+
 /** Pushes, then pulls. With nothing to do, this is one request. */
-export async function syncHousehold(context: SyncContext): Promise<PullSummary> {
+export async function syncHousehold(context: SyncContext): Promise<HouseholdSyncResult> {
   try {
     return await pushAndPull(context);
   } catch (error) {
-    if (hasErrorCode(error, 'household_changed')) {
-      await pullAccount(context);
+    if (isStaleCheckpointError(error)) {
+      await reconcileAccount(context);
     } else if (hasErrorCode(error, 'cursor_expired')) {
       await context.database.runTransaction(requeueAllRecords);
     } else {
@@ -21,7 +26,14 @@ export async function syncHousehold(context: SyncContext): Promise<PullSummary> 
   }
 }
 
-async function pushAndPull(context: SyncContext): Promise<PullSummary> {
-  await pushOutbox(context);
-  return pullChanges(context);
+/** A push that keeps failing must not hold back another caregiver's reaction. */
+async function pushAndPull(context: SyncContext): Promise<HouseholdSyncResult> {
+  let pushError: unknown;
+  try {
+    await pushOutbox(context);
+  } catch (error) {
+    if (isSessionError(error)) throw error;
+    pushError = error;
+  }
+  return { ...(await pullChanges(context)), pushError };
 }

@@ -1,18 +1,20 @@
 import { serverCacheTable } from '@/db/stateTables';
-import { pullAccount, pullInvitations, syncAccount } from '@/sync/accountSync';
+import { hasErrorCode } from '@/lib/apiClient';
+import { pullInvitations, syncAccount } from '@/sync/accountSync';
 import { pullContent } from '@/sync/contentSync';
 import { pullEntitlement, pushReceipts } from '@/sync/entitlementSync';
 import { syncFavorites } from '@/sync/favoriteSync';
 import { refreshHealthInfo } from '@/sync/healthInfoSync';
 import { syncHousehold } from '@/sync/householdSync';
 import { syncQuestions } from '@/sync/questionSync';
+import { reconcileAccount } from '@/sync/reconcileAccount';
 import type { SyncContext } from '@/sync/syncContext';
 import type { SyncScope } from '@/sync/syncEngine';
 import { waitForAll } from '@/sync/waitForAll';
 
 /** Syncs the household first, so that no failure of another resource can delay a log. */
 export async function performSync(context: SyncContext, scope: SyncScope): Promise<void> {
-  const { hasMemberChanges } = await syncHousehold(context);
+  const { hasMemberChanges, pushError } = await syncHousehold(context);
 
   // A change of members can also change the user's role and the household's entitlement.
   if (scope === 'full' || hasMemberChanges) {
@@ -24,18 +26,24 @@ export async function performSync(context: SyncContext, scope: SyncScope): Promi
   } else if (scope === 'personal') {
     await syncPersonalData(context);
   }
+  if (pushError) throw pushError;
   await serverCacheTable.set(context.database, 'lastSyncedAt', new Date().toISOString());
 }
 
 /** Downloads what the app needs to choose and show its first screen after sign-in. */
 export async function performFirstPull(context: SyncContext): Promise<void> {
-  await pullAccount(context);
-  await waitForAll([
-    syncHousehold(context),
-    pullEntitlement(context),
-    pullContent(context),
-    pullInvitations(context),
-  ]);
+  try {
+    await reconcileAccount(context);
+    await waitForAll([
+      syncHousehold(context),
+      pullEntitlement(context),
+      pullContent(context),
+      pullInvitations(context),
+    ]);
+  } catch (error) {
+    // A phone that waits for its household opens with the data that it holds.
+    if (!hasErrorCode(error, 'membership_unconfirmed')) throw error;
+  }
   await serverCacheTable.set(context.database, 'isFirstPullComplete', true);
 }
 

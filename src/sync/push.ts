@@ -69,7 +69,7 @@ async function sendBatch({ api, user }: SyncContext, batch: OutboxBatch): Promis
     const { results } = await api.put(RECORD_DESCRIPTORS[batch.type].path, { body });
     return results;
   } catch (error) {
-    if (!isPermanentError(error) || error.code === 'household_changed') throw error;
+    if (!isPermanentError(error)) throw error;
     const rejection: PushResult = { status: 'rejected', item: null, error: error.getDetails() };
     return batch.entries.map(() => rejection);
   }

@@ -2,7 +2,7 @@ import type { ContentCache } from '@/db/contentCache';
 import type { QueuedDatabase } from '@/db/database';
 import type { ApiClient } from '@/lib/apiClient';
 import type { Emitter } from '@/lib/emitter';
-import type { User } from '@/lib/types';
+import type { Checkpoint, User } from '@/lib/types';
 
 /**
  * - `household`: babies, their records, custom foods and members
@@ -16,8 +16,11 @@ export type ChangeScope = 'household' | 'content' | 'personal' | 'account' | 'sy
 export interface SyncContext {
   /** Replaced whenever the account changes, so read it at the time of use. */
   user: User;
+  /** The membership that the local records belong to. Null before the first pull. */
+  checkpoint: Checkpoint | null;
   readonly database: QueuedDatabase;
   readonly content: ContentCache;
   readonly api: ApiClient;
   readonly changes: Emitter<ChangeScope>;
+  readonly deleteExports: () => void;
 }

@@ -1,4 +1,4 @@
-import { ApiError, isOfflineError } from '@/lib/apiClient';
+import { ApiError, hasErrorCode, isOfflineError } from '@/lib/apiClient';
 import { createTaskQueue } from '@/lib/taskQueue';
 import { getRetryDelayMs } from '@/sync/backoff';
 
@@ -11,8 +11,11 @@ const SYNC_INTERVAL_MS = 30_000;
 export type SyncScope = 'household' | 'personal' | 'full';
 
 export interface SyncFailure {
-  /** `local` is a failure on the phone itself, such as a full disk. */
-  kind: 'offline' | 'server' | 'local';
+  /**
+   * `local` is a failure on the phone itself, such as a full disk. `unconfirmedMembership` lasts
+   * from a restore that lost the user's membership until the household's owner confirms it.
+   */
+  kind: 'offline' | 'server' | 'local' | 'unconfirmedMembership';
   message: string;
 }
 
@@ -110,5 +113,6 @@ export class SyncEngine {
 
 function getFailureKind(error: unknown): SyncFailure['kind'] {
   if (isOfflineError(error)) return 'offline';
+  if (hasErrorCode(error, 'membership_unconfirmed')) return 'unconfirmedMembership';
   return error instanceof ApiError ? 'server' : 'local';
 }

@@ -7,6 +7,7 @@ import { buildBaby, buildFoodLog } from '@tests/support/factories';
 import { getOnlyItem } from '@tests/support/getOnlyItem';
 import { executeSql } from '@tests/support/postgres';
 import { TestDevice } from '@tests/support/testDevice';
+import { sendWithInvalidToken } from '@tests/support/testNetwork';
 
 function requireSetting(value: string | undefined): string {
   if (!value) throw new Error('No shared server; run these tests with npm run test:integration');
@@ -57,4 +58,11 @@ export async function createMember(owner: TestDevice): Promise<TestDevice> {
   const { invitee, invitation } = await createInvitee(owner);
   await acceptInvitation(invitee.session, invitation.id);
   return invitee;
+}
+
+export async function expireSession(device: TestDevice): Promise<void> {
+  device.network.defaultAdapter = sendWithInvalidToken;
+  await expect(device.sync()).rejects.toMatchObject({ status: 401 });
+  await device.getSettledState();
+  device.network.setOnline(true);
 }

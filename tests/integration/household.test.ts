@@ -9,7 +9,9 @@ import {
 } from '@/services/invitationService';
 import { getSyncStatus } from '@/services/syncStatusService';
 import { BABY_ID, buildBaby, buildCustomFood, buildFoodLog, NOW } from '@tests/support/factories';
+import { getOnlyItem } from '@tests/support/getOnlyItem';
 import { listStoredRecords } from '@tests/support/storedRecords';
+import type { TestDevice } from '@tests/support/testDevice';
 import { dropRequest, dropResponse, sendWithInvalidToken } from '@tests/support/testNetwork';
 import { createDeviceWithBaby, createInvitee, createMember, signInAgain } from './devices';
 
@@ -24,6 +26,10 @@ async function createRemovedMember() {
   });
   await removeMember(owner.session, member.session.user.id);
   return { owner, member };
+}
+
+function readDatabaseText({ databaseStore }: TestDevice): string {
+  return Buffer.from(databaseStore.exportFile(getOnlyItem(databaseStore.listNames()))).toString();
 }
 
 describe('invitations', () => {
@@ -113,7 +119,7 @@ describe('the end of a membership', () => {
 
   it('sends the queued writes to neither household, also across a restart', async () => {
     const { owner, member } = await createRemovedMember();
-    member.network.intercept('GET /account', dropRequest);
+    member.network.intercept('POST /account/reconcile', dropRequest);
     await expect(member.sync()).rejects.toMatchObject({ code: 'network_error' });
 
     await member.restart();
@@ -135,6 +141,46 @@ describe('the end of a membership', () => {
 
     expect(await listStoredRecords(member.session, 'babies')).toEqual([]);
     expect(await listStoredRecords(member.session, 'customFoods')).toEqual([]);
+  });
+
+  it('deletes the removed member’s exports', async () => {
+    const { member } = await createRemovedMember();
+    member.exportedFileNames.add('report.pdf');
+
+    await member.sync();
+
+    expect(member.exportedFileNames.size).toBe(0);
+  });
+
+  it('leaves neither the baby’s name nor the owner’s email in the database file', async () => {
+    const { owner, member } = await createRemovedMember();
+    const personalData = new RegExp(`Edited|${owner.email}`);
+    expect(readDatabaseText(member)).toMatch(personalData);
+
+    await member.sync();
+
+    expect(readDatabaseText(member)).not.toMatch(personalData);
+  });
+
+  it('succeeds when the owner removes a member who has just left', async () => {
+    const owner = await createDeviceWithBaby();
+    const member = await createMember(owner);
+    await owner.sync();
+    await leaveHousehold(member.session);
+
+    await removeMember(owner.session, member.session.user.id);
+
+    expect(await listMembers(owner.session)).toHaveLength(1);
+  });
+
+  it('succeeds when a member retries leaving after a lost response', async () => {
+    const member = await createMember(await createDeviceWithBaby());
+    member.network.intercept(`DELETE /household/members/${member.session.user.id}`, dropResponse);
+    await expect(leaveHousehold(member.session)).rejects.toThrow('Network Error');
+
+    await leaveHousehold(member.session);
+
+    expect(await listBabies(member.session)).toEqual([]);
   });
 
   it('sends the queued logs of a member who leaves', async () => {

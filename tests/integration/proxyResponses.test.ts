@@ -44,7 +44,7 @@ describe.each([
     const device = await createDeviceWithBaby();
     device.network.intercept('DELETE /account', adapter);
 
-    await expect(device.manager.deleteAccount()).rejects.toMatchObject({
+    await expect(device.manager.deleteAccount('owner')).rejects.toMatchObject({
       code: 'unexpected_response',
     });
 

@@ -1,62 +1,20 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { promisify } from 'node:util';
 import { listContent } from '@/services/contentService';
 import { getSyncStatus } from '@/services/syncStatusService';
 import { buildBaby, buildFoodLog } from '@tests/support/factories';
-import { dropDatabase, executeSql, getDatabaseUrl } from '@tests/support/postgres';
-import {
-  SERVER_DIRECTORY,
-  startServerProcess,
-  type ServerProcess,
-} from '@tests/support/serverProcess';
 import { listStoredRecords } from '@tests/support/storedRecords';
-import { TestDevice } from '@tests/support/testDevice';
+import { setUpRestorableServer } from './restorableServer';
 
-// A restore affects every account, so this file has a server of its own.
-let server: ServerProcess;
-let backupName: string;
-
-beforeAll(async () => {
-  server = await startServerProcess();
-  backupName = `${server.databaseName}_backup`;
-});
-
-afterEach(() => dropDatabase(backupName));
-afterAll(() => server.stop());
-
-async function createBackup(): Promise<void> {
-  await executeSql(
-    'postgres',
-    `SELECT pg_terminate_backend(pid)
-     FROM pg_stat_activity
-     WHERE datname = $1`,
-    [server.databaseName],
-  );
-  await executeSql('postgres', `CREATE DATABASE ${backupName} TEMPLATE ${server.databaseName}`);
-}
-
-async function restoreBackupAndExpireCursors(): Promise<void> {
-  await dropDatabase(server.databaseName);
-  await executeSql('postgres', `ALTER DATABASE ${backupName} RENAME TO ${server.databaseName}`);
-  await promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'src/commands/expireCursors.ts'],
-    {
-      cwd: SERVER_DIRECTORY,
-      env: { ...process.env, DATABASE_URL: getDatabaseUrl(server.databaseName) },
-    },
-  );
-}
+const server = setUpRestorableServer();
 
 /** Returns two synced devices of one account. The backup holds their baby and `log`. */
 async function createBackedUpPair() {
-  const first = await new TestDevice(server.url).signIn();
+  const first = await server.createDevice().signIn();
   const log = buildFoodLog();
   await first.save({ babies: [buildBaby()], foodLogs: [log] });
   await first.sync();
-  const second = await new TestDevice(server.url, first.email).signIn();
-  await createBackup();
+  const second = await server.createDevice(first.email).signIn();
+  await server.createBackup();
   return { first, second, log };
 }
 
@@ -68,7 +26,7 @@ describe('after a restore from backup', () => {
     await first.sync();
     await first.save({ foodLogs: [buildFoodLog({ babyId: twin.id })] });
 
-    await restoreBackupAndExpireCursors();
+    await server.restoreBackup();
     for (const device of [first, second]) await device.sync();
 
     expect(await listStoredRecords(second.session, 'babies')).toHaveLength(2);
@@ -84,7 +42,7 @@ describe('after a restore from backup', () => {
       foodLogs: [{ ...log, note: 'Stale', updatedAt: '2027-01-09T12:00:00.000Z' }],
     });
 
-    await restoreBackupAndExpireCursors();
+    await server.restoreBackup();
     for (const device of [first, second]) await device.sync();
 
     expect(await listStoredRecords(second.session, 'foodLogs')).toMatchObject([
@@ -96,11 +54,30 @@ describe('after a restore from backup', () => {
     const { first } = await createBackedUpPair();
     const cachedAllergens = await listContent(first.session, 'allergens');
 
-    await restoreBackupAndExpireCursors();
+    await server.restoreBackup();
     await first.sync('full');
 
     const allergens = await listContent(first.session, 'allergens');
     expect(allergens).not.toBe(cachedAllergens);
     expect(allergens).toEqual(cachedAllergens);
+  });
+});
+
+describe('while the database is read-only', () => {
+  afterEach(() => server.setReadOnly(false));
+
+  it('delivers a reaction to a phone with a queued log and a session due for extension', async () => {
+    const { first, second, log } = await createBackedUpPair();
+    await first.save({ foodLogs: [{ ...log, reaction: 'severe' }] });
+    await first.sync();
+    await second.save({ foodLogs: [buildFoodLog()] });
+    await server.executeSql("UPDATE sessions SET expires_at = now() + '1 day'");
+    await server.setReadOnly(true);
+
+    await expect(second.sync('full')).rejects.toThrow();
+
+    expect(await listStoredRecords(second.session, 'foodLogs')).toContainEqual(
+      expect.objectContaining({ id: log.id, reaction: 'severe' }),
+    );
   });
 });

@@ -49,6 +49,14 @@ describe('shareSheet', () => {
     );
   });
 
+  it('deletes the last export on request', async () => {
+    await shareSheet.sharePdf('report.pdf', '<p>Léa</p>');
+
+    shareSheet.deleteExports();
+
+    expect(getExportFile('report.pdf').exists).toBe(false);
+  });
+
   it('deletes the previous export', async () => {
     await shareSheet.shareCsv('first.csv', 'first');
     await shareSheet.shareCsv('second.csv', 'second');

@@ -2,13 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { serverCacheTable } from '@/db/stateTables';
 import type { Session } from '@/services/session';
-import { CAREGIVER, ONLINE_ROUTES, OWNER } from '@tests/support/accountFixtures';
+import {
+  CAREGIVER,
+  ONLINE_ROUTES,
+  OWNER,
+  respondWithAccount,
+} from '@tests/support/accountFixtures';
 import { enterForeground } from '@tests/support/appState';
 import { buildFoodLog } from '@tests/support/factories';
 import { fillField, tapButton } from '@tests/support/gestures';
 import { renderApp, type AppOptions } from '@tests/support/renderApp';
 import { dropRequest, respondWithError, respondWithJson } from '@tests/support/testNetwork';
-import { createTestSession, TEST_USER } from '@tests/support/testSession';
+import { createTestSession } from '@tests/support/testSession';
 
 const CAREGIVERS_PATH = '/profile/caregivers';
 const EXPIRES_AT = new Date(2027, 0, 16, 12).toISOString();
@@ -77,10 +82,13 @@ describe('Caregivers, for a member', () => {
   });
 
   it('explains a removal, and counts the changes that it lost', async () => {
+    const householdId = randomUUID();
     const routes = {
       ...ONLINE_ROUTES,
       'PUT /foodlogs': respondWithError(409, 'household_changed'),
-      'GET /account': respondWithJson({ ...TEST_USER, householdId: randomUUID() }),
+      'POST /account/reconcile': jest
+        .fn(respondWithAccount({ householdId }))
+        .mockImplementationOnce(respondWithAccount({ householdId }, 'membership_ended')),
     };
     await renderApp('/', { ...AS_MEMBER, foodLogs: [buildFoodLog(), buildFoodLog()], routes });
 

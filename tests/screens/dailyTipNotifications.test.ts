@@ -1,13 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { Notifications } from '@/platform/types';
-import { ONLINE_ROUTES } from '@tests/support/accountFixtures';
+import { ONLINE_ROUTES, respondWithAccount } from '@tests/support/accountFixtures';
 import { enterForeground } from '@tests/support/appState';
 import { buildTip } from '@tests/support/factories';
 import { answerPicker, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp, type AppOptions } from '@tests/support/renderApp';
 import { respondWithError, respondWithJson } from '@tests/support/testNetwork';
 import { createTestServices } from '@tests/support/testPlatform';
-import { TEST_USER } from '@tests/support/testSession';
 
 const TIPS_ON: AppOptions = { tips: [buildTip()], user: { tipNotifications: true } };
 
@@ -87,7 +86,7 @@ describe('scheduled tips', () => {
   ])('are canceled by $cause', async ({ buttons }) => {
     const routes = {
       ...ONLINE_ROUTES,
-      'GET /account': respondWithJson({ ...TEST_USER, ...TIPS_ON.user }),
+      'POST /account/reconcile': respondWithAccount(TIPS_ON.user),
       'DELETE /account': respondWithJson({}),
       'GET /household': respondWithError(401),
     };

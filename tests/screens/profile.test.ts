@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
-import { CAREGIVER, ONLINE_ROUTES, OWNER } from '@tests/support/accountFixtures';
+import {
+  CAREGIVER,
+  ONLINE_ROUTES,
+  OWNER,
+  respondWithAccount,
+} from '@tests/support/accountFixtures';
 import { buildFoodLog } from '@tests/support/factories';
 import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
@@ -66,10 +71,35 @@ describe('Profile', () => {
     const { tokenStore } = await renderApp('/profile', { foodLogs: [buildFoodLog()] });
 
     await tapButton('Sign out');
-    expect(screen.getByText('2 changes haven’t synced')).toBeVisible();
+    expect(await screen.findByText('2 changes haven’t synced')).toBeVisible();
     await tapButton('Stay signed in');
 
     expect(await tokenStore.get()).not.toBeNull();
+  });
+
+  it('sends the waiting changes before asking to sign out', async () => {
+    const routes = {};
+    await renderApp('/profile', { routes });
+    await screen.findByText('You’re offline');
+    Object.assign(routes, ONLINE_ROUTES);
+
+    await tapButton('Sign out');
+
+    expect(await screen.findByText(/^Everything is saved to your account/)).toBeVisible();
+  });
+
+  it('offers to continue alone while a restore keeps the user out of their family', async () => {
+    const routes = {
+      'PUT /babies': respondWithError(410, 'server_restored'),
+      'POST /account/reconcile': respondWithError(409, 'membership_unconfirmed'),
+    };
+    await renderApp('/profile', { routes });
+    await tapButton('Continue on my own');
+    Object.assign(routes, ONLINE_ROUTES);
+
+    await tapButton('Start my own family');
+
+    expect(await screen.findByText('Everything is synced')).toBeVisible();
   });
 });
 
@@ -134,6 +164,27 @@ describe('a flagged log', () => {
 });
 
 describe('account deletion', () => {
+  it('is explained on the user’s other phone', async () => {
+    await renderApp('/', { routes: { 'PUT /babies': respondWithError(401, 'account_deleted') } });
+
+    expect(await screen.findByText(/^Your account was deleted, so its data/)).toBeVisible();
+  });
+
+  it('asks again when the user has just become the owner', async () => {
+    const routes = {};
+    await renderApp('/profile/delete-account', { user: { role: 'member' }, routes });
+    await tapButton('Delete my account');
+    Object.assign(routes, ONLINE_ROUTES, {
+      'GET /changes': respondWithJson({ members: [OWNER], cursor: '1', hasMore: false }),
+      'POST /account/reconcile': respondWithAccount({ role: 'owner' }),
+      'DELETE /account': respondWithError(409, 'role_changed'),
+    });
+
+    await tapButton('Delete for good');
+
+    expect(await screen.findByText('You’re now the family’s owner')).toBeVisible();
+  });
+
   it('needs a connection, and says that it cancels no subscription', async () => {
     await renderApp('/profile/delete-account');
 
@@ -160,6 +211,9 @@ describe('account deletion', () => {
     await tapButton('Delete for good');
 
     expect(await screen.findByText('Continue with email')).toBeVisible();
-    expect(deleteAccount.mock.lastCall?.[0].params).toEqual(expectedParams);
+    expect(deleteAccount.mock.lastCall?.[0].params).toEqual({
+      confirmedRole: 'owner',
+      ...expectedParams,
+    });
   });
 });

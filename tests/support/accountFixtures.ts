@@ -1,5 +1,5 @@
 import type { AxiosAdapter } from 'axios';
-import type { Member } from '@/lib/types';
+import type { Member, Reconciliation, User } from '@/lib/types';
 import { buildBaby } from '@tests/support/factories';
 import { respondWithJson } from '@tests/support/testNetwork';
 import { TEST_USER } from '@tests/support/testSession';
@@ -26,6 +26,23 @@ export const TWIN = buildBaby({
   createdAt: '2027-01-02T12:00:00.000Z',
 });
 
+/** Answers `POST /account/reconcile`. */
+export function respondWithAccount(
+  overrides: Partial<User> = {},
+  status: Reconciliation['status'] = 'active',
+): AxiosAdapter {
+  const user = { ...TEST_USER, ...overrides };
+  const checkpoint = {
+    userId: user.id,
+    householdId: user.householdId,
+    role: user.role,
+    epoch: 0,
+    membersChangedAt: user.createdAt,
+    memberEmails: [user.email],
+  };
+  return respondWithJson({ status, isRestored: false, user, checkpoint } satisfies Reconciliation);
+}
+
 const NO_ITEMS = respondWithJson({ items: [] });
 const NO_CONTENT_CHANGES = respondWithJson({ items: [], removedIds: [], cursor: '1' });
 
@@ -46,7 +63,7 @@ export const ONLINE_ROUTES: Record<string, AxiosAdapter> = {
     cursor: '1',
     hasMore: false,
   }),
-  'GET /account': respondWithJson(TEST_USER),
+  'POST /account/reconcile': respondWithAccount(),
   'GET /entitlement': respondWithJson({
     entitlement: 'free',
     entitlementExpiresAt: null,

@@ -6,6 +6,7 @@ interface SqlJsDatabaseStore extends DatabaseStore {
   importFile: (name: string, contents: Uint8Array) => Promise<void>;
   /** Acts as the end of the process: open transactions roll back and later statements fail. */
   closeConnections: () => Promise<void>;
+  exportFile: (name: string) => Uint8Array;
   /** Called before each statement. */
   onStatement?: () => void;
 }
@@ -37,6 +38,11 @@ export function createSqlJsDatabaseStore(): SqlJsDatabaseStore {
     },
     async closeConnections() {
       await Promise.all([...connections.values()].map((connection) => connection.closeAsync()));
+    },
+    exportFile(name) {
+      const connection = connections.get(name);
+      if (!connection) throw new Error(`Database ${name} is missing`);
+      return connection.database.export();
     },
     listNames: () => [...connections.keys()],
   };

@@ -2,24 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { RecordChanges } from '@/db/recordTypes';
 import { saveRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
-import { SessionManager, type SessionState, type TokenStore } from '@/services/sessionService';
+import { SessionManager, type SessionState } from '@/services/sessionService';
 import type { SyncScope } from '@/sync/syncEngine';
+import { createMemoryTokenStore } from '@tests/support/memoryTokenStore';
 import { fetchSignInCode } from '@tests/support/serverProcess';
 import { createSqlJsDatabaseStore } from '@tests/support/sqlJsDatabase';
 import { TestNetwork } from '@tests/support/testNetwork';
-
-function createMemoryTokenStore(): TokenStore {
-  let storedValue: string | null = null;
-  return {
-    get: async () => storedValue,
-    set: async (value) => {
-      storedValue = value;
-    },
-    clear: async () => {
-      storedValue = null;
-    },
-  };
-}
 
 export function generateEmail(): string {
   return `parent-${randomUUID()}@spoonlet.test`;
@@ -30,6 +18,8 @@ export class TestDevice {
   readonly network = new TestNetwork();
   readonly databaseStore = createSqlJsDatabaseStore();
   readonly tokenStore = createMemoryTokenStore();
+  readonly endedSessionStore = createMemoryTokenStore();
+  readonly exportedFileNames = new Set<string>();
   manager: SessionManager;
 
   constructor(
@@ -81,7 +71,9 @@ export class TestDevice {
       httpConfig: { baseURL: this.serverUrl, adapter: this.network.adapter },
       databaseStore: this.databaseStore,
       tokenStore: this.tokenStore,
+      endedSessionStore: this.endedSessionStore,
       generateId: randomUUID,
+      deleteExports: () => this.exportedFileNames.clear(),
     });
   }
 }

@@ -3,22 +3,14 @@ import { AndroidDateTimePicker } from '@/platform/AndroidDateTimePicker';
 import { IosDateTimePicker } from '@/platform/IosDateTimePicker';
 import { storeBilling } from '@/platform/storeBilling';
 import type { PlatformServices } from '@/platform/types';
+import { createMemoryTokenStore } from '@tests/support/memoryTokenStore';
 import { createSqlJsDatabaseStore } from '@tests/support/sqlJsDatabase';
 
 export function createTestServices(): PlatformServices {
-  let storedToken: string | null = null;
-
   return {
     apiUrl: 'https://api.spoonlet.test',
-    tokenStore: {
-      get: async () => storedToken,
-      set: async (value) => {
-        storedToken = value;
-      },
-      clear: async () => {
-        storedToken = null;
-      },
-    },
+    tokenStore: createMemoryTokenStore(),
+    endedSessionStore: createMemoryTokenStore(),
     databaseStore: createSqlJsDatabaseStore(),
     billing: { ...storeBilling, openManagement: jest.fn(async () => {}) },
     notifications: {
@@ -27,7 +19,11 @@ export function createTestServices(): PlatformServices {
       replaceSchedule: jest.fn(async () => {}),
       subscribeToTaps: jest.fn(() => () => {}),
     },
-    documentSharing: { sharePdf: jest.fn(async () => {}), shareCsv: jest.fn(async () => {}) },
+    documentSharing: {
+      sharePdf: jest.fn(async () => {}),
+      shareCsv: jest.fn(async () => {}),
+      deleteExports: jest.fn(),
+    },
     systemSettings: { openAppSettings: jest.fn(async () => {}), getFontScale: () => 1 },
     backHandler: { addEventListener: jest.fn(() => ({ remove: () => {} })) },
     screenReader: { sendAccessibilityEvent: jest.fn() },

@@ -30,7 +30,7 @@ export function createTestSession({
   databaseStore = createSqlJsDatabaseStore(),
 }: TestSessionOptions = {}): Promise<Session> {
   return openSession(
-    { httpConfig: { adapter }, databaseStore, generateId: randomUUID },
+    { httpConfig: { adapter }, databaseStore, generateId: randomUUID, deleteExports: () => {} },
     { token: 'test-token', user: { ...TEST_USER, ...user } },
   );
 }

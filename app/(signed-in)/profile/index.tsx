@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReceivedInvitations } from '@/components/caregivers/ReceivedInvitations';
+import { UnconfirmedMembershipNotice } from '@/components/caregivers/UnconfirmedMembershipNotice';
 import { AboutSection } from '@/components/profile/AboutSection';
 import { AccountCard } from '@/components/profile/AccountCard';
 import { AccountSection } from '@/components/profile/AccountSection';
@@ -29,6 +30,7 @@ export default function ProfileScreen(): ReactElement {
       <QueryView query={subscriptionQuery}>
         {(subscription) => (
           <ScreenContent hero={<AccountCard />} className="gap-4 pb-6">
+            <UnconfirmedMembershipNotice />
             <FlaggedRecordsLink />
             <ReceivedInvitations />
             <FamilySection />

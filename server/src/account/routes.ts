@@ -11,7 +11,7 @@ import {
 } from '../http/router.js';
 import { deleteAccount } from './deleteAccount.js';
 import { updateUser } from './queries.js';
-import { accountUpdateSchema, householdChoiceSchema, userSchema } from './schemas.js';
+import { accountUpdateSchema, deletionRequestSchema, userSchema } from './schemas.js';
 
 const getAccountRoute = createRoute({
   method: 'get',
@@ -32,12 +32,12 @@ const deleteAccountRoute = createRoute({
   method: 'delete',
   path: '/account',
   summary: 'Delete the account',
-  request: { query: householdChoiceSchema },
+  request: { query: deletionRequestSchema },
   responses: {
     204: { description: "The user's data and sessions are deleted." },
     403: defineErrorResponse('owner_required'),
     404: defineErrorResponse('not_found'),
-    409: defineErrorResponse('household_choice_required'),
+    409: defineErrorResponse('household_choice_required, role_changed'),
   },
 });
 

@@ -22,9 +22,12 @@ export const accountUpdateSchema = userSchema
   .partial()
   .openapi('AccountUpdate');
 
-/** What happens to a household with other members when its owner deletes their account. */
-export const householdChoiceSchema = z
+/** An owner with members must name a successor or delete the household. */
+export const deletionRequestSchema = z
   .object({
+    confirmedRole: roleSchema
+      .optional()
+      .describe('The role for which the user confirmed what the deletion erases.'),
     successorUserId: uuidSchema.optional(),
     deleteHousehold: z.stringbool().optional().openapi({ type: 'boolean' }),
   })
@@ -36,4 +39,4 @@ export const householdChoiceSchema = z
 export type Role = z.infer<typeof roleSchema>;
 export type User = z.infer<typeof userSchema>;
 export type AccountUpdate = z.infer<typeof accountUpdateSchema>;
-export type HouseholdChoice = z.infer<typeof householdChoiceSchema>;
+export type DeletionRequest = z.infer<typeof deletionRequestSchema>;

@@ -1,21 +1,40 @@
 import type { MiddlewareHandler } from 'hono';
+import { wasAccountDeleted } from '../account/deletedAccounts.js';
 import type { AppDependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import type { AppEnv } from '../http/router.js';
-import { resumeSession } from './sessions.js';
+import { getKnownEpoch } from './restoreEpoch.js';
+import { extendSession, findSession } from './sessions.js';
+
+function createSessionError(code: 'unauthorized' | 'account_deleted'): ApiError {
+  return new ApiError(code, 'Authorization must hold an unexpired bearer token', {
+    headers: { 'WWW-Authenticate': 'Bearer' },
+  });
+}
 
 /** Sets `c.var.user` from the request's bearer token, or responds with 401. */
-export function requireSession({ pool, clock }: AppDependencies): MiddlewareHandler<AppEnv> {
+export function requireSession({
+  pool,
+  clock,
+  logger,
+}: AppDependencies): MiddlewareHandler<AppEnv> {
   return async (c, next) => {
     const token = c.req.header('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-    const user = token && (await resumeSession(pool, token, clock.now()));
-    if (!user) {
-      throw new ApiError('unauthorized', 'Authorization must hold an unexpired bearer token', {
-        headers: { 'WWW-Authenticate': 'Bearer' },
-      });
+    if (!token) throw createSessionError('unauthorized');
+
+    const session = await findSession(pool, token, clock.now());
+    if (!session) {
+      const isDeleted = await wasAccountDeleted(pool, token, getKnownEpoch(c) ?? 0);
+      throw createSessionError(isDeleted ? 'account_deleted' : 'unauthorized');
     }
-    c.set('user', user);
+    // A read-only database must still serve reads.
+    await extendSession(pool, token, session.expiresAt, clock.now()).catch((err: unknown) => {
+      logger.warn({ err }, 'Failed to extend a session');
+    });
+
+    c.set('user', session.user);
     c.set('sessionToken', token);
+    c.set('householdEpoch', session.householdEpoch);
     // Without this header, iOS stores the response in a disk cache that outlives the session.
     c.header('Cache-Control', 'no-store');
     await next();

@@ -19,34 +19,48 @@ export async function createSession(client: Queryable, userId: string, now: Date
   return token;
 }
 
-/** Returns the user of an unexpired session, and extends the session. */
-export async function resumeSession(
+interface Session {
+  user: User;
+  householdEpoch: number;
+  expiresAt: Date;
+}
+
+/** Returns null for an unknown or expired `token`. */
+export async function findSession(
   client: Queryable,
   token: string,
   now: Date,
-): Promise<User | null> {
-  const tokenHash = hashSecret(token);
-  const { rows } = await client.query<User & { expiresAt: Date }>({
+): Promise<Session | null> {
+  const { rows } = await client.query<User & Omit<Session, 'user'>>({
     name: 'find_session',
-    text: `SELECT ${USER_COLUMNS}, expires_at AS "expiresAt"
+    text: `SELECT ${USER_COLUMNS}, expires_at AS "expiresAt",
+                  (SELECT cursor_epoch FROM households WHERE id = household_id) AS "householdEpoch"
            FROM sessions
            JOIN users ON users.id = sessions.user_id
            WHERE token_hash = $1 AND expires_at > $2`,
-    values: [tokenHash, now],
+    values: [hashSecret(token), now],
   });
   if (!rows[0]) return null;
 
-  const { expiresAt, ...user } = rows[0];
+  const { expiresAt, householdEpoch, ...user } = rows[0];
+  return { user, householdEpoch, expiresAt };
+}
+
+export async function extendSession(
+  client: Queryable,
+  token: string,
+  expiresAt: Date,
+  now: Date,
+): Promise<void> {
   const extendedExpiresAt = addMilliseconds(now, SESSION_LIFETIME_MS);
-  if (extendedExpiresAt >= addMilliseconds(expiresAt, EXTENSION_INTERVAL_MS)) {
-    await client.query(
-      `UPDATE sessions
-       SET expires_at = $2
-       WHERE token_hash = $1`,
-      [tokenHash, extendedExpiresAt],
-    );
-  }
-  return user;
+  if (extendedExpiresAt < addMilliseconds(expiresAt, EXTENSION_INTERVAL_MS)) return;
+
+  await client.query(
+    `UPDATE sessions
+     SET expires_at = $2
+     WHERE token_hash = $1`,
+    [hashSecret(token), extendedExpiresAt],
+  );
 }
 
 export async function deleteSession(client: Queryable, token: string): Promise<void> {

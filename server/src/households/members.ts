@@ -3,7 +3,8 @@ import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { ApiError } from '../http/errors.js';
 import { assertOwner, withHouseholdLock } from './access.js';
-import { createHousehold, listMembers, markMembersChanged, setMembership } from './queries.js';
+import { moveUser, type Membership } from './memberships.js';
+import { createHousehold, listMembers, markMembersChanged } from './queries.js';
 import type { Member } from './schemas.js';
 
 export function getMember(members: Member[], userId: string): Member {
@@ -17,9 +18,14 @@ export async function listOtherMembers(client: Queryable, user: User): Promise<M
   return members.filter((member) => member.userId !== user.id);
 }
 
-export async function moveToNewHousehold(client: Queryable, userId: string): Promise<void> {
+export async function moveToNewHousehold(
+  client: Queryable,
+  membership: Membership,
+  movedAt?: Date,
+): Promise<string> {
   const householdId = await createHousehold(client);
-  await setMembership(client, { userId, householdId, role: 'owner' });
+  await moveUser(client, membership, { householdId, role: 'owner', movedAt });
+  return householdId;
 }
 
 /** The owner removes a member, or a member leaves. The household keeps the member's logs. */
@@ -30,7 +36,7 @@ export function removeMember(pool: Pool, sessionUser: User, userId: string): Pro
     if (member.role === 'owner') {
       throw new ApiError('owner_cannot_leave', `User ${userId} owns the household`);
     }
-    await moveToNewHousehold(client, userId);
+    await moveToNewHousehold(client, { id: userId, householdId: user.householdId });
     await markMembersChanged(client, user.householdId);
   });
 }

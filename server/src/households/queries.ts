@@ -46,10 +46,12 @@ export async function lockHouseholds(client: Queryable, householdIds: string[]):
   );
 }
 
+/** Starts at the last restore's epoch, so that its revisions exceed all that a phone can return. */
 export async function createHousehold(client: Queryable): Promise<string> {
   const result = await client.query<{ id: string }>(
-    `INSERT INTO households
-     DEFAULT VALUES
+    `INSERT INTO households (cursor_epoch, revision, members_revision)
+     SELECT cursor_epoch, cursor_epoch + 1, cursor_epoch + 1
+     FROM content_counter
      RETURNING id`,
   );
   return getOnlyRow(result).id;
@@ -64,15 +66,22 @@ export async function deleteHousehold(client: Queryable, householdId: string): P
   );
 }
 
-export async function setMembership(
-  client: Queryable,
-  membership: { userId: string; householdId: string; role: Role },
-): Promise<void> {
+export async function hasHousehold(client: Queryable, householdId: string): Promise<boolean> {
+  const { rowCount } = await client.query(
+    `SELECT
+     FROM households
+     WHERE id = $1`,
+    [householdId],
+  );
+  return rowCount === 1;
+}
+
+export async function setOwner(client: Queryable, userId: string): Promise<void> {
   await client.query(
     `UPDATE users
-     SET household_id = $2, role = $3
+     SET role = 'owner'
      WHERE id = $1`,
-    [membership.userId, membership.householdId, membership.role],
+    [userId],
   );
 }
 
@@ -80,7 +89,8 @@ export async function setMembership(
 export async function markMembersChanged(client: Queryable, householdId: string): Promise<void> {
   await client.query(
     `UPDATE households
-     SET revision = revision + 1, members_revision = revision + 1
+     SET revision = revision + 1, members_revision = revision + 1,
+         members_changed_at = clock_timestamp()
      WHERE id = $1`,
     [householdId],
   );

@@ -5,7 +5,7 @@ import { createValidationErrorBody } from './validation.js';
 
 export interface AppEnv {
   /** Set by requireSession. */
-  Variables: { user: User; sessionToken: string };
+  Variables: { user: User; sessionToken: string; householdEpoch: number };
 }
 
 export type Router = OpenAPIHono<AppEnv>;

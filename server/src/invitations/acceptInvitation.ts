@@ -5,12 +5,8 @@ import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
 import { lockHousehold } from '../households/access.js';
 import { listOtherMembers } from '../households/members.js';
-import {
-  deleteHousehold,
-  lockHouseholds,
-  markMembersChanged,
-  setMembership,
-} from '../households/queries.js';
+import { moveUser } from '../households/memberships.js';
+import { deleteHousehold, lockHouseholds, markMembersChanged } from '../households/queries.js';
 import { ApiError } from '../http/errors.js';
 import { createInvitationNotFoundError } from './errors.js';
 import { deleteReceivedInvitation, findInvitingHouseholdId } from './queries.js';
@@ -25,6 +21,20 @@ async function assertCanLeaveHousehold(client: Queryable, user: User): Promise<v
   if (user.role === 'owner' && otherMembers.length > 0) {
     throw new ApiError('household_has_members', `Household ${user.householdId} has other members`);
   }
+}
+
+/** Deletes the household that the user owns. The caller must hold both households' locks. */
+export async function joinHousehold(
+  client: Queryable,
+  user: User,
+  householdId: string,
+  movedAt?: Date,
+): Promise<User> {
+  await moveUser(client, user, { householdId, role: 'member', movedAt });
+  await markMembersChanged(client, householdId);
+  if (user.role === 'owner') await deleteHousehold(client, user.householdId);
+  else await markMembersChanged(client, user.householdId);
+  return { ...user, householdId, role: 'member' };
 }
 
 /** Moves the user into the inviting household, and returns the updated user. */
@@ -44,10 +54,6 @@ export function acceptInvitation(
     const wasPending = await deleteReceivedInvitation(client, user, invitationId);
     if (!wasPending) throw createInvitationNotFoundError(invitationId);
 
-    await setMembership(client, { userId: user.id, householdId, role: 'member' });
-    await markMembersChanged(client, householdId);
-    if (user.role === 'owner') await deleteHousehold(client, user.householdId);
-    else await markMembersChanged(client, user.householdId);
-    return { ...user, householdId, role: 'member' };
+    return joinHousehold(client, user, householdId);
   });
 }

@@ -12,7 +12,7 @@ export async function listSentInvitations(
   const { rows } = await client.query<SentInvitation>(
     `SELECT ${SENT_INVITATION_COLUMNS}
      FROM invitations
-     WHERE household_id = $1 AND expires_at > $2
+     WHERE household_id = $1 AND expires_at > $2 AND member_as_of IS NULL
      ORDER BY expires_at, email`,
     [householdId, now],
   );
@@ -30,6 +30,7 @@ export async function listReceivedInvitations(
      FROM invitations
      JOIN users ON users.id = invitations.inviter_user_id
      WHERE invitations.email = $1 AND invitations.household_id <> $2 AND expires_at > $3
+       AND member_as_of IS NULL
      ORDER BY expires_at DESC`,
     [invitee.email, invitee.householdId, now],
   );
@@ -45,7 +46,8 @@ export async function findInvitingHouseholdId(
   const { rows } = await client.query<{ householdId: string }>(
     `SELECT household_id AS "householdId"
      FROM invitations
-     WHERE id = $1 AND email = $2 AND household_id <> $3 AND expires_at > $4`,
+     WHERE id = $1 AND email = $2 AND household_id <> $3 AND expires_at > $4
+       AND member_as_of IS NULL`,
     [invitationId, invitee.email, invitee.householdId, now],
   );
   return rows[0]?.householdId ?? null;
@@ -62,7 +64,7 @@ export async function upsertInvitation(
     `INSERT INTO invitations (household_id, inviter_user_id, email, expires_at)
      VALUES ($1, $2, $3, $4)
      ON CONFLICT (household_id, email) DO UPDATE
-     SET expires_at = $4
+     SET expires_at = $4, member_as_of = NULL
      RETURNING ${SENT_INVITATION_COLUMNS}`,
     [inviter.householdId, inviter.id, email, expiresAt],
   );
@@ -95,4 +97,9 @@ export async function deleteReceivedInvitation(
     [invitationId, invitee.email],
   );
   return rowCount === 1;
+}
+
+/** For use after a restore: a backup cannot tell which invitations were since used or withdrawn. */
+export async function deleteAllInvitations(client: Queryable): Promise<void> {
+  await client.query('DELETE FROM invitations');
 }

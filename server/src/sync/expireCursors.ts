@@ -1,9 +1,9 @@
 import type { Pool } from 'pg';
 import { expireContentCursors } from '../content/counter.js';
 import { withTransaction } from '../db/transaction.js';
+import { deleteAllInvitations } from '../invitations/queries.js';
+import { MICROSECONDS_PER_MS } from '../time.js';
 import { expireHouseholdCursors } from './queries.js';
-
-const MICROSECONDS_PER_MS = 1000;
 
 /**
  * Expires every cursor, for use after a restore. The epoch is `now` in microseconds, and counters
@@ -15,5 +15,6 @@ export async function expireCursors(pool: Pool, now: Date): Promise<void> {
   await withTransaction(pool, async (client) => {
     await expireHouseholdCursors(client, epoch);
     await expireContentCursors(client, epoch);
+    await deleteAllInvitations(client);
   });
 }

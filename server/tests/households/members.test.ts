@@ -114,7 +114,7 @@ describe("a removed member's log", () => {
 
     const response = await interleaveRequest(server.pool, member.user.householdId, {
       sendRequest: () => requestPush(member, '/foodlogs', [buildFoodLog()]),
-      whileBlocked: (client) => moveToNewHousehold(client, member.user.id),
+      whileBlocked: (client) => moveToNewHousehold(client, member.user),
     });
 
     expect(response).toMatchObject({ status: 409, body: { code: 'household_changed' } });

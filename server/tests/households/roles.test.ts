@@ -24,6 +24,7 @@ const EXPECTED_STATUSES: Record<string, number[]> = {
   'POST /auth/verify': [400, 400, 400, 400, 400],
   'POST /auth/signout': [204, 204, 204, 204, 401],
   'GET /account': ANY_SESSION,
+  'POST /account/reconcile': [200, 200, 200, 409, 401],
   'PATCH /account': ANY_SESSION,
   'DELETE /account': [204, 403, 404, 404, 401],
   'GET /household': ANY_SESSION,

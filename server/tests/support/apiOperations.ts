@@ -57,6 +57,18 @@ export async function createApiScenario(server: TestServer): Promise<ApiScenario
   const requests = {
     'POST /auth/code': { body: { email: generateEmail() } },
     'POST /auth/verify': { body: { email: owner.user.email, code: '123456' } },
+    'POST /account/reconcile': {
+      body: {
+        checkpoint: {
+          userId: owner.user.id,
+          householdId,
+          role: 'owner',
+          epoch: 1,
+          membersChangedAt: LATER_INSTANT,
+          memberEmails: [owner.user.email, member.user.email],
+        },
+      },
+    },
     'PATCH /account': { body: { displayName: 'Camille', tipNotifications: true } },
     'DELETE /account': { query: { successorUserId: member.user.id, deleteHousehold: false } },
     'DELETE /household/members/{userId}': { params: { userId: member.user.id } },

@@ -12,12 +12,24 @@ import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useMembershipActions } from '@/hooks/caregivers/useMembership';
 import { formatCount } from '@/utils/formatText';
 
+const ENDED_MEMBERSHIP_TEXT = {
+  title: 'You’re no longer in this family',
+  message:
+    'Its owner removed you or closed the family, or you left it. Its babies and logs have been cleared from this phone. Your account is still yours.',
+};
+
+const DELETED_ACCOUNT_TEXT = {
+  title: 'Your earlier account was deleted',
+  message:
+    'Its babies, logs, favorites and questions have been cleared from this phone. You now have a new account with the same email.',
+};
+
 interface EndedMembershipScreenProps {
   membership: EndedMembership;
 }
 
 export function EndedMembershipScreen({
-  membership: { lostRecordCount },
+  membership: { lostRecordCount, isAccountDeleted },
 }: EndedMembershipScreenProps): ReactElement {
   const { dismissEndedMembership } = useMembershipActions();
   const dismissScreen = useAsyncAction(dismissEndedMembership);
@@ -29,8 +41,7 @@ export function EndedMembershipScreen({
         <EmptyState
           pictureId="house"
           tone="purple"
-          title="You’re no longer in this family"
-          message="Its owner removed you or closed the family, or you left it. Its babies and logs have been cleared from this phone. Your account is still yours."
+          {...(isAccountDeleted ? DELETED_ACCOUNT_TEXT : ENDED_MEMBERSHIP_TEXT)}
         />
         {lostRecordCount > 0 && (
           <Notice

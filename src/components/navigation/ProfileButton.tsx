@@ -8,11 +8,17 @@ import type { SyncStatus } from '@/services/syncStatusService';
 
 const INDICATORS = {
   flagged: { icon: 'alert-circle', color: 'yellow', label: 'Profile, some changes need a look' },
+  unconfirmed: {
+    icon: 'alert-circle',
+    color: 'yellow',
+    label: 'Profile, waiting to rejoin your family',
+  },
   offline: { icon: 'cloud-offline', color: 'muted', label: 'Profile, not syncing right now' },
 } as const;
 
 function getIndicatorName(status: SyncStatus | undefined): keyof typeof INDICATORS | null {
   if (status && status.flaggedCount > 0) return 'flagged';
+  if (status?.lastFailure?.kind === 'unconfirmedMembership') return 'unconfirmed';
   return status?.lastFailure ? 'offline' : null;
 }
 

@@ -9,6 +9,7 @@ import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import { useSessionManager } from '@/contexts/SessionContext';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useCountUnsyncedChanges } from '@/hooks/session/useCountUnsyncedChanges';
+import { useFlushPendingChanges } from '@/hooks/session/useFlushPendingChanges';
 import { formatCount } from '@/utils/formatText';
 
 function buildSignOutConfirmation(unsyncedCount: number): Confirmation {
@@ -34,7 +35,9 @@ export function AccountSection(): ReactElement {
   const countUnsyncedChanges = useCountUnsyncedChanges();
   const requestConfirmation = useConfirm();
 
+  const flushChanges = useFlushPendingChanges();
   const signOut = useAsyncAction(async () => {
+    await flushChanges.run();
     const confirmation = buildSignOutConfirmation(await countUnsyncedChanges());
     if (await requestConfirmation(confirmation)) await sessionManager.signOut();
   });
@@ -44,6 +47,7 @@ export function AccountSection(): ReactElement {
       <RowGroup>
         <ListRow
           title="Sign out"
+          subtitle={flushChanges.isRunning ? 'Sending your changes first…' : undefined}
           leading={<IconTile icon="log-out-outline" tone="gray" />}
           trailing={null}
           onPress={signOut.run}

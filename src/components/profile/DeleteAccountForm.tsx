@@ -1,4 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { ActionFooter } from '@/components/ui/layout/ActionFooter';
 import { AppText } from '@/components/ui/display/AppText';
 import { Button } from '@/components/ui/buttons/Button';
@@ -8,7 +10,7 @@ import { useSessionManager, useSignedInUser } from '@/contexts/SessionContext';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { hasErrorCode, isOfflineError } from '@/lib/apiClient';
 import { getErrorMessage } from '@/lib/errorMessages';
-import { showErrorToast, showSuccessToast } from '@/lib/toast';
+import { showErrorToast } from '@/lib/toast';
 import type { Member, User } from '@/lib/types';
 import type { HouseholdChoice } from '@/services/sessionService';
 import { DeletionChecklist } from './DeletionChecklist';
@@ -39,6 +41,7 @@ export function DeleteAccountForm({ members }: DeleteAccountFormProps): ReactEle
   const sessionManager = useSessionManager();
   const requestConfirmation = useConfirm();
   const [choice, setChoice] = useState<HouseholdChoice>();
+  const [hasRoleChanged, setHasRoleChanged] = useState(false);
   const successors = members.filter((member) => member.userId !== user.id);
   const needsChoice = user.role === 'owner' && successors.length > 0;
   const applicableChoice = needsChoice ? choice : undefined;
@@ -53,15 +56,29 @@ export function DeleteAccountForm({ members }: DeleteAccountFormProps): ReactEle
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      await sessionManager.deleteAccount(applicableChoice);
-      showSuccessToast('Your account was deleted');
+      await sessionManager.deleteAccount(user.role, applicableChoice);
     },
-    (error) => showErrorToast(getDeletionErrorMessage(error)),
+    (error) => {
+      if (hasErrorCode(error, 'role_changed')) setHasRoleChanged(true);
+      else showErrorToast(getDeletionErrorMessage(error));
+    },
   );
 
   return (
     <>
       <ScreenContent className="gap-4 pb-6">
+        {hasRoleChanged && (
+          <View role="alert">
+            <Notice
+              tone="yellow"
+              icon="alert-circle"
+              title={
+                user.role === 'owner' ? 'You’re now the family’s owner' : 'You’ve joined a family'
+              }
+              message="Nothing was deleted. Please check what would be erased now, then decide again."
+            />
+          </View>
+        )}
         <AppText color="muted">
           {needsChoice
             ? 'Your account, favorites and questions will be erased. Your caregivers keep their own accounts.'

@@ -33,6 +33,12 @@ const FAILURE_SUMMARIES: Record<SyncFailure['kind'], SyncSummary> = {
     tone: 'yellow',
     advice: 'The trouble is on our side. We’ll keep trying.',
   },
+  unconfirmedMembership: {
+    title: 'Syncing is paused',
+    icon: 'people-outline',
+    tone: 'yellow',
+    advice: 'It resumes when you’re back in your family.',
+  },
   local: {
     title: 'This phone couldn’t sync',
     icon: 'alert-circle-outline',

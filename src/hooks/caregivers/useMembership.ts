@@ -7,6 +7,7 @@ import {
   getEndedMembership,
   leaveHousehold,
   removeMember,
+  startOwnHousehold,
 } from '@/services/householdService';
 import { listReceivedInvitations } from '@/services/invitationService';
 
@@ -18,6 +19,7 @@ export interface MembershipNotices {
 interface MembershipActions {
   removeMember: (userId: string) => Promise<void>;
   leaveHousehold: () => Promise<void>;
+  startOwnHousehold: () => Promise<void>;
   dismissEndedMembership: () => Promise<void>;
 }
 
@@ -34,6 +36,7 @@ export function useMembershipActions(): MembershipActions {
   return {
     removeMember: (userId) => removeMember(session, userId),
     leaveHousehold: () => leaveHousehold(session),
+    startOwnHousehold: () => startOwnHousehold(session),
     dismissEndedMembership: () => dismissEndedMembership(session),
   };
 }

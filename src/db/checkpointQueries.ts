@@ -1,0 +1,26 @@
+import type { Queryable } from '@/db/database';
+import { accountStateTable, serverCacheTable } from '@/db/stateTables';
+import type { Checkpoint } from '@/lib/types';
+
+/** Returns null before the first pull. For a database of release 1.0, stores a derived checkpoint. */
+export async function loadCheckpoint(database: Queryable): Promise<Checkpoint | null> {
+  const storedCheckpoint = await accountStateTable.get(database, 'checkpoint');
+  if (storedCheckpoint) return storedCheckpoint;
+
+  const user = await accountStateTable.get(database, 'user');
+  if (!user) return null;
+
+  const members = (await serverCacheTable.get(database, 'members')) ?? [];
+  const cursor = (await serverCacheTable.get(database, 'changesCursor')) ?? '0';
+  const checkpoint: Checkpoint = {
+    userId: user.id,
+    householdId: user.householdId,
+    role: user.role,
+    // A 1.0 cursor has the form `<epoch>.<revision>`.
+    epoch: Number.parseInt(cursor, 10),
+    membersChangedAt: new Date(0).toISOString(),
+    memberEmails: members.map((member) => member.email),
+  };
+  await accountStateTable.set(database, 'checkpoint', checkpoint);
+  return checkpoint;
+}
