@@ -1,5 +1,6 @@
 import type { MergeRules, Side } from '../records/merge.js';
-import { getUnion, mergeTexts } from '../records/mergeValues.js';
+import { getUnion } from '../records/mergeValues.js';
+import { mergeTexts } from '../shared/notes.js';
 import {
   applySeverityFloor,
   exceedsReaction,

@@ -6,10 +6,11 @@ import { foodLogMergeRules } from './mergeRules.js';
 import { firstNotesSchema, foodLogKeySchema, foodLogSchema, type FoodLog } from './schemas.js';
 import { listNewSuspects } from './suspects.js';
 
-/** Only a merge lengthens a note, so the entry limit holds until a meal has had a note. */
+/** Only a merge lengthens a note, so the entry limit holds until a log or its meal has had one. */
 function findLogRejection(write: Write<FoodLog>): ErrorBody | undefined {
-  const { pushed, storedGroup, isConflict } = write;
-  const hasStoredNote = storedGroup.some((log) => log.note !== null || log.reactionNote !== null);
+  const { pushed, stored, storedGroup, isConflict } = write;
+  const storedLogs = stored ? [stored, ...storedGroup] : storedGroup;
+  const hasStoredNote = storedLogs.some((log) => log.note !== null || log.reactionNote !== null);
   if (hasStoredNote || isConflict) return undefined;
 
   const { error } = firstNotesSchema.safeParse(pushed);

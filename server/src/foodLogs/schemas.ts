@@ -2,12 +2,11 @@ import { z } from '@hono/zod-openapi';
 import { textureSchema } from '../content/vocabulary.js';
 import { recipeIdSchema } from '../favorites/schemas.js';
 import { createArraySchema, instantSchema, textSchema, uuidSchema } from '../http/schemas.js';
+import { MAX_MERGED_NOTE_LENGTH, MAX_NOTE_LENGTH } from '../shared/notes.js';
 import { REACTIONS, SYMPTOM_RULES, type SymptomId } from '../shared/severity.js';
 
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 const MAX_REACTION_DURATION_MINUTES = 30 * 24 * 60;
-export const MAX_NOTE_LENGTH = 500;
-const MAX_MERGED_NOTE_LENGTH = 10_000;
 
 /** The id of a catalog food or of a custom food. */
 export const foodIdSchema = textSchema.min(1).max(300);

@@ -1,7 +1,8 @@
 import { getFieldRevision } from '../records/changeHistory.js';
-import { getUnion, mergeTexts } from '../records/mergeValues.js';
+import { getUnion } from '../records/mergeValues.js';
 import { listDifferingFields } from '../records/record.js';
 import type { GroupRow, Write } from '../records/resource.js';
+import { mergeTexts } from '../shared/notes.js';
 import { combineReactions, hasReaction } from '../shared/severity.js';
 import { includesReactionField } from './mergeRules.js';
 import type { FoodLog } from './schemas.js';

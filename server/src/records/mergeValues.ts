@@ -16,10 +16,3 @@ export function getHigherRanked<Value>(
 ): Value {
   return ranking.indexOf(second) > ranking.indexOf(first) ? second : first;
 }
-
-/** Returns both texts, unless one contains the other. */
-export function mergeTexts(first: string | null, second: string | null): string | null {
-  if (first === null || second === null) return first ?? second;
-  if (first.includes(second)) return first;
-  return second.includes(first) ? second : `${first}\n${second}`;
-}
