@@ -4,7 +4,9 @@ import { EmergencyRow } from '@/components/emergency/EmergencyRow';
 import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
 import { HealthTopicRow } from '@/components/reactions/HealthTopicRow';
 import { MealPauseNotices } from '@/components/reactions/MealPauseNotices';
+import { ReactionDetailsRow } from '@/components/reactions/ReactionDetailsRow';
 import { formatDoctor } from '@/components/reactions/reactionText';
+import { useOpenReactionSheet } from '@/components/reactions/useOpenReactionSheet';
 import { ActionFooter } from '@/components/ui/layout/ActionFooter';
 import { Button } from '@/components/ui/buttons/Button';
 import { Card } from '@/components/ui/layout/Card';
@@ -29,6 +31,7 @@ export default function ModerateReactionScreen(): ReactElement {
   const { mealId } = useLocalSearchParams<{ mealId?: string }>();
   const reactionsQuery = useMealReactions(mealId);
   const { babies } = useBabies();
+  const openReactionSheet = useOpenReactionSheet();
   const events = reactionsQuery.data?.flatMap((mealReaction) => mealReaction.events) ?? [];
   const topicsByCode = indexBy(
     events.flatMap((event) => event.healthTopics),
@@ -51,6 +54,15 @@ export default function ModerateReactionScreen(): ReactElement {
         </Card>
         <RowGroup>
           <EmergencyRow />
+          {reactionsQuery.data?.flatMap((mealReaction) =>
+            mealReaction.events.map(({ key, logIds }) => (
+              <ReactionDetailsRow
+                key={key}
+                baby={mealReaction.baby}
+                onPress={() => openReactionSheet(logIds)}
+              />
+            )),
+          )}
           {[...topicsByCode.values()].map((topic) => (
             <HealthTopicRow key={topic.conditionCode} topic={topic} />
           ))}

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { buildBaby } from '@tests/support/factories';
-import { createAccount, createDemoAccount, getPastDate } from '../support/accounts';
+import { buildBaby, buildFoodLog } from '@tests/support/factories';
+import { createAccount, createDemoAccount, getPastDate, getPastInstant } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { openLogSheet, saveLogSheet, selectFood } from '../support/logSheet';
 import { captureScreen } from '../support/screenshots';
@@ -56,6 +56,10 @@ test('log sheet with twins', async ({ phone }) => {
   await phone.tap('checkbox', 'Swollen lips or face');
   await captureScreen(phone, 'log-severe');
 
+  await phone.tapButton('Save');
+  await expect(phone.getByText('Choose who reacted.')).toBeInViewport();
+  await captureScreen(phone, 'log-who-reacted');
+
   await phone.tapButton('Close');
   await captureScreen(phone, 'log-discard');
 });
@@ -67,4 +71,36 @@ test('log sheet with two first allergens', async ({ phone }) => {
   await selectFood(phone, 'Tahini');
   await expect(phone.getByText('First taste of egg and sesame')).toBeVisible();
   await captureScreen(phone, 'log-first-allergens');
+});
+
+test('editing a meal that twins shared', async ({ phone }) => {
+  const birthDate = getPastDate({ months: 8 });
+  const twin = buildBaby({ id: randomUUID(), name: 'Noé', birthDate });
+  const meal = { mealId: randomUUID(), eatenAt: getPastInstant({ minutes: 0 }) };
+  const foodLogs = [
+    buildFoodLog({
+      ...meal,
+      foodId: 'broccoli',
+      liking: 'refused',
+      amount: 'none',
+      isRuledOut: true,
+    }),
+    buildFoodLog({ ...meal, foodId: 'carrot', reaction: 'mild', symptoms: ['pruritic_rash'] }),
+    buildFoodLog({ ...meal, foodId: 'carrot', babyId: twin.id }),
+  ];
+  await phone.signIn(await createAccount({ babies: [buildBaby({ birthDate }), twin], foodLogs }));
+  await phone.tapButton('Diary');
+  await expect(phone.getByText('New or itchy rash')).toBeVisible();
+  await captureScreen(phone, 'diary-reaction');
+
+  await phone.tapButton(/^Edit or delete/);
+  await phone.tapButton('Edit');
+  await captureScreen(phone, 'log-edit');
+
+  await phone.tapButton(/^Meal time/);
+  await phone.tapButton('Yesterday');
+  await phone.tapButton(/^Broccoli/);
+  await captureScreen(phone, 'log-edit-shared-time');
+  await saveLogSheet(phone);
+  await expect(phone.getByText('No meals logged')).toBeVisible();
 });

@@ -34,7 +34,8 @@ function renderBabyDetails({ baby }: DoctorReport, { formatDate }: DateFormatter
   </ul>`;
 }
 
-function renderReactionFoods({ entries, allergenIds, otherFoods }: ReactionEvent): Html {
+function renderReactionFoods({ entries, allergenIds, otherEntries }: ReactionEvent): Html {
+  const otherFoods = otherEntries.map((entry) => entry.food);
   const foods = entries.map((entry) => entry.food);
   const unknownFoods = foods.filter((food) => food.status === 'unknown');
   return html`<b>${renderNames(foods)}</b>

@@ -1,7 +1,8 @@
 import { toWallClock } from '@/utils/dates';
 import type { LogEntry } from '@/domain/logging/meals';
-import { getReactionDelayMinutes } from '@/domain/reactions/reactionHistory';
+import { getReactionDelayMinutes } from '@/domain/reactions/onset';
 import { getSymptomLabel } from '@/domain/reactions/symptoms';
+import { getTreatmentLabel } from '@/domain/reactions/treatments';
 import type { Baby, Member } from '@/lib/types';
 import { formatMemberName } from '@/utils/formatMember';
 import {
@@ -18,7 +19,11 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]/;
 const NUMBER_OR_DATE_PATTERN = /^[\d\s.,:/%-]+$/;
 
-export type CsvRow = LogEntry & { baby: Baby; author: Member | undefined };
+export type CsvRow = LogEntry & {
+  baby: Baby;
+  author: Member | undefined;
+  reporter: Member | undefined;
+};
 
 /** An apostrophe stops a spreadsheet from evaluating or converting what a user typed. */
 function escapeFormula(text: string): string {
@@ -34,6 +39,11 @@ function formatAllergens({ food }: CsvRow): string {
   return food.allergenIds.map((allergenId) => ALLERGEN_LABELS[allergenId]).join(', ');
 }
 
+function formatMember(member: Member | undefined): string {
+  return member ? escapeFormula(formatMemberName(member)) : '';
+}
+
+/** New columns go last, so that a spreadsheet built on an earlier export keeps working. */
 const COLUMNS: Record<string, (row: CsvRow) => string> = {
   Date: (row) => getLocalTimestamp(row).slice(0, 10),
   Time: (row) => getLocalTimestamp(row).slice(11, 16),
@@ -48,7 +58,12 @@ const COLUMNS: Record<string, (row: CsvRow) => string> = {
   Symptoms: ({ log }) => log.symptoms.map(getSymptomLabel).join(' / '),
   'Minutes to reaction': ({ log }) => String(getReactionDelayMinutes(log) ?? ''),
   Note: ({ log }) => escapeFormula(log.note ?? ''),
-  'Logged by': ({ author }) => (author ? escapeFormula(formatMemberName(author)) : ''),
+  'Logged by': ({ author }) => formatMember(author),
+  'Minutes the reaction lasted': ({ log }) => String(log.reactionDurationMinutes ?? ''),
+  'Given or done': ({ log }) => log.treatments.map(getTreatmentLabel).join(' / '),
+  'Reaction note': ({ log }) => escapeFormula(log.reactionNote ?? ''),
+  'Reported by': ({ reporter }) => formatMember(reporter),
+  'Ruled out': ({ log }) => (log.isRuledOut ? 'Yes' : ''),
 };
 
 function formatLine(cells: string[]): string {

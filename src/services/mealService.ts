@@ -1,21 +1,27 @@
 import type { Queryable } from '@/db/database';
 import { selectLogsById, selectMealLogs } from '@/db/foodLogQueries';
-import type { IsoDate } from '@/utils/dates';
+import { getLogDate, toIsoDate, type IsoDate } from '@/utils/dates';
+import { getBabyAge } from '@/domain/babies/age';
+import { getDefaultTexture } from '@/domain/logging/foodValues';
 import {
+  createEditDraft,
   createMealDraft,
-  validateMealDraft,
+  isEditDraft,
+  listOriginalMealLogs,
   type MealDraft,
   type MealPrefill,
 } from '@/domain/logging/mealDraft';
-import { buildMealLogs, createEditDraft, setLogDeleted } from '@/domain/logging/mealLogs';
+import { buildMealLogs, setLogDeleted } from '@/domain/logging/mealLogs';
 import { buildMealOptions, type MealOptions } from '@/domain/logging/mealOptions';
 import { buildLogEntries, type LogEntry } from '@/domain/logging/meals';
+import { validateMealDraft } from '@/domain/logging/mealValidation';
+import { summarizeSave, type SavedMeal } from '@/domain/logging/savedMeal';
 import { getEndedPauses, hasPauses, type Pauses } from '@/domain/reactions/pauses';
-import { getReactionNotice, type ReactionNotice } from '@/domain/reactions/reactions';
 import { assertValid } from '@/utils/validation';
 import type { FoodLog } from '@/lib/types';
 import { listBabies, requireBaby } from '@/services/babyService';
 import { loadCatalog } from '@/services/catalogService';
+import { findContentItem } from '@/services/contentService';
 import { loadFeedingHistory, loadFeedingProfile } from '@/services/feedingProfileService';
 import { updateRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
@@ -27,7 +33,7 @@ export type MealSource = ({ babyId: string } & MealPrefill) | { logIds: string[]
 /** Asks the parent whether to go on with a change that ends `pauses`. */
 export type ConfirmPauseEnd = (pauses: Pauses) => Promise<boolean>;
 
-export type SavedMeal = { mealId: string; notice: ReactionNotice | null };
+type PreparedSave = { foodLogs: FoodLog[]; savedMeal: SavedMeal };
 
 export async function getMealOptions(
   session: Session,
@@ -44,36 +50,44 @@ export async function getMealOptions(
   return buildMealOptions(activeProfile, profiles);
 }
 
-export async function openMealDraft(session: Session, source: MealSource): Promise<MealDraft> {
-  if ('babyId' in source) {
-    const baby = await requireBaby(session.database, source.babyId);
-    return createMealDraft(session.generateId(), baby, source);
-  }
-  const [firstLog, ...otherLogs] = await selectLogsById(session.database, source.logIds);
-  if (!firstLog) {
-    throw new Error(`logIds must name a stored log, received [${source.logIds.join()}]`);
-  }
-  return createEditDraft([firstLog, ...otherLogs]);
+export async function openMealDraft(
+  session: Session,
+  source: MealSource,
+  now: Date,
+): Promise<MealDraft> {
+  if ('logIds' in source) return openEditDraft(session.database, source.logIds);
+
+  const baby = await requireBaby(session.database, source.babyId);
+  const recipe = source.recipeId
+    ? await findContentItem(session, 'recipes', source.recipeId)
+    : null;
+  const age = getBabyAge(baby, source.time ? getLogDate(source.time) : toIsoDate(now));
+  const texture = getDefaultTexture(baby.feedingStyle, age, recipe?.textures ?? []);
+  return createMealDraft(session.generateId(), baby.id, texture, source);
 }
 
-/** Saves a new or edited meal. Returns null, and writes nothing, if the parent declines. */
+/**
+ * Saves a new or edited meal with its reaction. Returns null, and writes nothing, if the parent
+ * declines to end a pause.
+ */
 export async function saveMeal(
   session: Session,
   draft: MealDraft,
   confirmPauseEnd: ConfirmPauseEnd,
   now: Date,
 ): Promise<SavedMeal | null> {
-  assertValid(validateMealDraft(draft, now));
-  const changedLogs = await prepareMealLogs(session, session.database, draft, now);
-  const isEdit = draft.originalLogs !== null;
-  if (isEdit && !(await confirmEndedPauses(session, changedLogs, confirmPauseEnd))) return null;
+  assertValid(validateMealDraft(draft, await listBabies(session), now));
+  let save = await prepareSave(session, session.database, draft, now);
+  if (isEditDraft(draft) && !(await confirmEndedPauses(session, save.foodLogs, confirmPauseEnd))) {
+    return null;
+  }
 
   // The logs are built again, because a pull or another save can commit before the transaction.
-  await updateRecords(session, async (transaction) => ({
-    foodLogs: await prepareMealLogs(session, transaction, draft, now),
-  }));
-  const reactions = changedLogs.filter((log) => !log.deleted).map((log) => log.reaction);
-  return { mealId: draft.mealId, notice: getReactionNotice(reactions) };
+  await updateRecords(session, async (transaction) => {
+    save = await prepareSave(session, transaction, draft, now);
+    return { foodLogs: save.foodLogs };
+  });
+  return save.savedMeal;
 }
 
 /** Returns false, and deletes nothing, if the parent declines. `restoreLogs` is the undo. */
@@ -99,15 +113,30 @@ export async function loadLogEntries(session: Session, logs: FoodLog[]): Promise
   return buildLogEntries(logs, await loadCatalog(session));
 }
 
-async function prepareMealLogs(
+async function openEditDraft(database: Queryable, logIds: string[]): Promise<MealDraft> {
+  const [firstLog, ...otherLogs] = await selectLogsById(database, logIds);
+  if (!firstLog) throw new Error(`logIds must name a stored log, received [${logIds.join()}]`);
+  const siblingLogs = (await selectMealLogs(database, firstLog.mealId)).filter(
+    (log) => log.eatenAt === firstLog.eatenAt && !logIds.includes(log.id),
+  );
+  return createEditDraft([firstLog, ...otherLogs], siblingLogs);
+}
+
+async function prepareSave(
   { user, generateId }: Session,
   database: Queryable,
   draft: MealDraft,
   now: Date,
-): Promise<FoodLog[]> {
+): Promise<PreparedSave> {
   for (const babyId of draft.babyIds) await requireBaby(database, babyId);
-  const storedLogs = await selectMealLogs(database, draft.mealId);
-  return buildMealLogs(draft, storedLogs, { now, userId: user.id, generateId });
+  const originalIds = listOriginalMealLogs(draft).map((log) => log.id);
+  const mealLogs = await selectMealLogs(database, draft.mealId);
+  const storedLogs = [
+    ...(await selectLogsById(database, originalIds)),
+    ...mealLogs.filter((log) => !originalIds.includes(log.id)),
+  ];
+  const foodLogs = buildMealLogs(draft, storedLogs, { now, userId: user.id, generateId });
+  return { foodLogs, savedMeal: summarizeSave(draft, storedLogs, foodLogs) };
 }
 
 function setLogsDeleted(

@@ -1,26 +1,13 @@
-import {
-  selectLogsById,
-  selectLogsSince,
-  selectMealLogs,
-  selectReactionMealLogs,
-} from '@/db/foodLogQueries';
+import { selectLogsSince, selectMealLogs, selectReactionMealLogs } from '@/db/foodLogQueries';
 import { getPeriodStart, type IsoDate } from '@/utils/dates';
 import { groupIntoMeals, type Meal } from '@/domain/logging/meals';
 import { getMealPauses, type Pauses } from '@/domain/reactions/pauses';
 import { buildReactionEvents, type ReactionEvent } from '@/domain/reactions/reactionHistory';
-import {
-  applyReactionReport,
-  validateReactionReport,
-  type ReactionReport,
-} from '@/domain/reactions/reactionReport';
-import { getReactionNotice, type ReactionNotice } from '@/domain/reactions/reactions';
-import { assertValid } from '@/utils/validation';
 import type { Baby, FoodLog } from '@/lib/types';
 import { listBabies } from '@/services/babyService';
 import { listContent } from '@/services/contentService';
 import { loadFeedingHistory } from '@/services/feedingProfileService';
 import { loadLogEntries } from '@/services/mealService';
-import { updateRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 
 /** Today, and the 3 days that a delayed reaction can take. */
@@ -38,21 +25,6 @@ export async function listRecentMeals(
   const startDate = getPeriodStart(today, RECENT_MEAL_DAY_COUNT);
   const logs = await selectLogsSince(session.database, babyId, startDate);
   return groupIntoMeals(await loadLogEntries(session, logs));
-}
-
-/** Adds a reaction to a meal logged earlier, and returns the screen that must follow. */
-export async function reportReaction(
-  session: Session,
-  report: ReactionReport,
-  now: Date,
-): Promise<ReactionNotice | null> {
-  await updateRecords(session, async (transaction) => {
-    const logs = await selectLogsById(transaction, report.logIds);
-    assertValid(validateReactionReport(report, logs, now));
-    return { foodLogs: logs.map((log) => applyReactionReport(log, report, now)) };
-  });
-  const savedLogs = await selectLogsById(session.database, report.logIds);
-  return getReactionNotice(savedLogs.map((log) => log.reaction));
 }
 
 /** Returns every reaction of the baby, to any food, newest first. */

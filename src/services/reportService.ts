@@ -43,7 +43,8 @@ export async function listExportRows(session: Session): Promise<CsvRow[]> {
     const logs = await selectBabyLogs(session.database, baby.id);
     for (const entry of await loadLogEntries(session, logs)) {
       const author = members.find(({ userId }) => userId === entry.log.createdByUserId);
-      rows.push({ ...entry, baby, author });
+      const reporter = members.find(({ userId }) => userId === entry.log.reportedByUserId);
+      rows.push({ ...entry, baby, author, reporter });
     }
   }
   return rows;

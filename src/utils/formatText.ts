@@ -37,6 +37,10 @@ export function splitLines(text: string): string[] {
     .filter((line) => line !== '');
 }
 
-export function formatLogSummary({ liking, form, amount }: FoodLog): string {
+export function formatLogSummary({
+  liking,
+  form,
+  amount,
+}: Pick<FoodLog, 'liking' | 'form' | 'amount'>): string {
   return `${LIKING_LABELS[liking]} · ${TEXTURE_LABELS[form]} · ${AMOUNT_LABELS[amount]}`;
 }

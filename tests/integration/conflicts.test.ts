@@ -34,7 +34,7 @@ async function syncConflictingChanges(firstChanges: RecordChanges, secondChanges
 }
 
 async function editLog(device: TestDevice, logId: string, edit: Partial<MealDraft>, now: Date) {
-  const draft = await openMealDraft(device.session, { logIds: [logId] });
+  const draft = await openMealDraft(device.session, { logIds: [logId] }, now);
   await saveMeal(device.session, { ...draft, ...edit }, confirmAlways, now);
 }
 

@@ -17,7 +17,7 @@ describe.each([
     const device = await createDevice().signIn();
     const baby = await createBaby(device.session, buildBaby({ name: input }), NOW);
     const foodId = await saveCustomFood(device.session, buildCustomFood({ name: input }), NOW);
-    const draft = await openMealDraft(device.session, { babyId: baby.id, foodIds: [foodId] });
+    const draft = await openMealDraft(device.session, { babyId: baby.id, foodIds: [foodId] }, NOW);
     await saveMeal(device.session, { ...draft, note: input }, acceptConfirmation, NOW);
 
     await device.sync();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { renderLogsCsv } from '@/reports/logsCsv';
 import { listExportRows } from '@/services/reportService';
+import { CAREGIVER } from '@tests/support/accountFixtures';
 import { buildBaby, buildCustomFood, buildFoodLog } from '@tests/support/factories';
 import { createSeededSession, type SessionSeed } from '@tests/support/seededSession';
 
@@ -25,8 +26,28 @@ it('writes a log with the date and time of its location', async () => {
   const [, line] = (await exportCsv({ foodLogs: [log] })).split('\r\n');
 
   expect(line).toBe(
-    '"2027-01-07","21:50","Léa","Egg noodles","Grains","Egg, Wheat","Mashed","Some","Liked","Moderate","Puffy eyes","25","",""',
+    '"2027-01-07","21:50","Léa","Egg noodles","Grains","Egg, Wheat","Mashed","Some","Liked","Moderate","Puffy eyes","25","","","","","","",""',
   );
+});
+
+it('writes the details of a reaction, its reporter and a ruled-out food', async () => {
+  const suspectLog = buildFoodLog({
+    mealId: 'meal',
+    reaction: 'mild',
+    reactionDurationMinutes: 30,
+    treatments: ['skin_cleaning', 'doctor_call'],
+    reactionNote: '=red',
+    reportedByUserId: CAREGIVER.userId,
+  });
+  const ruledOutLog = buildFoodLog({ mealId: 'meal', foodId: 'pear', isRuledOut: true });
+
+  const csv = await exportCsv({
+    foodLogs: [suspectLog, ruledOutLog],
+    members: [{ ...CAREGIVER, displayName: 'Sam' }],
+  });
+
+  expect(csv).toContain(`"30","Washed the skin / Called the doctor","'=red","Sam",""\r\n`);
+  expect(csv).toMatch(/"Pear",.*,"Yes"\r\n$/);
 });
 
 it.each([

@@ -52,13 +52,24 @@ describe('reactions', () => {
     expect(screen).toHavePathname(expectedPathname);
   });
 
+  it('asks who reacted before saving a meal of two babies', async () => {
+    await renderLogSheet({ babies: TWINS });
+    await tapByRole('checkbox', 'Noé');
+    await tapByRole('checkbox', 'Banana');
+
+    await tapByRole('radio', 'Moderate');
+    await tapButton('Save');
+
+    expect(screen.getByText('Choose who reacted.')).toBeOnTheScreen();
+  });
+
   it('records the reaction only for the twin who had it', async () => {
     const listLogs = await renderLogSheet({ babies: TWINS });
     await tapByRole('checkbox', 'Noé');
     await tapByRole('checkbox', 'Banana');
 
     await tapByRole('radio', 'Mild');
-    await tapByRole('radio', 'Only Noé');
+    await tapByRole('checkbox', 'Noé reacted');
     await tapButton('Save');
 
     const reactions = (await listLogs()).map((log) => [log.babyId, log.reaction]);

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { FoodLog, HealthInfo } from '@/lib/types';
+import { CAREGIVER, OWNER } from '@tests/support/accountFixtures';
 import { buildFoodLog } from '@tests/support/factories';
-import { answerPicker, tapButton, tapByRole } from '@tests/support/gestures';
+import { answerPicker, fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 import { respondWithJson } from '@tests/support/testNetwork';
 
@@ -27,6 +28,7 @@ async function openReportSheet(eggOverrides: Partial<FoodLog> = {}) {
   });
   await tapButton('Report a reaction');
   await tapButton(/Egg and Oats/);
+  await screen.findByText('Léa’s reaction');
 }
 
 describe('the doctor line', () => {
@@ -66,6 +68,45 @@ describe('Report a reaction', () => {
     expect(screen.getByRole('button', { name: 'Call 911' })).toBeVisible();
   });
 
+  it('saves nothing for an untouched report', async () => {
+    await openReportSheet();
+
+    await tapButton('Save');
+
+    expect(screen.getByText(/^Choose what you noticed/)).toBeVisible();
+  });
+
+  it('returns to the chosen severity when an emergency sign is unticked', async () => {
+    await openReportSheet();
+    await tapByRole('radio', 'Mild');
+    await tapButton(/Breathing/);
+
+    await tapByRole('checkbox', 'Trouble breathing');
+    await tapByRole('checkbox', 'Trouble breathing');
+
+    expect(screen.getByRole('radio', { name: 'Mild' })).toBeChecked();
+  });
+
+  it('leads from the moderate screen back to the editor', async () => {
+    await openReportSheet();
+    await tapByRole('checkbox', 'Puffy eyes');
+    await tapButton('Save');
+
+    await tapButton(/Add to Léa’s reaction/);
+
+    expect(await screen.findByRole('radio', { name: 'Moderate' })).toBeChecked();
+  });
+
+  it('leads from the Urgent Notice to the reaction in the history', async () => {
+    await openReportSheet();
+    await tapByRole('radio', 'Severe');
+    await tapButton('Save');
+
+    await tapButton(/Add to Léa’s reaction/);
+
+    expect(await screen.findByRole('button', { name: /^Edit reaction to Egg/ })).toBeVisible();
+  });
+
   it('counts a symptom that was logged earlier toward the two body systems', async () => {
     await openReportSheet({ reaction: 'moderate', symptoms: ['localized_urticaria'] });
 
@@ -99,12 +140,14 @@ describe('Report a reaction', () => {
   it('shows a mild reaction in the history with its delay and the rest of the meal', async () => {
     await openReportSheet();
 
+    await tapByRole('radio', 'Mild');
     await tapByRole('checkbox', 'Oats');
+    await tapButton('When it started');
     await tapButton(/^Start time/);
     await answerPicker(new Date(2027, 0, 9, 10, 20));
     await tapButton('Save');
 
-    expect(await screen.findByText('Also in this meal: Oats')).toBeVisible();
+    expect(await screen.findByText('Ruled out: Oats')).toBeVisible();
     expect(screen.getByText('Started 1 hr 20 min after the meal')).toBeVisible();
   });
 
@@ -112,6 +155,8 @@ describe('Report a reaction', () => {
     await openReportSheet();
     await tapByRole('checkbox', 'Puffy eyes');
 
+    await tapButton('When it started');
+    await tapByRole('radio', 'Right away');
     await tapButton(/^Start day/);
     await answerPicker(new Date(2027, 0, 8));
     await tapButton('Save');
@@ -132,6 +177,61 @@ describe('reaction history', () => {
     await tapButton('Edit reaction to Oats');
 
     expect(await screen.findByRole('radio', { name: 'Severe' })).toBeChecked();
+  });
+
+  it('shows the duration, treatment and note that an edit adds', async () => {
+    await renderApp('/reactions', { foodLogs });
+    await tapButton('Edit reaction to Oats');
+
+    await tapButton('How long it lasted');
+    await tapByRole('radio', '2 hr');
+    await tapButton('What was given or done');
+    await tapByRole('checkbox', 'Called the doctor');
+    await tapButton('Reaction note');
+    await fillField('Anything else for the doctor?', 'Slept afterward');
+    await tapButton('Save');
+
+    await screen.findByText('Reaction saved');
+    for (const text of ['Lasted about 2 hr', 'Called the doctor', 'Slept afterward']) {
+      expect(await screen.findByText(text)).toBeVisible();
+    }
+  });
+
+  it('removes a mistaken reaction after asking to end its pause', async () => {
+    await renderApp('/reactions', { foodLogs });
+    await tapButton('Edit reaction to Oats');
+
+    await tapButton('Remove this reaction');
+    await tapButton('Save');
+    await tapButton('Save and end the pause');
+
+    expect(await screen.findByText('No reactions logged')).toBeVisible();
+  });
+
+  it('undoes a removal that is not saved yet', async () => {
+    await renderApp('/reactions', { foodLogs });
+    await tapButton('Edit reaction to Oats');
+
+    await tapButton('Remove this reaction');
+    await tapButton('Keep the reaction');
+
+    expect(screen.getByRole('radio', { name: 'Severe' })).toBeChecked();
+  });
+
+  it.each(['/reactions', '/diary', '/foods/banana'])('names the reporter on %s', async (path) => {
+    const log = buildFoodLog({
+      eatenAt: new Date(2027, 0, 9, 9).toISOString(),
+      reaction: 'mild',
+      createdByUserId: OWNER.userId,
+      reportedByUserId: CAREGIVER.userId,
+    });
+
+    await renderApp(path, {
+      foodLogs: [log],
+      members: [OWNER, { ...CAREGIVER, displayName: 'Sam' }],
+    });
+
+    expect(await screen.findByText(/reported by Sam$/i)).toBeVisible();
   });
 
   it('says that the allergens of a food missing from the catalog are unknown', async () => {

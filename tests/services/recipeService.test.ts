@@ -227,8 +227,8 @@ describe('getRecipeDetail', () => {
     const session = await createSeededSession(milkAllergySeed);
     const detail = await getRecipeDetail(session, BABY_ID, 'porridge', NOW);
 
-    expect(await openMealDraft(session, { babyId: BABY_ID, ...detail?.mealPrefill })).toMatchObject(
-      { foodIds: ['oats', 'yogurt'], recipeId: 'porridge' },
-    );
+    expect(
+      await openMealDraft(session, { babyId: BABY_ID, ...detail?.mealPrefill }, NOW),
+    ).toMatchObject({ foodIds: ['oats', 'yogurt'], recipeId: 'porridge' });
   });
 });

@@ -12,6 +12,7 @@ import { listMealNotes, type Meal } from '@/domain/logging/meals';
 import { useAuthorName } from '@/hooks/caregivers/useAuthorName';
 import type { DateFormatter } from '@/utils/formatDate';
 import { MealFoodRow } from './MealFoodRow';
+import { MealReactionRow } from './MealReactionRow';
 
 interface DiaryMealProps {
   meal: Meal;
@@ -54,6 +55,7 @@ export function DiaryMeal({ meal, dateFormatter }: DiaryMealProps): ReactElement
           {meal.entries.map((entry) => (
             <MealFoodRow key={entry.log.id} entry={entry} />
           ))}
+          <MealReactionRow meal={meal} />
           {listMealNotes(meal).map((note) => (
             <AppText key={note} variant="caption">
               “{note}”

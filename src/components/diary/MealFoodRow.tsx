@@ -3,7 +3,6 @@ import { Pressable, View } from 'react-native';
 import { FoodTile } from '@/components/foods/FoodTile';
 import { LikingFace } from '@/components/logging/LikingFace';
 import { ReactionBadge } from '@/components/reactions/ReactionBadge';
-import { formatSymptoms } from '@/components/reactions/reactionText';
 import { AppText } from '@/components/ui/display/AppText';
 import type { LogEntry } from '@/domain/logging/meals';
 import { openFoodDetail } from '@/lib/navigation';
@@ -31,9 +30,6 @@ export function MealFoodRow({ entry: { log, food } }: MealFoodRowProps): ReactEl
         <AppText variant="caption" color="muted">
           {formatLogSummary(log)}
         </AppText>
-        {log.symptoms.length > 0 && (
-          <AppText variant="caption">{formatSymptoms(log.symptoms)}</AppText>
-        )}
       </View>
       <LikingFace liking={log.liking} size={28} />
     </Pressable>

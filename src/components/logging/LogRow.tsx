@@ -29,6 +29,7 @@ export function LogRow({
   const openOverlay = useOpenOverlay();
   const getAuthorName = useAuthorName();
   const authorName = getAuthorName(log.createdByUserId);
+  const reporterName = getAuthorName(log.reportedByUserId);
   const timeText = dateFormatter.formatLogTime(log);
 
   return (
@@ -46,6 +47,11 @@ export function LogRow({
               <ReactionBadge reaction={log.reaction} />
               {log.symptoms.length > 0 && (
                 <AppText variant="caption">{formatSymptoms(log.symptoms)}</AppText>
+              )}
+              {reporterName !== null && (
+                <AppText variant="caption" color="muted">
+                  Reaction reported by {reporterName}
+                </AppText>
               )}
             </View>
           )}

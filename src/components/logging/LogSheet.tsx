@@ -3,20 +3,22 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useCloseOnBabyRemoval } from '@/components/babies/useCloseOnBabyRemoval';
 import { ReactionFormFooter } from '@/components/reactions/ReactionFormFooter';
 import { SevereReactionCall } from '@/components/reactions/SevereReactionCall';
+import { useSaveMeal } from '@/components/reactions/useSaveMeal';
 import { QueryView } from '@/components/ui/feedback/QueryView';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useBabies } from '@/contexts/BabiesContext';
-import { validateMealDraft, type MealDraft } from '@/domain/logging/mealDraft';
+import { isEditDraft, type MealDraft } from '@/domain/logging/mealDraft';
+import { validateMealDraft } from '@/domain/logging/mealValidation';
+import { getSeverity } from '@/domain/reactions/reactionDraft';
 import type { FieldErrors } from '@/utils/validation';
 import { useDraftForm } from '@/hooks/ui/useDraftForm';
 import { useMealOptions } from '@/hooks/logging/useMealOptions';
 import type { Baby } from '@/lib/types';
 import { MealFields } from './MealFields';
 import { MealTimeButton } from './MealTimeButton';
-import { useSaveMeal } from './useSaveMeal';
 
 function getTitle({ babyIds, originalLogs }: MealDraft, babies: Baby[]): string {
-  if (originalLogs) return originalLogs.length === 1 ? 'Edit log' : 'Edit meal';
+  if (originalLogs.length > 0) return originalLogs.length === 1 ? 'Edit log' : 'Edit meal';
   const [baby, ...otherBabies] = babies.filter(({ id }) => babyIds.includes(id));
   return baby && otherBabies.length === 0 ? `What did ${baby.name} eat?` : 'What did they eat?';
 }
@@ -30,10 +32,11 @@ interface LogSheetProps {
 export function LogSheet({ baby, initialDraft }: LogSheetProps): ReactElement {
   const { babies } = useBabies();
   const optionsQuery = useMealOptions(baby.id);
-  const form = useDraftForm(initialDraft, (draft) => validateMealDraft(draft, new Date()));
+  const form = useDraftForm(initialDraft, (draft) => validateMealDraft(draft, babies, new Date()));
   const saveMeal = useSaveMeal();
   const [searchText, setSearchText] = useState('');
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const reactionOffsetRef = useRef(0);
 
   useCloseOnBabyRemoval(baby);
 
@@ -41,17 +44,29 @@ export function LogSheet({ baby, initialDraft }: LogSheetProps): ReactElement {
     scrollRef.current?.scrollToEnd();
   }
 
+  function scrollToOffset(offsetY: number): void {
+    scrollRef.current?.scrollTo({ y: offsetY });
+  }
+
   function scrollToError(errors: FieldErrors<MealDraft>): void {
-    if (errors.note) scrollToEnd();
-    else scrollRef.current?.scrollTo({ y: 0 });
+    if (errors.time || errors.babyIds || errors.foodIds) scrollToOffset(0);
+    else if (errors.reaction || errors.reactionBabyIds) scrollToOffset(reactionOffsetRef.current);
+    else scrollToEnd();
+  }
+
+  function saveDraft(draft: MealDraft): Promise<void> {
+    return saveMeal(draft, isEditDraft(draft) ? 'Changes saved' : 'Meal logged');
   }
 
   /** Saving during a search would drop the typed food, so only the emergency call stays then. */
   function renderFooter(): ReactNode {
-    const { reaction } = form.draft;
+    const reaction = getSeverity(form.draft);
     if (searchText.trim() !== '') return reaction === 'severe' && <SevereReactionCall />;
     return (
-      <ReactionFormFooter reaction={reaction} onSave={() => form.submit(saveMeal, scrollToError)} />
+      <ReactionFormFooter
+        reaction={reaction}
+        onSave={() => form.submit(saveDraft, scrollToError)}
+      />
     );
   }
 
@@ -59,7 +74,7 @@ export function LogSheet({ baby, initialDraft }: LogSheetProps): ReactElement {
     <Sheet
       isFullHeight
       title={getTitle(form.draft, babies)}
-      headerAction={<MealTimeButton form={form} />}
+      headerAction={<MealTimeButton form={form} onOpen={() => scrollToOffset(0)} />}
       footer={renderFooter()}
       hasUnsavedChanges={form.hasChanges}
       scrollRef={scrollRef}
@@ -72,6 +87,7 @@ export function LogSheet({ baby, initialDraft }: LogSheetProps): ReactElement {
             searchText={searchText}
             onSearchTextChange={setSearchText}
             onNoteFocus={scrollToEnd}
+            onReactionLayout={(offsetY) => (reactionOffsetRef.current = offsetY)}
           />
         )}
       </QueryView>

@@ -1,29 +1,39 @@
 import type { ReactNode } from 'react';
 import { CheckboxChips } from '@/components/ui/forms/CheckboxChips';
 import { FormField } from '@/components/ui/forms/FormField';
+import { RadioChips } from '@/components/ui/forms/RadioChips';
 import { useBabies } from '@/contexts/BabiesContext';
-import type { MealDraft } from '@/domain/logging/mealDraft';
+import { isEditDraft, type MealDraft } from '@/domain/logging/mealDraft';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
 
 interface MealBabiesFieldProps {
   form: DraftForm<MealDraft>;
 }
 
-/** An edit cannot move a log to another baby, so only a new meal has this field. */
+/** A new meal can be for several babies. An edit moves its logs to one other baby. */
 export function MealBabiesField({
   form: { draft, errors, update },
 }: MealBabiesFieldProps): ReactNode {
-  const { babies } = useBabies();
+  const options = useBabies().babies.map(({ id, name }) => ({ value: id, label: name }));
 
-  if (babies.length < 2 || draft.originalLogs) return null;
+  if (options.length < 2) return null;
   return (
     <FormField label="Who ate?" error={errors.babyIds}>
-      <CheckboxChips
-        label="Who ate?"
-        options={babies.map(({ id, name }) => ({ value: id, label: name }))}
-        values={draft.babyIds}
-        onChange={(babyIds) => update({ babyIds })}
-      />
+      {isEditDraft(draft) ? (
+        <RadioChips
+          label="Who ate?"
+          options={options}
+          value={draft.babyIds[0] ?? null}
+          onChange={(babyId) => update({ babyIds: [babyId] })}
+        />
+      ) : (
+        <CheckboxChips
+          label="Who ate?"
+          options={options}
+          values={draft.babyIds}
+          onChange={(babyIds) => update({ babyIds })}
+        />
+      )}
     </FormField>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
-import { ReactionFields } from '@/components/reactions/ReactionFields';
+import { ReactionEditor } from '@/components/reactions/ReactionEditor';
 import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
 import { SearchField } from '@/components/ui/forms/SearchField';
 import type { MealDraft } from '@/domain/logging/mealDraft';
@@ -9,12 +9,11 @@ import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { removeDuplicates } from '@/utils/collections';
 import { FoodChips } from './FoodChips';
 import { FoodSearchResults } from './FoodSearchResults';
-import { LikingField } from './LikingField';
+import { FoodValuesFields } from './FoodValuesFields';
 import { MealBabiesField } from './MealBabiesField';
 import { MealNoteField } from './MealNoteField';
 import { MealWarnings } from './MealWarnings';
-import { ReactionBabyField } from './ReactionBabyField';
-import { ServingFields } from './ServingFields';
+import { SharedTimeField } from './SharedTimeField';
 
 interface MealFieldsProps {
   form: DraftForm<MealDraft>;
@@ -22,6 +21,8 @@ interface MealFieldsProps {
   searchText: string;
   onSearchTextChange: (searchText: string) => void;
   onNoteFocus: () => void;
+  /** Receives the reaction editor's offset in the sheet's content. */
+  onReactionLayout: (offsetY: number) => void;
 }
 
 /** During a search, the results replace the other fields, since the keyboard leaves little room. */
@@ -31,6 +32,7 @@ export function MealFields({
   searchText,
   onSearchTextChange,
   onNoteFocus,
+  onReactionLayout,
 }: MealFieldsProps): ReactElement {
   const { draft, errors } = form;
   const [addedFoodIds, setAddedFoodIds] = useState(draft.foodIds);
@@ -46,6 +48,7 @@ export function MealFields({
   return (
     <>
       {errors.time !== undefined && <ErrorNotice message={errors.time} />}
+      <SharedTimeField form={form} />
       <MealBabiesField form={form} />
       <View className="gap-2.5">
         <SearchField
@@ -68,11 +71,10 @@ export function MealFields({
         <>
           {errors.foodIds !== undefined && <ErrorNotice message={errors.foodIds} />}
           <MealWarnings draft={draft} options={options} />
-          <LikingField form={form} catalog={options.catalog} />
-          <ServingFields form={form} />
-          <ReactionFields value={draft} onChange={form.update}>
-            <ReactionBabyField form={form} />
-          </ReactionFields>
+          <FoodValuesFields form={form} catalog={options.catalog} />
+          <View onLayout={(event) => onReactionLayout(event.nativeEvent.layout.y)}>
+            <ReactionEditor label="Any reaction?" form={form} catalog={options.catalog} />
+          </View>
           <MealNoteField form={form} onFocus={onNoteFocus} />
         </>
       )}

@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/buttons/Button';
 import { TextField } from '@/components/ui/forms/TextField';
-import { MAX_NOTE_LENGTH, type MealDraft } from '@/domain/logging/mealDraft';
+import type { MealDraft } from '@/domain/logging/mealDraft';
+import { getNoteLimit } from '@/domain/logging/notes';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
 
 interface MealNoteFieldProps {
   form: DraftForm<MealDraft>;
-
   onFocus: () => void;
 }
 
 export function MealNoteField({
-  form: { draft, errors, update },
+  form: { draft, initialDraft, errors, update },
   onFocus,
 }: MealNoteFieldProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(draft.note !== '');
@@ -34,7 +34,7 @@ export function MealNoteField({
       label="Note"
       placeholder="Anything you’d like to remember"
       value={draft.note}
-      characterLimit={MAX_NOTE_LENGTH}
+      characterLimit={getNoteLimit(initialDraft.note)}
       error={errors.note}
       onChangeText={(note) => update({ note })}
       onFocus={onFocus}

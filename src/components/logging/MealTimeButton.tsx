@@ -9,12 +9,21 @@ import { MealTimeSheet } from './MealTimeSheet';
 
 interface MealTimeButtonProps {
   form: DraftForm<MealDraft>;
+  onOpen: () => void;
 }
 
-export function MealTimeButton({ form: { draft, update } }: MealTimeButtonProps): ReactElement {
+export function MealTimeButton({
+  form: { draft, update },
+  onOpen,
+}: MealTimeButtonProps): ReactElement {
   const openOverlay = useOpenOverlay();
   const { formatLogTime } = useDateFormatter();
   const label = draft.time ? formatLogTime(draft.time) : 'Now';
+
+  function openTimeSheet(): void {
+    onOpen();
+    openOverlay(<MealTimeSheet initialDraft={draft} onChange={(time) => update({ time })} />);
+  }
 
   return (
     <Chip
@@ -22,9 +31,7 @@ export function MealTimeButton({ form: { draft, update } }: MealTimeButtonProps)
       accessibilityLabel={`Meal time: ${label}`}
       leading={<Icon name="time-outline" size={16} />}
       trailingIcon="chevron-down"
-      onPress={() =>
-        openOverlay(<MealTimeSheet initialDraft={draft} onChange={(time) => update({ time })} />)
-      }
+      onPress={openTimeSheet}
     />
   );
 }

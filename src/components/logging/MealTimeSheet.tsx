@@ -7,15 +7,18 @@ import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useOpenDateTimePicker } from '@/components/ui/forms/useOpenDateTimePicker';
+import { useBabies } from '@/contexts/BabiesContext';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { getLogDate } from '@/utils/dates';
-import { validateMealDraft, type MealDraft } from '@/domain/logging/mealDraft';
+import type { MealDraft } from '@/domain/logging/mealDraft';
 import {
   getMealTime,
   getPickerTime,
   selectPickerTime,
+  selectTimeOfDay,
   selectYesterday,
 } from '@/domain/logging/mealTime';
+import { validateMealTime } from '@/domain/logging/mealValidation';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 
 const PICKER_TITLES = { date: 'Day', time: 'Time' };
@@ -27,32 +30,33 @@ interface MealTimeSheetProps {
 }
 
 export function MealTimeSheet({ initialDraft, onChange }: MealTimeSheetProps): ReactElement {
+  const { babies } = useBabies();
   const { close } = useCurrentOverlay();
   const openDateTimePicker = useOpenDateTimePicker();
   const { formatRelativeDate, formatTime } = useDateFormatter();
   const [draft, setDraft] = useState(initialDraft);
   const time = getMealTime(draft, new Date());
-  const error = validateMealDraft(draft, new Date()).time;
+  const error = validateMealTime(draft, babies, new Date());
 
   function selectShortcut(shortcutTime: MealDraft['time']): void {
     onChange(shortcutTime);
     close();
   }
 
-  function applyPickerTime(pickerTime: Date): void {
-    const newDraft = selectPickerTime(draft, pickerTime);
+  function changeDraft(newDraft: MealDraft): void {
     setDraft(newDraft);
     onChange(newDraft.time);
   }
 
   function openPicker(mode: keyof typeof PICKER_TITLES): void {
     const now = new Date();
+    const selectTime = mode === 'time' ? selectTimeOfDay : selectPickerTime;
     openDateTimePicker({
       title: PICKER_TITLES[mode],
       mode,
       initialValue: getPickerTime(draft, now),
       maximumDate: mode === 'date' ? now : undefined,
-      onConfirm: applyPickerTime,
+      onConfirm: (pickerTime) => changeDraft(selectTime(draft, pickerTime, now)),
     });
   }
 

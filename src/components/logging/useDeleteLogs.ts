@@ -1,7 +1,7 @@
+import { useConfirmPauseEnd } from '@/components/reactions/useConfirmPauseEnd';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useMealActions } from '@/hooks/logging/useMealActions';
 import { showSuccessToast } from '@/lib/toast';
-import { useConfirmPauseEnd } from './useConfirmPauseEnd';
 
 /** Returns a function that deletes logs and offers Undo. It asks first if a pause would end. */
 export function useDeleteLogs(): (logIds: string[]) => void {

@@ -2,17 +2,25 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatFoodList } from '@/components/foods/foodText';
 import { FoodTile } from '@/components/foods/FoodTile';
-import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
 import { AppText } from '@/components/ui/display/AppText';
 import { Icon, type IconName } from '@/components/ui/display/Icon';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
+import type { LogEntry } from '@/domain/logging/meals';
 import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
+import { useAuthorName } from '@/hooks/caregivers/useAuthorName';
 import type { DateFormatter } from '@/utils/formatDate';
 import { formatAllergenList } from '@/utils/formatText';
 import { HealthTopicRow } from './HealthTopicRow';
 import { ReactionBadge } from './ReactionBadge';
-import { formatOnsetDelay, formatMealFoods, formatSymptoms } from './reactionText';
+import {
+  formatDuration,
+  formatMealFoods,
+  formatOnsetDelay,
+  formatSymptoms,
+  formatTreatments,
+} from './reactionText';
+import { useOpenReactionSheet } from './useOpenReactionSheet';
 
 interface DetailRowProps {
   icon: IconName;
@@ -30,16 +38,23 @@ function DetailRow({ icon, text }: DetailRowProps): ReactElement {
   );
 }
 
+function formatEntries(entries: LogEntry[]): string {
+  return formatFoodList(entries.map(({ food }) => food));
+}
+
 interface ReactionCardProps {
   event: ReactionEvent;
   dateFormatter: DateFormatter;
 }
 
 export function ReactionCard({ event, dateFormatter }: ReactionCardProps): ReactElement {
-  const { symptoms, delayMinutes, allergenIds, notes } = event;
-  const openLogSheet = useOpenLogSheet();
+  const { symptoms, delayMinutes, reactionDurationMinutes, treatments, allergenIds, notes } = event;
+  const openReactionSheet = useOpenReactionSheet();
+  const getAuthorName = useAuthorName();
+  const reporterName = getAuthorName(event.reportedByUserId);
   const foodNames = formatMealFoods(event);
-  const otherFoodNames = formatFoodList(event.otherFoods);
+  const ruledOutNames = formatEntries(event.otherEntries.filter(({ log }) => log.isRuledOut));
+  const otherFoodNames = formatEntries(event.otherEntries.filter(({ log }) => !log.isRuledOut));
 
   return (
     <RowGroup>
@@ -57,7 +72,7 @@ export function ReactionCard({ event, dateFormatter }: ReactionCardProps): React
             icon="create-outline"
             color="link"
             label={`Edit reaction to ${foodNames}`}
-            onPress={() => openLogSheet({ logIds: event.logIds })}
+            onPress={() => openReactionSheet(event.logIds)}
           />
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
@@ -67,16 +82,28 @@ export function ReactionCard({ event, dateFormatter }: ReactionCardProps): React
         {delayMinutes !== null && (
           <DetailRow icon="time-outline" text={formatOnsetDelay(delayMinutes)} />
         )}
+        {reactionDurationMinutes !== null && (
+          <DetailRow icon="hourglass-outline" text={formatDuration(reactionDurationMinutes)} />
+        )}
+        {treatments.length > 0 && (
+          <DetailRow icon="medkit-outline" text={formatTreatments(treatments)} />
+        )}
         {allergenIds.length > 0 && (
           <DetailRow icon="pricetag-outline" text={`Contains ${formatAllergenList(allergenIds)}`} />
         )}
         {event.entries.some(({ food }) => food.status === 'unknown') && (
           <DetailRow icon="help-circle-outline" text="Allergens unknown: check the label" />
         )}
+        {ruledOutNames !== '' && (
+          <DetailRow icon="remove-circle-outline" text={`Ruled out: ${ruledOutNames}`} />
+        )}
         {otherFoodNames !== '' && (
           <DetailRow icon="restaurant-outline" text={`Also in this meal: ${otherFoodNames}`} />
         )}
         {notes.length > 0 && <DetailRow icon="chatbubble-outline" text={notes.join('\n')} />}
+        {reporterName !== null && (
+          <DetailRow icon="person-outline" text={`Reported by ${reporterName}`} />
+        )}
       </View>
       {event.healthTopics.map((topic) => (
         <HealthTopicRow key={topic.conditionCode} topic={topic} />

@@ -1,32 +1,27 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FoodTile } from '@/components/foods/FoodTile';
-import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
 import { Button } from '@/components/ui/buttons/Button';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { Section } from '@/components/ui/layout/Section';
-import { useOpenOverlay } from '@/contexts/OverlayContext';
 import type { Meal } from '@/domain/logging/meals';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import type { Baby } from '@/lib/types';
 import { REACTION_LABELS } from '@/utils/labels';
-import { ReactionReportSheet } from './ReactionReportSheet';
 import { formatMealFoods } from './reactionText';
+import { useOpenReactionSheet } from './useOpenReactionSheet';
 
 interface RecentMealListProps {
   baby: Baby;
   meals: Meal[];
+  onLogMeal: () => void;
 }
 
-export function RecentMealList({ baby, meals }: RecentMealListProps): ReactElement {
-  const openOverlay = useOpenOverlay();
-  const openLogSheet = useOpenLogSheet();
+export function RecentMealList({ baby, meals, onLogMeal }: RecentMealListProps): ReactElement {
+  const openReactionSheet = useOpenReactionSheet(() => router.dismissTo('/reactions'));
   const { formatLogTime } = useDateFormatter();
-
-  function logMeal(): void {
-    openLogSheet({ babyId: baby.id });
-  }
 
   function formatMealCaption(meal: Meal): string {
     if (meal.worstReaction === 'none') return formatLogTime(meal);
@@ -40,7 +35,7 @@ export function RecentMealList({ baby, meals }: RecentMealListProps): ReactEleme
         title="No recent meals"
         message={`Log what ${baby.name} ate, and add the reaction as you go.`}
       >
-        <Button label="Log the meal" icon="add" onPress={logMeal} />
+        <Button label="Log the meal" icon="add" onPress={onLogMeal} />
       </EmptyState>
     );
   }
@@ -54,11 +49,11 @@ export function RecentMealList({ baby, meals }: RecentMealListProps): ReactEleme
             titleVariant="item"
             subtitle={formatMealCaption(meal)}
             leading={<FoodTile food={meal.entries[0].food} size="small" />}
-            onPress={() => openOverlay(<ReactionReportSheet baby={baby} meal={meal} />)}
+            onPress={() => openReactionSheet(meal.logIds)}
           />
         ))}
       </RowGroup>
-      <Button variant="link" icon="add" label="Not here? Log the meal" onPress={logMeal} />
+      <Button variant="link" icon="add" label="Not here? Log the meal" onPress={onLogMeal} />
     </Section>
   );
 }

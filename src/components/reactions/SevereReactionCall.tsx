@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/display/AppText';
 
 const MESSAGE = 'This may be an emergency. Call first.';
 
-/** Belongs in the pinned footer of a form with ReactionFields, where scrolling cannot hide it. */
+/** Belongs in the pinned footer of a form with ReactionEditor, where scrolling cannot hide it. */
 export function SevereReactionCall(): ReactElement {
   return (
     <>

@@ -1,7 +1,9 @@
 import type { Meal } from '@/domain/logging/meals';
+import { getOnsetTime, getReactionDelayMinutes, type Onset } from '@/domain/reactions/onset';
 import type { Pauses } from '@/domain/reactions/pauses';
 import { getSymptomLabel } from '@/domain/reactions/symptoms';
-import type { Baby, SymptomId } from '@/lib/types';
+import { getTreatmentLabel } from '@/domain/reactions/treatments';
+import type { Baby, SymptomId, TreatmentId } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { formatMinutes } from '@/utils/formatMinutes';
 import { formatList } from '@/utils/formatText';
@@ -43,4 +45,18 @@ export function formatDoctor([baby, ...otherBabies]: Baby[]): string {
 export function formatOnsetDelay(delayMinutes: number): string {
   if (delayMinutes === 0) return 'Started during the meal';
   return `Started ${formatMinutes(delayMinutes)} after the meal`;
+}
+
+export function formatOnset(onset: Onset, eatenAt: string): string {
+  const reactionOnsetAt = getOnsetTime(onset, eatenAt).toISOString();
+  const delayMinutes = getReactionDelayMinutes({ eatenAt, reactionOnsetAt });
+  return delayMinutes === null ? 'This is before the meal' : formatOnsetDelay(delayMinutes);
+}
+
+export function formatDuration(durationMinutes: number): string {
+  return `Lasted about ${formatMinutes(durationMinutes)}`;
+}
+
+export function formatTreatments(treatmentIds: TreatmentId[]): string {
+  return treatmentIds.map(getTreatmentLabel).join(' · ');
 }

@@ -1,95 +1,134 @@
-import type { Amount, Baby, FoodLog, Liking } from '@/lib/types';
-import { removeDuplicates, type NonEmptyArray } from '@/utils/collections';
-import { countCharacters } from '@/utils/text';
+import {
+  createReactionDraft,
+  EMPTY_REACTION_DRAFT,
+  type ReactionDraft,
+} from '@/domain/reactions/reactionDraft';
+import type { Baby, FoodLog, Texture } from '@/lib/types';
+import { hasSameJson, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
 import type { LogTime } from '@/utils/dates';
-import { STYLE_TEXTURES } from '@/domain/foods/textures';
-import { collectFieldErrors, type FieldErrors } from '@/utils/validation';
+import { joinNotes } from './notes';
 
-export const MAX_NOTE_LENGTH = 500;
+/** The values that each food of a meal has for itself. */
+export type FoodValues = Pick<FoodLog, 'form' | 'amount' | 'liking'>;
 
-/** The values of the Log sheet. */
-export type MealDraft = Pick<
-  FoodLog,
-  'mealId' | 'form' | 'amount' | 'liking' | 'reaction' | 'symptoms' | 'recipeId'
-> & {
+/** The values of the Log sheet and of the reaction sheet. */
+export type MealDraft = ReactionDraft & {
+  mealId: string;
+  /** Exactly one in an edit. */
   babyIds: string[];
   foodIds: string[];
-  /** Exceptions to `liking`. */
-  likingByFoodId: Partial<Record<string, Liking>>;
-  /** The one baby that the reaction applies to, or null for every baby in `babyIds`. */
-  reactionBabyId: string | null;
+  recipeId: string | null;
+  valuesByFoodId: Record<string, FoodValues>;
+  /** For a food that has no entry in `valuesByFoodId` and corrects no other food. */
+  defaultValues: FoodValues;
+  /** Who reacted. Read only when `babyIds` has several. */
+  reactionBabyIds: string[];
   /** Null for the time of saving. */
   time: LogTime | null;
+  /** Whether a corrected time also applies to the other babies who shared the meal. */
+  isTimeShared: boolean;
   note: string;
-  /** The logs being edited, as they were when the sheet opened. Null for a new meal. */
-  originalLogs: NonEmptyArray<FoodLog> | null;
+  /** The logs being edited, as they were when the sheet opened. Empty for a new meal. */
+  originalLogs: FoodLog[];
+  /** The meal's other logs at that moment, of every baby. */
+  siblingLogs: FoodLog[];
 };
 
 /** The fields that a new meal can start with: never a reaction, a symptom or a note. */
 export type MealPrefill = Partial<Pick<MealDraft, 'foodIds' | 'recipeId' | 'time'>>;
 
-export function createMealDraft(mealId: string, baby: Baby, prefill: MealPrefill = {}): MealDraft {
+export function createMealDraft(
+  mealId: string,
+  babyId: string,
+  texture: Texture,
+  prefill: MealPrefill = {},
+): MealDraft {
   return {
+    ...EMPTY_REACTION_DRAFT,
     mealId,
-    babyIds: [baby.id],
+    babyIds: [babyId],
     foodIds: removeDuplicates(prefill.foodIds ?? []),
     recipeId: prefill.recipeId ?? null,
-    form: STYLE_TEXTURES[baby.feedingStyle][0],
-    amount: 'some',
-    liking: 'liked',
-    likingByFoodId: {},
-    reaction: 'none',
-    symptoms: [],
-    reactionBabyId: null,
+    valuesByFoodId: {},
+    defaultValues: { form: texture, amount: 'some', liking: 'liked' },
+    reactionBabyIds: [],
     time: prefill.time ?? null,
+    isTimeShared: true,
     note: '',
-    originalLogs: null,
+    originalLogs: [],
+    siblingLogs: [],
   };
 }
 
-/** Applies `liking` to every food. Refused preselects the amount none. */
-export function selectLiking(draft: MealDraft, liking: Liking): MealDraft {
-  return { ...draft, liking, likingByFoodId: {}, amount: getAmountForLiking(draft, liking) };
+/** Opens some or all logs of one baby's meal. The reaction is always that of the whole meal. */
+export function createEditDraft(logs: NonEmptyArray<FoodLog>, siblingLogs: FoodLog[]): MealDraft {
+  const [{ mealId, babyId, form, recipeId, eatenAt, utcOffsetMinutes }] = logs;
+  const foodIds = logs.map((log) => log.foodId);
+  const time = { eatenAt, utcOffsetMinutes };
+  const draft = {
+    ...createMealDraft(mealId, babyId, form, { foodIds, recipeId, time }),
+    valuesByFoodId: Object.fromEntries(logs.map((log) => [log.foodId, pickFoodValues(log)])),
+    note: joinNotes(logs.map((log) => log.note)) ?? '',
+    originalLogs: logs,
+    siblingLogs,
+  };
+  return { ...draft, ...createReactionDraft(listOriginalMealLogs(draft)) };
 }
 
-export function selectFoodLiking(draft: MealDraft, foodId: string, liking: Liking): MealDraft {
-  return { ...draft, likingByFoodId: { ...draft.likingByFoodId, [foodId]: liking } };
+export function isEditDraft({ originalLogs }: MealDraft): boolean {
+  return originalLogs.length > 0;
 }
 
-export function getFoodLiking(draft: MealDraft, foodId: string): Liking {
-  return draft.likingByFoodId[foodId] ?? draft.liking;
+/** Returns the draft that describes what was stored when the sheet opened. */
+export function getBaseDraft(draft: MealDraft): MealDraft {
+  const [firstLog, ...otherLogs] = draft.originalLogs;
+  if (firstLog) return createEditDraft([firstLog, ...otherLogs], draft.siblingLogs);
+  return { ...draft, ...EMPTY_REACTION_DRAFT, foodIds: [], note: '' };
 }
 
-/** Returns the draft's amount, adjusted when `liking` differs from the draft's. */
-export function getAmountForLiking(draft: MealDraft, liking: Liking): Amount {
-  if (liking === draft.liking) return draft.amount;
-  if (liking === 'refused') return 'none';
-  return draft.amount === 'none' ? 'some' : draft.amount;
+/** Returns the edited baby's logs of the meal that are not being edited. */
+export function listOwnSiblingLogs({ originalLogs, siblingLogs }: MealDraft): FoodLog[] {
+  return siblingLogs.filter((log) => log.babyId === originalLogs[0]?.babyId);
 }
 
-/** The amount none is offered with a refusal only. */
-export function listAmountOptions({ liking, amount }: MealDraft): Amount[] {
-  const amounts: Amount[] = ['taste', 'some', 'lots'];
-  return liking === 'refused' || amount === 'none' ? ['none', ...amounts] : amounts;
+/** Returns the edited baby's whole meal, as it was when the sheet opened. */
+export function listOriginalMealLogs(draft: MealDraft): FoodLog[] {
+  return [...draft.originalLogs, ...listOwnSiblingLogs(draft)];
 }
 
-export function validateMealDraft(draft: MealDraft, now: Date): FieldErrors<MealDraft> {
-  return collectFieldErrors<MealDraft>({
-    babyIds: draft.babyIds.length > 0 ? undefined : 'Choose at least one baby.',
-    foodIds: draft.foodIds.length > 0 ? undefined : 'Choose at least one food.',
-    time: validateTime(draft, now),
-    note: validateNote(draft.note),
-  });
+/** Returns the foods that the reaction can apply to. */
+export function listMealFoodIds(draft: MealDraft): string[] {
+  const siblingFoodIds = listOwnSiblingLogs(draft).map((log) => log.foodId);
+  return removeDuplicates([...draft.foodIds, ...siblingFoodIds]);
 }
 
-export function validateNote(note: string): string | undefined {
-  const excessLength = countCharacters(note) - MAX_NOTE_LENGTH;
-  if (excessLength <= 0) return undefined;
-  return `A meal’s note can have up to ${MAX_NOTE_LENGTH} characters. Remove ${excessLength}.`;
+export function listReactionBabyIds({ babyIds, reactionBabyIds }: MealDraft): string[] {
+  return babyIds.length > 1 ? babyIds.filter((id) => reactionBabyIds.includes(id)) : babyIds;
 }
 
-/** A saved time stays valid, since a device with a fast clock may have written it. */
-function validateTime({ time, originalLogs }: MealDraft, now: Date): string | undefined {
-  if (time === null || originalLogs?.some((log) => log.eatenAt === time.eatenAt)) return undefined;
-  return time.eatenAt > now.toISOString() ? 'The time can’t be in the future.' : undefined;
+/** A sync can remove a selected baby while the sheet is open. Its reaction goes to no other baby. */
+export function dropRemovedBabies(draft: MealDraft, babies: Baby[]): MealDraft {
+  const babyIds = draft.babyIds.filter((babyId) => babies.some(({ id }) => id === babyId));
+  const hasReactionBaby = listReactionBabyIds(draft).some((id) => babyIds.includes(id));
+  return { ...draft, ...(!hasReactionBaby && EMPTY_REACTION_DRAFT), babyIds };
+}
+
+/** Each added food corrects one removed food, in order. Returns the one that `foodId` corrects. */
+export function findCorrectedFoodId(draft: MealDraft, foodId: string): string | undefined {
+  const originalIds = removeDuplicates(draft.originalLogs.map((log) => log.foodId));
+  const removedIds = originalIds.filter((id) => !draft.foodIds.includes(id));
+  const addedIds = draft.foodIds.filter((id) => !originalIds.includes(id));
+  return removedIds[addedIds.indexOf(foodId)];
+}
+
+export function isTimeCorrected(draft: MealDraft): boolean {
+  return !hasSameJson(draft.time, getBaseDraft(draft).time);
+}
+
+export function isBabyCorrected({ babyIds, originalLogs }: MealDraft): boolean {
+  return originalLogs.some((log) => !babyIds.includes(log.babyId));
+}
+
+function pickFoodValues({ form, amount, liking }: FoodLog): FoodValues {
+  return { form, amount, liking };
 }

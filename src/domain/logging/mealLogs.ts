@@ -1,166 +1,166 @@
-import type { FoodLog } from '@/lib/types';
-import { getChangedFields, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
-import { sanitizeText } from '@/utils/text';
-import { getAmountForLiking, getFoodLiking, type MealDraft } from './mealDraft';
-import { getMealTime } from './mealTime';
 import {
-  applySeverityFloor,
-  combineReactions,
-  hasReaction,
-  isReactionAtLeast,
-  type ReactionValues,
-} from '@/domain/reactions/reactions';
+  applyReactionDraft,
+  hasUnseenReaction,
+  markRuledOutLogs,
+} from '@/domain/reactions/reactionLogs';
+import { NO_REACTION } from '@/domain/reactions/reactionRecord';
+import type { FoodLog } from '@/lib/types';
+import { hasSameJson, indexBy } from '@/utils/collections';
+import type { LogTime } from '@/utils/dates';
+import { getFoodValues } from './foodValues';
+import {
+  getBaseDraft,
+  isBabyCorrected,
+  isEditDraft,
+  isTimeCorrected,
+  listMealFoodIds,
+  listOriginalMealLogs,
+  listOwnSiblingLogs,
+  listReactionBabyIds,
+  type MealDraft,
+} from './mealDraft';
+import { applyFoodChanges } from './mealFoods';
+import { joinMeals, listDestinationLogs, listSharedLogs, moveLogToTime } from './mealMoves';
+import { getMealKey, includesLog } from './meals';
+import { getMealTime } from './mealTime';
+import { joinNotes, mergeNoteEdit } from './notes';
 
 type SaveContext = { now: Date; userId: string; generateId: () => string };
 
-/** Identifies a log within a meal. */
-type LogTarget = Pick<FoodLog, 'babyId' | 'foodId'>;
-
-type ServingValues = Pick<
-  FoodLog,
-  'eatenAt' | 'utcOffsetMinutes' | 'form' | 'amount' | 'liking' | 'note'
->;
-
-/** Opens one log, or one baby's meal, for editing. It shows the log with the worst reaction. */
-export function createEditDraft(logs: NonEmptyArray<FoodLog>): MealDraft {
-  const log = findWorstLog(logs);
-  const otherLikingLogs = logs.filter((other) => other.liking !== log.liking);
-  return {
-    mealId: log.mealId,
-    babyIds: [log.babyId],
-    foodIds: removeDuplicates(logs.map(({ foodId }) => foodId)),
-    recipeId: log.recipeId,
-    form: log.form,
-    amount: log.amount,
-    liking: log.liking,
-    likingByFoodId: Object.fromEntries(
-      otherLikingLogs.map(({ foodId, liking }) => [foodId, liking]),
-    ),
-    reaction: log.reaction,
-    symptoms: log.symptoms,
-    reactionBabyId: log.babyId,
-    time: { eatenAt: log.eatenAt, utcOffsetMinutes: log.utcOffsetMinutes },
-    note: log.note ?? '',
-    originalLogs: logs,
-  };
-}
+type MealSave = SaveContext & {
+  draft: MealDraft;
+  /** The meal's time before this save. Another device may have changed it. */
+  storedTime: LogTime;
+  /** Gives a log the corrected time, if there is one. */
+  correctTime: (log: FoodLog) => FoodLog;
+};
 
 /**
- * Returns the logs to write so that there is one per food and baby of the draft. `storedLogs` are
- * the current logs with its `mealId`, so saving a draft again adds nothing.
+ * Applies what the parent changed to the logs as they are now, and returns the logs that differ.
+ * `storedLogs` has the live logs with the draft's `mealId`, and every log that the sheet opened with.
  */
 export function buildMealLogs(
   draft: MealDraft,
   storedLogs: FoodLog[],
   context: SaveContext,
 ): FoodLog[] {
-  const newLogs = draft.babyIds
-    .flatMap((babyId) => draft.foodIds.map((foodId) => ({ babyId, foodId })))
-    .filter((target) => !storedLogs.some((log) => isSameTarget(log, target)))
-    .map((target) => createLog(target, draft, context));
-  return [...storedLogs.flatMap((log) => updateLog(log, draft, context.now) ?? []), ...newLogs];
+  const storedTime = getStoredTime(draft, storedLogs, context.now);
+  const correctTime = createTimeCorrection(draft, context);
+  const save = { ...context, draft, storedTime, correctTime };
+  const sharedLogs = draft.isTimeShared ? listSharedLogs(draft) : [];
+
+  const mealLogs = getBaseDraft(draft).babyIds.flatMap((id) => updateMeal(id, storedLogs, save));
+  const updatedLogs = replaceLogs(storedLogs, [
+    ...mealLogs,
+    ...correctBaby(draft, mealLogs, storedLogs),
+    ...storedLogs.filter((log) => includesLog(sharedLogs, log)).map(correctTime),
+  ]);
+  return markRuledOutLogs(updatedLogs, storedLogs)
+    .filter((log) => !storedLogs.some((storedLog) => hasSameJson(storedLog, log)))
+    .map((log) => ({ ...log, updatedAt: context.now.toISOString() }));
+}
+
+/** Reports whether another device added to the meal's reaction while the sheet was open. */
+export function hasPulledReaction(draft: MealDraft, storedLogs: FoodLog[]): boolean {
+  const originalLogs = listOriginalMealLogs(draft);
+  return storedLogs.some(
+    (log) => includesLog(originalLogs, log) && hasUnseenReaction(log, originalLogs),
+  );
 }
 
 export function setLogDeleted(log: FoodLog, deleted: boolean, now: Date): FoodLog {
   return { ...log, deleted, updatedAt: now.toISOString() };
 }
 
-/** A food that an edit adds or corrects takes the meal's reaction together with its onset. */
-function createLog(target: LogTarget, draft: MealDraft, context: SaveContext): FoodLog {
-  const reaction = getReactionValues(draft, target.babyId);
-  const originalOnsetAt = draft.originalLogs && findWorstLog(draft.originalLogs).reactionOnsetAt;
+/** Returns every log of the baby's meal, with the changes to its foods, note, time and reaction. */
+function updateMeal(babyId: string, allStoredLogs: FoodLog[], save: MealSave): FoodLog[] {
+  const { draft, storedTime, userId } = save;
+  const originalLogs = listOriginalMealLogs(draft);
+  const storedLogs = allStoredLogs.filter(
+    (log) =>
+      includesLog(originalLogs, log) ||
+      (log.babyId === babyId && log.eatenAt === storedTime.eatenAt),
+  );
+  const originalNotes = draft.originalLogs.map((log) => log.note);
+  const storedNotes = storedLogs.filter((log) => isEditedLog(draft, log)).map((log) => log.note);
+  const isNoteEdited = draft.note !== getBaseDraft(draft).note;
+  const note = isNoteEdited
+    ? mergeNoteEdit(originalNotes, storedNotes, draft.note)
+    : joinNotes(storedNotes);
+
+  const logs = applyFoodChanges(storedLogs, draft, (foodId) =>
+    createLog({ babyId, foodId, note }, save),
+  ).map((log) => {
+    if (!isEditedLog(draft, log)) return log;
+    return save.correctTime(isNoteEdited ? { ...log, note } : log);
+  });
+
+  if (!listReactionBabyIds(getBaseDraft(draft)).includes(babyId)) return logs;
+  const foodIds = listMealFoodIds(draft);
+  return applyReactionDraft(logs, draft, { babyId, foodIds, originalLogs, storedLogs, userId });
+}
+
+function createLog(
+  fields: Pick<FoodLog, 'babyId' | 'foodId' | 'note'>,
+  { draft, storedTime, now, userId, generateId }: MealSave,
+): FoodLog {
   return {
-    id: context.generateId(),
-    ...target,
-    ...getServingValues(draft, target.foodId, context.now),
-    ...reaction,
+    id: generateId(),
+    ...fields,
+    ...storedTime,
+    ...getFoodValues(draft, fields.foodId),
+    ...NO_REACTION,
+    isRuledOut: false,
     mealId: draft.mealId,
     recipeId: draft.recipeId,
-    reactionOnsetAt: hasReaction(reaction) ? originalOnsetAt : null,
-    reactionDurationMinutes: null,
-    treatments: [],
-    reactionNote: null,
-    isRuledOut: false,
-    createdByUserId: context.userId,
-    reportedByUserId: hasReaction(reaction) ? context.userId : null,
-    updatedAt: context.now.toISOString(),
+    createdByUserId: userId,
+    updatedAt: now.toISOString(),
     deleted: false,
   };
 }
 
-/**
- * Applies only the fields changed in the sheet, so an edit pulled while it was open survives, as
- * does a note that it did not show. Returns null for a log of the meal that the draft does not concern.
- */
-function updateLog(log: FoodLog, draft: MealDraft, now: Date): FoodLog | null {
-  const isSelected = draft.babyIds.includes(log.babyId) && draft.foodIds.includes(log.foodId);
-  const originalLog = draft.originalLogs?.find(({ id }) => id === log.id);
-  if (!isSelected) return originalLog ? setLogDeleted(log, true, now) : null;
-
-  const updatedAt = now.toISOString();
-  if (!draft.originalLogs || !originalLog) {
-    return { ...log, ...combineReactions(log, getReactionValues(draft, log.babyId)), updatedAt };
-  }
-  const originalDraft = createEditDraft(draft.originalLogs);
-  const changedValues = getChangedFields(
-    getServingValues(originalDraft, log.foodId, now),
-    getServingValues(draft, log.foodId, now),
-  );
-  const hasHiddenNote = originalLog.note !== null && originalLog.note !== originalDraft.note;
-  if (hasHiddenNote) delete changedValues.note;
-
-  const editedReaction = getEditedReaction(originalLog, originalDraft, draft);
-  const reaction = isSameReaction(log, originalLog)
-    ? editedReaction
-    : combineReactions(log, editedReaction);
-  const reactionOnsetAt = hasReaction(reaction) ? log.reactionOnsetAt : null;
-  return { ...log, ...changedValues, ...reaction, reactionOnsetAt, updatedAt };
+/** An edit of a whole meal also covers the foods that were pulled while the sheet was open. */
+function isEditedLog(draft: MealDraft, log: FoodLog): boolean {
+  if (log.deleted || includesLog(draft.siblingLogs, log)) return false;
+  const isWholeMeal = listOwnSiblingLogs(draft).length === 0;
+  return isWholeMeal || includesLog(draft.originalLogs, log) || draft.foodIds.includes(log.foodId);
 }
 
-/** Editing a meal's reaction does not extend it to the foods that it never applied to. */
-function getEditedReaction(
-  originalLog: FoodLog,
-  originalDraft: MealDraft,
+function getStoredTime(draft: MealDraft, storedLogs: FoodLog[], now: Date): LogTime {
+  const storedLog = storedLogs
+    .filter((log) => !log.deleted && log.mealId === draft.mealId)
+    .find((log) => !isEditDraft(draft) || includesLog(listOriginalMealLogs(draft), log));
+  const { eatenAt, utcOffsetMinutes } =
+    storedLog ?? draft.originalLogs[0] ?? getMealTime(draft, now);
+  return { eatenAt, utcOffsetMinutes };
+}
+
+/** Logs that move to another time without the rest of their baby's meal become a new meal. */
+function createTimeCorrection(
   draft: MealDraft,
-): ReactionValues {
-  const values = getReactionValues(draft, originalLog.babyId);
-  const isUnaffected = hasReaction(originalDraft) && !hasReaction(originalLog);
-  if (isUnaffected || isSameReaction(values, originalDraft)) {
-    return { reaction: originalLog.reaction, symptoms: originalLog.symptoms };
-  }
-  return values;
+  { now, generateId }: SaveContext,
+): MealSave['correctTime'] {
+  if (!isTimeCorrected(draft)) return (log) => log;
+  const newMealId = listDestinationLogs(draft).length > 0 ? generateId() : null;
+  const time = getMealTime(draft, now);
+  return (log) => ({ ...moveLogToTime(log, time), mealId: newMealId ?? log.mealId });
 }
 
-function getServingValues(draft: MealDraft, foodId: string, now: Date): ServingValues {
-  const liking = getFoodLiking(draft, foodId);
-  return {
-    ...getMealTime(draft, now),
-    form: draft.form,
-    amount: getAmountForLiking(draft, liking),
-    liking,
-    note: sanitizeText(draft.note) || null,
-  };
+/** Returns the logs that a correction of the baby changes. It loses to an unseen reaction. */
+function correctBaby(draft: MealDraft, mealLogs: FoodLog[], storedLogs: FoodLog[]): FoodLog[] {
+  const [babyId] = draft.babyIds;
+  if (babyId === undefined || !isBabyCorrected(draft)) return [];
+  if (hasPulledReaction(draft, storedLogs)) return [];
+  const movedLogs = mealLogs
+    .filter((log) => isEditedLog(draft, log))
+    .map((log) => ({ ...log, babyId }));
+  const destinationLogs = storedLogs
+    .filter((log) => !log.deleted && !includesLog(movedLogs, log))
+    .filter((log) => movedLogs.some((movedLog) => getMealKey(movedLog) === getMealKey(log)));
+  return joinMeals(movedLogs, destinationLogs);
 }
 
-function getReactionValues(draft: MealDraft, babyId: string): ReactionValues {
-  const { reaction, symptoms, reactionBabyId } = draft;
-  const isForAnotherBaby = draft.babyIds.some((id) => id === reactionBabyId && id !== babyId);
-  if (isForAnotherBaby) return { reaction: 'none', symptoms: [] };
-  return applySeverityFloor({ reaction, symptoms });
-}
-
-/** Contact redness has no severity, but outranks a log without symptoms. */
-function findWorstLog(logs: NonEmptyArray<FoodLog>): FoodLog {
-  return logs.reduce(
-    (worst, other) => (isReactionAtLeast(worst.reaction, other.reaction) ? worst : other),
-    logs.find(hasReaction) ?? logs[0],
-  );
-}
-
-function isSameTarget(first: LogTarget, second: LogTarget): boolean {
-  return first.babyId === second.babyId && first.foodId === second.foodId;
-}
-
-function isSameReaction(first: ReactionValues, second: ReactionValues): boolean {
-  return first.reaction === second.reaction && first.symptoms.join() === second.symptoms.join();
+/** Of several logs with one id, the last wins. */
+function replaceLogs(logs: FoodLog[], replacements: FoodLog[]): FoodLog[] {
+  return [...indexBy([...logs, ...replacements], (log) => log.id).values()];
 }

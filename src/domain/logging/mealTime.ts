@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { subDays } from 'date-fns/subDays';
 import {
   countDaysBetween,
@@ -9,6 +10,8 @@ import {
   type LogTime,
 } from '@/utils/dates';
 import type { MealDraft } from './mealDraft';
+
+const HALF_DAY_HOURS = 12;
 
 /** A draft without a time is eaten at `now`, in the device's time zone. */
 export function getMealTime({ time }: MealDraft, now: Date): LogTime {
@@ -28,6 +31,12 @@ export function selectPickerTime(draft: MealDraft, pickerTime: Date): MealDraft 
   const utcOffsetMinutes = getForeignOffset(draft) ?? deviceOffset;
   const eatenAt = addMinutes(pickerTime, deviceOffset - utcOffsetMinutes).toISOString();
   return { ...draft, time: { eatenAt, utcOffsetMinutes } };
+}
+
+/** A time of day 12 or more hours ahead means the day before, as 21:00 does at 00:30. */
+export function selectTimeOfDay(draft: MealDraft, pickerTime: Date, now: Date): MealDraft {
+  const isPreviousDay = differenceInHours(pickerTime, now) >= HALF_DAY_HOURS;
+  return selectPickerTime(draft, isPreviousDay ? subDays(pickerTime, 1) : pickerTime);
 }
 
 /** Moves the meal to yesterday and keeps its time of day. */

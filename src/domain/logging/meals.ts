@@ -2,7 +2,7 @@ import type { FoodLog, Reaction } from '@/lib/types';
 import { groupBy, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
 import { getFood, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
 import { getLogDate, type IsoDate, type LogTime } from '@/utils/dates';
-import { getWorstReaction } from '@/domain/reactions/reactions';
+import { readReaction } from '@/domain/reactions/reactionRecord';
 
 /** A log with the records that it refers to. */
 export type LogEntry = {
@@ -26,7 +26,7 @@ export function buildLogEntries(logs: FoodLog[], catalog: Catalog): LogEntry[] {
   return logs.map((log) => ({ log, food: getFood(catalog, log.foodId) }));
 }
 
-/** Keeps the order of `entries`. A log whose time was edited alone becomes a meal of its own. */
+/** Keeps the order of `entries`. Release 1.0 kept the `mealId` of a log that was moved alone. */
 export function groupIntoMeals(entries: LogEntry[]): Meal[] {
   const groups = groupBy(entries, ({ log }) => getMealKey(log));
   return [...groups.values()].map(buildMeal);
@@ -35,6 +35,10 @@ export function groupIntoMeals(entries: LogEntry[]): Meal[] {
 /** A log with the amount none records an offer, but no exposure. */
 export function isLogEaten(log: FoodLog): boolean {
   return log.amount !== 'none';
+}
+
+export function includesLog(logs: FoodLog[], { id }: FoodLog): boolean {
+  return logs.some((log) => log.id === id);
 }
 
 export function getMealKey({ babyId, mealId, eatenAt }: FoodLog): string {
@@ -52,7 +56,7 @@ export function buildMeal(entries: NonEmptyArray<LogEntry>): Meal {
     date: getLogDate(log),
     entries,
     logIds: entries.map((entry) => entry.log.id),
-    worstReaction: getWorstReaction(entries.map((entry) => entry.log.reaction)),
+    worstReaction: readReaction(entries.map((entry) => entry.log)).reaction,
   };
 }
 

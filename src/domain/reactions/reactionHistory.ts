@@ -1,5 +1,4 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import type { Allergen, AllergenId, FoodLog, SymptomId } from '@/lib/types';
+import type { Allergen, AllergenId, SymptomId } from '@/lib/types';
 import { groupBy, removeDuplicates } from '@/utils/collections';
 import type { FoodSummary } from '@/domain/foods/catalog';
 import {
@@ -9,6 +8,8 @@ import {
   type LogEntry,
   type Meal,
 } from '@/domain/logging/meals';
+import { getReactionDelayMinutes } from './onset';
+import { readReaction, type ReactionRecord } from './reactionRecord';
 import { hasReaction } from './reactions';
 
 const OTHER_FOOD_CONDITION_CODE = 'Z91.018';
@@ -22,30 +23,26 @@ export type HealthTopic = {
   allergenIds: AllergenId[];
 };
 
-/** One reaction. Its `entries` are the logs that it applies to. */
-export type ReactionEvent = Meal & {
-  symptoms: SymptomId[];
-  reactionOnsetAt: string | null;
-  /** From the meal to the onset, or null when no onset is recorded. */
-  delayMinutes: number | null;
-  notes: string[];
-  allergenIds: AllergenId[];
-  /** The rest of the meal. */
-  otherFoods: FoodSummary[];
-  healthTopics: HealthTopic[];
-};
+/** The reaction of one baby to one meal. Its `entries` are the suspected logs. */
+export type ReactionEvent = Meal &
+  ReactionRecord & {
+    /** From the meal to the onset, or null when no onset is recorded. */
+    delayMinutes: number | null;
+    /** The reaction's note, then the suspected logs' notes, where release 1.0 stored it. */
+    notes: string[];
+    allergenIds: AllergenId[];
+    /** The rest of the meal. Release 1.0 did not mark these logs as ruled out. */
+    otherEntries: LogEntry[];
+    healthTopics: HealthTopic[];
+  };
 
-/** `mealEntries` holds whole meals. Logs of a meal with different reactions are separate events. */
+/** `mealEntries` holds whole meals. */
 export function buildReactionEvents(
   mealEntries: LogEntry[],
   allergens: Allergen[],
 ): ReactionEvent[] {
   const meals = groupBy(mealEntries, ({ log }) => getMealKey(log));
-  return [...meals.values()].flatMap((entries) => {
-    const reactionEntries = entries.filter(({ log }) => hasReaction(log));
-    const reactions = groupBy(reactionEntries, ({ log }) => getReactionKey(log));
-    return [...reactions.values()].map((group) => buildEvent(buildMeal(group), entries, allergens));
-  });
+  return [...meals.values()].flatMap((entries) => buildEvent(entries, allergens) ?? []);
 }
 
 /** Returns the Health Info links for a reaction. Repeated vomiting adds the FPIES summary. */
@@ -74,30 +71,21 @@ function getHealthTopics(
   return topics;
 }
 
-export function getReactionDelayMinutes({
-  eatenAt,
-  reactionOnsetAt,
-}: Pick<FoodLog, 'eatenAt' | 'reactionOnsetAt'>): number | null {
-  if (reactionOnsetAt === null || reactionOnsetAt < eatenAt) return null;
-  return differenceInMinutes(reactionOnsetAt, eatenAt, { roundingMethod: 'round' });
-}
+function buildEvent(mealEntries: LogEntry[], allergens: Allergen[]): ReactionEvent | null {
+  const [firstSuspect, ...otherSuspects] = mealEntries.filter(({ log }) => hasReaction(log));
+  if (!firstSuspect) return null;
 
-function getReactionKey({ reaction, symptoms, reactionOnsetAt }: FoodLog): string {
-  return JSON.stringify([reaction, symptoms, reactionOnsetAt]);
-}
-
-function buildEvent(meal: Meal, mealEntries: LogEntry[], allergens: Allergen[]): ReactionEvent {
-  const [{ log }] = meal.entries;
+  const meal = buildMeal([firstSuspect, ...otherSuspects]);
+  const record = readReaction(meal.entries.map((entry) => entry.log));
   const foods = meal.entries.map((entry) => entry.food);
-  const otherEntries = mealEntries.filter((entry) => !meal.entries.includes(entry));
+  const reactionNotes = record.reactionNote === null ? [] : [record.reactionNote];
   return {
     ...meal,
-    symptoms: log.symptoms,
-    reactionOnsetAt: log.reactionOnsetAt,
-    delayMinutes: getReactionDelayMinutes(log),
-    notes: listMealNotes(meal),
+    ...record,
+    delayMinutes: getReactionDelayMinutes({ ...meal, ...record }),
+    notes: removeDuplicates([...reactionNotes, ...listMealNotes(meal)]),
     allergenIds: removeDuplicates(foods.flatMap((food) => food.allergenIds)),
-    otherFoods: otherEntries.map((entry) => entry.food),
-    healthTopics: getHealthTopics(foods, log.symptoms, allergens),
+    otherEntries: mealEntries.filter(({ log }) => !hasReaction(log)),
+    healthTopics: getHealthTopics(foods, record.symptoms, allergens),
   };
 }

@@ -14,10 +14,10 @@ export {
 
 export type ReactionNotice = 'urgent' | 'moderate';
 
-/** Returns the screen that follows saving these reactions, if any. */
-export function getReactionNotice(reactions: Reaction[]): ReactionNotice | null {
-  if (reactions.includes('severe')) return 'urgent';
-  return reactions.includes('moderate') ? 'moderate' : null;
+/** Returns the screen that follows reporting a reaction of this severity, if any. */
+export function getReactionNotice(reaction: Reaction): ReactionNotice | null {
+  if (reaction === 'severe') return 'urgent';
+  return reaction === 'moderate' ? 'moderate' : null;
 }
 
 export function isPausingReaction(reaction: Reaction): boolean {

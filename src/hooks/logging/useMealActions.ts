@@ -1,7 +1,11 @@
+import { useBabies } from '@/contexts/BabiesContext';
 import { useSession } from '@/contexts/SessionContext';
+import type { Catalog } from '@/domain/foods/catalog';
 import type { CustomFoodDraft } from '@/domain/foods/customFood';
 import type { MealDraft } from '@/domain/logging/mealDraft';
-import { saveCustomFood } from '@/services/catalogService';
+import type { SavedMeal } from '@/domain/logging/savedMeal';
+import type { Baby } from '@/lib/types';
+import { loadCatalog, saveCustomFood } from '@/services/catalogService';
 import {
   deleteLogs,
   openMealDraft,
@@ -9,27 +13,35 @@ import {
   saveMeal,
   type ConfirmPauseEnd,
   type MealSource,
-  type SavedMeal,
 } from '@/services/mealService';
 
 interface MealActions {
-  openMealDraft: (source: MealSource) => Promise<MealDraft>;
+  openMeal: (source: MealSource) => Promise<{ baby: Baby; initialDraft: MealDraft }>;
   saveMeal: (draft: MealDraft, confirmPauseEnd: ConfirmPauseEnd) => Promise<SavedMeal | null>;
   deleteLogs: (logIds: string[], confirmPauseEnd: ConfirmPauseEnd) => Promise<boolean>;
   restoreLogs: (logIds: string[]) => Promise<void>;
+  loadCatalog: () => Promise<Catalog>;
   /** Resolves to the food's id. */
   saveCustomFood: (draft: CustomFoodDraft) => Promise<string>;
 }
 
 export function useMealActions(): MealActions {
   const session = useSession();
+  const { babies } = useBabies();
 
   return {
-    openMealDraft: (source) => openMealDraft(session, source),
+    async openMeal(source) {
+      const initialDraft = await openMealDraft(session, source, new Date());
+      const { babyIds } = initialDraft;
+      const baby = babies.find(({ id }) => babyIds.includes(id));
+      if (!baby) throw new Error(`babyIds must name a baby, received [${babyIds.join()}]`);
+      return { baby, initialDraft };
+    },
     saveMeal: (draft, confirmPauseEnd) => saveMeal(session, draft, confirmPauseEnd, new Date()),
     deleteLogs: (logIds, confirmPauseEnd) =>
       deleteLogs(session, logIds, confirmPauseEnd, new Date()),
     restoreLogs: (logIds) => restoreLogs(session, logIds, new Date()),
+    loadCatalog: () => loadCatalog(session),
     saveCustomFood: (draft) => saveCustomFood(session, draft, new Date()),
   };
 }

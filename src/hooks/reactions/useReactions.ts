@@ -1,13 +1,9 @@
-import { useSession } from '@/contexts/SessionContext';
 import type { Meal } from '@/domain/logging/meals';
 import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
-import type { ReactionReport } from '@/domain/reactions/reactionReport';
-import type { ReactionNotice } from '@/domain/reactions/reactions';
 import {
   listMealReactions,
   listReactions,
   listRecentMeals,
-  reportReaction,
   type MealReaction,
 } from '@/services/reactionService';
 import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
@@ -29,9 +25,4 @@ export function useMealReactions(mealId: string | undefined): Query<MealReaction
   return useSessionQuery(['mealReactions', mealId], async (session) =>
     mealId === undefined ? [] : listMealReactions(session, mealId),
   );
-}
-
-export function useReportReaction(): (report: ReactionReport) => Promise<ReactionNotice | null> {
-  const session = useSession();
-  return (report) => reportReaction(session, report, new Date());
 }

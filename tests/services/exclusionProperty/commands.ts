@@ -1,16 +1,17 @@
 import * as fc from 'fast-check';
 import { selectJson } from '@/db/database';
 import type { AllergenAction } from '@/domain/allergens/allergenActions';
+import { updateAllFoods } from '@/domain/logging/foodValues';
+import { listMealFoodIds } from '@/domain/logging/mealDraft';
 import { selectYesterday } from '@/domain/logging/mealTime';
 import type { AllergenId, FoodLog, Liking, Reaction, SymptomId } from '@/lib/types';
 import { performAllergenAction } from '@/services/allergenActionService';
 import { requireBaby, updateBaby } from '@/services/babyService';
 import { resumeFood, setFoodAvoided, setFoodToRetry } from '@/services/foodStateService';
 import { deleteLogs, openMealDraft, restoreLogs, saveMeal } from '@/services/mealService';
-import { reportReaction } from '@/services/reactionService';
 import { saveRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
-import { toggleItem } from '@/utils/collections';
+import { removeDuplicates, toggleItem } from '@/utils/collections';
 import { acceptConfirmation } from '@tests/support/confirmations';
 import { BABY_ID, buildFoodState, buildProgress } from '@tests/support/factories';
 import { RELATED_FOODS } from '@tests/support/relatedFoods';
@@ -62,8 +63,9 @@ const logMeal = defineCommand(
     liking,
     isBackdated: fc.boolean(),
   },
-  async (session, { isBackdated, ...values }, now) => {
-    const draft = { ...(await openMealDraft(session, { babyId: BABY_ID })), ...values };
+  async (session, { isBackdated, liking, ...values }, now) => {
+    const initialDraft = await openMealDraft(session, { babyId: BABY_ID }, now);
+    const draft = updateAllFoods({ ...initialDraft, ...values }, { liking });
     await saveMeal(
       session,
       isBackdated ? selectYesterday(draft, now) : draft,
@@ -78,17 +80,18 @@ export const commandArbitrary: fc.Arbitrary<Command> = fc.oneof(
   defineCommand('editFood', { logIndex, foodId, reaction }, async (session, input, now) => {
     const log = await findLog(session, input.logIndex);
     if (!log) return;
-    const draft = await openMealDraft(session, { logIds: [log.id] });
+    const draft = await openMealDraft(session, { logIds: [log.id] }, now);
+    if (draft.siblingLogs.some((sibling) => sibling.foodId === input.foodId)) return;
     const changes = { foodIds: [input.foodId], reaction: input.reaction };
     await saveMeal(session, { ...draft, ...changes }, acceptConfirmation, now);
   }),
   defineCommand('editReaction', { logIndex, reaction }, async (session, input, now) => {
     const log = await findLog(session, input.logIndex);
     if (!log) return;
-    const draft = await openMealDraft(session, { logIds: [log.id] });
+    const draft = await openMealDraft(session, { logIds: [log.id] }, now);
     await saveMeal(
       session,
-      { ...draft, reaction: input.reaction, symptoms: [] },
+      { ...draft, reaction: input.reaction, symptoms: [], onset: null },
       acceptConfirmation,
       now,
     );
@@ -101,11 +104,13 @@ export const commandArbitrary: fc.Arbitrary<Command> = fc.oneof(
   defineCommand('reportReaction', { logIndex, symptom }, async (session, input, now) => {
     const log = await findLog(session, input.logIndex);
     if (!log) return;
-    await reportReaction(
-      session,
-      { logIds: [log.id], reaction: 'none', symptoms: [input.symptom], onsetAt: now, note: '' },
-      now,
-    );
+    const draft = await openMealDraft(session, { logIds: [log.id] }, now);
+    const report = {
+      symptoms: removeDuplicates([...draft.symptoms, input.symptom]),
+      ruledOutFoodIds: listMealFoodIds(draft).filter((id) => id !== log.foodId),
+      onset: { instant: now.toISOString() },
+    };
+    await saveMeal(session, { ...draft, ...report }, acceptConfirmation, now);
   }),
   {
     arbitrary: defineCommand(

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { EmergencyRow } from '@/components/emergency/EmergencyRow';
+import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
 import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
 import { RecentMealList } from '@/components/reactions/RecentMealList';
 import { QueryView } from '@/components/ui/feedback/QueryView';
@@ -14,6 +15,7 @@ import { useRecentMeals } from '@/hooks/reactions/useReactions';
 export default function ReportReactionScreen(): ReactElement {
   const baby = useActiveBaby();
   const mealsQuery = useRecentMeals(baby.id);
+  const openLogSheet = useOpenLogSheet();
   const refreshControl = useSyncRefreshControl();
 
   return (
@@ -24,7 +26,13 @@ export default function ReportReactionScreen(): ReactElement {
           <EmergencyRow />
         </RowGroup>
         <QueryView query={mealsQuery}>
-          {(meals) => <RecentMealList baby={baby} meals={meals} />}
+          {(meals) => (
+            <RecentMealList
+              baby={baby}
+              meals={meals}
+              onLogMeal={() => openLogSheet({ babyId: baby.id })}
+            />
+          )}
         </QueryView>
         <DoctorDisclaimer />
       </ScreenContent>

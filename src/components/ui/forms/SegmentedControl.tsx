@@ -6,7 +6,7 @@ import type { Option } from './option';
 interface SegmentedControlProps<Value> {
   label: string;
   options: readonly Option<Value>[];
-  value: Value;
+  value: Value | null;
   onChange: (value: Value) => void;
   disabledValues?: readonly Value[];
 }

@@ -1,6 +1,6 @@
-import { formatPauses } from '@/components/reactions/reactionText';
 import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import type { ConfirmPauseEnd } from '@/services/mealService';
+import { formatPauses } from './reactionText';
 
 export function useConfirmPauseEnd(confirmLabel: string): ConfirmPauseEnd {
   const requestConfirmation = useConfirm();

@@ -1,0 +1,75 @@
+import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useRef, type ReactElement } from 'react';
+import { useCloseOnBabyRemoval } from '@/components/babies/useCloseOnBabyRemoval';
+import { formatFoodList } from '@/components/foods/foodText';
+import { AppText } from '@/components/ui/display/AppText';
+import { Sheet } from '@/components/ui/overlays/Sheet';
+import { getFood, type Catalog } from '@/domain/foods/catalog';
+import { listMealFoodIds, type MealDraft } from '@/domain/logging/mealDraft';
+import { getMealTime } from '@/domain/logging/mealTime';
+import { validateMealDraft } from '@/domain/logging/mealValidation';
+import { getSeverity, validateReactionPresence } from '@/domain/reactions/reactionDraft';
+import { hasReaction } from '@/domain/reactions/reactions';
+import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
+import { useDraftForm } from '@/hooks/ui/useDraftForm';
+import type { Baby } from '@/lib/types';
+import type { FieldErrors } from '@/utils/validation';
+import { ReactionEditor } from './ReactionEditor';
+import { ReactionFormFooter } from './ReactionFormFooter';
+import { useSaveMeal } from './useSaveMeal';
+
+interface ReactionSheetProps {
+  baby: Baby;
+  initialDraft: MealDraft;
+  catalog: Catalog;
+  /** Runs before the reaction's notice opens. */
+  onSaved?: () => void;
+}
+
+/** Reports or edits the reaction to a stored meal. */
+export function ReactionSheet({
+  baby,
+  initialDraft,
+  catalog,
+  onSaved,
+}: ReactionSheetProps): ReactElement {
+  const { formatLogTime } = useDateFormatter();
+  const saveMeal = useSaveMeal(onSaved);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const form = useDraftForm(initialDraft, (draft) => ({
+    ...validateMealDraft(draft, [baby], new Date()),
+    ...(!hasReaction(initialDraft) && validateReactionPresence(draft)),
+  }));
+  const foods = listMealFoodIds(initialDraft).map((foodId) => getFood(catalog, foodId));
+
+  useCloseOnBabyRemoval(baby);
+
+  function saveReaction(draft: MealDraft): Promise<void> {
+    return saveMeal(draft, hasReaction(draft) ? 'Reaction saved' : 'Reaction removed');
+  }
+
+  function scrollToError({ reaction }: FieldErrors<MealDraft>): void {
+    if (reaction) scrollRef.current?.scrollTo({ y: 0 });
+    else scrollRef.current?.scrollToEnd();
+  }
+
+  return (
+    <Sheet
+      title={`${baby.name}’s reaction`}
+      isFullHeight
+      hasUnsavedChanges={form.hasChanges}
+      scrollRef={scrollRef}
+      footer={
+        <ReactionFormFooter
+          reaction={getSeverity(form.draft)}
+          onSave={() => form.submit(saveReaction, scrollToError)}
+        />
+      }
+    >
+      <AppText color="muted">
+        After {formatFoodList(foods)} · {formatLogTime(getMealTime(initialDraft, new Date()))}
+      </AppText>
+      <ReactionEditor isInitiallyExpanded label="How strong is it?" form={form} catalog={catalog} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+import { moveOnset } from '@/domain/reactions/onset';
+import { readReaction } from '@/domain/reactions/reactionRecord';
+import { hasReaction } from '@/domain/reactions/reactions';
+import type { FoodLog } from '@/lib/types';
+import type { LogTime } from '@/utils/dates';
+import { isBabyCorrected, isTimeCorrected, listOwnSiblingLogs, type MealDraft } from './mealDraft';
+
+/** Returns the logs that the draft's baby has in the meal besides the edited ones. */
+export function listDestinationLogs({ babyIds, siblingLogs }: MealDraft): FoodLog[] {
+  return siblingLogs.filter((log) => babyIds.includes(log.babyId));
+}
+
+/** Returns the other babies' logs that can take a corrected time along with the edited ones. */
+export function listSharedLogs(draft: MealDraft): FoodLog[] {
+  if (!isTimeCorrected(draft) || isBabyCorrected(draft)) return [];
+  const isWholeMeal = listOwnSiblingLogs(draft).length === 0;
+  return draft.siblingLogs
+    .filter((log) => !draft.babyIds.includes(log.babyId))
+    .filter((log) => isWholeMeal || draft.foodIds.includes(log.foodId));
+}
+
+export function moveLogToTime(log: FoodLog, time: LogTime): FoodLog {
+  return { ...log, ...time, reactionOnsetAt: moveOnset(log, time.eatenAt) };
+}
+
+/**
+ * Joins logs that moved from another baby with the meal of their new baby. Each side becomes a
+ * suspect of the other's reaction, since no parent has ruled it out.
+ */
+export function joinMeals(movedLogs: FoodLog[], destinationLogs: FoodLog[]): FoodLog[] {
+  const reaction = readReaction([...destinationLogs, ...movedLogs]);
+
+  function addReaction(logs: FoodLog[], otherLogs: FoodLog[]): FoodLog[] {
+    return otherLogs.some(hasReaction) ? logs.map((log) => ({ ...log, ...reaction })) : logs;
+  }
+
+  return [...addReaction(movedLogs, destinationLogs), ...addReaction(destinationLogs, movedLogs)];
+}
