@@ -19,6 +19,8 @@ const PATHS_BY_NAME = {
   'sign-in': '/admin/sign-in',
   tips: '/admin/tips',
   'tip-new': '/admin/tips/new',
+  terms: '/admin/terms',
+  term: '/admin/terms/whey',
   articles: '/admin/articles',
   'article-new': '/admin/articles/new',
   recipes: '/admin/recipes',

@@ -4,6 +4,7 @@ import { starterArticles } from './articles/index.js';
 import { starterFoods } from './foods/index.js';
 import { starterHealthInfo } from './healthInfo.js';
 import { starterRecipes } from './recipes/index.js';
+import { starterTerms } from './terms/index.js';
 import { starterTips } from './tips/index.js';
 
 export const starterLibrary: ContentLibrary = {
@@ -13,4 +14,5 @@ export const starterLibrary: ContentLibrary = {
   foods: starterFoods,
   allergens: starterAllergens,
   health: starterHealthInfo,
+  terms: starterTerms,
 };

@@ -1,7 +1,7 @@
 import { addFoodDefaults } from '@/db/contentDefaults';
 import type { Queryable } from '@/db/database';
 import { defineKeyValueTable } from '@/db/keyValueTable';
-import type { Allergen, Article, Food, Recipe, Tip } from '@/lib/types';
+import type { Allergen, Article, Food, LabelTerm, Recipe, Tip } from '@/lib/types';
 
 export interface ContentByType {
   foods: Food;
@@ -9,6 +9,7 @@ export interface ContentByType {
   tips: Tip;
   articles: Article;
   recipes: Recipe;
+  terms: LabelTerm;
 }
 
 export type ContentType = keyof ContentByType;

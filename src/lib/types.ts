@@ -47,6 +47,7 @@ export type Article = Schemas['Article'];
 export type Recipe = Schemas['Recipe'];
 export type Ingredient = Schemas['Ingredient'];
 export type HealthInfo = Schemas['HealthInfo'];
+export type LabelTerm = Schemas['LabelTerm'];
 
 export type User = Schemas['User'];
 export type Entitlement = Schemas['Entitlement'];

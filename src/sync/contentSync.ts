@@ -5,7 +5,14 @@ import { INITIAL_CURSOR } from '@/sync/pull';
 import type { SyncContext } from '@/sync/syncContext';
 import { waitForAll } from '@/sync/waitForAll';
 
-const CONTENT_TYPES: readonly ContentType[] = ['foods', 'allergens', 'tips', 'articles', 'recipes'];
+const CONTENT_TYPES: readonly ContentType[] = [
+  'foods',
+  'allergens',
+  'tips',
+  'articles',
+  'recipes',
+  'terms',
+];
 
 type ContentChanges<Item> = Omit<ResponseBody<'get', `/content/${ContentType}`>, 'items'> & {
   items: Item[];

@@ -77,4 +77,5 @@ export const ONLINE_ROUTES: Record<string, AxiosAdapter> = {
   'GET /content/tips': NO_CONTENT_CHANGES,
   'GET /content/articles': NO_CONTENT_CHANGES,
   'GET /content/recipes': NO_CONTENT_CHANGES,
+  'GET /content/terms': NO_CONTENT_CHANGES,
 };

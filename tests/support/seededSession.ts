@@ -2,7 +2,7 @@ import type { DatabaseStore } from '@/db/database';
 import type { RecordChanges } from '@/db/recordTypes';
 import { writeLocalChanges } from '@/db/recordWrites';
 import { serverCacheTable } from '@/db/stateTables';
-import type { Article, Baby, Food, Member, Recipe, Tip, User } from '@/lib/types';
+import type { Article, Baby, Food, LabelTerm, Member, Recipe, Tip, User } from '@/lib/types';
 import type { Session } from '@/services/session';
 import { buildBaby } from '@tests/support/factories';
 import { TEST_ALLERGENS, TEST_FOODS } from '@tests/support/testContent';
@@ -21,6 +21,7 @@ export type SessionSeed = RecordChanges & {
   recipes?: Recipe[];
   tips?: Tip[];
   articles?: Article[];
+  terms?: LabelTerm[];
 };
 
 /** Opens an offline session with the default baby, the test catalog and `seed`. */
@@ -35,6 +36,7 @@ export async function createSeededSession(
     await seedContent(session, 'recipes', seed.recipes ?? []);
     await seedContent(session, 'tips', seed.tips ?? []);
     await seedContent(session, 'articles', seed.articles ?? []);
+    await seedContent(session, 'terms', seed.terms ?? []);
   }
   await writeLocalChanges(session.database, { babies: [buildBaby(seed.baby)], ...seed });
   if (seed.members) await serverCacheTable.set(session.database, 'members', seed.members);

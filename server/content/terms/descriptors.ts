@@ -61,7 +61,8 @@ export const descriptorTerms = defineTerms({ group: 'descriptor' }, [
       percent, present, preserve, prevent, caking, produced, product, promote, protect, protective,
       atmosphere, refrigerated, retain, retention, serving, source, store, cool, suitable, taste,
       texture, total, use, used, variable, varying, proportions, weight, net, kg, mg, mcg, ml, oz, lb,
-      ins, ph, mono, di, tri, poly, ethyl, methyl, pre, semi, anti, non, ultra`,
+      ins, ph, mono, di, tri, poly, ethyl, methyl, pre, semi, anti, non, ultra, tree,
+      following ingredients, other ingredients`,
   },
   {
     name: 'With',

@@ -65,6 +65,7 @@ const WIRE_CONVERTERS: {
     reviewedAt,
   }),
   allergens: ({ data }, { reviewedAt }) => ({ ...data, reviewedAt }),
+  terms: ({ data }) => data,
 };
 
 /** An archived food stays on devices, so that the logs that refer to it keep their allergens. */

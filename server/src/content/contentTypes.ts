@@ -14,6 +14,7 @@ import {
   type RecipeInput,
   type TipInput,
 } from './schemas.js';
+import { termInputSchema, type TermInput } from './termSchema.js';
 
 /** The authored fields of each content type. */
 export interface ContentInputs {
@@ -23,6 +24,7 @@ export interface ContentInputs {
   foods: FoodInput;
   allergens: AllergenInput;
   health: HealthInfoInput;
+  terms: TermInput;
 }
 
 export type ContentType = keyof ContentInputs;
@@ -36,6 +38,7 @@ export const INPUT_SCHEMAS: { [Type in ContentType]: z.ZodType<ContentInputs[Typ
   foods: foodInputSchema,
   allergens: allergenInputSchema,
   health: healthInfoInputSchema,
+  terms: termInputSchema,
 };
 
 export type ContentStatus = 'draft' | 'published' | 'archived';

@@ -10,6 +10,7 @@ import {
 } from './publishingRules.js';
 import { listItems, listTitles } from './queries.js';
 import { loadRecipeFoods } from './recipeFoods.js';
+import { findTermIssues } from './termChecks.js';
 
 interface Check<Type extends ContentType> {
   client: Queryable;
@@ -67,6 +68,7 @@ const CHECKS: {
   foods: checkFood,
   allergens: checkAllergen,
   health: checkHealthInfo,
+  terms: ({ client, data, isPublished }) => (isPublished ? findTermIssues(client, data) : []),
 };
 
 /** Returns what prevents storing the item with its status, given the rest of the library. */

@@ -18,6 +18,7 @@ import {
   foodSchema,
   healthInfoSchema,
   recipeSchema,
+  termSchema,
   tipSchema,
 } from './wireSchemas.js';
 
@@ -27,6 +28,7 @@ const PULLED_TYPES: { type: PulledType; itemSchema: z.ZodType<{ id: string }> }[
   { type: 'recipes', itemSchema: recipeSchema },
   { type: 'foods', itemSchema: foodSchema },
   { type: 'allergens', itemSchema: allergenSchema },
+  { type: 'terms', itemSchema: termSchema },
 ];
 
 const getHealthInfoRoute = createRoute({

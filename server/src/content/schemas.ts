@@ -14,7 +14,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().min(1).max(maxLength);
 }
 
-const slugSchema = z
+export const slugSchema = z
   .string()
   .max(80)
   .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);

@@ -20,7 +20,15 @@ import { loadRecipeFoods } from './recipeFoods.js';
 import { buildStarterItem, mergeStarterItem } from './starterItems.js';
 
 /** Recipes come after the foods that their computed fields derive from. */
-const SEEDING_ORDER = ['foods', 'health', 'allergens', 'tips', 'articles', 'recipes'] as const;
+const SEEDING_ORDER = [
+  'foods',
+  'health',
+  'allergens',
+  'tips',
+  'articles',
+  'recipes',
+  'terms',
+] as const;
 
 export interface SkippedItem {
   type: ContentType;

@@ -7,6 +7,7 @@ import {
   recipeInputSchema,
   tipInputSchema,
 } from './schemas.js';
+import { termInputSchema } from './termSchema.js';
 import { allergenIdSchema, dietSchema } from './vocabulary.js';
 
 const reviewedAt = z.iso.datetime().nullable();
@@ -52,6 +53,8 @@ export const healthInfoSchema = healthInfoInputSchema
   .extend({ reviewedAt })
   .openapi('HealthInfo');
 
+export const termSchema = termInputSchema.openapi('LabelTerm');
+
 /** The item that `GET /content/{type}` sends, by type. */
 export interface WireItems {
   tips: z.infer<typeof tipSchema>;
@@ -59,4 +62,5 @@ export interface WireItems {
   recipes: z.infer<typeof recipeSchema>;
   foods: z.infer<typeof foodSchema>;
   allergens: z.infer<typeof allergenSchema>;
+  terms: z.infer<typeof termSchema>;
 }

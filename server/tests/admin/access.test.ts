@@ -23,7 +23,7 @@ it('finds the routes of every section', () => {
   const sections = new Set(staffRoutes.map(({ path }) => path.split('/')[2] ?? 'overview'));
 
   expect([...sections].join(' ')).toBe(
-    'overview questions staff tips articles recipes foods allergens health sign-out',
+    'overview questions staff tips articles recipes foods allergens health terms sign-out',
   );
 });
 

@@ -55,6 +55,7 @@ const EXPECTED_STATUSES: Record<string, number[]> = {
   'GET /content/recipes': ANY_SESSION,
   'GET /content/foods': ANY_SESSION,
   'GET /content/allergens': ANY_SESSION,
+  'GET /content/terms': ANY_SESSION,
   'GET /health/{conditionCode}': [404, 404, 404, 404, 401],
 };
 

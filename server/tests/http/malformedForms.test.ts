@@ -10,6 +10,7 @@ import {
   buildFood,
   buildHealthInfo,
   buildRecipe,
+  buildTerm,
   buildTip,
 } from '../support/contentFactories.js';
 import { signInEditor, type EditorClient } from '../support/editorClient.js';
@@ -30,6 +31,7 @@ await publishItems(server, {
   foods: [food],
   recipes: [buildRecipe([food], { id })],
   tips: [buildTip({ id })],
+  terms: [buildTerm({ id })],
   articles: [buildArticle({ id })],
   health: [buildHealthInfo('Z91.018')],
   allergens: [buildAllergen({ id: 'soy', conditionCode: 'Z91.018' })],

@@ -9,7 +9,7 @@ import { signIn, subscribe } from '../support/accounts.js';
 import { publishItems, pullContent } from '../support/content.js';
 import { setUpTestServer } from '../support/testServer.js';
 
-const PULLED_TYPES = ['tips', 'articles', 'recipes', 'foods', 'allergens'] as const;
+const PULLED_TYPES = ['tips', 'articles', 'recipes', 'foods', 'allergens', 'terms'] as const;
 
 const server = await setUpTestServer();
 const subscriber = await signIn(server);

@@ -95,6 +95,7 @@ export async function createApiScenario(server: TestServer): Promise<ApiScenario
     'GET /content/recipes': contentRequest,
     'GET /content/foods': contentRequest,
     'GET /content/allergens': contentRequest,
+    'GET /content/terms': contentRequest,
     'GET /health/{conditionCode}': { params: { conditionCode: 'Z91.010' } },
   };
   return { owner, member, invitee, requests };

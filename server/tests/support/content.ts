@@ -5,7 +5,15 @@ import type { WireItems } from '../../src/content/wireSchemas.js';
 import type { Account } from './accounts.js';
 import type { TestServer } from './testServer.js';
 
-const EMPTY_LIBRARY = { tips: [], articles: [], recipes: [], foods: [], allergens: [], health: [] };
+const EMPTY_LIBRARY = {
+  tips: [],
+  articles: [],
+  recipes: [],
+  foods: [],
+  allergens: [],
+  health: [],
+  terms: [],
+};
 
 export function publishItems(
   server: TestServer,

@@ -7,6 +7,7 @@ import type {
   RecipeInput,
   TipInput,
 } from '../../src/content/schemas.js';
+import type { TermInput } from '../../src/content/termSchema.js';
 
 export const SERVINGS: FoodInput['servingByStage'][1] = [
   { texture: 'mashed', cut: 'mash', text: 'Mash with a fork.', foodIds: [] },
@@ -123,5 +124,21 @@ export function buildAllergen(fields: Pick<AllergenInput, 'id' | 'conditionCode'
     maintenanceInstructions: 'Twice a week.',
     reviewerRole: 'allergist',
     ...fields,
+  };
+}
+
+export function buildTerm(overrides: Partial<TermInput> = {}): TermInput {
+  return {
+    id: randomUUID(),
+    name: 'Whey',
+    aliases: [],
+    group: 'ingredient',
+    foodId: null,
+    allergenIds: ['milk'],
+    possibleAllergenIds: [],
+    isSpecies: false,
+    isLowInAllergenProtein: false,
+    diet: 'vegetarian',
+    ...overrides,
   };
 }

@@ -5,6 +5,7 @@ import { articleDefinition } from './articles.js';
 import { foodDefinition } from './foods.js';
 import { healthInfoDefinition } from './health.js';
 import { recipeDefinition } from './recipes.js';
+import { termDefinition } from './terms.js';
 import { tipDefinition } from './tips.js';
 
 export const DEFINITIONS_BY_TYPE: Record<ContentType, ContentDefinition> = {
@@ -14,6 +15,7 @@ export const DEFINITIONS_BY_TYPE: Record<ContentType, ContentDefinition> = {
   foods: foodDefinition,
   allergens: allergenDefinition,
   health: healthInfoDefinition,
+  terms: termDefinition,
 };
 
 /** In navigation order. */
