@@ -1,5 +1,6 @@
-import type { Food } from '@/lib/types';
+import type { Food, LabelTerm } from '@/lib/types';
 import { starterFoods } from '../server/content/foods';
+import { starterTerms } from '../server/content/terms';
 
 /** The starter foods as a phone receives them. */
 export const STARTER_FOODS: Food[] = starterFoods.map((food) => ({
@@ -7,3 +8,5 @@ export const STARTER_FOODS: Food[] = starterFoods.map((food) => ({
   status: 'published',
   reviewedAt: null,
 }));
+
+export const STARTER_TERMS: LabelTerm[] = starterTerms;
