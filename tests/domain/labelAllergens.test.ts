@@ -112,6 +112,7 @@ describe('a precautionary statement', () => {
     ['May contain traces of nuts and sesame', '', 'peanut sesame treenut'],
     ['Oats. Made in a facility that also processes milk, egg.', '', 'egg milk'],
     ['Oats. Not suitable for people with a sesame allergy', '', 'sesame'],
+    ['May contain seeds, e.g. sesame', '', 'sesame'],
     ['We cannot guarantee peanut free', '', 'peanut'],
     ['May contain the following ingredients: egg', '', 'egg'],
     ['raisins (may contain peanuts), milk', 'milk', 'peanut'],

@@ -35,13 +35,13 @@ const additives = defineTerms({ group: 'additive' }, [
     name: 'Oil',
     aliases: `fat, shortening, suet, olein, stearin, palmolein, palm, safflower, cottonseed, grapeseed,
       shea, shea butter, shea nut, shea nut butter, illipe, illipe butter, kokum, algal, algae, dha,
-      ara, epa, mct, triglycerides, mortierella alpina, crypthecodinium cohnii, schizochytrium`,
+      ara, epa, mct, triglycerides, mortierella alpina, crypthecodinium cohnii, schizochytrium, alpina, cohnii`,
   },
   {
     name: 'Flavoring',
     aliases: `flavouring, flavor, flavour, flavored, flavoured, extract, extractive, essence, aroma,
       oleoresin, smoke, hickory, mesquite, vanillin, ethylvanillin, menthol, msg, glutamate,
-      inosinate, guanylate, ribonucleotides, quinine`,
+      inosinate, guanylate, ribonucleotides, quinine, enhancer, hardwood`,
   },
   {
     name: 'Spices',
@@ -80,14 +80,15 @@ const additives = defineTerms({ group: 'additive' }, [
       citrate, lactate, malate, acetate, diacetate, ascorbate, ascorbyl, sorbate, benzoate, tartrate,
       propionate, erythorbate, gluconate, glucono delta lactone, nitrite, nitrate, sulfite, sulphite,
       bisulfite, bisulphite, metabisulfite, metabisulphite, sulfur, sulphur, dioxide, natamycin,
-      nisin, edta, bha, bht, tbhq, tocopherols, tocopheryl`,
+      nisin, edta, bha, bht, tbhq, tocopherols, tocopheryl, mold inhibitor`,
   },
   {
     name: 'Leavening',
     aliases: `raising, yeast, soda, bicarbonate, carbonate, cream of tartar, enzyme, rennet, amylase,
       lipase, lactase, protease, papain, chymosin, coagulant, culture, starter, bacteria, probiotic,
       prebiotic, ferment, lactobacillus, bifidobacterium, bifidus, streptococcus, thermophilus,
-      bulgaricus, acidophilus, casei, paracasei, lactis, rhamnosus, penicillium`,
+      bulgaricus, acidophilus, casei, paracasei, lactis, rhamnosus, penicillium, bacillus, bifidum,
+      infantis, longum, reuteri, torula`,
   },
   {
     name: 'Coloring',
@@ -107,7 +108,7 @@ const additives = defineTerms({ group: 'additive' }, [
       nicotinamide, pantothenic, pantothenate, pyridoxine, biotin, folic, folate, cobalamin,
       cyanocobalamin, cholecalciferol, ergocalciferol, retinol, retinyl, palmitate, phytonadione,
       choline, bitartrate, inositol, taurine, carnitine, cysteine, lysine, methionine, phenylalanine,
-      tryptophan, amino, nucleotides, omega, alpha, beta, dl`,
+      tryptophan, amino, nucleotides, omega, alpha, beta, dl, fucosyllactose, hmo`,
   },
   {
     name: 'Minerals',

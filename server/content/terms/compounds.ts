@@ -4,7 +4,8 @@ const wheatProducts = defineTerms({ group: 'compound', allergenIds: ['wheat'] },
   {
     name: 'Bread',
     foodId: 'bread',
-    aliases: 'toast, bagel, bun, ciabatta, focaccia, flatbread, breadstick, chapati, roti, matzo',
+    aliases:
+      'toast, bagel, bun, ciabatta, focaccia, flatbread, breadstick, chapati, roti, matzo, matzoh',
   },
   { name: 'Baguette', foodId: 'baguette' },
   { name: 'Pita', foodId: 'pita', aliases: 'pitta, pita bread, pitta bread' },
@@ -61,6 +62,8 @@ const milkAndEggProducts = defineTerms({ group: 'compound', diet: 'vegetarian' }
   { name: 'Ice cream', allergenIds: ['milk'], possibleAllergenIds: ['egg'], aliases: 'gelato' },
   { name: 'Hollandaise', allergenIds: ['egg', 'milk'], aliases: 'béarnaise' },
   { name: 'Eggnog', allergenIds: ['egg', 'milk'] },
+  { name: 'Ranch', possibleAllergenIds: ['egg', 'milk'] },
+  { name: 'Mac and cheese', foodId: 'pasta', allergenIds: ['milk', 'wheat'] },
   { name: 'Tzatziki', allergenIds: ['milk'] },
   { name: 'Alfredo', allergenIds: ['milk'] },
   { name: 'Lemon curd', allergenIds: ['egg'], possibleAllergenIds: ['milk'], foodId: 'lemon' },

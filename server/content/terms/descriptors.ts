@@ -21,7 +21,8 @@ export const descriptorTerms = defineTerms({ group: 'descriptor' }, [
       sprouted, steamed, sterilized, sterilised, stewed, stoneground, strained, sun, sundried,
       textured, tinned, toasted, treated, uht, unbleached, unbromated, uncured, unrefined, unsalted,
       unsweetened, whipped, whipping, alkali, alkalized, anhydrous, mechanically, partially, partly,
-      fully, finely, lightly, freshly, naturally, organically, artificially`,
+      fully, finely, lightly, freshly, naturally, organically, artificially, sautéed, grown,
+      selected, process, processing, pasteurization, pasteurisation, steel-cut, stone ground`,
   },
   {
     name: 'Pieces',
@@ -33,7 +34,7 @@ export const descriptorTerms = defineTerms({ group: 'descriptor' }, [
       pod, powder, preparation, protein, puff, pulp, purée, rib, rind, root, salad, sauce, seed, shell,
       shoot, shoulder, skin, slice, smoothie, snack, solids, solution, soup, spread, sprout, steak,
       stem, stew, stick, stock, strip, thigh, topping, vegetable, veggie, citrus, cane, maple, zest,
-      pasta sauce, pizza sauce`,
+      pasta sauce, pizza sauce, fruit juice, part, top, center, centre, sachet, pouch`,
   },
   {
     name: 'Organic',
@@ -49,7 +50,8 @@ export const descriptorTerms = defineTerms({ group: 'descriptor' }, [
       genetically, bioengineered, all-purpose, self, rising, red, green, yellow, white, black, brown,
       blue, purple, pink, golden, sea, rock, himalayan, atlantic, pacific, alaska, alaskan, american,
       belgian, british, english, french, greek, italian, scottish, spanish, swiss, thai, california,
-      madagascar, bourbon, jasmine, glutinous, style, eu, uk, usa`,
+      madagascar, bourbon, jasmine, glutinous, style, eu, uk, usa, chinese, dutch, indian, irish,
+      japanese, korean, mexican, pdo, pgi, table, dietary, vital, variety, confectioner’s`,
   },
   {
     name: 'Allergy advice',
@@ -62,7 +64,7 @@ export const descriptorTerms = defineTerms({ group: 'descriptor' }, [
       atmosphere, refrigerated, retain, retention, serving, source, store, cool, suitable, taste,
       texture, total, use, used, variable, varying, proportions, weight, net, kg, mg, mcg, ml, oz, lb,
       ins, ph, mono, di, tri, poly, ethyl, methyl, pre, semi, anti, non, ultra, tree,
-      following ingredients, other ingredients`,
+      following ingredients, other ingredients, nutrients, aid, trace elements, after, over`,
   },
   {
     name: 'With',

@@ -28,6 +28,7 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
 export function tokenizeLabel(index: LabelIndex, text: string): LabelToken[] {
   return joinLines(text.replace(INVISIBLE_CHARACTERS, '').toLowerCase())
     .replace(/(\d)[.,](?=\d)/g, '$1')
+    .replace(/\b(e\.g|i\.e|incl)\./g, 'including ')
     .replace(/ [-–—] /g, ',')
     .split(PUNCTUATION)
     .flatMap((part) => {
@@ -95,6 +96,7 @@ function matchPhrases(index: LabelIndex, words: Word[]): LabelToken[] {
  * never joins the words before it, so "milk chocolate-free" cancels no milk.
  */
 function countPhraseWords(index: LabelIndex, words: Word[]): number {
+  if (!index.stems.has(getWordStem(words[0]?.normalized ?? ''))) return 1;
   for (let wordCount = words.length; wordCount > 1; wordCount -= 1) {
     const isNegated = words[wordCount]?.normalized === 'free';
     if (!isNegated && findMeaning(index, words.slice(0, wordCount))) return wordCount;
