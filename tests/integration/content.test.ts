@@ -1,6 +1,8 @@
+import { checkLabel } from '@/domain/labels/labelCheck';
 import { isOfflineError } from '@/lib/apiClient';
 import { listContent } from '@/services/contentService';
 import { getHealthInfo } from '@/services/healthInfoService';
+import { getLabelIndex } from '@/services/labelService';
 import { buildFoodLog } from '@tests/support/factories';
 import { listStoredRecords } from '@tests/support/storedRecords';
 import { respondWithError } from '@tests/support/testNetwork';
@@ -17,6 +19,14 @@ describe('a full sync', () => {
 
     expect(foods).toContainEqual(expect.objectContaining({ id: 'banana' }));
     expect(await listContent(device.session, 'foods')).toBe(foods);
+  });
+
+  it('delivers the terms of the label check', async () => {
+    const { session } = await createDevice().signIn();
+
+    expect(checkLabel(await getLabelIndex(session), 'whey')).toMatchObject({
+      allergenIds: ['milk'],
+    });
   });
 
   it('reports no data change when nothing changed', async () => {
