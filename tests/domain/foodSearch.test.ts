@@ -42,6 +42,7 @@ describe('a match among the starter foods', () => {
   it.each([
     ['mashed banana', 'banana'],
     ['whole grapes', 'grape'],
+    ['egg yolk', 'egg'],
     ['scrambled eggs', 'egg'],
     ['Pear purée', 'pear'],
     ['steamed broccoli florets', 'broccoli'],

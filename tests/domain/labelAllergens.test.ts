@@ -158,6 +158,7 @@ describe('pasted or scanned text', () => {
     ['sugar, pea-\nnuts', 'peanut'],
     ['rice - milk', 'milk'],
     ['oats milk banana', 'milk'],
+    ['chicken breast milk rice', 'milk'],
     ['wheatstarch,milk12%', 'milk wheat'],
     ['MlLK, S0YA', 'milk soy'],
     ['emulsifier E1105', 'egg'],

@@ -102,6 +102,8 @@ const otherProduce = defineTerms({}, [
 
 const meats = defineTerms({ diet: 'omnivore' }, [
   { name: 'Beef', foodId: 'beef', aliases: 'bovine, tallow, oxtail, pastrami, bresaola' },
+  { name: 'Chicken', foodId: 'chicken', aliases: 'chicken breast' },
+  { name: 'Turkey', foodId: 'turkey', aliases: 'turkey breast' },
   { name: 'Pork', foodId: 'pork', aliases: 'porcine, pig, lard' },
   { name: 'Ham', foodId: 'ham', aliases: 'prosciutto, speck' },
   { name: 'Salami', foodId: 'pork', aliases: 'pepperoni, chorizo' },

@@ -1,8 +1,9 @@
 import type { AllergenId, LabelTerm } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { ALLERGEN_IDS } from '@/domain/allergens/allergenState';
+import { isMultiSpeciesAllergen } from '@/domain/foods/foodSources';
 import type { LabelIndex } from './labelIndex';
-import { listIngredients, SPECIES_ALLERGEN_IDS, type LabelIngredient } from './labelIngredients';
+import { listIngredients, type LabelIngredient } from './labelIngredients';
 import { listMentions, type Mention } from './labelMentions';
 import { removeNegatedTokens } from './labelNegations';
 import { tokenizeLabel } from './labelTokens';
@@ -55,7 +56,7 @@ export function checkLabel(index: LabelIndex | null, text: string): LabelCheck {
     precautionaryIngredients,
     // "May contain nuts" beside almonds still warns of the other species.
     precautionaryAllergenIds: precautionaryAllergenIds.filter(
-      (id) => !allergenIds.includes(id) || SPECIES_ALLERGEN_IDS.includes(id),
+      (id) => !allergenIds.includes(id) || isMultiSpeciesAllergen(id),
     ),
     unknownWords: removeDuplicates(
       tokens.flatMap((token) => (token.kind === 'unknown' ? token.text : [])),

@@ -89,7 +89,7 @@ function listFoodPhrases(foods: Food[]): Phrase<LabelEntry>[] {
 }
 
 function createFoodEntry(food: Food): LabelEntry {
-  const { id, name, allergenIds, diet } = food;
+  const { id, name, allergenIds, isSpecies, isLowInAllergenProtein, diet } = food;
   return {
     id,
     name,
@@ -97,8 +97,8 @@ function createFoodEntry(food: Food): LabelEntry {
     foodId: id,
     allergenIds,
     possibleAllergenIds: [],
-    isSpecies: false,
-    isLowInAllergenProtein: false,
+    isSpecies,
+    isLowInAllergenProtein,
     diet,
   };
 }

@@ -1,9 +1,8 @@
 import type { AllergenId, Diet } from '@/lib/types';
 import { groupBy, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
+import { isMultiSpeciesAllergen } from '@/domain/foods/foodSources';
 import type { LabelEntry } from './labelIndex';
 import type { Mention } from './labelMentions';
-
-export const SPECIES_ALLERGEN_IDS: AllergenId[] = ['treenut', 'fish', 'shellfish'];
 
 export type LabelIngredient = {
   /** The library food that it is or is made from, or null for a term such as whey. */
@@ -67,7 +66,7 @@ function applySublist(ingredient: LabelIngredient, { sublist }: Mention): LabelI
 
 /** Such as "nuts", "fish" and "crustaceans". */
 function isSpeciesGroup({ isSpecies, allergenIds }: LabelEntry): boolean {
-  return !isSpecies && allergenIds.some((allergenId) => SPECIES_ALLERGEN_IDS.includes(allergenId));
+  return !isSpecies && allergenIds.some(isMultiSpeciesAllergen);
 }
 
 /** As in "nuts (almonds, pecans)" and "cod (fish)". */

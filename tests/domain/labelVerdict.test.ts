@@ -1,0 +1,57 @@
+import { getLabelVerdict } from '@/domain/labels/labelVerdict';
+import { buildFoodLog, buildFoodState, buildProgress } from '@tests/support/factories';
+import { loadSeededProfile } from '@tests/support/seededProfile';
+import type { SessionSeed } from '@tests/support/seededSession';
+import { readLabel } from '@tests/support/starterLabels';
+import { STARTER_FOODS } from '../../scripts/starterContent';
+
+async function getLevel(text: string, seed: SessionSeed = {}) {
+  const profile = await loadSeededProfile({ foods: STARTER_FOODS, ...seed });
+  return getLabelVerdict(profile, readLabel(text)).level;
+}
+
+describe('getLabelVerdict', () => {
+  it.each(['pears, whey', 'pears, lactose', 'pears. May contain milk', 'pears, caramel'])(
+    'refuses %j with a milk allergy',
+    async (text) => {
+      expect(await getLevel(text, { baby: { knownAllergenIds: ['milk'] } })).toBe('dont_give');
+    },
+  );
+
+  it('refuses a derivative of an avoided food', async () => {
+    const foodStates = [buildFoodState({ foodId: 'oats', isAvoided: true })];
+
+    expect(await getLevel('pears, oat flour', { foodStates })).toBe('dont_give');
+  });
+
+  it.each([
+    ['almonds', 'eats_already'],
+    ['macadamias', 'dont_give'],
+    ['tree nuts', 'dont_give'],
+    ['almonds. May contain other tree nuts', 'dont_give'],
+  ])('answers %j with %s when almond is eaten and cashew avoided', async (text, expected) => {
+    const seed = {
+      foodLogs: [buildFoodLog({ foodId: 'almond' })],
+      progress: [buildProgress({ allergenId: 'treenut', state: 'introduced' })],
+      foodStates: [buildFoodState({ foodId: 'cashew', isAvoided: true })],
+    };
+
+    expect(await getLevel(text, seed)).toBe(expected);
+  });
+
+  it.each([
+    ['bananas, water, salt, sugar, vitamin C', 'eats_already'],
+    ['bananas, acerola', 'new'],
+    ['bananas, cranberries', 'new'],
+  ])('answers %j with %s when banana is eaten', async (text, expected) => {
+    expect(await getLevel(text, { foodLogs: [buildFoodLog()] })).toBe(expected);
+  });
+
+  it('says that honey is too early', async () => {
+    expect(await getLevel('oats, honey')).toBe('too_early');
+  });
+
+  it('applies the diet of a term', async () => {
+    expect(await getLevel('pears, gelatin', { baby: { diet: 'vegetarian' } })).toBe('not_in_diet');
+  });
+});
