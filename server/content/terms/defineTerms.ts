@@ -13,6 +13,7 @@ const DEFAULT_FIELDS: Required<TermFields> = {
   isSpecies: false,
   isLowInAllergenProtein: false,
   diet: 'vegan',
+  reviewerRole: 'allergist',
 };
 
 function splitList(list: string): string[] {

@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { createTextSchema, slugSchema } from './schemas.js';
-import { allergenIdSchema, dietSchema } from './vocabulary.js';
+import { allergenIdSchema, dietSchema, reviewerRoleSchema } from './vocabulary.js';
 
 /**
  * - `ingredient`: a food or a derivative of one.
@@ -29,6 +29,7 @@ export const termInputSchema = z.object({
   isLowInAllergenProtein: z.boolean(),
   /** The most restrictive diet that permits it. */
   diet: dietSchema,
+  reviewerRole: reviewerRoleSchema,
 });
 
 export type TermGroup = z.infer<typeof termGroupSchema>;

@@ -139,6 +139,7 @@ export function buildTerm(overrides: Partial<TermInput> = {}): TermInput {
     isSpecies: false,
     isLowInAllergenProtein: false,
     diet: 'vegetarian',
+    reviewerRole: 'allergist',
     ...overrides,
   };
 }

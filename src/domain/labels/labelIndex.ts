@@ -5,7 +5,7 @@ import { buildVocabulary, getWordStem, type Vocabulary } from '@/utils/spelling'
 import { MARKER_PHRASES, type LabelMarker } from './labelMarkers';
 
 /** What a phrase stands for: a term, or a library food that no term covers. */
-export type LabelEntry = Omit<LabelTerm, 'aliases'>;
+export type LabelEntry = Omit<LabelTerm, 'aliases' | 'reviewerRole'>;
 
 export type LabelIndex = {
   /** The keys come from `getPhraseKey`. */

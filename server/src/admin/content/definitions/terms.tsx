@@ -4,7 +4,7 @@ import type { FormSection, Options } from '../../forms/fields.js';
 import { ALLERGEN_LABELS, formatAllergens, formatNounCount } from '../../labels.js';
 import type { ContentDefinition } from '../definition.js';
 import { TermPreview } from '../previews/TermPreview.js';
-import { createFilter, DIET_FIELD, loadItemOptions } from './sharedFields.js';
+import { createFilter, DIET_FIELD, loadItemOptions, REVIEWER_ROLE_FIELD } from './sharedFields.js';
 
 const TERM_GROUP_LABELS: Record<TermGroup, string> = {
   ingredient: 'Ingredient',
@@ -84,7 +84,7 @@ export const termDefinition: ContentDefinition<'terms'> = {
   tone: 'yellow',
   emptyPictureId: 'label',
   filters: { category: createFilter('Kind', TERM_GROUP_LABELS) },
-  initialValues: { group: 'ingredient' },
+  initialValues: { group: 'ingredient', reviewerRole: 'allergist' },
   archiveWarning:
     'The label check will no longer recognize these words or warn of their allergens.',
   summarizeItem: ({ data }) => ({
@@ -98,6 +98,7 @@ export const termDefinition: ContentDefinition<'terms'> = {
   loadSections: async ({ client }) => [
     createWordsSection(await loadItemOptions(client, 'foods')),
     ALLERGENS_SECTION,
+    { title: 'Review', fields: { reviewerRole: REVIEWER_ROLE_FIELD } },
   ],
   renderPreview: (values) => <TermPreview values={values} />,
 };
