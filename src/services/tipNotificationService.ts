@@ -5,14 +5,14 @@ import { listDailyTips } from '@/services/adviceService';
 import { getPreference } from '@/services/preferenceService';
 import type { Session } from '@/services/session';
 
-/** Returns one notification for each coming day on which the baby has a tip. */
+/** Returns one notification for each coming day on which a baby has a tip. */
 export async function buildTipSchedule(
   session: Session,
-  babyId: string,
+  activeBabyId: string,
   now: Date,
 ): Promise<LocalNotification[]> {
   const tipTime = await getPreference(session, 'tipTime');
-  const dailyTips = await listDailyTips(session, babyId, listNotificationTimes(tipTime, now));
+  const dailyTips = await listDailyTips(session, activeBabyId, listNotificationTimes(tipTime, now));
 
   return dailyTips.flatMap(({ date, tip }) => {
     if (!tip?.body) return [];

@@ -1,5 +1,6 @@
 import { getDailyTip } from '@/domain/dashboard/tips';
 import type { Tip } from '@/lib/types';
+import { listDates } from '@/utils/dates';
 import { buildBaby, buildTip } from '@tests/support/factories';
 
 /** Turns 6 months on 2027-01-10, after being set up. */
@@ -33,15 +34,23 @@ describe('getDailyTip', () => {
     expect(getDailyTip(buildTips(), lateBaby, '2027-01-20', false).tip?.id).toBe('first');
   });
 
-  it('shows a free user the nearest earlier free tip, and locks the day’s', () => {
+  it('shows a free user a free tip, and locks the day’s', () => {
     expect(getDailyTip(buildTips(['third']), baby, '2027-01-12', false)).toMatchObject({
-      tip: { id: 'second' },
+      tip: { premium: false },
       lockedTip: { id: 'third' },
     });
   });
 
-  it('finds the earlier free tip in the previous cycle', () => {
-    expect(getDailyTip(buildTips(['first']), baby, '2027-01-10', false).tip?.id).toBe('third');
+  it('repeats no tip within 14 days for a free user when every other tip is premium', () => {
+    const tips = Array.from({ length: 35 }, (_value, dayIndex) =>
+      buildTip({ id: `tip-${dayIndex}`, stage: 1, dayIndex, premium: dayIndex % 2 === 1 }),
+    );
+
+    const ids = listDates('2026-11-20', 80).map(
+      (date) => getDailyTip(tips, baby, date, false).tip?.id,
+    );
+
+    expect(ids.filter((id, index) => ids.slice(index + 1, index + 15).includes(id))).toEqual([]);
   });
 
   it('shows a subscriber the premium tip', () => {

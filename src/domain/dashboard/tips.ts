@@ -6,7 +6,7 @@ import { isContentLocked } from '@/domain/subscription/premium';
 
 export type DailyTip = {
   date: IsoDate;
-  /** The day's tip or, when that is locked, the nearest earlier free tip. */
+  /** The day's tip or, when that is locked, a free tip from far away in the cycle. */
   tip: Tip | null;
   /** The day's tip when it is locked. */
   lockedTip: Tip | null;
@@ -19,18 +19,35 @@ export function getDailyTip(tips: Tip[], baby: Baby, date: IsoDate, isPremium: b
     tips.filter((tip) => tip.stage === stage),
     (tip) => [tip.dayIndex],
   );
-  const [dayTip, ...laterTips] = rotateItems(stageTips, getDayIndex(baby, date));
+  const dayIndex = getDayIndex(baby, date);
+  const [dayTip] = rotateItems(stageTips, dayIndex);
   if (!dayTip || phase === 'not_ready') return { date, tip: null, lockedTip: null };
 
-  // The tips form a cycle, so the last of the later tips is the nearest earlier one.
-  const readableTip = [dayTip, ...laterTips.reverse()].find(
-    (tip) => !isContentLocked(tip, isPremium) && tip.body !== null,
+  const readableTips = stageTips.map((tip) =>
+    isContentLocked(tip, isPremium) || tip.body === null ? null : tip,
   );
-  return {
-    date,
-    tip: readableTip ?? null,
-    lockedTip: isContentLocked(dayTip, isPremium) ? dayTip : null,
-  };
+  const [tip = null] = rotateItems(fillEmptyDays(readableTips), dayIndex);
+  return { date, tip, lockedTip: isContentLocked(dayTip, isPremium) ? dayTip : null };
+}
+
+/** Gives each null day of the cycle the tip whose nearest other day is the farthest away. */
+function fillEmptyDays(cycle: (Tip | null)[]): (Tip | null)[] {
+  const filledCycle = [...cycle];
+  for (let index = 0; index < cycle.length; index += 1) {
+    filledCycle[index] ??= findFarthestTip(filledCycle, index);
+  }
+  return filledCycle;
+}
+
+function findFarthestTip(cycle: (Tip | null)[], index: number): Tip | null {
+  const tipsByDistance = new Set<Tip>();
+  for (let distance = 1; distance <= cycle.length / 2; distance += 1) {
+    const earlierTip = cycle.at(index - distance);
+    const laterTip = cycle[(index + distance) % cycle.length];
+    if (earlierTip) tipsByDistance.add(earlierTip);
+    if (laterTip) tipsByDistance.add(laterTip);
+  }
+  return [...tipsByDistance].at(-1) ?? null;
 }
 
 /** Returns the days since the later of 6 months of age and the baby's setup. Negative before. */
