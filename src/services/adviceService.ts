@@ -1,26 +1,19 @@
-import {
-  buildArticleIndex,
-  buildArticleListing,
-  type ArticleListing,
-} from '@/domain/advice/articles';
+import { buildArticleListing, type ArticleListing } from '@/domain/advice/articles';
+import { getBabyAge } from '@/domain/babies/age';
 import { toIsoDate } from '@/utils/dates';
 import { isPremiumAt } from '@/domain/subscription/premium';
 import { getDailyTip, type DailyTip } from '@/domain/dashboard/tips';
-import { requireBaby } from '@/services/babyService';
+import { listBabies, requireBaby } from '@/services/babyService';
 import { findContentItem, listContent } from '@/services/contentService';
 import { hasPremium, loadEntitlement } from '@/services/entitlementService';
 import type { Session } from '@/services/session';
-import type { SearchIndex } from '@/utils/search';
 
 /** Returns null until the articles have been downloaded once. */
-export async function getArticleIndex(
-  session: Session,
-  now: Date,
-): Promise<SearchIndex<ArticleListing> | null> {
+export async function listArticles(session: Session, now: Date): Promise<ArticleListing[] | null> {
   const articles = await listContent(session, 'articles');
   if (!articles) return null;
   const isPremium = await hasPremium(session, now);
-  return buildArticleIndex(articles.map((article) => buildArticleListing(article, isPremium)));
+  return articles.map((article) => buildArticleListing(article, isPremium));
 }
 
 /** Returns null for an article that was withdrawn or is not downloaded yet. */
@@ -35,16 +28,24 @@ export async function getArticle(
   return buildArticleListing(article, isPremium);
 }
 
-/** Returns the tip for each notification time, under the stage and entitlement of that time. */
+/**
+ * Returns the tip for each notification time, under the stage and entitlement of that time. On a day
+ * when the active baby is under 4 months, an older sibling's tip takes its place.
+ */
 export async function listDailyTips(
   session: Session,
-  babyId: string,
+  activeBabyId: string,
   times: Date[],
 ): Promise<DailyTip[]> {
-  const baby = await requireBaby(session.database, babyId);
+  const activeBaby = await requireBaby(session.database, activeBabyId);
+  const babies = await listBabies(session);
   const tips = await listContent(session, 'tips');
   const entitlement = await loadEntitlement(session);
-  return times.map((time) =>
-    getDailyTip(tips ?? [], baby, toIsoDate(time), isPremiumAt(entitlement, time)),
-  );
+  return times.map((time) => {
+    const date = toIsoDate(time);
+    const baby = [activeBaby, ...babies].find(
+      (candidate) => getBabyAge(candidate, date).phase !== 'not_ready',
+    );
+    return getDailyTip(tips ?? [], baby ?? activeBaby, date, isPremiumAt(entitlement, time));
+  });
 }

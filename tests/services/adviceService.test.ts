@@ -1,5 +1,5 @@
 import { groupArticles, type ArticleFilter } from '@/domain/advice/articles';
-import { getArticle, getArticleIndex, listDailyTips } from '@/services/adviceService';
+import { getArticle, listArticles, listDailyTips } from '@/services/adviceService';
 import { BABY_ID, buildArticle, buildTip, NOW } from '@tests/support/factories';
 import { createSeededSession } from '@tests/support/seededSession';
 
@@ -10,8 +10,8 @@ const articles = [
 ];
 
 async function listSectionArticleIds(filter: ArticleFilter): Promise<string[][]> {
-  const index = await getArticleIndex(await createSeededSession({ articles }), NOW);
-  return groupArticles(index ?? [], filter).map(({ listings }) =>
+  const articleListings = await listArticles(await createSeededSession({ articles }), NOW);
+  return groupArticles(articleListings ?? [], filter).map(({ listings }) =>
     listings.map(({ article }) => article.id),
   );
 }
@@ -28,7 +28,7 @@ describe('articles', () => {
     expect(await listSectionArticleIds({ stage: 2, query: 'gouter' })).toEqual([['snacks']]);
   });
 
-  it('are searched by their unlocked body when no title or summary matches', async () => {
+  it('are searched by their unlocked body', async () => {
     expect(await listSectionArticleIds({ stage: 2, query: 'one meal a day' })).toEqual([
       ['first-meals', 'snacks'],
     ]);

@@ -1,6 +1,7 @@
 import { setPreference } from '@/services/preferenceService';
 import { buildTipSchedule, createScheduleWriter } from '@/services/tipNotificationService';
-import { BABY_ID, buildTip, NOW } from '@tests/support/factories';
+import { TWIN } from '@tests/support/accountFixtures';
+import { BABY_ID, buildBaby, buildTip, NOW } from '@tests/support/factories';
 import { createSeededSession } from '@tests/support/seededSession';
 
 const TIPS = [
@@ -32,6 +33,15 @@ describe('buildTipSchedule', () => {
 
     expect(schedule).toHaveLength(30);
     expect(schedule[0]?.date).toEqual(new Date(2027, 0, 9, 18, 30));
+  });
+
+  it('continues the older child’s tips after a switch to a sibling under 4 months', async () => {
+    const newborn = { ...TWIN, birthDate: '2027-01-02' };
+    const session = await createSeededSession({ tips: TIPS, babies: [buildBaby(), newborn] });
+
+    const schedule = await buildTipSchedule(session, newborn.id, NOW);
+
+    expect(schedule).toHaveLength(29);
   });
 
   it('starts on the day that the baby turns 4 months old', async () => {

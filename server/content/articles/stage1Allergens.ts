@@ -95,7 +95,8 @@ The three groups follow the US National Institute of Allergy and Infectious Dise
     stage: 1,
     topic: 'allergens',
     title: 'What an allergic reaction looks like',
-    summary: 'Which signs are an emergency, which need a call, and which are only irritation.',
+    summary:
+      'Rash, hives, vomiting or anaphylaxis: which signs are an emergency, and which need a call.',
     body: `Most meals end with nothing more than a messy face. When an allergic reaction does happen, it usually starts within minutes to 2 hours. Here is how to sort what you see, most urgent first.
 
 ## Call emergency services

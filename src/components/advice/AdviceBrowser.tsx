@@ -11,7 +11,6 @@ import { groupArticles, type ArticleListing } from '@/domain/advice/articles';
 import type { LocalQuestion } from '@/domain/advice/questions';
 import { openQuestionForm } from '@/lib/navigation';
 import type { Stage } from '@/lib/types';
-import type { SearchIndex } from '@/utils/search';
 import { ArticleList } from './ArticleList';
 import { AskQuestionCard } from './AskQuestionCard';
 import { RecentQuestions } from './RecentQuestions';
@@ -31,13 +30,13 @@ function NoArticles(): ReactElement {
 
 interface AdviceBrowserProps {
   /** Null until the articles have been downloaded once. */
-  articleIndex: SearchIndex<ArticleListing> | null;
+  articleListings: ArticleListing[] | null;
   questions: LocalQuestion[];
   initialStage: Stage;
 }
 
 export function AdviceBrowser({
-  articleIndex,
+  articleListings,
   questions,
   initialStage,
 }: AdviceBrowserProps): ReactElement {
@@ -68,11 +67,11 @@ export function AdviceBrowser({
 
   return (
     <ArticleList
-      sections={groupArticles(articleIndex ?? [], { stage, query })}
+      sections={groupArticles(articleListings ?? [], { stage, query })}
       showsStage={isSearching}
       header={header}
       emptyState={
-        articleIndex ? <NoArticles /> : <DownloadRetry title="Advice isn’t on this phone yet" />
+        articleListings ? <NoArticles /> : <DownloadRetry title="Advice isn’t on this phone yet" />
       }
     />
   );

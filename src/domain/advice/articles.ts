@@ -1,9 +1,9 @@
 import type { Article, ArticleTopic, Stage } from '@/lib/types';
 import { groupBy, rotateItems, sortByKeys } from '@/utils/collections';
-import { buildSearchIndex, searchItems, type SearchIndex } from '@/utils/search';
 import type { BabyAge } from '@/domain/babies/age';
 import { getEpochDay, type IsoDate } from '@/utils/dates';
 import { isContentLocked } from '@/domain/subscription/premium';
+import { searchArticles } from './articleSearch';
 
 const NOT_READY_ARTICLE_COUNT = 4;
 
@@ -27,22 +27,17 @@ export function buildArticleListing(article: Article, isPremium: boolean): Artic
   return { article, isLocked: isContentLocked(article, isPremium) };
 }
 
-export function buildArticleIndex(listings: ArticleListing[]): SearchIndex<ArticleListing> {
-  const sortedListings = sortByKeys(listings, ({ article }) => getSortKeys(article));
-  return buildSearchIndex(sortedListings, ({ article }) => [article.title, article.summary]);
-}
-
-/** Returns the stage's articles by topic. A query searches every stage. */
+/** Returns the stage's articles by topic. A query searches every stage, best match first. */
 export function groupArticles(
-  index: SearchIndex<ArticleListing>,
+  listings: ArticleListing[],
   { stage, query }: ArticleFilter,
 ): ArticleSection[] {
-  const hasQuery = query.trim() !== '';
-  const matches = searchArticles(index, query).filter(
-    ({ article }) => hasQuery || article.stage === stage,
-  );
+  const matches =
+    query.trim() === ''
+      ? listStageArticles(listings, stage)
+      : searchArticles(listings, query, stage);
   const groups = groupBy(matches, ({ article }) => article.topic);
-  return [...groups].map(([topic, listings]) => ({ topic, listings }));
+  return [...groups].map(([topic, topicListings]) => ({ topic, listings: topicListings }));
 }
 
 /** Returns the day's unlocked article for the stage or, under 4 months, a short reading list. */
@@ -61,13 +56,9 @@ export function listDashboardArticles(
   return rotateItems(candidates, getEpochDay(today)).slice(0, 1);
 }
 
-/** Falls back to the unlocked bodies when no title or summary matches. */
-function searchArticles(index: SearchIndex<ArticleListing>, query: string): ArticleListing[] {
-  const matches = searchItems(index, query);
-  if (matches.length > 0) return matches;
-  const unlockedListings = index.map(({ item }) => item).filter(({ isLocked }) => !isLocked);
-  const bodyIndex = buildSearchIndex(unlockedListings, ({ article }) => [article.body ?? '']);
-  return searchItems(bodyIndex, query);
+function listStageArticles(listings: ArticleListing[], stage: Stage): ArticleListing[] {
+  const stageListings = listings.filter(({ article }) => article.stage === stage);
+  return sortByKeys(stageListings, ({ article }) => getSortKeys(article));
 }
 
 function getSortKeys(article: Article): number[] {

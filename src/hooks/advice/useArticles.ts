@@ -1,13 +1,12 @@
 import type { ArticleListing } from '@/domain/advice/articles';
-import { getArticle, getArticleIndex } from '@/services/adviceService';
-import type { SearchIndex } from '@/utils/search';
+import { getArticle, listArticles } from '@/services/adviceService';
 import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
 import { useToday } from '@/hooks/ui/useToday';
 
-export function useArticleIndex(): Query<SearchIndex<ArticleListing> | null> {
+export function useArticleListings(): Query<ArticleListing[] | null> {
   const today = useToday();
-  return useSessionQuery(['articleIndex', today], (session) =>
-    getArticleIndex(session, new Date()),
+  return useSessionQuery(['articleListings', today], (session) =>
+    listArticles(session, new Date()),
   );
 }
 

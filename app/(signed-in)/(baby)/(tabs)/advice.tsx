@@ -5,25 +5,25 @@ import { QueryView } from '@/components/ui/feedback/QueryView';
 import { Screen } from '@/components/ui/layout/Screen';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { getBabyAge } from '@/domain/babies/age';
-import { useArticleIndex } from '@/hooks/advice/useArticles';
+import { useArticleListings } from '@/hooks/advice/useArticles';
 import { useQuestions } from '@/hooks/advice/useQuestions';
 import { useToday } from '@/hooks/ui/useToday';
 
 export default function AdviceScreen(): ReactElement {
   const { stage } = getBabyAge(useActiveBaby(), useToday());
-  const articleIndexQuery = useArticleIndex();
+  const articleListingsQuery = useArticleListings();
   const questionsQuery = useQuestions();
 
   return (
     <Screen>
       <TabHeader title="Advice" />
-      <QueryView query={articleIndexQuery}>
-        {(articleIndex) => (
+      <QueryView query={articleListingsQuery}>
+        {(articleListings) => (
           <QueryView query={questionsQuery}>
             {(questions) => (
               <AdviceBrowser
                 key={stage}
-                articleIndex={articleIndex}
+                articleListings={articleListings}
                 questions={questions}
                 initialStage={stage}
               />
