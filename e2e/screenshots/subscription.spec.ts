@@ -41,8 +41,17 @@ test.describe('free account', () => {
     await phone.tapButton('Restore purchases');
     await captureState(phone, 'no active subscription', 'paywall-nothing-to-restore');
 
+    await phone.goOffline();
+    await phone.tapButton(/^Subscribe for/);
+    await captureState(phone, 'We can’t reach Spoonlet', 'paywall-server-unreachable');
+    await phone.goOnline();
+
     const refusal = { code: 'receipt_already_used', message: 'receipt belongs to another account' };
-    await phone.page.route('**/entitlement', (route) => fulfillWithError(route, 409, refusal));
+    await phone.page.route('**/entitlement', (route) =>
+      route.request().method() === 'POST'
+        ? fulfillWithError(route, 409, refusal)
+        : route.fallback(),
+    );
     await purchasePlan(phone, 'Succeed');
     await captureState(phone, 'another Spoonlet account', 'paywall-receipt-used');
   });

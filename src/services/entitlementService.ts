@@ -48,6 +48,17 @@ export async function getSubscription(session: Session, now: Date): Promise<Subs
 }
 
 /**
+ * Asks the server, since another member may have subscribed after the last sync. If so, syncs to
+ * download the premium content. Rejects when the server is unreachable.
+ */
+export async function fetchHouseholdPremium(session: Session): Promise<boolean> {
+  const { entitlement } = await session.api.get('/entitlement');
+  if (entitlement === 'free') return false;
+  await session.sync.runSync('full');
+  return true;
+}
+
+/**
  * Stores the receipt of a purchase or restore, then syncs, which sends it and downloads the premium
  * content. If the result is `pending`, later syncs send the receipt until the server answers.
  */

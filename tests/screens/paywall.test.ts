@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import type { Billing } from '@/platform/types';
 import { ONLINE_ROUTES } from '@tests/support/accountFixtures';
 import { enterForeground } from '@tests/support/appState';
@@ -46,7 +46,7 @@ async function renderPaywall({ path = PAYWALL_PATH, billing = createBilling() } 
   routes['POST /entitlement'] = postReceipt;
   const recipes = [{ ...PREMIUM_RECIPE, ingredients: null, steps: null }];
   await renderApp(path, { recipes, routes, services: { billing } });
-  return { billing, postReceipt };
+  return { billing, postReceipt, routes };
 }
 
 describe('Paywall offers', () => {
@@ -125,6 +125,30 @@ describe('a purchase', () => {
     await tapButton('Try again now');
 
     expect(await screen.findByText(RECIPE_STEP)).toBeVisible();
+  });
+});
+
+describe('a subscription that another member bought after the last sync', () => {
+  it.each([/^Subscribe/, 'Restore purchases'])('unlocks on %s and sells nothing', async (name) => {
+    const { billing, routes } = await renderPaywall();
+    await screen.findByText('Save 44%');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    Object.assign(routes, PREMIUM_ROUTES);
+
+    await tapButton(name);
+
+    expect(await screen.findByText(RECIPE_STEP)).toBeVisible();
+    expect(billing.purchase).not.toHaveBeenCalled();
+  });
+
+  it('cannot be ruled out while the server is unreachable, so nothing is sold', async () => {
+    const { billing, routes } = await renderPaywall();
+    routes['GET /entitlement'] = dropRequest;
+
+    await tapButton(/^Subscribe/);
+
+    expect(await screen.findByText(/^We can’t reach Spoonlet/)).toBeVisible();
+    expect(billing.purchase).not.toHaveBeenCalled();
   });
 });
 

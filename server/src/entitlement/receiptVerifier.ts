@@ -1,6 +1,7 @@
 export interface VerifiedPurchase {
   /** Unique across stores, and the same for a subscription and all of its renewals. */
   transactionId: string;
+  /** The end of the subscription's latest period, also for a receipt from an earlier one. */
   expiresAt: Date;
 }
 

@@ -10,6 +10,7 @@ import {
   type Router,
 } from '../http/router.js';
 import { claimPurchase, getEntitlement } from './queries.js';
+import { resolveEntitlement } from './renewals.js';
 import { entitlementSchema, receiptRequestSchema } from './schemas.js';
 
 const getEntitlementRoute = createRoute({
@@ -37,16 +38,17 @@ export function createEntitlementRoutes(dependencies: AppDependencies): Router {
   const router = createRouter();
 
   router.openapi(getEntitlementRoute, async (c) => {
-    return c.json(await getEntitlement(pool, c.var.user, clock.now()), 200);
+    return c.json(await resolveEntitlement(dependencies, c.var.user), 200);
   });
 
   router.openapi(submitReceiptRoute, async (c) => {
     const { user } = c.var;
     await enforceRateLimit(dependencies, 'receiptsPerUser', user.id);
-    const purchase = await receiptVerifier.verifyReceipt(c.req.valid('json').receipt);
+    const { receipt } = c.req.valid('json');
+    const purchase = await receiptVerifier.verifyReceipt(receipt);
     if (!purchase) throw new ApiError('invalid_receipt', 'The store did not confirm receipt');
 
-    const isClaimed = await claimPurchase(pool, user.id, purchase);
+    const isClaimed = await claimPurchase(pool, user.id, { ...purchase, receipt }, clock.now());
     if (!isClaimed) {
       throw new ApiError('receipt_already_used', 'receipt belongs to another account');
     }

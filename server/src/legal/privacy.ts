@@ -10,7 +10,7 @@ export const privacy: LegalDocument = {
       paragraphs: [
         'About you: your email address, the name you choose to show, your daily tip setting, your favorite recipes, your questions and the addresses you invite.',
         'About your babies: name, birth date, due date, feeding preferences, eczema and allergies, along with the foods, reactions, notes and allergen steps you record. Each log includes its time and your phone’s time zone offset.',
-        'About a subscription: the store’s transaction number and the date it ends. We never receive your payment details.',
+        'About a subscription: the store’s receipt, its transaction number and the date it ends. We never receive your payment details.',
       ],
     },
     {

@@ -18,6 +18,11 @@ const NOTICES: Record<CheckoutFailure, { message: string; isError: boolean }> = 
     message: 'We can’t reach the store. Check your connection and try again.',
     isError: true,
   },
+  serverUnreachable: {
+    message:
+      'We can’t reach Spoonlet, so you weren’t charged. Check your connection and try again.',
+    isError: true,
+  },
   receiptAlreadyUsed: {
     message:
       'This subscription belongs to another Spoonlet account. Sign in with that email, or join its family.',

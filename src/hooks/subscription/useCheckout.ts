@@ -4,12 +4,18 @@ import { useSession } from '@/contexts/SessionContext';
 import { useAsyncAction, type AsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
 import type { Billing, Offer, PlanId, StorePurchase } from '@/platform/types';
-import { getSubscription, submitReceipt, type Subscription } from '@/services/entitlementService';
+import {
+  fetchHouseholdPremium,
+  getSubscription,
+  submitReceipt,
+  type Subscription,
+} from '@/services/entitlementService';
 
 export type CheckoutFailure =
   | 'canceled'
   | 'failed'
   | 'storeUnreachable'
+  | 'serverUnreachable'
   | 'nothingToRestore'
   | 'receiptAlreadyUsed'
   | 'receiptInvalid';
@@ -50,27 +56,34 @@ export function useOffers(): Query<Offer[]> {
 export function useCheckout(subscription: Subscription): Checkout {
   const session = useSession();
   const { billing } = usePlatformServices();
-  const [storeFailure, setStoreFailure] = useState<CheckoutFailure | null>(null);
+  const [attemptFailure, setAttemptFailure] = useState<CheckoutFailure | null>(null);
 
   async function completeCheckout(
-    request: Promise<StorePurchase | CheckoutFailure>,
+    sendStoreRequest: () => Promise<StorePurchase | CheckoutFailure>,
   ): Promise<void> {
-    setStoreFailure(null);
-    const outcome = await request.catch((): CheckoutFailure => 'storeUnreachable');
+    setAttemptFailure(null);
+    try {
+      if (await fetchHouseholdPremium(session)) return;
+    } catch {
+      setAttemptFailure('serverUnreachable');
+      return;
+    }
+
+    const outcome = await sendStoreRequest().catch((): CheckoutFailure => 'storeUnreachable');
     if (typeof outcome === 'string') {
-      setStoreFailure(outcome);
+      setAttemptFailure(outcome);
       return;
     }
 
     const { status } = await submitReceipt(session, outcome.receipt);
     const { isPremium } = await getSubscription(session, new Date());
     // The server also accepts the receipt of a subscription that has ended.
-    if (status === 'accepted' && !isPremium) setStoreFailure('nothingToRestore');
+    if (status === 'accepted' && !isPremium) setAttemptFailure('nothingToRestore');
   }
 
   const purchase = useAsyncAction((planId: PlanId) =>
-    completeCheckout(requestPurchase(billing, planId)),
+    completeCheckout(() => requestPurchase(billing, planId)),
   );
-  const restore = useAsyncAction(() => completeCheckout(requestRestore(billing)));
-  return { purchase, restore, failure: storeFailure ?? getReceiptFailure(subscription) };
+  const restore = useAsyncAction(() => completeCheckout(() => requestRestore(billing)));
+  return { purchase, restore, failure: attemptFailure ?? getReceiptFailure(subscription) };
 }
