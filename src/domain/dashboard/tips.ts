@@ -1,4 +1,4 @@
-import type { Baby, Tip } from '@/lib/types';
+import type { Baby, Stage, Tip } from '@/lib/types';
 import { rotateItems, sortByKeys } from '@/utils/collections';
 import { getBabyAge, SOLIDS_START_MONTHS } from '@/domain/babies/age';
 import { addCalendarMonths, countDaysBetween, toIsoDate, type IsoDate } from '@/utils/dates';
@@ -12,22 +12,35 @@ export type DailyTip = {
   lockedTip: Tip | null;
 };
 
+type TipCycle = Omit<DailyTip, 'date'>[];
+
+/** The notification schedule reads one cycle for each of 30 days. The key is stage and entitlement. */
+const cyclesByTips = new WeakMap<Tip[], Record<string, TipCycle>>();
+
 /** Both tips are null under 4 months, and for a stage that has no tips. */
 export function getDailyTip(tips: Tip[], baby: Baby, date: IsoDate, isPremium: boolean): DailyTip {
   const { stage, phase } = getBabyAge(baby, date);
+  const cycles = cyclesByTips.get(tips) ?? {};
+  cyclesByTips.set(tips, cycles);
+  const cycle = (cycles[`${stage}:${isPremium}`] ??= buildTipCycle(tips, stage, isPremium));
+
+  const [day] = rotateItems(cycle, getDayIndex(baby, date));
+  if (!day || phase === 'not_ready') return { date, tip: null, lockedTip: null };
+  return { date, ...day };
+}
+
+function buildTipCycle(tips: Tip[], stage: Stage, isPremium: boolean): TipCycle {
   const stageTips = sortByKeys(
     tips.filter((tip) => tip.stage === stage),
     (tip) => [tip.dayIndex],
   );
-  const dayIndex = getDayIndex(baby, date);
-  const [dayTip] = rotateItems(stageTips, dayIndex);
-  if (!dayTip || phase === 'not_ready') return { date, tip: null, lockedTip: null };
-
-  const readableTips = stageTips.map((tip) =>
-    isContentLocked(tip, isPremium) || tip.body === null ? null : tip,
+  const readableTips = fillEmptyDays(
+    stageTips.map((tip) => (isContentLocked(tip, isPremium) || tip.body === null ? null : tip)),
   );
-  const [tip = null] = rotateItems(fillEmptyDays(readableTips), dayIndex);
-  return { date, tip, lockedTip: isContentLocked(dayTip, isPremium) ? dayTip : null };
+  return stageTips.map((dayTip, index) => ({
+    tip: readableTips[index] ?? null,
+    lockedTip: isContentLocked(dayTip, isPremium) ? dayTip : null,
+  }));
 }
 
 /** Gives each null day of the cycle the tip whose nearest other day is the farthest away. */
