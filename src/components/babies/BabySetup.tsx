@@ -37,7 +37,7 @@ export function BabySetup(): ReactElement {
           </AppText>
           {!isCompact && (
             <AppText variant="caption" color="muted">
-              You can change any of this later.
+              You can edit this later.
             </AppText>
           )}
         </View>
