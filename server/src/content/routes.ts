@@ -1,7 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { compress } from 'hono/compress';
 import type { AppDependencies } from '../dependencies.js';
-import { getEntitlement } from '../entitlement/queries.js';
+import { resolveEntitlement } from '../entitlement/renewals.js';
 import { ApiError } from '../http/errors.js';
 import {
   createRouter,
@@ -42,7 +42,8 @@ const getHealthInfoRoute = createRoute({
   },
 });
 
-export function createContentRoutes({ pool, clock }: AppDependencies): Router {
+export function createContentRoutes(dependencies: AppDependencies): Router {
+  const { pool } = dependencies;
   const router = createRouter();
   router.use('/content/*', compress());
 
@@ -64,7 +65,7 @@ export function createContentRoutes({ pool, clock }: AppDependencies): Router {
     });
     router.openapi(pullRoute, async (c) => {
       const { since } = c.req.valid('query');
-      const { entitlement } = await getEntitlement(pool, c.var.user, clock.now());
+      const { entitlement } = await resolveEntitlement(dependencies, c.var.user);
       const isPremium = entitlement === 'premium';
       return c.json(await pullContentChanges(pool, { type, since, isPremium }), 200);
     });
