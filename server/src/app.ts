@@ -16,6 +16,7 @@ import { logRequests } from './http/requestLog.js';
 import { createRouter, type Router } from './http/router.js';
 import { createInvitationRoutes } from './invitations/routes.js';
 import { createLegalRoutes } from './legal/routes.js';
+import { createPhotoRoutes } from './photos/routes.js';
 import { createProbeRoutes } from './probes/routes.js';
 import { createQuestionRoutes } from './questions/routes.js';
 import { createRecoveryRoutes } from './recovery/routes.js';
@@ -52,6 +53,7 @@ export function createApp(dependencies: AppDependencies): Router {
   app.route('/', createInvitationRoutes(dependencies));
   app.route('/', createBabyRoutes(dependencies));
   app.route('/', createSyncRoutes(dependencies));
+  app.route('/', createPhotoRoutes(dependencies));
   app.route('/', createFavoriteRoutes(dependencies));
   app.route('/', createQuestionRoutes(dependencies));
   app.route('/', createEntitlementRoutes(dependencies));

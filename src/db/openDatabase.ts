@@ -8,6 +8,7 @@ import { householdRecordsMigration } from '@/db/migrations/001HouseholdRecords';
 import { accountDataMigration } from '@/db/migrations/002AccountData';
 import { fieldEditsMigration } from '@/db/migrations/003FieldEdits';
 import { doctorVisitsMigration } from '@/db/migrations/004DoctorVisits';
+import { reactionPhotosMigration } from '@/db/migrations/005ReactionPhotos';
 
 /** Append only. SQLite's `user_version` holds the number of migrations applied. */
 const MIGRATIONS = [
@@ -15,6 +16,7 @@ const MIGRATIONS = [
   accountDataMigration,
   fieldEditsMigration,
   doctorVisitsMigration,
+  reactionPhotosMigration,
 ];
 
 export function getDatabaseName(userId: string): string {

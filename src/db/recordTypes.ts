@@ -89,6 +89,13 @@ export const RECORD_DESCRIPTORS = {
     isBabyScoped: true,
     safetyFields: ['state', 'startedAt', 'introducedAt'],
   },
+  reactionPhotos: {
+    table: 'reaction_photos',
+    path: '/photos',
+    getKey: (photo) => photo.id,
+    isBabyScoped: false,
+    safetyFields: [],
+  },
 } satisfies RecordDescriptors;
 
 export const RECORD_TYPES = Object.keys(RECORD_DESCRIPTORS) as RecordType[];

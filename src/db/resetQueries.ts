@@ -1,4 +1,5 @@
 import type { Queryable } from '@/db/database';
+import { countUnsentFiles } from '@/db/photoFileQueries';
 import { getRecordTable, RECORD_TYPES } from '@/db/recordTypes';
 import { serverCacheTable, type EndedMembership } from '@/db/stateTables';
 
@@ -8,12 +9,13 @@ async function clearTables(transaction: Queryable, tableNames: string[]): Promis
 
 /** Removes everything that belongs to the user's former household, queued writes included. */
 export async function clearHouseholdData(transaction: Queryable): Promise<EndedMembership> {
-  const { changes: lostRecordCount } = await transaction.runAsync('DELETE FROM outbox', []);
+  const fileCount = await countUnsentFiles(transaction);
+  const { changes: entryCount } = await transaction.runAsync('DELETE FROM outbox', []);
   await clearTables(transaction, RECORD_TYPES.map(getRecordTable));
   await serverCacheTable.delete(transaction, 'changesCursor');
   await serverCacheTable.delete(transaction, 'members');
   await serverCacheTable.delete(transaction, 'entitlement');
-  return { lostRecordCount };
+  return { lostRecordCount: entryCount + fileCount };
 }
 
 /** Removes what belongs to the user alone. */

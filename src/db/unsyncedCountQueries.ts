@@ -1,7 +1,8 @@
 import type { Queryable } from '@/db/database';
+import { UNSENT_FILE_COUNT } from '@/db/photoFileQueries';
 
 export interface UnsyncedCounts {
-  /** Records, favorites, questions, receipts and account changes that wait to be sent. */
+  /** Records, photo files, favorites, questions, receipts and account changes that wait to be sent. */
   pendingCount: number;
   /** Records that the server refused. */
   flaggedCount: number;
@@ -11,6 +12,7 @@ export async function selectUnsyncedCounts(database: Queryable): Promise<Unsynce
   const counts = await database.getFirstAsync<UnsyncedCounts>(
     `SELECT
        (SELECT count(*) FROM outbox WHERE error IS NULL)
+         + ${UNSENT_FILE_COUNT}
          + (SELECT count(*) FROM favorites WHERE is_pending)
          + (SELECT count(*) FROM questions WHERE status = 'sending')
          + (SELECT count(*) FROM receipts WHERE status = 'pending')

@@ -10,6 +10,8 @@ export type DoctorVisit = Schemas['DoctorVisit'];
 export type FoodLog = Schemas['FoodLog'];
 export type FoodState = Schemas['FoodState'];
 export type AllergenProgress = Schemas['AllergenProgress'];
+export type ReactionPhoto = Schemas['ReactionPhoto'];
+export type PhotoFileStatus = Schemas['PhotoFileStatus'];
 export type AcknowledgedReaction = Schemas['AcknowledgedReaction'];
 
 export type FeedingStyle = Schemas['FeedingStyle'];

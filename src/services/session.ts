@@ -7,6 +7,7 @@ import { createApiClient, type ApiError, type HttpConfig } from '@/lib/apiClient
 import { createEmitter } from '@/lib/emitter';
 import type { SignIn } from '@/lib/types';
 import { performSync } from '@/sync/performSync';
+import { syncPhotoFiles } from '@/sync/photoSync';
 import type { SyncContext } from '@/sync/syncContext';
 import { SyncEngine } from '@/sync/syncEngine';
 
@@ -16,6 +17,8 @@ export interface Session extends SyncContext {
   /** The user's id when the database was created. A restore can give the user a new id. */
   readonly databaseId: string;
   readonly sync: SyncEngine;
+  /** Transfers photo files after each sync, in a queue of its own so that none delays a log. */
+  readonly photoSync: SyncEngine;
   readonly generateId: () => string;
   /** Permanently ends all use of the network, and resolves once no sync is running. */
   readonly disconnect: () => Promise<void>;
@@ -62,17 +65,23 @@ export async function openSession(
     changes: createEmitter(),
     deleteExports,
   };
+  const onActivityChange = (): void => context.changes.emit('syncStatus');
+  const photoSync = new SyncEngine({
+    performSync: () => syncPhotoFiles(context, new Date()),
+    onActivityChange,
+  });
   const sync = new SyncEngine({
-    performSync: (scope) => performSync(context, scope),
-    onActivityChange: () => context.changes.emit('syncStatus'),
+    performSync: (scope) =>
+      performSync(context, scope).finally(() => void photoSync.requestSync('full')),
+    onActivityChange,
   });
 
-  function disconnect(): Promise<void> {
+  async function disconnect(): Promise<void> {
     abortController.abort();
-    return sync.stop();
+    await Promise.all([sync.stop(), photoSync.stop()]);
   }
 
-  return Object.assign(context, { token, databaseId, sync, generateId, disconnect });
+  return Object.assign(context, { token, databaseId, sync, photoSync, generateId, disconnect });
 }
 
 /** Follows a queued local write: screens reload, and a sync sends the write. */

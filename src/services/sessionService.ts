@@ -120,8 +120,9 @@ export class SessionManager {
       if (!session) throw new Error(`deleteAccount needs a session, state is ${this.state.status}`);
 
       try {
-        // The household may outlive the account, so it gets the logs that are still queued.
+        // The household may outlive the account, so it gets the logs and photos that are still queued.
         await session.sync.runSync('household');
+        await session.photoSync.requestSync('full');
         await session.api.delete('/account', { query: { confirmedRole, ...choice } });
       } catch (error) {
         if (!hasErrorCode(error, 'account_deleted')) throw error;

@@ -1,3 +1,4 @@
+import { selectRejectedUploadIds } from '@/db/photoFileQueries';
 import { serverCacheTable } from '@/db/stateTables';
 import { selectUnsyncedCounts, type UnsyncedCounts } from '@/db/unsyncedCountQueries';
 import type { Session } from '@/services/session';
@@ -7,12 +8,16 @@ const FLUSH_TIMEOUT_MS = 8_000;
 
 export interface SyncStatus extends SyncActivity, UnsyncedCounts {
   lastSyncedAt: string | null;
+  /** The pending photo files that the server refused. */
+  rejectedPhotoCount: number;
 }
 
-export async function getSyncStatus({ database, sync }: Session): Promise<SyncStatus> {
+export async function getSyncStatus(session: Session): Promise<SyncStatus> {
+  const { database } = session;
   const counts = await selectUnsyncedCounts(database);
   const lastSyncedAt = await serverCacheTable.get(database, 'lastSyncedAt');
-  return { ...sync.getActivity(), ...counts, lastSyncedAt };
+  const rejectedPhotoCount = (await selectRejectedUploadIds(database)).length;
+  return { ...getActivity(session), ...counts, lastSyncedAt, rejectedPhotoCount };
 }
 
 /** Tries to send the pending changes. Resolves when that has succeeded, failed or timed out. */
@@ -21,5 +26,13 @@ export async function flushPendingChanges(session: Session): Promise<void> {
   if (pendingCount === 0) return;
 
   const timeout = new Promise((resolve) => setTimeout(resolve, FLUSH_TIMEOUT_MS));
-  await Promise.race([session.sync.requestSync('full'), timeout]);
+  const flush = session.sync.requestSync('full').then(() => session.photoSync.requestSync('full'));
+  await Promise.race([flush, timeout]);
+}
+
+/** A failed photo transfer is left out during its retry, which can take long. */
+function getActivity({ sync, photoSync }: Session): SyncActivity {
+  const activity = sync.getActivity();
+  const { isSyncing, lastFailure } = photoSync.getActivity();
+  return activity.lastFailure || isSyncing ? activity : { ...activity, lastFailure };
 }

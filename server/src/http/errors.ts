@@ -17,6 +17,7 @@ const STATUS_BY_CODE = {
   id_conflict: 409,
   membership_unconfirmed: 409,
   owner_cannot_leave: 409,
+  photo_limit_reached: 409,
   receipt_already_used: 409,
   role_changed: 409,
   baby_deleted: 410,

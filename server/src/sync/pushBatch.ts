@@ -3,6 +3,7 @@ import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { withHouseholdLock } from '../households/access.js';
 import { listMembers } from '../households/queries.js';
+import { eraseDetachedPhotoFiles } from '../photos/files.js';
 import { findRows, upsertRows } from '../records/queries.js';
 import type { SyncedRecord } from '../records/record.js';
 import type { SyncedResource } from '../records/resource.js';
@@ -62,5 +63,6 @@ async function storeItems<Item extends SyncedRecord>(
   if (isBabyBatch && changes.rows.some(({ record }) => record.deleted)) {
     await deleteRecordsOfDeletedBabies(client, householdId);
   }
+  await eraseDetachedPhotoFiles(client, householdId, changes.revision);
   return results;
 }

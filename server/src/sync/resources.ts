@@ -10,6 +10,8 @@ import { foodLogResource } from '../foodLogs/resource.js';
 import type { FoodLog } from '../foodLogs/schemas.js';
 import { foodStateResource } from '../foodStates/resource.js';
 import type { FoodState } from '../foodStates/schemas.js';
+import { reactionPhotoResource } from '../photos/resource.js';
+import type { ReactionPhoto } from '../photos/schemas.js';
 import { progressResource } from '../progress/resource.js';
 import type { AllergenProgress } from '../progress/schemas.js';
 import type { SyncedResource } from '../records/resource.js';
@@ -23,6 +25,7 @@ export interface RecordByType {
   foodLogs: FoodLog;
   foodStates: FoodState;
   progress: AllergenProgress;
+  reactionPhotos: ReactionPhoto;
 }
 
 export type RecordType = keyof RecordByType;
@@ -36,6 +39,7 @@ export const RESOURCES: { [Type in RecordType]: SyncedResource<RecordByType[Type
   foodLogs: foodLogResource,
   foodStates: foodStateResource,
   progress: progressResource,
+  reactionPhotos: reactionPhotoResource,
 };
 
 export const RECORD_TYPES = Object.keys(RESOURCES) as RecordType[];

@@ -1,6 +1,7 @@
 import { renderOpenApiDocument } from '../../dev/openApiDocument.js';
 import { generateEmail, signIn, type Account } from './accounts.js';
 import { createSharedHousehold, inviteAccount } from './households.js';
+import { buildJpegBase64, buildReactionPhoto, storeReactionPhoto, uploadFile } from './photos.js';
 import {
   buildBaby,
   buildContact,
@@ -49,6 +50,8 @@ export async function createApiScenario(server: TestServer): Promise<ApiScenario
     expiresAt: LATER_INSTANT,
   };
   const acknowledgedReactions = [{ logId: buildFoodLog().id, reaction: 'severe' as const }];
+  const { log, photo } = await storeReactionPhoto(owner);
+  await uploadFile(owner, photo.id);
 
   function buildPushRequest(record: object): ApiRequest {
     return { body: { householdId, items: [{ ...record, baseRevision: null }] } };
@@ -85,6 +88,9 @@ export async function createApiScenario(server: TestServer): Promise<ApiScenario
     'PUT /foodlogs': buildPushRequest(buildFoodLog({ symptoms: ['contact_erythema'] })),
     'PUT /foodstates': buildPushRequest(buildFoodState({ acknowledgedReactions })),
     'PUT /progress': buildPushRequest(buildProgress({ acknowledgedReactions })),
+    'PUT /photos': buildPushRequest(buildReactionPhoto(log)),
+    'PUT /photos/{id}/file': { params: { id: photo.id }, body: { base64: buildJpegBase64() } },
+    'GET /photos/{id}/file': { params: { id: photo.id } },
     'GET /changes': { query: { householdId, since: '0' } },
     'PUT /favorites': { body: { recipeId: 'pear-puree' } },
     'DELETE /favorites': { query: { recipeId: 'pear-puree' } },

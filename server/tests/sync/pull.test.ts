@@ -30,6 +30,7 @@ describe('GET /changes', () => {
       foodLogs: [],
       foodStates: [],
       progress: [],
+      reactionPhotos: [],
       members: null,
       cursor,
       hasMore: false,

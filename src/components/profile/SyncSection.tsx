@@ -47,8 +47,16 @@ const FAILURE_SUMMARIES: Record<SyncFailure['kind'], SyncSummary> = {
   },
 };
 
-function summarizeSync({ lastFailure, pendingCount, flaggedCount }: SyncStatus): SyncSummary {
+function summarizeSync(status: SyncStatus): SyncSummary {
+  const { lastFailure, rejectedPhotoCount, pendingCount, flaggedCount } = status;
   if (lastFailure) return FAILURE_SUMMARIES[lastFailure.kind];
+  if (rejectedPhotoCount > 0)
+    return {
+      title: `${formatCount(rejectedPhotoCount, 'photo')} couldn’t sync`,
+      icon: 'alert-circle-outline',
+      tone: 'yellow',
+      advice: 'Open Reactions to retry.',
+    };
   if (pendingCount > 0)
     return { title: 'Sending your changes', icon: 'cloud-upload-outline', tone: 'blue' };
   if (flaggedCount > 0)

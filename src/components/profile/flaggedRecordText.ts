@@ -33,6 +33,8 @@ export function getFlaggedTitle(
       return `${getFood(catalog, record.foodId).name} log${record.deleted ? ', deleted' : ''}`;
     case 'foodStates':
       return `${getFood(catalog, record.foodId).name} status`;
+    case 'reactionPhotos':
+      return record.deleted ? 'Removing a reaction’s photo' : 'A reaction’s photo';
     case 'progress':
       return `${ALLERGEN_LABELS[record.allergenId]}: ${ALLERGEN_STATE_LABELS[record.state].toLowerCase()}`;
   }

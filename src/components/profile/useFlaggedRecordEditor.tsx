@@ -40,5 +40,7 @@ export function useFlaggedRecordEditor(
       return () => openForBaby.run(baby.id, () => openFoodDetail(record.foodId));
     case 'progress':
       return () => openForBaby.run(baby.id, () => openAllergenStep(record.allergenId));
+    case 'reactionPhotos':
+      return null;
   }
 }

@@ -3,15 +3,19 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useSession } from '@/contexts/SessionContext';
 
-/** Runs the sync engine while the app is in the foreground, and syncs on reconnect. */
+/** Runs the sync engines while the app is in the foreground, and syncs on reconnect. */
 export function useSyncTriggers(): void {
-  const { sync } = useSession();
+  const { sync, photoSync } = useSession();
 
   useEffect(() => {
-    sync.start();
+    const engines = [sync, photoSync];
+    const startEngines = (): void => engines.forEach((engine) => engine.start());
+    const stopEngines = (): void => engines.forEach((engine) => void engine.stop());
+
+    startEngines();
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') sync.start();
-      if (appState === 'background') void sync.stop();
+      if (appState === 'active') startEngines();
+      if (appState === 'background') stopEngines();
     });
     const networkSubscription = addNetworkStateListener(({ isConnected }) => {
       if (isConnected) void sync.requestSync('full');
@@ -19,7 +23,7 @@ export function useSyncTriggers(): void {
     return () => {
       appStateSubscription.remove();
       networkSubscription.remove();
-      void sync.stop();
+      stopEngines();
     };
-  }, [sync]);
+  }, [sync, photoSync]);
 }
