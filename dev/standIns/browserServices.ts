@@ -3,6 +3,7 @@ import { sqliteDatabaseStore } from '@/platform/sqliteDatabaseStore';
 import type { PlatformServices, TokenStore } from '@/platform/types';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserNotifications } from './browserNotifications';
+import { browserPhotoPicker } from './browserPhotoPicker';
 import { fakeBilling } from './fakeBilling';
 import { requestChoice } from './StandInDialogHost';
 
@@ -48,6 +49,7 @@ export function createBrowserServices(apiPort: string): PlatformServices {
       shareCsv: async (fileName, csv) => downloadFile(fileName, 'text/csv', csv),
       deleteExports: () => {},
     },
+    photoPicker: browserPhotoPicker,
     systemSettings: {
       async openAppSettings() {
         await requestChoice('System settings', 'A phone opens Spoonlet’s settings here.', ['Done']);

@@ -3,6 +3,7 @@ import { AccessibilityInfo, BackHandler, PixelRatio, Platform } from 'react-nati
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { localNotifications } from './localNotifications';
+import { deleteTemporaryPhotos, systemPhotoPicker } from './photoPicker';
 import { secureEndedSessionStore, secureTokenStore } from './secureTokenStore';
 import { shareSheet } from './shareSheet';
 import { sqliteDatabaseStore } from './sqliteDatabaseStore';
@@ -10,6 +11,7 @@ import { storeBilling } from './storeBilling';
 import type { PlatformServices } from './types';
 
 export function createNativeServices(apiUrl: string): PlatformServices {
+  deleteTemporaryPhotos();
   return {
     apiUrl,
     tokenStore: secureTokenStore,
@@ -18,6 +20,7 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     billing: storeBilling,
     notifications: localNotifications,
     documentSharing: shareSheet,
+    photoPicker: systemPhotoPicker,
     systemSettings: {
       openAppSettings: Linking.openSettings,
       getFontScale: PixelRatio.getFontScale,

@@ -60,6 +60,13 @@ export interface DocumentSharing {
   deleteExports: () => void;
 }
 
+/** Resolves to resized JPEG files in base64, without location data. Canceling gives an empty list. */
+export interface PhotoPicker {
+  takePhoto(): Promise<string[] | 'denied'>;
+  /** The system's picker needs no permission. */
+  choosePhotos(maxCount: number): Promise<string[]>;
+}
+
 export interface SystemSettings {
   openAppSettings(): Promise<void>;
   getFontScale(): number;
@@ -83,6 +90,7 @@ export interface PlatformServices {
   billing: Billing;
   notifications: Notifications;
   documentSharing: DocumentSharing;
+  photoPicker: PhotoPicker;
   systemSettings: SystemSettings;
   backHandler: Pick<BackHandlerStatic, 'addEventListener'>;
   screenReader: Pick<AccessibilityInfoStatic, 'sendAccessibilityEvent'>;

@@ -29,6 +29,13 @@ describe('store build config', () => {
   const config = introspectConfig('https://api.example.com');
   const { ios, android } = config._internal.modResults;
 
+  function listAndroidPermissions(name: string) {
+    const entries: { $: Record<string, string> }[] = android.manifest.manifest['uses-permission'];
+    return entries
+      .map((entry) => entry.$)
+      .filter((attributes) => attributes['android:name'] === `android.permission.${name}`);
+  }
+
   it('passes the API address to the app', () => {
     expect(config.extra.apiUrl).toBe('https://api.example.com');
   });
@@ -45,6 +52,29 @@ describe('store build config', () => {
     expect(android.manifest.manifest['uses-permission']).toContainEqual({
       $: { 'android:name': 'com.google.android.c2dm.permission.RECEIVE', 'tools:node': 'remove' },
     });
+  });
+
+  it('explains the camera and the photo library on iOS, and has no other usage description', () => {
+    const keys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+
+    expect(keys.sort()).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  });
+
+  it.each(['RECORD_AUDIO', 'READ_EXTERNAL_STORAGE'])(
+    'removes the Android permission %s',
+    (name) => {
+      expect(listAndroidPermissions(name)).toMatchObject([{ 'tools:node': 'remove' }]);
+    },
+  );
+
+  it('limits the storage permission to the Android versions whose camera needs it', () => {
+    expect(listAndroidPermissions('WRITE_EXTERNAL_STORAGE')).toEqual([
+      {
+        'android:name': 'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android:maxSdkVersion': '28',
+        'tools:replace': 'android:maxSdkVersion',
+      },
+    ]);
   });
 
   it.each([

@@ -24,6 +24,7 @@ export function createTestServices(): PlatformServices {
       shareCsv: jest.fn(async () => {}),
       deleteExports: jest.fn(),
     },
+    photoPicker: { takePhoto: jest.fn(async () => []), choosePhotos: jest.fn(async () => []) },
     systemSettings: { openAppSettings: jest.fn(async () => {}), getFontScale: () => 1 },
     backHandler: { addEventListener: jest.fn(() => ({ remove: () => {} })) },
     screenReader: { sendAccessibilityEvent: jest.fn() },
