@@ -1,0 +1,58 @@
+import { useEffect, useRef, useState } from 'react';
+import { usePlatformServices } from '@/contexts/PlatformServicesContext';
+import { useSession } from '@/contexts/SessionContext';
+import type { NewPhoto } from '@/domain/photos/photoEdits';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { showErrorToast } from '@/lib/toast';
+
+type PhotoSource = 'camera' | 'library';
+
+interface PhotoPickerState {
+  /** The source that is open, or whose photos are being resized. */
+  activeSource: PhotoSource | null;
+  /** Of the latest attempt. */
+  failure: 'denied' | 'error' | null;
+}
+
+interface PhotoPickerControl extends PhotoPickerState {
+  pickPhotos: (source: PhotoSource) => Promise<void>;
+}
+
+export function usePhotoPicker(
+  maxCount: number,
+  onPick: (photos: NewPhoto[]) => void,
+): PhotoPickerControl {
+  const { photoPicker } = usePlatformServices();
+  const { generateId } = useSession();
+  const [state, setState] = useState<PhotoPickerState>({ activeSource: null, failure: null });
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  /** Save does not wait for a photo, since the library can take long to fetch one from the cloud. */
+  function deliverFiles(files: string[]): void {
+    if (files.length === 0) return;
+    if (isMountedRef.current) onPick(files.map((base64) => ({ id: generateId(), base64 })));
+    else showErrorToast('The photo wasn’t ready yet. Open the reaction to add it again.');
+  }
+
+  async function pickPhotos(source: PhotoSource): Promise<void> {
+    setState({ activeSource: source, failure: null });
+    const result =
+      source === 'camera'
+        ? await photoPicker.takePhoto()
+        : await photoPicker.choosePhotos(maxCount);
+    if (result !== 'denied') deliverFiles(result);
+    setState({ activeSource: null, failure: result === 'denied' ? 'denied' : null });
+  }
+
+  const action = useAsyncAction(pickPhotos, () =>
+    setState({ activeSource: null, failure: 'error' }),
+  );
+  return { ...state, pickPhotos: action.run };
+}
