@@ -28,8 +28,8 @@ export function FoodDetailContent({ detail }: FoodDetailContentProps): ReactElem
     <>
       <FoodHeader status={detail} />
       <ScreenContent>
-        <FoodTags detail={detail} />
         <FoodVerdictNotice detail={detail} />
+        <FoodTags detail={detail} />
         {content && (
           <ServingGuide
             food={content}
