@@ -24,11 +24,16 @@ type PushResult = Omit<ResponseBody<'put', PushPath>['results'][number], 'error'
   error?: ErrorDetails;
 };
 
+interface PushOptions {
+  /** The last push to a household whose membership has ended. It returns no rows. */
+  isFormerMember?: boolean;
+}
+
 /**
  * Pushes until no entry is pending. Each batch is chosen anew in push order, so a baby saved during
  * the push is still sent before its logs.
  */
-export async function pushOutbox(context: SyncContext): Promise<void> {
+export async function pushOutbox(context: SyncContext, options: PushOptions = {}): Promise<void> {
   const { database, changes } = context;
 
   while (true) {
@@ -37,7 +42,7 @@ export async function pushOutbox(context: SyncContext): Promise<void> {
     );
     if (!batch) return;
 
-    const results = await sendBatch(context, batch);
+    const results = await sendBatch(context, batch, options);
     await database.runTransaction((transaction) => applyResults(transaction, batch, results));
     changes.emit('household');
   }
@@ -59,10 +64,15 @@ function buildPushedItem(entry: PendingEntry): SyncedRecord & PushFields {
 }
 
 /** Returns one result per entry. A rejection of the whole request rejects every entry. */
-async function sendBatch({ api, user }: SyncContext, batch: OutboxBatch): Promise<PushResult[]> {
+async function sendBatch(
+  { api, user }: SyncContext,
+  batch: OutboxBatch,
+  { isFormerMember }: PushOptions,
+): Promise<PushResult[]> {
   // The items were read from the table of `batch.type`, so they are those of its path.
   const body = {
     householdId: user.householdId,
+    sentAt: isFormerMember ? new Date().toISOString() : undefined,
     items: batch.entries.map(buildPushedItem),
   } as RequestBody<'put', PushPath>;
   try {

@@ -5,6 +5,7 @@ import { clearHouseholdData, clearPersonalData, requeueAllRecords } from '@/db/r
 import { accountStateTable } from '@/db/stateTables';
 import { hasErrorCode } from '@/lib/apiClient';
 import type { Reconciliation, User } from '@/lib/types';
+import { pushOutbox } from '@/sync/push';
 import type { SyncContext } from '@/sync/syncContext';
 import { hasSameJson } from '@/utils/collections';
 
@@ -26,6 +27,7 @@ export async function reconcileAccount(
   const isErased = status !== 'active';
   let { user } = reconciliation;
 
+  if (status === 'membership_ended') await deliverToFormerHousehold(context, reconciliation);
   if (isErased) context.deleteExports();
   await database.runTransaction(async (transaction) => {
     if (isErased) await eraseLocalData(transaction, reconciliation);
@@ -56,6 +58,25 @@ async function requestReconciliation(
     const isWaiting = hasErrorCode(error, 'membership_unconfirmed');
     if (isWaiting) await database.runTransaction(requeueAllRecords);
     throw error;
+  }
+}
+
+/** Rejects after a retryable failure, so that nothing is erased while it can still be delivered. */
+async function deliverToFormerHousehold(
+  context: SyncContext,
+  { isRestored, checkpoint: { epoch } }: Reconciliation,
+): Promise<void> {
+  if (isRestored && context.checkpoint) {
+    await context.database.runTransaction((transaction) =>
+      requeueLocalData(transaction, context.user),
+    );
+    context.checkpoint = { ...context.checkpoint, epoch };
+  }
+  try {
+    await pushOutbox(context, { isFormerMember: true });
+  } catch (error) {
+    // The household was deleted, or the period for deliveries is over.
+    if (!hasErrorCode(error, 'household_changed')) throw error;
   }
 }
 

@@ -298,6 +298,19 @@ describe('a backup that holds a removal', () => {
     expect(await listBabies(member.session)).toEqual([]);
   });
 
+  it('gets the reaction that was queued on that phone', async () => {
+    const { owner, member } = await createFamily();
+    const updatedAt = new Date().toISOString();
+    await member.save({ foodLogs: [buildFoodLog({ reaction: 'severe', updatedAt })] });
+    await removeMember(owner.session, member.session.user.id);
+    await server.createBackup();
+
+    await server.restoreBackup();
+    await member.sync();
+
+    expect(await listServerReactions(owner)).toEqual(['severe']);
+  });
+
   it('gets back the records of a member who had rejoined since', async () => {
     const { owner, member } = await createFamily();
     await removeMember(owner.session, member.session.user.id);

@@ -1,5 +1,5 @@
 import { createRoute, z } from '@hono/zod-openapi';
-import type { Pool } from 'pg';
+import type { AppDependencies } from '../dependencies.js';
 import { assertHousehold } from '../households/access.js';
 import { errorBodySchema } from '../http/errors.js';
 import {
@@ -8,8 +8,9 @@ import {
   defineJsonResponse,
   type Router,
 } from '../http/router.js';
-import { createArraySchema, uuidSchema } from '../http/schemas.js';
+import { createArraySchema, instantSchema, uuidSchema } from '../http/schemas.js';
 import { createStoredSchema, pushFieldsSchema } from '../records/schemas.js';
+import { deliverBatch } from './deliverBatch.js';
 import { pushBatch } from './pushBatch.js';
 import { RESOURCES, type RecordType } from './resources.js';
 import { pushStatusSchema } from './schemas.js';
@@ -18,9 +19,12 @@ const MAX_BATCH_SIZE = 500;
 
 function createBatchSchema(
   itemSchema: z.ZodType,
-): z.ZodType<{ householdId: string; items: unknown[] }> {
+): z.ZodType<{ householdId: string; sentAt?: string; items: unknown[] }> {
   return z.object({
     householdId: uuidSchema,
+    sentAt: instantSchema
+      .optional()
+      .describe("The device's clock. Set only to deliver records to a former household."),
     items: createArraySchema(itemSchema, MAX_BATCH_SIZE),
   });
 }
@@ -40,7 +44,7 @@ function createResultsSchema(name: string, storedSchema: z.ZodType): z.ZodType {
  */
 export function registerBatchRoute<Type extends RecordType>(
   router: Router,
-  pool: Pool,
+  { pool, clock }: AppDependencies,
   type: Type,
 ): void {
   const resource = RESOURCES[type];
@@ -66,7 +70,12 @@ export function registerBatchRoute<Type extends RecordType>(
 
   router.openAPIRegistry.registerPath(documentedRoute);
   router.openapi(servedRoute, async (c) => {
-    const { householdId, items } = c.req.valid('json');
+    const { householdId, sentAt, items } = c.req.valid('json');
+    if (sentAt) {
+      const delivery = { householdId, sentAt, items };
+      const results = await deliverBatch(pool, c.var.user, compiledResource, delivery, clock.now());
+      return c.json({ results }, 200);
+    }
     assertHousehold(c.var.user, householdId);
     return c.json({ results: await pushBatch(pool, c.var.user, compiledResource, items) }, 200);
   });

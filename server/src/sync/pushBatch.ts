@@ -28,7 +28,7 @@ export function pushBatch<Item extends SyncedRecord>(
 }
 
 /** The caller must hold the lock of `user.householdId`, whose counter is at `revision`. */
-async function storeItems<Item extends SyncedRecord>(
+export async function storeItems<Item extends SyncedRecord>(
   client: Queryable,
   { user, revision }: { user: User; revision: number },
   resource: SyncedResource<Item>,

@@ -25,10 +25,11 @@ const pullChangesRoute = createRoute({
   },
 });
 
-export function createSyncRoutes({ pool }: AppDependencies): Router {
+export function createSyncRoutes(dependencies: AppDependencies): Router {
+  const { pool } = dependencies;
   const router = createRouter();
 
-  for (const type of RECORD_TYPES) registerBatchRoute(router, pool, type);
+  for (const type of RECORD_TYPES) registerBatchRoute(router, dependencies, type);
 
   router.openapi(pullChangesRoute, async (c) => {
     const { householdId, since } = c.req.valid('query');

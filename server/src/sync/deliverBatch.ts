@@ -1,0 +1,74 @@
+import type { Pool } from 'pg';
+import type { User } from '../account/schemas.js';
+import { withTransaction } from '../db/transaction.js';
+import { createHouseholdChangedError } from '../households/access.js';
+import { findMembershipEndTime } from '../households/memberships.js';
+import { lockHouseholds } from '../households/queries.js';
+import type { SyncedRecord } from '../records/record.js';
+import type { SyncedResource } from '../records/resource.js';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '../time.js';
+import type { PushResult } from './batchResolver.js';
+import { parseItem, type ParsedItem } from './parseItem.js';
+import { storeItems } from './pushBatch.js';
+import { findCounter } from './queries.js';
+
+const DELIVERY_PERIOD_MS = 14 * DAY_MS;
+/** A record seems younger by the time that its request was in transit. */
+const TRANSIT_TOLERANCE_MS = MINUTE_MS;
+
+interface Delivery {
+  householdId: string;
+  /** The phone's clock when it sent the request. */
+  sentAt: string;
+  items: unknown[];
+}
+
+/**
+ * Compares ages and not times, so that a wrong clock on the phone cancels out. A deletion is never
+ * delivered, because setting the clock back would make it seem old enough.
+ */
+function isDeliverable(item: ParsedItem<SyncedRecord>, sentAt: string, minAgeMs: number): boolean {
+  if (!item.isValid || item.record.deleted) return false;
+  if (item.pushFields.isReturned) return true;
+
+  const ageMs = Date.parse(sentAt) - Date.parse(item.record.updatedAt);
+  const wasClockCorrected = ageMs < 0;
+  return wasClockCorrected || ageMs >= minAgeMs - TRANSIT_TOLERANCE_MS;
+}
+
+/**
+ * Stores the records that a former member made before their membership ended, with a member's
+ * rights. The results hold neither the household's rows nor the reason for a rejection.
+ */
+export function deliverBatch<Item extends SyncedRecord>(
+  pool: Pool,
+  sessionUser: User,
+  resource: SyncedResource<Item>,
+  { householdId, sentAt, items: inputs }: Delivery,
+  now: Date,
+): Promise<PushResult<Item>[]> {
+  const user: User = { ...sessionUser, householdId, role: 'member' };
+  const error = createHouseholdChangedError(householdId);
+  const items = inputs.map((input) => parseItem(resource, input));
+
+  return withTransaction(pool, async (client) => {
+    const endedAt = await findMembershipEndTime(client, user);
+    if (!endedAt || now > addMilliseconds(endedAt, DELIVERY_PERIOD_MS)) throw error;
+
+    await lockHouseholds(client, [householdId]);
+    const counter = await findCounter(client, householdId);
+    if (!counter) throw error;
+
+    const minAgeMs = now.getTime() - endedAt.getTime();
+    const deliverableItems = items.filter((item) => isDeliverable(item, sentAt, minAgeMs));
+    const lock = { user, revision: counter.revision };
+    const results = await storeItems(client, lock, resource, deliverableItems);
+
+    const storedItems = new Set(deliverableItems.filter((_, index) => !results[index]?.error));
+    return items.map((item) =>
+      storedItems.has(item)
+        ? { status: 'accepted', item: null }
+        : { status: 'rejected', item: null, error: error.body },
+    );
+  });
+}
