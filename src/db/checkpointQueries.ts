@@ -2,7 +2,7 @@ import type { Queryable } from '@/db/database';
 import { accountStateTable, serverCacheTable } from '@/db/stateTables';
 import type { Checkpoint } from '@/lib/types';
 
-/** Returns null before the first pull. For a database of release 1.0, stores a derived checkpoint. */
+/** Returns null before the first pull. A database of release 1.0 has none, so one is derived. */
 export async function loadCheckpoint(database: Queryable): Promise<Checkpoint | null> {
   const storedCheckpoint = await accountStateTable.get(database, 'checkpoint');
   if (storedCheckpoint) return storedCheckpoint;
@@ -12,7 +12,7 @@ export async function loadCheckpoint(database: Queryable): Promise<Checkpoint | 
 
   const members = (await serverCacheTable.get(database, 'members')) ?? [];
   const cursor = (await serverCacheTable.get(database, 'changesCursor')) ?? '0';
-  const checkpoint: Checkpoint = {
+  return {
     userId: user.id,
     householdId: user.householdId,
     role: user.role,
@@ -21,6 +21,4 @@ export async function loadCheckpoint(database: Queryable): Promise<Checkpoint | 
     membersChangedAt: new Date(0).toISOString(),
     memberEmails: members.map((member) => member.email),
   };
-  await accountStateTable.set(database, 'checkpoint', checkpoint);
-  return checkpoint;
 }
