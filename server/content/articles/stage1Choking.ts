@@ -6,7 +6,8 @@ export const stage1ChokingArticles: ArticleInput[] = [
     stage: 1,
     topic: 'gagging_choking',
     title: 'Gagging or choking: how to tell them apart',
-    summary: 'A strong cough or retch is normal. A weak cough, no cry or high-pitched breaths mean choking.',
+    summary:
+      'A strong cough or retch is normal. A weak cough, no cry or high-pitched breaths mean choking.',
     body: `Nearly every baby gags while learning to eat, and nearly every parent’s heart skips when it happens. What matters is whether enough air is moving, and a choking baby can still make some noise. **A strong, loud cough or cry means your baby can breathe. A weak cough, no cry, high-pitched breaths or silence needs first aid now.**
 
 ## What gagging looks like
