@@ -22,8 +22,7 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
-  // The first render in each worker transforms the whole app.
-  testTimeout: 120_000,
+  testTimeout: 30_000,
   projects: [
     {
       ...sharedConfig,

@@ -1,5 +1,5 @@
 import axios, { type AxiosAdapter } from 'axios';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { PlatformServicesContext } from '@/contexts/PlatformServicesContext';
 import { serverCacheTable } from '@/db/stateTables';
 import type { PlatformServices } from '@/platform/types';
@@ -8,6 +8,10 @@ import { NOW } from '@tests/support/factories';
 import { createSeededSession, type SessionSeed } from '@tests/support/seededSession';
 import { dropRequest } from '@tests/support/testNetwork';
 import { createTestServices } from '@tests/support/testPlatform';
+
+// Loading the routes on import keeps the transform of the whole app out of the first test's time.
+const loadRoute = getMockContext('app');
+loadRoute.keys().forEach((routePath) => loadRoute(routePath));
 
 export interface AppOptions extends SessionSeed {
   isSignedOut?: boolean;
