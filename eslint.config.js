@@ -41,6 +41,7 @@ const missingHermesApis = [
 
 const standInSelectors = [
   'Identifier[name="__DEV__"]',
+  'JSXAttribute[name.name="tabIndex"]',
   'BinaryExpression[left.property.name="OS"][right.value="web"]',
 ].map((selector) => ({
   selector,

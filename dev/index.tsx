@@ -9,10 +9,12 @@ import type { PlatformServices } from '@/platform/types';
 import { createBrowserServices } from './standIns/browserServices';
 import { fakeBilling } from './standIns/fakeBilling';
 import { StandInDialogHost } from './standIns/StandInDialogHost';
+import { hoistSvgGradients } from './standIns/svgGradients';
 
 function createDevServices(): PlatformServices {
   const apiPort: string = Constants.expoConfig?.extra?.apiPort;
   if (Platform.OS === 'web') {
+    hoistSvgGradients();
     return createBrowserServices(apiPort);
   }
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);

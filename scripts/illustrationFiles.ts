@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { CUT_DRAWINGS, DISH_DRAWINGS, FOOD_DRAWINGS } from '@/components/illustrations/drawings';
+import { shiftHexColor, TONE_OFFSETS, type Tone } from '@/components/illustrations/drawings/colors';
 import {
   buildSvgDocument,
   CUT_CANVAS,
@@ -18,6 +19,18 @@ const DRAWING_SETS = [
   { directory: 'dishes', drawings: DISH_DRAWINGS, canvas: DISH_CANVAS },
 ];
 
+/** The editor site tints a drawing through CSS, so only the browser can compute its tones. */
+function shiftColor(color: string, tone: Tone): string {
+  if (color !== 'currentColor') return shiftHexColor(color, tone);
+  const [red, green, blue] = TONE_OFFSETS[tone];
+  return `rgb(from currentColor calc(r + ${red}) calc(g + ${green}) calc(b + ${blue}))`;
+}
+
+/** A browser resolves gradient ids across the page. */
+function prefixGradientIds(svg: string, prefix: string): string {
+  return svg.replace(/ id="|url\(#/g, `$&${prefix}-`);
+}
+
 /** Returns the editor site's picture files, keyed by their path relative to EXPORT_DIRECTORY. */
 export function buildIllustrationFiles(): Map<string, Buffer> {
   const files = new Map<string, Buffer>();
@@ -27,8 +40,8 @@ export function buildIllustrationFiles(): Map<string, Buffer> {
   }
   for (const { directory, drawings, canvas } of DRAWING_SETS) {
     for (const [id, markup] of Object.entries(drawings)) {
-      const idPrefix = `${directory}-${id}`;
-      const svg = buildSvgDocument(markup, { canvas, tint: 'currentColor', idPrefix });
+      const document = buildSvgDocument(markup, { canvas, tint: 'currentColor', shiftColor });
+      const svg = prefixGradientIds(document, `${directory}-${id}`);
       files.set(`${directory}/${id}.svg`, Buffer.from(svg.replace(/>\s+</g, '><')));
     }
   }

@@ -49,7 +49,7 @@ export function RejectionNotice({ rejection, allergen }: RejectionNoticeProps): 
   const { title, message } = formatRejection(rejection, allergen);
 
   return (
-    <ScrollView tabIndex={0} alwaysBounceVertical={false} className="max-h-72">
+    <ScrollView alwaysBounceVertical={false} className="max-h-72">
       <Announcement message={`${title}. ${message}`}>
         <Notice tone="yellow" icon="hand-left" title={title} message={message}>
           {rejection.reason === 'another_in_progress' && (

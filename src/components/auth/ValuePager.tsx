@@ -50,7 +50,6 @@ export function ValuePager(): ReactElement {
     <ScrollView bounces={false} contentContainerClassName="grow">
       <ScrollView
         ref={pagerRef}
-        tabIndex={0}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}

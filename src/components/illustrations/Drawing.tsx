@@ -1,4 +1,4 @@
-import { useId, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { buildSvgDocument, type Canvas } from './drawings/svgDocument';
@@ -12,11 +12,7 @@ interface DrawingProps {
 
 /** Renders drawing markup. SvgXml parses it again only when the markup or the tint changes. */
 export function Drawing({ markup, canvas, tint, width }: DrawingProps): ReactElement {
-  const idPrefix = useId();
-  const xml = useMemo(
-    () => buildSvgDocument(markup, { canvas, tint, idPrefix }),
-    [markup, canvas, tint, idPrefix],
-  );
+  const xml = useMemo(() => buildSvgDocument(markup, { canvas, tint }), [markup, canvas, tint]);
 
   return (
     <View aria-hidden className="pointer-events-none">

@@ -1,4 +1,4 @@
-import { useId, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -12,15 +12,14 @@ interface FirstAidIllustrationProps {
 
 /** Fills its parent's width. Hidden from screen readers, since the step's text says the same. */
 export function FirstAidIllustration({ position }: FirstAidIllustrationProps): ReactElement {
-  const idPrefix = useId();
   const [floorColor] = useTheme().gradients.blue;
   const { xml, aspectRatio } = useMemo(() => {
     const { markup, canvas } = FIRST_AID_SCENES[position]();
     return {
-      xml: buildSvgDocument(markup, { canvas, tint: floorColor, idPrefix }),
+      xml: buildSvgDocument(markup, { canvas, tint: floorColor }),
       aspectRatio: canvas.width / canvas.height,
     };
-  }, [position, floorColor, idPrefix]);
+  }, [position, floorColor]);
 
   return (
     <View

@@ -31,7 +31,7 @@ export function SwipeableLog({ logIds, children }: SwipeableLogProps): ReactElem
         {actions.map(({ label, icon, tone, run }) => (
           <Pressable
             key={label}
-            tabIndex={-1}
+            focusable={false}
             onPress={() => {
               swipeable.close();
               run();

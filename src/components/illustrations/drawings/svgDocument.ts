@@ -1,4 +1,4 @@
-import { darkenColor, lightenColor } from './colors';
+import { shiftHexColor, type Tone } from './colors';
 
 /** A drawing's coordinate space. The origin is at its center. */
 export type Canvas = { width: number; height: number };
@@ -7,12 +7,13 @@ export const FOOD_CANVAS: Canvas = { width: 64, height: 64 };
 export const CUT_CANVAS: Canvas = { width: 100, height: 100 };
 export const DISH_CANVAS: Canvas = { width: 100, height: 76 };
 
+type ShiftColor = (color: string, tone: Tone) => string;
+
 type SvgOptions = {
   canvas: Canvas;
-  /** `#RRGGBB`, or `currentColor` in a browser. Native gradient stops cannot use `currentColor`. */
   tint: string;
-  /** A browser resolves gradient ids across the page, so each instance needs its own prefix. */
-  idPrefix: string;
+  /** Required for a `tint` that is not `#RRGGBB`. */
+  shiftColor?: ShiftColor;
 };
 
 const TONE_PATTERN = /(light|dark)\((#?\w+)\)/g;
@@ -22,18 +23,20 @@ function buildStop(offset: number, color: string, opacity = 1): string {
   return `<stop offset="${offset}" stop-color="${color}" stop-opacity="${opacity}"/>`;
 }
 
-function buildGradient(id: string, kind: string, color: string): string {
+function buildGradient(id: string, kind: string, color: string, shiftColor: ShiftColor): string {
   if (kind === 'glow') {
     const stops = buildStop(0, color, 0.7) + buildStop(0.5, color, 0.35) + buildStop(1, color, 0);
     return `<radialGradient id="${id}">${stops}</radialGradient>`;
   }
-  const shadowStops = buildStop(0.55, color) + buildStop(1, darkenColor(color));
+  const shadowStops = buildStop(0.55, color) + buildStop(1, shiftColor(color, 'dark'));
   if (kind === 'cylinder') {
     const stops =
-      buildStop(0, darkenColor(color)) + buildStop(0.3, lightenColor(color)) + shadowStops;
+      buildStop(0, shiftColor(color, 'dark')) +
+      buildStop(0.3, shiftColor(color, 'light')) +
+      shadowStops;
     return `<linearGradient id="${id}" x1="1.12" x2="-.08">${stops}</linearGradient>`;
   }
-  const stops = buildStop(0, lightenColor(color)) + shadowStops;
+  const stops = buildStop(0, shiftColor(color, 'light')) + shadowStops;
   return `<radialGradient id="${id}" cx=".6" cy=".3" r=".76">${stops}</radialGradient>`;
 }
 
@@ -46,16 +49,17 @@ function buildGradient(id: string, kind: string, color: string): string {
  *
  * Shapes have no fill by default, and strokes have round caps and joins.
  */
-export function buildSvgDocument(markup: string, { canvas, tint, idPrefix }: SvgOptions): string {
+export function buildSvgDocument(
+  markup: string,
+  { canvas, tint, shiftColor = shiftHexColor }: SvgOptions,
+): string {
   const gradientsById = new Map<string, string>();
   const body = markup
     .replace(/\btint\b/g, tint)
-    .replace(TONE_PATTERN, (_match, tone: string, color: string) =>
-      tone === 'light' ? lightenColor(color) : darkenColor(color),
-    )
+    .replace(TONE_PATTERN, (_match, tone: Tone, color: string) => shiftColor(color, tone))
     .replace(GRADIENT_PATTERN, (_match, kind: string, color: string) => {
-      const id = `${idPrefix}-${kind}-${color.replace('#', '')}`;
-      gradientsById.set(id, buildGradient(id, kind, color));
+      const id = `${kind}-${color.replace('#', '')}`;
+      gradientsById.set(id, buildGradient(id, kind, color, shiftColor));
       return `url(#${id})`;
     });
   const viewBox = [-canvas.width / 2, -canvas.height / 2, canvas.width, canvas.height].join(' ');

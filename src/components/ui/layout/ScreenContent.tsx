@@ -26,7 +26,6 @@ export function ScreenContent({
   return (
     <ScrollView
       ref={scrollRef}
-      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
