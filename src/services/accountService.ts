@@ -4,7 +4,7 @@ import type { AccountUpdate } from '@/lib/types';
 import type { Session } from '@/services/session';
 import { countCharacters, sanitizeText } from '@/utils/text';
 
-const MAX_DISPLAY_NAME_LENGTH = 30;
+const MAX_DISPLAY_NAME_LENGTH = 60;
 
 export function validateDisplayName(displayName: string): FieldErrors<{ displayName: string }> {
   if (countCharacters(displayName) <= MAX_DISPLAY_NAME_LENGTH) return {};

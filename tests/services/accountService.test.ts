@@ -13,9 +13,9 @@ describe('setDisplayName', () => {
     expect(session.user.displayName).toBe(expected);
   });
 
-  it('refuses 31 characters', async () => {
-    await expect(setDisplayName(await createTestSession(), 'x'.repeat(31))).rejects.toMatchObject({
-      fieldErrors: { displayName: 'Your name can have up to 30 characters.' },
+  it('rejects 61 characters', async () => {
+    await expect(setDisplayName(await createTestSession(), 'x'.repeat(61))).rejects.toMatchObject({
+      fieldErrors: { displayName: 'Your name can have up to 60 characters.' },
     });
   });
 });

@@ -1,7 +1,7 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { CODE_LENGTH, CodeField } from '@/components/auth/CodeField';
+import { CodeField } from '@/components/auth/CodeField';
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
 import { ActionFooter } from '@/components/ui/layout/ActionFooter';
 import { Button } from '@/components/ui/buttons/Button';
@@ -14,6 +14,7 @@ import { useSessionManager } from '@/contexts/SessionContext';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { hasErrorCode } from '@/lib/apiClient';
 import { getErrorMessage, SIGN_IN_FAILURE_MESSAGE } from '@/lib/errorMessages';
+import { CODE_LENGTH } from '@shared/accountRules';
 
 function formatFailure(error: unknown): string {
   if (hasErrorCode(error, 'invalid_request')) return `Enter all ${CODE_LENGTH} digits of the code.`;

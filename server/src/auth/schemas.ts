@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { userSchema } from '../account/schemas.js';
 import { emailSchema } from '../http/schemas.js';
+import { CODE_LENGTH } from '../shared/accountRules.js';
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 
@@ -9,7 +10,7 @@ export const verificationRequestSchema = z.object({
   code: z
     .string()
     .overwrite((code) => code.replace(/[\s-]/g, ''))
-    .regex(/^\d{6}$/, 'Invalid code: expected 6 digits'),
+    .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Invalid code: expected ${CODE_LENGTH} digits`),
 });
 
 export const signInSchema = z.object({ token: z.string(), user: userSchema }).openapi('SignIn');

@@ -5,9 +5,9 @@ import { enforceRateLimit } from '../http/rateLimits.js';
 import { sendMail } from '../mail/mailer.js';
 import { buildSignInCodeMail } from '../mail/signInCodeMail.js';
 import { addMilliseconds, MINUTE_MS } from '../time.js';
+import { CODE_LENGTH } from '../shared/accountRules.js';
 import { hashSecret } from './secrets.js';
 
-const CODE_LENGTH = 6;
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 

@@ -8,10 +8,9 @@ import { enforceRateLimit } from '../http/rateLimits.js';
 import { buildInvitationMail } from '../mail/invitationMail.js';
 import { sendMail } from '../mail/mailer.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
+import { INVITATION_LIFETIME_DAYS } from '../shared/accountRules.js';
 import { upsertInvitation } from './queries.js';
 import type { SentInvitation } from './schemas.js';
-
-const LIFETIME_DAYS = 7;
 
 async function assertCanInvite(client: Queryable, inviter: User, email: string): Promise<void> {
   assertOwner(inviter);
@@ -30,9 +29,12 @@ export async function sendInvitation(
   const { pool, mailer, clock } = dependencies;
   await assertCanInvite(pool, inviter, email);
   await enforceRateLimit(dependencies, 'invitationsPerUser', inviter.email);
-  await sendMail(mailer, buildInvitationMail({ email, inviter, lifetimeDays: LIFETIME_DAYS }));
+  await sendMail(
+    mailer,
+    buildInvitationMail({ email, inviter, lifetimeDays: INVITATION_LIFETIME_DAYS }),
+  );
 
-  const expiresAt = addMilliseconds(clock.now(), LIFETIME_DAYS * DAY_MS);
+  const expiresAt = addMilliseconds(clock.now(), INVITATION_LIFETIME_DAYS * DAY_MS);
   return withHouseholdLock(pool, inviter, async (client, { user }) => {
     // An invitee who joined during delivery could use this invitation to return after a removal.
     await assertCanInvite(client, user, email);

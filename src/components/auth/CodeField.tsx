@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { AppTextInput } from '@/components/ui/forms/AppTextInput';
 import { FormField } from '@/components/ui/forms/FormField';
 import { getInputFrameClasses } from '@/components/ui/forms/inputClasses';
-
-export const CODE_LENGTH = 6;
+import { CODE_LENGTH } from '@shared/accountRules';
 
 interface CodeFieldProps {
   code: string;

@@ -10,6 +10,7 @@ import { useInvitationActions } from '@/hooks/caregivers/useInvitations';
 import { hasErrorCode } from '@/lib/apiClient';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { showSuccessToast } from '@/lib/toast';
+import { INVITATION_LIFETIME_DAYS } from '@shared/accountRules';
 
 function getEmailError(error: unknown): string | undefined {
   if (hasErrorCode(error, 'invalid_request')) return INVALID_EMAIL_MESSAGE;
@@ -44,7 +45,8 @@ export function InviteSheet(): ReactElement {
       }
     >
       <AppText color="muted">
-        We’ll email them. They have 7 days to sign in to Spoonlet with this address and accept.
+        We’ll email them. They have {INVITATION_LIFETIME_DAYS} days to sign in to Spoonlet with this
+        address and accept.
       </AppText>
       <EmailField
         value={email}

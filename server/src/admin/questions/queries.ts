@@ -1,3 +1,4 @@
+import { CORRECTION_END_MONTHS, PRETERM_THRESHOLD_DAYS } from '../../babies/correctedAge.js';
 import type { AllergenId, ReviewerRole } from '../../content/vocabulary.js';
 import { getOnlyRow, type Queryable } from '../../db/pool.js';
 
@@ -28,8 +29,8 @@ const SELECT_QUESTIONS = `
     CASE WHEN babies.id IS NOT NULL THEN json_build_object(
       'ageMonths', count_completed_months(birth_date, questions.created_at),
       'correctedAgeMonths', CASE
-        WHEN due_date > birth_date + 21
-          AND count_completed_months(birth_date, questions.created_at) < 24
+        WHEN due_date > birth_date + ${PRETERM_THRESHOLD_DAYS}
+          AND count_completed_months(birth_date, questions.created_at) < ${CORRECTION_END_MONTHS}
         THEN count_completed_months(due_date, questions.created_at)
       END,
       'feedingStyle', feeding_style,
