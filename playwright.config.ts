@@ -6,7 +6,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
-  timeout: 120_000,
+  timeout: 60_000,
   expect: { timeout: 15_000 },
   use: {
     launchOptions: { executablePath: findChromium() },
@@ -17,6 +17,7 @@ export default defineConfig({
   projects: [
     { name: 'app', testDir: 'e2e/app' },
     { name: 'admin', testDir: 'e2e/admin' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },
+    // A test captures many states, and each takes four screenshots and two axe runs.
+    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
   ],
 });

@@ -7,7 +7,7 @@ export default defineConfig({
     // Each worker opens up to 10 connections a server, and PostgreSQL allows 100 by default.
     maxWorkers: 4,
     restoreMocks: true,
-    testTimeout: 180_000,
-    hookTimeout: 60_000,
+    testTimeout: 45_000,
+    hookTimeout: 30_000,
   },
 });

@@ -5,7 +5,7 @@ import { withTransaction } from '../../src/db/transaction.js';
 import { lockHouseholds } from '../../src/households/queries.js';
 
 /** Long enough for a server process to start on a busy machine. */
-export const WAIT_OPTIONS = { timeout: 120_000 };
+export const WAIT_OPTIONS = { timeout: 30_000 };
 
 /** Returns the names of the tables that contain `text` in any column. */
 export async function findTablesContaining(pool: pg.Pool, text: string): Promise<string[]> {
