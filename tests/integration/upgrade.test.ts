@@ -76,6 +76,8 @@ describe('the first sync of a 1.0 phone with a 1.0 server, both upgraded', () =>
 
     expect(baby).toMatchObject({
       feedingStyle: 'blw',
+      dueDate: '2026-06-25',
+      eczemaSeverity: 'severe',
       knownAllergenIds: expect.arrayContaining(['fish', 'sesame']),
     });
   });
@@ -85,6 +87,8 @@ describe('the first sync of a 1.0 phone with a 1.0 server, both upgraded', () =>
       amount: 'lots',
       reaction: 'mild',
       symptoms: ['pruritic_rash'],
+      reactionOnsetAt: '2027-01-06T14:00:00.000Z',
+      note: 'Rash on her neck',
     });
   });
 
