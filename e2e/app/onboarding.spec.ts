@@ -2,7 +2,7 @@ import { createAccount, createDemoAccount, generateEmail, getPastDate } from '..
 import { getServerUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 
-test('acceptance check 1: a new account gets Baby Setup, which refuses a future birth date', async ({
+test('acceptance check 1: a new account gets Baby Setup, which rejects a future birth date', async ({
   phone,
 }) => {
   await phone.signIn(generateEmail());

@@ -5,7 +5,7 @@ import type { Phone } from '../support/phone';
 import { sendQuestion } from '../support/questions';
 import { captureScreen, scrollToHeading } from '../support/screenshots';
 
-/** Empties the body of each new question, so that the server refuses it. */
+/** Empties the body of each new question, so that the server rejects it. */
 async function invalidateQuestionRequests({ page }: Phone): Promise<void> {
   await page.route(`${getServerUrl()}/questions`, (route) =>
     route.request().method() === 'POST' ? route.continue({ postData: '{}' }) : route.fallback(),

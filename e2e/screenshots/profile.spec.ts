@@ -57,8 +57,8 @@ test('unsynced and flagged records', async ({ phone }) => {
   await captureScreen(phone, 'profile-sign-out-unsynced');
   await phone.tapButton('Stay signed in');
 
-  const refusal = { code: 'invalid_request', message: 'items is invalid' };
-  await phone.page.route('**/foodlogs', (route) => fulfillWithError(route, 400, refusal));
+  const rejection = { code: 'invalid_request', message: 'items is invalid' };
+  await phone.page.route('**/foodlogs', (route) => fulfillWithError(route, 400, rejection));
   await phone.goOnline();
   await phone.tapButton(/^2 changes need a look/);
   await expect(phone.getByText('Banana log')).toBeVisible();

@@ -26,7 +26,7 @@ describe('validateBabyDraft', () => {
     { birthDate: '2026-02-30' },
     { dueDate: '2027-05-25' },
     { dueDate: '2025-05-25' },
-  ])('refuses %j', (overrides) => {
+  ])('rejects %j', (overrides) => {
     const errors = validateBabyDraft(buildBaby(overrides), TODAY);
 
     expect(Object.keys(errors)).toEqual(Object.keys(overrides));

@@ -105,7 +105,7 @@ describe('flagged records', () => {
     expect(await listStoredRecords(device.session, 'foodLogs')).toEqual([]);
   });
 
-  it('restores a baby with its logs when a member discards a refused deletion', async () => {
+  it('restores a baby with its logs when a member discards a rejected deletion', async () => {
     const { first: owner, log } = await createDevicePair();
     const member = await createMember(owner);
     await member.save({ babies: [{ id: BABY_ID, updatedAt: NOW.toISOString(), deleted: true }] });

@@ -113,7 +113,7 @@ describe('questions', () => {
   it.each([
     ['retried', retryQuestion, [{ status: 'waiting' }]],
     ['discarded', discardQuestion, []],
-  ])('fails on a refusal, and can then be %s', async (_name, resolveFailure, expected) => {
+  ])('fails on a rejection, and can then be %s', async (_name, resolveFailure, expected) => {
     const { device, question } = await createDeviceWithQuestion();
     device.network.intercept('POST /questions', respondWithError(400));
     await device.sync('full');

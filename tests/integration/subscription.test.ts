@@ -52,7 +52,7 @@ describe('a receipt', () => {
     expect(await getSubscription(device.session, NOW)).toMatchObject({ isPremium: true });
   });
 
-  it('reports a refusal that arrives in a later sync', async () => {
+  it('reports a rejection that arrives in a later sync', async () => {
     const receipt = buildReceipt();
     await submitReceipt((await createDevice().signIn()).session, receipt);
     const device = await createDevice().signIn();

@@ -44,13 +44,20 @@ function shrinkViewport(inputRect: { top: number; bottom: number }, containsInpu
 beforeEach(() => jest.clearAllMocks());
 
 describe('ActionFooter', () => {
-  it('has a bottom inset only while the keyboard is hidden', () => {
+  it('has no bottom inset while the keyboard is shown', () => {
     renderWithInsets(<ActionFooter>{null}</ActionFooter>);
 
     emitKeyboardEvent('Show');
+
     expect(screen.root).toHaveStyle({ paddingBottom: 0 });
+  });
+
+  it('restores the bottom inset when the keyboard hides', () => {
+    renderWithInsets(<ActionFooter>{null}</ActionFooter>);
+    emitKeyboardEvent('Show');
 
     emitKeyboardEvent('Hide');
+
     expect(screen.root).toHaveStyle({ paddingBottom: 34 });
   });
 });

@@ -36,9 +36,14 @@ describe('localNotifications', () => {
     );
   });
 
-  it('asks for alerts only, and reports a denial', async () => {
-    expect(await localNotifications.requestPermission()).toBe(false);
+  it('asks for alerts only', async () => {
+    await localNotifications.requestPermission();
+
     expect(library.requestPermissionsAsync).toHaveBeenCalledWith({ ios: { allowAlert: true } });
+  });
+
+  it('reports a denial', async () => {
+    expect(await localNotifications.requestPermission()).toBe(false);
   });
 
   it('cancels the previous schedule before it adds a date trigger', async () => {

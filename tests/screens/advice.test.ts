@@ -20,9 +20,14 @@ async function renderArticle(overrides: Partial<Article>) {
 beforeEach(() => jest.mocked(openBrowserAsync).mockClear());
 
 describe('Advice', () => {
-  it('starts at the baby’s stage and switches to another', async () => {
+  it('starts at the baby’s stage', async () => {
     await renderApp('/advice', { articles });
+
     expect(await screen.findByText('First meals')).toBeVisible();
+  });
+
+  it('switches to another stage', async () => {
+    await renderApp('/advice', { articles });
 
     await tapByRole('radio', '6 mo');
 
@@ -58,15 +63,17 @@ describe('Advice', () => {
 });
 
 describe('Article', () => {
-  it('renders headings, numbered steps and the reviewer', async () => {
-    await renderArticle({
-      body: '## At the table\n\n3. Sit **upright**.\n4. Watch.',
-      reviewedAt: '2027-01-02T00:00:00.000Z',
-    });
+  it('renders Markdown', async () => {
+    await renderArticle({ body: '## At the table\n\n3. Sit **upright**.\n4. Watch.' });
 
     expect(screen.getByRole('heading', { name: 'At the table' })).toBeVisible();
     expect(screen.getByText('upright')).toHaveStyle({ fontFamily: 'Inter_600SemiBold' });
     expect(screen.getByText('4.')).toBeVisible();
+  });
+
+  it('names the reviewer’s role', async () => {
+    await renderArticle({ reviewedAt: '2027-01-02T00:00:00.000Z' });
+
     expect(screen.getByText('Reviewed by a pediatrician')).toBeVisible();
   });
 

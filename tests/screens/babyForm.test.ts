@@ -45,7 +45,7 @@ describe('Baby Setup', () => {
     expect(screen.getByText('Choose a birth date.')).toBeVisible();
   });
 
-  it('refuses a future birth date and keeps the typed name', async () => {
+  it('rejects a future birth date and keeps the typed name', async () => {
     await renderApp('/', { babies: [] });
 
     await submitBaby('Noé', new Date(2027, 0, 10));
@@ -54,10 +54,15 @@ describe('Baby Setup', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Noé');
   });
 
-  it('hides the optional fields until they are asked for', async () => {
+  it('hides the optional fields', async () => {
     await renderApp('/', { babies: [] });
     await screen.findByText('Meet your baby');
+
     expect(screen.queryByText('Due date')).toBeNull();
+  });
+
+  it('shows the optional fields on request', async () => {
+    await renderApp('/', { babies: [] });
 
     await tapButton('Born early, eczema or a diet?');
 

@@ -102,7 +102,7 @@ describe('fields', () => {
     expect(screen.getByRole('radio', { name: 'None eaten' })).toBeChecked();
   });
 
-  it('refuses a note over the limit and keeps its text', async () => {
+  it('rejects a note over the limit and keeps its text', async () => {
     await renderLogSheet();
     await tapByRole('checkbox', 'Banana');
     await enterNote('a'.repeat(501));
@@ -179,7 +179,7 @@ describe('time control', () => {
     expect(screen.getByRole('button', { name: /^Meal time: Tuesday, 12:00/ })).toBeOnTheScreen();
   });
 
-  it('refuses a future time', async () => {
+  it('rejects a future time', async () => {
     await tapButton('Time');
     await answerPicker(new Date(2027, 0, 9, 18));
     expect(screen.getByRole('button', { name: 'Use this time' })).toBeDisabled();

@@ -45,7 +45,7 @@ describe('Ask a question', () => {
     expect(screen).toHavePathname('/advice');
   });
 
-  it('refuses a question over the limit and keeps its text', async () => {
+  it('rejects a question over the limit and keeps its text', async () => {
     await typeQuestion('x'.repeat(1001));
 
     await tapButton('Send question');

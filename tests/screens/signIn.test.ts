@@ -23,7 +23,7 @@ it('reports an unreachable server and keeps the address', async () => {
   expect(screen.getByLabelText('Email address')).toHaveDisplayValue(TEST_USER.email);
 });
 
-it('explains an address that the server refuses', async () => {
+it('explains an address that the server rejects', async () => {
   await requestCode({ 'POST /auth/code': respondWithError(400, 'invalid_request') });
 
   expect(await screen.findByText('Enter an email address like name@example.com.')).toBeVisible();

@@ -23,7 +23,7 @@ describe('createBaby', () => {
     expect(await listBabies(session)).toMatchObject([{ name: 'Zoé', birthDate: '2026-07-01' }]);
   });
 
-  it('refuses a future birth date', async () => {
+  it('rejects a future birth date', async () => {
     const session = await createSeededSession({ babies: [] });
 
     await expect(
@@ -72,7 +72,7 @@ describe('updateBaby', () => {
     ]);
   });
 
-  it('refuses a member’s removal of an allergy', async () => {
+  it('rejects a member’s removal of an allergy', async () => {
     const session = await createSeededSession({ baby: allergicBaby, user: { role: 'member' } });
 
     await expect(
@@ -90,7 +90,7 @@ describe('deleteBaby', () => {
     expect(await listBabies(session)).toEqual([]);
   });
 
-  it('refuses a member', async () => {
+  it('rejects a member', async () => {
     const session = await createSeededSession({ user: { role: 'member' } });
 
     await expect(deleteBaby(session, BABY_ID, NOW)).rejects.toThrow('user.role must be owner');

@@ -15,7 +15,7 @@ describe('askQuestion', () => {
   it.each([
     [9, 'Your question needs at least 10 characters.'],
     [1001, 'Your question can have up to 1000 characters.'],
-  ])('refuses a question of %d characters', async (length, message) => {
+  ])('rejects a question of %d characters', async (length, message) => {
     const session = await createTestSession();
     const draft = { babyId: null, text: ` ${'x'.repeat(length)} ` };
 

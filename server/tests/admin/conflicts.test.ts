@@ -31,14 +31,31 @@ async function saveFromSameVersion(first: FormChanges, second: FormChanges): Pro
 }
 
 describe('the second of two editors', () => {
-  it('is told, keeps their text and sees the other’s', async () => {
-    const page = await saveFromSameVersion({ chokingNote: 'First' }, { chokingNote: 'Second' });
+  describe('who changed the same field', () => {
+    function saveConflictingNotes() {
+      return saveFromSameVersion({ chokingNote: 'First' }, { chokingNote: 'Second' });
+    }
 
-    expect(page.status).toBe(409);
-    expect(page.$('[role=alert]').text()).toContain(`${firstEditor.email} saved this`);
-    expect(getFieldValue(page, 'chokingNote')).toBe('Second');
-    expect(listTexts(page, '.conflicts dd')).toEqual(['First']);
-    expect((await pullItem(parent, 'foods', getItemId(page)))?.chokingNote).toBe('First');
+    it('is told who saved first', async () => {
+      const page = await saveConflictingNotes();
+
+      expect(page.status).toBe(409);
+      expect(page.$('[role=alert]').text()).toContain(`${firstEditor.email} saved this`);
+    });
+
+    it('keeps their text in the form', async () => {
+      expect(getFieldValue(await saveConflictingNotes(), 'chokingNote')).toBe('Second');
+    });
+
+    it('sees the first editor’s text', async () => {
+      expect(listTexts(await saveConflictingNotes(), '.conflicts dd')).toEqual(['First']);
+    });
+
+    it('does not overwrite the stored text', async () => {
+      const page = await saveConflictingNotes();
+
+      expect((await pullItem(parent, 'foods', getItemId(page)))?.chokingNote).toBe('First');
+    });
   });
 
   it('keeps the changes of both by saving again', async () => {

@@ -79,13 +79,20 @@ describe('raising a food’s age past a recipe’s stage', () => {
 });
 
 describe('archiving a food', () => {
-  it('still sends it, with its allergens, and withdraws its recipes', async () => {
-    const { food, recipe } = await publishFoodWithRecipe();
+  it('still sends it, with its allergens', async () => {
+    const { food } = await publishFoodWithRecipe();
 
     await confirmUnpublishing(await editor.edit(`/admin/foods/${food.id}`, { intent: 'archive' }));
 
     const pulledFood = await pullItem(parent, 'foods', food.id);
     expect(pulledFood).toMatchObject({ status: 'archived', allergenIds: ['wheat'] });
+  });
+
+  it('unpublishes its recipes', async () => {
+    const { food, recipe } = await publishFoodWithRecipe();
+
+    await confirmUnpublishing(await editor.edit(`/admin/foods/${food.id}`, { intent: 'archive' }));
+
     expect(await pullItem(parent, 'recipes', recipe.id)).toBeUndefined();
   });
 });

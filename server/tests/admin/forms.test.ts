@@ -46,7 +46,7 @@ describe('quantities', () => {
   });
 
   it.each(['', 'some', '1/0', '-1', '1e3', '2 cups', '1.2.3', '½2', '1,000'])(
-    'refuses "%s"',
+    'rejects "%s"',
     (text) => {
       expect(parseQuantity(text)).toBeNull();
     },
@@ -85,7 +85,7 @@ describe('an invalid form', () => {
     ]);
   });
 
-  it('refuses a draft that links an unknown food', async () => {
+  it('rejects a draft that links an unknown food', async () => {
     const newRecipePage = { ...(await openRecipe()), path: '/admin/recipes/new' };
 
     const page = await editor.submit(newRecipePage, {

@@ -53,13 +53,22 @@ describe('the inbox', () => {
     ]);
   });
 
-  it('shows a parent’s text escaped, and no name or email address', async () => {
+  it('shows a parent’s text escaped', async () => {
     const text = '<b id="injected">Is this bold?</b>';
-    const { parent, path } = await askQuestion(text, buildBaby({ name: 'Philomène' }));
+    const { path } = await askQuestion(text);
 
     for (const pagePath of ['/admin', '/admin/questions', path]) {
       const { $ } = await editor.open(pagePath);
       expect($('main').text()).toContain(text);
+    }
+  });
+
+  it('shows no name or email address', async () => {
+    const { parent, path } = await askQuestion('Is honey safe?', buildBaby({ name: 'Philomène' }));
+
+    for (const pagePath of ['/admin', '/admin/questions', path]) {
+      const { $ } = await editor.open(pagePath);
+      expect($('main').text()).toContain('Is honey safe?');
       expect($.html()).not.toContain('Philomène');
       expect($.html()).not.toContain(parent.user.email);
     }
@@ -95,19 +104,28 @@ describe('an answer', () => {
     expect([page.status, getFieldValue(page, 'answer')]).toEqual([422, 'That is plenty.']);
   });
 
-  it('replaces another editor’s only after showing it', async () => {
-    const { parent, path } = await askQuestion();
-    const page = await editor.open(path);
-    await editor.submit(page, { answer: 'First\nanswer', answeredByRole: 'dietitian' });
+  describe('that follows another editor’s', () => {
+    async function submitSecondAnswer() {
+      const { parent, path } = await askQuestion();
+      const page = await editor.open(path);
+      await editor.submit(page, { answer: 'First\nanswer', answeredByRole: 'dietitian' });
+      const answer = { answer: 'Second', answeredByRole: 'allergist' };
+      return { parent, conflictPage: await editor.submit(page, answer) };
+    }
 
-    const conflictPage = await editor.submit(page, {
-      answer: 'Second',
-      answeredByRole: 'allergist',
+    it('comes back with the stored answer', async () => {
+      const { conflictPage } = await submitSecondAnswer();
+
+      expect(listTexts(conflictPage, '.conflicts dd')).toEqual(['First\nanswer']);
     });
-    expect(listTexts(conflictPage, '.conflicts dd')).toEqual(['First\nanswer']);
-    await editor.submit(conflictPage, {});
 
-    const { body } = await parent.api.get('/questions');
-    expect(body).toMatchObject({ items: [{ answer: 'Second', answeredByRole: 'allergist' }] });
+    it('replaces the stored answer when submitted again', async () => {
+      const { parent, conflictPage } = await submitSecondAnswer();
+
+      await editor.submit(conflictPage, {});
+
+      const { body } = await parent.api.get('/questions');
+      expect(body).toMatchObject({ items: [{ answer: 'Second', answeredByRole: 'allergist' }] });
+    });
   });
 });

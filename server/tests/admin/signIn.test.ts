@@ -34,7 +34,7 @@ describe('staff sign-in', () => {
     expect(client.cookie).toBe('');
   });
 
-  it('refuses the code that the same address received as a parent', async () => {
+  it('rejects the code that the same address received as a parent', async () => {
     const editor = new EditorClient(server);
     await addStaffMember(server.pool, editor.email, server.clock.now());
     const code = await requestCode(server, editor.email);
@@ -44,7 +44,7 @@ describe('staff sign-in', () => {
     expect([page.status, editor.cookie]).toEqual([422, '']);
   });
 
-  it('refuses a code a second time', async () => {
+  it('rejects a code a second time', async () => {
     const { email } = await signInEditor(server);
     const code = String(server.mailer.findLatestCode(email));
 

@@ -35,7 +35,7 @@ describe('the staff page', () => {
     ]);
   });
 
-  it('refuses a duplicate', async () => {
+  it('rejects a duplicate', async () => {
     const editor = await signInEditor(server);
 
     const page = await editor.post('/admin/staff', { email: editor.email });

@@ -28,7 +28,7 @@ beforeEach(async () => {
 });
 
 describe('the limit per email address', () => {
-  it('refuses a further code, mails nothing and says when to retry', async () => {
+  it('rejects a further code, mails nothing and says when to retry', async () => {
     const email = generateEmail();
     await server.api.post('/auth/code', { email });
 

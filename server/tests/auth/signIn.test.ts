@@ -93,7 +93,7 @@ describe('POST /auth/verify', () => {
     expect(headers.get('Cache-Control')).toBe('no-store');
   });
 
-  it('refuses a wrong code', async () => {
+  it('rejects a wrong code', async () => {
     const email = generateEmail();
     const code = getWrongCode(await requestCode(server, email));
 
@@ -144,13 +144,13 @@ describe('POST /auth/verify', () => {
     expect(statuses.filter((status) => status !== 400)).toEqual([200]);
   });
 
-  it("refuses another address's code", async () => {
+  it("rejects another address's code", async () => {
     const code = await requestCode(server, generateEmail());
 
     expect(await verifyCode(generateEmail(), code)).toBe(400);
   });
 
-  it('refuses a staff code', async () => {
+  it('rejects a staff code', async () => {
     const email = generateEmail();
     await sendSignInCode(server, email, 'staff');
     const code = server.mailer.findLatestCode(email);

@@ -118,7 +118,7 @@ describe('content cursors', () => {
     expect((await pullContent(parent, 'foods')).items).toHaveLength(1);
   });
 
-  it('are refused when malformed', async () => {
+  it('are rejected when malformed', async () => {
     const response = await parent.api.get('/content/foods?since=yesterday');
 
     expect(response).toMatchObject({ status: 400, body: { code: 'invalid_request' } });

@@ -32,7 +32,7 @@ describe('findRecipeIssues', () => {
   });
 
   it.each(['Butter', 'Watermelon', 'Water chestnut', 'Coconut water', 'Water or milk'])(
-    'refuses unlinked "%s"',
+    'rejects unlinked "%s"',
     (name) => {
       const issues = findRecipeIssues(buildRecipeWithUnlinkedIngredient(name), foodsById);
 
@@ -40,7 +40,7 @@ describe('findRecipeIssues', () => {
     },
   );
 
-  it('refuses honey in stage 2', () => {
+  it('rejects honey in stage 2', () => {
     expect(findRecipeIssues(buildRecipe([oats, honey]), foodsById)).toEqual([
       {
         path: 'ingredients.1.foodId',
@@ -56,7 +56,7 @@ describe('findRecipeIssues', () => {
     expect(findRecipeIssues(recipe, foodsById)).toEqual([]);
   });
 
-  it('refuses a linked food that is not published', () => {
+  it('rejects a linked food that is not published', () => {
     const issues = findRecipeIssues(buildRecipe([buildFood()]), foodsById);
 
     expect(issues).toMatchObject([{ path: 'ingredients.0.foodId' }]);
@@ -71,7 +71,7 @@ describe('findRecipeIssues', () => {
     ]);
   });
 
-  it('refuses a featured food that is not an ingredient', () => {
+  it('rejects a featured food that is not an ingredient', () => {
     const recipe = buildRecipe([oats], { featuredFoodIds: ['oats', 'cod'] });
 
     expect(findRecipeIssues(recipe, foodsById)).toMatchObject([{ path: 'featuredFoodIds.1' }]);
@@ -94,7 +94,7 @@ describe('findFoodIssues', () => {
     ]);
   });
 
-  it('refuses a texture twice in one stage', () => {
+  it('rejects a texture twice in one stage', () => {
     const servingByStage = { 1: [], 2: [], 3: [], 4: [...SERVINGS, ...SERVINGS] };
 
     expect(findFoodIssues(buildHoney({ servingByStage }))).toEqual([
@@ -104,7 +104,7 @@ describe('findFoodIssues', () => {
 });
 
 describe('findArticleIssues', () => {
-  it.each(['gagging_choking', 'allergens'] as const)('refuses a premium article on %s', (topic) => {
+  it.each(['gagging_choking', 'allergens'] as const)('rejects a premium article on %s', (topic) => {
     const issues = findArticleIssues(buildArticle({ topic, premium: true }));
 
     expect(issues).toMatchObject([{ path: 'premium' }]);

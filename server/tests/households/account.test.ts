@@ -93,7 +93,7 @@ describe('DELETE /account', () => {
     });
   });
 
-  it('refuses a member who asks to delete the household', async () => {
+  it('rejects a member who asks to delete the household', async () => {
     const { member } = await createSharedHousehold(server);
 
     const response = await member.api.delete('/account?deleteHousehold=true');

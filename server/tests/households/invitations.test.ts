@@ -56,7 +56,7 @@ describe('sending an invitation', () => {
     expect(await invitee.api.get('/invitations')).toMatchObject({ body: { items: [{ id }] } });
   });
 
-  it("is refused for a member's address", async () => {
+  it("is rejected for a member's address", async () => {
     const { owner, member } = await createSharedHousehold(server);
 
     const response = await owner.api.post('/household/invitations', { email: member.user.email });
@@ -64,7 +64,7 @@ describe('sending an invitation', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'already_member' } });
   });
 
-  it('is refused when the invitee accepts an earlier one during mail delivery', async () => {
+  it('is rejected when the invitee accepts an earlier one during mail delivery', async () => {
     const { owner, invitee, id } = await createInvitation();
     vi.spyOn(server.mailer, 'send').mockImplementationOnce(async () => {
       await invitee.api.post(`/invitations/${id}/accept`);
@@ -130,7 +130,7 @@ describe('accepting an invitation', () => {
     expect(await findTablesContaining(server.pool, invitee.user.householdId)).toEqual([]);
   });
 
-  it('is refused until the invitee has removed their own babies', async () => {
+  it('is rejected until the invitee has removed their own babies', async () => {
     const [owner, invitee] = [await createOwner(server), await createOwner(server)];
     const path = `/invitations/${await inviteAccount(owner, invitee)}/accept`;
 
@@ -142,7 +142,7 @@ describe('accepting an invitation', () => {
     expect(withoutBaby.body).toMatchObject({ householdId: owner.user.householdId, role: 'member' });
   });
 
-  it('is refused for an owner who would leave members behind', async () => {
+  it('is rejected for an owner who would leave members behind', async () => {
     const { invitee, id } = await createInvitation();
     await joinHousehold(invitee, await signIn(server));
 

@@ -42,7 +42,7 @@ describe('the size limits', () => {
     });
   });
 
-  it('refuse an oversized array without validating its elements', async () => {
+  it('reject an oversized array without validating its elements', async () => {
     const owner = await createOwner(server);
     const log = { ...buildFoodLog(), symptoms: new Array<number>(1_000_000).fill(0) };
 

@@ -26,7 +26,7 @@ describe('the production entry', () => {
     expect(await api.get('/account')).toMatchObject({ body: { email: 'camille@example.com' } });
   });
 
-  it('refuses a receipt that the fake verifier accepts', async () => {
+  it('rejects a receipt that the fake verifier accepts', async () => {
     const { api } = await signIn(await startProductionServer(databaseUrl, smtp));
     const receipt = JSON.stringify({
       store: 'fake',

@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll } from 'vitest';
 import { MemoryMailer } from '../../dev/memoryMailer.js';
 
-export const REJECTED_EMAIL = 'refused@example.com';
+export const REJECTED_EMAIL = 'rejected@example.com';
 
 export interface TestSmtpServer {
   url: string;

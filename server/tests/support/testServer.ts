@@ -12,7 +12,7 @@ import { addMilliseconds } from '../../src/time.js';
 import { ApiClient } from './apiClient.js';
 import { setUpTestDatabase } from './testDatabase.js';
 
-/** Stands still until a test advances it. */
+/** Returns a constant time until a test calls `advance`. */
 class TestClock implements Clock {
   #now = new Date('2027-01-09T12:00:00.000Z');
 

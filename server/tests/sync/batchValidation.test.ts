@@ -109,7 +109,7 @@ describe('a batch', () => {
     expect(results.map((result) => result.item?.id)).toEqual(logs.map((log) => log.id));
   });
 
-  it('is refused with 501 items', async () => {
+  it('is rejected with 501 items', async () => {
     const owner = await createOwner(server);
 
     const response = await requestPush(owner, '/foodlogs', buildFoodLogs(501));
