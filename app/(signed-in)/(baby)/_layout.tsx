@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BabySetup } from '@/components/babies/BabySetup';
 import { MembershipGate } from '@/components/caregivers/MembershipGate';
+import { ProfileButton } from '@/components/navigation/ProfileButton';
 import { useBabies } from '@/contexts/BabiesContext';
 
 /** Puts the tabs under a deep-linked route, so that the system's back action stays in the app. */
@@ -14,7 +15,7 @@ export default function BabyLayout(): ReactElement {
   if (!activeBaby) {
     return (
       <MembershipGate>
-        <BabySetup />
+        <BabySetup headerAction={<ProfileButton />} />
       </MembershipGate>
     );
   }

@@ -1,7 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmergencyIconButton } from '@/components/emergency/EmergencyIconButton';
-import { ProfileButton } from '@/components/navigation/ProfileButton';
 import { AppText } from '@/components/ui/display/AppText';
 import { HeaderBar } from '@/components/ui/layout/HeaderBar';
 import { PictureTile } from '@/components/ui/display/PictureTile';
@@ -14,7 +13,11 @@ import { BabyForm } from './BabyForm';
 
 const MIN_FULL_HEADER_WIDTH = 385;
 
-export function BabySetup(): ReactElement {
+interface BabySetupProps {
+  headerAction: ReactElement;
+}
+
+export function BabySetup({ headerAction }: BabySetupProps): ReactElement {
   const form = useBabyForm();
   const { createBaby } = useBabyActions();
   const isCompact = useIsCompactLayout(MIN_FULL_HEADER_WIDTH);
@@ -42,7 +45,7 @@ export function BabySetup(): ReactElement {
           )}
         </View>
         <EmergencyIconButton />
-        <ProfileButton />
+        {headerAction}
       </HeaderBar>
       <BabyForm form={form} onSave={createBabyOnce} />
     </Screen>
