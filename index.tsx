@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { App } from '@/App';
-import { createNativeServices } from '@/platform/nativeServices';
+import { createNativeServices } from '@/nativeServices';
 
 const services = createNativeServices(Constants.expoConfig?.extra?.apiUrl);
 

@@ -4,7 +4,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { App } from '@/App';
-import { createNativeServices } from '@/platform/nativeServices';
+import { createNativeServices } from '@/nativeServices';
 import type { PlatformServices } from '@/platform/types';
 import { createBrowserServices } from './standIns/browserServices';
 import { fakeBilling } from './standIns/fakeBilling';

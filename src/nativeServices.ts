@@ -1,14 +1,14 @@
 import * as Linking from 'expo-linking';
 import { AccessibilityInfo, BackHandler, PixelRatio, Platform } from 'react-native';
-import { AndroidDateTimePicker } from './AndroidDateTimePicker';
-import { IosDateTimePicker } from './IosDateTimePicker';
-import { localNotifications } from './localNotifications';
-import { deleteTemporaryPhotos, systemPhotoPicker } from './photoPicker';
-import { secureEndedSessionStore, secureTokenStore } from './secureTokenStore';
-import { shareSheet } from './shareSheet';
-import { sqliteDatabaseStore } from './sqliteDatabaseStore';
-import { storeBilling } from './storeBilling';
-import type { PlatformServices } from './types';
+import { AndroidDateTimePicker } from '@/components/ui/forms/AndroidDateTimePicker';
+import { IosDateTimePicker } from '@/components/ui/forms/IosDateTimePicker';
+import { localNotifications } from '@/platform/localNotifications';
+import { deleteTemporaryPhotos, systemPhotoPicker } from '@/platform/photoPicker';
+import { secureEndedSessionStore, secureTokenStore } from '@/platform/secureTokenStore';
+import { shareSheet } from '@/platform/shareSheet';
+import { sqliteDatabaseStore } from '@/platform/sqliteDatabaseStore';
+import { storeBilling } from '@/platform/storeBilling';
+import type { PlatformServices } from '@/platform/types';
 
 export function createNativeServices(apiUrl: string): PlatformServices {
   deleteTemporaryPhotos();

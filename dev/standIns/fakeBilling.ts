@@ -1,7 +1,8 @@
 import { addMonths } from 'date-fns/addMonths';
 import { randomUUID } from 'expo-crypto';
 import { getNetworkStateAsync } from 'expo-network';
-import type { Billing, Offer, PlanId, StorePurchase } from '@/platform/types';
+import type { Offer, PlanId } from '@/domain/subscription/plans';
+import type { Billing, StorePurchase } from '@/platform/types';
 import { requestChoice } from './StandInDialogHost';
 
 const STORE_NAME = 'Sandbox store';

@@ -1,5 +1,5 @@
-import { ValidationError } from '@/utils/validation';
 import { ApiError, hasErrorCode, isOfflineError } from './apiClient';
+import { ValidationError } from './validationError';
 
 export const SIGN_IN_FAILURE_MESSAGE = 'Sign-in didn’t complete, try again.';
 

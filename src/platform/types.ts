@@ -1,21 +1,13 @@
 import type { ComponentType } from 'react';
 import type { AccessibilityInfoStatic, BackHandlerStatic } from 'react-native';
 import type { DatabaseStore } from '@/db/database';
+import type { Offer, PlanId } from '@/domain/subscription/plans';
 
 /** Secure storage for one string. */
 export interface TokenStore {
   get: () => Promise<string | null>;
   set: (value: string) => Promise<void>;
   clear: () => Promise<void>;
-}
-
-export type PlanId = 'monthly' | 'yearly';
-
-export interface Offer {
-  planId: PlanId;
-  /** The price of one period, in the currency's major unit. */
-  price: number;
-  currencyCode: string;
 }
 
 /** Proof of a purchase. Only the server's ReceiptVerifier interprets `receipt`. */

@@ -9,8 +9,9 @@ import {
   type BabyDraft,
 } from '@/domain/babies/babyDraft';
 import { toIsoDate } from '@/utils/dates';
-import { assertValid, ValidationError } from '@/utils/validation';
+import { assertValid } from '@/utils/validation';
 import type { Baby } from '@/lib/types';
+import { ValidationError } from '@/lib/validationError';
 import { saveRecords, updateRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 

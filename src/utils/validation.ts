@@ -1,15 +1,7 @@
+import { ValidationError } from '@/lib/validationError';
+
 /** Messages for the parent, keyed by form field. Empty when the form is valid. */
 export type FieldErrors<Form> = Partial<Record<keyof Form, string>>;
-
-export class ValidationError extends Error {
-  readonly fieldErrors: Partial<Record<string, string>>;
-
-  constructor(fieldErrors: Partial<Record<string, string>>) {
-    super(`Invalid fields: ${JSON.stringify(fieldErrors)}`);
-    this.name = 'ValidationError';
-    this.fieldErrors = fieldErrors;
-  }
-}
 
 /** Drops the fields whose check returned no message. */
 export function collectFieldErrors<Form>(messages: FieldErrors<Form>): FieldErrors<Form> {

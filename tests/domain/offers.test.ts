@@ -1,5 +1,5 @@
 import { getSavingPercent } from '@/domain/subscription/offers';
-import type { Offer, PlanId } from '@/platform/types';
+import type { Offer, PlanId } from '@/domain/subscription/plans';
 
 function buildOffer(planId: PlanId, price: number): Offer {
   return { planId, price, currencyCode: 'USD' };

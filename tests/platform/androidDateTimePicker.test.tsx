@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
 import { CurrentOverlayContext } from '@/contexts/OverlayContext';
 import { showErrorToast } from '@/lib/toast';
-import { AndroidDateTimePicker } from '@/platform/AndroidDateTimePicker';
+import { AndroidDateTimePicker } from '@/components/ui/forms/AndroidDateTimePicker';
 
 jest.mock('@/lib/toast');
 

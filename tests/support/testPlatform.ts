@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import { AndroidDateTimePicker } from '@/platform/AndroidDateTimePicker';
-import { IosDateTimePicker } from '@/platform/IosDateTimePicker';
+import { AndroidDateTimePicker } from '@/components/ui/forms/AndroidDateTimePicker';
+import { IosDateTimePicker } from '@/components/ui/forms/IosDateTimePicker';
 import { storeBilling } from '@/platform/storeBilling';
 import type { PlatformServices } from '@/platform/types';
 import { createMemoryTokenStore } from '@tests/support/memoryTokenStore';

@@ -4,7 +4,7 @@ import { LegalLinks } from '@/components/content/LegalLinks';
 import { AppText } from '@/components/ui/display/AppText';
 import { Button } from '@/components/ui/buttons/Button';
 import type { Checkout } from '@/hooks/subscription/useCheckout';
-import type { Offer } from '@/platform/types';
+import type { Offer } from '@/domain/subscription/plans';
 import { CheckoutNotice } from './CheckoutNotice';
 import { PLAN_LABELS } from './planLabels';
 import { usePriceFormatter } from './usePriceFormatter';

@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { RadioCard } from '@/components/ui/forms/RadioCard';
 import { getMonthlyPrice, getSavingPercent } from '@/domain/subscription/offers';
 import type { Query } from '@/hooks/session/useSessionQuery';
-import type { Offer, PlanId } from '@/platform/types';
+import type { Offer, PlanId } from '@/domain/subscription/plans';
 import { PLAN_LABELS } from './planLabels';
 import { usePriceFormatter } from './usePriceFormatter';
 

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/display/AppText';
 import { CheckList } from '@/components/ui/display/CheckList';
 import { ScreenContent } from '@/components/ui/layout/ScreenContent';
 import { useOffers, type Checkout } from '@/hooks/subscription/useCheckout';
-import type { PlanId } from '@/platform/types';
+import type { PlanId } from '@/domain/subscription/plans';
 import { CheckoutActions } from './CheckoutActions';
 import { OfferPicker } from './OfferPicker';
 import { PaywallHero } from './PaywallHero';

@@ -1,4 +1,4 @@
-import type { PlanId } from '@/platform/types';
+import type { PlanId } from '@/domain/subscription/plans';
 
 export const PLAN_LABELS: Record<PlanId, { name: string; period: string }> = {
   monthly: { name: 'Monthly', period: 'a month' },

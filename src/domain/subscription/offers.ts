@@ -1,5 +1,5 @@
 import { monthsInYear } from 'date-fns/constants';
-import type { Offer } from '@/platform/types';
+import type { Offer } from './plans';
 
 export function getMonthlyPrice({ planId, price }: Offer): number {
   return planId === 'yearly' ? price / monthsInYear : price;

@@ -3,7 +3,8 @@ import { usePlatformServices } from '@/contexts/PlatformServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useAsyncAction, type AsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
-import type { Billing, Offer, PlanId, StorePurchase } from '@/platform/types';
+import type { Offer, PlanId } from '@/domain/subscription/plans';
+import type { Billing, StorePurchase } from '@/platform/types';
 import {
   fetchHouseholdPremium,
   getSubscription,

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { showErrorToast } from '@/lib/toast';
-import type { DateTimePickerProps } from './types';
+import type { DateTimePickerProps } from '@/platform/types';
 
 export function AndroidDateTimePicker({
   mode,

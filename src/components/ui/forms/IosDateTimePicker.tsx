@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/buttons/Button';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
-import type { DateTimePickerProps } from './types';
+import type { DateTimePickerProps } from '@/platform/types';
 
 export function IosDateTimePicker({
   title,
