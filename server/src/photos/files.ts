@@ -3,10 +3,9 @@ import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { withHouseholdLock } from '../households/access.js';
 import { ApiError } from '../http/errors.js';
-import { findRows, upsertRows } from '../records/queries.js';
+import { findRows, setRevision, upsertRows } from '../records/queries.js';
 import type { Row } from '../records/resource.js';
-import { updateRow } from '../sync/applyItem.js';
-import { setRevision } from '../sync/queries.js';
+import { updateRow } from '../records/updateRow.js';
 import {
   countFiles,
   deleteFiles,

@@ -90,3 +90,18 @@ export async function upsertRows<Item>(
     values: [householdId, JSON.stringify(items)],
   });
 }
+
+/** The caller must hold the household's lock. */
+export async function setRevision(
+  client: Queryable,
+  householdId: string,
+  revision: number,
+): Promise<void> {
+  await client.query({
+    name: 'set_household_revision',
+    text: `UPDATE households
+           SET revision = $2
+           WHERE id = $1`,
+    values: [householdId, revision],
+  });
+}

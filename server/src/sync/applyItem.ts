@@ -6,12 +6,12 @@ import {
   createHistory,
   includesVersion,
   keepRestoredRevision,
-  setFieldRevisions,
 } from '../records/changeHistory.js';
 import { mergeRecords, NO_CHANGES } from '../records/merge.js';
 import { getUnion } from '../records/mergeValues.js';
 import { listDifferingFields, type SyncedRecord } from '../records/record.js';
 import type { Row, SyncedResource, Write } from '../records/resource.js';
+import { updateRow } from '../records/updateRow.js';
 import type { PushFields } from '../records/schemas.js';
 import { getChangesBySide, type ChangesBySide } from './changesBySide.js';
 import type { ValidItem } from './parseItem.js';
@@ -58,19 +58,6 @@ export function applyItem<Item extends SyncedRecord>(
   const babyError = babyId && context.errorsByBabyId.get(babyId);
   if (babyError) return { error: babyError };
   return write.isReturned ? applyReturnedRow(write, context) : applyEdit(write, changes, context);
-}
-
-/** Returns `storedRow` with a new record. `touchedFields` count as changed, whatever their values. */
-export function updateRow<Item extends SyncedRecord>(
-  storedRow: Row<Item>,
-  record: Item,
-  revision: number,
-  touchedFields: string[] = [],
-): Row<Item> {
-  const history = keepRestoredRevision(storedRow.history, storedRow.revision, revision);
-  const knownFields = touchedFields.filter((field) => Object.hasOwn(record, field));
-  const fields = [...knownFields, ...listDifferingFields(record, storedRow.record)];
-  return { record, revision, history: setFieldRevisions(history, fields, revision) };
 }
 
 function isAlreadyApplied({ history, revision }: Row<unknown>, pushFields: PushFields): boolean {

@@ -2,7 +2,8 @@ import type { ErrorBody } from '../http/errors.js';
 import { listKeyFields, type RecordKey } from '../records/queries.js';
 import { listDifferingFields, type Stored, type SyncedRecord } from '../records/record.js';
 import type { CompleteRecord, GroupRow, Row, SyncedResource } from '../records/resource.js';
-import { applyItem, updateRow, type ItemContext } from './applyItem.js';
+import { updateRow } from '../records/updateRow.js';
+import { applyItem, type ItemContext } from './applyItem.js';
 import type { ParsedItem } from './parseItem.js';
 import type { PushStatus } from './schemas.js';
 

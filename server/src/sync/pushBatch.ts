@@ -4,13 +4,12 @@ import type { Queryable } from '../db/pool.js';
 import { withHouseholdLock } from '../households/access.js';
 import { listMembers } from '../households/queries.js';
 import { eraseDetachedPhotoFiles } from '../photos/files.js';
-import { findRows, upsertRows } from '../records/queries.js';
+import { findRows, setRevision, upsertRows } from '../records/queries.js';
 import type { SyncedRecord } from '../records/record.js';
 import type { SyncedResource } from '../records/resource.js';
 import { deleteRecordsOfDeletedBabies, findBabyErrors } from './babyScope.js';
 import { BatchResolver, type PushResult } from './batchResolver.js';
 import { parseItem, type ParsedItem } from './parseItem.js';
-import { setRevision } from './queries.js';
 import { RESOURCES } from './resources.js';
 
 /** Stores a batch in the user's household, and returns one result per input, in order. */

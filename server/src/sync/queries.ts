@@ -89,21 +89,6 @@ export async function findCounter(
   return rows[0] ?? null;
 }
 
-/** The caller must hold the household's lock. */
-export async function setRevision(
-  client: Queryable,
-  householdId: string,
-  revision: number,
-): Promise<void> {
-  await client.query({
-    name: 'set_household_revision',
-    text: `UPDATE households
-           SET revision = $2
-           WHERE id = $1`,
-    values: [householdId, revision],
-  });
-}
-
 /** Starts `epoch` in every household, and continues each revision counter from that value. */
 export async function expireHouseholdCursors(client: Queryable, epoch: number): Promise<void> {
   await client.query(
