@@ -54,6 +54,15 @@ describe('a serving that names another food', () => {
     expect((await loadServingsNaming('honey', 4)).hiddenCount).toBe(0);
   });
 
+  it('is hidden when both foods are first allergens', async () => {
+    const food = buildFood({
+      allergenIds: ['egg'],
+      servingByStage: buildServingsNaming('cheddar'),
+    });
+
+    expect(getStageServings(await loadSeededProfile(), food, 2).hiddenCount).toBe(1);
+  });
+
   it('marks a first allergen', async () => {
     const { servings } = await loadServingsNaming('cheddar', 2);
 

@@ -47,7 +47,7 @@ export function ServingCards({ food, stage, age }: ServingCardsProps): ReactElem
           <Card key={texture} padding="small" className={`grow items-center gap-1 ${widthClass}`}>
             <ServingIllustration cut={cut} color={food.servingColor} size={104} />
             <AppText role="heading" variant="item">
-              {TEXTURE_LABELS[texture]}
+              {cut === 'cup' ? 'In a cup' : TEXTURE_LABELS[texture]}
             </AppText>
             <AppText variant="caption" color="muted" className="text-center">
               {text}

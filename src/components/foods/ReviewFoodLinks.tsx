@@ -13,9 +13,9 @@ export function ReviewFoodLinks({ foods }: ReviewFoodLinksProps): ReactNode {
   return foods.map((food) => (
     <Button
       key={food.id}
-      variant="link"
+      variant="outline"
       label={`Review ${formatFoodName(food)}`}
-      className="max-w-full self-start"
+      className="mt-2 bg-surface"
       onPress={() => openFoodDetail(food.id)}
     />
   ));

@@ -3,7 +3,13 @@ import { SOLIDS_START_MONTHS, STAGE_MONTHS } from '@/domain/babies/age';
 import { getFood } from './catalog';
 import type { FeedingProfile } from './feedingProfile';
 import { isTextureSuggestible } from './textures';
-import { getVerdict, isRecommendable, type Verdict } from './verdict';
+import {
+  getFoodVerdict,
+  getVerdict,
+  isRecommendable,
+  listFirstTastes,
+  type Verdict,
+} from './verdict';
 
 export type ServingAdvice = Serving & {
   /** For the other foods that the serving names. */
@@ -51,6 +57,14 @@ export function getStageServings(profile: FeedingProfile, food: Food, stage: Sta
       const foods = serving.foodIds.map((foodId) => getFood(catalog, foodId));
       return { ...serving, verdict: getVerdict(servingProfile, { foods }) };
     });
-  const servings = candidates.filter(({ verdict }) => isRecommendable(verdict));
+  // A food that is a first taste itself must not be served with a second one.
+  const isFirstTaste = listFirstTastes(getFoodVerdict(profile, food)).length > 0;
+  const servings = candidates
+    .filter(({ verdict }) => isRecommendable(verdict))
+    .filter(
+      ({ verdict }) =>
+        !isFirstTaste ||
+        listFirstTastes(verdict).every(({ allergenId }) => food.allergenIds.includes(allergenId)),
+    );
   return { servings, hiddenCount: candidates.length - servings.length };
 }
