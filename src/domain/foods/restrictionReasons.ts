@@ -26,14 +26,13 @@ export function isExcludedBySource(profile: FeedingProfile, food: FoodSummary): 
 }
 
 export function listIngredientReasons(profile: FeedingProfile, food: FoodSummary): VerdictReason[] {
-  return [
-    ...food.allergenIds.flatMap((allergenId) =>
-      listContainedAllergenReasons(profile, allergenId, food),
-    ),
-    ...(food.status === 'unknown' ? listPrecautionaryReasons(profile, [], ALLERGEN_IDS) : []),
-    ...listSourceReasons(profile, food),
-    ...listAllergiesSharingSource(profile, food),
-  ];
+  const reasons: VerdictReason[] =
+    food.status === 'unknown' ? listPrecautionaryReasons(profile, [], ALLERGEN_IDS) : [];
+  for (const allergenId of food.allergenIds) {
+    reasons.push(...listContainedAllergenReasons(profile, allergenId, food));
+  }
+  reasons.push(...listSourceReasons(profile, food), ...listAllergiesSharingSource(profile, food));
+  return reasons;
 }
 
 /** `food` is the ingredient that has the allergen, or null when no food of the catalog does. */

@@ -48,15 +48,23 @@ const CAUTION_LEVELS: VerdictLevel[] = ['dont_give', 'ask_doctor', 'too_early', 
 export function getVerdict(profile: FeedingProfile, subject: VerdictSubject): Verdict {
   const { foods, allergenIds = [], unknownIngredients = [], limits } = subject;
   const { precautionaryFoods = [], precautionaryAllergenIds = [] } = subject;
-  const reasons = [
-    ...foods.flatMap((food) => listIngredientReasons(profile, food)),
-    ...allergenIds.flatMap((allergenId) => listContainedAllergenReasons(profile, allergenId, null)),
-    ...listPrecautionaryReasons(profile, precautionaryFoods, precautionaryAllergenIds),
-    ...listLimitReasons(profile, limits ? [...foods, limits] : foods),
-    ...foods.flatMap((food) => listNoveltyReasons(profile, food)),
-    ...allergenIds.flatMap((allergenId) => listFirstAllergenReasons(profile, allergenId, null)),
-    ...unknownIngredients.map((name) => ({ type: 'unknown_ingredient' as const, name })),
-  ];
+  // This runs for every row of a list, where loops are cheaper than chains of flatMap.
+  const reasons = listLimitReasons(profile, limits ? [...foods, limits] : foods);
+  for (const food of foods) {
+    reasons.push(...listIngredientReasons(profile, food), ...listNoveltyReasons(profile, food));
+  }
+  for (const allergenId of allergenIds) {
+    reasons.push(
+      ...listContainedAllergenReasons(profile, allergenId, null),
+      ...listFirstAllergenReasons(profile, allergenId, null),
+    );
+  }
+  if (precautionaryFoods.length > 0 || precautionaryAllergenIds.length > 0) {
+    reasons.push(
+      ...listPrecautionaryReasons(profile, precautionaryFoods, precautionaryAllergenIds),
+    );
+  }
+  for (const name of unknownIngredients) reasons.push({ type: 'unknown_ingredient', name });
   return buildVerdict(reasons, foods.length > 0 ? 'eats_already' : 'new');
 }
 
@@ -132,6 +140,11 @@ function listLimitReasons({ age, baby }: FeedingProfile, allLimits: Limits[]): V
 
 function listNoveltyReasons(profile: FeedingProfile, food: FoodSummary): VerdictReason[] {
   if (food.status === 'unknown') return [{ type: 'unknown_ingredient', name: food.name }];
-  const reasons = food.allergenIds.flatMap((id) => listFirstAllergenReasons(profile, id, food));
-  return isFoodEaten(profile, food.id) ? reasons : [...reasons, { type: 'new_food', food }];
+  const reasons: VerdictReason[] = isFoodEaten(profile, food.id)
+    ? []
+    : [{ type: 'new_food', food }];
+  for (const allergenId of food.allergenIds) {
+    reasons.push(...listFirstAllergenReasons(profile, allergenId, food));
+  }
+  return reasons;
 }
