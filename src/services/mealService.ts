@@ -11,7 +11,7 @@ import {
   type MealDraft,
   type MealPrefill,
 } from '@/domain/logging/mealDraft';
-import { buildMealLogs, setLogDeleted } from '@/domain/logging/mealLogs';
+import { buildDeletedLog, buildMealLogs } from '@/domain/logging/mealLogs';
 import { buildMealOptions, type MealOptions } from '@/domain/logging/mealOptions';
 import { buildLogEntries, type LogEntry } from '@/domain/logging/meals';
 import { validateMealDraft } from '@/domain/logging/mealValidation';
@@ -97,15 +97,20 @@ export async function deleteLogs(
   confirmPauseEnd: ConfirmPauseEnd,
   now: Date,
 ): Promise<boolean> {
-  const logs = await selectLogsById(session.database, logIds);
-  const tombstones = logs.map((log) => setLogDeleted(log, true, now));
+  const tombstones = await prepareDeletion(session.database, logIds, now);
   if (!(await confirmEndedPauses(session, tombstones, confirmPauseEnd))) return false;
-  await setLogsDeleted(session, logIds, true, now);
+  await updateRecords(session, async (transaction) => ({
+    foodLogs: await prepareDeletion(transaction, logIds, now),
+  }));
   return true;
 }
 
 export function restoreLogs(session: Session, logIds: string[], now: Date): Promise<void> {
-  return setLogsDeleted(session, logIds, false, now);
+  const updatedAt = now.toISOString();
+  return updateRecords(session, async (transaction) => {
+    const logs = await selectLogsById(transaction, logIds);
+    return { foodLogs: logs.map((log) => ({ ...log, deleted: false, updatedAt })) };
+  });
 }
 
 /** Adds the food to each log. */
@@ -139,16 +144,16 @@ async function prepareSave(
   return { foodLogs, savedMeal: summarizeSave(draft, storedLogs, foodLogs) };
 }
 
-function setLogsDeleted(
-  session: Session,
+async function prepareDeletion(
+  database: Queryable,
   logIds: string[],
-  deleted: boolean,
   now: Date,
-): Promise<void> {
-  return updateRecords(session, async (transaction) => {
-    const logs = await selectLogsById(transaction, logIds);
-    return { foodLogs: logs.map((log) => setLogDeleted(log, deleted, now)) };
-  });
+): Promise<FoodLog[]> {
+  const tombstones: FoodLog[] = [];
+  for (const log of await selectLogsById(database, logIds)) {
+    tombstones.push(buildDeletedLog(log, await selectMealLogs(database, log.mealId), now));
+  }
+  return tombstones;
 }
 
 async function confirmEndedPauses(

@@ -1,8 +1,11 @@
 import { updateFood } from '@/domain/logging/foodValues';
 import type { FoodLog } from '@/lib/types';
+import { deleteLogs, restoreLogs } from '@/services/mealService';
 import { listReactions } from '@/services/reactionService';
+import { saveRecords } from '@/services/recordService';
 import { getSyncStatus } from '@/services/syncStatusService';
-import { BABY_ID, buildFoodLog } from '@tests/support/factories';
+import { acceptConfirmation } from '@tests/support/confirmations';
+import { BABY_ID, buildFoodLog, NOW } from '@tests/support/factories';
 import { editLogs, listLogs } from '@tests/support/mealEdits';
 import { createDevicePair } from './devices';
 
@@ -79,4 +82,21 @@ it('syncs a log that moves alone with a merged note of more than 500 characters'
   await syncDevices();
 
   expect(await getSyncStatus(first)).toMatchObject({ pendingCount: 0, flaggedCount: 0 });
+});
+
+it('suspects no further food when the deletion of a 1.0 reaction’s meal is undone', async () => {
+  const { first, logs, syncDevices } = await createSharedMeal();
+  const logIds = logs.map((log) => log.id);
+  const eggLogs = logs.filter((log) => log.foodId === 'egg');
+  await saveRecords(first, { foodLogs: eggLogs.map((log) => ({ ...log, reaction: 'mild' })) });
+  await syncDevices();
+  await deleteLogs(first, logIds, acceptConfirmation, NOW);
+  await syncDevices();
+
+  await restoreLogs(first, logIds, NOW);
+  await syncDevices();
+
+  expect(await listReactions(first, BABY_ID)).toMatchObject([
+    { entries: [{ log: { foodId: 'egg' } }] },
+  ]);
 });

@@ -4,6 +4,7 @@ import {
   markRuledOutLogs,
 } from '@/domain/reactions/reactionLogs';
 import { NO_REACTION } from '@/domain/reactions/reactionRecord';
+import { hasReaction } from '@/domain/reactions/reactions';
 import type { FoodLog } from '@/lib/types';
 import { hasSameJson, indexBy } from '@/utils/collections';
 import type { LogTime } from '@/utils/dates';
@@ -68,8 +69,13 @@ export function hasPulledReaction(draft: MealDraft, storedLogs: FoodLog[]): bool
   );
 }
 
-export function setLogDeleted(log: FoodLog, deleted: boolean, now: Date): FoodLog {
-  return { ...log, deleted, updatedAt: now.toISOString() };
+/** Marks a non-suspect of release 1.0, which the server would suspect once the deletion is undone. */
+export function buildDeletedLog(log: FoodLog, mealLogs: FoodLog[], now: Date): FoodLog {
+  const hasMealReaction = mealLogs.some(
+    (other) => other.babyId === log.babyId && hasReaction(other),
+  );
+  const isRuledOut = hasMealReaction && !hasReaction(log);
+  return { ...log, isRuledOut, deleted: true, updatedAt: now.toISOString() };
 }
 
 /** Returns every log of the baby's meal, with the changes to its foods, note, time and reaction. */
