@@ -3,11 +3,13 @@ import { useRef, type ReactElement } from 'react';
 import { useCloseOnBabyRemoval } from '@/components/babies/useCloseOnBabyRemoval';
 import { formatFoodList } from '@/components/foods/foodText';
 import { AppText } from '@/components/ui/display/AppText';
+import { TextField } from '@/components/ui/forms/TextField';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { getFood, type Catalog } from '@/domain/foods/catalog';
 import { listMealFoodIds, type MealDraft } from '@/domain/logging/mealDraft';
 import { getMealTime } from '@/domain/logging/mealTime';
 import { validateMealDraft } from '@/domain/logging/mealValidation';
+import { getNoteLimit } from '@/domain/logging/notes';
 import { getSeverity, validateReactionPresence } from '@/domain/reactions/reactionDraft';
 import { hasReaction } from '@/domain/reactions/reactions';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
@@ -70,6 +72,17 @@ export function ReactionSheet({
         After {formatFoodList(foods)} · {formatLogTime(getMealTime(initialDraft, new Date()))}
       </AppText>
       <ReactionEditor isInitiallyExpanded label="How strong is it?" form={form} catalog={catalog} />
+      {/* Release 1.0 stored a reaction's note in the meal's note. */}
+      {initialDraft.note !== '' && (
+        <TextField
+          multiline
+          label="Meal note"
+          characterLimit={getNoteLimit(initialDraft.note)}
+          value={form.draft.note}
+          error={form.errors.note}
+          onChangeText={(note) => form.update({ note })}
+        />
+      )}
     </Sheet>
   );
 }
