@@ -33,6 +33,8 @@ export const privacy: LegalDocument = {
       paragraphs: [
         'A sign-in code works once, for 10 minutes. You are signed out after about 90 days without using the app. We store codes and sessions only in hashed form.',
         'To limit abuse, we count requests under a hash of your account, email address or network address, for up to about a day. Our application logs contain no names, email addresses or notes.',
+        'If you are signed out without asking for it, your records stay on your phone, out of view, until you sign in with the same email.',
+        'So that all your phones know when to erase their copy, we note when you leave a household. After you delete your account, we keep the date and hashes of its random number and sessions, with no name or email address.',
       ],
     },
     {
