@@ -1,5 +1,12 @@
 import { selectFirstJson, selectJson, type Queryable } from '@/db/database';
-import type { AllergenProgress, Baby, CustomFood, FoodState } from '@/lib/types';
+import type {
+  AllergenProgress,
+  Baby,
+  Contact,
+  CustomFood,
+  DoctorVisit,
+  FoodState,
+} from '@/lib/types';
 
 /** Returns the babies that are not deleted, in order of creation. */
 export function selectBabies(database: Queryable): Promise<Baby[]> {
@@ -51,5 +58,28 @@ export function selectProgress(database: Queryable, babyId: string): Promise<All
      WHERE baby_id = ?
      ORDER BY record_key`,
     [babyId],
+  );
+}
+
+/** Returns the visits that are not deleted, newest first. */
+export function selectDoctorVisits(database: Queryable, babyId: string): Promise<DoctorVisit[]> {
+  return selectJson(
+    database,
+    `SELECT data
+     FROM doctor_visits
+     WHERE baby_id = ? AND NOT deleted
+     ORDER BY data ->> 'date' DESC, data ->> 'createdAt' DESC, record_key`,
+    [babyId],
+  );
+}
+
+/** Returns the contacts that are not deleted, in order of creation. */
+export function selectContacts(database: Queryable): Promise<Contact[]> {
+  return selectJson(
+    database,
+    `SELECT data
+     FROM contacts
+     WHERE NOT deleted
+     ORDER BY data ->> 'createdAt', record_key`,
   );
 }

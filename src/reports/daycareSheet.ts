@@ -3,24 +3,25 @@ import { ANAPHYLAXIS_STEPS } from '@/domain/emergency/anaphylaxisSteps';
 import { EMERGENCY_SIGNS } from '@/domain/emergency/emergencySigns';
 import type { FirstAidStep } from '@/domain/emergency/firstAidSteps';
 import type { DaycareSheet } from '@/domain/reports/reports';
+import type { Contact } from '@/lib/types';
 import type { DateFormatter } from '@/utils/formatDate';
-import { formatAllergenList } from '@/utils/formatText';
 import { DIET_LABELS, FOOD_GROUP_LABELS, TEXTURE_LABELS } from '@/utils/labels';
 import { html, type Html } from './html';
 import { renderDocument, renderNames } from './reportLayout';
 import { renderRestrictions } from './restrictions';
 
 /** Keeps the sheet on one page. The foods to avoid are never shortened. */
-const MAX_FOODS_PER_GROUP = 20;
+const MAX_FOODS_PER_GROUP = 14;
 
 function renderFoodsToAvoid(sheet: DaycareSheet): Html {
-  const { baby, unintroducedAllergenIds } = sheet;
-  const unintroducedAllergens = formatAllergenList(unintroducedAllergenIds);
+  const { baby, unintroducedAllergens, ageHazards } = sheet;
 
   return html`<section class="alert">
     <h2>Do not serve</h2>
-    ${renderRestrictions(sheet.restrictedAllergens, sheet.restrictedFoods)}
-    ${unintroducedAllergens && html`<p><b>Not introduced at home yet, so please leave out:</b> ${unintroducedAllergens}.</p>`}
+    ${renderRestrictions(sheet.exclusions)}
+    ${sheet.stapleDrinkNotes.map((note) => html`<p>${note}</p>`)}
+    ${unintroducedAllergens.length > 0 && html`<p><b>Not introduced at home yet, so please leave out:</b> ${renderNames(unintroducedAllergens)}</p>`}
+    ${ageHazards.length > 0 && html`<p><b>Too early at this age:</b> <small>${renderNames(ageHazards)}</small></p>`}
     ${baby.diet !== 'omnivore' && html`<p><b>Diet:</b> ${DIET_LABELS[baby.diet]}</p>`}
   </section>`;
 }
@@ -46,7 +47,11 @@ function renderEmergencyStep(
   return html`<p><b>${index + 1}. ${title}.</b> ${sentences.join(' ')}</p>`;
 }
 
-function renderEmergencyPlan(emergencyNumber: string | null): Html {
+function renderContact({ name, phoneNumber }: Contact, index: number): Html {
+  return html`${index > 0 && ' · '}<bdi>${name}</bdi>: <b>${phoneNumber}</b>`;
+}
+
+function renderEmergencyPlan(emergencyNumber: string | null, contacts: Contact[]): Html {
   const callTarget = emergencyNumber ? `${emergencyNumber} or your local` : 'your local';
 
   return html`<section class="alert">
@@ -56,7 +61,7 @@ function renderEmergencyPlan(emergencyNumber: string | null): Html {
     </ul>
     <p>Also call for ${EMERGENCY_SIGNS.other}, or ${EMERGENCY_SIGNS.combination}.</p>
     ${ANAPHYLAXIS_STEPS.map(renderEmergencyStep)}
-    <p>Then call the family.</p>
+    <p>Then call the family. ${contacts.map(renderContact)}</p>
   </section>`;
 }
 
@@ -66,7 +71,8 @@ export function renderDaycareSheet(
   emergencyNumber: string | null,
 ): string {
   const textures = sheet.textures.map((texture) => TEXTURE_LABELS[texture]).join(', ');
-  const content = html`${renderFoodsToAvoid(sheet)} ${renderEmergencyPlan(emergencyNumber)}
+  const content = html`${renderFoodsToAvoid(sheet)}
+    ${renderEmergencyPlan(emergencyNumber, sheet.contacts)}
     <h2>Foods already eaten</h2>
     ${renderEatenFoods(sheet.eatenFoods)}
     <h2>Current textures</h2>

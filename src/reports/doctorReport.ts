@@ -16,17 +16,21 @@ import {
   FOOD_GROUP_LABELS,
   REACTION_LABELS,
 } from '@/utils/labels';
+import { renderDoctorVisits } from './doctorVisits';
 import { html, type Html } from './html';
 import { renderDocument, renderNames, renderTable } from './reportLayout';
-import { renderRestrictions } from './restrictions';
+import { formatKnownAllergies, renderRestrictions } from './restrictions';
 
 function renderSeverity(reaction: Reaction): Html {
   return html`<span class="${reaction}">${REACTION_LABELS[reaction]}</span>`;
 }
 
-function renderBabyDetails({ baby }: DoctorReport, { formatDate }: DateFormatter): Html {
+function renderBabyDetails(
+  { baby, foodExclusions }: DoctorReport,
+  { formatDate }: DateFormatter,
+): Html {
   return html`<ul>
-    <li><b>Known allergies:</b> ${formatAllergenList(baby.knownAllergenIds) || 'None recorded'}</li>
+    <li><b>Known allergies:</b> ${formatKnownAllergies(baby, foodExclusions)}</li>
     <li><b>Eczema:</b> ${ECZEMA_LABELS[baby.eczemaSeverity]}</li>
     <li><b>Feeding style:</b> ${FEEDING_STYLE_LABELS[baby.feedingStyle]}</li>
     <li><b>Diet:</b> ${DIET_LABELS[baby.diet]}</li>
@@ -144,11 +148,11 @@ export function renderDoctorReport(report: DoctorReport, formatter: DateFormatte
 
   const content = html`${renderBabyDetails(report, formatter)}
     <h2>Reactions (${report.reactions.length})</h2>
-    ${renderReactions(report.reactions, formatter)}
+    ${renderReactions(report.reactions, formatter)} ${renderDoctorVisits(report.visits, formatter)}
     <h2>Allergens</h2>
     ${renderAllergens(report.allergens, formatOptionalDate)}
     <h2>Foods on hold</h2>
-    ${renderRestrictions([], report.restrictedFoods)}
+    ${renderRestrictions(report.foodExclusions)}
     <h2>Foods tried (${report.triedFoods.length})</h2>
     ${renderTriedFoods(report.triedFoods, formatOptionalDate)}`;
   return renderDocument('Feeding and allergy report', report, formatter, content);

@@ -1,36 +1,46 @@
-import type { DaycareSheet } from '@/domain/reports/reports';
-import type { RestrictedFood, Restriction } from '@/domain/foods/restrictions';
-import { ALLERGEN_LABELS } from '@/utils/labels';
+import {
+  formatContainingFoods,
+  type DetailedExclusion,
+} from '@/domain/feedingSummary/containingFoods';
+import type { ExclusionCause } from '@/domain/feedingSummary/exclusions';
+import type { Baby } from '@/lib/types';
+import { formatAllergenList, formatList } from '@/utils/formatText';
 import { html, type Html } from './html';
 
-const REASON_LABELS: Record<Restriction, string> = {
+const MAX_NAMED_FOOD_COUNT = 8;
+
+const CAUSE_LABELS: Record<ExclusionCause, string> = {
+  allergy: 'known allergy',
+  fpies: 'FPIES',
+  intolerance: 'intolerance',
+  family_choice: 'family choice',
   avoided: 'avoided',
   paused: 'paused',
   doctor_check: 'after a mild reaction',
 };
 
-export function renderRestrictions(
-  allergens: DaycareSheet['restrictedAllergens'],
-  foods: RestrictedFood[],
-): Html {
-  const allergenItems = allergens.map(({ allergenId, reason }) => ({
-    name: `Anything with ${ALLERGEN_LABELS[allergenId].toLowerCase()}`,
-    reasonLabel: reason === 'avoided' ? 'known allergy' : REASON_LABELS[reason],
-  }));
-  const foodItems = foods.map(({ food, reason }) => ({
-    name: food.name,
-    reasonLabel: REASON_LABELS[reason],
-  }));
-  const items = [...allergenItems, ...foodItems].map(
-    ({ name, reasonLabel }) =>
-      html`<li>
-        <b><bdi>${name}</bdi></b> (${reasonLabel})
-      </li>`,
-  );
+function renderExclusion(exclusion: DetailedExclusion): Html {
+  const { subject, name, cause } = exclusion;
+  const title = subject.type === 'allergen' ? `Anything with ${name.toLowerCase()}` : name;
+  const containingFoods = formatContainingFoods(exclusion, MAX_NAMED_FOOD_COUNT);
 
-  return items.length > 0
-    ? html`<ul>
-        ${items}
-      </ul>`
-    : html`<p>None recorded.</p>`;
+  return html`<li>
+    <b><bdi>${title}</bdi></b> (${CAUSE_LABELS[cause]})
+    ${containingFoods && html`<br /><small>${containingFoods}</small>`}
+  </li>`;
+}
+
+export function renderRestrictions(exclusions: DetailedExclusion[]): Html {
+  if (exclusions.length === 0) return html`<p>None recorded.</p>`;
+  return html`<ul>
+    ${exclusions.map(renderExclusion)}
+  </ul>`;
+}
+
+export function formatKnownAllergies(baby: Baby, foodExclusions: DetailedExclusion[]): string {
+  const allergenNames = baby.knownAllergenIds.map((allergenId) => formatAllergenList([allergenId]));
+  const foodNames = foodExclusions
+    .filter(({ cause }) => cause === 'allergy' || cause === 'fpies')
+    .map(({ name, cause }) => name.toLowerCase() + (cause === 'fpies' ? ' (FPIES)' : ''));
+  return formatList([...allergenNames, ...foodNames]) || 'None recorded';
 }

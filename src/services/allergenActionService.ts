@@ -7,13 +7,10 @@ import {
 } from '@/domain/allergens/allergenActions';
 import { applyAllergenAction, buildInitialProgress } from '@/domain/allergens/allergenProgress';
 import { toIsoDate } from '@/utils/dates';
-import { getAllergenStatus } from '@/domain/foods/feedingProfile';
-import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
-import type { AllergenId, FoodLog } from '@/lib/types';
+import type { AllergenId } from '@/lib/types';
 import { loadExposure } from '@/services/allergenService';
 import { findContentItem } from '@/services/contentService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';
-import { listReactionsOfLogs } from '@/services/reactionService';
 import { updateRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 
@@ -26,11 +23,7 @@ export type AllergenActionRequest = {
 export type AllergenActionResult =
   { status: 'done' | 'declined' } | { status: 'refused'; rejection: AllergenRejection };
 
-/** Asks the parent. `reactions` are those behind the pause, which `doctor_consulted` must show. */
-export type ConfirmAllergenAction = (
-  confirmation: AllergenConfirmation,
-  reactions: ReactionEvent[],
-) => Promise<boolean>;
+export type ConfirmAllergenAction = (confirmation: AllergenConfirmation) => Promise<boolean>;
 
 /** Calls `confirmAction` once for each confirmation that the action needs. */
 export async function performAllergenAction(
@@ -50,25 +43,22 @@ export async function performAllergenAction(
   const { rejection, confirmations } = checkAllergenAction(profile, allergen, exposure, action);
   if (rejection) return { status: 'refused', rejection };
 
-  const { pausingLogs } = getAllergenStatus(profile, allergenId);
-  const reactions = await listReactionsOfLogs(session, babyId, pausingLogs);
   for (const confirmation of confirmations) {
-    if (!(await confirmAction(confirmation, reactions))) return { status: 'declined' };
+    if (!(await confirmAction(confirmation))) return { status: 'declined' };
   }
-  await saveProgress(session, request, pausingLogs, now);
+  await saveProgress(session, request, now);
   return { status: 'done' };
 }
 
 function saveProgress(
   session: Session,
   { babyId, allergenId, action }: AllergenActionRequest,
-  shownLogs: FoodLog[],
   now: Date,
 ): Promise<void> {
   return updateRecords(session, async (transaction) => {
     const records = await selectProgress(transaction, babyId);
     const storedProgress = records.find((record) => record.allergenId === allergenId);
     const progress = storedProgress ?? buildInitialProgress(babyId, allergenId, now);
-    return { progress: [applyAllergenAction(progress, action, shownLogs, now)] };
+    return { progress: [applyAllergenAction(progress, action, now)] };
   });
 }

@@ -2,6 +2,7 @@ import type { BabyAge } from '@/domain/babies/age';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { listDashboardArticles } from '@/domain/advice/articles';
 import { toIsoDate } from '@/utils/dates';
+import { listNamesToLeaveOut } from '@/domain/feedingSummary/feedingSummary';
 import { listTriedFoods } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { listFoodStatuses } from '@/domain/foods/foodStatus';
@@ -34,6 +35,7 @@ export type Dashboard = FeedingPrompts & {
   counts: Omit<TrackerCounts, 'notYet'>;
   /** While any exist, the Dashboard reminds the parent to talk to the doctor. */
   pauses: Pauses;
+  namesToLeaveOut: string[];
   dailyTip: DailyTip;
   articles: Article[];
   /** True until every type of content has been downloaded once. */
@@ -65,6 +67,7 @@ export async function getDashboard(
     age,
     counts: { tried, liked, toRetry },
     pauses: getPauses(profile, profile.allergenStatuses),
+    namesToLeaveOut: listNamesToLeaveOut(profile),
     dailyTip: getDailyTip(tips ?? [], baby, today, isPremium),
     articles: listDashboardArticles(articles ?? [], age, today, isPremium),
     isContentMissing: !prompts || !tips || !articles,

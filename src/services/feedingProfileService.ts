@@ -1,6 +1,8 @@
+import type { Queryable } from '@/db/database';
 import { selectLogAggregates, selectReactionLogs } from '@/db/foodLogQueries';
 import { selectFoodStates, selectProgress } from '@/db/recordQueries';
 import type { IsoDate } from '@/utils/dates';
+import type { Catalog } from '@/domain/foods/catalog';
 import type { FeedingHistory } from '@/domain/foods/feedingHistory';
 import { buildFeedingProfile, type FeedingProfile } from '@/domain/foods/feedingProfile';
 import { requireBaby } from '@/services/babyService';
@@ -14,17 +16,27 @@ export async function loadFeedingHistory(
   babyId: string,
 ): Promise<FeedingHistory> {
   const catalog = await loadCatalog(session);
-  return session.database.readSnapshot(async (snapshot) => ({
-    baby: await requireBaby(snapshot, babyId),
+  return session.database.readSnapshot((snapshot) =>
+    selectFeedingHistory(snapshot, catalog, babyId),
+  );
+}
+
+export async function selectFeedingHistory(
+  database: Queryable,
+  catalog: Catalog,
+  babyId: string,
+): Promise<FeedingHistory> {
+  return {
+    baby: await requireBaby(database, babyId),
     catalog,
     logAggregates: indexBy(
-      await selectLogAggregates(snapshot, babyId),
+      await selectLogAggregates(database, babyId),
       (aggregate) => aggregate.foodId,
     ),
-    foodStates: indexBy(await selectFoodStates(snapshot, babyId), (state) => state.foodId),
-    progress: await selectProgress(snapshot, babyId),
-    reactionLogs: await selectReactionLogs(snapshot, babyId),
-  }));
+    foodStates: indexBy(await selectFoodStates(database, babyId), (state) => state.foodId),
+    progress: await selectProgress(database, babyId),
+    reactionLogs: await selectReactionLogs(database, babyId),
+  };
 }
 
 export async function loadFeedingProfile(

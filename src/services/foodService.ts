@@ -1,9 +1,10 @@
 import { selectLogsOfFoods } from '@/db/foodLogQueries';
 import type { BabyAge } from '@/domain/babies/age';
 import type { AllergenStatus } from '@/domain/allergens/allergenState';
+import { getAvoidance, type Avoidance } from '@/domain/foods/avoidance';
 import { getFood } from '@/domain/foods/catalog';
 import { toIsoDate, type IsoDate } from '@/utils/dates';
-import { getFoodReactionLogs, isFoodAvoided, isFoodPaused } from '@/domain/foods/feedingHistory';
+import { getFoodReactionLogs, isFoodPaused } from '@/domain/foods/feedingHistory';
 import { getAllergenStatus } from '@/domain/foods/feedingProfile';
 import { getFoodStatus, type FoodStatus } from '@/domain/foods/foodStatus';
 import type { LogEntry } from '@/domain/logging/meals';
@@ -23,21 +24,20 @@ export type FoodTracker = Tracker & {
   isContentMissing: boolean;
 };
 
-export type FoodDetail = FoodStatus & {
-  /** Servings and notes. Null for a custom or unknown food. */
-  content: FoodGuide | null;
-  /** The recipes with the food that the baby can have, best first. */
-  recipes: RecipeListing[];
-  age: BabyAge;
-  allergenStatuses: AllergenStatus[];
-  /** The value of the "avoid this food" switch. */
-  isAvoided: boolean;
-  /** Whether a reaction has paused the food itself, until `resumeFood`. */
-  isPaused: boolean;
-  reactions: ReactionEvent[];
-  /** Newest first. */
-  entries: LogEntry[];
-};
+export type FoodDetail = FoodStatus &
+  Avoidance & {
+    /** Servings and notes. Null for a custom or unknown food. */
+    content: FoodGuide | null;
+    /** The recipes with the food that the baby can have, best first. */
+    recipes: RecipeListing[];
+    age: BabyAge;
+    allergenStatuses: AllergenStatus[];
+    /** Whether a reaction has paused the food itself, until a doctor's visit answers for it. */
+    isPaused: boolean;
+    reactions: ReactionEvent[];
+    /** Newest first. */
+    entries: LogEntry[];
+  };
 
 export async function getTracker(
   session: Session,
@@ -69,7 +69,7 @@ export async function getFoodDetail(
     recipes: await listRecipesWithFood(session, profile, foodId, now),
     age: profile.age,
     allergenStatuses: food.allergenIds.map((allergenId) => getAllergenStatus(profile, allergenId)),
-    isAvoided: isFoodAvoided(profile, foodId),
+    ...getAvoidance(foodStates.get(foodId)),
     isPaused: isFoodPaused(profile, foodId),
     reactions: await listReactionsOfLogs(session, babyId, getFoodReactionLogs(profile, foodId)),
     entries: await loadLogEntries(session, logs),

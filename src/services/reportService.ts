@@ -8,11 +8,13 @@ import {
 } from '@/domain/reports/reports';
 import type { CsvRow } from '@/reports/logsCsv';
 import { listBabies } from '@/services/babyService';
+import { listContacts } from '@/services/contactService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';
 import { loadLogEntries } from '@/services/mealService';
 import { listMembers } from '@/services/householdService';
 import { listReactions } from '@/services/reactionService';
 import type { Session } from '@/services/session';
+import { listVisits } from '@/services/visitService';
 
 const CURRENT_TEXTURE_DAY_COUNT = 14;
 
@@ -22,7 +24,8 @@ export async function getDoctorReport(
   today: IsoDate,
 ): Promise<DoctorReport> {
   const profile = await loadFeedingProfile(session, babyId, today);
-  return buildDoctorReport(profile, await listReactions(session, babyId));
+  const visits = await listVisits(session, babyId);
+  return buildDoctorReport(profile, await listReactions(session, babyId), visits);
 }
 
 export async function getDaycareSheet(
@@ -32,7 +35,8 @@ export async function getDaycareSheet(
 ): Promise<DaycareSheet> {
   const profile = await loadFeedingProfile(session, babyId, today);
   const startDate = getPeriodStart(today, CURRENT_TEXTURE_DAY_COUNT);
-  return buildDaycareSheet(profile, await selectLogsSince(session.database, babyId, startDate));
+  const recentLogs = await selectLogsSince(session.database, babyId, startDate);
+  return buildDaycareSheet(profile, recentLogs, await listContacts(session));
 }
 
 /** Returns every log of the household, baby by baby and newest first. */

@@ -1,15 +1,21 @@
 import { renderDaycareSheet } from '@/reports/daycareSheet';
 import { renderDoctorReport } from '@/reports/doctorReport';
+import { createContact } from '@/services/contactService';
 import { getDaycareSheet, getDoctorReport } from '@/services/reportService';
+import { openVisit, saveVisit } from '@/services/visitService';
 import { createDateFormatter } from '@/utils/formatDate';
 import {
   BABY_ID,
   buildCustomFood,
   buildFoodLog,
   buildFoodState,
+  NOW,
   TODAY,
 } from '@tests/support/factories';
+import { RELATED_FOODS } from '@tests/support/relatedFoods';
 import { createSeededSession, type SessionSeed } from '@tests/support/seededSession';
+import { buildAnsweredDraft } from '@tests/support/visits';
+import { createSessionAfterHives } from '@tests/support/visitSession';
 
 const formatter = createDateFormatter({ languageTag: 'en-US', uses24HourClock: false }, TODAY);
 
@@ -17,6 +23,11 @@ const MARKUP_SEED: SessionSeed = {
   baby: { name: '<img src=x>' },
   customFoods: [buildCustomFood({ name: '<img src=y>' })],
   foodLogs: [buildFoodLog({ foodId: 'custom:injera', reaction: 'moderate', note: '<img src=z>' })],
+};
+
+const OAT_FPIES_SEED: SessionSeed = {
+  foods: RELATED_FOODS,
+  foodStates: [buildFoodState({ foodId: 'oats', isAvoided: true, avoidReason: 'fpies' })],
 };
 
 async function createDoctorReport(seed: SessionSeed) {
@@ -79,6 +90,28 @@ describe('the doctor report', () => {
     expect(text).toContain('Milk Cheddar · Yogurt Not started – – Jan 8, 2027 2');
   });
 
+  it('shows the outcome and the note of a visit', async () => {
+    const session = await createSessionAfterHives(['egg', 'banana']);
+    const snapshot = await openVisit(session, { babyId: BABY_ID }, NOW);
+    const draft = buildAnsweredDraft(snapshot, { egg: 'allergy', banana: 'cleared' });
+    await saveVisit(session, snapshot, { ...draft, note: '<b>Retest' }, NOW);
+
+    const markup = renderDoctorReport(await getDoctorReport(session, BABY_ID, TODAY), formatter);
+
+    expect(extractText(markup)).toContain(
+      'Jan 9, 2027 Confirmed allergy: Egg Cleared: Banana &#60;b&#62;Retest',
+    );
+  });
+
+  it('counts any food among the known allergies', async () => {
+    const markup = await createDoctorReport({
+      ...OAT_FPIES_SEED,
+      baby: { knownAllergenIds: ['milk'] },
+    });
+
+    expect(extractText(markup)).toContain('Known allergies: milk and oats (FPIES)');
+  });
+
   it('escapes markup in names and notes', async () => {
     const markup = await createDoctorReport(MARKUP_SEED);
 
@@ -94,11 +127,30 @@ describe('the daycare sheet', () => {
     expect(extractText(markup)).toContain('Do not serve Anything with milk (known allergy)');
   });
 
+  it('gives the reason for an avoided food, and what it hides in', async () => {
+    expect(extractText(await createDaycareSheet(OAT_FPIES_SEED))).toContain(
+      'Oats (FPIES) Also oat cereal, oat drink, rusks',
+    );
+  });
+
+  it('has the family’s phone numbers', async () => {
+    const session = await createSeededSession();
+    await createContact(session, { name: 'Mom', phoneNumber: '555-0142' }, NOW);
+
+    const markup = renderDaycareSheet(
+      await getDaycareSheet(session, BABY_ID, TODAY),
+      formatter,
+      '911',
+    );
+
+    expect(extractText(markup)).toMatch(/call the family\. Mom ?: 555-0142/);
+  });
+
   it('shortens a long list of foods already eaten', async () => {
     const customFoods = buildCustomFoods(40);
     const foodLogs = customFoods.map(({ id }) => buildFoodLog({ foodId: id }));
 
-    expect(await createDaycareSheet({ customFoods, foodLogs })).toContain('and 20 more');
+    expect(await createDaycareSheet({ customFoods, foodLogs })).toContain('and 26 more');
   });
 
   it('never shortens the foods to avoid', async () => {

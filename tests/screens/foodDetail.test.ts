@@ -127,6 +127,7 @@ describe('food state', () => {
     await renderApp(BANANA_PATH, { foodLogs: [buildFoodLog()] });
 
     await tapByRole('switch', 'Avoid this food');
+    await tapButton(/^Family choice/);
 
     expect(await screen.findByText('Not for Léa: banana')).toBeVisible();
     expect(screen.queryByRole('switch', { name: 'Mark to retry' })).toBeNull();
@@ -136,7 +137,7 @@ describe('food state', () => {
     await renderApp(BANANA_PATH, { foodStates: [buildFoodState({ isAvoided: true })] });
 
     await tapByRole('switch', 'Avoid this food');
-    await tapButton('Keep avoiding');
+    await tapButton('Keep the warning');
 
     expect(screen.getByRole('switch', { name: 'Avoid this food' })).toBeChecked();
   });
@@ -146,6 +147,8 @@ describe('food state', () => {
     await screen.findByText(/^Not for Léa/);
 
     await tapButton('Resume this food');
+    await tapByRole('radio', 'Cleared');
+    await tapButton('Save');
     await tapButton('Yes, our doctor agreed');
 
     expect(await screen.findByRole('switch', { name: 'Mark to retry' })).toBeVisible();

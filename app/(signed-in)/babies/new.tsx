@@ -3,7 +3,7 @@ import { BabyForm } from '@/components/babies/BabyForm';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 import { useUnsavedChangesGuard } from '@/components/ui/forms/useUnsavedChangesGuard';
-import type { BabyDraft } from '@/domain/babies/babyDraft';
+import type { BabyFormDraft } from '@/domain/babies/babyDraft';
 import { useBabyActions } from '@/hooks/babies/useBabyActions';
 import { useBabyForm } from '@/hooks/babies/useBabyForm';
 
@@ -12,7 +12,7 @@ export default function NewBabyScreen(): ReactElement {
   const { createBaby } = useBabyActions();
   const leaveScreen = useUnsavedChangesGuard(form.hasChanges);
 
-  async function saveBaby(draft: BabyDraft): Promise<void> {
+  async function saveBaby(draft: BabyFormDraft): Promise<void> {
     await createBaby(draft);
     leaveScreen();
   }

@@ -2,10 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActionFooter } from '@/components/ui/layout/ActionFooter';
 import { Button } from '@/components/ui/buttons/Button';
+import { useOpenVisitSheet } from '@/components/visits/useOpenVisitSheet';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import type { AllergenAction, AllergenRejection } from '@/domain/allergens/allergenActions';
 import { usePerformAllergenAction } from '@/hooks/allergens/useAllergens';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useHasJustChanged } from '@/hooks/ui/useHasJustChanged';
 import { showSuccessToast } from '@/lib/toast';
 import type { AllergenStep } from '@/services/allergenService';
 import { RejectionNotice } from './RejectionNotice';
@@ -44,12 +46,16 @@ export function AllergenActions({ step }: AllergenActionsProps): ReactNode {
   const { allergen, actions } = step;
   const baby = useActiveBaby();
   const performAction = usePerformAllergenAction(useConfirmAllergenAction(baby.name, allergen));
+  const openVisitSheet = useOpenVisitSheet();
+  const hasStateJustChanged = useHasJustChanged(step.state);
   const [lastRejection, setLastRejection] = useState<AllergenRejection | null>(null);
   const [lastAction, setLastAction] = useState<AllergenAction | null>(null);
   const rejection = lastRejection && getCurrentRejection(step, lastRejection);
 
   const submitAction = useAsyncAction(async (action: AllergenAction) => {
     setLastAction(action);
+    if (step.pauseCause === 'reaction') return openVisitSheet({ babyId: baby.id });
+
     const result = await performAction({ babyId: baby.id, allergenId: allergen.id, action });
     setLastRejection(result.status === 'refused' ? result.rejection : null);
     if (result.status === 'done') showSuccessToast(`${allergen.name} ${SUCCESS_VERBS[action]}`);
@@ -65,6 +71,7 @@ export function AllergenActions({ step }: AllergenActionsProps): ReactNode {
             key={action}
             {...ACTION_BUTTONS[action]}
             isLoading={submitAction.isRunning && action === lastAction}
+            isDisabled={hasStateJustChanged}
             className="max-w-full grow"
             onPress={() => submitAction.run(action)}
           />

@@ -10,7 +10,7 @@ interface ExcludedFoodsNoticeProps {
   foods: FoodStatus[];
 }
 
-/** Resuming an allergen does not end the pause of the food that caused the reaction. */
+/** A species or a dish can stay excluded after its allergen is cleared. */
 export function ExcludedFoodsNotice({ foods }: ExcludedFoodsNoticeProps): ReactNode {
   const excludedFoods = removeDuplicates(
     foods.flatMap(({ verdict }) => listExcludingFoods(verdict)),

@@ -31,6 +31,11 @@ function formatRejection(
         title: 'It’s too early',
         message: `No solid food before ${EARLIEST_SOLIDS_MONTHS} months. Most babies start ${allergenName} at about ${allergen.minAgeMonths} months.`,
       };
+    case 'doctor_visit_needed':
+      return {
+        title: 'A reaction was just added',
+        message: `Keep ${allergenName} paused until a doctor has cleared it.`,
+      };
     case 'wrong_state':
       return {
         title: 'This just changed',

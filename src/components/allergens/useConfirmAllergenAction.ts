@@ -1,4 +1,3 @@
-import { useConfirmDoctor } from '@/components/reactions/useConfirmDoctor';
 import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import type { Allergen } from '@/lib/types';
 import type { ConfirmAllergenAction } from '@/services/allergenActionService';
@@ -8,7 +7,6 @@ export function useConfirmAllergenAction(
   allergen: Allergen,
 ): ConfirmAllergenAction {
   const requestConfirmation = useConfirm();
-  const confirmDoctor = useConfirmDoctor();
   const allergenName = allergen.name.toLowerCase();
 
   const doctorAdvice = {
@@ -17,8 +15,7 @@ export function useConfirmAllergenAction(
     below_min_age: `Most babies start ${allergenName} at about ${allergen.minAgeMonths} months. Start ${babyName} earlier only if your doctor advises it.`,
   };
 
-  return (confirmation, reactions) => {
-    if (confirmation === 'doctor_consulted') return confirmDoctor(reactions);
+  return (confirmation) => {
     if (confirmation === 'ends_introduced') {
       return requestConfirmation({
         title: `Pause ${allergenName}?`,

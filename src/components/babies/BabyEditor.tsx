@@ -1,9 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { useConfirmAllergyEnd } from '@/components/avoidance/useConfirmAllergyEnd';
 import { Button } from '@/components/ui/buttons/Button';
 import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import { useUnsavedChangesGuard } from '@/components/ui/forms/useUnsavedChangesGuard';
 import { useSignedInUser } from '@/contexts/SessionContext';
-import { getRemovedAllergenIds, type BabyDraft } from '@/domain/babies/babyDraft';
+import { getRemovedAllergenIds, type BabyFormDraft } from '@/domain/babies/babyDraft';
+import { listEndedAllergies } from '@/domain/foods/avoidance';
+import { useAvoidanceOptions } from '@/hooks/babies/useAvoidanceOptions';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useBabyActions } from '@/hooks/babies/useBabyActions';
 import { useBabyForm } from '@/hooks/babies/useBabyForm';
@@ -22,9 +25,11 @@ export function BabyEditor({ baby }: BabyEditorProps): ReactElement {
   const form = useBabyForm(originalBaby);
   const babyActions = useBabyActions();
   const requestConfirmation = useConfirm();
+  const avoidedFoods = useAvoidanceOptions(baby.id).data?.avoidedFoods ?? [];
+  const confirmAllergyEnd = useConfirmAllergyEnd(baby.name);
   const leaveScreen = useUnsavedChangesGuard(form.hasChanges);
 
-  async function confirmAllergyRemoval(draft: BabyDraft): Promise<boolean> {
+  async function confirmAllergyRemoval(draft: BabyFormDraft): Promise<boolean> {
     const removedAllergenIds = getRemovedAllergenIds(originalBaby, draft);
     if (removedAllergenIds.length === 0) return true;
     return requestConfirmation({
@@ -34,8 +39,10 @@ export function BabyEditor({ baby }: BabyEditorProps): ReactElement {
     });
   }
 
-  async function saveBaby(draft: BabyDraft): Promise<void> {
+  async function saveBaby(draft: BabyFormDraft): Promise<void> {
     if (!(await confirmAllergyRemoval(draft))) return;
+    const endedAllergies = listEndedAllergies(avoidedFoods, draft.avoidanceChanges);
+    if (!(await confirmAllergyEnd(endedAllergies))) return;
     await babyActions.updateBaby(originalBaby, draft);
     leaveScreen();
   }
@@ -54,7 +61,7 @@ export function BabyEditor({ baby }: BabyEditorProps): ReactElement {
   });
 
   return (
-    <BabyForm form={form} onSave={saveBaby}>
+    <BabyForm form={form} babyId={baby.id} onSave={saveBaby}>
       {role === 'owner' && (
         <Button
           variant="destructiveLink"

@@ -3,22 +3,25 @@ import type { ScrollView } from 'react-native';
 import { ActionFooter } from '@/components/ui/layout/ActionFooter';
 import { Button } from '@/components/ui/buttons/Button';
 import { ScreenContent } from '@/components/ui/layout/ScreenContent';
-import type { BabyDraft } from '@/domain/babies/babyDraft';
+import type { BabyFormDraft } from '@/domain/babies/babyDraft';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
+import { AvoidedFoodsField } from './AvoidedFoodsField';
 import { BabyFeedingFields } from './BabyFeedingFields';
 import { BabyIdentityFields } from './BabyIdentityFields';
 import { BabyOptionalFields } from './BabyOptionalFields';
 import { KnownAllergiesField } from './KnownAllergiesField';
 
 interface BabyFormProps {
-  form: DraftForm<BabyDraft>;
-  onSave: (draft: BabyDraft) => Promise<void>;
+  form: DraftForm<BabyFormDraft>;
+  /** Undefined for a baby that is not saved yet. */
+  babyId?: string;
+  onSave: (draft: BabyFormDraft) => Promise<void>;
   /** Shown after the fields. */
   children?: ReactNode;
 }
 
-export function BabyForm({ form, onSave, children }: BabyFormProps): ReactElement {
+export function BabyForm({ form, babyId, onSave, children }: BabyFormProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
 
   const saveBaby = useAsyncAction(() =>
@@ -34,6 +37,7 @@ export function BabyForm({ form, onSave, children }: BabyFormProps): ReactElemen
         <BabyIdentityFields form={form} />
         <BabyFeedingFields form={form} />
         <KnownAllergiesField form={form} />
+        <AvoidedFoodsField form={form} babyId={babyId} />
         <BabyOptionalFields form={form} />
         {children}
       </ScreenContent>

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/display/AppText';
 import { HeaderBar } from '@/components/ui/layout/HeaderBar';
 import { PictureTile } from '@/components/ui/display/PictureTile';
 import { Screen } from '@/components/ui/layout/Screen';
-import type { BabyDraft } from '@/domain/babies/babyDraft';
+import type { BabyFormDraft } from '@/domain/babies/babyDraft';
 import { useBabyActions } from '@/hooks/babies/useBabyActions';
 import { useBabyForm } from '@/hooks/babies/useBabyForm';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
@@ -24,7 +24,7 @@ export function BabySetup({ headerAction }: BabySetupProps): ReactElement {
   const isCreatedRef = useRef(false);
 
   // This form stays mounted after a save, until the babies query has reloaded.
-  async function createBabyOnce(draft: BabyDraft): Promise<void> {
+  async function createBabyOnce(draft: BabyFormDraft): Promise<void> {
     if (isCreatedRef.current) return;
     await createBaby(draft);
     isCreatedRef.current = true;

@@ -6,6 +6,7 @@ import { ScreenContent } from '@/components/ui/layout/ScreenContent';
 import { useSyncRefreshControl } from '@/components/ui/feedback/useSyncRefreshControl';
 import type { Dashboard } from '@/services/dashboardService';
 import { AllergenStepCard } from './AllergenStepCard';
+import { LeaveOutCard } from './LeaveOutCard';
 import { PauseReminderCard } from './PauseReminderCard';
 import { ReadinessCard } from './ReadinessCard';
 import { RecommendedArticles } from './RecommendedArticles';
@@ -32,6 +33,7 @@ export function DashboardContent({ dashboard }: DashboardContentProps): ReactEle
     <ScreenContent refreshControl={refreshControl} className="gap-3 pb-24">
       <StageCard age={age} counts={dashboard.counts} />
       <ShortcutRow shortcuts={age.phase === 'not_ready' ? [] : SHORTCUTS} />
+      <LeaveOutCard names={dashboard.namesToLeaveOut} />
       <PauseReminderCard pauses={dashboard.pauses} />
       {age.phase === 'early' && <ReadinessCard />}
       <TipCard dailyTip={dashboard.dailyTip} />

@@ -3,24 +3,23 @@ import { Pressable, View } from 'react-native';
 import { formatPauseSummary } from '@/components/reactions/reactionText';
 import { AppText } from '@/components/ui/display/AppText';
 import { Icon } from '@/components/ui/display/Icon';
+import { useOpenVisitSheet } from '@/components/visits/useOpenVisitSheet';
+import { useActiveBaby } from '@/contexts/BabiesContext';
 import { hasPauses, type Pauses } from '@/domain/reactions/pauses';
-import { openAllergenStep, openFoodDetail } from '@/lib/navigation';
-
-function openFirstPause({ allergenIds: [allergenId], foods: [food] }: Pauses): void {
-  if (allergenId) openAllergenStep(allergenId);
-  else if (food) openFoodDetail(food.id);
-}
 
 interface PauseReminderCardProps {
   pauses: Pauses;
 }
 
 export function PauseReminderCard({ pauses }: PauseReminderCardProps): ReactNode {
+  const baby = useActiveBaby();
+  const openVisitSheet = useOpenVisitSheet();
+
   if (!hasPauses(pauses)) return null;
   return (
     <Pressable
       role="button"
-      onPress={() => openFirstPause(pauses)}
+      onPress={() => openVisitSheet({ babyId: baby.id })}
       className="flex-row items-center gap-2.5 overflow-hidden rounded-control bg-yellow-tint pr-3 active:opacity-70"
     >
       <View className="w-1 self-stretch bg-yellow" />
@@ -30,7 +29,7 @@ export function PauseReminderCard({ pauses }: PauseReminderCardProps): ReactNode
           Talk to your doctor about a reaction
         </AppText>
         <AppText variant="caption" color="yellow">
-          {formatPauseSummary(pauses)} until then.
+          {formatPauseSummary(pauses)} until then. Afterwards, record the answer here.
         </AppText>
       </View>
       <Icon name="chevron-forward" size={18} color="yellow" />

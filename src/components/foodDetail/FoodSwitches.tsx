@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
+import { formatAvoidReason } from '@/components/avoidance/avoidanceText';
+import { AvoidReasonSheet } from '@/components/avoidance/AvoidReasonSheet';
+import { useConfirmAllergyEnd } from '@/components/avoidance/useConfirmAllergyEnd';
+import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { SwitchRow } from '@/components/ui/forms/SwitchRow';
-import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import { useActiveBaby } from '@/contexts/BabiesContext';
+import { useOpenOverlay } from '@/contexts/OverlayContext';
+import { mayEndAllergy, NOT_AVOIDED, type Avoidance } from '@/domain/foods/avoidance';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useFoodStateActions } from '@/hooks/foodDetail/useFoodStateActions';
 import type { FoodDetail } from '@/services/foodService';
@@ -13,22 +18,26 @@ interface FoodSwitchesProps {
 
 export function FoodSwitches({ detail }: FoodSwitchesProps): ReactElement {
   const baby = useActiveBaby();
-  const { setFoodToRetry, setFoodAvoided } = useFoodStateActions(baby.id, detail.food.id);
-  const requestConfirmation = useConfirm();
+  const { setFoodToRetry, setFoodAvoidance } = useFoodStateActions(baby.id, detail.food.id);
+  const openOverlay = useOpenOverlay();
+  const confirmAllergyEnd = useConfirmAllergyEnd(baby.name);
   const toggleRetry = useAsyncAction(setFoodToRetry);
 
-  function confirmAvoidanceEnd(): Promise<boolean> {
-    return requestConfirmation({
-      title: 'Stop avoiding this food?',
-      message: `It can appear again in suggestions and recipes for ${baby.name}. If this was an allergy, talk to your doctor first.`,
-      confirmLabel: 'Stop avoiding',
-      cancelLabel: 'Keep avoiding',
-    });
-  }
-
-  const toggleAvoided = useAsyncAction(async (isAvoided: boolean) => {
-    if (isAvoided || (await confirmAvoidanceEnd())) await setFoodAvoided(isAvoided);
+  const saveAvoidance = useAsyncAction(async (avoidance: Avoidance) => {
+    const needsConfirmation = detail.isAvoided && mayEndAllergy(detail, avoidance);
+    if (needsConfirmation && !(await confirmAllergyEnd([detail.food]))) return;
+    await setFoodAvoidance(avoidance);
   });
+
+  function requestReason(): void {
+    openOverlay(
+      <AvoidReasonSheet
+        food={detail.food}
+        currentReason={detail.avoidReason}
+        onSelect={(avoidReason) => saveAvoidance.run({ isAvoided: true, avoidReason })}
+      />,
+    );
+  }
 
   return (
     <RowGroup>
@@ -44,8 +53,15 @@ export function FoodSwitches({ detail }: FoodSwitchesProps): ReactElement {
         title="Avoid this food"
         subtitle="Keeps it out of suggestions and recipes"
         isOn={detail.isAvoided}
-        onChange={toggleAvoided.run}
+        onChange={(isOn) => (isOn ? requestReason() : saveAvoidance.run(NOT_AVOIDED))}
       />
+      {detail.isAvoided && (
+        <ListRow
+          title="Reason"
+          subtitle={formatAvoidReason(detail.avoidReason)}
+          onPress={requestReason}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { useConfirmDoctor } from '@/components/reactions/useConfirmDoctor';
 import { Button } from '@/components/ui/buttons/Button';
+import { useOpenVisitSheet } from '@/components/visits/useOpenVisitSheet';
 import { useActiveBaby } from '@/contexts/BabiesContext';
-import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
-import { useFoodStateActions } from '@/hooks/foodDetail/useFoodStateActions';
-import { showSuccessToast } from '@/lib/toast';
 import type { FoodDetail } from '@/services/foodService';
 import { VerdictNotice } from '@/components/foods/VerdictNotice';
 import { ReviewFoodLinks } from '@/components/foods/ReviewFoodLinks';
@@ -14,16 +11,10 @@ interface FoodVerdictNoticeProps {
   detail: FoodDetail;
 }
 
-/** Resuming ends the food's own pause. An allergen's pause ends on its Allergen Step. */
 export function FoodVerdictNotice({ detail }: FoodVerdictNoticeProps): ReactElement {
   const baby = useActiveBaby();
-  const { resumeFood } = useFoodStateActions(baby.id, detail.food.id);
-  const confirmDoctor = useConfirmDoctor();
+  const openVisitSheet = useOpenVisitSheet();
   const otherFoods = listExcludingFoods(detail.verdict).filter(({ id }) => id !== detail.food.id);
-
-  const endPause = useAsyncAction(async () => {
-    if (await resumeFood(confirmDoctor)) showSuccessToast('Doctor’s go-ahead saved');
-  });
 
   return (
     <VerdictNotice verdict={detail.verdict} babyName={baby.name}>
@@ -33,7 +24,7 @@ export function FoodVerdictNotice({ detail }: FoodVerdictNoticeProps): ReactElem
           variant="outline"
           label="Resume this food"
           className="mt-2 bg-surface"
-          onPress={endPause.run}
+          onPress={() => openVisitSheet({ babyId: baby.id })}
         />
       )}
     </VerdictNotice>

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
+import { ContactSheet } from '@/components/contacts/ContactSheet';
 import { CustomFoodSheet } from '@/components/foods/CustomFoodSheet';
 import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
+import { useOpenVisitSheet } from '@/components/visits/useOpenVisitSheet';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import type { FlaggedRecord } from '@/db/outboxQueries';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
@@ -17,6 +19,7 @@ export function useFlaggedRecordEditor(
 ): OpenEditor | null {
   const openOverlay = useOpenOverlay();
   const openLogSheet = useOpenLogSheet();
+  const openVisitSheet = useOpenVisitSheet();
   const { selectBaby } = useBabyActions();
 
   const openForBaby = useAsyncAction(async (babyId: string, openScreen: OpenEditor) => {
@@ -27,13 +30,15 @@ export function useFlaggedRecordEditor(
   if (type === 'customFoods') {
     return () => openOverlay(<CustomFoodSheet initialDraft={record} saveLabel="Save" />);
   }
+  if (type === 'contacts') {
+    return record.deleted ? null : () => openOverlay(<ContactSheet contact={record} />);
+  }
   if (!baby) return null;
   switch (type) {
     case 'babies':
       return () => router.navigate(`/babies/${baby.id}`);
-    case 'contacts':
     case 'doctorVisits':
-      return null;
+      return record.deleted ? null : () => openVisitSheet({ babyId: baby.id, visitId: record.id });
     case 'foodLogs':
       return record.deleted ? null : () => openLogSheet({ logIds: [record.id] });
     case 'foodStates':

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/display/Icon';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { useToggleFavorite } from '@/hooks/recipes/useRecipes';
+import { useHasJustChanged } from '@/hooks/ui/useHasJustChanged';
 
 const sizes = {
   small: { classes: 'h-8 w-8', iconSize: 18 },
@@ -19,12 +20,14 @@ export function FavoriteButton({ listing, size }: FavoriteButtonProps): ReactEle
   const { recipe, isFavorite } = listing;
   const { classes, iconSize } = sizes[size];
   const toggleFavorite = useToggleFavorite(listing);
+  const hasJustChanged = useHasJustChanged(isFavorite);
 
   return (
     <Pressable
       role="checkbox"
       aria-label={`Favorite: ${recipe.title}`}
       aria-checked={isFavorite}
+      disabled={hasJustChanged}
       onPress={() => toggleFavorite.run()}
       className="h-11 w-11 items-center justify-center active:opacity-60"
     >

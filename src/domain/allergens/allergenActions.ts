@@ -19,16 +19,17 @@ export type AllergenAction = 'start' | 'pause' | 'introduce' | 'resume';
 export type AllergenRejection =
   | { reason: 'wrong_state'; state: AllergenState }
   | { reason: 'not_ready' }
+  | { reason: 'doctor_visit_needed' }
   | { reason: 'another_in_progress'; allergenId: AllergenId }
   | { reason: 'more_days_needed'; remainingDayCount: number };
 
 /**
- * What the parent confirms before an action: `doctor_consulted` about the reactions behind a pause,
- * and advice to see the doctor for `peanut_risk`, `mild_reaction` and `below_min_age`.
+ * What the parent confirms before an action: advice to see the doctor for `peanut_risk`,
+ * `mild_reaction` and `below_min_age`.
  * `ends_introduced` warns that resuming leads to in progress, not back to introduced.
  */
 export type AllergenConfirmation =
-  'doctor_consulted' | 'peanut_risk' | 'mild_reaction' | 'below_min_age' | 'ends_introduced';
+  'peanut_risk' | 'mild_reaction' | 'below_min_age' | 'ends_introduced';
 
 export type AllergenActionCheck = {
   action: AllergenAction;
@@ -92,8 +93,9 @@ function getRejection(
   exposure: Exposure,
   action: AllergenAction,
 ): AllergenRejection | null {
-  const { state } = getAllergenStatus(profile, allergen.id);
+  const { state, pauseCause } = getAllergenStatus(profile, allergen.id);
   if (!ACTIONS_BY_STATE[state].includes(action)) return { reason: 'wrong_state', state };
+  if (pauseCause === 'reaction') return { reason: 'doctor_visit_needed' };
   if (action === 'pause') return null;
   if (action === 'introduce') {
     const remainingDayCount = REQUIRED_EXPOSURE_DAYS - exposure.dayCount;
@@ -112,9 +114,6 @@ function getConfirmations(
 ): AllergenConfirmation[] {
   const status = getAllergenStatus(profile, allergen.id);
   const confirmations: AllergenConfirmation[] = [];
-  if (action === 'resume' && status.pauseCause === 'reaction') {
-    confirmations.push('doctor_consulted');
-  }
   if (action === 'pause' && status.state === 'introduced') confirmations.push('ends_introduced');
   if (action === 'introduce' && (exposure.hasMildReaction || status.needsDoctorCheck)) {
     confirmations.push('mild_reaction');

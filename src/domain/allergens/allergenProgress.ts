@@ -1,6 +1,5 @@
-import type { AllergenId, AllergenProgress, AllergenState, FoodLog } from '@/lib/types';
+import type { AllergenId, AllergenProgress, AllergenState } from '@/lib/types';
 import type { AllergenAction } from './allergenActions';
-import { acknowledgeReactions } from '@/domain/reactions/acknowledgements';
 
 const STATE_AFTER_ACTION: Record<AllergenAction, AllergenState> = {
   start: 'in_progress',
@@ -9,11 +8,10 @@ const STATE_AFTER_ACTION: Record<AllergenAction, AllergenState> = {
   resume: 'in_progress',
 };
 
-/** Resume acknowledges only `shownLogs`, so a reaction that the parent has not seen still pauses. */
+/** The first introduction's date outlasts a pause and a second introduction. */
 export function applyAllergenAction(
   progress: AllergenProgress,
   action: AllergenAction,
-  shownLogs: FoodLog[],
   now: Date,
 ): AllergenProgress {
   const updatedAt = now.toISOString();
@@ -26,14 +24,7 @@ export function applyAllergenAction(
     case 'introduce':
       return { ...next, introducedAt: progress.introducedAt ?? updatedAt };
     case 'resume':
-      return {
-        ...next,
-        startedAt: progress.startedAt ?? updatedAt,
-        acknowledgedReactions: acknowledgeReactions(
-          progress.acknowledgedReactions,
-          shownLogs.map((log) => ({ ...log, logId: log.id })),
-        ),
-      };
+      return { ...next, startedAt: progress.startedAt ?? updatedAt };
   }
 }
 

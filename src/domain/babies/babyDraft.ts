@@ -1,4 +1,5 @@
 import { daysInWeek } from 'date-fns/constants';
+import type { AvoidanceChange } from '@/domain/foods/avoidance';
 import type { AllergenId, Baby } from '@/lib/types';
 import { getChangedFields, removeDuplicates } from '@/utils/collections';
 import { countCharacters, sanitizeText } from '@/utils/text';
@@ -12,6 +13,8 @@ const MAX_POST_TERM_WEEKS = 4;
 
 /** The values of the baby form. `birthDate` is empty until a date is chosen. */
 export type BabyDraft = Omit<Baby, 'id' | 'createdAt' | 'updatedAt' | 'deleted'>;
+
+export type BabyFormDraft = BabyDraft & { avoidanceChanges: AvoidanceChange[] };
 
 export const EMPTY_BABY_DRAFT: BabyDraft = {
   name: '',

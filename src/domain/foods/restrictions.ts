@@ -34,7 +34,7 @@ export function getAllergenRestriction(status: AllergenStatus): Restriction | nu
   return status.needsDoctorCheck ? 'doctor_check' : null;
 }
 
-export function isFoodAllergy({ avoidReason }: RestrictedFood): boolean {
+export function isFoodAllergy({ avoidReason }: Pick<RestrictedFood, 'avoidReason'>): boolean {
   return avoidReason === 'allergy' || avoidReason === 'fpies';
 }
 

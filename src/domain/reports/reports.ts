@@ -1,4 +1,4 @@
-import type { AllergenId, Baby, FoodLog, Texture } from '@/lib/types';
+import type { Baby, Contact, FoodLog, Texture } from '@/lib/types';
 import { groupBy, sortByKeys } from '@/utils/collections';
 import type { BabyAge } from '@/domain/babies/age';
 import type { AllergenStatus } from '@/domain/allergens/allergenState';
@@ -10,11 +10,11 @@ import { listFoodStatuses, type FoodStatus } from '@/domain/foods/foodStatus';
 import { isLogEaten } from '@/domain/logging/meals';
 import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
 import {
-  getAllergenRestriction,
-  type RestrictedFood,
-  type Restriction,
-} from '@/domain/foods/restrictions';
-import { getFoodVerdict } from '@/domain/foods/verdict';
+  listFoodExclusions,
+  type DetailedExclusion,
+} from '@/domain/feedingSummary/containingFoods';
+import { buildFeedingSummary, type FeedingSummary } from '@/domain/feedingSummary/feedingSummary';
+import type { VisitSummary } from '@/domain/visits/visitSummary';
 
 export type ReportHeader = { baby: Baby; age: BabyAge; date: IsoDate };
 
@@ -28,25 +28,24 @@ export type DoctorReport = ReportHeader & {
   /** Newest first. */
   reactions: ReactionEvent[];
   allergens: AllergenRecord[];
-  restrictedFoods: RestrictedFood[];
+  foodExclusions: DetailedExclusion[];
+  /** Newest first. */
+  visits: VisitSummary[];
   /** By name. */
   triedFoods: FoodStatus[];
 };
 
-export type DaycareSheet = ReportHeader & {
-  restrictedAllergens: { allergenId: AllergenId; reason: Restriction }[];
-  restrictedFoods: RestrictedFood[];
-  /** Not started or in progress: first exposures belong at home. */
-  unintroducedAllergenIds: AllergenId[];
-  /** The foods at the level `eats_already`. */
-  eatenFoods: FoodSummary[];
-  /** The textures eaten recently, most frequent first. */
-  textures: Texture[];
-};
+export type DaycareSheet = ReportHeader &
+  FeedingSummary & {
+    contacts: Contact[];
+    /** The textures eaten recently, most frequent first. */
+    textures: Texture[];
+  };
 
 export function buildDoctorReport(
   profile: FeedingProfile,
   reactions: ReactionEvent[],
+  visits: VisitSummary[],
 ): DoctorReport {
   const foods = sortFoodsByName(profile.recordedFoods);
   return {
@@ -55,34 +54,27 @@ export function buildDoctorReport(
     allergens: profile.allergenStatuses.map((status) =>
       buildAllergenRecord(profile, status, foods),
     ),
-    restrictedFoods: listRestrictionsOfFoods(profile, foods),
+    foodExclusions: listFoodExclusions(profile),
+    visits,
     triedFoods: listFoodStatuses(profile, foods).filter((status) => status.isTried),
   };
 }
 
-export function buildDaycareSheet(profile: FeedingProfile, recentLogs: FoodLog[]): DaycareSheet {
-  const foods = sortFoodsByName(profile.recordedFoods);
+export function buildDaycareSheet(
+  profile: FeedingProfile,
+  recentLogs: FoodLog[],
+  contacts: Contact[],
+): DaycareSheet {
   return {
     ...buildHeader(profile),
-    restrictedAllergens: profile.allergenStatuses.flatMap((status) => {
-      const reason = getAllergenRestriction(status);
-      return reason ? [{ allergenId: status.allergenId, reason }] : [];
-    }),
-    restrictedFoods: listRestrictionsOfFoods(profile, foods),
-    unintroducedAllergenIds: profile.allergenStatuses
-      .filter((status) => status.state !== 'introduced' && !getAllergenRestriction(status))
-      .map((status) => status.allergenId),
-    eatenFoods: foods.filter((food) => getFoodVerdict(profile, food).level === 'eats_already'),
+    ...buildFeedingSummary(profile),
+    contacts,
     textures: rankTextures(recentLogs),
   };
 }
 
 function buildHeader({ baby, age, today }: FeedingProfile): ReportHeader {
   return { baby, age, date: today };
-}
-
-function listRestrictionsOfFoods(profile: FeedingProfile, foods: FoodSummary[]): RestrictedFood[] {
-  return foods.flatMap((food) => profile.restrictedFoods.get(food.id) ?? []);
 }
 
 function buildAllergenRecord(

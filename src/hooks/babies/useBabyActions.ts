@@ -1,5 +1,5 @@
 import { useSession } from '@/contexts/SessionContext';
-import type { BabyDraft } from '@/domain/babies/babyDraft';
+import type { BabyFormDraft } from '@/domain/babies/babyDraft';
 import type { Baby } from '@/lib/types';
 import { createBaby, deleteBaby, updateBaby } from '@/services/babyService';
 import { setPreference } from '@/services/preferenceService';
@@ -7,8 +7,8 @@ import { setPreference } from '@/services/preferenceService';
 interface BabyActions {
   selectBaby: (babyId: string) => Promise<void>;
   /** The new baby becomes the active one. */
-  createBaby: (draft: BabyDraft) => Promise<void>;
-  updateBaby: (originalBaby: Baby, draft: BabyDraft) => Promise<void>;
+  createBaby: (draft: BabyFormDraft) => Promise<void>;
+  updateBaby: (originalBaby: Baby, draft: BabyFormDraft) => Promise<void>;
   deleteBaby: (babyId: string) => Promise<void>;
 }
 

@@ -1,11 +1,10 @@
 import { useSession } from '@/contexts/SessionContext';
-import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
-import { resumeFood, setFoodAvoided, setFoodToRetry } from '@/services/foodStateService';
+import type { Avoidance } from '@/domain/foods/avoidance';
+import { setFoodAvoidance, setFoodToRetry } from '@/services/foodStateService';
 
 interface FoodStateActions {
   setFoodToRetry: (isToRetry: boolean) => Promise<void>;
-  setFoodAvoided: (isAvoided: boolean) => Promise<void>;
-  resumeFood: (confirmDoctor: (reactions: ReactionEvent[]) => Promise<boolean>) => Promise<boolean>;
+  setFoodAvoidance: (avoidance: Avoidance) => Promise<void>;
 }
 
 export function useFoodStateActions(babyId: string, foodId: string): FoodStateActions {
@@ -14,7 +13,6 @@ export function useFoodStateActions(babyId: string, foodId: string): FoodStateAc
 
   return {
     setFoodToRetry: (isToRetry) => setFoodToRetry(session, key, isToRetry, new Date()),
-    setFoodAvoided: (isAvoided) => setFoodAvoided(session, key, isAvoided, new Date()),
-    resumeFood: (confirmDoctor) => resumeFood(session, key, confirmDoctor, new Date()),
+    setFoodAvoidance: (avoidance) => setFoodAvoidance(session, key, avoidance, new Date()),
   };
 }

@@ -4,13 +4,14 @@ import type { AllergenAction } from '@/domain/allergens/allergenActions';
 import { updateAllFoods } from '@/domain/logging/foodValues';
 import { listMealFoodIds } from '@/domain/logging/mealDraft';
 import { selectYesterday } from '@/domain/logging/mealTime';
-import type { AllergenId, FoodLog, Liking, Reaction, SymptomId } from '@/lib/types';
+import type { AllergenId, FoodLog, Liking, Reaction, SymptomId, VisitAnswer } from '@/lib/types';
 import { performAllergenAction } from '@/services/allergenActionService';
 import { requireBaby, updateBaby } from '@/services/babyService';
-import { resumeFood, setFoodAvoided, setFoodToRetry } from '@/services/foodStateService';
+import { setFoodAvoidance, setFoodToRetry } from '@/services/foodStateService';
 import { deleteLogs, openMealDraft, restoreLogs, saveMeal } from '@/services/mealService';
 import { saveRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
+import { listVisits, openVisit, saveVisit } from '@/services/visitService';
 import { removeDuplicates, toggleItem } from '@/utils/collections';
 import { acceptConfirmation } from '@tests/support/confirmations';
 import { BABY_ID, buildFoodState, buildProgress } from '@tests/support/factories';
@@ -53,6 +54,7 @@ const symptom = fc.constantFrom<SymptomId>(
   'wheeze',
 );
 const liking = fc.constantFrom<Liking>('loved', 'neutral', 'refused');
+const answers = fc.array(fc.constantFrom<VisitAnswer>('cleared', 'cleared', 'allergy', 'waiting'));
 const logIndex = fc.nat();
 
 const logMeal = defineCommand(
@@ -129,8 +131,13 @@ export const commandArbitrary: fc.Arbitrary<Command> = fc.oneof(
     const knownAllergenIds = toggleItem(baby.knownAllergenIds, input.allergenId);
     await updateBaby(session, baby, { ...baby, knownAllergenIds }, now);
   }),
-  defineCommand('setFoodAvoided', { foodId, isAvoided: fc.boolean() }, (session, input, now) =>
-    setFoodAvoided(session, { babyId: BABY_ID, foodId: input.foodId }, input.isAvoided, now),
+  defineCommand('setFoodAvoidance', { foodId, isAvoided: fc.boolean() }, (session, input, now) =>
+    setFoodAvoidance(
+      session,
+      { babyId: BABY_ID, foodId: input.foodId },
+      { isAvoided: input.isAvoided, avoidReason: null },
+      now,
+    ),
   ),
   defineCommand('receiveFoodAllergy', { foodId }, (session, input) =>
     saveRecords(session, {
@@ -140,7 +147,22 @@ export const commandArbitrary: fc.Arbitrary<Command> = fc.oneof(
   defineCommand('setFoodToRetry', { foodId }, (session, input, now) =>
     setFoodToRetry(session, { babyId: BABY_ID, ...input }, true, now),
   ),
-  defineCommand('resumeFood', { foodId }, (session, input, now) =>
-    resumeFood(session, { babyId: BABY_ID, ...input }, acceptConfirmation, now),
+  defineCommand(
+    'saveVisit',
+    { answers, isCorrection: fc.boolean() },
+    async (session, input, now) => {
+      const [latestVisit] = input.isCorrection ? await listVisits(session, BABY_ID) : [];
+      const snapshot = await openVisit(session, { babyId: BABY_ID, visitId: latestVisit?.id }, now);
+      const outcomes = snapshot.visit.outcomes.map((outcome, index) => ({
+        ...outcome,
+        answer: input.answers[index] ?? 'cleared',
+      }));
+      await saveVisit(
+        session,
+        snapshot,
+        { date: snapshot.profile.today, outcomes, note: 'Seen' },
+        now,
+      );
+    },
   ),
 );

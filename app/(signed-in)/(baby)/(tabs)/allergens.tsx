@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { OtherFoodsSection } from '@/components/allergens/OtherFoodsSection';
 import { Timeline } from '@/components/allergens/Timeline';
 import { TimelineShortcuts } from '@/components/allergens/TimelineShortcuts';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
@@ -8,6 +9,7 @@ import { QueryView } from '@/components/ui/feedback/QueryView';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScreenContent } from '@/components/ui/layout/ScreenContent';
 import { useSyncRefreshControl } from '@/components/ui/feedback/useSyncRefreshControl';
+import { VisitsRow } from '@/components/visits/VisitsRow';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useAllergenTimeline } from '@/hooks/allergens/useAllergens';
 
@@ -29,6 +31,8 @@ export default function AllergenTimelineScreen(): ReactElement {
             )
           }
         </QueryView>
+        <OtherFoodsSection />
+        <VisitsRow />
         <DoctorDisclaimer />
       </ScreenContent>
     </Screen>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { ListRow } from '@/components/ui/layout/ListRow';
+import { useHasJustChanged } from '@/hooks/ui/useHasJustChanged';
 
 interface SwitchRowProps {
   title: string;
@@ -12,6 +13,7 @@ interface SwitchRowProps {
 
 /** The whole row is the switch's touch target. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+  const hasJustChanged = useHasJustChanged(isOn);
   const trackClasses = isOn ? 'items-end bg-primary' : 'items-start bg-track';
 
   return (
@@ -20,6 +22,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       aria-label={rowProps.title}
       accessibilityHint={rowProps.subtitle}
       aria-checked={isOn}
+      disabled={hasJustChanged}
       onPress={() => onChange(!isOn)}
       className="active:opacity-60"
     >

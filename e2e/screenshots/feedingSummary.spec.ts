@@ -1,0 +1,83 @@
+import { buildFoodLog, buildFoodState, buildProgress } from '@tests/support/factories';
+import { createAccount, getPastInstant } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { captureScreen, scrollToHeading } from '../support/screenshots';
+
+const EATEN_FOOD_IDS = [
+  'banana',
+  'avocado',
+  'egg',
+  'broccoli',
+  'pear',
+  'carrot',
+  'yogurt',
+  'apple',
+];
+const INTRODUCED_ALLERGEN_IDS = ['egg', 'peanut', 'milk', 'wheat', 'fish'] as const;
+
+function createAccountWithExclusions() {
+  const eatenAt = getPastInstant({ days: 4 });
+  return createAccount({
+    baby: { knownAllergenIds: ['sesame'] },
+    foodLogs: [
+      ...EATEN_FOOD_IDS.map((foodId) => buildFoodLog({ foodId, eatenAt })),
+      buildFoodLog({
+        foodId: 'kiwi',
+        eatenAt,
+        reaction: 'moderate',
+        symptoms: ['localized_urticaria'],
+      }),
+    ],
+    foodStates: [buildFoodState({ foodId: 'oats', isAvoided: true, avoidReason: 'fpies' })],
+    progress: INTRODUCED_ALLERGEN_IDS.map((allergenId) =>
+      buildProgress({ allergenId, state: 'introduced' }),
+    ),
+  });
+}
+
+test('what the baby can eat', async ({ phone }) => {
+  await phone.signIn(await createAccountWithExclusions());
+  await phone.tapButton(/^Leave out sesame, oats and kiwi/);
+  await expect(phone.getByText('FPIES')).toBeVisible();
+  await captureScreen(phone, 'feeding-summary');
+
+  await phone.tapButton('Add a phone number');
+  await phone.fillField('Name', 'Mom');
+  await phone.tapButton('Save');
+  await captureScreen(phone, 'contact-form-error');
+  await phone.fillField('Phone number', '555-0142');
+  await phone.tapButton('Save');
+  await scrollToHeading(phone, 'Eats already');
+  await captureScreen(phone, 'feeding-summary-contacts');
+
+  await phone.fillField('Check a food', 'oat');
+  await captureScreen(phone, 'food-check');
+  await phone.fillField('Check a food', 'banana muffin');
+  await captureScreen(phone, 'food-check-unknown');
+});
+
+test('what a baby without records can eat', async ({ phone }) => {
+  await phone.signIn(await createAccount());
+  await phone.tapButton(/^Leave out honey/);
+  await expect(phone.getByText('No allergy, pause or avoided food')).toBeVisible();
+  await captureScreen(phone, 'feeding-summary-empty');
+});
+
+test('foods to avoid', async ({ phone }) => {
+  await phone.signIn(await createAccountWithExclusions());
+  await phone.tap('tab', 'Allergens');
+  await expect(phone.getByText('5 of 9')).toBeVisible();
+  await scrollToHeading(phone, 'Other foods to leave out');
+  await captureScreen(phone, 'allergens-other-foods');
+
+  await phone.tapButton('Edit foods to avoid');
+  await phone.tap('checkbox', 'No pork');
+  await phone.tapButton('Another food');
+  await phone.fillField('Search foods', 'lentil');
+  await captureScreen(phone, 'avoid-food-search');
+  await phone.tapButton(/^Red lentils/);
+  await captureScreen(phone, 'avoid-reason');
+  await phone.tapButton(/^Allergy/);
+  await phone.getByRole('button', 'Delete Léa').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'baby-avoided-foods');
+});

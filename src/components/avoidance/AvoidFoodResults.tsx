@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { formatFoodCaption } from '@/components/foods/foodText';
+import { FoodTile } from '@/components/foods/FoodTile';
+import { AppText } from '@/components/ui/display/AppText';
+import { IconTile } from '@/components/ui/display/IconTile';
+import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import type { AvoidanceChange } from '@/domain/foods/avoidance';
+import { buildCatalog, getFood, type Catalog } from '@/domain/foods/catalog';
+import {
+  buildCustomFood,
+  validateCustomFoodDraft,
+  type CustomFoodDraft,
+} from '@/domain/foods/customFood';
+import { useFoodSearch } from '@/hooks/foods/useFoodSearch';
+
+export type FoodChoice = Omit<AvoidanceChange, 'avoidance'>;
+
+function createFoodChoice(draft: CustomFoodDraft): FoodChoice {
+  const newFood = buildCustomFood(draft, undefined, new Date());
+  return { food: getFood(buildCatalog([], [newFood]), newFood.id), newFood };
+}
+
+interface AvoidFoodResultsProps {
+  catalog: Catalog;
+  query: string;
+  onSelect: (choice: FoodChoice) => void;
+}
+
+export function AvoidFoodResults({
+  catalog,
+  query,
+  onSelect,
+}: AvoidFoodResultsProps): ReactElement {
+  const { foods, isNearMatch, hasExactMatch } = useFoodSearch(catalog, query);
+  const newFoodDraft: CustomFoodDraft = { name: query, group: 'other', allergenIds: [] };
+  const nameError = validateCustomFoodDraft(newFoodDraft).name;
+
+  if (nameError !== undefined) return <ErrorNotice message={nameError} />;
+  return (
+    <>
+      {isNearMatch && <AppText variant="label">Did you mean</AppText>}
+      <RowGroup>
+        {foods.map((food) => (
+          <ListRow
+            key={food.id}
+            title={food.name}
+            titleVariant="item"
+            subtitle={formatFoodCaption(food)}
+            leading={<FoodTile food={food} size="small" />}
+            onPress={() => onSelect({ food })}
+          />
+        ))}
+        {!hasExactMatch && (
+          <ListRow
+            title={`Add “${query}”`}
+            titleColor="link"
+            subtitle="As a food of your own"
+            leading={<IconTile icon="add" tone="coral" />}
+            onPress={() => onSelect(createFoodChoice(newFoodDraft))}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}

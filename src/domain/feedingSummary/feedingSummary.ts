@@ -1,0 +1,63 @@
+import { sortFoodsByName, type FoodSummary } from '@/domain/foods/catalog';
+import type { FeedingProfile } from '@/domain/foods/feedingProfile';
+import { getFoodVerdict } from '@/domain/foods/verdict';
+import { explainVerdict, formatFoodName } from '@/domain/foods/verdictText';
+import type { Diet } from '@/lib/types';
+import { removeDuplicates } from '@/utils/collections';
+import { listDetailedExclusions, type DetailedExclusion } from './containingFoods';
+import { listExclusions } from './exclusions';
+import { listAgeHazards, listUnintroducedAllergens, type UnintroducedAllergen } from './notYet';
+
+const NAMED_HAZARD_COUNT = 2;
+
+export const NAMES_OUTSIDE_DIET: Record<Diet, string[]> = {
+  omnivore: [],
+  pescatarian: ['meat'],
+  vegetarian: ['meat', 'seafood'],
+  vegan: ['animal products'],
+};
+
+/** What a caregiver needs in order to feed the baby, on screen and on the daycare sheet. */
+export type FeedingSummary = {
+  exclusions: DetailedExclusion[];
+  /** Why the usual formula continues although its allergen is among `exclusions`. */
+  stapleDrinkNotes: string[];
+  unintroducedAllergens: UnintroducedAllergen[];
+  ageHazards: FoodSummary[];
+  /** The foods at the level `eats_already`, by name. */
+  eatenFoods: FoodSummary[];
+};
+
+export function buildFeedingSummary(profile: FeedingProfile): FeedingSummary {
+  return {
+    exclusions: listDetailedExclusions(profile),
+    stapleDrinkNotes: listStapleDrinkNotes(profile),
+    unintroducedAllergens: listUnintroducedAllergens(profile),
+    ageHazards: listAgeHazards(profile),
+    eatenFoods: sortFoodsByName(
+      profile.recordedFoods.filter(
+        (food) => getFoodVerdict(profile, food).level === 'eats_already',
+      ),
+    ),
+  };
+}
+
+/** Returns the name of every exclusion, or without any, what waits at the baby's age. */
+export function listNamesToLeaveOut(profile: FeedingProfile): string[] {
+  const exclusionNames = listExclusions(profile).map(({ name }) => name.toLowerCase());
+  if (profile.age.phase === 'not_ready') return [...exclusionNames, 'all solid food'];
+
+  const names = removeDuplicates([...exclusionNames, ...NAMES_OUTSIDE_DIET[profile.baby.diet]]);
+  if (names.length > 0) return names;
+
+  const hazardNames = listAgeHazards(profile).slice(0, NAMED_HAZARD_COUNT).map(formatFoodName);
+  return [...hazardNames, 'new allergens'];
+}
+
+function listStapleDrinkNotes(profile: FeedingProfile): string[] {
+  return [...profile.catalog.values()]
+    .filter((food) => food.isStapleDrink)
+    .map((food) => getFoodVerdict(profile, food))
+    .filter(({ reasons }) => reasons[0]?.type === 'staple_drink')
+    .flatMap((verdict) => explainVerdict(verdict, profile.baby.name)?.message ?? []);
+}

@@ -1,0 +1,93 @@
+import { buildFeedingSummary, listNamesToLeaveOut } from '@/domain/feedingSummary/feedingSummary';
+import {
+  buildCustomFood,
+  buildFoodLog,
+  buildFoodState,
+  buildProgress,
+} from '@tests/support/factories';
+import { loadSeededProfile } from '@tests/support/seededProfile';
+import type { SessionSeed } from '@tests/support/seededSession';
+import { buildHivesLog } from '@tests/support/visitSession';
+
+const OAT_FPIES = buildFoodState({ foodId: 'oats', isAvoided: true, avoidReason: 'fpies' });
+
+async function loadSummary(seed: SessionSeed) {
+  return buildFeedingSummary(await loadSeededProfile(seed));
+}
+
+describe('the exclusions', () => {
+  const yogurtLog = buildHivesLog('yogurt');
+
+  it.each<[string[], SessionSeed]>([
+    [
+      ['Milk allergy', 'Oats fpies'],
+      { baby: { knownAllergenIds: ['milk'] }, foodStates: [OAT_FPIES] },
+    ],
+    [['Banana avoided'], { foodStates: [buildFoodState({ isAvoided: true })] }],
+    [['Milk paused'], { foodLogs: [yogurtLog] }],
+    [['Oats paused'], { foodLogs: [buildHivesLog('oat-cereal')] }],
+    [['Egg doctor_check'], { foodLogs: [buildFoodLog({ foodId: 'egg', reaction: 'mild' })] }],
+    [
+      ['Yogurt paused'],
+      {
+        foodLogs: [yogurtLog],
+        progress: [
+          buildProgress({
+            allergenId: 'milk',
+            acknowledgedReactions: [{ ...yogurtLog, logId: yogurtLog.id }],
+          }),
+        ],
+      },
+    ],
+    [
+      ['Wheat paused', 'Injera paused'],
+      {
+        customFoods: [buildCustomFood({ allergenIds: ['wheat'] })],
+        foodLogs: [buildHivesLog('custom:injera')],
+      },
+    ],
+  ])('are %j', async (expected, seed) => {
+    const { exclusions } = await loadSummary(seed);
+
+    expect(exclusions.map(({ name, cause }) => `${name} ${cause}`)).toEqual(expected);
+  });
+
+  it('name the foods that are made from an excluded food', async () => {
+    const { exclusions } = await loadSummary({ foodStates: [OAT_FPIES] });
+
+    expect(exclusions[0]?.containingFoods.map(({ id }) => id)).toEqual([
+      'oat-cereal',
+      'oat-drink',
+      'rusks',
+    ]);
+  });
+
+  it('leave formula out of a paused milk, with a note', async () => {
+    const { exclusions, stapleDrinkNotes } = await loadSummary({ foodLogs: [yogurtLog] });
+
+    expect(exclusions[0]?.containingFoods.map(({ id }) => id)).not.toContain('formula');
+    expect(stapleDrinkNotes).toEqual([expect.stringContaining('don’t stop or change it')]);
+  });
+});
+
+it('keeps new species of an introduced allergen under not yet', async () => {
+  const progress = (['egg', 'treenut'] as const).map((allergenId) =>
+    buildProgress({ allergenId, state: 'introduced' }),
+  );
+
+  const summary = await loadSummary({ baby: { knownAllergenIds: ['milk'] }, progress });
+
+  expect(summary.unintroducedAllergens.map(({ name }) => name).join(', ')).toBe(
+    'Peanut, Wheat, Sesame, New tree nuts, Soy, Fish, Shellfish',
+  );
+});
+
+it.each<[string[], SessionSeed]>([
+  [['honey', 'new allergens'], {}],
+  [['new allergens'], { baby: { birthDate: '2025-10-01' } }],
+  [['all solid food'], { baby: { birthDate: '2026-11-01' } }],
+  [['milk', 'oats'], { baby: { knownAllergenIds: ['milk'] }, foodStates: [OAT_FPIES] }],
+  [['meat', 'seafood'], { baby: { diet: 'vegetarian' } }],
+])('names %j as what to leave out', async (expected, seed) => {
+  expect(listNamesToLeaveOut(await loadSeededProfile(seed))).toEqual(expected);
+});
