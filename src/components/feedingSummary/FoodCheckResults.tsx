@@ -7,10 +7,17 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
-import { getFoodVerdict } from '@/domain/foods/verdict';
+import { getFoodVerdict, type Verdict } from '@/domain/foods/verdict';
+import { getReasonLevel } from '@/domain/foods/verdictReasons';
 import { explainVerdict } from '@/domain/foods/verdictText';
 import { useFoodSearch } from '@/hooks/foods/useFoodSearch';
 import { openFoodDetail } from '@/lib/navigation';
+
+/** Leaves out lesser reasons, so that an allergy is not followed by "Wait until 12 months". */
+function explainLevel({ level, reasons }: Verdict, babyName: string): string | undefined {
+  const mainReasons = reasons.filter((reason) => getReasonLevel(reason) === level);
+  return explainVerdict({ level, reasons: mainReasons }, babyName)?.message;
+}
 
 interface FoodCheckResultsProps {
   profile: FeedingProfile;
@@ -41,9 +48,7 @@ export function FoodCheckResults({ profile, query }: FoodCheckResultsProps): Rea
                 key={food.id}
                 title={food.name}
                 titleVariant="item"
-                subtitle={
-                  explainVerdict(verdict, profile.baby.name)?.message ?? formatFoodCaption(food)
-                }
+                subtitle={explainLevel(verdict, profile.baby.name) ?? formatFoodCaption(food)}
                 badge={<VerdictBadge verdict={verdict} />}
                 leading={<FoodTile food={food} size="small" />}
                 onPress={() => openFoodDetail(food.id)}

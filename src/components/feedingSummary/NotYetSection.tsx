@@ -19,11 +19,13 @@ export function NotYetSection({ summary }: NotYetSectionProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const shownHazards = isExpanded ? ageHazards : ageHazards.slice(0, PREVIEW_HAZARD_COUNT);
   const omittedCount = ageHazards.length - shownHazards.length;
+  const isMilkListed = unintroducedAllergens.some(({ allergenId }) => allergenId === 'milk');
 
   return (
     <Section title="Not yet">
       <AppText variant="caption" color="muted" className="-mt-1">
         Allergens that the family hasn’t introduced, and hazards at this age.
+        {isMilkListed && ' The usual breast milk or formula goes on.'}
       </AppText>
       <View className="flex-row flex-wrap gap-2">
         {unintroducedAllergens.map(({ allergenId, name }) => (
