@@ -10,13 +10,14 @@ export const privacy: LegalDocument = {
       paragraphs: [
         'About you: your email address, the name you choose to show, your daily tip setting, your favorite recipes, your questions and the addresses you invite.',
         'About your babies: name, birth date, due date, feeding preferences, eczema and allergies, along with the foods, reactions, notes and allergen steps you record. Each log includes its time and your phone’s time zone offset.',
+        'Photos you add to a reaction, with the time you added them. Your phone makes each one smaller and removes its location and camera details before it is saved. Our editors never see them.',
         'About a subscription: the store’s receipt, its transaction number and the date it ends. We never receive your payment details.',
       ],
     },
     {
       heading: 'Who can see it',
       paragraphs: [
-        'Everyone in your household sees its babies and their records, each other’s names and email addresses, and when the household’s subscription ends. They don’t see your favorites or questions. Someone you invite sees your name and email address.',
+        'Everyone in your household sees its babies and their records and photos, each other’s names and email addresses, and when the household’s subscription ends. They don’t see your favorites or questions. Someone you invite sees your name and email address.',
         'When you ask a question, our editors see its text with your baby’s age, feeding style and allergies, but not your name, your baby’s name or your email address, unless you write them in the question.',
         'The people who run our server can access its database. Sign-in codes and invitations pass through our email provider.',
       ],
@@ -24,8 +25,8 @@ export const privacy: LegalDocument = {
     {
       heading: 'On your phone',
       paragraphs: [
-        'The app keeps a copy of your records so that it works offline, and removes it when you sign out. Reports and exports are made on your phone and go only where you send them. The daily tip is scheduled on your phone too.',
-        'Spoonlet doesn’t ask for your location, contacts, camera or photos.',
+        'The app keeps a copy of your records and photos so that it works offline, and removes it when you sign out. Reports and exports are made on your phone and go only where you send them. The daily tip is scheduled on your phone too.',
+        'Spoonlet asks for the camera only when you take a photo of a reaction, and receives only the photos you choose from your library. It doesn’t ask for your location or contacts.',
       ],
     },
     {
@@ -40,9 +41,10 @@ export const privacy: LegalDocument = {
     {
       heading: 'Deleting your data',
       paragraphs: [
-        'Deleting a baby erases their details, logs and allergen steps from our database. A single deleted log is hidden, and stays stored until that baby is deleted. Foods you added stay with the household, and questions with the account that asked them.',
-        'If you leave a household or are removed from it, the logs you entered stay with it.',
-        'Deleting your account erases it from our database right away, with your favorites and questions. Your household’s records are erased too, unless the household continues with another caregiver. In that case the logs you entered stay with it, no longer linked to you.',
+        'Deleting a baby erases their details, logs, photos and allergen steps from our database. A single deleted log is hidden, and stays stored until that baby is deleted. Foods you added stay with the household, and questions with the account that asked them.',
+        'Removing a photo or its reaction erases the photo from our database as soon as your phone syncs, and from your household’s other phones when they do. So that you can undo a deleted reaction, a phone keeps its photos hidden for 10 minutes, and erases them when the app is next open.',
+        'If you leave a household or are removed from it, the logs and photos you added stay with it.',
+        'Deleting your account erases it from our database right away, with your favorites and questions. Your household’s records are erased too, unless the household continues with another caregiver. In that case the logs and photos you added stay with it, no longer linked to you.',
         'Erased data can remain in a backup until that backup is deleted.',
       ],
     },
