@@ -11,7 +11,7 @@ import {
   type MealDraft,
   type MealPrefill,
 } from '@/domain/logging/mealDraft';
-import { buildDeletedLog, buildMealLogs } from '@/domain/logging/mealLogs';
+import { buildDeletedLog, buildMealLogs, listSuspectLogs } from '@/domain/logging/mealLogs';
 import { buildMealOptions, type MealOptions } from '@/domain/logging/mealOptions';
 import { buildLogEntries, type LogEntry } from '@/domain/logging/meals';
 import { validateMealDraft } from '@/domain/logging/mealValidation';
@@ -23,6 +23,7 @@ import { listBabies, requireBaby } from '@/services/babyService';
 import { loadCatalog } from '@/services/catalogService';
 import { findContentItem } from '@/services/contentService';
 import { loadFeedingHistory, loadFeedingProfile } from '@/services/feedingProfileService';
+import { writePhotoEdits } from '@/services/photoService';
 import { updateRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 import { removeDuplicates } from '@/utils/collections';
@@ -33,7 +34,7 @@ export type MealSource = ({ babyId: string } & MealPrefill) | { logIds: string[]
 /** Asks the parent whether to go on with a change that ends `pauses`. */
 export type ConfirmPauseEnd = (pauses: Pauses) => Promise<boolean>;
 
-type PreparedSave = { foodLogs: FoodLog[]; savedMeal: SavedMeal };
+type PreparedSave = { foodLogs: FoodLog[]; suspectLogs: FoodLog[]; savedMeal: SavedMeal };
 
 export async function getMealOptions(
   session: Session,
@@ -85,6 +86,7 @@ export async function saveMeal(
   // The logs are built again, because a pull or another save can commit before the transaction.
   await updateRecords(session, async (transaction) => {
     save = await prepareSave(session, transaction, draft, now);
+    await writePhotoEdits(transaction, save.suspectLogs, draft, now);
     return { foodLogs: save.foodLogs };
   });
   return save.savedMeal;
@@ -141,7 +143,11 @@ async function prepareSave(
     ...mealLogs.filter((log) => !originalIds.includes(log.id)),
   ];
   const foodLogs = buildMealLogs(draft, storedLogs, { now, userId: user.id, generateId });
-  return { foodLogs, savedMeal: summarizeSave(draft, storedLogs, foodLogs) };
+  return {
+    foodLogs,
+    suspectLogs: listSuspectLogs(draft, storedLogs, foodLogs),
+    savedMeal: summarizeSave(draft, storedLogs, foodLogs),
+  };
 }
 
 async function prepareDeletion(

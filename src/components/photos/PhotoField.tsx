@@ -34,7 +34,9 @@ export function PhotoField({
   onChange,
 }: PhotoFieldProps): ReactElement {
   const { data: savedPhotos = [], error: loadError, reload } = useReactionPhotos(babyId, mealId);
-  const keptPhotos = savedPhotos.filter(({ id }) => !edits.removedPhotoIds.includes(id));
+  // While the editor closes after Save, the added photos are also among the saved ones.
+  const editedIds = [...edits.removedPhotoIds, ...edits.addedPhotos.map(({ id }) => id)];
+  const keptPhotos = savedPhotos.filter(({ id }) => !editedIds.includes(id));
   const photos = [...keptPhotos, ...edits.addedPhotos];
   const remainingCount = MAX_PHOTO_COUNT - photos.length;
   const { activeSource, failure, pickPhotos } = usePhotoPicker(remainingCount, (newPhotos) =>

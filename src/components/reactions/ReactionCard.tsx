@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatFoodList } from '@/components/foods/foodText';
 import { FoodTile } from '@/components/foods/FoodTile';
+import { ReactionPhotos } from '@/components/photos/ReactionPhotos';
 import { AppText } from '@/components/ui/display/AppText';
 import { Icon, type IconName } from '@/components/ui/display/Icon';
 import { IconButton } from '@/components/ui/buttons/IconButton';
@@ -104,6 +105,7 @@ export function ReactionCard({ event, dateFormatter }: ReactionCardProps): React
         {reporterName !== null && (
           <DetailRow icon="person-outline" text={`Reported by ${reporterName}`} />
         )}
+        <ReactionPhotos babyId={event.babyId} mealId={event.mealId} />
       </View>
       {event.healthTopics.map((topic) => (
         <HealthTopicRow key={topic.conditionCode} topic={topic} />

@@ -21,6 +21,7 @@ import { REACTION_LABELS } from '@/utils/labels';
 import { DoctorDisclaimer } from './DoctorDisclaimer';
 import { ReactionBabyField } from './ReactionBabyField';
 import { ReactionDetailFields } from './ReactionDetailFields';
+import { ReactionPhotoField } from './ReactionPhotoField';
 import { SuspectsField } from './SuspectsField';
 import { SymptomPicker } from './SymptomPicker';
 
@@ -115,6 +116,7 @@ export function ReactionEditor({
             <>
               <SuspectsField form={form} catalog={catalog} />
               <ReactionDetailFields form={form} />
+              <ReactionPhotoField form={form} />
               <Button
                 variant="destructiveLink"
                 icon="trash-outline"

@@ -78,6 +78,18 @@ export function buildDeletedLog(log: FoodLog, mealLogs: FoodLog[], now: Date): F
   return { ...log, isRuledOut, deleted: true, updatedAt: now.toISOString() };
 }
 
+/** Returns the suspected logs of the draft's meal, once `changedLogs` are saved. */
+export function listSuspectLogs(
+  draft: MealDraft,
+  storedLogs: FoodLog[],
+  changedLogs: FoodLog[],
+): FoodLog[] {
+  const originalLogs = listOriginalMealLogs(draft);
+  return replaceLogs(storedLogs, changedLogs)
+    .filter((log) => includesLog(originalLogs, log) || !includesLog(storedLogs, log))
+    .filter((log) => !log.deleted && hasReaction(log));
+}
+
 /** Returns every log of the baby's meal, with the changes to its foods, note, time and reaction. */
 function updateMeal(babyId: string, allStoredLogs: FoodLog[], save: MealSave): FoodLog[] {
   const { draft, storedTime, userId } = save;

@@ -32,6 +32,7 @@ export function validateMealDraft(
     time: validateMealTime(draft, babies, now),
     note: validateNote(draft.note, baseDraft.note),
     reactionBabyIds: isReactionBabyMissing ? 'Choose who reacted.' : undefined,
+    addedPhotos: validatePhotos(draft),
     onset: isOnsetAffected(draft, baseDraft)
       ? validateOnset(draft.onset, getMealTime(draft, now).eatenAt, now)
       : undefined,
@@ -66,6 +67,11 @@ function validateFoods(draft: MealDraft, baseDraft: MealDraft): string | undefin
     return 'That food is already in this meal. Choose another, or delete this log.';
   }
   return undefined;
+}
+
+function validatePhotos(draft: MealDraft): string | undefined {
+  if (draft.addedPhotos.length === 0 || listReactionBabyIds(draft).length < 2) return undefined;
+  return 'Photos belong to one baby. Save this for that baby, then report the other’s reaction.';
 }
 
 function isOnsetAffected(draft: MealDraft, baseDraft: MealDraft): boolean {

@@ -1,4 +1,5 @@
 import { validateNote } from '@/domain/logging/notes';
+import type { PhotoEdits } from '@/domain/photos/photoEdits';
 import type { FoodLog, Reaction, SymptomId, TreatmentId } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import type { FieldErrors } from '@/utils/validation';
@@ -7,7 +8,7 @@ import { readReaction } from './reactionRecord';
 import { applySeverityFloor, getSeverityFloor, hasReaction } from './reactions';
 
 /** The values of the reaction editor. */
-export type ReactionDraft = {
+export type ReactionDraft = PhotoEdits & {
   /** The severity that the parent chose. `getSeverity` adds what the symptoms require. */
   reaction: Reaction;
   symptoms: SymptomId[];
@@ -28,6 +29,8 @@ export const EMPTY_REACTION_DRAFT: ReactionDraft = {
   durationMinutes: null,
   treatments: [],
   reactionNote: '',
+  addedPhotos: [],
+  removedPhotoIds: [],
 };
 
 /** A stored severity that its symptoms require is not taken as chosen, so it falls with them. */
@@ -38,6 +41,7 @@ export function createReactionDraft(mealLogs: FoodLog[]): ReactionDraft {
 
   const record = readReaction(suspectLogs);
   return {
+    ...EMPTY_REACTION_DRAFT,
     reaction: record.reaction === getSeverityFloor(record.symptoms) ? 'none' : record.reaction,
     symptoms: record.symptoms,
     ruledOutFoodIds: removeDuplicates(mealLogs.map((log) => log.foodId)).filter((foodId) =>
@@ -60,6 +64,7 @@ export function hasReactionDetails(draft: ReactionDraft): boolean {
     draft.onset !== null ||
     draft.durationMinutes !== null ||
     draft.treatments.length > 0 ||
+    draft.addedPhotos.length > 0 ||
     draft.reactionNote.trim() !== ''
   );
 }

@@ -17,7 +17,13 @@ type ReactionTarget = {
   userId: string;
 };
 
-const DETAIL_FIELDS = ['onset', 'durationMinutes', 'treatments', 'reactionNote'] as const;
+const DETAIL_FIELDS = [
+  'onset',
+  'durationMinutes',
+  'treatments',
+  'reactionNote',
+  'addedPhotos',
+] as const;
 
 /** Reports whether `log` gained a severity, a symptom or a reaction note since `originalLogs`. */
 export function hasUnseenReaction(log: FoodLog, originalLogs: FoodLog[]): boolean {

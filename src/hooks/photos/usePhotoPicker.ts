@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { usePlatformServices } from '@/contexts/PlatformServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import type { NewPhoto } from '@/domain/photos/photoEdits';
@@ -23,21 +24,22 @@ export function usePhotoPicker(
   onPick: (photos: NewPhoto[]) => void,
 ): PhotoPickerControl {
   const { photoPicker } = usePlatformServices();
+  const { isClosing } = useCurrentOverlay();
   const { generateId } = useSession();
   const [state, setState] = useState<PhotoPickerState>({ activeSource: null, failure: null });
-  const isMountedRef = useRef(false);
+  const isEditorOpenRef = useRef(false);
 
   useEffect(() => {
-    isMountedRef.current = true;
+    isEditorOpenRef.current = !isClosing;
     return () => {
-      isMountedRef.current = false;
+      isEditorOpenRef.current = false;
     };
-  }, []);
+  }, [isClosing]);
 
   /** Save does not wait for a photo, since the library can take long to fetch one from the cloud. */
   function deliverFiles(files: string[]): void {
     if (files.length === 0) return;
-    if (isMountedRef.current) onPick(files.map((base64) => ({ id: generateId(), base64 })));
+    if (isEditorOpenRef.current) onPick(files.map((base64) => ({ id: generateId(), base64 })));
     else showErrorToast('The photo wasn’t ready yet. Open the reaction to add it again.');
   }
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { hasSameJson } from '@/utils/collections';
 import type { FieldErrors } from '@/utils/validation';
 
 export interface DraftForm<Draft> {
@@ -14,6 +15,14 @@ export interface DraftForm<Draft> {
   ) => Promise<void>;
 }
 
+/** Stops at the first difference, so that a keystroke does not serialize a draft's photos. */
+function hasChangedField<Draft extends object>(initialDraft: Draft, draft: Draft): boolean {
+  for (const field in draft) {
+    if (!hasSameJson(draft[field], initialDraft[field])) return true;
+  }
+  return false;
+}
+
 /** Holds a draft whose rules are pure functions of src/domain. */
 export function useDraftForm<Draft extends object>(
   defaultDraft: Draft,
@@ -27,7 +36,7 @@ export function useDraftForm<Draft extends object>(
     initialDraft,
     draft,
     errors: isSubmitted ? validateDraft(draft) : {},
-    hasChanges: JSON.stringify(draft) !== JSON.stringify(initialDraft),
+    hasChanges: hasChangedField(initialDraft, draft),
     update: (changes) => setDraft((currentDraft) => ({ ...currentDraft, ...changes })),
     async submit(onValid, onInvalid) {
       const errors = validateDraft(draft);
