@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { findWcagViolations } from './accessibility';
 import { PHONE_VIEWPORT, type Phone } from './phone';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+export const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const NARROW_VIEWPORT = { width: 320, height: 692 };
 const ANIMATION_DURATION_MS = 400;
 

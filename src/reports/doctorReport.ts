@@ -1,11 +1,7 @@
 import { toIsoDate, type IsoDate } from '@/utils/dates';
 import type { FoodStatus } from '@/domain/foods/foodStatus';
-import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
 import type { AllergenRecord, DoctorReport } from '@/domain/reports/reports';
-import { getSymptomLabel } from '@/domain/reactions/symptoms';
-import type { Reaction } from '@/lib/types';
 import type { DateFormatter } from '@/utils/formatDate';
-import { formatMinutes } from '@/utils/formatMinutes';
 import { formatAllergenList } from '@/utils/formatText';
 import {
   ALLERGEN_LABELS,
@@ -14,16 +10,12 @@ import {
   ECZEMA_LABELS,
   FEEDING_STYLE_LABELS,
   FOOD_GROUP_LABELS,
-  REACTION_LABELS,
 } from '@/utils/labels';
 import { renderDoctorVisits } from './doctorVisits';
 import { html, type Html } from './html';
+import { renderReactionRecords, renderSeverity } from './reactionRecords';
 import { renderDocument, renderNames, renderTable } from './reportLayout';
 import { formatKnownAllergies, renderRestrictions } from './restrictions';
-
-function renderSeverity(reaction: Reaction): Html {
-  return html`<span class="${reaction}">${REACTION_LABELS[reaction]}</span>`;
-}
 
 function renderBabyDetails(
   { baby, foodExclusions }: DoctorReport,
@@ -36,49 +28,6 @@ function renderBabyDetails(
     <li><b>Diet:</b> ${DIET_LABELS[baby.diet]}</li>
     ${baby.dueDate && html`<li><b>Due date:</b> ${formatDate(baby.dueDate)}</li>`}
   </ul>`;
-}
-
-function renderReactionFoods({ entries, allergenIds, otherEntries }: ReactionEvent): Html {
-  const otherFoods = otherEntries.map((entry) => entry.food);
-  const foods = entries.map((entry) => entry.food);
-  const unknownFoods = foods.filter((food) => food.status === 'unknown');
-  return html`<b>${renderNames(foods)}</b>
-    ${allergenIds.length > 0 && html`<br /><small>Contains ${formatAllergenList(allergenIds)}</small>`}
-    ${unknownFoods.length > 0 && html`<br /><small>Allergens unknown: ${renderNames(unknownFoods)}</small>`}
-    ${otherFoods.length > 0 && html`<br /><small>Same meal: ${renderNames(otherFoods)}</small>`}`;
-}
-
-function renderSymptoms({ symptoms, notes }: ReactionEvent): Html {
-  const labels = symptoms.map(getSymptomLabel);
-  return html`${labels.join('; ') || 'Not recorded'}${notes.map((note) => html`<p class="note" dir="auto">${note}</p>`)}`;
-}
-
-function renderReactions(
-  reactions: ReactionEvent[],
-  { formatDate, formatTime }: DateFormatter,
-): Html {
-  function renderMealTime({ date, eatenAt, utcOffsetMinutes }: ReactionEvent): Html {
-    return html`${formatDate(date)}<br />${formatTime(eatenAt, utcOffsetMinutes)}`;
-  }
-
-  function formatDelay({ delayMinutes }: ReactionEvent): string {
-    return delayMinutes === null ? 'Not recorded' : formatMinutes(delayMinutes);
-  }
-
-  return renderTable(
-    [
-      { title: 'Meal', widthPercent: 15, renderCell: renderMealTime },
-      { title: 'Foods', widthPercent: 26, renderCell: renderReactionFoods },
-      { title: 'Symptoms and notes', widthPercent: 33, renderCell: renderSymptoms },
-      {
-        title: 'Severity',
-        widthPercent: 12,
-        renderCell: (row) => renderSeverity(row.worstReaction),
-      },
-      { title: 'Began after', widthPercent: 14, renderCell: formatDelay },
-    ],
-    reactions,
-  );
 }
 
 function renderAllergenState({ state, pauseCause }: AllergenRecord): Html {
@@ -148,7 +97,8 @@ export function renderDoctorReport(report: DoctorReport, formatter: DateFormatte
 
   const content = html`${renderBabyDetails(report, formatter)}
     <h2>Reactions (${report.reactions.length})</h2>
-    ${renderReactions(report.reactions, formatter)} ${renderDoctorVisits(report.visits, formatter)}
+    ${renderReactionRecords(report.reactions, formatter)}
+    ${renderDoctorVisits(report.visits, formatter)}
     <h2>Allergens</h2>
     ${renderAllergens(report.allergens, formatOptionalDate)}
     <h2>Foods on hold</h2>

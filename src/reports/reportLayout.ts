@@ -16,11 +16,16 @@ const STYLES = `
   p, ul { margin: 3pt 0; }
   ul { padding-left: 14pt; columns: 2; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
-  tr, li, .alert { break-inside: avoid; }
+  tr, li, .alert, .record { break-inside: avoid; }
   th, td { padding: 3.5pt 6pt; text-align: left; vertical-align: top;
     border-bottom: 0.5pt solid ${colors.track}; }
   th { background: ${colors['gray-tint']}; font-size: 8.5pt; }
   small { color: ${colors.muted}; font-size: 8.5pt; }
+  .record h3 { margin: 10pt 0 3pt; font-size: 11pt; }
+  .record table { border-top: 0.5pt solid ${colors.track}; }
+  .record th { width: 17%; }
+  figure { display: inline-block; width: 32%; margin: 2pt 2pt 2pt 0; vertical-align: top; }
+  figure img { display: block; max-width: 100%; max-height: 180pt; }
   .overline { color: ${colors.link}; font-weight: bold; }
   .note { white-space: pre-wrap; font-style: italic; }
   .alert { margin-top: 12pt; padding: 8pt 12pt; border: 1.5pt solid ${colors.red}; border-radius: 8pt; }

@@ -6,12 +6,19 @@ import {
   type DaycareSheet,
   type DoctorReport,
 } from '@/domain/reports/reports';
+import {
+  buildReportedReactions,
+  MAX_REPORT_PHOTO_COUNT,
+  type ReportedReaction,
+  type ReportPhoto,
+} from '@/domain/reports/reportedReactions';
 import type { CsvRow } from '@/reports/logsCsv';
 import { listBabies } from '@/services/babyService';
 import { listContacts } from '@/services/contactService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';
 import { loadLogEntries } from '@/services/mealService';
 import { listMembers } from '@/services/householdService';
+import { listPhotos, loadPhotoUri } from '@/services/photoService';
 import { listReactions } from '@/services/reactionService';
 import type { Session } from '@/services/session';
 import { listVisits } from '@/services/visitService';
@@ -25,7 +32,7 @@ export async function getDoctorReport(
 ): Promise<DoctorReport> {
   const profile = await loadFeedingProfile(session, babyId, today);
   const visits = await listVisits(session, babyId);
-  return buildDoctorReport(profile, await listReactions(session, babyId), visits);
+  return buildDoctorReport(profile, await loadReportedReactions(session, babyId), visits);
 }
 
 export async function getDaycareSheet(
@@ -52,4 +59,28 @@ export async function listExportRows(session: Session): Promise<CsvRow[]> {
     }
   }
   return rows;
+}
+
+async function loadReportedReactions(
+  session: Session,
+  babyId: string,
+): Promise<ReportedReaction[]> {
+  return buildReportedReactions(
+    await listReactions(session, babyId),
+    await listMembers(session),
+    await loadReportPhotos(session, babyId),
+  );
+}
+
+async function loadReportPhotos(session: Session, babyId: string): Promise<ReportPhoto[]> {
+  const photos = await listPhotos(session, babyId);
+  const embeddedPhotos = photos
+    .filter((photo) => photo.hasLocalFile)
+    .slice(-MAX_REPORT_PHOTO_COUNT);
+  return Promise.all(
+    photos.map(async (photo) => ({
+      ...photo,
+      uri: embeddedPhotos.includes(photo) ? await loadPhotoUri(session, photo.id) : null,
+    })),
+  );
 }

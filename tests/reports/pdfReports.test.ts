@@ -71,14 +71,16 @@ describe('the doctor report', () => {
 
     const text = extractText(await createDoctorReport({ foodLogs: [log] }));
 
-    expect(text).toContain('Jan 8, 2027 12:00 PM Egg Contains egg Puffy eyes Moderate 25 min');
+    expect(text).toContain(
+      'Moderate · Egg Meal Jan 8, 2027, 12:00 PM Suspected Egg · Amount: some · Contains egg Symptoms Puffy eyes Onset 25 min',
+    );
   });
 
   it('says when the allergens of a reaction’s food are unknown', async () => {
     const foodLogs = [buildFoodLog({ foodId: 'satay', reaction: 'moderate' })];
 
     expect(extractText(await createDoctorReport({ foodLogs }))).toContain(
-      'Allergens unknown: Satay',
+      'Satay · Amount: some · Allergens unknown',
     );
   });
 

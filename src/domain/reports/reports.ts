@@ -8,7 +8,7 @@ import { isFoodEaten } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { listFoodStatuses, type FoodStatus } from '@/domain/foods/foodStatus';
 import { isLogEaten } from '@/domain/logging/meals';
-import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
+import type { ReportedReaction } from '@/domain/reports/reportedReactions';
 import {
   listFoodExclusions,
   type DetailedExclusion,
@@ -26,7 +26,7 @@ export type AllergenRecord = AllergenStatus & {
 
 export type DoctorReport = ReportHeader & {
   /** Newest first. */
-  reactions: ReactionEvent[];
+  reactions: ReportedReaction[];
   allergens: AllergenRecord[];
   foodExclusions: DetailedExclusion[];
   /** Newest first. */
@@ -44,7 +44,7 @@ export type DaycareSheet = ReportHeader &
 
 export function buildDoctorReport(
   profile: FeedingProfile,
-  reactions: ReactionEvent[],
+  reactions: ReportedReaction[],
   visits: VisitSummary[],
 ): DoctorReport {
   const foods = sortFoodsByName(profile.recordedFoods);
