@@ -9,6 +9,7 @@ import { accountDataMigration } from '@/db/migrations/002AccountData';
 import { fieldEditsMigration } from '@/db/migrations/003FieldEdits';
 import { doctorVisitsMigration } from '@/db/migrations/004DoctorVisits';
 import { reactionPhotosMigration } from '@/db/migrations/005ReactionPhotos';
+import { dishesMigration } from '@/db/migrations/006Dishes';
 
 /** Append only. SQLite's `user_version` holds the number of migrations applied. */
 const MIGRATIONS = [
@@ -17,6 +18,7 @@ const MIGRATIONS = [
   fieldEditsMigration,
   doctorVisitsMigration,
   reactionPhotosMigration,
+  dishesMigration,
 ];
 
 export function getDatabaseName(userId: string): string {

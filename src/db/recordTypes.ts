@@ -48,7 +48,7 @@ export const RECORD_DESCRIPTORS = {
     path: '/customfoods',
     getKey: (food) => food.id,
     isBabyScoped: false,
-    safetyFields: ['allergenIds'],
+    safetyFields: ['allergenIds', 'manualAllergenIds', 'ingredients'],
   },
   foodLogs: {
     table: 'food_logs',

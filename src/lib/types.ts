@@ -6,6 +6,7 @@ export type Baby = Schemas['Baby'];
 export type BabyTombstone = Schemas['BabyTombstone'];
 export type Contact = Schemas['Contact'];
 export type CustomFood = Schemas['CustomFood'];
+export type DishIngredient = Schemas['DishIngredient'];
 export type DoctorVisit = Schemas['DoctorVisit'];
 export type FoodLog = Schemas['FoodLog'];
 export type FoodState = Schemas['FoodState'];

@@ -66,6 +66,7 @@ export function buildFoodLog(overrides: Partial<FoodLog> = {}): FoodLog {
     isRuledOut: false,
     note: null,
     recipeId: null,
+    dishId: null,
     reportedByUserId: null,
     createdByUserId: null,
     updatedAt: UPDATED_AT,
@@ -107,6 +108,10 @@ export function buildCustomFood(overrides: Partial<CustomFood> = {}): CustomFood
     name: 'Injera',
     group: 'grain',
     allergenIds: [],
+    manualAllergenIds: [],
+    ingredients: [],
+    status: 'active',
+    mergedIntoFoodId: null,
     updatedAt: UPDATED_AT,
     ...overrides,
   };

@@ -74,6 +74,7 @@ function buildMealLogs(babyId: string, { dayIndex, eatenAt, offers }: Meal): Foo
     isRuledOut: false,
     note: null,
     recipeId: null,
+    dishId: null,
     reportedByUserId: null,
     createdByUserId: null,
     updatedAt: eatenAt.toISOString(),

@@ -68,6 +68,7 @@ export const foodLogResource: SyncedResource<FoodLog> = {
     isRuledOut: ['is_ruled_out', 'boolean'],
     note: ['note', 'text'],
     recipeId: ['recipe_id', 'text'],
+    dishId: ['dish_id', 'text'],
     createdByUserId: ['created_by_user_id', 'uuid'],
     reportedByUserId: ['reported_by_user_id', 'uuid'],
     updatedAt: ['updated_at', 'timestamptz'],

@@ -73,6 +73,10 @@ export const foodLogSchema = foodLogKeySchema
       .describe("True once a parent has excluded the food from its meal's reaction."),
     note: noteSchema,
     recipeId: recipeIdSchema.nullable(),
+    dishId: foodIdSchema
+      .nullable()
+      .default(null)
+      .describe('The custom food, on its own log and on those of its ingredients.'),
     createdByUserId: uuidSchema
       .nullable()
       .describe('Set by the server on creation. Null once that account is deleted.'),

@@ -43,6 +43,10 @@ export function buildCustomFood(overrides: Partial<CustomFood> = {}): CustomFood
     name: 'Injera',
     group: 'grain',
     allergenIds: [],
+    manualAllergenIds: [],
+    ingredients: [],
+    status: 'active',
+    mergedIntoFoodId: null,
     updatedAt: DEFAULT_INSTANT,
     ...overrides,
   };
@@ -122,6 +126,7 @@ export function buildFoodLog(overrides: Partial<FoodLog> = {}): FoodLog {
     isRuledOut: false,
     note: null,
     recipeId: null,
+    dishId: null,
     reportedByUserId: null,
     createdByUserId: null,
     updatedAt: DEFAULT_INSTANT,

@@ -35,6 +35,10 @@ export function buildCustomFood(
     name: savedFood?.name ?? sanitizeText(draft.name),
     group: draft.group,
     allergenIds: removeDuplicates([...(savedFood?.allergenIds ?? []), ...draft.allergenIds]),
+    manualAllergenIds: [],
+    ingredients: [],
+    status: 'active',
+    mergedIntoFoodId: null,
     updatedAt: now.toISOString(),
   };
 }

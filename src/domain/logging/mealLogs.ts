@@ -131,6 +131,7 @@ function createLog(
     isRuledOut: false,
     mealId: draft.mealId,
     recipeId: draft.recipeId,
+    dishId: null,
     createdByUserId: userId,
     updatedAt: now.toISOString(),
     deleted: false,
