@@ -37,3 +37,15 @@ it('gives a reason on Food Detail to a food that was avoided without one', async
 
   expect(await screen.findByRole('button', { name: /^Reason/ })).toHaveTextContent(/Intolerance/);
 });
+
+it('removes only one food on a double tap', async () => {
+  const foodStates = ['banana', 'oats'].map((foodId) =>
+    buildFoodState({ foodId, isAvoided: true }),
+  );
+  await renderApp(BABY_PATH, { foodStates });
+
+  await tapButton('Stop avoiding Banana');
+  await tapButton('Stop avoiding Oats');
+
+  expect(screen.getByText('Oats')).toBeVisible();
+});

@@ -123,6 +123,15 @@ describe('food state', () => {
     expect(screen.getByRole('switch', { name: 'Mark to retry' })).toBeChecked();
   });
 
+  it('ignores the second tap of a double tap on a switch', async () => {
+    await renderApp(BANANA_PATH, { foodLogs: [buildFoodLog()] });
+
+    await tapByRole('switch', 'Mark to retry');
+    await tapByRole('switch', 'Mark to retry');
+
+    expect(screen.getByRole('switch', { name: 'Mark to retry' })).toBeChecked();
+  });
+
   it('replaces the retry switch with a warning once the food is avoided', async () => {
     await renderApp(BANANA_PATH, { foodLogs: [buildFoodLog()] });
 

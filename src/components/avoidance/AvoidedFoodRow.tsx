@@ -9,10 +9,16 @@ import { formatAvoidReason } from './avoidanceText';
 import { AvoidReasonSheet } from './AvoidReasonSheet';
 
 interface AvoidedFoodRowProps extends AvoidedFood {
+  canRemove: boolean;
   onChange: (avoidance: Avoidance) => void;
 }
 
-export function AvoidedFoodRow({ food, avoidReason, onChange }: AvoidedFoodRowProps): ReactElement {
+export function AvoidedFoodRow({
+  food,
+  avoidReason,
+  canRemove,
+  onChange,
+}: AvoidedFoodRowProps): ReactElement {
   const openOverlay = useOpenOverlay();
 
   function requestReason(): void {
@@ -41,6 +47,7 @@ export function AvoidedFoodRow({ food, avoidReason, onChange }: AvoidedFoodRowPr
         variant="plain"
         icon="close"
         label={`Stop avoiding ${food.name}`}
+        isDisabled={!canRemove}
         onPress={() => onChange(NOT_AVOIDED)}
       />
     </View>

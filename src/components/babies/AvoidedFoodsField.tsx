@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AvoidedFoodRow } from '@/components/avoidance/AvoidedFoodRow';
+import { AvoidedFoodList } from '@/components/avoidance/AvoidedFoodList';
 import { AvoidFoodSheet } from '@/components/avoidance/AvoidFoodSheet';
 import { Icon } from '@/components/ui/display/Icon';
 import { Chip } from '@/components/ui/forms/Chip';
 import { FormField } from '@/components/ui/forms/FormField';
-import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import type { BabyFormDraft } from '@/domain/babies/babyDraft';
 import {
@@ -74,15 +73,7 @@ export function AvoidedFoodsField({ form, babyId }: AvoidedFoodsFieldProps): Rea
         })}
       </View>
       {avoidedFoods.length > 0 && (
-        <RowGroup>
-          {avoidedFoods.map((avoided) => (
-            <AvoidedFoodRow
-              key={avoided.food.id}
-              {...avoided}
-              onChange={(avoidance) => addChange({ food: avoided.food, avoidance })}
-            />
-          ))}
-        </RowGroup>
+        <AvoidedFoodList avoidedFoods={avoidedFoods} onChange={addChange} />
       )}
     </FormField>
   );

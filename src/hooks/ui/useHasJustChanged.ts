@@ -7,7 +7,7 @@ const SETTLE_DURATION_MS = 700;
  * Reports whether `value` changed a moment ago. A control that turns into its opposite is disabled
  * meanwhile, so that the second tap of a double tap does not undo the first.
  */
-export function useHasJustChanged(value: string | boolean): boolean {
+export function useHasJustChanged(value: string | number | boolean): boolean {
   const [settledValue, setSettledValue] = useState(value);
 
   useEffect(() => {
