@@ -10,7 +10,7 @@ import { html, type Html } from './html';
 import { renderDocument, renderNames } from './reportLayout';
 import { renderRestrictions } from './restrictions';
 
-/** Keeps the sheet on one page. The foods to avoid are never shortened. */
+/** Keeps a usual sheet on one page. The foods to avoid are never shortened. */
 const MAX_FOODS_PER_GROUP = 14;
 
 function renderFoodsToAvoid(sheet: DaycareSheet): Html {
@@ -73,9 +73,9 @@ export function renderDaycareSheet(
   const textures = sheet.textures.map((texture) => TEXTURE_LABELS[texture]).join(', ');
   const content = html`${renderFoodsToAvoid(sheet)}
     ${renderEmergencyPlan(emergencyNumber, sheet.contacts)}
-    <h2>Foods already eaten</h2>
-    ${renderEatenFoods(sheet.eatenFoods)}
     <h2>Current textures</h2>
-    <p><b>${textures || 'Ask the family'}.</b> Always seated upright, with an adult watching.</p>`;
+    <p><b>${textures || 'Ask the family'}.</b> Always seated upright, with an adult watching.</p>
+    <h2>Foods already eaten</h2>
+    ${renderEatenFoods(sheet.eatenFoods)}`;
   return renderDocument('Food sheet for daycare', sheet, formatter, content);
 }

@@ -70,6 +70,23 @@ describe('the exclusions', () => {
   });
 });
 
+it('tells a caregiver which formula to give with a milk allergy', async () => {
+  const { stapleDrinkNotes } = await loadSummary({ baby: { knownAllergenIds: ['milk'] } });
+
+  expect(stapleDrinkNotes).toEqual(['Give only the formula that the family provides.']);
+});
+
+it('puts an introduced allergen under not yet once one of its foods is an allergy', async () => {
+  const summary = await loadSummary({
+    foodStates: [
+      buildFoodState({ foodId: 'peanut-butter', isAvoided: true, avoidReason: 'allergy' }),
+    ],
+    progress: [buildProgress({ allergenId: 'peanut', state: 'introduced' })],
+  });
+
+  expect(summary.unintroducedAllergens.map(({ name }) => name)).toContain('Peanut');
+});
+
 it('keeps new species of an introduced allergen under not yet', async () => {
   const progress = (['egg', 'treenut'] as const).map((allergenId) =>
     buildProgress({ allergenId, state: 'introduced' }),
@@ -78,7 +95,7 @@ it('keeps new species of an introduced allergen under not yet', async () => {
   const summary = await loadSummary({ baby: { knownAllergenIds: ['milk'] }, progress });
 
   expect(summary.unintroducedAllergens.map(({ name }) => name).join(', ')).toBe(
-    'Peanut, Wheat, Sesame, New tree nuts, Soy, Fish, Shellfish',
+    'Peanut, Wheat, Sesame, Untried tree nuts, Soy, Fish, Shellfish',
   );
 });
 

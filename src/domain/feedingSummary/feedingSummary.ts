@@ -20,7 +20,7 @@ export const NAMES_OUTSIDE_DIET: Record<Diet, string[]> = {
 /** What a caregiver needs in order to feed the baby, on screen and on the daycare sheet. */
 export type FeedingSummary = {
   exclusions: DetailedExclusion[];
-  /** Why the usual formula continues although its allergen is among `exclusions`. */
+  /** What to do about formula when its allergen is among `exclusions`. */
   stapleDrinkNotes: string[];
   unintroducedAllergens: UnintroducedAllergen[];
   ageHazards: FoodSummary[];
@@ -56,8 +56,13 @@ export function listNamesToLeaveOut(profile: FeedingProfile): string[] {
 
 function listStapleDrinkNotes(profile: FeedingProfile): string[] {
   return [...profile.catalog.values()]
-    .filter((food) => food.isStapleDrink)
-    .map((food) => getFoodVerdict(profile, food))
-    .filter(({ reasons }) => reasons[0]?.type === 'staple_drink')
-    .flatMap((verdict) => explainVerdict(verdict, profile.baby.name)?.message ?? []);
+    .filter((food) => food.isStapleDrink && food.allergenIds.length > 0)
+    .flatMap((food) => {
+      const verdict = getFoodVerdict(profile, food);
+      if (verdict.level === 'dont_give') {
+        return `Give only the ${formatFoodName(food)} that the family provides.`;
+      }
+      const isAllergenPaused = verdict.reasons.some(({ type }) => type === 'staple_drink');
+      return isAllergenPaused ? (explainVerdict(verdict, profile.baby.name)?.message ?? []) : [];
+    });
 }

@@ -2,7 +2,7 @@ import { isSelectableFood, type FoodSummary } from '@/domain/foods/catalog';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { isMultiSpeciesAllergen } from '@/domain/foods/foodSources';
 import { getAllergenRestriction } from '@/domain/foods/restrictions';
-import { getFoodVerdict } from '@/domain/foods/verdict';
+import { getFoodVerdict, getVerdict } from '@/domain/foods/verdict';
 import type { AllergenId } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import { ALLERGEN_LABELS } from '@/utils/labels';
@@ -18,9 +18,10 @@ export function listUnintroducedAllergens(profile: FeedingProfile): Unintroduced
     .filter((status) => !getAllergenRestriction(status))
     .flatMap(({ allergenId, state }) => {
       const name = ALLERGEN_LABELS[allergenId];
-      if (state !== 'introduced') return { allergenId, name };
+      const { level } = getVerdict(profile, { foods: [], allergenIds: [allergenId] });
+      if (state !== 'introduced' || level === 'ask_doctor') return { allergenId, name };
       return isMultiSpeciesAllergen(allergenId)
-        ? { allergenId, name: `New ${name.toLowerCase()}` }
+        ? { allergenId, name: `Untried ${name.toLowerCase()}` }
         : [];
     });
 }
