@@ -79,7 +79,7 @@ export async function markFileStored(
   await database.runAsync(
     `UPDATE reaction_photos
      SET data = json_set(data, '$.fileStatus', 'stored')
-     WHERE record_key = ? AND base_revision <= ?`,
+     WHERE record_key = ? AND coalesce(base_revision, 0) <= ?`,
     [photoId, revision],
   );
 }

@@ -17,21 +17,32 @@ import type { SyncContext } from '@/sync/syncContext';
 /** The server erases a file with its reaction, so Undo needs the phone's copy. */
 export const DETACHED_FILE_RETENTION_MINUTES = 10;
 
-/**
- * Transfers photo files, one at a time. A failed file does not hold back the others, unless the
- * phone is offline.
- */
 export async function syncPhotoFiles(context: SyncContext, now: Date): Promise<void> {
-  const { database, changes } = context;
+  const { database } = context;
   await database.runTransaction(async (transaction) => {
     await addUnlistedLogs(transaction, now);
     await deleteExpiredFiles(transaction, now);
   });
 
-  const transfers = [
+  await runTransfers(context, [
     ...(await selectUploadIds(database)).map((id) => () => uploadFile(context, id)),
     ...(await selectDownloadIds(database)).map((id) => () => downloadFile(context, id)),
-  ];
+  ]);
+}
+
+/** The last uploads to a household whose membership has ended. */
+export async function deliverPhotoFiles(context: SyncContext): Promise<void> {
+  const { database, user } = context;
+  const photoIds = await selectUploadIds(database);
+  const uploads = photoIds.map((id) => () => uploadFile(context, id, user.householdId));
+  await runTransfers(context, uploads);
+}
+
+/** One at a time. A failed file does not hold back the others, unless the phone is offline. */
+async function runTransfers(
+  { changes }: SyncContext,
+  transfers: (() => Promise<void>)[],
+): Promise<void> {
   let firstError: unknown;
   for (const transferFile of transfers) {
     try {
@@ -62,12 +73,20 @@ async function deleteExpiredFiles(transaction: Queryable, now: Date): Promise<vo
   await deleteFilesDetachedBefore(transaction, cutoff.toISOString());
 }
 
-async function uploadFile({ api, database }: SyncContext, id: string): Promise<void> {
+async function uploadFile(
+  { api, database }: SyncContext,
+  id: string,
+  formerHouseholdId?: string,
+): Promise<void> {
   const base64 = await selectFile(database, id);
   if (base64 === null) return;
 
   try {
-    const { revision } = await api.put('/photos/{id}/file', { path: { id }, body: { base64 } });
+    const { revision } = await api.put('/photos/{id}/file', {
+      path: { id },
+      query: { formerHouseholdId },
+      body: { base64 },
+    });
     await markFileStored(database, id, revision);
   } catch (error) {
     if (!isPermanentError(error) || error.code === 'not_found') throw error;

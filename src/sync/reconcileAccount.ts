@@ -5,6 +5,7 @@ import { clearHouseholdData, clearPersonalData, requeueAllRecords } from '@/db/r
 import { accountStateTable } from '@/db/stateTables';
 import { hasErrorCode } from '@/lib/apiClient';
 import type { Reconciliation, User } from '@/lib/types';
+import { deliverPhotoFiles } from '@/sync/photoSync';
 import { pushOutbox } from '@/sync/push';
 import type { SyncContext } from '@/sync/syncContext';
 import { hasSameJson } from '@/utils/collections';
@@ -74,6 +75,7 @@ async function deliverToFormerHousehold(
   }
   try {
     await pushOutbox(context, { isFormerMember: true });
+    await deliverPhotoFiles(context);
   } catch (error) {
     // The household was deleted, or the period for deliveries is over.
     if (!hasErrorCode(error, 'household_changed')) throw error;

@@ -6,7 +6,7 @@ import { restoreLogs } from '@/services/mealService';
 import { loadPhotoUri } from '@/services/photoService';
 import { buildBaby, buildFoodLog } from '@tests/support/factories';
 import { addPhoto, listPhotoStatuses, savePhotoEdits } from '@tests/support/photos';
-import { runInFlight } from '@tests/support/testNetwork';
+import { respondWithError, runInFlight } from '@tests/support/testNetwork';
 import {
   createPhotoPair,
   createReactionPair,
@@ -75,10 +75,25 @@ describe("a removed caregiver's phone", () => {
     expect(await loadPhotoUri(member.session, photo.id)).toBeNull();
   });
 
-  it('counts an unsent photo among the changes that did not reach the family', async () => {
+  it('first delivers the photo that it took offline', async () => {
     const { owner, member, log } = await createReactionPair();
     await addPhoto(member.session, log);
-    await member.sync();
+
+    await removeMember(owner.session, member.session.user.id);
+    await syncWithFiles(member, owner);
+
+    expect(await listPhotoStatuses(owner.session, log.babyId)).toEqual(['synced']);
+    const endedMembership = await accountStateTable.get(member.session.database, 'endedMembership');
+    expect(endedMembership).toMatchObject({ lostRecordCount: 0 });
+  });
+
+  it('counts a refused photo among the changes that did not reach the family', async () => {
+    const { owner, member, log } = await createReactionPair();
+    const { id } = await addPhoto(member.session, log);
+    member.network.intercept(
+      `PUT /photos/${id}/file`,
+      respondWithError(409, 'photo_limit_reached'),
+    );
 
     await removeMember(owner.session, member.session.user.id);
     await member.sync();

@@ -6,7 +6,7 @@ import { ApiError } from '../http/errors.js';
 import { lockMembership } from './queries.js';
 
 /** Neither value can change until the transaction ends. */
-interface HouseholdLock {
+export interface HouseholdLock {
   /** The session's user, with their current role. */
   user: User;
   revision: number;

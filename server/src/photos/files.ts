@@ -1,7 +1,5 @@
-import type { Pool } from 'pg';
-import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
-import { withHouseholdLock } from '../households/access.js';
+import type { HouseholdLock } from '../households/access.js';
 import { ApiError } from '../http/errors.js';
 import { findRows, setRevision, upsertRows } from '../records/queries.js';
 import type { Row } from '../records/resource.js';
@@ -17,33 +15,30 @@ import { reactionPhotoResource } from './resource.js';
 import type { ReactionPhoto } from './schemas.js';
 
 /** The app allows 3, and each phone that is offline can add as many. */
-export const MAX_REACTION_FILE_COUNT = 12;
-export const MAX_HOUSEHOLD_FILE_COUNT = 300;
+const MAX_REACTION_FILE_COUNT = 12;
+const MAX_HOUSEHOLD_FILE_COUNT = 300;
 
 export function createMissingPhotoError(photoId: string): ApiError {
   return new ApiError('not_found', `The household has no photo ${photoId}`);
 }
 
 /** Stores a photo's file, unless it has one. Returns the revision of the photo's record. */
-export function storePhotoFile(
-  pool: Pool,
-  user: User,
+export async function storePhotoFile(
+  client: Queryable,
+  { user, revision }: HouseholdLock,
   photoId: string,
   jpeg: Buffer,
 ): Promise<number> {
   const { householdId } = user;
+  const [row] = await findRows(client, reactionPhotoResource, householdId, [{ id: photoId }]);
+  if (!row || !(await isPhotoAttached(client, householdId, photoId))) {
+    throw createMissingPhotoError(photoId);
+  }
+  if (row.record.fileStatus === 'stored') return row.revision;
 
-  return withHouseholdLock(pool, user, async (client, { revision }) => {
-    const [row] = await findRows(client, reactionPhotoResource, householdId, [{ id: photoId }]);
-    if (!row || !(await isPhotoAttached(client, householdId, photoId))) {
-      throw createMissingPhotoError(photoId);
-    }
-    if (row.record.fileStatus === 'stored') return row.revision;
-
-    await assertCapacity(client, householdId, row.record);
-    await insertFile(client, householdId, photoId, jpeg);
-    return setFileStatus(client, householdId, revision, [row], 'stored');
-  });
+  await assertCapacity(client, householdId, row.record);
+  await insertFile(client, householdId, photoId, jpeg);
+  return setFileStatus(client, householdId, revision, [row], 'stored');
 }
 
 /**

@@ -1,5 +1,8 @@
 import { createRoute } from '@hono/zod-openapi';
+import type { Queryable } from '../db/pool.js';
 import type { AppDependencies } from '../dependencies.js';
+import { withHouseholdLock, type HouseholdLock } from '../households/access.js';
+import { withFormerHouseholdLock } from '../households/formerAccess.js';
 import {
   createRouter,
   defineErrorResponse,
@@ -10,17 +13,26 @@ import {
 import { createMissingPhotoError, storePhotoFile } from './files.js';
 import { parseJpeg } from './jpeg.js';
 import { findFile } from './queries.js';
-import { photoFileSchema, photoKeySchema, uploadResultSchema } from './schemas.js';
+import {
+  photoFileSchema,
+  photoKeySchema,
+  uploadQuerySchema,
+  uploadResultSchema,
+} from './schemas.js';
 
 const uploadFileRoute = createRoute({
   method: 'put',
   path: '/photos/{id}/file',
   summary: 'Upload the file of a pushed photo',
-  request: { params: photoKeySchema, body: defineJsonBody(photoFileSchema) },
+  request: {
+    params: photoKeySchema,
+    query: uploadQuerySchema,
+    body: defineJsonBody(photoFileSchema),
+  },
   responses: {
     200: defineJsonResponse(uploadResultSchema, 'A repeated upload keeps the first file.'),
     404: defineErrorResponse('not_found: the photo or its reaction is missing or deleted'),
-    409: defineErrorResponse('photo_limit_reached'),
+    409: defineErrorResponse('photo_limit_reached or household_changed'),
     413: defineErrorResponse('payload_too_large'),
   },
 });
@@ -36,12 +48,22 @@ const downloadFileRoute = createRoute({
   },
 });
 
-export function createPhotoRoutes({ pool }: AppDependencies): Router {
+export function createPhotoRoutes({ pool, clock }: AppDependencies): Router {
   const router = createRouter();
 
   router.openapi(uploadFileRoute, async (c) => {
     const jpeg = parseJpeg(c.req.valid('json').base64);
-    const revision = await storePhotoFile(pool, c.var.user, c.req.valid('param').id, jpeg);
+    const { id } = c.req.valid('param');
+    const householdId = c.req.valid('query').formerHouseholdId;
+    const { user } = c.var;
+
+    function storeFile(client: Queryable, lock: HouseholdLock): Promise<number> {
+      return storePhotoFile(client, lock, id, jpeg);
+    }
+
+    const revision = householdId
+      ? await withFormerHouseholdLock(pool, user, { householdId, now: clock.now() }, storeFile)
+      : await withHouseholdLock(pool, user, storeFile);
     return c.json({ revision }, 200);
   });
 

@@ -28,6 +28,12 @@ export const photoFileSchema = z
   .object({ base64: z.string().describe('A JPEG file in base64, without line breaks.') })
   .openapi('PhotoFile');
 
+export const uploadQuerySchema = z.object({
+  formerHouseholdId: uuidSchema
+    .optional()
+    .describe('Set by a former member, for a photo from before their membership ended.'),
+});
+
 export const uploadResultSchema = z.object({
   revision: z.int().describe("A revision at which the photo's fileStatus is stored."),
 });

@@ -1,18 +1,14 @@
 import type { Pool } from 'pg';
 import type { User } from '../account/schemas.js';
-import { withTransaction } from '../db/transaction.js';
 import { createHouseholdChangedError } from '../households/access.js';
-import { findMembershipEndTime } from '../households/memberships.js';
-import { lockHouseholds } from '../households/queries.js';
+import { withFormerHouseholdLock } from '../households/formerAccess.js';
 import type { SyncedRecord } from '../records/record.js';
 import type { SyncedResource } from '../records/resource.js';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '../time.js';
+import { MINUTE_MS } from '../time.js';
 import type { PushResult } from './batchResolver.js';
 import { parseItem, type ParsedItem } from './parseItem.js';
 import { storeItems } from './pushBatch.js';
-import { findCounter } from './queries.js';
 
-const DELIVERY_PERIOD_MS = 14 * DAY_MS;
 /** A record seems younger by the time that its request was in transit. */
 const TRANSIT_TOLERANCE_MS = MINUTE_MS;
 
@@ -47,28 +43,24 @@ export function deliverBatch<Item extends SyncedRecord>(
   { householdId, sentAt, items: inputs }: Delivery,
   now: Date,
 ): Promise<PushResult<Item>[]> {
-  const user: User = { ...sessionUser, householdId, role: 'member' };
   const error = createHouseholdChangedError(householdId);
   const items = inputs.map((input) => parseItem(resource, input));
 
-  return withTransaction(pool, async (client) => {
-    const endedAt = await findMembershipEndTime(client, user);
-    if (!endedAt || now > addMilliseconds(endedAt, DELIVERY_PERIOD_MS)) throw error;
+  return withFormerHouseholdLock(
+    pool,
+    sessionUser,
+    { householdId, now },
+    async (client, lock, endedAt) => {
+      const minAgeMs = now.getTime() - endedAt.getTime();
+      const deliverableItems = items.filter((item) => isDeliverable(item, sentAt, minAgeMs));
+      const results = await storeItems(client, lock, resource, deliverableItems);
 
-    await lockHouseholds(client, [householdId]);
-    const counter = await findCounter(client, householdId);
-    if (!counter) throw error;
-
-    const minAgeMs = now.getTime() - endedAt.getTime();
-    const deliverableItems = items.filter((item) => isDeliverable(item, sentAt, minAgeMs));
-    const lock = { user, revision: counter.revision };
-    const results = await storeItems(client, lock, resource, deliverableItems);
-
-    const storedItems = new Set(deliverableItems.filter((_, index) => !results[index]?.error));
-    return items.map((item) =>
-      storedItems.has(item)
-        ? { status: 'accepted', item: null }
-        : { status: 'rejected', item: null, error: error.body },
-    );
-  });
+      const storedItems = new Set(deliverableItems.filter((_, index) => !results[index]?.error));
+      return items.map((item) =>
+        storedItems.has(item)
+          ? { status: 'accepted', item: null }
+          : { status: 'rejected', item: null, error: error.body },
+      );
+    },
+  );
 }

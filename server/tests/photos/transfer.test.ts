@@ -101,6 +101,16 @@ describe('an upload', () => {
     expect((await uploadFile(owner, photo.id, base64)).status).toBe(400);
   });
 
+  it('gets a 409 for a former household that the user never belonged to', async () => {
+    const owner = await createOwner(server);
+    const { photo } = await storeReactionPhoto(owner);
+    const otherOwner = await createOwner(server);
+
+    const path = `/photos/${photo.id}/file?formerHouseholdId=${owner.user.householdId}`;
+
+    expect((await otherOwner.api.put(path, { base64: buildJpegBase64() })).status).toBe(409);
+  });
+
   it('gets a 413 past 2 MiB', async () => {
     const owner = await createOwner(server);
     const { photo } = await storeReactionPhoto(owner);

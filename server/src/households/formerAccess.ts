@@ -1,0 +1,40 @@
+import type { Pool } from 'pg';
+import type { User } from '../account/schemas.js';
+import type { Queryable } from '../db/pool.js';
+import { withTransaction } from '../db/transaction.js';
+import { addMilliseconds, DAY_MS } from '../time.js';
+import { createHouseholdChangedError, type HouseholdLock } from './access.js';
+import { findMembershipEndTime } from './memberships.js';
+
+const DELIVERY_PERIOD_MS = 14 * DAY_MS;
+
+/** Like withHouseholdLock, for a household whose membership ended within the delivery period. */
+export function withFormerHouseholdLock<Result>(
+  pool: Pool,
+  sessionUser: User,
+  { householdId, now }: { householdId: string; now: Date },
+  operation: (client: Queryable, lock: HouseholdLock, endedAt: Date) => Promise<Result>,
+): Promise<Result> {
+  const user: User = { ...sessionUser, householdId, role: 'member' };
+  const error = createHouseholdChangedError(householdId);
+
+  return withTransaction(pool, async (client) => {
+    const endedAt = await findMembershipEndTime(client, user);
+    if (!endedAt || now > addMilliseconds(endedAt, DELIVERY_PERIOD_MS)) throw error;
+
+    const revision = await lockRevision(client, householdId);
+    if (revision === null) throw error;
+    return operation(client, { user, revision }, endedAt);
+  });
+}
+
+async function lockRevision(client: Queryable, householdId: string): Promise<number | null> {
+  const { rows } = await client.query<{ revision: number }>(
+    `SELECT revision
+     FROM households
+     WHERE id = $1
+     FOR NO KEY UPDATE`,
+    [householdId],
+  );
+  return rows[0]?.revision ?? null;
+}
