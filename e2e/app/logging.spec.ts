@@ -9,6 +9,7 @@ test('acceptance check 3: a loved banana is under Tried and Liked with 1 offerin
 }) => {
   await phone.signIn(await createAccount());
   await phone.tap('tab', 'Foods');
+  await phone.tap('radio', 'Tried 0');
   await expect(phone.getByText('First tastes go here')).toBeVisible();
 
   await logFood(phone, { foodName: 'Banana', liking: 'loved' });

@@ -17,12 +17,26 @@ test('food tracker', async ({ phone }) => {
   await expect(phone.getByRole('radio', /^Tried/)).toBeVisible();
   await captureScreen(phone, 'foods');
 
+  await phone.tap('radio', /^All \d/);
+  await captureScreen(phone, 'foods-all');
+
+  await phone.tap('radio', 'Protein');
+  await captureScreen(phone, 'foods-all-protein');
+
+  await phone.tap('radio', 'All groups');
   await phone.tap('radio', /^Not Yet/);
   await captureScreen(phone, 'foods-not-yet');
+});
 
-  await phone.tap('radio', /^Tried/);
+test('food tracker search', async ({ phone }) => {
+  await phone.signIn(await createDemoAccount());
+  await phone.tap('tab', 'Foods');
   await phone.fillField('Search foods', 'ho');
   await captureScreen(phone, 'foods-search');
+
+  await phone.fillField('Search foods', 'chickpea');
+  await expect(phone.getByRole('heading', 'Recipes')).toBeVisible();
+  await captureScreen(phone, 'foods-search-recipes');
 
   await phone.fillField('Search foods', 'yoghert');
   await captureScreen(phone, 'foods-near-match');
@@ -36,6 +50,9 @@ for (const [state, months] of Object.entries({ empty: 6, 'not-ready': 3 })) {
     await phone.signIn(await createAccount({ baby: { birthDate: getPastDate({ months }) } }));
     await phone.tap('tab', 'Foods');
     await expect(phone.getByRole('radio', 'Tried 0')).toBeVisible();
+    await captureScreen(phone, `foods-all-${state}`);
+
+    await phone.tap('radio', 'Tried 0');
     await captureScreen(phone, `foods-${state}`);
   });
 }

@@ -32,7 +32,7 @@ type FeedingPrompts = {
 
 export type Dashboard = FeedingPrompts & {
   age: BabyAge;
-  counts: Omit<TrackerCounts, 'notYet'>;
+  counts: Omit<TrackerCounts, 'all' | 'notYet'>;
   /** While any exist, the Dashboard reminds the parent to talk to the doctor. */
   pauses: Pauses;
   namesToLeaveOut: string[];

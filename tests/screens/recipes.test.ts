@@ -40,6 +40,17 @@ describe('Recipes', () => {
     expect(listCardTitles()).toEqual(['Omelet', 'Porridge']);
   });
 
+  it('drops an earlier search each time that Today’s See all opens it', async () => {
+    await renderApp('/', { recipes: [PORRIDGE] });
+    await tapButton('See all recipes');
+    await fillField(SEARCH_LABEL, 'omelet');
+    await tapByRole('tab', 'Today');
+
+    await tapButton('See all recipes');
+
+    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('');
+  });
+
   it('finds a recipe by an ingredient’s other name', async () => {
     await renderRecipes();
 

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { formatFoodList } from '@/components/foods/foodText';
 import { TrackerRow } from '@/components/tracker/TrackerRow';
 import { Button } from '@/components/ui/buttons/Button';
-import { Card } from '@/components/ui/layout/Card';
 import { Notice } from '@/components/ui/feedback/Notice';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { Section } from '@/components/ui/layout/Section';
 import type { SpeciesProgress } from '@/domain/allergens/allergenFoods';
 import type { FoodStatus } from '@/domain/foods/foodStatus';
@@ -38,17 +38,11 @@ export function AllergenFoods({ foods, species }: AllergenFoodsProps): ReactNode
           message={formatSpecies(species)}
         />
       )}
-      <Card padding="none">
-        {visibleFoods.map((status, index) => (
-          <TrackerRow
-            key={status.food.id}
-            status={status}
-            dateFormatter={dateFormatter}
-            isFirst={index === 0}
-            isLast={index === visibleFoods.length - 1}
-          />
+      <RowGroup>
+        {visibleFoods.map((status) => (
+          <TrackerRow key={status.food.id} status={status} dateFormatter={dateFormatter} />
         ))}
-      </Card>
+      </RowGroup>
       {visibleFoods.length < foods.length && (
         <Button
           variant="link"

@@ -28,7 +28,7 @@ export function RecommendedRecipes({ listings }: RecommendedRecipesProps): React
           variant="link"
           label="See all"
           accessibilityLabel="See all recipes"
-          onPress={() => router.navigate('/recipes')}
+          onPress={() => router.navigate({ pathname: '/recipes', params: { tab: 'forBaby' } })}
         />
       }
     >

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { VerdictBadge } from '@/components/foods/VerdictBadge';
 import { Icon } from '@/components/ui/display/Icon';
 import { Tile } from '@/components/ui/display/Tile';
 import { ListRow } from '@/components/ui/layout/ListRow';
-import { formatVerdictLabel } from '@/domain/foods/verdictText';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { openContent } from '@/lib/navigation';
 import { formatMinutes } from '@/utils/formatMinutes';
@@ -21,7 +21,7 @@ export function RecipeRow({ listing }: RecipeRowProps): ReactElement {
   const { recipe, verdict, isLocked } = listing;
   const details = [
     formatMinutes(recipe.prepMinutes),
-    needsAttention(verdict) ? formatVerdictLabel(verdict) : AUDIENCE_LABELS[recipe.audience],
+    AUDIENCE_LABELS[recipe.audience],
     isLocked && 'Premium',
   ];
 
@@ -29,6 +29,7 @@ export function RecipeRow({ listing }: RecipeRowProps): ReactElement {
     <ListRow
       title={recipe.title}
       subtitle={details.filter(Boolean).join(' · ')}
+      badge={needsAttention(verdict) && <VerdictBadge verdict={verdict} showsCause />}
       leading={
         <Tile tone={getRecipeTone(recipe.id)} size="medium">
           <RecipePicture listing={{ ...listing, featuredFoods: [] }} width={PICTURE_WIDTH} />

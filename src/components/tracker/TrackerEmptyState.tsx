@@ -3,10 +3,15 @@ import { Button } from '@/components/ui/buttons/Button';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/feedback/EmptyState';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { getBabyAge } from '@/domain/babies/age';
-import type { TrackerFilter, TrackerTab } from '@/domain/tracker/tracker';
+import { hasQuery, type TrackerFilter, type TrackerTab } from '@/domain/tracker/tracker';
 import { useToday } from '@/hooks/ui/useToday';
 
 const EMPTY_TABS: Record<TrackerTab, EmptyStateProps> = {
+  all: {
+    pictureId: 'bowl_with_spoon',
+    title: 'No foods in the guide yet',
+    message: 'You can add your own foods when you log a meal.',
+  },
   tried: {
     pictureId: 'bowl_with_spoon',
     title: 'First tastes go here',
@@ -43,7 +48,7 @@ export function TrackerEmptyState({
   const baby = useActiveBaby();
   const today = useToday();
 
-  if (filter.query.trim() !== '' || filter.group !== null) {
+  if (hasQuery(filter) || filter.group !== null) {
     return (
       <EmptyState
         pictureId="compass"
@@ -71,7 +76,7 @@ export function TrackerEmptyState({
   }
   return (
     <EmptyState {...EMPTY_TABS[filter.tab]}>
-      {filter.tab !== 'notYet' && (
+      {filter.tab !== 'all' && filter.tab !== 'notYet' && (
         <Button
           variant="tinted"
           label="See foods to try"

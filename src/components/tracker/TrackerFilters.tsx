@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { HorizontalList } from '@/components/ui/layout/HorizontalList';
 import { createOptions } from '@/components/ui/forms/option';
 import { RadioChips } from '@/components/ui/forms/RadioChips';
@@ -10,8 +9,7 @@ import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { FOOD_GROUP_LABELS } from '@/utils/labels';
 import { TRACKER_TAB_OPTIONS } from './trackerTabs';
 
-const GROUP_OPTIONS = [{ value: null, label: 'All' }, ...createOptions(FOOD_GROUP_LABELS)];
-const MIN_INLINE_COUNTS_WIDTH = 385;
+const GROUP_OPTIONS = [{ value: null, label: 'All groups' }, ...createOptions(FOOD_GROUP_LABELS)];
 
 interface TrackerFiltersProps {
   filter: TrackerFilter;
@@ -20,17 +18,16 @@ interface TrackerFiltersProps {
 }
 
 export function TrackerFilters({ filter, counts, onChange }: TrackerFiltersProps): ReactElement {
-  const isNarrow = useIsCompactLayout(MIN_INLINE_COUNTS_WIDTH);
   const areTabsWrapped = useIsCompactLayout();
-  // On a narrow phone the counts go under the labels, so that the four tabs share one row.
-  const countSeparator = isNarrow && !areTabsWrapped ? '\n' : ' ';
+  // The counts go under the labels, so that the five tabs share one row.
+  const countSeparator = areTabsWrapped ? ' ' : '\n';
   const tabOptions = TRACKER_TAB_OPTIONS.map(({ value, label }) => ({
     value,
     label: `${label}${countSeparator}${counts[value]}`,
   }));
 
   return (
-    <View className="gap-2.5 px-1.5 pb-2.5 pt-1">
+    <>
       <SearchField
         label="Search foods"
         value={filter.query}
@@ -51,6 +48,6 @@ export function TrackerFilters({ filter, counts, onChange }: TrackerFiltersProps
           onChange={(group) => onChange({ group })}
         />
       </HorizontalList>
-    </View>
+    </>
   );
 }

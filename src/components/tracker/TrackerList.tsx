@@ -1,16 +1,19 @@
-import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ContentList } from '@/components/content/ContentList';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
-import { AppText } from '@/components/ui/display/AppText';
-import type { FoodStatus } from '@/domain/foods/foodStatus';
-import { filterTracker, type TrackerFilter } from '@/domain/tracker/tracker';
+import { RetryState } from '@/components/ui/feedback/RetryState';
+import { useActiveBaby } from '@/contexts/BabiesContext';
+import { hasQuery, type TrackerFilter } from '@/domain/tracker/tracker';
+import { useSearchableRecipes } from '@/hooks/tracker/useSearchableRecipes';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import type { FoodTracker } from '@/services/foodService';
+import { NotReadyNotice } from './NotReadyNotice';
 import { TrackerEmptyState } from './TrackerEmptyState';
 import { TrackerFilters } from './TrackerFilters';
-import { TrackerRow } from './TrackerRow';
+import { listGridItems, listRowItems } from './trackerItems';
+import { TrackerItemView } from './TrackerItemView';
+import { useGridLayout } from './useGridLayout';
 
 interface TrackerListProps {
   tracker: FoodTracker;
@@ -18,40 +21,34 @@ interface TrackerListProps {
   onFilterChange: (changes: Partial<TrackerFilter>) => void;
 }
 
+/** The grid and the rows share one list, so the search field in its header keeps the focus. */
 export function TrackerList({ tracker, filter, onFilterChange }: TrackerListProps): ReactElement {
   const dateFormatter = useDateFormatter();
-  const { rows, otherMatches, nearMatches } = filterTracker(tracker, filter);
-  const otherRows = [...otherMatches, ...nearMatches];
-
-  function renderRow({ item, index }: ListRenderItemInfo<FoodStatus>): ReactElement {
-    const section = index < rows.length ? rows : otherRows;
-    return (
-      <View className="px-1.5">
-        {item === otherRows[0] && (
-          <AppText role="heading" variant="overline" color="muted" className="pb-2 pt-3">
-            {nearMatches.length > 0 ? 'Did you mean' : 'Outside this list'}
-          </AppText>
-        )}
-        <TrackerRow
-          status={item}
-          dateFormatter={dateFormatter}
-          isFirst={item === section[0]}
-          isLast={item === section.at(-1)}
-        />
-      </View>
-    );
-  }
+  const { columnCount, tileWidth } = useGridLayout();
+  const isSearching = hasQuery(filter);
+  const recipesQuery = useSearchableRecipes(useActiveBaby().id, isSearching);
+  const areRecipesPending = isSearching && recipesQuery.data === undefined;
+  const isGrid = filter.tab === 'all' && !isSearching;
+  const items = isGrid
+    ? listGridItems(tracker, filter.group, columnCount)
+    : listRowItems(tracker, filter, recipesQuery.data?.index);
 
   return (
     <ContentList
-      data={[...rows, ...otherRows]}
-      renderItem={renderRow}
-      keyExtractor={({ food }) => food.id}
+      data={items}
+      renderItem={({ item }) => (
+        <TrackerItemView item={item} tileWidth={tileWidth} dateFormatter={dateFormatter} />
+      )}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
       ListHeaderComponent={
-        <TrackerFilters filter={filter} counts={tracker.counts} onChange={onFilterChange} />
+        <View className="gap-2.5 px-1.5 pb-2.5 pt-1">
+          <TrackerFilters filter={filter} counts={tracker.counts} onChange={onFilterChange} />
+          {isGrid && <NotReadyNotice />}
+        </View>
       }
       ListEmptyComponent={
-        tracker.isContentMissing ? null : (
+        tracker.isContentMissing || areRecipesPending ? null : (
           <TrackerEmptyState filter={filter} onFilterChange={onFilterChange} />
         )
       }
@@ -59,6 +56,9 @@ export function TrackerList({ tracker, filter, onFilterChange }: TrackerListProp
         <View className="pb-24">
           {tracker.isContentMissing && (
             <DownloadRetry title="The food guide isn’t on this phone yet" />
+          )}
+          {recipesQuery.error !== undefined && (
+            <RetryState message="Recipes couldn’t be searched." onRetry={recipesQuery.reload} />
           )}
         </View>
       }

@@ -25,51 +25,37 @@ function formatStatus(status: FoodStatus, { formatRelativeDate }: DateFormatter)
 interface TrackerRowProps {
   status: FoodStatus;
   dateFormatter: DateFormatter;
-  /** The first and last rows of a section round the corners of its card. */
-  isFirst: boolean;
-  isLast: boolean;
 }
 
-export function TrackerRow({
-  status,
-  dateFormatter,
-  isFirst,
-  isLast,
-}: TrackerRowProps): ReactElement {
+export function TrackerRow({ status, dateFormatter }: TrackerRowProps): ReactElement {
   const { food, latestLiking, worstReaction, verdict } = status;
-  const topClass = isFirst ? 'rounded-t-card' : 'rounded-t-none';
-  const bottomClass = isLast ? 'rounded-b-card' : 'rounded-b-none';
 
   return (
     <Pressable
       role="button"
       onPress={() => openFoodDetail(food.id)}
-      className={`bg-surface px-3.5 active:bg-gray-tint ${topClass} ${bottomClass}`}
+      className="flex-row items-center gap-3 py-3 active:opacity-60"
     >
-      <View
-        className={`flex-row items-center gap-3 border-border py-3 ${isFirst ? 'border-t-0' : 'border-t'}`}
-      >
-        <FoodTile food={food} />
-        <View className="flex-1 gap-0.5">
-          <AppText variant="item">{food.name}</AppText>
-          <AppText variant="caption" color="muted">
-            {formatStatus(status, dateFormatter)}
-          </AppText>
-          {(needsAttention(verdict) || worstReaction !== 'none') && (
-            <View className="flex-row flex-wrap gap-1.5 pt-1">
-              <ReactionBadge reaction={worstReaction} />
-              {needsAttention(verdict) && <VerdictBadge verdict={verdict} />}
-            </View>
-          )}
-        </View>
-        {latestLiking ? (
-          <View role="img" aria-label={LIKING_LABELS[latestLiking]}>
-            <LikingFace liking={latestLiking} size={28} />
+      <FoodTile food={food} />
+      <View className="flex-1 gap-0.5">
+        <AppText variant="item">{food.name}</AppText>
+        <AppText variant="caption" color="muted">
+          {formatStatus(status, dateFormatter)}
+        </AppText>
+        {(needsAttention(verdict) || worstReaction !== 'none') && (
+          <View className="flex-row flex-wrap gap-1.5 pt-1">
+            <ReactionBadge reaction={worstReaction} />
+            {needsAttention(verdict) && <VerdictBadge verdict={verdict} />}
           </View>
-        ) : (
-          <Icon name="chevron-forward" size={18} color="muted" />
         )}
       </View>
+      {latestLiking ? (
+        <View role="img" aria-label={LIKING_LABELS[latestLiking]}>
+          <LikingFace liking={latestLiking} size={28} />
+        </View>
+      ) : (
+        <Icon name="chevron-forward" size={18} color="muted" />
+      )}
     </Pressable>
   );
 }

@@ -2,6 +2,7 @@ import { createOptions } from '@/components/ui/forms/option';
 import type { TrackerTab } from '@/domain/tracker/tracker';
 
 export const TRACKER_TAB_LABELS: Record<TrackerTab, string> = {
+  all: 'All',
   tried: 'Tried',
   liked: 'Liked',
   toRetry: 'To Retry',

@@ -1,30 +1,27 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
-import type { TrackerFilter } from '@/domain/tracker/tracker';
+import type { TrackerCounts, TrackerFilter } from '@/domain/tracker/tracker';
+import { useTabLink } from '@/hooks/ui/useTabLink';
 import { parseTrackerTab } from './trackerTabs';
 
 interface TrackerFilterState {
-  filter: TrackerFilter;
+  /** Null until the initial tab is known. */
+  filter: TrackerFilter | null;
   updateFilter: (changes: Partial<TrackerFilter>) => void;
 }
 
-function buildTabFilter(tabParameter: string | undefined): TrackerFilter {
-  return { tab: parseTrackerTab(tabParameter), group: null, query: '' };
+function buildTabFilter(tab: string): TrackerFilter {
+  return { tab: parseTrackerTab(tab), group: null, query: '' };
 }
 
-/** A link with the `tab` route parameter opens that whole list, without an earlier search or group. */
-export function useTrackerFilter(): TrackerFilterState {
-  const { tab } = useLocalSearchParams<{ tab?: string }>();
-  const [filter, setFilter] = useState(() => buildTabFilter(tab));
+/**
+ * Only the first `counts` select a tab: All if nothing is tried, otherwise Tried.
+ * A link with the `tab` route parameter opens that whole list, without an earlier search or group.
+ */
+export function useTrackerFilter(counts: TrackerCounts | undefined): TrackerFilterState {
+  const [filter, setFilter] = useState<TrackerFilter | null>(null);
+  const openTab = useCallback((tab: string) => setFilter(buildTabFilter(tab)), []);
+  const linkedTab = useTabLink(openTab);
+  if (filter === null && counts) openTab(linkedTab ?? (counts.tried === 0 ? 'all' : 'tried'));
 
-  useFocusEffect(
-    useCallback(() => {
-      if (tab === undefined) return;
-      setFilter(buildTabFilter(tab));
-      // Removing the parameter lets a return from Food Detail keep the filter.
-      router.setParams({ tab: undefined });
-    }, [tab]),
-  );
-
-  return { filter, updateFilter: (changes) => setFilter({ ...filter, ...changes }) };
+  return { filter, updateFilter: (changes) => setFilter(filter && { ...filter, ...changes }) };
 }

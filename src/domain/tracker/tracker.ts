@@ -1,4 +1,5 @@
 import type { FoodGroup } from '@/lib/types';
+import { groupBy, indexBy } from '@/utils/collections';
 import { buildSearchIndex, type SearchIndex } from '@/utils/search';
 import { getFoodSearchTerms, isSelectableFood, sortFoodsByName } from '@/domain/foods/catalog';
 import { isFoodTried, listTriedFoods } from '@/domain/foods/feedingHistory';
@@ -6,23 +7,29 @@ import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { searchFoodIndex } from '@/domain/foods/foodSearch';
 import { listFoodStatuses, type FoodStatus } from '@/domain/foods/foodStatus';
 
-export type TrackerTab = 'tried' | 'liked' | 'toRetry' | 'notYet';
+export type TrackerTab = 'all' | 'tried' | 'liked' | 'toRetry' | 'notYet';
 
 export type TrackerCounts = Record<TrackerTab, number>;
 
 export type TrackerFilter = { tab: TrackerTab; group: FoodGroup | null; query: string };
 
-export type Tracker = { counts: TrackerCounts; index: SearchIndex<FoodStatus> };
+export type Tracker = {
+  counts: TrackerCounts;
+  index: SearchIndex<FoodStatus>;
+  /** The foods of the `all` tab in name order, which a new log does not change. */
+  statusesByGroup: Map<FoodGroup, FoodStatus[]>;
+};
 
 type TrackerResults = {
   rows: FoodStatus[];
-  /** Search matches outside the tab, including foods above the baby's age. */
+  /** Search matches outside the tab or group, including foods above the baby's age. */
   otherMatches: FoodStatus[];
-  /** What a query without a match may mean, from every tab. */
+  /** What a query without a match may mean, from every tab and group. */
   nearMatches: FoodStatus[];
 };
 
 const TAB_PREDICATES: Record<TrackerTab, (status: FoodStatus) => boolean> = {
+  all: (status) => isSelectableFood(status.food),
   tried: (status) => status.isTried,
   liked: (status) => status.isLiked,
   toRetry: (status) => status.isToRetry,
@@ -31,6 +38,7 @@ const TAB_PREDICATES: Record<TrackerTab, (status: FoodStatus) => boolean> = {
 
 export function countFoodsByTab(statuses: FoodStatus[]): TrackerCounts {
   return {
+    all: statuses.filter(TAB_PREDICATES.all).length,
     tried: statuses.filter(TAB_PREDICATES.tried).length,
     liked: statuses.filter(TAB_PREDICATES.liked).length,
     toRetry: statuses.filter(TAB_PREDICATES.toRetry).length,
@@ -39,29 +47,38 @@ export function countFoodsByTab(statuses: FoodStatus[]): TrackerCounts {
 }
 
 export function buildTracker(profile: FeedingProfile): Tracker {
-  const untriedFoods = [...profile.catalog.values()].filter(
-    (food) => isSelectableFood(food) && !isFoodTried(profile, food.id),
-  );
+  const selectableFoods = sortFoodsByName([...profile.catalog.values()].filter(isSelectableFood));
   const statuses = listFoodStatuses(profile, [
     ...listTriedFoods(profile),
-    ...sortFoodsByName(untriedFoods),
+    ...selectableFoods.filter((food) => !isFoodTried(profile, food.id)),
   ]);
+  const statusesByFoodId = indexBy(statuses, ({ food }) => food.id);
   return {
     counts: countFoodsByTab(statuses),
     index: buildSearchIndex(statuses, (status) => getFoodSearchTerms(status.food)),
+    statusesByGroup: groupBy(
+      selectableFoods.flatMap((food) => statusesByFoodId.get(food.id) ?? []),
+      ({ food }) => food.group,
+    ),
   };
 }
 
+export function hasQuery(filter: TrackerFilter): boolean {
+  return filter.query.trim() !== '';
+}
+
 export function filterTracker(tracker: Tracker, filter: TrackerFilter): TrackerResults {
-  const isInTab = TAB_PREDICATES[filter.tab];
-  const isInGroup = ({ food }: FoodStatus): boolean =>
-    filter.group === null || food.group === filter.group;
-  const results = searchFoodIndex(tracker.index, filter.query, ({ food }) => food.allergenIds);
-  const matches = results.matches.filter(isInGroup);
-  const hasQuery = filter.query.trim() !== '';
+  const { tab, group, query } = filter;
+  const isListed = (status: FoodStatus): boolean =>
+    TAB_PREDICATES[tab](status) && (group === null || status.food.group === group);
+  const { matches, nearMatches } = searchFoodIndex(
+    tracker.index,
+    query,
+    ({ food }) => food.allergenIds,
+  );
   return {
-    rows: matches.filter(isInTab),
-    otherMatches: hasQuery ? matches.filter((status) => !isInTab(status)) : [],
-    nearMatches: results.nearMatches.filter(isInGroup),
+    rows: matches.filter(isListed),
+    otherMatches: hasQuery(filter) ? matches.filter((status) => !isListed(status)) : [],
+    nearMatches,
   };
 }

@@ -10,15 +10,15 @@ import { useFoodTracker } from '@/hooks/tracker/useFoodTracker';
 
 export default function FoodTrackerScreen(): ReactElement {
   const trackerQuery = useFoodTracker(useActiveBaby().id);
-  const { filter, updateFilter } = useTrackerFilter();
+  const { filter, updateFilter } = useTrackerFilter(trackerQuery.data?.counts);
 
   return (
     <Screen>
       <TabHeader title="Foods" />
       <QueryView query={trackerQuery}>
-        {(tracker) => (
-          <TrackerList tracker={tracker} filter={filter} onFilterChange={updateFilter} />
-        )}
+        {(tracker) =>
+          filter && <TrackerList tracker={tracker} filter={filter} onFilterChange={updateFilter} />
+        }
       </QueryView>
       <LogFoodButton />
     </Screen>

@@ -12,6 +12,8 @@ const variantClasses = {
   control: 'font-strong text-control',
   caption: 'font-regular text-caption',
   captionStrong: 'font-strong text-caption',
+  small: 'font-regular text-overline',
+  smallStrong: 'font-strong text-overline',
   overline: 'font-strong text-overline uppercase tracking-[0.5px]',
 };
 
