@@ -1,9 +1,13 @@
+import { z } from '@hono/zod-openapi';
 import type { Pool } from 'pg';
 import type { User } from '../account/schemas.js';
+import { reactionSchema, symptomsSchema } from '../foodLogs/schemas.js';
 import { createHouseholdChangedError } from '../households/access.js';
 import { withFormerHouseholdLock } from '../households/formerAccess.js';
+import { findRows } from '../records/queries.js';
 import type { SyncedRecord } from '../records/record.js';
-import type { SyncedResource } from '../records/resource.js';
+import type { Row, SyncedResource } from '../records/resource.js';
+import { exceedsReaction, hasReaction } from '../shared/severity.js';
 import { MINUTE_MS } from '../time.js';
 import type { PushResult } from './batchResolver.js';
 import { parseItem, type ParsedItem } from './parseItem.js';
@@ -12,6 +16,8 @@ import { storeItems } from './pushBatch.js';
 /** A record seems younger by the time that its request was in transit. */
 const TRANSIT_TOLERANCE_MS = MINUTE_MS;
 
+const reactionValuesSchema = z.object({ reaction: reactionSchema, symptoms: symptomsSchema });
+
 interface Delivery {
   householdId: string;
   /** The phone's clock when it sent the request. */
@@ -19,22 +25,38 @@ interface Delivery {
   items: unknown[];
 }
 
-/**
- * Compares ages and not times, so that a wrong clock on the phone cancels out. A deletion is never
- * delivered, because setting the clock back would make it seem old enough.
- */
-function isDeliverable(item: ParsedItem<SyncedRecord>, sentAt: string, minAgeMs: number): boolean {
-  if (!item.isValid || item.record.deleted) return false;
-  if (item.pushFields.isReturned) return true;
-
-  const ageMs = Date.parse(sentAt) - Date.parse(item.record.updatedAt);
+/** Compares ages and not times, so that a wrong clock on the phone cancels out. */
+function wasWrittenBeforeEnd(record: SyncedRecord, sentAt: string, minAgeMs: number): boolean {
+  const ageMs = Date.parse(sentAt) - Date.parse(record.updatedAt);
   const wasClockCorrected = ageMs < 0;
   return wasClockCorrected || ageMs >= minAgeMs - TRANSIT_TOLERANCE_MS;
 }
 
+/** True for a log with a severity or a symptom that the household lacks. */
+function hasUnreportedReaction(record: SyncedRecord, storedRows: Row<SyncedRecord>[]): boolean {
+  const reaction = reactionValuesSchema.safeParse(record).data;
+  if (!reaction) return false;
+
+  const storedRow = storedRows.find((row) => row.record.id === record.id);
+  if (!storedRow) return hasReaction(reaction);
+  return exceedsReaction(reaction, reactionValuesSchema.parse(storedRow.record));
+}
+
+/** A deletion is never delivered, because setting the clock back would make it seem old enough. */
+function isDeliverable(
+  item: ParsedItem<SyncedRecord>,
+  storedRows: Row<SyncedRecord>[],
+  { sentAt, minAgeMs }: { sentAt: string; minAgeMs: number },
+): boolean {
+  if (!item.isValid || item.record.deleted) return false;
+  if (item.pushFields.isReturned || hasUnreportedReaction(item.record, storedRows)) return true;
+  return wasWrittenBeforeEnd(item.record, sentAt, minAgeMs);
+}
+
 /**
- * Stores the records that a former member made before their membership ended, with a member's
- * rights. The results hold neither the household's rows nor the reason for a rejection.
+ * Stores a former member's reactions, and the records that they made before their membership ended,
+ * with a member's rights. The results hold neither the household's rows nor the reason for a
+ * rejection.
  */
 export function deliverBatch<Item extends SyncedRecord>(
   pool: Pool,
@@ -51,8 +73,10 @@ export function deliverBatch<Item extends SyncedRecord>(
     sessionUser,
     { householdId, now },
     async (client, lock, endedAt) => {
-      const minAgeMs = now.getTime() - endedAt.getTime();
-      const deliverableItems = items.filter((item) => isDeliverable(item, sentAt, minAgeMs));
+      const keys = items.map((item) => item.key).filter((key) => key !== undefined);
+      const storedRows = await findRows(client, resource, householdId, keys);
+      const timing = { sentAt, minAgeMs: now.getTime() - endedAt.getTime() };
+      const deliverableItems = items.filter((item) => isDeliverable(item, storedRows, timing));
       const results = await storeItems(client, lock, resource, deliverableItems);
 
       const storedItems = new Set(deliverableItems.filter((_, index) => !results[index]?.error));

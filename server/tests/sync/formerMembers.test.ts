@@ -35,6 +35,7 @@ function deliverRecord(
 }
 
 const BEFORE_REMOVAL = getInstant(-2 * HOUR_MS);
+const AFTER_REMOVAL = getInstant(-HOUR_MS / 2);
 
 describe.each([
   ['is right', 0],
@@ -61,6 +62,28 @@ describe('a delivery', () => {
     await deliverRecord(member, '/foodlogs', buildFoodLog({ updatedAt: getInstant(DAY_MS) }));
 
     expect((await pullPage(owner)).foodLogs).toHaveLength(1);
+  });
+
+  it('stores a new reaction whose latest edit came after the removal', async () => {
+    const { owner, member } = await createFormerMember();
+    const log = buildFoodLog({ reaction: 'severe', updatedAt: AFTER_REMOVAL });
+
+    await deliverRecord(member, '/foodlogs', log);
+
+    expect((await pullPage(owner)).foodLogs).toMatchObject([{ reaction: 'severe' }]);
+  });
+
+  it.each([
+    ['can raise', 'severe', 'severe'],
+    ['cannot lower', 'mild', 'moderate'],
+  ])('%s a reaction by an edit after the removal', async (_title, reaction, expectedReaction) => {
+    const { owner, member } = await createFormerMember();
+    const log = await storeRecord(owner, '/foodlogs', buildFoodLog({ reaction: 'moderate' }));
+    const edit = { reaction, updatedAt: AFTER_REMOVAL, baseRevision: log.revision };
+
+    await deliverRecord(member, '/foodlogs', { ...log, ...edit });
+
+    expect((await pullPage(owner)).foodLogs).toMatchObject([{ reaction: expectedReaction }]);
   });
 
   it('reveals nothing of the row that it merges with', async () => {
