@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { storeServerRows } from '@/db/serverRowWrites';
+import { openUrgentNotice } from '@/lib/navigation';
 import { findSevereAlert } from '@/services/severeAlertService';
 import { buildFoodLog, NOW, TODAY } from '@tests/support/factories';
-import { tapButton } from '@tests/support/gestures';
+import { pressBackButton, tapButton } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 import { createTestSession } from '@tests/support/testSession';
 
@@ -32,6 +33,23 @@ describe('a severe reaction that a sync brought', () => {
     await tapButton('See what to do');
 
     expect(screen).toHavePathname('/urgent-notice');
+  });
+
+  it('is closed by the back button', async () => {
+    const { backHandler, databaseStore } = await renderAfterSeverePull();
+    await screen.findByText('Léa’s reaction is severe');
+
+    await pressBackButton(backHandler);
+
+    expect(await findSevereAlert(await createTestSession({ databaseStore }), TODAY)).toBeNull();
+  });
+
+  it('leaves the back button to an emergency screen that covers it', async () => {
+    const { backHandler } = await renderAfterSeverePull();
+    await screen.findByText('Léa’s reaction is severe');
+    await act(async () => openUrgentNotice());
+
+    expect(await pressBackButton(backHandler)).toBe(false);
   });
 
   it('is not shown again once it is closed', async () => {

@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import type { PlatformServices } from '@/platform/types';
 
 type Name = string | RegExp;
 
@@ -13,6 +14,12 @@ export async function tapByRole(role: string, name: Name) {
 
 export function tapButton(name: Name) {
   return tapByRole('button', name);
+}
+
+/** Sends Android's back press to the latest listener, and returns whether it was consumed. */
+export function pressBackButton(backHandler: PlatformServices['backHandler']) {
+  const listener = jest.mocked(backHandler.addEventListener).mock.lastCall?.[1];
+  return act(async () => listener?.({ type: 'hardwareBackPress', timeStamp: Date.now() }));
 }
 
 export async function fillField(label: string, text: string) {
