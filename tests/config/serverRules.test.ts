@@ -1,12 +1,16 @@
 import openApiDocument from '@/../server/openapi.json';
 import { CORRECTION_END_MONTHS, PRETERM_THRESHOLD_DAYS } from '@/../server/src/babies/correctedAge';
 import { STAGE_AGE_RANGES } from '@/../server/src/content/stages';
+import { MAX_REACTION_FILE_COUNT } from '@/../server/src/photos/limits';
 import { validateQuestion } from '@/domain/advice/questions';
 import { ALLERGEN_IDS } from '@/domain/allergens/allergenState';
 import { getBabyAge, MAX_AGE_MONTHS, STAGE_MONTHS, STAGES } from '@/domain/babies/age';
 import { validateBabyDraft } from '@/domain/babies/babyDraft';
+import { validateContactDraft } from '@/domain/contacts/contactDraft';
 import { matchesDiet } from '@/domain/foods/catalog';
 import { getCustomFoodId, validateCustomFoodDraft } from '@/domain/foods/customFood';
+import { getNoteLimit } from '@/domain/logging/notes';
+import { MAX_PHOTO_COUNT } from '@/domain/photos/photos';
 import { MAX_SERVINGS, MIN_SERVINGS } from '@/domain/recipes/recipeScaling';
 import type { Diet } from '@/lib/types';
 import { validateDisplayName } from '@/services/accountService';
@@ -84,6 +88,18 @@ describe('the app and the server agree on', () => {
       validateText: validateDisplayName,
     },
     {
+      field: 'a contact’s name',
+      schema: schemas.Contact.properties.name,
+      validateText: (name: string) => validateContactDraft({ name, phoneNumber: '911' }),
+    },
+    {
+      field: 'a contact’s phone number',
+      // Only the app requires 3 digits.
+      schema: { ...schemas.Contact.properties.phoneNumber, minLength: 3 },
+      validateText: (text: string) =>
+        validateContactDraft({ name: 'Sam', phoneNumber: '1'.repeat(text.length) }),
+    },
+    {
       field: 'a question',
       schema: schemas.Question.properties.text,
       validateText: (text: string) => validateQuestion({ babyId: null, text }),
@@ -102,6 +118,16 @@ describe('the app and the server agree on', () => {
     const { id, name } = schemas.CustomFood.properties;
 
     expect(getCustomFoodId('x'.repeat(name.maxLength)).length).toBeLessThanOrEqual(id.maxLength);
+  });
+
+  it('the length of a doctor visit’s merged note', () => {
+    const { maxLength } = schemas.DoctorVisit.properties.note;
+
+    expect(getNoteLimit('x'.repeat(maxLength))).toBe(maxLength);
+  });
+
+  it('a photo limit per reaction that fits the photos of 4 offline phones', () => {
+    expect(MAX_REACTION_FILE_COUNT).toBe(4 * MAX_PHOTO_COUNT);
   });
 
   it('the range of a recipe’s servings', () => {

@@ -4,6 +4,7 @@ import { ApiError } from '../http/errors.js';
 import { findRows, setRevision, upsertRows } from '../records/queries.js';
 import type { Row } from '../records/resource.js';
 import { updateRow } from '../records/updateRow.js';
+import { MAX_HOUSEHOLD_FILE_COUNT, MAX_REACTION_FILE_COUNT } from './limits.js';
 import {
   countFiles,
   deleteFiles,
@@ -13,10 +14,6 @@ import {
 } from './queries.js';
 import { reactionPhotoResource } from './resource.js';
 import type { ReactionPhoto } from './schemas.js';
-
-/** The app allows 3, and each phone that is offline can add as many. */
-const MAX_REACTION_FILE_COUNT = 12;
-const MAX_HOUSEHOLD_FILE_COUNT = 300;
 
 export function createMissingPhotoError(photoId: string): ApiError {
   return new ApiError('not_found', `The household has no photo ${photoId}`);
