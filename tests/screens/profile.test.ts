@@ -9,7 +9,7 @@ import {
 import { buildFoodLog } from '@tests/support/factories';
 import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
-import { respondWithError, respondWithJson } from '@tests/support/testNetwork';
+import { dropRequest, respondWithError, respondWithJson } from '@tests/support/testNetwork';
 
 describe('Profile', () => {
   it('saves the user’s name without a connection', async () => {
@@ -170,7 +170,7 @@ describe('account deletion', () => {
     expect(await screen.findByText(/^Your account was deleted, so its data/)).toBeVisible();
   });
 
-  it('asks again when the user has just become the owner', async () => {
+  async function confirmDeletionAsNewOwner() {
     const routes = {};
     await renderApp('/profile/delete-account', { user: { role: 'member' }, routes });
     await tapButton('Delete my account');
@@ -179,10 +179,26 @@ describe('account deletion', () => {
       'POST /account/reconcile': respondWithAccount({ role: 'owner' }),
       'DELETE /account': respondWithError(409, 'role_changed'),
     });
-
     await tapButton('Delete for good');
+    return routes;
+  }
+
+  it('asks again when the user has just become the owner', async () => {
+    await confirmDeletionAsNewOwner();
 
     expect(await screen.findByText('You’re now the family’s owner')).toBeVisible();
+  });
+
+  it('stops saying that nothing was deleted when a second attempt gets no response', async () => {
+    const routes = await confirmDeletionAsNewOwner();
+    await screen.findByText(/^Nothing was deleted/);
+    Object.assign(routes, { 'DELETE /account': dropRequest });
+
+    await tapButton('Delete my account');
+    await tapButton('Delete for good');
+
+    await screen.findByText('Deleting your account needs a connection.');
+    expect(screen.queryByText(/^Nothing was deleted/)).toBeNull();
   });
 
   it('needs a connection, and says that it cancels no subscription', async () => {

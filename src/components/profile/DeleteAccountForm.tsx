@@ -56,6 +56,7 @@ export function DeleteAccountForm({ members }: DeleteAccountFormProps): ReactEle
         isDestructive: true,
       });
       if (!isConfirmed) return;
+      setHasRoleChanged(false);
       await sessionManager.deleteAccount(user.role, applicableChoice);
     },
     (error) => {
