@@ -28,7 +28,7 @@ export function MemberRow({ member }: MemberRowProps): ReactElement {
     const isConfirmed = await requestConfirmation({
       title: `Remove ${name}?`,
       message:
-        'They lose access right away. Their logs stay with your family, except any that their phone hasn’t synced yet.',
+        'They lose access right away. Their logs stay with your family. Any that are still on their phone will arrive if it connects within 14 days.',
       confirmLabel: 'Remove',
       isDestructive: true,
     });
