@@ -50,9 +50,9 @@ test('what the baby can eat', async ({ phone }) => {
   await scrollToHeading(phone, 'Eats already');
   await captureScreen(phone, 'feeding-summary-contacts');
 
-  await phone.fillField('Check a food', 'oat');
+  await phone.fillField('Check a food or paste a label', 'oat');
   await captureScreen(phone, 'food-check');
-  await phone.fillField('Check a food', 'banana muffin');
+  await phone.fillField('Check a food or paste a label', 'banana muffin');
   await captureScreen(phone, 'food-check-unknown');
 });
 

@@ -35,7 +35,9 @@ export async function buildAvoidanceRecords(
   changes: AvoidanceChange[],
   now: Date,
 ): Promise<RecordChanges> {
-  const storedFoodIds = (await selectCustomFoods(transaction)).map(({ id }) => id);
+  const storedFoodIds = (await selectCustomFoods(transaction))
+    .filter(({ status }) => status !== 'deleted')
+    .map(({ id }) => id);
   const storedStates = await selectFoodStates(transaction, babyId);
   return {
     customFoods: changes

@@ -1,8 +1,8 @@
 import { selectCustomFoods } from '@/db/recordQueries';
 import { buildCatalog, type Catalog } from '@/domain/foods/catalog';
 import {
-  buildCustomFood,
-  getCustomFoodId,
+  combineWithStoredFood,
+  createCustomFood,
   validateCustomFoodDraft,
   type CustomFoodDraft,
 } from '@/domain/foods/customFood';
@@ -24,10 +24,9 @@ export async function saveCustomFood(
   now: Date,
 ): Promise<string> {
   assertValid(validateCustomFoodDraft(draft));
-  const foodId = getCustomFoodId(draft.name);
-  await updateRecords(session, async (transaction) => {
-    const savedFood = (await selectCustomFoods(transaction)).find(({ id }) => id === foodId);
-    return { customFoods: [buildCustomFood(draft, savedFood, now)] };
-  });
-  return foodId;
+  const food = createCustomFood(draft, await selectCustomFoods(session.database), now);
+  await updateRecords(session, async (transaction) => ({
+    customFoods: [combineWithStoredFood(food, await selectCustomFoods(transaction), now)],
+  }));
+  return food.id;
 }

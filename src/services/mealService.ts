@@ -1,7 +1,11 @@
+import { selectLogsWithIngredients } from '@/db/customFoodQueries';
 import type { Queryable } from '@/db/database';
-import { selectLogsById, selectMealLogs } from '@/db/foodLogQueries';
-import { getLogDate, toIsoDate, type IsoDate } from '@/utils/dates';
+import { selectLogsById, selectLogsSince, selectMealLogs } from '@/db/foodLogQueries';
+import { selectCustomFoods } from '@/db/recordQueries';
+import { getLogDate, getPeriodStart, toIsoDate, type IsoDate } from '@/utils/dates';
 import { getBabyAge } from '@/domain/babies/age';
+import { listNewFoodsToStore } from '@/domain/dishes/newFoods';
+import { addItem, listPrefillItems } from '@/domain/logging/draftItems';
 import { getDefaultTexture } from '@/domain/logging/foodValues';
 import {
   createEditDraft,
@@ -12,21 +16,29 @@ import {
   type MealPrefill,
 } from '@/domain/logging/mealDraft';
 import { buildDeletedLog, buildMealLogs, listSuspectLogs } from '@/domain/logging/mealLogs';
+import { findRecipe } from '@/domain/logging/mealItems';
 import { buildMealOptions, type MealOptions } from '@/domain/logging/mealOptions';
-import { buildLogEntries, type LogEntry } from '@/domain/logging/meals';
+import {
+  buildLogEntries,
+  groupIntoMeals,
+  includesLog,
+  type LogEntry,
+} from '@/domain/logging/meals';
 import { validateMealDraft } from '@/domain/logging/mealValidation';
 import { summarizeSave, type SavedMeal } from '@/domain/logging/savedMeal';
 import { getEndedPauses, hasPauses, type Pauses } from '@/domain/reactions/pauses';
 import { assertValid } from '@/utils/validation';
-import type { FoodLog } from '@/lib/types';
+import type { FoodLog, Recipe } from '@/lib/types';
 import { listBabies, requireBaby } from '@/services/babyService';
 import { loadCatalog } from '@/services/catalogService';
-import { findContentItem } from '@/services/contentService';
+import { listContent } from '@/services/contentService';
 import { loadFeedingHistory, loadFeedingProfile } from '@/services/feedingProfileService';
 import { writePhotoEdits } from '@/services/photoService';
 import { updateRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 import { removeDuplicates } from '@/utils/collections';
+
+const RECENT_MEAL_DAY_COUNT = 7;
 
 /** What opens the Log sheet: a new meal, optionally prefilled, or the logs of one meal to edit. */
 export type MealSource = ({ babyId: string } & MealPrefill) | { logIds: string[] };
@@ -48,7 +60,11 @@ export async function getMealOptions(
       id === activeBabyId ? activeProfile : loadFeedingProfile(session, id, today),
     ),
   );
-  return buildMealOptions(activeProfile, profiles);
+  const startDate = getPeriodStart(today, RECENT_MEAL_DAY_COUNT);
+  const recentLogs = await selectLogsSince(session.database, activeBabyId, startDate);
+  const recipes = await listRecipes(session);
+  const recentMeals = groupIntoMeals(buildLogEntries(recentLogs, activeProfile.catalog, recipes));
+  return buildMealOptions(activeProfile, profiles, recipes, recentMeals);
 }
 
 export async function openMealDraft(
@@ -59,12 +75,15 @@ export async function openMealDraft(
   if ('logIds' in source) return openEditDraft(session.database, source.logIds);
 
   const baby = await requireBaby(session.database, source.babyId);
-  const recipe = source.recipeId
-    ? await findContentItem(session, 'recipes', source.recipeId)
-    : null;
+  const recipes = await listRecipes(session);
+  const recipe = findRecipe(recipes, source);
   const age = getBabyAge(baby, source.time ? getLogDate(source.time) : toIsoDate(now));
   const texture = getDefaultTexture(baby.feedingStyle, age, recipe?.textures ?? []);
-  return createMealDraft(session.generateId(), baby.id, texture, source);
+  const draft = createMealDraft(session.generateId(), baby.id, texture, { time: source.time });
+  return listPrefillItems({ catalog: await loadCatalog(session), recipes }, source).reduce(
+    addItem,
+    draft,
+  );
 }
 
 /**
@@ -87,7 +106,8 @@ export async function saveMeal(
   await updateRecords(session, async (transaction) => {
     save = await prepareSave(session, transaction, draft, now);
     await writePhotoEdits(transaction, save.suspectLogs, draft, now);
-    return { foodLogs: save.foodLogs };
+    const customFoods = listNewFoodsToStore(draft, await selectCustomFoods(transaction), now);
+    return { customFoods, foodLogs: save.foodLogs };
   });
   return save.savedMeal;
 }
@@ -110,21 +130,25 @@ export async function deleteLogs(
 export function restoreLogs(session: Session, logIds: string[], now: Date): Promise<void> {
   const updatedAt = now.toISOString();
   return updateRecords(session, async (transaction) => {
-    const logs = await selectLogsById(transaction, logIds);
+    const logs = await selectLogsWithIngredients(transaction, logIds);
     return { foodLogs: logs.map((log) => ({ ...log, deleted: false, updatedAt })) };
   });
 }
 
-/** Adds the food to each log. */
+/** Adds the food and the recipe to each log. */
 export async function loadLogEntries(session: Session, logs: FoodLog[]): Promise<LogEntry[]> {
-  return buildLogEntries(logs, await loadCatalog(session));
+  return buildLogEntries(logs, await loadCatalog(session), await listRecipes(session));
+}
+
+async function listRecipes(session: Session): Promise<Recipe[]> {
+  return (await listContent(session, 'recipes')) ?? [];
 }
 
 async function openEditDraft(database: Queryable, logIds: string[]): Promise<MealDraft> {
-  const [firstLog, ...otherLogs] = await selectLogsById(database, logIds);
+  const [firstLog, ...otherLogs] = await selectLogsWithIngredients(database, logIds);
   if (!firstLog) throw new Error(`logIds must name a stored log, received [${logIds.join()}]`);
   const siblingLogs = (await selectMealLogs(database, firstLog.mealId)).filter(
-    (log) => log.eatenAt === firstLog.eatenAt && !logIds.includes(log.id),
+    (log) => log.eatenAt === firstLog.eatenAt && !includesLog([firstLog, ...otherLogs], log),
   );
   return createEditDraft([firstLog, ...otherLogs], siblingLogs);
 }
@@ -156,7 +180,7 @@ async function prepareDeletion(
   now: Date,
 ): Promise<FoodLog[]> {
   const tombstones: FoodLog[] = [];
-  for (const log of await selectLogsById(database, logIds)) {
+  for (const log of await selectLogsWithIngredients(database, logIds)) {
     tombstones.push(buildDeletedLog(log, await selectMealLogs(database, log.mealId), now));
   }
   return tombstones;

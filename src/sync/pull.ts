@@ -3,6 +3,7 @@ import { RECORD_TYPES, type RecordType, type ServerRow } from '@/db/recordTypes'
 import { storeServerRows } from '@/db/serverRowWrites';
 import { serverCacheTable } from '@/db/stateTables';
 import type { Changes } from '@/lib/types';
+import { reconcileCustomFoods } from '@/sync/customFoodRecords';
 import type { SyncContext } from '@/sync/syncContext';
 
 /** The `since` value that requests everything. */
@@ -26,8 +27,19 @@ export async function pullChanges(context: SyncContext): Promise<PullSummary> {
 
     if (hasChanges(page)) changes.emit('household');
     if (page.members) hasMemberChanges = true;
-    if (!page.hasMore) return { hasMemberChanges };
+    if (!page.hasMore) break;
   }
+  await reconcilePulledFoods(context);
+  return { hasMemberChanges };
+}
+
+/** Runs after the last page, since any page can hold a merged food's records. */
+async function reconcilePulledFoods({ database, changes }: SyncContext): Promise<void> {
+  let hasFoodChanges = false;
+  await database.runTransaction(async (transaction) => {
+    hasFoodChanges = await reconcileCustomFoods(transaction);
+  });
+  if (hasFoodChanges) changes.emit('household');
 }
 
 async function storePage(transaction: Queryable, page: Changes): Promise<void> {

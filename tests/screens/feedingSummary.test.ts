@@ -24,7 +24,7 @@ it('opens from the line on Today, with each reason and what it hides in', async 
 it('answers a food check with the reason', async () => {
   await renderApp('/feeding-summary', OAT_FPIES);
 
-  await fillField('Check a food', 'rusks');
+  await fillField('Check a food or paste a label', 'rusks');
 
   expect(screen.getByRole('button', { name: /^Rusks/ })).toHaveTextContent(
     /made from oats.*Don’t give/,
@@ -34,7 +34,7 @@ it('answers a food check with the reason', async () => {
 it('does not answer for a dish with the answer for one ingredient', async () => {
   await renderApp('/feeding-summary');
 
-  await fillField('Check a food', 'banana muffin');
+  await fillField('Check a food or paste a label', 'banana muffin');
 
   expect(screen.getByText('We don’t know that food')).toBeVisible();
 });

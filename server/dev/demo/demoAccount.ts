@@ -3,6 +3,7 @@ import type { Pool } from 'pg';
 import { createUser, findUserByEmail, updateUser } from '../../src/account/queries.js';
 import type { User } from '../../src/account/schemas.js';
 import { babyResource } from '../../src/babies/resource.js';
+import { customFoodResource } from '../../src/customFoods/resource.js';
 import { addFavorite } from '../../src/favorites/queries.js';
 import { foodLogResource } from '../../src/foodLogs/resource.js';
 import { progressResource } from '../../src/progress/resource.js';
@@ -11,6 +12,7 @@ import type { SyncedResource } from '../../src/records/resource.js';
 import { pushBatch } from '../../src/sync/pushBatch.js';
 import { getDemoInstant, TODAY_INDEX } from './calendar.js';
 import { buildDemoBaby, buildDemoProgress } from './demoBaby.js';
+import { buildDemoDish } from './demoDish.js';
 import { buildDemoLogs } from './demoLogs.js';
 
 const FAVORITE_RECIPE_ID = 'little-banana-pancakes';
@@ -61,6 +63,7 @@ export async function createDemoAccountIfMissing(
   const baby = buildDemoBaby(now);
   const user = await createUser(pool, email, new Date(baby.createdAt));
   await pushNewRecords(pool, user, babyResource, [baby]);
+  await pushNewRecords(pool, user, customFoodResource, [buildDemoDish(now)]);
   await pushNewRecords(pool, user, foodLogResource, buildDemoLogs(baby.id, now));
   await pushNewRecords(pool, user, progressResource, buildDemoProgress(baby.id, now));
   await addFavorite(pool, user.id, FAVORITE_RECIPE_ID, now);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { FoodLog } from '../../src/foodLogs/schemas.js';
 import { addMilliseconds, MINUTE_MS } from '../../src/time.js';
 import { getDemoInstant, TODAY_INDEX } from './calendar.js';
+import { DEMO_DISH_FOOD_IDS, DEMO_DISH_ID } from './demoDish.js';
 import { DAILY_MEALS, FINGER_FOOD_IDS, LOVED_FOOD_IDS, SNACKS, type Rotation } from './menu.js';
 
 const FIRST_MASHED_DAY_INDEX = 28;
@@ -53,6 +54,20 @@ function listSnacks(now: Date): Meal[] {
   }));
 }
 
+function buildDishMeal(now: Date): Meal {
+  const dayIndex = TODAY_INDEX - 1;
+  return {
+    dayIndex,
+    eatenAt: getDemoInstant(now, dayIndex, 15, 30),
+    offers: DEMO_DISH_FOOD_IDS.map((foodId) => ({
+      foodId,
+      dishId: DEMO_DISH_ID,
+      form: 'mashed',
+      amount: 'some',
+    })),
+  };
+}
+
 function buildMealLogs(babyId: string, { dayIndex, eatenAt, offers }: Meal): FoodLog[] {
   const mealId = randomUUID();
   const reactionOnsetAt = addMilliseconds(eatenAt, REACTION_DELAY_MS).toISOString();
@@ -87,7 +102,7 @@ function buildMealLogs(babyId: string, { dayIndex, eatenAt, offers }: Meal): Foo
 export function buildDemoLogs(babyId: string, now: Date): FoodLog[] {
   const dayIndexes = Array.from({ length: TODAY_INDEX + 1 }, (_, dayIndex) => dayIndex);
   const dailyMeals = dayIndexes.flatMap((dayIndex) => listDailyMeals(now, dayIndex));
-  return [...dailyMeals, ...listSnacks(now)]
+  return [...dailyMeals, ...listSnacks(now), buildDishMeal(now)]
     .filter((meal) => meal.eatenAt <= now)
     .flatMap((meal) => buildMealLogs(babyId, meal));
 }

@@ -7,9 +7,10 @@ import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import type { AvoidanceChange } from '@/domain/foods/avoidance';
-import { buildCatalog, getFood, type Catalog } from '@/domain/foods/catalog';
+import { buildCatalog, getFood, listCustomFoods, type Catalog } from '@/domain/foods/catalog';
 import {
-  buildCustomFood,
+  createCustomFood,
+  findCustomFoodByName,
   validateCustomFoodDraft,
   type CustomFoodDraft,
 } from '@/domain/foods/customFood';
@@ -17,8 +18,12 @@ import { useFoodSearch } from '@/hooks/foods/useFoodSearch';
 
 export type FoodChoice = Omit<AvoidanceChange, 'avoidance'>;
 
-function createFoodChoice(draft: CustomFoodDraft): FoodChoice {
-  const newFood = buildCustomFood(draft, undefined, new Date());
+/** An archived food of that name is chosen as it is. */
+function createFoodChoice(catalog: Catalog, draft: CustomFoodDraft): FoodChoice {
+  const customFoods = listCustomFoods(catalog);
+  const archivedFood = findCustomFoodByName(customFoods, draft.name);
+  if (archivedFood) return { food: getFood(catalog, archivedFood.id) };
+  const newFood = createCustomFood(draft, customFoods, new Date());
   return { food: getFood(buildCatalog([], [newFood]), newFood.id), newFood };
 }
 
@@ -58,7 +63,7 @@ export function AvoidFoodResults({
             titleColor="link"
             subtitle="As a food of your own"
             leading={<IconTile icon="add" tone="coral" />}
-            onPress={() => onSelect(createFoodChoice(newFoodDraft))}
+            onPress={() => onSelect(createFoodChoice(catalog, newFoodDraft))}
           />
         )}
       </RowGroup>

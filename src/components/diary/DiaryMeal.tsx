@@ -8,11 +8,12 @@ import { Button } from '@/components/ui/buttons/Button';
 import { Card } from '@/components/ui/layout/Card';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
-import { listMealNotes, type Meal } from '@/domain/logging/meals';
+import { listMealItems, listMealNotes, type Meal } from '@/domain/logging/meals';
 import { useAuthorName } from '@/hooks/caregivers/useAuthorName';
 import type { DateFormatter } from '@/utils/formatDate';
-import { MealFoodRow } from './MealFoodRow';
+import { MealItemRow } from './MealItemRow';
 import { MealReactionRow } from './MealReactionRow';
+import { SaveAsDishButton } from './SaveAsDishButton';
 
 interface DiaryMealProps {
   meal: Meal;
@@ -26,7 +27,7 @@ export function DiaryMeal({ meal, dateFormatter }: DiaryMealProps): ReactElement
   const { formatTime, formatLogTime } = dateFormatter;
   const timeText = formatTime(meal.eatenAt, meal.utcOffsetMinutes);
   const authorName = getAuthorName(meal.entries[0].log.createdByUserId);
-  const foodIds = meal.entries.map(({ food }) => food.id);
+  const items = listMealItems(meal);
 
   return (
     <SwipeableLog logIds={meal.logIds}>
@@ -52,8 +53,8 @@ export function DiaryMeal({ meal, dateFormatter }: DiaryMealProps): ReactElement
           />
         </View>
         <View className="gap-2 border-b border-border pb-3">
-          {meal.entries.map((entry) => (
-            <MealFoodRow key={entry.log.id} entry={entry} />
+          {items.map((item) => (
+            <MealItemRow key={item.key} meal={meal} item={item} />
           ))}
           <MealReactionRow meal={meal} />
           {listMealNotes(meal).map((note) => (
@@ -62,12 +63,15 @@ export function DiaryMeal({ meal, dateFormatter }: DiaryMealProps): ReactElement
             </AppText>
           ))}
         </View>
-        <Button
-          variant="link"
-          icon="repeat"
-          label="Log this meal again"
-          onPress={() => openLogSheet({ babyId: meal.babyId, foodIds })}
-        />
+        <View className="flex-row flex-wrap justify-around gap-x-2">
+          <Button
+            variant="link"
+            icon="repeat"
+            label="Log this meal again"
+            onPress={() => openLogSheet({ babyId: meal.babyId, pastItems: items })}
+          />
+          {items.length > 1 && <SaveAsDishButton meal={meal} />}
+        </View>
       </Card>
     </SwipeableLog>
   );

@@ -21,7 +21,11 @@ export function FeedingOverviewContent({ overview }: FeedingOverviewContentProps
 
   return (
     <ScreenContent refreshControl={refreshControl}>
-      <SearchField label="Check a food" value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        label="Check a food or paste a label"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       {query === '' ? (
         <>
           <DontGiveSection overview={overview} />

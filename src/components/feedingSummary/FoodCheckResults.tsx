@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { LabelCheckResults } from '@/components/dishes/LabelCheckResults';
 import { formatFoodCaption } from '@/components/foods/foodText';
 import { FoodTile } from '@/components/foods/FoodTile';
 import { VerdictBadge } from '@/components/foods/VerdictBadge';
@@ -10,6 +11,7 @@ import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { getFoodVerdict, type Verdict } from '@/domain/foods/verdict';
 import { getReasonLevel } from '@/domain/foods/verdictReasons';
 import { explainVerdict } from '@/domain/foods/verdictText';
+import { isIngredientList } from '@/domain/labels/labelCheck';
 import { useFoodSearch } from '@/hooks/foods/useFoodSearch';
 import { openFoodDetail } from '@/lib/navigation';
 
@@ -26,11 +28,14 @@ interface FoodCheckResultsProps {
 
 /** The answer for a near match, such as banana for "banana muffin", is not one for the query. */
 export function FoodCheckResults({ profile, query }: FoodCheckResultsProps): ReactElement {
-  const { foods, isNearMatch } = useFoodSearch(profile.catalog, query);
+  const { foods, isNearMatch, hasExactMatch } = useFoodSearch(profile.catalog, query);
+  const isUnknown = isNearMatch || foods.length === 0;
 
+  if (isIngredientList(query) && !hasExactMatch)
+    return <LabelCheckResults profile={profile} labelText={query} />;
   return (
     <>
-      {(isNearMatch || foods.length === 0) && (
+      {isUnknown && (
         <Notice
           tone="yellow"
           icon="help-circle"

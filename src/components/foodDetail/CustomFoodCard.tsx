@@ -1,36 +1,39 @@
 import type { ReactElement } from 'react';
-import { IconTile } from '@/components/ui/display/IconTile';
-import { ListRow } from '@/components/ui/layout/ListRow';
+import { CustomFoodActions } from '@/components/dishes/CustomFoodActions';
+import { IngredientsCard } from '@/components/dishes/IngredientsCard';
+import { Button } from '@/components/ui/buttons/Button';
 import { Notice } from '@/components/ui/feedback/Notice';
-import { RowGroup } from '@/components/ui/layout/RowGroup';
-import { useOpenOverlay } from '@/contexts/OverlayContext';
-import type { FoodSummary } from '@/domain/foods/catalog';
-import { FOOD_GROUP_LABELS } from '@/utils/labels';
-import { CustomFoodSheet } from '@/components/foods/CustomFoodSheet';
+import { openFoodDetail } from '@/lib/navigation';
+import type { CustomFood } from '@/lib/types';
 
 interface CustomFoodCardProps {
-  food: FoodSummary;
+  food: CustomFood;
 }
 
 export function CustomFoodCard({ food }: CustomFoodCardProps): ReactElement {
-  const openOverlay = useOpenOverlay();
+  const { mergedIntoFoodId } = food;
 
+  if (mergedIntoFoodId !== null) {
+    return (
+      <Notice tone="blue" icon="git-merge" message="This food was merged into a library food.">
+        <Button
+          variant="link"
+          label="Open that food"
+          onPress={() => openFoodDetail(mergedIntoFoodId)}
+        />
+      </Notice>
+    );
+  }
   return (
     <>
-      <RowGroup>
-        <ListRow
-          title={`Your own food · ${FOOD_GROUP_LABELS[food.group]}`}
-          subtitle="Change its group or add an allergen"
-          leading={<IconTile icon="create" tone="coral" />}
-          onPress={() => openOverlay(<CustomFoodSheet initialDraft={food} saveLabel="Save" />)}
-        />
-      </RowGroup>
+      <IngredientsCard ingredients={food.ingredients} />
       <Notice
         tone="yellow"
         icon="shield-checkmark"
         title="Choking safety"
         message="We have no serving guide for this food. Make it soft enough to squash between your finger and thumb, and never hard, round or sticky."
       />
+      <CustomFoodActions food={food} />
     </>
   );
 }

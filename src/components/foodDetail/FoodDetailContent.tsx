@@ -37,7 +37,7 @@ export function FoodDetailContent({ detail }: FoodDetailContentProps): ReactElem
             isExcluded={detail.verdict.level === 'dont_give'}
           />
         )}
-        {food.status === 'custom' && <CustomFoodCard food={food} />}
+        {food.custom && <CustomFoodCard food={food.custom.record} />}
         <FoodRecipes detail={detail} />
         <FoodSwitches detail={detail} />
         <FoodHistory detail={detail} />

@@ -18,7 +18,7 @@ export const FOOD_GROUP_TONES: Record<FoodGroup, Tone> = {
 const PICTURE_SIZES = { small: 30, medium: 40 };
 
 interface FoodTileProps {
-  food: FoodSummary;
+  food: Pick<FoodSummary, 'illustrationId' | 'color' | 'group'>;
   size?: keyof typeof PICTURE_SIZES;
 }
 

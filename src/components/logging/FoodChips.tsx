@@ -1,62 +1,108 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FoodIllustration } from '@/components/illustrations/FoodIllustration';
+import { Icon } from '@/components/ui/display/Icon';
 import { Chip } from '@/components/ui/forms/Chip';
 import { HorizontalList } from '@/components/ui/layout/HorizontalList';
-import { getFood } from '@/domain/foods/catalog';
+import { addItem, listDraftItems, removeItem } from '@/domain/logging/draftItems';
 import type { MealDraft } from '@/domain/logging/mealDraft';
+import { createFoodItem, type MealItem } from '@/domain/logging/mealItems';
 import type { MealOptions } from '@/domain/logging/mealOptions';
+import type { MealShortcut } from '@/domain/logging/mealShortcuts';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
-import { removeDuplicates, toggleItem } from '@/utils/collections';
+import { indexBy } from '@/utils/collections';
+import { formatList } from '@/utils/formatText';
 
 const SHORTCUT_ROW_INDEXES = [0, 1];
+const MAX_NAME_COUNT = 3;
+
+function formatShortcut({ items }: MealShortcut): string {
+  const names = items.map(({ name }) => name);
+  if (names.length <= MAX_NAME_COUNT) return formatList(names);
+  const shownNames = names.slice(0, MAX_NAME_COUNT - 1);
+  return formatList([...shownNames, `${names.length - shownNames.length} more`]);
+}
 
 interface FoodChipsProps {
   form: DraftForm<MealDraft>;
   options: MealOptions;
-  /** The foods that were prefilled or searched for. They keep their chip when deselected. */
-  addedFoodIds: string[];
+  /** The items that were prefilled or searched for. They keep their chip when deselected. */
+  addedItems: MealItem[];
+  onNewDish: () => void;
 }
 
-/** Shortcuts fill two rows, so that the four most recent foods need no scrolling. */
-export function FoodChips({ form, options, addedFoodIds }: FoodChipsProps): ReactElement {
-  const { foodIds } = form.draft;
+/** Recent foods fill two rows, so that the latest four need no scrolling. Dishes and meals follow. */
+export function FoodChips({ form, options, addedItems, onNewDish }: FoodChipsProps): ReactElement {
+  const { draft } = form;
+  const selectedItems = listDraftItems(options, draft);
   const isPrefilled = form.initialDraft.foodIds.length > 0;
-  const shortcutFoods = isPrefilled ? [] : options.shortcutFoods;
-  const shortcutIds = shortcutFoods.map(({ id }) => id).filter((id) => !addedFoodIds.includes(id));
-  const otherIds = removeDuplicates([...addedFoodIds, ...foodIds]).filter(
-    (id) => !shortcutIds.includes(id),
-  );
+  const isOffered = ({ key }: { key: string }): boolean =>
+    !isPrefilled && addedItems.every((item) => item.key !== key);
+  const foodItems = options.shortcutFoods
+    .map(({ id }) => createFoodItem(options.catalog, id))
+    .filter(isOffered);
+  const mealShortcuts = options.mealShortcuts.filter(isOffered);
+  const shortcutKeys = [...foodItems, ...mealShortcuts].map(({ key }) => key);
+  const otherItems = [
+    ...indexBy([...addedItems, ...selectedItems], ({ key }) => key).values(),
+  ].filter(({ key }) => !shortcutKeys.includes(key));
 
-  function renderChip(foodId: string): ReactElement {
-    const food = getFood(options.catalog, foodId);
+  function renderShortcut(shortcut: MealShortcut): ReactElement {
+    const { key, items } = shortcut;
+    const missingItems = items.filter((item) =>
+      selectedItems.every((other) => other.key !== item.key),
+    );
+    const isSelected = missingItems.length === 0;
     return (
       <Chip
-        key={foodId}
+        key={key}
         role="checkbox"
-        label={food.name}
-        leading={<FoodIllustration food={food} size={24} />}
-        isSelected={foodIds.includes(foodId)}
-        onPress={() => form.update({ foodIds: toggleItem(foodIds, foodId) })}
+        label={formatShortcut(shortcut)}
+        leading={<FoodIllustration food={items[0].picture} size={24} />}
+        isSelected={isSelected}
+        onPress={() =>
+          form.update(
+            isSelected ? items.reduce(removeItem, draft) : missingItems.reduce(addItem, draft),
+          )
+        }
       />
     );
   }
 
+  function renderItem(item: MealItem): ReactElement {
+    return renderShortcut({ key: item.key, items: [item] });
+  }
+
   return (
-    <View role="group" aria-label="Foods" className="gap-1.5">
-      {otherIds.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">{otherIds.map(renderChip)}</View>
-      )}
-      {shortcutIds.length > 0 && (
+    <View className="gap-1.5">
+      <View role="group" aria-label="Foods" className="gap-1.5">
+        {otherItems.length > 0 && (
+          <View className="flex-row flex-wrap gap-2">{otherItems.map(renderItem)}</View>
+        )}
+        {foodItems.length > 0 && (
+          <HorizontalList>
+            <View className="gap-2">
+              {SHORTCUT_ROW_INDEXES.map((rowIndex) => (
+                <View key={rowIndex} className="flex-row gap-2">
+                  {foodItems
+                    .filter((_, index) => index % SHORTCUT_ROW_INDEXES.length === rowIndex)
+                    .map(renderItem)}
+                </View>
+              ))}
+            </View>
+          </HorizontalList>
+        )}
+      </View>
+      {!isPrefilled && (
         <HorizontalList>
-          <View className="gap-2">
-            {SHORTCUT_ROW_INDEXES.map((rowIndex) => (
-              <View key={rowIndex} className="flex-row gap-2">
-                {shortcutIds
-                  .filter((_, index) => index % SHORTCUT_ROW_INDEXES.length === rowIndex)
-                  .map(renderChip)}
-              </View>
-            ))}
+          <View role="group" aria-label="Dishes and meals" className="flex-row gap-2">
+            <Chip
+              label="New dish"
+              accessibilityLabel="New dish or product"
+              leading={<Icon name="add" size={20} color="link" />}
+              onPress={onNewDish}
+            />
+            {mealShortcuts.map(renderShortcut)}
           </View>
         </HorizontalList>
       )}

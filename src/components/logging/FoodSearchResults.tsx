@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { CustomFoodSheet } from '@/components/foods/CustomFoodSheet';
 import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
 import { AppText } from '@/components/ui/display/AppText';
 import { IconTile } from '@/components/ui/display/IconTile';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
-import { useOpenOverlay } from '@/contexts/OverlayContext';
-import { validateCustomFoodDraft, type CustomFoodDraft } from '@/domain/foods/customFood';
+import { validateFoodName } from '@/domain/foods/customFood';
 import { getStrictestVerdict, searchFoods, type MealOptions } from '@/domain/logging/mealOptions';
 import { FoodSearchRow } from './FoodSearchRow';
 
@@ -20,6 +18,7 @@ interface FoodSearchResultsProps {
   babyIds: string[];
   searchText: string;
   onSelect: (foodId: string) => void;
+  onCreate: (name: string) => void;
 }
 
 export function FoodSearchResults({
@@ -27,15 +26,14 @@ export function FoodSearchResults({
   babyIds,
   searchText,
   onSelect,
+  onCreate,
 }: FoodSearchResultsProps): ReactElement {
-  const openOverlay = useOpenOverlay();
   const { matches, nearMatches, newFoodName } = searchFoods(options, searchText);
   const foods = [
     ...matches.slice(0, MAX_MATCH_COUNT),
     ...nearMatches.slice(0, MAX_NEAR_MATCH_COUNT),
   ];
-  const newFood: CustomFoodDraft = { name: searchText.trim(), group: 'other', allergenIds: [] };
-  const nameError = validateCustomFoodDraft(newFood).name;
+  const nameError = validateFoodName(searchText);
 
   if (nameError !== undefined) return <ErrorNotice message={nameError} />;
   return (
@@ -58,13 +56,9 @@ export function FoodSearchResults({
           <ListRow
             title={`Add “${newFoodName}”`}
             titleColor="link"
-            subtitle="As a food of your own"
+            subtitle="As your own food, dish or product"
             leading={<IconTile icon="add" tone="coral" />}
-            onPress={() =>
-              openOverlay(
-                <CustomFoodSheet initialDraft={newFood} saveLabel="Add food" onSaved={onSelect} />,
-              )
-            }
+            onPress={() => onCreate(newFoodName)}
           />
         )}
       </RowGroup>

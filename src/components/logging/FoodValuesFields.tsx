@@ -1,21 +1,21 @@
 import { useState, type ReactElement } from 'react';
-import { formatFoodList } from '@/components/foods/foodText';
 import { Button } from '@/components/ui/buttons/Button';
 import { ChoiceCards } from '@/components/ui/forms/ChoiceCards';
 import { FormField } from '@/components/ui/forms/FormField';
 import { createOptions } from '@/components/ui/forms/option';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
-import { getFood, type Catalog } from '@/domain/foods/catalog';
+import { listDraftItems, updateItem } from '@/domain/logging/draftItems';
 import {
   getCommonValue,
   getFoodValues,
   hasDifferingFoods,
   listFoodValues,
   updateAllFoods,
-  updateFood,
 } from '@/domain/logging/foodValues';
 import type { FoodValues, MealDraft } from '@/domain/logging/mealDraft';
+import type { ItemSources, MealItem } from '@/domain/logging/mealItems';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
+import { formatList } from '@/utils/formatText';
 import { LIKING_LABELS } from '@/utils/labels';
 import { FoodValuesRow } from './FoodValuesRow';
 import { LikingFace } from './LikingFace';
@@ -23,36 +23,39 @@ import { ServingControls } from './ServingControls';
 
 interface FoodValuesFieldsProps {
   form: DraftForm<MealDraft>;
-  catalog: Catalog;
+  sources: ItemSources;
 }
 
 /** Foods whose values differ are always listed one by one. */
 export function FoodValuesFields({
   form: { draft, update },
-  catalog,
+  sources,
 }: FoodValuesFieldsProps): ReactElement {
   const [isPerFoodRequested, setIsPerFoodRequested] = useState(false);
-  const foods = draft.foodIds.map((foodId) => getFood(catalog, foodId));
+  const items = listDraftItems(sources, draft);
   const foodValues = listFoodValues(draft);
-  const isPerFood = foods.length > 1 && (isPerFoodRequested || hasDifferingFoods(draft));
-  const isShared = foods.length > 1 && !isPerFood;
+  const isPerFood = items.length > 1 && (isPerFoodRequested || hasDifferingFoods(draft));
+  const isShared = items.length > 1 && !isPerFood;
 
-  function changeFood(foodId: string, changes: Partial<FoodValues>): void {
+  function changeItem(item: MealItem, changes: Partial<FoodValues>): void {
     setIsPerFoodRequested(true);
-    update(updateFood(draft, foodId, changes));
+    update(updateItem(draft, item, changes));
   }
 
   return (
     <>
-      <FormField label="How did it go?" hint={isShared ? formatFoodList(foods) : undefined}>
+      <FormField
+        label="How did it go?"
+        hint={isShared ? formatList(items.map(({ name }) => name)) : undefined}
+      >
         {isPerFood ? (
           <RowGroup>
-            {foods.map(({ id, name }) => (
+            {items.map((item) => (
               <FoodValuesRow
-                key={id}
-                foodName={name}
-                values={getFoodValues(draft, id)}
-                onChange={(changes) => changeFood(id, changes)}
+                key={item.key}
+                foodName={item.name}
+                values={getFoodValues(draft, item.foodIds[0] ?? item.key)}
+                onChange={(changes) => changeItem(item, changes)}
               />
             ))}
           </RowGroup>

@@ -8,6 +8,7 @@ import { QueryView } from '@/components/ui/feedback/QueryView';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useBabies } from '@/contexts/BabiesContext';
 import { isEditDraft, type MealDraft } from '@/domain/logging/mealDraft';
+import { addNewFoods } from '@/domain/logging/mealOptions';
 import { validateMealDraft } from '@/domain/logging/mealValidation';
 import { getSeverity } from '@/domain/reactions/reactionDraft';
 import type { FieldErrors } from '@/utils/validation';
@@ -83,7 +84,7 @@ export function LogSheet({ baby, initialDraft }: LogSheetProps): ReactElement {
         {(options) => (
           <MealFields
             form={form}
-            options={options}
+            options={addNewFoods(options, form.draft.newFoods)}
             searchText={searchText}
             onSearchTextChange={setSearchText}
             onNoteFocus={scrollToEnd}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { ContactSheet } from '@/components/contacts/ContactSheet';
-import { CustomFoodSheet } from '@/components/foods/CustomFoodSheet';
+import { useDishSheets } from '@/components/dishes/useDishSheets';
 import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
 import { useOpenVisitSheet } from '@/components/visits/useOpenVisitSheet';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
@@ -20,6 +20,7 @@ export function useFlaggedRecordEditor(
   const openOverlay = useOpenOverlay();
   const openLogSheet = useOpenLogSheet();
   const openVisitSheet = useOpenVisitSheet();
+  const { openDishEditor } = useDishSheets();
   const { selectBaby } = useBabyActions();
 
   const openForBaby = useAsyncAction(async (babyId: string, openScreen: OpenEditor) => {
@@ -27,9 +28,7 @@ export function useFlaggedRecordEditor(
     openScreen();
   });
 
-  if (type === 'customFoods') {
-    return () => openOverlay(<CustomFoodSheet initialDraft={record} saveLabel="Save" />);
-  }
+  if (type === 'customFoods') return () => openDishEditor(record);
   if (type === 'contacts') {
     return record.deleted ? null : () => openOverlay(<ContactSheet contact={record} />);
   }

@@ -1,4 +1,4 @@
-import type { Meal } from '@/domain/logging/meals';
+import { listMealItems, type Meal } from '@/domain/logging/meals';
 import { getOnsetTime, getReactionDelayMinutes, type Onset } from '@/domain/reactions/onset';
 import type { Pauses } from '@/domain/reactions/pauses';
 import { getSymptomLabel } from '@/domain/reactions/symptoms';
@@ -12,8 +12,8 @@ import { ALLERGEN_LABELS } from '@/utils/labels';
 /** Matches "Oats" and "Tree nuts", but not "Hummus" or "Watercress". */
 const PLURAL_NAME_PATTERN = /[^su]s$/;
 
-export function formatMealFoods({ entries }: Meal): string {
-  return formatList(entries.map(({ food }) => food.name));
+export function formatMealFoods(meal: Meal): string {
+  return formatList(listMealItems(meal).map(({ name }) => name));
 }
 
 /** Labels contain commas, so a dot separates them. */

@@ -61,7 +61,9 @@ export function getExposure(
 ): Exposure {
   const lastReactionAt = getLastReactionAt(getAllergenStatus(profile, allergenId));
   const countedLogs = logs
-    .filter((log) => isAllergenExposure(getFood(profile.catalog, log.foodId), allergenId))
+    .filter((log) =>
+      isAllergenExposure(getFood(profile.catalog, log.foodId), allergenId, log.eatenAt),
+    )
     .filter((log) => isLogEaten(log) && (lastReactionAt === null || log.eatenAt > lastReactionAt));
   const dates = new Set(countedLogs.map(getLogDate));
   return {

@@ -1,13 +1,14 @@
 import type { AllergenId, AllergenProgress, AllergenState, FoodLog } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import {
-  getFood,
+  getLoggedFood,
   isAllergenExposure,
   mayContainAllergen,
   type FoodSummary,
 } from '@/domain/foods/catalog';
 import { getLatestIsoValue, type IsoDate } from '@/utils/dates';
 import {
+  getExposureTime,
   getLastToleratedAt,
   isFoodEaten,
   listRecordedFoods,
@@ -73,10 +74,12 @@ function buildStatus(
 ): AllergenStatus {
   const { baby, catalog } = history;
   const progress = history.progress.find((record) => record.allergenId === allergenId);
-  const exposureFoods = recordedFoods.filter((food) => isAllergenExposure(food, allergenId));
+  const exposureFoods = recordedFoods.filter((food) =>
+    isAllergenExposure(food, allergenId, getExposureTime(history, food.id)),
+  );
   const logAggregates = exposureFoods.flatMap((food) => history.logAggregates.get(food.id) ?? []);
   const reactionLogs = history.reactionLogs.filter((log) =>
-    mayContainAllergen(getFood(catalog, log.foodId), allergenId),
+    mayContainAllergen(getLoggedFood(catalog, log), allergenId),
   );
   const pausingLogs = getPausingLogs(reactionLogs, progress?.acknowledgedReactions ?? []);
   const lastToleratedAt = getLastToleratedAt(history, exposureFoods);
@@ -93,7 +96,7 @@ function buildStatus(
     reactionLogs,
     pausingLogs,
     needsDoctorCheck: reactionLogs.some((log) => {
-      const food = getFood(catalog, log.foodId);
+      const food = getLoggedFood(catalog, log);
       const equivalents = exposureFoods.filter((other) =>
         isSameExposure(catalog, allergenId, food, other),
       );

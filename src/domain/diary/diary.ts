@@ -2,7 +2,7 @@ import { daysInWeek } from 'date-fns/constants';
 import type { AllergenId, FoodGroup, Reaction } from '@/lib/types';
 import { groupBy, indexBy, sortByKeys } from '@/utils/collections';
 import { ALLERGEN_IDS } from '@/domain/allergens/allergenState';
-import { MAIN_FOOD_GROUPS, type FoodSummary } from '@/domain/foods/catalog';
+import { hasAllergenAt, MAIN_FOOD_GROUPS, type FoodSummary } from '@/domain/foods/catalog';
 import { getWeekEnd, listDates, type IsoDate } from '@/utils/dates';
 import { groupIntoMeals, isLogEaten, type LogEntry, type Meal } from '@/domain/logging/meals';
 import { getWorstReaction } from '@/domain/reactions/reactions';
@@ -50,17 +50,15 @@ export function buildDiaryWeek(startDate: IsoDate, entries: LogEntry[]): DiaryWe
 }
 
 function buildDay(date: IsoDate, meals: Meal[]): DiaryDay {
-  const eatenFoods = meals
-    .flatMap((meal) => meal.entries)
-    .filter(({ log }) => isLogEaten(log))
-    .map((entry) => entry.food);
+  const eatenEntries = meals.flatMap((meal) => meal.entries).filter(({ log }) => isLogEaten(log));
+  const eatenFoods = eatenEntries.map((entry) => entry.food);
   return {
     date,
     meals,
     worstReaction: getWorstReaction(meals.map((meal) => meal.worstReaction)),
     isIronRich: eatenFoods.some((food) => food.isIronRich),
     allergenIds: ALLERGEN_IDS.filter((id) =>
-      eatenFoods.some((food) => food.allergenIds.includes(id)),
+      eatenEntries.some(({ food, log }) => hasAllergenAt(food, id, log.eatenAt)),
     ),
     hasUnknownFood: eatenFoods.some((food) => food.status === 'unknown'),
   };

@@ -72,7 +72,7 @@ function buildFoodExclusion(
   const pausingLogs = getFoodPausingLogs(profile, food.id);
   return {
     subject: { type: 'food', id: source.id, food: source },
-    name: source.status === 'custom' ? source.name : getPlainFoodName(source),
+    name: source.custom ? source.name : getPlainFoodName(source),
     cause: avoidReason ?? restriction,
     reactionLog: findReactionLog(restriction, pausingLogs, getFoodReactionLogs(profile, food.id)),
   };
@@ -83,7 +83,7 @@ function buildFoodExclusion(
  * covers yogurt. The name of a family's own food may not tell what it contains.
  */
 function isImplied(profile: FeedingProfile, { restriction, source }: SourceRestriction): boolean {
-  if (restriction === 'avoided' || source.status === 'custom' || source.status === 'unknown') {
+  if (restriction === 'avoided' || source.custom || source.status === 'unknown') {
     return false;
   }
   const { level, reasons } = getFoodVerdict(profile, source);

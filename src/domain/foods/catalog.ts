@@ -1,7 +1,15 @@
-import type { AllergenId, CustomFood, Diet, Food, FoodGroup } from '@/lib/types';
-import { indexBy, removeDuplicates } from '@/utils/collections';
+import type { AllergenId, CustomFood, Diet, Food, FoodGroup, FoodLog } from '@/lib/types';
+import { indexBy, removeDuplicates, sortByKeys } from '@/utils/collections';
 import { EARLIEST_SOLIDS_MONTHS } from '@/domain/babies/age';
-import { CUSTOM_FOOD_ID_PREFIX } from './customFood';
+import { CUSTOM_FOOD_ID_PREFIX, isCustomFoodListed } from './customFood';
+import {
+  createIngredient,
+  listIngredientFoodIds,
+  listNestedIngredients,
+  listOwnAllergens,
+  omitIngredients,
+  type OwnAllergen,
+} from './dishIngredients';
 
 /** The fields of a food that lists and rules need. */
 export type FoodSummary = Pick<
@@ -25,6 +33,8 @@ export type FoodSummary = Pick<
 > & {
   /** `unknown` is a logged food that this device has not received: its allergens are unknown. */
   status: Food['status'] | 'custom' | 'unknown';
+  /** Present for a family's own food, also an archived one. */
+  custom?: { record: CustomFood; ownAllergens: OwnAllergen[] };
 };
 
 /** Every content food and custom food, by id. */
@@ -64,10 +74,35 @@ const GENERIC_FOOD: Omit<FoodSummary, 'id' | 'name' | 'status'> = {
 const nameCollator = new Intl.Collator();
 
 export function buildCatalog(foods: FoodSummary[], customFoods: CustomFood[]): Catalog {
-  return indexBy([...foods, ...customFoods.map(summarizeCustomFood)], (food) => food.id);
+  return addCustomFoods(
+    indexBy(foods, (food) => food.id),
+    customFoods,
+  );
 }
 
-function summarizeCustomFood({ id, name, group, allergenIds }: CustomFood): FoodSummary {
+/** Returns a copy of `baseCatalog` with `customFoods` added or replaced. */
+export function addCustomFoods(baseCatalog: Catalog, customFoods: CustomFood[]): Catalog {
+  const catalog = new Map(baseCatalog);
+  const records = customFoods.map((food) => addMergeTarget(baseCatalog, food));
+  // A dish can have another as an ingredient, so all must be present before any is complete.
+  for (const record of records) catalog.set(record.id, summarizeCustomFood(record));
+  for (const record of records) catalog.set(record.id, addIngredientValues(catalog, record));
+  return catalog;
+}
+
+export function listCustomFoods(catalog: Catalog): CustomFood[] {
+  return [...catalog.values()].flatMap((food) => food.custom?.record ?? []);
+}
+
+/** Until a late log of a merged food has moved, it has the restrictions of the library food. */
+function addMergeTarget(catalog: Catalog, food: CustomFood): CustomFood {
+  if (!food.mergedIntoFoodId) return food;
+  const target = createIngredient(getFood(catalog, food.mergedIntoFoodId));
+  return { ...food, ingredients: [...food.ingredients, { ...target, role: 'trace' }] };
+}
+
+function summarizeCustomFood(record: CustomFood): FoodSummary {
+  const { id, name, group, allergenIds } = record;
   return {
     ...GENERIC_FOOD,
     ...GROUP_ILLUSTRATIONS[group],
@@ -75,8 +110,37 @@ function summarizeCustomFood({ id, name, group, allergenIds }: CustomFood): Food
     name,
     group,
     allergenIds,
-    status: 'custom',
+    status: isCustomFoodListed(record) && record.status === 'active' ? 'custom' : 'archived',
+    custom: { record, ownAllergens: [] },
   };
+}
+
+function addIngredientValues(catalog: Catalog, record: CustomFood): FoodSummary {
+  const food = getFood(catalog, record.id);
+  const ingredients = listNestedIngredients(catalog, food).filter(
+    ({ role }) => role !== 'precautionary',
+  );
+  const sourceFoodIds = listIngredientFoodIds(ingredients, ['main', 'trace']);
+  const foods = [food, ...sourceFoodIds.map((foodId) => getFood(catalog, foodId))];
+  const [{ minAgeMonths, minAgeReason } = food] = sortByKeys(foods, (item) => [-item.minAgeMonths]);
+  const [{ diet } = food] = sortByKeys([...foods, ...ingredients], (item) => [
+    -DIET_RANKS[item.diet],
+  ]);
+  return {
+    ...food,
+    allergenIds: removeDuplicates(foods.flatMap((item) => item.allergenIds)),
+    sourceFoodIds,
+    minAgeMonths,
+    minAgeReason,
+    diet,
+    custom: { record, ownAllergens: listOwnAllergens(catalog, record) },
+  };
+}
+
+/** The log of a dish whose ingredients have logs of their own stands only for the rest of it. */
+export function getLoggedFood(catalog: Catalog, { foodId, dishId }: FoodLog): FoodSummary {
+  const food = getFood(catalog, foodId);
+  return dishId ? omitIngredients(food) : food;
 }
 
 /** An id that is not in the catalog gives an `unknown` food named after it, so no log is hidden. */
@@ -93,9 +157,21 @@ export function mayContainAllergen(food: FoodSummary, allergenId: AllergenId): b
   return food.status === 'unknown' || food.allergenIds.includes(allergenId);
 }
 
+/** Leaves out a dish's traces, its catalog ingredients, and ingredients added after `eatenAt`. */
+export function hasAllergenAt(food: FoodSummary, allergenId: AllergenId, eatenAt: string): boolean {
+  if (!food.custom) return food.allergenIds.includes(allergenId);
+  return food.custom.ownAllergens.some(
+    (own) => own.allergenId === allergenId && !own.isTrace && (own.addedAt ?? eatenAt) <= eatenAt,
+  );
+}
+
 /** Butter contains milk, but too little of its protein to introduce it or keep it up. */
-export function isAllergenExposure(food: FoodSummary, allergenId: AllergenId): boolean {
-  return food.allergenIds.includes(allergenId) && !food.isLowInAllergenProtein;
+export function isAllergenExposure(
+  food: FoodSummary,
+  allergenId: AllergenId,
+  eatenAt: string,
+): boolean {
+  return hasAllergenAt(food, allergenId, eatenAt) && !food.isLowInAllergenProtein;
 }
 
 /** Archived and unknown foods appear only in a baby's history. */

@@ -1,44 +1,150 @@
-import type { CustomFood } from '@/lib/types';
-import { removeDuplicates } from '@/utils/collections';
+import { listContainedAllergenIds } from '@shared/ingredients';
+import type { AllergenId, CustomFood, DishIngredient } from '@/lib/types';
+import { getChangedFields, indexBy, removeDuplicates } from '@/utils/collections';
 import { normalizeText } from '@/utils/search';
 import { countCharacters, sanitizeText } from '@/utils/text';
-import type { FieldErrors } from '@/utils/validation';
+import { collectFieldErrors, type FieldErrors } from '@/utils/validation';
+import { getIngredientKey, listManualAllergenIds } from './dishIngredients';
 
 export const CUSTOM_FOOD_ID_PREFIX = 'custom:';
 const MAX_FOOD_NAME_LENGTH = 60;
+const MAX_INGREDIENT_COUNT = 150;
 
-export type CustomFoodDraft = Pick<CustomFood, 'name' | 'group' | 'allergenIds'>;
+export type CustomFoodDraft = Pick<CustomFood, 'name' | 'group'> & {
+  /** Those that the parent selected. The ingredients add their own. */
+  allergenIds: AllergenId[];
+  ingredients?: DishIngredient[];
+};
 
 /** Two devices that add the same name produce the same id. */
 export function getCustomFoodId(name: string): string {
   return CUSTOM_FOOD_ID_PREFIX + normalizeText(sanitizeText(name));
 }
 
-export function validateCustomFoodDraft(draft: CustomFoodDraft): FieldErrors<CustomFoodDraft> {
-  const name = sanitizeText(draft.name);
-  const normalizedName = normalizeText(name);
-  if (normalizedName === '') return { name: 'Enter the food’s name.' };
-  if (Math.max(countCharacters(name), countCharacters(normalizedName)) > MAX_FOOD_NAME_LENGTH) {
-    return { name: `Food name can have up to ${MAX_FOOD_NAME_LENGTH} characters.` };
-  }
-  return {};
+/** False once the food is deleted or merged. Its record then only explains late logs. */
+export function isCustomFoodListed({ status, mergedIntoFoodId }: CustomFood): boolean {
+  return status !== 'deleted' && mergedIntoFoodId === null;
 }
 
-/** Adding a saved food again keeps its name and never drops one of its allergens. */
-export function buildCustomFood(
+export function findCustomFoodByName(foods: CustomFood[], name: string): CustomFood | undefined {
+  const nameId = getCustomFoodId(name);
+  return foods.find((food) => isCustomFoodListed(food) && getCustomFoodId(food.name) === nameId);
+}
+
+export function validateCustomFoodDraft(draft: CustomFoodDraft): FieldErrors<CustomFoodDraft> {
+  const isTooLarge = (draft.ingredients?.length ?? 0) > MAX_INGREDIENT_COUNT;
+  return collectFieldErrors<CustomFoodDraft>({
+    name: validateFoodName(draft.name),
+    ingredients: isTooLarge
+      ? `A dish can have up to ${MAX_INGREDIENT_COUNT} ingredients.`
+      : undefined,
+  });
+}
+
+export function validateFoodName(text: string): string | undefined {
+  const name = sanitizeText(text);
+  const normalizedName = normalizeText(name);
+  if (normalizedName === '') return 'Enter the food’s name.';
+  if (Math.max(countCharacters(name), countCharacters(normalizedName)) > MAX_FOOD_NAME_LENGTH) {
+    return `Food name can have up to ${MAX_FOOD_NAME_LENGTH} characters.`;
+  }
+  return undefined;
+}
+
+export function createCustomFoodDraft(food: CustomFood): Required<CustomFoodDraft> {
+  const { name, group, ingredients } = food;
+  return { name, group, ingredients, allergenIds: listManualAllergenIds(food) };
+}
+
+export function createCustomFood(
   draft: CustomFoodDraft,
-  savedFood: CustomFood | undefined,
+  storedFoods: CustomFood[],
   now: Date,
 ): CustomFood {
+  const id =
+    findCustomFoodByName(storedFoods, draft.name)?.id ?? getFreeId(draft.name, storedFoods);
+  return { id, status: 'active', mergedIntoFoodId: null, ...getStoredValues(draft, now) };
+}
+
+/** Adding a stored food again keeps its name, and drops none of its ingredients or allergens. */
+export function combineWithStoredFood(
+  food: CustomFood,
+  storedFoods: CustomFood[],
+  now: Date,
+): CustomFood {
+  const stored = storedFoods.find(({ id }) => id === food.id);
+  if (!stored || stored.status === 'deleted') return { ...food, updatedAt: now.toISOString() };
+  const emptyDraft: CustomFoodDraft = { name: food.name, group: 'other', allergenIds: [] };
   return {
-    id: getCustomFoodId(draft.name),
-    name: savedFood?.name ?? sanitizeText(draft.name),
-    group: draft.group,
-    allergenIds: removeDuplicates([...(savedFood?.allergenIds ?? []), ...draft.allergenIds]),
-    manualAllergenIds: [],
-    ingredients: [],
+    ...editCustomFood(stored, emptyDraft, createCustomFoodDraft(food), now),
     status: 'active',
-    mergedIntoFoodId: null,
+  };
+}
+
+/** Applies the differences between `baseDraft` and `draft` to the food as it is now. */
+export function editCustomFood(
+  stored: CustomFood,
+  baseDraft: CustomFoodDraft,
+  draft: CustomFoodDraft,
+  now: Date,
+): CustomFood {
+  const storedDraft = createCustomFoodDraft(stored);
+  const values = {
+    ...storedDraft,
+    ...getChangedFields(baseDraft, draft),
+    allergenIds: applyListEdit(
+      storedDraft.allergenIds,
+      baseDraft.allergenIds,
+      draft.allergenIds,
+      String,
+    ),
+    ingredients: applyListEdit(
+      stored.ingredients,
+      baseDraft.ingredients ?? [],
+      (draft.ingredients ?? []).map((ingredient) => ({
+        ...ingredient,
+        addedAt: now.toISOString(),
+      })),
+      (ingredient) => `${getIngredientKey(ingredient)} ${ingredient.allergenIds.join()}`,
+    ),
+  };
+  return { ...stored, ...getStoredValues(values, now) };
+}
+
+function applyListEdit<Item>(
+  storedItems: Item[],
+  baseItems: Item[],
+  editedItems: Item[],
+  getKey: (item: Item) => string,
+): Item[] {
+  const baseByKey = indexBy(baseItems, getKey);
+  const editedByKey = indexBy(editedItems, getKey);
+  const knownByKey = indexBy([...baseItems, ...storedItems], getKey);
+  return [
+    ...storedItems.filter((item) => editedByKey.has(getKey(item)) || !baseByKey.has(getKey(item))),
+    ...editedItems.filter((item) => !knownByKey.has(getKey(item))),
+  ];
+}
+
+function getStoredValues(
+  { name, group, allergenIds, ingredients = [] }: CustomFoodDraft,
+  now: Date,
+): Omit<CustomFood, 'id' | 'status' | 'mergedIntoFoodId'> {
+  return {
+    name: sanitizeText(name),
+    group,
+    allergenIds: removeDuplicates([...allergenIds, ...listContainedAllergenIds(ingredients)]),
+    manualAllergenIds: allergenIds,
+    ingredients,
     updatedAt: now.toISOString(),
   };
+}
+
+/** A renamed or merged food keeps the id of its first name, so a new food of that name gets a suffix. */
+function getFreeId(name: string, storedFoods: CustomFood[]): string {
+  const takenIds = storedFoods.filter(({ status }) => status !== 'deleted').map(({ id }) => id);
+  let id = getCustomFoodId(name);
+  for (let suffix = 2; takenIds.includes(id); suffix += 1)
+    id = `${getCustomFoodId(name)}~${suffix}`;
+  return id;
 }

@@ -82,7 +82,13 @@ export function getLastToleratedAt(history: FeedingHistory, foods: FoodSummary[]
   );
 }
 
+/** Returns the time as of which a food's ingredients count as eaten, or '' without a tolerated log. */
+export function getExposureTime(history: FeedingHistory, foodId: string): string {
+  return history.logAggregates.get(foodId)?.lastToleratedAt ?? '';
+}
+
 export function isFoodLiked(history: FeedingHistory, foodId: string): boolean {
+  if (history.catalog.get(foodId)?.isSeasoning) return false;
   const liking = history.logAggregates.get(foodId)?.latestLog.liking;
   return liking === 'loved' || liking === 'liked';
 }

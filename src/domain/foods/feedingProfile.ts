@@ -49,7 +49,7 @@ export function buildFeedingProfile(history: FeedingHistory, today: IsoDate): Fe
 
 function listEatenSpecies(history: FeedingHistory, recordedFoods: FoodSummary[]): FoodSummary[] {
   return recordedFoods
-    .filter((food) => isFoodEaten(history, food.id) && !food.isLowInAllergenProtein)
+    .filter((food) => isFoodEaten(history, food.id) && !food.custom && !food.isLowInAllergenProtein)
     .flatMap((food) => listFoodWithSources(history.catalog, food))
     .filter((food) => food.isSpecies);
 }

@@ -1,6 +1,6 @@
 import type { AllergenId } from '@/lib/types';
-import type { FoodSummary } from './catalog';
-import { isFoodEaten } from './feedingHistory';
+import { hasAllergenAt, type FoodSummary } from './catalog';
+import { getExposureTime, isFoodEaten } from './feedingHistory';
 import { getAllergenStatus, type FeedingProfile } from './feedingProfile';
 import { isMultiSpeciesAllergen, listSpecies } from './foodSources';
 import type { FirstAllergenReason } from './verdictReasons';
@@ -12,7 +12,10 @@ export function listFirstAllergenReasons(
   food: FoodSummary | null,
 ): FirstAllergenReason[] {
   const reason = { type: 'first_allergen', allergenId, species: null, isTasted: false } as const;
-  const isEaten = food !== null && isFoodEaten(profile, food.id);
+  const isEaten =
+    food !== null &&
+    isFoodEaten(profile, food.id) &&
+    hasAllergenAt(food, allergenId, getExposureTime(profile, food.id));
 
   if (isMultiSpeciesAllergen(allergenId) && !isEaten) {
     const namedSpecies = food ? listSpecies(profile.catalog, food, allergenId) : [];

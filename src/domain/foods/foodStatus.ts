@@ -32,6 +32,7 @@ export function getFoodStatus(profile: FeedingProfile, food: FoodSummary): FoodS
   const canRetry =
     isTried &&
     !food.isStapleDrink &&
+    !food.isSeasoning &&
     verdict.level !== 'dont_give' &&
     !isAvoidedAtAge(profile, food);
   return {

@@ -1,6 +1,8 @@
 import { ALLERGEN_IDS } from '@/domain/allergens/allergenState';
 import { hasPeanutRisk } from '@/domain/allergens/peanutRisk';
 import type { AllergenId } from '@/lib/types';
+import { normalizeText } from '@/utils/search';
+import { getWordStem } from '@/utils/spelling';
 import type { FoodSummary } from './catalog';
 import { getAllergenStatus, type FeedingProfile } from './feedingProfile';
 import { listFoodWithSources, listSpecies } from './foodSources';
@@ -75,6 +77,19 @@ export function listPrecautionaryReasons(
     ...sourceReasons.map((reason) => ({ ...reason, ingredient: null })),
     ...unnamedAllergenIds.flatMap((allergenId) => listSpeciesReasons(profile, allergenId)),
   ];
+}
+
+/** Returns the restrictions of the family's own foods that have one of these ingredients' names. */
+export function listNamedFoodReasons(profile: FeedingProfile, names: string[]): FoodReason[] {
+  if (names.length === 0) return [];
+  const nameKeys = names.map(getNameKey);
+  return [...profile.restrictedFoods.values()]
+    .filter(({ food }) => food.custom && nameKeys.includes(getNameKey(food.name)))
+    .flatMap(({ food }) => listSourceReasons(profile, food));
+}
+
+function getNameKey(name: string): string {
+  return normalizeText(name).split(' ').map(getWordStem).join(' ');
 }
 
 function listStateReasons(

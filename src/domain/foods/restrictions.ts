@@ -74,6 +74,13 @@ export function hasMildReactionSinceTolerated(
   return hasUnresolvedMildReaction(reactionLogs, getLastToleratedAt(history, [toleratedFood]));
 }
 
+/** Returns what a reaction to `food` may be due to. A dish's logged ingredients have their own. */
+export function listReactionSources(history: FeedingHistory, food: FoodSummary): FoodSummary[] {
+  const hasIngredientLogs =
+    food.custom && getFoodReactionLogs(history, food.id).every((log) => log.dishId);
+  return hasIngredientLogs ? [food] : listFoodWithSources(history.catalog, food);
+}
+
 function getReactionRestriction(history: FeedingHistory, food: FoodSummary): Restriction | null {
   if (food.isStapleDrink) return null;
   if (isFoodPaused(history, food.id)) return 'paused';
@@ -84,7 +91,7 @@ function getReactionRestriction(history: FeedingHistory, food: FoodSummary): Res
 function spreadReaction(history: FeedingHistory, food: FoodSummary): SourceRestriction[] {
   const restriction = getReactionRestriction(history, food);
   if (!restriction) return [];
-  return listFoodWithSources(history.catalog, food)
+  return listReactionSources(history, food)
     .filter((source) => source === food || source.allergenIds.length === 0)
     .map((source) => ({ restriction, food, avoidReason: null, source }));
 }

@@ -2,6 +2,8 @@ import { meetsMinimumAge } from '@/domain/babies/age';
 import type { Allergen, AllergenId } from '@/lib/types';
 import { groupBy, sortByKeys } from '@/utils/collections';
 import { matchesDiet, type FoodSummary } from './catalog';
+import { hasOnlyCatalogIngredients } from './dishIngredients';
+import { expandDishes } from './dishSubject';
 import { isFoodEaten } from './feedingHistory';
 import type { FeedingProfile } from './feedingProfile';
 import { listFirstAllergenReasons } from './firstAllergens';
@@ -9,6 +11,7 @@ import {
   listAllergenReasons,
   listContainedAllergenReasons,
   listIngredientReasons,
+  listNamedFoodReasons,
   listPrecautionaryReasons,
 } from './restrictionReasons';
 import {
@@ -32,6 +35,8 @@ type Limits = Pick<FoodSummary, 'minAgeMonths' | 'minAgeReason' | 'diet'>;
 /** A food, a serving, a meal, a dish, a recipe or a label. */
 export type VerdictSubject = {
   foods: FoodSummary[];
+  /** They warn as `foods` do, but are never logged and so never new. */
+  traceFoods?: FoodSummary[];
   /** Contained, also as a trace, in ingredients other than `foods`. Nuts or fish mean any species. */
   allergenIds?: AllergenId[];
   /** Named in a "may contain" statement. */
@@ -39,19 +44,28 @@ export type VerdictSubject = {
   precautionaryAllergenIds?: AllergenId[];
   /** The names of ingredients whose allergens are not known. */
   unknownIngredients?: string[];
+  /** The names of known ingredients outside the catalog, such as cranberry. */
+  otherIngredients?: string[];
   /** The subject's own limits, which apply in addition to those of `foods`. */
   limits?: Limits;
 };
 
 const CAUTION_LEVELS: VerdictLevel[] = ['dont_give', 'ask_doctor', 'too_early', 'not_in_diet'];
 
-export function getVerdict(profile: FeedingProfile, subject: VerdictSubject): Verdict {
-  const { foods, allergenIds = [], unknownIngredients = [], limits } = subject;
-  const { precautionaryFoods = [], precautionaryAllergenIds = [] } = subject;
+export function getVerdict(profile: FeedingProfile, givenSubject: VerdictSubject): Verdict {
+  const subject = expandDishes(profile.catalog, givenSubject);
+  const { foods, traceFoods = [], allergenIds = [], unknownIngredients = [], limits } = subject;
+  const { otherIngredients = [], precautionaryFoods = [], precautionaryAllergenIds = [] } = subject;
   // This runs for every row of a list, where loops are cheaper than chains of flatMap.
-  const reasons = listLimitReasons(profile, limits ? [...foods, limits] : foods);
+  const reasons = listLimitReasons(profile, [...foods, ...traceFoods, ...(limits ? [limits] : [])]);
   for (const food of foods) {
     reasons.push(...listIngredientReasons(profile, food), ...listNoveltyReasons(profile, food));
+  }
+  for (const food of traceFoods) {
+    reasons.push(
+      ...listIngredientReasons(profile, food),
+      ...listNoveltyReasons(profile, food).filter(({ type }) => type !== 'new_food'),
+    );
   }
   for (const allergenId of allergenIds) {
     reasons.push(
@@ -64,6 +78,7 @@ export function getVerdict(profile: FeedingProfile, subject: VerdictSubject): Ve
       ...listPrecautionaryReasons(profile, precautionaryFoods, precautionaryAllergenIds),
     );
   }
+  reasons.push(...listNamedFoodReasons(profile, [...otherIngredients, ...unknownIngredients]));
   for (const name of unknownIngredients) reasons.push({ type: 'unknown_ingredient', name });
   return buildVerdict(reasons, foods.length > 0 ? 'eats_already' : 'new');
 }
@@ -140,9 +155,8 @@ function listLimitReasons({ age, baby }: FeedingProfile, allLimits: Limits[]): V
 
 function listNoveltyReasons(profile: FeedingProfile, food: FoodSummary): VerdictReason[] {
   if (food.status === 'unknown') return [{ type: 'unknown_ingredient', name: food.name }];
-  const reasons: VerdictReason[] = isFoodEaten(profile, food.id)
-    ? []
-    : [{ type: 'new_food', food }];
+  const isFamiliar = isFoodEaten(profile, food.id) || hasOnlyCatalogIngredients(food);
+  const reasons: VerdictReason[] = isFamiliar ? [] : [{ type: 'new_food', food }];
   for (const allergenId of food.allergenIds) {
     reasons.push(...listFirstAllergenReasons(profile, allergenId, food));
   }

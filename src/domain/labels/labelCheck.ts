@@ -9,6 +9,7 @@ import { removeNegatedTokens } from './labelNegations';
 import { tokenizeLabel } from './labelTokens';
 
 export const MAX_LABEL_LENGTH = 5000;
+const MAX_NAME_WORD_COUNT = 3;
 
 export type LabelFindings = {
   ingredients: LabelIngredient[];
@@ -26,6 +27,14 @@ export type LabelFindings = {
 /** Only a checked label has findings, so that no other outcome can pass for a clean label. */
 export type LabelCheck =
   { status: 'tooLong' | 'termsMissing' | 'empty' } | ({ status: 'checked' } & LabelFindings);
+
+/** Tells a list of ingredients from the name of one food. */
+export function isIngredientList(text: string): boolean {
+  return (
+    /[,;:.(\n]/.test(text) ||
+    text.split(/\s+/, MAX_NAME_WORD_COUNT + 1).length > MAX_NAME_WORD_COUNT
+  );
+}
 
 /** Reads an ingredient list in linear time. `index` is null until the terms are downloaded. */
 export function checkLabel(index: LabelIndex | null, text: string): LabelCheck {

@@ -1,6 +1,7 @@
 import type { AllergenId } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { getFood, matchesDiet, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
+import { listUnlinkedAllergenIds, listUnlinkedNames } from '@/domain/foods/dishIngredients';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { getVerdict, type Verdict } from '@/domain/foods/verdict';
 import type { LabelFindings } from './labelCheck';
@@ -21,6 +22,7 @@ export function getLabelVerdict(profile: FeedingProfile, findings: LabelFindings
       ...listOtherAllergenIds(catalog, precautionaryIngredients),
       ...possibleAllergenIds,
     ],
+    otherIngredients: listUnlinkedNames([...ingredients, ...precautionaryIngredients]),
     unknownIngredients: unknownWords,
     limits: diet && { diet, minAgeMonths: 0, minAgeReason: null },
   });
@@ -41,8 +43,5 @@ function listFoods(catalog: Catalog, ingredients: LabelIngredient[]): FoodSummar
 
 /** Returns the allergens of `ingredients` that their library foods do not account for. */
 function listOtherAllergenIds(catalog: Catalog, ingredients: LabelIngredient[]): AllergenId[] {
-  return ingredients.flatMap(({ foodId, allergenIds }) => {
-    const foodAllergenIds = foodId === null ? [] : getFood(catalog, foodId).allergenIds;
-    return allergenIds.filter((allergenId) => !foodAllergenIds.includes(allergenId));
-  });
+  return ingredients.flatMap((ingredient) => listUnlinkedAllergenIds(catalog, ingredient));
 }

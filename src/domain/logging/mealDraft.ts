@@ -3,9 +3,10 @@ import {
   EMPTY_REACTION_DRAFT,
   type ReactionDraft,
 } from '@/domain/reactions/reactionDraft';
-import type { Baby, FoodLog, Texture } from '@/lib/types';
+import type { Baby, CustomFood, FoodLog, Texture } from '@/lib/types';
 import { hasSameJson, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
 import type { LogTime } from '@/utils/dates';
+import { NO_ORIGIN, pickOrigin, type FoodOrigin, type MealItem } from './mealItems';
 import { joinNotes } from './notes';
 
 /** The values that each food of a meal has for itself. */
@@ -16,8 +17,12 @@ export type MealDraft = ReactionDraft & {
   mealId: string;
   /** Exactly one in an edit. */
   babyIds: string[];
+  /** Each gets a log: the single foods, the dishes, and the ingredients of dishes and recipes. */
   foodIds: string[];
-  recipeId: string | null;
+  /** One origin for each item that has the food. Its log names the first. */
+  originsByFoodId: Record<string, FoodOrigin[]>;
+  /** The custom foods created in the sheet, which are stored with the meal. */
+  newFoods: CustomFood[];
   valuesByFoodId: Record<string, FoodValues>;
   /** For a food that has no entry in `valuesByFoodId` and corrects no other food. */
   defaultValues: FoodValues;
@@ -35,20 +40,26 @@ export type MealDraft = ReactionDraft & {
 };
 
 /** The fields that a new meal can start with: never a reaction, a symptom or a note. */
-export type MealPrefill = Partial<Pick<MealDraft, 'foodIds' | 'recipeId' | 'time'>>;
+export type MealPrefill = Partial<Pick<MealDraft, 'foodIds' | 'time'>> & {
+  /** The recipe that `foodIds` are the ingredients of. */
+  recipeId?: string | null;
+  /** The items of a meal to repeat. */
+  pastItems?: MealItem[];
+};
 
 export function createMealDraft(
   mealId: string,
   babyId: string,
   texture: Texture,
-  prefill: MealPrefill = {},
+  prefill: Pick<MealPrefill, 'foodIds' | 'time'> = {},
 ): MealDraft {
   return {
     ...EMPTY_REACTION_DRAFT,
     mealId,
     babyIds: [babyId],
     foodIds: removeDuplicates(prefill.foodIds ?? []),
-    recipeId: prefill.recipeId ?? null,
+    originsByFoodId: {},
+    newFoods: [],
     valuesByFoodId: {},
     defaultValues: { form: texture, amount: 'some', liking: 'liked' },
     reactionBabyIds: [],
@@ -62,17 +73,26 @@ export function createMealDraft(
 
 /** Opens some or all logs of one baby's meal. The reaction is always that of the whole meal. */
 export function createEditDraft(logs: NonEmptyArray<FoodLog>, siblingLogs: FoodLog[]): MealDraft {
-  const [{ mealId, babyId, form, recipeId, eatenAt, utcOffsetMinutes }] = logs;
+  const [{ mealId, babyId, form, eatenAt, utcOffsetMinutes }] = logs;
   const foodIds = logs.map((log) => log.foodId);
   const time = { eatenAt, utcOffsetMinutes };
   const draft = {
-    ...createMealDraft(mealId, babyId, form, { foodIds, recipeId, time }),
+    ...createMealDraft(mealId, babyId, form, { foodIds, time }),
+    originsByFoodId: Object.fromEntries(logs.map((log) => [log.foodId, [pickOrigin(log)]])),
     valuesByFoodId: Object.fromEntries(logs.map((log) => [log.foodId, pickFoodValues(log)])),
     note: joinNotes(logs.map((log) => log.note)) ?? '',
     originalLogs: logs,
     siblingLogs,
   };
   return { ...draft, ...createReactionDraft(listOriginalMealLogs(draft)) };
+}
+
+export function listFoodOrigins(draft: MealDraft, foodId: string): FoodOrigin[] {
+  return draft.originsByFoodId[foodId] ?? [NO_ORIGIN];
+}
+
+export function getFoodOrigin(draft: MealDraft, foodId: string): FoodOrigin {
+  return listFoodOrigins(draft, foodId)[0] ?? NO_ORIGIN;
 }
 
 export function isEditDraft({ originalLogs }: MealDraft): boolean {

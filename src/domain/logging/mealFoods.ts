@@ -2,7 +2,7 @@ import { hasUnseenReaction } from '@/domain/reactions/reactionLogs';
 import type { FoodLog } from '@/lib/types';
 import { getChangedFields } from '@/utils/collections';
 import { getFoodValues } from './foodValues';
-import { findCorrectedFoodId, getBaseDraft, type MealDraft } from './mealDraft';
+import { findCorrectedFoodId, getBaseDraft, getFoodOrigin, type MealDraft } from './mealDraft';
 
 /**
  * Applies the added, corrected and removed foods and their changed values to the stored logs of one
@@ -24,8 +24,8 @@ export function applyFoodChanges(
   /** "None eaten" loses to a reaction that the parent had not seen. */
   function updateValues(log: FoodLog, originalFoodId: string, foodId: string): FoodLog {
     const changes = getChangedFields(
-      getFoodValues(baseDraft, originalFoodId),
-      getFoodValues(draft, foodId),
+      { ...getFoodValues(baseDraft, originalFoodId), ...getFoodOrigin(baseDraft, originalFoodId) },
+      { ...getFoodValues(draft, foodId), ...getFoodOrigin(draft, foodId) },
     );
     const keepsAmount = changes.amount === 'none' && hasUnseenReaction(log, draft.originalLogs);
     return { ...log, ...changes, ...(keepsAmount && { amount: log.amount }) };

@@ -11,6 +11,7 @@ import type { LogTime } from '@/utils/dates';
 import { getFoodValues } from './foodValues';
 import {
   getBaseDraft,
+  getFoodOrigin,
   isBabyCorrected,
   isEditDraft,
   isTimeCorrected,
@@ -130,8 +131,7 @@ function createLog(
     ...NO_REACTION,
     isRuledOut: false,
     mealId: draft.mealId,
-    recipeId: draft.recipeId,
-    dishId: null,
+    ...getFoodOrigin(draft, fields.foodId),
     createdByUserId: userId,
     updatedAt: now.toISOString(),
     deleted: false,

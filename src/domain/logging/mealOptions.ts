@@ -1,4 +1,4 @@
-import type { Baby } from '@/lib/types';
+import type { Baby, CustomFood, Recipe } from '@/lib/types';
 import { removeDuplicates, sortByKeys } from '@/utils/collections';
 import {
   buildSearchIndex,
@@ -8,17 +8,22 @@ import {
 } from '@/utils/search';
 import { EARLIEST_SOLIDS_MONTHS } from '@/domain/babies/age';
 import {
+  addCustomFoods,
   getFood,
   getFoodSearchTerms,
   isSelectableFood,
+  listCustomFoods,
   sortFoodsByName,
   type Catalog,
   type FoodSummary,
 } from '@/domain/foods/catalog';
+import { findCustomFoodByName } from '@/domain/foods/customFood';
 import { listTriedFoods } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { searchFoodIndex, type SearchResults } from '@/domain/foods/foodSearch';
 import type { MealDraft } from './mealDraft';
+import type { Meal } from './meals';
+import { listMealShortcuts, type MealShortcut } from './mealShortcuts';
 import {
   getFoodVerdict,
   getVerdict,
@@ -33,6 +38,8 @@ const SHORTCUT_FOOD_COUNT = 12;
 /** What the Log sheet offers. Search and warnings read it synchronously, with no query. */
 export type MealOptions = {
   catalog: Catalog;
+  recipes: Recipe[];
+  mealShortcuts: MealShortcut[];
   foodIndex: SearchIndex<FoodSummary>;
   /** Recently offered foods, followed by common first foods while the history is short. */
   shortcutFoods: FoodSummary[];
@@ -51,23 +58,46 @@ type MealWarning = { baby: Baby; food: FoodSummary | null; verdict: Verdict };
 export function buildMealOptions(
   activeProfile: FeedingProfile,
   profiles: FeedingProfile[],
+  recipes: Recipe[],
+  recentMeals: Meal[],
 ): MealOptions {
   const { catalog } = activeProfile;
   const foods = sortFoodsByName([...catalog.values()].filter(isSelectableFood));
   return {
     catalog,
+    recipes,
+    mealShortcuts: listMealShortcuts(activeProfile, recipes, recentMeals),
     foodIndex: buildSearchIndex(foods, getFoodSearchTerms),
     shortcutFoods: listShortcutFoods(activeProfile, foods),
     profiles,
   };
 }
 
-export function searchFoods({ foodIndex }: MealOptions, query: string): FoodSearchResults {
-  const isNewName = normalizeText(query) !== '' && listExactMatches(foodIndex, query).length === 0;
+/** Makes the foods that are not stored yet known to the chips and the warnings. */
+export function addNewFoods(options: MealOptions, newFoods: CustomFood[]): MealOptions {
+  if (newFoods.length === 0) return options;
+  const catalog = addCustomFoods(options.catalog, newFoods);
   return {
-    ...searchFoodIndex(foodIndex, query, (food) => food.allergenIds),
-    newFoodName: isNewName ? query.trim() : null,
+    ...options,
+    catalog,
+    profiles: options.profiles.map((profile) => ({ ...profile, catalog })),
   };
+}
+
+/** A custom food that is archived or not stored yet is found by its whole name only. */
+export function searchFoods({ catalog, foodIndex }: MealOptions, query: string): FoodSearchResults {
+  const results = searchFoodIndex(foodIndex, query, (food) => food.allergenIds);
+  const customFood = findCustomFoodByName(listCustomFoods(catalog), query);
+  if (customFood) {
+    const otherMatches = results.matches.filter(({ id }) => id !== customFood.id);
+    return {
+      matches: [getFood(catalog, customFood.id), ...otherMatches],
+      nearMatches: [],
+      newFoodName: null,
+    };
+  }
+  const isNewName = normalizeText(query) !== '' && listExactMatches(foodIndex, query).length === 0;
+  return { ...results, newFoodName: isNewName ? query.trim() : null };
 }
 
 /** Warnings never block saving, because an accident must be recorded. */
@@ -75,7 +105,10 @@ export function getMealWarnings(
   { catalog, profiles }: MealOptions,
   { babyIds, foodIds }: Pick<MealDraft, 'babyIds' | 'foodIds'>,
 ): MealWarning[] {
-  const foods = foodIds.map((foodId) => getFood(catalog, foodId));
+  const allFoods = foodIds.map((foodId) => getFood(catalog, foodId));
+  // A dish's warning covers its ingredients.
+  const ingredientIds = allFoods.flatMap((food) => (food.custom ? food.sourceFoodIds : []));
+  const foods = allFoods.filter((food) => food.custom || !ingredientIds.includes(food.id));
   return profiles
     .filter(({ baby }) => babyIds.includes(baby.id))
     .flatMap((profile) => listBabyWarnings(profile, foods));
@@ -113,6 +146,7 @@ function listShortcutFoods(profile: FeedingProfile, foods: FoodSummary[]): FoodS
       !food.isStapleDrink,
   );
   return removeDuplicates([...listTriedFoods(profile), ...firstFoods])
+    .filter((food) => !food.isSeasoning && !food.custom?.record.ingredients.length)
     .filter((food) => isSelectableFood(food) && getFoodVerdict(profile, food).level !== 'dont_give')
     .slice(0, SHORTCUT_FOOD_COUNT);
 }

@@ -1,13 +1,16 @@
-import type { FoodLog, Reaction } from '@/lib/types';
+import type { FoodLog, Reaction, Recipe } from '@/lib/types';
 import { groupBy, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
-import { getFood, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
+import { getLoggedFood, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
 import { getLogDate, type IsoDate, type LogTime } from '@/utils/dates';
 import { readReaction } from '@/domain/reactions/reactionRecord';
+import { findRecipe, groupIntoItems, pickOrigin, type MealItem } from './mealItems';
 
 /** A log with the records that it refers to. */
 export type LogEntry = {
   log: FoodLog;
   food: FoodSummary;
+  /** Absent if the log has no recipe, or it is not on this phone. */
+  recipe?: Recipe;
 };
 
 /** One baby's logs that share a `mealId` and a time. */
@@ -22,8 +25,16 @@ export type Meal = LogTime & {
   worstReaction: Reaction;
 };
 
-export function buildLogEntries(logs: FoodLog[], catalog: Catalog): LogEntry[] {
-  return logs.map((log) => ({ log, food: getFood(catalog, log.foodId) }));
+export function buildLogEntries(
+  logs: FoodLog[],
+  catalog: Catalog,
+  recipes: Recipe[] = [],
+): LogEntry[] {
+  return logs.map((log) => ({
+    log,
+    food: getLoggedFood(catalog, log),
+    recipe: findRecipe(recipes, log),
+  }));
 }
 
 /** Keeps the order of `entries`. Release 1.0 kept the `mealId` of a log that was moved alone. */
@@ -58,6 +69,10 @@ export function buildMeal(entries: NonEmptyArray<LogEntry>): Meal {
     logIds: entries.map((entry) => entry.log.id),
     worstReaction: readReaction(entries.map((entry) => entry.log)).reaction,
   };
+}
+
+export function listMealItems({ entries }: Meal): MealItem[] {
+  return groupIntoItems(entries.map((entry) => ({ ...entry, origin: pickOrigin(entry.log) })));
 }
 
 export function listMealNotes({ entries }: Meal): string[] {

@@ -4,7 +4,7 @@ import type { BabyAge } from '@/domain/babies/age';
 import type { AllergenStatus } from '@/domain/allergens/allergenState';
 import { isAllergenExposure, sortFoodsByName, type FoodSummary } from '@/domain/foods/catalog';
 import type { IsoDate } from '@/utils/dates';
-import { isFoodEaten } from '@/domain/foods/feedingHistory';
+import { getExposureTime, isFoodEaten } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { listFoodStatuses, type FoodStatus } from '@/domain/foods/foodStatus';
 import { isLogEaten } from '@/domain/logging/meals';
@@ -83,7 +83,9 @@ function buildAllergenRecord(
   foods: FoodSummary[],
 ): AllergenRecord {
   const eatenFoods = foods.filter(
-    (food) => isAllergenExposure(food, status.allergenId) && isFoodEaten(profile, food.id),
+    (food) =>
+      isAllergenExposure(food, status.allergenId, getExposureTime(profile, food.id)) &&
+      isFoodEaten(profile, food.id),
   );
   const exposureCount = eatenFoods.reduce(
     (total, food) => total + (profile.logAggregates.get(food.id)?.eatenCount ?? 0),

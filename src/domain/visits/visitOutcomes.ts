@@ -3,8 +3,7 @@ import { getAvoidance } from '@/domain/foods/avoidance';
 import { getFood, getPlainFoodName, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
 import { getFoodPausingLogs } from '@/domain/foods/feedingHistory';
 import { getAllergenStatus, type FeedingProfile } from '@/domain/foods/feedingProfile';
-import { listFoodWithSources } from '@/domain/foods/foodSources';
-import { isFoodAllergy } from '@/domain/foods/restrictions';
+import { isFoodAllergy, listReactionSources } from '@/domain/foods/restrictions';
 import { getPauses } from '@/domain/reactions/pauses';
 import type {
   AllergenOutcome,
@@ -72,7 +71,7 @@ function listFoodOutcomes(profile: FeedingProfile): FoodOutcome[] {
  * cashew for cashew cream, and nothing for yogurt while milk is paused with it.
  */
 function listSuspectedFoods(profile: FeedingProfile, food: FoodSummary): FoodSummary[] {
-  const suspects = listFoodWithSources(profile.catalog, food)
+  const suspects = listReactionSources(profile, food)
     .filter(needsOwnAnswer)
     .filter(({ id }) => !isFoodAllergy(getAvoidance(profile.foodStates.get(id))));
   const hasPausedAllergen = food.allergenIds.some(
@@ -82,9 +81,9 @@ function listSuspectedFoods(profile: FeedingProfile, food: FoodSummary): FoodSum
 }
 
 /** A family's own food can contain more than the allergens that it names. */
-function needsOwnAnswer({ isSpecies, sourceFoodIds, allergenIds, status }: FoodSummary): boolean {
-  if (isSpecies) return true;
-  return sourceFoodIds.length === 0 && (allergenIds.length === 0 || status === 'custom');
+function needsOwnAnswer({ isSpecies, sourceFoodIds, allergenIds, custom }: FoodSummary): boolean {
+  if (isSpecies || custom) return true;
+  return sourceFoodIds.length === 0 && allergenIds.length === 0;
 }
 
 function buildVisitReaction(log: FoodLog): VisitReaction {

@@ -1,11 +1,10 @@
 import { useBabies } from '@/contexts/BabiesContext';
 import { useSession } from '@/contexts/SessionContext';
 import type { Catalog } from '@/domain/foods/catalog';
-import type { CustomFoodDraft } from '@/domain/foods/customFood';
 import type { MealDraft } from '@/domain/logging/mealDraft';
 import type { SavedMeal } from '@/domain/logging/savedMeal';
 import type { Baby } from '@/lib/types';
-import { loadCatalog, saveCustomFood } from '@/services/catalogService';
+import { loadCatalog } from '@/services/catalogService';
 import {
   deleteLogs,
   openMealDraft,
@@ -21,8 +20,6 @@ interface MealActions {
   deleteLogs: (logIds: string[], confirmPauseEnd: ConfirmPauseEnd) => Promise<boolean>;
   restoreLogs: (logIds: string[]) => Promise<void>;
   loadCatalog: () => Promise<Catalog>;
-  /** Resolves to the food's id. */
-  saveCustomFood: (draft: CustomFoodDraft) => Promise<string>;
 }
 
 export function useMealActions(): MealActions {
@@ -42,6 +39,5 @@ export function useMealActions(): MealActions {
       deleteLogs(session, logIds, confirmPauseEnd, new Date()),
     restoreLogs: (logIds) => restoreLogs(session, logIds, new Date()),
     loadCatalog: () => loadCatalog(session),
-    saveCustomFood: (draft) => saveCustomFood(session, draft, new Date()),
   };
 }

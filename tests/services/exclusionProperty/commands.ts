@@ -16,6 +16,7 @@ import { removeDuplicates, toggleItem } from '@/utils/collections';
 import { acceptConfirmation } from '@tests/support/confirmations';
 import { BABY_ID, buildFoodState, buildProgress } from '@tests/support/factories';
 import { RELATED_FOODS } from '@tests/support/relatedFoods';
+import { DISHES } from './dishes';
 
 /** `toString` identifies the command in a counterexample. */
 export type Command = {
@@ -43,7 +44,8 @@ async function findLog(session: Session, logIndex: number): Promise<FoodLog | un
   return logs[logIndex % logs.length];
 }
 
-const foodId = fc.constantFrom(...RELATED_FOODS.map((food) => food.id));
+const foodId = fc.constantFrom(...[...RELATED_FOODS, ...DISHES].map((food) => food.id));
+const dishId = fc.constantFrom(...DISHES.map((dish) => dish.id));
 const allergenId = fc.constantFrom<AllergenId>('egg', 'milk', 'wheat', 'treenut');
 const action = fc.constantFrom<AllergenAction>('start', 'pause', 'introduce', 'resume');
 const reaction = fc.constantFrom<Reaction>('none', 'none', 'none', 'mild', 'moderate', 'severe');
@@ -79,6 +81,20 @@ const logMeal = defineCommand(
 
 export const commandArbitrary: fc.Arbitrary<Command> = fc.oneof(
   { arbitrary: logMeal, weight: 4 },
+  defineCommand(
+    'logDish',
+    { dishId, reaction, ruledOutIndex: fc.nat(4) },
+    async (session, input, now) => {
+      const draft = await openMealDraft(session, { babyId: BABY_ID, foodIds: [input.dishId] }, now);
+      const ruledOutFoodIds = draft.foodIds.filter((_, index) => index === input.ruledOutIndex);
+      await saveMeal(
+        session,
+        { ...draft, reaction: input.reaction, ruledOutFoodIds },
+        acceptConfirmation,
+        now,
+      );
+    },
+  ),
   defineCommand('editFood', { logIndex, foodId, reaction }, async (session, input, now) => {
     const log = await findLog(session, input.logIndex);
     if (!log) return;

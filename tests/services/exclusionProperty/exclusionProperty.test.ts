@@ -8,12 +8,14 @@ import { filterTracker } from '@/domain/tracker/tracker';
 import { getDashboard } from '@/services/dashboardService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';
 import { getTracker } from '@/services/foodService';
+import { getMealOptions } from '@/services/mealService';
 import { getRecipeCatalog } from '@/services/recipeService';
 import type { Session } from '@/services/session';
 import { BABY_ID, buildFood, buildRecipe, NOW } from '@tests/support/factories';
 import { createSeededSession } from '@tests/support/seededSession';
 import { buildServingsNaming, RELATED_FOODS } from '@tests/support/relatedFoods';
 import { commandArbitrary, type Command } from './commands';
+import { DISHES } from './dishes';
 import { computeExcludedIds } from './oracle';
 
 const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
@@ -31,6 +33,7 @@ async function listPromptedIds(session: Session, now: Date) {
   const tracker = await getTracker(session, BABY_ID, toIsoDate(now));
   const profile = await loadFeedingProfile(session, BABY_ID, toIsoDate(now));
   const catalog = await getRecipeCatalog(session, BABY_ID, now);
+  const { mealShortcuts } = await getMealOptions(session, BABY_ID, toIsoDate(now));
   if (!catalog) throw new Error('The session has no recipes');
 
   const listings = filterRecipes(catalog.index, catalog.defaultFilter, '');
@@ -46,12 +49,13 @@ async function listPromptedIds(session: Session, now: Date) {
     recommendedIds: dashboard.recipes.flatMap(({ recipe }) => recipe.foodIds),
     listedIds: listings.flatMap(({ recipe }) => recipe.foodIds),
     retryIds: retries.map(({ food }) => food.id),
+    dishIds: DISHES.map(({ id }) => id).filter((id) => mealShortcuts.some(({ key }) => key === id)),
     servingIds: servings.flatMap((serving) => serving.foodIds),
   };
 }
 
 async function checkAfterEachCommand(commands: Command[]) {
-  const session = await createSeededSession({ foods, recipes });
+  const session = await createSeededSession({ foods, recipes, customFoods: DISHES });
   for (const [commandIndex, command] of commands.entries()) {
     const now = addDays(NOW, commandIndex);
     await command.run(session, now);
@@ -62,6 +66,9 @@ async function checkAfterEachCommand(commands: Command[]) {
     const foodIds = Object.values(foodIdLists).flat();
     expect(allergenIds.filter((id) => excluded.allergenIds.includes(id))).toEqual([]);
     expect(foodIds.filter((id) => excluded.foodIds.includes(id))).toEqual([]);
+    expect(prompted.dishIds).toEqual(
+      DISHES.map(({ id }) => id).filter((id) => !excluded.foodIds.includes(id)),
+    );
     expect(prompted.suggestedIds).toContain(CONTROL_FOOD.id);
     expect(prompted.listedIds).toContain(CONTROL_FOOD.id);
     expect(prompted.servingIds).toContain(CONTROL_FOOD.id);

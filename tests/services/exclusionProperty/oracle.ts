@@ -3,6 +3,7 @@ import type { AcknowledgedReaction, AllergenProgress, Baby, FoodLog, FoodState }
 import type { Session } from '@/services/session';
 import { RELATED_FOODS } from '@tests/support/relatedFoods';
 import { TEST_ALLERGENS } from '@tests/support/testContent';
+import { DISHES } from './dishes';
 
 type ItemIds = { allergenIds: string[]; foodIds: string[] };
 
@@ -28,13 +29,31 @@ export async function computeExcludedIds({ database }: Session): Promise<ItemIds
     'SELECT data FROM allergen_progress',
   );
 
+  // A dish's log without a dishId stands for all of its ingredients.
+  const singleLogs = logs.filter((log) => log.dishId === null);
+
   const allergenIds = TEST_ALLERGENS.map(({ id }) => id).filter((allergenId) => {
     const record = progress.find((row) => row.allergenId === allergenId);
     const foods = RELATED_FOODS.filter((food) => food.allergenIds.includes(allergenId));
     return (
       babies.some((baby) => baby.knownAllergenIds.includes(allergenId)) ||
       record?.state === 'paused' ||
-      foods.some((food) => hasUnacknowledgedReaction(logs, food.id, record?.acknowledgedReactions))
+      foods.some((food) =>
+        hasUnacknowledgedReaction(logs, food.id, record?.acknowledgedReactions),
+      ) ||
+      DISHES.some(({ id, ingredients }) =>
+        ingredients
+          .filter(
+            ({ role, allergenIds }) => role !== 'precautionary' && allergenIds.includes(allergenId),
+          )
+          .some(({ foodId }) =>
+            hasUnacknowledgedReaction(
+              foodId === null ? logs : singleLogs,
+              id,
+              record?.acknowledgedReactions,
+            ),
+          ),
+      )
     );
   });
   const restrictedIds = RELATED_FOODS.flatMap(({ id }) => {
@@ -49,13 +68,31 @@ export async function computeExcludedIds({ database }: Session): Promise<ItemIds
     if (isPaused) return [id, ...sourceIds.filter((sourceId) => sourceId !== 'cashew')];
     return state?.isAvoided ? [id] : [];
   });
+  for (const { id, ingredients } of DISHES) {
+    const state = states.find((row) => row.foodId === id);
+    if (state?.isAvoided || hasUnacknowledgedReaction(logs, id, state?.acknowledgedReactions))
+      restrictedIds.push(id);
+    if (!hasUnacknowledgedReaction(singleLogs, id, state?.acknowledgedReactions)) continue;
+    for (const { foodId, allergenIds } of ingredients) {
+      if (foodId !== null && allergenIds.length === 0)
+        restrictedIds.push(foodId, ...(SOURCE_IDS[foodId] ?? []));
+    }
+  }
   const foods = RELATED_FOODS.filter(
     (food) =>
       [food.id, ...(SOURCE_IDS[food.id] ?? []), ...(POSSIBLE_SPECIES_IDS[food.id] ?? [])].some(
         (id) => restrictedIds.includes(id),
       ) || food.allergenIds.some((allergenId) => allergenIds.includes(allergenId)),
   );
-  return { allergenIds, foodIds: foods.map((food) => food.id) };
+  const dishes = DISHES.filter(
+    ({ id, ingredients }) =>
+      restrictedIds.includes(id) ||
+      ingredients.some(({ foodId }) => foods.some((food) => food.id === foodId)) ||
+      ingredients.some((item) =>
+        item.allergenIds.some((allergenId) => allergenIds.includes(allergenId)),
+      ),
+  );
+  return { allergenIds, foodIds: [...foods, ...dishes].map((food) => food.id) };
 }
 
 function hasUnacknowledgedReaction(

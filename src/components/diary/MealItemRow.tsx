@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { FoodTile } from '@/components/foods/FoodTile';
+import { LikingFace } from '@/components/logging/LikingFace';
+import { ReactionBadge } from '@/components/reactions/ReactionBadge';
+import { AppText } from '@/components/ui/display/AppText';
+import type { MealItem } from '@/domain/logging/mealItems';
+import type { Meal } from '@/domain/logging/meals';
+import { getWorstReaction } from '@/domain/reactions/reactions';
+import { openFoodDetail } from '@/lib/navigation';
+import { formatLogSummary } from '@/utils/formatText';
+
+interface MealItemRowProps {
+  meal: Meal;
+  item: MealItem;
+}
+
+export function MealItemRow({ meal, item }: MealItemRowProps): ReactElement {
+  const entries = meal.entries.filter(({ food }) => item.foodIds.includes(food.id));
+  const ingredientNames = entries
+    .filter(({ food }) => food.id !== item.key)
+    .map(({ food }) => food.name);
+  const [firstEntry = meal.entries[0]] = entries;
+  const { log, recipe } = entries.find(({ food }) => food.id === item.key) ?? firstEntry;
+
+  function openItem(): void {
+    if (recipe) router.navigate(`/recipes/${recipe.id}`);
+    else openFoodDetail(item.key);
+  }
+
+  return (
+    <Pressable
+      role="button"
+      onPress={openItem}
+      className="min-h-11 flex-row items-center gap-3 active:opacity-60"
+    >
+      <FoodTile food={item.picture} size="small" />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <AppText variant="label" className="shrink">
+            {item.name}
+          </AppText>
+          <ReactionBadge reaction={getWorstReaction(entries.map((entry) => entry.log.reaction))} />
+        </View>
+        {ingredientNames.length > 0 && (
+          <AppText variant="caption">{ingredientNames.join(', ')}</AppText>
+        )}
+        <AppText variant="caption" color="muted">
+          {formatLogSummary(log)}
+        </AppText>
+      </View>
+      <LikingFace liking={log.liking} size={28} />
+    </Pressable>
+  );
+}

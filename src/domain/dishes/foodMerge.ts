@@ -1,0 +1,90 @@
+import type { AvoidReason, CustomFood, FoodLog, FoodState } from '@/lib/types';
+import { hasSameJson, sortByKeys } from '@/utils/collections';
+import { getMealKey } from '@/domain/logging/meals';
+import { markRuledOutLogs } from '@/domain/reactions/reactionLogs';
+import { hasReaction } from '@/domain/reactions/reactions';
+
+/** A custom food, and the library food that takes over its records. */
+export type FoodMerge = { sourceId: string; targetId: string };
+
+const REASONS_MOST_SERIOUS_FIRST: (AvoidReason | null)[] = [
+  'allergy',
+  'fpies',
+  'intolerance',
+  'family_choice',
+  null,
+];
+
+/** `mealLogs` are all logs of the meals that have the source. Returns those that change. */
+export function moveLogs(mealLogs: FoodLog[], { sourceId, targetId }: FoodMerge): FoodLog[] {
+  /** A dish that had the target as an ingredient would count as a second offer of it. */
+  function isRedundant(log: FoodLog): boolean {
+    if (log.dishId !== sourceId || hasReaction(log)) return false;
+    return mealLogs.some(
+      (other) => other.foodId === targetId && getMealKey(other) === getMealKey(log),
+    );
+  }
+
+  const movedLogs = mealLogs.map((log) =>
+    log.foodId === sourceId ? { ...log, foodId: targetId, deleted: isRedundant(log) } : log,
+  );
+  return markRuledOutLogs(movedLogs, mealLogs).filter(
+    (log, index) => !hasSameJson(log, mealLogs[index]),
+  );
+}
+
+/**
+ * Adds the source's state to the target's, and clears it so that it is added only once. `states`
+ * are one baby's. Returns those that change.
+ */
+export function moveFoodState(states: FoodState[], { sourceId, targetId }: FoodMerge): FoodState[] {
+  const source = states.find(({ foodId }) => foodId === sourceId);
+  if (!source) return [];
+  const cleared: FoodState = {
+    ...source,
+    retryOverride: null,
+    retryOverrideAt: null,
+    isAvoided: false,
+    avoidReason: null,
+    acknowledgedReactions: [],
+  };
+  if (hasSameJson(source, cleared)) return [];
+
+  const target = states.find(({ foodId }) => foodId === targetId);
+  return [cleared, target ? combineStates(target, source) : { ...source, foodId: targetId }];
+}
+
+/** Returns the dishes that have the source as an ingredient, with the target instead. */
+export function moveIngredients(
+  foods: CustomFood[],
+  { sourceId, targetId }: FoodMerge,
+): CustomFood[] {
+  return foods
+    .filter(({ ingredients }) => ingredients.some(({ foodId }) => foodId === sourceId))
+    .map((food) => ({
+      ...food,
+      ingredients: food.ingredients.map((ingredient) =>
+        ingredient.foodId === sourceId ? { ...ingredient, foodId: targetId } : ingredient,
+      ),
+    }));
+}
+
+function combineStates(target: FoodState, source: FoodState): FoodState {
+  const avoidedStates = [target, source].filter((state) => state.isAvoided);
+  const [{ isAvoided, avoidReason } = target] = sortByKeys(avoidedStates, (state) => [
+    REASONS_MOST_SERIOUS_FIRST.indexOf(state.avoidReason),
+  ]);
+  const isSourceOverrideLater = (source.retryOverrideAt ?? '') > (target.retryOverrideAt ?? '');
+  const { retryOverride, retryOverrideAt } = isSourceOverrideLater ? source : target;
+  const newAcknowledgements = source.acknowledgedReactions.filter((entry) =>
+    target.acknowledgedReactions.every((other) => !hasSameJson(other, entry)),
+  );
+  return {
+    ...target,
+    retryOverride,
+    retryOverrideAt,
+    isAvoided,
+    avoidReason,
+    acknowledgedReactions: [...target.acknowledgedReactions, ...newAcknowledgements],
+  };
+}

@@ -1,0 +1,19 @@
+import type { CustomFood } from '@/lib/types';
+import { combineWithStoredFood } from '@/domain/foods/customFood';
+import { listIngredientFoodIds } from '@/domain/foods/dishIngredients';
+import type { MealDraft } from '@/domain/logging/mealDraft';
+
+/** Returns the foods created in the Log sheet that the meal or one of its dishes still has. */
+export function listNewFoodsToStore(
+  { newFoods, foodIds }: MealDraft,
+  storedFoods: CustomFood[],
+  now: Date,
+): CustomFood[] {
+  const ingredients = newFoods
+    .filter(({ id }) => foodIds.includes(id))
+    .flatMap((food) => food.ingredients);
+  const usedIds = [...foodIds, ...listIngredientFoodIds(ingredients, ['main'])];
+  return newFoods
+    .filter(({ id }) => usedIds.includes(id))
+    .map((food) => combineWithStoredFood(food, storedFoods, now));
+}
