@@ -1,3 +1,5 @@
+// This mocks Reanimated, which must happen before DashboardContent imports a sheet.
+import 'expo-router/testing-library';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import * as dashboardContentModule from '@/components/dashboard/DashboardContent';

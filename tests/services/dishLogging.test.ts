@@ -234,7 +234,10 @@ describe('a reaction to a dish', () => {
   let session: Session;
 
   beforeEach(async () => {
-    const babies = [buildBaby({ birthDate: '2026-05-01' }), buildBaby({ id: TWIN.id, birthDate: '2026-05-01' })];
+    const babies = [
+      buildBaby({ birthDate: '2026-05-01' }),
+      buildBaby({ id: TWIN.id, birthDate: '2026-05-01' }),
+    ];
     session = await createSessionWithDish('carrot, oats, egg, whey', { babies });
     await logFoods(session, [DISH_ID], {
       reaction: 'moderate',
