@@ -95,8 +95,14 @@ function applyEdit<Item extends SyncedRecord>(
   // Without an edit id, only its lack of effect identifies a retried push.
   if (!editId && isDeepStrictEqual(record, write.stored)) return {};
 
+  // An ordinary value that lost the merge must not make the stored value look like a new change.
+  const touchedFields = changes.pushed.changedFields.filter(
+    (field) =>
+      field in resource.mergeRules.cautiousFields ||
+      isDeepStrictEqual(record[field], write.pushed[field]),
+  );
   const row = storedRow
-    ? updateRow(storedRow, record, revision, changes.pushed.changedFields)
+    ? updateRow(storedRow, record, revision, touchedFields)
     : { record, revision, history: createHistory(firstRevision) };
   if (editId) {
     const mergedFields = storedRow ? listDifferingFields(write.resolved, write.pushed) : [];

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { ARRIVAL_ORDERS, pushConcurrentEdits, pushInOrder } from '../support/conflicts.js';
+import {
+  ARRIVAL_ORDERS,
+  buildEdit,
+  pushConcurrentEdits,
+  pushInOrder,
+} from '../support/conflicts.js';
 import { createOwner } from '../support/households.js';
 import {
   buildBaby,
@@ -225,5 +230,22 @@ describe.each(ARRIVAL_ORDERS)('two edits, with the $order one arriving first', (
     );
 
     expect(row.note).toBe('Ate it all, twice');
+  });
+});
+
+describe('an edit that lost a merge', () => {
+  it("does not contest the winner's next edit", async () => {
+    const owner = await createOwner(server);
+    const log = await pushInOrder(owner, '/foodlogs', [buildFoodLog()]);
+    const winner = await pushInOrder(owner, '/foodlogs', [
+      buildEdit(log, { liking: 'loved', updatedAt: LATER_INSTANT }),
+    ]);
+
+    const row = await pushInOrder(owner, '/foodlogs', [
+      buildEdit(log, { liking: 'neutral' }),
+      buildEdit(winner, { liking: 'refused' }),
+    ]);
+
+    expect(row.liking).toBe('refused');
   });
 });
