@@ -6,12 +6,15 @@ import { foodLogMergeRules } from './mergeRules.js';
 import { firstNotesSchema, foodLogKeySchema, foodLogSchema, type FoodLog } from './schemas.js';
 import { listNewSuspects } from './suspects.js';
 
-/** Only a merge lengthens a note, so the entry limit holds until a log or its meal has had one. */
+/**
+ * Only a merge lengthens a note, so the entry limit holds until a log or its meal has had one. A
+ * phone that sends `edits` applies the limit itself, because it also merges notes while offline.
+ */
 function findLogRejection(write: Write<FoodLog>): ErrorBody | undefined {
-  const { pushed, stored, storedGroup, isConflict } = write;
+  const { pushed, stored, storedGroup, isConflict, edits } = write;
   const storedLogs = stored ? [stored, ...storedGroup] : storedGroup;
   const hasStoredNote = storedLogs.some((log) => log.note !== null || log.reactionNote !== null);
-  if (hasStoredNote || isConflict) return undefined;
+  if (hasStoredNote || isConflict || edits) return undefined;
 
   const { error } = firstNotesSchema.safeParse(pushed);
   return error && createValidationErrorBody(error, pushed);

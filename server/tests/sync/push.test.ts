@@ -188,6 +188,15 @@ describe("a reaction's reporter", () => {
 });
 
 describe('a merged note of more than 500 characters', () => {
+  it('is accepted from a phone that merged it before its first push', async () => {
+    const log = buildFoodLog({ note: 'a'.repeat(801) });
+    const edits = [{ id: randomUUID(), fields: null }];
+
+    const stored = await storeRecord(await createOwner(server), '/foodlogs', { ...log, edits });
+
+    expect(stored.note).toHaveLength(801);
+  });
+
   it('can be edited', async () => {
     const owner = await createOwner(server);
     const notes = [{ note: 'a'.repeat(400) }, { note: 'b'.repeat(400) }];
