@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { Agent } from 'node:http';
 import { AxiosError, getAdapter, type AxiosAdapter } from 'axios';
 import { API_MARKER_HEADER } from '@/lib/apiClient';
@@ -6,7 +7,11 @@ import { API_MARKER_HEADER } from '@/lib/apiClient';
 const httpAgent = new Agent();
 
 /** An adapter that performs the real HTTP request. */
-export const sendRequest: AxiosAdapter = (config) => getAdapter('http')({ ...config, httpAgent });
+export const sendRequest: AxiosAdapter = (config) => {
+  // Node warns past 10 listeners, and each parallel request adds some to the session's signal.
+  if (config.signal) setMaxListeners(0, config.signal as AbortSignal);
+  return getAdapter('http')({ ...config, httpAgent });
+};
 
 export const dropRequest: AxiosAdapter = (config) =>
   Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
