@@ -1,89 +1,45 @@
 import * as fc from 'fast-check';
-import { listBabies } from '@/services/babyService';
-import { getSyncStatus } from '@/services/syncStatusService';
-import { createDevice, createMember, signInAgain } from '@tests/integration/devices';
-import { getItemModulo } from '@tests/support/getItemModulo';
-import { listStoredRecords } from '@tests/support/storedRecords';
-import type { TestDevice } from '@tests/support/testDevice';
-import { ExpectedState } from './expectedState';
-import { runFaultySync } from './faultySync';
+import { RECORD_TYPES } from '@/db/recordTypes';
+import { ACTIONS, type ActionName } from './actions';
+import { runSchedule } from './runSchedule';
 import { scheduleArbitrary, type Step } from './schedule';
-import { SimulatedParent } from './simulatedParent';
+import { sendWithWholeRowMerge } from './wholeRowMerge';
 
-// No invariant involves content, and downloading it at every sign-in would dominate the run time.
+// Downloading the content at every sign-in would dominate the run time.
 jest.mock('@/sync/contentSync');
 
 const SCHEDULE_COUNT = Number(process.env.SIMULATION_SCHEDULE_COUNT ?? 25);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
-const SCHEDULE_TIMEOUT_MS = 20_000;
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
-/** Returns the owner, the owner's second phone a year behind, and a member a year ahead. */
-async function createParents(expectedState: ExpectedState): Promise<SimulatedParent[]> {
-  const owner = new SimulatedParent(await createDevice().signIn(), 0, 0, expectedState);
-  await owner.applyEdit({ kind: 'addBaby' });
-  await owner.device.sync();
-  const memberDevice = await createMember(owner.device);
-  return [
-    owner,
-    new SimulatedParent(await signInAgain(owner.device), 1, -YEAR_MS, expectedState),
-    new SimulatedParent(memberDevice, 2, YEAR_MS, expectedState),
-  ];
-}
+const schedules = fc.sample(scheduleArbitrary, { seed: SEED, numRuns: SCHEDULE_COUNT });
 
-async function runStep(parents: SimulatedParent[], step: Step): Promise<void> {
-  if (step.kind === 'concurrentSync') {
-    await Promise.all(parents.map((parent) => runFaultySync(parent, step.plan)));
-    return;
-  }
-  const parent = getItemModulo(parents, step.deviceIndex);
-  await (step.kind === 'edit' ? parent.applyEdit(step.edit) : runFaultySync(parent, step.plan));
-}
+it.each(schedules)('converges with nothing lost in schedule %#', async (schedule) => {
+  const { losses } = await runSchedule(schedule);
 
-/** Signs in one device at a time, because a new code replaces the account's previous one. */
-async function renewExpiredSessions(devices: TestDevice[]): Promise<void> {
-  for (const device of devices) {
-    const { status } = await device.getSettledState();
-    if (status === 'signedOut') await device.signIn();
-  }
-}
+  expect(losses).toEqual([]);
+});
 
-async function readDeviceState({ session }: TestDevice) {
-  const { pendingCount, flaggedCount } = await getSyncStatus(session);
-  const babies = await listBabies(session);
-  return { pendingCount, flaggedCount, babies, logs: await listStoredRecords(session, 'foodLogs') };
-}
+describe('the simulation itself', () => {
+  it('finds losses in a merge of whole rows', async () => {
+    const losses = [];
 
-async function runSchedule(steps: Step[]): Promise<void> {
-  const expectedState = new ExpectedState();
-  const parents = await createParents(expectedState);
-  const devices = parents.map((parent) => parent.device);
-  for (const step of steps) {
-    await runStep(parents, step);
-    await renewExpiredSessions(devices);
-    for (const parent of parents) await parent.assertShownLogsKept();
-  }
+    for (const schedule of schedules.slice(0, 3)) {
+      losses.push(...(await runSchedule(schedule, sendWithWholeRowMerge)).losses);
+    }
 
-  // The first round empties every outbox, and the second pulls the result.
-  for (const device of [...devices, ...devices]) await device.sync();
+    expect(losses).not.toEqual([]);
+  });
 
-  const newDevice = await signInAgain(getItemModulo(devices, 0));
-  const serverState = await readDeviceState(newDevice);
-  for (const device of devices) expect(await readDeviceState(device)).toEqual(serverState);
-  expectedState.assertBabies(serverState.babies);
-  expectedState.assertLogs(serverState.logs);
+  it('has an action that writes each record type', async () => {
+    const steps = (Object.keys(ACTIONS) as ActionName[]).map((action): Step => ({
+      kind: 'edit',
+      deviceIndex: 0,
+      edit: { action, targetIndex: 0, valueIndex: 0 },
+    }));
 
-  // Signing out frees each database's WebAssembly memory.
-  await Promise.all([...devices, newDevice].map((device) => device.manager.signOut()));
-}
+    const { history } = await runSchedule({ steps, restore: null });
 
-it(
-  `converges with nothing lost or duplicated in ${SCHEDULE_COUNT} fault schedules`,
-  () =>
-    fc.assert(fc.asyncProperty(scheduleArbitrary, runSchedule), {
-      seed: SEED,
-      numRuns: SCHEDULE_COUNT,
-      endOnFailure: true,
-    }),
-  SCHEDULE_COUNT * SCHEDULE_TIMEOUT_MS,
-);
+    const writtenTypes = new Set(history.changes.map(({ key }) => key.split('/')[0]));
+    expect(writtenTypes).toEqual(new Set(RECORD_TYPES));
+  });
+});
