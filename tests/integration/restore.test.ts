@@ -50,6 +50,28 @@ describe('after a restore from backup', () => {
     ]);
   });
 
+  it('keeps a lowered reaction and a removed allergy, although a stale device returns them first', async () => {
+    const { first, second, log } = await createBackedUpPair();
+    await first.save({
+      babies: [buildBaby({ knownAllergenIds: ['milk'] })],
+      foodLogs: [{ ...log, reaction: 'severe' }],
+    });
+    for (const device of [first, second]) await device.sync();
+    await server.createBackup();
+    await first.save({ babies: [buildBaby()], foodLogs: [{ ...log, reaction: 'mild' }] });
+    await first.sync();
+
+    await server.restoreBackup();
+    for (const device of [second, first, second]) await device.sync();
+
+    expect(await listStoredRecords(second.session, 'foodLogs')).toMatchObject([
+      { reaction: 'mild' },
+    ]);
+    expect(await listStoredRecords(second.session, 'babies')).toMatchObject([
+      { knownAllergenIds: [] },
+    ]);
+  });
+
   it('downloads the content again', async () => {
     const { first } = await createBackedUpPair();
     const cachedAllergens = await listContent(first.session, 'allergens');
