@@ -4,7 +4,7 @@ import type { AllergenRecord, DoctorReport } from '@/domain/reports/reports';
 import type { DateFormatter } from '@/utils/formatDate';
 import { formatAllergenList } from '@/utils/formatText';
 import {
-  ALLERGEN_LABELS,
+  getAllergenLabel,
   ALLERGEN_STATE_LABELS,
   DIET_LABELS,
   ECZEMA_LABELS,
@@ -44,7 +44,7 @@ function renderAllergens(
   }
 
   function renderAllergen({ allergenId, eatenFoods }: AllergenRecord): Html {
-    return html`<b>${ALLERGEN_LABELS[allergenId]}</b><br /><small
+    return html`<b>${getAllergenLabel(allergenId)}</b><br /><small
         >${renderNames(eatenFoods)}</small
       >`;
   }

@@ -6,7 +6,7 @@ import { getTreatmentLabel } from '@/domain/reactions/treatments';
 import type { Baby, Member } from '@/lib/types';
 import { formatMemberName } from '@/utils/formatMember';
 import {
-  ALLERGEN_LABELS,
+  getAllergenLabel,
   AMOUNT_LABELS,
   FOOD_GROUP_LABELS,
   LIKING_LABELS,
@@ -36,7 +36,7 @@ function getLocalTimestamp({ log }: CsvRow): string {
 
 function formatAllergens({ food }: CsvRow): string {
   if (food.status === 'unknown') return 'Unknown';
-  return food.allergenIds.map((allergenId) => ALLERGEN_LABELS[allergenId]).join(', ');
+  return food.allergenIds.map(getAllergenLabel).join(', ');
 }
 
 function formatMember(member: Member | undefined): string {

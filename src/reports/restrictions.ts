@@ -40,6 +40,7 @@ export function renderRestrictions(exclusions: DetailedExclusion[]): Html {
 export function formatKnownAllergies(baby: Baby, foodExclusions: DetailedExclusion[]): string {
   const allergenNames = baby.knownAllergenIds.map((allergenId) => formatAllergenList([allergenId]));
   const foodNames = foodExclusions
+    .filter(({ subject }) => subject.type === 'food')
     .filter(({ cause }) => cause === 'allergy' || cause === 'fpies')
     .map(({ name, cause }) => name.toLowerCase() + (cause === 'fpies' ? ' (FPIES)' : ''));
   return formatList([...allergenNames, ...foodNames]) || 'None recorded';

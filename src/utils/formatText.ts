@@ -1,6 +1,6 @@
 import type { AllergenId, FoodLog, ReviewerRole } from '@/lib/types';
 import {
-  ALLERGEN_LABELS,
+  getAllergenLabel,
   AMOUNT_LABELS,
   LIKING_LABELS,
   REVIEWER_ROLE_LABELS,
@@ -19,7 +19,7 @@ export function formatList(items: readonly string[]): string {
 
 /** Returns lower-case names for use inside a sentence. */
 export function formatAllergenList(allergenIds: readonly AllergenId[]): string {
-  return formatList(allergenIds.map((allergenId) => ALLERGEN_LABELS[allergenId].toLowerCase()));
+  return formatList(allergenIds.map((allergenId) => getAllergenLabel(allergenId).toLowerCase()));
 }
 
 export type ReviewedItem = { reviewerRole: ReviewerRole; reviewedAt: string | null };

@@ -26,6 +26,14 @@ export const ALLERGEN_LABELS: Record<AllergenId, string> = {
   shellfish: 'Shellfish',
 };
 
+/** An id from a later release, such as `mustard`, is its own label, so no allergy goes unnamed. */
+export function getAllergenLabel(allergenId: AllergenId): string {
+  return (
+    ALLERGEN_LABELS[allergenId] ??
+    allergenId.charAt(0).toUpperCase() + allergenId.slice(1).replace(/_/g, ' ')
+  );
+}
+
 export const ALLERGEN_STATE_LABELS: Record<AllergenState, string> = {
   not_started: 'Not started',
   in_progress: 'In progress',

@@ -3,5 +3,6 @@ import type { AvoidReason } from '@/lib/types';
 
 /** For a row that opens the choice of reasons. */
 export function formatAvoidReason(reason: AvoidReason | null): string {
-  return reason ? AVOID_REASON_LABELS[reason] : 'Tap to give a reason';
+  if (!reason) return 'Tap to give a reason';
+  return AVOID_REASON_LABELS[reason] ?? 'Another reason (update Spoonlet to see it)';
 }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { CheckboxChips } from '@/components/ui/forms/CheckboxChips';
 import { FormField } from '@/components/ui/forms/FormField';
-import { createOptions } from '@/components/ui/forms/option';
 import { useSignedInUser } from '@/contexts/SessionContext';
+import { ALLERGEN_IDS } from '@/domain/allergens/allergenState';
 import type { BabyDraft } from '@/domain/babies/babyDraft';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
-import { ALLERGEN_LABELS } from '@/utils/labels';
+import { removeDuplicates } from '@/utils/collections';
+import { getAllergenLabel } from '@/utils/labels';
 
 interface KnownAllergiesFieldProps {
   form: DraftForm<BabyDraft>;
@@ -13,6 +14,7 @@ interface KnownAllergiesFieldProps {
 
 export function KnownAllergiesField({ form }: KnownAllergiesFieldProps): ReactElement {
   const { role } = useSignedInUser();
+  const allergenIds = removeDuplicates([...ALLERGEN_IDS, ...form.initialDraft.knownAllergenIds]);
   const lockedAllergenIds = role === 'owner' ? [] : form.initialDraft.knownAllergenIds;
   const hint =
     lockedAllergenIds.length > 0
@@ -23,7 +25,7 @@ export function KnownAllergiesField({ form }: KnownAllergiesFieldProps): ReactEl
     <FormField label="Known allergies" hint={hint}>
       <CheckboxChips
         label="Known allergies"
-        options={createOptions(ALLERGEN_LABELS)}
+        options={allergenIds.map((value) => ({ value, label: getAllergenLabel(value) }))}
         values={form.draft.knownAllergenIds}
         lockedValues={lockedAllergenIds}
         onChange={(knownAllergenIds) => form.update({ knownAllergenIds })}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { AllergenId } from '@/lib/types';
 import { FoodIllustration } from './FoodIllustration';
-import { ALLERGEN_PICTURES } from './foodPictures';
+import { ALLERGEN_PICTURES, UNKNOWN_ALLERGEN_PICTURE } from './foodPictures';
 
 interface AllergenIllustrationProps {
   allergenId: AllergenId;
@@ -12,5 +12,10 @@ export function AllergenIllustration({
   allergenId,
   size,
 }: AllergenIllustrationProps): ReactElement {
-  return <FoodIllustration food={ALLERGEN_PICTURES[allergenId]} size={size} />;
+  return (
+    <FoodIllustration
+      food={ALLERGEN_PICTURES[allergenId] ?? UNKNOWN_ALLERGEN_PICTURE}
+      size={size}
+    />
+  );
 }

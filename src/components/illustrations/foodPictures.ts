@@ -13,3 +13,8 @@ export const ALLERGEN_PICTURES: Record<AllergenId, FoodPicture> = {
   fish: { illustrationId: 'fish', color: '#58A8DE' },
   shellfish: { illustrationId: 'shrimp', color: '#F7603F' },
 };
+
+export const UNKNOWN_ALLERGEN_PICTURE: FoodPicture = {
+  illustrationId: 'puree_bowl',
+  color: '#F8A04B',
+};

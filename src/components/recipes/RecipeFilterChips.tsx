@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/forms/Chip';
 import { HorizontalList } from '@/components/ui/layout/HorizontalList';
 import type { RecipeFilter } from '@/domain/recipes/recipeFilter';
-import { ALLERGEN_LABELS } from '@/utils/labels';
+import { getAllergenLabel } from '@/utils/labels';
 import { FILTER_CHOICES } from './filterChoices';
 
 const MAX_NAMED_EXCLUSIONS = 3;
@@ -18,10 +18,7 @@ function listExcludedNames({ excludedAllergenIds, excludedFoods }: RecipeFilter)
   const otherFoods = excludedFoods.filter(
     (food) => !food.allergenIds.some((allergenId) => excludedAllergenIds.includes(allergenId)),
   );
-  return [
-    ...excludedAllergenIds.map((allergenId) => ALLERGEN_LABELS[allergenId]),
-    ...otherFoods.map((food) => food.name),
-  ];
+  return [...excludedAllergenIds.map(getAllergenLabel), ...otherFoods.map((food) => food.name)];
 }
 
 function formatExclusions(names: string[]): string {

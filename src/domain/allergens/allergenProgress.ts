@@ -47,5 +47,5 @@ export function buildInitialProgress(
 /** Applies when a known allergy is removed. Acknowledged reactions stay acknowledged. */
 export function resetProgress(progress: AllergenProgress, now: Date): AllergenProgress {
   const { babyId, allergenId, acknowledgedReactions } = progress;
-  return { ...buildInitialProgress(babyId, allergenId, now), acknowledgedReactions };
+  return { ...progress, ...buildInitialProgress(babyId, allergenId, now), acknowledgedReactions };
 }

@@ -1,3 +1,4 @@
+import { ALLERGEN_IDS } from '@/domain/allergens/allergenState';
 import { isSelectableFood, type FoodSummary } from '@/domain/foods/catalog';
 import { isFoodTried } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
@@ -21,7 +22,9 @@ export function listDetailedExclusions(profile: FeedingProfile): DetailedExclusi
 
 /** Returns the exclusions other than the nine allergens. */
 export function listFoodExclusions(profile: FeedingProfile): DetailedExclusion[] {
-  return listDetailedExclusions(profile).filter(({ subject }) => subject.type === 'food');
+  return listDetailedExclusions(profile).filter(
+    ({ subject }) => subject.type === 'food' || !ALLERGEN_IDS.includes(subject.id),
+  );
 }
 
 /** Returns null when no other food contains the excluded one. */

@@ -5,7 +5,7 @@ import { getAllergenRestriction } from '@/domain/foods/restrictions';
 import { getFoodVerdict, getVerdict } from '@/domain/foods/verdict';
 import type { AllergenId } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
-import { ALLERGEN_LABELS } from '@/utils/labels';
+import { getAllergenLabel } from '@/utils/labels';
 
 /** The hazards that a caregiver is the most likely to offer. */
 const COMMON_HAZARD_IDS = ['honey', 'whole-nuts', 'popcorn', 'hot-dog', 'milk-drink', 'hard-candy'];
@@ -17,7 +17,7 @@ export function listUnintroducedAllergens(profile: FeedingProfile): Unintroduced
   return profile.allergenStatuses
     .filter((status) => !getAllergenRestriction(status))
     .flatMap(({ allergenId, state }) => {
-      const name = ALLERGEN_LABELS[allergenId];
+      const name = getAllergenLabel(allergenId);
       const { level } = getVerdict(profile, { foods: [], allergenIds: [allergenId] });
       if (state !== 'introduced' || level === 'ask_doctor') return { allergenId, name };
       return isMultiSpeciesAllergen(allergenId)

@@ -19,6 +19,11 @@ export const AVOID_REASON_LABELS: Record<AvoidReason, string> = {
   family_choice: 'Family choice',
 };
 
+/** False for no reason, and for one that a later release added. */
+export function isKnownAvoidReason(reason: AvoidReason | null): reason is AvoidReason {
+  return reason !== null && reason in AVOID_REASON_LABELS;
+}
+
 export function getAvoidance(state: FoodState | undefined): Avoidance {
   return state?.isAvoided ? { isAvoided: true, avoidReason: state.avoidReason } : NOT_AVOIDED;
 }
@@ -41,9 +46,9 @@ export function applyAvoidanceChanges(
   return [...foodsById.values()];
 }
 
-/** A food that is avoided without a reason may be an allergy too. */
+/** A food that is avoided without a known reason may be an allergy too. */
 export function mayEndAllergy(before: Pick<Avoidance, 'avoidReason'>, after: Avoidance): boolean {
-  if (before.avoidReason === null) return !after.isAvoided;
+  if (!isKnownAvoidReason(before.avoidReason)) return !after.isAvoided;
   return isFoodAllergy(before) && !isFoodAllergy(after);
 }
 

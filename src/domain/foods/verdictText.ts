@@ -4,6 +4,7 @@ import type { AvoidReason } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { formatAllergenList, formatCount, formatList } from '@/utils/formatText';
 import { DIET_LABELS } from '@/utils/labels';
+import { isKnownAvoidReason } from './avoidance';
 import { getPlainFoodName, type FoodSummary } from './catalog';
 import { isCaution, listFirstTastes, type Verdict } from './verdict';
 import {
@@ -160,7 +161,7 @@ function formatFoodReason(reason: FoodReason, babyName: string): string {
   const origin = food.id === source.id ? '' : `, made from ${formatFoodName(source)}`;
   const name = formatFoodName(food) + origin;
   const sentence = {
-    avoided: `${babyName} ${AVOID_VERBS[avoidReason ?? 'family_choice']} ${name}.`,
+    avoided: `${babyName} ${isKnownAvoidReason(avoidReason) ? AVOID_VERBS[avoidReason] : 'avoids'} ${name}.`,
     paused: `${babyName} had a reaction after ${name}. Talk to your doctor first.`,
     doctor_check: `${babyName} had a mild reaction after ${name}.`,
   }[restriction];
