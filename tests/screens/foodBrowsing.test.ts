@@ -70,6 +70,27 @@ describe('Foods search', () => {
     expect(screen.getByText('Pear')).toBeOnTheScreen();
   });
 
+  it('finds the family’s dish by an ingredient', async () => {
+    const dish = buildCustomFood({
+      name: 'Breakfast pouch',
+      ingredients: [
+        {
+          name: 'Pear',
+          foodId: 'pear',
+          role: 'main',
+          allergenIds: [],
+          diet: 'vegan',
+          addedAt: null,
+        },
+      ],
+    });
+    await renderApp('/foods', { customFoods: [dish] });
+
+    await fillField('Search foods', 'pear');
+
+    expect(screen.getByText('Breakfast pouch')).toBeOnTheScreen();
+  });
+
   it('shows a matching recipe with its answer', async () => {
     await renderApp('/foods', { baby: { knownAllergenIds: ['milk'] }, recipes: [YOGURT_BOWL] });
 

@@ -42,11 +42,12 @@ export function listRowItems(
   filter: TrackerFilter,
   recipeIndex: SearchIndex<RecipeListing> | undefined,
 ): TrackerItem[] {
-  const { rows, otherMatches, nearMatches } = filterTracker(tracker, filter);
+  const { rows, otherMatches, nearMatches, dishes } = filterTracker(tracker, filter);
   const foodItems = [
     ...listFoodItems(rows),
     ...addHeading('Outside this list', listFoodItems(otherMatches)),
     ...addHeading('Did you mean', listFoodItems(nearMatches)),
+    ...addHeading('Your dishes and products', listFoodItems(dishes)),
   ];
   if (!recipeIndex) return foodItems;
 

@@ -26,6 +26,8 @@ type TrackerResults = {
   otherMatches: FoodStatus[];
   /** What a query without a match may mean, from every tab and group. */
   nearMatches: FoodStatus[];
+  /** The family's dishes that match only through an ingredient. */
+  dishes: FoodStatus[];
 };
 
 const TAB_PREDICATES: Record<TrackerTab, (status: FoodStatus) => boolean> = {
@@ -80,5 +82,14 @@ export function filterTracker(tracker: Tracker, filter: TrackerFilter): TrackerR
     rows: matches.filter(isListed),
     otherMatches: hasQuery(filter) ? matches.filter((status) => !isListed(status)) : [],
     nearMatches,
+    dishes: hasQuery(filter) ? listDishesWithIngredients(tracker, matches) : [],
   };
+}
+
+function listDishesWithIngredients(tracker: Tracker, ingredients: FoodStatus[]): FoodStatus[] {
+  const foodIds = new Set(ingredients.map(({ food }) => food.id));
+  return [...tracker.statusesByGroup.values()]
+    .flat()
+    .filter(({ food }) => food.status === 'custom' && !foodIds.has(food.id))
+    .filter(({ food }) => food.sourceFoodIds.some((foodId) => foodIds.has(foodId)));
 }
