@@ -2,7 +2,6 @@ import { toIsoDate, type IsoDate } from '@/utils/dates';
 import type { FoodStatus } from '@/domain/foods/foodStatus';
 import type { AllergenRecord, DoctorReport } from '@/domain/reports/reports';
 import type { DateFormatter } from '@/utils/formatDate';
-import { formatAllergenList } from '@/utils/formatText';
 import {
   getAllergenLabel,
   ALLERGEN_STATE_LABELS,

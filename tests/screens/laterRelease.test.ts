@@ -33,6 +33,12 @@ describe('records from a later release', () => {
     expect(screen.getByText('Injera')).toBeOnTheScreen();
   });
 
+  it('mark an untried food’s unknown allergen as a first taste', async () => {
+    await renderApp('/foods/custom:injera', { customFoods: LATER_RECORDS.customFoods });
+
+    expect(await screen.findByText('First taste of mustard and celery')).toBeOnTheScreen();
+  });
+
   it('warn of an unknown allergy in the Log sheet', async () => {
     await renderLogSheet(LATER_RECORDS);
 

@@ -8,6 +8,7 @@ import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { navigateBack } from '@/lib/navigation';
 import { showSuccessToast } from '@/lib/toast';
 import type { CustomFood } from '@/lib/types';
+import { getKnownGroup } from '@/domain/foods/catalog';
 import { FOOD_GROUP_LABELS } from '@/utils/labels';
 import { MergeFoodSheet } from './MergeFoodSheet';
 import { useDishSheets } from './useDishSheets';
@@ -34,7 +35,7 @@ export function CustomFoodActions({ food }: CustomFoodActionsProps): ReactElemen
   return (
     <RowGroup>
       <ListRow
-        title={`Your own food · ${FOOD_GROUP_LABELS[food.group]}`}
+        title={`Your own food · ${FOOD_GROUP_LABELS[getKnownGroup(food)]}`}
         subtitle="Change its name, ingredients or allergens"
         leading={<IconTile icon="create" tone="coral" />}
         onPress={() => openDishEditor(food)}

@@ -7,7 +7,7 @@ import type { Baby, SymptomId, TreatmentId } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { formatMinutes } from '@/utils/formatMinutes';
 import { formatList } from '@/utils/formatText';
-import { ALLERGEN_LABELS } from '@/utils/labels';
+import { getAllergenLabel } from '@/utils/labels';
 
 /** Matches "Oats" and "Tree nuts", but not "Hummus" or "Watercress". */
 const PLURAL_NAME_PATTERN = /[^su]s$/;
@@ -23,7 +23,7 @@ export function formatSymptoms(symptomIds: SymptomId[]): string {
 
 /** A food that has the name of its allergen appears once. */
 function listPausedNames({ allergenIds, foods }: Pauses): string[] {
-  const allergenNames = allergenIds.map((allergenId) => ALLERGEN_LABELS[allergenId]);
+  const allergenNames = allergenIds.map(getAllergenLabel);
   return removeDuplicates([...allergenNames, ...foods.map((food) => food.name)]);
 }
 

@@ -1,5 +1,5 @@
 import type { AllergenId, AllergenProgress, AllergenState, FoodLog } from '@/lib/types';
-import { sortByKeys } from '@/utils/collections';
+import { removeDuplicates, sortByKeys } from '@/utils/collections';
 import {
   getLoggedFood,
   isAllergenExposure,
@@ -55,11 +55,20 @@ export type AllergenStatus = ResolvedState & {
   needsDoctorCheck: boolean;
 };
 
-/** Computes the state of all nine allergens. No other code interprets a stored state. */
+/**
+ * Computes the state of all nine allergens, and of any from a later release that the baby's records
+ * name. No other code interprets a stored state.
+ */
 export function getAllergenStatuses(history: FeedingHistory): AllergenStatus[] {
   const recordedFoods = listRecordedFoods(history);
+  const allergenIds = removeDuplicates([
+    ...ALLERGEN_IDS,
+    ...history.baby.knownAllergenIds,
+    ...history.progress.map((progress) => progress.allergenId),
+    ...recordedFoods.flatMap((food) => food.allergenIds),
+  ]);
   return pauseLaterStarts(
-    ALLERGEN_IDS.map((allergenId) => buildStatus(history, recordedFoods, allergenId)),
+    allergenIds.map((allergenId) => buildAllergenStatus(history, recordedFoods, allergenId)),
   );
 }
 
@@ -67,7 +76,7 @@ export function isAllergenExcluded({ state }: AllergenStatus): boolean {
   return state === 'avoid' || state === 'paused';
 }
 
-function buildStatus(
+export function buildAllergenStatus(
   history: FeedingHistory,
   recordedFoods: FoodSummary[],
   allergenId: AllergenId,

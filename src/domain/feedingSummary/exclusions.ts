@@ -1,3 +1,4 @@
+import { isKnownAvoidReason } from '@/domain/foods/avoidance';
 import { getPlainFoodName, type FoodSummary } from '@/domain/foods/catalog';
 import { getFoodPausingLogs, getFoodReactionLogs } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
@@ -10,7 +11,7 @@ import { getFoodVerdict } from '@/domain/foods/verdict';
 import { getReasonLevel } from '@/domain/foods/verdictReasons';
 import type { AllergenId, AvoidReason, FoodLog } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
-import { ALLERGEN_LABELS } from '@/utils/labels';
+import { getAllergenLabel } from '@/utils/labels';
 
 /** `avoided` is a food without a reason. */
 export type ExclusionCause = AvoidReason | Restriction;
@@ -49,7 +50,7 @@ function listAllergenExclusions({ allergenStatuses }: FeedingProfile): Exclusion
     if (!restriction) return [];
     return {
       subject: { type: 'allergen', id: status.allergenId },
-      name: ALLERGEN_LABELS[status.allergenId],
+      name: getAllergenLabel(status.allergenId),
       cause: restriction === 'avoided' ? 'allergy' : restriction,
       reactionLog: findReactionLog(restriction, status.pausingLogs, status.reactionLogs),
     };
@@ -73,7 +74,7 @@ function buildFoodExclusion(
   return {
     subject: { type: 'food', id: source.id, food: source },
     name: source.custom ? source.name : getPlainFoodName(source),
-    cause: avoidReason ?? restriction,
+    cause: isKnownAvoidReason(avoidReason) ? avoidReason : restriction,
     reactionLog: findReactionLog(restriction, pausingLogs, getFoodReactionLogs(profile, food.id)),
   };
 }

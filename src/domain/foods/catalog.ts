@@ -101,8 +101,14 @@ function addMergeTarget(catalog: Catalog, food: CustomFood): CustomFood {
   return { ...food, ingredients: [...food.ingredients, { ...target, role: 'trace' }] };
 }
 
+/** Returns `other` for a group that a later release added. */
+export function getKnownGroup({ group }: CustomFood): FoodGroup {
+  return group in GROUP_ILLUSTRATIONS ? group : 'other';
+}
+
 function summarizeCustomFood(record: CustomFood): FoodSummary {
-  const { id, name, group, allergenIds } = record;
+  const { id, name, allergenIds } = record;
+  const group = getKnownGroup(record);
   return {
     ...GENERIC_FOOD,
     ...GROUP_ILLUSTRATIONS[group],

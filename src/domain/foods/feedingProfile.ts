@@ -1,7 +1,11 @@
 import type { AllergenId } from '@/lib/types';
 import { indexBy } from '@/utils/collections';
 import { getBabyAge, type BabyAge } from '@/domain/babies/age';
-import { getAllergenStatuses, type AllergenStatus } from '@/domain/allergens/allergenState';
+import {
+  buildAllergenStatus,
+  getAllergenStatuses,
+  type AllergenStatus,
+} from '@/domain/allergens/allergenState';
 import type { FoodSummary } from './catalog';
 import type { IsoDate } from '@/utils/dates';
 import { isFoodEaten, listRecordedFoods, type FeedingHistory } from './feedingHistory';
@@ -56,8 +60,8 @@ function listEatenSpecies(history: FeedingHistory, recordedFoods: FoodSummary[])
 
 export function getAllergenStatus(profile: FeedingProfile, allergenId: AllergenId): AllergenStatus {
   const status = profile.allergenStatuses.find((entry) => entry.allergenId === allergenId);
-  if (!status) throw new RangeError(`allergenId must be a known allergen, received ${allergenId}`);
-  return status;
+  // A food that the baby has no record of can name an allergen from a later release.
+  return status ?? buildAllergenStatus(profile, profile.recordedFoods, allergenId);
 }
 
 export function findAllergenInProgress(profile: FeedingProfile): AllergenStatus | undefined {

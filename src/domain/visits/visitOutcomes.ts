@@ -15,7 +15,7 @@ import type {
 } from '@/lib/types';
 import { groupBy, sortByKeys } from '@/utils/collections';
 import { getLogDate } from '@/utils/dates';
-import { ALLERGEN_LABELS } from '@/utils/labels';
+import { getAllergenLabel } from '@/utils/labels';
 
 export const VISIT_ANSWER_LABELS: Record<VisitAnswer, string> = {
   cleared: 'Cleared',
@@ -29,7 +29,7 @@ export function listPausedOutcomes(profile: FeedingProfile): VisitOutcome[] {
 }
 
 export function getOutcomeName(catalog: Catalog, outcome: VisitOutcome): string {
-  if (outcome.type === 'allergen') return ALLERGEN_LABELS[outcome.allergenId];
+  if (outcome.type === 'allergen') return getAllergenLabel(outcome.allergenId);
   return getPlainFoodName(getFood(catalog, outcome.foodId));
 }
 
