@@ -75,6 +75,8 @@ export function listMealItems({ entries }: Meal): MealItem[] {
   return groupIntoItems(entries.map((entry) => ({ ...entry, origin: pickOrigin(entry.log) })));
 }
 
+/** After a merge, one log's note can contain another's. It is then listed alone. */
 export function listMealNotes({ entries }: Meal): string[] {
-  return removeDuplicates(entries.flatMap((entry) => entry.log.note ?? []));
+  const notes = removeDuplicates(entries.flatMap((entry) => entry.log.note ?? []));
+  return notes.filter((note) => notes.every((other) => other === note || !other.includes(note)));
 }
