@@ -229,6 +229,9 @@ describe('getRecipeDetail', () => {
 
     expect(
       await openMealDraft(session, { babyId: BABY_ID, ...detail?.mealPrefill }, NOW),
-    ).toMatchObject({ foodIds: ['oats', 'yogurt'], recipeId: 'porridge' });
+    ).toMatchObject({
+      foodIds: ['oats', 'yogurt'],
+      originsByFoodId: { oats: [{ recipeId: 'porridge' }], yogurt: [{ recipeId: 'porridge' }] },
+    });
   });
 });

@@ -20,9 +20,10 @@ describe('a demo account', () => {
     const suitableFoodIds = starterLibrary.foods
       .filter((food) => food.minAgeMonths <= 6 && !food.allergenIds.includes('sesame'))
       .map((food) => food.id);
+    const libraryLogs = foodLogs.filter((log) => log.foodId !== log.dishId);
 
     expect(foodLogs.length).toBeGreaterThan(300);
-    expect(foodLogs.filter((log) => !suitableFoodIds.includes(log.foodId))).toEqual([]);
+    expect(libraryLogs.filter((log) => !suitableFoodIds.includes(log.foodId))).toEqual([]);
   });
 
   it('has no log in the future', () => {

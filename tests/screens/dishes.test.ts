@@ -1,0 +1,76 @@
+import { screen } from '@testing-library/react-native';
+import type { LabelTerm } from '@/lib/types';
+import { buildCustomFood, buildFoodLog } from '@tests/support/factories';
+import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
+import { renderApp } from '@tests/support/renderApp';
+
+const FOOD_PATH = '/foods/custom%3Ainjera';
+const CHECK_FIELD = 'Check a food or paste a label';
+const SESAME_TERM: LabelTerm = {
+  id: 'sesame',
+  name: 'Sesame',
+  aliases: [],
+  group: 'ingredient',
+  foodId: null,
+  allergenIds: ['sesame'],
+  possibleAllergenIds: [],
+  isSpecies: false,
+  isLowInAllergenProtein: false,
+  diet: 'vegan',
+  reviewerRole: 'dietitian',
+};
+
+it('saves a checked label as a product that keeps its warning', async () => {
+  await renderApp('/feeding-summary', {
+    terms: [SESAME_TERM],
+    baby: { knownAllergenIds: ['sesame'] },
+  });
+
+  await fillField(CHECK_FIELD, 'Pears, bananas. May contain sesame.');
+  await tapButton('Save as a product');
+  await fillField('Name', 'Pouch');
+  await tapButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Log this food' })).toBeVisible();
+  expect(screen.getByText('Not for Léa: sesame')).toBeVisible();
+});
+
+it('says that a label is not checked before the terms are downloaded', async () => {
+  await renderApp('/feeding-summary');
+
+  await fillField(CHECK_FIELD, 'Pears, whey');
+
+  expect(await screen.findByText('Not checked')).toBeVisible();
+});
+
+it('asks before the removal of an allergen ends a pause', async () => {
+  await renderApp(FOOD_PATH, {
+    customFoods: [buildCustomFood({ allergenIds: ['wheat'] })],
+    foodLogs: [buildFoodLog({ foodId: 'custom:injera', reaction: 'moderate' })],
+  });
+
+  await tapButton(/^Your own food/);
+  await tapByRole('checkbox', 'Wheat');
+  await tapButton('Save');
+
+  expect(await screen.findByText('This will end a pause')).toBeOnTheScreen();
+});
+
+it('archives a logged food', async () => {
+  await renderApp(FOOD_PATH, {
+    customFoods: [buildCustomFood()],
+    foodLogs: [buildFoodLog({ foodId: 'custom:injera' })],
+  });
+
+  await tapButton(/^Archive/);
+
+  expect(await screen.findByRole('button', { name: /^Restore/ })).toBeVisible();
+});
+
+it('deletes an unused food', async () => {
+  await renderApp(FOOD_PATH, { customFoods: [buildCustomFood()] });
+
+  await tapButton('Delete this food');
+
+  expect(await screen.findByText('Food deleted')).toBeOnTheScreen();
+});
