@@ -5,7 +5,6 @@ import { createVisitDraft } from '@/domain/visits/visitDraft';
 import type { Baby } from '@/lib/types';
 import { performAllergenAction } from '@/services/allergenActionService';
 import { createBaby, listBabies, updateBaby } from '@/services/babyService';
-import { saveCustomFood } from '@/services/catalogService';
 import {
   createContact,
   deleteContact,
@@ -16,6 +15,7 @@ import { setFoodAvoidance, setFoodToRetry } from '@/services/foodStateService';
 import { deleteVisit, openVisit, saveVisit } from '@/services/visitService';
 import { toggleItem } from '@/utils/collections';
 import { confirmAlways, type Action, type ActionContext } from './actionContext';
+import { DISH_ACTIONS } from './dishActions';
 import { MEAL_ACTIONS } from './mealActions';
 
 async function pickBaby({ session, pickTarget }: ActionContext): Promise<Baby> {
@@ -49,6 +49,7 @@ function changeEggState(actions: AllergenAction[]): Action {
 
 export const ACTIONS = {
   ...MEAL_ACTIONS,
+  ...DISH_ACTIONS,
   addBaby: ({ session, now, text }) =>
     createBaby(session, { ...EMPTY_BABY_DRAFT, name: text, birthDate: '2026-04-01' }, now),
   setIdentity: editBaby((_, { text, pickValue }) =>
@@ -73,16 +74,6 @@ export const ACTIONS = {
   toggleAllergy: editBaby((baby, { pickValue }) => ({
     knownAllergenIds: toggleItem(baby.knownAllergenIds, pickValue(['milk', 'sesame'])),
   })),
-  saveCustomFood: ({ session, now, pickValue }) =>
-    saveCustomFood(
-      session,
-      {
-        name: 'Injera',
-        group: pickValue(['grain', 'other']),
-        allergenIds: [pickValue(['wheat', 'soy', 'sesame'])],
-      },
-      now,
-    ),
   async setRetry(context) {
     const key = { babyId: (await pickBaby(context)).id, foodId: 'oats' };
     await setFoodToRetry(context.session, key, context.pickValue([true, false]), context.now);

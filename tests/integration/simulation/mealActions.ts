@@ -16,7 +16,7 @@ const FOOD_IDS = ['egg', 'pear', 'oats', 'yogurt', 'peanut-butter'];
 
 type MealContext = ActionContext & { babyIds: string[] };
 
-function getMealTime(dayCount: number, utcOffsetMinutes = 0): MealDraft['time'] {
+export function getMealTime(dayCount: number, utcOffsetMinutes = 0): MealDraft['time'] {
   return { eatenAt: subDays(NOW, dayCount).toISOString(), utcOffsetMinutes };
 }
 

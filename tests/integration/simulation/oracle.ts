@@ -21,6 +21,7 @@ const FIELD_GROUPS = [
   ['eatenAt', 'utcOffsetMinutes'],
   ['retryOverride', 'retryOverrideAt'],
   ['isAvoided', 'avoidReason'],
+  ['ingredients', 'allergenIds'],
   ['state', 'startedAt', 'introducedAt'],
 ];
 
@@ -37,6 +38,8 @@ const ENTRY_LISTERS: Record<string, (value: unknown) => string[]> = {
   treatments: listElements,
   knownAllergenIds: listElements,
   allergenIds: listElements,
+  manualAllergenIds: listElements,
+  ingredients: listElements,
   acknowledgedReactions: listElements,
   outcomes: (outcomes) =>
     ((outcomes ?? []) as Values[]).flatMap(({ answer }, index) =>
