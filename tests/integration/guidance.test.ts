@@ -27,6 +27,10 @@ it.each<[string, Stage, string]>([
   ['anaphylactic', 4, 'recognizing-a-reaction'],
   ['allergy', 2, 'recognizing-a-reaction'],
   ['vomit', 2, 'recognizing-a-reaction'],
+  ['threw up', 2, 'recognizing-a-reaction'],
+  ['EpiPen', 2, 'recognizing-a-reaction'],
+  ['chocking', 2, 'choking-first-aid-for-babies'],
+  ['diarrhoea', 2, 'recognizing-a-reaction'],
   ['rash', 2, 'recognizing-a-reaction'],
   ['constipated', 1, 'constipation-after-starting-solids'],
 ])('finds for %j at stage %i the starter article %s first', async (query, stage, expectedId) => {

@@ -12,6 +12,15 @@ const STOP_WORDS = new Set(
   ),
 );
 
+/** Each word of the articles, with a pattern for the other ways that parents type it. */
+const SYNONYM_PATTERNS: Record<string, RegExp> = {
+  vomit: /\b(?:(?:threw|throw\w*) up|puk(?:e|ed|es|ing))\b/g,
+  epinephrine: /\b(?:epi[- ]?pens?|adrenaline?|auto[- ]?injectors?)\b/g,
+  choking: /\bchock\w*/g,
+  diarrhea: /\bdiarr?h?o?ea\b/g,
+  emergency: /\b(?:ambulance|911|999|112)\b/g,
+};
+
 /** Endings that the forms of one word differ in: choked and choking, allergy and allergic. */
 const SUFFIXES = '(?:ing|ion|ies|ed|es|e|s|y|ctic|xis|ic)';
 /** Captures a stem of 3 or more letters, without the doubled consonant of "gagged". */
@@ -53,9 +62,16 @@ export function searchArticles<Listing extends SearchableListing>(
 
 /** Keeps the stop words of a query that has no other word. */
 function listQueryWords(query: string): string[] {
-  const words: string[] = normalizeText(query).match(/[a-z0-9]+/g) ?? [];
+  const words: string[] = replaceSynonyms(normalizeText(query)).match(/[a-z0-9]+/g) ?? [];
   const keywords = words.filter((word) => !STOP_WORDS.has(word));
   return keywords.length > 0 ? keywords : words;
+}
+
+function replaceSynonyms(normalizedText: string): string {
+  return Object.entries(SYNONYM_PATTERNS).reduce(
+    (text, [word, pattern]) => text.replace(pattern, word),
+    normalizedText,
+  );
 }
 
 /** Matches a word that starts with `word`, which may be partly typed, or that shares its stem. */
