@@ -11,6 +11,13 @@ import type { DateTimePickerProps } from '@/platform/types';
 
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
+/** Like a phone's picker, a date keeps the time of day of `initialValue`, and a time its date. */
+function parseInput(text: string, mode: DateTimePickerProps['mode'], initialValue: Date): Date {
+  const date = mode === 'date' ? parse(text, INPUT_FORMATS.date, initialValue) : initialValue;
+  const timeText = mode === 'time' ? text : format(initialValue, INPUT_FORMATS.time);
+  return parse(timeText, INPUT_FORMATS.time, date);
+}
+
 export function BrowserDateTimePicker({
   title,
   mode,
@@ -20,7 +27,7 @@ export function BrowserDateTimePicker({
   const { close } = useCurrentOverlay();
   const { colorScheme } = useTheme();
   const [text, setText] = useState(format(initialValue, INPUT_FORMATS[mode]));
-  const value = parse(text, INPUT_FORMATS[mode], initialValue);
+  const value = parseInput(text, mode, initialValue);
 
   function confirmValue(): void {
     close();
