@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { FoodLog, HealthInfo } from '@/lib/types';
-import { CAREGIVER, OWNER } from '@tests/support/accountFixtures';
-import { buildFoodLog } from '@tests/support/factories';
+import { CAREGIVER, OWNER, TWIN } from '@tests/support/accountFixtures';
+import { buildBaby, buildFoodLog } from '@tests/support/factories';
 import { answerPicker, fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 import { respondWithJson } from '@tests/support/testNetwork';
@@ -55,6 +55,18 @@ describe('the doctor line', () => {
 });
 
 describe('Report a reaction', () => {
+  it('offers the meals of the twin who reacted', async () => {
+    await renderApp('/reactions/report', {
+      babies: [buildBaby(), TWIN],
+      foodLogs: [buildFoodLog({ foodId: 'egg', babyId: TWIN.id })],
+    });
+
+    await tapByRole('radio', 'Noé');
+    await tapButton(/Egg/);
+
+    expect(await screen.findByText('Noé’s reaction')).toBeVisible();
+  });
+
   it('selects Severe and offers the call for mild signs in two body systems', async () => {
     await openReportSheet();
     await tapByRole('checkbox', 'New or itchy rash');
