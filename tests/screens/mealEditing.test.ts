@@ -56,3 +56,21 @@ it('says that a corrected time also applies to the twin who shared the meal', as
 
   expect(screen.getByRole('switch', { name: 'Change the time for Noé too' })).toBeChecked();
 });
+
+it('says that a corrected food does not apply to the twin who shared the meal', async () => {
+  const foodLogs = [...MEAL_LOGS, buildFoodLog({ ...MEAL, babyId: TWIN.id })];
+
+  await openMealEditor({ babies: [buildBaby(), TWIN], foodLogs });
+
+  expect(
+    await screen.findByText('Noé shared this meal. Foods and reactions change here for Léa only.'),
+  ).toBeVisible();
+});
+
+it('says that choosing the twin takes the meal out of the first baby’s diary', async () => {
+  await openMealEditor({ babies: [buildBaby(), TWIN] });
+
+  await tapByRole('radio', 'Noé');
+
+  expect(screen.getByText('Saving moves this from Léa’s diary to Noé’s.')).toBeVisible();
+});

@@ -92,6 +92,13 @@ interface FieldCase {
   expected: Partial<FoodLog>;
   /** Bookkeeping that follows from the edit. */
   derivedFields?: (keyof FoodLog)[];
+  /** Selects the meals in which validation refuses the edit. */
+  isRefused?: (meal: GeneratedMeal) => boolean;
+}
+
+function hasSharedReaction({ openedLogs, suspectLogs }: GeneratedMeal) {
+  const openedCount = suspectLogs.filter((log) => openedLogs.includes(log)).length;
+  return openedCount > 0 && openedCount < suspectLogs.length;
 }
 
 it.each<FieldCase>([
@@ -126,6 +133,7 @@ it.each<FieldCase>([
     targets: 'openedLogs',
     expected: { eatenAt: EARLIER_TIME.eatenAt },
     derivedFields: ['mealId', 'isRuledOut'],
+    isRefused: hasSharedReaction,
   },
   {
     name: 'the symptoms',
@@ -164,8 +172,8 @@ it.each<FieldCase>([
   },
 ])(
   'changes nothing else when $name is edited',
-  async ({ edit, targets, expected, derivedFields = [] }) => {
-    const meals = mealArbitrary.filter((meal) => meal[targets].length > 0);
+  async ({ edit, targets, expected, derivedFields = [], isRefused }) => {
+    const meals = mealArbitrary.filter((meal) => meal[targets].length > 0 && !isRefused?.(meal));
 
     await fc.assert(
       fc.asyncProperty(meals, async (meal) => {

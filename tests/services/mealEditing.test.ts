@@ -1,6 +1,7 @@
 import { getFoodValues, updateAllFoods, updateFood } from '@/domain/logging/foodValues';
 import { getDashboard } from '@/services/dashboardService';
 import { deleteLogs, openMealDraft, restoreLogs, saveMeal } from '@/services/mealService';
+import { listReactions } from '@/services/reactionService';
 import { TWIN } from '@tests/support/accountFixtures';
 import { acceptConfirmation, declineConfirmation } from '@tests/support/confirmations';
 import { BABY_ID, buildFoodLog, NOW } from '@tests/support/factories';
@@ -157,6 +158,24 @@ describe('editing the time', () => {
     ]);
   });
 
+  it('keeps a clock onset that is exactly an hour after the meal', async () => {
+    const session = await createTwinSession([eggLog]);
+    await editLogs(session, [eggLog], { onset: { instant: '2027-01-08T13:00:00.000Z' } });
+
+    await editLogs(session, [eggLog], { time });
+
+    expect(await listReactions(session, BABY_ID)).toMatchObject([{ delayMinutes: 240 }]);
+  });
+
+  it('keeps a clock onset through a correction to exactly an hour before it', async () => {
+    const session = await createTwinSession([eggLog]);
+    await editLogs(session, [eggLog], { time: { ...time, eatenAt: '2027-01-08T12:30:00.000Z' } });
+
+    await editLogs(session, [eggLog], { time });
+
+    expect(await listReactions(session, BABY_ID)).toMatchObject([{ delayMinutes: 270 }]);
+  });
+
   it('refuses a time after the onset', async () => {
     const laterTime = { ...time, eatenAt: '2027-01-08T15:00:00.000Z' };
 
@@ -197,8 +216,31 @@ describe('editing the baby', () => {
     const session = await createTwinSession([pearLog, twinPearLog]);
 
     await expect(editLogs(session, [pearLog], { babyIds: [TWIN.id] })).rejects.toThrow(
-      'That baby already has this food in this meal.',
+      'Noé already has this food in this meal.',
     );
+  });
+});
+
+describe('moving one of two suspected foods', () => {
+  const oatsLog = { ...eggLog, id: 'oats-log', foodId: 'oats' };
+
+  it.each([
+    ['another time', { time }],
+    ['the twin', { babyIds: [TWIN.id] }],
+  ])('refuses %s, which would copy the reaction', async (_, changes) => {
+    const session = await createTwinSession([eggLog, oatsLog]);
+
+    await expect(editLogs(session, [oatsLog], changes)).rejects.toThrow(
+      'This food shares a reaction with the rest of its meal.',
+    );
+  });
+
+  it('leaves one reaction when the moved food is ruled out', async () => {
+    const session = await createTwinSession([eggLog, oatsLog]);
+
+    await editLogs(session, [oatsLog], { time, ruledOutFoodIds: ['oats'] });
+
+    expect(await listReactions(session, BABY_ID)).toMatchObject([{ logIds: [eggLog.id] }]);
   });
 });
 

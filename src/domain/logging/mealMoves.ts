@@ -12,11 +12,26 @@ export function listDestinationLogs({ babyIds, siblingLogs }: MealDraft): FoodLo
 
 /** Returns the other babies' logs that can take a corrected time along with the edited ones. */
 export function listSharedLogs(draft: MealDraft): FoodLog[] {
-  if (!isTimeCorrected(draft) || isBabyCorrected(draft)) return [];
+  return isTimeCorrected(draft) && !isBabyCorrected(draft) ? listOtherBabyLogs(draft) : [];
+}
+
+/** Returns the other babies' logs that correspond to the edited meal or food. */
+export function listOtherBabyLogs(draft: MealDraft): FoodLog[] {
   const isWholeMeal = listOwnSiblingLogs(draft).length === 0;
   return draft.siblingLogs
     .filter((log) => !draft.babyIds.includes(log.babyId))
     .filter((log) => isWholeMeal || draft.foodIds.includes(log.foodId));
+}
+
+/** Reports whether one suspected food leaves the meal while another stays, each with the reaction. */
+export function isReactionSplit(draft: MealDraft): boolean {
+  const isSuspect = (foodId: string): boolean => !draft.ruledOutFoodIds.includes(foodId);
+  return (
+    hasReaction(draft) &&
+    (isTimeCorrected(draft) || isBabyCorrected(draft)) &&
+    draft.foodIds.some(isSuspect) &&
+    listOwnSiblingLogs(draft).some((log) => isSuspect(log.foodId))
+  );
 }
 
 export function moveLogToTime(log: FoodLog, time: LogTime): FoodLog {

@@ -14,7 +14,7 @@ import {
   listReactionBabyIds,
   type MealDraft,
 } from './mealDraft';
-import { listDestinationLogs } from './mealMoves';
+import { isReactionSplit, listDestinationLogs } from './mealMoves';
 import { getMealTime } from './mealTime';
 import { validateNote } from './notes';
 
@@ -28,7 +28,7 @@ export function validateMealDraft(
   const isReactionBabyMissing = hasReaction(draft) && listReactionBabyIds(draft).length === 0;
   return collectFieldErrors<MealDraft>({
     babyIds: draft.babyIds.length > 0 ? undefined : 'Choose at least one baby.',
-    foodIds: validateFoods(draft, baseDraft),
+    foodIds: validateFoods(draft, baseDraft, babies),
     time: validateMealTime(draft, babies, now),
     note: validateNote(draft.note, baseDraft.note),
     reactionBabyIds: isReactionBabyMissing ? 'Choose who reacted.' : undefined,
@@ -53,15 +53,19 @@ export function validateMealTime(draft: MealDraft, babies: Baby[], now: Date): s
   return unbornBaby && `That day is before ${unbornBaby.name} was born.`;
 }
 
-function validateFoods(draft: MealDraft, baseDraft: MealDraft): string | undefined {
+function validateFoods(draft: MealDraft, baseDraft: MealDraft, babies: Baby[]): string | undefined {
   if (draft.foodIds.length === 0) return 'Choose at least one food.';
+  if (isReactionSplit(draft)) {
+    return 'This food shares a reaction with the rest of its meal. Move the whole meal from the diary, or untick this food under “Which foods could it be?”';
+  }
   if (isTimeCorrected(draft)) return undefined;
 
   const duplicateIds = listDestinationLogs(draft)
     .map((log) => log.foodId)
     .filter((foodId) => draft.foodIds.includes(foodId));
-  if (isBabyCorrected(draft) && duplicateIds.length > 0) {
-    return 'That baby already has this food in this meal. If only one of them ate it, delete the other’s log.';
+  const baby = babies.find(({ id }) => draft.babyIds.includes(id));
+  if (baby && isBabyCorrected(draft) && duplicateIds.length > 0) {
+    return `${baby.name} already has this food in this meal. If only one of them ate it, delete the other’s log.`;
   }
   if (duplicateIds.some((foodId) => !baseDraft.foodIds.includes(foodId))) {
     return 'That food is already in this meal. Choose another, or delete this log.';

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isEqual } from 'date-fns/isEqual';
@@ -17,10 +18,15 @@ type LogOnset = Pick<FoodLog, 'eatenAt' | 'reactionOnsetAt'>;
 /** A stored onset at exactly one of the offered delays is read as that delay. */
 export function readOnset({ eatenAt, reactionOnsetAt }: LogOnset): Onset | null {
   if (reactionOnsetAt === null) return null;
-  const delayMinutes = ONSET_DELAY_MINUTES.find((minutes) =>
-    isEqual(addMinutes(eatenAt, minutes), reactionOnsetAt),
-  );
+  const delayMinutes = findOfferedDelay(eatenAt, new Date(reactionOnsetAt));
   return delayMinutes === undefined ? { instant: reactionOnsetAt } : { delayMinutes };
+}
+
+/** An instant at exactly an offered delay is stored 1 ms later, so that it reads as an instant. */
+export function serializeOnset(onset: Onset, eatenAt: string): string {
+  const time = getOnsetTime(onset, eatenAt);
+  const isAmbiguous = 'instant' in onset && findOfferedDelay(eatenAt, time) !== undefined;
+  return (isAmbiguous ? addMilliseconds(time, 1) : time).toISOString();
 }
 
 export function getOnsetTime(onset: Onset, eatenAt: string): Date {
@@ -32,7 +38,7 @@ export function getOnsetTime(onset: Onset, eatenAt: string): Date {
 /** Returns the log's `reactionOnsetAt` once its meal is at `eatenAt`. */
 export function moveOnset(log: LogOnset, eatenAt: string): string | null {
   const onset = readOnset(log);
-  return onset && getOnsetTime(onset, eatenAt).toISOString();
+  return onset && serializeOnset(onset, eatenAt);
 }
 
 /** A time of day before the meal means the next day, unless that is in the future. */
@@ -53,4 +59,8 @@ export function validateOnset(onset: Onset | null, eatenAt: string, now: Date): 
   const time = getOnsetTime(onset, eatenAt);
   if (time > max([now, eatenAt])) return 'The start time can’t be in the future.';
   return time < new Date(eatenAt) ? 'The start time can’t be before the meal.' : undefined;
+}
+
+function findOfferedDelay(eatenAt: string, time: Date): number | undefined {
+  return ONSET_DELAY_MINUTES.find((minutes) => isEqual(addMinutes(eatenAt, minutes), time));
 }

@@ -1,7 +1,7 @@
 import { mergeNoteEdit } from '@/domain/logging/notes';
 import type { FoodLog, Reaction } from '@/lib/types';
 import { hasSameJson, removeDuplicates } from '@/utils/collections';
-import { getOnsetTime } from './onset';
+import { serializeOnset } from './onset';
 import { createReactionDraft, getSeverity, type ReactionDraft } from './reactionDraft';
 import { readReaction, type ReactionRecord } from './reactionRecord';
 import { getSeverityFloor, getWorstReaction } from './reactions';
@@ -26,7 +26,7 @@ export function getReactionChanges(
     changes.reaction = getWorstReaction([severity, getSeverityFloor(symptoms)]);
   }
   if (isEdited('onset')) {
-    changes.reactionOnsetAt = draft.onset && getOnsetTime(draft.onset, eatenAt).toISOString();
+    changes.reactionOnsetAt = draft.onset && serializeOnset(draft.onset, eatenAt);
   }
   if (isEdited('durationMinutes')) changes.reactionDurationMinutes = draft.durationMinutes;
   if (isEdited('treatments')) {
