@@ -78,6 +78,7 @@ function renderRecord(reaction: ReportedReaction, { formatDate, formatTime }: Da
     reaction;
   const ruledOutEntries = otherEntries.filter(({ log }) => log.isRuledOut);
   const unmarkedEntries = otherEntries.filter(({ log }) => !log.isRuledOut);
+  const laterSymptoms = reaction.laterSymptoms.map(getSymptomLabel).join('; ');
   const duration =
     reactionDurationMinutes === null ? null : `About ${formatMinutes(reactionDurationMinutes)}`;
 
@@ -97,6 +98,7 @@ function renderRecord(reaction: ReportedReaction, { formatDate, formatTime }: Da
         renderFoodRow('Ruled out by family', ruledOutEntries),
         renderFoodRow('Also in the meal', unmarkedEntries),
         renderRow('Symptoms', reaction.symptoms.map(getSymptomLabel).join('; ')),
+        laterSymptoms !== '' && renderRow('Added after the doctor’s visit', laterSymptoms),
         renderRow('Onset', formatOnset(reaction, formatInstant)),
         renderRow('Duration', duration),
         renderRow('Given or done', reaction.treatments.map(getTreatmentLabel).join('; ')),

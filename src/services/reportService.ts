@@ -1,4 +1,5 @@
 import { selectBabyLogs, selectLogsSince } from '@/db/foodLogQueries';
+import { selectDoctorVisits } from '@/db/recordQueries';
 import { getPeriodStart, type IsoDate } from '@/utils/dates';
 import {
   buildDaycareSheet,
@@ -69,6 +70,7 @@ async function loadReportedReactions(
     await listReactions(session, babyId),
     await listMembers(session),
     await loadReportPhotos(session, babyId),
+    await selectDoctorVisits(session.database, babyId),
   );
 }
 

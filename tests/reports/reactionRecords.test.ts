@@ -1,11 +1,15 @@
 import { renderReactionRecords } from '@/reports/reactionRecords';
 import { getDoctorReport } from '@/services/reportService';
 import type { Session } from '@/services/session';
+import { openVisit, saveVisit } from '@/services/visitService';
 import { createDateFormatter } from '@/utils/formatDate';
 import { CAREGIVER, OWNER } from '@tests/support/accountFixtures';
-import { BABY_ID, buildFoodLog, TODAY } from '@tests/support/factories';
+import { BABY_ID, buildFoodLog, NOW, TODAY } from '@tests/support/factories';
+import { editLogs } from '@tests/support/mealEdits';
 import { addPhoto } from '@tests/support/photos';
 import { createSeededSession, type SessionSeed } from '@tests/support/seededSession';
+import { buildAnsweredDraft } from '@tests/support/visits';
+import { buildHivesLog } from '@tests/support/visitSession';
 
 const formatter = createDateFormatter({ languageTag: 'en-US', uses24HourClock: false }, TODAY);
 const eggLog = buildFoodLog({ foodId: 'egg', amount: 'taste', reaction: 'mild' });
@@ -15,9 +19,12 @@ async function renderMarkup(session: Session) {
   return renderReactionRecords(reactions, formatter).markup;
 }
 
-/** Returns the text of the only reaction's rows, by title. */
 async function renderRows(seed: SessionSeed) {
-  const markup = await renderMarkup(await createSeededSession(seed));
+  return parseRows(await renderMarkup(await createSeededSession(seed)));
+}
+
+/** Returns the text of the only reaction's rows, by title. */
+function parseRows(markup: string) {
   const rows = [...markup.matchAll(/<th>(.*?)<\/th>(.*?)<\/tr>/gs)].map(([, title, cell = '']) => [
     title,
     cell.replace(/(<[^>]*>|\s)+/g, ' ').trim(),
@@ -33,6 +40,25 @@ describe('a reaction in the doctor report', () => {
       Suspected: 'Egg · Amount: a taste · Contains egg',
       'Ruled out by family': 'Banana · Amount: none eaten',
     });
+  });
+
+  it('sets apart a symptom that was added after the doctor cleared the food', async () => {
+    const hivesLog = buildHivesLog('egg');
+    const session = await createSeededSession({ foodLogs: [hivesLog] });
+    const snapshot = await openVisit(session, { babyId: BABY_ID }, NOW);
+    await saveVisit(session, snapshot, buildAnsweredDraft(snapshot, { egg: 'cleared' }), NOW);
+
+    await editLogs(session, [hivesLog], { symptoms: ['localized_urticaria', 'bloody_stool'] });
+
+    expect(parseRows(await renderMarkup(session))).toMatchObject({
+      'Added after the doctor’s visit': 'Blood in poop',
+    });
+  });
+
+  it('mentions no visit for a reaction that had none', async () => {
+    expect(await renderRows({ foodLogs: [buildHivesLog('egg')] })).not.toHaveProperty(
+      'Added after the doctor’s visit',
+    );
   });
 
   it('gives the onset in the time zone of the meal', async () => {
