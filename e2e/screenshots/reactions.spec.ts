@@ -1,4 +1,5 @@
-import { buildFoodLog } from '@tests/support/factories';
+import { randomUUID } from 'node:crypto';
+import { buildBaby, buildFoodLog } from '@tests/support/factories';
 import { createAccount, createDemoAccount, getPastInstant } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
@@ -38,6 +39,19 @@ test('no reactions and no recent meals', async ({ phone }) => {
   await phone.tapButton('Report a reaction');
   await expect(phone.getByText('No recent meals')).toBeVisible();
   await captureScreen(phone, 'reaction-meals-empty');
+});
+
+test('recent meals of twins', async ({ phone }) => {
+  const babies = [
+    buildBaby(),
+    buildBaby({ id: randomUUID(), name: 'Marie-Charlotte Anne Joséphine' }),
+  ];
+  const foodLogs = [buildFoodLog({ eatenAt: getPastInstant({ minutes: 90 }) })];
+  await phone.signIn(await createAccount({ babies, foodLogs }));
+  await phone.tapButton('Reactions');
+  await phone.tapButton('Report a reaction');
+  await expect(phone.getByText('Who reacted?')).toBeVisible();
+  await captureScreen(phone, 'reaction-meals-twins');
 });
 
 test('severe reaction', async ({ phone }) => {
