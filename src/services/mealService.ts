@@ -186,12 +186,15 @@ async function prepareDeletion(
   return tombstones;
 }
 
+/** Takes the babies from the stored logs, because a log that moves ends its former baby's pause. */
 async function confirmEndedPauses(
   session: Session,
   changedLogs: FoodLog[],
   confirmPauseEnd: ConfirmPauseEnd,
 ): Promise<boolean> {
-  for (const babyId of removeDuplicates(changedLogs.map((log) => log.babyId))) {
+  const logIds = changedLogs.map((log) => log.id);
+  const storedLogs = await selectLogsById(session.database, logIds);
+  for (const babyId of removeDuplicates(storedLogs.map((log) => log.babyId))) {
     const endedPauses = getEndedPauses(await loadFeedingHistory(session, babyId), changedLogs);
     if (hasPauses(endedPauses) && !(await confirmPauseEnd(endedPauses))) return false;
   }

@@ -245,6 +245,15 @@ describe('moving one of two suspected foods', () => {
 });
 
 describe('ending a pause', () => {
+  it('asks before moving the log behind a pause to the twin', async () => {
+    const session = await createTwinSession([eggLog]);
+    const draft = await openMealDraft(session, { logIds: [eggLog.id] }, NOW);
+
+    await saveMeal(session, { ...draft, babyIds: [TWIN.id] }, declineConfirmation, NOW);
+
+    expect(await listLogs(session)).toEqual([eggLog]);
+  });
+
   it('asks before lowering the log behind a pause, and keeps it if declined', async () => {
     const session = await createSeededSession({ foodLogs: [eggLog] });
     const draft = await openMealDraft(session, { logIds: [eggLog.id] }, NOW);
