@@ -22,11 +22,18 @@ async function loadOptions(seed: SessionSeed = {}): Promise<MealOptions> {
 
 /** Returns the main reason of each warning. */
 async function listWarnings(foodId: string, seed: SessionSeed) {
-  const draft = { babyIds: [BABY_ID], foodIds: [foodId] };
+  const draft = { babyIds: [BABY_ID], foodIds: [foodId], originalLogs: [] };
   return getMealWarnings(await loadOptions(seed), draft).map(({ verdict }) => verdict.reasons[0]);
 }
 
 describe('warnings', () => {
+  it('leaves out a food that the edited meal’s own reaction paused', async () => {
+    const foodLogs = [buildFoodLog({ foodId: 'egg', reaction: 'moderate' })];
+    const draft = { babyIds: [BABY_ID], foodIds: ['egg'], originalLogs: foodLogs };
+
+    expect(getMealWarnings(await loadOptions({ foodLogs }), draft)).toEqual([]);
+  });
+
   it.each<[string, string, SessionSeed, object]>([
     [
       'a known allergy',
@@ -75,7 +82,11 @@ describe('warnings', () => {
     [['egg-noodles'], 1],
     [['yogurt', 'cheddar'], 0],
   ])('about several first allergens in %j number %i', async (foodIds, expectedCount) => {
-    const warnings = getMealWarnings(await loadOptions(), { babyIds: [BABY_ID], foodIds });
+    const warnings = getMealWarnings(await loadOptions(), {
+      babyIds: [BABY_ID],
+      foodIds,
+      originalLogs: [],
+    });
 
     expect(warnings).toHaveLength(expectedCount);
   });
@@ -85,7 +96,11 @@ describe('warnings', () => {
     const options = await loadOptions({ babies: [buildBaby(), twin] });
 
     expect(
-      getMealWarnings(options, { babyIds: [BABY_ID, 'twin'], foodIds: ['egg', 'pear'] }),
+      getMealWarnings(options, {
+        babyIds: [BABY_ID, 'twin'],
+        foodIds: ['egg', 'pear'],
+        originalLogs: [],
+      }),
     ).toMatchObject([{ baby: { name: 'Noé' }, food: { id: 'egg' } }]);
   });
 });

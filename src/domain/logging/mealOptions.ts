@@ -1,3 +1,4 @@
+import { hasReaction } from '@/domain/reactions/reactions';
 import type { Baby, CustomFood, Recipe } from '@/lib/types';
 import { removeDuplicates, sortByKeys } from '@/utils/collections';
 import {
@@ -100,18 +101,26 @@ export function searchFoods({ catalog, foodIndex }: MealOptions, query: string):
   return { ...results, newFoodName: isNewName ? query.trim() : null };
 }
 
-/** Warnings never block saving, because an accident must be recorded. */
+/**
+ * Warnings never block saving, because an accident must be recorded. A suspect of the edited meal's
+ * own reaction gets none, since the sheet shows that reaction.
+ */
 export function getMealWarnings(
   { catalog, profiles }: MealOptions,
-  { babyIds, foodIds }: Pick<MealDraft, 'babyIds' | 'foodIds'>,
+  { babyIds, foodIds, originalLogs }: Pick<MealDraft, 'babyIds' | 'foodIds' | 'originalLogs'>,
 ): MealWarning[] {
   const allFoods = foodIds.map((foodId) => getFood(catalog, foodId));
   // A dish's warning covers its ingredients.
   const ingredientIds = allFoods.flatMap((food) => (food.custom ? food.sourceFoodIds : []));
   const foods = allFoods.filter((food) => food.custom || !ingredientIds.includes(food.id));
+  const suspectLogs = originalLogs.filter(hasReaction);
   return profiles
     .filter(({ baby }) => babyIds.includes(baby.id))
-    .flatMap((profile) => listBabyWarnings(profile, foods));
+    .flatMap((profile) => listBabyWarnings(profile, foods))
+    .filter(
+      ({ baby, food }) =>
+        !suspectLogs.some((log) => log.babyId === baby.id && log.foodId === food?.id),
+    );
 }
 
 /** Returns the most serious of the food's verdicts for the babies of a meal. */
