@@ -23,6 +23,7 @@ function listOfferedIds(query: string) {
 describe('a match among the starter foods', () => {
   it.each([
     ['cheese', 'cheddar', 'milk'],
+    ['dairy', 'whole-milk', 'milk'],
     ['fish', 'cod', 'fish'],
     ['tuna', 'canned-light-tuna', 'fish'],
     ['milk', 'milk-drink', 'milk'],

@@ -91,6 +91,7 @@ describe('unknown words', () => {
     ['apples, Acerola, acerola', ['acerola']],
     ['米, 牛乳', ['米', '牛乳']],
     ['Ingredients: water, acidity regulator (citric acid), E330, vitamin B12 0.5 mg', []],
+    ['Just pears, lemon juice (a dash), other stuff 0%. Suitable from 7 months.', []],
   ])('of %j are %j', (text, expected) => {
     expect(readLabel(text).unknownWords).toEqual(expected);
   });

@@ -8,6 +8,7 @@ export const milks: SparseFoodInput[] = [
       'whole milk in cooking',
       'full-fat milk in cooking',
       'lait entier en cuisine',
+      'dairy',
       'milk',
       'whole milk',
       'cow’s milk',

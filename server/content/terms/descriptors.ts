@@ -64,7 +64,9 @@ export const descriptorTerms = defineTerms({ group: 'descriptor' }, [
       atmosphere, refrigerated, retain, retention, serving, source, store, cool, suitable, taste,
       texture, total, use, used, variable, varying, proportions, weight, net, kg, mg, mcg, ml, oz, lb,
       ins, ph, mono, di, tri, poly, ethyl, methyl, pre, semi, anti, non, ultra, tree,
-      following ingredients, other ingredients, nutrients, aid, trace elements, after, over`,
+      following ingredients, other ingredients, nutrients, aid, trace elements, after, over, dash, pinch,
+      squeeze, splash, hint, touch, little, just, nothing, else, stuff, month, due, manufacturing,
+      method`,
   },
   {
     name: 'With',
