@@ -12,6 +12,8 @@ import { renderRestrictions } from './restrictions';
 
 /** Keeps a usual sheet on one page. The foods to avoid are never shortened. */
 const MAX_FOODS_PER_GROUP = 14;
+/** With more, smaller type keeps the emergency plan and the textures on the first page. */
+const MAX_FULL_SIZE_EXCLUSION_COUNT = 6;
 
 function renderFoodsToAvoid(sheet: DaycareSheet): Html {
   const { baby, unintroducedAllergens, ageHazards } = sheet;
@@ -71,11 +73,13 @@ export function renderDaycareSheet(
   emergencyNumber: string | null,
 ): string {
   const textures = sheet.textures.map((texture) => TEXTURE_LABELS[texture]).join(', ');
-  const content = html`${renderFoodsToAvoid(sheet)}
-    ${renderEmergencyPlan(emergencyNumber, sheet.contacts)}
+  const isCompact = sheet.exclusions.length > MAX_FULL_SIZE_EXCLUSION_COUNT;
+  const content = html`<main class="${isCompact && 'compact'}">
+    ${renderFoodsToAvoid(sheet)} ${renderEmergencyPlan(emergencyNumber, sheet.contacts)}
     <h2>Current textures</h2>
     <p><b>${textures || 'Ask the family'}.</b> Always seated upright, with an adult watching.</p>
     <h2>Foods already eaten</h2>
-    ${renderEatenFoods(sheet.eatenFoods)}`;
+    ${renderEatenFoods(sheet.eatenFoods)}
+  </main>`;
   return renderDocument('Food sheet for daycare', sheet, formatter, content);
 }

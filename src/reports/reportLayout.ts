@@ -31,6 +31,8 @@ const STYLES = `
   .alert { margin-top: 12pt; padding: 8pt 12pt; border: 1.5pt solid ${colors.red}; border-radius: 8pt; }
   .alert h2 { margin-top: 0; }
   .alert h2, .severe, .avoid { color: ${colors.red}; font-weight: bold; }
+  .compact { font-size: 8.5pt; line-height: 1.25; }
+  .compact small { font-size: 7.5pt; }
   .moderate, .paused { color: ${colors.yellow}; font-weight: bold; }
 `;
 
