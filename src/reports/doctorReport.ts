@@ -1,3 +1,4 @@
+import { ALLERGEN_AVOID_REASON_LABELS } from '@/domain/allergens/allergenAvoidance';
 import { toIsoDate, type IsoDate } from '@/utils/dates';
 import type { FoodStatus } from '@/domain/foods/foodStatus';
 import type { AllergenRecord, DoctorReport } from '@/domain/reports/reports';
@@ -17,11 +18,11 @@ import { renderDocument, renderNames, renderTable } from './reportLayout';
 import { formatKnownAllergies, renderRestrictions } from './restrictions';
 
 function renderBabyDetails(
-  { baby, foodExclusions }: DoctorReport,
+  { baby, allergens, foodExclusions }: DoctorReport,
   { formatDate }: DateFormatter,
 ): Html {
   return html`<ul>
-    <li><b>Known allergies:</b> ${formatKnownAllergies(baby, foodExclusions)}</li>
+    <li><b>Known allergies:</b> ${formatKnownAllergies(allergens, foodExclusions)}</li>
     <li><b>Eczema:</b> ${ECZEMA_LABELS[baby.eczemaSeverity]}</li>
     <li><b>Feeding style:</b> ${FEEDING_STYLE_LABELS[baby.feedingStyle]}</li>
     <li><b>Diet:</b> ${DIET_LABELS[baby.diet]}</li>
@@ -29,8 +30,9 @@ function renderBabyDetails(
   </ul>`;
 }
 
-function renderAllergenState({ state, pauseCause }: AllergenRecord): Html {
+function renderAllergenState({ state, pauseCause, avoidReason }: AllergenRecord): Html {
   return html`<span class="${state}">${ALLERGEN_STATE_LABELS[state]}</span>
+    ${avoidReason && html`<br /><small>${ALLERGEN_AVOID_REASON_LABELS[avoidReason]}</small>`}
     ${pauseCause === 'reaction' && html`<br /><small>after a reaction</small>`}`;
 }
 

@@ -1,9 +1,9 @@
+import type { AllergenStatus } from '@/domain/allergens/allergenState';
 import {
   formatContainingFoods,
   type DetailedExclusion,
 } from '@/domain/feedingSummary/containingFoods';
 import type { ExclusionCause } from '@/domain/feedingSummary/exclusions';
-import type { Baby } from '@/lib/types';
 import { formatAllergenList, formatList } from '@/utils/formatText';
 import { html, type Html } from './html';
 
@@ -26,7 +26,7 @@ function renderExclusion(exclusion: DetailedExclusion): Html {
 
   return html`<li>
     <b><bdi>${title}</bdi></b> (${CAUSE_LABELS[cause]})
-    ${containingFoods && html`<br /><small>${containingFoods}</small>`}
+    ${containingFoods && html`<small>${containingFoods}</small>`}
   </li>`;
 }
 
@@ -37,11 +37,19 @@ export function renderRestrictions(exclusions: DetailedExclusion[]): Html {
   </ul>`;
 }
 
-export function formatKnownAllergies(baby: Baby, foodExclusions: DetailedExclusion[]): string {
-  const allergenNames = baby.knownAllergenIds.map((allergenId) => formatAllergenList([allergenId]));
-  const foodNames = foodExclusions
-    .filter(({ subject }) => subject.type === 'food')
+export function formatKnownAllergies(
+  allergens: AllergenStatus[],
+  foodExclusions: DetailedExclusion[],
+): string {
+  const avoidedAllergens = allergens.map(({ allergenId, avoidReason }) => ({
+    name: formatAllergenList([allergenId]),
+    cause: avoidReason,
+  }));
+  const names = [
+    ...avoidedAllergens,
+    ...foodExclusions.filter(({ subject }) => subject.type === 'food'),
+  ]
     .filter(({ cause }) => cause === 'allergy' || cause === 'fpies')
     .map(({ name, cause }) => name.toLowerCase() + (cause === 'fpies' ? ' (FPIES)' : ''));
-  return formatList([...allergenNames, ...foodNames]) || 'None recorded';
+  return formatList(names) || 'None recorded';
 }

@@ -4,6 +4,7 @@ import { VerdictNotice } from '@/components/foods/VerdictNotice';
 import { Button } from '@/components/ui/buttons/Button';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { useActiveBaby } from '@/contexts/BabiesContext';
+import { ALLERGEN_AVOID_REASON_LABELS } from '@/domain/allergens/allergenAvoidance';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { ALLERGEN_STATE_STYLES } from './allergenStyles';
 import { formatStartAge } from './allergenText';
@@ -14,10 +15,10 @@ function getNoticeProps(
   babyName: string,
 ): ComponentProps<typeof Notice> | null {
   const allergenName = entry.allergen.name.toLowerCase();
-  if (entry.state === 'avoid') {
+  if (entry.avoidReason) {
     return {
       ...ALLERGEN_STATE_STYLES.avoid,
-      title: 'Known allergy',
+      title: ALLERGEN_AVOID_REASON_LABELS[entry.avoidReason],
       message: `Keep every food with ${allergenName} off ${babyName}’s plate, and follow your doctor’s plan.`,
     };
   }

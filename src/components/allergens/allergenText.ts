@@ -1,3 +1,4 @@
+import { ALLERGEN_AVOID_REASON_LABELS } from '@/domain/allergens/allergenAvoidance';
 import { REQUIRED_EXPOSURE_DAYS, type Exposure } from '@/domain/allergens/allergenActions';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { getLogDate } from '@/utils/dates';
@@ -40,7 +41,7 @@ export function formatEntryStatus(
 ): string | null {
   const [pausingLog] = entry.pausingLogs;
   const caution = formatCaution(entry);
-  if (entry.state === 'avoid') return 'Known allergy';
+  if (entry.avoidReason) return ALLERGEN_AVOID_REASON_LABELS[entry.avoidReason];
   if (pausingLog) return `Reaction on ${formatDate(getLogDate(pausingLog), 'monthDay')}`;
   if (caution) return caution;
   if (entry.exposure) return formatDayProgress(entry.exposure);

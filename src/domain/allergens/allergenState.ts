@@ -17,6 +17,7 @@ import {
 import { isSameExposure } from '@/domain/foods/foodSources';
 import { getPausingLogs } from '@/domain/reactions/acknowledgements';
 import { hasUnresolvedMildReaction } from '@/domain/reactions/reactions';
+import { getAllergenAvoidReason, type AllergenAvoidReason } from './allergenAvoidance';
 
 export const ALLERGEN_IDS: AllergenId[] = [
   'egg',
@@ -38,6 +39,8 @@ type ResolvedState = {
 
 export type AllergenStatus = ResolvedState & {
   allergenId: AllergenId;
+  /** Null unless `state` is avoid. */
+  avoidReason: AllergenAvoidReason | null;
   startedAt: string | null;
   introducedAt: string | null;
   /** The latest offer of a food that counts as an exposure. */
@@ -81,7 +84,8 @@ export function buildAllergenStatus(
   recordedFoods: FoodSummary[],
   allergenId: AllergenId,
 ): AllergenStatus {
-  const { baby, catalog } = history;
+  const { catalog } = history;
+  const avoidReason = getAllergenAvoidReason(history, allergenId);
   const progress = history.progress.find((record) => record.allergenId === allergenId);
   const exposureFoods = recordedFoods.filter((food) =>
     isAllergenExposure(food, allergenId, getExposureTime(history, food.id)),
@@ -94,8 +98,9 @@ export function buildAllergenStatus(
   const lastToleratedAt = getLastToleratedAt(history, exposureFoods);
   const wasIntroduced = progress?.state === 'introduced' || Boolean(progress?.introducedAt);
   return {
-    ...resolveState(baby.knownAllergenIds.includes(allergenId), pausingLogs, progress),
+    ...resolveState(avoidReason !== null, pausingLogs, progress),
     allergenId,
+    avoidReason,
     startedAt: progress?.startedAt ?? null,
     introducedAt: progress?.introducedAt ?? null,
     lastOfferedDate: getLatestIsoValue(logAggregates.map((aggregate) => aggregate.latestLog.date)),
@@ -116,11 +121,11 @@ export function buildAllergenStatus(
 
 /** A reaction outranks the stored state, so a stale "introduced" cannot hide it. */
 function resolveState(
-  isKnownAllergy: boolean,
+  isAvoided: boolean,
   pausingLogs: FoodLog[],
   progress: AllergenProgress | undefined,
 ): ResolvedState {
-  if (isKnownAllergy) return { state: 'avoid', pauseCause: null };
+  if (isAvoided) return { state: 'avoid', pauseCause: null };
   if (pausingLogs.length > 0) return { state: 'paused', pauseCause: 'reaction' };
   const state = progress?.state ?? 'not_started';
   return { state, pauseCause: state === 'paused' ? 'manual' : null };

@@ -1,4 +1,5 @@
 import { getAllergenStatus, type FeedingProfile } from '@/domain/foods/feedingProfile';
+import { isFoodAllergy } from '@/domain/foods/restrictions';
 import type { AllergenId } from '@/lib/types';
 
 /** Reports whether the allergen is peanut, not yet tolerated, with severe eczema or an egg allergy. */
@@ -7,7 +8,7 @@ export function hasPeanutRisk(profile: FeedingProfile, allergenId: AllergenId): 
   const egg = getAllergenStatus(profile, 'egg');
   return (
     profile.baby.eczemaSeverity === 'severe' ||
-    egg.state === 'avoid' ||
+    isFoodAllergy(egg) ||
     egg.pauseCause === 'reaction' ||
     profile.allergyFoods.some((food) => food.allergenIds.includes('egg'))
   );

@@ -51,7 +51,7 @@ function listAllergenExclusions({ allergenStatuses }: FeedingProfile): Exclusion
     return {
       subject: { type: 'allergen', id: status.allergenId },
       name: getAllergenLabel(status.allergenId),
-      cause: restriction === 'avoided' ? 'allergy' : restriction,
+      cause: status.avoidReason ?? restriction,
       reactionLog: findReactionLog(restriction, status.pausingLogs, status.reactionLogs),
     };
   });

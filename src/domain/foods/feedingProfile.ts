@@ -1,6 +1,7 @@
 import type { AllergenId } from '@/lib/types';
 import { indexBy } from '@/utils/collections';
 import { getBabyAge, type BabyAge } from '@/domain/babies/age';
+import { avoidsWholeAllergen } from '@/domain/allergens/allergenAvoidance';
 import {
   buildAllergenStatus,
   getAllergenStatuses,
@@ -29,7 +30,7 @@ export type FeedingProfile = FeedingHistory & {
   restrictedFoods: Map<string, RestrictedFood>;
   /** By the id of the source. */
   sourceRestrictions: Map<string, SourceRestriction[]>;
-  /** The foods avoided for an allergy or FPIES. */
+  /** The foods avoided for an allergy or FPIES, except those that an allergen's state covers. */
   allergyFoods: FoodSummary[];
   /** The tree nuts, fish and shellfish eaten, themselves or in a food made from them. */
   eatenSpeciesIds: Set<string>;
@@ -46,7 +47,10 @@ export function buildFeedingProfile(history: FeedingHistory, today: IsoDate): Fe
     recordedFoods,
     restrictedFoods: indexBy(restrictedFoods, ({ food }) => food.id),
     sourceRestrictions: indexSourceRestrictions(history, restrictedFoods),
-    allergyFoods: restrictedFoods.filter(isFoodAllergy).map(({ food }) => food),
+    allergyFoods: restrictedFoods
+      .filter(isFoodAllergy)
+      .filter(({ food, avoidReason }) => !avoidsWholeAllergen(food.id, avoidReason))
+      .map(({ food }) => food),
     eatenSpeciesIds: new Set(listEatenSpecies(history, recordedFoods).map(({ id }) => id)),
   };
 }

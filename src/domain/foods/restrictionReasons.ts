@@ -97,8 +97,11 @@ function listStateReasons(
   allergenId: AllergenId,
   isPrecautionary: boolean,
 ): AllergenReason[] {
-  const restriction = getAllergenRestriction(getAllergenStatus(profile, allergenId));
-  return restriction ? [{ type: 'allergen', restriction, allergenId, isPrecautionary }] : [];
+  const status = getAllergenStatus(profile, allergenId);
+  const restriction = getAllergenRestriction(status);
+  if (!restriction) return [];
+  const { avoidReason } = status;
+  return [{ type: 'allergen', restriction, avoidReason, allergenId, isPrecautionary }];
 }
 
 function listSpeciesReasons(profile: FeedingProfile, allergenId: AllergenId): FoodReason[] {

@@ -1,5 +1,6 @@
 import type { AvoidReason } from '@/lib/types';
 import { groupBy, removeDuplicates } from '@/utils/collections';
+import { avoidsWholeAllergen } from '@/domain/allergens/allergenAvoidance';
 import type { AllergenStatus } from '@/domain/allergens/allergenState';
 import { getFood, type FoodSummary } from './catalog';
 import {
@@ -102,7 +103,7 @@ function spreadAvoidance(
   restrictedFood: RestrictedFood,
 ): SourceRestriction[] {
   const { food, reason: restriction, avoidReason } = restrictedFood;
-  if (restriction !== 'avoided') return [];
+  if (restriction !== 'avoided' || avoidsWholeAllergen(food.id, avoidReason)) return [];
   const foods = isFoodAllergy(restrictedFood) ? listFoodWithSources(catalog, food) : [food];
   // The sources of a mixture are left out, because the allergy could be to any of them.
   const lastIndex = foods.findIndex((item, index) => !isFormOf(item, foods[index + 1]));

@@ -1,4 +1,4 @@
-import type { AllergenId, Diet } from '@/lib/types';
+import type { AllergenId, AvoidReason, Diet } from '@/lib/types';
 import type { FoodSummary } from './catalog';
 import type { Restriction, SourceRestriction } from './restrictions';
 
@@ -18,6 +18,8 @@ export type VerdictLevel = (typeof VERDICT_LEVELS)[number];
 export type AllergenReason = {
   type: 'allergen';
   restriction: Restriction;
+  /** Null unless `restriction` is avoided. */
+  avoidReason: AvoidReason | null;
   allergenId: AllergenId;
   isPrecautionary: boolean;
 };

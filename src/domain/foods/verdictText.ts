@@ -64,6 +64,12 @@ export function explainVerdict(verdict: Verdict, babyName: string): VerdictText 
   return { title: formatCautionTitle(verdict, babyName), message: sentences.join(' ') };
 }
 
+/** Leaves out lesser reasons, so that an allergy is not followed by "Wait until 12 months". */
+export function explainLevel({ level, reasons }: Verdict, babyName: string): string | undefined {
+  const mainReasons = reasons.filter((reason) => getReasonLevel(reason) === level);
+  return explainVerdict({ level, reasons: mainReasons }, babyName)?.message;
+}
+
 export function explainUnknownIngredients({ reasons }: Verdict): VerdictText | null {
   const names = reasons.flatMap((reason) =>
     reason.type === 'unknown_ingredient' ? `“${reason.name}”` : [],
@@ -84,7 +90,7 @@ export function formatAgeLimit({
   return `${age} of corrected age (now ${formatCount(correctedMonths, 'month')})`;
 }
 
-export function formatAgeReason(reason: AgeReason): string {
+function formatAgeReason(reason: AgeReason): string {
   const advice = `Wait until ${formatAgeLimit(reason)}.`;
   return reason.minAgeReason ? `${advice} ${reason.minAgeReason}` : advice;
 }
@@ -146,10 +152,17 @@ function formatCaution(reason: VerdictReason, babyName: string): string | null {
   }
 }
 
+function getAvoidVerb(avoidReason: AvoidReason | null): string {
+  return isKnownAvoidReason(avoidReason) ? AVOID_VERBS[avoidReason] : 'avoids';
+}
+
 function formatAllergenReason(reason: AllergenReason, babyName: string): string {
   const name = formatAllergenList([reason.allergenId]);
+  const { avoidReason } = reason;
+  const avoidVerb =
+    avoidReason === 'allergy' ? 'has a known allergy to' : getAvoidVerb(avoidReason);
   const sentence = {
-    avoided: `${babyName} has a known allergy to ${name}.`,
+    avoided: `${babyName} ${avoidVerb} ${name}.`,
     paused: `The allergen timeline has ${name} on pause.`,
     doctor_check: `${babyName} had a mild reaction after a food with ${name}.`,
   }[reason.restriction];
@@ -161,7 +174,7 @@ function formatFoodReason(reason: FoodReason, babyName: string): string {
   const origin = food.id === source.id ? '' : `, made from ${formatFoodName(source)}`;
   const name = formatFoodName(food) + origin;
   const sentence = {
-    avoided: `${babyName} ${isKnownAvoidReason(avoidReason) ? AVOID_VERBS[avoidReason] : 'avoids'} ${name}.`,
+    avoided: `${babyName} ${getAvoidVerb(avoidReason)} ${name}.`,
     paused: `${babyName} had a reaction after ${name}. Talk to your doctor first.`,
     doctor_check: `${babyName} had a mild reaction after ${name}.`,
   }[restriction];
