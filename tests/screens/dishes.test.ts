@@ -35,6 +35,17 @@ it('saves a checked label as a product that keeps its warning', async () => {
   expect(screen.getByText('Not for Léa: sesame')).toBeVisible();
 });
 
+it('warns of an allergen in the name of a food that the library lacks', async () => {
+  await renderApp('/feeding-summary', {
+    terms: [SESAME_TERM],
+    baby: { knownAllergenIds: ['sesame'] },
+  });
+
+  await fillField(CHECK_FIELD, 'sesame snaps');
+
+  expect(await screen.findByText('Not for Léa: sesame')).toBeVisible();
+});
+
 it('says that a label is not checked before the terms are downloaded', async () => {
   await renderApp('/feeding-summary');
 

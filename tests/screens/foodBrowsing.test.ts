@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { buildCustomFood, buildFood, buildFoodLog } from '@tests/support/factories';
+import { buildCustomFood, buildFood, buildFoodLog, buildFoodState } from '@tests/support/factories';
 import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 import { OMELET, PREMIUM_OAT_BARS, YOGURT_BOWL } from '@tests/support/testRecipes';
@@ -116,4 +116,14 @@ describe('Foods search', () => {
 
     expect(await screen.findByText('Similar recipes')).toBeOnTheScreen();
   });
+});
+
+it('gives an avoided food’s reason in the search, and not its age limit', async () => {
+  await renderApp('/foods', {
+    foodStates: [buildFoodState({ foodId: 'honey', isAvoided: true, avoidReason: 'allergy' })],
+  });
+
+  await fillField('Search foods', 'honey');
+
+  expect(await screen.findByText('Léa is allergic to honey.')).toBeOnTheScreen();
 });

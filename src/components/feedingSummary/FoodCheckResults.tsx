@@ -8,18 +8,12 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
-import { getFoodVerdict, type Verdict } from '@/domain/foods/verdict';
-import { getReasonLevel } from '@/domain/foods/verdictReasons';
-import { explainVerdict } from '@/domain/foods/verdictText';
+import { getFoodVerdict } from '@/domain/foods/verdict';
+import { explainLevel } from '@/domain/foods/verdictText';
 import { isIngredientList } from '@/domain/labels/labelCheck';
 import { useFoodSearch } from '@/hooks/foods/useFoodSearch';
 import { openFoodDetail } from '@/lib/navigation';
-
-/** Leaves out lesser reasons, so that an allergy is not followed by "Wait until 12 months". */
-function explainLevel({ level, reasons }: Verdict, babyName: string): string | undefined {
-  const mainReasons = reasons.filter((reason) => getReasonLevel(reason) === level);
-  return explainVerdict({ level, reasons: mainReasons }, babyName)?.message;
-}
+import { NameCheckNotice } from './NameCheckNotice';
 
 interface FoodCheckResultsProps {
   profile: FeedingProfile;
@@ -35,6 +29,7 @@ export function FoodCheckResults({ profile, query }: FoodCheckResultsProps): Rea
     return <LabelCheckResults profile={profile} labelText={query} />;
   return (
     <>
+      {!hasExactMatch && <NameCheckNotice profile={profile} name={query} />}
       {isUnknown && (
         <Notice
           tone="yellow"

@@ -7,19 +7,24 @@ import { LikingFace } from '@/components/logging/LikingFace';
 import { ReactionBadge } from '@/components/reactions/ReactionBadge';
 import { AppText } from '@/components/ui/display/AppText';
 import { Icon } from '@/components/ui/display/Icon';
+import { useActiveBaby } from '@/contexts/BabiesContext';
 import type { FoodStatus } from '@/domain/foods/foodStatus';
 import { openFoodDetail } from '@/lib/navigation';
 import type { DateFormatter } from '@/utils/formatDate';
 import { LIKING_LABELS } from '@/utils/labels';
-import { needsAttention } from '@/domain/foods/verdict';
-import { formatAgeReason } from '@/domain/foods/verdictText';
+import { isCaution, needsAttention } from '@/domain/foods/verdict';
+import { explainLevel } from '@/domain/foods/verdictText';
 
-function formatStatus(status: FoodStatus, { formatRelativeDate }: DateFormatter): string {
+function formatStatus(
+  status: FoodStatus,
+  babyName: string,
+  { formatRelativeDate }: DateFormatter,
+): string {
   const { food, offerCount, lastOfferedDate, verdict } = status;
   if (lastOfferedDate)
     return `${formatOfferCount(offerCount)} · ${formatRelativeDate(lastOfferedDate)}`;
-  const ageReason = verdict.reasons.find((reason) => reason.type === 'age');
-  return ageReason ? formatAgeReason(ageReason) : formatFoodCaption(food);
+  const caution = isCaution(verdict.level) ? explainLevel(verdict, babyName) : undefined;
+  return caution ?? formatFoodCaption(food);
 }
 
 interface TrackerRowProps {
@@ -29,6 +34,7 @@ interface TrackerRowProps {
 
 export function TrackerRow({ status, dateFormatter }: TrackerRowProps): ReactElement {
   const { food, latestLiking, worstReaction, verdict } = status;
+  const baby = useActiveBaby();
 
   return (
     <Pressable
@@ -40,7 +46,7 @@ export function TrackerRow({ status, dateFormatter }: TrackerRowProps): ReactEle
       <View className="flex-1 gap-0.5">
         <AppText variant="item">{food.name}</AppText>
         <AppText variant="caption" color="muted">
-          {formatStatus(status, dateFormatter)}
+          {formatStatus(status, baby.name, dateFormatter)}
         </AppText>
         {(needsAttention(verdict) || worstReaction !== 'none') && (
           <View className="flex-row flex-wrap gap-1.5 pt-1">
