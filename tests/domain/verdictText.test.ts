@@ -29,6 +29,15 @@ describe('explainVerdict', () => {
     );
   });
 
+  it('names several paused foods in one sentence', async () => {
+    const foodIds = ['oats', 'pear', 'peach'];
+    const foodLogs = foodIds.map((foodId) => buildFoodLog({ foodId, reaction: 'moderate' }));
+
+    expect((await explainFoods(foodIds, { foodLogs }))?.message).toBe(
+      'Léa had a reaction after oats, pear and peach. Talk to your doctor first.',
+    );
+  });
+
   it('says to ask today about formula', async () => {
     const foodLogs = [buildFoodLog({ foodId: 'yogurt', reaction: 'severe' })];
 

@@ -18,14 +18,15 @@ export function FoodVerdictNotice({ detail }: FoodVerdictNoticeProps): ReactElem
 
   return (
     <VerdictNotice verdict={detail.verdict} babyName={baby.name}>
-      <ReviewFoodLinks foods={otherFoods} />
-      {detail.isPaused && (
+      {detail.isPaused ? (
         <Button
           variant="outline"
           label="Resume this food"
           className="mt-2 bg-surface"
           onPress={() => openVisitSheet({ babyId: baby.id })}
         />
+      ) : (
+        <ReviewFoodLinks foods={otherFoods} />
       )}
     </VerdictNotice>
   );

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/display/AppText';
 import { Icon, type IconName } from '@/components/ui/display/Icon';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
-import type { LogEntry } from '@/domain/logging/meals';
+import { listMealItems, type LogEntry } from '@/domain/logging/meals';
 import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
 import { useAuthorName } from '@/hooks/caregivers/useAuthorName';
 import type { DateFormatter } from '@/utils/formatDate';
@@ -54,6 +54,7 @@ export function ReactionCard({ event, dateFormatter }: ReactionCardProps): React
   const getAuthorName = useAuthorName();
   const reporterName = getAuthorName(event.reportedByUserId);
   const foodNames = formatMealFoods(event);
+  const [firstItem] = listMealItems(event);
   const ruledOutNames = formatEntries(event.otherEntries.filter(({ log }) => log.isRuledOut));
   const otherFoodNames = formatEntries(event.otherEntries.filter(({ log }) => !log.isRuledOut));
 
@@ -61,7 +62,7 @@ export function ReactionCard({ event, dateFormatter }: ReactionCardProps): React
     <RowGroup>
       <View className="gap-2 py-3.5">
         <View className="-mr-2 flex-row items-start gap-3">
-          <FoodTile food={event.entries[0].food} size="small" />
+          {firstItem && <FoodTile food={firstItem.picture} size="small" />}
           <View className="flex-1">
             <AppText variant="item">{foodNames}</AppText>
             <AppText variant="caption" color="muted">

@@ -1,12 +1,12 @@
 import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useRef, type ReactElement } from 'react';
 import { useCloseOnBabyRemoval } from '@/components/babies/useCloseOnBabyRemoval';
-import { formatFoodList } from '@/components/foods/foodText';
 import { AppText } from '@/components/ui/display/AppText';
 import { TextField } from '@/components/ui/forms/TextField';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { getFood, type Catalog } from '@/domain/foods/catalog';
-import { listMealFoodIds, type MealDraft } from '@/domain/logging/mealDraft';
+import { listOriginalMealLogs, type MealDraft } from '@/domain/logging/mealDraft';
+import { groupIntoItems, pickOrigin } from '@/domain/logging/mealItems';
 import { getMealTime } from '@/domain/logging/mealTime';
 import { validateMealDraft } from '@/domain/logging/mealValidation';
 import { getNoteLimit } from '@/domain/logging/notes';
@@ -15,6 +15,7 @@ import { hasReaction } from '@/domain/reactions/reactions';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { useDraftForm } from '@/hooks/ui/useDraftForm';
 import type { Baby } from '@/lib/types';
+import { formatList } from '@/utils/formatText';
 import type { FieldErrors } from '@/utils/validation';
 import { ReactionEditor } from './ReactionEditor';
 import { ReactionFormFooter } from './ReactionFormFooter';
@@ -42,7 +43,12 @@ export function ReactionSheet({
     ...validateMealDraft(draft, [baby], new Date()),
     ...(!hasReaction(initialDraft) && validateReactionPresence(draft)),
   }));
-  const foods = listMealFoodIds(initialDraft).map((foodId) => getFood(catalog, foodId));
+  const itemNames = groupIntoItems(
+    listOriginalMealLogs(initialDraft).map((log) => ({
+      food: getFood(catalog, log.foodId),
+      origin: pickOrigin(log),
+    })),
+  ).map(({ name }) => name);
 
   useCloseOnBabyRemoval(baby);
 
@@ -69,7 +75,7 @@ export function ReactionSheet({
       }
     >
       <AppText color="muted">
-        After {formatFoodList(foods)} · {formatLogTime(getMealTime(initialDraft, new Date()))}
+        After {formatList(itemNames)} · {formatLogTime(getMealTime(initialDraft, new Date()))}
       </AppText>
       <ReactionEditor isInitiallyExpanded label="How strong is it?" form={form} catalog={catalog} />
       {/* Release 1.0 stored a reaction's note in the meal's note. */}

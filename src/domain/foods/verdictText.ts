@@ -60,7 +60,7 @@ export function explainVerdict(verdict: Verdict, babyName: string): VerdictText 
     };
   }
   if (!isCaution(verdict.level)) return null;
-  const sentences = verdict.reasons.flatMap((reason) => formatCaution(reason, babyName) ?? []);
+  const sentences = listCautions(verdict, babyName);
   return { title: formatCautionTitle(verdict, babyName), message: sentences.join(' ') };
 }
 
@@ -129,6 +129,27 @@ function formatFirstAllergenAdvice(verdict: Verdict, babyName: string): string {
     : `Give ${babyName} one new allergen at a meal, so that you can tell which one caused a reaction.`;
 }
 
+/** A reaction to a dish restricts many of its foods, which then share one sentence. */
+function listCautions({ reasons }: Verdict, babyName: string): string[] {
+  const reactionReasons = reasons.filter(isReactionToIngredient);
+  const sentences = reasons.flatMap((reason) => {
+    if (!isReactionToIngredient(reason)) return formatCaution(reason, babyName) ?? [];
+    const names = reactionReasons
+      .filter(({ restriction }) => restriction === reason.restriction)
+      .map(({ food }) => formatFoodName(food));
+    return formatFoodRestriction(reason, formatList(names), babyName);
+  });
+  return removeDuplicates(sentences);
+}
+
+function isReactionToIngredient(reason: VerdictReason): reason is FoodReason {
+  return (
+    reason.type === 'food' &&
+    reason.restriction !== 'avoided' &&
+    reason.ingredient?.id === reason.food.id
+  );
+}
+
 function formatCaution(reason: VerdictReason, babyName: string): string | null {
   switch (reason.type) {
     case 'allergen':
@@ -170,16 +191,23 @@ function formatAllergenReason(reason: AllergenReason, babyName: string): string 
 }
 
 function formatFoodReason(reason: FoodReason, babyName: string): string {
-  const { restriction, avoidReason, food, source, ingredient } = reason;
+  const { food, source, ingredient } = reason;
   const origin = food.id === source.id ? '' : `, made from ${formatFoodName(source)}`;
-  const name = formatFoodName(food) + origin;
-  const sentence = {
+  const sentence = formatFoodRestriction(reason, formatFoodName(food) + origin, babyName);
+  if (!ingredient) return `This may contain ${formatFoodName(source)}. ${sentence}`;
+  return ingredient.id === source.id ? sentence : `${formatSource(ingredient, source)} ${sentence}`;
+}
+
+function formatFoodRestriction(
+  { restriction, avoidReason }: FoodReason,
+  name: string,
+  babyName: string,
+): string {
+  return {
     avoided: `${babyName} ${getAvoidVerb(avoidReason)} ${name}.`,
     paused: `${babyName} had a reaction after ${name}. Talk to your doctor first.`,
     doctor_check: `${babyName} had a mild reaction after ${name}.`,
   }[restriction];
-  if (!ingredient) return `This may contain ${formatFoodName(source)}. ${sentence}`;
-  return ingredient.id === source.id ? sentence : `${formatSource(ingredient, source)} ${sentence}`;
 }
 
 function formatSource(food: FoodSummary, source: FoodSummary): string {
