@@ -27,6 +27,7 @@ import {
 import { validateMealDraft } from '@/domain/logging/mealValidation';
 import { summarizeSave, type SavedMeal } from '@/domain/logging/savedMeal';
 import { getEndedPauses, hasPauses, type Pauses } from '@/domain/reactions/pauses';
+import { hasReaction } from '@/domain/reactions/reactions';
 import { assertValid } from '@/utils/validation';
 import type { FoodLog, Recipe } from '@/lib/types';
 import { listBabies, requireBaby } from '@/services/babyService';
@@ -193,8 +194,8 @@ async function confirmEndedPauses(
   confirmPauseEnd: ConfirmPauseEnd,
 ): Promise<boolean> {
   const logIds = changedLogs.map((log) => log.id);
-  const storedLogs = await selectLogsById(session.database, logIds);
-  for (const babyId of removeDuplicates(storedLogs.map((log) => log.babyId))) {
+  const reactionLogs = (await selectLogsById(session.database, logIds)).filter(hasReaction);
+  for (const babyId of removeDuplicates(reactionLogs.map((log) => log.babyId))) {
     const endedPauses = getEndedPauses(await loadFeedingHistory(session, babyId), changedLogs);
     if (hasPauses(endedPauses) && !(await confirmPauseEnd(endedPauses))) return false;
   }
