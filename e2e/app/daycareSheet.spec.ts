@@ -5,6 +5,7 @@ import { expect, test } from '../support/fixtures';
 
 /** The width of A4 and the height of US Letter, inside the margins, in CSS pixels. */
 const PRINTABLE_AREA = { width: 697, height: 960 };
+const ALLERGEN_IDS = ['milk', 'wheat', 'fish', 'egg', 'soy', 'treenut'] as const;
 const AVOIDED_FOOD_IDS = [
   'oats',
   'rice',
@@ -24,17 +25,20 @@ const AVOIDED_FOOD_IDS = [
   'tomato',
 ];
 
-for (const foodIds of [[], AVOIDED_FOOD_IDS]) {
-  test(`the first page has all safety advice with 6 allergies and ${foodIds.length} avoided foods`, async ({
+for (const [allergenCount, foodCount] of [
+  [3, 0],
+  [6, 16],
+]) {
+  test(`the first page has all safety advice with ${allergenCount} allergies and ${foodCount} avoided foods`, async ({
     phone,
     page,
   }) => {
     const email = await createAccount({
       baby: {
-        knownAllergenIds: ['egg', 'milk', 'wheat', 'soy', 'treenut', 'fish'],
+        knownAllergenIds: ALLERGEN_IDS.slice(0, allergenCount),
         diet: 'vegetarian',
       },
-      foodStates: foodIds.map((foodId) =>
+      foodStates: AVOIDED_FOOD_IDS.slice(0, foodCount).map((foodId) =>
         buildFoodState({ foodId, isAvoided: true, avoidReason: 'intolerance' }),
       ),
     });

@@ -13,7 +13,7 @@ import { renderRestrictions } from './restrictions';
 /** Keeps a usual sheet on one page. The foods to avoid are never shortened. */
 const MAX_FOODS_PER_GROUP = 14;
 /** With more, smaller type keeps the emergency plan and the textures on the first page. */
-const MAX_FULL_SIZE_EXCLUSION_COUNT = 6;
+const MAX_FULL_SIZE_EXCLUSION_COUNT = 3;
 
 function renderFoodsToAvoid(sheet: DaycareSheet): Html {
   const { baby, unintroducedAllergens, ageHazards } = sheet;
