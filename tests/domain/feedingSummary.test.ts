@@ -70,6 +70,16 @@ describe('the exclusions', () => {
   });
 });
 
+it('says that an avoided nut hides in foods with unnamed nuts', async () => {
+  const foodStates = [buildFoodState({ foodId: 'cashew', isAvoided: true })];
+
+  const { exclusions } = await loadSummary({ foodStates });
+
+  expect(exclusions).toMatchObject([
+    { containingFoods: [{ id: 'pesto' }, { id: 'cashew-cream' }] },
+  ]);
+});
+
 it('tells a caregiver which formula to give with a milk allergy', async () => {
   const { stapleDrinkNotes } = await loadSummary({ baby: { knownAllergenIds: ['milk'] } });
 

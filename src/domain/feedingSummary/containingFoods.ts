@@ -1,8 +1,8 @@
 import { ALLERGEN_IDS } from '@/domain/allergens/allergenState';
-import { isSelectableFood, type FoodSummary } from '@/domain/foods/catalog';
+import { isSelectableFood, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
 import { isFoodTried } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
-import { listFoodWithSources } from '@/domain/foods/foodSources';
+import { listFoodWithSources, listSpecies } from '@/domain/foods/foodSources';
 import { getFoodVerdict } from '@/domain/foods/verdict';
 import { formatFoodName } from '@/domain/foods/verdictText';
 import { sortByKeys } from '@/utils/collections';
@@ -38,15 +38,26 @@ export function formatContainingFoods(
   return omittedCount > 0 ? `Also ${names} and ${omittedCount} more` : `Also ${names}`;
 }
 
+/** Nuts or fish whose species is not named can be any species. */
+function mayContainFood(catalog: Catalog, food: FoodSummary, source: FoodSummary): boolean {
+  const hasUnnamedSpecies =
+    source.isSpecies &&
+    food.allergenIds.some(
+      (allergenId) =>
+        source.allergenIds.includes(allergenId) &&
+        listSpecies(catalog, food, allergenId).length === 0,
+    );
+  const sources = listFoodWithSources(catalog, food).slice(1);
+  return hasUnnamedSpecies || sources.some(({ id }) => id === source.id);
+}
+
 function listContainingFoods(profile: FeedingProfile, { subject, name }: Exclusion): FoodSummary[] {
   const subjectName = name.toLowerCase();
   const foods = [...profile.catalog.values()]
     .filter((food) =>
       subject.type === 'allergen'
         ? food.allergenIds.includes(subject.id)
-        : listFoodWithSources(profile.catalog, food)
-            .slice(1)
-            .some(({ id }) => id === subject.id),
+        : mayContainFood(profile.catalog, food, subject.food),
     )
     .filter((food) => isSelectableFood(food) && formatFoodName(food) !== subjectName)
     .filter((food) => !food.isStapleDrink || getFoodVerdict(profile, food).level === 'dont_give');
