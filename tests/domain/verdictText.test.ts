@@ -38,6 +38,18 @@ describe('explainVerdict', () => {
     );
   });
 
+  it('has one sentence for each reason to avoid foods', async () => {
+    const foodStates = [
+      buildFoodState({ foodId: 'oats', isAvoided: true, avoidReason: 'fpies' }),
+      buildFoodState({ foodId: 'pear', isAvoided: true, avoidReason: 'allergy' }),
+      buildFoodState({ foodId: 'peach', isAvoided: true, avoidReason: 'fpies' }),
+    ];
+
+    expect((await explainFoods(['oats', 'pear', 'peach'], { foodStates }))?.message).toBe(
+      'Léa has FPIES to oats and peach. Léa is allergic to pear.',
+    );
+  });
+
   it('says to ask today about formula', async () => {
     const foodLogs = [buildFoodLog({ foodId: 'yogurt', reaction: 'severe' })];
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { LabelTerm } from '@/lib/types';
-import { buildCustomFood, buildFoodLog } from '@tests/support/factories';
+import { TWIN } from '@tests/support/accountFixtures';
+import { buildBaby, buildCustomFood, buildFoodLog } from '@tests/support/factories';
 import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 
@@ -44,6 +45,20 @@ it('warns of an allergen in the name of a food that the library lacks', async ()
   await fillField(CHECK_FIELD, 'sesame snaps');
 
   expect(await screen.findByText('Not for Léa: sesame')).toBeVisible();
+});
+
+it('names an unknown word once for twins, in the dish sheet and the Log sheet', async () => {
+  await renderApp('/', { terms: [SESAME_TERM], babies: [buildBaby(), TWIN] });
+  await tapButton('Log food');
+  await tapByRole('checkbox', TWIN.name);
+  await tapButton('New dish or product');
+
+  await fillField('Name', 'Pouch');
+  await fillField('What’s in it?', 'acerola');
+  expect(screen.getAllByText('We don’t know “acerola”')).toHaveLength(1);
+
+  await tapButton('Add food');
+  expect(await screen.findAllByText('We don’t know “acerola”')).toHaveLength(1);
 });
 
 it('says that a label is not checked before the terms are downloaded', async () => {

@@ -3,7 +3,12 @@ import { VerdictNotice } from '@/components/foods/VerdictNotice';
 import { AppText } from '@/components/ui/display/AppText';
 import { Notice } from '@/components/ui/feedback/Notice';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
-import { isRecommendable, needsAttention, type Verdict } from '@/domain/foods/verdict';
+import {
+  isRecommendable,
+  needsAttention,
+  omitUnknownIngredients,
+  type Verdict,
+} from '@/domain/foods/verdict';
 import type { LabelCheck, LabelFindings } from '@/domain/labels/labelCheck';
 import { formatCheckScope, formatSaltAndSugarNote } from '@/domain/labels/labelText';
 
@@ -61,9 +66,12 @@ export function LabelNotices({ labelCheck, hasText, verdicts }: LabelNoticesProp
       {uncheckedMessage !== undefined && (
         <Notice tone="yellow" icon="alert-circle" title="Not checked" message={uncheckedMessage} />
       )}
-      {verdicts.map(({ profile, verdict }) => (
+      {verdicts.map(({ profile, verdict }, index) => (
         <Fragment key={profile.baby.id}>
-          <VerdictNotice verdict={verdict} babyName={profile.baby.name} />
+          <VerdictNotice
+            verdict={index === verdicts.length - 1 ? verdict : omitUnknownIngredients(verdict)}
+            babyName={profile.baby.name}
+          />
           {isChecked && renderOtherFindings(labelCheck, { profile, verdict })}
         </Fragment>
       ))}

@@ -110,6 +110,11 @@ export function isRecommendable({ level, reasons }: Verdict): boolean {
   return !isCaution(level) && reasons.every(({ type }) => type !== 'unknown_ingredient');
 }
 
+/** Unknown ingredients are the same for every baby, so only one twin's notice names them. */
+export function omitUnknownIngredients({ level, reasons }: Verdict): Verdict {
+  return { level, reasons: reasons.filter(({ type }) => type !== 'unknown_ingredient') };
+}
+
 /** Returns the avoided and paused foods that exclude the subject, directly or through a source. */
 export function listExcludingFoods({ reasons }: Verdict): FoodSummary[] {
   return reasons.flatMap((reason) =>

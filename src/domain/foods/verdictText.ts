@@ -129,25 +129,22 @@ function formatFirstAllergenAdvice(verdict: Verdict, babyName: string): string {
     : `Give ${babyName} one new allergen at a meal, so that you can tell which one caused a reaction.`;
 }
 
-/** A reaction to a dish restricts many of its foods, which then share one sentence. */
+/** Ingredients with the same restriction share one sentence. */
 function listCautions({ reasons }: Verdict, babyName: string): string[] {
-  const reactionReasons = reasons.filter(isReactionToIngredient);
+  const ingredientReasons = reasons.filter(isRestrictedIngredient);
   const sentences = reasons.flatMap((reason) => {
-    if (!isReactionToIngredient(reason)) return formatCaution(reason, babyName) ?? [];
-    const names = reactionReasons
+    if (!isRestrictedIngredient(reason)) return formatCaution(reason, babyName) ?? [];
+    const names = ingredientReasons
       .filter(({ restriction }) => restriction === reason.restriction)
+      .filter(({ avoidReason }) => avoidReason === reason.avoidReason)
       .map(({ food }) => formatFoodName(food));
     return formatFoodRestriction(reason, formatList(names), babyName);
   });
   return removeDuplicates(sentences);
 }
 
-function isReactionToIngredient(reason: VerdictReason): reason is FoodReason {
-  return (
-    reason.type === 'food' &&
-    reason.restriction !== 'avoided' &&
-    reason.ingredient?.id === reason.food.id
-  );
+function isRestrictedIngredient(reason: VerdictReason): reason is FoodReason {
+  return reason.type === 'food' && reason.ingredient?.id === reason.food.id;
 }
 
 function formatCaution(reason: VerdictReason, babyName: string): string | null {

@@ -30,6 +30,7 @@ import {
   getVerdict,
   isRecommendable,
   listFirstTastes,
+  omitUnknownIngredients,
   type Verdict,
 } from '@/domain/foods/verdict';
 import { VERDICT_LEVELS } from '@/domain/foods/verdictReasons';
@@ -120,7 +121,8 @@ export function getMealWarnings(
     .filter(
       ({ baby, food }) =>
         !suspectLogs.some((log) => log.babyId === baby.id && log.foodId === food?.id),
-    );
+    )
+    .flatMap(omitRepeatedUnknownIngredients);
 }
 
 /** Returns the most serious of the food's verdicts for the babies of a meal. */
@@ -133,6 +135,17 @@ export function getStrictestVerdict(
     .filter(({ baby }) => babyIds.includes(baby.id))
     .map((profile) => getFoodVerdict(profile, food));
   return sortByKeys(verdicts, ({ level }) => [VERDICT_LEVELS.indexOf(level)])[0];
+}
+
+function omitRepeatedUnknownIngredients(
+  warning: MealWarning,
+  index: number,
+  warnings: MealWarning[],
+): MealWarning[] {
+  const isRepeated = warnings.slice(index + 1).some(({ food }) => food && food === warning.food);
+  if (!isRepeated) return [warning];
+  const verdict = omitUnknownIngredients(warning.verdict);
+  return isRecommendable(verdict) ? [] : [{ ...warning, verdict }];
 }
 
 function listBabyWarnings(profile: FeedingProfile, foods: FoodSummary[]): MealWarning[] {
