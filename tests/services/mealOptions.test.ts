@@ -142,6 +142,7 @@ describe('after a mild reaction', () => {
       [
         {
           type: 'allergen',
+          avoidReason: null,
           restriction: 'doctor_check',
           allergenId: 'milk',
           isPrecautionary: false,
