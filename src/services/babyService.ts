@@ -19,13 +19,20 @@ import type { Session } from '@/services/session';
 
 type BabyInput = BabyDraft & Partial<BabyFormDraft>;
 
+export class MissingBabyError extends Error {
+  constructor(babyId: string) {
+    super(`babyId must name a baby that is not deleted, received ${babyId}`);
+    this.name = 'MissingBabyError';
+  }
+}
+
 export function listBabies(session: Session): Promise<Baby[]> {
   return selectBabies(session.database);
 }
 
 export async function requireBaby(database: Queryable, babyId: string): Promise<Baby> {
   const baby = await selectBaby(database, babyId);
-  if (!baby) throw new Error(`babyId must name a baby that is not deleted, received ${babyId}`);
+  if (!baby) throw new MissingBabyError(babyId);
   return baby;
 }
 

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { MissingBabyError } from '@/services/babyService';
 import * as dashboardService from '@/services/dashboardService';
 import { ONLINE_ROUTES } from '@tests/support/accountFixtures';
+import { enterForeground } from '@tests/support/appState';
+import { BABY_ID } from '@tests/support/factories';
 import { tapButton } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 import { TEST_ALLERGENS, TEST_FOODS } from '@tests/support/testContent';
@@ -25,6 +28,16 @@ describe('the Dashboard query', () => {
     await tapButton('Try again');
 
     expect(await screen.findByText('7 months, 2 weeks')).toBeVisible();
+  });
+
+  it('shows no failure while a removed baby leaves the screen', async () => {
+    await renderApp('/');
+    await screen.findByText('7 months, 2 weeks');
+    getDashboard.mockRejectedValue(new MissingBabyError(BABY_ID));
+
+    await enterForeground();
+
+    expect(screen.queryByText('This didn’t load')).toBeNull();
   });
 
   it('keeps Emergency available after a failure', async () => {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import useSWR, { useSWRConfig, type SWRConfiguration } from 'swr';
 import { useSession } from '@/contexts/SessionContext';
+import { MissingBabyError } from '@/services/babyService';
 import type { Session } from '@/services/session';
 import { useOnForeground } from '@/hooks/ui/useOnForeground';
 
@@ -25,7 +26,9 @@ export function useSessionQuery<Data>(
 ): Query<Data> {
   const session = useSession();
   const { data, error, mutate } = useSWR<Data, unknown>(key, () => readData(session), options);
-  return { data, error, reload: () => void mutate() };
+  // After a sync removes a baby, its screens can reload before the list of babies replaces them.
+  const isBabyRemoved = data !== undefined && error instanceof MissingBabyError;
+  return { data, error: isBabyRemoved ? undefined : error, reload: () => void mutate() };
 }
 
 export function useQueryRevalidation(): void {
