@@ -7,7 +7,7 @@ import { useActiveBaby } from '@/contexts/BabiesContext';
 import { ALLERGEN_AVOID_REASON_LABELS } from '@/domain/allergens/allergenAvoidance';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { ALLERGEN_STATE_STYLES } from './allergenStyles';
-import { formatStartAge } from './allergenText';
+import { formatEarliestStart } from './allergenText';
 
 /** The conditions are in order of priority. */
 function getNoticeProps(
@@ -36,7 +36,7 @@ function getNoticeProps(
       message: 'It stays out of suggestions and recipes until you resume.',
     };
   }
-  const startAge = formatStartAge(entry);
+  const startAge = formatEarliestStart(entry);
   if (entry.state === 'not_started' && startAge !== null) {
     return {
       tone: 'blue',

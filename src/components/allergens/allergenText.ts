@@ -49,11 +49,11 @@ export function formatEntryStatus(
   if (entry.state !== 'not_started') return null;
   if (isNextStep) return 'Up next';
   if (entry.isOutsideDiet) return 'Not in your diet';
-  return formatStartAge(entry);
+  return formatEarliestStart(entry);
 }
 
 /** Returns null once the baby has reached the allergen's minimum age. */
-export function formatStartAge({ verdict }: TimelineEntry): string | null {
+export function formatEarliestStart({ verdict }: TimelineEntry): string | null {
   const reason = verdict.reasons.find((candidate) => candidate.type === 'age');
   return reason ? `From ${formatAgeLimit(reason)}` : null;
 }

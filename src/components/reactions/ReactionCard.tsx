@@ -15,7 +15,7 @@ import { formatAllergenList } from '@/utils/formatText';
 import { HealthTopicRow } from './HealthTopicRow';
 import { ReactionBadge } from './ReactionBadge';
 import {
-  formatDuration,
+  formatReactionDuration,
   formatMealFoods,
   formatOnsetDelay,
   formatSymptoms,
@@ -85,7 +85,10 @@ export function ReactionCard({ event, dateFormatter }: ReactionCardProps): React
           <DetailRow icon="time-outline" text={formatOnsetDelay(delayMinutes)} />
         )}
         {reactionDurationMinutes !== null && (
-          <DetailRow icon="hourglass-outline" text={formatDuration(reactionDurationMinutes)} />
+          <DetailRow
+            icon="hourglass-outline"
+            text={formatReactionDuration(reactionDurationMinutes)}
+          />
         )}
         {treatments.length > 0 && (
           <DetailRow icon="medkit-outline" text={formatTreatments(treatments)} />

@@ -15,7 +15,7 @@ import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { formatMinutes } from '@/utils/formatMinutes';
 import { TREATMENT_LABELS } from '@/domain/reactions/treatments';
 import { OnsetPicker } from './OnsetPicker';
-import { formatDuration, formatOnset, formatTreatments } from './reactionText';
+import { formatReactionDuration, formatOnset, formatTreatments } from './reactionText';
 
 const DURATION_OPTIONS = [
   { value: null, label: 'Not sure yet' },
@@ -54,7 +54,7 @@ function listDetailRows({ draft, initialDraft, update }: DraftForm<MealDraft>): 
       field: 'durationMinutes',
       icon: 'hourglass-outline',
       title: 'How long it lasted',
-      summary: draft.durationMinutes === null ? '' : formatDuration(draft.durationMinutes),
+      summary: draft.durationMinutes === null ? '' : formatReactionDuration(draft.durationMinutes),
       content: (
         <RadioChips
           label="How long it lasted"

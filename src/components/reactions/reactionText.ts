@@ -53,7 +53,7 @@ export function formatOnset(onset: Onset, eatenAt: string): string {
   return delayMinutes === null ? 'This is before the meal' : formatOnsetDelay(delayMinutes);
 }
 
-export function formatDuration(durationMinutes: number): string {
+export function formatReactionDuration(durationMinutes: number): string {
   return `Lasted about ${formatMinutes(durationMinutes)}`;
 }
 
