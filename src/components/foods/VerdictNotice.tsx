@@ -4,6 +4,11 @@ import type { Verdict } from '@/domain/foods/verdict';
 import { explainUnknownIngredients, explainVerdict } from '@/domain/foods/verdictText';
 import { VERDICT_STYLES } from './verdictStyles';
 
+/** A title such as "Not for Léa: pear" already names its subject. */
+function formatTitle(title: string, subject: string | undefined): string {
+  return !subject || title.endsWith(`: ${subject.toLowerCase()}`) ? title : `${subject} · ${title}`;
+}
+
 interface VerdictNoticeProps {
   verdict: Verdict;
   babyName: string;
@@ -28,7 +33,7 @@ export function VerdictNotice({
       {text && (
         <Notice
           {...VERDICT_STYLES[verdict.level]}
-          title={subject ? `${subject} · ${text.title}` : text.title}
+          title={formatTitle(text.title, subject)}
           message={text.message}
         >
           {children}
