@@ -15,6 +15,7 @@ test('a caregiver’s severe reaction pauses the allergen on the owner’s phone
   await phone.fillField('Email address', caregiverEmail);
   await phone.tapButton('Send invitation');
   await expect(phone.getByRole('heading', 'Invited')).toBeVisible();
+  await phone.goOffline();
 
   await secondPhone.signIn(caregiverEmail);
   await expect(secondPhone.getByText(`From ${ownerEmail}`)).toBeVisible();
@@ -23,8 +24,10 @@ test('a caregiver’s severe reaction pauses the allergen on the owner’s phone
   await logFood(secondPhone, { foodName: 'Egg', reaction: 'severe' });
   await pushResponse;
 
+  await phone.goOnline();
+  await expect(phone.getByRole('heading', 'Léa’s reaction is severe')).toBeVisible();
+  await phone.tapButton('Close');
   await phone.tapButton('Back');
-  await phone.tapButton('Sync now');
   await phone.tapButton('Back');
   await phone.tap('tab', 'Allergens');
   await expect(phone.getByRole('button', /^Egg.*Paused/)).toBeVisible();
