@@ -1,12 +1,8 @@
 import type { MergeRules, Side } from '../records/merge.js';
 import { getUnion } from '../records/mergeValues.js';
 import { mergeTexts } from '../shared/notes.js';
-import {
-  applySeverityFloor,
-  exceedsReaction,
-  getWorstReaction,
-  hasReaction,
-} from '../shared/severity.js';
+import { listDifferingFields } from '../records/record.js';
+import { applySeverityFloor, getWorstReaction, hasReaction } from '../shared/severity.js';
 import type { FoodLog } from './schemas.js';
 
 const REACTION_FIELDS = [
@@ -26,7 +22,9 @@ export function includesReactionField(fields: string[]): boolean {
 function hasUnseenReaction(side: Side<FoodLog>, other: Side<FoodLog>): boolean {
   if (side.record.deleted || !hasReaction(side.record)) return false;
   if (includesReactionField(side.changedFields)) return true;
-  return side.hasUnknownChanges && exceedsReaction(side.record, other.record);
+  // With unknown changes, `other` proves that it saw the reaction only by holding it unedited.
+  const otherFields = [...other.changedFields, ...listDifferingFields(side.record, other.record)];
+  return side.hasUnknownChanges && includesReactionField(otherFields);
 }
 
 /** Undoes each change of `other` that would hide a reaction of `side` that it had not seen. */

@@ -68,6 +68,19 @@ describe.each(ARRIVAL_ORDERS)(
       expect(row).toMatchObject({ reaction: 'severe', amount: 'lots', liking: 'loved' });
     });
 
+    it('a returned reaction note undoes a deletion made since', async () => {
+      const log = buildFoodLog({ reaction: 'moderate' });
+      const { owner, backupRow, buildLostRow } = await restoreHousehold('/foodlogs', log);
+      const items = [
+        buildEdit(backupRow, { deleted: true }),
+        buildReturn(buildLostRow(1, { reactionNote: 'Spread to the neck' })),
+      ];
+
+      const row = await pushInOrder(owner, '/foodlogs', orderItems(items));
+
+      expect(row).toMatchObject({ reactionNote: 'Spread to the neck', deleted: false });
+    });
+
     it('a reaction made since undoes a returned deletion', async () => {
       const { owner, backupRow, buildLostRow } = await restoreHousehold(
         '/foodlogs',
