@@ -40,7 +40,10 @@ export type FlaggedRecord = {
   };
 }[RecordType];
 
-/** Returns the oldest pending entries of the first type in push order that has any. */
+/**
+ * Returns the oldest pending entries of the first type in push order that has any. Rows to return
+ * come first and alone, so that the edits of one meal still reach the server together.
+ */
 export async function selectNextBatch(
   snapshot: Queryable,
   maxEntryCount: number,
@@ -54,10 +57,12 @@ export async function selectNextBatch(
        ) AS data
        FROM outbox
        JOIN ${getRecordTable(type)} USING (record_key)
-       WHERE record_type = ? AND error IS NULL
+       WHERE record_type = ? AND error IS NULL AND is_return_pending = EXISTS (
+         SELECT 1 FROM outbox WHERE record_type = ? AND error IS NULL AND is_return_pending
+       )
        ORDER BY id
        LIMIT ?`,
-      [type, maxEntryCount],
+      [type, type, maxEntryCount],
     );
     if (entries.length > 0) return { type, entries };
   }

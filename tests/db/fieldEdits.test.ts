@@ -81,3 +81,16 @@ describe('a pulled row of a queued log', () => {
     expect((await findEntry())?.returnedRow).toMatchObject({ reaction: 'severe', revision: 5 });
   });
 });
+
+describe('the first batch after a restore', () => {
+  it('holds the rows to return, and no new record', async () => {
+    const { database } = await createSyncedLog();
+    await writeLocalChanges(database, { foodLogs: [buildFoodLog()] });
+
+    await requeueAllRecords(database);
+
+    expect((await selectNextBatch(database, 500))?.entries).toMatchObject([
+      { returnedRow: { revision: 5 } },
+    ]);
+  });
+});
