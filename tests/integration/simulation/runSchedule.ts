@@ -57,10 +57,12 @@ async function runStep(parents: SimulatedParent[], step: Step): Promise<unknown>
 }
 
 /** Signs in one device at a time, because a new code replaces the account's previous one. */
-async function renewExpiredSessions(devices: TestDevice[]): Promise<void> {
-  for (const device of devices) {
+async function renewExpiredSessions(parents: SimulatedParent[]): Promise<void> {
+  for (const { device, deviceIndex, history } of parents) {
     const { status } = await device.getSettledState();
-    if (status === 'signedOut') await device.signIn();
+    if (status !== 'signedOut') continue;
+    await device.signIn();
+    history.recordRequest(deviceIndex);
   }
 }
 
@@ -95,7 +97,7 @@ export async function runSchedule({ steps, restore }: Schedule, adapter = sendRe
       history.recordRestore();
     }
     await runStep(parents, step);
-    await renewExpiredSessions(devices);
+    await renewExpiredSessions(parents);
   }
 
   // The first round empties every outbox, the second sends the files, and the third pulls.
