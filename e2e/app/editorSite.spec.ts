@@ -47,7 +47,7 @@ test('a published recipe appears in the app, and leaves when it is archived', as
   page,
   phone,
 }) => {
-  const title = 'Moonlight banana';
+  const title = 'Moonbeams';
   await phone.signIn(await createAccount());
   await searchRecipes(phone, title);
   await expect(phone.getByText('No recipes found')).toBeVisible();
