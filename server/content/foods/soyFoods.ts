@@ -235,7 +235,7 @@ export const soyFoods: SparseFoodInput[] = [
         {
           texture: 'mashed',
           cut: 'mash',
-          text: 'Thicken with mashed banana, since it is often runnier than dairy yogurt.',
+          text: 'Thicken with mashed banana, since it is often too runny to stay on a spoon.',
           foodIds: ['banana'],
         },
       ],
