@@ -31,7 +31,7 @@ test('failed read', async ({ phone }) => {
   await openDashboard(phone);
   await disableDatabase(phone, 'throw');
   await phone.tap('tab', 'Allergens');
-  await expect(phone.getByRole('heading', 'This didn’t load')).toBeVisible();
+  await expect(phone.getByRole('heading', 'This didn’t load').last()).toBeVisible();
   await captureScreen(phone, 'read-failed');
 });
 
