@@ -12,7 +12,7 @@ import type { TestDevice } from '@tests/support/testDevice';
 import { respondWithError } from '@tests/support/testNetwork';
 import { createDevicePair, createDeviceWithBaby, createMember } from './devices';
 
-const OVERLONG_NOTE = 'x'.repeat(501);
+const OVERLONG_NOTE = 'x'.repeat(10_001);
 
 async function getFlaggedEntryId(device: TestDevice): Promise<number> {
   return getOnlyItem(await listFlaggedRecords(device.session)).entryId;

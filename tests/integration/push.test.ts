@@ -134,7 +134,7 @@ describe('an edit made while its record is in flight', () => {
 
   it('is not flagged by the rejection of the version before it', async () => {
     const { first, log } = await createDevicePair();
-    await first.save({ foodLogs: [{ ...log, note: 'x'.repeat(501) }] });
+    await first.save({ foodLogs: [{ ...log, note: 'x'.repeat(10_001) }] });
     first.network.intercept(
       'PUT /foodlogs',
       runInFlight(() => first.save({ foodLogs: [{ ...log, note: 'Shorter' }] })),

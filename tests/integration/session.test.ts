@@ -100,7 +100,7 @@ describe('a 401', () => {
 
   it('keeps synced, unsynced and flagged records', async () => {
     const { first: device, log } = await createDevicePair();
-    const flaggedLog = buildFoodLog({ note: 'x'.repeat(501) });
+    const flaggedLog = buildFoodLog({ note: 'x'.repeat(10_001) });
     const pendingLog = buildFoodLog();
     await device.save({ foodLogs: [flaggedLog] });
     await device.sync();
