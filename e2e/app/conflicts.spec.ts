@@ -4,15 +4,14 @@ import { addMember } from '../support/households';
 import { openLogSheet, saveLogSheet, selectFood } from '../support/logSheet';
 import type { Phone } from '../support/phone';
 
-/** Reconnecting starts a sync, which ends its household part with a pull. */
-async function reconnectAndSync(phone: Phone): Promise<void> {
-  await phone.goOffline();
-  const pullResponse = phone.page.waitForResponse(/\/changes\?/);
+async function reconnectAndPush(phone: Phone): Promise<void> {
+  const pushResponse = phone.page.waitForResponse(/\/foodlogs$/);
   await phone.goOnline();
-  await pullResponse;
+  await pushResponse;
 }
 
 async function openMealEditor(phone: Phone): Promise<void> {
+  await phone.tapButton('Diary');
   await phone.tapButton(/^Edit or delete the/);
   await phone.tapButton('Edit');
   await expect(phone.getByRole('button', 'Save')).toBeInViewport({ ratio: 1 });
@@ -30,16 +29,16 @@ test('two phones edit a meal that was logged offline, and both show every entry'
   const ownerEmail = await createAccount();
   const memberEmail = await addMember(ownerEmail, 'Sam');
   await Promise.all([phone.signIn(ownerEmail), secondPhone.signIn(memberEmail)]);
-  await phone.goOffline();
+  await Promise.all([phone.goOffline(), secondPhone.goOffline()]);
   await openLogSheet(phone);
   await selectFood(phone, 'Mango');
   await selectFood(phone, 'Pear');
   await saveLogSheet(phone);
+  await reconnectAndPush(phone);
+  await secondPhone.goOnline();
   for (const device of [phone, secondPhone]) {
-    await reconnectAndSync(device);
-    await device.tapButton('Diary');
-    await device.goOffline();
     await openMealEditor(device);
+    await device.goOffline();
   }
 
   await phone.tap('radio', 'Loved');
@@ -53,7 +52,10 @@ test('two phones edit a meal that was logged offline, and both show every entry'
   await secondPhone.tap('checkbox', /^Vomited once/);
   await addNote(secondPhone, 'Ate at Grandma’s');
   await saveLogSheet(secondPhone);
-  for (const device of [phone, secondPhone, phone]) await reconnectAndSync(device);
+  for (const device of [phone, secondPhone]) await reconnectAndPush(device);
+  // Reconnecting starts the sync that pulls the merged meal.
+  await phone.goOffline();
+  await phone.goOnline();
 
   for (const device of [phone, secondPhone]) {
     await expect(device.getByRole('heading', 'Léa’s reaction is severe')).toBeVisible();
