@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { EmergencyCallButton } from '@/components/emergency/EmergencyCallButton';
+import { EmergencyScreen } from '@/components/emergency/EmergencyScreen';
 import { EmergencySigns } from '@/components/emergency/EmergencySigns';
 import { FirstAidStepList } from '@/components/emergency/FirstAidStepList';
 import { UrgentNoticeHeader } from '@/components/emergency/UrgentNoticeHeader';
@@ -8,9 +8,6 @@ import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
 import { SavedMealPauses } from '@/components/reactions/SavedMealPauses';
 import { Button } from '@/components/ui/buttons/Button';
 import { AppText } from '@/components/ui/display/AppText';
-import { ActionFooter } from '@/components/ui/layout/ActionFooter';
-import { Screen } from '@/components/ui/layout/Screen';
-import { ScreenContent } from '@/components/ui/layout/ScreenContent';
 import { Section } from '@/components/ui/layout/Section';
 import { useSessionState } from '@/contexts/SessionContext';
 import { ANAPHYLAXIS_STEPS } from '@/domain/emergency/anaphylaxisSteps';
@@ -21,34 +18,27 @@ export default function UrgentNoticeScreen(): ReactElement {
   const sessionState = useSessionState();
 
   return (
-    <Screen>
-      <UrgentNoticeHeader />
-      <ScreenContent>
-        <EmergencySigns />
-        <FirstAidStepList steps={ANAPHYLAXIS_STEPS}>
-          <Button
-            variant="tinted"
-            icon="heart"
-            label="Show CPR steps"
-            onPress={() => router.navigate('/cpr')}
-          />
-        </FirstAidStepList>
-        <Section title="Afterward">
-          <AppText>
-            Stop offering the food and{' '}
-            <AppText variant="label">contact your child’s doctor</AppText>.
-          </AppText>
-          {mealId !== undefined && sessionState.status === 'signedIn' && (
-            <SessionQueryProvider session={sessionState.session}>
-              <SavedMealPauses mealId={mealId} />
-            </SessionQueryProvider>
-          )}
-        </Section>
-        <DoctorDisclaimer />
-      </ScreenContent>
-      <ActionFooter>
-        <EmergencyCallButton />
-      </ActionFooter>
-    </Screen>
+    <EmergencyScreen header={<UrgentNoticeHeader />}>
+      <EmergencySigns />
+      <FirstAidStepList steps={ANAPHYLAXIS_STEPS}>
+        <Button
+          variant="tinted"
+          icon="heart"
+          label="Show CPR steps"
+          onPress={() => router.navigate('/cpr')}
+        />
+      </FirstAidStepList>
+      <Section title="Afterward">
+        <AppText>
+          Stop offering the food and <AppText variant="label">contact your child’s doctor</AppText>.
+        </AppText>
+        {mealId !== undefined && sessionState.status === 'signedIn' && (
+          <SessionQueryProvider session={sessionState.session}>
+            <SavedMealPauses mealId={mealId} />
+          </SessionQueryProvider>
+        )}
+      </Section>
+      <DoctorDisclaimer />
+    </EmergencyScreen>
   );
 }
