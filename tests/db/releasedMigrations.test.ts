@@ -6,6 +6,10 @@ import { createSqlJsDatabaseStore } from '@tests/support/sqlJsDatabase';
 const RELEASED_CHECKSUMS = [
   '55fba12dea3d2efe8b8b9a6640f6ea594440d83c891d440178ae6029db2e10a1',
   '9599b61c0befda5b6256a67f964b20efdd534dc50f9e95e7ba9965248992c84f',
+  '28591d72ff0542e75c043d357f7153ca54b0f7bb0ff28f10d39a903f5a0d2bc6',
+  '7989e45724c434e012b4a57ca9b08c69c487073c57b7ce2a0ed600e52c2f82bd',
+  '4a4ecbe52f686b84215440f8b542f815885ee757f3a43ea3998535a511aad43e',
+  '4df9d2e1f31502be3a4afeade22fff0c73efe401ad8fcc526e4e3c52b859f281',
 ];
 
 async function listExecutedMigrations(): Promise<string[]> {

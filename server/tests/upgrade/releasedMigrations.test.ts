@@ -11,6 +11,14 @@ const RELEASED_CHECKSUMS = {
   '0003_personal_records.sql': 'e25b9d76eb496b9ac6f0fe3a65141ef476791595fe29632a04906badb784c1d1',
   '0100_content.sql': 'd478a4ca00a78f90253a35cf3186dce136901ddd6a86db70e8ae178f824411d5',
   '0101_staff.sql': '932c718ed1d4cfb115e8b501fa0656641abe4ef3a43be274552c4616acfc113b',
+  '0102_field_merges.sql': 'de249178b64849f6f68b177ab427cd4514f12a7163e1975ad0e895bd41a55609',
+  '0103_starter_version.sql': '73c0577b4118696bb1db39a9ce0b559fc8f2b8ae4c0245c99b0155e7533953fe',
+  '0104_doctor_visits.sql': 'b65ef4f444550989fc2d1216d04682e4d8788b755da31e76f15b168e0f6957b8',
+  '0105_account_recovery.sql': 'd4f28fd1c2364c462cf0fbf98230504a97a19061dbdbbed964ac9630d46783e8',
+  '0106_label_terms.sql': '1db2634e3a08aca6762400a287a9b579ddf6c5d0ef337a8c9f6b1fef844a9c0f',
+  '0107_renewal_checks.sql': '7a13c57ee2b550131f79f5df05c36f40ca1b97810a7353c386a7afe6344b593a',
+  '0108_reaction_photos.sql': '62c5930a8d9758845919e947aeda5bae791d8bc5c4d95f794b31e019f2d50472',
+  '0109_dishes.sql': 'c6db745d59a2c4252d1d1ad6ce77050303967d60479d6aca6d3938fb2fdd74b1',
 };
 
 const fileNames = (await readdir(MIGRATIONS_DIRECTORY)).toSorted();
