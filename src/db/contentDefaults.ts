@@ -1,4 +1,4 @@
-import type { Food, Serving } from '@/lib/types';
+import type { Food, Ingredient, Recipe, Serving } from '@/lib/types';
 
 const ADDED_FOOD_FIELDS = {
   isLowInAllergenProtein: false,
@@ -6,15 +6,33 @@ const ADDED_FOOD_FIELDS = {
   sourceFoodIds: [],
   isSeasoning: false,
   isStapleDrink: false,
+  isCommon: false,
+  mealTypes: [],
+  flavor: 'savory',
+  isTopping: false,
+  needsCooking: true,
+  aisle: 'other',
+  isPackaged: false,
+  portion: null,
+  shoppingName: null,
 } satisfies Partial<Food>;
 
 const ADDED_SERVING_FIELDS = { foodIds: [] } satisfies Partial<Serving>;
+
+const ADDED_RECIPE_FIELDS = {
+  mealTypes: [],
+  needsCooking: true,
+  substitutions: [],
+  refrigeratorDays: 0,
+} satisfies Partial<Recipe>;
+
+const ADDED_INGREDIENT_FIELDS = { gramsPerCup: null } satisfies Partial<Ingredient>;
 
 function addServingDefaults(servings: Serving[]): Serving[] {
   return servings.map((serving) => ({ ...ADDED_SERVING_FIELDS, ...serving }));
 }
 
-/** A food that release 1.0 cached lacks the fields added since, until it is downloaded again. */
+/** A food that an earlier release cached lacks the fields added since, until it is downloaded again. */
 export function addFoodDefaults({ servingByStage, ...food }: Food): Food {
   return {
     ...ADDED_FOOD_FIELDS,
@@ -25,5 +43,14 @@ export function addFoodDefaults({ servingByStage, ...food }: Food): Food {
       3: addServingDefaults(servingByStage[3]),
       4: addServingDefaults(servingByStage[4]),
     },
+  };
+}
+
+export function addRecipeDefaults({ ingredients, ...recipe }: Recipe): Recipe {
+  return {
+    ...ADDED_RECIPE_FIELDS,
+    ...recipe,
+    ingredients:
+      ingredients?.map((ingredient) => ({ ...ADDED_INGREDIENT_FIELDS, ...ingredient })) ?? null,
   };
 }

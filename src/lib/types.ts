@@ -34,6 +34,8 @@ export type AllergenState = Schemas['AllergenState'];
 export type AllergenId = Schemas['AllergenId'];
 export type FoodGroup = Schemas['FoodGroup'];
 export type Texture = Schemas['Texture'];
+export type MealType = Schemas['MealType'];
+export type Aisle = Schemas['Aisle'];
 export type ReviewerRole = Schemas['ReviewerRole'];
 export type ArticleTopic = Schemas['ArticleTopic'];
 export type Stage = Schemas['Stage'];
@@ -49,6 +51,7 @@ export type Tip = Schemas['Tip'];
 export type Article = Schemas['Article'];
 export type Recipe = Schemas['Recipe'];
 export type Ingredient = Schemas['Ingredient'];
+export type Substitution = Schemas['Substitution'];
 export type HealthInfo = Schemas['HealthInfo'];
 export type LabelTerm = Schemas['LabelTerm'];
 

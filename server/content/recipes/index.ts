@@ -1,4 +1,4 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import { recipeInputSchema, type RecipeInput } from '../../src/content/schemas.js';
 import { stage1AnimalAllergenIntroductions } from './stage1AnimalAllergenIntroductions.js';
 import { stage1FingerFoods } from './stage1FingerFoods.js';
 import { stage1FruitPureesAndCereals } from './stage1FruitPureesAndCereals.js';
@@ -43,4 +43,4 @@ export const starterRecipes: RecipeInput[] = [
   ...stage4FrenchDinners,
   ...stage4QuickLunches,
   ...stage4WorldDinners,
-];
+].map((recipe) => recipeInputSchema.parse(recipe));

@@ -1,7 +1,7 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 import { EMERGENCY_STEP } from '../emergencyStep.js';
 
-export const stage1AnimalAllergenIntroductions: RecipeInput[] = [
+export const stage1AnimalAllergenIntroductions: SparseRecipeInput[] = [
   {
     id: 'first-egg-with-avocado',
     title: 'Egg with avocado',

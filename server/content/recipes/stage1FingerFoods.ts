@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage1FingerFoods: RecipeInput[] = [
+export const stage1FingerFoods: SparseRecipeInput[] = [
   {
     id: 'roasted-sweet-potato-wedges',
     title: 'Soft sweet potato wedges',

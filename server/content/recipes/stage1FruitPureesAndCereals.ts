@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage1FruitPureesAndCereals: RecipeInput[] = [
+export const stage1FruitPureesAndCereals: SparseRecipeInput[] = [
   {
     id: 'poached-pear-puree',
     title: 'Poached pear purée',

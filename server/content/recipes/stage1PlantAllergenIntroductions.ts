@@ -1,7 +1,7 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 import { EMERGENCY_STEP } from '../emergencyStep.js';
 
-export const stage1PlantAllergenIntroductions: RecipeInput[] = [
+export const stage1PlantAllergenIntroductions: SparseRecipeInput[] = [
   {
     id: 'first-peanut-with-banana',
     title: 'Peanut with banana',

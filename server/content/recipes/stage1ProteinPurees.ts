@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage1ProteinPurees: RecipeInput[] = [
+export const stage1ProteinPurees: SparseRecipeInput[] = [
   {
     id: 'pot-au-feu-puree',
     title: 'Baby pot-au-feu',

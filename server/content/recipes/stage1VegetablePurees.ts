@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage1VegetablePurees: RecipeInput[] = [
+export const stage1VegetablePurees: SparseRecipeInput[] = [
   {
     id: 'carrot-red-lentil-puree',
     title: 'Carrot and red lentil purée',

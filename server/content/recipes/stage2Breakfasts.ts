@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage2Breakfasts: RecipeInput[] = [
+export const stage2Breakfasts: SparseRecipeInput[] = [
   {
     id: 'pear-blueberry-porridge',
     title: 'Pear and blueberry porridge',

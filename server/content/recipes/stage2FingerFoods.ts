@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage2FingerFoods: RecipeInput[] = [
+export const stage2FingerFoods: SparseRecipeInput[] = [
   {
     id: 'broccoli-potato-tots',
     title: 'Broccoli and potato tots',

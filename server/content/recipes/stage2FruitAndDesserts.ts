@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage2FruitAndDesserts: RecipeInput[] = [
+export const stage2FruitAndDesserts: SparseRecipeInput[] = [
   {
     id: 'strawberry-fromage-blanc',
     title: 'Strawberry fromage blanc',

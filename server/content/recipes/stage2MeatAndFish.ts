@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage2MeatAndFish: RecipeInput[] = [
+export const stage2MeatAndFish: SparseRecipeInput[] = [
   {
     id: 'chicken-sweet-potato-mash',
     title: 'Chicken and sweet potato mash',

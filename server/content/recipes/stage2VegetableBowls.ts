@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage2VegetableBowls: RecipeInput[] = [
+export const stage2VegetableBowls: SparseRecipeInput[] = [
   {
     id: 'coconut-red-lentil-dal',
     title: 'Gentle coconut dal',

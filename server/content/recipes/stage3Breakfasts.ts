@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage3Breakfasts: RecipeInput[] = [
+export const stage3Breakfasts: SparseRecipeInput[] = [
   {
     id: 'blueberry-mini-muffins',
     title: 'Blueberry mini muffins',

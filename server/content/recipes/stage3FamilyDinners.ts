@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage3FamilyDinners: RecipeInput[] = [
+export const stage3FamilyDinners: SparseRecipeInput[] = [
   {
     id: 'soft-ratatouille',
     title: 'Soft ratatouille',

@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage3FingerFoods: RecipeInput[] = [
+export const stage3FingerFoods: SparseRecipeInput[] = [
   {
     id: 'little-salmon-cakes',
     title: 'Little salmon cakes',

@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage3FruitAndDesserts: RecipeInput[] = [
+export const stage3FruitAndDesserts: SparseRecipeInput[] = [
   {
     id: 'kiwi-pistachio-yogurt',
     title: 'Kiwi and pistachio yogurt',

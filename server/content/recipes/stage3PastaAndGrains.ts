@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage3PastaAndGrains: RecipeInput[] = [
+export const stage3PastaAndGrains: SparseRecipeInput[] = [
   {
     id: 'butternut-mac-and-cheese',
     title: 'Butternut mac and cheese',

@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage4AmericanDinners: RecipeInput[] = [
+export const stage4AmericanDinners: SparseRecipeInput[] = [
   {
     id: 'turkey-meatloaf',
     title: 'Turkey and vegetable meatloaf',

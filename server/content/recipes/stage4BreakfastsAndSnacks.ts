@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage4BreakfastsAndSnacks: RecipeInput[] = [
+export const stage4BreakfastsAndSnacks: SparseRecipeInput[] = [
   {
     id: 'clementine-cottage-cheese',
     title: 'Clementine cottage cheese cup',

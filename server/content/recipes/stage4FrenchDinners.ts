@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage4FrenchDinners: RecipeInput[] = [
+export const stage4FrenchDinners: SparseRecipeInput[] = [
   {
     id: 'veal-blanquette',
     title: 'Blanquette de veau',

@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage4QuickLunches: RecipeInput[] = [
+export const stage4QuickLunches: SparseRecipeInput[] = [
   {
     id: 'pita-pizzas',
     title: 'Pita pizzas',

@@ -1,6 +1,6 @@
-import type { RecipeInput } from '../../src/content/schemas.js';
+import type { SparseRecipeInput } from '../../src/content/schemas.js';
 
-export const stage4WorldDinners: RecipeInput[] = [
+export const stage4WorldDinners: SparseRecipeInput[] = [
   {
     id: 'soft-egg-fried-rice',
     title: 'Soft egg fried rice',

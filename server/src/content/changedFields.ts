@@ -10,13 +10,17 @@ const UNREVIEWED_FIELDS = new Set([
   'servingColor',
   'dishShape',
   'featuredFoodIds',
+  'isCommon',
+  'flavor',
+  'aisle',
+  'shoppingName',
 ]);
 
 /** A browser submits these in lowercase. */
 const COLOR_FIELDS = new Set(['color', 'servingColor']);
 
 /** A browser submits these in the order of their checkboxes. */
-const UNORDERED_FIELDS = new Set(['allergenIds', 'textures']);
+const UNORDERED_FIELDS = new Set(['allergenIds', 'textures', 'mealTypes']);
 
 type ItemData = Record<string, unknown>;
 

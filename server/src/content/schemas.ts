@@ -1,10 +1,13 @@
 import { z } from '@hono/zod-openapi';
 import { cutShapeSchema, dishShapeSchema, illustrationIdSchema } from './illustrationIds.js';
 import {
+  aisleSchema,
   allergenIdSchema,
   articleTopicSchema,
   dietSchema,
+  flavorSchema,
   foodGroupSchema,
+  mealTypeSchema,
   reviewerRoleSchema,
   stageSchema,
   textureSchema,
@@ -26,6 +29,15 @@ export const conditionCodeSchema = z
 export const MAX_FOOD_LINK_COUNT = 8;
 
 const foodLinksSchema = z.array(slugSchema).max(MAX_FOOD_LINK_COUNT).default([]);
+
+const amountSchema = z.object({
+  qty: z
+    .number('Enter a number, such as 2, 0.5 or ½.')
+    .positive('Enter more than 0.')
+    .max(10_000, 'Enter no more than 10,000.'),
+  /** Empty for a count, such as 2 pears. */
+  unit: z.string().trim().max(20),
+});
 
 const servingSchema = z
   .object({
@@ -62,6 +74,23 @@ export const foodInputSchema = z.object({
   /** The most restrictive diet that permits the food. */
   diet: dietSchema,
   isIronRich: z.boolean(),
+  /** Most supermarkets sell it and most families know it, so lists and plans lead with it. */
+  isCommon: z.boolean().default(false),
+  /** The meals for which a plan may offer it without a recipe. Empty for flour, lemon or candy. */
+  mealTypes: z.array(mealTypeSchema).default([]),
+  /** A plan pairs sweet with sweet and savory with savory. Neutral goes with both. */
+  flavor: flavorSchema.default('savory'),
+  /** A spread or sprinkle, which is served on another food. */
+  isTopping: z.boolean().default(false),
+  /** False if a baby can have it as bought, at most peeled, mashed or cut. */
+  needsCooking: z.boolean().default(true),
+  aisle: aisleSchema.default('other'),
+  /** Its ingredients differ by brand, so the shopping list says what to look for on the label. */
+  isPackaged: z.boolean().default(false),
+  /** How much to buy for one baby's serving without a recipe. */
+  portion: amountSchema.nullable().default(null),
+  /** The name on a shopping list, where it differs: "Onions". */
+  shoppingName: createTextSchema(60).nullable().default(null),
   illustrationId: illustrationIdSchema,
   /** Tint of a drawn illustration. */
   color: colorSchema,
@@ -111,20 +140,36 @@ export const healthInfoInputSchema = z.object({
 const ingredientSchema = z
   .object({
     name: createTextSchema(100),
-    qty: z
-      .number('Enter a number, such as 2, 0.5 or ½.')
-      .positive('Enter more than 0.')
-      .max(10_000, 'Enter no more than 10,000.'),
-    /** Empty for a count, such as 2 pears. */
-    unit: z.string().trim().max(20),
+    ...amountSchema.shape,
+    /** The weight of one US cup, prepared as `name` says. Null shows grams as ounces. */
+    gramsPerCup: z.number().positive().max(1000).nullable().default(null),
     /** Null only for water. */
     foodId: slugSchema.nullable(),
   })
   .openapi('Ingredient');
 
+const substitutionSchema = z
+  .object({
+    /** The food of exactly one ingredient, which this row replaces. */
+    replacedFoodId: slugSchema,
+    ...ingredientSchema.shape,
+    /** What the title, steps and serving notes call the replaced food: "milk". */
+    replacedTerm: createTextSchema(60),
+    /** What they call the substitute instead: "oat drink". */
+    term: createTextSchema(60),
+    /** A step that precedes the others, such as soaking flaxseed. */
+    extraStep: createTextSchema(500).nullable().default(null),
+  })
+  .openapi('Substitution');
+
 const servingNoteSchema = createTextSchema(300).nullable();
 
-export const RECIPE_LIST_LIMITS = { ingredients: 30, steps: 20, featuredFoodIds: 2 };
+export const RECIPE_LIST_LIMITS = {
+  ingredients: 30,
+  substitutions: 6,
+  steps: 20,
+  featuredFoodIds: 2,
+};
 
 export const recipeInputSchema = z.object({
   id: slugSchema,
@@ -133,10 +178,16 @@ export const recipeInputSchema = z.object({
   stage: stageSchema,
   textures: z.array(textureSchema).min(1),
   audience: z.enum(['baby', 'family']).openapi('Audience'),
+  /** Empty for a recipe that no plan should offer, such as an allergen's first taste. */
+  mealTypes: z.array(mealTypeSchema).default([]),
   baseServings: z.int().min(1).max(8),
   /** Total time, cooking included. */
   prepMinutes: z.int().min(1).max(600),
+  /** False if no step needs a stove, oven or microwave. */
+  needsCooking: z.boolean().default(true),
   ingredients: z.array(ingredientSchema).min(1).max(RECIPE_LIST_LIMITS.ingredients),
+  /** Each works alone and together with the others. For one food, the first that fits applies. */
+  substitutions: z.array(substitutionSchema).max(RECIPE_LIST_LIMITS.substitutions).default([]),
   steps: z.array(createTextSchema(500)).min(1).max(RECIPE_LIST_LIMITS.steps),
   /** Null for the stages before `stage`. */
   servingNoteByStage: z.object({
@@ -146,6 +197,8 @@ export const recipeInputSchema = z.object({
     4: servingNoteSchema,
   }),
   storageNote: createTextSchema(300),
+  /** How long leftovers keep in the refrigerator, as `storageNote` says. 0 is serve at once. */
+  refrigeratorDays: z.int().min(0).max(2).default(0),
   isFreezable: z.boolean(),
   dishShape: dishShapeSchema,
   color: colorSchema,
@@ -184,5 +237,7 @@ export type SparseFoodInput = z.input<typeof foodInputSchema>;
 export type AllergenInput = z.infer<typeof allergenInputSchema>;
 export type HealthInfoInput = z.infer<typeof healthInfoInputSchema>;
 export type RecipeInput = z.infer<typeof recipeInputSchema>;
+/** A recipe that may omit the fields with a default. */
+export type SparseRecipeInput = z.input<typeof recipeInputSchema>;
 export type TipInput = z.infer<typeof tipInputSchema>;
 export type ArticleInput = z.infer<typeof articleInputSchema>;

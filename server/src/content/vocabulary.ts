@@ -15,6 +15,15 @@ export const dietSchema = z
 
 export const textureSchema = z.enum(['puree', 'mashed', 'finger', 'mixed']).openapi('Texture');
 
+export const mealTypeSchema = z.enum(['breakfast', 'lunch', 'dinner', 'snack']).openapi('MealType');
+
+export const flavorSchema = z.enum(['sweet', 'savory', 'neutral']).openapi('Flavor');
+
+/** In the order of the shopping list. */
+export const aisleSchema = z
+  .enum(['produce', 'meat_fish', 'dairy_eggs', 'bakery', 'pantry', 'frozen', 'baby', 'other'])
+  .openapi('Aisle');
+
 export const reviewerRoleSchema = z
   .enum(['pediatrician', 'dietitian', 'allergist', 'feeding_therapist'])
   .openapi('ReviewerRole');
@@ -40,6 +49,9 @@ export type AllergenId = z.infer<typeof allergenIdSchema>;
 export type FoodGroup = z.infer<typeof foodGroupSchema>;
 export type Diet = z.infer<typeof dietSchema>;
 export type Texture = z.infer<typeof textureSchema>;
+export type MealType = z.infer<typeof mealTypeSchema>;
+export type Flavor = z.infer<typeof flavorSchema>;
+export type Aisle = z.infer<typeof aisleSchema>;
 export type ReviewerRole = z.infer<typeof reviewerRoleSchema>;
 export type ArticleTopic = z.infer<typeof articleTopicSchema>;
 export type Stage = z.infer<typeof stageSchema>;

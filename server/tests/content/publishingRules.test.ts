@@ -22,7 +22,7 @@ const foodsById = new Map([oats, honey, cod, noodles].map((food) => [food.id, fo
 
 function buildRecipeWithUnlinkedIngredient(name: string): RecipeInput {
   const recipe = buildRecipe([oats]);
-  const ingredient = { name, qty: 1, unit: 'ml', foodId: null };
+  const ingredient = { name, qty: 1, unit: 'ml', gramsPerCup: null, foodId: null };
   return { ...recipe, ingredients: [...recipe.ingredients, ingredient] };
 }
 

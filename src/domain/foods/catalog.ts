@@ -12,24 +12,15 @@ import {
 } from './dishIngredients';
 
 /** The fields of a food that lists and rules need. */
-export type FoodSummary = Pick<
+export type FoodSummary = Omit<
   Food,
-  | 'id'
-  | 'name'
-  | 'aliases'
-  | 'group'
-  | 'minAgeMonths'
-  | 'minAgeReason'
-  | 'allergenIds'
-  | 'isLowInAllergenProtein'
-  | 'isSpecies'
-  | 'sourceFoodIds'
-  | 'isSeasoning'
-  | 'isStapleDrink'
-  | 'diet'
-  | 'isIronRich'
-  | 'illustrationId'
-  | 'color'
+  | 'status'
+  | 'servingColor'
+  | 'servingByStage'
+  | 'chokingNote'
+  | 'generalNote'
+  | 'reviewerRole'
+  | 'reviewedAt'
 > & {
   /** `unknown` is a logged food that this device has not received: its allergens are unknown. */
   status: Food['status'] | 'custom' | 'unknown';
@@ -66,6 +57,15 @@ const GENERIC_FOOD: Omit<FoodSummary, 'id' | 'name' | 'status'> = {
   sourceFoodIds: [],
   isSeasoning: false,
   isStapleDrink: false,
+  isCommon: false,
+  mealTypes: [],
+  flavor: 'savory',
+  isTopping: false,
+  needsCooking: true,
+  aisle: 'other',
+  isPackaged: false,
+  portion: null,
+  shoppingName: null,
   diet: 'vegan',
   isIronRich: false,
   ...GROUP_ILLUSTRATIONS.other,
