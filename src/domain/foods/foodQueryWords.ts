@@ -7,6 +7,11 @@ const PREPARATION_WORDS = createPhrasePattern(`
   florets, halves, mash, pieces, puree, slice, slices, spears, sticks, strips, wedges, of, fat free,
   free range, full fat, lactose free, low fat, sugar free`);
 
+/** Dishes whose name looks like a prepared food, but whose batter or sauce adds allergens. */
+const DISH_NAMES = createPhrasePattern(
+  'fried rice, fried chicken, fried fish, chicken fingers, mozzarella sticks',
+);
+
 const PIECE_WORDS = createPhrasePattern('whole, chopped, sliced, halved, halves, pieces, chunks');
 
 const DENIAL_WORDS = createPhrasePattern(
@@ -40,6 +45,14 @@ function hasPhrase(text: string, pattern: RegExp): boolean {
 
 export function removePreparation(text: string): string {
   return text.replace(PREPARATION_WORDS, '').trim();
+}
+
+/** Returns `text` once for each preparation word that it has, without that word. */
+export function listPreparationRemovals(text: string): string[] {
+  if (hasPhrase(text, DISH_NAMES)) return [];
+  return [...text.matchAll(PREPARATION_WORDS)].map(({ 0: phrase, index }) =>
+    (text.slice(0, index) + text.slice(index + phrase.length)).trim(),
+  );
 }
 
 export function removeAbsentFoods(text: string): string {

@@ -12,7 +12,7 @@ import {
 
 const MAX_NEAR_MATCH_WORD_COUNT = 8;
 const MAX_NAME_WORD_COUNT = 3;
-const NUT_ALLERGEN_IDS: AllergenId[] = ['peanut', 'treenut'];
+export const NUT_ALLERGEN_IDS: AllergenId[] = ['peanut', 'treenut'];
 
 export type SearchResults<Item> = {
   /** The items that the query names, or begins to name, best first. */
