@@ -2,7 +2,7 @@ import { selectJson, type Queryable } from '@/db/database';
 import { selectLogsById } from '@/db/foodLogQueries';
 import type { FoodLog } from '@/lib/types';
 
-/** Reports whether a log, an avoidance or a dish refers to the food. */
+/** Reports whether a log, an avoidance, a parent's report or a dish refers to the food. */
 export async function selectIsFoodUsed(database: Queryable, foodId: string): Promise<boolean> {
   const row = await database.getFirstAsync(
     `SELECT 1
@@ -11,7 +11,7 @@ export async function selectIsFoodUsed(database: Queryable, foodId: string): Pro
      UNION ALL
      SELECT 1
      FROM food_states
-     WHERE data ->> 'foodId' = ? AND data ->> 'isAvoided'
+     WHERE data ->> 'foodId' = ? AND (data ->> 'isAvoided' OR data ->> 'triedReportedAt' IS NOT NULL)
      UNION ALL
      SELECT 1
      FROM custom_foods, json_each(data, '$.ingredients')

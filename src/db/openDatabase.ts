@@ -10,6 +10,7 @@ import { fieldEditsMigration } from '@/db/migrations/003FieldEdits';
 import { doctorVisitsMigration } from '@/db/migrations/004DoctorVisits';
 import { reactionPhotosMigration } from '@/db/migrations/005ReactionPhotos';
 import { dishesMigration } from '@/db/migrations/006Dishes';
+import { triedReportsMigration } from '@/db/migrations/007TriedReports';
 
 /** Append only. SQLite's `user_version` holds the number of migrations applied. */
 const MIGRATIONS = [
@@ -19,6 +20,7 @@ const MIGRATIONS = [
   doctorVisitsMigration,
   reactionPhotosMigration,
   dishesMigration,
+  triedReportsMigration,
 ];
 
 export function getDatabaseName(userId: string): string {

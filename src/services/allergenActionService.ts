@@ -59,6 +59,9 @@ function saveProgress(
     const records = await selectProgress(transaction, babyId);
     const storedProgress = records.find((record) => record.allergenId === allergenId);
     const progress = storedProgress ?? buildInitialProgress(babyId, allergenId, now);
-    return { progress: [applyAllergenAction(progress, action, now)] };
+    // The action replaces a parent's report, so that resuming leads to in progress.
+    return {
+      progress: [{ ...applyAllergenAction(progress, action, now), toleranceReportedAt: null }],
+    };
   });
 }

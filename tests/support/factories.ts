@@ -84,6 +84,8 @@ export function buildFoodState(overrides: Partial<FoodState> = {}): FoodState {
     isAvoided: false,
     avoidReason: null,
     acknowledgedReactions: [],
+    triedReportedAt: null,
+    toleranceReportedAt: null,
     updatedAt: UPDATED_AT,
     ...overrides,
   };
@@ -97,6 +99,7 @@ export function buildProgress(overrides: Partial<AllergenProgress> = {}): Allerg
     startedAt: UPDATED_AT,
     introducedAt: null,
     acknowledgedReactions: [],
+    toleranceReportedAt: null,
     updatedAt: UPDATED_AT,
     ...overrides,
   };

@@ -49,6 +49,7 @@ export function buildDemoProgress(babyId: string, now: Date): AllergenProgress[]
       startedAt,
       introducedAt,
       acknowledgedReactions: [],
+      toleranceReportedAt: null,
       updatedAt: introducedAt ?? startedAt,
     };
   });

@@ -22,6 +22,8 @@ export const foodStateResource: SyncedResource<FoodState> = {
     isAvoided: ['is_avoided', 'boolean'],
     avoidReason: ['avoid_reason', 'text'],
     acknowledgedReactions: ['acknowledged_reactions', 'jsonb'],
+    triedReportedAt: ['tried_reported_at', 'timestamptz'],
+    toleranceReportedAt: ['tolerance_reported_at', 'timestamptz'],
     updatedAt: ['updated_at', 'timestamptz'],
   },
   getBabyId: (state) => state.babyId,

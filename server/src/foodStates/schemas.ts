@@ -22,6 +22,14 @@ export const foodStateSchema = foodStateKeySchema
       .default(null)
       .describe('Null until the parent gives one. Applies only while isAvoided is true.'),
     acknowledgedReactions: acknowledgedReactionsSchema,
+    triedReportedAt: instantSchema
+      .nullable()
+      .default(null)
+      .describe('When a parent reported the food as already tried. Not the time of a meal.'),
+    toleranceReportedAt: instantSchema
+      .nullable()
+      .default(null)
+      .describe('When a parent reported that the baby eats this species without a reaction.'),
     updatedAt: instantSchema,
   })
   .openapi('FoodState');

@@ -20,6 +20,25 @@ function keepIntroduction(
   return { ...merged, state, startedAt, introducedAt };
 }
 
+/**
+ * A report creates its record as not started. Unless a side is known to have set that state, it
+ * loses to the other side's, as null does.
+ */
+function keepStartedState(
+  merged: AllergenProgress,
+  stored: Side<AllergenProgress>,
+  pushed: Side<AllergenProgress>,
+): AllergenProgress {
+  const sides = [stored, pushed];
+  if (merged.state !== 'not_started') return merged;
+  if (sides.some((side) => side.changedFields.includes('state'))) return merged;
+
+  const started = sides.find(
+    (side) => side.hasUnknownChanges && side.record.state !== 'not_started',
+  );
+  return started ? { ...merged, state: started.record.state } : merged;
+}
+
 export const progressResource: SyncedResource<AllergenProgress> = {
   name: 'AllergenProgress',
   path: '/progress',
@@ -33,12 +52,14 @@ export const progressResource: SyncedResource<AllergenProgress> = {
     startedAt: ['started_at', 'timestamptz'],
     introducedAt: ['introduced_at', 'timestamptz'],
     acknowledgedReactions: ['acknowledged_reactions', 'jsonb'],
+    toleranceReportedAt: ['tolerance_reported_at', 'timestamptz'],
     updatedAt: ['updated_at', 'timestamptz'],
   },
   getBabyId: (progress) => progress.babyId,
   mergeRules: {
     cautiousFields: { acknowledgedReactions: getUnion },
-    applyRecordRules: keepIntroduction,
+    applyRecordRules: (merged, stored, pushed) =>
+      keepIntroduction(keepStartedState(merged, stored, pushed), stored, pushed),
   },
   loadCompletion: loadSymptomCompletion,
 };

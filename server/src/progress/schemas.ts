@@ -13,6 +13,12 @@ export const progressSchema = progressKeySchema
     startedAt: instantSchema.nullable(),
     introducedAt: instantSchema.nullable(),
     acknowledgedReactions: acknowledgedReactionsSchema,
+    toleranceReportedAt: instantSchema
+      .nullable()
+      .default(null)
+      .describe(
+        'When a parent reported that the baby eats the allergen without a reaction. A report leaves state unchanged.',
+      ),
     updatedAt: instantSchema,
   })
   .openapi('AllergenProgress');

@@ -148,6 +148,8 @@ export function buildFoodState(overrides: Partial<FoodState> = {}): FoodState {
     isAvoided: false,
     avoidReason: null,
     acknowledgedReactions: [],
+    triedReportedAt: null,
+    toleranceReportedAt: null,
     updatedAt: DEFAULT_INSTANT,
     ...overrides,
   };
@@ -161,6 +163,7 @@ export function buildProgress(overrides: Partial<AllergenProgress> = {}): Allerg
     startedAt: DEFAULT_INSTANT,
     introducedAt: null,
     acknowledgedReactions: [],
+    toleranceReportedAt: null,
     updatedAt: DEFAULT_INSTANT,
     ...overrides,
   };

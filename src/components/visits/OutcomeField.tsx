@@ -8,6 +8,7 @@ import { Chip } from '@/components/ui/forms/Chip';
 import { createOptions } from '@/components/ui/forms/option';
 import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import { Card } from '@/components/ui/layout/Card';
+import { wasEverIntroduced } from '@/domain/allergens/allergenState';
 import { getFood } from '@/domain/foods/catalog';
 import { getAllergenStatus, type FeedingProfile } from '@/domain/foods/feedingProfile';
 import { isMultiSpeciesAllergen } from '@/domain/foods/foodSources';
@@ -35,7 +36,7 @@ export function OutcomeField({ outcome, preview, onChange }: OutcomeFieldProps):
   const canBeAlreadyEaten =
     isAllergen &&
     outcome.answer === 'cleared' &&
-    getAllergenStatus(preview, outcome.allergenId).introducedAt !== null;
+    wasEverIntroduced(getAllergenStatus(preview, outcome.allergenId));
 
   return (
     <Card padding="small" className="gap-2.5">

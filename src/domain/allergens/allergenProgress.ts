@@ -40,6 +40,7 @@ export function buildInitialProgress(
     startedAt: null,
     introducedAt: null,
     acknowledgedReactions: [],
+    toleranceReportedAt: null,
     updatedAt: now.toISOString(),
   };
 }

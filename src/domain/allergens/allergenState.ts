@@ -10,13 +10,13 @@ import { getLatestIsoValue, type IsoDate } from '@/utils/dates';
 import {
   getExposureTime,
   getLastToleratedAt,
-  isFoodEaten,
+  hasEatenLog,
   listRecordedFoods,
   type FeedingHistory,
 } from '@/domain/foods/feedingHistory';
 import { isSameExposure } from '@/domain/foods/foodSources';
 import { getPausingLogs } from '@/domain/reactions/acknowledgements';
-import { hasUnresolvedMildReaction } from '@/domain/reactions/reactions';
+import { hasUnresolvedMildReaction, isPausingReaction } from '@/domain/reactions/reactions';
 import { getAllergenAvoidReason, type AllergenAvoidReason } from './allergenAvoidance';
 
 export const ALLERGEN_IDS: AllergenId[] = [
@@ -43,11 +43,15 @@ export type AllergenStatus = ResolvedState & {
   avoidReason: AllergenAvoidReason | null;
   startedAt: string | null;
   introducedAt: string | null;
+  /** `state` is introduced only because a parent reported it. */
+  isReported: boolean;
+  /** Also set while an allergy, a pause or a reaction outranks the report. */
+  toleranceReportedAt: string | null;
   /** The latest offer of a food that counts as an exposure. */
   lastOfferedDate: IsoDate | null;
-  /** The baby has eaten a food that counts as an exposure. */
+  /** A log shows that the baby ate a food that counts as an exposure. */
   isTasted: boolean;
-  /** The allergen was marked introduced, or an exposure had no reaction. */
+  /** The allergen was marked introduced or is reported, or an exposure had no reaction. */
   isTolerated: boolean;
   lastToleratedAt: string | null;
   /** Reactions to any food that may contain the allergen, newest first. */
@@ -79,6 +83,10 @@ export function isAllergenExcluded({ state }: AllergenStatus): boolean {
   return state === 'avoid' || state === 'paused';
 }
 
+export function wasEverIntroduced({ introducedAt, toleranceReportedAt }: AllergenStatus): boolean {
+  return introducedAt !== null || toleranceReportedAt !== null;
+}
+
 export function buildAllergenStatus(
   history: FeedingHistory,
   recordedFoods: FoodSummary[],
@@ -97,15 +105,21 @@ export function buildAllergenStatus(
   const pausingLogs = getPausingLogs(reactionLogs, progress?.acknowledgedReactions ?? []);
   const lastToleratedAt = getLastToleratedAt(history, exposureFoods);
   const wasIntroduced = progress?.state === 'introduced' || Boolean(progress?.introducedAt);
+  const toleranceReportedAt = progress?.toleranceReportedAt ?? null;
+  const { state, pauseCause } = resolveState(avoidReason !== null, pausingLogs, progress);
+  const isReported = toleranceReportedAt !== null && acceptsReport({ state, reactionLogs });
   return {
-    ...resolveState(avoidReason !== null, pausingLogs, progress),
+    state: isReported ? 'introduced' : state,
+    pauseCause,
+    isReported,
+    toleranceReportedAt,
     allergenId,
     avoidReason,
     startedAt: progress?.startedAt ?? null,
     introducedAt: progress?.introducedAt ?? null,
     lastOfferedDate: getLatestIsoValue(logAggregates.map((aggregate) => aggregate.latestLog.date)),
-    isTasted: exposureFoods.some((food) => isFoodEaten(history, food.id)),
-    isTolerated: wasIntroduced || lastToleratedAt !== null,
+    isTasted: exposureFoods.some((food) => hasEatenLog(history, food.id)),
+    isTolerated: wasIntroduced || isReported || lastToleratedAt !== null,
     lastToleratedAt,
     reactionLogs,
     pausingLogs,
@@ -117,6 +131,20 @@ export function buildAllergenStatus(
       return hasUnresolvedMildReaction([log], getLastToleratedAt(history, [food, ...equivalents]));
     }),
   };
+}
+
+/**
+ * Reports whether a parent's report makes the allergen introduced. After a moderate or severe
+ * reaction of any date it does not, even once the doctor has cleared the allergen.
+ */
+export function acceptsReport({
+  state,
+  reactionLogs,
+}: Pick<AllergenStatus, 'state' | 'reactionLogs'>): boolean {
+  return (
+    (state === 'not_started' || state === 'in_progress') &&
+    !reactionLogs.some((log) => isPausingReaction(log.reaction))
+  );
 }
 
 /** A reaction outranks the stored state, so a stale "introduced" cannot hide it. */

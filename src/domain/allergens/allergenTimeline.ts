@@ -2,7 +2,7 @@ import type { Allergen, AllergenId } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import type { Exposure } from './allergenActions';
 import type { AllergenStatus } from './allergenState';
-import { countDaysBetween, type IsoDate } from '@/utils/dates';
+import { countDaysBetween, toIsoDate, type IsoDate } from '@/utils/dates';
 import { getAllergenStatus, type FeedingProfile } from '@/domain/foods/feedingProfile';
 import { isExcludedBySource } from '@/domain/foods/restrictionReasons';
 import { getAllergenVerdict, type Verdict } from '@/domain/foods/verdict';
@@ -69,8 +69,12 @@ export function findNextStep(timeline: TimelineEntry[]): TimelineEntry | null {
 export function isReofferDue(profile: FeedingProfile, status: AllergenStatus): boolean {
   if (status.state !== 'introduced') return false;
   if (hasOnlyExcludedFoods(profile, status.allergenId)) return false;
-  const dayCount = countDaysSinceOffered(status, profile.today);
-  return dayCount === null || dayCount >= REOFFER_INTERVAL_DAYS;
+  const { lastOfferedDate, toleranceReportedAt } = status;
+  // A report has no meal date, so the interval starts on the day of the report.
+  const reportDate = toleranceReportedAt === null ? null : toIsoDate(new Date(toleranceReportedAt));
+  return [lastOfferedDate, reportDate].every(
+    (date) => date === null || countDaysBetween(date, profile.today) >= REOFFER_INTERVAL_DAYS,
+  );
 }
 
 /** Ignores a food with a `minAgeReason`, such as chocolate, which is avoided for another reason. */

@@ -1,5 +1,6 @@
 import type { AvoidReason, CustomFood, FoodLog, FoodState } from '@/lib/types';
 import { hasSameJson, sortByKeys } from '@/utils/collections';
+import { INITIAL_FOOD_STATE_VALUES } from '@/domain/foods/foodState';
 import { getMealKey } from '@/domain/logging/meals';
 import { markRuledOutLogs } from '@/domain/reactions/reactionLogs';
 import { hasReaction } from '@/domain/reactions/reactions';
@@ -40,14 +41,7 @@ export function moveLogs(mealLogs: FoodLog[], { sourceId, targetId }: FoodMerge)
 export function moveFoodState(states: FoodState[], { sourceId, targetId }: FoodMerge): FoodState[] {
   const source = states.find(({ foodId }) => foodId === sourceId);
   if (!source) return [];
-  const cleared: FoodState = {
-    ...source,
-    retryOverride: null,
-    retryOverrideAt: null,
-    isAvoided: false,
-    avoidReason: null,
-    acknowledgedReactions: [],
-  };
+  const cleared: FoodState = { ...source, ...INITIAL_FOOD_STATE_VALUES };
   if (hasSameJson(source, cleared)) return [];
 
   const target = states.find(({ foodId }) => foodId === targetId);
@@ -86,5 +80,6 @@ function combineStates(target: FoodState, source: FoodState): FoodState {
     isAvoided,
     avoidReason,
     acknowledgedReactions: [...target.acknowledgedReactions, ...newAcknowledgements],
+    triedReportedAt: target.triedReportedAt ?? source.triedReportedAt,
   };
 }

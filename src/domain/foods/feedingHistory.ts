@@ -29,19 +29,21 @@ export type FeedingHistory = {
   reactionLogs: FoodLog[];
 };
 
-/** Returns the foods that have a log or a stored state. */
-export function listRecordedFoods({
-  catalog,
-  logAggregates,
-  foodStates,
-}: FeedingHistory): FoodSummary[] {
-  const foodIds = removeDuplicates([...logAggregates.keys(), ...foodStates.keys()]);
-  return foodIds.map((foodId) => getFood(catalog, foodId));
+/** Returns the foods that are tried or avoided. */
+export function listRecordedFoods(history: FeedingHistory): FoodSummary[] {
+  const avoidedIds = [...history.foodStates.keys()].filter((id) => isFoodAvoided(history, id));
+  const foodIds = removeDuplicates([...listTriedFoodIds(history), ...avoidedIds]);
+  return foodIds.map((foodId) => getFood(history.catalog, foodId));
 }
 
-/** Returns the foods with a log, most recently offered first. */
-export function listTriedFoods({ catalog, logAggregates }: FeedingHistory): FoodSummary[] {
-  return [...logAggregates.keys()].map((foodId) => getFood(catalog, foodId));
+/** Returns the foods with a log, most recently offered first, and then those only reported. */
+export function listTriedFoods(history: FeedingHistory): FoodSummary[] {
+  return listTriedFoodIds(history).map((foodId) => getFood(history.catalog, foodId));
+}
+
+function listTriedFoodIds(history: FeedingHistory): string[] {
+  const reportedIds = [...history.foodStates.keys()].filter((id) => isFoodReported(history, id));
+  return removeDuplicates([...history.logAggregates.keys(), ...reportedIds.sort()]);
 }
 
 export function getFoodReactionLogs(history: FeedingHistory, foodId: string): FoodLog[] {
@@ -67,11 +69,22 @@ export function isFoodExcluded(history: FeedingHistory, foodId: string): boolean
   return isFoodAvoided(history, foodId) || isFoodPaused(history, foodId);
 }
 
+/** Reports whether a parent listed the food under "Already tried". */
+export function isFoodReported(history: FeedingHistory, foodId: string): boolean {
+  const state = history.foodStates.get(foodId);
+  return Boolean(state?.triedReportedAt ?? state?.toleranceReportedAt);
+}
+
 export function isFoodTried(history: FeedingHistory, foodId: string): boolean {
-  return history.logAggregates.has(foodId);
+  return history.logAggregates.has(foodId) || isFoodReported(history, foodId);
 }
 
 export function isFoodEaten(history: FeedingHistory, foodId: string): boolean {
+  return hasEatenLog(history, foodId) || isFoodReported(history, foodId);
+}
+
+/** Rules about allergens and allergies use this: a reported food says nothing about tolerance. */
+export function hasEatenLog(history: FeedingHistory, foodId: string): boolean {
   return (history.logAggregates.get(foodId)?.eatenCount ?? 0) > 0;
 }
 

@@ -9,7 +9,7 @@ import {
 } from '@/domain/allergens/allergenState';
 import type { FoodSummary } from './catalog';
 import type { IsoDate } from '@/utils/dates';
-import { isFoodEaten, listRecordedFoods, type FeedingHistory } from './feedingHistory';
+import { hasEatenLog, listRecordedFoods, type FeedingHistory } from './feedingHistory';
 import { listFoodWithSources } from './foodSources';
 import {
   indexSourceRestrictions,
@@ -24,7 +24,7 @@ export type FeedingProfile = FeedingHistory & {
   today: IsoDate;
   age: BabyAge;
   allergenStatuses: AllergenStatus[];
-  /** The foods that have a log or a stored state. */
+  /** The foods that are tried or avoided. */
   recordedFoods: FoodSummary[];
   /** By food id. */
   restrictedFoods: Map<string, RestrictedFood>;
@@ -32,7 +32,7 @@ export type FeedingProfile = FeedingHistory & {
   sourceRestrictions: Map<string, SourceRestriction[]>;
   /** The foods avoided for an allergy or FPIES, except those that an allergen's state covers. */
   allergyFoods: FoodSummary[];
-  /** The tree nuts, fish and shellfish eaten, themselves or in a food made from them. */
+  /** The tree nuts, fish and shellfish logged, also in another food, or reported as tolerated. */
   eatenSpeciesIds: Set<string>;
 };
 
@@ -56,10 +56,13 @@ export function buildFeedingProfile(history: FeedingHistory, today: IsoDate): Fe
 }
 
 function listEatenSpecies(history: FeedingHistory, recordedFoods: FoodSummary[]): FoodSummary[] {
-  return recordedFoods
-    .filter((food) => isFoodEaten(history, food.id) && !food.custom && !food.isLowInAllergenProtein)
-    .flatMap((food) => listFoodWithSources(history.catalog, food))
-    .filter((food) => food.isSpecies);
+  const loggedFoods = recordedFoods
+    .filter((food) => hasEatenLog(history, food.id) && !food.custom && !food.isLowInAllergenProtein)
+    .flatMap((food) => listFoodWithSources(history.catalog, food));
+  const reportedFoods = recordedFoods.filter(
+    ({ id }) => history.foodStates.get(id)?.toleranceReportedAt,
+  );
+  return [...loggedFoods, ...reportedFoods].filter((food) => food.isSpecies);
 }
 
 export function getAllergenStatus(profile: FeedingProfile, allergenId: AllergenId): AllergenStatus {

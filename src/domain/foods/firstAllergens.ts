@@ -1,6 +1,6 @@
 import type { AllergenId } from '@/lib/types';
 import { hasAllergenAt, type FoodSummary } from './catalog';
-import { getExposureTime, isFoodEaten } from './feedingHistory';
+import { getExposureTime, hasEatenLog } from './feedingHistory';
 import { getAllergenStatus, type FeedingProfile } from './feedingProfile';
 import { isMultiSpeciesAllergen, listSpecies } from './foodSources';
 import type { FirstAllergenReason } from './verdictReasons';
@@ -14,7 +14,7 @@ export function listFirstAllergenReasons(
   const reason = { type: 'first_allergen', allergenId, species: null, isTasted: false } as const;
   const isEaten =
     food !== null &&
-    isFoodEaten(profile, food.id) &&
+    hasEatenLog(profile, food.id) &&
     hasAllergenAt(food, allergenId, getExposureTime(profile, food.id));
 
   if (isMultiSpeciesAllergen(allergenId) && !isEaten) {

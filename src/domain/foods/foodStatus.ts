@@ -2,7 +2,13 @@ import type { FoodState, Liking, Reaction } from '@/lib/types';
 import { meetsMinimumAge, SOLIDS_START_MONTHS } from '@/domain/babies/age';
 import { isSelectableFood, type FoodSummary } from './catalog';
 import { getLatestIsoValue, type IsoDate } from '@/utils/dates';
-import { getFoodReactionLogs, isFoodLiked, type LogAggregate } from './feedingHistory';
+import {
+  getFoodReactionLogs,
+  isFoodLiked,
+  isFoodReported,
+  isFoodTried,
+  type LogAggregate,
+} from './feedingHistory';
 import type { FeedingProfile } from './feedingProfile';
 import { getWorstReaction } from '@/domain/reactions/reactions';
 import { getFoodVerdict, type Verdict } from './verdict';
@@ -15,6 +21,8 @@ export type FoodStatus = {
   worstReaction: Reaction;
   verdict: Verdict;
   isTried: boolean;
+  /** A parent listed the food under "Already tried". It may have logs too. */
+  isReported: boolean;
   isLiked: boolean;
   isToRetry: boolean;
   isNotYet: boolean;
@@ -26,11 +34,11 @@ type RetryOverride = Pick<FoodState, 'retryOverride' | 'retryOverrideAt'>;
 
 export function getFoodStatus(profile: FeedingProfile, food: FoodSummary): FoodStatus {
   const aggregate = profile.logAggregates.get(food.id);
-  const isTried = aggregate !== undefined;
+  const isTried = isFoodTried(profile, food.id);
   const verdict = getFoodVerdict(profile, food);
   const reactions = getFoodReactionLogs(profile, food.id).map((log) => log.reaction);
   const canRetry =
-    isTried &&
+    aggregate !== undefined &&
     !food.isStapleDrink &&
     !food.isSeasoning &&
     verdict.level !== 'dont_give' &&
@@ -43,6 +51,7 @@ export function getFoodStatus(profile: FeedingProfile, food: FoodSummary): FoodS
     worstReaction: getWorstReaction(reactions),
     verdict,
     isTried,
+    isReported: isFoodReported(profile, food.id),
     isLiked: isFoodLiked(profile, food.id),
     isToRetry: canRetry && isRetryDue(aggregate, profile.foodStates.get(food.id)),
     isNotYet: !isTried && isSelectableFood(food) && meetsMinimumAge(food, profile.age),

@@ -1,6 +1,6 @@
 import type { AllergenId } from '@/lib/types';
 import type { FoodSummary } from './catalog';
-import { isFoodEaten } from './feedingHistory';
+import { hasEatenLog } from './feedingHistory';
 import { getAllergenStatus, type FeedingProfile } from './feedingProfile';
 import { listFirstAllergenReasons } from './firstAllergens';
 import { isMultiSpeciesAllergen, listFoodWithSources } from './foodSources';
@@ -31,9 +31,9 @@ export function listAllergiesSharingSource(
   food: FoodSummary,
 ): VerdictReason[] {
   const { allergyFoods, catalog } = profile;
-  if (allergyFoods.length === 0 || isFoodEaten(profile, food.id)) return [];
+  if (allergyFoods.length === 0 || hasEatenLog(profile, food.id)) return [];
   const suspectIds = listFoodWithSources(catalog, food)
-    .filter((source) => source.allergenIds.length === 0 && !isFoodEaten(profile, source.id))
+    .filter((source) => source.allergenIds.length === 0 && !hasEatenLog(profile, source.id))
     .map((source) => source.id);
   return allergyFoods
     .filter((allergyFood) =>
