@@ -1,0 +1,151 @@
+import { STAGE_MONTHS } from '@/domain/babies/age';
+import { getFood, matchesDiet, type Catalog } from '@/domain/foods/catalog';
+import type { FeedingProfile } from '@/domain/foods/feedingProfile';
+import { getFoodVerdict, isRecommendable } from '@/domain/foods/verdict';
+import type { Diet, Ingredient, PlannedSubstitution, Recipe, Substitution } from '@/lib/types';
+import { indexBy, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
+
+/** A recipe whose every field reflects `appliedSubstitutions`. With none, it is as written. */
+export type RecipeVariant = Recipe & { appliedSubstitutions: Substitution[] };
+
+type RecipeLimits = Pick<Recipe, 'allergenIds' | 'diet' | 'minAgeMonths'>;
+
+const LETTER = '[a-zà-ÿ]';
+
+/** Returns the variant that all of the babies can have or, if there is none, the recipe as written. */
+export function getVariantForBabies(
+  profiles: NonEmptyArray<FeedingProfile>,
+  recipe: Recipe,
+): RecipeVariant {
+  const [{ catalog }] = profiles;
+  if (recipe.substitutions.length === 0) return applySubstitutions(catalog, recipe, []);
+  const substitutions = findSubstitutions(recipe, (foodId) =>
+    profiles.every((profile) => isRecommendable(getFoodVerdict(profile, getFood(catalog, foodId)))),
+  );
+  return applySubstitutions(catalog, recipe, substitutions ?? []);
+}
+
+/**
+ * Returns the first permitted substitute of each food that is not permitted, or null if such a food
+ * has none.
+ */
+export function findSubstitutions(
+  recipe: Recipe,
+  isPermitted: (foodId: string) => boolean,
+): Substitution[] | null {
+  const substitutions: Substitution[] = [];
+  for (const originalFoodId of recipe.foodIds) {
+    if (isPermitted(originalFoodId)) continue;
+    const substitution = recipe.substitutions.find(
+      ({ replacedFoodId, foodId }) =>
+        replacedFoodId === originalFoodId && (foodId === null || isPermitted(foodId)),
+    );
+    if (!substitution) return null;
+    substitutions.push(substitution);
+  }
+  return substitutions;
+}
+
+/** Returns the variant of a planned meal, or null if the recipe no longer lists a substitution. */
+export function findPlannedVariant(
+  catalog: Catalog,
+  recipe: Recipe,
+  plannedSubstitutions: PlannedSubstitution[],
+): RecipeVariant | null {
+  const substitutions = plannedSubstitutions.flatMap(
+    (planned) =>
+      recipe.substitutions.find(
+        ({ replacedFoodId, foodId }) =>
+          replacedFoodId === planned.replacedFoodId && foodId === planned.foodId,
+      ) ?? [],
+  );
+  if (substitutions.length < plannedSubstitutions.length) return null;
+  return applySubstitutions(catalog, recipe, substitutions);
+}
+
+/** `substitutions` holds at most one row per replaced food. */
+export function applySubstitutions(
+  catalog: Catalog,
+  recipe: Recipe,
+  substitutions: Substitution[],
+): RecipeVariant {
+  if (substitutions.length === 0) return { ...recipe, appliedSubstitutions: [] };
+
+  const { ingredients, steps, servingNoteByStage: notes, storageNote } = recipe;
+  const foodIds = replaceFoodIds(recipe.foodIds, substitutions);
+  const replaceTerms = createTermReplacer(substitutions);
+  const extraSteps = substitutions.flatMap(({ extraStep }) => extraStep ?? []);
+  return {
+    ...recipe,
+    ...getVariantLimits(catalog, recipe, foodIds),
+    appliedSubstitutions: substitutions,
+    foodIds,
+    featuredFoodIds: replaceFoodIds(recipe.featuredFoodIds, substitutions),
+    title: replaceTerms(recipe.title),
+    ingredients: ingredients?.map((row) => replaceIngredient(row, substitutions)) ?? null,
+    steps: steps && [...extraSteps, ...steps.map(replaceTerms)],
+    servingNoteByStage: notes && {
+      1: notes[1] && replaceTerms(notes[1]),
+      2: notes[2] && replaceTerms(notes[2]),
+      3: notes[3] && replaceTerms(notes[3]),
+      4: notes[4] && replaceTerms(notes[4]),
+    },
+    storageNote: storageNote && replaceTerms(storageNote),
+  };
+}
+
+export function replaceFoodIds(foodIds: string[], substitutions: PlannedSubstitution[]): string[] {
+  if (substitutions.length === 0) return foodIds;
+  const replacedIds = foodIds.flatMap((foodId) => {
+    const substitution = substitutions.find(({ replacedFoodId }) => replacedFoodId === foodId);
+    return substitution ? (substitution.foodId ?? []) : foodId;
+  });
+  return removeDuplicates(replacedIds);
+}
+
+function replaceIngredient(ingredient: Ingredient, substitutions: Substitution[]): Ingredient {
+  const { name, qty, unit, gramsPerCup, foodId } =
+    substitutions.find(({ replacedFoodId }) => replacedFoodId === ingredient.foodId) ?? ingredient;
+  return { name, qty, unit, gramsPerCup, foodId };
+}
+
+/** Replaces in one pass, so that no substitute's own term is replaced again. */
+function createTermReplacer(substitutions: Substitution[]): (text: string) => string {
+  const substitutionsByTerm = indexBy(substitutions, (row) => row.replacedTerm.toLowerCase());
+  const alternatives = [...substitutionsByTerm.keys()]
+    .sort((first, second) => second.length - first.length)
+    .map((term) => term.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
+  const pattern = new RegExp(`(?<!${LETTER})(?:${alternatives.join('|')})(?!${LETTER})`, 'gi');
+  return (text) =>
+    text.replace(pattern, (match) => {
+      const term = substitutionsByTerm.get(match.toLowerCase())?.term ?? match;
+      const isCapitalized = match.charAt(0) !== match.charAt(0).toLowerCase();
+      return isCapitalized ? term.charAt(0).toUpperCase() + term.slice(1) : term;
+    });
+}
+
+/**
+ * Foods and recipes are downloaded separately. A limit of the recipe that its foods do not explain
+ * can come from any of them, so the variant keeps it.
+ */
+function getVariantLimits(catalog: Catalog, recipe: Recipe, foodIds: string[]): RecipeLimits {
+  const original = combineLimits(recipe.foodIds.map((foodId) => getFood(catalog, foodId)));
+  const foods = foodIds.map((foodId) => getFood(catalog, foodId));
+  const unexplained: RecipeLimits = {
+    allergenIds: recipe.allergenIds.filter((id) => !original.allergenIds.includes(id)),
+    diet: matchesDiet(recipe, original.diet) ? 'vegan' : recipe.diet,
+    minAgeMonths:
+      recipe.minAgeMonths > original.minAgeMonths
+        ? recipe.minAgeMonths
+        : STAGE_MONTHS[recipe.stage].start,
+  };
+  return combineLimits([...foods, unexplained]);
+}
+
+function combineLimits(items: RecipeLimits[]): RecipeLimits {
+  return {
+    allergenIds: removeDuplicates(items.flatMap(({ allergenIds }) => allergenIds)),
+    diet: items.reduce<Diet>((diet, item) => (matchesDiet(item, diet) ? diet : item.diet), 'vegan'),
+    minAgeMonths: Math.max(0, ...items.map(({ minAgeMonths }) => minAgeMonths)),
+  };
+}
