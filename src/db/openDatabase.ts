@@ -11,6 +11,7 @@ import { doctorVisitsMigration } from '@/db/migrations/004DoctorVisits';
 import { reactionPhotosMigration } from '@/db/migrations/005ReactionPhotos';
 import { dishesMigration } from '@/db/migrations/006Dishes';
 import { triedReportsMigration } from '@/db/migrations/007TriedReports';
+import { mealPlansMigration } from '@/db/migrations/008MealPlans';
 
 /** Append only. SQLite's `user_version` holds the number of migrations applied. */
 const MIGRATIONS = [
@@ -21,6 +22,7 @@ const MIGRATIONS = [
   reactionPhotosMigration,
   dishesMigration,
   triedReportsMigration,
+  mealPlansMigration,
 ];
 
 export function getDatabaseName(userId: string): string {

@@ -89,6 +89,20 @@ export const RECORD_DESCRIPTORS = {
     isBabyScoped: true,
     safetyFields: ['state', 'startedAt', 'introducedAt'],
   },
+  plannedMeals: {
+    table: 'planned_meals',
+    path: '/plannedmeals',
+    getKey: (meal) => `${meal.babyId}/${meal.date}/${meal.slot}`,
+    isBabyScoped: true,
+    safetyFields: [],
+  },
+  planSettings: {
+    table: 'plan_settings',
+    path: '/plansettings',
+    getKey: (settings) => settings.babyId,
+    isBabyScoped: true,
+    safetyFields: [],
+  },
   reactionPhotos: {
     table: 'reaction_photos',
     path: '/photos',

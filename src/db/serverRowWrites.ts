@@ -51,7 +51,9 @@ export async function storeServerRows(
 
 async function applyBabyTombstones(transaction: Queryable, babies: ServerRow[]): Promise<void> {
   for (const baby of babies) {
-    if ('deleted' in baby && baby.deleted) await removeRecord(transaction, 'babies', baby.id);
+    if ('deleted' in baby && baby.deleted && 'id' in baby) {
+      await removeRecord(transaction, 'babies', baby.id);
+    }
   }
 }
 

@@ -12,6 +12,10 @@ import { foodStateResource } from '../foodStates/resource.js';
 import type { FoodState } from '../foodStates/schemas.js';
 import { reactionPhotoResource } from '../photos/resource.js';
 import type { ReactionPhoto } from '../photos/schemas.js';
+import { plannedMealResource } from '../plannedMeals/resource.js';
+import type { PlannedMeal } from '../plannedMeals/schemas.js';
+import { planSettingsResource } from '../planSettings/resource.js';
+import type { PlanSettings } from '../planSettings/schemas.js';
 import { progressResource } from '../progress/resource.js';
 import type { AllergenProgress } from '../progress/schemas.js';
 import type { SyncedResource } from '../records/resource.js';
@@ -24,6 +28,8 @@ export interface RecordByType {
   doctorVisits: DoctorVisit;
   foodLogs: FoodLog;
   foodStates: FoodState;
+  plannedMeals: PlannedMeal;
+  planSettings: PlanSettings;
   progress: AllergenProgress;
   reactionPhotos: ReactionPhoto;
 }
@@ -38,6 +44,8 @@ export const RESOURCES: { [Type in RecordType]: SyncedResource<RecordByType[Type
   doctorVisits: doctorVisitResource,
   foodLogs: foodLogResource,
   foodStates: foodStateResource,
+  plannedMeals: plannedMealResource,
+  planSettings: planSettingsResource,
   progress: progressResource,
   reactionPhotos: reactionPhotoResource,
 };

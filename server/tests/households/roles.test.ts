@@ -41,6 +41,8 @@ const EXPECTED_STATUSES: Record<string, number[]> = {
   'PUT /doctorvisits': HOUSEHOLD_ONLY,
   'PUT /foodlogs': HOUSEHOLD_ONLY,
   'PUT /foodstates': HOUSEHOLD_ONLY,
+  'PUT /plannedmeals': HOUSEHOLD_ONLY,
+  'PUT /plansettings': HOUSEHOLD_ONLY,
   'PUT /progress': HOUSEHOLD_ONLY,
   'PUT /photos': HOUSEHOLD_ONLY,
   'PUT /photos/{id}/file': [200, 200, 404, 404, 401],

@@ -2,6 +2,7 @@ import { renderOpenApiDocument } from '../../dev/openApiDocument.js';
 import { generateEmail, signIn, type Account } from './accounts.js';
 import { createSharedHousehold, inviteAccount } from './households.js';
 import { buildJpegBase64, buildReactionPhoto, storeReactionPhoto, uploadFile } from './photos.js';
+import { buildPlannedMeal, buildPlanSettings } from './planRecords.js';
 import {
   buildBaby,
   buildContact,
@@ -87,6 +88,8 @@ export async function createApiScenario(server: TestServer): Promise<ApiScenario
     'PUT /doctorvisits': buildPushRequest(buildDoctorVisit()),
     'PUT /foodlogs': buildPushRequest(buildFoodLog({ symptoms: ['contact_erythema'] })),
     'PUT /foodstates': buildPushRequest(buildFoodState({ acknowledgedReactions })),
+    'PUT /plannedmeals': buildPushRequest(buildPlannedMeal()),
+    'PUT /plansettings': buildPushRequest(buildPlanSettings({ daycareWeekdays: [1] })),
     'PUT /progress': buildPushRequest(buildProgress({ acknowledgedReactions })),
     'PUT /photos': buildPushRequest(buildReactionPhoto(log)),
     'PUT /photos/{id}/file': { params: { id: photo.id }, body: { base64: buildJpegBase64() } },

@@ -29,6 +29,8 @@ describe('GET /changes', () => {
       doctorVisits: [],
       foodLogs: [],
       foodStates: [],
+      plannedMeals: [],
+      planSettings: [],
       progress: [],
       reactionPhotos: [],
       members: null,

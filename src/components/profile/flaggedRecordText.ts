@@ -33,6 +33,10 @@ export function getFlaggedTitle(
       return `${getFood(catalog, record.foodId).name} log${record.deleted ? ', deleted' : ''}`;
     case 'foodStates':
       return `${getFood(catalog, record.foodId).name} status`;
+    case 'plannedMeals':
+      return record.deleted ? 'Removing a planned meal' : 'A planned meal';
+    case 'planSettings':
+      return 'The plan’s settings';
     case 'reactionPhotos':
       return record.deleted ? 'Removing a reaction’s photo' : 'A reaction’s photo';
     case 'progress':

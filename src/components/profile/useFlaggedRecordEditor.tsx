@@ -44,6 +44,8 @@ export function useFlaggedRecordEditor(
       return () => openForBaby.run(baby.id, () => openFoodDetail(record.foodId));
     case 'progress':
       return () => openForBaby.run(baby.id, () => openAllergenStep(record.allergenId));
+    case 'plannedMeals':
+    case 'planSettings':
     case 'reactionPhotos':
       return null;
   }

@@ -17,6 +17,7 @@ import { toggleItem } from '@/utils/collections';
 import { confirmAlways, type Action, type ActionContext } from './actionContext';
 import { DISH_ACTIONS } from './dishActions';
 import { MEAL_ACTIONS } from './mealActions';
+import { PLAN_ACTIONS } from './planActions';
 
 async function pickBaby({ session, pickTarget }: ActionContext): Promise<Baby> {
   return pickTarget(await listBabies(session));
@@ -50,6 +51,7 @@ function changeEggState(actions: AllergenAction[]): Action {
 export const ACTIONS = {
   ...MEAL_ACTIONS,
   ...DISH_ACTIONS,
+  ...PLAN_ACTIONS,
   addBaby: ({ session, now, text }) =>
     createBaby(session, { ...EMPTY_BABY_DRAFT, name: text, birthDate: '2026-04-01' }, now),
   setIdentity: editBaby((_, { text, pickValue }) =>

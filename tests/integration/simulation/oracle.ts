@@ -108,7 +108,7 @@ function hasLostValue(
 ): boolean {
   if (formatValue(finalRecord[field]) === formatValue(change.after[field])) return false;
 
-  const fieldGroup = FIELD_GROUPS.find((group) => group.includes(field)) ?? [field];
+  const fieldGroup = getFieldGroup(change, field);
   if (listLaterChanges(history, change).some((later) => changesAny(later, fieldGroup)))
     return false;
 
@@ -125,6 +125,12 @@ function hasLostValue(
       if (other.deviceIndex === change.deviceIndex || !changesAny(other, fieldGroup)) return false;
       return isCautious || formatValue(other.after[field]) === formatValue(finalRecord[field]);
     });
+}
+
+/** A parent sets a planned meal as a whole. */
+function getFieldGroup({ key, after }: Change, field: string): string[] {
+  if (key.startsWith('plannedMeals/')) return Object.keys(after);
+  return FIELD_GROUPS.find((group) => group.includes(field)) ?? [field];
 }
 
 /** Reports whether the meal's reaction met a concurrent change, or a restored log, from `change` on. */
