@@ -4,7 +4,14 @@ export const babyDrinks: SparseFoodInput[] = [
   {
     id: 'breast-milk',
     name: 'Breast milk',
-    aliases: ['breastmilk', 'human milk', 'expressed milk', 'lait maternel'],
+    aliases: [
+      'breastmilk',
+      'human milk',
+      'expressed milk',
+      'lait maternel',
+      'leche materna',
+      'mother’s milk',
+    ],
     group: 'other',
     minAgeMonths: 0,
     minAgeReason: null,
@@ -54,7 +61,15 @@ export const babyDrinks: SparseFoodInput[] = [
   {
     id: 'infant-formula',
     name: 'Infant formula',
-    aliases: ['formula', 'baby formula', 'formula milk', 'follow-on formula', 'lait infantile'],
+    aliases: [
+      'formula',
+      'baby formula',
+      'formula milk',
+      'follow-on formula',
+      'lait infantile',
+      'first infant milk',
+      'leche de fórmula',
+    ],
     group: 'other',
     minAgeMonths: 0,
     minAgeReason: null,
@@ -104,7 +119,7 @@ export const babyDrinks: SparseFoodInput[] = [
   {
     id: 'water',
     name: 'Water',
-    aliases: ['tap water', 'drinking water', 'eau'],
+    aliases: ['tap water', 'drinking water', 'eau', 'agua', 'paani'],
     group: 'other',
     minAgeMonths: 4,
     minAgeReason: null,

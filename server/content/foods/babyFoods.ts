@@ -4,7 +4,14 @@ export const babyFoods: SparseFoodInput[] = [
   {
     id: 'applesauce',
     name: 'Applesauce',
-    aliases: ['apple sauce', 'apple purée', 'stewed apple', 'compote de pommes'],
+    aliases: [
+      'apple sauce',
+      'apple purée',
+      'stewed apple',
+      'compote de pommes',
+      'puré de manzana',
+      'compota de manzana',
+    ],
     group: 'fruit',
     minAgeMonths: 4,
     minAgeReason: null,

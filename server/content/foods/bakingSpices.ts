@@ -4,7 +4,7 @@ export const bakingSpices: SparseFoodInput[] = [
   {
     id: 'cinnamon',
     name: 'Cinnamon',
-    aliases: ['ground cinnamon', 'Ceylon cinnamon', 'cannelle'],
+    aliases: ['ground cinnamon', 'Ceylon cinnamon', 'cannelle', 'dalchini', 'canela', 'qirfa'],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -64,7 +64,18 @@ export const bakingSpices: SparseFoodInput[] = [
   {
     id: 'ginger',
     name: 'Ginger',
-    aliases: ['fresh ginger', 'ground ginger', 'root ginger', 'gingembre'],
+    aliases: [
+      'fresh ginger',
+      'ground ginger',
+      'root ginger',
+      'gingembre',
+      'adrak',
+      'jengibre',
+      'sheng jiang',
+      'luya',
+      'tangawizi',
+      'zanjabil',
+    ],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -122,7 +133,7 @@ export const bakingSpices: SparseFoodInput[] = [
   {
     id: 'nutmeg',
     name: 'Nutmeg',
-    aliases: ['ground nutmeg', 'muscade', 'noix de muscade'],
+    aliases: ['ground nutmeg', 'muscade', 'noix de muscade', 'jaiphal', 'nuez moscada'],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -176,7 +187,7 @@ export const bakingSpices: SparseFoodInput[] = [
   {
     id: 'vanilla',
     name: 'Vanilla',
-    aliases: ['vanilla bean', 'vanilla pod', 'vanilla extract', 'vanille'],
+    aliases: ['vanilla bean', 'vanilla pod', 'vanilla extract', 'vanille', 'vainilla'],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,

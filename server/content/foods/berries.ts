@@ -4,7 +4,7 @@ export const berries: SparseFoodInput[] = [
   {
     id: 'strawberry',
     name: 'Strawberry',
-    aliases: ['strawberries', 'fraise'],
+    aliases: ['strawberries', 'fraise', 'fresa', 'frutilla', 'morango', 'caomei', 'farawla'],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -78,7 +78,7 @@ export const berries: SparseFoodInput[] = [
   {
     id: 'blueberry',
     name: 'Blueberry',
-    aliases: ['blueberries', 'bilberry', 'myrtille', 'bleuet'],
+    aliases: ['blueberries', 'myrtille', 'bleuet', 'arándano azul', 'lanmei'],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -150,7 +150,7 @@ export const berries: SparseFoodInput[] = [
   {
     id: 'raspberry',
     name: 'Raspberry',
-    aliases: ['raspberries', 'framboise'],
+    aliases: ['raspberries', 'framboise', 'frambuesa'],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -220,7 +220,7 @@ export const berries: SparseFoodInput[] = [
   {
     id: 'blackberry',
     name: 'Blackberry',
-    aliases: ['blackberries', 'bramble', 'boysenberry', 'mûre'],
+    aliases: ['blackberries', 'bramble', 'mûre', 'zarzamora'],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -287,7 +287,17 @@ export const berries: SparseFoodInput[] = [
   {
     id: 'grape',
     name: 'Grapes',
-    aliases: ['seedless grapes', 'red grapes', 'green grapes', 'raisin frais', 'grape'],
+    aliases: [
+      'seedless grapes',
+      'red grapes',
+      'green grapes',
+      'raisin frais',
+      'grape',
+      'uvas',
+      'angoor',
+      'putao',
+      'enab',
+    ],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -11,7 +11,11 @@ export const breads: SparseFoodInput[] = [
       'wholemeal bread',
       'sourdough',
       'pain de mie',
-      'tartine',
+      'brown bread',
+      'white bread',
+      'pan de molde',
+      'pan tostado',
+      'mianbao',
     ],
     group: 'grain',
     minAgeMonths: 6,
@@ -74,7 +78,14 @@ export const breads: SparseFoodInput[] = [
   {
     id: 'baguette',
     name: 'Baguette',
-    aliases: ['French bread', 'French stick', 'crusty bread', 'ficelle', 'quignon de pain'],
+    aliases: [
+      'French bread',
+      'French stick',
+      'crusty bread',
+      'ficelle',
+      'quignon de pain',
+      'barra de pan',
+    ],
     group: 'grain',
     minAgeMonths: 9,
     minAgeReason:
@@ -124,7 +135,16 @@ export const breads: SparseFoodInput[] = [
   {
     id: 'pita',
     name: 'Pita',
-    aliases: ['pitta', 'pita bread', 'pocket bread', 'pain pita', 'pain libanais'],
+    aliases: [
+      'pitta',
+      'pita bread',
+      'pocket bread',
+      'pain pita',
+      'pain libanais',
+      'khubz',
+      'Arabic bread',
+      'aish baladi',
+    ],
     group: 'grain',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -181,7 +201,7 @@ export const breads: SparseFoodInput[] = [
   {
     id: 'flour-tortilla',
     name: 'Flour tortilla',
-    aliases: ['wrap', 'tortilla wrap', 'wheat tortilla', 'tortilla de blé'],
+    aliases: ['wrap', 'tortilla wrap', 'wheat tortilla', 'tortilla de blé', 'tortilla de harina'],
     group: 'grain',
     minAgeMonths: 9,
     minAgeReason:

@@ -4,7 +4,16 @@ export const citrus: SparseFoodInput[] = [
   {
     id: 'orange',
     name: 'Orange',
-    aliases: ['oranges', 'navel orange', 'blood orange', 'orange sanguine'],
+    aliases: [
+      'oranges',
+      'navel orange',
+      'blood orange',
+      'orange sanguine',
+      'naranja',
+      'laranja',
+      'chengzi',
+      'burtuqal',
+    ],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -72,7 +81,16 @@ export const citrus: SparseFoodInput[] = [
   {
     id: 'clementine',
     name: 'Clementine',
-    aliases: ['mandarin', 'tangerine', 'satsuma', 'mandarine'],
+    aliases: [
+      'mandarin',
+      'tangerine',
+      'satsuma',
+      'mandarine',
+      'easy peeler',
+      'mandarina',
+      'santra',
+      'juzi',
+    ],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -133,7 +151,7 @@ export const citrus: SparseFoodInput[] = [
   {
     id: 'grapefruit',
     name: 'Grapefruit',
-    aliases: ['pink grapefruit', 'pamplemousse'],
+    aliases: ['pink grapefruit', 'pamplemousse', 'toronja'],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -196,7 +214,7 @@ export const citrus: SparseFoodInput[] = [
   {
     id: 'lemon',
     name: 'Lemon',
-    aliases: ['lemon juice', 'lemon zest', 'citron', 'citron jaune'],
+    aliases: ['lemon juice', 'lemon zest', 'citron', 'citron jaune', 'limón amarillo', 'ningmeng'],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -253,7 +271,7 @@ export const citrus: SparseFoodInput[] = [
   {
     id: 'lime',
     name: 'Lime',
-    aliases: ['lime juice', 'key lime', 'citron vert', 'limette'],
+    aliases: ['lime juice', 'key lime', 'citron vert', 'limette', 'limón verde', 'nimbu', 'dayap'],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -4,7 +4,13 @@ export const condiments: SparseFoodInput[] = [
   {
     id: 'baking-powder',
     name: 'Baking powder',
-    aliases: ['raising agent', 'levure chimique', 'poudre à lever', 'poudre à pâte'],
+    aliases: [
+      'raising agent',
+      'levure chimique',
+      'poudre à lever',
+      'poudre à pâte',
+      'polvo de hornear',
+    ],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -58,7 +64,7 @@ export const condiments: SparseFoodInput[] = [
   {
     id: 'mustard',
     name: 'Mustard',
-    aliases: ['Dijon mustard', 'yellow mustard', 'mustard powder', 'moutarde'],
+    aliases: ['Dijon mustard', 'yellow mustard', 'mustard powder', 'moutarde', 'mostaza'],
     group: 'other',
     minAgeMonths: 9,
     minAgeReason:
@@ -176,7 +182,16 @@ export const condiments: SparseFoodInput[] = [
   {
     id: 'soy-sauce',
     name: 'Soy sauce',
-    aliases: ['soya sauce', 'shoyu', 'sauce soja'],
+    aliases: [
+      'soya sauce',
+      'shoyu',
+      'sauce soja',
+      'jiangyou',
+      'toyo',
+      'salsa de soya',
+      'sillao',
+      'nuoc tuong',
+    ],
     group: 'other',
     minAgeMonths: 12,
     minAgeReason:
@@ -211,7 +226,7 @@ export const condiments: SparseFoodInput[] = [
   {
     id: 'salt',
     name: 'Salt',
-    aliases: ['table salt', 'sea salt', 'sel'],
+    aliases: ['table salt', 'sea salt', 'sel', 'namak', 'sal de mesa'],
     group: 'other',
     minAgeMonths: 12,
     minAgeReason:
@@ -244,7 +259,7 @@ export const condiments: SparseFoodInput[] = [
   {
     id: 'mayonnaise',
     name: 'Mayonnaise (store-bought)',
-    aliases: ['mayo', 'jarred mayonnaise', 'mayonnaise en pot'],
+    aliases: ['mayo', 'jarred mayonnaise', 'mayonnaise en pot', 'mayonesa'],
     group: 'other',
     minAgeMonths: 12,
     minAgeReason:

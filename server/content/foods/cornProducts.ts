@@ -4,7 +4,16 @@ export const cornProducts: SparseFoodInput[] = [
   {
     id: 'polenta',
     name: 'Polenta',
-    aliases: ['cornmeal', 'grits', 'maize meal', 'semoule de maïs'],
+    aliases: [
+      'cornmeal',
+      'grits',
+      'maize meal',
+      'semoule de maïs',
+      'mielie meal',
+      'makki ka atta',
+      'harina de maíz',
+      'fubá',
+    ],
     group: 'grain',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -121,7 +130,7 @@ export const cornProducts: SparseFoodInput[] = [
   {
     id: 'popcorn',
     name: 'Popcorn',
-    aliases: ['kettle corn', 'pop-corn', 'maïs soufflé', 'maïs éclaté'],
+    aliases: ['kettle corn', 'pop-corn', 'maïs soufflé', 'maïs éclaté', 'palomitas', 'pipoca'],
     group: 'grain',
     minAgeMonths: 60,
     minAgeReason:

@@ -4,7 +4,15 @@ export const dairyFats: SparseFoodInput[] = [
   {
     id: 'butter',
     name: 'Butter',
-    aliases: ['unsalted butter', 'beurre', 'beurre doux'],
+    aliases: [
+      'unsalted butter',
+      'beurre',
+      'beurre doux',
+      'makhan',
+      'mantequilla',
+      'manteiga',
+      'zebda',
+    ],
     group: 'fat',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -75,7 +83,7 @@ export const dairyFats: SparseFoodInput[] = [
   {
     id: 'ghee',
     name: 'Ghee',
-    aliases: ['clarified butter', 'desi ghee', 'beurre clarifié'],
+    aliases: ['clarified butter', 'desi ghee', 'beurre clarifié', 'neyyi', 'tuppa', 'samneh'],
     group: 'fat',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -142,14 +150,7 @@ export const dairyFats: SparseFoodInput[] = [
   {
     id: 'creme-fraiche',
     name: 'Crème fraîche',
-    aliases: [
-      'sour cream',
-      'soured cream',
-      'heavy cream',
-      'double cream',
-      'crème épaisse',
-      'cream',
-    ],
+    aliases: ['crème épaisse'],
     group: 'fat',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -4,7 +4,15 @@ export const driedFruit: SparseFoodInput[] = [
   {
     id: 'raisins',
     name: 'Raisins',
-    aliases: ['sultanas', 'golden raisins', 'dried currants', 'raisins secs'],
+    aliases: [
+      'sultanas',
+      'golden raisins',
+      'dried currants',
+      'raisins secs',
+      'kishmish',
+      'pasas',
+      'zabib',
+    ],
     group: 'fruit',
     minAgeMonths: 9,
     minAgeReason:
@@ -50,7 +58,7 @@ export const driedFruit: SparseFoodInput[] = [
   {
     id: 'prune',
     name: 'Prunes',
-    aliases: ['dried plum', 'prune purée', 'pruneau', 'pruneaux'],
+    aliases: ['dried plum', 'prune purée', 'pruneau', 'pruneaux', 'ciruela pasa'],
     group: 'fruit',
     minAgeMonths: 4,
     minAgeReason: null,
@@ -120,7 +128,17 @@ export const driedFruit: SparseFoodInput[] = [
   {
     id: 'date',
     name: 'Dates',
-    aliases: ['Medjool date', 'Deglet Noor', 'date paste', 'datte'],
+    aliases: [
+      'Medjool date',
+      'Deglet Noor',
+      'date paste',
+      'datte',
+      'khajoor',
+      'dátil',
+      'tamr',
+      'khorma',
+      'dabino',
+    ],
     group: 'fruit',
     minAgeMonths: 9,
     minAgeReason:

@@ -82,14 +82,7 @@ export const firmCheeses: SparseFoodInput[] = [
   {
     id: 'mozzarella',
     name: 'Mozzarella',
-    aliases: [
-      'fresh mozzarella',
-      'string cheese',
-      'bocconcini',
-      'mozzarella di bufala',
-      'cheese',
-      'fromage',
-    ],
+    aliases: ['fresh mozzarella', 'bocconcini', 'mozzarella di bufala', 'cheese', 'fromage'],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -227,7 +220,7 @@ export const firmCheeses: SparseFoodInput[] = [
   {
     id: 'parmesan',
     name: 'Parmesan (pasteurized)',
-    aliases: ['parmesan cheese', 'grated parmesan', 'parmesan râpé'],
+    aliases: ['parmesan cheese', 'grated parmesan', 'parmesan râpé', 'queso parmesano'],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -68,7 +68,7 @@ export const freshCheeses: SparseFoodInput[] = [
   {
     id: 'cream-cheese',
     name: 'Cream cheese',
-    aliases: ['soft cheese spread', 'fromage à tartiner', 'fromage à la crème'],
+    aliases: ['soft cheese spread', 'fromage à tartiner', 'fromage à la crème', 'queso crema'],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -145,7 +145,7 @@ export const freshCheeses: SparseFoodInput[] = [
   {
     id: 'ricotta',
     name: 'Ricotta',
-    aliases: ['ricotta cheese', 'brousse', 'cheese', 'fromage'],
+    aliases: ['ricotta cheese', 'brousse', 'cheese', 'fromage', 'requesón'],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -222,7 +222,13 @@ export const freshCheeses: SparseFoodInput[] = [
   {
     id: 'goat-cheese',
     name: 'Fresh goat cheese',
-    aliases: ['goat’s cheese', 'chèvre frais', 'fromage de chèvre frais', 'goat cheese'],
+    aliases: [
+      'goat’s cheese',
+      'chèvre frais',
+      'fromage de chèvre frais',
+      'goat cheese',
+      'queso de cabra fresco',
+    ],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -291,7 +297,7 @@ export const freshCheeses: SparseFoodInput[] = [
   {
     id: 'paneer',
     name: 'Paneer',
-    aliases: ['panir', 'chenna', 'fromage indien', 'cheese', 'fromage'],
+    aliases: ['panir', 'chenna', 'fromage indien', 'cheese', 'fromage', 'chhena'],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -4,7 +4,7 @@ export const leafyGreens: SparseFoodInput[] = [
   {
     id: 'spinach',
     name: 'Spinach',
-    aliases: ['baby spinach', 'épinards', 'palak'],
+    aliases: ['baby spinach', 'épinards', 'palak', 'espinaca', 'bocai', 'sabanekh'],
     group: 'vegetable',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -74,7 +74,7 @@ export const leafyGreens: SparseFoodInput[] = [
   {
     id: 'swiss-chard',
     name: 'Swiss chard',
-    aliases: ['chard', 'rainbow chard', 'silverbeet', 'blette', 'bette à carde'],
+    aliases: ['chard', 'rainbow chard', 'silverbeet', 'blette', 'bette à carde', 'acelga'],
     group: 'vegetable',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -143,7 +143,7 @@ export const leafyGreens: SparseFoodInput[] = [
   {
     id: 'endive',
     name: 'Endive',
-    aliases: ['Belgian endive', 'chicory', 'witloof', 'chicon'],
+    aliases: ['Belgian endive', 'chicory', 'witloof', 'chicon', 'endibia'],
     group: 'vegetable',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -205,7 +205,18 @@ export const leafyGreens: SparseFoodInput[] = [
   {
     id: 'lettuce',
     name: 'Lettuce',
-    aliases: ['romaine', 'butter lettuce', 'iceberg', 'salad leaves', 'laitue', 'salade verte'],
+    aliases: [
+      'romaine',
+      'butter lettuce',
+      'iceberg',
+      'salad leaves',
+      'laitue',
+      'salade verte',
+      'little gem',
+      'lechuga',
+      'shengcai',
+      'khass',
+    ],
     group: 'vegetable',
     minAgeMonths: 6,
     minAgeReason: null,

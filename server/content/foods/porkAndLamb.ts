@@ -4,7 +4,17 @@ export const porkAndLamb: SparseFoodInput[] = [
   {
     id: 'lamb',
     name: 'Lamb',
-    aliases: ['ground lamb', 'lamb mince', 'mutton', 'agneau', 'gigot', 'meat'],
+    aliases: [
+      'ground lamb',
+      'lamb mince',
+      'mutton',
+      'agneau',
+      'gigot',
+      'meat',
+      'cordero',
+      'kharouf',
+      'lamb keema',
+    ],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -87,6 +97,11 @@ export const porkAndLamb: SparseFoodInput[] = [
       'porc',
       'filet mignon de porc',
       'meat',
+      'cerdo',
+      'puerco',
+      'zhurou',
+      'baboy',
+      'thit heo',
     ],
     group: 'protein',
     minAgeMonths: 6,
@@ -162,7 +177,7 @@ export const porkAndLamb: SparseFoodInput[] = [
   {
     id: 'ham',
     name: 'Ham',
-    aliases: ['cooked ham', 'deli ham', 'gammon', 'jambon blanc', 'jambon cuit', 'deli meat'],
+    aliases: ['cooked ham', 'deli ham', 'gammon', 'jambon blanc', 'jambon cuit', 'jamón cocido'],
     group: 'protein',
     minAgeMonths: 12,
     minAgeReason:
@@ -201,7 +216,7 @@ export const porkAndLamb: SparseFoodInput[] = [
   {
     id: 'bacon',
     name: 'Bacon',
-    aliases: ['streaky bacon', 'rashers', 'pancetta', 'lardons'],
+    aliases: ['streaky bacon', 'rashers', 'pancetta', 'lardons', 'tocino', 'back bacon'],
     group: 'protein',
     minAgeMonths: 12,
     minAgeReason:
@@ -239,7 +254,14 @@ export const porkAndLamb: SparseFoodInput[] = [
   {
     id: 'hot-dog',
     name: 'Hot dog',
-    aliases: ['frankfurter', 'wiener', 'sausage', 'saucisse', 'knack', 'hot dogs', 'sausages'],
+    aliases: [
+      'frankfurter',
+      'wiener',
+      'knack',
+      'hot dogs',
+      'saucisse de Francfort',
+      'perro caliente',
+    ],
     group: 'protein',
     minAgeMonths: 24,
     minAgeReason:

@@ -4,7 +4,7 @@ export const savoryRoots: SparseFoodInput[] = [
   {
     id: 'celeriac',
     name: 'Celeriac',
-    aliases: ['celery root', 'céleri-rave'],
+    aliases: ['celery root', 'céleri-rave', 'apionabo'],
     group: 'vegetable',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -78,7 +78,7 @@ export const savoryRoots: SparseFoodInput[] = [
   {
     id: 'turnip',
     name: 'Turnip',
-    aliases: ['turnips', 'white turnip', 'navet'],
+    aliases: ['turnips', 'white turnip', 'navet', 'shalgam', 'nabo'],
     group: 'vegetable',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -149,7 +149,7 @@ export const savoryRoots: SparseFoodInput[] = [
   {
     id: 'rutabaga',
     name: 'Rutabaga',
-    aliases: ['swede', 'neeps', 'yellow turnip', 'chou-navet'],
+    aliases: ['swede', 'neeps', 'yellow turnip', 'chou-navet', 'colinabo'],
     group: 'vegetable',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -219,7 +219,7 @@ export const savoryRoots: SparseFoodInput[] = [
   {
     id: 'radish',
     name: 'Radish',
-    aliases: ['radishes', 'daikon', 'mooli', 'radis'],
+    aliases: ['radishes', 'daikon', 'mooli', 'radis', 'rábano', 'fijl'],
     group: 'vegetable',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -4,7 +4,7 @@ export const savorySpices: SparseFoodInput[] = [
   {
     id: 'cumin',
     name: 'Cumin',
-    aliases: ['ground cumin', 'jeera', 'cumin moulu'],
+    aliases: ['ground cumin', 'jeera', 'cumin moulu', 'comino', 'kamoun', 'ziran'],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -120,7 +120,7 @@ export const savorySpices: SparseFoodInput[] = [
   {
     id: 'turmeric',
     name: 'Turmeric',
-    aliases: ['ground turmeric', 'haldi', 'curcuma'],
+    aliases: ['ground turmeric', 'haldi', 'curcuma', 'manjal', 'kunyit', 'kurkum'],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -179,7 +179,7 @@ export const savorySpices: SparseFoodInput[] = [
   {
     id: 'curry-powder',
     name: 'Mild curry powder',
-    aliases: ['curry spice', 'korma powder', 'curry doux', 'poudre de curry'],
+    aliases: ['curry spice', 'curry doux', 'poudre de curry', 'curry en polvo'],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -7,10 +7,12 @@ export const seedButters: SparseFoodInput[] = [
     aliases: [
       'sesame',
       'sesame paste',
-      'ground sesame seeds',
       'tahina',
       'tahin',
       'purée de sésame',
+      'tehina',
+      'til paste',
+      'pasta de ajonjolí',
     ],
     group: 'protein',
     minAgeMonths: 6,

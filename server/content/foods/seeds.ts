@@ -4,7 +4,12 @@ export const seeds: SparseFoodInput[] = [
   {
     id: 'pumpkin-seeds',
     name: 'Pumpkin seeds (ground)',
-    aliases: ['pepitas', 'pumpkin seed butter', 'graines de courge moulues'],
+    aliases: [
+      'pepitas',
+      'pumpkin seed butter',
+      'graines de courge moulues',
+      'semillas de calabaza molidas',
+    ],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -72,7 +77,7 @@ export const seeds: SparseFoodInput[] = [
   {
     id: 'chia-seeds',
     name: 'Chia seeds',
-    aliases: ['chia', 'ground chia', 'graines de chia'],
+    aliases: ['chia', 'ground chia', 'graines de chia', 'semillas de chía'],
     group: 'fat',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -135,7 +140,15 @@ export const seeds: SparseFoodInput[] = [
   {
     id: 'flaxseed',
     name: 'Flaxseed (ground)',
-    aliases: ['linseed', 'flax meal', 'milled flax', 'graines de lin moulues'],
+    aliases: [
+      'linseed',
+      'flax meal',
+      'milled flax',
+      'graines de lin moulues',
+      'alsi',
+      'linaza',
+      'telba',
+    ],
     group: 'fat',
     minAgeMonths: 6,
     minAgeReason: null,

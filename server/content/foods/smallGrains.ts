@@ -4,7 +4,16 @@ export const smallGrains: SparseFoodInput[] = [
   {
     id: 'buckwheat',
     name: 'Buckwheat',
-    aliases: ['kasha', 'buckwheat flour', 'sarrasin', 'blé noir'],
+    aliases: [
+      'kasha',
+      'buckwheat flour',
+      'sarrasin',
+      'blé noir',
+      'kuttu',
+      'alforfón',
+      'qiaomai',
+      'grechka',
+    ],
     group: 'grain',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -70,7 +79,7 @@ export const smallGrains: SparseFoodInput[] = [
   {
     id: 'millet',
     name: 'Millet',
-    aliases: ['millet flakes', 'ragi', 'bajra', 'mil'],
+    aliases: ['millet flakes', 'bajra', 'mil', 'mijo', 'xiaomi'],
     group: 'grain',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -135,7 +144,7 @@ export const smallGrains: SparseFoodInput[] = [
   {
     id: 'quinoa',
     name: 'Quinoa',
-    aliases: ['white quinoa', 'quinoa flakes', 'flocons de quinoa'],
+    aliases: ['white quinoa', 'quinoa flakes', 'flocons de quinoa', 'quinua'],
     group: 'grain',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -204,7 +213,7 @@ export const smallGrains: SparseFoodInput[] = [
   {
     id: 'teff',
     name: 'Teff',
-    aliases: ['teff flour', 'teff porridge', 'farine de teff'],
+    aliases: ['teff flour', 'teff porridge', 'farine de teff', 'tef'],
     group: 'grain',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -4,7 +4,20 @@ export const soyFoods: SparseFoodInput[] = [
   {
     id: 'tofu',
     name: 'Tofu',
-    aliases: ['bean curd', 'silken tofu', 'firm tofu', 'tofu soyeux', 'soy', 'soya'],
+    aliases: [
+      'bean curd',
+      'silken tofu',
+      'firm tofu',
+      'tofu soyeux',
+      'soy',
+      'soya',
+      'doufu',
+      'tokwa',
+      'tahu',
+      'dau hu',
+      'dubu',
+      'awara',
+    ],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -78,7 +91,7 @@ export const soyFoods: SparseFoodInput[] = [
   {
     id: 'edamame',
     name: 'Edamame',
-    aliases: ['soybeans', 'soya beans', 'green soybeans', 'fèves de soja'],
+    aliases: ['soybeans', 'soya beans', 'green soybeans', 'fèves de soja', 'maodou'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -271,7 +284,15 @@ export const soyFoods: SparseFoodInput[] = [
   {
     id: 'soy-milk',
     name: 'Soy milk',
-    aliases: ['soya milk', 'soy drink', 'soy beverage', 'lait de soja', 'boisson au soja'],
+    aliases: [
+      'soya milk',
+      'soy drink',
+      'soy beverage',
+      'lait de soja',
+      'boisson au soja',
+      'doujiang',
+      'leche de soya',
+    ],
     group: 'dairy',
     minAgeMonths: 12,
     minAgeReason:

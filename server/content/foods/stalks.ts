@@ -4,7 +4,7 @@ export const stalks: SparseFoodInput[] = [
   {
     id: 'asparagus',
     name: 'Asparagus',
-    aliases: ['green asparagus', 'white asparagus', 'asperge'],
+    aliases: ['green asparagus', 'white asparagus', 'asperge', 'espárragos', 'lusun'],
     group: 'vegetable',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -76,7 +76,7 @@ export const stalks: SparseFoodInput[] = [
   {
     id: 'celery',
     name: 'Celery',
-    aliases: ['celery stalk', 'celery stick', 'céleri branche'],
+    aliases: ['celery stalk', 'celery stick', 'céleri branche', 'apio', 'qincai', 'karafs'],
     group: 'vegetable',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -137,7 +137,7 @@ export const stalks: SparseFoodInput[] = [
   {
     id: 'fennel',
     name: 'Fennel',
-    aliases: ['fennel bulb', 'Florence fennel', 'fenouil'],
+    aliases: ['fennel bulb', 'Florence fennel', 'fenouil', 'hinojo'],
     group: 'vegetable',
     minAgeMonths: 6,
     minAgeReason: null,

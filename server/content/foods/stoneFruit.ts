@@ -4,7 +4,16 @@ export const stoneFruit: SparseFoodInput[] = [
   {
     id: 'peach',
     name: 'Peach',
-    aliases: ['peaches', 'pêche', 'canned peaches', 'tinned peaches'],
+    aliases: [
+      'peaches',
+      'pêche',
+      'canned peaches',
+      'tinned peaches',
+      'aadu',
+      'durazno',
+      'melocotón',
+      'taozi',
+    ],
     group: 'fruit',
     minAgeMonths: 4,
     minAgeReason: null,
@@ -74,7 +83,7 @@ export const stoneFruit: SparseFoodInput[] = [
   {
     id: 'apricot',
     name: 'Apricot',
-    aliases: ['apricots', 'abricot'],
+    aliases: ['apricots', 'abricot', 'khubani', 'chabacano', 'albaricoque', 'mishmish'],
     group: 'fruit',
     minAgeMonths: 4,
     minAgeReason: null,
@@ -147,7 +156,7 @@ export const stoneFruit: SparseFoodInput[] = [
   {
     id: 'nectarine',
     name: 'Nectarine',
-    aliases: ['nectarines', 'brugnon'],
+    aliases: ['nectarines', 'brugnon', 'nectarina'],
     group: 'fruit',
     minAgeMonths: 4,
     minAgeReason: null,
@@ -217,7 +226,17 @@ export const stoneFruit: SparseFoodInput[] = [
   {
     id: 'plum',
     name: 'Plum',
-    aliases: ['plums', 'greengage', 'mirabelle', 'quetsche', 'reine-claude', 'prune fraîche'],
+    aliases: [
+      'plums',
+      'greengage',
+      'mirabelle',
+      'quetsche',
+      'reine-claude',
+      'prune fraîche',
+      'aloo bukhara',
+      'ciruela',
+      'lizi',
+    ],
     group: 'fruit',
     minAgeMonths: 4,
     minAgeReason: null,
@@ -288,7 +307,7 @@ export const stoneFruit: SparseFoodInput[] = [
   {
     id: 'cherry',
     name: 'Cherry',
-    aliases: ['cherries', 'cerise', 'griotte'],
+    aliases: ['cherries', 'cerise', 'griotte', 'cereza', 'yingtao', 'karaz'],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -4,7 +4,7 @@ export const sweetTropicalFruit: SparseFoodInput[] = [
   {
     id: 'mango',
     name: 'Mango',
-    aliases: ['mangoes', 'mangue'],
+    aliases: ['mangoes', 'mangue', 'aam', 'mangga', 'mangguo', 'embe'],
     group: 'fruit',
     minAgeMonths: 4,
     minAgeReason: null,
@@ -75,7 +75,7 @@ export const sweetTropicalFruit: SparseFoodInput[] = [
   {
     id: 'papaya',
     name: 'Papaya',
-    aliases: ['papaye'],
+    aliases: ['papaye', 'papita', 'lechosa', 'fruta bomba', 'mamão', 'ibepe'],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -145,7 +145,7 @@ export const sweetTropicalFruit: SparseFoodInput[] = [
   {
     id: 'guava',
     name: 'Guava',
-    aliases: ['pink guava', 'goyave', 'guayaba'],
+    aliases: ['pink guava', 'goyave', 'guayaba', 'amrood', 'goiaba', 'bayabas', 'fanshiliu'],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -210,7 +210,7 @@ export const sweetTropicalFruit: SparseFoodInput[] = [
   {
     id: 'lychee',
     name: 'Lychee',
-    aliases: ['litchi', 'lichee', 'letchi'],
+    aliases: ['litchi', 'lichee', 'letchi', 'lizhi', 'lichi'],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -4,7 +4,7 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
   {
     id: 'honey',
     name: 'Honey',
-    aliases: ['raw honey', 'manuka honey', 'miel'],
+    aliases: ['raw honey', 'manuka honey', 'miel', 'shahad', 'fengmi', 'asal', 'miel de abeja'],
     group: 'other',
     minAgeMonths: 12,
     minAgeReason:
@@ -42,7 +42,7 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
   {
     id: 'maple-syrup',
     name: 'Maple syrup',
-    aliases: ['pancake syrup', 'sirop d’érable'],
+    aliases: ['sirop d’érable', 'jarabe de arce'],
     group: 'other',
     minAgeMonths: 24,
     minAgeReason:
@@ -81,7 +81,15 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
   {
     id: 'fruit-juice',
     name: 'Fruit juice',
-    aliases: ['apple juice', 'orange juice', 'jus de fruits', 'jus de pomme', 'jus d’orange'],
+    aliases: [
+      'apple juice',
+      'orange juice',
+      'jus de fruits',
+      'jus de pomme',
+      'jus d’orange',
+      'jugo',
+      'zumo',
+    ],
     group: 'other',
     minAgeMonths: 12,
     minAgeReason:
@@ -113,7 +121,7 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
   {
     id: 'rice-drink',
     name: 'Rice drink',
-    aliases: ['rice milk', 'rice beverage', 'lait de riz', 'boisson au riz'],
+    aliases: ['rice milk', 'rice beverage', 'lait de riz', 'boisson au riz', 'bebida de arroz'],
     group: 'other',
     minAgeMonths: 60,
     minAgeReason:
@@ -135,7 +143,7 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
   {
     id: 'oat-drink',
     name: 'Oat drink',
-    aliases: ['oat milk', 'oat beverage', 'lait d’avoine', 'boisson à l’avoine'],
+    aliases: ['oat milk', 'oat beverage', 'lait d’avoine', 'boisson à l’avoine', 'bebida de avena'],
     group: 'other',
     minAgeMonths: 12,
     minAgeReason:
@@ -208,7 +216,7 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
   {
     id: 'marshmallow',
     name: 'Marshmallow',
-    aliases: ['marshmallows', 'mini marshmallows', 'guimauve', 'chamallow'],
+    aliases: ['marshmallows', 'mini marshmallows', 'guimauve', 'chamallow', 'malvavisco'],
     group: 'other',
     minAgeMonths: 60,
     minAgeReason:
@@ -257,7 +265,18 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
   {
     id: 'added-sugar',
     name: 'Added sugar',
-    aliases: ['sugar', 'brown sugar', 'cane sugar', 'agave syrup', 'sucre'],
+    aliases: [
+      'sugar',
+      'brown sugar',
+      'cane sugar',
+      'agave syrup',
+      'sucre',
+      'pancake syrup',
+      'caster sugar',
+      'golden syrup',
+      'azúcar',
+      'cheeni',
+    ],
     group: 'other',
     minAgeMonths: 24,
     minAgeReason:

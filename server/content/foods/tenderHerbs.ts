@@ -4,7 +4,7 @@ export const tenderHerbs: SparseFoodInput[] = [
   {
     id: 'basil',
     name: 'Basil',
-    aliases: ['sweet basil', 'Thai basil', 'basilic'],
+    aliases: ['sweet basil', 'Thai basil', 'basilic', 'albahaca', 'rayhan'],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -62,7 +62,7 @@ export const tenderHerbs: SparseFoodInput[] = [
   {
     id: 'chives',
     name: 'Chives',
-    aliases: ['garlic chives', 'ciboulette'],
+    aliases: ['ciboulette', 'cebollino'],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -120,7 +120,16 @@ export const tenderHerbs: SparseFoodInput[] = [
   {
     id: 'cilantro',
     name: 'Cilantro',
-    aliases: ['fresh coriander', 'coriander leaves', 'dhania', 'coriandre'],
+    aliases: [
+      'fresh coriander',
+      'coriander leaves',
+      'dhania',
+      'coriandre',
+      'kothamalli',
+      'xiangcai',
+      'coentro',
+      'kuzbara',
+    ],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -177,7 +186,7 @@ export const tenderHerbs: SparseFoodInput[] = [
   {
     id: 'dill',
     name: 'Dill',
-    aliases: ['dill weed', 'fresh dill', 'aneth'],
+    aliases: ['dill weed', 'fresh dill', 'aneth', 'eneldo', 'shepu', 'shevid'],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -236,7 +245,7 @@ export const tenderHerbs: SparseFoodInput[] = [
   {
     id: 'mint',
     name: 'Mint',
-    aliases: ['spearmint', 'fresh mint', 'menthe'],
+    aliases: ['spearmint', 'fresh mint', 'menthe', 'pudina', 'hierbabuena', 'menta', 'na’na'],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -295,7 +304,7 @@ export const tenderHerbs: SparseFoodInput[] = [
   {
     id: 'parsley',
     name: 'Parsley',
-    aliases: ['flat-leaf parsley', 'curly parsley', 'persil'],
+    aliases: ['flat-leaf parsley', 'curly parsley', 'persil', 'perejil', 'baqdounis'],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -4,7 +4,7 @@ export const woodyHerbs: SparseFoodInput[] = [
   {
     id: 'oregano',
     name: 'Oregano',
-    aliases: ['dried oregano', 'marjoram', 'origan', 'marjolaine'],
+    aliases: ['dried oregano', 'origan'],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -63,7 +63,7 @@ export const woodyHerbs: SparseFoodInput[] = [
   {
     id: 'rosemary',
     name: 'Rosemary',
-    aliases: ['fresh rosemary', 'romarin'],
+    aliases: ['fresh rosemary', 'romarin', 'romero'],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -121,7 +121,7 @@ export const woodyHerbs: SparseFoodInput[] = [
   {
     id: 'thyme',
     name: 'Thyme',
-    aliases: ['lemon thyme', 'fresh thyme', 'thym'],
+    aliases: ['lemon thyme', 'fresh thyme', 'thym', 'tomillo'],
     group: 'other',
     minAgeMonths: 6,
     minAgeReason: null,
