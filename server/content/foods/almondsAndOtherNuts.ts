@@ -69,16 +69,16 @@ export const almondsAndOtherNuts: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Bake soft, unsweetened muffins with almond flour and crumble them small.',
-          foodIds: ['egg', 'wheat-flour'],
+          text: 'Mash fine almond flour with banana and cook it as soft, flat little rounds.',
+          foodIds: ['banana'],
         },
       ],
       4: [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Spread smooth almond butter very thinly over slices of ripe pear.',
-          foodIds: ['pear'],
+          text: 'Spread smooth almond butter very thinly on toast, and top with mashed ripe pear.',
+          foodIds: ['bread', 'pear'],
         },
         {
           texture: 'mixed',
@@ -158,8 +158,8 @@ export const almondsAndOtherNuts: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Bake finely ground hazelnut into a soft banana cake and crumble it small.',
-          foodIds: ['egg', 'wheat-flour', 'banana'],
+          text: 'Work finely ground hazelnut into mashed pumpkin and bake it as small, soft cakes.',
+          foodIds: ['pumpkin'],
         },
       ],
       4: [
@@ -238,7 +238,7 @@ export const almondsAndOtherNuts: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'drizzle',
           text: 'Coat soft pasta pieces in a thin sauce of blended pine nuts and basil.',
           foodIds: ['pasta', 'basil'],
         },
@@ -253,7 +253,7 @@ export const almondsAndOtherNuts: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Knead finely ground pine nuts into soft, flat lamb kofta.',
+          text: 'Knead finely ground pine nuts into soft, flat lamb patties.',
           foodIds: ['lamb'],
         },
       ],

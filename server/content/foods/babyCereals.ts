@@ -55,7 +55,7 @@ export const babyCereals: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'diced',
           text: 'Swap it for half the flour in soft pancakes, torn into bits.',
           foodIds: ['wheat-flour', 'pancake'],
         },

@@ -67,7 +67,7 @@ export const babyFoods: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'diced',
           text: 'Bake it into muffins in place of sugar and serve them in pieces.',
           foodIds: ['egg', 'wheat-flour'],
         },
@@ -127,7 +127,7 @@ export const babyFoods: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'diced',
           text: 'Spread a little on pancake pieces for an easy meal away from home.',
           foodIds: ['pancake'],
         },

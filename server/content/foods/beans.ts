@@ -38,8 +38,8 @@ export const beans: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
-          text: 'Smear a little smooth bean paste along a soft sweet potato wedge.',
+          cut: 'strip',
+          text: 'Mash until smooth with sweet potato, shape into fingers and bake until they just hold.',
           foodIds: ['sweet-potato'],
         },
       ],
@@ -53,7 +53,7 @@ export const beans: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Form crushed beans and ground oats into tender fingers and bake.',
+          text: 'Form crushed beans and ground oats into tender patties and bake.',
           foodIds: ['oats'],
         },
       ],
@@ -73,7 +73,7 @@ export const beans: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'strip',
           text: 'Spread mashed beans inside a thin quesadilla and cut it into strips.',
           foodIds: ['cheddar', 'flour-tortilla'],
         },
@@ -207,9 +207,9 @@ export const beans: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
-          text: 'Thin the purée and lightly coat a stick of soft-cooked squash.',
-          foodIds: ['butternut-squash'],
+          cut: 'strip',
+          text: 'Beat to a paste with cooked squash and ground oats, then bake as soft, finger-length bars.',
+          foodIds: ['butternut-squash', 'oats'],
         },
       ],
       2: [
@@ -386,7 +386,7 @@ export const beans: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'strip',
           text: 'Spread a loose bean mash along a soft polenta finger.',
           foodIds: ['polenta'],
         },

@@ -121,7 +121,7 @@ export const beefAndVeal: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'strip',
           text: 'Mix with soaked oats and bake finger-shaped logs that break apart easily.',
           foodIds: ['oats'],
         },

@@ -186,7 +186,7 @@ export const breads: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Cover a thin strip with a film of bean purée to soften it.',
+          text: 'Cover a thin, toasted strip with a film of bean purée to soften it.',
           foodIds: ['white-beans'],
         },
         {

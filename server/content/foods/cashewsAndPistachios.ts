@@ -81,8 +81,8 @@ export const cashewsAndPistachios: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Scrape smooth cashew butter thinly across a pancake and slice it.',
-          foodIds: ['pancake'],
+          text: 'Scrape smooth cashew butter thinly across toast and slice it into fingers.',
+          foodIds: ['bread'],
         },
       ],
     },
@@ -169,8 +169,8 @@ export const cashewsAndPistachios: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Spread pure, smooth pistachio butter very thinly on a crêpe.',
-          foodIds: ['pancake'],
+          text: 'Turn toast strips pale green with the thinnest layer of pure, smooth pistachio butter.',
+          foodIds: ['bread'],
         },
       ],
     },

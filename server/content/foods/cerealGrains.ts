@@ -287,7 +287,7 @@ export const cerealGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'strip',
           text: 'Knead soft bulgur with cooked lentils into moist, finger-shaped köfte.',
           foodIds: ['red-lentils'],
         },
@@ -301,7 +301,7 @@ export const cerealGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'diced',
           text: 'Break a tender bulgur and vegetable patty into small bites.',
         },
       ],

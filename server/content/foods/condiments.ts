@@ -37,14 +37,14 @@ export const condiments: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Use about ¼ teaspoon in a batch of chickpea flour patties to keep them airy.',
+          text: 'Use about ¼ teaspoon in a batch of mashed chickpea patties to keep them airy.',
           foodIds: ['chickpeas'],
         },
       ],
       3: [
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'diced',
           text: 'Mix it well into little sweet potato cakes, and serve one, broken up.',
           foodIds: ['sweet-potato'],
         },
@@ -102,7 +102,7 @@ export const condiments: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'flaked',
           text: 'Brush a trace over fish or chicken before baking, then flake or shred.',
           foodIds: ['cod', 'chicken'],
         },
@@ -150,7 +150,7 @@ export const condiments: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'pasta',
           text: 'Thin with oil and lightly coat large pasta spirals.',
           foodIds: ['pasta'],
         },
@@ -163,7 +163,7 @@ export const condiments: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'diced',
           text: 'Toss with small flakes of fish or soft zucchini cubes.',
           foodIds: ['cod', 'zucchini'],
         },
@@ -171,7 +171,7 @@ export const condiments: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'pasta',
+          cut: 'puree',
           text: 'Stretch a spoonful from the jar with puréed peas for less salt per bowl.',
           foodIds: ['peas'],
         },

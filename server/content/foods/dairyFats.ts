@@ -123,7 +123,7 @@ export const dairyFats: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'wedge',
           text: 'Brush over sweet potato wedges before they go in the oven.',
           foodIds: ['sweet-potato'],
         },
@@ -144,7 +144,7 @@ export const dairyFats: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'diced',
           text: 'Soften a warm roti with a thin smear and tear it into small pieces.',
           foodIds: ['flour-tortilla'],
         },
@@ -200,7 +200,7 @@ export const dairyFats: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'diced',
           text: 'Dab onto bits of potato pancake so they are less dry.',
           foodIds: ['potato', 'pancake'],
         },

@@ -48,8 +48,8 @@ export const driedFruit: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Bake softened, minced raisins into a tender muffin and serve it in pieces.',
-          foodIds: ['egg', 'wheat-flour'],
+          text: 'Stir softened, minced raisins into small, tender pancakes before they cook.',
+          foodIds: ['pancake'],
         },
       ],
     },
@@ -109,7 +109,7 @@ export const driedFruit: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'diced',
           text: 'Blend into a soft oat bake and break off small pieces.',
           foodIds: ['oats'],
         },
@@ -174,7 +174,7 @@ export const driedFruit: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Use smooth date paste to flavor a moist oat bake, broken into small bits.',
+          text: 'Use smooth date paste to flavor small, moist oat patties.',
           foodIds: ['oats'],
         },
       ],

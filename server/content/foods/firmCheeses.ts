@@ -74,7 +74,7 @@ export const firmCheeses: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'grated',
-          text: 'Melt into a smooth sauce for homemade macaroni and cheese.',
+          text: 'Grate and melt into a smooth sauce for a homemade macaroni dinner.',
           foodIds: ['pasta'],
         },
       ],
@@ -144,7 +144,7 @@ export const firmCheeses: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'shredded',
-          text: 'Pull string cheese into fine threads and cut them short before handing it over.',
+          text: 'Pull a piece into fine threads and cut them short before handing it over.',
         },
         {
           texture: 'mixed',
@@ -281,7 +281,7 @@ export const firmCheeses: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'grated',
+          cut: 'sprinkle',
           text: 'Melt about half a teaspoon into a bowl of risotto.',
           foodIds: ['rice'],
         },

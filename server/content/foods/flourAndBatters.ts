@@ -59,7 +59,7 @@ export const flourAndBatters: SparseFoodInput[] = [
       3: [
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'diced',
           text: 'Knead a spoonful into mashed potato, cook it as soft little cakes and break them up.',
           foodIds: ['potato'],
         },
@@ -111,7 +111,7 @@ export const flourAndBatters: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'strip',
           text: 'Soak in water and mix into meat or bean fingers to keep them tender.',
           foodIds: ['beef', 'white-beans'],
         },
@@ -133,7 +133,7 @@ export const flourAndBatters: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'diced',
           text: 'Use to bind soft fish cakes, then break those into bits.',
           foodIds: ['cod'],
         },
@@ -191,7 +191,7 @@ export const flourAndBatters: SparseFoodInput[] = [
       2: [
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'strip',
           text: 'Moisten strips with a thin coat of fruit purée in place of syrup.',
         },
         {

@@ -117,7 +117,7 @@ export const freshCheeses: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'strip',
           text: 'Beat with crushed raspberries and skim over pancake strips.',
           foodIds: ['raspberry', 'pancake'],
         },
@@ -130,7 +130,7 @@ export const freshCheeses: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'diced',
           text: 'Use a scrape to stick minced soft vegetables to toast squares.',
           foodIds: ['bread'],
         },
@@ -186,7 +186,7 @@ export const freshCheeses: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'wedge',
           text: 'Spread lightly along a soft wedge of cooked pear or sweet potato.',
           foodIds: ['pear', 'sweet-potato'],
         },

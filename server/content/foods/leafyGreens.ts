@@ -50,7 +50,7 @@ export const leafyGreens: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'diced',
           text: 'Bake it into a soft fritter and break that into small bites.',
           foodIds: ['egg', 'wheat-flour'],
         },

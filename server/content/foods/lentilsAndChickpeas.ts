@@ -40,7 +40,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'spear',
           text: 'Cook down to a paste and spread thinly along a soft vegetable stick.',
         },
       ],
@@ -52,7 +52,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'strip',
           text: 'Mix cooked lentils with ground oats and bake into soft fingers.',
           foodIds: ['oats'],
         },
@@ -66,7 +66,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'diced',
           text: 'Break a moist lentil patty into bits that are easy to pinch.',
         },
       ],
@@ -226,7 +226,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'diced',
           text: 'Bake leftover split pea mash as little cakes and break them into bites.',
         },
       ],
@@ -368,7 +368,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'spear',
           text: 'Dab a thin coat on a soft-cooked carrot stick.',
           foodIds: ['carrot'],
         },
@@ -395,7 +395,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'pasta',
           text: 'Coat pasta spirals in a little for a no-cook lunch.',
           foodIds: ['pasta'],
         },
@@ -403,7 +403,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'spear',
           text: 'Teach dipping with steamed vegetables or soft pita, rather than raw sticks.',
           foodIds: ['pita'],
         },

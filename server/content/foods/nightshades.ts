@@ -209,9 +209,9 @@ export const nightshades: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
-          text: 'Reduce to a thick sauce and coat soft pasta or polenta fingers with it.',
-          foodIds: ['pasta', 'polenta'],
+          cut: 'pasta',
+          text: 'Reduce to a thick sauce and coat large, soft pasta spirals with it.',
+          foodIds: ['pasta'],
         },
       ],
       3: [
@@ -230,8 +230,8 @@ export const nightshades: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Spread thinly on toasted pita as the base of a little pizza.',
-          foodIds: ['pita'],
+          text: 'Spread thinly on strips of toasted pita, with a pinch of oregano.',
+          foodIds: ['pita', 'oregano'],
         },
       ],
     },

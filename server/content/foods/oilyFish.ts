@@ -129,8 +129,8 @@ export const oilyFish: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
-          text: 'After first tastes, mash boned fish with oil and spread thinly on a soft potato wedge.',
+          cut: 'strip',
+          text: 'After first tastes, mash boned fish with potato and pat it into soft, finger-length logs.',
           foodIds: ['potato'],
         },
       ],
@@ -406,7 +406,7 @@ export const oilyFish: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Spread a moist tuna mash thinly over toast squares.',
+          text: 'Spread a moist tuna mash thinly over toast fingers.',
           foodIds: ['bread'],
         },
         {

@@ -234,7 +234,7 @@ export const pastas: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Bake thin, Roman-style semolina rounds and cut them up.',
+          text: 'Bake thin, Roman-style semolina rounds, keeping them soft at the edges.',
         },
       ],
     },

@@ -68,7 +68,7 @@ export const peanuts: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Scrape very thinly over toast, then cut into small squares.',
+          text: 'Scrape very thinly over toast, then cut into short, narrow strips.',
           foodIds: ['bread'],
         },
       ],
@@ -76,14 +76,14 @@ export const peanuts: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Keep it smooth and thinly spread, with crushed raspberries in place of jelly.',
-          foodIds: ['raspberry'],
+          text: 'Keep it smooth and thinly spread on toast, with crushed raspberries in place of jelly.',
+          foodIds: ['bread', 'raspberry'],
         },
         {
           texture: 'mixed',
           cut: 'drizzle',
-          text: 'Whisk with warm water and lime into a thin sauce for noodles.',
-          foodIds: ['lime', 'pasta'],
+          text: 'Whisk with warm water and lime into a thin sauce for rice noodles.',
+          foodIds: ['lime', 'rice-noodles'],
         },
       ],
     },

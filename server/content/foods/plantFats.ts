@@ -28,7 +28,7 @@ export const plantFats: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'spear',
           text: 'Rub a light film over vegetable sticks before roasting so they stay soft.',
         },
       ],
@@ -102,7 +102,7 @@ export const plantFats: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'patty',
           text: 'Wipe a film over the pan so fritters cook without a hard crust.',
           foodIds: ['egg', 'wheat-flour'],
         },
@@ -123,7 +123,7 @@ export const plantFats: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'diced',
           text: 'Use it to keep homemade muffins moist, and serve them in pieces.',
           foodIds: ['egg', 'wheat-flour'],
         },
@@ -185,7 +185,7 @@ export const plantFats: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'drizzle',
           text: 'Rub a trace over small, steamed broccoli pieces.',
           foodIds: ['broccoli'],
         },

@@ -231,8 +231,8 @@ export const podsAndKernels: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
-          text: 'Bake puréed corn into a moist spoon bread and cut it small.',
+          cut: 'strip',
+          text: 'Bake puréed corn into a moist spoon bread and cut it into short, narrow strips.',
           foodIds: ['egg', 'whole-milk'],
         },
       ],

@@ -38,8 +38,8 @@ export const porkAndLamb: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
-          text: 'Shape ground lamb and mashed eggplant into soft kofta and bake through.',
+          cut: 'strip',
+          text: 'Shape ground lamb and mashed eggplant into soft, finger-length logs and bake through.',
           foodIds: ['eggplant'],
         },
       ],
@@ -130,7 +130,7 @@ export const porkAndLamb: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'strip',
           text: 'Steam fingers of ground pork and grated pear until cooked through and soft.',
           foodIds: ['pear'],
         },

@@ -43,7 +43,7 @@ export const poultry: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'strip',
           text: 'Shape ground chicken and grated zucchini into soft fingers, then steam through.',
           foodIds: ['zucchini'],
         },
@@ -128,7 +128,7 @@ export const poultry: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'strip',
           text: 'Mix ground turkey with pumpkin purée and bake as moist, finger-length logs.',
           foodIds: ['pumpkin'],
         },
@@ -286,7 +286,7 @@ export const poultry: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'spear',
           text: 'Blend cooked liver with oil and spread a very thin layer on a soft carrot stick.',
           foodIds: ['carrot'],
         },

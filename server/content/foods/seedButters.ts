@@ -47,7 +47,7 @@ export const seedButters: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'spear',
           text: 'Brush a thin, watered-down coat over roasted carrot sticks.',
           foodIds: ['carrot'],
         },
@@ -61,7 +61,7 @@ export const seedButters: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'floret',
           text: 'Toss small cauliflower pieces, cooked soft, in a thin film of tahini sauce.',
           foodIds: ['cauliflower'],
         },
@@ -140,8 +140,8 @@ export const seedButters: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Bake into soft oat bars and break them into crumbs to pinch.',
-          foodIds: ['oats'],
+          text: 'Mix a spoonful with oats and mashed pear, and bake as small, soft rounds.',
+          foodIds: ['oats', 'pear'],
         },
       ],
       4: [

@@ -58,7 +58,7 @@ export const seeds: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Use the ground seeds to firm up soft bean cakes, served in bits.',
+          text: 'Use the ground seeds to firm up small, soft bean patties.',
           foodIds: ['white-beans'],
         },
       ],
@@ -208,7 +208,7 @@ export const seeds: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'diced',
           text: 'Bake into moist muffins and offer them in small pieces.',
           foodIds: ['egg', 'wheat-flour'],
         },

@@ -77,7 +77,7 @@ export const shellfish: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Pan-cook tender fritters of minced shrimp and zucchini, then tear them up.',
+          text: 'Pan-cook thin, tender fritters of minced shrimp and zucchini.',
           foodIds: ['egg', 'wheat-flour', 'zucchini'],
         },
       ],
@@ -157,7 +157,8 @@ export const shellfish: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Break a tender, lightly seasoned crab cake into pieces.',
+          text: 'Flavor soft crab and potato patties with chives and warm them right through.',
+          foodIds: ['potato', 'chives'],
         },
         {
           texture: 'mixed',
@@ -217,7 +218,7 @@ export const shellfish: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Mix minced mussel into a soft potato fritter and break it up.',
+          text: 'Mix finely minced mussel into small, soft potato fritters.',
           foodIds: ['potato', 'egg', 'wheat-flour'],
         },
       ],

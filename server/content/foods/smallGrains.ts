@@ -57,7 +57,7 @@ export const smallGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'diced',
           text: 'Tear a moist buckwheat pancake into pinchable scraps.',
         },
       ],
@@ -184,7 +184,7 @@ export const smallGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'strip',
           text: 'Bind with sweet potato and bake into soft fingers.',
           foodIds: ['sweet-potato'],
         },
@@ -198,7 +198,7 @@ export const smallGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'diced',
           text: 'Crumble a moist quinoa cake into pieces, which is tidier than loose grains.',
         },
       ],

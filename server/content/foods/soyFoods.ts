@@ -201,7 +201,7 @@ export const soyFoods: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'strip',
           text: 'Grind steamed tempeh with sweet potato and shape into soft fingers.',
           foodIds: ['sweet-potato'],
         },
@@ -281,7 +281,7 @@ export const soyFoods: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'diced',
           text: 'Use a thin smear to moisten small pieces of muffin.',
           foodIds: ['egg', 'wheat-flour'],
         },

@@ -40,7 +40,7 @@ export const stoneFruit: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'wedge',
-          text: 'From 6 months, hand over a pitted, peeled half so ripe that it bruises at a touch.',
+          text: 'From 6 months, hand over a big, peeled wedge so ripe that it bruises at a touch.',
         },
       ],
       2: [
@@ -197,7 +197,7 @@ export const stoneFruit: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'wedge',
-          text: 'From 6 months, slice off a whole ripe cheek, peel it and let your baby gnaw.',
+          text: 'From 6 months, cut a wide wedge of very ripe fruit, peel it and let your baby gnaw.',
         },
       ],
       2: [

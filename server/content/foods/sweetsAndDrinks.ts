@@ -72,7 +72,7 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'strip',
           text: 'After the second birthday, brush a little over pancake strips rather than pouring.',
           foodIds: ['pancake'],
         },
@@ -336,8 +336,8 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
-          text: 'After the second birthday, serve a little soft cake with a meal, without fuss.',
+          cut: 'wedge',
+          text: 'After the second birthday, serve a slim wedge of soft cake with a meal, without fuss.',
           foodIds: ['egg', 'wheat-flour'],
         },
       ],

@@ -172,7 +172,7 @@ export const tenderHerbs: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'diced',
           text: 'Mix into soft fish cakes and break them into bites.',
           foodIds: ['cod'],
         },

@@ -326,7 +326,7 @@ export const tropicalStaples: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Bake fine shreds into moist banana bites and break them up.',
+          text: 'Bake fine shreds with mashed banana as moist, flat little rounds.',
           foodIds: ['banana'],
         },
       ],

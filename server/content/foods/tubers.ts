@@ -52,7 +52,7 @@ export const tubers: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'strip',
           text: 'Pat cooled mash into soft logs and warm them through in the oven.',
         },
       ],

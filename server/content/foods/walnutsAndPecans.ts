@@ -80,8 +80,8 @@ export const walnutsAndPecans: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Use it ground, never chopped, in banana bread cut into fingers.',
-          foodIds: ['egg', 'wheat-flour', 'banana'],
+          text: 'Use it ground, never chopped, in small pancakes sweetened with banana.',
+          foodIds: ['pancake', 'banana'],
         },
       ],
     },
@@ -153,7 +153,7 @@ export const walnutsAndPecans: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Add finely ground pecan to pumpkin pancakes and tear them small.',
+          text: 'Add finely ground pecan to soft little pumpkin pancakes.',
           foodIds: ['pumpkin', 'pancake'],
         },
       ],

@@ -52,7 +52,7 @@ export const whiteFish: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'patty',
+          cut: 'strip',
           text: 'Shape cod and mash into soft fingers, since the plain fish falls apart.',
         },
       ],
@@ -128,7 +128,7 @@ export const whiteFish: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Make soft haddock and parsnip cakes and cut them in half.',
+          text: 'Make soft haddock and parsnip cakes, thin enough to bite with bare gums.',
           foodIds: ['parsnip'],
         },
       ],
@@ -416,7 +416,7 @@ export const whiteFish: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Make little fish burgers and serve them in quarters, without the bun.',
+          text: 'Make soft little fish burgers and serve them without the bun.',
         },
       ],
     },

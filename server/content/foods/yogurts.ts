@@ -133,7 +133,7 @@ export const yogurts: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'wedge',
           text: 'Coat the tip of a soft pear wedge for your baby to lick and gnaw.',
           foodIds: ['pear'],
         },
@@ -147,7 +147,7 @@ export const yogurts: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'pasta',
           text: 'Toss soft pasta pieces in a light coat with lemon and dill.',
           foodIds: ['pasta', 'lemon', 'dill'],
         },
