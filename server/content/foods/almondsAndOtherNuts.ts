@@ -44,6 +44,12 @@ export const almondsAndOtherNuts: SparseFoodInput[] = [
           text: 'Thin about ¼ teaspoon of smooth almond butter with water and mix into pear purée.',
           foodIds: ['pear'],
         },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'After first tastes, roll a ripe avocado spear in a light coat of fine almond flour.',
+          foodIds: ['avocado'],
+        },
       ],
       2: [
         {
@@ -133,6 +139,12 @@ export const almondsAndOtherNuts: SparseFoodInput[] = [
           text: 'Dilute about ¼ teaspoon of pure hazelnut butter and blend it into apple purée.',
           foodIds: ['apple'],
         },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Once it has gone well on a spoon, dust a soft, steamed apple wedge with hazelnut ground to powder.',
+          foodIds: ['apple'],
+        },
       ],
       2: [
         {
@@ -218,6 +230,12 @@ export const almondsAndOtherNuts: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Pound to a smooth paste, thin with water and add about ¼ teaspoon to zucchini purée.',
+          foodIds: ['zucchini'],
+        },
+        {
+          texture: 'finger',
+          cut: 'drizzle',
+          text: 'When first tastes are done, brush the thinned, smooth paste along a soft zucchini spear.',
           foodIds: ['zucchini'],
         },
       ],

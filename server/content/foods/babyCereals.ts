@@ -34,6 +34,12 @@ export const babyCereals: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Mix 1 tablespoon with about 4 of breast milk, formula or water, until runny.',
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'From 6 months, stiffen mashed sweet potato with a spoonful and bake it as soft fingers.',
+          foodIds: ['sweet-potato'],
+        },
       ],
       2: [
         {
@@ -112,6 +118,12 @@ export const babyCereals: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'For a first taste of wheat, stir about ¼ teaspoon into a purée your baby knows.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'After first tastes of wheat, roll a very ripe pear wedge in the flakes so it is easier to grip.',
+          foodIds: ['pear'],
         },
       ],
       2: [

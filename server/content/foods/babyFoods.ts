@@ -37,6 +37,12 @@ export const babyFoods: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Spoon a little smooth, unsweetened applesauce into a dish and start with tastes.',
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'From 6 months, mix with ground oats and bake into moist, finger-length bars.',
+          foodIds: ['oats'],
+        },
       ],
       2: [
         {

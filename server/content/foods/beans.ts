@@ -126,6 +126,12 @@ export const beans: SparseFoodInput[] = [
           text: 'Blend rinsed, canned beans with tomato, then sieve out the thick skins.',
           foodIds: ['tomato'],
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Press canned beans through a sieve, mix with ground oats and bake as tender sticks.',
+          foodIds: ['oats'],
+        },
       ],
       2: [
         {
@@ -296,6 +302,11 @@ export const beans: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Simmer split, hulled moong dal for 25 minutes and whisk until smooth.',
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Cook moong dal down to a thick paste, let it set and cut soft bars two fingers wide.',
+        },
       ],
       2: [
         {
@@ -375,6 +386,12 @@ export const beans: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Boil soaked beans hard for 10 minutes, simmer until creamy and blend with some broth.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Blend well-cooked beans smooth, stir into thick polenta and slice it into fingers once set.',
+          foodIds: ['polenta'],
         },
       ],
       2: [

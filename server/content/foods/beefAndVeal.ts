@@ -38,6 +38,12 @@ export const beefAndVeal: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Braise chuck for 2–3 hours and blend with cooking liquid and a root vegetable.',
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Mince slow-braised beef very finely, bind it with potato and shape soft, finger-length logs.',
+          foodIds: ['potato'],
+        },
       ],
       2: [
         {
@@ -195,6 +201,12 @@ export const beefAndVeal: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Simmer a small piece for 20 minutes and blend 2 teaspoons with green beans.',
           foodIds: ['green-beans'],
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Mix ground veal with grated apple, shape into fingers and steam until cooked through.',
+          foodIds: ['apple'],
         },
       ],
       2: [

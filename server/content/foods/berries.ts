@@ -34,6 +34,12 @@ export const berries: SparseFoodInput[] = [
           cut: 'mash',
           text: 'Crush a deep red berry to a pulp, leaving out any firm white core.',
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Mash ripe berries into thick porridge, chill it until set and cut soft pink fingers.',
+          foodIds: ['oats'],
+        },
       ],
       2: [
         {
@@ -115,6 +121,12 @@ export const berries: SparseFoodInput[] = [
           text: 'Cook until jammy, crush every berry and stir into smooth porridge.',
           foodIds: ['oats'],
         },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Cook until burst, mash with banana and ground oats, and pan-cook as soft, palm-size rounds.',
+          foodIds: ['banana', 'oats'],
+        },
       ],
       2: [
         {
@@ -193,6 +205,11 @@ export const berries: SparseFoodInput[] = [
           cut: 'mash',
           text: 'Ripe ones collapse under a fork, with no cooking needed.',
         },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Press a large, very ripe berry completely flat and let your baby scoop it up in a fist.',
+        },
       ],
       2: [
         {
@@ -264,6 +281,12 @@ export const berries: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Stew with apple for 8 minutes, blend, and sieve out the coarse seeds.',
           foodIds: ['apple'],
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Sieve stewed berries into thick polenta, leave it to set and cut soft purple sticks.',
+          foodIds: ['polenta'],
         },
       ],
       2: [

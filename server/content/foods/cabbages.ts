@@ -25,6 +25,12 @@ export const cabbages: SparseFoodInput[] = [
           text: 'Strip from the ribs, boil for 10 minutes and blend with sweet potato.',
           foodIds: ['sweet-potato'],
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Boil and mince the leaves, mix them with potato and bake as soft, speckled fingers.',
+          foodIds: ['potato'],
+        },
       ],
       2: [
         {
@@ -107,6 +113,12 @@ export const cabbages: SparseFoodInput[] = [
           text: 'Rinse out the grit, steam for 8 minutes and blend into rice porridge.',
           foodIds: ['rice'],
         },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Steam until limp, mince across the fibers and press with sweet potato into soft cakes.',
+          foodIds: ['sweet-potato'],
+        },
       ],
       2: [
         {
@@ -182,6 +194,12 @@ export const cabbages: SparseFoodInput[] = [
           text: 'Steam tender inner leaves for 12 minutes and blend with apple or potato.',
           foodIds: ['apple', 'potato'],
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Mince well-braised cabbage into mashed parsnip and shape logs as long as your finger.',
+          foodIds: ['parsnip'],
+        },
       ],
       2: [
         {
@@ -251,6 +269,12 @@ export const cabbages: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Trim, halve and steam for 12 minutes, then blend with parsnip to sweeten.',
           foodIds: ['parsnip'],
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Steam until very soft, chop finely and bind with sweet potato into flat cakes to hold.',
+          foodIds: ['sweet-potato'],
         },
       ],
       2: [

@@ -44,6 +44,12 @@ export const cashewsAndPistachios: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Stir warm water into about ¼ teaspoon of smooth cashew butter and add to a known food.',
         },
+        {
+          texture: 'finger',
+          cut: 'drizzle',
+          text: 'After a few tastes, wipe a film of watered-down cashew butter over a soft-cooked carrot stick.',
+          foodIds: ['carrot'],
+        },
       ],
       2: [
         {
@@ -129,6 +135,12 @@ export const cashewsAndPistachios: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Grind unsalted kernels to dust and mix about ¼ teaspoon into a familiar fruit.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'With first tastes behind you, pat a pinch of the fine powder onto a very ripe pear wedge.',
+          foodIds: ['pear'],
         },
       ],
       2: [

@@ -129,6 +129,12 @@ export const cerealGrains: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Simmer in plenty of water for 30 minutes and blend to a smooth, runny cream.',
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'From 6 months, mash very soft rice with cooked carrot and shape moist fingers that fall apart when gummed.',
+          foodIds: ['carrot'],
+        },
       ],
       2: [
         {
@@ -197,6 +203,11 @@ export const cerealGrains: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Simmer barley flakes for 15 minutes and blend into a smooth porridge.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Cook the flakes to a thick porridge, blend it, then chill and cut into soft bars.',
         },
       ],
       2: [
@@ -276,6 +287,12 @@ export const cerealGrains: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Simmer fine bulgur with red lentils for 20 minutes and blend into a thick soup.',
           foodIds: ['red-lentils'],
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Once wheat is familiar, mash well-boiled fine bulgur with pumpkin and bake as soft, flat cakes.',
+          foodIds: ['pumpkin'],
         },
       ],
       2: [

@@ -38,6 +38,11 @@ export const citrus: SparseFoodInput[] = [
           text: 'Cut the flesh free of its membranes and blend a little into carrot purée.',
           foodIds: ['carrot'],
         },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Cut a long, wide wedge from a big fruit, with the peel, seeds and all the membrane removed.',
+        },
       ],
       2: [
         {
@@ -188,6 +193,11 @@ export const citrus: SparseFoodInput[] = [
           text: 'Blend a teaspoon of pink flesh, free of all pith, with ripe pear.',
           foodIds: ['pear'],
         },
+        {
+          texture: 'finger',
+          cut: 'flattened',
+          text: 'Free one large segment from its membrane and seeds, and press it until it starts to come apart.',
+        },
       ],
       2: [
         {
@@ -254,6 +264,12 @@ export const citrus: SparseFoodInput[] = [
           cut: 'drizzle',
           text: 'Add two or three drops of strained juice to a green vegetable purée.',
         },
+        {
+          texture: 'finger',
+          cut: 'drizzle',
+          text: 'Squeeze a few strained drops over a soft zucchini spear, and keep the rind off the tray.',
+          foodIds: ['zucchini'],
+        },
       ],
       2: [
         {
@@ -315,6 +331,12 @@ export const citrus: SparseFoodInput[] = [
           cut: 'drizzle',
           text: 'A few drops wake up a mild purée of papaya or avocado.',
           foodIds: ['papaya', 'avocado'],
+        },
+        {
+          texture: 'finger',
+          cut: 'drizzle',
+          text: 'Put a drop or two on a ripe papaya spear just before handing it over.',
+          foodIds: ['papaya'],
         },
       ],
       2: [

@@ -140,6 +140,12 @@ export const condiments: SparseFoodInput[] = [
           text: 'Once its nuts and milk have each been tried, blend ¼ teaspoon into potato purée.',
           foodIds: ['potato'],
         },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'When each of its allergens is familiar, wipe a trace of smooth pesto over a soft potato wedge.',
+          foodIds: ['potato'],
+        },
       ],
       2: [
         {

@@ -37,6 +37,12 @@ export const firmCheeses: SparseFoodInput[] = [
           text: 'Melt a small pinch of finely grated cheddar into hot cauliflower purée, then cool.',
           foodIds: ['cauliflower'],
         },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Grate a pinch finely into crushed potato and warm it as soft, flat cakes.',
+          foodIds: ['potato'],
+        },
       ],
       2: [
         {
@@ -112,6 +118,12 @@ export const firmCheeses: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Mince a teaspoon of fresh mozzarella and blend it well into tomato and potato.',
           foodIds: ['tomato', 'potato'],
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Mince a teaspoon very finely, mix with cooled sweet potato and shape it into soft fingers.',
+          foodIds: ['sweet-potato'],
         },
       ],
       2: [
@@ -189,6 +201,12 @@ export const firmCheeses: SparseFoodInput[] = [
           text: 'Melt a pinch of a pasteurized Swiss-style cheese into leek purée.',
           foodIds: ['leek'],
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Melt a finely grated pinch into thick polenta and cut soft sticks when it has set.',
+          foodIds: ['polenta'],
+        },
       ],
       2: [
         {
@@ -262,6 +280,12 @@ export const firmCheeses: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'sprinkle',
           text: 'Stir a tiny pinch of finely grated, pasteurized parmesan into warm purée.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Let a few fine specks melt onto a zucchini spear, steamed until soft.',
+          foodIds: ['zucchini'],
         },
       ],
       2: [

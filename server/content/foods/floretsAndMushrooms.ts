@@ -279,6 +279,12 @@ export const floretsAndMushrooms: SparseFoodInput[] = [
           text: 'Sauté for 10 minutes, then blend with potato and water until smooth.',
           foodIds: ['potato'],
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Cook through and mince to specks, then stir into thick polenta and cut fingers when it sets.',
+          foodIds: ['polenta'],
+        },
       ],
       2: [
         {

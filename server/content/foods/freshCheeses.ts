@@ -29,6 +29,12 @@ export const freshCheeses: SparseFoodInput[] = [
           text: 'Blend a teaspoon of a low-sodium one with peach until the curds are gone.',
           foodIds: ['peach'],
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Blend a spoonful smooth with banana and ground oats, then bake as tender fingers.',
+          foodIds: ['banana', 'oats'],
+        },
       ],
       2: [
         {
@@ -273,6 +279,12 @@ export const freshCheeses: SparseFoodInput[] = [
           text: 'Blend half a teaspoon of pasteurized, rindless cheese into beet purée.',
           foodIds: ['beet'],
         },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Loosen a little with water and smear it thinly on a wedge of soft-baked pumpkin.',
+          foodIds: ['pumpkin'],
+        },
       ],
       2: [
         {
@@ -345,6 +357,12 @@ export const freshCheeses: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Simmer for 5 minutes and blend with spinach or peas until smooth.',
           foodIds: ['spinach', 'peas'],
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Grate finely, knead with sweet potato and shape soft logs. Plain sticks are too springy for now.',
+          foodIds: ['sweet-potato'],
         },
       ],
       2: [

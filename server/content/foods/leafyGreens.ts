@@ -26,6 +26,12 @@ export const leafyGreens: SparseFoodInput[] = [
           text: 'Wilt for 3 minutes, drain, and blend with potato or pear until no flecks cling.',
           foodIds: ['potato', 'pear'],
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Mince wilted leaves, mash with banana and ground oats, and bake as soft green fingers.',
+          foodIds: ['banana', 'oats'],
+        },
       ],
       2: [
         {
@@ -98,6 +104,12 @@ export const leafyGreens: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Boil the green part for 5 minutes, drain and blend with zucchini.',
           foodIds: ['zucchini'],
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Boil just the leaves, chop them very finely and pat with potato into soft, flat cakes.',
+          foodIds: ['potato'],
         },
       ],
       2: [

@@ -123,6 +123,12 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
           text: 'Simmer for 35–40 minutes, blend with carrot and sieve if the skins are coarse.',
           foodIds: ['carrot'],
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Mash very soft lentils with sweet potato and bake as moist, finger-length logs.',
+          foodIds: ['sweet-potato'],
+        },
       ],
       2: [
         {
@@ -201,6 +207,12 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Simmer for about an hour, until they dissolve, then blend and thin.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Cook to a thick paste, soften it with mashed carrot and roll into fingers that smear when pressed.',
+          foodIds: ['carrot'],
         },
       ],
       2: [

@@ -121,6 +121,11 @@ export const melons: SparseFoodInput[] = [
           text: 'Purée the sweetest flesh, nearest the seeds, with avocado for body.',
           foodIds: ['avocado'],
         },
+        {
+          texture: 'finger',
+          cut: 'thin_slice',
+          text: 'From a very ripe melon, cut a wide, rindless slice thin enough to flop over your finger.',
+        },
       ],
       2: [
         {

@@ -210,6 +210,11 @@ export const oilyFish: SparseFoodInput[] = [
           text: 'Poach a fillet for 8 minutes, skin and bone it, and blend with parsnip. Keep a first try to about ¼ teaspoon.',
           foodIds: ['parsnip'],
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'After first tastes, offer a skinless strip of cooked fillet, pressed all over to check for bones.',
+        },
       ],
       2: [
         {
@@ -372,6 +377,12 @@ export const oilyFish: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Drain, rinse and blend into moist vegetable purée, using about ¼ teaspoon at first.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Once tuna has gone well, mash a spoonful into plenty of moist potato and shape soft fingers.',
+          foodIds: ['potato'],
         },
       ],
       2: [

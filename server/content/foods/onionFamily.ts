@@ -100,6 +100,12 @@ export const onionFamily: SparseFoodInput[] = [
           text: 'Wash well, steam the white part for 15 minutes, blend with cooked potato and sieve out the threads.',
           foodIds: ['potato'],
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'From 6 months, cook the white part until silky, mince it and roll with potato into soft logs.',
+          foodIds: ['potato'],
+        },
       ],
       2: [
         {

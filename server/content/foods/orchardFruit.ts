@@ -279,6 +279,11 @@ export const orchardFruit: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Wait until it feels like a water balloon, then scoop out the pulp and blend.',
         },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Offer a thick, peeled and seeded wedge of Fuyu, ripe enough to crush between your fingers.',
+        },
       ],
       2: [
         {

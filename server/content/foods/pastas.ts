@@ -122,6 +122,12 @@ export const pastas: SparseFoodInput[] = [
           text: 'Soak fine couscous in extra boiling water and blend with stewed carrot.',
           foodIds: ['carrot'],
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Once wheat has been tried, mash well-soaked couscous with cooked carrot and squeeze it into soft logs.',
+          foodIds: ['carrot'],
+        },
       ],
       2: [
         {
@@ -198,6 +204,12 @@ export const pastas: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Rain into simmering water and whisk for 4 minutes. About ¼ teaspoon is a first taste.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'After first tastes, cook it thick with mashed pear, let it set and cut wide, soft fingers.',
+          foodIds: ['pear'],
         },
       ],
       2: [
@@ -361,6 +373,11 @@ export const pastas: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Boil until they break easily and blend with squash and a little water.',
           foodIds: ['butternut-squash'],
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Boil the widest kind until it tears at a touch, and lay out a few finger-length pieces.',
         },
       ],
       2: [

@@ -43,6 +43,12 @@ export const peanuts: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Thin smooth peanut butter with warm water until runny. Start with ¼ teaspoon in a purée.',
         },
+        {
+          texture: 'finger',
+          cut: 'drizzle',
+          text: 'After first tastes, thin it until runny and brush a see-through coat on a banana spear.',
+          foodIds: ['banana'],
+        },
       ],
       2: [
         {
@@ -118,6 +124,12 @@ export const peanuts: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Dissolve in warm water to a smooth paste. Offer a spoon tip, then wait 10 minutes.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'After first tastes, crush one to dust and press it onto a moist avocado spear.',
+          foodIds: ['avocado'],
         },
       ],
       2: [

@@ -37,6 +37,12 @@ export const podsAndKernels: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Boil for 5 minutes, blend, and push through a sieve to catch the skins.',
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'From 6 months, blend cooked peas smooth, thicken with ground oats and bake as soft bars.',
+          foodIds: ['oats'],
+        },
       ],
       2: [
         {
@@ -208,6 +214,12 @@ export const podsAndKernels: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Boil kernels for 5 minutes, blend with water and sieve out the hulls.',
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Stir sieved corn purée into thick polenta, and slice it into soft sticks after it cools.',
+          foodIds: ['polenta'],
+        },
       ],
       2: [
         {
@@ -290,6 +302,11 @@ export const podsAndKernels: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Simmer small pods for 12 minutes and blend with tomato until the seeds vanish.',
           foodIds: ['tomato'],
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Trim a long pod, halve it lengthwise, seed it and simmer until it crushes between your fingers.',
         },
       ],
       2: [

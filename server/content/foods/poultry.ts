@@ -204,6 +204,12 @@ export const poultry: SparseFoodInput[] = [
           text: 'Braise a skinned leg for 90 minutes, bone it and blend with turnip or pear.',
           foodIds: ['turnip', 'pear'],
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Mince braised leg meat very finely and roll it with mashed parsnip into soft fingers.',
+          foodIds: ['parsnip'],
+        },
       ],
       2: [
         {

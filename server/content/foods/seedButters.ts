@@ -37,6 +37,12 @@ export const seedButters: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Whisk with water until pourable, and stir about ¼ teaspoon into a known purée.',
         },
+        {
+          texture: 'finger',
+          cut: 'drizzle',
+          text: 'Once sesame has gone well, thin it with water and wipe a little over a soft sweet potato wedge.',
+          foodIds: ['sweet-potato'],
+        },
       ],
       2: [
         {
@@ -114,6 +120,12 @@ export const seedButters: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Whisk half a teaspoon with warm water until runny and mix into cereal.',
           foodIds: ['infant-oat-cereal'],
+        },
+        {
+          texture: 'finger',
+          cut: 'drizzle',
+          text: 'Water it down until it drips, then paint a little on a soft, steamed parsnip stick.',
+          foodIds: ['parsnip'],
         },
       ],
       2: [

@@ -33,6 +33,12 @@ export const seeds: SparseFoodInput[] = [
           cut: 'sprinkle',
           text: 'Mill hulled, unsalted seeds to a powder and stir a pinch into purée.',
         },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Grind to a powder and dab it on a ripe mango spear, which makes it less slippery.',
+          foodIds: ['mango'],
+        },
       ],
       2: [
         {
@@ -106,6 +112,12 @@ export const seeds: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Soak ½ teaspoon of ground chia in runny fruit purée for 15 minutes.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Soak a little ground chia until it gels, then bake it with banana and oats as soft fingers.',
+          foodIds: ['banana', 'oats'],
         },
       ],
       2: [
@@ -185,6 +197,12 @@ export const seeds: SparseFoodInput[] = [
           text: 'Cook a pinch of finely ground flax into cereal, adding water as it thickens.',
           foodIds: ['infant-oat-cereal'],
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Work a pinch of the meal into mashed sweet potato and bake it as soft logs.',
+          foodIds: ['sweet-potato'],
+        },
       ],
       2: [
         {
@@ -254,6 +272,12 @@ export const seeds: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend half a teaspoon of hulled hearts into a purée until creamy.',
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Mill the hearts finely and pat a thin layer onto a peeled, very ripe peach wedge.',
+          foodIds: ['peach'],
         },
       ],
       2: [

@@ -40,6 +40,12 @@ export const shellfish: SparseFoodInput[] = [
           text: 'Peel, cook until opaque and blend smooth with squash. Begin with about ¼ teaspoon.',
           foodIds: ['butternut-squash'],
         },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'After first tastes, blend cooked shrimp to a paste and pat it with sweet potato into soft, flat cakes.',
+          foodIds: ['sweet-potato'],
+        },
       ],
       2: [
         {
@@ -125,6 +131,12 @@ export const shellfish: SparseFoodInput[] = [
           text: 'Blend fully cooked white meat with corn or potato purée, about ¼ teaspoon at first.',
           foodIds: ['corn', 'potato'],
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Once crab has gone well, mince cooked white meat and shape it with sweet potato into soft logs.',
+          foodIds: ['sweet-potato'],
+        },
       ],
       2: [
         {
@@ -198,6 +210,12 @@ export const shellfish: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Steam until wide open, then blend one shelled mussel with potato. Offer about ¼ teaspoon to begin.',
           foodIds: ['potato'],
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'After first tastes, blend a well-cooked mussel smooth and work it into a soft parsnip patty.',
+          foodIds: ['parsnip'],
         },
       ],
       2: [
@@ -275,6 +293,12 @@ export const shellfish: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Poach until opaque to the center and blend with cauliflower. Give about ¼ teaspoon the first time.',
           foodIds: ['cauliflower'],
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'When scallop is familiar, cook it through, mince to a paste and press with potato into a soft patty.',
+          foodIds: ['potato'],
         },
       ],
       2: [

@@ -34,6 +34,11 @@ export const smallGrains: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Grind the groats and whisk into simmering water for 8 minutes, until creamy.',
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Simmer ground groats until thick, spread in a dish to set and slice into soft sticks.',
+        },
       ],
       2: [
         {
@@ -104,6 +109,12 @@ export const smallGrains: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Whisk millet flour into water and simmer for 10 minutes for a mild porridge.',
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Mash very soft millet with banana and bake it as moist fingers.',
+          foodIds: ['banana'],
+        },
       ],
       2: [
         {
@@ -173,6 +184,12 @@ export const smallGrains: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Rinse well, simmer for 20 minutes and blend with a sweet vegetable.',
+        },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'Mash well-cooked quinoa into pumpkin and bake as soft, flat cakes the size of your palm.',
+          foodIds: ['pumpkin'],
         },
       ],
       2: [
@@ -246,6 +263,12 @@ export const smallGrains: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Whisk the flour into cold water, then simmer for 8 minutes to a thin, malty cream.',
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Stir mashed pear into thick teff porridge, and cut it into fingers while it is only just set.',
+          foodIds: ['pear'],
         },
       ],
       2: [

@@ -117,6 +117,12 @@ export const soyFoods: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Boil shelled beans for 10 minutes, slip off the skins and blend with water. If soy is new, start with about ¼ teaspoon.',
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'After first tastes of soy, blend boiled, skinned beans smooth and shape with potato into soft logs.',
+          foodIds: ['potato'],
+        },
       ],
       2: [
         {
@@ -191,6 +197,12 @@ export const soyFoods: SparseFoodInput[] = [
           text: 'Once soy is familiar, steam for 15 minutes to remove the bitterness, then blend with squash and water.',
           foodIds: ['butternut-squash'],
         },
+        {
+          texture: 'finger',
+          cut: 'patty',
+          text: 'When soy has gone well, steam it through, grind finely and bind with pumpkin into soft patties.',
+          foodIds: ['pumpkin'],
+        },
       ],
       2: [
         {
@@ -262,6 +274,12 @@ export const soyFoods: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Use about ¼ teaspoon of the plain, unsweetened kind as an easy first taste of soy.',
+        },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Once soy has gone well, dunk a soft, steamed apple wedge in it for your baby to hold.',
+          foodIds: ['apple'],
         },
       ],
       2: [

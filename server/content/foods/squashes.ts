@@ -294,6 +294,11 @@ export const squashes: SparseFoodInput[] = [
           text: 'Peel, seed and blend with avocado for a cool, no-cook purée.',
           foodIds: ['avocado'],
         },
+        {
+          texture: 'finger',
+          cut: 'spear',
+          text: 'Quarter lengthwise, remove the peel and seeds, and steam until it crushes easily. Raw spears can snap.',
+        },
       ],
       2: [
         {

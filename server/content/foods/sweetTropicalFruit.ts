@@ -180,6 +180,11 @@ export const sweetTropicalFruit: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Peel, simmer for 10 minutes and push through a sieve to remove the seeds.',
         },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Peel a large, ripe one, scoop out every seed and simmer a wide wedge until very soft.',
+        },
       ],
       2: [
         {

@@ -117,6 +117,12 @@ export const tartFruit: SparseFoodInput[] = [
           text: 'Blend ripe, cored flesh, sieve out the fibers and mix with banana.',
           foodIds: ['banana'],
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Mince ripe flesh to a pulp and bake it with ground oats as soft, moist bars.',
+          foodIds: ['oats'],
+        },
       ],
       2: [
         {

@@ -301,6 +301,12 @@ export const tropicalStaples: SparseFoodInput[] = [
           text: 'Simmer a pinch of finely ground, unsweetened coconut in smooth porridge.',
           foodIds: ['oats'],
         },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Press a pinch, ground very fine, onto a ripe banana spear so that none is left loose.',
+          foodIds: ['banana'],
+        },
       ],
       2: [
         {

@@ -201,6 +201,12 @@ export const tubers: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Peel, boil for 30 minutes and blend with lots of water, as for a thin poi.',
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Boil right through, mash with coconut milk until moist and shape into soft fingers.',
+          foodIds: ['coconut-milk'],
+        },
       ],
       2: [
         {

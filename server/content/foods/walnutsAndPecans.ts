@@ -41,6 +41,12 @@ export const walnutsAndPecans: SparseFoodInput[] = [
           text: 'Grind to a fine meal and stir about ¼ teaspoon into banana purée.',
           foodIds: ['banana'],
         },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'After it has been tasted a few times, turn a banana spear in walnut ground as fine as dust.',
+          foodIds: ['banana'],
+        },
       ],
       2: [
         {
@@ -126,6 +132,12 @@ export const walnutsAndPecans: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Blend to a smooth butter, thin it, and try about ¼ teaspoon in sweet potato.',
+          foodIds: ['sweet-potato'],
+        },
+        {
+          texture: 'finger',
+          cut: 'sprinkle',
+          text: 'Once pecan is familiar, press a moist sweet potato wedge into a little of the fine meal.',
           foodIds: ['sweet-potato'],
         },
       ],

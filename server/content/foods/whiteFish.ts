@@ -117,6 +117,11 @@ export const whiteFish: SparseFoodInput[] = [
           text: 'Steam unsmoked fillet for 6–8 minutes and blend, boned, with leek and potato. Start at about ¼ teaspoon.',
           foodIds: ['leek', 'potato'],
         },
+        {
+          texture: 'finger',
+          cut: 'flaked',
+          text: 'After first tastes, lift a few big, moist flakes from a poached fillet and feel each for bones.',
+        },
       ],
       2: [
         {
@@ -377,6 +382,12 @@ export const whiteFish: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Steam a frozen portion for about 12 minutes, check for bones and blend with pumpkin. Build up from about ¼ teaspoon.',
           foodIds: ['pumpkin'],
+        },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'Once pollock is familiar, mash cooked, boned flakes with potato and shape them into soft sticks.',
+          foodIds: ['potato'],
         },
       ],
       2: [

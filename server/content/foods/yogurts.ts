@@ -42,6 +42,12 @@ export const yogurts: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Start with about ¼ teaspoon of plain, whole-milk yogurt and build up over several days.',
         },
+        {
+          texture: 'finger',
+          cut: 'spear',
+          text: 'After first tastes, dip the end of a ripe banana spear in it and hand it over.',
+          foodIds: ['banana'],
+        },
       ],
       2: [
         {
@@ -124,6 +130,12 @@ export const yogurts: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Loosen a spoonful of the plain, full-fat kind with fruit purée or water.',
         },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Smear a little along a soft sweet potato wedge, where it clings without dripping.',
+          foodIds: ['sweet-potato'],
+        },
       ],
       2: [
         {
@@ -193,6 +205,12 @@ export const yogurts: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Offer a few teaspoons, plain and smooth. It is less tangy than yogurt.',
+        },
+        {
+          texture: 'finger',
+          cut: 'wedge',
+          text: 'Dab a thin coat on a peeled wedge of very ripe peach.',
+          foodIds: ['peach'],
         },
       ],
       2: [
