@@ -212,7 +212,7 @@ export const babyCereals: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Stale puffs turn chewy and stop dissolving, so seal the tub and test one. Don’t hand them out in the car or stroller.',
+      'Puffs wait until about 9 months. Stale ones turn chewy and stop dissolving, so seal the tub and test one. Don’t hand them out in the car or stroller.',
     generalNote:
       'Many brands contain wheat, so they are counted as wheat here, and some add milk or soy. If your label differs, add that brand as your own food with its allergens.',
     reviewerRole: 'dietitian',

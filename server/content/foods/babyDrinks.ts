@@ -99,14 +99,14 @@ export const babyDrinks: SparseFoodInput[] = [
         {
           texture: 'puree',
           cut: 'cup',
-          text: 'Most nutrition still comes from it. Try a few sips from an open cup at the table.',
+          text: 'Most nutrition still comes from it: about 20 fl oz (600 ml) a day in UK advice, and more in US advice. Appetite decides. Try a few sips from an open cup at the table.',
         },
       ],
       3: [
         {
           texture: 'puree',
           cut: 'cup',
-          text: 'Your baby may take less as meals get bigger. Move one daytime feed to a cup.',
+          text: 'Your baby may take less as meals grow. US advice is about 24–32 fl oz (720–960 ml) a day, and UK advice about 13 fl oz (400 ml) from 10 months. Neither is a target. Move one daytime feed to a cup.',
         },
       ],
       4: [
@@ -120,7 +120,7 @@ export const babyDrinks: SparseFoodInput[] = [
     chokingNote:
       'Never put cereal or other food in the bottle, and stay with your baby for the whole feed.',
     generalNote:
-      'This is standard formula, made from cow’s or goat’s milk. Add a soy or prescribed formula as a food of your own. After a reaction, call the doctor the same day, and don’t stop or change formula without their advice.',
+      'This is standard formula, made from cow’s or goat’s milk. Log a soy or prescribed formula under its own name. After a reaction, call the doctor the same day, and don’t stop or change formula without their advice.',
     reviewerRole: 'pediatrician',
   },
   {

@@ -139,7 +139,7 @@ export const breads: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'The traditional heel of bread softens as it is gnawed, and a large gummy piece can break away. Thin, toasted slices are easier to handle.',
+      'The traditional heel of bread softens as it is gnawed, and a large gummy piece can break away. From about 9 months, thin, toasted slices are easier to handle.',
     generalNote:
       'Baguette is saltier than it tastes, so a slice is enough. Seeded ones may carry sesame.',
     reviewerRole: 'dietitian',
@@ -264,7 +264,7 @@ export const breads: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Rolled pinwheels and folded burrito ends make a thick plug of dough. Keep it flat and lightly toasted.',
+      'Rolled pinwheels and folded burrito ends make a thick plug of dough. From about 9 months, serve it flat and lightly toasted.',
     generalNote:
       'Wraps can be high in sodium. Some are made with lard, soy or milk, so check the label for your child’s diet and allergies.',
     reviewerRole: 'dietitian',

@@ -109,7 +109,7 @@ export const condiments: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Choose smooth over whole-grain. A lick of strong mustard can make a child gasp with food in their mouth, so always mix it in.',
+      'From about 9 months, choose smooth over whole-grain. A lick of strong mustard can make a child gasp with food in their mouth, so always mix it in.',
     generalNote:
       'Mustard is a labeled allergen in Europe and Canada, so start small. Honey mustard must wait until 12 months, and some jars contain wheat or egg.',
     reviewerRole: 'dietitian',

@@ -132,7 +132,7 @@ export const cornProducts: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Tortilla chips, tostadas and hard taco shells break into sharp shards and wait until at least age 4. Serve only soft, moistened tortillas.',
+      'Tortilla chips, tostadas and hard taco shells break into sharp shards and wait until at least age 4. Soft, moistened tortillas can start at about 9 months.',
     generalNote:
       'Traditional ones are just corn, water and mineral lime, but some brands blend in wheat.',
     reviewerRole: 'dietitian',

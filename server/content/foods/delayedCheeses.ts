@@ -45,7 +45,7 @@ export const delayedCheeses: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'The rind turns leathery in the oven, and melted cheese sets into a sticky lump. Remove the rind and use a thin layer.',
+      'The rind turns leathery in the oven, and melted cheese sets into a sticky lump. After the first birthday, remove the rind and use a thin layer.',
     generalNote:
       'The same cooked-only rule covers Camembert, ripened goat cheese and soft blue cheese. Just warm or runny is not enough.',
     reviewerRole: 'pediatrician',
@@ -89,7 +89,7 @@ export const delayedCheeses: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'The cubes sold for salads are firm enough to lodge in the throat. Crush them to small crumbs.',
+      'The cubes sold for salads are firm enough to lodge in the throat. From 12 months, crush them to small crumbs.',
     generalNote:
       'Check that it is pasteurized. Sheep and goat milk count as the milk allergen, and traditional feta may be set with animal rennet.',
     reviewerRole: 'dietitian',
@@ -125,7 +125,7 @@ export const delayedCheeses: SparseFoodInput[] = [
     chokingNote:
       'Infection is the concern here, and grating it or cutting off the rind doesn’t help. Offer a pasteurized cheese, grated or in thin strips.',
     generalNote:
-      'Look for “raw milk” or “au lait cru” on the label, and ask at markets. Raw milk, cream and yogurt carry the same risk. If your child has had some, call the doctor about any fever, vomiting or diarrhea, and right away if there is blood.',
+      'Look for “raw milk” or “au lait cru” on the label, and ask at markets. Raw milk, cream and yogurt carry the same risk. France exempts hard, cooked cheeses (Comté, Gruyère and Emmental), while US advice makes no exception. If your child has had some, call the doctor about any fever, vomiting or diarrhea, and right away if there is blood.',
     reviewerRole: 'pediatrician',
   },
 ];

@@ -44,7 +44,7 @@ export const delayedFish: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Toddlers tend to push in a whole stick, and an overbaked crust is sharp. Split them, and glance inside for bones.',
+      'Toddlers tend to push in a whole stick, and an overbaked crust is sharp. From 12 months, split them and glance inside for bones.',
     generalNote:
       'The breading often has egg, milk or soy as well as wheat, so read each box. Most are made of pollock or cod, both low in mercury.',
     reviewerRole: 'dietitian',

@@ -54,7 +54,7 @@ export const driedFruit: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Straight from the box, raisins are a choking hazard until at least age 4, and so are the coated kinds. Cook them soft and mince.',
+      'Straight from the box, raisins are a choking hazard until at least age 4, and so are the coated kinds. From about 9 months, cook them soft and mince.',
     generalNote: 'Their sugar sticks to teeth, so they are better in a meal than as a snack.',
     reviewerRole: 'dietitian',
   },
@@ -194,7 +194,7 @@ export const driedFruit: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Whole dates, chopped dried dates and date energy balls all form a dense, gummy lump. Remove the long pit, cook soft, and mince or blend.',
+      'Whole dates, chopped dried dates and date energy balls all form a dense, gummy lump. From about 9 months, remove the long pit, cook soft, and mince or blend.',
     generalNote: 'They cling to teeth, so serve them with a meal and some water.',
     reviewerRole: 'dietitian',
   },

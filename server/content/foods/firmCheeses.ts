@@ -251,7 +251,7 @@ export const firmCheeses: SparseFoodInput[] = [
     chokingNote:
       'Firm when cold and elastic when melted, it should never be served in cubes or thick layers. Grate or shave it.',
     generalNote:
-      'Traditional Gruyère and Comté are made with raw milk and animal rennet. Look for a version labeled pasteurized, such as most supermarket Swiss or Emmental, which is also lower in salt.',
+      'Traditional Gruyère and Comté are made with raw milk and animal rennet. France exempts them and Emmental from its raw-milk rule for young children, but US advice does not. We suggest a version labeled pasteurized, such as most supermarket Swiss or Emmental, which is also lower in salt.',
     reviewerRole: 'dietitian',
   },
   {

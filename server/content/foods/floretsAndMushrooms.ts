@@ -327,7 +327,7 @@ export const floretsAndMushrooms: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Cooked mushrooms are rubbery and slick, and whole buttons or stems can plug the airway. Slice thinly or mince, and discard shiitake stems.',
+      'Cooked mushrooms are rubbery and slick, and whole buttons or stems can plug the airway. Slice thinly or mince, and discard any tough stems.',
     generalNote:
       'Use cultivated mushrooms and always cook them through. Wild-picked ones are not for young children.',
     reviewerRole: 'dietitian',

@@ -120,14 +120,14 @@ export const milks: SparseFoodInput[] = [
         {
           texture: 'puree',
           cut: 'cup',
-          text: 'Offer pasteurized whole milk in an open or straw cup, about 2 cups over the day.',
+          text: 'Offer pasteurized milk in an open or straw cup, about 2 cups over the day. Choose whole milk until age 2.',
         },
       ],
     },
     chokingNote:
-      'Serve it sitting upright, never from a propped bottle or lying in bed, and don’t thicken a bottle with cereal.',
+      'From 12 months, serve it sitting upright, never from a propped bottle or lying in bed, and don’t thicken a bottle with cereal.',
     generalNote:
-      'More than about 3 cups a day can crowd out iron-rich food. Breastfeeding can carry on alongside for as long as you both like.',
+      'From 24 months, US advice changes to 1% or skim milk, about 2–2½ cups a day. More than about 3 cups a day can crowd out iron-rich food. Breastfeeding can carry on alongside for as long as you both like.',
     reviewerRole: 'pediatrician',
   },
   {

@@ -323,7 +323,7 @@ export const plantFats: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Whole olives are a hazard with or without the pit, and so are rings. Check for pit fragments and mince them until at least age 4.',
+      'Whole olives are a hazard with or without the pit, and so are rings. From 12 months, check for pit fragments and mince them, and keep doing so until at least age 4.',
     generalNote: 'Stuffed olives and tapenade can contain anchovy, almond or cheese.',
     reviewerRole: 'dietitian',
   },

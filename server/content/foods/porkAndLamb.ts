@@ -220,7 +220,7 @@ export const porkAndLamb: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'A whole slice can fold into a wad, and cubes are rubbery. Trim the rind and shred it finely.',
+      'A whole slice can fold into a wad, and cubes are rubbery. After the first birthday, trim the rind and shred it finely.',
     generalNote:
       'Choose lower-sodium cooked ham and heat deli slices until steaming. Prosciutto and other raw cured hams are not for this age. Some hams contain milk, soy or wheat.',
     reviewerRole: 'dietitian',
@@ -261,7 +261,7 @@ export const porkAndLamb: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Crisp bacon breaks into shards, soft fat stretches into strings, and lardons are firm cubes. Mince it finely in every case.',
+      'Crisp bacon breaks into shards, soft fat stretches into strings, and lardons are firm cubes. From 12 months, mince it finely in every case.',
     generalNote: 'Turkey bacon and packs labeled uncured are about as salty.',
     reviewerRole: 'dietitian',
   },
@@ -308,7 +308,7 @@ export const porkAndLamb: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'A round of hot dog fits a child’s airway like a cork. Never serve it whole, in coins or in a bun until at least age 4. Cocktail and veggie sausages are just as risky.',
+      'A round of hot dog fits a child’s airway like a cork. Give none before age 2, and never serve it whole, in coins or in a bun until at least age 4. Cocktail and veggie sausages are just as risky.',
     generalNote: 'Fillers can include milk, soy or wheat, so read the package.',
     reviewerRole: 'pediatrician',
   },

@@ -366,7 +366,7 @@ export const soyFoods: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Thin drinks flow fast, so pour a little at a time and have your toddler sit down to drink.',
+      'Thin drinks flow fast. From 12 months, pour a little at a time and have your toddler sit down to drink.',
     generalNote:
       'In US guidance, fortified soy is the only plant drink that can stand in for dairy. France discourages soy before age 3 because of its isoflavones, so talk with your doctor before making it the daily drink. It is not the same as soy formula.',
     reviewerRole: 'pediatrician',

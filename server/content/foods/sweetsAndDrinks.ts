@@ -31,13 +31,13 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'If you do use it, a faint scrape of runny honey on toast is enough.',
+          text: 'From age 2, a faint scrape of runny honey on toast is enough.',
           foodIds: ['bread'],
         },
       ],
     },
     chokingNote:
-      'A spoonful of thick or set honey is sticky and hard to swallow, and honeycomb forms a waxy lump. Use only a little of the runny kind.',
+      'Give no honey of any kind before 12 months. Even for an older child, a spoonful of thick or set honey is hard to swallow, and honeycomb forms a waxy lump.',
     generalNote:
       'Check bread, cereal, graham crackers and cough syrups for it. If your baby had some before 12 months, call the doctor for advice. Weak sucking, a weak cry, floppiness or trouble breathing needs emergency care.',
     reviewerRole: 'pediatrician',
@@ -123,7 +123,7 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Serve it seated. Small juice box straws and bottle caps can come loose in the mouth.',
+      'If you offer it after 12 months, serve it seated. Small juice box straws and bottle caps can come loose in the mouth.',
     generalNote:
       'Choose pasteurized juice, and water it down if you like. Sipping it from a bottle or at bedtime harms teeth.',
     reviewerRole: 'dietitian',
@@ -187,7 +187,7 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Have your toddler sit down to drink it, and put the carton’s small screw cap out of reach.',
+      'From 12 months, have your toddler sit down to drink it, and put the carton’s small screw cap out of reach.',
     generalNote:
       'It has too little protein to stand in for dairy, so ask the doctor before making it a daily drink. Blends can include nuts, soy or rice.',
     reviewerRole: 'dietitian',
@@ -231,7 +231,7 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Mini eggs, candy-coated pieces, thick chunks and anything with nuts or caramel are hazards until at least age 4. Keep it thin, grated or melted.',
+      'Mini eggs, candy-coated pieces, thick chunks and anything with nuts or caramel are hazards until at least age 4. From age 2, keep it thin, grated or melted.',
     generalNote:
       'Most contains milk and soy lecithin, and even dark bars often have traces of milk, peanut or tree nuts. Read each wrapper.',
     reviewerRole: 'dietitian',

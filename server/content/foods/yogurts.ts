@@ -294,7 +294,7 @@ export const yogurts: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Skip the crunchy toppers and candy mix-ins, and serve tubes thawed, at the table.',
+      'Even from age 2, skip the crunchy toppers and candy mix-ins, and serve tubes thawed, at the table.',
     generalNote:
       'Some contain honey, which must wait until 12 months, or gelatin. Yogurt flavored only with fruit purée isn’t sweetened in this sense.',
     reviewerRole: 'dietitian',
