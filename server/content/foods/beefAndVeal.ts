@@ -18,7 +18,7 @@ export const beefAndVeal: SparseFoodInput[] = [
       'eran malu',
     ],
     group: 'protein',
-    minAgeMonths: 6,
+    minAgeMonths: 4,
     minAgeReason: null,
     allergenIds: [],
     diet: 'omnivore',
@@ -41,7 +41,7 @@ export const beefAndVeal: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'strip',
-          text: 'Mince slow-braised beef very finely, bind it with potato and shape soft, finger-length logs.',
+          text: 'From 6 months, mince slow-braised beef very finely, bind it with potato and shape soft, finger-length logs.',
           foodIds: ['potato'],
         },
       ],

@@ -17,7 +17,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
       'misir',
     ],
     group: 'protein',
-    minAgeMonths: 6,
+    minAgeMonths: 4,
     minAgeReason: null,
     allergenIds: [],
     sourceFoodIds: ['green-lentils'],
@@ -41,7 +41,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'spear',
-          text: 'Cook down to a paste and spread thinly along a soft vegetable stick.',
+          text: 'From 6 months, cook down to a paste and spread thinly along a soft vegetable stick.',
         },
       ],
       2: [
@@ -103,7 +103,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
       'adas',
     ],
     group: 'protein',
-    minAgeMonths: 6,
+    minAgeMonths: 4,
     minAgeReason: null,
     allergenIds: [],
     diet: 'vegan',
@@ -126,7 +126,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'strip',
-          text: 'Mash very soft lentils with sweet potato and bake as moist, finger-length logs.',
+          text: 'From 6 months, mash very soft lentils with sweet potato and bake as moist, finger-length logs.',
           foodIds: ['sweet-potato'],
         },
       ],

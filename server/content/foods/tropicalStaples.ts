@@ -188,7 +188,7 @@ export const tropicalStaples: SparseFoodInput[] = [
       'parachichi',
     ],
     group: 'fruit',
-    minAgeMonths: 6,
+    minAgeMonths: 4,
     minAgeReason: null,
     allergenIds: [],
     diet: 'vegan',
@@ -213,7 +213,7 @@ export const tropicalStaples: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'spear',
-          text: 'Peel and cut a thick spear. A dusting of ground oats makes it easier to hold.',
+          text: 'From 6 months, peel and cut a thick spear. A dusting of ground oats makes it easier to hold.',
           foodIds: ['oats'],
         },
       ],
