@@ -96,8 +96,6 @@ export const cerealGrains: SparseFoodInput[] = [
       'white rice',
       'brown rice',
       'basmati',
-      'baby rice',
-      'rice cereal',
       'riz',
       'jasmine rice',
       'chawal',

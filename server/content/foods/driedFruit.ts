@@ -85,6 +85,12 @@ export const driedFruit: SparseFoodInput[] = [
           cut: 'puree',
           text: 'Simmer pitted prunes for 10 minutes, blend with water until runny and sieve. A teaspoon is plenty.',
         },
+        {
+          texture: 'finger',
+          cut: 'strip',
+          text: 'From 6 months, stir a teaspoon of the sieved purée into thick porridge, and cut soft fingers once it sets.',
+          foodIds: ['oats'],
+        },
       ],
       2: [
         {

@@ -9,7 +9,6 @@ export const flourAndBatters: SparseFoodInput[] = [
       'all-purpose flour',
       'plain flour',
       'whole wheat flour',
-      'spelt flour',
       'farine de blé',
       'atta',
       'maida',

@@ -171,7 +171,6 @@ export const nightshades: SparseFoodInput[] = [
       'tinned tomatoes',
       'crushed tomatoes',
       'passata',
-      'tomato paste',
       'tomato purée',
       'coulis de tomate',
       'tomates concassées',

@@ -229,7 +229,7 @@ export const savoryRoots: SparseFoodInput[] = [
   {
     id: 'radish',
     name: 'Radish',
-    aliases: ['radishes', 'daikon', 'mooli', 'radis', 'rábano', 'fijl'],
+    aliases: ['radishes', 'radis', 'rábano', 'fijl'],
     group: 'vegetable',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -253,8 +253,9 @@ export const savoryRoots: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'spear',
-          text: 'Simmer a peeled baton of daikon for 25 minutes, until it crushes easily.',
+          cut: 'strip',
+          text: 'Simmer until very soft, mash thoroughly with potato and roll into pale pink logs.',
+          foodIds: ['potato'],
         },
       ],
       2: [
@@ -265,9 +266,9 @@ export const savoryRoots: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'spear',
-          text: 'Braise daikon sticks with a slice of ginger until translucent.',
-          foodIds: ['ginger'],
+          cut: 'patty',
+          text: 'Grate, steam until limp and press with mashed carrot into soft, flat cakes.',
+          foodIds: ['carrot'],
         },
       ],
       3: [

@@ -173,7 +173,6 @@ export const squashes: SparseFoodInput[] = [
     name: 'Pumpkin',
     aliases: [
       'canned pumpkin',
-      'kabocha',
       'red kuri squash',
       'potiron',
       'potimarron',
@@ -210,7 +209,7 @@ export const squashes: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'wedge',
-          text: 'From 6 months, steam a peeled crescent of a dense kind, such as kabocha.',
+          text: 'From 6 months, steam a peeled crescent of a dense, sweet kind until it crushes easily.',
         },
       ],
       2: [

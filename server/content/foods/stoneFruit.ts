@@ -156,7 +156,7 @@ export const stoneFruit: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'minced',
-          text: 'Simmer dried apricots for 15 minutes, then mince them into oatmeal.',
+          text: 'Roast pitted halves for 15 minutes, then mince them into oatmeal.',
           foodIds: ['oats'],
         },
       ],
@@ -369,8 +369,8 @@ export const stoneFruit: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Cook to a pulp, mash well and smear over a strip of pancake.',
-          foodIds: ['pancake'],
+          text: 'Pit, cook to a pulp, mash well and smear over a strip of toast.',
+          foodIds: ['bread'],
         },
       ],
       3: [

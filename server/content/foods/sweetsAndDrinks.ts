@@ -272,6 +272,7 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
       'chewing gum',
       'bonbon',
       'sucette',
+      'fruit snacks',
     ],
     group: 'other',
     minAgeMonths: 60,
