@@ -1,0 +1,64 @@
+import { describe, expect, it } from 'vitest';
+import { starterLibrary } from '../../content/index.js';
+import type { FoodInput } from '../../src/content/schemas.js';
+
+const { foods } = starterLibrary;
+const servings = foods.flatMap(({ servingByStage }) => Object.values(servingByStage).flat());
+
+/** The ids of the foods that have no finger serving at 6 months, by reason. */
+const FINGER_FOOD_EXCEPTIONS = {
+  'a piece small enough not to choke on is too small for a fist':
+    'cherry cherry-tomato clementine grape lychee',
+  'only the strained pulp is served': 'passion-fruit pomegranate',
+  'it separates into strings or layers that cling to the palate':
+    'celery endive lettuce onion shallot',
+  'it is a liquid or sauce that goes into other food':
+    'canned-tomato coconut-milk creme-fraiche kefir whole-milk',
+  'it is a ready-made purée': 'fruit-pouch vegetable-puree-jar',
+};
+
+function findFirstFingerServing(food: FoodInput) {
+  return food.servingByStage[1].find(({ texture }) => texture === 'finger');
+}
+
+describe('a stage 1 finger serving', () => {
+  it('exists for every food of that age but seasonings, drinks and the listed exceptions', () => {
+    const exceptionIds = Object.values(FINGER_FOOD_EXCEPTIONS).flatMap((ids) => ids.split(/\s+/));
+
+    const spoonFoodIds = foods
+      .filter((food) => food.minAgeMonths <= 6 && !food.isSeasoning && !food.isStapleDrink)
+      .filter((food) => !findFirstFingerServing(food))
+      .map(({ id }) => id);
+
+    expect(spoonFoodIds.toSorted()).toEqual(exceptionIds.toSorted());
+  });
+
+  it('names 6 months where the food itself can start earlier', () => {
+    const texts = foods
+      .filter(({ minAgeMonths }) => minAgeMonths < 6)
+      .flatMap((food) => findFirstFingerServing(food)?.text ?? []);
+
+    expect(texts.filter((text) => !text.includes('6 months'))).toEqual([]);
+  });
+});
+
+describe('the cut picture', () => {
+  function listTexts(cut: string): string[] {
+    return servings.filter((serving) => serving.cut === cut).map(({ text }) => text);
+  }
+
+  it.each([
+    ['thin_spread', /toast|tartine/i],
+    ['quartered', /quarter|four/i],
+    ['cup', /cup|sip/i],
+  ])('%s has a text that matches %s', (cut, pattern) => {
+    expect(listTexts(cut).filter((text) => !pattern.test(text))).toEqual([]);
+  });
+
+  it('of whole patties has no text that asks for fingers or pieces', () => {
+    const pattern =
+      /\b(fingers|finger-\w+|logs|strips|pieces|bits|bites|break|broken|tear|torn|cut)\b/i;
+
+    expect(listTexts('patty').filter((text) => pattern.test(text))).toEqual([]);
+  });
+});
