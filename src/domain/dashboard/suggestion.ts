@@ -1,6 +1,6 @@
 import type { Food, FoodGroup, FoodLog, Serving } from '@/lib/types';
 import { groupBy, rotateItems, sortByKeys } from '@/utils/collections';
-import { getFood, MAIN_FOOD_GROUPS, type FoodSummary } from '@/domain/foods/catalog';
+import { getFood, type FoodSummary } from '@/domain/foods/catalog';
 import { getEpochDay } from '@/utils/dates';
 import { isFoodTried } from '@/domain/foods/feedingHistory';
 import { isAllergenNotStarted, type FeedingProfile } from '@/domain/foods/feedingProfile';
@@ -22,9 +22,12 @@ export type FoodSuggestion = {
   isLeastOfferedGroup: boolean;
 };
 
+/** The order breaks ties, so that a baby starts with a vegetable and then with sources of iron. */
+const SUGGESTED_GROUPS: FoodGroup[] = ['vegetable', 'protein', 'grain', 'fruit', 'dairy'];
+
 /**
- * Returns every candidate for the next food, best first: by the group's offers in `weekLogs` (the
- * last 7 days), then iron-rich foods, then the simplest first foods. Ties rotate daily.
+ * Returns every candidate for the next food, best first. The groups alternate, starting with the
+ * one that has the fewest offers in `weekLogs` (the last 7 days).
  */
 export function rankSuggestions(
   profile: FeedingProfile,
@@ -33,17 +36,17 @@ export function rankSuggestions(
 ): FoodSuggestion[] {
   const logsByGroup = groupBy(weekLogs, (log) => getFood(profile.catalog, log.foodId).group);
   const countOffers = (group: FoodGroup): number => logsByGroup.get(group)?.length ?? 0;
-  const minOfferCount = Math.min(...MAIN_FOOD_GROUPS.map(countOffers));
-  return sortByKeys(MAIN_FOOD_GROUPS, (group) => [countOffers(group)])
-    .flatMap((group) => rankCandidates(profile, foods, group))
-    .flatMap((food) => {
-      const serving = findServing(profile, food);
-      const isLeastOfferedGroup = countOffers(food.group) === minOfferCount;
-      const verdict = getFoodVerdict(profile, food);
-      return serving && isRecommendable(verdict)
-        ? [{ food, verdict, serving, isLeastOfferedGroup }]
-        : [];
-    });
+  const minOfferCount = Math.min(...SUGGESTED_GROUPS.map(countOffers));
+  const mealFoods = listMealFoods(foods);
+  const rankedSuggestions = sortByKeys(SUGGESTED_GROUPS, (group) => [countOffers(group)]).flatMap(
+    (group) =>
+      rankCandidates(profile, mealFoods, group)
+        .flatMap(
+          (food) => buildSuggestion(profile, food, countOffers(group) === minOfferCount) ?? [],
+        )
+        .map((suggestion, rank) => ({ suggestion, rank })),
+  );
+  return sortByKeys(rankedSuggestions, ({ rank }) => [rank]).map(({ suggestion }) => suggestion);
 }
 
 /** "Show another" appends to `skippedFoodIds`. Once all are skipped, the candidates repeat. */
@@ -55,9 +58,29 @@ export function getSuggestedFood(
   return unskipped ?? suggestions[skippedFoodIds.length % suggestions.length] ?? null;
 }
 
+/** Omits ingredients and treats. Content from release 1.0 has no `mealTypes`, so it is kept whole. */
+function listMealFoods(foods: Food[]): Food[] {
+  const mealFoods = foods.filter(({ mealTypes }) => mealTypes.length > 0);
+  return mealFoods.length > 0 ? mealFoods : foods;
+}
+
+function buildSuggestion(
+  profile: FeedingProfile,
+  food: Food,
+  isLeastOfferedGroup: boolean,
+): FoodSuggestion | null {
+  const serving = findServing(profile, food);
+  const verdict = getFoodVerdict(profile, food);
+  return serving && isRecommendable(verdict)
+    ? { food, verdict, serving, isLeastOfferedGroup }
+    : null;
+}
+
+/** Ranks common foods first, then iron-rich ones, then the simplest. Ties rotate daily. */
 function rankCandidates(profile: FeedingProfile, foods: Food[], group: FoodGroup): Food[] {
   const candidates = foods.filter((food) => food.group === group && isCandidate(profile, food));
   return sortByKeys(rotateItems(candidates, getEpochDay(profile.today)), (food) => [
+    food.isCommon ? 0 : 1,
     food.isIronRich ? 0 : 1,
     food.minAgeMonths,
   ]);
