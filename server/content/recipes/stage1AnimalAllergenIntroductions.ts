@@ -8,6 +8,7 @@ export const stage1AnimalAllergenIntroductions: SparseRecipeInput[] = [
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
+    mealTypes: [],
     baseServings: 2,
     prepMinutes: 20,
     ingredients: [
@@ -30,6 +31,7 @@ export const stage1AnimalAllergenIntroductions: SparseRecipeInput[] = [
     },
     storageNote:
       'Refrigerate the cooked egg for 1 day at most, and boil a new one for later tastes. Mash the avocado fresh.',
+    refrigeratorDays: 1,
     isFreezable: false,
     dishShape: 'puree_bowl',
     color: '#CBD46E',
@@ -43,11 +45,24 @@ export const stage1AnimalAllergenIntroductions: SparseRecipeInput[] = [
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
+    mealTypes: [],
     baseServings: 1,
     prepMinutes: 10,
     ingredients: [
-      { name: 'Plain pasteurized whole-milk yogurt', qty: 60, unit: 'g', foodId: 'yogurt' },
-      { name: 'Ripe peach, peeled and chopped', qty: 40, unit: 'g', foodId: 'peach' },
+      {
+        name: 'Plain pasteurized whole-milk yogurt',
+        qty: 60,
+        unit: 'g',
+        gramsPerCup: 245,
+        foodId: 'yogurt',
+      },
+      {
+        name: 'Ripe peach, peeled and chopped',
+        qty: 40,
+        unit: 'g',
+        gramsPerCup: 160,
+        foodId: 'peach',
+      },
     ],
     steps: [
       'Steam the peach for 4 minutes, press it through a sieve and cool. It should be a fruit your baby has had before.',
@@ -64,6 +79,7 @@ export const stage1AnimalAllergenIntroductions: SparseRecipeInput[] = [
     },
     storageNote:
       'Keep the peach and the yogurt in separate containers in the refrigerator for up to 2 days.',
+    refrigeratorDays: 2,
     isFreezable: false,
     dishShape: 'cup',
     color: '#FBDDB5',
@@ -77,11 +93,12 @@ export const stage1AnimalAllergenIntroductions: SparseRecipeInput[] = [
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
+    mealTypes: [],
     baseServings: 3,
     prepMinutes: 25,
     ingredients: [
       { name: 'Skinless cod fillet', qty: 60, unit: 'g', foodId: 'cod' },
-      { name: 'Potato, peeled and diced', qty: 120, unit: 'g', foodId: 'potato' },
+      { name: 'Potato, peeled and diced', qty: 120, unit: 'g', gramsPerCup: 150, foodId: 'potato' },
       { name: 'Water', qty: 6, unit: 'tbsp', foodId: null },
       { name: 'Olive oil', qty: 1, unit: 'tsp', foodId: 'olive-oil' },
     ],
@@ -100,6 +117,7 @@ export const stage1AnimalAllergenIntroductions: SparseRecipeInput[] = [
     },
     storageNote:
       'Chill for 1 day, or freeze the fish and potato separately in tiny portions for 1 month. Reheat once until steaming.',
+    refrigeratorDays: 1,
     isFreezable: true,
     dishShape: 'puree_bowl',
     color: '#F3E7C4',
@@ -113,6 +131,7 @@ export const stage1AnimalAllergenIntroductions: SparseRecipeInput[] = [
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
+    mealTypes: [],
     baseServings: 3,
     prepMinutes: 20,
     ingredients: [
@@ -122,7 +141,13 @@ export const stage1AnimalAllergenIntroductions: SparseRecipeInput[] = [
         unit: 'g',
         foodId: 'shrimp',
       },
-      { name: 'Carrots, peeled and sliced', qty: 150, unit: 'g', foodId: 'carrot' },
+      {
+        name: 'Carrots, peeled and sliced',
+        qty: 150,
+        unit: 'g',
+        gramsPerCup: 120,
+        foodId: 'carrot',
+      },
       { name: 'Water', qty: 6, unit: 'tbsp', foodId: null },
     ],
     steps: [
@@ -140,6 +165,7 @@ export const stage1AnimalAllergenIntroductions: SparseRecipeInput[] = [
     },
     storageNote:
       'Shrimp paste keeps for 1 day in the refrigerator. Freeze dabs for the next tastes for up to 1 month, and reheat once until steaming.',
+    refrigeratorDays: 1,
     isFreezable: true,
     dishShape: 'puree_bowl',
     color: '#F59E63',

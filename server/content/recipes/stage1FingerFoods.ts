@@ -7,6 +7,7 @@ export const stage1FingerFoods: SparseRecipeInput[] = [
     stage: 1,
     textures: ['finger'],
     audience: 'family',
+    mealTypes: ['lunch', 'dinner', 'snack'],
     baseServings: 3,
     prepMinutes: 35,
     ingredients: [
@@ -25,6 +26,7 @@ export const stage1FingerFoods: SparseRecipeInput[] = [
       4: 'Serve them as oven fries, pinching off any dry tips.',
     },
     storageNote: 'Refrigerate for up to 2 days. Freeze them spread out, then bag for 1 month.',
+    refrigeratorDays: 2,
     isFreezable: true,
     dishShape: 'wedges',
     color: '#EE8F3C',
@@ -38,6 +40,7 @@ export const stage1FingerFoods: SparseRecipeInput[] = [
     stage: 1,
     textures: ['finger'],
     audience: 'family',
+    mealTypes: ['lunch', 'dinner'],
     baseServings: 2,
     prepMinutes: 15,
     ingredients: [
@@ -58,6 +61,7 @@ export const stage1FingerFoods: SparseRecipeInput[] = [
     },
     storageNote:
       'Keeps for 2 days in the refrigerator and is good cold. Thawed florets are too soggy to hold.',
+    refrigeratorDays: 2,
     isFreezable: false,
     dishShape: 'fingers',
     color: '#6FAE4E',
@@ -71,8 +75,10 @@ export const stage1FingerFoods: SparseRecipeInput[] = [
     stage: 1,
     textures: ['finger'],
     audience: 'baby',
+    mealTypes: ['breakfast', 'lunch', 'snack'],
     baseServings: 2,
     prepMinutes: 5,
+    needsCooking: false,
     ingredients: [
       { name: 'Ripe avocados', qty: 0.5, unit: '', foodId: 'avocado' },
       { name: 'Finely ground flaxseed', qty: 1, unit: 'tsp', foodId: 'flaxseed' },
@@ -88,7 +94,8 @@ export const stage1FingerFoods: SparseRecipeInput[] = [
       4: 'Give your toddler a blunt knife to cut a spear into bites.',
     },
     storageNote:
-      'Cut just before the meal. Spare avocado keeps, tightly wrapped, for 1 day in the refrigerator.',
+      'Cut and coat the spears just before the meal, as they brown and turn slimy if stored.',
+    refrigeratorDays: 0,
     isFreezable: false,
     dishShape: 'wedges',
     color: '#B4CC62',
@@ -102,6 +109,7 @@ export const stage1FingerFoods: SparseRecipeInput[] = [
     stage: 1,
     textures: ['finger'],
     audience: 'baby',
+    mealTypes: ['breakfast', 'snack'],
     baseServings: 3,
     prepMinutes: 15,
     ingredients: [
@@ -122,6 +130,7 @@ export const stage1FingerFoods: SparseRecipeInput[] = [
     },
     storageNote:
       'Store in their cooking juice for up to 2 days, refrigerated. They collapse if frozen.',
+    refrigeratorDays: 2,
     isFreezable: false,
     dishShape: 'wedges',
     color: '#E9C67E',
@@ -135,6 +144,7 @@ export const stage1FingerFoods: SparseRecipeInput[] = [
     stage: 1,
     textures: ['finger'],
     audience: 'baby',
+    mealTypes: ['breakfast', 'lunch', 'dinner'],
     baseServings: 2,
     prepMinutes: 10,
     ingredients: [
@@ -155,6 +165,7 @@ export const stage1FingerFoods: SparseRecipeInput[] = [
       4: 'Serve the folded omelet whole and help your toddler cut it up.',
     },
     storageNote: 'Spare strips can be refrigerated for 1 day and eaten cold.',
+    refrigeratorDays: 1,
     isFreezable: false,
     dishShape: 'omelet',
     color: '#F7D560',
@@ -168,11 +179,24 @@ export const stage1FingerFoods: SparseRecipeInput[] = [
     stage: 1,
     textures: ['finger'],
     audience: 'baby',
+    mealTypes: ['lunch', 'dinner', 'snack'],
     baseServings: 6,
     prepMinutes: 50,
     ingredients: [
-      { name: 'Fine quick-cooking polenta', qty: 60, unit: 'g', foodId: 'polenta' },
-      { name: 'Carrot, peeled and finely grated', qty: 60, unit: 'g', foodId: 'carrot' },
+      {
+        name: 'Fine quick-cooking polenta',
+        qty: 60,
+        unit: 'g',
+        gramsPerCup: 160,
+        foodId: 'polenta',
+      },
+      {
+        name: 'Carrot, peeled and finely grated',
+        qty: 60,
+        unit: 'g',
+        gramsPerCup: 110,
+        foodId: 'carrot',
+      },
       { name: 'Water', qty: 330, unit: 'ml', foodId: null },
       { name: 'Olive oil', qty: 2, unit: 'tsp', foodId: 'olive-oil' },
     ],
@@ -190,6 +214,7 @@ export const stage1FingerFoods: SparseRecipeInput[] = [
     },
     storageNote:
       'Keep covered in the refrigerator for 2 days. Polenta weeps when thawed, so skip the freezer.',
+    refrigeratorDays: 2,
     isFreezable: false,
     dishShape: 'fingers',
     color: '#F5C04A',
@@ -203,11 +228,12 @@ export const stage1FingerFoods: SparseRecipeInput[] = [
     stage: 1,
     textures: ['finger'],
     audience: 'baby',
+    mealTypes: ['lunch', 'dinner'],
     baseServings: 8,
     prepMinutes: 25,
     ingredients: [
       { name: 'Ground beef', qty: 160, unit: 'g', foodId: 'ground-beef' },
-      { name: 'Zucchini, finely grated', qty: 80, unit: 'g', foodId: 'zucchini' },
+      { name: 'Zucchini, finely grated', qty: 80, unit: 'g', gramsPerCup: 125, foodId: 'zucchini' },
       {
         name: 'Infant oat cereal, without wheat, milk or soy',
         qty: 4,
@@ -229,6 +255,7 @@ export const stage1FingerFoods: SparseRecipeInput[] = [
     },
     storageNote:
       'Refrigerate for 1 day, or freeze the cooked fingers for 1 month. Steam once more to 165 °F (74 °C) to reheat.',
+    refrigeratorDays: 1,
     isFreezable: true,
     dishShape: 'fingers',
     color: '#A06A45',

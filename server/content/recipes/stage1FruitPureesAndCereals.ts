@@ -7,6 +7,7 @@ export const stage1FruitPureesAndCereals: SparseRecipeInput[] = [
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
+    mealTypes: ['breakfast', 'snack'],
     baseServings: 6,
     prepMinutes: 15,
     ingredients: [
@@ -26,6 +27,7 @@ export const stage1FruitPureesAndCereals: SparseRecipeInput[] = [
     },
     storageNote:
       'Keeps for 2 days in a covered dish in the refrigerator, or for 1 month as frozen cubes.',
+    refrigeratorDays: 2,
     isFreezable: true,
     dishShape: 'puree_bowl',
     color: '#EADF9E',
@@ -39,6 +41,7 @@ export const stage1FruitPureesAndCereals: SparseRecipeInput[] = [
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
+    mealTypes: ['snack'],
     baseServings: 6,
     prepMinutes: 20,
     ingredients: [
@@ -59,6 +62,7 @@ export const stage1FruitPureesAndCereals: SparseRecipeInput[] = [
     },
     storageNote:
       'Refrigerate for up to 2 days. It stays slightly soft in the freezer, where it keeps for 1 month.',
+    refrigeratorDays: 2,
     isFreezable: true,
     dishShape: 'ramekin',
     color: '#A9744A',
@@ -72,6 +76,7 @@ export const stage1FruitPureesAndCereals: SparseRecipeInput[] = [
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
+    mealTypes: ['breakfast'],
     baseServings: 1,
     prepMinutes: 5,
     ingredients: [
@@ -96,6 +101,7 @@ export const stage1FruitPureesAndCereals: SparseRecipeInput[] = [
       4: 'It is still a handy source of iron. Make a bigger bowl and add the banana finely diced.',
     },
     storageNote: 'Make it fresh each time, and throw away whatever is left in the bowl.',
+    refrigeratorDays: 0,
     isFreezable: false,
     dishShape: 'porridge',
     color: '#EEDDA8',
@@ -109,6 +115,7 @@ export const stage1FruitPureesAndCereals: SparseRecipeInput[] = [
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
+    mealTypes: ['breakfast', 'snack'],
     baseServings: 6,
     prepMinutes: 15,
     ingredients: [
@@ -129,6 +136,7 @@ export const stage1FruitPureesAndCereals: SparseRecipeInput[] = [
     },
     storageNote:
       'Use within 2 days from the refrigerator, or freeze some of the summer for up to 1 month.',
+    refrigeratorDays: 2,
     isFreezable: true,
     dishShape: 'puree_bowl',
     color: '#F8B15A',
@@ -142,10 +150,11 @@ export const stage1FruitPureesAndCereals: SparseRecipeInput[] = [
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
+    mealTypes: ['snack'],
     baseServings: 4,
     prepMinutes: 10,
     ingredients: [
-      { name: 'Frozen mango chunks', qty: 160, unit: 'g', foodId: 'mango' },
+      { name: 'Frozen mango chunks', qty: 160, unit: 'g', gramsPerCup: 165, foodId: 'mango' },
       { name: 'Unsweetened coconut milk', qty: 2, unit: 'tbsp', foodId: 'coconut-milk' },
       { name: 'Water', qty: 1, unit: 'tbsp', foodId: null },
     ],
@@ -162,6 +171,7 @@ export const stage1FruitPureesAndCereals: SparseRecipeInput[] = [
     },
     storageNote:
       'Chill for up to 2 days or freeze for 1 month. Whisk after thawing if the coconut has separated.',
+    refrigeratorDays: 2,
     isFreezable: true,
     dishShape: 'ramekin',
     color: '#FBC54E',
@@ -175,11 +185,18 @@ export const stage1FruitPureesAndCereals: SparseRecipeInput[] = [
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
+    mealTypes: ['breakfast'],
     baseServings: 6,
     prepMinutes: 40,
     ingredients: [
-      { name: 'Hulled millet, rinsed', qty: 40, unit: 'g', foodId: 'millet' },
-      { name: 'Ripe red plums, pitted and chopped', qty: 150, unit: 'g', foodId: 'plum' },
+      { name: 'Hulled millet, rinsed', qty: 40, unit: 'g', gramsPerCup: 200, foodId: 'millet' },
+      {
+        name: 'Ripe red plums, pitted and chopped',
+        qty: 150,
+        unit: 'g',
+        gramsPerCup: 165,
+        foodId: 'plum',
+      },
       { name: 'Water', qty: 300, unit: 'ml', foodId: null },
       { name: 'Canola oil', qty: 1, unit: 'tsp', foodId: 'canola-oil' },
     ],
@@ -196,6 +213,7 @@ export const stage1FruitPureesAndCereals: SparseRecipeInput[] = [
     },
     storageNote:
       'Refrigerate for 2 days or freeze for 1 month, and reheat once with extra water until steaming.',
+    refrigeratorDays: 2,
     isFreezable: true,
     dishShape: 'porridge',
     color: '#DB9A96',
@@ -209,8 +227,10 @@ export const stage1FruitPureesAndCereals: SparseRecipeInput[] = [
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
+    mealTypes: ['breakfast', 'snack'],
     baseServings: 3,
     prepMinutes: 5,
+    needsCooking: false,
     ingredients: [
       { name: 'Very ripe cantaloupe', qty: 100, unit: 'g', foodId: 'cantaloupe' },
       { name: 'Ripe avocado', qty: 50, unit: 'g', foodId: 'avocado' },
@@ -227,6 +247,7 @@ export const stage1FruitPureesAndCereals: SparseRecipeInput[] = [
     },
     storageNote:
       'Refrigerate right away, tightly covered, and use within 1 day, before it darkens. It does not freeze well.',
+    refrigeratorDays: 1,
     isFreezable: false,
     dishShape: 'cup',
     color: '#C9D276',

@@ -8,8 +8,10 @@ export const stage1PlantAllergenIntroductions: SparseRecipeInput[] = [
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
+    mealTypes: [],
     baseServings: 1,
     prepMinutes: 5,
+    needsCooking: false,
     ingredients: [
       {
         name: 'Smooth unsalted, unsweetened peanut butter',
@@ -34,6 +36,7 @@ export const stage1PlantAllergenIntroductions: SparseRecipeInput[] = [
       4: 'Start at ¼ tsp, checking with the doctor first for severe eczema or egg allergy. Keep thinning it: spoonfuls and whole peanuts are choking risks.',
     },
     storageNote: 'Mix a fresh bowl each time, and discard anything uneaten.',
+    refrigeratorDays: 0,
     isFreezable: false,
     dishShape: 'puree_bowl',
     color: '#E0B878',
@@ -47,12 +50,19 @@ export const stage1PlantAllergenIntroductions: SparseRecipeInput[] = [
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
+    mealTypes: [],
     baseServings: 2,
     prepMinutes: 10,
     ingredients: [
       { name: 'Fine semolina or plain farina', qty: 1, unit: 'tbsp', foodId: 'semolina' },
       { name: 'Water', qty: 120, unit: 'ml', foodId: null },
-      { name: 'Smooth unsweetened applesauce', qty: 60, unit: 'g', foodId: 'applesauce' },
+      {
+        name: 'Smooth unsweetened applesauce',
+        qty: 60,
+        unit: 'g',
+        gramsPerCup: 245,
+        foodId: 'applesauce',
+      },
     ],
     steps: [
       'Bring the water to a simmer and rain in the semolina, whisking. Cook for 4 minutes, until creamy, then cool.',
@@ -68,6 +78,7 @@ export const stage1PlantAllergenIntroductions: SparseRecipeInput[] = [
     },
     storageNote:
       'The cooked semolina keeps for 2 days, refrigerated. Whisk in hot water to smooth it out again.',
+    refrigeratorDays: 2,
     isFreezable: false,
     dishShape: 'porridge',
     color: '#F1DFA9',
@@ -81,11 +92,18 @@ export const stage1PlantAllergenIntroductions: SparseRecipeInput[] = [
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
+    mealTypes: [],
     baseServings: 2,
     prepMinutes: 20,
     ingredients: [
       { name: 'Smooth unsalted tahini', qty: 3, unit: 'tsp', foodId: 'tahini' },
-      { name: 'Sweet potato, peeled and cubed', qty: 100, unit: 'g', foodId: 'sweet-potato' },
+      {
+        name: 'Sweet potato, peeled and cubed',
+        qty: 100,
+        unit: 'g',
+        gramsPerCup: 135,
+        foodId: 'sweet-potato',
+      },
       { name: 'Water', qty: 4, unit: 'tbsp', foodId: null },
     ],
     steps: [
@@ -103,6 +121,7 @@ export const stage1PlantAllergenIntroductions: SparseRecipeInput[] = [
     },
     storageNote:
       'Refrigerate the sauce and the purée apart for up to 2 days. The purée also freezes for 1 month.',
+    refrigeratorDays: 2,
     isFreezable: true,
     dishShape: 'puree_bowl',
     color: '#EDA25A',
@@ -116,12 +135,13 @@ export const stage1PlantAllergenIntroductions: SparseRecipeInput[] = [
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
+    mealTypes: [],
     baseServings: 1,
     prepMinutes: 10,
     ingredients: [
       { name: 'Smooth almond butter, almonds only', qty: 1.5, unit: 'tsp', foodId: 'almond' },
       { name: 'Water', qty: 3, unit: 'tsp', foodId: null },
-      { name: 'Ripe pear, peeled and diced', qty: 60, unit: 'g', foodId: 'pear' },
+      { name: 'Ripe pear, peeled and diced', qty: 60, unit: 'g', gramsPerCup: 160, foodId: 'pear' },
     ],
     steps: [
       'Steam the pear for 5 minutes and mash it smooth. Use it only if pear is already on your baby’s menu.',
@@ -138,6 +158,7 @@ export const stage1PlantAllergenIntroductions: SparseRecipeInput[] = [
     },
     storageNote:
       'Unserved pear and thinned almond butter keep for 2 days in the refrigerator, in separate dishes.',
+    refrigeratorDays: 2,
     isFreezable: false,
     dishShape: 'puree_bowl',
     color: '#E2C898',
@@ -151,6 +172,7 @@ export const stage1PlantAllergenIntroductions: SparseRecipeInput[] = [
     stage: 1,
     textures: ['puree'],
     audience: 'baby',
+    mealTypes: [],
     baseServings: 2,
     prepMinutes: 10,
     ingredients: [
@@ -173,6 +195,7 @@ export const stage1PlantAllergenIntroductions: SparseRecipeInput[] = [
     },
     storageNote:
       'Cover and refrigerate both parts for up to 2 days. Freezing makes silken tofu spongy.',
+    refrigeratorDays: 2,
     isFreezable: false,
     dishShape: 'ramekin',
     color: '#FAD374',
