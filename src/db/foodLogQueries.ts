@@ -5,14 +5,21 @@ import type { FoodLog } from '@/lib/types';
 
 /** Returns one aggregate per logged food, most recently offered first. */
 export function selectLogAggregates(database: Queryable, babyId: string): Promise<LogAggregate[]> {
-  // With a single max(), SQLite takes the bare columns `local_date` and `liking` from that row.
+  // With a single max(), SQLite takes the bare column `local_date` from that row.
   return selectJson(
     database,
     `SELECT json_object(
        'foodId', food_id,
        'offerCount', count(*),
        'eatenCount', sum(amount <> 'none'),
-       'latestLog', json_object('eatenAt', max(eaten_at), 'date', local_date, 'liking', liking),
+       'latestLog', json_object('eatenAt', max(eaten_at), 'date', local_date),
+       'latestLiking', (
+         SELECT liking
+         FROM food_logs INDEXED BY food_logs_with_liking
+         WHERE baby_id = logs.baby_id AND food_id = logs.food_id AND NOT deleted AND has_liking
+         ORDER BY eaten_at DESC
+         LIMIT 1
+       ),
        'lastToleratedAt', (
          SELECT eaten_at
          FROM food_logs

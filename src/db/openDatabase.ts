@@ -12,6 +12,7 @@ import { reactionPhotosMigration } from '@/db/migrations/005ReactionPhotos';
 import { dishesMigration } from '@/db/migrations/006Dishes';
 import { triedReportsMigration } from '@/db/migrations/007TriedReports';
 import { mealPlansMigration } from '@/db/migrations/008MealPlans';
+import { importedLogsMigration } from '@/db/migrations/009ImportedLogs';
 
 /** Append only. SQLite's `user_version` holds the number of migrations applied. */
 const MIGRATIONS = [
@@ -23,6 +24,7 @@ const MIGRATIONS = [
   dishesMigration,
   triedReportsMigration,
   mealPlansMigration,
+  importedLogsMigration,
 ];
 
 export function getDatabaseName(userId: string): string {

@@ -1,9 +1,10 @@
 import type { LogEntry } from '@/domain/logging/meals';
+import { readFoodValues } from '@/domain/logging/recordedValues';
 import { getSymptomLabel } from '@/domain/reactions/symptoms';
 import { getTreatmentLabel } from '@/domain/reactions/treatments';
 import type { ReportedReaction, ReportPhoto } from '@/domain/reports/reportedReactions';
 import type { Reaction } from '@/lib/types';
-import { getLogDate } from '@/utils/dates';
+import { getLogDate, hasTimeOfDay } from '@/utils/dates';
 import type { DateFormatter } from '@/utils/formatDate';
 import { formatMemberName } from '@/utils/formatMember';
 import { formatMinutes } from '@/utils/formatMinutes';
@@ -29,8 +30,10 @@ function renderRow(title: string, value: Html | string | null): Html {
 }
 
 function renderFood({ food, log }: LogEntry): Html {
+  const { amount } = readFoodValues(log);
+  const amountText = amount ? AMOUNT_LABELS[amount].toLowerCase() : 'not recorded';
   return html`<div>
-    <b><bdi>${food.name}</bdi></b> · Amount: ${AMOUNT_LABELS[log.amount].toLowerCase()}
+    <b><bdi>${food.name}</bdi></b> · Amount: ${amountText}
     ${food.allergenIds.length > 0 && `· Contains ${formatAllergenList(food.allergenIds)}`}
     ${food.status === 'unknown' && '· Allergens unknown'}
   </div>`;
@@ -40,13 +43,13 @@ function renderFoodRow(title: string, entries: LogEntry[]): Html | false {
   return entries.length > 0 && renderRow(title, html`${entries.map(renderFood)}`);
 }
 
-function formatOnset(
-  { reactionOnsetAt, delayMinutes }: ReportedReaction,
-  formatInstant: FormatInstant,
-): string | null {
-  if (reactionOnsetAt === null || delayMinutes === null) return null;
+function formatOnset(reaction: ReportedReaction, formatInstant: FormatInstant): string | null {
+  const { reactionOnsetAt, delayMinutes } = reaction;
+  if (reactionOnsetAt === null || reactionOnsetAt < reaction.eatenAt) return null;
+  if (delayMinutes === null) return formatInstant(reactionOnsetAt);
   if (delayMinutes === 0) return 'During the meal';
-  return `${formatMinutes(delayMinutes)} after the meal (${formatInstant(reactionOnsetAt)})`;
+  const delayText = `${formatMinutes(delayMinutes)} after the meal`;
+  return hasTimeOfDay(reaction) ? `${delayText} (${formatInstant(reactionOnsetAt)})` : delayText;
 }
 
 function formatReporter({ reporter, reportedByUserId }: ReportedReaction): string | null {
@@ -87,13 +90,17 @@ function renderRecord(reaction: ReportedReaction, { formatDate, formatTime }: Da
     return `${formatDate(date)}, ${formatTime(instant, utcOffsetMinutes)}`;
   }
 
+  const mealTime = hasTimeOfDay(reaction)
+    ? formatInstant(reaction.eatenAt)
+    : `${formatDate(reaction.date)}, time not recorded`;
+
   return html`<section class="record">
     <h3>
       ${renderSeverity(reaction.worstReaction)} · ${renderNames(entries.map(({ food }) => food))}
     </h3>
     <table>
       ${[
-        renderRow('Meal', formatInstant(reaction.eatenAt)),
+        renderRow('Meal', mealTime),
         renderFoodRow('Suspected', entries),
         renderFoodRow('Ruled out by family', ruledOutEntries),
         renderFoodRow('Also in the meal', unmarkedEntries),

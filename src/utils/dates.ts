@@ -4,12 +4,22 @@ import { daysInWeek, millisecondsInDay, millisecondsInMinute } from 'date-fns/co
 import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
+import type { UnrecordedField } from '@/lib/types';
 
 /** A calendar date as `YYYY-MM-DD`. String comparison gives chronological order. */
 export type IsoDate = string;
 
 /** An instant with the UTC offset (east positive) of the location where it was logged. */
 export type LogTime = { eatenAt: string; utcOffsetMinutes: number };
+
+/** The time of a log or meal, of which an import may have recorded only the date. */
+export type RecordedTime = LogTime & { unrecordedFields?: UnrecordedField[] };
+
+export function hasTimeOfDay({
+  unrecordedFields,
+}: Pick<RecordedTime, 'unrecordedFields'>): boolean {
+  return !unrecordedFields?.includes('time');
+}
 
 /** Returns the calendar date of `date` in the device's time zone. */
 export function toIsoDate(date: Date): IsoDate {

@@ -3,9 +3,10 @@ import {
   countDaysBetween,
   getLogDate,
   getUtcOffsetMinutes,
+  hasTimeOfDay,
   toWallClock,
   type IsoDate,
-  type LogTime,
+  type RecordedTime,
 } from './dates';
 
 interface DateLocale {
@@ -31,7 +32,7 @@ export interface DateFormatter {
   /** Returns the wall clock time at `utcOffsetMinutes`. */
   formatTime(instant: string, utcOffsetMinutes: number): string;
   /** Returns the relative date and the time at the location of the log. */
-  formatLogTime(log: LogTime): string;
+  formatLogTime(log: RecordedTime): string;
   /** Returns the relative date and the time in the device's time zone. */
   formatInstant(instant: string): string;
 }
@@ -71,8 +72,11 @@ export function createDateFormatter(locale: DateLocale, today: IsoDate): DateFor
     return timeFormat.format(toWallClock(instant, utcOffsetMinutes));
   }
 
-  function formatLogTime(log: LogTime): string {
-    return `${formatRelativeDate(getLogDate(log))}, ${formatTime(log.eatenAt, log.utcOffsetMinutes)}`;
+  function formatLogTime(log: RecordedTime): string {
+    const time = hasTimeOfDay(log)
+      ? formatTime(log.eatenAt, log.utcOffsetMinutes)
+      : 'time not recorded';
+    return `${formatRelativeDate(getLogDate(log))}, ${time}`;
   }
 
   function formatInstant(instant: string): string {

@@ -6,6 +6,7 @@ import {
   REVIEWER_ROLE_LABELS,
   TEXTURE_LABELS,
 } from './labels';
+import { capitalizeText } from './text';
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -41,6 +42,15 @@ export function formatLogSummary({
   liking,
   form,
   amount,
-}: Pick<FoodLog, 'liking' | 'form' | 'amount'>): string {
-  return `${LIKING_LABELS[liking]} · ${TEXTURE_LABELS[form]} · ${AMOUNT_LABELS[amount]}`;
+}: { [Field in 'liking' | 'form' | 'amount']: FoodLog[Field] | null }): string {
+  const entries = Object.entries({
+    liking: liking && LIKING_LABELS[liking],
+    texture: form && TEXTURE_LABELS[form],
+    amount: amount && AMOUNT_LABELS[amount],
+  });
+  const labels = entries.flatMap(([, label]) => label ?? []);
+  const missingNames = entries.filter(([, label]) => label === null).map(([name]) => name);
+  if (missingNames.length > 0)
+    labels.push(`${capitalizeText(formatList(missingNames))} not recorded`);
+  return labels.join(' · ');
 }

@@ -11,3 +11,7 @@ export function sanitizeText(text: string): string {
 export function countCharacters(text: string): number {
   return Array.from(sanitizeText(text)).length;
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

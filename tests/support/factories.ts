@@ -67,6 +67,8 @@ export function buildFoodLog(overrides: Partial<FoodLog> = {}): FoodLog {
     note: null,
     recipeId: null,
     dishId: null,
+    unrecordedFields: [],
+    importMetadata: null,
     reportedByUserId: null,
     createdByUserId: null,
     updatedAt: UPDATED_AT,

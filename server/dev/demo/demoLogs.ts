@@ -90,6 +90,8 @@ function buildMealLogs(babyId: string, { dayIndex, eatenAt, offers }: Meal): Foo
     note: null,
     recipeId: null,
     dishId: null,
+    unrecordedFields: [],
+    importMetadata: null,
     reportedByUserId: null,
     createdByUserId: null,
     updatedAt: eatenAt.toISOString(),

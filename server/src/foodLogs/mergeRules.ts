@@ -3,6 +3,7 @@ import { getUnion } from '../records/mergeValues.js';
 import { mergeTexts } from '../shared/notes.js';
 import { listDifferingFields } from '../records/record.js';
 import { applySeverityFloor, getWorstReaction, hasReaction } from '../shared/severity.js';
+import { resolveImportConflict } from './importConflicts.js';
 import type { FoodLog } from './schemas.js';
 
 const REACTION_FIELDS = [
@@ -53,6 +54,9 @@ function resetRulingOfOtherFood(
 }
 
 function applyLogRules(merged: FoodLog, stored: Side<FoodLog>, pushed: Side<FoodLog>): FoodLog {
+  const winner = resolveImportConflict(stored, pushed);
+  if (winner) return winner;
+
   let log = merged;
   for (const applyRule of [keepUnseenReaction, resetRulingOfOtherFood]) {
     log = applyRule(log, stored, pushed);
@@ -68,6 +72,7 @@ export const foodLogMergeRules: MergeRules<FoodLog> = {
     treatments: getUnion,
     note: mergeTexts,
     reactionNote: mergeTexts,
+    unrecordedFields: (stored, pushed) => stored.filter((field) => pushed.includes(field)),
   },
   linkedFields: [['eatenAt', 'utcOffsetMinutes']],
   applyRecordRules: applyLogRules,

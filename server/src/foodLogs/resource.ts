@@ -1,7 +1,9 @@
 import type { ErrorBody } from '../http/errors.js';
 import { createValidationErrorBody } from '../http/validation.js';
 import type { SyncedResource, Write } from '../records/resource.js';
+import { listUnrecordedFields } from '../shared/importedLogs.js';
 import { hasReaction } from '../shared/severity.js';
+import { getMergedUpdatedAt } from './importConflicts.js';
 import { foodLogMergeRules } from './mergeRules.js';
 import { firstNotesSchema, foodLogKeySchema, foodLogSchema, type FoodLog } from './schemas.js';
 import { listNewSuspects } from './suspects.js';
@@ -43,6 +45,9 @@ function getLogServerFields(write: Write<FoodLog>): Partial<FoodLog> {
     createdByUserId: stored ? stored.createdByUserId : getAuthorId(write, pushed.createdByUserId),
     reportedByUserId: getReporterId(write),
     isRuledOut: resolved.isRuledOut && !hasReaction(resolved),
+    // Release 1.0 edits a value without removing it from this list.
+    unrecordedFields: listUnrecordedFields(resolved),
+    updatedAt: getMergedUpdatedAt(write),
   };
 }
 
@@ -72,6 +77,8 @@ export const foodLogResource: SyncedResource<FoodLog> = {
     note: ['note', 'text'],
     recipeId: ['recipe_id', 'text'],
     dishId: ['dish_id', 'text'],
+    unrecordedFields: ['unrecorded_fields', 'text[]'],
+    importMetadata: ['import_metadata', 'jsonb'],
     createdByUserId: ['created_by_user_id', 'uuid'],
     reportedByUserId: ['reported_by_user_id', 'uuid'],
     updatedAt: ['updated_at', 'timestamptz'],

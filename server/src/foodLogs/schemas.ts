@@ -2,6 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { textureSchema } from '../content/vocabulary.js';
 import { recipeIdSchema } from '../favorites/schemas.js';
 import { createArraySchema, instantSchema, textSchema, uuidSchema } from '../http/schemas.js';
+import { MAX_IMPORT_KEY_COUNT, UNRECORDED_FIELDS } from '../shared/importedLogs.js';
 import { MAX_MERGED_NOTE_LENGTH, MAX_NOTE_LENGTH } from '../shared/notes.js';
 import { REACTIONS, SYMPTOM_RULES, type SymptomId } from '../shared/severity.js';
 
@@ -40,6 +41,17 @@ const firstNoteSchema = z.string().max(MAX_NOTE_LENGTH).nullable();
 
 export const firstNotesSchema = z.object({ note: firstNoteSchema, reactionNote: firstNoteSchema });
 
+const unrecordedFieldSchema = z.enum(UNRECORDED_FIELDS).openapi('UnrecordedField');
+
+const importMetadataSchema = z.object({
+  source: z.enum(['huckleberry', 'nara', 'spoonlet', 'spreadsheet']).openapi('ImportSource'),
+  importedAt: instantSchema.describe("Equals the log's updatedAt until a parent changes the log."),
+  keys: createArraySchema(uuidSchema, MAX_IMPORT_KEY_COUNT).describe(
+    'Identify the entries of the file that the log stands for, whichever baby has it.',
+  ),
+  hasReaction: z.boolean().describe('Whether the file gave a reaction.'),
+});
+
 export const foodLogKeySchema = z.object({ id: uuidSchema });
 
 export const foodLogSchema = foodLogKeySchema
@@ -77,6 +89,10 @@ export const foodLogSchema = foodLogKeySchema
       .nullable()
       .default(null)
       .describe('The custom food, on its own log and on those of its ingredients.'),
+    unrecordedFields: createArraySchema(unrecordedFieldSchema, UNRECORDED_FIELDS.length)
+      .default([])
+      .describe('The values that an imported file lacked. Their fields hold placeholders.'),
+    importMetadata: importMetadataSchema.nullable().default(null),
     createdByUserId: uuidSchema
       .nullable()
       .describe('Set by the server on creation. Null once that account is deleted.'),

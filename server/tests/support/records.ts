@@ -127,6 +127,8 @@ export function buildFoodLog(overrides: Partial<FoodLog> = {}): FoodLog {
     note: null,
     recipeId: null,
     dishId: null,
+    unrecordedFields: [],
+    importMetadata: null,
     reportedByUserId: null,
     createdByUserId: null,
     updatedAt: DEFAULT_INSTANT,

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/buttons/IconButton';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import { listMealItems, listMealNotes, type Meal } from '@/domain/logging/meals';
 import { useAuthorName } from '@/hooks/caregivers/useAuthorName';
+import { hasTimeOfDay } from '@/utils/dates';
 import type { DateFormatter } from '@/utils/formatDate';
 import { MealItemRow } from './MealItemRow';
 import { MealReactionRow } from './MealReactionRow';
@@ -25,7 +26,7 @@ export function DiaryMeal({ meal, dateFormatter }: DiaryMealProps): ReactElement
   const openLogSheet = useOpenLogSheet();
   const getAuthorName = useAuthorName();
   const { formatTime, formatLogTime } = dateFormatter;
-  const timeText = formatTime(meal.eatenAt, meal.utcOffsetMinutes);
+  const timeText = hasTimeOfDay(meal) ? formatTime(meal.eatenAt, meal.utcOffsetMinutes) : null;
   const authorName = getAuthorName(meal.entries[0].log.createdByUserId);
   const items = listMealItems(meal);
 
@@ -35,7 +36,7 @@ export function DiaryMeal({ meal, dateFormatter }: DiaryMealProps): ReactElement
         <View className="-mr-3 flex-row items-center">
           <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
             <AppText role="heading" variant="item">
-              {timeText}
+              {timeText ?? 'Time not recorded'}
             </AppText>
             {authorName !== null && (
               <AppText variant="caption" color="muted" className="shrink">
@@ -46,7 +47,7 @@ export function DiaryMeal({ meal, dateFormatter }: DiaryMealProps): ReactElement
           <IconButton
             variant="plain"
             icon="ellipsis-horizontal"
-            label={`Edit or delete the ${timeText} meal`}
+            label={`Edit or delete the ${timeText ?? meal.entries[0].food.name} meal`}
             onPress={() =>
               openOverlay(<LogActionsSheet title={formatLogTime(meal)} logIds={meal.logIds} />)
             }

@@ -7,6 +7,7 @@ import { ReactionBadge } from '@/components/reactions/ReactionBadge';
 import { AppText } from '@/components/ui/display/AppText';
 import type { MealItem } from '@/domain/logging/mealItems';
 import type { Meal } from '@/domain/logging/meals';
+import { readFoodValues } from '@/domain/logging/recordedValues';
 import { getWorstReaction } from '@/domain/reactions/reactions';
 import { openFoodDetail } from '@/lib/navigation';
 import { formatLogSummary } from '@/utils/formatText';
@@ -23,6 +24,7 @@ export function MealItemRow({ meal, item }: MealItemRowProps): ReactElement {
     .map(({ food }) => food.name);
   const [firstEntry = meal.entries[0]] = entries;
   const { log, recipe } = entries.find(({ food }) => food.id === item.key) ?? firstEntry;
+  const values = readFoodValues(log);
 
   function openItem(): void {
     if (recipe) router.navigate(`/recipes/${recipe.id}`);
@@ -47,10 +49,10 @@ export function MealItemRow({ meal, item }: MealItemRowProps): ReactElement {
           <AppText variant="caption">{ingredientNames.join(', ')}</AppText>
         )}
         <AppText variant="caption" color="muted">
-          {formatLogSummary(log)}
+          {formatLogSummary(values)}
         </AppText>
       </View>
-      <LikingFace liking={log.liking} size={28} />
+      {values.liking && <LikingFace liking={values.liking} size={28} />}
     </Pressable>
   );
 }

@@ -12,8 +12,9 @@ import {
   listFoodValues,
   updateAllFoods,
 } from '@/domain/logging/foodValues';
-import type { FoodValues, MealDraft } from '@/domain/logging/mealDraft';
+import type { MealDraft } from '@/domain/logging/mealDraft';
 import type { ItemSources, MealItem } from '@/domain/logging/mealItems';
+import type { FoodValues } from '@/domain/logging/recordedValues';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { formatList } from '@/utils/formatText';
 import { LIKING_LABELS } from '@/utils/labels';
@@ -36,6 +37,9 @@ export function FoodValuesFields({
   const foodValues = listFoodValues(draft);
   const isPerFood = items.length > 1 && (isPerFoodRequested || hasDifferingFoods(draft));
   const isShared = items.length > 1 && !isPerFood;
+  const likingHint = foodValues.every(({ liking }) => liking === null) ? 'Not recorded' : undefined;
+  const isServingMissing = foodValues.some(({ form, amount }) => form === null || amount === null);
+  const servingHint = isServingMissing ? 'Not recorded where nothing is selected' : undefined;
 
   function changeItem(item: MealItem, changes: Partial<FoodValues>): void {
     setIsPerFoodRequested(true);
@@ -46,7 +50,7 @@ export function FoodValuesFields({
     <>
       <FormField
         label="How did it go?"
-        hint={isShared ? formatList(items.map(({ name }) => name)) : undefined}
+        hint={isShared ? formatList(items.map(({ name }) => name)) : likingHint}
       >
         {isPerFood ? (
           <RowGroup>
@@ -80,7 +84,7 @@ export function FoodValuesFields({
       </FormField>
       <FormField
         label="Texture and amount"
-        hint={isPerFood ? 'For the whole meal. A refused food keeps its amount.' : undefined}
+        hint={isPerFood ? 'For the whole meal. A refused food keeps its amount.' : servingHint}
       >
         <ServingControls
           foodValues={foodValues}

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/display/AppText';
 import { Icon } from '@/components/ui/display/Icon';
 import { createOptions } from '@/components/ui/forms/option';
 import { getSelectionClasses } from '@/components/ui/forms/selectionClasses';
-import type { FoodValues } from '@/domain/logging/mealDraft';
+import type { FoodValues } from '@/domain/logging/recordedValues';
 import { formatLogSummary } from '@/utils/formatText';
 import { LIKING_LABELS } from '@/utils/labels';
 import { LikingFace } from './LikingFace';

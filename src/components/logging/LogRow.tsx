@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/layout/Card';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import type { LogEntry } from '@/domain/logging/meals';
+import { readFoodValues } from '@/domain/logging/recordedValues';
 import { hasReaction } from '@/domain/reactions/reactions';
 import { useAuthorName } from '@/hooks/caregivers/useAuthorName';
 import type { DateFormatter } from '@/utils/formatDate';
@@ -31,16 +32,17 @@ export function LogRow({
   const authorName = getAuthorName(log.createdByUserId);
   const reporterName = getAuthorName(log.reportedByUserId);
   const timeText = dateFormatter.formatLogTime(log);
+  const values = readFoodValues(log);
 
   return (
     <SwipeableLog logIds={[log.id]}>
       <Card padding="none" className="flex-row items-center gap-3 py-3 pl-3.5 pr-1">
-        <LikingFace liking={log.liking} size={32} />
+        {values.liking && <LikingFace liking={values.liking} size={32} />}
         <View accessible className="flex-1 gap-0.5">
           {showsFood && <AppText variant="item">{food.name}</AppText>}
           <AppText variant={showsFood ? 'caption' : 'label'}>{timeText}</AppText>
           <AppText variant="caption" color="muted">
-            {formatLogSummary(log)}
+            {formatLogSummary(values)}
           </AppText>
           {hasReaction(log) && (
             <View className="items-start gap-1 py-1">

@@ -3,6 +3,7 @@ import { Chip } from '@/components/ui/forms/Chip';
 import { Icon } from '@/components/ui/display/Icon';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import type { MealDraft } from '@/domain/logging/mealDraft';
+import { getMealTime } from '@/domain/logging/mealTime';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { MealTimeSheet } from './MealTimeSheet';
@@ -18,7 +19,7 @@ export function MealTimeButton({
 }: MealTimeButtonProps): ReactElement {
   const openOverlay = useOpenOverlay();
   const { formatLogTime } = useDateFormatter();
-  const label = draft.time ? formatLogTime(draft.time) : 'Now';
+  const label = draft.time ? formatLogTime(getMealTime(draft, new Date())) : 'Now';
 
   function openTimeSheet(): void {
     onOpen();

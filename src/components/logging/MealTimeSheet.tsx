@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useOpenDateTimePicker } from '@/components/ui/forms/useOpenDateTimePicker';
 import { useBabies } from '@/contexts/BabiesContext';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
-import { getLogDate } from '@/utils/dates';
+import { getLogDate, hasTimeOfDay } from '@/utils/dates';
 import type { MealDraft } from '@/domain/logging/mealDraft';
 import {
   getMealTime,
@@ -82,7 +82,9 @@ export function MealTimeSheet({ initialDraft, onChange }: MealTimeSheetProps): R
         />
         <ListRow
           title={PICKER_TITLES.time}
-          subtitle={formatTime(time.eatenAt, time.utcOffsetMinutes)}
+          subtitle={
+            hasTimeOfDay(time) ? formatTime(time.eatenAt, time.utcOffsetMinutes) : 'Not recorded'
+          }
           leading={<IconTile icon="time" tone="purple" />}
           onPress={() => openPicker('time')}
         />

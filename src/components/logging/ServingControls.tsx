@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { createOptions } from '@/components/ui/forms/option';
 import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import { getCommonValue, listAmountOptions, listAmountTargets } from '@/domain/logging/foodValues';
-import type { FoodValues } from '@/domain/logging/mealDraft';
+import type { FoodValues } from '@/domain/logging/recordedValues';
 import { AMOUNT_LABELS, TEXTURE_LABELS } from '@/utils/labels';
 
 interface ServingControlsProps {

@@ -16,7 +16,13 @@ import {
 } from '@/domain/reactions/onset';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { hasSameJson } from '@/utils/collections';
-import { getUtcOffsetMinutes, toIsoDate, type IsoDate } from '@/utils/dates';
+import {
+  getUtcOffsetMinutes,
+  hasTimeOfDay,
+  toIsoDate,
+  type IsoDate,
+  type RecordedTime,
+} from '@/utils/dates';
 import { formatMinutes } from '@/utils/formatMinutes';
 import { formatOnset } from './reactionText';
 
@@ -33,12 +39,13 @@ function setTimeOfDay(date: IsoDate, time: Date): Date {
 }
 
 interface OnsetPickerProps {
-  eatenAt: string;
+  mealTime: RecordedTime;
   value: Onset | null;
   onChange: (value: Onset | null) => void;
 }
 
-export function OnsetPicker({ eatenAt, value, onChange }: OnsetPickerProps): ReactElement {
+export function OnsetPicker({ mealTime, value, onChange }: OnsetPickerProps): ReactElement {
+  const { eatenAt } = mealTime;
   const openDateTimePicker = useOpenDateTimePicker();
   const openDatePicker = useOpenDatePicker();
   const { formatRelativeDate, formatTime } = useDateFormatter();
@@ -48,9 +55,10 @@ export function OnsetPicker({ eatenAt, value, onChange }: OnsetPickerProps): Rea
   const onsetTime = value ? getOnsetTime(value, eatenAt) : new Date(eatenAt);
   const onsetDate = toIsoDate(onsetTime);
   const dateText = formatRelativeDate(onsetDate);
-  const timeText = value
-    ? formatTime(onsetTime.toISOString(), getUtcOffsetMinutes(onsetTime))
-    : 'Pick a time';
+  const timeText =
+    value && ('instant' in value || hasTimeOfDay(mealTime))
+      ? formatTime(onsetTime.toISOString(), getUtcOffsetMinutes(onsetTime))
+      : 'Pick a time';
 
   function openDayPicker(): void {
     openDatePicker({
@@ -99,7 +107,7 @@ export function OnsetPicker({ eatenAt, value, onChange }: OnsetPickerProps): Rea
       </View>
       {value && 'instant' in value && (
         <AppText variant="caption" color="muted">
-          {formatOnset(value, eatenAt)}
+          {formatOnset(value, mealTime)}
         </AppText>
       )}
     </>

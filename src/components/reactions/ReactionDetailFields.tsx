@@ -35,16 +35,16 @@ interface DetailRow {
 }
 
 function listDetailRows({ draft, initialDraft, update }: DraftForm<MealDraft>): DetailRow[] {
-  const { eatenAt } = getMealTime(draft, new Date());
+  const mealTime = getMealTime(draft, new Date());
   return [
     {
       field: 'onset',
       icon: 'time-outline',
       title: 'When it started',
-      summary: draft.onset ? formatOnset(draft.onset, eatenAt) : '',
+      summary: draft.onset ? formatOnset(draft.onset, mealTime) : '',
       content: (
         <OnsetPicker
-          eatenAt={eatenAt}
+          mealTime={mealTime}
           value={draft.onset}
           onChange={(onset) => update({ onset })}
         />

@@ -5,6 +5,7 @@ import { getSymptomLabel } from '@/domain/reactions/symptoms';
 import { getTreatmentLabel } from '@/domain/reactions/treatments';
 import type { Baby, SymptomId, TreatmentId } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
+import type { RecordedTime } from '@/utils/dates';
 import { formatMinutes } from '@/utils/formatMinutes';
 import { formatList } from '@/utils/formatText';
 import { getAllergenLabel } from '@/utils/labels';
@@ -47,10 +48,11 @@ export function formatOnsetDelay(delayMinutes: number): string {
   return `Started ${formatMinutes(delayMinutes)} after the meal`;
 }
 
-export function formatOnset(onset: Onset, eatenAt: string): string {
-  const reactionOnsetAt = getOnsetTime(onset, eatenAt).toISOString();
-  const delayMinutes = getReactionDelayMinutes({ eatenAt, reactionOnsetAt });
-  return delayMinutes === null ? 'This is before the meal' : formatOnsetDelay(delayMinutes);
+export function formatOnset(onset: Onset, mealTime: RecordedTime): string {
+  const reactionOnsetAt = getOnsetTime(onset, mealTime.eatenAt).toISOString();
+  if (reactionOnsetAt < mealTime.eatenAt) return 'This is before the meal';
+  const delayMinutes = getReactionDelayMinutes({ ...mealTime, reactionOnsetAt });
+  return delayMinutes === null ? 'The meal’s time is not recorded' : formatOnsetDelay(delayMinutes);
 }
 
 export function formatReactionDuration(durationMinutes: number): string {

@@ -1,5 +1,6 @@
 import type { AllergenId, CustomFood, Diet, Food, FoodGroup, FoodLog } from '@/lib/types';
 import { indexBy, removeDuplicates, sortByKeys } from '@/utils/collections';
+import { capitalizeText } from '@/utils/text';
 import { EARLIEST_SOLIDS_MONTHS } from '@/domain/babies/age';
 import { CUSTOM_FOOD_ID_PREFIX, isCustomFoodListed } from './customFood';
 import {
@@ -154,8 +155,7 @@ export function getFood(catalog: Catalog, foodId: string): FoodSummary {
   const food = catalog.get(foodId);
   if (food) return food;
   const words = foodId.replace(CUSTOM_FOOD_ID_PREFIX, '').replace(/-/g, ' ');
-  const name = words.charAt(0).toUpperCase() + words.slice(1);
-  return { ...GENERIC_FOOD, id: foodId, name, status: 'unknown' };
+  return { ...GENERIC_FOOD, id: foodId, name: capitalizeText(words), status: 'unknown' };
 }
 
 /** An unknown food may contain any allergen. */

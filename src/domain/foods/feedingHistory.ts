@@ -9,7 +9,9 @@ export type LogAggregate = {
   foodId: string;
   offerCount: number;
   /** The log with the greatest `eatenAt`. */
-  latestLog: { eatenAt: string; date: IsoDate; liking: Liking };
+  latestLog: { eatenAt: string; date: IsoDate };
+  /** Of the latest log that records a liking. */
+  latestLiking: Liking | null;
   /** The logs with an amount other than none. */
   eatenCount: number;
   /** The greatest `eatenAt` of a log with something eaten and no reaction. */
@@ -102,6 +104,6 @@ export function getExposureTime(history: FeedingHistory, foodId: string): string
 
 export function isFoodLiked(history: FeedingHistory, foodId: string): boolean {
   if (history.catalog.get(foodId)?.isSeasoning) return false;
-  const liking = history.logAggregates.get(foodId)?.latestLog.liking;
+  const liking = history.logAggregates.get(foodId)?.latestLiking;
   return liking === 'loved' || liking === 'liked';
 }

@@ -47,7 +47,7 @@ export function getFoodStatus(profile: FeedingProfile, food: FoodSummary): FoodS
     food,
     offerCount: aggregate?.offerCount ?? 0,
     lastOfferedDate: aggregate?.latestLog.date ?? null,
-    latestLiking: aggregate?.latestLog.liking ?? null,
+    latestLiking: aggregate?.latestLiking ?? null,
     worstReaction: getWorstReaction(reactions),
     verdict,
     isTried,
@@ -82,9 +82,12 @@ function isAvoidedAtAge(profile: FeedingProfile, food: FoodSummary): boolean {
 }
 
 /** A log eaten after the override ends it. */
-function isRetryDue({ latestLog }: LogAggregate, state: RetryOverride | undefined): boolean {
+function isRetryDue(
+  { latestLog, latestLiking }: LogAggregate,
+  state: RetryOverride | undefined,
+): boolean {
   if (state?.retryOverride && state.retryOverrideAt && state.retryOverrideAt >= latestLog.eatenAt) {
     return state.retryOverride === 'retry';
   }
-  return latestLog.liking === 'refused' || latestLog.liking === 'neutral';
+  return latestLiking === 'refused' || latestLiking === 'neutral';
 }

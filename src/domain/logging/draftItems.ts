@@ -1,13 +1,7 @@
 import type { CustomFood } from '@/lib/types';
 import { addCustomFoods, getFood, type Catalog } from '@/domain/foods/catalog';
 import { getFoodValues, updateFood } from './foodValues';
-import {
-  getFoodOrigin,
-  listFoodOrigins,
-  type FoodValues,
-  type MealDraft,
-  type MealPrefill,
-} from './mealDraft';
+import { getFoodOrigin, listFoodOrigins, type MealDraft, type MealPrefill } from './mealDraft';
 import {
   createFoodItem,
   createRecipeItem,
@@ -19,6 +13,7 @@ import {
   type ItemSources,
   type MealItem,
 } from './mealItems';
+import type { FoodValues } from './recordedValues';
 
 export function listPrefillItems(sources: ItemSources, prefill: MealPrefill): MealItem[] {
   const { foodIds = [], pastItems = [] } = prefill;

@@ -2,7 +2,8 @@ import type { BabyAge } from '@/domain/babies/age';
 import { STYLE_TEXTURES } from '@/domain/foods/textures';
 import type { Amount, FeedingStyle, Liking, Texture } from '@/lib/types';
 import { hasSameJson, removeDuplicates } from '@/utils/collections';
-import { findCorrectedFoodId, type FoodValues, type MealDraft } from './mealDraft';
+import { findCorrectedFoodId, type MealDraft } from './mealDraft';
+import type { FoodValues } from './recordedValues';
 
 const TEXTURES_SOFTEST_FIRST: Texture[] = ['puree', 'mashed', 'mixed', 'finger'];
 
@@ -82,7 +83,7 @@ function applyChanges(values: FoodValues, changes: Partial<FoodValues>): FoodVal
 }
 
 /** Refused preselects the amount none, and withdrawing a refusal undoes that. */
-function getAmountForLiking(values: FoodValues, liking: Liking): Amount {
+function getAmountForLiking(values: FoodValues, liking: Liking | null): Amount | null {
   if (liking === values.liking) return values.amount;
   if (liking === 'refused') return 'none';
   return values.amount === 'none' ? 'some' : values.amount;

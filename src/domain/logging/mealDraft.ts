@@ -8,9 +8,7 @@ import { hasSameJson, removeDuplicates, type NonEmptyArray } from '@/utils/colle
 import type { LogTime } from '@/utils/dates';
 import { NO_ORIGIN, pickOrigin, type FoodOrigin, type MealItem } from './mealItems';
 import { joinNotes } from './notes';
-
-/** The values that each food of a meal has for itself. */
-export type FoodValues = Pick<FoodLog, 'form' | 'amount' | 'liking'>;
+import { readFoodValues, type FoodValues } from './recordedValues';
 
 /** The values of the Log sheet and of the reaction sheet. */
 export type MealDraft = ReactionDraft & {
@@ -50,7 +48,7 @@ export type MealPrefill = Partial<Pick<MealDraft, 'foodIds' | 'time'>> & {
 export function createMealDraft(
   mealId: string,
   babyId: string,
-  texture: Texture,
+  texture: Texture | null,
   prefill: Pick<MealPrefill, 'foodIds' | 'time'> = {},
 ): MealDraft {
   return {
@@ -73,13 +71,13 @@ export function createMealDraft(
 
 /** Opens some or all logs of one baby's meal. The reaction is always that of the whole meal. */
 export function createEditDraft(logs: NonEmptyArray<FoodLog>, siblingLogs: FoodLog[]): MealDraft {
-  const [{ mealId, babyId, form, eatenAt, utcOffsetMinutes }] = logs;
+  const [{ mealId, babyId, eatenAt, utcOffsetMinutes }] = logs;
   const foodIds = logs.map((log) => log.foodId);
   const time = { eatenAt, utcOffsetMinutes };
   const draft = {
-    ...createMealDraft(mealId, babyId, form, { foodIds, time }),
+    ...createMealDraft(mealId, babyId, readFoodValues(logs[0]).form, { foodIds, time }),
     originsByFoodId: Object.fromEntries(logs.map((log) => [log.foodId, [pickOrigin(log)]])),
-    valuesByFoodId: Object.fromEntries(logs.map((log) => [log.foodId, pickFoodValues(log)])),
+    valuesByFoodId: Object.fromEntries(logs.map((log) => [log.foodId, readFoodValues(log)])),
     note: joinNotes(logs.map((log) => log.note)) ?? '',
     originalLogs: logs,
     siblingLogs,
@@ -147,8 +145,4 @@ export function isTimeCorrected(draft: MealDraft): boolean {
 
 export function isBabyCorrected({ babyIds, originalLogs }: MealDraft): boolean {
   return originalLogs.some((log) => !babyIds.includes(log.babyId));
-}
-
-function pickFoodValues({ form, amount, liking }: FoodLog): FoodValues {
-  return { form, amount, liking };
 }

@@ -1,8 +1,10 @@
 import { hasUnseenReaction } from '@/domain/reactions/reactionLogs';
 import type { FoodLog } from '@/lib/types';
 import { getChangedFields } from '@/utils/collections';
+import { hasTimeOfDay } from '@/utils/dates';
 import { getFoodValues } from './foodValues';
 import { findCorrectedFoodId, getBaseDraft, getFoodOrigin, type MealDraft } from './mealDraft';
+import { readFoodValues, serializeFoodValues } from './recordedValues';
 
 /**
  * Applies the added, corrected and removed foods and their changed values to the stored logs of one
@@ -28,7 +30,13 @@ export function applyFoodChanges(
       { ...getFoodValues(draft, foodId), ...getFoodOrigin(draft, foodId) },
     );
     const keepsAmount = changes.amount === 'none' && hasUnseenReaction(log, draft.originalLogs);
-    return { ...log, ...changes, ...(keepsAmount && { amount: log.amount }) };
+    const storedValues = readFoodValues(log);
+    const values = {
+      ...storedValues,
+      ...changes,
+      ...(keepsAmount && { amount: storedValues.amount }),
+    };
+    return { ...log, ...changes, ...serializeFoodValues(values, hasTimeOfDay(log)) };
   }
 
   /** A removal loses to a reaction or a corrected food that the parent had not seen. */

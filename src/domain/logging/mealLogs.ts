@@ -7,7 +7,7 @@ import { NO_REACTION } from '@/domain/reactions/reactionRecord';
 import { hasReaction } from '@/domain/reactions/reactions';
 import type { FoodLog } from '@/lib/types';
 import { hasSameJson, indexBy } from '@/utils/collections';
-import type { LogTime } from '@/utils/dates';
+import { hasTimeOfDay, type RecordedTime } from '@/utils/dates';
 import { getFoodValues } from './foodValues';
 import {
   getBaseDraft,
@@ -26,13 +26,14 @@ import { joinMeals, listDestinationLogs, listSharedLogs, moveLogToTime } from '.
 import { getMealKey, includesLog } from './meals';
 import { getMealTime } from './mealTime';
 import { joinNotes, mergeNoteEdit } from './notes';
+import { serializeFoodValues } from './recordedValues';
 
 type SaveContext = { now: Date; userId: string; generateId: () => string };
 
 type MealSave = SaveContext & {
   draft: MealDraft;
   /** The meal's time before this save. Another device may have changed it. */
-  storedTime: LogTime;
+  storedTime: RecordedTime;
   /** Gives a log the corrected time, if there is one. */
   correctTime: (log: FoodLog) => FoodLog;
 };
@@ -127,11 +128,12 @@ function createLog(
     id: generateId(),
     ...fields,
     ...storedTime,
-    ...getFoodValues(draft, fields.foodId),
+    ...serializeFoodValues(getFoodValues(draft, fields.foodId), hasTimeOfDay(storedTime)),
     ...NO_REACTION,
     isRuledOut: false,
     mealId: draft.mealId,
     ...getFoodOrigin(draft, fields.foodId),
+    importMetadata: null,
     createdByUserId: userId,
     updatedAt: now.toISOString(),
     deleted: false,
@@ -145,13 +147,13 @@ function isEditedLog(draft: MealDraft, log: FoodLog): boolean {
   return isWholeMeal || includesLog(draft.originalLogs, log) || draft.foodIds.includes(log.foodId);
 }
 
-function getStoredTime(draft: MealDraft, storedLogs: FoodLog[], now: Date): LogTime {
+function getStoredTime(draft: MealDraft, storedLogs: FoodLog[], now: Date): RecordedTime {
   const storedLog = storedLogs
     .filter((log) => !log.deleted && log.mealId === draft.mealId)
     .find((log) => !isEditDraft(draft) || includesLog(listOriginalMealLogs(draft), log));
-  const { eatenAt, utcOffsetMinutes } =
+  const { eatenAt, utcOffsetMinutes, unrecordedFields } =
     storedLog ?? draft.originalLogs[0] ?? getMealTime(draft, now);
-  return { eatenAt, utcOffsetMinutes };
+  return { eatenAt, utcOffsetMinutes, unrecordedFields };
 }
 
 /** Logs that move to another time without the rest of their baby's meal become a new meal. */

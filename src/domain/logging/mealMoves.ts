@@ -1,3 +1,4 @@
+import { listUnrecordedFields } from '@shared/importedLogs';
 import { moveOnset } from '@/domain/reactions/onset';
 import { readReaction } from '@/domain/reactions/reactionRecord';
 import { hasReaction } from '@/domain/reactions/reactions';
@@ -34,8 +35,9 @@ export function isReactionSplit(draft: MealDraft): boolean {
   );
 }
 
-export function moveLogToTime(log: FoodLog, time: LogTime): FoodLog {
-  return { ...log, ...time, reactionOnsetAt: moveOnset(log, time.eatenAt) };
+export function moveLogToTime(log: FoodLog, { eatenAt, utcOffsetMinutes }: LogTime): FoodLog {
+  const movedLog = { ...log, eatenAt, utcOffsetMinutes, reactionOnsetAt: moveOnset(log, eatenAt) };
+  return { ...movedLog, unrecordedFields: listUnrecordedFields(movedLog) };
 }
 
 /**

@@ -2,20 +2,23 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { subDays } from 'date-fns/subDays';
+import { listUnrecordedFields } from '@shared/importedLogs';
 import {
   countDaysBetween,
   getUtcOffsetMinutes,
   toIsoDate,
   type IsoDate,
   type LogTime,
+  type RecordedTime,
 } from '@/utils/dates';
 import type { MealDraft } from './mealDraft';
 
 const HALF_DAY_HOURS = 12;
 
 /** A draft without a time is eaten at `now`, in the device's time zone. */
-export function getMealTime({ time }: MealDraft, now: Date): LogTime {
-  return time ?? toLogTime(now);
+export function getMealTime({ time, originalLogs: [log] }: MealDraft, now: Date): RecordedTime {
+  if (time === null) return toLogTime(now);
+  return log ? { ...time, unrecordedFields: listUnrecordedFields({ ...log, ...time }) } : time;
 }
 
 /** Returns the value for the time control: its local fields hold the meal's wall clock. */

@@ -1,7 +1,7 @@
 import type { FoodLog, Reaction, Recipe } from '@/lib/types';
 import { groupBy, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
 import { getLoggedFood, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
-import { getLogDate, type IsoDate, type LogTime } from '@/utils/dates';
+import { getLogDate, type IsoDate, type RecordedTime } from '@/utils/dates';
 import { readReaction } from '@/domain/reactions/reactionRecord';
 import { findRecipe, groupIntoItems, pickOrigin, type MealItem } from './mealItems';
 
@@ -14,7 +14,7 @@ export type LogEntry = {
 };
 
 /** One baby's logs that share a `mealId` and a time. */
-export type Meal = LogTime & {
+export type Meal = RecordedTime & {
   /** Unique within a list of meals. */
   key: string;
   mealId: string;
@@ -64,6 +64,7 @@ export function buildMeal(entries: NonEmptyArray<LogEntry>): Meal {
     babyId: log.babyId,
     eatenAt: log.eatenAt,
     utcOffsetMinutes: log.utcOffsetMinutes,
+    unrecordedFields: log.unrecordedFields.filter((field) => field === 'time'),
     date: getLogDate(log),
     entries,
     logIds: entries.map((entry) => entry.log.id),

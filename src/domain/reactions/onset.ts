@@ -6,6 +6,7 @@ import { isEqual } from 'date-fns/isEqual';
 import { max } from 'date-fns/max';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import type { FoodLog } from '@/lib/types';
+import { hasTimeOfDay, type RecordedTime } from '@/utils/dates';
 
 /** The delays that the editor offers. */
 export const ONSET_DELAY_MINUTES = [0, 5, 15, 30, 60, 120];
@@ -48,8 +49,13 @@ export function createClockOnset(time: Date, eatenAt: string, now: Date): Onset 
   return { instant: (isNextDay ? nextDayTime : time).toISOString() };
 }
 
-export function getReactionDelayMinutes({ eatenAt, reactionOnsetAt }: LogOnset): number | null {
+/** An onset at a time of day gives no delay unless the meal's time of day is recorded too. */
+export function getReactionDelayMinutes(
+  log: LogOnset & Pick<RecordedTime, 'unrecordedFields'>,
+): number | null {
+  const { eatenAt, reactionOnsetAt } = log;
   if (reactionOnsetAt === null || reactionOnsetAt < eatenAt) return null;
+  if (!hasTimeOfDay(log)) return findOfferedDelay(eatenAt, new Date(reactionOnsetAt)) ?? null;
   return differenceInMinutes(reactionOnsetAt, eatenAt, { roundingMethod: 'round' });
 }
 

@@ -8,6 +8,7 @@ import { getExposureTime, isFoodEaten } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { listFoodStatuses, type FoodStatus } from '@/domain/foods/foodStatus';
 import { isLogEaten } from '@/domain/logging/meals';
+import { readFoodValues } from '@/domain/logging/recordedValues';
 import type { ReportedReaction } from '@/domain/reports/reportedReactions';
 import {
   listFoodExclusions,
@@ -95,7 +96,7 @@ function buildAllergenRecord(
 }
 
 function rankTextures(logs: FoodLog[]): Texture[] {
-  const eatenLogs = logs.filter(isLogEaten);
-  const groups = [...groupBy(eatenLogs, (log) => log.form).values()];
-  return sortByKeys(groups, (group) => [-group.length]).map(([log]) => log.form);
+  const textures = logs.filter(isLogEaten).flatMap((log) => readFoodValues(log).form ?? []);
+  const groups = [...groupBy(textures, (texture) => texture).values()];
+  return sortByKeys(groups, (group) => [-group.length]).map(([texture]) => texture);
 }
