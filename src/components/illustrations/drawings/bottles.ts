@@ -2,12 +2,12 @@ import { SOYBEAN_POD } from './legumes';
 import { drawShape, drawTube, scatterSegments } from './primitives';
 import { drawLeaf, drawSphere } from './sharedShapes';
 
-function drawDroplet(color: string): string {
+export function drawDroplet(color: string): string {
   return `<path d="M0-9C11 3 6 8 0 8S-11 3 0-9z" fill="shade(${color})"/>`;
 }
 
 /** A gable-top carton trimmed in the tint. `emblem` is centered on its front. */
-function drawCarton(emblem: string): string {
+export function drawCarton(emblem: string): string {
   return `
     <path d="M-21-12-14-25-7-11V31L-19 27Q-21 26-21 24z" fill="#CFCBDE"/>
     <path d="M-8-11H22V28Q22 31 19 31H-8z" fill="shade(#F7F5FA)"/>

@@ -3,7 +3,7 @@ import { drawLeaf, drawSeed, drawSphere } from './sharedShapes';
 import { PUREE_BOWL } from './tableware';
 
 /** A small bowl heaped with the tint. `topping` is centered on the heap. */
-function drawHeapedBowl(bowlColor: string, topping: string): string {
+export function drawHeapedBowl(bowlColor: string, topping: string): string {
   return `
     <ellipse cy="1" rx="30" ry="9" fill="dark(${bowlColor})"/>
     <path d="M-27 2C-22-28 22-28 27 2 20 14-20 14-27 2z" fill="shade(tint)"/>
@@ -13,7 +13,7 @@ function drawHeapedBowl(bowlColor: string, topping: string): string {
     <path d="M-29.3 1C-26 12 26 12 29.3 1" stroke="light(${bowlColor})" stroke-width="1.8"/>`;
 }
 
-const SWIRL = extrudeShape(
+export const SWIRL = extrudeShape(
   '<path d="M-19 1C-10 11 20 8 17-4 14-13-12-13-11-4-9 2 8 1 6-5" stroke="light(tint)" stroke-width="2.6"/>',
   1.4,
 );

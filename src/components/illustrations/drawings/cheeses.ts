@@ -2,7 +2,7 @@ import { drawShape, drawTube, scatterSegments } from './primitives';
 import { drawCube, drawLeaf, drawSphere, HERB_GARNISH } from './sharedShapes';
 
 /** Keeps white cheeses visible on a light tile. */
-const BOARD = `
+export const BOARD = `
   <ellipse cy="17" rx="31" ry="12" fill="#B57A45"/>
   <ellipse cy="14" rx="31" ry="12" fill="shade(#DDA566)"/>`;
 

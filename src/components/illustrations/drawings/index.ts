@@ -1,8 +1,12 @@
 import { BOTTLE_MARKUP } from './bottles';
 import { BOWL_DISH_MARKUP } from './bowlDishes';
 import { BOWL_FOOD_MARKUP } from './bowlFoods';
+import { BUTCHER_CUT_MARKUP } from './butcherCuts';
+import { CARTON_AND_TIN_MARKUP } from './cartonsAndTins';
 import { CHEESE_MARKUP } from './cheeses';
 import { CUT_MARKUP } from './cuts';
+import { DAIRY_AND_EGG_MARKUP } from './dairyAndEggs';
+import { FISH_SPECIES_MARKUP } from './fishSpecies';
 import { FLAVORING_MARKUP } from './flavorings';
 import { FRUIT_MARKUP } from './fruits';
 import { GRAIN_MARKUP } from './grains';
@@ -13,8 +17,10 @@ import { LEGUME_MARKUP } from './legumes';
 import { MEAT_MARKUP } from './meats';
 import { NUT_MARKUP } from './nuts';
 import { PLATE_DISH_MARKUP } from './plateDishes';
+import { PULSE_AND_KERNEL_MARKUP } from './pulsesAndKernels';
 import { ROOT_VEGETABLE_MARKUP } from './rootVegetables';
 import { SEAFOOD_MARKUP } from './seafood';
+import { SHELLFISH_SPECIES_MARKUP } from './shellfishSpecies';
 import { VEGETABLE_MARKUP } from './vegetables';
 
 /** Content can name an id that is newer than this app version, so any lookup may miss. */
@@ -23,7 +29,11 @@ type MarkupById = Readonly<Record<string, string>>;
 export const FOOD_DRAWINGS: MarkupById = {
   ...BOTTLE_MARKUP,
   ...BOWL_FOOD_MARKUP,
+  ...BUTCHER_CUT_MARKUP,
+  ...CARTON_AND_TIN_MARKUP,
   ...CHEESE_MARKUP,
+  ...DAIRY_AND_EGG_MARKUP,
+  ...FISH_SPECIES_MARKUP,
   ...FLAVORING_MARKUP,
   ...FRUIT_MARKUP,
   ...GRAIN_MARKUP,
@@ -33,8 +43,10 @@ export const FOOD_DRAWINGS: MarkupById = {
   ...LEGUME_MARKUP,
   ...MEAT_MARKUP,
   ...NUT_MARKUP,
+  ...PULSE_AND_KERNEL_MARKUP,
   ...ROOT_VEGETABLE_MARKUP,
   ...SEAFOOD_MARKUP,
+  ...SHELLFISH_SPECIES_MARKUP,
   ...VEGETABLE_MARKUP,
 };
 

@@ -13,7 +13,7 @@ function drawJar(lidColor: string, emblem: string): string {
 }
 
 /** A metal can with a label in the tint. `emblem` is centered on the label. */
-function drawCan(emblem: string): string {
+export function drawCan(emblem: string): string {
   return `
     <path d="M-21-23V24C-21 33 21 33 21 24V-23z" fill="cylinder(#C3C8D6)"/>
     <path d="M-21-20V20C-21 29 21 29 21 20V-20z" fill="cylinder(tint)"/>

@@ -6,12 +6,12 @@ export const SOYBEAN_POD = `
   <path d="M-30 3Q-24-10-12-8-8-6-5-8 1-11 7-8 10-6 13-8 22-11 30-5 26 9 15 8 11 6 8 8 1 11-5 8-8 6-11 8-20 12-30 3z" fill="shade(tint)"/>
   ${drawShape(drawSphere(6), [-16, 1], [1, 0], [18, -1])}`;
 
-const BEAN = `
+export const BEAN = `
   <path d="M-14 3C-17-13 17-13 14 3 12 11 5 5 0 5S-12 11-14 3z" fill="shade(tint)" stroke="#A3948F" stroke-width=".6"/>
   <path d="M-2 3h4" stroke="#EBDCC8" stroke-width="2"/>
   ${drawHighlight(5, -4, 5)}`;
 
-const CHICKPEA = `
+export const CHICKPEA = `
   <path d="M-4-9 0-13 4-9C16-4 11 10 0 10S-16-4-4-9z" fill="shade(tint)"/>
   <path d="M0-9Q-4-2-2 5" stroke="dark(tint)" stroke-width="1.1"/>`;
 

@@ -1,7 +1,7 @@
 import { drawShape, drawTube, extrudeShape, scatterSegments } from './primitives';
 import { drawHighlight, HERB_GARNISH } from './sharedShapes';
 
-const FAT_COLOR = '#FBE8D8';
+export const FAT_COLOR = '#FBE8D8';
 
 const DUCK_SLICE = `
   <path d="M-12 5C-13-12 13-12 12 5Q0 10-12 5z" fill="shade(tint)" stroke="#B0605A"/>

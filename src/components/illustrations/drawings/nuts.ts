@@ -6,11 +6,11 @@ export const PEANUT = `
   <path d="M0-5C-20-17-20 17 0 5 20 17 20-17 0-5z" fill="shade(#DDA566)"/>
   <path d="M-11-2H12M-11 2H12" stroke="#AD7238" stroke-width="1.4" stroke-dasharray=".5 4"/>`;
 
-const ALMOND = `
+export const ALMOND = `
   ${drawSeed('#C27A43')}
   <path d="M-2-9Q-7 1-4 9M0-6V10M2-9Q7 1 4 9" stroke="#96522A" stroke-width=".7"/>`;
 
-const CASHEW = `
+export const CASHEW = `
   <path d="M2-16C11-17 13-7 6-5-2-3-2 4 6 5 14 7 11 18 1 17-20 14-19-13 2-16z" fill="shade(#F1D09A)" stroke="#D9AE74" stroke-width=".5"/>
   <path d="M1-11C-11-8-11 8 0 12" stroke="#FFEDC7" stroke-width="1.6"/>`;
 

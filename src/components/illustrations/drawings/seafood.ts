@@ -1,10 +1,10 @@
 import { drawShape, extrudeShape, radiateSegments, scatterSegments } from './primitives';
 import { drawHighlight, HERB_GARNISH } from './sharedShapes';
 
-const EYE = '<circle r="2.4" fill="#FFFFFF"/><circle r="1.4" fill="#37404F"/>';
+export const EYE = '<circle r="2.4" fill="#FFFFFF"/><circle r="1.4" fill="#37404F"/>';
 
 /** A fish 64 long that faces left, with `markings` on its flank. */
-function drawFish(markings = ''): string {
+export function drawFish(markings = ''): string {
   return `
     <path d="M18 0 31-10Q27 0 31 10zM-8-10 2-17 8-8zM2 9 9 14 11 6z" fill="dark(tint)" stroke="dark(tint)" stroke-width="2"/>
     <path d="M-32 0C-22-16 8-15 23 0 8 15-22 16-32 0z" fill="shade(tint)"/>
@@ -14,7 +14,7 @@ function drawFish(markings = ''): string {
     ${drawShape(EYE, [-24, -1.5])}`;
 }
 
-const LEMON_SLICE = `
+export const LEMON_SLICE = `
   <circle r="9" fill="#FFE566" stroke="#F7C325" stroke-width="2"/>
   <path d="${radiateSegments(6, 0, 7.5)}" stroke="#FFFBE0"/>`;
 
