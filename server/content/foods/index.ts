@@ -13,8 +13,11 @@ import { cashewsAndPistachios } from './cashewsAndPistachios.js';
 import { cerealGrains } from './cerealGrains.js';
 import { citrus } from './citrus.js';
 import { condiments } from './condiments.js';
+import { cookingSeeds } from './cookingSeeds.js';
 import { cornProducts } from './cornProducts.js';
+import { creamsAndCulturedMilk } from './creamsAndCulturedMilk.js';
 import { dairyFats } from './dairyFats.js';
+import { dalsAndGramFlour } from './dalsAndGramFlour.js';
 import { delayedCheeses } from './delayedCheeses.js';
 import { delayedFish } from './delayedFish.js';
 import { driedFruit } from './driedFruit.js';
@@ -22,21 +25,33 @@ import { eggs } from './eggs.js';
 import { firmCheeses } from './firmCheeses.js';
 import { floretsAndMushrooms } from './floretsAndMushrooms.js';
 import { flourAndBatters } from './flourAndBatters.js';
+import { formulasAndGoatMilk } from './formulasAndGoatMilk.js';
 import { freshCheeses } from './freshCheeses.js';
+import { freshwaterFish } from './freshwaterFish.js';
+import { gameAndGoat } from './gameAndGoat.js';
+import { largeFish } from './largeFish.js';
 import { leafyGreens } from './leafyGreens.js';
 import { lentilsAndChickpeas } from './lentilsAndChickpeas.js';
+import { lobsterAndMollusks } from './lobsterAndMollusks.js';
+import { macadamiasAndChestnuts } from './macadamiasAndChestnuts.js';
 import { melons } from './melons.js';
+import { mildSeaFish } from './mildSeaFish.js';
 import { milks } from './milks.js';
 import { nightshades } from './nightshades.js';
+import { offalAndCuredMeats } from './offalAndCuredMeats.js';
+import { oilyAndDriedFish } from './oilyAndDriedFish.js';
 import { oilyFish } from './oilyFish.js';
 import { onionFamily } from './onionFamily.js';
 import { orchardFruit } from './orchardFruit.js';
 import { pastas } from './pastas.js';
 import { peanuts } from './peanuts.js';
+import { plantDrinks } from './plantDrinks.js';
 import { plantFats } from './plantFats.js';
 import { podsAndKernels } from './podsAndKernels.js';
 import { porkAndLamb } from './porkAndLamb.js';
 import { poultry } from './poultry.js';
+import { quailAndDuckEggs } from './quailAndDuckEggs.js';
+import { regionalBeans } from './regionalBeans.js';
 import { savoryRoots } from './savoryRoots.js';
 import { savorySpices } from './savorySpices.js';
 import { seedButters } from './seedButters.js';
@@ -50,6 +65,7 @@ import { stoneFruit } from './stoneFruit.js';
 import { sweetRoots } from './sweetRoots.js';
 import { sweetTropicalFruit } from './sweetTropicalFruit.js';
 import { sweetsAndDrinks } from './sweetsAndDrinks.js';
+import { tableCheeses } from './tableCheeses.js';
 import { tartFruit } from './tartFruit.js';
 import { tenderHerbs } from './tenderHerbs.js';
 import { tropicalStaples } from './tropicalStaples.js';
@@ -74,8 +90,11 @@ export const starterFoods: FoodInput[] = [
   ...cerealGrains,
   ...citrus,
   ...condiments,
+  ...cookingSeeds,
   ...cornProducts,
+  ...creamsAndCulturedMilk,
   ...dairyFats,
+  ...dalsAndGramFlour,
   ...delayedCheeses,
   ...delayedFish,
   ...driedFruit,
@@ -83,21 +102,33 @@ export const starterFoods: FoodInput[] = [
   ...firmCheeses,
   ...floretsAndMushrooms,
   ...flourAndBatters,
+  ...formulasAndGoatMilk,
   ...freshCheeses,
+  ...freshwaterFish,
+  ...gameAndGoat,
+  ...largeFish,
   ...leafyGreens,
   ...lentilsAndChickpeas,
+  ...lobsterAndMollusks,
+  ...macadamiasAndChestnuts,
   ...melons,
+  ...mildSeaFish,
   ...milks,
   ...nightshades,
+  ...offalAndCuredMeats,
+  ...oilyAndDriedFish,
   ...oilyFish,
   ...onionFamily,
   ...orchardFruit,
   ...pastas,
   ...peanuts,
+  ...plantDrinks,
   ...plantFats,
   ...podsAndKernels,
   ...porkAndLamb,
   ...poultry,
+  ...quailAndDuckEggs,
+  ...regionalBeans,
   ...savoryRoots,
   ...savorySpices,
   ...seedButters,
@@ -109,8 +140,9 @@ export const starterFoods: FoodInput[] = [
   ...stalks,
   ...stoneFruit,
   ...sweetRoots,
-  ...sweetTropicalFruit,
   ...sweetsAndDrinks,
+  ...sweetTropicalFruit,
+  ...tableCheeses,
   ...tartFruit,
   ...tenderHerbs,
   ...tropicalStaples,
