@@ -4,7 +4,7 @@ export const tableCheeses: SparseFoodInput[] = [
   {
     id: 'gouda',
     name: 'Gouda',
-    aliases: ['Gouda cheese', 'young Gouda', 'Edam', 'Dutch cheese', 'queso gouda'],
+    aliases: ['Gouda cheese', 'young Gouda', 'Dutch cheese', 'queso gouda'],
     group: 'dairy',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -35,9 +35,13 @@ const treeNutSpecies = defineTerms({ allergenIds: ['treenut'], isSpecies: true }
     foodId: 'pine-nut',
     aliases: 'pinenut, pine kernel, pine seed, pignoli, pignolia, pignon, piñon, pinoli',
   },
-  { name: 'Macadamia', aliases: `queensland nut, ${listNutForms('macadamia')}` },
-  { name: 'Brazil nut', aliases: 'brazilnut, brazil nut butter' },
-  { name: 'Chestnut', aliases: 'chestnut flour, châtaigne, marron glacé' },
+  {
+    name: 'Macadamia',
+    foodId: 'macadamia',
+    aliases: `queensland nut, ${listNutForms('macadamia')}`,
+  },
+  { name: 'Brazil nut', foodId: 'brazil-nut', aliases: 'brazilnut, brazil nut butter' },
+  { name: 'Chestnut', foodId: 'chestnut', aliases: 'chestnut flour, châtaigne, marron glacé' },
   { name: 'Hickory nut' },
   { name: 'Pili nut' },
   { name: 'Candlenut', aliases: 'candle nut, kemiri' },
@@ -79,12 +83,13 @@ const soyTerms = defineTerms({ allergenIds: ['soy'] }, [
   {
     name: 'Soy',
     aliases: `soya, soja, soia, soybean, soyabean, soy bean, soya bean, soymilk, soy nut, soynut,
-      soy nut butter, glycine max, okara, yuba, kinako, natto, miso, doenjang, tvp,
+      soy nut butter, glycine max, okara, yuba, kinako, miso, doenjang, tvp,
       textured vegetable protein,
       ${combinePhrases('soy, soya, soybean, soya bean', 'milk, cream, butter, yogurt, yoghurt, flour')}`,
   },
   { name: 'Tofu', foodId: 'tofu', aliases: 'bean curd, soybean curd, soya bean curd' },
   { name: 'Edamame', foodId: 'edamame', aliases: 'edamame bean' },
+  { name: 'Natto', foodId: 'natto' },
   { name: 'Tempeh', foodId: 'tempeh' },
   { name: 'Tamari', isLowInAllergenProtein: true, aliases: 'tamari soy sauce, tamari soya sauce' },
 ]);
@@ -117,7 +122,7 @@ const harmlessTerms = defineTerms({}, [
   { name: 'Chia', foodId: 'chia-seeds', aliases: 'chia flour' },
   { name: 'Flaxseed', foodId: 'flaxseed', aliases: 'flax, linseed, flaxseed flour, linseed flour' },
   { name: 'Hemp', foodId: 'hemp-seeds', aliases: 'hempseed, hemp milk, hemp flour' },
-  { name: 'Poppy seed', aliases: 'poppy, poppyseed' },
+  { name: 'Poppy seed', foodId: 'poppy-seeds', aliases: 'poppy, poppyseed' },
 ]);
 
 export const nutAndSeedTerms = [

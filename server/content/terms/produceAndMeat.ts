@@ -57,20 +57,26 @@ const legumes = defineTerms({}, [
     name: 'White beans',
     foodId: 'white-beans',
     aliases: `cannellini,
-      ${combinePhrases('butter, lima, cannellini, navy, haricot, great northern', 'bean')}`,
+      ${combinePhrases('cannellini, navy, haricot, great northern', 'bean')}`,
   },
+  { name: 'Lima beans', foodId: 'lima-beans', aliases: 'butter bean' },
   { name: 'Kidney beans', foodId: 'kidney-beans', aliases: 'red bean' },
   { name: 'Pinto beans', foodId: 'pinto-beans', aliases: 'borlotti bean, romano bean' },
   { name: 'Mung beans', foodId: 'mung-beans', aliases: 'mung, moong, moong dal' },
   { name: 'Beans', aliases: 'bean flour' },
   {
     name: 'Fava beans',
+    foodId: 'fava-beans',
     aliases: `fava, faba, faba bean, broad bean, ${combinePhrases('fava, faba, broad', 'bean flour')}`,
   },
-  { name: 'Adzuki beans', aliases: 'adzuki, azuki, aduki' },
-  { name: 'Black-eyed peas', aliases: 'black-eyed bean, cowpea' },
-  { name: 'Urad dal', aliases: 'urad, urid, black gram, urad flour, urid flour' },
-  { name: 'Lupin', aliases: 'lupine, lupini, lupin flour' },
+  { name: 'Adzuki beans', foodId: 'adzuki-beans', aliases: 'adzuki, azuki, aduki' },
+  { name: 'Black-eyed peas', foodId: 'black-eyed-peas', aliases: 'black-eyed bean, cowpea' },
+  {
+    name: 'Urad dal',
+    foodId: 'urad-dal',
+    aliases: 'urad, urid, black gram, urad flour, urid flour',
+  },
+  { name: 'Lupin', foodId: 'lupini-beans', aliases: 'lupine, lupini, lupin flour' },
 ]);
 
 const otherProduce = defineTerms({}, [
@@ -106,12 +112,16 @@ const meats = defineTerms({ diet: 'omnivore' }, [
   { name: 'Turkey', foodId: 'turkey', aliases: 'turkey breast' },
   { name: 'Pork', foodId: 'pork', aliases: 'porcine, pig, lard' },
   { name: 'Ham', foodId: 'ham', aliases: 'prosciutto, speck' },
-  { name: 'Salami', foodId: 'pork', aliases: 'pepperoni, chorizo' },
+  { name: 'Salami', foodId: 'salami', aliases: 'pepperoni, chorizo' },
   { name: 'Mortadella', group: 'compound', foodId: 'pork', possibleAllergenIds: ['treenut'] },
   { name: 'Meatball', group: 'compound', possibleAllergenIds: ['egg', 'milk', 'wheat'] },
   { name: 'Gelatin', aliases: 'gelatine, collagen' },
   { name: 'Carmine', isLowInAllergenProtein: true, aliases: 'cochineal, e120' },
-  ...listEntries('Bison, Goat, Goose, Meat, Poultry, Quail, Rabbit, Venison'),
+  { name: 'Bison', foodId: 'bison' },
+  { name: 'Goat', foodId: 'goat' },
+  { name: 'Rabbit', foodId: 'rabbit' },
+  { name: 'Venison', foodId: 'venison' },
+  ...listEntries('Goose, Meat, Poultry, Quail'),
 ]);
 
 export const produceAndMeatTerms = [...libraryProduce, ...legumes, ...otherProduce, ...meats];

@@ -99,5 +99,12 @@ it.each(listStarterFoods('olive-oil cumin cinnamon parsley'))('$id is a seasonin
 it('marks only breast milk, formula and water as staple drinks', () => {
   const drinks = foods.filter((food) => food.isStapleDrink);
 
-  expect(drinks.map(({ id }) => id)).toEqual(['breast-milk', 'infant-formula', 'water']);
+  expect(drinks.map(({ id }) => id)).toEqual([
+    'breast-milk',
+    'infant-formula',
+    'water',
+    'soy-formula',
+    'hypoallergenic-formula',
+    'amino-acid-formula',
+  ]);
 });
