@@ -8,7 +8,7 @@ export const cookingSeeds: SparseFoodInput[] = [
       'sesame seeds',
       'ground sesame seeds',
       'black sesame',
-      'til',
+      'til seeds',
       'ajonjolí',
       'zhima',
       'surigoma',
@@ -182,7 +182,7 @@ export const cookingSeeds: SparseFoodInput[] = [
         {
           texture: 'mashed',
           cut: 'mash',
-          text: 'Cook the paste with tomato until it sets in soft curds, and crush them with a spoon.',
+          text: 'Cook the paste with tomato until it sets in soft clumps, and crush them with a spoon.',
           foodIds: ['tomato'],
         },
       ],
@@ -190,7 +190,7 @@ export const cookingSeeds: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'minced',
-          text: 'Stew with finely chopped spinach, breaking the curds into tiny, moist crumbs.',
+          text: 'Stew with finely chopped spinach, breaking it into tiny, moist crumbs.',
           foodIds: ['spinach'],
         },
       ],
@@ -364,7 +364,7 @@ export const cookingSeeds: SparseFoodInput[] = [
         {
           texture: 'mashed',
           cut: 'mash',
-          text: 'Boil crushed puffs in whole milk until they melt down into an unsweetened pudding.',
+          text: 'Boil crushed makhana in whole milk until it melts down into an unsweetened pudding.',
           foodIds: ['whole-milk'],
         },
         {

@@ -87,12 +87,9 @@ export const delayedFish: SparseFoodInput[] = [
     name: 'Albacore tuna',
     aliases: [
       'white tuna',
-      'tuna steak',
-      'yellowfin tuna',
       'thon blanc',
       'thon germon',
       'canned tuna (white)',
-      'ahi tuna',
       'atún blanco',
       'bonito del norte',
     ],
@@ -118,16 +115,7 @@ export const delayedFish: SparseFoodInput[] = [
   {
     id: 'swordfish',
     name: 'Swordfish and high-mercury fish',
-    aliases: [
-      'shark',
-      'marlin',
-      'king mackerel',
-      'bigeye tuna',
-      'orange roughy',
-      'tilefish',
-      'espadon',
-      'requin',
-    ],
+    aliases: ['bigeye tuna', 'orange roughy', 'tilefish', 'espadon'],
     group: 'protein',
     minAgeMonths: 192,
     minAgeReason:

@@ -158,7 +158,7 @@ export const formulasAndGoatMilk: SparseFoodInput[] = [
         {
           texture: 'puree',
           cut: 'cup',
-          text: 'Your care team will say how much is needed now. Offer it seated, with meals.',
+          text: 'Your care team will say how much is needed now. Offer it in a cup, with meals.',
         },
       ],
     },

@@ -28,7 +28,7 @@ export const offalAndCuredMeats: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Purée a teaspoon of cooked liver with water and wipe it over a strip of toast.',
+          text: 'Purée a teaspoon of cooked beef liver with water and wipe it over a strip of toast.',
           foodIds: ['bread'],
         },
       ],
@@ -58,7 +58,7 @@ export const offalAndCuredMeats: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Blend a little cooked liver with olive oil and smear it thinly on toast.',
+          text: 'Blend two teaspoons of cooked beef liver with olive oil and smear it thinly on toast.',
           foodIds: ['olive-oil', 'bread'],
         },
       ],

@@ -77,7 +77,7 @@ export const plantDrinks: SparseFoodInput[] = [
         {
           texture: 'puree',
           cut: 'cup',
-          text: 'Blend with ripe mango for a small smoothie to go with a snack.',
+          text: 'Blend with ripe mango for a small cup of smoothie to go with a snack.',
           foodIds: ['mango'],
         },
         {
@@ -128,7 +128,7 @@ export const plantDrinks: SparseFoodInput[] = [
         {
           texture: 'puree',
           cut: 'cup',
-          text: 'Serve a few ounces beside a meal that has its own protein.',
+          text: 'Serve half a cup beside a meal that has its own protein.',
         },
         {
           texture: 'mixed',

@@ -27,7 +27,7 @@ export const quailAndDuckEggs: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'strip',
-          text: 'Beat three into a tiny omelet, cook it firm and slice into strips.',
+          text: 'Beat three together, cook firm in a small pan and slice into strips.',
         },
       ],
       '2': [
@@ -100,7 +100,7 @@ export const quailAndDuckEggs: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'minced',
-          text: 'Scramble until dry to the touch and chop into little curds.',
+          text: 'Scramble until dry to the touch and chop into little bits.',
         },
       ],
       '4': [

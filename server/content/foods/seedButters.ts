@@ -101,6 +101,7 @@ export const seedButters: SparseFoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['sunflower-seeds'],
     diet: 'vegan',
     isIronRich: false,
     mealTypes: ['breakfast', 'snack'],

@@ -40,8 +40,9 @@ const fishTerms = defineTerms({ allergenIds: ['fish'], diet: 'pescatarian', isSp
   {
     name: 'Albacore tuna',
     foodId: 'albacore-tuna',
-    aliases: 'albacore, white tuna, yellowfin, yellowfin tuna, thunnus',
+    aliases: 'albacore, white tuna, thunnus',
   },
+  { name: 'Yellowfin tuna', foodId: 'fresh-tuna', aliases: 'yellowfin' },
   { name: 'Anchovy', foodId: 'anchovy', aliases: 'anchovy fish, anchois, engraulis' },
   { name: 'Herring', foodId: 'herring', aliases: 'kipper, sild, clupea harengus' },
   { name: 'Sprat', aliases: 'brisling' },

@@ -20,7 +20,7 @@ describe.each([
   ['salt', 12, 'salt ham bacon hot-dog soy-sauce'],
   ['added sugar', 24, 'added-sugar maple-syrup sweetened-yogurt chocolate'],
   ['caffeine', 24, 'caffeinated-drinks'],
-  ['mercury', 37, 'swordfish'],
+  ['mercury', 37, 'swordfish king-mackerel marlin shark fresh-tuna'],
   ['infection from raw food', 37, 'raw-milk-cheese raw-sprouts smoked-salmon'],
   ['choking with no safe form', 48, 'popcorn marshmallow hard-candy'],
   ['choking on whole nuts', 60, 'whole-nuts'],
@@ -76,7 +76,8 @@ describe.each([
   },
   {
     hazard: 'nuts and nut butters',
-    foodIds: 'almond cashew hazelnut pecan pistachio walnut pine-nut peanut-butter',
+    foodIds:
+      'almond cashew hazelnut pecan pistachio walnut pine-nut macadamia brazil-nut peanut-butter',
     safeCuts: '',
     preparation: /grind|ground|powder|flour|thin|smooth/i,
   },

@@ -13,7 +13,7 @@ const FINGER_FOOD_EXCEPTIONS = {
   'it separates into strings or layers that cling to the palate':
     'celery endive lettuce onion shallot',
   'it is a liquid or sauce that goes into other food':
-    'canned-tomato coconut-milk creme-fraiche kefir whole-milk',
+    'buttermilk canned-tomato coconut-milk creme-fraiche heavy-cream kefir ogbono sour-cream whole-milk',
   'it is a ready-made purée': 'fruit-pouch vegetable-puree-jar',
 };
 
