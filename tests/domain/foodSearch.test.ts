@@ -54,10 +54,10 @@ describe('a match among the starter foods', () => {
   });
 
   it.each([
-    ['egg plant', 'eggplant'],
-    ['chick peas', 'chickpeas'],
-  ])('joins the words of %j', (query, foodId) => {
-    expect(listOfferedIds(query)).toEqual([foodId]);
+    ['egg plant', ['eggplant']],
+    ['chick peas', ['chickpeas', 'chana-dal', 'chickpea-flour']],
+  ])('joins the words of %j', (query, foodIds) => {
+    expect(listOfferedIds(query)).toEqual(foodIds);
   });
 
   it('does not find goat cheese for "oat"', () => {
@@ -135,7 +135,11 @@ describe('a qualifier', () => {
     expect(listOfferedFoods(query).flatMap((food) => food.allergenIds)).not.toContain(allergenId);
   });
 
-  it('leads "almond milk" to almond', () => {
-    expect(listOfferedIds('almond milk')).toEqual(['almond']);
+  it('leads "almond milk" to the almond drink', () => {
+    expect(listOfferedIds('almond milk')).toEqual(['almond-drink']);
+  });
+
+  it('leads "macadamia milk" to macadamia', () => {
+    expect(listOfferedIds('macadamia milk')).toEqual(['macadamia']);
   });
 });

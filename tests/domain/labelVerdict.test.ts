@@ -26,7 +26,8 @@ describe('getLabelVerdict', () => {
 
   it.each([
     ['almonds', 'eats_already'],
-    ['macadamias', 'dont_give'],
+    ['macadamias', 'first_allergen'],
+    ['pili nuts', 'dont_give'],
     ['tree nuts', 'dont_give'],
     ['almonds. May contain other tree nuts', 'dont_give'],
   ])('answers %j with %s when almond is eaten and cashew avoided', async (text, expected) => {

@@ -266,6 +266,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
     id: 'chickpeas',
     name: 'Chickpeas',
     aliases: [
+      'chick peas',
       'garbanzo beans',
       'chana',
       'pois chiches',

@@ -344,7 +344,7 @@ export const lobsterAndMollusks: SparseFoodInput[] = [
     chokingNote:
       'Rings and tentacles stretch instead of tearing, and can slip out of their batter into the throat. Mince from 12 months until at least age 4, and give no dried squid.',
     generalNote:
-      'It is low in mercury. Squid is a mollusk, so count it as a new food even if shrimp goes well. Fried calamari has wheat and often egg or milk.',
+      'Squid is a low-mercury mollusk, so count it as a new food even if shrimp goes well. Fried calamari has wheat and often egg or milk.',
     reviewerRole: 'allergist',
   },
   {

@@ -96,7 +96,7 @@ export const seedButters: SparseFoodInput[] = [
   {
     id: 'sunflower-seed-butter',
     name: 'Sunflower seed butter',
-    aliases: ['sunflower butter', 'ground sunflower seeds', 'purée de graines de tournesol'],
+    aliases: ['sunflower butter', 'purée de graines de tournesol'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -142,7 +142,7 @@ export const tableCheeses: SparseFoodInput[] = [
     chokingNote:
       'Grilled slabs, cubes and fries become rubbery as they cool and resist chewing. From 12 months to age 4, grating is the way to serve it.',
     generalNote:
-      'It is made from sheep’s, goat’s and often cow’s milk, and all three count as milk for an allergy. Check that it is pasteurized.',
+      'It is made from sheep’s, goat’s and often cow’s milk, and all three count as milk for an allergy. Supermarket blocks are normally pasteurized.',
     reviewerRole: 'dietitian',
   },
   {

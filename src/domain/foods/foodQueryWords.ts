@@ -29,8 +29,9 @@ const BORROWED_NAMES = createPhrasePattern(`
 
 /** Library foods that substitutes are made from. */
 const SUBSTITUTE_BASES = createPhrasePattern(`
-  almond, cashew, hazelnut, pecan, pistachio, walnut, nut, peanut, coconut, sesame, soy, soya, oat,
-  rice, corn, buckwheat, millet, quinoa, pea, chickpea, lentil, potato, zucchini, flaxseed`);
+  almond, cashew, chestnut, hazelnut, macadamia, pecan, pistachio, walnut, nut, peanut, coconut,
+  sesame, soy, soya, oat, rice, corn, buckwheat, millet, quinoa, pea, chickpea, besan, lentil, lupin,
+  adzuki, potato, zucchini, flaxseed, egusi, makhana`);
 
 const CONNECTORS = createPhrasePattern('and, with, in, on, or');
 
