@@ -23,15 +23,15 @@ export const stage3FruitAndDesserts: SparseRecipeInput[] = [
       { name: 'Unsalted pistachios, finely ground', qty: 1, unit: 'tsp', foodId: 'pistachio' },
     ],
     steps: [
-      'Rub the ground pistachio between your fingers. It should feel like sand, so sift out any larger bits.',
-      'Stir it into the yogurt. For a first taste of pistachio, use only the amount in the serving note.',
+      'Rub the pistachio meal between your fingers. It should feel like sand, so sift out any larger bits.',
+      'Stir it into the yogurt. For a first taste of pistachio, use only ¼ tsp, and ½ tsp the next time.',
       'Peel the kiwi, cut out the firm white core and chop the flesh finely. Add it at the last minute.',
     ],
     servingNoteByStage: {
       1: null,
       2: null,
-      3: 'Offer this once dairy is familiar. If pistachio is new, use only ¼ tsp and watch for 2 hours, as each tree nut is its own first taste.',
-      4: 'Let your toddler drop in the soft kiwi pieces. Keep the pistachio finely ground, and start with ¼ tsp if it is new.',
+      3: 'Offer this once yogurt is familiar. If pistachio is new, use only ¼ tsp and watch for 2 hours, even if similar foods have gone well.',
+      4: 'Let your toddler drop in the soft kiwi pieces. Keep the pistachio meal fine, and start with ¼ tsp if it is new.',
     },
     storageNote:
       'Kiwi turns the bowl watery and sharp as it stands, so eat it as soon as it is mixed.',
