@@ -105,7 +105,7 @@ ${EMERGENCY_STEP}`,
 Stir thinned smooth nut butter or finely ground nut into a familiar purée. Whole nuts, pieces and sticky lumps can cause choking.
 On a morning at home when your baby is well, give a tiny taste. Offer the rest after 10 minutes if all is calm.
 Watch for 2 hours with each new nut.
-After a reaction, stop, get medical advice and hold off on the other tree nuts too.
+After a reaction, stop that nut, get medical advice and try no new nuts. Ask the doctor promptly about those your baby already eats, which usually stay on the menu.
 ${EMERGENCY_STEP}`,
     startAmount:
       'About ¼ teaspoon of one nut, finely ground or as thinned butter. On later days, try about ½ teaspoon and then about 1 teaspoon. Start small again with each new nut.',
@@ -143,7 +143,7 @@ ${EMERGENCY_STEP}`,
 Cook it to 145 °F (63 °C). Remove the skin, feel for every bone and mash it with a familiar vegetable.
 At a home lunch when your baby is well, offer a spoon-tip. Give the rest after 10 minutes if all is well.
 Keep watch for the next 2 hours.
-After a reaction, stop and get medical advice before offering any kind of fish.
+After a reaction, stop that fish, get medical advice and try no new kinds. Ask the doctor promptly about any fish your baby already eats.
 ${EMERGENCY_STEP}`,
     startAmount:
       'About ¼ teaspoon of cooked, mashed fish. On later days, try about ½ teaspoon, then about 1 teaspoon, then a small serving.',
@@ -162,7 +162,7 @@ ${EMERGENCY_STEP}`,
 Cook it until opaque throughout, remove all shell, and purée or finely mince it into a familiar food. Whole shrimp can cause choking.
 Offer a tiny taste at home, in the daytime, when your baby is well. Continue after 10 minutes if you see no change.
 Stay with your baby for the next 2 hours.
-If there is a reaction, stop and get medical advice before trying any shellfish again.
+If there is a reaction, stop that shellfish, get medical advice and offer no new ones. Ask the doctor promptly about the kinds your baby already eats.
 ${EMERGENCY_STEP}`,
     startAmount:
       'About ¼ teaspoon of cooked, puréed shrimp or crab. On later days, try about ½ teaspoon, then about 1 teaspoon, then a small serving.',

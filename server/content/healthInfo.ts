@@ -8,7 +8,7 @@ export const starterHealthInfo: HealthInfoInput[] = [
 
 Call emergency services for trouble breathing, a swollen tongue, lips or face, repeated vomiting, hives all over, or a baby who is pale or floppy. Do the same for signs in two parts of the body, such as hives with vomiting. If epinephrine has been prescribed, give it at once.
 
-After a milder reaction, stop egg and talk to your baby’s doctor before offering it again, even baked into food. Ask about peanut too: babies with an egg allergy should see the doctor before their first taste.
+After a milder reaction, stop the egg that came before it, try no new forms of egg, and talk to your baby’s doctor. If your baby already eats egg baked into food without trouble, ask the doctor promptly about that, since it usually stays in the diet. Ask about peanut too: babies with an egg allergy should see the doctor before their first taste.
 
 While you wait, look for egg in mayonnaise, pancakes, muffins, meatballs, fresh pasta and custard. On a label, albumin means egg. Duck and quail eggs count as well.`,
     sourceName: 'Nemours KidsHealth',
@@ -50,7 +50,7 @@ Milk protein is also in butter, ghee, cream, cheese, yogurt, whey and casein. Go
 
 Get emergency help for wheezing or trouble breathing, a hoarse cry, swelling of the lips, tongue or face, repeated vomiting, widespread hives, or a pale, floppy child. Two kinds of signs together, such as a rash and vomiting, also count. Give epinephrine at once if your child has a prescription.
 
-After any reaction, hold off on that food and the others in its group until you have talked to your child’s doctor, who can find out whether it is an allergy. Note exactly which kind was served.
+After any reaction, stop that food and try no new ones in its group until you have talked to your child’s doctor, who can find out whether it is an allergy. Ask the doctor promptly about the kinds your child already eats. Note exactly which kind was served.
 
 Fish turns up in fish sauce, imitation crab, Worcestershire sauce and Caesar dressing. Shellfish can be in shrimp paste, oyster sauce and soup bases. US labels don’t have to flag clams, mussels or oysters as allergens, so read the whole ingredient list.`,
     sourceName: 'MedlinePlus, US National Library of Medicine',
@@ -66,7 +66,7 @@ Call emergency services for trouble breathing or swallowing, a swollen face, lip
 
 Not every red patch is an allergy. Tomato, citrus and berries can leave flat redness just where they touched, which fades and doesn’t bother the child. Raised hives are different.
 
-For anything beyond that flat redness, stop the food and talk to your child’s doctor before offering it again. If it was a tree nut, wait on the other tree nuts too. Only a doctor can say whether it is an allergy, and a list of everything in the meal will help.`,
+For anything beyond that flat redness, stop the food and talk to your child’s doctor before offering it again. If it was a tree nut, try no new nuts, and ask the doctor promptly about those your child already eats. Only a doctor can say whether it is an allergy, and a list of everything in the meal will help.`,
     sourceName: 'MedlinePlus, US National Library of Medicine',
     url: 'https://medlineplus.gov/foodallergy.html',
     reviewerRole: 'allergist',
