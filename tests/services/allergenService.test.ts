@@ -205,6 +205,22 @@ describe('species', () => {
     });
   });
 
+  it('omits a species that never counts as an exposure', async () => {
+    const chestnut = buildFood({
+      id: 'chestnut',
+      allergenIds: ['treenut'],
+      isSpecies: true,
+      isLowInAllergenProtein: true,
+    });
+
+    const step = await loadStep('treenut', {
+      foods: [chestnut],
+      foodLogs: [buildFoodLog({ foodId: 'chestnut' })],
+    });
+
+    expect(step?.species).toEqual({ eatenFoods: [], uneatenFoods: [] });
+  });
+
   it('does not apply to milk', async () => {
     expect((await loadStep('milk', {}))?.species).toBeNull();
   });

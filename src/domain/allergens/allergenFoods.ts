@@ -32,7 +32,9 @@ export function getSpeciesProgress(
   allergenId: AllergenId,
 ): SpeciesProgress | null {
   if (!isMultiSpeciesAllergen(allergenId)) return null;
-  const statuses = listAllergenFoods(profile, allergenId).filter(({ food }) => food.isSpecies);
+  const statuses = listAllergenFoods(profile, allergenId).filter(
+    ({ food }) => food.isSpecies && !food.isLowInAllergenProtein,
+  );
   const isEaten = ({ food }: FoodStatus): boolean => profile.eatenSpeciesIds.has(food.id);
   return {
     eatenFoods: statuses.filter(isEaten).map(({ food }) => food),
