@@ -1,4 +1,4 @@
-import { addFoodDefaults, addRecipeDefaults } from '@/db/contentDefaults';
+import { addAllergenDefaults, addFoodDefaults, addRecipeDefaults } from '@/db/contentDefaults';
 import type { Queryable } from '@/db/database';
 import { defineKeyValueTable } from '@/db/keyValueTable';
 import type { Allergen, Article, Food, LabelTerm, Recipe, Tip } from '@/lib/types';
@@ -30,6 +30,7 @@ export interface ContentCache {
 const LIST_UPGRADES: { [Type in ContentType]?: (list: ContentLists[Type]) => ContentLists[Type] } =
   {
     foods: (list) => ({ ...list, items: list.items.map(addFoodDefaults) }),
+    allergens: (list) => ({ ...list, items: list.items.map(addAllergenDefaults) }),
     recipes: (list) => ({ ...list, items: list.items.map(addRecipeDefaults) }),
   };
 

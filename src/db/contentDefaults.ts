@@ -1,4 +1,4 @@
-import type { Food, Ingredient, Recipe, Serving } from '@/lib/types';
+import type { Allergen, Food, Ingredient, Recipe, Serving } from '@/lib/types';
 
 const ADDED_FOOD_FIELDS = {
   isLowInAllergenProtein: false,
@@ -28,6 +28,8 @@ const ADDED_RECIPE_FIELDS = {
 
 const ADDED_INGREDIENT_FIELDS = { gramsPerCup: null } satisfies Partial<Ingredient>;
 
+const ADDED_ALLERGEN_FIELDS = { stepFoodIds: [], stepAmounts: '¼ tsp' } satisfies Partial<Allergen>;
+
 function addServingDefaults(servings: Serving[]): Serving[] {
   return servings.map((serving) => ({ ...ADDED_SERVING_FIELDS, ...serving }));
 }
@@ -53,4 +55,8 @@ export function addRecipeDefaults({ ingredients, ...recipe }: Recipe): Recipe {
     ingredients:
       ingredients?.map((ingredient) => ({ ...ADDED_INGREDIENT_FIELDS, ...ingredient })) ?? null,
   };
+}
+
+export function addAllergenDefaults(allergen: Allergen): Allergen {
+  return { ...ADDED_ALLERGEN_FIELDS, ...allergen };
 }

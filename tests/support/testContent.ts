@@ -49,6 +49,7 @@ export const TEST_FOODS: Food[] = [
 export const TEST_ALLERGENS: Allergen[] = [
   buildAllergen({
     id: 'egg',
+    stepFoodIds: ['egg'],
     name: 'Egg',
     order: 1,
     diet: 'vegetarian',
@@ -56,6 +57,7 @@ export const TEST_ALLERGENS: Allergen[] = [
   }),
   buildAllergen({
     id: 'fish',
+    stepFoodIds: [],
     name: 'Fish',
     order: 8,
     diet: 'pescatarian',
@@ -63,21 +65,29 @@ export const TEST_ALLERGENS: Allergen[] = [
   }),
   buildAllergen({
     id: 'milk',
+    stepFoodIds: ['yogurt'],
     name: 'Milk',
     order: 3,
     diet: 'vegetarian',
     conditionCode: 'Z91.0110',
   }),
-  buildAllergen({ id: 'peanut', name: 'Peanut', order: 2, conditionCode: 'Z91.010' }),
-  buildAllergen({ id: 'sesame', name: 'Sesame', order: 5 }),
+  buildAllergen({
+    id: 'peanut',
+    stepFoodIds: ['peanut-butter'],
+    name: 'Peanut',
+    order: 2,
+    conditionCode: 'Z91.010',
+  }),
+  buildAllergen({ id: 'sesame', stepFoodIds: [], name: 'Sesame', order: 5 }),
   buildAllergen({
     id: 'shellfish',
+    stepFoodIds: [],
     name: 'Shellfish',
     order: 9,
     diet: 'pescatarian',
     conditionCode: 'Z91.013',
   }),
-  buildAllergen({ id: 'soy', name: 'Soy', order: 7 }),
-  buildAllergen({ id: 'treenut', name: 'Tree nuts', order: 6 }),
-  buildAllergen({ id: 'wheat', name: 'Wheat', order: 4 }),
+  buildAllergen({ id: 'soy', stepFoodIds: [], name: 'Soy', order: 7 }),
+  buildAllergen({ id: 'treenut', stepFoodIds: ['almond', 'cashew'], name: 'Tree nuts', order: 6 }),
+  buildAllergen({ id: 'wheat', stepFoodIds: [], name: 'Wheat', order: 4 }),
 ];

@@ -119,6 +119,10 @@ export const allergenInputSchema = z.object({
   /** One step per line. */
   howTo: createTextSchema(1500),
   startAmount: createTextSchema(300),
+  /** The foods with which a plan introduces it, or a further species of it, best first. */
+  stepFoodIds: foodLinksSchema,
+  /** One line per day of the introduction, as `startAmount` says. The last line repeats. */
+  stepAmounts: createTextSchema(100).default('¼ tsp'),
   maintenanceInstructions: createTextSchema(500),
   conditionCode: conditionCodeSchema,
   reviewerRole: reviewerRoleSchema,

@@ -140,6 +140,8 @@ export function buildAllergen(fields: Pick<AllergenInput, 'id' | 'conditionCode'
     diet: 'vegetarian',
     howTo: 'Cook it through.',
     startAmount: '¼ teaspoon',
+    stepFoodIds: [],
+    stepAmounts: '¼ tsp',
     maintenanceInstructions: 'Twice a week.',
     reviewerRole: 'allergist',
     ...fields,

@@ -4,7 +4,13 @@ import type { FormSection } from '../../forms/fields.js';
 import type { PictureReference } from '../../pictures.js';
 import type { ContentDefinition } from '../definition.js';
 import { AllergenPreview } from '../previews/AllergenPreview.js';
-import { DIET_FIELD, loadItemOptions, MIN_AGE_FIELD, REVIEWER_ROLE_FIELD } from './sharedFields.js';
+import {
+  createFoodLinksField,
+  DIET_FIELD,
+  loadItemOptions,
+  MIN_AGE_FIELD,
+  REVIEWER_ROLE_FIELD,
+} from './sharedFields.js';
 
 const ALLERGEN_PICTURES: Record<AllergenId, PictureReference> = {
   egg: { id: 'egg' },
@@ -60,6 +66,22 @@ export const allergenDefinition: ContentDefinition<'allergens'> = {
       },
     },
     INTRODUCTION_SECTION,
+    {
+      title: 'In the week’s plan',
+      fields: {
+        stepFoodIds: createFoodLinksField(
+          'Introduced with',
+          'Food',
+          await loadItemOptions(client, 'foods'),
+        ),
+        stepAmounts: {
+          kind: 'text',
+          label: 'Amount by day',
+          hint: 'One day per line. The last line repeats.',
+          lineCount: 4,
+        },
+      },
+    },
     { title: 'Review', fields: { reviewerRole: REVIEWER_ROLE_FIELD } },
   ],
   renderPreview: (values, { stored }) => (

@@ -1,8 +1,7 @@
 import { listRecipesWithFood, loadIllustrationColors } from '../../../content/queries.js';
-import { MAX_FOOD_LINK_COUNT } from '../../../content/schemas.js';
 import { textureSchema } from '../../../content/vocabulary.js';
 import { Picture } from '../../components/Picture.js';
-import type { Field, FormSection, ListField, Options } from '../../forms/fields.js';
+import type { Field, FormSection, Options } from '../../forms/fields.js';
 import {
   ALLERGEN_LABELS,
   FOOD_GROUP_LABELS,
@@ -15,20 +14,12 @@ import { FoodPreview } from '../previews/FoodPreview.js';
 import {
   createFieldsByStage,
   createFilter,
+  createFoodLinksField,
   DIET_FIELD,
   loadItemOptions,
   MIN_AGE_FIELD,
   REVIEWER_ROLE_FIELD,
 } from './sharedFields.js';
-
-function createFoodLinksField(label: string, rowLabel: string, foodOptions: Options): ListField {
-  return {
-    kind: 'list',
-    label,
-    row: { kind: 'select', label: rowLabel, options: foodOptions },
-    maxRowCount: MAX_FOOD_LINK_COUNT,
-  };
-}
 
 function createServingField(foodOptions: Options): Field {
   return {

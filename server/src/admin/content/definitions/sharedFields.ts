@@ -1,7 +1,8 @@
 import type { ContentType } from '../../../content/contentTypes.js';
 import { listTitles } from '../../../content/queries.js';
+import { MAX_FOOD_LINK_COUNT } from '../../../content/schemas.js';
 import type { Queryable } from '../../../db/pool.js';
-import type { Field, Fields, Options } from '../../forms/fields.js';
+import type { Field, Fields, ListField, Options } from '../../forms/fields.js';
 import { DIET_LABELS, ROLE_LABELS, STAGE_LABELS } from '../../labels.js';
 
 export const STAGE_FIELD: Field = {
@@ -64,4 +65,17 @@ export async function loadItemOptions(client: Queryable, type: ContentType): Pro
       status === 'published' ? title : `${title} (${status})`,
     ]),
   );
+}
+
+export function createFoodLinksField(
+  label: string,
+  rowLabel: string,
+  foodOptions: Options,
+): ListField {
+  return {
+    kind: 'list',
+    label,
+    row: { kind: 'select', label: rowLabel, options: foodOptions },
+    maxRowCount: MAX_FOOD_LINK_COUNT,
+  };
 }
