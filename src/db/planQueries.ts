@@ -1,5 +1,5 @@
 import { selectFirstJson, selectJson, type Queryable } from '@/db/database';
-import type { PlannedMeal, PlanSettings } from '@/lib/types';
+import type { FoodLog, PlannedMeal, PlanSettings } from '@/lib/types';
 import type { IsoDate } from '@/utils/dates';
 
 /** Returns every baby's records from `startDate` on, emptied slots included, in date order. */
@@ -28,5 +28,38 @@ export function selectPlanSettings(
      FROM plan_settings
      WHERE record_key = ?`,
     [babyId],
+  );
+}
+
+export async function selectFirstLogDate(
+  database: Queryable,
+  babyId: string,
+  ignoredFoodIds: string[],
+): Promise<IsoDate | null> {
+  const row = await database.getFirstAsync<{ date: IsoDate }>(
+    `SELECT local_date AS date
+     FROM food_logs
+     WHERE baby_id = ? AND NOT deleted AND food_id NOT IN (SELECT value FROM json_each(?))
+     ORDER BY local_date
+     LIMIT 1`,
+    [babyId, JSON.stringify(ignoredFoodIds)],
+  );
+  return row?.date ?? null;
+}
+
+/** Returns the latest log of each of `foodIds`. */
+export function selectLatestLogs(
+  database: Queryable,
+  babyId: string,
+  foodIds: string[],
+): Promise<FoodLog[]> {
+  // With a single max(), SQLite takes the bare column `data` from that row.
+  return selectJson(
+    database,
+    `SELECT data, max(eaten_at)
+     FROM food_logs
+     WHERE baby_id = ? AND NOT deleted AND food_id IN (SELECT value FROM json_each(?))
+     GROUP BY food_id`,
+    [babyId, JSON.stringify(foodIds)],
   );
 }

@@ -54,17 +54,25 @@ export const ACTIONS_BY_STATE: Record<AllergenState, AllergenAction[]> = {
 };
 
 /** `logs` are those of foods with the allergen. A moderate or severe reaction resets the count. */
+export function listExposureLogs(
+  profile: FeedingProfile,
+  allergenId: AllergenId,
+  logs: FoodLog[],
+): FoodLog[] {
+  const lastReactionAt = getLastReactionAt(getAllergenStatus(profile, allergenId));
+  return logs
+    .filter((log) =>
+      isAllergenExposure(getFood(profile.catalog, log.foodId), allergenId, log.eatenAt),
+    )
+    .filter((log) => isLogEaten(log) && (lastReactionAt === null || log.eatenAt > lastReactionAt));
+}
+
 export function getExposure(
   profile: FeedingProfile,
   allergenId: AllergenId,
   logs: FoodLog[],
 ): Exposure {
-  const lastReactionAt = getLastReactionAt(getAllergenStatus(profile, allergenId));
-  const countedLogs = logs
-    .filter((log) =>
-      isAllergenExposure(getFood(profile.catalog, log.foodId), allergenId, log.eatenAt),
-    )
-    .filter((log) => isLogEaten(log) && (lastReactionAt === null || log.eatenAt > lastReactionAt));
+  const countedLogs = listExposureLogs(profile, allergenId, logs);
   const dates = new Set(countedLogs.map(getLogDate));
   return {
     dayCount: Math.min(dates.size, REQUIRED_EXPOSURE_DAYS),

@@ -1,10 +1,10 @@
 import type { AllergenId, Recipe } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { SOLIDS_START_MONTHS, STAGE_MONTHS } from '@/domain/babies/age';
-import { getFood, type FoodSummary } from '@/domain/foods/catalog';
+import { getFood, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { isContentLocked } from '@/domain/subscription/premium';
-import { getVerdict, type Verdict } from '@/domain/foods/verdict';
+import { getVerdict, type Verdict, type VerdictSubject } from '@/domain/foods/verdict';
 
 /** The state of the user that recipe screens depend on. */
 export type RecipeAccess = { isPremium: boolean; favoriteRecipeIds: string[] };
@@ -27,24 +27,32 @@ export function buildRecipeListing(
   recipe: Recipe,
   access: RecipeAccess,
 ): RecipeListing {
-  const foods = recipe.foodIds.map((foodId) => getFood(profile.catalog, foodId));
-  // Foods and recipes are downloaded separately, so either can hold the newer allergen tag.
-  const allergenIds = removeDuplicates([recipe, ...foods].flatMap((item) => item.allergenIds));
-  const minAgeMonths = getMinAgeMonths(recipe, foods);
-  const verdict = getVerdict(profile, {
-    foods,
-    allergenIds: allergenIds.filter((id) => !foods.some((food) => food.allergenIds.includes(id))),
-    limits: { minAgeMonths, minAgeReason: null, diet: recipe.diet },
-  });
+  const subject = getRecipeSubject(profile.catalog, recipe);
+  const { foods, limits } = subject;
   return {
     recipe,
     foods,
     featuredFoods: recipe.featuredFoodIds.map((foodId) => getFood(profile.catalog, foodId)),
-    allergenIds,
-    minAgeMonths,
-    verdict,
+    allergenIds: removeDuplicates([recipe, ...foods].flatMap((item) => item.allergenIds)),
+    minAgeMonths: limits.minAgeMonths,
+    verdict: getVerdict(profile, subject),
     isLocked: isContentLocked(recipe, access.isPremium),
     isFavorite: access.favoriteRecipeIds.includes(recipe.id),
+  };
+}
+
+export function getRecipeSubject(
+  catalog: Catalog,
+  recipe: Recipe,
+): Required<Pick<VerdictSubject, 'foods' | 'allergenIds' | 'limits'>> {
+  const foods = recipe.foodIds.map((foodId) => getFood(catalog, foodId));
+  return {
+    foods,
+    // Foods and recipes are downloaded separately, so either can hold the newer allergen tag.
+    allergenIds: recipe.allergenIds.filter(
+      (id) => !foods.some((food) => food.allergenIds.includes(id)),
+    ),
+    limits: { minAgeMonths: getMinAgeMonths(recipe, foods), minAgeReason: null, diet: recipe.diet },
   };
 }
 

@@ -4,6 +4,7 @@ import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { getFoodVerdict, isRecommendable } from '@/domain/foods/verdict';
 import type { Diet, Ingredient, PlannedSubstitution, Recipe, Substitution } from '@/lib/types';
 import { indexBy, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
+import { capitalizeText } from '@/utils/text';
 
 /** A recipe whose every field reflects `appliedSubstitutions`. With none, it is as written. */
 export type RecipeVariant = Recipe & { appliedSubstitutions: Substitution[] };
@@ -72,14 +73,11 @@ export function applySubstitutions(
   if (substitutions.length === 0) return { ...recipe, appliedSubstitutions: [] };
 
   const { ingredients, steps, servingNoteByStage: notes, storageNote } = recipe;
-  const foodIds = replaceFoodIds(recipe.foodIds, substitutions);
   const replaceTerms = createTermReplacer(substitutions);
   const extraSteps = substitutions.flatMap(({ extraStep }) => extraStep ?? []);
   return {
-    ...recipe,
-    ...getVariantLimits(catalog, recipe, foodIds),
+    ...replaceRecipeFoods(catalog, recipe, substitutions),
     appliedSubstitutions: substitutions,
-    foodIds,
     featuredFoodIds: replaceFoodIds(recipe.featuredFoodIds, substitutions),
     title: replaceTerms(recipe.title),
     ingredients: ingredients?.map((row) => replaceIngredient(row, substitutions)) ?? null,
@@ -92,6 +90,17 @@ export function applySubstitutions(
     },
     storageNote: storageNote && replaceTerms(storageNote),
   };
+}
+
+/** Returns the recipe with the variant's foods and limits. Its texts stay as written. */
+export function replaceRecipeFoods(
+  catalog: Catalog,
+  recipe: Recipe,
+  substitutions: Substitution[],
+): Recipe {
+  if (substitutions.length === 0) return recipe;
+  const foodIds = replaceFoodIds(recipe.foodIds, substitutions);
+  return { ...recipe, ...getVariantLimits(catalog, recipe, foodIds), foodIds };
 }
 
 export function replaceFoodIds(foodIds: string[], substitutions: PlannedSubstitution[]): string[] {
@@ -120,7 +129,7 @@ function createTermReplacer(substitutions: Substitution[]): (text: string) => st
     text.replace(pattern, (match) => {
       const term = substitutionsByTerm.get(match.toLowerCase())?.term ?? match;
       const isCapitalized = match.charAt(0) !== match.charAt(0).toLowerCase();
-      return isCapitalized ? term.charAt(0).toUpperCase() + term.slice(1) : term;
+      return isCapitalized ? capitalizeText(term) : term;
     });
 }
 

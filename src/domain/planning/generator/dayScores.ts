@@ -1,0 +1,90 @@
+import type { AllergenId, MealSlot } from '@/lib/types';
+import { MEAL_TYPES_BY_SLOT } from '../plannedMeals';
+import { countNewFoods, type DayState } from './dayState';
+import type { FoodOption, Option } from './options';
+import type { DraftDay } from './weekDraft';
+
+/** These are a meal's protein, and make poor sides. */
+const MAIN_COURSE_ALLERGEN_IDS: AllergenId[] = ['fish', 'shellfish', 'soy', 'egg'];
+
+const WEIGHTS = {
+  iron: 12,
+  mainCourseAllergen: 4,
+  sideAllergen: 1.5,
+  reservedFood: 20,
+  sameDay: -10,
+  adjacentDay: -3,
+  alreadyOnList: 2,
+  eachUse: -1.2,
+  firstNewFood: 2,
+  cookingOnFreeDay: -3,
+  servedToSibling: 10,
+};
+
+/** Returns the item with the highest score. A score of -Infinity excludes its item. */
+export function findBest<Item>(items: Item[], getScore: (item: Item) => number): Item | undefined {
+  let bestItem: Item | undefined;
+  let bestScore = -Infinity;
+  for (const item of items) {
+    const score = getScore(item);
+    if (score <= bestScore) continue;
+    bestItem = item;
+    bestScore = score;
+  }
+  return bestItem;
+}
+
+/** Scores what the option supplies of the day's iron, allergens and reserved foods. */
+export function scoreNeeds(state: DayState, { composition, newFoods }: Option): number {
+  const { day, lacksIron, urgencyByAllergenId, dayIndexesByFoodId } = state;
+  let score = lacksIron && composition.isIronRich ? WEIGHTS.iron / countOpenMeals(day) : 0;
+  for (const id of composition.exposureIds) {
+    const urgency = urgencyByAllergenId.get(id) ?? 0;
+    const isMainCourse = MAIN_COURSE_ALLERGEN_IDS.includes(id);
+    score += urgency * (isMainCourse ? WEIGHTS.mainCourseAllergen : WEIGHTS.sideAllergen);
+  }
+  for (const { id } of newFoods) {
+    const isPlanned = dayIndexesByFoodId.get(id)?.includes(day.index);
+    if (!isPlanned && day.reservedIds.includes(id)) score += WEIGHTS.reservedFood;
+  }
+  return score;
+}
+
+/** A food that is bought anyway is welcome once more, a few days apart. */
+export function scoreVariety({ day, dayIndexesByFoodId }: DayState, foodId: string): number {
+  const dayIndexes = dayIndexesByFoodId.get(foodId);
+  if (!dayIndexes) return 0;
+  let score = WEIGHTS.alreadyOnList + WEIGHTS.eachUse * dayIndexes.length;
+  for (const index of dayIndexes) {
+    if (index === day.index) score += WEIGHTS.sameDay;
+    else if (Math.abs(index - day.index) === 1) score += WEIGHTS.adjacentDay;
+  }
+  return score;
+}
+
+/** Scores a food that is served without a recipe, apart from the needs that it meets. */
+export function scoreFood(state: DayState, slot: MealSlot, option: FoodOption): number {
+  const { day, newFoodAllowance } = state;
+  let score = option.baseScore + scoreVariety(state, option.id);
+  if (option.food.needsCooking && !day.isCookingDay) score += WEIGHTS.cookingOnFreeDay;
+  if (newFoodAllowance === day.newFoodLimit && countNewFoods(state, option) > 0) {
+    score += WEIGHTS.firstNewFood;
+  }
+  for (const meal of day.siblingMeals) {
+    if (meal.slot === slot && meal.foodIds.includes(option.id)) score += WEIGHTS.servedToSibling;
+  }
+  return score;
+}
+
+/** A baby's first tastes suit any time of day. */
+export function fitsSlot(day: DraftDay, slot: MealSlot, { mealTypes }: Option): boolean {
+  return isTastingDay(day) || mealTypes.includes(MEAL_TYPES_BY_SLOT[slot]);
+}
+
+export function isTastingDay({ isInFirstWeeks, age }: DraftDay): boolean {
+  return isInFirstWeeks || age.phase !== 'ready';
+}
+
+function countOpenMeals({ openSlots }: DraftDay): number {
+  return Math.max(1, openSlots.filter((slot) => MEAL_TYPES_BY_SLOT[slot] !== 'snack').length);
+}

@@ -1,0 +1,84 @@
+import type { FoodSummary } from '@/domain/foods/catalog';
+import type { AllergenId } from '@/lib/types';
+import { getTargetDayCount, MAX_FISH_DAY_COUNT } from '../allergenDays';
+import { isNewFood } from '../allergenSteps';
+import type { Option } from './options';
+import { hasOnDay, type DraftDay, type WeekDraft } from './weekDraft';
+
+const ALLERGEN_INTERVAL_DAYS = 3;
+
+/** What the week so far permits and needs on one day. It is outdated once a meal changes. */
+export type DayState = {
+  draft: WeekDraft;
+  day: DraftDay;
+  /** By food id, the day index of each meal that has the food, in ascending order. */
+  dayIndexesByFoodId: Map<string, number[]>;
+  /** How many more new foods the day can have. Negative if it has too many. */
+  newFoodAllowance: number;
+  isFishAllowed: boolean;
+  lacksIron: boolean;
+  /** For each allergen that the week needs and the day lacks: 1 when it is due, more when overdue. */
+  urgencyByAllergenId: Map<AllergenId, number>;
+};
+
+export function getDayState(draft: WeekDraft, day: DraftDay): DayState {
+  const dayIndexesByFoodId = new Map<string, number[]>();
+  const newIds = new Set([...day.firstEatenIds, ...day.reservedIds]);
+  for (const { index, meals } of draft.days) {
+    for (const meal of meals) {
+      for (const food of meal.composition.foods) {
+        const dayIndexes = dayIndexesByFoodId.get(food.id);
+        if (dayIndexes) dayIndexes.push(index);
+        else dayIndexesByFoodId.set(food.id, [index]);
+        const isFirstUse = !dayIndexes && index === day.index && !food.isSeasoning;
+        if (isFirstUse && isNewFood(draft.baby.profile, food)) newIds.add(food.id);
+      }
+    }
+  }
+  const fishDays = draft.days.filter((other) => hasOnDay(other, ({ hasFish }) => hasFish));
+  return {
+    draft,
+    day,
+    dayIndexesByFoodId,
+    newFoodAllowance: day.newFoodLimit - newIds.size,
+    isFishAllowed: fishDays.includes(day) || fishDays.length < MAX_FISH_DAY_COUNT,
+    lacksIron: day.needsIron && !hasOnDay(day, ({ isIronRich }) => isIronRich),
+    urgencyByAllergenId: getUrgencies(draft, day),
+  };
+}
+
+/** Applies the limits that depend on the rest of the week. `usedAllowance` is that of the same meal. */
+export function isAllowed(state: DayState, option: Option, usedAllowance = 0): boolean {
+  if (option.composition.hasFish && !state.isFishAllowed) return false;
+  if (option.newFoods.length === 0) return true;
+  if (state.day.hasAllergenTaste) return false;
+  const newCount = countNewFoods(state, option);
+  return newCount === 0 || newCount + usedAllowance <= state.newFoodAllowance;
+}
+
+/** A food counts as new on the first day that has it. */
+export function countNewFoods(state: DayState, { newFoods }: Option): number {
+  let count = 0;
+  for (const food of newFoods) if (!food.isSeasoning && !isCounted(state, food)) count += 1;
+  return count;
+}
+
+function isCounted({ day, dayIndexesByFoodId }: DayState, { id }: FoodSummary): boolean {
+  return (dayIndexesByFoodId.get(id)?.[0] ?? Infinity) <= day.index || day.reservedIds.includes(id);
+}
+
+/** The allergens fall due on different days, and again ALLERGEN_INTERVAL_DAYS later. */
+function getUrgencies({ days, allergenIds }: WeekDraft, day: DraftDay): Map<AllergenId, number> {
+  const exposuresByDay = days.map(({ eaten, meals }) =>
+    eaten.exposureIds.concat(...meals.map((meal) => meal.composition.exposureIds)),
+  );
+  const urgencies = new Map<AllergenId, number>();
+  allergenIds.forEach((id, allergenIndex) => {
+    if (exposuresByDay[day.index]?.includes(id)) return;
+    const dayCount = exposuresByDay.filter((exposureIds) => exposureIds.includes(id)).length;
+    if (dayCount >= getTargetDayCount(id)) return;
+    const dueIndex = (allergenIndex % ALLERGEN_INTERVAL_DAYS) + dayCount * ALLERGEN_INTERVAL_DAYS;
+    urgencies.set(id, Math.max(0, day.index - dueIndex + 1));
+  });
+  return urgencies;
+}

@@ -1,0 +1,133 @@
+import type { MealSlot, MealType } from '@/lib/types';
+import { groupBy } from '@/utils/collections';
+import { findStorage } from '../leftovers';
+import { getBatchKey, MEAL_TYPES_BY_SLOT, type MealContent } from '../plannedMeals';
+import { findBest, fitsSlot, scoreNeeds, scoreVariety } from './dayScores';
+import { isAllowed, type DayState } from './dayState';
+import type { DishOption } from './options';
+
+const MAX_DISH_USE_COUNT = 3;
+const MAX_BATCHES_PER_DAY = 3;
+
+/** How much better than a plate of single foods a freshly made dish is. */
+const COOKING_SCORES: Record<MealType, number> = { breakfast: 3, lunch: 4, dinner: 7, snack: 0 };
+
+const WEIGHTS = {
+  leftover: 7,
+  leftoverOnCookingDay: -3,
+  thirdDayInARow: -12,
+  cookedAgain: -6,
+  /** Times the batches that the day has already, and the cooking days of the week. */
+  otherBatch: -0.8,
+  keepsForFreeDay: 2,
+  slowMorningMinute: -0.1,
+  familyDinner: 6,
+  servedToSibling: 20,
+};
+
+const QUICK_MINUTES = 15;
+
+export type Candidate = { content: MealContent; score: number };
+
+type DishUse = { dayIndex: number; content: MealContent };
+
+/** Returns each recipe and family's dish that the slot can have, as a leftover or freshly made. */
+export function listDishCandidates(state: DayState, slot: MealSlot): Candidate[] {
+  const { draft, day } = state;
+  const usesByDishId = groupBy(
+    draft.days.flatMap(({ index, meals }) =>
+      meals.map(({ content }) => ({ dayIndex: index, content })),
+    ),
+    ({ content }) => content.recipeId ?? content.dishId,
+  );
+  const dayContents = [...day.meals.map(({ content }) => content), ...day.siblingMeals];
+  const batchKeys = new Set(
+    dayContents.filter(({ cookingDate }) => cookingDate === day.date).map(getBatchKey),
+  );
+
+  const candidates: Candidate[] = [];
+  for (const dish of day.menu.dishes) {
+    const uses = usesByDishId.get(dish.id) ?? [];
+    if (uses.length === 0 && !day.isCookingDay) continue;
+    if (!fitsSlot(day, slot, dish) || !isAllowed(state, dish)) continue;
+    if (uses.length >= MAX_DISH_USE_COUNT || uses.some((use) => use.dayIndex === day.index))
+      continue;
+
+    const candidate = findLeftover(state, dish, uses) ?? cookDish(state, slot, dish, batchKeys);
+    if (!candidate) continue;
+    if (candidate.content.storage === 'none') candidate.score += WEIGHTS.cookedAgain * uses.length;
+    candidate.score += scoreDish(state, slot, dish, candidate.content);
+    candidates.push(candidate);
+  }
+  return candidates;
+}
+
+function findLeftover(
+  { draft, day }: DayState,
+  dish: DishOption,
+  uses: DishUse[],
+): Candidate | null {
+  if (uses.length === 0) return null;
+  const source = findBest(uses, ({ dayIndex, content }) =>
+    dayIndex < day.index && content.storage === 'none' ? dayIndex : -Infinity,
+  );
+  if (!source) return null;
+  const content = { ...dish.content, cookingDate: source.content.cookingDate };
+  const storage = findStorage(draft.context, content, day.date);
+  if (!storage || getBatchKey(content) !== getBatchKey(source.content)) return null;
+  // A frozen portion needs the day before to thaw.
+  if (storage === 'freezer' && source.dayIndex === day.index - 1) return null;
+
+  const recentUseCount = uses.filter(({ dayIndex }) => Math.abs(day.index - dayIndex) <= 2).length;
+  const score =
+    WEIGHTS.leftover +
+    (day.isCookingDay ? WEIGHTS.leftoverOnCookingDay : 0) +
+    (recentUseCount > 1 ? WEIGHTS.thirdDayInARow : 0);
+  return { content: { ...content, storage }, score };
+}
+
+/** `batchKeys` are those of the batches that the household already cooks on the day. */
+function cookDish(
+  { draft, day }: DayState,
+  slot: MealSlot,
+  dish: DishOption,
+  batchKeys: Set<string | null>,
+): Candidate | null {
+  if (!day.isCookingDay) return null;
+  const content = { ...dish.content, cookingDate: day.date };
+  const mealType = MEAL_TYPES_BY_SLOT[slot];
+  let score = COOKING_SCORES[mealType];
+  if (day.siblingMeals.length > 0 && batchKeys.has(getBatchKey(content))) return { content, score };
+  if (batchKeys.size >= MAX_BATCHES_PER_DAY) return null;
+
+  score += WEIGHTS.otherBatch * batchKeys.size * draft.baby.preferences.cookingDayCount;
+  if (draft.days[day.index + 1]?.isCookingDay === false && dish.keepsOvernight) {
+    score += WEIGHTS.keepsForFreeDay;
+  }
+  if (draft.baby.preferences.cookingDayCount < draft.days.length && dish.isFreezable) {
+    score += WEIGHTS.keepsForFreeDay;
+  }
+  if (mealType === 'breakfast' || slot === 'morning_snack') {
+    score += WEIGHTS.slowMorningMinute * Math.max(0, dish.prepMinutes - QUICK_MINUTES);
+  }
+  return { content, score };
+}
+
+function scoreDish(
+  state: DayState,
+  slot: MealSlot,
+  dish: DishOption,
+  content: MealContent,
+): number {
+  let score = dish.baseScore + scoreNeeds(state, dish);
+  for (const foodId of dish.featuredIds)
+    score += scoreVariety(state, foodId) / dish.featuredIds.length;
+  if (slot === 'dinner' && dish.isForFamily && state.draft.baby.preferences.adultCount > 0) {
+    score += WEIGHTS.familyDinner;
+  }
+  for (const meal of state.day.siblingMeals) {
+    const isSameDish = meal.slot === slot && (meal.recipeId ?? meal.dishId) === dish.id;
+    if (isSameDish && getBatchKey(meal) === getBatchKey(content)) score += WEIGHTS.servedToSibling;
+  }
+  return score;
+}

@@ -1,0 +1,100 @@
+import { getFood, type FoodSummary } from '@/domain/foods/catalog';
+import type { Food, MealType, Recipe, Serving, Substitution } from '@/lib/types';
+import { isNewFood } from '../allergenSteps';
+import { getComposition, type Composition } from '../composition';
+import { createDishContent, createRecipeContent } from '../dishContent';
+import type { PlanBaby, PlanContext } from '../planContext';
+import type { MealContent } from '../plannedMeals';
+import { scoreFamilyDish, scoreRecipe, scoreSingleFood } from './baseScores';
+
+const FAMILY_DISH_MINUTES = 30;
+
+export type OptionSource = { context: PlanContext; baby: PlanBaby; seed: number };
+
+/** Something that the baby can be offered. */
+export type Option = {
+  /** The id of the food, recipe or family's dish. */
+  id: string;
+  composition: Composition;
+  /** The foods that the baby has never eaten, seasonings included. */
+  newFoods: FoodSummary[];
+  mealTypes: MealType[];
+  /** The part of the score that does not depend on the rest of the week. */
+  baseScore: number;
+};
+
+export type FoodOption = Option & { food: Food };
+
+/** A recipe's variant, or a family's dish. */
+export type DishOption = Option & {
+  /** As if it were cooked today. */
+  content: MealContent;
+  /** The foods that characterize it, which should vary from meal to meal. */
+  featuredIds: string[];
+  prepMinutes: number;
+  keepsOvernight: boolean;
+  isFreezable: boolean;
+  isForFamily: boolean;
+};
+
+export function createFoodOption(
+  source: OptionSource,
+  food: Food,
+  servings: Serving[],
+  isShared: boolean,
+): FoodOption {
+  return {
+    id: food.id,
+    food,
+    composition: getComposition([food]),
+    newFoods: isNewFood(source.baby.profile, food) ? [food] : [],
+    mealTypes: food.mealTypes,
+    baseScore: scoreSingleFood(source, food, servings, isShared),
+  };
+}
+
+export function createRecipeOption(
+  source: OptionSource,
+  recipe: Recipe,
+  substitutions: Substitution[],
+  isShared: boolean,
+): DishOption {
+  const { catalog, today } = source.context;
+  const content = createRecipeContent(recipe, substitutions, today);
+  const foods = content.foodIds.map((foodId) => getFood(catalog, foodId));
+  return {
+    id: recipe.id,
+    content,
+    composition: getComposition(foods),
+    newFoods: foods.filter((food) => isNewFood(source.baby.profile, food)),
+    mealTypes: recipe.mealTypes,
+    baseScore: scoreRecipe(source, recipe, foods, isShared),
+    featuredIds: recipe.featuredFoodIds,
+    prepMinutes: recipe.prepMinutes,
+    keepsOvernight: recipe.refrigeratorDays > 0,
+    isFreezable: recipe.isFreezable,
+    isForFamily: recipe.audience === 'family',
+  };
+}
+
+export function createFamilyDishOption(source: OptionSource, { id }: FoodSummary): DishOption {
+  const { catalog, today } = source.context;
+  const content = createDishContent(catalog, id, today);
+  const foods = content.foodIds.map((foodId) => getFood(catalog, foodId));
+  const isMainCourse = foods.some(
+    ({ mealTypes }) => mealTypes.includes('dinner') && !mealTypes.includes('breakfast'),
+  );
+  return {
+    id,
+    content,
+    composition: getComposition(foods),
+    newFoods: foods.filter((food) => isNewFood(source.baby.profile, food)),
+    mealTypes: isMainCourse ? ['lunch', 'dinner'] : ['breakfast', 'snack'],
+    baseScore: scoreFamilyDish(source, id, foods),
+    featuredIds: foods.filter(({ group }) => group === 'protein').map((food) => food.id),
+    prepMinutes: FAMILY_DISH_MINUTES,
+    keepsOvernight: true,
+    isFreezable: false,
+    isForFamily: true,
+  };
+}

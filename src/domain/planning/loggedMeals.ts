@@ -1,0 +1,56 @@
+import { getLoggedFood, type FoodSummary } from '@/domain/foods/catalog';
+import { buildLogEntries, groupIntoMeals, isLogEaten, type Meal } from '@/domain/logging/meals';
+import type { PlannedMeal } from '@/lib/types';
+import { groupBy, sortByKeys } from '@/utils/collections';
+import { getLogDate, type IsoDate } from '@/utils/dates';
+import type { PlanBaby, PlanContext } from './planContext';
+import { formatSlotKey, sortBySlot } from './plannedMeals';
+
+/** A parent can add or drop a food in the Log sheet, and it is still the planned meal. */
+const MIN_SIMILARITY = 0.5;
+
+/** Returns the diary's meal for each planned meal that has one, by slot key. None counts twice. */
+export function matchLoggedMeals({ babies, meals, catalog }: PlanContext): Map<string, Meal> {
+  const logs = babies.flatMap(({ recentLogs }) => recentLogs).reverse();
+  const loggedMealsByDay = groupBy(groupIntoMeals(buildLogEntries(logs, catalog)), getDayKey);
+  const pairs = sortBySlot(meals.filter(({ deleted }) => !deleted))
+    .flatMap((planned) =>
+      (loggedMealsByDay.get(getDayKey(planned)) ?? []).map((logged) => ({
+        slotKey: formatSlotKey(planned),
+        logged,
+        similarity: getSimilarity(planned, logged),
+      })),
+    )
+    .filter(({ similarity }) => similarity >= MIN_SIMILARITY);
+
+  const matches = new Map<string, Meal>();
+  const matchedMeals = new Set<Meal>();
+  for (const { slotKey, logged } of sortByKeys(pairs, ({ similarity }) => [-similarity])) {
+    if (matches.has(slotKey) || matchedMeals.has(logged)) continue;
+    matches.set(slotKey, logged);
+    matchedMeals.add(logged);
+  }
+  return matches;
+}
+
+/** Returns one food per recent log of some amount, by date. */
+export function groupEatenFoods({ profile, recentLogs }: PlanBaby): Map<IsoDate, FoodSummary[]> {
+  const entries = [...groupBy(recentLogs.filter(isLogEaten), getLogDate)].map(
+    ([date, logs]) => [date, logs.map((log) => getLoggedFood(profile.catalog, log))] as const,
+  );
+  return new Map(entries);
+}
+
+function getDayKey({ babyId, date }: Meal | PlannedMeal): string {
+  return `${babyId}/${date}`;
+}
+
+/** Returns 1 for the same recipe, dish or allergen step, and otherwise the share of common foods. */
+function getSimilarity(planned: PlannedMeal, { entries }: Meal): number {
+  const { recipeId, dishId, allergenStep, foodIds } = planned;
+  if (recipeId !== null) return Number(entries.some(({ log }) => log.recipeId === recipeId));
+  const keyFoodId = dishId ?? allergenStep?.foodId;
+  if (keyFoodId) return Number(entries.some(({ log }) => log.foodId === keyFoodId));
+  const commonCount = entries.filter(({ log }) => foodIds.includes(log.foodId)).length;
+  return commonCount / (foodIds.length + entries.length - commonCount);
+}

@@ -1,0 +1,86 @@
+import { getBabyAge, type BabyAge } from '@/domain/babies/age';
+import { isFoodReported } from '@/domain/foods/feedingHistory';
+import type { MealSlot } from '@/lib/types';
+import {
+  getLatestIsoValue,
+  getPeriodStart,
+  listDates,
+  parseIsoDate,
+  type IsoDate,
+} from '@/utils/dates';
+import type { PlanBaby, PlanContext } from './planContext';
+import { MEAL_SLOTS, PLAN_DAY_COUNT } from './plannedMeals';
+
+const FIRST_WEEKS_DAY_COUNT = 14;
+const THREE_MEALS_MONTHS = 9;
+const SNACKS_MONTHS = 12;
+
+/** The order in which slots join the day as the meal count grows. */
+const SLOT_PRIORITIES: Record<'alone' | 'withFamily', MealSlot[]> = {
+  alone: ['lunch', 'breakfast', 'dinner', 'afternoon_snack', 'morning_snack'],
+  withFamily: ['lunch', 'dinner', 'breakfast', 'afternoon_snack', 'morning_snack'],
+};
+
+/** What keeps the planner from planning for a baby. The parent can answer the last two. */
+export type PlanPrecondition = 'too_young' | 'confirm_readiness' | 'report_tried_foods';
+
+/** What one baby's day must have, and may have. */
+export type DaySchedule = {
+  date: IsoDate;
+  age: BabyAge;
+  /** In the order of the day. */
+  slots: MealSlot[];
+  isDaycareDay: boolean;
+  /** The day is in the first two weeks of solids. */
+  isInFirstWeeks: boolean;
+  newFoodLimit: number;
+  needsIron: boolean;
+};
+
+export function findPrecondition(baby: PlanBaby): PlanPrecondition | null {
+  const { profile, preferences, firstLogDate } = baby;
+  const { phase, feedingMonths } = profile.age;
+  if (phase === 'not_ready') return 'too_young';
+  if (phase === 'early') return preferences.isReadinessConfirmed ? null : 'confirm_readiness';
+  const hasHistory = firstLogDate !== null || hasReportedFoods(baby) || preferences.isNewToSolids;
+  return feedingMonths >= THREE_MEALS_MONTHS && !hasHistory ? 'report_tried_foods' : null;
+}
+
+export function getDaySchedule(baby: PlanBaby, date: IsoDate): DaySchedule {
+  const { profile, preferences, firstLogDate } = baby;
+  const age = getBabyAge(profile.baby, date);
+  const isReady = age.phase === 'ready';
+  const isDaycareDay = preferences.daycareWeekdays.includes(parseIsoDate(date).getDay());
+  const isInFirstWeeks =
+    age.feedingMonths < THREE_MEALS_MONTHS &&
+    (firstLogDate ?? date) >= getPeriodStart(date, FIRST_WEEKS_DAY_COUNT) &&
+    !hasReportedFoods(baby);
+
+  const mealCount = isReady ? (preferences.mealCount ?? getMealCount(age, isInFirstWeeks)) : 1;
+  const priorities = SLOT_PRIORITIES[preferences.adultCount > 0 ? 'withFamily' : 'alone'];
+  const slots = MEAL_SLOTS.filter(
+    (slot) => priorities.indexOf(slot) < mealCount && !(isDaycareDay && slot === 'lunch'),
+  );
+  const newFoodLimit = isInFirstWeeks ? 1 : 2;
+  return { date, age, slots, isDaycareDay, isInFirstWeeks, newFoodLimit, needsIron: isReady };
+}
+
+/** Returns the seven days that were planned last, or null once they have passed. */
+export function findPlannedDates({ meals, today }: PlanContext, babyId: string): IsoDate[] | null {
+  const generatedMeals = meals.filter((meal) => meal.babyId === babyId && !meal.isChosen);
+  const endDate = getLatestIsoValue(generatedMeals.map(({ date }) => date));
+  if (endDate === null || endDate < today) return null;
+  // A phone in a later time zone can plan from this phone's tomorrow.
+  const startDate = getPeriodStart(endDate, PLAN_DAY_COUNT);
+  return listDates(startDate < today ? startDate : today, PLAN_DAY_COUNT);
+}
+
+function getMealCount({ feedingMonths }: BabyAge, isInFirstWeeks: boolean): number {
+  if (isInFirstWeeks) return 1;
+  if (feedingMonths < THREE_MEALS_MONTHS) return 2;
+  return feedingMonths < SNACKS_MONTHS ? 3 : MEAL_SLOTS.length;
+}
+
+function hasReportedFoods({ profile }: PlanBaby): boolean {
+  return profile.recordedFoods.some(({ id }) => isFoodReported(profile, id));
+}

@@ -1,0 +1,32 @@
+import type { FeedingProfile } from '@/domain/foods/feedingProfile';
+import { STYLE_TEXTURES } from '@/domain/foods/textures';
+import { isRecommendable, type Verdict } from '@/domain/foods/verdict';
+import type { Food, Recipe, Serving, Texture } from '@/lib/types';
+
+const CHOPPED_FOOD_STAGE = 3;
+const TODDLER_STAGE = 4;
+
+/** An allergen that is not introduced is planned only as a step of its introduction. */
+export function isPlannable(verdict: Verdict): boolean {
+  return verdict.level !== 'first_allergen' && isRecommendable(verdict);
+}
+
+/** Every style has purées before 6 months, chopped food from 9, and finger food from 12. */
+export function fitsTexture({ age, baby }: FeedingProfile, texture: Texture): boolean {
+  if (age.phase !== 'ready') return texture === 'puree';
+  if (texture === 'mixed' && age.stage >= CHOPPED_FOOD_STAGE) return true;
+  if (age.stage === TODDLER_STAGE && texture !== 'mashed') return texture === 'finger';
+  return STYLE_TEXTURES[baby.feedingStyle].includes(texture);
+}
+
+export function fitsRecipeTexture(profile: FeedingProfile, { textures }: Recipe): boolean {
+  if (profile.age.stage === TODDLER_STAGE && textures.includes('puree')) return false;
+  return textures.some((texture) => fitsTexture(profile, texture));
+}
+
+/** A topping takes the texture of the food that it is served on. */
+export function listFittingServings(profile: FeedingProfile, food: Food): Serving[] {
+  return food.servingByStage[profile.age.stage].filter(
+    ({ texture }) => food.isTopping || fitsTexture(profile, texture),
+  );
+}

@@ -1,0 +1,51 @@
+import type { RecordChanges } from '@/db/recordTypes';
+import { writeLocalChanges } from '@/db/recordWrites';
+import type { PlanContext } from '@/domain/planning/planContext';
+import { formatSlotKey } from '@/domain/planning/plannedMeals';
+import type { Allergen, PlannedMeal, Recipe } from '@/lib/types';
+import { selectPlanContext } from '@/services/planContextService';
+import { indexBy } from '@/utils/collections';
+import { NOW } from '@tests/support/factories';
+import { createTestSession } from '@tests/support/testSession';
+import { STARTER_FOODS } from '../../scripts/starterContent';
+import { starterAllergens } from '../../server/content/allergens';
+import { starterRecipes } from '../../server/content/recipes';
+import { computeRecipeFields } from '../../server/src/content/computedFields';
+
+export const STARTER_FOODS_BY_ID = indexBy(STARTER_FOODS, ({ id }) => id);
+
+/** As a premium account receives them. */
+export const STARTER_RECIPES: Recipe[] = starterRecipes.map((recipe) => ({
+  ...recipe,
+  ...computeRecipeFields(recipe, STARTER_FOODS_BY_ID),
+  reviewedAt: null,
+}));
+
+export const STARTER_RECIPES_BY_ID = indexBy(STARTER_RECIPES, ({ id }) => id);
+
+export const STARTER_ALLERGENS: Allergen[] = starterAllergens.map((allergen) => ({
+  ...allergen,
+  reviewedAt: null,
+}));
+
+/** Returns the plan context of a household with `records` and the starter library, on TODAY. */
+export async function loadStarterPlanContext(records: RecordChanges, isPremium = false) {
+  const { database } = await createTestSession();
+  await writeLocalChanges(database, records);
+  const library = {
+    foodsById: STARTER_FOODS_BY_ID,
+    recipesById: STARTER_RECIPES_BY_ID,
+    allergens: STARTER_ALLERGENS,
+    isPremium,
+    favoriteRecipeIds: [],
+  };
+  return selectPlanContext(database, library, NOW);
+}
+
+/** Returns `context` as it is once `records` are saved. */
+export function applyMeals(context: PlanContext, records: PlannedMeal[]): PlanContext {
+  return {
+    ...context,
+    meals: [...indexBy([...context.meals, ...records], formatSlotKey).values()],
+  };
+}
