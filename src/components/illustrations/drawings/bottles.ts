@@ -17,7 +17,7 @@ export function drawCarton(emblem: string): string {
 }
 
 /** A glass bottle filled with the tint. `emblem` is centered on its label. */
-function drawBottle(capColor: string, emblem: string): string {
+export function drawBottle(capColor: string, emblem: string): string {
   return `
     <path d="M-5-25H5V-17C5-11 17-11 17 0V25Q17 30 12 30H-12Q-17 30-17 25V0C-17-11-5-11-5-17z" fill="cylinder(tint)" stroke="#CFE8F2" stroke-width="1.8"/>
     <rect x="-7" y="-31" width="14" height="8" rx="2.5" fill="cylinder(${capColor})"/>

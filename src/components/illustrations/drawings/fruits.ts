@@ -4,7 +4,7 @@ import { drawHighlight, drawLeaf, drawSphere } from './sharedShapes';
 const LEAF = drawLeaf();
 
 /** A whole fruit behind a cut half of radius 17, whose face is `cutFace`. */
-function drawWholeAndHalf(skinColor: string, cutFace: string): string {
+export function drawWholeAndHalf(skinColor: string, cutFace: string): string {
   return `
     ${drawShape(drawSphere(20, skinColor), [-9, -4])}
     ${drawShape(LEAF, [-8, -23, 72, 0.9])}

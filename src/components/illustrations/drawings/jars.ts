@@ -3,7 +3,7 @@ import { drawShape, drawTube, radiateSegments, scatterSegments } from './primiti
 import { drawLeaf, drawSeed } from './sharedShapes';
 
 /** A glass jar filled with the tint. `emblem` is centered on its label. */
-function drawJar(lidColor: string, emblem: string): string {
+export function drawJar(lidColor: string, emblem: string): string {
   return `
     <rect x="-23" y="-20" width="46" height="50" rx="11" fill="cylinder(#CFE8F2)"/>
     <rect x="-21" y="-15" width="42" height="43" rx="9" fill="cylinder(tint)"/>
@@ -31,7 +31,7 @@ const CARROT = `
   <path d="M4-5 6-11M5-4 11-6M5-5 10-10" stroke="#55AE45" stroke-width="2.4"/>
   <path d="M-10 10-1-5C3-10 10-3 5 1z" fill="shade(#FF8A33)"/>`;
 
-const SUNFLOWER = `
+export const SUNFLOWER = `
   <path d="${radiateSegments(11, 6, 10)}" stroke="#FBBF24" stroke-width="4"/>
   <circle r="5.5" fill="shade(#7A4A30)"/>`;
 

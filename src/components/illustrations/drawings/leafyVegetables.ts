@@ -15,7 +15,7 @@ const SPINACH_LEAF = `
   <path d="M0 12C-22 10-17-18 0-28 17-18 22 10 0 12z" fill="shade(tint)"/>
   <path d="${VEIN_PATH}" stroke="#93D367" stroke-width="1.3"/>`;
 
-function drawRuffledLeaf(veinColor: string): string {
+export function drawRuffledLeaf(veinColor: string): string {
   return `
     <path d="M0 15Q-11 17-12 9-20 6-16-2-21-10-14-15-15-25-6-25 0-32 6-25 15-25 14-15 21-10 16-2 20 6 12 9 11 17 0 15z" fill="shade(tint)"/>
     <path d="${VEIN_PATH}" stroke="${veinColor}" stroke-width="1.7"/>`;
