@@ -43,7 +43,7 @@ describe('getLabelVerdict', () => {
   it.each([
     ['bananas, water, salt, sugar, vitamin C', 'eats_already'],
     ['bananas, acerola', 'new'],
-    ['bananas, cranberries', 'new'],
+    ['bananas, elderberries', 'new'],
   ])('answers %j with %s when banana is eaten', async (text, expected) => {
     expect(await getLevel(text, { foodLogs: [buildFoodLog()] })).toBe(expected);
   });

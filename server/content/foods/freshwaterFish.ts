@@ -272,7 +272,7 @@ export const freshwaterFish: SparseFoodInput[] = [
           texture: 'puree',
           cut: 'puree',
           text: 'Simmer plain, deboned belly, search it for leftover bones and blend with kabocha.',
-          foodIds: ['pumpkin'],
+          foodIds: ['kabocha'],
         },
         {
           texture: 'finger',

@@ -1,8 +1,13 @@
 import { foodInputSchema, type FoodInput } from '../../src/content/schemas.js';
+import { africanAndCaribbeanGreens } from './africanAndCaribbeanGreens.js';
 import { almondsAndOtherNuts } from './almondsAndOtherNuts.js';
+import { aromatics } from './aromatics.js';
+import { asianGreens } from './asianGreens.js';
+import { asianOrchardFruit } from './asianOrchardFruit.js';
 import { babyCereals } from './babyCereals.js';
 import { babyDrinks } from './babyDrinks.js';
 import { babyFoods } from './babyFoods.js';
+import { bakingIngredients } from './bakingIngredients.js';
 import { bakingSpices } from './bakingSpices.js';
 import { beans } from './beans.js';
 import { beefAndVeal } from './beefAndVeal.js';
@@ -11,17 +16,21 @@ import { breads } from './breads.js';
 import { cabbages } from './cabbages.js';
 import { cashewsAndPistachios } from './cashewsAndPistachios.js';
 import { cerealGrains } from './cerealGrains.js';
+import { chiliesAndCactus } from './chiliesAndCactus.js';
 import { citrus } from './citrus.js';
 import { condiments } from './condiments.js';
+import { cookingOils } from './cookingOils.js';
 import { cookingSeeds } from './cookingSeeds.js';
 import { cornProducts } from './cornProducts.js';
 import { creamsAndCulturedMilk } from './creamsAndCulturedMilk.js';
+import { crispVegetables } from './crispVegetables.js';
 import { dairyFats } from './dairyFats.js';
 import { dalsAndGramFlour } from './dalsAndGramFlour.js';
 import { delayedCheeses } from './delayedCheeses.js';
 import { delayedFish } from './delayedFish.js';
 import { driedFruit } from './driedFruit.js';
 import { eggs } from './eggs.js';
+import { fermentedCondiments } from './fermentedCondiments.js';
 import { firmCheeses } from './firmCheeses.js';
 import { floretsAndMushrooms } from './floretsAndMushrooms.js';
 import { flourAndBatters } from './flourAndBatters.js';
@@ -29,6 +38,7 @@ import { formulasAndGoatMilk } from './formulasAndGoatMilk.js';
 import { freshCheeses } from './freshCheeses.js';
 import { freshwaterFish } from './freshwaterFish.js';
 import { gameAndGoat } from './gameAndGoat.js';
+import { gourds } from './gourds.js';
 import { largeFish } from './largeFish.js';
 import { leafyGreens } from './leafyGreens.js';
 import { lentilsAndChickpeas } from './lentilsAndChickpeas.js';
@@ -45,6 +55,7 @@ import { onionFamily } from './onionFamily.js';
 import { orchardFruit } from './orchardFruit.js';
 import { pastas } from './pastas.js';
 import { peanuts } from './peanuts.js';
+import { pepperyGreens } from './pepperyGreens.js';
 import { plantDrinks } from './plantDrinks.js';
 import { plantFats } from './plantFats.js';
 import { podsAndKernels } from './podsAndKernels.js';
@@ -58,9 +69,13 @@ import { seedButters } from './seedButters.js';
 import { seeds } from './seeds.js';
 import { shellfish } from './shellfish.js';
 import { smallGrains } from './smallGrains.js';
+import { sourAndDriedFruit } from './sourAndDriedFruit.js';
+import { southAsianSpices } from './southAsianSpices.js';
+import { southeastAsianFruit } from './southeastAsianFruit.js';
 import { soyFoods } from './soyFoods.js';
 import { squashes } from './squashes.js';
 import { stalks } from './stalks.js';
+import { stirFryVegetables } from './stirFryVegetables.js';
 import { stoneFruit } from './stoneFruit.js';
 import { sweetRoots } from './sweetRoots.js';
 import { sweetTropicalFruit } from './sweetTropicalFruit.js';
@@ -68,18 +83,27 @@ import { sweetsAndDrinks } from './sweetsAndDrinks.js';
 import { tableCheeses } from './tableCheeses.js';
 import { tartFruit } from './tartFruit.js';
 import { tenderHerbs } from './tenderHerbs.js';
+import { tomatoAndChiliSauces } from './tomatoAndChiliSauces.js';
+import { tropicalAmericanFruit } from './tropicalAmericanFruit.js';
+import { tropicalRoots } from './tropicalRoots.js';
 import { tropicalStaples } from './tropicalStaples.js';
 import { tubers } from './tubers.js';
 import { walnutsAndPecans } from './walnutsAndPecans.js';
 import { whiteFish } from './whiteFish.js';
+import { winterSquashes } from './winterSquashes.js';
 import { woodyHerbs } from './woodyHerbs.js';
 import { yogurts } from './yogurts.js';
 
 export const starterFoods: FoodInput[] = [
+  ...africanAndCaribbeanGreens,
   ...almondsAndOtherNuts,
+  ...aromatics,
+  ...asianGreens,
+  ...asianOrchardFruit,
   ...babyCereals,
   ...babyDrinks,
   ...babyFoods,
+  ...bakingIngredients,
   ...bakingSpices,
   ...beans,
   ...beefAndVeal,
@@ -88,17 +112,21 @@ export const starterFoods: FoodInput[] = [
   ...cabbages,
   ...cashewsAndPistachios,
   ...cerealGrains,
+  ...chiliesAndCactus,
   ...citrus,
   ...condiments,
+  ...cookingOils,
   ...cookingSeeds,
   ...cornProducts,
   ...creamsAndCulturedMilk,
+  ...crispVegetables,
   ...dairyFats,
   ...dalsAndGramFlour,
   ...delayedCheeses,
   ...delayedFish,
   ...driedFruit,
   ...eggs,
+  ...fermentedCondiments,
   ...firmCheeses,
   ...floretsAndMushrooms,
   ...flourAndBatters,
@@ -106,6 +134,7 @@ export const starterFoods: FoodInput[] = [
   ...freshCheeses,
   ...freshwaterFish,
   ...gameAndGoat,
+  ...gourds,
   ...largeFish,
   ...leafyGreens,
   ...lentilsAndChickpeas,
@@ -122,6 +151,7 @@ export const starterFoods: FoodInput[] = [
   ...orchardFruit,
   ...pastas,
   ...peanuts,
+  ...pepperyGreens,
   ...plantDrinks,
   ...plantFats,
   ...podsAndKernels,
@@ -135,20 +165,28 @@ export const starterFoods: FoodInput[] = [
   ...seeds,
   ...shellfish,
   ...smallGrains,
+  ...sourAndDriedFruit,
+  ...southAsianSpices,
+  ...southeastAsianFruit,
   ...soyFoods,
   ...squashes,
   ...stalks,
+  ...stirFryVegetables,
   ...stoneFruit,
   ...sweetRoots,
-  ...sweetsAndDrinks,
   ...sweetTropicalFruit,
+  ...sweetsAndDrinks,
   ...tableCheeses,
   ...tartFruit,
   ...tenderHerbs,
+  ...tomatoAndChiliSauces,
+  ...tropicalAmericanFruit,
+  ...tropicalRoots,
   ...tropicalStaples,
   ...tubers,
   ...walnutsAndPecans,
   ...whiteFish,
+  ...winterSquashes,
   ...woodyHerbs,
   ...yogurts,
 ].map((food) => foodInputSchema.parse(food));

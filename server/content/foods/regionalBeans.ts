@@ -61,7 +61,7 @@ export const regionalBeans: SparseFoodInput[] = [
           texture: 'mixed',
           cut: 'flattened',
           text: 'Crush lightly into rice with finely chopped, long-cooked collard greens.',
-          foodIds: ['rice', 'kale'],
+          foodIds: ['rice', 'collard-greens'],
         },
       ],
     },
@@ -220,7 +220,7 @@ export const regionalBeans: SparseFoodInput[] = [
           texture: 'finger',
           cut: 'patty',
           text: 'Pat the sieved paste together with steamed kabocha into a soft disk.',
-          foodIds: ['pumpkin'],
+          foodIds: ['kabocha'],
         },
       ],
       '2': [

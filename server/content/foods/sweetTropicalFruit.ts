@@ -69,7 +69,7 @@ export const sweetTropicalFruit: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'minced',
-          text: 'Mince with avocado and cilantro as a gentle salsa for family tacos.',
+          text: 'Mince with avocado and cilantro as a gentle topping for family tacos.',
           foodIds: ['avocado', 'cilantro', 'corn-tortilla'],
         },
       ],

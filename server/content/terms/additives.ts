@@ -45,14 +45,9 @@ const additives = defineTerms({ group: 'additive' }, [
   },
   {
     name: 'Spices',
-    aliases: `herb, seasoning, pepper, peppercorn, allspice, anise, aniseed, star anise, asafoetida,
-      bay, caraway, cardamom, cassia, chamomile, chervil, clove, fenugreek, galangal, hibiscus, hops,
-      juniper, lavender, lemongrass, lemon grass, licorice, liquorice, lovage, nigella, rose, rosehip,
-      saffron, sage, sumac, tarragon, milk thistle`,
-  },
-  {
-    name: 'Vinegar',
-    aliases: 'balsamic, wine vinegar, sherry vinegar, spirit vinegar, alcohol vinegar',
+    aliases: `herb, seasoning, pepper, peppercorn, anise, aniseed, star anise, bay, caraway, cassia,
+      chamomile, chervil, clove, fenugreek, galangal, hibiscus, hops, juniper, lavender, licorice,
+      liquorice, lovage, nigella, rose, rosehip, saffron, sage, tarragon, milk thistle`,
   },
   {
     name: 'Thickener',
@@ -84,7 +79,7 @@ const additives = defineTerms({ group: 'additive' }, [
   },
   {
     name: 'Leavening',
-    aliases: `raising, yeast, soda, bicarbonate, carbonate, cream of tartar, enzyme, rennet, amylase,
+    aliases: `raising, soda, bicarbonate, carbonate, cream of tartar, enzyme, rennet, amylase,
       lipase, lactase, protease, papain, chymosin, coagulant, culture, starter, bacteria, probiotic,
       prebiotic, ferment, lactobacillus, bifidobacterium, bifidus, streptococcus, thermophilus,
       bulgaricus, acidophilus, casei, paracasei, lactis, rhamnosus, penicillium, bacillus, bifidum,

@@ -138,10 +138,10 @@ const otherProducts = defineTerms({ group: 'compound' }, [
   { name: 'Hummus', foodId: 'hummus', allergenIds: ['sesame'], aliases: 'houmous, hommus, humous' },
   { name: 'Baba ganoush', foodId: 'eggplant', allergenIds: ['sesame'] },
   { name: 'Halva', allergenIds: ['sesame'], possibleAllergenIds: ['treenut'], aliases: 'halvah' },
-  { name: 'Zaatar', allergenIds: ['sesame'], isLowInAllergenProtein: true },
+  { name: 'Zaatar', foodId: 'zaatar', allergenIds: ['sesame'], isLowInAllergenProtein: true },
   { name: 'Dukkah', allergenIds: ['sesame', 'treenut'], isLowInAllergenProtein: true },
   { name: 'Falafel', foodId: 'chickpeas', possibleAllergenIds: ['sesame', 'wheat'] },
-  { name: 'Kimchi', foodId: 'cabbage', possibleAllergenIds: ['fish', 'shellfish'] },
+  { name: 'Kimchi', foodId: 'kimchi', possibleAllergenIds: ['fish', 'shellfish'] },
 ]);
 
 const seafoodProducts = defineTerms({ group: 'compound', diet: 'pescatarian' }, [

@@ -57,6 +57,7 @@ const otherGrains = defineTerms({}, [
   { name: 'Amaranth', aliases: 'amaranth flour' },
   {
     name: 'Cassava',
+    foodId: 'cassava',
     aliases: 'tapioca, manioc, yuca, cassava flour, tapioca flour, manioc flour',
   },
   { name: 'Arrowroot', aliases: 'arrowroot flour' },

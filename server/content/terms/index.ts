@@ -7,6 +7,7 @@ import { milkAndEggTerms } from './milkAndEgg.js';
 import { nutAndSeedTerms } from './nutsAndSeeds.js';
 import { produceAndMeatTerms } from './produceAndMeat.js';
 import { seafoodTerms } from './seafood.js';
+import { seasoningTerms } from './seasonings.js';
 
 export const starterTerms: TermInput[] = [
   ...milkAndEggTerms,
@@ -15,6 +16,7 @@ export const starterTerms: TermInput[] = [
   ...seafoodTerms,
   ...compoundTerms,
   ...produceAndMeatTerms,
+  ...seasoningTerms,
   ...additiveTerms,
   ...descriptorTerms,
 ];

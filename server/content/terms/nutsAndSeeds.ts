@@ -83,7 +83,7 @@ const soyTerms = defineTerms({ allergenIds: ['soy'] }, [
   {
     name: 'Soy',
     aliases: `soya, soja, soia, soybean, soyabean, soy bean, soya bean, soymilk, soy nut, soynut,
-      soy nut butter, glycine max, okara, yuba, kinako, miso, doenjang, tvp,
+      soy nut butter, glycine max, okara, yuba, kinako, doenjang, tvp,
       textured vegetable protein,
       ${combinePhrases('soy, soya, soybean, soya bean', 'milk, cream, butter, yogurt, yoghurt, flour')}`,
   },
@@ -107,7 +107,7 @@ const harmlessTerms = defineTerms({}, [
     aliases: 'coconutmilk, coconut cream, cream of coconut, lait de coco, leche de coco',
   },
   { name: 'Nutmeg', foodId: 'nutmeg', aliases: 'nut meg, noix de muscade, mace' },
-  { name: 'Water chestnut' },
+  { name: 'Water chestnut', foodId: 'water-chestnut' },
   { name: 'Tiger nut', aliases: 'tigernut, chufa, tiger nut flour, tigernut flour' },
   {
     name: 'Sunflower',

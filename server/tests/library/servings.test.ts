@@ -8,12 +8,12 @@ const servings = foods.flatMap(({ servingByStage }) => Object.values(servingBySt
 /** The ids of the foods that have no finger serving at 6 months, by reason. */
 const FINGER_FOOD_EXCEPTIONS = {
   'a piece small enough not to choke on is too small for a fist':
-    'cherry cherry-tomato clementine grape lychee',
-  'only the strained pulp is served': 'passion-fruit pomegranate',
+    'cherry cherry-tomato clementine grape longan lychee rambutan',
+  'only the strained pulp is served': 'custard-apple passion-fruit pomegranate prickly-pear',
   'it separates into strings or layers that cling to the palate':
-    'celery endive lettuce onion shallot',
+    'celery endive lettuce onion pomelo shallot snow-peas',
   'it is a liquid or sauce that goes into other food':
-    'buttermilk canned-tomato coconut-milk creme-fraiche heavy-cream kefir ogbono sour-cream whole-milk',
+    'buttermilk canned-tomato coconut-milk creme-fraiche heavy-cream jute-leaves kefir ogbono sour-cream tomato-paste whole-milk',
   'it is a ready-made purée': 'fruit-pouch vegetable-puree-jar',
 };
 

@@ -20,7 +20,7 @@ const DENIAL_WORDS = createPhrasePattern(
 
 /** Phrases that name a food that is not there, or not in the form that the library describes. */
 const ABSENT_FOODS = createPhrasePattern(
-  String.raw`\S+ free, no \S+, non \S+, without \S+, fish sauce, duck sauce, steak sauce, flax egg`,
+  String.raw`\S+ free, no \S+, non \S+, without \S+, duck sauce, steak sauce, flax egg`,
 );
 
 /** Names that a substitute borrows, as "hemp milk" borrows "milk". */
@@ -31,7 +31,7 @@ const BORROWED_NAMES = createPhrasePattern(`
 const SUBSTITUTE_BASES = createPhrasePattern(`
   almond, cashew, chestnut, hazelnut, macadamia, pecan, pistachio, walnut, nut, peanut, coconut,
   sesame, soy, soya, oat, rice, corn, buckwheat, millet, quinoa, pea, chickpea, besan, lentil, lupin,
-  adzuki, potato, zucchini, flaxseed, egusi, makhana`);
+  adzuki, potato, zucchini, flaxseed, egusi, makhana, cassava, yam, cocoa`);
 
 const CONNECTORS = createPhrasePattern('and, with, in, on, or');
 

@@ -27,7 +27,7 @@ export function getLabelVerdict(profile: FeedingProfile, findings: LabelFindings
     limits: diet && { diet, minAgeMonths: 0, minAgeReason: null },
   });
 
-  // No log can show that the baby has eaten an ingredient outside the library, such as cranberry.
+  // No log can show that the baby has eaten an ingredient outside the library, such as elderberry.
   const hasUntrackedIngredient = ingredients.some(
     ({ foodId, allergenIds }) => foodId === null && allergenIds.length === 0,
   );
