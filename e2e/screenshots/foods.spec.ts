@@ -41,7 +41,7 @@ test('food tracker search', async ({ phone }) => {
   await phone.fillField('Search foods', 'yoghert');
   await captureScreen(phone, 'foods-near-match');
 
-  await phone.fillField('Search foods', 'pierogi');
+  await phone.fillField('Search foods', 'goulash');
   await captureScreen(phone, 'foods-no-results');
 });
 

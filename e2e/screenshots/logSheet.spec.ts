@@ -17,14 +17,14 @@ test('log sheet', async ({ phone }) => {
   await phone.fillField('Search or add a food', 'avacado');
   await captureScreen(phone, 'log-near-match');
 
-  await phone.fillField('Search or add a food', 'Grandma’s pierogi');
+  await phone.fillField('Search or add a food', 'Grandma’s goulash');
   await phone.tapButton(/^Add “/);
   await phone.tap('checkbox', 'Wheat');
   await captureScreen(phone, 'log-custom-food');
 
   await phone.tapButton('Add food');
   await phone.tapButton('Choose for each food');
-  await phone.tap('radio', 'Grandma’s pierogi: Refused');
+  await phone.tap('radio', 'Grandma’s goulash: Refused');
   await captureScreen(phone, 'log-several-foods');
 
   await phone.tapButton('Meal time: Now');

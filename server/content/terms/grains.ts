@@ -1,4 +1,4 @@
-import { combinePhrases, defineTerms, listEntries } from './defineTerms.js';
+import { combinePhrases, defineTerms } from './defineTerms.js';
 
 const GRAIN_FORMS = 'flour, semolina, bran, gluten, pasta, noodles, couscous';
 
@@ -30,7 +30,7 @@ const otherGrains = defineTerms({}, [
   {
     name: 'Rice',
     foodId: 'rice',
-    aliases: `basmati, arborio, poha, rice milk, rice vermicelli, rice cake, rice cracker, rice paper,
+    aliases: `basmati, arborio, rice milk, rice vermicelli, rice cake, rice cracker, rice paper,
       rice crumb, cream of rice, ${combinePhrases('rice', GRAIN_FORMS)}`,
   },
   {
@@ -49,19 +49,22 @@ const otherGrains = defineTerms({}, [
     foodId: 'buckwheat',
     aliases: 'buck wheat, buckwheat flour, blé noir, kasha',
   },
-  { name: 'Millet', foodId: 'millet', aliases: 'millet flour, ragi flour, bajra flour' },
+  { name: 'Millet', foodId: 'millet', aliases: 'millet flour' },
+  { name: 'Ragi', foodId: 'ragi', aliases: 'ragi flour' },
+  { name: 'Bajra', foodId: 'bajra', aliases: 'bajra flour' },
   { name: 'Quinoa', foodId: 'quinoa', aliases: 'quinoa flour' },
   { name: 'Teff', foodId: 'teff', aliases: 'teff flour' },
   { name: 'Rye', aliases: 'rye flour, rye bran, rye wholemeal flour' },
-  { name: 'Sorghum', aliases: 'sorghum flour, jowar, jowar flour' },
-  { name: 'Amaranth', aliases: 'amaranth flour' },
+  { name: 'Sorghum', foodId: 'sorghum', aliases: 'sorghum flour, jowar, jowar flour' },
+  { name: 'Amaranth', foodId: 'amaranth', aliases: 'amaranth flour' },
   {
     name: 'Cassava',
     foodId: 'cassava',
     aliases: 'tapioca, manioc, yuca, cassava flour, tapioca flour, manioc flour',
   },
   { name: 'Arrowroot', aliases: 'arrowroot flour' },
-  ...listEntries('Sago, Fonio'),
+  { name: 'Fonio', foodId: 'fonio', aliases: 'fonio flour' },
+  { name: 'Sago' },
 ]);
 
 /** Each is made from wheat unless the label names another source. */

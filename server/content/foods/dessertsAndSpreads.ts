@@ -1,0 +1,210 @@
+import type { SparseFoodInput } from '../../src/content/schemas.js';
+
+export const dessertsAndSpreads: SparseFoodInput[] = [
+  {
+    id: 'ice-cream',
+    name: 'Ice cream',
+    aliases: ['vanilla ice cream', 'gelato', 'soft serve', 'helado', 'crème glacée'],
+    group: 'other',
+    minAgeMonths: 24,
+    minAgeReason:
+      'Cold dulls sweetness, so ice cream needs a great deal of sugar, and that is best put off until 2. Frozen banana, blended smooth, is a fine stand-in.',
+    allergenIds: ['egg', 'milk'],
+    isLowInAllergenProtein: true,
+    sourceFoodIds: ['whole-milk', 'egg', 'added-sugar'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    flavor: 'sweet',
+    needsCooking: false,
+    aisle: 'frozen',
+    isPackaged: true,
+    illustrationId: 'ice_cream',
+    color: '#F8E7C0',
+    servingColor: '#F8EBCB',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'From 2 years, let a small scoop of a smooth flavor soften in a bowl.',
+        },
+      ],
+    },
+    chokingNote:
+      'Frozen chocolate chunks, nuts, gummy toppings and the tip of a cone are all hard to chew. Find a seat rather than licking on the move.',
+    generalNote:
+      'Many recipes have egg yolk, which can be raw in homemade batches. At a counter, one scoop travels between the nut flavors and the rest.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'custard',
+    name: 'Custard',
+    aliases: ['crème caramel', 'crème anglaise', 'natillas', 'vanilla pudding'],
+    group: 'other',
+    minAgeMonths: 24,
+    minAgeReason:
+      'Custard is sweetened, including the pots in the baby aisle, so it belongs after the second birthday. Egg and milk baked with only fruit can come sooner.',
+    allergenIds: ['egg', 'milk'],
+    isLowInAllergenProtein: true,
+    sourceFoodIds: ['whole-milk', 'egg', 'added-sugar'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    flavor: 'sweet',
+    needsCooking: false,
+    aisle: 'dairy_eggs',
+    isPackaged: true,
+    illustrationId: 'custard',
+    color: '#F6D271',
+    servingColor: '#F6DB8A',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'When your child is 2, spoon a little cooled custard over stewed plum.',
+          foodIds: ['plum'],
+        },
+      ],
+    },
+    chokingNote:
+      'Lift off the skin, and break up a firmly set one so that it isn’t slurped in a block. The burnt sugar on crème brûlée is sharp as glass.',
+    generalNote:
+      'Cook homemade custard to 160 °F (71 °C). The powdered kind is thickened with starch and often has no egg, so it can’t show that egg is tolerated.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'jam',
+    name: 'Jam',
+    aliases: ['fruit preserves', 'fruit jelly spread', 'marmalade', 'mermelada', 'confiture'],
+    group: 'other',
+    minAgeMonths: 24,
+    minAgeReason:
+      'About half of a jar is sugar. Until age 2, berries cooked down with nothing added do the same job.',
+    allergenIds: [],
+    sourceFoodIds: ['added-sugar'],
+    diet: 'vegan',
+    isIronRich: false,
+    flavor: 'sweet',
+    isTopping: true,
+    needsCooking: false,
+    aisle: 'pantry',
+    isPackaged: true,
+    illustrationId: 'jam',
+    color: '#C92F4B',
+    servingColor: '#CB3D55',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'Past age 2, ripple half a teaspoon through a bowl of oatmeal.',
+          foodIds: ['oats'],
+        },
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'For a 2-year-old, scrape a smooth kind across toast so the surface just shines.',
+          foodIds: ['bread'],
+        },
+      ],
+    },
+    chokingNote:
+      'Preserves can hold whole cherries or tough strips of peel. With nut butter on soft bread it makes a very sticky mouthful, so toast the bread.',
+    generalNote:
+      'Log the fruit too if it is a new one. Jars labeled “all fruit” rely on juice concentrate, which is still sugar.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'chocolate-hazelnut-spread',
+    name: 'Chocolate hazelnut spread',
+    aliases: ['Nutella', 'gianduja', 'pâte à tartiner', 'crema de avellanas'],
+    group: 'other',
+    minAgeMonths: 24,
+    minAgeReason:
+      'Its first ingredient is sugar, with only a small share of nuts. Leave it until 2, and introduce hazelnut finely ground instead.',
+    allergenIds: ['milk', 'treenut', 'soy'],
+    isLowInAllergenProtein: true,
+    sourceFoodIds: ['hazelnut', 'chocolate', 'whole-milk', 'added-sugar'],
+    diet: 'vegetarian',
+    isIronRich: false,
+    flavor: 'sweet',
+    isTopping: true,
+    needsCooking: false,
+    aisle: 'pantry',
+    isPackaged: true,
+    illustrationId: 'hazelnut_spread',
+    color: '#6B3E2A',
+    servingColor: '#6E432F',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'finger',
+          cut: 'thin_spread',
+          text: 'Once past 2, your child can have a see-through layer on toast fingers.',
+          foodIds: ['bread'],
+        },
+        {
+          texture: 'mixed',
+          cut: 'drizzle',
+          text: 'At age 2 or over, thin half a teaspoon with warm water and trickle it on mashed banana.',
+          foodIds: ['banana'],
+        },
+      ],
+    },
+    chokingNote:
+      'Off a spoon or a finger it clings to the throat just as nut butter does. Crunchy versions have nut pieces too.',
+    generalNote:
+      'It brings three allergens at once, so a reaction would be hard to trace. Other brands mix in almond, cashew or peanut.',
+    reviewerRole: 'dietitian',
+  },
+  {
+    id: 'halva',
+    name: 'Sesame halva',
+    aliases: ['halvah', 'halawa', 'tahini halva', 'helva'],
+    group: 'other',
+    minAgeMonths: 24,
+    minAgeReason:
+      'Halva is sesame paste set with hot sugar syrup, so it is a sweet for age 2 onward. Thinned tahini has the same taste from 6 months.',
+    allergenIds: ['sesame'],
+    sourceFoodIds: ['tahini', 'added-sugar'],
+    diet: 'vegan',
+    isIronRich: false,
+    flavor: 'sweet',
+    needsCooking: false,
+    aisle: 'pantry',
+    isPackaged: true,
+    illustrationId: 'halva',
+    color: '#E6CFA0',
+    servingColor: '#E2CDA2',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'sprinkle',
+          text: 'With a child who has turned 2, rub a pinch of the plain kind to fine crumbs over stewed apricot.',
+          foodIds: ['apricot'],
+        },
+      ],
+    },
+    chokingNote:
+      'A chunk turns to thick, dry paste in the mouth, and many blocks are studded with whole pistachios or almonds.',
+    generalNote:
+      'It is rich in sesame protein, and even plain blocks can have nut traces, egg white or honey. South Asian halwa and Turkish semolina helva are different dishes, usually with wheat, milk or nuts.',
+    reviewerRole: 'dietitian',
+  },
+];
