@@ -12,6 +12,7 @@ import type { IsoDate } from '@/utils/dates';
 import { hasEatenLog, listRecordedFoods, type FeedingHistory } from './feedingHistory';
 import { listFoodWithSources } from './foodSources';
 import {
+  indexDuplicateRestrictions,
   indexSourceRestrictions,
   isFoodAllergy,
   listRestrictedFoods,
@@ -30,6 +31,8 @@ export type FeedingProfile = FeedingHistory & {
   restrictedFoods: Map<string, RestrictedFood>;
   /** By the id of the source. */
   sourceRestrictions: Map<string, SourceRestriction[]>;
+  /** Those of custom foods, by the id of the library food with the same name. */
+  duplicateRestrictions: Map<string, SourceRestriction[]>;
   /** The foods avoided for an allergy or FPIES, except those that an allergen's state covers. */
   allergyFoods: FoodSummary[];
   /** The tree nuts, fish and shellfish logged, also in another food, or reported as tolerated. */
@@ -47,6 +50,7 @@ export function buildFeedingProfile(history: FeedingHistory, today: IsoDate): Fe
     recordedFoods,
     restrictedFoods: indexBy(restrictedFoods, ({ food }) => food.id),
     sourceRestrictions: indexSourceRestrictions(history, restrictedFoods),
+    duplicateRestrictions: indexDuplicateRestrictions(history, restrictedFoods),
     allergyFoods: restrictedFoods
       .filter(isFoodAllergy)
       .filter(({ food, avoidReason }) => !avoidsWholeAllergen(food.id, avoidReason))

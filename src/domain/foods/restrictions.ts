@@ -3,6 +3,7 @@ import { groupBy, removeDuplicates } from '@/utils/collections';
 import { avoidsWholeAllergen } from '@/domain/allergens/allergenAvoidance';
 import type { AllergenStatus } from '@/domain/allergens/allergenState';
 import { getFood, type FoodSummary } from './catalog';
+import { isCustomDuplicate } from './customDuplicates';
 import {
   getFoodReactionLogs,
   getLastToleratedAt,
@@ -62,6 +63,24 @@ export function indexSourceRestrictions(
     ...spreadAvoidance(history, restrictedFood),
     ...spreadReaction(history, restrictedFood.food),
   ]);
+  return groupBy(restrictions, ({ source }) => source.id);
+}
+
+/**
+ * Returns the restrictions of custom foods by the id of the library food with the same name, which
+ * a content update can add at any time.
+ */
+export function indexDuplicateRestrictions(
+  { catalog }: FeedingHistory,
+  restrictedFoods: RestrictedFood[],
+): Map<string, SourceRestriction[]> {
+  const restrictions = restrictedFoods
+    .filter(({ food }) => food.custom)
+    .flatMap(({ food, reason: restriction, avoidReason }) =>
+      [...catalog.values()]
+        .filter((source) => !source.isStapleDrink && isCustomDuplicate(food, source))
+        .map((source) => ({ restriction, food, avoidReason, source })),
+    );
   return groupBy(restrictions, ({ source }) => source.id);
 }
 

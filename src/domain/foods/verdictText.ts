@@ -6,6 +6,7 @@ import { formatAllergenList, formatCount, formatList } from '@/utils/formatText'
 import { DIET_LABELS } from '@/utils/labels';
 import { isKnownAvoidReason } from './avoidance';
 import { getPlainFoodName, type FoodSummary } from './catalog';
+import { isCustomDuplicate } from './customDuplicates';
 import { isCaution, listFirstTastes, type Verdict } from './verdict';
 import {
   getReasonLevel,
@@ -189,7 +190,8 @@ function formatAllergenReason(reason: AllergenReason, babyName: string): string 
 
 function formatFoodReason(reason: FoodReason, babyName: string): string {
   const { food, source, ingredient } = reason;
-  const origin = food.id === source.id ? '' : `, made from ${formatFoodName(source)}`;
+  const isSameFood = food.id === source.id || isCustomDuplicate(food, source);
+  const origin = isSameFood ? '' : `, made from ${formatFoodName(source)}`;
   const sentence = formatFoodRestriction(reason, formatFoodName(food) + origin, babyName);
   if (!ingredient) return `This may contain ${formatFoodName(source)}. ${sentence}`;
   return ingredient.id === source.id ? sentence : `${formatSource(ingredient, source)} ${sentence}`;

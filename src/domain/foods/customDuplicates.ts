@@ -1,0 +1,19 @@
+import { normalizeText } from '@/utils/search';
+import { getWordStem } from '@/utils/spelling';
+import { getFoodSearchTerms, type FoodSummary } from './catalog';
+
+const nameKeysByFood = new WeakMap<FoodSummary, string[]>();
+
+/** Reports whether `food` is a custom food with the name or an alias of `libraryFood`. */
+export function isCustomDuplicate(food: FoodSummary, libraryFood: FoodSummary): boolean {
+  if (!food.custom || libraryFood.custom) return false;
+  return getNameKeys(food).some((key) => getNameKeys(libraryFood).includes(key));
+}
+
+function getNameKeys(food: FoodSummary): string[] {
+  const keys =
+    nameKeysByFood.get(food) ??
+    getFoodSearchTerms(food).map((term) => getWordStem(normalizeText(term)));
+  nameKeysByFood.set(food, keys);
+  return keys;
+}
