@@ -61,7 +61,12 @@ describe('a match among the starter foods', () => {
   });
 
   it('does not find goat cheese for "oat"', () => {
-    expect(listOfferedIds('oat')).toEqual(['oats', 'oat-drink', 'infant-oat-cereal']);
+    expect(listOfferedIds('oat')).toEqual([
+      'oats',
+      'oat-drink',
+      'oat-ring-cereal',
+      'infant-oat-cereal',
+    ]);
   });
 
   it('does not settle "garnet", a part of an alias, as sweet potato', () => {
@@ -148,6 +153,7 @@ describe('a qualifier', () => {
     ['cocoa butter', 'milk'],
     ['gluten free bread', 'wheat'],
     ['lentil pasta', 'wheat'],
+    ['sorghum pasta', 'wheat'],
     ['no egg pasta', 'egg'],
     ['egg-free mayo', 'egg'],
   ])('keeps %j from offering a food with %s', (query, allergenId) => {

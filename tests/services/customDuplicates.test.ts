@@ -3,7 +3,14 @@ import { mergeCustomFood } from '@/services/customFoodService';
 import { getMealOptions } from '@/services/mealService';
 import { declineConfirmation } from '@tests/support/confirmations';
 import { editDish, getCustomFood, loadVerdict, logFoods } from '@tests/support/dishes';
-import { BABY_ID, buildCustomFood, buildFoodLog, buildFoodState, NOW, TODAY } from '@tests/support/factories';
+import {
+  BABY_ID,
+  buildCustomFood,
+  buildFoodLog,
+  buildFoodState,
+  NOW,
+  TODAY,
+} from '@tests/support/factories';
 import { listLogs } from '@tests/support/mealEdits';
 import type { SessionSeed } from '@tests/support/seededSession';
 import { createStarterSession } from '@tests/support/starterSession';
@@ -27,14 +34,22 @@ describe('a custom food whose name the library gained later', () => {
 
     await editDish(session, foodId, { allergenIds: ['peanut'] });
 
-    expect(await getCustomFood(session, foodId)).toMatchObject({ name: 'Fonio', allergenIds: ['peanut'] });
+    expect(await getCustomFood(session, foodId)).toMatchObject({
+      name: 'Fonio',
+      allergenIds: ['peanut'],
+    });
   });
 
   it('can be logged, and merged into the library food', async () => {
     const session = await createSession();
     await logFoods(session, [foodId]);
 
-    await mergeCustomFood(session, { sourceId: foodId, targetId: 'fonio' }, declineConfirmation, NOW);
+    await mergeCustomFood(
+      session,
+      { sourceId: foodId, targetId: 'fonio' },
+      declineConfirmation,
+      NOW,
+    );
 
     expect(await listLogs(session)).toMatchObject([{ foodId: 'fonio' }]);
   });

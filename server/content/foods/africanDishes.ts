@@ -65,7 +65,7 @@ export const africanDishes: SparseFoodInput[] = [
     minAgeReason: null,
     allergenIds: ['shellfish'],
     isLowInAllergenProtein: true,
-    sourceFoodIds: ['black-eyed-peas', 'bell-pepper', 'onion', 'dried-shrimp'],
+    sourceFoodIds: ['black-eyed-peas', 'bell-pepper', 'onion', 'dried-shrimp', 'shrimp'],
     diet: 'pescatarian',
     isIronRich: true,
     aisle: 'other',
@@ -77,7 +77,7 @@ export const africanDishes: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'strip',
-          text: 'Steam one portion without salt, stock cube or hot pepper, and cut it into chunky fingers.',
+          text: 'Steam one portion before any seasoning or heat goes in, and cut it into chunky fingers.',
         },
         {
           texture: 'puree',

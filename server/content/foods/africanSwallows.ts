@@ -128,7 +128,7 @@ export const africanSwallows: SparseFoodInput[] = [
   {
     id: 'amala',
     name: 'Amala',
-    aliases: ['àmàlà', 'elubo', 'amala isu', 'yam flour swallow'],
+    aliases: ['àmàlà', 'elubo', 'amala isu'],
     group: 'grain',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -24,7 +24,7 @@ export const asianNoodles: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'pasta',
-          text: 'Boil thick strands until they squash between two fingers, rinse well and offer a few as long as your palm.',
+          text: 'Boil thick strands until they crush between two fingers, rinse well and offer a few as long as your palm.',
         },
         {
           texture: 'puree',

@@ -121,7 +121,7 @@ export const crunchySnacks: SparseFoodInput[] = [
   {
     id: 'potato-chips',
     name: 'Potato chips',
-    aliases: ['crisps', 'potato crisps', 'kettle chips', 'papitas'],
+    aliases: ['crisps', 'potato crisps', 'kettle chips'],
     group: 'other',
     minAgeMonths: 48,
     minAgeReason:

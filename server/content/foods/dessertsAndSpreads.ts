@@ -42,7 +42,7 @@ export const dessertsAndSpreads: SparseFoodInput[] = [
   {
     id: 'custard',
     name: 'Custard',
-    aliases: ['crème caramel', 'crème anglaise', 'natillas', 'vanilla pudding'],
+    aliases: ['crème caramel', 'crème anglaise', 'natillas'],
     group: 'other',
     minAgeMonths: 24,
     minAgeReason:

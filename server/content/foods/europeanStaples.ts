@@ -146,7 +146,7 @@ export const europeanStaples: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'strip',
-          text: 'Choose a smooth, seedless loaf, crisp a slice slightly and offer one broad, crustless strip.',
+          text: 'Choose a smooth, seedless loaf, toast a slice slightly and offer one broad, crustless strip.',
         },
       ],
       2: [

@@ -4,7 +4,7 @@ export const middleEasternStaples: SparseFoodInput[] = [
   {
     id: 'falafel',
     name: 'Falafel',
-    aliases: ['felafel', 'chickpea falafel'],
+    aliases: ['felafel', 'falafel balls'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,

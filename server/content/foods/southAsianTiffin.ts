@@ -140,7 +140,13 @@ export const southAsianTiffin: SparseFoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Ladle out the cooked lentils and vegetables before salt and chili are added, and purée them.',
+          text: 'Ladle out the cooked toor dal and vegetables before salt and chili are added, and purée them.',
+        },
+        {
+          texture: 'finger',
+          cut: 'spear',
+          text: 'Simmer a long piece of carrot in the unseasoned pot until very soft, and offer it with its coating.',
+          foodIds: ['carrot'],
         },
       ],
       2: [
@@ -169,7 +175,7 @@ export const southAsianTiffin: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'mash',
-          text: 'Thin out the heat of the family’s pot with extra plain lentils, crushing the vegetables as you serve.',
+          text: 'Thin out the heat of the family’s pot with extra plain toor dal, crushing the vegetables as you serve.',
         },
       ],
     },

@@ -304,7 +304,7 @@ export const stirFryVegetables: SparseFoodInput[] = [
           texture: 'mixed',
           cut: 'mash',
           text: 'Scrape the pods from a mild sambar for your toddler, and mash the pulp back into the lentils.',
-          foodIds: ['red-lentils'],
+          foodIds: ['sambar', 'red-lentils'],
         },
       ],
     },

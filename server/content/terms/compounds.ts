@@ -62,8 +62,9 @@ const wheatProducts = defineTerms({ group: 'compound', allergenIds: ['wheat'] },
   {
     name: 'Cake',
     possibleAllergenIds: ['egg', 'milk'],
-    aliases: 'sponge, muffin, brownie, cupcake, doughnut, donut, scone',
+    aliases: 'sponge, muffin, brownie, cupcake, scone',
   },
+  { name: 'Doughnut', possibleAllergenIds: ['egg', 'milk', 'soy'], aliases: 'donut' },
   { name: 'Ravioli', possibleAllergenIds: ['egg', 'milk'], aliases: 'tortellini, tortelloni' },
   { name: 'Lasagna', possibleAllergenIds: ['egg', 'milk'], aliases: 'lasagne, cannelloni' },
 ]);

@@ -72,6 +72,7 @@ it('names the species of every tree nut, fish and shellfish that is not a mixtur
 
   expect(unnamedFoods.map(({ id }) => id)).toEqual([
     'whole-nuts',
+    'granola',
     'pesto',
     'fish-sticks',
     'swordfish',

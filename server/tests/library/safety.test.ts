@@ -15,14 +15,14 @@ function listServings(food: FoodInput): FoodInput['servingByStage'][1] {
 }
 
 describe.each([
-  ['botulism', 12, 'honey'],
+  ['botulism', 12, 'honey graham-crackers granola'],
   ['drinks that displace breast milk or formula', 12, 'milk-drink soy-milk fruit-juice'],
   ['salt', 12, 'salt ham bacon hot-dog soy-sauce'],
-  ['added sugar', 24, 'added-sugar maple-syrup sweetened-yogurt chocolate'],
+  ['added sugar', 24, 'added-sugar maple-syrup sweetened-yogurt chocolate cake cookies jam kheer'],
   ['caffeine', 24, 'caffeinated-drinks'],
   ['mercury', 37, 'swordfish king-mackerel marlin shark fresh-tuna'],
   ['infection from raw food', 37, 'raw-milk-cheese raw-sprouts smoked-salmon'],
-  ['choking with no safe form', 48, 'popcorn marshmallow hard-candy'],
+  ['choking with no safe form', 48, 'popcorn marshmallow hard-candy mochi pretzels potato-chips'],
   ['choking on whole nuts', 60, 'whole-nuts'],
   ['arsenic', 60, 'rice-drink'],
 ])('the age limit for %s, %i months,', (_, minAgeMonths, foodIds) => {

@@ -34,7 +34,7 @@ const GENERAL_TERMS: Record<string, string> = {
   pasta: 'lasagna, noodles, noodle',
   'pasta whole-milk': 'creamy pasta',
   'red-lentils': 'lentil',
-  rice: 'congee, khichdi, pilaf, rice porridge, risotto',
+  rice: 'congee, lugaw, khichdi, pilaf, rice porridge, risotto',
   'rice whole-milk': 'kheer, rice pudding',
   strawberry: 'berries',
   tomato: 'tomato purée, crushed tomato',
@@ -44,6 +44,9 @@ const GENERAL_TERMS: Record<string, string> = {
   yogurt: 'raita, tzatziki',
 };
 
+/** Names of foods that a serving uses for a shape, a texture or its own homemade version. */
+const PREPARATION_TERMS = 'cake, crisp, jam, jollof, pap';
+
 /** Words that mean the food itself in its own servings, by food id. */
 const OWN_TERMS: Record<string, RegExp> = {
   'chickpeas barley millet teff': /porridge|flour/g,
@@ -51,7 +54,7 @@ const OWN_TERMS: Record<string, RegExp> = {
   hazelnut: /flour/g,
   cashew: /cream/g,
   'cottage-cheese': /curd/g,
-  'baguette pita pine-nut': /toast|tartine/g,
+  'bagel baguette pita pine-nut rye-bread': /toast|tartine/g,
   'green-lentils': /lentil/g,
   'edamame tempeh soy-yogurt': /soy/g,
   'sesame-oil': /sesame/g,
@@ -76,7 +79,7 @@ const NON_INGREDIENT_PATTERNS = [
   /\b(salt|sugar|breast milk|formula|water|purée|whole-milk|pea-size|(of|than) a pea|egg cup|squash.test|squashes)\b/g,
   /\b(and|then|to|that|already) squash\b|(^|\. )squash\b/g,
   /\b(the|smooth) butter|(runny|malty) cream|\bnuts|its nuts and milk|day’s milk/g,
-  /and whole chickpeas|and peanuts go in|inside the batter|the grit|potato masher|onion note|orange (flesh|rounds)|size of rice|turns with olive oil/g,
+  /bagels are still|and whole chickpeas|and peanuts go in|inside the batter|the grit|potato masher|onion note|orange (flesh|rounds)|size of rice|turns with olive oil/g,
 ];
 
 function toSingular(term: string): string {
@@ -93,6 +96,7 @@ const foodIdsByTerm = new Map<string, readonly string[]>([
   ...Object.entries(GENERAL_TERMS).flatMap(([ids, terms]) =>
     terms.split(', ').map((term) => [toSingular(term), ids.split(' ')] as const),
   ),
+  ...PREPARATION_TERMS.split(', ').map((term) => [term, []] as const),
 ]);
 
 const longestTermsFirst = [...foodIdsByTerm.keys()].toSorted((a, b) => b.length - a.length);
@@ -105,7 +109,7 @@ function listOwnIds(food: FoodInput): string[] {
   return [food.id, ...food.sourceFoodIds.map(getStarterFood).flatMap(listOwnIds)];
 }
 
-/** Returns the foods that a serving text of `food` adds to `food` and its sources. */
+/** Returns the foods that a serving text adds to `food`, its sources and the dishes made from it. */
 export function listNamedFoodIds(food: FoodInput, text: string): string[] {
   const ownPatterns = Object.entries(OWN_TERMS)
     .filter(([ids]) => ids.split(' ').includes(food.id))
@@ -116,5 +120,7 @@ export function listNamedFoodIds(food: FoodInput, text: string): string[] {
   );
   const terms = ingredientText.match(TERM_PATTERN) ?? [];
   const ids = new Set(terms.flatMap((term) => foodIdsByTerm.get(term) ?? []));
-  return [...ids].filter((id) => !listOwnIds(food).includes(id));
+  return [...ids].filter(
+    (id) => !listOwnIds(food).includes(id) && !getStarterFood(id).sourceFoodIds.includes(food.id),
+  );
 }

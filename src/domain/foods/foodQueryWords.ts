@@ -31,7 +31,8 @@ const BORROWED_NAMES = createPhrasePattern(`
 const SUBSTITUTE_BASES = createPhrasePattern(`
   almond, cashew, chestnut, hazelnut, macadamia, pecan, pistachio, walnut, nut, peanut, coconut,
   sesame, soy, soya, oat, rice, corn, buckwheat, millet, quinoa, pea, chickpea, besan, lentil, lupin,
-  adzuki, potato, zucchini, flaxseed, egusi, makhana, cassava, yam, cocoa`);
+  adzuki, potato, zucchini, flaxseed, egusi, makhana, cassava, yam, cocoa, ragi, sorghum, jowar,
+  bajra, amaranth, fonio, tapioca, masa`);
 
 const CONNECTORS = createPhrasePattern('and, with, in, on, or');
 

@@ -14,7 +14,10 @@ import { listAllergiesSharingAllergen, listAllergiesSharingSource } from './rela
 function listSourceReasons(profile: FeedingProfile, ingredient: FoodSummary): FoodReason[] {
   if (profile.sourceRestrictions.size === 0) return [];
   return listFoodWithSources(profile.catalog, ingredient)
-    .flatMap(({ id }) => [...(profile.sourceRestrictions.get(id) ?? []), ...(profile.duplicateRestrictions.get(id) ?? [])])
+    .flatMap(({ id }) => [
+      ...(profile.sourceRestrictions.get(id) ?? []),
+      ...(profile.duplicateRestrictions.get(id) ?? []),
+    ])
     .filter(
       ({ restriction, food }) =>
         restriction !== 'doctor_check' || hasMildReactionSinceTolerated(profile, food, ingredient),
