@@ -1,5 +1,5 @@
 import { drawShape, drawTube, radiateSegments, scatterSegments } from './primitives';
-import { drawHighlight, drawLeaf, drawSphere } from './sharedShapes';
+import { drawLeaf, drawSphere } from './sharedShapes';
 
 const CACTUS_PAD = `
   <path d="M-3 27C-22 8-21-26 0-26S22 8 3 27z" fill="shade(tint)"/>
