@@ -52,6 +52,27 @@ describe('getLabelVerdict', () => {
     expect(await getLevel('oats, honey')).toBe('too_early');
   });
 
+  it.each([
+    ['oats, cocoa', 'too_early'],
+    ['oats, cocoa butter', 'new'],
+    ['potatoes, tomato ketchup', 'too_early'],
+  ])('applies the minimum age of a linked food: %j is %s', async (text, expected) => {
+    expect(await getLevel(text)).toBe(expected);
+  });
+
+  it.each([
+    ['coconut oil', 'coconut'],
+    ['sunflower oil', 'sunflower-seeds'],
+    ['sunflower oil', 'sunflower-seed-butter'],
+    ['tomato paste', 'tomato'],
+    ['scallions', 'onion'],
+    ['tapioca starch', 'cassava'],
+  ])('refuses %j when %s is avoided', async (text, foodId) => {
+    const foodStates = [buildFoodState({ foodId, isAvoided: true })];
+
+    expect(await getLevel(`pears, ${text}`, { foodStates })).toBe('dont_give');
+  });
+
   it('applies the diet of a term', async () => {
     expect(await getLevel('pears, gelatin', { baby: { diet: 'vegetarian' } })).toBe('not_in_diet');
   });
