@@ -55,6 +55,7 @@ import { heritageGrains } from './heritageGrains.js';
 import { largeFish } from './largeFish.js';
 import { latinAmericanSides } from './latinAmericanSides.js';
 import { leafyGreens } from './leafyGreens.js';
+import { legumePastas } from './legumePastas.js';
 import { lentilsAndChickpeas } from './lentilsAndChickpeas.js';
 import { lobsterAndMollusks } from './lobsterAndMollusks.js';
 import { macadamiasAndChestnuts } from './macadamiasAndChestnuts.js';
@@ -172,6 +173,7 @@ export const starterFoods: FoodInput[] = [
   ...largeFish,
   ...latinAmericanSides,
   ...leafyGreens,
+  ...legumePastas,
   ...lentilsAndChickpeas,
   ...lobsterAndMollusks,
   ...macadamiasAndChestnuts,

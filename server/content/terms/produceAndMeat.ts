@@ -51,7 +51,7 @@ const legumes = defineTerms({}, [
   {
     name: 'Lentils',
     foodId: 'red-lentils',
-    aliases: 'lentil flour, red lentil flour, lentil pasta',
+    aliases: 'lentil flour, red lentil flour',
   },
   {
     name: 'White beans',
