@@ -23,15 +23,27 @@ export const stage1ProteinPurees: SparseRecipeInput[] = [
       { name: 'Leek, washed and sliced', qty: 40, unit: 'g', gramsPerCup: 90, foodId: 'leek' },
       { name: 'Water', qty: 280, unit: 'ml', foodId: null },
     ],
+    substitutions: [
+      {
+        replacedFoodId: 'ground-beef',
+        name: 'No-salt-added canned lentils, rinsed',
+        qty: 120,
+        unit: 'g',
+        gramsPerCup: 200,
+        foodId: 'green-lentils',
+        replacedTerm: 'beef',
+        term: 'lentils',
+      },
+    ],
     steps: [
       'Simmer the turnip, carrots and leek in the water, covered, for 15 minutes.',
-      'Crumble in the beef and cook for 6 minutes, stirring to separate it, until it reaches 160 °F (71 °C).',
-      'Blend the meat with a little broth first, so it loses its graininess. Add the vegetables and blend again.',
+      'Add the beef and cook for 6 minutes, breaking up any clumps, until everything in the pot reaches 160 °F (71 °C).',
+      'Blend the beef with a little broth first, to smooth out any graininess. Add the vegetables and blend again.',
     ],
     servingNoteByStage: {
       1: 'An iron-rich first meal. Thin it with its own broth and serve it lukewarm.',
-      2: 'Keep the beef blended and mash the vegetables into it, mincing the leek.',
-      3: 'Serve the soft dice and fine crumbs of beef just moistened with broth.',
+      2: 'Keep the beef blended and mash in the vegetables, mincing the leek.',
+      3: 'Serve the soft dice and finely crushed beef just moistened with broth.',
       4: 'Ladle it unblended into a bowl as a small stew.',
     },
     storageNote:
@@ -151,10 +163,21 @@ export const stage1ProteinPurees: SparseRecipeInput[] = [
       { name: 'Olive oil', qty: 1, unit: 'tsp', foodId: 'olive-oil' },
       { name: 'Fresh thyme leaves', qty: 0.25, unit: 'tsp', foodId: 'thyme' },
     ],
+    substitutions: [
+      {
+        replacedFoodId: 'turkey',
+        name: 'Plain soft tofu, finely crumbled',
+        qty: 90,
+        unit: 'g',
+        foodId: 'tofu',
+        replacedTerm: 'turkey',
+        term: 'tofu',
+      },
+    ],
     steps: [
       'Stir the turkey into the cold water in a small pan so that it separates, then simmer with the thyme for 6 minutes, to 165 °F (74 °C).',
       'Add the pumpkin and let it bubble for 2 minutes.',
-      'Pour in the oil and blend until no specks of meat are left.',
+      'Pour in the oil and blend until no specks of turkey are left.',
     ],
     servingNoteByStage: {
       1: 'Rub a little between your fingers to check that it is smooth and only lukewarm.',

@@ -100,6 +100,28 @@ export const stage2Breakfasts: SparseRecipeInput[] = [
       { name: 'Water', qty: 100, unit: 'ml', foodId: null },
       { name: 'Ground flaxseed', qty: 2, unit: 'tsp', foodId: 'flaxseed' },
     ],
+    substitutions: [
+      {
+        replacedFoodId: 'yogurt',
+        name: 'Plain unsweetened coconut yogurt',
+        qty: 150,
+        unit: 'g',
+        gramsPerCup: 245,
+        foodId: 'coconut-yogurt',
+        replacedTerm: 'yogurt',
+        term: 'coconut yogurt',
+      },
+      {
+        replacedFoodId: 'yogurt',
+        name: 'Plain unsweetened soy yogurt',
+        qty: 150,
+        unit: 'g',
+        gramsPerCup: 245,
+        foodId: 'soy-yogurt',
+        replacedTerm: 'yogurt',
+        term: 'soy yogurt',
+      },
+    ],
     steps: [
       'The evening before, simmer the apple in the water, covered, for 4 minutes, until limp.',
       'Pour it, still hot, over the oats and flaxseed. Stir and cool for 5 minutes.',
@@ -142,6 +164,36 @@ export const stage2Breakfasts: SparseRecipeInput[] = [
       { name: 'Ground cinnamon', qty: 0.25, unit: 'tsp', foodId: 'cinnamon' },
       { name: 'Unsalted butter', qty: 1, unit: 'tsp', foodId: 'butter' },
     ],
+    substitutions: [
+      {
+        replacedFoodId: 'egg',
+        name: 'Chickpea flour',
+        qty: 3,
+        unit: 'tbsp',
+        foodId: 'chickpea-flour',
+        replacedTerm: 'egg',
+        term: 'chickpea paste',
+        extraStep: 'Stir the chickpea flour with the same volume of water to make a smooth paste.',
+      },
+      {
+        replacedFoodId: 'whole-milk',
+        name: 'Unsweetened light coconut milk',
+        qty: 3,
+        unit: 'tbsp',
+        foodId: 'coconut-milk',
+        replacedTerm: 'milk',
+        term: 'coconut milk',
+      },
+      {
+        replacedFoodId: 'butter',
+        name: 'Canola oil',
+        qty: 1,
+        unit: 'tsp',
+        foodId: 'canola-oil',
+        replacedTerm: 'butter',
+        term: 'canola oil',
+      },
+    ],
     steps: [
       'Whisk the egg, milk and cinnamon in a shallow dish.',
       'Trim the crusts, cut the bread into wide fingers and dip each one briefly on both sides.',
@@ -149,7 +201,7 @@ export const stage2Breakfasts: SparseRecipeInput[] = [
     ],
     servingNoteByStage: {
       1: null,
-      2: 'Wait until egg, dairy and wheat have each been introduced. Offer one cooled finger, long enough to poke out of a closed fist.',
+      2: 'Wait until each allergen in it has been introduced. Offer one cooled finger, long enough to poke out of a closed fist.',
       3: 'Snip into small squares and put down only a few at once.',
       4: 'Cut into strips for your toddler to spear with a fork.',
     },
@@ -187,6 +239,17 @@ export const stage2Breakfasts: SparseRecipeInput[] = [
       { name: 'Water', qty: 2, unit: 'tsp', foodId: null },
       { name: 'Ripe raspberries', qty: 15, unit: 'g', gramsPerCup: 125, foodId: 'raspberry' },
     ],
+    substitutions: [
+      {
+        replacedFoodId: 'peanut-butter',
+        name: 'Smooth unsalted, unsweetened sunflower seed butter',
+        qty: 1,
+        unit: 'tsp',
+        foodId: 'sunflower-seed-butter',
+        replacedTerm: 'peanut',
+        term: 'sunflower seed',
+      },
+    ],
     steps: [
       'Toast the bread for about 2 minutes, until dry on the surface but not hard. Trim the crusts.',
       'Warm the water and stir it into the peanut butter until runny, then mash in the raspberries.',
@@ -194,7 +257,7 @@ export const stage2Breakfasts: SparseRecipeInput[] = [
     ],
     servingNoteByStage: {
       1: null,
-      2: 'For a baby who has already met both peanut and wheat. Give one strip at a time, and take away any that turns gummy.',
+      2: 'For a baby who has already met both peanut butter and wheat. Give one strip at a time, and take away any that turns gummy.',
       3: 'Cut the strips into little tiles and offer sips of water alongside.',
       4: 'Keep the bread toasted and the spread thin. Thick peanut butter is still a choking risk.',
     },
@@ -209,7 +272,7 @@ export const stage2Breakfasts: SparseRecipeInput[] = [
   },
   {
     id: 'ricotta-tomato-scramble',
-    title: 'Ricotta and tomato scramble',
+    title: 'Scrambled eggs with tomato and ricotta',
     stage: 2,
     textures: ['mashed', 'finger'],
     audience: 'family',
@@ -228,6 +291,17 @@ export const stage2Breakfasts: SparseRecipeInput[] = [
       { name: 'Ripe tomatoes, halved', qty: 1, unit: '', foodId: 'tomato' },
       { name: 'Olive oil', qty: 2, unit: 'tsp', foodId: 'olive-oil' },
     ],
+    substitutions: [
+      {
+        replacedFoodId: 'ricotta',
+        name: 'Unsweetened full-fat coconut milk',
+        qty: 3,
+        unit: 'tbsp',
+        foodId: 'coconut-milk',
+        replacedTerm: 'ricotta',
+        term: 'coconut milk',
+      },
+    ],
     steps: [
       'Rub the cut side of the tomato on a coarse grater and throw away the skin.',
       'Cook the pulp in the oil for 3 minutes, until most of its juice has gone.',
@@ -235,7 +309,7 @@ export const stage2Breakfasts: SparseRecipeInput[] = [
     ],
     servingNoteByStage: {
       1: null,
-      2: 'With egg and dairy both familiar, mash a spoonful with a drop of water, or leave a few large, soft curds to grab.',
+      2: 'With egg and ricotta both familiar, mash a spoonful with a drop of water, or leave a few large, soft curds to grab.',
       3: 'Break it into small curds and scatter them on the tray.',
       4: 'Serve from the family pan with a small fork. The ricotta keeps well-cooked eggs tender.',
     },

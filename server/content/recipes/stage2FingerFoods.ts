@@ -22,6 +22,17 @@ export const stage2FingerFoods: SparseRecipeInput[] = [
       },
       { name: 'Olive oil', qty: 2, unit: 'tsp', foodId: 'olive-oil' },
     ],
+    substitutions: [
+      {
+        replacedFoodId: 'cheddar',
+        name: 'Nutritional yeast, no added salt',
+        qty: 2,
+        unit: 'tsp',
+        foodId: 'nutritional-yeast',
+        replacedTerm: 'cheddar',
+        term: 'nutritional yeast',
+      },
+    ],
     steps: [
       'Steam the potatoes for 7 minutes, add the broccoli and steam for 8 more. Heat the oven to 375 °F (190 °C).',
       'Let them dry for a few minutes, then mash with the cheddar.',
@@ -145,6 +156,28 @@ export const stage2FingerFoods: SparseRecipeInput[] = [
       },
       { name: 'Fresh mint, minced', qty: 1, unit: 'tsp', foodId: 'mint' },
     ],
+    substitutions: [
+      {
+        replacedFoodId: 'greek-yogurt',
+        name: 'Plain unsweetened coconut yogurt',
+        qty: 120,
+        unit: 'g',
+        gramsPerCup: 245,
+        foodId: 'coconut-yogurt',
+        replacedTerm: 'yogurt',
+        term: 'coconut yogurt',
+      },
+      {
+        replacedFoodId: 'greek-yogurt',
+        name: 'Plain unsweetened soy yogurt',
+        qty: 120,
+        unit: 'g',
+        gramsPerCup: 245,
+        foodId: 'soy-yogurt',
+        replacedTerm: 'yogurt',
+        term: 'soy yogurt',
+      },
+    ],
     steps: [
       'Cut the carrots into finger lengths and quarter them lengthwise. Never cut them into coins.',
       'Simmer in a covered skillet with the water, oil and cumin for 15 to 18 minutes, until they squash between two fingers.',
@@ -231,6 +264,29 @@ export const stage2FingerFoods: SparseRecipeInput[] = [
       { name: 'Fresh mint, minced', qty: 2, unit: 'tsp', foodId: 'mint' },
       { name: 'Olive oil', qty: 4, unit: 'tsp', foodId: 'olive-oil' },
     ],
+    substitutions: [
+      {
+        replacedFoodId: 'egg',
+        name: 'Finely ground flaxseed',
+        qty: 1,
+        unit: 'tbsp',
+        foodId: 'flaxseed',
+        replacedTerm: 'egg',
+        term: 'soaked flaxseed',
+        extraStep:
+          'Cover the flaxseed with three times its volume of warm water, and give it 10 minutes to turn to a gel.',
+      },
+      {
+        replacedFoodId: 'wheat-flour',
+        name: 'Chickpea flour',
+        qty: 50,
+        unit: 'g',
+        gramsPerCup: 100,
+        foodId: 'chickpea-flour',
+        replacedTerm: 'flour',
+        term: 'chickpea flour',
+      },
+    ],
     steps: [
       'Wring the zucchini in a clean towel until it stops dripping.',
       'Stir it with the egg, flour and mint into a thick batter.',
@@ -238,7 +294,7 @@ export const stage2FingerFoods: SparseRecipeInput[] = [
     ],
     servingNoteByStage: {
       1: null,
-      2: 'Once egg and wheat have each gone well, choose a pale, soft fritter and slice it into three strips.',
+      2: 'Once any allergen in them has gone well on its own, choose a pale, soft fritter and slice it into three strips.',
       3: 'Pull one into shaggy little pieces, leaving out any crisp edges.',
       4: 'Serve them whole, warm or cold, to eat by hand.',
     },
@@ -268,6 +324,17 @@ export const stage2FingerFoods: SparseRecipeInput[] = [
       { name: 'Lemon juice', qty: 1, unit: 'tsp', foodId: 'lemon' },
       { name: 'Water', qty: 2, unit: 'tbsp', foodId: null },
     ],
+    substitutions: [
+      {
+        replacedFoodId: 'tahini',
+        name: 'Smooth unsalted, unsweetened sunflower seed butter',
+        qty: 3,
+        unit: 'tsp',
+        foodId: 'sunflower-seed-butter',
+        replacedTerm: 'tahini',
+        term: 'sunflower seed butter',
+      },
+    ],
     steps: [
       'Heat the oven to 400 °F (200 °C). Cut the eggplant into spears two fingers thick, since they shrink.',
       'Brush with the oil and roast on parchment for 25 to 30 minutes, turning once, until creamy rather than spongy.',
@@ -275,7 +342,7 @@ export const stage2FingerFoods: SparseRecipeInput[] = [
     ],
     servingNoteByStage: {
       1: null,
-      2: 'Offer a cooled spear to a baby who has already tried sesame. Pull off any long, stringy strands.',
+      2: 'Offer a cooled spear to a baby who has already tried tahini. Pull off any long, stringy strands.',
       3: 'Chop across the fibers into small, soft chunks.',
       4: 'Let your toddler paint on the sauce with a pastry brush.',
     },

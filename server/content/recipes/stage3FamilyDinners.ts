@@ -70,18 +70,48 @@ export const stage3FamilyDinners: SparseRecipeInput[] = [
       { name: 'Whole milk', qty: 140, unit: 'ml', foodId: 'whole-milk' },
       { name: 'Unsalted butter', qty: 30, unit: 'g', gramsPerCup: 227, foodId: 'butter' },
       { name: 'Parsley, minced', qty: 1, unit: 'tbsp', foodId: 'parsley' },
-      { name: 'Water', qty: 160, unit: 'ml', foodId: null },
+      { name: 'Cold water', qty: 160, unit: 'ml', foodId: null },
+    ],
+    substitutions: [
+      {
+        replacedFoodId: 'ground-beef',
+        name: 'No-salt-added canned lentils, rinsed',
+        qty: 480,
+        unit: 'g',
+        gramsPerCup: 200,
+        foodId: 'green-lentils',
+        replacedTerm: 'beef',
+        term: 'lentils',
+      },
+      {
+        replacedFoodId: 'whole-milk',
+        name: 'Hot water, for the mash',
+        qty: 100,
+        unit: 'ml',
+        foodId: null,
+        replacedTerm: 'milk',
+        term: 'hot water',
+      },
+      {
+        replacedFoodId: 'butter',
+        name: 'Olive oil',
+        qty: 3,
+        unit: 'tbsp',
+        foodId: 'olive-oil',
+        replacedTerm: 'butter',
+        term: 'olive oil',
+      },
     ],
     steps: [
       'Boil the potatoes for 18 minutes, drain, and mash with the milk and two-thirds of the butter.',
-      'While they cook, soften the onion and carrots in the remaining butter for 5 minutes. Crumble in the beef, brown it, then simmer with the water and parsley for 10 minutes.',
-      'Heat the oven to 400 °F (200 °C). Spread the meat in a dish and cover it with the potato.',
+      'While they cook, soften the onion and carrots in the remaining butter for 5 minutes. Add the beef and fry for 5 more, crushing with a spoon, then simmer with the cold water and parsley for 10 minutes.',
+      'Heat the oven to 400 °F (200 °C). Spread this filling in a dish and cover it with the potato.',
       'Bake for 20 minutes, until it bubbles at the edges and the center is 165 °F (74 °C).',
     ],
     servingNoteByStage: {
       1: null,
       2: null,
-      3: 'Stir the two layers together, so the potato carries the fine crumbs of beef.',
+      3: 'Stir the two layers together, so the potato carries the finely crushed beef.',
       4: 'Bake a portion in a ramekin, then turn it onto a plate to cool before serving.',
     },
     storageNote:
@@ -114,6 +144,17 @@ export const stage3FamilyDinners: SparseRecipeInput[] = [
       { name: 'Whole milk', qty: 240, unit: 'ml', foodId: 'whole-milk' },
       { name: 'Garlic cloves, grated', qty: 2, unit: '', foodId: 'garlic' },
       { name: 'Olive oil', qty: 4, unit: 'tbsp', foodId: 'olive-oil' },
+    ],
+    substitutions: [
+      {
+        replacedFoodId: 'whole-milk',
+        name: 'Water',
+        qty: 240,
+        unit: 'ml',
+        foodId: null,
+        replacedTerm: 'milk',
+        term: 'water',
+      },
     ],
     steps: [
       'Boil the potatoes for 18 minutes. Heat the oven to 400 °F (200 °C).',
@@ -173,6 +214,17 @@ export const stage3FamilyDinners: SparseRecipeInput[] = [
       { name: 'Canola oil', qty: 1, unit: 'tbsp', foodId: 'canola-oil' },
       { name: 'Water', qty: 160, unit: 'ml', foodId: null },
     ],
+    substitutions: [
+      {
+        replacedFoodId: 'chicken',
+        name: 'Plain firm tofu, crumbled',
+        qty: 400,
+        unit: 'g',
+        foodId: 'tofu',
+        replacedTerm: 'chicken',
+        term: 'tofu',
+      },
+    ],
     steps: [
       'Fry the onion in the oil for 6 minutes, then add the curry powder and chicken and stir for 2.',
       'Add the mango, coconut milk and water, and simmer with the lid on for 10 minutes.',
@@ -182,7 +234,7 @@ export const stage3FamilyDinners: SparseRecipeInput[] = [
       1: null,
       2: null,
       3: 'Mince the chicken and squash the cauliflower into the sauce. Taste first: it should be fragrant, with no heat.',
-      4: 'Shred the chicken small, and offer extra sauce in a separate dish.',
+      4: 'Break the chicken up small, and offer extra sauce in a separate dish.',
     },
     storageNote:
       'Refrigerate for 1 day or freeze for 1 month. Bring it to 165 °F (74 °C) when reheating, and do so only once.',
@@ -293,10 +345,22 @@ export const stage3FamilyDinners: SparseRecipeInput[] = [
       { name: 'Olive oil', qty: 2, unit: 'tbsp', foodId: 'olive-oil' },
       { name: 'Water', qty: 1000, unit: 'ml', foodId: null },
     ],
+    substitutions: [
+      {
+        replacedFoodId: 'pasta',
+        name: 'Quinoa, well rinsed',
+        qty: 80,
+        unit: 'g',
+        gramsPerCup: 170,
+        foodId: 'quinoa',
+        replacedTerm: 'ditalini',
+        term: 'quinoa',
+      },
+    ],
     steps: [
       'Cook the carrots and celery in the oil for 6 minutes. Add the cabbage, tomatoes and water and simmer, covered, for 15.',
       'Mash the beans thoroughly and stir them in to thicken the broth.',
-      'Add the ditalini and simmer for 14 minutes, stirring, until soft.',
+      'Add the ditalini and simmer for 14 to 18 minutes, stirring, until soft.',
     ],
     servingNoteByStage: {
       1: null,
@@ -338,6 +402,17 @@ export const stage3FamilyDinners: SparseRecipeInput[] = [
       { name: 'Toasted sesame oil', qty: 1, unit: 'tsp', foodId: 'sesame-oil' },
       { name: 'Water', qty: 120, unit: 'ml', foodId: null },
     ],
+    substitutions: [
+      {
+        replacedFoodId: 'sesame-oil',
+        name: 'Lime juice',
+        qty: 1,
+        unit: 'tsp',
+        foodId: 'lime',
+        replacedTerm: 'sesame oil',
+        term: 'lime juice',
+      },
+    ],
     steps: [
       'Sizzle the garlic and ginger in the canola oil for 30 seconds.',
       'Add the bok choy and water, cover and cook for 7 minutes, until the stems have lost their crunch.',
@@ -346,7 +421,7 @@ export const stage3FamilyDinners: SparseRecipeInput[] = [
     servingNoteByStage: {
       1: null,
       2: null,
-      3: 'With soy and sesame both introduced, crush the tofu into the greens so that no leaf is loose.',
+      3: 'With soy and any other allergen in it introduced, crush the tofu into the greens so that no leaf is loose.',
       4: 'Serve the wobbly cubes in a little broth with a deep spoon.',
     },
     storageNote:
@@ -391,6 +466,28 @@ export const stage3FamilyDinners: SparseRecipeInput[] = [
         foodId: 'bread',
       },
     ],
+    substitutions: [
+      {
+        replacedFoodId: 'fromage-blanc',
+        name: 'Ripe avocado, mashed',
+        qty: 75,
+        unit: 'g',
+        gramsPerCup: 230,
+        foodId: 'avocado',
+        replacedTerm: 'fromage blanc',
+        term: 'avocado',
+      },
+      {
+        replacedFoodId: 'fromage-blanc',
+        name: 'Plain unsweetened soy yogurt',
+        qty: 60,
+        unit: 'g',
+        gramsPerCup: 245,
+        foodId: 'soy-yogurt',
+        replacedTerm: 'fromage blanc',
+        term: 'soy yogurt',
+      },
+    ],
     steps: [
       'Steam the mackerel for 6 minutes, until it flakes and reaches 145 °F (63 °C).',
       'Peel off the skin and shred the flesh with your fingers. Look hardest for bones along the center line.',
@@ -399,7 +496,7 @@ export const stage3FamilyDinners: SparseRecipeInput[] = [
     servingNoteByStage: {
       1: null,
       2: null,
-      3: 'Spread thinly on crustless toast and cut it small, or offer a teaspoon of rillettes by itself. Introduce mackerel, dairy and wheat separately first.',
+      3: 'Spread thinly on crustless toast and cut it small, or offer a teaspoon of rillettes by itself. Introduce mackerel, fromage blanc and wheat separately first.',
       4: 'Serve toast strips with a small pot of rillettes, for an apéritif at the table.',
     },
     storageNote: 'Keep the spread cold and finish it within 1 day. It does not freeze.',
