@@ -167,7 +167,7 @@ export const stage3FruitAndDesserts: SparseRecipeInput[] = [
       1: null,
       2: null,
       3: 'Cut tiny squares that smear under your finger, and serve them cool.',
-      4: 'Slice into diamonds for a goûter in the style of gâteau de semoule.',
+      4: 'Slice into diamonds for a French-style afternoon goûter.',
     },
     storageNote: 'Leave it in the dish, covered, for up to 2 days in the refrigerator.',
     refrigeratorDays: 2,
