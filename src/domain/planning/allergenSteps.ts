@@ -9,6 +9,7 @@ import {
 import { getFoodVerdict, isRecommendable } from '@/domain/foods/verdict';
 import type { AllergenId, PlannedAllergenStep, PlannedMeal } from '@/lib/types';
 import type { IsoDate } from '@/utils/dates';
+import { groupEatenFoods, listFirstEatenFoods } from './loggedMeals';
 import { getPlanBaby, listBabyMeals, type PlanBaby, type PlanContext } from './planContext';
 
 /**
@@ -66,15 +67,17 @@ export function findStepProblem(
   const food = getFood(context.catalog, foodId);
   if (!isStepFood(profile, allergenId, food)) return 'step_ended';
 
+  const baby = getPlanBaby(context, babyId);
   const meals = listBabyMeals(context, babyId);
   const stepDates = meals.flatMap((meal) =>
     meal.allergenStep?.foodId === foodId ? meal.date : [],
   );
-  if (dayNumber > getStepDayNumber(getPlanBaby(context, babyId), food, stepDates, date)) {
+  if (dayNumber > getStepDayNumber(baby, food, stepDates, date)) {
     return 'step_ahead';
   }
   const hasOtherNewFood = meals
     .flatMap((meal) => (meal.date === date ? meal.foodIds : []))
     .some((id) => id !== foodId && isNewFood(profile, getFood(context.catalog, id)));
-  return hasOtherNewFood ? 'step_conflict' : null;
+  const firstEatenFoods = listFirstEatenFoods(profile, groupEatenFoods(baby).get(date) ?? []);
+  return hasOtherNewFood || firstEatenFoods.length > 0 ? 'step_conflict' : null;
 }

@@ -31,3 +31,12 @@ export function getComposition(foods: FoodSummary[]): Composition {
 export function isMeatOrSeafood({ diet }: FoodSummary): boolean {
   return diet === 'omnivore' || diet === 'pescatarian';
 }
+
+export function isSubstantial({ isSeasoning, isStapleDrink }: FoodSummary): boolean {
+  return !isSeasoning && !isStapleDrink;
+}
+
+/** A ground nut or seed is dry, and needs a moist food to go in. */
+export function isGround({ name }: FoodSummary): boolean {
+  return name.endsWith('(ground)');
+}

@@ -1,8 +1,12 @@
 import { getLoggedFood, type FoodSummary } from '@/domain/foods/catalog';
+import { hasOnlyCatalogIngredients } from '@/domain/foods/dishIngredients';
+import { isFoodReported } from '@/domain/foods/feedingHistory';
+import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { buildLogEntries, groupIntoMeals, isLogEaten, type Meal } from '@/domain/logging/meals';
 import type { PlannedMeal } from '@/lib/types';
 import { groupBy, sortByKeys } from '@/utils/collections';
 import { getLogDate, type IsoDate } from '@/utils/dates';
+import { isSubstantial } from './composition';
 import type { PlanBaby, PlanContext } from './planContext';
 import { formatSlotKey, sortBySlot } from './plannedMeals';
 
@@ -39,6 +43,19 @@ export function groupEatenFoods({ profile, recentLogs }: PlanBaby): Map<IsoDate,
     ([date, logs]) => [date, logs.map((log) => getLoggedFood(profile.catalog, log))] as const,
   );
   return new Map(entries);
+}
+
+/** Returns the foods that the baby has eaten on no other day. `eatenFoods` has one per log of a day. */
+export function listFirstEatenFoods(
+  profile: FeedingProfile,
+  eatenFoods: FoodSummary[],
+): FoodSummary[] {
+  return eatenFoods
+    .filter((food) => isSubstantial(food) && !hasOnlyCatalogIngredients(food))
+    .filter(({ id }) => {
+      const logCount = eatenFoods.filter((other) => other.id === id).length;
+      return !isFoodReported(profile, id) && profile.logAggregates.get(id)?.eatenCount === logCount;
+    });
 }
 
 function getDayKey({ babyId, date }: Meal | PlannedMeal): string {

@@ -13,7 +13,12 @@ import { findStorage } from './leftovers';
 import { matchLoggedMeals } from './loggedMeals';
 import { getPlanBaby, getProfileOn, type PlanContext } from './planContext';
 import { formatSlotKey, getBatchKey, sortBySlot, type MealContent } from './plannedMeals';
-import { fitsRecipeTexture, isPlannable, listFittingServings } from './suitability';
+import {
+  fitsRecipeTexture,
+  isFoodPlannable,
+  isPlannable,
+  listFittingServings,
+} from './suitability';
 
 /** Why a stored meal should be replaced. With `verdict`, the meal's verdict gives the reason. */
 export type MealProblem =
@@ -145,5 +150,7 @@ function fitsMealTexture(
   if (recipe && !fitsRecipeTexture(profile, recipe)) return false;
   return (meal.cookingDate === null ? meal.foodIds : meal.sideFoodIds)
     .flatMap((foodId) => foodsById.get(foodId) ?? [])
-    .every((food) => listFittingServings(profile, food).length > 0);
+    .every(
+      (food) => listFittingServings(profile, food, (id) => isFoodPlannable(profile, id)).length > 0,
+    );
 }

@@ -7,6 +7,7 @@ import { formatList } from '@/utils/formatText';
 import { getAllergenLabel } from '@/utils/labels';
 import { capitalizeText } from '@/utils/text';
 import { isNewFood } from './allergenSteps';
+import { isGround } from './composition';
 import { findMealRecipe } from './mealProblems';
 import { getPlanBaby, listBabyMeals, type PlanContext } from './planContext';
 import type { MealContent } from './plannedMeals';
@@ -59,9 +60,14 @@ export function summarizeMeal(context: PlanContext, meal: DatedContent): MealSum
   };
 }
 
-/** Keeps "ground", since "with almond" would suggest a whole nut. */
+/** A bare "almond", "apple" or "carrot" would suggest a choking hazard. */
 function formatServedName(food: FoodSummary): string {
-  return `${food.name.endsWith('(ground)') ? 'ground ' : ''}${formatFoodName(food)}`;
+  const { group, flavor, needsCooking, mealTypes } = food;
+  if (isGround(food)) return `ground ${formatFoodName(food)}`;
+  const isOftenRaw =
+    (group === 'fruit' && flavor === 'sweet') ||
+    (group === 'vegetable' && flavor === 'savory' && mealTypes.includes('snack'));
+  return `${needsCooking && isOftenRaw ? 'cooked ' : ''}${formatFoodName(food)}`;
 }
 
 function formatPreparation(

@@ -22,7 +22,7 @@ export const MEAL_PROBLEM_TEXTS: Record<Exclude<MealProblem, 'verdict'>, string>
   recipe_changed: 'This recipe’s ingredients have changed since it was planned.',
   dish_changed: 'This dish’s ingredients have changed since it was planned.',
   food_withdrawn: 'One of these foods is no longer in your lists.',
-  texture: 'Its texture no longer fits your baby’s age and feeding style.',
+  texture: 'No way of serving this suits your baby now.',
   leftover_not_cooked: 'This was a leftover, and the meal it came from has changed.',
   leftover_expired: 'This leftover won’t keep until then.',
   step_ended: 'This allergen step no longer applies.',

@@ -2,13 +2,14 @@ import { getBabyAge, type BabyAge } from '@/domain/babies/age';
 import { isFoodReported } from '@/domain/foods/feedingHistory';
 import type { MealSlot } from '@/lib/types';
 import {
+  addCalendarDays,
   getLatestIsoValue,
   getPeriodStart,
   listDates,
   parseIsoDate,
   type IsoDate,
 } from '@/utils/dates';
-import type { PlanBaby, PlanContext } from './planContext';
+import { getPlanBaby, type PlanBaby, type PlanContext } from './planContext';
 import { MEAL_SLOTS, PLAN_DAY_COUNT } from './plannedMeals';
 
 const FIRST_WEEKS_DAY_COUNT = 14;
@@ -66,13 +67,21 @@ export function getDaySchedule(baby: PlanBaby, date: IsoDate): DaySchedule {
 }
 
 /** Returns the seven days that were planned last, or null once they have passed. */
-export function findPlannedDates({ meals, today }: PlanContext, babyId: string): IsoDate[] | null {
-  const generatedMeals = meals.filter((meal) => meal.babyId === babyId && !meal.isChosen);
-  const endDate = getLatestIsoValue(generatedMeals.map(({ date }) => date));
-  if (endDate === null || endDate < today) return null;
-  // A phone in a later time zone can plan from this phone's tomorrow.
-  const startDate = getPeriodStart(endDate, PLAN_DAY_COUNT);
-  return listDates(startDate < today ? startDate : today, PLAN_DAY_COUNT);
+export function findPlannedDates(context: PlanContext, babyId: string): IsoDate[] | null {
+  const records = context.meals.filter((meal) => meal.babyId === babyId);
+  const lastDate = getLatestIsoValue(records.flatMap((meal) => (meal.isChosen ? [] : meal.date)));
+  if (lastDate === null || lastDate < context.today) return null;
+
+  // The last days of a plan can have only meals that a parent chose, or only a daycare lunch.
+  const firstOpenDate = listDates(context.today, PLAN_DAY_COUNT).find(
+    (date) =>
+      date > lastDate &&
+      getDaySchedule(getPlanBaby(context, babyId), date).slots.some(
+        (slot) => !records.some((meal) => meal.date === date && meal.slot === slot),
+      ),
+  );
+  const startDate = firstOpenDate ? addCalendarDays(firstOpenDate, -PLAN_DAY_COUNT) : context.today;
+  return listDates(startDate, PLAN_DAY_COUNT);
 }
 
 function getMealCount({ feedingMonths }: BabyAge, isInFirstWeeks: boolean): number {

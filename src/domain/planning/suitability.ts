@@ -1,14 +1,20 @@
+import { getFood, isSelectableFood } from '@/domain/foods/catalog';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { STYLE_TEXTURES } from '@/domain/foods/textures';
-import { isRecommendable, type Verdict } from '@/domain/foods/verdict';
+import { getFoodVerdict, isRecommendable, type Verdict } from '@/domain/foods/verdict';
 import type { Food, Recipe, Serving, Texture } from '@/lib/types';
 
-const CHOPPED_FOOD_STAGE = 3;
-const TODDLER_STAGE = 4;
+export const CHOPPED_FOOD_STAGE = 3;
+export const TODDLER_STAGE = 4;
 
 /** An allergen that is not introduced is planned only as a step of its introduction. */
 export function isPlannable(verdict: Verdict): boolean {
   return verdict.level !== 'first_allergen' && isRecommendable(verdict);
+}
+
+export function isFoodPlannable(profile: FeedingProfile, foodId: string): boolean {
+  const food = getFood(profile.catalog, foodId);
+  return isSelectableFood(food) && isPlannable(getFoodVerdict(profile, food));
 }
 
 /** Every style has purées before 6 months, chopped food from 9, and finger food from 12. */
@@ -24,9 +30,17 @@ export function fitsRecipeTexture(profile: FeedingProfile, { textures }: Recipe)
   return textures.some((texture) => fitsTexture(profile, texture));
 }
 
-/** A topping takes the texture of the food that it is served on. */
-export function listFittingServings(profile: FeedingProfile, food: Food): Serving[] {
+/**
+ * A topping takes the texture of the food that it is served on.
+ * `isPermitted` judges the foods that a serving names.
+ */
+export function listFittingServings(
+  profile: FeedingProfile,
+  food: Food,
+  isPermitted: (foodId: string) => boolean,
+): Serving[] {
   return food.servingByStage[profile.age.stage].filter(
-    ({ texture }) => food.isTopping || fitsTexture(profile, texture),
+    ({ texture, foodIds }) =>
+      (food.isTopping || fitsTexture(profile, texture)) && foodIds.every(isPermitted),
   );
 }

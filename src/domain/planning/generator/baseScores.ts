@@ -1,9 +1,11 @@
-import { getFood, type FoodSummary } from '@/domain/foods/catalog';
+import type { FoodSummary } from '@/domain/foods/catalog';
 import { isFoodEaten, isFoodLiked } from '@/domain/foods/feedingHistory';
-import type { Food, Recipe, Serving } from '@/lib/types';
+import type { Food, Recipe } from '@/lib/types';
 import { countDaysBetween } from '@/utils/dates';
+import { isSubstantial } from '../composition';
 import type { PlanBaby } from '../planContext';
 import { findRetryServing } from '../retries';
+import { CHOPPED_FOOD_STAGE, TODDLER_STAGE } from '../suitability';
 import type { OptionSource } from './options';
 
 const ROTATION_DAY_COUNT = 14;
@@ -12,36 +14,37 @@ const WEIGHTS = {
   common: 3,
   eaten: 3,
   liked: 1.5,
-  sharedWithSibling: 5,
+  sharedFood: 5,
   foodRandomness: 3,
-  /** The only serving of the right texture is, for example, a patty made with other foods. */
-  needsOtherFoods: -4,
-  retryServedAsBefore: -3,
+  needsOtherFoods: -2,
+  outgrown: -5,
+  retryServedAsBefore: -6,
   recentSpecies: -4,
-  dishRandomness: 5,
-  retryWithLikedFood: 2,
+  dishRandomness: 6,
+  retryWithoutLikedFood: -6,
+  sharedDish: 9,
   favorite: 3,
   familyDish: 3,
-  stageDistance: -1.5,
-  prepMinute: -0.03,
+  stageDistance: -2.5,
+  prepMinute: -0.06,
   plannedLastWeek: -3,
 };
 
 export function scoreSingleFood(
   { baby, seed }: OptionSource,
   food: Food,
-  servings: Serving[],
+  companionIds: string[],
   isShared: boolean,
 ): number {
-  const needsOtherFoods = servings.every(({ foodIds }) =>
-    foodIds.some((id) => isSubstantial(getFood(baby.profile.catalog, id))),
-  );
+  const needsOtherFoods = companionIds.length > 0 && !food.isTopping;
+  const isOutgrown = food.aisle === 'baby' && baby.profile.age.stage === TODDLER_STAGE;
   const isServedAsBefore = baby.retryLogs.has(food.id) && !findRetryServing(baby, food);
   return (
     scoreFamiliarity(baby, food) +
     WEIGHTS.foodRandomness * getRandomFraction(seed, food.id) +
-    (isShared ? WEIGHTS.sharedWithSibling : 0) +
-    (needsOtherFoods && !food.isTopping ? WEIGHTS.needsOtherFoods : 0) +
+    (isShared ? WEIGHTS.sharedFood : 0) +
+    (needsOtherFoods ? WEIGHTS.needsOtherFoods : 0) +
+    (isOutgrown ? WEIGHTS.outgrown : 0) +
     (isServedAsBefore ? WEIGHTS.retryServedAsBefore : 0) +
     (food.isSpecies ? WEIGHTS.recentSpecies * getRecency(baby, food) : 0)
   );
@@ -54,18 +57,26 @@ export function scoreRecipe(
   isShared: boolean,
 ): number {
   const { age, baby } = source.baby.profile;
+  const isOutgrown =
+    age.stage >= CHOPPED_FOOD_STAGE && recipe.textures.every((texture) => texture === 'puree');
   const prepWeight = WEIGHTS.prepMinute * (baby.foodSource === 'storebought' ? 3 : 1);
   return (
     scoreDish(source, recipe.id, foods) +
     WEIGHTS.stageDistance * (age.stage - recipe.stage) +
     prepWeight * recipe.prepMinutes +
-    (isShared ? WEIGHTS.sharedWithSibling : 0) +
+    (isOutgrown ? WEIGHTS.outgrown : 0) +
+    (isShared ? WEIGHTS.sharedDish : 0) +
     (source.context.favoriteRecipeIds.includes(recipe.id) ? WEIGHTS.favorite : 0)
   );
 }
 
-export function scoreFamilyDish(source: OptionSource, id: string, foods: FoodSummary[]): number {
-  return scoreDish(source, id, foods) + WEIGHTS.familyDish;
+export function scoreFamilyDish(
+  source: OptionSource,
+  id: string,
+  foods: FoodSummary[],
+  isShared: boolean,
+): number {
+  return scoreDish(source, id, foods) + WEIGHTS.familyDish + (isShared ? WEIGHTS.sharedDish : 0);
 }
 
 function scoreDish(
@@ -75,30 +86,31 @@ function scoreDish(
 ): number {
   const mainFoods = foods.filter(isSubstantial);
   const familiarity = mainFoods.reduce((sum, food) => sum + scoreFamiliarity(baby, food), 0);
-  const hasRetryFood = mainFoods.some((food) => {
-    const log = baby.retryLogs.get(food.id);
-    return log !== undefined && (log.recipeId ?? log.dishId) !== id;
-  });
-  const isRetryPaired =
-    hasRetryFood && mainFoods.some((food) => isFoodLiked(baby.profile, food.id));
   const wasPlanned = context.meals.some(
     (meal) => meal.recipeId === id && meal.date < context.today,
   );
   return (
     familiarity / Math.max(1, mainFoods.length) +
     WEIGHTS.dishRandomness * getRandomFraction(seed, id) +
-    (isRetryPaired ? WEIGHTS.retryWithLikedFood : 0) +
+    scoreDishRetries(baby, id, mainFoods) +
     (wasPlanned ? WEIGHTS.plannedLastWeek : 0)
   );
+}
+
+function scoreDishRetries(
+  { profile, retryLogs }: PlanBaby,
+  id: string,
+  foods: FoodSummary[],
+): number {
+  const logs = foods.flatMap((food) => retryLogs.get(food.id) ?? []);
+  if (logs.length === 0) return 0;
+  if (logs.some((log) => (log.recipeId ?? log.dishId) === id)) return WEIGHTS.retryServedAsBefore;
+  return foods.some((food) => isFoodLiked(profile, food.id)) ? 0 : WEIGHTS.retryWithoutLikedFood;
 }
 
 function scoreFamiliarity({ profile }: PlanBaby, { id, isCommon }: FoodSummary): number {
   if (!isFoodEaten(profile, id)) return isCommon ? WEIGHTS.common : 0;
   return WEIGHTS.common + WEIGHTS.eaten + (isFoodLiked(profile, id) ? WEIGHTS.liked : 0);
-}
-
-function isSubstantial({ isSeasoning, isStapleDrink }: FoodSummary): boolean {
-  return !isSeasoning && !isStapleDrink;
 }
 
 /** Returns 1 for a food offered today, falling to 0 over ROTATION_DAY_COUNT days. */

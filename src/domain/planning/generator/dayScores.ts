@@ -1,22 +1,30 @@
+import { isFoodEaten } from '@/domain/foods/feedingHistory';
 import type { AllergenId, MealSlot } from '@/lib/types';
 import { MEAL_TYPES_BY_SLOT } from '../plannedMeals';
-import { countNewFoods, type DayState } from './dayState';
+import { isCounted, type DayState } from './dayState';
 import type { FoodOption, Option } from './options';
 import type { DraftDay } from './weekDraft';
 
-/** These are a meal's protein, and make poor sides. */
-const MAIN_COURSE_ALLERGEN_IDS: AllergenId[] = ['fish', 'shellfish', 'soy', 'egg'];
+/** The poorer a side an allergen makes, the more it counts as a meal's own protein. */
+const ALLERGEN_WEIGHTS: Partial<Record<AllergenId, number>> = {
+  fish: 8,
+  shellfish: 8,
+  soy: 5,
+  egg: 4,
+};
 
 const WEIGHTS = {
   iron: 12,
-  mainCourseAllergen: 4,
-  sideAllergen: 1.5,
+  otherAllergen: 1.5,
   reservedFood: 20,
   sameDay: -10,
   adjacentDay: -3,
   alreadyOnList: 2,
-  eachUse: -1.2,
+  eachUse: -1.5,
   firstNewFood: 2,
+  firstRetry: 4,
+  furtherRetry: -6,
+  unknownCompanion: -8,
   cookingOnFreeDay: -3,
   servedToSibling: 10,
 };
@@ -34,18 +42,22 @@ export function findBest<Item>(items: Item[], getScore: (item: Item) => number):
   return bestItem;
 }
 
-/** Scores what the option supplies of the day's iron, allergens and reserved foods. */
-export function scoreNeeds(state: DayState, { composition, newFoods }: Option): number {
+/** Scores what the option supplies of the day's iron, allergens, reserved foods and one retry. */
+export function scoreNeeds(state: DayState, { composition, newFoods, retryIds }: Option): number {
   const { day, lacksIron, urgencyByAllergenId, dayIndexesByFoodId } = state;
   let score = lacksIron && composition.isIronRich ? WEIGHTS.iron / countOpenMeals(day) : 0;
   for (const id of composition.exposureIds) {
     const urgency = urgencyByAllergenId.get(id) ?? 0;
-    const isMainCourse = MAIN_COURSE_ALLERGEN_IDS.includes(id);
-    score += urgency * (isMainCourse ? WEIGHTS.mainCourseAllergen : WEIGHTS.sideAllergen);
+    score += urgency * (ALLERGEN_WEIGHTS[id] ?? WEIGHTS.otherAllergen);
   }
   for (const { id } of newFoods) {
     const isPlanned = dayIndexesByFoodId.get(id)?.includes(day.index);
     if (!isPlanned && day.reservedIds.includes(id)) score += WEIGHTS.reservedFood;
+  }
+  for (const id of retryIds) {
+    const isFirst = !state.hasRetryFood && id === retryIds[0];
+    if (!isFirst) score += WEIGHTS.furtherRetry;
+    else if (!dayIndexesByFoodId.has(id)) score += WEIGHTS.firstRetry;
   }
   return score;
 }
@@ -65,15 +77,28 @@ export function scoreVariety({ day, dayIndexesByFoodId }: DayState, foodId: stri
 /** Scores a food that is served without a recipe, apart from the needs that it meets. */
 export function scoreFood(state: DayState, slot: MealSlot, option: FoodOption): number {
   const { day, newFoodAllowance } = state;
-  let score = option.baseScore + scoreVariety(state, option.id);
+  let score = option.baseScore + scoreVariety(state, option.id) + scoreCompanions(state, option);
   if (option.food.needsCooking && !day.isCookingDay) score += WEIGHTS.cookingOnFreeDay;
-  if (newFoodAllowance === day.newFoodLimit && countNewFoods(state, option) > 0) {
+  if (
+    option.newFoods.length > 0 &&
+    newFoodAllowance === day.newFoodLimit &&
+    !isCounted(state, option.id)
+  ) {
     score += WEIGHTS.firstNewFood;
   }
   for (const meal of day.siblingMeals) {
     if (meal.slot === slot && meal.foodIds.includes(option.id)) score += WEIGHTS.servedToSibling;
   }
   return score;
+}
+
+/** A serving should not bring in a new food that the plan does not count. */
+export function scoreCompanions(state: DayState, { companionIds, food }: FoodOption): number {
+  if (companionIds.length === 0 || food.isTopping) return 0;
+  const areKnown = companionIds.every(
+    (id) => isFoodEaten(state.draft.baby.profile, id) || isCounted(state, id),
+  );
+  return areKnown ? 0 : WEIGHTS.unknownCompanion;
 }
 
 /** A baby's first tastes suit any time of day. */

@@ -1,4 +1,3 @@
-import type { FoodSummary } from '@/domain/foods/catalog';
 import type { AllergenId } from '@/lib/types';
 import { getTargetDayCount, MAX_FISH_DAY_COUNT } from '../allergenDays';
 import { isNewFood } from '../allergenSteps';
@@ -17,6 +16,7 @@ export type DayState = {
   newFoodAllowance: number;
   isFishAllowed: boolean;
   lacksIron: boolean;
+  hasRetryFood: boolean;
   /** For each allergen that the week needs and the day lacks: 1 when it is due, more when overdue. */
   urgencyByAllergenId: Map<AllergenId, number>;
 };
@@ -43,27 +43,31 @@ export function getDayState(draft: WeekDraft, day: DraftDay): DayState {
     newFoodAllowance: day.newFoodLimit - newIds.size,
     isFishAllowed: fishDays.includes(day) || fishDays.length < MAX_FISH_DAY_COUNT,
     lacksIron: day.needsIron && !hasOnDay(day, ({ isIronRich }) => isIronRich),
+    hasRetryFood: [...draft.baby.retryLogs.keys()].some((id) =>
+      dayIndexesByFoodId.get(id)?.includes(day.index),
+    ),
     urgencyByAllergenId: getUrgencies(draft, day),
   };
 }
 
-/** Applies the limits that depend on the rest of the week. `usedAllowance` is that of the same meal. */
-export function isAllowed(state: DayState, option: Option, usedAllowance = 0): boolean {
+/** Applies the limits that depend on the rest of the week.  */
+export function isAllowed(state: DayState, option: Option): boolean {
   if (option.composition.hasFish && !state.isFishAllowed) return false;
   if (option.newFoods.length === 0) return true;
   if (state.day.hasAllergenTaste) return false;
   const newCount = countNewFoods(state, option);
-  return newCount === 0 || newCount + usedAllowance <= state.newFoodAllowance;
+  return newCount === 0 || newCount <= state.newFoodAllowance;
 }
 
 /** A food counts as new on the first day that has it. */
 export function countNewFoods(state: DayState, { newFoods }: Option): number {
   let count = 0;
-  for (const food of newFoods) if (!food.isSeasoning && !isCounted(state, food)) count += 1;
+  for (const food of newFoods) if (!food.isSeasoning && !isCounted(state, food.id)) count += 1;
   return count;
 }
 
-function isCounted({ day, dayIndexesByFoodId }: DayState, { id }: FoodSummary): boolean {
+/** Reports whether the food is planned or reserved on or before the day. */
+export function isCounted({ day, dayIndexesByFoodId }: DayState, id: string): boolean {
   return (dayIndexesByFoodId.get(id)?.[0] ?? Infinity) <= day.index || day.reservedIds.includes(id);
 }
 

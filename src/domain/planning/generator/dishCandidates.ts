@@ -8,19 +8,21 @@ import type { DishOption } from './options';
 
 const MAX_DISH_USE_COUNT = 3;
 const MAX_BATCHES_PER_DAY = 3;
+const SHORTLIST_LENGTH = 40;
 
 /** How much better than a plate of single foods a freshly made dish is. */
-const COOKING_SCORES: Record<MealType, number> = { breakfast: 3, lunch: 4, dinner: 7, snack: 0 };
+const COOKING_SCORES: Record<MealType, number> = { breakfast: 4, lunch: 5, dinner: 9, snack: 1 };
 
 const WEIGHTS = {
-  leftover: 7,
-  leftoverOnCookingDay: -3,
+  leftover: 10,
+  leftoverOnCookingDay: -4,
+  thirdUse: -4,
   thirdDayInARow: -12,
   cookedAgain: -6,
   /** Times the batches that the day has already, and the cooking days of the week. */
   otherBatch: -0.8,
   keepsForFreeDay: 2,
-  slowMorningMinute: -0.1,
+  slowDaytimeMinute: -0.1,
   familyDinner: 6,
   servedToSibling: 20,
 };
@@ -31,7 +33,7 @@ export type Candidate = { content: MealContent; score: number };
 
 type DishUse = { dayIndex: number; content: MealContent };
 
-/** Returns each recipe and family's dish that the slot can have, as a leftover or freshly made. */
+/** Returns the recipes and family's dishes that the slot can have, as a leftover or freshly made. */
 export function listDishCandidates(state: DayState, slot: MealSlot): Candidate[] {
   const { draft, day } = state;
   const usesByDishId = groupBy(
@@ -46,10 +48,8 @@ export function listDishCandidates(state: DayState, slot: MealSlot): Candidate[]
   );
 
   const candidates: Candidate[] = [];
-  for (const dish of day.menu.dishes) {
+  for (const dish of listDishes(state, slot, [...usesByDishId.keys()])) {
     const uses = usesByDishId.get(dish.id) ?? [];
-    if (uses.length === 0 && !day.isCookingDay) continue;
-    if (!fitsSlot(day, slot, dish) || !isAllowed(state, dish)) continue;
     if (uses.length >= MAX_DISH_USE_COUNT || uses.some((use) => use.dayIndex === day.index))
       continue;
 
@@ -60,6 +60,23 @@ export function listDishCandidates(state: DayState, slot: MealSlot): Candidate[]
     candidates.push(candidate);
   }
   return candidates;
+}
+
+/** Returns the dishes that the week or a sibling has and, on a cooking day, the best of the others. */
+function listDishes(state: DayState, slot: MealSlot, usedIds: (string | null)[]): Set<DishOption> {
+  const { day } = state;
+  const { dishesById } = day.menu;
+  const isServable = (dish: DishOption): boolean =>
+    fitsSlot(day, slot, dish) && isAllowed(state, dish);
+  const plannedIds = [...usedIds, ...day.siblingMeals.map((meal) => meal.recipeId ?? meal.dishId)];
+  const dishes = new Set(
+    plannedIds.flatMap((id) => dishesById.get(id ?? '') ?? []).filter(isServable),
+  );
+  for (const dish of dishesById.values()) {
+    if (!day.isCookingDay || dishes.size >= SHORTLIST_LENGTH) break;
+    if (isServable(dish)) dishes.add(dish);
+  }
+  return dishes;
 }
 
 function findLeftover(
@@ -82,6 +99,7 @@ function findLeftover(
   const score =
     WEIGHTS.leftover +
     (day.isCookingDay ? WEIGHTS.leftoverOnCookingDay : 0) +
+    (uses.length > 1 ? WEIGHTS.thirdUse : 0) +
     (recentUseCount > 1 ? WEIGHTS.thirdDayInARow : 0);
   return { content: { ...content, storage }, score };
 }
@@ -107,8 +125,8 @@ function cookDish(
   if (draft.baby.preferences.cookingDayCount < draft.days.length && dish.isFreezable) {
     score += WEIGHTS.keepsForFreeDay;
   }
-  if (mealType === 'breakfast' || slot === 'morning_snack') {
-    score += WEIGHTS.slowMorningMinute * Math.max(0, dish.prepMinutes - QUICK_MINUTES);
+  if (mealType !== 'dinner') {
+    score += WEIGHTS.slowDaytimeMinute * Math.max(0, dish.prepMinutes - QUICK_MINUTES);
   }
   return { content, score };
 }

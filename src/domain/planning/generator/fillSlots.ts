@@ -14,7 +14,7 @@ import {
   addDueAllergenSides,
   addIronSide,
   addMissingAllergenSides,
-  addProduceSides,
+  addBalancingSides,
 } from './sides';
 import { addAllergenSteps } from './steps';
 import {
@@ -99,7 +99,7 @@ function fillWeek(draft: WeekDraft): void {
     day.reservedIds = [];
   }
   addMissingAllergenSides(draft);
-  for (const day of draft.days) addProduceSides(draft, day);
+  for (const day of draft.days) addBalancingSides(draft, day);
 }
 
 function fillSlot(draft: WeekDraft, day: DraftDay, slot: MealSlot): void {

@@ -1,28 +1,43 @@
 import type { BabyAge } from '@/domain/babies/age';
-import { getFood, isSelectableFood, type FoodSummary } from '@/domain/foods/catalog';
+import type { FoodSummary } from '@/domain/foods/catalog';
 import { isFoodTried } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
-import { getFoodVerdict, getVerdict } from '@/domain/foods/verdict';
+import { getVerdict } from '@/domain/foods/verdict';
 import { getRecipeSubject } from '@/domain/recipes/recipeListing';
 import { findSubstitutions, replaceRecipeFoods } from '@/domain/recipes/recipeVariants';
 import { isContentLocked } from '@/domain/subscription/premium';
-import type { Recipe, Substitution } from '@/lib/types';
+import type { FoodGroup, Recipe, Substitution } from '@/lib/types';
+import { groupBy, indexBy } from '@/utils/collections';
 import type { PlanBaby, PlanContext } from '../planContext';
-import { fitsRecipeTexture, isPlannable, listFittingServings } from '../suitability';
+import {
+  fitsRecipeTexture,
+  isFoodPlannable,
+  isPlannable,
+  listFittingServings,
+} from '../suitability';
 import {
   createFamilyDishOption,
   createFoodOption,
   createRecipeOption,
   type DishOption,
   type FoodOption,
+  type Option,
   type OptionSource,
 } from './options';
 
 /** The texture of a family's dish is not known, so a younger baby must have had it before. */
 const FAMILY_DISH_STAGE = 3;
 
+const MIN_ROLE_FOOD_COUNT = 12;
+
 /** Everything that one baby can be offered at one age. */
-export type Menu = { foods: FoodOption[]; dishes: DishOption[] };
+export type Menu = {
+  foods: FoodOption[];
+  /** The foods from which plates are composed. */
+  foodsByRole: Map<FoodGroup, FoodOption[]>;
+  /** In descending order of their base scores. */
+  dishesById: Map<string, DishOption>;
+};
 
 export type MenuSource = (baby: PlanBaby, age: BabyAge) => Menu;
 
@@ -42,14 +57,33 @@ export function createMenuSource(context: PlanContext, seed: number): MenuSource
     getOrCreate(menus, getFilter(baby, age), (filter) => {
       const siblings = context.babies.flatMap((other) => (other === baby ? [] : getFilter(other)));
       const source = { context, baby: { ...baby, profile: filter.profile }, seed };
+      const foods = listFoodOptions(source, filter, siblings);
+      const dishes = [
+        ...listRecipeOptions(source, filter, siblings),
+        ...listFamilyDishes(source, filter, siblings),
+      ];
       return {
-        foods: listFoodOptions(source, filter, siblings),
-        dishes: [
-          ...listRecipeOptions(source, filter, siblings),
-          ...listFamilyDishes(source, filter),
-        ],
+        foods,
+        foodsByRole: groupPlateFoods(foods),
+        dishesById: indexBy(rankOptions(dishes), ({ id }) => id),
       };
     });
+}
+
+function rankOptions<Item extends Option>(options: Item[]): Item[] {
+  return [...options].sort((first, second) => second.baseScore - first.baseScore);
+}
+
+/** A plate takes an unusual new food only where its role has few others. */
+function groupPlateFoods(foods: FoodOption[]): Map<FoodGroup, FoodOption[]> {
+  const entries = [...groupBy(foods, ({ role }) => role)].map(([role, options]) => {
+    const shortlist = rankOptions(options).filter(
+      ({ food, newFoods, retryIds }, rank) =>
+        rank < MIN_ROLE_FOOD_COUNT || food.isCommon || newFoods.length === 0 || retryIds.length > 0,
+    );
+    return [role, shortlist] as const;
+  });
+  return new Map(entries);
 }
 
 function getOrCreate<Key, Value>(
@@ -68,10 +102,7 @@ function getOrCreate<Key, Value>(
 function createFoodFilter(profile: FeedingProfile): FoodFilter {
   const results = new Map<string, boolean>();
 
-  function judgeFood(foodId: string): boolean {
-    const food = getFood(profile.catalog, foodId);
-    return isSelectableFood(food) && isPlannable(getFoodVerdict(profile, food));
-  }
+  const judgeFood = (foodId: string): boolean => isFoodPlannable(profile, foodId);
 
   return { profile, isPermitted: (foodId) => getOrCreate(results, foodId, judgeFood) };
 }
@@ -81,15 +112,23 @@ function listFoodOptions(
   { profile, isPermitted }: FoodFilter,
   siblings: FoodFilter[],
 ): FoodOption[] {
-  return [...source.context.foodsById.values()].flatMap((food) => {
-    if (food.mealTypes.length === 0 || !isPermitted(food.id)) return [];
-    const servings = listFittingServings(profile, food).filter(({ foodIds }) =>
-      foodIds.every(isPermitted),
-    );
+  const foods = [...source.context.foodsById.values()].filter(
+    (food) => isOfferedAlone(profile, food) && isPermitted(food.id),
+  );
+  return foods.flatMap((food) => {
+    const servings = listFittingServings(profile, food, isPermitted);
     if (servings.length === 0) return [];
     const isShared = siblings.some((sibling) => sibling.isPermitted(food.id));
     return createFoodOption(source, food, servings, isShared);
   });
+}
+
+/** An unusual food that the baby has never had is worth buying only for its iron or its allergen. */
+function isOfferedAlone(profile: FeedingProfile, food: FoodSummary): boolean {
+  if (food.mealTypes.length === 0) return false;
+  return (
+    food.isCommon || food.isIronRich || food.allergenIds.length > 0 || isFoodTried(profile, food.id)
+  );
 }
 
 /** Takes the variant that the siblings can have too, where there is one. */
@@ -132,6 +171,7 @@ function meetsRecipeLimits(
 function listFamilyDishes(
   source: OptionSource,
   { profile, isPermitted }: FoodFilter,
+  siblings: FoodFilter[],
 ): DishOption[] {
   return [...profile.catalog.values()]
     .filter((food) => isHomemadeDish(food) && isPermitted(food.id))
@@ -140,7 +180,13 @@ function listFamilyDishes(
         profile.age.phase === 'ready' &&
         (profile.age.stage >= FAMILY_DISH_STAGE || isFoodTried(profile, id)),
     )
-    .map((dish) => createFamilyDishOption(source, dish))
+    .map((dish) =>
+      createFamilyDishOption(
+        source,
+        dish,
+        siblings.some((sibling) => sibling.isPermitted(dish.id)),
+      ),
+    )
     .filter(({ content }) => content.foodIds.every(isPermitted));
 }
 

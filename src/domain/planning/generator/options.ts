@@ -1,11 +1,12 @@
 import { getFood, type FoodSummary } from '@/domain/foods/catalog';
-import type { Food, MealType, Recipe, Serving, Substitution } from '@/lib/types';
+import type { Food, FoodGroup, MealType, Recipe, Serving, Substitution } from '@/lib/types';
 import { isNewFood } from '../allergenSteps';
-import { getComposition, type Composition } from '../composition';
+import { getComposition, isSubstantial, type Composition } from '../composition';
 import { createDishContent, createRecipeContent } from '../dishContent';
 import type { PlanBaby, PlanContext } from '../planContext';
 import type { MealContent } from '../plannedMeals';
 import { scoreFamilyDish, scoreRecipe, scoreSingleFood } from './baseScores';
+import { getMealRole } from './pairings';
 
 const FAMILY_DISH_MINUTES = 30;
 
@@ -18,12 +19,19 @@ export type Option = {
   composition: Composition;
   /** The foods that the baby has never eaten, seasonings included. */
   newFoods: FoodSummary[];
+  /** Its To Retry foods. */
+  retryIds: string[];
   mealTypes: MealType[];
   /** The part of the score that does not depend on the rest of the week. */
   baseScore: number;
 };
 
-export type FoodOption = Option & { food: Food };
+export type FoodOption = Option & {
+  food: Food;
+  role: FoodGroup;
+  /** The other foods that its simplest serving needs, such as the potato that binds minced beef. */
+  companionIds: string[];
+};
 
 /** A recipe's variant, or a family's dish. */
 export type DishOption = Option & {
@@ -43,13 +51,23 @@ export function createFoodOption(
   servings: Serving[],
   isShared: boolean,
 ): FoodOption {
+  const foodIdsByServing = servings.map(({ foodIds }) =>
+    foodIds.filter((id) => isSubstantial(getFood(source.context.catalog, id))),
+  );
+  const companionIds = foodIdsByServing.reduce((fewest, ids) =>
+    ids.length < fewest.length ? ids : fewest,
+  );
+  const { composition, newFoods, retryIds } = describeFoods(source, [food]);
   return {
+    composition,
+    newFoods,
+    retryIds,
     id: food.id,
     food,
-    composition: getComposition([food]),
-    newFoods: isNewFood(source.baby.profile, food) ? [food] : [],
+    role: getMealRole(food),
+    companionIds,
     mealTypes: food.mealTypes,
-    baseScore: scoreSingleFood(source, food, servings, isShared),
+    baseScore: scoreSingleFood(source, food, companionIds, isShared),
   };
 }
 
@@ -62,11 +80,13 @@ export function createRecipeOption(
   const { catalog, today } = source.context;
   const content = createRecipeContent(recipe, substitutions, today);
   const foods = content.foodIds.map((foodId) => getFood(catalog, foodId));
+  const { composition, newFoods, retryIds } = describeFoods(source, foods);
   return {
     id: recipe.id,
     content,
-    composition: getComposition(foods),
-    newFoods: foods.filter((food) => isNewFood(source.baby.profile, food)),
+    composition,
+    newFoods,
+    retryIds,
     mealTypes: recipe.mealTypes,
     baseScore: scoreRecipe(source, recipe, foods, isShared),
     featuredIds: recipe.featuredFoodIds,
@@ -77,24 +97,41 @@ export function createRecipeOption(
   };
 }
 
-export function createFamilyDishOption(source: OptionSource, { id }: FoodSummary): DishOption {
+export function createFamilyDishOption(
+  source: OptionSource,
+  { id }: FoodSummary,
+  isShared: boolean,
+): DishOption {
   const { catalog, today } = source.context;
   const content = createDishContent(catalog, id, today);
   const foods = content.foodIds.map((foodId) => getFood(catalog, foodId));
   const isMainCourse = foods.some(
     ({ mealTypes }) => mealTypes.includes('dinner') && !mealTypes.includes('breakfast'),
   );
+  const { composition, newFoods, retryIds } = describeFoods(source, foods);
   return {
     id,
     content,
-    composition: getComposition(foods),
-    newFoods: foods.filter((food) => isNewFood(source.baby.profile, food)),
+    composition,
+    newFoods,
+    retryIds,
     mealTypes: isMainCourse ? ['lunch', 'dinner'] : ['breakfast', 'snack'],
-    baseScore: scoreFamilyDish(source, id, foods),
+    baseScore: scoreFamilyDish(source, id, foods, isShared),
     featuredIds: foods.filter(({ group }) => group === 'protein').map((food) => food.id),
     prepMinutes: FAMILY_DISH_MINUTES,
     keepsOvernight: true,
     isFreezable: false,
     isForFamily: true,
+  };
+}
+
+function describeFoods(
+  { baby }: OptionSource,
+  foods: FoodSummary[],
+): Pick<Option, 'composition' | 'newFoods' | 'retryIds'> {
+  return {
+    composition: getComposition(foods),
+    newFoods: foods.filter((food) => isNewFood(baby.profile, food)),
+    retryIds: foods.filter(({ id }) => baby.retryLogs.has(id)).map(({ id }) => id),
   };
 }

@@ -1,33 +1,66 @@
 import type { FoodSummary } from '@/domain/foods/catalog';
+import type { FoodGroup } from '@/lib/types';
 import { isMeatOrSeafood } from '../composition';
 import type { DraftMeal } from './weekDraft';
 
-/** Two foods of a plate differ in group, and are not a sweet and a savory one. */
-export function isGoodPair(first: FoodSummary, second: FoodSummary): boolean {
-  return first.group !== second.group && matchesFlavor(first.flavor, second.flavor);
+/** These take the place of a grain in a meal. */
+const STARCHY_FOOD_IDS = [
+  'potato',
+  'sweet-potato',
+  'taro',
+  'yam',
+  'cassava',
+  'plantain',
+  'breadfruit',
+];
+
+/** Returns the group whose part the food plays in a meal. */
+export function getMealRole({ id, group, flavor }: FoodSummary): FoodGroup {
+  if (STARCHY_FOOD_IDS.includes(id)) return 'grain';
+  return group === 'fruit' && flavor !== 'sweet' ? 'vegetable' : group;
+}
+
+export function matchesFlavor(
+  first: FoodSummary['flavor'],
+  second: FoodSummary['flavor'],
+): boolean {
+  return first === second || first === 'neutral' || second === 'neutral';
 }
 
 export function isGoodSide(meal: DraftMeal, side: FoodSummary): boolean {
   const { foods } = meal.composition;
-  const flavor = getMealFlavor(meal);
-  if (meal.content.allergenStep || !matchesFlavor(flavor, side.flavor)) return false;
+  if (meal.content.allergenStep && side.allergenIds.length > 0) return false;
+  if (!matchesFlavor(getMealFlavor(meal), side.flavor)) return false;
+  const role = getMealRole(side);
+  if (!side.isTopping && (role === 'vegetable' || role === 'fruit')) return true;
+
+  const isMeatless = !foods.some(isMeatOrSeafood);
   if (side.isTopping) {
-    const suitsMeat = side.flavor === 'savory' || !foods.some(isMeatOrSeafood);
-    return suitsMeat && !foods.some(({ isTopping }) => isTopping);
+    const hasSeafood = foods.some(({ diet }) => diet === 'pescatarian');
+    const suitsProtein = isMeatless || (side.flavor === 'savory' && !hasSeafood);
+    return suitsProtein && !foods.some(({ isTopping }) => isTopping);
   }
-  if (side.group === 'vegetable' || side.group === 'fruit') return true;
-  return !foods.some(({ group, isTopping }) => group === side.group && !isTopping);
+  // Egg goes with beans, unlike any other second protein.
+  if (role === 'protein' && side.allergenIds.includes('egg')) return isMeatless;
+  if (hasRole(meal, [role])) return false;
+  // Bread and rice go with any dish, and noodles do not.
+  return role === 'grain' ? side.flavor === 'neutral' : isMeatless;
 }
 
-function matchesFlavor(first: FoodSummary['flavor'], second: FoodSummary['flavor']): boolean {
-  return first === second || first === 'neutral' || second === 'neutral';
+/** Leaves out toppings, and vegetables and fruits that only add flavor, such as onion and lemon. */
+export function hasRole({ composition }: DraftMeal, roles: FoodGroup[]): boolean {
+  return composition.foods.some(
+    (food) =>
+      (roles.includes(food.group) || roles.includes(getMealRole(food))) &&
+      !food.isTopping &&
+      (food.mealTypes.length > 0 || food.sourceFoodIds.length > 0 || food.group === 'protein'),
+  );
 }
 
 /** Fruit makes pancakes sweet in spite of their egg, but not a pork stew. */
-function getMealFlavor({ slot, composition }: DraftMeal): FoodSummary['flavor'] {
-  const flavors = composition.foods.flatMap((food) => (food.isSeasoning ? [] : food.flavor));
-  const isSavory = flavors.includes('savory');
+function getMealFlavor({ slot, composition: { foods } }: DraftMeal): FoodSummary['flavor'] {
+  const isSavory = foods.some(({ flavor, isSeasoning }) => flavor === 'savory' && !isSeasoning);
   if (isSavory && (slot === 'lunch' || slot === 'dinner')) return 'savory';
-  if (flavors.includes('sweet')) return 'sweet';
+  if (foods.some(({ flavor, isSeasoning }) => flavor === 'sweet' && !isSeasoning)) return 'sweet';
   return isSavory ? 'savory' : 'neutral';
 }

@@ -2,21 +2,25 @@ import { MAIN_FOOD_GROUPS } from '@/domain/foods/catalog';
 import { isFoodLiked } from '@/domain/foods/feedingHistory';
 import type { FoodGroup, MealSlot, MealType } from '@/lib/types';
 import { createFoodsContent, MEAL_TYPES_BY_SLOT } from '../plannedMeals';
-import { findBest, fitsSlot, isTastingDay, scoreFood, scoreNeeds } from './dayScores';
+import { CHOPPED_FOOD_STAGE } from '../suitability';
+import { findBest, isTastingDay, scoreFood, scoreNeeds } from './dayScores';
 import { countNewFoods, isAllowed, type DayState } from './dayState';
 import type { Candidate } from './dishCandidates';
 import type { FoodOption } from './options';
-import { isGoodPair } from './pairings';
+import { matchesFlavor } from './pairings';
 import type { DraftDay } from './weekDraft';
 
-/** A plate takes one food for each row, from one of the row's groups. */
+/** A plate takes one food for each row, in one of the row's roles. */
 type Template = FoodGroup[][];
 
 const MAIN_COURSE: Template = [['protein'], ['vegetable'], ['grain']];
 
 const TEMPLATES: Record<MealType | 'tasting', Template> = {
   tasting: [MAIN_FOOD_GROUPS, MAIN_FOOD_GROUPS],
-  breakfast: [['grain', 'dairy', 'protein'], ['fruit']],
+  breakfast: [
+    ['grain', 'dairy', 'protein'],
+    ['fruit', 'vegetable'],
+  ],
   lunch: MAIN_COURSE,
   dinner: MAIN_COURSE,
   snack: [
@@ -25,9 +29,16 @@ const TEMPLATES: Record<MealType | 'tasting', Template> = {
   ],
 };
 
-const THREE_FOODS_STAGE = 3;
+/** A snack is better without a second food that scores less. */
+const MIN_SNACK_FOOD_SCORE = 4;
 
-const WEIGHTS = { retryWithLikedFood: 3, secondRetryFood: -10, missingFood: -4 };
+const WEIGHTS = {
+  retryWithoutLikedFood: -6,
+  secondRetryFood: -15,
+  companion: 6,
+  repeatedPair: -4,
+  missingFood: -3,
+};
 
 /** Returns the best meal of single foods for the slot, or null if no food suits it. */
 export function composePlate(
@@ -35,33 +46,25 @@ export function composePlate(
   slot: MealSlot,
   excludedIds: string[] = [],
 ): Candidate | null {
-  const { day } = state;
-  const options = day.menu.foods.filter(
-    (option) =>
-      !option.food.isTopping && fitsSlot(day, slot, option) && !excludedIds.includes(option.id),
-  );
-  const template = getTemplate(day, slot);
+  const template = getTemplate(state.day, slot);
   const plate: FoodOption[] = [];
   let plateState = state;
   let needsScore = 0;
   let foodsScore = 0;
-  let usedAllowance = 0;
-  for (const groups of template) {
-    const best = findBest(options, (option) =>
-      groups.includes(option.food.group) &&
-      isAllowed(state, option, usedAllowance) &&
-      plate.every(({ food }) => isGoodPair(food, option.food))
-        ? scoreFood(state, slot, option) +
-          scoreNeeds(plateState, option) +
-          scoreRetry(state, plate, option)
-        : -Infinity,
+  for (const roles of template) {
+    const options = listOptions(plateState, slot, plate, roles).filter(
+      ({ id }) => !excludedIds.includes(id),
     );
+    const best = findNextFood(plateState, slot, plate, options);
     if (!best) continue;
     plate.push(best);
     needsScore += scoreNeeds(plateState, best);
-    foodsScore += scoreFood(state, slot, best);
-    usedAllowance += countNewFoods(state, best);
-    if (best.composition.isIronRich) plateState = { ...state, lacksIron: false };
+    foodsScore += scoreFood(plateState, slot, best);
+    plateState = {
+      ...plateState,
+      lacksIron: plateState.lacksIron && !best.composition.isIronRich,
+      newFoodAllowance: plateState.newFoodAllowance - countNewFoods(state, best),
+    };
   }
   if (plate.length === 0) return null;
 
@@ -83,16 +86,64 @@ export function findFallbackPlate(state: DayState, slot: MealSlot): Candidate | 
 
 function getTemplate(day: DraftDay, slot: MealSlot): Template {
   const template = TEMPLATES[isTastingDay(day) ? 'tasting' : MEAL_TYPES_BY_SLOT[slot]];
-  return day.age.stage < THREE_FOODS_STAGE ? template.slice(0, 2) : template;
+  return day.age.stage < CHOPPED_FOOD_STAGE ? template.slice(0, 2) : template;
 }
 
-/** A To Retry food belongs beside a liked one, and not beside another. */
-function scoreRetry({ draft }: DayState, plate: FoodOption[], { id }: FoodOption): number {
-  const { profile, retryLogs } = draft.baby;
-  if (retryLogs.size === 0) return 0;
-  const hasRetryFood = plate.some((other) => retryLogs.has(other.id));
-  if (!retryLogs.has(id))
-    return hasRetryFood && isFoodLiked(profile, id) ? WEIGHTS.retryWithLikedFood : 0;
-  if (hasRetryFood) return WEIGHTS.secondRetryFood;
-  return plate.some((other) => isFoodLiked(profile, other.id)) ? WEIGHTS.retryWithLikedFood : 0;
+/** A savory topping, such as hummus or cheese, can be the second food of a snack. */
+function listOptions(
+  state: DayState,
+  slot: MealSlot,
+  plate: FoodOption[],
+  roles: FoodGroup[],
+): FoodOption[] {
+  const { day } = state;
+  const flavor = plate.find(({ food }) => food.flavor !== 'neutral')?.food.flavor ?? 'neutral';
+  const mealType = isTastingDay(day) ? null : MEAL_TYPES_BY_SLOT[slot];
+  const isSecondSnackFood = mealType === 'snack' && plate.length > 0;
+  const options: FoodOption[] = [];
+  for (const role of roles.filter((other) => !plate.some((option) => option.role === other))) {
+    for (const option of day.menu.foodsByRole.get(role) ?? []) {
+      const { food } = option;
+      if (mealType !== null && !food.mealTypes.includes(mealType)) continue;
+      if (food.isTopping && !(isSecondSnackFood && flavor === 'savory' && food.flavor === flavor))
+        continue;
+      if (isSecondSnackFood && food.group === 'vegetable') continue;
+      if (matchesFlavor(flavor, food.flavor) && isAllowed(state, option)) options.push(option);
+    }
+  }
+  return options;
+}
+
+function findNextFood(
+  state: DayState,
+  slot: MealSlot,
+  plate: FoodOption[],
+  options: FoodOption[],
+): FoodOption | undefined {
+  const isOptional =
+    plate.length > 0 && MEAL_TYPES_BY_SLOT[slot] === 'snack' && !plate[0]?.retryIds.length;
+  const pairedIds = listPairedFoodIds(state, plate);
+  return findBest(options, (option) => {
+    let score = scoreFood(state, slot, option) + scoreNeeds(state, option);
+    for (const other of plate)
+      score += scorePair(state, other, option) + scorePair(state, option, other);
+    if (pairedIds.includes(option.id)) score += WEIGHTS.repeatedPair;
+    return isOptional && score < MIN_SNACK_FOOD_SCORE ? -Infinity : score;
+  });
+}
+
+/** Returns the foods that the week already serves together with the plate's first food. */
+function listPairedFoodIds({ draft }: DayState, [first]: FoodOption[]): string[] {
+  if (!first) return [];
+  return draft.days
+    .flatMap(({ meals }) => meals.filter(({ content }) => content.foodIds.includes(first.id)))
+    .flatMap(({ content }) => content.foodIds);
+}
+
+/** A food belongs beside those that its serving names, and a To Retry food beside a liked one. */
+function scorePair({ draft }: DayState, option: FoodOption, other: FoodOption): number {
+  const score = option.companionIds.includes(other.id) ? WEIGHTS.companion : 0;
+  if (option.retryIds.length === 0) return score;
+  if (other.retryIds.length > 0) return score + WEIGHTS.secondRetryFood;
+  return score + (isFoodLiked(draft.baby.profile, other.id) ? 0 : WEIGHTS.retryWithoutLikedFood);
 }

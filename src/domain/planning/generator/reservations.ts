@@ -1,7 +1,6 @@
 import { SOLIDS_START_MONTHS } from '@/domain/babies/age';
-import { isFoodEaten } from '@/domain/foods/feedingHistory';
-import { findBest, isTastingDay } from './dayScores';
-import { countNewFoods, getDayState, isAllowed, type DayState } from './dayState';
+import { findBest, fitsSlot, isTastingDay, scoreCompanions } from './dayScores';
+import { countNewFoods, getDayState, isAllowed } from './dayState';
 import type { FoodOption } from './options';
 import type { DraftDay, WeekDraft } from './weekDraft';
 
@@ -10,8 +9,8 @@ type FoodPredicate = (option: FoodOption) => boolean;
 /** Leafy greens and seeds count as iron-rich, but a baby eats too little of them to rely on. */
 const isIronStaple: FoodPredicate = ({ food }) =>
   food.isIronRich && food.group !== 'vegetable' && !food.isTopping && food.allergenIds.length === 0;
-const isVegetable: FoodPredicate = ({ food }) => food.group === 'vegetable';
-const isFruit: FoodPredicate = ({ food }) => food.group === 'fruit' && !food.isTopping;
+const isVegetable: FoodPredicate = ({ role }) => role === 'vegetable';
+const isFruit: FoodPredicate = ({ role, food }) => role === 'fruit' && !food.isTopping;
 
 /** The order of a baby's first foods, which then repeats. */
 const FIRST_FOODS = [
@@ -24,53 +23,80 @@ const FIRST_FOODS = [
   isFruit,
 ];
 
-/** The library permits only the mildest foods before 6 months. */
-const MILD_FOOD_SCORE = 3;
+const FIRST_FOOD_WEIGHTS = {
+  /** The library permits only the mildest foods before 6 months. */
+  mild: 3,
+  common: 10,
+  readyIronFood: 3,
+  /** A second lentil or a second meat adds less than another kind of iron-rich food. */
+  similarIronFood: -6,
+};
 
 /**
- * Keeps room among the day's new foods for those that the week needs: iron or an allergen of which
- * the baby has no food yet, and the next of a baby's first foods.
+ * Keeps room among the day's new foods for those that the week needs: iron, a slot or an
+ * allergen for which the baby has no food yet, and the next of a baby's first foods.
  */
 export function reserveNewFoods(draft: WeekDraft, day: DraftDay): void {
   let state = getDayState(draft, day);
-
-  function hasKnownFood(predicate: FoodPredicate): boolean {
-    return day.menu.foods.some(
-      (option) =>
-        predicate(option) && countNewFoods(state, option) === 0 && isAllowed(state, option),
-    );
-  }
+  const knownFoods = day.menu.foods.filter(
+    (option) => countNewFoods(state, option) === 0 && isAllowed(state, option),
+  );
 
   function reserveFood(predicate: FoodPredicate): void {
     const options = day.menu.foods.filter(
       (option) => predicate(option) && countNewFoods(state, option) > 0 && isAllowed(state, option),
     );
-    const best = findBest(options, ({ baseScore, food }) =>
-      isTastingDay(day) && food.minAgeMonths < SOLIDS_START_MONTHS
-        ? baseScore + MILD_FOOD_SCORE
-        : baseScore,
+    const best = findBest(
+      options,
+      (option) =>
+        option.baseScore +
+        scoreCompanions(state, option) +
+        (isTastingDay(day) ? scoreFirstFood(knownFoods, option) : 0),
     );
     if (!best) return;
     day.reservedIds.push(best.id);
+    knownFoods.push(best);
     state = getDayState(draft, day);
   }
 
   const isIronRich: FoodPredicate = ({ composition }) => composition.isIronRich;
   for (const predicate of [isIronStaple, isIronRich]) {
-    if (state.lacksIron && !hasKnownFood(predicate)) reserveFood(predicate);
+    if (state.lacksIron && !knownFoods.some(predicate)) reserveFood(predicate);
+  }
+  for (const slot of day.openSlots) {
+    const suitsSlot: FoodPredicate = (option) =>
+      !option.food.isTopping && fitsSlot(day, slot, option);
+    if (!isTastingDay(day) && !knownFoods.some(suitsSlot)) reserveFood(suitsSlot);
   }
   for (const allergenId of [...state.urgencyByAllergenId.keys()]) {
     const hasAllergen: FoodPredicate = ({ composition }) =>
       composition.exposureIds.includes(allergenId);
-    if (!hasKnownFood(hasAllergen)) reserveFood(hasAllergen);
+    if (!knownFoods.some(hasAllergen)) reserveFood(hasAllergen);
   }
-  if (isTastingDay(day) && day.reservedIds.length === 0) reserveFood(getNextFirstFood(state));
+  if (isTastingDay(day) && day.reservedIds.length === 0)
+    reserveFood(getNextFirstFood(day, knownFoods));
 }
 
-function getNextFirstFood({ draft, day, dayIndexesByFoodId }: DayState): FoodPredicate {
-  const knownCount = day.menu.foods.filter(
-    ({ id }) => isFoodEaten(draft.baby.profile, id) || dayIndexesByFoodId.has(id),
-  ).length;
-  const predicate = FIRST_FOODS[knownCount % FIRST_FOODS.length];
-  return predicate && (day.needsIron || predicate !== isIronStaple) ? predicate : isVegetable;
+function scoreFirstFood(knownFoods: FoodOption[], option: FoodOption): number {
+  const { minAgeMonths, isCommon, needsCooking, group, diet } = option.food;
+  const score =
+    (minAgeMonths < SOLIDS_START_MONTHS ? FIRST_FOOD_WEIGHTS.mild : 0) +
+    (isCommon ? FIRST_FOOD_WEIGHTS.common : 0);
+  if (!isIronStaple(option)) return score;
+  const isSimilar = knownFoods.some(({ food }) => food.group === group && food.diet === diet);
+  return (
+    score +
+    (needsCooking ? 0 : FIRST_FOOD_WEIGHTS.readyIronFood) +
+    (isSimilar ? FIRST_FOOD_WEIGHTS.similarIronFood : 0)
+  );
+}
+
+/** Fruit waits until the baby has an iron-rich food that goes with it. */
+function getNextFirstFood({ needsIron }: DraftDay, knownFoods: FoodOption[]): FoodPredicate {
+  const predicate = FIRST_FOODS[knownFoods.length % FIRST_FOODS.length] ?? isVegetable;
+  if (!needsIron) return predicate === isIronStaple ? isVegetable : predicate;
+  const canPairFruit = knownFoods.some(
+    (option) => isIronStaple(option) && option.food.flavor !== 'savory',
+  );
+  return predicate === isFruit && !canPairFruit ? isVegetable : predicate;
 }

@@ -1,16 +1,28 @@
-import type { FoodSummary } from '@/domain/foods/catalog';
 import { listSpecies } from '@/domain/foods/foodSources';
-import type { AllergenId } from '@/lib/types';
-import { addSide } from '../plannedMeals';
+import type { AllergenId, FoodGroup } from '@/lib/types';
+import { isGround } from '../composition';
+import { addSide, MEAL_TYPES_BY_SLOT } from '../plannedMeals';
+import { CHOPPED_FOOD_STAGE } from '../suitability';
 import { findBest, fitsSlot, isTastingDay, scoreFood, scoreNeeds } from './dayScores';
 import { getDayState, isAllowed, type DayState } from './dayState';
 import type { FoodOption } from './options';
-import { isGoodSide } from './pairings';
+import { hasRole, isGoodSide } from './pairings';
 import { createDraftMeal, type DraftDay, type DraftMeal, type WeekDraft } from './weekDraft';
 
 const MAX_SIDE_COUNT = 2;
 
-const WEIGHTS = { wrongSlot: -60, poorPairing: -40, secondSide: -5, repeatedNut: -25 };
+const PRODUCE_ROLES: FoodGroup[] = ['vegetable', 'fruit'];
+
+const WEIGHTS = {
+  needsCooking: -3,
+  uneaten: -4,
+  toppingOnMainDish: -6,
+  toppingOnFingerFood: -4,
+  wrongSlot: -60,
+  poorPairing: -40,
+  secondSide: -5,
+  repeatedNut: -25,
+};
 
 type Side = { meal: DraftMeal; option: FoodOption; isSuitable: boolean; score: number };
 
@@ -46,23 +58,37 @@ export function addMissingAllergenSides(draft: WeekDraft): void {
   }
 }
 
-/** Gives each dish that has no vegetable or fruit one on the side. */
-export function addProduceSides(draft: WeekDraft, day: DraftDay): void {
+/** Rounds out the day's dishes and allergen step with the food groups that they lack. */
+export function addBalancingSides(draft: WeekDraft, day: DraftDay): void {
   if (isTastingDay(day)) return;
   for (const meal of day.meals) {
-    if (meal.content.cookingDate === null || meal.composition.foods.some(isProduce)) continue;
-    const options = day.menu.foods.filter(({ food }) => isProduce(food));
-    const sides = listSides(getDayState(draft, day), [meal], options);
-    addBestSide(
-      draft,
-      sides.filter(({ isSuitable }) => isSuitable),
-    );
+    for (const roles of listExpectedRoles(day, meal)) {
+      if (hasRole(meal, roles)) continue;
+      const options = roles
+        .flatMap((role) => day.menu.foodsByRole.get(role) ?? [])
+        .filter((option) => !option.food.isTopping && fitsSlot(day, meal.slot, option));
+      const sides = listSides(getDayState(draft, day), [meal], options);
+      addBestSide(
+        draft,
+        sides.filter(({ isSuitable }) => isSuitable),
+      );
+    }
   }
 }
 
-/** Leaves out onion, lemon and others that are only ingredients. */
-function isProduce({ group, mealTypes }: FoodSummary): boolean {
-  return (group === 'vegetable' || group === 'fruit') && mealTypes.length > 0;
+/** A meal should have a food in one role of each row. */
+function listExpectedRoles(
+  { age }: DraftDay,
+  { slot, content, composition }: DraftMeal,
+): FoodGroup[][] {
+  const isOnFullMeals = age.stage >= CHOPPED_FOOD_STAGE;
+  if (content.allergenStep) return isOnFullMeals ? [['grain']] : [];
+  if (content.cookingDate === null || MEAL_TYPES_BY_SLOT[slot] === 'snack') return [];
+  const hasProtein = composition.foods.some(
+    ({ group }) => group === 'protein' || group === 'dairy',
+  );
+  const needsProtein = isOnFullMeals && slot !== 'breakfast' && !hasProtein;
+  return needsProtein ? [['protein'], PRODUCE_ROLES] : [PRODUCE_ROLES];
 }
 
 function listAllergenSides(state: DayState, allergenId: AllergenId): Side[] {
@@ -78,26 +104,33 @@ function listSides(state: DayState, meals: DraftMeal[], options: FoodOption[]): 
   const openMeals = meals.filter(
     ({ isEditable, content }) => isEditable && content.sideFoodIds.length < MAX_SIDE_COUNT,
   );
-  const sides: Side[] = [];
-  for (const option of options.filter((other) => isAllowed(state, other))) {
-    const optionScore =
-      scoreNeeds(state, option) + (isRepeatedNut(state, option) ? WEIGHTS.repeatedNut : 0);
-    for (const meal of openMeals) {
-      if (meal.content.foodIds.includes(option.id)) continue;
-      const penalty =
-        (fitsSlot(state.day, meal.slot, option) ? 0 : WEIGHTS.wrongSlot) +
-        (isGoodSide(meal, option.food) ? 0 : WEIGHTS.poorPairing);
-      const mealScore =
-        scoreFood(state, meal.slot, option) + WEIGHTS.secondSide * meal.content.sideFoodIds.length;
-      sides.push({
-        meal,
-        option,
-        isSuitable: penalty === 0,
-        score: optionScore + mealScore + penalty,
-      });
-    }
-  }
-  return sides;
+  const allowedOptions = options.filter((option) => isAllowed(state, option));
+  return openMeals.flatMap((meal) =>
+    allowedOptions
+      .filter(({ id }) => !meal.content.foodIds.includes(id))
+      .map((option) => rateSide(state, meal, option)),
+  );
+}
+
+function rateSide(state: DayState, meal: DraftMeal, option: FoodOption): Side {
+  const { food } = option;
+  const { recipeId, cookingDate, sideFoodIds } = meal.content;
+  const textures = state.draft.context.recipesById.get(recipeId ?? '')?.textures;
+  const isFingerFood = textures?.every((texture) => texture === 'finger') ?? false;
+  const isMainDish = cookingDate !== null && (meal.slot === 'lunch' || meal.slot === 'dinner');
+  const penalty =
+    (fitsSlot(state.day, meal.slot, option) ? 0 : WEIGHTS.wrongSlot) +
+    (isGoodSide(meal, food) && !(isFingerFood && isGround(food)) ? 0 : WEIGHTS.poorPairing);
+  const score =
+    scoreFood(state, meal.slot, option) +
+    scoreNeeds(state, option) +
+    WEIGHTS.secondSide * sideFoodIds.length +
+    WEIGHTS.uneaten * option.newFoods.length +
+    (food.needsCooking ? WEIGHTS.needsCooking : 0) +
+    (food.isTopping && isMainDish ? WEIGHTS.toppingOnMainDish : 0) +
+    (food.isTopping && isFingerFood ? WEIGHTS.toppingOnFingerFood : 0) +
+    (isRepeatedNut(state, option) ? WEIGHTS.repeatedNut : 0);
+  return { meal, option, isSuitable: penalty === 0, score: score + penalty };
 }
 
 /** Almond butter repeats ground almond. */

@@ -2,10 +2,11 @@ import { SOLIDS_START_MONTHS } from '@/domain/babies/age';
 import { getFood, isSelectableFood, type FoodSummary } from '@/domain/foods/catalog';
 import { hasEatenLog } from '@/domain/foods/feedingHistory';
 import { findAllergenInProgress } from '@/domain/foods/feedingProfile';
-import type { Allergen, MealSlot } from '@/lib/types';
+import type { Allergen, AllergenId, MealSlot } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import { splitLines } from '@/utils/formatText';
 import { getStepDayNumber, isNewFood, isStepFood } from '../allergenSteps';
+import type { PlanBaby } from '../planContext';
 import { createFoodsContent } from '../plannedMeals';
 import { findBest, scoreFood } from './dayScores';
 import { getDayState, isAllowed, type DayState } from './dayState';
@@ -41,15 +42,13 @@ export function addAllergenSteps(draft: WeekDraft): void {
 /** An introduction continues with the food that it began with. */
 function findIntroduction({ context, baby, days }: WeekDraft): Introduction | undefined {
   const { profile } = baby;
-  const hasOpenReaction = [...profile.restrictedFoods.values()].some(
-    ({ reason }) => reason !== 'avoided',
+  const allergens = context.allergens.filter(
+    ({ id }) => findAllergenInProgress(profile) ?? isReadyForSpecies(baby, id),
   );
-  if (hasOpenReaction && !findAllergenInProgress(profile)) return undefined;
-
   const plannedIds = days.flatMap(({ meals }) =>
     meals.map(({ content }) => content.allergenStep?.foodId),
   );
-  const introductions = context.allergens.flatMap((allergen) =>
+  const introductions = allergens.flatMap((allergen) =>
     [...allergen.stepFoodIds, ...profile.eatenSpeciesIds]
       .map((foodId, index) => ({ allergen, food: getFood(context.catalog, foodId), index }))
       .filter(({ food }) => isSelectableFood(food) && food.allergenIds.includes(allergen.id))
@@ -60,6 +59,16 @@ function findIntroduction({ context, baby, days }: WeekDraft): Introduction | un
     Number(!hasEatenLog(profile, food.id) && !profile.eatenSpeciesIds.has(food.id)),
     index,
   ])[0];
+}
+
+/** A further species waits while any reaction is open, or while a food of its allergen is To Retry. */
+function isReadyForSpecies({ profile, retryLogs }: PlanBaby, allergenId: AllergenId): boolean {
+  return (
+    [...profile.restrictedFoods.values()].every(({ reason }) => reason === 'avoided') &&
+    [...retryLogs.keys()].every(
+      (id) => !getFood(profile.catalog, id).allergenIds.includes(allergenId),
+    )
+  );
 }
 
 function isFreeForStep({ baby }: WeekDraft, day: DraftDay): boolean {
@@ -96,7 +105,8 @@ function findCarrier(
   slot: MealSlot,
   stepFood: FoodSummary,
 ): FoodOption | undefined {
-  const group = stepFood.flavor === 'savory' ? 'vegetable' : 'fruit';
+  const isMatch = ({ food, role }: FoodOption): boolean =>
+    stepFood.flavor === 'savory' ? food.group === 'vegetable' : role === 'fruit';
   const options = state.day.menu.foods.filter(
     (option) => option.newFoods.length === 0 && !option.food.isTopping && isAllowed(state, option),
   );
@@ -104,7 +114,7 @@ function findCarrier(
     options,
     (option) =>
       scoreFood(state, slot, option) +
-      (option.food.group === group ? CARRIER_WEIGHTS.matchingGroup : 0) +
+      (isMatch(option) ? CARRIER_WEIGHTS.matchingGroup : 0) +
       (option.food.minAgeMonths < SOLIDS_START_MONTHS ? CARRIER_WEIGHTS.mild : 0) +
       CARRIER_WEIGHTS.allergen * option.food.allergenIds.length,
   );

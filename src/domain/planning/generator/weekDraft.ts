@@ -1,14 +1,12 @@
-import { getFood, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
-import { hasOnlyCatalogIngredients } from '@/domain/foods/dishIngredients';
-import { isFoodReported } from '@/domain/foods/feedingHistory';
-import { getAllergenStatus, type FeedingProfile } from '@/domain/foods/feedingProfile';
+import { getFood, type Catalog } from '@/domain/foods/catalog';
+import { getAllergenStatus } from '@/domain/foods/feedingProfile';
 import { getVerdict } from '@/domain/foods/verdict';
 import type { AllergenId, MealSlot, PlannedMeal } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import { getEpochDay, listDates } from '@/utils/dates';
 import { listMaintainedAllergenIds } from '../allergenDays';
 import { getComposition, type Composition } from '../composition';
-import { groupEatenFoods } from '../loggedMeals';
+import { groupEatenFoods, listFirstEatenFoods } from '../loggedMeals';
 import { getPlanBaby, type PlanBaby, type PlanContext } from '../planContext';
 import { PLAN_DAY_COUNT, type MealContent } from '../plannedMeals';
 import { getDaySchedule, type DaySchedule } from '../schedule';
@@ -115,14 +113,4 @@ export function addMeal(
 /** Reports whether anything eaten or planned on the day meets `predicate`. */
 export function hasOnDay(day: DraftDay, predicate: (composition: Composition) => boolean): boolean {
   return predicate(day.eaten) || day.meals.some((meal) => predicate(meal.composition));
-}
-
-/** `eatenFoods` has one food per log of one day. */
-function listFirstEatenFoods(profile: FeedingProfile, eatenFoods: FoodSummary[]): FoodSummary[] {
-  return eatenFoods
-    .filter((food) => !food.isSeasoning && !food.isStapleDrink && !hasOnlyCatalogIngredients(food))
-    .filter(({ id }) => {
-      const logCount = eatenFoods.filter((other) => other.id === id).length;
-      return !isFoodReported(profile, id) && profile.logAggregates.get(id)?.eatenCount === logCount;
-    });
 }
