@@ -1,5 +1,5 @@
-import type { RecordChanges } from '@/db/recordTypes';
-import { writeLocalChanges } from '@/db/recordWrites';
+import { RECORD_TYPES, type RecordChanges } from '@/db/recordTypes';
+import { upsertRecordData } from '@/db/recordWrites';
 import type { PlanContext } from '@/domain/planning/planContext';
 import { formatSlotKey } from '@/domain/planning/plannedMeals';
 import type { Allergen, PlannedMeal, Recipe } from '@/lib/types';
@@ -31,7 +31,7 @@ export const STARTER_ALLERGENS: Allergen[] = starterAllergens.map((allergen) => 
 /** Returns the plan context of a household with `records` and the starter library, on TODAY. */
 export async function loadStarterPlanContext(records: RecordChanges, isPremium = false) {
   const { database } = await createTestSession();
-  await writeLocalChanges(database, records);
+  for (const type of RECORD_TYPES) await upsertRecordData(database, type, records[type] ?? []);
   const library = {
     foodsById: STARTER_FOODS_BY_ID,
     recipesById: STARTER_RECIPES_BY_ID,
