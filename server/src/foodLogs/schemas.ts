@@ -4,10 +4,14 @@ import { recipeIdSchema } from '../favorites/schemas.js';
 import { createArraySchema, instantSchema, textSchema, uuidSchema } from '../http/schemas.js';
 import { MAX_IMPORT_KEY_COUNT, UNRECORDED_FIELDS } from '../shared/importedLogs.js';
 import { MAX_MERGED_NOTE_LENGTH, MAX_NOTE_LENGTH } from '../shared/notes.js';
-import { REACTIONS, SYMPTOM_RULES, type SymptomId } from '../shared/severity.js';
+import {
+  MAX_REACTION_DURATION_MINUTES,
+  REACTIONS,
+  SYMPTOM_RULES,
+  type SymptomId,
+} from '../shared/severity.js';
 
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
-const MAX_REACTION_DURATION_MINUTES = 30 * 24 * 60;
 
 /** The id of a catalog food or of a custom food. */
 export const foodIdSchema = textSchema.min(1).max(300);

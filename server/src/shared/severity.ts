@@ -5,6 +5,8 @@ export const REACTIONS = ['none', 'mild', 'moderate', 'severe'] as const;
 
 type Reaction = (typeof REACTIONS)[number];
 
+export const MAX_REACTION_DURATION_MINUTES = 30 * 24 * 60;
+
 type BodySystem =
   'respiratory' | 'cardiovascular' | 'skin' | 'gastrointestinal' | 'neurologic' | 'nasal';
 

@@ -107,7 +107,7 @@ export function getKnownGroup({ group }: CustomFood): FoodGroup {
   return group in GROUP_ILLUSTRATIONS ? group : 'other';
 }
 
-function summarizeCustomFood(record: CustomFood): FoodSummary {
+export function summarizeCustomFood(record: CustomFood): FoodSummary {
   const { id, name, allergenIds } = record;
   const group = getKnownGroup(record);
   return {

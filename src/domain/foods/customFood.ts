@@ -7,7 +7,7 @@ import { collectFieldErrors, type FieldErrors } from '@/utils/validation';
 import { getIngredientKey, listManualAllergenIds } from './dishIngredients';
 
 export const CUSTOM_FOOD_ID_PREFIX = 'custom:';
-const MAX_FOOD_NAME_LENGTH = 60;
+export const MAX_FOOD_NAME_LENGTH = 60;
 const MAX_INGREDIENT_COUNT = 150;
 
 export type CustomFoodDraft = Pick<CustomFood, 'name' | 'group'> & {

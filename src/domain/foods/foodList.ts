@@ -17,16 +17,17 @@ const LEADING_AMOUNT = new RegExp(
   'i',
 );
 const TRAILING_AMOUNT = new RegExp(`[ :(–-]+(?:${NUMBER}${UNIT}\\)?|${NUMBER}\\)|x ?\\d+)$`, 'i');
+const BARE_AMOUNT = new RegExp(`^${NUMBER}${UNIT}$`, 'i');
 
 /** A decimal comma, and a separator in parentheses, are part of their entry. */
 const LIST_ENTRY = /(?:\([^()\n]*\)|\d,\d|[^,;\r\n])+/g;
 const LIST_MARKER = /^(?:[-–•*]|\d+[.)]) /;
 
-/** Returns the entries of a list that commas, semicolons or line breaks separate. */
+/** Returns the entries of a list that commas, semicolons or line breaks separate. "Pear, 2 tsp" has one. */
 export function splitFoodList(text: string): string[] {
   return (text.match(LIST_ENTRY) ?? [])
     .map((entry) => entry.trim().replace(LIST_MARKER, ''))
-    .filter((entry) => entry !== '');
+    .filter((entry) => entry !== '' && !BARE_AMOUNT.test(entry));
 }
 
 /** Returns "Pear" for "2 tsp of Pear" and for "Pear (30 g)". */

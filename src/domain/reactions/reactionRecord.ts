@@ -29,7 +29,7 @@ export const NO_REACTION: ReactionRecord = {
  * Returns the one reaction of a baby's meal: the union over its logs, which can differ after a
  * merge, with the earliest onset and the longest duration.
  */
-export function readReaction(mealLogs: FoodLog[]): ReactionRecord {
+export function readReaction(mealLogs: ReactionRecord[]): ReactionRecord {
   const logs = mealLogs.filter(hasReaction);
   if (logs.length === 0) return NO_REACTION;
 
