@@ -2,6 +2,7 @@ import * as Linking from 'expo-linking';
 import { AccessibilityInfo, BackHandler, PixelRatio, Platform } from 'react-native';
 import { AndroidDateTimePicker } from '@/components/ui/forms/AndroidDateTimePicker';
 import { IosDateTimePicker } from '@/components/ui/forms/IosDateTimePicker';
+import { systemFilePicker } from '@/platform/filePicker';
 import { localNotifications } from '@/platform/localNotifications';
 import { deleteTemporaryPhotos, systemPhotoPicker } from '@/platform/photoPicker';
 import { secureEndedSessionStore, secureTokenStore } from '@/platform/secureTokenStore';
@@ -21,6 +22,7 @@ export function createNativeServices(apiUrl: string): PlatformServices {
     notifications: localNotifications,
     documentSharing: shareSheet,
     photoPicker: systemPhotoPicker,
+    filePicker: systemFilePicker,
     systemSettings: {
       openAppSettings: Linking.openSettings,
       getFontScale: PixelRatio.getFontScale,

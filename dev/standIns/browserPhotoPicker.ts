@@ -1,16 +1,7 @@
 import { getStoredSize, JPEG_QUALITY } from '@/domain/photos/photos';
 import type { PhotoPicker } from '@/platform/types';
+import { selectFiles } from './fileDialog';
 import { requestChoice } from './StandInDialogHost';
-
-function selectFiles(maxCount: number): Promise<File[]> {
-  const input = document.createElement('input');
-  Object.assign(input, { type: 'file', accept: 'image/*', multiple: maxCount > 1 });
-  return new Promise((resolve) => {
-    input.addEventListener('change', () => resolve([...(input.files ?? [])].slice(0, maxCount)));
-    input.addEventListener('cancel', () => resolve([]));
-    input.click();
-  });
-}
 
 async function readResizedImage(file: File): Promise<string> {
   const bitmap = await createImageBitmap(file);
@@ -21,7 +12,7 @@ async function readResizedImage(file: File): Promise<string> {
 }
 
 async function choosePhotos(maxCount: number): Promise<string[]> {
-  return Promise.all((await selectFiles(maxCount)).map(readResizedImage));
+  return Promise.all((await selectFiles('image/*', maxCount)).map(readResizedImage));
 }
 
 /** The browser's file dialog stands in for both the camera and the photo library. */

@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 import { sqliteDatabaseStore } from '@/platform/sqliteDatabaseStore';
 import type { PlatformServices, TokenStore } from '@/platform/types';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFilePicker } from './browserFilePicker';
 import { browserNotifications } from './browserNotifications';
 import { browserPhotoPicker } from './browserPhotoPicker';
 import { fakeBilling } from './fakeBilling';
@@ -50,6 +51,7 @@ export function createBrowserServices(apiPort: string): PlatformServices {
       deleteExports: () => {},
     },
     photoPicker: browserPhotoPicker,
+    filePicker: browserFilePicker,
     systemSettings: {
       async openAppSettings() {
         await requestChoice('System settings', 'A phone opens Spoonlet’s settings here.', ['Done']);

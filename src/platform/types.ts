@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { AccessibilityInfoStatic, BackHandlerStatic } from 'react-native';
 import type { DatabaseStore } from '@/db/database';
+import type { ImportFile } from '@/domain/imports/importFile';
 import type { Offer, PlanId } from '@/domain/subscription/plans';
 
 /** Secure storage for one string. */
@@ -59,6 +60,11 @@ export interface PhotoPicker {
   choosePhotos(maxCount: number): Promise<string[]>;
 }
 
+export interface FilePicker {
+  /** Reads the file unless it is larger than `maxByteCount`, and keeps no copy. Canceling gives null. */
+  chooseFile(maxByteCount: number): Promise<ImportFile | null>;
+}
+
 export interface SystemSettings {
   openAppSettings(): Promise<void>;
   getFontScale(): number;
@@ -83,6 +89,7 @@ export interface PlatformServices {
   notifications: Notifications;
   documentSharing: DocumentSharing;
   photoPicker: PhotoPicker;
+  filePicker: FilePicker;
   systemSettings: SystemSettings;
   backHandler: Pick<BackHandlerStatic, 'addEventListener'>;
   screenReader: Pick<AccessibilityInfoStatic, 'sendAccessibilityEvent'>;

@@ -25,6 +25,7 @@ export function createTestServices(): PlatformServices {
       deleteExports: jest.fn(),
     },
     photoPicker: { takePhoto: jest.fn(async () => []), choosePhotos: jest.fn(async () => []) },
+    filePicker: { chooseFile: jest.fn(async () => null) },
     systemSettings: { openAppSettings: jest.fn(async () => {}), getFontScale: () => 1 },
     backHandler: { addEventListener: jest.fn(() => ({ remove: () => {} })) },
     screenReader: { sendAccessibilityEvent: jest.fn() },

@@ -1,7 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BabyPill } from '@/components/babies/BabyPill';
 import { ReportCard } from '@/components/reports/ReportCard';
 import { AppText } from '@/components/ui/display/AppText';
+import { PictureTile } from '@/components/ui/display/PictureTile';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScreenContent } from '@/components/ui/layout/ScreenContent';
 import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
@@ -43,6 +47,15 @@ export default function ReportsScreen(): ReactElement {
           actionLabel="Export the logs"
           onShare={shareLogsCsv}
         />
+        <RowGroup>
+          <ListRow
+            title="Import a history"
+            titleVariant="item"
+            subtitle="From Huckleberry, Nara, a spreadsheet or an export"
+            leading={<PictureTile pictureId="clipboard" tone="purple" />}
+            onPress={() => router.navigate('/import')}
+          />
+        </RowGroup>
         <AppText variant="caption" color="muted" className="text-center">
           Made on this phone, with or without a connection.
         </AppText>
