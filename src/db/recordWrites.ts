@@ -14,14 +14,18 @@ import { getChangedFields, indexBy } from '@/utils/collections';
 /**
  * Stores local edits with their outbox entries. A record that differs only in `updatedAt` is
  * skipped. Editing a flagged record queues it again.
+ *
+ * With `editableFields`, a new record counts as an edit of only those that it sets. Its other
+ * values are defaults, which never replace those of a record that another phone created.
  */
 export async function writeLocalChanges(
   transaction: Queryable,
   changes: RecordChanges,
+  editableFields?: string[],
 ): Promise<void> {
   for (const type of RECORD_TYPES) {
     const records = changes[type] ?? [];
-    if (records.length > 0) await writeLocalRecords(transaction, type, records);
+    if (records.length > 0) await writeLocalRecords(transaction, type, records, editableFields);
   }
 }
 
@@ -43,6 +47,7 @@ async function writeLocalRecords(
   transaction: Queryable,
   type: RecordType,
   records: SyncedRecord[],
+  editableFields: string[] | undefined,
 ): Promise<void> {
   const recordsByKey = indexBy(records, (record) => getRecordKey(type, record));
   const storedByKey = await selectRecordsByKey(transaction, type, [...recordsByKey.keys()]);
@@ -50,7 +55,7 @@ async function writeLocalRecords(
     .map(([key, record]) => ({
       key,
       record,
-      fields: listEditedFields(storedByKey.get(key), record),
+      fields: listEditedFields(storedByKey.get(key), record, editableFields),
     }))
     .filter(({ fields }) => fields === null || fields.length > 0);
   if (edits.length === 0) return;
@@ -103,10 +108,18 @@ async function selectRecordsByKey(
   return indexBy(records, (record) => getRecordKey(type, record));
 }
 
-/** Returns null for a new record. */
-function listEditedFields(stored: SyncedRecord | undefined, record: SyncedRecord): string[] | null {
-  if (!stored) return null;
-  return Object.keys(getChangedFields(stored, record)).filter((field) => field !== 'updatedAt');
+/** Returns null for a new record without `editableFields`. */
+function listEditedFields(
+  stored: SyncedRecord | undefined,
+  record: SyncedRecord,
+  editableFields: string[] | undefined,
+): string[] | null {
+  if (stored)
+    return Object.keys(getChangedFields(stored, record)).filter((field) => field !== 'updatedAt');
+  if (!editableFields) return null;
+  return Object.entries(record)
+    .filter(([field, value]) => editableFields.includes(field) && value !== null)
+    .map(([field]) => field);
 }
 
 async function removeMatchingRecords(

@@ -26,7 +26,8 @@ export function getChangesBySide(
     return { stored, pushed };
   }
   if (isReturned) return { stored, pushed: UNKNOWN_CHANGES };
-  if (changedFields && baseRevision !== null) {
+  // A new record that names fields has defaults in all others.
+  if (changedFields && (baseRevision !== null || changedFields.length > 0)) {
     return { stored, pushed: { changedFields, hasUnknownChanges: false } };
   }
   // The item names no fields, or both sides created the record.
