@@ -36,6 +36,10 @@ export function openContent(path: string, isLocked: boolean): void {
   router.navigate(isLocked ? { pathname: '/paywall', params: { next: path } } : path);
 }
 
+export function openAlreadyTried(): void {
+  router.navigate('/already-tried');
+}
+
 export function openQuestionForm(): void {
   router.navigate('/questions/new');
 }

@@ -1,13 +1,13 @@
-import type { FoodSummary } from '@/domain/foods/catalog';
 import { ANAPHYLAXIS_STEPS } from '@/domain/emergency/anaphylaxisSteps';
 import { EMERGENCY_SIGNS } from '@/domain/emergency/emergencySigns';
 import type { FirstAidStep } from '@/domain/emergency/firstAidSteps';
 import type { DaycareSheet } from '@/domain/reports/reports';
 import type { Contact } from '@/lib/types';
 import type { DateFormatter } from '@/utils/formatDate';
+import { formatAllergenList } from '@/utils/formatText';
 import { DIET_LABELS, FOOD_GROUP_LABELS, TEXTURE_LABELS } from '@/utils/labels';
 import { html, type Html } from './html';
-import { renderDocument, renderNames } from './reportLayout';
+import { renderDocument, renderFoodNames, renderNames } from './reportLayout';
 import { renderRestrictions } from './restrictions';
 
 /** Keeps a usual sheet on one page. The foods to avoid are never shortened. */
@@ -28,17 +28,26 @@ function renderFoodsToAvoid(sheet: DaycareSheet): Html {
   </section>`;
 }
 
-function renderEatenFoods(foods: FoodSummary[]): Html {
+function renderEatenFoods({ eatenFoods: foods, reportedFoodIds }: DaycareSheet): Html {
   if (foods.length === 0) return html`<p>None recorded.</p>`;
 
   const paragraphs = Object.entries(FOOD_GROUP_LABELS).map(([group, label]) => {
     const groupFoods = foods.filter((food) => food.group === group);
     const omittedCount = groupFoods.length - MAX_FOODS_PER_GROUP;
-    const names = renderNames(groupFoods.slice(0, MAX_FOODS_PER_GROUP));
+    const names = renderFoodNames(groupFoods.slice(0, MAX_FOODS_PER_GROUP), reportedFoodIds);
     const omission = omittedCount > 0 && ` and ${omittedCount} more`;
     return groupFoods.length > 0 && html`<p><b>${label}:</b> ${names}${omission}</p>`;
   });
   return html`${paragraphs}`;
+}
+
+function renderReportNote({ reportedFoodIds, reportedAllergenIds }: DaycareSheet): Html {
+  const sentences = [
+    reportedFoodIds.length > 0 && '* Reported by the parent.',
+    reportedAllergenIds.length > 0 &&
+      `The parent reports no reaction to ${formatAllergenList(reportedAllergenIds)}.`,
+  ].filter(Boolean);
+  return html`${sentences.length > 0 && html`<p><small>${sentences.join(' ')}</small></p>`}`;
 }
 
 function renderEmergencyStep(
@@ -79,7 +88,7 @@ export function renderDaycareSheet(
     <h2>Current textures</h2>
     <p><b>${textures || 'Ask the family'}.</b> Always seated upright, with an adult watching.</p>
     <h2>Foods already eaten</h2>
-    ${renderEatenFoods(sheet.eatenFoods)}
+    ${renderEatenFoods(sheet)} ${renderReportNote(sheet)}
   </main>`;
   return renderDocument('Food sheet for daycare', sheet, formatter, content);
 }

@@ -14,7 +14,7 @@ import {
 import { renderDoctorVisits } from './doctorVisits';
 import { html, type Html } from './html';
 import { renderReactionRecords, renderSeverity } from './reactionRecords';
-import { renderDocument, renderNames, renderTable } from './reportLayout';
+import { renderDocument, renderFoodNames, renderTable } from './reportLayout';
 import { formatKnownAllergies, renderRestrictions } from './restrictions';
 
 function renderBabyDetails(
@@ -30,14 +30,21 @@ function renderBabyDetails(
   </ul>`;
 }
 
-function renderAllergenState({ state, pauseCause, avoidReason }: AllergenRecord): Html {
+function renderAllergenState({ state, pauseCause, avoidReason, isReported }: AllergenRecord): Html {
   return html`<span class="${state}">${ALLERGEN_STATE_LABELS[state]}</span>
     ${avoidReason && html`<br /><small>${ALLERGEN_AVOID_REASON_LABELS[avoidReason]}</small>`}
-    ${pauseCause === 'reaction' && html`<br /><small>after a reaction</small>`}`;
+    ${pauseCause === 'reaction' && html`<br /><small>after a reaction</small>`}
+    ${isReported && html`<br /><small>reported by the parent</small>`}`;
+}
+
+/** A report has no count, and a zero would say that the allergen was never eaten. */
+function formatExposureCount({ exposureCount, isReported, eatenFoods }: AllergenRecord): string {
+  return exposureCount === 0 && (isReported || eatenFoods.length > 0) ? '–' : String(exposureCount);
 }
 
 function renderAllergens(
   allergens: AllergenRecord[],
+  reportedFoodIds: string[],
   formatOptionalDate: (date: IsoDate | null) => string,
 ): Html {
   function formatDay(instant: string | null): string {
@@ -46,7 +53,7 @@ function renderAllergens(
 
   function renderAllergen({ allergenId, eatenFoods }: AllergenRecord): Html {
     return html`<b>${getAllergenLabel(allergenId)}</b><br /><small
-        >${renderNames(eatenFoods)}</small
+        >${renderFoodNames(eatenFoods, reportedFoodIds)}</small
       >`;
   }
 
@@ -61,7 +68,7 @@ function renderAllergens(
         widthPercent: 15,
         renderCell: (row) => formatOptionalDate(row.lastOfferedDate),
       },
-      { title: 'Times eaten', widthPercent: 11, renderCell: (row) => row.exposureCount },
+      { title: 'Times eaten', widthPercent: 11, renderCell: formatExposureCount },
     ],
     allergens,
   );
@@ -69,13 +76,18 @@ function renderAllergens(
 
 function renderTriedFoods(
   foods: FoodStatus[],
+  reportedFoodIds: string[],
   formatOptionalDate: (date: IsoDate | null) => string,
 ): Html {
   return renderTable(
     [
-      { title: 'Food', widthPercent: 36, renderCell: (row) => row.food.name },
+      {
+        title: 'Food',
+        widthPercent: 36,
+        renderCell: (row) => renderFoodNames([row.food], reportedFoodIds),
+      },
       { title: 'Group', widthPercent: 16, renderCell: (row) => FOOD_GROUP_LABELS[row.food.group] },
-      { title: 'Times offered', widthPercent: 16, renderCell: (row) => row.offerCount },
+      { title: 'Times offered', widthPercent: 16, renderCell: (row) => row.offerCount || '–' },
       {
         title: 'Last offered',
         widthPercent: 16,
@@ -96,15 +108,21 @@ export function renderDoctorReport(report: DoctorReport, formatter: DateFormatte
     return date ? formatter.formatDate(date) : '–';
   }
 
+  const reportedFoodIds = report.triedFoods
+    .filter(({ isReported }) => isReported)
+    .map(({ food }) => food.id);
+  const reportNote =
+    reportedFoodIds.length > 0 &&
+    html`<p><small>* Reported by the parent. Dates and counts cover logged meals only.</small></p>`;
   const content = html`${renderBabyDetails(report, formatter)}
     <h2>Reactions (${report.reactions.length})</h2>
     ${renderReactionRecords(report.reactions, formatter)}
     ${renderDoctorVisits(report.visits, formatter)}
     <h2>Allergens</h2>
-    ${renderAllergens(report.allergens, formatOptionalDate)}
+    ${renderAllergens(report.allergens, reportedFoodIds, formatOptionalDate)} ${reportNote}
     <h2>Foods on hold</h2>
     ${renderRestrictions(report.foodExclusions)}
     <h2>Foods tried (${report.triedFoods.length})</h2>
-    ${renderTriedFoods(report.triedFoods, formatOptionalDate)}`;
+    ${renderTriedFoods(report.triedFoods, reportedFoodIds, formatOptionalDate)} ${reportNote}`;
   return renderDocument('Feeding and allergy report', report, formatter, content);
 }

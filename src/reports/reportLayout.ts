@@ -71,6 +71,16 @@ export function renderNames(items: { name: string }[]): Html {
   return html`${items.map(({ name }, index) => html`${index > 0 && ' · '}<bdi>${name}</bdi>`)}`;
 }
 
+/** Appends an asterisk, which the report explains, to each food of `reportedFoodIds`. */
+export function renderFoodNames(
+  foods: { id: string; name: string }[],
+  reportedFoodIds: string[],
+): Html {
+  return renderNames(
+    foods.map(({ id, name }) => ({ name: reportedFoodIds.includes(id) ? `${name}*` : name })),
+  );
+}
+
 export function renderDocument(
   title: string,
   { baby, age, date }: ReportHeader,

@@ -8,12 +8,14 @@ interface Preferences {
   tipTime: TimeOfDay;
   /** The foods skipped with "Show another" on `date`, by baby id. */
   skippedSuggestions: Record<string, { date: string; foodIds: string[] }>;
+  triedPromptDismissedBabyIds: string[];
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
   activeBabyId: null,
   tipTime: { hour: 9, minute: 0 },
   skippedSuggestions: {},
+  triedPromptDismissedBabyIds: [],
 };
 
 const preferencesTable = defineKeyValueTable<Preferences>('preferences');

@@ -12,6 +12,7 @@ import {
   NOW,
   TODAY,
 } from '@tests/support/factories';
+import { extractText } from '@tests/support/markup';
 import { RELATED_FOODS } from '@tests/support/relatedFoods';
 import { createSeededSession, type SessionSeed } from '@tests/support/seededSession';
 import { buildAnsweredDraft } from '@tests/support/visits';
@@ -42,10 +43,6 @@ async function createDaycareSheet(seed: SessionSeed, emergencyNumber: string | n
     formatter,
     emergencyNumber,
   );
-}
-
-function extractText(markup: string) {
-  return markup.replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' ');
 }
 
 function buildCustomFoods(count: number) {

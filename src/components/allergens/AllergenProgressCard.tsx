@@ -33,7 +33,9 @@ export function AllergenProgressCard({ entry, onLog }: AllergenProgressCardProps
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <AppText variant="item">{getTitle(entry)}</AppText>
         <AppText variant="caption" color="muted">
-          {formatLastOffer(entry)}
+          {entry.isReported && entry.daysSinceOffered === null
+            ? 'No logs yet'
+            : formatLastOffer(entry)}
         </AppText>
       </View>
       {exposure && <DayProgress dayCount={exposure.dayCount} />}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { LogHistory } from '@/components/logging/LogHistory';
 import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
 import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
+import { ReportedEntryCard } from '@/components/triedFoods/ReportedEntryCard';
 import { AppText } from '@/components/ui/display/AppText';
 import { Button } from '@/components/ui/buttons/Button';
 import { Section } from '@/components/ui/layout/Section';
@@ -58,6 +59,7 @@ export function AllergenStepContent({ step }: AllergenStepContentProps): ReactEl
       {canOffer && state !== 'not_started' && (
         <AllergenProgressCard entry={step} onLog={openFoodSheet} />
       )}
+      {step.isReported && <ReportedEntryCard entry={{ type: 'allergen', id: allergen.id }} />}
       <AllergenReactions reactions={step.reactions} />
       {canOffer && <AllergenGuide allergen={allergen} isIntroduced={state === 'introduced'} />}
       <ReactionHelp allergen={allergen} />

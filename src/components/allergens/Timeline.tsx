@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { AlreadyTriedButton } from '@/components/triedFoods/AlreadyTriedButton';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import type { AllergenTimeline } from '@/services/allergenService';
 import { TimelineRow } from './TimelineRow';
@@ -15,6 +16,7 @@ export function Timeline({ timeline }: TimelineProps): ReactElement {
   return (
     <>
       <TimelineSummary timeline={timeline} />
+      <AlreadyTriedButton label="Already eats some of these?" />
       <View className="gap-2">
         <View className="absolute bottom-8 left-2 top-0 w-0.5 bg-border" />
         {timeline.entries.map((entry) => (

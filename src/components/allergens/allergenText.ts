@@ -9,8 +9,8 @@ export function formatDayProgress({ dayCount }: Exposure): string {
   return `${dayCount} of ${REQUIRED_EXPOSURE_DAYS} days`;
 }
 
-export function formatLastOffer({ daysSinceOffered }: TimelineEntry): string {
-  if (daysSinceOffered === null) return 'Not offered yet';
+export function formatLastOffer({ daysSinceOffered, isReported }: TimelineEntry): string {
+  if (daysSinceOffered === null) return isReported ? 'Reported by you' : 'Not offered yet';
   if (daysSinceOffered === 0) return 'Offered today';
   return daysSinceOffered === 1 ? 'Offered yesterday' : `Offered ${daysSinceOffered} days ago`;
 }

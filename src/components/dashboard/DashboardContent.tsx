@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
 import { ShortcutRow, type Shortcut } from '@/components/navigation/ShortcutRow';
+import { AlreadyTriedCard } from '@/components/triedFoods/AlreadyTriedCard';
 import { Columns } from '@/components/ui/layout/Columns';
 import { ScreenContent } from '@/components/ui/layout/ScreenContent';
 import { useSyncRefreshControl } from '@/components/ui/feedback/useSyncRefreshControl';
@@ -35,6 +36,7 @@ export function DashboardContent({ dashboard }: DashboardContentProps): ReactEle
       <ShortcutRow shortcuts={age.phase === 'not_ready' ? [] : SHORTCUTS} />
       <LeaveOutCard names={dashboard.namesToLeaveOut} />
       <PauseReminderCard pauses={dashboard.pauses} />
+      <AlreadyTriedCard />
       {age.phase === 'early' && <ReadinessCard />}
       <TipCard dailyTip={dashboard.dailyTip} />
       {(suggestion || nextAllergenStep) && (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { LogHistory } from '@/components/logging/LogHistory';
 import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
+import { ReportedEntryCard } from '@/components/triedFoods/ReportedEntryCard';
 import { AppText } from '@/components/ui/display/AppText';
 import { IconTile } from '@/components/ui/display/IconTile';
 import { ListRow } from '@/components/ui/layout/ListRow';
@@ -16,12 +17,18 @@ interface FoodHistoryProps {
 }
 
 export function FoodHistory({
-  detail: { food, entries, reactions },
+  detail: { food, entries, reactions, isReported },
 }: FoodHistoryProps): ReactElement {
+  const reportCard = isReported ? (
+    <ReportedEntryCard entry={{ type: 'food', id: food.id }} />
+  ) : null;
+
   if (entries.length === 0) {
     return (
       <Section title="History">
-        <AppText color="muted">Not offered yet. Each taste you log will appear here.</AppText>
+        {reportCard ?? (
+          <AppText color="muted">Not offered yet. Each taste you log will appear here.</AppText>
+        )}
       </Section>
     );
   }
@@ -50,6 +57,7 @@ export function FoodHistory({
           router.navigate({ pathname: '/foods/[foodId]/logs', params: { foodId: food.id } })
         }
       />
+      {reportCard}
       {reactions.length > 0 && <DoctorDisclaimer />}
     </Section>
   );

@@ -1,10 +1,10 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router } from 'expo-router';
 import { useBabies } from '@/contexts/BabiesContext';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { dropRemovedBabies, type MealDraft } from '@/domain/logging/mealDraft';
 import type { SavedMeal } from '@/domain/logging/savedMeal';
 import { useMealActions } from '@/hooks/logging/useMealActions';
+import { playHaptic } from '@/lib/haptics';
 import { showSuccessToast } from '@/lib/toast';
 import { useConfirmPauseEnd } from './useConfirmPauseEnd';
 
@@ -17,9 +17,7 @@ function showSaveOutcome(savedMeal: SavedMeal, successMessage: string): void {
   if (notice) router.navigate({ pathname: NOTICE_PATHS[notice], params: { mealId } });
   else showSuccessToast(hasPulledReaction ? PULLED_REACTION_MESSAGE : successMessage);
 
-  const feedbackType = notice ? NotificationFeedbackType.Warning : NotificationFeedbackType.Success;
-  // A haptics failure does not affect the save.
-  void Promise.allSettled([notificationAsync(feedbackType)]);
+  playHaptic(notice ? 'Warning' : 'Success');
 }
 
 /**

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ContentList } from '@/components/content/ContentList';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
+import { useGridLayout } from '@/components/foods/useGridLayout';
+import { AlreadyTriedButton } from '@/components/triedFoods/AlreadyTriedButton';
 import { RetryState } from '@/components/ui/feedback/RetryState';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { hasQuery, type TrackerFilter } from '@/domain/tracker/tracker';
@@ -13,7 +15,6 @@ import { TrackerEmptyState } from './TrackerEmptyState';
 import { TrackerFilters } from './TrackerFilters';
 import { listGridItems, listRowItems } from './trackerItems';
 import { TrackerItemView } from './TrackerItemView';
-import { useGridLayout } from './useGridLayout';
 
 interface TrackerListProps {
   tracker: FoodTracker;
@@ -44,6 +45,9 @@ export function TrackerList({ tracker, filter, onFilterChange }: TrackerListProp
       ListHeaderComponent={
         <View className="gap-2.5 px-1.5 pb-2.5 pt-1">
           <TrackerFilters filter={filter} counts={tracker.counts} onChange={onFilterChange} />
+          {(isGrid || (filter.tab === 'tried' && !isSearching)) && (
+            <AlreadyTriedButton label="Add foods already tried" />
+          )}
           {isGrid && <NotReadyNotice />}
         </View>
       }

@@ -24,7 +24,7 @@ function formatStatus(
   if (lastOfferedDate)
     return `${formatOfferCount(offerCount)} · ${formatRelativeDate(lastOfferedDate)}`;
   const caution = isCaution(verdict.level) ? explainLevel(verdict, babyName) : undefined;
-  return caution ?? formatFoodCaption(food);
+  return caution ?? (status.isReported ? 'Reported by you' : formatFoodCaption(food));
 }
 
 interface TrackerRowProps {

@@ -3,9 +3,9 @@ import { combineWithStoredFood } from '@/domain/foods/customFood';
 import { listIngredientFoodIds } from '@/domain/foods/dishIngredients';
 import type { MealDraft } from '@/domain/logging/mealDraft';
 
-/** Returns the foods created in the Log sheet that the meal or one of its dishes still has. */
+/** Returns the foods created in a form that `foodIds` or one of its dishes still has. */
 export function listNewFoodsToStore(
-  { newFoods, foodIds }: MealDraft,
+  { newFoods, foodIds }: Pick<MealDraft, 'newFoods' | 'foodIds'>,
   storedFoods: CustomFood[],
   now: Date,
 ): CustomFood[] {

@@ -1,8 +1,9 @@
 import { sortFoodsByName, type FoodSummary } from '@/domain/foods/catalog';
+import { hasEatenLog, isFoodReported } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
-import { getFoodVerdict } from '@/domain/foods/verdict';
+import { getFoodVerdict, getVerdict, needsAttention } from '@/domain/foods/verdict';
 import { explainVerdict, formatFoodName } from '@/domain/foods/verdictText';
-import type { Diet } from '@/lib/types';
+import type { AllergenId, Diet } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { listDetailedExclusions, type DetailedExclusion } from './containingFoods';
 import { listExclusions } from './exclusions';
@@ -26,19 +27,32 @@ export type FeedingSummary = {
   ageHazards: FoodSummary[];
   /** The foods at the level `eats_already`, by name. */
   eatenFoods: FoodSummary[];
+  /** Those of `eatenFoods` that only a parent's report puts there. */
+  reportedFoodIds: string[];
+  /** The reported allergens that have no caution in any food. A species is among the foods instead. */
+  reportedAllergenIds: AllergenId[];
 };
 
 export function buildFeedingSummary(profile: FeedingProfile): FeedingSummary {
+  const eatenFoods = profile.recordedFoods.filter(
+    (food) => getFoodVerdict(profile, food).level === 'eats_already',
+  );
   return {
     exclusions: listDetailedExclusions(profile),
     stapleDrinkNotes: listStapleDrinkNotes(profile),
     unintroducedAllergens: listUnintroducedAllergens(profile),
     ageHazards: listAgeHazards(profile),
-    eatenFoods: sortFoodsByName(
-      profile.recordedFoods.filter(
-        (food) => getFoodVerdict(profile, food).level === 'eats_already',
-      ),
-    ),
+    eatenFoods: sortFoodsByName(eatenFoods),
+    reportedFoodIds: eatenFoods
+      .map(({ id }) => id)
+      .filter((id) => isFoodReported(profile, id) && !hasEatenLog(profile, id)),
+    reportedAllergenIds: profile.allergenStatuses
+      .filter(
+        ({ isReported, allergenId }) =>
+          isReported &&
+          !needsAttention(getVerdict(profile, { foods: [], allergenIds: [allergenId] })),
+      )
+      .map(({ allergenId }) => allergenId),
   };
 }
 

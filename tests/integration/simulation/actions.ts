@@ -12,8 +12,10 @@ import {
   updateContact,
 } from '@/services/contactService';
 import { setFoodAvoidance, setFoodToRetry } from '@/services/foodStateService';
+import { saveTriedReport } from '@/services/triedReportService';
 import { deleteVisit, openVisit, saveVisit } from '@/services/visitService';
 import { toggleItem } from '@/utils/collections';
+import { openTriedDraft } from '@tests/support/triedReports';
 import { confirmAlways, type Action, type ActionContext } from './actionContext';
 import { DISH_ACTIONS } from './dishActions';
 import { MEAL_ACTIONS } from './mealActions';
@@ -85,6 +87,25 @@ export const ACTIONS = {
     const avoidReason = context.pickValue([null, 'family_choice', 'allergy']);
     const avoidance = { isAvoided: avoidReason !== null, avoidReason };
     await setFoodAvoidance(context.session, key, avoidance, context.now);
+  },
+  /** Reports or withdraws a food, an allergen or a species. */
+  async editTriedReport(context) {
+    const { session, now, pickValue } = context;
+    const { id: babyId } = await pickBaby(context);
+    const draft = await openTriedDraft(session, babyId);
+    const { foodIds, allergenIds, speciesIds } = draft.report;
+    const changes = pickValue([
+      { foodIds: toggleItem(foodIds, 'oats') },
+      { allergenIds: toggleItem(allergenIds, 'egg') },
+      { speciesIds: toggleItem(speciesIds, 'almond') },
+    ]);
+    await context.waitForInput();
+    await saveTriedReport(
+      session,
+      babyId,
+      { ...draft, report: { ...draft.report, ...changes } },
+      now,
+    );
   },
   advanceEgg: changeEggState(['start', 'introduce', 'resume']),
   pauseEgg: changeEggState(['pause', 'resume', 'start']),

@@ -10,19 +10,29 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  /** Makes the field multiline, so that pasted text keeps its line breaks. */
+  lineCount?: number;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  lineCount,
+}: SearchFieldProps): ReactElement {
   const hasText = value !== '';
 
   return (
     <View className="justify-center">
       <AppTextInput
-        role="searchbox"
+        role={lineCount === undefined ? 'searchbox' : undefined}
         aria-label={label}
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
+        multiline={lineCount !== undefined}
+        numberOfLines={lineCount}
+        submitBehavior="blurAndSubmit"
         autoCorrect={false}
         enterKeyHint="search"
         className={`py-3 pl-11 focus:border-link ${hasText ? 'pr-11' : 'pr-2'} ${getInputFrameClasses(false)}`}

@@ -10,18 +10,21 @@ interface ScreenHeaderProps {
   action?: ReactNode;
   /** Shows one small line, for a title that the content also has in full. */
   isCondensed?: boolean;
+  /** Replaces leaving the route, for a later step of one screen. */
+  onBack?: () => void;
 }
 
 export function ScreenHeader({
   title,
   action,
   isCondensed = false,
+  onBack = navigateBack,
 }: ScreenHeaderProps): ReactElement {
   const isCompact = useIsCompactLayout();
 
   return (
     <HeaderBar>
-      <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />
+      <IconButton icon="chevron-back" label="Back" onPress={onBack} />
       {title !== undefined && (
         <AppText
           role="heading"

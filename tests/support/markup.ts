@@ -1,0 +1,3 @@
+export function extractText(markup: string) {
+  return markup.replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' ');
+}
