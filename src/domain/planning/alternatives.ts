@@ -18,7 +18,7 @@ const PLATE_COUNT = 4;
  */
 export function listAlternatives(context: PlanContext, key: SlotKey, seed: number): MealContent[] {
   const current = context.meals.find((meal) => formatSlotKey(meal) === formatSlotKey(key));
-  const meals = context.meals.filter((meal) => meal !== current);
+  const meals = context.meals.map((meal) => (meal === current ? { ...meal, deleted: true } : meal));
   const draft = createWeekDraft({ ...context, meals }, key.babyId, createMenuSource(context, seed));
   const day = draft.days.find(({ date }) => date === key.date);
   if (!day) return [];

@@ -87,7 +87,7 @@ function listTags(context: PlanContext, meal: DatedContent, foods: FoodSummary[]
     const food = getFood(context.catalog, foodId);
     const isNewSpecies = food.isSpecies && dayNumber === 1;
     const name = isNewSpecies ? capitalizeText(formatFoodName(food)) : getAllergenLabel(allergenId);
-    const advice = `${capitalizeText(formatServedName(food))}: about ${amount}. Offer it at home, and watch for 2 hours.`;
+    const advice = `${capitalizeText(formatServedName(food))}: about ${amount}, mixed well into the familiar food. Offer it at home, and watch for 2 hours.`;
     return [{ type: 'allergen_step', foodId, label: `${name}, day ${dayNumber}`, advice }];
   }
 

@@ -220,6 +220,16 @@ describe('listAlternatives', () => {
     expect(meals.filter((meal) => findMealProblem(context, meal))).toEqual([]);
   });
 
+  it('adds no cooking day once the plan’s cooking days have passed', async () => {
+    const planSettings = [buildSettings({ cookingDayCount: 2 })];
+    const planned = applyPlan(await loadContext(buildEater(), { planSettings }));
+    const context = { ...planned, today: '2027-01-14' };
+
+    const contents = listAlternatives(context, buildPlannedMeal({ date: context.today }), 1);
+
+    expect(new Set(contents.map(({ cookingDate }) => cookingDate))).toEqual(new Set([null]));
+  });
+
   it('keeps the iron of a day with one meal', async () => {
     const foodLogs = ['beef', 'carrot', 'broccoli'].map((foodId) =>
       buildFoodLog({ foodId, eatenAt: LAST_MONTH }),

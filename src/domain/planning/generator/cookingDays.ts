@@ -8,11 +8,17 @@ const COOKING_DAY_ORDER = [0, 3, 1, 5, 4, 2, 6];
  * Marks the days on which kept meals are cooked, and then days of `candidateDays` up to the parent's
  * limit. A day with an allergen taste comes last, since few recipes have nothing new.
  */
-export function chooseCookingDays({ days, baby }: WeekDraft, candidateDays: DraftDay[]): void {
+export function chooseCookingDays(
+  { days, baby, pastMeals }: WeekDraft,
+  candidateDays: DraftDay[],
+): void {
   for (const day of days) {
     day.isCookingDay = day.meals.some(({ content }) => content.cookingDate === day.date);
   }
-  const usedCount = days.filter(({ isCookingDay }) => isCookingDay).length;
+  const pastDates = new Set(
+    pastMeals.flatMap(({ date, cookingDate }) => (cookingDate === date ? date : [])),
+  );
+  const usedCount = pastDates.size + days.filter(({ isCookingDay }) => isCookingDay).length;
   const rankedDays = sortByKeys(
     candidateDays.filter(({ isCookingDay }) => !isCookingDay),
     ({ date, index, siblingMeals, hasAllergenTaste }) => [

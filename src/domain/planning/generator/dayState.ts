@@ -41,7 +41,8 @@ export function getDayState(draft: WeekDraft, day: DraftDay): DayState {
     day,
     dayIndexesByFoodId,
     newFoodAllowance: day.newFoodLimit - newIds.size,
-    isFishAllowed: fishDays.includes(day) || fishDays.length < MAX_FISH_DAY_COUNT,
+    isFishAllowed:
+      fishDays.includes(day) || draft.pastFishDayCount + fishDays.length < MAX_FISH_DAY_COUNT,
     lacksIron: day.needsIron && !hasOnDay(day, ({ isIronRich }) => isIronRich),
     hasRetryFood: [...draft.baby.retryLogs.keys()].some((id) =>
       dayIndexesByFoodId.get(id)?.includes(day.index),

@@ -21,14 +21,14 @@ export function openDependentSlots(
   const babyIds = new Set(slots.map(({ babyId }) => babyId));
   const loggedMeals = matchLoggedMeals(context);
   let keptMeals = [
-    ...context.meals.filter((meal) => !meal.deleted && !slotsByKey.has(formatSlotKey(meal))),
+    ...context.meals.filter((meal) => !slotsByKey.has(formatSlotKey(meal))),
     ...slots.flatMap(({ mainMeal }) => mainMeal ?? []),
   ];
   const generatedMeals = keptMeals
     .filter(
       ({ babyId, date, isChosen }) => babyIds.has(babyId) && date >= context.today && !isChosen,
     )
-    .filter((meal) => !loggedMeals.has(formatSlotKey(meal)));
+    .filter((meal) => !meal.deleted && !loggedMeals.has(formatSlotKey(meal)));
 
   for (const meal of sortBySlot(generatedMeals)) {
     const keptContext = { ...context, meals: keptMeals };

@@ -42,6 +42,7 @@ export function listDishCandidates(state: DayState, slot: MealSlot): Candidate[]
     ),
     ({ content }) => content.recipeId ?? content.dishId,
   );
+  const pastMealsByDishId = groupBy(draft.pastMeals, (meal) => meal.recipeId ?? meal.dishId);
   const dayContents = [...day.meals.map(({ content }) => content), ...day.siblingMeals];
   const batchKeys = new Set(
     dayContents.filter(({ cookingDate }) => cookingDate === day.date).map(getBatchKey),
@@ -50,8 +51,8 @@ export function listDishCandidates(state: DayState, slot: MealSlot): Candidate[]
   const candidates: Candidate[] = [];
   for (const dish of listDishes(state, slot, [...usesByDishId.keys()])) {
     const uses = usesByDishId.get(dish.id) ?? [];
-    if (uses.length >= MAX_DISH_USE_COUNT || uses.some((use) => use.dayIndex === day.index))
-      continue;
+    if (uses.length + (pastMealsByDishId.get(dish.id)?.length ?? 0) >= MAX_DISH_USE_COUNT) continue;
+    if (uses.some((use) => use.dayIndex === day.index)) continue;
 
     const candidate = findLeftover(state, dish, uses) ?? cookDish(state, slot, dish, batchKeys);
     if (!candidate) continue;

@@ -54,10 +54,12 @@ export function fillSlots(
     -getPlanBaby(context, babyId).profile.age.feedingMonths,
   ]);
 
+  // The open slots belong to the plan, and so determine its dates.
+  const emptyMeals = openSlots.map((key) => createPlannedMeal(key, null, { isChosen: false, now }));
   const records: PlannedMeal[] = [];
   for (const [babyId, babySlots] of slotsByBaby) {
     const draft = createWeekDraft(
-      { ...context, meals: [...keptMeals, ...records] },
+      { ...context, meals: [...keptMeals, ...emptyMeals, ...records] },
       babyId,
       getMenu,
     );

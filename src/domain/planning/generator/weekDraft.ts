@@ -7,9 +7,9 @@ import { getEpochDay, listDates } from '@/utils/dates';
 import { listMaintainedAllergenIds } from '../allergenDays';
 import { getComposition, type Composition } from '../composition';
 import { groupEatenFoods, listFirstEatenFoods } from '../loggedMeals';
-import { getPlanBaby, type PlanBaby, type PlanContext } from '../planContext';
+import { getPlanBaby, listBabyMeals, type PlanBaby, type PlanContext } from '../planContext';
 import { PLAN_DAY_COUNT, type MealContent } from '../plannedMeals';
-import { getDaySchedule, type DaySchedule } from '../schedule';
+import { findPlannedDates, getDaySchedule, type DaySchedule } from '../schedule';
 import type { Menu, MenuSource } from './menu';
 
 export type DraftMeal = {
@@ -44,6 +44,9 @@ export type WeekDraft = {
   context: PlanContext;
   baby: PlanBaby;
   days: DraftDay[];
+  /** The meals of the same plan before today, which count toward the week's limits. */
+  pastMeals: PlannedMeal[];
+  pastFishDayCount: number;
   /** The allergens to keep up, least recently offered first. */
   allergenIds: AllergenId[];
 };
@@ -86,7 +89,23 @@ export function createWeekDraft(
     const { lastOfferedDate } = getAllergenStatus(profile, id);
     return [lastOfferedDate === null ? 0 : getEpochDay(lastOfferedDate)];
   });
-  return { context, baby, days, allergenIds };
+  const startDate = findPlannedDates(context, babyId)?.[0] ?? context.today;
+  const pastMeals = listBabyMeals(context, babyId).filter(
+    ({ date }) => date >= startDate && date < context.today,
+  );
+  const pastFishDates = pastMeals
+    .filter(({ foodIds }) =>
+      foodIds.some((id) => getFood(context.catalog, id).allergenIds.includes('fish')),
+    )
+    .map(({ date }) => date);
+  return {
+    context,
+    baby,
+    days,
+    pastMeals,
+    pastFishDayCount: new Set(pastFishDates).size,
+    allergenIds,
+  };
 }
 
 export function createDraftMeal(
