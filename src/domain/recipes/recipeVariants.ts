@@ -1,17 +1,16 @@
+import { createTermReplacer } from '@shared/substitutionTerms';
 import { STAGE_MONTHS } from '@/domain/babies/age';
 import { getFood, matchesDiet, type Catalog } from '@/domain/foods/catalog';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { getFoodVerdict, isRecommendable } from '@/domain/foods/verdict';
 import type { Diet, Ingredient, PlannedSubstitution, Recipe, Substitution } from '@/lib/types';
-import { indexBy, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
+import { removeDuplicates, type NonEmptyArray } from '@/utils/collections';
 import { capitalizeText } from '@/utils/text';
 
 /** A recipe whose every field reflects `appliedSubstitutions`. With none, it is as written. */
 export type RecipeVariant = Recipe & { appliedSubstitutions: Substitution[] };
 
 type RecipeLimits = Pick<Recipe, 'allergenIds' | 'diet' | 'minAgeMonths'>;
-
-const LETTER = '[a-zà-ÿ]';
 
 /** Returns the variant that all of the babies can have or, if there is none, the recipe as written. */
 export function getVariantForBabies(
@@ -116,21 +115,6 @@ function replaceIngredient(ingredient: Ingredient, substitutions: Substitution[]
   const { name, qty, unit, gramsPerCup, foodId } =
     substitutions.find(({ replacedFoodId }) => replacedFoodId === ingredient.foodId) ?? ingredient;
   return { name, qty, unit, gramsPerCup, foodId };
-}
-
-/** Replaces in one pass, so that no substitute's own term is replaced again. */
-function createTermReplacer(substitutions: Substitution[]): (text: string) => string {
-  const substitutionsByTerm = indexBy(substitutions, (row) => row.replacedTerm.toLowerCase());
-  const alternatives = [...substitutionsByTerm.keys()]
-    .sort((first, second) => second.length - first.length)
-    .map((term) => term.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
-  const pattern = new RegExp(`(?<!${LETTER})(?:${alternatives.join('|')})(?!${LETTER})`, 'gi');
-  return (text) =>
-    text.replace(pattern, (match) => {
-      const term = substitutionsByTerm.get(match.toLowerCase())?.term ?? match;
-      const isCapitalized = match.charAt(0) !== match.charAt(0).toLowerCase();
-      return isCapitalized ? capitalizeText(term) : term;
-    });
 }
 
 /**
