@@ -75,8 +75,8 @@ test('finds and chooses an illustration', async ({ page }) => {
 
 test('goes from the error summary to the field', async ({ page }) => {
   await page.goto('/admin/articles/new');
-  await tabToElement(getField(page, 'Title'));
-  await submitText(page, 'Picnics');
+  await getField(page, 'Title').fill('Picnics');
+  await getButton(page, 'Publish').press('Enter');
   await expect(page.getByRole('alert')).toBeFocused();
 
   await page.keyboard.press('Tab');

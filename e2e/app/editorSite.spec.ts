@@ -10,14 +10,10 @@ import {
   getField,
   getGroup,
   publishRecipe,
+  submitForm,
 } from '../support/editorSite';
 import { sendQuestion } from '../support/questions';
 import { getRecipeCard, openRecipe, searchRecipes } from '../support/recipes';
-
-async function submitForm(page: Page, buttonName: string, expectedStatus: string): Promise<void> {
-  await getButton(page, buttonName).click();
-  await expect(page.getByRole('status')).toContainText(expectedStatus);
-}
 
 async function selectFirstPicture(picker: Locator): Promise<void> {
   await picker.getByText('Choose a picture').click();

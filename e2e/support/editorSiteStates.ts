@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
-import { createAccount, createAuthorizedClient, fetchCredentials } from './accounts';
 import {
   answerQuestion,
+  askQuestion,
   fillIngredient,
   fillNewRecipe,
   getButton,
@@ -10,7 +9,9 @@ import {
   getGroup,
   openQuestion,
   requestEditorCode,
+  requestTipChange,
   saveDraftTip,
+  submitForm,
 } from './editorSite';
 
 type ShowState = (page: Page) => Promise<unknown>;
@@ -27,6 +28,7 @@ const PATHS_BY_NAME = {
   'recipes-filtered': '/admin/recipes?search=pear&stage=2',
   'recipes-no-results': '/admin/recipes?search=bouillabaisse',
   recipe: '/admin/recipes/pear-blueberry-porridge',
+  'recipe-variants': '/admin/recipes/bell-pepper-frittata-cups',
   'recipe-new': '/admin/recipes/new',
   foods: '/admin/foods?page=2',
   food: '/admin/foods/avocado',
@@ -35,15 +37,31 @@ const PATHS_BY_NAME = {
   allergen: '/admin/allergens/peanut',
   'health-summaries': '/admin/health',
   'health-summary-new': '/admin/health/new',
+  'review-queues': '/admin/review',
+  'review-allergen': '/admin/review/allergist',
+  'review-article': '/admin/review/articles/gagging-or-choking',
+  'review-food': '/admin/review/foods/grape?previous=foods/avocado&notice=approved',
+  'review-recipe': '/admin/review/recipes/bell-pepper-frittata-cups',
+  'review-term': '/admin/review/terms/whey',
+  'review-end': '/admin/review/allergist/end',
   staff: '/admin/staff',
   'not-found': '/admin/recipes/missing',
 };
 
-async function askQuestion(text: string): Promise<void> {
-  const babyId = randomUUID();
-  const email = await createAccount({ baby: { id: babyId, knownAllergenIds: ['milk'] } });
-  const api = createAuthorizedClient(await fetchCredentials(email));
-  await api.post('/questions', { body: { id: randomUUID(), babyId, text } });
+/** Leaves `page` on the tip's form, and returns the path of its review page. */
+async function resolveTipRequest(page: Page): Promise<string> {
+  const text = 'Halve grapes before they go in the lunchbox.';
+  const reviewPath = await requestTipChange(page, text, 'Halves are still round. Say quarters.');
+  await page.goto(reviewPath.replace('/review', ''));
+  await getField(page, 'Text').fill('Quarter grapes lengthwise before they go in the lunchbox.');
+  await getField(page, 'Stage').selectOption('3');
+  await submitForm(page, 'Save and send back to review', 'sent back');
+  return reviewPath;
+}
+
+function requestMilkChange(page: Page): Promise<string> {
+  const comment = 'Give a daily limit, since too much milk crowds out iron-rich food.';
+  return requestTipChange(page, 'Offer milk whenever your toddler asks.', comment);
 }
 
 async function openFirstItem(page: Page, listPath: string): Promise<void> {
@@ -106,6 +124,33 @@ const INTERACTIVE_STATES: Record<string, ShowState> = {
     await otherPage.close();
     await getField(page, 'Text').fill('Offer water in an open cup with meals.');
     await submitInvalidForm(page, 'Save draft', 'while you were editing');
+  },
+  'recipe-unfinished': async (page) => {
+    await page.goto('/admin/recipes/new');
+    await getField(page, 'Title').fill('Apricot couscous');
+    await submitForm(page, 'Save draft', 'Draft saved.');
+  },
+  'tip-signed-out': async (page) => {
+    await page.goto('/admin/tips/new');
+    await getField(page, 'Text').fill('Put a splash mat under the high chair.');
+    await page.context().clearCookies();
+    await submitInvalidForm(page, 'Save draft', 'Sign in to save');
+  },
+  'tip-change-requested': async (page) =>
+    page.goto((await requestMilkChange(page)).replace('/review', '')),
+  'change-requests': async (page) => {
+    await requestMilkChange(page);
+    await page.goto('/admin/requests');
+  },
+  'review-after-edit': async (page) => page.goto(await resolveTipRequest(page)),
+  'review-all-fields': async (page) => {
+    await page.goto('/admin/review/foods/butter');
+    await page.getByText('Every field and setting').click();
+  },
+  history: async (page) => {
+    await resolveTipRequest(page);
+    await submitForm(page, 'Mark reviewed', 'marked as reviewed');
+    await page.getByRole('link', { name: 'History' }).click();
   },
   'tip-move-dialog': async (page) => {
     await page.goto('/admin/tips');

@@ -4,6 +4,9 @@ import { routePath } from 'hono/route';
 import type { Logger } from 'pino';
 import { ApiError } from '../http/errors.js';
 import { PublicLayout } from './components/PublicLayout.js';
+import { readEditorFormValues } from './forms/EditorForm.js';
+import { RetryPage } from './RetryPage.js';
+import { SIGN_IN_PATH } from './signIn/sessionCookie.js';
 
 const UNEXPECTED_ERROR = {
   pictureIds: ['adhesive_bandage'],
@@ -40,13 +43,17 @@ const ERRORS_BY_STATUS: Record<number, typeof UNEXPECTED_ERROR> = {
 };
 
 export function createErrorPageHandler(logger: Logger): ErrorHandler {
-  return (error, c) => {
+  return async (error, c) => {
     const status = error instanceof HTTPException || error instanceof ApiError ? error.status : 500;
     if (status >= 500) {
       const details = { err: error.cause ?? error, method: c.req.method, route: routePath(c) };
       logger.error(details, 'Editor site request failed');
     }
     c.status(status);
+    const isSignedOut = status === 401;
+    const values = isSignedOut || status >= 500 ? await readEditorFormValues(c.req) : null;
+    if (values) return c.render(<RetryPage values={values} isSignedOut={isSignedOut} />);
+    if (isSignedOut) return c.redirect(SIGN_IN_PATH, 303);
     return c.render(
       <PublicLayout {...(ERRORS_BY_STATUS[status] ?? UNEXPECTED_ERROR)}>
         <a class="button primary" href="/admin">

@@ -5,7 +5,7 @@ import type { StaffMember } from '../staff/queries.js';
 
 export interface AdminEnv {
   /** Set for every route that requires a staff session. */
-  Variables: { staffMember: StaffMember; openQuestionCount: number };
+  Variables: { staffMember: StaffMember; openQuestionCount: number; changeRequestCount: number };
 }
 
 export type AdminRouter = Hono<AdminEnv>;

@@ -12,15 +12,18 @@ import { CONTENT_DEFINITIONS } from './content/definitions/index.js';
 import { createEditRoutes } from './content/editRoutes.js';
 import { createListRoutes } from './content/listRoutes.js';
 import { createErrorPageHandler } from './errorPages.js';
+import { createHistoryRoutes } from './history/routes.js';
 import { createOverviewRoutes } from './overview/routes.js';
 import { countQuestions } from './questions/queries.js';
 import { createQuestionRoutes } from './questions/routes.js';
+import { countChangeRequests } from './review/queries.js';
+import { createRequestRoutes, createReviewRoutes } from './review/routes.js';
 import type { AdminEnv, AdminRouter } from './router.js';
 import { createSignInRoutes } from './signIn/routes.js';
 import { endSession, requireStaffSession, SIGN_IN_PATH } from './signIn/sessionCookie.js';
 import { createStaffRoutes } from './staff/routes.js';
 
-/** Fits the longest article in any script, URL-encoded, together with its baseline copy. */
+/** Fits the longest article in any script, URL-encoded. */
 const MAX_FORM_BYTES = 1024 * 1024;
 
 function setSecurityHeaders(): MiddlewareHandler {
@@ -48,18 +51,31 @@ export function createAdminRoutes(dependencies: AppDependencies): AdminRouter {
   router.route('/assets', createAssetRoutes());
   router.route('/sign-in', createSignInRoutes(dependencies));
 
+  // A stored page would still show on Back after signing out.
+  router.use((c, next) => {
+    c.header('Cache-Control', 'no-store');
+    return next();
+  });
+
   // Every route that is mounted after this middleware requires a staff session.
   router.use(requireStaffSession(dependencies), async (c, next) => {
-    c.header('Cache-Control', 'private, no-cache');
-    c.set('openQuestionCount', await countQuestions(pool, 'open'));
+    const [openQuestionCount, changeRequestCount] = await Promise.all([
+      countQuestions(pool, 'open'),
+      countChangeRequests(pool),
+    ]);
+    c.set('openQuestionCount', openQuestionCount);
+    c.set('changeRequestCount', changeRequestCount);
     await next();
   });
   router.route('/', createOverviewRoutes(dependencies));
   router.route('/questions', createQuestionRoutes(dependencies));
+  router.route('/review', createReviewRoutes(dependencies));
+  router.route('/requests', createRequestRoutes(dependencies));
   router.route('/staff', createStaffRoutes(dependencies));
   for (const definition of CONTENT_DEFINITIONS) {
     router.route(`/${definition.type}`, createListRoutes(dependencies, definition));
     router.route(`/${definition.type}`, createEditRoutes(dependencies, definition));
+    router.route(`/${definition.type}`, createHistoryRoutes(dependencies, definition));
   }
   router.post('/sign-out', async (c) => {
     await endSession(c, pool);

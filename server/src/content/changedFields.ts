@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { ItemData } from './contentTypes.js';
 
 /** These fields hold no advice, so a change to them keeps an item's review. */
 const UNREVIEWED_FIELDS = new Set([
@@ -16,13 +17,11 @@ const UNREVIEWED_FIELDS = new Set([
   'shoppingName',
 ]);
 
-/** A browser submits these in lowercase. */
+/** The case of their hex digits means nothing. */
 const COLOR_FIELDS = new Set(['color', 'servingColor']);
 
 /** A browser submits these in the order of their checkboxes. */
-const UNORDERED_FIELDS = new Set(['allergenIds', 'textures', 'mealTypes']);
-
-type ItemData = Record<string, unknown>;
+const UNORDERED_FIELDS = new Set(['allergenIds', 'possibleAllergenIds', 'textures', 'mealTypes']);
 
 function getComparableValue(data: ItemData, name: string): unknown {
   const value = data[name];

@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import type { Queryable } from '../db/pool.js';
 import { cursorSchema, formatCursor, resolveCursor } from '../http/cursors.js';
 import { computeReadingMinutes } from './computedFields.js';
-import type { StoredItem } from './contentTypes.js';
+import type { EditableItem, StoredItem } from './contentTypes.js';
 import { getContentCounter } from './counter.js';
 import { listChangedItems } from './queries.js';
 import type { WireItems } from './wireSchemas.js';
@@ -69,8 +69,11 @@ const WIRE_CONVERTERS: {
 };
 
 /** An archived food stays on devices, so that the logs that refer to it keep their allergens. */
-function isSentToDevices({ type, status }: StoredItem): boolean {
-  return status === 'published' || (type === 'foods' && status === 'archived');
+function isSentToDevices<Type extends PulledType>(
+  item: EditableItem<Type>,
+): item is StoredItem<Type> {
+  const { type, status, isComplete } = item;
+  return isComplete && (status === 'published' || (type === 'foods' && status === 'archived'));
 }
 
 /** After a change of entitlement, every premium item is sent again, so its body arrives or leaves. */
@@ -91,5 +94,5 @@ export async function pullContentChanges<Type extends PulledType>(
     return WIRE_CONVERTERS[type](item, { reviewedAt, isPremium });
   });
   const removedItems = changedItems.filter((item) => !isSentToDevices(item));
-  return { items, removedIds: removedItems.map(({ data }) => data.id), cursor };
+  return { items, removedIds: removedItems.map(({ id }) => id), cursor };
 }

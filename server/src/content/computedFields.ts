@@ -18,7 +18,7 @@ export interface RecipeOutline {
   ingredients: { foodId: string | null }[];
 }
 
-export function listFoodIds(recipe: RecipeOutline): string[] {
+export function listFoodIds(recipe: Pick<RecipeOutline, 'ingredients'>): string[] {
   return [...new Set(recipe.ingredients.flatMap(({ foodId }) => foodId ?? []))];
 }
 

@@ -49,22 +49,60 @@ export interface Review {
   reviewedBy: string;
 }
 
-export interface ContentItem<Type extends ContentType = ContentType> {
+export interface ChangeRequest {
+  comment: string;
+  requestedAt: string;
+  /** The reviewer's email address. */
+  requestedBy: string;
+}
+
+/** An item with neither awaits review. */
+export interface ReviewState {
+  review: Review | null;
+  changeRequest: ChangeRequest | null;
+}
+
+export interface Authorship {
+  updatedAt: Date;
+  /** An editor's email address, or null for `seed`. */
+  updatedBy: string | null;
+}
+
+export interface ItemKey {
+  type: ContentType;
+  id: string;
+}
+
+/** Authored fields that no schema has validated. */
+export type ItemData = Record<string, unknown>;
+
+export interface ContentItem<Type extends ContentType = ContentType>
+  extends Authorship, ReviewState {
   type: Type;
+  isComplete: true;
   data: ContentInputs[Type];
   /** Null for every type but recipes. */
   computedFields: RecipeComputedFields | null;
   status: ContentStatus;
-  review: Review | null;
   /** False while `data`, apart from its position, is as `seed` stored it. */
   isEdited: boolean;
-  updatedAt: Date;
-  /** An editor's email address, or null if `seed` stored the item last. */
-  updatedBy: string | null;
 }
 
-export interface StoredItem<Type extends ContentType = ContentType> extends ContentItem<Type> {
+/** A half-filled form. It is never published, and only the editor site reads its data. */
+export interface IncompleteItem extends ItemKey, Omit<ContentItem, 'isComplete' | 'data'> {
+  isComplete: false;
+  data: ItemData;
+}
+
+interface StoredColumns {
+  id: string;
   title: string;
-  /** Incremented by each save, to detect concurrent edits. */
+  /** Incremented by each save. The history holds every version. */
   version: number;
 }
+
+export interface StoredItem<Type extends ContentType = ContentType>
+  extends ContentItem<Type>, StoredColumns {}
+
+export type EditableItem<Type extends ContentType = ContentType> =
+  StoredItem<Type> | (IncompleteItem & StoredColumns);

@@ -26,7 +26,7 @@ function fillDefaults(schema: z.core.$ZodType, value: unknown): unknown {
  * Gives each field that `stored` lacks its schema's default, at any depth. Unlike `parse`, it does
  * not validate, so an item that another release stored is still served and can be corrected.
  */
-export function fillFromDefaults<Data>(stored: Data, schema: z.ZodType<Data>): Data {
+export function fillFromDefaults<Data>(stored: Data, schema: z.ZodType): Data {
   return fillDefaults(schema, stored) as Data;
 }
 

@@ -1,5 +1,6 @@
 import { getOnlyRow, type Queryable } from '../db/pool.js';
 import type { ContentType } from './contentTypes.js';
+import type { Stage } from './vocabulary.js';
 
 /** The field that orders a type, and its value for the first item. Tips are ordered per stage. */
 const ORDER_FIELDS = {
@@ -21,11 +22,11 @@ export function pickOrderFields(data: object): object {
   return Object.fromEntries(Object.entries(data).filter(([name]) => names.includes(name)));
 }
 
-export async function getNextDayIndex(client: Queryable, stage: string): Promise<number> {
+export async function getNextDayIndex(client: Queryable, stage: Stage | null): Promise<number> {
   const result = await client.query<{ dayIndex: number }>(
     `SELECT coalesce(max((data ->> 'dayIndex')::integer) + 1, 0) AS "dayIndex"
      FROM content_items
-     WHERE type = 'tips' AND stage::text = $1`,
+     WHERE type = 'tips' AND stage = $1`,
     [stage],
   );
   return getOnlyRow(result).dayIndex;

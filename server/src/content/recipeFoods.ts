@@ -16,7 +16,7 @@ function indexFoods(foods: StoredItem<'foods'>[]): Map<string, FoodInput> {
 /** Loads the foods that the recipes' ingredients link to. */
 export async function loadRecipeFoods(
   client: Queryable,
-  recipes: readonly RecipeOutline[],
+  recipes: readonly Pick<RecipeOutline, 'ingredients'>[],
 ): Promise<RecipeFoods> {
   const foods = await listItems(client, 'foods', recipes.flatMap(listFoodIds));
   return {

@@ -1,26 +1,47 @@
 import type { Queryable } from '../db/pool.js';
 import { hasChangedAdvice, listChangedFields } from './changedFields.js';
 import { computeRecipeFields, type RecipeComputedFields } from './computedFields.js';
-import type { ContentItem, Review, StoredItem } from './contentTypes.js';
-import { assessFoodChange, updateAffectedRecipes } from './foodChanges.js';
+import type {
+  ContentItem,
+  ContentType,
+  EditableItem,
+  IncompleteItem,
+  ReviewState,
+} from './contentTypes.js';
+import { applyFoodChange, assessFoodChange, listFoodEffects } from './foodChanges.js';
 import { findItemIssues } from './itemChecks.js';
 import type { FieldIssue } from './publishingRules.js';
-import { storeItems } from './queries.js';
+import { changeItemId, storeItems } from './queries.js';
 import { loadRecipeFoods } from './recipeFoods.js';
+import { computeEffectsDigest, type SaveEffect } from './saveEffects.js';
 import type { FoodInput, RecipeInput } from './schemas.js';
+
+/** `resolve` closes a reviewer's change request. */
+export const REVIEW_ACTIONS = ['review', 'unreview', 'resolve'] as const;
 
 interface ItemChange extends Pick<ContentItem, 'type' | 'data' | 'status' | 'updatedAt'> {
   updatedBy: string;
-  stored: StoredItem | null;
-  marksReviewed: boolean;
-  /** Whether the published recipes that a food's change invalidates may become drafts. */
-  allowsUnpublishing: boolean;
+  stored: EditableItem | null;
+  reviewAction?: (typeof REVIEW_ACTIONS)[number];
+  /** The `computeEffectsDigest` of the effects that the editor confirmed. */
+  confirmedDigest?: string;
+  note?: string;
 }
 
 export type SaveResult =
   | { outcome: 'saved'; id: string }
   | { outcome: 'invalid'; issues: FieldIssue[] }
-  | { outcome: 'invalidatesRecipes'; invalidatedRecipes: StoredItem<'recipes'>[] };
+  | { outcome: 'unconfirmed'; effects: SaveEffect[] };
+
+const UNPUBLISH_ISSUE = {
+  path: 'status',
+  message: 'Parents’ logs depend on this, so it can’t become a draft again.',
+};
+
+/** Phones keep foods and allergens for their logs, and a draft would be removed from them. */
+export function canBeUnpublished(type: ContentType): boolean {
+  return type !== 'foods' && type !== 'allergens';
+}
 
 function isFoodChange(change: ItemChange): change is ItemChange & { data: FoodInput } {
   return change.type === 'foods';
@@ -34,11 +55,18 @@ function isEditedAfter({ stored, data }: ItemChange): boolean {
   return !stored || stored.isEdited || listChangedFields(stored.data, data).length > 0;
 }
 
-function resolveReview(change: ItemChange): Review | null {
-  const { stored, data, updatedAt, updatedBy } = change;
-  if (change.marksReviewed) return { reviewedAt: updatedAt.toISOString(), reviewedBy: updatedBy };
-  if (!stored) return null;
-  return hasChangedAdvice(stored.data, data) ? null : stored.review;
+function resolveReviewState(change: ItemChange): ReviewState {
+  const { stored, data, reviewAction, updatedAt, updatedBy } = change;
+  if (reviewAction === 'review') {
+    const review = { reviewedAt: updatedAt.toISOString(), reviewedBy: updatedBy };
+    return { review, changeRequest: null };
+  }
+  if (!stored) return { review: null, changeRequest: null };
+  const clearsReview = reviewAction === 'unreview' || hasChangedAdvice(stored.data, data);
+  return {
+    review: clearsReview ? null : stored.review,
+    changeRequest: reviewAction === 'resolve' ? null : stored.changeRequest,
+  };
 }
 
 async function resolveComputedFields(
@@ -50,28 +78,72 @@ async function resolveComputedFields(
   return computeRecipeFields(change.data, foods.all);
 }
 
+async function findChangeIssues(client: Queryable, change: ItemChange): Promise<FieldIssue[]> {
+  const { type, status, stored } = change;
+  const isUnpublishing = status === 'draft' && stored !== null && stored.status !== 'draft';
+  if (isUnpublishing && !canBeUnpublished(type)) return [UNPUBLISH_ISSUE];
+  return findItemIssues(client, change);
+}
+
 /**
  * Validates and stores an editor's change, and writes nothing unless the outcome is `saved`.
  * `client` must come from withContentRevision.
  */
 export async function saveItem(client: Queryable, change: ItemChange): Promise<SaveResult> {
-  const { type, data, status, updatedAt, updatedBy } = change;
-  const issues = await findItemIssues(client, change);
+  const { type, data, status, stored, note, updatedAt, updatedBy } = change;
+  const issues = await findChangeIssues(client, change);
   if (issues.length > 0) return { outcome: 'invalid', issues };
 
-  if (isFoodChange(change)) {
-    const impact = await assessFoodChange(client, change);
-    if (impact.invalidatedRecipes.length > 0 && !change.allowsUnpublishing) {
-      return { outcome: 'invalidatesRecipes', invalidatedRecipes: impact.invalidatedRecipes };
-    }
-    await updateAffectedRecipes(client, impact, { updatedAt, updatedBy });
+  const foodChange = isFoodChange(change) ? await assessFoodChange(client, change) : null;
+  const effects = foodChange ? listFoodEffects(foodChange) : [];
+  if (effects.length > 0 && computeEffectsDigest(effects) !== change.confirmedDigest) {
+    return { outcome: 'unconfirmed', effects };
   }
 
-  const computedFields = await resolveComputedFields(client, change);
-  const review = resolveReview(change);
-  const isEdited = isEditedAfter(change);
-  await storeItems(client, [
-    { type, data, computedFields, status, review, isEdited, updatedAt, updatedBy },
-  ]);
+  if (foodChange) await applyFoodChange(client, foodChange, { updatedAt, updatedBy });
+  if (stored && stored.id !== data.id) await changeItemId(client, stored, data.id);
+  const item: ContentItem = {
+    type,
+    data,
+    status,
+    updatedAt,
+    updatedBy,
+    isComplete: true,
+    isEdited: isEditedAfter(change),
+    computedFields: await resolveComputedFields(client, change),
+    ...resolveReviewState(change),
+  };
+  await storeItems(client, [item], note);
   return { outcome: 'saved', id: data.id };
+}
+
+type IncompleteChange = Omit<ItemChange, 'data'> & Pick<IncompleteItem, 'id' | 'data'>;
+
+/** Returns whether the item is on no phone, before or after the change, and needs no valid data. */
+export function canBeIncomplete(change: Omit<ItemChange, 'data'>): boolean {
+  const { stored, status, reviewAction } = change;
+  if (status === 'published' || reviewAction) return false;
+  return !stored?.isComplete || stored.status === 'draft';
+}
+
+/** Stores a half-filled form. `change` must pass `canBeIncomplete`. */
+export async function saveIncompleteItem(
+  client: Queryable,
+  { type, id, data, status, stored, note, updatedAt, updatedBy }: IncompleteChange,
+): Promise<SaveResult> {
+  const item: IncompleteItem = {
+    type,
+    id,
+    data,
+    status,
+    updatedAt,
+    updatedBy,
+    isComplete: false,
+    isEdited: true,
+    computedFields: null,
+    review: null,
+    changeRequest: stored?.changeRequest ?? null,
+  };
+  await storeItems(client, [item], note);
+  return { outcome: 'saved', id };
 }

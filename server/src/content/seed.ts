@@ -1,21 +1,19 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Pool } from 'pg';
 import type { Queryable } from '../db/pool.js';
+import { listChangedFields } from './changedFields.js';
 import { computeRecipeFields } from './computedFields.js';
 import {
   INPUT_SCHEMAS,
+  type Authorship,
   type ContentItem,
   type ContentLibrary,
   type ContentType,
+  type StoredItem,
 } from './contentTypes.js';
 import { releaseUnusedRevision, withContentRevision } from './counter.js';
-import { findRecipeIssues } from './publishingRules.js';
-import {
-  listItems,
-  listItemsWithoutDefaults,
-  storeItems,
-  updateComputedFields,
-} from './queries.js';
+import { assessRecipes, propagateAllergenChange, updateAffectedRecipes } from './foodChanges.js';
+import { listItems, listItemsWithoutDefaults, storeItems } from './queries.js';
 import { loadRecipeFoods } from './recipeFoods.js';
 import { buildStarterItem, mergeStarterItem } from './starterItems.js';
 
@@ -57,7 +55,7 @@ async function planChanges(
   { type, library, now }: { type: ContentType; library: ContentLibrary; now: Date },
 ): Promise<SeedPlan> {
   const storedItems = await listItemsWithoutDefaults(client, type);
-  const storedItemsById = new Map(storedItems.map((item) => [item.data.id, item]));
+  const storedItemsById = new Map(storedItems.map((item) => [item.id, item]));
   const plan: SeedPlan = { addedItems: [], updatedItems: [], skippedItems: [] };
 
   for (const input of library[type]) {
@@ -67,24 +65,32 @@ async function planChanges(
       plan.addedItems.push(buildStarterItem(type, starter, now));
       continue;
     }
+    if (!stored.isComplete) {
+      const fields = listChangedFields(stored.data, starter);
+      plan.skippedItems.push({ type, id: starter.id, fields });
+      continue;
+    }
     const { item, skippedFields } = mergeStarterItem(stored, starter);
     if (item.isEdited) plan.skippedItems.push({ type, id: starter.id, fields: skippedFields });
     if (!isDeepStrictEqual(item, stored)) {
-      plan.updatedItems.push(item.isEdited ? item : { ...item, updatedAt: now, updatedBy: null });
+      plan.updatedItems.push({ ...item, updatedAt: now, updatedBy: null });
     }
   }
   return plan;
 }
 
-function isRecipe(item: ContentItem): item is ContentItem<'recipes'> {
-  return item.type === 'recipes';
+/** An edited recipe can link an incomplete food, and is left to `revalidateRecipes`. */
+function isStarterRecipe(item: ContentItem): item is ContentItem<'recipes'> {
+  return item.type === 'recipes' && !item.isEdited;
 }
 
 async function addComputedFields(client: Queryable, items: ContentItem[]): Promise<ContentItem[]> {
-  const recipeInputs = items.filter(isRecipe).map((recipe) => recipe.data);
+  const recipeInputs = items.filter(isStarterRecipe).map((recipe) => recipe.data);
   const foods = await loadRecipeFoods(client, recipeInputs);
   return items.map((item) =>
-    isRecipe(item) ? { ...item, computedFields: computeRecipeFields(item.data, foods.all) } : item,
+    isStarterRecipe(item)
+      ? { ...item, computedFields: computeRecipeFields(item.data, foods.all) }
+      : item,
   );
 }
 
@@ -92,25 +98,27 @@ async function addComputedFields(client: Queryable, items: ContentItem[]): Promi
  * Applies the stored foods to every recipe, editors' own included. Returns the ids of those that
  * became drafts.
  */
-async function revalidateRecipes(client: Queryable): Promise<string[]> {
+async function revalidateRecipes(client: Queryable, authorship: Authorship): Promise<string[]> {
   const recipes = await listItems(client, 'recipes');
   const recipeInputs = recipes.map((recipe) => recipe.data);
   const foods = await loadRecipeFoods(client, recipeInputs);
+  const assessment = assessRecipes(recipes, foods);
+  await updateAffectedRecipes(client, assessment, authorship);
+  return assessment.invalidatedRecipes.map(({ id }) => id);
+}
 
-  const invalidRecipes = recipes
-    .filter((recipe) => recipe.status === 'published')
-    .filter((recipe) => findRecipeIssues(recipe.data, foods.published).length > 0);
-  await storeItems(
-    client,
-    invalidRecipes.map((recipe) => ({ ...recipe, status: 'draft' })),
-  );
-  for (const recipe of recipes) {
-    const computedFields = computeRecipeFields(recipe.data, foods.all);
-    if (!isDeepStrictEqual(computedFields, recipe.computedFields)) {
-      await updateComputedFields(client, recipe.data.id, computedFields);
-    }
+async function propagateAllergenChanges(
+  client: Queryable,
+  previousFoods: StoredItem<'foods'>[],
+  authorship: Authorship,
+): Promise<void> {
+  const previousFoodsById = new Map(previousFoods.map(({ id, data }) => [id, data]));
+  for (const { id, data: food } of await listItems(client, 'foods', [
+    ...previousFoodsById.keys(),
+  ])) {
+    const previousFood = previousFoodsById.get(id);
+    await propagateAllergenChange(client, { food, previousFood }, authorship);
   }
-  return invalidRecipes.map((recipe) => recipe.data.id);
 }
 
 async function applyLibrary(
@@ -118,6 +126,8 @@ async function applyLibrary(
   library: ContentLibrary,
   now: Date,
 ): Promise<SeedResult> {
+  const authorship = { updatedAt: now, updatedBy: null };
+  const previousFoods = await listItems(client, 'foods');
   const plans: SeedPlan[] = [];
   for (const type of SEEDING_ORDER) {
     const plan = await planChanges(client, { type, library, now });
@@ -125,11 +135,12 @@ async function applyLibrary(
     await storeItems(client, items);
     plans.push(plan);
   }
+  await propagateAllergenChanges(client, previousFoods, authorship);
   return {
     addedCount: plans.flatMap((plan) => plan.addedItems).length,
     updatedCount: plans.flatMap((plan) => plan.updatedItems).length,
     skippedItems: plans.flatMap((plan) => plan.skippedItems),
-    unpublishedRecipeIds: await revalidateRecipes(client),
+    unpublishedRecipeIds: await revalidateRecipes(client, authorship),
   };
 }
 

@@ -16,10 +16,12 @@ export function buildStarterItem(
 ): ContentItem {
   return {
     type,
+    isComplete: true,
     data: starter,
     computedFields: null,
     status: 'published',
     review: null,
+    changeRequest: null,
     isEdited: false,
     updatedAt: now,
     updatedBy: null,

@@ -23,7 +23,7 @@ it('finds the routes of every section', () => {
   const sections = new Set(staffRoutes.map(({ path }) => path.split('/')[2] ?? 'overview'));
 
   expect([...sections].join(' ')).toBe(
-    'overview questions staff tips articles recipes foods allergens health terms sign-out',
+    'overview questions review requests staff tips articles recipes foods allergens health terms sign-out',
   );
 });
 
@@ -70,6 +70,12 @@ it('does not accept a staff token in the parents’ API', async () => {
   const api = server.api.withHeaders({ Authorization: `Bearer ${token}` });
 
   expect((await api.get('/content/tips')).status).toBe(401);
+});
+
+it('lets no browser store a staff page', async () => {
+  const { headers } = await editor.send('/admin/questions');
+
+  expect(headers.get('Cache-Control')).toBe('no-store');
 });
 
 it('allows no inline or foreign script or style', async () => {

@@ -73,6 +73,53 @@ describe('the second of two editors', () => {
     });
   });
 
+  it.each<[string, FormChanges, FormChanges, object]>([
+    [
+      'different stages',
+      { 'servingByStage.1.0.text': 'First' },
+      { 'servingByStage.4.0.text': 'Second' },
+      { servingByStage: { 1: [{ text: 'First' }], 4: [{ text: 'Second' }] } },
+    ],
+    [
+      'different parts of one serving',
+      { 'servingByStage.1.0.text': 'First' },
+      { 'servingByStage.1.0.texture': 'puree' },
+      { servingByStage: { 1: [{ text: 'First', texture: 'puree' }] } },
+    ],
+    [
+      'different allergens',
+      { allergenIds: 'soy' },
+      { allergenIds: 'egg' },
+      { allergenIds: ['egg', 'soy'] },
+    ],
+    [
+      'different aliases',
+      { aliases: 'Nashi' },
+      { aliases: 'Bosc' },
+      { aliases: ['Nashi', 'Bosc'] },
+    ],
+  ])('keeps both edits of %s', async (_, first, second, expectedFood) => {
+    const page = await saveFromSameVersion(first, second);
+
+    await secondEditor.submit(page, { intent: 'save' });
+
+    expect(listTexts(page, '.conflicts')).toEqual([]);
+    expect(await pullItem(parent, 'foods', getItemId(page))).toMatchObject(expectedFood);
+  });
+
+  it('sees what the first editor changed', async () => {
+    const page = await saveFromSameVersion({ allergenIds: 'soy' }, {});
+
+    expect(listTexts(page, '[role=alert] :is(dt, ins)')).toEqual(['Allergens', 'Soy']);
+  });
+
+  it('saves at once if the first only reviewed the item', async () => {
+    const page = await saveFromSameVersion({ intent: 'review' }, { chokingNote: 'Second' });
+
+    const food = await pullItem(parent, 'foods', getItemId(page));
+    expect(food).toMatchObject({ chokingNote: 'Second', reviewedAt: null });
+  });
+
   it('cannot mark as reviewed a text that they have not seen', async () => {
     const page = await saveFromSameVersion({ chokingNote: 'Unseen' }, { intent: 'review' });
 

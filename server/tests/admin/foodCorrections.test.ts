@@ -26,8 +26,7 @@ async function publishFoodWithRecipe(): Promise<{ food: FoodInput; recipe: Recip
 }
 
 function confirmUnpublishing(page: AdminPage): Promise<AdminPage> {
-  const button = page.$('[role=alert] button');
-  return editor.submit(page, { intent: String(button.attr('value')) }, button.attr('formaction'));
+  return editor.pressButton(page, 'Continue and unpublish');
 }
 
 describe('correcting a food’s allergens', () => {
@@ -75,6 +74,35 @@ describe('raising a food’s age past a recipe’s stage', () => {
 
     expect((await pullContent(parent, 'recipes', cursor)).removedIds).toEqual([recipe.id]);
     expect(await pullItem(parent, 'foods', food.id)).toMatchObject({ minAgeMonths: 9 });
+  });
+});
+
+describe('a confirmation', () => {
+  it('is asked again after a second change of age that affects more recipes', async () => {
+    const { food, recipe } = await publishFoodWithRecipe();
+    const servingNoteByStage = { ...recipe.servingNoteByStage, 2: null };
+    const stew = buildRecipe([food], { title: 'Stew', stage: 3, servingNoteByStage });
+    await publishItems(server, { recipes: [stew] });
+    const firstPage = await editor.edit(`/admin/foods/${food.id}`, WAIT_UNTIL_9_MONTHS);
+
+    const page = await editor.pressButton(firstPage, 'Continue and unpublish 1 recipe', {
+      minAgeMonths: '12',
+      'servingByStage.3': '0',
+    });
+
+    expect(listTexts(page, '[role=alert] button')).toEqual(['Continue and unpublish 2 recipes']);
+    expect(await pullItem(parent, 'recipes', recipe.id)).toMatchObject({ title: 'Porridge' });
+  });
+
+  it('does not hold for the same number of other recipes', async () => {
+    const { food, recipe } = await publishFoodWithRecipe();
+    const firstPage = await editor.edit(`/admin/foods/${food.id}`, WAIT_UNTIL_9_MONTHS);
+    await editor.edit(`/admin/recipes/${recipe.id}`, { intent: 'archive' });
+    await publishItems(server, { recipes: [buildRecipe([food], { title: 'Stew' })] });
+
+    const page = await confirmUnpublishing(firstPage);
+
+    expect([page.status, listTexts(page, '[role=alert] li')]).toEqual([409, ['Stew']]);
   });
 });
 

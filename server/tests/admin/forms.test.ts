@@ -85,15 +85,14 @@ describe('an invalid form', () => {
     ]);
   });
 
-  it('rejects a draft that links an unknown food', async () => {
-    const newRecipePage = { ...(await openRecipe()), path: '/admin/recipes/new' };
+  it('names a linked food that does not exist', async () => {
+    const values = { 'ingredients.0.foodId': 'Yoghurt!', intent: 'save' };
 
-    const page = await editor.submit(newRecipePage, {
-      'ingredients.0.foodId': 'x',
-      intent: 'save',
-    });
+    const page = await editor.submit(await openRecipe(), values);
 
-    expect(listTexts(page, '.field-error')).toEqual(['Choose a food from the list.']);
+    expect(listTexts(page, '.field-error')).toEqual([
+      '“Yoghurt!” isn’t in the library. Choose another food from the list.',
+    ]);
   });
 });
 

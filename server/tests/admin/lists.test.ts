@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { publishItems } from '../support/content.js';
-import { buildArticle, buildFood, buildRecipe, buildTip } from '../support/contentFactories.js';
+import {
+  buildArticle,
+  buildFood,
+  buildHealthInfo,
+  buildRecipe,
+  buildTip,
+} from '../support/contentFactories.js';
 import { listTexts, signInEditor } from '../support/editorClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -10,7 +16,13 @@ const editor = await signInEditor(server);
 const zucchini = buildFood({ name: 'Zucchini', aliases: ['Courgette'], group: 'vegetable' });
 const egg = buildFood({ name: 'Egg', aliases: ['Œuf'], group: 'protein' });
 await publishItems(server, {
-  foods: [zucchini, egg],
+  foods: [
+    zucchini,
+    egg,
+    buildFood({ name: 'Strawberry' }),
+    buildFood({ name: 'Kiwi', generalNote: 'It stings like a strawberry.' }),
+  ],
+  health: [buildHealthInfo('Z91.010')],
   recipes: [
     buildRecipe([zucchini], { title: 'Green purée' }),
     buildRecipe([egg], { title: 'Flan' }),
@@ -18,7 +30,7 @@ await publishItems(server, {
   articles: [
     buildArticle({ id: 'cups', title: 'Cups', stage: 2, premium: true }),
     buildArticle({ id: 'iron', title: 'Iron' }),
-    buildArticle({ id: 'salt', title: 'Salt' }),
+    buildArticle({ id: 'salt', title: 'Salt', body: '## Also\n\nHoney must wait.' }),
   ],
   tips: Array.from({ length: 510 }, (_, dayIndex) => buildTip({ dayIndex, body: `${dayIndex}` })),
 });
@@ -31,6 +43,12 @@ describe('search and filters', () => {
     ['foods?search=+COURG+', ['Zucchini']],
     ['foods?search=oeuf', ['Egg']],
     ['foods?search=%25%27%5C%00', []],
+    ['foods?search=berry', ['Strawberry']],
+    ['foods?search=strawberry', ['Strawberry', 'Kiwi']],
+    ['foods?search=dietitian', []],
+    ['articles?search=honey', ['Salt']],
+    ['health?search=Z91', ['Food allergy']],
+    ['health?search=z91.010', ['Food allergy']],
     ['foods?category=protein', ['Egg']],
     ['recipes?search=PUREE', ['Green purée']],
     ['recipes?search=zucchini+green', ['Green purée']],
@@ -47,7 +65,7 @@ describe('search and filters', () => {
 
   it.each([
     ['foods?search=durian', 'No foods match'],
-    ['health', 'No health summaries yet'],
+    ['terms', 'No label terms yet'],
   ])('%s says "%s"', async (path, expectedTitle) => {
     const page = await editor.open(`/admin/${path}`);
 
@@ -81,7 +99,8 @@ describe('the overview', () => {
     expect(listTexts(page, '.statistic')).toEqual([
       '0 Open questions',
       '1 Drafts',
-      '516 Awaiting review',
+      '519 Awaiting review',
+      '0 Change requests',
     ]);
   });
 

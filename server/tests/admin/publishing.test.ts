@@ -37,7 +37,7 @@ await publishItems(server, {
 /** Submits a new item's form with the values of the type's sample item and `changes`. */
 async function createItem(type: string, changes: FormChanges): Promise<AdminPage> {
   const page = await editor.open(`/admin/${type}/${type === 'health' ? 'Z91.012' : 'sample'}`);
-  return editor.submit({ ...page, path: `/admin/${type}/new` }, changes);
+  return editor.submit({ ...page, path: `/admin/${type}/new` }, { ...changes, itemId: [] });
 }
 
 describe('a draft', () => {
@@ -129,6 +129,56 @@ describe('publishing', () => {
   });
 });
 
+describe('the form of a new item, submitted again', () => {
+  async function publishTip(body: string): Promise<AdminPage> {
+    const form = await editor.open('/admin/tips/new');
+    await editor.pressButton(form, 'Publish', { body, stage: '2' });
+    return form;
+  }
+
+  async function pullTipTexts(prefix: string) {
+    const { items } = await pullContent(parent, 'tips');
+    return items.map(({ body }) => body).filter((body) => body?.startsWith(prefix));
+  }
+
+  it('corrects the item that it created', async () => {
+    const form = await publishTip('Sit uprihgt.');
+
+    await editor.pressButton(form, 'Publish', { body: 'Sit upright.', stage: '2' });
+
+    expect(await pullTipTexts('Sit')).toEqual(['Sit upright.']);
+  });
+
+  it('sends parents nothing through "Save draft"', async () => {
+    const form = await publishTip('Stay close.');
+
+    const page = await editor.pressButton(form, 'Save draft', { body: 'Stay (TODO)', stage: '2' });
+
+    expect([page.status, await pullTipTexts('Stay')]).toEqual([409, ['Stay close.']]);
+  });
+});
+
+describe('unpublishing', () => {
+  it('removes the item from phones and makes it a draft', async () => {
+    const published = await createItem('articles', { intent: 'publish' });
+    const { cursor } = await pullContent(parent, 'articles');
+
+    const page = await editor.pressButton(published, 'Unpublish article');
+
+    expect(listTexts(page, '.status-card .badge')).toEqual(['Draft']);
+    expect((await pullContent(parent, 'articles', cursor)).removedIds).toEqual([getItemId(page)]);
+  });
+
+  it.each(['foods/honey', 'allergens/egg', 'health/Z91.012'])(
+    'is rejected for %s',
+    async (path) => {
+      const page = await editor.edit(`/admin/${path}`, { intent: 'unpublish' });
+
+      expect([page.status, listTexts(page, '.status-card .badge')]).toEqual([422, ['Published']]);
+    },
+  );
+});
+
 describe('a published item', () => {
   it('says that parents will see a saved change', async () => {
     const page = await editor.edit('/admin/tips/sample', { intent: 'save' });
@@ -174,6 +224,12 @@ describe('a review', () => {
     const page = await createReviewedArticle();
 
     expect(page.$('.review-panel').text()).toContain(`By ${editor.email} on Jan 9, 2027`);
+  });
+
+  it('can be undone', async () => {
+    const page = await editor.pressButton(await createReviewedArticle(), 'Undo review');
+
+    expect(await pullItem(parent, 'articles', getItemId(page))).toMatchObject({ reviewedAt: null });
   });
 
   it('reaches phones as a time without the editor', async () => {

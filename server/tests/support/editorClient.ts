@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { load, type CheerioAPI } from 'cheerio';
 import { addStaffMember } from '../../src/staff/queries.js';
 import { generateEmail } from './accounts.js';
@@ -24,6 +25,15 @@ export function getFieldValue({ $ }: AdminPage, name: string): unknown {
 
 export function getItemId({ path }: AdminPage): string {
   return path.slice(path.lastIndexOf('/') + 1);
+}
+
+function applyChanges(encodedValues: string, changes: FormChanges): URLSearchParams {
+  const form = new URLSearchParams(encodedValues);
+  for (const [name, values] of Object.entries(changes)) {
+    form.delete(name);
+    for (const value of [values].flat()) form.append(name, value);
+  }
+  return form;
 }
 
 /** Uses the editor site as a browser without scripts does. */
@@ -60,13 +70,19 @@ export class EditorClient {
   }
 
   /** Submits the page's main form with its current values and `changes`. */
-  submit(page: AdminPage, changes: FormChanges, query = ''): Promise<AdminPage> {
-    const form = new URLSearchParams(page.$('form[data-editor]').serialize());
-    for (const [name, values] of Object.entries(changes)) {
-      form.delete(name);
-      for (const value of [values].flat()) form.append(name, value);
-    }
-    return this.open(page.path + query, form);
+  submit(page: AdminPage, changes: FormChanges): Promise<AdminPage> {
+    return this.open(page.path, applyChanges(page.$('form[data-editor]').serialize(), changes));
+  }
+
+  /** Submits the form of the first submit button whose label contains `label`. */
+  pressButton(page: AdminPage, label: string, changes: FormChanges = {}): Promise<AdminPage> {
+    const button = page.$(`button:not([type=button]):contains("${label}")`).first();
+    assert(button.length > 0, `label must name a button, received "${label}"`);
+    const form = button.closest('form');
+    const values = applyChanges(form.serialize(), changes);
+    const { name, value = '', formaction = '' } = button.attr() ?? {};
+    if (name) values.append(name, value);
+    return this.open(`${form.attr('action')}${formaction}`, values);
   }
 
   async edit(path: string, changes: FormChanges): Promise<AdminPage> {

@@ -20,12 +20,14 @@ async function listDataTables(pool: pg.Pool): Promise<string[]> {
   return rows.map(({ name }) => name);
 }
 
-/** Each 1.0 table has its primary key among its first three columns. */
+/** Each 1.0 table has its primary key among its first three columns. The search index is omitted. */
 async function readTables(pool: pg.Pool, tableNames: string[]): Promise<object> {
   const rowsByTable: Record<string, unknown[]> = {};
   for (const name of tableNames) {
-    const result = await pool.query(`SELECT * FROM ${pg.escapeIdentifier(name)} ORDER BY 1, 2, 3`);
-    rowsByTable[name] = result.rows;
+    const result = await pool.query<Record<string, unknown>>(
+      `SELECT * FROM ${pg.escapeIdentifier(name)} ORDER BY 1, 2, 3`,
+    );
+    rowsByTable[name] = result.rows.map(({ search_vector, ...row }) => row);
   }
   return rowsByTable;
 }

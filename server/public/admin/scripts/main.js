@@ -1,26 +1,33 @@
 // Every form also works without these enhancements, through full page loads.
 import { enhanceFields } from './fields.js';
+import { persistForm, restoreForm } from './history.js';
 import { enhancePreview } from './preview.js';
 import { enhanceRows } from './rows.js';
-import { guardSubmissions, guardUnsavedChanges } from './submission.js';
+import { guardSubmissions, guardUnsavedChanges, reportFailure } from './submission.js';
 
 const timestampFormat = new Intl.DateTimeFormat(undefined, {
   dateStyle: 'medium',
   timeStyle: 'short',
 });
 
-for (const time of document.querySelectorAll('time')) {
-  time.textContent = timestampFormat.format(new Date(time.dateTime));
-}
-
-for (const form of document.querySelectorAll('form[data-editor]')) {
+async function enhanceForm(form) {
+  const isItemForm = form.querySelector('#preview') !== null;
+  if (isItemForm) await reportFailure(() => restoreForm(form));
   enhanceFields(form);
   enhanceRows(form);
+  const hasUnsavedChanges = guardUnsavedChanges(form);
+  if (!isItemForm) return;
   enhancePreview(form);
-  guardUnsavedChanges(form);
+  persistForm(form, hasUnsavedChanges);
 }
 
 guardSubmissions();
+
+for (const form of document.querySelectorAll('form[data-editor]')) await enhanceForm(form);
+
+for (const time of document.querySelectorAll('time')) {
+  time.textContent = timestampFormat.format(new Date(time.dateTime));
+}
 
 // On a narrow screen the navigation scrolls sideways.
 const currentLink = document.querySelector('.navigation [aria-current]');

@@ -1,4 +1,4 @@
-import { fetchElement, reportFailure } from './submission.js';
+import { fetchElement, reportFailure, serializeForm } from './submission.js';
 
 const ROW_OFFSETS = { add: 0, remove: 0, up: -1, down: 1 };
 
@@ -17,7 +17,8 @@ async function runRowCommand(form, button) {
   // Text typed in the list during the request would be lost with it.
   list.inert = true;
   try {
-    const updatedList = await fetchElement(form, button, listId);
+    const values = serializeForm(form, button);
+    const updatedList = await fetchElement(form.action, values, `[id="${listId}"]`);
     list.replaceWith(updatedList);
     findFocusTarget(updatedList, action, Number(rowIndex)).focus();
     form.dispatchEvent(new Event('input'));

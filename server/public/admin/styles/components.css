@@ -5,6 +5,14 @@
   box-shadow: var(--shadow);
 }
 
+.card-heading {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.5rem 1rem;
+  align-items: center;
+  justify-content: space-between;
+}
+
 .button,
 .icon-button {
   display: inline-flex;

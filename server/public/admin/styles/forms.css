@@ -21,6 +21,10 @@
   .fields > [data-width='half'] {
     grid-column: span 3;
   }
+
+  .fields > [data-width='twoThirds'] {
+    grid-column: span 4;
+  }
 }
 
 @container (width <= 26rem) {
@@ -268,4 +272,20 @@ input[type='color'] {
 
 .picker-empty {
   grid-column: 1 / -1;
+}
+
+.section-links a {
+  display: grid;
+  place-items: center;
+  min-height: var(--control-height);
+  padding: 0 0.875rem;
+  border-radius: 1.5rem;
+  background: var(--gray-tint);
+  color: var(--text);
+  font-size: var(--caption-size);
+  text-decoration: none;
+  &:hover {
+    background: var(--coral-tint);
+    color: var(--coral-text);
+  }
 }

@@ -9,21 +9,52 @@
   gap: 1rem;
   margin-bottom: 1.25rem;
   & > .cluster > .button {
-    flex-grow: 1;
-  }
-
-  & > .cluster:empty {
-    display: none;
+    flex: 1 1 40%;
+    padding-inline: 0.5rem;
   }
 }
 
 .preview {
   display: grid;
-  gap: 0.75rem;
+  gap: 1rem;
   & > h3 {
     color: var(--heading);
     font-size: 1.375rem;
   }
+
+  & > h3 + .caption {
+    margin-top: -0.75rem;
+  }
+}
+
+.preview-section {
+  display: grid;
+  gap: 0.375rem;
+  &[data-tone] {
+    padding: 0.75rem 1rem;
+    border-radius: var(--control-radius);
+  }
+
+  & h4 {
+    font: 700 1rem var(--heading-font);
+  }
+
+  & .plain-text {
+    color: var(--text);
+  }
+}
+
+.preview-summary {
+  font-weight: 600;
+}
+
+.preview-variant {
+  display: grid;
+  gap: 0.75rem;
+  padding: 0.875rem 1rem;
+  border: 1px solid var(--border);
+  border-radius: var(--control-radius);
+  background: var(--surface-sunken);
 }
 
 .preview-hero {
@@ -65,9 +96,14 @@
   display: flex;
   gap: 0.75rem;
   align-items: center;
-  font-size: var(--caption-size);
   & .picture {
-    width: 3.5rem;
+    width: 4rem;
+  }
+
+  & strong {
+    display: block;
+    color: var(--muted);
+    font-size: var(--caption-size);
   }
 }
 

@@ -1,6 +1,6 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
+import { ALLERGEN_LABELS } from '../../content/labels.js';
 import type { AllergenId } from '../../content/vocabulary.js';
-import { ALLERGEN_LABELS } from '../labels.js';
 import { Badge } from './Badge.js';
 
 interface AllergenBadgesProps {

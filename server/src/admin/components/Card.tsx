@@ -2,17 +2,23 @@ import type { Child } from 'hono/jsx';
 import type { JSX } from 'hono/jsx/jsx-runtime';
 
 interface CardProps {
+  id?: string;
   title: string;
   description?: string;
+  /** Shown beside the title. */
+  accessory?: Child;
   children: Child;
 }
 
-export function Card({ title, description, children }: CardProps): JSX.Element {
+export function Card({ id, title, description, accessory, children }: CardProps): JSX.Element {
   return (
-    <section class="card stack">
-      <div>
-        <h2>{title}</h2>
-        {description && <p class="caption">{description}</p>}
+    <section id={id} class="card stack">
+      <div class="card-heading">
+        <div>
+          <h2>{title}</h2>
+          {description && <p class="caption">{description}</p>}
+        </div>
+        {accessory}
       </div>
       {children}
     </section>

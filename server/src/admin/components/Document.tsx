@@ -3,7 +3,17 @@ import type { JSX } from 'hono/jsx/jsx-runtime';
 import { getPictureUrl } from '../pictures.js';
 import { LOGO } from './Brand.js';
 
-const STYLESHEETS = ['theme', 'base', 'layout', 'components', 'lists', 'forms', 'rows', 'previews'];
+const STYLESHEETS = [
+  'theme',
+  'base',
+  'layout',
+  'components',
+  'lists',
+  'forms',
+  'rows',
+  'previews',
+  'review',
+];
 
 interface DocumentProps {
   title: string;

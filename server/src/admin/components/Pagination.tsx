@@ -1,7 +1,7 @@
 import { useRequestContext } from 'hono/jsx-renderer';
 import type { JSX } from 'hono/jsx/jsx-runtime';
+import { formatCount } from '../../content/labels.js';
 import { readQueryValues } from '../forms/formValues.js';
-import { formatCount } from '../labels.js';
 import { getCountLimit, getOffset, type Page } from '../paging.js';
 import { Icon } from './Icon.js';
 

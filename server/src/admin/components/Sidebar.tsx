@@ -1,8 +1,8 @@
 import type { Child } from 'hono/jsx';
 import { useRequestContext } from 'hono/jsx-renderer';
 import type { JSX } from 'hono/jsx/jsx-runtime';
+import { formatCount } from '../../content/labels.js';
 import { CONTENT_DEFINITIONS } from '../content/definitions/index.js';
-import { formatCount } from '../labels.js';
 import type { AdminEnv } from '../router.js';
 import { Badge } from './Badge.js';
 import { Brand } from './Brand.js';
@@ -28,8 +28,22 @@ function SectionLink({ section, icon, children }: SectionLinkProps): JSX.Element
   );
 }
 
+interface OpenCountProps {
+  count: number;
+}
+
+function OpenCount({ count }: OpenCountProps): JSX.Element | null {
+  if (count === 0) return null;
+  return (
+    <Badge tone="purple">
+      {formatCount(count)}
+      <span class="visually-hidden"> open</span>
+    </Badge>
+  );
+}
+
 export function Sidebar(): JSX.Element {
-  const { staffMember, openQuestionCount } = useRequestContext<AdminEnv>().var;
+  const { staffMember, openQuestionCount, changeRequestCount } = useRequestContext<AdminEnv>().var;
   return (
     <header class="sidebar">
       <div class="sidebar-content">
@@ -38,12 +52,14 @@ export function Sidebar(): JSX.Element {
           <SectionLink icon="home">Overview</SectionLink>
           <SectionLink section="questions" icon="chatbubble-ellipses">
             Questions
-            {openQuestionCount > 0 && (
-              <Badge tone="purple">
-                {formatCount(openQuestionCount)}
-                <span class="visually-hidden"> open</span>
-              </Badge>
-            )}
+            <OpenCount count={openQuestionCount} />
+          </SectionLink>
+          <SectionLink section="review" icon="checkmark-done-circle">
+            Review
+          </SectionLink>
+          <SectionLink section="requests" icon="flag">
+            Requests
+            <OpenCount count={changeRequestCount} />
           </SectionLink>
           <hr />
           {CONTENT_DEFINITIONS.map(({ type, icon, label }) => (

@@ -1,50 +1,34 @@
+import type { Child } from 'hono/jsx';
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import type { StoredItem } from '../../content/contentTypes.js';
-import { isOrderedType } from '../../content/ordering.js';
-import { Badge } from '../components/Badge.js';
+import type { EditableItem } from '../../content/contentTypes.js';
+import { Icon } from '../components/Icon.js';
 import { ItemRow } from '../components/ItemRow.js';
-import type { FormValues } from '../forms/fields.js';
-import { getItemPath, type ContentDefinition } from './definition.js';
-import { MoveControls } from './MoveControls.js';
-import { StatusBadge } from './StatusBadge.js';
+import { getItemPath, type ItemSummary } from './definition.js';
+import { DEFINITIONS_BY_TYPE } from './definitions/index.js';
 
-function ItemBadges({ data, status, review }: StoredItem): JSX.Element {
-  return (
-    <div class="cluster">
-      {'premium' in data && data.premium && (
-        <Badge tone="purple" icon="lock-closed">
-          Premium
-        </Badge>
-      )}
-      {review && (
-        <Badge tone="green" icon="shield-checkmark">
-          Reviewed
-        </Badge>
-      )}
-      {!review && status !== 'archived' && <Badge tone="gray">Awaiting review</Badge>}
-      <StatusBadge status={status} />
-    </div>
-  );
+function summarizeItem(item: EditableItem): ItemSummary {
+  if (item.isComplete) return DEFINITIONS_BY_TYPE[item.type].summarizeItem(item);
+  return { tile: <Icon name="create-outline" />, details: ['Some fields still need filling in'] };
 }
 
 interface ContentRowProps {
-  definition: ContentDefinition;
-  item: StoredItem;
-  query: FormValues;
+  item: EditableItem;
+  /** Defaults to the item's details. */
+  caption?: Child;
+  children?: Child;
 }
 
-export function ContentRow({ definition, item, query }: ContentRowProps): JSX.Element {
-  const { tile, details } = definition.summarizeItem(item);
+export function ContentRow({ item, caption, children }: ContentRowProps): JSX.Element {
+  const { tile, details } = summarizeItem(item);
   return (
     <ItemRow
       tile={tile}
-      tone={definition.tone}
+      tone={DEFINITIONS_BY_TYPE[item.type].tone}
       title={item.title}
-      href={getItemPath(item.type, item.data.id)}
-      caption={details.filter(Boolean).join(' · ')}
+      href={getItemPath(item)}
+      caption={caption ?? details.filter(Boolean).join(' · ')}
     >
-      <ItemBadges {...item} />
-      {isOrderedType(item.type) && <MoveControls item={item} query={query} />}
+      {children}
     </ItemRow>
   );
 }

@@ -1,29 +1,31 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import type { StoredItem } from '../../content/contentTypes.js';
 import type { FieldIssue } from '../../content/publishingRules.js';
-import { Card } from '../components/Card.js';
+import type { SaveEffect } from '../../content/saveEffects.js';
 import { Layout } from '../components/Layout.js';
 import { PageHeader } from '../components/PageHeader.js';
-import { FieldGrid } from '../forms/controls/FieldGrid.js';
 import { EditorForm } from '../forms/EditorForm.js';
 import { ErrorSummary } from '../forms/ErrorSummary.js';
 import type { FormValues } from '../forms/fields.js';
-import { getText } from '../forms/formValues.js';
-import type { FieldConflict } from '../forms/mergeEdits.js';
+import { HiddenValues } from '../forms/HiddenValues.js';
+import { ChangeRequestBanner } from './ChangeRequestBanner.js';
 import { ConflictBanner } from './ConflictBanner.js';
-import type { ItemForm } from './itemForm.js';
+import type { EditConflict } from './editConflicts.js';
+import { EffectsBanner } from './EffectsBanner.js';
+import { FormSections } from './FormSections.js';
+import { listBaselineEntries, type ItemForm } from './itemForm.js';
 import { PreviewPanel } from './PreviewPanel.js';
 import { SaveButtons } from './SaveButtons.js';
 import { StatusCard } from './StatusCard.js';
-import { UnpublishBanner } from './UnpublishBanner.js';
+import type { SaveIntent } from './submitItem.js';
 
 export interface EditState {
   itemForm: ItemForm;
   values: FormValues;
+  /** The intent of the submission that was not saved. */
+  intent?: SaveIntent;
   issues?: FieldIssue[];
-  /** Present when another editor saved first, even if no field conflicts. */
-  conflicts?: FieldConflict[];
-  invalidatedRecipes?: StoredItem<'recipes'>[];
+  conflict?: EditConflict;
+  effects?: SaveEffect[];
 }
 
 interface EditPageProps extends EditState {
@@ -36,34 +38,34 @@ function getPageTitle({ definition, stored }: ItemForm): string {
 }
 
 export function EditPage(props: EditPageProps): JSX.Element {
-  const { itemForm, values, issues = [], conflicts, invalidatedRecipes, preview } = props;
-  const { definition, stored, sections, fields } = itemForm;
+  const { itemForm, values, intent, issues = [], conflict, effects, preview } = props;
+  const { definition, stored, fields } = itemForm;
   const form = { values, issues };
   const title = getPageTitle(itemForm);
   const parent = { label: definition.label, href: `/admin/${definition.type}` };
   return (
     <Layout title={title}>
       <EditorForm>
-        <input type="hidden" name="version" value={getText(values, 'version')} />
-        <input type="hidden" name="baseline" value={getText(values, 'baseline')} />
+        <HiddenValues entries={listBaselineEntries(values)} />
         <PageHeader title={title} parent={parent}>
           <SaveButtons status={stored?.status ?? 'draft'} />
         </PageHeader>
         <ErrorSummary fields={fields} form={form} />
-        {stored && conflicts && <ConflictBanner stored={stored} conflicts={conflicts} />}
-        {invalidatedRecipes && (
-          <UnpublishBanner recipes={invalidatedRecipes} intent={getText(values, 'intent')} />
+        {stored && conflict && (
+          <ConflictBanner stored={stored} fields={fields} conflict={conflict} />
+        )}
+        {intent && effects && <EffectsBanner effects={effects} intent={intent} />}
+        {stored?.changeRequest && (
+          <ChangeRequestBanner request={stored.changeRequest}>
+            <button class="button" name="intent" value="resolve">
+              Save and send back to review
+            </button>
+          </ChangeRequestBanner>
         )}
         <div class="with-aside">
-          <div class="stack">
-            {sections.map((section) => (
-              <Card title={section.title} description={section.description}>
-                <FieldGrid fields={section.fields} form={form} />
-              </Card>
-            ))}
-          </div>
+          <FormSections fields={fields} form={form} />
           <div>
-            {stored && <StatusCard definition={definition} item={stored} />}
+            {stored && <StatusCard itemForm={itemForm} item={stored} />}
             <PreviewPanel>{preview}</PreviewPanel>
           </div>
         </div>

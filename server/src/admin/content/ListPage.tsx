@@ -1,5 +1,7 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import type { StoredItem } from '../../content/contentTypes.js';
+import type { EditableItem } from '../../content/contentTypes.js';
+import { REVIEW_STATE_LABELS, STATUS_LABELS } from '../../content/labels.js';
+import { isOrderedType } from '../../content/ordering.js';
 import { EmptyState } from '../components/EmptyState.js';
 import { Icon } from '../components/Icon.js';
 import { Layout } from '../components/Layout.js';
@@ -8,16 +10,17 @@ import { Pagination } from '../components/Pagination.js';
 import { Control } from '../forms/controls/Control.js';
 import { createFormState } from '../forms/controls/controlProps.js';
 import { listFieldNodes, type FieldNode, type FormValues } from '../forms/fields.js';
-import { STATUS_LABELS } from '../labels.js';
 import type { Page } from '../paging.js';
 import { ContentRow } from './ContentRow.js';
 import type { ContentDefinition } from './definition.js';
 import { createFilter } from './definitions/sharedFields.js';
+import { ItemBadges } from './ItemBadges.js';
+import { MoveControls } from './MoveControls.js';
 
 interface ListPageProps {
   definition: ContentDefinition;
   query: FormValues;
-  page: Page<StoredItem>;
+  page: Page<EditableItem>;
 }
 
 function listFilters(definition: ContentDefinition): FieldNode[] {
@@ -25,7 +28,7 @@ function listFilters(definition: ContentDefinition): FieldNode[] {
     search: { kind: 'text', label: `Search ${definition.label.toLowerCase()}` },
     ...definition.filters,
     status: createFilter('Status', STATUS_LABELS),
-    review: createFilter('Review', { pending: 'Awaiting review', reviewed: 'Reviewed' }),
+    review: createFilter('Review', REVIEW_STATE_LABELS),
   });
 }
 
@@ -62,7 +65,12 @@ function Results({ definition, query, page }: ListPageProps): JSX.Element {
     <>
       <ul class="items">
         {page.rows.map((item) => (
-          <ContentRow definition={definition} item={item} query={query} />
+          <ContentRow item={item}>
+            <ItemBadges item={item} />
+            {isOrderedType(item.type) && item.isComplete && (
+              <MoveControls item={item} query={query} />
+            )}
+          </ContentRow>
         ))}
       </ul>
       <Pagination page={page} />

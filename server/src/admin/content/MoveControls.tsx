@@ -11,8 +11,8 @@ interface MoveControlsProps {
   query: FormValues;
 }
 
-export function MoveControls({ item: { type, data }, query }: MoveControlsProps): JSX.Element {
-  const action = `${getItemPath(type, data.id)}/move?${query.toString()}`;
+export function MoveControls({ item, query }: MoveControlsProps): JSX.Element {
+  const action = `${getItemPath(item)}/move?${query.toString()}`;
   const positionField = (
     <label>
       <span class="field-label">New position, where 1 comes first</span>
@@ -28,13 +28,13 @@ export function MoveControls({ item: { type, data }, query }: MoveControlsProps)
             label={`Move ${direction}`}
             name="destination"
             value={direction}
-            autofocus={query.get('moved') === `${data.id}:${direction}`}
+            autofocus={query.get('moved') === `${item.id}:${direction}`}
           />
         ))}
       </form>
       <form method="post" action={action}>
         <ConfirmButton
-          id={`move-${data.id}`}
+          id={`move-${item.id}`}
           label="Move to…"
           question="Move to which position?"
           body={positionField}

@@ -1,6 +1,23 @@
 import type { PropsWithChildren } from 'hono/jsx';
 import type { JSX } from 'hono/jsx/jsx-runtime';
+import type { Queryable } from '../../db/pool.js';
 import { Banner } from '../components/Banner.js';
+import type { FormValues } from '../forms/fields.js';
+import { parseDraft, type ItemForm } from './itemForm.js';
+
+/** Renders what a parent reads. `values` may be incomplete or invalid. */
+export async function renderPreview(
+  client: Queryable,
+  itemForm: ItemForm,
+  values: FormValues,
+): Promise<JSX.Element> {
+  const { definition, stored } = itemForm;
+  return (
+    <div id="preview" class="preview">
+      {await definition.renderPreview(parseDraft(itemForm, values), { client, stored })}
+    </div>
+  );
+}
 
 export function PreviewPanel({ children }: PropsWithChildren): JSX.Element {
   return (
@@ -12,9 +29,7 @@ export function PreviewPanel({ children }: PropsWithChildren): JSX.Element {
           in another tab.
         </Banner>
       </div>
-      <div id="preview" class="preview">
-        {children}
-      </div>
+      {children}
       <button class="button" name="intent" value="preview">
         Update preview
       </button>

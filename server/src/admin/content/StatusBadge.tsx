@@ -1,7 +1,7 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import type { ContentStatus } from '../../content/contentTypes.js';
+import { STATUS_LABELS } from '../../content/labels.js';
 import { Badge, type Tone } from '../components/Badge.js';
-import { STATUS_LABELS } from '../labels.js';
 
 const STATUS_TONES: Record<ContentStatus, Tone> = {
   draft: 'blue',

@@ -1,74 +1,72 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import type { StoredItem } from '../../content/contentTypes.js';
+import type { EditableItem } from '../../content/contentTypes.js';
+import { formatAuthor } from '../../content/labels.js';
+import { canBeUnpublished } from '../../content/saveItem.js';
 import { ConfirmButton } from '../components/ConfirmButton.js';
 import { Facts } from '../components/Facts.js';
-import { Icon } from '../components/Icon.js';
 import { Timestamp } from '../components/Timestamp.js';
-import { ROLE_LABELS } from '../labels.js';
-import type { ContentDefinition } from './definition.js';
+import { getItemPath } from './definition.js';
+import type { ItemForm } from './itemForm.js';
+import { ReviewPanel } from './ReviewPanel.js';
 import { StatusBadge } from './StatusBadge.js';
 
-function ReviewPanel({ review, data }: StoredItem): JSX.Element {
-  const role = ROLE_LABELS[data.reviewerRole];
-  if (!review) {
-    return (
-      <div class="review-panel" data-tone="gray">
-        <strong>
-          <Icon name="time-outline" />
-          {role} review pending
-        </strong>
-        Marking it reviewed also saves this page.
-      </div>
-    );
-  }
+interface StatusCardProps {
+  itemForm: ItemForm;
+  item: EditableItem;
+}
+
+function WithdrawalButtons({ itemForm, item }: StatusCardProps): JSX.Element | null {
+  const { noun, withdrawalWarning } = itemForm.definition;
+  if (!withdrawalWarning || item.status === 'archived') return null;
+  const isPublished = item.status === 'published';
   return (
-    <div class="review-panel" data-tone="green">
-      <strong>
-        <Icon name="shield-checkmark" />
-        {role} review done
-      </strong>
-      <p>
-        By {review.reviewedBy} on <Timestamp instant={review.reviewedAt} />. Changing the text will
-        clear this.
-      </p>
-    </div>
+    <>
+      {isPublished && canBeUnpublished(item.type) && (
+        <ConfirmButton
+          id="unpublish"
+          label="Unpublish"
+          question={`Unpublish this ${noun}?`}
+          body={`${withdrawalWarning} You’ll find it in your drafts.`}
+        >
+          <button class="button primary" name="intent" value="unpublish">
+            Unpublish {noun}
+          </button>
+        </ConfirmButton>
+      )}
+      <ConfirmButton
+        id="archive"
+        label="Archive"
+        question={`Archive this ${noun}?`}
+        body={isPublished ? withdrawalWarning : 'You can still publish it later.'}
+      >
+        <button class="button primary" name="intent" value="archive">
+          Archive {noun}
+        </button>
+      </ConfirmButton>
+    </>
   );
 }
 
-interface StatusCardProps {
-  definition: ContentDefinition;
-  item: StoredItem;
-}
-
-export function StatusCard({ definition, item }: StatusCardProps): JSX.Element {
-  const { noun, archiveWarning } = definition;
+export function StatusCard({ itemForm, item }: StatusCardProps): JSX.Element {
   const valuesByLabel = {
     Status: <StatusBadge status={item.status} />,
     Saved: <Timestamp instant={item.updatedAt.toISOString()} />,
-    By: item.updatedBy ?? 'Starter library',
+    By: formatAuthor(item.updatedBy),
   };
   return (
     <section class="card stack status-card" aria-label="Status">
       <Facts valuesByLabel={valuesByLabel} />
-      <ReviewPanel {...item} />
+      <ReviewPanel itemForm={itemForm} item={item} />
       <div class="cluster">
-        {!item.review && (
-          <button class="button" name="intent" value="review">
-            Mark reviewed
+        {item.isComplete && (
+          <button class="button" name="intent" value={item.review ? 'unreview' : 'review'}>
+            {item.review ? 'Undo review' : 'Mark reviewed'}
           </button>
         )}
-        {archiveWarning && item.status !== 'archived' && (
-          <ConfirmButton
-            id="archive"
-            label="Archive"
-            question={`Archive this ${noun}?`}
-            body={item.status === 'published' ? archiveWarning : 'You can still publish it later.'}
-          >
-            <button class="button primary" name="intent" value="archive">
-              Archive {noun}
-            </button>
-          </ConfirmButton>
-        )}
+        <a class="button" href={`${getItemPath(item)}/history`}>
+          History
+        </a>
+        <WithdrawalButtons itemForm={itemForm} item={item} />
       </div>
     </section>
   );

@@ -1,14 +1,37 @@
 import type { Child } from 'hono/jsx';
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import type { ContentInputs, ContentType, StoredItem } from '../../content/contentTypes.js';
+import type {
+  ContentInputs,
+  ContentType,
+  EditableItem,
+  ItemKey,
+  StoredItem,
+} from '../../content/contentTypes.js';
 import type { Queryable } from '../../db/pool.js';
 import type { Tone } from '../components/Badge.js';
-import type { Fields, FormSection, FormValues } from '../forms/fields.js';
+import type { Fields, TextField } from '../forms/fields.js';
+import type { DraftOf, FieldsFor } from '../forms/schemaFields.js';
+
+/** The server assigns an item's id, and its list changes its position. */
+type EditedInput<Type extends ContentType> = Omit<ContentInputs[Type], 'id' | 'dayIndex' | 'order'>;
+
+/** The form of each type. A schema field without a matching control fails to compile. */
+export type ItemFields = {
+  [Type in ContentType]: FieldsFor<EditedInput<Type>> & { id?: TextField };
+};
+
+/** The parsed form of each type, which may be incomplete or invalid. */
+export type ItemDrafts = { [Type in ContentType]: DraftOf<EditedInput<Type>> };
 
 interface ItemContext<Type extends ContentType> {
   client: Queryable;
   /** Null for a new item. */
-  stored: StoredItem<Type> | null;
+  stored: EditableItem<Type> | null;
+}
+
+export interface ItemSummary {
+  tile: Child;
+  details: string[];
 }
 
 /** Everything that distinguishes one content type in the shared list, form and save code. */
@@ -23,20 +46,22 @@ export interface ContentDefinition<Type extends ContentType = ContentType> {
   /** The list's filters besides search, status and review. */
   filters: Fields;
   /** The values of a new item's form. Null for a type whose items are fixed. */
-  initialValues: object | null;
-  /** What archiving means for parents. Null for a type that cannot be archived. */
-  archiveWarning: string | null;
-  summarizeItem(item: StoredItem<Type>): { tile: Child; details: string[] };
-  loadSections(context: ItemContext<Type>): FormSection[] | Promise<FormSection[]>;
+  initialValues: Partial<ItemDrafts[Type]> | null;
+  /** What archiving or unpublishing means for parents. Null for a type that stays published. */
+  withdrawalWarning: string | null;
+  summarizeItem(item: StoredItem<Type>): ItemSummary;
+  loadFields(context: ItemContext<Type>): ItemFields[Type] | Promise<ItemFields[Type]>;
   /** Supplies the authored fields that the form leaves open. */
   deriveFields?(
-    values: FormValues,
+    draft: ItemDrafts[Type],
     context: ItemContext<Type>,
   ): Partial<ContentInputs[Type]> | Promise<Partial<ContentInputs[Type]>>;
-  /** `values` may be incomplete or invalid. */
-  renderPreview(values: FormValues, context: ItemContext<Type>): JSX.Element | Promise<JSX.Element>;
+  renderPreview(
+    draft: ItemDrafts[Type],
+    context: ItemContext<Type>,
+  ): JSX.Element | Promise<JSX.Element>;
 }
 
-export function getItemPath(type: ContentType, id: string): string {
+export function getItemPath({ type, id }: ItemKey): string {
   return `/admin/${type}/${id}`;
 }

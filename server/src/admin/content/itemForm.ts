@@ -1,70 +1,109 @@
+import { randomUUID } from 'node:crypto';
 import { HTTPException } from 'hono/http-exception';
-import type { ContentType, StoredItem } from '../../content/contentTypes.js';
-import { findItem } from '../../content/queries.js';
+import {
+  INPUT_SCHEMAS,
+  type ContentItem,
+  type ContentType,
+  type EditableItem,
+  type ItemData,
+} from '../../content/contentTypes.js';
+import type { HistoryEntry } from '../../content/historyQueries.js';
+import { fillFromDefaults } from '../../content/missingFields.js';
+import { findEditableItem } from '../../content/queries.js';
 import type { Queryable } from '../../db/pool.js';
-import { textSchema } from '../../http/schemas.js';
-import type { Fields, FormSection, FormValues } from '../forms/fields.js';
-import { decodeFormValues, getText, toFormValues } from '../forms/formValues.js';
-import { mergeEdits, type FieldConflict } from '../forms/mergeEdits.js';
+import { textSchema, uuidSchema } from '../../http/schemas.js';
+import { listFieldNodes, type Fields, type FormEntry, type FormValues } from '../forms/fields.js';
+import { parseFields, toFormValues } from '../forms/formValues.js';
+import { findLinkIssues } from '../forms/linkTargets.js';
+import { validateInput, type Validation } from '../forms/validation.js';
 import { readIdParameter, type AdminContext } from '../router.js';
-import type { ContentDefinition } from './definition.js';
+import type { ContentDefinition, ItemDrafts } from './definition.js';
 
 /** The form of one item, new or stored. */
 export interface ItemForm {
   definition: ContentDefinition;
-  stored: StoredItem | null;
-  sections: FormSection[];
-  /** The fields of all sections. */
+  stored: EditableItem | null;
   fields: Fields;
 }
+
+/** The hidden values that tell a save which item, and which state of it, the editor started from. */
+const BASELINE_NAMES = ['itemId', 'version', 'status'];
 
 export async function loadRequestedItem(
   c: AdminContext,
   client: Queryable,
   type: ContentType,
-): Promise<StoredItem> {
-  const item = await findItem(client, type, readIdParameter(c, textSchema));
+): Promise<EditableItem> {
+  const item = await findEditableItem(client, { type, id: readIdParameter(c, textSchema) });
   if (!item) throw new HTTPException(404);
   return item;
 }
 
-/** Loads the form of the item that the path's `:id` names, or a new item's for the id `new`. */
 export async function loadItemForm(
-  c: AdminContext,
   client: Queryable,
   definition: ContentDefinition,
+  stored: EditableItem | null,
 ): Promise<ItemForm> {
-  const isNew = c.req.param('id') === 'new' && definition.initialValues !== null;
-  const stored = isNew ? null : await loadRequestedItem(c, client, definition.type);
-  const sections = await definition.loadSections({ client, stored });
-  const fields = Object.fromEntries(sections.flatMap((section) => Object.entries(section.fields)));
-  return { definition, stored, sections, fields };
+  return { definition, stored, fields: await definition.loadFields({ client, stored }) };
 }
 
-/** Adds the hidden values that tell a later save which stored item the editor started from. */
-function addBaseline(values: FormValues, fields: Fields, stored: StoredItem): FormValues {
-  return new URLSearchParams([
-    ...values,
-    ['version', String(stored.version)],
-    ['baseline', toFormValues(fields, stored.data).toString()],
-  ]);
+export function listBaselineEntries(values: FormValues): FormEntry[] {
+  return [...values].filter(([name]) => BASELINE_NAMES.includes(name));
 }
 
+export function setBaseline(
+  values: FormValues,
+  { id, version, status }: Pick<EditableItem, 'id' | 'version' | 'status'>,
+): FormValues {
+  const entries = [...values].filter(([name]) => !BASELINE_NAMES.includes(name));
+  const baseline = { itemId: id, version: String(version), status };
+  return new URLSearchParams([...entries, ...Object.entries(baseline)]);
+}
+
+export function readNewItemId(values: FormValues): string {
+  return uuidSchema.safeParse(values.get('itemId')).data ?? randomUUID();
+}
+
+/** A new item's form holds the id and version of its first save, so a second save edits that item. */
 export function getInitialValues({ definition, stored, fields }: ItemForm): FormValues {
-  if (!stored) return toFormValues(fields, definition.initialValues ?? {});
-  return addBaseline(toFormValues(fields, stored.data), fields, stored);
+  const values = toFormValues(fields, stored?.data ?? definition.initialValues ?? {});
+  return setBaseline(values, stored ?? { id: randomUUID(), version: 1, status: 'draft' });
 }
 
-/** Merges a submission into the item that another editor has saved since the form was opened. */
-export function rebaseValues(
-  submitted: FormValues,
+export function getVersionValues(
   fields: Fields,
-  stored: StoredItem,
-): { values: FormValues; conflicts: FieldConflict[] } {
-  const { values, conflicts } = mergeEdits(fields, {
-    baseline: decodeFormValues(getText(submitted, 'baseline')),
-    stored: toFormValues(fields, stored.data),
-    submitted,
-  });
-  return { values: addBaseline(values, fields, stored), conflicts };
+  { type, data }: Pick<HistoryEntry, 'type' | 'data'>,
+): FormValues {
+  return toFormValues(fields, fillFromDefaults(data, INPUT_SCHEMAS[type]));
+}
+
+export function parseDraft({ fields }: ItemForm, values: FormValues): ItemDrafts[ContentType] {
+  // The fields are the type's ItemFields, which parse to its ItemDrafts.
+  return parseFields(fields, values) as ItemDrafts[ContentType];
+}
+
+/** Returns all authored fields, unvalidated. `id` applies unless the form has a field for it. */
+export async function readItemData(
+  client: Queryable,
+  itemForm: ItemForm,
+  { id, values }: { id: string; values: FormValues },
+): Promise<ItemData> {
+  const { definition, stored } = itemForm;
+  const draft = parseDraft(itemForm, values);
+  const derivedFields = await definition.deriveFields?.(draft, { client, stored });
+  return { ...stored?.data, id, ...draft, ...derivedFields };
+}
+
+export function validateItemData(
+  { definition, fields }: ItemForm,
+  data: ItemData,
+): Validation<ContentItem['data']> {
+  const input = validateInput<ContentItem['data']>(INPUT_SCHEMAS[definition.type], data);
+  const values = toFormValues(fields, data);
+  const linkIssues = listFieldNodes(fields).flatMap((node) => findLinkIssues(node, values));
+  if (linkIssues.length === 0) return input;
+  const otherIssues = (input.isValid ? [] : input.issues).filter(
+    (issue) => !linkIssues.some(({ path }) => path === issue.path),
+  );
+  return { isValid: false, issues: [...linkIssues, ...otherIssues] };
 }

@@ -1,5 +1,5 @@
-import type { ContentType, StoredItem } from '../../content/contentTypes.js';
-import { selectItems } from '../../content/queries.js';
+import type { ContentType, EditableItem } from '../../content/contentTypes.js';
+import { selectEditableItems } from '../../content/queries.js';
 import { getOnlyRow, type Queryable } from '../../db/pool.js';
 import type { FormValues } from '../forms/fields.js';
 import { getCountLimit, getOffset, PAGE_SIZE, pageNumberSchema, type Page } from '../paging.js';
@@ -15,25 +15,25 @@ const MATCHING_ITEMS = `
     AND ($4::text IS NULL OR stage::text = $4)
     AND ($5::text IS NULL OR category = $5)
     AND ($6::text IS NULL OR premium = ($6 = 'premium'))
-    AND CASE $7::text
-      WHEN 'pending' THEN reviewed_at IS NULL AND status <> 'archived'
-      WHEN 'reviewed' THEN reviewed_at IS NOT NULL
-      ELSE true
-    END`;
+    AND ($7::text IS NULL OR review_state = $7)`;
 
-/** `query` holds the filters and the page number. An empty filter matches everything. */
+/**
+ * `query` holds the filters and the page number. An empty filter matches everything. Items whose
+ * names match the search come before those that only mention it.
+ */
 export async function loadItemPage(
   client: Queryable,
   type: ContentType,
   query: FormValues,
-): Promise<Page<StoredItem>> {
+): Promise<Page<EditableItem>> {
   const pageNumber = pageNumberSchema.parse(query.get('page'));
   const parameters = [type, ...FILTER_NAMES.map((name) => query.get(name)?.trim() || null)];
   const [rows, countResult] = await Promise.all([
-    selectItems(
+    selectEditableItems(
       client,
       `${MATCHING_ITEMS}
-       ORDER BY sort_key, id
+       ORDER BY $2 IS NOT NULL AND ts_filter(search_vector, '{a}') @@ to_search_query($2) DESC,
+         sort_key, id
        LIMIT $8 OFFSET $9`,
       [...parameters, PAGE_SIZE, getOffset(pageNumber)],
     ),

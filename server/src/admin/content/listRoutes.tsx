@@ -34,7 +34,7 @@ export function createListRoutes(
 
   // The query string is that of the list to return to.
   router.post('/:id/move', async (c) => {
-    const { id } = (await loadRequestedItem(c, pool, type)).data;
+    const { id } = await loadRequestedItem(c, pool, type);
     const values = await readFormValues(c.req);
     const { success, data: destination } = destinationSchema.safeParse(values.get('destination'));
     if (!success) throw new HTTPException(400);

@@ -4,17 +4,11 @@ import { Banner } from '../components/Banner.js';
 import type { FormState } from './controls/controlProps.js';
 import {
   findAncestry,
+  formatFieldName,
   isWithinPath,
   listFieldNodes,
-  type FieldNode,
   type Fields,
 } from './fields.js';
-
-/** Omits the outermost label of a nested field: "Step 2" needs no "Steps" before it. */
-function formatFieldName(ancestry: FieldNode[]): string {
-  const nodes = ancestry.length > 1 ? ancestry.slice(1) : ancestry;
-  return nodes.map(({ field }) => field.label).join(' › ');
-}
 
 interface ErrorSummaryProps {
   fields: Fields;

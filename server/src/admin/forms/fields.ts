@@ -1,13 +1,23 @@
 import type { PictureSet } from '../pictures.js';
+import type { LinkTargets } from './linkTargets.js';
 
 /** Option labels by value, in display order. */
 export type Options = Readonly<Record<string, string>>;
+
+interface SectionHeading {
+  title: string;
+  description?: string;
+}
 
 interface FieldBase {
   label: string;
   hint?: string;
   /** The share of a row that the field takes on a wide screen. Defaults to the whole row. */
-  width?: 'sixth' | 'third' | 'half';
+  width?: 'sixth' | 'third' | 'half' | 'twoThirds';
+  /** Parses as null while nothing is entered. */
+  isNullable?: boolean;
+  /** Opens a card that holds this field and the following ones. */
+  startsSection?: SectionHeading;
 }
 
 export interface TextField extends FieldBase {
@@ -16,16 +26,25 @@ export interface TextField extends FieldBase {
   lineCount?: number;
   /** Shows a character counter. */
   maxLength?: number | null;
-  /** Parses empty text as null. */
-  isNullable?: boolean;
   inputMode?: 'email' | 'url' | 'numeric';
   autocomplete?: string;
   autofocus?: boolean;
 }
 
-interface ParsedTextField extends FieldBase {
-  /** `lines` parses to one string per line; `quantity` accepts fractions. */
-  kind: 'integer' | 'quantity' | 'lines';
+export interface NumberField extends FieldBase {
+  /** `quantity` accepts fractions. */
+  kind: 'integer' | 'quantity';
+}
+
+/** Parses to one string per line. */
+export interface LinesField extends FieldBase {
+  kind: 'lines';
+}
+
+/** Takes the name of another item, and parses to its id. */
+export interface LinkField extends FieldBase {
+  kind: 'link';
+  targets: LinkTargets;
 }
 
 export interface ChoiceField extends FieldBase {
@@ -36,8 +55,12 @@ export interface ChoiceField extends FieldBase {
   emptyLabel?: string;
 }
 
-interface SimpleField extends FieldBase {
-  kind: 'toggle' | 'color';
+export interface ToggleField extends FieldBase {
+  kind: 'toggle';
+}
+
+export interface ColorField extends FieldBase {
+  kind: 'color';
 }
 
 export interface PictureField extends FieldBase {
@@ -49,7 +72,7 @@ export interface PictureField extends FieldBase {
   optionColors?: ReadonlyMap<string, string>;
 }
 
-interface GroupField extends FieldBase {
+export interface GroupField extends FieldBase {
   kind: 'group';
   fields: Fields;
 }
@@ -61,14 +84,21 @@ export interface ListField extends FieldBase {
 }
 
 export type Field =
-  TextField | ParsedTextField | ChoiceField | SimpleField | PictureField | GroupField | ListField;
+  | TextField
+  | NumberField
+  | LinesField
+  | LinkField
+  | ChoiceField
+  | ToggleField
+  | ColorField
+  | PictureField
+  | GroupField
+  | ListField;
 
 /** Fields by the name of the property that they edit. */
 export type Fields = Record<string, Field>;
 
-export interface FormSection {
-  title: string;
-  description?: string;
+export interface FormSection extends SectionHeading {
   fields: Fields;
 }
 
@@ -81,6 +111,19 @@ export type FormValues = URLSearchParams;
 export interface FieldNode<FieldType extends Field = Field> {
   path: string;
   field: FieldType;
+}
+
+export type FormEntry = [path: string, text: string];
+
+export function listSections(fields: Fields): FormSection[] {
+  const sections: FormSection[] = [];
+  for (const [name, field] of Object.entries(fields)) {
+    if (field.startsSection) sections.push({ ...field.startsSection, fields: {} });
+    const section = sections.at(-1);
+    if (!section) throw new Error(`The first field must have startsSection, received "${name}"`);
+    section.fields[name] = field;
+  }
+  return sections;
 }
 
 export function listFieldNodes(fields: Fields, pathPrefix = ''): FieldNode[] {
@@ -106,4 +149,21 @@ export function isWithinPath(path: string, ancestorPath: string): boolean {
 export function findAncestry(nodes: FieldNode[], path: string, values: FormValues): FieldNode[] {
   const node = nodes.find((candidate) => isWithinPath(path, candidate.path));
   return node ? [node, ...findAncestry(listChildNodes(node, values), path, values)] : [];
+}
+
+/** Omits the outermost label of a nested field: "Step 2" needs no "Steps" before it. */
+export function formatFieldName(ancestry: FieldNode[]): string {
+  const nodes = ancestry.length > 1 ? ancestry.slice(1) : ancestry;
+  return nodes.map(({ field }) => field.label).join(' › ');
+}
+
+/** Returns the entries of the field at `sourcePath`, as they would be at `targetPath`. */
+export function copyEntries(
+  values: FormValues,
+  sourcePath: string,
+  targetPath: string,
+): FormEntry[] {
+  return [...values]
+    .filter(([path]) => isWithinPath(path, sourcePath))
+    .map(([path, text]) => [targetPath + path.slice(sourcePath.length), text]);
 }

@@ -1,15 +1,16 @@
 import type { HonoRequest } from 'hono';
 import { HTTPException } from 'hono/http-exception';
+import { PICTURE_IDS } from '../pictures.js';
 import {
   listChildNodes,
   type ChoiceField,
   type FieldNode,
   type Fields,
+  type FormEntry,
   type FormValues,
 } from './fields.js';
+import { findTargetId } from './linkTargets.js';
 import { parseQuantity } from './quantity.js';
-
-type FormEntry = [path: string, text: string];
 
 /** Normalizes line breaks and drops NUL characters, which PostgreSQL cannot store. */
 export function decodeFormValues(encodedValues: string): FormValues {
@@ -19,10 +20,13 @@ export function decodeFormValues(encodedValues: string): FormValues {
   );
 }
 
+export function hasFormBody(request: HonoRequest): boolean {
+  return request.header('Content-Type')?.startsWith('application/x-www-form-urlencoded') ?? false;
+}
+
 /** Refuses other content types, since the CSRF middleware checks only those of forms. */
 export async function readFormValues(request: HonoRequest): Promise<FormValues> {
-  const contentType = request.header('Content-Type');
-  if (!contentType?.startsWith('application/x-www-form-urlencoded')) throw new HTTPException(415);
+  if (!hasFormBody(request)) throw new HTTPException(415);
   return decodeFormValues(await request.text());
 }
 
@@ -35,7 +39,10 @@ export function getText(values: FormValues, path: string): string {
 }
 
 export function splitLines(text: string): string[] {
-  return text.split('\n').filter((line) => line.trim() !== '');
+  return text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter((line) => line !== '');
 }
 
 function serializeArray({ path, field }: FieldNode, elements: unknown[]): FormEntry[] {
@@ -69,12 +76,19 @@ export function toFormValues(fields: Fields, data: object): FormValues {
 }
 
 function parseChoice(field: ChoiceField, text: string): string | number | null {
-  if (text === '') return null;
+  if (!Object.hasOwn(field.options, text)) return null;
   return field.isNumeric ? Number(text) : text;
 }
 
-function parseField(node: FieldNode, values: FormValues): unknown {
+function isBlank(node: FieldNode, values: FormValues): boolean {
+  const isEmpty = getText(values, node.path).trim() === '';
+  return isEmpty && listChildNodes(node, values).every((child) => isBlank(child, values));
+}
+
+/** Equal values parse to the same JSON, however they were typed or ordered. */
+export function parseField(node: FieldNode, values: FormValues): unknown {
   const { path, field } = node;
+  if (field.isNullable && isBlank(node, values)) return null;
   const text = getText(values, path).trim();
   switch (field.kind) {
     case 'group':
@@ -82,9 +96,11 @@ function parseField(node: FieldNode, values: FormValues): unknown {
     case 'list':
       return listChildNodes(node, values).map((row) => parseField(row, values));
     case 'text':
-      return field.isNullable && text === '' ? null : text;
+      return text;
     case 'lines':
       return splitLines(text);
+    case 'link':
+      return findTargetId(field.targets, text) ?? text;
     case 'integer':
       return /^\d{1,9}$/.test(text) ? Number(text) : text;
     case 'quantity':
@@ -93,13 +109,19 @@ function parseField(node: FieldNode, values: FormValues): unknown {
     case 'radios':
       return parseChoice(field, text);
     case 'checkboxes':
-      return [...new Set(values.getAll(path))];
+      return Object.keys(field.options).filter((value) => values.has(path, value));
     case 'toggle':
       return values.has(path);
     case 'color':
+      return text.toUpperCase();
     case 'picture':
-      return text;
+      return PICTURE_IDS[field.pictureSet].find((id) => id === text) ?? null;
   }
+}
+
+/** Returns a string that is equal for equal values of the field. */
+export function getValueKey(node: FieldNode, values: FormValues): string {
+  return JSON.stringify(parseField(node, values));
 }
 
 /** Text that does not convert to its field's type stays text, for the schema to refuse. */

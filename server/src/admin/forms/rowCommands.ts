@@ -1,5 +1,6 @@
 import { HTTPException } from 'hono/http-exception';
 import {
+  copyEntries,
   findAncestry,
   isWithinPath,
   listChildNodes,
@@ -36,14 +37,11 @@ export function applyRowCommand(fields: Fields, values: FormValues, command: str
 
   const rowCount = listChildNodes(list, values).length;
   const sourceIndexes = rearrangeIndexes(rowCount, action, Number(rowIndex));
-  const entries = [...values];
-  const result = new URLSearchParams(entries.filter(([path]) => !isWithinPath(path, listPath)));
-  result.set(listPath, String(sourceIndexes.length));
-  for (const [index, sourceIndex] of sourceIndexes.entries()) {
-    const sourcePath = `${listPath}.${sourceIndex}`;
-    for (const [path, text] of entries.filter(([path]) => isWithinPath(path, sourcePath))) {
-      result.append(path.replace(sourcePath, `${listPath}.${index}`), text);
-    }
-  }
-  return result;
+  return new URLSearchParams([
+    ...[...values].filter(([path]) => !isWithinPath(path, listPath)),
+    [listPath, String(sourceIndexes.length)],
+    ...sourceIndexes.flatMap((sourceIndex, index) =>
+      copyEntries(values, `${listPath}.${sourceIndex}`, `${listPath}.${index}`),
+    ),
+  ]);
 }

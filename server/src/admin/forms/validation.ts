@@ -1,8 +1,9 @@
 import type { z } from '@hono/zod-openapi';
+import { formatCount } from '../../content/labels.js';
 import type { FieldIssue } from '../../content/publishingRules.js';
-import { formatCount } from '../labels.js';
 
-type Validation<Data> = { isValid: true; data: Data } | { isValid: false; issues: FieldIssue[] };
+export type Validation<Data> =
+  { isValid: true; data: Data } | { isValid: false; issues: FieldIssue[] };
 
 const CHOICE_REQUIRED_MESSAGE = 'Choose one.';
 

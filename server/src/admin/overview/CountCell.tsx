@@ -1,5 +1,5 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import { formatCount } from '../labels.js';
+import { formatCount } from '../../content/labels.js';
 
 interface CountCellProps {
   count: number;

@@ -1,7 +1,7 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import type { ContentType } from '../../content/contentTypes.js';
+import { formatIdentifier } from '../../content/labels.js';
 import { STAGES } from '../../content/vocabulary.js';
-import { formatIdentifier } from '../labels.js';
 import { CountCell } from './CountCell.js';
 import { countItems, type ItemGroup } from './queries.js';
 

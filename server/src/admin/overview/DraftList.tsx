@@ -1,13 +1,12 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import type { StoredItem } from '../../content/contentTypes.js';
+import type { EditableItem } from '../../content/contentTypes.js';
+import { formatIdentifier } from '../../content/labels.js';
 import { EmptyState } from '../components/EmptyState.js';
-import { ItemRow } from '../components/ItemRow.js';
 import { Timestamp } from '../components/Timestamp.js';
-import { getItemPath } from '../content/definition.js';
+import { ContentRow } from '../content/ContentRow.js';
 import { DEFINITIONS_BY_TYPE } from '../content/definitions/index.js';
-import { formatIdentifier } from '../labels.js';
 
-function DraftRow(draft: StoredItem): JSX.Element {
+function DraftRow(draft: EditableItem): JSX.Element {
   const definition = DEFINITIONS_BY_TYPE[draft.type];
   const caption = (
     <>
@@ -15,19 +14,11 @@ function DraftRow(draft: StoredItem): JSX.Element {
       <Timestamp instant={draft.updatedAt.toISOString()} />
     </>
   );
-  return (
-    <ItemRow
-      tile={definition.summarizeItem(draft).tile}
-      tone={definition.tone}
-      title={draft.title}
-      href={getItemPath(draft.type, draft.data.id)}
-      caption={caption}
-    />
-  );
+  return <ContentRow item={draft} caption={caption} />;
 }
 
 interface DraftListProps {
-  drafts: StoredItem[];
+  drafts: EditableItem[];
 }
 
 export function DraftList({ drafts }: DraftListProps): JSX.Element {

@@ -1,5 +1,5 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import type { StoredItem } from '../../content/contentTypes.js';
+import type { EditableItem } from '../../content/contentTypes.js';
 import { Card } from '../components/Card.js';
 import { Layout } from '../components/Layout.js';
 import { PageHeader } from '../components/PageHeader.js';
@@ -13,7 +13,7 @@ import { Statistics } from './Statistics.js';
 
 interface OverviewPageProps {
   groups: ItemGroup[];
-  drafts: StoredItem[];
+  drafts: EditableItem[];
   questions: InboxQuestion[];
 }
 

@@ -1,8 +1,8 @@
 import { useRequestContext } from 'hono/jsx-renderer';
 import type { JSX } from 'hono/jsx/jsx-runtime';
+import { formatCount } from '../../content/labels.js';
 import type { Tone } from '../components/Badge.js';
 import { Picture } from '../components/Picture.js';
-import { formatCount } from '../labels.js';
 import type { AdminEnv } from '../router.js';
 import { countItems, type ItemGroup } from './queries.js';
 
@@ -30,11 +30,12 @@ interface StatisticsProps {
 }
 
 export function Statistics({ groups }: StatisticsProps): JSX.Element {
+  const { openQuestionCount, changeRequestCount } = useRequestContext<AdminEnv>().var;
   return (
     <div class="statistics">
       <Statistic
         label="Open questions"
-        count={useRequestContext<AdminEnv>().var.openQuestionCount}
+        count={openQuestionCount}
         href="/admin/questions"
         tone="purple"
         pictureId="stethoscope"
@@ -49,9 +50,16 @@ export function Statistics({ groups }: StatisticsProps): JSX.Element {
       <Statistic
         label="Awaiting review"
         count={countItems(groups, (group) => group.isAwaitingReview)}
-        href="#library"
+        href="/admin/review"
         tone="coral"
         pictureId="magnifying_glass"
+      />
+      <Statistic
+        label="Change requests"
+        count={changeRequestCount}
+        href="/admin/requests"
+        tone="green"
+        pictureId="adhesive_bandage"
       />
     </div>
   );

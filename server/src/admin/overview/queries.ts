@@ -1,5 +1,5 @@
-import type { ContentStatus, ContentType, StoredItem } from '../../content/contentTypes.js';
-import { selectItems } from '../../content/queries.js';
+import type { ContentStatus, ContentType, EditableItem } from '../../content/contentTypes.js';
+import { selectEditableItems } from '../../content/queries.js';
 import type { Stage } from '../../content/vocabulary.js';
 import type { Queryable } from '../../db/pool.js';
 
@@ -15,7 +15,7 @@ export interface ItemGroup {
 export async function listItemGroups(client: Queryable): Promise<ItemGroup[]> {
   const { rows } = await client.query<ItemGroup>(
     `SELECT type, status, stage, premium,
-       reviewed_at IS NULL AND status <> 'archived' AS "isAwaitingReview", count(*) AS "itemCount"
+       review_state IS NOT DISTINCT FROM 'pending' AS "isAwaitingReview", count(*) AS "itemCount"
      FROM content_items
      GROUP BY type, status, stage, premium, "isAwaitingReview"`,
   );
@@ -26,8 +26,8 @@ export function countItems(groups: ItemGroup[], isIncluded: (group: ItemGroup) =
   return groups.filter(isIncluded).reduce((total, group) => total + group.itemCount, 0);
 }
 
-export function listLatestDrafts(client: Queryable, limit: number): Promise<StoredItem[]> {
-  return selectItems(
+export function listLatestDrafts(client: Queryable, limit: number): Promise<EditableItem[]> {
+  return selectEditableItems(
     client,
     `FROM content_items
      WHERE status = 'draft'

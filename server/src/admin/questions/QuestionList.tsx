@@ -1,10 +1,10 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
+import { ROLE_LABELS } from '../../content/labels.js';
 import { Badge } from '../components/Badge.js';
 import { EmptyState } from '../components/EmptyState.js';
 import { ItemRow } from '../components/ItemRow.js';
 import { Picture } from '../components/Picture.js';
 import { Timestamp } from '../components/Timestamp.js';
-import { ROLE_LABELS } from '../labels.js';
 import { summarizeBaby } from './babyProfile.js';
 import type { InboxQuestion, InboxTab } from './queries.js';
 

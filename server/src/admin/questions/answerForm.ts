@@ -1,8 +1,8 @@
 import { z } from '@hono/zod-openapi';
+import { ROLE_LABELS } from '../../content/labels.js';
 import { createTextSchema } from '../../content/schemas.js';
 import { reviewerRoleSchema } from '../../content/vocabulary.js';
 import type { Fields } from '../forms/fields.js';
-import { ROLE_LABELS } from '../labels.js';
 
 export const answerSchema = z.object({
   answer: createTextSchema(4000),

@@ -1,4 +1,4 @@
-import { formatAllergens, formatNounCount } from '../labels.js';
+import { formatAllergens, formatNounCount } from '../../content/labels.js';
 import type { BabyProfile } from './queries.js';
 
 export const FEEDING_STYLE_LABELS: Record<BabyProfile['feedingStyle'], string> = {

@@ -1,5 +1,6 @@
 import type { Context, MiddlewareHandler } from 'hono';
 import { deleteCookie, getCookie, setCookie } from 'hono/cookie';
+import { HTTPException } from 'hono/http-exception';
 import type { Config } from '../../config.js';
 import type { Queryable } from '../../db/pool.js';
 import type { AppDependencies } from '../../dependencies.js';
@@ -31,13 +32,13 @@ export async function endSession(c: Context, client: Queryable): Promise<void> {
   if (token) await deleteStaffSession(client, token);
 }
 
-/** Sets `c.var.staffMember` from the session cookie, or redirects to the sign-in page. */
+/** Sets `c.var.staffMember` from the session cookie, or throws a 401. */
 export function requireStaffSession(dependencies: AppDependencies): MiddlewareHandler<AdminEnv> {
   const { pool, clock, config } = dependencies;
   return async (c, next) => {
     const token = getCookie(c, COOKIE_NAME);
     const staffMember = token && (await resumeStaffSession(pool, token, clock.now()));
-    if (!staffMember) return c.redirect(SIGN_IN_PATH, 303);
+    if (!staffMember) throw new HTTPException(401);
 
     c.set('staffMember', staffMember);
     setSessionCookie(c, token, config);

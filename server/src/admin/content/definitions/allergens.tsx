@@ -1,13 +1,16 @@
-import type { AllergenId } from '../../../content/vocabulary.js';
+import { listItems, listTitles } from '../../../content/queries.js';
+import { allergenIdSchema, type AllergenId } from '../../../content/vocabulary.js';
+import type { Queryable } from '../../../db/pool.js';
 import { Picture } from '../../components/Picture.js';
-import type { FormSection } from '../../forms/fields.js';
+import type { Options } from '../../forms/fields.js';
+import type { LinkTargets } from '../../forms/linkTargets.js';
 import type { PictureReference } from '../../pictures.js';
-import type { ContentDefinition } from '../definition.js';
+import type { ContentDefinition, ItemFields } from '../definition.js';
 import { AllergenPreview } from '../previews/AllergenPreview.js';
 import {
-  createFoodLinksField,
+  createLinkListField,
   DIET_FIELD,
-  loadItemOptions,
+  loadLinkTargets,
   MIN_AGE_FIELD,
   REVIEWER_ROLE_FIELD,
 } from './sharedFields.js';
@@ -24,14 +27,52 @@ const ALLERGEN_PICTURES: Record<AllergenId, PictureReference> = {
   shellfish: { id: 'shrimp' },
 };
 
-const INTRODUCTION_SECTION: FormSection = {
-  title: 'Introducing it',
-  fields: {
-    howTo: { kind: 'text', label: 'Steps', hint: 'One step per line.', lineCount: 8 },
+/** Marks the summaries that are not published. */
+async function loadSummaryOptions(client: Queryable): Promise<Options> {
+  const summaries = await listTitles(client, 'health');
+  return Object.fromEntries(
+    summaries.map(({ id, title, status }) => [
+      id,
+      status === 'published' ? title : `${title} (${status})`,
+    ]),
+  );
+}
+
+function createFields(summaryOptions: Options, targets: LinkTargets): ItemFields['allergens'] {
+  return {
+    name: { startsSection: { title: 'Basics' }, kind: 'text', label: 'Name', width: 'half' },
+    minAgeMonths: MIN_AGE_FIELD,
+    diet: DIET_FIELD,
+    conditionCode: {
+      kind: 'select',
+      label: 'Health summary',
+      hint: 'Parents can open it after a reaction.',
+      options: summaryOptions,
+      width: 'half',
+    },
+    howTo: {
+      startsSection: { title: 'Introducing it' },
+      kind: 'text',
+      label: 'Steps',
+      hint: 'One step per line.',
+      lineCount: 8,
+    },
     startAmount: { kind: 'text', label: 'Starting amount', lineCount: 2 },
     maintenanceInstructions: { kind: 'text', label: 'Keeping it on the menu', lineCount: 2 },
-  },
-};
+    stepFoodIds: {
+      ...createLinkListField({ label: 'Introduced with', rowLabel: 'Food', targets }),
+      startsSection: { title: 'In the week’s plan' },
+      hint: 'Put the best choice first.',
+    },
+    stepAmounts: {
+      kind: 'text',
+      label: 'Amount by day',
+      hint: 'One day per line. The last line repeats.',
+      lineCount: 4,
+    },
+    reviewerRole: REVIEWER_ROLE_FIELD,
+  };
+}
 
 export const allergenDefinition: ContentDefinition<'allergens'> = {
   type: 'allergens',
@@ -44,47 +85,19 @@ export const allergenDefinition: ContentDefinition<'allergens'> = {
   emptyPictureId: 'peanut',
   filters: {},
   initialValues: null,
-  archiveWarning: null,
+  withdrawalWarning: null,
   summarizeItem: ({ data }) => ({
     tile: <Picture {...ALLERGEN_PICTURES[data.id]} />,
     details: [`Position ${data.order}`, `From ${data.minAgeMonths} months`],
   }),
-  loadSections: async ({ client }) => [
-    {
-      title: 'Basics',
-      fields: {
-        name: { kind: 'text', label: 'Name', width: 'half' },
-        minAgeMonths: MIN_AGE_FIELD,
-        diet: DIET_FIELD,
-        conditionCode: {
-          kind: 'select',
-          label: 'Health summary',
-          hint: 'Parents can open it after a reaction.',
-          options: await loadItemOptions(client, 'health'),
-          width: 'half',
-        },
-      },
-    },
-    INTRODUCTION_SECTION,
-    {
-      title: 'In the week’s plan',
-      fields: {
-        stepFoodIds: createFoodLinksField(
-          'Introduced with',
-          'Food',
-          await loadItemOptions(client, 'foods'),
-        ),
-        stepAmounts: {
-          kind: 'text',
-          label: 'Amount by day',
-          hint: 'One day per line. The last line repeats.',
-          lineCount: 4,
-        },
-      },
-    },
-    { title: 'Review', fields: { reviewerRole: REVIEWER_ROLE_FIELD } },
-  ],
-  renderPreview: (values, { stored }) => (
-    <AllergenPreview values={values} picture={stored && ALLERGEN_PICTURES[stored.data.id]} />
-  ),
+  async loadFields({ client }) {
+    const targets = await loadLinkTargets(client, 'foods', 'food');
+    return createFields(await loadSummaryOptions(client), targets);
+  },
+  async renderPreview(allergen, { client, stored }) {
+    const foods = await listItems(client, 'foods', allergen.stepFoodIds);
+    const stepFoods = allergen.stepFoodIds.flatMap((id) => foods.filter((food) => food.id === id));
+    const picture = ALLERGEN_PICTURES[allergenIdSchema.parse(stored?.id)];
+    return <AllergenPreview allergen={allergen} picture={picture} stepFoods={stepFoods} />;
+  },
 };

@@ -1,12 +1,20 @@
-import { healthInfoInputSchema } from '../../../content/schemas.js';
+import { conditionCodeSchema, healthInfoInputSchema } from '../../../content/schemas.js';
 import { Picture } from '../../components/Picture.js';
-import type { Fields, FormSection } from '../../forms/fields.js';
-import type { ContentDefinition } from '../definition.js';
+import type { TextField } from '../../forms/fields.js';
+import type { ContentDefinition, ItemFields } from '../definition.js';
 import { HealthInfoPreview } from '../previews/HealthInfoPreview.js';
 import { REVIEWER_ROLE_FIELD } from './sharedFields.js';
 
-const SUMMARY_FIELDS: Fields = {
-  title: { kind: 'text', label: 'Title' },
+const CODE_FIELD: TextField = {
+  startsSection: { title: 'Condition' },
+  kind: 'text',
+  label: 'Condition code',
+  hint: 'The ICD-10-CM code. Parents never see it, and it can’t be changed later.',
+  width: 'half',
+};
+
+const FIELDS: ItemFields['health'] = {
+  title: { startsSection: { title: 'Summary' }, kind: 'text', label: 'Title' },
   summary: {
     kind: 'text',
     label: 'Text',
@@ -14,25 +22,14 @@ const SUMMARY_FIELDS: Fields = {
     lineCount: 8,
     maxLength: healthInfoInputSchema.shape.summary.maxLength,
   },
-};
-
-const NEW_SUMMARY_FIELDS: Fields = {
-  id: {
+  url: {
+    startsSection: { title: 'Source' },
     kind: 'text',
-    label: 'Condition code',
-    hint: 'The ICD-10-CM code. Parents never see it, and it can’t be changed later.',
-    width: 'half',
+    label: 'Link to the full text',
+    inputMode: 'url',
   },
-  ...SUMMARY_FIELDS,
-};
-
-const SOURCE_SECTION: FormSection = {
-  title: 'Source and review',
-  fields: {
-    url: { kind: 'text', label: 'Link to the full text', inputMode: 'url' },
-    sourceName: { kind: 'text', label: 'Source name', width: 'half' },
-    reviewerRole: REVIEWER_ROLE_FIELD,
-  },
+  sourceName: { kind: 'text', label: 'Source name' },
+  reviewerRole: REVIEWER_ROLE_FIELD,
 };
 
 export const healthInfoDefinition: ContentDefinition<'health'> = {
@@ -45,14 +42,13 @@ export const healthInfoDefinition: ContentDefinition<'health'> = {
   emptyPictureId: 'stethoscope',
   filters: {},
   initialValues: { reviewerRole: 'allergist' },
-  archiveWarning: 'Parents will no longer be able to load it.',
+  withdrawalWarning: 'Parents will no longer be able to load it.',
   summarizeItem: ({ data }) => ({
     tile: <Picture id="stethoscope" />,
     details: [data.id, data.sourceName],
   }),
-  loadSections: ({ stored }) => [
-    { title: 'Summary', fields: stored ? SUMMARY_FIELDS : NEW_SUMMARY_FIELDS },
-    SOURCE_SECTION,
-  ],
-  renderPreview: (values) => <HealthInfoPreview values={values} />,
+  // A draft has a generated id until its first complete save makes the code its id.
+  loadFields: ({ stored }) =>
+    conditionCodeSchema.safeParse(stored?.id).success ? FIELDS : { id: CODE_FIELD, ...FIELDS },
+  renderPreview: (healthInfo) => <HealthInfoPreview healthInfo={healthInfo} />,
 };

@@ -1,79 +1,64 @@
-import type { TermGroup } from '../../../content/termSchema.js';
+import {
+  ALLERGEN_LABELS,
+  formatAllergens,
+  formatNounCount,
+  TERM_GROUP_LABELS,
+} from '../../../content/labels.js';
+import { findItem } from '../../../content/queries.js';
 import { Picture } from '../../components/Picture.js';
-import type { FormSection, Options } from '../../forms/fields.js';
-import { ALLERGEN_LABELS, formatAllergens, formatNounCount } from '../../labels.js';
-import type { ContentDefinition } from '../definition.js';
+import type { ContentDefinition, ItemFields } from '../definition.js';
 import { TermPreview } from '../previews/TermPreview.js';
-import { createFilter, DIET_FIELD, loadItemOptions, REVIEWER_ROLE_FIELD } from './sharedFields.js';
+import { createFilter, DIET_FIELD, loadLinkTargets, REVIEWER_ROLE_FIELD } from './sharedFields.js';
 
-const TERM_GROUP_LABELS: Record<TermGroup, string> = {
-  ingredient: 'Ingredient',
-  compound: 'Prepared food',
-  additive: 'Additive',
-  descriptor: 'Harmless word',
-  salt: 'Salt',
-  sugar: 'Sugar',
-  honey: 'Honey',
-};
-
-function createWordsSection(foodOptions: Options): FormSection {
-  return {
-    title: 'On the label',
-    fields: {
-      name: { kind: 'text', label: 'Name', hint: 'Parents see this name.', width: 'half' },
-      group: {
-        kind: 'select',
-        label: 'Kind',
-        hint: 'A prepared food gives way to its own list in brackets.',
-        options: TERM_GROUP_LABELS,
-        width: 'half',
-      },
-      aliases: {
-        kind: 'lines',
-        label: 'Other names',
-        hint: 'One per line. Plurals match too, and the longest name wins: “cocoa butter” over “butter”.',
-      },
-      foodId: {
-        kind: 'select',
-        label: 'Made from',
-        options: foodOptions,
-        emptyLabel: 'No food in the catalog',
-        width: 'half',
-      },
-      diet: DIET_FIELD,
-    },
-  };
-}
-
-const ALLERGENS_SECTION: FormSection = {
-  title: 'Safety',
-  fields: {
-    allergenIds: {
-      kind: 'checkboxes',
-      label: 'Allergens',
-      hint: 'The allergens of the food that it is made from count too.',
-      options: ALLERGEN_LABELS,
-    },
-    possibleAllergenIds: {
-      kind: 'checkboxes',
-      label: 'Allergens in some products only',
-      hint: 'Parents see these as “may contain”, like soy in lecithin.',
-      options: ALLERGEN_LABELS,
-    },
-    isSpecies: {
-      kind: 'toggle',
-      label: 'One species',
-      hint: 'Without this, a nut, fish or shellfish means every species.',
-      width: 'half',
-    },
-    isLowInAllergenProtein: {
-      kind: 'toggle',
-      label: 'Low in allergen protein',
-      hint: 'It warns, but never counts as a taste of the allergen.',
-      width: 'half',
-    },
+const NAME_FIELDS = {
+  name: {
+    startsSection: { title: 'On the label' },
+    kind: 'text',
+    label: 'Name',
+    hint: 'Parents see this name.',
+    width: 'half',
   },
-};
+  group: {
+    kind: 'select',
+    label: 'Kind',
+    hint: 'A prepared food gives way to its own list in brackets.',
+    options: TERM_GROUP_LABELS,
+    width: 'half',
+  },
+  aliases: {
+    kind: 'lines',
+    label: 'Other names',
+    hint: 'One per line. Plurals match too, and the longest name wins: “cocoa butter” over “butter”.',
+  },
+} satisfies Partial<ItemFields['terms']>;
+
+const SAFETY_FIELDS = {
+  allergenIds: {
+    startsSection: { title: 'Safety' },
+    kind: 'checkboxes',
+    label: 'Allergens',
+    hint: 'The allergens of the food that it is made from count too.',
+    options: ALLERGEN_LABELS,
+  },
+  possibleAllergenIds: {
+    kind: 'checkboxes',
+    label: 'Allergens in some products only',
+    hint: 'Parents see these as “may contain”, like soy in lecithin.',
+    options: ALLERGEN_LABELS,
+  },
+  isSpecies: {
+    kind: 'toggle',
+    label: 'One species',
+    hint: 'Without this, a nut, fish or shellfish means every species.',
+    width: 'half',
+  },
+  isLowInAllergenProtein: {
+    kind: 'toggle',
+    label: 'Low in allergen protein',
+    hint: 'It warns, but never counts as a taste of the allergen.',
+    width: 'half',
+  },
+} satisfies Partial<ItemFields['terms']>;
 
 export const termDefinition: ContentDefinition<'terms'> = {
   type: 'terms',
@@ -85,7 +70,7 @@ export const termDefinition: ContentDefinition<'terms'> = {
   emptyPictureId: 'label',
   filters: { category: createFilter('Kind', TERM_GROUP_LABELS) },
   initialValues: { group: 'ingredient', reviewerRole: 'allergist' },
-  archiveWarning:
+  withdrawalWarning:
     'The label check will no longer recognize these words or warn of their allergens.',
   summarizeItem: ({ data }) => ({
     tile: <Picture id="label" />,
@@ -95,10 +80,18 @@ export const termDefinition: ContentDefinition<'terms'> = {
       formatAllergens([...data.allergenIds, ...data.possibleAllergenIds]),
     ],
   }),
-  loadSections: async ({ client }) => [
-    createWordsSection(await loadItemOptions(client, 'foods')),
-    ALLERGENS_SECTION,
-    { title: 'Review', fields: { reviewerRole: REVIEWER_ROLE_FIELD } },
-  ],
-  renderPreview: (values) => <TermPreview values={values} />,
+  async loadFields({ client }) {
+    const targets = await loadLinkTargets(client, 'foods', 'food');
+    return {
+      ...NAME_FIELDS,
+      foodId: { kind: 'link', label: 'Made from', targets, isNullable: true, width: 'half' },
+      diet: DIET_FIELD,
+      ...SAFETY_FIELDS,
+      reviewerRole: REVIEWER_ROLE_FIELD,
+    };
+  },
+  async renderPreview(term, { client }) {
+    const food = term.foodId === null ? null : await findItem(client, 'foods', term.foodId);
+    return <TermPreview term={term} food={food?.data} />;
+  },
 };

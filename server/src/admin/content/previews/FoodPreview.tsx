@@ -1,62 +1,78 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
+import type { StoredItem } from '../../../content/contentTypes.js';
 import {
-  allergenIdSchema,
-  STAGES,
-  textureSchema,
-  type Stage,
-} from '../../../content/vocabulary.js';
+  DIET_LABELS,
+  FOOD_GROUP_LABELS,
+  formatNounCount,
+  STAGE_LABELS,
+  TEXTURE_LABELS,
+} from '../../../content/labels.js';
+import { STAGES, type Stage } from '../../../content/vocabulary.js';
 import { AllergenBadges } from '../../components/AllergenBadges.js';
 import { Facts } from '../../components/Facts.js';
 import { Picture } from '../../components/Picture.js';
-import type { FormValues } from '../../forms/fields.js';
-import { getText } from '../../forms/formValues.js';
-import { formatNounCount, STAGE_LABELS } from '../../labels.js';
+import type { ItemDrafts } from '../definition.js';
+import { PreviewCaption, PreviewText } from './PreviewParts.js';
 
 interface StageServingsProps {
-  values: FormValues;
+  food: ItemDrafts['foods'];
   stage: Stage;
 }
 
-function StageServings({ values, stage }: StageServingsProps): JSX.Element | null {
-  const color = getText(values, 'servingColor');
-  const servingPaths = textureSchema.options
-    .map((_, index) => `servingByStage.${stage}.${index}`)
-    .filter((path) => values.get(`${path}.text`));
-  if (servingPaths.length === 0) return null;
+function StageServings({ food, stage }: StageServingsProps): JSX.Element | null {
+  const servings = food.servingByStage[stage];
+  if (servings.length === 0) return null;
   return (
-    <>
-      <p class="eyebrow">{STAGE_LABELS[stage]}</p>
-      {servingPaths.map((path) => (
+    <div class="preview-section">
+      <h4>{STAGE_LABELS[stage]}</h4>
+      {servings.map(({ texture, cut, text }) => (
         <div class="preview-serving">
-          <Picture set="cuts" id={getText(values, `${path}.cut`)} color={color} />
-          <p>{values.get(`${path}.text`)}</p>
+          <Picture set="cuts" id={cut} color={food.servingColor} />
+          <p>
+            {texture && <strong>{TEXTURE_LABELS[texture]}</strong>}
+            {text}
+          </p>
         </div>
       ))}
-    </>
+    </div>
   );
 }
 
 interface FoodPreviewProps {
-  values: FormValues;
+  food: ItemDrafts['foods'];
+  sourceFoods: StoredItem<'foods'>[];
   recipeCount: number;
 }
 
-export function FoodPreview({ values, recipeCount }: FoodPreviewProps): JSX.Element {
-  const allergenIds = allergenIdSchema.options.filter((id) => values.has('allergenIds', id));
+export function FoodPreview({ food, sourceFoods, recipeCount }: FoodPreviewProps): JSX.Element {
+  const { group, diet, isIronRich } = food;
   const valuesByLabel = {
-    Allergens: <AllergenBadges allergenIds={allergenIds} />,
+    Allergens: <AllergenBadges allergenIds={food.allergenIds} />,
+    'Minimum age': `${food.minAgeMonths} months`,
+    'Also called': food.aliases.join(', '),
+    'Made from': sourceFoods.map(({ title }) => title).join(', '),
     'Used in': formatNounCount(recipeCount, 'recipe'),
   };
   return (
     <>
       <div class="preview-hero" data-tone="green">
-        <Picture id={getText(values, 'illustrationId')} color={getText(values, 'color')} />
+        <Picture id={food.illustrationId} color={food.color} />
       </div>
-      <h3>{values.get('name') || 'Unnamed food'}</h3>
+      <h3>{food.name || 'Unnamed food'}</h3>
+      <PreviewCaption
+        parts={[
+          group && FOOD_GROUP_LABELS[group],
+          diet && DIET_LABELS[diet],
+          isIronRich && 'Rich in iron',
+        ]}
+      />
       <Facts valuesByLabel={valuesByLabel} />
+      <PreviewText title="Why it waits" text={food.minAgeReason} tone="coral" />
+      <PreviewText title="Choking safety" text={food.chokingNote} tone="yellow" />
       {STAGES.map((stage) => (
-        <StageServings values={values} stage={stage} />
+        <StageServings food={food} stage={stage} />
       ))}
+      <PreviewText title="Good to know" text={food.generalNote} />
     </>
   );
 }

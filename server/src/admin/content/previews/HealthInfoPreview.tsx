@@ -1,17 +1,18 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import type { FormValues } from '../../forms/fields.js';
+import type { ItemDrafts } from '../definition.js';
+import { PreviewCaption } from './PreviewParts.js';
 
 interface HealthInfoPreviewProps {
-  values: FormValues;
+  healthInfo: ItemDrafts['health'];
 }
 
-export function HealthInfoPreview({ values }: HealthInfoPreviewProps): JSX.Element {
-  const sourceName = values.get('sourceName');
+export function HealthInfoPreview({ healthInfo }: HealthInfoPreviewProps): JSX.Element {
+  const { title, summary, sourceName, url } = healthInfo;
   return (
     <>
-      <h3>{values.get('title') || 'Untitled summary'}</h3>
-      <p class="plain-text">{values.get('summary') || 'Your summary will appear here.'}</p>
-      {sourceName && <p class="caption">Source: {sourceName}</p>}
+      <h3>{title || 'Untitled summary'}</h3>
+      <p class="plain-text">{summary || 'Your summary will appear here.'}</p>
+      <PreviewCaption parts={[sourceName && `Source: ${sourceName}`, url]} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { ChipsControl } from './ChipsControl.js';
 import { ColorControl } from './ColorControl.js';
 import type { ControlProps } from './controlProps.js';
 import { Fieldset } from './Fieldset.js';
+import { LinkControl } from './LinkControl.js';
 import { ListControl } from './ListControl.js';
 import { PictureControl } from './PictureControl.js';
 import { SelectControl } from './SelectControl.js';
@@ -22,6 +23,8 @@ export function Control({ field, ...props }: ControlProps): JSX.Element {
       return <TextControl {...props} field={{ ...field, kind: 'text' }} />;
     case 'lines':
       return <TextControl {...props} field={{ ...field, kind: 'text', lineCount: 2 }} />;
+    case 'link':
+      return <LinkControl {...props} field={field} />;
     case 'select':
       return <SelectControl {...props} field={field} />;
     case 'radios':

@@ -1,7 +1,7 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
+import { formatPictureName } from '../../../content/labels.js';
 import { Icon } from '../../components/Icon.js';
 import { Picture } from '../../components/Picture.js';
-import { formatPictureName } from '../../labels.js';
 import { PICTURE_IDS } from '../../pictures.js';
 import type { PictureField } from '../fields.js';
 import { getText } from '../formValues.js';

@@ -1,18 +1,29 @@
-import type { ContentStatus } from '../content/contentTypes.js';
+import type { ContentStatus } from './contentTypes.js';
+import type { TermGroup } from './termSchema.js';
 import type {
+  Aisle,
   AllergenId,
   ArticleTopic,
   Diet,
+  Flavor,
   FoodGroup,
+  MealType,
   ReviewerRole,
   Stage,
   Texture,
-} from '../content/vocabulary.js';
+} from './vocabulary.js';
 
 export const STATUS_LABELS: Record<ContentStatus, string> = {
   draft: 'Draft',
   published: 'Published',
   archived: 'Archived',
+};
+
+/** By the column review_state. */
+export const REVIEW_STATE_LABELS = {
+  pending: 'Awaiting review',
+  requested: 'Needs a change',
+  reviewed: 'Reviewed',
 };
 
 export const STAGE_LABELS: Record<Stage, string> = {
@@ -58,6 +69,30 @@ export const TEXTURE_LABELS: Record<Texture, string> = {
   mixed: 'Mixed',
 };
 
+export const MEAL_TYPE_LABELS: Record<MealType, string> = {
+  breakfast: 'Breakfast',
+  lunch: 'Lunch',
+  dinner: 'Dinner',
+  snack: 'Snack',
+};
+
+export const FLAVOR_LABELS: Record<Flavor, string> = {
+  sweet: 'Sweet',
+  savory: 'Savory',
+  neutral: 'Neutral',
+};
+
+export const AISLE_LABELS: Record<Aisle, string> = {
+  produce: 'Fruit and vegetables',
+  meat_fish: 'Meat and fish',
+  dairy_eggs: 'Dairy and eggs',
+  bakery: 'Bakery',
+  pantry: 'Pantry',
+  frozen: 'Frozen',
+  baby: 'Baby',
+  other: 'Other',
+};
+
 export const ROLE_LABELS: Record<ReviewerRole, string> = {
   pediatrician: 'Pediatrician',
   dietitian: 'Dietitian',
@@ -73,6 +108,16 @@ export const TOPIC_LABELS: Record<ArticleTopic, string> = {
   french_american: 'French-American approach',
   nutrition: 'Nutrition',
   everyday_feeding: 'Everyday feeding',
+};
+
+export const TERM_GROUP_LABELS: Record<TermGroup, string> = {
+  ingredient: 'Ingredient',
+  compound: 'Prepared food',
+  additive: 'Additive',
+  descriptor: 'Harmless word',
+  salt: 'Salt',
+  sugar: 'Sugar',
+  honey: 'Honey',
 };
 
 const countFormat = new Intl.NumberFormat('en-US');
@@ -97,4 +142,8 @@ export function formatAllergens(allergenIds: AllergenId[]): string {
 
 export function formatPictureName(pictureId: string): string {
   return formatIdentifier(pictureId.replace('puree', 'purée'));
+}
+
+export function formatAuthor(updatedBy: string | null): string {
+  return updatedBy ?? 'Starter library';
 }
