@@ -17,6 +17,21 @@ export function selectPlannedMeals(
   );
 }
 
+export async function hasUpcomingMeals(
+  database: Queryable,
+  babyId: string,
+  today: IsoDate,
+): Promise<boolean> {
+  const row = await database.getFirstAsync(
+    `SELECT 1
+     FROM planned_meals
+     WHERE baby_id = ? AND meal_date >= ? AND NOT data ->> 'deleted'
+     LIMIT 1`,
+    [babyId, today],
+  );
+  return row !== null;
+}
+
 /** Returns null until a parent has changed a setting. */
 export function selectPlanSettings(
   database: Queryable,

@@ -80,7 +80,7 @@ export async function openMealDraft(
   const recipe = findRecipe(recipes, source);
   const age = getBabyAge(baby, source.time ? getLogDate(source.time) : toIsoDate(now));
   const texture = getDefaultTexture(baby.feedingStyle, age, recipe?.textures ?? []);
-  const draft = createMealDraft(session.generateId(), baby.id, texture, { time: source.time });
+  const draft = createMealDraft(session.generateId(), baby.id, texture, { ...source, foodIds: [] });
   return listPrefillItems({ catalog: await loadCatalog(session), recipes }, source).reduce(
     addItem,
     draft,

@@ -1,8 +1,6 @@
 import { RECORD_TYPES, type RecordChanges } from '@/db/recordTypes';
 import { upsertRecordData } from '@/db/recordWrites';
-import type { PlanContext } from '@/domain/planning/planContext';
-import { formatSlotKey } from '@/domain/planning/plannedMeals';
-import type { Allergen, PlannedMeal, Recipe } from '@/lib/types';
+import type { Allergen, Recipe } from '@/lib/types';
 import { selectPlanContext } from '@/services/planContextService';
 import { indexBy } from '@/utils/collections';
 import { NOW } from '@tests/support/factories';
@@ -40,12 +38,4 @@ export async function loadStarterPlanContext(records: RecordChanges, isPremium =
     favoriteRecipeIds: [],
   };
   return selectPlanContext(database, library, NOW);
-}
-
-/** Returns `context` as it is once `records` are saved. */
-export function applyMeals(context: PlanContext, records: PlannedMeal[]): PlanContext {
-  return {
-    ...context,
-    meals: [...indexBy([...context.meals, ...records], formatSlotKey).values()],
-  };
 }

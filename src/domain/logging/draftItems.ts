@@ -16,11 +16,13 @@ import {
 import type { FoodValues } from './recordedValues';
 
 export function listPrefillItems(sources: ItemSources, prefill: MealPrefill): MealItem[] {
-  const { foodIds = [], pastItems = [] } = prefill;
+  const { foodIds = [], sideFoodIds = [], pastItems = [] } = prefill;
   const recipe = findRecipe(sources.recipes, prefill);
-  if (recipe) return [{ ...createRecipeItem(recipe), foodIds }];
+  const sides = sideFoodIds.map((foodId) => createFoodItem(sources.catalog, foodId));
+  if (recipe) return [{ ...createRecipeItem(recipe), foodIds }, ...sides];
   return [
     ...foodIds.map((foodId) => createFoodItem(sources.catalog, foodId)),
+    ...sides,
     ...pastItems.map((item) => getCurrentItem(sources, item)),
   ];
 }

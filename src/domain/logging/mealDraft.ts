@@ -3,7 +3,7 @@ import {
   EMPTY_REACTION_DRAFT,
   type ReactionDraft,
 } from '@/domain/reactions/reactionDraft';
-import type { Baby, CustomFood, FoodLog, Texture } from '@/lib/types';
+import type { Amount, Baby, CustomFood, FoodLog, Texture } from '@/lib/types';
 import { hasSameJson, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
 import type { LogTime } from '@/utils/dates';
 import { NO_ORIGIN, pickOrigin, type FoodOrigin, type MealItem } from './mealItems';
@@ -43,23 +43,28 @@ export type MealPrefill = Partial<Pick<MealDraft, 'foodIds' | 'time'>> & {
   recipeId?: string | null;
   /** The items of a meal to repeat. */
   pastItems?: MealItem[];
+  /** Served beside `foodIds`, and so not part of the recipe. */
+  sideFoodIds?: string[];
+  /** The other babies who share the meal. */
+  siblingIds?: string[];
+  amount?: Amount;
 };
 
 export function createMealDraft(
   mealId: string,
   babyId: string,
   texture: Texture | null,
-  prefill: Pick<MealPrefill, 'foodIds' | 'time'> = {},
+  prefill: Pick<MealPrefill, 'foodIds' | 'time' | 'siblingIds' | 'amount'> = {},
 ): MealDraft {
   return {
     ...EMPTY_REACTION_DRAFT,
     mealId,
-    babyIds: [babyId],
+    babyIds: [babyId, ...(prefill.siblingIds ?? [])],
     foodIds: removeDuplicates(prefill.foodIds ?? []),
     originsByFoodId: {},
     newFoods: [],
     valuesByFoodId: {},
-    defaultValues: { form: texture, amount: 'some', liking: 'liked' },
+    defaultValues: { form: texture, amount: prefill.amount ?? 'some', liking: 'liked' },
     reactionBabyIds: [],
     time: prefill.time ?? null,
     isTimeShared: true,

@@ -55,7 +55,7 @@ export function getBackdatedTime(date: IsoDate, now: Date): LogTime | null {
   return dayCount > 0 ? toLogTime(subDays(now, dayCount)) : null;
 }
 
-function toLogTime(date: Date): LogTime {
+export function toLogTime(date: Date): LogTime {
   return { eatenAt: date.toISOString(), utcOffsetMinutes: getUtcOffsetMinutes(date) };
 }
 

@@ -5,9 +5,8 @@ import type { Allergen, AllergenId } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
 import { getComposition } from './composition';
-import { groupEatenFoods } from './loggedMeals';
+import { groupEatenFoods, type RecentHistory } from './loggedMeals';
 import type { CheckedMeal } from './mealProblems';
-import { getPlanBaby, type PlanContext } from './planContext';
 
 export const MAX_FISH_DAY_COUNT = 3;
 
@@ -39,26 +38,26 @@ export function listMaintainedAllergenIds(
  * is logged or has a problem is not a planned day.
  */
 export function listAllergenDays(
-  context: PlanContext,
-  babyId: string,
+  baby: RecentHistory,
+  allergens: Allergen[],
   checkedMeals: CheckedMeal[],
   dates: IsoDate[],
 ): AllergenDays[] {
-  const baby = getPlanBaby(context, babyId);
+  const { profile } = baby;
   const eatenFoodsByDate = groupEatenFoods(baby);
   const upcomingMeals = checkedMeals
     .filter(({ loggedMeal, problem }) => !loggedMeal && !problem)
     .map(({ meal }) => meal)
-    .filter((meal) => meal.babyId === babyId && meal.date >= context.today);
+    .filter((meal) => meal.babyId === profile.baby.id && meal.date >= profile.today);
   const days = dates.map((date) => {
     const foodIds = upcomingMeals.flatMap((meal) => (meal.date === date ? meal.foodIds : []));
     return {
       date,
       eatenIds: getComposition(eatenFoodsByDate.get(date) ?? []).exposureIds,
-      plannedIds: getComposition(foodIds.map((id) => getFood(context.catalog, id))).exposureIds,
+      plannedIds: getComposition(foodIds.map((id) => getFood(profile.catalog, id))).exposureIds,
     };
   });
-  return listMaintainedAllergenIds(baby.profile, context.allergens).map((id) => ({
+  return listMaintainedAllergenIds(profile, allergens).map((id) => ({
     allergenId: id,
     eatenDates: days.filter(({ eatenIds }) => eatenIds.includes(id)).map(({ date }) => date),
     plannedDates: days

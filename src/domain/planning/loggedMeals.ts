@@ -13,6 +13,8 @@ import { formatSlotKey, sortBySlot } from './plannedMeals';
 /** A parent can add or drop a food in the Log sheet, and it is still the planned meal. */
 const MIN_SIMILARITY = 0.5;
 
+export type RecentHistory = Pick<PlanBaby, 'profile' | 'recentLogs'>;
+
 /** Returns the diary's meal for each planned meal that has one, by slot key. None counts twice. */
 export function matchLoggedMeals({ babies, meals, catalog }: PlanContext): Map<string, Meal> {
   const logs = babies.flatMap(({ recentLogs }) => recentLogs).reverse();
@@ -38,7 +40,10 @@ export function matchLoggedMeals({ babies, meals, catalog }: PlanContext): Map<s
 }
 
 /** Returns one food per recent log of some amount, by date. */
-export function groupEatenFoods({ profile, recentLogs }: PlanBaby): Map<IsoDate, FoodSummary[]> {
+export function groupEatenFoods({
+  profile,
+  recentLogs,
+}: RecentHistory): Map<IsoDate, FoodSummary[]> {
   const entries = [...groupBy(recentLogs.filter(isLogEaten), getLogDate)].map(
     ([date, logs]) => [date, logs.map((log) => getLoggedFood(profile.catalog, log))] as const,
   );

@@ -2,7 +2,7 @@ import type { RecordChanges } from '@/db/recordTypes';
 import { listAllergenDays } from '@/domain/planning/allergenDays';
 import { checkPlan } from '@/domain/planning/mealProblems';
 import { summarizeMeal } from '@/domain/planning/mealSummary';
-import type { PlanContext } from '@/domain/planning/planContext';
+import { getPlanBaby, type PlanContext } from '@/domain/planning/planContext';
 import { formatStorageNote } from '@/domain/planning/planText';
 import { replaceMeals } from '@/domain/planning/replaceMeals';
 import { listStorageNotes } from '@/domain/planning/storageNotes';
@@ -227,8 +227,8 @@ it('counts an allergen’s eaten days, and its planned days from today on', asyn
 
   expect(
     listAllergenDays(
-      context,
-      BABY_ID,
+      getPlanBaby(context, BABY_ID),
+      context.allergens,
       checkPlan(context, '2027-01-07'),
       listDates('2027-01-07', 7),
     ),

@@ -1,14 +1,11 @@
+import { applyRecords } from '@/domain/planning/batchRepair';
 import type { RecordChanges } from '@/db/recordTypes';
 import type { PlanContext } from '@/domain/planning/planContext';
 import { UNSET_PLAN_SETTINGS } from '@/domain/planning/planSettings';
 import { planWeek } from '@/domain/planning/planWeek';
 import type { AllergenId, Baby, PlanSettings } from '@/lib/types';
 import { BABY_ID, buildBaby, buildFoodLog, buildProgress, NOW } from '@tests/support/factories';
-import {
-  applyMeals,
-  loadStarterPlanContext,
-  STARTER_FOODS_BY_ID,
-} from '@tests/support/starterPlans';
+import { loadStarterPlanContext, STARTER_FOODS_BY_ID } from '@tests/support/starterPlans';
 
 export const LAST_MONTH = '2026-12-01T12:00:00.000Z';
 
@@ -45,5 +42,5 @@ export function loadContext(...parts: RecordChanges[]): Promise<PlanContext> {
 
 export function applyPlan(context: PlanContext, seed = 1): PlanContext {
   const babyIds = context.babies.map(({ profile }) => profile.baby.id);
-  return applyMeals(context, planWeek(context, babyIds, { seed, now: NOW }));
+  return applyRecords(context, planWeek(context, babyIds, { seed, now: NOW }));
 }

@@ -1,3 +1,4 @@
+import { applyRecords } from '@/domain/planning/batchRepair';
 import { listAlternatives } from '@/domain/planning/alternatives';
 import { findMealProblem } from '@/domain/planning/mealProblems';
 import { summarizeMeal } from '@/domain/planning/mealSummary';
@@ -14,7 +15,6 @@ import {
   TODAY,
 } from '@tests/support/factories';
 import { buildPlannedMeal } from '@tests/support/planRecords';
-import { applyMeals } from '@tests/support/starterPlans';
 import { applyPlan, buildEater, buildSettings, LAST_MONTH, loadContext } from './planHelpers';
 import { buildFamilyDish, getStarterFood } from './scenarios';
 
@@ -198,7 +198,7 @@ describe('planning again', () => {
 
 it('keeps a plan’s dates when the parent chooses its last meal', async () => {
   const planned = applyPlan(await loadContext({ babies: [buildBaby()] }));
-  const context = applyMeals(planned, [buildPlannedMeal({ date: '2027-01-15', isChosen: true })]);
+  const context = applyRecords(planned, [buildPlannedMeal({ date: '2027-01-15', isChosen: true })]);
 
   expect(findPlannedDates({ ...context, today: '2027-01-12' }, BABY_ID)?.[0]).toBe(TODAY);
   expect(findPlannedDates({ ...context, today: '2027-01-16' }, BABY_ID)).toBeNull();

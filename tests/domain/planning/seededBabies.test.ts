@@ -1,10 +1,11 @@
+import { applyRecords } from '@/domain/planning/batchRepair';
 import { checkPlan } from '@/domain/planning/mealProblems';
 import { listBabyMeals, type PlanContext } from '@/domain/planning/planContext';
 import { planWeek } from '@/domain/planning/planWeek';
 import { replaceMeals } from '@/domain/planning/replaceMeals';
 import { listShortfalls } from '@/domain/planning/shortfalls';
 import { NOW } from '@tests/support/factories';
-import { applyMeals, loadStarterPlanContext } from '@tests/support/starterPlans';
+import { loadStarterPlanContext } from '@tests/support/starterPlans';
 import { listGaps, listViolations, type Week } from './oracle';
 import { isPlanExpected, listFoods } from './oracleFacts';
 import {
@@ -27,7 +28,7 @@ function listBabyIds({ babies }: Scenario): string[] {
 
 async function planScenario(scenario: Scenario, seed: number): Promise<PlanContext> {
   const context = await loadContext(scenario);
-  return applyMeals(context, planWeek(context, listBabyIds(scenario), { seed, now: NOW }));
+  return applyRecords(context, planWeek(context, listBabyIds(scenario), { seed, now: NOW }));
 }
 
 function getWeek(context: PlanContext, scenario: BabyScenario): Week {
@@ -81,11 +82,11 @@ describe.each(SEEDS)(`${BABIES_PER_SEED} babies of seed %i`, (seed) => {
     for (const scenario of scenarios.slice(0, 4)) {
       const planned = await planScenario(scenario, seed);
       const babies = scenario.babies.map((baby) => addReaction(planned, baby, seed));
-      const marked = applyMeals(await loadContext({ ...scenario, babies }), planned.meals);
+      const marked = applyRecords(await loadContext({ ...scenario, babies }), planned.meals);
 
       const records = replaceMeals(marked, listBabyIds(scenario), { seed, now: NOW });
 
-      const context = applyMeals(marked, records);
+      const context = applyRecords(marked, records);
       expect(babies.flatMap((baby) => listViolations(getWeek(context, baby)))).toEqual([]);
       expect(checkPlan(context).filter(({ problem }) => problem)).toEqual([]);
     }

@@ -1,8 +1,8 @@
-import { selectPlanSettings } from '@/db/planQueries';
-import { UNSET_PLAN_SETTINGS } from '@/domain/planning/planSettings';
-import type { PlannedMeal, PlanSettings } from '@/lib/types';
+import type { PlanPreferences } from '@/domain/planning/planSettings';
+import type { PlannedMeal } from '@/lib/types';
 import { listBabies } from '@/services/babyService';
-import { saveRecords, updateRecords } from '@/services/recordService';
+import { savePlanSettings } from '@/services/planService';
+import { saveRecords } from '@/services/recordService';
 import { buildPlannedMeal } from '@tests/support/planRecords';
 import type { Action } from './actionContext';
 
@@ -19,15 +19,12 @@ export const PLAN_ACTIONS = {
   },
   async setPlanSetting({ session, now, pickTarget, pickValue }) {
     const { id: babyId } = pickTarget(await listBabies(session));
-    const changes = pickValue<Partial<PlanSettings>>([
+    const changes = pickValue<Partial<PlanPreferences>>([
       { cookingDayCount: 2 },
       { cookingDayCount: 7 },
       { daycareWeekdays: [1, 2] },
       { adultCount: 2 },
     ]);
-    await updateRecords(session, async (transaction) => {
-      const stored = (await selectPlanSettings(transaction, babyId)) ?? UNSET_PLAN_SETTINGS;
-      return { planSettings: [{ ...stored, ...changes, babyId, updatedAt: now.toISOString() }] };
-    });
+    await savePlanSettings(session, babyId, changes, now);
   },
 } satisfies Record<string, Action>;

@@ -1,0 +1,122 @@
+import { getFood, type FoodSummary } from '@/domain/foods/catalog';
+import type { MealPrefill } from '@/domain/logging/mealDraft';
+import type { Baby, MealSlot } from '@/lib/types';
+import { sortByKeys } from '@/utils/collections';
+import { getLatestIsoValue, getPeriodStart, listDates, type IsoDate } from '@/utils/dates';
+import { listAllergenDays, type AllergenDays } from './allergenDays';
+import { getComposition } from './composition';
+import { checkPlan, type CheckedMeal } from './mealProblems';
+import { summarizeMeal, type MealSummary } from './mealSummary';
+import { getPlanBaby, type PlanContext } from './planContext';
+import { listUpcomingMeals } from './planEdits';
+import { getBatchKey, MEAL_SLOTS, PLAN_DAY_COUNT } from './plannedMeals';
+import { createPlannedPrefill } from './plannedPrefill';
+import { findPlannedDates, getDaySchedule } from './schedule';
+import { listSharingSiblings } from './slotRecords';
+import { listStorageNotes, type StorageNote } from './storageNotes';
+
+/** With this many days left, the parent is offered the next ones. */
+const ENDING_DAY_COUNT = 2;
+
+export type MenuMeal = CheckedMeal & {
+  summary: MealSummary;
+  sharingSiblings: Baby[];
+  prefill: MealPrefill;
+};
+
+export type PlanDay = {
+  date: IsoDate;
+  meals: MenuMeal[];
+  notes: StorageNote[];
+  /** The slots without a meal, those of the baby's schedule first. */
+  freeSlots: MealSlot[];
+  isDaycareDay: boolean;
+  isIronRich: boolean;
+  /** The food that stands for the day. */
+  leadFood: FoodSummary | null;
+};
+
+/** One baby's plan, checked against today's data. */
+export type CheckedWeek = {
+  babyId: string;
+  dates: IsoDate[];
+  /** Of every baby. */
+  checkedMeals: CheckedMeal[];
+  /** False if the plan has only meals that a parent added. */
+  isGenerated: boolean;
+  /** The plan is about to end, or was never generated. */
+  isExtendable: boolean;
+  problemCount: number;
+  allergenDays: AllergenDays[];
+};
+
+/**
+ * Returns null if the baby has no meal from today on. The seven days are those planned last, shifted
+ * to include a meal that was added after them.
+ */
+export function checkWeek(context: PlanContext, babyId: string): CheckedWeek | null {
+  const { today, allergens } = context;
+  const upcomingMeals = listUpcomingMeals(context, babyId);
+  if (upcomingMeals.length === 0) return null;
+
+  const isGenerated = upcomingMeals.some(({ isChosen }) => !isChosen);
+  const plannedDates = isGenerated ? findPlannedDates(context, babyId) : null;
+  const endDate = getLatestIsoValue([
+    ...(plannedDates ?? listDates(today, PLAN_DAY_COUNT)),
+    ...upcomingMeals.map(({ date }) => date),
+  ]);
+  // A phone in a later time zone can plan from this phone's tomorrow.
+  const periodStart = getPeriodStart(endDate ?? today, PLAN_DAY_COUNT);
+  const dates = listDates(periodStart < today ? periodStart : today, PLAN_DAY_COUNT);
+  const checkedMeals = checkPlan(context, dates[0]);
+  return {
+    babyId,
+    dates,
+    checkedMeals,
+    isGenerated,
+    isExtendable: !isGenerated || dates.filter((date) => date >= today).length <= ENDING_DAY_COUNT,
+    problemCount: checkedMeals.filter(({ meal, problem }) => problem && meal.babyId === babyId)
+      .length,
+    allergenDays: listAllergenDays(getPlanBaby(context, babyId), allergens, checkedMeals, dates),
+  };
+}
+
+export function buildPlanDay(
+  context: PlanContext,
+  { babyId, checkedMeals }: CheckedWeek,
+  date: IsoDate,
+): PlanDay {
+  const { slots, isDaycareDay } = getDaySchedule(getPlanBaby(context, babyId), date);
+  const ownMeals = checkedMeals.filter(({ meal }) => meal.babyId === babyId);
+  const meals = ownMeals
+    .filter(({ meal }) => meal.date === date)
+    .map((checkedMeal) => ({
+      ...checkedMeal,
+      summary: summarizeMeal(context, checkedMeal.meal),
+      sharingSiblings: listSharingSiblings(context, checkedMeal.meal),
+      prefill: createPlannedPrefill(checkedMeal.meal, checkedMeals, context.today),
+    }));
+  // The notes count a sibling's portions of the same batch.
+  const batchKeys = new Set(ownMeals.map(({ meal }) => getBatchKey(meal)));
+  const portions = checkedMeals.filter(({ meal }) => batchKeys.has(getBatchKey(meal)));
+  const foods = meals.flatMap(({ meal }) => meal.foodIds).map((id) => getFood(context.catalog, id));
+  const freeSlots = MEAL_SLOTS.filter((slot) => meals.every(({ meal }) => meal.slot !== slot));
+  return {
+    date,
+    meals,
+    notes: date < context.today ? [] : listStorageNotes(context, portions, date),
+    freeSlots: sortByKeys(freeSlots, (slot) => [Number(!slots.includes(slot))]),
+    isDaycareDay,
+    isIronRich: getComposition(foods).isIronRich,
+    leadFood: findLeadFood(context, meals),
+  };
+}
+
+/** Prefers an allergen step, then dinner, then lunch. */
+function findLeadFood({ catalog }: PlanContext, meals: MenuMeal[]): FoodSummary | null {
+  const [leadMeal] = sortByKeys(meals, ({ meal }) =>
+    [!meal.allergenStep, meal.slot !== 'dinner', meal.slot !== 'lunch'].map(Number),
+  );
+  const foodId = leadMeal?.meal.allergenStep?.foodId ?? leadMeal?.recipe?.featuredFoodIds[0];
+  return foodId ? getFood(catalog, foodId) : (leadMeal?.summary.leadFood ?? null);
+}
