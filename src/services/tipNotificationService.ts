@@ -1,11 +1,20 @@
+import { findDueAllergen } from '@/domain/dashboard/dueAllergen';
 import { combineDateAndTime, listNotificationTimes } from '@/domain/dashboard/tipSchedule';
 import { createTaskQueue } from '@/lib/taskQueue';
 import type { LocalNotification, Notifications } from '@/platform/types';
 import { listDailyTips } from '@/services/adviceService';
+import { listBabies } from '@/services/babyService';
+import { listContent } from '@/services/contentService';
+import { loadFeedingProfile } from '@/services/feedingProfileService';
 import { getPreference } from '@/services/preferenceService';
 import type { Session } from '@/services/session';
+import { sortByKeys } from '@/utils/collections';
+import { toIsoDate, type IsoDate } from '@/utils/dates';
 
-/** Returns one notification for each coming day on which a baby has a tip. */
+/**
+ * Returns one notification for each coming day on which a baby has a tip. Only the first names a due
+ * allergen, because a phone that stays closed does not learn of a later reaction.
+ */
 export async function buildTipSchedule(
   session: Session,
   activeBabyId: string,
@@ -14,10 +23,33 @@ export async function buildTipSchedule(
   const tipTime = await getPreference(session, 'tipTime');
   const dailyTips = await listDailyTips(session, activeBabyId, listNotificationTimes(tipTime, now));
 
-  return dailyTips.flatMap(({ date, tip }) => {
+  const [nextNotification, ...laterNotifications] = dailyTips.flatMap(({ date, tip }) => {
     if (!tip?.body) return [];
     return { date: combineDateAndTime(date, tipTime), title: 'Your daily tip', body: tip.body };
   });
+  if (!nextNotification) return [];
+  const reminder = await findAllergenReminder(
+    session,
+    activeBabyId,
+    toIsoDate(nextNotification.date),
+  );
+  const body = [reminder, nextNotification.body].filter(Boolean).join('\n');
+  return [{ ...nextNotification, body }, ...laterNotifications];
+}
+
+/** Prefers the active baby. */
+async function findAllergenReminder(
+  session: Session,
+  activeBabyId: string,
+  date: IsoDate,
+): Promise<string | null> {
+  const allergens = (await listContent(session, 'allergens')) ?? [];
+  const babies = sortByKeys(await listBabies(session), ({ id }) => [Number(id !== activeBabyId)]);
+  for (const { id, name } of babies) {
+    const allergen = findDueAllergen(await loadFeedingProfile(session, id, date), allergens);
+    if (allergen) return `It’s a good day to offer ${name} ${allergen.name.toLowerCase()} again.`;
+  }
+  return null;
 }
 
 /** Returns a `replaceSchedule` that never runs concurrently and skips an unchanged schedule. */

@@ -1,7 +1,15 @@
+import type { FoodLog } from '@/lib/types';
 import { setPreference } from '@/services/preferenceService';
 import { buildTipSchedule, createScheduleWriter } from '@/services/tipNotificationService';
 import { TWIN } from '@tests/support/accountFixtures';
-import { BABY_ID, buildBaby, buildTip, NOW } from '@tests/support/factories';
+import {
+  BABY_ID,
+  buildBaby,
+  buildFoodLog,
+  buildProgress,
+  buildTip,
+  NOW,
+} from '@tests/support/factories';
 import { createSeededSession } from '@tests/support/seededSession';
 
 const TIPS = [
@@ -53,6 +61,30 @@ describe('buildTipSchedule', () => {
     const schedule = await buildTipSchedule(session, BABY_ID, NOW);
 
     expect(schedule[0]?.date).toEqual(new Date(2027, 0, 20, 9));
+  });
+});
+
+describe('the allergen reminder', () => {
+  const REMINDER = 'It’s a good day to offer Léa egg again.\n';
+
+  it.each<[string, Partial<FoodLog>, string]>([
+    ['names an allergen that is due by then', {}, REMINDER],
+    ['omits one offered six days before', { eatenAt: '2027-01-04T12:00:00.000Z' }, ''],
+    ['omits one after a mild reaction', { reaction: 'mild' }, ''],
+    ['omits one that is paused', { reaction: 'moderate' }, ''],
+  ])('%s', async (_name, log, expected) => {
+    const session = await createSeededSession({
+      tips: TIPS,
+      progress: [buildProgress({ state: 'introduced' })],
+      foodLogs: [buildFoodLog({ foodId: 'egg', eatenAt: '2027-01-03T12:00:00.000Z', ...log })],
+    });
+
+    const schedule = await buildTipSchedule(session, BABY_ID, NOW);
+
+    expect(schedule.slice(0, 2)).toMatchObject([
+      { body: `${expected}Even day` },
+      { body: 'Even day' },
+    ]);
   });
 });
 
