@@ -7,6 +7,7 @@ import { VerdictBadge } from '@/components/foods/VerdictBadge';
 import { Icon } from '@/components/ui/display/Icon';
 import type { FoodSummary } from '@/domain/foods/catalog';
 import type { LinkedIngredient } from '@/domain/recipes/recipeDetail';
+import type { ScaledQuantity } from '@/domain/recipes/recipeScaling';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { openFoodDetail } from '@/lib/navigation';
 import { formatVerdictLabel } from '@/domain/foods/verdictText';
@@ -29,17 +30,17 @@ function FoodLink({ food }: { food: FoodSummary }): ReactElement {
 
 interface IngredientRowProps {
   ingredient: LinkedIngredient;
-  quantity: string;
+  quantity: ScaledQuantity;
 }
 
 export function IngredientRow({ ingredient, quantity }: IngredientRowProps): ReactElement {
   const { name, food } = ingredient;
   const verdict = ingredient.verdict?.level === 'eats_already' ? null : ingredient.verdict;
   const [isChecked, setIsChecked] = useState(false);
-  const layoutClasses = useIsCompactLayout()
-    ? 'flex-col-reverse items-stretch'
-    : 'flex-row items-center';
-  const label = `${name}, ${quantity}`;
+  const isCompact = useIsCompactLayout();
+  const layoutClasses = isCompact ? 'flex-col-reverse items-stretch' : 'flex-row items-center';
+  const quantityClasses = isCompact ? 'flex-row flex-wrap items-baseline' : 'flex-col items-end';
+  const label = [name, quantity.text, quantity.metricText].filter(Boolean).join(', ');
   const decorationClass = isChecked ? 'line-through' : 'no-underline';
   const textColor = isChecked ? 'muted' : 'text';
 
@@ -64,9 +65,16 @@ export function IngredientRow({ ingredient, quantity }: IngredientRowProps): Rea
             </AppText>
             {verdict && <VerdictBadge verdict={verdict} />}
           </View>
-          <AppText variant="label" color={textColor} className="shrink-0">
-            {quantity}
-          </AppText>
+          <View className={`shrink-0 gap-x-2 ${quantityClasses}`}>
+            <AppText variant="label" color={textColor}>
+              {quantity.text}
+            </AppText>
+            {quantity.metricText !== null && (
+              <AppText variant="caption" color="muted">
+                {quantity.metricText}
+              </AppText>
+            )}
+          </View>
         </View>
       </Pressable>
       <View className="w-12 flex-row items-center">

@@ -31,7 +31,7 @@ export function RecipeIngredients({ recipe, ingredients }: RecipeIngredientsProp
           <IngredientRow
             key={`${index}:${ingredient.name}`}
             ingredient={ingredient}
-            quantity={formatScaledQuantity(ingredient, recipe.baseServings, servings)}
+            quantity={formatScaledQuantity(ingredient, recipe.baseServings, servings, 'metric')}
           />
         ))}
       </RowGroup>

@@ -1,20 +1,53 @@
-import type { Ingredient } from '@/lib/types';
+import { normalizeUnit, toBaseAmount, type MeasurementSystem } from '@/domain/measures/amounts';
+import { formatFraction, roundToFraction } from '@/domain/measures/fractions';
+import { formatSpoons, formatUsMeasure } from '@/domain/measures/kitchenMeasures';
+import type { Audience, Ingredient } from '@/lib/types';
 
 export const MIN_SERVINGS = 1;
 export const MAX_SERVINGS = 8;
 const SIGNIFICANT_DIGITS = 2;
 
+/** The servings of a recipe that one baby's meal takes. A family recipe's are adult-size. */
+export const BABY_PORTION_SERVINGS: Record<Audience, number> = { baby: 1, family: 1 / 3 };
+
+const METRIC_UNITS = ['g', 'kg', 'ml', 'l'];
+const SPOON_UNITS = ['tsp', 'tbsp'];
+
 /** Makes a decimal half, such as 1.15 (stored as 1.1499…), round up. */
 const ROUNDING_BIAS = 1 + 1e-12;
 
-/** Returns the quantity for `servings` as a plain decimal with its unit, such as "250 g". */
+export type ScaledQuantity = {
+  text: string;
+  /** The metric amount that `text` was converted from. */
+  metricText: string | null;
+};
+
+/** At `baseServings`, an amount is as written. */
 export function formatScaledQuantity(
-  { qty, unit }: Pick<Ingredient, 'qty' | 'unit'>,
+  ingredient: Pick<Ingredient, 'qty' | 'unit' | 'gramsPerCup'>,
   baseServings: number,
   servings: number,
-): string {
-  const quantity = (qty * servings) / baseServings;
-  // Number() removes the exponent and trailing zeros of `toPrecision` ("2.5e+2", "0.90").
-  const roundedQuantity = Number((quantity * ROUNDING_BIAS).toPrecision(SIGNIFICANT_DIGITS));
-  return `${roundedQuantity} ${unit}`.trim();
+  system: MeasurementSystem,
+): ScaledQuantity {
+  const isScaled = servings !== baseServings;
+  const qty = isScaled ? (ingredient.qty * servings) / baseServings : ingredient.qty;
+  const unit = normalizeUnit(ingredient.unit);
+  const baseAmount = toBaseAmount({ qty, unit });
+
+  if (METRIC_UNITS.includes(unit)) {
+    const metricText = `${isScaled ? roundMetricQuantity(qty) : qty} ${ingredient.unit}`;
+    return system === 'metric'
+      ? { text: metricText, metricText: null }
+      : { text: formatUsMeasure(baseAmount, ingredient.gramsPerCup), metricText };
+  }
+  const text =
+    isScaled && SPOON_UNITS.includes(unit)
+      ? formatSpoons(baseAmount.qty)
+      : formatFraction({ qty: isScaled ? roundToFraction(qty) : qty, unit });
+  return { text, metricText: null };
+}
+
+/** Number() removes the exponent and trailing zeros of `toPrecision` ("2.5e+2", "0.90"). */
+function roundMetricQuantity(qty: number): number {
+  return Number((qty * ROUNDING_BIAS).toPrecision(SIGNIFICANT_DIGITS));
 }
