@@ -2,29 +2,19 @@ import { toIsoDate } from '@/utils/dates';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { buildRecipeDetail, type RecipeDetail } from '@/domain/recipes/recipeDetail';
 import {
-  buildRecipeIndex,
-  getDefaultRecipeFilter,
-  type RecipeFilter,
-} from '@/domain/recipes/recipeFilter';
-import {
-  buildRecipeListing,
-  type RecipeAccess,
-  type RecipeListing,
-} from '@/domain/recipes/recipeListing';
-import { listSuitableRecipes, rankRecipes } from '@/domain/recipes/recipeRanking';
-import type { Recipe } from '@/lib/types';
+  buildRecipeCatalog,
+  listVariants,
+  type RecipeCatalog,
+} from '@/domain/recipes/recipeCatalog';
+import type { RecipeAccess, RecipeListing } from '@/domain/recipes/recipeListing';
+import { listSuitableRecipes } from '@/domain/recipes/recipeRanking';
+import type { PlannedSubstitution, Recipe } from '@/lib/types';
+import { listBabies } from '@/services/babyService';
 import { findContentItem, listContent } from '@/services/contentService';
 import { hasPremium } from '@/services/entitlementService';
 import { listFavoriteRecipeIds } from '@/services/favoriteService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';
 import type { Session } from '@/services/session';
-import type { SearchIndex } from '@/utils/search';
-
-export type RecipeCatalog = {
-  /** Every recipe, best for the baby first. */
-  index: SearchIndex<RecipeListing>;
-  defaultFilter: RecipeFilter;
-};
 
 /** Returns null until the recipes have been downloaded once. */
 export async function getRecipeCatalog(
@@ -36,11 +26,7 @@ export async function getRecipeCatalog(
   if (!recipes) return null;
 
   const profile = await loadFeedingProfile(session, babyId, toIsoDate(now));
-  const listings = await loadRecipeListings(session, profile, recipes, now);
-  return {
-    index: buildRecipeIndex(rankRecipes(profile, listings)),
-    defaultFilter: getDefaultRecipeFilter(profile),
-  };
+  return buildRecipeCatalog(profile, recipes, await loadRecipeAccess(session, now));
 }
 
 /** Returns null for a recipe that was withdrawn or is not downloaded yet. */
@@ -49,12 +35,19 @@ export async function getRecipeDetail(
   babyId: string,
   recipeId: string,
   now: Date,
+  substitutions?: PlannedSubstitution[],
 ): Promise<RecipeDetail | null> {
   const recipe = await findContentItem(session, 'recipes', recipeId);
   if (!recipe) return null;
 
-  const profile = await loadFeedingProfile(session, babyId, toIsoDate(now));
-  return buildRecipeDetail(profile, recipe, await loadRecipeAccess(session, now));
+  const today = toIsoDate(now);
+  const profile = await loadFeedingProfile(session, babyId, today);
+  const siblings = (await listBabies(session)).filter(({ id }) => id !== babyId);
+  const siblingProfiles = await Promise.all(
+    siblings.map(({ id }) => loadFeedingProfile(session, id, today)),
+  );
+  const access = await loadRecipeAccess(session, now);
+  return buildRecipeDetail([profile, ...siblingProfiles], recipe, access, substitutions);
 }
 
 export async function listRecipesWithFood(
@@ -64,8 +57,15 @@ export async function listRecipesWithFood(
   now: Date,
 ): Promise<RecipeListing[]> {
   const allRecipes = (await listContent(session, 'recipes')) ?? [];
-  const recipes = allRecipes.filter((recipe) => recipe.foodIds.includes(foodId));
-  return listSuitableRecipes(profile, await loadRecipeListings(session, profile, recipes, now));
+  const recipes = allRecipes.filter(
+    ({ foodIds, substitutions }) =>
+      foodIds.includes(foodId) || substitutions.some((row) => row.foodId === foodId),
+  );
+  const listings = await loadRecipeListings(session, profile, recipes, now);
+  return listSuitableRecipes(
+    profile,
+    listings.filter(({ recipe }) => recipe.foodIds.includes(foodId)),
+  );
 }
 
 export async function loadRecipeListings(
@@ -74,8 +74,7 @@ export async function loadRecipeListings(
   recipes: Recipe[],
   now: Date,
 ): Promise<RecipeListing[]> {
-  const access = await loadRecipeAccess(session, now);
-  return recipes.map((recipe) => buildRecipeListing(profile, recipe, access));
+  return listVariants(profile, recipes, await loadRecipeAccess(session, now));
 }
 
 async function loadRecipeAccess(session: Session, now: Date): Promise<RecipeAccess> {

@@ -3,7 +3,13 @@ import type { Recipe } from '@/lib/types';
 import { buildFoodLog } from '@tests/support/factories';
 import { tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp, type AppOptions } from '@tests/support/renderApp';
-import { OMELET, PORRIDGE, PREMIUM_OAT_BARS, YOGURT_BOWL } from '@tests/support/testRecipes';
+import {
+  OMELET,
+  PORRIDGE,
+  PREMIUM_OAT_BARS,
+  YOGURT_BOWL,
+  YOGURT_OATS,
+} from '@tests/support/testRecipes';
 
 async function renderRecipe(recipe: Recipe, options: AppOptions = {}) {
   await renderApp(`/recipes/${recipe.id}`, { recipes: [recipe], ...options });
@@ -126,5 +132,35 @@ describe('Recipe Detail', () => {
     await renderApp('/recipes/published-today');
 
     expect(await screen.findByText('This recipe isn’t on this phone')).toBeVisible();
+  });
+});
+
+describe('variants', () => {
+  const milkAllergy: AppOptions = { baby: { knownAllergenIds: ['milk'] }, recipes: [YOGURT_OATS] };
+
+  it('opens the labelled variant from the list, and the original with its warning', async () => {
+    await renderApp('/recipes', milkAllergy);
+    await tapButton(/^Pear oats, Without yogurt/);
+    expect(await screen.findByText('This version uses pear instead of yogurt.')).toBeVisible();
+    expect(screen.queryByText('Contains milk')).toBeNull();
+
+    await tapButton('See the original');
+    expect(await screen.findByText('Léa has a known allergy to milk.')).toBeVisible();
+
+    await tapButton('See that version');
+    expect(await screen.findByText('Stir the pear into the oats.')).toBeVisible();
+  });
+
+  it('keeps the servings when a substitution is chosen, and logs its foods', async () => {
+    await renderRecipe(YOGURT_OATS);
+    await tapButton('More servings');
+
+    await tapByRole('radio', 'Pear');
+
+    expect(await screen.findByRole('checkbox', { name: /Pear purée.*75 g/ })).toBeVisible();
+    expect(screen.getByRole('radio', { name: 'Pear' })).toBeChecked();
+    await tapButton('Log as eaten');
+    expect(await screen.findByRole('checkbox', { name: 'Pear' })).toBeChecked();
+    expect(screen.queryByRole('checkbox', { name: 'Yogurt' })).toBeNull();
   });
 });

@@ -29,3 +29,30 @@ export const OMELET = buildRecipe({
 });
 
 export const PREMIUM_OAT_BARS = buildRecipe({ id: 'oat-bars', title: 'Oat bars', premium: true });
+
+export const PEAR_FOR_YOGURT = {
+  replacedFoodId: 'yogurt',
+  name: 'Pear purée',
+  qty: 50,
+  unit: 'g',
+  gramsPerCup: null,
+  foodId: 'pear',
+  replacedTerm: 'yogurt',
+  term: 'pear',
+  extraStep: null,
+};
+
+export const YOGURT_OATS = buildRecipe({
+  id: 'yogurt-oats',
+  title: 'Yogurt oats',
+  ingredients: [
+    { name: 'Rolled oats', qty: 40, unit: 'g', gramsPerCup: 80, foodId: 'oats' },
+    { name: 'Plain yogurt', qty: 60, unit: 'g', gramsPerCup: null, foodId: 'yogurt' },
+  ],
+  substitutions: [PEAR_FOR_YOGURT],
+  steps: ['Stir the yogurt into the oats.'],
+  featuredFoodIds: ['yogurt'],
+  foodIds: ['oats', 'yogurt'],
+  allergenIds: ['milk'],
+  diet: 'vegetarian',
+});

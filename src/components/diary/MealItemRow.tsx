@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { FoodTile } from '@/components/foods/FoodTile';
@@ -9,7 +8,9 @@ import type { MealItem } from '@/domain/logging/mealItems';
 import type { Meal } from '@/domain/logging/meals';
 import { readFoodValues } from '@/domain/logging/recordedValues';
 import { getWorstReaction } from '@/domain/reactions/reactions';
+import { inferSubstitutions } from '@/domain/recipes/recipeVariants';
 import { openFoodDetail } from '@/lib/navigation';
+import { openRecipe } from '@/lib/recipeNavigation';
 import { formatLogSummary } from '@/utils/formatText';
 
 interface MealItemRowProps {
@@ -27,7 +28,7 @@ export function MealItemRow({ meal, item }: MealItemRowProps): ReactElement {
   const values = readFoodValues(log);
 
   function openItem(): void {
-    if (recipe) router.navigate(`/recipes/${recipe.id}`);
+    if (recipe) openRecipe(recipe.id, { substitutions: inferSubstitutions(recipe, item.foodIds) });
     else openFoodDetail(item.key);
   }
 

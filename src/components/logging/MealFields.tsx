@@ -11,6 +11,7 @@ import { MealFoodsField } from './MealFoodsField';
 import { MealNoteField } from './MealNoteField';
 import { MealWarnings } from './MealWarnings';
 import { SharedTimeField } from './SharedTimeField';
+import { VariantOffers } from './VariantOffers';
 
 interface MealFieldsProps {
   form: DraftForm<MealDraft>;
@@ -49,6 +50,7 @@ export function MealFields({
         <>
           {errors.foodIds !== undefined && <ErrorNotice message={errors.foodIds} />}
           <MealWarnings draft={draft} options={options} />
+          <VariantOffers form={form} options={options} />
           <FoodValuesFields form={form} sources={options} />
           <View onLayout={(event) => onReactionLayout(event.nativeEvent.layout.y)}>
             <ReactionEditor label="Any reaction?" form={form} catalog={options.catalog} />

@@ -11,10 +11,10 @@ import {
   filterRecipes,
   hasDefaultExclusions,
   restoreExclusions,
-  searchRecipes,
 } from '@/domain/recipes/recipeFilter';
+import { searchRecipes } from '@/domain/recipes/recipeSearch';
 import { useRecipeFilter } from '@/hooks/recipes/useRecipeFilter';
-import type { RecipeCatalog } from '@/services/recipeService';
+import type { RecipeCatalog } from '@/domain/recipes/recipeCatalog';
 import { ExclusionsOffNotice } from './ExclusionsOffNotice';
 import { NoFavorites } from './NoFavorites';
 import { NoRecipes } from './NoRecipes';
@@ -28,12 +28,13 @@ interface RecipeBrowserProps {
 }
 
 export function RecipeBrowser({ catalog, babyName }: RecipeBrowserProps): ReactElement {
-  const { index, defaultFilter } = catalog;
+  const { defaultFilter, getIndex } = catalog;
   const openOverlay = useOpenOverlay();
   const [query, setQuery] = useState('');
   const [tab, setTab] = useState<'forBaby' | 'favorites'>('forBaby');
   const [filter, setFilter] = useRecipeFilter(defaultFilter);
   const isFiltered = tab === 'forBaby';
+  const index = getIndex(isFiltered ? filter : defaultFilter);
   const search = searchRecipes(index, query);
   const listings = isFiltered ? filterRecipes(index, filter, query) : filterFavorites(index, query);
 
@@ -42,7 +43,9 @@ export function RecipeBrowser({ catalog, babyName }: RecipeBrowserProps): ReactE
       <RecipeFilterSheet
         initialFilter={filter}
         defaultFilter={defaultFilter}
-        countMatches={(draftFilter) => filterRecipes(index, draftFilter, query).length}
+        countMatches={(draftFilter) =>
+          filterRecipes(getIndex(draftFilter), draftFilter, query).length
+        }
         onApply={setFilter}
       />,
     );

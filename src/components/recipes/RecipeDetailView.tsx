@@ -15,6 +15,7 @@ import { RecipePicture } from './RecipePicture';
 import { RecipeTags } from './RecipeTags';
 import { getRecipeTone } from './recipeTone';
 import { RecipeVerdictNotice } from './RecipeVerdictNotice';
+import { VariantNotices } from './VariantNotices';
 
 const PICTURE_WIDTH = 280;
 
@@ -40,6 +41,7 @@ export function RecipeDetailView({ detail, baby }: RecipeDetailViewProps): React
         </AppText>
         <RecipeTags listing={detail} />
         <RecipeVerdictNotice verdict={verdict} babyName={baby.name} />
+        <VariantNotices detail={detail} />
         {body ? (
           <RecipeInstructions detail={detail} body={body} babyName={baby.name} />
         ) : (

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/forms/Chip';
 import { HorizontalList } from '@/components/ui/layout/HorizontalList';
 import type { RecipeFilter } from '@/domain/recipes/recipeFilter';
+import { toggleItem } from '@/utils/collections';
 import { getAllergenLabel } from '@/utils/labels';
-import { FILTER_CHOICES } from './filterChoices';
+import { FEATURE_OPTIONS, FILTER_CHOICES } from './filterChoices';
 
 const MAX_NAMED_EXCLUSIONS = 3;
 
@@ -32,11 +33,17 @@ function listActiveFilters(filter: RecipeFilter): ActiveFilter[] {
     const option = options.find(({ value }) => value === filter[field]);
     return option ? [{ label: option.label, clearedFields: { [field]: null } }] : [];
   });
+  const features = FEATURE_OPTIONS.filter(({ value }) => filter.features.includes(value)).map(
+    ({ value, label }) => ({
+      label,
+      clearedFields: { features: toggleItem(filter.features, value) },
+    }),
+  );
   const excludedNames = listExcludedNames(filter);
-  if (excludedNames.length === 0) return choices;
+  if (excludedNames.length === 0) return [...choices, ...features];
 
   const clearedFields = { excludedAllergenIds: [], excludedFoods: [] };
-  return [{ label: formatExclusions(excludedNames), clearedFields }, ...choices];
+  return [{ label: formatExclusions(excludedNames), clearedFields }, ...choices, ...features];
 }
 
 interface RecipeFilterChipsProps {
@@ -51,6 +58,7 @@ export function RecipeFilterChips({
   onOpenSheet,
 }: RecipeFilterChipsProps): ReactElement {
   const unusedChoices = FILTER_CHOICES.filter(({ field }) => filter[field] === null);
+  const unusedFeatures = FEATURE_OPTIONS.filter(({ value }) => !filter.features.includes(value));
 
   return (
     <HorizontalList>
@@ -66,6 +74,14 @@ export function RecipeFilterChips({
       ))}
       {unusedChoices.map(({ label }) => (
         <Chip key={label} label={label} trailingIcon="chevron-down" onPress={onOpenSheet} />
+      ))}
+      {unusedFeatures.map(({ value, label }) => (
+        <Chip
+          key={label}
+          label={label}
+          trailingIcon="add"
+          onPress={() => onChange({ ...filter, features: [...filter.features, value] })}
+        />
       ))}
     </HorizontalList>
   );

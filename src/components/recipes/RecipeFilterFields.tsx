@@ -6,7 +6,7 @@ import { RadioChips } from '@/components/ui/forms/RadioChips';
 import type { FoodSummary } from '@/domain/foods/catalog';
 import type { RecipeFilter } from '@/domain/recipes/recipeFilter';
 import { ALLERGEN_LABELS } from '@/utils/labels';
-import { FILTER_CHOICES } from './filterChoices';
+import { FEATURE_OPTIONS, FILTER_CHOICES } from './filterChoices';
 
 const ANY_OPTION = { value: null, label: 'Any' };
 
@@ -46,6 +46,14 @@ export function RecipeFilterFields({
           />
         </FormField>
       )}
+      <FormField label="Only show">
+        <CheckboxChips
+          label="Only show"
+          options={FEATURE_OPTIONS}
+          values={filter.features}
+          onChange={(features) => onChange({ features })}
+        />
+      </FormField>
       {FILTER_CHOICES.map(({ field, label, options }) => (
         <FormField key={field} label={label}>
           <RadioChips

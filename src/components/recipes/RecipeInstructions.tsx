@@ -9,6 +9,7 @@ import type { RecipeBody, RecipeDetail } from '@/domain/recipes/recipeDetail';
 import { formatFeedingAge } from '@/domain/babies/formatAgeSpan';
 import { isRecommendable } from '@/domain/foods/verdict';
 import { RecipeIngredients } from './RecipeIngredients';
+import { SubstitutionChoices } from './SubstitutionChoices';
 
 interface RecipeInstructionsProps {
   detail: RecipeDetail;
@@ -33,6 +34,7 @@ export function RecipeInstructions({
         <Notice tone="blue" title={servingTitle} message={body.servingNote} />
       )}
       <RecipeIngredients recipe={recipe} ingredients={body.ingredients} />
+      <SubstitutionChoices detail={detail} />
       <Section title="Steps">
         <StepList steps={body.steps} />
       </Section>

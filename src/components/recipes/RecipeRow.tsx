@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { VerdictBadge } from '@/components/foods/VerdictBadge';
 import { Icon } from '@/components/ui/display/Icon';
 import { Tile } from '@/components/ui/display/Tile';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
-import { openContent } from '@/lib/navigation';
+import { openRecipe } from '@/lib/recipeNavigation';
 import { formatMinutes } from '@/utils/formatMinutes';
 import { RecipePicture } from './RecipePicture';
 import { AUDIENCE_LABELS } from './recipeLabels';
 import { getRecipeTone } from './recipeTone';
+import { VariantBadge } from './VariantBadge';
 import { needsAttention } from '@/domain/foods/verdict';
 
 const PICTURE_WIDTH = 72;
@@ -29,14 +31,23 @@ export function RecipeRow({ listing }: RecipeRowProps): ReactElement {
     <ListRow
       title={recipe.title}
       subtitle={details.filter(Boolean).join(' · ')}
-      badge={needsAttention(verdict) && <VerdictBadge verdict={verdict} showsCause />}
+      badge={
+        (needsAttention(verdict) || listing.replacedFoods.length > 0) && (
+          <View className="shrink flex-row flex-wrap gap-1">
+            <VariantBadge listing={listing} />
+            {needsAttention(verdict) && <VerdictBadge verdict={verdict} showsCause />}
+          </View>
+        )
+      }
       leading={
         <Tile tone={getRecipeTone(recipe.id)} size="medium">
           <RecipePicture listing={{ ...listing, featuredFoods: [] }} width={PICTURE_WIDTH} />
         </Tile>
       }
       trailing={isLocked ? <Icon name="lock-closed" size={16} color="muted" /> : undefined}
-      onPress={() => openContent(`/recipes/${recipe.id}`, isLocked)}
+      onPress={() =>
+        openRecipe(recipe.id, { substitutions: recipe.appliedSubstitutions, isLocked })
+      }
     />
   );
 }

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/display/Badge';
+import { hasFeature } from '@/domain/recipes/recipeFilter';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { formatMinutes } from '@/utils/formatMinutes';
 import { formatAllergenList } from '@/utils/formatText';
 import { TEXTURE_LABELS } from '@/utils/labels';
+import { FEATURE_OPTIONS } from './filterChoices';
 import { AUDIENCE_LABELS, formatAgeBadge } from './recipeLabels';
 
 const AUDIENCE_ICONS = { baby: 'happy', family: 'people' } as const;
+const FEATURE_ICONS = { ironRich: 'magnet', noCooking: 'flash', freezable: 'snow' } as const;
 
 interface RecipeTagsProps {
   listing: RecipeListing;
@@ -28,7 +31,9 @@ export function RecipeTags({ listing }: RecipeTagsProps): ReactElement {
       {recipe.textures.map((texture) => (
         <Badge key={texture} tone="green" label={TEXTURE_LABELS[texture]} />
       ))}
-      {recipe.isFreezable && <Badge tone="blue" icon="snow" label="Freezes well" />}
+      {FEATURE_OPTIONS.filter(({ value }) => hasFeature(listing, value)).map(({ value, label }) => (
+        <Badge key={value} tone="blue" icon={FEATURE_ICONS[value]} label={label} />
+      ))}
       {allergenIds.map((allergenId) => (
         <Badge
           key={allergenId}

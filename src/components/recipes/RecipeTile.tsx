@@ -5,11 +5,13 @@ import { VerdictBadge } from '@/components/foods/VerdictBadge';
 import { Card } from '@/components/ui/layout/Card';
 import { Icon } from '@/components/ui/display/Icon';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
-import { openContent } from '@/lib/navigation';
+import { formatVariantLabel } from '@/domain/recipes/variantText';
+import { openRecipe } from '@/lib/recipeNavigation';
 import { formatMinutes } from '@/utils/formatMinutes';
 import { FavoriteButton } from './FavoriteButton';
 import { RecipeTileCover } from './RecipeTileCover';
 import { AUDIENCE_LABELS } from './recipeLabels';
+import { VariantBadge } from './VariantBadge';
 import { needsAttention } from '@/domain/foods/verdict';
 import { formatVerdictSummary } from '@/domain/foods/verdictText';
 
@@ -23,6 +25,7 @@ export function RecipeTile({ listing, width }: RecipeTileProps): ReactElement {
   const summary = `${formatMinutes(recipe.prepMinutes)} · ${AUDIENCE_LABELS[recipe.audience]}`;
   const labelParts = [
     recipe.title,
+    formatVariantLabel(listing),
     needsAttention(verdict) && formatVerdictSummary(verdict),
     `from ${listing.minAgeMonths} months`,
     summary,
@@ -34,7 +37,9 @@ export function RecipeTile({ listing, width }: RecipeTileProps): ReactElement {
       <Card
         padding="none"
         accessibilityLabel={labelParts.filter(Boolean).join(', ')}
-        onPress={() => openContent(`/recipes/${recipe.id}`, isLocked)}
+        onPress={() =>
+          openRecipe(recipe.id, { substitutions: recipe.appliedSubstitutions, isLocked })
+        }
         className="grow"
       >
         <RecipeTileCover listing={listing} width={width} />
@@ -42,6 +47,7 @@ export function RecipeTile({ listing, width }: RecipeTileProps): ReactElement {
           <AppText variant="cardTitle" className="max-w-full grow">
             {recipe.title}
           </AppText>
+          <VariantBadge listing={listing} />
           {needsAttention(verdict) && <VerdictBadge verdict={verdict} showsCause />}
           <View className="max-w-full flex-row items-center gap-1">
             <Icon name="time-outline" size={15} color="muted" />

@@ -1,6 +1,6 @@
 import { createOptions } from '@/components/ui/forms/option';
 import type { FoodStatus } from '@/domain/foods/foodStatus';
-import { searchRecipes } from '@/domain/recipes/recipeFilter';
+import { searchRecipes } from '@/domain/recipes/recipeSearch';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { filterTracker, type Tracker, type TrackerFilter } from '@/domain/tracker/tracker';
 import type { FoodGroup } from '@/lib/types';

@@ -19,7 +19,7 @@ export function listPrefillItems(sources: ItemSources, prefill: MealPrefill): Me
   const { foodIds = [], sideFoodIds = [], pastItems = [] } = prefill;
   const recipe = findRecipe(sources.recipes, prefill);
   const sides = sideFoodIds.map((foodId) => createFoodItem(sources.catalog, foodId));
-  if (recipe) return [{ ...createRecipeItem(recipe), foodIds }, ...sides];
+  if (recipe) return [createRecipeItem(recipe, foodIds), ...sides];
   return [
     ...foodIds.map((foodId) => createFoodItem(sources.catalog, foodId)),
     ...sides,

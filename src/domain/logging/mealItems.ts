@@ -1,7 +1,13 @@
 import type { FoodLog, Recipe } from '@/lib/types';
 import { groupBy, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
+import { memoizeByKey } from '@/utils/memoize';
 import { getFood, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
 import { listIngredientFoodIds, listNestedIngredients } from '@/domain/foods/dishIngredients';
+import {
+  getVariantTitle,
+  inferSubstitutions,
+  replaceFoodIds,
+} from '@/domain/recipes/recipeVariants';
 
 /** The dish or recipe that a food was served in. Both are null for a food served by itself. */
 export type FoodOrigin = Pick<FoodLog, 'dishId' | 'recipeId'>;
@@ -33,23 +39,27 @@ export function createFoodItem(catalog: Catalog, foodId: string): MealItem {
   };
 }
 
-export function createRecipeItem({ id, title, color, foodIds }: Recipe): MealItem {
+/** The item has the title of the variant that `foodIds` belong to. */
+export function createRecipeItem(recipe: Recipe, foodIds = recipe.foodIds): MealItem {
+  const { id, color } = recipe;
   return {
     key: `recipe ${id}`,
-    name: title,
+    name: getVariantTitle(recipe, inferSubstitutions(recipe, foodIds)),
     picture: { illustrationId: 'puree_bowl', color, group: 'other' },
     origin: { dishId: null, recipeId: id },
     foodIds,
   };
 }
 
-/** Returns a past meal's item with the ingredients that its dish or recipe has today. */
+/** Returns a past meal's item with the ingredients that its dish, or its variant of a recipe, has today. */
 export function getCurrentItem(
   { catalog, recipes }: ItemSources,
-  { key, origin }: MealItem,
+  { key, origin, foodIds }: MealItem,
 ): MealItem {
   const recipe = findRecipe(recipes, origin);
-  return recipe ? createRecipeItem(recipe) : createFoodItem(catalog, key);
+  if (!recipe) return createFoodItem(catalog, key);
+  const substitutions = inferSubstitutions(recipe, foodIds);
+  return createRecipeItem(recipe, replaceFoodIds(recipe.foodIds, substitutions));
 }
 
 export function findRecipe(
@@ -64,9 +74,17 @@ type ItemPart = { food: FoodSummary; origin: FoodOrigin; recipe?: Recipe };
 
 /** An ingredient whose dish is not among `parts` is an item by itself. */
 export function groupIntoItems(parts: ItemPart[]): MealItem[] {
+  const getRecipeItem = memoizeByKey(
+    (recipe: Recipe) => {
+      const foodIds = parts.filter((part) => part.recipe === recipe).map(({ food }) => food.id);
+      return createRecipeItem(recipe, foodIds);
+    },
+    ({ id }) => id,
+  );
+
   function createItem({ food, origin, recipe }: ItemPart): MealItem {
+    if (recipe) return getRecipeItem(recipe);
     const foodIds = [food.id];
-    if (recipe) return { ...createRecipeItem(recipe), foodIds };
     const dishPart = parts.find(
       (part) => part.food.id === origin.dishId && part.origin.dishId === origin.dishId,
     );

@@ -1,34 +1,42 @@
-import type { AllergenId, Audience, Diet, Stage, Texture } from '@/lib/types';
+import type { AllergenId, Audience, Diet, MealType, Stage, Texture } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
-import { buildSearchIndex, type SearchIndex } from '@/utils/search';
+import type { SearchIndex } from '@/utils/search';
 import { isAllergenExcluded } from '@/domain/allergens/allergenState';
-import { matchesDiet, getFoodSearchTerms, type FoodSummary } from '@/domain/foods/catalog';
+import { matchesDiet, type FoodSummary } from '@/domain/foods/catalog';
 import { isFoodExcluded } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
-import { searchFoodIndex } from '@/domain/foods/foodSearch';
+import { isRecipeIronRich } from './recipeIron';
 import type { RecipeListing } from './recipeListing';
-import { listExcludingFoods } from '@/domain/foods/verdict';
+import { searchRecipes } from './recipeSearch';
+import { listExcludingFoods, type Verdict } from '@/domain/foods/verdict';
 
 export const PREP_MINUTES_OPTIONS = [15, 30, 60];
+
+export type RecipeFeature = 'ironRich' | 'freezable' | 'noCooking';
 
 /** Null, or an empty list, matches every recipe. */
 export type RecipeFilter = {
   /** A recipe's stage is a minimum, so this also matches the earlier stages. */
   stage: Stage | null;
+  mealType: MealType | null;
   texture: Texture | null;
   audience: Audience | null;
   maxPrepMinutes: number | null;
   diet: Diet | null;
+  /** A recipe must have all of them. */
+  features: RecipeFeature[];
   excludedAllergenIds: AllergenId[];
   excludedFoods: FoodSummary[];
 };
 
 export const EMPTY_RECIPE_FILTER: RecipeFilter = {
   stage: null,
+  mealType: null,
   texture: null,
   audience: null,
   maxPrepMinutes: null,
   diet: null,
+  features: [],
   excludedAllergenIds: [],
   excludedFoods: [],
 };
@@ -64,24 +72,6 @@ export function restoreExclusions(filter: RecipeFilter, defaultFilter: RecipeFil
   };
 }
 
-/** Indexes the title and the ingredients' foods, which a locked recipe also has. */
-export function buildRecipeIndex(listings: RecipeListing[]): SearchIndex<RecipeListing> {
-  return buildSearchIndex(listings, ({ recipe, foods }) => [
-    recipe.title,
-    ...foods.flatMap(getFoodSearchTerms),
-  ]);
-}
-
-/** Returns the matches of `query` or, if it has none, its near matches. */
-export function searchRecipes(
-  index: SearchIndex<RecipeListing>,
-  query: string,
-): { listings: RecipeListing[]; isNearMatch: boolean } {
-  const { matches, nearMatches } = searchFoodIndex(index, query, ({ allergenIds }) => allergenIds);
-  const isNearMatch = nearMatches.length > 0;
-  return { listings: isNearMatch ? nearMatches : matches, isNearMatch };
-}
-
 export function filterRecipes(
   index: SearchIndex<RecipeListing>,
   filter: RecipeFilter,
@@ -95,18 +85,41 @@ export function filterFavorites(index: SearchIndex<RecipeListing>, query: string
   return searchRecipes(index, query).listings.filter((listing) => listing.isFavorite);
 }
 
+/** Applies the diet, allergens and foods of `filter` to a food or a recipe. */
+export function passesExclusions(
+  subject: { diet: Diet; allergenIds: AllergenId[]; verdict: Verdict },
+  { diet, excludedAllergenIds, excludedFoods }: RecipeFilter,
+): boolean {
+  return (
+    (diet === null || matchesDiet(subject, diet)) &&
+    !excludedAllergenIds.some((allergenId) => subject.allergenIds.includes(allergenId)) &&
+    !listExcludingFoods(subject.verdict).some((food) =>
+      excludedFoods.some(({ id }) => id === food.id),
+    )
+  );
+}
+
+export function hasFeature({ recipe, foods }: RecipeListing, feature: RecipeFeature): boolean {
+  switch (feature) {
+    case 'ironRich':
+      return isRecipeIronRich(recipe, foods);
+    case 'freezable':
+      return recipe.isFreezable;
+    case 'noCooking':
+      return !recipe.needsCooking;
+  }
+}
+
 function matchesFilter(listing: RecipeListing, filter: RecipeFilter): boolean {
   const { recipe, allergenIds, verdict } = listing;
-  const { stage, texture, audience, maxPrepMinutes, diet } = filter;
+  const { stage, mealType, texture, audience, maxPrepMinutes, features } = filter;
   return (
     (stage === null || recipe.stage <= stage) &&
+    (mealType === null || recipe.mealTypes.includes(mealType)) &&
     (texture === null || recipe.textures.includes(texture)) &&
     (audience === null || recipe.audience === audience) &&
     (maxPrepMinutes === null || recipe.prepMinutes <= maxPrepMinutes) &&
-    (diet === null || matchesDiet(recipe, diet)) &&
-    !filter.excludedAllergenIds.some((allergenId) => allergenIds.includes(allergenId)) &&
-    !listExcludingFoods(verdict).some((food) =>
-      filter.excludedFoods.some(({ id }) => id === food.id),
-    )
+    features.every((feature) => hasFeature(listing, feature)) &&
+    passesExclusions({ diet: recipe.diet, allergenIds, verdict }, filter)
   );
 }

@@ -1,17 +1,26 @@
-import type { AllergenId, Recipe } from '@/lib/types';
+import type { AllergenId, Recipe, Substitution } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { SOLIDS_START_MONTHS, STAGE_MONTHS } from '@/domain/babies/age';
 import { getFood, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { isContentLocked } from '@/domain/subscription/premium';
-import { getVerdict, type Verdict, type VerdictSubject } from '@/domain/foods/verdict';
+import {
+  getVerdict,
+  isRecommendable,
+  type Verdict,
+  type VerdictSubject,
+} from '@/domain/foods/verdict';
+import { applySubstitutions, type RecipeVariant } from './recipeVariants';
 
 /** The state of the user that recipe screens depend on. */
 export type RecipeAccess = { isPremium: boolean; favoriteRecipeIds: string[] };
 
 /** A recipe as it applies to one baby and one user. */
 export type RecipeListing = {
-  recipe: Recipe;
+  recipe: RecipeVariant;
+  originalTitle: string;
+  /** The foods of the recipe as written that the variant leaves out. */
+  replacedFoods: FoodSummary[];
   foods: FoodSummary[];
   featuredFoods: FoodSummary[];
   allergenIds: AllergenId[];
@@ -24,13 +33,17 @@ export type RecipeListing = {
 
 export function buildRecipeListing(
   profile: FeedingProfile,
-  recipe: Recipe,
+  original: Recipe,
+  substitutions: Substitution[],
   access: RecipeAccess,
 ): RecipeListing {
+  const recipe = applySubstitutions(profile.catalog, original, substitutions);
   const subject = getRecipeSubject(profile.catalog, recipe);
   const { foods, limits } = subject;
   return {
     recipe,
+    originalTitle: original.title,
+    replacedFoods: substitutions.map((row) => getFood(profile.catalog, row.replacedFoodId)),
     foods,
     featuredFoods: recipe.featuredFoodIds.map((foodId) => getFood(profile.catalog, foodId)),
     allergenIds: removeDuplicates([recipe, ...foods].flatMap((item) => item.allergenIds)),
@@ -39,6 +52,12 @@ export function buildRecipeListing(
     isLocked: isContentLocked(recipe, access.isPremium),
     isFavorite: access.favoriteRecipeIds.includes(recipe.id),
   };
+}
+
+export function isRecipeSuitable(profiles: FeedingProfile[], recipe: Recipe): boolean {
+  return profiles.every((profile) =>
+    isRecommendable(getVerdict(profile, getRecipeSubject(profile.catalog, recipe))),
+  );
 }
 
 export function getRecipeSubject(

@@ -63,6 +63,23 @@ export function findPlannedVariant(
   return applySubstitutions(catalog, recipe, substitutions);
 }
 
+/** Returns the substitutions of a logged meal: each whose substitute is there in place of its food. */
+export function inferSubstitutions(recipe: Recipe, loggedFoodIds: string[]): Substitution[] {
+  return recipe.foodIds
+    .filter((foodId) => !loggedFoodIds.includes(foodId))
+    .flatMap((missingFoodId) => {
+      const rows = recipe.substitutions.filter((row) => row.replacedFoodId === missingFoodId);
+      const loggedRow = rows.find(
+        ({ foodId }) => foodId !== null && loggedFoodIds.includes(foodId),
+      );
+      return loggedRow ?? rows.find(({ foodId }) => foodId === null) ?? [];
+    });
+}
+
+export function getVariantTitle({ title }: Recipe, substitutions: Substitution[]): string {
+  return substitutions.length === 0 ? title : createTermReplacer(substitutions)(title);
+}
+
 /** `substitutions` holds at most one row per replaced food. */
 export function applySubstitutions(
   catalog: Catalog,

@@ -1,8 +1,10 @@
 import { useSession } from '@/contexts/SessionContext';
+import type { RecipeCatalog } from '@/domain/recipes/recipeCatalog';
 import type { RecipeDetail } from '@/domain/recipes/recipeDetail';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
+import type { PlannedSubstitution } from '@/lib/types';
 import { setFavorite } from '@/services/favoriteService';
-import { getRecipeDetail, getRecipeCatalog, type RecipeCatalog } from '@/services/recipeService';
+import { getRecipeDetail, getRecipeCatalog } from '@/services/recipeService';
 import { useAsyncAction, type AsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
 import { useToday } from '@/hooks/ui/useToday';
@@ -14,10 +16,17 @@ export function useRecipeCatalog(babyId: string): Query<RecipeCatalog | null> {
   );
 }
 
-export function useRecipeDetail(babyId: string, recipeId: string): Query<RecipeDetail | null> {
+/** Keeps the previous variant while the next loads, so that the scroll position and servings stay. */
+export function useRecipeDetail(
+  babyId: string,
+  recipeId: string,
+  substitutions?: PlannedSubstitution[],
+): Query<RecipeDetail | null> {
   const today = useToday();
-  return useSessionQuery(['recipeDetail', babyId, recipeId, today], (session) =>
-    getRecipeDetail(session, babyId, recipeId, new Date()),
+  return useSessionQuery(
+    ['recipeDetail', babyId, recipeId, substitutions, today],
+    (session) => getRecipeDetail(session, babyId, recipeId, new Date(), substitutions),
+    { keepPreviousData: true },
   );
 }
 

@@ -1,6 +1,7 @@
 import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
 import { useToday } from '@/hooks/ui/useToday';
-import { getRecipeCatalog, type RecipeCatalog } from '@/services/recipeService';
+import type { RecipeCatalog } from '@/domain/recipes/recipeCatalog';
+import { getRecipeCatalog } from '@/services/recipeService';
 
 /** The data is null unless `isSearching`, so that a saved meal does not rank every recipe again. */
 export function useSearchableRecipes(

@@ -3,17 +3,22 @@ import type { ReactElement } from 'react';
 import { DetailScreen } from '@/components/content/DetailScreen';
 import { MissingContent } from '@/components/content/MissingContent';
 import { RecipeDetailView } from '@/components/recipes/RecipeDetailView';
-import { useActiveBaby } from '@/contexts/BabiesContext';
+import { useActiveBaby, useBabies } from '@/contexts/BabiesContext';
 import { useRecipeDetail } from '@/hooks/recipes/useRecipes';
+import { parseVariantParameter } from '@/lib/recipeNavigation';
+
+type RecipeParameters = { recipeId: string; variant?: string; babyId?: string };
 
 export default function RecipeDetailScreen(): ReactElement {
-  const { recipeId } = useLocalSearchParams<{ recipeId: string }>();
-  const baby = useActiveBaby();
-  const detailQuery = useRecipeDetail(baby.id, recipeId);
+  const { recipeId, variant, babyId } = useLocalSearchParams<RecipeParameters>();
+  const activeBaby = useActiveBaby();
+  const baby = useBabies().babies.find(({ id }) => id === babyId) ?? activeBaby;
+  const substitutions = variant ? parseVariantParameter(variant) : undefined;
+  const detailQuery = useRecipeDetail(baby.id, recipeId, substitutions);
 
   return (
     <DetailScreen query={detailQuery} missingState={<MissingContent noun="recipe" />}>
-      {(detail) => <RecipeDetailView key={recipeId} detail={detail} baby={baby} />}
+      {(detail) => <RecipeDetailView key={detail.recipe.id} detail={detail} baby={baby} />}
     </DetailScreen>
   );
 }

@@ -1,0 +1,67 @@
+import { getFood } from '@/domain/foods/catalog';
+import type { FeedingProfile } from '@/domain/foods/feedingProfile';
+import { getFoodVerdict, isRecommendable, type Verdict } from '@/domain/foods/verdict';
+import type { Recipe } from '@/lib/types';
+import { memoizeByKey } from '@/utils/memoize';
+import type { SearchIndex } from '@/utils/search';
+import { getDefaultRecipeFilter, passesExclusions, type RecipeFilter } from './recipeFilter';
+import { buildRecipeListing, type RecipeAccess, type RecipeListing } from './recipeListing';
+import { rankRecipes } from './recipeRanking';
+import { buildRecipeIndex } from './recipeSearch';
+import { findSubstitutions } from './recipeVariants';
+
+export type RecipeCatalog = {
+  /** Every recipe as the variant for the baby, best first. */
+  index: SearchIndex<RecipeListing>;
+  defaultFilter: RecipeFilter;
+  /** Like `index`, with the variants that the exclusions and the diet of `filter` call for. */
+  getIndex: (filter: RecipeFilter) => SearchIndex<RecipeListing>;
+};
+
+export function buildRecipeCatalog(
+  profile: FeedingProfile,
+  recipes: Recipe[],
+  access: RecipeAccess,
+): RecipeCatalog {
+  const getIndex = memoizeByKey(
+    (filter: RecipeFilter) =>
+      buildRecipeIndex(rankRecipes(profile, listVariants(profile, recipes, access, filter))),
+    ({ diet, excludedAllergenIds, excludedFoods }) =>
+      [diet, excludedAllergenIds, excludedFoods.map(({ id }) => id)].join('/'),
+  );
+  const defaultFilter = getDefaultRecipeFilter(profile);
+  return { index: getIndex(defaultFilter), defaultFilter, getIndex };
+}
+
+/**
+ * Lists each recipe once: with substitutes for the foods that `filter` leaves out or the baby
+ * cannot have yet or, if it lacks one of them, as written. A substitute always suits the baby.
+ */
+export function listVariants(
+  profile: FeedingProfile,
+  recipes: Recipe[],
+  access: RecipeAccess,
+  filter = getDefaultRecipeFilter(profile),
+): RecipeListing[] {
+  const checkFood = memoizeByKey((foodId: string) => {
+    const food = getFood(profile.catalog, foodId);
+    const verdict = getFoodVerdict(profile, food);
+    return { verdict, isExcluded: !passesExclusions({ ...food, verdict }, filter) };
+  }, String);
+
+  return recipes.map((recipe) => {
+    function isPermitted(foodId: string): boolean {
+      const { verdict, isExcluded } = checkFood(foodId);
+      if (isExcluded) return false;
+      return isRecommendable(verdict) || (recipe.foodIds.includes(foodId) && isFilterable(verdict));
+    }
+
+    const substitutions = recipe.substitutions.length > 0 && findSubstitutions(recipe, isPermitted);
+    return buildRecipeListing(profile, recipe, substitutions || [], access);
+  });
+}
+
+/** A parent can clear the filter of such a caution, and then sees the original with its warning. */
+function isFilterable({ level }: Verdict): boolean {
+  return level === 'dont_give' || level === 'not_in_diet';
+}
