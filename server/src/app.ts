@@ -15,6 +15,7 @@ import { createErrorHandler, handleNotFound } from './http/errorHandler.js';
 import { logRequests } from './http/requestLog.js';
 import { createRouter, type Router } from './http/router.js';
 import { createInvitationRoutes } from './invitations/routes.js';
+import { createJoinRoutes } from './joining/routes.js';
 import { createLegalRoutes } from './legal/routes.js';
 import { createPhotoRoutes } from './photos/routes.js';
 import { createProbeRoutes } from './probes/routes.js';
@@ -51,6 +52,7 @@ export function createApp(dependencies: AppDependencies): Router {
   app.route('/', createAccountRoutes(dependencies));
   app.route('/', createHouseholdRoutes(dependencies));
   app.route('/', createInvitationRoutes(dependencies));
+  app.route('/', createJoinRoutes(dependencies));
   app.route('/', createBabyRoutes(dependencies));
   app.route('/', createSyncRoutes(dependencies));
   app.route('/', createPhotoRoutes(dependencies));

@@ -13,6 +13,7 @@ import { dishesMigration } from '@/db/migrations/006Dishes';
 import { triedReportsMigration } from '@/db/migrations/007TriedReports';
 import { mealPlansMigration } from '@/db/migrations/008MealPlans';
 import { importedLogsMigration } from '@/db/migrations/009ImportedLogs';
+import { babyCreatorsMigration } from '@/db/migrations/010BabyCreators';
 
 /** Append only. SQLite's `user_version` holds the number of migrations applied. */
 const MIGRATIONS = [
@@ -25,6 +26,7 @@ const MIGRATIONS = [
   triedReportsMigration,
   mealPlansMigration,
   importedLogsMigration,
+  babyCreatorsMigration,
 ];
 
 export function getDatabaseName(userId: string): string {

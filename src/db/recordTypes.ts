@@ -2,7 +2,7 @@ import type { ApiPath } from '@/lib/apiTypes';
 import type { Changes } from '@/lib/types';
 
 /** The names of the record lists in the response of GET /changes. */
-export type RecordType = Exclude<keyof Changes, 'members' | 'cursor' | 'hasMore'>;
+export type RecordType = Exclude<keyof Changes, 'members' | 'invitationIds' | 'cursor' | 'hasMore'>;
 
 type WithoutRevision<Row> = Row extends unknown ? Omit<Row, 'revision'> : never;
 type FieldOf<Item> = Item extends unknown ? keyof Item & string : never;
@@ -113,6 +113,10 @@ export const RECORD_DESCRIPTORS = {
 } satisfies RecordDescriptors;
 
 export const RECORD_TYPES = Object.keys(RECORD_DESCRIPTORS) as RecordType[];
+
+export const BABY_SCOPED_TYPES = RECORD_TYPES.filter(
+  (type) => RECORD_DESCRIPTORS[type].isBabyScoped,
+);
 
 export function getRecordTable(type: RecordType): string {
   return RECORD_DESCRIPTORS[type].table;

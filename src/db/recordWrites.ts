@@ -1,8 +1,8 @@
 import { selectJson, type Queryable } from '@/db/database';
 import {
+  BABY_SCOPED_TYPES,
   getRecordKey,
   getRecordTable,
-  RECORD_DESCRIPTORS,
   RECORD_TYPES,
   serializeByKey,
   type RecordChanges,
@@ -38,7 +38,7 @@ export async function removeRecord(
   await removeMatchingRecords(transaction, type, 'record_key', recordKey);
   if (type !== 'babies') return;
 
-  for (const scopedType of RECORD_TYPES.filter((other) => RECORD_DESCRIPTORS[other].isBabyScoped)) {
+  for (const scopedType of BABY_SCOPED_TYPES) {
     await removeMatchingRecords(transaction, scopedType, 'baby_id', recordKey);
   }
 }

@@ -1,3 +1,4 @@
+import { applyBabyTombstones } from '@/db/babyRemovals';
 import { selectJson, type Queryable } from '@/db/database';
 import {
   getRecordTable,
@@ -7,9 +8,9 @@ import {
   type ServerRow,
   type SyncedRecord,
 } from '@/db/recordTypes';
-import { removeRecord, upsertRecordData } from '@/db/recordWrites';
+import { upsertRecordData } from '@/db/recordWrites';
 import { queueSevereAlerts } from '@/db/severeAlertQueries';
-import type { Edit } from '@/lib/types';
+import type { BabyTombstone, Edit } from '@/lib/types';
 
 /** A server row whose record has an outbox entry. */
 interface QueuedRow {
@@ -27,8 +28,29 @@ export async function storeServerRows(
   type: RecordType,
   rows: ServerRow[],
 ): Promise<void> {
+  const tombstones = type === 'babies' ? rows.filter(isBabyTombstone) : [];
+  if (tombstones.length === 0) return upsertServerRows(transaction, type, rows);
+
+  // A merged baby's queued edit is applied to its survivor as the server has it.
+  await upsertServerRows(
+    transaction,
+    type,
+    rows.filter((row) => !isBabyTombstone(row)),
+  );
+  await applyBabyTombstones(transaction, tombstones);
+  await upsertServerRows(transaction, type, tombstones);
+}
+
+function isBabyTombstone(baby: ServerRow): baby is BabyTombstone & Pick<ServerRow, 'revision'> {
+  return 'deleted' in baby && baby.deleted;
+}
+
+async function upsertServerRows(
+  transaction: Queryable,
+  type: RecordType,
+  rows: ServerRow[],
+): Promise<void> {
   if (rows.length === 0) return;
-  if (type === 'babies') await applyBabyTombstones(transaction, rows);
   if (type === 'foodLogs')
     await queueSevereAlerts(
       transaction,
@@ -47,14 +69,6 @@ export async function storeServerRows(
   if (storedCount === rows.length) return;
 
   await storeQueuedRows(transaction, type, await selectQueuedRows(transaction, type, rowsJson));
-}
-
-async function applyBabyTombstones(transaction: Queryable, babies: ServerRow[]): Promise<void> {
-  for (const baby of babies) {
-    if ('deleted' in baby && baby.deleted && 'id' in baby) {
-      await removeRecord(transaction, 'babies', baby.id);
-    }
-  }
 }
 
 /** Leaves out an entry that waits to return its row, which may be the only copy. */

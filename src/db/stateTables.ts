@@ -1,4 +1,5 @@
 import { defineKeyValueTable } from '@/db/keyValueTable';
+import type { HouseholdNotice } from '@/domain/households/notices';
 import type {
   AccountUpdate,
   Checkpoint,
@@ -23,6 +24,7 @@ export const accountStateTable = defineKeyValueTable<{
   checkpoint: Checkpoint;
   pendingUpdate: AccountUpdate;
   endedMembership: EndedMembership;
+  householdNotices: HouseholdNotice[];
 }>('account_state');
 
 /** State that a sync can download again. */
@@ -30,6 +32,8 @@ export const serverCacheTable = defineKeyValueTable<{
   isFirstPullComplete: boolean;
   lastSyncedAt: string;
   changesCursor: string;
+  /** Set from a change of household until the end of that household's first pull. */
+  isChangingHousehold: true;
   members: Member[];
   entitlement: Entitlement;
   receivedInvitations: ReceivedInvitation[];

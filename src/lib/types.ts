@@ -71,6 +71,11 @@ export type Question = Schemas['Question'];
 export type Member = Schemas['Member'];
 export type SentInvitation = Schemas['SentInvitation'];
 export type ReceivedInvitation = Schemas['ReceivedInvitation'];
+export type JoinPreview = Schemas['JoinPreview'];
+export type JoinObstacle = Schemas['JoinObstacle'];
+export type JoiningBaby = Schemas['JoiningBaby'];
+export type JoinRequest = Schemas['JoinRequest'];
+export type BabyChoice = Schemas['BabyChoice'];
 export type Household = Schemas['Household'];
 export type AccountUpdate = Schemas['AccountUpdate'];
 

@@ -1,4 +1,6 @@
+import { deleteNotices, selectNotices } from '@/db/noticeQueries';
 import { accountStateTable, serverCacheTable, type EndedMembership } from '@/db/stateTables';
+import type { HouseholdNotice } from '@/domain/households/notices';
 import { hasErrorCode } from '@/lib/apiClient';
 import type { Member } from '@/lib/types';
 import type { Session } from '@/services/session';
@@ -41,5 +43,17 @@ export function getEndedMembership(session: Session): Promise<EndedMembership | 
 
 export async function dismissEndedMembership(session: Session): Promise<void> {
   await accountStateTable.delete(session.database, 'endedMembership');
+  session.changes.emit('account');
+}
+
+export function listHouseholdNotices(session: Session): Promise<HouseholdNotice[]> {
+  return selectNotices(session.database);
+}
+
+export async function dismissHouseholdNotices(
+  session: Session,
+  noticeIds: string[],
+): Promise<void> {
+  await session.database.runTransaction((transaction) => deleteNotices(transaction, noticeIds));
   session.changes.emit('account');
 }

@@ -14,7 +14,7 @@ import { waitForAll } from '@/sync/waitForAll';
 
 /** Syncs the household first, so that no failure of another resource can delay a log. */
 export async function performSync(context: SyncContext, scope: SyncScope): Promise<void> {
-  const { hasMemberChanges, pushError } = await syncHousehold(context);
+  const { hasMemberChanges, hasInvitationChanges, pushError } = await syncHousehold(context);
 
   // A change of members can also change the user's role and the household's entitlement.
   if (scope === 'full' || hasMemberChanges) {
@@ -23,8 +23,9 @@ export async function performSync(context: SyncContext, scope: SyncScope): Promi
       syncSubscriptionAndContent(context),
       pullInvitations(context),
     ]);
-  } else if (scope === 'personal') {
-    await syncPersonalData(context);
+  } else {
+    if (hasInvitationChanges) await pullInvitations(context);
+    if (scope === 'personal') await syncPersonalData(context);
   }
   if (pushError) throw pushError;
   await serverCacheTable.set(context.database, 'lastSyncedAt', new Date().toISOString());

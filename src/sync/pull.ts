@@ -1,5 +1,6 @@
 import type { Queryable } from '@/db/database';
 import { RECORD_TYPES, type RecordType, type ServerRow } from '@/db/recordTypes';
+import { completeHouseholdChange } from '@/db/resetQueries';
 import { storeServerRows } from '@/db/serverRowWrites';
 import { serverCacheTable } from '@/db/stateTables';
 import type { Changes } from '@/lib/types';
@@ -11,6 +12,7 @@ export const INITIAL_CURSOR = '0';
 
 export interface PullSummary {
   hasMemberChanges: boolean;
+  hasInvitationChanges: boolean;
 }
 
 /** Pulls every page since the stored cursor. A page commits with its cursor, so a pull can resume. */
@@ -27,19 +29,33 @@ export async function pullChanges(context: SyncContext): Promise<PullSummary> {
 
     if (hasChanges(page)) changes.emit('household');
     if (page.members) hasMemberChanges = true;
-    if (!page.hasMore) break;
+    if (page.hasMore) continue;
+
+    await completePull(context);
+    return { hasMemberChanges, hasInvitationChanges: await hasOtherInvitations(database, page) };
   }
-  await reconcilePulledFoods(context);
-  return { hasMemberChanges };
 }
 
 /** Runs after the last page, since any page can hold a merged food's records. */
-async function reconcilePulledFoods({ database, changes }: SyncContext): Promise<void> {
-  let hasFoodChanges = false;
+async function completePull({ database, changes }: SyncContext): Promise<void> {
+  let hasRecordChanges = false;
   await database.runTransaction(async (transaction) => {
-    hasFoodChanges = await reconcileCustomFoods(transaction);
+    const hasChangedHousehold = await completeHouseholdChange(transaction);
+    hasRecordChanges = (await reconcileCustomFoods(transaction)) || hasChangedHousehold;
   });
-  if (hasFoodChanges) changes.emit('household');
+  if (hasRecordChanges) changes.emit('household');
+}
+
+/** A server of release 1.0 sends no `invitationIds`. */
+async function hasOtherInvitations(
+  database: Queryable,
+  { invitationIds }: Partial<Changes>,
+): Promise<boolean> {
+  if (!invitationIds) return false;
+  const cached = (await serverCacheTable.get(database, 'receivedInvitations')) ?? [];
+  return (
+    cached.length !== invitationIds.length || cached.some(({ id }) => !invitationIds.includes(id))
+  );
 }
 
 async function storePage(transaction: Queryable, page: Changes): Promise<void> {

@@ -1,3 +1,4 @@
+import { deleteRekeyedRecords } from '@/db/babyRemovals';
 import type { Queryable } from '@/db/database';
 import {
   completeReturns,
@@ -7,7 +8,12 @@ import {
   type OutboxBatch,
   type PendingEntry,
 } from '@/db/outboxQueries';
-import { RECORD_DESCRIPTORS, type RecordType, type SyncedRecord } from '@/db/recordTypes';
+import {
+  getRecordKey,
+  RECORD_DESCRIPTORS,
+  type RecordType,
+  type SyncedRecord,
+} from '@/db/recordTypes';
 import { storeServerRows } from '@/db/serverRowWrites';
 import { isPermanentError, type ErrorDetails } from '@/lib/apiClient';
 import type { RequestBody, ResponseBody } from '@/lib/apiTypes';
@@ -113,4 +119,10 @@ async function applyResults(
 
   const serverRows = results.flatMap((result) => result.item ?? []);
   await storeServerRows(transaction, batch.type, serverRows);
+
+  const hasRekeyedRecord = entries.some(
+    ({ record, item }) =>
+      item && getRecordKey(batch.type, item) !== getRecordKey(batch.type, record),
+  );
+  if (hasRekeyedRecord) await deleteRekeyedRecords(transaction);
 }

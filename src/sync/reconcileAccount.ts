@@ -1,7 +1,13 @@
 import type { Queryable } from '@/db/database';
 import { requeueFavorites } from '@/db/favoriteQueries';
+import { insertNotice } from '@/db/noticeQueries';
 import { requeueLatestAcceptedReceipt } from '@/db/receiptQueries';
-import { clearHouseholdData, clearPersonalData, requeueAllRecords } from '@/db/resetQueries';
+import {
+  clearHouseholdData,
+  clearPersonalData,
+  invalidateRevisions,
+  requeueAllRecords,
+} from '@/db/resetQueries';
 import { accountStateTable } from '@/db/stateTables';
 import { hasErrorCode } from '@/lib/apiClient';
 import type { Reconciliation, User } from '@/lib/types';
@@ -24,15 +30,19 @@ export async function reconcileAccount(
 ): Promise<void> {
   const { database, changes, user: formerUser } = context;
   const reconciliation = await requestReconciliation(context, options);
-  const { status, isRestored, checkpoint } = reconciliation;
-  const isErased = status !== 'active';
+  const { status, isRestored, isTransferred, checkpoint } = reconciliation;
+  const isErased = status !== 'active' && !isTransferred;
   let { user } = reconciliation;
 
   if (status === 'membership_ended') await deliverToFormerHousehold(context, reconciliation);
   if (isErased) context.deleteExports();
   await database.runTransaction(async (transaction) => {
     if (isErased) await eraseLocalData(transaction, reconciliation);
+    else if (isTransferred) await adoptTransferredData(transaction);
     else if (isRestored) await requeueLocalData(transaction, formerUser);
+    if (hasBecomeOwner(formerUser, user)) {
+      await insertNotice(transaction, { type: 'ownership', id: 'ownership' });
+    }
 
     user = { ...user, ...(await accountStateTable.get(transaction, 'pendingUpdate')) };
     await accountStateTable.set(transaction, 'user', user);
@@ -45,6 +55,11 @@ export async function reconcileAccount(
   }
   if (isErased || isRestored) changes.emit('household');
   if (isErased) await database.purgeDeletedRows();
+}
+
+function hasBecomeOwner(formerUser: User, user: User): boolean {
+  const isSameHousehold = formerUser.householdId === user.householdId;
+  return isSameHousehold && formerUser.role === 'member' && user.role === 'owner';
 }
 
 async function requestReconciliation(
@@ -65,7 +80,7 @@ async function requestReconciliation(
 /** Rejects after a retryable failure, so that nothing is erased while it can still be delivered. */
 async function deliverToFormerHousehold(
   context: SyncContext,
-  { isRestored, checkpoint: { epoch } }: Reconciliation,
+  { isRestored, isTransferred, checkpoint: { epoch } }: Reconciliation,
 ): Promise<void> {
   if (isRestored && context.checkpoint) {
     await context.database.runTransaction((transaction) =>
@@ -75,7 +90,7 @@ async function deliverToFormerHousehold(
   }
   try {
     await pushOutbox(context, { isFormerMember: true });
-    await deliverPhotoFiles(context);
+    if (!isTransferred) await deliverPhotoFiles(context);
   } catch (error) {
     // The household was deleted, or the period for deliveries is over.
     if (!hasErrorCode(error, 'household_changed')) throw error;
@@ -98,6 +113,11 @@ async function eraseLocalData(
   } else {
     await accountStateTable.delete(transaction, 'endedMembership');
   }
+}
+
+async function adoptTransferredData(transaction: Queryable): Promise<void> {
+  await invalidateRevisions(transaction);
+  await accountStateTable.delete(transaction, 'endedMembership');
 }
 
 /** Questions are not queued: `syncQuestions` sends any that the server lacks. */

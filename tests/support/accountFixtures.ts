@@ -40,7 +40,13 @@ export function respondWithAccount(
     membersChangedAt: user.createdAt,
     memberEmails: [user.email],
   };
-  return respondWithJson({ status, isRestored: false, user, checkpoint } satisfies Reconciliation);
+  return respondWithJson({
+    status,
+    isRestored: false,
+    isTransferred: false,
+    user,
+    checkpoint,
+  } satisfies Reconciliation);
 }
 
 const NO_ITEMS = respondWithJson({ items: [] });

@@ -39,6 +39,7 @@ export function buildBaby(overrides: Partial<Baby> = {}): Baby {
     knownAllergenIds: [],
     eczemaSeverity: 'none',
     diet: 'omnivore',
+    createdByUserId: null,
     createdAt: UPDATED_AT,
     updatedAt: UPDATED_AT,
     deleted: false,

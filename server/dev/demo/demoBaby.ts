@@ -30,6 +30,7 @@ export function buildDemoBaby(now: Date): Baby {
     knownAllergenIds: ['sesame'],
     eczemaSeverity: 'mild',
     diet: 'omnivore',
+    createdByUserId: null,
     createdAt,
     updatedAt: createdAt,
     deleted: false,

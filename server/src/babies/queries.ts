@@ -1,32 +1,25 @@
 import type { Queryable } from '../db/pool.js';
-import { buildFieldList } from '../records/queries.js';
+import { buildFieldList, buildItemJson, listRows } from '../records/queries.js';
 import type { Stored } from '../records/record.js';
 import { babyResource } from './resource.js';
-import type { Baby } from './schemas.js';
+import type { Baby, BabyRecord } from './schemas.js';
 
 export async function listBabies(client: Queryable, householdId: string): Promise<Stored<Baby>[]> {
-  const { rows } = await client.query<Stored<Baby>>(
-    `SELECT ${buildFieldList(babyResource)}, revision
-     FROM babies
-     WHERE household_id = $1 AND NOT deleted
-     ORDER BY created_at, id`,
+  const { rows } = await client.query<{ baby: Stored<Baby> }>(
+    `SELECT ${buildItemJson(babyResource)} AS baby
+     FROM babies, LATERAL (SELECT ${buildFieldList(babyResource)}, revision) AS item
+     WHERE household_id = $1 AND NOT item.deleted
+     ORDER BY created_at, item.id`,
     [householdId],
   );
-  return rows;
+  return rows.map(({ baby }) => baby);
 }
 
-/** Returns whether each of the household's babies among `babyIds` is deleted, by id. */
-export async function findDeletedFlags(
+/** Includes the tombstones. */
+export async function listBabyRecords(
   client: Queryable,
   householdId: string,
-  babyIds: string[],
-): Promise<Map<string, boolean>> {
-  const { rows } = await client.query<{ id: string; deleted: boolean }>({
-    name: 'find_baby_deleted_flags',
-    text: `SELECT id, deleted
-           FROM babies
-           WHERE household_id = $1 AND id = ANY($2)`,
-    values: [householdId, babyIds],
-  });
-  return new Map(rows.map(({ id, deleted }) => [id, deleted]));
+): Promise<BabyRecord[]> {
+  const rows = await listRows(client, babyResource, householdId);
+  return rows.map(({ record }) => record);
 }

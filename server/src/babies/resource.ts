@@ -1,14 +1,12 @@
 import type { ErrorBody } from '../http/errors.js';
+import { getAuthorId } from '../records/authorship.js';
 import type { Side } from '../records/merge.js';
 import { getHigherRanked, getUnion } from '../records/mergeValues.js';
 import type { SyncedResource, Write } from '../records/resource.js';
+import { ECZEMA_SEVERITIES } from '../shared/babyMerges.js';
 import { createDeletedBabyError } from './errors.js';
-import {
-  babyKeySchema,
-  babyRecordSchema,
-  eczemaSeveritySchema,
-  type BabyRecord,
-} from './schemas.js';
+import { babyKeySchema, babyRecordSchema, type BabyRecord } from './schemas.js';
+import { babyTransferRules } from './transferRules.js';
 
 /** A deletion is final. */
 function keepTombstone(
@@ -22,7 +20,12 @@ function keepTombstone(
 /** Returns the action of `write` that only the owner may take, unless the user is the owner. */
 function findForbiddenAction({ stored, resolved, user }: Write<BabyRecord>): string | undefined {
   if (user.role === 'owner' || stored?.deleted) return undefined;
-  if (resolved.deleted) return `delete baby ${resolved.id}`;
+  if (resolved.deleted) {
+    if (resolved.mergedIntoBabyId) return `merge baby ${resolved.id}`;
+    // Without a stored row, the user deleted their own baby before its first push.
+    const isCreator = !stored || stored.createdByUserId === user.id;
+    return isCreator ? undefined : `delete baby ${resolved.id}`;
+  }
 
   const removedId = stored?.knownAllergenIds.find((id) => !resolved.knownAllergenIds.includes(id));
   return removedId && `remove "${removedId}" from knownAllergenIds`;
@@ -47,6 +50,15 @@ function restrictReturnedBaby(write: Write<BabyRecord>): BabyRecord {
   };
 }
 
+/** A returned row without a creator may include a merge that the backup lacks. */
+function getBabyServerFields(write: Write<BabyRecord>): Partial<BabyRecord> {
+  const { pushed, stored, resolved, isReturned } = write;
+  if (pushed.deleted || resolved.deleted || stored?.deleted) return {};
+  if (!stored) return { createdByUserId: getAuthorId(write, pushed.createdByUserId) };
+  const isCreatorCleared = isReturned && pushed.createdByUserId === null;
+  return { createdByUserId: isCreatorCleared ? null : stored.createdByUserId };
+}
+
 export const babyResource: SyncedResource<BabyRecord> = {
   name: 'Baby',
   path: '/babies',
@@ -63,20 +75,23 @@ export const babyResource: SyncedResource<BabyRecord> = {
     knownAllergenIds: ['known_allergen_ids', 'text[]'],
     eczemaSeverity: ['eczema_severity', 'text'],
     diet: ['diet', 'text'],
+    createdByUserId: ['created_by_user_id', 'uuid'],
+    mergedIntoBabyId: ['merged_into_baby_id', 'uuid'],
     createdAt: ['created_at', 'timestamptz'],
     updatedAt: ['updated_at', 'timestamptz'],
     deleted: ['deleted', 'boolean'],
   },
-  hasEmptyTombstones: true,
+  tombstoneField: 'mergedIntoBabyId',
   getBabyId: null,
   mergeRules: {
     cautiousFields: {
       knownAllergenIds: getUnion,
-      eczemaSeverity: (stored, pushed) =>
-        getHigherRanked(eczemaSeveritySchema.options, stored, pushed),
+      eczemaSeverity: (stored, pushed) => getHigherRanked(ECZEMA_SEVERITIES, stored, pushed),
     },
     applyRecordRules: keepTombstone,
   },
+  transferRules: babyTransferRules,
+  getServerFields: getBabyServerFields,
   findRejection: findBabyRejection,
   restrictReturnedRow: restrictReturnedBaby,
 };

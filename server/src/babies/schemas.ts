@@ -7,9 +7,7 @@ import {
   textSchema,
   uuidSchema,
 } from '../http/schemas.js';
-
-/** Ordered from the mildest to the worst. */
-export const eczemaSeveritySchema = z.enum(['none', 'mild', 'severe']).openapi('EczemaSeverity');
+import { ECZEMA_SEVERITIES } from '../shared/babyMerges.js';
 
 export const babyKeySchema = z.object({ id: uuidSchema });
 
@@ -21,8 +19,12 @@ const babySchema = babyKeySchema
     feedingStyle: z.enum(['puree', 'blw', 'mix']).openapi('FeedingStyle'),
     foodSource: z.enum(['homemade', 'storebought', 'mix']).openapi('FoodSource'),
     knownAllergenIds: createArraySchema(allergenIdSchema, allergenIdSchema.options.length),
-    eczemaSeverity: eczemaSeveritySchema,
+    eczemaSeverity: z.enum(ECZEMA_SEVERITIES).openapi('EczemaSeverity'),
     diet: dietSchema,
+    createdByUserId: uuidSchema
+      .nullable()
+      .default(null)
+      .describe('Set by the server. This user may delete the baby. Null after a merge.'),
     createdAt: instantSchema,
     updatedAt: instantSchema,
     deleted: z.literal(false),
@@ -30,7 +32,13 @@ const babySchema = babyKeySchema
   .openapi('Baby');
 
 const babyTombstoneSchema = babyKeySchema
-  .extend({ updatedAt: instantSchema, deleted: z.literal(true) })
+  .extend({
+    mergedIntoBabyId: uuidSchema
+      .optional()
+      .describe("The baby who takes over this one's records. Only the owner can set it."),
+    updatedAt: instantSchema,
+    deleted: z.literal(true),
+  })
   .openapi('BabyTombstone');
 
 export const babyRecordSchema = z.discriminatedUnion('deleted', [babySchema, babyTombstoneSchema]);

@@ -17,4 +17,5 @@ export const contactResource: SyncedResource<Contact> = {
   },
   getBabyId: null,
   mergeRules: { cautiousFields: {} },
+  transferRules: { replaceIds: (contact) => contact, combineRecords: null },
 };

@@ -4,6 +4,7 @@ import { foodIdSchema } from '../foodLogs/schemas.js';
 import { createArraySchema, instantSchema, textSchema } from '../http/schemas.js';
 
 const ID_PREFIX = 'custom:';
+export const MAX_FOOD_NAME_LENGTH = 60;
 /** Above the form's limit, because a merge keeps the ingredients of both phones. */
 const MAX_INGREDIENT_COUNT = 500;
 
@@ -31,7 +32,7 @@ export const customFoodKeySchema = z.object({
 
 export const customFoodSchema = customFoodKeySchema
   .extend({
-    name: textSchema.trim().min(1).max(60),
+    name: textSchema.trim().min(1).max(MAX_FOOD_NAME_LENGTH),
     group: foodGroupSchema,
     allergenIds: allergenIdsSchema.describe('All that it contains, in its ingredients too.'),
     manualAllergenIds: allergenIdsSchema

@@ -1,5 +1,6 @@
 import { getHigherRanked } from '../records/mergeValues.js';
 import type { SyncedResource } from '../records/resource.js';
+import { replaceBabyId, replaceFoodId, type IdResolver } from '../records/transferRules.js';
 import { mergeTexts } from '../shared/notes.js';
 import {
   doctorVisitKeySchema,
@@ -16,6 +17,14 @@ function mergeOutcomes(stored: VisitOutcome[], pushed: VisitOutcome[]): VisitOut
     const answer = getHigherRanked(visitAnswerSchema.options, outcome.answer, pushedOutcome.answer);
     return answer === outcome.answer ? outcome : pushedOutcome;
   });
+}
+
+function replaceVisitIds(visit: DoctorVisit, ids: IdResolver): DoctorVisit {
+  const outcomes = visit.outcomes.map((outcome) => ({
+    ...(outcome.type === 'food' ? replaceFoodId(outcome, ids) : outcome),
+    reactions: outcome.reactions.map((reaction) => replaceFoodId(reaction, ids)),
+  }));
+  return { ...replaceBabyId(visit, ids), outcomes };
 }
 
 export const doctorVisitResource: SyncedResource<DoctorVisit> = {
@@ -36,4 +45,5 @@ export const doctorVisitResource: SyncedResource<DoctorVisit> = {
   },
   getBabyId: (visit) => visit.babyId,
   mergeRules: { cautiousFields: { outcomes: mergeOutcomes, note: mergeTexts } },
+  transferRules: { replaceIds: replaceVisitIds, combineRecords: null },
 };

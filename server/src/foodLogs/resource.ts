@@ -1,7 +1,9 @@
 import type { ErrorBody } from '../http/errors.js';
 import { createValidationErrorBody } from '../http/validation.js';
+import { getAuthorId } from '../records/authorship.js';
 import type { SyncedResource, Write } from '../records/resource.js';
 import { listUnrecordedFields } from '../shared/importedLogs.js';
+import { replaceBabyId, replaceFoodId, type IdResolver } from '../records/transferRules.js';
 import { hasReaction } from '../shared/severity.js';
 import { getMergedUpdatedAt } from './importConflicts.js';
 import { foodLogMergeRules } from './mergeRules.js';
@@ -20,12 +22,6 @@ function findLogRejection(write: Write<FoodLog>): ErrorBody | undefined {
 
   const { error } = firstNotesSchema.safeParse(pushed);
   return error && createValidationErrorBody(error, pushed);
-}
-
-/** A returned row keeps its author if that user is still a member. */
-function getAuthorId(write: Write<FoodLog>, pushedId: string | null): string | null {
-  if (!write.isReturned) return write.user.id;
-  return write.memberIds.find((id) => id === pushedId) ?? null;
 }
 
 function getReporterId(write: Write<FoodLog>): string | null {
@@ -49,6 +45,11 @@ function getLogServerFields(write: Write<FoodLog>): Partial<FoodLog> {
     unrecordedFields: listUnrecordedFields(resolved),
     updatedAt: getMergedUpdatedAt(write),
   };
+}
+
+function replaceLogIds(log: FoodLog, ids: IdResolver): FoodLog {
+  const dishId = log.dishId && ids.getFoodId(log.dishId);
+  return { ...replaceFoodId(replaceBabyId(log, ids), ids), dishId };
 }
 
 export const foodLogResource: SyncedResource<FoodLog> = {
@@ -87,6 +88,7 @@ export const foodLogResource: SyncedResource<FoodLog> = {
   groupField: 'mealId',
   getBabyId: (log) => log.babyId,
   mergeRules: foodLogMergeRules,
+  transferRules: { replaceIds: replaceLogIds, combineRecords: null },
   findRejection: findLogRejection,
   getServerFields: getLogServerFields,
   reconcileGroup: listNewSuspects,

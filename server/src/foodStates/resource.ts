@@ -1,6 +1,7 @@
 import { loadSymptomCompletion } from '../acknowledgements/missingSymptoms.js';
 import { getHigherRanked, getUnion } from '../records/mergeValues.js';
 import type { SyncedResource } from '../records/resource.js';
+import { replaceBabyId, replaceFoodId } from '../records/transferRules.js';
 import {
   avoidReasonSchema,
   foodStateKeySchema,
@@ -38,6 +39,10 @@ export const foodStateResource: SyncedResource<FoodState> = {
       ['retryOverride', 'retryOverrideAt'],
       ['isAvoided', 'avoidReason'],
     ],
+  },
+  transferRules: {
+    replaceIds: (state, ids) => replaceFoodId(replaceBabyId(state, ids), ids),
+    combineRecords: null,
   },
   loadCompletion: loadSymptomCompletion,
 };

@@ -5,10 +5,14 @@ import { withTransaction } from '../db/transaction.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
 import { createHouseholdChangedError, type HouseholdLock } from './access.js';
 import { findMembershipEndTime } from './memberships.js';
+import { findTransfer } from './transfers.js';
 
 const DELIVERY_PERIOD_MS = 14 * DAY_MS;
 
-/** Like withHouseholdLock, for a household whose membership ended within the delivery period. */
+/**
+ * Like withHouseholdLock, for a household whose membership ended within the delivery period. If its
+ * records have moved since, the lock is that of the household that holds them.
+ */
 export function withFormerHouseholdLock<Result>(
   pool: Pool,
   sessionUser: User,
@@ -22,19 +26,22 @@ export function withFormerHouseholdLock<Result>(
     const endedAt = await findMembershipEndTime(client, user);
     if (!endedAt || now > addMilliseconds(endedAt, DELIVERY_PERIOD_MS)) throw error;
 
-    const revision = await lockRevision(client, householdId);
-    if (revision === null) throw error;
-    return operation(client, { user, revision }, endedAt);
+    const lock = await lockRecordHolder(client, user);
+    if (!lock) throw error;
+    return operation(client, lock, endedAt);
   });
 }
 
-async function lockRevision(client: Queryable, householdId: string): Promise<number | null> {
+async function lockRecordHolder(client: Queryable, user: User): Promise<HouseholdLock | null> {
   const { rows } = await client.query<{ revision: number }>(
     `SELECT revision
      FROM households
      WHERE id = $1
      FOR NO KEY UPDATE`,
-    [householdId],
+    [user.householdId],
   );
-  return rows[0]?.revision ?? null;
+  if (rows[0]) return { user, revision: rows[0].revision };
+
+  const transfer = await findTransfer(client, user.householdId);
+  return transfer && lockRecordHolder(client, { ...user, householdId: transfer.householdId });
 }

@@ -46,6 +46,19 @@ export async function lockHouseholds(client: Queryable, householdIds: string[]):
   );
 }
 
+export async function getHighestRevision(
+  client: Queryable,
+  householdIds: string[],
+): Promise<number> {
+  const result = await client.query<{ revision: number }>(
+    `SELECT max(revision) AS revision
+     FROM households
+     WHERE id = ANY($1)`,
+    [householdIds],
+  );
+  return getOnlyRow(result).revision;
+}
+
 /** Starts at the last restore's epoch, so that its revisions exceed all that a phone can return. */
 export async function createHousehold(client: Queryable): Promise<string> {
   const result = await client.query<{ id: string }>(

@@ -9,18 +9,25 @@ import { moveUser } from '../households/memberships.js';
 import { deleteHousehold, lockHouseholds, markMembersChanged } from '../households/queries.js';
 import { ApiError } from '../http/errors.js';
 import { createInvitationNotFoundError } from './errors.js';
-import { deleteReceivedInvitation, findInvitingHouseholdId } from './queries.js';
+import { deleteReceivedInvitation, getInvitingHouseholdId } from './queries.js';
+import type { JoinObstacle } from './schemas.js';
 
-/** Joining never deletes or merges babies, and never leaves members without an owner. */
-async function assertCanLeaveHousehold(client: Queryable, user: User): Promise<void> {
+const OBSTACLE_MESSAGES: Record<JoinObstacle, string> = {
+  household_not_empty: 'still has babies',
+  household_has_members: 'has other members',
+};
+
+/** Nobody takes another owner's babies along, or leaves members without an owner. */
+export async function findJoinObstacle(
+  client: Queryable,
+  user: User,
+  { bringsBabies }: { bringsBabies: boolean },
+): Promise<JoinObstacle | null> {
+  const isOwner = user.role === 'owner';
   const babies = await listBabies(client, user.householdId);
-  if (babies.length > 0) {
-    throw new ApiError('household_not_empty', `Household ${user.householdId} still has babies`);
-  }
+  if (babies.length > 0 && !(isOwner && bringsBabies)) return 'household_not_empty';
   const otherMembers = await listOtherMembers(client, user);
-  if (user.role === 'owner' && otherMembers.length > 0) {
-    throw new ApiError('household_has_members', `Household ${user.householdId} has other members`);
-  }
+  return isOwner && otherMembers.length > 0 ? 'household_has_members' : null;
 }
 
 /** Deletes the household that the user owns. The caller must hold both households' locks. */
@@ -37,7 +44,27 @@ export async function joinHousehold(
   return { ...user, householdId, role: 'member' };
 }
 
-/** Moves the user into the inviting household, and returns the updated user. */
+/** Locks both households and deletes the invitation. Throws unless the user can join. */
+export async function consumeInvitation(
+  client: Queryable,
+  sessionUser: User,
+  { invitationId, bringsBabies }: { invitationId: string; bringsBabies: boolean },
+  now: Date,
+): Promise<{ user: User; householdId: string }> {
+  const householdId = await getInvitingHouseholdId(client, sessionUser, invitationId, now);
+  await lockHouseholds(client, [householdId, sessionUser.householdId]);
+  const { user } = await lockHousehold(client, sessionUser);
+
+  const obstacle = await findJoinObstacle(client, user, { bringsBabies });
+  if (obstacle) {
+    throw new ApiError(obstacle, `Household ${user.householdId} ${OBSTACLE_MESSAGES[obstacle]}`);
+  }
+  const wasPending = await deleteReceivedInvitation(client, user, invitationId);
+  if (!wasPending) throw createInvitationNotFoundError(invitationId);
+  return { user, householdId };
+}
+
+/** Joins without any record, since release 1.0 does not tell its user that records would move. */
 export function acceptInvitation(
   pool: Pool,
   sessionUser: User,
@@ -45,15 +72,8 @@ export function acceptInvitation(
   now: Date,
 ): Promise<User> {
   return withTransaction(pool, async (client) => {
-    const householdId = await findInvitingHouseholdId(client, sessionUser, invitationId, now);
-    if (!householdId) throw createInvitationNotFoundError(invitationId);
-
-    await lockHouseholds(client, [householdId, sessionUser.householdId]);
-    const { user } = await lockHousehold(client, sessionUser);
-    await assertCanLeaveHousehold(client, user);
-    const wasPending = await deleteReceivedInvitation(client, user, invitationId);
-    if (!wasPending) throw createInvitationNotFoundError(invitationId);
-
+    const request = { invitationId, bringsBabies: false };
+    const { user, householdId } = await consumeInvitation(client, sessionUser, request, now);
     return joinHousehold(client, user, householdId);
   });
 }

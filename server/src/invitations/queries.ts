@@ -1,8 +1,14 @@
 import type { User } from '../account/schemas.js';
 import { getOnlyRow, type Queryable } from '../db/pool.js';
+import { createInvitationNotFoundError } from './errors.js';
 import type { ReceivedInvitation, SentInvitation } from './schemas.js';
 
 const SENT_INVITATION_COLUMNS = 'id, email, format_instant(expires_at) AS "expiresAt"';
+
+/** $1 is the invitee's address, $2 their household's id and $3 the current time. */
+export const IS_RECEIVED_INVITATION = `
+  invitations.email = $1 AND invitations.household_id <> $2 AND expires_at > $3
+  AND member_as_of IS NULL`;
 
 export async function listSentInvitations(
   client: Queryable,
@@ -29,28 +35,27 @@ export async function listReceivedInvitations(
             format_instant(expires_at) AS "expiresAt"
      FROM invitations
      JOIN users ON users.id = invitations.inviter_user_id
-     WHERE invitations.email = $1 AND invitations.household_id <> $2 AND expires_at > $3
-       AND member_as_of IS NULL
+     WHERE ${IS_RECEIVED_INVITATION}
      ORDER BY expires_at DESC`,
     [invitee.email, invitee.householdId, now],
   );
   return rows;
 }
 
-export async function findInvitingHouseholdId(
+export async function getInvitingHouseholdId(
   client: Queryable,
   invitee: User,
   invitationId: string,
   now: Date,
-): Promise<string | null> {
+): Promise<string> {
   const { rows } = await client.query<{ householdId: string }>(
     `SELECT household_id AS "householdId"
      FROM invitations
-     WHERE id = $1 AND email = $2 AND household_id <> $3 AND expires_at > $4
-       AND member_as_of IS NULL`,
-    [invitationId, invitee.email, invitee.householdId, now],
+     WHERE ${IS_RECEIVED_INVITATION} AND id = $4`,
+    [invitee.email, invitee.householdId, now, invitationId],
   );
-  return rows[0]?.householdId ?? null;
+  if (!rows[0]) throw createInvitationNotFoundError(invitationId);
+  return rows[0].householdId;
 }
 
 /** Inviting an address again renews its invitation. */

@@ -60,7 +60,7 @@ const listInvitationsRoute = createRoute({
 const acceptInvitationRoute = createRoute({
   method: 'post',
   path: '/invitations/{id}/accept',
-  summary: 'Accept an invitation',
+  summary: 'Accept an invitation without bringing any record',
   request: { params: invitationParamsSchema },
   responses: {
     200: defineJsonResponse(userSchema, 'The user, as a member of the inviting household.'),

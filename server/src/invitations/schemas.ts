@@ -21,5 +21,10 @@ const receivedInvitationSchema = z
 
 export const receivedInvitationListSchema = z.object({ items: z.array(receivedInvitationSchema) });
 
+export const joinObstacleSchema = z
+  .enum(['household_not_empty', 'household_has_members'])
+  .openapi('JoinObstacle');
+
+export type JoinObstacle = z.infer<typeof joinObstacleSchema>;
 export type SentInvitation = z.infer<typeof sentInvitationSchema>;
 export type ReceivedInvitation = z.infer<typeof receivedInvitationSchema>;

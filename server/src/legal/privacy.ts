@@ -18,7 +18,7 @@ export const privacy: LegalDocument = {
     {
       heading: 'Who can see it',
       paragraphs: [
-        'Everyone in your household sees its babies and their records and photos, each other’s names and email addresses, and when the household’s subscription ends. They don’t see your favorites or questions. Someone you invite sees your name and email address.',
+        'Everyone in your household sees its babies and their records and photos, each other’s names and email addresses, and when the household’s subscription ends. They don’t see your favorites or questions. Someone you invite sees your name and email address. If they have a baby, they also see your caregivers’ names, and the name of any baby of yours who could be the same child, with whether the birth dates match.',
         'When you ask a question, our editors see its text with your baby’s age, feeding style and allergies, but not your name, your baby’s name or your email address, unless you write them in the question.',
         'The people who run our server can access its database. Sign-in codes and invitations pass through our email provider.',
       ],

@@ -23,7 +23,7 @@ export const terms: LegalDocument = {
       heading: 'Your account and household',
       paragraphs: [
         'You sign in with a code sent to your email address, so anyone who can read your email can open your account.',
-        'Caregivers you invite can see and edit your babies’ records. Only the household’s owner can delete a baby, remove a known allergy or manage caregivers.',
+        'Caregivers you invite can see and edit your babies’ records. Only the household’s owner can merge babies, delete one that someone else added, remove a known allergy or manage caregivers. If you join a household, your babies and their records move into it, and stay there if you leave.',
       ],
     },
     {

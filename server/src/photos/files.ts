@@ -11,6 +11,7 @@ import {
   insertFile,
   isPhotoAttached,
   listDetachedPhotoIds,
+  moveFiles,
 } from './queries.js';
 import { reactionPhotoResource } from './resource.js';
 import type { ReactionPhoto } from './schemas.js';
@@ -54,6 +55,22 @@ export async function eraseDetachedPhotoFiles(
   const rows = await findRows(client, reactionPhotoResource, householdId, keys);
   await deleteFiles(client, householdId, photoIds);
   await setFileStatus(client, householdId, revision, rows, 'erased');
+}
+
+/**
+ * Moves the files of photos whose records have moved, even past the limits. Returns the last
+ * revision issued in `householdId`.
+ */
+export async function transferPhotoFiles(
+  client: Queryable,
+  sourceHouseholdId: string,
+  householdId: string,
+  revision: number,
+): Promise<number> {
+  const keys = (await moveFiles(client, sourceHouseholdId, householdId)).map((id) => ({ id }));
+  const rows = await findRows(client, reactionPhotoResource, householdId, keys);
+  const outdatedRows = rows.filter(({ record }) => record.fileStatus !== 'stored');
+  return setFileStatus(client, householdId, revision, outdatedRows, 'stored');
 }
 
 async function assertCapacity(

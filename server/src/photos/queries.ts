@@ -90,6 +90,23 @@ export async function insertFile(
   );
 }
 
+/** Skips a file that `householdId` already has. Returns the ids of the moved ones. */
+export async function moveFiles(
+  client: Queryable,
+  sourceHouseholdId: string,
+  householdId: string,
+): Promise<string[]> {
+  const { rows } = await client.query<{ id: string }>(
+    `UPDATE photo_files
+     SET household_id = $2
+     WHERE household_id = $1
+       AND photo_id NOT IN (SELECT photo_id FROM photo_files WHERE household_id = $2)
+     RETURNING photo_id AS id`,
+    [sourceHouseholdId, householdId],
+  );
+  return rows.map((row) => row.id);
+}
+
 export async function deleteFiles(
   client: Queryable,
   householdId: string,

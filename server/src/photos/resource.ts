@@ -1,6 +1,7 @@
 import type { Side } from '../records/merge.js';
 import { getUnion } from '../records/mergeValues.js';
 import type { SyncedResource } from '../records/resource.js';
+import { replaceBabyId } from '../records/transferRules.js';
 import { photoKeySchema, reactionPhotoSchema, type ReactionPhoto } from './schemas.js';
 
 /** A parent's removal of a photo is final. */
@@ -31,5 +32,9 @@ export const reactionPhotoResource: SyncedResource<ReactionPhoto> = {
   // A baby's deletion reaches a photo through its logs, which may have moved to another baby.
   getBabyId: null,
   mergeRules: { cautiousFields: { logIds: getUnion }, applyRecordRules: keepRemoval },
+  transferRules: {
+    replaceIds: replaceBabyId,
+    combineRecords: ({ merged, stored }) => ({ ...merged, fileStatus: stored.fileStatus }),
+  },
   getServerFields: ({ stored }) => ({ fileStatus: stored?.fileStatus ?? 'pending' }),
 };

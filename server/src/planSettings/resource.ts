@@ -1,4 +1,5 @@
 import type { SyncedResource } from '../records/resource.js';
+import { replaceBabyId } from '../records/transferRules.js';
 import { planSettingsKeySchema, planSettingsSchema, type PlanSettings } from './schemas.js';
 
 export const planSettingsResource: SyncedResource<PlanSettings> = {
@@ -19,4 +20,5 @@ export const planSettingsResource: SyncedResource<PlanSettings> = {
   },
   getBabyId: (settings) => settings.babyId,
   mergeRules: { cautiousFields: {} },
+  transferRules: { replaceIds: replaceBabyId, combineRecords: null },
 };

@@ -1,5 +1,6 @@
 import type { Side } from '../records/merge.js';
 import type { SyncedResource } from '../records/resource.js';
+import { replaceBabyId, replaceFoodId, type IdResolver } from '../records/transferRules.js';
 import { plannedMealKeySchema, plannedMealSchema, type PlannedMeal } from './schemas.js';
 
 function hasChanges({ changedFields, hasUnknownChanges }: Side<PlannedMeal>): boolean {
@@ -17,6 +18,16 @@ function selectWholeMeal(stored: Side<PlannedMeal>, pushed: Side<PlannedMeal>): 
     return stored.record.isChosen ? stored.record : pushed.record;
   }
   return pushed.record.updatedAt > stored.record.updatedAt ? pushed.record : stored.record;
+}
+
+function replaceMealIds(meal: PlannedMeal, ids: IdResolver): PlannedMeal {
+  return {
+    ...replaceBabyId(meal, ids),
+    dishId: meal.dishId && ids.getFoodId(meal.dishId),
+    foodIds: meal.foodIds.map(ids.getFoodId),
+    sideFoodIds: meal.sideFoodIds.map(ids.getFoodId),
+    allergenStep: meal.allergenStep && replaceFoodId(meal.allergenStep, ids),
+  };
 }
 
 export const plannedMealResource: SyncedResource<PlannedMeal> = {
@@ -46,4 +57,5 @@ export const plannedMealResource: SyncedResource<PlannedMeal> = {
     cautiousFields: {},
     applyRecordRules: (_merged, stored, pushed) => selectWholeMeal(stored, pushed),
   },
+  transferRules: { replaceIds: replaceMealIds, combineRecords: null },
 };

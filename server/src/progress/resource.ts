@@ -1,8 +1,12 @@
 import { loadSymptomCompletion } from '../acknowledgements/missingSymptoms.js';
 import { mayHaveChanged, type Side } from '../records/merge.js';
-import { getUnion } from '../records/mergeValues.js';
+import { getHigherRanked, getUnion } from '../records/mergeValues.js';
 import type { SyncedResource } from '../records/resource.js';
+import { replaceBabyId, type Combination } from '../records/transferRules.js';
 import { progressKeySchema, progressSchema, type AllergenProgress } from './schemas.js';
+
+/** In ascending precedence. */
+const COMBINED_STATES = ['not_started', 'in_progress', 'introduced', 'paused', 'avoid'] as const;
 
 /** When both sides changed the state, introduced outranks in progress, and keeps its dates. */
 function keepIntroduction(
@@ -39,6 +43,22 @@ function keepStartedState(
   return started ? { ...merged, state: started.record.state } : merged;
 }
 
+function getEarlierInstant(first: string | null, second: string | null): string | null {
+  if (first === null || second === null) return first ?? second;
+  return first < second ? first : second;
+}
+
+/** A pause holds against another history's introduction, whichever is the later. */
+function combineProgress(combination: Combination<AllergenProgress>): AllergenProgress {
+  const { merged, stored, incoming } = combination;
+  return {
+    ...merged,
+    state: getHigherRanked(COMBINED_STATES, stored.state, incoming.state),
+    startedAt: getEarlierInstant(stored.startedAt, incoming.startedAt),
+    introducedAt: getEarlierInstant(stored.introducedAt, incoming.introducedAt),
+  };
+}
+
 export const progressResource: SyncedResource<AllergenProgress> = {
   name: 'AllergenProgress',
   path: '/progress',
@@ -61,5 +81,6 @@ export const progressResource: SyncedResource<AllergenProgress> = {
     applyRecordRules: (merged, stored, pushed) =>
       keepIntroduction(keepStartedState(merged, stored, pushed), stored, pushed),
   },
+  transferRules: { replaceIds: replaceBabyId, combineRecords: combineProgress },
   loadCompletion: loadSymptomCompletion,
 };

@@ -18,6 +18,21 @@ export async function listQuestions(client: Queryable, userId: string): Promise<
   return rows;
 }
 
+/** `babyIds` holds the new id of each baby, by its former id. */
+export async function replaceQuestionBabyIds(
+  client: Queryable,
+  householdId: string,
+  babyIds: Record<string, string>,
+): Promise<void> {
+  await client.query(
+    `UPDATE questions
+     SET baby_id = new_id.value::uuid
+     FROM users, json_each_text($2) AS new_id
+     WHERE users.id = user_id AND household_id = $1 AND baby_id = new_id.key::uuid`,
+    [householdId, babyIds],
+  );
+}
+
 /** For an id in use, returns the user's stored question unchanged, or null if it is not theirs. */
 export async function createQuestion(
   client: Queryable,

@@ -1,4 +1,5 @@
 import { createRoute } from '@hono/zod-openapi';
+import { listBabyRecords } from '../babies/queries.js';
 import type { AppDependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import { enforceRateLimit } from '../http/rateLimits.js';
@@ -9,6 +10,7 @@ import {
   defineJsonResponse,
   type Router,
 } from '../http/router.js';
+import { getSurvivorId } from '../shared/babyMerges.js';
 import { createQuestion, listQuestions } from './queries.js';
 import { questionListSchema, questionRequestSchema, questionSchema } from './schemas.js';
 
@@ -42,7 +44,9 @@ export function createQuestionRoutes(dependencies: AppDependencies): Router {
   router.openapi(askQuestionRoute, async (c) => {
     const request = c.req.valid('json');
     await enforceRateLimit(dependencies, 'questionsPerUser', c.var.user.id);
-    const question = await createQuestion(pool, c.var.user.id, request, clock.now());
+    const babies = await listBabyRecords(pool, c.var.user.householdId);
+    const babyId = request.babyId && getSurvivorId(babies, request.babyId);
+    const question = await createQuestion(pool, c.var.user.id, { ...request, babyId }, clock.now());
     if (!question) throw new ApiError('id_conflict', `id ${request.id} is already in use`);
     return c.json(question, 200);
   });

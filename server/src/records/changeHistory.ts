@@ -28,6 +28,8 @@ export interface ChangeHistory {
   fieldRevisions: Record<string, number>;
   appliedEdits: AppliedEdit[];
   checkpoints: Checkpoint[];
+  /** Set once the key is shared by records of separate histories. An earlier edit saw only one. */
+  combinedRevision?: number;
 }
 
 export function createHistory(createdRevision: number): ChangeHistory {
@@ -89,6 +91,15 @@ export function addAppliedEdit(history: ChangeHistory, edit: AppliedEdit): Chang
 
 export function addCheckpoint(history: ChangeHistory, checkpoint: Checkpoint): ChangeHistory {
   return { ...history, checkpoints: [...history.checkpoints, checkpoint] };
+}
+
+export function markCombined(history: ChangeHistory, revision: number): ChangeHistory {
+  return { ...history, combinedRevision: revision };
+}
+
+/** For a row whose new key was free: only a record created under that key has another history. */
+export function markRekeyed(history: ChangeHistory): ChangeHistory {
+  return markCombined(history, history.combinedRevision ?? 1);
 }
 
 /** Keeps the revision that a row had in a backup, when its first write after the restore replaces it. */

@@ -9,6 +9,12 @@ export function listKeyFields({ keySchema }: RecordTable): string[] {
   return Object.keys(keySchema.shape);
 }
 
+export function formatKey(resource: RecordTable, key: RecordKey): string {
+  return listKeyFields(resource)
+    .map((field) => key[field])
+    .join('/');
+}
+
 function getColumn({ table, columns }: RecordTable, field: string): Column {
   const column = columns[field];
   if (!column) throw new Error(`field must be a column of ${table}, received ${field}`);
@@ -24,16 +30,54 @@ export function buildFieldList({ columns }: RecordTable): string {
 }
 
 /** Returns an expression for the JSON of `item`, a row of the fields of buildFieldList. */
-export function buildItemJson({ hasEmptyTombstones }: RecordTable): string {
-  if (!hasEmptyTombstones) return 'to_json(item)';
-  return 'CASE WHEN item.deleted THEN json_strip_nulls(to_json(item)) ELSE to_json(item) END';
+export function buildItemJson({ tombstoneField }: RecordTable): string {
+  if (!tombstoneField) return 'to_json(item)';
+  return `CASE
+            WHEN item.deleted THEN json_strip_nulls(to_json(item))
+            ELSE to_json(to_jsonb(item) - '${tombstoneField}')
+          END`;
+}
+
+/** $1 of `values` is the household's id. */
+async function selectRows<Item>(
+  client: Queryable,
+  resource: SyncedResource<Item>,
+  { name, condition, values }: { name: string; condition: string; values: unknown[] },
+): Promise<Row<Item>[]> {
+  const { rows } = await client.query<
+    Omit<Row<Item>, 'history'> & { history: ChangeHistory | null }
+  >({
+    name: `${name}_${resource.table}`,
+    text: `SELECT ${buildItemJson(resource)} AS record, revision, change_history AS history
+           FROM ${resource.table} AS stored, LATERAL (SELECT ${buildFieldList(resource)}) AS item
+           WHERE household_id = $1 AND (${condition})`,
+    values,
+  });
+  return rows.map((row) => ({
+    ...row,
+    history: row.history ?? createUnknownHistory(row.revision),
+  }));
+}
+
+/** Returns the household's rows. `babyId` restricts those of a type that belongs to a baby. */
+export function listRows<Item>(
+  client: Queryable,
+  resource: SyncedResource<Item>,
+  householdId: string,
+  babyId?: string,
+): Promise<Row<Item>[]> {
+  const filter =
+    babyId && resource.getBabyId
+      ? { name: 'list_baby', condition: 'baby_id = $2', values: [householdId, babyId] }
+      : { name: 'list', condition: 'true', values: [householdId] };
+  return selectRows(client, resource, filter);
 }
 
 /**
  * Returns the rows of `keys` and of their groups. With a composite key, it also returns the rows
  * whose key combines parts of several `keys`.
  */
-export async function findRows<Item>(
+export function findRows<Item>(
   client: Queryable,
   resource: SyncedResource<Item>,
   householdId: string,
@@ -48,19 +92,8 @@ export async function findRows<Item>(
 
   const keyCondition = listKeyFields(resource).map(buildCondition).join(' AND ');
   const groupCondition = resource.groupField ? buildCondition(resource.groupField) : 'false';
-  const { rows } = await client.query<
-    Omit<Row<Item>, 'history'> & { history: ChangeHistory | null }
-  >({
-    name: `find_${resource.table}`,
-    text: `SELECT ${buildItemJson(resource)} AS record, revision, change_history AS history
-           FROM ${resource.table} AS stored, LATERAL (SELECT ${buildFieldList(resource)}) AS item
-           WHERE household_id = $1 AND (${keyCondition} OR ${groupCondition})`,
-    values,
-  });
-  return rows.map((row) => ({
-    ...row,
-    history: row.history ?? createUnknownHistory(row.revision),
-  }));
+  const condition = `${keyCondition} OR ${groupCondition}`;
+  return selectRows(client, resource, { name: 'find', condition, values });
 }
 
 /** A field that a record lacks sets its column to null. */

@@ -6,6 +6,7 @@ import type { ChangeHistory } from './changeHistory.js';
 import type { MergeRules } from './merge.js';
 import type { FieldOf } from './record.js';
 import type { PushFields } from './schemas.js';
+import type { TransferRules } from './transferRules.js';
 
 export type Column = readonly [name: string, sqlType: string];
 
@@ -18,8 +19,8 @@ export interface RecordTable {
   columns: Record<string, Column>;
   /** A push also reads the rows that share this field with a pushed record. */
   groupField?: string;
-  /** True if a deleted row has null in its other columns, which its JSON then omits. */
-  hasEmptyTombstones?: boolean;
+  /** Set if a deleted row's JSON omits its null columns. Names the field that only it has. */
+  tombstoneField?: string;
 }
 
 export interface Row<Item> {
@@ -62,6 +63,7 @@ export interface SyncedResource<Item> extends RecordTable {
   /** Null unless the records belong to a baby, who must exist and whose deletion deletes them. */
   getBabyId: ((item: Item) => string) | null;
   mergeRules: MergeRules<Item>;
+  transferRules: TransferRules<Item>;
   /** Prepares to fill in the values that an earlier release omits and that have no fixed default. */
   loadCompletion?: (
     client: Queryable,

@@ -3,6 +3,7 @@ import { wasAccountDeleted } from '../account/deletedAccounts.js';
 import type { User } from '../account/schemas.js';
 import { createHouseholdChangedError } from '../households/access.js';
 import { getJoinTime, hasMembershipEndedSince } from '../households/memberships.js';
+import { hasTransferredHousehold, listOwnTransfers } from '../households/transfers.js';
 import { findCheckpoint } from './queries.js';
 import { recoverMemberList } from './recoverMemberList.js';
 import { recoverMembership } from './recoverMembership.js';
@@ -11,7 +12,11 @@ import type { Checkpoint, Reconciliation, ReconciliationRequest } from './schema
 async function getCheckpoint(pool: Pool, user: User): Promise<Checkpoint> {
   const checkpoint = await findCheckpoint(pool, user);
   if (!checkpoint) throw createHouseholdChangedError(user.householdId);
-  return checkpoint;
+
+  const [transfer] = await listOwnTransfers(pool, user);
+  if (!transfer) return checkpoint;
+  const { formerHouseholdId, idMap } = transfer;
+  return { ...checkpoint, transfer: { formerHouseholdId, babyIds: idMap.babyIds } };
 }
 
 /** Only an end that came after `known` counts. An earlier one is a stale row of a backup. */
@@ -43,13 +48,17 @@ export async function reconcileAccount(
   now: Date,
 ): Promise<Reconciliation> {
   const checkpoint = await getCheckpoint(pool, sessionUser);
-  if (!known) return { status: 'active', isRestored: false, user: sessionUser, checkpoint };
+  const current = { user: sessionUser, checkpoint };
+  if (!known) return { ...current, status: 'active', isRestored: false, isTransferred: false };
 
   const status = await getStatus(pool, known, checkpoint);
   const isMembershipLost = status === 'active' && known.householdId !== checkpoint.householdId;
   const isRestored = isMembershipLost || known.epoch !== checkpoint.epoch;
   if (status !== 'active' || !isRestored) {
-    return { status, isRestored, user: sessionUser, checkpoint };
+    const isTransferred =
+      status === 'membership_ended' &&
+      (await hasTransferredHousehold(pool, sessionUser, known.householdId));
+    return { ...current, status, isRestored, isTransferred };
   }
 
   const user = isMembershipLost
@@ -58,5 +67,11 @@ export async function reconcileAccount(
   if (user.role === 'owner' && known.role === 'owner') {
     await recoverMemberList(pool, user, known, now);
   }
-  return { status, isRestored, user, checkpoint: await getCheckpoint(pool, user) };
+  return {
+    status,
+    isRestored,
+    isTransferred: false,
+    user,
+    checkpoint: await getCheckpoint(pool, user),
+  };
 }

@@ -17,6 +17,7 @@ import { ApiError } from '../http/errors.js';
 import { joinHousehold } from '../invitations/acceptInvitation.js';
 import { deleteReceivedInvitation } from '../invitations/queries.js';
 import { findReadmission, isUnchangedSinceRestore, type Readmission } from './queries.js';
+import { canRepeatTransfer, repeatTransfer } from './repeatTransfer.js';
 import type { Checkpoint } from './schemas.js';
 
 async function startOwnHousehold(client: Queryable, user: User, movedAt?: Date): Promise<User> {
@@ -57,18 +58,24 @@ async function canLeaveWithoutLoss(client: Queryable, user: User): Promise<boole
 function readmitUser(
   pool: Pool,
   sessionUser: User,
-  { invitationId, householdId, memberAsOf }: Readmission,
+  known: Checkpoint,
+  readmission: Readmission,
 ): Promise<User | null> {
+  const { invitationId, householdId, memberAsOf } = readmission;
+
   return withTransaction(pool, async (client) => {
     await lockHouseholds(client, [householdId, sessionUser.householdId]);
     const { user } = await lockHousehold(client, sessionUser);
 
     const membership = { id: user.id, householdId };
     if (memberAsOf && (await hasMembershipEndedSince(client, membership, memberAsOf))) return null;
-    if (!(await canLeaveWithoutLoss(client, user))) return null;
+    const hasTransfer = await canRepeatTransfer(client, user, known);
+    if (!hasTransfer && !(await canLeaveWithoutLoss(client, user))) return null;
 
     const wasPending = await deleteReceivedInvitation(client, user, invitationId);
-    return wasPending ? joinHousehold(client, user, householdId, memberAsOf ?? undefined) : null;
+    if (!wasPending) return null;
+    if (hasTransfer) await repeatTransfer(client, user, known, readmission);
+    return joinHousehold(client, user, householdId, memberAsOf ?? undefined);
   });
 }
 
@@ -100,7 +107,7 @@ export async function recoverMembership(
   if (isOwner && !(await hasHousehold(pool, known.householdId))) return user;
 
   const readmission = await findReadmission(pool, user, known, now);
-  const readmittedUser = readmission && (await readmitUser(pool, user, readmission));
+  const readmittedUser = readmission && (await readmitUser(pool, user, known, readmission));
   if (readmittedUser) return readmittedUser;
   if (startsOwnHousehold) return leaveHousehold(pool, user);
 

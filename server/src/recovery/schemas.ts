@@ -12,6 +12,10 @@ const checkpointSchema = z
     epoch: z.int().min(0).describe('Changes with each restore. Send it as Spoonlet-Epoch.'),
     membersChangedAt: instantSchema,
     memberEmails: createArraySchema(emailSchema, MAX_MEMBER_COUNT).describe('The owner first.'),
+    transfer: z
+      .object({ formerHouseholdId: uuidSchema, babyIds: z.record(uuidSchema, uuidSchema) })
+      .optional()
+      .describe('The household that the user brought, and the new id of each of its babies.'),
   })
   .describe("The user's membership as the server last confirmed it to a phone.")
   .openapi('Checkpoint');
@@ -30,6 +34,9 @@ export const reconciliationSchema = z
       .enum(['active', 'membership_ended', 'account_deleted'])
       .describe("Of the request's checkpoint. A phone erases its records unless it is active."),
     isRestored: z.boolean().describe('The server may lack data that the phone has synced.'),
+    isTransferred: z
+      .boolean()
+      .describe("The ended membership's records moved with the user, so a phone keeps them."),
     user: userSchema,
     checkpoint: checkpointSchema,
   })

@@ -1,4 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
+import { findBabyError } from '../babies/errors.js';
+import type { BabyRecord } from '../babies/schemas.js';
 import type { ErrorBody } from '../http/errors.js';
 import {
   addAppliedEdit,
@@ -6,7 +8,10 @@ import {
   createHistory,
   includesVersion,
   keepRestoredRevision,
+  markCombined,
+  markRekeyed,
 } from '../records/changeHistory.js';
+import { combineHistories } from '../records/combineHistories.js';
 import { mergeRecords, NO_CHANGES } from '../records/merge.js';
 import { getUnion } from '../records/mergeValues.js';
 import { listDifferingFields, type SyncedRecord } from '../records/record.js';
@@ -18,7 +23,7 @@ import type { ValidItem } from './parseItem.js';
 
 export interface ItemContext<Item> extends Pick<Write<Item>, 'user' | 'memberIds' | 'storedGroup'> {
   resource: SyncedResource<Item>;
-  errorsByBabyId: Map<string, ErrorBody>;
+  babies: BabyRecord[];
   storedRow: Row<Item> | undefined;
   /** The batch's first revision. The rows that one batch creates count as created together. */
   firstRevision: number;
@@ -55,9 +60,26 @@ export function applyItem<Item extends SyncedRecord>(
   };
 
   const babyId = resource.getBabyId?.(write.resolved);
-  const babyError = babyId && context.errorsByBabyId.get(babyId);
+  const babyError = babyId && findBabyError(context.babies, babyId);
   if (babyError) return { error: babyError };
-  return write.isReturned ? applyReturnedRow(write, context) : applyEdit(write, changes, context);
+
+  const outcome = write.isReturned
+    ? applyReturnedRow(write, context)
+    : applyEdit(write, changes, context);
+  const row = outcome.change?.row;
+  if (row && hasSeparateHistory(item, storedRow)) {
+    row.history = storedRow ? markCombined(row.history, row.revision) : markRekeyed(row.history);
+  }
+  return outcome;
+}
+
+/** Reports whether the item derives from no version of `storedRow` as it is now composed. */
+function hasSeparateHistory(
+  { isRekeyed, pushFields }: ValidItem<unknown>,
+  storedRow: Row<unknown> | undefined,
+): boolean {
+  const combinedRevision = storedRow?.history.combinedRevision;
+  return combinedRevision ? (pushFields.baseRevision ?? 0) < combinedRevision : isRekeyed;
 }
 
 function isAlreadyApplied({ history, revision }: Row<unknown>, pushFields: PushFields): boolean {
@@ -68,16 +90,20 @@ function isAlreadyApplied({ history, revision }: Row<unknown>, pushFields: PushF
 
 function mergeItem<Item extends SyncedRecord>(
   resource: SyncedResource<Item>,
-  { record: stored, revision }: Row<Item>,
-  { record, omittedFields, pushFields }: ValidItem<Item>,
+  storedRow: Row<Item>,
+  item: ValidItem<Item>,
   changes: ChangesBySide,
 ): Item {
+  const { record: stored, revision } = storedRow;
+  const { record, omittedFields, pushFields, isRekeyed } = item;
   const keptValues = Object.fromEntries(omittedFields.map((field) => [field, stored[field]]));
-  const merged = mergeRecords(
-    { ...changes.stored, record: stored },
-    { ...changes.pushed, record: { ...record, ...keptValues } },
-    resource.mergeRules,
-  );
+  const pushed = { ...changes.pushed, record: { ...record, ...keptValues } };
+  if (hasSeparateHistory(item, storedRow)) {
+    const isDuplicate = isRekeyed || pushFields.baseRevision === null;
+    return combineHistories(resource, stored, { ...pushed, isDuplicate });
+  }
+
+  const merged = mergeRecords({ ...changes.stored, record: stored }, pushed, resource.mergeRules);
   const isStoredLater = revision !== pushFields.baseRevision && stored.updatedAt > record.updatedAt;
   return { ...merged, updatedAt: isStoredLater ? stored.updatedAt : record.updatedAt };
 }

@@ -1,38 +1,33 @@
-import { createDeletedBabyError, createMissingBabyError } from '../babies/errors.js';
-import { findDeletedFlags } from '../babies/queries.js';
 import type { Queryable } from '../db/pool.js';
-import type { ErrorBody } from '../http/errors.js';
+import { buildEmptyTombstone, mayHaveChangedBaby } from '../foodLogs/movedLogs.js';
+import { createHistory } from '../records/changeHistory.js';
+import { listRows, upsertRows } from '../records/queries.js';
 import { RECORD_TYPES, RESOURCES } from './resources.js';
 
-/** Returns an error for each of `babyIds` that is missing from the household or deleted. */
-export async function findBabyErrors(
+/**
+ * Deletes the baby's records of every type. A log that came from another baby leaves a tombstone,
+ * for a phone that never saw the move. Returns the last revision issued.
+ */
+export async function deleteRecordsOfBaby(
   client: Queryable,
-  householdId: string,
-  babyIds: string[],
-): Promise<Map<string, ErrorBody>> {
-  const errorsByBabyId = new Map<string, ErrorBody>();
-  if (babyIds.length === 0) return errorsByBabyId;
+  { householdId, babyId }: { householdId: string; babyId: string },
+  revision: number,
+): Promise<number> {
+  const logRows = await listRows(client, RESOURCES.foodLogs, householdId, babyId);
+  const tombstoneRows = logRows.filter(mayHaveChangedBaby).map(({ record }, index) => ({
+    record: buildEmptyTombstone(record),
+    revision: revision + index + 1,
+    history: createHistory(revision + 1),
+  }));
 
-  const deletedFlags = await findDeletedFlags(client, householdId, babyIds);
-  for (const babyId of babyIds) {
-    if (!deletedFlags.has(babyId)) errorsByBabyId.set(babyId, createMissingBabyError(babyId));
-    else if (deletedFlags.get(babyId)) errorsByBabyId.set(babyId, createDeletedBabyError(babyId));
-  }
-  return errorsByBabyId;
-}
-
-/** Deletes the records of every type that belong to the household's deleted babies. */
-export async function deleteRecordsOfDeletedBabies(
-  client: Queryable,
-  householdId: string,
-): Promise<void> {
   const resources = RECORD_TYPES.map((type) => RESOURCES[type]);
   for (const { table } of resources.filter((resource) => resource.getBabyId)) {
     await client.query(
       `DELETE FROM ${table}
-       WHERE household_id = $1
-         AND baby_id IN (SELECT id FROM babies WHERE household_id = $1 AND deleted)`,
-      [householdId],
+       WHERE household_id = $1 AND baby_id = $2`,
+      [householdId, babyId],
     );
   }
+  await upsertRows(client, RESOURCES.foodLogs, householdId, tombstoneRows);
+  return revision + tombstoneRows.length;
 }

@@ -1,5 +1,5 @@
 import type { ErrorBody } from '../http/errors.js';
-import { listKeyFields, type RecordKey } from '../records/queries.js';
+import { formatKey, type RecordKey } from '../records/queries.js';
 import { listDifferingFields, type Stored, type SyncedRecord } from '../records/record.js';
 import type { CompleteRecord, GroupRow, Row, SyncedResource } from '../records/resource.js';
 import { updateRow } from '../records/updateRow.js';
@@ -14,10 +14,7 @@ export interface PushResult<Item> {
 }
 
 /** The state that a batch applies to, as read under the household's lock. */
-interface BatchState<Item> extends Pick<
-  ItemContext<Item>,
-  'user' | 'memberIds' | 'errorsByBabyId'
-> {
+interface BatchState<Item> extends Pick<ItemContext<Item>, 'user' | 'memberIds' | 'babies'> {
   revision: number;
   storedRows: Row<Item>[];
   completeRecord: CompleteRecord<Item> | undefined;
@@ -35,7 +32,6 @@ interface Outcome extends Omit<PushResult<unknown>, 'item'> {
 export class BatchResolver<Item extends SyncedRecord> {
   readonly #resource: SyncedResource<Item>;
   readonly #state: BatchState<Item>;
-  readonly #keyFields: string[];
   readonly #storedGroups: Map<unknown, Row<Item>[]>;
   readonly #rowsByKey = new Map<string, GroupRow<Item>>();
   #revision: number;
@@ -43,7 +39,6 @@ export class BatchResolver<Item extends SyncedRecord> {
   constructor(resource: SyncedResource<Item>, state: BatchState<Item>) {
     this.#resource = resource;
     this.#state = state;
-    this.#keyFields = listKeyFields(resource);
     this.#storedGroups = this.#groupRows(state.storedRows);
     this.#revision = state.revision;
     for (const row of state.storedRows) this.#setRow({ write: undefined, ...row });
@@ -67,7 +62,7 @@ export class BatchResolver<Item extends SyncedRecord> {
     const { key } = item;
     if (!item.isValid) return { key, status: 'rejected', error: item.error };
 
-    const { user, memberIds, errorsByBabyId, revision, completeRecord } = this.#state;
+    const { user, memberIds, babies, revision, completeRecord } = this.#state;
     const storedRow = this.#findRow(item.record);
     const groupRows = this.#storedGroups.get(this.#getGroupId(item.record)) ?? [];
     const record = completeRecord?.(item.record, storedRow?.record) ?? item.record;
@@ -76,7 +71,7 @@ export class BatchResolver<Item extends SyncedRecord> {
       resource: this.#resource,
       user,
       memberIds,
-      errorsByBabyId,
+      babies,
       storedRow,
       storedGroup: groupRows.map((row) => row.record),
       firstRevision: revision + 1,
@@ -126,16 +121,12 @@ export class BatchResolver<Item extends SyncedRecord> {
     return this.#resource.groupField && record[this.#resource.groupField];
   }
 
-  #formatKey(key: RecordKey): string {
-    return this.#keyFields.map((field) => key[field]).join('/');
-  }
-
   #findRow(key: RecordKey): GroupRow<Item> | undefined {
-    return this.#rowsByKey.get(this.#formatKey(key));
+    return this.#rowsByKey.get(formatKey(this.#resource, key));
   }
 
   #setRow(row: GroupRow<Item>): void {
-    this.#rowsByKey.set(this.#formatKey(row.record), row);
+    this.#rowsByKey.set(formatKey(this.#resource, row.record), row);
     this.#revision = Math.max(this.#revision, row.revision);
   }
 }

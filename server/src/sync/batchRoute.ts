@@ -1,6 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { AppDependencies } from '../dependencies.js';
 import { assertHousehold } from '../households/access.js';
+import { hasTransferredHousehold } from '../households/transfers.js';
 import { errorBodySchema } from '../http/errors.js';
 import {
   defineErrorResponse,
@@ -11,7 +12,7 @@ import {
 import { createArraySchema, instantSchema, uuidSchema } from '../http/schemas.js';
 import { createStoredSchema, pushFieldsSchema } from '../records/schemas.js';
 import { deliverBatch } from './deliverBatch.js';
-import { pushBatch } from './pushBatch.js';
+import { pushBatch, pushTransferredBatch } from './pushBatch.js';
 import { RESOURCES, type RecordType } from './resources.js';
 import { pushStatusSchema } from './schemas.js';
 
@@ -71,6 +72,11 @@ export function registerBatchRoute<Type extends RecordType>(
   router.openAPIRegistry.registerPath(documentedRoute);
   router.openapi(servedRoute, async (c) => {
     const { householdId, sentAt, items } = c.req.valid('json');
+    if (await hasTransferredHousehold(pool, c.var.user, householdId)) {
+      const batch = { formerHouseholdId: householdId, items };
+      const results = await pushTransferredBatch(pool, c.var.user, compiledResource, batch);
+      return c.json({ results }, 200);
+    }
     if (sentAt) {
       const delivery = { householdId, sentAt, items };
       const results = await deliverBatch(pool, c.var.user, compiledResource, delivery, clock.now());

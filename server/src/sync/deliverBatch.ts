@@ -12,6 +12,7 @@ import { MINUTE_MS } from '../time.js';
 import type { PushResult } from './batchResolver.js';
 import { parseItem, type ParsedItem } from './parseItem.js';
 import { storeItems } from './pushBatch.js';
+import { followTransfer } from './redirectItems.js';
 
 /** A record seems younger by the time that its request was in transit. */
 const TRANSIT_TOLERANCE_MS = MINUTE_MS;
@@ -66,15 +67,17 @@ export function deliverBatch<Item extends SyncedRecord>(
   now: Date,
 ): Promise<PushResult<Item>[]> {
   const error = createHouseholdChangedError(householdId);
-  const items = inputs.map((input) => parseItem(resource, input));
+  const pushedItems = inputs.map((input) => parseItem(resource, input));
 
   return withFormerHouseholdLock(
     pool,
     sessionUser,
     { householdId, now },
     async (client, lock, endedAt) => {
+      const origin = { user: lock.user, formerHouseholdId: householdId };
+      const items = await followTransfer(client, origin, resource, pushedItems);
       const keys = items.map((item) => item.key).filter((key) => key !== undefined);
-      const storedRows = await findRows(client, resource, householdId, keys);
+      const storedRows = await findRows(client, resource, lock.user.householdId, keys);
       const timing = { sentAt, minAgeMs: now.getTime() - endedAt.getTime() };
       const deliverableItems = items.filter((item) => isDeliverable(item, storedRows, timing));
       const results = await storeItems(client, lock, resource, deliverableItems);

@@ -1,10 +1,11 @@
 import type { z } from '@hono/zod-openapi';
 import type { ErrorBody } from '../http/errors.js';
 import { createValidationErrorBody } from '../http/validation.js';
-import type { RecordKey } from '../records/queries.js';
+import { formatKey, type RecordKey } from '../records/queries.js';
 import type { SyncedRecord } from '../records/record.js';
 import type { SyncedResource } from '../records/resource.js';
 import { pushFieldsSchema, type PushFields } from '../records/schemas.js';
+import type { IdResolver } from '../records/transferRules.js';
 
 export interface ValidItem<Item> {
   isValid: true;
@@ -12,6 +13,8 @@ export interface ValidItem<Item> {
   /** The fields of `record` that hold their default because the input lacks them. */
   omittedFields: string[];
   pushFields: PushFields;
+  /** True if `record` was pushed under another key, which a merge or a transfer has replaced. */
+  isRekeyed: boolean;
 }
 
 interface InvalidItem {
@@ -42,5 +45,17 @@ export function parseItem<Item extends SyncedRecord>(
     record: record.data,
     omittedFields: Object.keys(record.data).filter((field) => !(field in (input as object))),
     pushFields: pushFields.data,
+    isRekeyed: false,
   };
+}
+
+export function replaceItemIds<Item extends SyncedRecord>(
+  resource: SyncedResource<Item>,
+  item: ParsedItem<Item>,
+  ids: IdResolver,
+): ParsedItem<Item> {
+  if (!item.isValid) return item;
+  const record = resource.transferRules.replaceIds(item.record, ids);
+  const hasNewKey = formatKey(resource, record) !== formatKey(resource, item.record);
+  return { ...item, key: record, record, isRekeyed: item.isRekeyed || hasNewKey };
 }

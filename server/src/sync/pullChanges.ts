@@ -1,7 +1,8 @@
 import type { Pool } from 'pg';
+import type { User } from '../account/schemas.js';
 import { createHouseholdChangedError } from '../households/access.js';
 import { resolveCursor } from '../http/cursors.js';
-import { findChangePage, findCounter } from './queries.js';
+import { findChangePage, findPullState } from './queries.js';
 import { RECORD_TYPES } from './resources.js';
 
 const EMPTY_PAGE = {
@@ -13,16 +14,21 @@ const EMPTY_PAGE = {
 /** Returns the next page of the household's changes after `cursor`, as JSON text. */
 export async function pullChanges(
   pool: Pool,
-  householdId: string,
+  user: User,
   cursor: string,
+  now: Date,
 ): Promise<string> {
-  const counter = await findCounter(pool, householdId);
-  if (!counter) throw createHouseholdChangedError(householdId);
+  const { householdId } = user;
+  const state = await findPullState(pool, user, now);
+  if (!state) throw createHouseholdChangedError(householdId);
 
+  const { invitationIds, ...counter } = state;
   const sinceRevision = resolveCursor(cursor, counter);
-  if (sinceRevision === counter.revision) return JSON.stringify({ ...EMPTY_PAGE, cursor });
+  if (sinceRevision === counter.revision) {
+    return JSON.stringify({ ...EMPTY_PAGE, invitationIds, cursor });
+  }
 
-  const page = await findChangePage(pool, householdId, sinceRevision);
+  const page = await findChangePage(pool, householdId, sinceRevision, invitationIds);
   if (!page) throw createHouseholdChangedError(householdId);
   return page;
 }

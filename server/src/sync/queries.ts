@@ -1,6 +1,8 @@
+import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { SELECT_MEMBERS } from '../households/queries.js';
 import { buildCursorSql, type CursorPosition } from '../http/cursors.js';
+import { IS_RECEIVED_INVITATION } from '../invitations/queries.js';
 import { buildFieldList, buildItemJson } from '../records/queries.js';
 import { RECORD_TYPES, RESOURCES, type RecordType } from './resources.js';
 
@@ -54,6 +56,7 @@ const SELECT_CHANGE_PAGE = `
         CASE
           WHEN members_revision > $2 THEN ARRAY(SELECT member FROM (${SELECT_MEMBERS}) AS member)
         END AS members,
+        $3::uuid[] AS "invitationIds",
         ${buildCursorSql('cursor_epoch', 'last_revision')} AS cursor,
         has_more AS "hasMore"
       FROM page
@@ -66,25 +69,31 @@ export async function findChangePage(
   client: Queryable,
   householdId: string,
   sinceRevision: number,
+  invitationIds: string[],
 ): Promise<string | null> {
   const { rows } = await client.query<{ json: string }>({
     name: 'find_change_page',
     text: SELECT_CHANGE_PAGE,
-    values: [householdId, sinceRevision],
+    values: [householdId, sinceRevision, invitationIds],
   });
   return rows[0]?.json ?? null;
 }
 
-export async function findCounter(
+type PullState = CursorPosition & { invitationIds: string[] };
+
+/** One statement, since it is all that a pull without changes needs. */
+export async function findPullState(
   client: Queryable,
-  householdId: string,
-): Promise<CursorPosition | null> {
-  const { rows } = await client.query<CursorPosition>({
-    name: 'find_household_counter',
-    text: `SELECT cursor_epoch AS epoch, revision
+  user: User,
+  now: Date,
+): Promise<PullState | null> {
+  const { rows } = await client.query<PullState>({
+    name: 'find_pull_state',
+    text: `SELECT cursor_epoch AS epoch, revision,
+                  ARRAY(SELECT id FROM invitations WHERE ${IS_RECEIVED_INVITATION}) AS "invitationIds"
            FROM households
-           WHERE id = $1`,
-    values: [householdId],
+           WHERE id = $2`,
+    values: [user.email, user.householdId, now],
   });
   return rows[0] ?? null;
 }

@@ -36,7 +36,7 @@ export interface RecordByType {
 
 export type RecordType = keyof RecordByType;
 
-/** The push routes, the pull and a baby's deletion are all derived from this table. */
+/** The push routes, the pull, transfers and a baby's deletion or merge derive from this table. */
 export const RESOURCES: { [Type in RecordType]: SyncedResource<RecordByType[Type]> } = {
   babies: babyResource,
   contacts: contactResource,

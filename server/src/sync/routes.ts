@@ -26,7 +26,7 @@ const pullChangesRoute = createRoute({
 });
 
 export function createSyncRoutes(dependencies: AppDependencies): Router {
-  const { pool } = dependencies;
+  const { pool, clock } = dependencies;
   const router = createRouter();
 
   for (const type of RECORD_TYPES) registerBatchRoute(router, dependencies, type);
@@ -34,7 +34,7 @@ export function createSyncRoutes(dependencies: AppDependencies): Router {
   router.openapi(pullChangesRoute, async (c) => {
     const { householdId, since } = c.req.valid('query');
     assertHousehold(c.var.user, householdId);
-    return sendCompressedJson<Changes>(c, await pullChanges(pool, householdId, since));
+    return sendCompressedJson<Changes>(c, await pullChanges(pool, c.var.user, since, clock.now()));
   });
 
   return router;

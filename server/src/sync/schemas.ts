@@ -18,6 +18,7 @@ export const changesSchema = z
   .object({
     ...recordListSchemas,
     members: z.array(memberSchema).nullable().describe('Null when unchanged since the cursor.'),
+    invitationIds: z.array(uuidSchema).describe('The ids that GET /invitations would return.'),
     cursor: cursorSchema,
     hasMore: z.boolean(),
   })

@@ -33,6 +33,8 @@ const EXPECTED_STATUSES: Record<string, number[]> = {
   'DELETE /household/invitations/{id}': [204, 403, 404, 404, 401],
   'GET /invitations': ANY_SESSION,
   'POST /invitations/{id}/accept': [404, 404, 200, 404, 401],
+  'GET /invitations/{id}/preview': [404, 404, 200, 404, 401],
+  'POST /invitations/{id}/join': [404, 404, 200, 404, 401],
   'POST /invitations/{id}/decline': [404, 404, 204, 404, 401],
   'GET /babies': ANY_SESSION,
   'PUT /babies': HOUSEHOLD_ONLY,

@@ -4,6 +4,7 @@ import { createSharedHousehold, inviteAccount } from './households.js';
 import { buildJpegBase64, buildReactionPhoto, storeReactionPhoto, uploadFile } from './photos.js';
 import { buildPlannedMeal, buildPlanSettings } from './planRecords.js';
 import {
+  BABY_ID,
   buildBaby,
   buildContact,
   buildCustomFood,
@@ -79,6 +80,11 @@ export async function createApiScenario(server: TestServer): Promise<ApiScenario
     'POST /household/invitations': { body: { email: generateEmail() } },
     'DELETE /household/invitations/{id}': invitationRequest,
     'POST /invitations/{id}/accept': invitationRequest,
+    'GET /invitations/{id}/preview': invitationRequest,
+    'POST /invitations/{id}/join': {
+      ...invitationRequest,
+      body: { displayName: 'Sam', choices: [{ babyId: BABY_ID, mergeIntoBabyId: BABY_ID }] },
+    },
     'POST /invitations/{id}/decline': invitationRequest,
     'PUT /babies': buildPushRequest(
       buildBaby({ knownAllergenIds: ['egg'], updatedAt: LATER_INSTANT }),

@@ -26,6 +26,7 @@ export function buildBaby(overrides: Partial<Baby> = {}): Baby {
     knownAllergenIds: [],
     eczemaSeverity: 'none',
     diet: 'omnivore',
+    createdByUserId: null,
     createdAt: DEFAULT_INSTANT,
     updatedAt: DEFAULT_INSTANT,
     deleted: false,

@@ -45,6 +45,24 @@ describe('deleting a baby', () => {
     });
   });
 
+  it('leaves an empty tombstone of a log that was moved to that baby', async () => {
+    const owner = await createOwner(server);
+    const twin = await storeRecord(owner, '/babies', buildBaby({ id: randomUUID() }));
+    const log = buildFoodLog({ note: 'Rash on the neck', reaction: 'mild' });
+    const { revision } = await storeRecord(owner, '/foodlogs', { ...log, babyId: twin.id });
+    await storeRecord(owner, '/foodlogs', {
+      ...log,
+      baseRevision: revision,
+      changedFields: ['babyId'],
+    });
+
+    await pushRecords(owner, '/babies', [buildBabyTombstone()]);
+
+    const { foodLogs } = await pullPage(owner);
+    expect(foodLogs).toMatchObject([{ id: log.id, deleted: true, reaction: 'none' }]);
+    expect(await findTablesContaining(server.pool, 'Rash on the neck')).toEqual([]);
+  });
+
   it('removes the baby from GET /babies', async () => {
     const owner = await createOwner(server);
     const sibling = await storeRecord(owner, '/babies', buildBaby({ id: randomUUID() }));

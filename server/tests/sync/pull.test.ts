@@ -34,6 +34,7 @@ describe('GET /changes', () => {
       progress: [],
       reactionPhotos: [],
       members: null,
+      invitationIds: [],
       cursor,
       hasMore: false,
     });

@@ -12,7 +12,10 @@ const MAX_PRETERM_WEEKS = 20;
 const MAX_POST_TERM_WEEKS = 4;
 
 /** The values of the baby form. `birthDate` is empty until a date is chosen. */
-export type BabyDraft = Omit<Baby, 'id' | 'createdAt' | 'updatedAt' | 'deleted'>;
+export type BabyDraft = Omit<
+  Baby,
+  'id' | 'createdByUserId' | 'createdAt' | 'updatedAt' | 'deleted'
+>;
 
 export type BabyFormDraft = BabyDraft & { avoidanceChanges: AvoidanceChange[] };
 
@@ -45,11 +48,15 @@ export function getRemovedAllergenIds(savedBaby: Baby, draft: BabyDraft): Allerg
   return savedBaby.knownAllergenIds.filter((id) => !draft.knownAllergenIds.includes(id));
 }
 
-export function buildBaby(id: string, draft: BabyDraft, now: Date): Baby {
+export function buildBaby(
+  identity: Pick<Baby, 'id' | 'createdByUserId'>,
+  draft: BabyDraft,
+  now: Date,
+): Baby {
   const createdAt = now.toISOString();
   return {
     ...draft,
-    id,
+    ...identity,
     name: sanitizeText(draft.name),
     createdAt,
     updatedAt: createdAt,
