@@ -19,6 +19,7 @@ test('a caregiver’s severe reaction pauses the allergen on the owner’s phone
 
   await secondPhone.signIn(caregiverEmail);
   await expect(secondPhone.getByText(`From ${ownerEmail}`)).toBeVisible();
+  await secondPhone.fillField('Your name', 'Sam');
   await secondPhone.tapButton('Join the family');
   const pushResponse = secondPhone.page.waitForResponse('**/foodlogs', { timeout: 0 });
   await logFood(secondPhone, { foodName: 'Egg', reaction: 'severe' });
@@ -80,12 +81,16 @@ test('a withdrawn invitation cannot be accepted', async ({ phone, secondPhone })
   const ownerEmail = await createAccount();
   const { email } = await inviteCaregiver(ownerEmail, generateEmail());
   await secondPhone.signIn(email);
+  await secondPhone.fillField('Your name', 'Sam');
+  // Otherwise a periodic sync could remove the invitation before the tap.
+  await secondPhone.page.route('**/changes?*', (route) => route.abort());
   await phone.signIn(ownerEmail);
   await openCaregivers(phone);
   await phone.tapButton(`Withdraw the invitation to ${email}`);
   await phone.tapButton('Withdraw');
   await expect(phone.getByText(/^Invited$/)).toBeHidden();
 
+  await secondPhone.page.unroute('**/changes?*');
   await secondPhone.tapButton('Join the family');
 
   await expect(secondPhone.getByText('This invitation is no longer open')).toBeVisible();

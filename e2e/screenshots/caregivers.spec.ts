@@ -1,4 +1,4 @@
-import { createAccount, fetchCredentials, generateEmail } from '../support/accounts';
+import { createAccount, fetchCredentials } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import {
   addMember,
@@ -60,22 +60,4 @@ test('member', async ({ phone }) => {
   await phone.tapButton('Back');
   await expect(phone.getByText('You’re no longer in this family')).toBeVisible();
   await captureScreen(phone, 'caregivers-removed');
-});
-
-test('invitation before Baby Setup', async ({ phone }) => {
-  const { email } = await inviteCaregiver(await createOwner(), generateEmail());
-  await phone.signIn(email);
-  await expect(phone.getByText('From Camille')).toBeVisible();
-  await captureScreen(phone, 'invitation');
-});
-
-test('invitation for a parent who has a baby', async ({ phone }) => {
-  const { email } = await inviteCaregiver(await createOwner(), await createAccount());
-  await phone.signIn(email);
-  await phone.tapButton('Profile');
-  await expect(phone.getByText('From Camille')).toBeVisible();
-  await captureScreen(phone, 'profile-invitation');
-
-  await phone.tapButton(/^You’re invited/);
-  await captureScreen(phone, 'invitation-with-baby');
 });

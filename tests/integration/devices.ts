@@ -54,9 +54,11 @@ export async function createInvitee(owner: TestDevice) {
   return { invitee, invitation };
 }
 
+export const JOIN_WITHOUT_BABIES = { displayName: 'Sam', choices: [] };
+
 export async function createMember(owner: TestDevice): Promise<TestDevice> {
   const { invitee, invitation } = await createInvitee(owner);
-  await acceptInvitation(invitee.session, invitation.id);
+  await acceptInvitation(invitee.session, invitation.id, JOIN_WITHOUT_BABIES);
   return invitee;
 }
 

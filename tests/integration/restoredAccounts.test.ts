@@ -3,18 +3,14 @@ import { setDisplayName } from '@/services/accountService';
 import { deleteBaby, listBabies } from '@/services/babyService';
 import { listFavoriteRecipeIds, setFavorite } from '@/services/favoriteService';
 import { listMembers, removeMember, startOwnHousehold } from '@/services/householdService';
-import {
-  acceptInvitation,
-  listReceivedInvitations,
-  sendInvitation,
-} from '@/services/invitationService';
+import { listReceivedInvitations, sendInvitation } from '@/services/invitationService';
 import { askQuestion, listQuestions } from '@/services/questionService';
 import { getSyncStatus } from '@/services/syncStatusService';
 import { BABY_ID, buildBaby, buildFoodLog, NOW } from '@tests/support/factories';
-import { getOnlyItem } from '@tests/support/getOnlyItem';
 import { listStoredRecords } from '@tests/support/storedRecords';
 import type { TestDevice } from '@tests/support/testDevice';
 import { dropResponse } from '@tests/support/testNetwork';
+import { joinHousehold } from './joinedDevices';
 import { setUpRestorableServer } from './restorableServer';
 
 const server = setUpRestorableServer();
@@ -30,15 +26,6 @@ async function addBaby(device: TestDevice, baby = buildBaby()): Promise<TestDevi
 
 async function createOwner(): Promise<TestDevice> {
   return addBaby(await server.createDevice().signIn());
-}
-
-async function joinHousehold(owner: TestDevice, device: TestDevice): Promise<TestDevice> {
-  await sendInvitation(owner.session, device.email);
-  await device.sync('full');
-  const invitation = getOnlyItem(await listReceivedInvitations(device.session));
-  await acceptInvitation(device.session, invitation.id);
-  await owner.sync();
-  return device;
 }
 
 async function createFamily() {
@@ -208,7 +195,7 @@ describe('a backup older than a member’s joining', () => {
 
     await expect(member.sync()).rejects.toMatchObject(UNCONFIRMED);
 
-    expect(await getSyncStatus(member.session)).toMatchObject({ pendingCount: 2 });
+    expect(await getSyncStatus(member.session)).toMatchObject({ pendingCount: 3 });
   });
 
   it('lets a waiting member keep the records in a household of their own', async () => {

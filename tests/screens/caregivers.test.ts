@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { insertNotice } from '@/db/noticeQueries';
 import { serverCacheTable } from '@/db/stateTables';
 import type { Session } from '@/services/session';
 import {
@@ -7,9 +8,10 @@ import {
   ONLINE_ROUTES,
   OWNER,
   respondWithAccount,
+  TWIN,
 } from '@tests/support/accountFixtures';
 import { enterForeground } from '@tests/support/appState';
-import { buildFoodLog } from '@tests/support/factories';
+import { BABY_ID, buildBaby, buildFoodLog } from '@tests/support/factories';
 import { fillField, tapButton } from '@tests/support/gestures';
 import { renderApp, type AppOptions } from '@tests/support/renderApp';
 import { dropRequest, respondWithError, respondWithJson } from '@tests/support/testNetwork';
@@ -128,19 +130,93 @@ describe('a received invitation', () => {
   it('stays open when joining fails offline', async () => {
     await renderApp('/', { babies: [], prepareSession: storeInvitation });
 
+    await fillField('Your name', 'Alex');
     await tapButton('Join the family');
 
     expect(await screen.findByText(/^Spoonlet can’t connect/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Join the family' })).toBeEnabled();
   });
 
-  it('offers the export instead of joining to a parent who has a baby', async () => {
-    await renderApp('/profile', { prepareSession: storeInvitation });
+  it('asks for a name before joining', async () => {
+    await renderApp('/', { babies: [], prepareSession: storeInvitation });
 
-    await tapButton(/^You’re invited/);
+    await tapButton('Join the family');
 
-    expect(await screen.findByText(/^To join, first remove Léa/)).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Export your logs' })).toBeVisible();
-    expect(screen.queryByText('Join the family')).toBeNull();
+    expect(await screen.findByText('Enter your name.')).toBeVisible();
   });
+
+  describe('for a parent who has a baby', () => {
+    const twin = { id: randomUUID(), name: 'Noé', hasSameBirthDate: true };
+    const baby = { id: BABY_ID, name: 'Léa', candidates: [twin], suggestedBabyId: null };
+
+    async function openInvitation(preview?: object, options: AppOptions = {}) {
+      const routes = preview && { 'GET /invitations/invitation/preview': respondWithJson(preview) };
+      await renderApp('/', { prepareSession: storeInvitation, routes, ...options });
+      await tapButton(/^You’re invited/);
+    }
+
+    it('opens from Today, says who will see the baby, and keeps a twin separate', async () => {
+      await openInvitation({ obstacle: null, caregiverNames: ['Nana', null], babies: [baby] });
+
+      expect(await screen.findByText('Sam, Nana and 1 other caregiver will see Léa')).toBeVisible();
+      await fillField('Your name', 'Alex');
+      await tapButton('Continue');
+
+      expect(await screen.findByRole('radio', { name: /^Keep separate/ })).toBeChecked();
+    });
+
+    it('cannot be accepted before it has said who will see the baby', async () => {
+      await openInvitation();
+
+      expect(await screen.findByText('The details didn’t load')).toBeVisible();
+      expect(screen.getByRole('button', { name: 'Join the family' })).toBeDisabled();
+    });
+
+    it('names the caregivers who must be removed first', async () => {
+      const preview = { obstacle: 'household_has_members', caregiverNames: [], babies: [] };
+      await openInvitation(preview, { members: [OWNER, { ...CAREGIVER, displayName: 'Nana' }] });
+
+      expect(await screen.findByText(/first remove Nana from your family/)).toBeVisible();
+      expect(screen.queryByText('Join the family')).toBeNull();
+    });
+  });
+});
+
+describe('adding a baby', () => {
+  it('tells a parent on Baby Setup which address a partner must invite', async () => {
+    await renderApp('/', { babies: [] });
+
+    await tapButton(/^Joining a partner/);
+
+    expect(await screen.findByText(OWNER.email)).toBeOnTheScreen();
+  });
+
+  it('says who will see the baby in a shared household', async () => {
+    await renderApp('/babies/new', AS_MEMBER);
+
+    expect(await screen.findByText(/^Sam will see this baby/)).toBeVisible();
+  });
+
+  it('lets a member delete, but not merge, a baby that they added', async () => {
+    const babies = [buildBaby({ createdByUserId: OWNER.userId }), TWIN];
+    await renderApp(`/babies/${BABY_ID}`, { ...AS_MEMBER, babies });
+
+    expect(await screen.findByRole('button', { name: 'Delete Léa' })).toBeVisible();
+    expect(screen.queryByText('Merge with a duplicate')).toBeNull();
+  });
+});
+
+it.each([
+  { screenName: 'Today', babies: [buildBaby()] },
+  { screenName: 'Baby Setup', babies: [] },
+])('shows a notice on $screenName until it is dismissed', async ({ babies }) => {
+  await renderApp('/', {
+    babies,
+    prepareSession: ({ database }) =>
+      insertNotice(database, { type: 'babyDeleted', id: TWIN.id, babyName: 'Noé' }),
+  });
+
+  await tapButton('Got it: Noé’s profile was deleted');
+
+  await waitFor(() => expect(screen.queryByText('Noé’s profile was deleted')).toBeNull());
 });

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BabySetup } from '@/components/babies/BabySetup';
+import { BabySetupNotices } from '@/components/caregivers/BabySetupNotices';
 import { MembershipGate } from '@/components/caregivers/MembershipGate';
 import { ProfileButton } from '@/components/navigation/ProfileButton';
 import { useBabies } from '@/contexts/BabiesContext';
@@ -15,7 +16,7 @@ export default function BabyLayout(): ReactElement {
   if (!activeBaby) {
     return (
       <MembershipGate>
-        <BabySetup headerAction={<ProfileButton />} />
+        <BabySetup headerAction={<ProfileButton />} notices={<BabySetupNotices />} />
       </MembershipGate>
     );
   }

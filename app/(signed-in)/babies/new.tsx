@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { BabyForm } from '@/components/babies/BabyForm';
+import { BabyAudienceNotice } from '@/components/caregivers/BabyAudienceNotice';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScreenHeader } from '@/components/ui/layout/ScreenHeader';
 import { useUnsavedChangesGuard } from '@/components/ui/forms/useUnsavedChangesGuard';
@@ -20,7 +21,7 @@ export default function NewBabyScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="Add a baby" />
-      <BabyForm form={form} onSave={saveBaby} />
+      <BabyForm form={form} notices={<BabyAudienceNotice />} onSave={saveBaby} />
     </Screen>
   );
 }

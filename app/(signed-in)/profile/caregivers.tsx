@@ -38,8 +38,8 @@ export default function CaregiversScreen(): ReactElement {
                 ))}
               </RowGroup>
               <AppText variant="caption" color="muted">
-                Only the owner can delete a baby, remove a known allergy or manage caregivers.
-                Favorites and questions stay personal.
+                Only the owner can merge babies, delete one that someone else added, remove a known
+                allergy or manage caregivers. Favorites and questions stay personal.
               </AppText>
             </Section>
             {isOwner && <SentInvitations />}

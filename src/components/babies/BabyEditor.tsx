@@ -3,23 +3,30 @@ import { useConfirmAllergyEnd } from '@/components/avoidance/useConfirmAllergyEn
 import { Button } from '@/components/ui/buttons/Button';
 import { useConfirm } from '@/components/ui/overlays/useConfirm';
 import { useUnsavedChangesGuard } from '@/components/ui/forms/useUnsavedChangesGuard';
+import { useBabies } from '@/contexts/BabiesContext';
+import { useOpenOverlay } from '@/contexts/OverlayContext';
 import { useSignedInUser } from '@/contexts/SessionContext';
 import { getRemovedAllergenIds, type BabyFormDraft } from '@/domain/babies/babyDraft';
 import { listEndedAllergies } from '@/domain/foods/avoidance';
+import { canDeleteBaby } from '@/domain/households/permissions';
 import { useAvoidanceOptions } from '@/hooks/babies/useAvoidanceOptions';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useBabyActions } from '@/hooks/babies/useBabyActions';
 import { useBabyForm } from '@/hooks/babies/useBabyForm';
+import { showErrorToast } from '@/lib/toast';
 import type { Baby } from '@/lib/types';
 import { formatAllergenList } from '@/utils/formatText';
 import { BabyForm } from './BabyForm';
+import { MergeBabySheet } from './MergeBabySheet';
 
 interface BabyEditorProps {
   baby: Baby;
 }
 
 export function BabyEditor({ baby }: BabyEditorProps): ReactElement {
-  const { role } = useSignedInUser();
+  const user = useSignedInUser();
+  const canMerge = useBabies().babies.length > 1 && user.role === 'owner';
+  const openOverlay = useOpenOverlay();
   // Saving applies only the differences from this snapshot, so an edit that syncs meanwhile stays.
   const [originalBaby] = useState(baby);
   const form = useBabyForm(originalBaby);
@@ -47,6 +54,11 @@ export function BabyEditor({ baby }: BabyEditorProps): ReactElement {
     leaveScreen();
   }
 
+  function openMergeSheet(): void {
+    if (form.hasChanges) showErrorToast('Save your changes first, so that the merge keeps them.');
+    else openOverlay(<MergeBabySheet duplicate={baby} onMerged={leaveScreen} />);
+  }
+
   const deleteBaby = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: `Delete ${baby.name}?`,
@@ -62,7 +74,16 @@ export function BabyEditor({ baby }: BabyEditorProps): ReactElement {
 
   return (
     <BabyForm form={form} babyId={baby.id} onSave={saveBaby}>
-      {role === 'owner' && (
+      {canMerge && (
+        <Button
+          variant="link"
+          icon="git-merge-outline"
+          label="Merge with a duplicate"
+          className="self-start"
+          onPress={openMergeSheet}
+        />
+      )}
+      {canDeleteBaby(user, baby) && (
         <Button
           variant="destructiveLink"
           icon="trash-outline"

@@ -17,11 +17,13 @@ interface BabyFormProps {
   /** Undefined for a baby that is not saved yet. */
   babyId?: string;
   onSave: (draft: BabyFormDraft) => Promise<void>;
+  /** Shown before the fields. */
+  notices?: ReactNode;
   /** Shown after the fields. */
   children?: ReactNode;
 }
 
-export function BabyForm({ form, babyId, onSave, children }: BabyFormProps): ReactElement {
+export function BabyForm({ form, babyId, onSave, notices, children }: BabyFormProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
 
   const saveBaby = useAsyncAction(() =>
@@ -34,6 +36,7 @@ export function BabyForm({ form, babyId, onSave, children }: BabyFormProps): Rea
   return (
     <>
       <ScreenContent ref={scrollRef} className="gap-5 pb-6">
+        {notices}
         <BabyIdentityFields form={form} />
         <BabyFeedingFields form={form} />
         <KnownAllergiesField form={form} />

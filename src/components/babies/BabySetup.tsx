@@ -15,9 +15,10 @@ const MIN_FULL_HEADER_WIDTH = 385;
 
 interface BabySetupProps {
   headerAction: ReactElement;
+  notices: ReactElement;
 }
 
-export function BabySetup({ headerAction }: BabySetupProps): ReactElement {
+export function BabySetup({ headerAction, notices }: BabySetupProps): ReactElement {
   const form = useBabyForm();
   const { createBaby } = useBabyActions();
   const isCompact = useIsCompactLayout(MIN_FULL_HEADER_WIDTH);
@@ -47,7 +48,7 @@ export function BabySetup({ headerAction }: BabySetupProps): ReactElement {
         <EmergencyIconButton />
         {headerAction}
       </HeaderBar>
-      <BabyForm form={form} onSave={createBabyOnce} />
+      <BabyForm form={form} notices={notices} onSave={createBabyOnce} />
     </Screen>
   );
 }

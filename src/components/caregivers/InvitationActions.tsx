@@ -3,27 +3,56 @@ import type { ReactElement } from 'react';
 import { ActionFooter } from '@/components/ui/layout/ActionFooter';
 import { Button } from '@/components/ui/buttons/Button';
 import { useConfirm } from '@/components/ui/overlays/useConfirm';
+import { useOpenOverlay } from '@/contexts/OverlayContext';
+import { listSuggestedChoices } from '@/domain/households/babyChoices';
+import type { Query } from '@/hooks/session/useSessionQuery';
+import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useInvitationActions } from '@/hooks/caregivers/useInvitations';
-import { showErrorToast, showSuccessToast } from '@/lib/toast';
-import type { ReceivedInvitation } from '@/lib/types';
+import { showSuccessToast } from '@/lib/toast';
+import type { BabyChoice, JoinPreview, ReceivedInvitation } from '@/lib/types';
 import { formatInviterName } from '@/utils/formatMember';
-import { HOUSEHOLD_NOT_EMPTY_MESSAGE, showInvitationError } from './invitationErrors';
+import { BabyChoicesSheet } from './BabyChoicesSheet';
+import { showInvitationError } from './invitationErrors';
 
 interface InvitationActionsProps {
   invitation: ReceivedInvitation;
-  canJoin: boolean;
+  previewQuery: Query<JoinPreview>;
+  nameForm: DraftForm<{ displayName: string }>;
+  onInvalidName: () => void;
 }
 
-export function InvitationActions({ invitation, canJoin }: InvitationActionsProps): ReactElement {
+export function InvitationActions({
+  invitation,
+  previewQuery: { data: preview, reload: reloadPreview },
+  nameForm,
+  onInvalidName,
+}: InvitationActionsProps): ReactElement {
   const invitationActions = useInvitationActions();
   const requestConfirmation = useConfirm();
+  const openOverlay = useOpenOverlay();
+  const babies = preview?.babies ?? [];
+  const needsChoices = babies.some(({ candidates }) => candidates.length > 0);
 
-  const acceptInvitation = useAsyncAction(async () => {
-    const result = await invitationActions.acceptInvitation(invitation.id);
-    if (result === 'joined') showSuccessToast('Welcome to the family');
-    else showErrorToast(HOUSEHOLD_NOT_EMPTY_MESSAGE);
-  }, showInvitationError);
+  async function joinHousehold(choices: BabyChoice[]): Promise<void> {
+    try {
+      await invitationActions.acceptInvitation(invitation.id, { ...nameForm.draft, choices });
+    } catch (error) {
+      // The inviting household's babies may have changed, which no sync reports.
+      reloadPreview();
+      throw error;
+    }
+    showSuccessToast('Welcome to the family');
+  }
+
+  const acceptInvitation = useAsyncAction(
+    () =>
+      nameForm.submit(async () => {
+        if (needsChoices) openOverlay(<BabyChoicesSheet babies={babies} onJoin={joinHousehold} />);
+        else await joinHousehold(listSuggestedChoices(babies));
+      }, onInvalidName),
+    showInvitationError,
+  );
 
   const declineInvitation = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -37,18 +66,14 @@ export function InvitationActions({ invitation, canJoin }: InvitationActionsProp
 
   return (
     <ActionFooter>
-      {canJoin ? (
-        <Button
-          label="Join the family"
-          isLoading={acceptInvitation.isRunning}
-          isDisabled={declineInvitation.isRunning}
-          onPress={acceptInvitation.run}
-        />
+      {preview?.obstacle ? (
+        <Button label="Open Caregivers" onPress={() => router.navigate('/profile/caregivers')} />
       ) : (
         <Button
-          label="Export your logs"
-          icon="share-outline"
-          onPress={() => router.navigate('/reports')}
+          label={needsChoices ? 'Continue' : 'Join the family'}
+          isLoading={acceptInvitation.isRunning}
+          isDisabled={!preview || declineInvitation.isRunning}
+          onPress={acceptInvitation.run}
         />
       )}
       <Button

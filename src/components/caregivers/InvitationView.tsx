@@ -1,23 +1,17 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 import { Avatar } from '@/components/ui/display/Avatar';
-import { CheckList } from '@/components/ui/display/CheckList';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { PageIntro } from '@/components/ui/layout/PageIntro';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { ScreenContent } from '@/components/ui/layout/ScreenContent';
-import { useBabies } from '@/contexts/BabiesContext';
 import { toIsoDate } from '@/utils/dates';
+import { useCaregiverNameForm, useJoinPreview } from '@/hooks/caregivers/useInvitations';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import type { ReceivedInvitation } from '@/lib/types';
 import { formatInviterName } from '@/utils/formatMember';
 import { InvitationActions } from './InvitationActions';
-import { JoinRequirementNotice } from './JoinRequirementNotice';
-
-const BENEFITS = [
-  'See the same babies, meals and allergies',
-  'Log foods and reactions from your phone',
-  'Your favorites and questions stay private',
-];
+import { JoinDetails } from './JoinDetails';
 
 interface InvitationViewProps {
   invitation: ReceivedInvitation;
@@ -25,15 +19,16 @@ interface InvitationViewProps {
 
 /** The content and footer of a screen that answers an invitation. */
 export function InvitationView({ invitation }: InvitationViewProps): ReactElement {
-  const { babies } = useBabies();
+  const previewQuery = useJoinPreview(invitation.id);
+  const nameForm = useCaregiverNameForm();
+  const scrollRef = useRef<ScrollView>(null);
   const { formatDate } = useDateFormatter();
   const inviterName = formatInviterName(invitation);
   const expiryDate = formatDate(toIsoDate(new Date(invitation.expiresAt)), 'monthDay');
-  const canJoin = babies.length === 0;
 
   return (
     <>
-      <ScreenContent className="gap-4 pb-6">
+      <ScreenContent ref={scrollRef} className="gap-4 pb-6">
         <PageIntro
           pictureId="party_popper"
           tone="purple"
@@ -47,9 +42,14 @@ export function InvitationView({ invitation }: InvitationViewProps): ReactElemen
             leading={<Avatar name={inviterName} />}
           />
         </RowGroup>
-        {canJoin ? <CheckList items={BENEFITS} /> : <JoinRequirementNotice babies={babies} />}
+        <JoinDetails previewQuery={previewQuery} inviterName={inviterName} nameForm={nameForm} />
       </ScreenContent>
-      <InvitationActions invitation={invitation} canJoin={canJoin} />
+      <InvitationActions
+        invitation={invitation}
+        previewQuery={previewQuery}
+        nameForm={nameForm}
+        onInvalidName={() => scrollRef.current?.scrollToEnd()}
+      />
     </>
   );
 }

@@ -1,28 +1,32 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/feedback/Notice';
-import { useSignedInUser } from '@/contexts/SessionContext';
-import type { Baby } from '@/lib/types';
+import { useOtherMembers } from '@/hooks/caregivers/useMembers';
+import type { JoinObstacle } from '@/lib/types';
+import { formatMemberName } from '@/utils/formatMember';
 import { formatList } from '@/utils/formatText';
 
 interface JoinRequirementNoticeProps {
-  babies: Baby[];
+  obstacle: JoinObstacle;
+  inviterName: string;
 }
 
-/** Explains why a user who has babies cannot join, since joining never deletes or merges data. */
-export function JoinRequirementNotice({ babies }: JoinRequirementNoticeProps): ReactElement {
-  const { role } = useSignedInUser();
-  const babyNames = formatList(babies.map((baby) => baby.name));
-  const requirement =
-    role === 'owner'
-      ? `first remove ${babyNames} from your account in Profile`
-      : 'first leave your current family under Caregivers in Profile';
+export function JoinRequirementNotice({
+  obstacle,
+  inviterName,
+}: JoinRequirementNoticeProps): ReactElement {
+  const memberNames = formatList(useOtherMembers()?.map(formatMemberName) ?? []);
+  const messages: Record<JoinObstacle, string> = {
+    household_has_members: `Your babies can come with you, but only ${inviterName} can let other people in. To join, first remove ${memberNames || 'your caregivers'} from your family. ${inviterName} can invite them afterward.`,
+    household_not_empty:
+      'To join, first leave your current family. Its babies and logs stay with its owner.',
+  };
 
   return (
     <Notice
       tone="yellow"
       icon="information-circle"
       title="You can be in one family at a time"
-      message={`To join, ${requirement}. Logs don’t move between families, so export a copy before you do.`}
+      message={messages[obstacle]}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { HouseholdUpdates } from '@/components/caregivers/HouseholdUpdates';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
 import { ShortcutRow, type Shortcut } from '@/components/navigation/ShortcutRow';
 import { AlreadyTriedCard } from '@/components/triedFoods/AlreadyTriedCard';
@@ -32,6 +33,7 @@ export function DashboardContent({ dashboard }: DashboardContentProps): ReactEle
 
   return (
     <ScreenContent refreshControl={refreshControl} className="gap-3 pb-24">
+      <HouseholdUpdates />
       <StageCard age={age} counts={dashboard.counts} />
       <ShortcutRow shortcuts={age.phase === 'not_ready' ? [] : SHORTCUTS} />
       <LeaveOutCard names={dashboard.namesToLeaveOut} />

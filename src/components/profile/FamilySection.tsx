@@ -6,10 +6,9 @@ import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { Section } from '@/components/ui/layout/Section';
 import { useBabies } from '@/contexts/BabiesContext';
-import { useSignedInUser } from '@/contexts/SessionContext';
 import { getBabyAge } from '@/domain/babies/age';
 import type { IsoDate } from '@/utils/dates';
-import { useMembers } from '@/hooks/caregivers/useMembers';
+import { useOtherMembers } from '@/hooks/caregivers/useMembers';
 import { useToday } from '@/hooks/ui/useToday';
 import type { Baby, Member } from '@/lib/types';
 import { formatAgeSpan } from '@/domain/babies/formatAgeSpan';
@@ -28,10 +27,9 @@ function formatCaregivers(otherMembers: Member[]): string {
 }
 
 export function FamilySection(): ReactElement {
-  const user = useSignedInUser();
   const { babies } = useBabies();
   const today = useToday();
-  const otherMembers = useMembers().data?.filter((member) => member.userId !== user.id);
+  const otherMembers = useOtherMembers();
 
   return (
     <Section title="Family">

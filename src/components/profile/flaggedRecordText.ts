@@ -4,7 +4,7 @@ import type { ErrorDetails } from '@/lib/apiClient';
 import { getAllergenLabel, ALLERGEN_STATE_LABELS } from '@/utils/labels';
 
 const REJECTION_REASONS: Partial<Record<ErrorDetails['code'], string>> = {
-  owner_required: 'Only the family’s owner can delete a baby or remove a known allergy.',
+  owner_required: 'Only the family’s owner can delete this baby or remove a known allergy.',
   baby_deleted: 'This baby was deleted on another phone.',
   baby_not_found: 'This baby’s details need to sync first. Retry once they have.',
   invalid_request: 'One of its details couldn’t be accepted. Check it and save it again.',

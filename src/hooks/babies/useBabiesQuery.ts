@@ -1,4 +1,5 @@
 import type { Babies } from '@/contexts/BabiesContext';
+import { findActiveBaby } from '@/domain/babies/activeBaby';
 import { listBabies } from '@/services/babyService';
 import { getPreference } from '@/services/preferenceService';
 import type { Session } from '@/services/session';
@@ -7,8 +8,7 @@ import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
 export async function getBabies(session: Session): Promise<Babies> {
   const babies = await listBabies(session);
   const activeBabyId = await getPreference(session, 'activeBabyId');
-  const activeBaby = babies.find((baby) => baby.id === activeBabyId) ?? babies[0] ?? null;
-  return { babies, activeBaby };
+  return { babies, activeBaby: findActiveBaby(babies, activeBabyId) };
 }
 
 export function useBabiesQuery(): Query<Babies> {

@@ -1,7 +1,7 @@
 import { useSession } from '@/contexts/SessionContext';
 import type { BabyFormDraft } from '@/domain/babies/babyDraft';
 import type { Baby } from '@/lib/types';
-import { createBaby, deleteBaby, updateBaby } from '@/services/babyService';
+import { createBaby, deleteBaby, mergeBabies, updateBaby } from '@/services/babyService';
 import { setPreference } from '@/services/preferenceService';
 
 interface BabyActions {
@@ -10,6 +10,7 @@ interface BabyActions {
   createBaby: (draft: BabyFormDraft) => Promise<void>;
   updateBaby: (originalBaby: Baby, draft: BabyFormDraft) => Promise<void>;
   deleteBaby: (babyId: string) => Promise<void>;
+  mergeBabies: (merge: { duplicateId: string; survivorId: string }) => Promise<void>;
 }
 
 export function useBabyActions(): BabyActions {
@@ -27,5 +28,6 @@ export function useBabyActions(): BabyActions {
     },
     updateBaby: (originalBaby, draft) => updateBaby(session, originalBaby, draft, new Date()),
     deleteBaby: (babyId) => deleteBaby(session, babyId, new Date()),
+    mergeBabies: (merge) => mergeBabies(session, merge, new Date()),
   };
 }

@@ -1,0 +1,192 @@
+import { randomUUID } from 'node:crypto';
+import { EMPTY_BABY_DRAFT } from '@/domain/babies/babyDraft';
+import {
+  createBaby,
+  deleteBaby,
+  listBabies,
+  mergeBabies,
+  updateBaby,
+} from '@/services/babyService';
+import { dismissHouseholdNotices, listHouseholdNotices } from '@/services/householdService';
+import { getPreference, setPreference } from '@/services/preferenceService';
+import { getSyncStatus } from '@/services/syncStatusService';
+import { BABY_ID, buildBaby, buildFoodLog, buildProgress, NOW } from '@tests/support/factories';
+import type { TestDevice } from '@tests/support/testDevice';
+import { dropResponse, respondWithError } from '@tests/support/testNetwork';
+import { createDeviceWithBaby, createMember } from './devices';
+import {
+  DUPLICATE_ID,
+  DUPLICATE_MERGE,
+  getAllergenState,
+  listLoggedFoodIds,
+  readAllRecords,
+  syncInOrder,
+} from './joinedDevices';
+
+const babyId = DUPLICATE_ID;
+const DUPLICATE = buildBaby({ id: babyId, name: 'Bean' });
+
+let owner: TestDevice;
+let member: TestDevice;
+
+beforeEach(async () => {
+  owner = await createDeviceWithBaby();
+  await owner.save({ babies: [DUPLICATE], foodLogs: [buildFoodLog({ babyId })] });
+  await owner.sync();
+  member = await createMember(owner);
+});
+
+describe('merging two babies', () => {
+  async function queueRecordsAndMerge() {
+    await member.save({
+      foodLogs: [buildFoodLog({ babyId, foodId: 'egg', reaction: 'severe' })],
+      progress: [buildProgress({ babyId, allergenId: 'soy', state: 'paused' })],
+    });
+    await updateBaby(member.session, DUPLICATE, { ...DUPLICATE, knownAllergenIds: ['milk'] }, NOW);
+    await owner.save({ progress: [buildProgress({ allergenId: 'soy', state: 'introduced' })] });
+    await mergeBabies(owner.session, DUPLICATE_MERGE, NOW);
+  }
+
+  async function expectQueuedRecordsOnSurvivor() {
+    await syncInOrder(member, owner);
+
+    expect(await listBabies(owner.session)).toMatchObject([
+      { name: 'Léa', knownAllergenIds: ['milk'] },
+    ]);
+    expect(await listLoggedFoodIds(owner)).toEqual(['banana', 'egg']);
+    expect(await getAllergenState(owner, 'soy')).toBe('paused');
+    expect(await readAllRecords(member)).toEqual(await readAllRecords(owner));
+    expect(await getSyncStatus(member.session)).toMatchObject({ pendingCount: 0, flaggedCount: 0 });
+  }
+
+  it('gives the survivor the records that another phone pushes late', async () => {
+    await queueRecordsAndMerge();
+
+    await expectQueuedRecordsOnSurvivor();
+  });
+
+  it('keeps the queue of a phone that pulls the merge before it can push', async () => {
+    await queueRecordsAndMerge();
+    member.network.intercept('PUT /babies', respondWithError(503));
+
+    await expect(member.sync()).rejects.toMatchObject({ status: 503 });
+
+    expect(await getAllergenState(member, 'egg')).toBe('paused');
+    expect(await getAllergenState(member, 'milk')).toBe('avoid');
+    await expectQueuedRecordsOnSurvivor();
+  });
+
+  it('moves the active baby and a late log through two merges', async () => {
+    const survivor = buildBaby({ id: randomUUID() });
+    await setPreference(member.session, 'activeBabyId', babyId);
+    await member.save({ foodLogs: [buildFoodLog({ babyId, foodId: 'pear' })] });
+    await owner.save({ babies: [survivor] });
+    await mergeBabies(owner.session, DUPLICATE_MERGE, NOW);
+    await mergeBabies(owner.session, { duplicateId: BABY_ID, survivorId: survivor.id }, NOW);
+
+    await member.sync();
+
+    expect(await getPreference(member.session, 'activeBabyId')).toBe(survivor.id);
+    expect(await listLoggedFoodIds(member, survivor.id)).toEqual(['banana', 'pear']);
+  });
+
+  it('can be retried after a lost response', async () => {
+    owner.network.intercept('PUT /babies', dropResponse);
+    await expect(mergeBabies(owner.session, DUPLICATE_MERGE, NOW)).rejects.toThrow('Network');
+
+    await mergeBabies(owner.session, DUPLICATE_MERGE, NOW);
+
+    expect(await listLoggedFoodIds(owner)).toEqual(['banana']);
+  });
+
+  it('tells a caregiver, but neither the owner nor someone who joins later', async () => {
+    await mergeBabies(owner.session, DUPLICATE_MERGE, NOW);
+    await member.sync();
+
+    expect(await listHouseholdNotices(member.session)).toEqual([
+      { type: 'babyMerged', id: babyId, babyName: 'Bean', survivorId: BABY_ID },
+    ]);
+    expect(await listHouseholdNotices(owner.session)).toEqual([]);
+    expect(await listHouseholdNotices((await createMember(owner)).session)).toEqual([]);
+  });
+});
+
+describe('deleting a baby', () => {
+  it('tells a caregiver until they dismiss the notice', async () => {
+    await deleteBaby(owner.session, babyId, NOW);
+    await syncInOrder(owner, member);
+    await member.restart();
+
+    expect(await listHouseholdNotices(owner.session)).toEqual([]);
+    expect(await listHouseholdNotices(member.session)).toMatchObject([
+      { type: 'babyDeleted', babyName: 'Bean' },
+    ]);
+    await dismissHouseholdNotices(member.session, [babyId]);
+    await member.sync('full');
+    expect(await listHouseholdNotices(member.session)).toEqual([]);
+  });
+
+  it.each(['synced', 'unsynced'])(
+    'is open to the caregiver who added a baby that is %s',
+    async (state) => {
+      const draft = { ...EMPTY_BABY_DRAFT, name: 'Noé', birthDate: '2026-04-01' };
+      const { id } = await createBaby(member.session, draft, NOW);
+      if (state === 'synced') await member.sync();
+
+      await deleteBaby(member.session, id, NOW);
+      await syncInOrder(member, owner);
+
+      expect(await listBabies(owner.session)).toHaveLength(2);
+      expect(await getSyncStatus(member.session)).toMatchObject({ flaggedCount: 0 });
+    },
+  );
+
+  it('removes a log that was moved to that baby from a phone that never saw the move', async () => {
+    const log = buildFoodLog({ foodId: 'egg', reaction: 'moderate' });
+    await owner.save({ foodLogs: [log] });
+    await syncInOrder(owner, member);
+    await owner.save({ foodLogs: [{ ...log, babyId }] });
+    await owner.sync();
+
+    await deleteBaby(owner.session, babyId, NOW);
+    await syncInOrder(owner, member);
+
+    expect(await listLoggedFoodIds(member)).toEqual([]);
+  });
+
+  it('removes that log when the move and the deletion are queued together', async () => {
+    const log = buildFoodLog({ foodId: 'egg' });
+    await owner.save({ foodLogs: [log] });
+    await syncInOrder(owner, member);
+    await owner.save({ foodLogs: [{ ...log, babyId }] });
+
+    await deleteBaby(owner.session, babyId, NOW);
+    await syncInOrder(owner, member);
+
+    expect(await listLoggedFoodIds(member)).toEqual([]);
+    expect(await getSyncStatus(owner.session)).toMatchObject({ pendingCount: 0, flaggedCount: 0 });
+  });
+
+  it('keeps a reaction that such a phone added to the log meanwhile', async () => {
+    const log = buildFoodLog({ foodId: 'egg' });
+    await owner.save({ foodLogs: [log] });
+    await syncInOrder(owner, member);
+    await member.save({ foodLogs: [{ ...log, reaction: 'severe' }] });
+    await owner.save({ foodLogs: [{ ...log, babyId }] });
+    await owner.sync();
+
+    await deleteBaby(owner.session, babyId, NOW);
+    await syncInOrder(owner, member, owner);
+
+    expect(await getAllergenState(owner, 'egg')).toBe('paused');
+  });
+});
+
+it('tells the caregiver who becomes the owner', async () => {
+  await owner.sync();
+  await owner.manager.deleteAccount('owner', { successorUserId: member.session.user.id });
+
+  await member.sync();
+
+  expect(await listHouseholdNotices(member.session)).toMatchObject([{ type: 'ownership' }]);
+});
