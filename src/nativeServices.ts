@@ -3,6 +3,7 @@ import { AccessibilityInfo, BackHandler, PixelRatio, Platform } from 'react-nati
 import { AndroidDateTimePicker } from '@/components/ui/forms/AndroidDateTimePicker';
 import { IosDateTimePicker } from '@/components/ui/forms/IosDateTimePicker';
 import { systemFilePicker } from '@/platform/filePicker';
+import { acquireWakeLock } from '@/platform/keepAwake';
 import { localNotifications } from '@/platform/localNotifications';
 import { deleteTemporaryPhotos, systemPhotoPicker } from '@/platform/photoPicker';
 import { secureEndedSessionStore, secureTokenStore } from '@/platform/secureTokenStore';
@@ -27,6 +28,7 @@ export function createNativeServices(apiUrl: string): PlatformServices {
       openAppSettings: Linking.openSettings,
       getFontScale: PixelRatio.getFontScale,
     },
+    acquireWakeLock,
     backHandler: BackHandler,
     screenReader: AccessibilityInfo,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,

@@ -1,4 +1,5 @@
 import { TextInput } from 'react-native';
+import { acquireWakeLock } from '@/platform/keepAwake';
 import { sqliteDatabaseStore } from '@/platform/sqliteDatabaseStore';
 import type { PlatformServices, TokenStore } from '@/platform/types';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -48,6 +49,7 @@ export function createBrowserServices(apiPort: string): PlatformServices {
     documentSharing: {
       sharePdf: async (fileName, html) => downloadFile(`${fileName}.html`, 'text/html', html),
       shareCsv: async (fileName, csv) => downloadFile(fileName, 'text/csv', csv),
+      shareText: async (text) => downloadFile('shared.txt', 'text/plain', text),
       deleteExports: () => {},
     },
     photoPicker: browserPhotoPicker,
@@ -59,6 +61,7 @@ export function createBrowserServices(apiPort: string): PlatformServices {
       getFontScale: () =>
         parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE,
     },
+    acquireWakeLock,
     backHandler: {
       addEventListener: () => ({ remove: () => {} }),
     },

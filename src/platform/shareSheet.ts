@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import type { DocumentSharing } from './types';
 
 /** In points. iOS takes page margins from this option, and Android from the CSS `@page` rule. */
@@ -33,6 +34,10 @@ export const shareSheet: DocumentSharing = {
     const file = prepareExportFile(fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  async shareText(text) {
+    await Share.share({ message: text });
   },
 
   async shareCsv(fileName, csv) {

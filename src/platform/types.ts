@@ -49,6 +49,7 @@ export interface Notifications {
 export interface DocumentSharing {
   sharePdf(fileName: string, html: string): Promise<void>;
   shareCsv(fileName: string, csv: string): Promise<void>;
+  shareText(text: string): Promise<void>;
   /** Deletes the files that were written for sharing. */
   deleteExports: () => void;
 }
@@ -91,6 +92,8 @@ export interface PlatformServices {
   photoPicker: PhotoPicker;
   filePicker: FilePicker;
   systemSettings: SystemSettings;
+  /** Keeps the screen on until the returned function is called. */
+  acquireWakeLock: () => () => void;
   backHandler: Pick<BackHandlerStatic, 'addEventListener'>;
   screenReader: Pick<AccessibilityInfoStatic, 'sendAccessibilityEvent'>;
   /** An overlay that closes itself. */

@@ -1,11 +1,14 @@
 import { defineKeyValueTable } from '@/db/keyValueTable';
 import type { TimeOfDay } from '@/domain/dashboard/tipSchedule';
+import type { MeasurementSystem } from '@/domain/measures/amounts';
 import type { Session } from '@/services/session';
 
 /** One user's settings on this phone. They are never synced. */
 interface Preferences {
   activeBabyId: string | null;
   tipTime: TimeOfDay;
+  /** Null follows the locale. */
+  measurementSystem: MeasurementSystem | null;
   /** The foods skipped with "Show another" on `date`, by baby id. */
   skippedSuggestions: Record<string, { date: string; foodIds: string[] }>;
   triedPromptDismissedBabyIds: string[];
@@ -14,6 +17,7 @@ interface Preferences {
 const DEFAULT_PREFERENCES: Preferences = {
   activeBabyId: null,
   tipTime: { hour: 9, minute: 0 },
+  measurementSystem: null,
   skippedSuggestions: {},
   triedPromptDismissedBabyIds: [],
 };

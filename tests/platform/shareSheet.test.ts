@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import { shareSheet } from '@/platform/shareSheet';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -36,6 +37,14 @@ describe('shareSheet', () => {
       margins: { top: 36, right: 36, bottom: 36, left: 36 },
       textZoom: 100,
     });
+  });
+
+  it('shares text as a message, and resolves when the sheet is dismissed', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+
+    await shareSheet.shareText('Onions, 3');
+
+    expect(share).toHaveBeenCalledWith({ message: 'Onions, 3' });
   });
 
   it('shares a CSV file with the given content', async () => {

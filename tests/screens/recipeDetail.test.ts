@@ -164,3 +164,28 @@ describe('variants', () => {
     expect(screen.queryByRole('checkbox', { name: 'Yogurt' })).toBeNull();
   });
 });
+
+describe('cooking', () => {
+  it('starts in US measures in the US, and remembers a switch to metric', async () => {
+    await renderRecipe(YOGURT_OATS);
+    expect(screen.getByRole('checkbox', { name: /^Rolled oats, ½ cup, 40 g/ })).toBeVisible();
+
+    await tapByRole('radio', 'Metric measures');
+    await tapButton('Back');
+    await tapButton(/^Yogurt oats/);
+
+    expect(await screen.findByRole('checkbox', { name: /^Rolled oats, 40 g/ })).toBeVisible();
+  });
+
+  it('keeps the screen on only while the recipe is the focused screen', async () => {
+    const releaseLock = jest.fn();
+    const acquireWakeLock = jest.fn(() => releaseLock);
+    await renderRecipe(PORRIDGE, { services: { acquireWakeLock } });
+    expect(acquireWakeLock).toHaveBeenCalledTimes(1);
+    expect(releaseLock).not.toHaveBeenCalled();
+
+    await tapButton('How to serve Oats');
+
+    expect(releaseLock).toHaveBeenCalledTimes(1);
+  });
+});

@@ -22,11 +22,13 @@ export function createTestServices(): PlatformServices {
     documentSharing: {
       sharePdf: jest.fn(async () => {}),
       shareCsv: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
       deleteExports: jest.fn(),
     },
     photoPicker: { takePhoto: jest.fn(async () => []), choosePhotos: jest.fn(async () => []) },
     filePicker: { chooseFile: jest.fn(async () => null) },
     systemSettings: { openAppSettings: jest.fn(async () => {}), getFontScale: () => 1 },
+    acquireWakeLock: jest.fn(() => () => {}),
     backHandler: { addEventListener: jest.fn(() => ({ remove: () => {} })) },
     screenReader: { sendAccessibilityEvent: jest.fn() },
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,

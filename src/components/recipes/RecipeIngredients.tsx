@@ -4,8 +4,10 @@ import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { Section } from '@/components/ui/layout/Section';
 import type { LinkedIngredient } from '@/domain/recipes/recipeDetail';
 import { formatScaledQuantity } from '@/domain/recipes/recipeScaling';
+import { useMeasurementSystem } from '@/hooks/recipes/useMeasurementSystem';
 import type { Audience, Recipe } from '@/lib/types';
 import { IngredientRow } from './IngredientRow';
+import { MeasurementSwitch } from './MeasurementSwitch';
 import { ServingsScaler } from './ServingsScaler';
 
 const SERVING_SIZE_NOTES: Record<Audience, string> = {
@@ -20,18 +22,20 @@ interface RecipeIngredientsProps {
 
 export function RecipeIngredients({ recipe, ingredients }: RecipeIngredientsProps): ReactElement {
   const [servings, setServings] = useState(recipe.baseServings);
+  const [system] = useMeasurementSystem();
 
   return (
     <Section
       title="Ingredients"
       action={<ServingsScaler servings={servings} onChange={setServings} />}
     >
+      <MeasurementSwitch />
       <RowGroup>
         {ingredients.map((ingredient, index) => (
           <IngredientRow
             key={`${index}:${ingredient.name}`}
             ingredient={ingredient}
-            quantity={formatScaledQuantity(ingredient, recipe.baseServings, servings, 'metric')}
+            quantity={formatScaledQuantity(ingredient, recipe.baseServings, servings, system)}
           />
         ))}
       </RowGroup>

@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/display/AppText';
 import { Card } from '@/components/ui/layout/Card';
@@ -5,6 +6,7 @@ import { IconTile } from '@/components/ui/display/IconTile';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { Section } from '@/components/ui/layout/Section';
 import { StepList } from '@/components/ui/display/StepList';
+import { usePlatformServices } from '@/contexts/PlatformServicesContext';
 import type { RecipeBody, RecipeDetail } from '@/domain/recipes/recipeDetail';
 import { formatFeedingAge } from '@/domain/babies/formatAgeSpan';
 import { isRecommendable } from '@/domain/foods/verdict';
@@ -22,6 +24,7 @@ export function RecipeInstructions({
   body,
   babyName,
 }: RecipeInstructionsProps): ReactElement {
+  useFocusEffect(usePlatformServices().acquireWakeLock);
   const { recipe, age, verdict } = detail;
   // Under a caution, naming the baby would read as a recommendation.
   const servingTitle = isRecommendable(verdict)
