@@ -170,6 +170,8 @@ export function buildAllergen(overrides: Partial<Allergen> = {}): Allergen {
     diet: 'vegan',
     howTo: 'Offer it at home.\nWatch for two hours.',
     startAmount: 'A quarter teaspoon.',
+    stepFoodIds: [],
+    stepAmounts: '¼ tsp',
     maintenanceInstructions: 'Offer it twice a week.',
     conditionCode: 'Z91.018',
     reviewerRole: 'allergist',
