@@ -1,12 +1,7 @@
+import { getWordStem } from '@shared/words';
 import { removeDuplicates } from './collections';
 import { listIndexedTerms, type SearchIndex } from './search';
-import {
-  buildVocabulary,
-  findClosestWords,
-  getWordStem,
-  splitJoinedWords,
-  type Vocabulary,
-} from './spelling';
+import { buildVocabulary, findClosestWords, splitJoinedWords, type Vocabulary } from './spelling';
 
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 6;

@@ -1,27 +1,5 @@
+import { getWordStem, normalizeText } from '@shared/words';
 import { removeDuplicates } from './collections';
-import { getWordStem } from './spelling';
-
-/** Letters that Unicode decomposition leaves intact, with their search equivalents. */
-const LETTER_EQUIVALENTS: Record<string, string> = {
-  œ: 'oe',
-  æ: 'ae',
-  ß: 'ss',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ς: 'σ',
-};
-const EQUIVALENT_LETTERS = new RegExp(`[${Object.keys(LETTER_EQUIVALENTS).join('')}]`, 'g');
-
-/**
- * Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points. Marks of other scripts
- * (Devanagari vowels, Japanese dakuten) distinguish words and are kept.
- */
-const OPTIONAL_MARKS = /[\u0300-\u036f\u05b0-\u05bc\u064b-\u0652]/g;
-const APOSTROPHES = /['’]/g;
-/** Includes `%`, which expo-router would decode twice in a custom food's id. */
-const WORD_SEPARATORS = /[\s\-–,()/%]+/g;
 
 /** Thai, Japanese, Chinese and Korean, which do not separate the words of a name. */
 const UNSPACED_SCRIPTS = /[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]/;
@@ -39,19 +17,6 @@ export type SearchIndex<Item> = SearchEntry<Item>[];
 
 /** An index is rebuilt after each write and often never searched, so these are built on first use. */
 const termTables = new WeakMap<SearchIndex<unknown>, Map<string, number[]>>();
-
-/** Custom food ids contain the result, so a change here splits the history of existing foods. */
-export function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(OPTIONAL_MARKS, '')
-    .replace(EQUIVALENT_LETTERS, (letter) => LETTER_EQUIVALENTS[letter] ?? letter)
-    .replace(APOSTROPHES, '')
-    .replace(WORD_SEPARATORS, ' ')
-    .trim()
-    .normalize('NFC');
-}
 
 /** `getTerms` returns the item's name first, then its aliases. */
 export function buildSearchIndex<Item>(

@@ -15,18 +15,6 @@ export function buildVocabulary(words: string[]): Vocabulary {
   };
 }
 
-/**
- * Returns the same key for a normalized English noun and its plural. The key need not be a word:
- * "cookie" and "cookies" both give "cooky".
- */
-export function getWordStem(word: string): string {
-  if (word.length <= 3 || !/[es]$/.test(word)) return word;
-  return word
-    .replace(/([^s])s$/, '$1')
-    .replace(/ie$/, 'y')
-    .replace(/(..(?:o|ch|sh|ss|x))e$/, '$1');
-}
-
 /** Returns the two words that `word` runs together, as in "peanutbutter", or null. */
 export function splitJoinedWords(
   word: string,

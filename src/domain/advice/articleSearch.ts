@@ -1,6 +1,6 @@
+import { normalizeText } from '@shared/words';
 import type { Article, ArticleTopic, Stage } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
-import { normalizeText } from '@/utils/search';
 
 const SAFETY_TOPICS: ArticleTopic[] = ['gagging_choking', 'allergens'];
 const TODDLER_STAGE = 4;

@@ -1,5 +1,4 @@
-import { normalizeText } from '@/utils/search';
-import { getWordStem } from '@/utils/spelling';
+import { getWordStem, normalizeText } from '@shared/words';
 import { getFoodSearchTerms, type FoodSummary } from './catalog';
 
 const nameKeysByFood = new WeakMap<FoodSummary, string[]>();

@@ -1,7 +1,7 @@
 import { listContainedAllergenIds } from '@shared/ingredients';
+import { normalizeText } from '@shared/words';
 import type { AllergenId, CustomFood, DishIngredient } from '@/lib/types';
 import { getChangedFields, indexBy, removeDuplicates } from '@/utils/collections';
-import { normalizeText } from '@/utils/search';
 import { countCharacters, sanitizeText } from '@/utils/text';
 import { collectFieldErrors, type FieldErrors } from '@/utils/validation';
 import { getIngredientKey, listManualAllergenIds } from './dishIngredients';

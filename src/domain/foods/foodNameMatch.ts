@@ -1,5 +1,6 @@
+import { normalizeText } from '@shared/words';
 import { removeDuplicates } from '@/utils/collections';
-import { listExactMatches, normalizeText, type SearchIndex } from '@/utils/search';
+import { listExactMatches, type SearchIndex } from '@/utils/search';
 import { getFoodSearchTerms, getPlainFoodName, type FoodSummary } from './catalog';
 import { removeAmount } from './foodList';
 import { listPreparationRemovals, namesPieces } from './foodQueryWords';

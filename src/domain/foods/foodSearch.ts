@@ -1,7 +1,8 @@
+import { normalizeText } from '@shared/words';
 import type { AllergenId } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { listCorrectedQueries } from '@/utils/queryCorrections';
-import { listExactMatches, normalizeText, searchItems, type SearchIndex } from '@/utils/search';
+import { listExactMatches, searchItems, type SearchIndex } from '@/utils/search';
 import {
   deniesIngredient,
   isSubstitute,

@@ -1,8 +1,7 @@
+import { getWordStem, normalizeText } from '@shared/words';
 import { ALLERGEN_IDS } from '@/domain/allergens/allergenState';
 import { hasPeanutRisk } from '@/domain/allergens/peanutRisk';
 import type { AllergenId } from '@/lib/types';
-import { normalizeText } from '@/utils/search';
-import { getWordStem } from '@/utils/spelling';
 import type { FoodSummary } from './catalog';
 import { getAllergenStatus, type FeedingProfile } from './feedingProfile';
 import { listFoodWithSources, listSpecies } from './foodSources';

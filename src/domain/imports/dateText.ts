@@ -1,5 +1,5 @@
 import { monthsInYear } from 'date-fns/constants';
-import { normalizeText } from '@/utils/search';
+import { normalizeText } from '@shared/words';
 
 const MAX_TEXT_LENGTH = 80;
 

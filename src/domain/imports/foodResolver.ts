@@ -1,7 +1,6 @@
 import { listContainedAllergenIds } from '@shared/ingredients';
+import { getWordStem, normalizeText } from '@shared/words';
 import type { CustomFood } from '@/lib/types';
-import { normalizeText } from '@/utils/search';
-import { getWordStem } from '@/utils/spelling';
 import { capitalizeText } from '@/utils/text';
 import { createDishForm, resolveDish, type DishSources } from '@/domain/dishes/dishForm';
 import {

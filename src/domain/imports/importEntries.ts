@@ -1,4 +1,4 @@
-import { normalizeText } from '@/utils/search';
+import { normalizeText } from '@shared/words';
 import { forEachInSlices, type ProgressListener } from '@/utils/timeSlices';
 import { removeAmount } from '@/domain/foods/foodList';
 import type { ResolvedFood } from './foodResolver';

@@ -1,3 +1,4 @@
+import { removeNegatedTokens } from '@shared/phraseNegations';
 import type { AllergenId, LabelTerm } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { ALLERGEN_IDS } from '@/domain/allergens/allergenState';
@@ -5,7 +6,6 @@ import { isMultiSpeciesAllergen } from '@/domain/foods/foodSources';
 import type { LabelIndex } from './labelIndex';
 import { listIngredients, type LabelIngredient } from './labelIngredients';
 import { listMentions, type Mention } from './labelMentions';
-import { removeNegatedTokens } from './labelNegations';
 import { tokenizeLabel } from './labelTokens';
 
 export const MAX_LABEL_LENGTH = 5000;

@@ -1,12 +1,8 @@
+import { normalizeText } from '@shared/words';
 import { hasReaction } from '@/domain/reactions/reactions';
 import type { Baby, CustomFood, Recipe } from '@/lib/types';
 import { removeDuplicates, sortByKeys } from '@/utils/collections';
-import {
-  buildSearchIndex,
-  listExactMatches,
-  normalizeText,
-  type SearchIndex,
-} from '@/utils/search';
+import { buildSearchIndex, listExactMatches, type SearchIndex } from '@/utils/search';
 import { EARLIEST_SOLIDS_MONTHS } from '@/domain/babies/age';
 import {
   addCustomFoods,

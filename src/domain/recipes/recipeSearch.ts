@@ -1,7 +1,8 @@
+import { normalizeText } from '@shared/words';
 import { getFoodSearchTerms } from '@/domain/foods/catalog';
 import { searchFoodIndex } from '@/domain/foods/foodSearch';
 import type { MealType, Recipe } from '@/lib/types';
-import { buildSearchIndex, normalizeText, type SearchIndex } from '@/utils/search';
+import { buildSearchIndex, type SearchIndex } from '@/utils/search';
 import type { RecipeListing } from './recipeListing';
 
 type Category = MealType | 'finger food';

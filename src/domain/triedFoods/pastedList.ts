@@ -1,8 +1,9 @@
+import { normalizeText } from '@shared/words';
 import type { FoodSummary } from '@/domain/foods/catalog';
 import { removeAmount, splitFoodList } from '@/domain/foods/foodList';
 import { matchFoodName } from '@/domain/foods/foodNameMatch';
 import { indexBy, removeDuplicates } from '@/utils/collections';
-import { normalizeText, type SearchIndex } from '@/utils/search';
+import { type SearchIndex } from '@/utils/search';
 
 export const MAX_LIST_LENGTH = 5000;
 

@@ -1,5 +1,5 @@
+import { normalizeText } from '@shared/words';
 import type { ImportSource } from '@/lib/types';
-import { normalizeText } from '@/utils/search';
 import type { CustomFoodDraft } from '@/domain/foods/customFood';
 import { splitFoodList } from '@/domain/foods/foodList';
 import type { FoodOrigin } from '@/domain/logging/mealItems';

@@ -1,17 +1,18 @@
-import type { LabelToken } from './labelTokens';
+import type { PhraseToken } from './phraseTokens.ts';
 
-type TokenKind = LabelToken['kind'];
+type AnyToken = PhraseToken<{ group: string }>;
+type TokenKind = AnyToken['kind'];
 
 const CLAUSE_STARTS: TokenKind[] = ['sentenceEnd', 'openingBracket'];
 const ITEM_STARTS: TokenKind[] = [...CLAUSE_STARTS, 'separator', 'closingBracket'];
 
 /**
- * Removes the words that a label denies: "dairy-free", "no egg", "free from milk and soy". Where
+ * Removes the words that a text denies: "dairy-free", "no egg", "free from milk and soy". Where
  * the reach of a negation is ambiguous, the words stay.
  */
-export function removeNegatedTokens(allTokens: LabelToken[]): LabelToken[] {
+export function removeNegatedTokens<Token extends AnyToken>(allTokens: Token[]): Token[] {
   const tokens = allTokens.filter(({ kind }) => kind !== 'colon');
-  const negatedTokens = new Set<LabelToken | undefined>();
+  const negatedTokens = new Set<AnyToken | undefined>();
   let hasIngredientInClause = false;
   // As in "not nut-free" and "cannot guarantee nut free".
   let isClaimDenied = false;
@@ -37,10 +38,10 @@ export function removeNegatedTokens(allTokens: LabelToken[]): LabelToken[] {
  * or "and" after "free from". Among ingredients, a comma or "and" starts the next one instead.
  */
 function listNegatedWords(
-  tokens: LabelToken[],
+  tokens: AnyToken[],
   negationIndex: number,
   isAmongIngredients: boolean,
-): LabelToken[] {
+): AnyToken[] {
   const acceptsAnd = tokens[negationIndex]?.kind === 'freeFrom' && !isAmongIngredients;
   const firstIndex = negationIndex + 1;
   if (!isWord(tokens[firstIndex])) return [];
@@ -55,10 +56,10 @@ function listNegatedWords(
   return tokens.slice(firstIndex, lastIndex + 1).filter(isWord);
 }
 
-function isWord(token: LabelToken | undefined): boolean {
+function isWord(token: AnyToken | undefined): boolean {
   return token?.kind === 'term' || token?.kind === 'unknown';
 }
 
-function isIngredient(token: LabelToken): boolean {
+function isIngredient(token: AnyToken): boolean {
   return token.kind === 'unknown' || (token.kind === 'term' && token.entry.group !== 'descriptor');
 }
