@@ -40,13 +40,16 @@ test('a question, a refusal and a large file', async ({ phone }) => {
   await phone.tapButton('Import 4 meals');
   await phone.tapButton('Undo, or import another file');
   await chooseImportFile(phone, 'PK\x03\x04');
+  await expect(phone.getByText('The import stopped')).toBeVisible();
   await captureScreen(phone, 'import-refused');
 
   await chooseImportFile(phone, 'Date,Food\n05/11/2026,pear');
+  await expect(phone.getByText('Choose one')).toBeVisible();
   await captureScreen(phone, 'import-question');
   await phone.tapButton('Choose another file');
 
   await chooseImportFile(phone, `${CSV}\nlast week;Kiwi;rash;`);
+  await expect(phone.getByText('Nothing new to add')).toBeVisible();
   await captureScreen(phone, 'import-nothing-new');
   await phone.tapButton('Choose another file');
 

@@ -24,7 +24,7 @@ import { indexBy, removeDuplicates, splitIntoChunks } from '@/utils/collections'
 import { yieldToEventLoop, type ProgressListener } from '@/utils/timeSlices';
 
 const READ_LOG_COUNT = 500;
-const WRITE_MEAL_COUNT = 50;
+const WRITE_MEAL_COUNT = 250;
 
 /** `pauses` are all that the baby has after the import. */
 export type ImportResult = { logCount: number; pauses: Pauses };

@@ -9,7 +9,7 @@ import type { ConfirmPauseEnd } from '@/services/mealService';
 import { publishLocalChange, type Session } from '@/services/session';
 import { yieldToEventLoop, type ProgressListener } from '@/utils/timeSlices';
 
-const WRITE_LOG_COUNT = 100;
+const WRITE_LOG_COUNT = 300;
 
 export type { PastImport };
 

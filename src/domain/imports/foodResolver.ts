@@ -20,7 +20,7 @@ import {
 import { buildFoodIndex } from '@/domain/foods/foodIndex';
 import { removeAmount } from '@/domain/foods/foodList';
 import { matchFoodName } from '@/domain/foods/foodNameMatch';
-import { deriveId } from './importIds';
+import { deriveShortCode } from './importIds';
 import type { FileFood } from './layouts/layout';
 
 export type ResolvedFood = FoodSummary & {
@@ -112,7 +112,7 @@ function toKnownFood(food: FoodSummary): ResolvedFood {
 function truncateName(name: string): string {
   const characters = Array.from(name);
   if (characters.length <= MAX_FOOD_NAME_LENGTH) return name;
-  const suffix = `… ${parseInt(deriveId(normalizeText(name)).slice(0, 4), 16)}`;
+  const suffix = `… ${deriveShortCode(normalizeText(name))}`;
   return (
     characters
       .slice(0, MAX_FOOD_NAME_LENGTH - 10)

@@ -2,7 +2,7 @@ import { normalizeText } from '@shared/words';
 import { forEachInSlices, type ProgressListener } from '@/utils/timeSlices';
 import { removeAmount } from '@/domain/foods/foodList';
 import type { ResolvedFood } from './foodResolver';
-import { deriveId } from './importIds';
+import { deriveKey } from './importIds';
 import type { DatedRow } from './importRows';
 import type { FileFood } from './layouts/layout';
 
@@ -41,9 +41,11 @@ export async function listImportEntries(
       const repeatIndex = repeatCounts.get(identity) ?? 0;
       repeatCounts.set(identity, repeatIndex + 1);
       const key =
-        exported?.logId && repeatIndex === 0 ? exported.logId : deriveId(identity, repeatIndex);
+        exported?.logId && repeatIndex === 0
+          ? exported.logId
+          : deriveKey(row.localTime, identity, repeatIndex);
       mealKey ??= exported
-        ? `${row.localTime} ${exported.mealId ?? getMealGroup(fileFood, repeatIndex)}`
+        ? deriveKey(row.localTime, exported.mealId ?? getMealGroup(fileFood, repeatIndex))
         : key;
       entries.push({ ...fileFood, key, mealKey, row, food: resolveFood(fileFood) });
     }

@@ -9,6 +9,7 @@ import type { ImportAnswers, ImportQuestion } from '@/domain/imports/importQuest
 import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { getErrorMessage } from '@/lib/errorMessages';
+import { playHaptic } from '@/lib/haptics';
 import { showSuccessToast } from '@/lib/toast';
 import { commitImport, previewImport, type ImportResult } from '@/services/importService';
 import { listPastImports, undoImport, type PastImport } from '@/services/importUndoService';
@@ -88,6 +89,7 @@ export function useImportFlow(babyId: string): ImportFlow {
       createProgressListener('write'),
       new Date(),
     );
+    playHaptic('Success');
     return { kind: 'done', result };
   }
 
