@@ -79,7 +79,7 @@ test('already tried, with exclusions and a twin', async ({ phone }) => {
   await phone.tapButton(/^Continue with/);
   await phone.tap('checkbox', 'Milk');
   await captureScreen(phone, 'already-tried-unavailable');
-  for (const name of ['Tree nuts', /^Almond/]) await phone.tap('checkbox', name);
   await phone.tap('switch', 'Same for Noah');
+  for (const name of ['Tree nuts', /^Almond/]) await phone.tap('checkbox', name);
   await captureScreen(phone, 'already-tried-species-twin');
 });
