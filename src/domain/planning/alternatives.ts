@@ -39,7 +39,7 @@ export function listAlternatives(context: PlanContext, key: SlotKey, seed: numbe
   }
 
   return rankCandidates(candidates).map(({ content }) => {
-    const meal = createDraftMeal(context.catalog, key.slot, content, true);
+    const meal = createDraftMeal(context, key.slot, content, true);
     day.meals.push(meal);
     addIronSide(draft, day);
     day.meals.pop();

@@ -1,9 +1,9 @@
-import { getFood } from '@/domain/foods/catalog';
 import type { AllergenId } from '@/lib/types';
 import type { IsoDate } from '@/utils/dates';
 import { getTargetDayCount, listMaintainedAllergenIds } from './allergenDays';
 import { getComposition } from './composition';
 import { groupEatenFoods } from './loggedMeals';
+import { getMealComposition } from './mealComposition';
 import { getPlanBaby, listBabyMeals, type PlanContext } from './planContext';
 import { formatSlotKey, type SlotKey } from './plannedMeals';
 import { findPlannedDates, getDaySchedule } from './schedule';
@@ -25,10 +25,16 @@ export function listShortfalls(context: PlanContext, babyId: string): Shortfall[
   const meals = listBabyMeals(context, babyId);
   const eatenFoodsByDate = groupEatenFoods(baby);
   const days = dates.map((date) => {
-    const foodIds = meals.flatMap((meal) => (meal.date === date ? meal.foodIds : []));
-    const plannedFoods = foodIds.map((foodId) => getFood(context.catalog, foodId));
-    const composition = getComposition([...plannedFoods, ...(eatenFoodsByDate.get(date) ?? [])]);
-    return { ...getDaySchedule(baby, date), ...composition, hasMeals: foodIds.length > 0 };
+    const planned = meals
+      .filter((meal) => meal.date === date)
+      .map((meal) => getMealComposition(context, meal));
+    const compositions = [...planned, getComposition(eatenFoodsByDate.get(date) ?? [])];
+    return {
+      ...getDaySchedule(baby, date),
+      hasMeals: planned.length > 0,
+      isIronRich: compositions.some(({ isIronRich }) => isIronRich),
+      exposureIds: compositions.flatMap(({ exposureIds }) => exposureIds),
+    };
   });
   const upcomingDays = days.filter(({ date }) => date >= context.today);
 

@@ -4,7 +4,7 @@ import type { Baby, MealSlot } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import { getLatestIsoValue, getPeriodStart, listDates, type IsoDate } from '@/utils/dates';
 import { listAllergenDays, type AllergenDays } from './allergenDays';
-import { getComposition } from './composition';
+import { getMealComposition } from './mealComposition';
 import { checkPlan, type CheckedMeal } from './mealProblems';
 import { summarizeMeal, type MealSummary } from './mealSummary';
 import { getPlanBaby, type PlanContext } from './planContext';
@@ -99,7 +99,6 @@ export function buildPlanDay(
   // The notes count a sibling's portions of the same batch.
   const batchKeys = new Set(ownMeals.map(({ meal }) => getBatchKey(meal)));
   const portions = checkedMeals.filter(({ meal }) => batchKeys.has(getBatchKey(meal)));
-  const foods = meals.flatMap(({ meal }) => meal.foodIds).map((id) => getFood(context.catalog, id));
   const freeSlots = MEAL_SLOTS.filter((slot) => meals.every(({ meal }) => meal.slot !== slot));
   return {
     date,
@@ -107,7 +106,7 @@ export function buildPlanDay(
     notes: date < context.today ? [] : listStorageNotes(context, portions, date),
     freeSlots: sortByKeys(freeSlots, (slot) => [Number(!slots.includes(slot))]),
     isDaycareDay,
-    isIronRich: getComposition(foods).isIronRich,
+    isIronRich: meals.some(({ meal }) => getMealComposition(context, meal).isIronRich),
     leadFood: findLeadFood(context, meals),
   };
 }

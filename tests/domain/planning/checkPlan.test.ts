@@ -1,5 +1,6 @@
 import type { RecordChanges } from '@/db/recordTypes';
 import { listAllergenDays } from '@/domain/planning/allergenDays';
+import { getMealComposition } from '@/domain/planning/mealComposition';
 import { checkPlan } from '@/domain/planning/mealProblems';
 import { summarizeMeal } from '@/domain/planning/mealSummary';
 import { getPlanBaby, type PlanContext } from '@/domain/planning/planContext';
@@ -198,6 +199,18 @@ describe('replaceMeals', () => {
 
     expect(records).toMatchObject([{ allergenStep: { dayNumber: 1, amount: '¼ tsp' } }]);
   });
+});
+
+it.each([
+  [1, false],
+  [4, true],
+])('counts %i egg in 8 portions as iron-rich: %s', async (qty, expected) => {
+  const ingredients = [{ name: 'Eggs', qty, unit: '', gramsPerCup: null, foodId: 'egg' }];
+  const context = await loadPlan([], {}, [
+    { ...RECIPE, ingredients, foodIds: ['egg'], baseServings: 8 },
+  ]);
+
+  expect(getMealComposition(context, { ...PORRIDGE, foodIds: ['egg'] }).isIronRich).toBe(expected);
 });
 
 it('says to freeze on the cooking day, and to thaw on the day before', async () => {

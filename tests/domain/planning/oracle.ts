@@ -195,8 +195,7 @@ function canAddSide(week: Week, date: string, predicate: (food: Food) => boolean
 /** Returns what the week lacks, and whether a permitted food or side could have supplied it. */
 export function listGaps(week: Week): { name: string; isAvoidable: boolean }[] {
   const { scenario } = week;
-  const isIronRich = (food: Food) => food.isIronRich && !food.isSeasoning;
-  const ironDates = listDatesWith(week, isIronRich);
+  const ironDates = week.meals.filter(facts.hasIron).map(({ date }) => date);
   const gaps = [];
   for (const date of DATES) {
     const mealCount = listMealsOn(week, date).length;
@@ -205,7 +204,7 @@ export function listGaps(week: Week): { name: string; isAvoidable: boolean }[] {
       gaps.push({ name: `slot ${date}`, isAvoidable: foods.length > 0 });
     }
     if (mealCount > 0 && facts.getMonths(scenario, date) >= 6 && !ironDates.includes(date)) {
-      const foods = listAvailableFoods(week, date, isIronRich);
+      const foods = listAvailableFoods(week, date, facts.isIronRich);
       gaps.push({ name: `iron ${date}`, isAvoidable: foods.length > 0 });
     }
   }

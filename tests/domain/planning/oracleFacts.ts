@@ -6,6 +6,7 @@ import { addDays, FAMILY_DISHES, getStarterFood, type BabyScenario } from './sce
 // The oracle imports no rule of the app: it derives every answer from the scenario and the content.
 
 const DIETS = ['vegan', 'vegetarian', 'pescatarian', 'omnivore'];
+const MIN_IRON_AMOUNTS: Record<string, number> = { g: 5, ml: 5, tsp: 1, tbsp: 1 / 3, '': 0.25 };
 const SPECIES_ALLERGEN_IDS = ['treenut', 'fish', 'shellfish'];
 
 /** By feeding style, for the stages 1 to 4. */
@@ -140,12 +141,24 @@ export function isPermitted(scenario: BabyScenario, food: Food, date: string): b
   return !isForbidden(scenario, food, date) && listNewAllergenIds(scenario, food).length === 0;
 }
 
+function listIngredientRows({ recipeId, substitutions }: PlannedMeal) {
+  const recipe = STARTER_RECIPES_BY_ID.get(recipeId ?? '');
+  if (!recipe) return [];
+  const substitutes = recipe.substitutions.filter((row) =>
+    substitutions.some(
+      ({ replacedFoodId, foodId }) =>
+        row.replacedFoodId === replacedFoodId && row.foodId === foodId,
+    ),
+  );
+  return recipe.ingredients.map(
+    (row) => substitutes.find(({ replacedFoodId }) => replacedFoodId === row.foodId) ?? row,
+  );
+}
+
 /** Reads the ingredients from the recipe or dish, and not from the meal's `foodIds`. */
-export function listIngredients({ recipeId, dishId, substitutions }: PlannedMeal): Food[] {
-  if (dishId) return (FAMILY_DISHES[dishId] ?? []).map(getStarterFood);
-  return (STARTER_RECIPES_BY_ID.get(recipeId ?? '')?.ingredients ?? [])
-    .map((row) => substitutions.find(({ replacedFoodId }) => replacedFoodId === row.foodId) ?? row)
-    .flatMap(({ foodId }) => (foodId ? getStarterFood(foodId) : []));
+export function listIngredients(meal: PlannedMeal): Food[] {
+  if (meal.dishId) return (FAMILY_DISHES[meal.dishId] ?? []).map(getStarterFood);
+  return listIngredientRows(meal).flatMap(({ foodId }) => (foodId ? getStarterFood(foodId) : []));
 }
 
 export function listSingleFoods(meal: PlannedMeal): Food[] {
@@ -156,4 +169,19 @@ export function listFoods(meals: PlannedMeal[]): Food[] {
   return [
     ...new Set(meals.flatMap((meal) => [...listIngredients(meal), ...listSingleFoods(meal)])),
   ];
+}
+
+export function isIronRich(food: Food): boolean {
+  return food.isIronRich && !food.isSeasoning;
+}
+
+/** A baby's portion of a family recipe is a third of an adult's. */
+export function hasIron(meal: PlannedMeal): boolean {
+  const recipe = STARTER_RECIPES_BY_ID.get(meal.recipeId ?? '');
+  if (!recipe) return listFoods([meal]).some(isIronRich);
+  const portionCount = recipe.baseServings * (recipe.audience === 'family' ? 3 : 1);
+  const mainFoods = listIngredientRows(meal)
+    .filter(({ qty, unit }) => qty >= portionCount * (MIN_IRON_AMOUNTS[unit] ?? 0))
+    .flatMap(({ foodId }) => (foodId ? getStarterFood(foodId) : []));
+  return [...mainFoods, ...listSingleFoods(meal)].some(isIronRich);
 }

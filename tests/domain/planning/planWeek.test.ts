@@ -84,16 +84,18 @@ describe('preferences', () => {
     expect(first?.filter(Boolean).length).toBeGreaterThanOrEqual(4);
   });
 
-  it('rotate the nuts that the baby has eaten', async () => {
-    const { meals } = applyPlan(await loadContext(buildEater({}, ['treenut'])));
+  it.each([1, 2, 3])('rotate the nuts that the baby has eaten, with seed %i', async (seed) => {
+    const foodLogs = ['walnut', 'hazelnut', 'pistachio', 'pecan'].map((foodId) =>
+      buildFoodLog({ foodId }),
+    );
+    const { meals } = applyPlan(await loadContext(buildEater({}, ['treenut']), { foodLogs }), seed);
 
     const nutIds = meals
-      .flatMap(({ sideFoodIds }) => sideFoodIds.map(getStarterFood))
+      .flatMap(({ foodIds }) => foodIds.map(getStarterFood))
       .filter(({ allergenIds }) => allergenIds.includes('treenut'))
       .map(({ id, sourceFoodIds }) => sourceFoodIds[0] ?? id);
 
-    expect(nutIds.length).toBeGreaterThan(0);
-    expect([...new Set(nutIds)]).toEqual(nutIds);
+    expect(new Set(nutIds).size).toBeGreaterThan(1);
   });
 
   it('offer a To Retry food again beside a liked one', async () => {

@@ -20,14 +20,14 @@ const WEIGHTS = {
   outgrown: -5,
   retryServedAsBefore: -6,
   recentSpecies: -4,
-  dishRandomness: 6,
+  dishRandomness: 8,
   retryWithoutLikedFood: -6,
   sharedDish: 9,
   favorite: 3,
   familyDish: 3,
   stageDistance: -2.5,
   prepMinute: -0.06,
-  plannedLastWeek: -3,
+  plannedLastWeek: -5,
 };
 
 export function scoreSingleFood(
@@ -80,20 +80,17 @@ export function scoreFamilyDish(
 }
 
 function scoreDish(
-  { context, baby, seed }: OptionSource,
+  { baby, seed, pastRecipeIds }: OptionSource,
   id: string,
   foods: FoodSummary[],
 ): number {
   const mainFoods = foods.filter(isSubstantial);
   const familiarity = mainFoods.reduce((sum, food) => sum + scoreFamiliarity(baby, food), 0);
-  const wasPlanned = context.meals.some(
-    (meal) => meal.recipeId === id && meal.date < context.today,
-  );
   return (
     familiarity / Math.max(1, mainFoods.length) +
     WEIGHTS.dishRandomness * getRandomFraction(seed, id) +
     scoreDishRetries(baby, id, mainFoods) +
-    (wasPlanned ? WEIGHTS.plannedLastWeek : 0)
+    (pastRecipeIds.has(id) ? WEIGHTS.plannedLastWeek : 0)
   );
 }
 

@@ -8,7 +8,7 @@ import type { DishOption } from './options';
 
 const MAX_DISH_USE_COUNT = 3;
 const MAX_BATCHES_PER_DAY = 3;
-const SHORTLIST_LENGTH = 40;
+const SHORTLIST_LENGTH = 30;
 
 /** How much better than a plate of single foods a freshly made dish is. */
 const COOKING_SCORES: Record<MealType, number> = { breakfast: 4, lunch: 5, dinner: 9, snack: 1 };

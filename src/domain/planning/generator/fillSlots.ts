@@ -14,6 +14,7 @@ import {
   addDueAllergenSides,
   addIronSide,
   addMissingAllergenSides,
+  addRotatedNutSide,
   addBalancingSides,
 } from './sides';
 import { addAllergenSteps } from './steps';
@@ -101,6 +102,7 @@ function fillWeek(draft: WeekDraft): void {
     day.reservedIds = [];
   }
   addMissingAllergenSides(draft);
+  addRotatedNutSide(draft);
   for (const day of draft.days) addBalancingSides(draft, day);
 }
 

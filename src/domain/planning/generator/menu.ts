@@ -43,20 +43,23 @@ export type MenuSource = (baby: PlanBaby, age: BabyAge) => Menu;
 
 type FoodFilter = { profile: FeedingProfile; isPermitted: (foodId: string) => boolean };
 
-/** The source judges each food once per baby and month of age. */
+/** The source judges each food once per baby, and again only if the week reaches a new stage. */
 export function createMenuSource(context: PlanContext, seed: number): MenuSource {
   const filters = new Map<string, FoodFilter>();
   const menus = new Map<FoodFilter, Menu>();
+  const pastRecipeIds = new Set(
+    context.meals.flatMap(({ date, recipeId }) => (date < context.today ? (recipeId ?? []) : [])),
+  );
 
   function getFilter({ profile }: PlanBaby, age = profile.age): FoodFilter {
-    const key = `${profile.baby.id}/${age.feedingMonths}`;
+    const key = `${profile.baby.id}/${age.stage}/${age.phase}`;
     return getOrCreate(filters, key, () => createFoodFilter({ ...profile, age }));
   }
 
   return (baby, age) =>
     getOrCreate(menus, getFilter(baby, age), (filter) => {
       const siblings = context.babies.flatMap((other) => (other === baby ? [] : getFilter(other)));
-      const source = { context, baby: { ...baby, profile: filter.profile }, seed };
+      const source = { context, baby: { ...baby, profile: filter.profile }, seed, pastRecipeIds };
       const foods = listFoodOptions(source, filter, siblings);
       const dishes = [
         ...listRecipeOptions(source, filter, siblings),
@@ -101,9 +104,7 @@ function getOrCreate<Key, Value>(
 
 function createFoodFilter(profile: FeedingProfile): FoodFilter {
   const results = new Map<string, boolean>();
-
   const judgeFood = (foodId: string): boolean => isFoodPlannable(profile, foodId);
-
   return { profile, isPermitted: (foodId) => getOrCreate(results, foodId, judgeFood) };
 }
 

@@ -3,6 +3,7 @@ import type { Food, FoodGroup, MealType, Recipe, Serving, Substitution } from '@
 import { isNewFood } from '../allergenSteps';
 import { getComposition, isSubstantial, type Composition } from '../composition';
 import { createDishContent, createRecipeContent } from '../dishContent';
+import { getMealComposition } from '../mealComposition';
 import type { PlanBaby, PlanContext } from '../planContext';
 import type { MealContent } from '../plannedMeals';
 import { scoreFamilyDish, scoreRecipe, scoreSingleFood } from './baseScores';
@@ -10,7 +11,12 @@ import { getMealRole } from './pairings';
 
 const FAMILY_DISH_MINUTES = 30;
 
-export type OptionSource = { context: PlanContext; baby: PlanBaby; seed: number };
+export type OptionSource = {
+  context: PlanContext;
+  baby: PlanBaby;
+  seed: number;
+  pastRecipeIds: Set<string>;
+};
 
 /** Something that the baby can be offered. */
 export type Option = {
@@ -57,9 +63,9 @@ export function createFoodOption(
   const companionIds = foodIdsByServing.reduce((fewest, ids) =>
     ids.length < fewest.length ? ids : fewest,
   );
-  const { composition, newFoods, retryIds } = describeFoods(source, [food]);
+  const { newFoods, retryIds } = classifyFoods(source, [food]);
   return {
-    composition,
+    composition: getComposition([food]),
     newFoods,
     retryIds,
     id: food.id,
@@ -77,10 +83,10 @@ export function createRecipeOption(
   substitutions: Substitution[],
   isShared: boolean,
 ): DishOption {
-  const { catalog, today } = source.context;
-  const content = createRecipeContent(recipe, substitutions, today);
-  const foods = content.foodIds.map((foodId) => getFood(catalog, foodId));
-  const { composition, newFoods, retryIds } = describeFoods(source, foods);
+  const content = createRecipeContent(recipe, substitutions, source.context.today);
+  const composition = getMealComposition(source.context, content);
+  const { foods } = composition;
+  const { newFoods, retryIds } = classifyFoods(source, foods);
   return {
     id: recipe.id,
     content,
@@ -104,11 +110,12 @@ export function createFamilyDishOption(
 ): DishOption {
   const { catalog, today } = source.context;
   const content = createDishContent(catalog, id, today);
-  const foods = content.foodIds.map((foodId) => getFood(catalog, foodId));
+  const composition = getMealComposition(source.context, content);
+  const { foods } = composition;
   const isMainCourse = foods.some(
     ({ mealTypes }) => mealTypes.includes('dinner') && !mealTypes.includes('breakfast'),
   );
-  const { composition, newFoods, retryIds } = describeFoods(source, foods);
+  const { newFoods, retryIds } = classifyFoods(source, foods);
   return {
     id,
     content,
@@ -125,12 +132,11 @@ export function createFamilyDishOption(
   };
 }
 
-function describeFoods(
+function classifyFoods(
   { baby }: OptionSource,
   foods: FoodSummary[],
-): Pick<Option, 'composition' | 'newFoods' | 'retryIds'> {
+): Pick<Option, 'newFoods' | 'retryIds'> {
   return {
-    composition: getComposition(foods),
     newFoods: foods.filter((food) => isNewFood(baby.profile, food)),
     retryIds: foods.filter(({ id }) => baby.retryLogs.has(id)).map(({ id }) => id),
   };

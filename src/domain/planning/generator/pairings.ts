@@ -30,7 +30,10 @@ export function matchesFlavor(
 export function isGoodSide(meal: DraftMeal, side: FoodSummary): boolean {
   const { foods } = meal.composition;
   if (meal.content.allergenStep && side.allergenIds.length > 0) return false;
-  if (!matchesFlavor(getMealFlavor(meal), side.flavor)) return false;
+  const flavor = getMealFlavor(meal);
+  if (!matchesFlavor(flavor, side.flavor)) return false;
+  // Nut butter and yogurt are neutral, but do not belong on a savory breakfast.
+  if (flavor === 'savory' && !side.mealTypes.includes('lunch')) return false;
   const role = getMealRole(side);
   if (!side.isTopping && (role === 'vegetable' || role === 'fruit')) return true;
 

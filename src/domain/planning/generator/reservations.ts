@@ -27,7 +27,7 @@ const FIRST_FOOD_WEIGHTS = {
   /** The library permits only the mildest foods before 6 months. */
   mild: 3,
   common: 10,
-  readyIronFood: 3,
+  infantCereal: 3,
   /** A second lentil or a second meat adds less than another kind of iron-rich food. */
   similarIronFood: -6,
 };
@@ -78,7 +78,7 @@ export function reserveNewFoods(draft: WeekDraft, day: DraftDay): void {
 }
 
 function scoreFirstFood(knownFoods: FoodOption[], option: FoodOption): number {
-  const { minAgeMonths, isCommon, needsCooking, group, diet } = option.food;
+  const { minAgeMonths, isCommon, aisle, group, diet } = option.food;
   const score =
     (minAgeMonths < SOLIDS_START_MONTHS ? FIRST_FOOD_WEIGHTS.mild : 0) +
     (isCommon ? FIRST_FOOD_WEIGHTS.common : 0);
@@ -86,7 +86,7 @@ function scoreFirstFood(knownFoods: FoodOption[], option: FoodOption): number {
   const isSimilar = knownFoods.some(({ food }) => food.group === group && food.diet === diet);
   return (
     score +
-    (needsCooking ? 0 : FIRST_FOOD_WEIGHTS.readyIronFood) +
+    (aisle === 'baby' ? FIRST_FOOD_WEIGHTS.infantCereal : 0) +
     (isSimilar ? FIRST_FOOD_WEIGHTS.similarIronFood : 0)
   );
 }

@@ -1,3 +1,4 @@
+import type { FoodSummary } from '@/domain/foods/catalog';
 import { listSpecies } from '@/domain/foods/foodSources';
 import type { AllergenId, FoodGroup } from '@/lib/types';
 import { isGround } from '../composition';
@@ -56,6 +57,22 @@ export function addMissingAllergenSides(draft: WeekDraft): void {
       states = draft.days.map((day) => getDayState(draft, day));
     }
   }
+}
+
+/** Adds a second nut to a week that has only one, as when a dish and its leftover supply both days. */
+export function addRotatedNutSide(draft: WeekDraft): void {
+  if (new Set(listPlannedNutIds(draft)).size !== 1) return;
+  const sides = draft.days.flatMap((day) => {
+    const options = day.menu.foods.filter(
+      ({ food, composition }) =>
+        composition.exposureIds.includes('treenut') && !isRepeatedNut(draft, food),
+    );
+    return listSides(getDayState(draft, day), day.meals, options);
+  });
+  addBestSide(
+    draft,
+    sides.filter(({ isSuitable }) => isSuitable),
+  );
 }
 
 /** Rounds out the day's dishes and allergen step with the food groups that they lack. */
@@ -129,21 +146,28 @@ function rateSide(state: DayState, meal: DraftMeal, option: FoodOption): Side {
     (food.needsCooking ? WEIGHTS.needsCooking : 0) +
     (food.isTopping && isMainDish ? WEIGHTS.toppingOnMainDish : 0) +
     (food.isTopping && isFingerFood ? WEIGHTS.toppingOnFingerFood : 0) +
-    (isRepeatedNut(state, option) ? WEIGHTS.repeatedNut : 0);
+    (isRepeatedNut(state.draft, food) ? WEIGHTS.repeatedNut : 0);
   return { meal, option, isSuitable: penalty === 0, score: score + penalty };
 }
 
-/** Almond butter repeats ground almond. */
-function isRepeatedNut({ draft, dayIndexesByFoodId }: DayState, { food }: FoodOption): boolean {
-  if (!food.allergenIds.includes('treenut')) return false;
-  const { catalog } = draft.context;
-  return listSpecies(catalog, food, 'treenut').some(
-    ({ id }) =>
-      dayIndexesByFoodId.has(id) ||
-      [...dayIndexesByFoodId.keys()].some((other) =>
-        catalog.get(other)?.sourceFoodIds.includes(id),
-      ),
-  );
+/** Almond butter and ground almond are one nut. */
+function listNutIds({ context }: WeekDraft, foods: FoodSummary[]): string[] {
+  return foods
+    .filter(({ allergenIds }) => allergenIds.includes('treenut'))
+    .flatMap((food) => listSpecies(context.catalog, food, 'treenut'))
+    .map(({ id }) => id);
+}
+
+function listPlannedNutIds(draft: WeekDraft): string[] {
+  return draft.days
+    .flatMap(({ meals }) =>
+      meals.filter((meal) => meal.composition.exposureIds.includes('treenut')),
+    )
+    .flatMap(({ composition }) => listNutIds(draft, composition.foods));
+}
+
+function isRepeatedNut(draft: WeekDraft, food: FoodSummary): boolean {
+  return listNutIds(draft, [food]).some((id) => listPlannedNutIds(draft).includes(id));
 }
 
 /** Returns false if `sides` is empty. */
@@ -151,9 +175,6 @@ function addBestSide({ context }: WeekDraft, sides: Side[]): boolean {
   const best = findBest(sides, ({ score }) => score);
   if (!best) return false;
   const { meal, option } = best;
-  Object.assign(
-    meal,
-    createDraftMeal(context.catalog, meal.slot, addSide(meal.content, option.id), true),
-  );
+  Object.assign(meal, createDraftMeal(context, meal.slot, addSide(meal.content, option.id), true));
   return true;
 }

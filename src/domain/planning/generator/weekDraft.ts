@@ -1,4 +1,4 @@
-import { getFood, type Catalog } from '@/domain/foods/catalog';
+import { getFood } from '@/domain/foods/catalog';
 import { getAllergenStatus } from '@/domain/foods/feedingProfile';
 import { getVerdict } from '@/domain/foods/verdict';
 import type { AllergenId, MealSlot, PlannedMeal } from '@/lib/types';
@@ -7,6 +7,7 @@ import { getEpochDay, listDates } from '@/utils/dates';
 import { listMaintainedAllergenIds } from '../allergenDays';
 import { getComposition, type Composition } from '../composition';
 import { groupEatenFoods, listFirstEatenFoods } from '../loggedMeals';
+import { getMealComposition } from '../mealComposition';
 import { getPlanBaby, listBabyMeals, type PlanBaby, type PlanContext } from '../planContext';
 import { PLAN_DAY_COUNT, type MealContent } from '../plannedMeals';
 import { findPlannedDates, getDaySchedule, type DaySchedule } from '../schedule';
@@ -65,7 +66,7 @@ export function createWeekDraft(
     const storedMeals = context.meals.filter((meal) => meal.date === date && !meal.deleted);
     const meals = storedMeals
       .filter((meal) => meal.babyId === babyId)
-      .map((meal) => createDraftMeal(context.catalog, meal.slot, meal, false));
+      .map((meal) => createDraftMeal(context, meal.slot, meal, false));
     const eatenFoods = eatenFoodsByDate.get(date) ?? [];
     const firstEatenFoods = listFirstEatenFoods(profile, eatenFoods);
     const foods = [...eatenFoods, ...meals.flatMap(({ composition }) => composition.foods)];
@@ -109,13 +110,12 @@ export function createWeekDraft(
 }
 
 export function createDraftMeal(
-  catalog: Catalog,
+  context: PlanContext,
   slot: MealSlot,
   content: MealContent,
   isEditable: boolean,
 ): DraftMeal {
-  const composition = getComposition(content.foodIds.map((foodId) => getFood(catalog, foodId)));
-  return { slot, content, composition, isEditable };
+  return { slot, content, composition: getMealComposition(context, content), isEditable };
 }
 
 export function addMeal(
@@ -124,7 +124,7 @@ export function addMeal(
   slot: MealSlot,
   content: MealContent,
 ): void {
-  day.meals.push(createDraftMeal(context.catalog, slot, content, true));
+  day.meals.push(createDraftMeal(context, slot, content, true));
   day.openSlots = day.openSlots.filter((openSlot) => openSlot !== slot);
   if (content.allergenStep) day.hasAllergenTaste = true;
 }
