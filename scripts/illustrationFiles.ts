@@ -1,13 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { CUT_DRAWINGS, DISH_DRAWINGS, FOOD_DRAWINGS } from '@/components/illustrations/drawings';
-import { shiftHexColor, TONE_OFFSETS, type Tone } from '@/components/illustrations/drawings/colors';
+import { shiftHexColor, TONE_OFFSETS, type Tone } from '@shared/drawing/colors';
 import {
   buildSvgDocument,
   CUT_CANVAS,
   DISH_CANVAS,
   FOOD_CANVAS,
-} from '@/components/illustrations/drawings/svgDocument';
+} from '@shared/drawing/svgDocument';
 
 export const EXPORT_DIRECTORY = path.join(__dirname, '../server/public/illustrations');
 

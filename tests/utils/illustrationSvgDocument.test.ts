@@ -1,4 +1,4 @@
-import { buildSvgDocument, DISH_CANVAS } from '@/components/illustrations/drawings/svgDocument';
+import { buildSvgDocument, DISH_CANVAS } from '@shared/drawing/svgDocument';
 
 function buildCircleSvg(fill: string): string {
   return buildSvgDocument(`<circle r="5" fill="${fill}"/>`, {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { DishShape } from '@/lib/types';
 import { Drawing } from './Drawing';
 import { DISH_DRAWINGS } from './drawings';
-import { DISH_CANVAS } from './drawings/svgDocument';
+import { DISH_CANVAS } from '@shared/drawing/svgDocument';
 import { SIDE_VIEW_PLATE } from './drawings/tableware';
 
 interface DishIllustrationProps {

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { buildSvgDocument, type Canvas } from './drawings/svgDocument';
+import { buildSvgDocument, type Canvas } from '@shared/drawing/svgDocument';
 
 interface DrawingProps {
   markup: string;

@@ -4,7 +4,7 @@ import { SvgXml } from 'react-native-svg';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { FirstAidPosition } from '@/domain/emergency/firstAidSteps';
 import { FIRST_AID_SCENES } from './drawings/firstAid';
-import { buildSvgDocument } from './drawings/svgDocument';
+import { buildSvgDocument } from '@shared/drawing/svgDocument';
 
 interface FirstAidIllustrationProps {
   position: FirstAidPosition;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { IllustrationId } from '@/lib/types';
 import { Drawing } from './Drawing';
 import { FOOD_DRAWINGS } from './drawings';
-import { FOOD_CANVAS } from './drawings/svgDocument';
+import { FOOD_CANVAS } from '@shared/drawing/svgDocument';
 import { ARTICLE_EMOJI, FOOD_EMOJI, INTERFACE_EMOJI } from './emojiAssets';
 
 export type PictureId = IllustrationId | keyof typeof INTERFACE_EMOJI;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { CutShape } from '@/lib/types';
 import { Drawing } from './Drawing';
 import { CUT_DRAWINGS } from './drawings';
-import { CUT_CANVAS } from './drawings/svgDocument';
+import { CUT_CANVAS } from '@shared/drawing/svgDocument';
 import { TOP_VIEW_PLATE } from './drawings/tableware';
 
 interface ServingIllustrationProps {

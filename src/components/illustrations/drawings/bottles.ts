@@ -1,5 +1,5 @@
 import { SOYBEAN_POD } from './legumes';
-import { drawShape, drawTube, scatterSegments } from './primitives';
+import { drawShape, drawTube, scatterSegments } from '@shared/drawing/primitives';
 import { drawLeaf, drawSphere } from './sharedShapes';
 
 export function drawDroplet(color: string): string {

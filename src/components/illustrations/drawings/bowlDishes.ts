@@ -1,4 +1,4 @@
-import { drawShape, drawTube, scatterSegments } from './primitives';
+import { drawShape, drawTube, scatterSegments } from '@shared/drawing/primitives';
 import { FUSILLI, HERB_GARNISH } from './sharedShapes';
 import { FILLED_BOWL, PUREE_BOWL, TABLE_SHADOW } from './tableware';
 

@@ -1,4 +1,4 @@
-import { drawShape, drawTube, extrudeShape, scatterSegments } from './primitives';
+import { drawShape, drawTube, extrudeShape, scatterSegments } from '@shared/drawing/primitives';
 import { drawLeaf, drawSeed, drawSphere } from './sharedShapes';
 import { PUREE_BOWL } from './tableware';
 

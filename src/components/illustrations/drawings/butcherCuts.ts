@@ -1,4 +1,4 @@
-import { drawShape, drawTube, extrudeShape, scatterSegments } from './primitives';
+import { drawShape, drawTube, extrudeShape, scatterSegments } from '@shared/drawing/primitives';
 import { BOARD } from './cheeses';
 import { FAT_COLOR } from './meats';
 import { drawCube, drawSphere, HERB_GARNISH } from './sharedShapes';

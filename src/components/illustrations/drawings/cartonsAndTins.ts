@@ -2,7 +2,7 @@ import { drawCarton, drawDroplet } from './bottles';
 import { drawCan, JAR_MARKUP } from './jars';
 import { SOYBEAN_POD } from './legumes';
 import { ALMOND, CASHEW } from './nuts';
-import { drawShape, drawTube } from './primitives';
+import { drawShape, drawTube } from '@shared/drawing/primitives';
 import { drawSphere } from './sharedShapes';
 
 const COCONUT_HALF = `

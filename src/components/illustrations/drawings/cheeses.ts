@@ -1,4 +1,4 @@
-import { drawShape, drawTube, scatterSegments } from './primitives';
+import { drawShape, drawTube, scatterSegments } from '@shared/drawing/primitives';
 import { drawCube, drawLeaf, drawSphere, HERB_GARNISH } from './sharedShapes';
 
 /** Keeps white cheeses visible on a light tile. */

@@ -1,7 +1,7 @@
 import { drawBottle } from './bottles';
 import { drawHeapedBowl } from './bowlFoods';
 import { drawJar, SUNFLOWER } from './jars';
-import { drawShape, drawTube, scatterSegments } from './primitives';
+import { drawShape, drawTube, scatterSegments } from '@shared/drawing/primitives';
 import { drawCube, drawLeaf, drawSphere } from './sharedShapes';
 
 const TOMATO_EMBLEM = `

@@ -1,5 +1,5 @@
 import { drawRuffledLeaf } from './leafyVegetables';
-import { drawShape, drawTube, scatterSegments } from './primitives';
+import { drawShape, drawTube, scatterSegments } from '@shared/drawing/primitives';
 import { drawLeaf } from './sharedShapes';
 
 /** A stalked leaf, 58 long. `outline` is the path data of a blade from y = 12 up to y = -28. */

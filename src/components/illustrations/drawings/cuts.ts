@@ -1,4 +1,4 @@
-import { drawShape, drawTube, extrudeShape, scatterSegments } from './primitives';
+import { drawShape, drawTube, extrudeShape, scatterSegments } from '@shared/drawing/primitives';
 import { drawCube, drawHighlight, drawSphere, FUSILLI, PATTY, WEDGE } from './sharedShapes';
 import { TABLE_SHADOW, TOP_VIEW_PLATE } from './tableware';
 

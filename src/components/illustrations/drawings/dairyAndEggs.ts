@@ -1,6 +1,6 @@
 import { drawHeapedBowl, SWIRL } from './bowlFoods';
 import { BOARD } from './cheeses';
-import { drawShape, drawTube, extrudeShape, scatterSegments } from './primitives';
+import { drawShape, drawTube, extrudeShape, scatterSegments } from '@shared/drawing/primitives';
 import { drawCube, drawHighlight, drawSphere, HERB_GARNISH } from './sharedShapes';
 
 const EGG_OUTLINE = 'M0-15C12-15 18 14 0 14S-12-15 0-15z';

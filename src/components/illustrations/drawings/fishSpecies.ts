@@ -1,4 +1,4 @@
-import { drawShape, extrudeShape, scatterSegments } from './primitives';
+import { drawShape, extrudeShape, scatterSegments } from '@shared/drawing/primitives';
 import { drawFish, EYE, LEMON_SLICE } from './seafood';
 
 const FORKED_TAIL = 'M19 0 31-14Q26 0 31 14z';

@@ -1,5 +1,5 @@
 import { drawPlatter, drawSlab, drawSpecks } from './preparedShapes';
-import { drawShape, drawTube, extrudeShape, scatterSegments } from './primitives';
+import { drawShape, drawTube, extrudeShape, scatterSegments } from '@shared/drawing/primitives';
 import { drawCube, drawSphere } from './sharedShapes';
 
 const DISC_PATH = 'M-24 0a24 15 0 1 0 48 0 24 15 0 1 0-48 0';

@@ -1,4 +1,4 @@
-import { drawShape, drawTube, radiateSegments } from './primitives';
+import { drawShape, drawTube, radiateSegments } from '@shared/drawing/primitives';
 import { drawCube, drawSphere } from './sharedShapes';
 
 const CINNAMON_STICK = `

@@ -1,4 +1,4 @@
-import { drawShape, drawTube, radiateSegments, scatterSegments } from './primitives';
+import { drawShape, drawTube, radiateSegments, scatterSegments } from '@shared/drawing/primitives';
 import { drawHighlight, drawLeaf, drawSphere } from './sharedShapes';
 
 const LEAF = drawLeaf();

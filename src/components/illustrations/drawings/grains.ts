@@ -1,4 +1,4 @@
-import { drawShape, drawTube, scatterSegments } from './primitives';
+import { drawShape, drawTube, scatterSegments } from '@shared/drawing/primitives';
 
 /** An ear of grain, 62 high. */
 function drawGrainEar(color: string): string {

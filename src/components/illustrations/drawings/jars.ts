@@ -1,5 +1,5 @@
 import { PEANUT } from './nuts';
-import { drawShape, drawTube, radiateSegments, scatterSegments } from './primitives';
+import { drawShape, drawTube, radiateSegments, scatterSegments } from '@shared/drawing/primitives';
 import { drawLeaf, drawSeed } from './sharedShapes';
 
 /** A glass jar filled with the tint. `emblem` is centered on its label. */

@@ -1,4 +1,4 @@
-import { drawShape, drawTube } from './primitives';
+import { drawShape, drawTube } from '@shared/drawing/primitives';
 import { drawLeaf, drawSphere } from './sharedShapes';
 
 const VEIN_PATH = 'M0 10V-20M0 4-9-4M0 4 9-4M0-6-7-14M0-6 7-14';

@@ -1,4 +1,4 @@
-import { drawShape, extrudeShape } from './primitives';
+import { drawShape, extrudeShape } from '@shared/drawing/primitives';
 import { drawCube, drawHighlight, drawSphere, HERB_GARNISH } from './sharedShapes';
 
 /** A soybean pod, 60 long. */

@@ -1,4 +1,4 @@
-import { drawShape, drawTube, extrudeShape, scatterSegments } from './primitives';
+import { drawShape, drawTube, extrudeShape, scatterSegments } from '@shared/drawing/primitives';
 import { drawHighlight, HERB_GARNISH } from './sharedShapes';
 
 export const FAT_COLOR = '#FBE8D8';

@@ -1,4 +1,4 @@
-import { drawShape, drawTube, scatterSegments } from './primitives';
+import { drawShape, drawTube, scatterSegments } from '@shared/drawing/primitives';
 import { drawHighlight, drawSeed } from './sharedShapes';
 
 /** A peanut in its shell, 30 long. */

@@ -1,6 +1,12 @@
 import { drawHeapedBowl } from './bowlFoods';
 import { drawSlab, drawSoupBowl, drawSpecks } from './preparedShapes';
-import { drawShape, drawTube, extrudeShape, radiateSegments, scatterSegments } from './primitives';
+import {
+  drawShape,
+  drawTube,
+  extrudeShape,
+  radiateSegments,
+  scatterSegments,
+} from '@shared/drawing/primitives';
 
 const SQUARE_CRACKER = `
   ${drawSlab('M-15-15h30v30h-30z', 2, '#F3D9A0')}

@@ -1,6 +1,6 @@
 import { drawJar } from './jars';
 import { CORN_EMBLEM, drawSpecks } from './preparedShapes';
-import { drawShape, drawTube, scatterSegments } from './primitives';
+import { drawShape, drawTube, scatterSegments } from '@shared/drawing/primitives';
 import { drawLeaf, drawSphere } from './sharedShapes';
 
 /** A leafy stem under `seedHead`, which is centered at y = -10. */

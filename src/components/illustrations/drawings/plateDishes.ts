@@ -1,4 +1,4 @@
-import { drawShape, drawTube, extrudeShape, scatterSegments } from './primitives';
+import { drawShape, drawTube, extrudeShape, scatterSegments } from '@shared/drawing/primitives';
 import { HERB_GARNISH, PATTY, WEDGE } from './sharedShapes';
 import { SIDE_VIEW_PLATE, TABLE_SHADOW } from './tableware';
 

@@ -1,4 +1,4 @@
-import { drawShape, drawTube, extrudeShape, scatterSegments } from './primitives';
+import { drawShape, drawTube, extrudeShape, scatterSegments } from '@shared/drawing/primitives';
 
 /** Spots of `width`, spread over an ellipse: browning, pores or spice. */
 export function drawSpecks(

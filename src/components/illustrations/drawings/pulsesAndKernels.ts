@@ -1,6 +1,6 @@
 import { drawHeapedBowl } from './bowlFoods';
 import { BEAN, CHICKPEA } from './legumes';
-import { drawShape, drawTube, scatterSegments } from './primitives';
+import { drawShape, drawTube, scatterSegments } from '@shared/drawing/primitives';
 import { drawHighlight, drawSeed, drawSphere } from './sharedShapes';
 
 /** Spreads six copies of `markup`, which is about 28 long, over the canvas. */

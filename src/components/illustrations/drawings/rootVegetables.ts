@@ -1,4 +1,4 @@
-import { drawShape, drawTube, scatterSegments } from './primitives';
+import { drawShape, drawTube, scatterSegments } from '@shared/drawing/primitives';
 import { drawHighlight, drawLeaf, drawSphere } from './sharedShapes';
 
 const LEAF = drawLeaf('#5BB247');

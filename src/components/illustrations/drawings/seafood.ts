@@ -1,4 +1,9 @@
-import { drawShape, extrudeShape, radiateSegments, scatterSegments } from './primitives';
+import {
+  drawShape,
+  extrudeShape,
+  radiateSegments,
+  scatterSegments,
+} from '@shared/drawing/primitives';
 import { drawHighlight, HERB_GARNISH } from './sharedShapes';
 
 export const EYE = '<circle r="2.4" fill="#FFFFFF"/><circle r="1.4" fill="#37404F"/>';

@@ -1,5 +1,5 @@
 import { drawPlatter, drawSlab, drawSpecks } from './preparedShapes';
-import { drawShape, drawTube, scatterSegments } from './primitives';
+import { drawShape, drawTube, scatterSegments } from '@shared/drawing/primitives';
 import { drawCube, drawHighlight, drawLeaf, drawSphere, HERB_GARNISH } from './sharedShapes';
 
 const NUGGET = `

@@ -1,5 +1,5 @@
 import { drawHeapedBowl } from './bowlFoods';
-import { drawShape, drawTube, extrudeShape, scatterSegments } from './primitives';
+import { drawShape, drawTube, extrudeShape, scatterSegments } from '@shared/drawing/primitives';
 import { EYE, LEMON_SLICE } from './seafood';
 import { drawHighlight } from './sharedShapes';
 

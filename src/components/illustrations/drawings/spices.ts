@@ -1,5 +1,5 @@
 import { drawHeapedBowl } from './bowlFoods';
-import { drawShape, drawTube, radiateSegments, scatterSegments } from './primitives';
+import { drawShape, drawTube, radiateSegments, scatterSegments } from '@shared/drawing/primitives';
 import { drawLeaf, drawSphere } from './sharedShapes';
 
 const CARDAMOM_POD = `

@@ -1,6 +1,6 @@
 import { drawHeapedBowl } from './bowlFoods';
 import { drawPlatter, drawSoupBowl, drawSpecks } from './preparedShapes';
-import { drawShape, drawTube, scatterSegments } from './primitives';
+import { drawShape, drawTube, scatterSegments } from '@shared/drawing/primitives';
 import { drawCube, drawLeaf, HERB_GARNISH } from './sharedShapes';
 
 const STEEL_COLOR = '#B8BFCE';

@@ -1,5 +1,5 @@
 import { drawWholeAndHalf } from './fruits';
-import { drawShape, drawTube, radiateSegments, scatterSegments } from './primitives';
+import { drawShape, drawTube, radiateSegments, scatterSegments } from '@shared/drawing/primitives';
 import { drawHighlight, drawLeaf, drawSeed, drawSphere } from './sharedShapes';
 
 /** An upright oval fruit with a stem and `dotCount` marks on its skin. */

@@ -1,4 +1,4 @@
-import { drawShape, drawTube, radiateSegments, scatterSegments } from './primitives';
+import { drawShape, drawTube, radiateSegments, scatterSegments } from '@shared/drawing/primitives';
 import { drawHighlight, drawLeaf } from './sharedShapes';
 
 /** A round cross-section of radius 15. */

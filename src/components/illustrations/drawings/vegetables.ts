@@ -1,4 +1,4 @@
-import { drawShape, drawTube, radiateSegments } from './primitives';
+import { drawShape, drawTube, radiateSegments } from '@shared/drawing/primitives';
 import { drawHighlight, drawLeaf, drawSphere } from './sharedShapes';
 
 const ASPARAGUS_SPEAR = `

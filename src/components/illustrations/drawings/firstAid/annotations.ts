@@ -1,4 +1,4 @@
-import { drawShape } from '../primitives';
+import { drawShape } from '@shared/drawing/primitives';
 import { drawLine, drawPart, mirrorShape, PAINTS } from './bodyParts';
 import { FIST, OPEN_HAND } from './hands';
 import { drawChildFace } from './heads';

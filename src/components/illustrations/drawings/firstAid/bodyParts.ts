@@ -1,4 +1,4 @@
-import { drawShape } from '../primitives';
+import { drawShape } from '@shared/drawing/primitives';
 
 export type Point = readonly [x: number, y: number];
 type Joint = readonly [x: number, y: number, radius: number];

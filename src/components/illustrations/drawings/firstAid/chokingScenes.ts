@@ -1,4 +1,4 @@
-import { drawShape } from '../primitives';
+import { drawShape } from '@shared/drawing/primitives';
 import {
   ABDOMEN_INSET,
   BREASTBONE_INSET,

@@ -1,5 +1,5 @@
-import { drawShape } from '../primitives';
-import type { Canvas } from '../svgDocument';
+import { drawShape } from '@shared/drawing/primitives';
+import type { Canvas } from '@shared/drawing/svgDocument';
 
 export interface Scene {
   canvas: Canvas;

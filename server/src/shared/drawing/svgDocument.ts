@@ -1,4 +1,4 @@
-import { shiftHexColor, type Tone } from './colors';
+import { shiftHexColor, type Tone } from './colors.ts';
 
 /** A drawing's coordinate space. The origin is at its center. */
 export type Canvas = { width: number; height: number };
