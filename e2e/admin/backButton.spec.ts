@@ -11,7 +11,7 @@ import {
   submitForm,
 } from '../support/editorSite';
 
-/** Playwright turns the cache off unless its argument is ignored. */
+/** Playwright turns the cache off by default. With it on, no-store must keep staff pages out of it. */
 const cachingTest = editorTest.extend({
   page: async ({ playwright, baseURL, storageState }, provide) => {
     const browser = await playwright.chromium.launch({
@@ -24,7 +24,7 @@ const cachingTest = editorTest.extend({
   },
 });
 
-/** A page from the cache fires no load event, which `page.goBack` waits for by default. */
+/** Waits for the script, which hides the preview button once it has restored the form. */
 async function returnToForm(page: Page): Promise<void> {
   await page.goBack({ waitUntil: 'commit' });
   await expect(page.locator('button[value="preview"][hidden]')).toBeAttached();

@@ -1,11 +1,14 @@
 import type { BrowserContextOptions } from '@playwright/test';
 import { signInEditor } from './editorSite';
 import { getServerUrl } from './environment';
-import { test as baseTest } from './fixtures';
+import { expect, test as baseTest } from './fixtures';
 
 type StorageState = BrowserContextOptions['storageState'];
 
-/** `page` starts with the session of an editor, who signs in once per worker. */
+/**
+ * `page` starts with the session of an editor, who signs in once per worker. An uncaught error in
+ * its scripts fails the test.
+ */
 export const test = baseTest.extend<object, { editorStorageState: StorageState }>({
   editorStorageState: [
     async ({ browser }, provide) => {
@@ -18,4 +21,10 @@ export const test = baseTest.extend<object, { editorStorageState: StorageState }
     { scope: 'worker' },
   ],
   storageState: ({ editorStorageState }, provide) => provide(editorStorageState),
+  page: async ({ page }, provide) => {
+    const pageErrors: Error[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error));
+    await provide(page);
+    expect(pageErrors).toEqual([]);
+  },
 });

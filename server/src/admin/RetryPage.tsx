@@ -40,7 +40,7 @@ export function RetryPage({ values, isSignedOut }: RetryPageProps): JSX.Element 
         {sentences.length > 0 && (
           <label>
             <span class="field-label">Your text, to copy</span>
-            <textarea class="kept-text" rows={4} readonly>
+            <textarea rows={4} readonly>
               {sentences.join('\n\n')}
             </textarea>
           </label>

@@ -151,6 +151,17 @@ describe('a change request', () => {
     expect(getItemId(await reviewer.open(QUEUE_PATH))).toBe('b');
   });
 
+  it('keeps the comments of two reviewers who read the item at once', async () => {
+    const readPage = await editor.open(QUEUE_PATH);
+    await requestChange('Say how often.');
+
+    const page = await editor.pressButton(readPage, 'Needs a change', { comment: 'Name a food.' });
+    await editor.pressButton(page, 'Needs a change');
+
+    const requests = await editor.open('/admin/requests');
+    expect(listTexts(requests, '.comment')).toEqual(['Say how often.\n\nName a food.']);
+  });
+
   it('stays open through a plain save', async () => {
     await requestChange('Say how often.');
 

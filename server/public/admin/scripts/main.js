@@ -11,7 +11,7 @@ const timestampFormat = new Intl.DateTimeFormat(undefined, {
 });
 
 async function enhanceForm(form) {
-  const isItemForm = form.querySelector('#preview') !== null;
+  const isItemForm = form.querySelector('button[value="preview"]') !== null;
   if (isItemForm) await reportFailure(() => restoreForm(form));
   enhanceFields(form);
   enhanceRows(form);

@@ -10,7 +10,9 @@
   flex-wrap: wrap;
   gap: 0.5rem 1rem;
   align-items: center;
-  justify-content: space-between;
+  & > :first-child {
+    flex: 1 1 8rem;
+  }
 }
 
 .button,

@@ -22,6 +22,10 @@
     font-size: 1.375rem;
   }
 
+  & h4 {
+    font: 700 1rem var(--heading-font);
+  }
+
   & > h3 + .caption {
     margin-top: -0.75rem;
   }
@@ -33,10 +37,6 @@
   &[data-tone] {
     padding: 0.75rem 1rem;
     border-radius: var(--control-radius);
-  }
-
-  & h4 {
-    font: 700 1rem var(--heading-font);
   }
 
   & .plain-text {

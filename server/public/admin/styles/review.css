@@ -147,3 +147,11 @@ progress {
     rotate: 180deg;
   }
 }
+
+@media (width > 40rem) {
+  .disclosure .field-list > div {
+    grid-template-columns: 14rem 1fr;
+    gap: 1rem;
+    align-items: baseline;
+  }
+}

@@ -59,6 +59,13 @@
   color: var(--link);
 }
 
+.row .add-row {
+  width: auto;
+  padding-inline: 0 0.5rem;
+  border: 0;
+  background: none;
+}
+
 .rows:has(.row) + .add-row {
   margin-top: 0.5rem;
 }

@@ -21,6 +21,7 @@ export function ConflictBanner({ stored, fields, conflict }: ConflictBannerProps
         Your changes aren’t saved yet. The form now holds yours and theirs: check it, then save
         again.{stored.status === 'published' && ' It is published, so parents will see that.'}
       </p>
+      {conflict.storedChanges.length > 0 && <strong>What they changed</strong>}
       <ChangeList changes={conflict.storedChanges} />
       {conflict.conflicts.map(({ path, storedText }) => (
         <dl class="conflicts">

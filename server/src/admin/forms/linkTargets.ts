@@ -1,6 +1,7 @@
 import type { ContentType } from '../../content/contentTypes.js';
 import type { FieldIssue } from '../../content/publishingRules.js';
 import type { ItemTitle } from '../../content/queries.js';
+import { normalizeName } from '../../names.js';
 import { listChildNodes, type Field, type FieldNode, type FormValues } from './fields.js';
 
 /** The items that a link field can name. */
@@ -10,14 +11,6 @@ export interface LinkTargets {
   /** Each label is unique, and equals no other item's id. */
   labelsById: Map<string, string>;
   idsByNormalizedLabel: Map<string, string>;
-}
-
-/** Ignores case, accents and spaces. */
-function normalizeName(name: string): string {
-  return name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replaceAll(/[\p{M}\s]/gu, '');
 }
 
 /** Among items of one title, a published one keeps it as its label, and the others add their id. */

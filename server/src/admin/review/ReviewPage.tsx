@@ -15,7 +15,7 @@ import { EditorForm } from '../forms/EditorForm.js';
 import { ErrorSummary } from '../forms/ErrorSummary.js';
 import { AllFields } from './AllFields.js';
 import { ChangesCard, LaterChangeList, type LaterChanges } from './ChangesCard.js';
-import { COMMENT_FIELD } from './decisions.js';
+import { COMMENT_FIELD, hasDecision } from './decisions.js';
 import { getReviewPath, QUEUES_LINK } from './paths.js';
 import { Progress } from './Progress.js';
 import { RISK_LABELS, type RiskGroup, type RiskRank } from './queries.js';
@@ -35,7 +35,7 @@ export interface ReviewPageProps {
 }
 
 function DecisionButtons({ item }: ReviewPageProps): JSX.Element {
-  const isDecided = item.review !== null || item.changeRequest !== null;
+  const isDecided = hasDecision(item);
   return (
     <>
       {isDecided && (
@@ -94,7 +94,10 @@ export function ReviewPage(props: ReviewPageProps): JSX.Element {
         <ErrorSummary fields={{ comment: COMMENT_FIELD }} form={form} />
         {sinceReading && (
           <Banner variant="warning" title="This changed while you were reading">
-            <p>Your decision wasn’t saved. The new version is below: please decide again.</p>
+            <p>
+              Your decision wasn’t saved.{' '}
+              {hasDecision(item) ? 'Another one came first.' : 'Please read the new version below.'}
+            </p>
             <LaterChangeList {...sinceReading} />
           </Banner>
         )}

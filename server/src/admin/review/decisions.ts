@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import type { EditableItem } from '../../content/contentTypes.js';
+import type { ChangeRequest, EditableItem, ReviewState } from '../../content/contentTypes.js';
 import type { FieldIssue } from '../../content/publishingRules.js';
 import { storeReviewState } from '../../content/queries.js';
 import type { Queryable } from '../../db/pool.js';
@@ -25,7 +25,7 @@ const decisionFormSchema = z
     error: 'Tell the editors what to change.',
   });
 
-export type Decision = z.infer<typeof decisionFormSchema>['decision'];
+type Decision = z.infer<typeof decisionFormSchema>['decision'];
 
 type DecisionResult =
   | { outcome: 'saved'; decision: Decision }
@@ -36,6 +36,17 @@ interface DecisionSubmission {
   values: FormValues;
   reviewerEmail: string;
   now: Date;
+}
+
+export function hasDecision({ review, changeRequest }: ReviewState): boolean {
+  return review !== null || changeRequest !== null;
+}
+
+/** Reviewers can reword their own open request, but only add to another's. */
+function mergeRequests(openRequest: ChangeRequest | null, request: ChangeRequest): ChangeRequest {
+  if (!openRequest || openRequest.requestedBy === request.requestedBy) return request;
+  if (request.comment.includes(openRequest.comment)) return request;
+  return { ...request, comment: `${openRequest.comment}\n\n${request.comment}` };
 }
 
 /**
@@ -55,11 +66,11 @@ export async function submitDecision(
 
   const { decision, comment } = input.data;
   const review = { reviewedAt: now.toISOString(), reviewedBy: reviewerEmail };
-  const changeRequest = { comment, requestedAt: now.toISOString(), requestedBy: reviewerEmail };
-  const hasRemark = decision !== 'request' && comment !== (item.changeRequest?.comment ?? '');
+  const request = { comment, requestedAt: now.toISOString(), requestedBy: reviewerEmail };
+  const hasRemark = decision !== 'request' && !['', item.changeRequest?.comment].includes(comment);
   await storeReviewState(client, item, {
     review: decision === 'approve' ? review : null,
-    changeRequest: decision === 'request' ? changeRequest : null,
+    changeRequest: decision === 'request' ? mergeRequests(item.changeRequest, request) : null,
     note: hasRemark ? comment : undefined,
     updatedAt: now,
     updatedBy: reviewerEmail,

@@ -14,7 +14,7 @@ import { createFormState, type FormState } from '../forms/controls/controlProps.
 import { getText, readFormValues, readQueryValues } from '../forms/formValues.js';
 import type { AdminContext, AdminEnv, AdminRouter } from '../router.js';
 import { loadLaterChanges } from './ChangesCard.js';
-import { submitDecision } from './decisions.js';
+import { hasDecision, submitDecision } from './decisions.js';
 import { getQueuePath, getReviewPath } from './paths.js';
 import { findNextItem, getRiskRank, listRiskGroups } from './queries.js';
 import { ReviewPage } from './ReviewPage.js';
@@ -40,13 +40,12 @@ export function createItemReviewRoutes(
   const router = new Hono<AdminEnv>();
 
   async function renderItem(c: AdminContext, item: StoredItem, form: FormState): Promise<Response> {
-    const isPending = !item.review && !item.changeRequest;
     const [itemForm, groups, riskRank, previousItem, decidedEntry, readEntry] = await Promise.all([
       loadItemForm(pool, definition, item),
       listRiskGroups(pool, item.data.reviewerRole),
       getRiskRank(pool, item),
       findPreviousItem(c, pool),
-      isPending ? findLatestDecision(pool, item) : undefined,
+      hasDecision(item) ? undefined : findLatestDecision(pool, item),
       findHistoryEntry(pool, item, getText(form.values, 'version')),
     ]);
     const outdatedEntry = readEntry?.version === item.version ? undefined : readEntry;

@@ -32,7 +32,7 @@ export function PreviewText({ title, text, tone }: PreviewTextProps): JSX.Elemen
 interface PreviewListProps {
   title: string;
   /** Empty lines are left out. */
-  lines: string[];
+  lines: Child[];
   isNumbered?: boolean;
 }
 

@@ -7,7 +7,6 @@ import { Facts } from '../../components/Facts.js';
 import { Picture } from '../../components/Picture.js';
 import { PreviewCaption, PreviewList, PreviewText } from './PreviewParts.js';
 import {
-  formatIngredient,
   listServingNotes,
   listVariantLines,
   type RecipeDraft,
@@ -46,29 +45,55 @@ function ComputedFacts({ recipe, foodsById }: RecipePreviewProps): JSX.Element {
   return <Facts valuesByLabel={valuesByLabel} />;
 }
 
+function Ingredient({ qty, unit, name }: RecipeDraft['ingredients'][number]): JSX.Element {
+  return (
+    <>
+      <strong>{`${qty} ${unit}`.trim()}</strong> {name}
+    </>
+  );
+}
+
+/** For each replaced food, the first of `substitutions` applies. */
+function replaceIngredients(recipe: RecipeDraft, substitutions: SubstitutionDraft[]): RecipeDraft {
+  const ingredients = recipe.ingredients.map(
+    (row) => substitutions.find(({ replacedFoodId }) => replacedFoodId === row.foodId) ?? row,
+  );
+  return { ...recipe, ingredients };
+}
+
 interface VariantProps extends RecipePreviewProps {
   substitution: SubstitutionDraft;
 }
 
 function Variant({ recipe, foodsById, substitution }: VariantProps): JSX.Element {
-  const ingredients = recipe.ingredients.map((row) =>
-    row.foodId === substitution.replacedFoodId ? substitution : row,
-  );
-  const replacedName = foodsById.get(substitution.replacedFoodId)?.name ?? 'an ingredient';
   return (
     <div class="preview-variant">
-      <PreviewText
-        title={`Instead of ${replacedName.toLowerCase()}`}
-        text={formatIngredient(substitution)}
-      />
-      <ComputedFacts recipe={{ ...recipe, ingredients }} foodsById={foodsById} />
+      <div class="preview-section">
+        <h4>Instead of {substitution.replacedTerm || 'an ingredient'}</h4>
+        <p>
+          <Ingredient {...substitution} />
+        </p>
+      </div>
+      <ComputedFacts recipe={replaceIngredients(recipe, [substitution])} foodsById={foodsById} />
       <PreviewList title="The text then reads" lines={listVariantLines(recipe, substitution)} />
+    </div>
+  );
+}
+
+function CombinedVariant({ recipe, foodsById }: RecipePreviewProps): JSX.Element | null {
+  const { substitutions } = recipe;
+  if (new Set(substitutions.map(({ replacedFoodId }) => replacedFoodId)).size < 2) return null;
+  return (
+    <div class="preview-variant">
+      <h4>With the substitutes together</h4>
+      <ComputedFacts recipe={replaceIngredients(recipe, substitutions)} foodsById={foodsById} />
     </div>
   );
 }
 
 export function RecipePreview(props: RecipePreviewProps): JSX.Element {
   const { recipe } = props;
+  const namedIngredients = recipe.ingredients.filter(({ name }) => name !== '');
   const captionParts = [
     recipe.prepMinutes !== '' && `${recipe.prepMinutes} min`,
     recipe.baseServings !== '' && `Serves ${recipe.baseServings}`,
@@ -83,13 +108,19 @@ export function RecipePreview(props: RecipePreviewProps): JSX.Element {
       <h3>{recipe.title || 'Untitled recipe'}</h3>
       <PreviewCaption parts={captionParts} />
       <ComputedFacts {...props} />
-      <PreviewList title="Ingredients" lines={recipe.ingredients.map(formatIngredient)} />
+      <PreviewList
+        title="Ingredients"
+        lines={namedIngredients.map((row) => (
+          <Ingredient {...row} />
+        ))}
+      />
       <PreviewList title="Steps" lines={recipe.steps} isNumbered />
       <PreviewList title="How to serve it" lines={listServingNotes(recipe)} />
       <PreviewText title="Storage" text={recipe.storageNote} />
       {recipe.substitutions.map((substitution) => (
         <Variant {...props} substitution={substitution} />
       ))}
+      <CombinedVariant {...props} />
     </>
   );
 }

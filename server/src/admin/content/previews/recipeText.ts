@@ -6,10 +6,6 @@ import type { ItemDrafts } from '../definition.js';
 export type RecipeDraft = ItemDrafts['recipes'];
 export type SubstitutionDraft = RecipeDraft['substitutions'][number];
 
-export function formatIngredient({ qty, unit, name }: RecipeDraft['ingredients'][number]): string {
-  return [`${qty} ${unit}`.trim(), name].filter(Boolean).join(' · ');
-}
-
 export function listServingNotes({ servingNoteByStage }: RecipeDraft): string[] {
   return STAGES.flatMap((stage) => {
     const note = servingNoteByStage[stage];
