@@ -7,7 +7,7 @@ interface FactsProps {
 }
 
 export function Facts({ valuesByLabel }: FactsProps): JSX.Element {
-  const entries = Object.entries(valuesByLabel).filter(([, value]) => value);
+  const entries = Object.entries(valuesByLabel).filter(([, value]) => Boolean(value));
   return (
     <dl class="facts">
       {entries.map(([label, value]) => (

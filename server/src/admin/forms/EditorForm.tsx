@@ -1,9 +1,8 @@
-import type { HonoRequest } from 'hono';
 import type { PropsWithChildren } from 'hono/jsx';
 import { useRequestContext } from 'hono/jsx-renderer';
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import type { FormValues } from './fields.js';
-import { hasFormBody, readFormValues } from './formValues.js';
+import { hasFormBody, readFormValues, type FormRequest } from './formValues.js';
 
 const MARKER_NAME = 'editorForm';
 
@@ -24,7 +23,7 @@ export function EditorForm({ children }: PropsWithChildren): JSX.Element {
 }
 
 /** Returns the values that an `EditorForm` submitted, and null for any other request. */
-export async function readEditorFormValues(request: HonoRequest): Promise<FormValues | null> {
+export async function readEditorFormValues(request: FormRequest): Promise<FormValues | null> {
   const values = hasFormBody(request) ? await readFormValues(request) : null;
   if (!values?.has(MARKER_NAME)) return null;
   values.delete(MARKER_NAME);

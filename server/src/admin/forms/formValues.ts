@@ -12,6 +12,8 @@ import {
 import { findTargetId } from './linkTargets.js';
 import { parseQuantity } from './quantity.js';
 
+export type FormRequest = Pick<HonoRequest, 'header' | 'text'>;
+
 /** Normalizes line breaks and drops NUL characters, which PostgreSQL cannot store. */
 export function decodeFormValues(encodedValues: string): FormValues {
   const entries = [...new URLSearchParams(encodedValues)];
@@ -20,12 +22,12 @@ export function decodeFormValues(encodedValues: string): FormValues {
   );
 }
 
-export function hasFormBody(request: HonoRequest): boolean {
+export function hasFormBody(request: FormRequest): boolean {
   return request.header('Content-Type')?.startsWith('application/x-www-form-urlencoded') ?? false;
 }
 
 /** Refuses other content types, since the CSRF middleware checks only those of forms. */
-export async function readFormValues(request: HonoRequest): Promise<FormValues> {
+export async function readFormValues(request: FormRequest): Promise<FormValues> {
   if (!hasFormBody(request)) throw new HTTPException(415);
   return decodeFormValues(await request.text());
 }
