@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+import { mergeBabies } from '@/services/babyService';
+import { saveRecords } from '@/services/recordService';
 import { findSevereAlert } from '@/services/severeAlertService';
 import { getSyncStatus } from '@/services/syncStatusService';
-import { NOW, TODAY } from '@tests/support/factories';
+import { BABY_ID, buildBaby, NOW, TODAY } from '@tests/support/factories';
 import { importCsv, readImportFixture, undoLatestImport } from '@tests/support/imports';
 import { editLogs, listLogs } from '@tests/support/mealEdits';
 import { createDeviceWithBaby, signInAgain } from './devices';
@@ -47,6 +50,20 @@ it('undoes an import from the other phone, spares an unsynced edit, and imports 
   expect(await importCsv(first, CSV, { now: LATER_TIME })).toBe(6);
   await syncDevices();
   expect(await listLogs(second)).toHaveLength(7);
+});
+
+it('adds nothing after its baby is merged into another, and can still be undone', async () => {
+  const { first, second, syncDevices } = await createSessions();
+  const duplicateId = randomUUID();
+  await saveRecords(first, { babies: [buildBaby({ id: duplicateId })] });
+  await importCsv(first, CSV, { babyId: duplicateId });
+
+  await mergeBabies(first, { duplicateId, survivorId: BABY_ID }, NOW);
+  await syncDevices();
+
+  expect(await importCsv(second, CSV, { now: LATER_TIME })).toBe(0);
+  await undoLatestImport(second);
+  expect(await listLogs(second)).toEqual([]);
 });
 
 it('raises no emergency alert for an old severe reaction', async () => {

@@ -1,25 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import type { LabelTerm } from '@/lib/types';
 import { TWIN } from '@tests/support/accountFixtures';
 import { buildBaby, buildCustomFood, buildFoodLog } from '@tests/support/factories';
 import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
+import { SESAME_TERM } from '@tests/support/testTerms';
 
 const FOOD_PATH = '/foods/custom%3Ainjera';
 const CHECK_FIELD = 'Check a food or paste a label';
-const SESAME_TERM: LabelTerm = {
-  id: 'sesame',
-  name: 'Sesame',
-  aliases: [],
-  group: 'ingredient',
-  foodId: null,
-  allergenIds: ['sesame'],
-  possibleAllergenIds: [],
-  isSpecies: false,
-  isLowInAllergenProtein: false,
-  diet: 'vegan',
-  reviewerRole: 'dietitian',
-};
 
 it('saves a checked label as a product that keeps its warning', async () => {
   await renderApp('/feeding-summary', {

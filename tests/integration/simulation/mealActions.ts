@@ -9,6 +9,7 @@ import { listBabies } from '@/services/babyService';
 import { deleteLogs, openMealDraft, restoreLogs, saveMeal } from '@/services/mealService';
 import { groupBy, toggleItem } from '@/utils/collections';
 import { NOW } from '@tests/support/factories';
+import { importCsv } from '@tests/support/imports';
 import { buildNewPhoto } from '@tests/support/photos';
 import { confirmAlways, type Action, type ActionContext } from './actionContext';
 
@@ -58,6 +59,11 @@ export const MEAL_ACTIONS = {
       confirmAlways,
       now,
     );
+  },
+  /** Every device has the same file, so its logs can be created twice. */
+  async importMeal({ session, now, pickTarget }) {
+    const babyId = pickTarget(await listBabies(session)).id;
+    await importCsv(session, 'Date;Food\n2026-12-01;egg, pear', { babyId, now });
   },
   async deleteLog(context) {
     const logIds = await pickLogIds(context);

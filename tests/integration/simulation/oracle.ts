@@ -2,7 +2,15 @@ import { hasSameJson } from '@/utils/collections';
 import type { Change, SaveHistory, Snapshot, Values } from './saveHistory';
 
 /** No parent enters these. */
-const DERIVED_FIELDS = ['logIds', 'updatedAt', 'createdByUserId', 'reportedByUserId', 'fileStatus'];
+const DERIVED_FIELDS = [
+  'logIds',
+  'updatedAt',
+  'createdByUserId',
+  'reportedByUserId',
+  'fileStatus',
+  'unrecordedFields',
+  'importMetadata',
+];
 
 const REACTION_FIELDS = [
   'reaction',

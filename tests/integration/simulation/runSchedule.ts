@@ -6,6 +6,7 @@ import { TEST_ALLERGENS, TEST_FOODS } from '@tests/support/testContent';
 import type { TestDevice } from '@tests/support/testDevice';
 import { sendRequest } from '@tests/support/testNetwork';
 import { seedContent } from '@tests/support/testSession';
+import { SESAME_TERM } from '@tests/support/testTerms';
 import { runFaultySync } from './faultySync';
 import { backUpHousehold } from './householdBackup';
 import { listLosses } from './oracle';
@@ -34,6 +35,7 @@ async function createParents(history: SaveHistory, adapter: AxiosAdapter) {
   for (const { device } of parents) {
     await seedContent(device.session, 'foods', TEST_FOODS);
     await seedContent(device.session, 'allergens', TEST_ALLERGENS);
+    await seedContent(device.session, 'terms', [SESAME_TERM]);
     device.network.defaultAdapter = adapter;
   }
   for (const edit of INITIAL_EDITS) await getItemModulo(parents, 0).applyEdit(edit);
