@@ -117,7 +117,7 @@ function getRecency({ profile }: PlanBaby, { id }: FoodSummary): number {
 }
 
 /** Hashes `seed` and `id` to a number from 0 to 1, so that no score depends on a list's order. */
-function getRandomFraction(seed: number, id: string): number {
+export function getRandomFraction(seed: number, id: string): number {
   let hash = Math.imul(seed + 1, 0x9e3779b1);
   for (let index = 0; index < id.length; index += 1) {
     hash = Math.imul(hash ^ (hash >>> 15) ^ id.charCodeAt(index), 0x85ebca6b);

@@ -15,6 +15,7 @@ import {
   isPlannable,
   listFittingServings,
 } from '../suitability';
+import { getRandomFraction } from './baseScores';
 import {
   createFamilyDishOption,
   createFoodOption,
@@ -29,6 +30,9 @@ import {
 const FAMILY_DISH_STAGE = 3;
 
 const MIN_ROLE_FOOD_COUNT = 12;
+
+/** Per baby of the household, so that siblings' samples overlap. */
+const RECIPE_SAMPLE_SIZE = 100;
 
 /** Everything that one baby can be offered at one age. */
 export type Menu = {
@@ -132,26 +136,47 @@ function isOfferedAlone(profile: FeedingProfile, food: FoodSummary): boolean {
   );
 }
 
-/** Takes the variant that the siblings can have too, where there is one. */
+/** Takes a seeded sample of a large library, which includes the favorite and planned recipes. */
 function listRecipeOptions(
   source: OptionSource,
   filter: FoodFilter,
   siblings: FoodFilter[],
 ): DishOption[] {
-  const { recipesById, isPremium } = source.context;
-  return [...recipesById.values()].flatMap((recipe) => {
-    const isOpen = recipe.ingredients !== null && !isContentLocked(recipe, isPremium);
-    if (!isOpen || recipe.mealTypes.length === 0 || !fitsStage(filter, recipe)) return [];
+  const { recipesById, isPremium, favoriteRecipeIds, meals, babies } = source.context;
+  const requiredIds = new Set([...favoriteRecipeIds, ...meals.map(({ recipeId }) => recipeId)]);
+  const rankedRecipes = [...recipesById.values()]
+    .filter((recipe) => recipe.ingredients !== null && !isContentLocked(recipe, isPremium))
+    .map((recipe) => ({
+      recipe,
+      priority: requiredIds.has(recipe.id) ? 1 : getRandomFraction(source.seed, recipe.id),
+    }))
+    .sort((first, second) => second.priority - first.priority);
 
-    const eaters = [filter, ...siblings.filter((sibling) => fitsStage(sibling, recipe))];
-    const sharedSubstitutions =
-      eaters.length > 1
-        ? findSubstitutions(recipe, (id) => eaters.every((eater) => eater.isPermitted(id)))
-        : null;
-    const substitutions = sharedSubstitutions ?? findSubstitutions(recipe, filter.isPermitted);
-    if (!substitutions || !meetsRecipeLimits(filter.profile, recipe, substitutions)) return [];
-    return createRecipeOption(source, recipe, substitutions, sharedSubstitutions !== null);
-  });
+  const options: DishOption[] = [];
+  for (const { recipe, priority } of rankedRecipes) {
+    if (priority < 1 && options.length >= RECIPE_SAMPLE_SIZE * babies.length) break;
+    const option = findRecipeOption(source, filter, siblings, recipe);
+    if (option) options.push(option);
+  }
+  return options;
+}
+
+/** Takes the variant that the siblings can have too, where there is one. */
+function findRecipeOption(
+  source: OptionSource,
+  filter: FoodFilter,
+  siblings: FoodFilter[],
+  recipe: Recipe,
+): DishOption | null {
+  if (recipe.mealTypes.length === 0 || !fitsStage(filter, recipe)) return null;
+  const eaters = [filter, ...siblings.filter((sibling) => fitsStage(sibling, recipe))];
+  const sharedSubstitutions =
+    eaters.length > 1
+      ? findSubstitutions(recipe, (id) => eaters.every((eater) => eater.isPermitted(id)))
+      : null;
+  const substitutions = sharedSubstitutions ?? findSubstitutions(recipe, filter.isPermitted);
+  if (!substitutions || !meetsRecipeLimits(filter.profile, recipe, substitutions)) return null;
+  return createRecipeOption(source, recipe, substitutions, sharedSubstitutions !== null);
 }
 
 function fitsStage({ profile }: FoodFilter, recipe: Recipe): boolean {
