@@ -312,7 +312,7 @@ export const beans: SparseFoodInput[] = [
         {
           texture: 'mashed',
           cut: 'mash',
-          text: 'Cook with rice into a loose khichdi and mash the two together.',
+          text: 'Cook with rice into a loose homemade khichdi and mash the two together.',
           foodIds: ['rice'],
         },
         {
@@ -343,7 +343,7 @@ export const beans: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'wedge',
-          text: 'Add grated zucchini to a moong pancake and serve it in slim triangles.',
+          text: 'Add grated zucchini to a mung pancake and serve it in slim triangles.',
           foodIds: ['zucchini'],
         },
       ],

@@ -329,7 +329,7 @@ export const cerealGrains: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Bake with ground lamb as flat, soft kibbeh, without the pine nuts.',
+          text: 'Bake with ground lamb as flat, soft kibbeh, with no pine nuts.',
           foodIds: ['lamb'],
         },
       ],

@@ -67,7 +67,7 @@ export const cornProducts: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'wedge',
-          text: 'Top thin triangles with tomato sauce, like soft pizza slices.',
+          text: 'Top thin triangles with tomato sauce, pizza-style.',
           foodIds: ['tomato'],
         },
         {

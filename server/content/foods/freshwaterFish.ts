@@ -168,7 +168,7 @@ export const freshwaterFish: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'minced',
-          text: 'Crumble boned rohu very finely into khichdi, checking again as you go.',
+          text: 'Crumble boned rohu very finely into soft, wet rice, checking again as you go.',
           foodIds: ['rice'],
         },
       ],

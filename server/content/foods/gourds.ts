@@ -58,7 +58,7 @@ export const gourds: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'diced',
-          text: 'Add small cubes of sweet-tasting lauki to khichdi at the start, so that they melt in.',
+          text: 'Add small cubes of sweet-tasting lauki to a mung and rice khichdi at the start, so that they melt in.',
           foodIds: ['rice', 'mung-beans'],
         },
         {

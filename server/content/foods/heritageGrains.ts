@@ -180,7 +180,7 @@ export const heritageGrains: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'strip',
-          text: 'Pat out a thin flatbread with boiled potato in the dough to keep it tender, and cut it in strips.',
+          text: 'Pat out a thin bajra flatbread with boiled potato in the dough to keep it tender, and cut it in strips.',
           foodIds: ['potato'],
         },
       ],

@@ -326,7 +326,7 @@ export const oilyFish: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'flaked',
-          text: 'Share a pan-cooked fillet, leaving off the classic sliced almonds.',
+          text: 'Share a pan-cooked fillet, leaving off any sliced almonds.',
         },
         {
           texture: 'mixed',

@@ -159,7 +159,7 @@ export const pastas: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'soft_grains',
-          text: 'Share the family couscous, minus the merguez, harissa and whole chickpeas.',
+          text: 'Share the family couscous, with no merguez, harissa or whole chickpeas.',
         },
       ],
     },
@@ -409,7 +409,7 @@ export const pastas: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'pasta',
-          text: 'Set aside a short-cut portion of pad thai before the sauce and peanuts go in.',
+          text: 'Set aside a short-cut portion of pad thai before the sauce goes in, with no peanuts.',
         },
         {
           texture: 'finger',

@@ -192,7 +192,7 @@ export const plantDrinks: SparseFoodInput[] = [
   {
     id: 'coconut-yogurt',
     name: 'Coconut yogurt',
-    aliases: ['coconut yoghurt', 'coconut milk yogurt', 'yaourt au lait de coco', 'yogur de coco'],
+    aliases: ['coconut yoghurt', 'coconut milk yogurt', 'yaourt au lait de coco'],
     group: 'fat',
     minAgeMonths: 6,
     minAgeReason: null,

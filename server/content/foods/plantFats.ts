@@ -111,7 +111,7 @@ export const plantFats: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'drizzle',
-          text: 'Take turns with olive oil in daily meals for a wider mix of fats.',
+          text: 'Take turns with other oils in daily meals for a wider mix of fats.',
         },
       ],
       4: [

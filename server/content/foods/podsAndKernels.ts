@@ -244,7 +244,7 @@ export const podsAndKernels: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'strip',
-          text: 'Bake puréed corn into a moist spoon bread and cut it into short, narrow strips.',
+          text: 'Bake puréed corn with egg and milk until just firm, and cut it into short, narrow strips.',
           foodIds: ['egg', 'whole-milk'],
         },
       ],

@@ -22,7 +22,7 @@ export const quailAndDuckEggs: SparseFoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Boil for five minutes, peel, and blend white and yolk together with a splash of water.',
+          text: 'Boil for five minutes, peel, and blend the whole quail egg with a splash of water.',
         },
         {
           texture: 'finger',
@@ -80,7 +80,7 @@ export const quailAndDuckEggs: SparseFoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Hard-boil for 13 minutes and blend a small wedge, yolk and white, into pumpkin purée.',
+          text: 'Hard-boil for 13 minutes and blend a small wedge, center included, into pumpkin purée.',
           foodIds: ['pumpkin'],
         },
         {

@@ -37,7 +37,7 @@ export const regionalBeans: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'strip',
-          text: 'Blend soaked, peeled ones with bell pepper, steam for 45 minutes as plain moi moi and slice into fingers.',
+          text: 'Blend soaked, peeled ones with bell pepper, steam for 45 minutes as a plain moi moi and slice into fingers.',
           foodIds: ['bell-pepper'],
         },
       ],

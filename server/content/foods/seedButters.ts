@@ -62,7 +62,7 @@ export const seedButters: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'mash',
-          text: 'Blend into soft eggplant with lemon for a salt-free baba ganoush.',
+          text: 'Blend into soft eggplant with lemon for a salt-free dip.',
           foodIds: ['eggplant', 'lemon'],
         },
         {

@@ -298,7 +298,7 @@ export const southAsianSpices: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'sprinkle',
-          text: 'Add a small pinch to the cumin tadka for khichdi.',
+          text: 'Add a small pinch to the cumin tadka for a mung and rice khichdi.',
           foodIds: ['cumin', 'rice', 'mung-beans'],
         },
       ],

@@ -247,7 +247,7 @@ export const squashes: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'patty',
-          text: 'Add purée to pancake batter for soft orange rounds.',
+          text: 'Add purée to pancake batter for soft, golden rounds.',
           foodIds: ['pancake', 'egg', 'wheat-flour'],
         },
       ],

@@ -82,7 +82,7 @@ export const tenderHerbs: SparseFoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Blend two or three blades into potato purée for the mildest onion taste.',
+          text: 'Blend two or three blades into potato purée for a mild, onion-like taste.',
           foodIds: ['potato'],
         },
       ],

@@ -162,7 +162,7 @@ export const stage1AnimalAllergenIntroductions: SparseRecipeInput[] = [
       EMERGENCY_STEP,
     ],
     servingNoteByStage: {
-      1: 'Use ¼ tsp of shrimp paste on day one, then ½ tsp, 1 tsp and 1 tbsp on later days. Eating fish does not rule out a shellfish allergy.',
+      1: 'Use ¼ tsp of shrimp paste on day one, then ½ tsp, 1 tsp and 1 tbsp on later days. A baby with no fish allergy can still react to shellfish.',
       2: 'Start with ¼ tsp if shellfish is new. The carrot can be lumpy now, but keep the shrimp blended.',
       3: 'A first taste is ¼ tsp. With shrimp established, mince it very finely instead of blending.',
       4: 'Offer ¼ tsp the first time and build to 1 oz (30 g) at most. Always mince shrimp, as whole ones are round and springy.',

@@ -181,7 +181,7 @@ export const stage1FruitPureesAndCereals: SparseRecipeInput[] = [
   },
   {
     id: 'plum-millet-cream',
-    title: 'Millet cream with plums',
+    title: 'Creamy millet with plums',
     stage: 1,
     textures: ['puree'],
     audience: 'baby',

@@ -34,7 +34,7 @@ export const stage1PlantAllergenIntroductions: SparseRecipeInput[] = [
       1: 'First time: ¼ tsp of peanut butter, measured before thinning. Go to ½ tsp, 1 tsp and 2 tsp on later days. With severe eczema or egg allergy, see the doctor first.',
       2: 'Begin with ¼ tsp from the jar, thin it, and build up to a full serving about twice a week. Severe eczema or egg allergy means a doctor’s visit before starting.',
       3: 'A first taste is ¼ tsp, after the doctor’s advice if there is severe eczema or egg allergy. The banana can be lumpy, but never the peanut butter.',
-      4: 'Start at ¼ tsp, checking with the doctor first for severe eczema or egg allergy. Keep thinning it: spoonfuls and whole peanuts are choking risks.',
+      4: 'Start at ¼ tsp, checking with the doctor first for severe eczema or egg allergy. Keep thinning it against choking, and never give whole peanuts or spoonfuls.',
     },
     storageNote: 'Mix a fresh bowl each time, and discard anything uneaten.',
     refrigeratorDays: 0,

@@ -58,7 +58,7 @@ export const stage1ProteinPurees: SparseRecipeInput[] = [
   },
   {
     id: 'chicken-corn-cream',
-    title: 'Cream of chicken and corn',
+    title: 'Velvety chicken and corn',
     stage: 1,
     textures: ['puree'],
     audience: 'baby',

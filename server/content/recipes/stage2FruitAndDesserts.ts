@@ -278,7 +278,7 @@ export const stage2FruitAndDesserts: SparseRecipeInput[] = [
       1: null,
       2: 'For a baby who knows both egg and milk. Spoon it out cool, and check that the center is not liquid.',
       3: 'Turn it out onto a plate and let your baby chase the wobble.',
-      4: 'Serve it in its ramekin, the way French children have their œufs au lait.',
+      4: 'Serve it in its ramekin, the way French children have theirs.',
     },
     storageNote: 'Cover and refrigerate for 1 day. Custard splits in the freezer.',
     refrigeratorDays: 1,

@@ -119,7 +119,7 @@ export const stage2SavoryBreakfasts: SparseRecipeInput[] = [
       1: null,
       2: 'For a baby who has already met egg, scoop shallow spoonfuls onto a plate to cool. It hardly needs chewing.',
       3: 'Give your baby the spoon, and accept that hands will finish the job.',
-      4: 'Serve the whole custard in its bowl, once the bowl is cool to the touch.',
+      4: 'Serve it whole in its bowl, once the bowl is cool to the touch.',
     },
     storageNote:
       'An untouched portion may be refrigerated for 1 day. It goes watery in the freezer.',

@@ -46,7 +46,7 @@ export const stage3FreezerBites: SparseRecipeInput[] = [
       1: null,
       2: null,
       3: 'Quarter the bites, and dampen them with water if they crumble too much.',
-      4: 'Serve them in halves wherever the family would have meatballs.',
+      4: 'Serve them in halves, as the main part of a family dinner.',
     },
     storageNote:
       'Freeze on the tray, then bag for 1 month. Freshly baked, they keep 2 days in the refrigerator.',

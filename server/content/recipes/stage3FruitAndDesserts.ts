@@ -105,7 +105,7 @@ export const stage3FruitAndDesserts: SparseRecipeInput[] = [
       1: null,
       2: null,
       3: 'Serve it lukewarm and creamy, thinned so that it drops from the spoon.',
-      4: 'Offer it warm or chilled, stirred loose first, as a dairy-free riz au lait.',
+      4: 'Offer it warm or chilled, stirred loose first, as a dairy-free dessert.',
     },
     storageNote: 'Spread it out to cool, refrigerate within 1 hour and eat within 1 day.',
     refrigeratorDays: 1,

@@ -3,7 +3,7 @@ import type { SparseRecipeInput } from '../../src/content/schemas.js';
 export const stage3PastaAndNoodles: SparseRecipeInput[] = [
   {
     id: 'butternut-mac-and-cheese',
-    title: 'Butternut mac and cheese',
+    title: 'Cheesy butternut macaroni',
     stage: 3,
     textures: ['mixed', 'finger'],
     audience: 'family',
@@ -260,7 +260,7 @@ export const stage3PastaAndNoodles: SparseRecipeInput[] = [
       4: 'A small bowl counts as one of the week’s two fish meals.',
     },
     storageNote:
-      'Chilled within the hour, leftovers keep for 1 day, or 1 month frozen. The orzo drinks up the sauce, so add water and reheat it once, until steaming.',
+      'Chilled within the hour, leftovers keep for 1 day, or 1 month frozen. The orzo soaks up the sauce, so add water and reheat it once, until steaming.',
     refrigeratorDays: 1,
     isFreezable: true,
     dishShape: 'pasta',

@@ -135,7 +135,7 @@ export const stage3QuickLunches: SparseRecipeInput[] = [
     ],
     steps: [
       'Boil the broccoli and udon together in a large pot for 8 minutes, well past the package time, until a strand squishes easily.',
-      'Drain and rinse in warm water, which washes away much of the salt from the dough.',
+      'Drain and rinse in warm water, which leaves them much less salty.',
       'Whisk the tahini, vinegar, ginger and measured water. It will seize, then relax into a thin sauce.',
       'Toss it all together, and leave any salty condiment for the adults’ bowls.',
     ],
@@ -241,7 +241,7 @@ export const stage3QuickLunches: SparseRecipeInput[] = [
   },
   {
     id: 'thayir-sadam',
-    title: 'Thayir sadam (yogurt rice)',
+    title: 'South Indian yogurt rice',
     stage: 3,
     textures: ['mashed', 'mixed'],
     audience: 'baby',

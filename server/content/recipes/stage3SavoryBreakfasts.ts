@@ -259,7 +259,7 @@ export const stage3SavoryBreakfasts: SparseRecipeInput[] = [
     servingNoteByStage: {
       1: null,
       2: null,
-      3: 'Tear this green Andhra pancake into small, soft scraps, leaving out the lacy rim.',
+      3: 'Tear this green Andhra specialty into small, soft scraps, leaving out the lacy rim.',
       4: 'Cut it into triangles and show how to fold one for a bite.',
     },
     storageNote:

@@ -97,7 +97,7 @@ export const stage4CakesAndCrepes: SparseRecipeInput[] = [
   },
   {
     id: 'date-yogurt-cake',
-    title: 'Gâteau au yaourt',
+    title: 'French yogurt cake with dates',
     stage: 4,
     textures: ['finger'],
     audience: 'family',

@@ -181,7 +181,7 @@ export const stage4WorldDinners: SparseRecipeInput[] = [
     baseServings: 4,
     prepMinutes: 40,
     ingredients: [
-      { name: 'Egg-free lasagna sheets, broken up', qty: 240, unit: 'g', foodId: 'pasta' },
+      { name: 'Egg-free lasagna pasta sheets, broken up', qty: 240, unit: 'g', foodId: 'pasta' },
       {
         name: 'No-salt-added crushed tomatoes',
         qty: 600,

@@ -11,7 +11,7 @@ const saltAndSweeteners = defineTerms({}, [
     group: 'sugar',
     aliases: `added sugar, syrup, sucrose, glucose, fructose, dextrose, maltose, molasses, treacle,
       demerara, muscovado, turbinado, jaggery, panela, agave, nectar, cane juice, sweetened, candied,
-      caramelized sugar, caramelised sugar, fondant, icing, jam, sucre, azúcar, zucker`,
+      caramelized sugar, caramelised sugar, pancake syrup, fondant, icing, jam, sucre, azúcar, zucker`,
   },
   { name: 'Maple syrup', group: 'sugar', foodId: 'maple-syrup' },
   {

@@ -52,7 +52,11 @@ const wheatProducts = defineTerms({ group: 'compound', allergenIds: ['wheat'] },
     diet: 'vegetarian',
   },
   { name: 'Egg noodles', foodId: 'egg-noodles', allergenIds: ['egg', 'wheat'], diet: 'vegetarian' },
-  { name: 'Cracker', possibleAllergenIds: ['milk'], aliases: 'pretzel, naan, paratha, crumpet' },
+  {
+    name: 'Cracker',
+    possibleAllergenIds: ['milk'],
+    aliases: 'cream cracker, pretzel, naan, paratha, crumpet',
+  },
   {
     name: 'Pastry',
     possibleAllergenIds: ['egg', 'milk'],

@@ -34,7 +34,7 @@ export const descriptorTerms = defineTerms({ group: 'descriptor' }, [
       pod, powder, preparation, protein, puff, pulp, purée, rib, rind, root, salad, sauce, seed, shell,
       shoot, shoulder, skin, slice, smoothie, snack, solids, solution, soup, spread, sprout, steak,
       stem, stew, stick, stock, strip, thigh, topping, vegetable, veggie, citrus, cane, maple, zest,
-      pasta sauce, pizza sauce, fruit juice, part, top, center, centre, sachet, pouch`,
+      pasta sauce, spaghetti sauce, pizza sauce, fruit juice, part, top, center, centre, sachet, pouch`,
   },
   {
     name: 'Organic',

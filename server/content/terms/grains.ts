@@ -25,19 +25,19 @@ const otherGrains = defineTerms({}, [
     name: 'Oats',
     foodId: 'oats',
     aliases: `oatmeal, oatflakes, oatbran, oatcake, porridge, avena, oat milk, oat cream, oat yogurt,
-      oatmilk, ${combinePhrases('oat', GRAIN_FORMS)}`,
+      oatmilk, lait d’avoine, ${combinePhrases('oat', GRAIN_FORMS)}`,
   },
   {
     name: 'Rice',
     foodId: 'rice',
     aliases: `basmati, arborio, rice milk, rice vermicelli, rice cake, rice cracker, rice paper,
-      rice crumb, cream of rice, ${combinePhrases('rice', GRAIN_FORMS)}`,
+      rice crumb, cream of rice, lait de riz, ${combinePhrases('rice', GRAIN_FORMS)}`,
   },
   {
     name: 'Corn',
     foodId: 'corn',
     aliases: `maize, sweetcorn, cornflour, cornmeal, cornflakes, masa, masa flour, masa harina, hominy,
-      grits, corn tortilla, tortilla chips, ${combinePhrases('corn, maize', GRAIN_FORMS)}`,
+      grits, corn tortilla, tortilla chips, makki ka atta, ${combinePhrases('corn, maize', GRAIN_FORMS)}`,
   },
   {
     name: 'Barley',

@@ -4,6 +4,7 @@ import { compoundTerms } from './compounds.js';
 import { descriptorTerms } from './descriptors.js';
 import { grainTerms } from './grains.js';
 import { milkAndEggTerms } from './milkAndEgg.js';
+import { misleadingNameTerms } from './misleadingNames.js';
 import { nutAndSeedTerms } from './nutsAndSeeds.js';
 import { produceAndMeatTerms } from './produceAndMeat.js';
 import { seafoodTerms } from './seafood.js';
@@ -16,6 +17,7 @@ export const starterTerms: TermInput[] = [
   ...seafoodTerms,
   ...compoundTerms,
   ...produceAndMeatTerms,
+  ...misleadingNameTerms,
   ...seasoningTerms,
   ...additiveTerms,
   ...descriptorTerms,

@@ -62,7 +62,7 @@ const milkTerms = defineTerms({ allergenIds: ['milk'], diet: 'vegetarian' }, [
   { name: 'Paneer', foodId: 'paneer' },
   { name: 'Cottage cheese', foodId: 'cottage-cheese' },
   { name: 'Cream cheese', foodId: 'cream-cheese' },
-  { name: 'Goat cheese', foodId: 'goat-cheese', aliases: 'chèvre' },
+  { name: 'Goat cheese', foodId: 'goat-cheese', aliases: 'goat’s cheese, chèvre' },
 ]);
 
 const milkFatsAndSugars = defineTerms(

@@ -9,13 +9,15 @@ const treeNutSpecies = defineTerms({ allergenIds: ['treenut'], isSpecies: true }
   {
     name: 'Almond',
     foodId: 'almond',
-    aliases: `marzipan, almondmilk, amande, d’amande, almendra, mandel, mandeln, mandorle, badam,
+    aliases: `marzipan, almondmilk, lait d’amande, leche de almendras,
+      amande, d’amande, almendra, mandel, mandeln, mandorle, badam,
       orgeat, ${listNutForms('almond')}`,
   },
   {
     name: 'Cashew',
     foodId: 'cashew',
-    aliases: `cashewnut, cashew cream, noix de cajou, anacardo, kaju, ${listNutForms('cashew')}`,
+    aliases: `cashewnut, cashew cream, lait de cajou, leche de anacardo,
+      noix de cajou, anacardo, kaju, ${listNutForms('cashew')}`,
   },
   {
     name: 'Hazelnut',
@@ -50,7 +52,11 @@ const treeNutSpecies = defineTerms({ allergenIds: ['treenut'], isSpecies: true }
 ]);
 
 const otherAllergens = defineTerms({}, [
-  { name: 'Tree nuts', allergenIds: ['treenut'], aliases: 'treenut, fruits à coque, noix' },
+  {
+    name: 'Tree nuts',
+    allergenIds: ['treenut'],
+    aliases: 'treenut, tree nut butter, fruits à coque, noix',
+  },
   {
     name: 'Nuts',
     allergenIds: ['peanut', 'treenut'],
@@ -60,14 +66,16 @@ const otherAllergens = defineTerms({}, [
     name: 'Peanut',
     allergenIds: ['peanut'],
     foodId: 'peanut-butter',
-    aliases: `peanut butter, peanut flour, peanut milk, groundnut, monkey nut, beer nut, goober,
+    aliases: `peanut butter, peanut flour, peanut milk, beurre de cacahuète, beurre d’arachide,
+      crema de cacahuate, mantequilla de maní, groundnut, monkey nut, beer nut, goober,
       arachis, arachide, d’arachide, cacahuète, cacahuate, erdnuss, erdnüsse, bamba`,
   },
   {
     name: 'Sesame',
     allergenIds: ['sesame'],
     foodId: 'tahini',
-    aliases: `sesame butter, sesame flour, tahini, tahina, tahin, tehina, benne, benniseed, gingelly,
+    aliases: `sesame butter, sesame flour, pasta de ajonjolí,
+      tahini, tahina, tahin, tehina, benne, benniseed, gingelly,
       til, simsim, sesamum, sesamo, sesam, gomasio, gomashio`,
   },
   {
@@ -85,6 +93,7 @@ const soyTerms = defineTerms({ allergenIds: ['soy'] }, [
     aliases: `soya, soja, soia, soybean, soyabean, soy bean, soya bean, soymilk, soy nut, soynut,
       soy nut butter, glycine max, okara, yuba, kinako, doenjang, tvp,
       textured vegetable protein,
+      lait de soja, leche de soya, yaourt au soja,
       ${combinePhrases('soy, soya, soybean, soya bean', 'milk, cream, butter, yogurt, yoghurt, flour')}`,
   },
   { name: 'Tofu', foodId: 'tofu', aliases: 'bean curd, soybean curd, soya bean curd' },
@@ -107,7 +116,7 @@ const harmlessTerms = defineTerms({}, [
     aliases: 'coconutmilk, coconut cream, cream of coconut, lait de coco, leche de coco',
   },
   { name: 'Nutmeg', foodId: 'nutmeg', aliases: 'nut meg, noix de muscade, mace' },
-  { name: 'Water chestnut', foodId: 'water-chestnut' },
+  { name: 'Water chestnut', foodId: 'water-chestnut', aliases: 'châtaigne d’eau' },
   { name: 'Tiger nut', aliases: 'tigernut, chufa, tiger nut flour, tigernut flour' },
   {
     name: 'Sunflower',

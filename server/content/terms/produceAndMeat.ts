@@ -40,7 +40,7 @@ const legumes = defineTerms({}, [
   {
     name: 'Peas',
     foodId: 'peas',
-    aliases: 'pea flour, pea milk, sugar snap, snap pea, marrowfat',
+    aliases: 'pea flour, pea milk, pea protein milk, sugar snap, snap pea, marrowfat',
   },
   {
     name: 'Chickpeas',
@@ -70,7 +70,11 @@ const legumes = defineTerms({}, [
     aliases: `fava, faba, faba bean, broad bean, ${combinePhrases('fava, faba, broad', 'bean flour')}`,
   },
   { name: 'Adzuki beans', foodId: 'adzuki-beans', aliases: 'adzuki, azuki, aduki' },
-  { name: 'Black-eyed peas', foodId: 'black-eyed-peas', aliases: 'black-eyed bean, cowpea' },
+  {
+    name: 'Black-eyed peas',
+    foodId: 'black-eyed-peas',
+    aliases: 'black-eyed bean, cowpea, honey bean',
+  },
   {
     name: 'Urad dal',
     foodId: 'urad-dal',
@@ -97,7 +101,7 @@ const otherProduce = defineTerms({}, [
   { name: 'Arugula', foodId: 'arugula', aliases: 'rocket' },
   { name: 'Dragon fruit', foodId: 'dragon-fruit', aliases: 'pitaya' },
   { name: 'Cranberry', foodId: 'cranberry' },
-  { name: 'Custard apple', foodId: 'custard-apple' },
+  { name: 'Custard apple', foodId: 'custard-apple', aliases: 'sugar apple' },
   { name: 'Jackfruit', foodId: 'jackfruit' },
   { name: 'Jicama', foodId: 'jicama' },
   { name: 'Kohlrabi', foodId: 'kohlrabi' },

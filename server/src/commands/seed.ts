@@ -1,5 +1,5 @@
 import { starterLibrary } from '../../content/index.js';
-import { seedContent, type SkippedItem } from '../content/seed.js';
+import { seedContent, type ItemIssue, type SkippedItem } from '../content/seed.js';
 import { assertMigrated } from '../db/migrationStatus.js';
 import { runCommand } from './runCommand.js';
 
@@ -11,6 +11,10 @@ function formatUnpublishedRecipe(id: string): string {
   return `Made /admin/recipes/${id} a draft, because it breaks a publishing rule`;
 }
 
+function formatItemIssue({ type, id, path, message }: ItemIssue): string {
+  return `Ask an editor to correct ${path} of /admin/${type}/${id}, which stays published: ${message}`;
+}
+
 await runCommand(async (pool) => {
   await assertMigrated(pool);
   const result = await seedContent(pool, starterLibrary, new Date());
@@ -18,5 +22,6 @@ await runCommand(async (pool) => {
     `Starter items added: ${result.addedCount}. Updated: ${result.updatedCount}.`,
     ...result.skippedItems.map(formatSkippedItem),
     ...result.unpublishedRecipeIds.map(formatUnpublishedRecipe),
+    ...result.itemIssues.map(formatItemIssue),
   ].join('\n');
 });

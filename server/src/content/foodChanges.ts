@@ -1,79 +1,96 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Queryable } from '../db/pool.js';
 import { computeRecipeFields, listFoodIds } from './computedFields.js';
-import type { Authorship, ContentItem, ContentStatus, StoredItem } from './contentTypes.js';
-import { formatAllergens, formatNounCount } from './labels.js';
-import { findRecipeIssues } from './publishingRules.js';
+import type { Authorship, StoredItem } from './contentTypes.js';
+import { formatAllergens } from './labels.js';
 import {
   clearRecipeReviews,
-  findItem,
+  listItems,
   listRecipesWithFood,
   storeItems,
   updateComputedFields,
 } from './queries.js';
-import { loadRecipeFoods, type RecipeFoods } from './recipeFoods.js';
-import type { SaveEffect } from './saveEffects.js';
+import { isHazardousRecipe } from './rules/recipeRules.js';
+import {
+  listDerivedFoods,
+  replaceFoods,
+  type LibraryFood,
+  type RuleContext,
+  type RuleItem,
+} from './rules/ruleContext.js';
 import type { FoodInput } from './schemas.js';
+import { isDietWithin } from './vocabulary.js';
 
 interface RecipeAssessment {
   recipes: StoredItem<'recipes'>[];
-  /** The published ones that break a publishing rule, given `foods`. */
+  /** The published ones that would mislead parents, given `context`. */
   invalidatedRecipes: StoredItem<'recipes'>[];
-  foods: RecipeFoods;
+  context: RuleContext;
 }
 
-/** A food's pending save, with the recipes that use it and their foods as they will be. */
-interface FoodChange extends RecipeAssessment {
+interface FoodVersions {
   food: FoodInput;
-  status: ContentStatus;
   /** Undefined for a food that is new or was incomplete. */
   previousFood: FoodInput | undefined;
 }
 
+/** A food's pending save, with the recipes that it reaches and the library as it will be. */
+export interface FoodChange extends RecipeAssessment {
+  food: LibraryFood;
+  previousFood: LibraryFood | undefined;
+  /** The foods made from it that must take on an allergen or its diet, with their new data. */
+  derivedChanges: { stored: StoredItem<'foods'>; data: FoodInput }[];
+}
+
 export function assessRecipes(
   recipes: StoredItem<'recipes'>[],
-  foods: RecipeFoods,
+  context: RuleContext,
 ): RecipeAssessment {
-  const invalidatedRecipes = recipes
-    .filter((recipe) => recipe.status === 'published')
-    .filter((recipe) => findRecipeIssues(recipe.data, foods.published).length > 0);
-  return { recipes, invalidatedRecipes, foods };
+  const invalidatedRecipes = recipes.filter(
+    ({ status, data }) => status === 'published' && isHazardousRecipe(context, data),
+  );
+  return { recipes, invalidatedRecipes, context };
+}
+
+function inheritLimits(food: FoodInput, source: FoodInput): FoodInput {
+  return {
+    ...food,
+    allergenIds: [...new Set([...food.allergenIds, ...source.allergenIds])],
+    diet: isDietWithin(source.diet, food.diet) ? food.diet : source.diet,
+  };
 }
 
 export async function assessFoodChange(
   client: Queryable,
-  { data: food, status }: Pick<ContentItem<'foods'>, 'data' | 'status'>,
+  previousContext: RuleContext,
+  { data, status }: RuleItem<'foods'>,
 ): Promise<FoodChange> {
-  const recipes = await listRecipesWithFood(client, food.id);
-  const recipeInputs = recipes.map((recipe) => recipe.data);
-  const foods = await loadRecipeFoods(client, recipeInputs);
-  foods.all.set(food.id, food);
-  if (status === 'published') foods.published.set(food.id, food);
-  else foods.published.delete(food.id);
-
-  const previousFood = (await findItem(client, 'foods', food.id))?.data;
-  return { food, status, previousFood, ...assessRecipes(recipes, foods) };
-}
-
-export function listFoodEffects({ status, invalidatedRecipes }: FoodChange): SaveEffect[] {
-  if (invalidatedRecipes.length === 0) return [];
-  const reason =
-    status === 'archived'
-      ? 'A published recipe can’t use an archived food.'
-      : 'The food’s new minimum age is past their stage.';
-  return [
-    {
-      description: `${reason} If you continue, these recipes leave parents’ phones and wait in your drafts.`,
-      actionLabel: `unpublish ${formatNounCount(invalidatedRecipes.length, 'recipe')}`,
-      items: invalidatedRecipes,
-    },
+  const food = { ...data, status };
+  const derivedIds = listDerivedFoods(previousContext, food.id).map(({ id }) => id);
+  const derivedChanges = (await listItems(client, 'foods', derivedIds))
+    .map((stored) => ({ stored, data: inheritLimits(stored.data, food) }))
+    .filter((change) => !isDeepStrictEqual(change.stored.data, change.data));
+  const changedFoods = [
+    food,
+    ...derivedChanges.map((change) => ({ ...change.data, status: change.stored.status })),
   ];
+
+  const recipesById = new Map<string, StoredItem<'recipes'>>();
+  for (const { id } of changedFoods) {
+    for (const recipe of await listRecipesWithFood(client, id)) recipesById.set(recipe.id, recipe);
+  }
+  return {
+    food,
+    previousFood: previousContext.foods.get(food.id),
+    derivedChanges,
+    ...assessRecipes([...recipesById.values()], replaceFoods(previousContext, changedFoods)),
+  };
 }
 
 /** Turns the invalidated recipes into drafts, and recomputes the fields of every recipe. */
 export async function updateAffectedRecipes(
   client: Queryable,
-  { recipes, invalidatedRecipes, foods }: RecipeAssessment,
+  { recipes, invalidatedRecipes, context }: RecipeAssessment,
   authorship: Authorship,
 ): Promise<void> {
   await storeItems(
@@ -83,10 +100,10 @@ export async function updateAffectedRecipes(
   );
   // A draft that links an incomplete food is recomputed by the save that completes the food.
   const computableRecipes = recipes.filter(({ data }) =>
-    listFoodIds(data).every((foodId) => foods.all.has(foodId)),
+    listFoodIds(data).every((foodId) => context.foods.has(foodId)),
   );
   for (const recipe of computableRecipes) {
-    const computedFields = computeRecipeFields(recipe.data, foods.all);
+    const computedFields = computeRecipeFields(recipe.data, context.foods);
     if (!isDeepStrictEqual(computedFields, recipe.computedFields)) {
       await updateComputedFields(client, recipe.id, computedFields);
     }
@@ -96,7 +113,7 @@ export async function updateAffectedRecipes(
 /** Sends a food's recipes back to review if its allergens changed. */
 export async function propagateAllergenChange(
   client: Queryable,
-  { food, previousFood }: Pick<FoodChange, 'food' | 'previousFood'>,
+  { food, previousFood }: FoodVersions,
   authorship: Authorship,
 ): Promise<void> {
   const previousIds = previousFood && new Set(previousFood.allergenIds);
@@ -114,4 +131,12 @@ export async function applyFoodChange(
 ): Promise<void> {
   await updateAffectedRecipes(client, change, authorship);
   await propagateAllergenChange(client, change, authorship);
+  for (const { stored, data } of change.derivedChanges) {
+    await storeItems(
+      client,
+      [{ ...stored, ...authorship, data, isEdited: true, review: null }],
+      `It is made from ${change.food.name}, which changed.`,
+    );
+    await propagateAllergenChange(client, { food: data, previousFood: stored.data }, authorship);
+  }
 }

@@ -1,20 +1,22 @@
 import type { Queryable } from '../db/pool.js';
 import { hasChangedAdvice, listChangedFields } from './changedFields.js';
-import { computeRecipeFields, type RecipeComputedFields } from './computedFields.js';
+import { computeRecipeFields } from './computedFields.js';
 import type {
+  ContentInputs,
   ContentItem,
   ContentType,
   EditableItem,
   IncompleteItem,
   ReviewState,
 } from './contentTypes.js';
-import { applyFoodChange, assessFoodChange, listFoodEffects } from './foodChanges.js';
-import { findItemIssues } from './itemChecks.js';
-import type { FieldIssue } from './publishingRules.js';
+import { applyFoodChange, assessFoodChange } from './foodChanges.js';
+import { listFoodEffects } from './foodEffects.js';
 import { changeItemId, storeItems } from './queries.js';
-import { loadRecipeFoods } from './recipeFoods.js';
+import type { FieldIssue } from './rules/issues.js';
+import { findItemIssues } from './rules/itemRules.js';
+import { loadRuleContext, type RuleContext } from './rules/ruleContext.js';
 import { computeEffectsDigest, type SaveEffect } from './saveEffects.js';
-import type { FoodInput, RecipeInput } from './schemas.js';
+import { listTermEffects } from './termEffects.js';
 
 /** `resolve` closes a reviewer's change request. */
 export const REVIEW_ACTIONS = ['review', 'unreview', 'resolve'] as const;
@@ -43,12 +45,11 @@ export function canBeUnpublished(type: ContentType): boolean {
   return type !== 'foods' && type !== 'allergens';
 }
 
-function isFoodChange(change: ItemChange): change is ItemChange & { data: FoodInput } {
-  return change.type === 'foods';
-}
-
-function isRecipeChange(change: ItemChange): change is ItemChange & { data: RecipeInput } {
-  return change.type === 'recipes';
+function isChangeOf<Type extends ContentType>(
+  type: Type,
+  change: ItemChange,
+): change is ItemChange & { data: ContentInputs[Type] } {
+  return change.type === type;
 }
 
 function isEditedAfter({ stored, data }: ItemChange): boolean {
@@ -69,20 +70,11 @@ function resolveReviewState(change: ItemChange): ReviewState {
   };
 }
 
-async function resolveComputedFields(
-  client: Queryable,
-  change: ItemChange,
-): Promise<RecipeComputedFields | null> {
-  if (!isRecipeChange(change)) return null;
-  const foods = await loadRecipeFoods(client, [change.data]);
-  return computeRecipeFields(change.data, foods.all);
-}
-
-async function findChangeIssues(client: Queryable, change: ItemChange): Promise<FieldIssue[]> {
+function findChangeIssues(context: RuleContext, change: ItemChange): FieldIssue[] {
   const { type, status, stored } = change;
   const isUnpublishing = status === 'draft' && stored !== null && stored.status !== 'draft';
   if (isUnpublishing && !canBeUnpublished(type)) return [UNPUBLISH_ISSUE];
-  return findItemIssues(client, change);
+  return findItemIssues(context, change);
 }
 
 /**
@@ -91,11 +83,17 @@ async function findChangeIssues(client: Queryable, change: ItemChange): Promise<
  */
 export async function saveItem(client: Queryable, change: ItemChange): Promise<SaveResult> {
   const { type, data, status, stored, note, updatedAt, updatedBy } = change;
-  const issues = await findChangeIssues(client, change);
+  const context = await loadRuleContext(client);
+  const issues = findChangeIssues(context, change);
   if (issues.length > 0) return { outcome: 'invalid', issues };
 
-  const foodChange = isFoodChange(change) ? await assessFoodChange(client, change) : null;
-  const effects = foodChange ? listFoodEffects(foodChange) : [];
+  const foodChange = isChangeOf('foods', change)
+    ? await assessFoodChange(client, context, change)
+    : null;
+  const effects = [
+    ...(foodChange ? listFoodEffects(foodChange) : []),
+    ...(isChangeOf('terms', change) ? listTermEffects(context, change) : []),
+  ];
   if (effects.length > 0 && computeEffectsDigest(effects) !== change.confirmedDigest) {
     return { outcome: 'unconfirmed', effects };
   }
@@ -110,7 +108,9 @@ export async function saveItem(client: Queryable, change: ItemChange): Promise<S
     updatedBy,
     isComplete: true,
     isEdited: isEditedAfter(change),
-    computedFields: await resolveComputedFields(client, change),
+    computedFields: isChangeOf('recipes', change)
+      ? computeRecipeFields(change.data, context.foods)
+      : null,
     ...resolveReviewState(change),
   };
   await storeItems(client, [item], note);

@@ -24,7 +24,7 @@ export const slugSchema = z
 export const colorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
 export const conditionCodeSchema = z
   .string()
-  .regex(/^[A-Z]\d{2}(\.\d{1,4})?$/, 'Enter an ICD-10-CM code, such as Z91.010.');
+  .regex(/^[A-Z]\d[0-9A-Z](\.[0-9A-Z]{1,4})?$/, 'Enter an ICD-10-CM code, such as Z91.010.');
 
 export const MAX_FOOD_LINK_COUNT = 8;
 

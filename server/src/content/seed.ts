@@ -9,12 +9,16 @@ import {
   type ContentItem,
   type ContentLibrary,
   type ContentType,
+  type ItemKey,
   type StoredItem,
 } from './contentTypes.js';
 import { releaseUnusedRevision, withContentRevision } from './counter.js';
 import { assessRecipes, propagateAllergenChange, updateAffectedRecipes } from './foodChanges.js';
 import { listItems, listItemsWithoutDefaults, storeItems } from './queries.js';
 import { loadRecipeFoods } from './recipeFoods.js';
+import type { FieldIssue } from './rules/issues.js';
+import { findItemIssues } from './rules/itemRules.js';
+import { loadRuleContext, type RuleContext } from './rules/ruleContext.js';
 import { buildStarterItem, mergeStarterItem } from './starterItems.js';
 
 /** Recipes come after the foods that their computed fields derive from. */
@@ -35,13 +39,17 @@ export interface SkippedItem {
   fields: string[];
 }
 
+export type ItemIssue = ItemKey & FieldIssue;
+
 export interface SeedResult {
   addedCount: number;
   updatedCount: number;
   /** The starter items that keep an editor's version. */
   skippedItems: SkippedItem[];
-  /** The recipes that became drafts because they break a publishing rule. */
+  /** The recipes that became drafts because their allergens or age would mislead parents. */
   unpublishedRecipeIds: string[];
+  /** The publishing rules that editors' items break. These items stay published. */
+  itemIssues: ItemIssue[];
 }
 
 interface SeedPlan {
@@ -89,7 +97,7 @@ async function addComputedFields(client: Queryable, items: ContentItem[]): Promi
   const foods = await loadRecipeFoods(client, recipeInputs);
   return items.map((item) =>
     isStarterRecipe(item)
-      ? { ...item, computedFields: computeRecipeFields(item.data, foods.all) }
+      ? { ...item, computedFields: computeRecipeFields(item.data, foods) }
       : item,
   );
 }
@@ -98,13 +106,27 @@ async function addComputedFields(client: Queryable, items: ContentItem[]): Promi
  * Applies the stored foods to every recipe, editors' own included. Returns the ids of those that
  * became drafts.
  */
-async function revalidateRecipes(client: Queryable, authorship: Authorship): Promise<string[]> {
-  const recipes = await listItems(client, 'recipes');
-  const recipeInputs = recipes.map((recipe) => recipe.data);
-  const foods = await loadRecipeFoods(client, recipeInputs);
-  const assessment = assessRecipes(recipes, foods);
+async function revalidateRecipes(
+  client: Queryable,
+  context: RuleContext,
+  authorship: Authorship,
+): Promise<string[]> {
+  const assessment = assessRecipes(await listItems(client, 'recipes'), context);
   await updateAffectedRecipes(client, assessment, authorship);
   return assessment.invalidatedRecipes.map(({ id }) => id);
+}
+
+async function findEditedItemIssues(client: Queryable, context: RuleContext): Promise<ItemIssue[]> {
+  const issues: ItemIssue[] = [];
+  for (const type of SEEDING_ORDER) {
+    for (const item of await listItems(client, type)) {
+      if (!item.isEdited || item.status !== 'published') continue;
+      issues.push(
+        ...findItemIssues(context, item).map((issue) => ({ type, id: item.id, ...issue })),
+      );
+    }
+  }
+  return issues;
 }
 
 async function propagateAllergenChanges(
@@ -136,11 +158,13 @@ async function applyLibrary(
     plans.push(plan);
   }
   await propagateAllergenChanges(client, previousFoods, authorship);
+  const context = await loadRuleContext(client);
   return {
     addedCount: plans.flatMap((plan) => plan.addedItems).length,
     updatedCount: plans.flatMap((plan) => plan.updatedItems).length,
     skippedItems: plans.flatMap((plan) => plan.skippedItems),
-    unpublishedRecipeIds: await revalidateRecipes(client, authorship),
+    unpublishedRecipeIds: await revalidateRecipes(client, context, authorship),
+    itemIssues: await findEditedItemIssues(client, context),
   };
 }
 

@@ -55,3 +55,8 @@ export type Aisle = z.infer<typeof aisleSchema>;
 export type ReviewerRole = z.infer<typeof reviewerRoleSchema>;
 export type ArticleTopic = z.infer<typeof articleTopicSchema>;
 export type Stage = z.infer<typeof stageSchema>;
+
+/** Returns whether `limit` permits a food whose most restrictive diet is `diet`. */
+export function isDietWithin(diet: Diet, limit: Diet): boolean {
+  return dietSchema.options.indexOf(diet) <= dietSchema.options.indexOf(limit);
+}

@@ -43,7 +43,11 @@ describe('correcting a food’s allergens', () => {
   it('survives the save of a recipe form that was opened earlier', async () => {
     const { food, recipe } = await publishFoodWithRecipe();
     const recipePage = await editor.open(`/admin/recipes/${recipe.id}`);
-    await editor.edit(`/admin/foods/${food.id}`, { allergenIds: 'soy', intent: 'save' });
+    const page = await editor.edit(`/admin/foods/${food.id}`, {
+      allergenIds: 'soy',
+      intent: 'save',
+    });
+    await editor.pressButton(page, 'Continue and remove Wheat');
 
     await editor.submit(recipePage, { title: 'Renamed', intent: 'save' });
 

@@ -120,7 +120,11 @@ describe('publishing', () => {
       },
       'Ingredient 1 › Linked food: Link “Oats” to a food, so that its allergens are counted. Only water needs no link.',
     ],
-    ['foods', { name: 'pear' }, 'Name: Pear is already in the catalog.'],
+    [
+      'foods',
+      { name: 'pear' },
+      'Name: Pear is already in the catalog under this name. Edit that food, or choose another name.',
+    ],
     ['health', { id: 'Z91.012' }, 'Condition code: Another item already has this code.'],
   ])('rejects %s with %o, naming the field', async (type, changes, expectedError) => {
     const page = await createItem(type, { ...changes, intent: 'publish' });

@@ -40,7 +40,8 @@ it('sends an editor’s new term to phones', async () => {
 it('removes an archived term from phones', async () => {
   const { cursor } = await pullContent(parent, 'terms');
 
-  await editor.edit('/admin/terms/whey', { intent: 'archive' });
+  const page = await editor.edit('/admin/terms/whey', { intent: 'archive' });
+  await editor.pressButton(page, 'Continue and drop');
 
   expect((await pullContent(parent, 'terms', cursor)).removedIds).toEqual(['whey']);
 });

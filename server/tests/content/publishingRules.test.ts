@@ -1,10 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { computeRecipeFields } from '../../src/content/computedFields.js';
-import {
-  findArticleIssues,
-  findFoodIssues,
-  findRecipeIssues,
-} from '../../src/content/publishingRules.js';
+import { findArticleIssues } from '../../src/content/rules/adviceRules.js';
+import { findFoodIssues } from '../../src/content/rules/foodRules.js';
+import { findRecipeIssues } from '../../src/content/rules/recipeRules.js';
+import { buildRuleContext } from '../../src/content/rules/ruleContext.js';
 import type { RecipeInput } from '../../src/content/schemas.js';
 import {
   buildArticle,
@@ -19,6 +18,12 @@ const honey = buildHoney({ id: 'honey', diet: 'vegetarian' });
 const cod = buildFood({ id: 'cod', allergenIds: ['fish'], diet: 'pescatarian' });
 const noodles = buildFood({ id: 'noodles', allergenIds: ['wheat', 'egg'], diet: 'vegetarian' });
 const foodsById = new Map([oats, honey, cod, noodles].map((food) => [food.id, food]));
+const context = buildRuleContext({
+  foods: new Map([...foodsById].map(([id, food]) => [id, { ...food, status: 'published' }])),
+  terms: [],
+  allergens: [],
+  publishedConditionCodes: [],
+});
 
 function buildRecipeWithUnlinkedIngredient(name: string): RecipeInput {
   const recipe = buildRecipe([oats]);
@@ -28,20 +33,20 @@ function buildRecipeWithUnlinkedIngredient(name: string): RecipeInput {
 
 describe('findRecipeIssues', () => {
   it.each(['Water', 'Warm water', 'water, to thin'])('accepts unlinked "%s"', (name) => {
-    expect(findRecipeIssues(buildRecipeWithUnlinkedIngredient(name), foodsById)).toEqual([]);
+    expect(findRecipeIssues(context, buildRecipeWithUnlinkedIngredient(name))).toEqual([]);
   });
 
   it.each(['Butter', 'Watermelon', 'Water chestnut', 'Coconut water', 'Water or milk'])(
     'rejects unlinked "%s"',
     (name) => {
-      const issues = findRecipeIssues(buildRecipeWithUnlinkedIngredient(name), foodsById);
+      const issues = findRecipeIssues(context, buildRecipeWithUnlinkedIngredient(name));
 
       expect(issues).toMatchObject([{ path: 'ingredients.1.foodId' }]);
     },
   );
 
   it('rejects honey in stage 2', () => {
-    expect(findRecipeIssues(buildRecipe([oats, honey]), foodsById)).toEqual([
+    expect(findRecipeIssues(context, buildRecipe([oats, honey]))).toEqual([
       {
         path: 'ingredients.1.foodId',
         message: 'Honey must wait until 12 months, so it can’t be in a stage 2 recipe.',
@@ -53,11 +58,11 @@ describe('findRecipeIssues', () => {
     const servingNoteByStage = { 1: null, 2: null, 3: null, 4: 'Offer a spoon.' };
     const recipe = buildRecipe([honey], { stage: 4, servingNoteByStage });
 
-    expect(findRecipeIssues(recipe, foodsById)).toEqual([]);
+    expect(findRecipeIssues(context, recipe)).toEqual([]);
   });
 
   it('rejects a linked food that is not published', () => {
-    const issues = findRecipeIssues(buildRecipe([buildFood()]), foodsById);
+    const issues = findRecipeIssues(context, buildRecipe([buildFood()]));
 
     expect(issues).toMatchObject([{ path: 'ingredients.0.foodId' }]);
   });
@@ -65,7 +70,7 @@ describe('findRecipeIssues', () => {
   it('requires serving notes for exactly the stages from the earliest one', () => {
     const servingNoteByStage = { 1: 'Blend it.', 2: 'Mash it.', 3: null, 4: 'Chop it.' };
 
-    expect(findRecipeIssues(buildRecipe([oats], { servingNoteByStage }), foodsById)).toMatchObject([
+    expect(findRecipeIssues(context, buildRecipe([oats], { servingNoteByStage }))).toMatchObject([
       { path: 'servingNoteByStage.1' },
       { path: 'servingNoteByStage.3' },
     ]);
@@ -74,21 +79,24 @@ describe('findRecipeIssues', () => {
   it('rejects a featured food that is not an ingredient', () => {
     const recipe = buildRecipe([oats], { featuredFoodIds: ['oats', 'cod'] });
 
-    expect(findRecipeIssues(recipe, foodsById)).toMatchObject([{ path: 'featuredFoodIds.1' }]);
+    expect(findRecipeIssues(context, recipe)).toMatchObject([{ path: 'featuredFoodIds.1' }]);
   });
 });
 
 describe('findFoodIssues', () => {
   it('requires a reason for a minimum age over 6 months', () => {
-    const issues = findFoodIssues(buildHoney({ minAgeReason: null }));
+    const issues = findFoodIssues(context, {
+      data: buildHoney({ id: 'honey', minAgeReason: null }),
+      status: 'published',
+    });
 
     expect(issues).toMatchObject([{ path: 'minAgeReason' }]);
   });
 
   it('requires servings for exactly the stages from the minimum age', () => {
-    const food = buildHoney({ servingByStage: { 1: [], 2: [], 3: SERVINGS, 4: [] } });
+    const food = buildHoney({ id: 'honey', servingByStage: { 1: [], 2: [], 3: SERVINGS, 4: [] } });
 
-    expect(findFoodIssues(food)).toMatchObject([
+    expect(findFoodIssues(context, { data: food, status: 'published' })).toMatchObject([
       { path: 'servingByStage.3' },
       { path: 'servingByStage.4' },
     ]);
@@ -97,9 +105,12 @@ describe('findFoodIssues', () => {
   it('rejects a texture twice in one stage', () => {
     const servingByStage = { 1: [], 2: [], 3: [], 4: [...SERVINGS, ...SERVINGS] };
 
-    expect(findFoodIssues(buildHoney({ servingByStage }))).toEqual([
-      { path: 'servingByStage.4', message: 'Use each texture only once in a stage.' },
-    ]);
+    expect(
+      findFoodIssues(context, {
+        data: buildHoney({ id: 'honey', servingByStage }),
+        status: 'published',
+      }),
+    ).toEqual([{ path: 'servingByStage.4', message: 'Use each texture only once in a stage.' }]);
   });
 });
 

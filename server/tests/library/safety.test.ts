@@ -124,10 +124,11 @@ it.each(listStarterFoods('salmon cod haddock sole tilapia trout sardines atlanti
 );
 
 describe('starter recipes', () => {
-  it('use only foods that suit the first month of their stage, or 6 months in stage 1', () => {
+  it('use only foods and substitutes that suit the first month of their stage, or 6 months in stage 1', () => {
     const unsuitableRecipes = recipes.filter((recipe) => {
       const ageMonths = Math.max(STAGE_AGE_RANGES[recipe.stage].firstMonth, 6);
-      return listFoodIds(recipe).some((id) => getStarterFood(id).minAgeMonths > ageMonths);
+      const ingredients = [...recipe.ingredients, ...recipe.substitutions];
+      return listFoodIds({ ingredients }).some((id) => getStarterFood(id).minAgeMonths > ageMonths);
     });
 
     expect(unsuitableRecipes.map(({ id }) => id)).toEqual([]);

@@ -1,3 +1,4 @@
+import { FPIES_CONDITION_CODE, OTHER_FOOD_CONDITION_CODE } from '@shared/conditionCodes';
 import type { Allergen, AllergenId, SymptomId } from '@/lib/types';
 import { groupBy, removeDuplicates } from '@/utils/collections';
 import type { FoodSummary } from '@/domain/foods/catalog';
@@ -11,9 +12,6 @@ import {
 import { getReactionDelayMinutes } from './onset';
 import { readReaction, type ReactionRecord } from './reactionRecord';
 import { hasReaction } from './reactions';
-
-const OTHER_FOOD_CONDITION_CODE = 'Z91.018';
-const FPIES_CONDITION_CODE = 'K52.21';
 
 /** A link to Health Info. `conditionCode` is an internal key that is never shown. */
 export type HealthTopic = {

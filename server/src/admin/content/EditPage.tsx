@@ -1,5 +1,5 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import type { FieldIssue } from '../../content/publishingRules.js';
+import type { FieldIssue } from '../../content/rules/issues.js';
 import type { SaveEffect } from '../../content/saveEffects.js';
 import { Layout } from '../components/Layout.js';
 import { PageHeader } from '../components/PageHeader.js';

@@ -1,5 +1,5 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import type { FieldIssue } from '../../content/publishingRules.js';
+import type { FieldIssue } from '../../content/rules/issues.js';
 import { Banner } from '../components/Banner.js';
 import type { FormState } from './controls/controlProps.js';
 import {

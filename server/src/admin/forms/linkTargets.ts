@@ -1,5 +1,5 @@
 import type { ContentType } from '../../content/contentTypes.js';
-import type { FieldIssue } from '../../content/publishingRules.js';
+import type { FieldIssue } from '../../content/rules/issues.js';
 import type { ItemTitle } from '../../content/queries.js';
 import { normalizeName } from '../../names.js';
 import { listChildNodes, type Field, type FieldNode, type FormValues } from './fields.js';

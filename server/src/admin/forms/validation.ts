@@ -1,6 +1,6 @@
 import type { z } from '@hono/zod-openapi';
 import { formatCount } from '../../content/labels.js';
-import type { FieldIssue } from '../../content/publishingRules.js';
+import type { FieldIssue } from '../../content/rules/issues.js';
 
 export type Validation<Data> =
   { isValid: true; data: Data } | { isValid: false; issues: FieldIssue[] };

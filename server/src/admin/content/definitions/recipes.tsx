@@ -9,10 +9,15 @@ import { RecipePreview } from '../previews/RecipePreview.js';
 import { createRecipeFields } from './recipeFields.js';
 import { loadLinkTargets, STAGE_AND_ACCESS_FILTERS } from './sharedFields.js';
 
+/** An ingredient takes the place of a pictured food that has left the recipe. */
 function resolveFeaturedFoodIds(recipe: ItemDrafts['recipes']): string[] {
+  const ingredientIds = listFoodIds(recipe);
   const chosenIds = recipe.featuredFoodIds.filter((foodId) => foodId !== '');
-  if (chosenIds.length > 0) return chosenIds;
-  return listFoodIds(recipe).slice(0, RECIPE_LIST_LIMITS.featuredFoodIds);
+  if (chosenIds.length === 0) return ingredientIds.slice(0, RECIPE_LIST_LIMITS.featuredFoodIds);
+  const unusedIds = ingredientIds.filter((foodId) => !chosenIds.includes(foodId));
+  return chosenIds.flatMap((foodId) =>
+    ingredientIds.includes(foodId) ? foodId : (unusedIds.shift() ?? []),
+  );
 }
 
 export const recipeDefinition: ContentDefinition<'recipes'> = {
@@ -50,6 +55,6 @@ export const recipeDefinition: ContentDefinition<'recipes'> = {
     const recipe = { ...draft, featuredFoodIds: resolveFeaturedFoodIds(draft) };
     const ingredients = [...recipe.ingredients, ...recipe.substitutions];
     const foods = await loadRecipeFoods(client, [{ ingredients }]);
-    return <RecipePreview recipe={recipe} foodsById={foods.all} />;
+    return <RecipePreview recipe={recipe} foodsById={foods} />;
   },
 };

@@ -1,4 +1,4 @@
-import type { FieldIssue } from '../../../content/publishingRules.js';
+import type { FieldIssue } from '../../../content/rules/issues.js';
 import type { Field, FieldNode, FormValues } from '../fields.js';
 
 export interface FormState {

@@ -1,0 +1,87 @@
+import type { Queryable } from '../../db/pool.js';
+import { buildPhraseIndex, type PhraseEntry, type PhraseIndex } from '../../shared/phraseIndex.js';
+import type { ContentItem, ContentStatus, ContentType } from '../contentTypes.js';
+import { listItems } from '../queries.js';
+import type { AllergenInput, FoodInput } from '../schemas.js';
+import type { TermInput } from '../termSchema.js';
+import type { AllergenId, Diet } from '../vocabulary.js';
+
+export type RuleItem<Type extends ContentType> = Pick<ContentItem<Type>, 'data' | 'status'>;
+export type LibraryFood = FoodInput & { status: ContentStatus };
+export type TermEntry = PhraseEntry<AllergenId, Diet>;
+export type TermIndex = PhraseIndex<TermEntry>;
+
+interface RuleSources {
+  /** Every complete food, by id. */
+  foods: ReadonlyMap<string, LibraryFood>;
+  /** The published terms. */
+  terms: TermInput[];
+  allergens: AllergenInput[];
+  publishedConditionCodes: string[];
+}
+
+/** The rest of the library, as the publishing rules read it. */
+export interface RuleContext extends RuleSources {
+  /** The terms and foods, as phones index them for the label check. */
+  index: TermIndex;
+  /** The terms alone. A food's name is read with these too, since in `index` it means the food. */
+  termIndex: TermIndex;
+}
+
+export function buildRuleContext(sources: RuleSources): RuleContext {
+  const sentFoods = [...sources.foods.values()].filter(({ status }) => status !== 'draft');
+  return {
+    ...sources,
+    index: buildPhraseIndex(sources.terms, sentFoods),
+    termIndex: buildPhraseIndex(sources.terms, []),
+  };
+}
+
+async function listPublishedData<Type extends ContentType>(
+  client: Queryable,
+  type: Type,
+): Promise<ContentItem<Type>['data'][]> {
+  const items = await listItems(client, type);
+  return items.filter(({ status }) => status === 'published').map(({ data }) => data);
+}
+
+export async function loadRuleContext(client: Queryable): Promise<RuleContext> {
+  const foods = await listItems(client, 'foods');
+  return buildRuleContext({
+    foods: new Map(foods.map(({ data, status }) => [data.id, { ...data, status }])),
+    terms: await listPublishedData(client, 'terms'),
+    allergens: await listPublishedData(client, 'allergens'),
+    publishedConditionCodes: (await listPublishedData(client, 'health')).map(({ id }) => id),
+  });
+}
+
+/** Returns the context as it will be once `foods` are stored. */
+export function replaceFoods(context: RuleContext, foods: LibraryFood[]): RuleContext {
+  const entries = foods.map((food) => [food.id, food] as const);
+  return buildRuleContext({ ...context, foods: new Map([...context.foods, ...entries]) });
+}
+
+/** Omits an id that no complete food has. */
+export function listFoods(context: RuleContext, foodIds: (string | null)[]): LibraryFood[] {
+  return foodIds.flatMap((foodId) => context.foods.get(foodId ?? '') ?? []);
+}
+
+/** Returns `foods` and all that they are made from, at any depth. */
+export function listWithSources(context: RuleContext, foods: FoodInput[]): FoodInput[] {
+  const foodsById = new Map(foods.map((food) => [food.id, food]));
+  // The iterator also visits the entries that the loop adds.
+  for (const { sourceFoodIds } of foodsById.values()) {
+    for (const source of listFoods(context, sourceFoodIds)) {
+      if (!foodsById.has(source.id)) foodsById.set(source.id, source);
+    }
+  }
+  return [...foodsById.values()];
+}
+
+/** Returns the foods that are made from the food `foodId`, at any depth. */
+export function listDerivedFoods(context: RuleContext, foodId: string): LibraryFood[] {
+  return [...context.foods.values()].filter(
+    (food) =>
+      food.id !== foodId && listWithSources(context, [food]).some(({ id }) => id === foodId),
+  );
+}

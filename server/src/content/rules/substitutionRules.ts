@@ -1,0 +1,72 @@
+import { createTermReplacer } from '../../shared/substitutionTerms.js';
+import type { RecipeInput } from '../schemas.js';
+import { findIngredientIssues } from './ingredientRules.js';
+import { listIssues, prefixPaths, type FieldIssue } from './issues.js';
+import { findTextIssues, listRecipeTexts } from './recipeTexts.js';
+import type { RuleContext } from './ruleContext.js';
+
+type Substitution = RecipeInput['substitutions'][number];
+
+function checkReplacedFood(
+  recipe: RecipeInput,
+  { replacedFoodId, foodId }: Substitution,
+): string | null {
+  if (foodId === replacedFoodId) return 'A food can’t replace itself. Choose another.';
+  const rows = recipe.ingredients.filter((row) => row.foodId === replacedFoodId);
+  return rows.length === 1 ? null : 'Choose a food that exactly one ingredient is linked to.';
+}
+
+function checkReplacedTerm({ steps }: RecipeInput, { replacedTerm }: Substitution): string | null {
+  const removeTerm = createTermReplacer([{ replacedTerm, term: '' }]);
+  if (steps.some((step) => removeTerm(step) !== step)) return null;
+  return `No step says “${replacedTerm}”. Enter the words that the steps use for the replaced food.`;
+}
+
+/** Reads the recipe as the app shows it with `substitution`. */
+function findVariantIssues(
+  context: RuleContext,
+  recipe: RecipeInput,
+  substitution: Substitution,
+): FieldIssue[] {
+  const replaceTerm = createTermReplacer([substitution]);
+  const variant = {
+    title: replaceTerm(recipe.title),
+    ingredients: recipe.ingredients.map((row) =>
+      row.foodId === substitution.replacedFoodId ? substitution : row,
+    ),
+  };
+  const texts = [
+    {
+      path: 'extraStep',
+      label: 'the extra step',
+      text: substitution.extraStep ?? '',
+      stage: recipe.stage,
+    },
+    ...listRecipeTexts(recipe).map((field) => ({ ...field, text: replaceTerm(field.text) })),
+  ];
+  const [issue] = findTextIssues(context, variant, texts);
+  if (!issue) return [];
+  if (issue.path === 'extraStep') return [issue];
+  const label = texts.find(({ path }) => path === issue.path)?.label;
+  return listIssues('replacedTerm', `Check ${label} with this substitute. ${issue.message}`);
+}
+
+/** `checksVariants` is false while the recipe's own texts have an issue, which each variant repeats. */
+export function findSubstitutionIssues(
+  context: RuleContext,
+  recipe: RecipeInput,
+  { checksVariants }: { checksVariants: boolean },
+): FieldIssue[] {
+  return recipe.substitutions.flatMap((substitution, index) => {
+    const rowIssues = [
+      ...listIssues('replacedFoodId', checkReplacedFood(recipe, substitution)),
+      ...findIngredientIssues(context, substitution, recipe.stage),
+      ...listIssues('replacedTerm', checkReplacedTerm(recipe, substitution)),
+    ];
+    const issues =
+      rowIssues.length === 0 && checksVariants
+        ? findVariantIssues(context, recipe, substitution)
+        : rowIssues;
+    return prefixPaths(`substitutions.${index}`, issues);
+  });
+}
