@@ -57,10 +57,10 @@ export function HouseholdNoticeCard({ notice }: HouseholdNoticeCardProps): React
   return (
     <Notice {...noticeProps}>
       <Button
-        variant="tinted"
+        variant="link"
         label="Got it"
         accessibilityLabel={`Got it: ${noticeProps.title}`}
-        className="mt-1.5 self-start"
+        className="self-start"
         onPress={() => dismissNotice.run(notice.id)}
       />
     </Notice>

@@ -1,8 +1,9 @@
 import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
+import { Illustration } from '@/components/illustrations/Illustration';
 import { Avatar } from '@/components/ui/display/Avatar';
+import { Banner } from '@/components/ui/feedback/Banner';
 import { ListRow } from '@/components/ui/layout/ListRow';
-import { PageIntro } from '@/components/ui/layout/PageIntro';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { ScreenContent } from '@/components/ui/layout/ScreenContent';
 import { toIsoDate } from '@/utils/dates';
@@ -29,11 +30,10 @@ export function InvitationView({ invitation }: InvitationViewProps): ReactElemen
   return (
     <>
       <ScreenContent ref={scrollRef} className="gap-4 pb-6">
-        <PageIntro
-          pictureId="party_popper"
-          tone="purple"
+        <Banner
+          picture={<Illustration id="party_popper" size={52} />}
           title="You’re invited"
-          message={`There’s a seat for you at the family table. This invitation is open until ${expiryDate}.`}
+          message={`There’s a seat for you at the family table, until ${expiryDate}.`}
         />
         <RowGroup>
           <ListRow
