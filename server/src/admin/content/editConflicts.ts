@@ -5,7 +5,7 @@ import { listFieldChanges, type FieldChange } from '../forms/fieldChanges.js';
 import type { Fields, FormValues } from '../forms/fields.js';
 import { getText } from '../forms/formValues.js';
 import { mergeEdits, type FieldConflict } from '../forms/mergeEdits.js';
-import { getVersionValues } from './itemForm.js';
+import { getVersionValues } from '../history/versions.js';
 
 export interface EditConflict {
   /** The submission, merged with `storedChanges`. */

@@ -7,8 +7,6 @@ import {
   type EditableItem,
   type ItemData,
 } from '../../content/contentTypes.js';
-import type { HistoryEntry } from '../../content/historyQueries.js';
-import { fillFromDefaults } from '../../content/missingFields.js';
 import { findEditableItem } from '../../content/queries.js';
 import type { Queryable } from '../../db/pool.js';
 import { textSchema, uuidSchema } from '../../http/schemas.js';
@@ -68,13 +66,6 @@ export function readNewItemId(values: FormValues): string {
 export function getInitialValues({ definition, stored, fields }: ItemForm): FormValues {
   const values = toFormValues(fields, stored?.data ?? definition.initialValues ?? {});
   return setBaseline(values, stored ?? { id: randomUUID(), version: 1, status: 'draft' });
-}
-
-export function getVersionValues(
-  fields: Fields,
-  { type, data }: Pick<HistoryEntry, 'type' | 'data'>,
-): FormValues {
-  return toFormValues(fields, fillFromDefaults(data, INPUT_SCHEMAS[type]));
 }
 
 export function parseDraft({ fields }: ItemForm, values: FormValues): ItemDrafts[ContentType] {

@@ -1,21 +1,11 @@
 import { HTTPException } from 'hono/http-exception';
-import type { EditableItem } from '../../content/contentTypes.js';
-import { findHistoryEntry, type HistoryEntry } from '../../content/historyQueries.js';
-import { fillFromStarter } from '../../content/missingFields.js';
+import { findHistoryEntry } from '../../content/historyQueries.js';
 import type { Queryable } from '../../db/pool.js';
-import type { Fields, FormValues } from '../forms/fields.js';
+import type { FormValues } from '../forms/fields.js';
 import { getText } from '../forms/formValues.js';
-import { getVersionValues, listBaselineEntries, type ItemForm } from './itemForm.js';
+import { getRestoredVersion, getVersionValues } from '../history/versions.js';
+import { listBaselineEntries, type ItemForm } from './itemForm.js';
 import type { Submission } from './submitItem.js';
-
-/** A field that did not exist at `entry` keeps its current value. */
-export function getRestoredValues(
-  fields: Fields,
-  entry: HistoryEntry,
-  current: EditableItem,
-): FormValues {
-  return getVersionValues(fields, { ...entry, data: fillFromStarter(entry.data, current.data) });
-}
 
 /** Turns a press of Restore into the save of a form that holds the earlier version. */
 export async function loadRestoreSubmission(
@@ -25,7 +15,7 @@ export async function loadRestoreSubmission(
 ): Promise<Submission> {
   const entry = stored && (await findHistoryEntry(client, stored, getText(request, 'restore')));
   if (!entry) throw new HTTPException(404);
-  const values = getRestoredValues(fields, entry, stored);
+  const values = getVersionValues(fields, getRestoredVersion(entry, stored));
   return {
     values: new URLSearchParams([...values, ...listBaselineEntries(request)]),
     intent: 'save',

@@ -9,14 +9,13 @@ import { PageHeader } from '../components/PageHeader.js';
 import { Pagination } from '../components/Pagination.js';
 import { Timestamp } from '../components/Timestamp.js';
 import { getItemPath } from '../content/definition.js';
-import { getVersionValues, setBaseline } from '../content/itemForm.js';
-import { getRestoredValues } from '../content/restoreVersion.js';
-import { listFieldChanges } from '../forms/fieldChanges.js';
+import { setBaseline } from '../content/itemForm.js';
 import type { Fields } from '../forms/fields.js';
 import { HiddenValues } from '../forms/HiddenValues.js';
 import type { Page } from '../paging.js';
 import { ChangeList } from './ChangeList.js';
 import { listHistoryEvents } from './historyEvents.js';
+import { getRestoredVersion, listVersionChanges } from './versions.js';
 
 export interface HistoryRow {
   entry: HistoryEntry;
@@ -29,8 +28,7 @@ interface ItemProps {
 }
 
 function RestoreForm({ item, fields, entry }: ItemProps & HistoryRow): JSX.Element | null {
-  const restoredValues = getRestoredValues(fields, entry, item);
-  const changes = listFieldChanges(fields, getVersionValues(fields, item), restoredValues);
+  const changes = listVersionChanges(fields, item, getRestoredVersion(entry, item));
   if (changes.length === 0) return null;
   const request = new URLSearchParams({ intent: 'save', restore: String(entry.version) });
   const body = (
@@ -57,8 +55,7 @@ function RestoreForm({ item, fields, entry }: ItemProps & HistoryRow): JSX.Eleme
 function Entry(props: ItemProps & HistoryRow): JSX.Element {
   const { item, fields, entry, previous } = props;
   const events = listHistoryEvents(entry, previous);
-  const previousValues = getVersionValues(fields, previous ?? entry);
-  const changes = listFieldChanges(fields, previousValues, getVersionValues(fields, entry));
+  const changes = previous ? listVersionChanges(fields, previous, entry) : [];
   const isUnchanged = changes.length === 0 && events.length === 0 && !entry.note;
   return (
     <li class="card history-entry">

@@ -4,10 +4,10 @@ import { listLaterNotes, type HistoryEntry } from '../../content/historyQueries.
 import type { Queryable } from '../../db/pool.js';
 import { Card } from '../components/Card.js';
 import { Timestamp } from '../components/Timestamp.js';
-import { getVersionValues } from '../content/itemForm.js';
-import { listFieldChanges, type FieldChange } from '../forms/fieldChanges.js';
+import type { FieldChange } from '../forms/fieldChanges.js';
 import type { Fields } from '../forms/fields.js';
 import { ChangeList } from '../history/ChangeList.js';
+import { listVersionChanges } from '../history/versions.js';
 
 /** What happened to an item after `entry`. */
 export interface LaterChanges {
@@ -21,8 +21,7 @@ export async function loadLaterChanges(
   entry: HistoryEntry,
   { item, fields }: { item: EditableItem; fields: Fields },
 ): Promise<LaterChanges> {
-  const earlierValues = getVersionValues(fields, entry);
-  const changes = listFieldChanges(fields, earlierValues, getVersionValues(fields, item));
+  const changes = listVersionChanges(fields, entry, item);
   return { entry, changes, notes: await listLaterNotes(client, entry) };
 }
 
