@@ -6,3 +6,10 @@ export function getDemoInstant(now: Date, dayIndex: number, hours: number, minut
   const dayOfMonth = now.getDate() - TODAY_INDEX + dayIndex;
   return new Date(now.getFullYear(), now.getMonth(), dayOfMonth, hours, minutes);
 }
+
+/** Returns the calendar date of a day of the demo history, in this process's time zone. */
+export function getDemoDate(now: Date, dayIndex: number): string {
+  const instant = getDemoInstant(now, dayIndex, 12);
+  const utcDate = new Date(Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate()));
+  return utcDate.toISOString().slice(0, 'YYYY-MM-DD'.length);
+}

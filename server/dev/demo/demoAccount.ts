@@ -6,6 +6,7 @@ import { babyResource } from '../../src/babies/resource.js';
 import { customFoodResource } from '../../src/customFoods/resource.js';
 import { addFavorite } from '../../src/favorites/queries.js';
 import { foodLogResource } from '../../src/foodLogs/resource.js';
+import { plannedMealResource } from '../../src/plannedMeals/resource.js';
 import { progressResource } from '../../src/progress/resource.js';
 import type { SyncedRecord } from '../../src/records/record.js';
 import type { SyncedResource } from '../../src/records/resource.js';
@@ -14,6 +15,7 @@ import { getDemoInstant, TODAY_INDEX } from './calendar.js';
 import { buildDemoBaby, buildDemoProgress } from './demoBaby.js';
 import { buildDemoDish } from './demoDish.js';
 import { buildDemoLogs } from './demoLogs.js';
+import { buildDemoPlan } from './demoPlan.js';
 
 const FAVORITE_RECIPE_ID = 'little-banana-pancakes';
 const QUESTION = 'She turns away from spinach every time. Should I keep offering it?';
@@ -51,7 +53,7 @@ async function insertAnsweredQuestion(
   );
 }
 
-/** Creates an account with a 9-month-old and three months of history that ends at `now`. */
+/** Creates an account with a 9-month-old, three months of history that ends at `now`, and a plan. */
 export async function createDemoAccountIfMissing(
   pool: Pool,
   email: string,
@@ -66,6 +68,7 @@ export async function createDemoAccountIfMissing(
   await pushNewRecords(pool, user, customFoodResource, [buildDemoDish(now)]);
   await pushNewRecords(pool, user, foodLogResource, buildDemoLogs(baby.id, now));
   await pushNewRecords(pool, user, progressResource, buildDemoProgress(baby.id, now));
+  await pushNewRecords(pool, user, plannedMealResource, buildDemoPlan(baby.id, now));
   await addFavorite(pool, user.id, FAVORITE_RECIPE_ID, now);
   await insertAnsweredQuestion(pool, user.id, baby.id, now);
   return updateUser(pool, user.id, { displayName: 'Camille' });
