@@ -4,7 +4,6 @@ const sharedColors = {
   emergency: '#B3261E',
   'on-emergency': '#FFFFFF',
   'hero-accent': '#7F2608',
-  'hero-progress': '#C2410C',
   'hero-surface': '#FFFFFFB8',
   'switch-thumb': '#FFFFFF',
   backdrop: '#05080AA6',

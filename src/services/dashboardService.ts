@@ -15,6 +15,7 @@ import { countFoodsByTab, type TrackerCounts } from '@/domain/tracker/tracker';
 import type { Article } from '@/lib/types';
 import { loadTimeline } from '@/services/allergenService';
 import { listContent } from '@/services/contentService';
+import { loadDayMenu, type DayMenu } from '@/services/dayMenuService';
 import { hasPremium } from '@/services/entitlementService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';
 import { loadRecipeListings } from '@/services/recipeService';
@@ -36,6 +37,8 @@ export type Dashboard = FeedingPrompts & {
   /** While any exist, the Dashboard reminds the parent to talk to the doctor. */
   pauses: Pauses;
   namesToLeaveOut: string[];
+  /** Null under 4 months. */
+  menu: DayMenu | null;
   dailyTip: DailyTip;
   articles: Article[];
   /** True until every type of content has been downloaded once. */
@@ -68,6 +71,7 @@ export async function getDashboard(
     counts: { tried, liked, toRetry },
     pauses: getPauses(profile, profile.allergenStatuses),
     namesToLeaveOut: listNamesToLeaveOut(profile),
+    menu: age.phase === 'not_ready' ? null : await loadDayMenu(session, profile, now),
     dailyTip: getDailyTip(tips ?? [], baby, today, isPremium),
     articles: listDashboardArticles(articles ?? [], age, today, isPremium),
     isContentMissing: !prompts || !tips || !articles,

@@ -1,15 +1,17 @@
 import { addDays } from 'date-fns/addDays';
 import { setMeal } from '@/domain/planning/mealEdits';
+import { listFoodServings } from '@/domain/planning/mealServings';
 import { clearPlan, fillOpenSlots, replanWeek, revertChanges } from '@/domain/planning/planEdits';
 import { createFoodsContent } from '@/domain/planning/plannedMeals';
 import { replaceMeals } from '@/domain/planning/replaceMeals';
+import type { Serving } from '@/lib/types';
 import { openMealDraft, saveMeal } from '@/services/mealService';
 import { getPlanOverview, savePlanSettings } from '@/services/planService';
 import { saveRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 import { TWIN } from '@tests/support/accountFixtures';
 import { acceptConfirmation } from '@tests/support/confirmations';
-import { BABY_ID, buildBaby, buildFoodLog, NOW, TODAY } from '@tests/support/factories';
+import { BABY_ID, buildBaby, buildFood, buildFoodLog, NOW, TODAY } from '@tests/support/factories';
 import { buildPlannedMeal } from '@tests/support/planRecords';
 import {
   applyEdit,
@@ -127,6 +129,26 @@ describe('planning', () => {
       preferences: { cookingDayCount: 2, mealCount: null },
     });
   });
+});
+
+it('suggests no serving with a new food on the day of an allergen step', async () => {
+  const allergenStep = { allergenId: 'egg' as const, foodId: 'egg', dayNumber: 1, amount: '¼ tsp' };
+  const servings: Serving[] = [
+    { texture: 'mashed', cut: 'mash', text: 'Mash with pear.', foodIds: ['pear'] },
+    { texture: 'mashed', cut: 'mash', text: 'Mash it.', foodIds: [] },
+  ];
+  const banana = buildFood({ servingByStage: { 1: [], 2: servings, 3: [], 4: [] } });
+  const meals = [buildPlannedMeal({ allergenStep }), buildPlannedMeal({ date: '2027-01-10' })];
+  const foods = [banana, buildFood({ id: 'pear' })];
+  const overview = await getPlanOverview(
+    await createPlanSession({ foods, plannedMeals: meals }),
+    BABY_ID,
+    NOW,
+  );
+
+  expect(
+    overview && meals.flatMap((meal) => listFoodServings(overview.context, meal)),
+  ).toMatchObject([{ serving: { text: 'Mash it.' } }, { serving: { text: 'Mash with pear.' } }]);
 });
 
 describe('logging a planned meal', () => {

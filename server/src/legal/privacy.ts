@@ -9,7 +9,7 @@ export const privacy: LegalDocument = {
       heading: 'What we store',
       paragraphs: [
         'About you: your email address, the name you choose to show, your daily tip setting, your favorite recipes, your questions and the addresses you invite.',
-        'About your babies: name, birth date, due date, feeding preferences, eczema and allergies, along with the foods, reactions, notes, allergen steps and doctor’s visits you record. Each log includes its time and your phone’s time zone offset.',
+        'About your babies: name, birth date, due date, feeding preferences, eczema and allergies, along with the foods, reactions, notes, allergen steps, meal plans and doctor’s visits you record. Each log includes its time and your phone’s time zone offset.',
         'Photos you add to a reaction, with the time you added them. Your phone makes each one smaller and removes its location and camera details before it is saved. Our editors never see them.',
         'The names and phone numbers you add for caregivers to call. Everyone in your household sees them. A removed number is hidden, and stays stored until the household is deleted.',
         'About a subscription: the store’s receipt, its transaction number and the date it ends. We never receive your payment details.',
@@ -42,7 +42,7 @@ export const privacy: LegalDocument = {
     {
       heading: 'Deleting your data',
       paragraphs: [
-        'Deleting a baby erases their details, logs, photos, allergen steps and doctor’s visits from our database. A single deleted log or visit is hidden, and stays stored until that baby is deleted. Foods you added stay with the household, and questions with the account that asked them.',
+        'Deleting a baby erases their details, logs, photos, allergen steps, meal plans and doctor’s visits from our database. A single deleted log or visit is hidden, and stays stored until that baby is deleted. Foods you added stay with the household, and questions with the account that asked them.',
         'Removing a photo or its reaction erases the photo from our database as soon as your phone syncs, and from your household’s other phones when they do. So that you can undo a deleted reaction, a phone keeps its photos hidden for 10 minutes, and erases them when the app is next open.',
         'If you leave a household or are removed from it, the logs and photos you added stay with it.',
         'Deleting your account erases it from our database right away, with your favorites and questions. Your household’s records are erased too, unless the household continues with another caregiver. In that case the logs and photos you added stay with it, no longer linked to you.',

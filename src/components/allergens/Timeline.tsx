@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AlreadyTriedButton } from '@/components/triedFoods/AlreadyTriedButton';
+import { useActiveBaby } from '@/contexts/BabiesContext';
+import { useAllergenDays } from '@/hooks/dashboard/useDashboard';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import type { AllergenTimeline } from '@/services/allergenService';
 import { TimelineRow } from './TimelineRow';
@@ -12,6 +14,7 @@ interface TimelineProps {
 
 export function Timeline({ timeline }: TimelineProps): ReactElement {
   const dateFormatter = useDateFormatter();
+  const allergenDays = useAllergenDays(useActiveBaby().id);
 
   return (
     <>
@@ -23,6 +26,7 @@ export function Timeline({ timeline }: TimelineProps): ReactElement {
           <TimelineRow
             key={entry.allergenId}
             entry={entry}
+            days={allergenDays.find(({ allergenId }) => allergenId === entry.allergenId)}
             isNextStep={entry === timeline.nextStep}
             dateFormatter={dateFormatter}
           />

@@ -3,10 +3,13 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/display/AppText';
 import { Card } from '@/components/ui/layout/Card';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
+import type { AllergenDays } from '@/domain/planning/allergenDays';
 import { openAllergenStep } from '@/lib/navigation';
 import type { AllergenState } from '@/lib/types';
 import type { DateFormatter } from '@/utils/formatDate';
 import { ALLERGEN_STATE_LABELS } from '@/utils/labels';
+import { AllergenDayDots } from './AllergenDayDots';
+import { formatAllergenDays } from './allergenDaysText';
 import { AllergenStateBadge } from './AllergenStateBadge';
 import { formatEntryStatus, formatLastOffer } from './allergenText';
 import { AllergenTile } from './AllergenTile';
@@ -26,13 +29,26 @@ function formatCaption(entry: TimelineEntry, status: string | null): string {
 
 interface TimelineRowProps {
   entry: TimelineEntry;
+  /** Present for an introduced allergen without a caution. */
+  days: AllergenDays | undefined;
   isNextStep: boolean;
   dateFormatter: DateFormatter;
 }
 
-export function TimelineRow({ entry, isNextStep, dateFormatter }: TimelineRowProps): ReactElement {
+export function TimelineRow({
+  entry,
+  days,
+  isNextStep,
+  dateFormatter,
+}: TimelineRowProps): ReactElement {
   const { allergen, state } = entry;
   const caption = formatCaption(entry, formatEntryStatus(entry, isNextStep, dateFormatter));
+  const labels = [
+    allergen.name,
+    ALLERGEN_STATE_LABELS[state],
+    caption,
+    days && formatAllergenDays(days),
+  ];
   const borderClass = state === 'in_progress' ? 'border-blue' : 'border-transparent';
 
   return (
@@ -42,7 +58,7 @@ export function TimelineRow({ entry, isNextStep, dateFormatter }: TimelineRowPro
       </View>
       <Card
         padding="none"
-        accessibilityLabel={`${allergen.name}, ${ALLERGEN_STATE_LABELS[state]}, ${caption}`}
+        accessibilityLabel={labels.filter(Boolean).join(', ')}
         onPress={() => openAllergenStep(allergen.id)}
         className={`flex-1 flex-row items-center gap-2.5 border-2 px-2.5 py-2 ${borderClass}`}
       >
@@ -52,9 +68,12 @@ export function TimelineRow({ entry, isNextStep, dateFormatter }: TimelineRowPro
             <AppText variant="item">{allergen.name}</AppText>
             <AllergenStateBadge state={state} />
           </View>
-          <AppText variant="caption" color="muted">
-            {caption}
-          </AppText>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pr-1">
+            <AppText variant="caption" color="muted" className="shrink">
+              {caption}
+            </AppText>
+            {days && <AllergenDayDots days={days} />}
+          </View>
         </View>
       </Card>
     </View>

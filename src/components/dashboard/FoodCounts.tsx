@@ -13,19 +13,19 @@ interface FoodCountsProps {
 
 export function FoodCounts({ counts }: FoodCountsProps): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="grow flex-row justify-around">
       {COUNTED_TABS.map((tab) => (
         <Pressable
           key={tab}
           role="button"
           aria-label={`${counts[tab]} ${TRACKER_TAB_LABELS[tab]}`}
           onPress={() => router.navigate({ pathname: '/foods', params: { tab } })}
-          className="min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-control bg-hero-surface px-1.5 active:opacity-70"
+          className="min-h-11 min-w-11 items-center justify-center rounded-control px-1.5 active:bg-hero-surface"
         >
           <AppText variant="section" color="on-primary">
             {counts[tab]}
           </AppText>
-          <AppText variant="caption" color="on-primary">
+          <AppText variant="small" color="on-primary">
             {TRACKER_TAB_LABELS[tab]}
           </AppText>
         </Pressable>

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { IconTile } from '@/components/ui/display/IconTile';
-import { ListRow } from '@/components/ui/layout/ListRow';
-import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { AppText } from '@/components/ui/display/AppText';
+import { Icon } from '@/components/ui/display/Icon';
+import { Card } from '@/components/ui/layout/Card';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { formatList } from '@/utils/formatText';
 
@@ -12,15 +12,20 @@ interface LeaveOutCardProps {
 
 export function LeaveOutCard({ names }: LeaveOutCardProps): ReactElement {
   const baby = useActiveBaby();
+  const text = `Leave out ${formatList(names)}`;
 
   return (
-    <RowGroup>
-      <ListRow
-        title={`Leave out ${formatList(names)}`}
-        subtitle={`See what ${baby.name} can eat`}
-        leading={<IconTile icon="hand-left" tone="coral" />}
-        onPress={() => router.navigate('/feeding-summary')}
-      />
-    </RowGroup>
+    <Card
+      padding="none"
+      accessibilityLabel={`${text}. See what ${baby.name} can eat`}
+      onPress={() => router.navigate('/feeding-summary')}
+      className="min-h-11 flex-row items-center gap-2.5 px-3 py-2"
+    >
+      <Icon name="ban" size={18} color="red" />
+      <AppText variant="control" className="flex-1">
+        {text}
+      </AppText>
+      <Icon name="chevron-forward" size={18} color="muted" />
+    </Card>
   );
 }

@@ -7,7 +7,7 @@ import type { DiaryDay } from '@/domain/diary/diary';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { formatList } from '@/utils/formatText';
-import { GridText } from './GridText';
+import { GridText } from '@/components/ui/display/GridText';
 
 export interface WeekGridRow {
   label: string;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { BabyPill } from '@/components/babies/BabyPill';
 import { AppText } from '@/components/ui/display/AppText';
@@ -8,20 +8,15 @@ import { ProfileButton } from './ProfileButton';
 
 interface TabHeaderProps {
   title: string;
-  greeting?: string;
+  action?: ReactNode;
 }
 
-export function TabHeader({ title, greeting }: TabHeaderProps): ReactElement {
+export function TabHeader({ title, action }: TabHeaderProps): ReactElement {
   const isCompact = useIsCompactLayout();
 
   return (
     <HeaderBar>
       <View className="grow">
-        {greeting !== undefined && !isCompact && (
-          <AppText variant="caption" color="muted">
-            {greeting}
-          </AppText>
-        )}
         <AppText
           role="heading"
           variant={isCompact ? 'section' : 'title'}
@@ -32,6 +27,7 @@ export function TabHeader({ title, greeting }: TabHeaderProps): ReactElement {
         </AppText>
       </View>
       <BabyPill />
+      {action}
       <ProfileButton />
     </HeaderBar>
   );

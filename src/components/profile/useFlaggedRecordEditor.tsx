@@ -46,6 +46,7 @@ export function useFlaggedRecordEditor(
       return () => openForBaby.run(baby.id, () => openAllergenStep(record.allergenId));
     case 'plannedMeals':
     case 'planSettings':
+      return () => openForBaby.run(baby.id, () => router.navigate('/plan'));
     case 'reactionPhotos':
       return null;
   }

@@ -6,6 +6,7 @@ import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
 import { ActionFooter } from '@/components/ui/layout/ActionFooter';
 import { AppText } from '@/components/ui/display/AppText';
 import { Button } from '@/components/ui/buttons/Button';
+import { Columns } from '@/components/ui/layout/Columns';
 import { HeroContent } from '@/components/ui/layout/HeroContent';
 import type { RecipeDetail } from '@/domain/recipes/recipeDetail';
 import type { Baby } from '@/lib/types';
@@ -22,9 +23,15 @@ const PICTURE_WIDTH = 280;
 interface RecipeDetailViewProps {
   detail: RecipeDetail;
   baby: Baby;
+  /** Shown beside "Log as eaten". */
+  secondaryAction: ReactElement;
 }
 
-export function RecipeDetailView({ detail, baby }: RecipeDetailViewProps): ReactElement {
+export function RecipeDetailView({
+  detail,
+  baby,
+  secondaryAction,
+}: RecipeDetailViewProps): ReactElement {
   const { recipe, body, verdict, isLocked, mealPrefill } = detail;
   const openLogSheet = useOpenLogSheet();
 
@@ -52,11 +59,13 @@ export function RecipeDetailView({ detail, baby }: RecipeDetailViewProps): React
       {isLocked && <UnlockFooter />}
       {body && (
         <ActionFooter>
-          <Button
-            icon="checkmark-circle-outline"
-            label="Log as eaten"
-            onPress={() => openLogSheet({ babyId: baby.id, ...mealPrefill })}
-          />
+          <Columns>
+            {secondaryAction}
+            <Button
+              label="Log as eaten"
+              onPress={() => openLogSheet({ babyId: baby.id, ...mealPrefill })}
+            />
+          </Columns>
         </ActionFooter>
       )}
     </>

@@ -32,8 +32,6 @@ export type BabyAge = {
   /** The age that stages and food ages use: corrected when a correction applies. */
   feedingMonths: number;
   stage: Stage;
-  /** Elapsed fraction of the stage, from 0 to 1. */
-  stageProgress: number;
   phase: FeedingPhase;
 };
 
@@ -50,7 +48,6 @@ export function getBabyAge(baby: BirthDates, today: IsoDate): BabyAge {
     corrected,
     feedingMonths,
     stage,
-    stageProgress: getStageProgress(correctionDate ?? baby.birthDate, stage, today),
     phase: getFeedingPhase(feedingMonths),
   };
 }
@@ -85,13 +82,6 @@ function getStage(months: number): Stage {
   if (months < STAGE_MONTHS[2].end) return 2;
   if (months < STAGE_MONTHS[3].end) return 3;
   return 4;
-}
-
-function getStageProgress(ageOrigin: IsoDate, stage: Stage, today: IsoDate): number {
-  const startDate = addCalendarMonths(ageOrigin, STAGE_MONTHS[stage].start);
-  const endDate = addCalendarMonths(ageOrigin, STAGE_MONTHS[stage].end);
-  const fraction = countDaysBetween(startDate, today) / countDaysBetween(startDate, endDate);
-  return Math.min(1, Math.max(0, fraction));
 }
 
 function getFeedingPhase(months: number): FeedingPhase {

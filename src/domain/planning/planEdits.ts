@@ -27,7 +27,8 @@ export function fillOpenSlots(
   const meals = context.meals
     .filter((meal) => !meal.deleted || plannedIds.includes(meal.babyId))
     .map((meal) => (meal.deleted ? meal : { ...meal, isChosen: true }));
-  return planWeek({ ...context, meals }, listBabyIds(context), options);
+  const records = planWeek({ ...context, meals }, listBabyIds(context), options);
+  return records.every(({ deleted }) => deleted) ? [] : records;
 }
 
 /** Replaces the generated meals of every baby who has a plan. */

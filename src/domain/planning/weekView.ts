@@ -106,7 +106,9 @@ export function buildPlanDay(
     notes: date < context.today ? [] : listStorageNotes(context, portions, date),
     freeSlots: sortByKeys(freeSlots, (slot) => [Number(!slots.includes(slot))]),
     isDaycareDay,
-    isIronRich: meals.some(({ meal }) => getMealComposition(context, meal).isIronRich),
+    isIronRich: meals.some(
+      ({ meal, problem }) => !problem && getMealComposition(context, meal).isIronRich,
+    ),
     leadFood: findLeadFood(context, meals),
   };
 }

@@ -1,4 +1,5 @@
 import { useSession } from '@/contexts/SessionContext';
+import type { AllergenDays } from '@/domain/planning/allergenDays';
 import { getDashboard, type Dashboard } from '@/services/dashboardService';
 import { skipSuggestion } from '@/services/suggestionService';
 import { useAsyncAction, type AsyncAction } from '@/hooks/ui/useAsyncAction';
@@ -10,6 +11,11 @@ export function useDashboard(babyId: string): Query<Dashboard> {
   return useSessionQuery(['dashboard', babyId, today], (session) =>
     getDashboard(session, babyId, new Date()),
   );
+}
+
+/** Shares the Dashboard's query, so that another tab costs no second read. */
+export function useAllergenDays(babyId: string): AllergenDays[] {
+  return useDashboard(babyId).data?.menu?.allergenDays ?? [];
 }
 
 export function useSkipSuggestion(babyId: string): AsyncAction<[foodId: string]> {

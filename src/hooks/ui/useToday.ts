@@ -19,6 +19,7 @@ export function useToday(): IsoDate {
   return useSyncExternalStore(subscribeToClock, () => toIsoDate(new Date()));
 }
 
-export function useCurrentHour(): number {
-  return useSyncExternalStore(subscribeToClock, () => new Date().getHours());
+/** Re-renders once the clock reaches `instant`. */
+export function useHasPassed(instant: string): boolean {
+  return useSyncExternalStore(subscribeToClock, () => Date.now() >= Date.parse(instant));
 }

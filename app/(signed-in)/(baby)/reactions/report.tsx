@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { EmergencyRow } from '@/components/emergency/EmergencyRow';
 import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
 import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
-import { ReactionBabySwitch } from '@/components/reactions/ReactionBabySwitch';
+import { ActiveBabyChips } from '@/components/babies/ActiveBabyChips';
 import { RecentMealList } from '@/components/reactions/RecentMealList';
 import { QueryView } from '@/components/ui/feedback/QueryView';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
@@ -26,7 +26,7 @@ export default function ReportReactionScreen(): ReactElement {
         <RowGroup>
           <EmergencyRow />
         </RowGroup>
-        <ReactionBabySwitch />
+        <ActiveBabyChips showsLabel label="Who reacted?" />
         <QueryView query={mealsQuery}>
           {(meals) => (
             <RecentMealList

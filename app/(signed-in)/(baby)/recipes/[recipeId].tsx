@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DetailScreen } from '@/components/content/DetailScreen';
 import { MissingContent } from '@/components/content/MissingContent';
+import { AddToPlanButton } from '@/components/planning/AddToPlanButton';
 import { RecipeDetailView } from '@/components/recipes/RecipeDetailView';
 import { useActiveBaby, useBabies } from '@/contexts/BabiesContext';
 import { useRecipeDetail } from '@/hooks/recipes/useRecipes';
@@ -18,7 +19,14 @@ export default function RecipeDetailScreen(): ReactElement {
 
   return (
     <DetailScreen query={detailQuery} missingState={<MissingContent noun="recipe" />}>
-      {(detail) => <RecipeDetailView key={detail.recipe.id} detail={detail} baby={baby} />}
+      {(detail) => (
+        <RecipeDetailView
+          key={detail.recipe.id}
+          detail={detail}
+          baby={baby}
+          secondaryAction={<AddToPlanButton baby={baby} recipe={detail.recipe} />}
+        />
+      )}
     </DetailScreen>
   );
 }

@@ -21,17 +21,19 @@ export function ShortcutButton({
   onPress,
   isStacked = false,
 }: ShortcutButtonProps): ReactElement {
-  const layoutClasses = isStacked ? 'flex-col gap-0.5' : 'flex-row gap-1.5';
+  const layoutClasses = isStacked
+    ? 'min-w-[22%] flex-col gap-0.5 px-1'
+    : 'min-w-11 flex-row gap-1.5 px-2';
 
   return (
     <Card
       padding="none"
       accessibilityLabel={label}
       onPress={onPress}
-      className={`min-h-11 grow items-center justify-center px-2 py-2 ${layoutClasses}`}
+      className={`min-h-11 grow items-center justify-center py-2 ${layoutClasses}`}
     >
       <Icon name={icon} size={18} color={tone} />
-      <AppText variant="control" className="shrink">
+      <AppText variant={isStacked ? 'captionStrong' : 'control'} className="shrink">
         {label}
       </AppText>
     </Card>

@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { AllergenIllustration } from '@/components/illustrations/AllergenIllustration';
+import { AppText } from '@/components/ui/display/AppText';
+import { Card } from '@/components/ui/layout/Card';
+import { Section } from '@/components/ui/layout/Section';
+import type { AllergenDays } from '@/domain/planning/allergenDays';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
+import { openAllergenStep } from '@/lib/navigation';
+import { getAllergenLabel } from '@/utils/labels';
+import { AllergenDayDots, DayDot } from './AllergenDayDots';
+import { formatAllergenDays } from './allergenDaysText';
+
+const COLUMN_COUNT = 5;
+const MIN_FIVE_COLUMN_WIDTH = 350;
+const LEGEND_LABELS = { eaten: 'Eaten', planned: 'Planned' };
+
+function LegendItem({ type }: { type: keyof typeof LEGEND_LABELS }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <DayDot type={type} />
+      <AppText variant="caption" color="muted">
+        {LEGEND_LABELS[type]}
+      </AppText>
+    </View>
+  );
+}
+
+interface AllergenWeekSectionProps {
+  allergenDays: AllergenDays[];
+  /** Shown beside the legend. */
+  note?: string;
+}
+
+export function AllergenWeekSection({ allergenDays, note }: AllergenWeekSectionProps): ReactNode {
+  const widthClass = useIsCompactLayout(MIN_FIVE_COLUMN_WIDTH) ? 'min-w-[25%] px-1' : 'w-1/5';
+  const justifyClass = allergenDays.length > COLUMN_COUNT ? 'justify-start' : 'justify-around';
+
+  if (allergenDays.length === 0) return null;
+  return (
+    <Section title="Allergens this week">
+      <Card padding="small" className="gap-3">
+        <View className={`flex-row flex-wrap gap-y-3 ${justifyClass}`}>
+          {allergenDays.map((days) => (
+            <Pressable
+              key={days.allergenId}
+              role="button"
+              aria-label={`${getAllergenLabel(days.allergenId)}: ${formatAllergenDays(days)}`}
+              onPress={() => openAllergenStep(days.allergenId)}
+              className={`items-center gap-1 active:opacity-60 ${widthClass}`}
+            >
+              <AllergenIllustration allergenId={days.allergenId} size={34} />
+              <AppText variant="captionStrong">{getAllergenLabel(days.allergenId)}</AppText>
+              <AllergenDayDots days={days} />
+            </Pressable>
+          ))}
+        </View>
+        <View className="flex-row flex-wrap items-center gap-x-3 border-t border-border pt-2.5">
+          <LegendItem type="eaten" />
+          {allergenDays.some(({ plannedDates }) => plannedDates.length > 0) && (
+            <LegendItem type="planned" />
+          )}
+          {note !== undefined && (
+            <AppText variant="caption" color="muted" className="ml-auto shrink">
+              {note}
+            </AppText>
+          )}
+        </View>
+      </Card>
+    </Section>
+  );
+}

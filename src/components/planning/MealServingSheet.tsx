@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { FoodTile } from '@/components/foods/FoodTile';
+import { VerdictNotice } from '@/components/foods/VerdictNotice';
+import { Icon } from '@/components/ui/display/Icon';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
+import { useCurrentOverlay } from '@/contexts/OverlayContext';
+import { listFoodServings } from '@/domain/planning/mealServings';
+import type { MenuMeal } from '@/domain/planning/weekView';
+import { openFoodDetail } from '@/lib/navigation';
+import type { Baby } from '@/lib/types';
+import { TEXTURE_LABELS } from '@/utils/labels';
+import { MealBadges } from './MealBadges';
+import { openMainDish } from './mealNavigation';
+import { MealTile } from './MealTile';
+import { MenuRow } from './MenuRow';
+import { PlanSheet } from './PlanSheet';
+
+interface MealServingSheetProps {
+  baby: Baby;
+  menuMeal: MenuMeal;
+}
+
+export function MealServingSheet({ baby, menuMeal }: MealServingSheetProps): ReactElement {
+  const { meal, recipe, summary, verdict, problem } = menuMeal;
+  const { close } = useCurrentOverlay();
+  const stepTag = summary.tags.find(({ type }) => type === 'allergen_step');
+  const chevron = <Icon name="chevron-forward" size={18} color="muted" />;
+
+  return (
+    <PlanSheet baby={baby} title="How to serve it" isFullHeight={false}>
+      {(context) => (
+        <>
+          {stepTag?.advice && !problem ? (
+            <Notice
+              tone="blue"
+              icon="shield-outline"
+              title={stepTag.label}
+              message={stepTag.advice}
+            />
+          ) : (
+            <VerdictNotice verdict={verdict} babyName={baby.name} />
+          )}
+          <RowGroup>
+            {meal.cookingDate !== null && (
+              <MenuRow
+                tile={<MealTile recipe={recipe} leadFood={summary.leadFood} />}
+                title={summary.mainTitle}
+                details={[meal.dishId ? 'Your dish' : 'Open the recipe', summary.preparation]}
+                trailing={chevron}
+                onPress={() => {
+                  close();
+                  openMainDish(meal);
+                }}
+              />
+            )}
+            {listFoodServings(context, meal).map(
+              ({ food, serving, chokingNote, verdict: foodVerdict }) => (
+                <MenuRow
+                  key={food.id}
+                  tile={<FoodTile food={food} />}
+                  title={food.name}
+                  details={[serving && TEXTURE_LABELS[serving.texture]]}
+                  badges={
+                    <MealBadges
+                      verdict={foodVerdict}
+                      tags={summary.tags.filter(({ foodId }) => foodId === food.id)}
+                    />
+                  }
+                  note={[serving?.text, chokingNote].filter(Boolean).join(' ') || null}
+                  trailing={chevron}
+                  onPress={() => {
+                    close();
+                    openFoodDetail(food.id);
+                  }}
+                />
+              ),
+            )}
+          </RowGroup>
+        </>
+      )}
+    </PlanSheet>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useCloseOnBabyRemoval } from '@/components/babies/useCloseOnBabyRemoval';
+import { Sheet } from '@/components/ui/overlays/Sheet';
+import type { PlanContext } from '@/domain/planning/planContext';
+import type { Baby } from '@/lib/types';
+import { PlanQueryView } from './PlanQueryView';
+import { usePlanOverview } from '@/hooks/planning/usePlanOverview';
+
+interface PlanSheetProps {
+  baby: Baby;
+  title: string;
+  isFullHeight?: boolean;
+  children: (context: PlanContext) => ReactNode;
+}
+
+/** A sheet whose content follows the stored plan, also while another phone changes it. */
+export function PlanSheet({
+  baby,
+  title,
+  isFullHeight = true,
+  children,
+}: PlanSheetProps): ReactElement {
+  const overviewQuery = usePlanOverview(baby.id);
+  useCloseOnBabyRemoval(baby);
+
+  return (
+    <Sheet title={title} isFullHeight={isFullHeight}>
+      <PlanQueryView query={overviewQuery}>{({ context }) => children(context)}</PlanQueryView>
+    </Sheet>
+  );
+}
