@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { CUT_DRAWINGS, DISH_DRAWINGS, FOOD_DRAWINGS } from '@/components/illustrations/drawings';
+import { DISH_DRAWINGS, FOOD_DRAWINGS } from '@/components/illustrations/drawings';
 import { shiftHexColor, TONE_OFFSETS, type Tone } from '@shared/drawing/colors';
 import {
   buildSvgDocument,
-  CUT_CANVAS,
+  
   DISH_CANVAS,
   FOOD_CANVAS,
 } from '@shared/drawing/svgDocument';
@@ -15,7 +15,6 @@ const ASSET_DIRECTORY = path.join(__dirname, '../assets/illustrations');
 const CONTENT_EMOJI_DIRECTORY = path.join(ASSET_DIRECTORY, 'content');
 const DRAWING_SETS = [
   { directory: 'pictures', drawings: FOOD_DRAWINGS, canvas: FOOD_CANVAS },
-  { directory: 'cuts', drawings: CUT_DRAWINGS, canvas: CUT_CANVAS },
   { directory: 'dishes', drawings: DISH_DRAWINGS, canvas: DISH_CANVAS },
 ];
 

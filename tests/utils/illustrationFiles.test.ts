@@ -3,7 +3,7 @@ import path from 'node:path';
 import { buildIllustrationFiles, EXPORT_DIRECTORY } from '@/../scripts/illustrationFiles';
 import openApiDocument from '@/../server/openapi.json';
 
-const { IllustrationId, CutShape, DishShape } = openApiDocument.components.schemas;
+const { IllustrationId, DishShape } = openApiDocument.components.schemas;
 const files = buildIllustrationFiles();
 
 function listPictureIds(directory: string): string[] {
@@ -22,7 +22,6 @@ function listExportedPaths(): string[] {
 describe('buildIllustrationFiles', () => {
   it.each([
     ['pictures', IllustrationId.enum],
-    ['cuts', CutShape.enum],
     ['dishes', DishShape.enum],
   ])('has exactly one file in %s for each id of the API enum', (directory, apiIds) => {
     expect(listPictureIds(directory).sort()).toEqual([...apiIds].sort());

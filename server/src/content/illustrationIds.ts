@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { CUT_SHAPES } from '../shared/cuts/cutShapes.js';
 
 const FOOD_EMOJI_IDS = [
   'apple',
@@ -487,31 +488,7 @@ export const illustrationIdSchema = z
   .enum([...FOOD_EMOJI_IDS, ...FOOD_DRAWING_IDS, ...ARTICLE_EMOJI_IDS])
   .openapi('IllustrationId');
 
-export const cutShapeSchema = z
-  .enum([
-    'puree',
-    'mash',
-    'spear',
-    'strip',
-    'floret',
-    'grated',
-    'shredded',
-    'flattened',
-    'quartered',
-    'diced',
-    'thin_spread',
-    'wedge',
-    'thin_slice',
-    'minced',
-    'flaked',
-    'patty',
-    'soft_grains',
-    'pasta',
-    'sprinkle',
-    'drizzle',
-    'cup',
-  ])
-  .openapi('CutShape');
+export const cutShapeSchema = z.enum(CUT_SHAPES).openapi('CutShape');
 
 export const dishShapeSchema = z
   .enum([

@@ -1,20 +1,29 @@
 import { useState, type ReactNode } from 'react';
-import { formatFoodList } from '@/components/foods/foodText';
 import { TrackerRow } from '@/components/tracker/TrackerRow';
 import { Button } from '@/components/ui/buttons/Button';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { Section } from '@/components/ui/layout/Section';
 import type { SpeciesProgress } from '@/domain/allergens/allergenFoods';
+import type { FoodSummary } from '@/domain/foods/catalog';
 import type { FoodStatus } from '@/domain/foods/foodStatus';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
+import { formatList } from '@/utils/formatText';
 
 const PREVIEW_FOOD_COUNT = 4;
+const MAX_SPECIES_ENTRY_COUNT = 5;
 
+function formatSpeciesNames(foods: FoodSummary[]): string {
+  const names = foods.map(({ name }) => name);
+  if (names.length <= MAX_SPECIES_ENTRY_COUNT) return formatList(names) || 'none';
+  const listedNames = names.slice(0, MAX_SPECIES_ENTRY_COUNT - 1);
+  return formatList([...listedNames, `${names.length - listedNames.length} more`]);
+}
+
+/** Every tried species is named, so that a parent can tell whether any other one is new. */
 function formatSpecies({ eatenFoods, uneatenFoods }: SpeciesProgress): string {
-  const eatenNames = formatFoodList(eatenFoods) || 'none';
-  const uneatenNames = formatFoodList(uneatenFoods) || 'none';
-  return `Tried: ${eatenNames}.\nNot yet: ${uneatenNames}.`;
+  const eatenNames = formatList(eatenFoods.map(({ name }) => name)) || 'none';
+  return `Tried: ${eatenNames}.\nNot yet: ${formatSpeciesNames(uneatenFoods)}.`;
 }
 
 interface AllergenFoodsProps {

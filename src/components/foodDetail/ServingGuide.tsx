@@ -8,7 +8,8 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import type { BabyAge } from '@/domain/babies/age';
 import type { FoodGuide } from '@/domain/foods/servings';
-import { ServingCards } from './ServingCards';
+import type { Texture } from '@/lib/types';
+import { StageServings } from './StageServings';
 
 interface ServingGuideProps {
   food: FoodGuide;
@@ -19,6 +20,7 @@ interface ServingGuideProps {
 
 export function ServingGuide({ food, age, isExcluded }: ServingGuideProps): ReactElement {
   const [stage, setStage] = useState(age.stage);
+  const [texture, setTexture] = useState<Texture | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (isExcluded && !isExpanded) {
@@ -47,7 +49,7 @@ export function ServingGuide({ food, age, isExcluded }: ServingGuideProps): Reac
         value={stage}
         onChange={setStage}
       />
-      <ServingCards food={food} stage={stage} age={age} />
+      <StageServings food={food} stage={stage} age={age} texture={texture} onTextureChange={setTexture} />
       <Notice
         tone="yellow"
         icon="shield-checkmark"

@@ -1,18 +1,20 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
+import { buildCutDish, PLATE_CANVAS } from '@shared/cuts/cutPicture';
 import type { CutShape } from '@/lib/types';
 import { Drawing } from './Drawing';
-import { CUT_DRAWINGS } from './drawings';
-import { CUT_CANVAS } from '@shared/drawing/svgDocument';
-import { TOP_VIEW_PLATE } from './drawings/tableware';
 
 interface ServingIllustrationProps {
+  foodId: string;
   cut: CutShape;
   color: string;
   size: number;
 }
 
-/** The cut on a plate, seen from above. A cut that is newer than this app version shows no food. */
-export function ServingIllustration({ cut, color, size }: ServingIllustrationProps): ReactElement {
-  const markup = CUT_DRAWINGS[cut] ?? TOP_VIEW_PLATE;
-  return <Drawing markup={markup} canvas={CUT_CANVAS} tint={color} width={size} />;
+/** A decorative plate or bowl, seen from above. */
+export function ServingIllustration({ foodId, cut, color, size }: ServingIllustrationProps): ReactElement {
+  const { markup } = useMemo(
+    () => buildCutDish({ foodId, cut, color, texture: 'finger', foodIds: [] }),
+    [foodId, cut, color],
+  );
+  return <Drawing markup={markup} canvas={PLATE_CANVAS} tint={color} width={size} />;
 }

@@ -12,7 +12,8 @@ export type SpeciesProgress = { eatenFoods: FoodSummary[]; uneatenFoods: FoodSum
 
 /**
  * Returns the foods that contain the allergen: most offered first, then exposures with no age
- * hazard and the fewest other allergens, then by name. An archived food needs a log.
+ * hazard and the fewest other allergens, then common foods, then by name. An archived food needs a
+ * log.
  */
 export function listAllergenFoods(profile: FeedingProfile, allergenId: AllergenId): FoodStatus[] {
   const foods = [...profile.catalog.values()]
@@ -24,6 +25,7 @@ export function listAllergenFoods(profile: FeedingProfile, allergenId: AllergenI
     Number(food.isLowInAllergenProtein),
     Number(food.minAgeReason !== null),
     food.allergenIds.length,
+    Number(!food.isCommon),
   ]);
 }
 

@@ -1,8 +1,9 @@
-import type { Food, Serving, Stage } from '@/lib/types';
+import type { FeedingStyle, Food, Serving, Stage, Texture } from '@/lib/types';
 import { SOLIDS_START_MONTHS, STAGE_MONTHS } from '@/domain/babies/age';
+import { sortByKeys } from '@/utils/collections';
 import { getFood } from './catalog';
 import type { FeedingProfile } from './feedingProfile';
-import { isTextureSuggestible } from './textures';
+import { isTextureSuggestible, STYLE_TEXTURES } from './textures';
 import {
   getFoodVerdict,
   getVerdict,
@@ -67,4 +68,12 @@ export function getStageServings(profile: FeedingProfile, food: Food, stage: Sta
         listFirstTastes(verdict).every(({ allergenId }) => food.allergenIds.includes(allergenId)),
     );
   return { servings, hiddenCount: candidates.length - servings.length };
+}
+
+/** Those that fit `feedingStyle` come first. Among them finger food leads, since its cut matters most. */
+export function sortServings(servings: ServingAdvice[], feedingStyle: FeedingStyle): ServingAdvice[] {
+  return sortByKeys(servings, ({ texture }) => [
+    Number(!STYLE_TEXTURES[feedingStyle].includes(texture)),
+    Number(texture !== 'finger'),
+  ]);
 }

@@ -1,9 +1,17 @@
-type Transform = readonly [x: number, y: number, degrees?: number, scale?: number];
+export type Transform = readonly [x: number, y: number, degrees?: number, scale?: number];
 
-const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+export const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
-function formatPoint(angle: number, radiusX: number, radiusY = radiusX): string {
+export function formatPoint(angle: number, radiusX: number, radiusY = radiusX): string {
   return `${(Math.cos(angle) * radiusX).toFixed(1)} ${(Math.sin(angle) * radiusY).toFixed(1)}`;
+}
+
+export function fillPath(pathData: string, paint: string, opacity = 1): string {
+  return `<path d="${pathData}" fill="${paint}" fill-opacity="${opacity}"/>`;
+}
+
+export function strokePath(pathData: string, paint: string, width: number, opacity = 1): string {
+  return `<path d="${pathData}" stroke="${paint}" stroke-width="${width}" stroke-opacity="${opacity}"/>`;
 }
 
 /** Draws one copy of `markup` for each transform, from back to front. */

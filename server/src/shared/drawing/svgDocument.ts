@@ -4,7 +4,6 @@ import { shiftHexColor, type Tone } from './colors.ts';
 export type Canvas = { width: number; height: number };
 
 export const FOOD_CANVAS: Canvas = { width: 64, height: 64 };
-export const CUT_CANVAS: Canvas = { width: 100, height: 100 };
 export const DISH_CANVAS: Canvas = { width: 100, height: 76 };
 
 type ShiftColor = (color: string, tone: Tone) => string;
@@ -17,7 +16,7 @@ type SvgOptions = {
 };
 
 const TONE_PATTERN = /(light|dark)\((#?\w+)\)/g;
-const GRADIENT_PATTERN = /(shade|cylinder|glow)\((#?\w+)\)/g;
+const GRADIENT_PATTERN = /(shade|matte|cylinder|glow|dip)\((#?\w+)\)/g;
 
 function buildStop(offset: number, color: string, opacity = 1): string {
   return `<stop offset="${offset}" stop-color="${color}" stop-opacity="${opacity}"/>`;
@@ -28,6 +27,10 @@ function buildGradient(id: string, kind: string, color: string, shiftColor: Shif
     const stops = buildStop(0, color, 0.7) + buildStop(0.5, color, 0.35) + buildStop(1, color, 0);
     return `<radialGradient id="${id}">${stops}</radialGradient>`;
   }
+  if (kind === 'dip') {
+    const stops = buildStop(0.3, color) + buildStop(0.33, color, 0);
+    return `<linearGradient id="${id}" x2=".1" y2="1">${stops}</linearGradient>`;
+  }
   const shadowStops = buildStop(0.55, color) + buildStop(1, shiftColor(color, 'dark'));
   if (kind === 'cylinder') {
     const stops =
@@ -36,8 +39,9 @@ function buildGradient(id: string, kind: string, color: string, shiftColor: Shif
       shadowStops;
     return `<linearGradient id="${id}" x1="1.12" x2="-.08">${stops}</linearGradient>`;
   }
-  const stops = buildStop(0, shiftColor(color, 'light')) + shadowStops;
-  return `<radialGradient id="${id}" cx=".6" cy=".3" r=".76">${stops}</radialGradient>`;
+  const stops = buildStop(0, kind === 'matte' ? color : shiftColor(color, 'light')) + shadowStops;
+  const radius = kind === 'matte' ? '1.05' : '.76';
+  return `<radialGradient id="${id}" cx=".6" cy=".3" r="${radius}">${stops}</radialGradient>`;
 }
 
 /**
@@ -45,7 +49,9 @@ function buildGradient(id: string, kind: string, color: string, shiftColor: Shif
  * - `tint`: the color of the food or recipe, also valid as the argument of the functions below;
  * - `light(color)` and `dark(color)`: a flat highlight or shadow tone;
  * - `shade(color)` and `cylinder(color)`: a rounded or upright solid, lit from the upper right;
- * - `glow(color)`: a spot that fades to transparent, in place of a blur filter.
+ * - `matte(color)`: a cut face, which has a faint shadow and no highlight;
+ * - `glow(color)`: a spot that fades to transparent, in place of a blur filter;
+ * - `dip(color)`: covers the top third of a shape.
  *
  * Shapes have no fill by default, and strokes have round caps and joins.
  */

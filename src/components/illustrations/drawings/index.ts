@@ -6,7 +6,6 @@ import { CARTON_AND_TIN_MARKUP } from './cartonsAndTins';
 import { CHEESE_MARKUP } from './cheeses';
 import { CONDIMENT_MARKUP } from './condiments';
 import { COOKING_GREEN_MARKUP } from './cookingGreens';
-import { CUT_MARKUP } from './cuts';
 import { DAIRY_AND_EGG_MARKUP } from './dairyAndEggs';
 import { FISH_SPECIES_MARKUP } from './fishSpecies';
 import { FLATBREAD_MARKUP } from './flatbreads';
@@ -75,7 +74,5 @@ export const FOOD_DRAWINGS: MarkupById = {
   ...TUBER_MARKUP,
   ...VEGETABLE_MARKUP,
 };
-
-export const CUT_DRAWINGS: MarkupById = CUT_MARKUP;
 
 export const DISH_DRAWINGS: MarkupById = { ...BOWL_DISH_MARKUP, ...PLATE_DISH_MARKUP };

@@ -1,11 +1,3 @@
-/** A plate seen from above, on CUT_CANVAS. The well is pale blue so that white foods stay visible. */
-export const TOP_VIEW_PLATE = `
-  <circle cy="1.5" r="48" fill="#D9CFC0"/>
-  <circle cy="-.5" r="48" fill="#FFFFFF" stroke="#EAE2D4" stroke-width=".8"/>
-  <circle cy="-.5" r="44" stroke="#FF8A65" stroke-width="1.3"/>
-  <circle cy="-.5" r="39" fill="#C3DAE2"/>
-  <circle cx="-.5" cy=".4" r="38" fill="#DAEBF0"/>`;
-
 export const TABLE_SHADOW = '<ellipse cy="31" rx="42" ry="7" fill="glow(#7A553C)" opacity=".55"/>';
 
 /** A plate in perspective, on DISH_CANVAS. */
