@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import type { FoodLog } from '@/lib/types';
-import { buildFoodLog, buildProgress } from '@tests/support/factories';
+import { buildFood, buildFoodLog, buildProgress } from '@tests/support/factories';
 import { tapButton } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 
@@ -132,6 +132,16 @@ describe('Allergen Step', () => {
     await renderApp('/allergens/treenut', { foodLogs: [buildFoodLog({ foodId: 'almond' })] });
 
     expect(await screen.findByText('Tried: Almond. Not yet: Cashew.')).toBeVisible();
+  });
+
+  it('names 4 of 40 untried fish, the common ones first', async () => {
+    const foods = Array.from({ length: 40 }, (_value, index) =>
+      buildFood({ id: `fish-${index}`, name: `Fish ${index + 10}`, allergenIds: ['fish'], isSpecies: true, isCommon: index === 39 }),
+    );
+    await renderApp('/allergens/fish', { foods });
+
+    expect(await screen.findByText('Tried: none. Not yet: Fish 49, Fish 10, Fish 11, Fish 12 and 36 more.')).toBeVisible();
+    expect(await findButton('Show all 40 foods')).toBeVisible();
   });
 
   it('counts a day that is logged through its shortcut', async () => {

@@ -23,14 +23,39 @@ describe('guidance', () => {
     expect(screen.queryByText('Finger food')).toBeNull();
   });
 
+  it('leads with the finger food, and describes its picture', async () => {
+    await renderApp(BANANA_PATH);
+
+    expect(await screen.findByText('Cut into soft spears.')).toBeVisible();
+    expect(
+      screen.getByRole('img', { name: 'Banana, beside an adult’s finger for size. Spears as long as your finger.' }),
+    ).toBeVisible();
+  });
+
+  it('leads with the mash for a spoon-fed baby', async () => {
+    await renderApp(BANANA_PATH, { baby: { feedingStyle: 'puree' } });
+
+    expect(await screen.findByRole('heading', { name: 'A soft mash' })).toBeVisible();
+  });
+
+  it('keeps the chosen texture in another stage', async () => {
+    await renderApp(BANANA_PATH);
+
+    await tapByRole('radio', 'Mashed');
+    await tapByRole('radio', /12/);
+
+    expect(screen.getByText('Mash with a fork.')).toBeVisible();
+    expect(screen.queryByText('Cut into soft spears.')).toBeNull();
+  });
+
   it('shows the servings of an avoided food only on request', async () => {
     await renderApp('/foods/yogurt', { baby: { knownAllergenIds: ['milk'] } });
     await screen.findByText('Léa has a known allergy to milk.');
-    expect(screen.queryByText('Mash with a fork.')).toBeNull();
+    expect(screen.queryByText('Cut into soft spears.')).toBeNull();
 
     await tapButton('Show the serving guide');
 
-    expect(screen.getByText('Mash with a fork.')).toBeVisible();
+    expect(screen.getByText('Cut into soft spears.')).toBeVisible();
   });
 
   it('opens the Allergen Step from an allergen tag', async () => {
@@ -88,6 +113,7 @@ describe('the answer', () => {
 
     expect(await screen.findByText(/^We left out the ideas/)).toBeVisible();
     expect(screen.queryByText('Mash with cheddar.')).toBeNull();
+    expect(screen.queryByRole('radio', { name: 'Mashed' })).toBeNull();
   });
 });
 

@@ -8,9 +8,12 @@ import { Hono, type MiddlewareHandler } from 'hono';
 import { etag } from 'hono/etag';
 import { HTTPException } from 'hono/http-exception';
 import { colorSchema } from '../content/schemas.js';
-import { DEFAULT_TINT, PICTURE_IDS } from './pictures.js';
+import { buildCutPicture } from '../shared/cuts/cutPicture.js';
+import { isCutShape } from '../shared/cuts/cutShapes.js';
+import { DEFAULT_TINT } from './pictures.js';
 
 const PUBLIC_DIRECTORY = fileURLToPath(new URL('../../public', import.meta.url));
+const ILLUSTRATION_DIRECTORY = path.join(PUBLIC_DIRECTORY, 'illustrations');
 
 const FONT_MODULES = [
   '@fontsource/inter/files/inter-latin-400-normal.woff2',
@@ -23,8 +26,8 @@ const tintSchema = colorSchema.catch(DEFAULT_TINT);
 /** Maps "set/id" to the picture's file, which is an SVG or a WebP. */
 function indexPictureFiles(): Map<string, string> {
   const filesByKey = new Map<string, string>();
-  for (const set of Object.keys(PICTURE_IDS)) {
-    const directory = path.join(PUBLIC_DIRECTORY, 'illustrations', set);
+  for (const set of readdirSync(ILLUSTRATION_DIRECTORY)) {
+    const directory = path.join(ILLUSTRATION_DIRECTORY, set);
     for (const fileName of readdirSync(directory)) {
       filesByKey.set(`${set}/${path.parse(fileName).name}`, path.join(directory, fileName));
     }
@@ -48,6 +51,14 @@ export function createAssetRoutes(): Hono {
     const file = createRequire(import.meta.url).resolve(fontModule);
     router.get(`/fonts/${path.basename(file)}`, cacheForOneDay, serveStatic({ path: file }));
   }
+
+  router.get('/illustrations/cuts/:cut', cacheForOneDay, (c) => {
+    const cut = c.req.param('cut');
+    if (!isCutShape(cut)) throw new HTTPException(404);
+    const { color, foodId = '', texture = 'finger', foodIds = '' } = c.req.query();
+    const svg = buildCutPicture({ cut, foodId, texture, color: tintSchema.parse(color), foodIds: foodIds.split(',') });
+    return c.body(svg, 200, { 'Content-Type': 'image/svg+xml' });
+  });
 
   const pictureFiles = indexPictureFiles();
   router.get('/illustrations/:set/:id', cacheForOneDay, async (c) => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { buildCutPicture } from '../../src/shared/cuts/cutPicture.js';
 import { signIn } from '../support/accounts.js';
 import { EditorClient, listTexts, signInEditor } from '../support/editorClient.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -93,6 +94,7 @@ it.each([
   '/admin/allergens/new',
   '/admin/questions/not-a-uuid',
   '/admin/assets/illustrations/pictures/LICENSE',
+  '/admin/assets/illustrations/cuts/julienne',
   '/admin/assets/styles/unknown.css',
 ])('shows the not-found page at %s', async (path) => {
   const page = await editor.open(path);
@@ -104,7 +106,20 @@ it.each([
   ['%23112233', '<svg color="#112233" '],
   ['%22%3E%3Cscript%3E', '<svg color="#F8A04B" '],
 ])('tints a picture for color=%s', async (color, expectedStart) => {
-  const response = await editor.send(`/admin/assets/illustrations/cuts/puree?color=${color}`);
+  const response = await editor.send(`/admin/assets/illustrations/pictures/beans?color=${color}`);
 
   expect((await response.text()).slice(0, expectedStart.length)).toBe(expectedStart);
+});
+
+it.each([
+  ['%23112233', '#112233'],
+  ['%22%3E%3Cscript%3E', '#F8A04B'],
+])('draws the app’s cut picture for color=%s', async (color, expectedColor) => {
+  const response = await editor.send(
+    `/admin/assets/illustrations/cuts/dusted_spear?color=${color}&foodId=almond&texture=finger&foodIds=lime,avocado`,
+  );
+
+  expect(await response.text()).toBe(
+    buildCutPicture({ cut: 'dusted_spear', color: expectedColor, foodId: 'almond', texture: 'finger', foodIds: ['lime', 'avocado'] }),
+  );
 });

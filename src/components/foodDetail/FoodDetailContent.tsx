@@ -7,6 +7,7 @@ import { useActiveBaby } from '@/contexts/BabiesContext';
 import { isRecommendable } from '@/domain/foods/verdict';
 import type { FoodDetail } from '@/services/foodService';
 import { CustomFoodCard } from './CustomFoodCard';
+import { FoodAllergenChips } from './FoodAllergenChips';
 import { FoodHeader } from './FoodHeader';
 import { FoodHistory } from './FoodHistory';
 import { FoodRecipes } from './FoodRecipes';
@@ -29,7 +30,7 @@ export function FoodDetailContent({ detail }: FoodDetailContentProps): ReactElem
       <FoodHeader status={detail} />
       <ScreenContent>
         <FoodVerdictNotice detail={detail} />
-        <FoodTags detail={detail} />
+        <FoodAllergenChips detail={detail} />
         {content && (
           <ServingGuide
             food={content}
@@ -38,6 +39,7 @@ export function FoodDetailContent({ detail }: FoodDetailContentProps): ReactElem
           />
         )}
         {food.custom && <CustomFoodCard food={food.custom.record} />}
+        <FoodTags detail={detail} />
         <FoodRecipes detail={detail} />
         <FoodSwitches detail={detail} />
         <FoodHistory detail={detail} />

@@ -265,6 +265,13 @@ input[type='color'] {
     width: 3.5rem;
   }
 
+  & .picture[src*='/cuts/'] {
+    width: 100%;
+    aspect-ratio: 200 / 126;
+    border-radius: 0.5rem;
+    background: var(--green-tint);
+  }
+
   &:has(.option:not([hidden])) .picker-empty {
     display: none;
   }

@@ -93,11 +93,14 @@
 }
 
 .preview-serving {
-  display: flex;
-  gap: 0.75rem;
-  align-items: center;
+  display: grid;
+  gap: 0.375rem;
+
   & .picture {
-    width: 4rem;
+    width: 100%;
+    aspect-ratio: 200 / 126;
+    border-radius: var(--control-radius);
+    background: var(--green-tint);
   }
 
   & strong {

@@ -7,8 +7,11 @@ import {
 } from '../../../content/labels.js';
 import type { FoodInput } from '../../../content/schemas.js';
 import { textureSchema } from '../../../content/vocabulary.js';
-import type { LinkTargets } from '../../forms/linkTargets.js';
+import type { FormValues } from '../../forms/fields.js';
+import { getText } from '../../forms/formValues.js';
+import { findTargetId, type LinkTargets } from '../../forms/linkTargets.js';
 import type { FieldFor } from '../../forms/schemaFields.js';
+import type { ServingContext } from '../../pictures.js';
 import type { ItemFields } from '../definition.js';
 import {
   createFieldsByStage,
@@ -167,7 +170,15 @@ const SHOPPING_FIELDS = {
   },
 } satisfies Partial<FoodFields>;
 
-function createServingField(targets: LinkTargets): FieldFor<Serving> {
+function createServingField(targets: LinkTargets, foodId: string): FieldFor<Serving> {
+  function readServing(values: FormValues, cutPath: string): ServingContext {
+    const servingPath = cutPath.slice(0, cutPath.lastIndexOf('.'));
+    const foodIds = [...values]
+      .filter(([path]) => path.startsWith(`${servingPath}.foodIds.`))
+      .flatMap(([, text]) => findTargetId(targets, text) ?? []);
+    return { foodId, texture: getText(values, `${servingPath}.texture`) || 'finger', foodIds };
+  }
+
   return {
     kind: 'group',
     label: 'Serving',
@@ -178,6 +189,8 @@ function createServingField(targets: LinkTargets): FieldFor<Serving> {
         label: 'Cut picture',
         pictureSet: 'cuts',
         colorPath: 'servingColor',
+ readServing,
+ hint: 'A coat, dip or sprinkle is drawn on a named food.',
         width: 'half',
       },
       text: { kind: 'text', label: 'Instructions', lineCount: 2 },
@@ -190,7 +203,7 @@ function createServingField(targets: LinkTargets): FieldFor<Serving> {
   };
 }
 
-function createServingsField(targets: LinkTargets): FoodFields['servingByStage'] {
+function createServingsField(targets: LinkTargets, foodId: string): FoodFields['servingByStage'] {
   return {
     startsSection: {
       title: 'How to serve',
@@ -202,7 +215,7 @@ function createServingsField(targets: LinkTargets): FoodFields['servingByStage']
     fields: createFieldsByStage<Serving[]>((label) => ({
       kind: 'list',
       label,
-      row: createServingField(targets),
+      row: createServingField(targets, foodId),
       maxRowCount: textureSchema.options.length,
     })),
   };
@@ -211,6 +224,7 @@ function createServingsField(targets: LinkTargets): FoodFields['servingByStage']
 export function createFoodFields(
   targets: LinkTargets,
   optionColors: Map<string, string>,
+  foodId = '',
 ): FoodFields {
   return {
     ...BASIC_FIELDS,
@@ -228,7 +242,7 @@ export function createFoodFields(
       optionColors,
     },
     ...COLOR_FIELDS,
-    servingByStage: createServingsField(targets),
+    servingByStage: createServingsField(targets, foodId),
     ...PLANNING_FIELDS,
     ...SHOPPING_FIELDS,
     reviewerRole: REVIEWER_ROLE_FIELD,

@@ -39,13 +39,13 @@ export const foodDefinition: ContentDefinition<'foods'> = {
       formatAllergens(data.allergenIds),
     ],
   }),
-  async loadFields({ client }) {
+  async loadFields({ client, stored }) {
     const targets = await loadLinkTargets(client, 'foods', 'food');
-    return createFoodFields(targets, await loadIllustrationColors(client));
+    return createFoodFields(targets, await loadIllustrationColors(client), stored?.id);
   },
   async renderPreview(food, { client, stored }) {
     const recipeCount = stored ? await countRecipesWithFood(client, stored.id) : 0;
     const sourceFoods = await listItems(client, 'foods', food.sourceFoodIds);
-    return <FoodPreview food={food} sourceFoods={sourceFoods} recipeCount={recipeCount} />;
+    return <FoodPreview foodId={stored?.id ?? ''} food={food} sourceFoods={sourceFoods} recipeCount={recipeCount} />;
   },
 };

@@ -8,6 +8,7 @@ import {
   TEXTURE_LABELS,
 } from '../../../content/labels.js';
 import { STAGES, type Stage } from '../../../content/vocabulary.js';
+import { getCutHeading } from '../../../shared/cuts/cutShapes.js';
 import { AllergenBadges } from '../../components/AllergenBadges.js';
 import { Facts } from '../../components/Facts.js';
 import { Picture } from '../../components/Picture.js';
@@ -15,21 +16,22 @@ import type { ItemDrafts } from '../definition.js';
 import { PreviewCaption, PreviewText } from './PreviewParts.js';
 
 interface StageServingsProps {
+  foodId: string;
   food: ItemDrafts['foods'];
   stage: Stage;
 }
 
-function StageServings({ food, stage }: StageServingsProps): JSX.Element | null {
+function StageServings({ foodId, food, stage }: StageServingsProps): JSX.Element | null {
   const servings = food.servingByStage[stage];
   if (servings.length === 0) return null;
   return (
     <div class="preview-section">
       <h4>{STAGE_LABELS[stage]}</h4>
-      {servings.map(({ texture, cut, text }) => (
+      {servings.map(({ texture, cut, text, foodIds }) => (
         <div class="preview-serving">
-          <Picture set="cuts" id={cut} color={food.servingColor} />
+          <Picture set="cuts" id={cut} color={food.servingColor} serving={{ foodId, texture: texture ?? 'finger', foodIds }} />
           <p>
-            {texture && <strong>{TEXTURE_LABELS[texture]}</strong>}
+            <strong>{[texture && TEXTURE_LABELS[texture], cut && getCutHeading(cut)].filter(Boolean).join(' · ')}</strong>
             {text}
           </p>
         </div>
@@ -39,12 +41,14 @@ function StageServings({ food, stage }: StageServingsProps): JSX.Element | null 
 }
 
 interface FoodPreviewProps {
+  /** Empty for a new food. */
+  foodId: string;
   food: ItemDrafts['foods'];
   sourceFoods: StoredItem<'foods'>[];
   recipeCount: number;
 }
 
-export function FoodPreview({ food, sourceFoods, recipeCount }: FoodPreviewProps): JSX.Element {
+export function FoodPreview({ foodId, food, sourceFoods, recipeCount }: FoodPreviewProps): JSX.Element {
   const { group, diet, isIronRich } = food;
   const valuesByLabel = {
     Allergens: <AllergenBadges allergenIds={food.allergenIds} />,
@@ -70,7 +74,7 @@ export function FoodPreview({ food, sourceFoods, recipeCount }: FoodPreviewProps
       <PreviewText title="Why it waits" text={food.minAgeReason} tone="coral" />
       <PreviewText title="Choking safety" text={food.chokingNote} tone="yellow" />
       {STAGES.map((stage) => (
-        <StageServings food={food} stage={stage} />
+        <StageServings foodId={foodId} food={food} stage={stage} />
       ))}
       <PreviewText title="Good to know" text={food.generalNote} />
     </>
