@@ -2,12 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { DISH_DRAWINGS, FOOD_DRAWINGS } from '@/components/illustrations/drawings';
 import { shiftHexColor, TONE_OFFSETS, type Tone } from '@shared/drawing/colors';
-import {
-  buildSvgDocument,
-  
-  DISH_CANVAS,
-  FOOD_CANVAS,
-} from '@shared/drawing/svgDocument';
+import { buildSvgDocument, DISH_CANVAS, FOOD_CANVAS } from '@shared/drawing/svgDocument';
 
 export const EXPORT_DIRECTORY = path.join(__dirname, '../server/public/illustrations');
 

@@ -61,6 +61,10 @@ test('food detail', async ({ phone }) => {
   await phone.signIn(await createDemoAccount());
   await captureFood(phone, 'honey', 'food-too-early');
   await captureFood(phone, 'tahini', 'food-avoided');
+  await captureFood(phone, 'grape', 'food-spoon-fed');
+  await phone.tap('radio', /^12/);
+  await expect(phone.getByRole('heading', 'In quarters, never whole')).toBeVisible();
+  await captureScreen(phone, 'food-close-up');
   await captureFood(phone, 'avocado', 'food');
 
   await scrollToHeading(phone, 'Make it with avocado');

@@ -136,11 +136,21 @@ describe('Allergen Step', () => {
 
   it('names 4 of 40 untried fish, the common ones first', async () => {
     const foods = Array.from({ length: 40 }, (_value, index) =>
-      buildFood({ id: `fish-${index}`, name: `Fish ${index + 10}`, allergenIds: ['fish'], isSpecies: true, isCommon: index === 39 }),
+      buildFood({
+        id: `fish-${index}`,
+        name: `Fish ${index + 10}`,
+        allergenIds: ['fish'],
+        isSpecies: true,
+        isCommon: index === 39,
+      }),
     );
     await renderApp('/allergens/fish', { foods });
 
-    expect(await screen.findByText('Tried: none. Not yet: Fish 49, Fish 10, Fish 11, Fish 12 and 36 more.')).toBeVisible();
+    expect(
+      await screen.findByText(
+        'Tried: none. Not yet: Fish 49, Fish 10, Fish 11, Fish 12 and 36 more.',
+      ),
+    ).toBeVisible();
     expect(await findButton('Show all 40 foods')).toBeVisible();
   });
 

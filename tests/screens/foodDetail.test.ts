@@ -28,7 +28,9 @@ describe('guidance', () => {
 
     expect(await screen.findByText('Cut into soft spears.')).toBeVisible();
     expect(
-      screen.getByRole('img', { name: 'Banana, beside an adult’s finger for size. Spears as long as your finger.' }),
+      screen.getByRole('img', {
+        name: 'Banana, beside an adult’s finger for size. Spears as long as your finger.',
+      }),
     ).toBeVisible();
   });
 

@@ -56,7 +56,13 @@ export function createAssetRoutes(): Hono {
     const cut = c.req.param('cut');
     if (!isCutShape(cut)) throw new HTTPException(404);
     const { color, foodId = '', texture = 'finger', foodIds = '' } = c.req.query();
-    const svg = buildCutPicture({ cut, foodId, texture, color: tintSchema.parse(color), foodIds: foodIds.split(',') });
+    const svg = buildCutPicture({
+      cut,
+      foodId,
+      texture,
+      color: tintSchema.parse(color),
+      foodIds: foodIds.split(','),
+    });
     return c.body(svg, 200, { 'Content-Type': 'image/svg+xml' });
   });
 

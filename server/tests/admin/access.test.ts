@@ -120,6 +120,12 @@ it.each([
   );
 
   expect(await response.text()).toBe(
-    buildCutPicture({ cut: 'dusted_spear', color: expectedColor, foodId: 'almond', texture: 'finger', foodIds: ['lime', 'avocado'] }),
+    buildCutPicture({
+      cut: 'dusted_spear',
+      color: expectedColor,
+      foodId: 'almond',
+      texture: 'finger',
+      foodIds: ['lime', 'avocado'],
+    }),
   );
 });

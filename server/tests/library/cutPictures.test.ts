@@ -11,7 +11,9 @@ const NEW_FOOD = { foodId: 'new-food', color: '#AA5533', texture: 'finger', food
 const PORTABLE_ELEMENTS = ['defs', 'g', 'linearGradient', 'path', 'radialGradient', 'stop', 'svg'];
 
 const servings = starterFoods.flatMap(({ id, servingColor, servingByStage }) =>
-  Object.values(servingByStage).flat().map((serving) => ({ ...serving, foodId: id, color: servingColor })),
+  Object.values(servingByStage)
+    .flat()
+    .map((serving) => ({ ...serving, foodId: id, color: servingColor })),
 );
 
 describe('the pictures of all starter servings, and of all cuts of a new food', () => {
@@ -24,7 +26,9 @@ describe('the pictures of all starter servings, and of all cuts of a new food', 
   }
 
   it('have no invalid number or unresolved paint', () => {
-    expect(listNames((svg) => /NaN|Infinity|undefined|--|(light|dark|matte|shade|glow|dip)\(/.test(svg))).toEqual([]);
+    expect(
+      listNames((svg) => /NaN|Infinity|undefined|--|(light|dark|matte|shade|glow|dip)\(/.test(svg)),
+    ).toEqual([]);
   });
 
   it('use only elements that react-native-svg draws', () => {
@@ -42,15 +46,19 @@ describe('a piece', () => {
   it.each([
     ['spear', 60, 85],
     ['dice', 8, 14],
-  ] as const)('of the shape %s is %i to %i mm long for every look', (shape, minLength, maxLength) => {
-    const lengths = [...FOOD_LOOKS.values()].map((look) => buildPiece(look, shape).length);
+  ] as const)(
+    'of the shape %s is %i to %i mm long for every look',
+    (shape, minLength, maxLength) => {
+      const lengths = [...FOOD_LOOKS.values()].map((look) => buildPiece(look, shape).length);
 
-    expect(lengths.filter((length) => length < minLength || length > maxLength)).toEqual([]);
-  });
+      expect(lengths.filter((length) => length < minLength || length > maxLength)).toEqual([]);
+    },
+  );
 
   it('has its own outline as a spear of banana, avocado, mango or a new food', () => {
     const outlines = ['banana', 'avocado', 'mango', 'new-food'].map(
-      (foodId) => buildPiece(getIngredients({ ...NEW_FOOD, foodId, cut: 'spear' }).food, 'spear').outline,
+      (foodId) =>
+        buildPiece(getIngredients({ ...NEW_FOOD, foodId, cut: 'spear' }).food, 'spear').outline,
     );
 
     expect(new Set(outlines).size).toBe(4);
@@ -76,7 +84,11 @@ it('gives an unknown cut an empty plate and a general heading', () => {
 it('has looks only for starter foods', () => {
   const starterIds = new Set(starterFoods.map(({ id }) => id));
 
-  expect([...FOOD_LOOKS.keys(), ...FLECK_FOOD_IDS, ...CLEAR_FOOD_IDS].filter((id) => !starterIds.has(id))).toEqual([]);
+  expect(
+    [...FOOD_LOOKS.keys(), ...FLECK_FOOD_IDS, ...CLEAR_FOOD_IDS].filter(
+      (id) => !starterIds.has(id),
+    ),
+  ).toEqual([]);
 });
 
 describe('the cut', () => {
@@ -103,8 +115,18 @@ describe('the cut', () => {
   });
 
   it('of a finger food is never one that shows a bowl', () => {
-    const bowlCuts = ['puree', 'mash', 'sprinkle', 'drizzle', 'stirred_in', 'blended_in', 'left_out'];
+    const bowlCuts = [
+      'puree',
+      'mash',
+      'sprinkle',
+      'drizzle',
+      'stirred_in',
+      'blended_in',
+      'left_out',
+    ];
 
-    expect(servings.filter(({ texture, cut }) => texture === 'finger' && bowlCuts.includes(cut))).toEqual([]);
+    expect(
+      servings.filter(({ texture, cut }) => texture === 'finger' && bowlCuts.includes(cut)),
+    ).toEqual([]);
   });
 });

@@ -8,7 +8,8 @@ import { getStarterFood, listStarterFoods } from '../support/starterFoods.js';
 const { recipes } = starterLibrary;
 
 /** The cuts that leave no firm piece, whatever the food. */
-const SOFT_CUTS = 'puree mash minced thin_spread drizzle sprinkle patty';
+const SOFT_CUTS =
+  'puree mash minced thin_spread drizzle sprinkle patty stirred_in blended_in narrow_spread log bar';
 
 function listServings(food: FoodInput): FoodInput['servingByStage'][1] {
   return Object.values(food.servingByStage).flat();
@@ -53,7 +54,7 @@ describe.each([
   {
     hazard: 'round fruit',
     foodIds: 'grape cherry-tomato cherry blueberry olives',
-    safeCuts: 'quartered flattened diced',
+    safeCuts: 'quartered peeled_quarters flattened diced dusted_spear',
     preparation: /quarter|flat|squash|crush|mash|minc|blend|pit/i,
   },
   {
@@ -65,7 +66,7 @@ describe.each([
   {
     hazard: 'kernels and beans',
     foodIds: 'corn peas chickpeas edamame black-beans kidney-beans white-beans',
-    safeCuts: 'flattened strip',
+    safeCuts: 'flattened narrow_strip filled_strip',
     preparation: /mash|purée|blend|process|flat|squash|crush/i,
   },
   {
@@ -78,14 +79,14 @@ describe.each([
     hazard: 'nuts and nut butters',
     foodIds:
       'almond cashew hazelnut pecan pistachio walnut pine-nut macadamia brazil-nut peanut-butter',
-    safeCuts: '',
+    safeCuts: 'dusted_spear dusted_wedge dusted_slice dusted_pieces coated_spear coated_pieces',
     preparation: /grind|ground|powder|flour|thin|smooth/i,
   },
-  { hazard: 'sausage', foodIds: 'hot-dog', safeCuts: 'shredded', preparation: /lengthwise/i },
+  { hazard: 'sausage', foodIds: 'hot-dog', safeCuts: 'narrow_strip', preparation: /lengthwise/i },
   {
     hazard: 'firm cheese',
     foodIds: 'cheddar gruyere mozzarella',
-    safeCuts: 'grated shredded strip thin_slice',
+    safeCuts: 'grated shredded narrow_strip',
     preparation: /grat|shred|narrow|threads/i,
   },
   { hazard: 'shrimp', foodIds: 'shrimp', safeCuts: '', preparation: /minc|blend|purée/i },

@@ -42,7 +42,8 @@ export const VALUE_PAGES: ValuePageContent[] = [
     pictureIds: ['carrot', 'pear', 'mango', 'face_loved', 'face_liked'],
     renderCenter: (sceneSize) => (
       <ServingIllustration
-        foodId="carrot" cut="spear"
+        foodId="carrot"
+        cut="spear"
         color={illustrationColors.orangePuree}
         size={sceneSize * 0.6}
       />

@@ -12,8 +12,22 @@ import { FEEDING_STYLE_LABELS, FOOD_SOURCE_LABELS } from '@/utils/labels';
 
 const FEEDING_STYLE_PICTURES: Record<FeedingStyle, ReactElement> = {
   puree: <Illustration id="puree_bowl" color={illustrationColors.orangePuree} size={52} />,
-  blw: <ServingIllustration foodId="broccoli" cut="floret" color={illustrationColors.greenPuree} size={52} />,
-  mix: <ServingIllustration foodId="carrot" cut="mash" color={illustrationColors.orangePuree} size={52} />,
+  blw: (
+    <ServingIllustration
+      foodId="broccoli"
+      cut="floret"
+      color={illustrationColors.greenPuree}
+      size={52}
+    />
+  ),
+  mix: (
+    <ServingIllustration
+      foodId="carrot"
+      cut="mash"
+      color={illustrationColors.orangePuree}
+      size={52}
+    />
+  ),
 };
 
 const FOOD_SOURCE_PICTURE_IDS: Record<FoodSource, PictureId> = {

@@ -11,7 +11,9 @@ interface FoodAllergenChipsProps {
   detail: FoodDetail;
 }
 
-export function FoodAllergenChips({ detail: { allergenStatuses } }: FoodAllergenChipsProps): ReactNode {
+export function FoodAllergenChips({
+  detail: { allergenStatuses },
+}: FoodAllergenChipsProps): ReactNode {
   if (allergenStatuses.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-2">

@@ -22,7 +22,12 @@ interface ServingCardProps {
   onTextureChange: (texture: Texture) => void;
 }
 
-export function ServingCard({ food, servings, selectedServing, onTextureChange }: ServingCardProps): ReactElement {
+export function ServingCard({
+  food,
+  servings,
+  selectedServing,
+  onTextureChange,
+}: ServingCardProps): ReactElement {
   const { texture, cut, text, verdict } = selectedServing;
 
   return (
@@ -32,7 +37,10 @@ export function ServingCard({ food, servings, selectedServing, onTextureChange }
         {servings.length > 1 && (
           <RadioChips
             label="Way to serve it"
-            options={servings.map((serving) => ({ value: serving.texture, label: getChipLabel(serving) }))}
+            options={servings.map((serving) => ({
+              value: serving.texture,
+              label: getChipLabel(serving),
+            }))}
             value={texture}
             onChange={onTextureChange}
           />

@@ -49,7 +49,13 @@ export function ServingGuide({ food, age, isExcluded }: ServingGuideProps): Reac
         value={stage}
         onChange={setStage}
       />
-      <StageServings food={food} stage={stage} age={age} texture={texture} onTextureChange={setTexture} />
+      <StageServings
+        food={food}
+        stage={stage}
+        age={age}
+        texture={texture}
+        onTextureChange={setTexture}
+      />
       <Notice
         tone="yellow"
         icon="shield-checkmark"

@@ -19,7 +19,13 @@ interface StageServingsProps {
   onTextureChange: (texture: Texture) => void;
 }
 
-export function StageServings({ food, stage, age, texture, onTextureChange }: StageServingsProps): ReactElement {
+export function StageServings({
+  food,
+  stage,
+  age,
+  texture,
+  onTextureChange,
+}: StageServingsProps): ReactElement {
   const baby = useActiveBaby();
   const { hiddenCount } = food.stages[stage];
   const servings = sortServings(food.stages[stage].servings, baby.feedingStyle);
@@ -40,7 +46,14 @@ export function StageServings({ food, stage, age, texture, onTextureChange }: St
   }
   return (
     <>
-      {selectedServing && <ServingCard food={food} servings={servings} selectedServing={selectedServing} onTextureChange={onTextureChange} />}
+      {selectedServing && (
+        <ServingCard
+          food={food}
+          servings={servings}
+          selectedServing={selectedServing}
+          onTextureChange={onTextureChange}
+        />
+      )}
       <AppText variant="caption" color="muted" className="text-center">
         {hiddenCount > 0 && `We left out the ideas that use a food ${baby.name} can’t have now. `}
         Pair it only with foods {baby.name} already eats.

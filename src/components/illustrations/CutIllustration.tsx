@@ -11,7 +11,10 @@ interface CutIllustrationProps {
 }
 
 /** The serving beside an adult's finger. Fills its parent's width. */
-export function CutIllustration({ food: { id, name, servingColor }, serving }: CutIllustrationProps): ReactElement {
+export function CutIllustration({
+  food: { id, name, servingColor },
+  serving,
+}: CutIllustrationProps): ReactElement {
   const xml = useMemo(
     () => buildCutPicture({ ...serving, foodId: id, color: servingColor }),
     [serving, id, servingColor],

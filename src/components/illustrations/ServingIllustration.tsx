@@ -11,7 +11,12 @@ interface ServingIllustrationProps {
 }
 
 /** A decorative plate or bowl, seen from above. */
-export function ServingIllustration({ foodId, cut, color, size }: ServingIllustrationProps): ReactElement {
+export function ServingIllustration({
+  foodId,
+  cut,
+  color,
+  size,
+}: ServingIllustrationProps): ReactElement {
   const { markup } = useMemo(
     () => buildCutDish({ foodId, cut, color, texture: 'finger', foodIds: [] }),
     [foodId, cut, color],

@@ -1,4 +1,4 @@
-import type { FeedingStyle, Food, Serving, Stage, Texture } from '@/lib/types';
+import type { FeedingStyle, Food, Serving, Stage } from '@/lib/types';
 import { SOLIDS_START_MONTHS, STAGE_MONTHS } from '@/domain/babies/age';
 import { sortByKeys } from '@/utils/collections';
 import { getFood } from './catalog';
@@ -71,7 +71,10 @@ export function getStageServings(profile: FeedingProfile, food: Food, stage: Sta
 }
 
 /** Those that fit `feedingStyle` come first. Among them finger food leads, since its cut matters most. */
-export function sortServings(servings: ServingAdvice[], feedingStyle: FeedingStyle): ServingAdvice[] {
+export function sortServings(
+  servings: ServingAdvice[],
+  feedingStyle: FeedingStyle,
+): ServingAdvice[] {
   return sortByKeys(servings, ({ texture }) => [
     Number(!STYLE_TEXTURES[feedingStyle].includes(texture)),
     Number(texture !== 'finger'),

@@ -22,7 +22,8 @@ export function buildCutDish(serving: PicturedServing): Dish {
 export function buildCutPicture(serving: PicturedServing): string {
   const { markup, isCloseUp } = buildCutDish(serving);
   const scene = isCloseUp
-    ? drawShape(markup, [50 - PLATE_RADIUS * CLOSE_UP_SCALE, 0, 0, CLOSE_UP_SCALE]) + drawShape(drawFinger(), [75, -32, 0, CLOSE_UP_SCALE])
+    ? drawShape(markup, [50 - PLATE_RADIUS * CLOSE_UP_SCALE, 0, 0, CLOSE_UP_SCALE]) +
+      drawShape(drawFinger(), [75, -32, 0, CLOSE_UP_SCALE])
     : drawShape(markup, [-22, 0]) + drawShape(drawFinger(), [68, -22]);
   return buildSvgDocument(scene, { canvas: CUT_CANVAS, tint: serving.color });
 }

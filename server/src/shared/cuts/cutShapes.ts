@@ -40,6 +40,8 @@ export const CUT_HEADINGS = {
   baked_pieces: 'Cooked in, and served in bits',
   thin_spread: 'A thin layer on toast',
   narrow_spread: 'A thin layer on narrow strips',
+  filled_strip: 'Strips with a thin filling',
+  filled_triangle: 'Triangles with a thin filling',
   coated_spear: 'Long pieces with a thin coat',
   coated_wedge: 'Wedges with a thin coat',
   coated_triangle: 'Triangles with a thin topping',

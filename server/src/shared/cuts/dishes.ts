@@ -1,7 +1,16 @@
 import { mixColors } from '../drawing/colors.ts';
 import { traceOval } from '../drawing/outlines.ts';
 import { drawShape, fillPath } from '../drawing/primitives.ts';
-import { drawDrizzle, drawGrainBed, drawJuices, drawMash, drawPuree, drawScatteredPieces, drawSwirl, fillBowl } from './bowls.ts';
+import {
+  drawDrizzle,
+  drawGrainBed,
+  drawJuices,
+  drawMash,
+  drawPuree,
+  drawScatteredPieces,
+  drawSwirl,
+  fillBowl,
+} from './bowls.ts';
 import type { CutShape } from './cutShapes.ts';
 import type { Ingredients } from './ingredients.ts';
 import { CRUMB_COAT, TOAST } from './looks/breads.ts';
@@ -10,10 +19,18 @@ import { SWEET_POTATO } from './looks/roots.ts';
 import { drawBits, drawPowder, drawStrands, type StrandSize } from './particles.ts';
 import { resizePiece, type Piece, type PieceShape } from './piece.ts';
 import { buildPiece } from './pieceShapes.ts';
-import { plateDollop, plateHeaps, platePieces, plateQuarters, plateSpoonTip, plateTriangles, type Dish } from './plating.ts';
+import {
+  plateDollop,
+  plateHeaps,
+  platePieces,
+  plateQuarters,
+  plateSpoonTip,
+  plateTriangles,
+  type Dish,
+} from './plating.ts';
 import { drawCup, isPale } from './scenery.ts';
 import { drawBrowning } from './surfaces.ts';
-import { addCoat, addDip, addDusting, addSpread, type AddTopping } from './toppings.ts';
+import { addCoat, addDip, addDusting, addFilling, addSpread, type AddTopping } from './toppings.ts';
 
 type DishBuilder = (ingredients: Ingredients) => Dish;
 
@@ -31,8 +48,12 @@ function serveOnBase({ base, food, texture }: Ingredients, topping: string): Dis
 }
 
 /** Finger food and large pieces go on a plate, and the rest in a bowl. */
+function isForBowl({ texture }: Ingredients, { length }: Piece): boolean {
+  return texture !== 'finger' && length <= MAX_BOWL_PIECE_LENGTH;
+}
+
 function servePiece(ingredients: Ingredients, piece: Piece, shape: PieceShape): Dish {
-  if (ingredients.texture !== 'finger' && piece.length <= MAX_BOWL_PIECE_LENGTH) {
+  if (isForBowl(ingredients, piece)) {
     return serveOnBase(ingredients, drawScatteredPieces(piece));
   }
   if (shape === 'quarter') return plateQuarters(piece);
@@ -43,17 +64,29 @@ function createCutDish(shape: PieceShape, source: 'food' | 'dough' = 'food'): Di
   return (ingredients) => servePiece(ingredients, buildPiece(ingredients[source], shape), shape);
 }
 
-function createToppedDish(shape: PieceShape, addTopping: AddTopping, defaultCarrier = SWEET_POTATO): DishBuilder {
+function createToppedDish(
+  shape: PieceShape,
+  addTopping: AddTopping,
+  defaultCarrier = SWEET_POTATO,
+): DishBuilder {
   return (ingredients) => {
     const { carrier = defaultCarrier, toppingColor } = ingredients;
-    const piece = addTopping(buildPiece(carrier, shape), toppingColor);
+    const barePiece = buildPiece(carrier, shape);
+    // In a bowl, the pieces lie in the topping.
+    const piece = isForBowl(ingredients, barePiece)
+      ? barePiece
+      : addTopping(barePiece, toppingColor);
     return servePiece({ ...ingredients, base: { color: toppingColor } }, piece, shape);
   };
 }
 
 function createToastDish(shape: PieceShape): DishBuilder {
   return ({ food, isBread, pulpColor, toppingColor }) =>
-    platePieces(isBread ? addSpread(buildPiece(food, shape), toppingColor) : addSpread(buildPiece(TOAST, shape), pulpColor));
+    platePieces(
+      isBread
+        ? addSpread(buildPiece(food, shape), toppingColor)
+        : addSpread(buildPiece(TOAST, shape), pulpColor),
+    );
 }
 
 function createStrandDish(size: StrandSize): DishBuilder {
@@ -69,12 +102,17 @@ function serveMinced(ingredients: Ingredients): Dish {
   const { color } = ingredients.food;
   return ingredients.texture === 'finger'
     ? plateHeaps(drawBits(color, 9, 34), color)
-    : serveOnBase(ingredients, drawJuices(color) + drawShape(drawBits(color, 24, 150), [0, 0, 0, 1.25]));
+    : serveOnBase(
+        ingredients,
+        drawJuices(color) + drawShape(drawBits(color, 24, 150), [0, 0, 0, 1.25]),
+      );
 }
 
 function serveGrains({ food, base, blendColor: color, texture }: Ingredients): Dish {
   const grain = food.grain ?? base?.grain ?? DEFAULT_GRAIN;
-  return texture === 'finger' ? platePieces(buildPiece({ color, grain }, 'flat')) : fillBowl(color, drawGrainBed(color, grain));
+  return texture === 'finger'
+    ? platePieces(buildPiece({ color, grain }, 'flat'))
+    : fillBowl(color, drawGrainBed(color, grain));
 }
 
 function serveSlimWedges({ food }: Ingredients): Dish {
@@ -90,7 +128,8 @@ function serveGriddledStrips({ dough }: Ingredients): Dish {
 export const DISH_BUILDERS: Record<CutShape, DishBuilder> = {
   puree: ({ blendColor }) => fillBowl(blendColor, drawPuree(blendColor)),
   spoon_tip: ({ blendColor }) => plateSpoonTip(blendColor),
-  mash: ({ blendColor, base }) => fillBowl(blendColor, drawMash(blendColor, base && mixColors(blendColor, base.color, 0.7))),
+  mash: ({ blendColor, base }) =>
+    fillBowl(blendColor, drawMash(blendColor, base && mixColors(blendColor, base.color, 0.7))),
   soft_grains: serveGrains,
   minced: serveMinced,
   grated: createStrandDish({ length: 9, width: 1 }),
@@ -109,7 +148,8 @@ export const DISH_BUILDERS: Record<CutShape, DishBuilder> = {
   thin_slice: createCutDish('slice'),
   half_moon: createCutDish('halfMoon'),
   quartered: createCutDish('quarter'),
-  peeled_quarters: ({ food }) => plateQuarters(buildPiece({ ...food, skinColor: undefined }, 'quarter')),
+  peeled_quarters: ({ food }) =>
+    plateQuarters(buildPiece({ ...food, skinColor: undefined }, 'quarter')),
   flattened: createCutDish('flat'),
   diced: createCutDish('dice'),
   thin_pieces: createCutDish('tile'),
@@ -128,22 +168,30 @@ export const DISH_BUILDERS: Record<CutShape, DishBuilder> = {
   baked_pieces: createCutDish('morsel', 'dough'),
   thin_spread: createToastDish('strip'),
   narrow_spread: createToastDish('narrowStrip'),
+  filled_strip: createToppedDish('strip', addFilling, TOAST),
+  filled_triangle: createToppedDish('triangle', addFilling, TOAST),
   coated_spear: createToppedDish('spear', addCoat),
   coated_wedge: createToppedDish('wedge', addCoat),
   coated_triangle: createToppedDish('triangle', addCoat, TOAST),
   coated_slice: createToppedDish('slice', addCoat),
   coated_pieces: createToppedDish('dice', addCoat),
-  coated_pasta: ({ pulpColor }) => platePieces(buildPiece({ color: mixColors(WHEAT_PASTA.color, pulpColor, 0.45) }, 'pasta')),
+  coated_pasta: ({ pulpColor }) =>
+    platePieces(buildPiece({ color: mixColors(WHEAT_PASTA.color, pulpColor, 0.45) }, 'pasta')),
   dipped_spear: createToppedDish('spear', addDip),
   dipped_wedge: createToppedDish('wedge', addDip),
   dusted_spear: createToppedDish('spear', addDusting),
   dusted_wedge: createToppedDish('wedge', addDusting),
   dusted_slice: createToppedDish('slice', addDusting),
   dusted_pieces: createToppedDish('dice', addDusting),
-  sprinkle: (ingredients) => serveOnBase(ingredients, drawShape(drawPowder(ingredients.food.color, 16, 15), [1, -3, 0, 1.4])),
+  sprinkle: (ingredients) =>
+    serveOnBase(
+      ingredients,
+      drawShape(drawPowder(ingredients.food.color, 16, 15), [1, -3, 0, 1.4]),
+    ),
   drizzle: (ingredients) => serveOnBase(ingredients, drawDrizzle(ingredients.food.color)),
   stirred_in: (ingredients) => serveOnBase(ingredients, drawSwirl(ingredients.pulpColor)),
-  blended_in: (ingredients) => serveOnBase(ingredients, fillPath(traceOval(39), `glow(${ingredients.pulpColor})`, 0.6)),
+  blended_in: (ingredients) =>
+    serveOnBase(ingredients, fillPath(traceOval(39), `glow(${ingredients.pulpColor})`, 0.6)),
   dollop: ({ food }) => plateDollop(food.color),
   left_out: (ingredients) => serveOnBase(ingredients, ''),
   cup: ({ food }) => ({ markup: drawCup(food.color, false), isCloseUp: false }),

@@ -46,7 +46,14 @@ const SHEEN_COLOR = '#F9DC84';
 const DEFAULT_TOPPING_COLOR = '#E9A24E';
 
 const CARRIER_LOOKS = new Map(
-  Object.entries({ ...BREAD_LOOKS, ...FRUIT_LOOKS, ...PASTA_LOOKS, ...ROOT_LOOKS, ...ROUND_FRUIT_LOOKS, ...VEGETABLE_LOOKS }),
+  Object.entries({
+    ...BREAD_LOOKS,
+    ...FRUIT_LOOKS,
+    ...PASTA_LOOKS,
+    ...ROOT_LOOKS,
+    ...ROUND_FRUIT_LOOKS,
+    ...VEGETABLE_LOOKS,
+  }),
 );
 export const FOOD_LOOKS = new Map([
   ...CARRIER_LOOKS,
@@ -59,7 +66,10 @@ function listLooks(looks: Map<string, FoodLook>, foodIds: readonly string[]): Fo
 
 function getDough({ foodId, color }: PicturedServing, baseColor: string | undefined): FoodLook {
   if (FLECK_FOOD_IDS.has(foodId)) {
-    return { color: mixColors(baseColor ?? DOUGH_COLOR, color, 0.15), surface: createSpeckles(color, 1.2) };
+    return {
+      color: mixColors(baseColor ?? DOUGH_COLOR, color, 0.15),
+      surface: createSpeckles(color, 1.2),
+    };
   }
   return {
     color: mixColors(mixColors(color, baseColor ?? color, 0.35), DOUGH_COLOR, 0.15),
@@ -73,7 +83,10 @@ function findCarrier({ foodId, foodIds }: PicturedServing): FoodLook | undefined
   return CARRIER_LOOKS.get(foodId) ?? namedLooks.find((look) => look.isFlat) ?? namedLooks[0];
 }
 
-function getToppingColor({ foodId, color }: PicturedServing, baseColor = DEFAULT_TOPPING_COLOR): string {
+function getToppingColor(
+  { foodId, color }: PicturedServing,
+  baseColor = DEFAULT_TOPPING_COLOR,
+): string {
   if (CARRIER_LOOKS.has(foodId)) return baseColor;
   return CLEAR_FOOD_IDS.has(foodId) ? SHEEN_COLOR : color;
 }

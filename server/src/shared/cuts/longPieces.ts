@@ -11,8 +11,12 @@ function drawEdge(pathData: string, { edgeColor, color }: FoodLook): string {
 
 export function buildSpear(look: FoodLook): Piece {
   return {
-    outline: 'M-6-36L5-37Q8-37 8-34Q9 0 7.5 33Q7.5 36 5 36L-5 37Q-8 37-8 34Q-7 0-8.5-33Q-8.5-36-6-36z',
-    width: 17, length: 74, depth: 3, color: look.color,
+    outline:
+      'M-6-36L5-37Q8-37 8-34Q9 0 7.5 33Q7.5 36 5 36L-5 37Q-8 37-8 34Q-7 0-8.5-33Q-8.5-36-6-36z',
+    width: 17,
+    length: 74,
+    depth: 3,
+    color: look.color,
     details:
       drawEdge('M4.5-37Q8-37 8-34Q9 0 7.5 33Q7.5 36 4.5 36Q5.5 0 4.5-37z', look) +
       (look.coreColor ? strokePath('M-5.5-33Q-4.5 0-5.5 34', look.coreColor, 4, 0.8) : '') +
@@ -24,7 +28,10 @@ export function buildCrinkleSpear({ color }: FoodLook): Piece {
   const ridges = 'h14m-14 9'.repeat(8);
   return {
     outline: `M-7-36H7${'q4 4.5 0 9'.repeat(8)}H-7${'q-4-4.5 0-9'.repeat(8)}z`,
-    width: 18, length: 72, depth: 3, color,
+    width: 18,
+    length: 72,
+    depth: 3,
+    color,
     details:
       strokePath(`M-7-33${ridges}`, `light(${color})`, 2.6, 0.8) +
       strokePath(`M-7-28.2${ridges}`, `dark(${color})`, 1.8, 0.5),
@@ -35,7 +42,10 @@ export function buildCrinkleSpear({ color }: FoodLook): Piece {
 export function buildWedge(look: FoodLook): Piece {
   return {
     outline: `${WEDGE_ARC}Q-17 0-12-36z`,
-    width: 27, length: 72, depth: 2.2, color: look.color,
+    width: 27,
+    length: 72,
+    depth: 2.2,
+    color: look.color,
     details:
       drawEdge(WEDGE_EDGE, look) +
       fillPath('M-12-36Q-5 0-12 36Q-17 0-12-36z', look.coreColor ?? `dark(${look.color})`, 0.45) +
@@ -48,7 +58,10 @@ export function buildCrescent(look: FoodLook): Piece {
   const core = 'M-12-31C-5-15-5 15-12 31C2 17 2-17-12-31z';
   return {
     outline: `${WEDGE_ARC}Q-14.5 35-12.5 31C-5.5 15-5.5-15-12.5-31Q-14.5-35-12-36z`,
-    width: 25, length: 72, depth: 2.8, color: look.color,
+    width: 25,
+    length: 72,
+    depth: 2.8,
+    color: look.color,
     details:
       drawEdge(WEDGE_EDGE, look) +
       fillPath(core, look.coreColor ?? `dark(${look.color})`, look.coreColor ? 0.8 : 0.3) +
@@ -65,8 +78,13 @@ export function buildHalfMoon(look: FoodLook): Piece {
   const arc = 'M-10-21C18-22 18 22-10 21';
   return {
     outline: `${arc}z`,
-    width: 21, length: 42, depth: 0.6, color: look.color,
-    details: drawEdge(`${arc}v-2.5C14.5 19 14.5-19-10-18.5z`, look) + drawShape(drawSurface(look, [5, 12]), [-2, 0]),
+    width: 21,
+    length: 42,
+    depth: 0.6,
+    color: look.color,
+    details:
+      drawEdge(`${arc}v-2.5C14.5 19 14.5-19-10-18.5z`, look) +
+      drawShape(drawSurface(look, [5, 12]), [-2, 0]),
   };
 }
 
@@ -75,7 +93,10 @@ export function buildStrip(look: FoodLook): Piece {
     outline: look.isFlat
       ? traceBox(28, 74, 2.5)
       : 'M-10-35Q0-39 10-36Q14-35 13.5-28Q15 0 13 31Q13 36 8 36Q0 38-9 36Q-13 36-13 30Q-15 0-13-29Q-13-34-10-35z',
-    width: 28, length: 74, depth: look.isFlat ? 1.5 : 2.4, color: look.color,
+    width: 28,
+    length: 74,
+    depth: look.isFlat ? 1.5 : 2.4,
+    color: look.color,
     sideColor: look.isFlat ? look.edgeColor : undefined,
     details: drawSurface(look, [11.5, 32]),
   };
@@ -84,17 +105,26 @@ export function buildStrip(look: FoodLook): Piece {
 export function buildNarrowStrip(look: FoodLook): Piece {
   return {
     outline: 'M-3-19L3-19.5Q4-19 4-18Q5 0 3.5 18Q3.5 19 2.5 19L-3 19.5Q-4 19-4 18Q-2.5 0-4-18z',
-    width: 8, length: 39, depth: 1.1, color: look.color,
-    details: drawEdge('M2.4-19.4L4-19Q5 0 3.5 19H2Q3.4 0 2.4-19.4z', look) + drawSurface(look, [2, 16]),
+    width: 8,
+    length: 39,
+    depth: 1.1,
+    color: look.color,
+    details:
+      drawEdge('M2.4-19.4L4-19Q5 0 3.5 19H2Q3.4 0 2.4-19.4z', look) + drawSurface(look, [2, 16]),
   };
 }
 
 export function buildTriangle(look: FoodLook): Piece {
   return {
     outline: traceSector(32, 54),
-    width: 32, length: 54, depth: look.isFlat ? 1.4 : 2.4, color: look.color,
+    width: 32,
+    length: 54,
+    depth: look.isFlat ? 1.4 : 2.4,
+    color: look.color,
     sideColor: look.isFlat ? look.edgeColor : undefined,
-    details: drawShape(drawSurface(look, [9, 8]), [0, -15]) + drawShape(drawSurface(look, [3.5, 9]), [0, 3]),
+    details:
+      drawShape(drawSurface(look, [9, 8]), [0, -15]) +
+      drawShape(drawSurface(look, [3.5, 9]), [0, 3]),
   };
 }
 
@@ -102,8 +132,12 @@ export function buildTriangle(look: FoodLook): Piece {
 export function buildLog(look: FoodLook): Piece {
   const marks = `M-6-20${'l12-4m-12 18.5'.repeat(4)}`;
   return {
-    outline: 'M-3-35Q10-37 10.5-27Q12-14 10.8-2Q12 14 10.5 27Q10 36 0 35Q-11 36-10.8 26Q-12 12-10.8 0Q-12-14-10.5-27Q-10-35-3-35z',
-    width: 22, length: 71, depth: 2.2, color: look.color,
+    outline:
+      'M-3-35Q10-37 10.5-27Q12-14 10.8-2Q12 14 10.5 27Q10 36 0 35Q-11 36-10.8 26Q-12 12-10.8 0Q-12-14-10.5-27Q-10-35-3-35z',
+    width: 22,
+    length: 71,
+    depth: 2.2,
+    color: look.color,
     details:
       strokePath('M7-28Q8.5 0 7 28', `light(${look.color})`, 3, 0.5) +
       fillPath(traceOval(11, 34), 'glow(#DD9A3C)', 0.5) +
@@ -115,18 +149,27 @@ export function buildLog(look: FoodLook): Piece {
 export function buildBar(look: FoodLook): Piece {
   return {
     outline: traceBox(21, 70, 3),
-    width: 21, length: 70, depth: 3, color: look.color,
-    details: strokePath('M-7-33.5H7Q9-33.5 9-31V31', `light(${look.color})`, 1.2, 0.7) + drawSurface(look, [8, 31]),
+    width: 21,
+    length: 70,
+    depth: 3,
+    color: look.color,
+    details:
+      strokePath('M-7-33.5H7Q9-33.5 9-31V31', `light(${look.color})`, 1.2, 0.7) +
+      drawSurface(look, [8, 31]),
   };
 }
 
 export function buildPatty(look: FoodLook): Piece {
   return {
     outline: traceLump(23, 23, 0.04, 15),
-    width: 47, length: 47, depth: 2.6, color: look.color,
+    width: 47,
+    length: 47,
+    depth: 2.6,
+    color: look.color,
     details:
       strokePath(traceLump(20.5, 20.5, 0.04, 15), `light(${look.color})`, 2, 0.45) +
       fillPath(traceOval(22), 'glow(#B8722E)', 0.45) +
-      drawShape(drawSurface(look, [17, 9]), [0, 0]) + drawShape(drawSurface(look, [10, 4]), [0, -14], [0, 14, 180]),
+      drawShape(drawSurface(look, [17, 9]), [0, 0]) +
+      drawShape(drawSurface(look, [10, 4]), [0, -14], [0, 14, 180]),
   };
 }

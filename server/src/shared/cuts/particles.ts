@@ -1,11 +1,23 @@
 import { getLuma, mixColors } from '../drawing/colors.ts';
-import { drawShape, fillPath, formatPoint, GOLDEN_ANGLE, scatterSegments, strokePath } from '../drawing/primitives.ts';
+import {
+  drawShape,
+  fillPath,
+  formatPoint,
+  GOLDEN_ANGLE,
+  scatterSegments,
+  strokePath,
+} from '../drawing/primitives.ts';
 import type { FoodLook } from './piece.ts';
 
 // Each function draws many particles as a few paths, spread over a disk of `radius`.
 
 const MAX_GRAIN_COUNT = 190;
-const BIT_OUTLINES = ['l1.7-.4.5 1.5-1.6.6z', 'l1.2.7-.9 1.2-.9-.9z', 'l2.1.3-.7 1.3-1.2-.2z', 'l.9-.8.7 1.3z'];
+const BIT_OUTLINES = [
+  'l1.7-.4.5 1.5-1.6.6z',
+  'l1.2.7-.9 1.2-.9-.9z',
+  'l2.1.3-.7 1.3-1.2-.2z',
+  'l.9-.8.7 1.3z',
+];
 
 function drawRaisedStrokes(pathData: string, color: string, width: number): string {
   return (
@@ -15,9 +27,17 @@ function drawRaisedStrokes(pathData: string, color: string, width: number): stri
   );
 }
 
-export function drawGrains(color: string, { length, width }: NonNullable<FoodLook['grain']>, radius: number): string {
+export function drawGrains(
+  color: string,
+  { length, width }: NonNullable<FoodLook['grain']>,
+  radius: number,
+): string {
   const count = Math.min(MAX_GRAIN_COUNT, Math.ceil((2.8 * radius ** 2) / (length * width)));
-  return drawRaisedStrokes(scatterSegments(count, radius, radius, length - width + 0.1), color, width);
+  return drawRaisedStrokes(
+    scatterSegments(count, radius, radius, length - width + 0.1),
+    color,
+    width,
+  );
 }
 
 export function drawBits(color: string, radius: number, count: number): string {
@@ -38,20 +58,34 @@ export function drawBits(color: string, radius: number, count: number): string {
 
 export type StrandSize = { length: number; width: number };
 
-export function drawStrands(color: string, { length, width }: StrandSize, radius: number, count: number): string {
+export function drawStrands(
+  color: string,
+  { length, width }: StrandSize,
+  radius: number,
+  count: number,
+): string {
   const layerCount = Math.ceil(count / 2);
   const strands = Array.from({ length: layerCount }, (_value, index) => {
-    const center = formatPoint(index * GOLDEN_ANGLE, radius * Math.sqrt((index + 0.5) / layerCount));
+    const center = formatPoint(
+      index * GOLDEN_ANGLE,
+      radius * Math.sqrt((index + 0.5) / layerCount),
+    );
     const direction = 0.9 + 0.45 * Math.sin(index ** 2);
     const halfLength = (length / 2) * (1 + 0.25 * Math.sin(index * 5));
     const bulge = direction + width / halfLength;
-    const sides = [halfLength, -halfLength].map((side) => `q${formatPoint(bulge, side)} ${formatPoint(direction, 2 * side)}`);
+    const sides = [halfLength, -halfLength].map(
+      (side) => `q${formatPoint(bulge, side)} ${formatPoint(direction, 2 * side)}`,
+    );
     return `M${center}m${formatPoint(direction, -halfLength)}${sides.join('')}z`;
   }).join('');
   function drawLayer(paint: string): string {
-    return drawShape(strokePath(strands, `dark(${color})`, 0.7), [-0.15, 0.3]) + fillPath(strands, paint);
+    return (
+      drawShape(strokePath(strands, `dark(${color})`, 0.7), [-0.15, 0.3]) + fillPath(strands, paint)
+    );
   }
-  return drawLayer(color) + drawShape(drawLayer(mixColors(color, '#FFF6E0', 0.16)), [0, 0, 48, 0.9]);
+  return (
+    drawLayer(color) + drawShape(drawLayer(mixColors(color, '#FFF6E0', 0.16)), [0, 0, 48, 0.9])
+  );
 }
 
 /** A dark powder gets fewer specks, since each shows more. */
@@ -63,5 +97,8 @@ export function drawPowder(color: string, radiusX: number, radiusY: number): str
       return `M${formatPoint(index * GOLDEN_ANGLE + seed + Math.sin(seed * index ** 2), radiusX * distance, radiusY * distance)}h.1`;
     }).join('');
   }
-  return strokePath(traceSpecks(1), `dark(${mixColors(color, '#9A7040', 0.25)})`, 0.75) + strokePath(traceSpecks(3), color, 0.9);
+  return (
+    strokePath(traceSpecks(1), `dark(${mixColors(color, '#9A7040', 0.25)})`, 0.75) +
+    strokePath(traceSpecks(3), color, 0.9)
+  );
 }

@@ -19,9 +19,32 @@ export type Piece = {
 };
 
 export type PieceShape =
-  | 'spear' | 'crinkleSpear' | 'wedge' | 'strip' | 'narrowStrip' | 'floret' | 'halvedFloret' | 'triangle'
-  | 'slice' | 'halfMoon' | 'quarter' | 'flat' | 'dice' | 'tile' | 'flake' | 'morsel' | 'whole'
-  | 'log' | 'bar' | 'patty' | 'pasta' | 'pastaPiece' | 'elbow' | 'bowTie' | 'noodle' | 'shortNoodle';
+  | 'spear'
+  | 'crinkleSpear'
+  | 'wedge'
+  | 'strip'
+  | 'narrowStrip'
+  | 'floret'
+  | 'halvedFloret'
+  | 'triangle'
+  | 'slice'
+  | 'halfMoon'
+  | 'quarter'
+  | 'flat'
+  | 'dice'
+  | 'tile'
+  | 'flake'
+  | 'morsel'
+  | 'whole'
+  | 'log'
+  | 'bar'
+  | 'patty'
+  | 'pasta'
+  | 'pastaPiece'
+  | 'elbow'
+  | 'bowTie'
+  | 'noodle'
+  | 'shortNoodle';
 
 /** Draws fibers, crumb or seeds within `extent`, for flesh of `color`. */
 export type Surface = (extent: Extent, color: string) => string;
@@ -51,7 +74,12 @@ export const SHADOW_COLOR = '#4A3826';
 
 export function resizePiece(piece: Piece, width: number, length: number): Piece {
   const [scaleX, scaleY] = piece.scale ?? [1, 1];
-  return { ...piece, width, length, scale: [(scaleX * width) / piece.width, (scaleY * length) / piece.length] };
+  return {
+    ...piece,
+    width,
+    length,
+    scale: [(scaleX * width) / piece.width, (scaleY * length) / piece.length],
+  };
 }
 
 export function addDetails(piece: Piece, ...markup: string[]): Piece {
@@ -64,7 +92,13 @@ export function drawSurface({ surface, color }: FoodLook, extent: Extent): strin
 
 /** Draws a copy for each transform. The side face and the shadow fall downward at any rotation. */
 export function drawPieces(piece: Piece, transforms: readonly Transform[]): string {
-  const { outline, color, depth, sideColor = `dark(${color})`, scale: [scaleX, scaleY] = [1, 1] } = piece;
+  const {
+    outline,
+    color,
+    depth,
+    sideColor = `dark(${color})`,
+    scale: [scaleX, scaleY] = [1, 1],
+  } = piece;
   const face = fillPath(outline, `matte(${color})`) + piece.details;
 
   const copies = transforms.map(([x, y, degrees = 0, scale = 1]) => {

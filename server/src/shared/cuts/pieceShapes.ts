@@ -1,8 +1,34 @@
 import { buildFloret, buildHalvedFloret } from './florets.ts';
-import { buildBar, buildCrinkleSpear, buildHalfMoon, buildLog, buildNarrowStrip, buildPatty, buildSlice, buildSpear, buildStrip, buildTriangle, buildWedge } from './longPieces.ts';
-import { buildBowTie, buildElbow, buildSplitPenne, createNoodle, createShortNoodle, createSpiral } from './pastaPieces.ts';
+import {
+  buildBar,
+  buildCrinkleSpear,
+  buildHalfMoon,
+  buildLog,
+  buildNarrowStrip,
+  buildPatty,
+  buildSlice,
+  buildSpear,
+  buildStrip,
+  buildTriangle,
+  buildWedge,
+} from './longPieces.ts';
+import {
+  buildBowTie,
+  buildElbow,
+  buildSplitPenne,
+  createNoodle,
+  createShortNoodle,
+  createSpiral,
+} from './pastaPieces.ts';
 import type { FoodLook, Piece, PieceBuilder, PieceShape } from './piece.ts';
-import { buildDice, buildFlake, buildFlat, buildMorsel, buildTile, createQuarter } from './smallPieces.ts';
+import {
+  buildDice,
+  buildFlake,
+  buildFlat,
+  buildMorsel,
+  buildTile,
+  createQuarter,
+} from './smallPieces.ts';
 
 const GENERIC_BUILDERS: Record<PieceShape, PieceBuilder> = {
   spear: (look) => (look.isFlat ? buildPiece(look, 'strip') : buildSpear(look)),

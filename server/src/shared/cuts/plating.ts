@@ -17,10 +17,28 @@ const CLOSE_UP_LENGTH = 30;
 const MEDIUM_LENGTH = 44;
 
 const TINY_LAYOUT: Transform[] = [
-  [-17, -19, -14], [1, -20, 22, 0.92], [17, -13, -32], [-24, -1, 28, 0.94], [-6, -3, -8], [11, 3, 42, 0.96], [-16, 17, -38], [2, 19, 12], [24, 13, 70, 0.88],
+  [-17, -19, -14],
+  [1, -20, 22, 0.92],
+  [17, -13, -32],
+  [-24, -1, 28, 0.94],
+  [-6, -3, -8],
+  [11, 3, 42, 0.96],
+  [-16, 17, -38],
+  [2, 19, 12],
+  [24, 13, 70, 0.88],
 ];
-const SMALL_LAYOUT: Transform[] = [[-16, -15, -20], [11, -16, 35, 0.95], [-19, 15, 40, 0.9], [4, 14, -30, 0.94], [26, 4, 8, 0.88]];
-const HEAP_LAYOUT: Transform[] = [[-16, -13], [15, -5, 25, 0.95], [-9, 16, -30, 0.9]];
+const SMALL_LAYOUT: Transform[] = [
+  [-16, -15, -20],
+  [11, -16, 35, 0.95],
+  [-19, 15, 40, 0.9],
+  [4, 14, -30, 0.94],
+  [26, 4, 8, 0.88],
+];
+const HEAP_LAYOUT: Transform[] = [
+  [-16, -13],
+  [15, -5, 25, 0.95],
+  [-9, 16, -30, 0.9],
+];
 
 function layOutRow(count: number, spacing: number, y = 0): Transform[] {
   return Array.from({ length: count }, (_value, index) => {
@@ -32,16 +50,41 @@ function layOutRow(count: number, spacing: number, y = 0): Transform[] {
 function layOutPieces({ width, length }: Piece): Transform[] {
   if (length <= TINY_LENGTH) return TINY_LAYOUT;
   if (length <= CLOSE_UP_LENGTH) return SMALL_LAYOUT;
-  if (width > 38) return [[-21, -10, -10], [22, 11, 14]];
+  if (width > 38)
+    return [
+      [-21, -10, -10],
+      [22, 11, 14],
+    ];
   if (length > MEDIUM_LENGTH) return width > 22 ? layOutRow(2, width + 8) : layOutRow(3, width + 6);
-  if (width > 18) return [[-22, -18, -10], [15, -23, 12], [-16, 23, -6], [22, 18, 16]];
+  if (width > 18)
+    return [
+      [-22, -18, -10],
+      [15, -23, 12],
+      [-16, 23, -6],
+      [22, 18, 16],
+    ];
   return width > 10
-    ? [[-30, 0, -6], [-9, -14, 10], [9, 15, -4], [30, -3, 12]]
-    : [[-31, -2, -8], [-15, -20, 10], [-12, 22, -14], [4, -2, 6], [22, -19, 20], [24, 21, -4]];
+    ? [
+        [-30, 0, -6],
+        [-9, -14, 10],
+        [9, 15, -4],
+        [30, -3, 12],
+      ]
+    : [
+        [-31, -2, -8],
+        [-15, -20, 10],
+        [-12, 22, -14],
+        [4, -2, 6],
+        [22, -19, 20],
+        [24, 21, -4],
+      ];
 }
 
 function plateFood(markup: string, color: string, isCloseUp: boolean): Dish {
-  return { markup: drawPlate(color) + drawShape(markup, [isCloseUp ? CLOSE_UP_X : 0, 0]), isCloseUp };
+  return {
+    markup: drawPlate(color) + drawShape(markup, [isCloseUp ? CLOSE_UP_X : 0, 0]),
+    isCloseUp,
+  };
 }
 
 export function platePieces(piece: Piece, transforms = layOutPieces(piece)): Dish {
@@ -52,11 +95,20 @@ export function plateQuarters(piece: Piece): Dish {
   const { width, length } = piece;
   if (length > width * 1.2) return platePieces(piece, layOutRow(4, width + 2.5));
   const offset = length / 2 + 4;
-  return platePieces(piece, [[0, -offset], [offset, 0, 90], [-offset, 0, 270], [0, offset, 180]]);
+  return platePieces(piece, [
+    [0, -offset],
+    [offset, 0, 90],
+    [-offset, 0, 270],
+    [0, offset, 180],
+  ]);
 }
 
 export function plateTriangles(piece: Piece): Dish {
-  return platePieces(piece, [[-25, -2, 2], [1, 1, 180], [27, -2, -2]]);
+  return platePieces(piece, [
+    [-25, -2, 2],
+    [1, 1, 180],
+    [27, -2, -2],
+  ]);
 }
 
 export function plateHeaps(heap: string, color: string): Dish {
@@ -65,8 +117,13 @@ export function plateHeaps(heap: string, color: string): Dish {
 
 export function plateDollop(color: string): Dish {
   const swirl = 'M-7 2C-8-8 8-9 7 0C6 6-3 6-2 0';
-  const details = drawShape(strokePath(swirl, `dark(${color})`, 1.6, 0.5), [-0.4, 0.9]) + strokePath(swirl, `light(${color})`, 1.5);
-  return platePieces({ outline: traceLump(12, 11, 0.07), width: 24, length: 22, depth: 1.2, color, details }, [[4, 0]]);
+  const details =
+    drawShape(strokePath(swirl, `dark(${color})`, 1.6, 0.5), [-0.4, 0.9]) +
+    strokePath(swirl, `light(${color})`, 1.5);
+  return platePieces(
+    { outline: traceLump(12, 11, 0.07), width: 24, length: 22, depth: 1.2, color, details },
+    [[4, 0]],
+  );
 }
 
 export function plateSpoonTip(color: string): Dish {

@@ -44,7 +44,8 @@ export function drawBowl(foodColor: string): string {
 
 /** A baby spoon with its bowl at the origin and its handle downward. */
 export function drawSpoon(): string {
-  const outline = 'M0-15C13-15 13 7 4 14Q2.4 17 3 24L5 54C5 62-5 62-5 54L-3 24Q-2.4 17-4 14C-13 7-13-15 0-15z';
+  const outline =
+    'M0-15C13-15 13 7 4 14Q2.4 17 3 24L5 54C5 62-5 62-5 54L-3 24Q-2.4 17-4 14C-13 7-13-15 0-15z';
   return (
     `<g transform="translate(-2 .6)">${fillPath(outline, SHADOW_COLOR, 0.18)}</g>` +
     fillPath(outline, SPOON_COLOR) +
@@ -73,13 +74,19 @@ export function drawCup(drinkColor: string, hasLid: boolean): string {
 
 /** An adult's index finger, 19 mm wide, that points upward with its tip at the origin. */
 export function drawFinger(): string {
-  const outline = 'M-8 10C-8-3 8-3 8 10Q9.4 26 9 34Q10.4 46 9.6 56L10.4 86H-10.4L-9.6 56Q-10.4 46-9 34Q-9.4 26-8 10z';
+  const outline =
+    'M-8 10C-8-3 8-3 8 10Q9.4 26 9 34Q10.4 46 9.6 56L10.4 86H-10.4L-9.6 56Q-10.4 46-9 34Q-9.4 26-8 10z';
   return (
     `<g transform="translate(-1.4 1.8)">${fillPath(outline, SHADOW_COLOR, 0.13)}</g>` +
     fillPath(outline, SKIN_COLOR) +
     fillPath(outline, `cylinder(${SKIN_COLOR})`, 0.5) +
     fillPath('M-5.2 8C-5.2 .8 5.2 .8 5.2 8L5 12C4 16-4 16-5 12z', '#F6D5C4') +
     strokePath('M-3.8 4.8Q0 1.4 3.8 4.8M-2.2 13.6Q0 12.2 2.2 13.6', '#FFF3EA', 1.1) +
-    strokePath('M-4.5 25Q0 23.5 4.5 25M-3 27.4H3M-5.5 46Q0 43 5.5 46M-5 48.6H5M-4.5 51Q0 53.4 4.5 51', CREASE_COLOR, 0.6, 0.75)
+    strokePath(
+      'M-4.5 25Q0 23.5 4.5 25M-3 27.4H3M-5.5 46Q0 43 5.5 46M-5 48.6H5M-4.5 51Q0 53.4 4.5 51',
+      CREASE_COLOR,
+      0.6,
+      0.75,
+    )
   );
 }

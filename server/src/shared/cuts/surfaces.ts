@@ -34,7 +34,10 @@ export function drawCrumb(extent: Extent, color: string): string {
 }
 
 export function drawBrowning(extent: Extent, color: string): string {
-  return fillPath(traceOval(extent[0] * 1.2, extent[1] * 1.15), 'glow(#C2762C)', 0.9) + drawCrumb(extent, color);
+  return (
+    fillPath(traceOval(extent[0] * 1.2, extent[1] * 1.15), 'glow(#C2762C)', 0.9) +
+    drawCrumb(extent, color)
+  );
 }
 
 export function drawCharSpots(extent: Extent): string {
@@ -74,7 +77,12 @@ export function drawFishLayers(extent: Extent, color: string): string {
 export function createSpeckles(speckleColor: string, size: number, areaPerSpeckle = 17): Surface {
   return (extent, color) =>
     drawStarch(extent, color) +
-    strokePath(scatterMarks(extent, areaPerSpeckle, 'l.6 .4', 'v.1', 'l-.4 .7'), speckleColor, size, 0.9);
+    strokePath(
+      scatterMarks(extent, areaPerSpeckle, 'l.6 .4', 'v.1', 'l-.4 .7'),
+      speckleColor,
+      size,
+      0.9,
+    );
 }
 
 /** Soft spots of two ingredients in a mixture. */

@@ -36,5 +36,8 @@ export function mixColors(color: string, otherColor: string, ratio: number): str
 
 /** Returns the perceived brightness, from 0 to 1. */
 export function getLuma(color: string): number {
-  return LUMA_WEIGHTS.reduce((sum, weight, index) => sum + (weight * getChannel(color, index)) / 255, 0);
+  return LUMA_WEIGHTS.reduce(
+    (sum, weight, index) => sum + (weight * getChannel(color, index)) / 255,
+    0,
+  );
 }

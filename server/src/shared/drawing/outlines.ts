@@ -18,7 +18,12 @@ export function traceBox(width: number, height: number, cornerRadius: number): s
 }
 
 /** An oval whose radius varies smoothly by up to the ratio `roughness`. */
-export function traceLump(radiusX: number, radiusY: number, roughness = 0.16, pointCount = 9): string {
+export function traceLump(
+  radiusX: number,
+  radiusY: number,
+  roughness = 0.16,
+  pointCount = 9,
+): string {
   function getPoint(index: number): [x: number, y: number] {
     const angle = (2 * Math.PI * index) / pointCount;
     const ratio = 1.03 + roughness * Math.sin((index % pointCount) ** 2 * 1.7 + radiusX);
@@ -30,7 +35,8 @@ export function traceLump(radiusX: number, radiusY: number, roughness = 0.16, po
   }
   const curves = Array.from(
     { length: pointCount },
-    (_value, index) => `Q${formatMidpoint(index + 1, index + 1)} ${formatMidpoint(index + 1, index + 2)}`,
+    (_value, index) =>
+      `Q${formatMidpoint(index + 1, index + 1)} ${formatMidpoint(index + 1, index + 2)}`,
   );
   return `M${formatMidpoint(0, 1)}${curves.join('')}z`;
 }
@@ -59,7 +65,11 @@ export type Extent = readonly [x: number, y: number];
  * Spreads `marks`, which are relative path data, over a rectangle: one per `areaPerMark` square
  * units. Another `areaPerMark` also gives other positions.
  */
-export function scatterMarks([extentX, extentY]: Extent, areaPerMark: number, ...marks: string[]): string {
+export function scatterMarks(
+  [extentX, extentY]: Extent,
+  areaPerMark: number,
+  ...marks: string[]
+): string {
   const count = Math.ceil((4 * extentX * extentY) / areaPerMark);
   const placedMarks = Array.from({ length: count }, (_value, index) => {
     const step = index + areaPerMark;

@@ -46,6 +46,13 @@ export const foodDefinition: ContentDefinition<'foods'> = {
   async renderPreview(food, { client, stored }) {
     const recipeCount = stored ? await countRecipesWithFood(client, stored.id) : 0;
     const sourceFoods = await listItems(client, 'foods', food.sourceFoodIds);
-    return <FoodPreview foodId={stored?.id ?? ''} food={food} sourceFoods={sourceFoods} recipeCount={recipeCount} />;
+    return (
+      <FoodPreview
+        foodId={stored?.id ?? ''}
+        food={food}
+        sourceFoods={sourceFoods}
+        recipeCount={recipeCount}
+      />
+    );
   },
 };

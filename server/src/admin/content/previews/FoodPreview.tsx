@@ -29,9 +29,18 @@ function StageServings({ foodId, food, stage }: StageServingsProps): JSX.Element
       <h4>{STAGE_LABELS[stage]}</h4>
       {servings.map(({ texture, cut, text, foodIds }) => (
         <div class="preview-serving">
-          <Picture set="cuts" id={cut} color={food.servingColor} serving={{ foodId, texture: texture ?? 'finger', foodIds }} />
+          <Picture
+            set="cuts"
+            id={cut}
+            color={food.servingColor}
+            serving={{ foodId, texture: texture ?? 'finger', foodIds }}
+          />
           <p>
-            <strong>{[texture && TEXTURE_LABELS[texture], cut && getCutHeading(cut)].filter(Boolean).join(' · ')}</strong>
+            <strong>
+              {[texture && TEXTURE_LABELS[texture], cut && getCutHeading(cut)]
+                .filter(Boolean)
+                .join(' · ')}
+            </strong>
             {text}
           </p>
         </div>
@@ -48,7 +57,12 @@ interface FoodPreviewProps {
   recipeCount: number;
 }
 
-export function FoodPreview({ foodId, food, sourceFoods, recipeCount }: FoodPreviewProps): JSX.Element {
+export function FoodPreview({
+  foodId,
+  food,
+  sourceFoods,
+  recipeCount,
+}: FoodPreviewProps): JSX.Element {
   const { group, diet, isIronRich } = food;
   const valuesByLabel = {
     Allergens: <AllergenBadges allergenIds={food.allergenIds} />,

@@ -37,7 +37,8 @@ export function PictureControl(props: ControlProps<PictureField>): JSX.Element {
               <Picture
                 set={field.pictureSet}
                 id={id}
-                color={field.optionColors?.get(id) ?? color} serving={serving}
+                color={field.optionColors?.get(id) ?? color}
+                serving={serving}
               />
               <span>{formatPictureName(id)}</span>
             </label>

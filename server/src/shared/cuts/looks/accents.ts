@@ -9,5 +9,7 @@ export const FLECK_FOOD_IDS = new Set(
 
 /** As a coat, these show only as a golden sheen. */
 export const CLEAR_FOOD_IDS = new Set(
-  'butter canola-oil coconut-oil ghee lemon lime olive-oil sesame-oil sunflower-oil vinegar'.split(' '),
+  'butter canola-oil coconut-oil ghee lemon lime olive-oil sesame-oil sunflower-oil vinegar'.split(
+    ' ',
+  ),
 );

@@ -8,7 +8,9 @@ function drawHilum(): string {
 }
 
 function drawBlackEye(): string {
-  return fillPath(traceOval(1.9, 2.3, -3.4, 0), '#33282A') + strokePath('M-3.6-.6V.6', '#FBF4E4', 0.9);
+  return (
+    fillPath(traceOval(1.9, 2.3, -3.4, 0), '#33282A') + strokePath('M-3.6-.6V.6', '#FBF4E4', 0.9)
+  );
 }
 
 function createBean(color: string, ...squashed: Parameters<typeof createSquashed>): FoodLook {

@@ -1,84 +1,172 @@
 import { traceSector } from '../../drawing/outlines.ts';
 import { drawShape, fillPath, strokePath } from '../../drawing/primitives.ts';
 import { buildBar, buildNarrowStrip, buildStrip } from '../longPieces.ts';
-import { addDetails, drawSurface, resizePiece, type FoodLook, type FoodLooks, type Piece } from '../piece.ts';
-import { buildMorsel, createQuarter } from '../smallPieces.ts';
-import { createSpeckles, drawBrowning, drawCrumb, drawFibers, drawFishLayers } from '../surfaces.ts';
+import {
+  addDetails,
+  drawSurface,
+  resizePiece,
+  type FoodLook,
+  type FoodLooks,
+  type Piece,
+} from '../piece.ts';
+import { buildDice, createQuarter } from '../smallPieces.ts';
+import {
+  createSpeckles,
+  drawBrowning,
+  drawCrumb,
+  drawFibers,
+  drawFishLayers,
+} from '../surfaces.ts';
 import { CRUMB_COAT } from './breads.ts';
 
-const WHITE_FISH_IDS = 'basa catfish cod flounder haddock hake plaice pomfret sea-bass sea-bream sole tilapia';
+const WHITE_FISH_IDS =
+  'basa catfish cod flounder haddock hake plaice pomfret sea-bass sea-bream sole tilapia';
 const WHITE_FISH: FoodLook = { color: '#F6EEE0', surface: drawFishLayers };
 
 function drawYolk(): string {
-  return fillPath('M-15.5-13C8-16 8 24-15.5 21Q-18 4-15.5-13z', '#F8C634') + strokePath('M-8-4h.1M-4 4h.1M-8 12h.1', '#FDE484', 3);
+  return (
+    fillPath('M-15.5-13C8-16 8 24-15.5 21Q-18 4-15.5-13z', '#F8C634') +
+    strokePath('M-8-4h.1M-4 4h.1M-8 12h.1', '#FDE484', 3)
+  );
 }
 
-function createEgg(length: number): FoodLook {
+function buildBoiledEggBit(): Piece {
+  return addDetails(
+    buildDice({ color: '#FFFDF6' }),
+    fillPath('M-4.4-1Q1-1 1.4 4.1H-3Q-4.4 4.2-4.4 3z', '#F8C634'),
+  );
+}
+
+function createEgg(length: number, dice = buildDice): FoodLook {
   return {
     color: '#F9D860',
-    surface: (extent, color) => `<g opacity=".55">${drawBrowning(extent, color)}</g>${createSpeckles('#FFF6D6', 2, 70)(extent, color)}`,
-    pieces: { quarter: () => createQuarter(length * 0.39, length, drawYolk)({ color: '#FFFDF6', skinColor: '#EBE4D4' }) },
+    surface: (extent, color) =>
+      `<g opacity=".55">${drawBrowning(extent, color)}</g>${createSpeckles('#FFF6D6', 2, 70)(extent, color)}`,
+    pieces: {
+      dice,
+      quarter: () =>
+        createQuarter(length * 0.39, length, drawYolk)({ color: '#FFFDF6', skinColor: '#EBE4D4' }),
+    },
   };
 }
 
 function buildSmallFillet(look: FoodLook): Piece {
   return {
     outline: 'M-7-35Q0-38 8-34C12-12 8 18 3 36H-3C-9 18-11-12-7-35z',
-    width: 19, length: 72, depth: 1.6, color: look.color,
-    details: drawShape(drawSurface(look, [6, 26]), [0, -5]) + strokePath('M0-34V34', '#8F705C', 1.8, 0.6),
+    width: 19,
+    length: 72,
+    depth: 1.6,
+    color: look.color,
+    details:
+      drawShape(drawSurface(look, [6, 26]), [0, -5]) + strokePath('M0-34V34', '#8F705C', 1.8, 0.6),
   };
 }
 
 function buildBallQuarter(look: FoodLook): Piece {
   return {
     outline: traceSector(21, 15),
-    width: 21, length: 15, depth: 2, color: look.color, sideColor: look.edgeColor,
-    details: drawShape(drawSurface(look, [4.5, 3]), [0, -2]) + strokePath('M-10-3.2A14.5 14.5 0 0 1 10-3.2', look.edgeColor ?? look.color, 1.6),
+    width: 21,
+    length: 15,
+    depth: 2,
+    color: look.color,
+    sideColor: look.edgeColor,
+    details:
+      drawShape(drawSurface(look, [4.5, 3]), [0, -2]) +
+      strokePath('M-10-3.2A14.5 14.5 0 0 1 10-3.2', look.edgeColor ?? look.color, 1.6),
   };
 }
 
 function buildRavioliQuarter({ color }: FoodLook): Piece {
   return {
     outline: `M0 12L-12 0${'v-2.4h2.4'.repeat(5)}${'h2.4v2.4'.repeat(5)}z`,
-    width: 24, length: 24, depth: 1, color,
-    details: fillPath('M0 12L-8 4Q0-8 8 4z', `shade(${color})`) + strokePath('M-7 4.6L0 11.4L7 4.6', '#A9B878', 1.4),
+    width: 24,
+    length: 24,
+    depth: 1,
+    color,
+    details:
+      fillPath('M0 12L-8 4Q0-8 8 4z', `shade(${color})`) +
+      strokePath('M-7 4.6L0 11.4L7 4.6', '#A9B878', 1.4),
   };
 }
 
 function buildSplitFishStick(): Piece {
-  const flesh = fillPath('M-7.5-32h15v64h-15z', WHITE_FISH.color) + drawSurface(WHITE_FISH, [7, 29]);
+  const flesh =
+    fillPath('M-7.5-32h15v64h-15z', WHITE_FISH.color) + drawSurface(WHITE_FISH, [7, 29]);
   return resizePiece(addDetails(buildBar(CRUMB_COAT), flesh), 14, 70);
 }
 
 function createSausage(color: string, edgeColor: string): FoodLook {
-  return { color, edgeColor, surface: drawCrumb, pieces: { narrowStrip: (look) => resizePiece(buildNarrowStrip(look), 6, 25) } };
+  return {
+    color,
+    edgeColor,
+    surface: drawCrumb,
+    pieces: { narrowStrip: (look) => resizePiece(buildNarrowStrip(look), 6, 25) },
+  };
 }
 
 /** Meat, fish, eggs and cheese, and the dishes that are made of them. */
 export const PROTEIN_LOOKS: FoodLooks = {
   ...Object.fromEntries(WHITE_FISH_IDS.split(' ').map((foodId) => [foodId, WHITE_FISH])),
-  anchovy: { color: '#D6C3AE', surface: drawFishLayers, pieces: { strip: (look) => resizePiece(buildSmallFillet(look), 14, 66) } },
+  anchovy: {
+    color: '#D6C3AE',
+    surface: drawFishLayers,
+    pieces: { strip: (look) => resizePiece(buildSmallFillet(look), 14, 66) },
+  },
   'arctic-char': { color: '#F5B596', surface: drawFishLayers },
-  'atlantic-mackerel': { color: '#D6C0A6', surface: drawFishLayers, pieces: { strip: (look) => resizePiece(buildSmallFillet(look), 26, 74) } },
+  'atlantic-mackerel': {
+    color: '#D6C0A6',
+    surface: drawFishLayers,
+    pieces: { strip: (look) => resizePiece(buildSmallFillet(look), 26, 74) },
+  },
   cheddar: { color: '#F6BC45', isFlat: true },
   'chicken-nuggets': { color: '#F0DDBC', edgeColor: '#DDA24E', surface: drawFibers },
-  'duck-egg': createEgg(54),
+  'duck-egg': createEgg(54, buildBoiledEggBit),
   egg: createEgg(50),
-  falafel: { color: '#BDB05E', edgeColor: '#8F6230', surface: createSpeckles('#5E8A3A', 0.8, 8), pieces: { quarter: buildBallQuarter } },
+  falafel: {
+    color: '#BDB05E',
+    edgeColor: '#8F6230',
+    surface: createSpeckles('#5E8A3A', 0.8, 8),
+    pieces: { quarter: buildBallQuarter },
+  },
   'fish-sticks': { ...WHITE_FISH, pieces: { strip: buildSplitFishStick } },
-  gnocchi: { color: '#F3DFAC', pieces: { quarter: createQuarter(9, 25, () => strokePath('M-2-22H8M0-11H12M0 0H13M0 11H12M-2 22H8', '#D9BC7C', 2.6)) } },
+  gnocchi: {
+    color: '#F3DFAC',
+    pieces: {
+      quarter: createQuarter(9, 25, () =>
+        strokePath('M-2-22H8M0-11H12M0 0H13M0 11H12M-2 22H8', '#D9BC7C', 2.6),
+      ),
+    },
+  },
   goat: { color: '#9C6B4E', surface: drawFibers },
-  gouda: { color: '#F8DA84', isFlat: true, pieces: { slice: (look) => ({ ...buildStrip(look), depth: 0.4 }) } },
+  gouda: {
+    color: '#F8DA84',
+    isFlat: true,
+    pieces: { slice: (look) => ({ ...buildStrip(look), depth: 0.4 }) },
+  },
   'ground-beef': { color: '#93624A', surface: drawCrumb },
-  meatballs: { color: '#B08462', edgeColor: '#74452C', surface: drawCrumb, pieces: { quarter: buildBallQuarter } },
-  'quail-egg': { ...createEgg(29), pieces: { ...createEgg(29).pieces, dice: buildMorsel } },
+  meatballs: {
+    color: '#B08462',
+    edgeColor: '#74452C',
+    surface: drawCrumb,
+    pieces: { quarter: buildBallQuarter },
+  },
+  'quail-egg': createEgg(29, buildBoiledEggBit),
   rabbit: { color: '#D9BC9B', surface: drawFibers },
   ravioli: { color: '#F1D284', pieces: { quarter: buildRavioliQuarter } },
   salmon: { color: '#F5936F', surface: drawFishLayers },
   sardines: { color: '#C6AC96', surface: drawFishLayers, pieces: { strip: buildSmallFillet } },
   sausage: createSausage('#C79C7E', '#A06C4A'),
   'hot-dog': createSausage('#E2A088', '#C46A4E'),
-  tempeh: { color: '#E6D2A8', surface: createSpeckles('#C49A56', 3.4, 34), pieces: { slice: (look) => ({ ...resizePiece(buildBar(look), 18, 56), depth: 0.6 }) } },
+  tempeh: {
+    color: '#E6D2A8',
+    surface: createSpeckles('#C49A56', 3.4, 34),
+    pieces: { slice: (look) => ({ ...resizePiece(buildBar(look), 18, 56), depth: 0.6 }) },
+  },
   trout: { color: '#F4AC8E', surface: drawFishLayers },
-  turkey: { color: '#E2C6A6', edgeColor: '#BC8E5C', surface: drawCrumb, pieces: { quarter: buildBallQuarter } },
+  turkey: {
+    color: '#E2C6A6',
+    edgeColor: '#BC8E5C',
+    surface: drawCrumb,
+    pieces: { quarter: buildBallQuarter },
+  },
 };
