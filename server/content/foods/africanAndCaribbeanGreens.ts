@@ -37,7 +37,7 @@ export const africanAndCaribbeanGreens: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Cook minced leaves into thick cornmeal, cool it on a plate, and cut tender bars.',
           foodIds: ['polenta'],
         },

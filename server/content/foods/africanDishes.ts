@@ -76,7 +76,7 @@ export const africanDishes: SparseFoodInput[] = [
       1: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Steam one portion before any seasoning or heat goes in, and cut it into chunky fingers.',
         },
         {
@@ -103,7 +103,7 @@ export const africanDishes: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'triangle',
           text: 'Give a mild wedge from the family batch, with any fillings chopped small.',
         },
       ],
@@ -136,7 +136,7 @@ export const africanDishes: SparseFoodInput[] = [
       3: [
         {
           texture: 'finger',
-          cut: 'minced',
+          cut: 'shredded',
           text: 'Fry a few before seasoning the bowl, blot them and pull the fluffy center into shreds.',
         },
       ],
@@ -262,7 +262,7 @@ export const africanDishes: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'narrow_strip',
           text: 'Give short strips for picking up soft vegetables from the shared tray.',
         },
       ],

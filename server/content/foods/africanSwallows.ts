@@ -205,7 +205,7 @@ export const africanSwallows: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Cut a thick finger from a soft batch, checking that it falls apart when you press it.',
         },
       ],

@@ -40,13 +40,13 @@ export const almondsAndOtherNuts: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Thin about ¼ teaspoon of smooth almond butter with water and mix into pear purée.',
           foodIds: ['pear'],
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'After first tastes, roll a ripe avocado spear in a light coat of fine almond flour.',
           foodIds: ['avocado'],
         },
@@ -60,7 +60,7 @@ export const almondsAndOtherNuts: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_wedge',
           text: 'Roll slippery peach wedges in finely ground almond for a better grip.',
           foodIds: ['peach'],
         },
@@ -135,13 +135,13 @@ export const almondsAndOtherNuts: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Dilute about ¼ teaspoon of pure hazelnut butter and blend it into apple purée.',
           foodIds: ['apple'],
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_wedge',
           text: 'Once it has gone well on a spoon, dust a soft, steamed apple wedge with hazelnut ground to powder.',
           foodIds: ['apple'],
         },
@@ -155,7 +155,7 @@ export const almondsAndOtherNuts: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_wedge',
           text: 'Pat a little hazelnut flour onto ripe pear wedges.',
           foodIds: ['pear'],
         },
@@ -228,13 +228,13 @@ export const almondsAndOtherNuts: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Pound to a smooth paste, thin with water and add about ¼ teaspoon to zucchini purée.',
           foodIds: ['zucchini'],
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_spear',
           text: 'When first tastes are done, brush the thinned, smooth paste along a soft zucchini spear.',
           foodIds: ['zucchini'],
         },
@@ -256,7 +256,7 @@ export const almondsAndOtherNuts: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_pieces',
           text: 'Coat soft pasta pieces in a thin sauce of blended pine nuts and basil.',
           foodIds: ['pasta', 'basil'],
         },

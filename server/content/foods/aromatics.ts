@@ -20,7 +20,7 @@ export const aromatics: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'left_out',
           text: 'Simmer a bruised stalk with pumpkin, and take it out before blending.',
           foodIds: ['pumpkin'],
         },
@@ -28,7 +28,7 @@ export const aromatics: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'left_out',
           text: 'Steep a length in warm coconut milk, strain, and mash the liquid into sweet potato.',
           foodIds: ['coconut-milk', 'sweet-potato'],
         },
@@ -36,7 +36,7 @@ export const aromatics: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'soft_grains',
+          cut: 'left_out',
           text: 'Tie a stalk in a knot, cook it in a pot of soft rice, and lift it out whole.',
           foodIds: ['rice'],
         },
@@ -44,7 +44,7 @@ export const aromatics: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'shredded',
+          cut: 'left_out',
           text: 'Poach chicken with lemongrass, then shred it finely into the strained broth.',
           foodIds: ['chicken'],
         },
@@ -114,7 +114,7 @@ export const aromatics: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Pat a little onto oiled tofu fingers and warm them through.',
           foodIds: ['tofu'],
         },
@@ -209,7 +209,7 @@ export const aromatics: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'left_out',
           text: 'Boil one leaf with parsnip, and be sure that it is out before the blender goes in.',
           foodIds: ['parsnip'],
         },
@@ -217,7 +217,7 @@ export const aromatics: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'left_out',
           text: 'Simmer white beans with a leaf for 15 minutes, remove it, and mash.',
           foodIds: ['white-beans'],
         },
@@ -225,7 +225,7 @@ export const aromatics: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'soft_grains',
+          cut: 'left_out',
           text: 'Lay a leaf on top of rice as it steams, where it is easy to retrieve.',
           foodIds: ['rice'],
         },
@@ -233,7 +233,7 @@ export const aromatics: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'diced',
+          cut: 'left_out',
           text: 'Let two leaves flavor a stew of diced potato, and find them both before you serve.',
           foodIds: ['potato'],
         },
@@ -290,7 +290,7 @@ export const aromatics: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_pieces',
           text: 'Toss small, soft pieces of roasted carrot in oil and powdered za’atar.',
           foodIds: ['carrot'],
         },

@@ -64,7 +64,7 @@ export const asianGreens: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'thin_pieces',
           text: 'Braise the white ribs until see-through and cut them into little tiles.',
         },
       ],
@@ -76,7 +76,7 @@ export const asianGreens: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'thin_pieces',
           text: 'Lift soft pieces out of a plain hot pot, cool them, and cut them bite-size.',
         },
       ],
@@ -244,7 +244,7 @@ export const asianGreens: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'narrow_strip',
           text: 'Offer short, split stems cooked until they no longer snap.',
         },
       ],
@@ -288,7 +288,7 @@ export const asianGreens: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Cook boiled, minced leaves into an omelet until firm, and offer a wide strip.',
           foodIds: ['egg'],
         },
@@ -397,7 +397,7 @@ export const asianGreens: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'griddled_strip',
           text: 'Knead chopped leaves with whole wheat flour and yogurt for soft thepla, and tear it into ribbons.',
           foodIds: ['wheat-flour', 'yogurt'],
         },

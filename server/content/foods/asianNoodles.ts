@@ -23,7 +23,7 @@ export const asianNoodles: SparseFoodInput[] = [
       1: [
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'noodles',
           text: 'Boil thick strands until they crush between two fingers, rinse well and offer a few as long as your palm.',
         },
         {
@@ -43,14 +43,14 @@ export const asianNoodles: SparseFoodInput[] = [
       3: [
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'short_noodles',
           text: 'Cut them into half-inch lengths and drain well, so they are less slithery.',
         },
       ],
       4: [
         {
           texture: 'mixed',
-          cut: 'pasta',
+          cut: 'short_noodles',
           text: 'Snip into short pieces in the bowl, with minced bok choy and only a splash of the soup.',
           foodIds: ['bok-choy'],
         },
@@ -94,7 +94,7 @@ export const asianNoodles: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'short_noodles',
           text: 'Serve cool, in inch-long pieces, without the dipping sauce.',
         },
       ],
@@ -129,7 +129,7 @@ export const asianNoodles: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'short_noodles',
           text: 'Boil until fully clear and limp, then cut into half-inch bits and mix with soft vegetables.',
         },
       ],
@@ -165,7 +165,7 @@ export const asianNoodles: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'pasta',
+          cut: 'short_noodles',
           text: 'Break up a corner of the block, boil and drain it, and stir in squashed peas in place of the sachet.',
           foodIds: ['peas'],
         },

@@ -30,7 +30,7 @@ export const babyAisle: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_wedge',
           text: 'From 6 months, press a pinch of the flakes onto a wet piece of ripe pear, so that it is easier to hold.',
           foodIds: ['pear'],
         },
@@ -46,14 +46,14 @@ export const babyAisle: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Use it to firm up a watery vegetable mash, leaving the soft lumps in.',
         },
       ],
       4: [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Finish the box by beating some into mashed sweet potato for extra iron.',
           foodIds: ['sweet-potato'],
         },
@@ -87,14 +87,14 @@ export const babyAisle: SparseFoodInput[] = [
       1: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'whole',
           text: 'Once your baby sits steadily, hand over one whole wafer of the kind that melts on your own tongue.',
         },
       ],
       2: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'dipped_spear',
           text: 'Dip the end of a wafer in vegetable purée and let it double as a spoon.',
         },
       ],
@@ -108,7 +108,7 @@ export const babyAisle: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'whole',
           text: 'Put a whole one beside a proper snack, since it is mostly air.',
         },
       ],

@@ -36,7 +36,7 @@ export const babyCereals: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'From 6 months, stiffen mashed sweet potato with a spoonful and bake it as soft fingers.',
           foodIds: ['sweet-potato'],
         },
@@ -49,19 +49,19 @@ export const babyCereals: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Roll slippery fruit spears in the dry flakes for grip and extra iron.',
         },
       ],
       3: [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Stir a spoonful into thin soups or stews so they stay on the spoon.',
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Swap it for half the flour in soft pancakes, torn into bits.',
           foodIds: ['wheat-flour', 'pancake'],
         },
@@ -116,12 +116,12 @@ export const babyCereals: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'For a first taste of wheat, stir about ¼ teaspoon into a purée your baby knows.',
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_wedge',
           text: 'After first tastes of wheat, roll a very ripe pear wedge in the flakes so it is easier to grip.',
           foodIds: ['pear'],
         },
@@ -135,7 +135,7 @@ export const babyCereals: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Bake with banana into soft fingers that dissolve as they are gummed.',
           foodIds: ['banana'],
         },
@@ -194,7 +194,7 @@ export const babyCereals: SparseFoodInput[] = [
       3: [
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'whole',
           text: 'Put out two or three at a time, after checking that one melts in your own mouth.',
         },
         {
@@ -206,7 +206,7 @@ export const babyCereals: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'whole',
           text: 'Offer a small handful at the table, next to something more filling.',
         },
       ],

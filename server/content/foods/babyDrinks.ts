@@ -29,7 +29,7 @@ export const babyDrinks: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Keep feeding as usual. A spoonful also thins a first purée and makes it taste familiar.',
         },
       ],
@@ -91,7 +91,7 @@ export const babyDrinks: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Keep to the usual bottles. Made up as the label says, a splash can loosen a purée.',
         },
       ],

@@ -39,7 +39,7 @@ export const babyFoods: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'From 6 months, mix with ground oats and bake into moist, finger-length bars.',
           foodIds: ['oats'],
         },
@@ -73,7 +73,7 @@ export const babyFoods: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Bake it into muffins in place of sugar and serve them in pieces.',
           foodIds: ['egg', 'wheat-flour'],
         },
@@ -133,7 +133,7 @@ export const babyFoods: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'coated_pieces',
           text: 'Spread a little on pancake pieces for an easy meal away from home.',
           foodIds: ['pancake'],
         },

@@ -22,7 +22,7 @@ export const bakingIngredients: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'sprinkle',
+          cut: 'blended_in',
           text: 'Dissolve a pinch of flakes in warm broccoli purée for a savory note.',
           foodIds: ['broccoli'],
         },
@@ -30,13 +30,13 @@ export const bakingIngredients: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'sprinkle',
+          cut: 'blended_in',
           text: 'Beat ¼ teaspoon into soft polenta until it disappears.',
           foodIds: ['polenta'],
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Press avocado spears lightly into crushed flakes to make them less slippery.',
           foodIds: ['avocado'],
         },
@@ -58,7 +58,7 @@ export const bakingIngredients: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Coat oiled, soft-cooked green beans in a thin layer.',
           foodIds: ['green-beans'],
         },
@@ -98,7 +98,7 @@ export const bakingIngredients: SparseFoodInput[] = [
       1: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'griddled_strip',
           text: 'Use a pinch to raise ground rice and coconut milk for appam, cooked through and cut into soft strips.',
           foodIds: ['rice', 'coconut-milk'],
         },
@@ -243,7 +243,7 @@ export const bakingIngredients: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_pieces',
           text: 'Shake one part with four parts oil and trickle it over soft-cooked vegetables.',
         },
       ],

@@ -37,7 +37,7 @@ export const bakingSpices: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_wedge',
           text: 'Blend with oil and rub over sweet potato wedges before baking.',
           foodIds: ['sweet-potato'],
         },
@@ -53,7 +53,7 @@ export const bakingSpices: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_wedge',
           text: 'Toss pear wedges in a pinch of it and bake them until soft and fragrant.',
           foodIds: ['pear'],
         },
@@ -96,7 +96,7 @@ export const bakingSpices: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'left_out',
           text: 'Cook one thin slice with pear or carrot and lift it out before blending.',
           foodIds: ['pear', 'carrot'],
         },
@@ -104,7 +104,7 @@ export const bakingSpices: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'grated',
+          cut: 'stirred_in',
           text: 'Grate a speck to a paste and simmer it in rice porridge.',
           foodIds: ['rice'],
         },
@@ -112,13 +112,13 @@ export const bakingSpices: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'grated',
+          cut: 'stirred_in',
           text: 'Soften a little with garlic as the start of a mild stir-fry.',
           foodIds: ['garlic'],
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'baked_pieces',
           text: 'Add a pinch of ground ginger to pumpkin pancakes, torn small.',
           foodIds: ['pumpkin', 'pancake'],
         },
@@ -126,7 +126,7 @@ export const bakingSpices: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'grated',
+          cut: 'stirred_in',
           text: 'Build up slowly in broths and curries, as it can taste hot.',
         },
       ],
@@ -214,7 +214,7 @@ export const bakingSpices: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'left_out',
           text: 'Poach pears with a piece of split pod, and remove it before blending.',
           foodIds: ['pear'],
         },
@@ -228,7 +228,7 @@ export const bakingSpices: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Add a drop of alcohol-free vanilla to baked oat fingers.',
           foodIds: ['oats'],
         },

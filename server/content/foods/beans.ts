@@ -38,7 +38,7 @@ export const beans: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Mash until smooth with sweet potato, shape into fingers and bake until they just hold.',
           foodIds: ['sweet-potato'],
         },
@@ -73,7 +73,7 @@ export const beans: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'filled_strip',
           text: 'Spread mashed beans inside a thin quesadilla and cut it into strips.',
           foodIds: ['cheddar', 'flour-tortilla'],
         },
@@ -128,7 +128,7 @@ export const beans: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Press canned beans through a sieve, mix with ground oats and bake as tender sticks.',
           foodIds: ['oats'],
         },
@@ -213,7 +213,7 @@ export const beans: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Beat to a paste with cooked squash and ground oats, then bake as soft, finger-length bars.',
           foodIds: ['butternut-squash', 'oats'],
         },
@@ -304,7 +304,7 @@ export const beans: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Cook moong dal down to a thick paste, let it set and cut soft bars two fingers wide.',
         },
       ],
@@ -317,7 +317,7 @@ export const beans: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'griddled_strip',
           text: 'Blend soaked dal into a batter, cook it through as a soft pancake and slice.',
         },
       ],
@@ -342,7 +342,7 @@ export const beans: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'triangle',
           text: 'Add grated zucchini to a mung pancake and serve it in slim triangles.',
           foodIds: ['zucchini'],
         },
@@ -389,7 +389,7 @@ export const beans: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Blend well-cooked beans smooth, stir into thick polenta and slice it into fingers once set.',
           foodIds: ['polenta'],
         },
@@ -403,7 +403,7 @@ export const beans: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'coated_spear',
           text: 'Spread a loose bean mash along a soft polenta finger.',
           foodIds: ['polenta'],
         },

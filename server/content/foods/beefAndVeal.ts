@@ -40,7 +40,7 @@ export const beefAndVeal: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'From 6 months, mince slow-braised beef very finely, bind it with potato and shape soft, finger-length logs.',
           foodIds: ['potato'],
         },
@@ -127,7 +127,7 @@ export const beefAndVeal: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Mix with soaked oats and bake finger-shaped logs that break apart easily.',
           foodIds: ['oats'],
         },
@@ -160,7 +160,7 @@ export const beefAndVeal: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'narrow_strip',
           text: 'Slice a juicy, well-done burger into narrow strips, or quarter soft meatballs.',
         },
         {
@@ -204,7 +204,7 @@ export const beefAndVeal: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Mix ground veal with grated apple, shape into fingers and steam until cooked through.',
           foodIds: ['apple'],
         },
@@ -245,7 +245,7 @@ export const beefAndVeal: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Bake a moist veal loaf and slice it into narrow fingers.',
         },
       ],

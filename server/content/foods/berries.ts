@@ -36,7 +36,7 @@ export const berries: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Mash ripe berries into thick porridge, chill it until set and cut soft pink fingers.',
           foodIds: ['oats'],
         },
@@ -284,7 +284,7 @@ export const berries: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Sieve stewed berries into thick polenta, leave it to set and cut soft purple sticks.',
           foodIds: ['polenta'],
         },
@@ -387,7 +387,7 @@ export const berries: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'quartered',
+          cut: 'peeled_quarters',
           text: 'Peel and quarter lengthwise. Cut large or crisp grapes into eighths.',
         },
       ],

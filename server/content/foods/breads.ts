@@ -71,7 +71,7 @@ export const breads: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'filled_strip',
           text: 'Make thin toasted sandwiches with a moist filling and slice them into fingers.',
         },
       ],
@@ -206,7 +206,7 @@ export const breads: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'triangle',
           text: 'Serve warm, thin triangles for scooping up dips.',
         },
       ],
@@ -251,7 +251,7 @@ export const breads: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'triangle',
           text: 'Make a thin quesadilla with little cheese, let it cool and slice it into narrow wedges.',
           foodIds: ['cheddar'],
         },

@@ -29,7 +29,7 @@ export const breakfastBreads: SparseFoodInput[] = [
       2: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'coated_spear',
           text: 'Press mashed raspberries into the pockets of a long, soft piece.',
           foodIds: ['raspberry'],
         },
@@ -44,7 +44,7 @@ export const breakfastBreads: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'triangle',
           text: 'Serve a quarter for biting, with crushed peach where the syrup would go.',
           foodIds: ['peach'],
         },
@@ -98,7 +98,7 @@ export const breakfastBreads: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'triangle',
           text: 'Cut corner to corner into triangles, with warm crushed strawberries for dipping.',
           foodIds: ['strawberry'],
         },

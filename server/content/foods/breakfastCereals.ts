@@ -29,7 +29,7 @@ export const breakfastCereals: SparseFoodInput[] = [
       3: [
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'whole',
           text: 'Scatter four or five plain rings on the tray, dampened with water for the first few tries.',
         },
         {
@@ -42,13 +42,13 @@ export const breakfastCereals: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'soft_grains',
+          cut: 'whole',
           text: 'Soften a small bowlful in whole milk and let your toddler chase the rings with a spoon.',
           foodIds: ['whole-milk'],
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'whole',
           text: 'Pour a few dry rings into a dish at the table, topping it up as they go.',
         },
       ],
@@ -91,7 +91,7 @@ export const breakfastCereals: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_pieces',
           text: 'Grind to a fine dust and shake over slippery pieces of mango.',
           foodIds: ['mango'],
         },
@@ -131,7 +131,7 @@ export const breakfastCereals: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Crush one with half a banana, shape it into two fingers and bake briefly, so that they stay soft.',
           foodIds: ['banana'],
         },

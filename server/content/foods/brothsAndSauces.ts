@@ -29,7 +29,7 @@ export const brothsAndSauces: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'coated_pasta',
           text: 'Toss big, very soft pasta spirals in just enough to color them.',
           foodIds: ['pasta'],
         },
@@ -37,7 +37,7 @@ export const brothsAndSauces: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Swirl a spoonful through soft polenta.',
           foodIds: ['polenta'],
         },
@@ -53,7 +53,7 @@ export const brothsAndSauces: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'drizzle',
+          cut: 'dollop',
           text: 'Spoon some beside the meal as a dip, for a toddler who likes foods kept apart.',
         },
       ],
@@ -84,14 +84,14 @@ export const brothsAndSauces: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Add a splash to the blender to loosen a stiff vegetable purée.',
         },
       ],
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Boil potato in it and crush the two together.',
           foodIds: ['potato'],
         },
@@ -138,14 +138,14 @@ export const brothsAndSauces: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Blend cooked chicken with a few spoonfuls to take away its graininess.',
         },
       ],
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Simmer rice in it until the grains burst, then mash.',
           foodIds: ['rice'],
         },
@@ -160,7 +160,7 @@ export const brothsAndSauces: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'diced',
+          cut: 'coated_pieces',
           text: 'Make a thick soup with small cubes of carrot cooked until they squish.',
           foodIds: ['carrot'],
         },
@@ -193,28 +193,28 @@ export const brothsAndSauces: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Mix a pinch with cold water and simmer it into a runny fruit purée until glossy.',
         },
       ],
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Thicken the juices of a mashed stew so that they cling to the spoon.',
         },
       ],
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'stirred_in',
           text: 'Bind finely chopped vegetables in a light, unsalted sauce made with half a teaspoon.',
         },
       ],
       4: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Cook it with blended mango for a soft, spoonable pudding.',
           foodIds: ['mango'],
         },

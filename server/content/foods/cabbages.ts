@@ -27,7 +27,7 @@ export const cabbages: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Boil and mince the leaves, mix them with potato and bake as soft, speckled fingers.',
           foodIds: ['potato'],
         },
@@ -196,7 +196,7 @@ export const cabbages: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Mince well-braised cabbage into mashed parsnip and shape logs as long as your finger.',
           foodIds: ['parsnip'],
         },
@@ -235,7 +235,7 @@ export const cabbages: SparseFoodInput[] = [
         },
         {
           texture: 'mixed',
-          cut: 'diced',
+          cut: 'thin_pieces',
           text: 'Simmer small squares in a country soup for half an hour.',
         },
       ],

@@ -41,12 +41,12 @@ export const cashewsAndPistachios: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Stir warm water into about ¼ teaspoon of smooth cashew butter and add to a known food.',
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_spear',
           text: 'After a few tastes, wipe a film of watered-down cashew butter over a soft-cooked carrot stick.',
           foodIds: ['carrot'],
         },
@@ -72,7 +72,7 @@ export const cashewsAndPistachios: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_pieces',
           text: 'Toss small banana pieces in cashews ground to a powder.',
           foodIds: ['banana'],
         },
@@ -133,12 +133,12 @@ export const cashewsAndPistachios: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'sprinkle',
           text: 'Grind unsalted kernels to dust and mix about ¼ teaspoon into a familiar fruit.',
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_wedge',
           text: 'With first tastes behind you, pat a pinch of the fine powder onto a very ripe pear wedge.',
           foodIds: ['pear'],
         },
@@ -152,7 +152,7 @@ export const cashewsAndPistachios: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Press one end of a banana spear into finely ground pistachio.',
           foodIds: ['banana'],
         },
@@ -166,7 +166,7 @@ export const cashewsAndPistachios: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_slice',
           text: 'Scatter a pinch of the powder on thin strawberry slices.',
           foodIds: ['strawberry'],
         },

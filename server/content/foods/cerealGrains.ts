@@ -40,7 +40,7 @@ export const cerealGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'From 6 months, bake oats with mashed banana and cut into soft, moist fingers.',
           foodIds: ['banana'],
         },
@@ -53,7 +53,7 @@ export const cerealGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Chill thick porridge in a shallow dish, then slice it into soft bars.',
         },
       ],
@@ -65,7 +65,7 @@ export const cerealGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Break tender baked oatmeal into small, crumbly bites.',
         },
       ],
@@ -129,7 +129,7 @@ export const cerealGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'From 6 months, mash very soft rice with cooked carrot and shape moist fingers that fall apart when gummed.',
           foodIds: ['carrot'],
         },
@@ -204,7 +204,7 @@ export const cerealGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Cook the flakes to a thick porridge, blend it, then chill and cut into soft bars.',
         },
       ],
@@ -302,7 +302,7 @@ export const cerealGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Knead soft bulgur with cooked lentils into moist, finger-shaped köfte.',
           foodIds: ['red-lentils'],
         },
@@ -316,7 +316,7 @@ export const cerealGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Break a tender bulgur and vegetable patty into small bites.',
         },
       ],

@@ -67,7 +67,7 @@ export const chiliesAndCactus: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'narrow_strip',
           text: 'Cook a pad on the comal until soft and dull green, and slice it into narrow ribbons.',
         },
       ],
@@ -178,14 +178,14 @@ export const chiliesAndCactus: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'thin_pieces',
           text: 'If your own bite has no burn, offer a few tiny squares of the roasted, skinned flesh.',
         },
       ],
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'narrow_strip',
           text: 'Slice a roasted, peeled poblano into short, silky rajas.',
         },
         {
@@ -239,12 +239,12 @@ export const chiliesAndCactus: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'stirred_in',
           text: 'Cook a seeded, finely minced sliver into the family pot, and build up only if your toddler enjoys it.',
         },
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Tame a spoonful of a spicy family dish by mashing it with plenty of plain yogurt.',
           foodIds: ['yogurt'],
         },

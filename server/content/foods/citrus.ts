@@ -189,7 +189,7 @@ export const citrus: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Blend a teaspoon of pink flesh, free of all pith, with ripe pear.',
           foodIds: ['pear'],
         },
@@ -210,7 +210,7 @@ export const citrus: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'flaked',
+          cut: 'minced',
           text: 'Tease the flesh into its tiny juice sacs and scatter them over oatmeal.',
           foodIds: ['oats'],
         },
@@ -266,7 +266,7 @@ export const citrus: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_spear',
           text: 'Squeeze a few strained drops over a soft zucchini spear, and keep the rind off the tray.',
           foodIds: ['zucchini'],
         },
@@ -288,7 +288,7 @@ export const citrus: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_pieces',
           text: 'Sprinkle a little juice on small pieces of soft broccoli.',
           foodIds: ['broccoli'],
         },
@@ -334,7 +334,7 @@ export const citrus: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_spear',
           text: 'Put a drop or two on a ripe papaya spear just before handing it over.',
           foodIds: ['papaya'],
         },
@@ -364,7 +364,7 @@ export const citrus: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_slice',
           text: 'Squeeze over thin slices of ripe mango for a tangy snack.',
           foodIds: ['mango'],
         },

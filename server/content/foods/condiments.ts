@@ -28,7 +28,7 @@ export const condiments: SparseFoodInput[] = [
       1: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'A small pinch makes baked banana and oat strips lighter and easier to gum.',
           foodIds: ['banana', 'oats'],
         },
@@ -44,7 +44,7 @@ export const condiments: SparseFoodInput[] = [
       3: [
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Mix it well into little sweet potato cakes, and serve one, broken up.',
           foodIds: ['sweet-potato'],
         },
@@ -52,7 +52,7 @@ export const condiments: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'A teaspoon lifts a whole tray of baked oatmeal. Cut a square into fingers.',
           foodIds: ['oats'],
         },
@@ -136,13 +136,13 @@ export const condiments: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Once its nuts and milk have each been tried, blend ¼ teaspoon into potato purée.',
           foodIds: ['potato'],
         },
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'coated_wedge',
           text: 'When each of its allergens is familiar, wipe a trace of smooth pesto over a soft potato wedge.',
           foodIds: ['potato'],
         },
@@ -150,13 +150,13 @@ export const condiments: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Stir a little smooth, low-salt pesto through mashed beans.',
           foodIds: ['white-beans'],
         },
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'coated_pasta',
           text: 'Thin with oil and lightly coat large pasta spirals.',
           foodIds: ['pasta'],
         },
@@ -169,7 +169,7 @@ export const condiments: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'coated_pieces',
           text: 'Toss with small flakes of fish or soft zucchini cubes.',
           foodIds: ['cod', 'zucchini'],
         },
@@ -177,7 +177,7 @@ export const condiments: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Stretch a spoonful from the jar with puréed peas for less salt per bowl.',
           foodIds: ['peas'],
         },
@@ -266,7 +266,7 @@ export const condiments: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'sprinkle',
+          cut: 'left_out',
           text: 'Toddlers need none added. Take out their portion first, then salt the rest.',
         },
       ],
@@ -304,7 +304,7 @@ export const condiments: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Use a teaspoon from a jar to moisten crushed potato or chopped hard-boiled egg.',
           foodIds: ['potato'],
         },

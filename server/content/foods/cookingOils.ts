@@ -37,7 +37,7 @@ export const cookingOils: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_spear',
           text: 'Turn sweet potato sticks in the melted oil and bake them soft.',
           foodIds: ['sweet-potato'],
         },
@@ -113,7 +113,7 @@ export const cookingOils: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_spear',
           text: 'Spoon a thread of the warmed oil over fingers of boiled plantain.',
           foodIds: ['plantain'],
         },
@@ -161,7 +161,7 @@ export const cookingOils: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_spear',
           text: 'Film parsnip sticks with it so that they roast tender, not dry.',
           foodIds: ['parsnip'],
         },

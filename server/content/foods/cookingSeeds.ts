@@ -34,13 +34,13 @@ export const cookingSeeds: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'sprinkle',
           text: 'Pound hulled seeds to a powder and start with ¼ teaspoon in carrot purée.',
           foodIds: ['carrot'],
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Coat one end of a steamed sweet potato stick in the finely ground seeds.',
           foodIds: ['sweet-potato'],
         },
@@ -48,7 +48,7 @@ export const cookingSeeds: SparseFoodInput[] = [
       '2': [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'sprinkle',
           text: 'Fork half a teaspoon of the powder through ripe avocado.',
           foodIds: ['avocado'],
         },
@@ -106,13 +106,13 @@ export const cookingSeeds: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'sprinkle',
           text: 'Mill shelled kernels in a spice grinder and whisk a pinch into peach purée.',
           foodIds: ['peach'],
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Give a slippery strip of ripe mango a light coat of the fine meal.',
           foodIds: ['mango'],
         },
@@ -120,7 +120,7 @@ export const cookingSeeds: SparseFoodInput[] = [
       '2': [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'sprinkle',
           text: 'Let a teaspoon of the meal soften in hot oatmeal while it cools.',
           foodIds: ['oats'],
         },
@@ -128,7 +128,7 @@ export const cookingSeeds: SparseFoodInput[] = [
       '3': [
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_pieces',
           text: 'Tumble small pieces of banana in the ground kernels so they are easier to pinch.',
           foodIds: ['banana'],
         },
@@ -167,7 +167,7 @@ export const cookingSeeds: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Simmer a teaspoon of finely milled egusi with pumpkin for 15 minutes, then blend.',
           foodIds: ['pumpkin'],
         },
@@ -229,7 +229,7 @@ export const cookingSeeds: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Whisk a pinch of the powder into water, simmer for 15 minutes and blend with soft carrot.',
           foodIds: ['carrot'],
         },
@@ -339,7 +339,7 @@ export const cookingSeeds: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Use the sifted powder as a light, grippy coat on a length of ripe papaya.',
           foodIds: ['papaya'],
         },

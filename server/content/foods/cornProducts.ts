@@ -38,7 +38,7 @@ export const cornProducts: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Let a thicker batch set, then cut soft fingers and serve them just warm.',
         },
       ],
@@ -50,7 +50,7 @@ export const cornProducts: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Brush set sticks with oil and bake for 10 minutes, without crisping them.',
         },
       ],
@@ -66,7 +66,7 @@ export const cornProducts: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'coated_triangle',
           text: 'Top thin triangles with tomato sauce, pizza-style.',
           foodIds: ['tomato'],
         },
@@ -121,7 +121,7 @@ export const cornProducts: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'narrow_strip',
           text: 'Warm in a damp towel and cut into narrow strips, with fillings on the side.',
         },
         {

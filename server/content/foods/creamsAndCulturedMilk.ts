@@ -30,7 +30,7 @@ export const creamsAndCulturedMilk: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'coated_spear',
           text: 'Wipe a thin coat onto a spear of steamed zucchini.',
           foodIds: ['zucchini'],
         },
@@ -94,7 +94,7 @@ export const creamsAndCulturedMilk: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Add a spoonful to sweet potato purée for a gentle tang.',
           foodIds: ['sweet-potato'],
         },
@@ -102,7 +102,7 @@ export const creamsAndCulturedMilk: SparseFoodInput[] = [
       '2': [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Pour a little over warm, overcooked rice and mash to a soft pulp.',
           foodIds: ['rice'],
         },
@@ -110,7 +110,7 @@ export const creamsAndCulturedMilk: SparseFoodInput[] = [
       '3': [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Whisk into cooked cornmeal at the end, to cool and loosen it.',
           foodIds: ['polenta'],
         },
@@ -154,7 +154,7 @@ export const creamsAndCulturedMilk: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Blend half a teaspoon into beet purée and watch it turn bright pink.',
           foodIds: ['beet'],
         },
@@ -162,7 +162,7 @@ export const creamsAndCulturedMilk: SparseFoodInput[] = [
       '2': [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Smooth out mashed black beans with a small spoonful.',
           foodIds: ['black-beans'],
         },
@@ -170,7 +170,7 @@ export const creamsAndCulturedMilk: SparseFoodInput[] = [
       '3': [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Fork a teaspoon through the inside of a baked potato, with finely snipped chives.',
           foodIds: ['potato', 'chives'],
         },
@@ -219,7 +219,7 @@ export const creamsAndCulturedMilk: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Round off a bitter green purée, such as broccoli, with one teaspoon.',
           foodIds: ['broccoli'],
         },
@@ -227,7 +227,7 @@ export const creamsAndCulturedMilk: SparseFoodInput[] = [
       '2': [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Warm a splash with cooked leek and crush until soft and spoonable.',
           foodIds: ['leek'],
         },
@@ -278,7 +278,7 @@ export const creamsAndCulturedMilk: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'blended_in',
           text: 'Melt a teaspoon into warm pear purée until it disappears.',
           foodIds: ['pear'],
         },
@@ -308,7 +308,7 @@ export const creamsAndCulturedMilk: SparseFoodInput[] = [
       '4': [
         {
           texture: 'finger',
-          cut: 'thin_slice',
+          cut: 'coated_slice',
           text: 'Dab onto thin slices of ripe, peeled fig.',
           foodIds: ['fig'],
         },

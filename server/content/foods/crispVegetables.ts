@@ -304,7 +304,7 @@ export const crispVegetables: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'triangle',
           text: 'Cut a thick, melting round from the soup pot into narrow wedges.',
         },
         {

@@ -81,7 +81,7 @@ export const crunchySnacks: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'coated_triangle',
           text: 'Quarter a thin one and coat each piece with a little mashed banana.',
           foodIds: ['banana'],
         },

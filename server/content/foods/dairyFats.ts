@@ -61,7 +61,7 @@ export const dairyFats: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_pieces',
           text: 'Gloss soft vegetable cubes with a few melted drops.',
         },
       ],
@@ -123,7 +123,7 @@ export const dairyFats: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'coated_wedge',
           text: 'Brush over sweet potato wedges before they go in the oven.',
           foodIds: ['sweet-potato'],
         },
@@ -144,7 +144,7 @@ export const dairyFats: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'coated_pieces',
           text: 'Soften a warm roti with a thin smear and tear it into small pieces.',
           foodIds: ['flour-tortilla'],
         },
@@ -179,14 +179,14 @@ export const dairyFats: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Round out a bitter green purée with half a teaspoon.',
         },
       ],
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Use a small spoonful to moisten finely minced chicken or a dry mash.',
           foodIds: ['chicken'],
         },
@@ -200,7 +200,7 @@ export const dairyFats: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'coated_pieces',
           text: 'Dab onto bits of potato pancake so they are less dry.',
           foodIds: ['potato', 'pancake'],
         },

@@ -96,7 +96,7 @@ export const dalsAndGramFlour: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Grind it soaked with rice, let it ferment and steam as unsalted idli. Cut into strips and moisten.',
           foodIds: ['rice'],
         },
@@ -232,14 +232,14 @@ export const dalsAndGramFlour: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'griddled_strip',
           text: 'Mix with water, cook as a soft, thin chilla until set in the middle and cut into wide strips.',
         },
       ],
       '2': [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Stir over heat until very thick, chill, slice into fingers and bake briefly to make panisse.',
         },
       ],

@@ -33,7 +33,7 @@ export const delayedCheeses: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Only cooked: melt pasteurized brie into a dish until steaming throughout, then cool.',
         },
         {

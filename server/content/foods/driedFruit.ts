@@ -87,7 +87,7 @@ export const driedFruit: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'From 6 months, stir a teaspoon of the sieved purée into thick porridge, and cut soft fingers once it sets.',
           foodIds: ['oats'],
         },
@@ -95,7 +95,7 @@ export const driedFruit: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Stir a teaspoon or two of stewed, mashed prune into porridge.',
           foodIds: ['oats'],
         },
@@ -115,7 +115,7 @@ export const driedFruit: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Blend into a soft oat bake and break off small pieces.',
           foodIds: ['oats'],
         },
@@ -173,7 +173,7 @@ export const driedFruit: SparseFoodInput[] = [
       3: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Pit, simmer until soft and blend to a thin paste. Stir a little into cereal.',
           foodIds: ['infant-oat-cereal'],
         },

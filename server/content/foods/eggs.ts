@@ -39,7 +39,7 @@ export const eggs: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Hard-boil, then blend white and yolk. Start with ¼ teaspoon in a familiar purée.',
         },
         {

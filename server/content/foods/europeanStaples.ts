@@ -213,7 +213,7 @@ export const europeanStaples: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Bake soaked flakes with mashed banana in a thin slab, and slice it into soft bars.',
           foodIds: ['banana'],
         },

@@ -41,14 +41,14 @@ export const familyDinners: SparseFoodInput[] = [
       3: [
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'elbows',
           text: 'Separate the elbows on the tray so that they can be picked up singly.',
         },
       ],
       4: [
         {
           texture: 'mixed',
-          cut: 'pasta',
+          cut: 'elbows',
           text: 'Loosen the sauce with puréed butternut squash and hand over a small fork.',
           foodIds: ['butternut-squash'],
         },

@@ -32,7 +32,7 @@ export const fermentedCondiments: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_spear',
           text: 'Thin a dab with water and brush it on strips of eggplant before roasting them soft.',
           foodIds: ['eggplant'],
         },

@@ -33,7 +33,7 @@ export const firmCheeses: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Melt a small pinch of finely grated cheddar into hot cauliflower purée, then cool.',
           foodIds: ['cauliflower'],
         },
@@ -47,7 +47,7 @@ export const firmCheeses: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'grated',
+          cut: 'blended_in',
           text: 'Stir a little through warm mashed potato until it disappears.',
           foodIds: ['potato'],
         },
@@ -74,7 +74,7 @@ export const firmCheeses: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'thin_slice',
+          cut: 'narrow_strip',
           text: 'Shave short, narrow slices with a vegetable peeler.',
         },
         {
@@ -115,13 +115,13 @@ export const firmCheeses: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Mince a teaspoon of fresh mozzarella and blend it well into tomato and potato.',
           foodIds: ['tomato', 'potato'],
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Mince a teaspoon very finely, mix with cooled sweet potato and shape it into soft fingers.',
           foodIds: ['sweet-potato'],
         },
@@ -197,13 +197,13 @@ export const firmCheeses: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Melt a pinch of a pasteurized Swiss-style cheese into leek purée.',
           foodIds: ['leek'],
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Melt a finely grated pinch into thick polenta and cut soft sticks when it has set.',
           foodIds: ['polenta'],
         },
@@ -211,13 +211,13 @@ export const firmCheeses: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'grated',
+          cut: 'blended_in',
           text: 'Grate finely over hot mashed pumpkin and stir until no strings remain.',
           foodIds: ['pumpkin'],
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Add a little to a well-cooked omelet and slice it into fingers.',
           foodIds: ['egg'],
         },
@@ -238,7 +238,7 @@ export const firmCheeses: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'thin_slice',
+          cut: 'narrow_strip',
           text: 'Cut off the rind and plane into thin, narrow ribbons.',
         },
         {
@@ -283,7 +283,7 @@ export const firmCheeses: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Let a few fine specks melt onto a zucchini spear, steamed until soft.',
           foodIds: ['zucchini'],
         },
@@ -297,7 +297,7 @@ export const firmCheeses: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Dust lightly over soft broccoli while it is still hot.',
           foodIds: ['broccoli'],
         },

@@ -48,7 +48,7 @@ export const floretsAndMushrooms: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'floret',
+          cut: 'halved_floret',
           text: 'Halve big florets down the stem and steam until the stem squashes too.',
         },
       ],
@@ -60,7 +60,7 @@ export const floretsAndMushrooms: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'floret',
+          cut: 'diced',
           text: 'Pinch well-steamed broccoli into tiny trees for picking up one by one.',
         },
       ],
@@ -123,7 +123,7 @@ export const floretsAndMushrooms: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'floret',
+          cut: 'halved_floret',
           text: 'Halve large florets and roast under foil until they give way easily.',
         },
       ],
@@ -143,7 +143,7 @@ export const floretsAndMushrooms: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'floret',
+          cut: 'halved_floret',
           text: 'Slice florets flat and roast until golden and tender, with a dip on the side.',
         },
         {
@@ -281,7 +281,7 @@ export const floretsAndMushrooms: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Cook through and mince to specks, then stir into thick polenta and cut fingers when it sets.',
           foodIds: ['polenta'],
         },

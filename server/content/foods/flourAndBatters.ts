@@ -32,12 +32,12 @@ export const flourAndBatters: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Cook a little in oil, whisk in vegetable purée and simmer for 5 minutes.',
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'griddled_strip',
           text: 'Make a simple banana batter, cook it right through and cut into soft strips.',
           foodIds: ['banana', 'egg'],
         },
@@ -45,7 +45,7 @@ export const flourAndBatters: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Thicken a sauce with it to hold minced vegetables together.',
         },
         {
@@ -58,7 +58,7 @@ export const flourAndBatters: SparseFoodInput[] = [
       3: [
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Knead a spoonful into mashed potato, cook it as soft little cakes and break them up.',
           foodIds: ['potato'],
         },
@@ -66,7 +66,7 @@ export const flourAndBatters: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'griddled_strip',
           text: 'Cut thin crêpes or a soft savory loaf into fingers.',
           foodIds: ['pancake', 'egg'],
         },
@@ -110,7 +110,7 @@ export const flourAndBatters: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Soak in water and mix into meat or bean fingers to keep them tender.',
           foodIds: ['beef', 'white-beans'],
         },
@@ -118,7 +118,7 @@ export const flourAndBatters: SparseFoodInput[] = [
       2: [
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Press avocado spears into very fine crumbs so they don’t slip.',
           foodIds: ['avocado'],
         },
@@ -132,7 +132,7 @@ export const flourAndBatters: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Use to bind soft fish cakes, then break those into bits.',
           foodIds: ['cod'],
         },
@@ -140,7 +140,7 @@ export const flourAndBatters: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'crumbed_strip',
           text: 'Coat thin strips of zucchini lightly and bake until just golden.',
           foodIds: ['zucchini'],
         },
@@ -190,7 +190,7 @@ export const flourAndBatters: SparseFoodInput[] = [
       2: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'coated_spear',
           text: 'Moisten strips with a thin coat of fruit purée in place of syrup.',
         },
         {
@@ -210,7 +210,7 @@ export const flourAndBatters: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'triangle',
           text: 'Slice into slim triangles, or cut a crêpe into short ribbons.',
         },
         {

@@ -23,7 +23,7 @@ export const formulasAndGoatMilk: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Give the same feeds as before solids began. A spoonful, ready mixed, can thin a first vegetable.',
         },
       ],
@@ -82,7 +82,7 @@ export const formulasAndGoatMilk: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Mix exactly as the tin or your doctor says. Its familiar taste can make a new purée more welcome.',
         },
       ],
@@ -96,7 +96,7 @@ export const formulasAndGoatMilk: SparseFoodInput[] = [
       '3': [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Stir some into mashed vegetables once they are off the heat.',
         },
       ],
@@ -136,21 +136,21 @@ export const formulasAndGoatMilk: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Use only the scoop from its own tin. Once made up, a little can soften foods your doctor has agreed to.',
         },
       ],
       '2': [
         {
           texture: 'puree',
-          cut: 'cup',
+          cut: 'lidded_cup',
           text: 'It remains the mainstay while foods are added slowly. A lidded, valve-free cup hides the strong smell.',
         },
       ],
       '3': [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Add it to food just before serving, since it shouldn’t be boiled.',
         },
       ],

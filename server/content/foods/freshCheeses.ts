@@ -31,7 +31,7 @@ export const freshCheeses: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Blend a spoonful smooth with banana and ground oats, then bake as tender fingers.',
           foodIds: ['banana', 'oats'],
         },
@@ -103,7 +103,7 @@ export const freshCheeses: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Melt half a teaspoon into warm zucchini purée to make it velvety.',
           foodIds: ['zucchini'],
         },
@@ -117,13 +117,13 @@ export const freshCheeses: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Mash a teaspoon into crushed peas to hold them together.',
           foodIds: ['peas'],
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'coated_spear',
           text: 'Beat with crushed raspberries and skim over pancake strips.',
           foodIds: ['raspberry', 'pancake'],
         },
@@ -131,12 +131,12 @@ export const freshCheeses: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Melt into chopped vegetables with some of their cooking water for a one-minute sauce.',
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'coated_pieces',
           text: 'Use a scrape to stick minced soft vegetables to toast squares.',
           foodIds: ['bread'],
         },
@@ -150,7 +150,7 @@ export const freshCheeses: SparseFoodInput[] = [
         },
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Stir a spoonful into chopped spinach for a creamy side.',
           foodIds: ['spinach'],
         },
@@ -192,7 +192,7 @@ export const freshCheeses: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'coated_wedge',
           text: 'Spread lightly along a soft wedge of cooked pear or sweet potato.',
           foodIds: ['pear', 'sweet-potato'],
         },
@@ -200,7 +200,7 @@ export const freshCheeses: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Fold into mashed squash with a hint of nutmeg.',
           foodIds: ['butternut-squash', 'nutmeg'],
         },
@@ -214,7 +214,7 @@ export const freshCheeses: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Dot through tiny pasta with minced spinach.',
           foodIds: ['pasta', 'spinach'],
         },
@@ -227,7 +227,7 @@ export const freshCheeses: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Stir a spoonful into tomato sauce to make the family’s dinner milder.',
           foodIds: ['tomato'],
         },
@@ -275,13 +275,13 @@ export const freshCheeses: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Blend half a teaspoon of pasteurized, rindless cheese into beet purée.',
           foodIds: ['beet'],
         },
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'coated_wedge',
           text: 'Loosen a little with water and smear it thinly on a wedge of soft-baked pumpkin.',
           foodIds: ['pumpkin'],
         },
@@ -289,7 +289,7 @@ export const freshCheeses: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Crush a little into warm sweet potato for a gentle tang.',
           foodIds: ['sweet-potato'],
         },
@@ -303,7 +303,7 @@ export const freshCheeses: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Let a spoonful melt through chopped zucchini and pasta.',
           foodIds: ['zucchini', 'pasta'],
         },
@@ -360,7 +360,7 @@ export const freshCheeses: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Grate finely, knead with sweet potato and shape soft logs. Plain sticks are too springy for now.',
           foodIds: ['sweet-potato'],
         },
@@ -395,7 +395,7 @@ export const freshCheeses: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'narrow_strip',
           text: 'Cut short, narrow strips and warm them gently, without browning.',
         },
         {

@@ -213,7 +213,7 @@ export const freshwaterFish: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Roll some of the sieved flesh with mashed sweet potato into a soft log for holding.',
           foodIds: ['sweet-potato'],
         },

@@ -207,7 +207,7 @@ export const gameAndGoat: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Shape it loosely with mashed sweet potato into a finger-length log, and bake until done but soft.',
           foodIds: ['sweet-potato'],
         },

@@ -347,7 +347,7 @@ export const gourds: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'crinkle_spear',
           text: 'Slice sticks with a crinkle cutter for grip, and boil them until tender.',
         },
       ],

@@ -29,7 +29,7 @@ export const heritageGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Cook it extra thick with banana, cool it in a shallow dish and cut wobbly fingers.',
           foodIds: ['banana'],
         },
@@ -155,7 +155,7 @@ export const heritageGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Stir it over the heat with grated apple until stiff, then shape soft logs once cool.',
           foodIds: ['apple'],
         },
@@ -179,7 +179,7 @@ export const heritageGrains: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'griddled_strip',
           text: 'Pat out a thin bajra flatbread with boiled potato in the dough to keep it tender, and cut it in strips.',
           foodIds: ['potato'],
         },

@@ -49,7 +49,7 @@ export const latinAmericanSides: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'filled_triangle',
           text: 'Smear inside a warm corn tortilla, fold once and cut thin triangles.',
           foodIds: ['corn-tortilla'],
         },
@@ -87,7 +87,7 @@ export const latinAmericanSides: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'dipped_spear',
           text: 'Coat the tip of a soft-roasted stick of sweet potato with it.',
           foodIds: ['sweet-potato'],
         },
@@ -149,7 +149,7 @@ export const latinAmericanSides: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'triangle',
           text: 'Add a layer of mashed pinto beans, press it flat and cut it into eight.',
           foodIds: ['pinto-beans'],
         },

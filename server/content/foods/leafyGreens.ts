@@ -28,7 +28,7 @@ export const leafyGreens: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Mince wilted leaves, mash with banana and ground oats, and bake as soft green fingers.',
           foodIds: ['banana', 'oats'],
         },
@@ -56,7 +56,7 @@ export const leafyGreens: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Bake it into a soft fritter and break that into small bites.',
           foodIds: ['egg', 'wheat-flour'],
         },
@@ -147,7 +147,7 @@ export const leafyGreens: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Cook minced leaves into a thick, soft fritter and slice it into fingers.',
           foodIds: ['egg', 'wheat-flour'],
         },
@@ -202,7 +202,7 @@ export const leafyGreens: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'thin_pieces',
           text: 'Slice soft, cooked leaves crosswise into small squares.',
         },
       ],

@@ -48,20 +48,20 @@ export const legumePastas: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'pasta',
+          cut: 'pasta_pieces',
           text: 'Chop soft spirals into plenty of cooked, crushed tomato, which helps the body absorb their iron.',
           foodIds: ['tomato'],
         },
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'pasta_pieces',
           text: 'Break moist, cooked spirals in two or three and set out several at a time.',
         },
       ],
       4: [
         {
           texture: 'mixed',
-          cut: 'pasta',
+          cut: 'pasta_pieces',
           text: 'Use more sauce than you think it needs, because it keeps soaking it up in the bowl.',
         },
         {

@@ -40,7 +40,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'coated_spear',
           text: 'From 6 months, cook down to a paste and spread thinly along a soft vegetable stick.',
         },
       ],
@@ -52,7 +52,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Mix cooked lentils with ground oats and bake into soft fingers.',
           foodIds: ['oats'],
         },
@@ -66,7 +66,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Break a moist lentil patty into bits that are easy to pinch.',
         },
       ],
@@ -125,7 +125,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'From 6 months, mash very soft lentils with sweet potato and bake as moist, finger-length logs.',
           foodIds: ['sweet-potato'],
         },
@@ -164,7 +164,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Bake mashed lentils and grated carrot into a tender loaf, cut in fingers.',
           foodIds: ['carrot'],
         },
@@ -210,7 +210,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Cook to a thick paste, soften it with mashed carrot and roll into fingers that smear when pressed.',
           foodIds: ['carrot'],
         },
@@ -238,7 +238,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Bake leftover split pea mash as little cakes and break them into bites.',
         },
       ],
@@ -300,7 +300,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Cook chickpea flour into a thick porridge, let it set and cut soft panisse sticks.',
         },
       ],
@@ -381,7 +381,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'coated_spear',
           text: 'Dab a thin coat on a soft-cooked carrot stick.',
           foodIds: ['carrot'],
         },
@@ -408,7 +408,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'coated_pasta',
           text: 'Coat pasta spirals in a little for a no-cook lunch.',
           foodIds: ['pasta'],
         },
@@ -416,7 +416,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'dipped_spear',
           text: 'Teach dipping with steamed vegetables or soft pita, rather than raw sticks.',
           foodIds: ['pita'],
         },

@@ -21,13 +21,13 @@ export const lobsterAndMollusks: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Blend fully cooked claw with sweet corn, sieve it smooth and offer just the tip of a spoon at first.',
           foodIds: ['corn'],
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Pound cooked claw to a paste, mix with mashed potato and shape into a soft stick.',
           foodIds: ['potato'],
         },
@@ -165,7 +165,7 @@ export const lobsterAndMollusks: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'sprinkle',
           text: 'Grind an unsalted kind, sift it and boil a small pinch with sweet potato before blending.',
           foodIds: ['sweet-potato'],
         },
@@ -173,7 +173,7 @@ export const lobsterAndMollusks: SparseFoodInput[] = [
       '2': [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'sprinkle',
           text: 'Cook a pinch of the sifted powder into black-eyed peas, and mash them well.',
           foodIds: ['black-eyed-peas'],
         },

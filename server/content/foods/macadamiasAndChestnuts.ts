@@ -32,13 +32,13 @@ export const macadamiasAndChestnuts: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Grind to a smooth paste, loosen ¼ teaspoon with warm water and fold into mango purée.',
           foodIds: ['mango'],
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Dust a spear of ripe banana with a pinch of macadamia, ground as fine as sand.',
           foodIds: ['banana'],
         },
@@ -46,7 +46,7 @@ export const macadamiasAndChestnuts: SparseFoodInput[] = [
       '2': [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Beat half a teaspoon of the thinned paste into warm sweet potato.',
           foodIds: ['sweet-potato'],
         },
@@ -109,13 +109,13 @@ export const macadamiasAndChestnuts: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'sprinkle',
           text: 'Grate to a fine powder and stir one small pinch into apple purée.',
           foodIds: ['apple'],
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Press a pinch of the powder onto a slice of avocado, which also makes it less slippery.',
           foodIds: ['avocado'],
         },
@@ -123,7 +123,7 @@ export const macadamiasAndChestnuts: SparseFoodInput[] = [
       '2': [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'sprinkle',
           text: 'Work no more than ¼ teaspoon, finely ground, into mashed banana.',
           foodIds: ['banana'],
         },
@@ -178,7 +178,7 @@ export const macadamiasAndChestnuts: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_wedge',
           text: 'Sieve a cooked chestnut into fine crumbs and roll a wedge of soft, ripe pear in a few of them.',
           foodIds: ['pear'],
         },

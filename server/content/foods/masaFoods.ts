@@ -28,7 +28,7 @@ export const masaFoods: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Mix with mashed pumpkin and a little oil, then steam finger-length logs until set but tender.',
           foodIds: ['pumpkin'],
         },
@@ -51,7 +51,7 @@ export const masaFoods: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'coated_triangle',
           text: 'Make a soft sope, top it with mashed black beans and cut it into sixths.',
           foodIds: ['black-beans'],
         },
@@ -111,7 +111,7 @@ export const masaFoods: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'filled_triangle',
           text: 'Split it, fill thinly with crushed black beans and cut small triangles.',
           foodIds: ['black-beans'],
         },
@@ -194,7 +194,7 @@ export const masaFoods: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'narrow_strip',
           text: 'Slice into narrow strips and serve with a spoonful of mild cooked tomato.',
           foodIds: ['tomato'],
         },

@@ -64,7 +64,7 @@ export const melons: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_slice',
+          cut: 'thin_pieces',
           text: 'Chop thin slices into small, flat pieces that squash easily.',
         },
       ],
@@ -149,7 +149,7 @@ export const melons: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_slice',
+          cut: 'thin_pieces',
           text: 'Tear paper-thin shavings into stamp-size pieces.',
         },
       ],
@@ -237,14 +237,14 @@ export const melons: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_slice',
+          cut: 'thin_pieces',
           text: 'Cut thin pieces about as wide as a fingernail from the tender heart.',
         },
       ],
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'triangle',
           text: 'Offer thin, seeded triangles with the hard rind trimmed away.',
         },
         {

@@ -116,7 +116,7 @@ export const middleEasternStaples: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'dipped_spear',
           text: 'Set out a dollop with sticks of well-steamed zucchini to drag through it.',
           foodIds: ['zucchini'],
         },
@@ -217,7 +217,7 @@ export const middleEasternStaples: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Soak until limp, mash with egg, fry until firm and slice into soft fingers.',
           foodIds: ['egg'],
         },

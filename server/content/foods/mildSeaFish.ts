@@ -176,7 +176,7 @@ export const mildSeaFish: SparseFoodInput[] = [
       '4': [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'crumbed_strip',
           text: 'Roll strips in fine breadcrumbs and bake until just golden, for homemade goujons.',
           foodIds: ['breadcrumbs'],
         },
@@ -306,7 +306,7 @@ export const mildSeaFish: SparseFoodInput[] = [
       '4': [
         {
           texture: 'finger',
-          cut: 'flaked',
+          cut: 'large_flakes',
           text: 'Serve large, soft flakes from under the skin, and keep the crisp part for the adults.',
         },
       ],

@@ -35,20 +35,20 @@ export const milks: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Once dairy has been tried, loosen a vegetable purée with a splash of whole milk.',
         },
       ],
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Simmer porridge in it, or beat a few spoonfuls into mashed potato.',
           foodIds: ['oats', 'potato'],
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'griddled_strip',
           text: 'Use it in a batter for thin, soft pancakes and cut them into ribbons.',
           foodIds: ['egg', 'wheat-flour', 'pancake'],
         },
@@ -154,7 +154,7 @@ export const milks: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Stir a spoonful of plain, whole-milk kefir into cereal or fruit purée.',
           foodIds: ['infant-oat-cereal'],
         },
@@ -168,7 +168,7 @@ export const milks: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'griddled_strip',
           text: 'Use it in batter for especially tender pancake strips.',
           foodIds: ['egg', 'wheat-flour', 'pancake'],
         },

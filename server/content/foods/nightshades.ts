@@ -48,7 +48,7 @@ export const nightshades: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'grated',
+          cut: 'stirred_in',
           text: 'Rub a cut half on a grater and stir the pulp into mashed beans.',
           foodIds: ['white-beans'],
         },
@@ -75,7 +75,7 @@ export const nightshades: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'slim_wedge',
           text: 'Slice a large tomato into thin wedges, cutting out the hard core.',
         },
         {
@@ -208,7 +208,7 @@ export const nightshades: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'coated_pasta',
           text: 'Reduce to a thick sauce and coat large, soft pasta spirals with it.',
           foodIds: ['pasta'],
         },
@@ -311,7 +311,7 @@ export const nightshades: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'narrow_strip',
           text: 'Sauté thin strips until limp for your toddler’s share of fajitas.',
           foodIds: ['flour-tortilla'],
         },

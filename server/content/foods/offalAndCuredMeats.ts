@@ -21,7 +21,7 @@ export const offalAndCuredMeats: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Cook until no pink is left and blend one teaspoon into a bowl of parsnip purée.',
           foodIds: ['parsnip'],
         },
@@ -35,7 +35,7 @@ export const offalAndCuredMeats: SparseFoodInput[] = [
       '2': [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Grate a teaspoon from a frozen piece into simmering red lentils, and cook it through.',
           foodIds: ['red-lentils'],
         },
@@ -168,7 +168,7 @@ export const offalAndCuredMeats: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'narrow_strip',
           text: 'Cook through, peel and quarter lengthwise, then cut into short, narrow strips.',
         },
       ],

@@ -129,7 +129,7 @@ export const oilyFish: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'After first tastes, mash boned fish with potato and pat it into soft, finger-length logs.',
           foodIds: ['potato'],
         },
@@ -380,7 +380,7 @@ export const oilyFish: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Once tuna has gone well, mash a spoonful into plenty of moist potato and shape soft fingers.',
           foodIds: ['potato'],
         },

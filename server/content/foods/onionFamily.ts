@@ -32,7 +32,7 @@ export const onionFamily: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Soften a spoonful in oil for 15 minutes and blend into any savory purée.',
         },
       ],
@@ -52,7 +52,7 @@ export const onionFamily: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'thin_pieces',
           text: 'Chop the soft center of a roasted onion into small pieces.',
         },
       ],
@@ -64,7 +64,7 @@ export const onionFamily: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'narrow_strip',
           text: 'Offer short, jammy strips of slow-cooked onion.',
         },
       ],
@@ -102,7 +102,7 @@ export const onionFamily: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'From 6 months, cook the white part until silky, mince it and roll with potato into soft logs.',
           foodIds: ['potato'],
         },
@@ -129,7 +129,7 @@ export const onionFamily: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'thin_pieces',
           text: 'Quarter lengthwise, cut into small squares and steam until limp.',
         },
       ],
@@ -142,7 +142,7 @@ export const onionFamily: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Bake chopped leek into a firm, crustless quiche and cut it into fingers.',
           foodIds: ['egg', 'whole-milk'],
         },
@@ -181,27 +181,27 @@ export const onionFamily: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Simmer a sliver with the vegetables and blend it all together.',
         },
       ],
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Roast a head for 40 minutes and squeeze one sweet clove into a mash.',
         },
       ],
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'stirred_in',
           text: 'Crush and cook gently in oil before adding greens or beans.',
           foodIds: ['white-beans'],
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_pieces',
           text: 'Dust soft potato cubes with a little garlic powder before baking.',
           foodIds: ['potato'],
         },
@@ -209,7 +209,7 @@ export const onionFamily: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'stirred_in',
           text: 'Use it as you normally would in cooked family meals.',
         },
         {
@@ -246,7 +246,7 @@ export const onionFamily: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Steam half a shallot with green beans and blend for a gentle onion note.',
           foodIds: ['green-beans'],
         },

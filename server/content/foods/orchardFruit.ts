@@ -314,7 +314,7 @@ export const orchardFruit: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'thin_slice',
+          cut: 'half_moon',
           text: 'Slice fully ripe, peeled fruit into thin half-moons.',
         },
         {
@@ -359,7 +359,7 @@ export const orchardFruit: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Crush the arils through a sieve and stir a little of the pulp into apple purée.',
           foodIds: ['apple'],
         },
@@ -367,7 +367,7 @@ export const orchardFruit: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Color mashed banana with a spoonful of sieved pulp, discarding the seeds.',
           foodIds: ['banana'],
         },

@@ -61,24 +61,24 @@ export const pastas: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'pasta',
+          cut: 'elbows',
           text: 'Spoon up little elbows or coquillettes with finely chopped vegetables.',
         },
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'pasta_pieces',
           text: 'Split soft penne lengthwise and cut it into short pieces.',
         },
       ],
       4: [
         {
           texture: 'mixed',
-          cut: 'pasta',
+          cut: 'short_noodles',
           text: 'Share the family dish, salted after your toddler’s portion is out. Snip spaghetti short.',
         },
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'bow_ties',
           text: 'Soft bow ties with olive oil work warm or cold, by hand or by fork.',
           foodIds: ['olive-oil'],
         },
@@ -124,7 +124,7 @@ export const pastas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Once wheat has been tried, mash well-soaked couscous with cooked carrot and squeeze it into soft logs.',
           foodIds: ['carrot'],
         },
@@ -207,7 +207,7 @@ export const pastas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'After first tastes, cook it thick with mashed pear, let it set and cut wide, soft fingers.',
           foodIds: ['pear'],
         },
@@ -220,7 +220,7 @@ export const pastas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Chill a stiff batch and slice it into smooth, soft sticks.',
         },
       ],
@@ -292,7 +292,7 @@ export const pastas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'noodles',
           text: 'Drape a few wide, well-cooked noodles over the bowl’s edge for grabbing.',
         },
       ],
@@ -304,28 +304,32 @@ export const pastas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'noodles',
           text: 'Toss broad noodles in a little oil so they come apart one at a time.',
         },
       ],
       3: [
         {
           texture: 'mixed',
-          cut: 'pasta',
+          cut: 'short_noodles',
           text: 'Snip into a thick, homemade chicken noodle soup.',
           foodIds: ['chicken'],
         },
-        { texture: 'finger', cut: 'pasta', text: 'Cut flat noodles into postage-stamp pieces.' },
+        {
+          texture: 'finger',
+          cut: 'thin_pieces',
+          text: 'Cut flat noodles into postage-stamp pieces.',
+        },
       ],
       4: [
         {
           texture: 'mixed',
-          cut: 'pasta',
+          cut: 'short_noodles',
           text: 'Cut short and serve under a stew, or stir-fried with soft vegetables.',
         },
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'noodles',
           text: 'Offer finger-length strands of tagliatelle to pick up and slurp.',
         },
       ],
@@ -376,7 +380,7 @@ export const pastas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'noodles',
           text: 'Boil the widest kind until it tears at a touch, and lay out a few finger-length pieces.',
         },
       ],
@@ -388,7 +392,7 @@ export const pastas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'noodles',
           text: 'Offer one wide, flat noodle at a time, boiled until it has no spring.',
         },
       ],
@@ -401,19 +405,19 @@ export const pastas: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'short_noodles',
           text: 'Rinse soft noodles so they don’t clump, then cut into inch-long bits.',
         },
       ],
       4: [
         {
           texture: 'mixed',
-          cut: 'pasta',
+          cut: 'short_noodles',
           text: 'Set aside a short-cut portion of pad thai before the sauce goes in, with no peanuts.',
         },
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'short_noodles',
           text: 'Serve cool, snipped noodles with lime and a drop of oil.',
           foodIds: ['lime'],
         },

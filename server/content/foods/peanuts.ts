@@ -40,12 +40,12 @@ export const peanuts: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Thin smooth peanut butter with warm water until runny. Start with ¼ teaspoon in a purée.',
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_spear',
           text: 'After first tastes, thin it until runny and brush a see-through coat on a banana spear.',
           foodIds: ['banana'],
         },
@@ -67,13 +67,13 @@ export const peanuts: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'blended_in',
           text: 'Beat a little smooth peanut butter into mashed sweet potato until no streaks remain.',
           foodIds: ['sweet-potato'],
         },
         {
           texture: 'finger',
-          cut: 'thin_spread',
+          cut: 'narrow_spread',
           text: 'Scrape very thinly over toast, then cut into short, narrow strips.',
           foodIds: ['bread'],
         },
@@ -122,12 +122,12 @@ export const peanuts: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Dissolve in warm water to a smooth paste. Offer a spoon tip, then wait 10 minutes.',
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'After first tastes, crush one to dust and press it onto a moist avocado spear.',
           foodIds: ['avocado'],
         },
@@ -141,7 +141,7 @@ export const peanuts: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Once peanut is going well, crush a few to a powder and roll a ripe banana spear in it.',
           foodIds: ['banana'],
         },
@@ -162,7 +162,7 @@ export const peanuts: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'whole',
           text: 'Serve a small bowl at the table as an easy way to keep up peanut.',
         },
       ],

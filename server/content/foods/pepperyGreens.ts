@@ -26,7 +26,7 @@ export const pepperyGreens: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Let polenta set with minced, long-cooked collards in it, and slice it into soft fingers.',
           foodIds: ['polenta'],
         },
@@ -178,7 +178,7 @@ export const pepperyGreens: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Whisk wilted, minced leaves into an egg, cook it flat until set, and slice it two fingers wide.',
           foodIds: ['egg'],
         },
@@ -267,7 +267,7 @@ export const pepperyGreens: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Bake minced arugula into a frittata and cut that into little cubes.',
           foodIds: ['egg'],
         },

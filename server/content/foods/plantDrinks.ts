@@ -82,7 +82,7 @@ export const plantDrinks: SparseFoodInput[] = [
         },
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Beat a splash into mashed cauliflower, where it heats without splitting.',
           foodIds: ['cauliflower'],
         },
@@ -177,7 +177,7 @@ export const plantDrinks: SparseFoodInput[] = [
         },
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Warm a little and whip it into potato for a fluffy mash.',
           foodIds: ['potato'],
         },
@@ -220,7 +220,7 @@ export const plantDrinks: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'dipped_wedge',
           text: 'Dip the tip of a peeled, very ripe peach wedge in it and hand over the dry end.',
           foodIds: ['peach'],
         },

@@ -28,7 +28,7 @@ export const plantFats: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'coated_spear',
           text: 'Rub a light film over vegetable sticks before roasting so they stay soft.',
         },
       ],
@@ -123,7 +123,7 @@ export const plantFats: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Use it to keep homemade muffins moist, and serve them in pieces.',
           foodIds: ['egg', 'wheat-flour'],
         },
@@ -185,7 +185,7 @@ export const plantFats: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_pieces',
           text: 'Rub a trace over small, steamed broccoli pieces.',
           foodIds: ['broccoli'],
         },
@@ -237,7 +237,7 @@ export const plantFats: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Blend a spoonful of the canned, unsweetened kind into pumpkin or mango.',
           foodIds: ['pumpkin', 'mango'],
         },
@@ -245,13 +245,13 @@ export const plantFats: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Simmer red lentils in half coconut milk and half water.',
           foodIds: ['red-lentils'],
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Use it in dairy-free baked oatmeal, cut into soft bars.',
           foodIds: ['oats'],
         },
@@ -316,7 +316,7 @@ export const plantFats: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'minced',
+          cut: 'dusted_spear',
           text: 'Scatter finely chopped olive over toast spread with ricotta or avocado.',
           foodIds: ['bread', 'ricotta', 'avocado'],
         },

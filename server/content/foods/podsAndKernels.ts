@@ -39,7 +39,7 @@ export const podsAndKernels: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'From 6 months, blend cooked peas smooth, thicken with ground oats and bake as soft bars.',
           foodIds: ['oats'],
         },
@@ -216,7 +216,7 @@ export const podsAndKernels: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Stir sieved corn purée into thick polenta, and slice it into soft sticks after it cools.',
           foodIds: ['polenta'],
         },
@@ -243,7 +243,7 @@ export const podsAndKernels: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'narrow_strip',
           text: 'Bake puréed corn with egg and milk until just firm, and cut it into short, narrow strips.',
           foodIds: ['egg', 'whole-milk'],
         },

@@ -38,7 +38,7 @@ export const porkAndLamb: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Shape ground lamb and mashed eggplant into soft, finger-length logs and bake through.',
           foodIds: ['eggplant'],
         },
@@ -130,7 +130,7 @@ export const porkAndLamb: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Steam fingers of ground pork and grated pear until cooked through and soft.',
           foodIds: ['pear'],
         },
@@ -297,7 +297,7 @@ export const porkAndLamb: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'shredded',
+          cut: 'narrow_strip',
           text: 'From age 2, if at all: peel, quarter lengthwise, then cut into short, narrow strips.',
         },
         {

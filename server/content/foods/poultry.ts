@@ -43,7 +43,7 @@ export const poultry: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'From 6 months, shape ground chicken and grated zucchini into soft fingers, then steam through.',
           foodIds: ['zucchini'],
         },
@@ -128,7 +128,7 @@ export const poultry: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'From 6 months, mix ground turkey with pumpkin purée and bake as moist, finger-length logs.',
           foodIds: ['pumpkin'],
         },
@@ -206,7 +206,7 @@ export const poultry: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Mince braised leg meat very finely and roll it with mashed parsnip into soft fingers.',
           foodIds: ['parsnip'],
         },
@@ -286,13 +286,13 @@ export const poultry: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Trim, simmer for 10 minutes and blend a teaspoon into carrot or apple purée.',
           foodIds: ['carrot', 'apple'],
         },
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'coated_spear',
           text: 'Blend cooked liver with oil and spread a very thin layer on a soft carrot stick.',
           foodIds: ['carrot'],
         },
@@ -300,7 +300,7 @@ export const poultry: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Mash a teaspoon with soft onion and potato to mellow the flavor.',
           foodIds: ['onion', 'potato'],
         },

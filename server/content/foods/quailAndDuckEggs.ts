@@ -79,7 +79,7 @@ export const quailAndDuckEggs: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Hard-boil for 13 minutes and blend a small wedge, center included, into pumpkin purée.',
           foodIds: ['pumpkin'],
         },

@@ -36,7 +36,7 @@ export const regionalBeans: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Blend soaked, peeled ones with bell pepper, steam for 45 minutes as a plain moi moi and slice into fingers.',
           foodIds: ['bell-pepper'],
         },
@@ -157,7 +157,7 @@ export const regionalBeans: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Mash to a stiff paste, roll into a finger shape and bake for a few minutes to firm the outside.',
         },
       ],

@@ -61,7 +61,7 @@ export const savoryRoots: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'slim_wedge',
           text: 'Bake it whole until a knife slides in, then peel and cut slim wedges.',
         },
         {
@@ -253,7 +253,7 @@ export const savoryRoots: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Simmer until very soft, mash thoroughly with potato and roll into pale pink logs.',
           foodIds: ['potato'],
         },

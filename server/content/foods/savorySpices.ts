@@ -35,7 +35,7 @@ export const savorySpices: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Season oiled cauliflower florets lightly and roast until soft.',
           foodIds: ['cauliflower'],
         },
@@ -95,7 +95,7 @@ export const savorySpices: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Mix with oil and coat soft potato sticks before baking.',
           foodIds: ['potato'],
         },
@@ -164,7 +164,7 @@ export const savorySpices: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'baked_pieces',
           text: 'Whisk a trace into an omelet, cook it firm and cut it small.',
           foodIds: ['egg'],
         },

@@ -34,12 +34,12 @@ export const seedButters: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Whisk with water until pourable, and stir about ¼ teaspoon into a known purée.',
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_wedge',
           text: 'Once sesame has gone well, thin it with water and wipe a little over a soft sweet potato wedge.',
           foodIds: ['sweet-potato'],
         },
@@ -53,7 +53,7 @@ export const seedButters: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'coated_spear',
           text: 'Brush a thin, watered-down coat over roasted carrot sticks.',
           foodIds: ['carrot'],
         },
@@ -61,13 +61,13 @@ export const seedButters: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Blend into soft eggplant with lemon for a salt-free dip.',
           foodIds: ['eggplant', 'lemon'],
         },
         {
           texture: 'finger',
-          cut: 'floret',
+          cut: 'coated_pieces',
           text: 'Toss small cauliflower pieces, cooked soft, in a thin film of tahini sauce.',
           foodIds: ['cauliflower'],
         },
@@ -118,13 +118,13 @@ export const seedButters: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Whisk half a teaspoon with warm water until runny and mix into cereal.',
           foodIds: ['infant-oat-cereal'],
         },
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'coated_spear',
           text: 'Water it down until it drips, then paint a little on a soft, steamed parsnip stick.',
           foodIds: ['parsnip'],
         },

@@ -35,7 +35,7 @@ export const seeds: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Grind to a powder and dab it on a ripe mango spear, which makes it less slippery.',
           foodIds: ['mango'],
         },
@@ -49,7 +49,7 @@ export const seeds: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Roll avocado spears in the fine green powder.',
           foodIds: ['avocado'],
         },
@@ -110,12 +110,12 @@ export const seeds: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Soak ½ teaspoon of ground chia in runny fruit purée for 15 minutes.',
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Soak a little ground chia until it gels, then bake it with banana and oats as soft fingers.',
           foodIds: ['banana', 'oats'],
         },
@@ -199,7 +199,7 @@ export const seeds: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Work a pinch of the meal into mashed sweet potato and bake it as soft logs.',
           foodIds: ['sweet-potato'],
         },
@@ -226,7 +226,7 @@ export const seeds: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Bake into moist muffins and offer them in small pieces.',
           foodIds: ['egg', 'wheat-flour'],
         },
@@ -270,12 +270,12 @@ export const seeds: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Blend half a teaspoon of hulled hearts into a purée until creamy.',
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_wedge',
           text: 'Mill the hearts finely and pat a thin layer onto a peeled, very ripe peach wedge.',
           foodIds: ['peach'],
         },
@@ -289,7 +289,7 @@ export const seeds: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_wedge',
           text: 'Give slippery kiwi or mango a light coat of ground hemp.',
           foodIds: ['kiwi', 'mango'],
         },

@@ -133,7 +133,7 @@ export const shellfish: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Once crab has gone well, mince cooked white meat and shape it with sweet potato into soft logs.',
           foodIds: ['sweet-potato'],
         },

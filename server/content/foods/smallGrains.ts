@@ -36,7 +36,7 @@ export const smallGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Simmer ground groats until thick, spread in a dish to set and slice into soft sticks.',
         },
       ],
@@ -49,7 +49,7 @@ export const smallGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'griddled_strip',
           text: 'Make a thick, tender pancake from the flour and cut it into fingers.',
         },
       ],
@@ -62,14 +62,14 @@ export const smallGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Tear a moist buckwheat pancake into pinchable scraps.',
         },
       ],
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'griddled_strip',
           text: 'Slice a soft Breton galette into ribbons, leaving off the brittle rim.',
         },
         {
@@ -111,7 +111,7 @@ export const smallGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Mash very soft millet with banana and bake it as moist fingers.',
           foodIds: ['banana'],
         },
@@ -124,7 +124,7 @@ export const smallGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Let thick millet porridge set in a dish and slice it into soft bars.',
         },
       ],
@@ -201,7 +201,7 @@ export const smallGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Bind with sweet potato and bake into soft fingers.',
           foodIds: ['sweet-potato'],
         },
@@ -215,7 +215,7 @@ export const smallGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Crumble a moist quinoa cake into pieces, which is tidier than loose grains.',
         },
       ],
@@ -266,7 +266,7 @@ export const smallGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Stir mashed pear into thick teff porridge, and cut it into fingers while it is only just set.',
           foodIds: ['pear'],
         },
@@ -280,7 +280,7 @@ export const smallGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'griddled_strip',
           text: 'Make soft, spongy teff pancakes and cut them into wide ribbons.',
         },
       ],
@@ -293,7 +293,7 @@ export const smallGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Bake the flour into a moist pumpkin loaf and break off small bits.',
           foodIds: ['pumpkin'],
         },
@@ -307,7 +307,7 @@ export const smallGrains: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'triangle',
           text: 'Let the porridge set like polenta and warm it in thin wedges.',
         },
       ],

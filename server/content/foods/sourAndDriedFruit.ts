@@ -28,7 +28,7 @@ export const sourAndDriedFruit: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Stir stewed, blended cranberries into banana and oats, and bake as soft bars.',
           foodIds: ['banana', 'oats'],
         },
@@ -124,7 +124,7 @@ export const sourAndDriedFruit: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Marble a spoonful of stewed rhubarb through thick yogurt for an unsweetened fool.',
           foodIds: ['yogurt'],
         },

@@ -50,7 +50,7 @@ export const southAsianBreads: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'triangle',
           text: 'Cut it into triangles and show your toddler how to pick up soft sabzi with them.',
         },
       ],
@@ -95,7 +95,7 @@ export const southAsianBreads: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'narrow_strip',
           text: 'Warm it until the surface is dry, and slice narrow strips for dipping in a mild curry.',
         },
       ],
@@ -143,7 +143,7 @@ export const southAsianBreads: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'triangle',
           text: 'Stuff one thinly with mashed potato, leaving out the chili, and cut slim wedges.',
           foodIds: ['potato'],
         },

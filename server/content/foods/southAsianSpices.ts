@@ -51,7 +51,7 @@ export const southAsianSpices: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_wedge',
           text: 'Rub a little over peeled peach wedges and bake them tender.',
           foodIds: ['peach'],
         },
@@ -103,7 +103,7 @@ export const southAsianSpices: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Season zucchini spears with a little before steaming them soft.',
           foodIds: ['zucchini'],
         },
@@ -185,7 +185,7 @@ export const southAsianSpices: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_wedge',
           text: 'Mix a light dusting with oil for soft-baked potato wedges.',
           foodIds: ['potato'],
         },
@@ -239,7 +239,7 @@ export const southAsianSpices: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'patty',
           text: 'Work a pinch into mashed potato for soft tikki.',
           foodIds: ['potato'],
         },

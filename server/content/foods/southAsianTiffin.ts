@@ -21,7 +21,7 @@ export const southAsianTiffin: SparseFoodInput[] = [
       1: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Steam one before the salt goes in, cut it into thick fingers and sprinkle them with warm water.',
         },
         {
@@ -48,7 +48,7 @@ export const southAsianTiffin: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'triangle',
           text: 'Quarter it and add a spoonful of finely ground coconut, made into a mild dip.',
           foodIds: ['coconut'],
         },
@@ -108,7 +108,7 @@ export const southAsianTiffin: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'coated_triangle',
           text: 'Cover it lightly with mild mashed potato and cut it as you would a pie.',
           foodIds: ['potato'],
         },
@@ -144,7 +144,7 @@ export const southAsianTiffin: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'coated_spear',
           text: 'Simmer a long piece of carrot in the unseasoned pot until very soft, and offer it with its coating.',
           foodIds: ['carrot'],
         },
@@ -160,7 +160,7 @@ export const southAsianTiffin: SparseFoodInput[] = [
       3: [
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'coated_pieces',
           text: 'Lift out tender pumpkin from an unsalted portion and cut it into small cubes.',
           foodIds: ['pumpkin'],
         },
@@ -209,7 +209,7 @@ export const southAsianTiffin: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Spread a thick, plain batch on a plate, let it set and cut soft bars.',
         },
       ],
@@ -274,7 +274,7 @@ export const southAsianTiffin: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Slice a moist, unsweetened piece into fingers and wipe the tempering off the top.',
         },
       ],

@@ -29,7 +29,7 @@ export const southeastAsianFruit: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Steam a thin layer of the sieved ripe pulp mixed with ground oats, and slice it into soft fingers.',
           foodIds: ['oats'],
         },

@@ -37,7 +37,7 @@ export const soyFoods: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Steam silken tofu, cool, and blend about ¼ teaspoon into a familiar fruit to start.',
         },
         {
@@ -68,7 +68,7 @@ export const soyFoods: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'thin_pieces',
           text: 'Simmer, then cut into small, flat tiles that squash between your fingers.',
         },
       ],
@@ -119,7 +119,7 @@ export const soyFoods: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'After first tastes of soy, blend boiled, skinned beans smooth and shape with potato into soft logs.',
           foodIds: ['potato'],
         },
@@ -213,7 +213,7 @@ export const soyFoods: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Grind steamed tempeh with sweet potato and shape into soft fingers.',
           foodIds: ['sweet-potato'],
         },
@@ -272,12 +272,12 @@ export const soyFoods: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Use about ¼ teaspoon of the plain, unsweetened kind as an easy first taste of soy.',
         },
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'dipped_wedge',
           text: 'Once soy has gone well, dunk a soft, steamed apple wedge in it for your baby to hold.',
           foodIds: ['apple'],
         },
@@ -299,7 +299,7 @@ export const soyFoods: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Use a thin smear to moisten small pieces of muffin.',
           foodIds: ['egg', 'wheat-flour'],
         },

@@ -132,7 +132,7 @@ export const squashes: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'crinkle_spear',
           text: 'Steam crinkle-cut sticks until tender. The ridges help little fingers hold on.',
         },
       ],
@@ -152,7 +152,7 @@ export const squashes: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'half_moon',
           text: 'Roast peeled half-moons with thyme, stopping before the edges turn chewy.',
           foodIds: ['thyme'],
         },
@@ -327,7 +327,7 @@ export const squashes: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'thin_slice',
+          cut: 'half_moon',
           text: 'Cut peeled half-moons so thin that they fold over.',
         },
         {

@@ -57,7 +57,7 @@ export const stirFryVegetables: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'narrow_strip',
           text: 'Cut flat, stringed pods into narrow, slanted strips and cook until they droop.',
         },
         {
@@ -104,7 +104,7 @@ export const stirFryVegetables: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Soften the chopped white part in oil and blend it into pea purée.',
           foodIds: ['peas'],
         },
@@ -124,7 +124,7 @@ export const stirFryVegetables: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Set finely minced greens in a thin, well-cooked omelet and slice it into fingers.',
           foodIds: ['egg'],
         },
@@ -352,7 +352,7 @@ export const stirFryVegetables: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Shake finely crushed nori over moist sticks of steamed sweet potato.',
           foodIds: ['sweet-potato'],
         },

@@ -229,7 +229,7 @@ export const sweetRoots: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'thin_slice',
+          cut: 'half_moon',
           text: 'Cut well-cooked beets into thin half-moons and dress with olive oil.',
           foodIds: ['olive-oil'],
         },

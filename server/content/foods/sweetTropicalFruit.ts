@@ -42,7 +42,7 @@ export const sweetTropicalFruit: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'dusted_spear',
           text: 'Coat soft slices in dry infant oat cereal, since mango slides out of wet hands.',
           foodIds: ['infant-oat-cereal'],
         },
@@ -56,7 +56,7 @@ export const sweetTropicalFruit: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'thin_pieces',
           text: 'Cut buttery-ripe flesh into flat pieces the size of your little fingernail.',
         },
       ],
@@ -119,7 +119,7 @@ export const sweetTropicalFruit: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'crinkle_spear',
           text: 'Use a crinkle cutter on ripe spears to make them less slippery.',
         },
       ],
@@ -201,7 +201,7 @@ export const sweetTropicalFruit: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Stir sieved pulp into lumpy porridge for a floral change.',
           foodIds: ['oats'],
         },

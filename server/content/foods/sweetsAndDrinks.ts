@@ -72,7 +72,7 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'coated_spear',
           text: 'After the second birthday, brush a little over pancake strips rather than pouring.',
           foodIds: ['pancake'],
         },
@@ -225,7 +225,7 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'thin_slice',
+          cut: 'thin_pieces',
           text: 'After the second birthday, offer a small, wafer-thin piece of plain chocolate.',
         },
       ],
@@ -337,7 +337,7 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'triangle',
           text: 'After the second birthday, serve a slim wedge of soft cake with a meal, without fuss.',
           foodIds: ['egg', 'wheat-flour'],
         },

@@ -23,7 +23,7 @@ export const tableCheeses: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Grate a pinch of young Gouda into hot cauliflower purée and stir until melted.',
           foodIds: ['cauliflower'],
         },
@@ -36,7 +36,7 @@ export const tableCheeses: SparseFoodInput[] = [
       '2': [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Melt a little through potato mashed with finely chopped, cooked kale.',
           foodIds: ['potato', 'kale'],
         },
@@ -51,7 +51,7 @@ export const tableCheeses: SparseFoodInput[] = [
       '4': [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'narrow_strip',
           text: 'Cut flat, bendy ribbons from a thin slice for a snack plate.',
         },
       ],
@@ -92,7 +92,7 @@ export const tableCheeses: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'minced',
+          cut: 'dusted_pieces',
           text: 'Bake small crumbs on soft, chopped zucchini until piping hot, then let it cool.',
           foodIds: ['zucchini'],
         },
@@ -226,12 +226,12 @@ export const tableCheeses: SparseFoodInput[] = [
       '4': [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'narrow_strip',
           text: 'Tear half a slice into narrow ribbons, for an occasional snack.',
         },
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Stir a small piece into hot, crushed broccoli, where it turns into a sauce.',
           foodIds: ['broccoli'],
         },
@@ -274,7 +274,7 @@ export const tableCheeses: SparseFoodInput[] = [
       '4': [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Let a teaspoon of a pasteurized blue bubble in hot polenta for a few minutes, and cool before serving.',
           foodIds: ['polenta'],
         },

@@ -60,7 +60,7 @@ export const takeoutFoods: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'narrow_strip',
           text: 'Let it cool, lift off any thick patches of topping and use scissors to cut the soft middle into narrow strips.',
         },
       ],

@@ -44,7 +44,7 @@ export const tartFruit: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'dusted_wedge',
           text: 'Cut long, yielding wedges and dip one end in oat cereal as a handle.',
           foodIds: ['infant-oat-cereal'],
         },
@@ -119,7 +119,7 @@ export const tartFruit: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Mince ripe flesh to a pulp and bake it with ground oats as soft, moist bars.',
           foodIds: ['oats'],
         },
@@ -189,7 +189,7 @@ export const tartFruit: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Sieve the pulp and stir half a teaspoon into mango or banana purée.',
           foodIds: ['mango', 'banana'],
         },

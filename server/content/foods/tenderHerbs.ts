@@ -21,7 +21,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Blend one washed leaf into zucchini or tomato purée after cooking.',
           foodIds: ['zucchini', 'tomato'],
         },
@@ -29,7 +29,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'minced',
+          cut: 'sprinkle',
           text: 'Chop to specks and crush into white beans with olive oil.',
           foodIds: ['white-beans', 'olive-oil'],
         },
@@ -37,13 +37,13 @@ export const tenderHerbs: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'sprinkle',
           text: 'Stir into pasta sauce at the last minute to keep its perfume.',
           foodIds: ['pasta'],
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_slice',
           text: 'Fleck thin strawberry or peach pieces with a little minced leaf.',
           foodIds: ['strawberry', 'peach'],
         },
@@ -51,7 +51,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'sprinkle',
           text: 'Let your toddler pick and sniff the leaves, then chop them over dinner.',
         },
       ],
@@ -81,7 +81,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Blend two or three blades into potato purée for a mild, onion-like taste.',
           foodIds: ['potato'],
         },
@@ -95,7 +95,7 @@ export const tenderHerbs: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'bar',
           text: 'Add a pinch to omelet or fritter strips before cooking.',
           foodIds: ['egg', 'wheat-flour'],
         },
@@ -150,7 +150,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Whirl a few well-rinsed leaves into carrot purée.',
           foodIds: ['carrot'],
         },
@@ -158,7 +158,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'minced',
+          cut: 'sprinkle',
           text: 'Mince and mash with black beans and a drop of lime.',
           foodIds: ['black-beans', 'lime'],
         },
@@ -166,13 +166,13 @@ export const tenderHerbs: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'sprinkle',
           text: 'Add finely chopped leaves to dal just as it comes off the heat.',
           foodIds: ['red-lentils'],
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'baked_pieces',
           text: 'Mix into soft fish cakes and break them into bites.',
           foodIds: ['cod'],
         },
@@ -209,7 +209,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Blend one small frond into pea or potato purée.',
           foodIds: ['peas', 'potato'],
         },
@@ -217,13 +217,13 @@ export const tenderHerbs: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'minced',
+          cut: 'sprinkle',
           text: 'Chop the feathery tips finely and fold a pinch into mashed beet.',
           foodIds: ['beet'],
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Roll steamed carrot sticks in oil and a pinch of minced dill.',
           foodIds: ['carrot'],
         },
@@ -231,7 +231,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'sprinkle',
           text: 'Stir a little, minced, through finely grated cucumber.',
           foodIds: ['cucumber'],
         },
@@ -271,7 +271,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'One spearmint leaf is enough to freshen a batch of pea purée.',
           foodIds: ['peas'],
         },
@@ -279,7 +279,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'minced',
+          cut: 'sprinkle',
           text: 'Mince very finely and add to crushed melon or zucchini.',
           foodIds: ['cantaloupe', 'zucchini'],
         },
@@ -287,13 +287,13 @@ export const tenderHerbs: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'sprinkle',
           text: 'Mix a pinch into moist couscous or ground lamb.',
           foodIds: ['couscous', 'lamb'],
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_pieces',
           text: 'Toss small, flat watermelon pieces with a few green specks.',
           foodIds: ['watermelon'],
         },
@@ -301,7 +301,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'sprinkle',
           text: 'Let your toddler smell a leaf, then chop it finely into fruit salad.',
         },
       ],
@@ -332,14 +332,14 @@ export const tenderHerbs: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Drop a few leaves into the steamer for the last minute and blend them in.',
         },
       ],
       2: [
         {
           texture: 'mashed',
-          cut: 'minced',
+          cut: 'sprinkle',
           text: 'Chop almost to a paste and stir into lentils or mashed carrot.',
           foodIds: ['red-lentils', 'carrot'],
         },
@@ -353,7 +353,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'sprinkle',
           text: 'Soften with garlic in oil for a gentle persillade on vegetables.',
           foodIds: ['garlic'],
         },

@@ -23,7 +23,7 @@ export const tomatoAndChiliSauces: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Simmer ¼ teaspoon with red lentils and blend, for color and depth.',
           foodIds: ['red-lentils'],
         },
@@ -31,7 +31,7 @@ export const tomatoAndChiliSauces: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Fry a dab in oil until brick red, add water, and mash in soft white beans.',
           foodIds: ['white-beans'],
         },
@@ -91,7 +91,7 @@ export const tomatoAndChiliSauces: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'drizzle',
+          cut: 'dollop',
           text: 'From age 2, put a teaspoonful on the plate yourself and leave the bottle in the kitchen.',
         },
       ],

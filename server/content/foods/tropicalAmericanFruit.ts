@@ -41,7 +41,7 @@ export const tropicalAmericanFruit: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'dusted_wedge',
           text: 'Dust skinless wedges with finely ground oats if they keep sliding away.',
           foodIds: ['oats'],
         },
@@ -62,7 +62,7 @@ export const tropicalAmericanFruit: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'slim_wedge',
           text: 'Slice it into slim, skinned wedges, checking each for a hidden seed.',
         },
         {
@@ -312,7 +312,7 @@ export const tropicalAmericanFruit: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Swirl a spoonful of sieved pulp through thick oatmeal.',
           foodIds: ['oats'],
         },

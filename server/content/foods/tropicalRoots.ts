@@ -286,7 +286,7 @@ export const tropicalRoots: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Ripple a spoonful of the cooked, crushed flesh through oatmeal.',
           foodIds: ['oats'],
         },

@@ -53,7 +53,7 @@ export const tropicalStaples: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'dusted_spear',
           text: 'Roll ripe spears in finely ground oats so they stay put in a small fist.',
           foodIds: ['oats'],
         },
@@ -303,7 +303,7 @@ export const tropicalStaples: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Press a pinch, ground very fine, onto a ripe banana spear so that none is left loose.',
           foodIds: ['banana'],
         },
@@ -317,7 +317,7 @@ export const tropicalStaples: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Dust mango spears lightly with finely ground coconut for grip.',
           foodIds: ['mango'],
         },

@@ -52,7 +52,7 @@ export const tubers: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Pat cooled mash into soft logs and warm them through in the oven.',
         },
       ],
@@ -203,7 +203,7 @@ export const tubers: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Boil right through, mash with coconut milk until moist and shape into soft fingers.',
           foodIds: ['coconut-milk'],
         },

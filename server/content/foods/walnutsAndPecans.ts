@@ -37,13 +37,13 @@ export const walnutsAndPecans: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'sprinkle',
           text: 'Grind to a fine meal and stir about ¼ teaspoon into banana purée.',
           foodIds: ['banana'],
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'After it has been tasted a few times, turn a banana spear in walnut ground as fine as dust.',
           foodIds: ['banana'],
         },
@@ -71,7 +71,7 @@ export const walnutsAndPecans: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_pieces',
           text: 'Dust moist bits of cooked beet with walnut powder.',
           foodIds: ['beet'],
         },
@@ -130,13 +130,13 @@ export const walnutsAndPecans: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Blend to a smooth butter, thin it, and try about ¼ teaspoon in sweet potato.',
           foodIds: ['sweet-potato'],
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_wedge',
           text: 'Once pecan is familiar, press a moist sweet potato wedge into a little of the fine meal.',
           foodIds: ['sweet-potato'],
         },
@@ -150,7 +150,7 @@ export const walnutsAndPecans: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Coat soft squash sticks in a little finely ground pecan.',
           foodIds: ['butternut-squash'],
         },

@@ -39,7 +39,7 @@ export const whiteFish: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'flaked',
+          cut: 'large_flakes',
           text: 'Once tasted, offer one or two of the large, moist flakes from a cooked loin.',
         },
       ],
@@ -52,7 +52,7 @@ export const whiteFish: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Shape cod and mash into soft fingers, since the plain fish falls apart.',
         },
       ],
@@ -72,7 +72,7 @@ export const whiteFish: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'crumbed_strip',
           text: 'Bake strips in a thin crumb coat for homemade fish fingers.',
           foodIds: ['breadcrumbs'],
         },
@@ -119,7 +119,7 @@ export const whiteFish: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'flaked',
+          cut: 'large_flakes',
           text: 'After first tastes, lift a few big, moist flakes from a poached fillet and feel each for bones.',
         },
       ],
@@ -385,7 +385,7 @@ export const whiteFish: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'log',
           text: 'Once pollock is familiar, mash cooked, boned flakes with potato and shape them into soft sticks.',
           foodIds: ['potato'],
         },

@@ -60,7 +60,7 @@ export const winterSquashes: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'slim_wedge',
           text: 'Roast slim, oiled crescents, leaving the skin on only if it mashes under a fork.',
         },
         {

@@ -35,7 +35,7 @@ export const woodyHerbs: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_wedge',
           text: 'Season potato wedges with powdered oregano and lemon, then bake soft.',
           foodIds: ['potato', 'lemon'],
         },
@@ -51,7 +51,7 @@ export const woodyHerbs: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Crumble over zucchini sticks before roasting for a familiar pizzeria smell.',
           foodIds: ['zucchini'],
         },
@@ -81,7 +81,7 @@ export const woodyHerbs: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'left_out',
           text: 'Simmer a sprig with squash, then remove it and any loose needles before blending.',
           foodIds: ['butternut-squash'],
         },
@@ -89,20 +89,20 @@ export const woodyHerbs: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'drizzle',
+          cut: 'left_out',
           text: 'Warm a sprig in olive oil, strain, and mash the oil into beans right away.',
           foodIds: ['olive-oil', 'white-beans'],
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_spear',
           text: 'Dust root vegetable sticks with a little ground rosemary before roasting.',
         },
       ],
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'sprinkle',
           text: 'Mince a few young leaves to powder and cook them in a lamb stew.',
           foodIds: ['lamb'],
         },
@@ -110,7 +110,7 @@ export const woodyHerbs: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_wedge',
           text: 'Bake very finely chopped leaves onto soft potato wedges.',
           foodIds: ['potato'],
         },
@@ -140,7 +140,7 @@ export const woodyHerbs: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'left_out',
           text: 'Lay a sprig in the steamer with carrots or apple, and discard it before blending.',
           foodIds: ['carrot', 'apple'],
         },
@@ -162,7 +162,7 @@ export const woodyHerbs: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'sprinkle',
+          cut: 'dusted_pieces',
           text: 'Roast peach or squash with a pinch and cut into soft bits.',
           foodIds: ['peach', 'butternut-squash'],
         },

@@ -39,12 +39,12 @@ export const yogurts: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Start with about ¼ teaspoon of plain, whole-milk yogurt and build up over several days.',
         },
         {
           texture: 'finger',
-          cut: 'spear',
+          cut: 'dipped_spear',
           text: 'After first tastes, dip the end of a ripe banana spear in it and hand it over.',
           foodIds: ['banana'],
         },
@@ -83,7 +83,7 @@ export const yogurts: SparseFoodInput[] = [
         },
         {
           texture: 'mixed',
-          cut: 'diced',
+          cut: 'coated_pieces',
           text: 'Top with finely diced soft fruit for dessert or the afternoon goûter.',
         },
       ],
@@ -132,7 +132,7 @@ export const yogurts: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'coated_wedge',
           text: 'Smear a little along a soft sweet potato wedge, where it clings without dripping.',
           foodIds: ['sweet-potato'],
         },
@@ -145,7 +145,7 @@ export const yogurts: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'dipped_wedge',
           text: 'Coat the tip of a soft pear wedge for your baby to lick and gnaw.',
           foodIds: ['pear'],
         },
@@ -153,13 +153,13 @@ export const yogurts: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Stir into lentils or a mild curry to cool it and make it creamy.',
           foodIds: ['red-lentils'],
         },
         {
           texture: 'finger',
-          cut: 'pasta',
+          cut: 'coated_pieces',
           text: 'Toss soft pasta pieces in a light coat with lemon and dill.',
           foodIds: ['pasta', 'lemon', 'dill'],
         },
@@ -167,7 +167,7 @@ export const yogurts: SparseFoodInput[] = [
       4: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'dollop',
           text: 'Set out a dollop as a dip, or use it wherever you would use mayonnaise.',
         },
       ],
@@ -208,7 +208,7 @@ export const yogurts: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'wedge',
+          cut: 'coated_wedge',
           text: 'Dab a thin coat on a peeled wedge of very ripe peach.',
           foodIds: ['peach'],
         },
@@ -244,7 +244,7 @@ export const yogurts: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'strip',
+          cut: 'bar',
           text: 'Bake into a soft, fully set cake and cut into fingers.',
           foodIds: ['egg', 'wheat-flour'],
         },
