@@ -14,6 +14,7 @@ import { triedReportsMigration } from '@/db/migrations/007TriedReports';
 import { mealPlansMigration } from '@/db/migrations/008MealPlans';
 import { importedLogsMigration } from '@/db/migrations/009ImportedLogs';
 import { babyCreatorsMigration } from '@/db/migrations/010BabyCreators';
+import { shoppingItemsMigration } from '@/db/migrations/011ShoppingItems';
 
 /** Append only. SQLite's `user_version` holds the number of migrations applied. */
 const MIGRATIONS = [
@@ -27,6 +28,7 @@ const MIGRATIONS = [
   mealPlansMigration,
   importedLogsMigration,
   babyCreatorsMigration,
+  shoppingItemsMigration,
 ];
 
 export function getDatabaseName(userId: string): string {

@@ -110,6 +110,13 @@ export const RECORD_DESCRIPTORS = {
     isBabyScoped: false,
     safetyFields: [],
   },
+  shoppingItems: {
+    table: 'shopping_items',
+    path: '/shoppingitems',
+    getKey: (item) => item.id,
+    isBabyScoped: false,
+    safetyFields: [],
+  },
 } satisfies RecordDescriptors;
 
 export const RECORD_TYPES = Object.keys(RECORD_DESCRIPTORS) as RecordType[];

@@ -18,6 +18,9 @@ export type MealSlot = Schemas['MealSlot'];
 export type MealStorage = Schemas['MealStorage'];
 export type PlanSettings = Schemas['PlanSettings'];
 export type CookingDayCount = Schemas['CookingDayCount'];
+export type ShoppingRecord = Schemas['ShoppingRecord'];
+export type Stock = Schemas['Stock'];
+export type StockLot = Schemas['StockLot'];
 export type ReactionPhoto = Schemas['ReactionPhoto'];
 export type PhotoFileStatus = Schemas['PhotoFileStatus'];
 export type AcknowledgedReaction = Schemas['AcknowledgedReaction'];
@@ -53,7 +56,8 @@ export type IllustrationId = Schemas['IllustrationId'];
 export type CutShape = Schemas['CutShape'];
 export type DishShape = Schemas['DishShape'];
 
-export type Food = Schemas['Food'];
+/** The generator makes an enum with a default optional, while the content cache always fills it. */
+export type Food = Required<Schemas['Food']>;
 export type Serving = Schemas['Serving'];
 export type Allergen = Schemas['Allergen'];
 export type Tip = Schemas['Tip'];

@@ -19,6 +19,8 @@ import type { PlanSettings } from '../planSettings/schemas.js';
 import { progressResource } from '../progress/resource.js';
 import type { AllergenProgress } from '../progress/schemas.js';
 import type { SyncedResource } from '../records/resource.js';
+import { shoppingRecordResource } from '../shoppingItems/resource.js';
+import type { ShoppingRecord } from '../shoppingItems/schemas.js';
 
 /** Keyed by the name of the type's list in the response of GET /changes. */
 export interface RecordByType {
@@ -32,6 +34,7 @@ export interface RecordByType {
   planSettings: PlanSettings;
   progress: AllergenProgress;
   reactionPhotos: ReactionPhoto;
+  shoppingItems: ShoppingRecord;
 }
 
 export type RecordType = keyof RecordByType;
@@ -48,6 +51,7 @@ export const RESOURCES: { [Type in RecordType]: SyncedResource<RecordByType[Type
   planSettings: planSettingsResource,
   progress: progressResource,
   reactionPhotos: reactionPhotoResource,
+  shoppingItems: shoppingRecordResource,
 };
 
 export const RECORD_TYPES = Object.keys(RESOURCES) as RecordType[];

@@ -45,6 +45,7 @@ const EXPECTED_STATUSES: Record<string, number[]> = {
   'PUT /foodstates': HOUSEHOLD_ONLY,
   'PUT /plannedmeals': HOUSEHOLD_ONLY,
   'PUT /plansettings': HOUSEHOLD_ONLY,
+  'PUT /shoppingitems': HOUSEHOLD_ONLY,
   'PUT /progress': HOUSEHOLD_ONLY,
   'PUT /photos': HOUSEHOLD_ONLY,
   'PUT /photos/{id}/file': [200, 200, 404, 404, 401],

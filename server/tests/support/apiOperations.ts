@@ -2,7 +2,12 @@ import { renderOpenApiDocument } from '../../dev/openApiDocument.js';
 import { generateEmail, signIn, type Account } from './accounts.js';
 import { createSharedHousehold, inviteAccount } from './households.js';
 import { buildJpegBase64, buildReactionPhoto, storeReactionPhoto, uploadFile } from './photos.js';
-import { buildPlannedMeal, buildPlanSettings } from './planRecords.js';
+import {
+  buildPlannedMeal,
+  buildPlanSettings,
+  buildShoppingRecord,
+  ONION_STOCK,
+} from './planRecords.js';
 import {
   BABY_ID,
   buildBaby,
@@ -96,6 +101,7 @@ export async function createApiScenario(server: TestServer): Promise<ApiScenario
     'PUT /foodstates': buildPushRequest(buildFoodState({ acknowledgedReactions })),
     'PUT /plannedmeals': buildPushRequest(buildPlannedMeal()),
     'PUT /plansettings': buildPushRequest(buildPlanSettings({ daycareWeekdays: [1] })),
+    'PUT /shoppingitems': buildPushRequest(buildShoppingRecord({ stock: ONION_STOCK })),
     'PUT /progress': buildPushRequest(buildProgress({ acknowledgedReactions })),
     'PUT /photos': buildPushRequest(buildReactionPhoto(log)),
     'PUT /photos/{id}/file': { params: { id: photo.id }, body: { base64: buildJpegBase64() } },

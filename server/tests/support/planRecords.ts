@@ -1,5 +1,6 @@
 import type { PlannedMeal } from '../../src/plannedMeals/schemas.js';
 import type { PlanSettings } from '../../src/planSettings/schemas.js';
+import type { ShoppingRecord } from '../../src/shoppingItems/schemas.js';
 import { BABY_ID, DEFAULT_INSTANT } from './records.js';
 
 export function buildPlannedMeal(overrides: Partial<PlannedMeal> = {}): PlannedMeal {
@@ -31,6 +32,22 @@ export function buildPlanSettings(overrides: Partial<PlanSettings> = {}): PlanSe
     adultCount: null,
     isReadinessConfirmed: null,
     isNewToSolids: null,
+    updatedAt: DEFAULT_INSTANT,
+    ...overrides,
+  };
+}
+
+export const ONION_STOCK = {
+  startDate: '2027-01-05',
+  lots: [{ tickNumber: 1, qty: 2.5, unit: '', endDate: '2027-01-12' }],
+};
+
+export function buildShoppingRecord(overrides: Partial<ShoppingRecord> = {}): ShoppingRecord {
+  return {
+    id: 'text:wipes',
+    text: 'Wipes',
+    status: 'open',
+    stock: null,
     updatedAt: DEFAULT_INSTANT,
     ...overrides,
   };

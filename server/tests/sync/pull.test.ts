@@ -33,6 +33,7 @@ describe('GET /changes', () => {
       planSettings: [],
       progress: [],
       reactionPhotos: [],
+      shoppingItems: [],
       members: null,
       invitationIds: [],
       cursor,

@@ -37,6 +37,8 @@ export function getFlaggedTitle(
       return record.deleted ? 'Removing a planned meal' : 'A planned meal';
     case 'planSettings':
       return 'The plan’s settings';
+    case 'shoppingItems':
+      return `${record.text === null ? 'A tick' : `“${record.text}”`} on the shopping list`;
     case 'reactionPhotos':
       return record.deleted ? 'Removing a reaction’s photo' : 'A reaction’s photo';
     case 'progress':

@@ -29,6 +29,7 @@ export function useFlaggedRecordEditor(
   });
 
   if (type === 'customFoods') return () => openDishEditor(record);
+  if (type === 'shoppingItems') return () => router.navigate('/shopping');
   if (type === 'contacts') {
     return record.deleted ? null : () => openOverlay(<ContactSheet contact={record} />);
   }

@@ -20,6 +20,7 @@ import { confirmAlways, type Action, type ActionContext } from './actionContext'
 import { DISH_ACTIONS } from './dishActions';
 import { MEAL_ACTIONS } from './mealActions';
 import { PLAN_ACTIONS } from './planActions';
+import { SHOPPING_ACTIONS } from './shoppingActions';
 
 async function pickBaby({ session, pickTarget }: ActionContext): Promise<Baby> {
   return pickTarget(await listBabies(session));
@@ -54,6 +55,7 @@ export const ACTIONS = {
   ...MEAL_ACTIONS,
   ...DISH_ACTIONS,
   ...PLAN_ACTIONS,
+  ...SHOPPING_ACTIONS,
   addBaby: ({ session, now, text }) =>
     createBaby(session, { ...EMPTY_BABY_DRAFT, name: text, birthDate: '2026-04-01' }, now),
   setIdentity: editBaby((_, { text, pickValue }) =>

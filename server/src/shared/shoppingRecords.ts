@@ -1,0 +1,7 @@
+// The app bundles this file too, so it must import nothing.
+
+export const MAX_ITEM_TEXT_LENGTH = 100;
+export const MAX_LOT_COUNT = 100;
+
+/** Starts the id of a record that holds the ticks of a planned food. */
+export const FOOD_RECORD_PREFIX = 'food:';

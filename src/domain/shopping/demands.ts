@@ -1,0 +1,108 @@
+import { getFood, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
+import { listNestedIngredients } from '@/domain/foods/dishIngredients';
+import { toBaseAmount, type Measure } from '@/domain/measures/amounts';
+import type { CheckedMeal } from '@/domain/planning/mealProblems';
+import type { PlanContext } from '@/domain/planning/planContext';
+import { getBatchKey } from '@/domain/planning/plannedMeals';
+import { isContentLocked } from '@/domain/subscription/premium';
+import type { PlannedMeal } from '@/lib/types';
+import { groupBy, type NonEmptyArray } from '@/utils/collections';
+import type { IsoDate } from '@/utils/dates';
+import { assignAdults, getBatchFactor } from './batches';
+import { getFoodProduct, getIngredientProduct, getUnlinkedProduct, type Product } from './products';
+import { getPurchaseAmount, UNKNOWN_AMOUNT } from './purchaseAmounts';
+
+/** One batch, or the single foods and sides of one meal. */
+type DemandSource = {
+  /** The day on which the food is cooked or served. */
+  date: IsoDate;
+  /** The first meal of a batch. */
+  meal: PlannedMeal;
+  /** Null for a single food or a side. */
+  dishTitle: string | null;
+  /** How many servings of a recipe to make. */
+  servings: number | null;
+  /** It is cooked or eaten already. */
+  isUsed: boolean;
+  /** One of its meals should be replaced. */
+  isAffected: boolean;
+};
+
+/** How much of a product one source takes. */
+export type Demand = DemandSource & { product: Product; amount: Measure };
+
+export function listDemands(context: PlanContext, meals: CheckedMeal[]): Demand[] {
+  const adultCounts = assignAdults(context, meals);
+  const cookedMeals = meals.filter(({ meal }) => meal.cookingDate !== null);
+  const batches = [...groupBy(cookedMeals, ({ meal }) => getBatchKey(meal)).values()];
+  return [
+    ...batches.flatMap((batch) => listBatchDemands(context, batch, adultCounts)),
+    ...meals.flatMap((meal) => listPortionDemands(context, meal)),
+  ].filter(({ product }) => !product.food?.isStapleDrink);
+}
+
+function listPortionDemands(
+  { catalog, today }: PlanContext,
+  { meal, problem, loggedMeal }: CheckedMeal,
+): Demand[] {
+  return (meal.cookingDate === null ? meal.foodIds : meal.sideFoodIds).map((foodId) => {
+    const food = getFood(catalog, foodId);
+    return {
+      date: meal.date,
+      meal,
+      dishTitle: null,
+      servings: null,
+      isUsed: meal.date < today || loggedMeal !== null,
+      isAffected: problem !== null,
+      product: getFoodProduct(food),
+      amount: food.portion ? toBaseAmount(food.portion) : UNKNOWN_AMOUNT,
+    };
+  });
+}
+
+function listBatchDemands(
+  { catalog, today, isPremium }: PlanContext,
+  batch: NonEmptyArray<CheckedMeal>,
+  adultCounts: Map<CheckedMeal, number>,
+): Demand[] {
+  const [{ meal, recipe }] = batch;
+  const date = meal.cookingDate ?? meal.date;
+  const source = {
+    date,
+    meal,
+    isUsed: date < today || batch.some(({ loggedMeal }) => loggedMeal !== null),
+    isAffected: batch.some(({ problem }) => problem !== null),
+  };
+
+  if (meal.dishId !== null) {
+    const dish = getFood(catalog, meal.dishId);
+    const dishFields = { dishTitle: dish.name, servings: null, amount: UNKNOWN_AMOUNT };
+    return listDishProducts(catalog, dish).map((product) => ({
+      ...source,
+      ...dishFields,
+      product,
+    }));
+  }
+  if (!recipe?.ingredients || isContentLocked(recipe, isPremium)) return [];
+
+  const adultMealCount = batch.reduce((sum, other) => sum + (adultCounts.get(other) ?? 0), 0);
+  const factor = getBatchFactor(recipe, batch.length, adultMealCount);
+  const recipeFields = { dishTitle: recipe.title, servings: recipe.baseServings * factor };
+  return recipe.ingredients.flatMap((ingredient) => {
+    if (ingredient.foodId === null) return [];
+    const product = getIngredientProduct(getFood(catalog, ingredient.foodId), ingredient.name);
+    const amount = getPurchaseAmount({ ...ingredient, qty: ingredient.qty * factor }, product);
+    return { ...source, ...recipeFields, product, amount };
+  });
+}
+
+/** A family's food without listed ingredients is itself the product. */
+function listDishProducts(catalog: Catalog, dish: FoodSummary): Product[] {
+  const products = listNestedIngredients(catalog, dish)
+    .filter(({ role }) => role === 'main' || role === 'unknown')
+    .map(({ foodId, name }) =>
+      foodId === null ? getUnlinkedProduct(name) : getFoodProduct(getFood(catalog, foodId)),
+    )
+    .filter(({ food }) => !food?.custom?.record.ingredients.length);
+  return products.length > 0 ? products : [getFoodProduct(dish)];
+}
