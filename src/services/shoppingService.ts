@@ -20,6 +20,8 @@ import { indexBy } from '@/utils/collections';
 import type { SearchIndex } from '@/utils/search';
 import { assertValid } from '@/utils/validation';
 
+export type LoadedList = HouseholdList & { isContentMissing: boolean };
+
 /** The changed items as they were before an edit. `restoreTypedItems` takes them. */
 export type ItemsUndo = RecordValues[];
 
@@ -28,10 +30,7 @@ const NO_MATCHERS: TextMatchers = { foodIndexes: [], labelIndex: null };
 /** A content list keeps its identity until it changes, so an index is built once per download. */
 const libraryIndexes = new WeakMap<Food[], SearchIndex<FoodSummary>>();
 
-export async function loadHouseholdList(
-  session: Session,
-  now: Date,
-): Promise<HouseholdList & { isContentMissing: boolean }> {
+export async function loadHouseholdList(session: Session, now: Date): Promise<LoadedList> {
   const context = await loadPlanContext(session, now);
   const records = await selectShoppingRecords(session.database);
   const hasTypedItems = records.some(({ text }) => text !== null);

@@ -1,5 +1,5 @@
 /** Returns a function that calls `compute` once for each key. */
-export function memoizeByKey<Input, Output extends object>(
+export function memoizeByKey<Input, Output extends object | string>(
   compute: (input: Input) => Output,
   getKey: (input: Input) => string,
 ): (input: Input) => Output {

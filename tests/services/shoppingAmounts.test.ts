@@ -76,6 +76,7 @@ describe('amounts', () => {
       [20, 'g', 'Parsley leaves', 'parsley'],
     ],
     [['Whole milk, 230 ml'], [200, 'ml', 'Milk', 'whole-milk'], [2, 'tbsp', 'Milk', 'whole-milk']],
+    [['Red lentils, 150 g'], LENTILS, [50, 'g', 'Dried red lentils, rinsed', 'red-lentils']],
     [['Rice, 200 g'], [100, 'g', 'White rice', 'rice'], [250, 'g', 'Cooked rice', 'rice']],
     [
       ['Canned lentils, 400 g', 'Red lentils, 100 g'],

@@ -2,8 +2,7 @@ import { FOOD_RECORD_PREFIX } from '@shared/shoppingRecords';
 import { getFoodSearchTerms, type FoodSummary } from '@/domain/foods/catalog';
 import type { Aisle } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
-import { normalizeText } from '@/utils/search';
-import { getWordStem } from '@/utils/spelling';
+import { getWordStem, normalizeText } from '@shared/words';
 import { capitalizeText } from '@/utils/text';
 
 /** One thing to buy. A food is several products if shops sell it in several forms. */
@@ -20,13 +19,15 @@ export type Product = {
 /** Words that make another product of a food: canned lentils do not add up with dry ones. */
 const FORM_WORDS = new RegExp(
   `\\b(${`
-    canned cooked dried frozen ground smoked butter flour cornmeal flakes silken firm breast drumstick
+    canned cooked dried frozen ground smoked butter flour cornmeal flakes silken breast drumstick
     tenderloin thigh ditalini fusilli lasagna macaroni orzo pastina spaghetti stars napa`
     .trim()
     .split(/\s+/)
     .join('|')})(?=s?\\b)`,
   'g',
 );
+/** A recipe can omit these where they are usual, as in "Light tuna in water". */
+const IMPLIED_FORMS = ['canned', 'dried', 'frozen'];
 const PACKAGED_FORMS = ['canned', 'butter', 'flakes'];
 const PANTRY_FORMS = ['canned', 'dried', 'flour'];
 
@@ -49,9 +50,8 @@ export function getUnlinkedProduct(name: string): Product {
 export function getIngredientProduct(food: FoodSummary, ingredientName: string): Product {
   const product = getFoodProduct(food);
   const name = removePreparation(food, ingredientName);
-  const usualForms = listForms(`${product.name} ${food.aisle}`);
-  // "Light tuna in water" is canned without saying so.
-  const impliedForms = usualForms.filter((form) => form === 'canned' || form === 'frozen');
+  const usualForms = listUsualForms(product);
+  const impliedForms = usualForms.filter((form) => IMPLIED_FORMS.includes(form));
   const forms = listForms([name, ...impliedForms].join(' '));
   if (forms.join() === usualForms.join() || isCookedFromDry(food, ingredientName)) return product;
   return {
@@ -65,8 +65,15 @@ export function getIngredientProduct(food: FoodSummary, ingredientName: string):
 
 /** True for "Cooked rice", which is bought dry, and false for cooked beets. */
 export function isCookedFromDry(food: FoodSummary, ingredientName: string): boolean {
-  const forms = listForms(`${ingredientName} ${getFoodProduct(food).name}`);
+  const forms = listForms(
+    `${removePreparation(food, ingredientName)} ${getFoodProduct(food).name}`,
+  );
   return food.aisle === 'pantry' && forms.includes('cooked') && !forms.includes('canned');
+}
+
+function listUsualForms({ name, aisle }: Product): string[] {
+  const isDried = aisle === 'pantry' && !listForms(name).includes('canned');
+  return listForms(`${name} ${isDried ? 'dried' : aisle}`);
 }
 
 function listForms(text: string): string[] {

@@ -1,7 +1,7 @@
 import { MAX_ITEM_TEXT_LENGTH } from '@shared/shoppingRecords';
 import { splitFoodList } from '@/domain/foods/foodList';
 import type { ShoppingRecord } from '@/lib/types';
-import { normalizeText } from '@/utils/search';
+import { normalizeText } from '@shared/words';
 import { countCharacters, sanitizeText } from '@/utils/text';
 import { collectFieldErrors, type FieldErrors } from '@/utils/validation';
 
