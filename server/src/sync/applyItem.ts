@@ -122,11 +122,15 @@ function applyEdit<Item extends SyncedRecord>(
   if (!editId && isDeepStrictEqual(record, write.stored)) return {};
 
   // An ordinary value that lost the merge must not make the stored value look like a new change.
-  const touchedFields = changes.pushed.changedFields.filter(
-    (field) =>
-      field in resource.mergeRules.cautiousFields ||
-      isDeepStrictEqual(record[field], write.pushed[field]),
-  );
+  const { cautiousFields, linkedFields = [] } = resource.mergeRules;
+  const fieldGroups: string[][] = linkedFields;
+  const touchedFields = changes.pushed.changedFields.filter((field) => {
+    const group = fieldGroups.find((fields) => fields.includes(field)) ?? [field];
+    return (
+      field in cautiousFields ||
+      group.every((name) => isDeepStrictEqual(record[name], write.pushed[name]))
+    );
+  });
   const row = storedRow
     ? updateRow(storedRow, record, revision, touchedFields)
     : { record, revision, history: createHistory(firstRevision) };
