@@ -5,28 +5,23 @@ import { Icon } from '@/components/ui/display/Icon';
 import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
 import { AppTextInput } from '@/components/ui/forms/AppTextInput';
 import { getInputFrameClasses } from '@/components/ui/forms/inputClasses';
-import { useSession } from '@/contexts/SessionContext';
-import { useItemsUndoToast } from '@/hooks/shopping/useShoppingItems';
+import { useShoppingActions } from '@/hooks/shopping/useShoppingActions';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { getErrorMessage } from '@/lib/errorMessages';
-import { addTypedItems } from '@/services/shoppingService';
-import { formatCount } from '@/utils/formatText';
 
 const LABEL = 'Add anything';
 
 export function AddItemField(): ReactElement {
-  const session = useSession();
-  const showUndoToast = useItemsUndoToast();
+  const actions = useShoppingActions();
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
   const hasText = text.trim() !== '';
 
   const addItems = useAsyncAction(
     async () => {
-      const undo = await addTypedItems(session, text, new Date());
+      await actions.addItems(text);
       // The parent may have begun the next item during the save.
       setText((currentText) => currentText.replace(text, ''));
-      showUndoToast(`Added ${formatCount(undo.length, 'item')}`, undo);
     },
     (cause) => setError(getErrorMessage(cause)),
   );

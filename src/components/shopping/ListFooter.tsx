@@ -3,12 +3,10 @@ import { View } from 'react-native';
 import { MeasurementSwitch } from '@/components/recipes/MeasurementSwitch';
 import { Button } from '@/components/ui/buttons/Button';
 import { Notice } from '@/components/ui/feedback/Notice';
-import { useSession } from '@/contexts/SessionContext';
 import { countOpenLines } from '@/domain/shopping/householdList';
 import type { ShoppingLine } from '@/domain/shopping/lines';
-import { useItemsUndoToast } from '@/hooks/shopping/useShoppingItems';
+import { useShoppingActions } from '@/hooks/shopping/useShoppingActions';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
-import { deleteTypedItems } from '@/services/shoppingService';
 import { formatCount } from '@/utils/formatText';
 
 interface ListFooterProps {
@@ -16,15 +14,11 @@ interface ListFooterProps {
 }
 
 export function ListFooter({ lines }: ListFooterProps): ReactElement {
-  const session = useSession();
-  const showUndoToast = useItemsUndoToast();
+  const actions = useShoppingActions();
   const checkedLines = lines.filter(({ isChecked }) => isChecked);
   const clearableIds = checkedLines.filter(({ type }) => type === 'typed').map(({ id }) => id);
 
-  const clearItems = useAsyncAction(async () => {
-    const undo = await deleteTypedItems(session, clearableIds, new Date());
-    showUndoToast(`Cleared ${formatCount(undo.length, 'item')}`, undo);
-  });
+  const clearItems = useAsyncAction(() => actions.deleteItems(clearableIds));
 
   return (
     <View className="gap-3 px-1.5 pt-4">

@@ -6,15 +6,14 @@ import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useBabies } from '@/contexts/BabiesContext';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
-import { useSession } from '@/contexts/SessionContext';
 import { MEAL_SLOT_NAMES } from '@/domain/planning/planText';
 import type { Demand } from '@/domain/shopping/demands';
 import type { PlannedLine } from '@/domain/shopping/lines';
+import { useShoppingActions } from '@/hooks/shopping/useShoppingActions';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { openRecipe } from '@/lib/recipeNavigation';
 import type { PlannedMeal } from '@/lib/types';
-import { clearStock } from '@/services/shoppingService';
 import { indexBy } from '@/utils/collections';
 import { formatCount } from '@/utils/formatText';
 
@@ -23,7 +22,7 @@ interface PlannedLineSheetProps {
 }
 
 export function PlannedLineSheet({ line }: PlannedLineSheetProps): ReactElement {
-  const session = useSession();
+  const actions = useShoppingActions();
   const { babies } = useBabies();
   const { close } = useCurrentOverlay();
   const dateFormatter = useDateFormatter();
@@ -31,7 +30,7 @@ export function PlannedLineSheet({ line }: PlannedLineSheetProps): ReactElement 
   const demands = [...indexBy(line.demands, ({ meal }) => meal).values()];
 
   const clearTicks = useAsyncAction(async () => {
-    await clearStock(session, line, new Date());
+    await actions.clearTicks(line);
     close();
   });
 

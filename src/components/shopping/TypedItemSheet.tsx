@@ -3,35 +3,30 @@ import { Button } from '@/components/ui/buttons/Button';
 import { TextField } from '@/components/ui/forms/TextField';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
-import { useSession } from '@/contexts/SessionContext';
 import type { TypedLine } from '@/domain/shopping/lines';
 import { validateItemDraft } from '@/domain/shopping/typedItems';
-import { useItemsUndoToast } from '@/hooks/shopping/useShoppingItems';
+import { useShoppingActions } from '@/hooks/shopping/useShoppingActions';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useDraftForm } from '@/hooks/ui/useDraftForm';
-import { deleteTypedItems, renameTypedItem } from '@/services/shoppingService';
 
 interface TypedItemSheetProps {
   line: TypedLine;
 }
 
 export function TypedItemSheet({ line }: TypedItemSheetProps): ReactElement {
-  const session = useSession();
+  const actions = useShoppingActions();
   const { close } = useCurrentOverlay();
-  const showUndoToast = useItemsUndoToast();
   const form = useDraftForm({ text: line.name }, validateItemDraft);
 
   const saveItem = useAsyncAction(() =>
     form.submit(async ({ text }) => {
-      if (form.hasChanges) {
-        showUndoToast('Item changed', await renameTypedItem(session, line.id, text, new Date()));
-      }
+      if (form.hasChanges) await actions.renameItem(line.id, text);
       close();
     }),
   );
 
   const deleteItem = useAsyncAction(async () => {
-    showUndoToast('Item removed', await deleteTypedItems(session, [line.id], new Date()));
+    await actions.deleteItems([line.id]);
     close();
   });
 

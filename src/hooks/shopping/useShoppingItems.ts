@@ -5,14 +5,7 @@ import type { ShoppingLine } from '@/domain/shopping/lines';
 import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
 import { useAsyncAction, type AsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useToday } from '@/hooks/ui/useToday';
-import { showSuccessToast } from '@/lib/toast';
-import {
-  loadHouseholdList,
-  restoreTypedItems,
-  setLineChecked,
-  type ItemsUndo,
-  type LoadedList,
-} from '@/services/shoppingService';
+import { loadHouseholdList, setLineChecked, type LoadedList } from '@/services/shoppingService';
 
 function useListKey(): [name: string, today: string] {
   return ['householdList', useToday()];
@@ -57,14 +50,4 @@ export function useToggleLine(line: ShoppingLine): AsyncAction {
       throw error;
     }
   });
-}
-
-/** Returns a function that confirms an edit of typed items and offers Undo. */
-export function useItemsUndoToast(): (message: string, undo: ItemsUndo) => void {
-  const session = useSession();
-  const restoreItems = useAsyncAction((undo: ItemsUndo) =>
-    restoreTypedItems(session, undo, new Date()),
-  );
-  return (message, undo) =>
-    showSuccessToast(message, { label: 'Undo', onPress: () => restoreItems.run(undo) });
 }
