@@ -59,12 +59,32 @@ test('recipe warnings with a long name', async ({ phone }) => {
   await openRecipe(phone, 'Little banana pancakes');
   await captureScreen(phone, 'recipe-new-allergen');
 
-  await phone.launchApp('/recipes/strawberry-fromage-blanc');
+  await phone.launchApp('/recipes/first-yogurt-with-peach');
   await expect(phone.getByText('has a known allergy to milk')).toBeVisible();
   await captureScreen(phone, 'recipe-warning');
 
   await scrollToHeading(phone, 'Ingredients');
   await captureScreen(phone, 'recipe-new-foods');
+});
+
+test('recipe variants', async ({ phone }) => {
+  await phone.signIn(await createAccount({ baby: { knownAllergenIds: ['milk'] } }));
+  await searchRecipes(phone, 'yogurt snack');
+  await captureScreen(phone, 'recipes-variants');
+
+  await openRecipe(phone, 'Strawberry coconut yogurt');
+  await captureScreen(phone, 'recipe-variant');
+
+  await scrollToHeading(phone, 'Ingredients');
+  await captureScreen(phone, 'recipe-swaps');
+
+  await phone.tapButton('See the original');
+  await expect(phone.getByText('has a known allergy to milk')).toBeVisible();
+  await captureScreen(phone, 'recipe-original');
+
+  await phone.tapButton('Log as eaten');
+  await expect(phone.getByRole('button', 'Log that version')).toBeVisible();
+  await captureScreen(phone, 'log-variant-offer');
 });
 
 test('unavailable recipes', async ({ phone }) => {
