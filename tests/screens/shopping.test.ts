@@ -35,7 +35,7 @@ it('opens the recipe that needs a line', async () => {
   await renderList();
 
   await tapButton('Meals with Egg');
-  await tapButton(/Omelet.*Make 2 servings/);
+  await tapButton(/Make 2 servings/);
 
   expect(screen).toHavePathname('/recipes/omelet');
 });
