@@ -10,12 +10,14 @@ import { plannedMealResource } from '../../src/plannedMeals/resource.js';
 import { progressResource } from '../../src/progress/resource.js';
 import type { SyncedRecord } from '../../src/records/record.js';
 import type { SyncedResource } from '../../src/records/resource.js';
+import { shoppingRecordResource } from '../../src/shoppingItems/resource.js';
 import { pushBatch } from '../../src/sync/pushBatch.js';
 import { getDemoInstant, TODAY_INDEX } from './calendar.js';
 import { buildDemoBaby, buildDemoProgress } from './demoBaby.js';
 import { buildDemoDish } from './demoDish.js';
 import { buildDemoLogs } from './demoLogs.js';
 import { buildDemoPlan } from './demoPlan.js';
+import { buildDemoShoppingRecords } from './demoShopping.js';
 
 const FAVORITE_RECIPE_ID = 'little-banana-pancakes';
 const QUESTION = 'She turns away from spinach every time. Should I keep offering it?';
@@ -69,6 +71,7 @@ export async function createDemoAccountIfMissing(
   await pushNewRecords(pool, user, foodLogResource, buildDemoLogs(baby.id, now));
   await pushNewRecords(pool, user, progressResource, buildDemoProgress(baby.id, now));
   await pushNewRecords(pool, user, plannedMealResource, buildDemoPlan(baby.id, now));
+  await pushNewRecords(pool, user, shoppingRecordResource, buildDemoShoppingRecords(now));
   await addFavorite(pool, user.id, FAVORITE_RECIPE_ID, now);
   await insertAnsweredQuestion(pool, user.id, baby.id, now);
   return updateUser(pool, user.id, { displayName: 'Camille' });
