@@ -4,7 +4,14 @@ import axios from 'axios';
 import { sub } from 'date-fns/sub';
 import { toIsoDate } from '@/utils/dates';
 import { createApiClient, type ApiClient } from '@/lib/apiClient';
-import type { AllergenProgress, Baby, CustomFood, FoodLog, FoodState } from '@/lib/types';
+import type {
+  AllergenProgress,
+  Baby,
+  CustomFood,
+  FoodLog,
+  FoodState,
+  PlannedMeal,
+} from '@/lib/types';
 import type { Credentials } from '@/services/session';
 import { buildBaby } from '@tests/support/factories';
 import { fetchSignInCode } from '@tests/support/serverProcess';
@@ -20,6 +27,7 @@ export interface AccountSeed {
   customFoods?: CustomFood[];
   foodLogs?: FoodLog[];
   foodStates?: FoodState[];
+  plannedMeals?: PlannedMeal[];
   progress?: AllergenProgress[];
 }
 
