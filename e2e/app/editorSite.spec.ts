@@ -91,6 +91,7 @@ test('a corrected food allergen reaches its recipe on the phone', async ({ page,
   const foodUrl = await publishFood(page, 'Harvest paste');
   await fillNewRecipe(page, title);
   await fillIngredient(page, 1, 'Harvest paste');
+  await getField(page, 'Step 1').fill('Thin the paste with water.');
   await submitForm(page, 'Publish', 'Published.');
   await phone.signIn(await createAccount({ baby: { knownAllergenIds: ['sesame'] } }));
   await openRecipe(phone, title);

@@ -10,11 +10,11 @@ export interface FixedTerm {
 interface AgeFloor {
   minAgeMonths: number;
   /** Starter foods, which keep the floor under any name. Separated by commas, as is `phrases`. */
-  foodIds: string;
+  foodIds?: string;
   phrases: string;
 }
 
-/** The lowest age that any of the AAP, the USDA and the NHS allows. */
+/** Each is the earliest age that an editor can set, which the starter foods may exceed. */
 const AGE_FLOORS: AgeFloor[] = [
   // Infant botulism
   { minAgeMonths: 12, foodIds: 'honey', phrases: 'honey, honeyed, honeycomb' },
@@ -27,6 +27,8 @@ const AGE_FLOORS: AgeFloor[] = [
   },
   // Caffeine
   { minAgeMonths: 24, foodIds: 'caffeinated-drinks', phrases: 'energy drink' },
+  // Alcohol
+  { minAgeMonths: 37, phrases: 'wine, beer, rum, brandy, liqueur' },
   // Mercury
   {
     minAgeMonths: 37,
@@ -68,7 +70,8 @@ const ALLERGEN_PHRASES: [AllergenId, string][] = [
   ['shellfish', 'shellfish, shrimp, prawn'],
 ];
 
-const HARMLESS_PHRASES = 'honey dew, honey beans, honey pomelo, honey mango, buck wheat';
+const HARMLESS_PHRASES =
+  'honey dew, honey beans, honey pomelo, honey mango, buck wheat, wine vinegar';
 
 function splitList(list: string): string[] {
   return list.split(',').map((element) => element.trim());
@@ -87,6 +90,6 @@ export const FIXED_TERM_INDEX = indexPhrases([
 
 export const AGE_FLOORS_BY_FOOD_ID = new Map(
   AGE_FLOORS.flatMap(({ foodIds, minAgeMonths }) =>
-    splitList(foodIds).map((foodId) => [foodId, minAgeMonths] as const),
+    (foodIds ? splitList(foodIds) : []).map((foodId) => [foodId, minAgeMonths] as const),
   ),
 );

@@ -6,22 +6,23 @@ type Token = PhraseToken<{ group: string }>;
 
 /** Warnings and comparisons. Like "no", each excludes only the food that follows it. */
 const NEGATIONS = [
-  /\b(never|not|don[’']t)( (add|use|give|offer|serve|need|sweeten with|with))?\b(?! \w+[- ]free)/g,
+  /(?<!why )\b(never|not|don[’']t)( (add|use|give|offer|serve|need|sweeten with|with))?\b(?! \w+[- ]free)/g,
   /\b(instead of|in place of|rather than|minus|avoid|skip|omit|leav(e|ing) (out|off))\b/g,
   /\b(size|width|length|thickness|texture|consistency|shape|color) of\b/g,
   /\b((look|feel|taste|smell|cook|spread|pour)(s|ing)?( \w+){0,2}|shaped|much|just|it|them) like\b/g,
   /\blike\b(?<!\b(you|add|use|try|offer|serve|with|in|into|on|something)\b[^.]*)/g,
-  /(?<!\b(?:more|less) )\bthan\b|\bunlike\b|\bas (?!well|much|soon|long)\w+ as\b|\byou would( use)?\b/g,
+  /(?<!\b(?:more|less|better) )\bthan\b|\bunlike\b|\bas (?!well|much|soon|long)\w+ as\b|\byou would( use)?\b/g,
 ];
 
 /** Food words that are used for a size, a shape, a texture, a tool, an action or a condition. */
 const NON_FOOD_PHRASES = [
   /\p{L}+-(sized?|like|shaped|style|colored|thin)\b/gu,
   /\p{L}+ (allerg(y|ies|ic)|intolerance|masher|grater|cutter|baller|cooker|brush)\b/gu,
+  /\p{L}+ (must wait|(is|are) (not safe|unsafe|(a )?choking))\b/gu,
   /\b(muffin|cake|cookie|bread|pizza|egg) (tin|pan|cup|tray|sheet|case|liner|wheel|knife)s?\b/g,
-  /\b(tea towel|fish (it |them )?out|half and half with|orange (flesh|color)|(low|less)[- ](salt|sugar))/g,
-  /\b(cream|flour|butter)(?<=\b(?:to|into|make|is) an? (?:[\p{L}-]+,? ){0,2}\w+)(?=[.,]| and | of )/gu,
-  /(?<=^|[.,;] |\b(?:and|then|to|lightly) )(toast|sandwich)(?= (the|it|them|a|until|lightly|in|for)\b)/g,
+  /\b(tea towel|fish (it |them )?out|fish slice|label (it |them )?with the date|(?<!use |add |in )half and half with|orange (flesh|color)|(low|less)[- ](salt|sugar))/g,
+  /\b(cream|flour|butter)(?<=\b(?:to|into|make|is) an? (?:(?!with |of |and )[\p{L}-]+,? ){0,2}\w+)(?=[.,]| and | of )/gu,
+  /(?<=^|[.,;] |\b(?:and|then|to|lightly) )(toast|sandwich)(?= (the|it|them|a|until|lightly|in a|for \d+)\b)/g,
 ];
 
 const PREPOSITIONS = new Set(
@@ -62,6 +63,8 @@ export function tokenizeProse<Entry extends { group: string }>(
   let prose = cleanText(text);
   for (const pattern of NON_FOOD_PHRASES) prose = prose.replace(pattern, 'item');
   for (const pattern of NEGATIONS) prose = prose.replace(pattern, 'no');
+  // As in "do not skip the egg".
+  prose = prose.replace(/\bno no\b/g, '');
   // A negation at the start of a clause covers a whole list, as in "without wheat, milk or soy".
   const tokens = removeModifiers(tokenizeText(index, prose)).flatMap(
     (token): PhraseToken<Entry>[] =>
