@@ -1,7 +1,7 @@
 import { listFoodIds } from '../../../content/computedFields.js';
 import { formatAllergens, STAGE_LABELS } from '../../../content/labels.js';
 import { loadRecipeFoods } from '../../../content/recipeFoods.js';
-import { RECIPE_LIST_LIMITS } from '../../../content/schemas.js';
+import { RECIPE_LIST_LIMITS, slugSchema } from '../../../content/schemas.js';
 import { Picture } from '../../components/Picture.js';
 import { DEFAULT_TINT } from '../../pictures.js';
 import type { ContentDefinition, ItemDrafts } from '../definition.js';
@@ -11,7 +11,8 @@ import { loadLinkTargets, STAGE_AND_ACCESS_FILTERS } from './sharedFields.js';
 
 /** An ingredient takes the place of a pictured food that has left the recipe. */
 function resolveFeaturedFoodIds(recipe: ItemDrafts['recipes']): string[] {
-  const ingredientIds = listFoodIds(recipe);
+  // A link that names no food still holds its typed text.
+  const ingredientIds = listFoodIds(recipe).filter((id) => slugSchema.safeParse(id).success);
   const chosenIds = recipe.featuredFoodIds.filter((foodId) => foodId !== '');
   if (chosenIds.length === 0) return ingredientIds.slice(0, RECIPE_LIST_LIMITS.featuredFoodIds);
   const unusedIds = ingredientIds.filter((foodId) => !chosenIds.includes(foodId));
