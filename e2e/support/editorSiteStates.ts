@@ -100,6 +100,17 @@ const INTERACTIVE_STATES: Record<string, ShowState> = {
     await fillIngredient(page, 2, 'Honey');
     await submitInvalidForm(page, 'Publish', 'Honey must wait');
   },
+  'recipe-unlinked-foods': async (page) => {
+    await fillNewRecipe(page, 'Sunday mash');
+    await getField(getGroup(page, 'Ingredient 1'), 'Name').fill('Cashew butter');
+    await getField(page, 'Step 1').fill('Mash the banana and drizzle it with honey.');
+    await submitInvalidForm(page, 'Publish', 'means Tree nuts');
+  },
+  'food-loses-allergen': async (page) => {
+    await page.goto('/admin/foods/oat-ring-cereal');
+    await getGroup(page, 'Allergens').getByRole('checkbox', { name: 'Wheat' }).uncheck();
+    await submitInvalidForm(page, 'Save changes', 'will no longer warn of Wheat');
+  },
   'food-archive-dialog': async (page) => {
     await page.goto('/admin/foods/salmon');
     await getButton(page, 'Archive').click();
