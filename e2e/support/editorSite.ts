@@ -112,7 +112,26 @@ export async function askQuestion(text: string): Promise<void> {
   const babyId = randomUUID();
   const email = await createAccount({ baby: { id: babyId, knownAllergenIds: ['milk'] } });
   const api = createAuthorizedClient(await fetchCredentials(email));
-  await api.post('/questions', { body: { id: randomUUID(), babyId, text } });
+  await api.post('/questions', {
+    body: {
+      id: randomUUID(),
+      babyId,
+      text,
+      babySummary: {
+        ageMonths: 8,
+        correctedAgeMonths: 7,
+        feedingStyle: 'mix',
+        eczemaSeverity: 'mild',
+        diet: 'vegetarian',
+        exclusions: [
+          { name: 'Egg', cause: 'allergy' },
+          { name: 'Oats', cause: 'fpies' },
+          { name: 'Sesame', cause: 'paused' },
+          { name: 'Chocolate hazelnut spread', cause: 'family_choice' },
+        ],
+      },
+    },
+  });
 }
 
 export async function openQuestion(page: Page, question: string): Promise<void> {

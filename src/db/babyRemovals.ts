@@ -1,6 +1,7 @@
 import { pinActiveBaby } from '@/db/activeBabyQueries';
 import { selectJson, type Queryable } from '@/db/database';
 import { insertNotice } from '@/db/noticeQueries';
+import { eraseBabySummaries } from '@/db/questionQueries';
 import { selectBaby } from '@/db/recordQueries';
 import { BABY_SCOPED_TYPES, getRecordTable } from '@/db/recordTypes';
 import { removeRecord, writeLocalChanges } from '@/db/recordWrites';
@@ -37,6 +38,7 @@ export async function applyBabyTombstones(
     if (allTombstones.some((tombstone) => tombstone.id === survivorId)) {
       await queueDeletionOfMovedLogs(transaction, id, allTombstones);
       await removeRecord(transaction, 'babies', id);
+      await eraseBabySummaries(transaction, id);
       if (baby) await insertNotice(transaction, { type: 'babyDeleted', id, babyName: baby.name });
       continue;
     }

@@ -39,3 +39,12 @@ export async function deleteFailedQuestion(database: Queryable, id: string): Pro
     [id],
   );
 }
+
+export async function eraseBabySummaries(database: Queryable, babyId: string): Promise<void> {
+  await database.runAsync(
+    `UPDATE questions
+     SET data = json_remove(data, '$.babySummary')
+     WHERE data ->> 'babyId' = ?`,
+    [babyId],
+  );
+}

@@ -72,6 +72,7 @@ export type User = Schemas['User'];
 export type Entitlement = Schemas['Entitlement'];
 export type Favorite = Schemas['Favorite'];
 export type Question = Schemas['Question'];
+export type QuestionBabySummary = Schemas['QuestionBabySummary'];
 export type Member = Schemas['Member'];
 export type SentInvitation = Schemas['SentInvitation'];
 export type ReceivedInvitation = Schemas['ReceivedInvitation'];

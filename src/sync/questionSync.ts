@@ -35,13 +35,16 @@ async function pushMissingQuestions(
   const missing = questions.filter(({ id, status }) => status !== 'failed' && !serverIds.has(id));
 
   for (const question of missing.reverse()) {
+    const { babySummary, ...sentQuestion } = question;
     const { id, babyId, text } = question;
     const rejection = await catchPermanentError(
-      api.post('/questions', { body: { id, babyId, text } }),
+      api.post('/questions', { body: { id, babyId, text, babySummary } }),
     );
     if (question.status === 'answered') continue;
 
-    await upsertQuestions(database, [{ ...question, status: rejection ? 'failed' : 'waiting' }]);
+    await upsertQuestions(database, [
+      rejection ? { ...question, status: 'failed' } : { ...sentQuestion, status: 'waiting' },
+    ]);
     changes.emit('personal');
   }
 }

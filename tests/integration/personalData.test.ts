@@ -7,9 +7,14 @@ import {
   retryQuestion,
 } from '@/services/questionService';
 import { getSyncStatus } from '@/services/syncStatusService';
-import { NOW } from '@tests/support/factories';
+import { BABY_ID, buildBaby, buildFoodLog, NOW } from '@tests/support/factories';
 import { getOnlyItem } from '@tests/support/getOnlyItem';
-import { dropResponse, respondWithError, runInFlight } from '@tests/support/testNetwork';
+import {
+  dropResponse,
+  respondWithError,
+  runInFlight,
+  sendRequest,
+} from '@tests/support/testNetwork';
 import { createDevice, createDevicePair, executeServerSql, signInAgain } from './devices';
 
 async function createDeviceWithQuestion() {
@@ -78,6 +83,38 @@ describe('favorites', () => {
 });
 
 describe('questions', () => {
+  it('sends the baby’s allergies, pauses, eczema and diet, and then keeps no copy', async () => {
+    const device = await createDevice().signIn();
+    await device.save({
+      babies: [
+        buildBaby({ knownAllergenIds: ['milk'], eczemaSeverity: 'severe', diet: 'vegetarian' }),
+      ],
+      foodLogs: [buildFoodLog({ foodId: 'egg', reaction: 'moderate', symptoms: [] })],
+    });
+    await device.sync('full');
+    await askQuestion(device.session, { babyId: BABY_ID, text: 'What can she eat now?' }, NOW);
+    let sentBody: unknown;
+    device.network.intercept('POST /questions', (config) => {
+      sentBody = JSON.parse(config.data);
+      return sendRequest(config);
+    });
+
+    await device.sync('full');
+
+    expect(sentBody).toMatchObject({
+      babySummary: {
+        eczemaSeverity: 'severe',
+        diet: 'vegetarian',
+        exclusions: [
+          { name: 'Milk', cause: 'allergy' },
+          { name: 'Egg', cause: 'paused' },
+        ],
+      },
+    });
+    const question = getOnlyItem(await listQuestions(device.session));
+    expect([question.status, question.babySummary]).toEqual(['waiting', undefined]);
+  });
+
   it('is waiting once sent, and answered once staff reply', async () => {
     const { device, question } = await createDeviceWithQuestion();
     await device.sync('full');

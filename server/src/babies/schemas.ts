@@ -11,7 +11,7 @@ import { ECZEMA_SEVERITIES } from '../shared/babyMerges.js';
 
 export const babyKeySchema = z.object({ id: uuidSchema });
 
-const babySchema = babyKeySchema
+export const babySchema = babyKeySchema
   .extend({
     name: textSchema.trim().min(1).max(30),
     birthDate: dateSchema,

@@ -1,6 +1,7 @@
 import type { Role, User } from '../account/schemas.js';
 import { hashSecret } from '../auth/secrets.js';
 import { getOnlyRow, type Queryable } from '../db/pool.js';
+import { eraseDetachedBabySummaries } from '../questions/queries.js';
 
 export type Membership = Pick<User, 'id' | 'householdId'>;
 
@@ -31,6 +32,7 @@ export async function moveUser(
      SET ended_at = excluded.ended_at`,
     [membership.id, hashSecret(membership.householdId), householdId, role, movedAt],
   );
+  await eraseDetachedBabySummaries(client, householdId);
 }
 
 export async function getJoinTime(client: Queryable, userId: string): Promise<Date> {

@@ -19,7 +19,7 @@ export const privacy: LegalDocument = {
       heading: 'Who can see it',
       paragraphs: [
         'Everyone in your household sees its babies and their records and photos, each other’s names and email addresses, and when the household’s subscription ends. They don’t see your favorites or questions. Someone you invite sees your name and email address. If they have a baby, they also see your caregivers’ names, and the name of any baby of yours who could be the same child, with whether the birth dates match.',
-        'When you ask a question, our editors see its text with your baby’s age, feeding style and allergies, but not your name, your baby’s name or your email address, unless you write them in the question.',
+        'When you ask a question, the app sends your baby’s age, feeding style, diet, eczema, allergies and paused or avoided foods with it, and our editors see them beside its text. They don’t see your name, your baby’s name or your email address, unless you write them in the question or in the name of one of those foods.',
         'The people who run our server can access its database. Sign-in codes and invitations pass through our email provider.',
       ],
     },
@@ -42,7 +42,7 @@ export const privacy: LegalDocument = {
     {
       heading: 'Deleting your data',
       paragraphs: [
-        'Deleting a baby erases their details, logs, photos, allergen steps, meal plans and doctor’s visits from our database. A single deleted log or visit is hidden, and stays stored until that baby is deleted. Foods you added stay with the household, and questions with the account that asked them.',
+        'Deleting a baby erases their details, logs, photos, allergen steps, meal plans and doctor’s visits from our database. A single deleted log or visit is hidden, and stays stored until that baby is deleted. Foods you added stay with the household, and questions with the account that asked them, without the baby’s details that were sent with them.',
         'Removing a photo or its reaction erases the photo from our database as soon as your phone syncs, and from your household’s other phones when they do. So that you can undo a deleted reaction, a phone keeps its photos hidden for 10 minutes, and erases them when the app is next open.',
         'If you leave a household or are removed from it, the logs and photos you added stay with it.',
         'Deleting your account erases it from our database right away, with your favorites and questions. Your household’s records are erased too, unless the household continues with another caregiver. In that case the logs and photos you added stay with it, no longer linked to you.',

@@ -33,6 +33,21 @@ export async function replaceQuestionBabyIds(
   );
 }
 
+/** Erases the summaries of babies that are deleted, or are in another household than the author. */
+export async function eraseDetachedBabySummaries(
+  client: Queryable,
+  householdId: string,
+): Promise<void> {
+  await client.query(
+    `UPDATE questions
+     SET baby_summary = NULL
+     FROM users
+     WHERE users.id = user_id AND users.household_id = $1 AND baby_summary IS NOT NULL
+       AND baby_id NOT IN (SELECT id FROM babies WHERE household_id = $1 AND NOT deleted)`,
+    [householdId],
+  );
+}
+
 /** For an id in use, returns the user's stored question unchanged, or null if it is not theirs. */
 export async function createQuestion(
   client: Queryable,
@@ -41,13 +56,19 @@ export async function createQuestion(
   now: Date,
 ): Promise<Question | null> {
   const { rows } = await client.query<Question>(
-    `INSERT INTO questions (id, user_id, baby_id, text, created_at)
-     VALUES ($1, $2, $3, $4, $5)
+    `INSERT INTO questions (id, user_id, baby_id, text, created_at, baby_summary)
+     VALUES ($1, $2, $3, $4, $5, (
+       SELECT $6::jsonb
+       FROM babies
+       JOIN users USING (household_id)
+       WHERE users.id = $2 AND babies.id = $3 AND NOT deleted
+       FOR SHARE OF babies
+     ))
      ON CONFLICT (id) DO UPDATE
      SET created_at = questions.created_at
      WHERE questions.user_id = $2
      RETURNING ${QUESTION_COLUMNS}`,
-    [request.id, userId, request.babyId, request.text, now],
+    [request.id, userId, request.babyId, request.text, now, request.babySummary],
   );
   return rows[0] ?? null;
 }

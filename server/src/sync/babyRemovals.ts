@@ -1,7 +1,7 @@
 import { findBabyError } from '../babies/errors.js';
 import type { BabyRecord } from '../babies/schemas.js';
 import type { Queryable } from '../db/pool.js';
-import { replaceQuestionBabyIds } from '../questions/queries.js';
+import { eraseDetachedBabySummaries, replaceQuestionBabyIds } from '../questions/queries.js';
 import { listRows, upsertRows } from '../records/queries.js';
 import type { Row } from '../records/resource.js';
 import { createIdResolver } from '../records/transferRules.js';
@@ -52,6 +52,7 @@ export async function applyBabyRemovals(
   const rows = await listRows(client, RESOURCES.babies, householdId);
   const babies = rows.map(({ record }) => record);
   let revision = previousRevision;
+  let hasRemovedBaby = false;
 
   for (const tombstoneRow of rows.filter(({ record }) => record.deleted)) {
     const babyId = tombstoneRow.record.id;
@@ -64,6 +65,8 @@ export async function applyBabyRemovals(
       revision = await mergeBaby(client, merge, revision);
     }
     revision = await deleteRecordsOfBaby(client, { householdId, babyId }, revision);
+    hasRemovedBaby = true;
   }
+  if (hasRemovedBaby) await eraseDetachedBabySummaries(client, householdId);
   return revision;
 }

@@ -1,4 +1,4 @@
-import type { Question } from '@/lib/types';
+import type { Question, QuestionBabySummary } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import { countCharacters } from '@/utils/text';
 import type { FieldErrors } from '@/utils/validation';
@@ -11,6 +11,8 @@ export type LocalQuestionStatus = 'sending' | 'failed' | 'waiting' | 'answered';
 
 export interface LocalQuestion extends Omit<Question, 'status'> {
   status: LocalQuestionStatus;
+  /** As it was when the parent asked. The phone keeps it only until the question is sent. */
+  babySummary?: QuestionBabySummary;
 }
 
 export type QuestionDraft = Pick<LocalQuestion, 'babyId' | 'text'>;

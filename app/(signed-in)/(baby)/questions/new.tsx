@@ -38,7 +38,7 @@ export default function NewQuestionScreen(): ReactElement {
       <ScreenContent className="gap-4 pb-6">
         <TextField
           label="Your question"
-          hint={`Our team also sees ${baby.name}’s age, feeding style and allergies, but no name or email address.`}
+          hint={`We send ${baby.name}’s age, feeding style, diet, eczema, allergies and paused or avoided foods with it, but no name or email address.`}
           placeholder="Is it okay to eat only two spoonfuls?"
           multiline
           value={form.draft.text}

@@ -1,8 +1,6 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import { AllergenBadges } from '../components/AllergenBadges.js';
 import { Banner } from '../components/Banner.js';
 import { Card } from '../components/Card.js';
-import { Facts } from '../components/Facts.js';
 import { Layout } from '../components/Layout.js';
 import { PageHeader } from '../components/PageHeader.js';
 import { Timestamp } from '../components/Timestamp.js';
@@ -11,18 +9,8 @@ import { FieldGrid } from '../forms/controls/FieldGrid.js';
 import { EditorForm } from '../forms/EditorForm.js';
 import { getText } from '../forms/formValues.js';
 import { ANSWER_FIELDS } from './answerForm.js';
-import { FEEDING_STYLE_LABELS, formatAge } from './babyProfile.js';
+import { BabyFacts } from './BabyFacts.js';
 import type { InboxQuestion } from './queries.js';
-
-function BabyFacts({ baby }: Pick<InboxQuestion, 'baby'>): JSX.Element {
-  if (!baby) return <p class="muted">No baby is attached to this question.</p>;
-  const valuesByLabel = {
-    'Age when asked': formatAge(baby),
-    'Feeding style': FEEDING_STYLE_LABELS[baby.feedingStyle],
-    'Known allergies': <AllergenBadges allergenIds={baby.knownAllergenIds} />,
-  };
-  return <Facts valuesByLabel={valuesByLabel} />;
-}
 
 function AnswerConflictBanner({ answer }: Pick<InboxQuestion, 'answer'>): JSX.Element {
   return (

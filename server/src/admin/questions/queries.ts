@@ -1,9 +1,11 @@
 import { CORRECTION_END_MONTHS, PRETERM_THRESHOLD_DAYS } from '../../babies/correctedAge.js';
 import type { AllergenId, ReviewerRole } from '../../content/vocabulary.js';
 import { getOnlyRow, type Queryable } from '../../db/pool.js';
+import type { BabySummary } from '../../questions/schemas.js';
 
 export type InboxTab = 'open' | 'answered';
 
+/** What the server itself knows. Only the app derives pauses and diagnosed allergies. */
 export interface BabyProfile {
   /** When the question was asked. */
   ageMonths: number;
@@ -20,13 +22,13 @@ export interface InboxQuestion {
   createdAt: string;
   answer: string | null;
   answeredByRole: ReviewerRole | null;
-  baby: BabyProfile | null;
+  baby: BabySummary | BabyProfile | null;
 }
 
 const SELECT_QUESTIONS = `
   SELECT questions.id, text, format_instant(questions.created_at) AS "createdAt", answer,
     answered_by_role AS "answeredByRole",
-    CASE WHEN babies.id IS NOT NULL THEN json_build_object(
+    CASE WHEN babies.id IS NOT NULL THEN coalesce(baby_summary, jsonb_build_object(
       'ageMonths', count_completed_months(birth_date, questions.created_at),
       'correctedAgeMonths', CASE
         WHEN due_date > birth_date + ${PRETERM_THRESHOLD_DAYS}
@@ -35,7 +37,7 @@ const SELECT_QUESTIONS = `
       END,
       'feedingStyle', feeding_style,
       'knownAllergenIds', known_allergen_ids
-    ) END AS baby
+    )) END AS baby
   FROM questions
   JOIN users ON users.id = user_id
   LEFT JOIN babies

@@ -1,0 +1,44 @@
+import type { JSX } from 'hono/jsx/jsx-runtime';
+import { DIET_LABELS, formatAllergens } from '../../content/labels.js';
+import { Facts } from '../components/Facts.js';
+import { ECZEMA_LABELS, FEEDING_STYLE_LABELS, formatAge, groupExclusions } from './babyProfile.js';
+import type { BabyProfile, InboxQuestion } from './queries.js';
+
+function NameList({ names }: { names: string[] }): JSX.Element {
+  return names.length === 0 ? <>None</> : <strong>{names.join(', ')}</strong>;
+}
+
+function ProfileFacts({ baby }: { baby: BabyProfile }): JSX.Element {
+  const allergens = formatAllergens(baby.knownAllergenIds).toLowerCase();
+  const valuesByLabel = {
+    'Age when asked': formatAge(baby),
+    'Feeding style': FEEDING_STYLE_LABELS[baby.feedingStyle],
+    Allergies: allergens ? `At least ${allergens}` : 'Not known',
+  };
+  return (
+    <>
+      <Facts valuesByLabel={valuesByLabel} />
+      <p class="caption">
+        The parent’s app didn’t send the baby’s allergies, pauses or avoided foods. Don’t assume
+        that there are none.
+      </p>
+    </>
+  );
+}
+
+export function BabyFacts({ baby }: Pick<InboxQuestion, 'baby'>): JSX.Element {
+  if (!baby) return <p class="muted">No baby is attached to this question.</p>;
+  if (!('exclusions' in baby)) return <ProfileFacts baby={baby} />;
+  const names = groupExclusions(baby);
+  const valuesByLabel = {
+    'Age when asked': formatAge(baby),
+    'Feeding style': FEEDING_STYLE_LABELS[baby.feedingStyle],
+    Allergies: <NameList names={names.allergies} />,
+    Paused: <NameList names={names.paused} />,
+    'Ask doctor first': <NameList names={names.doctorChecks} />,
+    Avoids: <NameList names={names.avoided} />,
+    Eczema: ECZEMA_LABELS[baby.eczemaSeverity],
+    Diet: DIET_LABELS[baby.diet],
+  };
+  return <Facts valuesByLabel={valuesByLabel} />;
+}
