@@ -88,6 +88,24 @@ describe.each([
   });
 });
 
+it('keeps the reaction of a Huckleberry export whose headers have no spaces', async () => {
+  const csv = readImportFixture('huckleberry');
+
+  expect(await listLogTexts(csv.replaceAll(' Condition', 'Condition'))).toEqual(
+    await listLogTexts(csv),
+  );
+});
+
+it('gives a Nara tag after a note of several lines to that note’s food', async () => {
+  const { logs } = await describeCsv(`Type,Start Date/time,[Solid Feed] Food
+Solid Feed,2026-11-05 08:00,"Yogurt: note=Red cheeks\nat noon\ngone later; allergy=true\nPear"`);
+
+  expect(logs).toMatchObject([
+    { foodId: 'yogurt', hasReaction: true, note: 'Red cheeks\nat noon\ngone later' },
+    { foodId: 'pear', hasReaction: false },
+  ]);
+});
+
 describe('a spreadsheet', () => {
   it.each([
     ['2026-11-14', '2026-11-14'],
@@ -102,6 +120,7 @@ describe('a spreadsheet', () => {
     ['mar. 1er déc. 2026', '2026-12-01'],
     ['2026-11-05T23:30:00-07:00', '2026-11-05 23:30'],
     ['11/11/2026', '2026-11-11'],
+    ['2026/11/05 9:00:00 PM GMT+1', '2026-11-05 21:00'],
   ])('reads the date %j', async (dateText, expected) => {
     expect(await listLogTexts(`Date;Food\n${dateText};pear`)).toEqual([`${expected} pear`]);
   });
@@ -165,6 +184,16 @@ Thu,2026-11-05,5.30pm,Omelette,Protein,Egg,Yes,2 tsp,No,Messy`;
     ['no, loved it!', { hasReaction: false, liking: 'loved' }],
     ['hated', { hasReaction: false, liking: 'refused', amount: null }],
     ['refused', { liking: 'refused', amount: 'none' }],
+    ['—', { hasReaction: false }],
+    ['FAUX', { hasReaction: false }],
+    ['ninguna', { hasReaction: false }],
+    ['None noted', { hasReaction: false }],
+    ['no signs of an allergic reaction', { hasReaction: false }],
+    ['Well tolerated', { hasReaction: false }],
+    ['No reaction. She really liked it', { hasReaction: false, liking: 'liked' }],
+    ['not tolerated', { hasReaction: true }],
+    ['No rash. Vomited twice', { hasReaction: true }],
+    ['!!', { hasReaction: true }],
     ['Yes', { hasReaction: true }],
     ['?', { hasReaction: true }],
     ['no rash but vomited', { reaction: 'moderate', reactionNote: 'no rash but vomited' }],
@@ -173,6 +202,46 @@ Thu,2026-11-05,5.30pm,Omelette,Protein,Egg,Yes,2 tsp,No,Messy`;
     const { logs } = await describeCsv(`Date;Food;Reaction\n2026-11-05;egg;${cell}`);
 
     expect(logs).toMatchObject([expected]);
+  });
+
+  it.each([
+    ['No reaction', 'x', 'no'],
+    ['Reaction-free?', 'TRUE', 'FALSE'],
+    ['Tolerated? (Y/N)', 'Y', 'N'],
+    ['Allergy risk,Reaction', 'low,', 'high,rash'],
+    ['Watch for reactions until,Reaction', '2026-11-08,no', '2026-11-09,rash'],
+    ['Hives,Vomiting', 'no,no', 'no,yes'],
+  ])('finds the one reaction under %j', async (headers, pearCells, kiwiCells) => {
+    const csv = `Date,Food,${headers}\n2026-11-05,pear,${pearCells}\n2026-11-06,kiwi,${kiwiCells}`;
+
+    expect(await listLogTexts(csv)).toEqual(['2026-11-05 pear', '2026-11-06 kiwi reaction']);
+  });
+
+  it('names a skipped column that has text but no header', async () => {
+    const { ignoredHeaders } = await describeCsv('Date,Food,,\n2026-11-05,kiwi,rash,');
+
+    expect(ignoredHeaders).toEqual(['unnamed column 3']);
+  });
+
+  it('reports a row whose unquoted comma moves a food into the reaction column', async () => {
+    const csv = 'Date,Food,Reaction\n2026-11-05,pear,peas,\n2026-11-06,kiwi,rash';
+
+    expect(await describeCsv(csv)).toMatchObject({
+      logs: [{ foodId: 'kiwi', hasReaction: true }],
+      omittedRows: [{ rowNumber: 2, cause: 'extraCells' }],
+    });
+  });
+
+  it('skips a repeated header row', async () => {
+    const csv = 'Date,Food,Reaction\n2026-11-05,pear,\nDate,Food,Reaction\n2026-12-05,kiwi,';
+
+    expect((await describeCsv(csv)).counts).toMatchObject({ logs: 2, omittedRows: 0 });
+  });
+
+  it('splits a food list at a plus sign or a slash', async () => {
+    const { logs } = await describeCsv('Date,Food\n2026-11-05,pear + peas / kiwi');
+
+    expect(logs.map(({ foodId }) => foodId)).toEqual(['pear', 'peas', 'kiwi']);
   });
 
   it('reads a food list whose commas are not quoted', async () => {
@@ -222,6 +291,11 @@ it.each([
   ['a file above the size limit', null, 'larger than 20 MB'],
   ['no header', Buffer.from('2026-11-05,pear\n2026-11-06,fig'), 'no header row'],
   ['no date column', Buffer.from('Food,Reaction\npear,no'), 'no date column'],
+  [
+    'spaces before quotes',
+    Buffer.from('"Date", "Food"\n"2026-11-05", "pear"'),
+    'Row 1 has a quotation mark',
+  ],
   ['only a header', Buffer.from('Date,Food'), 'no solid-food rows'],
   ['dates without a year', Buffer.from('Date,Food\n5 Nov,pear'), '“5 Nov” in row 2'],
   [

@@ -21,11 +21,12 @@ const BARE_AMOUNT = new RegExp(`^${NUMBER}${UNIT}$`, 'i');
 
 /** A decimal comma, and a separator in parentheses, are part of their entry. */
 const LIST_ENTRY = /(?:\([^()\n]*\)|\d,\d|[^,;\r\n])+/g;
+const SPACED_SEPARATOR = / \+ | \/ (?!\d)/g;
 const LIST_MARKER = /^(?:[-–•*]|\d+[.)]) /;
 
-/** Returns the entries of a list that commas, semicolons or line breaks separate. "Pear, 2 tsp" has one. */
+/** Returns the entries of a list that commas, semicolons, " + ", " / " or line breaks separate. "Pear, 2 tsp" has one. */
 export function splitFoodList(text: string): string[] {
-  return (text.match(LIST_ENTRY) ?? [])
+  return (text.replace(SPACED_SEPARATOR, ', ').match(LIST_ENTRY) ?? [])
     .map((entry) => entry.trim().replace(LIST_MARKER, ''))
     .filter((entry) => entry !== '' && !BARE_AMOUNT.test(entry));
 }

@@ -29,9 +29,14 @@ export async function readCsvTable(
   const table: CsvTable = { headers: [], records: [] };
   let rowCount = 0;
 
+  /** False for a blank cell, and for one of a header that is repeated for each month. */
+  function isValue(cell: string, columnIndex: number): boolean {
+    return cell.trim() !== '' && cell.trim() !== table.headers[columnIndex];
+  }
+
   function addRow(cells: string[]): void {
     if (rowCount === headerIndex) table.headers = cells.map((cell) => cell.trim());
-    if (rowCount > headerIndex && cells.some((cell) => cell.trim() !== '')) {
+    if (rowCount > headerIndex && cells.some(isValue)) {
       table.records.push({
         rowNumber: rowCount + 1,
         cells: joinSplitCells(cells, table.headers.length, delimiter),
@@ -60,7 +65,12 @@ export async function readCsvTable(
           .then(() => parser.resume())
           .catch(reject);
       },
-      complete: () => resolve(table),
+      complete() {
+        // A quotation mark after a space opens no cell, so a delimiter in such a cell splits it.
+        if (table.headers.some((header) => header.startsWith('"')))
+          reject(createQuoteError(headerIndex + 1));
+        else resolve(table);
+      },
     });
   });
 }

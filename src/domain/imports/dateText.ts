@@ -21,7 +21,7 @@ const MONTH_NAMES = [
 
 /** Captures the hour, the minute, "a" or "p", and the UTC offset. */
 const TIME_PATTERN =
-  /(\d{1,2})(?:[:h](\d\d)(?::\d\d(?:[.,]\d+)?)?|h\b|(?=\s*[ap]\.?m\b))\s*(?:([ap])\.?\s?m\b\.?)?\s*(z$|[+-]\d\d:?\d\d$)?/i;
+  /(\d{1,2})(?:[:h](\d\d)(?::\d\d(?:[.,]\d+)?)?|h\b|(?=\s*[ap]\.?m\b))\s*(?:([ap])\.?\s?m\b\.?)?\s*(?:(z$|[+-]\d\d:?\d\d$)|(?:gmt|utc)[+-][\d:]+)?/i;
 const DOTTED_TIME_PATTERN = /(^|\s)(\d{1,2})\.(\d\d)(?=\s*(?:[ap]\.?m\.?)?$)/i;
 
 export type DateOrder = 'dayFirst' | 'monthFirst';

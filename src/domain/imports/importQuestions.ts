@@ -30,7 +30,8 @@ export function resolveLayout(
   const appLayout = findAppLayout(headers);
   if (appLayout) return appLayout;
 
-  const sampleRows = records.slice(0, SAMPLE_ROW_COUNT).map(({ cells }) => cells);
+  const rows = records.map(({ cells }) => cells);
+  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
   const dateIndex = findDateColumn(headers, sampleRows);
   if (dateIndex < 0) {
     throw createFileError(
@@ -38,7 +39,7 @@ export function resolveLayout(
     );
   }
   const foodIndex = answers.foodColumn ?? findFoodColumn(headers);
-  if (foodIndex !== undefined) return createSpreadsheetLayout(headers, dateIndex, foodIndex);
+  if (foodIndex !== undefined) return createSpreadsheetLayout(headers, rows, dateIndex, foodIndex);
 
   const options = headers
     .map((header, value) => {

@@ -94,6 +94,10 @@ export async function readImportRows(
 
   const childKey = normalizeCell(child?.value ?? '');
   const childRows = foodRows.filter((row) => row.childKey === childKey || row.childKey === '');
+  const fewestCellCount = foodRows.reduce(
+    (count, { cells }) => Math.min(count, cells.length),
+    Infinity,
+  );
   const rows: DatedRow[] = [];
   const omittedRows: OmittedRow[] = [];
   await forEachInSlices(
@@ -102,7 +106,7 @@ export async function readImportRows(
       const isChildMissing = children.length > 1 && row.childKey === '';
       const result = isChildMissing
         ? 'noChild'
-        : (findCellFault(row, table.headers.length) ??
+        : (findCellFault(row, table.headers.length, fewestCellCount) ??
           createDatedRow(row, layout, dateOrder, limits));
       if (typeof result === 'string') omittedRows.push(createOmittedRow(row, result));
       else rows.push(result);
@@ -155,8 +159,15 @@ function assertHasDatedFood(foodRows: FoodRow[]): void {
   );
 }
 
-function findCellFault({ cells, foods }: FoodRow, columnCount: number): OmissionCause | null {
+function findCellFault(
+  { cells, foods }: FoodRow,
+  columnCount: number,
+  fewestCellCount: number,
+): OmissionCause | null {
   if (cells.slice(columnCount).some((cell) => cell.trim() !== '')) return 'extraCells';
+  // In "pear,peas," an unquoted comma has moved a food into the reaction column.
+  const isShifted = cells.length > Math.max(columnCount, fewestCellCount);
+  if (isShifted && foods.some(({ reaction }) => reaction?.reactionNote)) return 'extraCells';
   const texts = new Set(
     foods.flatMap(({ text, note, reaction }) => [text, note, reaction?.reactionNote]),
   );

@@ -1,3 +1,4 @@
+import { joinNotes } from '@/domain/logging/notes';
 import {
   createColumnFinder,
   createUnratedReaction,
@@ -6,6 +7,7 @@ import {
   type FileFood,
   type Layout,
 } from './layout';
+import { describesReaction } from './reactionWords';
 import { parseLiking } from './valueWords';
 
 export function findHuckleberryLayout(headers: string[]): Layout | null {
@@ -18,11 +20,14 @@ export function findHuckleberryLayout(headers: string[]): Layout | null {
   if ([typeIndex, dateIndex, foodIndex].includes(-1)) return null;
 
   function readFoods(cells: string[]): FileFood[] | null {
-    if (getCell(cells, typeIndex).toLowerCase() !== 'solids') return null;
+    if (!/^solids?$/i.test(getCell(cells, typeIndex))) return null;
     const outcome = getCell(cells, outcomeIndex);
     const values = { form: null, amount: null, liking: parseLiking(outcome) };
-    const note = getCell(cells, noteIndex) || null;
-    const reaction = /allergic/i.test(outcome) ? createUnratedReaction(null) : null;
+    const isAllergic = /allerg/i.test(outcome) && describesReaction(outcome);
+    const reaction = isAllergic ? createUnratedReaction(null) : null;
+    const rowNote = getCell(cells, noteIndex) || null;
+    const isOutcomeKnown = outcome === '' || isAllergic || values.liking !== null;
+    const note = isOutcomeKnown ? rowNote : joinNotes([rowNote, outcome]);
     return listRowFoods(getCell(cells, foodIndex), { values, note, reaction });
   }
 

@@ -43,10 +43,11 @@ export function normalizeCell(cell: string): string {
   return cell && normalizeText(cell.replace(/[[\]_.!:*]/g, ' '));
 }
 
-/** Returns a function that gives the index of a named column, or -1. */
+/** Returns a function that gives the index of a named column, or -1. Spaces are ignored too. */
 export function createColumnFinder(headers: string[]): (name: string) => number {
-  const normalizedHeaders = headers.map(normalizeCell);
-  return (name) => normalizedHeaders.indexOf(normalizeCell(name));
+  const getKey = (header: string): string => normalizeCell(header).replace(/ /g, '');
+  const keys = headers.map(getKey);
+  return (name) => keys.indexOf(getKey(name));
 }
 
 export function getCell(cells: string[], columnIndex: number): string {

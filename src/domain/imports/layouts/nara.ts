@@ -28,10 +28,23 @@ export function findNaraLayout(headers: string[]): Layout | null {
   function readFoods(cells: string[]): FileFood[] | null {
     if (getCell(cells, typeIndex).toLowerCase() !== 'solid feed') return null;
     const rowNote = getCell(cells, noteIndex) || null;
-    return splitLines(getCell(cells, foodIndex)).map((line) => readFoodLine(line, rowNote));
+    return listFoodLines(getCell(cells, foodIndex)).map((line) => readFoodLine(line, rowNote));
   }
 
   return { source: 'nara', columns, readFoods };
+}
+
+/** A food's first tag follows a colon. One after a semicolon ends a note of several lines. */
+function listFoodLines(cell: string): string[] {
+  const foodLines: string[] = [];
+  let taggedIndex = -1;
+  for (const line of splitLines(cell)) {
+    const firstTag = TAG_START.exec(line)?.[0];
+    const isContinuation = firstTag?.startsWith(';') && taggedIndex >= 0;
+    foodLines.push(isContinuation ? [...foodLines.splice(taggedIndex), line].join('\n') : line);
+    if (firstTag) taggedIndex = foodLines.length - 1;
+  }
+  return foodLines;
 }
 
 function readFoodLine(line: string, rowNote: string | null): FileFood {

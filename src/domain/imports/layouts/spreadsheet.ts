@@ -9,17 +9,21 @@ import {
   type FileFood,
   type Layout,
 } from './layout';
+import {
+  deniesTolerance,
+  describesReaction,
+  listStatements,
+  NO_PATTERN,
+  YES_PATTERN,
+} from './reactionWords';
 import { listColumnRoles, listRoleColumns, type ColumnRole } from './spreadsheetColumns';
 import { parseAmount, parseLiking, parseTexture } from './valueWords';
 
-const NO_PATTERN = /^(no|n|nope|false|non|nein)$/;
-const YES_PATTERN = /^(yes|y|true|oui|ja|si)$/;
-const NO_REACTION_PATTERN =
-  /^(|none|nothing|nil|0|n ?a|no (reactions?|issues?|problems?)|ok|okay|fine|all good|aucune|rien|keine)$/;
 const NOT_EATEN_PATTERN = /\b(refused|rejected)\b/i;
 
 export function createSpreadsheetLayout(
   headers: string[],
+  rows: string[][],
   dateIndex: number,
   foodIndex: number,
 ): Layout {
@@ -29,6 +33,7 @@ export function createSpreadsheetLayout(
   roles[dateIndex] = 'date';
   roles[foodIndex] = 'food';
   const reactionIndexes = listRoleColumns(roles, 'reaction');
+  const toleranceIndexes = listRoleColumns(roles, 'tolerance');
   const noteIndexes = listRoleColumns(roles, 'note');
 
   function readFoods(cells: string[]): FileFood[] {
@@ -48,7 +53,12 @@ export function createSpreadsheetLayout(
     }
 
     const reactionCells = reactionIndexes.map((index) => getCell(cells, index));
-    const reactionNote = joinNotes(reactionCells.filter(describesReaction));
+    const reactionNote = joinNotes([
+      ...reactionCells.filter(describesReaction),
+      ...toleranceIndexes
+        .filter((index) => deniesTolerance(getCell(cells, index)))
+        .map((index) => `${getCell(headers, index)}: ${getCell(cells, index)}`),
+    ]);
     const reaction = reactionNote === null ? null : createUnratedReaction(reactionNote);
     const [impliedLiking = null] = reactionCells
       .flatMap(listStatements)
@@ -74,21 +84,17 @@ export function createSpreadsheetLayout(
       timeZone: -1,
       child: roles.indexOf('child'),
     },
-    ignoredHeaders: headers.filter((header, index) => roles[index] === 'other' && header !== ''),
+    ignoredHeaders: listIgnoredHeaders(headers, roles, rows),
     readFoods,
   };
 }
 
-/** Returns the parts of a reaction cell that say more than "no". */
-function listStatements(cell: string): string[] {
-  return cell
-    .split(/[,;\n]| - /)
-    .map(normalizeCell)
-    .filter((text) => !NO_PATTERN.test(text) && !NO_REACTION_PATTERN.test(text));
-}
-
-function describesReaction(cell: string): boolean {
-  return listStatements(cell).some((text) => parseLiking(text) === null);
+function listIgnoredHeaders(headers: string[], roles: ColumnRole[], rows: string[][]): string[] {
+  return listRoleColumns(roles, 'other').flatMap((index) => {
+    const header = getCell(headers, index);
+    if (header !== '') return header;
+    return rows.some((cells) => getCell(cells, index) !== '') ? `unnamed column ${index + 1}` : [];
+  });
 }
 
 function parseLikingAnswer(cell: string): Liking | null {

@@ -3,10 +3,15 @@ import { getCell, normalizeCell } from './layout';
 
 /** A header has the role of the first pattern that it matches. */
 const ROLE_PATTERNS = [
+  [
+    'tolerance',
+    /^(no (allergic )?(reactions?|symptoms|issues)|(reaction|symptom) free|(well )?tolerated( well)?)\??( y(es)? no?)?$/,
+  ],
+  ['other', /\b(risk|until|common)\b/],
   ['reactionNote', /react.*\b(notes?|comments?)\b|\b(notes?|comments?)\b.*react/],
   [
     'reaction',
-    /rea[ck][tc]ion|\breact|allerg(y|ic|ies?)\b|symptom|side effect|\b(severity|rash|issues?|problems?|response|results?|outcome)\b|^how did/,
+    /rea[ck][tc]ion|\breact|allerg(y|ic|ies?)\b|symptom|side effect|\b(severity|rash|hives|swelling|vomit\w*|signs|issues?|problems?|response|results?|outcome)\b|^how did/,
   ],
   ['other', /\b(birth|born|birthday|dob|age|group|category|allergens?|id)\b/],
   ['note', /\b(not[ea]s?|notizen|details)\b|comment|remar|observation/],

@@ -1,6 +1,8 @@
 import { AMOUNT_LABELS, LIKING_LABELS, TEXTURE_LABELS } from '@/utils/labels';
 import { normalizeCell } from './layout';
 
+const FILLER_WORDS = /^((s?he|really|absolutely) )+| (it|them)$/g;
+
 /** Returns a function that finds the value with a label, or with one of its comma-separated synonyms. */
 export function createValueParser<Value extends string>(
   labels: Record<Value, string>,
@@ -11,7 +13,7 @@ export function createValueParser<Value extends string>(
     const words = [labels[value], ...(synonyms?.[value].split(',') ?? [])];
     for (const word of words) valuesByWord.set(normalizeCell(word), value);
   }
-  return (cell) => valuesByWord.get(normalizeCell(cell).replace(/ (it|them)$/, '')) ?? null;
+  return (cell) => valuesByWord.get(normalizeCell(cell).replace(FILLER_WORDS, '')) ?? null;
 }
 
 export const parseLiking = createValueParser(LIKING_LABELS, {
