@@ -19,20 +19,26 @@ export interface PullSummary {
 export async function pullChanges(context: SyncContext): Promise<PullSummary> {
   const { api, database, changes } = context;
   let hasMemberChanges = false;
+  let hasStoredChanges = false;
 
-  while (true) {
-    const since = (await serverCacheTable.get(database, 'changesCursor')) ?? INITIAL_CURSOR;
-    const page = await api.get('/changes', {
-      query: { householdId: context.user.householdId, since },
-    });
-    await database.runTransaction((transaction) => storePage(transaction, page));
+  try {
+    while (true) {
+      const since = (await serverCacheTable.get(database, 'changesCursor')) ?? INITIAL_CURSOR;
+      const page = await api.get('/changes', {
+        query: { householdId: context.user.householdId, since },
+      });
+      await database.runTransaction((transaction) => storePage(transaction, page));
 
-    if (hasChanges(page)) changes.emit('household');
-    if (page.members) hasMemberChanges = true;
-    if (page.hasMore) continue;
+      if (hasChanges(page)) hasStoredChanges = true;
+      if (page.members) hasMemberChanges = true;
+      if (page.hasMore) continue;
 
-    await completePull(context);
-    return { hasMemberChanges, hasInvitationChanges: await hasOtherInvitations(database, page) };
+      await completePull(context);
+      return { hasMemberChanges, hasInvitationChanges: await hasOtherInvitations(database, page) };
+    }
+  } finally {
+    // Each event reloads every open screen, which costs more than storing a page.
+    if (hasStoredChanges) changes.emit('household');
   }
 }
 

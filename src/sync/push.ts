@@ -50,7 +50,10 @@ export async function pushOutbox(context: SyncContext, options: PushOptions = {}
 
     const results = await sendBatch(context, batch, options);
     await database.runTransaction((transaction) => applyResults(transaction, batch, results));
-    changes.emit('household');
+    // The screens already show accepted records, so a long queue reloads only the pending count.
+    const isBulkAcceptance =
+      results.length === MAX_BATCH_SIZE && results.every(({ status }) => status === 'accepted');
+    changes.emit(isBulkAcceptance ? 'syncStatus' : 'household');
   }
 }
 

@@ -26,6 +26,17 @@ describe('pull', () => {
     expect(listener).toHaveBeenCalledWith('household');
   });
 
+  it('reports one household change for many batches, and one for many pages', async () => {
+    const device = await createDeviceWithBaby();
+    await device.save({ foodLogs: Array.from({ length: 1_499 }, () => buildFoodLog()) });
+    const scopes: ChangeScope[] = [];
+    device.session.changes.subscribe((scope) => scopes.push(scope));
+
+    await device.sync();
+
+    expect(scopes.filter((scope) => scope === 'household')).toHaveLength(2);
+  });
+
   it('resumes after the last stored page', async () => {
     const { first, second } = await createDevicePair();
     await first.save({ foodLogs: Array.from({ length: 1_499 }, () => buildFoodLog()) });
