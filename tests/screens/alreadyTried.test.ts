@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildBaby } from '@tests/support/factories';
 import { fillField, pressBackButton, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp, type AppOptions } from '@tests/support/renderApp';
@@ -42,6 +42,18 @@ it('selects a pasted list, and a near match only when it is tapped', async () =>
   await tapButton('Banana');
 
   expect(screen.getByRole('checkbox', { name: 'Banana' })).toBeChecked();
+});
+
+it('ignores the late layout event of a row that a search has removed', async () => {
+  await renderApp('/already-tried');
+  let cell = (await screen.findAllByRole('checkbox')).at(-1) ?? null;
+  while (cell && !cell.props.onLayout) cell = cell.parent;
+  const onLayout = cell?.props.onLayout;
+
+  await fillField('Search, or paste a list', 'banana');
+  await act(() => onLayout({ nativeEvent: { layout: { x: 0, y: 0, width: 1, height: 1 } } }));
+
+  expect(screen.getAllByRole('checkbox')).toHaveLength(1);
 });
 
 it('preselects no allergen, and gives the reason for an unavailable one', async () => {
