@@ -172,3 +172,15 @@ describe('a qualifier', () => {
     expect(listOfferedIds('macadamia milk')).toEqual(['macadamia']);
   });
 });
+
+describe('a dish of the library', () => {
+  it.each([
+    ['Pizza', 'pizza', 'Our pizza'],
+    ['khichuri', 'khichdi', 'Our khichuri'],
+    ['injera', 'injera', 'Our injera'],
+  ])('is found by %j, beside an Add row for the family’s version', (query, foodId, expected) => {
+    const { matches, newFoodName } = searchFoods(options, query);
+
+    expect([matches[0]?.id, newFoodName]).toEqual([foodId, expected]);
+  });
+});

@@ -3,12 +3,13 @@ import { IconTile } from '@/components/ui/display/IconTile';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
-import { useDishActions, useIsFoodUsed } from '@/hooks/dishes/useDishes';
+import { useDishActions, useDishOptions, useIsFoodUsed } from '@/hooks/dishes/useDishes';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { navigateBack } from '@/lib/navigation';
 import { showSuccessToast } from '@/lib/toast';
 import type { CustomFood } from '@/lib/types';
 import { getKnownGroup } from '@/domain/foods/catalog';
+import { findLibraryDuplicate } from '@/domain/foods/customDuplicates';
 import { FOOD_GROUP_LABELS } from '@/utils/labels';
 import { MergeFoodSheet } from './MergeFoodSheet';
 import { useDishSheets } from './useDishSheets';
@@ -22,6 +23,8 @@ export function CustomFoodActions({ food }: CustomFoodActionsProps): ReactElemen
   const { openDishEditor } = useDishSheets();
   const { setCustomFoodStatus } = useDishActions();
   const { data: isUsed = true } = useIsFoodUsed(food.id);
+  const catalog = useDishOptions().data?.catalog;
+  const libraryFood = catalog && findLibraryDuplicate(catalog, food.id);
   const isActive = food.status === 'active';
 
   const restoreFood = useAsyncAction(() => setCustomFoodStatus(food.id, 'active'));
@@ -42,7 +45,11 @@ export function CustomFoodActions({ food }: CustomFoodActionsProps): ReactElemen
       />
       <ListRow
         title="Merge into a library food"
-        subtitle="For a typo or a duplicate"
+        subtitle={
+          libraryFood
+            ? `The library has ${libraryFood.name} too. Merge if yours is the same.`
+            : 'For a typo or a duplicate'
+        }
         leading={<IconTile icon="git-merge" tone="blue" />}
         onPress={() => openOverlay(<MergeFoodSheet food={food} />)}
       />

@@ -1,5 +1,5 @@
 import { getWordStem, normalizeText } from '@shared/words';
-import { getFoodSearchTerms, type FoodSummary } from './catalog';
+import { getFood, getFoodSearchTerms, type Catalog, type FoodSummary } from './catalog';
 
 const nameKeysByFood = new WeakMap<FoodSummary, string[]>();
 
@@ -7,6 +7,13 @@ const nameKeysByFood = new WeakMap<FoodSummary, string[]>();
 export function isCustomDuplicate(food: FoodSummary, libraryFood: FoodSummary): boolean {
   if (!food.custom || libraryFood.custom) return false;
   return getNameKeys(food).some((key) => getNameKeys(libraryFood).includes(key));
+}
+
+export function findLibraryDuplicate(catalog: Catalog, foodId: string): FoodSummary | undefined {
+  const food = getFood(catalog, foodId);
+  return [...catalog.values()].find(
+    (other) => other.status === 'published' && isCustomDuplicate(food, other),
+  );
 }
 
 function getNameKeys(food: FoodSummary): string[] {

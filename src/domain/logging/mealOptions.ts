@@ -46,7 +46,7 @@ export type MealOptions = {
 };
 
 export type FoodSearchResults = SearchResults<FoodSummary> & {
-  /** The name for the "Add" row, or null when the query is blank or names a known food. */
+  /** The name for the "Add" row, or null when the query is blank or names a known single food. */
   newFoodName: string | null;
 };
 
@@ -94,8 +94,24 @@ export function searchFoods({ catalog, foodIndex }: MealOptions, query: string):
       newFoodName: null,
     };
   }
-  const isNewName = normalizeText(query) !== '' && listExactMatches(foodIndex, query).length === 0;
-  return { ...results, newFoodName: isNewName ? query.trim() : null };
+  return { ...results, newFoodName: getNewFoodName(catalog, foodIndex, query.trim()) };
+}
+
+/** A family's pizza can have other allergens than the library's, so it gets a name of its own. */
+function getNewFoodName(
+  catalog: Catalog,
+  foodIndex: SearchIndex<FoodSummary>,
+  query: string,
+): string | null {
+  if (normalizeText(query) === '') return null;
+  const namedFoods = listExactMatches(foodIndex, query);
+  if (namedFoods.length === 0) return query;
+
+  const name = `Our ${query.toLowerCase()}`;
+  const isDish = namedFoods.every(
+    (food) => food.sourceFoodIds.length > 1 && !food.isSeasoning && !food.custom,
+  );
+  return isDish && !findCustomFoodByName(listCustomFoods(catalog), name) ? name : null;
 }
 
 /**
