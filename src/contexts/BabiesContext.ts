@@ -1,11 +1,13 @@
 import { createContext } from 'react';
-import type { Baby } from '@/lib/types';
+import type { Baby, BabyTombstone } from '@/lib/types';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface Babies {
   babies: Baby[];
   /** Null only when `babies` is empty. */
   activeBaby: Baby | null;
+  /** For `getSurvivorId`, so that an open form can follow a merge. */
+  tombstones: BabyTombstone[];
 }
 
 export const BabiesContext = createContext<Babies | null>(null);

@@ -2,6 +2,7 @@ import { selectFirstJson, selectJson, type Queryable } from '@/db/database';
 import type {
   AllergenProgress,
   Baby,
+  BabyTombstone,
   Contact,
   CustomFood,
   DoctorVisit,
@@ -16,6 +17,15 @@ export function selectBabies(database: Queryable): Promise<Baby[]> {
      FROM babies
      WHERE NOT deleted
      ORDER BY created_at, record_key`,
+  );
+}
+
+export function selectBabyTombstones(database: Queryable): Promise<BabyTombstone[]> {
+  return selectJson(
+    database,
+    `SELECT data
+     FROM babies
+     WHERE deleted`,
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Queryable } from '@/db/database';
-import { selectBabies, selectBaby, selectProgress } from '@/db/recordQueries';
+import { selectBabies, selectBaby, selectBabyTombstones, selectProgress } from '@/db/recordQueries';
 import { resetProgress } from '@/domain/allergens/allergenProgress';
 import {
   applyBabyEdit,
@@ -27,6 +27,10 @@ export class MissingBabyError extends Error {
     super(`babyId must name a baby that is not deleted, received ${babyId}`);
     this.name = 'MissingBabyError';
   }
+}
+
+export function listBabyTombstones(session: Session): Promise<BabyTombstone[]> {
+  return selectBabyTombstones(session.database);
 }
 
 export function listBabies(session: Session): Promise<Baby[]> {

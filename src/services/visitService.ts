@@ -1,5 +1,6 @@
+import { getSurvivorId } from '@shared/babyMerges';
 import type { Queryable } from '@/db/database';
-import { selectDoctorVisits } from '@/db/recordQueries';
+import { selectBabyTombstones, selectDoctorVisits } from '@/db/recordQueries';
 import type { Catalog } from '@/domain/foods/catalog';
 import { buildFeedingProfile } from '@/domain/foods/feedingProfile';
 import {
@@ -76,9 +77,11 @@ async function writeVisit(
 ): Promise<void> {
   const catalog = await loadCatalog(session);
   await updateRecords(session, async (transaction) => {
-    const context = await selectVisitContext(transaction, catalog, original.babyId, now);
+    // A sync can merge the baby while the form is open.
+    const babyId = getSurvivorId(await selectBabyTombstones(transaction), original.babyId);
+    const context = await selectVisitContext(transaction, catalog, babyId, now);
     const current = { ...context, visit: original };
-    const visit = buildVisit(findStoredVisit(current));
+    const visit = { ...buildVisit(findStoredVisit(current)), babyId };
     const change = getOutcomeChange(current, visit.deleted ? [] : visit.outcomes);
     const { baby, progress, foodStates } = getVisitEffects(current.profile, change, now);
     return { babies: [baby], doctorVisits: [visit], progress, foodStates };

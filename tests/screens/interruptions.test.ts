@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import type { DatabaseStore } from '@/db/database';
+import { selectBabyLogs } from '@/db/foodLogQueries';
+import { storeServerRows } from '@/db/serverRowWrites';
 import { deleteBaby } from '@/services/babyService';
 import { TWIN } from '@tests/support/accountFixtures';
 import { enterForeground } from '@tests/support/appState';
@@ -55,6 +57,57 @@ describe('a baby that is deleted on another phone', () => {
     await removeBaby(databaseStore);
 
     expect(await screen.findByText('We can’t find this baby')).toBeVisible();
+  });
+});
+
+describe('a baby that is merged on another phone', () => {
+  const babies = [buildBaby(), TWIN];
+
+  /** Stores the tombstone as a pull would. Returns a function that lists the survivor's logs. */
+  async function mergeBaby(databaseStore: DatabaseStore) {
+    const { database } = await createTestSession({ databaseStore });
+    const tombstone = { id: BABY_ID, mergedIntoBabyId: TWIN.id, updatedAt: NOW.toISOString() };
+    await database.runTransaction((transaction) =>
+      storeServerRows(transaction, 'babies', [{ ...tombstone, deleted: true, revision: 9 }]),
+    );
+    await enterForeground();
+    return () => selectBabyLogs(database, TWIN.id);
+  }
+
+  it('gives the open Log sheet to the survivor', async () => {
+    const databaseStore = createSqlJsDatabaseStore();
+    await renderLogSheet({ babies, services: { databaseStore } });
+    await tapByRole('checkbox', 'Banana');
+    await tapByRole('radio', 'Mild');
+
+    const listLogs = await mergeBaby(databaseStore);
+    await screen.findByText('What did Noé eat?');
+    await tapButton('Save');
+
+    expect(await listLogs()).toMatchObject([{ foodId: 'banana', reaction: 'mild' }]);
+  });
+
+  it('gives the open reaction sheet to the survivor', async () => {
+    const foodLogs = [buildFoodLog()];
+    const { databaseStore } = await renderApp('/reactions/report', { babies, foodLogs });
+    await tapButton(/^Banana/);
+    await tapByRole('radio', 'Mild');
+
+    const listLogs = await mergeBaby(databaseStore);
+    await screen.findByText('Noé’s reaction');
+    await tapButton('Save');
+
+    expect(await listLogs()).toMatchObject([{ foodId: 'banana', reaction: 'mild' }]);
+  });
+
+  it('keeps the selection of Already tried', async () => {
+    const { databaseStore } = await renderApp('/already-tried', { babies });
+    await tapByRole('checkbox', 'Banana');
+
+    await mergeBaby(databaseStore);
+    await screen.findByText('What has Noé tried?');
+
+    expect(screen.getByRole('checkbox', { name: 'Banana' })).toBeChecked();
   });
 });
 

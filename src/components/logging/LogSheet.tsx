@@ -1,6 +1,6 @@
 import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useCloseOnBabyRemoval } from '@/components/babies/useCloseOnBabyRemoval';
+import { useMealBaby } from '@/components/reactions/useMealBaby';
 import { ReactionFormFooter } from '@/components/reactions/ReactionFormFooter';
 import { SevereReactionCall } from '@/components/reactions/SevereReactionCall';
 import { useSaveMeal } from '@/components/reactions/useSaveMeal';
@@ -30,16 +30,15 @@ interface LogSheetProps {
   initialDraft: MealDraft;
 }
 
-export function LogSheet({ baby, initialDraft }: LogSheetProps): ReactElement {
+export function LogSheet({ baby: initialBaby, initialDraft }: LogSheetProps): ReactElement {
   const { babies } = useBabies();
-  const optionsQuery = useMealOptions(baby.id);
   const form = useDraftForm(initialDraft, (draft) => validateMealDraft(draft, babies, new Date()));
+  const baby = useMealBaby(initialBaby, form);
+  const optionsQuery = useMealOptions(baby.id);
   const saveMeal = useSaveMeal();
   const [searchText, setSearchText] = useState('');
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const reactionOffsetRef = useRef(0);
-
-  useCloseOnBabyRemoval(baby);
 
   function scrollToEnd(): void {
     scrollRef.current?.scrollToEnd();

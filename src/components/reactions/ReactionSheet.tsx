@@ -1,6 +1,5 @@
 import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useRef, type ReactElement } from 'react';
-import { useCloseOnBabyRemoval } from '@/components/babies/useCloseOnBabyRemoval';
 import { AppText } from '@/components/ui/display/AppText';
 import { TextField } from '@/components/ui/forms/TextField';
 import { Sheet } from '@/components/ui/overlays/Sheet';
@@ -19,6 +18,7 @@ import { formatList } from '@/utils/formatText';
 import type { FieldErrors } from '@/utils/validation';
 import { ReactionEditor } from './ReactionEditor';
 import { ReactionFormFooter } from './ReactionFormFooter';
+import { useMealBaby } from './useMealBaby';
 import { useSaveMeal } from './useSaveMeal';
 
 interface ReactionSheetProps {
@@ -31,7 +31,7 @@ interface ReactionSheetProps {
 
 /** Reports or edits the reaction to a stored meal. */
 export function ReactionSheet({
-  baby,
+  baby: initialBaby,
   initialDraft,
   catalog,
   onSaved,
@@ -40,7 +40,7 @@ export function ReactionSheet({
   const saveMeal = useSaveMeal(onSaved);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const form = useDraftForm(initialDraft, (draft) => ({
-    ...validateMealDraft(draft, [baby], new Date()),
+    ...validateMealDraft(draft, [initialBaby], new Date()),
     ...(!hasReaction(initialDraft) && validateReactionPresence(draft)),
   }));
   const itemNames = groupIntoItems(
@@ -49,8 +49,7 @@ export function ReactionSheet({
       origin: pickOrigin(log),
     })),
   ).map(({ name }) => name);
-
-  useCloseOnBabyRemoval(baby);
+  const baby = useMealBaby(initialBaby, form);
 
   function saveReaction(draft: MealDraft): Promise<void> {
     return saveMeal(draft, hasReaction(draft) ? 'Reaction saved' : 'Reaction removed');

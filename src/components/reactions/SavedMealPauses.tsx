@@ -16,7 +16,7 @@ interface SavedMealPausesProps {
 
 /** Loads its own babies, because the Urgent Notice is outside the signed-in routes. */
 export function SavedMealPauses({ mealId }: SavedMealPausesProps): ReactNode {
-  const { data: babies = { babies: [], activeBaby: null } } = useBabiesQuery();
+  const { data: babies = { babies: [], tombstones: [], activeBaby: null } } = useBabiesQuery();
   const reactionsQuery = useMealReactions(mealId);
   const { selectBaby } = useBabyActions();
 

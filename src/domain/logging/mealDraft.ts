@@ -1,9 +1,10 @@
+import { getSurvivorId } from '@shared/babyMerges';
 import {
   createReactionDraft,
   EMPTY_REACTION_DRAFT,
   type ReactionDraft,
 } from '@/domain/reactions/reactionDraft';
-import type { Amount, Baby, CustomFood, FoodLog, Texture } from '@/lib/types';
+import type { Amount, Baby, BabyTombstone, CustomFood, FoodLog, Texture } from '@/lib/types';
 import { hasSameJson, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
 import type { LogTime } from '@/utils/dates';
 import { NO_ORIGIN, pickOrigin, type FoodOrigin, type MealItem } from './mealItems';
@@ -127,6 +128,25 @@ export function listMealFoodIds(draft: MealDraft): string[] {
 
 export function listReactionBabyIds({ babyIds, reactionBabyIds }: MealDraft): string[] {
   return babyIds.length > 1 ? babyIds.filter((id) => reactionBabyIds.includes(id)) : babyIds;
+}
+
+/** Returns the changes that give a merged baby's part of the draft to its survivor, or null. */
+export function getMergeChanges(
+  draft: MealDraft,
+  tombstones: BabyTombstone[],
+): Partial<MealDraft> | null {
+  const { babyIds, reactionBabyIds, originalLogs, siblingLogs } = draft;
+  const resolveId = (babyId: string): string => getSurvivorId(tombstones, babyId);
+  const loggedIds = [...originalLogs, ...siblingLogs].map((log) => log.babyId);
+  if ([...babyIds, ...loggedIds].every((babyId) => resolveId(babyId) === babyId)) return null;
+
+  const moveLog = (log: FoodLog): FoodLog => ({ ...log, babyId: resolveId(log.babyId) });
+  return {
+    babyIds: removeDuplicates(babyIds.map(resolveId)),
+    reactionBabyIds: removeDuplicates(reactionBabyIds.map(resolveId)),
+    originalLogs: originalLogs.map(moveLog),
+    siblingLogs: siblingLogs.map(moveLog),
+  };
 }
 
 /** A sync can remove a selected baby while the sheet is open. Its reaction goes to no other baby. */
