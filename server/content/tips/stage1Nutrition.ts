@@ -7,7 +7,7 @@ export const stage1NutritionTips: TipInput[] = [
     dayIndex: 1,
     body: 'Breast milk or formula is still the main meal. Keep the usual feeds, and think of solids as practice.',
     reviewerRole: 'pediatrician',
-    premium: true,
+    premium: false,
   },
   {
     id: 'no-set-food-order',
@@ -23,7 +23,7 @@ export const stage1NutritionTips: TipInput[] = [
     dayIndex: 7,
     body: 'From about 6 months, offer something rich in iron each day. Meats, legumes and fortified cereals all count, so pick what suits your baby.',
     reviewerRole: 'dietitian',
-    premium: true,
+    premium: false,
   },
   {
     id: 'thin-with-a-familiar-taste',
@@ -39,7 +39,7 @@ export const stage1NutritionTips: TipInput[] = [
     dayIndex: 15,
     body: 'Buying infant cereal? Take turns among the grains your baby can have. Rice takes up more arsenic, so it shouldn’t be the only one.',
     reviewerRole: 'dietitian',
-    premium: true,
+    premium: false,
   },
   {
     id: 'one-vegetable-at-a-time',
@@ -71,7 +71,7 @@ export const stage1NutritionTips: TipInput[] = [
     dayIndex: 29,
     body: 'One batch of purée makes many first meals. Freeze it in a covered ice cube tray and use it within a month.',
     reviewerRole: 'dietitian',
-    premium: true,
+    premium: false,
   },
   {
     id: 'first-sips-of-water',
@@ -79,7 +79,7 @@ export const stage1NutritionTips: TipInput[] = [
     dayIndex: 31,
     body: 'Water can wait until solids begin at about 6 months. Then a few sips from a small open cup at meals are plenty.',
     reviewerRole: 'pediatrician',
-    premium: true,
+    premium: false,
   },
   {
     id: 'ask-about-vitamin-d',

@@ -71,7 +71,7 @@ export const stage2NutritionTips: TipInput[] = [
     dayIndex: 27,
     body: 'Expect poop to get firmer and more colorful with solids. Hard pellets or pain are worth a call to the doctor.',
     reviewerRole: 'pediatrician',
-    premium: true,
+    premium: false,
   },
   {
     id: 'tiny-open-cup',

@@ -135,7 +135,7 @@ export const stage3MealtimesTips: TipInput[] = [
     dayIndex: 45,
     body: 'If your baby still manages only smooth purée, mention it to the doctor. A little early feeding support can go a long way.',
     reviewerRole: 'feeding_therapist',
-    premium: true,
+    premium: false,
   },
   {
     id: 'let-others-serve',

@@ -13,9 +13,9 @@ export const stage3NutritionTips: TipInput[] = [
     id: 'milk-feeds-ease-off',
     stage: 3,
     dayIndex: 5,
-    body: 'From about 10 months, milk feeds often ease toward three a day as meals grow. Let your baby set the pace.',
+    body: 'Milk often eases to 3 or 4 feeds a day as meals grow. For formula, guidance runs from about 14 fl oz (400 ml) a day in the UK to 24–32 fl oz (710–950 ml) in the US. Let your baby set the pace.',
     reviewerRole: 'pediatrician',
-    premium: true,
+    premium: false,
   },
   {
     id: 'offer-food-before-milk',
@@ -31,7 +31,7 @@ export const stage3NutritionTips: TipInput[] = [
     dayIndex: 13,
     body: 'Cooking for everyone? Lift out your baby’s portion first, then add salt or broth cubes to the rest.',
     reviewerRole: 'dietitian',
-    premium: true,
+    premium: false,
   },
   {
     id: 'rinse-canned-beans',
@@ -47,7 +47,7 @@ export const stage3NutritionTips: TipInput[] = [
     dayIndex: 19,
     body: 'Firm poop? Offer sips of water with meals, and more of a soft fruit your baby already eats, whether pear, plum, peach or prune.',
     reviewerRole: 'dietitian',
-    premium: true,
+    premium: false,
   },
   {
     id: 'water-with-meals',
@@ -95,7 +95,7 @@ export const stage3NutritionTips: TipInput[] = [
     dayIndex: 39,
     body: 'Reheat your baby’s food just once, until steaming all the way through. Then stir and let it cool.',
     reviewerRole: 'dietitian',
-    premium: true,
+    premium: false,
   },
   {
     id: 'share-family-flavors',

@@ -37,9 +37,9 @@ export const stage4NutritionTips: TipInput[] = [
     id: 'milk-can-crowd-out-meals',
     stage: 4,
     dayIndex: 13,
-    body: 'If your toddler drinks milk, about 2 cups a day is plenty. Much more can crowd out iron-rich food.',
+    body: 'If your toddler drinks cow’s milk, 2 to 3 cups a day is plenty before age 2, and 2 to 2½ after. Much more can crowd out iron-rich food.',
     reviewerRole: 'dietitian',
-    premium: true,
+    premium: false,
   },
   {
     id: 'phase-out-bottles',
@@ -55,7 +55,7 @@ export const stage4NutritionTips: TipInput[] = [
     dayIndex: 19,
     body: 'Toddlers don’t need juice. If you serve it, choose pasteurized 100% juice and stop at half a cup a day.',
     reviewerRole: 'dietitian',
-    premium: true,
+    premium: false,
   },
   {
     id: 'iron-still-matters',
@@ -63,7 +63,7 @@ export const stage4NutritionTips: TipInput[] = [
     dayIndex: 23,
     body: 'Iron still matters after babyhood. Each day, pick a source your toddler already eats, whether meat, legumes or fortified cereal.',
     reviewerRole: 'dietitian',
-    premium: true,
+    premium: false,
   },
   {
     id: 'vegetable-starter',
@@ -183,7 +183,7 @@ export const stage4NutritionTips: TipInput[] = [
     dayIndex: 67,
     body: 'Make toothbrushing the last stop after the evening meal or milk. From then until morning, water is kindest to teeth.',
     reviewerRole: 'pediatrician',
-    premium: true,
+    premium: false,
   },
   {
     id: 'check-the-daycare-menu',
