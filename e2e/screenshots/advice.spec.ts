@@ -36,6 +36,19 @@ test('articles', async ({ phone }) => {
   await captureScreen(phone, 'article-locked');
 });
 
+test('article links', async ({ phone }) => {
+  await phone.signIn(await createDemoAccount());
+  await phone.launchApp('/articles/teething-and-eating');
+  await expect(phone.getByText('In short')).toBeVisible();
+  await captureScreen(phone, 'article-summary');
+
+  await scrollToHeading(phone, 'Where this comes from');
+  await captureScreen(phone, 'article-cautions');
+
+  await scrollToHeading(phone, 'Foods in this article');
+  await captureScreen(phone, 'article-links');
+});
+
 test('question form', async ({ phone }) => {
   await phone.signIn(await createAccount());
   await phone.launchApp('/questions');

@@ -1,4 +1,9 @@
-import { addAllergenDefaults, addFoodDefaults, addRecipeDefaults } from '@/db/contentDefaults';
+import {
+  addAllergenDefaults,
+  addArticleDefaults,
+  addFoodDefaults,
+  addRecipeDefaults,
+} from '@/db/contentDefaults';
 import type { Queryable } from '@/db/database';
 import { defineKeyValueTable } from '@/db/keyValueTable';
 import type { Allergen, Article, Food, LabelTerm, Recipe, Tip } from '@/lib/types';
@@ -31,6 +36,7 @@ const LIST_UPGRADES: { [Type in ContentType]?: (list: ContentLists[Type]) => Con
   {
     foods: (list) => ({ ...list, items: list.items.map(addFoodDefaults) }),
     allergens: (list) => ({ ...list, items: list.items.map(addAllergenDefaults) }),
+    articles: (list) => ({ ...list, items: list.items.map(addArticleDefaults) }),
     recipes: (list) => ({ ...list, items: list.items.map(addRecipeDefaults) }),
   };
 

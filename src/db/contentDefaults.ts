@@ -1,4 +1,4 @@
-import type { Allergen, Food, Ingredient, Recipe, Serving } from '@/lib/types';
+import type { Allergen, Article, Food, Ingredient, Recipe, Serving } from '@/lib/types';
 
 const ADDED_FOOD_FIELDS = {
   isLowInAllergenProtein: false,
@@ -30,6 +30,8 @@ const ADDED_INGREDIENT_FIELDS = { gramsPerCup: null } satisfies Partial<Ingredie
 
 const ADDED_ALLERGEN_FIELDS = { stepFoodIds: [], stepAmounts: '¼ tsp' } satisfies Partial<Allergen>;
 
+const ADDED_ARTICLE_FIELDS = { foodIds: [], recipeIds: [] } satisfies Partial<Article>;
+
 function addServingDefaults(servings: Serving[]): Serving[] {
   return servings.map((serving) => ({ ...ADDED_SERVING_FIELDS, ...serving }));
 }
@@ -55,6 +57,10 @@ export function addRecipeDefaults({ ingredients, ...recipe }: Recipe): Recipe {
     ingredients:
       ingredients?.map((ingredient) => ({ ...ADDED_INGREDIENT_FIELDS, ...ingredient })) ?? null,
   };
+}
+
+export function addArticleDefaults(article: Article): Article {
+  return { ...ADDED_ARTICLE_FIELDS, ...article };
 }
 
 export function addAllergenDefaults(allergen: Allergen): Allergen {

@@ -1,4 +1,5 @@
 import { buildArticleListing, type ArticleListing } from '@/domain/advice/articles';
+import { groupLinkedItems, type LinkedItemGroups } from '@/domain/advice/linkedItems';
 import { getBabyAge } from '@/domain/babies/age';
 import { toIsoDate } from '@/utils/dates';
 import { isPremiumAt } from '@/domain/subscription/premium';
@@ -6,6 +7,8 @@ import { getDailyTip, type DailyTip } from '@/domain/dashboard/tips';
 import { listBabies, requireBaby } from '@/services/babyService';
 import { findContentItem, listContent } from '@/services/contentService';
 import { hasPremium, loadEntitlement } from '@/services/entitlementService';
+import { loadFeedingProfile } from '@/services/feedingProfileService';
+import { loadRecipeListings } from '@/services/recipeService';
 import type { Session } from '@/services/session';
 
 /** Returns null until the articles have been downloaded once. */
@@ -26,6 +29,24 @@ export async function getArticle(
   if (!article) return null;
   const isPremium = await hasPremium(session, now);
   return buildArticleListing(article, isPremium);
+}
+
+/** Returns null for an article that is locked, withdrawn or not downloaded yet. */
+export async function getLinkedItems(
+  session: Session,
+  babyId: string,
+  articleId: string,
+  now: Date,
+): Promise<LinkedItemGroups | null> {
+  const listing = await getArticle(session, articleId, now);
+  if (!listing || listing.isLocked) return null;
+
+  const { foodIds, recipeIds } = listing.article;
+  const profile = await loadFeedingProfile(session, babyId, toIsoDate(now));
+  const allRecipes = (await listContent(session, 'recipes')) ?? [];
+  const recipes = allRecipes.filter(({ id }) => recipeIds.includes(id));
+  const recipeListings = await loadRecipeListings(session, profile, recipes, now);
+  return groupLinkedItems(profile, foodIds, recipeListings);
 }
 
 /**

@@ -13,7 +13,10 @@ const articles = [
 ];
 
 async function renderArticle(overrides: Partial<Article>) {
-  await renderApp('/articles/first-meals', { articles: [buildArticle(overrides)] });
+  await renderApp('/articles/first-meals', {
+    articles: [buildArticle(overrides)],
+    recipes: [PORRIDGE],
+  });
   await screen.findByRole('heading', { name: 'First meals' });
 }
 
@@ -94,6 +97,28 @@ describe('Article', () => {
 
     expect(screen.queryByLabelText('Chart')).toBeNull();
     expect(screen.getByText('<b>Water</b>')).toBeVisible();
+  });
+
+  it('sets apart a linked food that the baby can’t have, and opens a linked recipe', async () => {
+    await renderArticle({ foodIds: ['honey'], recipeIds: [PORRIDGE.id] });
+
+    expect(await screen.findByRole('heading', { name: 'Not for Léa right now' })).toBeVisible();
+    expect(screen.getByText('Honey')).toBeVisible();
+    expect(screen.queryByText('Foods in this article')).toBeNull();
+
+    await tapButton(new RegExp(PORRIDGE.title));
+
+    expect(screen).toHavePathname(`/recipes/${PORRIDGE.id}`);
+  });
+
+  it('shows the rest of a long list of foods on request', async () => {
+    await renderArticle({ foodIds: ['banana', 'beef', 'egg', 'oats', 'pear', 'zucchini'] });
+    await screen.findByText('Pear');
+    expect(screen.queryByText('Zucchini')).toBeNull();
+
+    await tapButton('Show all 6');
+
+    expect(screen.getByText('Zucchini')).toBeVisible();
   });
 
   it('shows only the summary of a locked article', async () => {

@@ -236,6 +236,8 @@ export function buildArticle(overrides: Partial<Article> = {}): Article {
     title: 'First meals',
     summary: 'What to expect at the table.',
     body: 'Start with one meal a day.',
+    foodIds: [],
+    recipeIds: [],
     readingMinutes: 1,
     illustrationId: 'spoon',
     premium: false,

@@ -6,7 +6,8 @@ export const stage1AllergensArticles: ArticleInput[] = [
     stage: 1,
     topic: 'allergens',
     title: 'Introducing allergens, step by step',
-    summary: 'Why early tastes help, and a calm routine for each of the nine.',
+    summary:
+      'From about 6 months, offer one at a time: ¼ teaspoon, at home, then watch for 2 hours. Build up and keep it on the menu. With severe eczema or a past reaction, see the doctor first.',
     body: `Feeling nervous about this part is normal. It may help to know that a severe reaction at a baby’s first taste is very rare, and that starting early is one of the few things known to lower the chance of peanut and egg allergy.
 
 ## Which foods, and when
@@ -42,6 +43,8 @@ For a new rash, a few hives or a single vomit, stop the food and get medical adv
 ## Where this comes from
 
 Timing follows the 2021 consensus of the American and Canadian allergy societies. The routine adapts peanut guidance from the US National Institute of Allergy and Infectious Diseases, and egg and peanut amounts from the Australasian Society of Clinical Immunology and Allergy. The French position is that of Santé publique France.`,
+    foodIds: ['egg'],
+    recipeIds: [],
     illustrationId: 'egg',
     reviewerRole: 'allergist',
     premium: false,
@@ -51,7 +54,8 @@ Timing follows the 2021 consensus of the American and Canadian allergy societies
     stage: 1,
     topic: 'allergens',
     title: 'Eczema, family history and peanut',
-    summary: 'Which babies should see the doctor first, and why to book that visit early.',
+    summary:
+      'With severe eczema or an egg allergy, see the doctor early, before any peanut. With mild or moderate eczema, peanut can usually start at home at about 6 months.',
     body: `Severe eczema is the biggest known risk factor for peanut allergy. Babies who have it also have the most to gain from an early start, so it’s worth making a plan before solids begin.
 
 ## Which group is your baby in?
@@ -86,6 +90,8 @@ Call if eczema is getting worse, oozing or flaring after a particular food. Stop
 ## Where this comes from
 
 The three groups follow the US National Institute of Allergy and Infectious Diseases. The 2021 consensus of the American and Canadian allergy societies treats testing as optional. The British view is that of the National Health Service (NHS).`,
+    foodIds: [],
+    recipeIds: [],
     illustrationId: 'peanut_butter',
     reviewerRole: 'allergist',
     premium: false,
@@ -96,7 +102,7 @@ The three groups follow the US National Institute of Allergy and Infectious Dise
     topic: 'allergens',
     title: 'What an allergic reaction looks like',
     summary:
-      'Rash, hives, vomiting or anaphylaxis: which signs are an emergency, and which need a call.',
+      'Trouble breathing, swelling, floppiness, repeated vomiting, severe diarrhea, hives all over or signs in two body parts may be anaphylaxis: call emergency services. For a mild rash, call the doctor.',
     body: `Most meals end with nothing more than a messy face. When an allergic reaction does happen, it usually starts within minutes to 2 hours. Here is how to sort what you see, most urgent first.
 
 ## Call emergency services
@@ -138,6 +144,8 @@ Tomato, citrus and berries can leave flat redness just where they touched. If yo
 ## Where this comes from
 
 The signs and steps draw on the American Academy of Pediatrics, the US National Institute of Allergy and Infectious Diseases, Food Allergy Research & Education, the UK National Health Service and the Australasian Society of Clinical Immunology and Allergy. They rate some signs differently, so follow your child’s own action plan if you have one.`,
+    foodIds: ['tomato'],
+    recipeIds: [],
     illustrationId: 'stethoscope',
     reviewerRole: 'allergist',
     premium: false,

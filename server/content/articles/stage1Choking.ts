@@ -7,7 +7,7 @@ export const stage1ChokingArticles: ArticleInput[] = [
     topic: 'gagging_choking',
     title: 'Gagging or choking: how to tell them apart',
     summary:
-      'A strong cough or retch is normal. A weak cough, no cry or high-pitched breaths mean choking.',
+      'A strong cough or retch is gagging: stay close and let it work. A weak cough, no cry, high-pitched breaths or silence is choking: start first aid now.',
     body: `Nearly every baby gags while learning to eat, and nearly every parent’s heart skips when it happens. What matters is whether enough air is moving, and a choking baby can still make some noise. **A strong, loud cough or cry means your baby can breathe. A weak cough, no cry, high-pitched breaths or silence needs first aid now.**
 
 ## What gagging looks like
@@ -48,6 +48,8 @@ Have your baby checked after any choking episode, even if all seems well afterwa
 ## Where this comes from
 
 The signs follow the UK National Health Service (NHS), and prevention follows the US Centers for Disease Control and Prevention (CDC). First aid follows the 2025 guidelines of the American Heart Association and the American Academy of Pediatrics.`,
+    foodIds: ['apple', 'grape', 'whole-nuts'],
+    recipeIds: [],
     illustrationId: 'baby',
     reviewerRole: 'pediatrician',
     premium: false,
@@ -57,7 +59,8 @@ The signs follow the UK National Health Service (NHS), and prevention follows th
     stage: 1,
     topic: 'gagging_choking',
     title: 'Choking first aid under 12 months',
-    summary: 'Five back blows, five chest thrusts and CPR. No Heimlich maneuver at this age.',
+    summary:
+      'Have someone call emergency services. Alternate 5 back blows with 5 chest thrusts, and start CPR if your baby stops responding. No Heimlich maneuver at this age.',
     body: `Use these steps if your baby has a weak cough, can’t cry, makes high-pitched sounds when breathing in, or can’t breathe at all. If your baby is coughing loudly, stay close and let the cough work.
 
 ## What to do
@@ -97,6 +100,8 @@ Reading is a good start, but hands remember better. A class lets you practice on
 ## Where this comes from
 
 The sequence follows the October 2025 guidelines of the American Heart Association and the American Academy of Pediatrics. The advice on finger sweeps and a check afterward follows the UK National Health Service (NHS).`,
+    foodIds: [],
+    recipeIds: [],
     illustrationId: 'adhesive_bandage',
     reviewerRole: 'pediatrician',
     premium: false,

@@ -6,12 +6,13 @@ export const stage1MealtimesArticles: ArticleInput[] = [
     stage: 1,
     topic: 'starting_solids',
     title: 'Your first week of solids',
-    summary: 'What to serve, how much to expect and how a first meal usually goes.',
+    summary:
+      'Offer a few teaspoons of one soft food, once a day, after a milk feed. Sit your baby upright, stop at the first “no,” and leave allergens until a few other foods have gone well.',
     body: `Your baby is about 6 months old, the readiness signs are there, and the bib is still spotless. This week has one goal: finding out that the high chair is a nice place to be.
 
 ## Pick a food and a moment
 
-There is no required order. Smooth sweet potato, mashed avocado, puréed lentils and fortified oat cereal are all good openers, from your kitchen or from the store. Leave the common allergens until a few other foods have gone well.
+There is no required order. Smooth sweet potato, mashed avocado, puréed red lentils and fortified infant oat cereal are all good openers, from your kitchen or from the store. If you’d like a recipe, try “Silky zucchini purée” or “Poached pear purée.” Leave the common allergens until a few other foods have gone well.
 
 Once a day is enough. Choose a time when your baby is awake and content, and you aren’t rushing out the door. A very hungry baby wants milk, so give that first.
 
@@ -19,7 +20,7 @@ Once a day is enough. Choose a time when your baby is awake and content, and you
 
 1. Buckle your baby upright in the high chair, and sit facing each other.
 2. Put a few teaspoons of food in a bowl. If it’s warm, stir it and test the temperature.
-3. Hold a small amount near the lips and wait for the mouth to open. Or set down a soft, finger-sized stick and let your baby reach.
+3. Hold a small amount near the lips and wait for the mouth to open. From 6 months, you can also set down a soft, finger-sized stick and let your baby reach.
 4. Allow plenty of time for staring, touching and dribbling.
 5. Stop when your baby turns away, clamps shut or fusses.
 
@@ -40,6 +41,8 @@ If a food is followed by a new rash, a few hives or vomiting, stop it and get me
 ## Where this comes from
 
 The advice on food order and fullness cues follows the US Centers for Disease Control and Prevention (CDC). Amounts follow the UK National Health Service (NHS) and UNICEF.`,
+    foodIds: ['sweet-potato', 'avocado', 'red-lentils', 'infant-oat-cereal'],
+    recipeIds: ['silky-zucchini-puree', 'poached-pear-puree'],
     illustrationId: 'bowl_with_spoon',
     reviewerRole: 'dietitian',
     premium: false,
@@ -49,7 +52,8 @@ The advice on food order and fullness cues follows the US Centers for Disease Co
     stage: 1,
     topic: 'starting_solids',
     title: 'Purées, baby-led or both?',
-    summary: 'What each style looks like day to day, and why you don’t have to pick a side.',
+    summary:
+      'Spoon, fingers or a mix all work from about 6 months, so choose what suits your family. Before 6 months, keep to smooth purées.',
     body: `Online, this can sound like a choice that will shape your child for life. At the table, it’s much smaller. Spoon-fed babies learn to chew, self-fed babies learn to use spoons, and both end up sharing your dinner.
 
 ## Starting with purées
@@ -66,7 +70,7 @@ You offer soft pieces, about the size of an adult finger, and your baby does the
 
 Many parents like cooking once and eating with both hands. Expect more mess, and not much swallowing at first.
 
-The skill here is preparation. Every piece should squash between your finger and thumb, with no added salt. Include something rich in iron, such as a soft lentil patty, since fruit and vegetable sticks alone provide little.
+The skill here is preparation. Every piece should squash between your finger and thumb, with no added salt. Include something rich in iron, such as “Just red lentil fingers,” since fruit and vegetable sticks alone provide little.
 
 ## Mixing the two
 
@@ -87,6 +91,8 @@ Ask before choosing a style if your baby was born early, has low muscle tone or 
 ## Where this comes from
 
 The UK National Health Service (NHS) supports spoon-feeding, self-feeding or both, and finds no added choking risk in self-feeding. The seating and supervision rules follow the US Centers for Disease Control and Prevention (CDC).`,
+    foodIds: ['broccoli'],
+    recipeIds: ['set-red-lentil-fingers'],
     illustrationId: 'avocado',
     reviewerRole: 'feeding_therapist',
     premium: true,
@@ -96,7 +102,8 @@ The UK National Health Service (NHS) supports spoon-feeding, self-feeding or bot
     stage: 1,
     topic: 'picky_eating',
     title: 'Funny faces and first refusals',
-    summary: 'How to tell “that’s new” from “no, thank you,” and what to do with each.',
+    summary:
+      'A grimace followed by an open mouth means “go on.” Closed lips or a turned head means stop, and offer that food again another day.',
     body: `You steamed the green beans, blended them with care, and your baby shuddered as if you’d served a lemon. This isn’t picky eating. After months of milk, every flavor and texture is astonishing.
 
 ## Watch what happens next
@@ -141,6 +148,8 @@ Get in touch if your baby is distressed at nearly every meal, seems to be in pai
 ## Where this comes from
 
 The hunger and fullness cues follow the US Centers for Disease Control and Prevention (CDC). The number of tries follows the UK National Health Service (NHS).`,
+    foodIds: ['green-beans', 'lemon'],
+    recipeIds: [],
     illustrationId: 'lemon',
     reviewerRole: 'feeding_therapist',
     premium: true,
@@ -150,8 +159,9 @@ The hunger and fullness cues follow the US Centers for Disease Control and Preve
     stage: 1,
     topic: 'french_american',
     title: 'First tastes in two countries',
-    summary: 'Where French and American advice agree, where they differ, and what to borrow.',
-    body: `A baby in Lyon might begin with smooth leek or carrot at lunch. A baby in Chicago might begin with oat cereal or a spear of avocado. Both are off to a good start, which tells you how much room there is to do this your way.
+    summary:
+      'France starts with vegetables and flavor, and the US with iron. Borrow both: begin at about 6 months, with an iron-rich food daily and plenty of different vegetables.',
+    body: `A baby in Lyon might begin with smooth leek or carrot at lunch. A baby in Chicago might begin with oat cereal or a spear of avocado. Both are off to a good start, which tells you how much room there is to do this your way. For a taste of each, cook “Leek and potato potage” one day and “Banana oat cereal” the next.
 
 ## The French beginning
 
@@ -185,6 +195,8 @@ You don’t need a market basket or a free afternoon for any of this. French sup
 ## Where this comes from
 
 French recommendations are those of Santé publique France. American ones come from the Centers for Disease Control and Prevention (CDC) and the US Department of Agriculture. The blend is Spoonlet’s own suggestion.`,
+    foodIds: ['leek', 'carrot', 'oats', 'avocado'],
+    recipeIds: ['leek-potato-potage', 'banana-oat-cereal'],
     illustrationId: 'baguette',
     reviewerRole: 'dietitian',
     premium: true,

@@ -6,7 +6,8 @@ export const stage1ReadinessArticles: ArticleInput[] = [
     stage: 1,
     topic: 'starting_solids',
     title: 'Before the first spoonful',
-    summary: 'Why milk is enough for now, and a few easy ways to get ready while you wait.',
+    summary:
+      'Breast milk or formula is all your baby needs until about 6 months, and solids never start before 4. Meanwhile, take a first aid class and tell the doctor about any eczema.',
     body: `If solids are still weeks or months away, you aren’t behind on anything. Breast milk or formula is the only food your baby needs for now. Most babies are ready for more at about 6 months, and none should start before 4.
 
 ## Why wait?
@@ -41,6 +42,8 @@ Call the same day if your baby is feeding poorly or has far fewer wet diapers th
 ## Where this comes from
 
 The starting age follows the US Centers for Disease Control and Prevention (CDC) and the World Health Organization. The note on sleep follows the UK National Health Service (NHS), and those on bottles, honey and vitamin D follow the US Department of Agriculture.`,
+    foodIds: ['honey'],
+    recipeIds: [],
     illustrationId: 'baby_bottle',
     reviewerRole: 'pediatrician',
     premium: false,
@@ -50,7 +53,8 @@ The starting age follows the US Centers for Disease Control and Prevention (CDC)
     stage: 1,
     topic: 'starting_solids',
     title: 'Is my baby ready?',
-    summary: 'Three signs that it’s time for solids, and three that only look like it.',
+    summary:
+      'Look for three signs together, at about 6 months: sitting with a steady head, bringing things to the mouth, and swallowing. Fist chewing and night waking don’t count.',
     body: `The calendar gives you a rough date, and your baby gives you the real one. At about 6 months, most babies show three signs together.
 
 ## The three signs
@@ -80,6 +84,8 @@ Check in if your baby is about 6 months old and can’t yet hold the head steady
 ## Where this comes from
 
 The readiness signs follow the UK National Health Service (NHS) and the US Centers for Disease Control and Prevention (CDC). The European starting window comes from Santé publique France and ESPGHAN, the European society for children’s digestive health and nutrition.`,
+    foodIds: [],
+    recipeIds: [],
     illustrationId: 'sparkles',
     reviewerRole: 'pediatrician',
     premium: false,
@@ -89,7 +95,8 @@ The readiness signs follow the UK National Health Service (NHS) and the US Cente
     stage: 1,
     topic: 'starting_solids',
     title: 'Starting solids after an early birth',
-    summary: 'How corrected age works for a preterm baby, and what to ask the care team.',
+    summary:
+      'If your baby came more than 3 weeks early, count age from the due date and wait for the signs of readiness. Choose the start with the care team, and ask about iron.',
     body: `A baby born early has two ages: one counted from the birthday, and one from the due date. The second, called corrected age, is usually the better guide to what your baby can do.
 
 ## Working out corrected age
@@ -127,6 +134,8 @@ Trouble breathing, or blue or gray lips, needs emergency services right away.
 ## Where this comes from
 
 Corrected age follows the American Academy of Pediatrics. The note on iron follows the US Centers for Disease Control and Prevention (CDC). The UK National Health Service (NHS) advises asking your own clinician when to start.`,
+    foodIds: [],
+    recipeIds: [],
     illustrationId: 'hatching_chick',
     reviewerRole: 'pediatrician',
     premium: false,

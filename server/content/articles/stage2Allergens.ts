@@ -6,7 +6,8 @@ export const stage2AllergensArticles: ArticleInput[] = [
     stage: 2,
     topic: 'allergens',
     title: 'Keeping allergens on the menu',
-    summary: 'The first taste is only the start. Simple ways to keep tolerated foods coming back.',
+    summary:
+      'Once an allergen has gone well, serve it about twice a week, and fish or shellfish once or twice. Tolerated ones can share a bowl. After a missed week, just start again.',
     body: `Getting through a first taste feels like crossing a finish line, and you deserve the moment. The quieter job comes next. The body seems to stay used to a food by meeting it regularly, and trying an allergen and then dropping it may make an allergy more likely.
 
 Everything here is for foods your baby has eaten without a reaction. Leave out any that are paused or avoided.
@@ -26,7 +27,7 @@ Allergens are introduced separately, but once each has gone well they can be ser
 - **Soft tofu blended with banana and ground almond:** soy and one tree nut
 - **Boned salmon or puréed shrimp in mashed potato:** fish or shellfish
 
-Tying a dish to a day, such as eggs on Wednesday and Sunday, saves you from having to remember.
+“Tahini banana yogurt” and “Peanut and raspberry toast” each carry two at once. Tying a dish to a day, such as eggs on Wednesday and Sunday, saves you from having to remember.
 
 ## When life gets in the way
 
@@ -41,6 +42,20 @@ A reaction can occasionally appear after earlier tastes went well. Stop the food
 ## Where this comes from
 
 Frequency follows the Australasian Society of Clinical Immunology and Allergy and the Canadian Paediatric Society. The peanut amount is based on guidance from the US National Institute of Allergy and Infectious Diseases.`,
+    foodIds: [
+      'peanut-butter',
+      'yogurt',
+      'egg',
+      'avocado',
+      'tahini',
+      'tofu',
+      'banana',
+      'almond',
+      'salmon',
+      'shrimp',
+      'potato',
+    ],
+    recipeIds: ['tahini-banana-yogurt', 'peanut-raspberry-toast'],
     illustrationId: 'calendar',
     reviewerRole: 'allergist',
     premium: false,
@@ -50,7 +65,8 @@ Frequency follows the Australasian Society of Clinical Immunology and Allergy an
     stage: 2,
     topic: 'allergens',
     title: 'Reactions that show up later',
-    summary: 'What to know about vomiting hours after a meal, FPIES, and slow skin or tummy signs.',
+    summary:
+      'Repeated vomiting 1 to 4 hours after a food may be FPIES, and needs emergency care. For eczema or tummy trouble that keeps following a food, stop it and see the doctor.',
     body: `Most allergic reactions appear within 2 hours. A few take longer, which makes them easy to mistake for a bug or a bad day. You don’t need to work out the cause yourself. Noticing the timing is the most useful thing you can do.
 
 ## One to four hours later
@@ -84,11 +100,13 @@ Use “Report a reaction” to add signs to a meal you logged earlier. Try to in
 
 Call the same day for blood in the poop, far fewer wet diapers or poor feeding. Make an appointment for eczema or loose poop that keeps returning, or for slow weight gain.
 
-Stop the suspected food until you have talked to the doctor, and don’t serve it again as a test. Keep long-term decisions for that visit, including anything about formula or your own diet if you breastfeed. Cutting out staples without help can leave gaps in nutrition.
+Stop the suspected food until you have talked to the doctor, and don’t serve it again as a test. If you suspect the formula, call the same day about what to feed. Keep long-term decisions for that visit, including anything about formula or your own diet if you breastfeed. Cutting out staples without help can leave gaps in nutrition.
 
 ## Where this comes from
 
 The description of FPIES follows Yale Medicine and criteria published in the Italian Journal of Pediatrics. Slower reactions, and the caution about cutting out staples, follow the UK National Health Service (NHS).`,
+    foodIds: ['rice', 'oats', 'milk-drink'],
+    recipeIds: [],
     illustrationId: 'clock',
     reviewerRole: 'allergist',
     premium: false,

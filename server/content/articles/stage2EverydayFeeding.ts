@@ -6,7 +6,8 @@ export const stage2EverydayFeedingArticles: ArticleInput[] = [
     stage: 2,
     topic: 'everyday_feeding',
     title: 'Pouches, jars and their labels',
-    summary: 'How to choose store-bought baby food in half a minute, and get the most from it.',
+    summary:
+      'Choose packs with no added sugar and little sodium, and read the list for allergens. Serve from a spoon or bowl, and use opened food within 1 to 3 days, depending on the kind.',
     body: `Store-bought baby food is quick, portable and there when the refrigerator is empty. Plenty of babies eat it and thrive. Products do vary, though, and the back of the pack tells you more than the front.
 
 ## A half-minute label check
@@ -40,6 +41,8 @@ When you log a blend, add each food in it. If there’s ever a reaction, you’l
 ## Where this comes from
 
 Pouch advice follows the UK National Health Service (NHS). Sugar and sodium follow the US Centers for Disease Control and Prevention (CDC), and allergen labeling follows the US Food and Drug Administration. Storage times come from North Dakota State University.`,
+    foodIds: ['spinach', 'pear', 'egg', 'oats'],
+    recipeIds: [],
     illustrationId: 'pouch',
     reviewerRole: 'dietitian',
     premium: false,
@@ -49,7 +52,8 @@ Pouch advice follows the UK National Health Service (NHS). Sugar and sodium foll
     stage: 2,
     topic: 'everyday_feeding',
     title: 'Batch cooking in an hour',
-    summary: 'Three pans, a freezer tray and a couple of weeks of mix-and-match lunches.',
+    summary:
+      'Cook a few plain foods at once and freeze them in cubes for up to a month. In the refrigerator, allow 2 days, or 1 for foods such as meat, fish, egg and rice. Reheat only once.',
     body: `If you like making baby food but not making it daily, the freezer is your friend. The trick is to cook a few plain building blocks at the same time, then combine them differently through the week.
 
 ## One hour, three pans
@@ -89,16 +93,31 @@ Keep new allergens out of the batch. Stir them into one portion, so that a react
 ## Where this comes from
 
 Cooling, thawing and reheating follow the UK National Health Service (NHS). Meat temperatures and the caution on home canning follow FoodSafety.gov. The three storage times are Spoonlet’s own cautious rule.`,
+    foodIds: [
+      'sweet-potato',
+      'red-lentils',
+      'broccoli',
+      'pear',
+      'rice',
+      'egg',
+      'spinach',
+      'swiss-chard',
+      'beet',
+      'olive-oil',
+      'oats',
+    ],
+    recipeIds: [],
     illustrationId: 'ice',
     reviewerRole: 'dietitian',
-    premium: true,
+    premium: false,
   },
   {
     id: 'constipation-after-starting-solids',
     stage: 2,
     topic: 'nutrition',
     title: 'Constipation and changing diapers',
-    summary: 'What’s normal once solids begin, which foods can help, and when to call.',
+    summary:
+      'Firmer, less frequent poop is normal with solids. For hard pellets, offer pears, prunes, oats and sips of water. Call the doctor if it hurts, lasts or comes with blood.',
     body: `New food in means new things out. Once solids begin, poop gets thicker, darker and smellier, and it may come less often. You might spot bits of carrot, or a startling pink after beets. The gut is learning, just as your baby is.
 
 ## Texture matters more than timing
@@ -113,7 +132,7 @@ Signs that suggest constipation include:
 
 ## Foods that can help
 
-- **Pears, prunes, plums and peaches,** puréed or cooked soft. Start with a spoonful or two a day.
+- **Pears, prunes, plums and peaches,** puréed or cooked soft. Start with a spoonful or two a day. “Teff porridge with prunes” makes a breakfast of them.
 - **Oat or barley cereal** in place of rice cereal.
 - **Mashed lentils, beans, peas and broccoli,** added gradually.
 - **Sips of water with meals,** about half a cup to one cup over the day.
@@ -137,6 +156,24 @@ Get emergency care for a swollen, hard belly with vomiting, for green vomit, or 
 ## Where this comes from
 
 Water amounts follow the American Academy of Pediatrics, and waiting on juice follows the US Centers for Disease Control and Prevention (CDC). The signs and home comforts are general suggestions, not taken from a guideline.`,
+    foodIds: [
+      'carrot',
+      'beet',
+      'pear',
+      'prune',
+      'plum',
+      'peach',
+      'oats',
+      'barley',
+      'infant-rice-cereal',
+      'red-lentils',
+      'peas',
+      'broccoli',
+      'rice',
+      'banana',
+      'honey',
+    ],
+    recipeIds: ['teff-prune-porridge'],
     illustrationId: 'pear',
     reviewerRole: 'pediatrician',
     premium: false,

@@ -6,7 +6,8 @@ export const stage2MealtimesArticles: ArticleInput[] = [
     stage: 2,
     topic: 'starting_solids',
     title: 'From smooth to lumpy',
-    summary: 'Four small steps toward chewing, and what to do if your baby objects.',
+    summary:
+      'At 7 and 8 months, go from thick purée to fork mash to soft finger food. No teeth are needed. Ask the doctor if your baby accepts no lumps by about 9 months.',
     body: `At 7 and 8 months, most babies are ready to do more than swallow. They’re learning to move food sideways with the tongue and mash it with their gums. Teeth aren’t needed, only practice.
 
 ## Four small steps
@@ -20,7 +21,7 @@ Spend a few days or a couple of weeks on each. If your baby began with finger fo
 
 ## Why some lumps are harder
 
-A thin purée with firm bits floating in it is one of the trickiest textures. The liquid says “swallow” while the lump says “chew.” A thick mash that is soft all the way through is easier to understand. If a chunky jar causes trouble, crush the pieces with a fork.
+A thin purée with firm bits floating in it is one of the trickiest textures. The liquid says “swallow” while the lump says “chew.” A thick mash that is soft all the way through is easier to understand. “Chicken and sweet potato mash” is a good one to practice on. If a chunky jar causes trouble, crush the pieces with a fork.
 
 ## If your baby objects
 
@@ -42,23 +43,26 @@ Ask for advice if your baby accepts no lumps at all by about 9 months, regularly
 ## Where this comes from
 
 Textures and meal frequency follow the World Health Organization and the UK National Health Service (NHS). The half-cup guide comes from UNICEF. The four steps are Spoonlet’s own suggestion.`,
+    foodIds: ['oats', 'red-lentils', 'banana', 'potato'],
+    recipeIds: ['chicken-sweet-potato-mash'],
     illustrationId: 'sweet_potato',
     reviewerRole: 'feeding_therapist',
-    premium: true,
+    premium: false,
   },
   {
     id: 'shaping-first-finger-foods',
     stage: 2,
     topic: 'gagging_choking',
     title: 'Shaping first finger foods',
-    summary: 'Three quick checks that make a food easier to hold and lower the risk of choking.',
+    summary:
+      'To lower the risk of choking, serve pieces the size of your finger that squash easily. Cook what is hard, mash what is round and thin what is sticky.',
     body: `The same carrot can be a choking hazard or a lovely first finger food. The difference is how you cook and cut it. Run through three checks before anything goes on the tray.
 
 ## Is it soft?
 
 Press a piece between your finger and thumb. If it squashes easily, gums can manage it. Test the thickest part, since the middle cooks last.
 
-Ripe banana and avocado pass as they are. Apple, carrot and other hard produce need steaming, simmering or baking first. Pears and peaches depend on the day, so test each one.
+Ripe banana and avocado pass as they are. Apple, carrot and other hard produce need steaming, simmering or baking first. Pears and peaches depend on the day, so test each one. “Steamed carrot batons” and “Soft sweet potato wedges” give the cooking times.
 
 ## Is it the right shape?
 
@@ -85,6 +89,20 @@ A baby who has choked needs a medical check, even after recovering. Get care rig
 ## Where this comes from
 
 The main hazards follow the US Centers for Disease Control and Prevention (CDC), and finger-food size follows the UK National Health Service (NHS). The notes on bread and peas are extra precautions of our own. First aid follows the American Heart Association’s 2025 guidelines.`,
+    foodIds: [
+      'carrot',
+      'banana',
+      'avocado',
+      'apple',
+      'pear',
+      'peach',
+      'peas',
+      'corn',
+      'grape',
+      'cherry-tomato',
+      'bread',
+    ],
+    recipeIds: ['steamed-carrot-batons', 'roasted-sweet-potato-wedges'],
     illustrationId: 'carrot',
     reviewerRole: 'feeding_therapist',
     premium: false,
@@ -94,7 +112,8 @@ The main hazards follow the US Centers for Disease Control and Prevention (CDC),
     stage: 2,
     topic: 'picky_eating',
     title: 'Why it can take ten tries',
-    summary: 'Liking a food is learned. Here is how to offer again without pressure or waste.',
+    summary:
+      'Babies often need ten or more tastes to like a food. Offer a tiny amount every few days, without pressure. Retry only dislikes, never a food that caused a reaction.',
     body: `After three refusals, most of us would decide that a baby just doesn’t like spinach. It’s a reasonable conclusion, and usually an early one. Babies often need ten or more tastes before a food feels familiar enough to enjoy.
 
 ## Liking is learned
@@ -130,6 +149,8 @@ It’s also worth a call if your baby refuses nearly everything for more than a 
 ## Where this comes from
 
 The advice on repeated tries follows the UK National Health Service (NHS) and the US Centers for Disease Control and Prevention (CDC). The vegetable study is reported by Maier-Nöth and colleagues in PLOS ONE, 2016. Two of its authors worked for Nestlé.`,
+    foodIds: ['spinach', 'pear'],
+    recipeIds: [],
     illustrationId: 'pea_pod',
     reviewerRole: 'feeding_therapist',
     premium: false,
@@ -139,7 +160,8 @@ The advice on repeated tries follows the UK National Health Service (NHS) and th
     stage: 2,
     topic: 'french_american',
     title: 'A different vegetable daily',
-    summary: 'A French-inspired way to build variety, with a sample week and a few shortcuts.',
+    summary:
+      'Changing the vegetable from day to day seems to help babies accept new foods. Five or six in a loop is enough, sometimes served alone with a drizzle of oil.',
     body: `Look along a French baby-food shelf and you’ll find leek, artichoke and fennel beside the carrots. The thinking is that babies are at their most open-minded now, so this is the time to show them around.
 
 ## Why change so often?
@@ -158,7 +180,7 @@ American guidance starts more slowly, with 3 to 5 days between new foods, so tha
 - **Saturday:** puréed green beans
 - **Sunday:** whichever one got the biggest frown
 
-Different doesn’t have to mean new. Five or six vegetables going around in a loop give both variety and repetition.
+Different doesn’t have to mean new. Five or six vegetables going around in a loop give both variety and repetition. “Silky zucchini purée” and “Roasted butternut purée” can be two of them.
 
 ## Keep the flavors clear
 
@@ -175,6 +197,23 @@ And if it’s carrots three days running, that’s a fine week too.
 ## Where this comes from
 
 The findings on variety come from the European HabEat research project. The advice on added fat follows Santé publique France, and the 3-to-5-day interval is that of the US Centers for Disease Control and Prevention (CDC). Combining them is Spoonlet’s suggestion.`,
+    foodIds: [
+      'leek',
+      'artichoke',
+      'fennel',
+      'carrot',
+      'cumin',
+      'zucchini',
+      'olive-oil',
+      'potato',
+      'broccoli',
+      'butternut-squash',
+      'thyme',
+      'green-beans',
+      'apple',
+      'red-lentils',
+    ],
+    recipeIds: ['silky-zucchini-puree', 'roasted-butternut-puree'],
     illustrationId: 'broccoli',
     reviewerRole: 'dietitian',
     premium: true,

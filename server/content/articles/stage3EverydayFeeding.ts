@@ -6,7 +6,8 @@ export const stage3EverydayFeedingArticles: ArticleInput[] = [
     stage: 3,
     topic: 'nutrition',
     title: 'Water, cups and drinks before age 1',
-    summary: 'What to pour, what to avoid and how to teach sipping with fewer puddles.',
+    summary:
+      'Besides breast milk or formula, offer only water: ½ to 1 cup a day, from an open or valve-free cup. Cow’s milk, plant drinks and juice wait until age 1.',
     body: `The drinks menu for the first year is short: breast milk or formula, and a little water. The interesting part is learning to use a cup.
 
 ## How much water?
@@ -32,7 +33,7 @@ A brief splutter is common at first. So is pouring it all out to see what happen
 
 - **Cow, goat or sheep milk:** until 12 months as a drink. In cooking, it’s fine once milk has been introduced.
 - **Plant drinks:** until 12 months, and rice drinks until age 5.
-- **Juice:** until 12 months, and optional after that.
+- **Fruit juice:** until 12 months, and optional after that.
 - **Sweet drinks, tea, coffee and cola:** not for babies or toddlers.
 
 ## When to call the doctor
@@ -44,6 +45,8 @@ Mention it as well if drinking nearly always brings coughing or a wet-sounding v
 ## Where this comes from
 
 Water amounts follow the American Academy of Pediatrics. Cup advice follows the UK National Health Service (NHS). The drinks that wait follow the NHS and the US Centers for Disease Control and Prevention (CDC).`,
+    foodIds: ['rice-drink', 'water', 'milk-drink', 'fruit-juice'],
+    recipeIds: [],
     illustrationId: 'droplet',
     reviewerRole: 'dietitian',
     premium: false,
@@ -53,7 +56,8 @@ Water amounts follow the American Academy of Pediatrics. Cup advice follows the 
     stage: 3,
     topic: 'nutrition',
     title: 'Feeding a vegetarian baby',
-    summary: 'How to cover iron, energy and vitamin B12 without meat, and when to get help.',
+    summary:
+      'Babies can grow well without meat if meals are rich in iron and energy. A vegan baby needs a reliable source of vitamin B12, and a doctor or dietitian supervising.',
     body: `Babies can grow well without meat, as they do in many parts of the world. As meals begin to replace some milk, a few nutrients deserve a little thought.
 
 ## Build meals around iron
@@ -75,7 +79,7 @@ Leave out any allergen that is new, paused or avoided.
 - Soft tofu strips with well-steamed broccoli
 - Fortified oatmeal with ground walnut and mashed strawberries
 
-Veggie burgers and meatless sausages are often salty, so check the label.
+For a family pot, try “Gentle coconut dal” or “Soft mujaddara.” Veggie burgers and meatless sausages are often salty, so check the label.
 
 ## Nutrients to ask about
 
@@ -94,16 +98,36 @@ Tell the doctor how your family eats, so that growth and iron can be followed. C
 ## Where this comes from
 
 Iron sources and the advice on plant drinks follow the US Centers for Disease Control and Prevention (CDC). Supervision of vegan diets follows ESPGHAN, the European society for children’s digestive health and nutrition. The rest is general nutrition information.`,
+    foodIds: [
+      'red-lentils',
+      'chickpeas',
+      'tofu',
+      'egg',
+      'tomato',
+      'broccoli',
+      'yogurt',
+      'olive-oil',
+      'avocado',
+      'pasta',
+      'rice',
+      'black-beans',
+      'sweet-potato',
+      'oats',
+      'walnut',
+      'strawberry',
+    ],
+    recipeIds: ['coconut-red-lentil-dal', 'soft-mujaddara'],
     illustrationId: 'seedling',
     reviewerRole: 'dietitian',
-    premium: true,
+    premium: false,
   },
   {
     id: 'meals-at-daycare',
     stage: 3,
     topic: 'everyday_feeding',
     title: 'Meals at daycare',
-    summary: 'What to ask, what to pack and how to hand over an allergy plan.',
+    summary:
+      'Give caregivers one page of textures, introduced allergens and foods to avoid. Keep first tastes for home, and go through any emergency plan in person.',
     body: `Handing over mealtimes can feel like a big step. One good conversation at the start covers most of it, whether the caregiver is a center, a nanny or a grandparent.
 
 ## Questions to ask
@@ -145,6 +169,8 @@ Staff should call emergency services for trouble breathing, a swollen face or li
 ## Where this comes from
 
 Keeping first tastes at home follows peanut guidance from the US National Institute of Allergy and Infectious Diseases. Mealtime supervision follows the US Centers for Disease Control and Prevention (CDC). The checklists are our own.`,
+    foodIds: ['honey'],
+    recipeIds: [],
     illustrationId: 'school',
     reviewerRole: 'pediatrician',
     premium: false,

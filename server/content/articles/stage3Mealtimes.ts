@@ -5,8 +5,9 @@ export const stage3MealtimesArticles: ArticleInput[] = [
     id: 'settling-into-three-meals',
     stage: 3,
     topic: 'starting_solids',
-    title: 'Settling into three meals',
-    summary: 'How food and milk fit together from 9 months, with a sample day.',
+    title: 'A day’s meals and milk from 9 to 11 months',
+    summary:
+      'From 9 to 11 months, offer 3 to 4 meals of about ½ cup, with 3 to 4 feeds of breast milk or formula a day. Milk eases off by itself as meals grow.',
     body: `Somewhere between 9 and 11 months, tasting turns into eating. Your baby may shout at the sight of the bowl and finish what’s in it. Milk is still important, but the day starts to arrange itself around breakfast, lunch and dinner.
 
 ## A sample day
@@ -20,15 +21,15 @@ Move things around to suit naps and work.
 - **Dinner:** the family meal, unsalted and finely chopped
 - **Before bed:** a milk feed, then toothbrushing
 
-Offer water in a cup with each meal.
+Offer water in a cup with each meal, ½ to 1 cup over the day. “Apple pie baked oatmeal” and “Soft ratatouille” are two dishes that the whole table can share.
 
 ## What happens to milk
 
-Feeds tend to shrink by themselves as meals grow. From about 10 months, many babies have around three a day, or roughly 13 to 14 fluid ounces (400 ml) of formula. Plenty take more, and breastfed babies adjust on their own. There’s no need to cut feeds to match a number.
+Feeds tend to shrink by themselves as meals grow. Many babies now have about 3 to 4 a day. For formula, guidance differs widely: about 14 fl oz (400 ml) a day from 10 months in the UK, and 24–32 fl oz (710–950 ml) in the US. Breastfed babies adjust on their own. There’s no need to cut feeds to match a number.
 
 ## How much food?
 
-About half a cup a meal is a starting point. Serve less than you expect to be eaten, and offer seconds. One big meal and two small ones is a common pattern.
+Offer 3 to 4 meals, with about ½ cup (120 ml) at each as a starting point. Serve less than you expect to be eaten, and offer seconds. One big meal and two small ones is a common pattern.
 
 On snacks, advice differs. American guidance includes two or three a day, while British guidance says that babies under 1 don’t need any. If your baby is content between meals, you can skip them.
 
@@ -44,17 +45,20 @@ Check in if your baby still eats only a taste or two a day, doesn’t bring food
 
 ## Where this comes from
 
-Meal frequency follows the World Health Organization, portions follow UNICEF, and milk feeds follow the UK National Health Service (NHS). The two views on snacks are those of the NHS and the US Centers for Disease Control and Prevention (CDC).`,
+Meal frequency follows the World Health Organization, portions follow UNICEF, the British milk figures follow the National Health Service (NHS), and the American ones Strong4Life. The two views on snacks are those of the NHS and the US Centers for Disease Control and Prevention (CDC).`,
+    foodIds: ['oats', 'raspberry', 'chicken', 'zucchini', 'potato'],
+    recipeIds: ['apple-pie-baked-oatmeal', 'soft-ratatouille'],
     illustrationId: 'spoon',
     reviewerRole: 'dietitian',
-    premium: true,
+    premium: false,
   },
   {
     id: 'small-pieces-and-quick-hands',
     stage: 3,
     topic: 'gagging_choking',
     title: 'Small pieces and quick hands',
-    summary: 'New skills bring new choking risks: tiny finds, full cheeks and eating on the move.',
+    summary:
+      'Pieces can now be fingernail size, but must still squash easily. To prevent choking, quarter or flatten round foods, offer a few at a time and keep your baby seated.',
     body: `By now your baby probably gags less and eats with more confidence. The new finger-and-thumb grip also means that anything small can reach the mouth in a second. A few habits keep up with these skills.
 
 ## Smaller, but still soft
@@ -90,6 +94,17 @@ Always get a medical check after choking. If your baby may have swallowed a butt
 ## Where this comes from
 
 The list of food hazards follows the US Centers for Disease Control and Prevention (CDC), with cutting suggestions of our own. First aid follows the 2025 guidelines of the American Heart Association and the American Academy of Pediatrics.`,
+    foodIds: [
+      'grape',
+      'cherry-tomato',
+      'blueberry',
+      'chickpeas',
+      'apple',
+      'carrot',
+      'popcorn',
+      'raisins',
+    ],
+    recipeIds: [],
     illustrationId: 'blueberry',
     reviewerRole: 'pediatrician',
     premium: false,
@@ -99,7 +114,8 @@ The list of food hazards follows the US Centers for Disease Control and Preventi
     stage: 3,
     topic: 'picky_eating',
     title: 'Throwing food and refusing the spoon',
-    summary: 'What your baby may be telling you, and calm responses that help.',
+    summary:
+      'It usually means “let me,” “too much” or “I’m finished.” Hand over the spoon, serve a few pieces at a time, keep your response dull and end the meal kindly.',
     body: `Last month your baby opened up for everything. Now the spoon gets swatted and the broccoli goes over the side. It can look like the start of picky eating, but more often it’s a baby discovering that they can make things happen.
 
 ## “I want to do it”
@@ -107,7 +123,7 @@ The list of food hazards follows the US Centers for Disease Control and Preventi
 Refusing the spoon is seldom about what’s on it. Try handing over some control:
 
 - Load the spoon and leave it on the tray.
-- Turn the mash into soft patties or pieces.
+- Turn the mash into soft patties or pieces, like “Chickpea and pumpkin patties.”
 - Take turns, and let your baby feed you a bite.
 
 Less may be eaten for a while, and more will be worn. Milk feeds cover the difference.
@@ -137,6 +153,8 @@ A few off days with teething or a cold are expected. Call if eating stays much l
 ## Where this comes from
 
 Reading fullness cues, and never using food as a reward or a punishment, follow the US Centers for Disease Control and Prevention (CDC). The responses to throwing are practical suggestions of our own.`,
+    foodIds: ['broccoli', 'banana'],
+    recipeIds: ['chickpea-pumpkin-patties'],
     illustrationId: 'banana',
     reviewerRole: 'feeding_therapist',
     premium: true,
@@ -146,7 +164,8 @@ Reading fullness cues, and never using food as a reward or a punishment, follow 
     stage: 3,
     topic: 'french_american',
     title: 'Herbs, butter and cheese',
-    summary: 'French ways to add flavor without salt, and the French classics that have to wait.',
+    summary:
+      'Flavor your baby’s food with herbs, mild spices and a little fat instead of salt. Once milk is introduced, choose pasteurized cheese. Runny egg and rare meat have to wait.',
     body: `French home cooking assumes that a baby’s food should taste good. American guidance asks that it have no added salt or sugar. Happily, you can do both.
 
 ## Flavor without salt
@@ -163,7 +182,7 @@ Remove bay leaves and woody stems, and check spice blends for salt.
 
 ## A little fat
 
-Babies need plenty of fat to grow. French guidance adds some to each homemade dish, and to store-bought ones that have none. A small drizzle of olive or canola oil is enough. Once milk has been introduced, a dab of unsalted butter makes a nice change.
+Babies need plenty of fat to grow. French guidance adds some to each homemade dish, and to store-bought ones that have none. A small drizzle of olive oil or canola oil is enough. Once milk has been introduced, a dab of unsalted butter makes a nice change.
 
 ## The cheese course
 
@@ -171,14 +190,14 @@ If your baby does well with milk, pasteurized cheese can be on the menu. Stir ri
 
 Two kinds need care:
 
-- **Raw-milk cheese,** labeled *au lait cru* or unpasteurized, can carry harmful bacteria. France itself advises waiting until age 5.
-- **Brie, camembert, ripened goat cheese and soft blue cheese** can carry listeria even when pasteurized. Serve them only cooked through.
+- **Raw-milk cheese,** labeled *au lait cru* or unpasteurized, can carry harmful bacteria. France advises waiting until age 5, except for hard, cooked cheeses: Comté, Gruyère and Emmental. US advice makes no exception, so we suggest pasteurized versions of those too.
+- **Brie, camembert, ripened goat cheese and soft blue cheese** can carry listeria even when pasteurized. We suggest waiting until age 1, then serving them only cooked through.
 
 ## Classics that wait
 
 Chocolate mousse, homemade mayonnaise and soft-boiled eggs contain raw or runny egg. Steak tartare and pink meat are undercooked for a small child. Ham and dry sausage are very salty, and *pain d’épices* is made with honey.
 
-That leaves a great deal: ratatouille, leek and potato soup, soft lentils, fish with spinach, fruit compote.
+That leaves a great deal: ratatouille, leek and potato soup, soft lentils, fish with spinach, fruit compote. Begin with “Soft ratatouille” or “French lentils with Swiss chard.”
 
 ## How much meat?
 
@@ -191,6 +210,41 @@ If your baby has eaten a raw-milk or undercooked food and then has a fever, vomi
 ## Where this comes from
 
 Added fat and the raw-milk age follow Santé publique France. The cautions on soft cheese, egg and salt follow the UK National Health Service (NHS). The emphasis on iron follows the US Department of Agriculture.`,
+    foodIds: [
+      'onion',
+      'shallot',
+      'leek',
+      'thyme',
+      'carrot',
+      'red-lentils',
+      'basil',
+      'zucchini',
+      'tomato',
+      'mint',
+      'peas',
+      'cinnamon',
+      'sweet-potato',
+      'paprika',
+      'black-beans',
+      'bay-leaf',
+      'canola-oil',
+      'butter',
+      'ricotta',
+      'cheddar',
+      'raw-milk-cheese',
+      'milk-drink',
+      'gruyere',
+      'brie',
+      'blue-cheese',
+      'raw-egg',
+      'ham',
+      'sausage',
+      'honey',
+      'potato',
+      'spinach',
+      'olive-oil',
+    ],
+    recipeIds: ['soft-ratatouille', 'braised-green-lentils'],
     illustrationId: 'herb',
     reviewerRole: 'dietitian',
     premium: false,

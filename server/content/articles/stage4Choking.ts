@@ -6,7 +6,8 @@ export const stage4ChokingArticles: ArticleInput[] = [
     stage: 4,
     topic: 'gagging_choking',
     title: 'Choking hazards toddlers haven’t outgrown',
-    summary: 'What to keep cutting, what to leave out, and why sitting down matters.',
+    summary:
+      'Until at least age 4, leave out popcorn, nuts in pieces, marshmallows and hard or gummy candy. Quarter grapes, cook hard produce, and have your child sit to eat.',
     body: `A toddler who talks, climbs and has a mouthful of teeth can seem ready for anything. But the airway is still narrow, and grinding food well takes years to learn. Keep these precautions until at least age 4.
 
 ## Leave these out
@@ -48,6 +49,24 @@ Get your child checked after any choking episode. A cough or wheeze that begins 
 ## Where this comes from
 
 The hazard list follows the US Centers for Disease Control and Prevention (CDC). The age of 4 follows the American Academy of Pediatrics, and 5 for whole nuts follows the UK National Health Service (NHS). Cutting lengthwise, softening dried fruit and the age for hot dogs are our own added precautions.`,
+    foodIds: [
+      'popcorn',
+      'hard-candy',
+      'marshmallow',
+      'whole-nuts',
+      'pretzels',
+      'grape',
+      'cherry-tomato',
+      'cherry',
+      'cantaloupe',
+      'hot-dog',
+      'sausage',
+      'string-cheese',
+      'carrot',
+      'apple',
+      'corn',
+    ],
+    recipeIds: [],
     illustrationId: 'grape',
     reviewerRole: 'pediatrician',
     premium: false,
@@ -58,7 +77,7 @@ The hazard list follows the US Centers for Disease Control and Prevention (CDC).
     topic: 'gagging_choking',
     title: 'Choking first aid from age 1',
     summary:
-      'From the first birthday: five back blows, five abdominal thrusts (the Heimlich maneuver) and CPR.',
+      'Have someone call emergency services. Alternate 5 back blows with 5 abdominal thrusts (the Heimlich maneuver), and start CPR if your child stops responding.',
     body: `Act at once if your child can’t breathe, speak or cry, has a weak cough, or makes high-pitched sounds when breathing in. If the cough is loud and strong, encourage it and keep watching.
 
 ## What to do
@@ -96,6 +115,8 @@ A toddler who is choking may go quiet or wander off instead of coming to you, wh
 ## Where this comes from
 
 The sequence follows the October 2025 guidelines of the American Heart Association and the American Academy of Pediatrics. Letting a loud cough work, avoiding blind sweeps and getting a check afterward follow the UK National Health Service (NHS).`,
+    foodIds: [],
+    recipeIds: [],
     illustrationId: 'adhesive_bandage',
     reviewerRole: 'pediatrician',
     premium: false,

@@ -6,7 +6,8 @@ export const stage4EverydayFeedingArticles: ArticleInput[] = [
     stage: 4,
     topic: 'allergens',
     title: 'Toddler life with a food allergy',
-    summary: 'Routines for home, playdates and emergencies that leave room for a happy childhood.',
+    summary:
+      'Give every caregiver the written action plan, keep prescribed epinephrine with your child and read each label. In a severe reaction, use it first, then call emergency services.',
     body: `If a doctor has confirmed a food allergy, the toddler years add a twist: your child can now reach, climb and accept a cracker from a friend. A few steady routines do most of the protecting, and they soon become second nature.
 
 ## Have a plan that travels
@@ -38,11 +39,13 @@ Your child needs to be observed in the hospital, even after perking up.
 
 ## When to call the doctor
 
-Report every reaction, mild ones included, and keep regular follow-up visits. Some allergies fade with age, but never test that at home, even with a baked form. Ask about a dietitian if your child avoids a staple or several foods, and keep serving the allergens your child does tolerate.
+Report every reaction, mild ones included, and keep regular follow-up visits. Some allergies fade with age, but never test that yourself, even with a baked form. If your child already eats baked egg, baked milk or certain nuts without trouble, ask promptly about those, since they usually stay. Ask about a dietitian if your child avoids a staple or several foods, and keep serving the allergens your child does tolerate.
 
 ## Where this comes from
 
 The emergency steps follow the Australasian Society of Clinical Immunology and Allergy and Food Allergy Research & Education (FARE). Label advice follows FARE. The daily routines are practical suggestions of our own.`,
+    foodIds: [],
+    recipeIds: [],
     illustrationId: 'shield',
     reviewerRole: 'allergist',
     premium: false,
@@ -52,16 +55,19 @@ The emergency steps follow the Australasian Society of Clinical Immunology and A
     stage: 4,
     topic: 'nutrition',
     title: 'Milk and other drinks after age 1',
-    summary: 'How much milk is enough, which drinks to avoid, and saying goodbye to bottles.',
+    summary:
+      'Water and plain milk are all a toddler needs. If it’s cow’s milk, offer 2 to 3 cups of whole a day until age 2. After that it’s 2 to 2½ cups, and US advice changes to 1% or skim.',
     body: `After the first birthday, milk moves from the center of the day to the side of the plate. Water and plain milk are the only drinks a toddler needs. Breastfeeding can carry on to age 2 and beyond, for as long as it suits you both.
 
 ## Cow’s milk
 
-If your child tolerates dairy, pasteurized whole milk can now be a drink. About 2 cups a day is a good guide. Try to stay within 3 cups before age 2, and 2½ after.
+If your child tolerates dairy, pasteurized whole milk can now be a drink. Until age 2, offer 2 to 3 cups (480–720 ml) a day.
+
+From the second birthday, 2 to 2½ cups (480–600 ml) is enough, and US advice changes to 1% or skim. Check with the doctor before switching if your child is small or gaining slowly.
 
 Milk is filling and low in iron, so a toddler who drinks a lot of it may eat little else. If yours doesn’t care for it, yogurt and cheese offer similar nourishment.
 
-In France, many toddlers drink fortified growing-up milk, while American advice favors plain whole milk. If your child has a milk allergy or uses a special formula, leave any change to the doctor.
+In France, many toddlers drink fortified growing-up milk, while American advice favors plain cow’s milk. If your child has a milk allergy or uses a special formula, leave any change to the doctor.
 
 ## Plant drinks
 
@@ -71,7 +77,7 @@ Fortified, unsweetened soy is the only one that US guidance treats as a stand-in
 
 Offer water with meals and in between. Anywhere from 1 to 4 cups a day is usual, and a little more after age 2.
 
-Juice is optional. If you serve it, choose pasteurized 100% juice, and no more than half a cup a day. Skip soda, flavored milk, sweetened fruit drinks, anything with caffeine, and raw milk.
+Fruit juice is optional. If you serve it, choose pasteurized 100% juice, and no more than half a cup a day. Skip soda, flavored milk, sweetened fruit drinks, anything with caffeine, and raw milk.
 
 ## Leaving bottles behind
 
@@ -90,6 +96,16 @@ Ask for advice if your toddler drinks milk in place of most meals, looks pale or
 ## Where this comes from
 
 Milk and water amounts follow the American Academy of Pediatrics and the American Heart Association. Juice and plant drinks follow the US Centers for Disease Control and Prevention (CDC), rice drinks the UK National Health Service, and breastfeeding the World Health Organization. The French view on soy is from Santé publique France.`,
+    foodIds: [
+      'milk-drink',
+      'yogurt',
+      'toddler-formula',
+      'coconut-drink',
+      'rice-drink',
+      'caffeinated-drinks',
+      'fruit-juice',
+    ],
+    recipeIds: [],
     illustrationId: 'milk_glass',
     reviewerRole: 'dietitian',
     premium: false,
@@ -99,7 +115,8 @@ Milk and water amounts follow the American Academy of Pediatrics and the America
     stage: 4,
     topic: 'everyday_feeding',
     title: 'Restaurants, road trips and flights',
-    summary: 'What to pack, what to order and what to let go of when you eat away from home.',
+    summary:
+      'Bring a familiar food, share well-cooked dishes from your plate and stop the car to eat. Keep perishables cold, and save first tastes of allergens for home.',
     body: `Eating out with a toddler is rarely restful, but it can be fun, and it gets easier with practice. Aim for a short, pleasant outing. Nutrition can even out later in the week.
 
 ## A small kit
@@ -138,8 +155,10 @@ Get medical advice the same day for diarrhea with blood or fever, or if your chi
 ## Where this comes from
 
 Not eating in the car, and choosing pasteurized dairy, follow the US Centers for Disease Control and Prevention (CDC). Thorough cooking follows the US Department of Agriculture. The travel ideas are our own.`,
+    foodIds: ['grape', 'potato', 'avocado', 'pasta', 'chicken', 'egg', 'bread', 'banana', 'water'],
+    recipeIds: [],
     illustrationId: 'airplane',
     reviewerRole: 'dietitian',
-    premium: true,
+    premium: false,
   },
 ];

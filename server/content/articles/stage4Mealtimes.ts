@@ -6,7 +6,8 @@ export const stage4MealtimesArticles: ArticleInput[] = [
     stage: 4,
     topic: 'starting_solids',
     title: 'Joining the family meal',
-    summary: 'How to cook once for everyone, with toddler portions and a few quick changes.',
+    summary:
+      'From age 1, your toddler can share most dinners. Go light on salt, soften and cut the food, and add the heat last. A meal is about ¾ to 1 cup.',
     body: `After the first birthday, food takes over from milk as the main source of nourishment. The good news for the cook is that your toddler can eat most of what you do. Special toddler meals are handy, but never required.
 
 ## Three changes to any dinner
@@ -22,7 +23,7 @@ export const stage4MealtimesArticles: ArticleInput[] = [
 - **Curry:** a mild spoonful with soft, moist rice
 - **Stir-fry:** chopped noodles and well-cooked vegetables, taken out before the soy sauce
 
-Frozen and ready-made dishes can be adapted in the same way. Check the label for allergens and sodium, and add a plain fruit or vegetable.
+“Mild two-bean chili” and “Chicken basquaise” are written for the whole table. Frozen and ready-made dishes can be adapted in the same way. Check the label for allergens and sodium, and add a plain fruit or vegetable.
 
 ## Portions
 
@@ -41,9 +42,11 @@ Ask for advice if your toddler still relies on purées or mostly on milk, strugg
 ## Where this comes from
 
 The move to family food follows the World Health Organization, and portions follow UNICEF. The salt limit is the one used in the UK. Advice on softening and cutting follows the US Centers for Disease Control and Prevention (CDC).`,
+    foodIds: ['bread', 'avocado', 'chicken', 'carrot', 'potato', 'rice'],
+    recipeIds: ['mild-two-bean-chili', 'chicken-basquaise'],
     illustrationId: 'pot_of_food',
     reviewerRole: 'dietitian',
-    premium: true,
+    premium: false,
   },
   {
     id: 'four-relaxed-meals-a-day',
@@ -51,7 +54,7 @@ The move to family food follows the World Health Organization, and portions foll
     topic: 'french_american',
     title: 'Four relaxed meals a day',
     summary:
-      'Breakfast, lunch, goûter and dinner: a rhythm that brings toddlers to the table hungry.',
+      'Breakfast, lunch, an afternoon goûter and dinner, with water in between, bring a toddler to the table hungry. Add a morning snack if the wait is too long.',
     body: `A cracker in the morning, half a pouch at the park, some milk at four, and then no interest in dinner. Grazing creeps up on every family. The French custom of four meals offers a gentle way out.
 
 ## The shape of the day
@@ -59,7 +62,7 @@ The move to family food follows the World Health Organization, and portions foll
 - **Breakfast** is simple: milk, bread or cereal, perhaps fruit.
 - **Lunch** is the main meal, eaten while a child still has energy for it.
 - **Goûter,** said “goo-tay,” comes in mid-afternoon. It’s a real sit-down snack, such as yogurt and fruit compote.
-- **Dinner** is lighter, often soup or vegetables with pasta or potato.
+- **Dinner** is lighter, often vegetables with pasta or potato, or a bowl of “Creamy tomato soup.”
 
 In between, there’s water and play. A child who knows that food comes reliably can arrive a little hungry, and appetite makes vegetables much more appealing.
 
@@ -89,6 +92,8 @@ Talk to the doctor before spacing out food if your child is gaining weight slowl
 ## Where this comes from
 
 The American pattern follows the Centers for Disease Control and Prevention (CDC). Trusting appetite and keeping screens away follow Santé publique France. The four meals are described here as a custom, not an official rule.`,
+    foodIds: ['crackers', 'bread', 'yogurt', 'pasta', 'potato', 'green-beans', 'pear'],
+    recipeIds: ['creamy-tomato-soup'],
     illustrationId: 'croissant',
     reviewerRole: 'dietitian',
     premium: true,
@@ -98,7 +103,8 @@ The American pattern follows the Centers for Disease Control and Prevention (CDC
     stage: 4,
     topic: 'french_american',
     title: 'Dessert without drama',
-    summary: 'How to keep sweet things ordinary, from weeknight fruit to birthday cake.',
+    summary:
+      'Added sugar waits until age 2, so make fruit or plain yogurt the everyday dessert. Serve one portion however dinner went, and never as a reward.',
     body: `In many French homes, there’s dessert at every lunch and dinner. It’s usually a plain yogurt or a piece of fruit, and it arrives whether or not the beans were eaten. Cake belongs to Sundays and birthdays. That everyday calm is worth borrowing.
 
 ## What the guidance says
@@ -113,6 +119,8 @@ Honey and maple syrup count as added sugar. The sweetness in whole fruit and pla
 - Unsweetened compote, from a pan or a jar
 - Very ripe peach or mango, cut small
 - Plain yogurt with crushed berries, if your child has dairy
+
+For a special day, “Crêpes with applesauce” and “Mango lassi pops” get their sweetness from fruit.
 
 ## Take away the bargaining
 
@@ -135,6 +143,23 @@ See the doctor or dentist if you notice white or brown marks on the teeth, or if
 ## Where this comes from
 
 The sugar advice follows the US Centers for Disease Control and Prevention (CDC) and Santé publique France. The CDC also advises against using food as a reward or a punishment.`,
+    foodIds: [
+      'yogurt',
+      'cake',
+      'added-sugar',
+      'sweetened-yogurt',
+      'cookies',
+      'honey',
+      'maple-syrup',
+      'apple',
+      'cinnamon',
+      'peach',
+      'mango',
+      'hard-candy',
+      'marshmallow',
+      'strawberry',
+    ],
+    recipeIds: ['crepes-with-applesauce', 'mango-lassi-pops'],
     illustrationId: 'birthday_cake',
     reviewerRole: 'dietitian',
     premium: false,

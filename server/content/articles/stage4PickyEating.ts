@@ -6,7 +6,8 @@ export const stage4PickyEatingArticles: ArticleInput[] = [
     stage: 4,
     topic: 'picky_eating',
     title: 'Your job and your toddler’s job',
-    summary: 'A simple split of roles that ends most mealtime battles, with words to use.',
+    summary:
+      'You decide what, when and where to eat, and your toddler decides whether and how much. Include one familiar food, then skip the coaxing.',
     body: `The baby who ate everything has become a toddler who eats toast. You didn’t cause this. Growth slows after the first birthday, suspicion of new food rises, and “no” is a thrilling word. For many children, the choosiness fades by about age 5.
 
 In the meantime, it helps to be clear about who decides what.
@@ -45,6 +46,8 @@ This approach is for children who are growing well. If your child is losing weig
 ## Where this comes from
 
 The split of roles is the Ellyn Satter Institute’s division of responsibility in feeding. The description of ordinary picky eating follows the US Centers for Disease Control and Prevention (CDC).`,
+    foodIds: ['bread', 'rice'],
+    recipeIds: [],
     illustrationId: 'fork_and_knife_plate',
     reviewerRole: 'feeding_therapist',
     premium: true,
@@ -55,7 +58,7 @@ The split of roles is the Ellyn Satter Institute’s division of responsibility 
     topic: 'picky_eating',
     title: 'When picky eating needs a hand',
     summary:
-      'How to tell an ordinary phase from something worth a visit, and what help looks like.',
+      'Choosiness is ordinary if your child is growing and has energy. See the doctor for weight loss, a shrinking list of foods, or frequent gagging, pain or panic at meals.',
     body: `Most toddlers are choosy, and most get what they need anyway. For a few, eating is uncomfortable or difficult, and no amount of patient offering fixes that alone. Neither is a parent’s fault.
 
 ## What an ordinary phase looks like
@@ -98,6 +101,8 @@ Quite often, the visit ends with the news that your child is doing fine. That is
 ## Where this comes from
 
 The US Centers for Disease Control and Prevention (CDC) describes picky eating as normal, and suggests judging intake over a week. The reasons to call are general suggestions, not a diagnostic checklist.`,
+    foodIds: [],
+    recipeIds: [],
     illustrationId: 'heart',
     reviewerRole: 'feeding_therapist',
     premium: false,

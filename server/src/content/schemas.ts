@@ -221,15 +221,21 @@ export const tipInputSchema = z.object({
   premium: z.boolean(),
 });
 
+export const ARTICLE_LIST_LIMITS = { foodIds: 50, recipeIds: 10 };
+
 export const articleInputSchema = z.object({
   id: slugSchema,
   stage: stageSchema,
   topic: articleTopicSchema,
   title: createTextSchema(80),
-  /** Shown in lists and in the preview of a locked article. */
+  /** The answer in brief. It opens the article, a locked one too. */
   summary: createTextSchema(200),
   /** Markdown. */
   body: createTextSchema(20_000),
+  /** The foods that `body` names, whether it suggests them or warns of them. */
+  foodIds: z.array(slugSchema).max(ARTICLE_LIST_LIMITS.foodIds).default([]),
+  /** The recipes that `body` names. */
+  recipeIds: z.array(slugSchema).max(ARTICLE_LIST_LIMITS.recipeIds).default([]),
   illustrationId: illustrationIdSchema,
   reviewerRole: reviewerRoleSchema,
   premium: z.boolean(),

@@ -21,7 +21,8 @@ describe('the starter library', () => {
   it.each([
     ['foods', 450],
     ['recipes', 300],
-    ['articles', 40],
+    ['tips', 320],
+    ['articles', 60],
   ] as const)('has enough %s (%i)', (type, minimumCount) => {
     expect(starterLibrary[type].length).toBeGreaterThanOrEqual(minimumCount);
   });
@@ -81,7 +82,7 @@ describe.each([
   { stage: 1, tipCount: 35 },
   { stage: 2, tipCount: 45 },
   { stage: 3, tipCount: 50 },
-  { stage: 4, tipCount: 70 },
+  { stage: 4, tipCount: 190 },
 ])('stage $stage', ({ stage, tipCount }) => {
   const isInStage = (item: { stage: number }): boolean => item.stage === stage;
   const stageTips = tips.filter(isInStage).toSorted((a, b) => a.dayIndex - b.dayIndex);

@@ -114,6 +114,8 @@ export function buildArticle(overrides: Partial<ArticleInput> = {}): ArticleInpu
     title: 'Iron',
     summary: 'Why it matters.',
     body: '## Sources\n\nLentils and beef.',
+    foodIds: [],
+    recipeIds: [],
     illustrationId: 'baby',
     reviewerRole: 'dietitian',
     premium: false,

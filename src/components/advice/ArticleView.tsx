@@ -7,9 +7,11 @@ import { UnlockFooter } from '@/components/content/UnlockFooter';
 import { Illustration } from '@/components/illustrations/Illustration';
 import { AppText } from '@/components/ui/display/AppText';
 import { Badge } from '@/components/ui/display/Badge';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { HeroContent } from '@/components/ui/layout/HeroContent';
 import type { ArticleListing } from '@/domain/advice/articles';
 import { STAGE_AGE_LABELS } from '@/utils/labels';
+import { ArticleFoodsAndRecipes } from './ArticleFoodsAndRecipes';
 import { ARTICLE_TOPICS } from './articleTopics';
 import { markdownRules } from './markdownRules';
 
@@ -35,15 +37,16 @@ export function ArticleView({ listing: { article, isLocked } }: ArticleViewProps
           <Badge tone="gray" label={STAGE_AGE_LABELS[article.stage]} />
           <Badge tone="gray" icon="time-outline" label={`${article.readingMinutes} min read`} />
         </View>
-        <AppText variant="item" color="muted">
-          {article.summary}
-        </AppText>
+        <Notice tone="blue" title="In short" message={article.summary} />
         <ReviewerNote item={article} />
         <View className="h-px bg-border" />
         {isLocked || article.body === null ? (
           <UnavailableBody noun="article" isLocked={isLocked} />
         ) : (
-          <Markdown rules={markdownRules}>{article.body}</Markdown>
+          <>
+            <Markdown rules={markdownRules}>{article.body}</Markdown>
+            <ArticleFoodsAndRecipes articleId={article.id} />
+          </>
         )}
       </HeroContent>
       {isLocked && <UnlockFooter />}

@@ -1,5 +1,6 @@
 import type { ArticleListing } from '@/domain/advice/articles';
-import { getArticle, listArticles } from '@/services/adviceService';
+import type { LinkedItemGroups } from '@/domain/advice/linkedItems';
+import { getArticle, getLinkedItems, listArticles } from '@/services/adviceService';
 import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
 import { useToday } from '@/hooks/ui/useToday';
 
@@ -14,5 +15,12 @@ export function useArticle(articleId: string): Query<ArticleListing | null> {
   const today = useToday();
   return useSessionQuery(['article', articleId, today], (session) =>
     getArticle(session, articleId, new Date()),
+  );
+}
+
+export function useLinkedItems(babyId: string, articleId: string): Query<LinkedItemGroups | null> {
+  const today = useToday();
+  return useSessionQuery(['linkedItems', babyId, articleId, today], (session) =>
+    getLinkedItems(session, babyId, articleId, new Date()),
   );
 }

@@ -2,18 +2,27 @@ import { raw } from 'hono/html';
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import MarkdownIt from 'markdown-it';
 import { computeReadingMinutes } from '../../../content/computedFields.js';
+import type { StoredItem } from '../../../content/contentTypes.js';
 import { STAGE_LABELS, TOPIC_LABELS } from '../../../content/labels.js';
 import { Picture } from '../../components/Picture.js';
 import type { ItemDrafts } from '../definition.js';
-import { PreviewCaption } from './PreviewParts.js';
+import { PreviewCaption, PreviewList, PreviewText } from './PreviewParts.js';
 
 const markdown = new MarkdownIt({ html: false }).disable('image');
 
-interface ArticlePreviewProps {
-  article: ItemDrafts['articles'];
+function listPublishedTitles(ids: string[], items: StoredItem[]): string[] {
+  return ids
+    .flatMap((id) => items.filter((item) => item.id === id && item.status === 'published'))
+    .map(({ title }) => title);
 }
 
-export function ArticlePreview({ article }: ArticlePreviewProps): JSX.Element {
+interface ArticlePreviewProps {
+  article: ItemDrafts['articles'];
+  foods: StoredItem<'foods'>[];
+  recipes: StoredItem<'recipes'>[];
+}
+
+export function ArticlePreview({ article, foods, recipes }: ArticlePreviewProps): JSX.Element {
   const { topic, stage, summary } = article;
   const body = article.body || 'Your article will appear here as you write.';
   const readingTime = `${computeReadingMinutes(body)} min read`;
@@ -26,8 +35,16 @@ export function ArticlePreview({ article }: ArticlePreviewProps): JSX.Element {
       <PreviewCaption
         parts={[topic && TOPIC_LABELS[topic], stage && STAGE_LABELS[stage], readingTime]}
       />
-      {summary && <p class="preview-summary">{summary}</p>}
+      <PreviewText title="In short" text={summary} tone="blue" />
       <div class="prose">{raw(markdown.render(body))}</div>
+      <PreviewList
+        title="Foods in this article"
+        lines={listPublishedTitles(article.foodIds, foods)}
+      />
+      <PreviewList
+        title="Recipes in this article"
+        lines={listPublishedTitles(article.recipeIds, recipes)}
+      />
     </>
   );
 }
