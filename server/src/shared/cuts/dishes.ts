@@ -47,6 +47,14 @@ function serveOnBase({ base, food, texture }: Ingredients, topping: string): Dis
   return fillBowl(color, base?.grain ? drawGrainBed(color, base.grain) : drawMash(color), topping);
 }
 
+/** Pieces with no base food lie in a sauce or juice of their own. */
+function serveInSauce(ingredients: Ingredients, pieces: string): Dish {
+  const { base, food } = ingredients;
+  if (base) return serveOnBase(ingredients, pieces);
+  const color = mixColors(food.color, isPale(food.color) ? BROTH_COLOR : PORRIDGE_COLOR, 0.7);
+  return fillBowl(color, fillPath(traceOval(41), `matte(${color})`), pieces);
+}
+
 /** Finger food and large pieces go on a plate, and the rest in a bowl. */
 function isForBowl({ texture }: Ingredients, { length }: Piece): boolean {
   return texture !== 'finger' && length <= MAX_BOWL_PIECE_LENGTH;
@@ -54,7 +62,7 @@ function isForBowl({ texture }: Ingredients, { length }: Piece): boolean {
 
 function servePiece(ingredients: Ingredients, piece: Piece, shape: PieceShape): Dish {
   if (isForBowl(ingredients, piece)) {
-    return serveOnBase(ingredients, drawScatteredPieces(piece));
+    return serveInSauce(ingredients, drawScatteredPieces(piece));
   }
   if (shape === 'quarter') return plateQuarters(piece);
   return shape === 'triangle' ? plateTriangles(piece) : platePieces(piece);
@@ -94,7 +102,7 @@ function createStrandDish(size: StrandSize): DishBuilder {
     const { color } = ingredients.food;
     return ingredients.texture === 'finger'
       ? plateHeaps(drawStrands(color, size, 8, 28 / size.width), color)
-      : serveOnBase(ingredients, drawStrands(color, size, 29, 90 / size.width));
+      : serveInSauce(ingredients, drawStrands(color, size, 29, 90 / size.width));
   };
 }
 
@@ -102,7 +110,7 @@ function serveMinced(ingredients: Ingredients): Dish {
   const { color } = ingredients.food;
   return ingredients.texture === 'finger'
     ? plateHeaps(drawBits(color, 9, 34), color)
-    : serveOnBase(
+    : serveInSauce(
         ingredients,
         drawJuices(color) + drawShape(drawBits(color, 24, 150), [0, 0, 0, 1.25]),
       );
@@ -133,7 +141,7 @@ export const DISH_BUILDERS: Record<CutShape, DishBuilder> = {
   soft_grains: serveGrains,
   minced: serveMinced,
   grated: createStrandDish({ length: 9, width: 1 }),
-  shredded: createStrandDish({ length: 13, width: 2 }),
+  shredded: createStrandDish({ length: 11, width: 1.9 }),
   flaked: createCutDish('flake'),
   large_flakes: ({ food }) => platePieces(resizePiece(buildPiece(food, 'flake'), 24, 40)),
   spear: createCutDish('spear'),

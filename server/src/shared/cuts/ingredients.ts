@@ -1,4 +1,4 @@
-import { mixColors } from '../drawing/colors.ts';
+import { getLuma, mixColors } from '../drawing/colors.ts';
 import { CLEAR_FOOD_IDS, FLECK_FOOD_IDS } from './looks/accents.ts';
 import { BASE_LOOKS } from './looks/bases.ts';
 import { BREAD_LOOKS } from './looks/breads.ts';
@@ -41,6 +41,7 @@ export type Ingredients = {
   toppingColor: string;
 };
 
+const DARK_LUMA = 0.45;
 const DOUGH_COLOR = '#EDCF8E';
 const SHEEN_COLOR = '#F9DC84';
 const DEFAULT_TOPPING_COLOR = '#E9A24E';
@@ -64,15 +65,21 @@ function listLooks(looks: Map<string, FoodLook>, foodIds: readonly string[]): Fo
   return foodIds.flatMap((foodId) => looks.get(foodId) ?? []);
 }
 
+function isDark(color: string): boolean {
+  return getLuma(color) < DARK_LUMA;
+}
+
 function getDough({ foodId, color }: PicturedServing, baseColor: string | undefined): FoodLook {
   if (FLECK_FOOD_IDS.has(foodId)) {
-    return {
-      color: mixColors(baseColor ?? DOUGH_COLOR, color, 0.15),
-      surface: createSpeckles(color, 1.2),
-    };
+    return { color: baseColor ?? DOUGH_COLOR, surface: createSpeckles(color, 1.2) };
   }
+  // A dark and a light color would mix to gray.
+  if (baseColor && isDark(baseColor) && isPale(color)) {
+    return { color: DOUGH_COLOR, surface: createSpeckles(baseColor, 1.4) };
+  }
+  const binderColor = mixColors(baseColor ?? color, DOUGH_COLOR, 0.33);
   return {
-    color: mixColors(mixColors(color, baseColor ?? color, 0.35), DOUGH_COLOR, 0.15),
+    color: mixColors(color, binderColor, isDark(color) ? 0.2 : 0.5),
     surface: createMottling(color, baseColor ?? DOUGH_COLOR),
   };
 }

@@ -168,7 +168,7 @@ export function buildPatty(look: FoodLook): Piece {
     color: look.color,
     details:
       strokePath(traceLump(20.5, 20.5, 0.04, 15), `light(${look.color})`, 2, 0.45) +
-      fillPath(traceOval(22), 'glow(#B8722E)', 0.45) +
+      fillPath(traceOval(23), 'glow(#DD9A3C)', 0.75) +
       drawShape(drawSurface(look, [17, 9]), [0, 0]) +
       drawShape(drawSurface(look, [10, 4]), [0, -14], [0, 14, 180]),
   };

@@ -68,16 +68,13 @@ export function buildFlat(look: FoodLook): Piece {
   };
 }
 
-export function buildFlake(look: FoodLook): Piece {
+export function buildFlake({ color }: FoodLook): Piece {
   return {
-    outline: 'M-2-7.5C3-7 5.5-2 5 2Q4 6 0 7.5L-1.5 5.5L-3.5 6Q-2.5 3-4 1Q-3-2-4.5-5z',
-    width: 9,
-    length: 15,
-    depth: 1,
-    color: look.color,
+    outline: 'M-3.6-5.6Q0-8 3-7Q5.4 0 3.4 5.4Q0 6-3.8 7.4Q-2.2 0-3.6-5.6z',
+    width: 9, length: 15, depth: 0.8, color,
     details:
-      strokePath('M-2-5Q1 0-1 4.5M.5-5Q3.4 0 1.4 5', `dark(${look.color})`, 0.45, 0.7) +
-      strokePath('M0-6.2Q5-2 3.6 3.4', '#FFFFFF', 0.8, 0.6),
+      fillPath('M.8-7.2L3-7Q5.4 0 3.4 5.4L1 5.9Q3 0 .8-7.2z', `light(${color})`, 0.8) +
+      strokePath('M-2-3.4l3-.9M-1.6 0l3-.8M-1.8 3.6l2.8-.8', `dark(${color})`, 0.35, 0.45),
   };
 }
 

@@ -41,10 +41,11 @@ export function drawBrowning(extent: Extent, color: string): string {
 }
 
 export function drawCharSpots(extent: Extent): string {
-  const spots = scatterMarks(extent, 120, 'h.3', 'l1 .8', 'v.1', 'l-1.2 .5');
+  const scale = Math.min(1, Math.max(...extent) / 9);
+  const spots = scatterMarks(extent, 120 * scale ** 2, 'h.3', 'l1 .8', 'v.1', 'l-1.2 .5');
   return (
-    strokePath(spots, '#C08440', 4.2, 0.3) +
-    strokePath(spots, '#8F5526', 1.9, 0.6) +
+    strokePath(spots, '#C08440', 4.2 * scale, 0.3) +
+    strokePath(spots, '#8F5526', 1.9 * scale, 0.5) +
     strokePath(scatterMarks(extent, 41, 'h.2'), '#A86A30', 0.8, 0.5)
   );
 }
@@ -89,7 +90,7 @@ export function createSpeckles(speckleColor: string, size: number, areaPerSpeckl
 export function createMottling(firstColor: string, secondColor: string): Surface {
   const spots = ['l1 .5', 'v.2', 'l-.7 1.1'];
   return (extent, color) =>
-    strokePath(scatterMarks(extent, 33, ...spots), secondColor, 2.1, 0.5) +
-    strokePath(scatterMarks(extent, 24, ...spots), firstColor, 1.7, 0.75) +
+    strokePath(scatterMarks(extent, 33, ...spots), secondColor, 3, 0.35) +
+    strokePath(scatterMarks(extent, 24, ...spots), firstColor, 2.4, 0.4) +
     drawStarch(extent, color);
 }

@@ -13,39 +13,33 @@ function getUnscaledSize({
   return [width / scaleX, length / scaleY];
 }
 
-/** Zigzag brush strokes that fill a rectangle of the given half width and half height. */
+/** Overlapping translucent strokes within a rectangle of the given half width and half height. */
 function drawSmear(color: string, x: number, y: number, brushWidth: number): string {
-  const strokeCount = Math.max(1, Math.round((1.7 * y) / brushWidth));
-  const [run, step] = [(2 * x).toFixed(1), (2 * y) / strokeCount];
-  const rise = Math.min(step * 0.4, y * 0.3);
-  const [stroke, backstroke] = [
-    `${run} -${rise.toFixed(1)}`,
-    `-${run} ${(step + rise).toFixed(1)}`,
-  ];
-  const start = `M-${x.toFixed(1)} ${(rise / 2 - y).toFixed(1)}l${stroke}`;
-  const ridges = start + `m${backstroke}l${stroke}`.repeat(strokeCount);
+  function traceStroke(column: number, top: number, bottom: number): string {
+    const length = y * (top + bottom);
+    return `M${(x * column).toFixed(1)} -${(y * top).toFixed(1)}q1.5 ${(length / 2).toFixed(1)} 0 ${length.toFixed(1)}`;
+  }
+  const film = traceStroke(-1, 0.9, 1) + traceStroke(0, 1.04, 0.88) + traceStroke(1, 0.8, 0.96);
+  const streaks = traceStroke(-0.8, 0.7, 0.1) + traceStroke(0, 0.1, 0.75) + traceStroke(0.9, 0.6, 0.3);
   return (
-    strokePath(start + `l${backstroke}l${stroke}`.repeat(strokeCount), color, brushWidth, 0.68) +
-    strokePath(ridges, color, brushWidth / 2, 0.6) +
-    drawShape(strokePath(ridges, `light(${color})`, 0.6, 0.7), [0, -brushWidth / 4])
+    strokePath(film, color, brushWidth * 1.25, 0.25) +
+    strokePath(film, color, brushWidth, 0.55) +
+    strokePath(streaks, color, brushWidth / 3, 0.6) +
+    strokePath(streaks, `light(${color})`, 0.6, 0.6)
   );
 }
 
 /** The piece shows through, since a thick layer of a sticky food is a choking hazard. */
 export function addCoat(piece: Piece, color: string): Piece {
   const [width, length] = getUnscaledSize(piece);
-  const smear = drawSmear(color, width * 0.12, length * 0.23, Math.min(5.5, width * 0.4));
-  return addDetails(
-    piece,
-    fillPath(piece.outline, color, 0.18),
-    drawShape(smear, [width * 0.03, -length * 0.08]),
-  );
+  const smear = drawSmear(color, width * 0.1, length * 0.25, width * 0.22);
+  return addDetails(piece, fillPath(piece.outline, color, 0.22), drawShape(smear, [0, -length * 0.06]));
 }
 
 /** Covers a rectangular piece nearly to its edges. */
 export function addSpread(piece: Piece, color: string): Piece {
   const [width, length] = getUnscaledSize(piece);
-  return addDetails(piece, drawSmear(color, width * 0.22, length * 0.36, width * 0.38));
+  return addDetails(piece, drawSmear(color, width * 0.21, length * 0.37, width * 0.36));
 }
 
 /** Shows along the cut side. */

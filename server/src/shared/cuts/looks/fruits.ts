@@ -1,4 +1,4 @@
-import { scatterMarks, traceSector } from '../../drawing/outlines.ts';
+import { traceSector } from '../../drawing/outlines.ts';
 import { drawShape, fillPath, radiateSegments, strokePath } from '../../drawing/primitives.ts';
 import { buildCrescent, buildHalfMoon, buildSlice, buildWedge } from '../longPieces.ts';
 import {
@@ -320,12 +320,5 @@ export const FRUIT_LOOKS: FoodLooks = {
   quince: { ...CORED_FRUIT, color: '#EDB27A' },
   sapodilla: { ...CORED_FRUIT, color: '#C98F55' },
   'star-fruit': { color: '#F4E07A', pieces: { slice: buildStarSlice } },
-  watermelon: {
-    color: '#F55F6A',
-    isFlat: true,
-    surface: (extent, color) =>
-      drawStarch(extent, color) +
-      strokePath(scatterMarks(extent, 150, 'l.3 1.6'), '#D93E52', 1.7, 0.7) +
-      drawJuice(extent, color),
-  },
+  watermelon: { color: '#F55F6A', isFlat: true, surface: (extent, color) => drawStarch(extent, color) + drawJuice(extent, color) },
 };

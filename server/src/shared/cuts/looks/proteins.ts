@@ -1,4 +1,4 @@
-import { traceSector } from '../../drawing/outlines.ts';
+import { scatterMarks, traceSector, type Extent } from '../../drawing/outlines.ts';
 import { drawShape, fillPath, strokePath } from '../../drawing/primitives.ts';
 import { buildBar, buildNarrowStrip, buildStrip } from '../longPieces.ts';
 import {
@@ -23,6 +23,14 @@ const WHITE_FISH_IDS =
   'basa catfish cod flounder haddock hake plaice pomfret sea-bass sea-bream sole tilapia';
 const WHITE_FISH: FoodLook = { color: '#F6EEE0', surface: drawFishLayers };
 
+function drawOmelet(extent: Extent): string {
+  return (
+    strokePath(scatterMarks(extent, 110, 'l3-1', 'l-1 2.4'), '#FFF4C8', 3, 0.6) +
+    strokePath(scatterMarks(extent, 63, 'l2 1', 'l-1.4 1'), '#D9922E', 3.2, 0.25) +
+    strokePath(scatterMarks(extent, 21, 'l1 .4', 'v.4'), '#D9922E', 1, 0.3)
+  );
+}
+
 function drawYolk(): string {
   return (
     fillPath('M-15.5-13C8-16 8 24-15.5 21Q-18 4-15.5-13z', '#F8C634') +
@@ -40,8 +48,7 @@ function buildBoiledEggBit(): Piece {
 function createEgg(length: number, dice = buildDice): FoodLook {
   return {
     color: '#F9D860',
-    surface: (extent, color) =>
-      `<g opacity=".55">${drawBrowning(extent, color)}</g>${createSpeckles('#FFF6D6', 2, 70)(extent, color)}`,
+    surface: drawOmelet,
     pieces: {
       dice,
       quarter: () =>
@@ -58,7 +65,7 @@ function buildSmallFillet(look: FoodLook): Piece {
     depth: 1.6,
     color: look.color,
     details:
-      drawShape(drawSurface(look, [6, 26]), [0, -5]) + strokePath('M0-34V34', '#8F705C', 1.8, 0.6),
+      strokePath('M3-33Q5 0 1 30', '#A9836A', 4, 0.35) + drawShape(drawFibers([5.5, 28], look.color), [0, -3]),
   };
 }
 
@@ -109,13 +116,11 @@ export const PROTEIN_LOOKS: FoodLooks = {
   ...Object.fromEntries(WHITE_FISH_IDS.split(' ').map((foodId) => [foodId, WHITE_FISH])),
   anchovy: {
     color: '#D6C3AE',
-    surface: drawFishLayers,
     pieces: { strip: (look) => resizePiece(buildSmallFillet(look), 14, 66) },
   },
   'arctic-char': { color: '#F5B596', surface: drawFishLayers },
   'atlantic-mackerel': {
     color: '#D6C0A6',
-    surface: drawFishLayers,
     pieces: { strip: (look) => resizePiece(buildSmallFillet(look), 26, 74) },
   },
   cheddar: { color: '#F6BC45', isFlat: true },
@@ -153,8 +158,8 @@ export const PROTEIN_LOOKS: FoodLooks = {
   'quail-egg': createEgg(29, buildBoiledEggBit),
   rabbit: { color: '#D9BC9B', surface: drawFibers },
   ravioli: { color: '#F1D284', pieces: { quarter: buildRavioliQuarter } },
-  salmon: { color: '#F5936F', surface: drawFishLayers },
-  sardines: { color: '#C6AC96', surface: drawFishLayers, pieces: { strip: buildSmallFillet } },
+  salmon: { color: '#F4A282', surface: drawFishLayers },
+  sardines: { color: '#C6AC96', pieces: { strip: buildSmallFillet } },
   sausage: createSausage('#C79C7E', '#A06C4A'),
   'hot-dog': createSausage('#E2A088', '#C46A4E'),
   tempeh: {

@@ -118,7 +118,7 @@ export const ROOT_LOOKS: FoodLooks = {
     surface: drawBrowning,
     pieces: { spear: (look) => resizePiece(buildSpear(look), 13, 70) },
   },
-  kabocha: { ...SQUASH, color: '#F4A62E', edgeColor: '#D6B63C' },
+  kabocha: { ...SQUASH, color: '#F4A62E' },
   parsnip: { color: '#F2E2B4', coreColor: '#F9F0D2', pieces: { spear: buildTaperedSpear } },
   potato: {
     color: '#F5E2A6',

@@ -98,10 +98,7 @@ function createSeedChamber(gelColor: string): () => string {
 }
 
 function drawGrapeFlesh(): string {
-  return (
-    fillPath('M-12-26C5-20 5 20-12 26z', '#EEF3C4', 0.8) +
-    strokePath('M-9-27Q-5 0-9 27M-6-12L3-17M-5 0H7M-6 12L3 17', '#B9C878', 1.2, 0.8)
-  );
+  return fillPath(traceOval(13, 30, -2, 0), 'glow(#F6F9DC)') + strokePath('M-11-33Q-8-20-9-8', '#B9C878', 1.4) + strokePath('M-12-34h1', '#9A8450', 3);
 }
 
 function createPitHollow(color: string): () => string {

@@ -29,8 +29,7 @@ function buildSplitBean({ color }: FoodLook): Piece {
     depth: 1.2,
     color,
     details:
-      strokePath('M-1.5-33C3-16 3.5 10-.5 33', '#BFDD92', 3.4) +
-      strokePath('M.4-24l.6 3M1.8-10l.2 3M2 4v3M1.4 18l-.4 3', '#8DBB60', 2.4),
+      strokePath('M-1.5-33C3-16 3.5 10-.5 33', '#BFDD92', 3.4),
   };
 }
 
@@ -49,15 +48,13 @@ function buildSplitOkra({ color }: FoodLook): Piece {
 
 function buildPepperStrip({ color }: FoodLook): Piece {
   return {
-    outline: 'M-12-33Q-6-40 0-35Q7-40 13-32C17-10 13 18 7 34Q1 39-6 35C-11 18-16-10-12-33z',
-    width: 28,
-    length: 74,
-    depth: 1.4,
-    color,
+    outline: 'M-14-30Q-12-40-1-34Q11-40 14-30C17-8 14 16 12 31Q9 39 1 34Q-8 39-11 31C-14 16-17-8-14-30z',
+    width: 30, length: 73, depth: 1.2, color,
     details:
-      strokePath('M0-33Q2 0 .5 33M-8-28Q-9 0-4 26', `dark(${color})`, 1.3, 0.5) +
-      strokePath('M7-29Q10-10 6.5 14', `light(${color})`, 3.4) +
-      strokePath('M8-27Q9.4-19 9-12', '#FFFFFF', 1.1, 0.6),
+      strokePath('M-1-32Q2 0 1 32', '#F79A6A', 2.6, 0.7) +
+      drawFibers([11, 30], color) +
+      strokePath('M-9-24l1 4M9-6v5M-8 14l.6 3', '#8F2E1A', 3, 0.25) +
+      strokePath('M9-28Q11-21 10.6-14', '#FFFFFF', 1.1, 0.6),
   };
 }
 
@@ -186,7 +183,7 @@ export const VEGETABLE_LOOKS: FoodLooks = {
     edgeColor: '#8A6444',
     pieces: { slice: buildMushroomSlice, dice: (look) => ({ ...buildDice(look), depth: 0.7 }) },
   },
-  nopales: { color: '#7E9E4E', surface: createSpeckles('#C3D494', 1.8, 90) },
+  nopales: { color: '#7E9E4E', surface: createSpeckles('#95B266', 3, 140) },
   okra: {
     color: '#6FA34A',
     pieces: {
