@@ -25,7 +25,7 @@ export function CutIllustration({
       accessible
       role="img"
       aria-label={`${name}, beside an adult’s finger for size. ${getCutHeading(serving.cut)}.`}
-      className="w-full overflow-hidden rounded-t-card bg-green-tint"
+      className="w-full overflow-hidden rounded-t-card border-b border-border bg-green-tint"
       style={{ aspectRatio: CUT_CANVAS.width / CUT_CANVAS.height }}
     >
       <SvgXml xml={xml} width="100%" height="100%" />

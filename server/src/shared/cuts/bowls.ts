@@ -76,7 +76,7 @@ export function drawSwirl(color: string): string {
 }
 
 export function drawScatteredPieces(piece: Piece): string {
-  const count = piece.length > 16 ? 5 : 10;
+  const count = Math.round(Math.min(18, 90 / Math.sqrt(piece.width * piece.length)));
   const radius = 37 - piece.length / 2;
   const transforms = Array.from({ length: count }, (_value, index): Transform => {
     const distance = radius * Math.sqrt((index + 0.5) / count);

@@ -5,6 +5,7 @@ export const CUT_HEADINGS = {
   mash: 'A soft mash',
   soft_grains: 'Soft and moist',
   minced: 'In very fine bits',
+  minced_spoonful: 'A little, in very fine bits',
   grated: 'Grated',
   shredded: 'Short, fine shreds',
   flaked: 'Small, soft flakes',

@@ -140,6 +140,8 @@ export const DISH_BUILDERS: Record<CutShape, DishBuilder> = {
     fillBowl(blendColor, drawMash(blendColor, base && mixColors(blendColor, base.color, 0.7))),
   soft_grains: serveGrains,
   minced: serveMinced,
+  minced_spoonful: (ingredients) =>
+    serveOnBase(ingredients, drawBits(ingredients.food.color, 15, 40)),
   grated: createStrandDish({ length: 9, width: 1 }),
   shredded: createStrandDish({ length: 11, width: 1.9 }),
   flaked: createCutDish('flake'),

@@ -80,7 +80,9 @@ export function drawStrands(
   }).join('');
   function drawLayer(paint: string): string {
     return (
-      drawShape(strokePath(strands, `dark(${color})`, width * 0.7), [-0.15, 0.35]) + strokePath(strands, paint, width * 0.5) + fillPath(strands, paint)
+      drawShape(strokePath(strands, `dark(${color})`, width * 0.7), [-0.15, 0.35]) +
+      strokePath(strands, paint, width * 0.5) +
+      fillPath(strands, paint)
     );
   }
   return (

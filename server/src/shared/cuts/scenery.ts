@@ -6,7 +6,7 @@ import { SHADOW_COLOR } from './piece.ts';
 export const PLATE_RADIUS = 58;
 
 const PALE_LUMA = 0.84;
-const WHITE_GLAZE = { rim: '#FFFFFF', wall: '#ECE6DA', well: '#FAF7F0' };
+const WHITE_GLAZE = { rim: '#FFFFFF', wall: '#E4E1D8', well: '#F4F3EE' };
 const BLUE_GLAZE = { rim: '#BCDCE6', wall: '#8DBBCC', well: '#A1CAD9' };
 const SKIN_COLOR = '#E3AC85';
 const CREASE_COLOR = '#B97C58';

@@ -71,7 +71,10 @@ export function buildFlat(look: FoodLook): Piece {
 export function buildFlake({ color }: FoodLook): Piece {
   return {
     outline: 'M-3.6-5.6Q0-8 3-7Q5.4 0 3.4 5.4Q0 6-3.8 7.4Q-2.2 0-3.6-5.6z',
-    width: 9, length: 15, depth: 0.8, color,
+    width: 9,
+    length: 15,
+    depth: 0.8,
+    color,
     details:
       fillPath('M.8-7.2L3-7Q5.4 0 3.4 5.4L1 5.9Q3 0 .8-7.2z', `light(${color})`, 0.8) +
       strokePath('M-2-3.4l3-.9M-1.6 0l3-.8M-1.8 3.6l2.8-.8', `dark(${color})`, 0.35, 0.45),

@@ -20,7 +20,8 @@ function drawSmear(color: string, x: number, y: number, brushWidth: number): str
     return `M${(x * column).toFixed(1)} -${(y * top).toFixed(1)}q1.5 ${(length / 2).toFixed(1)} 0 ${length.toFixed(1)}`;
   }
   const film = traceStroke(-1, 0.9, 1) + traceStroke(0, 1.04, 0.88) + traceStroke(1, 0.8, 0.96);
-  const streaks = traceStroke(-0.8, 0.7, 0.1) + traceStroke(0, 0.1, 0.75) + traceStroke(0.9, 0.6, 0.3);
+  const streaks =
+    traceStroke(-0.8, 0.7, 0.1) + traceStroke(0, 0.1, 0.75) + traceStroke(0.9, 0.6, 0.3);
   return (
     strokePath(film, color, brushWidth * 1.25, 0.25) +
     strokePath(film, color, brushWidth, 0.55) +
@@ -33,7 +34,11 @@ function drawSmear(color: string, x: number, y: number, brushWidth: number): str
 export function addCoat(piece: Piece, color: string): Piece {
   const [width, length] = getUnscaledSize(piece);
   const smear = drawSmear(color, width * 0.1, length * 0.25, width * 0.22);
-  return addDetails(piece, fillPath(piece.outline, color, 0.22), drawShape(smear, [0, -length * 0.06]));
+  return addDetails(
+    piece,
+    fillPath(piece.outline, color, 0.22),
+    drawShape(smear, [0, -length * 0.06]),
+  );
 }
 
 /** Covers a rectangular piece nearly to its edges. */

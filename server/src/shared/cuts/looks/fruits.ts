@@ -320,5 +320,9 @@ export const FRUIT_LOOKS: FoodLooks = {
   quince: { ...CORED_FRUIT, color: '#EDB27A' },
   sapodilla: { ...CORED_FRUIT, color: '#C98F55' },
   'star-fruit': { color: '#F4E07A', pieces: { slice: buildStarSlice } },
-  watermelon: { color: '#F55F6A', isFlat: true, surface: (extent, color) => drawStarch(extent, color) + drawJuice(extent, color) },
+  watermelon: {
+    color: '#F55F6A',
+    isFlat: true,
+    surface: (extent, color) => drawStarch(extent, color) + drawJuice(extent, color),
+  },
 };

@@ -9,14 +9,9 @@ import {
   type FoodLooks,
   type Piece,
 } from '../piece.ts';
-import { buildDice, createQuarter } from '../smallPieces.ts';
-import {
-  createSpeckles,
-  drawBrowning,
-  drawCrumb,
-  drawFibers,
-  drawFishLayers,
-} from '../surfaces.ts';
+import { buildDice, buildFlake, createQuarter } from '../smallPieces.ts';
+import { createSpeckles, drawCrumb, drawFibers, drawFishLayers } from '../surfaces.ts';
+import { addCoat } from '../toppings.ts';
 import { CRUMB_COAT } from './breads.ts';
 
 const WHITE_FISH_IDS =
@@ -65,7 +60,8 @@ function buildSmallFillet(look: FoodLook): Piece {
     depth: 1.6,
     color: look.color,
     details:
-      strokePath('M3-33Q5 0 1 30', '#A9836A', 4, 0.35) + drawShape(drawFibers([5.5, 28], look.color), [0, -3]),
+      strokePath('M3-33Q5 0 1 30', '#A9836A', 4, 0.35) +
+      drawShape(drawFibers([5.5, 28], look.color), [0, -3]),
   };
 }
 
@@ -154,6 +150,10 @@ export const PROTEIN_LOOKS: FoodLooks = {
     edgeColor: '#74452C',
     surface: drawCrumb,
     pieces: { quarter: buildBallQuarter },
+  },
+  mustard: {
+    color: '#DDB53A',
+    pieces: { flake: ({ color }) => addCoat(buildFlake(WHITE_FISH), color) },
   },
   'quail-egg': createEgg(29, buildBoiledEggBit),
   rabbit: { color: '#D9BC9B', surface: drawFibers },

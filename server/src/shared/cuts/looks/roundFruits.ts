@@ -98,7 +98,11 @@ function createSeedChamber(gelColor: string): () => string {
 }
 
 function drawGrapeFlesh(): string {
-  return fillPath(traceOval(13, 30, -2, 0), 'glow(#F6F9DC)') + strokePath('M-11-33Q-8-20-9-8', '#B9C878', 1.4) + strokePath('M-12-34h1', '#9A8450', 3);
+  return (
+    fillPath(traceOval(13, 30, -2, 0), 'glow(#F6F9DC)') +
+    strokePath('M-11-33Q-8-20-9-8', '#B9C878', 1.4) +
+    strokePath('M-12-34h1', '#9A8450', 3)
+  );
 }
 
 function createPitHollow(color: string): () => string {

@@ -28,8 +28,7 @@ function buildSplitBean({ color }: FoodLook): Piece {
     length: 82,
     depth: 1.2,
     color,
-    details:
-      strokePath('M-1.5-33C3-16 3.5 10-.5 33', '#BFDD92', 3.4),
+    details: strokePath('M-1.5-33C3-16 3.5 10-.5 33', '#BFDD92', 3.4),
   };
 }
 
@@ -48,8 +47,12 @@ function buildSplitOkra({ color }: FoodLook): Piece {
 
 function buildPepperStrip({ color }: FoodLook): Piece {
   return {
-    outline: 'M-14-30Q-12-40-1-34Q11-40 14-30C17-8 14 16 12 31Q9 39 1 34Q-8 39-11 31C-14 16-17-8-14-30z',
-    width: 30, length: 73, depth: 1.2, color,
+    outline:
+      'M-14-30Q-12-40-1-34Q11-40 14-30C17-8 14 16 12 31Q9 39 1 34Q-8 39-11 31C-14 16-17-8-14-30z',
+    width: 30,
+    length: 73,
+    depth: 1.2,
+    color,
     details:
       strokePath('M-1-32Q2 0 1 32', '#F79A6A', 2.6, 0.7) +
       drawFibers([11, 30], color) +
