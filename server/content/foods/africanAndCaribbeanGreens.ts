@@ -242,7 +242,7 @@ export const africanAndCaribbeanGreens: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Squeeze-wash until the foam is gone, boil and drain, then mince a teaspoonful into mashed cocoyam.',
           foodIds: ['taro'],
         },

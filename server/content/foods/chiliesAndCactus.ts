@@ -172,7 +172,7 @@ export const chiliesAndCactus: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Char, peel and seed it, then mince a teaspoonful into mashed potato.',
           foodIds: ['potato'],
         },

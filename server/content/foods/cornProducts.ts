@@ -113,7 +113,7 @@ export const cornProducts: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'coated_pieces',
           text: 'Steam until floppy, smear with mashed beans and cut into tiny pieces.',
           foodIds: ['white-beans'],
         },

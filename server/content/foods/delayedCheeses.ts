@@ -76,7 +76,7 @@ export const delayedCheeses: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Rinse, then crumble a teaspoon finely over warm lentils or roasted vegetables.',
           foodIds: ['red-lentils'],
         },

@@ -33,7 +33,7 @@ export const driedFruit: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Simmer for 10 minutes until swollen, then mince a few into porridge.',
           foodIds: ['oats'],
         },
@@ -41,7 +41,7 @@ export const driedFruit: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Cook until plump and chop finely before adding to a moist pilaf.',
           foodIds: ['rice'],
         },
@@ -109,7 +109,7 @@ export const driedFruit: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Stew until plump, mince, and mix with crushed pear.',
           foodIds: ['pear'],
         },
@@ -123,7 +123,7 @@ export const driedFruit: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Let minced prunes melt into a slow-cooked tagine.',
         },
         {
@@ -187,7 +187,7 @@ export const driedFruit: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Peel, cook until soft and mince into porridge or a carrot stew.',
           foodIds: ['oats', 'carrot'],
         },

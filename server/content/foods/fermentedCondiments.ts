@@ -79,7 +79,7 @@ export const fermentedCondiments: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Rinse one small piece, soak it for 10 minutes, and mince it into rice as it fries.',
           foodIds: ['rice'],
         },

@@ -322,7 +322,7 @@ export const freshCheeses: SparseFoodInput[] = [
         },
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Crumble finely over warm lentils and let it soften.',
           foodIds: ['red-lentils'],
         },

@@ -111,7 +111,7 @@ export const gourds: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Scrape out the pith and seeds, boil the green flesh until soft, and mince a teaspoonful into potato.',
           foodIds: ['potato'],
         },

@@ -293,7 +293,7 @@ export const lobsterAndMollusks: SparseFoodInput[] = [
       '4': [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Boil a shucked oyster for at least three minutes, then mince about half into soup or congee.',
           foodIds: ['rice'],
         },

@@ -43,7 +43,7 @@ export const offalAndCuredMeats: SparseFoodInput[] = [
       '3': [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Mince a teaspoonful with slowly softened onion, which tames the bitterness.',
           foodIds: ['onion'],
         },
@@ -51,7 +51,7 @@ export const offalAndCuredMeats: SparseFoodInput[] = [
       '4': [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Hide two teaspoons, finely chopped, in your toddler’s share of a tomato stew.',
           foodIds: ['tomato'],
         },
@@ -163,7 +163,7 @@ export const offalAndCuredMeats: SparseFoodInput[] = [
       '4': [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Squeeze the filling out of its casing, brown it fully in fine crumbs and mix a little with vegetables.',
         },
         {
@@ -216,7 +216,7 @@ export const offalAndCuredMeats: SparseFoodInput[] = [
         },
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Chop finely and cook into a hash of soft potato, as a once-in-a-while meal.',
           foodIds: ['potato'],
         },
@@ -252,7 +252,7 @@ export const offalAndCuredMeats: SparseFoodInput[] = [
       '4': [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Peel one thin slice, mince it and cook until sizzling before it goes into a dish.',
         },
       ],

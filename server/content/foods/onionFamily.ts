@@ -254,7 +254,7 @@ export const onionFamily: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Soften in oil for 5 minutes without browning, then add to crushed peas.',
           foodIds: ['peas'],
         },
@@ -262,7 +262,7 @@ export const onionFamily: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Mince it and let it melt in the pan before making risotto.',
           foodIds: ['rice'],
         },
@@ -270,7 +270,7 @@ export const onionFamily: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Cook until translucent and toss with warm potatoes or lentils.',
           foodIds: ['potato', 'red-lentils'],
         },

@@ -311,7 +311,7 @@ export const plantFats: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Pit, rinse and mince one or two into a sauce or grain salad.',
         },
         {

@@ -213,7 +213,7 @@ export const porkAndLamb: SparseFoodInput[] = [
         },
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Mince half a slice into hot coquillettes, and add no other salt.',
           foodIds: ['pasta'],
         },
@@ -249,7 +249,7 @@ export const porkAndLamb: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Cook through without crisping, mince, and stir a teaspoon into a family dish.',
         },
         {

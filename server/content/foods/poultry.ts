@@ -314,7 +314,7 @@ export const poultry: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Chop a small piece finely and cook it into tomato sauce.',
           foodIds: ['tomato'],
         },
@@ -327,7 +327,7 @@ export const poultry: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Stir a couple of teaspoons through soft, saucy rice.',
           foodIds: ['rice'],
         },

@@ -166,7 +166,7 @@ export const sourAndDriedFruit: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Simmer one for 15 minutes until swollen, and mince it into a lentil stew.',
           foodIds: ['red-lentils'],
         },
@@ -179,7 +179,7 @@ export const sourAndDriedFruit: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Let finely chopped pieces melt into a slow-cooked lamb tagine.',
           foodIds: ['lamb'],
         },

@@ -311,7 +311,7 @@ export const southeastAsianFruit: SparseFoodInput[] = [
         },
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Chop one seeded slice finely and mix it with other soft fruit as part of a meal.',
         },
       ],

@@ -118,7 +118,7 @@ export const stirFryVegetables: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Cook minced scallion until sweet and beat it into mashed potato, for a gentle savory taste.',
           foodIds: ['potato'],
         },
@@ -132,7 +132,7 @@ export const stirFryVegetables: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Split the stalk, chop it finely, and give it the last 5 minutes in a pot of congee.',
           foodIds: ['rice'],
         },
@@ -140,7 +140,7 @@ export const stirFryVegetables: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'minced_spoonful',
           text: 'Start a stew with minced scallion and thyme, the Jamaican way.',
           foodIds: ['thyme'],
         },
