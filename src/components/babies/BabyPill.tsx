@@ -16,11 +16,16 @@ import { STAGE_TONES } from './stageTones';
 const MIN_WIDTH_WITH_AVATAR = 370;
 const MIN_WIDTH_WITH_AGE = 330;
 
-export function BabyPill(): ReactElement {
+interface BabyPillProps {
+  /** False leaves the room to the name. */
+  showsAge?: boolean;
+}
+
+export function BabyPill({ showsAge = true }: BabyPillProps): ReactElement {
   const baby = useActiveBaby();
   const age = getBabyAge(baby, useToday());
   const isAvatarHidden = useIsCompactLayout(MIN_WIDTH_WITH_AVATAR);
-  const isAgeHidden = useIsCompactLayout(MIN_WIDTH_WITH_AGE);
+  const isAgeHidden = useIsCompactLayout(MIN_WIDTH_WITH_AGE) || !showsAge;
   const openOverlay = useOpenOverlay();
 
   return (

@@ -26,7 +26,7 @@ export function TabHeader({ title, action }: TabHeaderProps): ReactElement {
           {title}
         </AppText>
       </View>
-      <BabyPill />
+      <BabyPill showsAge={!action} />
       {action}
       <ProfileButton />
     </HeaderBar>
