@@ -1,17 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { DISH_DRAWINGS, FOOD_DRAWINGS } from '@/components/illustrations/drawings';
+import { FOOD_DRAWINGS } from '@/components/illustrations/drawings';
 import { shiftHexColor, TONE_OFFSETS, type Tone } from '@shared/drawing/colors';
-import { buildSvgDocument, DISH_CANVAS, FOOD_CANVAS } from '@shared/drawing/svgDocument';
+import { buildSvgDocument, FOOD_CANVAS } from '@shared/drawing/svgDocument';
 
 export const EXPORT_DIRECTORY = path.join(__dirname, '../server/public/illustrations');
 
 const ASSET_DIRECTORY = path.join(__dirname, '../assets/illustrations');
 const CONTENT_EMOJI_DIRECTORY = path.join(ASSET_DIRECTORY, 'content');
-const DRAWING_SETS = [
-  { directory: 'pictures', drawings: FOOD_DRAWINGS, canvas: FOOD_CANVAS },
-  { directory: 'dishes', drawings: DISH_DRAWINGS, canvas: DISH_CANVAS },
-];
 
 /** The editor site tints a drawing through CSS, so only the browser can compute its tones. */
 function shiftColor(color: string, tone: Tone): string {
@@ -32,12 +28,14 @@ export function buildIllustrationFiles(): Map<string, Buffer> {
   for (const fileName of readdirSync(CONTENT_EMOJI_DIRECTORY)) {
     files.set(`pictures/${fileName}`, readFileSync(path.join(CONTENT_EMOJI_DIRECTORY, fileName)));
   }
-  for (const { directory, drawings, canvas } of DRAWING_SETS) {
-    for (const [id, markup] of Object.entries(drawings)) {
-      const document = buildSvgDocument(markup, { canvas, tint: 'currentColor', shiftColor });
-      const svg = prefixGradientIds(document, `${directory}-${id}`);
-      files.set(`${directory}/${id}.svg`, Buffer.from(svg.replace(/>\s+</g, '><')));
-    }
+  for (const [id, markup] of Object.entries(FOOD_DRAWINGS)) {
+    const document = buildSvgDocument(markup, {
+      canvas: FOOD_CANVAS,
+      tint: 'currentColor',
+      shiftColor,
+    });
+    const svg = prefixGradientIds(document, `pictures-${id}`);
+    files.set(`pictures/${id}.svg`, Buffer.from(svg.replace(/>\s+</g, '><')));
   }
   return files;
 }

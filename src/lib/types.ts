@@ -54,7 +54,6 @@ export type Stage = Schemas['Stage'];
 export type Audience = Schemas['Audience'];
 export type IllustrationId = Schemas['IllustrationId'];
 export type CutShape = Schemas['CutShape'];
-export type DishShape = Schemas['DishShape'];
 
 /** The generator makes an enum with a default optional, while the content cache always fills it. */
 export type Food = Required<Schemas['Food']>;

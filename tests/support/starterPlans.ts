@@ -1,3 +1,4 @@
+import { getDishShapeFields } from '@shared/dishes/dishShapes';
 import { RECORD_TYPES, type RecordChanges } from '@/db/recordTypes';
 import { upsertRecordData } from '@/db/recordWrites';
 import type { Allergen, Recipe } from '@/lib/types';
@@ -15,6 +16,7 @@ export const STARTER_FOODS_BY_ID = indexBy(STARTER_FOODS, ({ id }) => id);
 /** As a premium account receives them. */
 export const STARTER_RECIPES: Recipe[] = starterRecipes.map((recipe) => ({
   ...recipe,
+  ...getDishShapeFields(recipe.dishShape),
   ...computeRecipeFields(recipe, STARTER_FOODS_BY_ID),
   reviewedAt: null,
 }));

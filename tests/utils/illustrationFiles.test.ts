@@ -3,7 +3,7 @@ import path from 'node:path';
 import { buildIllustrationFiles, EXPORT_DIRECTORY } from '@/../scripts/illustrationFiles';
 import openApiDocument from '@/../server/openapi.json';
 
-const { IllustrationId, DishShape } = openApiDocument.components.schemas;
+const { IllustrationId } = openApiDocument.components.schemas;
 const files = buildIllustrationFiles();
 
 function listPictureIds(directory: string): string[] {
@@ -20,11 +20,8 @@ function listExportedPaths(): string[] {
 }
 
 describe('buildIllustrationFiles', () => {
-  it.each([
-    ['pictures', IllustrationId.enum],
-    ['dishes', DishShape.enum],
-  ])('has exactly one file in %s for each id of the API enum', (directory, apiIds) => {
-    expect(listPictureIds(directory).sort()).toEqual([...apiIds].sort());
+  it('has exactly one file for each id of the API enum', () => {
+    expect(listPictureIds('pictures').sort()).toEqual([...IllustrationId.enum].sort());
   });
 
   it('uses only standard SVG paints in every drawing', () => {

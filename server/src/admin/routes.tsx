@@ -9,6 +9,7 @@ import type { AppDependencies } from '../dependencies.js';
 import { limitBodySize } from '../http/bodySize.js';
 import { createAssetRoutes } from './assets.js';
 import { CONTENT_DEFINITIONS } from './content/definitions/index.js';
+import { createDishPictureRoutes } from './content/dishPictureRoutes.js';
 import { createEditRoutes } from './content/editRoutes.js';
 import { createListRoutes } from './content/listRoutes.js';
 import { createErrorPageHandler } from './errorPages.js';
@@ -71,6 +72,7 @@ export function createAdminRoutes(dependencies: AppDependencies): AdminRouter {
   router.route('/questions', createQuestionRoutes(dependencies));
   router.route('/review', createReviewRoutes(dependencies));
   router.route('/requests', createRequestRoutes(dependencies));
+  router.route('/dish-pictures', createDishPictureRoutes(dependencies));
   router.route('/staff', createStaffRoutes(dependencies));
   for (const definition of CONTENT_DEFINITIONS) {
     router.route(`/${definition.type}`, createListRoutes(dependencies, definition));

@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import type { Queryable } from '../db/pool.js';
 import { cursorSchema, formatCursor, resolveCursor } from '../http/cursors.js';
+import { getDishShapeFields } from '../shared/dishes/dishShapes.js';
 import { computeReadingMinutes } from './computedFields.js';
 import type { EditableItem, StoredItem } from './contentTypes.js';
 import { getContentCounter } from './counter.js';
@@ -56,7 +57,12 @@ const WIRE_CONVERTERS: {
   }),
   recipes: ({ data, computedFields }, { reviewedAt, isPremium }) => {
     if (!computedFields) throw new Error(`computedFields of recipe "${data.id}" must not be null`);
-    const recipe = { ...data, ...computedFields, reviewedAt };
+    const recipe = {
+      ...data,
+      ...getDishShapeFields(data.dishShape),
+      ...computedFields,
+      reviewedAt,
+    };
     return data.premium && !isPremium ? { ...recipe, ...LOCKED_RECIPE_FIELDS } : recipe;
   },
   foods: ({ data, status }, { reviewedAt }) => ({

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { CUT_SHAPES } from '../shared/cuts/cutShapes.js';
+import { BASIC_DISH_SHAPES, DISH_SHAPES } from '../shared/dishes/dishShapes.js';
 
 const FOOD_EMOJI_IDS = [
   'apple',
@@ -490,29 +491,6 @@ export const illustrationIdSchema = z
 
 export const cutShapeSchema = z.enum(CUT_SHAPES).openapi('CutShape');
 
-export const dishShapeSchema = z
-  .enum([
-    'puree_bowl',
-    'chunky_bowl',
-    'porridge',
-    'grain_bowl',
-    'patties',
-    'meatballs',
-    'fingers',
-    'pancakes',
-    'crepes',
-    'muffins',
-    'pasta',
-    'stew_pot',
-    'baking_dish',
-    'toast',
-    'omelet',
-    'tart',
-    'loaf',
-    'fillet_plate',
-    'ramekin',
-    'wedges',
-    'cup',
-    'ice_pops',
-  ])
-  .openapi('DishShape');
+export const dishShapeSchema = z.enum(DISH_SHAPES);
+
+export const basicDishShapeSchema = z.enum(BASIC_DISH_SHAPES).openapi('DishShape');

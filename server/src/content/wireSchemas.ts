@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { basicDishShapeSchema } from './illustrationIds.js';
 import {
   allergenInputSchema,
   articleInputSchema,
@@ -40,6 +41,11 @@ export const recipeSchema = recipeInputSchema
     steps: createLockableSchema(recipeInputSchema.shape.steps),
     servingNoteByStage: createLockableSchema(recipeInputSchema.shape.servingNoteByStage),
     storageNote: createLockableSchema(recipeInputSchema.shape.storageNote),
+    dishShape: basicDishShapeSchema,
+    specificDishShape: z
+      .string()
+      .optional()
+      .describe('Replaces `dishShape` in an app that can draw it.'),
     foodIds: z.array(z.string()),
     allergenIds: z.array(allergenIdSchema),
     diet: dietSchema,

@@ -24,7 +24,7 @@ it('finds the routes of every section', () => {
   const sections = new Set(staffRoutes.map(({ path }) => path.split('/')[2] ?? 'overview'));
 
   expect([...sections].join(' ')).toBe(
-    'overview questions review requests staff tips articles recipes foods allergens health terms sign-out',
+    'overview questions review requests dish-pictures staff tips articles recipes foods allergens health terms sign-out',
   );
 });
 

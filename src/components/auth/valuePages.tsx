@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { DishIllustration } from '@/components/illustrations/DishIllustration';
+import { BowlIllustration } from '@/components/illustrations/BowlIllustration';
 import { Illustration, type PictureId } from '@/components/illustrations/Illustration';
 import { ServingIllustration } from '@/components/illustrations/ServingIllustration';
 import { illustrationColors, type GradientName } from '@/lib/theme';
@@ -20,11 +20,7 @@ export const VALUE_PAGES: ValuePageContent[] = [
     gradient: 'coral',
     pictureIds: ['avocado', 'strawberry', 'broccoli', 'banana', 'blueberry'],
     renderCenter: (sceneSize) => (
-      <DishIllustration
-        shape="puree_bowl"
-        color={illustrationColors.orangePuree}
-        width={sceneSize * 0.68}
-      />
+      <BowlIllustration color={illustrationColors.orangePuree} width={sceneSize * 0.68} />
     ),
   },
   {

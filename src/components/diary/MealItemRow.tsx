@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { FoodTile } from '@/components/foods/FoodTile';
+import { MealItemTile } from '@/components/foods/MealItemTile';
 import { LikingFace } from '@/components/logging/LikingFace';
 import { ReactionBadge } from '@/components/reactions/ReactionBadge';
 import { AppText } from '@/components/ui/display/AppText';
@@ -38,7 +38,7 @@ export function MealItemRow({ meal, item }: MealItemRowProps): ReactElement {
       onPress={openItem}
       className="min-h-11 flex-row items-center gap-3 active:opacity-60"
     >
-      <FoodTile food={item.picture} size="small" />
+      <MealItemTile meal={meal} item={item} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <AppText variant="label" className="shrink">

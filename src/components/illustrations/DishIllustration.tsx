@@ -1,18 +1,28 @@
 import type { ReactElement } from 'react';
-import type { DishShape } from '@/lib/types';
-import { Drawing } from './Drawing';
-import { DISH_DRAWINGS } from './drawings';
+import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import type { PicturedFood, PicturedRecipe } from '@shared/dishes/composition';
+import { buildDishPicture, getDishPictureKey } from '@shared/dishes/dishPicture';
 import { DISH_CANVAS } from '@shared/drawing/svgDocument';
-import { SIDE_VIEW_PLATE } from './drawings/tableware';
+import { memoizeByKey } from '@/utils/memoize';
 
 interface DishIllustrationProps {
-  shape: DishShape;
-  color: string;
+  recipe: PicturedRecipe;
+  foods: readonly PicturedFood[];
   width: number;
 }
 
-/** A dish in perspective. A shape that is newer than this app version shows an empty plate. */
-export function DishIllustration({ shape, color, width }: DishIllustrationProps): ReactElement {
-  const markup = DISH_DRAWINGS[shape] ?? SIDE_VIEW_PLATE;
-  return <Drawing markup={markup} canvas={DISH_CANVAS} tint={color} width={width} />;
+/** Lists rebuild their rows' objects and remount the rows, so pictures are cached by value. */
+const getPicture = memoizeByKey(
+  ({ recipe, foods }: DishIllustrationProps) => ({ xml: buildDishPicture(recipe, foods) }),
+  ({ recipe, foods }) => getDishPictureKey(recipe, foods),
+);
+
+export function DishIllustration(props: DishIllustrationProps): ReactElement {
+  const height = (props.width * DISH_CANVAS.height) / DISH_CANVAS.width;
+  return (
+    <View aria-hidden className="pointer-events-none">
+      <SvgXml xml={getPicture(props).xml} width={props.width} height={height} />
+    </View>
+  );
 }

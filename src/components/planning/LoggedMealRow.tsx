@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
 import { ReactionBadge } from '@/components/reactions/ReactionBadge';
 import { Icon } from '@/components/ui/display/Icon';
-import type { Meal } from '@/domain/logging/meals';
+import { listRecipeFoods, type Meal } from '@/domain/logging/meals';
 import { MealTile } from './MealTile';
 import { MenuRow } from './MenuRow';
 import { formatLoggedStatus, formatLoggedTitle } from './menuText';
@@ -25,7 +25,13 @@ export function LoggedMealRow({ meal, label, summary }: LoggedMealRowProps): Rea
 
   return (
     <MenuRow
-      tile={<MealTile recipe={recipe} leadFood={summary?.leadFood ?? food} />}
+      tile={
+        <MealTile
+          recipe={recipe}
+          foods={recipe ? listRecipeFoods(meal, recipe.id) : []}
+          leadFood={summary?.leadFood ?? food}
+        />
+      }
       title={summary?.title ?? formatLoggedTitle(meal)}
       details={[label, formatLoggedStatus(meal)]}
       badges={worstReaction !== 'none' && <ReactionBadge reaction={worstReaction} />}

@@ -33,7 +33,9 @@ function MealChoiceRow({ choice, onSelect }: MealChoiceRowProps): ReactElement {
 
   return (
     <MenuRow
-      tile={<MealTile recipe={summary.recipe} leadFood={summary.leadFood} />}
+      tile={
+        <MealTile recipe={summary.recipe} foods={summary.mainFoods} leadFood={summary.leadFood} />
+      }
       title={summary.title}
       details={[
         isPermitted && summary.preparation,

@@ -44,7 +44,9 @@ export function MealServingSheet({ baby, menuMeal }: MealServingSheetProps): Rea
           <RowGroup>
             {meal.cookingDate !== null && (
               <MenuRow
-                tile={<MealTile recipe={recipe} leadFood={summary.leadFood} />}
+                tile={
+                  <MealTile recipe={recipe} foods={summary.mainFoods} leadFood={summary.leadFood} />
+                }
                 title={summary.mainTitle}
                 details={[meal.dishId ? 'Your dish' : 'Open the recipe', summary.preparation]}
                 trailing={chevron}

@@ -54,7 +54,7 @@ export function PlannedMealRow({ menuMeal, action }: PlannedMealRowProps): React
   const siblingNames = formatList(sharingSiblings.map(({ name }) => name));
   return (
     <MenuRow
-      tile={<MealTile recipe={recipe} leadFood={summary.leadFood} />}
+      tile={<MealTile recipe={recipe} foods={summary.mainFoods} leadFood={summary.leadFood} />}
       title={summary.title}
       details={[slotName, summary.preparation, siblingNames !== '' && `With ${siblingNames}`]}
       badges={

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatFoodList } from '@/components/foods/foodText';
-import { FoodTile } from '@/components/foods/FoodTile';
+import { MealItemTile } from '@/components/foods/MealItemTile';
 import { ReactionPhotos } from '@/components/photos/ReactionPhotos';
 import { AppText } from '@/components/ui/display/AppText';
 import { Icon, type IconName } from '@/components/ui/display/Icon';
@@ -62,7 +62,7 @@ export function ReactionCard({ event, dateFormatter }: ReactionCardProps): React
     <RowGroup>
       <View className="gap-2 py-3.5">
         <View className="-mr-2 flex-row items-start gap-3">
-          {firstItem && <FoodTile food={firstItem.picture} size="small" />}
+          {firstItem && <MealItemTile meal={event} item={firstItem} />}
           <View className="flex-1">
             <AppText variant="item">{foodNames}</AppText>
             <AppText variant="caption" color="muted">

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { getRecipeTone } from '@/components/foods/recipeTone';
 import { ReviewerNote } from '@/components/content/ReviewerNote';
 import { UnavailableBody } from '@/components/content/UnavailableBody';
 import { UnlockFooter } from '@/components/content/UnlockFooter';
@@ -14,7 +15,6 @@ import { FavoriteButton } from './FavoriteButton';
 import { RecipeInstructions } from './RecipeInstructions';
 import { RecipePicture } from './RecipePicture';
 import { RecipeTags } from './RecipeTags';
-import { getRecipeTone } from './recipeTone';
 import { RecipeVerdictNotice } from './RecipeVerdictNotice';
 import { VariantNotices } from './VariantNotices';
 

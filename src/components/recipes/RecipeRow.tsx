@@ -1,19 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { RecipeThumbnail } from '@/components/foods/RecipeThumbnail';
 import { VerdictBadge } from '@/components/foods/VerdictBadge';
 import { Icon } from '@/components/ui/display/Icon';
-import { Tile } from '@/components/ui/display/Tile';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { openRecipe } from '@/lib/recipeNavigation';
 import { formatMinutes } from '@/utils/formatMinutes';
-import { RecipePicture } from './RecipePicture';
 import { AUDIENCE_LABELS } from './recipeLabels';
-import { getRecipeTone } from './recipeTone';
 import { VariantBadge } from './VariantBadge';
 import { needsAttention } from '@/domain/foods/verdict';
-
-const PICTURE_WIDTH = 72;
 
 interface RecipeRowProps {
   listing: RecipeListing;
@@ -39,11 +35,7 @@ export function RecipeRow({ listing }: RecipeRowProps): ReactElement {
           </View>
         )
       }
-      leading={
-        <Tile tone={getRecipeTone(recipe.id)} size="medium">
-          <RecipePicture listing={{ ...listing, featuredFoods: [] }} width={PICTURE_WIDTH} />
-        </Tile>
-      }
+      leading={<RecipeThumbnail recipe={recipe} foods={listing.foods} />}
       trailing={isLocked ? <Icon name="lock-closed" size={16} color="muted" /> : undefined}
       onPress={() =>
         openRecipe(recipe.id, { substitutions: recipe.appliedSubstitutions, isLocked })

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { getRecipeTone } from '@/components/foods/recipeTone';
 import { AppText } from '@/components/ui/display/AppText';
 import { Icon } from '@/components/ui/display/Icon';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { tintClasses } from '@/lib/theme';
 import { formatAgeBadge } from './recipeLabels';
 import { RecipePicture } from './RecipePicture';
-import { getRecipeTone } from './recipeTone';
 
 const PICTURE_WIDTH_RATIO = 0.9;
 const MAX_PICTURE_WIDTH = 200;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { DishIllustration } from '@/components/illustrations/DishIllustration';
+import { BowlIllustration } from '@/components/illustrations/BowlIllustration';
 import { Illustration } from '@/components/illustrations/Illustration';
 import { HeroPanel } from '@/components/ui/layout/HeroPanel';
 import { illustrationColors } from '@/lib/theme';
@@ -15,7 +15,7 @@ export function PaywallHero(): ReactElement {
           </View>
           <Illustration id="peach" size={60} />
         </View>
-        <DishIllustration shape="puree_bowl" color={illustrationColors.greenPuree} width={176} />
+        <BowlIllustration color={illustrationColors.greenPuree} width={176} />
         <View className="pb-2">
           <Illustration id="strawberry" size={60} />
         </View>

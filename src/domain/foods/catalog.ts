@@ -15,13 +15,7 @@ import {
 /** The fields of a food that lists and rules need. */
 export type FoodSummary = Omit<
   Food,
-  | 'status'
-  | 'servingColor'
-  | 'servingByStage'
-  | 'chokingNote'
-  | 'generalNote'
-  | 'reviewerRole'
-  | 'reviewedAt'
+  'status' | 'servingByStage' | 'chokingNote' | 'generalNote' | 'reviewerRole' | 'reviewedAt'
 > & {
   /** `unknown` is a logged food that this device has not received: its allergens are unknown. */
   status: Food['status'] | 'custom' | 'unknown';
@@ -69,6 +63,7 @@ const GENERIC_FOOD: Omit<FoodSummary, 'id' | 'name' | 'status'> = {
   shoppingName: null,
   diet: 'vegan',
   isIronRich: false,
+  servingColor: GROUP_ILLUSTRATIONS.other.color,
   ...GROUP_ILLUSTRATIONS.other,
 };
 

@@ -76,6 +76,10 @@ export function listMealItems({ entries }: Meal): MealItem[] {
   return groupIntoItems(entries.map((entry) => ({ ...entry, origin: pickOrigin(entry.log) })));
 }
 
+export function listRecipeFoods({ entries }: Meal, recipeId: string): FoodSummary[] {
+  return entries.filter(({ log }) => log.recipeId === recipeId).map(({ food }) => food);
+}
+
 /** After a merge, one log's note can contain another's. It is then listed alone. */
 export function listMealNotes({ entries }: Meal): string[] {
   const notes = removeDuplicates(entries.flatMap((entry) => entry.log.note ?? []));

@@ -27,6 +27,8 @@ export type MealSummary = {
   title: string;
   /** The title without the sides. */
   mainTitle: string;
+  /** The foods that `mainTitle` stands for. */
+  mainFoods: FoodSummary[];
   recipe: RecipeVariant | null;
   /** The food or family's dish to picture where there is no recipe. */
   leadFood: FoodSummary | null;
@@ -53,6 +55,7 @@ export function summarizeMeal(context: PlanContext, meal: DatedContent): MealSum
   return {
     title: sides ? `${mainTitle}${conjunction} ${sides}` : mainTitle,
     mainTitle,
+    mainFoods,
     recipe,
     leadFood: dish ?? mainFoods[0] ?? null,
     preparation: formatPreparation(meal, recipe, foods),

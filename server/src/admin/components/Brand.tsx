@@ -2,7 +2,7 @@ import type { JSX } from 'hono/jsx/jsx-runtime';
 import type { PictureReference } from '../pictures.js';
 import { Picture } from './Picture.js';
 
-export const LOGO: PictureReference = { set: 'dishes', id: 'puree_bowl' };
+export const LOGO: PictureReference = { id: 'puree_bowl' };
 
 export function Brand(): JSX.Element {
   return (

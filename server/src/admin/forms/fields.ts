@@ -1,4 +1,4 @@
-import type { PictureSet, ServingContext } from '../pictures.js';
+import type { PictureContext, PictureSet } from '../pictures.js';
 import type { LinkTargets } from './linkTargets.js';
 
 /** Option labels by value, in display order. */
@@ -70,8 +70,8 @@ export interface PictureField extends FieldBase {
   colorPath?: string;
   /** Tints of the pictures to choose from, by id. They default to the color field's value. */
   optionColors?: ReadonlyMap<string, string>;
-  /** Returns the serving whose cut is the field at `path`. */
-  readServing?: (values: FormValues, path: string) => ServingContext;
+  /** Returns the serving or recipe whose picture is the field at `path`. */
+  readContext?: (values: FormValues, path: string) => PictureContext;
 }
 
 export interface GroupField extends FieldBase {

@@ -41,3 +41,10 @@ export function getLuma(color: string): number {
     0,
   );
 }
+
+/** Returns the Euclidean distance in RGB space, from 0 to 442. */
+export function getColorDistance(color: string, otherColor: string): number {
+  return Math.hypot(
+    ...CHANNEL_INDEXES.map((index) => getChannel(color, index) - getChannel(otherColor, index)),
+  );
+}

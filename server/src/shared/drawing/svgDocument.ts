@@ -4,7 +4,7 @@ import { shiftHexColor, type Tone } from './colors.ts';
 export type Canvas = { width: number; height: number };
 
 export const FOOD_CANVAS: Canvas = { width: 64, height: 64 };
-export const DISH_CANVAS: Canvas = { width: 100, height: 76 };
+export const DISH_CANVAS: Canvas = { width: 100, height: 80 };
 
 type ShiftColor = (color: string, tone: Tone) => string;
 

@@ -1,5 +1,4 @@
 import { BOTTLE_MARKUP } from './bottles';
-import { BOWL_DISH_MARKUP } from './bowlDishes';
 import { BOWL_FOOD_MARKUP } from './bowlFoods';
 import { BUTCHER_CUT_MARKUP } from './butcherCuts';
 import { CARTON_AND_TIN_MARKUP } from './cartonsAndTins';
@@ -21,7 +20,6 @@ import { MEAT_MARKUP } from './meats';
 import { NUT_MARKUP } from './nuts';
 import { PACKAGED_SNACK_MARKUP } from './packagedSnacks';
 import { PANTRY_STAPLE_MARKUP } from './pantryStaples';
-import { PLATE_DISH_MARKUP } from './plateDishes';
 import { POD_AND_PEPPER_MARKUP } from './podsAndPeppers';
 import { PULSE_AND_KERNEL_MARKUP } from './pulsesAndKernels';
 import { ROOT_VEGETABLE_MARKUP } from './rootVegetables';
@@ -74,5 +72,3 @@ export const FOOD_DRAWINGS: MarkupById = {
   ...TUBER_MARKUP,
   ...VEGETABLE_MARKUP,
 };
-
-export const DISH_DRAWINGS: MarkupById = { ...BOWL_DISH_MARKUP, ...PLATE_DISH_MARKUP };

@@ -189,7 +189,7 @@ function createServingField(targets: LinkTargets, foodId: string): FieldFor<Serv
         label: 'Cut picture',
         pictureSet: 'cuts',
         colorPath: 'servingColor',
-        readServing,
+        readContext: readServing,
         hint: 'A coat, dip or sprinkle is drawn on a named food.',
         width: 'half',
       },

@@ -1,7 +1,10 @@
 import { TEXTURE_LABELS } from '../../../content/labels.js';
 import { RECIPE_LIST_LIMITS, type RecipeInput } from '../../../content/schemas.js';
-import type { LinkTargets } from '../../forms/linkTargets.js';
+import type { FormValues } from '../../forms/fields.js';
+import { getText } from '../../forms/formValues.js';
+import { findTargetId, type LinkTargets } from '../../forms/linkTargets.js';
 import type { FieldFor, FieldsFor } from '../../forms/schemaFields.js';
+import type { DishContext } from '../../pictures.js';
 import type { ItemFields } from '../definition.js';
 import {
   createFieldsByStage,
@@ -61,17 +64,41 @@ const SERVING_FIELDS = {
   isFreezable: { kind: 'toggle', label: 'Freezes well', width: 'half' },
 } satisfies Partial<RecipeFields>;
 
-const DISH_FIELDS = {
-  dishShape: {
-    startsSection: { title: 'Picture' },
-    kind: 'picture',
-    label: 'Dish',
-    pictureSet: 'dishes',
-    colorPath: 'color',
-    width: 'half',
-  },
-  color: { kind: 'color', label: 'Color of the food', width: 'half' },
-} satisfies Partial<RecipeFields>;
+function createDishFields(
+  targets: LinkTargets,
+  recipeId: string,
+): Pick<RecipeFields, 'dishShape' | 'color'> {
+  function readContext(values: FormValues): DishContext {
+    function readFoodIds(pathPattern: RegExp): string[] {
+      return [...values]
+        .filter(([path]) => pathPattern.test(path))
+        .flatMap(([, text]) => findTargetId(targets, text) ?? []);
+    }
+    return {
+      recipeId,
+      stage: Number(getText(values, 'stage')),
+      textures: values.getAll('textures'),
+      foodIds: readFoodIds(/^ingredients\.\d+\.foodId$/),
+      featuredFoodIds: readFoodIds(/^featuredFoodIds\.\d+$/),
+    };
+  }
+
+  return {
+    dishShape: {
+      startsSection: {
+        title: 'Picture',
+        description: 'The dish shows pieces of its linked foods, unless it is a purée.',
+      },
+      kind: 'picture',
+      label: 'Dish',
+      pictureSet: 'dishes',
+      colorPath: 'color',
+      readContext,
+      width: 'half',
+    },
+    color: { kind: 'color', label: 'Color of the food', width: 'half' },
+  };
+}
 
 function createIngredientFields(
   targets: LinkTargets,
@@ -121,7 +148,7 @@ function createSubstitutionField(
   };
 }
 
-export function createRecipeFields(targets: LinkTargets): RecipeFields {
+export function createRecipeFields(targets: LinkTargets, recipeId = ''): RecipeFields {
   return {
     ...BASIC_FIELDS,
     ingredients: createIngredientsField(targets),
@@ -143,7 +170,7 @@ export function createRecipeFields(targets: LinkTargets): RecipeFields {
       maxRowCount: RECIPE_LIST_LIMITS.substitutions,
     },
     ...SERVING_FIELDS,
-    ...DISH_FIELDS,
+    ...createDishFields(targets, recipeId),
     featuredFoodIds: {
       ...createLinkListField({
         label: 'Foods beside the dish',

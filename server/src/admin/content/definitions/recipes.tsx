@@ -2,9 +2,9 @@ import { listFoodIds } from '../../../content/computedFields.js';
 import { formatAllergens, STAGE_LABELS } from '../../../content/labels.js';
 import { loadRecipeFoods } from '../../../content/recipeFoods.js';
 import { RECIPE_LIST_LIMITS, slugSchema } from '../../../content/schemas.js';
-import { Picture } from '../../components/Picture.js';
 import { DEFAULT_TINT } from '../../pictures.js';
 import type { ContentDefinition, ItemDrafts } from '../definition.js';
+import { DishPicture } from '../previews/DishPicture.js';
 import { RecipePreview } from '../previews/RecipePreview.js';
 import { createRecipeFields } from './recipeFields.js';
 import { loadLinkTargets, STAGE_AND_ACCESS_FILTERS } from './sharedFields.js';
@@ -42,20 +42,20 @@ export const recipeDefinition: ContentDefinition<'recipes'> = {
   },
   withdrawalWarning: 'It will leave every phone, and parents’ favorites too.',
   summarizeItem: ({ data, computedFields }) => ({
-    tile: <Picture set="dishes" id={data.dishShape} color={data.color} />,
+    tile: <DishPicture recipeId={data.id} recipe={data} />,
     details: [
       STAGE_LABELS[data.stage],
       `${data.prepMinutes} min`,
       formatAllergens(computedFields?.allergenIds ?? []),
     ],
   }),
-  loadFields: async ({ client }) =>
-    createRecipeFields(await loadLinkTargets(client, 'foods', 'food')),
+  loadFields: async ({ client, stored }) =>
+    createRecipeFields(await loadLinkTargets(client, 'foods', 'food'), stored?.id),
   deriveFields: (recipe) => ({ featuredFoodIds: resolveFeaturedFoodIds(recipe) }),
-  async renderPreview(draft, { client }) {
+  async renderPreview(draft, { client, stored }) {
     const recipe = { ...draft, featuredFoodIds: resolveFeaturedFoodIds(draft) };
     const ingredients = [...recipe.ingredients, ...recipe.substitutions];
     const foods = await loadRecipeFoods(client, [{ ingredients }]);
-    return <RecipePreview recipe={recipe} foodsById={foods} />;
+    return <RecipePreview recipeId={stored?.id ?? ''} recipe={recipe} foodsById={foods} />;
   },
 };

@@ -33,7 +33,7 @@ function StageServings({ foodId, food, stage }: StageServingsProps): JSX.Element
             set="cuts"
             id={cut}
             color={food.servingColor}
-            serving={{ foodId, texture: texture ?? 'finger', foodIds }}
+            context={{ foodId, texture: texture ?? 'finger', foodIds }}
           />
           <p>
             <strong>

@@ -5,6 +5,7 @@ import type { FoodInput } from '../../../content/schemas.js';
 import { AllergenBadges } from '../../components/AllergenBadges.js';
 import { Facts } from '../../components/Facts.js';
 import { Picture } from '../../components/Picture.js';
+import { DishPicture } from './DishPicture.js';
 import { PreviewCaption, PreviewList, PreviewText } from './PreviewParts.js';
 import {
   listServingNotes,
@@ -13,16 +14,21 @@ import {
   type SubstitutionDraft,
 } from './recipeText.js';
 
-interface RecipePreviewProps {
+interface RecipeProps {
   recipe: RecipeDraft;
   foodsById: Map<string, FoodInput>;
 }
 
-function DishPicture({ recipe, foodsById }: RecipePreviewProps): JSX.Element {
+interface RecipePreviewProps extends RecipeProps {
+  /** Empty for a new recipe. */
+  recipeId: string;
+}
+
+function DishScene({ recipeId, recipe, foodsById }: RecipePreviewProps): JSX.Element {
   const featuredFoods = recipe.featuredFoodIds.flatMap((foodId) => foodsById.get(foodId) ?? []);
   return (
     <div class="preview-dish">
-      <Picture set="dishes" id={recipe.dishShape} color={recipe.color} />
+      <DishPicture recipeId={recipeId} recipe={recipe} />
       {featuredFoods.map((food) => (
         <Picture id={food.illustrationId} color={food.color} />
       ))}
@@ -30,7 +36,7 @@ function DishPicture({ recipe, foodsById }: RecipePreviewProps): JSX.Element {
   );
 }
 
-function ComputedFacts({ recipe, foodsById }: RecipePreviewProps): JSX.Element {
+function ComputedFacts({ recipe, foodsById }: RecipeProps): JSX.Element {
   const foodIds = listFoodIds(recipe);
   if (foodIds.length === 0 || !foodIds.every((foodId) => foodsById.has(foodId))) {
     return <p class="muted">Link the ingredients to foods to see the allergens and minimum age.</p>;
@@ -61,7 +67,7 @@ function replaceIngredients(recipe: RecipeDraft, substitutions: SubstitutionDraf
   return { ...recipe, ingredients };
 }
 
-interface VariantProps extends RecipePreviewProps {
+interface VariantProps extends RecipeProps {
   substitution: SubstitutionDraft;
 }
 
@@ -80,7 +86,7 @@ function Variant({ recipe, foodsById, substitution }: VariantProps): JSX.Element
   );
 }
 
-function CombinedVariant({ recipe, foodsById }: RecipePreviewProps): JSX.Element | null {
+function CombinedVariant({ recipe, foodsById }: RecipeProps): JSX.Element | null {
   const { substitutions } = recipe;
   if (new Set(substitutions.map(({ replacedFoodId }) => replacedFoodId)).size < 2) return null;
   return (
@@ -103,7 +109,7 @@ export function RecipePreview(props: RecipePreviewProps): JSX.Element {
   return (
     <>
       <div class="preview-hero" data-tone="coral">
-        <DishPicture {...props} />
+        <DishScene {...props} />
       </div>
       <h3>{recipe.title || 'Untitled recipe'}</h3>
       <PreviewCaption parts={captionParts} />

@@ -12,13 +12,13 @@ export function PictureControl(props: ControlProps<PictureField>): JSX.Element {
   const { path, field, form } = props;
   const selectedId = getText(form.values, path);
   const color = field.colorPath && getText(form.values, field.colorPath);
-  const serving = field.readServing?.(form.values, path);
+  const context = field.readContext?.(form.values, path);
   return (
     <Fieldset {...props}>
       <details class="picker" data-color-path={field.colorPath}>
         <summary>
           <span class="picker-selection">
-            <Picture set={field.pictureSet} id={selectedId} color={color} serving={serving} />
+            <Picture set={field.pictureSet} id={selectedId} color={color} context={context} />
             <span>{formatPictureName(selectedId) || 'Choose a picture'}</span>
           </span>
           <Icon name="chevron-down" />
@@ -38,7 +38,7 @@ export function PictureControl(props: ControlProps<PictureField>): JSX.Element {
                 set={field.pictureSet}
                 id={id}
                 color={field.optionColors?.get(id) ?? color}
-                serving={serving}
+                context={context}
               />
               <span>{formatPictureName(id)}</span>
             </label>
