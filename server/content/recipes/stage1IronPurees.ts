@@ -92,7 +92,7 @@ export const stage1IronPurees: SparseRecipeInput[] = [
     refrigeratorDays: 1,
     isFreezable: true,
     dishShape: 'puree_bowl',
-    color: '#DDD0BA',
+    color: '#EADBC0',
     featuredFoodIds: ['malanga', 'chicken'],
     reviewerRole: 'dietitian',
     premium: true,

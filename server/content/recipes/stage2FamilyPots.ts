@@ -35,7 +35,7 @@ export const stage2FamilyPots: SparseRecipeInput[] = [
       'Refrigerate for 1 day or freeze for 1 month, and bring it back to a full boil before serving again.',
     refrigeratorDays: 1,
     isFreezable: true,
-    dishShape: 'stew_pot',
+    dishShape: 'soup',
     color: '#E3B764',
     featuredFoodIds: ['chicken', 'chayote'],
     reviewerRole: 'dietitian',

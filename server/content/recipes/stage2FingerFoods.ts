@@ -127,7 +127,7 @@ export const stage2FingerFoods: SparseRecipeInput[] = [
     storageNote: 'Refrigerate for up to 2 days. Do not freeze them, as the tofu turns chewy.',
     refrigeratorDays: 2,
     isFreezable: false,
-    dishShape: 'fingers',
+    dishShape: 'bars',
     color: '#EBC570',
     featuredFoodIds: ['tofu', 'ginger'],
     reviewerRole: 'dietitian',

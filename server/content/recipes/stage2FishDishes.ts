@@ -151,7 +151,7 @@ export const stage2FishDishes: SparseRecipeInput[] = [
     storageNote: 'The paste keeps for 1 day in a covered dish in the refrigerator, not in the can.',
     refrigeratorDays: 1,
     isFreezable: false,
-    dishShape: 'toast',
+    dishShape: 'toast_fingers',
     color: '#CF7F5C',
     featuredFoodIds: ['sardines', 'tomato'],
     reviewerRole: 'dietitian',

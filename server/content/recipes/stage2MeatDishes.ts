@@ -273,7 +273,7 @@ export const stage2MeatDishes: SparseRecipeInput[] = [
       'Chill within the hour and keep for 1 day, or freeze in portions for 1 month. Loosen with water and reheat once to 165 °F (74 °C).',
     refrigeratorDays: 1,
     isFreezable: true,
-    dishShape: 'pasta',
+    dishShape: 'pasta_stars',
     color: '#D2603C',
     featuredFoodIds: ['ground-beef', 'canned-tomato'],
     reviewerRole: 'dietitian',

@@ -250,7 +250,7 @@ export const stage2Patties: SparseRecipeInput[] = [
       'Leave them in their cups for 2 days in the refrigerator, or unmold and freeze for 1 month. Steam to reheat.',
     refrigeratorDays: 2,
     isFreezable: true,
-    dishShape: 'ramekin',
+    dishShape: 'bars',
     color: '#DE7F48',
     featuredFoodIds: ['black-eyed-peas', 'bell-pepper'],
     reviewerRole: 'dietitian',

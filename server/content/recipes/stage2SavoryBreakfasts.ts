@@ -40,7 +40,7 @@ export const stage2SavoryBreakfasts: SparseRecipeInput[] = [
       'Cooked chillas can be chilled for 2 days or frozen for 1 month. Warm them under a damp paper towel.',
     refrigeratorDays: 2,
     isFreezable: true,
-    dishShape: 'crepes',
+    dishShape: 'flatbread',
     color: '#E8BF4E',
     featuredFoodIds: ['chickpea-flour', 'zucchini'],
     reviewerRole: 'dietitian',

@@ -104,7 +104,7 @@ export const stage2VegetableBowls: SparseRecipeInput[] = [
       'Refrigerate the unserved part for up to 2 days, or less if the jar says so. Discard what the spoon has touched.',
     refrigeratorDays: 2,
     isFreezable: false,
-    dishShape: 'pasta',
+    dishShape: 'pasta_stars',
     color: '#F0A64E',
     featuredFoodIds: ['pasta', 'vegetable-puree-jar'],
     reviewerRole: 'dietitian',

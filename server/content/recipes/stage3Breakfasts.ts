@@ -40,7 +40,7 @@ export const stage3Breakfasts: SparseRecipeInput[] = [
       'Squares keep for 2 days chilled. Wrap and freeze the others for 1 month, and thaw overnight in the refrigerator.',
     refrigeratorDays: 2,
     isFreezable: true,
-    dishShape: 'baking_dish',
+    dishShape: 'crumble',
     color: '#D5A565',
     featuredFoodIds: ['apple', 'oats'],
     reviewerRole: 'dietitian',

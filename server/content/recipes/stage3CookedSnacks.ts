@@ -173,7 +173,7 @@ export const stage3CookedSnacks: SparseRecipeInput[] = [
     storageNote: 'Refrigerate in the pan, covered, for 2 days. Cut squares freeze for 1 month.',
     refrigeratorDays: 2,
     isFreezable: true,
-    dishShape: 'fingers',
+    dishShape: 'squares',
     color: '#B98C56',
     featuredFoodIds: ['tahini', 'date'],
     reviewerRole: 'dietitian',

@@ -62,7 +62,7 @@ export const stage3GrainBowls: SparseRecipeInput[] = [
       'Stew and couscous keep for 2 days in the refrigerator or 1 month in the freezer, packed separately.',
     refrigeratorDays: 2,
     isFreezable: true,
-    dishShape: 'grain_bowl',
+    dishShape: 'rice_and_stew',
     color: '#E8B558',
     featuredFoodIds: ['couscous', 'chickpeas'],
     reviewerRole: 'dietitian',

@@ -179,7 +179,7 @@ export const stage3VegetableStews: SparseRecipeInput[] = [
       'Chill for up to 2 days, or freeze for 1 month. It thaws softer and thicker, so reheat it once with water, until bubbling.',
     refrigeratorDays: 2,
     isFreezable: true,
-    dishShape: 'stew_pot',
+    dishShape: 'soup',
     color: '#DB7443',
     featuredFoodIds: ['white-beans', 'cabbage'],
     reviewerRole: 'dietitian',
