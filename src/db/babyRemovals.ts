@@ -1,5 +1,6 @@
 import { pinActiveBaby } from '@/db/activeBabyQueries';
 import { selectJson, type Queryable } from '@/db/database';
+import { queueRestrictions } from '@/db/mergedRestrictions';
 import { insertNotice } from '@/db/noticeQueries';
 import { eraseBabySummaries } from '@/db/questionQueries';
 import { selectBaby } from '@/db/recordQueries';
@@ -45,6 +46,7 @@ export async function applyBabyTombstones(
     const wasQueued = await dequeueBaby(transaction, id);
     if (baby && wasQueued) await queueRiskFactors(transaction, baby, survivorId);
     await moveRecords(transaction, id, survivorId);
+    await queueRestrictions(transaction, id, survivorId);
 
     const isNewMerge = !isPullingHistory && !knownTombstones.some((known) => known.id === id);
     if (baby || isNewMerge) {

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { selectDoctorVisits } from '@/db/recordQueries';
 import { EMPTY_BABY_DRAFT } from '@/domain/babies/babyDraft';
+import { isFoodAvoided } from '@/domain/foods/feedingHistory';
+import { createVisitDraft } from '@/domain/visits/visitDraft';
 import {
   createBaby,
   deleteBaby,
@@ -7,10 +10,19 @@ import {
   mergeBabies,
   updateBaby,
 } from '@/services/babyService';
+import { loadFeedingHistory } from '@/services/feedingProfileService';
 import { dismissHouseholdNotices, listHouseholdNotices } from '@/services/householdService';
 import { getPreference, setPreference } from '@/services/preferenceService';
 import { getSyncStatus } from '@/services/syncStatusService';
-import { BABY_ID, buildBaby, buildFoodLog, buildProgress, NOW } from '@tests/support/factories';
+import { openVisit, saveVisit } from '@/services/visitService';
+import {
+  BABY_ID,
+  buildBaby,
+  buildFoodLog,
+  buildFoodState,
+  buildProgress,
+  NOW,
+} from '@tests/support/factories';
 import type { TestDevice } from '@tests/support/testDevice';
 import { dropResponse, respondWithError } from '@tests/support/testNetwork';
 import { createDeviceWithBaby, createMember } from './devices';
@@ -73,7 +85,39 @@ describe('merging two babies', () => {
 
     expect(await getAllergenState(member, 'egg')).toBe('paused');
     expect(await getAllergenState(member, 'milk')).toBe('avoid');
+    expect(await getAllergenState(member, 'soy')).toBe('paused');
     await expectQueuedRecordsOnSurvivor();
+  });
+
+  it('keeps a food avoided on a phone whose push fails', async () => {
+    await member.save({
+      foodStates: [buildFoodState({ babyId, foodId: 'kiwi', isAvoided: true })],
+    });
+    await mergeBabies(owner.session, DUPLICATE_MERGE, NOW);
+    member.network.intercept('PUT /foodstates', respondWithError(503));
+
+    await expect(member.sync()).rejects.toMatchObject({ status: 503 });
+
+    expect(isFoodAvoided(await loadFeedingHistory(member.session, BABY_ID), 'kiwi')).toBe(true);
+    await syncInOrder(member, owner);
+    expect(await readAllRecords(member)).toEqual(await readAllRecords(owner));
+  });
+
+  it('saves a visit whose form was opened before the merge', async () => {
+    const snapshot = await openVisit(member.session, { babyId }, NOW);
+    await mergeBabies(owner.session, DUPLICATE_MERGE, NOW);
+    await member.sync();
+
+    await saveVisit(
+      member.session,
+      snapshot,
+      { ...createVisitDraft(snapshot.visit), note: 'All well' },
+      NOW,
+    );
+
+    expect(await selectDoctorVisits(member.session.database, BABY_ID)).toMatchObject([
+      { note: 'All well' },
+    ]);
   });
 
   it('moves the active baby and a late log through two merges', async () => {
