@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Reaction } from '@/lib/types';
 import { mergeBabies } from '@/services/babyService';
 import { saveRecords } from '@/services/recordService';
 import { findSevereAlert } from '@/services/severeAlertService';
@@ -6,7 +7,16 @@ import { getSyncStatus } from '@/services/syncStatusService';
 import { BABY_ID, buildBaby, NOW, TODAY } from '@tests/support/factories';
 import { importCsv, readImportFixture, undoLatestImport } from '@tests/support/imports';
 import { editLogs, listLogs } from '@tests/support/mealEdits';
-import { createDeviceWithBaby, signInAgain } from './devices';
+import type { TestDevice } from '@tests/support/testDevice';
+import { createDevice, createDeviceWithBaby, signInAgain } from './devices';
+import {
+  DUPLICATE_ID,
+  DUPLICATE_MERGE,
+  getAllergenState,
+  joinHousehold,
+  MERGE_CHOICE,
+  syncInOrder,
+} from './joinedDevices';
 
 const CSV = readImportFixture('huckleberry');
 const LATER_TIME = new Date(NOW.getTime() + 60_000);
@@ -64,6 +74,78 @@ it('adds nothing after its baby is merged into another, and can still be undone'
   expect(await importCsv(second, CSV, { now: LATER_TIME })).toBe(0);
   await undoLatestImport(second);
   expect(await listLogs(second)).toEqual([]);
+});
+
+describe('a file that two parents imported into their own babies', () => {
+  async function createImporters(partnerSeverity: Reaction = 'moderate') {
+    const owner = await createDeviceWithBaby();
+    const partner = await createDevice().signIn();
+    await partner.save({ babies: [buildBaby({ id: DUPLICATE_ID })] });
+    await importCsv(owner.session, CSV);
+    await importCsv(partner.session, CSV, {
+      babyId: DUPLICATE_ID,
+      now: NOW,
+      getChoices: ({ meals }) => ({
+        severitiesByMealKey: Object.fromEntries(meals.map(({ key }) => [key, partnerSeverity])),
+      }),
+    });
+    return { owner, partner };
+  }
+
+  async function listReactions({ session }: TestDevice) {
+    return (await listLogs(session)).map((log) => log.reaction).join();
+  }
+
+  it('is in the diary once after a join, with the higher severity', async () => {
+    const { owner, partner } = await createImporters('severe');
+
+    await joinHousehold(owner, partner, [MERGE_CHOICE]);
+
+    expect(await listReactions(owner)).toBe('none,none,severe,severe,none,none,none');
+    expect(await listLogs(partner.session)).toEqual(await listLogs(owner.session));
+    expect(await importCsv(partner.session, CSV, { now: LATER_TIME })).toBe(0);
+  });
+
+  it('keeps the edited copy of a meal', async () => {
+    const { owner, partner } = await createImporters();
+    await editLogs(owner.session, (await listLogs(owner.session)).slice(-1), { note: 'First' });
+
+    await joinHousehold(owner, partner, [MERGE_CHOICE]);
+
+    const logs = await listLogs(partner.session);
+    expect([logs.length, logs.at(-1)?.note]).toEqual([7, 'First']);
+  });
+
+  it('keeps a pause that only one parent had corrected away', async () => {
+    const { owner, partner } = await createImporters();
+    const reactionLogs = (await listLogs(owner.session)).filter((log) => log.reaction !== 'none');
+    await editLogs(owner.session, reactionLogs, { reaction: 'mild' });
+
+    await joinHousehold(owner, partner, [MERGE_CHOICE]);
+
+    expect(await getAllergenState(owner, 'peanut')).toBe('paused');
+  });
+
+  it('keeps the reaction through an undo that had not seen the join', async () => {
+    const { owner, partner } = await createImporters();
+    await owner.sync();
+    const offlineDevice = await signInAgain(owner);
+    await undoLatestImport(offlineDevice.session);
+
+    await joinHousehold(owner, partner, [MERGE_CHOICE]);
+    await syncInOrder(offlineDevice, partner);
+
+    expect(await listReactions(partner)).toBe('moderate,moderate');
+  });
+
+  it('is in the diary once after the owner merges the babies', async () => {
+    const { owner, partner } = await createImporters();
+    await joinHousehold(owner, partner, [{ babyId: DUPLICATE_ID, mergeIntoBabyId: null }]);
+
+    await mergeBabies(owner.session, DUPLICATE_MERGE, NOW);
+
+    expect(await listReactions(owner)).toBe('none,none,moderate,moderate,none,none,none');
+  });
 });
 
 it('raises no emergency alert for an old severe reaction', async () => {

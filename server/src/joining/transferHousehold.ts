@@ -12,6 +12,7 @@ import type { Row } from '../records/resource.js';
 import { createIdResolver, type IdResolver } from '../records/transferRules.js';
 import { getSurvivorId } from '../shared/babyMerges.js';
 import { deleteRecordsOfBaby } from '../sync/babyScope.js';
+import { deleteDuplicateImports } from '../sync/duplicateImports.js';
 import { moveRows, moveRowsOfType, type Move } from '../sync/moveRows.js';
 import { RECORD_TYPES, RESOURCES } from '../sync/resources.js';
 
@@ -102,6 +103,9 @@ export async function transferHousehold(
   const movedIds = babyRows.map(({ record }) => babyIds[record.id]);
   for (const { id } of familyBabies.filter((baby) => baby.deleted && movedIds.includes(baby.id))) {
     revision = await deleteRecordsOfBaby(client, { householdId, babyId: id }, revision);
+  }
+  for (const { id } of familyBabies.filter((baby) => !baby.deleted && movedIds.includes(baby.id))) {
+    revision = await deleteDuplicateImports(client, { householdId, babyId: id }, revision);
   }
   // Last, so that a phone has every moved row before it gives up a merged baby.
   revision = await moveRows(client, RESOURCES.babies, mergeRows, move, revision);

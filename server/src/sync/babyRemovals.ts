@@ -7,6 +7,7 @@ import type { Row } from '../records/resource.js';
 import { createIdResolver } from '../records/transferRules.js';
 import { getSurvivorId } from '../shared/babyMerges.js';
 import { deleteRecordsOfBaby } from './babyScope.js';
+import { deleteDuplicateImports } from './duplicateImports.js';
 import { moveRows, moveRowsOfType } from './moveRows.js';
 import { RECORD_TYPES, RESOURCES } from './resources.js';
 
@@ -32,6 +33,7 @@ async function mergeBaby(
   for (const type of RECORD_TYPES.filter((other) => other !== 'babies')) {
     revision = await moveRowsOfType(client, type, { ...move, babyId }, revision);
   }
+  revision = await deleteDuplicateImports(client, { householdId, babyId: survivorId }, revision);
   await replaceQuestionBabyIds(client, householdId, babyIds);
 
   revision += 1;

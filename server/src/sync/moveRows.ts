@@ -11,7 +11,7 @@ import { updateRow } from '../records/updateRow.js';
 import { RESOURCES, type RecordType } from './resources.js';
 
 /** Bounds the size of a statement, and the time for which a move blocks the event loop. */
-const CHUNK_SIZE = 2000;
+export const CHUNK_SIZE = 2000;
 
 export interface Move {
   sourceHouseholdId: string;
