@@ -9,5 +9,5 @@ interface VariantBadgeProps {
 
 export function VariantBadge({ listing }: VariantBadgeProps): ReactNode {
   const label = formatVariantLabel(listing);
-  return label !== null && <Badge tone="purple" icon="swap-horizontal" label={label} />;
+  return label !== null && <Badge tone="blue" icon="swap-horizontal" label={label} />;
 }

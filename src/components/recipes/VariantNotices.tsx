@@ -18,7 +18,7 @@ export function VariantNotices({ detail }: VariantNoticesProps): ReactElement {
     <>
       {label !== null && (
         <Notice
-          tone="purple"
+          tone="blue"
           icon="swap-horizontal"
           title={label}
           message={`This version uses ${formatSubstitutions(recipe.appliedSubstitutions)}.`}
@@ -33,7 +33,7 @@ export function VariantNotices({ detail }: VariantNoticesProps): ReactElement {
       )}
       {suggestedVariant && (
         <Notice
-          tone="green"
+          tone="blue"
           icon="swap-horizontal"
           title={`A version for ${formatList(suggestedVariant.babies.map(({ name }) => name))}`}
           message={`Make it with ${formatSubstitutions(suggestedVariant.substitutions)}.`}

@@ -33,6 +33,7 @@ export function LineRow({ line, system, formatWeekday }: LineRowProps): ReactEle
   const amount = isPlanned ? formatLineAmount(line, system) : '';
   const textColor = isChecked ? 'muted' : 'text';
   const decorationClass = isChecked ? 'line-through' : 'no-underline';
+  const wrapClass = isCompact ? 'flex-wrap' : 'flex-nowrap';
   const picture = food ? (
     <FoodIllustration food={food} size={LINE_PICTURE_SIZE} />
   ) : (
@@ -55,12 +56,12 @@ export function LineRow({ line, system, formatWeekday }: LineRowProps): ReactEle
         />
         {!isCompact && picture}
         <View className="flex-1 items-start gap-0.5">
-          <View className="w-full flex-row flex-wrap justify-between gap-x-3">
-            <AppText variant="label" color={textColor} className={`max-w-full ${decorationClass}`}>
+          <View className={`w-full flex-row justify-between gap-x-3 ${wrapClass}`}>
+            <AppText variant="label" color={textColor} className={`max-w-full shrink ${decorationClass}`}>
               {name}
             </AppText>
             {amount !== '' && (
-              <AppText variant="label" color={textColor} className="max-w-full">
+              <AppText variant="label" color={textColor} className="max-w-[60%] shrink-0">
                 {amount}
               </AppText>
             )}

@@ -25,8 +25,8 @@ export function ListNotices({
     <View className="px-1.5">
       {affectedMealCount > 0 && (
         <Notice
-          tone="coral"
-          icon="swap-horizontal"
+          tone="yellow"
+          icon="alert-circle"
           title={`${formatCount(affectedMealCount, 'planned meal needs', 'planned meals need')} a change`}
           message="Sort this out before you shop, and the list will follow."
         >
