@@ -12,6 +12,7 @@ export const privacy: LegalDocument = {
         'About your babies: name, birth date, due date, feeding preferences, eczema and allergies, along with the foods, reactions, notes, allergen steps, meal plans and doctor’s visits you record. Each log includes its time and your phone’s time zone offset.',
         'Photos you add to a reaction, with the time you added them. Your phone makes each one smaller and removes its location and camera details before it is saved. Our editors never see them.',
         'The names and phone numbers you add for caregivers to call. Everyone in your household sees them. A removed number is hidden, and stays stored until the household is deleted.',
+        'Your shopping list: what you type and what you tick. Everyone in your household sees it. A removed item is hidden, and stays stored until the household is deleted.',
         'About a subscription: the store’s receipt, its transaction number and the date it ends. We never receive your payment details.',
       ],
     },

@@ -57,7 +57,11 @@ export function LineRow({ line, system, formatWeekday }: LineRowProps): ReactEle
         {!isCompact && picture}
         <View className="flex-1 items-start gap-0.5">
           <View className={`w-full flex-row justify-between gap-x-3 ${wrapClass}`}>
-            <AppText variant="label" color={textColor} className={`max-w-full shrink ${decorationClass}`}>
+            <AppText
+              variant="label"
+              color={textColor}
+              className={`max-w-full shrink ${decorationClass}`}
+            >
               {name}
             </AppText>
             {amount !== '' && (
