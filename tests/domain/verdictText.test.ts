@@ -1,7 +1,7 @@
 import { getFood } from '@/domain/foods/catalog';
 import { getVerdict } from '@/domain/foods/verdict';
 import { explainUnknownIngredients, explainVerdict } from '@/domain/foods/verdictText';
-import { buildFoodLog, buildFoodState } from '@tests/support/factories';
+import { buildFood, buildFoodLog, buildFoodState } from '@tests/support/factories';
 import { loadSeededProfile } from '@tests/support/seededProfile';
 import type { SessionSeed } from '@tests/support/seededSession';
 
@@ -26,6 +26,18 @@ describe('explainVerdict', () => {
 
     expect((await explainFoods(['oats'], { foodLogs }))?.message).toBe(
       'Léa had a reaction after oat cereal, made from oats. Talk to your doctor first.',
+    );
+  });
+
+  it('calls equivalent foods related, since neither is made from the other', async () => {
+    const foods = [
+      buildFood({ id: 'kale', name: 'Kale', sourceFoodIds: ['collards'] }),
+      buildFood({ id: 'collards', name: 'Collards', sourceFoodIds: ['kale'] }),
+    ];
+    const foodStates = [buildFoodState({ foodId: 'kale', isAvoided: true })];
+
+    expect((await explainFoods(['collards'], { foods, foodStates }))?.message).toBe(
+      'Collards are closely related to kale. Léa avoids kale.',
     );
   });
 

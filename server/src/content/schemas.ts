@@ -65,7 +65,7 @@ export const foodInputSchema = z.object({
   isLowInAllergenProtein: z.boolean().default(false),
   /** The food is one species of tree nut, fish or shellfish. */
   isSpecies: z.boolean().default(false),
-  /** The foods that it is directly made from. */
+  /** The foods that it is directly made from. Two foods that count as one list each other. */
   sourceFoodIds: foodLinksSchema,
   /** An oil, herb or spice. */
   isSeasoning: z.boolean().default(false),

@@ -1,7 +1,8 @@
 import { isKnownAvoidReason } from '@/domain/foods/avoidance';
-import { getPlainFoodName, type FoodSummary } from '@/domain/foods/catalog';
+import { getFood, getPlainFoodName, type FoodSummary } from '@/domain/foods/catalog';
 import { getFoodPausingLogs, getFoodReactionLogs } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
+import { isEquivalentFood } from '@/domain/foods/foodSources';
 import {
   getAllergenRestriction,
   type Restriction,
@@ -92,6 +93,8 @@ function isImplied(profile: FeedingProfile, { restriction, source }: SourceRestr
     (reason) => reason.type === 'allergen' && getReasonLevel(reason) === level,
   );
   const hasRestrictedSource = source.sourceFoodIds
+    // Equivalent foods would imply each other, and neither would be listed.
+    .filter((sourceId) => !isEquivalentFood(source, getFood(profile.catalog, sourceId)))
     .flatMap((sourceId) => profile.sourceRestrictions.get(sourceId) ?? [])
     .some((other) => other.restriction === restriction);
   return hasRestrictedAllergen || hasRestrictedSource;

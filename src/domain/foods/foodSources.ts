@@ -21,6 +21,11 @@ export function listFoodWithSources(catalog: Catalog, food: FoodSummary): FoodSu
   return foods;
 }
 
+/** Foods that list each other as a source count as one food, as kale and collard greens do. */
+export function isEquivalentFood(food: FoodSummary, otherFood: FoodSummary): boolean {
+  return food.sourceFoodIds.includes(otherFood.id) && otherFood.sourceFoodIds.includes(food.id);
+}
+
 /** Returns an empty list for a food that names no species of the allergen, such as mixed nuts. */
 export function listSpecies(
   catalog: Catalog,

@@ -7,6 +7,7 @@ import { DIET_LABELS } from '@/utils/labels';
 import { isKnownAvoidReason } from './avoidance';
 import { getPlainFoodName, type FoodSummary } from './catalog';
 import { isCustomDuplicate } from './customDuplicates';
+import { isEquivalentFood } from './foodSources';
 import { isCaution, listFirstTastes, type Verdict } from './verdict';
 import {
   getReasonLevel,
@@ -191,7 +192,7 @@ function formatAllergenReason(reason: AllergenReason, babyName: string): string 
 function formatFoodReason(reason: FoodReason, babyName: string): string {
   const { food, source, ingredient } = reason;
   const isSameFood = food.id === source.id || isCustomDuplicate(food, source);
-  const origin = isSameFood ? '' : `, made from ${formatFoodName(source)}`;
+  const origin = isSameFood ? '' : `, ${formatOrigin(food, source)}`;
   const sentence = formatFoodRestriction(reason, formatFoodName(food) + origin, babyName);
   if (!ingredient) return `This may contain ${formatFoodName(source)}. ${sentence}`;
   return ingredient.id === source.id ? sentence : `${formatSource(ingredient, source)} ${sentence}`;
@@ -213,5 +214,10 @@ function formatSource(food: FoodSummary, source: FoodSummary): string {
   const name = getPlainFoodName(food);
   // "Raisins" is a plural, and "Hummus" is not.
   const verb = /[^su]s$/.test(name) ? 'are' : 'is';
-  return `${name} ${verb} made from ${formatFoodName(source)}.`;
+  return `${name} ${verb} ${formatOrigin(food, source)}.`;
+}
+
+function formatOrigin(food: FoodSummary, source: FoodSummary): string {
+  const relation = isEquivalentFood(food, source) ? 'closely related to' : 'made from';
+  return `${relation} ${formatFoodName(source)}`;
 }
