@@ -57,6 +57,63 @@ export const africanDishes: SparseFoodInput[] = [
     reviewerRole: 'dietitian',
   },
   {
+    id: 'tom-brown',
+    name: 'Tom brown',
+    aliases: ['tombrown'],
+    group: 'grain',
+    minAgeMonths: 6,
+    minAgeReason: null,
+    allergenIds: ['peanut', 'soy'],
+    isLowInAllergenProtein: true,
+    sourceFoodIds: ['corn', 'millet', 'sorghum', 'edamame', 'peanut-butter'],
+    diet: 'vegan',
+    isIronRich: false,
+    flavor: 'neutral',
+    aisle: 'pantry',
+    isPackaged: true,
+    illustrationId: 'fine_grain_bowl',
+    color: '#C39A62',
+    servingColor: '#B98A55',
+    servingByStage: {
+      1: [
+        {
+          texture: 'puree',
+          cut: 'puree',
+          text: 'Once each of its allergens has gone well alone, stir the powder into cold water and boil for 10 minutes, until smooth.',
+        },
+      ],
+      2: [
+        {
+          texture: 'mashed',
+          cut: 'mash',
+          text: 'Cook it until it mounds on the spoon, and let ripe banana do the sweetening.',
+          foodIds: ['banana'],
+        },
+      ],
+      3: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Leave soft crumbs of boiled sweet potato in the bowl for chewing practice.',
+          foodIds: ['sweet-potato'],
+        },
+      ],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Make it stiff enough for a learner’s spoon, and swirl in crushed mango.',
+          foodIds: ['mango'],
+        },
+      ],
+    },
+    chokingNote:
+      'Home milling can leave chaff and hard grit, so sift the powder. It thickens as it cools, and never goes in a bottle.',
+    generalNote:
+      'This is roasted grain ground with soybeans and groundnuts, in amounts that vary too much to count as practice. Some blends add wheat, crayfish, dried fish or milk powder, so ask whoever made it.',
+    reviewerRole: 'dietitian',
+  },
+  {
     id: 'moi-moi',
     name: 'Moi moi',
     aliases: ['moin moin', 'moimoi', 'moyi moyi', 'olele', 'steamed bean pudding'],

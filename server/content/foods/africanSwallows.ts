@@ -183,7 +183,7 @@ export const africanSwallows: SparseFoodInput[] = [
   {
     id: 'ugali',
     name: 'Ugali',
-    aliases: ['sadza', 'nshima', 'posho', 'sima', 'stiff pap'],
+    aliases: ['sadza', 'nshima', 'posho', 'sima', 'stiff pap', 'tuwo masara'],
     group: 'grain',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -15,7 +15,6 @@ export const almondsAndOtherNuts: SparseFoodInput[] = [
       'tree nut butter',
       'badam',
       'almendra molida',
-      'xingren fen',
       'loz',
     ],
     group: 'protein',

@@ -4,7 +4,7 @@ export const asianNoodles: SparseFoodInput[] = [
   {
     id: 'udon',
     name: 'Udon and wheat noodles',
-    aliases: ['udon', 'wheat noodles', 'somen', 'miantiao', 'kalguksu'],
+    aliases: ['udon', 'wheat noodles', 'somen', 'miantiao'],
     group: 'grain',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -71,6 +71,7 @@ export const asianNoodles: SparseFoodInput[] = [
     minAgeReason:
       'The strands are thin, firm and hard to gum, so they go better once your baby handles chopped food, at around 9 months.',
     allergenIds: ['wheat'],
+    isLowInAllergenProtein: true,
     sourceFoodIds: ['buckwheat', 'wheat-flour'],
     diet: 'vegan',
     isIronRich: false,
@@ -102,7 +103,7 @@ export const asianNoodles: SparseFoodInput[] = [
     chokingNote:
       'Drained soba knits into a clump, so loosen it with water. Korean naengmyeon is far more elastic and isn’t for young children.',
     generalNote:
-      'Most soba is partly wheat. Buckwheat can itself cause serious allergic reactions, so begin with a small amount at home, on a day with no other new food.',
+      'Most soba is partly wheat, but some has none, so it doesn’t count as wheat practice. Buckwheat can itself cause serious allergic reactions, so begin with a small amount at home, on a day with no other new food.',
     reviewerRole: 'dietitian',
   },
   {
@@ -143,7 +144,15 @@ export const asianNoodles: SparseFoodInput[] = [
   {
     id: 'instant-noodles',
     name: 'Instant noodles',
-    aliases: ['instant ramen', 'ramen', 'ramyeon', 'cup noodles', 'two-minute noodles'],
+    aliases: [
+      'instant ramen',
+      'ramen',
+      'ramyeon',
+      'cup noodles',
+      'two-minute noodles',
+      'Indomie',
+      'Maggi noodles',
+    ],
     group: 'grain',
     minAgeMonths: 12,
     minAgeReason:

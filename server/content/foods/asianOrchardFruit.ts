@@ -152,7 +152,7 @@ export const asianOrchardFruit: SparseFoodInput[] = [
   {
     id: 'jujube',
     name: 'Jujube (red date)',
-    aliases: ['jujubes', 'red dates', 'Chinese date', 'hong zao', 'daechu', 'annab', 'ber'],
+    aliases: ['jujubes', 'red dates', 'Chinese date', 'hong zao', 'daechu', 'annab'],
     group: 'fruit',
     minAgeMonths: 6,
     minAgeReason: null,

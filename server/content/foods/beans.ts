@@ -39,8 +39,7 @@ export const beans: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'log',
-          text: 'Mash until smooth with sweet potato, shape into fingers and bake until they just hold.',
-          foodIds: ['sweet-potato'],
+          text: 'Mash soft beans smooth with a splash of water, shape into fingers and bake until they just hold.',
         },
       ],
       2: [
@@ -192,6 +191,7 @@ export const beans: SparseFoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['lima-beans'],
     diet: 'vegan',
     isIronRich: true,
     isCommon: true,

@@ -40,9 +40,8 @@ export const beefAndVeal: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'log',
-          text: 'From 6 months, mince slow-braised beef very finely, bind it with potato and shape soft, finger-length logs.',
-          foodIds: ['potato'],
+          cut: 'strip',
+          text: 'From 6 months, offer a strip of slow-braised chuck, two fingers wide, with no gristle. It should fall apart when you pinch it.',
         },
       ],
       2: [
@@ -128,8 +127,7 @@ export const beefAndVeal: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'log',
-          text: 'Mix with soaked oats and bake finger-shaped logs that break apart easily.',
-          foodIds: ['oats'],
+          text: 'Work in a spoonful of water, shape loose, finger-length logs and steam to 160°F (71°C). Check that one crumbles easily.',
         },
       ],
       2: [
@@ -205,8 +203,7 @@ export const beefAndVeal: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'log',
-          text: 'Mix ground veal with grated apple, shape into fingers and steam until cooked through.',
-          foodIds: ['apple'],
+          text: 'Pat ground veal lightly into fingers and poach them to 160°F (71°C), so that they stay easy to crush.',
         },
       ],
       2: [

@@ -36,9 +36,8 @@ export const berries: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'bar',
-          text: 'Mash ripe berries into thick porridge, chill it until set and cut soft pink fingers.',
-          foodIds: ['oats'],
+          cut: 'flattened',
+          text: 'Hull a large berry so ripe that it squashes at a touch, and press it completely flat for your baby to grab.',
         },
       ],
       2: [

@@ -59,7 +59,7 @@ export const breakfastBreads: SparseFoodInput[] = [
   {
     id: 'french-toast',
     name: 'French toast',
-    aliases: ['eggy bread', 'pain perdu', 'torrijas'],
+    aliases: ['eggy bread', 'pain perdu'],
     group: 'grain',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -9,6 +9,7 @@ export const cabbages: SparseFoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['collard-greens'],
     diet: 'vegan',
     isIronRich: true,
     mealTypes: ['lunch', 'dinner'],

@@ -41,8 +41,7 @@ export const cerealGrains: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'bar',
-          text: 'From 6 months, bake oats with mashed banana and cut into soft, moist fingers.',
-          foodIds: ['banana'],
+          text: 'From 6 months, cook quick oats very thick, cool them in a shallow dish and cut soft, moist fingers.',
         },
       ],
       2: [
@@ -105,6 +104,7 @@ export const cerealGrains: SparseFoodInput[] = [
       'nasi',
       'iresi',
       'wali',
+      'tuwo shinkafa',
     ],
     group: 'grain',
     minAgeMonths: 4,
@@ -130,8 +130,7 @@ export const cerealGrains: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'log',
-          text: 'From 6 months, mash very soft rice with cooked carrot and shape moist fingers that fall apart when gummed.',
-          foodIds: ['carrot'],
+          text: 'From 6 months, overcook it, crush the grains and shape moist fingers that fall apart when gummed.',
         },
       ],
       2: [

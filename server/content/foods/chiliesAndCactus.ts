@@ -105,7 +105,7 @@ export const chiliesAndCactus: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'wedge',
-          text: 'Roast a large one until just soft, slip off its skin, and offer a wedge.',
+          text: 'Roast a large one until soft to the center, slip off its skin, and offer a wedge.',
         },
       ],
       2: [

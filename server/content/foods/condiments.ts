@@ -73,6 +73,7 @@ export const condiments: SparseFoodInput[] = [
     minAgeReason:
       'Prepared mustard is salty and sharp enough to sting. From about 9 months, a little cooked into a shared dish is plenty.',
     allergenIds: [],
+    sourceFoodIds: ['mustard-greens'],
     isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,

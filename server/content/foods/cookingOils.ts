@@ -133,7 +133,7 @@ export const cookingOils: SparseFoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
-    sourceFoodIds: ['sunflower-seed-butter'],
+    sourceFoodIds: ['sunflower-seeds'],
     isSeasoning: true,
     diet: 'vegan',
     isIronRich: false,

@@ -9,7 +9,7 @@ export const creamsAndCulturedMilk: SparseFoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['milk'],
-    sourceFoodIds: ['whole-milk'],
+    sourceFoodIds: ['yogurt'],
     diet: 'vegetarian',
     isIronRich: false,
     flavor: 'neutral',

@@ -45,7 +45,7 @@ export const dalsAndGramFlour: SparseFoodInput[] = [
         {
           texture: 'mashed',
           cut: 'mash',
-          text: 'Scoop some from the pot before it becomes sambar, and mash with cooked pumpkin.',
+          text: 'Scoop some from the pot before any seasoning goes in, and mash with cooked pumpkin.',
           foodIds: ['pumpkin'],
         },
       ],

@@ -172,7 +172,7 @@ export const dessertsAndSpreads: SparseFoodInput[] = [
   {
     id: 'halva',
     name: 'Sesame halva',
-    aliases: ['halvah', 'halawa', 'tahini halva', 'helva'],
+    aliases: ['halvah', 'halawa', 'tahini halva', 'tahin helvası'],
     group: 'other',
     minAgeMonths: 24,
     minAgeReason:

@@ -140,6 +140,42 @@ export const eastAsianStaples: SparseFoodInput[] = [
     reviewerRole: 'dietitian',
   },
   {
+    id: 'wontons',
+    name: 'Wontons',
+    aliases: ['wonton soup', 'wantan', 'huntun'],
+    group: 'protein',
+    minAgeMonths: 12,
+    minAgeReason:
+      'Both the filling and its soup are salty, and the silky wrapper lets a whole one slip down unchewed. They suit toddlers, cut up.',
+    allergenIds: ['egg', 'wheat', 'sesame', 'soy', 'shellfish'],
+    isLowInAllergenProtein: true,
+    sourceFoodIds: ['egg-noodles', 'pork', 'shrimp', 'soy-sauce', 'sesame-oil'],
+    diet: 'omnivore',
+    isIronRich: false,
+    aisle: 'frozen',
+    isPackaged: true,
+    illustrationId: 'dumpling',
+    color: '#F3DDB4',
+    servingColor: '#EFD9A6',
+    servingByStage: {
+      1: [],
+      2: [],
+      3: [],
+      4: [
+        {
+          texture: 'mixed',
+          cut: 'minced',
+          text: 'Boil until the middle reaches 165°F (74°C), lift one or two out of the soup and chop them finely.',
+        },
+      ],
+    },
+    chokingNote:
+      'Many hold a whole, springy shrimp or crunchy water chestnut. Open each one, and cut the trailing wrapper short.',
+    generalNote:
+      'This is the pork and shrimp kind, in an egg wrapper. The soup is often made with dried fish. Fried wontons are too hard for young children.',
+    reviewerRole: 'dietitian',
+  },
+  {
     id: 'sticky-rice',
     name: 'Sticky rice',
     aliases: ['glutinous rice', 'sweet rice', 'khao niao', 'nuomi', 'xôi', 'malagkit'],

@@ -4,7 +4,7 @@ export const europeanStaples: SparseFoodInput[] = [
   {
     id: 'ravioli',
     name: 'Cheese ravioli',
-    aliases: ['tortellini', 'tortelloni', 'filled pasta', 'ravioles'],
+    aliases: ['filled pasta', 'ravioles', 'cheese tortellini', 'cheese tortelloni'],
     group: 'grain',
     minAgeMonths: 9,
     minAgeReason:
@@ -180,7 +180,7 @@ export const europeanStaples: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Dark, heavy loaves are often packed with whole kernels and seeds, and the moist crumb is claggy. Finely milled rye, sliced thin, is the one to use.',
+      'Dark, heavy loaves are often packed with whole kernels and seeds, and the moist crumb is sticky. Finely milled rye, sliced thin, is the one to use.',
     generalNote:
       'Most rye loaves are part wheat flour. Rye itself isn’t wheat, but it does have gluten. It can be salty, and some bakers add honey, which rules a loaf out before 12 months.',
     reviewerRole: 'dietitian',

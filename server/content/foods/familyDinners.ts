@@ -88,7 +88,7 @@ export const familyDinners: SparseFoodInput[] = [
         {
           texture: 'puree',
           cut: 'puree',
-          text: 'Whizz a cooked, unsalted one with some of its simmering liquid.',
+          text: 'Blend a cooked, unsalted one with some of its simmering liquid.',
         },
       ],
       2: [

@@ -57,12 +57,13 @@ export const formulasAndGoatMilk: SparseFoodInput[] = [
   },
   {
     id: 'hypoallergenic-formula',
-    name: 'Hypoallergenic formula',
+    name: 'Extensively hydrolyzed formula',
     aliases: [
-      'extensively hydrolyzed formula',
       'extensively hydrolysed formula',
-      'prescription formula',
       'hydrolysat poussé',
+      'Nutramigen',
+      'Alimentum',
+      'hypoallergenic formula for allergy',
     ],
     group: 'other',
     minAgeMonths: 0,
@@ -83,7 +84,7 @@ export const formulasAndGoatMilk: SparseFoodInput[] = [
         {
           texture: 'puree',
           cut: 'stirred_in',
-          text: 'Mix exactly as the tin or your doctor says. Its familiar taste can make a new purée more welcome.',
+          text: 'Mix exactly as the label or your doctor says. Its familiar taste can make a new purée more welcome.',
         },
       ],
       '2': [
@@ -111,13 +112,19 @@ export const formulasAndGoatMilk: SparseFoodInput[] = [
     chokingNote:
       'It is thinner than standard formula, so watch for gulping. Thicken it only if your doctor tells you to.',
     generalNote:
-      'It is made from milk protein cut so small that most babies with milk allergy tolerate it, so we don’t flag it or count it as milk. A few still react: call the doctor the same day. “Gentle,” “comfort,” lactose-free and partly hydrolyzed “HA” kinds do count as milk. Log those as infant formula.',
+      'Its milk protein is cut so small that most babies with milk allergy tolerate it, so we don’t count it as milk. A few still react: call the doctor that day. Start, stop or change it only on their advice. “HA,” “gentle,” “comfort” and lactose-free kinds still trigger milk allergy, even if sold as hypoallergenic. Log those as infant formula.',
     reviewerRole: 'allergist',
   },
   {
     id: 'amino-acid-formula',
     name: 'Amino acid formula',
-    aliases: ['elemental formula', 'amino acid-based formula', 'préparation d’acides aminés'],
+    aliases: [
+      'elemental formula',
+      'amino acid-based formula',
+      'préparation d’acides aminés',
+      'Neocate',
+      'EleCare',
+    ],
     group: 'other',
     minAgeMonths: 0,
     minAgeReason: null,
@@ -137,7 +144,7 @@ export const formulasAndGoatMilk: SparseFoodInput[] = [
         {
           texture: 'puree',
           cut: 'stirred_in',
-          text: 'Use only the scoop from its own tin. Once made up, a little can soften foods your doctor has agreed to.',
+          text: 'Use only the scoop from its own can. Once made up, a little can soften foods your doctor has agreed to.',
         },
       ],
       '2': [
@@ -165,7 +172,7 @@ export const formulasAndGoatMilk: SparseFoodInput[] = [
     chokingNote:
       'If your baby often coughs or sounds wet during feeds, tell the doctor instead of thickening the bottle yourself.',
     generalNote:
-      'Doctors prescribe it for severe or multiple allergies, as it is built without any milk protein. Some brands contain refined soy oil. Talk to the prescriber about any symptoms, or if you can’t find your usual tin.',
+      'Doctors prescribe it for severe or multiple allergies, as it is built without any milk protein. Some brands contain refined soy oil. Talk to the prescriber about any symptoms, or if you can’t find your usual brand.',
     reviewerRole: 'allergist',
   },
   {
@@ -181,9 +188,9 @@ export const formulasAndGoatMilk: SparseFoodInput[] = [
     group: 'dairy',
     minAgeMonths: 12,
     minAgeReason:
-      'These drinks are not made to meet a baby’s needs, though the tins look much like infant formula. Check the age on the front before you buy.',
+      'These drinks are not made to meet a baby’s needs, though the cans look much like infant formula. Check the age on the front before you buy.',
     allergenIds: ['milk'],
-    sourceFoodIds: ['whole-milk'],
+    sourceFoodIds: ['milk-drink'],
     diet: 'vegetarian',
     isIronRich: false,
     flavor: 'neutral',
@@ -208,7 +215,7 @@ export const formulasAndGoatMilk: SparseFoodInput[] = [
     chokingNote:
       'Stir until no clumps of powder remain, and don’t send your toddler to bed with it.',
     generalNote:
-      'Most toddlers who eat a range of foods don’t need it, and many brands add sugar or corn syrup. Some contain soy or fish oil. A formula that your doctor prescribed is a different thing: keep to their advice.',
+      'Many brands add sugar or corn syrup, so ask at a checkup whether your toddler needs it. Some contain soy or fish oil. A formula that your doctor prescribed is a different thing: keep to their advice.',
     reviewerRole: 'pediatrician',
   },
   {

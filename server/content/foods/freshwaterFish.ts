@@ -192,8 +192,9 @@ export const freshwaterFish: SparseFoodInput[] = [
     name: 'Carp',
     aliases: ['common carp', 'carpe', 'carpa', 'karp', 'liyu', 'Karpfen'],
     group: 'protein',
-    minAgeMonths: 6,
-    minAgeReason: null,
+    minAgeMonths: 12,
+    minAgeReason:
+      'Mercury and other pollutants vary a lot from one carp to the next, and its bones are unusually hard to find. We suggest trout or tilapia in the first year.',
     allergenIds: ['fish'],
     isSpecies: true,
     diet: 'pescatarian',
@@ -204,36 +205,9 @@ export const freshwaterFish: SparseFoodInput[] = [
     color: '#C59A4A',
     servingColor: '#EBDAC3',
     servingByStage: {
-      '1': [
-        {
-          texture: 'puree',
-          cut: 'puree',
-          text: 'Poach a piece from over the ribs, pick it clean and press through a fine sieve into carrot purée.',
-          foodIds: ['carrot'],
-        },
-        {
-          texture: 'finger',
-          cut: 'log',
-          text: 'Roll some of the sieved flesh with mashed sweet potato into a soft log for holding.',
-          foodIds: ['sweet-potato'],
-        },
-      ],
-      '2': [
-        {
-          texture: 'mashed',
-          cut: 'mash',
-          text: 'Smear the cooked flesh across a plate to reveal any bones, then mash with parsnip.',
-          foodIds: ['parsnip'],
-        },
-      ],
-      '3': [
-        {
-          texture: 'finger',
-          cut: 'patty',
-          text: 'Bind cooked, sieved carp with potato and bake in soft little rounds.',
-          foodIds: ['potato'],
-        },
-      ],
+      '1': [],
+      '2': [],
+      '3': [],
       '4': [
         {
           texture: 'mixed',
@@ -244,7 +218,7 @@ export const freshwaterFish: SparseFoodInput[] = [
       ],
     },
     chokingNote:
-      'Rows of Y-shaped bones float in the muscle, even in a fillet. Never hand over a piece that you haven’t pulled apart yourself.',
+      'Rows of Y-shaped bones float in the muscle, even in a fillet. From 12 months, hand over only what you have pulled apart yourself.',
     generalNote:
       'Choose farmed carp and serve it now and then, since wild ones can gather pollutants from the riverbed. Gefilte fish adds egg, wheat and salt.',
     reviewerRole: 'allergist',

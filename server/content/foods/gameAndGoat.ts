@@ -4,7 +4,7 @@ export const gameAndGoat: SparseFoodInput[] = [
   {
     id: 'goat',
     name: 'Goat meat',
-    aliases: ['goat', 'chevon', 'cabrito', 'chivo', 'bakra', 'ogunfe', 'mbuzi'],
+    aliases: ['goat', 'chevon', 'cabrito', 'chivo', 'bakra', 'ogunfe', 'mbuzi', 'mutton'],
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -11,7 +11,7 @@ export const heritageGrains: SparseFoodInput[] = [
     allergenIds: [],
     sourceFoodIds: ['millet'],
     diet: 'vegan',
-    isIronRich: true,
+    isIronRich: false,
     mealTypes: ['breakfast'],
     flavor: 'neutral',
     aisle: 'pantry',
@@ -62,7 +62,7 @@ export const heritageGrains: SparseFoodInput[] = [
     chokingNote:
       'Ragi mudde is meant to be swallowed in unchewed balls, which young children must not try. Break it down in plenty of liquid.',
     generalNote:
-      'Ragi malt and sathu maavu mixes commonly add sugar, milk powder, wheat, peanut or cashew. Start with the plain flour.',
+      'Ragi malt and sathu maavu mixes commonly add sugar, milk powder, wheat, peanut or cashew. Start with the plain flour. It is rich in calcium, but has only about as much iron as oats.',
     reviewerRole: 'dietitian',
   },
   {
@@ -242,7 +242,7 @@ export const heritageGrains: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'sprinkle',
-          text: 'Stir a spoonful of the popped kind over and into moist fruit, so none stays dry.',
+          text: 'Stir a spoonful of the popped kind into moist fruit, so none stays dry.',
         },
       ],
     },

@@ -149,7 +149,7 @@ export const largeFish: SparseFoodInput[] = [
   {
     id: 'king-mackerel',
     name: 'King mackerel',
-    aliases: ['kingfish', 'carite', 'thazard'],
+    aliases: ['kingfish', 'carite', 'thazard', 'surmai', 'seer fish'],
     group: 'protein',
     minAgeMonths: 192,
     minAgeReason:

@@ -129,6 +129,7 @@ export const latinAmericanSides: SparseFoodInput[] = [
     minAgeReason:
       'Soft tortilla and melted cheese are both sticky. Together they call for the chewing that develops at about 9 months.',
     allergenIds: ['milk', 'wheat'],
+    isLowInAllergenProtein: true,
     sourceFoodIds: ['flour-tortilla', 'cheddar'],
     diet: 'vegetarian',
     isIronRich: false,
@@ -164,7 +165,7 @@ export const latinAmericanSides: SparseFoodInput[] = [
   {
     id: 'rice-and-peas',
     name: 'Rice and peas',
-    aliases: ['Jamaican rice and peas', 'peas and rice', 'coconut rice and beans'],
+    aliases: ['Jamaican rice and peas', 'coconut rice and beans'],
     group: 'grain',
     minAgeMonths: 6,
     minAgeReason: null,

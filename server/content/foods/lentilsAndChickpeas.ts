@@ -126,8 +126,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'log',
-          text: 'From 6 months, mash very soft lentils with sweet potato and bake as moist, finger-length logs.',
-          foodIds: ['sweet-potato'],
+          text: 'From 6 months, mash very soft lentils to a damp paste and press it into finger-length logs that smear easily.',
         },
       ],
       2: [

@@ -39,7 +39,7 @@ export const macadamiasAndChestnuts: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'dusted_spear',
-          text: 'Dust a spear of ripe banana with a pinch of macadamia, ground as fine as sand.',
+          text: 'After first tastes, dust a spear of ripe banana with a pinch of macadamia, ground as fine as sand.',
           foodIds: ['banana'],
         },
       ],

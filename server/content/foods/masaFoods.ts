@@ -173,6 +173,7 @@ export const masaFoods: SparseFoodInput[] = [
     minAgeReason:
       'Dense masa with melted cheese inside needs some chewing skill. A homemade one works from about 9 months, and saltier bought ones after 12.',
     allergenIds: ['milk'],
+    isLowInAllergenProtein: true,
     sourceFoodIds: ['masa-harina', 'mozzarella', 'kidney-beans'],
     diet: 'vegetarian',
     isIronRich: false,

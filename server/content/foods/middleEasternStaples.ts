@@ -125,7 +125,7 @@ export const middleEasternStaples: SparseFoodInput[] = [
     chokingNote:
       'Pick out flakes of charred skin and cut across any long, stringy flesh. Leave off the pomegranate seeds and pine nuts on top.',
     generalNote:
-      'The amount of tahini varies too much to rely on for sesame. Deli tubs are salty and may be stretched with mayonnaise or yogurt, adding egg or milk.',
+      'The amount of tahini varies too much to rely on for sesame. Moutabal often has yogurt, which adds milk. Deli tubs are salty and may be stretched with mayonnaise, which adds egg.',
     reviewerRole: 'dietitian',
   },
   {

@@ -147,7 +147,7 @@ export const offalAndCuredMeats: SparseFoodInput[] = [
     minAgeReason:
       'One link can hold half a toddler’s salt for the day, and its shape makes it a leading cause of choking. Plain ground pork with herbs gives the same taste from 6 months.',
     allergenIds: [],
-    sourceFoodIds: ['pork'],
+    sourceFoodIds: ['pork', 'beef'],
     diet: 'omnivore',
     isIronRich: false,
     aisle: 'meat_fish',
@@ -176,19 +176,19 @@ export const offalAndCuredMeats: SparseFoodInput[] = [
     chokingNote:
       'Never slice it into coins, which seal an airway like a cork. Once your child is 2, serve it without the chewy casing until age 4.',
     generalNote:
-      'British sausages usually contain wheat rusk, and others add milk, soy or egg, so read each pack. This entry is for pork: log a chicken or beef one with that meat as well.',
+      'British sausages usually contain wheat rusk, and others add milk, soy or egg, so read each pack. Pork and beef are both counted here, since blends and beef casings are common. For a chicken one, log chicken as well.',
     reviewerRole: 'pediatrician',
   },
   {
     id: 'deli-meat',
-    name: 'Deli meat',
+    name: 'Deli turkey',
     aliases: [
-      'deli turkey',
       'sliced turkey',
       'lunch meat',
       'cold cuts',
       'sandwich meat',
       'blanc de dinde',
+      'deli meat',
     ],
     group: 'protein',
     minAgeMonths: 12,
@@ -225,7 +225,7 @@ export const offalAndCuredMeats: SparseFoodInput[] = [
     chokingNote:
       'A whole slice can drape over the throat, and a rolled one wads up. From 12 months, shred it small and avoid thick cubes.',
     generalNote:
-      'This entry is for turkey, the usual kind, and ham has its own. Some brands add milk, soy or wheat, mortadella has pistachios, and counter slicers are shared with cheese.',
+      'Many other cold cuts are pork: see ham and salami. Some brands add milk, soy or wheat, mortadella has pistachios, and counter slicers are shared with cheese.',
     reviewerRole: 'pediatrician',
   },
   {

@@ -3,7 +3,7 @@ import type { SparseFoodInput } from '../../src/content/schemas.js';
 export const oilyAndDriedFish: SparseFoodInput[] = [
   {
     id: 'anchovy',
-    name: 'Anchovy',
+    name: 'Anchovy (fresh)',
     aliases: ['anchovies', 'fresh anchovies', 'anchois', 'anchoa', 'nethili', 'hamsi', 'dilis'],
     group: 'protein',
     minAgeMonths: 6,
@@ -29,7 +29,7 @@ export const oilyAndDriedFish: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'strip',
-          text: 'Open a cooked fresh anchovy, pull away the head, spine and tail, and offer one fillet.',
+          text: 'Open a cooked fresh anchovy, pull away the head, spine and tail, and feel one fillet for fine bones before offering it.',
         },
       ],
       '2': [
@@ -63,7 +63,7 @@ export const oilyAndDriedFish: SparseFoodInput[] = [
   },
   {
     id: 'herring',
-    name: 'Herring',
+    name: 'Herring (fresh)',
     aliases: ['fresh herring', 'Atlantic herring', 'hareng', 'arenque', 'sledz'],
     group: 'protein',
     minAgeMonths: 6,

@@ -129,9 +129,8 @@ export const oilyFish: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'log',
-          text: 'After first tastes, mash boned fish with potato and pat it into soft, finger-length logs.',
-          foodIds: ['potato'],
+          cut: 'large_flakes',
+          text: 'After first tastes, rinse a no-salt-added sardine, split it, lift out the backbone and offer one soft half.',
         },
       ],
       2: [

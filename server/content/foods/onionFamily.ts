@@ -229,7 +229,7 @@ export const onionFamily: SparseFoodInput[] = [
   {
     id: 'shallot',
     name: 'Shallot',
-    aliases: ['shallots', 'eschalot', 'échalote', 'chalota', 'bawang merah', 'sambar onion'],
+    aliases: ['shallots', 'eschalot', 'échalote', 'chalota', 'bawang merah'],
     group: 'vegetable',
     minAgeMonths: 6,
     minAgeReason: null,
@@ -247,7 +247,7 @@ export const onionFamily: SparseFoodInput[] = [
         {
           texture: 'puree',
           cut: 'stirred_in',
-          text: 'Steam half a shallot with green beans and blend for a gentle onion note.',
+          text: 'Steam half a shallot with green beans and blend for a gentle, savory note.',
           foodIds: ['green-beans'],
         },
       ],

@@ -17,6 +17,7 @@ export const pastas: SparseFoodInput[] = [
       'fideo',
       'macarrones',
       'macarrão',
+      'sopa de fideo',
     ],
     group: 'grain',
     minAgeMonths: 6,
@@ -182,6 +183,7 @@ export const pastas: SparseFoodInput[] = [
       'suji',
       'sémola',
       'smeed',
+      'semovita',
     ],
     group: 'grain',
     minAgeMonths: 6,
@@ -208,8 +210,7 @@ export const pastas: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'bar',
-          text: 'After first tastes, cook it thick with mashed pear, let it set and cut wide, soft fingers.',
-          foodIds: ['pear'],
+          text: 'After first tastes, cook it thick in water, let it set and cut wide, soft fingers.',
         },
       ],
       2: [

@@ -9,6 +9,7 @@ export const pepperyGreens: SparseFoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['kale'],
     diet: 'vegan',
     isIronRich: false,
     aisle: 'produce',
@@ -91,9 +92,11 @@ export const pepperyGreens: SparseFoodInput[] = [
       'feuilles de moutarde',
     ],
     group: 'vegetable',
-    minAgeMonths: 6,
-    minAgeReason: null,
+    minAgeMonths: 9,
+    minAgeReason:
+      'The leaves are as pungent as the seeds of the same plant, so we suggest starting both at about 9 months. Spinach is the milder green for a first saag.',
     allergenIds: [],
+    sourceFoodIds: ['mustard'],
     diet: 'vegan',
     isIronRich: false,
     aisle: 'produce',
@@ -102,28 +105,8 @@ export const pepperyGreens: SparseFoodInput[] = [
     color: '#72B843',
     servingColor: '#5F8C3A',
     servingByStage: {
-      1: [
-        {
-          texture: 'puree',
-          cut: 'puree',
-          text: 'Boil young leaves for 15 minutes, drain off the sharp-tasting water, and blend with parsnip.',
-          foodIds: ['parsnip'],
-        },
-        {
-          texture: 'finger',
-          cut: 'patty',
-          text: 'Hide a spoonful of boiled, minced sarson in a soft sweet potato cake.',
-          foodIds: ['sweet-potato'],
-        },
-      ],
-      2: [
-        {
-          texture: 'mashed',
-          cut: 'mash',
-          text: 'Cook them down with spinach, thicken with cornmeal, and mash for a gentle saag.',
-          foodIds: ['spinach', 'polenta'],
-        },
-      ],
+      1: [],
+      2: [],
       3: [
         {
           texture: 'mixed',

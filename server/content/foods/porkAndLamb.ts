@@ -38,9 +38,8 @@ export const porkAndLamb: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'log',
-          text: 'Shape ground lamb and mashed eggplant into soft, finger-length logs and bake through.',
-          foodIds: ['eggplant'],
+          cut: 'strip',
+          text: 'Trim the fat from long-stewed shoulder and give a broad strip to suck on. Swap it for a fresh one when it starts to come apart.',
         },
       ],
       2: [
@@ -130,9 +129,8 @@ export const porkAndLamb: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'log',
-          text: 'Steam fingers of ground pork and grated pear until cooked through and soft.',
-          foodIds: ['pear'],
+          cut: 'strip',
+          text: 'Slow-cook unsalted shoulder until a spoon cuts it, then offer a lean, wide strip, wet with its juices.',
         },
       ],
       2: [
@@ -185,7 +183,17 @@ export const porkAndLamb: SparseFoodInput[] = [
   {
     id: 'ham',
     name: 'Ham',
-    aliases: ['cooked ham', 'deli ham', 'gammon', 'jambon blanc', 'jambon cuit', 'jamón cocido'],
+    aliases: [
+      'cooked ham',
+      'deli ham',
+      'gammon',
+      'jambon blanc',
+      'jambon cuit',
+      'jamón cocido',
+      'deli meat',
+      'lunch meat',
+      'cold cuts',
+    ],
     group: 'protein',
     minAgeMonths: 12,
     minAgeReason:

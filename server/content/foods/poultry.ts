@@ -19,6 +19,7 @@ export const poultry: SparseFoodInput[] = [
       'ayam',
       'dajaj',
       'kuku',
+      'chicken drumstick',
     ],
     group: 'protein',
     minAgeMonths: 4,
@@ -43,9 +44,8 @@ export const poultry: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'log',
-          text: 'From 6 months, shape ground chicken and grated zucchini into soft fingers, then steam through.',
-          foodIds: ['zucchini'],
+          cut: 'strip',
+          text: 'From 6 months, stew a skinless, boneless thigh until it shreds at a touch, and hand over a moist strip two fingers wide.',
         },
       ],
       2: [
@@ -128,9 +128,8 @@ export const poultry: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'log',
-          text: 'From 6 months, mix ground turkey with pumpkin purée and bake as moist, finger-length logs.',
-          foodIds: ['pumpkin'],
+          cut: 'strip',
+          text: 'From 6 months, braise dark meat until it gives way under your thumb, and offer one long, juicy strip with the tendons removed.',
         },
       ],
       2: [

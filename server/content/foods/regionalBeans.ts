@@ -138,6 +138,7 @@ export const regionalBeans: SparseFoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['white-beans'],
     diet: 'vegan',
     isIronRich: true,
     mealTypes: ['lunch', 'dinner'],

@@ -18,6 +18,7 @@ export const seedButters: SparseFoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: ['sesame'],
+    sourceFoodIds: ['sesame-seeds'],
     diet: 'vegan',
     isIronRich: false,
     isCommon: true,

@@ -197,7 +197,6 @@ export const shellfish: SparseFoodInput[] = [
     isSpecies: true,
     diet: 'pescatarian',
     isIronRich: true,
-    mealTypes: ['lunch', 'dinner'],
     aisle: 'meat_fish',
     portion: { qty: 60, unit: 'g' },
     illustrationId: 'mussels',

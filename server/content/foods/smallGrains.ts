@@ -88,7 +88,7 @@ export const smallGrains: SparseFoodInput[] = [
   {
     id: 'millet',
     name: 'Millet',
-    aliases: ['millet flakes', 'mil', 'mijo', 'xiaomi'],
+    aliases: ['millet flakes', 'mil', 'mijo', 'xiaomi', 'millet porridge', 'xiaomi zhou'],
     group: 'grain',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -133,7 +133,7 @@ export const southAsianRiceDishes: SparseFoodInput[] = [
     group: 'other',
     minAgeMonths: 24,
     minAgeReason:
-      'Kheer is sweetened with sugar or jaggery, both best left until age 2. A ceremonial lick at annaprashan is no cause for worry if it has no honey or nut pieces.',
+      'Kheer is sweetened with sugar or jaggery, both best left until age 2. For a ceremonial lick at annaprashan, leave out honey and nuts, and use milk only if your baby already tolerates it.',
     allergenIds: ['milk', 'treenut'],
     isLowInAllergenProtein: true,
     sourceFoodIds: ['rice', 'whole-milk', 'added-sugar', 'almond', 'cashew', 'pistachio'],

@@ -127,10 +127,11 @@ export const southAsianTiffin: SparseFoodInput[] = [
     group: 'protein',
     minAgeMonths: 6,
     minAgeReason: null,
-    allergenIds: [],
-    sourceFoodIds: ['pigeon-peas', 'tamarind', 'tomato', 'onion'],
+    allergenIds: ['wheat'],
+    isLowInAllergenProtein: true,
+    sourceFoodIds: ['pigeon-peas', 'tamarind', 'tomato', 'onion', 'asafoetida'],
     diet: 'vegan',
-    isIronRich: true,
+    isIronRich: false,
     aisle: 'pantry',
     illustrationId: 'sambar',
     color: '#DE8A34',
@@ -182,7 +183,7 @@ export const southAsianTiffin: SparseFoodInput[] = [
     chokingNote:
       'Drumstick pods split into woody fibers, so scrape out the pulp and discard the rest. Remove whole shallots, curry leaves and dried chilies.',
     generalNote:
-      'Asafoetida (hing) and sambar powder are often blended with wheat flour. The tempering has mustard seed and may be fried in ghee or sesame oil.',
+      'Asafoetida (hing) and sambar powder are usually blended with wheat flour, hence the warning. Without them, log toor dal and the vegetables. The tempering has mustard seed and may be fried in ghee or sesame oil.',
     reviewerRole: 'dietitian',
   },
   {

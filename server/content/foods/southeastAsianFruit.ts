@@ -13,7 +13,6 @@ export const southeastAsianFruit: SparseFoodInput[] = [
     isIronRich: false,
     mealTypes: ['breakfast', 'snack'],
     flavor: 'sweet',
-    needsCooking: false,
     aisle: 'produce',
     portion: { qty: 40, unit: 'g' },
     shoppingName: 'Ripe jackfruit',

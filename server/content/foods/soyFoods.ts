@@ -311,6 +311,11 @@ export const soyFoods: SparseFoodInput[] = [
           text: 'Serve a small bowl with a spoon, or as a cool topping for dal.',
           foodIds: ['red-lentils'],
         },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Stir roughly mashed ripe fruit through a small bowlful for breakfast or a snack.',
+        },
       ],
     },
     chokingNote:

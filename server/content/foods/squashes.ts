@@ -102,6 +102,7 @@ export const squashes: SparseFoodInput[] = [
     minAgeMonths: 4,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['acorn-squash'],
     diet: 'vegan',
     isIronRich: false,
     isCommon: true,

@@ -303,8 +303,8 @@ export const stirFryVegetables: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'mash',
-          text: 'Scrape the pods from a mild sambar for your toddler, and mash the pulp back into the lentils.',
-          foodIds: ['sambar', 'red-lentils'],
+          text: 'Simmer the pods in a mild toor dal, then scrape them for your toddler and mash the pulp back in.',
+          foodIds: ['pigeon-peas'],
         },
       ],
     },

@@ -256,7 +256,6 @@ export const stoneFruit: SparseFoodInput[] = [
       'prune fraîche',
       'aloo bukhara',
       'ciruela',
-      'lizi',
     ],
     group: 'fruit',
     minAgeMonths: 4,

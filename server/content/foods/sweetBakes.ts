@@ -46,7 +46,7 @@ export const sweetBakes: SparseFoodInput[] = [
     group: 'other',
     minAgeMonths: 24,
     minAgeReason:
-      'Cake and frosting are full of added sugar, so they aren’t everyday food before age 2. A few fistfuls on a first birthday are nothing to worry about.',
+      'Cake and frosting are full of added sugar, so they aren’t everyday food before age 2. A few fistfuls on a first birthday are fine if your child already tolerates what is in it.',
     allergenIds: ['egg', 'milk', 'wheat'],
     isLowInAllergenProtein: true,
     sourceFoodIds: ['wheat-flour', 'egg', 'butter', 'added-sugar'],
@@ -188,7 +188,7 @@ export const sweetBakes: SparseFoodInput[] = [
     chokingNote:
       'The corners are sharp until moistened, and the little bear shapes are harder than the flat sheets.',
     generalNote:
-      'Soy lecithin is in most brands. They are a common day care snack, so tell carers about the honey if your baby is under 1.',
+      'Soy lecithin is in most brands. They are a common day care snack, so tell caregivers about the honey if your baby is under 1.',
     reviewerRole: 'dietitian',
   },
 ];

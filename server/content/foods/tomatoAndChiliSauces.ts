@@ -9,7 +9,7 @@ export const tomatoAndChiliSauces: SparseFoodInput[] = [
     minAgeMonths: 6,
     minAgeReason: null,
     allergenIds: [],
-    sourceFoodIds: ['tomato'],
+    sourceFoodIds: ['canned-tomato'],
     diet: 'vegan',
     isIronRich: false,
     aisle: 'pantry',

@@ -3,7 +3,7 @@ import type { SparseFoodInput } from '../../src/content/schemas.js';
 export const tropicalRoots: SparseFoodInput[] = [
   {
     id: 'yam',
-    name: 'Yam',
+    name: 'Yam (true yam)',
     aliases: [
       'yams',
       'true yam',
@@ -15,6 +15,8 @@ export const tropicalRoots: SparseFoodInput[] = [
       'igname',
       'isu',
       'doya',
+      'Chinese yam',
+      'shan yao',
     ],
     group: 'vegetable',
     minAgeMonths: 6,
@@ -25,6 +27,7 @@ export const tropicalRoots: SparseFoodInput[] = [
     mealTypes: ['lunch', 'dinner'],
     aisle: 'produce',
     portion: { qty: 50, unit: 'g' },
+    shoppingName: 'True yam (not sweet potato)',
     illustrationId: 'yam',
     color: '#8F6544',
     servingColor: '#F5EDD6',
@@ -241,7 +244,7 @@ export const tropicalRoots: SparseFoodInput[] = [
   {
     id: 'ube',
     name: 'Ube',
-    aliases: ['purple yam', 'ubi', 'ratalu', 'khoai mỡ', 'igname violette'],
+    aliases: ['purple yam', 'ratalu', 'khoai mỡ', 'igname violette'],
     group: 'vegetable',
     minAgeMonths: 6,
     minAgeReason: null,

@@ -15,6 +15,7 @@ export const tropicalStaples: SparseFoodInput[] = [
       'saging',
       'pisang',
       'ndizi',
+      'plátano',
     ],
     group: 'fruit',
     minAgeMonths: 4,
@@ -103,6 +104,7 @@ export const tropicalStaples: SparseFoodInput[] = [
       'plátano maduro',
       'ogede agbagba',
       'nendran',
+      'plátano',
     ],
     group: 'fruit',
     minAgeMonths: 6,
@@ -213,8 +215,7 @@ export const tropicalStaples: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'spear',
-          text: 'From 6 months, peel and cut a thick spear. A dusting of ground oats makes it easier to hold.',
-          foodIds: ['oats'],
+          text: 'From 6 months, peel a ripe one and cut a thick spear. Blot it dry if it keeps slipping.',
         },
       ],
       2: [

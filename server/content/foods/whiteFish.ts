@@ -385,9 +385,8 @@ export const whiteFish: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'log',
-          text: 'Once pollock is familiar, mash cooked, boned flakes with potato and shape them into soft sticks.',
-          foodIds: ['potato'],
+          cut: 'large_flakes',
+          text: 'Once pollock is familiar, steam a thick portion and ease it into big flakes, feeling each one for bones.',
         },
       ],
       2: [

@@ -84,6 +84,7 @@ export const winterSquashes: SparseFoodInput[] = [
     minAgeMonths: 4,
     minAgeReason: null,
     allergenIds: [],
+    sourceFoodIds: ['butternut-squash'],
     diet: 'vegan',
     isIronRich: false,
     mealTypes: ['lunch', 'dinner'],

@@ -170,6 +170,11 @@ export const yogurts: SparseFoodInput[] = [
           cut: 'dollop',
           text: 'Set out a dollop as a dip, or use it wherever you would use mayonnaise.',
         },
+        {
+          texture: 'mixed',
+          cut: 'mash',
+          text: 'Fold in any soft, crushed fruit that your toddler knows. It is thick enough for spoon practice.',
+        },
       ],
     },
     chokingNote:

@@ -5,7 +5,7 @@ const fishTerms = defineTerms({ allergenIds: ['fish'], diet: 'pescatarian', isSp
     name: 'Fish',
     isSpecies: false,
     aliases: `whitefish, whitebait, poisson, pescado, fisch, roe, caviar, tobiko, masago, bottarga,
-      tarama, isinglass`,
+      tarama, isinglass, scrod`,
   },
   {
     name: 'Fish sauce',
@@ -24,6 +24,7 @@ const fishTerms = defineTerms({ allergenIds: ['fish'], diet: 'pescatarian', isSp
     possibleAllergenIds: ['shellfish'],
   },
   { name: 'Salmon', foodId: 'salmon', aliases: 'sockeye, coho, saumon, salmo salar, lox, gravlax' },
+  { name: 'Sashimi', foodId: 'smoked-salmon', isSpecies: false },
   { name: 'Cod', foodId: 'cod', aliases: 'cod fish, codfish, cabillaud, bacalao, gadus morhua' },
   { name: 'Haddock', foodId: 'haddock', aliases: 'melanogrammus aeglefinus' },
   {
@@ -104,6 +105,13 @@ const shellfishTerms = defineTerms(
     { name: 'Lobster', foodId: 'lobster', aliases: 'lobster meat, homard' },
     { name: 'Langoustine', aliases: 'scampi, langostino' },
     { name: 'Crayfish', foodId: 'crayfish', aliases: 'crawfish, crawdad' },
+    {
+      name: 'Ground crayfish',
+      foodId: 'dried-shrimp',
+      isLowInAllergenProtein: true,
+      possibleAllergenIds: ['fish'],
+      aliases: 'dried crayfish, crayfish powder',
+    },
     { name: 'Clam', foodId: 'clams', aliases: 'clam meat, quahog, geoduck, vongole' },
     { name: 'Squid', foodId: 'squid', aliases: 'calamari, calamar' },
     { name: 'Cuttlefish', aliases: 'cuttle fish' },

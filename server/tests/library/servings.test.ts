@@ -13,7 +13,7 @@ const FINGER_FOOD_EXCEPTIONS = {
     'celery endive lettuce onion pomelo shallot snow-peas',
   'it is a liquid or sauce that goes into other food':
     'buttermilk canned-tomato coconut-milk creme-fraiche heavy-cream jute-leaves kefir ogbono sour-cream tomato-paste whole-milk',
-  'it is a broth or a thin porridge': 'amala chicken-broth congee ogi vegetable-broth',
+  'it is a broth or a thin porridge': 'amala chicken-broth congee ogi tom-brown vegetable-broth',
   'it is a ready-made purée': 'fruit-pouch vegetable-puree-jar',
 };
 
