@@ -15,9 +15,9 @@ Offer a taste on the tip of a spoon and wait 10 minutes. If all is well, give th
 Stay close for 2 hours. If you see a reaction, stop and get medical advice before any more egg.
 ${EMERGENCY_STEP}`,
     startAmount:
-      '¼ teaspoon of well-cooked egg, then ½ teaspoon next time. On later days, build to about 1 teaspoon and then about a third of an egg.',
+      '¼ teaspoon of well-cooked egg, then ½ teaspoon next time. On later days, build to about 1 teaspoon and then about 1 tablespoon, a third of an egg.',
     stepFoodIds: ['egg'],
-    stepAmounts: '¼ tsp\n½ tsp\n1 tsp\na third of an egg',
+    stepAmounts: '¼ tsp\n½ tsp\n1 tsp\n1 tbsp',
     maintenanceInstructions:
       'Offer about a third to half of an egg twice a week. Omelet strips and firm scrambled egg both count. Leave out runny yolks, mousse and homemade mayonnaise.',
     conditionCode: 'Z91.0120',
@@ -36,7 +36,7 @@ Give a spoon-tip and wait 10 minutes. If nothing changes, offer the rest slowly.
 Watch for 2 hours. At any sign of a reaction, stop and get medical advice.
 ${EMERGENCY_STEP}`,
     startAmount:
-      '¼ teaspoon of smooth peanut butter, thinned, then ½ teaspoon next time. On later days, build to about 1 teaspoon and then 2.',
+      '¼ teaspoon of smooth peanut butter, thinned, then ½ teaspoon next time. On later days, build to about 1 teaspoon and then 2 teaspoons.',
     stepFoodIds: ['peanut-butter'],
     stepAmounts: '¼ tsp\n½ tsp\n1 tsp\n2 tsp',
     maintenanceInstructions:
@@ -57,9 +57,9 @@ Watch closely for 2 hours, and for vomiting up to 4. Eczema or tummy changes can
 If you notice a reaction, stop the yogurt and get medical advice.
 ${EMERGENCY_STEP}`,
     startAmount:
-      'About ¼ teaspoon of plain yogurt. On later days, try about ½ teaspoon, then about 1 teaspoon, then a small serving.',
+      'About ¼ teaspoon of plain yogurt. On later days, try about ½ teaspoon, then about 1 teaspoon, then about 1 tablespoon.',
     stepFoodIds: ['yogurt', 'greek-yogurt'],
-    stepAmounts: '¼ tsp\n½ tsp\n1 tsp\na small serving',
+    stepAmounts: '¼ tsp\n½ tsp\n1 tsp\n1 tbsp',
     maintenanceInstructions:
       'Offer about ¼ cup of plain yogurt at least twice a week. Grated pasteurized cheese and milk cooked into food count too. Breast milk or formula stays the main drink until 12 months.',
     conditionCode: 'Z91.0110',
@@ -77,9 +77,9 @@ At a home breakfast when your baby is well, offer a small taste. Continue after 
 Keep your baby in view for 2 hours. After any reaction, stop and get medical advice before more wheat.
 ${EMERGENCY_STEP}`,
     startAmount:
-      'About ¼ teaspoon of wheat porridge. On later days, try about ½ teaspoon, then about 1 teaspoon, then a few spoonfuls.',
+      'About ¼ teaspoon of wheat porridge. On later days, try about ½ teaspoon, then about 1 teaspoon, then about 1 tablespoon.',
     stepFoodIds: ['infant-wheat-cereal', 'semolina'],
-    stepAmounts: '¼ tsp\n½ tsp\n1 tsp\na few spoonfuls',
+    stepAmounts: '¼ tsp\n½ tsp\n1 tsp\n1 tbsp',
     maintenanceInstructions:
       'Offer about ¼ cup of soft pasta, moist couscous or wheat porridge twice a week. Modest portions are plenty in the first year. Pasta and bread can also contain egg, milk, soy or sesame, so read the label.',
     conditionCode: 'Z91.018',
@@ -97,9 +97,9 @@ Offer a spoon-tip at home, in the daytime, when your baby is well. If 10 minutes
 Stay nearby for 2 hours. If there is a reaction, stop and get medical advice before more sesame.
 ${EMERGENCY_STEP}`,
     startAmount:
-      'About ¼ teaspoon of tahini, thinned. On later days, try about ½ teaspoon and then about 1 teaspoon.',
+      'About ¼ teaspoon of tahini, thinned. On later days, try about ½ teaspoon, then about 1 teaspoon, then about 1½ teaspoons.',
     stepFoodIds: ['tahini'],
-    stepAmounts: '¼ tsp\n½ tsp\n1 tsp',
+    stepAmounts: '¼ tsp\n½ tsp\n1 tsp\n1½ tsp',
     maintenanceInstructions:
       'Offer about 1½ teaspoons of tahini twice a week, stirred into porridge, vegetables or salt-free hummus. Finely ground sesame seeds work too.',
     conditionCode: 'Z91.018',
@@ -118,9 +118,9 @@ Watch for 2 hours with each new nut.
 After a reaction, stop that nut, get medical advice and try no new nuts. Ask the doctor promptly about those your baby already eats, which usually stay on the menu.
 ${EMERGENCY_STEP}`,
     startAmount:
-      'About ¼ teaspoon of one nut, finely ground or as thinned butter. On later days, try about ½ teaspoon and then about 1 teaspoon. Start small again with each new nut.',
+      'About ¼ teaspoon of one nut, finely ground or as thinned butter. On later days, try about ½ teaspoon, then about 1 teaspoon, then about 1½ teaspoons. Start small again with each new nut.',
     stepFoodIds: ['almond', 'cashew', 'walnut', 'hazelnut', 'pistachio', 'pecan'],
-    stepAmounts: '¼ tsp\n½ tsp\n1 tsp',
+    stepAmounts: '¼ tsp\n½ tsp\n1 tsp\n1½ tsp',
     maintenanceInstructions:
       'Offer about 1 to 2 teaspoons twice a week, finely ground or as thinned butter, and include each nut that has gone well. Use a mixed nut butter only once your baby has tried every nut in it. Whole nuts wait until age 5.',
     conditionCode: 'Z91.018',
@@ -139,9 +139,9 @@ Watch for 2 hours, and stay alert for vomiting up to 4 hours after the meal.
 If your baby reacts, stop and get medical advice before more soy.
 ${EMERGENCY_STEP}`,
     startAmount:
-      'About ¼ teaspoon of mashed soft tofu. On later days, try about ½ teaspoon, then about 1 teaspoon, then a small serving.',
+      'About ¼ teaspoon of mashed soft tofu. On later days, try about ½ teaspoon, then about 1 teaspoon, then about 1 tablespoon.',
     stepFoodIds: ['tofu'],
-    stepAmounts: '¼ tsp\n½ tsp\n1 tsp\na small serving',
+    stepAmounts: '¼ tsp\n½ tsp\n1 tsp\n1 tbsp',
     maintenanceInstructions:
       'Offer about 2 tablespoons of tofu, plain soy yogurt or puréed edamame twice a week. If you would rather follow the French advice to avoid soy before age 3, talk to your doctor first: dropping a food after trying it may make an allergy more likely.',
     conditionCode: 'Z91.018',
@@ -160,9 +160,9 @@ Keep watch for the next 2 hours.
 After a reaction, stop that fish, get medical advice and try no new kinds. Ask the doctor promptly about any fish your baby already eats.
 ${EMERGENCY_STEP}`,
     startAmount:
-      'About ¼ teaspoon of cooked, mashed fish. On later days, try about ½ teaspoon, then about 1 teaspoon, then a small serving.',
+      'About ¼ teaspoon of cooked, mashed fish. On later days, try about ½ teaspoon, then about 1 teaspoon, then about 1 tablespoon.',
     stepFoodIds: ['salmon', 'cod', 'pollock'],
-    stepAmounts: '¼ tsp\n½ tsp\n1 tsp\na small serving',
+    stepAmounts: '¼ tsp\n½ tsp\n1 tsp\n1 tbsp',
     maintenanceInstructions:
       'Offer about 1 ounce (28 g) of low-mercury fish once or twice a week. Never serve shark, swordfish, marlin, king mackerel, orange roughy, bigeye tuna or Gulf of Mexico tilefish, which are high in mercury.',
     conditionCode: 'Z91.013',
@@ -181,9 +181,9 @@ Stay with your baby for the next 2 hours.
 If there is a reaction, stop that shellfish, get medical advice and offer no new ones. Ask the doctor promptly about the kinds your baby already eats.
 ${EMERGENCY_STEP}`,
     startAmount:
-      'About ¼ teaspoon of cooked, puréed shrimp or crab. On later days, try about ½ teaspoon, then about 1 teaspoon, then a small serving.',
+      'About ¼ teaspoon of cooked, puréed shrimp or crab. On later days, try about ½ teaspoon, then about 1 teaspoon, then about 1 tablespoon.',
     stepFoodIds: ['shrimp', 'crab'],
-    stepAmounts: '¼ tsp\n½ tsp\n1 tsp\na small serving',
+    stepAmounts: '¼ tsp\n½ tsp\n1 tsp\n1 tbsp',
     maintenanceInstructions:
       'Offer up to about 1 ounce (28 g) at least once a week, fully cooked and minced, as one of the week’s seafood meals. Imitation crab is made from fish, so it doesn’t count.',
     conditionCode: 'Z91.013',

@@ -8,7 +8,7 @@ export const starterHealthInfo: HealthInfoInput[] = [
 
 Call emergency services for trouble breathing, a swollen tongue, lips or face, repeated vomiting, hives all over, or a baby who is pale or floppy. Do the same for signs in two parts of the body, such as hives with vomiting. If epinephrine has been prescribed, give it at once.
 
-After a milder reaction, stop the egg that came before it, try no new forms of egg, and talk to your baby’s doctor. If your baby already eats egg baked into food without trouble, ask the doctor promptly about that, since it usually stays in the diet. Ask about peanut too: babies with an egg allergy should see the doctor before their first taste.
+After a milder reaction, stop the form of egg that your baby reacted to, try no new ones, and talk to your baby’s doctor. If your baby already eats egg baked into food without trouble, ask the doctor promptly about that, since it usually stays in the diet. Ask about peanut too: babies with an egg allergy should see the doctor before their first taste.
 
 While you wait, look for egg in mayonnaise, pancakes, muffins, meatballs, fresh pasta and custard. On a label, albumin means egg. Duck and quail eggs count as well.`,
     sourceName: 'Nemours KidsHealth',

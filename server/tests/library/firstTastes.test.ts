@@ -11,9 +11,10 @@ function getItem<Item extends { id: string }>(items: readonly Item[], id: string
 }
 
 function parseTeaspoons(text: string): number[] {
-  return [...text.matchAll(/(?=[\d¼½])(\d*)([¼½]?) (tsp|teaspoon|tbsp)/g)].map(
+  return [...text.matchAll(/(?=[\d¼½])(\d*)([¼½]?) (tsp|teaspoon|tbsp|tablespoon)/g)].map(
     ([, integer, fraction = '', unit]) =>
-      (Number(integer) + (FRACTIONS[fraction] ?? 0)) * (unit === 'tbsp' ? 3 : 1),
+      (Number(integer) + (FRACTIONS[fraction] ?? 0)) *
+      (unit === 'tbsp' || unit === 'tablespoon' ? 3 : 1),
   );
 }
 
@@ -33,11 +34,12 @@ describe.each([
   const measuringIndex = recipe.steps.findIndex((step) => step.startsWith('Measure'));
   const amounts = parseTeaspoons(recipe.steps[measuringIndex] ?? '');
 
-  it('starts with the three amounts of its guide', () => {
-    const { startAmount } = getItem(starterLibrary.allergens, allergenId);
+  it('starts with the four amounts of its guide', () => {
+    const { startAmount, stepAmounts } = getItem(starterLibrary.allergens, allergenId);
 
     expect(amounts.slice(0, 3)).toEqual([0.25, 0.5, 1]);
-    expect(parseTeaspoons(startAmount)).toEqual(amounts.slice(0, 3));
+    expect(parseTeaspoons(startAmount)).toEqual(amounts.slice(0, 4));
+    expect(parseTeaspoons(stepAmounts)).toEqual(amounts.slice(0, 4));
   });
 
   it('gives the same amounts in its stage 1 serving note', () => {
