@@ -23,7 +23,7 @@ export const stage1BeanFingers: SparseRecipeInput[] = [
     steps: [
       'Pour the water over the lentils and leave for 25 minutes, until they are plump and the water is only warm.',
       'Blend both together until completely smooth.',
-      'Whisk in a saucepan over medium heat until it bubbles, then stir on low for 10 minutes. Add a splash of water if it gets too stiff to move. It should taste mellow, not raw.',
+      'Whisk in a saucepan over medium heat until it bubbles, then keep it bubbling on low for 10 minutes, stirring all the time. Add a splash of water if it gets too stiff to move. It should taste mellow, not raw.',
       'Scrape into a small container in a finger-thick layer, chill for 1 hour and cut into bars.',
     ],
     servingNoteByStage: {
@@ -106,7 +106,7 @@ export const stage1BeanFingers: SparseRecipeInput[] = [
     steps: [
       'Start the oven at 375 °F (190 °C) and steam the sweet potato until it is falling apart, about 12 minutes.',
       'Dry the beans on a towel and mash them until every one is broken. Mash in the sweet potato.',
-      'Roll into logs a little longer than your baby’s fist is wide, and brush with the oil.',
+      'Roll into logs as long as your index finger, so that plenty sticks out of a small fist, and brush with the oil.',
       'Bake on a lined sheet for 10 minutes, then let them firm up as they cool.',
     ],
     servingNoteByStage: {
@@ -132,7 +132,7 @@ export const stage1BeanFingers: SparseRecipeInput[] = [
     audience: 'baby',
     mealTypes: ['lunch', 'dinner'],
     baseServings: 5,
-    prepMinutes: 30,
+    prepMinutes: 40,
     ingredients: [
       {
         name: 'No-salt-added canned white beans, rinsed',
@@ -147,10 +147,10 @@ export const stage1BeanFingers: SparseRecipeInput[] = [
     steps: [
       'Steam the broccoli for 8 minutes, press it dry in a towel and chop it to crumbs. Preheat to 350 °F (180 °C).',
       'Mash the well-drained beans and the oil into a stiff paste, leaving none whole, and stir the broccoli through.',
-      'Squeeze firmly into stubby fingers and bake on baking paper for 12 minutes. Leave them untouched until cool, when they are less fragile.',
+      'Squeeze into sticks the length of your own finger, wetting the paste if it cracks, and bake on baking paper for 12 minutes. Leave them untouched until cool, when they are less fragile.',
     ],
     servingNoteByStage: {
-      1: 'Lay one across your baby’s palm. The broccoli’s vitamin C helps with absorbing the iron in the beans.',
+      1: 'Lay one across your baby’s palm, after a pinch to see that it is moist and soft. The broccoli’s vitamin C helps with absorbing the iron in the beans.',
       2: 'Give two, along with a drink of water, as they are a little dry.',
       3: 'Break them up into soft green crumbs and clumps.',
       4: 'Pile three or four on the plate as the main part of lunch.',
@@ -185,7 +185,7 @@ export const stage1BeanFingers: SparseRecipeInput[] = [
       { name: 'Tahini', qty: 3, unit: 'tsp', foodId: 'tahini' },
       { name: 'Warm water', qty: 2, unit: 'tbsp', foodId: null },
       {
-        name: 'Slices of low-sodium bread, without seeds or honey',
+        name: 'Slices of low-sodium bread, without seeds or honey (check the label for other allergens)',
         qty: 1,
         unit: '',
         foodId: 'bread',

@@ -14,7 +14,7 @@ export const stage1BreakfastFingers: SparseRecipeInput[] = [
     ingredients: [
       { name: 'Ripe bananas', qty: 0.5, unit: '', foodId: 'banana' },
       {
-        name: 'Iron-fortified infant oat cereal',
+        name: 'Iron-fortified infant oat cereal, without wheat, milk or soy',
         qty: 1,
         unit: 'tbsp',
         foodId: 'infant-oat-cereal',
@@ -128,7 +128,7 @@ export const stage1BreakfastFingers: SparseRecipeInput[] = [
         foodId: 'sweet-potato',
       },
       {
-        name: 'Iron-fortified infant oat cereal',
+        name: 'Iron-fortified infant oat cereal, without wheat, milk or soy',
         qty: 6,
         unit: 'tbsp',
         foodId: 'infant-oat-cereal',
@@ -165,7 +165,7 @@ export const stage1BreakfastFingers: SparseRecipeInput[] = [
     audience: 'baby',
     mealTypes: ['breakfast', 'snack'],
     baseServings: 4,
-    prepMinutes: 35,
+    prepMinutes: 45,
     ingredients: [
       { name: 'Firm pears', qty: 2, unit: '', foodId: 'pear' },
       { name: 'Ground cardamom', qty: 0.125, unit: 'tsp', foodId: 'cardamom' },
@@ -199,7 +199,7 @@ export const stage1BreakfastFingers: SparseRecipeInput[] = [
     audience: 'baby',
     mealTypes: ['breakfast', 'snack'],
     baseServings: 4,
-    prepMinutes: 30,
+    prepMinutes: 50,
     ingredients: [
       {
         name: 'Unsweetened applesauce',
@@ -210,7 +210,7 @@ export const stage1BreakfastFingers: SparseRecipeInput[] = [
       },
       { name: 'Smooth unsalted peanut butter', qty: 8, unit: 'tsp', foodId: 'peanut-butter' },
       {
-        name: 'Iron-fortified infant oat cereal',
+        name: 'Iron-fortified infant oat cereal, without wheat, milk or soy',
         qty: 40,
         unit: 'g',
         gramsPerCup: 60,
@@ -231,8 +231,8 @@ export const stage1BreakfastFingers: SparseRecipeInput[] = [
     steps: [
       'Line a loaf pan with baking paper and turn the oven to 350 °F (180 °C).',
       'Beat the peanut butter into the applesauce until no sticky streak is left, then mix in the cereal.',
-      'Spread it about ½ inch (1 cm) deep and bake for 15 to 18 minutes, until set but still tender.',
-      'Cool in the pan and cut crosswise, making two fingers for each serving.',
+      'Spread it about ½ inch (1 cm) deep and bake for 22 to 25 minutes, until the middle is set and no longer tacky.',
+      'Cool in the pan and cut crosswise, making two fingers for each serving. Squeeze one: if it clings like paste instead of breaking apart, mash it with warm water and use a spoon.',
     ],
     servingNoteByStage: {
       1: 'For after the first tastes of peanut butter have gone well. Offer one finger, then the other if your baby is keen.',

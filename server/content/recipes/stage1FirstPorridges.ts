@@ -232,7 +232,7 @@ export const stage1FirstPorridges: SparseRecipeInput[] = [
     ingredients: [
       { name: 'Smooth unsalted peanut butter', qty: 2, unit: 'tsp', foodId: 'peanut-butter' },
       {
-        name: 'Iron-fortified infant oat cereal',
+        name: 'Iron-fortified infant oat cereal, without wheat, milk or soy',
         qty: 2,
         unit: 'tbsp',
         foodId: 'infant-oat-cereal',

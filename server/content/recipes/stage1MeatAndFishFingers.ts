@@ -9,7 +9,7 @@ export const stage1MeatAndFishFingers: SparseRecipeInput[] = [
     audience: 'baby',
     mealTypes: ['lunch', 'dinner'],
     baseServings: 6,
-    prepMinutes: 35,
+    prepMinutes: 45,
     ingredients: [
       { name: 'Ground chicken thigh', qty: 150, unit: 'g', foodId: 'chicken' },
       {
@@ -134,7 +134,7 @@ export const stage1MeatAndFishFingers: SparseRecipeInput[] = [
       { name: 'Plain ground pork', qty: 160, unit: 'g', foodId: 'pork' },
       { name: 'Ripe pears, peeled and grated', qty: 0.5, unit: '', foodId: 'pear' },
       {
-        name: 'Iron-fortified infant oat cereal',
+        name: 'Iron-fortified infant oat cereal, without wheat, milk or soy',
         qty: 4,
         unit: 'tbsp',
         foodId: 'infant-oat-cereal',

@@ -226,7 +226,7 @@ export const stage1VegetableFingers: SparseRecipeInput[] = [
     steps: [
       'Set the oven to 400 °F (200 °C), then peel the beet and cut it from top to root into eight wedges.',
       'Pile them on a sheet of foil with the oil and water, and crimp it into a tight parcel.',
-      'Bake on a tray for 50 to 60 minutes. Beet feels done to a knife before it really is, so cool a wedge and check that your fingers can crush it.',
+      'Bake on a tray for 50 to 60 minutes. Beet feels done to a knife before it really is, so cool a wedge and check that your fingers can crush it. If they can’t, bake it longer or grate it.',
     ],
     servingNoteByStage: {
       1: 'Let your baby gnaw on one big, fully soft wedge. A pink diaper afterward is usually just the beet.',
@@ -235,8 +235,8 @@ export const stage1VegetableFingers: SparseRecipeInput[] = [
       4: 'Thin slices are fun for stamping pink prints on the plate before eating.',
     },
     storageNote:
-      'A lidded glass jar in the refrigerator holds them for 2 days without staining. Freeze extras for up to 1 month.',
-    refrigeratorDays: 2,
+      'Cooked beet is rich in nitrates, so chill it quickly and keep it for just 1 day. Freeze extras for up to 1 month.',
+    refrigeratorDays: 1,
     isFreezable: true,
     dishShape: 'wedges',
     color: '#A8325A',

@@ -9,7 +9,7 @@ export const stage2FamilyPots: SparseRecipeInput[] = [
     audience: 'family',
     mealTypes: ['lunch', 'dinner'],
     baseServings: 4,
-    prepMinutes: 55,
+    prepMinutes: 65,
     ingredients: [
       { name: 'Boneless, skinless chicken thighs', qty: 550, unit: 'g', foodId: 'chicken' },
       { name: 'Chayotes, peeled, pitted and cut into wedges', qty: 2, unit: '', foodId: 'chayote' },
@@ -49,7 +49,7 @@ export const stage2FamilyPots: SparseRecipeInput[] = [
     audience: 'family',
     mealTypes: ['breakfast', 'lunch', 'dinner'],
     baseServings: 4,
-    prepMinutes: 60,
+    prepMinutes: 70,
     ingredients: [
       {
         name: 'Jasmine rice, rinsed and drained',

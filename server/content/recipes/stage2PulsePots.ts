@@ -206,7 +206,7 @@ export const stage2PulsePots: SparseRecipeInput[] = [
         gramsPerCup: 165,
         foodId: 'chickpeas',
       },
-      { name: 'Tiny pasta, such as stelline', qty: 200, unit: 'g', foodId: 'pasta' },
+      { name: 'Tiny egg-free pasta, such as stelline', qty: 200, unit: 'g', foodId: 'pasta' },
       { name: 'No-salt-added tomato paste', qty: 3, unit: 'tbsp', foodId: 'tomato-paste' },
       { name: 'Garlic cloves, minced', qty: 2, unit: '', foodId: 'garlic' },
       { name: 'Ground rosemary', qty: 0.25, unit: 'tsp', foodId: 'rosemary' },
@@ -226,7 +226,7 @@ export const stage2PulsePots: SparseRecipeInput[] = [
       4: 'Try slightly larger shapes, keeping the chickpeas blended or flattened.',
     },
     storageNote:
-      'The pasta drinks the sauce as it sits, so add water when reheating. A covered pot is good for 2 days in the refrigerator.',
+      'The pasta drinks the sauce as it sits, so add water when reheating. Cooled in a shallow tub, it is good for 2 days in the refrigerator.',
     refrigeratorDays: 2,
     isFreezable: false,
     dishShape: 'pasta_stars',

@@ -83,7 +83,7 @@ export const stage2Snacks: SparseRecipeInput[] = [
         foodId: 'applesauce',
       },
       {
-        name: 'Iron-fortified infant oat cereal',
+        name: 'Iron-fortified infant oat cereal, without wheat, milk or soy',
         qty: 2,
         unit: 'tbsp',
         foodId: 'infant-oat-cereal',
@@ -237,7 +237,7 @@ export const stage2Snacks: SparseRecipeInput[] = [
     audience: 'baby',
     mealTypes: ['breakfast', 'snack'],
     baseServings: 8,
-    prepMinutes: 35,
+    prepMinutes: 55,
     ingredients: [
       { name: 'Canned plain pumpkin', qty: 160, unit: 'g', gramsPerCup: 245, foodId: 'pumpkin' },
       {
@@ -266,7 +266,7 @@ export const stage2Snacks: SparseRecipeInput[] = [
     steps: [
       'Mash the banana, pumpkin and peanut butter to an even color.',
       'Add the oats and baking powder, and let the bowl sit while the oven reaches 350 °F (180 °C).',
-      'Pat out on a lined tray into a slab as thick as your thumb, and bake for 20 to 22 minutes, until the middle springs back.',
+      'Pat out on a lined tray into a slab just ½ inch (1 cm) thick, since a deeper one stays gummy, and bake for 20 to 22 minutes, until the middle springs back.',
       'Cut into bars only when cold, trimming off any firm edge.',
     ],
     servingNoteByStage: {

@@ -132,7 +132,7 @@ export const stage3CookedSnacks: SparseRecipeInput[] = [
     audience: 'baby',
     mealTypes: ['breakfast', 'snack'],
     baseServings: 8,
-    prepMinutes: 40,
+    prepMinutes: 65,
     ingredients: [
       { name: 'Pitted dates', qty: 50, unit: 'g', gramsPerCup: 150, foodId: 'date' },
       { name: 'Tahini', qty: 60, unit: 'g', gramsPerCup: 240, foodId: 'tahini' },
@@ -162,7 +162,7 @@ export const stage3CookedSnacks: SparseRecipeInput[] = [
       'Split the dates to check for pits and steep them in the water for 10 minutes, while the oven comes up to 350 °F (180 °C).',
       'Blend them, water and all, with the tahini and applesauce until smooth.',
       'Stir in the oats and level the mixture in a lined loaf pan.',
-      'Bake for 20 minutes, until matte on top and still soft underneath. Cut into squares when cool.',
+      'Bake for 28 to 30 minutes, until matte on top and soft, but not pasty, underneath. Cut into squares when cool.',
     ],
     servingNoteByStage: {
       1: null,

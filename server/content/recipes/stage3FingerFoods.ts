@@ -68,8 +68,8 @@ export const stage3FingerFoods: SparseRecipeInput[] = [
       4: 'Cut into narrow triangles and serve a couple at a time.',
     },
     storageNote:
-      'Wrap and refrigerate for 2 days, or freeze for 1 month. Heat through once in a covered pan.',
-    refrigeratorDays: 2,
+      'It toughens in the refrigerator, so wrap and freeze a spare half instead, for 1 month. Heat through once in a covered pan.',
+    refrigeratorDays: 0,
     isFreezable: true,
     dishShape: 'triangles',
     color: '#6B4A48',

@@ -193,8 +193,8 @@ export const stage3FreezerBites: SparseRecipeInput[] = [
       4: 'Serve one or two whole, with sleeves rolled up.',
     },
     storageNote:
-      'Layer with baking paper and refrigerate for 2 days, or freeze for as long as 1 month.',
-    refrigeratorDays: 2,
+      'Because of the beet, refrigerate them for only 1 day. Layered with baking paper, they freeze for 1 month.',
+    refrigeratorDays: 1,
     isFreezable: true,
     dishShape: 'patties',
     color: '#9E3A50',
@@ -287,7 +287,7 @@ export const stage3FreezerBites: SparseRecipeInput[] = [
     steps: [
       'Line an 8 inch (20 cm) pan, coat the paper with the oil and heat the oven to 350 °F (180 °C).',
       'Wash and dry the parsley, dill, spinach and scallions, and mince them in a food processor.',
-      'Beat the eggs with the turmeric and walnuts, and stir in the herbs. It should look more green than yellow.',
+      'Beat the eggs with the turmeric and ground walnuts, and stir in the herbs. It should look more green than yellow.',
       'Bake for 22 to 25 minutes, until the center is firm and 160 °F (71 °C).',
     ],
     servingNoteByStage: {

@@ -211,8 +211,9 @@ export const stage3FruitAndDesserts: SparseRecipeInput[] = [
       3: 'Put a few thin, flat pieces on the tray at a time, and expect juice to the elbows.',
       4: 'Serve it in a cup with a spoon. Keep the pieces flat, with no melon balls or big cubes.',
     },
-    storageNote: 'Refrigerate right after cutting and eat within 2 days.',
-    refrigeratorDays: 2,
+    storageNote:
+      'Refrigerate right after cutting and eat within 1 day, before the fruit collapses.',
+    refrigeratorDays: 1,
     isFreezable: false,
     dishShape: 'loose_pieces',
     color: '#F26B72',

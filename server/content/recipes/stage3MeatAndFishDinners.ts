@@ -56,7 +56,7 @@ export const stage3MeatAndFishDinners: SparseRecipeInput[] = [
     audience: 'family',
     mealTypes: ['lunch', 'dinner'],
     baseServings: 4,
-    prepMinutes: 50,
+    prepMinutes: 60,
     ingredients: [
       { name: 'Boneless, skinless chicken thighs', qty: 600, unit: 'g', foodId: 'chicken' },
       { name: 'Chayotes, peeled, pitted and cut into wedges', qty: 2, unit: '', foodId: 'chayote' },

@@ -60,7 +60,7 @@ export const stage3MuffinsAndPancakes: SparseRecipeInput[] = [
       {
         replacedFoodId: 'wheat-flour',
         name: 'Oat flour, labeled gluten-free',
-        qty: 140,
+        qty: 170,
         unit: 'g',
         gramsPerCup: 100,
         foodId: 'oats',
@@ -145,14 +145,14 @@ export const stage3MuffinsAndPancakes: SparseRecipeInput[] = [
       },
       {
         replacedFoodId: 'egg',
-        name: 'Finely ground flaxseed',
-        qty: 1,
+        name: 'Chickpea flour',
+        qty: 5,
         unit: 'tbsp',
-        foodId: 'flaxseed',
+        foodId: 'chickpea-flour',
         replacedTerm: 'egg',
-        term: 'soaked flaxseed',
+        term: 'chickpea paste',
         extraStep:
-          'Put the flaxseed in the blender with three times as much water and let it swell for 10 minutes.',
+          'Wet the chickpea flour with just enough water for a thick paste. Keep these pancakes small and thin, and allow an extra minute on each side.',
       },
       {
         replacedFoodId: 'wheat-flour',

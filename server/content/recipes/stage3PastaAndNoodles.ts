@@ -3,7 +3,7 @@ import type { SparseRecipeInput } from '../../src/content/schemas.js';
 export const stage3PastaAndNoodles: SparseRecipeInput[] = [
   {
     id: 'butternut-mac-and-cheese',
-    title: 'Cheesy butternut macaroni',
+    title: 'Butternut macaroni with cheese',
     stage: 3,
     textures: ['mixed', 'finger'],
     audience: 'family',

@@ -68,7 +68,7 @@ export const stage3QuickLunches: SparseRecipeInput[] = [
       },
       { name: 'Chives, finely snipped', qty: 0.5, unit: 'tsp', foodId: 'chives' },
       {
-        name: 'Slices of low-sodium bread, without seeds or honey',
+        name: 'Slices of low-sodium bread, without seeds or honey (check the label for other allergens)',
         qty: 1,
         unit: '',
         foodId: 'bread',
@@ -203,7 +203,7 @@ export const stage3QuickLunches: SparseRecipeInput[] = [
     baseServings: 4,
     prepMinutes: 25,
     ingredients: [
-      { name: 'Fideo (short, thin pasta)', qty: 200, unit: 'g', foodId: 'pasta' },
+      { name: 'Egg-free fideo (short, thin pasta)', qty: 200, unit: 'g', foodId: 'pasta' },
       { name: 'Ripe tomatoes, quartered', qty: 4, unit: '', foodId: 'tomato' },
       {
         name: 'No-salt-added canned pinto beans, rinsed',
@@ -276,7 +276,7 @@ export const stage3QuickLunches: SparseRecipeInput[] = [
       },
     ],
     steps: [
-      'Let the ginger and cumin sputter in the oil for a few seconds, then add the rice, carrot and water.',
+      'Let the ginger and cumin sizzle in the oil for a few seconds, then add the rice, carrot and water.',
       'Cook with the lid on for 20 minutes, until mushy, and mash while hot.',
       'Spread on a plate for 10 minutes so the yogurt won’t split, then mix the two.',
     ],

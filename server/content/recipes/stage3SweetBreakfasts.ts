@@ -250,7 +250,7 @@ export const stage3SweetBreakfasts: SparseRecipeInput[] = [
       },
     ],
     steps: [
-      'The evening before, mix the soy yogurt, oats, pumpkin seeds and water, and divide among small pots.',
+      'The evening before, mix the soy yogurt, oats, ground pumpkin seeds and water, and divide among small pots.',
       'Mash the mango roughly and spread it over each.',
       'Lid them and leave in the refrigerator for 4 hours or longer.',
     ],

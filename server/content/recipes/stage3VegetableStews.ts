@@ -232,8 +232,8 @@ export const stage3VegetableStews: SparseRecipeInput[] = [
       4: 'Serve the wobbly cubes in a little broth with a deep spoon.',
     },
     storageNote:
-      'Refrigerate for up to 2 days and reheat gently, once, until steaming. It is not one for the freezer.',
-    refrigeratorDays: 2,
+      'Cooked greens should be chilled promptly and eaten within 1 day. Reheat gently, once, until steaming. It is not one for the freezer.',
+    refrigeratorDays: 1,
     isFreezable: false,
     dishShape: 'chunky_bowl',
     color: '#D9DDA6',

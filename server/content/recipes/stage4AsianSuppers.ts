@@ -126,13 +126,13 @@ export const stage4AsianSuppers: SparseRecipeInput[] = [
     audience: 'family',
     mealTypes: ['lunch', 'dinner'],
     baseServings: 3,
-    prepMinutes: 30,
+    prepMinutes: 35,
     ingredients: [
       {
-        name: 'Napa cabbage, finely chopped',
+        name: 'Green cabbage, finely chopped',
         qty: 300,
         unit: 'g',
-        gramsPerCup: 75,
+        gramsPerCup: 90,
         foodId: 'cabbage',
       },
       { name: 'Eggs', qty: 3, unit: '', foodId: 'egg' },
@@ -175,7 +175,7 @@ export const stage4AsianSuppers: SparseRecipeInput[] = [
       },
     ],
     steps: [
-      'Steam the cabbage for 4 minutes, cool it a little and press out the moisture.',
+      'Steam the cabbage for 7 minutes, cool it a little and press out the moisture.',
       'Whisk the eggs, flour, water and sesame oil, then fold in the cabbage and chives.',
       'Spread saucer-size rounds, ½ inch (1 cm) thick, in the canola oil over medium-low heat.',
       'Cover and cook for 5 minutes a side, until no wet batter remains and the middle is 160 °F (71 °C).',

@@ -43,7 +43,7 @@ export const stage4CakesAndCrepes: SparseRecipeInput[] = [
         replacedTerm: 'eggs',
         term: 'chickpea paste',
         extraStep:
-          'Beat the chickpea flour with an equal measure of water until the paste has no lumps.',
+          'Beat the chickpea flour with an equal measure of water until the paste has no lumps. Crêpes made with it need twice as long in the pan to lose their raw taste.',
       },
       {
         replacedFoodId: 'whole-milk',
@@ -156,7 +156,7 @@ export const stage4CakesAndCrepes: SparseRecipeInput[] = [
         replacedTerm: 'eggs',
         term: 'soaked flaxseed',
         extraStep:
-          'In a cup, let the flaxseed stand for 10 minutes in triple its volume of extra water.',
+          'In a cup, let the flaxseed stand for 10 minutes in double its volume of extra water. This version is moister, so expect about 10 more minutes in the oven.',
       },
     ],
     steps: [
@@ -206,16 +206,6 @@ export const stage4CakesAndCrepes: SparseRecipeInput[] = [
       { name: 'Baking powder', qty: 2, unit: 'tsp', foodId: 'baking-powder' },
     ],
     substitutions: [
-      {
-        replacedFoodId: 'wheat-flour',
-        name: 'Oat flour, labeled gluten-free',
-        qty: 120,
-        unit: 'g',
-        gramsPerCup: 100,
-        foodId: 'oats',
-        replacedTerm: 'flour',
-        term: 'oat flour',
-      },
       {
         replacedFoodId: 'whole-milk',
         name: 'Plain unsweetened oat drink',

@@ -22,7 +22,12 @@ export const stage4ChickenDinners: SparseRecipeInput[] = [
       { name: 'Red bell peppers, seeded', qty: 2, unit: '', foodId: 'bell-pepper' },
       { name: 'Ripe tomatoes', qty: 3, unit: '', foodId: 'tomato' },
       { name: 'Onions', qty: 1, unit: '', foodId: 'onion' },
-      { name: 'Mild salt-free curry powder', qty: 2, unit: 'tsp', foodId: 'curry-powder' },
+      {
+        name: 'Mild salt-free curry powder (check the label for allergens)',
+        qty: 2,
+        unit: 'tsp',
+        foodId: 'curry-powder',
+      },
       { name: 'Dried thyme', qty: 1, unit: 'tsp', foodId: 'thyme' },
       { name: 'Sunflower oil', qty: 4, unit: 'tbsp', foodId: 'sunflower-oil' },
       { name: 'Water', qty: 400, unit: 'ml', foodId: null },

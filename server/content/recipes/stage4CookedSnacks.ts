@@ -20,7 +20,12 @@ export const stage4CookedSnacks: SparseRecipeInput[] = [
       },
       { name: 'Tahini', qty: 2, unit: 'tbsp', foodId: 'tahini' },
       { name: 'Lemon juice', qty: 2, unit: 'tsp', foodId: 'lemon' },
-      { name: 'Soft pitas', qty: 1, unit: '', foodId: 'pita' },
+      {
+        name: 'Soft pitas (check the label for other allergens)',
+        qty: 1,
+        unit: '',
+        foodId: 'pita',
+      },
       { name: 'Water', qty: 6, unit: 'tbsp', foodId: null },
     ],
     substitutions: [
@@ -63,7 +68,7 @@ export const stage4CookedSnacks: SparseRecipeInput[] = [
     audience: 'baby',
     mealTypes: ['snack'],
     baseServings: 8,
-    prepMinutes: 40,
+    prepMinutes: 65,
     ingredients: [
       {
         name: 'No-salt-added canned chickpeas, rinsed',
@@ -125,7 +130,7 @@ export const stage4CookedSnacks: SparseRecipeInput[] = [
     audience: 'baby',
     mealTypes: ['breakfast', 'snack'],
     baseServings: 8,
-    prepMinutes: 40,
+    prepMinutes: 55,
     ingredients: [
       {
         name: 'Butternut squash, peeled and diced',
@@ -180,7 +185,7 @@ export const stage4CookedSnacks: SparseRecipeInput[] = [
       { name: 'Quick oats', qty: 70, unit: 'g', gramsPerCup: 90, foodId: 'oats' },
       { name: 'Finely ground hazelnuts', qty: 30, unit: 'g', gramsPerCup: 90, foodId: 'hazelnut' },
       {
-        name: 'Iron-fortified infant oat cereal',
+        name: 'Iron-fortified infant oat cereal, without wheat, milk or soy',
         qty: 4,
         unit: 'tbsp',
         foodId: 'infant-oat-cereal',

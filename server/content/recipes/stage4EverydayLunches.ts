@@ -145,7 +145,7 @@ export const stage4EverydayLunches: SparseRecipeInput[] = [
       'Simmer the rice in the water under a tight lid for 15 minutes, and leave it closed for 10.',
       'Cook the carrots, zucchini and spinach one after another in the oil, each with a splash of water, until limp and tender.',
       'In the same pan, fry the beef and garlic in fine crumbs, to 160 °F (71 °C).',
-      'Arrange the toppings in stripes over the rice and sprinkle with the sesame. Adults add their hot paste at the table.',
+      'Arrange the toppings in stripes over the rice and sprinkle with the ground sesame. Adults add their hot paste at the table.',
     ],
     servingNoteByStage: {
       1: null,
@@ -173,7 +173,7 @@ export const stage4EverydayLunches: SparseRecipeInput[] = [
     baseServings: 4,
     prepMinutes: 20,
     ingredients: [
-      { name: 'Short pasta, such as fusilli', qty: 320, unit: 'g', foodId: 'pasta' },
+      { name: 'Short egg-free pasta, such as fusilli', qty: 320, unit: 'g', foodId: 'pasta' },
       { name: 'Baby spinach', qty: 150, unit: 'g', gramsPerCup: 30, foodId: 'spinach' },
       {
         name: 'No-salt-added canned white beans, rinsed',

@@ -98,7 +98,7 @@ export const stage4FishDinners: SparseRecipeInput[] = [
     ingredients: [
       { name: 'Skinless pollock fillets', qty: 500, unit: 'g', foodId: 'pollock' },
       {
-        name: 'Fine plain breadcrumbs',
+        name: 'Fine plain breadcrumbs (check the label for other allergens)',
         qty: 110,
         unit: 'g',
         gramsPerCup: 110,
@@ -164,7 +164,7 @@ export const stage4FishDinners: SparseRecipeInput[] = [
     baseServings: 4,
     prepMinutes: 40,
     ingredients: [
-      { name: 'Small pasta shapes', qty: 280, unit: 'g', foodId: 'pasta' },
+      { name: 'Small egg-free pasta shapes', qty: 280, unit: 'g', foodId: 'pasta' },
       {
         name: 'No-salt-added canned light tuna, drained',
         qty: 220,

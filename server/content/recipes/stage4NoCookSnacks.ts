@@ -174,7 +174,7 @@ export const stage4NoCookSnacks: SparseRecipeInput[] = [
       },
       { name: 'Very ripe bananas', qty: 0.5, unit: '', foodId: 'banana' },
       {
-        name: 'Iron-fortified infant oat cereal',
+        name: 'Iron-fortified infant oat cereal, without wheat, milk or soy',
         qty: 4,
         unit: 'tbsp',
         foodId: 'infant-oat-cereal',
@@ -258,7 +258,7 @@ export const stage4NoCookSnacks: SparseRecipeInput[] = [
     ],
     steps: [
       'Scrub the cantaloupe before cutting, remove rind and seeds, and shave the flesh into thin, bendy slices.',
-      'Stir the pistachios into the cottage cheese until it is flecked with green.',
+      'Sift any hard bits out of the ground pistachios, and stir the powder into the cottage cheese until it is flecked with green.',
       'Put a spoonful in each bowl and tuck the slices around it.',
     ],
     servingNoteByStage: {

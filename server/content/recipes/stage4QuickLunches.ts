@@ -58,8 +58,8 @@ export const stage4QuickLunches: SparseRecipeInput[] = [
       4: 'Let your toddler do the sprinkling. Once the topping has cooled and set, cut thin strips with scissors.',
     },
     storageNote:
-      'Refrigerate for up to 2 days, or freeze flat for 1 month. Reheat once under foil, so the base stays soft.',
-    refrigeratorDays: 2,
+      'The thin base turns soggy in the refrigerator, so eat them fresh or freeze them flat for 1 month. Reheat once under foil.',
+    refrigeratorDays: 0,
     isFreezable: true,
     dishShape: 'pizza',
     color: '#E2703F',

@@ -12,7 +12,12 @@ export const stage4Sandwiches: SparseRecipeInput[] = [
     prepMinutes: 5,
     needsCooking: false,
     ingredients: [
-      { name: 'Small soft flour tortillas', qty: 1, unit: '', foodId: 'flour-tortilla' },
+      {
+        name: 'Small soft flour tortillas (check the label for other allergens)',
+        qty: 1,
+        unit: '',
+        foodId: 'flour-tortilla',
+      },
       { name: 'Smooth low-sodium hummus', qty: 4, unit: 'tbsp', foodId: 'hummus' },
       {
         name: 'Cucumber, peeled and grated',
@@ -34,8 +39,8 @@ export const stage4Sandwiches: SparseRecipeInput[] = [
       4: 'Offer a couple of triangles at a time. Flat pieces are easier to chew than a tight roll.',
     },
     storageNote:
-      'Wrapped and refrigerated, they hold for 1 day, so they can be made the night before.',
-    refrigeratorDays: 1,
+      'Fold them just before the meal, because the filling turns the tortilla pasty as it waits.',
+    refrigeratorDays: 0,
     isFreezable: false,
     dishShape: 'triangles',
     color: '#CDC37E',
@@ -54,7 +59,12 @@ export const stage4Sandwiches: SparseRecipeInput[] = [
     prepMinutes: 5,
     needsCooking: false,
     ingredients: [
-      { name: 'Thin slices of seedless whole wheat bread', qty: 2, unit: '', foodId: 'bread' },
+      {
+        name: 'Thin slices of seedless whole wheat bread (check the label for other allergens)',
+        qty: 2,
+        unit: '',
+        foodId: 'bread',
+      },
       { name: 'Smooth unsalted almond butter', qty: 4, unit: 'tsp', foodId: 'almond' },
       { name: 'Apples, peeled', qty: 0.5, unit: '', foodId: 'apple' },
     ],
@@ -110,7 +120,12 @@ export const stage4Sandwiches: SparseRecipeInput[] = [
       { name: 'Ripe avocados', qty: 1, unit: '', foodId: 'avocado' },
       { name: 'Lemon juice', qty: 2, unit: 'tsp', foodId: 'lemon' },
       { name: 'Fresh dill, minced', qty: 1, unit: 'tsp', foodId: 'dill' },
-      { name: 'Slices of seedless whole wheat bread', qty: 4, unit: '', foodId: 'bread' },
+      {
+        name: 'Slices of seedless whole wheat bread (check the label for other allergens)',
+        qty: 4,
+        unit: '',
+        foodId: 'bread',
+      },
     ],
     steps: [
       'Crush the chickpeas on a flat plate first, where they can’t roll away from the fork.',
@@ -152,7 +167,12 @@ export const stage4Sandwiches: SparseRecipeInput[] = [
         gramsPerCup: 130,
         foodId: 'cucumber',
       },
-      { name: 'Small soft flour tortillas', qty: 1, unit: '', foodId: 'flour-tortilla' },
+      {
+        name: 'Small soft flour tortillas (check the label for other allergens)',
+        qty: 1,
+        unit: '',
+        foodId: 'flour-tortilla',
+      },
     ],
     substitutions: [
       {
@@ -167,7 +187,7 @@ export const stage4Sandwiches: SparseRecipeInput[] = [
     ],
     steps: [
       'Pick the skin and bones out of the salmon.',
-      'Mash it to a paste with the cream cheese, and stir in the cucumber.',
+      'Mash it to a paste with the cream cheese, then wring out the cucumber and stir it in.',
       'Cover the tortilla right to its edges, then fold it in three like a letter.',
     ],
     servingNoteByStage: {
@@ -176,8 +196,9 @@ export const stage4Sandwiches: SparseRecipeInput[] = [
       3: null,
       4: 'Slice across into flat strips about a finger wide, and put down two at a time.',
     },
-    storageNote: 'It can be refrigerated for 1 day, and needs an ice pack if it travels.',
-    refrigeratorDays: 1,
+    storageNote:
+      'It goes soggy overnight, so make it for the meal at hand, and add an ice pack if it travels.',
+    refrigeratorDays: 0,
     isFreezable: false,
     dishShape: 'wrap',
     color: '#F5A585',

@@ -46,7 +46,7 @@ export const stage4VeganBreakfasts: SparseRecipeInput[] = [
     ],
     steps: [
       'Mash the banana with the peanut butter, then thin it gradually with the soy milk.',
-      'Add the oats and pumpkin seeds, cover, and give it a night in the refrigerator, or 4 hours at the least.',
+      'Add the oats and ground pumpkin seeds, cover, and give it a night in the refrigerator, or 4 hours at the least.',
       'At breakfast, crush the raspberries and ripple them through.',
     ],
     servingNoteByStage: {
@@ -125,7 +125,12 @@ export const stage4VeganBreakfasts: SparseRecipeInput[] = [
       { name: 'Unsweetened applesauce', qty: 3, unit: 'tbsp', foodId: 'applesauce' },
       { name: 'Mild smoked paprika', qty: 0.25, unit: 'tsp', foodId: 'paprika' },
       { name: 'Olive oil', qty: 1, unit: 'tbsp', foodId: 'olive-oil' },
-      { name: 'Slices of seedless whole wheat bread', qty: 3, unit: '', foodId: 'bread' },
+      {
+        name: 'Slices of seedless whole wheat bread (check the label for other allergens)',
+        qty: 3,
+        unit: '',
+        foodId: 'bread',
+      },
       { name: 'Water', qty: 180, unit: 'ml', foodId: null },
     ],
     steps: [
@@ -163,7 +168,12 @@ export const stage4VeganBreakfasts: SparseRecipeInput[] = [
       { name: 'Ripe bananas', qty: 1, unit: '', foodId: 'banana' },
       { name: 'Cornstarch', qty: 1, unit: 'tbsp', foodId: 'cornstarch' },
       { name: 'Ground cinnamon', qty: 0.5, unit: 'tsp', foodId: 'cinnamon' },
-      { name: 'Slices of day-old seedless bread', qty: 4, unit: '', foodId: 'bread' },
+      {
+        name: 'Slices of day-old seedless bread (check the label for other allergens)',
+        qty: 4,
+        unit: '',
+        foodId: 'bread',
+      },
       { name: 'Canola oil', qty: 1, unit: 'tbsp', foodId: 'canola-oil' },
       { name: 'Water', qty: 5, unit: 'tbsp', foodId: null },
     ],
@@ -242,7 +252,7 @@ export const stage4VeganBreakfasts: SparseRecipeInput[] = [
     audience: 'family',
     mealTypes: ['breakfast', 'lunch', 'dinner'],
     baseServings: 3,
-    prepMinutes: 25,
+    prepMinutes: 30,
     ingredients: [
       {
         name: 'Potatoes, peeled and finely diced',
@@ -265,7 +275,7 @@ export const stage4VeganBreakfasts: SparseRecipeInput[] = [
       { name: 'Water', qty: 180, unit: 'ml', foodId: null },
     ],
     steps: [
-      'Turn the potatoes in the oil with the cumin for 2 minutes. Add the tomatoes and water, cover and cook for 12, until tender.',
+      'Turn the potatoes in the oil with the cumin for 2 minutes. Add the tomatoes and water, cover and cook for about 17, until a cube crushes easily.',
       'Push them to one side, tip in the beans and mash them as they heat, then stir it all together.',
       'Steam the tortillas in a damp towel in the microwave for 40 seconds, so that they bend without cracking.',
       'Spread with the filling and fold. Anything fiery goes on the adults’ tacos only.',

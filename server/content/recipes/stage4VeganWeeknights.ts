@@ -30,7 +30,7 @@ export const stage4VeganWeeknights: SparseRecipeInput[] = [
       { name: 'Onions, minced', qty: 1, unit: '', foodId: 'onion' },
       { name: 'Dried oregano', qty: 1.5, unit: 'tsp', foodId: 'oregano' },
       { name: 'Olive oil', qty: 3, unit: 'tbsp', foodId: 'olive-oil' },
-      { name: 'Small pasta shells', qty: 300, unit: 'g', foodId: 'pasta' },
+      { name: 'Small egg-free pasta shells', qty: 300, unit: 'g', foodId: 'pasta' },
       { name: 'Water', qty: 650, unit: 'ml', foodId: null },
     ],
     substitutions: [
@@ -138,7 +138,7 @@ export const stage4VeganWeeknights: SparseRecipeInput[] = [
       { name: 'Plain firm tofu, drained', qty: 400, unit: 'g', foodId: 'tofu' },
       { name: 'Chickpea flour', qty: 35, unit: 'g', gramsPerCup: 100, foodId: 'chickpea-flour' },
       {
-        name: 'Fine plain breadcrumbs',
+        name: 'Fine plain breadcrumbs (check the label for other allergens)',
         qty: 75,
         unit: 'g',
         gramsPerCup: 110,
@@ -211,7 +211,12 @@ export const stage4VeganWeeknights: SparseRecipeInput[] = [
       { name: 'Ground coriander', qty: 2, unit: 'tsp', foodId: 'coriander-seed' },
       { name: 'Mild garam masala', qty: 1, unit: 'tsp', foodId: 'garam-masala' },
       { name: 'Sunflower oil', qty: 3, unit: 'tbsp', foodId: 'sunflower-oil' },
-      { name: 'Soft plain rotis', qty: 8, unit: '', foodId: 'roti' },
+      {
+        name: 'Soft plain rotis (check the label for other allergens)',
+        qty: 8,
+        unit: '',
+        foodId: 'roti',
+      },
       { name: 'Water', qty: 450, unit: 'ml', foodId: null },
     ],
     steps: [
@@ -257,7 +262,12 @@ export const stage4VeganWeeknights: SparseRecipeInput[] = [
       { name: 'Unsweetened canned coconut milk', qty: 400, unit: 'ml', foodId: 'coconut-milk' },
       { name: 'Shallots, minced', qty: 2, unit: '', foodId: 'shallot' },
       { name: 'Lemongrass stalks', qty: 1, unit: '', foodId: 'lemongrass' },
-      { name: 'Mild salt-free curry powder', qty: 2, unit: 'tsp', foodId: 'curry-powder' },
+      {
+        name: 'Mild salt-free curry powder (check the label for allergens)',
+        qty: 2,
+        unit: 'tsp',
+        foodId: 'curry-powder',
+      },
       { name: 'Jasmine rice, rinsed', qty: 280, unit: 'g', gramsPerCup: 185, foodId: 'rice' },
       { name: 'Water', qty: 200, unit: 'ml', foodId: null },
     ],

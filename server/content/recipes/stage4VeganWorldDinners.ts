@@ -73,7 +73,12 @@ export const stage4VeganWorldDinners: SparseRecipeInput[] = [
       { name: 'Unsweetened canned coconut milk', qty: 400, unit: 'ml', foodId: 'coconut-milk' },
       { name: 'Tomatoes, finely chopped', qty: 270, unit: 'g', gramsPerCup: 180, foodId: 'tomato' },
       { name: 'Onions, finely chopped', qty: 1, unit: '', foodId: 'onion' },
-      { name: 'Mild salt-free curry powder', qty: 1.5, unit: 'tsp', foodId: 'curry-powder' },
+      {
+        name: 'Mild salt-free curry powder (check the label for allergens)',
+        qty: 1.5,
+        unit: 'tsp',
+        foodId: 'curry-powder',
+      },
       { name: 'Sunflower oil', qty: 1, unit: 'tbsp', foodId: 'sunflower-oil' },
       { name: 'Fine white cornmeal', qty: 210, unit: 'g', gramsPerCup: 140, foodId: 'polenta' },
       { name: 'Water', qty: 950, unit: 'ml', foodId: null },
@@ -215,7 +220,7 @@ export const stage4VeganWorldDinners: SparseRecipeInput[] = [
         foodId: 'green-lentils',
       },
       { name: 'Short-grain rice, rinsed', qty: 150, unit: 'g', gramsPerCup: 200, foodId: 'rice' },
-      { name: 'Small elbow pasta', qty: 120, unit: 'g', foodId: 'pasta' },
+      { name: 'Small egg-free elbow pasta', qty: 120, unit: 'g', foodId: 'pasta' },
       { name: 'Onions, finely chopped', qty: 2, unit: '', foodId: 'onion' },
       {
         name: 'No-salt-added canned crushed tomatoes',

@@ -11,7 +11,12 @@ export const stage4WeekendBreakfasts: SparseRecipeInput[] = [
     baseServings: 2,
     prepMinutes: 15,
     ingredients: [
-      { name: 'Soft bread rolls, without seeds', qty: 2, unit: '', foodId: 'bread' },
+      {
+        name: 'Soft bread rolls, without seeds (check the label for other allergens)',
+        qty: 2,
+        unit: '',
+        foodId: 'bread',
+      },
       {
         name: 'No-salt-added canned black beans, rinsed',
         qty: 170,
