@@ -1,21 +1,5 @@
+import { FOOD_DEFAULTS } from '@/domain/foods/catalog';
 import type { Allergen, Article, Food, Ingredient, Recipe, Serving } from '@/lib/types';
-
-const ADDED_FOOD_FIELDS = {
-  isLowInAllergenProtein: false,
-  isSpecies: false,
-  sourceFoodIds: [],
-  isSeasoning: false,
-  isStapleDrink: false,
-  isCommon: false,
-  mealTypes: [],
-  flavor: 'savory',
-  isTopping: false,
-  needsCooking: true,
-  aisle: 'other',
-  isPackaged: false,
-  portion: null,
-  shoppingName: null,
-} satisfies Partial<Food>;
 
 const ADDED_SERVING_FIELDS = { foodIds: [] } satisfies Partial<Serving>;
 
@@ -39,7 +23,7 @@ function addServingDefaults(servings: Serving[]): Serving[] {
 /** A food that an earlier release cached lacks the fields added since, until it is downloaded again. */
 export function addFoodDefaults({ servingByStage, ...food }: Food): Food {
   return {
-    ...ADDED_FOOD_FIELDS,
+    ...FOOD_DEFAULTS,
     ...food,
     servingByStage: {
       1: addServingDefaults(servingByStage[1]),

@@ -85,6 +85,9 @@ export function getPeriodStart(endDate: IsoDate, dayCount: number): IsoDate {
   return addCalendarDays(endDate, 1 - dayCount);
 }
 
+/** A value of `firstWeekday`. */
+export const MONDAY = 2;
+
 /** `firstWeekday` is 1 for Sunday through 7 for Saturday. */
 export function getWeekStart(date: IsoDate, firstWeekday: number): IsoDate {
   const weekday = parseIsoDate(date).getDay() + 1;

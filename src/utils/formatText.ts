@@ -18,6 +18,13 @@ export function formatList(items: readonly string[]): string {
   return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
+/** Returns at most `maxEntryCount` entries, of which the last counts the rest: "a, b and 3 more". */
+export function formatTruncatedList(items: readonly string[], maxEntryCount: number): string {
+  if (items.length <= maxEntryCount) return formatList(items);
+  const listedItems = items.slice(0, maxEntryCount - 1);
+  return formatList([...listedItems, `${items.length - listedItems.length} more`]);
+}
+
 /** Returns lower-case names for use inside a sentence. */
 export function formatAllergenList(allergenIds: readonly AllergenId[]): string {
   return formatList(allergenIds.map((allergenId) => getAllergenLabel(allergenId).toLowerCase()));

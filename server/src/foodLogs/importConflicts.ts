@@ -1,4 +1,4 @@
-import type { Side } from '../records/merge.js';
+import { hasChanges, type Side } from '../records/merge.js';
 import type { Write } from '../records/resource.js';
 import { getImportState, IMPORT_STATES } from '../shared/importedLogs.js';
 import type { FoodLog } from './schemas.js';
@@ -22,10 +22,6 @@ export function getMergedUpdatedAt({ pushed, stored, resolved }: Write<FoodLog>)
   const changedLog = [pushed, stored].find((log) => getImportState(log) === 'changed');
   if (!changedLog) return resolved.importMetadata.importedAt;
   return getImportState(resolved) === 'changed' ? resolved.updatedAt : changedLog.updatedAt;
-}
-
-function hasChanges({ changedFields, hasUnknownChanges }: Side<FoodLog>): boolean {
-  return hasUnknownChanges || changedFields.length > 0;
 }
 
 function outranks(log: FoodLog, other: FoodLog): boolean {

@@ -1,11 +1,7 @@
-import type { Side } from '../records/merge.js';
+import { hasChanges, type Side } from '../records/merge.js';
 import type { SyncedResource } from '../records/resource.js';
 import { replaceBabyId, replaceFoodId, type IdResolver } from '../records/transferRules.js';
 import { plannedMealKeySchema, plannedMealSchema, type PlannedMeal } from './schemas.js';
-
-function hasChanges({ changedFields, hasUnknownChanges }: Side<PlannedMeal>): boolean {
-  return hasUnknownChanges || changedFields.length > 0;
-}
 
 /**
  * Returns one side's whole meal, since a merge by field could pair a recipe with another's foods.

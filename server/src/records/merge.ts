@@ -44,6 +44,10 @@ export function mergeRecords<Item extends SyncedRecord>(
   return applyRecordRules?.(merged, stored, pushed) ?? merged;
 }
 
+export function hasChanges({ changedFields, hasUnknownChanges }: FieldChanges): boolean {
+  return hasUnknownChanges || changedFields.length > 0;
+}
+
 export function mayHaveChanged(changes: FieldChanges, field: string): boolean {
   return changes.hasUnknownChanges || changes.changedFields.includes(field);
 }

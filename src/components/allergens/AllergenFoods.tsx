@@ -8,16 +8,14 @@ import type { SpeciesProgress } from '@/domain/allergens/allergenFoods';
 import type { FoodSummary } from '@/domain/foods/catalog';
 import type { FoodStatus } from '@/domain/foods/foodStatus';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
-import { formatList } from '@/utils/formatText';
+import { formatList, formatTruncatedList } from '@/utils/formatText';
 
 const PREVIEW_FOOD_COUNT = 4;
 const MAX_SPECIES_ENTRY_COUNT = 5;
 
 function formatSpeciesNames(foods: FoodSummary[]): string {
   const names = foods.map(({ name }) => name);
-  if (names.length <= MAX_SPECIES_ENTRY_COUNT) return formatList(names) || 'none';
-  const listedNames = names.slice(0, MAX_SPECIES_ENTRY_COUNT - 1);
-  return formatList([...listedNames, `${names.length - listedNames.length} more`]);
+  return formatTruncatedList(names, MAX_SPECIES_ENTRY_COUNT) || 'none';
 }
 
 /** Every tried species is named, so that a parent can tell whether any other one is new. */

@@ -11,16 +11,14 @@ import type { MealOptions } from '@/domain/logging/mealOptions';
 import type { MealShortcut } from '@/domain/logging/mealShortcuts';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { indexBy } from '@/utils/collections';
-import { formatList } from '@/utils/formatText';
+import { formatTruncatedList } from '@/utils/formatText';
 
 const SHORTCUT_ROW_INDEXES = [0, 1];
 const MAX_NAME_COUNT = 3;
 
 function formatShortcut({ items }: MealShortcut): string {
   const names = items.map(({ name }) => name);
-  if (names.length <= MAX_NAME_COUNT) return formatList(names);
-  const shownNames = names.slice(0, MAX_NAME_COUNT - 1);
-  return formatList([...shownNames, `${names.length - shownNames.length} more`]);
+  return formatTruncatedList(names, MAX_NAME_COUNT);
 }
 
 interface FoodChipsProps {

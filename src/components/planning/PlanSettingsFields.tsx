@@ -7,9 +7,7 @@ import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import { COOKING_DAY_COUNTS, type PlanPreferences } from '@/domain/planning/planSettings';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { useToday } from '@/hooks/ui/useToday';
-import { getWeekStart, listDates, parseIsoDate } from '@/utils/dates';
-
-const MONDAY = 2;
+import { getWeekStart, listDates, MONDAY, parseIsoDate } from '@/utils/dates';
 
 function createCountOptions(zeroLabel: string, maxCount: number): Option<number>[] {
   return Array.from({ length: maxCount + 1 }, (_, value) => ({

@@ -10,16 +10,9 @@ import {
   type TriedReport,
 } from '@/domain/triedFoods/triedReport';
 import { removeDuplicates } from '@/utils/collections';
-import { formatAllergenList, formatList } from '@/utils/formatText';
+import { formatAllergenList, formatTruncatedList } from '@/utils/formatText';
 
-const MAX_NAME_COUNT = 3;
-
-function formatShortList(names: string[]): string {
-  const omittedCount = names.length - MAX_NAME_COUNT;
-  return formatList(
-    omittedCount > 1 ? [...names.slice(0, MAX_NAME_COUNT), `${omittedCount} more`] : names,
-  );
-}
+const MAX_NAME_COUNT = 4;
 
 /** Returns why the allergen is unavailable, or else which of the selected foods contain it. */
 export function formatAllergenHint({
@@ -42,7 +35,7 @@ export function formatAllergenHint({
       return 'Already introduced';
     case null:
       return reportedFoods.length > 0
-        ? `You chose ${formatShortList(reportedFoods.map(formatFoodName))}`
+        ? `You chose ${formatTruncatedList(reportedFoods.map(formatFoodName), MAX_NAME_COUNT)}`
         : undefined;
   }
 }
@@ -55,6 +48,6 @@ export function formatSiblingCopy(sibling: FeedingProfile, report: TriedReport):
       formatFoodName(getFood(sibling.catalog, id)),
     ),
   ]);
-  const exception = omittedNames.length > 0 ? `, except ${formatShortList(omittedNames)}` : '';
+  const exception = omittedNames.length > 0 ? `, except ${formatTruncatedList(omittedNames, MAX_NAME_COUNT)}` : '';
   return `Adds the foods and allergens you choose${exception}`;
 }

@@ -1,3 +1,4 @@
+import { removeNameQualifier } from '@shared/phraseIndex';
 import type { AllergenId, CustomFood, Diet, Food, FoodGroup, FoodLog } from '@/lib/types';
 import { indexBy, removeDuplicates, sortByKeys } from '@/utils/collections';
 import { capitalizeText } from '@/utils/text';
@@ -41,12 +42,8 @@ const GROUP_ILLUSTRATIONS: Record<FoodGroup, Pick<Food, 'illustrationId' | 'colo
   other: { illustrationId: 'puree_bowl', color: '#F8A04B' },
 };
 
-const GENERIC_FOOD: Omit<FoodSummary, 'id' | 'name' | 'status'> = {
-  aliases: [],
-  group: 'other',
-  minAgeMonths: EARLIEST_SOLIDS_MONTHS,
-  minAgeReason: null,
-  allergenIds: [],
+/** The fields that a custom food, or a food cached by an earlier release, does not have. */
+export const FOOD_DEFAULTS = {
   isLowInAllergenProtein: false,
   isSpecies: false,
   sourceFoodIds: [],
@@ -61,6 +58,15 @@ const GENERIC_FOOD: Omit<FoodSummary, 'id' | 'name' | 'status'> = {
   isPackaged: false,
   portion: null,
   shoppingName: null,
+} satisfies Partial<Food>;
+
+const GENERIC_FOOD: Omit<FoodSummary, 'id' | 'name' | 'status'> = {
+  aliases: [],
+  group: 'other',
+  minAgeMonths: EARLIEST_SOLIDS_MONTHS,
+  minAgeReason: null,
+  allergenIds: [],
+  ...FOOD_DEFAULTS,
   diet: 'vegan',
   isIronRich: false,
   servingColor: GROUP_ILLUSTRATIONS.other.color,
@@ -191,7 +197,7 @@ export function sortFoodsByName(foods: FoodSummary[]): FoodSummary[] {
 
 /** Returns "Cashew" for "Cashew (ground)". */
 export function getPlainFoodName({ name }: FoodSummary): string {
-  return name.replace(/ \(.*\)$/, '');
+  return removeNameQualifier(name);
 }
 
 export function getFoodSearchTerms(food: FoodSummary): string[] {

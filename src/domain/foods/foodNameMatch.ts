@@ -4,7 +4,7 @@ import { listExactMatches, type SearchIndex } from '@/utils/search';
 import { getFoodSearchTerms, getPlainFoodName, type FoodSummary } from './catalog';
 import { removeAmount } from './foodList';
 import { listPreparationRemovals, namesPieces } from './foodQueryWords';
-import { NUT_ALLERGEN_IDS, searchFoodIndex } from './foodSearch';
+import { includesNut, searchFoodIndex } from './foodSearch';
 
 const MAX_NAME_WORD_COUNT = 8;
 
@@ -36,7 +36,7 @@ function listPreparedFoods(index: SearchIndex<FoodSummary>, entry: string): Food
     const foods = names.flatMap((name) =>
       // The library's nuts are ground, while "chopped cashews" are a choking hazard.
       listBestMatches(index, name).filter(
-        (food) => namesPieces(name) === namesPieces(text) || !isNut(food),
+        (food) => namesPieces(name) === namesPieces(text) || !includesNut(food.allergenIds),
       ),
     );
     if (foods.length > 0) return removeDuplicates(foods);
@@ -59,6 +59,3 @@ function listBestMatches(index: SearchIndex<FoodSummary>, name: string): FoodSum
   return rankedLists.find((list) => list.length > 0) ?? foods;
 }
 
-function isNut({ allergenIds }: FoodSummary): boolean {
-  return allergenIds.some((allergenId) => NUT_ALLERGEN_IDS.includes(allergenId));
-}

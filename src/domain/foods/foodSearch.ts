@@ -13,7 +13,7 @@ import {
 
 const MAX_NEAR_MATCH_WORD_COUNT = 8;
 const MAX_NAME_WORD_COUNT = 3;
-export const NUT_ALLERGEN_IDS: AllergenId[] = ['peanut', 'treenut'];
+const NUT_ALLERGEN_IDS: AllergenId[] = ['peanut', 'treenut'];
 
 export type SearchResults<Item> = {
   /** The items that the query names, or begins to name, best first. */
@@ -40,9 +40,7 @@ export function searchFoodIndex<Item>(
   }
 
   // The library's nuts are ground, while "whole cashews" are a choking hazard.
-  const isNut = (item: Item): boolean =>
-    getAllergenIds(item).some((allergenId) => NUT_ALLERGEN_IDS.includes(allergenId));
-  if (namesPieces(text) && preparedItems.slice(0, 1).some(isNut)) {
+  if (namesPieces(text) && preparedItems.slice(0, 1).map(getAllergenIds).some(includesNut)) {
     const wholeNuts = listExactMatches(index, 'whole nuts');
     return { matches: [], nearMatches: removeDuplicates([...wholeNuts, ...preparedItems]) };
   }
@@ -100,4 +98,8 @@ function findLeadingName<Item>(
   const items = listExactMatches(index, words.join(' '));
   if (items.length > 0 || words.length === 1) return { items, nameWords: words };
   return findLeadingName(index, words.slice(0, -1));
+}
+
+export function includesNut(allergenIds: readonly AllergenId[]): boolean {
+  return allergenIds.some((allergenId) => NUT_ALLERGEN_IDS.includes(allergenId));
 }

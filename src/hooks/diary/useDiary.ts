@@ -1,10 +1,8 @@
 import { useCalendars } from 'expo-localization';
-import { getWeekStart, type IsoDate } from '@/utils/dates';
+import { getWeekStart, MONDAY, type IsoDate } from '@/utils/dates';
 import type { DiaryWeek } from '@/domain/diary/diary';
 import { getDiaryWeek } from '@/services/diaryService';
 import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
-
-const MONDAY = 2;
 
 /** Returns the week that contains `date`, starting on the phone's first weekday. */
 export function useDiaryWeek(babyId: string, date: IsoDate): Query<DiaryWeek> {
