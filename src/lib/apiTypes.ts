@@ -20,10 +20,6 @@ type RequestParameters<Method extends ApiMethod, Path extends ApiPath<Method>> =
   'path' | 'query'
 >;
 
-export type RequestQuery<Method extends ApiMethod, Path extends ApiPath<Method>> = NonNullable<
-  RequestParameters<Method, Path>['query']
->;
-
 export type RequestBody<Method extends ApiMethod, Path extends ApiPath<Method>> = RequestBodyJSON<
   Operation<Method, Path>
 >;

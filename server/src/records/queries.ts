@@ -5,7 +5,7 @@ import type { Column, RecordTable, Row, SyncedResource } from './resource.js';
 /** The key fields of a record, and possibly others. */
 export type RecordKey = Record<string, unknown>;
 
-export function listKeyFields({ keySchema }: RecordTable): string[] {
+function listKeyFields({ keySchema }: RecordTable): string[] {
   return Object.keys(keySchema.shape);
 }
 

@@ -5,7 +5,7 @@ import type { FoodSummary } from '@/domain/foods/catalog';
 import type { Tone } from '@/lib/theme';
 import type { FoodGroup } from '@/lib/types';
 
-export const FOOD_GROUP_TONES: Record<FoodGroup, Tone> = {
+const FOOD_GROUP_TONES: Record<FoodGroup, Tone> = {
   fruit: 'coral',
   vegetable: 'green',
   grain: 'yellow',

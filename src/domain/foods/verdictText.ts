@@ -18,7 +18,7 @@ import {
   type VerdictReason,
 } from './verdictReasons';
 
-export const VERDICT_LABELS: Record<VerdictLevel, string> = {
+const VERDICT_LABELS: Record<VerdictLevel, string> = {
   dont_give: 'Don’t give',
   ask_doctor: 'Ask the doctor first',
   too_early: 'Too early',

@@ -1,7 +1,7 @@
 import { formatUnit, type Measure } from './amounts';
 
 /** Absorbs floating-point error, and a third that is written as 0.33. */
-export const QUANTITY_TOLERANCE = 0.005;
+const QUANTITY_TOLERANCE = 0.005;
 
 const KITCHEN_FRACTIONS: [value: number, symbol: string][] = [
   [1 / 8, '⅛'],

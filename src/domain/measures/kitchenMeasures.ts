@@ -14,7 +14,7 @@ const MAX_TEASPOONS = 9;
 const MAX_CUP_ERROR = 0.08;
 
 /** Returns a volume in the largest of cups, tablespoons and teaspoons that measures it closely. */
-export function formatVolume(teaspoons: number): string {
+function formatVolume(teaspoons: number): string {
   const exactCups = teaspoons / TEASPOONS_PER_CUP;
   const cups = roundToFraction(exactCups);
   if (exactCups > 1 || (cups >= 1 / 4 && Math.abs(cups / exactCups - 1) <= MAX_CUP_ERROR)) {

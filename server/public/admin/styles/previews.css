@@ -44,10 +44,6 @@
   }
 }
 
-.preview-summary {
-  font-weight: 600;
-}
-
 .preview-variant {
   display: grid;
   gap: 0.75rem;

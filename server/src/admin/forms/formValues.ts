@@ -15,7 +15,7 @@ import { parseQuantity } from './quantity.js';
 export type FormRequest = Pick<HonoRequest, 'header' | 'text'>;
 
 /** Normalizes line breaks and drops NUL characters, which PostgreSQL cannot store. */
-export function decodeFormValues(encodedValues: string): FormValues {
+function decodeFormValues(encodedValues: string): FormValues {
   const entries = [...new URLSearchParams(encodedValues)];
   return new URLSearchParams(
     entries.map(([path, text]): FormEntry => [path, text.replace(/[\r\0]/g, '')]),
@@ -88,7 +88,7 @@ function isBlank(node: FieldNode, values: FormValues): boolean {
 }
 
 /** Equal values parse to the same JSON, however they were typed or ordered. */
-export function parseField(node: FieldNode, values: FormValues): unknown {
+function parseField(node: FieldNode, values: FormValues): unknown {
   const { path, field } = node;
   if (field.isNullable && isBlank(node, values)) return null;
   const text = getText(values, path).trim();

@@ -14,7 +14,7 @@ const TABLE_TILT = 0.68;
 const POINT_PATTERN = /([A-Za-z]*)(-?[\d.]+) (-?[\d.]+)/g;
 
 /** Returns a number from 0 to 1 that depends only on the two integers. */
-export function getNoise(seed: number, index: number): number {
+function getNoise(seed: number, index: number): number {
   const mixed = Math.imul(seed ^ Math.imul(index + 1, 0x9e3779b1), 0x85ebca6b);
   return (Math.imul(mixed ^ (mixed >>> 15), 0xc2b2ae35) >>> 0) / 2 ** 32;
 }

@@ -25,11 +25,6 @@ export function drawCube(color = 'tint'): string {
     <path d="M-10-6.2 0-11 10-6.2 0-1.5z" fill="light(${color})" stroke="light(${color})" stroke-width="2"/>`;
 }
 
-/** A piece of fusilli, 28 long. */
-export const FUSILLI = `
-  <path d="M-11 0h22" stroke="dark(tint)" stroke-width="6"/>
-  ${drawTube('M-13 3q3-1 4-6M-7.5 3q3-1 4-6M-2 3q3-1 4-6M3.5 3q3-1 4-6M9 3q3-1 4-6', 4.8)}`;
-
 /** A crescent with skin on its outer edge, 54 long. */
 export const WEDGE = `
   <path d="M-26-6C-20 17 20 17 26-6z" fill="dark(tint)" stroke="dark(tint)" stroke-width="2.5"/>

@@ -7,7 +7,7 @@ export interface Scene {
 }
 
 /** The canvas width of a scene that fills a row. */
-export const FULL_SCENE_WIDTH = 340;
+const FULL_SCENE_WIDTH = 340;
 
 /** Stacks `layers` from back to front. Their origin is the top left corner of the canvas. */
 export function buildScene(height: number, layers: string[], width = FULL_SCENE_WIDTH): Scene {
