@@ -13,7 +13,7 @@ async function shopOffline(phone: Phone, email: string, name: string, text: stri
   await addItem(phone, text);
 }
 
-async function reconnect(phone: Phone): Promise<void> {
+async function reconnectPhone(phone: Phone): Promise<void> {
   const pushResponse = phone.page.waitForResponse(
     (response) =>
       response.url().endsWith('/shoppingitems') && response.request().method() === 'PUT',
@@ -30,8 +30,8 @@ test('two phones tick different lines and type the same item offline', async ({
   await shopOffline(phone, email, 'Avocados', 'Wipes');
   await shopOffline(secondPhone, await addMember(email, 'Sam'), 'Bananas', 'wipes');
 
-  await reconnect(phone);
-  await reconnect(secondPhone);
+  await reconnectPhone(phone);
+  await reconnectPhone(secondPhone);
   await phone.page.reload();
 
   for (const device of [phone, secondPhone]) {

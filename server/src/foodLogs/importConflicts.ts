@@ -12,8 +12,8 @@ export function resolveImportConflict(
   pushed: Side<FoodLog>,
 ): FoodLog | undefined {
   if (!hasChanges(stored) || !hasChanges(pushed)) return undefined;
-  if (outranks(stored.record, pushed.record)) return stored.record;
-  return outranks(pushed.record, stored.record) ? pushed.record : undefined;
+  if (hasPrecedence(stored.record, pushed.record)) return stored.record;
+  return hasPrecedence(pushed.record, stored.record) ? pushed.record : undefined;
 }
 
 /** Returns the `updatedAt` with which the merged log counts as changed exactly if a side did. */
@@ -24,7 +24,7 @@ export function getMergedUpdatedAt({ pushed, stored, resolved }: Write<FoodLog>)
   return getImportState(resolved) === 'changed' ? resolved.updatedAt : changedLog.updatedAt;
 }
 
-function outranks(log: FoodLog, other: FoodLog): boolean {
+function hasPrecedence(log: FoodLog, other: FoodLog): boolean {
   const state = getImportState(log);
   const otherState = getImportState(other);
   if (log.importMetadata?.importedAt === other.importMetadata?.importedAt) {

@@ -100,7 +100,7 @@ describe('a half-filled draft', () => {
 });
 
 describe('a starter item that was unpublished and emptied', () => {
-  async function emptyTip() {
+  async function createEmptiedTip() {
     const tip = buildTip();
     await publishItems(server, { tips: [tip] });
     const { cursor } = await pullContent(parent, 'tips');
@@ -110,7 +110,7 @@ describe('a starter item that was unpublished and emptied', () => {
   }
 
   it('leaves a phone that had it', async () => {
-    const { tip, cursor } = await emptyTip();
+    const { tip, cursor } = await createEmptiedTip();
 
     const changes = await pullContent(parent, 'tips', cursor);
 
@@ -118,7 +118,7 @@ describe('a starter item that was unpublished and emptied', () => {
   });
 
   it('is skipped by seed', async () => {
-    const { tip } = await emptyTip();
+    const { tip } = await createEmptiedTip();
 
     expect(await publishItems(server, { tips: [tip] })).toMatchObject({
       addedCount: 0,

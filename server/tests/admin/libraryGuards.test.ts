@@ -30,7 +30,7 @@ await publishItems(server, {
   ],
 });
 
-function save(path: string, changes: FormChanges): Promise<AdminPage> {
+function saveChanges(path: string, changes: FormChanges): Promise<AdminPage> {
   return editor.edit(`/admin/${path}`, { intent: 'save', ...changes });
 }
 
@@ -58,16 +58,16 @@ it.each<[string, FormChanges, string]>([
   ['health/Z91.010', { intent: 'unpublish' }, 'The allergen Peanut links to this summary'],
   ['allergens/milk', { 'stepFoodIds.0': 'butter' }, 'doesn’t count as a taste'],
 ])('refuses %s with %o', async (path, changes, message) => {
-  const page = await save(path, changes);
+  const page = await saveChanges(path, changes);
 
   expect(page.status).toBe(422);
   expect(getAlertText(page)).toContain(message);
 });
 
 it('refuses to untick the allergen of an archived food', async () => {
-  await save('foods/brazil-nut', { intent: 'archive' });
+  await saveChanges('foods/brazil-nut', { intent: 'archive' });
 
-  const page = await save('foods/brazil-nut', { allergenIds: [] });
+  const page = await saveChanges('foods/brazil-nut', { allergenIds: [] });
 
   expect(getAlertText(page)).toContain('Tick Tree nuts');
   expect(await findItem(server.pool, 'foods', 'brazil-nut')).toMatchObject({
@@ -77,7 +77,7 @@ it('refuses to untick the allergen of an archived food', async () => {
 });
 
 it('refuses to restore a version whose name contradicts its allergens', async () => {
-  await save('foods/untagged-dip', { allergenIds: 'treenut' });
+  await saveChanges('foods/untagged-dip', { allergenIds: 'treenut' });
 
   await editor.pressButton(await editor.open('/admin/foods/untagged-dip/history'), 'Restore');
 
@@ -88,7 +88,7 @@ it('refuses to restore a version whose name contradicts its allergens', async ()
 
 describe('a confirmation', () => {
   it('states the effect of removing an allergen that the name does not imply', async () => {
-    const page = await save('foods/party-dip', { allergenIds: [] });
+    const page = await saveChanges('foods/party-dip', { allergenIds: [] });
     const unconfirmedRecipe = await findItem(server.pool, 'recipes', 'dip');
     await editor.pressButton(page, 'Continue and remove Sesame');
 
@@ -100,7 +100,7 @@ describe('a confirmation', () => {
   });
 
   it('passes a new allergen on to derived foods and their recipes', async () => {
-    const page = await save('foods/apple', { allergenIds: 'soy' });
+    const page = await saveChanges('foods/apple', { allergenIds: 'soy' });
     await editor.pressButton(page, 'Continue and update 1 food');
 
     expect(await findItem(server.pool, 'foods', 'applesauce')).toMatchObject({
@@ -112,14 +112,14 @@ describe('a confirmation', () => {
   });
 
   it('names the warning that a longer term would hide', async () => {
-    const page = await save('terms/sago', { aliases: 'sago milk' });
+    const page = await saveChanges('terms/sago', { aliases: 'sago milk' });
 
     expect(getAlertText(page)).toContain('will no longer find Milk in “sago milk”');
   });
 });
 
 it('accepts a condition code with a seventh character', async () => {
-  await save('health/new', {
+  await saveChanges('health/new', {
     id: 'T78.01XA',
     title: 'Anaphylaxis to peanut',
     summary: 'Call an ambulance.',
@@ -132,7 +132,7 @@ it('accepts a condition code with a seventh character', async () => {
 });
 
 it('pictures the new ingredient when a pictured one is swapped', async () => {
-  await save('recipes/mash', { 'ingredients.0.name': 'Mango', 'ingredients.0.foodId': 'mango' });
+  await saveChanges('recipes/mash', { 'ingredients.0.name': 'Mango', 'ingredients.0.foodId': 'mango' });
 
   expect(await findItem(server.pool, 'recipes', 'mash')).toMatchObject({
     data: { featuredFoodIds: ['mango'] },

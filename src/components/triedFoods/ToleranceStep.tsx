@@ -24,7 +24,7 @@ interface ToleranceStepProps {
   onDraftChange: (draft: TriedDraft) => void;
   onBack: () => void;
   saveLabel: string;
-  save: AsyncAction;
+  saveAction: AsyncAction;
 }
 
 export function ToleranceStep({
@@ -34,7 +34,7 @@ export function ToleranceStep({
   onDraftChange,
   onBack,
   saveLabel,
-  save,
+  saveAction,
 }: ToleranceStepProps): ReactElement {
   const { baby, catalog } = profile;
   const { report, siblingIds } = draft;
@@ -92,7 +92,7 @@ export function ToleranceStep({
         </RowGroup>
       </ScreenContent>
       <ActionFooter>
-        <Button label={saveLabel} isLoading={save.isRunning} onPress={save.run} />
+        <Button label={saveLabel} isLoading={saveAction.isRunning} onPress={saveAction.run} />
       </ActionFooter>
     </>
   );

@@ -35,7 +35,7 @@ export function TriedReportForm({ options }: TriedReportFormProps): ReactElement
     .filter(({ id }) => draft.siblingIds.includes(id));
   const babyNames = formatList([baby, ...otherBabies].map(({ name }) => name));
 
-  const save = useAsyncAction(async () => {
+  const saveAction = useAsyncAction(async () => {
     if (hasChanges) {
       const undo = await saveReport({ ...draft, siblingIds: otherBabies.map(({ id }) => id) });
       playHaptic('Success');
@@ -62,7 +62,7 @@ export function TriedReportForm({ options }: TriedReportFormProps): ReactElement
       onDraftChange={setDraft}
       onBack={() => setStep('foods')}
       saveLabel={`Save for ${babyNames}`}
-      save={save}
+      saveAction={saveAction}
     />
   );
 }

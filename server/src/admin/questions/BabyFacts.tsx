@@ -1,7 +1,7 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { DIET_LABELS, formatAllergens } from '../../content/labels.js';
 import { Facts } from '../components/Facts.js';
-import { ECZEMA_LABELS, FEEDING_STYLE_LABELS, formatAge, groupExclusions } from './babyProfile.js';
+import { ECZEMA_LABELS, FEEDING_STYLE_LABELS, formatAgeInMonths, groupExclusions } from './babyProfile.js';
 import type { BabyProfile, InboxQuestion } from './queries.js';
 
 function NameList({ names }: { names: string[] }): JSX.Element {
@@ -11,7 +11,7 @@ function NameList({ names }: { names: string[] }): JSX.Element {
 function ProfileFacts({ baby }: { baby: BabyProfile }): JSX.Element {
   const allergens = formatAllergens(baby.knownAllergenIds).toLowerCase();
   const valuesByLabel = {
-    'Age when asked': formatAge(baby),
+    'Age when asked': formatAgeInMonths(baby),
     'Feeding style': FEEDING_STYLE_LABELS[baby.feedingStyle],
     Allergies: allergens ? `At least ${allergens}` : 'Not known',
   };
@@ -31,7 +31,7 @@ export function BabyFacts({ baby }: Pick<InboxQuestion, 'baby'>): JSX.Element {
   if (!('exclusions' in baby)) return <ProfileFacts baby={baby} />;
   const names = groupExclusions(baby);
   const valuesByLabel = {
-    'Age when asked': formatAge(baby),
+    'Age when asked': formatAgeInMonths(baby),
     'Feeding style': FEEDING_STYLE_LABELS[baby.feedingStyle],
     Allergies: <NameList names={names.allergies} />,
     Paused: <NameList names={names.paused} />,

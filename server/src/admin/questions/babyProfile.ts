@@ -27,7 +27,7 @@ export const FEEDING_STYLE_LABELS: Record<BabyProfile['feedingStyle'], string> =
   mix: 'Purées and baby-led',
 };
 
-export function formatAge({ ageMonths, correctedAgeMonths }: BabyProfile | BabySummary): string {
+export function formatAgeInMonths({ ageMonths, correctedAgeMonths }: BabyProfile | BabySummary): string {
   const age = formatNounCount(ageMonths, 'month');
   return correctedAgeMonths === null ? age : `${age} (${correctedAgeMonths} corrected)`;
 }
@@ -66,7 +66,7 @@ function listRestrictionTexts(baby: BabyProfile | BabySummary): string[] {
 export function summarizeBaby(baby: InboxQuestion['baby']): string {
   if (!baby) return 'No baby details';
   return [
-    formatAge(baby),
+    formatAgeInMonths(baby),
     FEEDING_STYLE_LABELS[baby.feedingStyle],
     ...listRestrictionTexts(baby),
   ].join(' · ');

@@ -13,7 +13,7 @@ import {
 import { listMentions, type Mention } from './mentions.js';
 import type { RuleContext } from './ruleContext.js';
 
-export type Ingredient = Pick<RecipeInput['ingredients'][number], 'name' | 'foodId'>;
+export type IngredientLink = Pick<RecipeInput['ingredients'][number], 'name' | 'foodId'>;
 
 /** Matches "Warm water, to thin", but not "Coconut water", "Water chestnut" or "Water or milk". */
 const WATER_PATTERN =
@@ -21,7 +21,7 @@ const WATER_PATTERN =
 
 export function checkIngredientLink(
   context: RuleContext,
-  { name, foodId }: Ingredient,
+  { name, foodId }: IngredientLink,
   stage: Stage,
 ): string | null {
   if (foodId === null) {
@@ -57,7 +57,7 @@ function listOtherMentions(context: RuleContext, name: string, food?: FoodInput)
 /** Refuses a name with an allergen that its link lacks, or with a food that is too early. */
 export function checkIngredientHazards(
   context: RuleContext,
-  { name, foodId }: Ingredient,
+  { name, foodId }: IngredientLink,
   stage: Stage,
 ): string | null {
   const food = context.foods.get(foodId ?? '');
@@ -74,7 +74,7 @@ export function checkIngredientHazards(
 }
 
 /** Refuses a name that is not its linked food, or that adds another. */
-function checkIngredientName(context: RuleContext, { name, foodId }: Ingredient): string | null {
+function checkIngredientName(context: RuleContext, { name, foodId }: IngredientLink): string | null {
   const food = context.foods.get(foodId ?? '');
   if (!food) return null;
   const scope = createLinkScope(context, [food]);
@@ -96,7 +96,7 @@ function checkIngredientName(context: RuleContext, { name, foodId }: Ingredient)
 /** The paths are relative to the row. */
 export function findIngredientIssues(
   context: RuleContext,
-  row: Ingredient,
+  row: IngredientLink,
   stage: Stage,
 ): FieldIssue[] {
   const linkMessage = checkIngredientLink(context, row, stage);
