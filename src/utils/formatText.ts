@@ -8,6 +8,8 @@ import {
 } from './labels';
 import { capitalizeText } from './text';
 
+export { splitLines } from '@shared/lines';
+
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
@@ -35,14 +37,6 @@ export type ReviewedItem = { reviewerRole: ReviewerRole; reviewedAt: string | nu
 export function formatReviewStatus({ reviewerRole, reviewedAt }: ReviewedItem): string {
   const role = REVIEWER_ROLE_LABELS[reviewerRole];
   return reviewedAt === null ? `${role.title} review pending` : `Reviewed by ${role.withArticle}`;
-}
-
-/** Returns the trimmed lines of `text` that are not blank. */
-export function splitLines(text: string): string[] {
-  return text
-    .split('\n')
-    .map((line) => line.trim())
-    .filter((line) => line !== '');
 }
 
 export function formatLogSummary({

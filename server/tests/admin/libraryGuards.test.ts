@@ -132,7 +132,10 @@ it('accepts a condition code with a seventh character', async () => {
 });
 
 it('pictures the new ingredient when a pictured one is swapped', async () => {
-  await saveChanges('recipes/mash', { 'ingredients.0.name': 'Mango', 'ingredients.0.foodId': 'mango' });
+  await saveChanges('recipes/mash', {
+    'ingredients.0.name': 'Mango',
+    'ingredients.0.foodId': 'mango',
+  });
 
   expect(await findItem(server.pool, 'recipes', 'mash')).toMatchObject({
     data: { featuredFoodIds: ['mango'] },

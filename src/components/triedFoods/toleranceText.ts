@@ -48,6 +48,7 @@ export function formatSiblingCopy(sibling: FeedingProfile, report: TriedReport):
       formatFoodName(getFood(sibling.catalog, id)),
     ),
   ]);
-  const exception = omittedNames.length > 0 ? `, except ${formatTruncatedList(omittedNames, MAX_NAME_COUNT)}` : '';
+  const exception =
+    omittedNames.length > 0 ? `, except ${formatTruncatedList(omittedNames, MAX_NAME_COUNT)}` : '';
   return `Adds the foods and allergens you choose${exception}`;
 }

@@ -58,4 +58,3 @@ function listBestMatches(index: SearchIndex<FoodSummary>, name: string): FoodSum
   ];
   return rankedLists.find((list) => list.length > 0) ?? foods;
 }
-

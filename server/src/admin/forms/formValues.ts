@@ -1,5 +1,6 @@
 import type { HonoRequest } from 'hono';
 import { HTTPException } from 'hono/http-exception';
+import { splitLines } from '../../shared/lines.js';
 import { PICTURE_IDS } from '../pictures.js';
 import {
   listChildNodes,
@@ -38,13 +39,6 @@ export function readQueryValues(request: Pick<HonoRequest, 'url'>): FormValues {
 
 export function getText(values: FormValues, path: string): string {
   return values.get(path) ?? '';
-}
-
-export function splitLines(text: string): string[] {
-  return text
-    .split('\n')
-    .map((line) => line.trim())
-    .filter((line) => line !== '');
 }
 
 function serializeArray({ path, field }: FieldNode, elements: unknown[]): FormEntry[] {

@@ -1,3 +1,4 @@
+import { splitLines } from '../../shared/lines.js';
 import { formatValue } from './fieldChanges.js';
 import {
   copyEntries,
@@ -9,7 +10,7 @@ import {
   type FormValues,
   type ListField,
 } from './fields.js';
-import { getValueKey, splitLines } from './formValues.js';
+import { getValueKey } from './formValues.js';
 import { mergeRows, type Side } from './mergeRows.js';
 
 export interface FieldConflict {

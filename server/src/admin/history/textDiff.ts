@@ -1,4 +1,4 @@
-import { splitLines } from '../forms/formValues.js';
+import { splitLines } from '../../shared/lines.js';
 import { listHunks } from '../forms/hunks.js';
 
 export interface DiffPart {

@@ -1,7 +1,12 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { DIET_LABELS, formatAllergens } from '../../content/labels.js';
 import { Facts } from '../components/Facts.js';
-import { ECZEMA_LABELS, FEEDING_STYLE_LABELS, formatAgeInMonths, groupExclusions } from './babyProfile.js';
+import {
+  ECZEMA_LABELS,
+  FEEDING_STYLE_LABELS,
+  formatAgeInMonths,
+  groupExclusions,
+} from './babyProfile.js';
 import type { BabyProfile, InboxQuestion } from './queries.js';
 
 function NameList({ names }: { names: string[] }): JSX.Element {

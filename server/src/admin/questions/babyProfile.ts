@@ -27,7 +27,10 @@ export const FEEDING_STYLE_LABELS: Record<BabyProfile['feedingStyle'], string> =
   mix: 'Purées and baby-led',
 };
 
-export function formatAgeInMonths({ ageMonths, correctedAgeMonths }: BabyProfile | BabySummary): string {
+export function formatAgeInMonths({
+  ageMonths,
+  correctedAgeMonths,
+}: BabyProfile | BabySummary): string {
   const age = formatNounCount(ageMonths, 'month');
   return correctedAgeMonths === null ? age : `${age} (${correctedAgeMonths} corrected)`;
 }

@@ -74,7 +74,10 @@ export function checkIngredientHazards(
 }
 
 /** Refuses a name that is not its linked food, or that adds another. */
-function checkIngredientName(context: RuleContext, { name, foodId }: IngredientLink): string | null {
+function checkIngredientName(
+  context: RuleContext,
+  { name, foodId }: IngredientLink,
+): string | null {
   const food = context.foods.get(foodId ?? '');
   if (!food) return null;
   const scope = createLinkScope(context, [food]);

@@ -1,4 +1,4 @@
-import { drawShape, drawTube, scatterSegments } from '@shared/drawing/primitives';
+import { drawShape, scatterSegments } from '@shared/drawing/primitives';
 
 /** A soft specular highlight centered at `x`, `y`. */
 export function drawHighlight(x: number, y: number, radius: number): string {

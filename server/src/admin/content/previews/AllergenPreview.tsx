@@ -1,7 +1,7 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import type { StoredItem } from '../../../content/contentTypes.js';
+import { splitLines } from '../../../shared/lines.js';
 import { Picture } from '../../components/Picture.js';
-import { splitLines } from '../../forms/formValues.js';
 import type { PictureReference } from '../../pictures.js';
 import type { ItemDrafts } from '../definition.js';
 import { PreviewList, PreviewText } from './PreviewParts.js';
