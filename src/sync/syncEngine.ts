@@ -5,8 +5,8 @@ import { getRetryDelayMs } from '@/sync/backoff';
 const SYNC_INTERVAL_MS = 30_000;
 
 /**
- * `household` covers the shared records. `personal` adds the account, favorites and questions.
- * `full` also adds the subscription, content and invitations.
+ * `household` covers the shared records, members and invitations. `personal` adds the account,
+ * favorites and questions. `full` also adds the subscription and content.
  */
 export type SyncScope = 'household' | 'personal' | 'full';
 

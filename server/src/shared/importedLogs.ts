@@ -1,5 +1,3 @@
-// The app bundles this file too, so it must import nothing.
-
 export const UNRECORDED_FIELDS = ['form', 'amount', 'liking', 'time'] as const;
 
 type UnrecordedField = (typeof UNRECORDED_FIELDS)[number];

@@ -1,5 +1,3 @@
-// The app bundles this file too, so it must import nothing.
-
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_MERGED_NOTE_LENGTH = 10_000;
 

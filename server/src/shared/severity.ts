@@ -1,5 +1,3 @@
-// The app bundles this file too, so it must import nothing.
-
 /** Ordered from the mildest to the worst. */
 export const REACTIONS = ['none', 'mild', 'moderate', 'severe'] as const;
 

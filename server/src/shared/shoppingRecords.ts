@@ -1,5 +1,3 @@
-// The app bundles this file too, so it must import nothing.
-
 export const MAX_ITEM_TEXT_LENGTH = 100;
 export const MAX_LOT_COUNT = 100;
 
