@@ -68,7 +68,7 @@ export const africanAndCaribbeanGreens: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'minced',
-          text: 'Spoon chopped, cooked red-leaf amaranth over rice and watch the grains turn pink.',
+          text: 'Spoon chopped, cooked leaves over rice. The red-leaf kind turns the grains pink.',
           foodIds: ['rice'],
         },
         {
@@ -123,7 +123,7 @@ export const africanAndCaribbeanGreens: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Use blended ewedu to loosen mashed yam until it drops from the spoon.',
           foodIds: ['yam'],
         },

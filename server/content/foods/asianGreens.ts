@@ -288,7 +288,7 @@ export const asianGreens: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'bar',
+          cut: 'griddled_strip',
           text: 'Cook boiled, minced leaves into an omelet until firm, and offer a wide strip.',
           foodIds: ['egg'],
         },

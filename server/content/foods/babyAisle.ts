@@ -146,7 +146,7 @@ export const babyAisle: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'thin_pieces',
           text: 'Halve the drops and set out a few, waiting for each mouthful to disappear.',
         },
         {

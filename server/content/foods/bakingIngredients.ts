@@ -231,7 +231,7 @@ export const bakingIngredients: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'drizzle',
-          text: 'Braise finely chopped red cabbage with a teaspoonful until the sharpness has cooked off.',
+          text: 'Braise finely chopped cabbage with a teaspoonful until the sharpness has cooked off.',
           foodIds: ['cabbage'],
         },
       ],

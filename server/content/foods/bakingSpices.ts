@@ -104,7 +104,7 @@ export const bakingSpices: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Grate a speck to a paste and simmer it in rice porridge.',
           foodIds: ['rice'],
         },
@@ -112,7 +112,7 @@ export const bakingSpices: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Soften a little with garlic as the start of a mild stir-fry.',
           foodIds: ['garlic'],
         },
@@ -126,7 +126,7 @@ export const bakingSpices: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Build up slowly in broths and curries, as it can taste hot.',
         },
       ],

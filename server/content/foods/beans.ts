@@ -304,7 +304,7 @@ export const beans: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'bar',
+          cut: 'strip',
           text: 'Cook moong dal down to a thick paste, let it set and cut soft bars two fingers wide.',
         },
       ],

@@ -45,7 +45,7 @@ export const brothsAndSauces: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'coated_pieces',
           text: 'Simmer finely chopped zucchini in it until tender.',
           foodIds: ['zucchini'],
         },
@@ -193,28 +193,28 @@ export const brothsAndSauces: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Mix a pinch with cold water and simmer it into a runny fruit purée until glossy.',
         },
       ],
       2: [
         {
           texture: 'mashed',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Thicken the juices of a mashed stew so that they cling to the spoon.',
         },
       ],
       3: [
         {
           texture: 'mixed',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Bind finely chopped vegetables in a light, unsalted sauce made with half a teaspoon.',
         },
       ],
       4: [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Cook it with blended mango for a soft, spoonable pudding.',
           foodIds: ['mango'],
         },

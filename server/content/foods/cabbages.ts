@@ -232,7 +232,7 @@ export const cabbages: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'shredded',
-          text: 'Offer a tangle of short, slow-cooked red cabbage ribbons.',
+          text: 'Offer a tangle of short, slow-cooked cabbage ribbons, green or red.',
         },
         {
           texture: 'mixed',

@@ -119,7 +119,7 @@ export const chiliesAndCactus: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Blend cooked tomatillos with cilantro and use the sauce to moisten finely shredded chicken.',
           foodIds: ['cilantro', 'chicken'],
         },
@@ -190,7 +190,7 @@ export const chiliesAndCactus: SparseFoodInput[] = [
         },
         {
           texture: 'mixed',
-          cut: 'puree',
+          cut: 'soft_grains',
           text: 'Blend the roasted flesh with water and cook rice in it for arroz verde.',
           foodIds: ['rice'],
         },
@@ -239,12 +239,12 @@ export const chiliesAndCactus: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Cook a seeded, finely minced sliver into the family pot, and build up only if your toddler enjoys it.',
         },
         {
           texture: 'mashed',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Tame a spoonful of a spicy family dish by mashing it with plenty of plain yogurt.',
           foodIds: ['yogurt'],
         },

@@ -262,7 +262,7 @@ export const citrus: SparseFoodInput[] = [
         {
           texture: 'puree',
           cut: 'drizzle',
-          text: 'Add two or three drops of strained juice to a green vegetable purée.',
+          text: 'Add two or three drops of strained juice to a vegetable purée.',
         },
         {
           texture: 'finger',

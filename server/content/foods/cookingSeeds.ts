@@ -169,7 +169,7 @@ export const cookingSeeds: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Simmer a teaspoon of finely milled egusi with pumpkin for 15 minutes, then blend.',
           foodIds: ['pumpkin'],
         },
@@ -231,7 +231,7 @@ export const cookingSeeds: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Whisk a pinch of the powder into water, simmer for 15 minutes and blend with soft carrot.',
           foodIds: ['carrot'],
         },
@@ -247,7 +247,7 @@ export const cookingSeeds: SparseFoodInput[] = [
       '3': [
         {
           texture: 'mixed',
-          cut: 'minced',
+          cut: 'stirred_in',
           text: 'Simmer with minced okra and give half a spoonful at a time, twirling to break the strands.',
           foodIds: ['okra'],
         },

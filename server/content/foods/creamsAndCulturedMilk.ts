@@ -24,7 +24,7 @@ export const creamsAndCulturedMilk: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Slacken a teaspoon of unsalted labneh with water and swirl into apricot purée.',
           foodIds: ['apricot'],
         },

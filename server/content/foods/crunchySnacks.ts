@@ -32,7 +32,7 @@ export const crunchySnacks: SparseFoodInput[] = [
         },
         {
           texture: 'mixed',
-          cut: 'mash',
+          cut: 'minced_spoonful',
           text: 'Crumble one into mashed avocado and give it a minute to lose its crunch.',
           foodIds: ['avocado'],
         },

@@ -180,7 +180,7 @@ export const dairyFats: SparseFoodInput[] = [
         {
           texture: 'puree',
           cut: 'stirred_in',
-          text: 'Round out a bitter green purée with half a teaspoon.',
+          text: 'Round out a bitter vegetable purée with half a teaspoon.',
         },
       ],
       2: [

@@ -33,7 +33,7 @@ export const firmCheeses: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Melt a small pinch of finely grated cheddar into hot cauliflower purée, then cool.',
           foodIds: ['cauliflower'],
         },
@@ -79,7 +79,7 @@ export const firmCheeses: SparseFoodInput[] = [
         },
         {
           texture: 'mixed',
-          cut: 'grated',
+          cut: 'stirred_in',
           text: 'Grate and melt into a smooth sauce for a homemade macaroni dinner.',
           foodIds: ['pasta'],
         },
@@ -115,7 +115,7 @@ export const firmCheeses: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Mince a teaspoon of fresh mozzarella and blend it well into tomato and potato.',
           foodIds: ['tomato', 'potato'],
         },
@@ -197,7 +197,7 @@ export const firmCheeses: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Melt a pinch of a pasteurized Swiss-style cheese into leek purée.',
           foodIds: ['leek'],
         },
@@ -225,7 +225,7 @@ export const firmCheeses: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'grated',
+          cut: 'sprinkle',
           text: 'Mix a teaspoon, grated, into coquillettes while they are steaming.',
           foodIds: ['pasta'],
         },
@@ -243,7 +243,7 @@ export const firmCheeses: SparseFoodInput[] = [
         },
         {
           texture: 'mixed',
-          cut: 'grated',
+          cut: 'blended_in',
           text: 'Share the soft inside of a gratin, leaving the chewy crust for adults.',
         },
       ],

@@ -32,7 +32,7 @@ export const flourAndBatters: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Cook a little in oil, whisk in vegetable purée and simmer for 5 minutes.',
         },
         {
@@ -45,7 +45,7 @@ export const flourAndBatters: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Thicken a sauce with it to hold minced vegetables together.',
         },
         {

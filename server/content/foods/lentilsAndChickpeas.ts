@@ -224,7 +224,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'thin_spread',
-          text: 'Spread a thin layer of yellow pea purée and olive oil on toast.',
+          text: 'Spread a thin layer of the purée and olive oil on toast.',
           foodIds: ['olive-oil', 'bread'],
         },
       ],
@@ -421,7 +421,7 @@ export const lentilsAndChickpeas: SparseFoodInput[] = [
         },
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Mash a spoonful into the soft middle of a baked potato.',
           foodIds: ['potato'],
         },

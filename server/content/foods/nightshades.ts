@@ -305,7 +305,7 @@ export const nightshades: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'diced',
-          text: 'Cut soft, skinless pepper into little squares of different colors.',
+          text: 'Cut soft, skinless pepper into little squares. Any color will do.',
         },
       ],
       4: [

@@ -50,7 +50,7 @@ export const oilyAndDriedFish: SparseFoodInput[] = [
       '4': [
         {
           texture: 'mixed',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Rinse one canned fillet, mince it and melt it into a whole family pan of vegetables.',
         },
       ],

@@ -32,7 +32,7 @@ export const oilyFish: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Steam for 10 minutes, bone and blend with potato. A first taste is about ¼ teaspoon.',
           foodIds: ['potato'],
         },
@@ -123,13 +123,13 @@ export const oilyFish: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Rinse a canned fillet, lift out the bones and blend with sweet potato. Begin with about ¼ teaspoon of fish.',
           foodIds: ['sweet-potato'],
         },
         {
           texture: 'finger',
-          cut: 'large_flakes',
+          cut: 'strip',
           text: 'After first tastes, rinse a no-salt-added sardine, split it, lift out the backbone and offer one soft half.',
         },
       ],
@@ -150,7 +150,7 @@ export const oilyFish: SparseFoodInput[] = [
       3: [
         {
           texture: 'mixed',
-          cut: 'flaked',
+          cut: 'minced',
           text: 'Melt a fillet into tomato sauce for tiny pasta.',
           foodIds: ['tomato', 'pasta'],
         },
@@ -205,7 +205,7 @@ export const oilyFish: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Poach a fillet for 8 minutes, skin and bone it, and blend with parsnip. Keep a first try to about ¼ teaspoon.',
           foodIds: ['parsnip'],
         },
@@ -284,7 +284,7 @@ export const oilyFish: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Steam a fillet for 7 minutes, check it for bones and blend with zucchini. If trout is new, offer about ¼ teaspoon.',
           foodIds: ['zucchini'],
         },
@@ -374,7 +374,7 @@ export const oilyFish: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Drain, rinse and blend into moist vegetable purée, using about ¼ teaspoon at first.',
         },
         {

@@ -32,7 +32,7 @@ export const onionFamily: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Soften a spoonful in oil for 15 minutes and blend into any savory purée.',
         },
       ],
@@ -181,21 +181,21 @@ export const onionFamily: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Simmer a sliver with the vegetables and blend it all together.',
         },
       ],
       2: [
         {
           texture: 'mashed',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Roast a head for 40 minutes and squeeze one sweet clove into a mash.',
         },
       ],
       3: [
         {
           texture: 'mixed',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Crush and cook gently in oil before adding greens or beans.',
           foodIds: ['white-beans'],
         },
@@ -209,7 +209,7 @@ export const onionFamily: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Use it as you normally would in cooked family meals.',
         },
         {
@@ -246,7 +246,7 @@ export const onionFamily: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Steam half a shallot with green beans and blend for a gentle, savory note.',
           foodIds: ['green-beans'],
         },

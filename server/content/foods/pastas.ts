@@ -204,7 +204,7 @@ export const pastas: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Rain into simmering water and whisk for 4 minutes. About ¼ teaspoon is a first taste.',
         },
         {

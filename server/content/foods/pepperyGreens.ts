@@ -161,7 +161,7 @@ export const pepperyGreens: SparseFoodInput[] = [
         },
         {
           texture: 'finger',
-          cut: 'bar',
+          cut: 'griddled_strip',
           text: 'Whisk wilted, minced leaves into an egg, cook it flat until set, and slice it two fingers wide.',
           foodIds: ['egg'],
         },

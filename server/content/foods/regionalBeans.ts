@@ -312,7 +312,7 @@ export const regionalBeans: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'stirred_in',
           text: 'Scald with boiling water to wash off the strings, then grind a little into smooth rice porridge.',
           foodIds: ['rice'],
         },

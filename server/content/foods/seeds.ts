@@ -123,7 +123,7 @@ export const seeds: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'sprinkle',
           text: 'Stir ground chia into crushed berries and wait until it sets like jam.',
           foodIds: ['strawberry'],
         },

@@ -36,7 +36,7 @@ export const shellfish: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Peel, cook until opaque and blend smooth with squash. Begin with about ¼ teaspoon.',
           foodIds: ['butternut-squash'],
         },
@@ -127,7 +127,7 @@ export const shellfish: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Blend fully cooked white meat with corn or potato purée, about ¼ teaspoon at first.',
           foodIds: ['corn', 'potato'],
         },
@@ -206,7 +206,7 @@ export const shellfish: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Steam until wide open, then blend one shelled mussel with potato. Offer about ¼ teaspoon to begin.',
           foodIds: ['potato'],
         },
@@ -289,7 +289,7 @@ export const shellfish: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Poach until opaque to the center and blend with cauliflower. Give about ¼ teaspoon the first time.',
           foodIds: ['cauliflower'],
         },

@@ -301,7 +301,7 @@ export const smallGrains: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'soft_grains',
+          cut: 'stirred_in',
           text: 'Stir a spoonful into the morning oats as they cook, for extra iron.',
           foodIds: ['oats'],
         },

@@ -36,7 +36,7 @@ export const sourAndDriedFruit: SparseFoodInput[] = [
       2: [
         {
           texture: 'mashed',
-          cut: 'mash',
+          cut: 'stirred_in',
           text: 'Crush a few well-stewed cranberries into sweet potato, breaking up the skins.',
           foodIds: ['sweet-potato'],
         },

@@ -127,7 +127,7 @@ export const southeastAsianFruit: SparseFoodInput[] = [
         {
           texture: 'mixed',
           cut: 'diced',
-          text: 'Stir small pieces of the red kind into yogurt to turn it bright pink.',
+          text: 'Stir small pieces into yogurt. The red kind turns it bright pink.',
           foodIds: ['yogurt'],
         },
         {

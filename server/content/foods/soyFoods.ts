@@ -114,7 +114,7 @@ export const soyFoods: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Boil shelled beans for 10 minutes, slip off the skins and blend with water. If soy is new, start with about ¼ teaspoon.',
         },
         {
@@ -300,7 +300,7 @@ export const soyFoods: SparseFoodInput[] = [
         {
           texture: 'finger',
           cut: 'baked_pieces',
-          text: 'Use a thin smear to moisten small pieces of muffin.',
+          text: 'Bake a spoonful into a muffin to keep it moist, and break off small pieces.',
           foodIds: ['egg', 'wheat-flour'],
         },
       ],

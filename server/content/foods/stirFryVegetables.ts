@@ -104,7 +104,7 @@ export const stirFryVegetables: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Soften the chopped white part in oil and blend it into pea purée.',
           foodIds: ['peas'],
         },

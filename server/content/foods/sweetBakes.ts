@@ -180,7 +180,7 @@ export const sweetBakes: SparseFoodInput[] = [
       4: [
         {
           texture: 'finger',
-          cut: 'diced',
+          cut: 'thin_pieces',
           text: 'For a child of 2 or more, snap a section into small squares and dunk each in water or fruit purée.',
         },
       ],

@@ -219,14 +219,14 @@ export const sweetsAndDrinks: SparseFoodInput[] = [
       4: [
         {
           texture: 'mixed',
-          cut: 'grated',
+          cut: 'sprinkle',
           text: 'From age 2, grate a little over warm pear or porridge so that it melts.',
           foodIds: ['pear', 'oats'],
         },
         {
           texture: 'finger',
           cut: 'thin_pieces',
-          text: 'After the second birthday, offer a small, wafer-thin piece of plain chocolate.',
+          text: 'After the second birthday, offer a small, wafer-thin piece of plain chocolate, broken up.',
         },
       ],
     },

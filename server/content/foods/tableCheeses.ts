@@ -23,7 +23,7 @@ export const tableCheeses: SparseFoodInput[] = [
       '1': [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Grate a pinch of young Gouda into hot cauliflower purée and stir until melted.',
           foodIds: ['cauliflower'],
         },

@@ -21,7 +21,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Blend one washed leaf into zucchini or tomato purée after cooking.',
           foodIds: ['zucchini', 'tomato'],
         },
@@ -81,7 +81,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Blend two or three blades into potato purée for a mild, onion-like taste.',
           foodIds: ['potato'],
         },
@@ -150,7 +150,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Whirl a few well-rinsed leaves into carrot purée.',
           foodIds: ['carrot'],
         },
@@ -209,7 +209,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Blend one small frond into pea or potato purée.',
           foodIds: ['peas', 'potato'],
         },
@@ -271,7 +271,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'One spearmint leaf is enough to freshen a batch of pea purée.',
           foodIds: ['peas'],
         },
@@ -332,7 +332,7 @@ export const tenderHerbs: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'stirred_in',
+          cut: 'blended_in',
           text: 'Drop a few leaves into the steamer for the last minute and blend them in.',
         },
       ],

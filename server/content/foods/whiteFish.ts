@@ -33,7 +33,7 @@ export const whiteFish: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Poach for 8 minutes, bone and blend with carrot. Try about ¼ teaspoon the first time.',
           foodIds: ['carrot'],
         },
@@ -113,7 +113,7 @@ export const whiteFish: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Steam unsmoked fillet for 6–8 minutes and blend, boned, with leek and potato. Start at about ¼ teaspoon.',
           foodIds: ['leek', 'potato'],
         },
@@ -200,7 +200,7 @@ export const whiteFish: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Steam a thin fillet for 4–5 minutes, bone it and blend with green beans. About ¼ teaspoon is enough on day one.',
           foodIds: ['green-beans'],
         },
@@ -287,7 +287,7 @@ export const whiteFish: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Bake under foil for 12 minutes, bone, and blend with butternut squash. Introduce it with about ¼ teaspoon.',
           foodIds: ['butternut-squash'],
         },
@@ -379,7 +379,7 @@ export const whiteFish: SparseFoodInput[] = [
       1: [
         {
           texture: 'puree',
-          cut: 'puree',
+          cut: 'spoon_tip',
           text: 'Steam a frozen portion for about 12 minutes, check for bones and blend with pumpkin. Build up from about ¼ teaspoon.',
           foodIds: ['pumpkin'],
         },

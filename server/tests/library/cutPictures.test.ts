@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { starterFoods } from '../../content/foods/index.js';
 import { buildCutDish, buildCutPicture } from '../../src/shared/cuts/cutPicture.js';
 import { CUT_SHAPES, getCutHeading } from '../../src/shared/cuts/cutShapes.js';
-import { FOOD_LOOKS, getIngredients } from '../../src/shared/cuts/ingredients.js';
+import { FOOD_LOOKS, resolveServingLooks } from '../../src/shared/cuts/ingredients.js';
 import { CLEAR_FOOD_IDS, FLECK_FOOD_IDS } from '../../src/shared/cuts/looks/accents.js';
 import { buildPiece } from '../../src/shared/cuts/pieceShapes.js';
 import { drawPlate } from '../../src/shared/cuts/scenery.js';
@@ -58,7 +58,8 @@ describe('a piece', () => {
   it('has its own outline as a spear of banana, avocado, mango or a new food', () => {
     const outlines = ['banana', 'avocado', 'mango', 'new-food'].map(
       (foodId) =>
-        buildPiece(getIngredients({ ...NEW_FOOD, foodId, cut: 'spear' }).food, 'spear').outline,
+        buildPiece(resolveServingLooks({ ...NEW_FOOD, foodId, cut: 'spear' }).food, 'spear')
+          .outline,
     );
 
     expect(new Set(outlines).size).toBe(4);
@@ -70,7 +71,7 @@ it.each([
   ['cream-cheese', ['raspberry', 'pancake'], 'pancake', NEW_FOOD.color],
   ['banana', ['oats'], 'banana', '#E6D3AC'],
 ])('draws the topping of %s with %j on %s', (foodId, foodIds, carrierId, toppingColor) => {
-  const ingredients = getIngredients({ ...NEW_FOOD, foodId, foodIds, cut: 'dusted_spear' });
+  const ingredients = resolveServingLooks({ ...NEW_FOOD, foodId, foodIds, cut: 'dusted_spear' });
 
   expect(ingredients.carrier).toBe(FOOD_LOOKS.get(carrierId));
   expect(ingredients.toppingColor).toBe(toppingColor);
@@ -105,6 +106,23 @@ describe('the cut', () => {
     ['cup', /cup|sip/i],
   ])('%s has a text that matches %s', (cut, pattern) => {
     expect(listTexts(cut).filter((text) => !pattern.test(text))).toEqual([]);
+  });
+
+  it('of a first taste of ¼ teaspoon is not a full bowl of the food', () => {
+    expect(listTexts('puree').filter((text) => text.includes('¼ teaspoon'))).toEqual([]);
+  });
+
+  it('of a stage 1 finger food is drawn large enough to hold in a fist', () => {
+    const closeUpFoods = starterFoods.filter(({ id, servingColor, servingByStage }) =>
+      servingByStage[1].some(
+        (serving) =>
+          serving.texture === 'finger' &&
+          buildCutDish({ ...serving, foodId: id, color: servingColor }).isCloseUp,
+      ),
+    );
+
+    // A flattened raspberry is under 30 mm at its true size.
+    expect(closeUpFoods.map(({ id }) => id)).toEqual(['raspberry']);
   });
 
   it('of whole patties has no text that asks for fingers or pieces', () => {

@@ -9,7 +9,7 @@ const { recipes } = starterLibrary;
 
 /** The cuts that leave no firm piece, whatever the food. */
 const SOFT_CUTS =
-  'puree mash minced minced_spoonful thin_spread drizzle sprinkle patty stirred_in blended_in narrow_spread log bar';
+  'puree spoon_tip mash minced minced_spoonful thin_spread drizzle sprinkle patty stirred_in blended_in narrow_spread log bar';
 
 function listServings(food: FoodInput): FoodInput['servingByStage'][1] {
   return Object.values(food.servingByStage).flat();

@@ -33,7 +33,7 @@ export function drawPuree(color: string): string {
   );
 }
 
-export function drawMash(color: string, lumpColor = color): string {
+export function drawMash(color: string, streakColor = color): string {
   const outline = traceLump(39, 39, 0.035, 37);
   const mounds = scatterSegments(11, 31, 31, 5);
   return (
@@ -42,8 +42,10 @@ export function drawMash(color: string, lumpColor = color): string {
     drawShape(strokePath(mounds, `dark(${color})`, 12, 0.22), [-0.8, 1.5]) +
     strokePath(mounds, color, 12) +
     drawShape(strokePath(mounds, `light(${color})`, 8, 0.3), [0.8, -1]) +
+    strokePath(PUREE_SWIRL, streakColor, 9, 0.2) +
+    strokePath(PUREE_SWIRL, streakColor, 4, 0.25) +
     drawShape(drawRidges(FORK_MARKS, color, 1.7), [-8, -8, 40]) +
-    drawShape(drawRidges(scatterSegments(27, 36, 36, 0.9), lumpColor, 2.4), [0, 0, 40])
+    drawShape(drawRidges(scatterSegments(27, 36, 36, 0.9), color, 2.4), [0, 0, 40])
   );
 }
 

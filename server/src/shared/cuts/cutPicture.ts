@@ -2,7 +2,7 @@ import { drawShape } from '../drawing/primitives.ts';
 import { buildSvgDocument, type Canvas } from '../drawing/svgDocument.ts';
 import { isCutShape } from './cutShapes.ts';
 import { DISH_BUILDERS } from './dishes.ts';
-import { getIngredients, type PicturedServing } from './ingredients.ts';
+import { resolveServingLooks, type PicturedServing } from './ingredients.ts';
 import type { Dish } from './plating.ts';
 import { drawFinger, drawPlate, PLATE_RADIUS } from './scenery.ts';
 
@@ -15,7 +15,7 @@ const CLOSE_UP_SCALE = 1.9;
 /** A cut that is newer than this code gives an empty plate. */
 export function buildCutDish(serving: PicturedServing): Dish {
   if (!isCutShape(serving.cut)) return { markup: drawPlate(serving.color), isCloseUp: false };
-  return DISH_BUILDERS[serving.cut](getIngredients(serving));
+  return DISH_BUILDERS[serving.cut](resolveServingLooks(serving));
 }
 
 /** Returns an SVG document of the serving beside an adult's finger. One scale applies to both. */

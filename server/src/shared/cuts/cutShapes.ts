@@ -1,5 +1,5 @@
 /** The heading of each cut, which is true of every food. The editor site lists them in this order. */
-export const CUT_HEADINGS = {
+const CUT_HEADINGS = {
   puree: 'Smooth, from a spoon',
   spoon_tip: 'Start with the tip of a spoon',
   mash: 'A soft mash',

@@ -17,7 +17,7 @@ import { CRUMB_COAT, TOAST } from './looks/breads.ts';
 import { WHEAT_PASTA } from './looks/grains.ts';
 import { SWEET_POTATO } from './looks/roots.ts';
 import { drawBits, drawPowder, drawStrands, type StrandSize } from './particles.ts';
-import { resizePiece, type Piece, type PieceShape } from './piece.ts';
+import { addDetails, drawSurface, resizePiece, type Piece, type PieceShape } from './piece.ts';
 import { buildPiece } from './pieceShapes.ts';
 import {
   plateDollop,
@@ -112,7 +112,7 @@ function serveMinced(ingredients: Ingredients): Dish {
     ? plateHeaps(drawBits(color, 9, 34), color)
     : serveInSauce(
         ingredients,
-        drawJuices(color) + drawShape(drawBits(color, 24, 150), [0, 0, 0, 1.25]),
+        drawJuices(color) + drawShape(drawBits(color, 36, 180), [0, 0, 0, 0.8]),
       );
 }
 
@@ -130,7 +130,8 @@ function serveSlimWedges({ food }: Ingredients): Dish {
 
 function serveGriddledStrips({ dough }: Ingredients): Dish {
   const color = mixColors(dough.color, BATTER_COLOR, 0.5);
-  return platePieces(buildPiece({ color, surface: drawBrowning, isFlat: true }, 'strip'));
+  const strip = buildPiece({ color, surface: drawBrowning, isFlat: true }, 'strip');
+  return platePieces(addDetails(strip, drawSurface(dough, [11, 31])));
 }
 
 export const DISH_BUILDERS: Record<CutShape, DishBuilder> = {

@@ -5,6 +5,7 @@ import { BREAD_LOOKS } from './looks/breads.ts';
 import { FRUIT_LOOKS } from './looks/fruits.ts';
 import { GRAIN_LOOKS, PASTA_LOOKS } from './looks/grains.ts';
 import { LEGUME_LOOKS } from './looks/legumes.ts';
+import { MEAT_LOOKS } from './looks/meats.ts';
 import { PROTEIN_LOOKS } from './looks/proteins.ts';
 import { ROOT_LOOKS } from './looks/roots.ts';
 import { ROUND_FRUIT_LOOKS } from './looks/roundFruits.ts';
@@ -58,7 +59,13 @@ const CARRIER_LOOKS = new Map(
 );
 export const FOOD_LOOKS = new Map([
   ...CARRIER_LOOKS,
-  ...Object.entries({ ...BASE_LOOKS, ...GRAIN_LOOKS, ...LEGUME_LOOKS, ...PROTEIN_LOOKS }),
+  ...Object.entries({
+    ...BASE_LOOKS,
+    ...GRAIN_LOOKS,
+    ...LEGUME_LOOKS,
+    ...MEAT_LOOKS,
+    ...PROTEIN_LOOKS,
+  }),
 ]);
 
 function listLooks(looks: Map<string, FoodLook>, foodIds: readonly string[]): FoodLook[] {
@@ -69,9 +76,13 @@ function isDark(color: string): boolean {
   return getLuma(color) < DARK_LUMA;
 }
 
-function getDough({ foodId, color }: PicturedServing, baseColor: string | undefined): FoodLook {
+function getDough({ foodId, color }: PicturedServing, base: FoodLook | undefined): FoodLook {
+  const baseColor = base?.color;
   if (FLECK_FOOD_IDS.has(foodId)) {
-    return { color: baseColor ?? DOUGH_COLOR, surface: createSpeckles(color, 1.2) };
+    return { color: baseColor ?? DOUGH_COLOR, surface: createSpeckles(`dark(${color})`, 1.2) };
+  }
+  if (base && Object.values(MEAT_LOOKS).includes(base)) {
+    return { color: base.color, surface: createMottling(color, base.color) };
   }
   // A dark and a light color would mix to gray.
   if (baseColor && isDark(baseColor) && isPale(color)) {
@@ -98,7 +109,7 @@ function getToppingColor(
   return CLEAR_FOOD_IDS.has(foodId) ? SHEEN_COLOR : color;
 }
 
-export function getIngredients(serving: PicturedServing): Ingredients {
+export function resolveServingLooks(serving: PicturedServing): Ingredients {
   const { foodId, color, texture, foodIds } = serving;
   const [base] = listLooks(FOOD_LOOKS, foodIds);
   return {
@@ -108,7 +119,7 @@ export function getIngredients(serving: PicturedServing): Ingredients {
     base,
     pulpColor: color,
     blendColor: base ? mixColors(color, base.color, isPale(color) ? 0.45 : 0.12) : color,
-    dough: getDough(serving, base?.color),
+    dough: getDough(serving, base),
     carrier: findCarrier(serving),
     toppingColor: getToppingColor(serving, base?.color),
   };

@@ -2,11 +2,16 @@ import { traceBox, traceLump, traceOval, traceSector } from '../drawing/outlines
 import { drawShape, fillPath, strokePath } from '../drawing/primitives.ts';
 import { addDetails, drawSurface, resizePiece, type FoodLook, type Piece } from './piece.ts';
 
+const TWO_FINGER_WIDTH = 33;
 const WEDGE_ARC = 'M-12-36C6-33 13-16 13 0S6 33-12 36';
 const WEDGE_EDGE = `${WEDGE_ARC}C2 30 8.5 15 8.5 0S2-30-12-36z`;
 
 function drawEdge(pathData: string, { edgeColor, color }: FoodLook): string {
   return edgeColor ? fillPath(pathData, edgeColor) : fillPath(pathData, `light(${color})`, 0.6);
+}
+
+function drawForkMarks(color: string): string {
+  return strokePath('M-6-8v15M-2-10v19M2-10v19M6-8v15', `dark(${color})`, 1.4, 0.4);
 }
 
 export function buildSpear(look: FoodLook): Piece {
@@ -89,7 +94,7 @@ export function buildHalfMoon(look: FoodLook): Piece {
 }
 
 export function buildStrip(look: FoodLook): Piece {
-  return {
+  const strip: Piece = {
     outline: look.isFlat
       ? traceBox(28, 74, 2.5)
       : 'M-10-35Q0-39 10-36Q14-35 13.5-28Q15 0 13 31Q13 36 8 36Q0 38-9 36Q-13 36-13 30Q-15 0-13-29Q-13-34-10-35z',
@@ -100,6 +105,7 @@ export function buildStrip(look: FoodLook): Piece {
     sideColor: look.isFlat ? look.edgeColor : undefined,
     details: drawSurface(look, [11.5, 32]),
   };
+  return resizePiece(strip, TWO_FINGER_WIDTH, strip.length);
 }
 
 export function buildNarrowStrip(look: FoodLook): Piece {
@@ -107,7 +113,7 @@ export function buildNarrowStrip(look: FoodLook): Piece {
     outline: 'M-3-19L3-19.5Q4-19 4-18Q5 0 3.5 18Q3.5 19 2.5 19L-3 19.5Q-4 19-4 18Q-2.5 0-4-18z',
     width: 8,
     length: 39,
-    depth: 1.1,
+    depth: look.isFlat ? 0.3 : 1.1,
     color: look.color,
     details:
       drawEdge('M2.4-19.4L4-19Q5 0 3.5 19H2Q3.4 0 2.4-19.4z', look) + drawSurface(look, [2, 16]),
@@ -128,21 +134,19 @@ export function buildTriangle(look: FoodLook): Piece {
   };
 }
 
-/** Blunt, flat and marked by a fork, so that it cannot be mistaken for a sausage. */
+/** Blunt, uneven and ridged by a fork, so that it cannot be mistaken for a sausage. */
 export function buildLog(look: FoodLook): Piece {
-  const marks = `M-6-20${'l12-4m-12 18.5'.repeat(4)}`;
   return {
     outline:
-      'M-3-35Q10-37 10.5-27Q12-14 10.8-2Q12 14 10.5 27Q10 36 0 35Q-11 36-10.8 26Q-12 12-10.8 0Q-12-14-10.5-27Q-10-35-3-35z',
+      'M-6-35Q0-34 6-35Q11-34.5 10.8-27Q11.8-14 10.6-2Q11.8 14 10.8 28Q10.6 35 5 35Q0 34.2-6 35Q-11 34.5-10.8 27Q-11.8 12-10.6 0Q-11.8-14-10.8-28Q-10.6-35-6-35z',
     width: 22,
     length: 71,
-    depth: 2.2,
+    depth: 1.8,
     color: look.color,
     details:
-      strokePath('M7-28Q8.5 0 7 28', `light(${look.color})`, 3, 0.5) +
-      fillPath(traceOval(11, 34), 'glow(#DD9A3C)', 0.5) +
+      fillPath(traceOval(11, 34), 'glow(#DD9A3C)', 0.3) +
       drawSurface(look, [8, 30]) +
-      strokePath(marks, `dark(${look.color})`, 2.2, 0.55),
+      drawShape(drawForkMarks(look.color), [0, -16, 90, 0.8], [0, 16, 90, 0.8]),
   };
 }
 
@@ -159,17 +163,18 @@ export function buildBar(look: FoodLook): Piece {
   };
 }
 
+/** Pressed by a fork, so that it cannot be mistaken for a ball or a whole fruit. */
 export function buildPatty(look: FoodLook): Piece {
   return {
-    outline: traceLump(23, 23, 0.04, 15),
+    outline: traceLump(23, 22, 0.06, 27),
     width: 47,
     length: 47,
-    depth: 2.6,
+    depth: 1.6,
     color: look.color,
     details:
-      strokePath(traceLump(20.5, 20.5, 0.04, 15), `light(${look.color})`, 2, 0.45) +
       fillPath(traceOval(23), 'glow(#DD9A3C)', 0.75) +
       drawShape(drawSurface(look, [17, 9]), [0, 0]) +
-      drawShape(drawSurface(look, [10, 4]), [0, -14], [0, 14, 180]),
+      drawShape(drawSurface(look, [10, 4]), [0, -14], [0, 14, 180]) +
+      drawShape(drawForkMarks(look.color), [0, 0, 30, 1.4]),
   };
 }

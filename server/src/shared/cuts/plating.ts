@@ -1,4 +1,3 @@
-import { traceLump } from '../drawing/outlines.ts';
 import { drawShape, fillPath, strokePath, type Transform } from '../drawing/primitives.ts';
 import { drawPieces, type Piece } from './piece.ts';
 import { drawPlate, drawSpoon } from './scenery.ts';
@@ -10,7 +9,7 @@ export type Dish = {
   isCloseUp: boolean;
 };
 
-export const CLOSE_UP_X = 15;
+const CLOSE_UP_X = 15;
 
 const TINY_LENGTH = 15;
 const CLOSE_UP_LENGTH = 30;
@@ -34,6 +33,12 @@ const SMALL_LAYOUT: Transform[] = [
   [4, 14, -30, 0.94],
   [26, 4, 8, 0.88],
 ];
+const WIDE_LAYOUT: Transform[] = [
+  [-15, -14, -12],
+  [14, -15, 16],
+  [-17, 15, 20],
+  [12, 14, -8],
+];
 const HEAP_LAYOUT: Transform[] = [
   [-16, -13],
   [15, -5, 25, 0.95],
@@ -49,19 +54,19 @@ function layOutRow(count: number, spacing: number, y = 0): Transform[] {
 
 function layOutPieces({ width, length }: Piece): Transform[] {
   if (length <= TINY_LENGTH) return TINY_LAYOUT;
-  if (length <= CLOSE_UP_LENGTH) return SMALL_LAYOUT;
+  if (length <= CLOSE_UP_LENGTH) return width > 18 ? WIDE_LAYOUT : SMALL_LAYOUT;
   if (width > 38)
     return [
-      [-21, -10, -10],
-      [22, 11, 14],
+      [-22, -12, -10],
+      [22, 14, 14],
     ];
   if (length > MEDIUM_LENGTH) return width > 22 ? layOutRow(2, width + 8) : layOutRow(3, width + 6);
   if (width > 18)
     return [
-      [-22, -18, -10],
+      [-22, -21, 4],
       [15, -23, 12],
-      [-16, 23, -6],
-      [22, 18, 16],
+      [-16, 24, 6],
+      [22, 21, 16],
     ];
   return width > 10
     ? [
@@ -94,13 +99,8 @@ export function platePieces(piece: Piece, transforms = layOutPieces(piece)): Dis
 export function plateQuarters(piece: Piece): Dish {
   const { width, length } = piece;
   if (length > width * 1.2) return platePieces(piece, layOutRow(4, width + 2.5));
-  const offset = length / 2 + 4;
-  return platePieces(piece, [
-    [0, -offset],
-    [offset, 0, 90],
-    [-offset, 0, 270],
-    [0, offset, 180],
-  ]);
+  // Quarters around one center would read as a whole ball or a coin.
+  return platePieces(piece, WIDE_LAYOUT);
 }
 
 export function plateTriangles(piece: Piece): Dish {
@@ -115,15 +115,15 @@ export function plateHeaps(heap: string, color: string): Dish {
   return plateFood(drawShape(heap, ...HEAP_LAYOUT), color, true);
 }
 
+/** Smeared to one side, so that it cannot be mistaken for a cherry tomato or a ball of cheese. */
 export function plateDollop(color: string): Dish {
-  const swirl = 'M-7 2C-8-8 8-9 7 0C6 6-3 6-2 0';
+  const outline =
+    'M-18 0C-19-11-6-12 2-9Q10-7 16-8Q20-6 16-3Q22-1 17 2Q20 6 14 7Q4 8-5 10Q-17 10-18 0z';
+  const ridges = 'M-11-4Q-7-7-1-3T13-1M-13 1Q-7 7 8 5';
   const details =
-    drawShape(strokePath(swirl, `dark(${color})`, 1.6, 0.5), [-0.4, 0.9]) +
-    strokePath(swirl, `light(${color})`, 1.5);
-  return platePieces(
-    { outline: traceLump(12, 11, 0.07), width: 24, length: 22, depth: 1.2, color, details },
-    [[4, 0]],
-  );
+    drawShape(strokePath(ridges, `dark(${color})`, 1.4, 0.5), [-0.4, 0.9]) +
+    strokePath(ridges, `light(${color})`, 1.3);
+  return platePieces({ outline, width: 39, length: 20, depth: 0.3, color, details }, [[0, 0]]);
 }
 
 export function plateSpoonTip(color: string): Dish {

@@ -1,5 +1,5 @@
-import { traceLump } from '../drawing/outlines.ts';
-import { fillPath, strokePath } from '../drawing/primitives.ts';
+import { traceSector } from '../drawing/outlines.ts';
+import { drawShape, fillPath, strokePath } from '../drawing/primitives.ts';
 import { drawGrains } from './particles.ts';
 import {
   addDetails,
@@ -10,8 +10,10 @@ import {
   type PieceBuilder,
 } from './piece.ts';
 
+const PULP_OUTLINE =
+  'M-7.6-2Q-7-6-3.6-5.6Q-1.6-5.8-.4-4.6Q1.4-5.8 3.6-5Q7.6-4.4 7.8-.8L6.8 .3L7.6 1.2Q7.6 5 4 5.4Q2 6.6 0 5.2Q-1.6 5.8-3.4 5Q-8 4-7.6-2z';
 const SPLIT_SKIN =
-  'M1-7C-9.4-8-9.4 8 1.6 7Q6.2 6 7 2L4.4 1L2.6 1.6L1.4 4.6L.6 1.8L-1.4 .4L.6-1L-.4-4zM2.8-6.6Q6.6-5.4 7.2-1.8L4.4-1.2L2.6-1.4L1.6-4z';
+  'M-3.4-5.6C-9-5.6-9 4.4-3.6 4.8L-2.2 3L-3 1.6L-1.4-.2L-2.8-1.6L-1.8-3.6zM3.8-4.8Q7.4-4 7.8-.8L5.4-.2L2.4-1.2L3.2-2.6zM7.6 1.2Q7.4 4.8 4 5.2L2.4 3.4L3 1.2L5.2 1.8z';
 const QUARTER_ARC = 'M-13-35C7-37 17-18 17 0S7 37-13 35';
 
 export function buildDice(look: FoodLook): Piece {
@@ -44,40 +46,50 @@ export function buildTile(look: FoodLook): Piece {
 /** A piece that is torn or broken off. */
 export function buildMorsel(look: FoodLook): Piece {
   return {
-    outline: traceLump(5.2, 4.6, 0.2, 11),
+    outline:
+      'M-5-3Q-3-4.4-1-3.6Q2-4.6 4.4-3.8Q5.2-2 4.6-.4Q5.4 2 4 3.4Q2 3 0 3.8Q-2 3.2-4.4 3.6Q-5.4 1.6-4.6 0z',
     width: 10,
     length: 10,
-    depth: 1.6,
+    depth: 1,
     color: look.color,
     details: drawSurface(look, [3, 2.6]),
   };
 }
 
+/** Has no oval outline, which would read as a whole nut or bean. */
 export function buildFlat(look: FoodLook): Piece {
   const { color, grain } = look;
-  return {
-    outline: traceLump(6, 5.4),
-    width: 12,
-    length: 12,
-    depth: 0.5,
-    color,
-    details: grain
-      ? drawGrains(color, grain, 4.6)
-      : strokePath('M-3 1.5Q-3.5-3 1-3', `dark(${color})`, 0.7, 0.6) +
-        strokePath('M3-1Q3.5 3-1 3', `light(${color})`, 0.9),
-  };
+  const details = grain
+    ? drawGrains(color, grain, 3.2)
+    : strokePath('M-2.4-2v4M0-2.4v4.8M2.4-2v4', `dark(${color})`, 0.7, 0.4);
+  return { ...resizePiece(buildMorsel(look), 12, 12), depth: 0.2, details };
 }
 
 export function buildFlake({ color }: FoodLook): Piece {
   return {
-    outline: 'M-3.6-5.6Q0-8 3-7Q5.4 0 3.4 5.4Q0 6-3.8 7.4Q-2.2 0-3.6-5.6z',
+    outline:
+      'M-2.4-7.6Q1.6-7 3.4-3.6L3.2-2.6L4.2-1.6Q4.8 2 2.6 4.6L1.6 4.8L1.2 6Q-1 7.4-3.6 7.4L-2.8 5L-3.6 4.2Q-2.2 0-3.4-3.6L-2.4-4.4z',
     width: 9,
     length: 15,
-    depth: 0.8,
+    depth: 0.5,
     color,
     details:
-      fillPath('M.8-7.2L3-7Q5.4 0 3.4 5.4L1 5.9Q3 0 .8-7.2z', `light(${color})`, 0.8) +
-      strokePath('M-2-3.4l3-.9M-1.6 0l3-.8M-1.8 3.6l2.8-.8', `dark(${color})`, 0.35, 0.45),
+      strokePath('M-1.6-6Q1.6 0-2 6.2M.4-5.6Q4.2 0 .2 5.4', `dark(${color})`, 0.3, 0.6) +
+      strokePath('M-1-5.6Q2.4 0-1.2 5.6M2-3.6Q4.2 0 2 3.6', `light(${color})`, 0.6, 0.8),
+  };
+}
+
+export function buildBallQuarter(look: FoodLook): Piece {
+  return {
+    outline: traceSector(21, 15),
+    width: 21,
+    length: 15,
+    depth: 2,
+    color: look.color,
+    sideColor: look.edgeColor,
+    details:
+      drawShape(drawSurface(look, [4.5, 3]), [0, -2]) +
+      strokePath('M-10-3.2A14.5 14.5 0 0 1 10-3.2', look.edgeColor ?? look.color, 1.6),
   };
 }
 
@@ -117,19 +129,18 @@ export function createSquashed(
 ): PieceBuilder {
   return ({ color }) => {
     const squashed: Piece = {
-      outline: traceLump(7.4, 7, 0.13, 14),
+      outline: PULP_OUTLINE,
       width: 14,
       length: 14,
-      depth: 0.25,
+      depth: 0.1,
       color,
       sideColor: `dark(${fleshColor})`,
       details:
-        fillPath(traceLump(7.4, 7, 0.13, 14), fleshColor) +
+        fillPath(PULP_OUTLINE, fleshColor) +
         fillPath(SPLIT_SKIN, color) +
-        strokePath('M1.6 .2h.1M5.6-.2h.4M1.2-5h.1', `dark(${fleshColor})`, 0.6, 0.8) +
-        strokePath('M-5-3Q-4-5-2.4-5.6M-3.4 5Q-2.4 5.6-1.4 5.6', `light(${color})`, 0.6) +
+        strokePath('M-.4-4.2v1.2M.8-2v1.4M-.4 1.4v1.2M1 3.8v1', `dark(${fleshColor})`, 0.5, 0.8) +
         (drawMarking?.() ?? ''),
     };
-    return resizePiece(squashed, width, length);
+    return resizePiece(squashed, (width + length) / 2, length);
   };
 }

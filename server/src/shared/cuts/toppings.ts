@@ -56,6 +56,7 @@ export function addDip(piece: Piece, color: string): Piece {
   return addDetails(
     piece,
     `<path d="${piece.outline}" fill="dip(${color})" stroke="dip(${color})" stroke-width="1.2"/>`,
+    strokePath(piece.outline, `dark(${color})`, 0.6, 0.7),
   );
 }
 

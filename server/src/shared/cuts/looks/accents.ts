@@ -1,11 +1,10 @@
 /** These show as flecks in a patty, log or bar, and do not color it throughout. */
 export const FLECK_FOOD_IDS = new Set(
-  `amaranth-leaves arugula bacon bok-choy brussels-sprouts cabbage chia-seeds chicken-liver
-  chives cilantro collard-greens cranberry curry-powder dried-apricot flaxseed garam-masala
-  hemp-seeds kale kimchi leek methi moringa mushroom mustard-greens napa-cabbage parsley pecan
-  pumpkin-seeds raisins scallion shiitake swiss-chard ugu walnut water-spinach watercress`.split(
-    /\s+/,
-  ),
+  `amaranth-leaves arugula bacon blueberry bok-choy brussels-sprouts cabbage chia-seeds
+  chicken-liver chives cilantro collard-greens cranberry curry-powder date dried-apricot flaxseed
+  garam-masala hemp-seeds kale kimchi leek methi moringa mushroom mustard-greens napa-cabbage
+  parsley pecan prune pumpkin-seeds raisins scallion shiitake swiss-chard ugu walnut
+  water-spinach watercress`.split(/\s+/),
 );
 
 /** As a coat, these show only as a golden sheen. */

@@ -4,7 +4,6 @@ import type { FoodLooks } from '../piece.ts';
 export const BASE_LOOKS: FoodLooks = {
   applesauce: { color: '#EBD48E' },
   'canned-tomato': { color: '#D9452F' },
-  chicken: { color: '#E8CBA4' },
   'coconut-milk': { color: '#FBF8F1' },
   leek: { color: '#CFE0A0' },
   spinach: { color: '#3F8444' },

@@ -102,6 +102,7 @@ export const BREAD_LOOKS: FoodLooks = {
   'french-toast': {
     ...TOAST,
     color: '#F2CB6C',
+    edgeColor: '#E6C277',
     surface: (extent, color) =>
       drawBrowning(extent, color) +
       strokePath(scatterMarks(extent, 70, 'l1.5 1', 'l-1 2'), '#B9772C', 3.4, 0.3),
@@ -134,7 +135,7 @@ export const BREAD_LOOKS: FoodLooks = {
   quesadilla: { ...createFlatbread('#F0D9A2'), edgeColor: '#E8A838' },
   'rice-cakes': { color: '#F1E5CA', isFlat: true, surface: createSpeckles('#FFFCF2', 2.6, 14) },
   roti: createFlatbread('#E2C28E'),
-  'rye-bread': { ...TOAST, color: '#B48A62', edgeColor: '#7A5434', surface: drawCrumb },
+  'rye-bread': { ...TOAST, color: '#B48A62', edgeColor: '#A27850', surface: drawCrumb },
   'teething-wafers': {
     color: '#F3E1BC',
     isFlat: true,

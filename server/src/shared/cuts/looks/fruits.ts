@@ -242,7 +242,7 @@ export const FRUIT_LOOKS: FoodLooks = {
     surface: createSpeckles('#2F2830', 0.9, 10),
   },
   grapefruit: { ...CITRUS, color: '#F67F6E' },
-  guava: { ...CORED_FRUIT, color: '#F58C88', edgeColor: '#F8D2B0' },
+  guava: { ...CORED_FRUIT, color: '#F58C88', edgeColor: '#F8D2B0', surface: drawStarch },
   honeydew: {
     color: '#D3E8A4',
     edgeColor: '#AED47C',
@@ -323,6 +323,6 @@ export const FRUIT_LOOKS: FoodLooks = {
   watermelon: {
     color: '#F55F6A',
     isFlat: true,
-    surface: (extent, color) => drawStarch(extent, color) + drawJuice(extent, color),
+    surface: drawStarch,
   },
 };

@@ -79,7 +79,7 @@ export const GRAIN_LOOKS: FoodLooks = {
   khichdi: { color: '#EDCD66', grain: LONG_GRAIN },
   millet: { color: '#EED68E', grain: FINE_GRAIN, surface: drawCrumb },
   'oat-ring-cereal': { color: '#DFB06A', pieces: { whole: buildCerealRing } },
-  oats: { color: '#E6D3AC', grain: PLUMP_GRAIN },
+  oats: { color: '#E6D3AC' },
   'peanut-puffs': {
     color: '#E2A650',
     surface: drawCrumb,

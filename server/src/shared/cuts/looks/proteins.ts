@@ -1,4 +1,4 @@
-import { scatterMarks, traceSector, type Extent } from '../../drawing/outlines.ts';
+import { scatterMarks, type Extent } from '../../drawing/outlines.ts';
 import { drawShape, fillPath, strokePath } from '../../drawing/primitives.ts';
 import { buildBar, buildNarrowStrip, buildStrip } from '../longPieces.ts';
 import {
@@ -9,7 +9,7 @@ import {
   type FoodLooks,
   type Piece,
 } from '../piece.ts';
-import { buildDice, buildFlake, createQuarter } from '../smallPieces.ts';
+import { buildBallQuarter, buildDice, buildFlake, createQuarter } from '../smallPieces.ts';
 import { createSpeckles, drawCrumb, drawFibers, drawFishLayers } from '../surfaces.ts';
 import { addCoat } from '../toppings.ts';
 import { CRUMB_COAT } from './breads.ts';
@@ -65,20 +65,6 @@ function buildSmallFillet(look: FoodLook): Piece {
   };
 }
 
-function buildBallQuarter(look: FoodLook): Piece {
-  return {
-    outline: traceSector(21, 15),
-    width: 21,
-    length: 15,
-    depth: 2,
-    color: look.color,
-    sideColor: look.edgeColor,
-    details:
-      drawShape(drawSurface(look, [4.5, 3]), [0, -2]) +
-      strokePath('M-10-3.2A14.5 14.5 0 0 1 10-3.2', look.edgeColor ?? look.color, 1.6),
-  };
-}
-
 function buildRavioliQuarter({ color }: FoodLook): Piece {
   return {
     outline: `M0 12L-12 0${'v-2.4h2.4'.repeat(5)}${'h2.4v2.4'.repeat(5)}z`,
@@ -98,16 +84,15 @@ function buildSplitFishStick(): Piece {
   return resizePiece(addDetails(buildBar(CRUMB_COAT), flesh), 14, 70);
 }
 
-function createSausage(color: string, edgeColor: string): FoodLook {
+function createSausage(color: string): FoodLook {
   return {
     color,
-    edgeColor,
     surface: drawCrumb,
     pieces: { narrowStrip: (look) => resizePiece(buildNarrowStrip(look), 6, 25) },
   };
 }
 
-/** Meat, fish, eggs and cheese, and the dishes that are made of them. */
+/** Fish, eggs and cheese, and dishes that are made of them or of meat. */
 export const PROTEIN_LOOKS: FoodLooks = {
   ...Object.fromEntries(WHITE_FISH_IDS.split(' ').map((foodId) => [foodId, WHITE_FISH])),
   anchovy: {
@@ -138,13 +123,12 @@ export const PROTEIN_LOOKS: FoodLooks = {
       ),
     },
   },
-  goat: { color: '#9C6B4E', surface: drawFibers },
   gouda: {
     color: '#F8DA84',
     isFlat: true,
     pieces: { slice: (look) => ({ ...buildStrip(look), depth: 0.4 }) },
   },
-  'ground-beef': { color: '#93624A', surface: drawCrumb },
+  gruyere: { color: '#F3DC96', isFlat: true },
   meatballs: {
     color: '#B08462',
     edgeColor: '#74452C',
@@ -155,23 +139,17 @@ export const PROTEIN_LOOKS: FoodLooks = {
     color: '#DDB53A',
     pieces: { flake: ({ color }) => addCoat(buildFlake(WHITE_FISH), color) },
   },
+  'processed-cheese': { color: '#F9C85A', isFlat: true },
   'quail-egg': createEgg(29, buildBoiledEggBit),
-  rabbit: { color: '#D9BC9B', surface: drawFibers },
   ravioli: { color: '#F1D284', pieces: { quarter: buildRavioliQuarter } },
   salmon: { color: '#F4A282', surface: drawFishLayers },
   sardines: { color: '#C6AC96', pieces: { strip: buildSmallFillet } },
-  sausage: createSausage('#C79C7E', '#A06C4A'),
-  'hot-dog': createSausage('#E2A088', '#C46A4E'),
+  sausage: createSausage('#C79C7E'),
+  'hot-dog': createSausage('#E2A088'),
   tempeh: {
     color: '#E6D2A8',
     surface: createSpeckles('#C49A56', 3.4, 34),
     pieces: { slice: (look) => ({ ...resizePiece(buildBar(look), 18, 56), depth: 0.6 }) },
   },
   trout: { color: '#F4AC8E', surface: drawFishLayers },
-  turkey: {
-    color: '#E2C6A6',
-    edgeColor: '#BC8E5C',
-    surface: drawCrumb,
-    pieces: { quarter: buildBallQuarter },
-  },
 };

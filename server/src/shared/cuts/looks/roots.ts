@@ -14,22 +14,18 @@ import { createSpeckles, drawBrowning, drawFibers, drawStarch } from '../surface
 
 const BEET_RING_COLOR = '#D4588A';
 
+/** A lengthwise quarter, with cut ends and its core along one side, unlike a whole root. */
 function buildTaperedSpear({ color, coreColor = color }: FoodLook): Piece {
   return {
-    outline:
-      'M-8-36Q0-39 8-36Q10-35 10-31C9-8 7 16 4.5 34Q0 39-4.5 34C-7 16-9-8-10-31Q-10-35-8-36z',
+    outline: 'M-8-37L10-35.5C9.5-8 7.5 16 5 36L-6 37z',
     width: 19,
     length: 74,
     depth: 2.8,
     color,
     details:
-      fillPath('M-4-37Q0-38 4-37Q3 4 1 35H-1Q-3 4-4-37z', coreColor) +
-      strokePath(
-        'M9.4-26h-3.4M8.6-13h-2.6M7.4 2h-3M6 18h-2.4M-9-20h3M-8-5h2.6M-6.6 11h2.6M-5.2 26h2',
-        `dark(${color})`,
-        0.8,
-      ) +
-      strokePath('M1-32L.6-12', '#FFFFFF', 1, 0.4),
+      fillPath('M-8-37L0-36.3L-2 36.6L-6 37z', coreColor) +
+      strokePath('M9.4-26h-4M8.8-13h-3M7.8 2h-3.6M6.6 16h-2.6M5.6 27h-2.6', `dark(${color})`, 0.8) +
+      strokePath('M0-35L-2 35', `light(${coreColor})`, 0.7, 0.8),
   };
 }
 
@@ -124,7 +120,7 @@ export const ROOT_LOOKS: FoodLooks = {
     color: '#F5E2A6',
     edgeColor: '#EDCD7C',
     surface: drawStarch,
-    pieces: { wedge: buildRoastedWedge, slice: buildPotatoSlice },
+    pieces: { slice: buildPotatoSlice },
   },
   pumpkin: { ...SQUASH, color: '#F59433' },
   radish: { color: '#FAEDEC', skinColor: '#E0587A', pieces: { quarter: createQuarter(12, 26) } },

@@ -66,6 +66,25 @@ function buildStrawberrySlice({ color }: FoodLook): Piece {
   };
 }
 
+/** A large, hulled berry that is pressed until it splits. */
+function buildFlatStrawberry({ color }: FoodLook): Piece {
+  return {
+    outline:
+      'M0-21Q8-27 17-22Q24-17 22-8L18-5L22-1Q20 9 13 16L9 15L9 21Q4 27-1 26Q-9 23-15 13L-13 8L-19 7Q-25-5-22-15Q-18-25-8-24z',
+    width: 45,
+    length: 51,
+    depth: 0.3,
+    color,
+    details:
+      drawShape(strokePath(scatterMarks([16, 10], 24, 'v.9'), '#F8DC7A', 0.9), [0, -8]) +
+      drawShape(strokePath(scatterMarks([8, 7], 22, 'v.9'), '#F8DC7A', 0.9), [-1, 11]) +
+      fillPath(
+        'M-6-23L0-21L5-23L3-13L5-7L1 0L1 9L-3 0L-2-7L-5-13zM18-5L9-3L19-2zM-13 8L-7 4L-16 6z',
+        '#F9A3A0',
+      ),
+  };
+}
+
 function buildStrawberryQuarter({ color }: FoodLook): Piece {
   const back = 'M-5-13C1-17 7.6-13 7-5C6.4 3 0 13-5 15';
   return {
@@ -134,8 +153,11 @@ function createFlatHalf(drawCenter: (color: string) => string): PieceBuilder {
   });
 }
 
-const buildPittedHalf = createFlatHalf((color) =>
-  fillPath('M0-12C10-6 9 7 0 12C-9 7-10-6 0-12z', `dark(${color})`, 0.6),
+// The hollow is lighter than the flesh, since a dark one would read as the pit.
+const buildPittedHalf = createFlatHalf(
+  (color) =>
+    fillPath(traceLump(8, 10), `light(${color})`, 0.6) +
+    strokePath('M1-23L-1-14L2-7L-1 1L1 7', `dark(${color})`, 1, 0.7),
 );
 const buildCherryQuarter = createQuarter(11, 21, createPitHollow('#8A1830'));
 const buildTomatoWedge = createQuarter(30, 64, createSeedChamber('#D8492A'));
@@ -143,7 +165,7 @@ const buildTomatoWedge = createQuarter(30, 64, createSeedChamber('#D8492A'));
 function drawBlueberryCrown(): string {
   return drawShape(
     fillPath(traceOval(1.9), '#8A93CC') + strokePath(radiateSegments(5, 0, 1.4), '#262648', 0.9),
-    [-3.8, 1.6],
+    [-5, -0.4],
   );
 }
 
@@ -248,7 +270,11 @@ export const ROUND_FRUIT_LOOKS: FoodLooks = {
     skinColor: '#D92B3A',
     edgeColor: '#D92B3A',
     surface: drawJuice,
-    pieces: { slice: buildStrawberrySlice, quarter: buildStrawberryQuarter },
+    pieces: {
+      flat: buildFlatStrawberry,
+      slice: buildStrawberrySlice,
+      quarter: buildStrawberryQuarter,
+    },
   },
   tomatillo: { color: '#BAC765', skinColor: '#8FA63C', surface: createSpeckles('#F3EBB0', 0.9) },
   tomato: {

@@ -145,7 +145,11 @@ export const VEGETABLE_LOOKS: FoodLooks = {
     pieces: { strip: buildPepperStrip, dice: buildTile },
   },
   'bitter-melon': { ...STALK, color: '#A5C46C' },
-  'bok-choy': { ...STALK, color: '#B9D89A' },
+  'bok-choy': {
+    ...STALK,
+    color: '#B9D89A',
+    pieces: { ...STALK.pieces, dice: (look) => buildTile({ ...look, color: '#E9F1D6' }) },
+  },
   broccoli: { color: '#4E9440', coreColor: '#A9CF78', pieces: FLORET_PIECES },
   'brussels-sprouts': {
     color: '#BBD47C',
@@ -202,6 +206,11 @@ export const VEGETABLE_LOOKS: FoodLooks = {
     pieces: { slice: (look) => resizePiece(buildSlice(look), 9, 22) },
   },
   'snow-peas': { color: '#7DB84A', isFlat: true, surface: drawJuice },
+  'swiss-chard': {
+    color: '#4C8A4C',
+    surface: drawFibers,
+    pieces: { dice: (look) => buildTile({ ...look, color: '#D9607A' }) },
+  },
   zucchini: {
     color: '#DFE7A6',
     edgeColor: '#5E9842',
