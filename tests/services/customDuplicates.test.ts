@@ -22,6 +22,29 @@ function createSession(seed: SessionSeed = {}, name = 'Fonio') {
   return createStarterSession({ customFoods: [buildCustomFood({ id: foodId, name })], ...seed });
 }
 
+describe('two custom foods that a join kept apart', () => {
+  const otherId = `${foodId}~2`;
+
+  it.each([
+    ['Dal (Sam)', 'Dal', 'dont_give'],
+    ['Dal', 'DAL (Sam)', 'dont_give'],
+    ['Pouch (pear) (Sam)', 'Pouch (pear)', 'dont_give'],
+    ['Pouch (apple)', 'Pouch (pear)', 'new'],
+  ])('share an allergy or pause of %j with %j as %s', async (name, otherName, level) => {
+    const customFoods = [
+      buildCustomFood({ id: foodId, name }),
+      buildCustomFood({ id: otherId, name: otherName }),
+    ];
+    const foodLogs = [buildFoodLog({ foodId, reaction: 'moderate' })];
+
+    for (const restriction of [{ foodStates: [ALLERGY] }, { foodLogs }]) {
+      const session = await createSession({ customFoods, ...restriction });
+
+      expect(await loadVerdict(session, otherId)).toMatchObject({ level });
+    }
+  });
+});
+
 describe('a custom food whose name the library gained later', () => {
   it('precedes the library food in a search', async () => {
     const options = await getMealOptions(await createSession(), BABY_ID, TODAY);

@@ -3,6 +3,7 @@ import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { normalizeName } from '../names.js';
 import { listRows } from '../records/queries.js';
+import { removeNameLabel } from '../shared/words.js';
 import { customFoodResource, replaceDishIds } from './resource.js';
 import { MAX_FOOD_NAME_LENGTH, type CustomFood } from './schemas.js';
 
@@ -16,8 +17,9 @@ function truncateText(text: string, maxLength: number): string {
   return Array.from(text).slice(0, maxLength).join('').trim();
 }
 
+/** Omits the parentheses of `label`, which removeNameLabel would take for the label's own. */
 function appendLabel(name: string, label: string): string {
-  const suffix = ` (${truncateText(label, MAX_FOOD_NAME_LENGTH / 3)})`;
+  const suffix = ` (${truncateText(label.replaceAll(/[()]/g, ''), MAX_FOOD_NAME_LENGTH / 3)})`;
   return truncateText(name, MAX_FOOD_NAME_LENGTH - suffix.length) + suffix;
 }
 
@@ -35,8 +37,7 @@ function getComposition(food: CustomFood): object {
 
 /** After a restore, `stored` can be the food as an earlier transfer labelled it. */
 function isSameFood(stored: CustomFood, food: CustomFood): boolean {
-  const unlabelledName =
-    stored.id === food.id ? stored.name : stored.name.replace(/ \([^(]*\)$/, '');
+  const unlabelledName = stored.id === food.id ? stored.name : removeNameLabel(stored.name);
   const storedNames = [stored.name, unlabelledName].map(normalizeName);
   if (!storedNames.includes(normalizeName(food.name))) return false;
   return isDeepStrictEqual(getComposition(stored), getComposition(food));

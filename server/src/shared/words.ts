@@ -44,3 +44,8 @@ export function getWordStem(word: string): string {
     .replace(/ie$/, 'y')
     .replace(/(..(?:o|ch|sh|ss|x))e$/, '$1');
 }
+
+/** Returns "Dal" for "Dal (Sam)", the name that a joining user's food gets when its own is taken. */
+export function removeNameLabel(name: string): string {
+  return name.replace(/ \([^(]*\)$/, '');
+}

@@ -1,12 +1,13 @@
-import { getWordStem, normalizeText } from '@shared/words';
+import { getWordStem, normalizeText, removeNameLabel } from '@shared/words';
 import { getFood, getFoodSearchTerms, type Catalog, type FoodSummary } from './catalog';
 
 const nameKeysByFood = new WeakMap<FoodSummary, string[]>();
 
-/** Reports whether `food` is a custom food with the name or an alias of `libraryFood`. */
-export function isCustomDuplicate(food: FoodSummary, libraryFood: FoodSummary): boolean {
-  if (!food.custom || libraryFood.custom) return false;
-  return getNameKeys(food).some((key) => getNameKeys(libraryFood).includes(key));
+/** Reports whether `food` is a custom food with the name or an alias of `otherFood`. */
+export function isCustomDuplicate(food: FoodSummary, otherFood: FoodSummary): boolean {
+  if (!food.custom || food.id === otherFood.id) return false;
+  if (otherFood.custom) return hasLabelledName(food, otherFood) || hasLabelledName(otherFood, food);
+  return getNameKeys(food).some((key) => getNameKeys(otherFood).includes(key));
 }
 
 export function findLibraryDuplicate(catalog: Catalog, foodId: string): FoodSummary | undefined {
@@ -14,6 +15,12 @@ export function findLibraryDuplicate(catalog: Catalog, foodId: string): FoodSumm
   return [...catalog.values()].find(
     (other) => other.status === 'published' && isCustomDuplicate(food, other),
   );
+}
+
+/** True for "Dal (Sam)" and "Dal", but not for "Pouch (apple)" and "Pouch (pear)". */
+function hasLabelledName(food: FoodSummary, otherFood: FoodSummary): boolean {
+  const name = removeNameLabel(food.name);
+  return name !== food.name && normalizeText(name) === normalizeText(otherFood.name);
 }
 
 function getNameKeys(food: FoodSummary): string[] {

@@ -31,7 +31,7 @@ export type FeedingProfile = FeedingHistory & {
   restrictedFoods: Map<string, RestrictedFood>;
   /** By the id of the source. */
   sourceRestrictions: Map<string, SourceRestriction[]>;
-  /** Those of custom foods, by the id of the library food with the same name. */
+  /** Those of custom foods, by the id of each other food with the same name. */
   duplicateRestrictions: Map<string, SourceRestriction[]>;
   /** The foods avoided for an allergy or FPIES, except those that an allergen's state covers. */
   allergyFoods: FoodSummary[];

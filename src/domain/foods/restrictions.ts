@@ -67,8 +67,8 @@ export function indexSourceRestrictions(
 }
 
 /**
- * Returns the restrictions of custom foods by the id of the library food with the same name, which
- * a content update can add at any time.
+ * Returns the restrictions of custom foods by the id of each other food with the same name, which a
+ * content update or a join can add at any time.
  */
 export function indexDuplicateRestrictions(
   { catalog }: FeedingHistory,
