@@ -1,6 +1,6 @@
 import { selectJson, type Queryable } from '@/db/database';
 import { selectLogsById } from '@/db/foodLogQueries';
-import type { FoodLog } from '@/lib/types';
+import type { FoodLog, PlannedMeal } from '@/lib/types';
 
 /** Reports whether a log, an avoidance, a parent's report or a dish refers to the food. */
 export async function selectIsFoodUsed(database: Queryable, foodId: string): Promise<boolean> {
@@ -34,6 +34,20 @@ export function selectLogsOfMealsWithFood(database: Queryable, foodId: string): 
        WHERE baby_id IN (SELECT record_key FROM babies) AND food_id = ? AND NOT deleted
      )`,
     [foodId],
+  );
+}
+
+/** `instr` avoids parsing the JSON of every past meal. */
+export function selectPlannedMealsWithFood(
+  database: Queryable,
+  foodId: string,
+): Promise<PlannedMeal[]> {
+  return selectJson(
+    database,
+    `SELECT data
+     FROM planned_meals
+     WHERE instr(data, json_quote(?)) AND ? IN (SELECT value FROM json_each(data, '$.foodIds'))`,
+    [foodId, foodId],
   );
 }
 

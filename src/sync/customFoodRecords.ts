@@ -1,4 +1,8 @@
-import { selectIsFoodUsed, selectLogsOfMealsWithFood } from '@/db/customFoodQueries';
+import {
+  selectIsFoodUsed,
+  selectLogsOfMealsWithFood,
+  selectPlannedMealsWithFood,
+} from '@/db/customFoodQueries';
 import type { Queryable } from '@/db/database';
 import { selectBabies, selectCustomFoods, selectFoodStates } from '@/db/recordQueries';
 import type { RecordChanges } from '@/db/recordTypes';
@@ -7,6 +11,7 @@ import {
   moveFoodState,
   moveIngredients,
   moveLogs,
+  movePlannedMeal,
   type FoodMerge,
 } from '@/domain/dishes/foodMerge';
 import type { CustomFood } from '@/lib/types';
@@ -39,9 +44,11 @@ async function buildMergeChanges(transaction: Queryable, merge: FoodMerge): Prom
   for (const baby of await selectBabies(transaction)) {
     foodStates.push(...moveFoodState(await selectFoodStates(transaction, baby.id), merge));
   }
+  const plannedMeals = await selectPlannedMealsWithFood(transaction, merge.sourceId);
   return {
     customFoods: moveIngredients(await selectCustomFoods(transaction), merge),
     foodLogs: moveLogs(await selectLogsOfMealsWithFood(transaction, merge.sourceId), merge),
     foodStates,
+    plannedMeals: plannedMeals.map((meal) => movePlannedMeal(meal, merge)),
   };
 }

@@ -1,3 +1,4 @@
+import { selectPlannedMeals } from '@/db/planQueries';
 import { selectFoodStates } from '@/db/recordQueries';
 import { createCustomFoodDraft } from '@/domain/foods/customFood';
 import { searchFoods } from '@/domain/logging/mealOptions';
@@ -29,6 +30,7 @@ import {
   TODAY,
 } from '@tests/support/factories';
 import { listLogs } from '@tests/support/mealEdits';
+import { buildPlannedMeal } from '@tests/support/planRecords';
 import type { SessionSeed } from '@tests/support/seededSession';
 import { createStarterSession } from '@tests/support/starterSession';
 
@@ -196,6 +198,29 @@ describe('a merge of "Avacado" into Avocado', () => {
     expect(await selectFoodStates(session.database, BABY_ID)).toMatchObject([
       { foodId: 'avocado', isAvoided: true, avoidReason: 'allergy' },
       { foodId, isAvoided: false },
+    ]);
+  });
+
+  it.each([
+    [{ foodIds: [foodId, 'avocado'] }, { foodIds: ['avocado'] }],
+    [
+      { foodIds: ['pear', foodId], sideFoodIds: [foodId] },
+      { foodIds: ['pear', 'avocado'], sideFoodIds: ['avocado'] },
+    ],
+    [
+      {
+        dishId: foodId,
+        cookingDate: TODAY,
+        foodIds: [foodId, 'lime', 'egg'],
+        sideFoodIds: ['egg'],
+      },
+      { foodIds: ['avocado', 'egg'], sideFoodIds: ['egg'] },
+    ],
+  ])('moves the planned meal %j', async (content, expectedContent) => {
+    const session = await mergeFood({ plannedMeals: [buildPlannedMeal(content)] });
+
+    expect(await selectPlannedMeals(session.database, TODAY)).toEqual([
+      buildPlannedMeal(expectedContent),
     ]);
   });
 

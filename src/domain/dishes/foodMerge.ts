@@ -1,5 +1,5 @@
-import type { AvoidReason, CustomFood, FoodLog, FoodState } from '@/lib/types';
-import { hasSameJson, sortByKeys } from '@/utils/collections';
+import type { AvoidReason, CustomFood, FoodLog, FoodState, PlannedMeal } from '@/lib/types';
+import { hasSameJson, removeDuplicates, sortByKeys } from '@/utils/collections';
 import { INITIAL_FOOD_STATE_VALUES } from '@/domain/foods/foodState';
 import { getMealKey } from '@/domain/logging/meals';
 import { markRuledOutLogs } from '@/domain/reactions/reactionLogs';
@@ -61,6 +61,18 @@ export function moveIngredients(
         ingredient.foodId === sourceId ? { ...ingredient, foodId: targetId } : ingredient,
       ),
     }));
+}
+
+/** Returns a meal that has the source with the target instead. A dish becomes a single food. */
+export function movePlannedMeal(meal: PlannedMeal, { sourceId, targetId }: FoodMerge): PlannedMeal {
+  function replaceIds(foodIds: string[]): string[] {
+    return removeDuplicates(foodIds.map((id) => (id === sourceId ? targetId : id)));
+  }
+
+  const sideFoodIds = replaceIds(meal.sideFoodIds);
+  if (meal.dishId !== sourceId) return { ...meal, foodIds: replaceIds(meal.foodIds), sideFoodIds };
+  const foodIds = replaceIds([sourceId, ...sideFoodIds]);
+  return { ...meal, foodIds, sideFoodIds, dishId: null, cookingDate: null, storage: 'none' };
 }
 
 function combineStates(target: FoodState, source: FoodState): FoodState {
