@@ -53,9 +53,20 @@ function resetRulingOfOtherFood(
   return { ...merged, isRuledOut: false };
 }
 
+/** An edit does not outrank a reaction that its own import's file lacked. */
+function keepNewFileReaction(winner: Side<FoodLog>, loser: Side<FoodLog>): FoodLog {
+  const { record } = winner;
+  if (record.importMetadata?.hasReaction !== false || hasReaction(record)) return record;
+  if (!loser.record.importMetadata?.hasReaction || !hasUnseenReaction(loser, winner)) return record;
+
+  const importMetadata = { ...record.importMetadata, hasReaction: true };
+  return keepUnseenReaction({ ...record, importMetadata }, loser, winner);
+}
+
 function applyLogRules(merged: FoodLog, stored: Side<FoodLog>, pushed: Side<FoodLog>): FoodLog {
   const winner = resolveImportConflict(stored, pushed);
-  if (winner) return winner;
+  if (winner === stored.record) return keepNewFileReaction(stored, pushed);
+  if (winner === pushed.record) return keepNewFileReaction(pushed, stored);
 
   let log = merged;
   for (const applyRule of [keepUnseenReaction, resetRulingOfOtherFood]) {

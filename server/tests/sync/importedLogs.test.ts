@@ -91,6 +91,29 @@ describe.each(ARRIVAL_ORDERS)('when the edit arrives $order', ({ orderItems }) =
     },
   );
 
+  it.each([{ liking: 'loved' }, { liking: 'loved', deleted: true }] as const)(
+    'adds the reaction that only a later file has to a log with %j',
+    async (edit) => {
+      const edited = buildImportedLog(EARLIER_INSTANT, { ...edit, updatedAt: DEFAULT_INSTANT });
+      const reaction = { reaction: 'severe', reactionNote: 'Swollen lips' } as const;
+      const repeated = buildImportedLog(LATER_INSTANT, reaction);
+      const importMetadata = repeated.importMetadata && {
+        ...repeated.importMetadata,
+        hasReaction: true,
+      };
+
+      const row = await pushNewLogs(orderItems([edited, { ...repeated, importMetadata }]));
+
+      expect(row).toMatchObject({
+        ...reaction,
+        liking: 'loved',
+        deleted: false,
+        importMetadata: { hasReaction: true },
+      });
+      expect(getImportState(row)).toBe('changed');
+    },
+  );
+
   it('keeps an import undoable after another phone imported and undid the same file', async () => {
     const logs = [buildImportedLog(), buildImportedLog(LATER_INSTANT, { deleted: true })];
 
