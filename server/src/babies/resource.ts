@@ -32,8 +32,11 @@ function findForbiddenAction({ stored, resolved, user }: Write<BabyRecord>): str
 }
 
 function findBabyRejection(write: Write<BabyRecord>): ErrorBody | undefined {
-  if (write.stored?.deleted && !write.pushed.deleted)
-    return createDeletedBabyError(write.stored.id);
+  const { stored, pushed } = write;
+  if (stored?.deleted) {
+    const needsLiveBaby = !pushed.deleted || (pushed.mergedIntoBabyId && !stored.mergedIntoBabyId);
+    if (needsLiveBaby) return createDeletedBabyError(stored.id);
+  }
 
   const action = findForbiddenAction(write);
   return action ? { code: 'owner_required', message: `Only the owner can ${action}` } : undefined;

@@ -219,6 +219,13 @@ describe('merging two babies', () => {
     expect(await mergeDuplicate(owner)).toMatchObject({ error: { code: 'baby_deleted' } });
     expect(await listBabyIds(owner)).toEqual([DUPLICATE_ID]);
   });
+
+  it('is refused for a deleted duplicate, whose records cannot move', async () => {
+    const { owner, member } = await createDuplicates();
+    await pushTombstone(member, { id: DUPLICATE_ID });
+
+    expect(await mergeDuplicate(owner)).toMatchObject({ error: { code: 'baby_deleted' } });
+  });
 });
 
 it('ignores the creator that a member claims for a baby', async () => {
