@@ -72,7 +72,7 @@ const AMOUNTS_BY_AGE: (DailyAmounts & { minMonths: number })[] = [
     meals: '3, plus 2 snacks.',
     portion: 'By appetite, which changes from day to day.',
     texture: 'The family’s food, cut to prevent choking.',
-    milk: '2 to 2½ cups (480–600\u00A0ml) a day.',
+    milk: '2 to 2½ cups (480–600\u00A0ml) a day. From age 2, US guidance is 1% or skim.',
     water: '1 to 5 cups over the day.',
   },
 ];
