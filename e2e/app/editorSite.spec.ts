@@ -6,7 +6,6 @@ import {
   archiveRecipe,
   fillIngredient,
   fillNewRecipe,
-  getButton,
   getField,
   getGroup,
   publishRecipe,

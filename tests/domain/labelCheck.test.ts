@@ -5,6 +5,10 @@ import { readLabel, STARTER_LABEL_INDEX } from '@tests/support/starterLabels';
 import { STARTER_FOODS, STARTER_TERMS } from '../../scripts/starterContent';
 
 describe('the ingredients of a label', () => {
+  it('leave out an English word that spells a foreign food name without its accent', () => {
+    expect(readLabel('The name: pear').ingredients).toMatchObject([{ foodId: 'pear' }]);
+  });
+
   it('are library foods where there is one, and terms otherwise', () => {
     const { ingredients } = readLabel(
       'Organic pear purée (52%), bananas, coconut milk, whole grain oat flour, whey, vitamin C',

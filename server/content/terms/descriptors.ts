@@ -66,7 +66,7 @@ export const descriptorTerms = defineTerms({ group: 'descriptor' }, [
       ins, ph, mono, di, tri, poly, ethyl, methyl, pre, semi, anti, non, ultra, tree,
       following ingredients, other ingredients, nutrients, aid, trace elements, after, over, dash, pinch,
       squeeze, splash, hint, touch, little, just, nothing, else, stuff, month, due, manufacturing,
-      method`,
+      method, name`,
   },
   {
     name: 'With',

@@ -5,7 +5,6 @@ import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { getFoodVerdict, isRecommendable } from '@/domain/foods/verdict';
 import type { Diet, Ingredient, PlannedSubstitution, Recipe, Substitution } from '@/lib/types';
 import { removeDuplicates, type NonEmptyArray } from '@/utils/collections';
-import { capitalizeText } from '@/utils/text';
 
 /** A recipe whose every field reflects `appliedSubstitutions`. With none, it is as written. */
 export type RecipeVariant = Recipe & { appliedSubstitutions: Substitution[] };
