@@ -13,7 +13,7 @@ import { createIdResolver, type IdResolver } from '../records/transferRules.js';
 import { getSurvivorId } from '../shared/babyMerges.js';
 import { deleteRecordsOfBaby } from '../sync/babyScope.js';
 import { deleteDuplicateImports } from '../sync/duplicateImports.js';
-import { moveRows, moveRowsOfType, type Move } from '../sync/moveRows.js';
+import { deferMovedReactions, moveRows, moveRowsOfType, type Move } from '../sync/moveRows.js';
 import { RECORD_TYPES, RESOURCES } from '../sync/resources.js';
 
 interface TransferRequest extends Pick<Move, 'householdId' | 'staleRevision'> {
@@ -87,13 +87,13 @@ export async function transferHousehold(
   const deletionRows = tombstoneRows.filter(({ record }) => babyIds[record.id] === record.id);
   const mergeRows = tombstoneRows.filter((row) => !deletionRows.includes(row));
 
-  let revision = await getHighestRevision(client, [sourceHouseholdId, householdId]);
-  revision = await moveRows(
+  const startRevision = await getHighestRevision(client, [sourceHouseholdId, householdId]);
+  let revision = await moveRows(
     client,
     RESOURCES.babies,
     [...babyRows, ...deletionRows],
     move,
-    revision,
+    startRevision,
   );
   revision = await moveRows(client, RESOURCES.customFoods, foodRows, move, revision);
   for (const type of DEPENDENT_TYPES) revision = await moveRowsOfType(client, type, move, revision);
@@ -107,6 +107,7 @@ export async function transferHousehold(
   for (const { id } of familyBabies.filter((baby) => !baby.deleted && movedIds.includes(baby.id))) {
     revision = await deleteDuplicateImports(client, { householdId, babyId: id }, revision);
   }
+  revision = await deferMovedReactions(client, { householdId, startRevision }, revision);
   // Last, so that a phone has every moved row before it gives up a merged baby.
   revision = await moveRows(client, RESOURCES.babies, mergeRows, move, revision);
 

@@ -8,7 +8,7 @@ import { createIdResolver } from '../records/transferRules.js';
 import { getSurvivorId } from '../shared/babyMerges.js';
 import { deleteRecordsOfBaby } from './babyScope.js';
 import { deleteDuplicateImports } from './duplicateImports.js';
-import { moveRows, moveRowsOfType } from './moveRows.js';
+import { deferMovedReactions, moveRows, moveRowsOfType } from './moveRows.js';
 import { RECORD_TYPES, RESOURCES } from './resources.js';
 
 interface BabyMerge {
@@ -36,7 +36,8 @@ async function mergeBaby(
   revision = await deleteDuplicateImports(client, { householdId, babyId: survivorId }, revision);
   await replaceQuestionBabyIds(client, householdId, babyIds);
 
-  revision += 1;
+  const moved = { householdId, startRevision: previousRevision };
+  revision = (await deferMovedReactions(client, moved, revision)) + 1;
   await upsertRows(client, RESOURCES.babies, householdId, [{ ...tombstoneRow, revision }]);
   return revision;
 }

@@ -105,3 +105,26 @@ export async function moveRowsOfType<Type extends RecordType>(
   );
   return moveRows(client, resource, sourceRows, move, revision);
 }
+
+/**
+ * Gives the last revisions to the reactions that moved after `startRevision`. A phone that has pulled
+ * only part of the move then keeps the merged baby's pauses. Returns the last revision issued.
+ */
+export async function deferMovedReactions(
+  client: Queryable,
+  { householdId, startRevision }: { householdId: string; startRevision: number },
+  revision: number,
+): Promise<number> {
+  const { rowCount } = await client.query(
+    `UPDATE food_logs
+     SET revision = $3 + moved.row_number
+     FROM (
+       SELECT id, row_number() OVER (ORDER BY revision)
+       FROM food_logs
+       WHERE household_id = $1 AND revision > $2 AND reaction <> 'none'
+     ) AS moved
+     WHERE household_id = $1 AND food_logs.id = moved.id`,
+    [householdId, startRevision, revision],
+  );
+  return revision + (rowCount ?? 0);
+}

@@ -166,6 +166,23 @@ describe('merging two babies', () => {
     });
   });
 
+  it('issues a moved reaction directly before the tombstone', async () => {
+    const { owner } = await createDuplicates();
+    await storeRecord(
+      owner,
+      '/foodlogs',
+      buildFoodLog({ babyId: DUPLICATE_ID, reaction: 'severe' }),
+    );
+    await storeRecord(owner, '/foodlogs', buildFoodLog({ babyId: DUPLICATE_ID }));
+    await storeRecord(owner, '/progress', buildProgress({ babyId: DUPLICATE_ID }));
+
+    await mergeDuplicate(owner);
+
+    const { babies, foodLogs } = await pullPage(owner);
+    expect(foodLogs.map(({ reaction }) => reaction)).toEqual(['none', 'severe']);
+    expect(babies.at(-1)?.revision).toBe((foodLogs.at(-1)?.revision ?? 0) + 1);
+  });
+
   it('is refused for a member, who may still delete the baby that they added', async () => {
     const { member } = await createDuplicates();
 
