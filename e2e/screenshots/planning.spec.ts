@@ -8,7 +8,7 @@ import { captureScreen, scrollToHeading } from '../support/screenshots';
 
 test('the week and its sheets', async ({ phone }) => {
   await phone.signIn(await createDemoAccount());
-  await phone.tapButton(/^Salmon and avocado/);
+  await phone.tapButton(/^Avocado with a taste of salmon/);
   await captureScreen(phone, 'plan-serving');
   await phone.tapButton('Close');
   await phone.tapButton('This week');

@@ -29,9 +29,11 @@ function fillPlan(session: Session, now = NOW) {
   return applyEdit(session, (context, options) => fillOpenSlots(context, BABY_ID, options), now);
 }
 
-function setLunch(session: Session, foodId: string | null) {
+function setLunch(session: Session, foodId: string | null, date = TODAY) {
   const content = foodId === null ? null : createFoodsContent([foodId]);
-  return applyEdit(session, (context, options) => setMeal(context, LUNCH, content, options));
+  return applyEdit(session, (context, options) =>
+    setMeal(context, { ...LUNCH, date }, content, options),
+  );
 }
 
 async function loadFoodIds(session: Session) {
@@ -89,7 +91,7 @@ describe('planning', () => {
   it('does not undo a slot that has changed since', async () => {
     const session = await createPlanSession();
     const changes = await fillPlan(session);
-    await setLunch(session, 'pear');
+    await setLunch(session, 'pear', '2027-01-15');
 
     await applyEdit(session, (context, options) => revertChanges(context, changes, options));
 

@@ -10,7 +10,7 @@ import type { PlanContext } from './planContext';
 import { formatSlotKey, type MealContent, type SlotKey } from './plannedMeals';
 
 const DISH_COUNT = 8;
-const PLATE_COUNT = 4;
+const MIN_PLATE_COUNT = 4;
 
 /**
  * Returns other meals for a slot of the next seven days, best first. They follow the planner's
@@ -22,6 +22,8 @@ export function listAlternatives(context: PlanContext, key: SlotKey, seed: numbe
   const draft = createWeekDraft({ ...context, meals }, key.babyId, createMenuSource(context, seed));
   const day = draft.days.find(({ date }) => date === key.date);
   if (!day) return [];
+  // A parent who swaps a meal knows what is at home.
+  day.isBeforeShopping = false;
   chooseCookingDays(draft, [day]);
   const state = getDayState(draft, day);
 
@@ -31,7 +33,8 @@ export function listAlternatives(context: PlanContext, key: SlotKey, seed: numbe
   );
   const candidates = rankCandidates(dishes).slice(0, DISH_COUNT);
   const usedFoodIds = currentDishId ? [] : [...(current?.foodIds ?? [])];
-  for (let index = 0; index < PLATE_COUNT; index += 1) {
+  const plateCount = Math.max(MIN_PLATE_COUNT, DISH_COUNT - candidates.length);
+  for (let index = 0; index < plateCount; index += 1) {
     const plate = composePlate(state, key.slot, usedFoodIds);
     if (!plate) break;
     candidates.push(plate);

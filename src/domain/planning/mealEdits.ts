@@ -4,14 +4,17 @@ import { explainLevel } from '@/domain/foods/verdictText';
 import type { MealSlot, PlannedMeal } from '@/lib/types';
 import { ValidationError } from '@/lib/validationError';
 import { applyRecords } from './batchRepair';
-import { fillSlots, type PlanOptions } from './generator/fillSlots';
+import { refillSlots, type PlanOptions } from './generator/fillSlots';
+import { matchLoggedMeals } from './loggedMeals';
 import { getContentVerdict, isMealLocked } from './mealChoices';
 import { findLeftoverProblem } from './mealProblems';
+import { exceedsNewFoodLimit } from './newFoodLimit';
 import { getPlanBaby, type PlanContext } from './planContext';
 import {
   addSide,
   createFoodsContent,
   createPlannedMeal,
+  formatSlotKey,
   type MealContent,
   type SlotKey,
 } from './plannedMeals';
@@ -24,8 +27,8 @@ const EARLY_SLOTS: MealSlot[] = ['breakfast', 'morning_snack', 'lunch'];
 export type SlotPosition = Omit<SlotKey, 'babyId'>;
 
 /**
- * Puts `content` in the slots, or empties them if it is null. The generated leftovers of a meal that
- * is no longer cooked are planned anew.
+ * Puts `content` in the slots, or empties them if it is null. The generated meals that depended on the
+ * old one are planned anew: its leftovers, and those that now exceed the limit on new foods.
  */
 export function setMeal(
   context: PlanContext,
@@ -38,12 +41,16 @@ export function setMeal(
     return createChosenMeal(key, content, options);
   });
   const editedContext = applyRecords(context, records);
-  const uncookedLeftovers = editedContext.meals
+  const loggedMeals = matchLoggedMeals(editedContext);
+  const dependentMeals = editedContext.meals
     .filter(({ isChosen, date }) => !isChosen && date >= context.today)
-    .filter(
-      (meal) => findLeftoverProblem(editedContext, meal) && !findLeftoverProblem(context, meal),
+    .filter((meal) => !loggedMeals.has(formatSlotKey(meal)))
+    .filter((meal) =>
+      [findLeftoverProblem, exceedsNewFoodLimit].some(
+        (hasProblem) => hasProblem(editedContext, meal) && !hasProblem(context, meal),
+      ),
     );
-  return [...records, ...fillSlots(editedContext, uncookedLeftovers, options)];
+  return [...records, ...refillSlots(editedContext, dependentMeals, options)];
 }
 
 /** A meal that is at `destination` takes the vacated slot. */

@@ -11,6 +11,7 @@ import { groupBy, removeDuplicates } from '@/utils/collections';
 import { findStepProblem, type StepProblem } from './allergenSteps';
 import { findStorage } from './leftovers';
 import { matchLoggedMeals } from './loggedMeals';
+import { exceedsNewFoodLimit } from './newFoodLimit';
 import { getPlanBaby, getProfileOn, type PlanContext } from './planContext';
 import { formatSlotKey, getBatchKey, sortBySlot, type MealContent } from './plannedMeals';
 import {
@@ -31,6 +32,7 @@ export type MealProblem =
   | 'texture'
   | 'leftover_not_cooked'
   | 'leftover_expired'
+  | 'new_food_limit'
   | StepProblem;
 
 export type CheckedMeal = {
@@ -102,9 +104,9 @@ function findProblem(
   if (problem) return problem;
   if (meal.allergenStep) return findStepProblem(context, profile, meal, meal.allergenStep);
   // A parent may choose a first taste or another texture.
-  if (meal.isChosen) return null;
-  if (!isPlannable(verdict)) return 'verdict';
-  return fitsMealTexture(context, profile, checkedMeal) ? null : 'texture';
+  if (!meal.isChosen && !isPlannable(verdict)) return 'verdict';
+  if (!meal.isChosen && !fitsMealTexture(context, profile, checkedMeal)) return 'texture';
+  return exceedsNewFoodLimit(context, meal) ? 'new_food_limit' : null;
 }
 
 function findContentProblem(

@@ -3,13 +3,18 @@ import { formatFoodName } from '@/domain/foods/verdictText';
 import type { RecipeVariant } from '@/domain/recipes/recipeVariants';
 import type { IsoDate } from '@/utils/dates';
 import { formatMinutes } from '@/utils/formatMinutes';
-import { formatList } from '@/utils/formatText';
 import { getAllergenLabel } from '@/utils/labels';
 import { capitalizeText } from '@/utils/text';
-import { isNewFood } from './allergenSteps';
-import { isGround } from './composition';
 import { findMealRecipe } from './mealProblems';
-import { getPlanBaby, listBabyMeals, type PlanContext } from './planContext';
+import {
+  formatDishTitle,
+  formatPlateTitle,
+  formatServedName,
+  isBaseFood,
+  type TitleSource,
+} from './mealTitle';
+import { listNewFoodIds } from './newFoodLimit';
+import { getPlanBaby, getProfileOn, type PlanContext } from './planContext';
 import type { MealContent } from './plannedMeals';
 import { findRetryServing } from './retries';
 
@@ -47,30 +52,20 @@ export function summarizeMeal(context: PlanContext, meal: DatedContent): MealSum
   const dish = foods.find(({ id }) => id === meal.dishId);
   const dishTitle = recipe?.title ?? dish?.name;
   const ownFoods = foods.filter(({ id }) => !meal.sideFoodIds.includes(id));
-  const baseFoods = ownFoods.filter((food) => !food.isTopping && !food.isSeasoning);
+  const baseFoods = ownFoods.filter(isBaseFood);
   const mainFoods = dishTitle || baseFoods.length === 0 ? ownFoods : baseFoods;
-  const mainTitle = dishTitle ?? capitalizeText(formatList(mainFoods.map(formatServedName)));
-  const sides = formatList(foods.filter((food) => !mainFoods.includes(food)).map(formatServedName));
-  const conjunction = mainTitle.includes(' with ') ? ', plus' : ' with';
+  const sides = foods.filter((food) => !ownFoods.includes(food));
+  const profile = getProfileOn(getPlanBaby(context, meal.babyId).profile, meal.date);
+  const source = { meal, profile, foodsById: context.foodsById };
   return {
-    title: sides ? `${mainTitle}${conjunction} ${sides}` : mainTitle,
-    mainTitle,
+    title: dishTitle ? formatDishTitle(source, dishTitle, sides) : formatPlateTitle(source, foods),
+    mainTitle: dishTitle ?? formatPlateTitle(source, mainFoods),
     mainFoods,
     recipe,
     leadFood: dish ?? mainFoods[0] ?? null,
     preparation: formatPreparation(meal, recipe, foods),
-    tags: listTags(context, meal, foods),
+    tags: listTags(context, meal, foods, source),
   };
-}
-
-/** A bare "almond", "apple" or "carrot" would suggest a choking hazard. */
-function formatServedName(food: FoodSummary): string {
-  const { group, flavor, needsCooking, mealTypes } = food;
-  if (isGround(food)) return `ground ${formatFoodName(food)}`;
-  const isOftenRaw =
-    (group === 'fruit' && flavor === 'sweet') ||
-    (group === 'vegetable' && flavor === 'savory' && mealTypes.includes('snack'));
-  return `${needsCooking && isOftenRaw ? 'cooked ' : ''}${formatFoodName(food)}`;
 }
 
 function formatPreparation(
@@ -83,14 +78,19 @@ function formatPreparation(
   return foods.some(({ needsCooking }) => needsCooking) ? null : 'No cooking';
 }
 
-function listTags(context: PlanContext, meal: DatedContent, foods: FoodSummary[]): MealTag[] {
+function listTags(
+  context: PlanContext,
+  meal: DatedContent,
+  foods: FoodSummary[],
+  source: TitleSource,
+): MealTag[] {
   const baby = getPlanBaby(context, meal.babyId);
   if (meal.allergenStep) {
     const { allergenId, foodId, dayNumber, amount } = meal.allergenStep;
     const food = getFood(context.catalog, foodId);
     const isNewSpecies = food.isSpecies && dayNumber === 1;
     const name = isNewSpecies ? capitalizeText(formatFoodName(food)) : getAllergenLabel(allergenId);
-    const advice = `${capitalizeText(formatServedName(food))}: about ${amount}, mixed well into the familiar food. Offer it at home, and watch for 2 hours.`;
+    const advice = `${capitalizeText(formatServedName(source, food))}: about ${amount}, mixed well into the familiar food. Offer it at home, and watch for 2 hours.`;
     return [{ type: 'allergen_step', foodId, label: `${name}, day ${dayNumber}`, advice }];
   }
 
@@ -102,14 +102,9 @@ function listTags(context: PlanContext, meal: DatedContent, foods: FoodSummary[]
     return { type, foodId: food.id, label, advice };
   }
 
-  const earlierMeals = listBabyMeals(context, meal.babyId).filter(
-    ({ date }) => date >= context.today && date < meal.date,
-  );
+  const newIds = listNewFoodIds(context, meal);
   const retryFoods = foods.filter(({ id }) => baby.retryLogs.has(id));
-  const newFoods = foods
-    .filter((food) => !food.isSeasoning && isNewFood(baby.profile, food))
-    .filter((food) => !retryFoods.includes(food))
-    .filter(({ id }) => !earlierMeals.some(({ foodIds }) => foodIds.includes(id)));
+  const newFoods = foods.filter((food) => newIds.includes(food.id) && !retryFoods.includes(food));
   return [
     ...retryFoods.map((food) => createTag('retry', food)),
     ...newFoods.map((food) => createTag('new', food)),

@@ -25,6 +25,8 @@ export const MEAL_PROBLEM_TEXTS: Record<Exclude<MealProblem, 'verdict'>, string>
   texture: 'No way of serving this suits your baby now.',
   leftover_not_cooked: 'This was a leftover, and the meal it came from has changed.',
   leftover_expired: 'This leftover won’t keep until then.',
+  new_food_limit:
+    'Too many foods would be new on this day. Log any already tasted, or swap this meal.',
   step_ended: 'This allergen step no longer applies.',
   step_ahead: 'The taste before this one isn’t logged, so this amount may be too much.',
   step_conflict: 'Something else is new on this day, so a reaction would be hard to trace.',

@@ -1,5 +1,5 @@
 import type { PlannedMeal } from '@/lib/types';
-import { fillSlots, type OpenSlot, type PlanOptions } from './generator/fillSlots';
+import { refillSlots, type OpenSlot, type PlanOptions } from './generator/fillSlots';
 import { checkPlan, findMealProblem } from './mealProblems';
 import type { PlanContext } from './planContext';
 import { removeSides } from './plannedMeals';
@@ -20,5 +20,5 @@ export function replaceMeals(
       const mainMeal = removeSides(meal);
       return { babyId, date, slot, ...(!findMealProblem(context, mainMeal) && { mainMeal }) };
     });
-  return fillSlots(context, openSlots, options);
+  return refillSlots(context, openSlots, options);
 }

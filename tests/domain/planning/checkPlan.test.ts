@@ -263,18 +263,18 @@ it.each<[string, string | null, string[], PlannedMeal]>([
     buildPlannedMeal({ foodIds: ['peanut-butter', 'banana'] }),
   ],
   [
-    'Cooked apple with ground almond',
+    'Steamed apple with ground almond',
     null,
     ['Almond, new'],
     buildPlannedMeal({ foodIds: ['apple', 'almond'] }),
   ],
   [
-    'Beef, peas and rice',
+    'Beef with peas and rice',
     null,
     ['Peas, to retry'],
     buildPlannedMeal({ foodIds: ['beef', 'peas', 'rice'] }),
   ],
-  ['Egg and avocado', null, ['Egg, day 2'], buildEggStep(TODAY, 2)],
+  ['Avocado with a taste of egg', null, ['Egg, day 2'], buildEggStep(TODAY, 2)],
   ['Porridge with yogurt', '20 min', [], WITH_YOGURT],
   ['Porridge', 'From the freezer', [], FROZEN],
 ])('summarizes a meal as "%s", %s', async (title, preparation, labels, meal) => {

@@ -2,6 +2,7 @@ import type { FoodSummary } from '@/domain/foods/catalog';
 import { isFoodEaten, isFoodLiked } from '@/domain/foods/feedingHistory';
 import type { Food, Recipe } from '@/lib/types';
 import { countDaysBetween } from '@/utils/dates';
+import { isNewFood } from '../allergenSteps';
 import { isSubstantial } from '../composition';
 import type { PlanBaby } from '../planContext';
 import { findRetryServing } from '../retries';
@@ -10,39 +11,50 @@ import type { OptionSource } from './options';
 
 const ROTATION_DAY_COUNT = 14;
 
+/** Without a recipe, these are stewed for hours, which is worthwhile only for a first food. */
+const SLOW_FOOD_IDS = ['beef', 'lamb', 'pork'];
+
 const WEIGHTS = {
   common: 3,
   eaten: 3,
   liked: 1.5,
   sharedFood: 5,
+  listedFood: 6,
   foodRandomness: 3,
   needsOtherFoods: -2,
-  outgrown: -5,
+  slowFood: -4,
+  outgrown: -10,
   retryServedAsBefore: -6,
   recentSpecies: -4,
-  dishRandomness: 8,
+  dishRandomness: 14,
+  /** A To Retry food is better as a side, which can be refused without losing the meal. */
+  retryInDish: -8,
+  retryWithNewFood: -8,
   retryWithoutLikedFood: -6,
   sharedDish: 9,
-  favorite: 3,
-  familyDish: 3,
+  favorite: 6,
+  familyDish: 6,
   stageDistance: -2.5,
   prepMinute: -0.06,
-  plannedLastWeek: -5,
+  plannedLastWeek: -14,
 };
 
 export function scoreSingleFood(
-  { baby, seed }: OptionSource,
+  { baby, seed, listedFoodIds }: OptionSource,
   food: Food,
   companionIds: string[],
   isShared: boolean,
 ): number {
   const needsOtherFoods = companionIds.length > 0 && !food.isTopping;
   const isOutgrown = food.aisle === 'baby' && baby.profile.age.stage === TODDLER_STAGE;
+  const isSlow = SLOW_FOOD_IDS.includes(food.id) && baby.profile.age.stage > 1;
   const isServedAsBefore = baby.retryLogs.has(food.id) && !findRetryServing(baby, food);
   return (
     scoreFamiliarity(baby, food) +
     WEIGHTS.foodRandomness * getRandomFraction(seed, food.id) +
     (isShared ? WEIGHTS.sharedFood : 0) +
+    (listedFoodIds.has(food.id) ? WEIGHTS.listedFood : 0) +
+    (isSlow ? WEIGHTS.slowFood : 0) +
     (needsOtherFoods ? WEIGHTS.needsOtherFoods : 0) +
     (isOutgrown ? WEIGHTS.outgrown : 0) +
     (isServedAsBefore ? WEIGHTS.retryServedAsBefore : 0) +
@@ -101,8 +113,14 @@ function scoreDishRetries(
 ): number {
   const logs = foods.flatMap((food) => retryLogs.get(food.id) ?? []);
   if (logs.length === 0) return 0;
-  if (logs.some((log) => (log.recipeId ?? log.dishId) === id)) return WEIGHTS.retryServedAsBefore;
-  return foods.some((food) => isFoodLiked(profile, food.id)) ? 0 : WEIGHTS.retryWithoutLikedFood;
+  const isServedAsBefore = logs.some((log) => (log.recipeId ?? log.dishId) === id);
+  const newFoods = foods.filter((food) => !retryLogs.has(food.id) && isNewFood(profile, food));
+  return (
+    WEIGHTS.retryInDish +
+    WEIGHTS.retryWithNewFood * newFoods.length +
+    (isServedAsBefore ? WEIGHTS.retryServedAsBefore : 0) +
+    (foods.some((food) => isFoodLiked(profile, food.id)) ? 0 : WEIGHTS.retryWithoutLikedFood)
+  );
 }
 
 function scoreFamiliarity({ profile }: PlanBaby, { id, isCommon }: FoodSummary): number {

@@ -1,12 +1,15 @@
+import type { PlannedMeal } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
+import type { IsoDate } from '@/utils/dates';
 import type { DraftDay, WeekDraft } from './weekDraft';
 
-/** Day indexes. The first 2, and the first 4, leave each batch days on which to be eaten. */
-const COOKING_DAY_ORDER = [0, 3, 1, 5, 4, 2, 6];
+/** Day indexes. The first 2, and the first 4, follow the shopping and leave days for leftovers. */
+const COOKING_DAY_ORDER = [1, 4, 2, 5, 3, 0, 6];
 
 /**
  * Marks the days on which kept meals are cooked, and then days of `candidateDays` up to the parent's
- * limit. A day with an allergen taste comes last, since few recipes have nothing new.
+ * limit, toward which the siblings' cooking days count. A day with an allergen taste comes last,
+ * since few recipes have nothing new.
  */
 export function chooseCookingDays(
   { days, baby, pastMeals }: WeekDraft,
@@ -15,18 +18,30 @@ export function chooseCookingDays(
   for (const day of days) {
     day.isCookingDay = day.meals.some(({ content }) => content.cookingDate === day.date);
   }
-  const pastDates = new Set(
-    pastMeals.flatMap(({ date, cookingDate }) => (cookingDate === date ? date : [])),
-  );
-  const usedCount = pastDates.size + days.filter(({ isCookingDay }) => isCookingDay).length;
+  const { cookingDayCount } = baby.preferences;
+  const ownDates = new Set([
+    ...listCookingDates(pastMeals),
+    ...days.flatMap(({ date, isCookingDay }) => (isCookingDay ? date : [])),
+  ]);
+  const siblingDates = listCookingDates(days.flatMap(({ siblingMeals }) => siblingMeals));
   const rankedDays = sortByKeys(
     candidateDays.filter(({ isCookingDay }) => !isCookingDay),
-    ({ date, index, siblingMeals, hasAllergenTaste }) => [
-      Number(!siblingMeals.some(({ cookingDate }) => cookingDate === date)),
+    ({ date, index, hasAllergenTaste }) => [
+      Number(!siblingDates.includes(date)),
       Number(hasAllergenTaste),
       COOKING_DAY_ORDER.indexOf(index),
     ],
   );
-  const remainingCount = Math.max(0, baby.preferences.cookingDayCount - usedCount);
-  for (const day of rankedDays.slice(0, remainingCount)) day.isCookingDay = true;
+  for (const day of rankedDays) {
+    const usedDates = siblingDates.includes(day.date)
+      ? ownDates
+      : new Set([...ownDates, ...siblingDates]);
+    if (usedDates.size >= cookingDayCount) return;
+    day.isCookingDay = true;
+    ownDates.add(day.date);
+  }
+}
+
+function listCookingDates(meals: PlannedMeal[]): IsoDate[] {
+  return meals.flatMap(({ date, cookingDate }) => (cookingDate === date ? date : []));
 }

@@ -1,7 +1,7 @@
 import { isFoodEaten } from '@/domain/foods/feedingHistory';
 import type { AllergenId, MealSlot } from '@/lib/types';
 import { MEAL_TYPES_BY_SLOT } from '../plannedMeals';
-import { isCounted, type DayState } from './dayState';
+import { canRetry, isCounted, type DayState } from './dayState';
 import type { FoodOption, Option } from './options';
 import type { DraftDay } from './weekDraft';
 
@@ -19,11 +19,14 @@ const WEIGHTS = {
   reservedFood: 20,
   sameDay: -10,
   adjacentDay: -3,
-  alreadyOnList: 2,
+  alreadyOnList: 4,
   eachUse: -1.5,
-  firstNewFood: 2,
+  firstNewProduce: 2,
+  purchaseBeforeShopping: -6,
+  /** Another kind of yogurt or bean adds less than a new vegetable, and is a whole package to buy. */
+  newStaple: -3,
   firstRetry: 4,
-  furtherRetry: -6,
+  furtherRetry: -18,
   unknownCompanion: -8,
   cookingOnFreeDay: -3,
   servedToSibling: 10,
@@ -55,9 +58,8 @@ export function scoreNeeds(state: DayState, { composition, newFoods, retryIds }:
     if (!isPlanned && day.reservedIds.includes(id)) score += WEIGHTS.reservedFood;
   }
   for (const id of retryIds) {
-    const isFirst = !state.hasRetryFood && id === retryIds[0];
-    if (!isFirst) score += WEIGHTS.furtherRetry;
-    else if (!dayIndexesByFoodId.has(id)) score += WEIGHTS.firstRetry;
+    const isFirst = id === retryIds[0] && canRetry(state, id);
+    score += isFirst ? WEIGHTS.firstRetry : WEIGHTS.furtherRetry;
   }
   return score;
 }
@@ -79,13 +81,13 @@ export function scoreFood(state: DayState, slot: MealSlot, option: FoodOption): 
   const { day, newFoodAllowance } = state;
   let score = option.baseScore + scoreVariety(state, option.id) + scoreCompanions(state, option);
   if (option.food.needsCooking && !day.isCookingDay) score += WEIGHTS.cookingOnFreeDay;
-  if (
-    option.newFoods.length > 0 &&
-    newFoodAllowance === day.newFoodLimit &&
-    !isCounted(state, option.id)
-  ) {
-    score += WEIGHTS.firstNewFood;
+  const { aisle } = option.food;
+  const isNew = option.newFoods.length > 0 && !isCounted(state, option.id);
+  if (day.isBeforeShopping && (isNew || aisle === 'meat_fish')) {
+    score += WEIGHTS.purchaseBeforeShopping;
   }
+  if (isNew && aisle !== 'produce') score += WEIGHTS.newStaple;
+  else if (isNew && newFoodAllowance === day.newFoodLimit) score += WEIGHTS.firstNewProduce;
   for (const meal of day.siblingMeals) {
     if (meal.slot === slot && meal.foodIds.includes(option.id)) score += WEIGHTS.servedToSibling;
   }

@@ -5,6 +5,7 @@ import type { Option } from './options';
 import { hasOnDay, type DraftDay, type WeekDraft } from './weekDraft';
 
 const ALLERGEN_INTERVAL_DAYS = 3;
+const MAX_RETRY_COUNT = 3;
 
 /** What the week so far permits and needs on one day. It is outdated once a meal changes. */
 export type DayState = {
@@ -16,7 +17,8 @@ export type DayState = {
   newFoodAllowance: number;
   isFishAllowed: boolean;
   lacksIron: boolean;
-  hasRetryFood: boolean;
+  /** The week has room for a To Retry food, and none is on this day or an adjacent one. */
+  isRetryDue: boolean;
   /** For each allergen that the week needs and the day lacks: 1 when it is due, more when overdue. */
   urgencyByAllergenId: Map<AllergenId, number>;
 };
@@ -36,6 +38,9 @@ export function getDayState(draft: WeekDraft, day: DraftDay): DayState {
     }
   }
   const fishDays = draft.days.filter((other) => hasOnDay(other, ({ hasFish }) => hasFish));
+  const retryDayIndexes = [...draft.baby.retryLogs.keys()].flatMap(
+    (id) => dayIndexesByFoodId.get(id) ?? [],
+  );
   return {
     draft,
     day,
@@ -44,9 +49,9 @@ export function getDayState(draft: WeekDraft, day: DraftDay): DayState {
     isFishAllowed:
       fishDays.includes(day) || draft.pastFishDayCount + fishDays.length < MAX_FISH_DAY_COUNT,
     lacksIron: day.needsIron && !hasOnDay(day, ({ isIronRich }) => isIronRich),
-    hasRetryFood: [...draft.baby.retryLogs.keys()].some((id) =>
-      dayIndexesByFoodId.get(id)?.includes(day.index),
-    ),
+    isRetryDue:
+      retryDayIndexes.length < MAX_RETRY_COUNT &&
+      retryDayIndexes.every((index) => Math.abs(index - day.index) > 1),
     urgencyByAllergenId: getUrgencies(draft, day),
   };
 }
@@ -72,6 +77,11 @@ export function isCounted({ day, dayIndexesByFoodId }: DayState, id: string): bo
   return (dayIndexesByFoodId.get(id)?.[0] ?? Infinity) <= day.index || day.reservedIds.includes(id);
 }
 
+/** Each To Retry food is offered once a week. */
+export function canRetry({ isRetryDue, dayIndexesByFoodId }: DayState, id: string): boolean {
+  return isRetryDue && !dayIndexesByFoodId.has(id);
+}
+
 /** The allergens fall due on different days, and again ALLERGEN_INTERVAL_DAYS later. */
 function getUrgencies({ days, allergenIds }: WeekDraft, day: DraftDay): Map<AllergenId, number> {
   const exposuresByDay = days.map(({ eaten, meals }) =>
@@ -83,7 +93,7 @@ function getUrgencies({ days, allergenIds }: WeekDraft, day: DraftDay): Map<Alle
     const dayCount = exposuresByDay.filter((exposureIds) => exposureIds.includes(id)).length;
     if (dayCount >= getTargetDayCount(id)) return;
     const dueIndex = (allergenIndex % ALLERGEN_INTERVAL_DAYS) + dayCount * ALLERGEN_INTERVAL_DAYS;
-    urgencies.set(id, Math.max(0, day.index - dueIndex + 1));
+    urgencies.set(id, day.isBeforeShopping ? 0 : Math.max(0, day.index - dueIndex + 1));
   });
   return urgencies;
 }

@@ -1,12 +1,10 @@
-import { getFood } from '@/domain/foods/catalog';
 import type { PlannedMeal } from '@/lib/types';
-import { indexBy, removeDuplicates } from '@/utils/collections';
-import { isNewFood } from '../allergenSteps';
+import { indexBy } from '@/utils/collections';
 import { matchLoggedMeals } from '../loggedMeals';
 import { findLeftoverProblem } from '../mealProblems';
-import { getPlanBaby, listBabyMeals, type PlanContext } from '../planContext';
+import { exceedsNewFoodLimit } from '../newFoodLimit';
+import type { PlanContext } from '../planContext';
 import { formatSlotKey, sortBySlot } from '../plannedMeals';
-import { getDaySchedule } from '../schedule';
 import type { OpenSlot } from './fillSlots';
 
 /**
@@ -38,21 +36,4 @@ export function openDependentSlots(
     slotsByKey.set(formatSlotKey(meal), meal);
   }
   return { openSlots: [...slotsByKey.values()], keptMeals };
-}
-
-function exceedsNewFoodLimit(
-  context: PlanContext,
-  { babyId, date, foodIds }: PlannedMeal,
-): boolean {
-  const baby = getPlanBaby(context, babyId);
-  const meals = listBabyMeals(context, babyId).filter((meal) => meal.date >= context.today);
-  const newIds = removeDuplicates(meals.flatMap((meal) => (meal.date === date ? meal.foodIds : [])))
-    .map((foodId) => getFood(context.catalog, foodId))
-    .filter((food) => !food.isSeasoning && isNewFood(baby.profile, food))
-    .map(({ id }) => id)
-    .filter((id) => !meals.some((meal) => meal.date < date && meal.foodIds.includes(id)));
-  return (
-    newIds.some((id) => foodIds.includes(id)) &&
-    newIds.length > getDaySchedule(baby, date).newFoodLimit
-  );
 }

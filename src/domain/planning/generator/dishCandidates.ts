@@ -1,27 +1,41 @@
-import type { MealSlot, MealType } from '@/lib/types';
+import { MAIN_FOOD_GROUPS } from '@/domain/foods/catalog';
+import type { FoodGroup, MealSlot, MealType } from '@/lib/types';
 import { groupBy } from '@/utils/collections';
+import { isSubstantial } from '../composition';
 import { findStorage } from '../leftovers';
 import { getBatchKey, MEAL_TYPES_BY_SLOT, type MealContent } from '../plannedMeals';
+import { fitsCookingLoad, getCookingLoad, type CookingLoad } from './cookingLoad';
 import { findBest, fitsSlot, scoreNeeds, scoreVariety } from './dayScores';
-import { isAllowed, type DayState } from './dayState';
+import { countNewFoods, isAllowed, type DayState } from './dayState';
 import type { DishOption } from './options';
 
 const MAX_DISH_USE_COUNT = 3;
-const MAX_BATCHES_PER_DAY = 3;
+const MAX_SLOT_USE_COUNT = 2;
 const SHORTLIST_LENGTH = 30;
 
 /** How much better than a plate of single foods a freshly made dish is. */
 const COOKING_SCORES: Record<MealType, number> = { breakfast: 4, lunch: 5, dinner: 9, snack: 1 };
 
+/** A dish without a food of these groups is only a side. */
+const FILLING_GROUPS: Record<MealType, FoodGroup[]> = {
+  breakfast: ['protein', 'dairy', 'grain'],
+  lunch: ['protein', 'dairy'],
+  dinner: ['protein', 'dairy'],
+  snack: MAIN_FOOD_GROUPS,
+};
+
 const WEIGHTS = {
+  sideDish: -8,
   leftover: 10,
   leftoverOnCookingDay: -4,
   thirdUse: -4,
   thirdDayInARow: -12,
-  cookedAgain: -6,
+  cookedAgain: -10,
   /** Times the batches that the day has already, and the cooking days of the week. */
-  otherBatch: -0.8,
+  otherBatch: -1.8,
   keepsForFreeDay: 2,
+  unlistedIngredient: -1,
+  newIngredient: -1,
   slowDaytimeMinute: -0.1,
   familyDinner: 6,
   servedToSibling: 20,
@@ -31,30 +45,28 @@ const QUICK_MINUTES = 15;
 
 export type Candidate = { content: MealContent; score: number };
 
-type DishUse = { dayIndex: number; content: MealContent };
+type DishUse = { dayIndex: number; slot: MealSlot; content: MealContent };
 
 /** Returns the recipes and family's dishes that the slot can have, as a leftover or freshly made. */
 export function listDishCandidates(state: DayState, slot: MealSlot): Candidate[] {
   const { draft, day } = state;
   const usesByDishId = groupBy(
     draft.days.flatMap(({ index, meals }) =>
-      meals.map(({ content }) => ({ dayIndex: index, content })),
+      meals.map((meal) => ({ dayIndex: index, slot: meal.slot, content: meal.content })),
     ),
     ({ content }) => content.recipeId ?? content.dishId,
   );
   const pastMealsByDishId = groupBy(draft.pastMeals, (meal) => meal.recipeId ?? meal.dishId);
-  const dayContents = [...day.meals.map(({ content }) => content), ...day.siblingMeals];
-  const batchKeys = new Set(
-    dayContents.filter(({ cookingDate }) => cookingDate === day.date).map(getBatchKey),
-  );
+  const load = getCookingLoad(state);
 
   const candidates: Candidate[] = [];
-  for (const dish of listDishes(state, slot, [...usesByDishId.keys()])) {
+  for (const dish of listDishes(state, slot, load, [...usesByDishId.keys()])) {
     const uses = usesByDishId.get(dish.id) ?? [];
     if (uses.length + (pastMealsByDishId.get(dish.id)?.length ?? 0) >= MAX_DISH_USE_COUNT) continue;
     if (uses.some((use) => use.dayIndex === day.index)) continue;
+    if (uses.filter((use) => use.slot === slot).length >= MAX_SLOT_USE_COUNT) continue;
 
-    const candidate = findLeftover(state, dish, uses) ?? cookDish(state, slot, dish, batchKeys);
+    const candidate = findLeftover(state, dish, uses) ?? cookDish(state, slot, dish, load);
     if (!candidate) continue;
     if (candidate.content.storage === 'none') candidate.score += WEIGHTS.cookedAgain * uses.length;
     candidate.score += scoreDish(state, slot, dish, candidate.content);
@@ -64,7 +76,12 @@ export function listDishCandidates(state: DayState, slot: MealSlot): Candidate[]
 }
 
 /** Returns the dishes that the week or a sibling has and, on a cooking day, the best of the others. */
-function listDishes(state: DayState, slot: MealSlot, usedIds: (string | null)[]): Set<DishOption> {
+function listDishes(
+  state: DayState,
+  slot: MealSlot,
+  load: CookingLoad,
+  usedIds: (string | null)[],
+): Set<DishOption> {
   const { day } = state;
   const { dishesById } = day.menu;
   const isServable = (dish: DishOption): boolean =>
@@ -75,7 +92,7 @@ function listDishes(state: DayState, slot: MealSlot, usedIds: (string | null)[])
   );
   for (const dish of dishesById.values()) {
     if (!day.isCookingDay || dishes.size >= SHORTLIST_LENGTH) break;
-    if (isServable(dish)) dishes.add(dish);
+    if (fitsCookingLoad(day, load, dish) && isServable(dish)) dishes.add(dish);
   }
   return dishes;
 }
@@ -105,20 +122,25 @@ function findLeftover(
   return { content: { ...content, storage }, score };
 }
 
-/** `batchKeys` are those of the batches that the household already cooks on the day. */
 function cookDish(
-  { draft, day }: DayState,
+  state: DayState,
   slot: MealSlot,
   dish: DishOption,
-  batchKeys: Set<string | null>,
+  load: CookingLoad,
 ): Candidate | null {
+  const { draft, day } = state;
+  const { batchKeys } = load;
   if (!day.isCookingDay) return null;
   const content = { ...dish.content, cookingDate: day.date };
   const mealType = MEAL_TYPES_BY_SLOT[slot];
   let score = COOKING_SCORES[mealType];
   if (day.siblingMeals.length > 0 && batchKeys.has(getBatchKey(content))) return { content, score };
-  if (batchKeys.size >= MAX_BATCHES_PER_DAY) return null;
+  if (!fitsCookingLoad(day, load, dish)) return null;
 
+  score += scorePurchases(state, dish);
+  if (!dish.composition.foods.some(({ group }) => FILLING_GROUPS[mealType].includes(group))) {
+    score += WEIGHTS.sideDish;
+  }
   score += WEIGHTS.otherBatch * batchKeys.size * draft.baby.preferences.cookingDayCount;
   if (draft.days[day.index + 1]?.isCookingDay === false && dish.keepsOvernight) {
     score += WEIGHTS.keepsForFreeDay;
@@ -130,6 +152,17 @@ function cookDish(
     score += WEIGHTS.slowDaytimeMinute * Math.max(0, dish.prepMinutes - QUICK_MINUTES);
   }
   return { content, score };
+}
+
+/** Prefers a dish that adds few lines to the shopping list. */
+function scorePurchases(state: DayState, dish: DishOption): number {
+  let score = WEIGHTS.newIngredient * countNewFoods(state, dish);
+  for (const food of dish.composition.foods) {
+    if (isSubstantial(food) && !state.dayIndexesByFoodId.has(food.id)) {
+      score += WEIGHTS.unlistedIngredient;
+    }
+  }
+  return score;
 }
 
 function scoreDish(

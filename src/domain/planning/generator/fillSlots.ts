@@ -13,6 +13,8 @@ import { reserveNewFoods } from './reservations';
 import {
   addDueAllergenSides,
   addIronSide,
+  addLikedSides,
+  addReservedSide,
   addMissingAllergenSides,
   addRotatedNutSide,
   addBalancingSides,
@@ -48,8 +50,9 @@ export function fillSlots(
   context: PlanContext,
   slots: OpenSlot[],
   { seed, now }: PlanOptions,
+  listedFoodIds?: Set<string>,
 ): PlannedMeal[] {
-  const getMenu = createMenuSource(context, seed);
+  const getMenu = createMenuSource(context, seed, listedFoodIds);
   const { openSlots, keptMeals } = openDependentSlots(context, slots);
   const slotsByBaby = sortByKeys([...groupBy(openSlots, ({ babyId }) => babyId)], ([babyId]) => [
     -getPlanBaby(context, babyId).profile.age.feedingMonths,
@@ -80,6 +83,16 @@ export function fillSlots(
   return records;
 }
 
+/** Like `fillSlots`, but prefers the foods of the upcoming meals, which may be bought already. */
+export function refillSlots(
+  context: PlanContext,
+  slots: OpenSlot[],
+  options: PlanOptions,
+): PlannedMeal[] {
+  const foodIds = context.meals.flatMap((meal) => (meal.date >= context.today ? meal.foodIds : []));
+  return fillSlots(context, slots, options, new Set(foodIds));
+}
+
 function findDay({ days }: WeekDraft, { date }: SlotKey): DraftDay | undefined {
   return days.find((day) => day.date === date);
 }
@@ -103,12 +116,17 @@ function fillWeek(draft: WeekDraft): void {
   }
   addMissingAllergenSides(draft);
   addRotatedNutSide(draft);
-  for (const day of draft.days) addBalancingSides(draft, day);
+  for (const day of draft.days) {
+    addBalancingSides(draft, day);
+    addLikedSides(draft, day);
+  }
 }
 
 function fillSlot(draft: WeekDraft, day: DraftDay, slot: MealSlot): void {
   const state = getDayState(draft, day);
-  const candidates = listDishCandidates(state, slot).concat(composePlate(state, slot) ?? []);
+  const candidates = listDishCandidates(state, slot)
+    .map((candidate) => addReservedSide(state, slot, candidate))
+    .concat(composePlate(state, slot) ?? []);
   const best = findBest(candidates, ({ score }) => score) ?? findFallbackPlate(state, slot);
   if (best) addMeal(draft, day, slot, best.content);
 }

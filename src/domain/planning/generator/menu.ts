@@ -48,7 +48,11 @@ export type MenuSource = (baby: PlanBaby, age: BabyAge) => Menu;
 type FoodFilter = { profile: FeedingProfile; isPermitted: (foodId: string) => boolean };
 
 /** The source judges each food once per baby, and again only if the week reaches a new stage. */
-export function createMenuSource(context: PlanContext, seed: number): MenuSource {
+export function createMenuSource(
+  context: PlanContext,
+  seed: number,
+  listedFoodIds = new Set<string>(),
+): MenuSource {
   const filters = new Map<string, FoodFilter>();
   const menus = new Map<FoodFilter, Menu>();
   const pastRecipeIds = new Set(
@@ -63,7 +67,13 @@ export function createMenuSource(context: PlanContext, seed: number): MenuSource
   return (baby, age) =>
     getOrCreate(menus, getFilter(baby, age), (filter) => {
       const siblings = context.babies.flatMap((other) => (other === baby ? [] : getFilter(other)));
-      const source = { context, baby: { ...baby, profile: filter.profile }, seed, pastRecipeIds };
+      const source = {
+        context,
+        baby: { ...baby, profile: filter.profile },
+        seed,
+        pastRecipeIds,
+        listedFoodIds,
+      };
       const foods = listFoodOptions(source, filter, siblings);
       const dishes = [
         ...listRecipeOptions(source, filter, siblings),

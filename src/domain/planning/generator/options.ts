@@ -9,13 +9,15 @@ import type { MealContent } from '../plannedMeals';
 import { scoreFamilyDish, scoreRecipe, scoreSingleFood } from './baseScores';
 import { getMealRole } from './pairings';
 
-const FAMILY_DISH_MINUTES = 30;
+export const FAMILY_DISH_MINUTES = 30;
 
 export type OptionSource = {
   context: PlanContext;
   baby: PlanBaby;
   seed: number;
   pastRecipeIds: Set<string>;
+  /** The foods that the shopping list had before this change. */
+  listedFoodIds: Set<string>;
 };
 
 /** Something that the baby can be offered. */
@@ -37,6 +39,8 @@ export type FoodOption = Option & {
   role: FoodGroup;
   /** The other foods that its simplest serving needs, such as the potato that binds minced beef. */
   companionIds: string[];
+  /** Every serving is a coating on another food, which is what the baby holds. */
+  isCoating: boolean;
 };
 
 /** A recipe's variant, or a family's dish. */
@@ -72,6 +76,7 @@ export function createFoodOption(
     food,
     role: getMealRole(food),
     companionIds,
+    isCoating: servings.every(({ cut }) => cut === 'coated_spear'),
     mealTypes: food.mealTypes,
     baseScore: scoreSingleFood(source, food, companionIds, isShared),
   };
@@ -138,6 +143,8 @@ function classifyFoods(
 ): Pick<Option, 'newFoods' | 'retryIds'> {
   return {
     newFoods: foods.filter((food) => isNewFood(baby.profile, food)),
-    retryIds: foods.filter(({ id }) => baby.retryLogs.has(id)).map(({ id }) => id),
+    retryIds: foods
+      .filter((food) => baby.retryLogs.has(food.id) && isSubstantial(food))
+      .map(({ id }) => id),
   };
 }

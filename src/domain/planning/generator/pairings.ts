@@ -14,6 +14,25 @@ const STARCHY_FOOD_IDS = [
   'breadfruit',
 ];
 
+const LATIN_BEAN_IDS = ['black-beans', 'kidney-beans', 'pinto-beans'];
+
+/** Foods whose roles and flavors match, but that make an odd plate. Each pair is listed once. */
+const POOR_PAIRS: Record<string, string[]> = {
+  pasta: [...LATIN_BEAN_IDS, 'egg', 'tofu', 'avocado', 'cucumber', 'corn', 'tahini'],
+  bread: ['tofu', 'shrimp', 'beef', 'cod', 'corn', 'green-beans', 'clementine', 'orange'],
+  potato: ['tofu', 'avocado'],
+  tofu: ['tomato', 'cheddar', 'gruyere', 'hummus'],
+  oats: ['avocado', 'clementine', 'orange'],
+  tahini: LATIN_BEAN_IDS,
+  hummus: [...LATIN_BEAN_IDS, 'chickpeas'],
+};
+
+export function isPoorPair(firstId: string, secondId: string): boolean {
+  return Boolean(
+    POOR_PAIRS[firstId]?.includes(secondId) || POOR_PAIRS[secondId]?.includes(firstId),
+  );
+}
+
 /** Returns the group whose part the food plays in a meal. */
 export function getMealRole({ id, group, flavor }: FoodSummary): FoodGroup {
   if (STARCHY_FOOD_IDS.includes(id)) return 'grain';
@@ -40,7 +59,9 @@ export function isGoodSide(meal: DraftMeal, side: FoodSummary): boolean {
   const isMeatless = !foods.some(isMeatOrSeafood);
   if (side.isTopping) {
     const hasSeafood = foods.some(({ diet }) => diet === 'pescatarian');
-    const suitsProtein = isMeatless || (side.flavor === 'savory' && !hasSeafood);
+    // Cheese goes on meat with pasta or bread, and not in a chicken soup.
+    const hasWheat = foods.some(({ allergenIds }) => allergenIds.includes('wheat'));
+    const suitsProtein = isMeatless || (side.flavor === 'savory' && hasWheat && !hasSeafood);
     return suitsProtein && !foods.some(({ isTopping }) => isTopping);
   }
   // Egg goes with beans, unlike any other second protein.

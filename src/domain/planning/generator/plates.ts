@@ -4,10 +4,10 @@ import type { FoodGroup, MealSlot, MealType } from '@/lib/types';
 import { createFoodsContent, MEAL_TYPES_BY_SLOT } from '../plannedMeals';
 import { CHOPPED_FOOD_STAGE } from '../suitability';
 import { findBest, isTastingDay, scoreFood, scoreNeeds } from './dayScores';
-import { countNewFoods, isAllowed, type DayState } from './dayState';
+import { canRetry, countNewFoods, isAllowed, type DayState } from './dayState';
 import type { Candidate } from './dishCandidates';
 import type { FoodOption } from './options';
-import { matchesFlavor } from './pairings';
+import { isPoorPair, matchesFlavor } from './pairings';
 import type { DraftDay } from './weekDraft';
 
 /** A plate takes one food for each row, in one of the row's roles. */
@@ -29,12 +29,16 @@ const TEMPLATES: Record<MealType | 'tasting', Template> = {
   ],
 };
 
-/** A snack is better without a second food that scores less. */
+/** A snack of fruit is better without a second food that scores less. */
 const MIN_SNACK_FOOD_SCORE = 4;
 
 const WEIGHTS = {
   retryWithoutLikedFood: -6,
-  secondRetryFood: -15,
+  retryWithUnfamiliarFood: -15,
+  retryAsMainFood: -8,
+  poorPair: -12,
+  noCommonMealType: -5,
+  cookedSnack: -3,
   companion: 6,
   repeatedPair: -4,
   missingFood: -3,
@@ -101,9 +105,13 @@ function listOptions(
   const mealType = isTastingDay(day) ? null : MEAL_TYPES_BY_SLOT[slot];
   const isSecondSnackFood = mealType === 'snack' && plate.length > 0;
   const options: FoodOption[] = [];
-  for (const role of roles.filter((other) => !plate.some((option) => option.role === other))) {
+  for (const role of roles) {
+    const sameRoleOption = plate.find((option) => option.role === role);
+    if (sameRoleOption && (mealType !== null || !day.needsIron)) continue;
     for (const option of day.menu.foodsByRole.get(role) ?? []) {
       const { food } = option;
+      // A first taste of sweet potato can join infant cereal.
+      if (food.group === sameRoleOption?.food.group) continue;
       if (mealType !== null && !food.mealTypes.includes(mealType)) continue;
       if (food.isTopping && !(isSecondSnackFood && flavor === 'savory' && food.flavor === flavor))
         continue;
@@ -120,13 +128,22 @@ function findNextFood(
   plate: FoodOption[],
   options: FoodOption[],
 ): FoodOption | undefined {
-  const isOptional =
-    plate.length > 0 && MEAL_TYPES_BY_SLOT[slot] === 'snack' && !plate[0]?.retryIds.length;
+  const isSnack = MEAL_TYPES_BY_SLOT[slot] === 'snack';
+  const isOptional = isSnack && plate[0]?.role === 'fruit' && plate[0].retryIds.length === 0;
+  const isTasting = isTastingDay(state.day);
   const pairedIds = listPairedFoodIds(state, plate);
   return findBest(options, (option) => {
+    if (plate.length > 0 && !option.retryIds.every((id) => canRetry(state, id))) return -Infinity;
     let score = scoreFood(state, slot, option) + scoreNeeds(state, option);
-    for (const other of plate)
+    for (const other of plate) {
       score += scorePair(state, other, option) + scorePair(state, option, other);
+      if (isPoorPair(option.id, other.id)) score += WEIGHTS.poorPair;
+      if (isTasting && !option.mealTypes.some((type) => other.mealTypes.includes(type))) {
+        score += WEIGHTS.noCommonMealType;
+      }
+    }
+    if (isSnack && option.food.needsCooking) score += WEIGHTS.cookedSnack;
+    if (!isSnack && plate.length === 0) score += WEIGHTS.retryAsMainFood * option.retryIds.length;
     if (pairedIds.includes(option.id)) score += WEIGHTS.repeatedPair;
     return isOptional && score < MIN_SNACK_FOOD_SCORE ? -Infinity : score;
   });
@@ -144,6 +161,8 @@ function listPairedFoodIds({ draft }: DayState, [first]: FoodOption[]): string[]
 function scorePair({ draft }: DayState, option: FoodOption, other: FoodOption): number {
   const score = option.companionIds.includes(other.id) ? WEIGHTS.companion : 0;
   if (option.retryIds.length === 0) return score;
-  if (other.retryIds.length > 0) return score + WEIGHTS.secondRetryFood;
+  if (other.retryIds.length + other.newFoods.length > 0) {
+    return score + WEIGHTS.retryWithUnfamiliarFood;
+  }
   return score + (isFoodLiked(draft.baby.profile, other.id) ? 0 : WEIGHTS.retryWithoutLikedFood);
 }

@@ -1,6 +1,6 @@
 import { SOLIDS_START_MONTHS } from '@/domain/babies/age';
 import { findBest, fitsSlot, isTastingDay, scoreCompanions } from './dayScores';
-import { countNewFoods, getDayState, isAllowed } from './dayState';
+import { countNewFoods, getDayState, isAllowed, type DayState } from './dayState';
 import type { FoodOption } from './options';
 import type { DraftDay, WeekDraft } from './weekDraft';
 
@@ -9,21 +9,31 @@ type FoodPredicate = (option: FoodOption) => boolean;
 /** Leafy greens and seeds count as iron-rich, but a baby eats too little of them to rely on. */
 const isIronStaple: FoodPredicate = ({ food }) =>
   food.isIronRich && food.group !== 'vegetable' && !food.isTopping && food.allergenIds.length === 0;
-const isVegetable: FoodPredicate = ({ role }) => role === 'vegetable';
+const isVegetable: FoodPredicate = ({ role, food }) =>
+  role === 'vegetable' || food.group === 'vegetable';
 const isFruit: FoodPredicate = ({ role, food }) => role === 'fruit' && !food.isTopping;
 
 /** The order of a baby's first foods, which then repeats. */
 const FIRST_FOODS = [
   isIronStaple,
   isVegetable,
+  isIronStaple,
+  isVegetable,
   isVegetable,
   isIronStaple,
+  isFruit,
   isVegetable,
   isVegetable,
   isFruit,
 ];
 
+/** Easy to prepare, as a purée or as a piece to hold. */
+const CLASSIC_FOOD_IDS = ['avocado', 'sweet-potato', 'broccoli', 'carrot', 'banana', 'chicken'];
+
 const FIRST_FOOD_WEIGHTS = {
+  classic: 3,
+  ironCompanion: 4,
+  coating: -8,
   /** The library permits only the mildest foods before 6 months. */
   mild: 3,
   common: 10,
@@ -46,11 +56,13 @@ export function reserveNewFoods(draft: WeekDraft, day: DraftDay): void {
     const options = day.menu.foods.filter(
       (option) => predicate(option) && countNewFoods(state, option) > 0 && isAllowed(state, option),
     );
+    const companionIds = isTastingDay(day) ? listIronCompanionIds(state, knownFoods) : [];
     const best = findBest(
       options,
       (option) =>
         option.baseScore +
         scoreCompanions(state, option) +
+        (companionIds.includes(option.id) ? FIRST_FOOD_WEIGHTS.ironCompanion : 0) +
         (isTastingDay(day) ? scoreFirstFood(knownFoods, option) : 0),
     );
     if (!best) return;
@@ -78,17 +90,31 @@ export function reserveNewFoods(draft: WeekDraft, day: DraftDay): void {
 }
 
 function scoreFirstFood(knownFoods: FoodOption[], option: FoodOption): number {
-  const { minAgeMonths, isCommon, aisle, group, diet } = option.food;
+  const { minAgeMonths, isCommon, aisle } = option.food;
   const score =
     (minAgeMonths < SOLIDS_START_MONTHS ? FIRST_FOOD_WEIGHTS.mild : 0) +
+    (CLASSIC_FOOD_IDS.includes(option.id) ? FIRST_FOOD_WEIGHTS.classic : 0) +
+    (option.isCoating ? FIRST_FOOD_WEIGHTS.coating : 0) +
     (isCommon ? FIRST_FOOD_WEIGHTS.common : 0);
   if (!isIronStaple(option)) return score;
-  const isSimilar = knownFoods.some(({ food }) => food.group === group && food.diet === diet);
   return (
     score +
     (aisle === 'baby' ? FIRST_FOOD_WEIGHTS.infantCereal : 0) +
-    (isSimilar ? FIRST_FOOD_WEIGHTS.similarIronFood : 0)
+    (hasSimilarFood(knownFoods, option) ? FIRST_FOOD_WEIGHTS.similarIronFood : 0)
   );
+}
+
+function hasSimilarFood(knownFoods: FoodOption[], { food: { group, diet } }: FoodOption): boolean {
+  return knownFoods.some(({ food }) => food.group === group && food.diet === diet);
+}
+
+/** Returns the foods that another kind of iron-rich food needs, such as the zucchini in chicken fingers. */
+function listIronCompanionIds(state: DayState, knownFoods: FoodOption[]): string[] {
+  const options = state.day.menu.foods.filter(
+    (option) => isIronStaple(option) && option.food.isCommon && !hasSimilarFood(knownFoods, option),
+  );
+  const isAnyServable = options.some((option) => scoreCompanions(state, option) === 0);
+  return isAnyServable ? [] : options.flatMap(({ companionIds }) => companionIds);
 }
 
 /** Fruit waits until the baby has an iron-rich food that goes with it. */

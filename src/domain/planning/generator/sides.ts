@@ -1,13 +1,16 @@
 import type { FoodSummary } from '@/domain/foods/catalog';
+import { isFoodLiked } from '@/domain/foods/feedingHistory';
 import { listSpecies } from '@/domain/foods/foodSources';
-import type { AllergenId, FoodGroup } from '@/lib/types';
-import { isGround } from '../composition';
+import type { AllergenId, FoodGroup, MealSlot } from '@/lib/types';
+import { isNewFood } from '../allergenSteps';
+import { isGround, isSubstantial } from '../composition';
 import { addSide, MEAL_TYPES_BY_SLOT } from '../plannedMeals';
 import { CHOPPED_FOOD_STAGE } from '../suitability';
 import { findBest, fitsSlot, isTastingDay, scoreFood, scoreNeeds } from './dayScores';
-import { getDayState, isAllowed, type DayState } from './dayState';
+import { canRetry, getDayState, isAllowed, type DayState } from './dayState';
+import type { Candidate } from './dishCandidates';
 import type { FoodOption } from './options';
-import { hasRole, isGoodSide } from './pairings';
+import { hasRole, isGoodSide, isPoorPair } from './pairings';
 import { createDraftMeal, type DraftDay, type DraftMeal, type WeekDraft } from './weekDraft';
 
 const MAX_SIDE_COUNT = 2;
@@ -22,6 +25,7 @@ const WEIGHTS = {
   wrongSlot: -60,
   poorPairing: -40,
   secondSide: -5,
+  secondUnfamiliarFood: -12,
   repeatedNut: -25,
 };
 
@@ -39,8 +43,8 @@ export function addDueAllergenSides(draft: WeekDraft, day: DraftDay): void {
   let state = getDayState(draft, day);
   for (const allergenId of draft.allergenIds) {
     if (!state.urgencyByAllergenId.get(allergenId)) continue;
-    const sides = listAllergenSides(state, allergenId).filter(({ isSuitable }) => isSuitable);
-    if (addBestSide(draft, sides)) state = getDayState(draft, day);
+    if (addSuitableSide(draft, listAllergenSides(state, allergenId)))
+      state = getDayState(draft, day);
   }
 }
 
@@ -69,10 +73,7 @@ export function addRotatedNutSide(draft: WeekDraft): void {
     );
     return listSides(getDayState(draft, day), day.meals, options);
   });
-  addBestSide(
-    draft,
-    sides.filter(({ isSuitable }) => isSuitable),
-  );
+  addSuitableSide(draft, sides);
 }
 
 /** Rounds out the day's dishes and allergen step with the food groups that they lack. */
@@ -81,16 +82,45 @@ export function addBalancingSides(draft: WeekDraft, day: DraftDay): void {
   for (const meal of day.meals) {
     for (const roles of listExpectedRoles(day, meal)) {
       if (hasRole(meal, roles)) continue;
+      const state = getDayState(draft, day);
       const options = roles
         .flatMap((role) => day.menu.foodsByRole.get(role) ?? [])
-        .filter((option) => !option.food.isTopping && fitsSlot(day, meal.slot, option));
-      const sides = listSides(getDayState(draft, day), [meal], options);
-      addBestSide(
-        draft,
-        sides.filter(({ isSuitable }) => isSuitable),
-      );
+        .filter((option) => !option.food.isTopping && fitsSlot(day, meal.slot, option))
+        .filter(({ retryIds }) => retryIds.every((id) => canRetry(state, id)));
+      addSuitableSide(draft, listSides(state, [meal], options));
     }
   }
+}
+
+/** Gives each meal a food that the baby likes. One that is never served alone, like flour, does not count. */
+export function addLikedSides(draft: WeekDraft, day: DraftDay): void {
+  if (isTastingDay(day)) return;
+  const isLiked = ({ id, mealTypes }: FoodSummary): boolean =>
+    mealTypes.length > 0 && isFoodLiked(draft.baby.profile, id);
+  for (const meal of day.meals.filter(({ composition }) => !composition.foods.some(isLiked))) {
+    const options = day.menu.foods.filter(({ food }) => !food.isTopping && isLiked(food));
+    addSuitableSide(draft, listSides(getDayState(draft, day), [meal], options));
+  }
+}
+
+/** Serves the next of a baby's first foods beside a leftover, which could not be used otherwise. */
+export function addReservedSide(state: DayState, slot: MealSlot, candidate: Candidate): Candidate {
+  const { draft, day, dayIndexesByFoodId } = state;
+  const { content, score } = candidate;
+  if (!isTastingDay(day) || content.storage === 'none') return candidate;
+  // The allergens have priority for the meal's sides.
+  if (state.urgencyByAllergenId.size > 0) return candidate;
+  const meal = createDraftMeal(draft.context, slot, content, true);
+  if (state.lacksIron && !meal.composition.isIronRich) return candidate;
+  const options = day.menu.foods.filter(
+    ({ id, food }) =>
+      day.reservedIds.includes(id) &&
+      !dayIndexesByFoodId.has(id) &&
+      PRODUCE_ROLES.includes(food.group),
+  );
+  const option = listSides(state, [meal], options).find(({ isSuitable }) => isSuitable)?.option;
+  if (!option) return candidate;
+  return { content: addSide(content, option.id), score: score + scoreNeeds(state, option) };
 }
 
 /** A meal should have a food in one role of each row. */
@@ -101,11 +131,11 @@ function listExpectedRoles(
   const isOnFullMeals = age.stage >= CHOPPED_FOOD_STAGE;
   if (content.allergenStep) return isOnFullMeals ? [['grain']] : [];
   if (content.cookingDate === null || MEAL_TYPES_BY_SLOT[slot] === 'snack') return [];
+  if (slot === 'breakfast') return [['grain', 'dairy', 'protein'], PRODUCE_ROLES];
   const hasProtein = composition.foods.some(
     ({ group }) => group === 'protein' || group === 'dairy',
   );
-  const needsProtein = isOnFullMeals && slot !== 'breakfast' && !hasProtein;
-  return needsProtein ? [['protein'], PRODUCE_ROLES] : [PRODUCE_ROLES];
+  return isOnFullMeals && !hasProtein ? [['protein'], PRODUCE_ROLES] : [PRODUCE_ROLES];
 }
 
 function listAllergenSides(state: DayState, allergenId: AllergenId): Side[] {
@@ -131,23 +161,35 @@ function listSides(state: DayState, meals: DraftMeal[], options: FoodOption[]): 
 
 function rateSide(state: DayState, meal: DraftMeal, option: FoodOption): Side {
   const { food } = option;
-  const { recipeId, cookingDate, sideFoodIds } = meal.content;
+  const { recipeId, cookingDate, foodIds, sideFoodIds } = meal.content;
   const textures = state.draft.context.recipesById.get(recipeId ?? '')?.textures;
   const isFingerFood = textures?.every((texture) => texture === 'finger') ?? false;
   const isMainDish = cookingDate !== null && (meal.slot === 'lunch' || meal.slot === 'dinner');
+  const isGoodPairing =
+    isGoodSide(meal, food) &&
+    !(isFingerFood && isGround(food)) &&
+    !foodIds.some((id) => isPoorPair(id, food.id));
+  const isUnfamiliar = option.newFoods.length + option.retryIds.length > 0;
   const penalty =
     (fitsSlot(state.day, meal.slot, option) ? 0 : WEIGHTS.wrongSlot) +
-    (isGoodSide(meal, food) && !(isFingerFood && isGround(food)) ? 0 : WEIGHTS.poorPairing);
+    (isGoodPairing ? 0 : WEIGHTS.poorPairing);
   const score =
     scoreFood(state, meal.slot, option) +
     scoreNeeds(state, option) +
     WEIGHTS.secondSide * sideFoodIds.length +
     WEIGHTS.uneaten * option.newFoods.length +
+    (isUnfamiliar && hasUnfamiliarFood(state.draft, meal) ? WEIGHTS.secondUnfamiliarFood : 0) +
     (food.needsCooking ? WEIGHTS.needsCooking : 0) +
     (food.isTopping && isMainDish ? WEIGHTS.toppingOnMainDish : 0) +
     (food.isTopping && isFingerFood ? WEIGHTS.toppingOnFingerFood : 0) +
     (isRepeatedNut(state.draft, food) ? WEIGHTS.repeatedNut : 0);
   return { meal, option, isSuitable: penalty === 0, score: score + penalty };
+}
+
+function hasUnfamiliarFood({ baby }: WeekDraft, { composition }: DraftMeal): boolean {
+  return composition.foods.some(
+    (food) => isSubstantial(food) && (baby.retryLogs.has(food.id) || isNewFood(baby.profile, food)),
+  );
 }
 
 /** Almond butter and ground almond are one nut. */
@@ -168,6 +210,13 @@ function listPlannedNutIds(draft: WeekDraft): string[] {
 
 function isRepeatedNut(draft: WeekDraft, food: FoodSummary): boolean {
   return listNutIds(draft, [food]).some((id) => listPlannedNutIds(draft).includes(id));
+}
+
+function addSuitableSide(draft: WeekDraft, sides: Side[]): boolean {
+  return addBestSide(
+    draft,
+    sides.filter(({ isSuitable }) => isSuitable),
+  );
 }
 
 /** Returns false if `sides` is empty. */

@@ -15,8 +15,8 @@ import { addMeal, type DraftDay, type WeekDraft } from './weekDraft';
 
 const STEP_DAY_COUNT = 3;
 
-/** Leaves time to buy it. */
-const NEW_SPECIES_DAY_INDEX = 2;
+/** Leaves time to buy it, and falls between the cooking days. */
+const NEW_SPECIES_DAY_INDEX = 3;
 
 const CARRIER_WEIGHTS = { matchingGroup: 10, mild: 6, allergen: -30 };
 

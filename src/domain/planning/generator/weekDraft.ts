@@ -38,6 +38,8 @@ export type DraftDay = DaySchedule & {
   /** An allergen or species is being introduced, so all else must be food that was eaten before. */
   hasAllergenTaste: boolean;
   isCookingDay: boolean;
+  /** The meals should need only what is likely to be at home. */
+  isBeforeShopping: boolean;
 };
 
 /** One baby's next seven days, which the generator's steps fill in. */
@@ -84,6 +86,7 @@ export function createWeekDraft(
         firstEatenFoods.some(({ isSpecies }) => isSpecies) ||
         getVerdict(profile, { foods }).reasons.some(({ type }) => type === 'first_allergen'),
       isCookingDay: false,
+      isBeforeShopping: index === 0,
     };
   });
   const allergenIds = sortByKeys(listMaintainedAllergenIds(profile, context.allergens), (id) => {
