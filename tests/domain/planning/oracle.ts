@@ -10,7 +10,7 @@ import { getStarterFood, type BabyScenario } from './scenarios';
 
 const { DATES, listFoods } = facts;
 const SINGLE_FOODS = [...STARTER_FOODS_BY_ID.values()].filter((food) => food.mealTypes.length > 0);
-const GUIDE_AMOUNTS = ['¼ tsp', '½ tsp', '1 tsp'];
+const FIRST_STEP_AMOUNTS = ['¼ tsp', '½ tsp', '1 tsp'];
 
 /** One baby's meals, without the empty slots. */
 export type Week = { scenario: BabyScenario; meals: PlannedMeal[]; isPremium: boolean };
@@ -60,6 +60,9 @@ function checkFoods({ scenario }: Week, meal: PlannedMeal): string[] {
       .listSingleFoods(meal)
       .filter(isOrdinary)
       .some((food) => facts.listServings(scenario, food, meal.date).length === 0),
+    'has only toppings': foods.every((food) => food.isTopping || food.isSeasoning),
+    'is an untried family dish before 9 months':
+      meal.dishId !== null && facts.getMonths(scenario, meal.date) < 9,
     'has more than 2 sides': meal.sideFoodIds.length > 2,
     'is a daycare lunch': meal.slot === 'lunch' && facts.isDaycareDay(scenario, meal.date),
   });
@@ -100,6 +103,11 @@ function checkStep(week: Week, meal: PlannedMeal): string[] {
   );
   const earlierDayCount =
     new Set(exposureDays).size + steps.filter(({ date }) => date < meal.date).length;
+  const guideAmounts = STARTER_ALLERGENS.find(({ id }) => id === allergenId)?.stepAmounts.split(
+    '\n',
+  );
+  const expectedAmount =
+    FIRST_STEP_AMOUNTS[earlierDayCount] ?? guideAmounts?.[earlierDayCount] ?? guideAmounts?.at(-1);
   return listFailures(formatMeal(meal), {
     'is not the allergen in progress':
       scenario.allergenStates[allergenId] !== (isAnyInProgress ? 'in_progress' : 'introduced'),
@@ -110,7 +118,10 @@ function checkStep(week: Week, meal: PlannedMeal): string[] {
     'is an ordinary dish': (meal.recipeId ?? meal.dishId) !== null,
     'has no carrier': meal.foodIds.length - meal.sideFoodIds.length < 2,
     'has the wrong day number': dayNumber !== earlierDayCount + 1,
-    'has the wrong amount': amount !== (GUIDE_AMOUNTS[earlierDayCount] ?? amount),
+    'has the wrong amount': amount !== expectedAmount,
+    'is a second step on its day': steps.some(
+      (other) => other !== meal && other.date === meal.date,
+    ),
     'shares its day with an uneaten food': listFoods(listMealsOn(week, meal.date)).some(
       (other) => other !== food && !facts.hasEaten(scenario, other),
     ),
@@ -147,6 +158,72 @@ function checkLeftover({ meals }: Week, meal: PlannedMeal): string[] {
   });
 }
 
+/** The parent cooks for all babies, so their cooking days count together. */
+export function listHouseholdViolations(weeks: Week[]): string[] {
+  const dates = weeks.flatMap(({ meals }) => meals.flatMap(({ cookingDate }) => cookingDate ?? []));
+  const limits = weeks.map(({ scenario }) => scenario.settings.cookingDayCount ?? 4);
+  return listFailures('the household', {
+    'has too many cooking days': new Set(dates).size > Math.max(...limits),
+  });
+}
+
+export function listThawDates({ meals }: Week): string[] {
+  return DATES.filter((_, index) =>
+    meals.some(({ date, storage }) => storage === 'freezer' && date === DATES[index + 1]),
+  );
+}
+
+function canPlanStep(week: Week, date: string): boolean {
+  const { scenario } = week;
+  const hasStepFood = STARTER_ALLERGENS.some(
+    ({ id, stepFoodIds }) =>
+      scenario.allergenStates[id] === 'in_progress' &&
+      stepFoodIds
+        .map(getStarterFood)
+        .some(
+          (food) =>
+            !facts.isForbidden(scenario, food, TODAY) &&
+            facts.listNewAllergenIds(scenario, food).join() === id,
+        ),
+  );
+  const isCarrier = (food: Food) => !food.isTopping && facts.hasEaten(scenario, food);
+  return (
+    hasStepFood &&
+    !facts.isDaycareDay(scenario, date) &&
+    listAvailableFoods(week, date, isCarrier).length > 0
+  );
+}
+
+function listNutIds(foods: Food[]): string[] {
+  const nuts = foods
+    .filter((food) => facts.isExposure(food, 'treenut'))
+    .flatMap(facts.listWithSources);
+  return [...new Set(nuts.flatMap((food) => (food.isSpecies ? food.id : [])))];
+}
+
+/** Checks what a new plan must contain, which a planner could omit without breaking another rule. */
+export function listOmissions(week: Week): string[] {
+  const { scenario, meals } = week;
+  const eatenNuts = SINGLE_FOODS.filter(
+    (food) =>
+      food.isSpecies &&
+      facts.hasEaten(scenario, food) &&
+      facts.isPermitted(scenario, food, TODAY) &&
+      facts.listServings(scenario, food, TODAY).length > 0,
+  );
+  const nutSideCount = meals.filter(
+    (meal) => listNutIds(facts.listSingleFoods(meal)).length > 0,
+  ).length;
+  return listFailures('the week', {
+    'has no step of the allergen in progress':
+      !meals.some((meal) => meal.allergenStep) && DATES.some((date) => canPlanStep(week, date)),
+    'does not rotate nuts':
+      nutSideCount > 1 &&
+      listNutIds(listFoods(meals)).length === 1 &&
+      listNutIds(eatenNuts).length > 1,
+  });
+}
+
 /** Checks the rules that always hold. */
 export function listViolations(week: Week): string[] {
   const { scenario, meals } = week;
@@ -158,6 +235,9 @@ export function listViolations(week: Week): string[] {
     ...DATES.flatMap((date) =>
       listFailures(date, {
         'has too many new foods': getNewFoodAllowance(week, date) < 0,
+        'has a snack in place of a meal':
+          listMealsOn(week, date).filter(({ slot }) => slot.endsWith('snack')).length >
+          facts.getExpectedSnackCount(scenario, date),
         'has too many meals':
           listMealsOn(week, date).length > facts.getExpectedMealCount(scenario, date),
       }),
@@ -182,7 +262,10 @@ function listAvailableFoods(week: Week, date: string, predicate: (food: Food) =>
 }
 
 function canAddSide(week: Week, date: string, predicate: (food: Food) => boolean): boolean {
-  if (listMealsOn(week, date).every((meal) => meal.sideFoodIds.length === 2)) return false;
+  const isRequired = (food: Food) => facts.isIronRich(food) || food.allergenIds.length > 0;
+  const isFull = (meal: PlannedMeal) =>
+    meal.sideFoodIds.map(getStarterFood).filter(isRequired).length === 2;
+  if (listMealsOn(week, date).every(isFull)) return false;
   const plannedFoods = listFoods(week.meals.filter((meal) => meal.date <= date));
   return listAvailableFoods(week, date, predicate).some(
     (food) =>

@@ -55,12 +55,22 @@ export function getExpectedMealCount(scenario: BabyScenario, date: string): numb
   return count - Number(isDaycareDay(scenario, date));
 }
 
+export function getExpectedSnackCount(scenario: BabyScenario, date: string): number {
+  const mainMealCount = isDaycareDay(scenario, date) ? 2 : 3;
+  return Math.max(0, getExpectedMealCount(scenario, date) - mainMealCount);
+}
+
 export function hasEaten({ loggedIds, reportedIds }: BabyScenario, food: Food): boolean {
   return loggedIds.includes(food.id) || reportedIds.includes(food.id);
 }
 
+/** Two foods can list each other as a source. */
 export function listWithSources(food: Food): Food[] {
-  return [food, ...food.sourceFoodIds.map(getStarterFood).flatMap(listWithSources)];
+  const foods = new Set([food]);
+  for (const { sourceFoodIds } of foods) {
+    for (const id of sourceFoodIds) foods.add(getStarterFood(id));
+  }
+  return [...foods];
 }
 
 export function isAllergenBlocked(scenario: BabyScenario, allergenId: AllergenId): boolean {
