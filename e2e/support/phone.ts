@@ -18,7 +18,8 @@ export class Phone {
   }
 
   static async create(browser: Browser): Promise<Phone> {
-    const context = await browser.newContext({
+    // An incognito context sends each SQLite page write to the browser process, which is far slower.
+    const context = await browser.browserType().launchPersistentContext('', {
       baseURL: getAppUrl(),
       viewport: PHONE_VIEWPORT,
       timezoneId: process.env.TZ,
