@@ -70,5 +70,5 @@ test('45 foods and 4 allergens take at most 60 taps and no typing', async ({
   await secondPhone.signIn(email);
   await expect(secondPhone.getByRole('button', /^45 .*tried/i)).toBeVisible();
   await secondPhone.tap('tab', 'Allergens');
-  await expect(secondPhone.getByRole('button', /Introduced, Reported by you$/)).toHaveCount(4);
+  await expect(secondPhone.getByRole('button', /Introduced, Reported by you,/)).toHaveCount(4);
 });

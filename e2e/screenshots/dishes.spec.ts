@@ -66,3 +66,15 @@ test('merge of a custom food', async ({ phone }) => {
   await expect(phone.getByRole('heading', 'Avocado')).toBeVisible();
   await expect(phone.getByRole('button', 'Log again')).toBeVisible();
 });
+
+test('names that the library has', async ({ phone }) => {
+  const customFoods = [buildCustomFood({ id: 'custom:khichdi', name: 'Khichdi' })];
+  await phone.signIn(await createAccount({ customFoods }));
+  await openLogSheet(phone);
+  await phone.fillField('Search or add a food', 'pizza');
+  await captureScreen(phone, 'dish-own-version');
+
+  await phone.launchApp('/foods/custom:khichdi');
+  await phone.getByText('The library has Khichdi too').waitFor();
+  await captureScreen(phone, 'dish-library-duplicate');
+});
