@@ -232,6 +232,12 @@ Thu,2026-11-05,5.30pm,Omelette,Protein,Egg,Yes,2 tsp,No,Messy`;
     });
   });
 
+  it('prefers the date of the meal to a form’s timestamp', async () => {
+    const csv = 'Timestamp,Date,Food\n11/20/2026 21:00:00,2026-11-05,pear';
+
+    expect(await listLogTexts(csv)).toEqual(['2026-11-05 pear']);
+  });
+
   it('skips a repeated header row', async () => {
     const csv = 'Date,Food,Reaction\n2026-11-05,pear,\nDate,Food,Reaction\n2026-12-05,kiwi,';
 

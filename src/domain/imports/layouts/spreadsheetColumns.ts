@@ -1,3 +1,4 @@
+import { sortByKeys } from '@/utils/collections';
 import { parseDateText } from '@/domain/imports/dateText';
 import { getCell, normalizeCell } from './layout';
 
@@ -44,7 +45,10 @@ export function listRoleColumns(roles: ColumnRole[], role: ColumnRole): number[]
 
 /** Returns -1 if there is none. The cells decide, since "Day" can hold "Monday" and "Tried" a date. */
 export function findDateColumn(headers: string[], sampleRows: string[][]): number {
-  const namedIndexes = listRoleColumns(listColumnRoles(headers), 'date');
+  // A form's "Timestamp" is the time of the entry, not that of the meal.
+  const namedIndexes = sortByKeys(listRoleColumns(listColumnRoles(headers), 'date'), (index) => [
+    Number(/timestamp/i.test(getCell(headers, index))),
+  ]);
   const otherIndexes = headers.flatMap((header, index) =>
     /birth|born|dob/i.test(header) ? [] : index,
   );
