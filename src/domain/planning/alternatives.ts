@@ -22,13 +22,14 @@ export function listAlternatives(context: PlanContext, key: SlotKey, seed: numbe
   const draft = createWeekDraft({ ...context, meals }, key.babyId, createMenuSource(context, seed));
   const day = draft.days.find(({ date }) => date === key.date);
   if (!day) return [];
-  // A parent who swaps a meal knows what is at home.
+  // A parent who swaps a meal knows what is at home, and how much time there is.
   day.isBeforeShopping = false;
+  const load = { batchKeys: new Set<string>(), minutes: 0 };
   chooseCookingDays(draft, [day]);
   const state = getDayState(draft, day);
 
   const currentDishId = current?.recipeId ?? current?.dishId;
-  const dishes = listDishCandidates(state, key.slot).filter(
+  const dishes = listDishCandidates(state, key.slot, load).filter(
     ({ content }) => (content.recipeId ?? content.dishId) !== currentDishId,
   );
   const candidates = rankCandidates(dishes).slice(0, DISH_COUNT);

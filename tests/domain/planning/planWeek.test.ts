@@ -224,6 +224,14 @@ describe('listAlternatives', () => {
     expect(meals.filter((meal) => findMealProblem(context, meal))).toEqual([]);
   });
 
+  it('offers recipes to twins on a cooking day', async () => {
+    const context = applyPlan(await loadContext(buildEater(), buildEater({ id: TWIN_ID })));
+
+    const contents = listAlternatives(context, buildPlannedMeal({ date: '2027-01-10' }), 1);
+
+    expect(contents.filter(({ recipeId }) => recipeId)).toHaveLength(8);
+  });
+
   it('adds no cooking day once the plan’s cooking days have passed', async () => {
     const planSettings = [buildSettings({ cookingDayCount: 2 })];
     const planned = applyPlan(await loadContext(buildEater(), { planSettings }));

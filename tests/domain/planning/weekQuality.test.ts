@@ -110,6 +110,14 @@ describe.each([1, 2, 3])('with seed %i', (seed) => {
     expect(new Set(foods.filter(({ isSeasoning }) => !isSeasoning)).size).toBeLessThanOrEqual(30);
   });
 
+  it('no breakfast is a single food', async () => {
+    const { meals } = applyPlan(await loadPickyToddler(), seed);
+
+    expect(
+      meals.filter(({ slot, foodIds }) => slot === 'breakfast' && foodIds.length === 1),
+    ).toEqual([]);
+  });
+
   it('a plate of pasta has no egg, corn or cucumber', async () => {
     const { meals } = applyPlan(await loadPickyToddler(), seed);
 

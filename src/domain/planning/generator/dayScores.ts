@@ -16,7 +16,7 @@ const ALLERGEN_WEIGHTS: Partial<Record<AllergenId, number>> = {
 const WEIGHTS = {
   iron: 12,
   otherAllergen: 1.5,
-  reservedFood: 20,
+  reservedFood: 28,
   sameDay: -10,
   adjacentDay: -3,
   alreadyOnList: 4,

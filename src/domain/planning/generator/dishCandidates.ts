@@ -38,6 +38,7 @@ const WEIGHTS = {
   newIngredient: -1,
   slowDaytimeMinute: -0.1,
   familyDinner: 6,
+  familyRecipeWithoutAdults: -3,
   servedToSibling: 20,
 };
 
@@ -48,7 +49,11 @@ export type Candidate = { content: MealContent; score: number };
 type DishUse = { dayIndex: number; slot: MealSlot; content: MealContent };
 
 /** Returns the recipes and family's dishes that the slot can have, as a leftover or freshly made. */
-export function listDishCandidates(state: DayState, slot: MealSlot): Candidate[] {
+export function listDishCandidates(
+  state: DayState,
+  slot: MealSlot,
+  load = getCookingLoad(state),
+): Candidate[] {
   const { draft, day } = state;
   const usesByDishId = groupBy(
     draft.days.flatMap(({ index, meals }) =>
@@ -57,7 +62,6 @@ export function listDishCandidates(state: DayState, slot: MealSlot): Candidate[]
     ({ content }) => content.recipeId ?? content.dishId,
   );
   const pastMealsByDishId = groupBy(draft.pastMeals, (meal) => meal.recipeId ?? meal.dishId);
-  const load = getCookingLoad(state);
 
   const candidates: Candidate[] = [];
   for (const dish of listDishes(state, slot, load, [...usesByDishId.keys()])) {
@@ -138,6 +142,9 @@ function cookDish(
   if (!fitsCookingLoad(day, load, dish)) return null;
 
   score += scorePurchases(state, dish);
+  if (content.recipeId && dish.isForFamily && draft.baby.preferences.adultCount === 0) {
+    score += WEIGHTS.familyRecipeWithoutAdults;
+  }
   if (!dish.composition.foods.some(({ group }) => FILLING_GROUPS[mealType].includes(group))) {
     score += WEIGHTS.sideDish;
   }

@@ -81,10 +81,15 @@ export function hasRole({ composition }: DraftMeal, roles: FoodGroup[]): boolean
   );
 }
 
-/** Fruit makes pancakes sweet in spite of their egg, but not a pork stew. */
-function getMealFlavor({ slot, composition: { foods } }: DraftMeal): FoodSummary['flavor'] {
+/** Fruit makes pancakes sweet in spite of their egg, but not a pork stew or a plain egg. */
+function getMealFlavor({
+  slot,
+  content,
+  composition: { foods },
+}: DraftMeal): FoodSummary['flavor'] {
   const isSavory = foods.some(({ flavor, isSeasoning }) => flavor === 'savory' && !isSeasoning);
-  if (isSavory && (slot === 'lunch' || slot === 'dinner')) return 'savory';
+  const isMainMeal = slot === 'lunch' || slot === 'dinner';
+  if (isSavory && (isMainMeal || content.cookingDate === null)) return 'savory';
   if (foods.some(({ flavor, isSeasoning }) => flavor === 'sweet' && !isSeasoning)) return 'sweet';
   return isSavory ? 'savory' : 'neutral';
 }

@@ -37,7 +37,6 @@ const WEIGHTS = {
   retryWithUnfamiliarFood: -15,
   retryAsMainFood: -8,
   poorPair: -12,
-  noCommonMealType: -5,
   cookedSnack: -3,
   companion: 6,
   repeatedPair: -4,
@@ -101,8 +100,11 @@ function listOptions(
   roles: FoodGroup[],
 ): FoodOption[] {
   const { day } = state;
-  const flavor = plate.find(({ food }) => food.flavor !== 'neutral')?.food.flavor ?? 'neutral';
   const mealType = isTastingDay(day) ? null : MEAL_TYPES_BY_SLOT[slot];
+  // Fruit goes with a breakfast egg.
+  const flavoredFood =
+    mealType === 'breakfast' ? undefined : plate.find(({ food }) => food.flavor !== 'neutral');
+  const flavor = flavoredFood?.food.flavor ?? 'neutral';
   const isSecondSnackFood = mealType === 'snack' && plate.length > 0;
   const options: FoodOption[] = [];
   for (const role of roles) {
@@ -130,7 +132,6 @@ function findNextFood(
 ): FoodOption | undefined {
   const isSnack = MEAL_TYPES_BY_SLOT[slot] === 'snack';
   const isOptional = isSnack && plate[0]?.role === 'fruit' && plate[0].retryIds.length === 0;
-  const isTasting = isTastingDay(state.day);
   const pairedIds = listPairedFoodIds(state, plate);
   return findBest(options, (option) => {
     if (plate.length > 0 && !option.retryIds.every((id) => canRetry(state, id))) return -Infinity;
@@ -138,9 +139,6 @@ function findNextFood(
     for (const other of plate) {
       score += scorePair(state, other, option) + scorePair(state, option, other);
       if (isPoorPair(option.id, other.id)) score += WEIGHTS.poorPair;
-      if (isTasting && !option.mealTypes.some((type) => other.mealTypes.includes(type))) {
-        score += WEIGHTS.noCommonMealType;
-      }
     }
     if (isSnack && option.food.needsCooking) score += WEIGHTS.cookedSnack;
     if (!isSnack && plate.length === 0) score += WEIGHTS.retryAsMainFood * option.retryIds.length;
