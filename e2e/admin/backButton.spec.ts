@@ -88,6 +88,33 @@ for (const [name, test] of Object.entries({ with: cachingTest, without: editorTe
       await expect(getField(page, 'Step 2')).toHaveValue('Let it cool.');
     });
 
+    test('returns an unsent answer', async ({ page }) => {
+      const question = `How much water? ${randomUUID()}`;
+      await askQuestion(question);
+      await openQuestion(page, question);
+      await page.waitForLoadState();
+      await getField(page, 'Your answer').fill('A few sips with meals.');
+      await page.getByRole('radio', { name: 'Allergist' }).check();
+      page.once('dialog', (dialog) => dialog.accept());
+      await page.getByRole('link', { name: 'Overview' }).click();
+
+      await page.goBack({ waitUntil: 'commit' });
+
+      await expect(getField(page, 'Your answer')).toHaveValue('A few sips with meals.');
+      await expect(page.getByRole('radio', { name: 'Allergist' })).toBeChecked();
+    });
+
+    test('returns an unsent review comment', async ({ page }) => {
+      await page.goto('/admin/review/foods/pear');
+      await getField(page, 'What should change?').fill('Say how ripe.');
+      page.once('dialog', (dialog) => dialog.accept());
+      await page.getByRole('link', { name: 'its history' }).click();
+
+      await page.goBack({ waitUntil: 'commit' });
+
+      await expect(getField(page, 'What should change?')).toHaveValue('Say how ripe.');
+    });
+
     test('shows no question after signing out', async ({ page }) => {
       const question = `Is this rash from strawberries? ${randomUUID()}`;
       await askQuestion(question);

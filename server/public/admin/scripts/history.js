@@ -25,6 +25,17 @@ export async function restoreForm(form) {
   }
 }
 
+/** Like `restoreForm`, for a form without rows or checkboxes, such as an answer or a comment. */
+export function restoreText(form) {
+  if (!isTraversal() || !history.state) return;
+  const values = new URLSearchParams(history.state.values);
+  const { name, value: storedText } = form.querySelector('textarea');
+  if (values.get(name).trim() === storedText.trim() || values.get(name) === '') return;
+  for (const [controlName, value] of values) form.elements[controlName].value = value;
+  form.dataset.editor = 'unsaved';
+  form.elements[name].dispatchEvent(new Event('input', { bubbles: true }));
+}
+
 /** Keeps the form's values in its history entry, which also turns the entry of a POST into a GET. */
 export function persistForm(form, hasUnsavedChanges) {
   let timer;

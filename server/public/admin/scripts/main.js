@@ -1,6 +1,6 @@
 // Every form also works without these enhancements, through full page loads.
 import { enhanceFields } from './fields.js';
-import { persistForm, restoreForm } from './history.js';
+import { persistForm, restoreForm, restoreText } from './history.js';
 import { enhancePreview } from './preview.js';
 import { enhanceRows } from './rows.js';
 import { guardSubmissions, guardUnsavedChanges, reportFailure } from './submission.js';
@@ -12,13 +12,12 @@ const timestampFormat = new Intl.DateTimeFormat(undefined, {
 
 async function enhanceForm(form) {
   const isItemForm = form.querySelector('button[value="preview"]') !== null;
-  if (isItemForm) await reportFailure(() => restoreForm(form));
   enhanceFields(form);
+  if (isItemForm) await reportFailure(() => restoreForm(form));
+  else restoreText(form);
   enhanceRows(form);
-  const hasUnsavedChanges = guardUnsavedChanges(form);
-  if (!isItemForm) return;
-  enhancePreview(form);
-  persistForm(form, hasUnsavedChanges);
+  persistForm(form, guardUnsavedChanges(form));
+  if (isItemForm) enhancePreview(form);
 }
 
 guardSubmissions();
