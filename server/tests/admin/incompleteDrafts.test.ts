@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { signIn } from '../support/accounts.js';
 import { publishItems, pullContent, pullItem } from '../support/content.js';
 import { buildFood, buildRecipe, buildTip } from '../support/contentFactories.js';
@@ -37,6 +37,25 @@ describe.each(['tips', 'articles', 'recipes', 'foods', 'terms'] as const)(
     });
   },
 );
+
+it('keeps the text of a health summary whose code is stored, without adding a draft', async () => {
+  const values = {
+    id: 'T78.05XA',
+    title: 'First',
+    summary: 'Text.',
+    url: 'https://example.org',
+    sourceName: 'Source',
+    intent: 'save',
+  };
+  await editor.edit('/admin/health/new', values);
+  onTestFinished(async () => {
+    await server.pool.query(`DELETE FROM content_items WHERE id = 'T78.05XA'`);
+  });
+
+  const page = await editor.edit('/admin/health/new', { ...values, title: 'Second' });
+
+  expect([page.status, getFieldValue(page, 'title')]).toEqual([422, 'Second']);
+});
 
 describe('a half-filled draft', () => {
   it('reopens as typed', async () => {

@@ -74,5 +74,7 @@ export async function submitItem(
     ? await saveItem(client, { ...change, data: input.data })
     : { outcome: 'invalid', issues: input.issues };
   if (result.outcome !== 'invalid' || !canBeIncomplete(change)) return result;
+  // After Back, a new form repeats the code under which it was already saved.
+  if (result.issues.includes(DUPLICATE_ID_ISSUE)) return result;
   return saveIncompleteItem(client, { ...change, id, data });
 }
