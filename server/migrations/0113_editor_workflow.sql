@@ -74,7 +74,7 @@ ALTER TABLE content_items
         OR data ->> 'body' ~* 'anaphyla|epinephrine|emergency (number|services|care|help)|first aid|\mCPR\M'
         THEN 2
       WHEN data ->> 'chokingNote' ~* '\mchok|hazard|airway|windpipe|inhale|\mage [45]'
-        OR (type = 'tips' AND data ->> 'body' ~* '\m(chok|gag)')
+        OR (type = 'tips' AND data ->> 'body' ~* '\m(chok|gag|airway|windpipe|throat)')
         THEN 3
       WHEN type = 'foods' AND data -> 'allergenIds' <> '[]' THEN 4
       WHEN data @? '$.minAgeMonths ? (@ >= 12)' THEN 5

@@ -66,6 +66,15 @@ describe('a queue', () => {
     expect(ids).toEqual(['egg', 'first-aid', 'grape', 'yogurt', 'honey', 'lassi', 'a', 'c']);
   });
 
+  it('starts with a tip on choking that never uses the word', async () => {
+    await editor.edit('/admin/tips/c', {
+      body: 'Round foods can block the airway.',
+      intent: 'save',
+    });
+
+    expect(getItemId(await reviewer.open(QUEUE_PATH))).toBe('c');
+  });
+
   it('returns to a skipped item only after its end', async () => {
     const secondPage = await skipItem(await reviewer.open(QUEUE_PATH));
     const thirdPage = await reviewer.pressButton(secondPage, 'Approve and next');
