@@ -1,8 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import { findFoodIssues } from '../../src/content/rules/foodRules.js';
+import { replaceFoods } from '../../src/content/rules/ruleContext.js';
 import type { FoodInput } from '../../src/content/schemas.js';
 import { buildFood } from '../support/contentFactories.js';
 import { getStarterFood } from '../support/starterFoods.js';
-import { findPublishingIssues } from '../support/starterRules.js';
+import { findPublishingIssues, starterContext } from '../support/starterRules.js';
 
 function listIssuePaths(food: FoodInput): string[] {
   return findPublishingIssues('foods', food).map(({ path }) => path);
@@ -13,6 +15,13 @@ describe('a new food', () => {
     [{ name: 'Honey peanut yogurt' }, ['allergenIds', 'diet', 'minAgeMonths']],
     [{ name: 'Green sauce', aliases: ['cashew dip'] }, ['allergenIds']],
     [{ name: 'Rohu stew' }, ['allergenIds', 'diet']],
+    [{ name: 'Penut dip' }, ['allergenIds']],
+    [{ name: 'Green sauce', shoppingName: 'Cashew dip' }, ['allergenIds']],
+    [{ name: 'Green sauce', isStapleDrink: true }, ['isStapleDrink']],
+    [
+      { name: 'Bedtime formula', allergenIds: ['milk'], diet: 'vegetarian', isStapleDrink: true },
+      [],
+    ],
     [{ name: 'Chicken stew' }, ['diet']],
     [{ name: 'Bacon bits', diet: 'omnivore' }, ['minAgeMonths']],
     [{ name: 'Caramel popcorn' }, ['minAgeMonths']],
@@ -29,6 +38,19 @@ describe('a new food', () => {
   ])('%o has issues at %o', (overrides, expectedPaths) => {
     expect(listIssuePaths(buildFood(overrides))).toEqual(expectedPaths);
   });
+});
+
+it.each(['isStapleDrink', 'isLowInAllergenProtein'])('refuses %s on peanut butter', (field) => {
+  expect(listIssuePaths({ ...getStarterFood('peanut-butter'), [field]: true })).toEqual([field]);
+});
+
+it('allows removing a mistaken allergen from a food that its own servings name', () => {
+  const mango = getStarterFood('mango');
+  const context = replaceFoods(starterContext, [
+    { ...mango, allergenIds: ['sesame'], status: 'published' },
+  ]);
+
+  expect(findFoodIssues(context, { data: mango, status: 'published' })).toEqual([]);
 });
 
 describe('a stage 1 serving of pear', () => {

@@ -115,6 +115,13 @@ describe('findFoodIssues', () => {
 });
 
 describe('findArticleIssues', () => {
+  it('rejects a premium article on choking that never uses the word', () => {
+    const summary = 'What to do when your baby cannot breathe.';
+    const article = buildArticle({ topic: 'picky_eating', summary, premium: true });
+
+    expect(findArticleIssues(article)).toMatchObject([{ path: 'premium' }]);
+  });
+
   it.each(['gagging_choking', 'allergens'] as const)('rejects a premium article on %s', (topic) => {
     const issues = findArticleIssues(buildArticle({ topic, premium: true }));
 

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { isHazardousRecipe } from '../../src/content/rules/recipeRules.js';
 import type { RecipeInput } from '../../src/content/schemas.js';
 import { buildRecipe } from '../support/contentFactories.js';
 import { listStarterFoods } from '../support/starterFoods.js';
-import { findPublishingIssues } from '../support/starterRules.js';
+import { findPublishingIssues, starterContext } from '../support/starterRules.js';
 
 const AMOUNT = { qty: 1, unit: '', gramsPerCup: null };
 
@@ -28,7 +29,8 @@ describe('an ingredient', () => {
     ['Rice milk', 'rice', 'must wait until 60 months'],
     ['Pear or banana', 'pear', 'names “banana”'],
     ['Mango', 'pear', 'names “mango”'],
-    ['Hunny', 'pear', 'doesn’t name its linked food, Pear'],
+    ['Hunny', 'pear', 'must wait until 12 months'],
+    ['Moonbeams', 'pear', 'doesn’t name its linked food, Pear'],
   ])('named "%s" cannot link to %s', (name, foodId, message) => {
     const issues = findIngredientIssues(name, foodId);
 
@@ -47,6 +49,12 @@ describe('an ingredient', () => {
   ])('named "%s" can link to %s', (name, foodId) => {
     expect(findIngredientIssues(name, foodId)).toEqual([]);
   });
+});
+
+it('refuses honey in an ingredient’s unit', () => {
+  const ingredients = [{ ...AMOUNT, unit: 'tsp honey', name: 'Pear', foodId: 'pear' }];
+
+  expect(findIssues({ ingredients }, 'pear')).toMatchObject([{ path: 'ingredients.0.unit' }]);
 });
 
 describe('a step', () => {
@@ -75,6 +83,11 @@ describe('a step', () => {
     ['Serve with cake.', 'cake'],
     ['Fold in some banana.', 'banana'],
     ['Add any leftover meat.', 'meat'],
+    ['Drizzle with hony.', 'hony'],
+    ['Stir in cashwe butter.', 'cashwe butter'],
+    ['Spread with peanutbutter.', 'peanutbutter'],
+    ['Thin with mlik.', 'mlik'],
+    ['Sprinkle with ground wallnuts.', 'wallnuts'],
   ])('"%s" is refused for %s', (step, word) => {
     const issues = findIssues({ steps: [step] });
 
@@ -99,6 +112,10 @@ describe('a step', () => {
     'Spoon into a muffin tin.',
     'Take out the baby’s share, then add salt.',
     'It suits a baby with an egg allergy.',
+    'Add no hony.',
+    'Thin with a splash of your baby’s usual milk.',
+    'A mild pear is better than a bitter one, and saves money.',
+    'Pass what is left through a food mill or cheesecloth.',
   ])('"%s" passes', (step) => {
     expect(findIssues({ steps: [step] })).toEqual([]);
   });
@@ -166,6 +183,37 @@ describe('a substitution', () => {
     ['extraStep', { extraStep: 'Whisk in an egg.' }],
   ])('is refused at %s for %o', (field, overrides) => {
     expect(findSubstitutionIssues(overrides)).toMatchObject([{ path: `substitutions.0.${field}` }]);
+  });
+
+  it('is refused when its extra step names a food that another substitute replaces', () => {
+    const eggSubstitution = {
+      ...AMOUNT,
+      replacedFoodId: 'egg',
+      name: 'Banana',
+      foodId: 'banana',
+      replacedTerm: 'egg',
+      term: 'banana',
+      extraStep: 'Mash the banana with a little milk.',
+    };
+    const overrides = {
+      steps: ['Mix the egg and yogurt.'],
+      substitutions: [substitution, eggSubstitution],
+    };
+
+    const issues = findIssues(overrides, 'egg yogurt');
+
+    expect(issues).toMatchObject([{ path: 'substitutions.1.extraStep' }]);
+    expect(issues[0]?.message).toContain('with this substitute and soy yogurt');
+  });
+
+  it.each([
+    ['soy-yogurt', false],
+    ['coconut-yogurt', true],
+  ])('named for soy and linked to %s makes its recipe hazardous: %s', (foodId, expected) => {
+    const substitutions = [{ ...substitution, foodId }];
+    const recipe = buildRecipe(listStarterFoods('pear yogurt'), { substitutions });
+
+    expect(isHazardousRecipe(starterContext, recipe)).toBe(expected);
   });
 
   it('is refused when its variant still names the replaced allergen', () => {

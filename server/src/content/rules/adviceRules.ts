@@ -1,6 +1,7 @@
 import { FPIES_CONDITION_CODE, OTHER_FOOD_CONDITION_CODE } from '../../shared/conditionCodes.js';
 import type { AllergenInput, ArticleInput } from '../schemas.js';
 import type { ArticleTopic } from '../vocabulary.js';
+import { findHoneyIssues } from './honeyRules.js';
 import { listIssues, type FieldIssue } from './issues.js';
 import type { RuleContext, RuleItem } from './ruleContext.js';
 
@@ -8,7 +9,8 @@ const SAFETY_TOPICS: ArticleTopic[] = ['gagging_choking', 'allergens'];
 const SAFETY_WORDS =
   /\b(chok(e[sd]?|ing)|gag(s|ged|ging)?|allerg\w+|reactions?|hives|epinephrine|adrenaline|epipen|fpies|botulism|poisoning|first aid)\b/gi;
 /** One of these makes a text an instruction for an emergency. */
-const EMERGENCY_WORDS = /\b(anaphyla\w+|cpr|heimlich|back blows|(chest|abdominal) thrusts)\b/i;
+const EMERGENCY_WORDS =
+  /\b(anaphyla\w+|cpr|heimlich|back blows|(chest|abdominal) thrusts|ambulance|blocked airway|(can[’']t|cannot) breathe|(not|stops?) breathing)\b/i;
 /** An article on another subject may mention safety in passing. */
 const MAX_SAFETY_WORD_COUNT = 4;
 
@@ -50,7 +52,10 @@ export function findAllergenIssues(
   if (status !== 'published')
     return listIssues('status', 'The nine allergens always stay in the app.');
   const hasSummary = context.publishedConditionCodes.includes(allergen.conditionCode);
+  const { minAgeMonths, howTo, startAmount, stepAmounts, maintenanceInstructions } = allergen;
+  const texts = { howTo, startAmount, stepAmounts, maintenanceInstructions };
   return [
+    ...findHoneyIssues(context, minAgeMonths, texts),
     ...listIssues('conditionCode', hasSummary ? null : 'Choose a published health summary.'),
     ...allergen.stepFoodIds.flatMap((foodId, index) =>
       listIssues(`stepFoodIds.${index}`, checkStepFood(context, allergen, foodId)),

@@ -17,7 +17,7 @@ interface AgeFloor {
 /** Each is the earliest age that an editor can set, which the starter foods may exceed. */
 const AGE_FLOORS: AgeFloor[] = [
   // Infant botulism
-  { minAgeMonths: 12, foodIds: 'honey', phrases: 'honey, honeyed, honeycomb' },
+  { minAgeMonths: 12, foodIds: 'honey', phrases: 'honey, honeyed, honeycomb, hunny' },
   // Salt, added sugar, and drinks that displace breast milk or formula
   {
     minAgeMonths: 12,

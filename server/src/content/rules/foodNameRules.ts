@@ -63,7 +63,7 @@ function listNameMentions(context: RuleContext, food: FoodInput): NameMention[] 
       other !== undefined && other.id !== food.id && listNameKeys(other)[0] === getPhraseKey(text)
     );
   };
-  return [food.name, ...food.aliases]
+  return [food.name, ...food.aliases, food.shoppingName ?? '']
     .flatMap((name) =>
       [
         ...listMentions(context, name, context.termIndex),

@@ -99,14 +99,17 @@ function checkIngredientName(
 /** The paths are relative to the row. */
 export function findIngredientIssues(
   context: RuleContext,
-  row: IngredientLink,
+  row: IngredientLink & { unit: string },
   stage: Stage,
 ): FieldIssue[] {
   const linkMessage = checkIngredientLink(context, row, stage);
   if (linkMessage !== null) return listIssues('foodId', linkMessage);
-  return listIssues(
-    'name',
-    checkIngredientHazards(context, row, stage),
-    checkIngredientName(context, row),
-  );
+  return [
+    ...listIssues('unit', checkIngredientHazards(context, { ...row, name: row.unit }, stage)),
+    ...listIssues(
+      'name',
+      checkIngredientHazards(context, row, stage),
+      checkIngredientName(context, row),
+    ),
+  ];
 }

@@ -1,6 +1,8 @@
 import type { ContentType } from '../contentTypes.js';
+import { STAGE_AGE_RANGES } from '../stages.js';
 import { findAllergenIssues, findArticleIssues, findHealthInfoIssues } from './adviceRules.js';
 import { findFoodIssues } from './foodRules.js';
+import { findHoneyIssues } from './honeyRules.js';
 import type { FieldIssue } from './issues.js';
 import { findRecipeIssues } from './recipeRules.js';
 import type { RuleContext, RuleItem } from './ruleContext.js';
@@ -17,8 +19,18 @@ function findMissingFoodIssues(context: RuleContext, { data }: RuleItem<'recipes
 const RULES: {
   [Type in ContentType]: (context: RuleContext, item: RuleItem<Type>) => FieldIssue[];
 } = {
-  tips: () => [],
-  articles: (_, { data, status }) => (status === 'published' ? findArticleIssues(data) : []),
+  tips: (context, { data: { stage, body }, status }) =>
+    status === 'published'
+      ? findHoneyIssues(context, STAGE_AGE_RANGES[stage].firstMonth, { body })
+      : [],
+  articles: (context, { data, status }) => {
+    if (status !== 'published') return [];
+    const { stage, title, summary, body } = data;
+    return [
+      ...findArticleIssues(data),
+      ...findHoneyIssues(context, STAGE_AGE_RANGES[stage].firstMonth, { title, summary, body }),
+    ];
+  },
   recipes: (context, item) =>
     item.status === 'published'
       ? findRecipeIssues(context, item.data)

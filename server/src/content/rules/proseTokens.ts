@@ -1,6 +1,7 @@
 import type { PhraseIndex } from '../../shared/phraseIndex.js';
 import { removeNegatedTokens } from '../../shared/phraseNegations.js';
 import { cleanText, tokenizeText, type PhraseToken } from '../../shared/phraseTokens.js';
+import { correctSpelling } from './misspellings.js';
 
 type Token = PhraseToken<{ group: string }>;
 
@@ -24,6 +25,9 @@ const NON_FOOD_PHRASES = [
   /\b(cream|flour|butter)(?<=\b(?:to|into|make|is) an? (?:(?!with |of |and )[\p{L}-]+,? ){0,2}\w+)(?=[.,]| and | of )/gu,
   /(?<=^|[.,;] |\b(?:and|then|to|lightly) )(toast|sandwich)(?= (the|it|them|a|until|lightly|in a|for \d+)\b)/g,
 ];
+
+/** Breast milk or formula, which a baby has whatever else it avoids. */
+const USUAL_MILK_PATTERN = /\b(baby[’']s|their) usual milk\b/g;
 
 const PREPOSITIONS = new Set(
   'with in into on to for but plus over as at by from just only'.split(' '),
@@ -60,15 +64,15 @@ export function tokenizeProse<Entry extends { group: string }>(
   index: PhraseIndex<Entry>,
   text: string,
 ): PhraseToken<Entry>[] {
-  let prose = cleanText(text);
+  let prose = cleanText(text).replace(USUAL_MILK_PATTERN, 'item');
   for (const pattern of NON_FOOD_PHRASES) prose = prose.replace(pattern, 'item');
   for (const pattern of NEGATIONS) prose = prose.replace(pattern, 'no');
   // As in "do not skip the egg".
   prose = prose.replace(/\bno no\b/g, '');
+  const correctedTokens = tokenizeText(index, prose, (word) => [correctSpelling(index, word)]);
   // A negation at the start of a clause covers a whole list, as in "without wheat, milk or soy".
-  const tokens = removeModifiers(tokenizeText(index, prose)).flatMap(
-    (token): PhraseToken<Entry>[] =>
-      token.kind === 'no' ? [{ kind: 'sentenceEnd' }, token] : [token],
+  const tokens = removeModifiers(correctedTokens).flatMap((token): PhraseToken<Entry>[] =>
+    token.kind === 'no' ? [{ kind: 'sentenceEnd' }, token] : [token],
   );
   return removeNegatedTokens(tokens);
 }

@@ -45,11 +45,12 @@ function checkRefrigeratorDays(context: RuleContext, recipe: RecipeInput): strin
  */
 export function isHazardousRecipe(
   context: RuleContext,
-  { ingredients, stage }: RecipeInput,
+  { ingredients, substitutions, stage }: RecipeInput,
 ): boolean {
-  return ingredients.some(
-    (row) =>
-      checkIngredientLink(context, row, stage) ?? checkIngredientHazards(context, row, stage),
+  // Phones check a substitute's linked food for each baby, so only its name can mislead.
+  return (
+    ingredients.some((row) => checkIngredientLink(context, row, stage)) ||
+    [...ingredients, ...substitutions].some((row) => checkIngredientHazards(context, row, stage))
   );
 }
 

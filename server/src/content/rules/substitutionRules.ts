@@ -22,17 +22,32 @@ function checkReplacedTerm({ steps }: RecipeInput, { replacedTerm }: Substitutio
   return `No step says “${replacedTerm}”. Enter the words that the steps use for the replaced food.`;
 }
 
-/** Reads the recipe as the app shows it with `substitution`. */
+/** Returns each set of `substitutions` that replaces no food twice, starting with the empty set. */
+function listCombinations(substitutions: Substitution[]): Substitution[][] {
+  return substitutions.reduce<Substitution[][]>(
+    (combinations, row) => [
+      ...combinations,
+      ...combinations
+        .filter((rows) => rows.every((other) => other.replacedFoodId !== row.replacedFoodId))
+        .map((rows) => [...rows, row]),
+    ],
+    [[]],
+  );
+}
+
+/** Reads the recipe as the app shows it with `substitution` and `otherSubstitutions`. */
 function findVariantIssues(
   context: RuleContext,
   recipe: RecipeInput,
   substitution: Substitution,
+  otherSubstitutions: Substitution[] = [],
 ): FieldIssue[] {
-  const replaceTerm = createTermReplacer([substitution]);
+  const substitutions = [substitution, ...otherSubstitutions];
+  const replaceTerm = createTermReplacer(substitutions);
   const variant = {
     title: replaceTerm(recipe.title),
-    ingredients: recipe.ingredients.map((row) =>
-      row.foodId === substitution.replacedFoodId ? substitution : row,
+    ingredients: recipe.ingredients.map(
+      (row) => substitutions.find(({ replacedFoodId }) => replacedFoodId === row.foodId) ?? row,
     ),
   };
   const texts = [
@@ -46,9 +61,25 @@ function findVariantIssues(
   ];
   const [issue] = findTextIssues(context, variant, texts);
   if (!issue) return [];
-  if (issue.path === 'extraStep') return [issue];
   const label = texts.find(({ path }) => path === issue.path)?.label;
-  return listIssues('replacedTerm', `Check ${label} with this substitute. ${issue.message}`);
+  const names = ['this substitute', ...otherSubstitutions.map(({ term }) => term)].join(' and ');
+  return listIssues(
+    issue.path === 'extraStep' ? 'extraStep' : 'replacedTerm',
+    `Check ${label} with ${names}. ${issue.message}`,
+  );
+}
+
+/** A baby with several allergies gets several substitutes at once. */
+function findCombinationIssues(context: RuleContext, recipe: RecipeInput): FieldIssue[] {
+  return recipe.substitutions.flatMap((substitution, index) => {
+    const otherRows = recipe.substitutions.filter(
+      ({ replacedFoodId }) => replacedFoodId !== substitution.replacedFoodId,
+    );
+    const issues = listCombinations(otherRows)
+      .slice(1)
+      .flatMap((rows) => findVariantIssues(context, recipe, substitution, rows));
+    return prefixPaths(`substitutions.${index}`, issues);
+  });
 }
 
 /** `checksVariants` is false while the recipe's own texts have an issue, which each variant repeats. */
@@ -57,7 +88,7 @@ export function findSubstitutionIssues(
   recipe: RecipeInput,
   { checksVariants }: { checksVariants: boolean },
 ): FieldIssue[] {
-  return recipe.substitutions.flatMap((substitution, index) => {
+  const singleIssues = recipe.substitutions.flatMap((substitution, index) => {
     const rowIssues = [
       ...listIssues('replacedFoodId', checkReplacedFood(recipe, substitution)),
       ...findIngredientIssues(context, substitution, recipe.stage),
@@ -69,4 +100,7 @@ export function findSubstitutionIssues(
         : rowIssues;
     return prefixPaths(`substitutions.${index}`, issues);
   });
+  return singleIssues.length === 0 && checksVariants
+    ? findCombinationIssues(context, recipe)
+    : singleIssues;
 }
