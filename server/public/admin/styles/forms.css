@@ -9,7 +9,7 @@
   grid-column: span 6;
 }
 
-@container (width > 25rem) {
+@container (width > 24rem) {
   .fields > [data-width='sixth'] {
     grid-column: span 1;
   }
@@ -27,7 +27,7 @@
   }
 }
 
-@container (width <= 25rem) {
+@container (width <= 24rem) {
   .fields > [data-width='sixth'] {
     grid-column: span 3;
   }
