@@ -41,7 +41,9 @@ it('refuses suggested honey in an article, a food’s note and an allergen guide
       buildArticle({ stage: 1, body: `## Ideas\n\n- ${SUGGESTION}` }),
     ),
     ...findPublishingIssues('foods', { ...getStarterFood('apple'), generalNote: SUGGESTION }),
-    ...findPublishingIssues('allergens', { ...starterLibrary.allergens[0]!, howTo: SUGGESTION }),
+    ...starterLibrary.allergens
+      .slice(0, 1)
+      .flatMap((guide) => findPublishingIssues('allergens', { ...guide, howTo: SUGGESTION })),
   ];
 
   expect(issues.map(({ path }) => path)).toEqual(['body', 'generalNote', 'howTo']);
