@@ -12,6 +12,10 @@
 @container (width > 24rem) {
   .fields > [data-width='sixth'] {
     grid-column: span 1;
+
+    & input {
+      padding-inline: 0.5rem;
+    }
   }
 
   .fields > [data-width='third'] {
