@@ -1,9 +1,9 @@
 import { normalizeText } from '@shared/words';
+import { TODDLER_STAGE } from '@/domain/babies/age';
 import type { Article, ArticleTopic, Stage } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 
 const SAFETY_TOPICS: ArticleTopic[] = ['gagging_choking', 'allergens'];
-const TODDLER_STAGE = 4;
 
 /** Words that a typed question has and that select no article. */
 const STOP_WORDS = new Set(

@@ -10,6 +10,7 @@ const PRETERM_THRESHOLD_DAYS = 21;
 export const CORRECTION_END_MONTHS = 24;
 
 export const STAGES: Stage[] = [1, 2, 3, 4];
+export const TODDLER_STAGE = 4;
 
 /** `end` is exclusive. Younger babies are in stage 1 and older children stay in stage 4. */
 export const STAGE_MONTHS: Record<Stage, { start: number; end: number }> = {

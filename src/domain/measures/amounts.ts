@@ -1,3 +1,4 @@
+import { formatFraction } from '@shared/fractions';
 /** `unit` is empty for a count. */
 export type Measure = { qty: number; unit: string };
 
@@ -45,7 +46,7 @@ export function sumAmounts(amounts: Measure[]): Measure[] {
   return [...totals].map(([unit, qty]) => ({ qty, unit }));
 }
 
-export function formatUnit({ qty, unit }: Measure): string {
+function formatUnit({ qty, unit }: Measure): string {
   return (qty > 1 && PLURAL_UNITS.get(unit)) || unit;
 }
 
@@ -56,4 +57,9 @@ export function getLocaleSystem(locale: {
 }): MeasurementSystem {
   if (locale.measurementSystem) return locale.measurementSystem === 'us' ? 'us' : 'metric';
   return locale.regionCode === 'US' ? 'us' : 'metric';
+}
+
+/** Returns "1½ cups". */
+export function formatKitchenAmount(amount: Measure): string {
+  return `${formatFraction(amount.qty)} ${formatUnit(amount)}`.trim();
 }

@@ -1,4 +1,5 @@
 import {
+  formatKitchenAmount,
   GRAMS_PER_OUNCE,
   MILLILITERS_PER_TEASPOON,
   OUNCES_PER_POUND,
@@ -6,7 +7,7 @@ import {
   TEASPOONS_PER_TABLESPOON,
   type Measure,
 } from './amounts';
-import { formatFraction, isMultipleOf, roundToFraction, roundToStep } from './fractions';
+import { isMultipleOf, roundToFraction, roundToStep } from '@shared/fractions';
 
 const MAX_PINCH_TEASPOONS = 3 / 32;
 const MAX_TEASPOONS = 9;
@@ -18,7 +19,7 @@ function formatVolume(teaspoons: number): string {
   const exactCups = teaspoons / TEASPOONS_PER_CUP;
   const cups = roundToFraction(exactCups);
   if (exactCups > 1 || (cups >= 1 / 4 && Math.abs(cups / exactCups - 1) <= MAX_CUP_ERROR)) {
-    return formatFraction({ qty: cups, unit: 'cup' });
+    return formatKitchenAmount({ qty: cups, unit: 'cup' });
   }
   return formatSpoons(teaspoons > TEASPOONS_PER_TABLESPOON ? Math.round(teaspoons) : teaspoons);
 }
@@ -28,9 +29,9 @@ export function formatSpoons(exactTeaspoons: number): string {
   const teaspoons = roundToFraction(exactTeaspoons);
   const tablespoons = teaspoons / TEASPOONS_PER_TABLESPOON;
   if (teaspoons > MAX_TEASPOONS || (tablespoons >= 1 && isMultipleOf(tablespoons, 1 / 2))) {
-    return formatFraction({ qty: roundToStep(tablespoons, 1 / 2), unit: 'tbsp' });
+    return formatKitchenAmount({ qty: roundToStep(tablespoons, 1 / 2), unit: 'tbsp' });
   }
-  return formatFraction({ qty: teaspoons, unit: 'tsp' });
+  return formatKitchenAmount({ qty: teaspoons, unit: 'tsp' });
 }
 
 /** Converts an amount in g or ml. A weight without `gramsPerCup` stays a weight. */
@@ -40,7 +41,7 @@ export function formatUsMeasure({ qty, unit }: Measure, gramsPerCup: number | nu
 
   const ounces = qty / GRAMS_PER_OUNCE;
   if (Math.round(ounces) >= OUNCES_PER_POUND) {
-    return formatFraction({ qty: roundToFraction(ounces / OUNCES_PER_POUND), unit: 'lb' });
+    return formatKitchenAmount({ qty: roundToFraction(ounces / OUNCES_PER_POUND), unit: 'lb' });
   }
-  return formatFraction({ qty: roundToStep(ounces, ounces < 4 ? 1 / 4 : 1 / 2), unit: 'oz' });
+  return formatKitchenAmount({ qty: roundToStep(ounces, ounces < 4 ? 1 / 4 : 1 / 2), unit: 'oz' });
 }

@@ -1,13 +1,12 @@
-import { getFood, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
+import { isPerishable, PERISHABLE_REFRIGERATOR_DAYS } from '@shared/perishableFoods';
+import { getFood } from '@/domain/foods/catalog';
 import { listFoodWithSources } from '@/domain/foods/foodSources';
 import type { MealStorage } from '@/lib/types';
 import { countDaysBetween, type IsoDate } from '@/utils/dates';
-import { isMeatOrSeafood } from './composition';
 import type { PlanContext } from './planContext';
 import type { MealContent } from './plannedMeals';
 
 const REFRIGERATOR_DAYS = 2;
-const PERISHABLE_REFRIGERATOR_DAYS = 1;
 
 /**
  * Returns where a portion waits from its cooking date until `date`, or null if it does not keep
@@ -22,20 +21,13 @@ export function findStorage(
   if (dayCount <= 0) return dayCount === 0 ? 'none' : null;
 
   const recipe = recipeId === null ? undefined : recipesById.get(recipeId);
-  const keepsInRefrigerator =
-    dayCount <= (recipe?.refrigeratorDays ?? REFRIGERATOR_DAYS) &&
-    (dayCount <= PERISHABLE_REFRIGERATOR_DAYS ||
-      foodIds.every(
-        (id) => sideFoodIds.includes(id) || !isPerishable(catalog, getFood(catalog, id)),
-      ));
-  if (keepsInRefrigerator) return 'refrigerator';
-  return recipe?.isFreezable ? 'freezer' : null;
-}
-
-function isPerishable(catalog: Catalog, food: FoodSummary): boolean {
-  return (
-    isMeatOrSeafood(food) ||
-    food.allergenIds.some((id) => id === 'egg' || id === 'fish' || id === 'shellfish') ||
-    listFoodWithSources(catalog, food).some(({ id }) => id.split('-').includes('rice'))
+  const hasPerishableFood = foodIds
+    .filter((id) => !sideFoodIds.includes(id))
+    .some((id) => listFoodWithSources(catalog, getFood(catalog, id)).some(isPerishable));
+  const dayLimit = Math.min(
+    recipe?.refrigeratorDays ?? REFRIGERATOR_DAYS,
+    hasPerishableFood ? PERISHABLE_REFRIGERATOR_DAYS : REFRIGERATOR_DAYS,
   );
+  if (dayCount <= dayLimit) return 'refrigerator';
+  return recipe?.isFreezable ? 'freezer' : null;
 }

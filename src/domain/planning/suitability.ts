@@ -1,3 +1,4 @@
+import { TODDLER_STAGE } from '@/domain/babies/age';
 import { getFood, isSelectableFood } from '@/domain/foods/catalog';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { STYLE_TEXTURES } from '@/domain/foods/textures';
@@ -5,7 +6,6 @@ import { getFoodVerdict, isRecommendable, type Verdict } from '@/domain/foods/ve
 import type { Food, Recipe, Serving, Texture } from '@/lib/types';
 
 export const CHOPPED_FOOD_STAGE = 3;
-export const TODDLER_STAGE = 4;
 
 /** An allergen that is not introduced is planned only as a step of its introduction. */
 export function isPlannable(verdict: Verdict): boolean {

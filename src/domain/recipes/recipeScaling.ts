@@ -1,5 +1,10 @@
-import { normalizeUnit, toBaseAmount, type MeasurementSystem } from '@/domain/measures/amounts';
-import { formatFraction, roundToFraction } from '@/domain/measures/fractions';
+import {
+  formatKitchenAmount,
+  normalizeUnit,
+  toBaseAmount,
+  type MeasurementSystem,
+} from '@/domain/measures/amounts';
+import { roundToFraction } from '@shared/fractions';
 import { formatSpoons, formatUsMeasure } from '@/domain/measures/kitchenMeasures';
 import type { Audience, Ingredient } from '@/lib/types';
 
@@ -43,7 +48,7 @@ export function formatScaledQuantity(
   const text =
     isScaled && SPOON_UNITS.includes(unit)
       ? formatSpoons(baseAmount.qty)
-      : formatFraction({ qty: isScaled ? roundToFraction(qty) : qty, unit });
+      : formatKitchenAmount({ qty: isScaled ? roundToFraction(qty) : qty, unit });
   return { text, metricText: null };
 }
 

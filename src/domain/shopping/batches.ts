@@ -1,7 +1,7 @@
 import type { CheckedMeal } from '@/domain/planning/mealProblems';
 import { getPlanBaby, type PlanContext } from '@/domain/planning/planContext';
 import { BABY_PORTION_SERVINGS } from '@/domain/recipes/recipeScaling';
-import { roundUpToStep } from '@/domain/measures/fractions';
+import { roundUpToStep } from '@shared/fractions';
 import type { Recipe } from '@/lib/types';
 import { groupBy, sortByKeys } from '@/utils/collections';
 

@@ -1,4 +1,5 @@
 import {
+  formatKitchenAmount,
   GRAMS_PER_OUNCE,
   MILLILITERS_PER_TEASPOON,
   OUNCES_PER_POUND,
@@ -7,7 +8,7 @@ import {
   type Measure,
   type MeasurementSystem,
 } from '@/domain/measures/amounts';
-import { formatFraction, roundUpToStep } from '@/domain/measures/fractions';
+import { roundUpToStep } from '@shared/fractions';
 import { formatSpoons } from '@/domain/measures/kitchenMeasures';
 import type { Ingredient } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
@@ -74,7 +75,7 @@ export function formatPurchaseAmounts(amounts: Measure[], system: MeasurementSys
 }
 
 function formatTotal({ qty, unit }: Measure, system: MeasurementSystem): string {
-  if (isCounted({ qty, unit })) return formatFraction({ qty: roundUpToStep(qty, 1), unit });
+  if (isCounted({ qty, unit })) return formatKitchenAmount({ qty: roundUpToStep(qty, 1), unit });
   if (unit === UNKNOWN_AMOUNT.unit) return 'extra';
   if (unit === 'tsp') return formatSpoons(roundUpToStep(qty, qty < 3 ? 1 / 4 : 1.5));
   if (system === 'metric') {
@@ -85,5 +86,5 @@ function formatTotal({ qty, unit }: Measure, system: MeasurementSystem): string 
   if (unit === 'ml') return `${roundUpToStep(qty / MILLILITERS_PER_FLUID_OUNCE, 1)} fl oz`;
   const ounces = roundUpToStep(qty / GRAMS_PER_OUNCE, 1);
   if (ounces < OUNCES_PER_POUND) return `${ounces} oz`;
-  return formatFraction({ qty: roundUpToStep(ounces / OUNCES_PER_POUND, 1 / 4), unit: 'lb' });
+  return formatKitchenAmount({ qty: roundUpToStep(ounces / OUNCES_PER_POUND, 1 / 4), unit: 'lb' });
 }

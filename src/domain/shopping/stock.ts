@@ -1,6 +1,6 @@
 import { MAX_LOT_COUNT } from '@shared/shoppingRecords';
 import { sumAmounts, type Measure } from '@/domain/measures/amounts';
-import { roundUpToStep } from '@/domain/measures/fractions';
+import { roundUpToStep } from '@shared/fractions';
 import { PLAN_DAY_COUNT } from '@/domain/planning/plannedMeals';
 import type { Stock, StockLot } from '@/lib/types';
 import { addCalendarDays, countDaysBetween, type IsoDate } from '@/utils/dates';

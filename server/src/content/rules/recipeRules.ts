@@ -1,5 +1,6 @@
-import type { FoodInput, RecipeInput } from '../schemas.js';
-import { isDietWithin, STAGES, type Stage } from '../vocabulary.js';
+import { isPerishable, PERISHABLE_REFRIGERATOR_DAYS } from '../../shared/perishableFoods.js';
+import type { RecipeInput } from '../schemas.js';
+import { STAGES, type Stage } from '../vocabulary.js';
 import {
   checkIngredientHazards,
   checkIngredientLink,
@@ -9,8 +10,6 @@ import { listIssues, prefixPaths, type FieldIssue } from './issues.js';
 import { findTextIssues, listRecipeTexts } from './recipeTexts.js';
 import { listFoods, listWithSources, type RuleContext } from './ruleContext.js';
 import { findSubstitutionIssues } from './substitutionRules.js';
-
-const RICE_FOOD_ID = 'rice';
 
 function checkServingNote(recipe: RecipeInput, stage: Stage): string | null {
   const hasNote = recipe.servingNoteByStage[stage] !== null;
@@ -25,12 +24,8 @@ function checkFeaturedFood(recipe: RecipeInput, foodId: string): string | null {
   return isIngredient ? null : 'Choose a food that is among the ingredients.';
 }
 
-function isPerishable({ id, diet, allergenIds }: FoodInput): boolean {
-  return id === RICE_FOOD_ID || allergenIds.includes('egg') || !isDietWithin(diet, 'vegetarian');
-}
-
 function checkRefrigeratorDays(context: RuleContext, recipe: RecipeInput): string | null {
-  if (recipe.refrigeratorDays <= 1) return null;
+  if (recipe.refrigeratorDays <= PERISHABLE_REFRIGERATOR_DAYS) return null;
   const foodIds = [...recipe.ingredients, ...recipe.substitutions].map(({ foodId }) => foodId);
   const perishableFood = listFoods(context, foodIds).find((food) =>
     listWithSources(context, [food]).some(isPerishable),

@@ -1,3 +1,4 @@
+import { TODDLER_STAGE } from '@/domain/babies/age';
 import type { FoodSummary } from '@/domain/foods/catalog';
 import { isFoodEaten, isFoodLiked } from '@/domain/foods/feedingHistory';
 import type { Food, Recipe } from '@/lib/types';
@@ -6,7 +7,7 @@ import { isNewFood } from '../allergenSteps';
 import { isSubstantial } from '../composition';
 import type { PlanBaby } from '../planContext';
 import { findRetryServing } from '../retries';
-import { CHOPPED_FOOD_STAGE, TODDLER_STAGE } from '../suitability';
+import { CHOPPED_FOOD_STAGE } from '../suitability';
 import type { OptionSource } from './options';
 
 const ROTATION_DAY_COUNT = 14;

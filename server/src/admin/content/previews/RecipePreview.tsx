@@ -2,6 +2,7 @@ import type { JSX } from 'hono/jsx/jsx-runtime';
 import { computeRecipeFields, listFoodIds } from '../../../content/computedFields.js';
 import { DIET_LABELS, TEXTURE_LABELS } from '../../../content/labels.js';
 import type { FoodInput } from '../../../content/schemas.js';
+import { formatFraction } from '../../../shared/fractions.js';
 import { AllergenBadges } from '../../components/AllergenBadges.js';
 import { Facts } from '../../components/Facts.js';
 import { Picture } from '../../components/Picture.js';
@@ -52,9 +53,10 @@ function ComputedFacts({ recipe, foodsById }: RecipeProps): JSX.Element {
 }
 
 function Ingredient({ qty, unit, name }: RecipeDraft['ingredients'][number]): JSX.Element {
+  const quantityText = typeof qty === 'number' ? formatFraction(qty) : qty;
   return (
     <>
-      <strong>{`${qty} ${unit}`.trim()}</strong> {name}
+      <strong>{`${quantityText} ${unit}`.trim()}</strong> {name}
     </>
   );
 }

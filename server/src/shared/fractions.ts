@@ -1,5 +1,3 @@
-import { formatUnit, type Measure } from './amounts';
-
 /** Absorbs floating-point error, and a third that is written as 0.33. */
 const QUANTITY_TOLERANCE = 0.005;
 
@@ -37,12 +35,10 @@ export function isMultipleOf(qty: number, step: number): boolean {
   return Math.abs(roundToStep(qty, step) - qty) < QUANTITY_TOLERANCE;
 }
 
-/** Returns "1½ cups". A quantity that is no kitchen fraction stays a decimal. */
-export function formatFraction(amount: Measure): string {
-  const { qty } = amount;
+/** Returns "1½". A quantity that is no kitchen fraction stays a decimal. */
+export function formatFraction(qty: number): string {
   const fraction = KITCHEN_FRACTIONS.find(
     ([value]) => Math.abs(value - (qty % 1)) < QUANTITY_TOLERANCE,
   );
-  const number = fraction ? `${Math.floor(qty) || ''}${fraction[1]}` : qty;
-  return `${number} ${formatUnit(amount)}`.trim();
+  return fraction ? `${Math.floor(qty) || ''}${fraction[1]}` : String(qty);
 }
