@@ -1,10 +1,10 @@
 import { selectLogsSince } from '@/db/foodLogQueries';
-import { hasUpcomingMeals } from '@/db/planQueries';
 import { getDailyAmounts, type DailyAmounts } from '@/domain/dashboard/dailyAmounts';
 import { listTasteWatches, type TasteWatch } from '@/domain/dashboard/tasteWatch';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { buildLogEntries, groupIntoMeals, type Meal } from '@/domain/logging/meals';
 import { listAllergenDays, type AllergenDays } from '@/domain/planning/allergenDays';
+import type { PlanContext } from '@/domain/planning/planContext';
 import { PLAN_DAY_COUNT } from '@/domain/planning/plannedMeals';
 import {
   buildPlanDay,
@@ -13,7 +13,6 @@ import {
   type PlanDay,
 } from '@/domain/planning/weekView';
 import { listContent } from '@/services/contentService';
-import { loadPlanContext } from '@/services/planContextService';
 import type { Session } from '@/services/session';
 import { getLogDate, getPeriodStart, listDates } from '@/utils/dates';
 
@@ -28,15 +27,14 @@ export type DayMenu = {
   tasteWatches: TasteWatch[];
 };
 
-/** Loads the plan context only for a baby who has a plan. */
+/** `context` is null for a baby who has no plan. */
 export async function loadDayMenu(
   session: Session,
   profile: FeedingProfile,
+  context: PlanContext | null,
   now: Date,
 ): Promise<DayMenu> {
   const { baby, today, catalog } = profile;
-  const hasPlan = await hasUpcomingMeals(session.database, baby.id, today);
-  const context = hasPlan ? await loadPlanContext(session, now) : null;
   const week = context && checkWeek(context, baby.id);
   const plan = week && {
     ...buildPlanDay(context, week, today),
