@@ -89,7 +89,7 @@ test('Health Info that was viewed before opens offline after a restart', async (
 test('the emergency call is in view on a short phone', async ({ phone }) => {
   await phone.page.setViewportSize({ width: 360, height: 560 });
 
-  await phone.tapButton('Emergency');
+  await phone.tapButton('Emergency help');
 
   await expect(phone.getByRole('button', 'Call 911')).toBeInViewport({ ratio: 1 });
 });

@@ -22,7 +22,7 @@ test('dashboard with history', async ({ phone }) => {
 for (const [state, baby] of Object.entries(BABIES_BY_STATE)) {
   test(`dashboard, ${state}`, async ({ phone }) => {
     await phone.signIn(await createAccount({ baby }));
-    await expect(phone.getByRole('button', 'Emergency')).toBeVisible();
+    await expect(phone.getByRole('button', 'Emergency help')).toBeVisible();
     await captureScreen(phone, `dashboard-${state}`);
   });
 }

@@ -14,7 +14,7 @@ test('the Urgent Notice and CPR, signed out', async ({ phone }) => {
 
 test('choking first aid', async ({ phone }) => {
   await phone.signIn(await createAccount());
-  await phone.tapButton('Emergency');
+  await phone.tapButton('Emergency help');
   await phone.tapButton('Choking? First aid');
   await captureScreen(phone, 'first-aid');
   await phone.tap('radio', '12 months and up');

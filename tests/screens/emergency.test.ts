@@ -101,10 +101,10 @@ describe('Urgent Notice', () => {
 });
 
 describe('choking first aid', () => {
-  it.each(['/', '/allergens'])('is two taps from %s', async (path) => {
+  it.each([['/', 'Emergency help'], ['/allergens', 'Emergency']])('is two taps from %s', async (path, buttonName) => {
     await renderApp(path);
 
-    await tapButton('Emergency');
+    await tapButton(buttonName);
     await tapButton(/Choking\?/);
 
     expect(await screen.findByText('Give 5 back blows')).toBeVisible();
@@ -206,7 +206,7 @@ describe('emergency help without a usable session', () => {
   it('stays open after a 401, and then closes to Welcome', async () => {
     const routes = {};
     await renderApp('/', { routes });
-    await tapButton('Emergency');
+    await tapButton('Emergency help');
 
     await expireSession(routes);
     await tapButton('Close');

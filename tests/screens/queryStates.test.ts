@@ -45,7 +45,7 @@ describe('the Dashboard query', () => {
     await renderApp('/');
     await screen.findByText('This didn’t load');
 
-    await tapButton('Emergency');
+    await tapButton('Emergency help');
 
     expect(await screen.findByRole('button', { name: 'Call 911' })).toBeVisible();
   });
@@ -54,7 +54,7 @@ describe('the Dashboard query', () => {
     getDashboard.mockReturnValue(new Promise(() => {}));
     await renderApp('/');
 
-    await tapButton('Emergency');
+    await tapButton('Emergency help');
 
     expect(await screen.findByRole('button', { name: 'Call 911' })).toBeVisible();
   });

@@ -7,6 +7,7 @@ const MIN_SINGLE_ROW_WIDTH = 350;
 const SHORTCUTS: Shortcut[] = [
   { label: 'Report a reaction', icon: 'add-circle', tone: 'coral', path: '/reactions/report' },
   { label: 'History', icon: 'pulse', tone: 'purple', path: '/reactions' },
+  { label: 'Emergency', icon: 'medkit', tone: 'red', path: '/urgent-notice' },
 ];
 
 export function TimelineShortcuts(): ReactElement {

@@ -45,7 +45,7 @@ export function DashboardContent({ dashboard }: DashboardContentProps): ReactEle
       <LeaveOutCard names={dashboard.namesToLeaveOut} />
       <AlreadyTriedCard />
       {menu && <MenuSection menu={menu} />}
-      <ShortcutRow shortcuts={menu ? SHORTCUTS : []} isStacked={menu !== null} />
+      {menu && <ShortcutRow shortcuts={SHORTCUTS} isStacked />}
       <PauseReminderCard pauses={dashboard.pauses} />
       {age.phase === 'early' && <ReadinessCard />}
       <TipCard dailyTip={dashboard.dailyTip} />

@@ -12,24 +12,16 @@ export interface Shortcut {
   path: string;
 }
 
-const EMERGENCY_SHORTCUT: Shortcut = {
-  label: 'Emergency',
-  icon: 'medkit',
-  tone: 'red',
-  path: '/urgent-notice',
-};
-
 interface ShortcutRowProps {
-  shortcuts?: Shortcut[];
+  shortcuts: Shortcut[];
   /** Puts each icon above its label, for a row of longer labels. */
   isStacked?: boolean;
 }
 
-/** A wrapping row of `shortcuts`, followed by Emergency. */
-export function ShortcutRow({ shortcuts = [], isStacked = false }: ShortcutRowProps): ReactElement {
+export function ShortcutRow({ shortcuts, isStacked = false }: ShortcutRowProps): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
-      {[...shortcuts, EMERGENCY_SHORTCUT].map(({ path, ...shortcut }) => (
+      {shortcuts.map(({ path, ...shortcut }) => (
         <ShortcutButton
           key={path}
           {...shortcut}
