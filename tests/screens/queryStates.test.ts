@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { MissingBabyError } from '@/services/babyService';
 import * as dashboardService from '@/services/dashboardService';
 import { ONLINE_ROUTES } from '@tests/support/accountFixtures';
 import { enterForeground } from '@tests/support/appState';
-import { BABY_ID } from '@tests/support/factories';
+import { BABY_ID, NOW } from '@tests/support/factories';
 import { tapButton } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 import { TEST_ALLERGENS, TEST_FOODS } from '@tests/support/testContent';
@@ -38,6 +38,24 @@ describe('the Dashboard query', () => {
     await enterForeground();
 
     expect(screen.queryByText('This didn’t load')).toBeNull();
+  });
+
+  it('shows the result of a reload although more changes arrive during it', async () => {
+    await renderApp('/');
+    await screen.findByText('7 months, 2 weeks');
+    const [session] = getDashboard.mock.lastCall;
+    const dashboard = await dashboardService.getDashboard(session, BABY_ID, NOW);
+    getDashboard
+      .mockClear()
+      .mockResolvedValueOnce({ ...dashboard, counts: { ...dashboard.counts, tried: 41 } })
+      .mockReturnValue(new Promise(() => {}));
+
+    await act(async () => {
+      for (let index = 0; index < 3; index++) session.changes.emit('household');
+    });
+
+    expect(await screen.findByRole('button', { name: '41 Tried' })).toBeVisible();
+    expect(getDashboard).toHaveBeenCalledTimes(2);
   });
 
   it('keeps Emergency available after a failure', async () => {

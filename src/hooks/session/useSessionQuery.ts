@@ -4,6 +4,7 @@ import { useSession } from '@/contexts/SessionContext';
 import { MissingBabyError } from '@/services/babyService';
 import type { Session } from '@/services/session';
 import { useOnForeground } from '@/hooks/ui/useOnForeground';
+import { coalesceByKey } from '@/utils/coalesce';
 
 /** Queries whose key starts with this name also reload when a sync starts or ends. */
 export const SYNC_STATUS_QUERY = 'syncStatus';
@@ -33,15 +34,16 @@ export function useSessionQuery<Data>(
 
 export function useQueryRevalidation(): void {
   const session = useSession();
-  const { mutate } = useSWRConfig();
+  const { cache, mutate } = useSWRConfig();
 
-  useEffect(
-    () =>
-      session.changes.subscribe((scope) => {
-        void mutate((key) => scope !== 'syncStatus' || (key as QueryKey)[0] === SYNC_STATUS_QUERY);
-      }),
-    [session, mutate],
-  );
+  useEffect(() => {
+    // SWR discards a read when another of its key starts, so an edit would show only after its sync.
+    const reloadQuery = coalesceByKey((key) => mutate(key));
+    return session.changes.subscribe((scope) => {
+      if (scope === 'syncStatus') void mutate((key) => (key as QueryKey)[0] === SYNC_STATUS_QUERY);
+      else for (const key of cache.keys()) void reloadQuery(key);
+    });
+  }, [session, cache, mutate]);
 
   // Results that depend on the time, such as a subscription's expiry, become stale in the background.
   useOnForeground(() => void mutate(() => true));
