@@ -101,7 +101,10 @@ describe('Urgent Notice', () => {
 });
 
 describe('choking first aid', () => {
-  it.each([['/', 'Emergency help'], ['/allergens', 'Emergency']])('is two taps from %s', async (path, buttonName) => {
+  it.each([
+    ['/', 'Emergency help'],
+    ['/allergens', 'Emergency'],
+  ])('is two taps from %s', async (path, buttonName) => {
     await renderApp(path);
 
     await tapButton(buttonName);

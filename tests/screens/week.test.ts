@@ -1,10 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
 import { toLogTime } from '@/domain/logging/mealTime';
+import { createRecipeContent } from '@/domain/planning/dishContent';
 import { TWIN } from '@tests/support/accountFixtures';
-import { buildBaby, buildFood, buildFoodLog, buildRecipe, NOW } from '@tests/support/factories';
+import {
+  buildBaby,
+  buildFood,
+  buildFoodLog,
+  buildRecipe,
+  NOW,
+  TODAY,
+} from '@tests/support/factories';
 import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { buildPlannedMeal } from '@tests/support/planRecords';
 import { renderApp, type AppOptions } from '@tests/support/renderApp';
+import { PEAR_FOR_YOGURT, YOGURT_OATS } from '@tests/support/testRecipes';
 
 const SEARCH_LABEL = 'Search foods, dishes and recipes';
 
@@ -72,6 +81,31 @@ it.each([
   await tapButton('Remove meal');
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it.each([
+  ['the same meal', { foodIds: ['banana', 'pear'], sideFoodIds: ['pear'] }, [], /With Noé$/],
+  ['no side', {}, [], /Noé has it without pear$/],
+  ['a marked meal', {}, [buildFoodLog({ babyId: TWIN.id, reaction: 'moderate' })], /^(?!.*Noé)/],
+])('describes a meal whose twin has %s', async (_, twinMeal, foodLogs, expected) => {
+  await renderWeek({
+    babies: [buildBaby(), TWIN],
+    foodLogs,
+    plannedMeals: [
+      buildPlannedMeal({ foodIds: ['banana', 'pear'], sideFoodIds: ['pear'] }),
+      buildPlannedMeal({ babyId: TWIN.id, ...twinMeal }),
+    ],
+  });
+
+  expect(await screen.findByText(/^Lunch/)).toHaveTextContent(expected);
+});
+
+it('names the substitutions of a planned variant', async () => {
+  const content = createRecipeContent(YOGURT_OATS, [PEAR_FOR_YOGURT], TODAY);
+
+  await renderWeek({ recipes: [YOGURT_OATS], plannedMeals: [buildPlannedMeal(content)] });
+
+  expect(await screen.findByText('With pear instead of yogurt.')).toBeVisible();
 });
 
 it('adds a recipe to the plan from its screen', async () => {

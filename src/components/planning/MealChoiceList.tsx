@@ -12,6 +12,7 @@ import { openRecipe } from '@/lib/recipeNavigation';
 import { MealBadges } from './MealBadges';
 import { MealTile } from './MealTile';
 import { MenuRow } from './MenuRow';
+import { formatVariantNote } from './menuText';
 
 interface MealChoiceRowProps {
   choice: MealChoice;
@@ -43,6 +44,7 @@ function MealChoiceRow({ choice, onSelect }: MealChoiceRowProps): ReactElement {
         babies.length > 1 && needsAttention(verdict) && `For ${babyName}`,
       ]}
       badges={<MealBadges verdict={verdict} tags={summary.tags} />}
+      note={isPermitted && !isLocked ? formatVariantNote(summary.recipe) : null}
       trailing={
         isPermitted &&
         (isLocked ? (

@@ -14,6 +14,7 @@ import { MealBadges } from './MealBadges';
 import { openMainDish } from './mealNavigation';
 import { MealTile } from './MealTile';
 import { MenuRow } from './MenuRow';
+import { formatVariantNote } from './menuText';
 import { PlanSheet } from './PlanSheet';
 
 interface MealServingSheetProps {
@@ -49,6 +50,7 @@ export function MealServingSheet({ baby, menuMeal }: MealServingSheetProps): Rea
                 }
                 title={summary.mainTitle}
                 details={[meal.dishId ? 'Your dish' : 'Open the recipe', summary.preparation]}
+                note={formatVariantNote(recipe)}
                 trailing={chevron}
                 onPress={() => {
                   close();

@@ -7,14 +7,13 @@ import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import { MEAL_PROBLEM_TEXTS, MEAL_SLOT_NAMES } from '@/domain/planning/planText';
 import type { MenuMeal } from '@/domain/planning/weekView';
-import { formatList } from '@/utils/formatText';
 import { LoggedMealRow } from './LoggedMealRow';
 import { MealBadges } from './MealBadges';
 import { openMainDish } from './mealNavigation';
 import { MealServingSheet } from './MealServingSheet';
 import { MealTile } from './MealTile';
 import { MenuRow } from './MenuRow';
-import { formatSlotName } from './menuText';
+import { formatSlotName, formatVariantNote, listSiblingTexts } from './menuText';
 import { SwapSheet } from './SwapSheet';
 
 interface PlannedMealRowProps {
@@ -24,7 +23,7 @@ interface PlannedMealRowProps {
 }
 
 export function PlannedMealRow({ menuMeal, action }: PlannedMealRowProps): ReactElement {
-  const { meal, recipe, summary, verdict, problem, loggedMeal, sharingSiblings } = menuMeal;
+  const { meal, recipe, summary, verdict, problem, loggedMeal, siblingShares } = menuMeal;
   const baby = useActiveBaby();
   const openOverlay = useOpenOverlay();
   const openLogSheet = useOpenLogSheet();
@@ -51,12 +50,11 @@ export function PlannedMealRow({ menuMeal, action }: PlannedMealRowProps): React
 
   const problemText = problem && problem !== 'verdict' ? MEAL_PROBLEM_TEXTS[problem] : null;
   const stepTag = summary.tags.find(({ type }) => type === 'allergen_step');
-  const siblingNames = formatList(sharingSiblings.map(({ name }) => name));
   return (
     <MenuRow
       tile={<MealTile recipe={recipe} foods={summary.mainFoods} leadFood={summary.leadFood} />}
       title={summary.title}
-      details={[slotName, summary.preparation, siblingNames !== '' && `With ${siblingNames}`]}
+      details={[slotName, summary.preparation, ...listSiblingTexts(siblingShares)]}
       badges={
         problemText ? (
           <Badge tone="yellow" icon="alert-circle" label="Needs a change" />
@@ -64,7 +62,7 @@ export function PlannedMealRow({ menuMeal, action }: PlannedMealRowProps): React
           <MealBadges verdict={verdict} tags={summary.tags} />
         )
       }
-      note={problem ? problemText : stepTag?.advice}
+      note={problem ? problemText : (stepTag?.advice ?? formatVariantNote(recipe))}
       onPress={openDetails}
       action={
         action === 'log' && !problem ? (

@@ -3,6 +3,9 @@ import { isWholeDish } from '@/domain/logging/mealItems';
 import { listMealItems, type Meal } from '@/domain/logging/meals';
 import { readFoodValues } from '@/domain/logging/recordedValues';
 import { MEAL_SLOT_NAMES } from '@/domain/planning/planText';
+import type { SiblingShare } from '@/domain/planning/weekView';
+import type { RecipeVariant } from '@/domain/recipes/recipeVariants';
+import { formatSubstitutions } from '@/domain/recipes/variantText';
 import type { MealSlot } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { formatList } from '@/utils/formatText';
@@ -12,6 +15,21 @@ import { capitalizeText } from '@/utils/text';
 /** Returns the name for use inside a sentence. */
 export function formatSlotName(slot: MealSlot): string {
   return MEAL_SLOT_NAMES[slot].toLowerCase();
+}
+
+/** Returns "With Noah", or "Noah has it without egg", since a side can be a sibling's allergen. */
+export function listSiblingTexts(shares: SiblingShare[]): string[] {
+  return shares.map(({ name, omittedSides }) =>
+    omittedSides.length === 0
+      ? `With ${name}`
+      : `${name} has it without ${formatList(omittedSides.map(formatFoodName))}`,
+  );
+}
+
+/** Returns null for a recipe as written. A variant's title can equal the original's. */
+export function formatVariantNote(recipe: RecipeVariant | null): string | null {
+  if (!recipe || recipe.appliedSubstitutions.length === 0) return null;
+  return `With ${formatSubstitutions(recipe.appliedSubstitutions)}.`;
 }
 
 export function formatLoggedTitle(meal: Meal): string {

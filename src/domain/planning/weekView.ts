@@ -1,6 +1,6 @@
 import { getFood, type FoodSummary } from '@/domain/foods/catalog';
 import type { MealPrefill } from '@/domain/logging/mealDraft';
-import type { Baby, MealSlot } from '@/lib/types';
+import type { MealSlot, PlannedMeal } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import { getLatestIsoValue, getPeriodStart, listDates, type IsoDate } from '@/utils/dates';
 import { listAllergenDays, type AllergenDays } from './allergenDays';
@@ -18,9 +18,12 @@ import { listStorageNotes, type StorageNote } from './storageNotes';
 /** With this many days left, the parent is offered the next ones. */
 const ENDING_DAY_COUNT = 2;
 
+/** A sibling who has the same meal, apart from `omittedSides`. */
+export type SiblingShare = { name: string; omittedSides: FoodSummary[] };
+
 export type MenuMeal = CheckedMeal & {
   summary: MealSummary;
-  sharingSiblings: Baby[];
+  siblingShares: SiblingShare[];
   prefill: MealPrefill;
 };
 
@@ -93,7 +96,7 @@ export function buildPlanDay(
     .map((checkedMeal) => ({
       ...checkedMeal,
       summary: summarizeMeal(context, checkedMeal.meal),
-      sharingSiblings: listSharingSiblings(context, checkedMeal.meal),
+      siblingShares: listSiblingShares(context, checkedMeal.meal, checkedMeals),
       prefill: createPlannedPrefill(checkedMeal.meal, checkedMeals, context.today),
     }));
   // The notes count a sibling's portions of the same batch.
@@ -111,6 +114,24 @@ export function buildPlanDay(
     ),
     leadFood: findLeadFood(context, meals),
   };
+}
+
+/** Leaves out a sibling whose meal has a problem. */
+function listSiblingShares(
+  context: PlanContext,
+  meal: PlannedMeal,
+  checkedMeals: CheckedMeal[],
+): SiblingShare[] {
+  const slotMeals = checkedMeals
+    .filter(({ problem }) => !problem)
+    .map((checkedMeal) => checkedMeal.meal)
+    .filter(({ date, slot }) => date === meal.date && slot === meal.slot);
+  return listSharingSiblings(context, meal).flatMap(({ id, name }) => {
+    const siblingMeal = slotMeals.find(({ babyId }) => babyId === id);
+    if (!siblingMeal) return [];
+    const omittedIds = meal.foodIds.filter((foodId) => !siblingMeal.foodIds.includes(foodId));
+    return { name, omittedSides: omittedIds.map((foodId) => getFood(context.catalog, foodId)) };
+  });
 }
 
 /** Prefers an allergen step, then dinner, then lunch. */
