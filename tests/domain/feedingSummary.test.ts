@@ -1,6 +1,7 @@
 import { buildFeedingSummary, listNamesToLeaveOut } from '@/domain/feedingSummary/feedingSummary';
 import {
   buildCustomFood,
+  buildFood,
   buildFoodLog,
   buildFoodState,
   buildProgress,
@@ -50,6 +51,17 @@ describe('the exclusions', () => {
     const { exclusions } = await loadSummary(seed);
 
     expect(exclusions.map(({ name, cause }) => `${name} ${cause}`)).toEqual(expected);
+  });
+
+  it('include the food of a reaction whose name differs from that of its source', async () => {
+    const foods = [
+      buildFood({ id: 'green-lentils', name: 'Green lentils' }),
+      buildFood({ id: 'red-lentils', name: 'Red lentils', sourceFoodIds: ['green-lentils'] }),
+    ];
+
+    const { exclusions } = await loadSummary({ foods, foodLogs: [buildHivesLog('red-lentils')] });
+
+    expect(exclusions.map(({ name }) => name)).toEqual(['Red lentils', 'Green lentils']);
   });
 
   it('name the foods that are made from an excluded food', async () => {

@@ -1,3 +1,4 @@
+import { getWordStem } from '@shared/words';
 import { isKnownAvoidReason } from '@/domain/foods/avoidance';
 import { getFood, getPlainFoodName, type FoodSummary } from '@/domain/foods/catalog';
 import { getFoodPausingLogs, getFoodReactionLogs } from '@/domain/foods/feedingHistory';
@@ -10,6 +11,7 @@ import {
 } from '@/domain/foods/restrictions';
 import { getFoodVerdict } from '@/domain/foods/verdict';
 import { getReasonLevel } from '@/domain/foods/verdictReasons';
+import { formatFoodName } from '@/domain/foods/verdictText';
 import type { AllergenId, AvoidReason, FoodLog } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import { getAllergenLabel } from '@/utils/labels';
@@ -96,8 +98,14 @@ function isImplied(profile: FeedingProfile, { restriction, source }: SourceRestr
     // Equivalent foods would imply each other, and neither would be listed.
     .filter((sourceId) => !isEquivalentFood(source, getFood(profile.catalog, sourceId)))
     .flatMap((sourceId) => profile.sourceRestrictions.get(sourceId) ?? [])
+    // After a reaction to scallion, "onion" alone would not name the food that caused it.
+    .filter((other) => other.food.id !== source.id || isNamedAfter(source, other.source))
     .some((other) => other.restriction === restriction);
   return hasRestrictedAllergen || hasRestrictedSource;
+}
+
+function isNamedAfter(food: FoodSummary, source: FoodSummary): boolean {
+  return formatFoodName(food).includes(getWordStem(formatFoodName(source)));
 }
 
 function findReactionLog(
