@@ -65,6 +65,9 @@ it.each([
   ['lentls lunch', ['dal']],
   ['brekfast', ['sandwich']],
   ['lentil breakfast', []],
+  ['iron-rich', ['dal', 'omelet']],
+  ['freezer snacks', ['muffins']],
+  ['No-cook', ['sandwich']],
 ])('finds %j', async (query, expectedIds) => {
   expect(await listIds(query)).toEqual(expectedIds);
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/display/Badge';
-import { hasFeature } from '@/domain/recipes/recipeFilter';
+import { hasFeature } from '@/domain/recipes/recipeFeatures';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { formatMinutes } from '@/utils/formatMinutes';
 import { formatAllergenList } from '@/utils/formatText';

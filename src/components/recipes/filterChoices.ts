@@ -1,10 +1,7 @@
 import { createOptions, type Option } from '@/components/ui/forms/option';
 import { STAGES } from '@/domain/babies/age';
-import {
-  PREP_MINUTES_OPTIONS,
-  type RecipeFeature,
-  type RecipeFilter,
-} from '@/domain/recipes/recipeFilter';
+import { PREP_MINUTES_OPTIONS, type RecipeFilter } from '@/domain/recipes/recipeFilter';
+import type { RecipeFeature } from '@/domain/recipes/recipeFeatures';
 import type { Stage } from '@/lib/types';
 import { DIET_LABELS, TEXTURE_LABELS } from '@/utils/labels';
 

@@ -5,14 +5,12 @@ import { isAllergenExcluded } from '@/domain/allergens/allergenState';
 import { matchesDiet, type FoodSummary } from '@/domain/foods/catalog';
 import { isFoodExcluded } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
-import { isRecipeIronRich } from './recipeIron';
+import { hasFeature, type RecipeFeature } from './recipeFeatures';
 import type { RecipeListing } from './recipeListing';
 import { searchRecipes } from './recipeSearch';
 import { listExcludingFoods, type Verdict } from '@/domain/foods/verdict';
 
 export const PREP_MINUTES_OPTIONS = [15, 30, 60];
-
-export type RecipeFeature = 'ironRich' | 'freezable' | 'noCooking';
 
 /** Null, or an empty list, matches every recipe. */
 export type RecipeFilter = {
@@ -97,17 +95,6 @@ export function passesExclusions(
       excludedFoods.some(({ id }) => id === food.id),
     )
   );
-}
-
-export function hasFeature({ recipe, foods }: RecipeListing, feature: RecipeFeature): boolean {
-  switch (feature) {
-    case 'ironRich':
-      return isRecipeIronRich(recipe, foods);
-    case 'freezable':
-      return recipe.isFreezable;
-    case 'noCooking':
-      return !recipe.needsCooking;
-  }
 }
 
 function matchesFilter(listing: RecipeListing, filter: RecipeFilter): boolean {

@@ -3,16 +3,22 @@ import { getFoodSearchTerms } from '@/domain/foods/catalog';
 import { searchFoodIndex } from '@/domain/foods/foodSearch';
 import type { MealType, Recipe } from '@/lib/types';
 import { buildSearchIndex, type SearchIndex } from '@/utils/search';
+import { hasFeature, type RecipeFeature } from './recipeFeatures';
 import type { RecipeListing } from './recipeListing';
 
 type Category = MealType | 'finger food';
 
-const CATEGORY_PATTERNS: [Category, RegExp][] = [
-  ['breakfast', /\b(breakfasts?|brunch)\b/g],
-  ['lunch', /\blunch(es|time| ?box(es)?)?\b/g],
-  ['dinner', /\b(dinner|supper)s?\b/g],
-  ['snack', /\bsnacks?\b/g],
-  ['finger food', /\b(finger ?foods?|baby led( weaning)?|blw)\b/g],
+type ListingPredicate = (listing: RecipeListing) => boolean;
+
+const CATEGORY_PATTERNS: [ListingPredicate, RegExp][] = [
+  [createCategoryPredicate('breakfast'), /\b(breakfasts?|brunch)\b/g],
+  [createCategoryPredicate('lunch'), /\blunch(es|time| ?box(es)?)?\b/g],
+  [createCategoryPredicate('dinner'), /\b(dinner|supper)s?\b/g],
+  [createCategoryPredicate('snack'), /\bsnacks?\b/g],
+  [createCategoryPredicate('finger food'), /\b(finger ?foods?|baby led( weaning)?|blw)\b/g],
+  [createFeaturePredicate('ironRich'), /\biron( rich)?\b/g],
+  [createFeaturePredicate('freezable'), /\bfreez(able|er|es?)( friendly| well)?\b/g],
+  [createFeaturePredicate('noCooking'), /\bno cook(ing)?\b/g],
 ];
 
 /** What a query has around a category, as in "ideas for lunch with lentils". */
@@ -33,26 +39,32 @@ export function searchRecipes(
   index: SearchIndex<RecipeListing>,
   query: string,
 ): { listings: RecipeListing[]; isNearMatch: boolean } {
-  const { categories, text } = parseQuery(query);
+  const { predicates, text } = parseQuery(query);
   const { matches, nearMatches } = searchFoodIndex(index, text, ({ allergenIds }) => allergenIds);
   const isNearMatch = nearMatches.length > 0;
-  const listings = (isNearMatch ? nearMatches : matches).filter(({ recipe }) =>
-    categories.every(
-      (category) =>
-        listCategories(recipe).includes(category) || recipe.title.toLowerCase().includes(category),
-    ),
+  const listings = (isNearMatch ? nearMatches : matches).filter((listing) =>
+    predicates.every((predicate) => predicate(listing)),
   );
   return { listings, isNearMatch };
 }
 
+function createCategoryPredicate(category: Category): ListingPredicate {
+  return ({ recipe }) =>
+    listCategories(recipe).includes(category) || recipe.title.toLowerCase().includes(category);
+}
+
+function createFeaturePredicate(feature: RecipeFeature): ListingPredicate {
+  return (listing) => hasFeature(listing, feature);
+}
+
 /** Separates the categories, so that "dinner" does not find bread by its alias "dinner roll". */
-function parseQuery(query: string): { categories: Category[]; text: string } {
+function parseQuery(query: string): { predicates: ListingPredicate[]; text: string } {
   const normalizedQuery = normalizeText(query);
   const matches = CATEGORY_PATTERNS.filter(([, pattern]) => normalizedQuery.search(pattern) >= 0);
-  if (matches.length === 0) return { categories: [], text: query };
+  if (matches.length === 0) return { predicates: [], text: query };
   const text = matches.reduce((rest, [, pattern]) => rest.replace(pattern, ''), normalizedQuery);
   return {
-    categories: matches.map(([category]) => category),
+    predicates: matches.map(([predicate]) => predicate),
     text: text.replace(STOP_WORDS, '').replace(/[.!?]/g, ''),
   };
 }
