@@ -20,6 +20,7 @@ import {
   loadMeals,
   loadMenuMeals,
   loadWeek,
+  PORRIDGE,
 } from '@tests/support/planSession';
 
 const LUNCH = { babyIds: [BABY_ID], date: TODAY, slot: 'lunch' as const };
@@ -192,5 +193,37 @@ describe('logging a planned meal', () => {
 
     const [twinMeal] = await loadMenuMeals(session, TWIN.id);
     expect(twinMeal?.loggedMeal !== null).toBe(expected);
+  });
+});
+
+describe('a logged recipe', () => {
+  const { recipeId, foodIds } = buildPorridgeMeal();
+  const foodLogs = [buildFoodLog({ recipeId, foodId: foodIds[0], eatenAt: NOW.toISOString() })];
+
+  it('has its recipe in the diary meal of its slot', async () => {
+    const session = await createPlanSession({ foodLogs, plannedMeals: [buildPorridgeMeal()] });
+
+    expect(await loadMenuMeals(session)).toMatchObject([
+      { loggedMeal: { entries: [{ recipe: { id: recipeId } }] } },
+    ]);
+  });
+
+  it('has storage notes only for the twin who eats its frozen portion', async () => {
+    const session = await createPlanSession({
+      babies: [buildBaby(), TWIN],
+      recipes: [{ ...PORRIDGE, isFreezable: true }],
+      foodLogs,
+      plannedMeals: [
+        buildPorridgeMeal(),
+        buildPorridgeMeal({ babyId: TWIN.id, date: '2027-01-14', storage: 'freezer' }),
+      ],
+    });
+
+    const weeks = [await loadWeek(session), await loadWeek(session, TWIN.id)];
+
+    expect(weeks.map((week) => week?.days.flatMap(({ notes }) => notes))).toMatchObject([
+      [],
+      [{ type: 'freeze' }, { type: 'thaw' }],
+    ]);
   });
 });

@@ -16,9 +16,11 @@ const MIN_SIMILARITY = 0.5;
 export type RecentHistory = Pick<PlanBaby, 'profile' | 'recentLogs'>;
 
 /** Returns the diary's meal for each planned meal that has one, by slot key. None counts twice. */
-export function matchLoggedMeals({ babies, meals, catalog }: PlanContext): Map<string, Meal> {
+export function matchLoggedMeals(context: PlanContext): Map<string, Meal> {
+  const { babies, meals, catalog, recipesById } = context;
   const logs = babies.flatMap(({ recentLogs }) => recentLogs).reverse();
-  const loggedMealsByDay = groupBy(groupIntoMeals(buildLogEntries(logs, catalog)), getDayKey);
+  const entries = buildLogEntries(logs, catalog, [...recipesById.values()]);
+  const loggedMealsByDay = groupBy(groupIntoMeals(entries), getDayKey);
   const pairs = sortBySlot(meals.filter(({ deleted }) => !deleted))
     .flatMap((planned) =>
       (loggedMealsByDay.get(getDayKey(planned)) ?? []).map((logged) => ({

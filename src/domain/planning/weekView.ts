@@ -99,8 +99,11 @@ export function buildPlanDay(
       siblingShares: listSiblingShares(context, checkedMeal.meal, checkedMeals),
       prefill: createPlannedPrefill(checkedMeal.meal, checkedMeals, context.today),
     }));
-  // The notes count a sibling's portions of the same batch.
-  const batchKeys = new Set(ownMeals.map(({ meal }) => getBatchKey(meal)));
+  // The notes count a sibling's portions of a batch that this baby will still eat from.
+  const openMeals = ownMeals.filter(
+    ({ meal, problem, loggedMeal }) => meal.date >= date && !problem && !loggedMeal,
+  );
+  const batchKeys = new Set(openMeals.map(({ meal }) => getBatchKey(meal)));
   const portions = checkedMeals.filter(({ meal }) => batchKeys.has(getBatchKey(meal)));
   const freeSlots = MEAL_SLOTS.filter((slot) => meals.every(({ meal }) => meal.slot !== slot));
   return {
