@@ -6,7 +6,7 @@ import { addItem, createShoppingAccount, getLine } from '../support/shopping';
 
 async function shopOffline(phone: Phone, email: string, name: string, text: string): Promise<void> {
   await phone.signIn(email);
-  await phone.launchApp('/shopping');
+  await phone.tapButton('Shopping');
   await expect(getLine(phone, name)).toBeVisible();
   await phone.goOffline();
   await getLine(phone, name).click();
@@ -27,12 +27,16 @@ test('two phones tick different lines and type the same item offline', async ({
   secondPhone,
 }) => {
   const email = await createShoppingAccount();
-  await shopOffline(phone, email, 'Avocados', 'Wipes');
-  await shopOffline(secondPhone, await addMember(email, 'Sam'), 'Bananas', 'wipes');
+  const memberEmail = await addMember(email, 'Sam');
+  await Promise.all([
+    shopOffline(phone, email, 'Avocados', 'Wipes'),
+    shopOffline(secondPhone, memberEmail, 'Bananas', 'wipes'),
+  ]);
 
   await reconnectPhone(phone);
   await reconnectPhone(secondPhone);
-  await phone.page.reload();
+  await phone.goOffline();
+  await phone.goOnline();
 
   for (const device of [phone, secondPhone]) {
     await expect(getLine(device, 'Avocados')).toBeChecked();
