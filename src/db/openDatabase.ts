@@ -15,6 +15,7 @@ import { mealPlansMigration } from '@/db/migrations/008MealPlans';
 import { importedLogsMigration } from '@/db/migrations/009ImportedLogs';
 import { babyCreatorsMigration } from '@/db/migrations/010BabyCreators';
 import { shoppingItemsMigration } from '@/db/migrations/011ShoppingItems';
+import { customProductsMigration } from '@/db/migrations/012CustomProducts';
 
 /** Append only. SQLite's `user_version` holds the number of migrations applied. */
 const MIGRATIONS = [
@@ -29,6 +30,7 @@ const MIGRATIONS = [
   importedLogsMigration,
   babyCreatorsMigration,
   shoppingItemsMigration,
+  customProductsMigration,
 ];
 
 export function getDatabaseName(userId: string): string {

@@ -136,7 +136,14 @@ describe('amounts', () => {
     ]);
   });
 
-  it('lists the ingredients of a family’s dish without amounts', async () => {
+  it.each([
+    [
+      'the ingredients of a family’s dish without amounts',
+      false,
+      ['Asafoetida', 'Onions, 1 + extra'],
+    ],
+    ['a ready-made product without its ingredients', true, ['Injera', 'Onions, 1']],
+  ])('lists %s', async (_, isProduct, expected) => {
     const ingredient = {
       role: 'main' as const,
       allergenIds: [],
@@ -144,6 +151,7 @@ describe('amounts', () => {
       addedAt: null,
     };
     const dish = buildCustomFood({
+      isProduct,
       ingredients: [
         { ...ingredient, name: 'onion', foodId: 'onion' },
         { ...ingredient, name: 'asafoetida', foodId: null },
@@ -157,7 +165,7 @@ describe('amounts', () => {
 
     const session = await createPlan([soup], { customFoods: [dish], plannedMeals });
 
-    expect(await listLineTexts(session)).toEqual(['Asafoetida', 'Onions, 1 + extra']);
+    expect(await listLineTexts(session)).toEqual(expected);
   });
 });
 

@@ -116,6 +116,7 @@ export function buildCustomFood(overrides: Partial<CustomFood> = {}): CustomFood
     allergenIds: [],
     manualAllergenIds: [],
     ingredients: [],
+    isProduct: false,
     status: 'active',
     mergedIntoFoodId: null,
     updatedAt: UPDATED_AT,

@@ -31,6 +31,7 @@ export function buildDemoDish(now: Date): CustomFood {
       diet: 'vegan',
       addedAt: null,
     })),
+    isProduct: false,
     status: 'active',
     mergedIntoFoodId: null,
     updatedAt: now.toISOString(),

@@ -44,6 +44,7 @@ export const customFoodResource: SyncedResource<CustomFood> = {
     allergenIds: ['allergen_ids', 'text[]'],
     manualAllergenIds: ['manual_allergen_ids', 'text[]'],
     ingredients: ['ingredients', 'jsonb'],
+    isProduct: ['is_product', 'boolean'],
     status: ['status', 'text'],
     mergedIntoFoodId: ['merged_into_food_id', 'text'],
     updatedAt: ['updated_at', 'timestamptz'],

@@ -39,6 +39,7 @@ export const customFoodSchema = customFoodKeySchema
       .default([])
       .describe('Those that a parent selected, which stay when an ingredient is removed.'),
     ingredients: createArraySchema(dishIngredientSchema, MAX_INGREDIENT_COUNT).default([]),
+    isProduct: z.boolean().default(false).describe('It is bought ready-made, not cooked.'),
     status: z
       .enum(['active', 'archived', 'deleted'])
       .default('active')

@@ -46,6 +46,7 @@ export function buildCustomFood(overrides: Partial<CustomFood> = {}): CustomFood
     allergenIds: [],
     manualAllergenIds: [],
     ingredients: [],
+    isProduct: false,
     status: 'active',
     mergedIntoFoodId: null,
     updatedAt: DEFAULT_INSTANT,

@@ -4,7 +4,9 @@ import { Chip } from '@/components/ui/forms/Chip';
 import { FormField } from '@/components/ui/forms/FormField';
 import { createOptions } from '@/components/ui/forms/option';
 import { RadioChips } from '@/components/ui/forms/RadioChips';
+import { SwitchRow } from '@/components/ui/forms/SwitchRow';
 import { TextField } from '@/components/ui/forms/TextField';
+import { RowGroup } from '@/components/ui/layout/RowGroup';
 import {
   changeLabelText,
   removeIngredient,
@@ -109,6 +111,14 @@ export function DishFields({ form, options }: DishFieldsProps): ReactElement {
           />
         </FormField>
       )}
+      <RowGroup>
+        <SwitchRow
+          title="Bought ready-made"
+          subtitle="The shopping list names it, not its ingredients"
+          isOn={values.isProduct}
+          onChange={(isProduct) => update({ isProduct })}
+        />
+      </RowGroup>
     </>
   );
 }

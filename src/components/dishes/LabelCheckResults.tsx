@@ -47,7 +47,9 @@ export function LabelCheckResults({ profile, labelText }: LabelCheckResultsProps
           variant="outline"
           icon="bookmark-outline"
           label="Save as a product"
-          onPress={() => openNewDish({ initialValues: { labelText }, onCreate: saveProduct })}
+          onPress={() =>
+            openNewDish({ initialValues: { labelText, isProduct: true }, onCreate: saveProduct })
+          }
         />
       </>
     );

@@ -39,6 +39,7 @@ export function createDishForm(values: Partial<DishForm>): DishForm {
     group: 'other',
     allergenIds: [],
     ingredients: [],
+    isProduct: false,
     labelText: '',
     savedName: null,
     removedKeys: [],
@@ -49,7 +50,7 @@ export function createDishForm(values: Partial<DishForm>): DishForm {
 
 /** Reads the label and the name, and leaves out what the parent removed. */
 export function resolveDish({ catalog, labelIndex }: DishSources, form: DishForm): ResolvedDish {
-  const { name, group, allergenIds, labelText } = form;
+  const { name, group, allergenIds, isProduct, labelText } = form;
   const labelCheck = checkLabel(labelIndex, labelText);
   const listed = [...form.ingredients, ...listLabelIngredients(catalog, labelCheck, labelText)];
   const suggested =
@@ -60,7 +61,7 @@ export function resolveDish({ catalog, labelIndex }: DishSources, form: DishForm
     .filter((ingredient) => !form.removedKeys.includes(getIngredientKey(ingredient)))
     .flatMap((ingredient) => removeAllergens(catalog, ingredient, form.removedAllergenIds) ?? []);
   return {
-    draft: { name, group, allergenIds, ingredients },
+    draft: { name, group, allergenIds, ingredients, isProduct },
     allergenIds: removeDuplicates([...allergenIds, ...listContainedAllergenIds(ingredients)]),
     labelCheck,
   };

@@ -14,6 +14,7 @@ export type CustomFoodDraft = Pick<CustomFood, 'name' | 'group'> & {
   /** Those that the parent selected. The ingredients add their own. */
   allergenIds: AllergenId[];
   ingredients?: DishIngredient[];
+  isProduct?: boolean;
 };
 
 /** Two devices that add the same name produce the same id. */
@@ -52,8 +53,8 @@ export function validateFoodName(text: string): string | undefined {
 }
 
 export function createCustomFoodDraft(food: CustomFood): Required<CustomFoodDraft> {
-  const { name, group, ingredients } = food;
-  return { name, group, ingredients, allergenIds: listManualAllergenIds(food) };
+  const { name, group, ingredients, isProduct } = food;
+  return { name, group, ingredients, isProduct, allergenIds: listManualAllergenIds(food) };
 }
 
 export function createCustomFood(
@@ -74,7 +75,12 @@ export function combineWithStoredFood(
 ): CustomFood {
   const stored = storedFoods.find(({ id }) => id === food.id);
   if (!stored || stored.status === 'deleted') return { ...food, updatedAt: now.toISOString() };
-  const emptyDraft: CustomFoodDraft = { name: food.name, group: 'other', allergenIds: [] };
+  const emptyDraft: CustomFoodDraft = {
+    name: food.name,
+    group: 'other',
+    allergenIds: [],
+    isProduct: false,
+  };
   return {
     ...editCustomFood(stored, emptyDraft, createCustomFoodDraft(food), now),
     status: 'active',
@@ -127,7 +133,7 @@ function applyListEdit<Item>(
 }
 
 function getStoredValues(
-  { name, group, allergenIds, ingredients = [] }: CustomFoodDraft,
+  { name, group, allergenIds, ingredients = [], isProduct = false }: CustomFoodDraft,
   now: Date,
 ): Omit<CustomFood, 'id' | 'status' | 'mergedIntoFoodId'> {
   return {
@@ -136,6 +142,7 @@ function getStoredValues(
     allergenIds: removeDuplicates([...allergenIds, ...listContainedAllergenIds(ingredients)]),
     manualAllergenIds: allergenIds,
     ingredients,
+    isProduct,
     updatedAt: now.toISOString(),
   };
 }

@@ -76,7 +76,8 @@ function listBatchDemands(
 
   if (meal.dishId !== null) {
     const dish = getFood(catalog, meal.dishId);
-    const dishFields = { dishTitle: dish.name, servings: null, amount: UNKNOWN_AMOUNT };
+    const dishTitle = dish.custom?.record.isProduct ? null : dish.name;
+    const dishFields = { dishTitle, servings: null, amount: UNKNOWN_AMOUNT };
     return listDishProducts(catalog, dish).map((product) => ({
       ...source,
       ...dishFields,
@@ -96,8 +97,9 @@ function listBatchDemands(
   });
 }
 
-/** A family's food without listed ingredients is itself the product. */
+/** A family's food that is ready-made, or has no listed ingredients, is itself the product. */
 function listDishProducts(catalog: Catalog, dish: FoodSummary): Product[] {
+  if (dish.custom?.record.isProduct) return [getFoodProduct(dish)];
   const products = listNestedIngredients(catalog, dish)
     .filter(({ role }) => role === 'main' || role === 'unknown')
     .map(({ foodId, name }) =>

@@ -80,6 +80,7 @@ function readExportedFields(readCell: ReadCell): ExportedFields {
     group: parseGroup(readCell('Food group')) ?? 'other',
     allergenIds: parseLabels(readCell('Allergens').split(','), parseAllergen),
     ingredients: parseIngredientData(readCell('Ingredient data')),
+    isProduct: false,
   };
   return {
     logId: UUID_PATTERN.test(logId) ? logId : null,

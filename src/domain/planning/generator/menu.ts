@@ -228,7 +228,7 @@ function listFamilyDishes(
 
 /** Traces and "may contain" statements come from a package's label. */
 function isHomemadeDish({ custom }: FoodSummary): boolean {
-  if (!custom) return false;
+  if (!custom || custom.record.isProduct) return false;
   const { ingredients } = custom.record;
   return ingredients.length > 1 && ingredients.every(({ role }) => role === 'main');
 }
