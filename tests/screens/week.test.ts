@@ -92,8 +92,8 @@ it.each([
     babies: [buildBaby(), TWIN],
     foodLogs,
     plannedMeals: [
-      buildPlannedMeal({ foodIds: ['banana', 'pear'], sideFoodIds: ['pear'] }),
-      buildPlannedMeal({ babyId: TWIN.id, ...twinMeal }),
+      buildPlannedMeal({ foodIds: ['banana', 'pear'], sideFoodIds: ['pear'], isChosen: true }),
+      buildPlannedMeal({ babyId: TWIN.id, isChosen: true, ...twinMeal }),
     ],
   });
 
@@ -103,7 +103,10 @@ it.each([
 it('names the substitutions of a planned variant', async () => {
   const content = createRecipeContent(YOGURT_OATS, [PEAR_FOR_YOGURT], TODAY);
 
-  await renderWeek({ recipes: [YOGURT_OATS], plannedMeals: [buildPlannedMeal(content)] });
+  await renderWeek({
+    recipes: [YOGURT_OATS],
+    plannedMeals: [buildPlannedMeal({ ...content, isChosen: true })],
+  });
 
   expect(await screen.findByText('With pear instead of yogurt.')).toBeVisible();
 });
