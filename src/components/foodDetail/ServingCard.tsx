@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getCutHeading } from '@shared/cuts/cutShapes';
 import { VerdictBadge } from '@/components/foods/VerdictBadge';
-import { CutIllustration } from '@/components/illustrations/CutIllustration';
+import { CutIllustration } from './CutIllustration';
 import { AppText } from '@/components/ui/display/AppText';
 import { RadioChips } from '@/components/ui/forms/RadioChips';
 import { Card } from '@/components/ui/layout/Card';

@@ -5,8 +5,8 @@ import { buildCutPicture, CUT_CANVAS } from '@shared/cuts/cutPicture';
 import { getCutHeading } from '@shared/cuts/cutShapes';
 import { AppText } from '@/components/ui/display/AppText';
 import type { CutShape, Food, Serving } from '@/lib/types';
-import { FoodIllustration } from './FoodIllustration';
-import type { FoodPicture } from './foodPictures';
+import { FoodIllustration } from '@/components/illustrations/FoodIllustration';
+import type { FoodPicture } from '@/components/illustrations/foodPictures';
 
 /** These cuts show the food as it is bought, or not at all. */
 const UNPREPARED_CUTS = new Set<CutShape>(['whole', 'left_out', 'cup', 'lidded_cup']);
