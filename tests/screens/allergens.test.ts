@@ -31,11 +31,11 @@ describe('Allergen Timeline', () => {
     for (const label of [
       'Egg, In progress, 1 of 2 days · Offered yesterday',
       'Peanut, Not started, Not offered yet',
-      'Milk, Introduced, Time to offer again · Offered 8 days ago',
+      'Milk, Introduced, Time to offer again · Offered 8 days ago, eaten on 0 days this week',
       'Sesame, Avoid, Known allergy',
       'Tree nuts, Paused, Reaction on Jan 8 · Offered yesterday',
     ]) {
-      expect(screen.getByLabelText(label)).toBeVisible();
+      expect(await screen.findByLabelText(label)).toBeVisible();
     }
   });
 });

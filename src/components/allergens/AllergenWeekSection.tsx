@@ -8,23 +8,12 @@ import type { AllergenDays } from '@/domain/planning/allergenDays';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { openAllergenStep } from '@/lib/navigation';
 import { getAllergenLabel } from '@/utils/labels';
-import { AllergenDayDots, DayDot } from './AllergenDayDots';
+import { AllergenDayDots } from './AllergenDayDots';
+import { AllergenDaysLegend } from './AllergenDaysLegend';
 import { formatAllergenDays } from './allergenDaysText';
 
 const COLUMN_COUNT = 5;
 const MIN_FIVE_COLUMN_WIDTH = 350;
-const LEGEND_LABELS = { eaten: 'Eaten', planned: 'Planned' };
-
-function LegendItem({ type }: { type: keyof typeof LEGEND_LABELS }): ReactElement {
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <DayDot type={type} />
-      <AppText variant="caption" color="muted">
-        {LEGEND_LABELS[type]}
-      </AppText>
-    </View>
-  );
-}
 
 interface AllergenWeekSectionProps {
   allergenDays: AllergenDays[];
@@ -55,17 +44,7 @@ export function AllergenWeekSection({ allergenDays, note }: AllergenWeekSectionP
             </Pressable>
           ))}
         </View>
-        <View className="flex-row flex-wrap items-center gap-x-3 border-t border-border pt-2.5">
-          <LegendItem type="eaten" />
-          {allergenDays.some(({ plannedDates }) => plannedDates.length > 0) && (
-            <LegendItem type="planned" />
-          )}
-          {note !== undefined && (
-            <AppText variant="caption" color="muted" className="ml-auto shrink">
-              {note}
-            </AppText>
-          )}
-        </View>
+        <AllergenDaysLegend allergenDays={allergenDays} note={note} />
       </Card>
     </Section>
   );

@@ -5,6 +5,7 @@ import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useAllergenDays } from '@/hooks/dashboard/useDashboard';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import type { AllergenTimeline } from '@/services/allergenService';
+import { AllergenDaysLegend } from './AllergenDaysLegend';
 import { TimelineRow } from './TimelineRow';
 import { TimelineSummary } from './TimelineSummary';
 
@@ -32,6 +33,9 @@ export function Timeline({ timeline }: TimelineProps): ReactElement {
           />
         ))}
       </View>
+      {allergenDays.length > 0 && (
+        <AllergenDaysLegend allergenDays={allergenDays} note="A dot is a day this week" />
+      )}
     </>
   );
 }
