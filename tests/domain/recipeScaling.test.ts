@@ -44,6 +44,7 @@ describe('US measures', () => {
     [240, 'ml', null, '1 cup'],
     [80, 'ml', null, '⅓ cup'],
     [15, 'ml', null, '1 tbsp'],
+    [200, 'ml', null, '¾ cup + 4 tsp'],
   ])('show %d %s at %j g a cup as %j, beside the metric amount', (qty, unit, gramsPerCup, text) => {
     expect(formatScaledQuantity({ qty, unit, gramsPerCup }, 2, 2, 'us')).toEqual({
       text,

@@ -21,6 +21,11 @@ function formatVolume(teaspoons: number): string {
   if (exactCups > 1 || (cups >= 1 / 4 && Math.abs(cups / exactCups - 1) <= MAX_CUP_ERROR)) {
     return formatKitchenAmount({ qty: cups, unit: 'cup' });
   }
+  if (exactCups > 1 / 2) {
+    const wholeQuarters = Math.floor(exactCups * 4) / 4;
+    const remainder = formatVolume(teaspoons - wholeQuarters * TEASPOONS_PER_CUP);
+    return `${formatKitchenAmount({ qty: wholeQuarters, unit: 'cup' })} + ${remainder}`;
+  }
   return formatSpoons(teaspoons > TEASPOONS_PER_TABLESPOON ? Math.round(teaspoons) : teaspoons);
 }
 
