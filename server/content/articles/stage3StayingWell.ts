@@ -84,7 +84,7 @@ Build flavor with garlic, onion, herbs and a squeeze of lemon, and put the salt 
 
 ## If today was salty
 
-The limits describe a habit. A taste of takeout or a restaurant lunch isn’t a danger. Make the next meals plain, and keep to the usual milk feeds. Don’t give extra water to flush it out, because too much water is harmful to babies too.
+The limits describe a habit. A soft bite of pizza or a restaurant lunch isn’t a danger. Make the next meals plain, and keep to the usual milk feeds. Don’t give extra water to flush it out, because too much water is harmful to babies too.
 
 ## When to call the doctor
 
