@@ -140,7 +140,7 @@ describe('variants', () => {
 
   it('opens the labelled variant from the list, and the original with its warning', async () => {
     await renderApp('/recipes', milkAllergy);
-    await tapButton(/^Pear oats, Without yogurt/);
+    await tapButton(/^Pear oats, Without milk/);
     expect(await screen.findByText('This version uses pear instead of yogurt.')).toBeVisible();
     expect(screen.queryByText('Contains milk')).toBeNull();
 

@@ -1,6 +1,8 @@
 import { formatFoodName } from '@/domain/foods/verdictText';
 import type { Substitution } from '@/lib/types';
+import { removeDuplicates } from '@/utils/collections';
 import { formatList } from '@/utils/formatText';
+import { getAllergenLabel } from '@/utils/labels';
 import type { RecipeListing } from './recipeListing';
 
 /** Returns "oat drink instead of milk", for use after "with". */
@@ -11,8 +13,16 @@ export function formatSubstitutions(substitutions: Substitution[]): string {
   return formatList(phrases) || 'the original ingredients';
 }
 
-/** Returns "Without egg and butter", or null for a recipe as written. */
-export function formatVariantLabel({ replacedFoods }: RecipeListing): string | null {
+/**
+ * Returns "Without milk and beef": each allergen that the variant no longer has, or else the
+ * replaced food. Returns null for a recipe as written.
+ */
+export function formatVariantLabel({ replacedFoods, allergenIds }: RecipeListing): string | null {
   if (replacedFoods.length === 0) return null;
-  return `Without ${formatList(replacedFoods.map(formatFoodName))}`;
+  const names = replacedFoods.flatMap((food) => {
+    const removedIds = food.allergenIds.filter((id) => !allergenIds.includes(id));
+    if (removedIds.length === 0) return formatFoodName(food);
+    return removedIds.map((id) => getAllergenLabel(id).toLowerCase());
+  });
+  return `Without ${formatList(removeDuplicates(names))}`;
 }
