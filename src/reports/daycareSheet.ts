@@ -1,6 +1,7 @@
 import { ANAPHYLAXIS_STEPS } from '@/domain/emergency/anaphylaxisSteps';
 import { EMERGENCY_SIGNS } from '@/domain/emergency/emergencySigns';
 import type { FirstAidStep } from '@/domain/emergency/firstAidSteps';
+import { sortFoodsByName } from '@/domain/foods/catalog';
 import type { DaycareSheet } from '@/domain/reports/reports';
 import type { Contact } from '@/lib/types';
 import type { DateFormatter } from '@/utils/formatDate';
@@ -13,19 +14,31 @@ import { renderRestrictions } from './restrictions';
 /** Keeps a usual sheet on one page. The foods to avoid are never shortened. */
 const MAX_FOODS_PER_GROUP = 14;
 /** With more, smaller type keeps the emergency plan and the textures on the first page. */
-const MAX_FULL_SIZE_EXCLUSION_COUNT = 3;
+const MAX_FULL_SIZE_EXCLUSION_COUNT = 2;
+/** The other age hazards go last, so that they never push the emergency plan off the first page. */
+const LEADING_HAZARD_COUNT = 16;
 
 function renderFoodsToAvoid(sheet: DaycareSheet): Html {
   const { baby, unintroducedAllergens, ageHazards } = sheet;
+  const leadingHazards = ageHazards.slice(0, LEADING_HAZARD_COUNT);
+  const hazardReference =
+    ageHazards.length > LEADING_HAZARD_COUNT && ' · and those at the end of this sheet';
 
   return html`<section class="alert">
     <h2>Do not serve</h2>
     ${renderRestrictions(sheet.exclusions)}
     ${sheet.stapleDrinkNotes.map((note) => html`<p>${note}</p>`)}
     ${unintroducedAllergens.length > 0 && html`<p><b>Not introduced at home yet, so please leave out:</b> ${renderNames(unintroducedAllergens)}</p>`}
-    ${ageHazards.length > 0 && html`<p><b>Too early at this age:</b> <small>${renderNames(ageHazards)}</small></p>`}
+    ${ageHazards.length > 0 && html`<p><b>Too early at this age:</b> <small>${renderNames(leadingHazards)}${hazardReference}</small></p>`}
     ${baby.diet !== 'omnivore' && html`<p><b>Diet:</b> ${DIET_LABELS[baby.diet]}</p>`}
   </section>`;
+}
+
+function renderOtherAgeHazards({ ageHazards }: DaycareSheet): Html {
+  const otherHazards = sortFoodsByName(ageHazards.slice(LEADING_HAZARD_COUNT));
+  if (otherHazards.length === 0) return html``;
+  return html`<h2>Also too early at this age</h2>
+    <p><small>${renderNames(otherHazards)}</small></p>`;
 }
 
 function renderEatenFoods({ eatenFoods: foods, reportedFoodIds }: DaycareSheet): Html {
@@ -88,7 +101,7 @@ export function renderDaycareSheet(
     <h2>Current textures</h2>
     <p><b>${textures || 'Ask the family'}.</b> Always seated upright, with an adult watching.</p>
     <h2>Foods already eaten</h2>
-    ${renderEatenFoods(sheet)} ${renderReportNote(sheet)}
+    ${renderEatenFoods(sheet)} ${renderReportNote(sheet)} ${renderOtherAgeHazards(sheet)}
   </main>`;
   return renderDocument('Food sheet for daycare', sheet, formatter, content);
 }

@@ -14,7 +14,7 @@ const STYLES = `
   h1 { margin: 0; font-size: 20pt; }
   h2 { margin: 14pt 0 4pt; font-size: 12.5pt; break-after: avoid; }
   p, ul { margin: 3pt 0; }
-  ul { padding-left: 14pt; columns: 2; }
+  ul { padding-left: 14pt; columns: 2; column-gap: 18pt; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   tr, li, .alert, .record { break-inside: avoid; }
   th, td { padding: 3.5pt 6pt; text-align: left; vertical-align: top;

@@ -98,6 +98,38 @@ it('tells a caregiver which formula to give with a milk allergy', async () => {
   expect(stapleDrinkNotes).toEqual(['Give only the formula that the family provides.']);
 });
 
+it('names no kind of formula, however many have an avoided allergen', async () => {
+  const foods = [
+    buildFood({
+      id: 'formula',
+      name: 'Infant formula',
+      allergenIds: ['milk'],
+      isStapleDrink: true,
+    }),
+    buildFood({
+      id: 'soy-formula',
+      name: 'Soy formula',
+      allergenIds: ['soy'],
+      isStapleDrink: true,
+    }),
+  ];
+
+  const summary = await loadSummary({ foods, baby: { knownAllergenIds: ['milk', 'soy'] } });
+
+  expect(summary.stapleDrinkNotes).toEqual(['Give only the formula that the family provides.']);
+});
+
+it('names the common foods that contain an allergen first', async () => {
+  const foods = [
+    buildFood({ id: 'atole', name: 'Atole', allergenIds: ['milk'], isCommon: false }),
+    buildFood({ id: 'yogurt', name: 'Yogurt', allergenIds: ['milk'], isCommon: true }),
+  ];
+
+  const { exclusions } = await loadSummary({ foods, baby: { knownAllergenIds: ['milk'] } });
+
+  expect(exclusions[0]?.containingFoods.map(({ id }) => id)).toEqual(['yogurt', 'atole']);
+});
+
 it('puts an introduced allergen under not yet once one of its foods is an allergy', async () => {
   const summary = await loadSummary({
     foodStates: [buildFoodState({ foodId: 'butter', isAvoided: true, avoidReason: 'allergy' })],

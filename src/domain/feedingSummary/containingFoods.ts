@@ -9,7 +9,7 @@ import { sortByKeys } from '@/utils/collections';
 import { listExclusions, type Exclusion } from './exclusions';
 
 export type DetailedExclusion = Exclusion & {
-  /** The foods that the family serves come first, then those whose name does not reveal it. */
+  /** The foods that the family serves come first, then common ones whose name does not reveal it. */
   containingFoods: FoodSummary[];
 };
 
@@ -65,5 +65,6 @@ function listContainingFoods(profile: FeedingProfile, { subject, name }: Exclusi
   return sortByKeys(foods, (food) => [
     Number(!isFoodTried(profile, food.id)),
     Number(formatFoodName(food).includes(subjectName)),
+    Number(!food.isCommon),
   ]);
 }

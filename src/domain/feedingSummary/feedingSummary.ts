@@ -2,9 +2,10 @@ import { sortFoodsByName, type FoodSummary } from '@/domain/foods/catalog';
 import { hasEatenLog, isFoodReported } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { getFoodVerdict, getVerdict, needsAttention } from '@/domain/foods/verdict';
-import { explainVerdict, formatFoodName } from '@/domain/foods/verdictText';
+import { formatFoodName } from '@/domain/foods/verdictText';
 import type { AllergenId, Diet } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
+import { formatAllergenList } from '@/utils/formatText';
 import { listDetailedExclusions, type DetailedExclusion } from './containingFoods';
 import { listExclusions } from './exclusions';
 import { listAgeHazards, listUnintroducedAllergens, type UnintroducedAllergen } from './notYet';
@@ -68,15 +69,19 @@ export function listNamesToLeaveOut(profile: FeedingProfile): string[] {
   return [...hazardNames, 'new allergens'];
 }
 
+/** The notes name no kind of formula, since the app does not know which one the baby has. */
 function listStapleDrinkNotes(profile: FeedingProfile): string[] {
-  return [...profile.catalog.values()]
+  const notes = [...profile.catalog.values()]
     .filter((food) => food.isStapleDrink && food.allergenIds.length > 0)
     .flatMap((food) => {
-      const verdict = getFoodVerdict(profile, food);
-      if (verdict.level === 'dont_give') {
-        return `Give only the ${formatFoodName(food)} that the family provides.`;
-      }
-      const isAllergenPaused = verdict.reasons.some(({ type }) => type === 'staple_drink');
-      return isAllergenPaused ? (explainVerdict(verdict, profile.baby.name)?.message ?? []) : [];
+      const { level, reasons } = getFoodVerdict(profile, food);
+      if (level === 'dont_give') return 'Give only the formula that the family provides.';
+      return reasons
+        .filter((reason) => reason.type === 'staple_drink')
+        .map(
+          ({ allergenId }) =>
+            `If ${profile.baby.name} has formula with ${formatAllergenList([allergenId])}, ask the doctor today, and don’t stop or change it on your own.`,
+        );
     });
+  return removeDuplicates(notes);
 }

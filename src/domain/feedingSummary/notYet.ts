@@ -8,7 +8,24 @@ import { sortByKeys } from '@/utils/collections';
 import { getAllergenLabel } from '@/utils/labels';
 
 /** The hazards that a caregiver is the most likely to offer. */
-const COMMON_HAZARD_IDS = ['honey', 'whole-nuts', 'popcorn', 'hot-dog', 'milk-drink', 'hard-candy'];
+const COMMON_HAZARD_IDS = [
+  'honey',
+  'whole-nuts',
+  'popcorn',
+  'hot-dog',
+  'milk-drink',
+  'hard-candy',
+  'whole-peanuts',
+  'marshmallow',
+  'raisins',
+  'pretzels',
+  'potato-chips',
+  'sausage',
+  'fruit-juice',
+  'added-sugar',
+  'salt',
+  'raw-egg',
+];
 
 export type UnintroducedAllergen = { allergenId: AllergenId; name: string };
 
