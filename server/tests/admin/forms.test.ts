@@ -130,7 +130,7 @@ describe('previews', () => {
     const page = await editor.edit('/admin/articles/new', { body, intent: 'preview' });
 
     expect(page.$('#preview .prose').html()).toBe(
-      '<h2>Iron</h2>\n<p><strong>Beef</strong> &lt;b&gt;x&lt;/b&gt; [a](javascript:alert(1))</p>\n',
+      '<h4>Iron</h4>\n<p><strong>Beef</strong> &lt;b&gt;x&lt;/b&gt; [a](javascript:alert(1))</p>\n',
     );
   });
 });

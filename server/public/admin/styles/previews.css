@@ -122,7 +122,7 @@
 .prose {
   display: grid;
   gap: 0.75rem;
-  & :is(h1, h2, h3) {
+  &:not(.preview-section) h4 {
     margin-top: 0.5rem;
     color: var(--text);
     font-size: 1.0625rem;

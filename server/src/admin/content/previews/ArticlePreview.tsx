@@ -10,6 +10,11 @@ import { PreviewCaption, PreviewList, PreviewText } from './PreviewParts.js';
 
 const markdown = new MarkdownIt({ html: false }).disable('image');
 
+// The preview's title is an h3, so the body's headings rank below it.
+markdown.core.ruler.push('demote_headings', ({ tokens }) => {
+  for (const token of tokens) if (token.type.startsWith('heading_')) token.tag = 'h4';
+});
+
 function listPublishedTitles(ids: string[], items: StoredItem[]): string[] {
   return ids
     .flatMap((id) => items.filter((item) => item.id === id && item.status === 'published'))
