@@ -7,7 +7,9 @@ import type { ExclusionCause } from '@/domain/feedingSummary/exclusions';
 import { formatAllergenList, formatList } from '@/utils/formatText';
 import { html, type Html } from './html';
 
-const MAX_NAMED_FOOD_COUNT = 8;
+/** A long list gives fewer examples for each exclusion, to leave room for the emergency plan. */
+const EXAMPLE_COUNTS = { shortList: 8, longList: 4 };
+const MAX_SHORT_LIST_LENGTH = 10;
 
 const CAUSE_LABELS: Record<ExclusionCause, string> = {
   allergy: 'known allergy',
@@ -19,10 +21,10 @@ const CAUSE_LABELS: Record<ExclusionCause, string> = {
   doctor_check: 'after a mild reaction',
 };
 
-function renderExclusion(exclusion: DetailedExclusion): Html {
+function renderExclusion(exclusion: DetailedExclusion, exampleCount: number): Html {
   const { subject, name, cause } = exclusion;
   const title = subject.type === 'allergen' ? `Anything with ${name.toLowerCase()}` : name;
-  const containingFoods = formatContainingFoods(exclusion, MAX_NAMED_FOOD_COUNT);
+  const containingFoods = formatContainingFoods(exclusion, exampleCount);
 
   return html`<li>
     <b><bdi>${title}</bdi></b> (${CAUSE_LABELS[cause]})
@@ -32,8 +34,10 @@ function renderExclusion(exclusion: DetailedExclusion): Html {
 
 export function renderRestrictions(exclusions: DetailedExclusion[]): Html {
   if (exclusions.length === 0) return html`<p>None recorded.</p>`;
+  const exampleCount =
+    exclusions.length > MAX_SHORT_LIST_LENGTH ? EXAMPLE_COUNTS.longList : EXAMPLE_COUNTS.shortList;
   return html`<ul>
-    ${exclusions.map(renderExclusion)}
+    ${exclusions.map((exclusion) => renderExclusion(exclusion, exampleCount))}
   </ul>`;
 }
 
