@@ -5,6 +5,7 @@ import { saveRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 import {
   BABY_ID,
+  buildFood,
   buildFoodLog,
   buildFoodState,
   buildProgress,
@@ -144,6 +145,19 @@ describe('getTracker', () => {
     const { rows } = filterTracker(tracker, { tab: 'notYet', group: 'fruit', query: '' });
 
     expect(rows.map((row) => row.food.id)).toEqual(['banana', 'pear']);
+  });
+
+  it('lists the common foods of Not Yet first, each part by name', async () => {
+    const foods = [
+      buildFood({ id: 'pear', name: 'Pear', isCommon: true }),
+      buildFood({ id: 'amala', name: 'Amala', isCommon: false }),
+      buildFood({ id: 'carrot', name: 'Carrot', isCommon: true }),
+    ];
+    const tracker = await getTracker(await createSeededSession({ foods }), BABY_ID, TODAY);
+
+    const { rows } = filterTracker(tracker, { tab: 'notYet', group: null, query: '' });
+
+    expect(rows.map(({ food }) => food.id)).toEqual(['carrot', 'pear', 'amala']);
   });
 
   it('finds a food above the baby’s age outside Not Yet, with the reason', async () => {

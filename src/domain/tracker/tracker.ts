@@ -1,5 +1,5 @@
 import type { FoodGroup } from '@/lib/types';
-import { groupBy, indexBy } from '@/utils/collections';
+import { groupBy, indexBy, sortByKeys } from '@/utils/collections';
 import { buildSearchIndex, type SearchIndex } from '@/utils/search';
 import { getFoodSearchTerms, isSelectableFood, sortFoodsByName } from '@/domain/foods/catalog';
 import { isFoodTried, listTriedFoods } from '@/domain/foods/feedingHistory';
@@ -78,8 +78,10 @@ export function filterTracker(tracker: Tracker, filter: TrackerFilter): TrackerR
     query,
     ({ food }) => food.allergenIds,
   );
+  const rows = matches.filter(isListed);
+  const leadsWithCommonFoods = tab === 'notYet' && !hasQuery(filter);
   return {
-    rows: matches.filter(isListed),
+    rows: leadsWithCommonFoods ? sortByKeys(rows, ({ food }) => [Number(!food.isCommon)]) : rows,
     otherMatches: hasQuery(filter) ? matches.filter((status) => !isListed(status)) : [],
     nearMatches,
     dishes: hasQuery(filter) ? listDishesWithIngredients(tracker, matches) : [],
