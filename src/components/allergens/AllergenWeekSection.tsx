@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { AllergenIllustration } from '@/components/illustrations/AllergenIllustration';
 import { AppText } from '@/components/ui/display/AppText';
