@@ -19,6 +19,14 @@ const RELEASED_CHECKSUMS = {
   '0107_renewal_checks.sql': '7a13c57ee2b550131f79f5df05c36f40ca1b97810a7353c386a7afe6344b593a',
   '0108_reaction_photos.sql': '62c5930a8d9758845919e947aeda5bae791d8bc5c4d95f794b31e019f2d50472',
   '0109_dishes.sql': 'c6db745d59a2c4252d1d1ad6ce77050303967d60479d6aca6d3938fb2fdd74b1',
+  '0110_tried_reports.sql': 'd36c7dd5b4c920d2a984373d25593937329ea2364833b642d25d98b33965ca04',
+  '0111_meal_plans.sql': '2a7c42f34b2f475980fadfd42f71f79251a1afc1e47709d094fd6a1e66dc9173',
+  '0112_imported_logs.sql': '2e47cc49c1a113194465c002829040d280c060e481feed77b55600e3fca50abe',
+  '0113_editor_workflow.sql': '989b89c17835cff3ecca8c5eeb4e98f66adfdfecec791977b7e008f73bdfec99',
+  '0114_joined_histories.sql': 'a62805b375a66f16c1f81df6da82c6e1003c62214b80d1256b968f0bedf72afc',
+  '0115_shopping_items.sql': '072c0f18d8a74f7cdcaf7d109ddc07b294f3073f9642f4d62045491683260234',
+  '0116_question_summaries.sql': 'dd6d71f3ddb0163a7e585773f7223ca407e1e4e04f771bcdb427833f8ff5f858',
+  '0117_custom_products.sql': '499ed0a435642ad99f9fc4d7a80a279eba367d46ff999c301cf3f6c7c20165fc',
 };
 
 const fileNames = (await readdir(MIGRATIONS_DIRECTORY)).toSorted();
