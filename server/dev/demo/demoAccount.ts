@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Pool } from 'pg';
 import { createUser, findUserByEmail, updateUser } from '../../src/account/queries.js';
-import type { User } from '../../src/account/schemas.js';
 import { babyResource } from '../../src/babies/resource.js';
 import { customFoodResource } from '../../src/customFoods/resource.js';
 import { addFavorite } from '../../src/favorites/queries.js';
@@ -12,6 +11,7 @@ import type { SyncedRecord } from '../../src/records/record.js';
 import type { SyncedResource } from '../../src/records/resource.js';
 import { shoppingRecordResource } from '../../src/shoppingItems/resource.js';
 import { pushBatch } from '../../src/sync/pushBatch.js';
+import type { User } from '../../src/user.js';
 import { getDemoInstant, TODAY_INDEX } from './calendar.js';
 import { buildDemoBaby, buildDemoProgress } from './demoBaby.js';
 import { buildDemoDish } from './demoDish.js';

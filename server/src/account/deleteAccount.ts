@@ -4,9 +4,10 @@ import { assertOwner, withHouseholdLock } from '../households/access.js';
 import { getMember, listOtherMembers, moveToNewHousehold } from '../households/members.js';
 import { deleteHousehold, markMembersChanged, setOwner } from '../households/queries.js';
 import { ApiError } from '../http/errors.js';
+import type { User } from '../user.js';
 import { recordAccountDeletion } from './deletedAccounts.js';
 import { deleteUser } from './queries.js';
-import type { DeletionRequest, User } from './schemas.js';
+import type { DeletionRequest } from './schemas.js';
 
 async function deleteMember(client: Queryable, member: User): Promise<void> {
   await deleteUser(client, member);

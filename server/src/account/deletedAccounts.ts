@@ -1,5 +1,5 @@
-import { hashSecret } from '../auth/secrets.js';
 import type { Queryable } from '../db/pool.js';
+import { hashSecret } from '../secrets.js';
 import { MICROSECONDS_PER_MS } from '../time.js';
 
 /** Keeps hashes of the user's id and tokens, by which their other phones learn of the deletion. */

@@ -1,6 +1,7 @@
 import { getOnlyRow, type Queryable } from '../db/pool.js';
 import { createHousehold } from '../households/queries.js';
-import type { AccountUpdate, User } from './schemas.js';
+import type { User } from '../user.js';
+import type { AccountUpdate } from './schemas.js';
 
 export const USER_COLUMNS = `
   id, email, display_name AS "displayName", household_id AS "householdId", role,

@@ -1,9 +1,7 @@
 import { z } from '@hono/zod-openapi';
-import { emailSchema, instantSchema, textSchema, uuidSchema } from '../http/schemas.js';
-
-export const roleSchema = z.enum(['owner', 'member']).openapi('Role');
-
-export const displayNameSchema = textSchema.trim().min(1).max(60).nullable();
+import { displayNameSchema, roleSchema } from '../households/schemas.js';
+import { emailSchema, instantSchema, uuidSchema } from '../http/schemas.js';
+import type { User } from '../user.js';
 
 export const userSchema = z
   .object({
@@ -15,7 +13,7 @@ export const userSchema = z
     tipNotifications: z.boolean(),
     createdAt: instantSchema,
   })
-  .openapi('User');
+  .openapi('User') satisfies z.ZodType<User>;
 
 export const accountUpdateSchema = userSchema
   .pick({ displayName: true, tipNotifications: true })
@@ -36,7 +34,5 @@ export const deletionRequestSchema = z
     error: 'Invalid combination: successorUserId is also set',
   });
 
-export type Role = z.infer<typeof roleSchema>;
-export type User = z.infer<typeof userSchema>;
 export type AccountUpdate = z.infer<typeof accountUpdateSchema>;
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;

@@ -1,8 +1,8 @@
 import { USER_COLUMNS } from '../account/queries.js';
-import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
+import { generateToken, hashSecret } from '../secrets.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
-import { generateToken, hashSecret } from './secrets.js';
+import type { User } from '../user.js';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 /** The expiry slides at most this often, so that most requests write nothing. */

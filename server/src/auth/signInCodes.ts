@@ -3,16 +3,13 @@ import type { Queryable } from '../db/pool.js';
 import type { AppDependencies } from '../dependencies.js';
 import { enforceRateLimit } from '../http/rateLimits.js';
 import { sendMail } from '../mail/mailer.js';
-import { buildSignInCodeMail } from '../mail/signInCodeMail.js';
-import { addMilliseconds, MINUTE_MS } from '../time.js';
+import { buildSignInCodeMail, type SignInPurpose } from '../mail/signInCodeMail.js';
+import { hashSecret } from '../secrets.js';
 import { CODE_LENGTH } from '../shared/accountRules.js';
-import { hashSecret } from './secrets.js';
+import { addMilliseconds, MINUTE_MS } from '../time.js';
 
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
-
-/** A code issued for one purpose is never valid for the other. */
-export type SignInPurpose = 'parent' | 'staff';
 
 interface SignInCode {
   email: string;

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { normalizeName } from '../names.js';
 import { listRows } from '../records/queries.js';
 import { removeNameLabel } from '../shared/words.js';
+import type { User } from '../user.js';
 import { customFoodResource, replaceDishIds } from './resource.js';
 import { MAX_FOOD_NAME_LENGTH, type CustomFood } from './schemas.js';
 

@@ -1,5 +1,5 @@
-import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
+import type { User } from '../user.js';
 import type { VerifiedPurchase } from './receiptVerifier.js';
 import type { Entitlement } from './schemas.js';
 

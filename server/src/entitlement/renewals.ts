@@ -1,6 +1,6 @@
-import type { User } from '../account/schemas.js';
 import type { AppDependencies } from '../dependencies.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../time.js';
+import type { User } from '../user.js';
 import { claimRenewalChecks, getEntitlement, recordRenewalCheck } from './queries.js';
 import type { Entitlement } from './schemas.js';
 

@@ -1,8 +1,8 @@
 import type { Pool } from 'pg';
-import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
 import { ApiError } from '../http/errors.js';
+import type { User } from '../user.js';
 import { lockMembership } from './queries.js';
 
 /** Neither value can change until the transaction ends. */

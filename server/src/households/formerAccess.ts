@@ -1,8 +1,8 @@
 import type { Pool } from 'pg';
-import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
+import type { User } from '../user.js';
 import { createHouseholdChangedError, type HouseholdLock } from './access.js';
 import { findMembershipEndTime } from './memberships.js';
 import { findTransfer } from './transfers.js';

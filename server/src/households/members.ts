@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
-import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { ApiError } from '../http/errors.js';
+import type { User } from '../user.js';
 import { assertOwner, withHouseholdLock } from './access.js';
 import { moveUser, type Membership } from './memberships.js';
 import { createHousehold, listMembers, markMembersChanged } from './queries.js';

@@ -1,7 +1,7 @@
-import type { Role, User } from '../account/schemas.js';
-import { hashSecret } from '../auth/secrets.js';
 import { getOnlyRow, type Queryable } from '../db/pool.js';
 import { eraseDetachedBabySummaries } from '../questions/queries.js';
+import { hashSecret } from '../secrets.js';
+import type { Role, User } from '../user.js';
 
 export type Membership = Pick<User, 'id' | 'householdId'>;
 

@@ -1,5 +1,5 @@
-import type { Role, User } from '../account/schemas.js';
 import { getOnlyRow, type Queryable } from '../db/pool.js';
+import type { Role, User } from '../user.js';
 import type { Member } from './schemas.js';
 
 /** $1 is the household's id. */

@@ -7,10 +7,10 @@ import {
   type Router,
 } from '../http/router.js';
 import { uuidSchema } from '../http/schemas.js';
-import { listSentInvitations } from '../invitations/queries.js';
 import { removeMember } from './members.js';
 import { listMembers } from './queries.js';
 import { householdSchema } from './schemas.js';
+import { listSentInvitations } from './sentInvitations.js';
 
 const getHouseholdRoute = createRoute({
   method: 'get',

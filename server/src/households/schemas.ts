@@ -1,7 +1,10 @@
 import { z } from '@hono/zod-openapi';
-import { displayNameSchema, roleSchema } from '../account/schemas.js';
-import { emailSchema, uuidSchema } from '../http/schemas.js';
-import { sentInvitationSchema } from '../invitations/schemas.js';
+import { emailSchema, instantSchema, textSchema, uuidSchema } from '../http/schemas.js';
+import { ROLES } from '../user.js';
+
+export const roleSchema = z.enum(ROLES).openapi('Role');
+
+export const displayNameSchema = textSchema.trim().min(1).max(60).nullable();
 
 export const memberSchema = z
   .object({
@@ -12,6 +15,10 @@ export const memberSchema = z
   })
   .openapi('Member');
 
+export const sentInvitationSchema = z
+  .object({ id: uuidSchema, email: emailSchema, expiresAt: instantSchema })
+  .openapi('SentInvitation');
+
 export const householdSchema = z
   .object({
     id: uuidSchema,
@@ -21,3 +28,4 @@ export const householdSchema = z
   .openapi('Household');
 
 export type Member = z.infer<typeof memberSchema>;
+export type SentInvitation = z.infer<typeof sentInvitationSchema>;

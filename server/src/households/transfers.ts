@@ -1,6 +1,6 @@
-import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { createIdResolver, type IdMap } from '../records/transferRules.js';
+import type { User } from '../user.js';
 
 /** The move of a household's records into the household that its owner joined. */
 export interface Transfer {

@@ -1,7 +1,7 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { hashSecret } from '../auth/secrets.js';
 import type { Config } from '../config.js';
 import type { AppDependencies } from '../dependencies.js';
+import { hashSecret } from '../secrets.js';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../time.js';
 import { ApiError } from './errors.js';
 

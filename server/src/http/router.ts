@@ -1,5 +1,5 @@
 import { OpenAPIHono, type z } from '@hono/zod-openapi';
-import type { User } from '../account/schemas.js';
+import type { User } from '../user.js';
 import { ApiError, errorBodySchema } from './errors.js';
 import { createValidationErrorBody } from './validation.js';
 

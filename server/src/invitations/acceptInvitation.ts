@@ -1,5 +1,4 @@
 import type { Pool } from 'pg';
-import type { User } from '../account/schemas.js';
 import { listBabies } from '../babies/queries.js';
 import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
@@ -8,6 +7,7 @@ import { listOtherMembers } from '../households/members.js';
 import { moveUser } from '../households/memberships.js';
 import { deleteHousehold, lockHouseholds, markMembersChanged } from '../households/queries.js';
 import { ApiError } from '../http/errors.js';
+import type { User } from '../user.js';
 import { createInvitationNotFoundError } from './errors.js';
 import { deleteReceivedInvitation, getInvitingHouseholdId } from './queries.js';
 import type { JoinObstacle } from './schemas.js';

@@ -1,29 +1,14 @@
-import type { User } from '../account/schemas.js';
 import { getOnlyRow, type Queryable } from '../db/pool.js';
+import type { SentInvitation } from '../households/schemas.js';
+import { SENT_INVITATION_COLUMNS } from '../households/sentInvitations.js';
+import type { User } from '../user.js';
 import { createInvitationNotFoundError } from './errors.js';
-import type { ReceivedInvitation, SentInvitation } from './schemas.js';
-
-const SENT_INVITATION_COLUMNS = 'id, email, format_instant(expires_at) AS "expiresAt"';
+import type { ReceivedInvitation } from './schemas.js';
 
 /** $1 is the invitee's address, $2 their household's id and $3 the current time. */
 export const IS_RECEIVED_INVITATION = `
   invitations.email = $1 AND invitations.household_id <> $2 AND expires_at > $3
   AND member_as_of IS NULL`;
-
-export async function listSentInvitations(
-  client: Queryable,
-  householdId: string,
-  now: Date,
-): Promise<SentInvitation[]> {
-  const { rows } = await client.query<SentInvitation>(
-    `SELECT ${SENT_INVITATION_COLUMNS}
-     FROM invitations
-     WHERE household_id = $1 AND expires_at > $2 AND member_as_of IS NULL
-     ORDER BY expires_at, email`,
-    [householdId, now],
-  );
-  return rows;
-}
 
 export async function listReceivedInvitations(
   client: Queryable,

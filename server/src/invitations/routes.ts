@@ -2,6 +2,7 @@ import { createRoute } from '@hono/zod-openapi';
 import { userSchema } from '../account/schemas.js';
 import type { AppDependencies } from '../dependencies.js';
 import { assertOwner } from '../households/access.js';
+import { sentInvitationSchema } from '../households/schemas.js';
 import {
   createRouter,
   defineErrorResponse,
@@ -20,7 +21,6 @@ import {
   invitationParamsSchema,
   invitationRequestSchema,
   receivedInvitationListSchema,
-  sentInvitationSchema,
 } from './schemas.js';
 import { sendInvitation } from './sendInvitation.js';
 

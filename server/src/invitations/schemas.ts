@@ -1,14 +1,10 @@
 import { z } from '@hono/zod-openapi';
-import { displayNameSchema } from '../account/schemas.js';
+import { displayNameSchema } from '../households/schemas.js';
 import { emailSchema, instantSchema, uuidSchema } from '../http/schemas.js';
 
 export const invitationParamsSchema = z.object({ id: uuidSchema });
 
 export const invitationRequestSchema = z.object({ email: emailSchema });
-
-export const sentInvitationSchema = z
-  .object({ id: uuidSchema, email: emailSchema, expiresAt: instantSchema })
-  .openapi('SentInvitation');
 
 const receivedInvitationSchema = z
   .object({
@@ -26,5 +22,4 @@ export const joinObstacleSchema = z
   .openapi('JoinObstacle');
 
 export type JoinObstacle = z.infer<typeof joinObstacleSchema>;
-export type SentInvitation = z.infer<typeof sentInvitationSchema>;
 export type ReceivedInvitation = z.infer<typeof receivedInvitationSchema>;

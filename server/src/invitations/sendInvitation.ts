@@ -1,16 +1,16 @@
-import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import type { AppDependencies } from '../dependencies.js';
 import { assertOwner, withHouseholdLock } from '../households/access.js';
 import { listMembers } from '../households/queries.js';
+import type { SentInvitation } from '../households/schemas.js';
 import { ApiError } from '../http/errors.js';
 import { enforceRateLimit } from '../http/rateLimits.js';
 import { buildInvitationMail } from '../mail/invitationMail.js';
 import { sendMail } from '../mail/mailer.js';
-import { addMilliseconds, DAY_MS } from '../time.js';
 import { INVITATION_LIFETIME_DAYS } from '../shared/accountRules.js';
+import { addMilliseconds, DAY_MS } from '../time.js';
+import type { User } from '../user.js';
 import { upsertInvitation } from './queries.js';
-import type { SentInvitation } from './schemas.js';
 
 async function assertCanInvite(client: Queryable, inviter: User, email: string): Promise<void> {
   assertOwner(inviter);

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Pool } from 'pg';
 import { updateUser } from '../account/queries.js';
-import type { User } from '../account/schemas.js';
 import { findBabyError } from '../babies/errors.js';
 import { listBabies, listBabyRecords } from '../babies/queries.js';
 import type { Baby, BabyRecord } from '../babies/schemas.js';
@@ -9,6 +8,7 @@ import { withTransaction } from '../db/transaction.js';
 import { listOwnTransfers } from '../households/transfers.js';
 import { ApiError } from '../http/errors.js';
 import { consumeInvitation, joinHousehold } from '../invitations/acceptInvitation.js';
+import type { User } from '../user.js';
 import type { BabyChoice, JoinRequest } from './schemas.js';
 import { transferHousehold } from './transferHousehold.js';
 

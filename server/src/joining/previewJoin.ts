@@ -1,5 +1,4 @@
 import type { Pool } from 'pg';
-import type { User } from '../account/schemas.js';
 import { listBabies } from '../babies/queries.js';
 import type { Baby } from '../babies/schemas.js';
 import { listMembers } from '../households/queries.js';
@@ -7,6 +6,7 @@ import { findJoinObstacle } from '../invitations/acceptInvitation.js';
 import { getInvitingHouseholdId } from '../invitations/queries.js';
 import { normalizeName } from '../names.js';
 import { DAY_MS } from '../time.js';
+import type { User } from '../user.js';
 import type { JoiningBaby, JoinPreview } from './schemas.js';
 
 /** Allows for a wrong day or month, and is less than the time between two siblings' births. */

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { displayNameSchema } from '../account/schemas.js';
+import { displayNameSchema } from '../households/schemas.js';
 import { createArraySchema, uuidSchema } from '../http/schemas.js';
 import { joinObstacleSchema } from '../invitations/schemas.js';
 

@@ -1,4 +1,3 @@
-import type { User } from '../account/schemas.js';
 import { listBabyRecords } from '../babies/queries.js';
 import type { BabyRecord } from '../babies/schemas.js';
 import { planFoodTransfer } from '../customFoods/foodTransfer.js';
@@ -15,6 +14,7 @@ import { deleteRecordsOfBaby } from '../sync/babyScope.js';
 import { deleteDuplicateImports } from '../sync/duplicateImports.js';
 import { deferMovedReactions, moveRows, moveRowsOfType, type Move } from '../sync/moveRows.js';
 import { RECORD_TYPES, RESOURCES } from '../sync/resources.js';
+import type { User } from '../user.js';
 
 interface TransferRequest extends Pick<Move, 'householdId' | 'staleRevision'> {
   invitationId: string;

@@ -1,4 +1,4 @@
-import type { User } from '../account/schemas.js';
+import type { User } from '../user.js';
 import { renderMail } from './layout.js';
 import type { Mail } from './mailer.js';
 

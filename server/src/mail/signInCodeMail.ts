@@ -1,6 +1,8 @@
-import type { SignInPurpose } from '../auth/signInCodes.js';
 import { renderMail } from './layout.js';
 import type { Mail } from './mailer.js';
+
+/** A code issued for one purpose is never valid for the other. */
+export type SignInPurpose = 'parent' | 'staff';
 
 const DESTINATION_BY_PURPOSE: Record<SignInPurpose, string> = {
   parent: 'the Spoonlet app',

@@ -1,7 +1,7 @@
 import type { z } from '@hono/zod-openapi';
-import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import type { ErrorBody } from '../http/errors.js';
+import type { User } from '../user.js';
 import type { ChangeHistory } from './changeHistory.js';
 import type { MergeRules } from './merge.js';
 import type { FieldOf } from './record.js';

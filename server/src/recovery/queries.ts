@@ -1,6 +1,6 @@
-import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { SELECT_MEMBERS } from '../households/queries.js';
+import type { User } from '../user.js';
 import type { Checkpoint } from './schemas.js';
 
 export interface Readmission {

@@ -1,9 +1,9 @@
 import type { Pool } from 'pg';
 import { wasAccountDeleted } from '../account/deletedAccounts.js';
-import type { User } from '../account/schemas.js';
 import { createHouseholdChangedError } from '../households/access.js';
 import { getJoinTime, hasMembershipEndedSince } from '../households/memberships.js';
 import { hasTransferredHousehold, listOwnTransfers } from '../households/transfers.js';
+import type { User } from '../user.js';
 import { findCheckpoint } from './queries.js';
 import { recoverMemberList } from './recoverMemberList.js';
 import { recoverMembership } from './recoverMembership.js';

@@ -1,10 +1,10 @@
 import type { Pool } from 'pg';
-import type { User } from '../account/schemas.js';
 import { withHouseholdLock } from '../households/access.js';
 import { moveToNewHousehold } from '../households/members.js';
 import { getJoinTime } from '../households/memberships.js';
 import { listMembers, markMembersChanged } from '../households/queries.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
+import type { User } from '../user.js';
 import { advanceReportTime, replaceReadmissions } from './queries.js';
 import type { Checkpoint } from './schemas.js';
 

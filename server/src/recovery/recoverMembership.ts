@@ -1,5 +1,4 @@
 import type { Pool } from 'pg';
-import type { User } from '../account/schemas.js';
 import { listBabies } from '../babies/queries.js';
 import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
@@ -16,6 +15,7 @@ import {
 import { ApiError } from '../http/errors.js';
 import { joinHousehold } from '../invitations/acceptInvitation.js';
 import { deleteReceivedInvitation } from '../invitations/queries.js';
+import type { User } from '../user.js';
 import { findReadmission, isUnchangedSinceRestore, type Readmission } from './queries.js';
 import { canRepeatTransfer, repeatTransfer } from './repeatTransfer.js';
 import type { Checkpoint } from './schemas.js';

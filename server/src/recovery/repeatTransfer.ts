@@ -1,8 +1,8 @@
-import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { listOtherMembers, moveToNewHousehold } from '../households/members.js';
 import { getJoinTime } from '../households/memberships.js';
 import { transferHousehold } from '../joining/transferHousehold.js';
+import type { User } from '../user.js';
 import { findCheckpoint, type Readmission } from './queries.js';
 import type { Checkpoint } from './schemas.js';
 

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
-import { roleSchema, userSchema } from '../account/schemas.js';
+import { userSchema } from '../account/schemas.js';
+import { roleSchema } from '../households/schemas.js';
 import { createArraySchema, emailSchema, instantSchema, uuidSchema } from '../http/schemas.js';
 
 const MAX_MEMBER_COUNT = 500;

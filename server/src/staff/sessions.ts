@@ -1,5 +1,5 @@
-import { generateToken, hashSecret } from '../auth/secrets.js';
 import type { Queryable } from '../db/pool.js';
+import { generateToken, hashSecret } from '../secrets.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
 import { STAFF_COLUMNS, type StaffMember } from './queries.js';
 

@@ -1,6 +1,5 @@
 import { z } from '@hono/zod-openapi';
 import type { Pool } from 'pg';
-import type { User } from '../account/schemas.js';
 import { reactionSchema, symptomsSchema } from '../foodLogs/schemas.js';
 import { createHouseholdChangedError } from '../households/access.js';
 import { withFormerHouseholdLock } from '../households/formerAccess.js';
@@ -9,6 +8,7 @@ import type { SyncedRecord } from '../records/record.js';
 import type { Row, SyncedResource } from '../records/resource.js';
 import { exceedsReaction, hasReaction } from '../shared/severity.js';
 import { MINUTE_MS } from '../time.js';
+import type { User } from '../user.js';
 import type { PushResult } from './batchResolver.js';
 import { parseItem, type ParsedItem } from './parseItem.js';
 import { storeItems } from './pushBatch.js';

@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
-import type { User } from '../account/schemas.js';
 import { createHouseholdChangedError } from '../households/access.js';
 import { resolveCursor } from '../http/cursors.js';
+import type { User } from '../user.js';
 import { findChangePage, findPullState } from './queries.js';
 import { RECORD_TYPES } from './resources.js';
 

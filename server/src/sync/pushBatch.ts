@@ -1,5 +1,4 @@
 import type { Pool } from 'pg';
-import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { withHouseholdLock } from '../households/access.js';
 import { listMembers } from '../households/queries.js';
@@ -7,6 +6,7 @@ import { eraseDetachedPhotoFiles } from '../photos/files.js';
 import { findRows, listRows, setRevision, upsertRows } from '../records/queries.js';
 import type { SyncedRecord } from '../records/record.js';
 import type { SyncedResource } from '../records/resource.js';
+import type { User } from '../user.js';
 import { applyBabyRemovals } from './babyRemovals.js';
 import { BatchResolver, type PushResult } from './batchResolver.js';
 import { parseItem, type ParsedItem } from './parseItem.js';

@@ -1,9 +1,9 @@
-import type { User } from '../account/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { SELECT_MEMBERS } from '../households/queries.js';
 import { buildCursorSql, type CursorPosition } from '../http/cursors.js';
 import { IS_RECEIVED_INVITATION } from '../invitations/queries.js';
 import { buildFieldList, buildItemJson } from '../records/queries.js';
+import type { User } from '../user.js';
 import { RECORD_TYPES, RESOURCES, type RecordType } from './resources.js';
 
 const PAGE_SIZE = 1000;

@@ -1,4 +1,3 @@
-import type { User } from '../account/schemas.js';
 import { createDeletedBabyError, findBabyError } from '../babies/errors.js';
 import type { BabyRecord } from '../babies/schemas.js';
 import { planFoodTransfer } from '../customFoods/foodTransfer.js';
@@ -10,6 +9,7 @@ import type { SyncedRecord } from '../records/record.js';
 import type { SyncedResource } from '../records/resource.js';
 import { createIdResolver, type IdMap } from '../records/transferRules.js';
 import { getSurvivorId } from '../shared/babyMerges.js';
+import type { User } from '../user.js';
 import { replaceItemIds, type ParsedItem } from './parseItem.js';
 import { RESOURCES } from './resources.js';
 

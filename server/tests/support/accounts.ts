@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { User } from '../../src/account/schemas.js';
 import type { Entitlement } from '../../src/entitlement/schemas.js';
 import { addMilliseconds, DAY_MS } from '../../src/time.js';
+import type { User } from '../../src/user.js';
 import type { ApiClient, ApiResponse } from './apiClient.js';
 import type { TestServer } from './testServer.js';
 

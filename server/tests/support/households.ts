@@ -1,5 +1,5 @@
-import type { User } from '../../src/account/schemas.js';
-import type { SentInvitation } from '../../src/invitations/schemas.js';
+import type { SentInvitation } from '../../src/households/schemas.js';
+import type { User } from '../../src/user.js';
 import { signIn, type Account, type SignInServer } from './accounts.js';
 import { buildBaby } from './records.js';
 import { storeRecord } from './sync.js';

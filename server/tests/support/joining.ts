@@ -1,6 +1,6 @@
-import type { User } from '../../src/account/schemas.js';
 import type { Baby } from '../../src/babies/schemas.js';
 import type { BabyChoice } from '../../src/joining/schemas.js';
+import type { User } from '../../src/user.js';
 import { signIn, type Account, type SignInServer } from './accounts.js';
 import type { ApiResponse } from './apiClient.js';
 import { createOwner, inviteAccount, refreshAccount } from './households.js';
