@@ -3,7 +3,7 @@ import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { MEAL_SLOTS } from '@/domain/planning/plannedMeals';
 import { formatStorageNote, MEAL_SLOT_NAMES } from '@/domain/planning/planText';
 import type { MenuMeal, PlanDay } from '@/domain/planning/weekView';
-import type { MealSlot } from '@/lib/types';
+import type { PlanSlot } from '@/lib/types';
 import type { DateFormatter } from '@/utils/formatDate';
 import { formatList } from '@/utils/formatText';
 import { html, type Html } from './html';
@@ -33,13 +33,13 @@ function renderMeal({ summary, recipe, problem }: MenuMeal): Html {
   return html`${summary.title}<br /><small>${details.filter(Boolean).join(' · ')}</small>`;
 }
 
-function renderSlot({ meals, isDaycareDay }: PlanDay, slot: MealSlot): Html {
+function renderSlot({ meals, isDaycareDay }: PlanDay, slot: PlanSlot): Html {
   const menuMeal = meals.find(({ meal }) => meal.slot === slot);
   const placeholder = isDaycareDay && slot === 'lunch' && html`<small>At daycare</small>`;
   return html`<td>${menuMeal ? renderMeal(menuMeal) : placeholder}</td>`;
 }
 
-function renderDay(day: PlanDay, slots: MealSlot[], { formatDate }: DateFormatter): Html {
+function renderDay(day: PlanDay, slots: PlanSlot[], { formatDate }: DateFormatter): Html {
   const stepAdvice = day.meals
     .flatMap(({ summary, problem }) => (problem ? [] : summary.tags))
     .flatMap(({ type, advice }) => (type === 'allergen_step' ? html`<b>${advice}</b> ` : []));

@@ -7,7 +7,7 @@ import type {
   Diet,
   Flavor,
   FoodGroup,
-  MealType,
+  MealOccasion,
   ReviewerRole,
   Stage,
   Texture,
@@ -69,7 +69,7 @@ export const TEXTURE_LABELS: Record<Texture, string> = {
   mixed: 'Mixed',
 };
 
-export const MEAL_TYPE_LABELS: Record<MealType, string> = {
+export const MEAL_TYPE_LABELS: Record<MealOccasion, string> = {
   breakfast: 'Breakfast',
   lunch: 'Lunch',
   dinner: 'Dinner',

@@ -15,7 +15,9 @@ export const dietSchema = z
 
 export const textureSchema = z.enum(['puree', 'mashed', 'finger', 'mixed']).openapi('Texture');
 
-export const mealTypeSchema = z.enum(['breakfast', 'lunch', 'dinner', 'snack']).openapi('MealType');
+export const mealTypeSchema = z
+  .enum(['breakfast', 'lunch', 'dinner', 'snack'])
+  .openapi('MealOccasion');
 
 export const flavorSchema = z.enum(['sweet', 'savory', 'neutral']).openapi('Flavor');
 
@@ -49,7 +51,7 @@ export type AllergenId = z.infer<typeof allergenIdSchema>;
 export type FoodGroup = z.infer<typeof foodGroupSchema>;
 export type Diet = z.infer<typeof dietSchema>;
 export type Texture = z.infer<typeof textureSchema>;
-export type MealType = z.infer<typeof mealTypeSchema>;
+export type MealOccasion = z.infer<typeof mealTypeSchema>;
 export type Flavor = z.infer<typeof flavorSchema>;
 export type Aisle = z.infer<typeof aisleSchema>;
 export type ReviewerRole = z.infer<typeof reviewerRoleSchema>;

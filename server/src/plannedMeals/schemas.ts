@@ -19,7 +19,7 @@ const foodIdsSchema = createArraySchema(foodIdSchema, MAX_FOOD_COUNT);
 /** In the order of the day. */
 const mealSlotSchema = z
   .enum(['breakfast', 'morning_snack', 'lunch', 'afternoon_snack', 'dinner'])
-  .openapi('MealSlot');
+  .openapi('PlanSlot');
 
 const plannedSubstitutionSchema = z
   .object({

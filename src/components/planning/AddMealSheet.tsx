@@ -3,7 +3,7 @@ import { createOptions } from '@/components/ui/forms/option';
 import { RadioChips } from '@/components/ui/forms/RadioChips';
 import { MEAL_SLOT_NAMES } from '@/domain/planning/planText';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
-import type { Baby, MealSlot } from '@/lib/types';
+import type { Baby, PlanSlot } from '@/lib/types';
 import type { IsoDate } from '@/utils/dates';
 import { MealPicker } from './MealPicker';
 import { PlanSheet } from './PlanSheet';
@@ -11,8 +11,8 @@ import { PlanSheet } from './PlanSheet';
 interface AddMealSheetProps {
   baby: Baby;
   date: IsoDate;
-  freeSlots: MealSlot[];
-  initialSlot: MealSlot;
+  freeSlots: PlanSlot[];
+  initialSlot: PlanSlot;
 }
 
 export function AddMealSheet({

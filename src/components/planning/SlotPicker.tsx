@@ -11,7 +11,7 @@ import type { PlanContext } from '@/domain/planning/planContext';
 import { formatSlotKey, MEAL_SLOTS, PLAN_DAY_COUNT } from '@/domain/planning/plannedMeals';
 import { MEAL_SLOT_NAMES } from '@/domain/planning/planText';
 import { findSlotMeal, listSlotKeys } from '@/domain/planning/slotRecords';
-import type { MealSlot } from '@/lib/types';
+import type { PlanSlot } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { listDates, type IsoDate } from '@/utils/dates';
 import { formatList } from '@/utils/formatText';
@@ -42,7 +42,7 @@ export function SlotPicker({
   const refusals = MEAL_SLOTS.map((slot) => findRefusal({ date, slot }));
   const dayRefusal = removeDuplicates(refusals).length === 1 ? refusals[0] : undefined;
 
-  function renderSlot(slot: MealSlot, index: number): ReactElement {
+  function renderSlot(slot: PlanSlot, index: number): ReactElement {
     const keys = listSlotKeys({ babyIds, date, slot });
     const isLogged = keys.some((key) => loggedMeals.has(formatSlotKey(key)));
     const refusal = isLogged ? 'Already logged' : refusals[index];

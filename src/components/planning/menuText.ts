@@ -6,14 +6,14 @@ import { MEAL_SLOT_NAMES } from '@/domain/planning/planText';
 import type { SiblingShare } from '@/domain/planning/weekView';
 import type { RecipeVariant } from '@/domain/recipes/recipeVariants';
 import { formatSubstitutions } from '@/domain/recipes/variantText';
-import type { MealSlot } from '@/lib/types';
+import type { PlanSlot } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { formatList } from '@/utils/formatText';
 import { LIKING_LABELS } from '@/utils/labels';
 import { capitalizeText } from '@/utils/text';
 
 /** Returns the name for use inside a sentence. */
-export function formatSlotName(slot: MealSlot): string {
+export function formatSlotName(slot: PlanSlot): string {
   return MEAL_SLOT_NAMES[slot].toLowerCase();
 }
 

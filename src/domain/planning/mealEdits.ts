@@ -1,7 +1,7 @@
 import { getFood } from '@/domain/foods/catalog';
 import { isCaution } from '@/domain/foods/verdict';
 import { explainLevel } from '@/domain/foods/verdictText';
-import type { MealSlot, PlannedMeal } from '@/lib/types';
+import type { PlanSlot, PlannedMeal } from '@/lib/types';
 import { ValidationError } from '@/lib/validationError';
 import { applyRecords } from './batchRepair';
 import { refillSlots, type PlanOptions } from './generator/fillSlots';
@@ -22,7 +22,7 @@ import { MEAL_PROBLEM_TEXTS } from './planText';
 import { findPrecondition, getDaySchedule } from './schedule';
 import { findSlotMeal, listSlotKeys, type SlotTarget } from './slotRecords';
 
-const EARLY_SLOTS: MealSlot[] = ['breakfast', 'morning_snack', 'lunch'];
+const EARLY_SLOTS: PlanSlot[] = ['breakfast', 'morning_snack', 'lunch'];
 
 export type SlotPosition = Omit<SlotKey, 'babyId'>;
 

@@ -1,4 +1,4 @@
-import type { MealSlot } from '@/lib/types';
+import type { PlanSlot } from '@/lib/types';
 import type { IsoDate } from '@/utils/dates';
 import { formatAllergenList, formatCount, formatList } from '@/utils/formatText';
 import type { MealProblem } from './mealProblems';
@@ -7,7 +7,7 @@ import type { StorageNote } from './storageNotes';
 
 type FormatWeekday = (date: IsoDate) => string;
 
-export const MEAL_SLOT_NAMES: Record<MealSlot, string> = {
+export const MEAL_SLOT_NAMES: Record<PlanSlot, string> = {
   breakfast: 'Breakfast',
   morning_snack: 'Morning snack',
   lunch: 'Lunch',

@@ -1,11 +1,11 @@
-import type { MealSlot, MealType, PlannedMeal } from '@/lib/types';
+import type { PlanSlot, MealOccasion, PlannedMeal } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import { getEpochDay } from '@/utils/dates';
 
 export const PLAN_DAY_COUNT = 7;
 
 /** In the order of the day. */
-export const MEAL_SLOTS: MealSlot[] = [
+export const MEAL_SLOTS: PlanSlot[] = [
   'breakfast',
   'morning_snack',
   'lunch',
@@ -13,7 +13,7 @@ export const MEAL_SLOTS: MealSlot[] = [
   'dinner',
 ];
 
-export const MEAL_TYPES_BY_SLOT: Record<MealSlot, MealType> = {
+export const MEAL_TYPES_BY_SLOT: Record<PlanSlot, MealOccasion> = {
   breakfast: 'breakfast',
   morning_snack: 'snack',
   lunch: 'lunch',

@@ -1,13 +1,13 @@
 import { setHours } from 'date-fns/setHours';
 import type { MealPrefill } from '@/domain/logging/mealDraft';
 import { toLogTime } from '@/domain/logging/mealTime';
-import type { MealSlot, PlannedMeal } from '@/lib/types';
+import type { PlanSlot, PlannedMeal } from '@/lib/types';
 import { parseIsoDate, type IsoDate } from '@/utils/dates';
 import type { CheckedMeal } from './mealProblems';
 import { removeSides } from './plannedMeals';
 import { hasSameFoods } from './slotRecords';
 
-const USUAL_HOURS: Record<MealSlot, number> = {
+const USUAL_HOURS: Record<PlanSlot, number> = {
   breakfast: 8,
   morning_snack: 10,
   lunch: 12,

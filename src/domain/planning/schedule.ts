@@ -1,6 +1,6 @@
 import { getBabyAge, type BabyAge } from '@/domain/babies/age';
 import { isFoodReported } from '@/domain/foods/feedingHistory';
-import type { MealSlot } from '@/lib/types';
+import type { PlanSlot } from '@/lib/types';
 import {
   addCalendarDays,
   getLatestIsoValue,
@@ -17,7 +17,7 @@ const THREE_MEALS_MONTHS = 9;
 const SNACKS_MONTHS = 12;
 
 /** The order in which slots join the day as the meal count grows. */
-const SLOT_PRIORITIES: Record<'alone' | 'withFamily', MealSlot[]> = {
+const SLOT_PRIORITIES: Record<'alone' | 'withFamily', PlanSlot[]> = {
   alone: ['lunch', 'breakfast', 'dinner', 'afternoon_snack', 'morning_snack'],
   withFamily: ['lunch', 'dinner', 'breakfast', 'afternoon_snack', 'morning_snack'],
 };
@@ -30,7 +30,7 @@ export type DaySchedule = {
   date: IsoDate;
   age: BabyAge;
   /** In the order of the day. */
-  slots: MealSlot[];
+  slots: PlanSlot[];
   isDaycareDay: boolean;
   /** The day is in the first two weeks of solids. */
   isInFirstWeeks: boolean;

@@ -1,6 +1,6 @@
 import { getFood, type FoodSummary } from '@/domain/foods/catalog';
 import type { MealPrefill } from '@/domain/logging/mealDraft';
-import type { MealSlot, PlannedMeal } from '@/lib/types';
+import type { PlanSlot, PlannedMeal } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import { getLatestIsoValue, getPeriodStart, listDates, type IsoDate } from '@/utils/dates';
 import { listAllergenDays, type AllergenDays } from './allergenDays';
@@ -32,7 +32,7 @@ export type PlanDay = {
   meals: MenuMeal[];
   notes: StorageNote[];
   /** The slots without a meal, those of the baby's schedule first. */
-  freeSlots: MealSlot[];
+  freeSlots: PlanSlot[];
   isDaycareDay: boolean;
   isIronRich: boolean;
   /** The food that stands for the day. */

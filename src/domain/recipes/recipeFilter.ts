@@ -1,4 +1,4 @@
-import type { AllergenId, Audience, Diet, MealType, Stage, Texture } from '@/lib/types';
+import type { AllergenId, Audience, Diet, MealOccasion, Stage, Texture } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import type { SearchIndex } from '@/utils/search';
 import { isAllergenExcluded } from '@/domain/allergens/allergenState';
@@ -16,7 +16,7 @@ export const PREP_MINUTES_OPTIONS = [15, 30, 60];
 export type RecipeFilter = {
   /** A recipe's stage is a minimum, so this also matches the earlier stages. */
   stage: Stage | null;
-  mealType: MealType | null;
+  mealType: MealOccasion | null;
   texture: Texture | null;
   audience: Audience | null;
   maxPrepMinutes: number | null;

@@ -1,12 +1,12 @@
 import { normalizeText } from '@shared/words';
 import { getFoodSearchTerms } from '@/domain/foods/catalog';
 import { searchFoodIndex } from '@/domain/foods/foodSearch';
-import type { MealType, Recipe } from '@/lib/types';
+import type { MealOccasion, Recipe } from '@/lib/types';
 import { buildSearchIndex, type SearchIndex } from '@/utils/search';
 import { hasFeature, type RecipeFeature } from './recipeFeatures';
 import type { RecipeListing } from './recipeListing';
 
-type Category = MealType | 'finger food';
+type Category = MealOccasion | 'finger food';
 
 type ListingPredicate = (listing: RecipeListing) => boolean;
 

@@ -1,5 +1,5 @@
 import { isFoodEaten } from '@/domain/foods/feedingHistory';
-import type { AllergenId, MealSlot } from '@/lib/types';
+import type { AllergenId, PlanSlot } from '@/lib/types';
 import { MEAL_TYPES_BY_SLOT } from '../plannedMeals';
 import { canRetry, isCounted, type DayState } from './dayState';
 import type { FoodOption, Option } from './options';
@@ -77,7 +77,7 @@ export function scoreVariety({ day, dayIndexesByFoodId }: DayState, foodId: stri
 }
 
 /** Scores a food that is served without a recipe, apart from the needs that it meets. */
-export function scoreFood(state: DayState, slot: MealSlot, option: FoodOption): number {
+export function scoreFood(state: DayState, slot: PlanSlot, option: FoodOption): number {
   const { day, newFoodAllowance } = state;
   let score = option.baseScore + scoreVariety(state, option.id) + scoreCompanions(state, option);
   if (option.food.needsCooking && !day.isCookingDay) score += WEIGHTS.cookingOnFreeDay;
@@ -104,7 +104,7 @@ export function scoreCompanions(state: DayState, { companionIds, food }: FoodOpt
 }
 
 /** A baby's first tastes suit any time of day. */
-export function fitsSlot(day: DraftDay, slot: MealSlot, { mealTypes }: Option): boolean {
+export function fitsSlot(day: DraftDay, slot: PlanSlot, { mealTypes }: Option): boolean {
   return isTastingDay(day) || mealTypes.includes(MEAL_TYPES_BY_SLOT[slot]);
 }
 

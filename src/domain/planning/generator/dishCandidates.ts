@@ -1,5 +1,5 @@
 import { MAIN_FOOD_GROUPS } from '@/domain/foods/catalog';
-import type { FoodGroup, MealSlot, MealType } from '@/lib/types';
+import type { FoodGroup, PlanSlot, MealOccasion } from '@/lib/types';
 import { groupBy } from '@/utils/collections';
 import { isSubstantial } from '../composition';
 import { findStorage } from '../leftovers';
@@ -14,10 +14,15 @@ const MAX_SLOT_USE_COUNT = 2;
 const SHORTLIST_LENGTH = 30;
 
 /** How much better than a plate of single foods a freshly made dish is. */
-const COOKING_SCORES: Record<MealType, number> = { breakfast: 4, lunch: 5, dinner: 9, snack: 1 };
+const COOKING_SCORES: Record<MealOccasion, number> = {
+  breakfast: 4,
+  lunch: 5,
+  dinner: 9,
+  snack: 1,
+};
 
 /** A dish without a food of these groups is only a side. */
-const FILLING_GROUPS: Record<MealType, FoodGroup[]> = {
+const FILLING_GROUPS: Record<MealOccasion, FoodGroup[]> = {
   breakfast: ['protein', 'dairy', 'grain'],
   lunch: ['protein', 'dairy'],
   dinner: ['protein', 'dairy'],
@@ -46,12 +51,12 @@ const QUICK_MINUTES = 15;
 
 export type Candidate = { content: MealContent; score: number };
 
-type DishUse = { dayIndex: number; slot: MealSlot; content: MealContent };
+type DishUse = { dayIndex: number; slot: PlanSlot; content: MealContent };
 
 /** Returns the recipes and family's dishes that the slot can have, as a leftover or freshly made. */
 export function listDishCandidates(
   state: DayState,
-  slot: MealSlot,
+  slot: PlanSlot,
   load = getCookingLoad(state),
 ): Candidate[] {
   const { draft, day } = state;
@@ -82,7 +87,7 @@ export function listDishCandidates(
 /** Returns the dishes that the week or a sibling has and, on a cooking day, the best of the others. */
 function listDishes(
   state: DayState,
-  slot: MealSlot,
+  slot: PlanSlot,
   load: CookingLoad,
   usedIds: (string | null)[],
 ): Set<DishOption> {
@@ -128,7 +133,7 @@ function findLeftover(
 
 function cookDish(
   state: DayState,
-  slot: MealSlot,
+  slot: PlanSlot,
   dish: DishOption,
   load: CookingLoad,
 ): Candidate | null {
@@ -174,7 +179,7 @@ function scorePurchases(state: DayState, dish: DishOption): number {
 
 function scoreDish(
   state: DayState,
-  slot: MealSlot,
+  slot: PlanSlot,
   dish: DishOption,
   content: MealContent,
 ): number {

@@ -1,4 +1,4 @@
-import type { MealSlot, PlannedMeal } from '@/lib/types';
+import type { PlanSlot, PlannedMeal } from '@/lib/types';
 import { groupBy, sortByKeys } from '@/utils/collections';
 import { getPlanBaby, type PlanContext } from '../planContext';
 import { createPlannedMeal, type SlotKey } from '../plannedMeals';
@@ -29,7 +29,7 @@ import {
 } from './weekDraft';
 
 /** The main meals choose first, since new foods and cooking time are limited. */
-const FILL_ORDER: MealSlot[] = ['dinner', 'lunch', 'breakfast', 'afternoon_snack', 'morning_snack'];
+const FILL_ORDER: PlanSlot[] = ['dinner', 'lunch', 'breakfast', 'afternoon_snack', 'morning_snack'];
 
 export type PlanOptions = {
   /** An integer. Another seed gives another plan. */
@@ -122,7 +122,7 @@ function fillWeek(draft: WeekDraft): void {
   }
 }
 
-function fillSlot(draft: WeekDraft, day: DraftDay, slot: MealSlot): void {
+function fillSlot(draft: WeekDraft, day: DraftDay, slot: PlanSlot): void {
   const state = getDayState(draft, day);
   const candidates = listDishCandidates(state, slot)
     .map((candidate) => addReservedSide(state, slot, candidate))

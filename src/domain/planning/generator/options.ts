@@ -1,5 +1,5 @@
 import { getFood, type FoodSummary } from '@/domain/foods/catalog';
-import type { Food, FoodGroup, MealType, Recipe, Serving, Substitution } from '@/lib/types';
+import type { Food, FoodGroup, MealOccasion, Recipe, Serving, Substitution } from '@/lib/types';
 import { isNewFood } from '../allergenSteps';
 import { getComposition, isSubstantial, type Composition } from '../composition';
 import { createDishContent, createRecipeContent } from '../dishContent';
@@ -29,7 +29,7 @@ export type Option = {
   newFoods: FoodSummary[];
   /** Its To Retry foods. */
   retryIds: string[];
-  mealTypes: MealType[];
+  mealTypes: MealOccasion[];
   /** The part of the score that does not depend on the rest of the week. */
   baseScore: number;
 };

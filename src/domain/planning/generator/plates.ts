@@ -1,6 +1,6 @@
 import { MAIN_FOOD_GROUPS } from '@/domain/foods/catalog';
 import { isFoodLiked } from '@/domain/foods/feedingHistory';
-import type { FoodGroup, MealSlot, MealType } from '@/lib/types';
+import type { FoodGroup, PlanSlot, MealOccasion } from '@/lib/types';
 import { createFoodsContent, MEAL_TYPES_BY_SLOT } from '../plannedMeals';
 import { CHOPPED_FOOD_STAGE } from '../suitability';
 import { findBest, isTastingDay, scoreFood, scoreNeeds } from './dayScores';
@@ -15,7 +15,7 @@ type Template = FoodGroup[][];
 
 const MAIN_COURSE: Template = [['protein'], ['vegetable'], ['grain']];
 
-const TEMPLATES: Record<MealType | 'tasting', Template> = {
+const TEMPLATES: Record<MealOccasion | 'tasting', Template> = {
   tasting: [MAIN_FOOD_GROUPS, MAIN_FOOD_GROUPS],
   breakfast: [
     ['grain', 'dairy', 'protein'],
@@ -46,7 +46,7 @@ const WEIGHTS = {
 /** Returns the best meal of single foods for the slot, or null if no food suits it. */
 export function composePlate(
   state: DayState,
-  slot: MealSlot,
+  slot: PlanSlot,
   excludedIds: string[] = [],
 ): Candidate | null {
   const template = getTemplate(state.day, slot);
@@ -79,7 +79,7 @@ export function composePlate(
 }
 
 /** Returns any one food that the day permits, for a slot that nothing suits. */
-export function findFallbackPlate(state: DayState, slot: MealSlot): Candidate | null {
+export function findFallbackPlate(state: DayState, slot: PlanSlot): Candidate | null {
   const options = state.day.menu.foods.filter(
     (option) => !option.food.isTopping && isAllowed(state, option),
   );
@@ -87,7 +87,7 @@ export function findFallbackPlate(state: DayState, slot: MealSlot): Candidate | 
   return best ? { content: createFoodsContent([best.id]), score: 0 } : null;
 }
 
-function getTemplate(day: DraftDay, slot: MealSlot): Template {
+function getTemplate(day: DraftDay, slot: PlanSlot): Template {
   const template = TEMPLATES[isTastingDay(day) ? 'tasting' : MEAL_TYPES_BY_SLOT[slot]];
   return day.age.stage < CHOPPED_FOOD_STAGE ? template.slice(0, 2) : template;
 }
@@ -95,7 +95,7 @@ function getTemplate(day: DraftDay, slot: MealSlot): Template {
 /** A savory topping, such as hummus or cheese, can be the second food of a snack. */
 function listOptions(
   state: DayState,
-  slot: MealSlot,
+  slot: PlanSlot,
   plate: FoodOption[],
   roles: FoodGroup[],
 ): FoodOption[] {
@@ -126,7 +126,7 @@ function listOptions(
 
 function findNextFood(
   state: DayState,
-  slot: MealSlot,
+  slot: PlanSlot,
   plate: FoodOption[],
   options: FoodOption[],
 ): FoodOption | undefined {

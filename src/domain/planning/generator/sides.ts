@@ -1,7 +1,7 @@
 import type { FoodSummary } from '@/domain/foods/catalog';
 import { isFoodLiked } from '@/domain/foods/feedingHistory';
 import { listSpecies } from '@/domain/foods/foodSources';
-import type { AllergenId, FoodGroup, MealSlot } from '@/lib/types';
+import type { AllergenId, FoodGroup, PlanSlot } from '@/lib/types';
 import { isNewFood } from '../allergenSteps';
 import { isGround, isSubstantial } from '../composition';
 import { addSide, MEAL_TYPES_BY_SLOT } from '../plannedMeals';
@@ -104,7 +104,7 @@ export function addLikedSides(draft: WeekDraft, day: DraftDay): void {
 }
 
 /** Serves the next of a baby's first foods beside a leftover, which could not be used otherwise. */
-export function addReservedSide(state: DayState, slot: MealSlot, candidate: Candidate): Candidate {
+export function addReservedSide(state: DayState, slot: PlanSlot, candidate: Candidate): Candidate {
   const { draft, day, dayIndexesByFoodId } = state;
   const { content, score } = candidate;
   if (!isTastingDay(day) || content.storage === 'none') return candidate;

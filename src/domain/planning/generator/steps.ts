@@ -2,7 +2,7 @@ import { SOLIDS_START_MONTHS } from '@/domain/babies/age';
 import { getFood, isSelectableFood, type FoodSummary } from '@/domain/foods/catalog';
 import { hasEatenLog } from '@/domain/foods/feedingHistory';
 import { findAllergenInProgress } from '@/domain/foods/feedingProfile';
-import type { Allergen, AllergenId, MealSlot } from '@/lib/types';
+import type { Allergen, AllergenId, PlanSlot } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import { splitLines } from '@/utils/formatText';
 import { getStepDayNumber, isNewFood, isStepFood } from '../allergenSteps';
@@ -82,7 +82,7 @@ function isFreeForStep({ baby }: WeekDraft, day: DraftDay): boolean {
 
 function addStep(state: DayState, { allergen, food }: Introduction): void {
   const { draft, day } = state;
-  const earlySlots: MealSlot[] =
+  const earlySlots: PlanSlot[] =
     food.flavor === 'savory' ? ['lunch', 'breakfast'] : ['breakfast', 'lunch'];
   const slot = earlySlots.find((earlySlot) => day.openSlots.includes(earlySlot));
   const carrier = slot && findCarrier(state, slot, food);
@@ -102,7 +102,7 @@ function addStep(state: DayState, { allergen, food }: Introduction): void {
 /** Returns a food that the baby has really eaten: a vegetable for fish, and a fruit for nut butter. */
 function findCarrier(
   state: DayState,
-  slot: MealSlot,
+  slot: PlanSlot,
   stepFood: FoodSummary,
 ): FoodOption | undefined {
   const isMatch = ({ food, role }: FoodOption): boolean =>

@@ -1,7 +1,7 @@
 import { getFood } from '@/domain/foods/catalog';
 import { getAllergenStatus } from '@/domain/foods/feedingProfile';
 import { getVerdict } from '@/domain/foods/verdict';
-import type { AllergenId, MealSlot, PlannedMeal } from '@/lib/types';
+import type { AllergenId, PlanSlot, PlannedMeal } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import { getEpochDay, listDates } from '@/utils/dates';
 import { listMaintainedAllergenIds } from '../allergenDays';
@@ -14,7 +14,7 @@ import { findPlannedDates, getDaySchedule, type DaySchedule } from '../schedule'
 import type { Menu, MenuSource } from './menu';
 
 export type DraftMeal = {
-  slot: MealSlot;
+  slot: PlanSlot;
   content: MealContent;
   composition: Composition;
   /** False for a stored meal that stays as it is. */
@@ -27,7 +27,7 @@ export type DraftDay = DaySchedule & {
   menu: Menu;
   meals: DraftMeal[];
   /** The slots that are still to be filled. */
-  openSlots: MealSlot[];
+  openSlots: PlanSlot[];
   siblingMeals: PlannedMeal[];
   /** What the diary has for the day. */
   eaten: Composition;
@@ -114,7 +114,7 @@ export function createWeekDraft(
 
 export function createDraftMeal(
   context: PlanContext,
-  slot: MealSlot,
+  slot: PlanSlot,
   content: MealContent,
   isEditable: boolean,
 ): DraftMeal {
@@ -124,7 +124,7 @@ export function createDraftMeal(
 export function addMeal(
   { context }: WeekDraft,
   day: DraftDay,
-  slot: MealSlot,
+  slot: PlanSlot,
   content: MealContent,
 ): void {
   day.meals.push(createDraftMeal(context, slot, content, true));

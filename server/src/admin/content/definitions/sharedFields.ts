@@ -7,7 +7,7 @@ import {
 } from '../../../content/labels.js';
 import { listTitles } from '../../../content/queries.js';
 import { MAX_FOOD_LINK_COUNT } from '../../../content/schemas.js';
-import type { Diet, MealType, ReviewerRole, Stage } from '../../../content/vocabulary.js';
+import type { Diet, MealOccasion, ReviewerRole, Stage } from '../../../content/vocabulary.js';
 import type { Queryable } from '../../../db/pool.js';
 import type { Field, Fields, Options } from '../../forms/fields.js';
 import { createLinkTargets, type LinkTargets } from '../../forms/linkTargets.js';
@@ -55,7 +55,7 @@ export const MIN_AGE_FIELD: FieldFor<number> = {
   width: 'half',
 };
 
-export const MEAL_TYPES_FIELD: FieldFor<MealType[]> = {
+export const MEAL_TYPES_FIELD: FieldFor<MealOccasion[]> = {
   kind: 'checkboxes',
   label: 'Meals',
   options: MEAL_TYPE_LABELS,
