@@ -6,7 +6,7 @@ import { createLogger } from '../src/logger.js';
 import { runMain } from '../src/operatorError.js';
 import { runServer } from '../src/server.js';
 import { ConsoleMailer } from './consoleMailer.js';
-import { createDatabaseIfMissing } from './databases.js';
+import { createDatabaseIfMissing, withPool } from './databases.js';
 import { createDevApp } from './devApp.js';
 import { fakeReceiptVerifier } from './fakeReceiptVerifier.js';
 import { DEMO_EMAIL, EDITOR_EMAIL, seedDevData } from './seedDevData.js';
@@ -25,12 +25,13 @@ await runMain(async () => {
   const config = parseConfig({ ...DEV_SETTINGS, ...process.env });
   const logger = createLogger(config.logLevel);
   await createDatabaseIfMissing(config.databaseUrl);
-  const pool = await connectPool(config.databaseUrl, logger);
-  await applyMigrations(pool);
-  await seedDevData(pool, systemClock.now());
+  await withPool(config.databaseUrl, async (pool) => {
+    await applyMigrations(pool);
+    await seedDevData(pool, systemClock.now());
+  });
 
   const dependencies = {
-    pool,
+    pool: await connectPool(config.databaseUrl, logger, config.databaseTimeoutMs),
     mailer: new ConsoleMailer(),
     receiptVerifier: fakeReceiptVerifier,
     clock: systemClock,

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { OperatorError } from './operatorError.js';
+import { SECOND_MS } from './time.js';
 
 type Environment = Record<string, string | undefined>;
+
+/** With 10 connections each, this many fit PostgreSQL's default max_connections of 100. */
+const MAX_WORKER_COUNT = 8;
 
 const limitSchema = z.coerce.number().int().positive();
 
@@ -16,7 +20,10 @@ const smtpConfigSchema = z
 const configSchema = databaseSettingsSchema
   .extend({
     PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+    HOST: z.string().min(1).optional(),
     PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+    WORKER_COUNT: z.coerce.number().int().min(1).max(MAX_WORKER_COUNT).default(1),
+    DATABASE_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(3600).default(10),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     CODE_LIMIT_PER_EMAIL: limitSchema.default(10),
@@ -29,7 +36,10 @@ const configSchema = databaseSettingsSchema
   .transform((settings) => ({
     databaseUrl: settings.DATABASE_URL,
     publicUrl: settings.PUBLIC_URL,
+    host: settings.HOST,
     port: settings.PORT,
+    workerCount: settings.WORKER_COUNT,
+    databaseTimeoutMs: settings.DATABASE_TIMEOUT_SECONDS * SECOND_MS,
     logLevel: settings.LOG_LEVEL,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     rateLimits: {

@@ -1,3 +1,4 @@
+import cluster from 'node:cluster';
 import { createApp } from './app.js';
 import { parseProductionConfig } from './config.js';
 import { assertMigrated } from './db/migrationStatus.js';
@@ -8,11 +9,16 @@ import { createBufferedStdout, createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { runMain } from './operatorError.js';
 import { runServer } from './server.js';
+import { superviseWorkers } from './workers.js';
 
 await runMain(async () => {
   const config = parseProductionConfig(process.env);
   const logger = createLogger(config.logLevel, createBufferedStdout());
-  const pool = await connectPool(config.databaseUrl, logger);
+  if (cluster.isPrimary && config.workerCount > 1) {
+    return superviseWorkers(config.workerCount, logger);
+  }
+
+  const pool = await connectPool(config.databaseUrl, logger, config.databaseTimeoutMs);
   await assertMigrated(pool);
 
   const dependencies: AppDependencies = {
@@ -25,4 +31,5 @@ await runMain(async () => {
   };
   const app = createApp(dependencies);
   await runServer(app, dependencies, (port) => logger.info({ port }, 'Listening'));
+  cluster.worker?.disconnect();
 });

@@ -2,7 +2,7 @@ import type { ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import { routePath } from 'hono/route';
 import type { Logger } from 'pino';
-import { ApiError } from '../http/errors.js';
+import { toApiError } from '../http/errorHandler.js';
 import { PublicLayout } from './components/PublicLayout.js';
 import { readEditorFormValues } from './forms/EditorForm.js';
 import { RetryPage } from './RetryPage.js';
@@ -12,6 +12,12 @@ const UNEXPECTED_ERROR = {
   pictureIds: ['adhesive_bandage'],
   title: 'Something went wrong',
   introduction: 'Go back to the previous page and try again in a moment.',
+};
+
+const MAIL_ERROR = {
+  pictureIds: ['adhesive_bandage'],
+  title: 'The email wasn’t sent',
+  introduction: 'Spoonlet can’t send email right now. Please try again in a few minutes.',
 };
 
 const ERRORS_BY_STATUS: Record<number, typeof UNEXPECTED_ERROR> = {
@@ -37,14 +43,15 @@ const ERRORS_BY_STATUS: Record<number, typeof UNEXPECTED_ERROR> = {
   },
   503: {
     pictureIds: ['adhesive_bandage'],
-    title: 'The email wasn’t sent',
-    introduction: 'Spoonlet can’t send email right now. Please try again in a few minutes.',
+    title: 'Spoonlet isn’t available',
+    introduction: 'Its database isn’t answering right now. Please try again in a few minutes.',
   },
 };
 
 export function createErrorPageHandler(logger: Logger): ErrorHandler {
   return async (error, c) => {
-    const status = error instanceof HTTPException || error instanceof ApiError ? error.status : 500;
+    const apiError = toApiError(error);
+    const { status } = error instanceof HTTPException ? error : apiError;
     if (status >= 500) {
       const details = { err: error.cause ?? error, method: c.req.method, route: routePath(c) };
       logger.error(details, 'Editor site request failed');
@@ -54,8 +61,9 @@ export function createErrorPageHandler(logger: Logger): ErrorHandler {
     const values = isSignedOut || status >= 500 ? await readEditorFormValues(c.req) : null;
     if (values) return c.render(<RetryPage values={values} isSignedOut={isSignedOut} />);
     if (isSignedOut) return c.redirect(SIGN_IN_PATH, 303);
+    const page = apiError.body.code === 'mail_unavailable' ? MAIL_ERROR : ERRORS_BY_STATUS[status];
     return c.render(
-      <PublicLayout {...(ERRORS_BY_STATUS[status] ?? UNEXPECTED_ERROR)}>
+      <PublicLayout {...(page ?? UNEXPECTED_ERROR)}>
         <a class="button primary" href="/admin">
           Go to the editor site
         </a>

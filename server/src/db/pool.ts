@@ -1,11 +1,12 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../operatorError.js';
+import { SECOND_MS } from '../time.js';
 
 /** A pool, or the client of a transaction. */
 export type Queryable = Pick<pg.Pool, 'query'>;
 
-const CONNECTION_TIMEOUT_MS = 5_000;
+const MAX_CONNECTION_TIMEOUT_MS = 5_000;
 
 function createTypeParsers(): pg.TypeOverrides {
   const parsers = new pg.TypeOverrides();
@@ -16,13 +17,38 @@ function createTypeParsers(): pg.TypeOverrides {
   return parsers;
 }
 
-/** Creates a pool that connects on first use and replaces the connections that it loses. */
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+function createTimeoutOptions(statementTimeoutMs: number): pg.PoolConfig {
+  const waitTimeoutMs = statementTimeoutMs / 2;
+  // Not sent as startup parameters, which a connection pooler such as PgBouncer refuses.
+  const sessionSettings = `
+    SET statement_timeout = ${statementTimeoutMs};
+    SET lock_timeout = ${waitTimeoutMs};
+    SET idle_in_transaction_session_timeout = ${3 * statementTimeoutMs}`;
+  return {
+    connectionTimeoutMillis: Math.min(waitTimeoutMs, MAX_CONNECTION_TIMEOUT_MS),
+    // For a silent socket, over which PostgreSQL's own timeout never arrives.
+    query_timeout: statementTimeoutMs + SECOND_MS,
+    // An idle connection to a silent host never closes, and would delay the exit forever.
+    allowExitOnIdle: true,
+    onConnect: (client): unknown => client.query(sessionSettings),
+  };
+}
+
+/**
+ * Creates a pool that connects on first use and replaces the connections that it loses. Without
+ * `statementTimeoutMs`, a statement may take any time, as a migration needs.
+ */
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  statementTimeoutMs?: number,
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: MAX_CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     types: createTypeParsers(),
+    ...(statementTimeoutMs && createTimeoutOptions(statementTimeoutMs)),
   });
   // An 'error' event without a listener ends the process. The pool listens to idle clients only.
   pool.on('error', (err) => logger.debug({ err }, 'Removed an idle database connection'));
@@ -33,8 +59,12 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 }
 
 /** Creates a pool and checks that the database answers. */
-export async function connectPool(databaseUrl: string, logger: Logger): Promise<pg.Pool> {
-  const pool = createPool(databaseUrl, logger);
+export async function connectPool(
+  databaseUrl: string,
+  logger: Logger,
+  statementTimeoutMs?: number,
+): Promise<pg.Pool> {
+  const pool = createPool(databaseUrl, logger, statementTimeoutMs);
   await pool.query('SELECT 1').catch(async (error: NodeJS.ErrnoException) => {
     await pool.end();
     const { host, port, database } = new pg.Client(databaseUrl);

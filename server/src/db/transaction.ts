@@ -1,4 +1,5 @@
 import type { Pool, PoolClient } from 'pg';
+import { isDatabaseUnavailable } from './availability.js';
 
 /** Commits when `operation` resolves, and rolls back when it rejects. */
 export async function withTransaction<Result>(
@@ -13,9 +14,13 @@ export async function withTransaction<Result>(
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => {
-      isConnectionBroken = true;
-    });
+    // ROLLBACK would wait for a second timeout. Closing the connection has the same effect.
+    isConnectionBroken = isDatabaseUnavailable(error);
+    if (!isConnectionBroken) {
+      await client.query('ROLLBACK').catch(() => {
+        isConnectionBroken = true;
+      });
+    }
     throw error;
   } finally {
     client.release(isConnectionBroken);

@@ -45,7 +45,10 @@ export function createEntitlementRoutes(dependencies: AppDependencies): Router {
     const { user } = c.var;
     await enforceRateLimit(dependencies, 'receiptsPerUser', user.id);
     const { receipt } = c.req.valid('json');
-    const purchase = await receiptVerifier.verifyReceipt(receipt);
+    // Unwrapped, a socket error would be reported as a database outage.
+    const purchase = await receiptVerifier.verifyReceipt(receipt).catch((cause: unknown) => {
+      throw new ApiError('internal_error', 'Failed to verify receipt', { cause });
+    });
     if (!purchase) throw new ApiError('invalid_receipt', 'The store did not confirm receipt');
 
     const isClaimed = await claimPurchase(pool, user.id, { ...purchase, receipt }, clock.now());

@@ -2,10 +2,17 @@ import type { Context, ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import { routePath } from 'hono/route';
 import type { Logger } from 'pino';
-import { ApiError, type ErrorBody } from './errors.js';
+import { isDatabaseUnavailable } from '../db/availability.js';
+import { ApiError, createDatabaseUnavailableError, type ErrorBody } from './errors.js';
 
 function sendError(c: Context, error: ApiError): Response {
   return c.json(error.body, error.status, error.headers);
+}
+
+export function toApiError(error: Error): ApiError {
+  if (error instanceof ApiError) return error;
+  if (isDatabaseUnavailable(error)) return createDatabaseUnavailableError(error);
+  return new ApiError('internal_error', 'Internal server error', { cause: error });
 }
 
 export function handleNotFound(c: Context): Response {
@@ -18,10 +25,7 @@ export function createErrorHandler(logger: Logger): ErrorHandler {
       const message = error.message || `Request refused with status ${error.status}`;
       return c.json({ code: 'invalid_request', message } satisfies ErrorBody, error.status);
     }
-    const apiError =
-      error instanceof ApiError
-        ? error
-        : new ApiError('internal_error', 'Internal server error', { cause: error });
+    const apiError = toApiError(error);
     if (apiError.status >= 500) {
       const details = { err: apiError.cause, method: c.req.method, route: routePath(c) };
       logger.error(details, apiError.message);

@@ -62,3 +62,7 @@ export class ApiError extends Error {
     this.headers = options.headers ?? {};
   }
 }
+
+export function createDatabaseUnavailableError(cause: unknown): ApiError {
+  return new ApiError('database_unavailable', 'The database does not answer', { cause });
+}

@@ -26,15 +26,19 @@ async function drainConnections(server: Server): Promise<void> {
   clearTimeout(timeoutTimer);
 }
 
-/** Serves `app` over HTTP. Port 0 selects a free port. */
-export async function startListener(app: Router, port: number): Promise<Listener> {
+/** Serves `app` over HTTP, on every interface unless `host` is set. Port 0 selects a free port. */
+export async function startListener(
+  app: Router,
+  { host, port }: { host?: string; port: number },
+): Promise<Listener> {
   const handleRequest = getRequestListener(app.fetch);
   const server = createServer((request, response) => void handleRequest(request, response));
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  await once(server.listen(port), 'listening').catch((cause: NodeJS.ErrnoException) => {
-    throw new OperatorError(`Cannot listen on port ${port} (${cause.code}). Check PORT.`, {
-      cause,
-    });
+  await once(server.listen(port, host), 'listening').catch((cause: NodeJS.ErrnoException) => {
+    const message = host
+      ? `Cannot listen on port ${port} of ${host} (${cause.code}). Check HOST and PORT.`
+      : `Cannot listen on port ${port} (${cause.code}). Check PORT.`;
+    throw new OperatorError(message, { cause });
   });
   return { port: (server.address() as AddressInfo).port, close: () => drainConnections(server) };
 }

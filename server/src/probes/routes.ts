@@ -1,15 +1,18 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { AppDependencies } from '../dependencies.js';
-import { ApiError } from '../http/errors.js';
+import { createDatabaseUnavailableError } from '../http/errors.js';
 import {
   createRouter,
   defineErrorResponse,
   defineJsonResponse,
   type Router,
 } from '../http/router.js';
+import { SECOND_MS } from '../time.js';
 
 const probeSchema = z.object({ status: z.literal('ok') });
 const PROBE_RESULT = { status: 'ok' } as const;
+/** A probe's client waits less long than a phone. */
+const READINESS_TIMEOUT = { query_timeout: 2 * SECOND_MS };
 
 const livenessRoute = createRoute({
   method: 'get',
@@ -36,8 +39,8 @@ export function createProbeRoutes({ pool }: AppDependencies): Router {
   router.openapi(livenessRoute, (c) => c.json(PROBE_RESULT, 200));
 
   router.openapi(readinessRoute, async (c) => {
-    await pool.query('SELECT 1').catch((cause: unknown) => {
-      throw new ApiError('database_unavailable', 'The database does not answer', { cause });
+    await pool.query({ text: 'SELECT 1', ...READINESS_TIMEOUT }).catch((cause: unknown) => {
+      throw createDatabaseUnavailableError(cause);
     });
     return c.json(PROBE_RESULT, 200);
   });

@@ -20,8 +20,21 @@ describe('a database outage', () => {
     proxy.stop();
 
     expect(await api.get('/readyz')).toMatchObject({ status: 503 });
-    expect(await api.get('/account')).toMatchObject({ status: 500 });
+    expect(await api.get('/account')).toMatchObject({ status: 503 });
     expect(await api.get('/livez')).toMatchObject({ status: 200 });
+  });
+
+  it('ends a request after DATABASE_TIMEOUT_SECONDS when the database is silent', async () => {
+    const proxy = await startTcpProxy(databaseUrl);
+    const server = await startProductionServer(proxy.url, smtp, { DATABASE_TIMEOUT_SECONDS: '3' });
+    const { api } = await createOwner(server);
+
+    proxy.setSilent(true);
+    const response = await api.get('/account');
+    server.child.kill('SIGTERM');
+
+    expect(response).toMatchObject({ status: 503, body: { code: 'database_unavailable' } });
+    expect(await server.exitCode).toBe(0);
   });
 
   it('fails a push in mid-transaction, whose retry succeeds once the database is back', async () => {
@@ -36,7 +49,7 @@ describe('a database outage', () => {
     await proxy.restart();
     await storeRecord(owner, '/foodlogs', log);
 
-    expect(interruptedPush.status).toBe(500);
+    expect(interruptedPush.status).toBe(503);
     expect(await pullPage(owner)).toMatchObject({ foodLogs: [{ id: log.id }] });
   });
 });

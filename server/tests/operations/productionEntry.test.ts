@@ -71,6 +71,21 @@ describe('the production entry', () => {
     );
   });
 
+  it('listens on HOST, and names it when the address is taken', async () => {
+    const { api } = await startProductionServer(databaseUrl, smtp, { HOST: '127.0.0.1' });
+    const { port } = new URL(api.baseUrl);
+    const settings = buildProductionSettings(databaseUrl, smtp.url);
+
+    const entry = spawnEntry('src/main.ts', { ...settings, HOST: '127.0.0.1', PORT: port });
+
+    expect(await api.get('/livez')).toMatchObject({ status: 200 });
+    await expect(fetch(`http://[::1]:${port}/livez`)).rejects.toThrow('fetch failed');
+    expect(await entry.exitCode).toBe(1);
+    expect(entry.getOutput()).toBe(
+      `Cannot listen on port ${port} of 127.0.0.1 (EADDRINUSE). Check HOST and PORT.\n`,
+    );
+  });
+
   it('does not start while migrations are pending', async () => {
     const settings = buildProductionSettings(await createUnmigratedDatabase(), smtp.url);
 

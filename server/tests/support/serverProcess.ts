@@ -59,7 +59,11 @@ export function buildProductionSettings(
 export async function startProductionServer(
   databaseUrl: string,
   smtp: TestSmtpServer,
+  settings: Record<string, string> = {},
 ): Promise<EntryProcess & SignInServer> {
-  const entry = spawnEntry('src/main.ts', buildProductionSettings(databaseUrl, smtp.url));
+  const entry = spawnEntry('src/main.ts', {
+    ...buildProductionSettings(databaseUrl, smtp.url),
+    ...settings,
+  });
   return { ...entry, api: await connectToEntry(entry, /"port":(\d+),/), mailer: smtp.inbox };
 }

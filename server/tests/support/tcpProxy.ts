@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
 import { onTestFinished } from 'vitest';
 
 interface TcpProxy {
@@ -9,6 +9,8 @@ interface TcpProxy {
   /** Resets every connection and refuses new ones, as a stopped server does. */
   stop(): void;
   restart(): Promise<void>;
+  /** While silent, the proxy keeps its connections open and accepts new ones, but drops all data. */
+  setSilent(isSilent: boolean): void;
 }
 
 const POSTGRES_PORT = 5432;
@@ -17,10 +19,20 @@ const POSTGRES_PORT = 5432;
 export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
   const target = new URL(targetUrl);
   const sockets = new Set<Socket>();
+  let isSilent = false;
+
+  function createFilter(): Transform {
+    return new Transform({
+      transform: (chunk, _encoding, callback) => callback(null, isSilent ? undefined : chunk),
+    });
+  }
+
   const server = createServer((socket) => {
     sockets.add(socket);
     const upstream = connect(Number(target.port || POSTGRES_PORT), target.hostname);
-    pipeline(socket, upstream, socket, () => sockets.delete(socket));
+    pipeline(socket, createFilter(), upstream, createFilter(), socket, () =>
+      sockets.delete(socket),
+    );
   });
 
   async function startListening(port: number): Promise<void> {
@@ -37,5 +49,12 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
   const { port } = server.address() as AddressInfo;
   const url = new URL(targetUrl);
   url.host = `127.0.0.1:${port}`;
-  return { url: url.href, stop: stopListening, restart: () => startListening(port) };
+  return {
+    url: url.href,
+    stop: stopListening,
+    restart: () => startListening(port),
+    setSilent: (value) => {
+      isSilent = value;
+    },
+  };
 }

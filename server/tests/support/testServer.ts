@@ -51,7 +51,7 @@ export async function setUpTestServer(
     config: parseConfig({ ...DEV_SETTINGS, DATABASE_URL: databaseUrl, ...settings }),
   };
   const app = createApp(dependencies);
-  const listener = await startListener(app, 0);
+  const listener = await startListener(app, { host: '127.0.0.1', port: 0 });
   afterAll(() => listener.close());
 
   const url = `http://127.0.0.1:${listener.port}`;
