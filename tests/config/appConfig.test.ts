@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
+import withDatabaseBackupExclusion from '../../plugins/withDatabaseBackupExclusion';
 import { darkTheme, lightTheme } from '@/lib/theme';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
@@ -44,6 +45,26 @@ describe('store build config', () => {
     expect(ios.entitlements).toEqual({});
   });
 
+  it('adopts the scene lifecycle on iOS', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+  });
+
+  it('keeps files out of Android backups and device transfers', () => {
+    expect(android.manifest.manifest.application[0].$).toMatchObject({
+      'android:allowBackup': 'false',
+      // These rules include only shared preferences, and not those of the secure store.
+      'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+    });
+  });
+
+  it('does not require a camera on Android', () => {
+    expect(android.manifest.manifest['uses-feature']).toContainEqual({
+      $: { 'android:name': 'android.hardware.camera', 'android:required': 'false' },
+    });
+  });
+
   it('forbids arbitrary HTTP loads on iOS', () => {
     expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
   });
@@ -86,4 +107,23 @@ describe('store build config', () => {
       _: theme.colors.link,
     });
   });
+});
+
+it('excludes the SQLite directory from iOS backups before React Native starts', async () => {
+  const templatePath = path.join(
+    path.dirname(require.resolve('expo/package.json')),
+    'template.tgz',
+  );
+  const contents = execFileSync(
+    'tar',
+    ['-xzOf', templatePath, 'package/ios/HelloWorld/AppDelegate.swift'],
+    { encoding: 'utf8' },
+  );
+  const { mods } = withDatabaseBackupExclusion({});
+
+  const { modResults } = await mods.ios.appDelegate({ modRequest: {}, modResults: { contents } });
+
+  expect(modResults.contents).toMatch(
+    /didFinishLaunchingWithOptions.*"SQLite".*isExcludedFromBackup = true.*ExpoReactNativeFactory\(/s,
+  );
 });
