@@ -37,14 +37,28 @@ export function getDatabaseName(userId: string): string {
   return `spoonlet-${userId}.db`;
 }
 
-/** Opens the user's own SQLite file, creating and migrating it as needed. */
-export async function openDatabase(store: DatabaseStore, userId: string): Promise<QueuedDatabase> {
-  const database = await store.open(getDatabaseName(userId));
+export class MissingDatabaseError extends Error {
+  override name = 'MissingDatabaseError';
+}
+
+/**
+ * Opens the user's own SQLite file, creating and migrating it as needed. With `mustExist`, a file
+ * that has no schema rejects with MissingDatabaseError. An unreadable file gives SQLite's own error.
+ */
+export async function openDatabase(
+  store: DatabaseStore,
+  userId: string,
+  { mustExist = false }: { mustExist?: boolean } = {},
+): Promise<QueuedDatabase> {
+  const name = getDatabaseName(userId);
+  const database = await store.open(name);
   try {
     await database.execAsync('PRAGMA journal_mode = WAL');
     // By default, SQLite leaves the bytes of a deleted row in the file.
     await database.execAsync('PRAGMA secure_delete = ON');
-    await applyMigrations(database);
+    const schemaVersion = await selectSchemaVersion(database);
+    if (mustExist && schemaVersion === 0) throw new MissingDatabaseError(`${name} has no schema`);
+    await applyMigrations(database, schemaVersion);
   } catch (error) {
     await database.closeAsync();
     throw error;
@@ -52,9 +66,14 @@ export async function openDatabase(store: DatabaseStore, userId: string): Promis
   return createQueuedDatabase(database);
 }
 
-async function applyMigrations(database: Database): Promise<void> {
+async function selectSchemaVersion(database: Database): Promise<number> {
   const row = await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version', []);
-  const pendingMigrations = MIGRATIONS.slice(row?.user_version);
+  if (!row) throw new Error('PRAGMA user_version returned no row');
+  return row.user_version;
+}
+
+async function applyMigrations(database: Database, schemaVersion: number): Promise<void> {
+  const pendingMigrations = MIGRATIONS.slice(schemaVersion);
   if (pendingMigrations.length === 0) return;
 
   await database.withTransactionAsync(async () => {

@@ -39,6 +39,8 @@ export type Credentials = SignIn;
 interface SessionOptions {
   /** Defaults to the user's id. */
   databaseId?: string;
+  /** Rejects with MissingDatabaseError instead of creating the database. */
+  requiresDatabase?: boolean;
   onUnauthorized?: (error: ApiError) => void;
 }
 
@@ -46,9 +48,9 @@ interface SessionOptions {
 export async function openSession(
   { httpConfig, databaseStore, generateId, deleteExports }: SessionDependencies,
   { token, user }: Credentials,
-  { databaseId = user.id, onUnauthorized }: SessionOptions = {},
+  { databaseId = user.id, requiresDatabase, onUnauthorized }: SessionOptions = {},
 ): Promise<Session> {
-  const database = await openDatabase(databaseStore, databaseId);
+  const database = await openDatabase(databaseStore, databaseId, { mustExist: requiresDatabase });
   const abortController = new AbortController();
   const context: SyncContext = {
     // The stored user takes precedence: queued writes belong to its household.

@@ -1,4 +1,4 @@
-import { getDatabaseName } from '@/db/openDatabase';
+import { getDatabaseName, MissingDatabaseError } from '@/db/openDatabase';
 import { serverCacheTable } from '@/db/stateTables';
 import { createApiClient, hasErrorCode, isSessionError, type ApiClient } from '@/lib/apiClient';
 import { createEmitter } from '@/lib/emitter';
@@ -45,13 +45,13 @@ export class SessionManager {
   readonly subscribe = this.stateChanges.subscribe;
   readonly getState = (): SessionState => this.state;
 
-  /** Leaves the `restoring` state without using the network. */
+  /** Leaves the `restoring` state without waiting for the network. */
   restoreSession(): Promise<void> {
     return this.enqueueTask(async () => {
       if (this.state.status !== 'restoring') return;
 
       const storedCredentials = await this.dependencies.tokenStore.get();
-      if (storedCredentials) await this.startSession(JSON.parse(storedCredentials));
+      if (storedCredentials) await this.resumeSession(JSON.parse(storedCredentials));
       else this.setState({ status: 'signedOut', reason: null });
     });
   }
@@ -140,9 +140,27 @@ export class SessionManager {
     await this.endedSessions.removeUnrevokedToken(token);
   }
 
-  private async startSession(credentials: Credentials): Promise<void> {
+  /** The iOS keychain outlives an uninstall, so a token without a database is an earlier install's. */
+  private async resumeSession(credentials: Credentials): Promise<void> {
+    try {
+      await this.startSession(credentials, { requiresDatabase: true });
+    } catch (error) {
+      if (!(error instanceof MissingDatabaseError)) throw error;
+      await this.endedSessions.addUnrevokedToken(credentials.token);
+      await this.endedSessions.releaseDatabase(credentials.user.email);
+      await this.dependencies.tokenStore.clear();
+      this.setState({ status: 'signedOut', reason: null });
+      void this.revokeTokens();
+    }
+  }
+
+  private async startSession(
+    credentials: Credentials,
+    { requiresDatabase = false }: { requiresDatabase?: boolean } = {},
+  ): Promise<void> {
     const session: Session = await openSession(this.dependencies, credentials, {
       databaseId: await this.endedSessions.findDatabaseId(credentials.user.email),
+      requiresDatabase,
       onUnauthorized: (error) => {
         void this.enqueueTask(() =>
           error.code === 'account_deleted'

@@ -1,3 +1,4 @@
+import { openDatabase } from '@/db/openDatabase';
 import { listBabies } from '@/services/babyService';
 import { listContent } from '@/services/contentService';
 import { listFlaggedRecords } from '@/services/flaggedRecordService';
@@ -25,6 +26,7 @@ async function signInWithoutFirstPull(device: TestDevice): Promise<void> {
 async function copySession(device: TestDevice): Promise<TestDevice> {
   const copy = createDevice();
   await copy.tokenStore.set(String(await device.tokenStore.get()));
+  await openDatabase(copy.databaseStore, device.session.databaseId);
   await copy.restart();
   return copy;
 }
