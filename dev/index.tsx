@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { App } from '@/App';
 import { createNativeServices } from '@/nativeServices';
+import { createLocalNotifications } from '@/platform/localNotifications';
 import type { PlatformServices } from '@/platform/types';
 import { createBrowserServices } from './standIns/browserServices';
 import { fakeBilling } from './standIns/fakeBilling';
@@ -18,7 +19,12 @@ function createDevServices(): PlatformServices {
     return createBrowserServices(apiPort);
   }
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
-  return { ...createNativeServices(`http://${hostname}:${apiPort}`), billing: fakeBilling };
+  return {
+    ...createNativeServices(`http://${hostname}:${apiPort}`),
+    billing: fakeBilling,
+    // Expo Go on Android registers no channel provider, so creating a channel throws there.
+    notifications: createLocalNotifications(),
+  };
 }
 
 const services = createDevServices();

@@ -2,10 +2,11 @@ import * as Linking from 'expo-linking';
 import { AccessibilityInfo, BackHandler, PixelRatio, Platform } from 'react-native';
 import { AndroidDateTimePicker } from '@/components/ui/forms/AndroidDateTimePicker';
 import { IosDateTimePicker } from '@/components/ui/forms/IosDateTimePicker';
+import { deleteTemporaryFiles } from '@/platform/cacheDirectories';
 import { systemFilePicker } from '@/platform/filePicker';
 import { acquireWakeLock } from '@/platform/keepAwake';
 import { localNotifications } from '@/platform/localNotifications';
-import { deleteTemporaryPhotos, systemPhotoPicker } from '@/platform/photoPicker';
+import { systemPhotoPicker } from '@/platform/photoPicker';
 import { secureEndedSessionStore, secureTokenStore } from '@/platform/secureTokenStore';
 import { shareSheet } from '@/platform/shareSheet';
 import { sqliteDatabaseStore } from '@/platform/sqliteDatabaseStore';
@@ -13,7 +14,7 @@ import { storeBilling } from '@/platform/storeBilling';
 import type { PlatformServices } from '@/platform/types';
 
 export function createNativeServices(apiUrl: string): PlatformServices {
-  deleteTemporaryPhotos();
+  deleteTemporaryFiles();
   return {
     apiUrl,
     tokenStore: secureTokenStore,

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SevereAlertHost } from '@/components/alerts/SevereAlertHost';
+import { RecoveredMealHost } from '@/components/logging/RecoveredMealHost';
 import { useSessionState } from '@/contexts/SessionContext';
 import { BabiesProvider } from '@/providers/BabiesProvider';
 import { OverlayProvider } from '@/providers/OverlayProvider';
@@ -21,6 +22,7 @@ export default function SignedInLayout(): ReactNode {
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(baby)" />
           </Stack>
+          <RecoveredMealHost />
           <SevereAlertHost />
         </OverlayProvider>
       </BabiesProvider>

@@ -18,6 +18,7 @@ async function choosePhotos(maxCount: number): Promise<string[]> {
 /** The browser's file dialog stands in for both the camera and the photo library. */
 export const browserPhotoPicker: PhotoPicker = {
   choosePhotos,
+  recoverPhotos: async () => [],
 
   async takePhoto() {
     const choice = await requestChoice('Camera', 'Allow Spoonlet to use the camera?', [

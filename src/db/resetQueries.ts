@@ -20,6 +20,7 @@ export async function clearHouseholdData(transaction: Queryable): Promise<EndedM
   const { changes: entryCount } = await transaction.runAsync('DELETE FROM outbox', []);
   await clearTables(transaction, RECORD_TYPES.map(getRecordTable));
   await resetHouseholdState(transaction);
+  await accountStateTable.delete(transaction, 'unsavedMeal');
   await serverCacheTable.delete(transaction, 'members');
   await serverCacheTable.delete(transaction, 'entitlement');
   return { lostRecordCount: entryCount + fileCount };

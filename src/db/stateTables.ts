@@ -1,5 +1,6 @@
 import { defineKeyValueTable } from '@/db/keyValueTable';
 import type { HouseholdNotice } from '@/domain/households/notices';
+import type { UnsavedMeal } from '@/domain/logging/mealDraft';
 import type {
   AccountUpdate,
   Checkpoint,
@@ -25,6 +26,8 @@ export const accountStateTable = defineKeyValueTable<{
   pendingUpdate: AccountUpdate;
   endedMembership: EndedMembership;
   householdNotices: HouseholdNotice[];
+  /** Set while the camera or the photo library is open. */
+  unsavedMeal: UnsavedMeal;
 }>('account_state');
 
 /** State that a sync can download again. */

@@ -1,7 +1,6 @@
 import * as ExpoNotifications from 'expo-notifications';
 import type { Notifications } from './types';
 
-const CHANNEL_ID = 'daily-tip';
 /** iOS truncates a trigger date to seconds, and rejects one that is not in the future. */
 const MIN_LEAD_TIME_MS = 2000;
 
@@ -15,47 +14,52 @@ ExpoNotifications.setNotificationHandler({
   }),
 });
 
-export const localNotifications: Notifications = {
-  async hasPermission() {
-    const permission = await ExpoNotifications.getPermissionsAsync();
-    return permission.granted;
-  },
-
-  async requestPermission() {
-    // Android 13 and later show the permission prompt only once a channel exists.
-    await createChannel();
-    const permission = await ExpoNotifications.requestPermissionsAsync({
-      ios: { allowAlert: true },
-    });
-    return permission.granted;
-  },
-
-  async replaceSchedule(notifications) {
-    await ExpoNotifications.cancelAllScheduledNotificationsAsync();
-    await createChannel();
-    for (const { date, title, body } of notifications) {
-      if (date.getTime() - Date.now() < MIN_LEAD_TIME_MS) continue;
-      await ExpoNotifications.scheduleNotificationAsync({
-        content: { title, body },
-        trigger: {
-          type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
-          date,
-          channelId: CHANNEL_ID,
-        },
-      });
-    }
-  },
-
-  subscribeToTaps(listener) {
-    const subscription = ExpoNotifications.addNotificationResponseReceivedListener(listener);
-    return () => subscription.remove();
-  },
-};
-
 /** Does nothing on iOS. */
-async function createChannel(): Promise<void> {
-  await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
+async function createChannel(channelId: string): Promise<void> {
+  await ExpoNotifications.setNotificationChannelAsync(channelId, {
     name: 'Daily tip',
     importance: ExpoNotifications.AndroidImportance.DEFAULT,
   });
 }
+
+/** Without `channelId`, Android posts to the library's fallback channel. */
+export function createLocalNotifications(channelId?: string): Notifications {
+  return {
+    async hasPermission() {
+      const permission = await ExpoNotifications.getPermissionsAsync();
+      return permission.granted;
+    },
+
+    async requestPermission() {
+      // Android 13 and later show the permission prompt only once a channel exists.
+      if (channelId) await createChannel(channelId);
+      const permission = await ExpoNotifications.requestPermissionsAsync({
+        ios: { allowAlert: true },
+      });
+      return permission.granted;
+    },
+
+    async replaceSchedule(notifications) {
+      await ExpoNotifications.cancelAllScheduledNotificationsAsync();
+      if (channelId) await createChannel(channelId);
+      for (const { date, title, body } of notifications) {
+        if (date.getTime() - Date.now() < MIN_LEAD_TIME_MS) continue;
+        await ExpoNotifications.scheduleNotificationAsync({
+          content: { title, body },
+          trigger: {
+            type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+            date,
+            channelId,
+          },
+        });
+      }
+    },
+
+    subscribeToTaps(listener) {
+      const subscription = ExpoNotifications.addNotificationResponseReceivedListener(listener);
+      return () => subscription.remove();
+    },
+  };
+}
+
+export const localNotifications = createLocalNotifications('daily-tip');

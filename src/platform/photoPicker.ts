@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -7,9 +7,9 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { getStoredSize, JPEG_QUALITY } from '@/domain/photos/photos';
+import { getCacheDirectory } from './cacheDirectories';
 import type { PhotoPicker } from './types';
 
-const TEMPORARY_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 /** Up to Android 9, the camera also asks for the storage permission, and rejects without it. */
 const STORAGE_DENIED_CODE = 'ERR_USER_REJECTED_PERMISSIONS';
 
@@ -25,8 +25,7 @@ async function saveResizedCopy(uri: string): Promise<ImageResult> {
 }
 
 /** Deletes every file afterwards. The picker's are copies of the originals, location included. */
-async function readResizedImages({ assets }: ImagePickerResult): Promise<string[]> {
-  const pickedUris = (assets ?? []).map((asset) => asset.uri);
+async function readResizedImages(pickedUris: string[]): Promise<string[]> {
   const resizedUris: string[] = [];
   try {
     for (const uri of pickedUris) resizedUris.push((await saveResizedCopy(uri)).uri);
@@ -36,12 +35,8 @@ async function readResizedImages({ assets }: ImagePickerResult): Promise<string[
   }
 }
 
-/** Deletes what the two libraries left if the app was killed while it read a photo. */
-export function deleteTemporaryPhotos(): void {
-  for (const name of TEMPORARY_DIRECTORY_NAMES) {
-    const directory = new Directory(Paths.cache, name);
-    if (directory.exists) directory.delete();
-  }
+function readPickedImages({ assets }: ImagePickerResult): Promise<string[]> {
+  return readResizedImages((assets ?? []).map((asset) => asset.uri));
 }
 
 export const systemPhotoPicker: PhotoPicker = {
@@ -50,7 +45,7 @@ export const systemPhotoPicker: PhotoPicker = {
     if (!granted) return 'denied';
 
     try {
-      return await readResizedImages(await launchCameraAsync({ mediaTypes: 'images' }));
+      return await readPickedImages(await launchCameraAsync({ mediaTypes: 'images' }));
     } catch (error) {
       if (error instanceof Error && 'code' in error && error.code === STORAGE_DENIED_CODE) {
         return 'denied';
@@ -65,6 +60,20 @@ export const systemPhotoPicker: PhotoPicker = {
       allowsMultipleSelection: true,
       selectionLimit: maxCount,
     });
-    return readResizedImages(result);
+    return readPickedImages(result);
+  },
+
+  // getPendingResultAsync has no result after a killed process, since Expo persists the request only
+  // in onDestroy. The camera still writes the picker's output file, which stays empty on Cancel.
+  async recoverPhotos(maxCount) {
+    const directory = getCacheDirectory('ImagePicker');
+    if (!directory.exists) return [];
+
+    try {
+      const files = directory.list().filter((entry) => entry instanceof File && entry.size > 0);
+      return await readResizedImages(files.slice(0, maxCount).map((file) => file.uri));
+    } finally {
+      directory.delete();
+    }
   },
 };

@@ -1,7 +1,8 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { deleteCacheDirectory, getCacheDirectory } from './cacheDirectories';
 import type { DocumentSharing } from './types';
 
 /** In points. iOS takes page margins from this option, and Android from the CSS `@page` rule. */
@@ -9,19 +10,14 @@ const PDF_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 /** In percent. Android's WebView otherwise applies the system's text size to the page. */
 const PDF_TEXT_ZOOM = 100;
 
-function getExportDirectory(): Directory {
-  return new Directory(Paths.cache, 'exports');
-}
-
 function deleteExports(): void {
-  const exportDirectory = getExportDirectory();
-  if (exportDirectory.exists) exportDirectory.delete();
+  deleteCacheDirectory('exports');
 }
 
 /** Deletes the previous export, so that at most one stays in the cache. */
 function prepareExportFile(fileName: string): File {
   deleteExports();
-  const exportDirectory = getExportDirectory();
+  const exportDirectory = getCacheDirectory('exports');
   exportDirectory.create();
   return new File(exportDirectory, fileName);
 }
@@ -30,9 +26,17 @@ export const shareSheet: DocumentSharing = {
   deleteExports,
 
   async sharePdf(fileName, html) {
-    const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS, textZoom: PDF_TEXT_ZOOM });
+    // Expo Go on Android denies access to the printed file, so its contents come with the result.
+    const { base64 } = await printToFileAsync({
+      html,
+      base64: true,
+      margins: PDF_MARGINS,
+      textZoom: PDF_TEXT_ZOOM,
+    }).finally(() => deleteCacheDirectory('Print'));
+    if (!base64) throw new Error('printToFileAsync returned no base64');
+
     const file = prepareExportFile(fileName);
-    await new File(uri).move(file);
+    file.write(base64, { encoding: 'base64' });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 

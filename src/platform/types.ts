@@ -59,6 +59,8 @@ export interface PhotoPicker {
   takePhoto(): Promise<string[] | 'denied'>;
   /** The system's picker needs no permission. */
   choosePhotos(maxCount: number): Promise<string[]>;
+  /** Reads up to `maxCount` photos of a call during which the app ended, and deletes all of them. */
+  recoverPhotos(maxCount: number): Promise<string[]>;
 }
 
 export interface FilePicker {

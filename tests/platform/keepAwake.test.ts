@@ -52,8 +52,29 @@ it('handles the rejections of Android without an activity', async () => {
   jest.mocked(activateKeepAwakeAsync).mockRejectedValue(error);
   jest.mocked(deactivateKeepAwake).mockRejectedValue(error);
 
-  acquireWakeLock()();
+  const releaseLock = acquireWakeLock();
+  await flushPromises();
+  jest.mocked(deactivateKeepAwake).mockClear();
+  releaseLock();
   await flushPromises();
 
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+});
+
+it('clears the tag of a destroyed activity, since Android sets its flag for a first tag only', async () => {
+  const releaseFirstLock = acquireWakeLock();
+  await flushPromises();
+  jest.mocked(deactivateKeepAwake).mockRejectedValueOnce(new Error('No activity'));
+  releaseFirstLock();
+  await flushPromises();
+  let isScreenFlagSet = false;
+  jest.mocked(activateKeepAwakeAsync).mockImplementation(async () => {
+    isScreenFlagSet = activeTags.size === 0;
+  });
+
+  const releaseSecondLock = acquireWakeLock();
+  await flushPromises();
+
+  expect(isScreenFlagSet).toBe(true);
+  releaseSecondLock();
 });

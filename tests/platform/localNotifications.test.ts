@@ -1,5 +1,5 @@
 import * as ExpoNotifications from 'expo-notifications';
-import { localNotifications } from '@/platform/localNotifications';
+import { createLocalNotifications, localNotifications } from '@/platform/localNotifications';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
@@ -34,6 +34,19 @@ describe('localNotifications', () => {
     expect(getCallOrder(library.setNotificationChannelAsync)).toBeLessThan(
       getCallOrder(library.requestPermissionsAsync),
     );
+  });
+
+  it('uses no channel without channelId', async () => {
+    const notifications = createLocalNotifications();
+
+    await notifications.requestPermission();
+    await notifications.replaceSchedule([buildNotification('2027-01-10T09:00:00Z')]);
+
+    expect(library.setNotificationChannelAsync).not.toHaveBeenCalled();
+    expect(library.scheduleNotificationAsync.mock.lastCall?.[0].trigger).toEqual({
+      type: 'date',
+      date: new Date('2027-01-10T09:00:00Z'),
+    });
   });
 
   it('asks for alerts only', async () => {

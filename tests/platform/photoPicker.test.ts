@@ -6,7 +6,7 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 import type { PixelSize } from '@/domain/photos/photos';
-import { deleteTemporaryPhotos, systemPhotoPicker } from '@/platform/photoPicker';
+import { systemPhotoPicker } from '@/platform/photoPicker';
 
 jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
@@ -152,13 +152,26 @@ describe('temporary files', () => {
 
     expect(createdFiles.map((file) => file.exists)).toEqual([false, false]);
   });
+});
 
-  it('that a killed app left are deleted by deleteTemporaryPhotos', () => {
-    writeCacheFile('ImagePicker', 'original');
-    writeCacheFile('ImageManipulator', 'resized');
+describe('recoverPhotos', () => {
+  it('resizes the photo that the camera wrote for a killed app, once', async () => {
+    buildPickerResult({ width: 3024, height: 4032 });
 
-    deleteTemporaryPhotos();
+    expect(decodeImages(await systemPhotoPicker.recoverPhotos(1))).toMatchObject([{ width: 960 }]);
+    expect(await systemPhotoPicker.recoverPhotos(1)).toEqual([]);
+  });
 
-    expect(createdFiles.map((file) => file.exists)).toEqual([false, false]);
+  it('skips the empty output file of a canceled camera', async () => {
+    writeCacheFile('ImagePicker', '');
+
+    expect(await systemPhotoPicker.recoverPhotos(1)).toEqual([]);
+  });
+
+  it('deletes the photos beyond maxCount', async () => {
+    const file = writeCacheFile('ImagePicker', 'original');
+
+    expect(await systemPhotoPicker.recoverPhotos(0)).toEqual([]);
+    expect(file.exists).toBe(false);
   });
 });

@@ -11,10 +11,15 @@ function getExportFile(fileName: string): File {
   return new File(Paths.cache, 'exports', fileName);
 }
 
+const printedFile = new File(Paths.cache, 'Print', 'printed.pdf');
+
 beforeEach(() => {
-  const printedFile = new File(Paths.cache, 'printed.pdf');
-  printedFile.write('%PDF');
-  jest.mocked(printToFileAsync).mockResolvedValue({ uri: printedFile.uri, numberOfPages: 1 });
+  jest.mocked(printToFileAsync).mockImplementation(async (options) => {
+    printedFile.create({ intermediates: true });
+    printedFile.write('%PDF');
+    const base64 = options?.base64 ? btoa('%PDF') : undefined;
+    return { uri: printedFile.uri, numberOfPages: 1, base64 };
+  });
 });
 
 describe('shareSheet', () => {
@@ -29,11 +34,27 @@ describe('shareSheet', () => {
     });
   });
 
+  it('shares a PDF that was printed to an unreadable path, as in Expo Go on Android', async () => {
+    const result = { uri: 'file:///unreadable.pdf', numberOfPages: 1, base64: btoa('%PDF') };
+    jest.mocked(printToFileAsync).mockResolvedValue(result);
+
+    await shareSheet.sharePdf('report.pdf', '<p>Léa</p>');
+
+    expect(await getExportFile('report.pdf').text()).toBe('%PDF');
+  });
+
+  it('deletes the printed original', async () => {
+    await shareSheet.sharePdf('report.pdf', '<p>Léa</p>');
+
+    expect(printedFile.exists).toBe(false);
+  });
+
   it('prints with page margins and independently of the system text size', async () => {
     await shareSheet.sharePdf('report.pdf', '<p>Léa</p>');
 
     expect(printToFileAsync).toHaveBeenLastCalledWith({
       html: '<p>Léa</p>',
+      base64: true,
       margins: { top: 36, right: 36, bottom: 36, left: 36 },
       textZoom: 100,
     });

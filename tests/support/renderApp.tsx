@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import axios, { type AxiosAdapter } from 'axios';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { PlatformServicesContext } from '@/contexts/PlatformServicesContext';
@@ -29,6 +30,15 @@ async function storeSignedInSession(services: PlatformServices, options: AppOpti
   await services.tokenStore.set(JSON.stringify({ token: session.token, user: session.user }));
 }
 
+function mountApp(path: string, services: PlatformServices) {
+  renderRouter('app', {
+    initialUrl: path,
+    wrapper: ({ children }) => (
+      <PlatformServicesContext value={services}>{children}</PlatformServicesContext>
+    ),
+  });
+}
+
 /** Renders the whole app at `path` on a real SQLite database, with fake timers set to NOW. */
 export async function renderApp(path: string, options: AppOptions = {}) {
   const services = { ...createTestServices(), ...options.services };
@@ -40,11 +50,12 @@ export async function renderApp(path: string, options: AppOptions = {}) {
     return adapter(config);
   };
   jest.useFakeTimers({ now: NOW });
-  renderRouter('app', {
-    initialUrl: path,
-    wrapper: ({ children }) => (
-      <PlatformServicesContext value={services}>{children}</PlatformServicesContext>
-    ),
-  });
+  mountApp(path, services);
   return services;
+}
+
+/** Mounts the app again in the same runtime, as Android does for a new activity. */
+export function remountApp(services: PlatformServices, path: string) {
+  screen.unmount();
+  mountApp(path, services);
 }

@@ -25,7 +25,11 @@ export function createTestServices(): PlatformServices {
       shareText: jest.fn(async () => {}),
       deleteExports: jest.fn(),
     },
-    photoPicker: { takePhoto: jest.fn(async () => []), choosePhotos: jest.fn(async () => []) },
+    photoPicker: {
+      takePhoto: jest.fn(async () => []),
+      choosePhotos: jest.fn(async () => []),
+      recoverPhotos: jest.fn(async () => []),
+    },
     filePicker: { chooseFile: jest.fn(async () => null) },
     systemSettings: { openAppSettings: jest.fn(async () => {}), getFontScale: () => 1 },
     acquireWakeLock: jest.fn(() => () => {}),

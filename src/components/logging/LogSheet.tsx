@@ -4,6 +4,7 @@ import { useMealBaby } from '@/components/reactions/useMealBaby';
 import { ReactionFormFooter } from '@/components/reactions/ReactionFormFooter';
 import { SevereReactionCall } from '@/components/reactions/SevereReactionCall';
 import { useSaveMeal } from '@/components/reactions/useSaveMeal';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { QueryView } from '@/components/ui/feedback/QueryView';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useBabies } from '@/contexts/BabiesContext';
@@ -28,11 +29,21 @@ interface LogSheetProps {
   /** The baby whose recent foods are offered. */
   baby: Baby;
   initialDraft: MealDraft;
+  /** The unsaved values of a sheet that was open when the app ended. */
+  recoveredDraft?: MealDraft;
 }
 
-export function LogSheet({ baby: initialBaby, initialDraft }: LogSheetProps): ReactElement {
+export function LogSheet({
+  baby: initialBaby,
+  initialDraft,
+  recoveredDraft,
+}: LogSheetProps): ReactElement {
   const { babies } = useBabies();
-  const form = useDraftForm(initialDraft, (draft) => validateMealDraft(draft, babies, new Date()));
+  const form = useDraftForm(
+    initialDraft,
+    (draft) => validateMealDraft(draft, babies, new Date()),
+    recoveredDraft,
+  );
   const baby = useMealBaby(initialBaby, form);
   const optionsQuery = useMealOptions(baby.id);
   const saveMeal = useSaveMeal();
@@ -79,6 +90,13 @@ export function LogSheet({ baby: initialBaby, initialDraft }: LogSheetProps): Re
       hasUnsavedChanges={form.hasChanges}
       scrollRef={scrollRef}
     >
+      {recoveredDraft && (
+        <Notice
+          tone="yellow"
+          title="This isn’t saved yet"
+          message="Your phone closed Spoonlet while you were adding a photo. Check the reaction and its photos below, then save."
+        />
+      )}
       <QueryView query={optionsQuery}>
         {(options) => (
           <MealFields

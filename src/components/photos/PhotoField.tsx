@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/buttons/Button';
 import { PermissionNotice } from '@/components/ui/feedback/PermissionNotice';
 import { FormField } from '@/components/ui/forms/FormField';
+import type { UnsavedMeal } from '@/domain/logging/mealDraft';
 import { removePhoto, type PhotoEdits } from '@/domain/photos/photoEdits';
 import { MAX_PHOTO_COUNT } from '@/domain/photos/photos';
 import { usePhotoPicker } from '@/hooks/photos/usePhotoPicker';
@@ -20,27 +21,21 @@ const FULL_HINT = `You can add up to ${MAX_PHOTO_COUNT}. Remove a photo to make 
 
 interface PhotoFieldProps {
   babyId: string;
-  mealId: string;
-  edits: PhotoEdits;
+  meal: UnsavedMeal;
   error?: string;
   onChange: (changes: Partial<PhotoEdits>) => void;
 }
 
-export function PhotoField({
-  babyId,
-  mealId,
-  edits,
-  error,
-  onChange,
-}: PhotoFieldProps): ReactElement {
+export function PhotoField({ babyId, meal, error, onChange }: PhotoFieldProps): ReactElement {
+  const { mealId, addedPhotos, removedPhotoIds } = meal.draft;
   const { data: savedPhotos = [], error: loadError, reload } = useReactionPhotos(babyId, mealId);
   // While the editor closes after Save, the added photos are also among the saved ones.
-  const editedIds = [...edits.removedPhotoIds, ...edits.addedPhotos.map(({ id }) => id)];
+  const editedIds = [...removedPhotoIds, ...addedPhotos.map(({ id }) => id)];
   const keptPhotos = savedPhotos.filter(({ id }) => !editedIds.includes(id));
-  const photos = [...keptPhotos, ...edits.addedPhotos];
+  const photos = [...keptPhotos, ...addedPhotos];
   const remainingCount = MAX_PHOTO_COUNT - photos.length;
-  const { activeSource, failure, pickPhotos } = usePhotoPicker(remainingCount, (newPhotos) =>
-    onChange({ addedPhotos: [...edits.addedPhotos, ...newPhotos] }),
+  const { activeSource, failure, pickPhotos } = usePhotoPicker(meal, remainingCount, (newPhotos) =>
+    onChange({ addedPhotos: [...addedPhotos, ...newPhotos] }),
   );
 
   return (
@@ -53,7 +48,7 @@ export function PhotoField({
       {photos.length > 0 && (
         <PhotoGrid
           photos={photos}
-          onRemove={activeSource ? undefined : (id) => onChange(removePhoto(edits, id))}
+          onRemove={activeSource ? undefined : (id) => onChange(removePhoto(meal.draft, id))}
         />
       )}
       {remainingCount > 0 && (

@@ -24,8 +24,7 @@ export function ReactionPhotoField({ form }: ReactionPhotoFieldProps): ReactElem
   return (
     <PhotoField
       babyId={babyId}
-      mealId={draft.mealId}
-      edits={draft}
+      meal={{ initialDraft, draft }}
       error={errors.addedPhotos}
       onChange={update}
     />

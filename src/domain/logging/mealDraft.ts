@@ -38,6 +38,9 @@ export type MealDraft = ReactionDraft & {
   siblingLogs: FoodLog[];
 };
 
+/** An open sheet's values, and those that it opened with. */
+export type UnsavedMeal = { initialDraft: MealDraft; draft: MealDraft };
+
 /** The fields that a new meal can start with: never a reaction, a symptom or a note. */
 export type MealPrefill = Partial<Pick<MealDraft, 'foodIds' | 'time'>> & {
   /** The recipe that `foodIds` are the ingredients of. */

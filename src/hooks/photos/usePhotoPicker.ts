@@ -2,9 +2,11 @@ import { useEffect, useRef, useState } from 'react';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { usePlatformServices } from '@/contexts/PlatformServicesContext';
 import { useSession } from '@/contexts/SessionContext';
+import type { UnsavedMeal } from '@/domain/logging/mealDraft';
 import type { NewPhoto } from '@/domain/photos/photoEdits';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { showErrorToast } from '@/lib/toast';
+import { withStoredMeal } from '@/services/unsavedMealService';
 
 type PhotoSource = 'camera' | 'library';
 
@@ -20,12 +22,13 @@ interface PhotoPickerControl extends PhotoPickerState {
 }
 
 export function usePhotoPicker(
+  meal: UnsavedMeal,
   maxCount: number,
   onPick: (photos: NewPhoto[]) => void,
 ): PhotoPickerControl {
   const { photoPicker } = usePlatformServices();
   const { isClosing } = useCurrentOverlay();
-  const { generateId } = useSession();
+  const session = useSession();
   const [state, setState] = useState<PhotoPickerState>({ activeSource: null, failure: null });
   const isEditorOpenRef = useRef(false);
 
@@ -39,16 +42,16 @@ export function usePhotoPicker(
   /** Save does not wait for a photo, since the library can take long to fetch one from the cloud. */
   function deliverFiles(files: string[]): void {
     if (files.length === 0) return;
-    if (isEditorOpenRef.current) onPick(files.map((base64) => ({ id: generateId(), base64 })));
+    if (isEditorOpenRef.current)
+      onPick(files.map((base64) => ({ id: session.generateId(), base64 })));
     else showErrorToast('The photo wasn’t ready yet. Open the reaction to add it again.');
   }
 
   async function pickPhotos(source: PhotoSource): Promise<void> {
     setState({ activeSource: source, failure: null });
-    const result =
-      source === 'camera'
-        ? await photoPicker.takePhoto()
-        : await photoPicker.choosePhotos(maxCount);
+    const result = await withStoredMeal(session, meal, new Date(), () =>
+      source === 'camera' ? photoPicker.takePhoto() : photoPicker.choosePhotos(maxCount),
+    );
     if (result !== 'denied') deliverFiles(result);
     setState({ activeSource: null, failure: result === 'denied' ? 'denied' : null });
   }

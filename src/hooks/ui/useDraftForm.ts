@@ -27,9 +27,10 @@ function hasChangedField<Draft extends object>(initialDraft: Draft, draft: Draft
 export function useDraftForm<Draft extends object>(
   defaultDraft: Draft,
   validateDraft: (draft: Draft) => FieldErrors<Draft>,
+  recoveredDraft?: Draft,
 ): DraftForm<Draft> {
   const [initialDraft] = useState(defaultDraft);
-  const [draft, setDraft] = useState(defaultDraft);
+  const [draft, setDraft] = useState(recoveredDraft ?? defaultDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   return {
