@@ -13,6 +13,8 @@ import type {
   PlannedMeal,
 } from '@/lib/types';
 import type { Credentials } from '@/services/session';
+import { MAX_BATCH_SIZE } from '@/sync/push';
+import { splitIntoChunks } from '@/utils/collections';
 import { buildBaby } from '@tests/support/factories';
 import { fetchSignInCode } from '@tests/support/serverProcess';
 import { getServerUrl } from './environment';
@@ -44,10 +46,9 @@ export function generateEmail(name = 'parent'): string {
 }
 
 export async function fetchCredentials(email: string): Promise<Credentials> {
-  const api = createApiClient({ baseURL: getServerUrl() });
-  await api.post('/auth/code', { body: { email } });
+  await axios.post(`${getServerUrl()}/auth/code`, { email });
   const code = await fetchSignInCode(getServerUrl(), email);
-  return api.post('/auth/verify', { body: { email, code } });
+  return (await axios.post(`${getServerUrl()}/auth/verify`, { email, code })).data;
 }
 
 export function createAuthorizedClient({ token }: Credentials): ApiClient {
@@ -66,10 +67,12 @@ export async function createAccount({ baby, ...seed }: AccountSeed = {}): Promis
   });
 
   for (const [type, records] of Object.entries({ babies: [defaultBaby], ...seed })) {
-    const items = records.map((record) => ({ ...record, baseRevision: null }));
+    const allItems = records.map((record) => ({ ...record, baseRevision: null }));
     const url = `${getServerUrl()}/${type.toLowerCase()}`;
-    const response = await axios.put(url, { householdId, items }, { headers });
-    expect(response.data).toMatchObject({ results: items.map(() => ({ status: 'accepted' })) });
+    for (const items of splitIntoChunks(allItems, MAX_BATCH_SIZE)) {
+      const response = await axios.put(url, { householdId, items }, { headers });
+      expect(response.data).toMatchObject({ results: items.map(() => ({ status: 'accepted' })) });
+    }
   }
   return email;
 }

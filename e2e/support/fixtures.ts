@@ -5,7 +5,7 @@ async function providePhone(
   { browser }: { browser: Browser },
   provide: (phone: Phone) => Promise<void>,
 ): Promise<void> {
-  const phone = await Phone.create(browser);
+  const phone = await Phone.create(browser.browserType());
   await provide(phone);
   await phone.page.context().close();
   expect(phone.pageErrors).toEqual([]);

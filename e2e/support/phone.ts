@@ -1,4 +1,10 @@
-import { expect, type Browser, type Locator, type Page } from '@playwright/test';
+import {
+  expect,
+  type BrowserType,
+  type LaunchOptions,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 import { fetchSignInCode } from '@tests/support/serverProcess';
 import { getAppUrl, getServerUrl } from './environment';
 
@@ -17,9 +23,10 @@ export class Phone {
     page.on('pageerror', (error) => this.pageErrors.push(error));
   }
 
-  static async create(browser: Browser): Promise<Phone> {
+  static async create(browserType: BrowserType, launchOptions?: LaunchOptions): Promise<Phone> {
     // An incognito context sends each SQLite page write to the browser process, which is far slower.
-    const context = await browser.browserType().launchPersistentContext('', {
+    const context = await browserType.launchPersistentContext('', {
+      ...launchOptions,
       baseURL: getAppUrl(),
       viewport: PHONE_VIEWPORT,
       timezoneId: process.env.TZ,

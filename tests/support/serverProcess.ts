@@ -18,8 +18,17 @@ export interface ServerProcess {
   stop: () => Promise<void>;
 }
 
-/** Starts the server's dev entry on a free port and a new database, loaded from the SQL in `dump`. */
-export async function startServerProcess({ dump }: { dump?: string } = {}): Promise<ServerProcess> {
+interface ServerOptions {
+  /** SQL that is loaded into the database before the server starts. */
+  dump?: string;
+  serverDirectory?: string;
+}
+
+/** Starts the server's dev entry on a free port and a new database. */
+export async function startServerProcess({
+  dump,
+  serverDirectory = SERVER_DIRECTORY,
+}: ServerOptions = {}): Promise<ServerProcess> {
   const databaseName = `spoonlet_test_${randomBytes(8).toString('hex')}`;
   if (dump) {
     await executeSql(
@@ -31,7 +40,7 @@ export async function startServerProcess({ dump }: { dump?: string } = {}): Prom
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
-    cwd: SERVER_DIRECTORY,
+    cwd: serverDirectory,
     env: { ...process.env, PORT: String(port), DATABASE_URL: getDatabaseUrl(databaseName) },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
