@@ -5,9 +5,9 @@ import type { FoodLog } from '@/lib/types';
 import { listPhotos, writePhotoEdits } from '@/services/photoService';
 import type { Session } from '@/services/session';
 
-/** The file is random data between a JPEG's outer markers. */
-export function buildNewPhoto(): NewPhoto {
-  const hex = `ffd8ff${randomBytes(32).toString('hex')}ffd9`;
+/** The file is `byteCount` random bytes between a JPEG's outer markers. */
+export function buildNewPhoto(byteCount = 32): NewPhoto {
+  const hex = `ffd8ff${randomBytes(byteCount).toString('hex')}ffd9`;
   return { id: randomUUID(), base64: Buffer.from(hex, 'hex').toString('base64') };
 }
 
