@@ -37,7 +37,8 @@ export function renderOpenApiDocument(): string {
       version: '1.0.0',
       description:
         'Every error is an ErrorBody. Besides the codes that an operation lists, it can return ' +
-        'invalid_request (400), unauthorized (401), payload_too_large (413) or internal_error (500).',
+        'invalid_request (400), unauthorized (401), payload_too_large (413), rate_limited (429), ' +
+        'internal_error (500) or database_unavailable (503).',
     },
     security: [{ session: [] }],
   });

@@ -9,8 +9,9 @@ import type { AppDependencies } from './dependencies.js';
 import { createEntitlementRoutes } from './entitlement/routes.js';
 import { createFavoriteRoutes } from './favorites/routes.js';
 import { createHouseholdRoutes } from './households/routes.js';
+import { limitAccountLoad, serializeAccountRequests } from './http/accountQueues.js';
 import { setApiMarker } from './http/apiMarker.js';
-import { limitBodySize } from './http/bodySize.js';
+import { limitBodySize, limitValueCount } from './http/bodySize.js';
 import { createErrorHandler, handleNotFound } from './http/errorHandler.js';
 import { logRequests } from './http/requestLog.js';
 import { createRouter, type Router } from './http/router.js';
@@ -24,8 +25,10 @@ import { createRecoveryRoutes } from './recovery/routes.js';
 import { createSyncRoutes } from './sync/routes.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
+const MAX_VALUE_COUNT = 10_000;
 /** Fits a full batch in which every field has its maximum length. */
 const MAX_BATCH_BODY_BYTES = 4 * 1024 * 1024;
+const MAX_BATCH_VALUE_COUNT = 250_000;
 
 export function createApp(dependencies: AppDependencies): Router {
   const app = createRouter();
@@ -36,15 +39,22 @@ export function createApp(dependencies: AppDependencies): Router {
   app.route('/admin', createAdminRoutes(dependencies));
 
   app.use(setApiMarker);
-  app.on(['POST', 'PATCH'], '*', limitBodySize(MAX_BODY_BYTES));
-  app.put('*', limitBodySize(MAX_BATCH_BODY_BYTES));
+  app.on(
+    ['POST', 'PATCH'],
+    '*',
+    limitBodySize(MAX_BODY_BYTES),
+    limitValueCount('json', MAX_VALUE_COUNT),
+  );
 
   app.route('/', createProbeRoutes(dependencies));
   app.route('/', createLegalRoutes());
   app.route('/', createAuthRoutes(dependencies));
 
   // Every route that is mounted after this middleware requires a parent's session.
-  app.use(requireSession(dependencies));
+  app.use(requireSession(dependencies), limitAccountLoad(MAX_BATCH_BODY_BYTES));
+  // The body is read first, so that a slow upload delays none of its account's other requests.
+  app.put('*', limitBodySize(MAX_BATCH_BODY_BYTES), limitValueCount('json', MAX_BATCH_VALUE_COUNT));
+  app.use(serializeAccountRequests());
   app.route('/', createContentRoutes(dependencies));
   app.route('/', createRecoveryRoutes(dependencies));
 

@@ -6,7 +6,7 @@ import { jsxRenderer } from 'hono/jsx-renderer';
 import { secureHeaders } from 'hono/secure-headers';
 import { trimTrailingSlash } from 'hono/trailing-slash';
 import type { AppDependencies } from '../dependencies.js';
-import { limitBodySize } from '../http/bodySize.js';
+import { limitBodySize, limitValueCount } from '../http/bodySize.js';
 import { createAssetRoutes } from './assets.js';
 import { CONTENT_DEFINITIONS } from './content/definitions/index.js';
 import { createDishPictureRoutes } from './content/dishPictureRoutes.js';
@@ -26,6 +26,7 @@ import { createStaffRoutes } from './staff/routes.js';
 
 /** Fits the longest article in any script, URL-encoded. */
 const MAX_FORM_BYTES = 1024 * 1024;
+const MAX_FORM_VALUE_COUNT = 5_000;
 
 function setSecurityHeaders(): MiddlewareHandler {
   return secureHeaders({
@@ -48,6 +49,7 @@ export function createAdminRoutes(dependencies: AppDependencies): AdminRouter {
   router.onError(createErrorPageHandler(logger));
   router.use(setSecurityHeaders(), trimTrailingSlash(), compress(), jsxRenderer());
   router.use(csrf({ origin: new URL(config.publicUrl).origin }), limitBodySize(MAX_FORM_BYTES));
+  router.use(limitValueCount('form', MAX_FORM_VALUE_COUNT));
 
   router.route('/assets', createAssetRoutes());
   router.route('/sign-in', createSignInRoutes(dependencies));

@@ -66,3 +66,9 @@ export class ApiError extends Error {
 export function createDatabaseUnavailableError(cause: unknown): ApiError {
   return new ApiError('database_unavailable', 'The database does not answer', { cause });
 }
+
+export function createRateLimitError(reason: string, retrySeconds: number): ApiError {
+  return new ApiError('rate_limited', `${reason}; retry in ${retrySeconds} seconds`, {
+    headers: { 'Retry-After': `${retrySeconds}` },
+  });
+}

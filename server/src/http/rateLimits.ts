@@ -3,7 +3,7 @@ import type { Config } from '../config.js';
 import type { AppDependencies } from '../dependencies.js';
 import { hashSecret } from '../secrets.js';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../time.js';
-import { ApiError } from './errors.js';
+import { createRateLimitError } from './errors.js';
 
 type RateLimitName = keyof Config['rateLimits'];
 
@@ -40,7 +40,6 @@ export async function enforceRateLimit(
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
     const retrySeconds = Math.ceil(rejection.msBeforeNext / SECOND_MS);
-    const message = `${name} is limited to ${limit}; retry in ${retrySeconds} seconds`;
-    throw new ApiError('rate_limited', message, { headers: { 'Retry-After': `${retrySeconds}` } });
+    throw createRateLimitError(`${name} is limited to ${limit}`, retrySeconds);
   }
 }

@@ -38,15 +38,24 @@ export const instantSchema = z.iso
   .refine(hasStorableYear, 'Invalid year: 0000')
   .overwrite(normalizeInstant);
 
-/** Unlike z.array().max(), refuses an oversized array before it validates any element. */
+/**
+ * Unlike z.array().max(), refuses an oversized array before it validates any element, and stops at
+ * the first invalid element, since nested arrays would multiply the issues.
+ */
 export function createArraySchema<Item extends z.ZodType>(
   itemSchema: Item,
   maxLength: number,
 ): z.ZodType<z.output<Item>[]> {
   return z.preprocess((input, context) => {
-    if (Array.isArray(input) && input.length > maxLength) {
+    if (!Array.isArray(input)) return input;
+    const elements: unknown[] = input;
+    if (elements.length > maxLength) {
       context.addIssue({ code: 'too_big', origin: 'array', maximum: maxLength, inclusive: true });
+      return elements;
     }
-    return input;
+    const invalidIndex = elements
+      .slice(0, -1)
+      .findIndex((element) => !z.validate(itemSchema, element));
+    return invalidIndex === -1 ? elements : elements.slice(0, invalidIndex + 1);
   }, z.array(itemSchema).max(maxLength));
 }

@@ -14,6 +14,16 @@ describe('a form over 1 MiB', () => {
   });
 });
 
+describe('a form with over 5,000 values', () => {
+  it('gets a 413 page', async () => {
+    const values = Object.fromEntries(Array.from({ length: 5001 }, (_, index) => [index, '']));
+
+    const page = await editor.post('/admin/articles/new', values);
+
+    expect(page.status).toBe(413);
+  });
+});
+
 describe('an unexpected error', () => {
   it('gets a 500 page, and only the log has its message', async () => {
     vi.spyOn(server.pool, 'query').mockRejectedValueOnce(new Error('Connection terminated'));

@@ -42,9 +42,43 @@ describe('the size limits', () => {
     });
   });
 
+  it.each([
+    { method: 'POST', path: '/auth/code', objectCount: 50_000, maxCount: 10_000 },
+    { method: 'PATCH', path: '/account', objectCount: 50_000, maxCount: 10_000 },
+    { method: 'PUT', path: '/foodlogs', objectCount: 1_000_000, maxCount: 250_000 },
+    { method: 'PUT', path: '/favorites', objectCount: 1_000_000, maxCount: 250_000 },
+  ])('refuse $objectCount objects in $method $path before parsing them', async (request) => {
+    const { api } = await signIn(server);
+    const truncatedJson = `{"note":"\\\\","items":[${'{},'.repeat(request.objectCount)}`;
+
+    const response = await api.sendText(request.method, request.path, truncatedJson);
+
+    expect(response).toMatchObject({
+      status: 413,
+      body: { message: `The request body must have at most ${request.maxCount} values` },
+    });
+  });
+
+  it('count no punctuation inside a string as a value', async () => {
+    const { api } = await signIn(server);
+
+    const response = await api.patch('/account', { unknownField: '",[{'.repeat(20_000) });
+
+    expect(response.status).toBe(200);
+  });
+
+  it("report only an array's first invalid element", async () => {
+    const owner = await createOwner(server);
+    const log = { ...buildFoodLog(), symptoms: ['single_vomiting', 1, 2, 3] };
+
+    const [result] = await pushRecords(owner, '/foodlogs', [log]);
+
+    expect(Object.keys(result?.error?.fieldErrors ?? {})).toEqual(['symptoms.1']);
+  });
+
   it('reject an oversized array without validating its elements', async () => {
     const owner = await createOwner(server);
-    const log = { ...buildFoodLog(), symptoms: new Array<number>(1_000_000).fill(0) };
+    const log = { ...buildFoodLog(), symptoms: new Array<number>(100_000).fill(0) };
 
     const [result] = await pushRecords(owner, '/foodlogs', [log]);
 

@@ -76,6 +76,24 @@ describe('an SMTP failure', () => {
   });
 });
 
+describe('a heap of 192 MB', () => {
+  it.each([
+    { objectCount: 1_300_000, expectedStatus: 413 },
+    { objectCount: 120_000, expectedStatus: 200 },
+  ])('outlasts four pushes of $objectCount objects', async ({ objectCount, expectedStatus }) => {
+    const settings = { NODE_OPTIONS: '--max-old-space-size=192' };
+    const owner = await createOwner(await startProductionServer(databaseUrl, smtp, settings));
+    const log = { ...buildFoodLog(), symptoms: new Array<object>(objectCount).fill({}) };
+
+    const responses = await Promise.all(
+      Array.from({ length: 4 }, () => requestPush(owner, '/foodlogs', [log])),
+    );
+
+    expect(responses.map(({ status }) => status)).toEqual(new Array(4).fill(expectedStatus));
+    expect(await owner.api.get('/readyz')).toMatchObject({ status: 200 });
+  });
+});
+
 describe('SIGTERM', () => {
   it('lets a request in progress finish, then exits with 0', async () => {
     const server = await startProductionServer(databaseUrl, smtp);
