@@ -34,7 +34,7 @@ export function requireSession({
 
     c.set('user', session.user);
     c.set('sessionToken', token);
-    c.set('householdEpoch', session.householdEpoch);
+    c.set('syncState', session.syncState);
     // Without this header, iOS stores the response in a disk cache that outlives the session.
     c.header('Cache-Control', 'no-store');
     await next();

@@ -15,7 +15,7 @@ export function getKnownEpoch(c: Context): number | null {
 /** Refuses a phone that has not seen the last restore, before a response can replace its data. */
 export const requireCurrentEpoch: MiddlewareHandler<AppEnv> = async (c, next) => {
   const knownEpoch = getKnownEpoch(c);
-  if (knownEpoch !== null && knownEpoch !== c.var.householdEpoch) {
+  if (knownEpoch !== null && knownEpoch !== c.var.syncState.epoch) {
     const message = `${EPOCH_HEADER} ${knownEpoch} has ended; call POST /account/reconcile`;
     throw new ApiError('server_restored', message);
   }

@@ -1,5 +1,6 @@
 import { USER_COLUMNS } from '../account/queries.js';
 import type { Queryable } from '../db/pool.js';
+import type { SyncState } from '../http/router.js';
 import { generateToken, hashSecret } from '../secrets.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
 import type { User } from '../user.js';
@@ -21,7 +22,7 @@ export async function createSession(client: Queryable, userId: string, now: Date
 
 interface Session {
   user: User;
-  householdEpoch: number;
+  syncState: SyncState;
   expiresAt: Date;
 }
 
@@ -31,19 +32,23 @@ export async function findSession(
   token: string,
   now: Date,
 ): Promise<Session | null> {
-  const { rows } = await client.query<User & Omit<Session, 'user'>>({
+  const { rows } = await client.query<User & SyncState & { expiresAt: Date }>({
     name: 'find_session',
-    text: `SELECT ${USER_COLUMNS}, expires_at AS "expiresAt",
-                  (SELECT cursor_epoch FROM households WHERE id = household_id) AS "householdEpoch"
-           FROM sessions
-           JOIN users ON users.id = sessions.user_id
-           WHERE token_hash = $1 AND expires_at > $2`,
+    text: `SELECT account.*, cursor_epoch AS epoch, revision,
+                  EXISTS (SELECT FROM invitations WHERE email = account.email) AS "mayBeInvited"
+           FROM (
+             SELECT ${USER_COLUMNS}, expires_at AS "expiresAt"
+             FROM sessions
+             JOIN users ON users.id = sessions.user_id
+             WHERE token_hash = $1 AND expires_at > $2
+           ) AS account
+           JOIN households ON households.id = "householdId"`,
     values: [hashSecret(token), now],
   });
   if (!rows[0]) return null;
 
-  const { expiresAt, householdEpoch, ...user } = rows[0];
-  return { user, householdEpoch, expiresAt };
+  const { expiresAt, epoch, revision, mayBeInvited, ...user } = rows[0];
+  return { user, syncState: { epoch, revision, mayBeInvited }, expiresAt };
 }
 
 export async function extendSession(

@@ -1,6 +1,7 @@
 import type { Queryable } from '../db/pool.js';
-import { buildFieldList, buildItemJson, listRows } from '../records/queries.js';
+import { listRows } from '../records/queries.js';
 import type { Stored } from '../records/record.js';
+import { buildFieldList, buildItemJson } from '../records/sql.js';
 import { babyResource } from './resource.js';
 import type { Baby, BabyRecord } from './schemas.js';
 

@@ -108,3 +108,12 @@ export async function markMembersChanged(client: Queryable, householdId: string)
     [householdId],
   );
 }
+
+/** Starts `epoch` in every household, and continues each revision counter from that value. */
+export async function expireHouseholdCursors(client: Queryable, epoch: number): Promise<void> {
+  await client.query(
+    `UPDATE households
+     SET cursor_epoch = $1, revision = greatest(revision, $1)`,
+    [epoch],
+  );
+}

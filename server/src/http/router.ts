@@ -1,11 +1,18 @@
 import { OpenAPIHono, type z } from '@hono/zod-openapi';
 import type { User } from '../user.js';
+import type { CursorPosition } from './cursors.js';
 import { ApiError, errorBodySchema } from './errors.js';
 import { createValidationErrorBody } from './validation.js';
 
+/** Read with the session, so that a pull without changes needs no further statement. */
+export interface SyncState extends CursorPosition {
+  /** False if no invitation has the user's address. */
+  mayBeInvited: boolean;
+}
+
 export interface AppEnv {
   /** Set by requireSession. */
-  Variables: { user: User; sessionToken: string; householdEpoch: number };
+  Variables: { user: User; sessionToken: string; syncState: SyncState };
 }
 
 export type Router = OpenAPIHono<AppEnv>;

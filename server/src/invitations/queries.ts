@@ -6,7 +6,7 @@ import { createInvitationNotFoundError } from './errors.js';
 import type { ReceivedInvitation } from './schemas.js';
 
 /** $1 is the invitee's address, $2 their household's id and $3 the current time. */
-export const IS_RECEIVED_INVITATION = `
+const IS_RECEIVED_INVITATION = `
   invitations.email = $1 AND invitations.household_id <> $2 AND expires_at > $3
   AND member_as_of IS NULL`;
 

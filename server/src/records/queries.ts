@@ -1,13 +1,11 @@
 import type { Queryable } from '../db/pool.js';
+import { getStatement } from '../db/statements.js';
 import { createUnknownHistory, type ChangeHistory } from './changeHistory.js';
-import type { Column, RecordTable, Row, SyncedResource } from './resource.js';
+import type { RecordTable, Row, SyncedResource } from './resource.js';
+import { buildKeyCondition, buildRowSelect, buildUpsert, listKeyFields } from './sql.js';
 
 /** The key fields of a record, and possibly others. */
 export type RecordKey = Record<string, unknown>;
-
-function listKeyFields({ keySchema }: RecordTable): string[] {
-  return Object.keys(keySchema.shape);
-}
 
 export function formatKey(resource: RecordTable, key: RecordKey): string {
   return listKeyFields(resource)
@@ -15,27 +13,23 @@ export function formatKey(resource: RecordTable, key: RecordKey): string {
     .join('/');
 }
 
-function getColumn({ table, columns }: RecordTable, field: string): Column {
-  const column = columns[field];
-  if (!column) throw new Error(`field must be a column of ${table}, received ${field}`);
-  return column;
+/** A row that was last written by release 1.0 has no history. */
+export type SelectedRow<Item> = Omit<Row<Item>, 'history'> & { history: ChangeHistory | null };
+
+export function toRow<Item>({ record, revision, history }: SelectedRow<Item>): Row<Item> {
+  return { record, revision, history: history ?? createUnknownHistory(revision) };
 }
 
-/** Returns a select list that names each column by its field, and formats instants. */
-export function buildFieldList({ columns }: RecordTable): string {
-  const expressions = Object.entries(columns).map(([field, [name, sqlType]]) =>
-    sqlType === 'timestamptz' ? `format_instant(${name}) AS "${field}"` : `${name} AS "${field}"`,
+/** Returns the distinct values of each key field, and then those of the group field. */
+export function listKeyValues(resource: RecordTable, keys: RecordKey[]): unknown[][] {
+  const fields = listKeyFields(resource).concat(resource.groupField ?? []);
+  return fields.map((field) => [...new Set(keys.map((key) => key[field]))]);
+}
+
+export function serializeRows<Item>(rows: Row<Item>[]): string {
+  return JSON.stringify(
+    rows.map(({ record, revision, history }) => ({ revision, history, ...record })),
   );
-  return expressions.join(', ');
-}
-
-/** Returns an expression for the JSON of `item`, a row of the fields of buildFieldList. */
-export function buildItemJson({ tombstoneField }: RecordTable): string {
-  if (!tombstoneField) return 'to_json(item)';
-  return `CASE
-            WHEN item.deleted THEN json_strip_nulls(to_json(item))
-            ELSE to_json(to_jsonb(item) - '${tombstoneField}')
-          END`;
 }
 
 /** $1 of `values` is the household's id. */
@@ -44,19 +38,11 @@ async function selectRows<Item>(
   resource: SyncedResource<Item>,
   { name, condition, values }: { name: string; condition: string; values: unknown[] },
 ): Promise<Row<Item>[]> {
-  const { rows } = await client.query<
-    Omit<Row<Item>, 'history'> & { history: ChangeHistory | null }
-  >({
-    name: `${name}_${resource.table}`,
-    text: `SELECT ${buildItemJson(resource)} AS record, revision, change_history AS history
-           FROM ${resource.table} AS stored, LATERAL (SELECT ${buildFieldList(resource)}) AS item
-           WHERE household_id = $1 AND (${condition})`,
-    values,
-  });
-  return rows.map((row) => ({
-    ...row,
-    history: row.history ?? createUnknownHistory(row.revision),
-  }));
+  const statement = getStatement(`${name}_${resource.table}`, () =>
+    buildRowSelect(resource, condition),
+  );
+  const { rows } = await client.query<SelectedRow<Item>>(statement, values);
+  return rows.map(toRow);
 }
 
 /** Returns the household's rows. `babyId` restricts those of a type that belongs to a baby. */
@@ -83,16 +69,8 @@ export function findRows<Item>(
   householdId: string,
   keys: RecordKey[],
 ): Promise<Row<Item>[]> {
-  const values: unknown[] = [householdId];
-
-  function buildCondition(field: string): string {
-    values.push([...new Set(keys.map((key) => key[field]))]);
-    return `stored.${getColumn(resource, field)[0]} = ANY($${values.length})`;
-  }
-
-  const keyCondition = listKeyFields(resource).map(buildCondition).join(' AND ');
-  const groupCondition = resource.groupField ? buildCondition(resource.groupField) : 'false';
-  const condition = `${keyCondition} OR ${groupCondition}`;
+  const condition = buildKeyCondition(resource);
+  const values = [householdId, ...listKeyValues(resource, keys)];
   return selectRows(client, resource, { name: 'find', condition, values });
 }
 
@@ -103,25 +81,8 @@ export async function upsertRows<Item>(
   householdId: string,
   rows: Row<Item>[],
 ): Promise<void> {
-  const columns = Object.entries<Column>({
-    ...resource.columns,
-    revision: ['revision', 'bigint'],
-    history: ['change_history', 'json'],
-  });
-  const names = columns.map(([, [name]]) => name);
-  const definitions = columns.map(([field, [, sqlType]]) => `"${field}" ${sqlType}`);
-  const keyNames = listKeyFields(resource).map((field) => getColumn(resource, field)[0]);
-  const items = rows.map(({ record, revision, history }) => ({ revision, history, ...record }));
-
-  await client.query({
-    name: `upsert_${resource.table}`,
-    text: `INSERT INTO ${resource.table} (household_id, ${names.join(', ')})
-           SELECT $1, item.*
-           FROM json_to_recordset($2) AS item (${definitions.join(', ')})
-           ON CONFLICT (household_id, ${keyNames.join(', ')}) DO UPDATE
-           SET ${names.map((name) => `${name} = excluded.${name}`).join(', ')}`,
-    values: [householdId, JSON.stringify(items)],
-  });
+  const statement = getStatement(`upsert_${resource.table}`, () => buildUpsert(resource));
+  await client.query(statement, [householdId, serializeRows(rows)]);
 }
 
 /** The caller must hold the household's lock. */

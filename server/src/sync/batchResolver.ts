@@ -13,7 +13,16 @@ export interface PushResult<Item> {
   error?: ErrorBody;
 }
 
-/** The state that a batch applies to, as read under the household's lock. */
+export interface Resolution<Item> {
+  /** One per item, each with the row as it is after the whole batch. */
+  results: PushResult<Item>[];
+  /** The rows that the items changed. */
+  rows: Row<Item>[];
+  /** The last revision issued. */
+  revision: number;
+}
+
+/** The state that a batch applies to. */
 interface BatchState<Item> extends Pick<ItemContext<Item>, 'user' | 'memberIds' | 'babies'> {
   revision: number;
   storedRows: Row<Item>[];
@@ -44,18 +53,15 @@ export class BatchResolver<Item extends SyncedRecord> {
     for (const row of state.storedRows) this.#setRow({ write: undefined, ...row });
   }
 
-  /** Returns one result per item, each with the row as it is after the whole batch. */
-  resolveItems(items: ParsedItem<Item>[]): PushResult<Item>[] {
+  resolveItems(items: ParsedItem<Item>[]): Resolution<Item> {
     const outcomes = items.map((item) => this.#applyItem(item));
     const lastItemRevision = this.#revision;
     this.#reconcileGroups();
-    return outcomes.map((outcome) => this.#buildResult(outcome, lastItemRevision));
-  }
-
-  /** Returns the rows that the items changed, and the last revision issued to them. */
-  getChanges(): { rows: Row<Item>[]; revision: number } {
-    const rows = [...this.#rowsByKey.values()].filter((row) => row.revision > this.#state.revision);
-    return { rows, revision: this.#revision };
+    return {
+      results: outcomes.map((outcome) => this.#buildResult(outcome, lastItemRevision)),
+      rows: [...this.#rowsByKey.values()].filter((row) => row.revision > this.#state.revision),
+      revision: this.#revision,
+    };
   }
 
   #applyItem(item: ParsedItem<Item>): Outcome {
@@ -112,7 +118,9 @@ export class BatchResolver<Item extends SyncedRecord> {
 
     for (const row of rows) {
       const groupId = this.#getGroupId(row.record);
-      groups.set(groupId, [...(groups.get(groupId) ?? []), row]);
+      const group = groups.get(groupId);
+      if (group) group.push(row);
+      else groups.set(groupId, [row]);
     }
     return groups;
   }

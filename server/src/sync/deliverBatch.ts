@@ -10,7 +10,7 @@ import { exceedsReaction, hasReaction } from '../shared/severity.js';
 import { MINUTE_MS } from '../time.js';
 import type { User } from '../user.js';
 import type { PushResult } from './batchResolver.js';
-import { parseItem, type ParsedItem } from './parseItem.js';
+import { listItemKeys, parseItem, type ParsedItem } from './parseItem.js';
 import { storeItems } from './pushBatch.js';
 import { followTransfer } from './redirectItems.js';
 
@@ -73,14 +73,13 @@ export function deliverBatch<Item extends SyncedRecord>(
     pool,
     sessionUser,
     { householdId, now },
-    async (client, lock, endedAt) => {
-      const origin = { user: lock.user, formerHouseholdId: householdId };
+    async (client, { user }, endedAt) => {
+      const origin = { user, formerHouseholdId: householdId };
       const items = await followTransfer(client, origin, resource, pushedItems);
-      const keys = items.map((item) => item.key).filter((key) => key !== undefined);
-      const storedRows = await findRows(client, resource, lock.user.householdId, keys);
+      const storedRows = await findRows(client, resource, user.householdId, listItemKeys(items));
       const timing = { sentAt, minAgeMs: now.getTime() - endedAt.getTime() };
       const deliverableItems = items.filter((item) => isDeliverable(item, storedRows, timing));
-      const results = await storeItems(client, lock, resource, deliverableItems);
+      const results = await storeItems(client, user, resource, deliverableItems);
 
       const storedItems = new Set(deliverableItems.filter((_, index) => !results[index]?.error));
       return items.map((item) =>

@@ -1,9 +1,9 @@
 import type { Pool } from 'pg';
 import { expireContentCursors } from '../content/counter.js';
 import { withTransaction } from '../db/transaction.js';
+import { expireHouseholdCursors } from '../households/queries.js';
 import { deleteAllInvitations } from '../invitations/queries.js';
 import { MICROSECONDS_PER_MS } from '../time.js';
-import { expireHouseholdCursors } from './queries.js';
 
 /**
  * Expires every cursor, for use after a restore. The epoch is `now` in microseconds, and counters

@@ -1,4 +1,4 @@
-import type { z } from '@hono/zod-openapi';
+import { z } from '@hono/zod-openapi';
 import type { ErrorBody } from '../http/errors.js';
 import { createValidationErrorBody } from '../http/validation.js';
 import { formatKey, type RecordKey } from '../records/queries.js';
@@ -6,6 +6,8 @@ import type { SyncedRecord } from '../records/record.js';
 import type { SyncedResource } from '../records/resource.js';
 import { pushFieldsSchema, type PushFields } from '../records/schemas.js';
 import type { IdResolver } from '../records/transferRules.js';
+
+const compiledPushFieldsSchema = z.compile(pushFieldsSchema);
 
 export interface ValidItem<Item> {
   isValid: true;
@@ -36,7 +38,7 @@ export function parseItem<Item extends SyncedRecord>(
 
   const record = resource.schema.safeParse(input);
   if (!record.success) return createInvalidItem(record.error);
-  const pushFields = pushFieldsSchema.safeParse(input);
+  const pushFields = compiledPushFieldsSchema.safeParse(input);
   if (!pushFields.success) return createInvalidItem(pushFields.error);
 
   return {
@@ -47,6 +49,10 @@ export function parseItem<Item extends SyncedRecord>(
     pushFields: pushFields.data,
     isRekeyed: false,
   };
+}
+
+export function listItemKeys(items: ParsedItem<unknown>[]): RecordKey[] {
+  return items.map((item) => item.key).filter((key) => key !== undefined);
 }
 
 export function replaceItemIds<Item extends SyncedRecord>(

@@ -1,8 +1,10 @@
 import type { Pool } from 'pg';
 import { createHouseholdChangedError } from '../households/access.js';
 import { resolveCursor } from '../http/cursors.js';
+import type { SyncState } from '../http/router.js';
+import { listReceivedInvitations } from '../invitations/queries.js';
 import type { User } from '../user.js';
-import { findChangePage, findPullState } from './queries.js';
+import { findChangePage } from './pullQueries.js';
 import { RECORD_TYPES } from './resources.js';
 
 const EMPTY_PAGE = {
@@ -14,21 +16,18 @@ const EMPTY_PAGE = {
 /** Returns the next page of the household's changes after `cursor`, as JSON text. */
 export async function pullChanges(
   pool: Pool,
-  user: User,
+  { user, syncState }: { user: User; syncState: SyncState },
   cursor: string,
   now: Date,
 ): Promise<string> {
-  const { householdId } = user;
-  const state = await findPullState(pool, user, now);
-  if (!state) throw createHouseholdChangedError(householdId);
-
-  const { invitationIds, ...counter } = state;
-  const sinceRevision = resolveCursor(cursor, counter);
-  if (sinceRevision === counter.revision) {
-    return JSON.stringify({ ...EMPTY_PAGE, invitationIds, cursor });
+  const sinceRevision = resolveCursor(cursor, syncState);
+  const invitations = syncState.mayBeInvited ? await listReceivedInvitations(pool, user, now) : [];
+  const invitationIds = invitations.map(({ id }) => id);
+  if (sinceRevision === syncState.revision) {
+    return JSON.stringify({ invitationIds, cursor, ...EMPTY_PAGE });
   }
 
-  const page = await findChangePage(pool, householdId, sinceRevision, invitationIds);
-  if (!page) throw createHouseholdChangedError(householdId);
+  const page = await findChangePage(pool, user.householdId, sinceRevision, invitationIds);
+  if (!page) throw createHouseholdChangedError(user.householdId);
   return page;
 }

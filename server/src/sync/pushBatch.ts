@@ -1,20 +1,30 @@
 import type { Pool } from 'pg';
+import type { BabyRecord } from '../babies/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { withHouseholdLock } from '../households/access.js';
 import { listMembers } from '../households/queries.js';
 import { eraseDetachedPhotoFiles } from '../photos/files.js';
-import { findRows, listRows, setRevision, upsertRows } from '../records/queries.js';
+import { findRows, setRevision, upsertRows } from '../records/queries.js';
 import type { SyncedRecord } from '../records/record.js';
 import type { SyncedResource } from '../records/resource.js';
 import type { User } from '../user.js';
 import { applyBabyRemovals } from './babyRemovals.js';
-import { BatchResolver, type PushResult } from './batchResolver.js';
-import { parseItem, type ParsedItem } from './parseItem.js';
+import { BatchResolver, type PushResult, type Resolution } from './batchResolver.js';
+import { listItemKeys, parseItem, type ParsedItem } from './parseItem.js';
+import { getBatchSnapshot, upsertRowsIfUnchanged, type BatchSnapshot } from './pushQueries.js';
 import { followBabyMerges, followTransfer } from './redirectItems.js';
 import { RESOURCES } from './resources.js';
 
+/** Even a new row of these tables can require further writes in its transaction. */
+const TABLES_WITH_SIDE_EFFECTS = [RESOURCES.babies.table, RESOURCES.reactionPhotos.table];
+
+interface Batch<Item> extends BatchSnapshot<Item> {
+  items: ParsedItem<Item>[];
+  babies: BabyRecord[];
+}
+
 /** Stores a batch in the user's household, and returns one result per input, in order. */
-export function pushBatch<Item extends SyncedRecord>(
+export async function pushBatch<Item extends SyncedRecord>(
   pool: Pool,
   sessionUser: User,
   resource: SyncedResource<Item>,
@@ -22,8 +32,11 @@ export function pushBatch<Item extends SyncedRecord>(
 ): Promise<PushResult<Item>[]> {
   const items = inputs.map((input) => parseItem(resource, input));
 
-  return withHouseholdLock(pool, sessionUser, (client, lock) =>
-    storeItems(client, lock, resource, items),
+  return (
+    (await storeNewItems(pool, sessionUser, resource, items)) ??
+    withHouseholdLock(pool, sessionUser, (client, { user }) =>
+      storeItems(client, user, resource, items),
+    )
   );
 }
 
@@ -39,34 +52,88 @@ export function pushTransferredBatch<Item extends SyncedRecord>(
 ): Promise<PushResult<Item>[]> {
   const pushedItems = inputs.map((input) => parseItem(resource, input));
 
-  return withHouseholdLock(pool, sessionUser, async (client, lock) => {
-    const origin = { user: lock.user, formerHouseholdId };
-    const items = await followTransfer(client, origin, resource, pushedItems);
-    const results = await storeItems(client, lock, resource, items);
+  return withHouseholdLock(pool, sessionUser, async (client, { user }) => {
+    const items = await followTransfer(client, { user, formerHouseholdId }, resource, pushedItems);
+    const results = await storeItems(client, user, resource, items);
     return results.map((result) => ({ ...result, item: null }));
   });
 }
 
-/** The caller must hold the lock of `user.householdId`, whose counter is at `revision`. */
+/** The caller must hold the lock of `user.householdId`. */
 export async function storeItems<Item extends SyncedRecord>(
   client: Queryable,
-  { user, revision }: { user: User; revision: number },
+  user: User,
   resource: SyncedResource<Item>,
-  pushedItems: ParsedItem<Item>[],
+  items: ParsedItem<Item>[],
 ): Promise<PushResult<Item>[]> {
   const { householdId } = user;
-  const babyRows = await listRows(client, RESOURCES.babies, householdId);
-  const babies = babyRows.map(({ record }) => record);
-  const deletedBabyIds = new Set(babies.filter((baby) => baby.deleted).map(({ id }) => id));
+  const batch = await loadBatch(client, householdId, resource, items);
+  const { results, rows, revision } = await resolveBatch(client, user, resource, batch);
+  if (rows.length === 0) return results;
 
+  await upsertRows(client, resource, householdId, rows);
+  const lastRevision =
+    resource.table === RESOURCES.babies.table
+      ? await applyBabyRemovals(client, householdId, batch.babyRows, revision)
+      : revision;
+  await setRevision(client, householdId, lastRevision);
+  await eraseDetachedPhotoFiles(client, householdId, lastRevision);
+  return results;
+}
+
+/**
+ * Stores the usual batch, which only adds rows, with one read and one conditional write in place of
+ * a transaction. Returns null, having written nothing, if the batch needs storeItems.
+ */
+async function storeNewItems<Item extends SyncedRecord>(
+  pool: Pool,
+  user: User,
+  resource: SyncedResource<Item>,
+  items: ParsedItem<Item>[],
+): Promise<PushResult<Item>[] | null> {
+  const areNew = items.every((item) => item.isValid && item.pushFields.baseRevision === null);
+  if (!areNew || TABLES_WITH_SIDE_EFFECTS.includes(resource.table)) return null;
+
+  const batch = await loadBatch(pool, user.householdId, resource, items);
+  if (batch.storedRows.length > 0) return null;
+
+  const { results, ...changes } = await resolveBatch(pool, user, resource, batch);
+  const isStored = await upsertRowsIfUnchanged(pool, resource, user, batch.revision, changes);
+  return isStored ? results : null;
+}
+
+async function loadBatch<Item extends SyncedRecord>(
+  client: Queryable,
+  householdId: string,
+  resource: SyncedResource<Item>,
+  pushedItems: ParsedItem<Item>[],
+): Promise<Batch<Item>> {
+  const snapshot = await getBatchSnapshot(client, resource, householdId, listItemKeys(pushedItems));
+  const babies = snapshot.babyRows.map(({ record }) => record);
   const items = followBabyMerges(resource, pushedItems, babies);
-  const validItems = items.filter((item) => item.isValid);
-  const keys = items.map((item) => item.key).filter((key) => key !== undefined);
+  // The snapshot lacks the row of an item that a merge of babies has given another key.
+  const storedRows = items.some((item, index) => item.key !== pushedItems[index]?.key)
+    ? await findRows(client, resource, householdId, listItemKeys(items))
+    : snapshot.storedRows;
+  return { items, babies, ...snapshot, storedRows };
+}
+
+/** Applies the items in memory. */
+async function resolveBatch<Item extends SyncedRecord>(
+  client: Queryable,
+  user: User,
+  resource: SyncedResource<Item>,
+  batch: Batch<Item>,
+): Promise<Resolution<Item>> {
+  const { householdId } = user;
+  const { items, babies, revision } = batch;
+  const deletedBabyIds = new Set(babies.filter((baby) => baby.deleted).map(({ id }) => id));
   // A row of a deleted baby is an empty tombstone, which has no values to merge.
-  const storedRows = (await findRows(client, resource, householdId, keys)).filter(
+  const storedRows = batch.storedRows.filter(
     ({ record }) => !resource.getBabyId || !deletedBabyIds.has(resource.getBabyId(record)),
   );
 
+  const validItems = items.filter((item) => item.isValid);
   const hasReturnedRow = validItems.some((item) => item.pushFields.isReturned);
   const members = hasReturnedRow ? await listMembers(client, householdId) : [];
   const memberIds = members.map((member) => member.userId);
@@ -75,18 +142,5 @@ export async function storeItems<Item extends SyncedRecord>(
   const completeRecord = await resource.loadCompletion?.(client, householdId, pushedRecords);
 
   const state = { user, revision, storedRows, babies, memberIds, completeRecord };
-  const resolver = new BatchResolver(resource, state);
-  const results = resolver.resolveItems(items);
-
-  const changes = resolver.getChanges();
-  if (changes.rows.length === 0) return results;
-
-  await upsertRows(client, resource, householdId, changes.rows);
-  const lastRevision =
-    resource.table === RESOURCES.babies.table
-      ? await applyBabyRemovals(client, householdId, babyRows, changes.revision)
-      : changes.revision;
-  await setRevision(client, householdId, lastRevision);
-  await eraseDetachedPhotoFiles(client, householdId, lastRevision);
-  return results;
+  return new BatchResolver(resource, state).resolveItems(items);
 }

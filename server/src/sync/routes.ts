@@ -34,7 +34,7 @@ export function createSyncRoutes(dependencies: AppDependencies): Router {
   router.openapi(pullChangesRoute, async (c) => {
     const { householdId, since } = c.req.valid('query');
     assertHousehold(c.var.user, householdId);
-    return sendCompressedJson<Changes>(c, await pullChanges(pool, c.var.user, since, clock.now()));
+    return sendCompressedJson<Changes>(c, await pullChanges(pool, c.var, since, clock.now()));
   });
 
   return router;

@@ -1,9 +1,7 @@
 import type { Queryable } from '../db/pool.js';
 import { SELECT_MEMBERS } from '../households/queries.js';
-import { buildCursorSql, type CursorPosition } from '../http/cursors.js';
-import { IS_RECEIVED_INVITATION } from '../invitations/queries.js';
-import { buildFieldList, buildItemJson } from '../records/queries.js';
-import type { User } from '../user.js';
+import { buildCursorSql } from '../http/cursors.js';
+import { buildFieldList, buildItemJson } from '../records/sql.js';
 import { RECORD_TYPES, RESOURCES, type RecordType } from './resources.js';
 
 const PAGE_SIZE = 1000;
@@ -77,32 +75,4 @@ export async function findChangePage(
     values: [householdId, sinceRevision, invitationIds],
   });
   return rows[0]?.json ?? null;
-}
-
-type PullState = CursorPosition & { invitationIds: string[] };
-
-/** One statement, since it is all that a pull without changes needs. */
-export async function findPullState(
-  client: Queryable,
-  user: User,
-  now: Date,
-): Promise<PullState | null> {
-  const { rows } = await client.query<PullState>({
-    name: 'find_pull_state',
-    text: `SELECT cursor_epoch AS epoch, revision,
-                  ARRAY(SELECT id FROM invitations WHERE ${IS_RECEIVED_INVITATION}) AS "invitationIds"
-           FROM households
-           WHERE id = $2`,
-    values: [user.email, user.householdId, now],
-  });
-  return rows[0] ?? null;
-}
-
-/** Starts `epoch` in every household, and continues each revision counter from that value. */
-export async function expireHouseholdCursors(client: Queryable, epoch: number): Promise<void> {
-  await client.query(
-    `UPDATE households
-     SET cursor_epoch = $1, revision = greatest(revision, $1)`,
-    [epoch],
-  );
 }
