@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Card } from '@/components/ui/layout/Card';
 import { Icon } from '@/components/ui/display/Icon';
 import { ListRow } from '@/components/ui/layout/ListRow';
@@ -15,7 +15,7 @@ interface ArticleCardProps {
   showsStage?: boolean;
 }
 
-export function ArticleCard({
+export const ArticleCard = memo(function ArticleCard({
   article,
   isLocked = false,
   showsStage = false,
@@ -47,4 +47,4 @@ export function ArticleCard({
       />
     </Card>
   );
-}
+});

@@ -1,10 +1,29 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ContentList } from '@/components/content/ContentList';
+import { SearchableList } from '@/components/content/SearchableList';
 import { Section } from '@/components/ui/layout/Section';
-import type { ArticleSection } from '@/domain/advice/articles';
+import type { ArticleListing, ArticleSection } from '@/domain/advice/articles';
 import { ArticleCard } from './ArticleCard';
 import { ARTICLE_TOPICS } from './articleTopics';
+
+interface ArticleRowProps extends ArticleListing {
+  isFirstOfTopic: boolean;
+  showsStage: boolean;
+}
+
+const ArticleRow = memo(function ArticleRow({
+  article,
+  isLocked,
+  isFirstOfTopic,
+  showsStage,
+}: ArticleRowProps): ReactElement {
+  return (
+    <View className={`gap-2 px-1.5 ${isFirstOfTopic ? 'pt-3' : 'pt-2'}`}>
+      {isFirstOfTopic && <Section title={ARTICLE_TOPICS[article.topic].label} />}
+      <ArticleCard article={article} isLocked={isLocked} showsStage={showsStage} />
+    </View>
+  );
+});
 
 interface ArticleListProps {
   sections: ArticleSection[];
@@ -24,15 +43,10 @@ export function ArticleList({
   );
 
   return (
-    <ContentList
+    <SearchableList
       data={rows}
       keyExtractor={({ article }) => article.id}
-      renderItem={({ item: { article, isLocked, isFirstOfTopic } }) => (
-        <View className={`gap-2 px-1.5 ${isFirstOfTopic ? 'pt-3' : 'pt-2'}`}>
-          {isFirstOfTopic && <Section title={ARTICLE_TOPICS[article.topic].label} />}
-          <ArticleCard article={article} isLocked={isLocked} showsStage={showsStage} />
-        </View>
-      )}
+      renderItem={({ item }) => <ArticleRow {...item} showsStage={showsStage} />}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
     />

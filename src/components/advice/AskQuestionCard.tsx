@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Illustration } from '@/components/illustrations/Illustration';
 import { Banner } from '@/components/ui/feedback/Banner';
 import { Icon } from '@/components/ui/display/Icon';
 import { openQuestionForm } from '@/lib/navigation';
 
-export function AskQuestionCard(): ReactElement {
+export const AskQuestionCard = memo(function AskQuestionCard(): ReactElement {
   return (
     <Pressable role="button" onPress={openQuestionForm} className="active:opacity-70">
       <Banner
@@ -20,4 +20,4 @@ export function AskQuestionCard(): ReactElement {
       />
     </Pressable>
   );
-}
+});

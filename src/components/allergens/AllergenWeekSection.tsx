@@ -4,6 +4,7 @@ import { AllergenIllustration } from '@/components/illustrations/AllergenIllustr
 import { AppText } from '@/components/ui/display/AppText';
 import { Card } from '@/components/ui/layout/Card';
 import { Section } from '@/components/ui/layout/Section';
+import { memoByValue } from '@/components/ui/memoByValue';
 import type { AllergenDays } from '@/domain/planning/allergenDays';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { openAllergenStep } from '@/lib/navigation';
@@ -21,7 +22,10 @@ interface AllergenWeekSectionProps {
   note?: string;
 }
 
-export function AllergenWeekSection({ allergenDays, note }: AllergenWeekSectionProps): ReactNode {
+export const AllergenWeekSection = memoByValue(function AllergenWeekSection({
+  allergenDays,
+  note,
+}: AllergenWeekSectionProps): ReactNode {
   const widthClass = useIsCompactLayout(MIN_FIVE_COLUMN_WIDTH) ? 'min-w-[25%] px-1' : 'w-1/5';
   const justifyClass = allergenDays.length > COLUMN_COUNT ? 'justify-start' : 'justify-around';
 
@@ -48,4 +52,4 @@ export function AllergenWeekSection({ allergenDays, note }: AllergenWeekSectionP
       </Card>
     </Section>
   );
-}
+});

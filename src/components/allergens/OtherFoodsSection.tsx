@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ExclusionList } from '@/components/feedingSummary/ExclusionList';
 import { Button } from '@/components/ui/buttons/Button';
 import { AppText } from '@/components/ui/display/AppText';
@@ -8,7 +8,7 @@ import { Section } from '@/components/ui/layout/Section';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useFoodExclusions } from '@/hooks/feedingSummary/useFeedingSummary';
 
-export function OtherFoodsSection(): ReactElement {
+export const OtherFoodsSection = memo(function OtherFoodsSection(): ReactElement {
   const baby = useActiveBaby();
   const exclusionsQuery = useFoodExclusions(baby.id);
 
@@ -35,4 +35,4 @@ export function OtherFoodsSection(): ReactElement {
       </QueryView>
     </Section>
   );
-}
+});

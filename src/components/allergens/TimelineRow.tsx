@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/display/AppText';
 import { Card } from '@/components/ui/layout/Card';
+import { memoByValue } from '@/components/ui/memoByValue';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import type { AllergenDays } from '@/domain/planning/allergenDays';
 import { openAllergenStep } from '@/lib/navigation';
@@ -35,7 +36,7 @@ interface TimelineRowProps {
   dateFormatter: DateFormatter;
 }
 
-export function TimelineRow({
+export const TimelineRow = memoByValue(function TimelineRow({
   entry,
   days,
   isNextStep,
@@ -78,4 +79,4 @@ export function TimelineRow({
       </Card>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/display/AppText';
 import { Avatar } from '@/components/ui/display/Avatar';
@@ -21,7 +21,7 @@ interface BabyPillProps {
   showsAge?: boolean;
 }
 
-export function BabyPill({ showsAge = true }: BabyPillProps): ReactElement {
+export const BabyPill = memo(function BabyPill({ showsAge = true }: BabyPillProps): ReactElement {
   const baby = useActiveBaby();
   const age = getBabyAge(baby, useToday());
   const isAvatarHidden = useIsCompactLayout(MIN_WIDTH_WITH_AVATAR);
@@ -50,4 +50,4 @@ export function BabyPill({ showsAge = true }: BabyPillProps): ReactElement {
       <Icon name="chevron-down" size={16} />
     </Pressable>
   );
-}
+});

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { formatNextAction, formatDayProgress } from '@/components/allergens/allergenText';
 import { AllergenTile } from '@/components/allergens/AllergenTile';
+import { memoByValue } from '@/components/ui/memoByValue';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { openAllergenStep } from '@/lib/navigation';
 import { PromptCard } from './PromptCard';
@@ -10,7 +11,9 @@ interface AllergenStepCardProps {
   entry: TimelineEntry;
 }
 
-export function AllergenStepCard({ entry }: AllergenStepCardProps): ReactElement {
+export const AllergenStepCard = memoByValue(function AllergenStepCard({
+  entry,
+}: AllergenStepCardProps): ReactElement {
   return (
     <PromptCard
       overline="Allergen step"
@@ -23,4 +26,4 @@ export function AllergenStepCard({ entry }: AllergenStepCardProps): ReactElement
       onAction={() => router.navigate('/allergens')}
     />
   );
-}
+});

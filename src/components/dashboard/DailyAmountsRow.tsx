@@ -3,6 +3,7 @@ import { Pressable } from 'react-native';
 import { Illustration } from '@/components/illustrations/Illustration';
 import { AppText } from '@/components/ui/display/AppText';
 import { Icon } from '@/components/ui/display/Icon';
+import { memoByValue } from '@/components/ui/memoByValue';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import type { DailyAmounts } from '@/domain/dashboard/dailyAmounts';
 import { DailyAmountsSheet } from './DailyAmountsSheet';
@@ -11,7 +12,9 @@ interface DailyAmountsRowProps {
   amounts: DailyAmounts;
 }
 
-export function DailyAmountsRow({ amounts }: DailyAmountsRowProps): ReactElement {
+export const DailyAmountsRow = memoByValue(function DailyAmountsRow({
+  amounts,
+}: DailyAmountsRowProps): ReactElement {
   const openOverlay = useOpenOverlay();
 
   return (
@@ -28,4 +31,4 @@ export function DailyAmountsRow({ amounts }: DailyAmountsRowProps): ReactElement
       <Icon name="chevron-forward" size={18} color="muted" />
     </Pressable>
   );
-}
+});

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/display/AppText';
 import { Icon } from '@/components/ui/display/Icon';
 import { Card } from '@/components/ui/layout/Card';
+import { memoByValue } from '@/components/ui/memoByValue';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { formatList } from '@/utils/formatText';
 
@@ -10,7 +11,9 @@ interface LeaveOutCardProps {
   names: string[];
 }
 
-export function LeaveOutCard({ names }: LeaveOutCardProps): ReactElement {
+export const LeaveOutCard = memoByValue(function LeaveOutCard({
+  names,
+}: LeaveOutCardProps): ReactElement {
   const baby = useActiveBaby();
   const text = `Leave out ${formatList(names)}`;
 
@@ -28,4 +31,4 @@ export function LeaveOutCard({ names }: LeaveOutCardProps): ReactElement {
       <Icon name="chevron-forward" size={18} color="muted" />
     </Card>
   );
-}
+});

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/buttons/Button';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { Section } from '@/components/ui/layout/Section';
+import { memoByValue } from '@/components/ui/memoByValue';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import type { DayMenu } from '@/services/dayMenuService';
@@ -22,7 +23,9 @@ interface MenuSectionProps {
   menu: DayMenu;
 }
 
-export function MenuSection({ menu }: MenuSectionProps): ReactElement {
+export const MenuSection = memoByValue(function MenuSection({
+  menu,
+}: MenuSectionProps): ReactElement {
   const { plan, unplannedMeals, dailyAmounts } = menu;
   const { formatTime } = useDateFormatter();
   const fillPlan = useFillPlan(useActiveBaby().id);
@@ -67,4 +70,4 @@ export function MenuSection({ menu }: MenuSectionProps): ReactElement {
       <StorageNotices notes={plan?.notes ?? []} />
     </Section>
   );
-}
+});

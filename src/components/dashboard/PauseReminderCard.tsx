@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { formatPauseSummary } from '@/components/reactions/reactionText';
 import { AppText } from '@/components/ui/display/AppText';
 import { Icon } from '@/components/ui/display/Icon';
+import { memoByValue } from '@/components/ui/memoByValue';
 import { useOpenVisitSheet } from '@/components/visits/useOpenVisitSheet';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { hasPauses, type Pauses } from '@/domain/reactions/pauses';
@@ -11,7 +12,9 @@ interface PauseReminderCardProps {
   pauses: Pauses;
 }
 
-export function PauseReminderCard({ pauses }: PauseReminderCardProps): ReactNode {
+export const PauseReminderCard = memoByValue(function PauseReminderCard({
+  pauses,
+}: PauseReminderCardProps): ReactNode {
   const baby = useActiveBaby();
   const openVisitSheet = useOpenVisitSheet();
 
@@ -35,4 +38,4 @@ export function PauseReminderCard({ pauses }: PauseReminderCardProps): ReactNode
       <Icon name="chevron-forward" size={18} color="yellow" />
     </Pressable>
   );
-}
+});

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ArticleCard } from '@/components/advice/ArticleCard';
 import { Section } from '@/components/ui/layout/Section';
+import { memoByValue } from '@/components/ui/memoByValue';
 import type { FeedingPhase } from '@/domain/babies/age';
 import type { Article } from '@/lib/types';
 
@@ -9,7 +10,10 @@ interface RecommendedArticlesProps {
   phase: FeedingPhase;
 }
 
-export function RecommendedArticles({ articles, phase }: RecommendedArticlesProps): ReactNode {
+export const RecommendedArticles = memoByValue(function RecommendedArticles({
+  articles,
+  phase,
+}: RecommendedArticlesProps): ReactNode {
   if (articles.length === 0) return null;
   return (
     <Section title={phase === 'not_ready' ? 'To read while you wait' : 'A read for this stage'}>
@@ -18,4 +22,4 @@ export function RecommendedArticles({ articles, phase }: RecommendedArticlesProp
       ))}
     </Section>
   );
-}
+});

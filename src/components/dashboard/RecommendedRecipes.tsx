@@ -4,6 +4,7 @@ import { RecipeTile } from '@/components/recipes/RecipeTile';
 import { Button } from '@/components/ui/buttons/Button';
 import { HorizontalList } from '@/components/ui/layout/HorizontalList';
 import { Section } from '@/components/ui/layout/Section';
+import { memoByValue } from '@/components/ui/memoByValue';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
@@ -15,7 +16,9 @@ interface RecommendedRecipesProps {
   listings: RecipeListing[];
 }
 
-export function RecommendedRecipes({ listings }: RecommendedRecipesProps): ReactNode {
+export const RecommendedRecipes = memoByValue(function RecommendedRecipes({
+  listings,
+}: RecommendedRecipesProps): ReactNode {
   const baby = useActiveBaby();
   const cardWidth = useIsCompactLayout() ? LARGE_TEXT_CARD_WIDTH : CARD_WIDTH;
 
@@ -39,4 +42,4 @@ export function RecommendedRecipes({ listings }: RecommendedRecipesProps): React
       </HorizontalList>
     </Section>
   );
-}
+});

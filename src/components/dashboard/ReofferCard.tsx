@@ -4,6 +4,7 @@ import { AllergenTile } from '@/components/allergens/AllergenTile';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { Section } from '@/components/ui/layout/Section';
+import { memoByValue } from '@/components/ui/memoByValue';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { openAllergenStep } from '@/lib/navigation';
 
@@ -17,7 +18,9 @@ interface ReofferCardProps {
   entries: TimelineEntry[];
 }
 
-export function ReofferCard({ entries }: ReofferCardProps): ReactNode {
+export const ReofferCard = memoByValue(function ReofferCard({
+  entries,
+}: ReofferCardProps): ReactNode {
   if (entries.length === 0) return null;
   return (
     <Section title="It’s been a little while">
@@ -34,4 +37,4 @@ export function ReofferCard({ entries }: ReofferCardProps): ReactNode {
       </RowGroup>
     </Section>
   );
-}
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/display/AppText';
 import { GradientPanel } from '@/components/ui/layout/GradientPanel';
+import { memoByValue } from '@/components/ui/memoByValue';
 import type { BabyAge } from '@/domain/babies/age';
 import { formatAgeSpan } from '@/domain/babies/formatAgeSpan';
 import type { Dashboard } from '@/services/dashboardService';
@@ -13,7 +14,10 @@ interface StageCardProps {
   counts: Dashboard['counts'];
 }
 
-export function StageCard({ age, counts }: StageCardProps): ReactElement {
+export const StageCard = memoByValue(function StageCard({
+  age,
+  counts,
+}: StageCardProps): ReactElement {
   const isReady = age.phase !== 'not_ready';
 
   return (
@@ -44,4 +48,4 @@ export function StageCard({ age, counts }: StageCardProps): ReactElement {
       )}
     </GradientPanel>
   );
-}
+});

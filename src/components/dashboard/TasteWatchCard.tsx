@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/buttons/Button';
 import { Notice } from '@/components/ui/feedback/Notice';
+import { memoByValue } from '@/components/ui/memoByValue';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import type { TasteWatch } from '@/domain/dashboard/tasteWatch';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
@@ -14,7 +15,9 @@ interface TasteWatchCardProps {
   watch: TasteWatch;
 }
 
-export function TasteWatchCard({ watch: { title, endsAt } }: TasteWatchCardProps): ReactNode {
+export const TasteWatchCard = memoByValue(function TasteWatchCard({
+  watch: { title, endsAt },
+}: TasteWatchCardProps): ReactNode {
   const { name } = useActiveBaby();
   const { formatTime } = useDateFormatter();
   const hasEnded = useHasPassed(endsAt);
@@ -38,4 +41,4 @@ export function TasteWatchCard({ watch: { title, endsAt } }: TasteWatchCardProps
       </View>
     </Notice>
   );
-}
+});

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/display/AppText';
 import { Button } from '@/components/ui/buttons/Button';
 import { Card } from '@/components/ui/layout/Card';
 import { PictureTile } from '@/components/ui/display/PictureTile';
+import { memoByValue } from '@/components/ui/memoByValue';
 import type { DailyTip } from '@/domain/dashboard/tips';
 import { formatReviewStatus } from '@/utils/formatText';
 
@@ -12,7 +13,9 @@ interface TipCardProps {
   dailyTip: DailyTip;
 }
 
-export function TipCard({ dailyTip: { tip, lockedTip } }: TipCardProps): ReactNode {
+export const TipCard = memoByValue(function TipCard({
+  dailyTip: { tip, lockedTip },
+}: TipCardProps): ReactNode {
   if (!tip && !lockedTip) return null;
   return (
     <Card padding="none">
@@ -42,4 +45,4 @@ export function TipCard({ dailyTip: { tip, lockedTip } }: TipCardProps): ReactNo
       )}
     </Card>
   );
-}
+});

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { openUrgentNotice } from '@/lib/navigation';
 
 /** The EmergencyHelpLink of a header. */
-export function EmergencyIconButton(): ReactElement {
+export const EmergencyIconButton = memo(function EmergencyIconButton(): ReactElement {
   return <IconButton icon="medkit" color="red" label="Emergency help" onPress={openUrgentNotice} />;
-}
+});

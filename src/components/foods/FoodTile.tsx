@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FoodIllustration } from '@/components/illustrations/FoodIllustration';
 import { Tile } from '@/components/ui/display/Tile';
 import type { FoodSummary } from '@/domain/foods/catalog';
@@ -22,10 +22,13 @@ interface FoodTileProps {
   size?: keyof typeof PICTURE_SIZES;
 }
 
-export function FoodTile({ food, size = 'medium' }: FoodTileProps): ReactElement {
+export const FoodTile = memo(function FoodTile({
+  food,
+  size = 'medium',
+}: FoodTileProps): ReactElement {
   return (
     <Tile tone={FOOD_GROUP_TONES[food.group]} size={size}>
       <FoodIllustration food={food} size={PICTURE_SIZES[size]} />
     </Tile>
   );
-}
+});

@@ -49,7 +49,7 @@ export function FoodSearchResults({
             key={food.id}
             food={food}
             verdict={getStrictestVerdict(options, babyIds, food)}
-            onPress={() => onSelect(food.id)}
+            onSelect={onSelect}
           />
         ))}
         {newFoodName !== null && (

@@ -4,6 +4,7 @@ import { FoodTile } from '@/components/foods/FoodTile';
 import { VerdictBadge } from '@/components/foods/VerdictBadge';
 import { Icon } from '@/components/ui/display/Icon';
 import { ListRow } from '@/components/ui/layout/ListRow';
+import { memoByValue } from '@/components/ui/memoByValue';
 import type { FoodSummary } from '@/domain/foods/catalog';
 import { needsAttention, type Verdict } from '@/domain/foods/verdict';
 
@@ -11,10 +12,14 @@ interface FoodSearchRowProps {
   food: FoodSummary;
   /** Undefined while the meal has no baby. */
   verdict: Verdict | undefined;
-  onPress: () => void;
+  onSelect: (foodId: string) => void;
 }
 
-export function FoodSearchRow({ food, verdict, onPress }: FoodSearchRowProps): ReactElement {
+export const FoodSearchRow = memoByValue(function FoodSearchRow({
+  food,
+  verdict,
+  onSelect,
+}: FoodSearchRowProps): ReactElement {
   return (
     <ListRow
       title={food.name}
@@ -23,7 +28,7 @@ export function FoodSearchRow({ food, verdict, onPress }: FoodSearchRowProps): R
       badge={verdict && needsAttention(verdict) && <VerdictBadge verdict={verdict} />}
       leading={<FoodTile food={food} size="small" />}
       trailing={<Icon name="add-circle-outline" size={24} color="link" />}
-      onPress={onPress}
+      onPress={() => onSelect(food.id)}
     />
   );
-}
+});

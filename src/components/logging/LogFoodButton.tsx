@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { FloatingButton } from '@/components/ui/buttons/FloatingButton';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { getBabyAge } from '@/domain/babies/age';
@@ -6,7 +6,7 @@ import { useToday } from '@/hooks/ui/useToday';
 import { useOpenLogSheet } from './useOpenLogSheet';
 
 /** Renders nothing for a baby under 4 months. */
-export function LogFoodButton(): ReactNode {
+export const LogFoodButton = memo(function LogFoodButton(): ReactNode {
   const baby = useActiveBaby();
   const today = useToday();
   const openLogSheet = useOpenLogSheet();
@@ -15,4 +15,4 @@ export function LogFoodButton(): ReactNode {
   return (
     <FloatingButton icon="add" label="Log food" onPress={() => openLogSheet({ babyId: baby.id })} />
   );
-}
+});

@@ -5,18 +5,15 @@ import { ReactionFormFooter } from '@/components/reactions/ReactionFormFooter';
 import { SevereReactionCall } from '@/components/reactions/SevereReactionCall';
 import { useSaveMeal } from '@/components/reactions/useSaveMeal';
 import { Notice } from '@/components/ui/feedback/Notice';
-import { QueryView } from '@/components/ui/feedback/QueryView';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useBabies } from '@/contexts/BabiesContext';
 import { isEditDraft, type MealDraft } from '@/domain/logging/mealDraft';
-import { addNewFoods } from '@/domain/logging/mealOptions';
 import { validateMealDraft } from '@/domain/logging/mealValidation';
 import { getSeverity } from '@/domain/reactions/reactionDraft';
 import type { FieldErrors } from '@/utils/validation';
 import { useDraftForm } from '@/hooks/ui/useDraftForm';
-import { useMealOptions } from '@/hooks/logging/useMealOptions';
 import type { Baby } from '@/lib/types';
-import { MealFields } from './MealFields';
+import { MealFieldsLoader } from './MealFieldsLoader';
 import { MealTimeButton } from './MealTimeButton';
 
 function getTitle({ babyIds, originalLogs }: MealDraft, babies: Baby[]): string {
@@ -45,9 +42,8 @@ export function LogSheet({
     recoveredDraft,
   );
   const baby = useMealBaby(initialBaby, form);
-  const optionsQuery = useMealOptions(baby.id);
   const saveMeal = useSaveMeal();
-  const [searchText, setSearchText] = useState('');
+  const [isSearching, setIsSearching] = useState(false);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const reactionOffsetRef = useRef(0);
 
@@ -72,7 +68,7 @@ export function LogSheet({
   /** Saving during a search would drop the typed food, so only the emergency call stays then. */
   function renderFooter(): ReactNode {
     const reaction = getSeverity(form.draft);
-    if (searchText.trim() !== '') return reaction === 'severe' && <SevereReactionCall />;
+    if (isSearching) return reaction === 'severe' && <SevereReactionCall />;
     return (
       <ReactionFormFooter
         reaction={reaction}
@@ -97,18 +93,14 @@ export function LogSheet({
           message="Your phone closed Spoonlet while you were adding a photo. Check the reaction and its photos below, then save."
         />
       )}
-      <QueryView query={optionsQuery}>
-        {(options) => (
-          <MealFields
-            form={form}
-            options={addNewFoods(options, form.draft.newFoods)}
-            searchText={searchText}
-            onSearchTextChange={setSearchText}
-            onNoteFocus={scrollToEnd}
-            onReactionLayout={(offsetY) => (reactionOffsetRef.current = offsetY)}
-          />
-        )}
-      </QueryView>
+      <MealFieldsLoader
+        babyId={baby.id}
+        form={form}
+        isSearching={isSearching}
+        onSearchingChange={setIsSearching}
+        onNoteFocus={scrollToEnd}
+        onReactionLayout={(offsetY) => (reactionOffsetRef.current = offsetY)}
+      />
     </Sheet>
   );
 }

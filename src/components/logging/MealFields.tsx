@@ -13,11 +13,11 @@ import { MealWarnings } from './MealWarnings';
 import { SharedTimeField } from './SharedTimeField';
 import { VariantOffers } from './VariantOffers';
 
-interface MealFieldsProps {
+export interface MealFieldsProps {
   form: DraftForm<MealDraft>;
   options: MealOptions;
-  searchText: string;
-  onSearchTextChange: (searchText: string) => void;
+  isSearching: boolean;
+  onSearchingChange: (isSearching: boolean) => void;
   onNoteFocus: () => void;
   /** Receives the reaction editor's offset in the sheet's content. */
   onReactionLayout: (offsetY: number) => void;
@@ -27,25 +27,19 @@ interface MealFieldsProps {
 export function MealFields({
   form,
   options,
-  searchText,
-  onSearchTextChange,
+  isSearching,
+  onSearchingChange,
   onNoteFocus,
   onReactionLayout,
 }: MealFieldsProps): ReactElement {
   const { draft, errors } = form;
-  const isSearching = searchText.trim() !== '';
 
   return (
     <>
       {errors.time !== undefined && <ErrorNotice message={errors.time} />}
       <SharedTimeField form={form} />
       <MealBabiesField form={form} />
-      <MealFoodsField
-        form={form}
-        options={options}
-        searchText={searchText}
-        onSearchTextChange={onSearchTextChange}
-      />
+      <MealFoodsField form={form} options={options} onSearchingChange={onSearchingChange} />
       {!isSearching && (
         <>
           {errors.foodIds !== undefined && <ErrorNotice message={errors.foodIds} />}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useDishSheets } from '@/components/dishes/useDishSheets';
 import { Button } from '@/components/ui/buttons/Button';
@@ -10,6 +10,7 @@ import type { MealDraft } from '@/domain/logging/mealDraft';
 import { createFoodItem } from '@/domain/logging/mealItems';
 import type { MealOptions } from '@/domain/logging/mealOptions';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
+import { useStableCallback } from '@/hooks/ui/useStableCallback';
 import { FoodChips } from './FoodChips';
 import { FoodSearchResults } from './FoodSearchResults';
 import { ItemIngredients } from './ItemIngredients';
@@ -17,30 +18,38 @@ import { ItemIngredients } from './ItemIngredients';
 interface MealFoodsFieldProps {
   form: DraftForm<MealDraft>;
   options: MealOptions;
-  searchText: string;
-  onSearchTextChange: (searchText: string) => void;
+  onSearchingChange: (isSearching: boolean) => void;
 }
 
+/** Holds the search text, so that a keystroke does not render the rest of the sheet. */
 export function MealFoodsField({
   form,
   options,
-  searchText,
-  onSearchTextChange,
+  onSearchingChange,
 }: MealFoodsFieldProps): ReactElement {
   const { draft, update } = form;
   const { catalog } = options;
   const { openNewDish } = useDishSheets();
   const items = listDraftItems(options, draft);
   const [addedItems, setAddedItems] = useState(items);
+  const [searchText, setSearchText] = useState('');
   const newItems = draft.newFoods.map(({ id }) => createFoodItem(catalog, id));
 
+  // The text is lost when the options load anew, and the sheet must show Save again.
+  useEffect(() => () => onSearchingChange(false), [onSearchingChange]);
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    onSearchingChange(text.trim() !== '');
+  }
+
   /** The keyboard stays open for the next food. */
-  function addFood(foodId: string): void {
+  const addFood = useStableCallback((foodId: string) => {
     const item = createFoodItem(catalog, foodId);
     update(addItem(draft, item));
     setAddedItems([...addedItems, item]);
-    onSearchTextChange('');
-  }
+    changeSearchText('');
+  });
 
   function createFood(name: string): void {
     Keyboard.dismiss();
@@ -50,7 +59,7 @@ export function MealFoodsField({
       newFoods: draft.newFoods,
       onCreate(food) {
         update(addNewFood(catalog, draft, food));
-        onSearchTextChange('');
+        changeSearchText('');
       },
     });
   }
@@ -75,7 +84,7 @@ export function MealFoodsField({
       <SearchField
         label="Search or add a food"
         value={searchText}
-        onChangeText={onSearchTextChange}
+        onChangeText={changeSearchText}
       />
       {searchText.trim() !== '' ? (
         <FoodSearchResults

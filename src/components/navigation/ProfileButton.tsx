@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/display/Icon';
 import { IconButton } from '@/components/ui/buttons/IconButton';
@@ -16,14 +16,21 @@ const INDICATORS = {
   offline: { icon: 'cloud-offline', color: 'muted', label: 'Profile, not syncing right now' },
 } as const;
 
-function getIndicatorName(status: SyncStatus | undefined): keyof typeof INDICATORS | null {
+type IndicatorName = keyof typeof INDICATORS | null;
+
+function getIndicatorName(status: SyncStatus | undefined): IndicatorName {
   if (status && status.flaggedCount > 0) return 'flagged';
   if (status?.lastFailure?.kind === 'unconfirmedMembership') return 'unconfirmed';
   return status?.lastFailure ? 'offline' : null;
 }
 
-export function ProfileButton(): ReactElement {
-  const indicatorName = getIndicatorName(useSyncStatus().data);
+interface IndicatorButtonProps {
+  indicatorName: IndicatorName;
+}
+
+const IndicatorButton = memo(function IndicatorButton({
+  indicatorName,
+}: IndicatorButtonProps): ReactElement {
   const indicator = indicatorName && INDICATORS[indicatorName];
 
   return (
@@ -40,4 +47,8 @@ export function ProfileButton(): ReactElement {
       )}
     </View>
   );
+});
+
+export function ProfileButton(): ReactElement {
+  return <IndicatorButton indicatorName={getIndicatorName(useSyncStatus().data)} />;
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/components/ui/display/Icon';
 import { ShortcutButton } from '@/components/ui/buttons/ShortcutButton';
@@ -18,7 +18,10 @@ interface ShortcutRowProps {
   isStacked?: boolean;
 }
 
-export function ShortcutRow({ shortcuts, isStacked = false }: ShortcutRowProps): ReactElement {
+export const ShortcutRow = memo(function ShortcutRow({
+  shortcuts,
+  isStacked = false,
+}: ShortcutRowProps): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
       {shortcuts.map(({ path, ...shortcut }) => (
@@ -31,4 +34,4 @@ export function ShortcutRow({ shortcuts, isStacked = false }: ShortcutRowProps):
       ))}
     </View>
   );
-}
+});

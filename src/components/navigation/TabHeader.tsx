@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { BabyPill } from '@/components/babies/BabyPill';
 import { AppText } from '@/components/ui/display/AppText';
@@ -11,7 +11,7 @@ interface TabHeaderProps {
   action?: ReactNode;
 }
 
-export function TabHeader({ title, action }: TabHeaderProps): ReactElement {
+export const TabHeader = memo(function TabHeader({ title, action }: TabHeaderProps): ReactElement {
   const isCompact = useIsCompactLayout();
 
   return (
@@ -31,4 +31,4 @@ export function TabHeader({ title, action }: TabHeaderProps): ReactElement {
       <ProfileButton />
     </HeaderBar>
   );
-}
+});

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
 import { ReactionBadge } from '@/components/reactions/ReactionBadge';
 import { Icon } from '@/components/ui/display/Icon';
+import { memoByValue } from '@/components/ui/memoByValue';
 import { listRecipeFoods, type Meal } from '@/domain/logging/meals';
 import { MealTile } from './MealTile';
 import { MenuRow } from './MenuRow';
@@ -17,7 +18,11 @@ interface LoggedMealRowProps {
   summary?: MealSummary;
 }
 
-export function LoggedMealRow({ meal, label, summary }: LoggedMealRowProps): ReactElement {
+export const LoggedMealRow = memoByValue(function LoggedMealRow({
+  meal,
+  label,
+  summary,
+}: LoggedMealRowProps): ReactElement {
   const { entries, logIds, worstReaction } = meal;
   const openLogSheet = useOpenLogSheet();
   const { food, recipe = null } =
@@ -47,4 +52,4 @@ export function LoggedMealRow({ meal, label, summary }: LoggedMealRowProps): Rea
       onPress={() => openLogSheet({ logIds })}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { AppText } from '@/components/ui/display/AppText';
@@ -14,6 +14,7 @@ import {
 } from '@/domain/recipes/recipeFilter';
 import { searchRecipes } from '@/domain/recipes/recipeSearch';
 import { useRecipeFilter } from '@/hooks/recipes/useRecipeFilter';
+import { useStableCallback } from '@/hooks/ui/useStableCallback';
 import type { RecipeCatalog } from '@/domain/recipes/recipeCatalog';
 import { ExclusionsOffNotice } from './ExclusionsOffNotice';
 import { NoFavorites } from './NoFavorites';
@@ -21,6 +22,29 @@ import { NoRecipes } from './NoRecipes';
 import { RecipeFilterChips } from './RecipeFilterChips';
 import { RecipeFilterSheet } from './RecipeFilterSheet';
 import { RecipeGrid } from './RecipeGrid';
+
+type RecipeTab = 'forBaby' | 'favorites';
+
+interface RecipeTabsProps {
+  babyName: string;
+  tab: RecipeTab;
+  onChange: (tab: RecipeTab) => void;
+}
+
+const RecipeTabs = memo(function RecipeTabs({
+  babyName,
+  tab,
+  onChange,
+}: RecipeTabsProps): ReactElement {
+  return (
+    <SegmentedControl
+      label="Recipes to show"
+      options={createOptions({ forBaby: `For ${babyName}`, favorites: 'Favorites' })}
+      value={tab}
+      onChange={onChange}
+    />
+  );
+});
 
 interface RecipeBrowserProps {
   catalog: RecipeCatalog;
@@ -31,14 +55,14 @@ export function RecipeBrowser({ catalog, babyName }: RecipeBrowserProps): ReactE
   const { defaultFilter, getIndex } = catalog;
   const openOverlay = useOpenOverlay();
   const [query, setQuery] = useState('');
-  const [tab, setTab] = useState<'forBaby' | 'favorites'>('forBaby');
+  const [tab, setTab] = useState<RecipeTab>('forBaby');
   const [filter, setFilter] = useRecipeFilter(defaultFilter);
   const isFiltered = tab === 'forBaby';
   const index = getIndex(isFiltered ? filter : defaultFilter);
   const search = searchRecipes(index, query);
   const listings = isFiltered ? filterRecipes(index, filter, query) : filterFavorites(index, query);
 
-  function openFilterSheet(): void {
+  const openFilterSheet = useStableCallback(() => {
     openOverlay(
       <RecipeFilterSheet
         initialFilter={filter}
@@ -49,7 +73,7 @@ export function RecipeBrowser({ catalog, babyName }: RecipeBrowserProps): ReactE
         onApply={setFilter}
       />,
     );
-  }
+  });
 
   const header = (
     <View className="gap-2.5 px-1.5 py-1">
@@ -61,12 +85,7 @@ export function RecipeBrowser({ catalog, babyName }: RecipeBrowserProps): ReactE
           <IconButton icon="options-outline" label="Filters" onPress={openFilterSheet} />
         )}
       </View>
-      <SegmentedControl
-        label="Recipes to show"
-        options={createOptions({ forBaby: `For ${babyName}`, favorites: 'Favorites' })}
-        value={tab}
-        onChange={setTab}
-      />
+      <RecipeTabs babyName={babyName} tab={tab} onChange={setTab} />
       {isFiltered && (
         <RecipeFilterChips filter={filter} onChange={setFilter} onOpenSheet={openFilterSheet} />
       )}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Chip } from '@/components/ui/forms/Chip';
 import { HorizontalList } from '@/components/ui/layout/HorizontalList';
 import type { RecipeFilter } from '@/domain/recipes/recipeFilter';
@@ -52,7 +52,7 @@ interface RecipeFilterChipsProps {
   onOpenSheet: () => void;
 }
 
-export function RecipeFilterChips({
+export const RecipeFilterChips = memo(function RecipeFilterChips({
   filter,
   onChange,
   onOpenSheet,
@@ -85,4 +85,4 @@ export function RecipeFilterChips({
       ))}
     </HorizontalList>
   );
-}
+});

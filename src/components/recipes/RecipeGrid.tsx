@@ -1,7 +1,7 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { ContentList } from '@/components/content/ContentList';
+import { SearchableList } from '@/components/content/SearchableList';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { splitIntoChunks } from '@/utils/collections';
@@ -34,9 +34,10 @@ export function RecipeGrid({ listings, header, emptyState }: RecipeGridProps): R
 
   // With `numColumns`, FlashList 2.0 keeps stale row heights after a search, and cards overlap.
   return (
-    <ContentList
+    <SearchableList
       data={splitIntoChunks(listings, columnCount)}
       renderItem={renderRow}
+      keyExtractor={(row) => row.map(({ recipe }) => recipe.id).join()}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
     />

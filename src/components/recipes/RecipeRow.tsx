@@ -4,6 +4,7 @@ import { RecipeThumbnail } from '@/components/foods/RecipeThumbnail';
 import { VerdictBadge } from '@/components/foods/VerdictBadge';
 import { Icon } from '@/components/ui/display/Icon';
 import { ListRow } from '@/components/ui/layout/ListRow';
+import { memoByValue } from '@/components/ui/memoByValue';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { openRecipe } from '@/lib/recipeNavigation';
 import { formatMinutes } from '@/utils/formatMinutes';
@@ -15,7 +16,7 @@ interface RecipeRowProps {
   listing: RecipeListing;
 }
 
-export function RecipeRow({ listing }: RecipeRowProps): ReactElement {
+export const RecipeRow = memoByValue(function RecipeRow({ listing }: RecipeRowProps): ReactElement {
   const { recipe, verdict, isLocked } = listing;
   const details = [
     formatMinutes(recipe.prepMinutes),
@@ -42,4 +43,4 @@ export function RecipeRow({ listing }: RecipeRowProps): ReactElement {
       }
     />
   );
-}
+});

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/display/AppText';
 import { VerdictBadge } from '@/components/foods/VerdictBadge';
 import { Card } from '@/components/ui/layout/Card';
 import { Icon } from '@/components/ui/display/Icon';
+import { memoByValue } from '@/components/ui/memoByValue';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { formatVariantLabel } from '@/domain/recipes/variantText';
 import { openRecipe } from '@/lib/recipeNavigation';
@@ -20,7 +21,10 @@ interface RecipeTileProps {
   width: number;
 }
 
-export function RecipeTile({ listing, width }: RecipeTileProps): ReactElement {
+export const RecipeTile = memoByValue(function RecipeTile({
+  listing,
+  width,
+}: RecipeTileProps): ReactElement {
   const { recipe, verdict, isLocked, isFavorite } = listing;
   const summary = `${formatMinutes(recipe.prepMinutes)} · ${AUDIENCE_LABELS[recipe.audience]}`;
   const labelParts = [
@@ -64,4 +68,4 @@ export function RecipeTile({ listing, width }: RecipeTileProps): ReactElement {
       )}
     </View>
   );
-}
+});

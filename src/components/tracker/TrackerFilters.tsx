@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { HorizontalList } from '@/components/ui/layout/HorizontalList';
 import { createOptions } from '@/components/ui/forms/option';
 import { RadioChips } from '@/components/ui/forms/RadioChips';
-import { SearchField } from '@/components/ui/forms/SearchField';
 import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
+import { memoByValue } from '@/components/ui/memoByValue';
 import type { TrackerCounts, TrackerFilter } from '@/domain/tracker/tracker';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { FOOD_GROUP_LABELS } from '@/utils/labels';
@@ -11,13 +11,17 @@ import { TRACKER_TAB_OPTIONS } from './trackerTabs';
 
 const GROUP_OPTIONS = [{ value: null, label: 'All groups' }, ...createOptions(FOOD_GROUP_LABELS)];
 
-interface TrackerFiltersProps {
-  filter: TrackerFilter;
+interface TrackerFiltersProps extends Omit<TrackerFilter, 'query'> {
   counts: TrackerCounts;
   onChange: (changes: Partial<TrackerFilter>) => void;
 }
 
-export function TrackerFilters({ filter, counts, onChange }: TrackerFiltersProps): ReactElement {
+export const TrackerFilters = memoByValue(function TrackerFilters({
+  tab,
+  group,
+  counts,
+  onChange,
+}: TrackerFiltersProps): ReactElement {
   const areTabsWrapped = useIsCompactLayout();
   // The counts go under the labels, so that the five tabs share one row.
   const countSeparator = areTabsWrapped ? ' ' : '\n';
@@ -28,26 +32,21 @@ export function TrackerFilters({ filter, counts, onChange }: TrackerFiltersProps
 
   return (
     <>
-      <SearchField
-        label="Search foods"
-        value={filter.query}
-        onChangeText={(query) => onChange({ query })}
-      />
       <SegmentedControl
         label="Food lists"
         options={tabOptions}
-        value={filter.tab}
-        onChange={(tab) => onChange({ tab })}
+        value={tab}
+        onChange={(value) => onChange({ tab: value })}
       />
       <HorizontalList>
         <RadioChips
           isSingleLine
           label="Food group"
           options={GROUP_OPTIONS}
-          value={filter.group}
-          onChange={(group) => onChange({ group })}
+          value={group}
+          onChange={(value) => onChange({ group: value })}
         />
       </HorizontalList>
     </>
   );
-}
+});

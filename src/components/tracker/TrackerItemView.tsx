@@ -4,6 +4,7 @@ import { RecipeRow } from '@/components/recipes/RecipeRow';
 import { AppText } from '@/components/ui/display/AppText';
 import { Badge } from '@/components/ui/display/Badge';
 import { Section } from '@/components/ui/layout/Section';
+import { memoByValue } from '@/components/ui/memoByValue';
 import type { DateFormatter } from '@/utils/formatDate';
 import { CardRow } from './CardRow';
 import { GridTile } from './GridTile';
@@ -16,7 +17,7 @@ interface TrackerItemViewProps {
   dateFormatter: DateFormatter;
 }
 
-export function TrackerItemView({
+export const TrackerItemView = memoByValue(function TrackerItemView({
   item,
   tileWidth,
   dateFormatter,
@@ -62,4 +63,4 @@ export function TrackerItemView({
         </CardRow>
       );
   }
-}
+});

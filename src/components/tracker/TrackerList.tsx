@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ContentList } from '@/components/content/ContentList';
+import { SearchableList } from '@/components/content/SearchableList';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
 import { useGridLayout } from '@/components/foods/useGridLayout';
 import { AlreadyTriedButton } from '@/components/triedFoods/AlreadyTriedButton';
 import { RetryState } from '@/components/ui/feedback/RetryState';
+import { SearchField } from '@/components/ui/forms/SearchField';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { hasQuery, type TrackerFilter } from '@/domain/tracker/tracker';
 import { useSearchableRecipes } from '@/hooks/tracker/useSearchableRecipes';
@@ -35,7 +36,7 @@ export function TrackerList({ tracker, filter, onFilterChange }: TrackerListProp
     : listRowItems(tracker, filter, recipesQuery.data?.index);
 
   return (
-    <ContentList
+    <SearchableList
       data={items}
       renderItem={({ item }) => (
         <TrackerItemView item={item} tileWidth={tileWidth} dateFormatter={dateFormatter} />
@@ -44,7 +45,17 @@ export function TrackerList({ tracker, filter, onFilterChange }: TrackerListProp
       getItemType={(item) => item.type}
       ListHeaderComponent={
         <View className="gap-2.5 px-1.5 pb-2.5 pt-1">
-          <TrackerFilters filter={filter} counts={tracker.counts} onChange={onFilterChange} />
+          <SearchField
+            label="Search foods"
+            value={filter.query}
+            onChangeText={(query) => onFilterChange({ query })}
+          />
+          <TrackerFilters
+            tab={filter.tab}
+            group={filter.group}
+            counts={tracker.counts}
+            onChange={onFilterChange}
+          />
           {(isGrid || (filter.tab === 'tried' && !isSearching)) && (
             <AlreadyTriedButton label="Add foods already tried" />
           )}

@@ -7,6 +7,7 @@ import { LikingFace } from '@/components/logging/LikingFace';
 import { ReactionBadge } from '@/components/reactions/ReactionBadge';
 import { AppText } from '@/components/ui/display/AppText';
 import { Icon } from '@/components/ui/display/Icon';
+import { memoByValue } from '@/components/ui/memoByValue';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import type { FoodStatus } from '@/domain/foods/foodStatus';
 import { openFoodDetail } from '@/lib/navigation';
@@ -32,7 +33,10 @@ interface TrackerRowProps {
   dateFormatter: DateFormatter;
 }
 
-export function TrackerRow({ status, dateFormatter }: TrackerRowProps): ReactElement {
+export const TrackerRow = memoByValue(function TrackerRow({
+  status,
+  dateFormatter,
+}: TrackerRowProps): ReactElement {
   const { food, latestLiking, worstReaction, verdict } = status;
   const baby = useActiveBaby();
 
@@ -64,4 +68,4 @@ export function TrackerRow({ status, dateFormatter }: TrackerRowProps): ReactEle
       )}
     </Pressable>
   );
-}
+});

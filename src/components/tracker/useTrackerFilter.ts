@@ -20,8 +20,13 @@ function buildTabFilter(tab: string): TrackerFilter {
 export function useTrackerFilter(counts: TrackerCounts | undefined): TrackerFilterState {
   const [filter, setFilter] = useState<TrackerFilter | null>(null);
   const openTab = useCallback((tab: string) => setFilter(buildTabFilter(tab)), []);
+  const updateFilter = useCallback(
+    (changes: Partial<TrackerFilter>) =>
+      setFilter((current) => current && { ...current, ...changes }),
+    [],
+  );
   const linkedTab = useTabLink(openTab);
   if (filter === null && counts) openTab(linkedTab ?? (counts.tried === 0 ? 'all' : 'tried'));
 
-  return { filter, updateFilter: (changes) => setFilter(filter && { ...filter, ...changes }) };
+  return { filter, updateFilter };
 }

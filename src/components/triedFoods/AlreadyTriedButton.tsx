@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ShortcutButton } from '@/components/ui/buttons/ShortcutButton';
 import { useActiveBaby } from '@/contexts/BabiesContext';
@@ -11,7 +11,9 @@ interface AlreadyTriedButtonProps {
 }
 
 /** Renders nothing under 4 months. */
-export function AlreadyTriedButton({ label }: AlreadyTriedButtonProps): ReactNode {
+export const AlreadyTriedButton = memo(function AlreadyTriedButton({
+  label,
+}: AlreadyTriedButtonProps): ReactNode {
   const { phase } = getBabyAge(useActiveBaby(), useToday());
 
   if (phase === 'not_ready') return null;
@@ -20,4 +22,4 @@ export function AlreadyTriedButton({ label }: AlreadyTriedButtonProps): ReactNod
       <ShortcutButton icon="checkmark-done" tone="green" label={label} onPress={openAlreadyTried} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { PictureTile } from '@/components/ui/display/PictureTile';
@@ -13,7 +13,7 @@ import { useToday } from '@/hooks/ui/useToday';
 import { openAlreadyTried } from '@/lib/navigation';
 
 /** Renders nothing under 4 months, once the baby has a history, and after its dismissal. */
-export function AlreadyTriedCard(): ReactNode {
+export const AlreadyTriedCard = memo(function AlreadyTriedCard(): ReactNode {
   const baby = useActiveBaby();
   const { phase } = getBabyAge(baby, useToday());
   const isPromptDue = useIsTriedPromptDue(baby.id);
@@ -43,4 +43,4 @@ export function AlreadyTriedCard(): ReactNode {
       <Button variant="tinted" label="Choose foods" onPress={openAlreadyTried} />
     </Card>
   );
-}
+});

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { IconTile } from '@/components/ui/display/IconTile';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 
-export function VisitsRow(): ReactElement {
+export const VisitsRow = memo(function VisitsRow(): ReactElement {
   return (
     <RowGroup>
       <ListRow
@@ -15,4 +15,4 @@ export function VisitsRow(): ReactElement {
       />
     </RowGroup>
   );
-}
+});

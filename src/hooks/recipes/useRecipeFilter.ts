@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { RecipeFilter } from '@/domain/recipes/recipeFilter';
 
 /**
@@ -10,9 +10,10 @@ export function useRecipeFilter(
 ): [filter: RecipeFilter, setFilter: (filter: RecipeFilter) => void] {
   const defaultKey = JSON.stringify(defaultFilter);
   const [selection, setSelection] = useState({ defaultKey, filter: defaultFilter });
+  const setFilter = useCallback(
+    (filter: RecipeFilter) => setSelection({ defaultKey, filter }),
+    [defaultKey],
+  );
 
-  return [
-    selection.defaultKey === defaultKey ? selection.filter : defaultFilter,
-    (filter) => setSelection({ defaultKey, filter }),
-  ];
+  return [selection.defaultKey === defaultKey ? selection.filter : defaultFilter, setFilter];
 }

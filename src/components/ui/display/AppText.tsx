@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 const variantClasses = {
@@ -42,7 +42,7 @@ interface AppTextProps extends TextProps {
   ref?: Ref<Text>;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   className = '',
@@ -54,4 +54,4 @@ export function AppText({
       {...textProps}
     />
   );
-}
+});

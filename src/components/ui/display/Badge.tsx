@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { tintClasses, type Tone } from '@/lib/theme';
 import { AppText } from './AppText';
@@ -10,7 +10,7 @@ export interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone, icon }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({ label, tone, icon }: BadgeProps): ReactElement {
   return (
     <View
       className={`max-w-full flex-row items-center gap-1 rounded-control px-2.5 py-1 ${tintClasses[tone]}`}
@@ -21,4 +21,4 @@ export function Badge({ label, tone, icon }: BadgeProps): ReactElement {
       </AppText>
     </View>
   );
-}
+});

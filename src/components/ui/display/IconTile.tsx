@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Tone } from '@/lib/theme';
 import { Icon, type IconName } from './Icon';
 import { Tile } from './Tile';
@@ -8,10 +8,10 @@ interface IconTileProps {
   tone: Tone;
 }
 
-export function IconTile({ icon, tone }: IconTileProps): ReactElement {
+export const IconTile = memo(function IconTile({ icon, tone }: IconTileProps): ReactElement {
   return (
     <Tile tone={tone} size="small">
       <Icon name={icon} color={tone} />
     </Tile>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Illustration, type PictureId } from '@/components/illustrations/Illustration';
 import type { Tone } from '@/lib/theme';
 import { Tile } from './Tile';
@@ -11,10 +11,14 @@ interface PictureTileProps {
   size?: keyof typeof PICTURE_SIZES;
 }
 
-export function PictureTile({ pictureId, tone, size = 'medium' }: PictureTileProps): ReactElement {
+export const PictureTile = memo(function PictureTile({
+  pictureId,
+  tone,
+  size = 'medium',
+}: PictureTileProps): ReactElement {
   return (
     <Tile tone={tone} size={size}>
       <Illustration id={pictureId} size={PICTURE_SIZES[size]} />
     </Tile>
   );
-}
+});
