@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/buttons/IconButton';
-import { Icon } from '@/components/ui/display/Icon';
 import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
-import { AppTextInput } from '@/components/ui/forms/AppTextInput';
-import { getInputFrameClasses } from '@/components/ui/forms/inputClasses';
+import { IconTextInput } from '@/components/ui/forms/IconTextInput';
 import { useShoppingActions } from '@/hooks/shopping/useShoppingActions';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { getErrorMessage } from '@/lib/errorMessages';
@@ -38,22 +36,18 @@ export function AddItemField(): ReactElement {
 
   return (
     <View className="gap-2 px-4 pb-2 pt-1">
-      <View className="justify-center">
-        <AppTextInput
-          aria-label={LABEL}
-          placeholder={LABEL}
-          value={text}
-          onChangeText={changeText}
-          onSubmitEditing={submitText}
-          enterKeyHint="done"
-          submitBehavior={hasText ? 'submit' : 'blurAndSubmit'}
-          className={`py-3 pl-11 focus:border-link ${hasText ? 'pr-11' : 'pr-2'} ${getInputFrameClasses(error !== null)}`}
-        />
-        <View className="pointer-events-none absolute left-3.5">
-          <Icon name="add" color="muted" />
-        </View>
-        {hasText && (
-          <View className="absolute right-0.5">
+      <IconTextInput
+        icon="add"
+        aria-label={LABEL}
+        placeholder={LABEL}
+        value={text}
+        onChangeText={changeText}
+        onSubmitEditing={submitText}
+        enterKeyHint="done"
+        submitBehavior={hasText ? 'submit' : 'blurAndSubmit'}
+        hasError={error !== null}
+        button={
+          hasText && (
             <IconButton
               variant="plain"
               icon="arrow-up-circle"
@@ -61,9 +55,9 @@ export function AddItemField(): ReactElement {
               label="Add to the list"
               onPress={submitText}
             />
-          </View>
-        )}
-      </View>
+          )
+        }
+      />
       {error !== null && <ErrorNotice message={error} />}
     </View>
   );

@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppTextInput } from './AppTextInput';
-import { Icon } from '@/components/ui/display/Icon';
+import { useState, type ReactElement } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 import { IconButton } from '@/components/ui/buttons/IconButton';
-import { getInputFrameClasses } from './inputClasses';
+import { usePlatformServices } from '@/contexts/PlatformServicesContext';
+import { IconTextInput, INPUT_FRAME_WIDTH } from './IconTextInput';
+
+/** Of the input's font at 100% text, rounded up. */
+const AVERAGE_CHARACTER_WIDTH = 7.6;
 
 interface SearchFieldProps {
-  /** Both the placeholder and the accessible name. */
+  /** The accessible name and, where it fits, the placeholder. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -20,28 +22,33 @@ export function SearchField({
   onChangeText,
   lineCount,
 }: SearchFieldProps): ReactElement {
-  const hasText = value !== '';
+  const { systemSettings } = usePlatformServices();
+  const [isLabelTooWide, setIsLabelTooWide] = useState(false);
+  const isMultiline = lineCount !== undefined;
+  const shortLabel = isMultiline ? 'Search or paste' : 'Search';
+
+  function checkLabelWidth({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const labelWidth = label.length * AVERAGE_CHARACTER_WIDTH * systemSettings.getFontScale();
+    // A hidden input has no width.
+    if (layout.width > 0) setIsLabelTooWide(labelWidth > layout.width - INPUT_FRAME_WIDTH);
+  }
 
   return (
-    <View className="justify-center">
-      <AppTextInput
-        role={lineCount === undefined ? 'searchbox' : undefined}
-        aria-label={label}
-        placeholder={label}
-        value={value}
-        onChangeText={onChangeText}
-        multiline={lineCount !== undefined}
-        numberOfLines={lineCount}
-        submitBehavior="blurAndSubmit"
-        autoCorrect={false}
-        enterKeyHint="search"
-        className={`py-3 pl-11 focus:border-link ${hasText ? 'pr-11' : 'pr-2'} ${getInputFrameClasses(false)}`}
-      />
-      <View className="pointer-events-none absolute left-3.5">
-        <Icon name="search" color="muted" />
-      </View>
-      {hasText && (
-        <View className="absolute right-0.5">
+    <IconTextInput
+      icon="search"
+      role={isMultiline ? undefined : 'searchbox'}
+      aria-label={label}
+      placeholder={isLabelTooWide ? shortLabel : label}
+      value={value}
+      onChangeText={onChangeText}
+      onLayout={checkLabelWidth}
+      multiline={isMultiline}
+      numberOfLines={lineCount}
+      submitBehavior="blurAndSubmit"
+      autoCorrect={false}
+      enterKeyHint="search"
+      button={
+        value !== '' && (
           <IconButton
             variant="plain"
             icon="close-circle"
@@ -49,8 +56,8 @@ export function SearchField({
             label="Clear search"
             onPress={() => onChangeText('')}
           />
-        </View>
-      )}
-    </View>
+        )
+      }
+    />
   );
 }
