@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { formatFoodCaption } from '@/components/foods/foodText';
-import { FoodTile } from '@/components/foods/FoodTile';
-import { AppText } from '@/components/ui/display/AppText';
+import { FoodRow } from '@/components/foods/FoodRow';
+import { NearMatchHeading } from '@/components/foods/NearMatchHeading';
 import { IconTile } from '@/components/ui/display/IconTile';
 import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
 import { ListRow } from '@/components/ui/layout/ListRow';
@@ -45,15 +44,13 @@ export function AvoidFoodResults({
   if (nameError !== undefined) return <ErrorNotice message={nameError} />;
   return (
     <>
-      {isNearMatch && <AppText variant="label">Did you mean</AppText>}
+      {isNearMatch && <NearMatchHeading />}
       <RowGroup>
         {foods.map((food) => (
-          <ListRow
+          <FoodRow
             key={food.id}
-            title={food.name}
-            titleVariant="item"
-            subtitle={formatFoodCaption(food)}
-            leading={<FoodTile food={food} size="small" />}
+            food={food}
+
             onPress={() => onSelect({ food })}
           />
         ))}

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/buttons/Button';
-import { Notice } from '@/components/ui/feedback/Notice';
 import type { Query } from '@/hooks/session/useSessionQuery';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import type { JoinPreview } from '@/lib/types';
@@ -10,6 +8,7 @@ import { getInvitationErrorMessage } from './invitationErrors';
 import { JoinAudienceNotice } from './JoinAudienceNotice';
 import { JoinRequirementNotice } from './JoinRequirementNotice';
 import { JoinTerms } from './JoinTerms';
+import { LoadFailureNotice } from './LoadFailureNotice';
 
 interface JoinDetailsProps {
   previewQuery: Query<JoinPreview>;
@@ -25,14 +24,11 @@ export function JoinDetails({
 }: JoinDetailsProps): ReactElement {
   if (error) {
     return (
-      <Notice
-        tone="blue"
-        icon="cloud-offline-outline"
+      <LoadFailureNotice
         title="The details didn’t load"
         message={getInvitationErrorMessage(error)}
-      >
-        <Button variant="link" label="Try again" className="self-start" onPress={reload} />
-      </Notice>
+        onRetry={reload}
+      />
     );
   }
   if (!preview) {

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/buttons/Button';
-import { Notice } from '@/components/ui/feedback/Notice';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { Section } from '@/components/ui/layout/Section';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { useSentInvitations } from '@/hooks/caregivers/useInvitations';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { SentInvitationRow } from './SentInvitationRow';
+import { LoadFailureNotice } from './LoadFailureNotice';
 
 export function SentInvitations(): ReactNode {
   const { data: invitations, error, reload } = useSentInvitations();
@@ -15,14 +14,11 @@ export function SentInvitations(): ReactNode {
 
   if (error) {
     return (
-      <Notice
-        tone="blue"
-        icon="cloud-offline-outline"
+      <LoadFailureNotice
         title="Invitations didn’t load"
         message={getErrorMessage(error)}
-      >
-        <Button variant="link" label="Try again" className="self-start" onPress={reload} />
-      </Notice>
+        onRetry={reload}
+      />
     );
   }
   if (!invitations) {

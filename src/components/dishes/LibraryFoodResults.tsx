@@ -1,8 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
-import { formatFoodCaption } from '@/components/foods/foodText';
-import { FoodTile } from '@/components/foods/FoodTile';
+import { FoodRow } from '@/components/foods/FoodRow';
 import { AppText } from '@/components/ui/display/AppText';
-import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import type { Catalog, FoodSummary } from '@/domain/foods/catalog';
 import { useFoodSearch } from '@/hooks/foods/useFoodSearch';
@@ -30,12 +28,10 @@ export function LibraryFoodResults({
   return (
     <RowGroup>
       {foods.map((food) => (
-        <ListRow
+        <FoodRow
           key={food.id}
-          title={food.name}
-          titleVariant="item"
-          subtitle={formatFoodCaption(food)}
-          leading={<FoodTile food={food} size="small" />}
+          food={food}
+
           onPress={() => onSelect(food)}
         />
       ))}

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { LabelCheckResults } from '@/components/dishes/LabelCheckResults';
-import { formatFoodCaption } from '@/components/foods/foodText';
-import { FoodTile } from '@/components/foods/FoodTile';
+import { FoodRow } from '@/components/foods/FoodRow';
 import { VerdictBadge } from '@/components/foods/VerdictBadge';
-import { AppText } from '@/components/ui/display/AppText';
+import { NearMatchHeading } from '@/components/foods/NearMatchHeading';
 import { Notice } from '@/components/ui/feedback/Notice';
-import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { getFoodVerdict } from '@/domain/foods/verdict';
@@ -38,19 +36,18 @@ export function FoodCheckResults({ profile, query }: FoodCheckResultsProps): Rea
           message="Check each of its ingredients, or ask the family before giving it."
         />
       )}
-      {isNearMatch && <AppText variant="label">Did you mean</AppText>}
+      {isNearMatch && <NearMatchHeading />}
       {foods.length > 0 && (
         <RowGroup>
           {foods.map((food) => {
             const verdict = getFoodVerdict(profile, food);
             return (
-              <ListRow
+              <FoodRow
                 key={food.id}
-                title={food.name}
-                titleVariant="item"
-                subtitle={explainLevel(verdict, profile.baby.name) ?? formatFoodCaption(food)}
+                food={food}
+                subtitle={explainLevel(verdict, profile.baby.name)}
                 badge={<VerdictBadge verdict={verdict} />}
-                leading={<FoodTile food={food} size="small" />}
+
                 onPress={() => openFoodDetail(food.id)}
               />
             );

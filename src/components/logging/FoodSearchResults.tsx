@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
-import { AppText } from '@/components/ui/display/AppText';
+import { NearMatchHeading } from '@/components/foods/NearMatchHeading';
 import { IconTile } from '@/components/ui/display/IconTile';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
@@ -38,11 +38,7 @@ export function FoodSearchResults({
   if (nameError !== undefined) return <ErrorNotice message={nameError} />;
   return (
     <View className="gap-2">
-      {nearMatches.length > 0 && (
-        <AppText role="heading" variant="overline" color="muted">
-          Did you mean
-        </AppText>
-      )}
+      {nearMatches.length > 0 && <NearMatchHeading />}
       <RowGroup>
         {foods.map((food) => (
           <FoodSearchRow

@@ -6,7 +6,7 @@ import type { Tone } from '@/lib/theme';
 /** A saved photo, or one that was added in the open editor. */
 export type PhotoItem = AttachedPhoto | NewPhoto;
 
-export interface TransferNote {
+interface TransferNote {
   icon: IconName;
   tone: Tone;
   text: string;

@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/buttons/IconButton';
-import { AppText } from '@/components/ui/display/AppText';
+import { NearMatchHeading } from '@/components/foods/NearMatchHeading';
 import { createOptions } from '@/components/ui/forms/option';
 import { SearchField } from '@/components/ui/forms/SearchField';
 import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
@@ -95,11 +95,7 @@ export function RecipeBrowser({ catalog, babyName }: RecipeBrowserProps): ReactE
           onRestore={() => setFilter(restoreExclusions(filter, defaultFilter))}
         />
       )}
-      {search.isNearMatch && listings.length > 0 && (
-        <AppText role="heading" variant="overline" color="muted">
-          Did you mean
-        </AppText>
-      )}
+      {search.isNearMatch && listings.length > 0 && <NearMatchHeading />}
     </View>
   );
   const emptyState = isFiltered ? (

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Illustration } from '@/components/illustrations/Illustration';
 import { CardRow } from '@/components/tracker/CardRow';
-import { Icon } from '@/components/ui/display/Icon';
-import { ListRow } from '@/components/ui/layout/ListRow';
+import { ExpandableRow } from '@/components/ui/layout/ExpandableRow';
 import type { ListSection } from '@/domain/shopping/householdList';
 import { formatList } from '@/utils/formatText';
 import { capitalizeText } from '@/utils/text';
@@ -31,19 +30,13 @@ export function StaplesHeading({
   return (
     <View className="pt-3">
       <CardRow isFirst isLast={!isExpanded}>
-        <Pressable
-          role="button"
-          aria-expanded={isExpanded}
-          onPress={() => onToggle()}
-          className="active:opacity-60"
-        >
-          <ListRow
-            title={section.title}
-            subtitle={formatSummary(section)}
-            leading={<Illustration id="jar" size={LINE_PICTURE_SIZE} />}
-            trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" />}
-          />
-        </Pressable>
+        <ExpandableRow
+          title={section.title}
+          summary={formatSummary(section)}
+          leading={<Illustration id="jar" size={LINE_PICTURE_SIZE} />}
+          isExpanded={isExpanded}
+          onToggle={onToggle}
+        />
       </CardRow>
     </View>
   );

@@ -7,7 +7,7 @@ import type { Baby } from '@/lib/types';
 import { editPlan } from '@/services/planService';
 import { formatList } from '@/utils/formatText';
 
-export type PlanEditor = AsyncAction<
+type PlanEditor = AsyncAction<
   [edit: PlanEdit, message: string, onSaved?: (changes: SlotChange[]) => void]
 >;
 

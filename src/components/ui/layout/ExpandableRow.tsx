@@ -7,12 +7,13 @@ import { ListRow } from './ListRow';
 interface ExpandableRowProps {
   title: string;
   titleColor?: TextColor;
-  /** Shown while the row is collapsed. */
+  /** Shown unless `children` are. */
   summary?: string;
   leading?: ReactNode;
   isExpanded: boolean;
   onToggle: () => void;
-  children: ReactNode;
+  /** Omitted where a virtualized list holds the content as rows of its own. */
+  children?: ReactNode;
 }
 
 export function ExpandableRow({
@@ -22,6 +23,8 @@ export function ExpandableRow({
   children,
   ...rowProps
 }: ExpandableRowProps): ReactElement {
+  const showsChildren = isExpanded && children !== undefined;
+
   return (
     <View>
       <Pressable
@@ -32,11 +35,11 @@ export function ExpandableRow({
       >
         <ListRow
           {...rowProps}
-          subtitle={isExpanded ? undefined : summary}
+          subtitle={showsChildren ? undefined : summary}
           trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" />}
         />
       </Pressable>
-      {isExpanded && <View className="gap-2 pb-4">{children}</View>}
+      {showsChildren && <View className="gap-2 pb-4">{children}</View>}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/display/Icon';
 
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 py-3';
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   subtitle?: string;
   /** `item` suits content such as a food or an article; `label` suits a setting. */
