@@ -1,7 +1,7 @@
-import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useSession } from '@/contexts/SessionContext';
+import { useOnReconnect } from '@/hooks/session/useOnReconnect';
 
 /** Runs the sync engines while the app is in the foreground, and syncs on reconnect. */
 export function useSyncTriggers(): void {
@@ -17,13 +17,11 @@ export function useSyncTriggers(): void {
       if (appState === 'active') startEngines();
       if (appState === 'background') stopEngines();
     });
-    const networkSubscription = addNetworkStateListener(({ isConnected }) => {
-      if (isConnected) void sync.requestSync('full');
-    });
     return () => {
       appStateSubscription.remove();
-      networkSubscription.remove();
       stopEngines();
     };
   }, [sync, photoSync]);
+
+  useOnReconnect(() => void sync.requestSync('full'));
 }
