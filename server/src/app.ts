@@ -18,6 +18,7 @@ import { createRouter, type Router } from './http/router.js';
 import { createInvitationRoutes } from './invitations/routes.js';
 import { createJoinRoutes } from './joining/routes.js';
 import { createLegalRoutes } from './legal/routes.js';
+import { createOverviewRoutes } from './overview/routes.js';
 import { createPhotoRoutes } from './photos/routes.js';
 import { createProbeRoutes } from './probes/routes.js';
 import { createQuestionRoutes } from './questions/routes.js';
@@ -69,6 +70,7 @@ export function createApp(dependencies: AppDependencies): Router {
   app.route('/', createFavoriteRoutes(dependencies));
   app.route('/', createQuestionRoutes(dependencies));
   app.route('/', createEntitlementRoutes(dependencies));
+  app.route('/', createOverviewRoutes(dependencies));
 
   return app;
 }

@@ -1,12 +1,12 @@
 import {
-  addAllergenDefaults,
-  addArticleDefaults,
-  addFoodDefaults,
-  addRecipeDefaults,
-} from '@/db/contentDefaults';
-import type { Queryable } from '@/db/database';
-import { defineKeyValueTable } from '@/db/keyValueTable';
+  contentCursorsTable,
+  deleteContentItems,
+  selectContentItems,
+  upsertContentItems,
+} from '@/db/contentQueries';
+import type { QueuedDatabase } from '@/db/database';
 import type { Allergen, Article, Food, LabelTerm, Recipe, Tip } from '@/lib/types';
+import { hasSameJson, indexBy } from '@/utils/collections';
 
 export interface ContentByType {
   foods: Food;
@@ -19,45 +19,75 @@ export interface ContentByType {
 
 export type ContentType = keyof ContentByType;
 
-interface ContentList<Type extends ContentType> {
-  items: ContentByType[Type][];
-  cursor: string;
-}
+type ContentItem = ContentByType[ContentType];
 
-type ContentLists = { [Type in ContentType]: ContentList<Type> };
+export interface ContentChanges {
+  items: ContentItem[];
+  removedIds: string[];
+  cursor: string;
+  /** `items` is the whole list, so every other item is removed. */
+  isWholeList: boolean;
+}
 
 export interface ContentCache {
-  /** Returns the same object until `set` replaces it, or null if `type` was never downloaded. */
-  get<Type extends ContentType>(type: Type): Promise<ContentList<Type> | null>;
-  set<Type extends ContentType>(type: Type, list: ContentList<Type>): Promise<void>;
+  /**
+   * Returns the items ordered by id, or null if `type` was never downloaded. The array and each
+   * item keep their identity until they change.
+   */
+  getItems<Type extends ContentType>(type: Type): Promise<ContentByType[Type][] | null>;
+  getCursors(): Promise<Partial<Record<ContentType, string>>>;
+  /** Writes the cursor and the items that differ. Returns whether any item did. */
+  storeChanges(type: ContentType, changes: ContentChanges): Promise<boolean>;
 }
 
-const LIST_UPGRADES: { [Type in ContentType]?: (list: ContentLists[Type]) => ContentLists[Type] } =
-  {
-    foods: (list) => ({ ...list, items: list.items.map(addFoodDefaults) }),
-    allergens: (list) => ({ ...list, items: list.items.map(addAllergenDefaults) }),
-    articles: (list) => ({ ...list, items: list.items.map(addArticleDefaults) }),
-    recipes: (list) => ({ ...list, items: list.items.map(addRecipeDefaults) }),
-  };
+/** A list is parsed on first use and kept in memory. Concurrent callers share that one read. */
+export function createContentCache(database: QueuedDatabase): ContentCache {
+  const lists = new Map<ContentType, Promise<ContentItem[] | null>>();
 
-const contentListsTable = defineKeyValueTable<ContentLists>('content_lists');
+  async function readItems(type: ContentType): Promise<ContentItem[] | null> {
+    try {
+      return await selectContentItems(database, type);
+    } catch (error) {
+      lists.delete(type);
+      throw error;
+    }
+  }
 
-/** Screens always use a whole list, so each is one SQLite row, parsed once and kept in memory. */
-export function createContentCache(database: Queryable): ContentCache {
-  const parsedLists: Partial<ContentLists> = {};
+  function getItems<Type extends ContentType>(type: Type): Promise<ContentByType[Type][] | null> {
+    if (!lists.has(type)) lists.set(type, readItems(type));
+    return lists.get(type) as Promise<ContentByType[Type][] | null>;
+  }
 
-  return {
-    async get(type) {
-      if (!parsedLists[type]) {
-        const storedList = await contentListsTable.get(database, type);
-        // A concurrent call may have filled the entry in the meantime.
-        if (storedList) parsedLists[type] ??= LIST_UPGRADES[type]?.(storedList) ?? storedList;
-      }
-      return parsedLists[type] ?? null;
-    },
-    async set<Type extends ContentType>(type: Type, list: ContentLists[Type]) {
-      await contentListsTable.set(database, type, list);
-      parsedLists[type] = list;
-    },
-  };
+  async function storeChanges(type: ContentType, changes: ContentChanges): Promise<boolean> {
+    const cachedItems = await getItems(type);
+    const { items, changedItems, deletedIds } = applyChanges(cachedItems ?? [], changes);
+    await database.runTransaction(async (transaction) => {
+      await deleteContentItems(transaction, type, deletedIds);
+      await upsertContentItems(transaction, type, changedItems);
+      await contentCursorsTable.set(transaction, type, changes.cursor);
+    });
+
+    const hasChanged = !cachedItems || changedItems.length > 0 || deletedIds.length > 0;
+    if (hasChanged) lists.set(type, Promise.resolve(items));
+    return hasChanged;
+  }
+
+  return { getItems, getCursors: () => contentCursorsTable.getAll(database), storeChanges };
+}
+
+function applyChanges(
+  cachedItems: ContentItem[],
+  changes: ContentChanges,
+): { items: ContentItem[]; changedItems: ContentItem[]; deletedIds: string[] } {
+  const itemsById = indexBy(cachedItems, (item) => item.id);
+  const receivedIds = new Set(changes.items.map((item) => item.id));
+  const changedItems = changes.items.filter((item) => !hasSameJson(item, itemsById.get(item.id)));
+  const deletedIds = changes.isWholeList
+    ? [...itemsById.keys()].filter((id) => !receivedIds.has(id))
+    : changes.removedIds.filter((id) => itemsById.has(id));
+
+  for (const id of deletedIds) itemsById.delete(id);
+  for (const item of changedItems) itemsById.set(item.id, item);
+  const items = [...itemsById.values()].sort((first, second) => (first.id < second.id ? -1 : 1));
+  return { items, changedItems, deletedIds };
 }

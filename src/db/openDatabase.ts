@@ -16,6 +16,7 @@ import { importedLogsMigration } from '@/db/migrations/009ImportedLogs';
 import { babyCreatorsMigration } from '@/db/migrations/010BabyCreators';
 import { shoppingItemsMigration } from '@/db/migrations/011ShoppingItems';
 import { customProductsMigration } from '@/db/migrations/012CustomProducts';
+import { contentItemsMigration } from '@/db/migrations/013ContentItems';
 
 /** Append only. SQLite's `user_version` holds the number of migrations applied. */
 const MIGRATIONS = [
@@ -31,6 +32,7 @@ const MIGRATIONS = [
   babyCreatorsMigration,
   shoppingItemsMigration,
   customProductsMigration,
+  contentItemsMigration,
 ];
 
 export function getDatabaseName(userId: string): string {

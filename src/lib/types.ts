@@ -55,7 +55,7 @@ export type Audience = Schemas['Audience'];
 export type IllustrationId = Schemas['IllustrationId'];
 export type CutShape = Schemas['CutShape'];
 
-/** The generator makes an enum with a default optional, while the content cache always fills it. */
+/** The generator makes an enum with a default optional, while the server always sends it. */
 export type Food = Required<Schemas['Food']>;
 export type Serving = Schemas['Serving'];
 export type Allergen = Schemas['Allergen'];
@@ -84,6 +84,7 @@ export type Household = Schemas['Household'];
 export type AccountUpdate = Schemas['AccountUpdate'];
 
 export type Checkpoint = Schemas['Checkpoint'];
+export type Overview = Schemas['Overview'];
 export type Reconciliation = Schemas['Reconciliation'];
 export type SignIn = Schemas['SignIn'];
 export type Changes = Schemas['Changes'];

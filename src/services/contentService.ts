@@ -5,12 +5,11 @@ import type { Session } from '@/services/session';
  * Returns the cached items ordered by id, or null if `type` was never downloaded. The array keeps
  * its identity until the content changes, and must not be mutated.
  */
-export async function listContent<Type extends ContentType>(
+export function listContent<Type extends ContentType>(
   session: Session,
   type: Type,
 ): Promise<ContentByType[Type][] | null> {
-  const list = await session.content.get(type);
-  return list ? list.items : null;
+  return session.content.getItems(type);
 }
 
 /** Returns null for an item that was withdrawn or is not downloaded yet. */

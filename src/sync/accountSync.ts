@@ -1,6 +1,5 @@
-import { accountStateTable, serverCacheTable } from '@/db/stateTables';
+import { accountStateTable } from '@/db/stateTables';
 import { catchPermanentError } from '@/lib/apiClient';
-import { writeAndEmitChange } from '@/sync/changeDetection';
 import { reconcileAccount } from '@/sync/reconcileAccount';
 import type { SyncContext } from '@/sync/syncContext';
 import { hasSameJson } from '@/utils/collections';
@@ -23,13 +22,5 @@ async function pushAccountUpdate({ api, database }: SyncContext): Promise<void> 
     const currentUpdate = await accountStateTable.get(transaction, 'pendingUpdate');
     const isUnchanged = hasSameJson(currentUpdate, sentUpdate);
     if (isUnchanged) await accountStateTable.delete(transaction, 'pendingUpdate');
-  });
-}
-
-export async function pullInvitations(context: SyncContext): Promise<void> {
-  const { items } = await context.api.get('/invitations');
-  await writeAndEmitChange(context, 'account', {
-    read: (transaction) => serverCacheTable.get(transaction, 'receivedInvitations'),
-    write: (transaction) => serverCacheTable.set(transaction, 'receivedInvitations', items),
   });
 }

@@ -1,6 +1,6 @@
-import type { ContentByType, ContentType } from '@/db/contentCache';
+import type { ContentChanges, ContentType } from '@/db/contentCache';
 import { hasErrorCode, type ApiClient } from '@/lib/apiClient';
-import type { ResponseBody } from '@/lib/apiTypes';
+import type { Overview } from '@/lib/types';
 import { INITIAL_CURSOR } from '@/sync/pull';
 import type { SyncContext } from '@/sync/syncContext';
 import { waitForAll } from '@/sync/waitForAll';
@@ -14,60 +14,38 @@ const CONTENT_TYPES: readonly ContentType[] = [
   'terms',
 ];
 
-type ContentChanges<Item> = Omit<ResponseBody<'get', `/content/${ContentType}`>, 'items'> & {
-  items: Item[];
-  /** The cursor that was requested. */
-  since: string;
-};
-
-/** A cursor records the entitlement, so the server resends the premium items when that changes. */
-export function pullContent(context: SyncContext): Promise<void> {
-  return waitForAll(CONTENT_TYPES.map((type) => pullContentType(context, type)));
-}
-
-/** The cached list stays in use until its replacement has arrived. */
-async function pullContentType<Type extends ContentType>(
-  { api, content, changes }: SyncContext,
-  type: Type,
+/**
+ * Downloads the changes of each type whose cursor is not the server's. A cursor records the
+ * entitlement, so the server resends the premium items when that changes.
+ */
+export async function pullContent(
+  context: SyncContext,
+  serverCursors: Overview['contentCursors'],
 ): Promise<void> {
-  const cachedList = await content.get(type);
-  const received = await fetchChanges(api, type, cachedList?.cursor ?? INITIAL_CURSOR);
-  const items = applyChanges(cachedList?.items ?? [], received);
-
-  const hasNewItems = items !== cachedList?.items;
-  if (hasNewItems || received.cursor !== received.since) {
-    await content.set(type, { items, cursor: received.cursor });
-  }
-  if (hasNewItems) changes.emit('content');
+  const cursors = await context.content.getCursors();
+  const staleTypes = CONTENT_TYPES.filter((type) => cursors[type] !== serverCursors[type]);
+  await waitForAll(staleTypes.map((type) => pullContentType(context, type, cursors[type])));
 }
 
-async function fetchChanges<Type extends ContentType>(
+async function pullContentType(
+  { api, content, changes }: SyncContext,
+  type: ContentType,
+  since = INITIAL_CURSOR,
+): Promise<void> {
+  const hasChanged = await content.storeChanges(type, await fetchChanges(api, type, since));
+  if (hasChanged) changes.emit('content');
+}
+
+async function fetchChanges(
   api: ApiClient,
-  type: Type,
+  type: ContentType,
   since: string,
-): Promise<ContentChanges<ContentByType[Type]>> {
+): Promise<ContentChanges> {
   try {
-    const body = await api.get<`/content/${ContentType}`>(`/content/${type}`, { query: { since } });
-    // TypeScript cannot relate the items of a union of routes to `Type`.
-    return { ...body, since } as ContentChanges<ContentByType[Type]>;
+    const body = await api.get(`/content/${type}`, { query: { since } });
+    return { ...body, isWholeList: since === INITIAL_CURSOR } as ContentChanges;
   } catch (error) {
     if (since === INITIAL_CURSOR || !hasErrorCode(error, 'cursor_expired')) throw error;
     return fetchChanges(api, type, INITIAL_CURSOR);
   }
-}
-
-/** Returns `cachedItems` itself when nothing changed. */
-function applyChanges<Item extends { id: string }>(
-  cachedItems: Item[],
-  { since, items, removedIds }: ContentChanges<Item>,
-): Item[] {
-  if (since === INITIAL_CURSOR) return sortById(items);
-
-  const outdatedIds = new Set([...removedIds, ...items.map((item) => item.id)]);
-  if (outdatedIds.size === 0) return cachedItems;
-  return sortById([...cachedItems.filter((item) => !outdatedIds.has(item.id)), ...items]);
-}
-
-function sortById<Item extends { id: string }>(items: Item[]): Item[] {
-  return [...items].sort((first, second) => (first.id < second.id ? -1 : 1));
 }

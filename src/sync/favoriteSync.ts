@@ -6,31 +6,27 @@ import {
   type FavoriteChange,
 } from '@/db/favoriteQueries';
 import { catchPermanentError, type ApiClient } from '@/lib/apiClient';
-import { writeAndEmitChange } from '@/sync/changeDetection';
+import type { Favorite } from '@/lib/types';
 import type { SyncContext } from '@/sync/syncContext';
+import { hasSameJson } from '@/utils/collections';
 
-/** A refused change, such as one for a withdrawn recipe, is undone by the list pulled after it. */
-export async function syncFavorites(context: SyncContext): Promise<void> {
-  try {
-    await pushFavorites(context);
-  } finally {
-    await pullFavorites(context);
-  }
-}
-
-async function pushFavorites({ api, database }: SyncContext): Promise<void> {
+/** A refused change is undone by the list pulled after it. */
+export async function pushFavorites({ api, database }: SyncContext): Promise<void> {
   for (const change of await selectPendingFavoriteChanges(database)) {
     await catchPermanentError(sendFavoriteChange(api, change));
     await completeFavoriteChange(database, change);
   }
 }
 
-async function pullFavorites(context: SyncContext): Promise<void> {
-  const { items } = await context.api.get('/favorites');
-  await writeAndEmitChange(context, 'personal', {
-    read: selectFavoriteRecipeIds,
-    write: (transaction) => replaceSyncedFavorites(transaction, items),
-  });
+export async function storeFavorites(
+  { database, changes }: SyncContext,
+  favorites: Favorite[],
+): Promise<void> {
+  const recipeIds = favorites.map(({ recipeId }) => recipeId);
+  if (hasSameJson(recipeIds, await selectFavoriteRecipeIds(database))) return;
+
+  await database.runTransaction((transaction) => replaceSyncedFavorites(transaction, favorites));
+  changes.emit('personal');
 }
 
 async function sendFavoriteChange(

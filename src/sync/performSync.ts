@@ -1,12 +1,13 @@
 import { serverCacheTable } from '@/db/stateTables';
 import { hasErrorCode } from '@/lib/apiClient';
-import { pullInvitations, syncAccount } from '@/sync/accountSync';
+import { syncAccount } from '@/sync/accountSync';
 import { pullContent } from '@/sync/contentSync';
-import { pullEntitlement, pushReceipts } from '@/sync/entitlementSync';
-import { syncFavorites } from '@/sync/favoriteSync';
+import { pushFavorites } from '@/sync/favoriteSync';
 import { refreshHealthInfo } from '@/sync/healthInfoSync';
 import { syncHousehold } from '@/sync/householdSync';
-import { syncQuestions } from '@/sync/questionSync';
+import { pullOverview } from '@/sync/overviewSync';
+import { pushMissingQuestions } from '@/sync/questionSync';
+import { pushReceipts } from '@/sync/receiptSync';
 import { reconcileAccount } from '@/sync/reconcileAccount';
 import type { SyncContext } from '@/sync/syncContext';
 import type { SyncScope } from '@/sync/syncEngine';
@@ -17,16 +18,8 @@ export async function performSync(context: SyncContext, scope: SyncScope): Promi
   const { hasMemberChanges, hasInvitationChanges, pushError } = await syncHousehold(context);
 
   // A change of members can also change the user's role and the household's entitlement.
-  if (scope === 'full' || hasMemberChanges) {
-    await waitForAll([
-      syncPersonalData(context),
-      syncSubscriptionAndContent(context),
-      pullInvitations(context),
-    ]);
-  } else {
-    if (hasInvitationChanges) await pullInvitations(context);
-    if (scope === 'personal') await syncPersonalData(context);
-  }
+  if (scope === 'full' || hasMemberChanges) await syncPersonalDataAndContent(context);
+  else if (scope === 'personal' || hasInvitationChanges) await syncPersonalData(context);
   if (pushError) throw pushError;
   await serverCacheTable.set(context.database, 'lastSyncedAt', new Date().toISOString());
 }
@@ -37,9 +30,7 @@ export async function performFirstPull(context: SyncContext): Promise<void> {
     await reconcileAccount(context);
     await waitForAll([
       syncHousehold(context),
-      pullEntitlement(context),
-      pullContent(context),
-      pullInvitations(context),
+      pullOverview(context).then(({ contentCursors }) => pullContent(context, contentCursors)),
     ]);
   } catch (error) {
     // A phone that waits for its household opens with the data that it holds.
@@ -48,16 +39,26 @@ export async function performFirstPull(context: SyncContext): Promise<void> {
   await serverCacheTable.set(context.database, 'isFirstPullComplete', true);
 }
 
-function syncPersonalData(context: SyncContext): Promise<void> {
-  return waitForAll([syncAccount(context), syncFavorites(context), syncQuestions(context)]);
+/** A failed push does not prevent the pull. */
+async function syncPersonalData(context: SyncContext): Promise<void> {
+  try {
+    await waitForAll([syncAccount(context), pushFavorites(context)]);
+  } finally {
+    const { questions } = await pullOverview(context);
+    await pushMissingQuestions(context, questions);
+  }
 }
 
-/** Sends receipts first, since they unlock content. Their failure does not prevent the pulls. */
-async function syncSubscriptionAndContent(context: SyncContext): Promise<void> {
+/** Receipts precede the pull, since they unlock content. */
+async function syncPersonalDataAndContent(context: SyncContext): Promise<void> {
   try {
-    await pushReceipts(context);
+    await waitForAll([syncAccount(context), pushFavorites(context), pushReceipts(context)]);
   } finally {
-    await waitForAll([pullEntitlement(context), pullContent(context)]);
-    await refreshHealthInfo(context);
+    const { questions, contentCursors, healthInfoRevisions } = await pullOverview(context);
+    await waitForAll([
+      pushMissingQuestions(context, questions),
+      pullContent(context, contentCursors),
+      refreshHealthInfo(context, healthInfoRevisions),
+    ]);
   }
 }

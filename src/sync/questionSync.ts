@@ -1,51 +1,54 @@
-import type { Queryable } from '@/db/database';
 import { selectQuestions, upsertQuestions } from '@/db/questionQueries';
 import type { LocalQuestion } from '@/domain/advice/questions';
-import { catchPermanentError } from '@/lib/apiClient';
+import { isPermanentError, type ApiClient } from '@/lib/apiClient';
 import type { Question } from '@/lib/types';
-import { writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
-
-/** Pulls first, so that answers arrive even while the rate limit blocks new questions. */
-export async function syncQuestions(context: SyncContext): Promise<void> {
-  const { items } = await context.api.get('/questions');
-  await writeAndEmitChange(context, 'personal', {
-    read: selectQuestions,
-    write: (transaction) => storeServerQuestions(transaction, items),
-  });
-  await pushMissingQuestions(context, new Set(items.map((question) => question.id)));
-}
+import { hasSameJson, indexBy } from '@/utils/collections';
 
 /** An answer that the server lost in a restore stays on the phone. */
-async function storeServerQuestions(transaction: Queryable, questions: Question[]): Promise<void> {
-  const localQuestions = await selectQuestions(transaction);
-  const answeredIds = new Set(
-    localQuestions.filter(({ status }) => status === 'answered').map(({ id }) => id),
-  );
-  const updates = questions.filter(({ id, status }) => status !== 'open' || !answeredIds.has(id));
-  await upsertQuestions(transaction, updates.map(toLocalQuestion));
+export async function storeQuestions(
+  { database, changes }: SyncContext,
+  serverQuestions: Question[],
+): Promise<void> {
+  const storedQuestions = indexBy(await selectQuestions(database), ({ id }) => id);
+  const updates = serverQuestions.map(toLocalQuestion).filter((question) => {
+    const stored = storedQuestions.get(question.id);
+    const isAnswerLost = stored?.status === 'answered' && question.status !== 'answered';
+    return !isAnswerLost && !hasSameJson(stored, question);
+  });
+  if (updates.length === 0) return;
+
+  await upsertQuestions(database, updates);
+  changes.emit('personal');
 }
 
 /** Sends new questions and those that a restore lost, the oldest first. */
-async function pushMissingQuestions(
+export async function pushMissingQuestions(
   { api, database, changes }: SyncContext,
-  serverIds: Set<string>,
+  serverQuestions: Question[],
 ): Promise<void> {
+  const serverIds = new Set(serverQuestions.map(({ id }) => id));
   const questions = await selectQuestions(database);
   const missing = questions.filter(({ id, status }) => status !== 'failed' && !serverIds.has(id));
 
   for (const question of missing.reverse()) {
-    const { babySummary, ...sentQuestion } = question;
-    const { id, babyId, text } = question;
-    const rejection = await catchPermanentError(
-      api.post('/questions', { body: { id, babyId, text, babySummary } }),
-    );
+    const sentQuestion = await sendQuestion(api, question);
     if (question.status === 'answered') continue;
 
-    await upsertQuestions(database, [
-      rejection ? { ...question, status: 'failed' } : { ...sentQuestion, status: 'waiting' },
-    ]);
+    await upsertQuestions(database, [sentQuestion]);
     changes.emit('personal');
+  }
+}
+
+async function sendQuestion(api: ApiClient, question: LocalQuestion): Promise<LocalQuestion> {
+  const { id, babyId, text, babySummary } = question;
+  try {
+    return toLocalQuestion(
+      await api.post('/questions', { body: { id, babyId, text, babySummary } }),
+    );
+  } catch (error) {
+    if (!isPermanentError(error)) throw error;
+    return { ...question, status: 'failed' };
   }
 }
 

@@ -30,6 +30,8 @@ export async function reconcileAccount(
 ): Promise<void> {
   const { database, changes, user: formerUser } = context;
   const reconciliation = await requestReconciliation(context, options);
+  if (isUnchanged(context, reconciliation)) return;
+
   const { status, isRestored, isTransferred, checkpoint } = reconciliation;
   const isErased = status !== 'active' && !isTransferred;
   let { user } = reconciliation;
@@ -55,6 +57,14 @@ export async function reconcileAccount(
   }
   if (isErased || isRestored) changes.emit('household');
   if (isErased) await database.purgeDeletedRows();
+}
+
+function isUnchanged(
+  context: SyncContext,
+  { status, isRestored, user, checkpoint }: Reconciliation,
+): boolean {
+  if (status !== 'active' || isRestored) return false;
+  return hasSameJson(user, context.user) && hasSameJson(checkpoint, context.checkpoint);
 }
 
 function hasBecomeOwner(formerUser: User, user: User): boolean {

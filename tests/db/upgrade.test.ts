@@ -25,20 +25,16 @@ import { listStoredRecords } from '@tests/support/storedRecords';
 
 const JSON_COLUMNS = ['data', 'server_row', 'error', 'result'];
 
-/** A migration may reset a cursor, to download the fields that 1.0 skipped. */
-function omitCursor(name: string, value: unknown) {
-  return name === 'cursor' ? undefined : value;
-}
-
 function parseRow(row: object) {
   return Object.fromEntries(
     Object.entries(row).map(([name, value]) => [
       name,
-      JSON_COLUMNS.includes(name) ? JSON.parse(value, omitCursor) : value,
+      JSON_COLUMNS.includes(name) ? JSON.parse(value) : value,
     ]),
   );
 }
 
+/** A migration may reset the cursor, to download the fields that 1.0 skipped. */
 async function readTable(database: Queryable, tableName: string) {
   const rows = await database.getAllAsync<object>(`SELECT * FROM ${tableName} ORDER BY 1`, []);
   return rows.map(parseRow).filter((row) => row.key !== 'changesCursor');
@@ -53,7 +49,6 @@ it.each([
   'outbox',
   'account_state',
   'server_cache',
-  'content_lists',
   'health_info',
   'preferences',
   'favorites',
@@ -71,6 +66,20 @@ it.each([
   const rows = await readTable(device.session.database, tableName);
   expect(expectedRows).not.toEqual([]);
   expect(rows.filter((row) => releaseKeys.includes(row.key))).toMatchObject(expectedRows);
+});
+
+it('keeps every item and cursor of the 1.0 content lists through the migrations', async () => {
+  const device = await createReleaseDevice();
+  const releaseDatabase = await device.databaseStore.open(RELEASE_DATABASE_NAME);
+  const expectedLists = await readTable(releaseDatabase, 'content_lists');
+
+  await device.restart();
+
+  expect(expectedLists).toHaveLength(5);
+  for (const { key, data } of expectedLists) {
+    expect(await listContent(device.session, key)).toMatchObject(data.items);
+    expect(await device.session.content.getCursors()).toHaveProperty(key, data.cursor);
+  }
 });
 
 it('starts signed in on a 1.0 phone', async () => {

@@ -1,3 +1,4 @@
+import { contentCursorsTable } from '@/db/contentQueries';
 import { buildFoodLog } from '@tests/support/factories';
 import { listStoredRecords } from '@tests/support/storedRecords';
 import { dropRequest, respondWithError } from '@tests/support/testNetwork';
@@ -24,6 +25,7 @@ describe('a push that fails', () => {
   it('does not hold back the content', async () => {
     const device = await createDeviceWithBaby();
     await device.save({ foodLogs: [buildFoodLog()] });
+    await contentCursorsTable.delete(device.session.database, 'foods');
     device.network.intercept('PUT /foodlogs', respondWithError(500));
 
     const routes = await device.network.recordRoutes(() =>

@@ -72,16 +72,15 @@ describe('after a restore from backup', () => {
     ]);
   });
 
-  it('downloads the content again', async () => {
+  it('downloads the content again, and keeps what is unchanged', async () => {
     const { first } = await createBackedUpPair();
     const cachedAllergens = await listContent(first.session, 'allergens');
 
     await server.restoreBackup();
-    await first.sync('full');
+    const routes = await first.network.recordRoutes(() => first.sync('full'));
 
-    const allergens = await listContent(first.session, 'allergens');
-    expect(allergens).not.toBe(cachedAllergens);
-    expect(allergens).toEqual(cachedAllergens);
+    expect(routes).toContain('GET /content/allergens');
+    expect(await listContent(first.session, 'allergens')).toBe(cachedAllergens);
   });
 });
 

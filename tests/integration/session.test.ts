@@ -50,7 +50,7 @@ describe('sign-in', () => {
     expect(await device.getSettledState()).toEqual({ status: 'signedOut', reason: null });
   });
 
-  it.each(['GET /changes', 'GET /content/foods', 'GET /invitations'])(
+  it.each(['GET /changes', 'GET /content/foods', 'GET /overview'])(
     'can be retried with the spent code after %s failed',
     async (route) => {
       const device = createDevice();

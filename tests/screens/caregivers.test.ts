@@ -117,7 +117,7 @@ describe('a received invitation', () => {
     const { databaseStore } = await renderApp('/', { babies: [], routes });
     await fillField('Name', 'Noé');
     await storeInvitation(await createTestSession({ databaseStore }));
-    Object.assign(routes, { 'GET /invitations': dropRequest });
+    Object.assign(routes, { 'GET /overview': dropRequest });
     await enterForeground();
     await tapButton('Decline');
     Object.assign(routes, ONLINE_ROUTES);

@@ -1,6 +1,6 @@
 import { act, screen, within } from '@testing-library/react-native';
 import type { Billing } from '@/platform/types';
-import { ONLINE_ROUTES } from '@tests/support/accountFixtures';
+import { EMPTY_OVERVIEW, ONLINE_ROUTES } from '@tests/support/accountFixtures';
 import { enterForeground } from '@tests/support/appState';
 import { buildRecipe } from '@tests/support/factories';
 import { tapButton, tapByRole } from '@tests/support/gestures';
@@ -11,15 +11,21 @@ const PAYWALL_PATH = '/paywall?next=/recipes/porridge';
 const RECIPE_STEP = 'Simmer the oats in the water until soft.';
 const EXPIRES_AT = '2028-01-09T12:00:00.000Z';
 const PREMIUM_RECIPE = buildRecipe({ premium: true });
-const PREMIUM_RESPONSE = respondWithJson({
+const PREMIUM_ENTITLEMENT = {
   entitlement: 'premium',
   entitlementExpiresAt: EXPIRES_AT,
   isPurchaser: true,
-});
+};
+const PREMIUM_RESPONSE = respondWithJson(PREMIUM_ENTITLEMENT);
 
 /** What the server answers once it has accepted a receipt. */
 const PREMIUM_ROUTES = {
   'GET /entitlement': PREMIUM_RESPONSE,
+  'GET /overview': respondWithJson({
+    ...EMPTY_OVERVIEW,
+    entitlement: PREMIUM_ENTITLEMENT,
+    contentCursors: { ...EMPTY_OVERVIEW.contentCursors, recipes: '2' },
+  }),
   'GET /content/recipes': respondWithJson({ items: [PREMIUM_RECIPE], removedIds: [], cursor: '2' }),
 };
 

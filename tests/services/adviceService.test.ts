@@ -52,7 +52,7 @@ describe('listDailyTips', () => {
 
   it('follows a change of stage between the days', async () => {
     const session = await createSeededSession({
-      tips: [buildTip({ stage: 2 }), buildTip({ stage: 3 })],
+      tips: [buildTip({ stage: 2 }), buildTip({ id: 'later', stage: 3 })],
     });
 
     expect(await listDailyTips(session, BABY_ID, times)).toMatchObject([
@@ -63,7 +63,10 @@ describe('listDailyTips', () => {
 
   it('has no premium tip after the subscription ends', async () => {
     const session = await createSeededSession({
-      tips: [buildTip({ stage: 2, premium: true }), buildTip({ stage: 3, premium: true })],
+      tips: [
+        buildTip({ stage: 2, premium: true }),
+        buildTip({ id: 'later', stage: 3, premium: true }),
+      ],
       premiumExpiresAt: new Date(2027, 1, 25).toISOString(),
     });
 

@@ -1,5 +1,5 @@
 import type { AxiosAdapter } from 'axios';
-import type { Member, Reconciliation, User } from '@/lib/types';
+import type { Member, Overview, Reconciliation, User } from '@/lib/types';
 import { buildBaby } from '@tests/support/factories';
 import { respondWithJson } from '@tests/support/testNetwork';
 import { TEST_USER } from '@tests/support/testSession';
@@ -49,7 +49,22 @@ export function respondWithAccount(
   } satisfies Reconciliation);
 }
 
-const NO_ITEMS = respondWithJson({ items: [] });
+export const EMPTY_OVERVIEW: Overview = {
+  entitlement: { entitlement: 'free', entitlementExpiresAt: null, isPurchaser: false },
+  favorites: [],
+  questions: [],
+  invitations: [],
+  contentCursors: {
+    foods: '1',
+    allergens: '1',
+    tips: '1',
+    articles: '1',
+    recipes: '1',
+    terms: '1',
+  },
+  healthInfoRevisions: {},
+};
+
 const NO_CONTENT_CHANGES = respondWithJson({ items: [], removedIds: [], cursor: '1' });
 
 /** Routes for `renderApp` that accept the default baby and report nothing new. */
@@ -70,14 +85,8 @@ export const ONLINE_ROUTES: Record<string, AxiosAdapter> = {
     hasMore: false,
   }),
   'POST /account/reconcile': respondWithAccount(),
-  'GET /entitlement': respondWithJson({
-    entitlement: 'free',
-    entitlementExpiresAt: null,
-    isPurchaser: false,
-  }),
-  'GET /favorites': NO_ITEMS,
-  'GET /questions': NO_ITEMS,
-  'GET /invitations': NO_ITEMS,
+  'GET /overview': respondWithJson(EMPTY_OVERVIEW),
+  'GET /entitlement': respondWithJson(EMPTY_OVERVIEW.entitlement),
   'GET /content/foods': NO_CONTENT_CHANGES,
   'GET /content/allergens': NO_CONTENT_CHANGES,
   'GET /content/tips': NO_CONTENT_CHANGES,

@@ -36,10 +36,15 @@ export function createTestSession({
 }
 
 /** Fills the content cache as a download would. */
-export function seedContent<Type extends ContentType>(
+export async function seedContent<Type extends ContentType>(
   session: Session,
   type: Type,
   items: ContentByType[Type][],
 ): Promise<void> {
-  return session.content.set(type, { items, cursor: '1' });
+  await session.content.storeChanges(type, {
+    items,
+    removedIds: [],
+    cursor: '1',
+    isWholeList: true,
+  });
 }

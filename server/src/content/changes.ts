@@ -4,11 +4,13 @@ import { cursorSchema, formatCursor, resolveCursor } from '../http/cursors.js';
 import { getDishShapeFields } from '../shared/dishes/dishShapes.js';
 import { computeReadingMinutes } from './computedFields.js';
 import type { EditableItem, StoredItem } from './contentTypes.js';
-import { getContentCounter } from './counter.js';
+import { getContentCounter, listTypePositions } from './counter.js';
 import { listChangedItems } from './queries.js';
-import type { WireItems } from './wireSchemas.js';
+import { WIRE_SCHEMAS, type WireItems } from './wireSchemas.js';
 
 export type PulledType = keyof WireItems;
+
+export const PULLED_TYPES = Object.keys(WIRE_SCHEMAS) as PulledType[];
 
 export interface ContentChanges<Type extends PulledType> {
   items: WireItems[Type][];
@@ -82,18 +84,35 @@ function isSentToDevices<Type extends PulledType>(
   return isComplete && (status === 'published' || (type === 'foods' && status === 'archived'));
 }
 
+/** A type's cursor moves only when phones must download one of its items, or the entitlement changes. */
+export async function getContentCursors(
+  client: Queryable,
+  isPremium: boolean,
+): Promise<Record<PulledType, string>> {
+  const suffix = isPremium ? PREMIUM_SUFFIX : '';
+  const positions = await listTypePositions(client, PULLED_TYPES);
+  return Object.fromEntries(
+    positions.map((position) => [position.type, formatCursor(position) + suffix]),
+  ) as Record<PulledType, string>;
+}
+
+export interface ContentRange<Type extends PulledType> {
+  type: Type;
+  since: string;
+  /** Must be read before the items: one that is saved in between is repeated, never skipped. */
+  cursor: string;
+}
+
 /** After a change of entitlement, every premium item is sent again, so its body arrives or leaves. */
 export async function pullContentChanges<Type extends PulledType>(
   client: Queryable,
-  { type, since, isPremium }: { type: Type; since: string; isPremium: boolean },
+  { type, since, cursor }: ContentRange<Type>,
 ): Promise<ContentChanges<Type>> {
-  // The counter is read first: an item saved between the two reads is repeated, never skipped.
-  const counter = await getContentCounter(client);
-  const cursor = formatCursor(counter) + (isPremium ? PREMIUM_SUFFIX : '');
-  const sinceRevision = resolveCursor(removePremiumSuffix(since), counter);
-  const includesAllPremium = since.endsWith(PREMIUM_SUFFIX) !== isPremium;
   if (since === cursor) return { items: [], removedIds: [], cursor };
 
+  const sinceRevision = resolveCursor(removePremiumSuffix(since), await getContentCounter(client));
+  const isPremium = cursor.endsWith(PREMIUM_SUFFIX);
+  const includesAllPremium = since.endsWith(PREMIUM_SUFFIX) !== isPremium;
   const changedItems = await listChangedItems(client, type, { sinceRevision, includesAllPremium });
   const items = changedItems.filter(isSentToDevices).map((item) => {
     const reviewedAt = item.review?.reviewedAt ?? null;

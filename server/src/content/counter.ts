@@ -41,6 +41,23 @@ export async function getContentCounter(client: Queryable): Promise<CursorPositi
   return getOnlyRow(result);
 }
 
+/** Returns the highest revision of each type's items. */
+export async function listTypePositions(
+  client: Queryable,
+  types: string[],
+): Promise<(CursorPosition & { type: string })[]> {
+  const { rows } = await client.query<CursorPosition & { type: string }>({
+    name: 'list_content_type_positions',
+    text: `SELECT listed.type, cursor_epoch AS epoch,
+                  (SELECT coalesce(max(item.revision), 0)
+                   FROM content_items AS item
+                   WHERE item.type = listed.type) AS revision
+           FROM content_counter, unnest($1::text[]) AS listed (type)`,
+    values: [types],
+  });
+  return rows;
+}
+
 export async function expireContentCursors(client: Queryable, epoch: number): Promise<void> {
   await client.query(
     `UPDATE content_counter

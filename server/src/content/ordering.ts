@@ -1,6 +1,7 @@
 import { getOnlyRow, type Queryable } from '../db/pool.js';
 import type { ContentType } from './contentTypes.js';
 import type { Stage } from './vocabulary.js';
+import { NEXT_REVISION } from './queries.js';
 
 /** The field that orders a type, and its value for the first item. Tips are ordered per stage. */
 const ORDER_FIELDS = {
@@ -64,9 +65,8 @@ export async function moveItem(
   const patches = orderedIds.map((_, index) => ({ [name]: firstValue + index }));
   await client.query(
     `UPDATE content_items AS stored
-     SET data = data || patch,
-       revision = CASE WHEN stored.revision IS NOT NULL THEN content_counter.revision END
-     FROM content_counter, unnest($2::text[], $3::jsonb[]) AS moved (id, patch)
+     SET data = data || patch, ${NEXT_REVISION}
+     FROM unnest($2::text[], $3::jsonb[]) AS moved (id, patch)
      WHERE type = $1 AND stored.id = moved.id AND NOT data @> patch`,
     [type, orderedIds, patches],
   );

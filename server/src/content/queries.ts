@@ -31,11 +31,18 @@ const ITEM_COLUMNS = `
 /** Matches the recipes that have the food $1 as an ingredient or as a substitute. */
 const IS_RECIPE_WITH_FOOD = `type = 'recipes' AND jsonb_path_query_array(data, '$.*.foodId') ? $1`;
 
+/** Makes phones download the item, unless it is a draft or was never published. */
+export const NEXT_REVISION = `
+  revision = CASE WHEN status = 'draft' OR revision IS NULL
+    THEN revision
+    ELSE (SELECT revision FROM content_counter)
+  END`;
+
 /** Assigns a new version whose data is unchanged. */
 const NEXT_VERSION = `
   version = version + 1,
   starter_version = CASE WHEN starter_version = version THEN version + 1 END,
-  revision = CASE WHEN revision IS NOT NULL THEN (SELECT revision FROM content_counter) END`;
+  ${NEXT_REVISION}`;
 
 /** Runs a query given from its FROM clause on, and fills the fields that an older item lacks. */
 export async function selectEditableItems<Type extends ContentType>(
@@ -207,8 +214,9 @@ export async function storeItems(
        is_complete = excluded.is_complete, change_request = excluded.change_request,
        update_note = excluded.update_note, version = stored.version + 1,
        starter_version = CASE WHEN excluded.starter_version IS NOT NULL THEN stored.version + 1 END,
-       revision = CASE WHEN stored.revision IS NULL
-         THEN excluded.revision
+       revision = CASE
+         WHEN stored.revision IS NULL THEN excluded.revision
+         WHEN stored.status = 'draft' AND excluded.status = 'draft' THEN stored.revision
          ELSE (SELECT revision FROM content_counter)
        END`,
     [JSON.stringify(items), note],
@@ -232,10 +240,8 @@ export async function updateComputedFields(
   computedFields: RecipeComputedFields,
 ): Promise<void> {
   await client.query(
-    `UPDATE content_items AS stored
-     SET computed_fields = $2,
-       revision = CASE WHEN stored.revision IS NOT NULL THEN content_counter.revision END
-     FROM content_counter
+    `UPDATE content_items
+     SET computed_fields = $2, ${NEXT_REVISION}
      WHERE type = 'recipes' AND id = $1 AND computed_fields <> $2`,
     [recipeId, computedFields],
   );

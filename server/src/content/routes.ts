@@ -1,7 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
-import { compress } from 'hono/compress';
 import type { AppDependencies } from '../dependencies.js';
 import { resolveEntitlement } from '../entitlement/renewals.js';
+import { sendCompressedJson } from '../http/compression.js';
 import { ApiError } from '../http/errors.js';
 import {
   createRouter,
@@ -9,27 +9,15 @@ import {
   defineJsonResponse,
   type Router,
 } from '../http/router.js';
-import { contentCursorSchema, pullContentChanges, type PulledType } from './changes.js';
-import { findItem } from './queries.js';
-import { conditionCodeSchema } from './schemas.js';
 import {
-  allergenSchema,
-  articleSchema,
-  foodSchema,
-  healthInfoSchema,
-  recipeSchema,
-  termSchema,
-  tipSchema,
-} from './wireSchemas.js';
-
-const PULLED_TYPES: { type: PulledType; itemSchema: z.ZodType<{ id: string }> }[] = [
-  { type: 'tips', itemSchema: tipSchema },
-  { type: 'articles', itemSchema: articleSchema },
-  { type: 'recipes', itemSchema: recipeSchema },
-  { type: 'foods', itemSchema: foodSchema },
-  { type: 'allergens', itemSchema: allergenSchema },
-  { type: 'terms', itemSchema: termSchema },
-];
+  contentCursorSchema,
+  getContentCursors,
+  PULLED_TYPES,
+  pullContentChanges,
+} from './changes.js';
+import { findHealthInfo } from './healthInfo.js';
+import { conditionCodeSchema } from './schemas.js';
+import { healthInfoSchema, WIRE_SCHEMAS } from './wireSchemas.js';
 
 const getHealthInfoRoute = createRoute({
   method: 'get',
@@ -45,9 +33,9 @@ const getHealthInfoRoute = createRoute({
 export function createContentRoutes(dependencies: AppDependencies): Router {
   const { pool } = dependencies;
   const router = createRouter();
-  router.use('/content/*', compress());
 
-  for (const { type, itemSchema } of PULLED_TYPES) {
+  for (const type of PULLED_TYPES) {
+    const itemSchema: z.ZodType<{ id: string }> = WIRE_SCHEMAS[type];
     const changesSchema = z.object({
       items: z.array(itemSchema),
       removedIds: z.array(z.string()),
@@ -66,19 +54,19 @@ export function createContentRoutes(dependencies: AppDependencies): Router {
     router.openapi(pullRoute, async (c) => {
       const { since } = c.req.valid('query');
       const { entitlement } = await resolveEntitlement(dependencies, c.var.user);
-      const isPremium = entitlement === 'premium';
-      return c.json(await pullContentChanges(pool, { type, since, isPremium }), 200);
+      const cursors = await getContentCursors(pool, entitlement === 'premium');
+      const changes = await pullContentChanges(pool, { type, since, cursor: cursors[type] });
+      return sendCompressedJson<z.infer<typeof changesSchema>>(c, JSON.stringify(changes));
     });
   }
 
   router.openapi(getHealthInfoRoute, async (c) => {
     const { conditionCode } = c.req.valid('param');
-    const item = await findItem(pool, 'health', conditionCode);
-    if (item?.status !== 'published') {
+    const healthInfo = await findHealthInfo(pool, conditionCode);
+    if (!healthInfo) {
       throw new ApiError('not_found', `No health summary for conditionCode ${conditionCode}`);
     }
-    const { id, ...healthInfo } = item.data;
-    return c.json({ ...healthInfo, reviewedAt: item.review?.reviewedAt ?? null }, 200);
+    return c.json(healthInfo, 200);
   });
 
   return router;

@@ -56,17 +56,23 @@ export const recipeSchema = recipeInputSchema
 
 export const healthInfoSchema = healthInfoInputSchema
   .omit({ id: true })
-  .extend({ reviewedAt })
+  .extend({ reviewedAt, revision: z.int() })
   .openapi('HealthInfo');
+
+export type HealthInfo = z.infer<typeof healthInfoSchema>;
 
 export const termSchema = termInputSchema.openapi('LabelTerm');
 
 /** The item that `GET /content/{type}` sends, by type. */
-export interface WireItems {
-  tips: z.infer<typeof tipSchema>;
-  articles: z.infer<typeof articleSchema>;
-  recipes: z.infer<typeof recipeSchema>;
-  foods: z.infer<typeof foodSchema>;
-  allergens: z.infer<typeof allergenSchema>;
-  terms: z.infer<typeof termSchema>;
-}
+export const WIRE_SCHEMAS = {
+  tips: tipSchema,
+  articles: articleSchema,
+  recipes: recipeSchema,
+  foods: foodSchema,
+  allergens: allergenSchema,
+  terms: termSchema,
+};
+
+export type WireItems = {
+  [Type in keyof typeof WIRE_SCHEMAS]: z.infer<(typeof WIRE_SCHEMAS)[Type]>;
+};

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { expireContentCursors } from '../../src/content/counter.js';
+import { expireContentCursors, getContentCounter } from '../../src/content/counter.js';
+import { formatCursor } from '../../src/http/cursors.js';
 import { DAY_MS } from '../../src/time.js';
 import { signIn, subscribe } from '../support/accounts.js';
 import { publishItems, pullContent, pullItem } from '../support/content.js';
@@ -87,6 +88,18 @@ describe('content cursors', () => {
     expect(items).toEqual([{ ...tip, reviewedAt: null }]);
   });
 
+  it('stay valid when an earlier release issued them from the shared counter', async () => {
+    await publishItems(server, { tips: [buildTip()] });
+    const cursor = formatCursor(await getContentCounter(server.pool));
+    const article = buildArticle();
+    const { items: itemsBefore } = await pullContent(parent, 'articles', cursor);
+
+    await publishItems(server, { articles: [article] });
+
+    expect(itemsBefore).toEqual([]);
+    expect((await pullContent(parent, 'articles', cursor)).items).toMatchObject([article]);
+  });
+
   it('skip no item while writers run concurrently', async () => {
     let { cursor } = await pullContent(parent, 'tips');
     const tips = Array.from({ length: 40 }, () => buildTip());
@@ -134,6 +147,7 @@ describe('GET /health/{conditionCode}', () => {
       url: 'https://example.com/allergy',
       reviewerRole: 'allergist',
       reviewedAt: null,
+      revision: 1,
     });
   });
 

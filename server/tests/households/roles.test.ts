@@ -52,6 +52,7 @@ const EXPECTED_STATUSES: Record<string, number[]> = {
   'GET /photos/{id}/file': [200, 200, 404, 404, 401],
   'GET /changes': HOUSEHOLD_ONLY,
   'GET /favorites': ANY_SESSION,
+  'GET /overview': ANY_SESSION,
   'PUT /favorites': ANY_SESSION,
   'DELETE /favorites': [204, 204, 204, 204, 401],
   'GET /questions': ANY_SESSION,

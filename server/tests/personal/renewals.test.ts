@@ -48,6 +48,17 @@ it.each([
   });
 });
 
+it('applies a renewal to the overview', async () => {
+  const { caregiver, renewal, verifyReceipt } = await createCaregiver();
+  verifyReceipt.mockResolvedValue(renewal);
+
+  server.clock.advance(PERIOD_MS);
+
+  expect((await caregiver.api.get('/overview')).body).toMatchObject({
+    entitlement: { entitlementExpiresAt: renewal.expiresAt.toISOString() },
+  });
+});
+
 it('ends access when the store no longer confirms the receipt', async () => {
   const { caregiver, verifyReceipt } = await createCaregiver();
   verifyReceipt.mockResolvedValue(null);

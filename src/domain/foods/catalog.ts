@@ -42,8 +42,12 @@ const GROUP_ILLUSTRATIONS: Record<FoodGroup, Pick<Food, 'illustrationId' | 'colo
   other: { illustrationId: 'puree_bowl', color: '#F8A04B' },
 };
 
-/** The fields that a custom food, or a food cached by an earlier release, does not have. */
-export const FOOD_DEFAULTS = {
+const GENERIC_FOOD: Omit<FoodSummary, 'id' | 'name' | 'status'> = {
+  aliases: [],
+  group: 'other',
+  minAgeMonths: EARLIEST_SOLIDS_MONTHS,
+  minAgeReason: null,
+  allergenIds: [],
   isLowInAllergenProtein: false,
   isSpecies: false,
   sourceFoodIds: [],
@@ -58,15 +62,6 @@ export const FOOD_DEFAULTS = {
   isPackaged: false,
   portion: null,
   shoppingName: null,
-} satisfies Partial<Food>;
-
-const GENERIC_FOOD: Omit<FoodSummary, 'id' | 'name' | 'status'> = {
-  aliases: [],
-  group: 'other',
-  minAgeMonths: EARLIEST_SOLIDS_MONTHS,
-  minAgeReason: null,
-  allergenIds: [],
-  ...FOOD_DEFAULTS,
   diet: 'vegan',
   isIronRich: false,
   servingColor: GROUP_ILLUSTRATIONS.other.color,

@@ -5,7 +5,6 @@ import {
 } from '@/db/receiptQueries';
 import { serverCacheTable } from '@/db/stateTables';
 import { isPermanentError } from '@/lib/apiClient';
-import { writeAndEmitChange } from '@/sync/changeDetection';
 import type { SyncContext } from '@/sync/syncContext';
 
 /** Sends each pending receipt. A receipt stays pending until the server accepts or refuses it. */
@@ -29,12 +28,4 @@ async function sendReceipt(
     if (!isPermanentError(error)) throw error;
     return { status: 'refused', error: error.getDetails() };
   }
-}
-
-export async function pullEntitlement(context: SyncContext): Promise<void> {
-  const entitlement = await context.api.get('/entitlement');
-  await writeAndEmitChange(context, 'account', {
-    read: (transaction) => serverCacheTable.get(transaction, 'entitlement'),
-    write: (transaction) => serverCacheTable.set(transaction, 'entitlement', entitlement),
-  });
 }
