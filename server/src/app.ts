@@ -48,7 +48,7 @@ export function createApp(dependencies: AppDependencies): Router {
   );
 
   app.route('/', createProbeRoutes(dependencies));
-  app.route('/', createLegalRoutes());
+  app.route('/', createLegalRoutes(dependencies));
   app.route('/', createAuthRoutes(dependencies));
 
   // Every route that is mounted after this middleware requires a parent's session.

@@ -6,6 +6,7 @@ import { HOUR_MS } from './time.js';
 export async function deleteExpiredRows(client: Queryable, now: Date): Promise<void> {
   await client.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
   await client.query('DELETE FROM staff_sessions WHERE expires_at <= $1', [now]);
+  await client.query('DELETE FROM deletion_tokens WHERE expires_at <= $1', [now]);
   await client.query('DELETE FROM sign_in_codes WHERE expires_at <= $1', [now]);
   await client.query('DELETE FROM invitations WHERE expires_at <= $1', [now]);
   await client.query('DELETE FROM rate_limits WHERE expire <= $1', [now.getTime()]);

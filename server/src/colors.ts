@@ -9,9 +9,17 @@ export const lightColors = {
   link: '#C2410C',
   tint: '#FFE6DC',
   tintText: '#A8350F',
+  cautionTint: '#FFF5C7',
+  cautionText: '#755800',
+  error: '#B3261E',
+  primary: '#FF8A65',
+  onPrimary: '#263238',
+  destructive: '#B3261E',
+  onDestructive: '#FFFFFF',
 };
 
 export const darkColors: typeof lightColors = {
+  ...lightColors,
   background: '#171C1F',
   surface: '#232B2F',
   border: '#333D42',
@@ -21,4 +29,7 @@ export const darkColors: typeof lightColors = {
   link: '#FF9E7F',
   tint: '#45291F',
   tintText: '#FFB59C',
+  cautionTint: '#3D3512',
+  cautionText: '#F7E58A',
+  error: '#FFB4AB',
 };

@@ -10,6 +10,10 @@ export async function recordAccountDeletion(client: Queryable, userId: string): 
      FROM sessions
      WHERE user_id = $1
      UNION ALL
+     SELECT token_hash
+     FROM deletion_tokens
+     WHERE user_id = $1
+     UNION ALL
      SELECT $2`,
     [userId, hashSecret(userId)],
   );

@@ -50,7 +50,7 @@ export async function updateUser(
 export async function deleteUser(client: Queryable, user: User): Promise<void> {
   await client.query(
     `WITH
-       deleted_codes AS (DELETE FROM sign_in_codes WHERE email = $2 AND purpose = 'parent'),
+       deleted_codes AS (DELETE FROM sign_in_codes WHERE email = $2 AND purpose <> 'staff'),
        deleted_invitations AS (DELETE FROM invitations WHERE email = $2)
      DELETE FROM users
      WHERE id = $1`,

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { DELETION_TEXT, formatDeletionWarning } from '@shared/deletionText';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { ActionFooter } from '@/components/ui/layout/ActionFooter';
 import { AppText } from '@/components/ui/display/AppText';
@@ -11,21 +12,13 @@ import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { hasErrorCode, isOfflineError } from '@/lib/apiClient';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { showErrorToast } from '@/lib/toast';
-import type { Member, User } from '@/lib/types';
+import type { Member } from '@/lib/types';
 import type { HouseholdChoice } from '@/services/sessionService';
 import { DeletionChecklist } from './DeletionChecklist';
 import { HouseholdChoiceField } from './HouseholdChoiceField';
 
 interface DeleteAccountFormProps {
   members: Member[];
-}
-
-function formatDeletionWarning(user: User, choice: HouseholdChoice | undefined): string {
-  const isHandedOver = choice !== undefined && 'successorUserId' in choice;
-  if (user.role === 'member' || isHandedOver) {
-    return 'Your account, favorites and questions will be erased. The family keeps its babies and logs.';
-  }
-  return 'Your account will be erased, with every baby, log, reaction, favorite and question.';
 }
 
 function getDeletionErrorMessage(error: unknown): string {
@@ -45,12 +38,14 @@ export function DeleteAccountForm({ members }: DeleteAccountFormProps): ReactEle
   const successors = members.filter((member) => member.userId !== user.id);
   const needsChoice = user.role === 'owner' && successors.length > 0;
   const applicableChoice = needsChoice ? choice : undefined;
+  const isHandedOver = applicableChoice !== undefined && 'successorUserId' in applicableChoice;
+  const warning = formatDeletionWarning(user.role, isHandedOver);
 
   const deleteAccount = useAsyncAction(
     async () => {
       const isConfirmed = await requestConfirmation({
-        title: 'Delete your account for good?',
-        message: `${formatDeletionWarning(user, applicableChoice)} It can’t be undone.`,
+        title: DELETION_TEXT.confirmationTitle,
+        message: `${warning} It can’t be undone.`,
         confirmLabel: 'Delete for good',
         cancelLabel: 'Keep my account',
         isDestructive: true,
@@ -76,15 +71,11 @@ export function DeleteAccountForm({ members }: DeleteAccountFormProps): ReactEle
               title={
                 user.role === 'owner' ? 'You’re now the family’s owner' : 'You’ve joined a family'
               }
-              message="Nothing was deleted. Please check what would be erased now, then decide again."
+              message={DELETION_TEXT.changedHouseholdDetail}
             />
           </View>
         )}
-        <AppText color="muted">
-          {needsChoice
-            ? 'Your account, favorites and questions will be erased. Your caregivers keep their own accounts.'
-            : formatDeletionWarning(user, undefined)}
-        </AppText>
+        <AppText color="muted">{needsChoice ? DELETION_TEXT.choiceIntroduction : warning}</AppText>
         {needsChoice && (
           <HouseholdChoiceField successors={successors} value={choice} onChange={setChoice} />
         )}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { DELETION_TEXT } from '@shared/deletionText';
 import { ManageSubscriptionButton } from '@/components/subscription/ManageSubscriptionButton';
 import { IconTile } from '@/components/ui/display/IconTile';
 import { ListRow } from '@/components/ui/layout/ListRow';
@@ -14,8 +15,8 @@ export function DeletionChecklist(): ReactElement {
     <Section title="Before you go">
       <RowGroup>
         <ListRow
-          title="This doesn’t cancel a subscription"
-          subtitle="If you pay for Premium, cancel it in the store too, or it keeps renewing."
+          title={DELETION_TEXT.subscriptionTitle}
+          subtitle={DELETION_TEXT.subscriptionDetail}
           leading={<IconTile icon="card-outline" tone="yellow" />}
         />
         <ManageSubscriptionButton />

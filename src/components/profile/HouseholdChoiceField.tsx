@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { DELETION_TEXT } from '@shared/deletionText';
 import { RadioCard } from '@/components/ui/forms/RadioCard';
 import { Section } from '@/components/ui/layout/Section';
 import type { Member } from '@/lib/types';
@@ -12,8 +13,6 @@ interface HouseholdChoiceFieldProps {
   onChange: (choice: HouseholdChoice) => void;
 }
 
-const LABEL = 'What happens to your family?';
-
 export function HouseholdChoiceField({
   successors,
   value,
@@ -22,20 +21,20 @@ export function HouseholdChoiceField({
   const successorUserId = value && 'successorUserId' in value ? value.successorUserId : null;
 
   return (
-    <Section title={LABEL}>
-      <View role="radiogroup" aria-label={LABEL} className="gap-2.5">
+    <Section title={DELETION_TEXT.choiceLabel}>
+      <View role="radiogroup" aria-label={DELETION_TEXT.choiceLabel} className="gap-2.5">
         {successors.map((member) => (
           <RadioCard
             key={member.userId}
             title={`Hand it over to ${formatMemberName(member)}`}
-            subtitle="They become the owner and keep every baby and log."
+            subtitle={DELETION_TEXT.handOverDetail}
             isSelected={member.userId === successorUserId}
             onPress={() => onChange({ successorUserId: member.userId })}
           />
         ))}
         <RadioCard
-          title="Delete it for everyone"
-          subtitle="Every baby, log and reaction is erased, on all phones."
+          title={DELETION_TEXT.deleteHouseholdTitle}
+          subtitle={DELETION_TEXT.deleteHouseholdDetail}
           isSelected={value !== undefined && 'deleteHousehold' in value}
           onPress={() => onChange({ deleteHousehold: true })}
         />
