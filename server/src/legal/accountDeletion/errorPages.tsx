@@ -2,7 +2,8 @@ import type { ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import { routePath } from 'hono/route';
 import type { Logger } from 'pino';
-import { ApiError, type ErrorBody } from '../../http/errors.js';
+import { toApiError } from '../../http/errorHandler.js';
+import type { ErrorBody } from '../../http/errors.js';
 import { OutcomePage, type Outcome } from './OutcomePage.js';
 
 const OUTCOMES_BY_CODE: Partial<Record<ErrorBody['code'], Outcome>> = {
@@ -12,12 +13,13 @@ const OUTCOMES_BY_CODE: Partial<Record<ErrorBody['code'], Outcome>> = {
 
 export function createErrorPageHandler(logger: Logger): ErrorHandler {
   return (error, c) => {
-    const status = error instanceof HTTPException || error instanceof ApiError ? error.status : 500;
+    const apiError = toApiError(error);
+    const { status } = error instanceof HTTPException ? error : apiError;
     if (status >= 500) {
       const details = { err: error.cause ?? error, method: c.req.method, route: routePath(c) };
       logger.error(details, 'Account deletion request failed');
     }
-    const outcome = error instanceof ApiError ? OUTCOMES_BY_CODE[error.body.code] : undefined;
-    return c.html(<OutcomePage outcome={outcome ?? 'failed'} />, status);
+    const outcome = OUTCOMES_BY_CODE[apiError.body.code] ?? 'failed';
+    return c.html(<OutcomePage outcome={outcome} />, status);
   };
 }

@@ -1,7 +1,7 @@
 import type { HonoRequest } from 'hono';
 import type { DeletionRequest } from '../../account/schemas.js';
 import type { Member } from '../../households/schemas.js';
-import type { User } from '../../';
+import type { User } from '../../user.js';
 
 export const DELETION_PATH = '/delete-account';
 /** The `choice` that deletes the household. Any other is a successor's user id. */

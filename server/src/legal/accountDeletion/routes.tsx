@@ -3,7 +3,7 @@ import { csrf } from 'hono/csrf';
 import { deleteAccount } from '../../account/deleteAccount.js';
 import { wasAccountDeleted } from '../../account/deletedAccounts.js';
 import { findUserByEmail } from '../../account/queries.js';
-import type { User } from '../../';
+import type { User } from '../../user.js';
 import { codeRequestSchema, verificationRequestSchema } from '../../auth/schemas.js';
 import {
   consumeSignInCode,
@@ -13,6 +13,7 @@ import {
 import type { Queryable } from '../../db/pool.js';
 import type { AppDependencies } from '../../dependencies.js';
 import { listOtherMembers } from '../../households/members.js';
+import { limitBodySize } from '../../http/bodySize.js';
 import { getClientAddress } from '../../http/clientAddress.js';
 import { ApiError } from '../../http/errors.js';
 import { enforceRateLimit } from '../../http/rateLimits.js';
@@ -31,6 +32,7 @@ import { OutcomePage } from './OutcomePage.js';
 import { ReviewPage } from './ReviewPage.js';
 import { createDeletionToken, findUserByDeletionToken, revokeDeletionToken } from './tokens.js';
 
+const MAX_FORM_BYTES = 4096;
 const EMAIL_ERROR = 'Enter an email address, like name@example.com.';
 const CODE_ERROR = 'That code is wrong or has expired. Check it, or send a new one.';
 
@@ -66,7 +68,8 @@ export function createAccountDeletionRoutes(dependencies: AppDependencies): Hono
   }
 
   router.onError(createErrorPageHandler(logger));
-  router.use(csrf({ origin: new URL(config.publicUrl).origin }), (c, next) => {
+  router.use(csrf({ origin: new URL(config.publicUrl).origin }), limitBodySize(MAX_FORM_BYTES));
+  router.use((c, next) => {
     c.header('Cache-Control', 'no-store');
     return next();
   });

@@ -1,5 +1,5 @@
 import { USER_COLUMNS } from '../../account/queries.js';
-import type { User } from '../../';
+import type { User } from '../../user.js';
 import { generateToken, hashSecret } from '../../secrets.js';
 import type { Queryable } from '../../db/pool.js';
 import { addMilliseconds, MINUTE_MS } from '../../time.js';
