@@ -28,8 +28,8 @@ export function buildIllustrationFiles(): Map<string, Buffer> {
   for (const fileName of readdirSync(CONTENT_EMOJI_DIRECTORY)) {
     files.set(`pictures/${fileName}`, readFileSync(path.join(CONTENT_EMOJI_DIRECTORY, fileName)));
   }
-  for (const [id, markup] of Object.entries(FOOD_DRAWINGS)) {
-    const document = buildSvgDocument(markup, {
+  for (const [id, drawFood] of Object.entries(FOOD_DRAWINGS)) {
+    const document = buildSvgDocument(drawFood(), {
       canvas: FOOD_CANVAS,
       tint: 'currentColor',
       shiftColor,

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { IllustrationId } from '@/lib/types';
 import { Drawing } from './Drawing';
 import { FOOD_DRAWINGS } from './drawings';
@@ -23,10 +23,14 @@ interface IllustrationProps {
 }
 
 /** A decorative square picture. An id that is newer than this app version shows an empty plate. */
-export function Illustration({ id, color = DEFAULT_TINT, size }: IllustrationProps): ReactElement {
-  const markup = FOOD_DRAWINGS[id];
-  if (markup !== undefined) {
-    return <Drawing markup={markup} canvas={FOOD_CANVAS} tint={color} width={size} />;
+export const Illustration = memo(function Illustration({
+  id,
+  color = DEFAULT_TINT,
+  size,
+}: IllustrationProps): ReactElement {
+  const drawFood = FOOD_DRAWINGS[id];
+  if (drawFood) {
+    return <Drawing markup={drawFood()} canvas={FOOD_CANVAS} tint={color} width={size} />;
   }
   return (
     <Image
@@ -37,4 +41,4 @@ export function Illustration({ id, color = DEFAULT_TINT, size }: IllustrationPro
       style={{ width: size, height: size }}
     />
   );
-}
+});

@@ -30,20 +30,20 @@ const SALAMI_SLICE = `
   <circle r="12" fill="shade(tint)" stroke="dark(tint)" stroke-width="1.5"/>
   <path d="${scatterSegments(17, 10, 10, 0.6)}" stroke="${FAT_COLOR}" stroke-width="1.8"/>`;
 
-export const BUTCHER_CUT_MARKUP = {
-  goat_meat: BOARD + drawShape(BONE_IN_CUBE, [0, -11, 6], [-13, 8, -8], [13, 8, 10]),
-  venison: `
+export const BUTCHER_CUT_DRAWINGS = {
+  goat_meat: () => BOARD + drawShape(BONE_IN_CUBE, [0, -11, 6], [-13, 8, -8], [13, 8, 10]),
+  venison: () => `
     ${BOARD}${drawShape(MEDALLION, [9, -9, 8, 1.1], [-9, 4, -6, 1.1])}
     ${drawShape(HERB_GARNISH, [18, 19, 20])}${drawShape(drawSphere(2.6, '#4A5490'), [11, 21], [16, 22])}`,
-  rabbit_leg: `
+  rabbit_leg: () => `
     ${drawTube('M16 8 25 21M23 24h.1M28 21h.1', 5, FAT_COLOR)}
     ${extrudeShape('<path d="M-27-6C-28-26 2-28 12-12Q17-3 23 12L17 16C10 6 4 6-6 10Q-25 12-27-6z" fill="shade(tint)"/>', 4)}
     <path d="M-17-13Q-2-16 6-3M-19-3Q-10-5-3 3" stroke="${FAT_COLOR}" stroke-width="1.4"/>
     ${drawShape(HERB_GARNISH, [-10, 27, 0, 1.2])}`,
-  oxtail: drawShape(OXTAIL_JOINT, [-11, -15], [17, -2, 10, 0.75], [-5, 10, -5, 0.95]),
-  sausage: drawShape(SAUSAGE_LINK, [-3, -12, -20, 0.95], [1, 8, -20, 0.95]),
-  deli_meat: BOARD + drawShape(FOLDED_SLICE, [5, -9, 8], [0, 1], [-4, 12, -6]),
-  salami: `
+  oxtail: () => drawShape(OXTAIL_JOINT, [-11, -15], [17, -2, 10, 0.75], [-5, 10, -5, 0.95]),
+  sausage: () => drawShape(SAUSAGE_LINK, [-3, -12, -20, 0.95], [1, 8, -20, 0.95]),
+  deli_meat: () => BOARD + drawShape(FOLDED_SLICE, [5, -9, 8], [0, 1], [-4, 12, -6]),
+  salami: () => `
     <path d="M21-19l7-7" stroke="#C9A66B" stroke-width="2"/>
     ${drawTube('M-8 2 15-13', 24, '#9E4A48')}
     <path d="M-1-16Q9-12 11 3M8-21Q18-17 20-3" stroke="${FAT_COLOR}" stroke-width="1.2"/>

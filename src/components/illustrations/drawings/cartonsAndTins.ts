@@ -1,5 +1,5 @@
 import { drawCarton, drawDroplet } from './bottles';
-import { drawCan, JAR_MARKUP } from './jars';
+import { drawCan, JAR_DRAWINGS } from './jars';
 import { SOYBEAN_POD } from './legumes';
 import { ALMOND, CASHEW } from './nuts';
 import { drawShape, drawTube } from '@shared/drawing/primitives';
@@ -28,19 +28,21 @@ function drawFormulaTin(emblem: string): string {
   return drawCan(drawShape(FEEDING_BOTTLE, [-10, 0]) + drawShape(badge, [8, 3]));
 }
 
-export const CARTON_AND_TIN_MARKUP = {
-  almond_drink: drawCarton(drawShape(ALMOND, [0, 0, 20, 0.9])),
-  cashew_drink: drawCarton(`<circle r="13" fill="tint"/>${drawShape(CASHEW, [0, 0, 20, 0.6])}`),
-  coconut_drink: drawCarton(COCONUT_HALF),
-  pea_drink: drawCarton(drawShape(drawSphere(6), [0, -5], [-6, 5], [6, 5])),
-  goat_milk: drawCarton(GOAT_HEAD),
-  coconut_yogurt:
-    drawShape(JAR_MARKUP.yogurt_cup, [-4, -1, 0, 0.95]) +
+export const CARTON_AND_TIN_DRAWINGS = {
+  almond_drink: () => drawCarton(drawShape(ALMOND, [0, 0, 20, 0.9])),
+  cashew_drink: () =>
+    drawCarton(`<circle r="13" fill="tint"/>${drawShape(CASHEW, [0, 0, 20, 0.6])}`),
+  coconut_drink: () => drawCarton(COCONUT_HALF),
+  pea_drink: () => drawCarton(drawShape(drawSphere(6), [0, -5], [-6, 5], [6, 5])),
+  goat_milk: () => drawCarton(GOAT_HEAD),
+  coconut_yogurt: () =>
+    drawShape(JAR_DRAWINGS.yogurt_cup(), [-4, -1, 0, 0.95]) +
     drawShape(COCONUT_HALF, [16, 17, -15, 1.2]),
-  soy_formula: drawFormulaTin(drawShape(SOYBEAN_POD, [0, 0, -48, 0.32])),
-  hydrolyzed_formula: drawFormulaTin(drawShape(drawDroplet('tint'), [0, 0, 0, 0.75])),
-  amino_acid_formula: drawFormulaTin(drawShape(drawSphere(2.6), [0, -4], [-4, 3], [4, 3])),
-  toddler_formula: drawCan(`
+  soy_formula: () => drawFormulaTin(drawShape(SOYBEAN_POD, [0, 0, -48, 0.32])),
+  hydrolyzed_formula: () => drawFormulaTin(drawShape(drawDroplet('tint'), [0, 0, 0, 0.75])),
+  amino_acid_formula: () => drawFormulaTin(drawShape(drawSphere(2.6), [0, -4], [-4, 3], [4, 3])),
+  toddler_formula: () =>
+    drawCan(`
     <path d="M-8-1C-17-2-16 9-7 8M8-1C17-2 16 9 7 8" stroke="#FFFFFF" stroke-width="2.4"/>
     <path d="M-9-4H9L7 13H-7z" fill="#FFFFFF"/>
     <path d="M-10-3Q-9-9 0-9L3-15H7V-8Q10-6 10-3z" fill="#E8584F"/>`),

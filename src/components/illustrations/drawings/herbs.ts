@@ -41,27 +41,29 @@ const CHIVE_BLOSSOM = `
   <path d="${radiateSegments(12, 4, 7)}" stroke="#B07AD9" stroke-width="3"/>
   ${drawSphere(5, '#C492E8')}`;
 
-export const HERB_MARKUP = {
-  basil: `
+export const HERB_DRAWINGS = {
+  basil: () => `
     ${drawTube('M0 0Q1 18-3 29', 3)}
     ${drawShape(LEAF, [0, 5, 0, 1.8], [0, 13, -68, 1.65], [0, 13, 68, 1.65], [0, 8, -28, 0.85], [0, 8, 32, 0.85])}`,
-  mint:
+  mint: () =>
     drawTube('M-3 17q0 7-3 12', 3) + drawShape(MINT_LEAF, [-3, 19, -46, 1.2], [-3, 19, 24, 1.65]),
-  parsley: drawBunch(PARSLEY_LEAF),
-  cilantro: drawBunch(CILANTRO_LEAF),
-  dill: drawBunch(DILL_FROND),
-  oregano: drawSprig(`<g transform="scale(1 .82)">${LEAF}</g>`, 65, [-11, 5, 21]),
-  rosemary: drawSprig(
-    '<ellipse cy="-9" rx="2.4" ry="9.5" fill="shade(tint)"/>',
-    40,
-    [-15, -7, 1, 9, 17, 25],
-  ),
-  thyme: drawShape(
-    drawSprig('<ellipse cy="-5" rx="2.8" ry="5" fill="shade(tint)"/>', 55, [-14, -5, 4, 13]),
-    [-8, -3, -34],
-    [6, 0, 4],
-  ),
-  chives: `
+  parsley: () => drawBunch(PARSLEY_LEAF),
+  cilantro: () => drawBunch(CILANTRO_LEAF),
+  dill: () => drawBunch(DILL_FROND),
+  oregano: () => drawSprig(`<g transform="scale(1 .82)">${LEAF}</g>`, 65, [-11, 5, 21]),
+  rosemary: () =>
+    drawSprig(
+      '<ellipse cy="-9" rx="2.4" ry="9.5" fill="shade(tint)"/>',
+      40,
+      [-15, -7, 1, 9, 17, 25],
+    ),
+  thyme: () =>
+    drawShape(
+      drawSprig('<ellipse cy="-5" rx="2.8" ry="5" fill="shade(tint)"/>', 55, [-14, -5, 4, 13]),
+      [-8, -3, -34],
+      [6, 0, 4],
+    ),
+  chives: () => `
     ${drawTube('M-8 29Q-4 0-17-24M-5 29Q-2 0-7-29M-2 29Q0 0 3-29M1 29Q2 0 14-18M4 29Q3 8 24-8', 3.4)}
     ${drawTube('M-7 15H5', 4, '#FF8A65')}
     ${drawShape(CHIVE_BLOSSOM, [16, -21])}`,

@@ -35,20 +35,22 @@ export const SUNFLOWER = `
   <path d="${radiateSegments(11, 6, 10)}" stroke="#FBBF24" stroke-width="4"/>
   <circle r="5.5" fill="shade(#7A4A30)"/>`;
 
-export const JAR_MARKUP = {
-  baby_food_jar: drawJar('#7DBF48', CARROT),
-  peanut_butter: drawJar('#E8484F', drawShape(PEANUT, [0, 0, -35, 0.9])),
-  sunflower_butter: drawJar('#FBBF24', SUNFLOWER),
-  tahini: drawJar(
-    '#52B8A5',
-    drawShape(drawSeed('#DDB878'), [0, -5, 0, 0.42], [-7, 5, -120, 0.42], [7, 5, 120, 0.42]),
-  ),
-  spread_jar: drawJar('#C98A45', drawHeapedSpoon('tint')),
-  coconut_milk: drawCan(`
+export const JAR_DRAWINGS = {
+  baby_food_jar: () => drawJar('#7DBF48', CARROT),
+  peanut_butter: () => drawJar('#E8484F', drawShape(PEANUT, [0, 0, -35, 0.9])),
+  sunflower_butter: () => drawJar('#FBBF24', SUNFLOWER),
+  tahini: () =>
+    drawJar(
+      '#52B8A5',
+      drawShape(drawSeed('#DDB878'), [0, -5, 0, 0.42], [-7, 5, -120, 0.42], [7, 5, 120, 0.42]),
+    ),
+  spread_jar: () => drawJar('#C98A45', drawHeapedSpoon('tint')),
+  coconut_milk: () =>
+    drawCan(`
     <path d="M-14-3C-14 19 14 19 14-3z" fill="shade(#8B5E4B)"/>
     <ellipse cy="-3" rx="12.5" ry="6" fill="#E6E0E3" stroke="#FFFFFF" stroke-width="3"/>`),
-  powder_tin: drawCan(`<circle r="15" fill="dark(tint)"/>${drawHeapedSpoon('#FFFFFF')}`),
-  spice_jar: `
+  powder_tin: () => drawCan(`<circle r="15" fill="dark(tint)"/>${drawHeapedSpoon('#FFFFFF')}`),
+  spice_jar: () => `
     <rect x="-22" y="-20" width="33" height="49" rx="7" fill="cylinder(#CFE8F2)"/>
     <rect x="-20" y="-11" width="29" height="38" rx="5" fill="cylinder(tint)"/>
     <rect x="-21" y="-30" width="31" height="12" rx="3.5" fill="cylinder(#8B6248)"/>
@@ -56,14 +58,14 @@ export const JAR_MARKUP = {
     ${drawShape(drawLeaf('tint'), [-12, 9, 70, 0.7])}
     <path d="M-2 28C6 22 10 10 15 10S24 22 30 28Q14 33-2 28z" fill="shade(tint)" stroke="light(tint)" stroke-width=".8"/>
     ${drawShape(`<path d="${scatterSegments(12, 7, 5)}" stroke="dark(tint)" stroke-width="1.2"/>`, [15, 23])}`,
-  yogurt_cup: `
+  yogurt_cup: () => `
     ${drawTube('M8-12 21-28', 5, '#FF8A65')}
     <path d="M-23-10-17 25C-15 32 15 32 17 25L23-10z" fill="cylinder(#EFEDF5)"/>
     <path d="M-21.5-1Q0 7 21.5-1L17.8 20Q0 28-17.8 20z" fill="cylinder(tint)"/>
     <ellipse cy="-10" rx="24" ry="7" fill="#F5EFE3" stroke="light(tint)" stroke-width="2.6"/>
     <path d="M-17-9C-15-18-4-16-2-25 7-21 14-16 16-9Q0-2-17-9z" fill="shade(#FFFCF5)"/>
     <path d="M0 6C9 16 5 20 0 20S-9 16 0 6z" fill="#FFFFFF"/>`,
-  dairy_tub: `
+  dairy_tub: () => `
     <path d="M-29-4-25 18C-22 28 22 28 25 18L29-4z" fill="cylinder(tint)"/>
     <ellipse cy="-5" rx="29" ry="11" fill="#EFE6D6" stroke="light(tint)" stroke-width="3"/>
     <path d="M-24-4C-22-16-6-14 0-24 10-19 22-14 24-4 14 6-14 6-24-4z" fill="shade(#FFFCF5)"/>

@@ -47,37 +47,28 @@ const ARTICHOKE_BRACT = `
   <path d="M0-13C13-4 11 10 0 10S-13-4 0-13z" fill="shade(tint)" stroke="dark(tint)" stroke-width=".6"/>
   <ellipse cy="-7" rx="4.5" ry="6" fill="glow(#9A4F9E)"/>`;
 
-export const LEAFY_VEGETABLE_MARKUP = {
-  cabbage: CABBAGE_HEAD,
-  brussels_sprouts: drawShape(
-    CABBAGE_HEAD,
-    [0, -15, 10, 0.52],
-    [-15, 12, -25, 0.52],
-    [15, 13, 25, 0.52],
-  ),
-  spinach: drawShape(SPINACH_LEAF, [-12, 2, -30, 0.88], [12, 2, 30, 0.88], [0, 0]),
-  kale: drawShape(KALE_LEAF, [-10, 1, -22, 0.88], [8, 1, 18]),
-  swiss_chard: drawShape(CHARD_LEAF, [-10, 1, -22, 0.92], [9, 1, 18]),
-  lettuce: `
+export const LEAFY_VEGETABLE_DRAWINGS = {
+  cabbage: () => CABBAGE_HEAD,
+  brussels_sprouts: () =>
+    drawShape(CABBAGE_HEAD, [0, -15, 10, 0.52], [-15, 12, -25, 0.52], [15, 13, 25, 0.52]),
+  spinach: () => drawShape(SPINACH_LEAF, [-12, 2, -30, 0.88], [12, 2, 30, 0.88], [0, 0]),
+  kale: () => drawShape(KALE_LEAF, [-10, 1, -22, 0.88], [8, 1, 18]),
+  swiss_chard: () => drawShape(CHARD_LEAF, [-10, 1, -22, 0.92], [9, 1, 18]),
+  lettuce: () => `
     ${drawShape(drawRuffledLeaf('light(tint)'), [0, -1], [-10, 7, -38, 0.92], [10, 7, 38, 0.92])}
     ${drawShape(drawRuffledLeaf('#EEF9CC'), [-8, 16, -62, 0.75], [8, 16, 62, 0.75], [0, 16, 0, 0.85])}`,
-  bok_choy: drawShape(
-    BOK_CHOY_STALK,
-    [0, -1],
-    [-9, 2, -18, 0.92],
-    [9, 2, 18, 0.92],
-    [0, 8, 0, 0.78],
-  ),
-  endive: drawShape(ENDIVE, [-11, -1, -14, 0.95], [11, 2, 22]),
-  celery: `
+  bok_choy: () =>
+    drawShape(BOK_CHOY_STALK, [0, -1], [-9, 2, -18, 0.92], [9, 2, 18, 0.92], [0, 8, 0, 0.78]),
+  endive: () => drawShape(ENDIVE, [-11, -1, -14, 0.95], [11, 2, 22]),
+  celery: () => `
     <g transform="translate(-3 2) rotate(35) scale(.96)">
       ${drawShape(drawLeaf('#55AE48'), [-9, -17, -60, 0.7], [9, -17, 60, 0.7], [-8, -18, -15, 0.8], [8, -18, 15, 0.8], [0, -20, 0, 0.8])}
       ${drawTube('M-10-16Q-5 6-6 27M10-16Q5 6 6 27', 8.5)}
       ${drawTube('M0-18V28', 9.5)}
       <path d="M-1.5-16v44M2-16v44" stroke="dark(tint)" stroke-width=".6"/>
     </g>`,
-  sprouts: drawShape(SPROUT, [-15, 3, -20, 0.9], [15, 3, 22, 0.9], [0, -3], [4, 10, 8, 0.72]),
-  artichoke: `
+  sprouts: () => drawShape(SPROUT, [-15, 3, -20, 0.9], [15, 3, 22, 0.9], [0, -3], [4, 10, 8, 0.72]),
+  artichoke: () => `
     ${drawTube('M0 18v9', 9)}
     ${drawShape(ARTICHOKE_BRACT, [0, -18], [-9, -13, -15], [9, -13, 15], [-16, -2, -25], [16, -2, 25], [0, -6], [-15, 10, -45], [15, 10, 45], [-7, 5, -10], [7, 5, 10], [0, 14, 0, 0.9])}`,
 };

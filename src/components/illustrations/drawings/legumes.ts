@@ -22,20 +22,21 @@ const TEMPEH_SLICE = extrudeShape(
   6,
 );
 
-export const LEGUME_MARKUP = {
-  edamame: drawShape(SOYBEAN_POD, [-3, -9, -28, 0.95], [2, 11, -20, 0.95]),
-  beans: drawShape(BEAN, [-12, -15, -25], [17, -6, 60], [-16, 12, 35], [11, 20, -15]),
-  chickpeas: drawShape(
-    CHICKPEA,
-    [-10, -16, -30],
-    [13, -14, 40],
-    [-18, 6, -80],
-    [18, 9, 100],
-    [0, 1, 10],
-    [-3, 20, -120],
-  ),
-  tempeh: drawShape(TEMPEH_SLICE, [-2, -14, -12], [2, 9, -12]),
-  tofu: `
+export const LEGUME_DRAWINGS = {
+  edamame: () => drawShape(SOYBEAN_POD, [-3, -9, -28, 0.95], [2, 11, -20, 0.95]),
+  beans: () => drawShape(BEAN, [-12, -15, -25], [17, -6, 60], [-16, 12, 35], [11, 20, -15]),
+  chickpeas: () =>
+    drawShape(
+      CHICKPEA,
+      [-10, -16, -30],
+      [13, -14, 40],
+      [-18, 6, -80],
+      [18, 9, 100],
+      [0, 1, 10],
+      [-3, 20, -120],
+    ),
+  tempeh: () => drawShape(TEMPEH_SLICE, [-2, -14, -12], [2, 9, -12]),
+  tofu: () => `
     <ellipse cy="17" rx="31" ry="13" fill="shade(#52B8A5)"/>
     ${drawShape(drawCube(), [0, 0, 0, 1.85])}
     <path d="M-11-16 10-6V17M11-16-10-6V17" stroke="#CDB999" stroke-width=".9"/>

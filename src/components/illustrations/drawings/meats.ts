@@ -16,16 +16,16 @@ const TURKEY_LEG = `
   ${drawTube('M0-8v-14M-2.5-24h.1M2.5-24h.1', 5, FAT_COLOR)}
   <path d="M-3-15H3C5-8 12-5 11 4 9 16-9 16-11 4-12-5-5-8-3-15z" fill="shade(tint)" stroke="dark(tint)" stroke-width=".7"/>`;
 
-export const MEAT_MARKUP = {
-  chop: `
+export const MEAT_DRAWINGS = {
+  chop: () => `
     ${extrudeShape(`<path d="M-26-8C-22-26 14-28 25-12 33 2 22 20 8 20-4 20-4 10-16 8Q-29 4-26-8z" fill="shade(tint)" stroke="${FAT_COLOR}" stroke-width="4"/>`, 6)}
     ${drawTube('M-21 0C-10 4-4 4 3 14M-6 4-2-5', 4.5, '#FFF7EA')}
     <path d="M4-15q9 2 13 10M8-3q6 3 7 10" stroke="light(tint)" stroke-width="1.6"/>`,
-  lamb_chop: `
+  lamb_chop: () => `
     ${drawTube('M-4 0Q10-10 23-25M21-27h.1M26-23h.1', 6.5, FAT_COLOR)}
     ${extrudeShape(`<path d="M8-13 13-8C6 0 10 12 0 20-14 30-33 16-26 2-20-9-4-4 8-13z" fill="shade(tint)" stroke="${FAT_COLOR}" stroke-width="3.4"/>`, 5)}
     <path d="M-9-3Q2 4-1 16M-19 8l6 3" stroke="${FAT_COLOR}" stroke-width="1.5" opacity=".8"/>`,
-  cutlet: `
+  cutlet: () => `
     ${drawShape(
       extrudeShape(
         `
@@ -37,27 +37,27 @@ export const MEAT_MARKUP = {
       [2, 8, -8],
     )}
     ${drawShape(HERB_GARNISH, [19, 25, 0, 1.2])}`,
-  duck_breast: `
+  duck_breast: () => `
     ${extrudeShape('<path d="M-29-2C-22-24 16-32 29-16 24 0-12 10-29-2z" fill="shade(#DB9448)"/>', 8)}
     <path d="M-16-13-6 1M-6-19 6-3M6-22 16-8M-19-3 2-21M-7 0 16-21M8-4l15-13" stroke="#A85E28" stroke-width="1.4"/>
     ${drawShape(DUCK_SLICE, [16, 12, 12], [1, 17, 4], [-14, 21, -6])}`,
-  ground_meat: `
+  ground_meat: () => `
     <rect x="-31" y="2" width="62" height="23" rx="10" fill="shade(#E3E0EE)"/>
     <path d="M-24 12C-26-24 26-24 24 12Q0 24-24 12z" fill="dark(tint)"/>
     ${drawShape(drawTube(scatterSegments(44, 24, 10, 3.5), 4), [0, 9], [0, -3, 180, 0.85], [0, -10, 0, 0.6])}
     <path d="${scatterSegments(16, 21, 15, 1.2)}" stroke="${FAT_COLOR}" stroke-width="1.5"/>
     ${drawShape(HERB_GARNISH, [2, -14])}`,
-  ham: `
+  ham: () => `
     <path d="M-8-22C12-26 30-14 30 2 30 16 12 26-8 24z" fill="shade(#C9663F)"/>
     <path d="M8-18 26 6M14-4l8 18M20-14 14-4M27-4 13 14" stroke="#9E4628" stroke-width="1.3"/>
     <ellipse cx="-9" cy="1" rx="19.5" ry="21.5" fill="shade(tint)" stroke="${FAT_COLOR}" stroke-width="3.5"/>
     <path d="M-9 1-12-14M-9 1 4 8M-9 1-20 11" stroke="light(tint)" stroke-width="1.8"/>
     <circle cx="-9" cy="1" r="4" fill="#E3B9A0" stroke="#FFF7EA" stroke-width="2.6"/>`,
-  liver: `
+  liver: () => `
     <ellipse cy="5" rx="31" ry="23" fill="shade(#E3E0EE)"/>
     ${drawShape(LIVER_LOBE, [-8, -7, -5, 1.15], [12, 0, 50, 1.1], [-8, 11, 10, 1.15])}
     ${drawShape(HERB_GARNISH, [13, 23, 10, 1.1])}`,
-  roast_turkey: `
+  roast_turkey: () => `
     <ellipse cy="18" rx="31" ry="9" fill="shade(#E3E0EE)"/>
     ${drawShape(TURKEY_LEG, [6, -3, 25, 0.95])}
     <path d="M-26 10C-28-20 14-22 22 6 26 26-25 27-26 10z" fill="shade(tint)"/>

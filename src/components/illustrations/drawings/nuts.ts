@@ -37,13 +37,13 @@ const PUFF = `
   ${drawTube('M-14 4Q0-7 14 2', 13)}
   <path d="M-13 3h.1M-7-2h.1M-2 1h.1M4-3h.1M10 2h.1" stroke="dark(tint)" stroke-width="1.5"/>`;
 
-export const NUT_MARKUP = {
-  almond: drawShape(ALMOND, [-12, -3, -18, 1.65], [13, 6, 28, 1.65]),
-  cashew: drawShape(CASHEW, [-12, -7, 20, 1.25], [12, 9, 200, 1.25]),
-  hazelnut: drawShape(HAZELNUT, [-11, -8, -20, 1.35], [12, 10, 20, 1.35]),
-  pistachio: drawShape(PISTACHIO, [-13, -3, -20, 1.5], [13, 5, 24, 1.5]),
-  pecan: drawShape(PECAN, [-13, -2, -12], [13, 3, 20]),
-  walnut: `
+export const NUT_DRAWINGS = {
+  almond: () => drawShape(ALMOND, [-12, -3, -18, 1.65], [13, 6, 28, 1.65]),
+  cashew: () => drawShape(CASHEW, [-12, -7, 20, 1.25], [12, 9, 200, 1.25]),
+  hazelnut: () => drawShape(HAZELNUT, [-11, -8, -20, 1.35], [12, 10, 20, 1.35]),
+  pistachio: () => drawShape(PISTACHIO, [-13, -3, -20, 1.5], [13, 5, 24, 1.5]),
+  pecan: () => drawShape(PECAN, [-13, -2, -12], [13, 3, 20]),
+  walnut: () => `
     <g transform="translate(-9 -7) rotate(-20)">
       <path d="M0-23C27-19 26 21 0 22-26 21-27-19 0-23z" fill="shade(tint)"/>
       <path d="M0-22V21M-7-16q-6 4-2 9t-2 10 2 12M7-16q6 4 2 9t2 10M-15-8q-2 8 0 14" stroke="dark(tint)" stroke-width="1.7"/>
@@ -52,32 +52,34 @@ export const NUT_MARKUP = {
       <ellipse rx="17" ry="18" fill="#8A552E" stroke="tint" stroke-width="3"/>
       ${drawShape(WALNUT_LOBE, [0, 0], [0, 0, 180])}
     </g>`,
-  mixed_nuts:
+  mixed_nuts: () =>
     drawShape(ALMOND, [-14, -13, -25, 1.15]) +
     drawShape(CASHEW, [16, -13, 30, 0.9]) +
     drawShape(HAZELNUT, [-14, 16, -10]) +
     drawShape(PISTACHIO, [15, 16, 30]),
-  pine_nut: drawShape(
-    `<g transform="scale(.68 1)">${drawSeed()}<path d="M0-15 4-11H-4z" fill="#C9975A"/></g>`,
-    [-15, -14, -35],
-    [10, -15, 40],
-    [-19, 13, 15],
-    [20, 11, -20],
-    [0, 10, 10],
-  ),
-  seeds: drawShape(
-    drawSeed(),
-    [-14, -16, -40, 0.9],
-    [13, -17, 35, 0.9],
-    [-20, 10, -110, 0.75],
-    [20, 9, 110, 0.75],
-    [0, 15, 10],
-  ),
-  seed_scoop: `
+  pine_nut: () =>
+    drawShape(
+      `<g transform="scale(.68 1)">${drawSeed()}<path d="M0-15 4-11H-4z" fill="#C9975A"/></g>`,
+      [-15, -14, -35],
+      [10, -15, 40],
+      [-19, 13, 15],
+      [20, 11, -20],
+      [0, 10, 10],
+    ),
+  seeds: () =>
+    drawShape(
+      drawSeed(),
+      [-14, -16, -40, 0.9],
+      [13, -17, 35, 0.9],
+      [-20, 10, -110, 0.75],
+      [20, 9, 110, 0.75],
+      [0, 15, 10],
+    ),
+  seed_scoop: () => `
     ${drawTube('M6-4 26-24', 8, '#DDA566')}
     <ellipse cx="-7" cy="9" rx="24" ry="20" fill="shade(#DDA566)"/>
     <ellipse cx="-7" cy="6" rx="19" ry="15" fill="dark(tint)"/>
     ${drawShape(`${drawTube(scatterSegments(64, 18, 14, 0.8), 3)}<path d="${scatterSegments(13, 16, 12, 0.8)}" stroke="#EFE8D8" stroke-width="1.8"/>`, [-7, 5])}`,
-  peanut_puffs:
+  peanut_puffs: () =>
     drawShape(PUFF, [-6, -18, -12], [8, -3, 18], [-9, 11, -8]) + drawShape(PEANUT, [15, 21, -25]),
 };

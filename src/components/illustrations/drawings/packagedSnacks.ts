@@ -59,34 +59,35 @@ const WHEAT_BISCUIT = `
   <path d="${scatterSegments(44, 24, 10, 3)}" stroke="light(tint)" stroke-width="1.4"/>
   ${drawSpecks(27, [23, 10], 1.3, '#8F5A28')}`;
 
-export const PACKAGED_SNACK_MARKUP = {
-  crackers: drawShape(SQUARE_CRACKER, [-10, -10, -14]) + drawShape(ROUND_CRACKER, [11, 9]),
-  graham_crackers: drawShape(GRAHAM_CRACKER, [-2, -9, -16], [2, 10, 8]),
-  rice_cakes: drawShape(RICE_CAKE, [-2, 7], [2, -9, -6]),
-  potato_chips: `
+export const PACKAGED_SNACK_DRAWINGS = {
+  crackers: () => drawShape(SQUARE_CRACKER, [-10, -10, -14]) + drawShape(ROUND_CRACKER, [11, 9]),
+  graham_crackers: () => drawShape(GRAHAM_CRACKER, [-2, -9, -16], [2, 10, 8]),
+  rice_cakes: () => drawShape(RICE_CAKE, [-2, 7], [2, -9, -6]),
+  potato_chips: () => `
     <path d="M-26-27H12Q8 0 12 26H-26Q-22 0-26-27z" fill="cylinder(#E8584F)"/>
     <path d="M-26-27H12M-26 26H12" stroke="#C23B36" stroke-width="4"/>
     <circle cx="-7" cy="-5" r="12.5" fill="#FFF6E3"/>
     ${drawShape(CHIP, [-7, -5, -10, 0.68], [17, 9, -50], [10, 21, 10, 1.05])}`,
-  teething_wafers: drawShape(WAFER, [-4, -10, -30], [4, 10, -20]),
-  yogurt_melts:
+  teething_wafers: () => drawShape(WAFER, [-4, -10, -30], [4, 10, -20]),
+  yogurt_melts: () =>
     drawShape(drawYogurtDrop('#FBF0DC'), [11, -16, 10], [-18, 9, -12]) +
     drawShape(drawYogurtDrop('tint'), [-12, -14, -8], [18, 7, 12], [0, 18]),
-  oat_rings: drawCerealBowl('#5CB4D6', CEREAL_RING),
-  corn_flakes: drawCerealBowl('#52B8A5', CORN_FLAKE),
-  wheat_biscuits: drawShape(WHEAT_BISCUIT, [-2, -13, -14], [2, 9, -8]),
-  granola: drawHeapedBowl(
-    '#6FA3E8',
-    drawTube(scatterSegments(24, 21, 13, 2), 7) +
-      drawTube(scatterSegments(17, 21, 14, 3), 3, '#EED7A4') +
-      drawTube('M-12-6h1M4-12l1 1M13 1l1-1M-3 4h1', 4.6, '#8E3444'),
-  ),
-  muffin: `
+  oat_rings: () => drawCerealBowl('#5CB4D6', CEREAL_RING),
+  corn_flakes: () => drawCerealBowl('#52B8A5', CORN_FLAKE),
+  wheat_biscuits: () => drawShape(WHEAT_BISCUIT, [-2, -13, -14], [2, 9, -8]),
+  granola: () =>
+    drawHeapedBowl(
+      '#6FA3E8',
+      drawTube(scatterSegments(24, 21, 13, 2), 7) +
+        drawTube(scatterSegments(17, 21, 14, 3), 3, '#EED7A4') +
+        drawTube('M-12-6h1M4-12l1 1M13 1l1-1M-3 4h1', 4.6, '#8E3444'),
+    ),
+  muffin: () => `
     <path d="M-21 0-16 26Q0 32 16 26L21 0z" fill="cylinder(#F1E2C8)"/>
     <path d="M-13 5l3 22M-4 6l1 22M4 6 3 28M13 5l-3 22" stroke="#CDB48E" stroke-width="1.2"/>
     <path d="M-27-3C-29-14-19-18-15-22-7-30 9-30 16-21 24-18 29-11 27-3 24 9-24 9-27-3z" fill="shade(tint)"/>
     ${drawShape(drawTube(scatterSegments(7, 21, 12), 5.6, '#5B55A5'), [0, -11])}`,
-  halva: `
+  halva: () => `
     <path d="M-27-7-6 4V25L-27 13z" fill="dark(tint)" stroke="dark(tint)" stroke-width="2"/>
     <path d="M-6 4 27-9V11L-6 25z" fill="tint" stroke="tint" stroke-width="2"/>
     <path d="M-27-7 5-20 27-9-6 4z" fill="light(tint)" stroke="light(tint)" stroke-width="2"/>

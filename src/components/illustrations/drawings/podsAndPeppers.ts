@@ -39,15 +39,15 @@ const NORI_SHEET = `
   <path d="M-17-14h34M-17-5h34M-17 4h34M-17 13h34" stroke="dark(tint)"/>
   <path d="${scatterSegments(44, 17, 21, 1.4)}" stroke="#7CA06E" stroke-width=".7"/>`;
 
-export const POD_AND_PEPPER_MARKUP = {
-  nopal: drawShape(CACTUS_PAD, [-16, -14, -38, 0.55], [14, -16, 30, 0.58], [0, 10, -4, 0.8]),
-  tomatillo: `
+export const POD_AND_PEPPER_DRAWINGS = {
+  nopal: () => drawShape(CACTUS_PAD, [-16, -14, -38, 0.55], [14, -16, 30, 0.58], [0, 10, -4, 0.8]),
+  tomatillo: () => `
     <path d="M-11-25C12-25 12 2-11 13-34 2-34-25-11-25z" fill="shade(#CFC583)"/>
     <path d="M-11-24V11M-13-24C-27-16-23 0-13 10M-9-24C4-16 1 0-9 10M-11-25l1-4" stroke="#9A9452" stroke-width="1.2"/>
     ${drawShape(drawSphere(18), [10, 12])}
     ${drawShape(drawLeaf('#D6C68A'), [10, -6, -112, 1.05], [10, -6, 112, 1.05], [10, -6, 185, 0.6])}
     ${drawTube('M10-6l2-7', 2.8, '#7C9440')}`,
-  poblano: `
+  poblano: () => `
     <g transform="rotate(28)">
       ${drawTube('M0-20q-1-8 6-10', 4, '#7CA848')}
       <path d="M0-20C22-31 21-6 14 8 10 18 6 30-1 33-7 28-10 18-14 8-22-8-21-30 0-20z" fill="shade(tint)"/>
@@ -55,15 +55,15 @@ export const POD_AND_PEPPER_MARKUP = {
       <path d="M11-16Q14-6 8 6" stroke="#FFFFFF" stroke-width="2.4" opacity=".4"/>
       <ellipse cy="-21" rx="7" ry="3" fill="shade(#7CA848)"/>
     </g>`,
-  chili_pepper: drawShape(CHILI, [-7, -1, 8], [12, 4, -4, 0.95]),
-  garden_egg: drawShape(GARDEN_EGG, [-12, -2, -16], [12, 9, 18]),
-  snow_peas: drawShape(SNOW_PEA, [-3, -12, -18, 0.92], [0, 2, -14, 0.95], [1, 17, -8, 0.95]),
-  scallion: drawShape(SCALLION, [-7, -2, 22, 0.9], [6, 5, 50, 0.9], [0, 1, 36]),
-  shiitake: drawShape(SHIITAKE, [10, -11, 16, 0.95], [-7, 9, -12, 1.1]),
-  moringa: `
+  chili_pepper: () => drawShape(CHILI, [-7, -1, 8], [12, 4, -4, 0.95]),
+  garden_egg: () => drawShape(GARDEN_EGG, [-12, -2, -16], [12, 9, 18]),
+  snow_peas: () => drawShape(SNOW_PEA, [-3, -12, -18, 0.92], [0, 2, -14, 0.95], [1, 17, -8, 0.95]),
+  scallion: () => drawShape(SCALLION, [-7, -2, 22, 0.9], [6, 5, 50, 0.9], [0, 1, 36]),
+  shiitake: () => drawShape(SHIITAKE, [10, -11, 16, 0.95], [-7, 9, -12, 1.1]),
+  moringa: () => `
     <path d="M-22 2Q-19-14-6-26" stroke="#6BA648" stroke-width="1.3"/>
     ${drawShape('<ellipse cx="-5" rx="4.6" ry="3.2" fill="shade(#4BA648)"/><ellipse cx="5" rx="4.6" ry="3.2" fill="shade(#4BA648)"/>', [-20, -5, 15], [-17, -13, 28], [-12, -20, 38], [-7, -25, 45, 0.8])}
     ${drawTube('M-26 24Q2 4 20-27M-19 28Q10 10 27-19M-8 29Q16 17 29-6', 5.5)}
     <path d="M-26 24Q2 4 20-27M-19 28Q10 10 27-19M-8 29Q16 17 29-6" stroke="dark(tint)" stroke-width=".7"/>`,
-  nori: drawShape(NORI_SHEET, [-6, -2, -14], [6, 3, 10]),
+  nori: () => drawShape(NORI_SHEET, [-6, -2, -14], [6, 3, 10]),
 };

@@ -35,12 +35,12 @@ const FLAT_BEAN = `
 const SPLIT_PULSE = `
   <ellipse cy="1.5" rx="6" ry="5" fill="dark(tint)"/><ellipse rx="6" ry="4.4" fill="light(tint)"/>`;
 
-export const PULSE_AND_KERNEL_MARKUP = {
-  macadamia: `
+export const PULSE_AND_KERNEL_DRAWINGS = {
+  macadamia: () => `
     ${drawShape(drawSphere(16), [10, -13])}
     ${drawShape(`<circle r="18" fill="shade(tint)"/><circle r="14.5" fill="#5E3620"/>${drawSphere(12.5, '#F5E3BA')}`, [-12, 7])}
     ${drawShape(`${drawSphere(11, '#F0D9A6')}<path d="M-10 2Q0 6 10 2" stroke="#D9B97C"/>`, [18, 18])}`,
-  brazil_nut:
+  brazil_nut: () =>
     drawShape(
       `<path d="${BRAZIL_NUT_OUTLINE}" fill="shade(tint)"/><path d="M-2-22Q5 0 0 22" stroke="light(tint)" stroke-width="1.6"/>`,
       [-14, -2, -14, 1.15],
@@ -49,60 +49,62 @@ export const PULSE_AND_KERNEL_MARKUP = {
       `<path d="${BRAZIL_NUT_OUTLINE}" fill="shade(#F0DDB4)"/><path d="M-2-24Q7-20 9-10L2-6-1-13-7-10Q-6-20-2-24zM-8 6-1 3 3 12 8 13Q5 21 0 24-6 21-8 6z" fill="#96603A"/>`,
       [12, 3, 22, 1.1],
     ),
-  chestnut: drawShape(CHESTNUT, [-10, -9, -18, 1.2], [10, 11, 14, 1.2]),
-  sunflower_seeds: drawCluster(
-    `<g transform="scale(.82 1)">${drawSeed()}<path d="M-1-12Q-9 1-5 10M0-8V12M1-12Q9 1 5 10" stroke="#E8E2D6" stroke-width="1.3"/></g>`,
-  ),
-  egusi: `
+  chestnut: () => drawShape(CHESTNUT, [-10, -9, -18, 1.2], [10, 11, 14, 1.2]),
+  sunflower_seeds: () =>
+    drawCluster(
+      `<g transform="scale(.82 1)">${drawSeed()}<path d="M-1-12Q-9 1-5 10M0-8V12M1-12Q9 1 5 10" stroke="#E8E2D6" stroke-width="1.3"/></g>`,
+    ),
+  egusi: () => `
     ${drawShape(drawHeapedBowl('#B5603A', drawTube(scatterSegments(30, 21, 13, 3.6), 4.6)), [0, -7, 0, 0.95])}
     ${drawShape(drawSeed('#E8BE62'), [-20, 21, -60, 0.65], [20, 21, 50, 0.65])}`,
-  ogbono: drawCluster(`
+  ogbono: () =>
+    drawCluster(`
     <ellipse rx="10" ry="14" fill="shade(tint)"/>
     <ellipse cx=".8" cy="-.6" rx="7.6" ry="11.6" fill="shade(#F2E2BC)"/>
     <path d="M1-8Q-2 0 1 7" stroke="#D9BE8C"/>`),
-  poppy_seeds: `
+  poppy_seeds: () => `
     ${drawTube('M17 8 19-14', 2.4, '#9DB58A')}${drawShape(drawSphere(8, '#9DB58A'), [19, -18])}
     <path d="M14-29l2 3 3-4 3 4 3-3" stroke="#7A8F62" stroke-width="2"/>
     ${drawShape(drawHeapedBowl('#E8584F', drawTube(scatterSegments(100, 24, 15), 1.5)), [-3, 5, 0, 0.9])}`,
-  makhana: drawCluster(MAKHANA_PUFF),
-  split_dal: drawHeapedBowl(
-    '#B9BFCE',
-    drawTube(scatterSegments(50, 23, 15), 4.6) +
-      drawShape(SPLIT_PULSE, [-9, -6, -20, 0.6], [8, -9, 20, 0.6], [2, 3, 0, 0.6]),
-  ),
-  urad_dal: drawHeapedBowl(
-    '#D98A4A',
-    `${drawTube(scatterSegments(50, 23, 15, 1.2), 4)}<path d="${scatterSegments(21, 21, 13, 1.4)}" stroke="#F5EEDC" stroke-width="2.4"/>`,
-  ),
-  chana_dal:
+  makhana: () => drawCluster(MAKHANA_PUFF),
+  split_dal: () =>
+    drawHeapedBowl(
+      '#B9BFCE',
+      drawTube(scatterSegments(50, 23, 15), 4.6) +
+        drawShape(SPLIT_PULSE, [-9, -6, -20, 0.6], [8, -9, 20, 0.6], [2, 3, 0, 0.6]),
+    ),
+  urad_dal: () =>
+    drawHeapedBowl(
+      '#D98A4A',
+      `${drawTube(scatterSegments(50, 23, 15, 1.2), 4)}<path d="${scatterSegments(21, 21, 13, 1.4)}" stroke="#F5EEDC" stroke-width="2.4"/>`,
+    ),
+  chana_dal: () =>
     drawShape(
       drawHeapedBowl('#C2573F', drawTube(scatterSegments(30, 22, 14), 6.4)),
       [0, -7, 0, 0.95],
     ) + drawShape(SPLIT_PULSE, [-21, 22, -15], [21, 21, 20], [9, 25]),
-  chickpea_flour:
+  chickpea_flour: () =>
     drawShape(drawHeapedBowl('#5C8FD6', drawHighlight(4, -6, 11)), [-1, -6, 0, 0.95]) +
     drawShape(CHICKPEA, [22, 19, 30, 0.8], [8, 23, -20, 0.75]),
-  black_eyed_peas: drawCluster(
-    `${BEAN}<ellipse cy="2" rx="4.4" ry="2.4" fill="#FFF9EA" stroke="#33292B" stroke-width="2.8"/>`,
-  ),
-  fava_beans: `
+  black_eyed_peas: () =>
+    drawCluster(
+      `${BEAN}<ellipse cy="2" rx="4.4" ry="2.4" fill="#FFF9EA" stroke="#33292B" stroke-width="2.8"/>`,
+    ),
+  fava_beans: () => `
     ${drawTube('M20-20l7-6', 3, '#5E9E3E')}${drawTube('M-21 6Q-4-16 19-18', 16, '#6DAE45')}
     <path d="M-21 6Q-4-16 19-18" stroke="#EEF5D8" stroke-width="10"/>
     ${drawShape(FLAT_BEAN, [-17, 1, -45, 0.48], [-2, -10, -30, 0.48], [14, -17, -10, 0.48], [17, 7, 30, 0.85], [-2, 19, -10, 0.9])}`,
-  lima_beans: drawShape(
-    FLAT_BEAN,
-    [-13, -14, -25, 1.1],
-    [16, -7, 55],
-    [-15, 12, 30],
-    [12, 18, -15, 1.1],
-  ),
-  adzuki_beans: drawCluster(
-    `<ellipse rx="9" ry="12" fill="shade(tint)"/><path d="M-4-4v8" stroke="#FFF4E6" stroke-width="1.8"/>${drawHighlight(3, -4, 5)}`,
-  ),
-  lupini_beans: drawCluster(`
+  lima_beans: () =>
+    drawShape(FLAT_BEAN, [-13, -14, -25, 1.1], [16, -7, 55], [-15, 12, 30], [12, 18, -15, 1.1]),
+  adzuki_beans: () =>
+    drawCluster(
+      `<ellipse rx="9" ry="12" fill="shade(tint)"/><path d="M-4-4v8" stroke="#FFF4E6" stroke-width="1.8"/>${drawHighlight(3, -4, 5)}`,
+    ),
+  lupini_beans: () =>
+    drawCluster(`
     <rect x="-11" y="-12" width="22" height="24" rx="9.5" fill="shade(tint)" stroke="dark(tint)" stroke-width=".6"/>
     <path d="M-7 6l2 2" stroke="#FFF6D8" stroke-width="2.6"/>${drawHighlight(3, -4, 6)}`),
-  natto: `
+  natto: () => `
     ${drawShape(drawHeapedBowl('#4A5F9E', drawTube(scatterSegments(28, 21, 13, 2), 5.6)), [0, 9, 0, 0.8])}
     <path d="M-4-20-9-2M-1-20V-4M2-20 8-2" stroke="#E8D5AE" stroke-width="1.1"/>
     ${drawTube('M-9-25 28-29M-9-20 29-22', 2.4, '#C9563C')}${drawTube('M-5-22h1M1-23l1 1', 5.4)}`,

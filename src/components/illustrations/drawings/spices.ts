@@ -25,16 +25,16 @@ const BAY_LEAF = `
   <path d="M0 23C-16 12-13-14 0-29 13-14 16 12 0 23z" fill="shade(tint)" stroke="dark(tint)" stroke-width=".6"/>
   <path d="M0 29V-23M0 14-7 6M0 9 8 1M0 2-7-6M0-4 6-11" stroke="#CFD9A0" stroke-width="1.1"/>`;
 
-export const SPICE_MARKUP = {
-  cardamom:
+export const SPICE_DRAWINGS = {
+  cardamom: () =>
     drawShape(CARDAMOM_POD, [2, -16, 72], [-16, 8, -20], [11, 9, 32]) +
     drawTube('M22 24h.1M27 19h.1M16 28h.1', 4.4, '#5E4638'),
-  coriander_seed:
+  coriander_seed: () =>
     drawShape(
       drawHeapedBowl('#52B8A5', drawTube(scatterSegments(40, 22, 14), 5.6)),
       [0, -7, 0, 0.92],
     ) + drawShape(CORIANDER_SEED, [-20, 21, -30], [21, 20, 30], [6, 23, 70, 0.9]),
-  pepper_mill: `
+  pepper_mill: () => `
     <g transform="translate(-8 0)">
       ${drawShape(drawSphere(3.2, '#C3C8D6'), [0, -28])}
       <path d="M-10-8H10C3 4 9 14 13 24V27Q0 33-13 27V24C-9 14-3 4-10-8z" fill="cylinder(tint)"/>
@@ -42,27 +42,30 @@ export const SPICE_MARKUP = {
       <rect x="-11" y="-10" width="22" height="4" rx="2" fill="cylinder(#C3C8D6)"/>
     </g>
     ${drawShape(drawSphere(4, '#54484A'), [19, 12], [15, 19], [23, 19], [11, 26], [19, 26], [27, 26])}`,
-  lemongrass: drawShape(LEMONGRASS_STALK, [-7, -3, 28, 0.92], [6, 6, 50, 0.92], [0, 1, 39, 1.05]),
-  five_spice:
+  lemongrass: () =>
+    drawShape(LEMONGRASS_STALK, [-7, -3, 28, 0.92], [6, 6, 50, 0.92], [0, 1, 39, 1.05]),
+  five_spice: () =>
     drawShape(
       drawHeapedBowl('#E2564A', drawTube(scatterSegments(50, 23, 14), 1.4)),
       [-2, -6, 0, 0.92],
     ) + drawShape(STAR_ANISE, [15, 15, 10]),
-  allspice:
+  allspice: () =>
     drawShape(drawLeaf('#4A8F50'), [-2, 0, -32, 1.5], [2, 0, 35, 1.6]) +
     drawShape(ALLSPICE_BERRY, [-9, 4], [9, 4, 80], [-19, 20, -50], [0, 21, 160], [19, 20, 40]),
-  bay_leaf: drawShape(BAY_LEAF, [-10, 1, -22, 0.95], [9, 0, 24]),
-  zaatar: drawHeapedBowl(
-    '#4F86CF',
-    `<path d="${scatterSegments(47, 23, 14)}" stroke="#8F3538" stroke-width="1.6"/>
+  bay_leaf: () => drawShape(BAY_LEAF, [-10, 1, -22, 0.95], [9, 0, 24]),
+  zaatar: () =>
+    drawHeapedBowl(
+      '#4F86CF',
+      `<path d="${scatterSegments(47, 23, 14)}" stroke="#8F3538" stroke-width="1.6"/>
     <path d="${scatterSegments(30, 22, 14, 1.5)}" stroke="#FAEBC4" stroke-width="1.7"/>`,
-  ),
-  yeast_flakes: drawHeapedBowl(
-    '#6BAE6E',
-    `<path d="${scatterSegments(48, 23, 14, 2)}" stroke="dark(tint)" stroke-width="3.2" stroke-linecap="square"/>
+    ),
+  yeast_flakes: () =>
+    drawHeapedBowl(
+      '#6BAE6E',
+      `<path d="${scatterSegments(48, 23, 14, 2)}" stroke="dark(tint)" stroke-width="3.2" stroke-linecap="square"/>
     <path d="${scatterSegments(48, 23, 14, 2)}" stroke="light(tint)" stroke-width="2.2" stroke-linecap="square"/>`,
-  ),
-  yeast_packet: `
+    ),
+  yeast_packet: () => `
     <g transform="translate(-5 -2) rotate(-10)">
       <rect x="-20" y="-25" width="40" height="50" rx="3" fill="shade(tint)"/>
       <path d="M-20-20H20V-15H-20zM-20 16H20V21H-20z" fill="#D9483C"/>
@@ -72,7 +75,7 @@ export const SPICE_MARKUP = {
     </g>
     <path d="M4 29C10 24 13 15 18 15S25 24 31 29Q18 33 4 29z" fill="shade(#D9BC8C)"/>
     ${drawShape(`<path d="${scatterSegments(16, 7, 5, 0.8)}" stroke="#A9854E"/>`, [18, 25])}`,
-  cocoa: `
+  cocoa: () => `
     ${drawShape(drawHeapedBowl('#EDE3D6', drawTube(scatterSegments(40, 22, 14), 1.8)), [-2, -6, 0, 0.92])}
     <g transform="translate(14 18) rotate(62)">
       <path d="M0-18C13-10 13 9 0 18-13 9-13-10 0-18z" fill="shade(#D9772E)"/>

@@ -29,13 +29,13 @@ const OKRA_POD = `
 
 const SQUASH_OUTLINE = 'M0-26C13-26 9-10 11-3 23 12 16 27 0 27S-23 12-11-3C-9-10-13-26 0-26z';
 
-export const VEGETABLE_MARKUP = {
-  asparagus: `
+export const VEGETABLE_DRAWINGS = {
+  asparagus: () => `
     <g transform="translate(-2 2) rotate(35)">
       ${drawShape(ASPARAGUS_SPEAR, [-9, 1, -9, 0.95], [9, 1, 9, 0.95], [0, -1])}
       ${drawTube('M-10 12q10 3 20 0', 4, '#FF8A65')}
     </g>`,
-  butternut_squash: `
+  butternut_squash: () => `
     <g transform="translate(-11 0) rotate(-12)">
       ${drawTube('M0-25v-4', 4, '#7E9444')}
       <path d="${SQUASH_OUTLINE}" fill="shade(tint)"/>
@@ -45,27 +45,27 @@ export const VEGETABLE_MARKUP = {
       <ellipse cy="12" rx="7" ry="9" fill="#DB6B1A"/>
       <path d="M-3 8l1 1M3 8 2 9M-4 13h2M4 13H2M0 16v2" stroke="#FFEFC9" stroke-width="2"/>
     </g>`,
-  cauliflower: `
+  cauliflower: () => `
     ${drawShape(drawLeaf('#3F9C50'), [-12, 14, -32, 1.7], [12, 14, 32, 1.7])}
     ${drawShape(drawSphere(10), [0, -18], [-12, -14], [12, -14], [-18, -3], [18, -3], [-6, -5], [7, -5], [-10, 7], [10, 7], [0, 8])}
     ${drawShape(drawLeaf('#62B84B'), [0, 27, -58, 1.6], [0, 27, 58, 1.6], [0, 30, 0, 0.95])}`,
-  cherry_tomato: `
+  cherry_tomato: () => `
     ${drawTube('M-22-26Q2-26 18-14M-12-25q-5 6-5 15M1-22V6', 2.8, '#55A63F')}
     ${drawShape(CHERRY_TOMATO, [-17, 1], [18, -2], [1, 17])}`,
-  green_beans: drawShape(BEAN_POD, [-2, -9, 2, 0.95], [1, 1], [3, 11, 4, 0.95]),
-  mushroom: drawShape(MUSHROOM, [-6, -3, -12, 1.05], [16, 13, 18, 0.62]),
-  okra: `
+  green_beans: () => drawShape(BEAN_POD, [-2, -9, 2, 0.95], [1, 1], [3, 11, 4, 0.95]),
+  mushroom: () => drawShape(MUSHROOM, [-6, -3, -12, 1.05], [16, 13, 18, 0.62]),
+  okra: () => `
     ${drawShape(OKRA_POD, [-6, -2, 32, 1.05])}
     <g transform="translate(17 16)">
       <path d="M12 0 3.7 11.4-9.7 7V-7L3.7-11.4z" fill="#DDF0B0" stroke="tint" stroke-width="3"/>
       <path d="${radiateSegments(5, 5, 5.5)}" stroke="#8DB85A" stroke-width="5"/>
       <path d="${radiateSegments(5, 5, 5.2)}" stroke="#FFFBEA" stroke-width="3"/>
     </g>`,
-  pumpkin: `
+  pumpkin: () => `
     ${drawTube('M0-15q-1-8 5-11', 6, '#6F9A3E')}
     ${drawShape('<ellipse rx="14" ry="21" fill="shade(tint)"/>', [-17, 5, 0, 0.95], [17, 5, 0, 0.95], [-8, 6], [8, 6])}
     <ellipse cy="6.5" rx="9" ry="21.5" fill="shade(tint)"/>`,
-  zucchini: `
+  zucchini: () => `
     <g transform="translate(-3 -3) rotate(45)">
       ${drawTube('M0-27v-6', 6, '#9DBB5A')}
       <path d="M-8-22C-8-32 8-32 8-22L11 21C11 37-11 37-11 21z" fill="shade(tint)"/>
@@ -75,7 +75,7 @@ export const VEGETABLE_MARKUP = {
       <circle r="12" fill="shade(#F3F3C2)" stroke="tint" stroke-width="2.4"/>
       <path d="${radiateSegments(6, 3.5, 5.5)}" stroke="#C5CC7E" stroke-width="1.8"/>
     </g>`,
-  olives: `
+  olives: () => `
     ${drawTube('M-26-20Q0-26 22-18M-10-22-12-8M8-21l5 16', 2.4, '#8B6B45')}
     ${drawShape(drawLeaf('#6E9C62'), [10, -21, 72], [-14, -21, -125, 0.9])}
     <ellipse cx="14" cy="10" rx="14" ry="18" fill="shade(#5E4466)"/>
