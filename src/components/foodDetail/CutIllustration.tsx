@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
 import { buildCutPicture, CUT_CANVAS } from '@shared/cuts/cutPicture';
 import { getCutHeading } from '@shared/cuts/cutShapes';
 import { AppText } from '@/components/ui/display/AppText';
 import type { CutShape, Food, Serving } from '@/lib/types';
 import { FoodIllustration } from '@/components/illustrations/FoodIllustration';
 import type { FoodPicture } from '@/components/illustrations/foodPictures';
+import { SvgPicture } from '@/components/illustrations/SvgPicture';
 
 /** These cuts show the food as it is bought, or not at all. */
 const UNPREPARED_CUTS = new Set<CutShape>(['whole', 'left_out', 'cup', 'lidded_cup']);
@@ -55,7 +55,7 @@ export function CutIllustration({ food, serving }: CutIllustrationProps): ReactE
       className="w-full overflow-hidden rounded-t-card border-b border-border bg-green-tint"
       style={{ aspectRatio: CUT_CANVAS.width / CUT_CANVAS.height }}
     >
-      <SvgXml xml={xml} width="100%" height="100%" />
+      <SvgPicture xml={xml} width="100%" height="100%" />
       {!UNPREPARED_CUTS.has(serving.cut) && <SourceFoodBadge food={food} />}
     </View>
   );

@@ -1,7 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
 import { buildSvgDocument, type Canvas } from '@shared/drawing/svgDocument';
+import { SvgPicture } from './SvgPicture';
 
 interface DrawingProps {
   markup: string;
@@ -10,13 +9,8 @@ interface DrawingProps {
   width: number;
 }
 
-/** Renders drawing markup. SvgXml parses it again only when the markup or the tint changes. */
 export function Drawing({ markup, canvas, tint, width }: DrawingProps): ReactElement {
   const xml = useMemo(() => buildSvgDocument(markup, { canvas, tint }), [markup, canvas, tint]);
 
-  return (
-    <View aria-hidden className="pointer-events-none">
-      <SvgXml xml={xml} width={width} height={(width * canvas.height) / canvas.width} />
-    </View>
-  );
+  return <SvgPicture xml={xml} width={width} height={(width * canvas.height) / canvas.width} />;
 }

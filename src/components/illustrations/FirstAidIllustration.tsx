@@ -10,7 +10,10 @@ interface FirstAidIllustrationProps {
   position: FirstAidPosition;
 }
 
-/** Fills its parent's width. Hidden from screen readers, since the step's text says the same. */
+/**
+ * Fills its parent's width. Hidden from screen readers, since the step's text says the same.
+ * Unlike SvgPicture, it never depends on an asynchronous image load.
+ */
 export function FirstAidIllustration({ position }: FirstAidIllustrationProps): ReactElement {
   const [floorColor] = useTheme().gradients.blue;
   const { xml, aspectRatio } = useMemo(() => {
