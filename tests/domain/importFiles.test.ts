@@ -314,3 +314,35 @@ it.each([
     fieldErrors: { file: expect.stringContaining(cause) },
   });
 });
+
+describe('a reaction that only a note names', () => {
+  it.each([
+    ['hives after this', 'moderate'],
+    ['Threw up an hour later', 'moderate'],
+    ['no rash, vomited twice', 'moderate'],
+    ['didn’t like it and got red cheeks', 'moderate'],
+    ['No rash, hives or swelling', 'none'],
+    ['no signs of an allergic reaction', 'none'],
+    ['Reaction: none', 'none'],
+    ['watch for hives', 'none'],
+    ['with red pepper and rashers', 'none'],
+  ])('reads %j as %s', async (note, reaction) => {
+    const { logs } = await describeCsv(`Date,Food,Notes\n2026-11-05,egg,"${note}"`);
+
+    expect(logs).toMatchObject([{ reaction, note }]);
+  });
+
+  it('is found in an app’s export', async () => {
+    const csv = readImportFixture('huckleberry').replace('ALLERGIC', 'MEH');
+
+    expect((await describeCsv(csv)).counts).toMatchObject({ reactions: 1 });
+  });
+
+  it('leaves a row alone that marks which food caused it', async () => {
+    const csv = readImportFixture('nara').replace("At Grandpa's", 'Hives');
+
+    const { logs } = await describeCsv(csv);
+
+    expect(logs.map(({ hasReaction }) => hasReaction)).toEqual([true, false, false]);
+  });
+});

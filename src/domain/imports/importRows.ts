@@ -14,6 +14,7 @@ import {
   type ImportQuestion,
 } from './importQuestions';
 import { getCell, normalizeCell, type FileFood, type Layout } from './layouts/layout';
+import { addNoteReactions } from './noteReactions';
 import { toZonedLogTime } from './zoneOffsets';
 
 /** Leaves room in a log's note for all the texts of its row. */
@@ -140,7 +141,14 @@ async function scanRows(
 
       const childName = unescapeFormula(getCell(cells, columns.child));
       const childKey = normalizeCell(childName);
-      scanned.foodRows.push({ rowNumber, cells, dateText, date, childKey, foods });
+      scanned.foodRows.push({
+        rowNumber,
+        cells,
+        dateText,
+        date,
+        childKey,
+        foods: addNoteReactions(foods),
+      });
       if (childKey === '') return;
       const { value = childName, rowCount = 0 } = scanned.childrenByKey.get(childKey) ?? {};
       scanned.childrenByKey.set(childKey, { value, rowCount: rowCount + 1 });
