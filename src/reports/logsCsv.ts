@@ -17,9 +17,10 @@ import { getTreatmentLabel } from '@/domain/reactions/treatments';
 import type { Baby, Member } from '@/lib/types';
 import { formatMemberName } from '@/utils/formatMember';
 import {
-  getAllergenLabel,
   AMOUNT_LABELS,
   FOOD_GROUP_LABELS,
+  getAllergenLabel,
+  getLabel,
   LIKING_LABELS,
   REACTION_LABELS,
   TEXTURE_LABELS,
@@ -54,7 +55,7 @@ function formatValue<Value extends string>(
   labels: Record<Value, string>,
   value: Value | null,
 ): string {
-  return value === null ? NOT_RECORDED_CELL : labels[value];
+  return value === null ? NOT_RECORDED_CELL : getLabel(labels, value);
 }
 
 /** A product can have 150 ingredients, so only one of its rows lists them. */
@@ -95,6 +96,7 @@ const CELL_FORMATTERS: Record<ExportColumn, (row: CsvRow, findFoodRow: FindFoodR
   'Dish ID': ({ log }) => escapeFormula(log.dishId ?? ''),
   'Recipe ID': ({ log }) => escapeFormula(log.recipeId ?? ''),
   'Ingredient data': formatIngredientData,
+  'Bought ready-made': ({ food }) => (food.custom?.record.isProduct ? 'Yes' : ''),
 };
 
 function formatLine(cells: readonly string[]): string {

@@ -26,7 +26,7 @@ it('writes a log with the date and time of its location', async () => {
   const [, line] = (await exportCsv({ foodLogs: [log] })).split('\r\n');
 
   expect(line).toBe(
-    `"2027-01-07","21:50","Léa","Egg noodles","Grains","Egg, Wheat","Mashed","Some","Liked","Moderate","Puffy eyes","25","","","","","","","","","UTC-05:00","${log.id}","${log.mealId}","egg-noodles","","",""`,
+    `"2027-01-07","21:50","Léa","Egg noodles","Grains","Egg, Wheat","Mashed","Some","Liked","Moderate","Puffy eyes","25","","","","","","","","","UTC-05:00","${log.id}","${log.mealId}","egg-noodles","","","",""`,
   );
 });
 

@@ -12,6 +12,7 @@ import { buildCustomFood, buildFoodLog, NOW } from '@tests/support/factories';
 import { importCsv, readImportFixture } from '@tests/support/imports';
 import { listLogs } from '@tests/support/mealEdits';
 import { createStarterSession } from '@tests/support/starterSession';
+import { listStoredRecords } from '@tests/support/storedRecords';
 import { setTimeZone } from '@tests/support/timeZone';
 
 const RELEASE_1_COLUMN_COUNT = 19;
@@ -115,4 +116,15 @@ it('recognizes another app’s file in the export of its import', async () => {
   await importCsv(target, await exportCsv(source));
 
   expect(await importCsv(target, readImportFixture('huckleberry'))).toBe(0);
+});
+
+it.each([true, false])('keeps isProduct %s of a family’s food', async (isProduct) => {
+  const food = buildCustomFood({ isProduct });
+  const foodLogs = [buildFoodLog({ foodId: food.id })];
+  const csv = await exportCsv(await createStarterSession({ customFoods: [food], foodLogs }));
+  const session = await createStarterSession();
+
+  await importCsv(session, csv);
+
+  expect(await listStoredRecords(session, 'customFoods')).toMatchObject([{ isProduct }]);
 });

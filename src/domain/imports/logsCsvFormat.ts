@@ -30,6 +30,7 @@ export const EXPORT_COLUMNS = [
   'Dish ID',
   'Recipe ID',
   'Ingredient data',
+  'Bought ready-made',
 ] as const;
 
 export type ExportColumn = (typeof EXPORT_COLUMNS)[number];

@@ -80,7 +80,7 @@ function readExportedFields(readCell: ReadCell): ExportedFields {
     group: parseGroup(readCell('Food group')) ?? 'other',
     allergenIds: parseLabels(readCell('Allergens').split(','), parseAllergen),
     ingredients: parseIngredientData(readCell('Ingredient data')),
-    isProduct: false,
+    isProduct: isYes(readCell('Bought ready-made')),
   };
   return {
     logId: UUID_PATTERN.test(logId) ? logId : null,
@@ -88,7 +88,7 @@ function readExportedFields(readCell: ReadCell): ExportedFields {
     foodId: readCell('Food ID') || null,
     dishId: readCell('Dish ID') || null,
     recipeId: readCell('Recipe ID') || null,
-    isRuledOut: readCell('Ruled out').toLowerCase() === 'yes',
+    isRuledOut: isYes(readCell('Ruled out')),
     onsetMinutes: parseMinutes(readCell('Minutes to reaction')),
     definition: readCell('Allergens') === UNKNOWN_ALLERGENS_CELL ? null : definition,
   };
@@ -121,4 +121,8 @@ function parseLabels<Value>(texts: string[], parseLabel: (text: string) => Value
 
 function parseMinutes(cell: string): number | null {
   return /^\d+$/.test(cell) && Number(cell) <= MAX_REACTION_DURATION_MINUTES ? Number(cell) : null;
+}
+
+function isYes(cell: string): boolean {
+  return cell.toLowerCase() === 'yes';
 }
