@@ -2,7 +2,8 @@ import { z } from '@hono/zod-openapi';
 import { reactionSchema, symptomsSchema } from '../foodLogs/schemas.js';
 import { createArraySchema, uuidSchema } from '../http/schemas.js';
 
-export const MAX_ACKNOWLEDGED_REACTION_COUNT = 200;
+/** An import, or a dish with many ingredients, can put hundreds of logs behind one pause. */
+export const MAX_ACKNOWLEDGED_REACTION_COUNT = 5000;
 
 const acknowledgedReactionSchema = z
   .object({

@@ -12,7 +12,7 @@ import {
 } from '../http/schemas.js';
 import { MAX_MERGED_NOTE_LENGTH } from '../shared/notes.js';
 
-const MAX_OUTCOME_COUNT = 100;
+const MAX_OUTCOME_COUNT = 1000;
 
 /** Ordered as their effects prevail when two phones give different answers. */
 export const visitAnswerSchema = z.enum(['waiting', 'cleared', 'allergy']).openapi('VisitAnswer');
