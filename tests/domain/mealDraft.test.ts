@@ -122,6 +122,18 @@ describe('the time control', () => {
     expect(getPickerTime(eveningDraft, now)).toEqual(new Date(2027, 0, 8, 18, 30));
   });
 
+  it.each([
+    [0, 9],
+    [15, 8],
+  ])('at %i:20, puts yesterday’s 19:00 corrected to 00:10 on January %i', (hour, expectedDay) => {
+    const now = new Date(2027, 0, 9, hour, 20);
+    const eveningDraft = selectPickerTime(draft, new Date(2027, 0, 8, 19));
+
+    const correctedDraft = selectTimeOfDay(eveningDraft, new Date(2027, 0, 8, 0, 10), now);
+
+    expect(getPickerTime(correctedDraft, now)).toEqual(new Date(2027, 0, expectedDay, 0, 10));
+  });
+
   it('takes a night-time onset after a dinner as the next day', () => {
     const eatenAt = new Date(2027, 0, 8, 19).toISOString();
 

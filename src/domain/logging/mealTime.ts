@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInHours } from 'date-fns/differenceInHours';
@@ -14,6 +15,7 @@ import {
 import type { MealDraft } from './mealDraft';
 
 const HALF_DAY_HOURS = 12;
+const NIGHT_END_HOUR = 4;
 
 /** A draft without a time is eaten at `now`, in the device's time zone. */
 export function getMealTime({ time, originalLogs: [log] }: MealDraft, now: Date): RecordedTime {
@@ -36,10 +38,20 @@ export function selectPickerTime(draft: MealDraft, pickerTime: Date): MealDraft 
   return { ...draft, time: { eatenAt, utcOffsetMinutes } };
 }
 
-/** A time of day 12 or more hours ahead means the day before, as 21:00 does at 00:30. */
+/**
+ * Takes the nearer side of midnight. At 00:30, 21:00 means the day before, and 00:10 means today
+ * even if the draft was on the day before.
+ */
 export function selectTimeOfDay(draft: MealDraft, pickerTime: Date, now: Date): MealDraft {
-  const isPreviousDay = differenceInHours(pickerTime, now) >= HALF_DAY_HOURS;
-  return selectPickerTime(draft, isPreviousDay ? subDays(pickerTime, 1) : pickerTime);
+  if (differenceInHours(pickerTime, now) >= HALF_DAY_HOURS) {
+    return selectPickerTime(draft, subDays(pickerTime, 1));
+  }
+  const nextDayTime = addDays(pickerTime, 1);
+  const isTonight =
+    now.getHours() < NIGHT_END_HOUR &&
+    nextDayTime <= now &&
+    differenceInCalendarDays(now, nextDayTime) === 0;
+  return selectPickerTime(draft, isTonight ? nextDayTime : pickerTime);
 }
 
 /** Moves the meal to yesterday and keeps its time of day. */
