@@ -19,7 +19,8 @@ const MIN_PLATE_COUNT = 4;
 export function listAlternatives(context: PlanContext, key: SlotKey, seed: number): MealContent[] {
   const current = context.meals.find((meal) => formatSlotKey(meal) === formatSlotKey(key));
   const meals = context.meals.map((meal) => (meal === current ? { ...meal, deleted: true } : meal));
-  const draft = createWeekDraft({ ...context, meals }, key.babyId, createMenuSource(context, seed));
+  const getMenu = createMenuSource(context, { seed, listedFoodIds: new Set(), recipeFraction: 1 });
+  const draft = createWeekDraft({ ...context, meals }, key.babyId, getMenu);
   const day = draft.days.find(({ date }) => date === key.date);
   if (!day) return [];
   // A parent who swaps a meal knows what is at home, and how much time there is.

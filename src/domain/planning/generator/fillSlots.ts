@@ -31,6 +31,9 @@ import {
 /** The main meals choose first, since new foods and cooking time are limited. */
 const FILL_ORDER: PlanSlot[] = ['dinner', 'lunch', 'breakfast', 'afternoon_snack', 'morning_snack'];
 
+/** With the whole library, the only recipe that has a needed allergen would be in every plan. */
+const RECIPE_FRACTION = 0.4;
+
 export type PlanOptions = {
   /** An integer. Another seed gives another plan. */
   seed: number;
@@ -50,9 +53,13 @@ export function fillSlots(
   context: PlanContext,
   slots: OpenSlot[],
   { seed, now }: PlanOptions,
-  listedFoodIds?: Set<string>,
+  listedFoodIds = new Set<string>(),
 ): PlannedMeal[] {
-  const getMenu = createMenuSource(context, seed, listedFoodIds);
+  const getMenu = createMenuSource(context, {
+    seed,
+    listedFoodIds,
+    recipeFraction: RECIPE_FRACTION,
+  });
   const { openSlots, keptMeals } = openDependentSlots(context, slots);
   const slotsByBaby = sortByKeys([...groupBy(openSlots, ({ babyId }) => babyId)], ([babyId]) => [
     -getPlanBaby(context, babyId).profile.age.feedingMonths,

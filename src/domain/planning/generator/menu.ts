@@ -32,7 +32,7 @@ const FAMILY_DISH_STAGE = 3;
 const MIN_ROLE_FOOD_COUNT = 12;
 
 /** Per baby of the household, so that siblings' samples overlap. */
-const RECIPE_SAMPLE_SIZE = 100;
+const RECIPE_SAMPLE_SIZE = { min: 12, max: 100 };
 
 /** Everything that one baby can be offered at one age. */
 export type Menu = {
@@ -45,14 +45,12 @@ export type Menu = {
 
 export type MenuSource = (baby: PlanBaby, age: BabyAge) => Menu;
 
+type MenuOptions = Pick<OptionSource, 'seed' | 'listedFoodIds' | 'recipeFraction'>;
+
 type FoodFilter = { profile: FeedingProfile; isPermitted: (foodId: string) => boolean };
 
 /** The source judges each food once per baby, and again only if the week reaches a new stage. */
-export function createMenuSource(
-  context: PlanContext,
-  seed: number,
-  listedFoodIds = new Set<string>(),
-): MenuSource {
+export function createMenuSource(context: PlanContext, menuOptions: MenuOptions): MenuSource {
   const filters = new Map<string, FoodFilter>();
   const menus = new Map<FoodFilter, Menu>();
   const pastRecipeIds = new Set(
@@ -68,11 +66,10 @@ export function createMenuSource(
     getOrCreate(menus, getFilter(baby, age), (filter) => {
       const siblings = context.babies.flatMap((other) => (other === baby ? [] : getFilter(other)));
       const source = {
+        ...menuOptions,
         context,
         baby: { ...baby, profile: filter.profile },
-        seed,
         pastRecipeIds,
-        listedFoodIds,
       };
       const foods = listFoodOptions(source, filter, siblings);
       const dishes = [
@@ -146,14 +143,15 @@ function isOfferedAlone(profile: FeedingProfile, food: FoodSummary): boolean {
   );
 }
 
-/** Takes a seeded sample of a large library, which includes the favorite and planned recipes. */
+/** Takes a seeded sample of the library, which includes the favorite and upcoming recipes. */
 function listRecipeOptions(
   source: OptionSource,
   filter: FoodFilter,
   siblings: FoodFilter[],
 ): DishOption[] {
-  const { recipesById, isPremium, favoriteRecipeIds, meals, babies } = source.context;
-  const requiredIds = new Set([...favoriteRecipeIds, ...meals.map(({ recipeId }) => recipeId)]);
+  const { recipesById, isPremium, favoriteRecipeIds, meals, babies, today } = source.context;
+  const upcomingIds = meals.filter(({ date }) => date >= today).map(({ recipeId }) => recipeId);
+  const requiredIds = new Set([...favoriteRecipeIds, ...upcomingIds]);
   const rankedRecipes = [...recipesById.values()]
     .filter((recipe) => recipe.ingredients !== null && !isContentLocked(recipe, isPremium))
     .map((recipe) => ({
@@ -164,7 +162,8 @@ function listRecipeOptions(
 
   const options: DishOption[] = [];
   for (const { recipe, priority } of rankedRecipes) {
-    if (priority < 1 && options.length >= RECIPE_SAMPLE_SIZE * babies.length) break;
+    const sampleSize = RECIPE_SAMPLE_SIZE[priority < 1 - source.recipeFraction ? 'min' : 'max'];
+    if (priority < 1 && options.length >= sampleSize * babies.length) break;
     const option = findRecipeOption(source, filter, siblings, recipe);
     if (option) options.push(option);
   }

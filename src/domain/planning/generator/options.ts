@@ -15,6 +15,8 @@ export type OptionSource = {
   context: PlanContext;
   baby: PlanBaby;
   seed: number;
+  /** The part of the library to choose from, from 0 to 1. */
+  recipeFraction: number;
   pastRecipeIds: Set<string>;
   /** The foods that the shopping list had before this change. */
   listedFoodIds: Set<string>;
