@@ -7,11 +7,13 @@ import type { Queryable } from '@/db/database';
 import { selectBabies, selectCustomFoods, selectFoodStates } from '@/db/recordQueries';
 import type { RecordChanges } from '@/db/recordTypes';
 import { writeLocalChanges } from '@/db/recordWrites';
+import { selectShoppingRecords } from '@/db/shoppingQueries';
 import {
   moveFoodState,
   moveIngredients,
   moveLogs,
   movePlannedMeal,
+  moveStock,
   type FoodMerge,
 } from '@/domain/dishes/foodMerge';
 import type { CustomFood } from '@/lib/types';
@@ -50,5 +52,6 @@ async function buildMergeChanges(transaction: Queryable, merge: FoodMerge): Prom
     foodLogs: moveLogs(await selectLogsOfMealsWithFood(transaction, merge.sourceId), merge),
     foodStates,
     plannedMeals: plannedMeals.map((meal) => movePlannedMeal(meal, merge)),
+    shoppingItems: moveStock(await selectShoppingRecords(transaction), merge),
   };
 }

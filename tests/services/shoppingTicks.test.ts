@@ -1,10 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import type { PlannedMeal } from '@/lib/types';
+import { mergeCustomFood } from '@/services/customFoodService';
 import { saveRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 import { addTypedItems, setLineChecked } from '@/services/shoppingService';
 import { addCalendarDays } from '@/utils/dates';
-import { buildFoodLog, NOW, TODAY } from '@tests/support/factories';
+import { acceptConfirmation } from '@tests/support/confirmations';
+import { buildCustomFood, buildFoodLog, NOW, TODAY } from '@tests/support/factories';
 import { buildPlannedMeal } from '@tests/support/planRecords';
 import {
   buildRecipeWith,
@@ -170,4 +172,41 @@ it('ticks the amount on screen, when a sync has added a meal meanwhile', async (
   await setLineChecked(session, line, true, NOW);
 
   expect(await listLineTexts(session)).toEqual(['Onions, 1 more']);
+});
+
+it.each([
+  [200, '✓ Carrots, 2'],
+  [60, 'Carrots, 1 more'],
+])('counts a ticked %i g toward two carrots: %j', async (grams, expectedLine) => {
+  const mash = buildRecipeWith('Mash', [[grams, 'g', 'Carrots', 'carrot']]);
+  const session = await createStarterSession({
+    recipes: [mash, STEW],
+    plannedMeals: [planRecipe(mash, 0)],
+  });
+  await toggleLine(session, 'Carrots');
+
+  await saveMeals(session, planRecipe(STEW, 0));
+
+  expect(await listLineTexts(session)).toEqual([expectedLine, 'Onions, 1']);
+});
+
+it.each([
+  [['Bannana'], 'Bananas, 1 more'],
+  [['Bannana', 'Bananas'], '✓ Bananas, 2'],
+])('keeps the ticks of %j through a food merge', async (tickedNames, expectedLine) => {
+  const food = buildCustomFood({ id: 'custom:bannana', name: 'Bannana' });
+  const session = await createStarterSession({
+    customFoods: [food],
+    plannedMeals: [buildPlannedMeal({ foodIds: [food.id] }), planBanana(1), planBanana(2)],
+  });
+  for (const name of tickedNames) await toggleLine(session, name);
+
+  await mergeCustomFood(
+    session,
+    { sourceId: food.id, targetId: 'banana' },
+    acceptConfirmation,
+    NOW,
+  );
+
+  expect(await listLineTexts(session)).toEqual([expectedLine]);
 });

@@ -1,4 +1,13 @@
-import type { AvoidReason, CustomFood, FoodLog, FoodState, PlannedMeal } from '@/lib/types';
+import { FOOD_RECORD_PREFIX } from '@shared/shoppingRecords';
+import { combineStocks } from '@/domain/shopping/stock';
+import type {
+  AvoidReason,
+  CustomFood,
+  FoodLog,
+  FoodState,
+  PlannedMeal,
+  ShoppingRecord,
+} from '@/lib/types';
 import { hasSameJson, removeDuplicates, sortByKeys } from '@/utils/collections';
 import { INITIAL_FOOD_STATE_VALUES } from '@/domain/foods/foodState';
 import { getMealKey } from '@/domain/logging/meals';
@@ -73,6 +82,22 @@ export function movePlannedMeal(meal: PlannedMeal, { sourceId, targetId }: FoodM
   if (meal.dishId !== sourceId) return { ...meal, foodIds: replaceIds(meal.foodIds), sideFoodIds };
   const foodIds = replaceIds([sourceId, ...sideFoodIds]);
   return { ...meal, foodIds, sideFoodIds, dishId: null, cookingDate: null, storage: 'none' };
+}
+
+/** Adds the source's ticks to the target's, and clears them so that they are added only once. */
+export function moveStock(
+  records: ShoppingRecord[],
+  { sourceId, targetId }: FoodMerge,
+): ShoppingRecord[] {
+  const source = records.find(({ id }) => id === FOOD_RECORD_PREFIX + sourceId);
+  if (!source?.stock) return [];
+  const id = FOOD_RECORD_PREFIX + targetId;
+  const target = records.find((record) => record.id === id);
+  const stock = target?.stock ? combineStocks(target.stock, source.stock) : source.stock;
+  return [
+    { ...source, stock: null },
+    { ...(target ?? source), id, stock },
+  ];
 }
 
 function combineStates(target: FoodState, source: FoodState): FoodState {

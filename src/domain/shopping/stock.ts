@@ -6,6 +6,7 @@ import type { Stock, StockLot } from '@/lib/types';
 import { addCalendarDays, countDaysBetween, type IsoDate } from '@/utils/dates';
 import type { Demand } from './demands';
 import { isCounted } from './purchaseAmounts';
+import { getConversionFactor } from './unitConversion';
 
 /** A plan context holds this many days of past meals, so no lot can be accounted for any longer. */
 export const MAX_STOCK_AGE_DAYS = 2 * PLAN_DAY_COUNT - 1;
@@ -63,6 +64,13 @@ export function getCoverage(stock: Stock | null, demands: Demand[], period: Tick
   };
 }
 
+/** Leaves out a stock that had expired before the other began, since its meals would use up the other. */
+export function combineStocks(first: Stock, second: Stock): Stock {
+  const [earlier, later] = first.startDate <= second.startDate ? [first, second] : [second, first];
+  if (earlier.lots.every(({ endDate }) => endDate < later.startDate)) return later;
+  return { ...earlier, lots: [...earlier.lots, ...later.lots].slice(-MAX_LOT_COUNT) };
+}
+
 function listRemainingLots(
   { startDate, lots }: Stock,
   demands: Demand[],
@@ -78,20 +86,32 @@ function allocateLots(
   demands: Demand[],
 ): { remainingLots: StockLot[]; shortages: Demand[]; hasServedOpenDemand: boolean } {
   const balances = lots.map((lot) => ({ ...lot }));
-  const shortages: Demand[] = [];
+  const openDemands = demands.map((demand) => ({ ...demand, amount: { ...demand.amount } }));
   let hasServedOpenDemand = false;
-  for (const demand of demands) {
-    const amount = { ...demand.amount };
-    for (const lot of balances) {
-      if (lot.unit !== amount.unit || lot.endDate < demand.date) continue;
-      const usedQuantity = Math.min(lot.qty, amount.qty);
-      lot.qty -= usedQuantity;
-      amount.qty -= usedQuantity;
-      if (usedQuantity > MIN_QUANTITY && !demand.isUsed) hasServedOpenDemand = true;
+
+  // A conversion is only an estimate, so each lot serves its own unit first.
+  for (const getFactor of [getSameUnitFactor, getOtherUnitFactor]) {
+    for (const demand of openDemands) {
+      for (const lot of balances) {
+        const factor = lot.endDate >= demand.date && getFactor(lot, demand);
+        if (!factor) continue;
+        const usedQuantity = Math.min(lot.qty * factor, demand.amount.qty);
+        lot.qty -= usedQuantity / factor;
+        demand.amount.qty -= usedQuantity;
+        if (usedQuantity > MIN_QUANTITY && !demand.isUsed) hasServedOpenDemand = true;
+      }
     }
-    if (hasQuantity(amount)) shortages.push({ ...demand, amount });
   }
+  const shortages = openDemands.filter(({ amount }) => hasQuantity(amount));
   return { remainingLots: balances.filter(hasQuantity), shortages, hasServedOpenDemand };
+}
+
+function getSameUnitFactor({ unit }: StockLot, { amount }: Demand): number | null {
+  return unit === amount.unit ? 1 : null;
+}
+
+function getOtherUnitFactor({ unit }: StockLot, { amount, product }: Demand): number | null {
+  return product.food && getConversionFactor(product.food, unit, amount.unit);
 }
 
 /** Includes what today's earlier meals took, or they would use up the amount that was bought. */
