@@ -9,13 +9,15 @@ interface RecipeLinkOptions {
   substitutions?: PlannedSubstitution[];
   /** Defaults to the active baby. */
   babyId?: string;
+  /** Defaults to the recipe's own. */
+  servings?: number | null;
   isLocked?: boolean;
 }
 
 /** A locked recipe opens the Paywall first. */
 export function openRecipe(
   recipeId: string,
-  { substitutions, babyId, isLocked = false }: RecipeLinkOptions = {},
+  { substitutions, babyId, servings, isLocked = false }: RecipeLinkOptions = {},
 ): void {
   if (isLocked) return openContent(`/recipes/${recipeId}`, isLocked);
   router.navigate({
@@ -24,6 +26,7 @@ export function openRecipe(
       recipeId,
       ...(substitutions && { variant: formatVariantParameter(substitutions) }),
       ...(babyId && { babyId }),
+      ...(servings && { servings }),
     },
   });
 }
@@ -47,4 +50,8 @@ export function parseVariantParameter(parameter: string): PlannedSubstitution[] 
     const [replacedFoodId = '', foodId] = pair.split('_');
     return { replacedFoodId, foodId: foodId || null };
   });
+}
+
+export function parseServingsParameter(parameter = ''): number | null {
+  return /^[1-9]\d?$/.test(parameter) ? Number(parameter) : null;
 }

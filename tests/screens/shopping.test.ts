@@ -40,6 +40,15 @@ it('opens the recipe that needs a line', async () => {
   expect(screen).toHavePathname('/recipes/omelet');
 });
 
+it('opens a family recipe at the servings that the list buys', async () => {
+  await renderList({ recipes: [{ ...OMELET, audience: 'family' }] });
+
+  await tapButton('Meals with Egg');
+  await tapButton(/Make 1 serving/);
+
+  expect(await screen.findByText('1 serving')).toBeOnTheScreen();
+});
+
 it('clears a ticked typed item, with Undo', async () => {
   await renderList({ plannedMeals: [] });
   await addItem('wipes');

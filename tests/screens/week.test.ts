@@ -143,3 +143,12 @@ it('removes the first taste card from Today after two hours', async () => {
 
   expect(screen.queryByText('First taste of egg')).toBeNull();
 });
+
+it('cautions about a chosen meal with too many new foods, and still offers to log it', async () => {
+  const meal = buildPlannedMeal({ foodIds: ['banana', 'pear', 'oats'], isChosen: true });
+
+  await renderApp('/', { plannedMeals: [meal] });
+
+  expect(await screen.findByText(/Several foods are new on this day/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Log lunch' })).toBeOnTheScreen();
+});

@@ -9,7 +9,7 @@ import { listFoodServings } from '@/domain/planning/mealServings';
 import type { MenuMeal } from '@/domain/planning/weekView';
 import { openFoodDetail } from '@/lib/navigation';
 import type { Baby } from '@/lib/types';
-import { TEXTURE_LABELS } from '@/utils/labels';
+import { getLabel, TEXTURE_LABELS } from '@/utils/labels';
 import { MealBadges } from './MealBadges';
 import { openMainDish } from './mealNavigation';
 import { MealTile } from './MealTile';
@@ -54,7 +54,7 @@ export function MealServingSheet({ baby, menuMeal }: MealServingSheetProps): Rea
                 trailing={chevron}
                 onPress={() => {
                   close();
-                  openMainDish(meal);
+                  openMainDish(menuMeal);
                 }}
               />
             )}
@@ -64,7 +64,7 @@ export function MealServingSheet({ baby, menuMeal }: MealServingSheetProps): Rea
                   key={food.id}
                   tile={<FoodTile food={food} />}
                   title={food.name}
-                  details={[serving && TEXTURE_LABELS[serving.texture]]}
+                  details={[serving && getLabel(TEXTURE_LABELS, serving.texture)]}
                   badges={
                     <MealBadges
                       verdict={foodVerdict}

@@ -13,7 +13,7 @@ import { openMainDish } from './mealNavigation';
 import { MealServingSheet } from './MealServingSheet';
 import { MealTile } from './MealTile';
 import { MenuRow } from './MenuRow';
-import { formatSlotName, formatVariantNote, listSiblingTexts } from './menuText';
+import { formatMealNote, formatSlotName, listSiblingTexts } from './menuText';
 import { SwapSheet } from './SwapSheet';
 
 interface PlannedMealRowProps {
@@ -44,12 +44,12 @@ export function PlannedMealRow({ menuMeal, action }: PlannedMealRowProps): React
   }
 
   function openDetails(): void {
-    if ((recipe || meal.dishId) && meal.sideFoodIds.length === 0) openMainDish(meal);
+    if ((recipe || meal.dishId) && meal.sideFoodIds.length === 0) openMainDish(menuMeal);
     else openOverlay(<MealServingSheet baby={baby} menuMeal={menuMeal} />);
   }
 
   const problemText = problem && problem !== 'verdict' ? MEAL_PROBLEM_TEXTS[problem] : null;
-  const stepTag = summary.tags.find(({ type }) => type === 'allergen_step');
+
   return (
     <MenuRow
       tile={<MealTile recipe={recipe} foods={summary.mainFoods} leadFood={summary.leadFood} />}
@@ -62,7 +62,7 @@ export function PlannedMealRow({ menuMeal, action }: PlannedMealRowProps): React
           <MealBadges verdict={verdict} tags={summary.tags} />
         )
       }
-      note={problem ? problemText : (stepTag?.advice ?? formatVariantNote(recipe))}
+      note={problem ? problemText : formatMealNote(menuMeal)}
       onPress={openDetails}
       action={
         action === 'log' && !problem ? (

@@ -2,8 +2,8 @@ import { formatFoodName } from '@/domain/foods/verdictText';
 import { isWholeDish } from '@/domain/logging/mealItems';
 import { listMealItems, type Meal } from '@/domain/logging/meals';
 import { readFoodValues } from '@/domain/logging/recordedValues';
-import { MEAL_SLOT_NAMES } from '@/domain/planning/planText';
-import type { SiblingShare } from '@/domain/planning/weekView';
+import { MEAL_SLOT_NAMES, NEW_FOOD_LIMIT_NOTE } from '@/domain/planning/planText';
+import type { MenuMeal, SiblingShare } from '@/domain/planning/weekView';
 import type { RecipeVariant } from '@/domain/recipes/recipeVariants';
 import { formatSubstitutions } from '@/domain/recipes/variantText';
 import type { PlanSlot } from '@/lib/types';
@@ -30,6 +30,15 @@ export function listSiblingTexts(shares: SiblingShare[]): string[] {
 export function formatVariantNote(recipe: RecipeVariant | null): string | null {
   if (!recipe || recipe.appliedSubstitutions.length === 0) return null;
   return `With ${formatSubstitutions(recipe.appliedSubstitutions)}.`;
+}
+
+export function formatMealNote({ summary, recipe, isOverNewFoodLimit }: MenuMeal): string | null {
+  const stepTag = summary.tags.find(({ type }) => type === 'allergen_step');
+  const sentences = [
+    stepTag?.advice ?? formatVariantNote(recipe),
+    isOverNewFoodLimit && NEW_FOOD_LIMIT_NOTE,
+  ];
+  return sentences.filter(Boolean).join(' ') || null;
 }
 
 export function formatLoggedTitle(meal: Meal): string {

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/display/AppText';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
@@ -5,6 +6,7 @@ import { Section } from '@/components/ui/layout/Section';
 import type { LinkedIngredient } from '@/domain/recipes/recipeDetail';
 import { formatScaledQuantity } from '@/domain/recipes/recipeScaling';
 import { useMeasurementSystem } from '@/hooks/recipes/useMeasurementSystem';
+import { parseServingsParameter } from '@/lib/recipeNavigation';
 import type { Audience, Recipe } from '@/lib/types';
 import { IngredientRow } from './IngredientRow';
 import { MeasurementSwitch } from './MeasurementSwitch';
@@ -21,7 +23,10 @@ interface RecipeIngredientsProps {
 }
 
 export function RecipeIngredients({ recipe, ingredients }: RecipeIngredientsProps): ReactElement {
-  const [servings, setServings] = useState(recipe.baseServings);
+  const parameters = useLocalSearchParams<{ servings?: string }>();
+  const [servings, setServings] = useState(
+    parseServingsParameter(parameters.servings) ?? recipe.baseServings,
+  );
   const [system] = useMeasurementSystem();
 
   return (

@@ -13,7 +13,6 @@ import { useShoppingActions } from '@/hooks/shopping/useShoppingActions';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { openRecipe } from '@/lib/recipeNavigation';
-import type { PlannedMeal } from '@/lib/types';
 import { indexBy } from '@/utils/collections';
 import { formatCount } from '@/utils/formatText';
 
@@ -46,15 +45,12 @@ export function PlannedLineSheet({ line }: PlannedLineSheetProps): ReactElement 
       .join(' · ');
   }
 
-  function getOpenAction({
-    recipeId,
-    substitutions,
-    babyId,
-  }: PlannedMeal): (() => void) | undefined {
+  function getOpenAction({ meal, servings }: Demand): (() => void) | undefined {
+    const { recipeId, substitutions, babyId } = meal;
     if (recipeId === null) return undefined;
     return () => {
       close();
-      openRecipe(recipeId, { substitutions, babyId });
+      openRecipe(recipeId, { substitutions, babyId, servings });
     };
   }
 
@@ -69,7 +65,7 @@ export function PlannedLineSheet({ line }: PlannedLineSheetProps): ReactElement 
             badge={
               demand.isAffected && <Badge tone="coral" icon="swap-horizontal" label="To replace" />
             }
-            onPress={getOpenAction(demand.meal)}
+            onPress={getOpenAction(demand)}
           />
         ))}
       </RowGroup>

@@ -27,7 +27,7 @@ export function listNewFoodIds(
 }
 
 /**
- * Reports whether `meal` has a new food on a day with too many, counting those in the diary. A parent
+ * Reports whether `meal` should be replaced for its new food on a day with too many. A parent
  * may choose more, so a chosen food is exempt unless its first taste was skipped after the choice.
  */
 export function exceedsNewFoodLimit(context: PlanContext, meal: PlannedMeal): boolean {
@@ -41,10 +41,18 @@ export function exceedsNewFoodLimit(context: PlanContext, meal: PlannedMeal): bo
       (other) =>
         other.isChosen && other.foodIds.includes(id) && !isSkippedSinceEdit(context, other, id),
     );
-  if (newIds.every(isChosenAsNew)) return false;
+  return !newIds.every(isChosenAsNew) && hasTooManyNewFoods(context, meal);
+}
 
+/** Counts the new foods that are planned or in the diary on `date`. */
+export function hasTooManyNewFoods(
+  context: PlanContext,
+  { babyId, date }: Pick<PlannedMeal, 'babyId' | 'date'>,
+): boolean {
   const baby = getPlanBaby(context, babyId);
-  const foodIds = dayMeals.flatMap((other) => other.foodIds);
+  const foodIds = listBabyMeals(context, babyId).flatMap((meal) =>
+    meal.date === date ? meal.foodIds : [],
+  );
   const eatenFoods = date === context.today ? groupEatenFoods(baby).get(date) : undefined;
   const dayIds = new Set([
     ...listNewFoodIds(context, { babyId, date, foodIds }),

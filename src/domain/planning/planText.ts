@@ -32,6 +32,9 @@ export const MEAL_PROBLEM_TEXTS: Record<Exclude<MealProblem, 'verdict'>, string>
   step_conflict: 'Something else is new on this day, so a reaction would be hard to trace.',
 };
 
+export const NEW_FOOD_LIMIT_NOTE =
+  'Several foods are new on this day, so a reaction would be hard to trace.';
+
 export function formatShortfall(shortfall: Shortfall, formatWeekday: FormatWeekday): string {
   switch (shortfall.type) {
     case 'empty_slots':

@@ -4,9 +4,11 @@ import type { PlanSlot, PlannedMeal } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import { getLatestIsoValue, getPeriodStart, listDates, type IsoDate } from '@/utils/dates';
 import { listAllergenDays, type AllergenDays } from './allergenDays';
+import { countBatchServings } from './batchServings';
 import { getMealComposition } from './mealComposition';
 import { checkPlan, type CheckedMeal } from './mealProblems';
 import { summarizeMeal, type MealSummary } from './mealSummary';
+import { hasTooManyNewFoods } from './newFoodLimit';
 import { getPlanBaby, type PlanContext } from './planContext';
 import { listUpcomingMeals } from './planEdits';
 import { getBatchKey, MEAL_SLOTS, PLAN_DAY_COUNT } from './plannedMeals';
@@ -25,6 +27,10 @@ export type MenuMeal = CheckedMeal & {
   summary: MealSummary;
   siblingShares: SiblingShare[];
   prefill: MealPrefill;
+  /** How many servings of its recipe to make. */
+  servings: number | null;
+  /** A parent chose it, and it has a new food on a day with more than the planner would give. */
+  isOverNewFoodLimit: boolean;
 };
 
 export type PlanDay = {
@@ -93,12 +99,7 @@ export function buildPlanDay(
   const ownMeals = checkedMeals.filter(({ meal }) => meal.babyId === babyId);
   const meals = ownMeals
     .filter(({ meal }) => meal.date === date)
-    .map((checkedMeal) => ({
-      ...checkedMeal,
-      summary: summarizeMeal(context, checkedMeal.meal),
-      siblingShares: listSiblingShares(context, checkedMeal.meal, checkedMeals),
-      prefill: createPlannedPrefill(checkedMeal.meal, checkedMeals, context.today),
-    }));
+    .map((checkedMeal) => buildMenuMeal(context, checkedMeal, checkedMeals));
   // The notes count a sibling's portions of a batch that this baby will still eat from.
   const openMeals = ownMeals.filter(
     ({ meal, problem, loggedMeal }) => meal.date >= date && !problem && !loggedMeal,
@@ -116,6 +117,24 @@ export function buildPlanDay(
       ({ meal, problem }) => !problem && getMealComposition(context, meal).isIronRich,
     ),
     leadFood: findLeadFood(context, meals),
+  };
+}
+
+function buildMenuMeal(
+  context: PlanContext,
+  checkedMeal: CheckedMeal,
+  checkedMeals: CheckedMeal[],
+): MenuMeal {
+  const { meal, recipe } = checkedMeal;
+  const summary = summarizeMeal(context, meal);
+  const hasNewFood = meal.date >= context.today && summary.tags.some(({ type }) => type === 'new');
+  return {
+    ...checkedMeal,
+    summary,
+    siblingShares: listSiblingShares(context, meal, checkedMeals),
+    prefill: createPlannedPrefill(meal, checkedMeals, context.today),
+    servings: recipe && countBatchServings(context, checkedMeals, meal, recipe),
+    isOverNewFoodLimit: meal.isChosen && hasNewFood && hasTooManyNewFoods(context, meal),
   };
 }
 

@@ -1,14 +1,14 @@
 import { getFood, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
 import { listNestedIngredients } from '@/domain/foods/dishIngredients';
 import { toBaseAmount, type Measure } from '@/domain/measures/amounts';
+import { countBatchServings } from '@/domain/planning/batchServings';
 import type { CheckedMeal } from '@/domain/planning/mealProblems';
 import type { PlanContext } from '@/domain/planning/planContext';
 import { getBatchKey } from '@/domain/planning/plannedMeals';
 import { isContentLocked } from '@/domain/subscription/premium';
-import type { PlannedMeal } from '@/lib/types';
+import type { Ingredient, PlannedMeal } from '@/lib/types';
 import { groupBy, type NonEmptyArray } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
-import { assignAdults, getBatchFactor } from './batches';
 import { getFoodProduct, getIngredientProduct, getUnlinkedProduct, type Product } from './products';
 import { getPurchaseAmount, UNKNOWN_AMOUNT } from './purchaseAmounts';
 
@@ -32,11 +32,10 @@ type DemandSource = {
 export type Demand = DemandSource & { product: Product; amount: Measure };
 
 export function listDemands(context: PlanContext, meals: CheckedMeal[]): Demand[] {
-  const adultCounts = assignAdults(context, meals);
   const cookedMeals = meals.filter(({ meal }) => meal.cookingDate !== null);
   const batches = [...groupBy(cookedMeals, ({ meal }) => getBatchKey(meal)).values()];
   return [
-    ...batches.flatMap((batch) => listBatchDemands(context, batch, adultCounts)),
+    ...batches.flatMap((batch) => listBatchDemands(context, batch, meals)),
     ...meals.flatMap((meal) => listPortionDemands(context, meal)),
   ].filter(({ product }) => !product.food?.isStapleDrink);
 }
@@ -61,10 +60,11 @@ function listPortionDemands(
 }
 
 function listBatchDemands(
-  { catalog, today, isPremium }: PlanContext,
+  context: PlanContext,
   batch: NonEmptyArray<CheckedMeal>,
-  adultCounts: Map<CheckedMeal, number>,
+  allMeals: CheckedMeal[],
 ): Demand[] {
+  const { catalog, today, isPremium } = context;
   const [{ meal, recipe }] = batch;
   const date = meal.cookingDate ?? meal.date;
   const source = {
@@ -86,15 +86,22 @@ function listBatchDemands(
   }
   if (!recipe?.ingredients || isContentLocked(recipe, isPremium)) return [];
 
-  const adultMealCount = batch.reduce((sum, other) => sum + (adultCounts.get(other) ?? 0), 0);
-  const factor = getBatchFactor(recipe, batch.length, adultMealCount);
-  const recipeFields = { dishTitle: recipe.title, servings: recipe.baseServings * factor };
+  const servings = countBatchServings(context, allMeals, meal, recipe);
   return recipe.ingredients.flatMap((ingredient) => {
     if (ingredient.foodId === null) return [];
     const product = getIngredientProduct(getFood(catalog, ingredient.foodId), ingredient.name);
-    const amount = getPurchaseAmount({ ...ingredient, qty: ingredient.qty * factor }, product);
-    return { ...source, ...recipeFields, product, amount };
+    const amount = getPurchaseAmount(
+      scaleIngredient(ingredient, servings / recipe.baseServings),
+      product,
+    );
+    return { ...source, dishTitle: recipe.title, servings, product, amount };
   });
+}
+
+/** Part of a recipe still takes a whole onion, since the rest may not keep until another day. */
+function scaleIngredient(ingredient: Ingredient, factor: number): Ingredient {
+  const minQuantity = ingredient.unit === '' ? Math.min(1, ingredient.qty) : 0;
+  return { ...ingredient, qty: Math.max(minQuantity, ingredient.qty * factor) };
 }
 
 /** A family's food that is ready-made, or has no listed ingredients, is itself the product. */

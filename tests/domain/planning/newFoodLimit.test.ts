@@ -4,6 +4,7 @@ import { checkPlan } from '@/domain/planning/mealProblems';
 import type { PlanContext } from '@/domain/planning/planContext';
 import { createFoodsContent } from '@/domain/planning/plannedMeals';
 import { replaceMeals } from '@/domain/planning/replaceMeals';
+import { buildPlanDay, checkWeek } from '@/domain/planning/weekView';
 import type { FoodLog, PlannedMeal } from '@/lib/types';
 import { BABY_ID, buildBaby, buildFoodLog, NOW, TODAY } from '@tests/support/factories';
 import { buildPlannedMeal } from '@tests/support/planRecords';
@@ -42,6 +43,19 @@ it('does not mark the new foods that a parent chose after the skipped taste', as
   const chosenMeal = { ...SECOND_MEAL, isChosen: true, updatedAt: NOW.toISOString() };
 
   expect(listProblems(await loadFirstWeek([PAST_MEAL, chosenMeal]))).toEqual([null]);
+});
+
+it.each([
+  [['beef'], false],
+  [['beef', 'broccoli'], true],
+])('gives a chosen first meal of %j isOverNewFoodLimit %s', async (foodIds, isOverNewFoodLimit) => {
+  const context = await loadFirstWeek([buildPlannedMeal({ foodIds, isChosen: true })]);
+
+  const week = checkWeek(context, BABY_ID);
+
+  expect(week && buildPlanDay(context, week, TODAY).meals).toMatchObject([
+    { problem: null, isOverNewFoodLimit },
+  ]);
 });
 
 it('counts a new food that was eaten today without being planned', async () => {
