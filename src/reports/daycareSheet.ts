@@ -6,7 +6,7 @@ import type { DaycareSheet } from '@/domain/reports/reports';
 import type { Contact } from '@/lib/types';
 import type { DateFormatter } from '@/utils/formatDate';
 import { formatAllergenList } from '@/utils/formatText';
-import { DIET_LABELS, FOOD_GROUP_LABELS, TEXTURE_LABELS } from '@/utils/labels';
+import { DIET_LABELS, FOOD_GROUP_LABELS, getLabel, TEXTURE_LABELS } from '@/utils/labels';
 import { html, type Html } from './html';
 import { renderDocument, renderFoodNames, renderNames } from './reportLayout';
 import { renderRestrictions } from './restrictions';
@@ -30,7 +30,7 @@ function renderFoodsToAvoid(sheet: DaycareSheet): Html {
     ${sheet.stapleDrinkNotes.map((note) => html`<p>${note}</p>`)}
     ${unintroducedAllergens.length > 0 && html`<p><b>Not introduced at home yet, so please leave out:</b> ${renderNames(unintroducedAllergens)}</p>`}
     ${ageHazards.length > 0 && html`<p><b>Too early at this age:</b> <small>${renderNames(leadingHazards)}${hazardReference}</small></p>`}
-    ${baby.diet !== 'omnivore' && html`<p><b>Diet:</b> ${DIET_LABELS[baby.diet]}</p>`}
+    ${baby.diet !== 'omnivore' && html`<p><b>Diet:</b> ${getLabel(DIET_LABELS, baby.diet)}</p>`}
   </section>`;
 }
 
@@ -94,7 +94,7 @@ export function renderDaycareSheet(
   formatter: DateFormatter,
   emergencyNumber: string | null,
 ): string {
-  const textures = sheet.textures.map((texture) => TEXTURE_LABELS[texture]).join(', ');
+  const textures = sheet.textures.map((texture) => getLabel(TEXTURE_LABELS, texture)).join(', ');
   const isCompact = sheet.exclusions.length > MAX_FULL_SIZE_EXCLUSION_COUNT;
   const content = html`<main class="${isCompact && 'compact'}">
     ${renderFoodsToAvoid(sheet)} ${renderEmergencyPlan(emergencyNumber, sheet.contacts)}

@@ -4,12 +4,13 @@ import type { FoodStatus } from '@/domain/foods/foodStatus';
 import type { AllergenRecord, DoctorReport } from '@/domain/reports/reports';
 import type { DateFormatter } from '@/utils/formatDate';
 import {
-  getAllergenLabel,
   ALLERGEN_STATE_LABELS,
   DIET_LABELS,
   ECZEMA_LABELS,
   FEEDING_STYLE_LABELS,
   FOOD_GROUP_LABELS,
+  getAllergenLabel,
+  getLabel,
 } from '@/utils/labels';
 import { renderDoctorVisits } from './doctorVisits';
 import { html, type Html } from './html';
@@ -23,9 +24,9 @@ function renderBabyDetails(
 ): Html {
   return html`<ul>
     <li><b>Known allergies:</b> ${formatKnownAllergies(allergens, foodExclusions)}</li>
-    <li><b>Eczema:</b> ${ECZEMA_LABELS[baby.eczemaSeverity]}</li>
-    <li><b>Feeding style:</b> ${FEEDING_STYLE_LABELS[baby.feedingStyle]}</li>
-    <li><b>Diet:</b> ${DIET_LABELS[baby.diet]}</li>
+    <li><b>Eczema:</b> ${getLabel(ECZEMA_LABELS, baby.eczemaSeverity)}</li>
+    <li><b>Feeding style:</b> ${getLabel(FEEDING_STYLE_LABELS, baby.feedingStyle)}</li>
+    <li><b>Diet:</b> ${getLabel(DIET_LABELS, baby.diet)}</li>
     ${baby.dueDate && html`<li><b>Due date:</b> ${formatDate(baby.dueDate)}</li>`}
   </ul>`;
 }

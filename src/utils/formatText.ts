@@ -1,11 +1,6 @@
+import { ROLE_LABELS } from '@shared/labels';
 import type { AllergenId, FoodLog, ReviewerRole } from '@/lib/types';
-import {
-  getAllergenLabel,
-  AMOUNT_LABELS,
-  LIKING_LABELS,
-  REVIEWER_ROLE_LABELS,
-  TEXTURE_LABELS,
-} from './labels';
+import { AMOUNT_LABELS, getAllergenLabel, getLabel, LIKING_LABELS, TEXTURE_LABELS } from './labels';
 import { capitalizeText } from './text';
 
 export { splitLines } from '@shared/lines';
@@ -35,8 +30,15 @@ export function formatAllergenList(allergenIds: readonly AllergenId[]): string {
 export type ReviewedItem = { reviewerRole: ReviewerRole; reviewedAt: string | null };
 
 export function formatReviewStatus({ reviewerRole, reviewedAt }: ReviewedItem): string {
-  const role = REVIEWER_ROLE_LABELS[reviewerRole];
-  return reviewedAt === null ? `${role.title} review pending` : `Reviewed by ${role.withArticle}`;
+  return reviewedAt === null
+    ? `${getLabel(ROLE_LABELS, reviewerRole)} review pending`
+    : `Reviewed by ${formatRoleWithArticle(reviewerRole)}`;
+}
+
+/** Returns "a dietitian" or "an allergist". */
+export function formatRoleWithArticle(role: ReviewerRole): string {
+  const name = getLabel(ROLE_LABELS, role).toLowerCase();
+  return `${/^[aeiou]/.test(name) ? 'an' : 'a'} ${name}`;
 }
 
 export function formatLogSummary({
@@ -46,7 +48,7 @@ export function formatLogSummary({
 }: { [Field in 'liking' | 'form' | 'amount']: FoodLog[Field] | null }): string {
   const entries = Object.entries({
     liking: liking && LIKING_LABELS[liking],
-    texture: form && TEXTURE_LABELS[form],
+    texture: form && getLabel(TEXTURE_LABELS, form),
     amount: amount && AMOUNT_LABELS[amount],
   });
   const labels = entries.flatMap(([, label]) => label ?? []);

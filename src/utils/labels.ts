@@ -1,3 +1,4 @@
+import { ALLERGEN_LABELS, formatIdentifier } from '@shared/labels';
 import type {
   AllergenId,
   AllergenState,
@@ -9,29 +10,18 @@ import type {
   FoodSource,
   Liking,
   Reaction,
-  ReviewerRole,
   Stage,
-  Texture,
 } from '@/lib/types';
 
-export const ALLERGEN_LABELS: Record<AllergenId, string> = {
-  egg: 'Egg',
-  peanut: 'Peanut',
-  milk: 'Milk',
-  wheat: 'Wheat',
-  sesame: 'Sesame',
-  treenut: 'Tree nuts',
-  soy: 'Soy',
-  fish: 'Fish',
-  shellfish: 'Shellfish',
-};
+export { ALLERGEN_LABELS, TEXTURE_LABELS } from '@shared/labels';
 
-/** An id from a later release, such as `mustard`, is its own label, so no allergy goes unnamed. */
+/** An id from a later release, such as `mustard`, is its own label, so nothing goes unnamed. */
+export function getLabel<Id extends string>(labels: Record<Id, string>, id: Id): string {
+  return labels[id] ?? formatIdentifier(id);
+}
+
 export function getAllergenLabel(allergenId: AllergenId): string {
-  return (
-    ALLERGEN_LABELS[allergenId] ??
-    allergenId.charAt(0).toUpperCase() + allergenId.slice(1).replace(/_/g, ' ')
-  );
+  return getLabel(ALLERGEN_LABELS, allergenId);
 }
 
 export const ALLERGEN_STATE_LABELS: Record<AllergenState, string> = {
@@ -98,13 +88,6 @@ export const REACTION_LABELS: Record<Reaction, string> = {
   severe: 'Severe',
 };
 
-export const REVIEWER_ROLE_LABELS: Record<ReviewerRole, { title: string; withArticle: string }> = {
-  pediatrician: { title: 'Pediatrician', withArticle: 'a pediatrician' },
-  dietitian: { title: 'Dietitian', withArticle: 'a dietitian' },
-  allergist: { title: 'Allergist', withArticle: 'an allergist' },
-  feeding_therapist: { title: 'Feeding therapist', withArticle: 'a feeding therapist' },
-};
-
 export const STAGE_AGE_LABELS: Record<Stage, string> = {
   1: '6 mo',
   2: '7–8 mo',
@@ -117,11 +100,4 @@ export const STAGE_NAMES: Record<Stage, string> = {
   2: 'New textures',
   3: 'Little bites',
   4: 'Family table',
-};
-
-export const TEXTURE_LABELS: Record<Texture, string> = {
-  puree: 'Purée',
-  mashed: 'Mashed',
-  finger: 'Finger food',
-  mixed: 'Mixed',
 };

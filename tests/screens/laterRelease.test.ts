@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { BABY_ID } from '@tests/support/factories';
 import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
-import { LATER_RECORDS } from '@tests/support/laterRelease';
+import { LATER_ENUM_RECORDS, LATER_RECORDS } from '@tests/support/laterRelease';
 import { FOOD_SEARCH_LABEL, renderLogSheet } from '@tests/support/logSheet';
 import { renderApp } from '@tests/support/renderApp';
 
@@ -24,6 +24,23 @@ describe('records from a later release', () => {
     expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
     expect(screen.queryAllByText(/undefined/)).toHaveLength(0);
   });
+
+  it.each([
+    ['/', /^Leave out egg and animal products/],
+    ['/allergens', 'Avoid'],
+    ['/allergens/egg', 'Avoid'],
+    ['/foods/beef', /diet is halal/],
+    ['/diary', /Chopped/],
+    ['/feeding-summary', /^Halal diet/],
+  ])(
+    'with an unknown diet, state and texture open %s, which shows %s',
+    async (path, expectedText) => {
+      await renderApp(path, LATER_ENUM_RECORDS);
+
+      expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
+      expect(screen.queryAllByText(/undefined/)).toHaveLength(0);
+    },
+  );
 
   it('put a food of an unknown group under Other', async () => {
     await renderApp('/foods?tab=all', LATER_RECORDS);

@@ -1,4 +1,14 @@
-import type { AllergenId, AvoidReason, FoodGroup, SymptomId, TreatmentId } from '@/lib/types';
+import type {
+  AllergenId,
+  AllergenState,
+  AvoidReason,
+  Diet,
+  FeedingStyle,
+  FoodGroup,
+  SymptomId,
+  Texture,
+  TreatmentId,
+} from '@/lib/types';
 import {
   buildBaby,
   buildCustomFood,
@@ -42,4 +52,11 @@ export const LATER_RECORDS = {
       }),
     ),
   ],
+};
+
+/** Records with a diet, feeding style, allergen state and texture that this release lacks. */
+export const LATER_ENUM_RECORDS = {
+  babies: [buildBaby({ diet: 'halal' as Diet, feedingStyle: 'responsive' as FeedingStyle })],
+  progress: [buildProgress({ allergenId: 'egg', state: 'awaiting_test' as AllergenState })],
+  foodLogs: [buildFoodLog({ eatenAt: '2027-01-09T01:00:00.000Z', form: 'chopped' as Texture })],
 };

@@ -1,3 +1,4 @@
+import { ALLERGEN_LABELS, formatIdentifier } from '../shared/labels.js';
 import type { ContentStatus } from './contentTypes.js';
 import type { TermGroup } from './termSchema.js';
 import type {
@@ -8,10 +9,15 @@ import type {
   Flavor,
   FoodGroup,
   MealOccasion,
-  ReviewerRole,
   Stage,
-  Texture,
 } from './vocabulary.js';
+
+export {
+  ALLERGEN_LABELS,
+  formatIdentifier,
+  ROLE_LABELS,
+  TEXTURE_LABELS,
+} from '../shared/labels.js';
 
 export const STATUS_LABELS: Record<ContentStatus, string> = {
   draft: 'Draft',
@@ -33,18 +39,6 @@ export const STAGE_LABELS: Record<Stage, string> = {
   4: 'Stage 4 · 12–36 mo',
 };
 
-export const ALLERGEN_LABELS: Record<AllergenId, string> = {
-  egg: 'Egg',
-  peanut: 'Peanut',
-  milk: 'Milk',
-  wheat: 'Wheat',
-  sesame: 'Sesame',
-  treenut: 'Tree nuts',
-  soy: 'Soy',
-  fish: 'Fish',
-  shellfish: 'Shellfish',
-};
-
 export const FOOD_GROUP_LABELS: Record<FoodGroup, string> = {
   fruit: 'Fruit',
   vegetable: 'Vegetable',
@@ -60,13 +54,6 @@ export const DIET_LABELS: Record<Diet, string> = {
   vegetarian: 'Vegetarian',
   pescatarian: 'Pescatarian',
   omnivore: 'Omnivore',
-};
-
-export const TEXTURE_LABELS: Record<Texture, string> = {
-  puree: 'Purée',
-  mashed: 'Mashed',
-  finger: 'Finger food',
-  mixed: 'Mixed',
 };
 
 export const MEAL_TYPE_LABELS: Record<MealOccasion, string> = {
@@ -91,13 +78,6 @@ export const AISLE_LABELS: Record<Aisle, string> = {
   frozen: 'Frozen',
   baby: 'Baby',
   other: 'Other',
-};
-
-export const ROLE_LABELS: Record<ReviewerRole, string> = {
-  pediatrician: 'Pediatrician',
-  dietitian: 'Dietitian',
-  allergist: 'Allergist',
-  feeding_therapist: 'Feeding therapist',
 };
 
 export const TOPIC_LABELS: Record<ArticleTopic, string> = {
@@ -129,11 +109,6 @@ export function formatCount(count: number | bigint): string {
 /** Formats "1 recipe" or "2 recipes". The noun's plural must be regular. */
 export function formatNounCount(count: number, noun: string): string {
   return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-/** Formats `sweet_potato` as "Sweet potato". */
-export function formatIdentifier(identifier: string): string {
-  return identifier.charAt(0).toUpperCase() + identifier.slice(1).replaceAll('_', ' ');
 }
 
 export function formatAllergens(allergenIds: AllergenId[]): string {

@@ -1,6 +1,6 @@
 import type { BadgeProps } from '@/components/ui/display/Badge';
 import type { LocalQuestion, LocalQuestionStatus } from '@/domain/advice/questions';
-import { REVIEWER_ROLE_LABELS } from '@/utils/labels';
+import { formatRoleWithArticle } from '@/utils/formatText';
 
 type StatusDescription = BadgeProps & { explanation: string };
 
@@ -38,6 +38,6 @@ export function formatQuestionStatus({ status, answeredByRole }: LocalQuestion):
   if (answeredByRole === null) return description;
   return {
     ...description,
-    label: `Answered by ${REVIEWER_ROLE_LABELS[answeredByRole].withArticle}`,
+    label: `Answered by ${formatRoleWithArticle(answeredByRole)}`,
   };
 }

@@ -4,7 +4,7 @@ import { useActiveBaby } from '@/contexts/BabiesContext';
 import type { FoodSuggestion } from '@/domain/dashboard/suggestion';
 import { useSkipSuggestion } from '@/hooks/dashboard/useDashboard';
 import { openFoodDetail } from '@/lib/navigation';
-import { FOOD_GROUP_LABELS, TEXTURE_LABELS } from '@/utils/labels';
+import { FOOD_GROUP_LABELS, getLabel, TEXTURE_LABELS } from '@/utils/labels';
 import { PromptCard } from './PromptCard';
 import { listFirstTastes } from '@/domain/foods/verdict';
 import { formatVerdictLabel } from '@/domain/foods/verdictText';
@@ -29,7 +29,7 @@ export function SuggestionCard({ suggestion }: SuggestionCardProps): ReactElemen
       overline="Try next"
       tile={<FoodTile food={food} size="small" />}
       title={food.name}
-      subtitle={TEXTURE_LABELS[serving.texture]}
+      subtitle={getLabel(TEXTURE_LABELS, serving.texture)}
       message={formatReason(suggestion)}
       onPress={() => openFoodDetail(food.id)}
       actionLabel="Show another"

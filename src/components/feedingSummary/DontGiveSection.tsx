@@ -3,10 +3,10 @@ import { VERDICT_STYLES } from '@/components/foods/verdictStyles';
 import { AppText } from '@/components/ui/display/AppText';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { Section } from '@/components/ui/layout/Section';
-import { NAMES_OUTSIDE_DIET } from '@/domain/feedingSummary/feedingSummary';
+import { listNamesOutsideDiet } from '@/domain/foods/diets';
 import type { FeedingOverview } from '@/services/feedingSummaryService';
 import { formatList } from '@/utils/formatText';
-import { DIET_LABELS } from '@/utils/labels';
+import { DIET_LABELS, getLabel } from '@/utils/labels';
 import { ExclusionList } from './ExclusionList';
 
 interface DontGiveSectionProps {
@@ -37,7 +37,7 @@ export function DontGiveSection({ overview }: DontGiveSectionProps): ReactElemen
       {baby.diet !== 'omnivore' && (
         <Notice
           {...VERDICT_STYLES.not_in_diet}
-          message={`${DIET_LABELS[baby.diet]} diet: leave out ${formatList(NAMES_OUTSIDE_DIET[baby.diet])}.`}
+          message={`${getLabel(DIET_LABELS, baby.diet)} diet: leave out ${formatList(listNamesOutsideDiet(baby.diet))}.`}
         />
       )}
     </Section>

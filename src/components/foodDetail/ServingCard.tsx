@@ -9,10 +9,10 @@ import { Card } from '@/components/ui/layout/Card';
 import type { FoodGuide, ServingAdvice } from '@/domain/foods/servings';
 import { listFirstTastes } from '@/domain/foods/verdict';
 import type { Texture } from '@/lib/types';
-import { TEXTURE_LABELS } from '@/utils/labels';
+import { getLabel, TEXTURE_LABELS } from '@/utils/labels';
 
 function getChipLabel({ cut, texture }: ServingAdvice): string {
-  return cut === 'cup' || cut === 'lidded_cup' ? 'Drink' : TEXTURE_LABELS[texture];
+  return cut === 'cup' || cut === 'lidded_cup' ? 'Drink' : getLabel(TEXTURE_LABELS, texture);
 }
 
 interface ServingCardProps {

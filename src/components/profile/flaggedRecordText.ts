@@ -1,7 +1,7 @@
 import type { FlaggedRecord } from '@/db/outboxQueries';
 import { getFood, type Catalog } from '@/domain/foods/catalog';
 import type { ErrorDetails } from '@/lib/apiClient';
-import { getAllergenLabel, ALLERGEN_STATE_LABELS } from '@/utils/labels';
+import { ALLERGEN_STATE_LABELS, getAllergenLabel, getLabel } from '@/utils/labels';
 
 const REJECTION_REASONS: Partial<Record<ErrorDetails['code'], string>> = {
   owner_required: 'Only the family’s owner can delete this baby or remove a known allergy.',
@@ -42,7 +42,7 @@ export function getFlaggedTitle(
     case 'reactionPhotos':
       return record.deleted ? 'Removing a reaction’s photo' : 'A reaction’s photo';
     case 'progress':
-      return `${getAllergenLabel(record.allergenId)}: ${ALLERGEN_STATE_LABELS[record.state].toLowerCase()}`;
+      return `${getAllergenLabel(record.allergenId)}: ${getLabel(ALLERGEN_STATE_LABELS, record.state).toLowerCase()}`;
   }
 }
 

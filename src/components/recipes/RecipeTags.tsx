@@ -5,7 +5,7 @@ import { hasFeature } from '@/domain/recipes/recipeFeatures';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { formatMinutes } from '@/utils/formatMinutes';
 import { formatAllergenList } from '@/utils/formatText';
-import { TEXTURE_LABELS } from '@/utils/labels';
+import { getLabel, TEXTURE_LABELS } from '@/utils/labels';
 import { FEATURE_OPTIONS } from './filterChoices';
 import { AUDIENCE_LABELS, formatAgeBadge } from './recipeLabels';
 
@@ -29,7 +29,7 @@ export function RecipeTags({ listing }: RecipeTagsProps): ReactElement {
         label={AUDIENCE_LABELS[recipe.audience]}
       />
       {recipe.textures.map((texture) => (
-        <Badge key={texture} tone="green" label={TEXTURE_LABELS[texture]} />
+        <Badge key={texture} tone="green" label={getLabel(TEXTURE_LABELS, texture)} />
       ))}
       {FEATURE_OPTIONS.filter(({ value }) => hasFeature(listing, value)).map(({ value, label }) => (
         <Badge key={value} tone="blue" icon={FEATURE_ICONS[value]} label={label} />

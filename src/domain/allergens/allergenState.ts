@@ -17,6 +17,7 @@ import {
 import { isSameExposure } from '@/domain/foods/foodSources';
 import { getPausingLogs } from '@/domain/reactions/acknowledgements';
 import { hasUnresolvedMildReaction, isPausingReaction } from '@/domain/reactions/reactions';
+import { ALLERGEN_STATE_LABELS } from '@/utils/labels';
 import { getAllergenAvoidReason, type AllergenAvoidReason } from './allergenAvoidance';
 
 export const ALLERGEN_IDS: AllergenId[] = [
@@ -156,6 +157,8 @@ function resolveState(
   if (isAvoided) return { state: 'avoid', pauseCause: null };
   if (pausingLogs.length > 0) return { state: 'paused', pauseCause: 'reaction' };
   const state = progress?.state ?? 'not_started';
+  // A state from a later release may be a restriction, which no action here must end.
+  if (!(state in ALLERGEN_STATE_LABELS)) return { state: 'avoid', pauseCause: null };
   return { state, pauseCause: state === 'paused' ? 'manual' : null };
 }
 

@@ -5,7 +5,7 @@ import { getEpochDay } from '@/utils/dates';
 import { isFoodTried } from '@/domain/foods/feedingHistory';
 import { isAllergenNotStarted, type FeedingProfile } from '@/domain/foods/feedingProfile';
 import { getStageServings } from '@/domain/foods/servings';
-import { STYLE_TEXTURES } from '@/domain/foods/textures';
+import { listStyleTextures } from '@/domain/foods/textures';
 import {
   getFoodVerdict,
   isRecommendable,
@@ -100,6 +100,6 @@ function findServing(profile: FeedingProfile, food: Food): Serving | undefined {
   const servings = getStageServings(profile, food, profile.age.stage).servings.filter(
     ({ verdict }) => listFirstTastes(verdict).length === 0,
   );
-  const styleTextures = STYLE_TEXTURES[profile.baby.feedingStyle];
+  const styleTextures = listStyleTextures(profile.baby.feedingStyle);
   return servings.find(({ texture }) => styleTextures.includes(texture)) ?? servings[0];
 }

@@ -1,9 +1,10 @@
 import { sortFoodsByName, type FoodSummary } from '@/domain/foods/catalog';
+import { listNamesOutsideDiet } from '@/domain/foods/diets';
 import { hasEatenLog, isFoodReported } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { getFoodVerdict, getVerdict, needsAttention } from '@/domain/foods/verdict';
 import { formatFoodName } from '@/domain/foods/verdictText';
-import type { AllergenId, Diet } from '@/lib/types';
+import type { AllergenId } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { formatAllergenList } from '@/utils/formatText';
 import { listDetailedExclusions, type DetailedExclusion } from './containingFoods';
@@ -11,13 +12,6 @@ import { listExclusions } from './exclusions';
 import { listAgeHazards, listUnintroducedAllergens, type UnintroducedAllergen } from './notYet';
 
 const NAMED_HAZARD_COUNT = 2;
-
-export const NAMES_OUTSIDE_DIET: Record<Diet, string[]> = {
-  omnivore: [],
-  pescatarian: ['meat'],
-  vegetarian: ['meat', 'seafood'],
-  vegan: ['animal products'],
-};
 
 /** What a caregiver needs in order to feed the baby, on screen and on the daycare sheet. */
 export type FeedingSummary = {
@@ -62,7 +56,7 @@ export function listNamesToLeaveOut(profile: FeedingProfile): string[] {
   const exclusionNames = listExclusions(profile).map(({ name }) => name.toLowerCase());
   if (profile.age.phase === 'not_ready') return [...exclusionNames, 'all solid food'];
 
-  const names = removeDuplicates([...exclusionNames, ...NAMES_OUTSIDE_DIET[profile.baby.diet]]);
+  const names = removeDuplicates([...exclusionNames, ...listNamesOutsideDiet(profile.baby.diet)]);
   if (names.length > 0) return names;
 
   const hazardNames = listAgeHazards(profile).slice(0, NAMED_HAZARD_COUNT).map(formatFoodName);

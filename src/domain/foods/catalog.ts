@@ -1,9 +1,10 @@
 import { removeNameQualifier } from '@shared/phraseIndex';
-import type { AllergenId, CustomFood, Diet, Food, FoodGroup, FoodLog } from '@/lib/types';
+import type { AllergenId, CustomFood, Food, FoodGroup, FoodLog } from '@/lib/types';
 import { indexBy, removeDuplicates, sortByKeys } from '@/utils/collections';
 import { capitalizeText } from '@/utils/text';
 import { EARLIEST_SOLIDS_MONTHS } from '@/domain/babies/age';
 import { CUSTOM_FOOD_ID_PREFIX, isCustomFoodListed } from './customFood';
+import { combineDiets } from './diets';
 import {
   createIngredient,
   listIngredientFoodIds,
@@ -28,8 +29,6 @@ export type FoodSummary = Omit<
 export type Catalog = Map<string, FoodSummary>;
 
 export const MAIN_FOOD_GROUPS: FoodGroup[] = ['fruit', 'vegetable', 'grain', 'protein', 'dairy'];
-
-const DIET_RANKS: Record<Diet, number> = { vegan: 0, vegetarian: 1, pescatarian: 2, omnivore: 3 };
 
 /** Each illustration suggests its group without depicting a specific food. */
 const GROUP_ILLUSTRATIONS: Record<FoodGroup, Pick<Food, 'illustrationId' | 'color'>> = {
@@ -91,6 +90,10 @@ export function listCustomFoods(catalog: Catalog): CustomFood[] {
   return [...catalog.values()].flatMap((food) => food.custom?.record ?? []);
 }
 
+export function findMergeTargetId(catalog: Catalog, foodId: string): string | null {
+  return catalog.get(foodId)?.custom?.record.mergedIntoFoodId ?? null;
+}
+
 /** Until a late log of a merged food has moved, it has the restrictions of the library food. */
 function addMergeTarget(catalog: Catalog, food: CustomFood): CustomFood {
   if (!food.mergedIntoFoodId) return food;
@@ -126,16 +129,13 @@ function addIngredientValues(catalog: Catalog, record: CustomFood): FoodSummary 
   const sourceFoodIds = listIngredientFoodIds(ingredients, ['main', 'trace']);
   const foods = [food, ...sourceFoodIds.map((foodId) => getFood(catalog, foodId))];
   const [{ minAgeMonths, minAgeReason } = food] = sortByKeys(foods, (item) => [-item.minAgeMonths]);
-  const [{ diet } = food] = sortByKeys([...foods, ...ingredients], (item) => [
-    -DIET_RANKS[item.diet],
-  ]);
   return {
     ...food,
     allergenIds: removeDuplicates(foods.flatMap((item) => item.allergenIds)),
     sourceFoodIds,
     minAgeMonths,
     minAgeReason,
-    diet,
+    diet: combineDiets([...foods, ...ingredients]),
     custom: { record, ownAllergens: listOwnAllergens(catalog, record) },
   };
 }
@@ -179,11 +179,6 @@ export function isAllergenExposure(
 /** Archived and unknown foods appear only in a baby's history. */
 export function isSelectableFood(food: FoodSummary): boolean {
   return food.status === 'published' || food.status === 'custom';
-}
-
-/** `item.diet` is the most restrictive diet that permits the food, allergen or recipe. */
-export function matchesDiet(item: { diet: Diet }, diet: Diet): boolean {
-  return DIET_RANKS[item.diet] <= DIET_RANKS[diet];
 }
 
 export function sortFoodsByName(foods: FoodSummary[]): FoodSummary[] {

@@ -3,7 +3,7 @@ import { SOLIDS_START_MONTHS, STAGE_MONTHS } from '@/domain/babies/age';
 import { sortByKeys } from '@/utils/collections';
 import { getFood } from './catalog';
 import type { FeedingProfile } from './feedingProfile';
-import { isTextureSuggestible, STYLE_TEXTURES } from './textures';
+import { isTextureSuggestible, listStyleTextures } from './textures';
 import {
   getFoodVerdict,
   getVerdict,
@@ -76,7 +76,7 @@ export function sortServings(
   feedingStyle: FeedingStyle,
 ): ServingAdvice[] {
   return sortByKeys(servings, ({ texture }) => [
-    Number(!STYLE_TEXTURES[feedingStyle].includes(texture)),
+    Number(!listStyleTextures(feedingStyle).includes(texture)),
     Number(texture !== 'finger'),
   ]);
 }

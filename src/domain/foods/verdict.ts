@@ -1,7 +1,8 @@
 import { meetsMinimumAge } from '@/domain/babies/age';
 import type { Allergen, AllergenId } from '@/lib/types';
 import { groupBy, sortByKeys } from '@/utils/collections';
-import { matchesDiet, type FoodSummary } from './catalog';
+import type { FoodSummary } from './catalog';
+import { matchesDiet } from './diets';
 import { hasOnlyCatalogIngredients } from './dishIngredients';
 import { expandDishes } from './dishSubject';
 import { isFoodEaten } from './feedingHistory';

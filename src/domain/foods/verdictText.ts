@@ -3,7 +3,7 @@ import { formatMinimumAge } from '@/domain/babies/formatAgeSpan';
 import type { AvoidReason } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { formatAllergenList, formatCount, formatList } from '@/utils/formatText';
-import { DIET_LABELS } from '@/utils/labels';
+import { DIET_LABELS, getLabel } from '@/utils/labels';
 import { isKnownAvoidReason } from './avoidance';
 import { getPlainFoodName, type FoodSummary } from './catalog';
 import { isCustomDuplicate } from './customDuplicates';
@@ -164,7 +164,7 @@ function formatCaution(reason: VerdictReason, babyName: string): string | null {
     case 'age':
       return formatAgeReason(reason);
     case 'diet':
-      return `${babyName}’s diet is ${DIET_LABELS[reason.diet].toLowerCase()}.`;
+      return `${babyName}’s diet is ${getLabel(DIET_LABELS, reason.diet).toLowerCase()}.`;
     case 'first_allergen':
     case 'unknown_ingredient':
     case 'new_food':

@@ -4,6 +4,7 @@ import type { CustomFood } from '@/lib/types';
 import { capitalizeText } from '@/utils/text';
 import { createDishForm, resolveDish, type DishSources } from '@/domain/dishes/dishForm';
 import {
+  findMergeTargetId,
   getFood,
   listCustomFoods,
   summarizeCustomFood,
@@ -42,7 +43,7 @@ export function createFoodResolver(
   const unmatchedByStem = new Map<string, ResolvedFood>();
 
   function findMergeTarget(foodId: string): FoodSummary | undefined {
-    return catalog.get(catalog.get(foodId)?.custom?.record.mergedIntoFoodId ?? '');
+    return catalog.get(findMergeTargetId(catalog, foodId) ?? '');
   }
 
   function resolveName(text: string): ResolvedFood {

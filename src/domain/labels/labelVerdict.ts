@@ -1,6 +1,7 @@
+import { matchesDiet } from '@/domain/foods/diets';
 import type { AllergenId } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
-import { getFood, matchesDiet, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
+import { getFood, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
 import { listUnlinkedAllergenIds, listUnlinkedNames } from '@/domain/foods/dishIngredients';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { getVerdict, type Verdict } from '@/domain/foods/verdict';

@@ -1,5 +1,5 @@
 import type { BabyAge } from '@/domain/babies/age';
-import { STYLE_TEXTURES } from '@/domain/foods/textures';
+import { listStyleTextures } from '@/domain/foods/textures';
 import type { Amount, FeedingStyle, Liking, Texture } from '@/lib/types';
 import { hasSameJson, removeDuplicates } from '@/utils/collections';
 import { findCorrectedFoodId, type MealDraft } from './mealDraft';
@@ -13,7 +13,7 @@ export function getDefaultTexture(
   age: BabyAge,
   recipeTextures: Texture[],
 ): Texture {
-  const styleTextures = STYLE_TEXTURES[age.phase === 'ready' ? feedingStyle : 'puree'];
+  const styleTextures = listStyleTextures(age.phase === 'ready' ? feedingStyle : 'puree');
   const candidates = [...styleTextures, ...TEXTURES_SOFTEST_FIRST];
   return candidates.find((texture) => recipeTextures.includes(texture)) ?? styleTextures[0];
 }

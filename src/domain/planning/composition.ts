@@ -28,10 +28,6 @@ export function getComposition(foods: FoodSummary[]): Composition {
   return composition;
 }
 
-export function isMeatOrSeafood({ diet }: FoodSummary): boolean {
-  return diet === 'omnivore' || diet === 'pescatarian';
-}
-
 export function isSubstantial({ isSeasoning, isStapleDrink }: FoodSummary): boolean {
   return !isSeasoning && !isStapleDrink;
 }

@@ -1,11 +1,12 @@
 import type { FoodSummary } from '@/domain/foods/catalog';
+import { isMeatOrSeafood } from '@/domain/foods/diets';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { formatFoodName } from '@/domain/foods/verdictText';
 import type { Food, Serving } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import { formatList } from '@/utils/formatText';
 import { capitalizeText } from '@/utils/text';
-import { isGround, isMeatOrSeafood } from './composition';
+import { isGround } from './composition';
 import type { MealContent } from './plannedMeals';
 import { fitsTexture, isFoodPlannable, listFittingServings } from './suitability';
 

@@ -1,7 +1,7 @@
 import { TODDLER_STAGE } from '@/domain/babies/age';
 import { getFood, isSelectableFood } from '@/domain/foods/catalog';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
-import { STYLE_TEXTURES } from '@/domain/foods/textures';
+import { listStyleTextures } from '@/domain/foods/textures';
 import { getFoodVerdict, isRecommendable, type Verdict } from '@/domain/foods/verdict';
 import type { Food, Recipe, Serving, Texture } from '@/lib/types';
 
@@ -22,7 +22,7 @@ export function fitsTexture({ age, baby }: FeedingProfile, texture: Texture): bo
   if (age.phase !== 'ready') return texture === 'puree';
   if (texture === 'mixed' && age.stage >= CHOPPED_FOOD_STAGE) return true;
   if (age.stage === TODDLER_STAGE && texture !== 'mashed') return texture === 'finger';
-  return STYLE_TEXTURES[baby.feedingStyle].includes(texture);
+  return listStyleTextures(baby.feedingStyle).includes(texture);
 }
 
 export function fitsRecipeTexture(profile: FeedingProfile, { textures }: Recipe): boolean {

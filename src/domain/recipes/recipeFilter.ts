@@ -1,8 +1,9 @@
+import { matchesDiet } from '@/domain/foods/diets';
 import type { AllergenId, Audience, Diet, MealOccasion, Stage, Texture } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import type { SearchIndex } from '@/utils/search';
 import { isAllergenExcluded } from '@/domain/allergens/allergenState';
-import { matchesDiet, type FoodSummary } from '@/domain/foods/catalog';
+import type { FoodSummary } from '@/domain/foods/catalog';
 import { isFoodExcluded } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { hasFeature, type RecipeFeature } from './recipeFeatures';

@@ -1,3 +1,4 @@
+import { isSpoonTexture } from '@/domain/foods/textures';
 import type { AllergenId, Recipe, Substitution } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
 import { SOLIDS_START_MONTHS, STAGE_MONTHS } from '@/domain/babies/age';
@@ -76,7 +77,7 @@ export function getRecipeSubject(
 }
 
 function getMinAgeMonths(recipe: Recipe, foods: FoodSummary[]): number {
-  const isFingerFoodOnly = recipe.textures.every((texture) => texture === 'finger');
+  const isFingerFoodOnly = !recipe.textures.some(isSpoonTexture);
   return Math.max(
     recipe.minAgeMonths,
     STAGE_MONTHS[recipe.stage].start,

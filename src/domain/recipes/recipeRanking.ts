@@ -5,7 +5,7 @@ import { getEpochDay } from '@/utils/dates';
 import { isFoodLiked } from '@/domain/foods/feedingHistory';
 import { isAllergenNotStarted, type FeedingProfile } from '@/domain/foods/feedingProfile';
 import type { RecipeListing } from './recipeListing';
-import { STYLE_TEXTURES } from '@/domain/foods/textures';
+import { listStyleTextures } from '@/domain/foods/textures';
 import { isRecommendable, type Verdict } from '@/domain/foods/verdict';
 
 const RECOMMENDATION_COUNT = 3;
@@ -70,7 +70,7 @@ function scoreRecipe(
 ): number {
   const { feedingStyle, foodSource } = profile.baby;
   const fitsStyle = recipe.textures.some((texture) =>
-    STYLE_TEXTURES[feedingStyle].includes(texture),
+    listStyleTextures(feedingStyle).includes(texture),
   );
   const fitsShortPrep = foodSource === 'storebought' && recipe.prepMinutes <= SHORT_PREP_MINUTES;
   const hasLikedFood = recipe.foodIds.some((foodId) => isFoodLiked(profile, foodId));

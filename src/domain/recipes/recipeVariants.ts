@@ -1,9 +1,10 @@
 import { createTermReplacer } from '@shared/substitutionTerms';
 import { STAGE_MONTHS } from '@/domain/babies/age';
-import { getFood, matchesDiet, type Catalog } from '@/domain/foods/catalog';
+import { getFood, type Catalog } from '@/domain/foods/catalog';
+import { combineDiets, matchesDiet } from '@/domain/foods/diets';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { getFoodVerdict, isRecommendable } from '@/domain/foods/verdict';
-import type { Diet, Ingredient, PlannedSubstitution, Recipe, Substitution } from '@/lib/types';
+import type { Ingredient, PlannedSubstitution, Recipe, Substitution } from '@/lib/types';
 import { removeDuplicates, type NonEmptyArray } from '@/utils/collections';
 
 /** A recipe whose every field reflects `appliedSubstitutions`. With none, it is as written. */
@@ -154,7 +155,7 @@ function getVariantLimits(catalog: Catalog, recipe: Recipe, foodIds: string[]): 
 function combineLimits(items: RecipeLimits[]): RecipeLimits {
   return {
     allergenIds: removeDuplicates(items.flatMap(({ allergenIds }) => allergenIds)),
-    diet: items.reduce<Diet>((diet, item) => (matchesDiet(item, diet) ? diet : item.diet), 'vegan'),
+    diet: combineDiets(items),
     minAgeMonths: Math.max(0, ...items.map(({ minAgeMonths }) => minAgeMonths)),
   };
 }

@@ -1,10 +1,6 @@
 import { meetsMinimumAge } from '@/domain/babies/age';
-import {
-  isSelectableFood,
-  matchesDiet,
-  sortFoodsByName,
-  type FoodSummary,
-} from '@/domain/foods/catalog';
+import { isSelectableFood, sortFoodsByName, type FoodSummary } from '@/domain/foods/catalog';
+import { matchesDiet } from '@/domain/foods/diets';
 import { hasEatenLog, isFoodReported } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { buildFoodIndex } from '@/domain/foods/foodIndex';

@@ -1,6 +1,6 @@
 import type { FoodSummary } from '@/domain/foods/catalog';
+import { isMeatOrSeafood } from '@/domain/foods/diets';
 import type { FoodGroup } from '@/lib/types';
-import { isMeatOrSeafood } from '../composition';
 import type { DraftMeal } from './weekDraft';
 
 /** These take the place of a grain in a meal. */
