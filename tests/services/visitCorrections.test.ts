@@ -1,9 +1,17 @@
+import { mergeCustomFood } from '@/services/customFoodService';
 import { getDashboard } from '@/services/dashboardService';
 import { getFoodDetail } from '@/services/foodService';
 import { saveRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 import { deleteVisit, listVisits, openVisit, saveVisit } from '@/services/visitService';
-import { BABY_ID, buildFoodState, buildProgress, NOW } from '@tests/support/factories';
+import { acceptConfirmation } from '@tests/support/confirmations';
+import {
+  BABY_ID,
+  buildCustomFood,
+  buildFoodState,
+  buildProgress,
+  NOW,
+} from '@tests/support/factories';
 import { getOnlyItem } from '@tests/support/getOnlyItem';
 import { listStoredRecords } from '@tests/support/storedRecords';
 import { buildAnsweredDraft, recordVisit } from '@tests/support/visits';
@@ -50,6 +58,29 @@ describe('correcting a visit', () => {
 
     expect(await loadVerdictLevel(session, 'banana')).toBe('eats_already');
   });
+
+  it.each([
+    ['allergy', 'cleared', 'eats_already'],
+    ['cleared', 'waiting', 'dont_give'],
+    ['cleared', 'allergy', 'dont_give'],
+  ] as const)(
+    'from %s to %s reaches a food that was merged since',
+    async (answer, correctedAnswer, expectedLevel) => {
+      const food = buildCustomFood({ allergenIds: [] });
+      const session = await createSessionAfterHives([food.id], { customFoods: [food] });
+      const visitId = await recordVisit(session, { [food.id]: answer });
+      await mergeCustomFood(
+        session,
+        { sourceId: food.id, targetId: 'banana' },
+        acceptConfirmation,
+        NOW,
+      );
+
+      await recordVisit(session, { [food.id]: correctedAnswer }, visitId);
+
+      expect(await loadVerdictLevel(session, 'banana')).toBe(expectedLevel);
+    },
+  );
 
   it('restores the reason for which a food was avoided before', async () => {
     const foodStates = [buildFoodState({ isAvoided: true, avoidReason: 'family_choice' })];

@@ -1,6 +1,7 @@
 import { applyAllergenAction, buildInitialProgress } from '@/domain/allergens/allergenProgress';
 import { getAllergenStatuses } from '@/domain/allergens/allergenState';
 import { getAvoidance, type Avoidance } from '@/domain/foods/avoidance';
+import { findMergeTargetId, type Catalog } from '@/domain/foods/catalog';
 import type { FeedingHistory } from '@/domain/foods/feedingHistory';
 import { getAllergenStatus, type FeedingProfile } from '@/domain/foods/feedingProfile';
 import { changeFoodState } from '@/domain/foods/foodState';
@@ -41,7 +42,7 @@ export function getVisitEffects(
   return {
     baby,
     progress: buildProgress({ ...profile, baby }, change, now),
-    foodStates: buildFoodStates(profile, change, now),
+    foodStates: buildFoodStates(profile, resolveMergedFoods(profile.catalog, change), now),
   };
 }
 
@@ -125,6 +126,29 @@ function resumeAllergen(
     ({ allergenId, state }) => state === 'in_progress' && allergenId !== record.allergenId,
   );
   return applyAllergenAction(record, isAnotherInProgress ? 'pause' : 'resume', now);
+}
+
+/** A visit keeps the ids that it was saved with, while a merged food's state moves to its target. */
+function resolveMergedFoods(
+  catalog: Catalog,
+  { before, after, others }: OutcomeChange,
+): OutcomeChange {
+  function resolveFood<Item extends { foodId: string }>(item: Item): Item {
+    return { ...item, foodId: findMergeTargetId(catalog, item.foodId) ?? item.foodId };
+  }
+
+  function resolveOutcomes(outcomes: VisitOutcome[]): VisitOutcome[] {
+    return outcomes.map((outcome) => ({
+      ...(outcome.type === 'food' ? resolveFood(outcome) : outcome),
+      reactions: outcome.reactions.map(resolveFood),
+    }));
+  }
+
+  return {
+    before: resolveOutcomes(before),
+    after: resolveOutcomes(after),
+    others: others.map(resolveOutcomes),
+  };
 }
 
 function buildFoodStates(history: FeedingHistory, change: OutcomeChange, now: Date): FoodState[] {
