@@ -48,6 +48,19 @@ describe('getLabelVerdict', () => {
     expect(await getLevel(text, { foodLogs: [buildFoodLog()] })).toBe(expected);
   });
 
+  it.each([
+    ['pears, gelatin', 'pork', 'dont_give'],
+    ['pears, gelatine', 'beef', 'dont_give'],
+    ['strawberry gelatin', 'pork', 'dont_give'],
+    ['pears, beef gelatin', 'pork', 'new'],
+    ['pears, gelatin (bovine)', 'pork', 'new'],
+    ['pears, gelatin', 'chicken', 'new'],
+  ])('answers %j without %s with %s', async (text, foodId, expected) => {
+    const foodStates = [buildFoodState({ foodId, isAvoided: true, avoidReason: 'family_choice' })];
+
+    expect(await getLevel(text, { foodStates })).toBe(expected);
+  });
+
   it('says that honey is too early', async () => {
     expect(await getLevel('oats, honey')).toBe('too_early');
   });

@@ -4,7 +4,7 @@ import { removeDuplicates } from '@/utils/collections';
 import { ALLERGEN_IDS } from '@/domain/allergens/allergenState';
 import { isMultiSpeciesAllergen } from '@/domain/foods/foodSources';
 import type { LabelIndex } from './labelIndex';
-import { listIngredients, type LabelIngredient } from './labelIngredients';
+import { listIngredients, listPossibleMeats, type LabelIngredient } from './labelIngredients';
 import { listMentions, type Mention } from './labelMentions';
 import { tokenizeLabel } from './labelTokens';
 
@@ -47,9 +47,10 @@ export function checkLabel(index: LabelIndex | null, text: string): LabelCheck {
   const mentions = listMentions(tokens);
   const declaredMentions = mentions.filter(({ isPrecautionary }) => !isPrecautionary);
   const ingredients = listIngredients(declaredMentions);
-  const precautionaryIngredients = listIngredients(
-    mentions.filter(({ isPrecautionary }) => isPrecautionary),
-  );
+  const precautionaryIngredients = listIngredients([
+    ...mentions.filter(({ isPrecautionary }) => isPrecautionary),
+    ...mentions.flatMap((mention) => listPossibleMeats(index, mention)),
+  ]);
   const allergenIds = sortAllergenIds(ingredients.flatMap((ingredient) => ingredient.allergenIds));
   const precautionaryAllergenIds = sortAllergenIds([
     ...precautionaryIngredients.flatMap((ingredient) => ingredient.allergenIds),

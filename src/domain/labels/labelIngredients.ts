@@ -1,8 +1,12 @@
+import { isMeatOrSeafood } from '@/domain/foods/diets';
 import type { AllergenId, Diet } from '@/lib/types';
 import { groupBy, removeDuplicates, type NonEmptyArray } from '@/utils/collections';
 import { isMultiSpeciesAllergen } from '@/domain/foods/foodSources';
-import type { LabelEntry } from './labelIndex';
+import type { LabelEntry, LabelIndex } from './labelIndex';
 import type { Mention } from './labelMentions';
+
+/** By term id, the phrases of the meats that it can be made from. */
+const POSSIBLE_MEATS = new Map([['gelatin', ['pork', 'beef']]]);
 
 export type LabelIngredient = {
   /** The library food that it is or is made from, or null for a term such as whey. */
@@ -25,6 +29,16 @@ export type LabelIngredient = {
 export function listIngredients(mentions: Mention[]): LabelIngredient[] {
   const ingredients = mentions.flatMap((mention) => resolveMention(mention) ?? []);
   return [...groupBy(ingredients, ({ name }) => name).values()].map(mergeIngredients);
+}
+
+/** Returns a precautionary mention of each meat that an ingredient of unnamed source may be. */
+export function listPossibleMeats(index: LabelIndex, mention: Mention): Mention[] {
+  const phrases = POSSIBLE_MEATS.get(mention.entry.id);
+  if (!phrases || listSourceEntries(mention).some(isMeatOrSeafood)) return [];
+  return phrases.flatMap((phrase) => {
+    const entry = index.phrases.get(phrase);
+    return typeof entry === 'object' ? { ...mention, entry, isPrecautionary: true } : [];
+  });
 }
 
 function resolveMention(mention: Mention): LabelIngredient | null {
@@ -81,8 +95,12 @@ function hasNamedSpecies(mention: Mention): boolean {
 
 /** As in "sunflower lecithin", "lecithin (soy)" and "barley (gluten)". */
 function hasNamedSource(mention: Mention): boolean {
-  return [mention.previous, ...listBracketPartners(mention)].some(
-    (partner) => partner?.entry.group === 'ingredient',
+  return listSourceEntries(mention).some(({ group }) => group === 'ingredient');
+}
+
+function listSourceEntries(mention: Mention): LabelEntry[] {
+  return [mention.previous, ...listBracketPartners(mention)].flatMap(
+    (partner) => partner?.entry ?? [],
   );
 }
 
