@@ -155,7 +155,7 @@ describe.each([1, 2, 3])('with seed %i', (seed) => {
   });
 });
 
-it('plans no recipe in more than half of 20 weeks, not even the only one with fish', async () => {
+it('plans no recipe in more than half of 100 weeks, not even the only one with fish', async () => {
   const context = await loadContext(
     buildEater({ birthDate: '2026-05-20', feedingStyle: 'puree' }, [
       'egg',
@@ -166,10 +166,10 @@ it('plans no recipe in more than half of 20 weeks, not even the only one with fi
     ]),
   );
 
-  const weeks = Array.from({ length: 20 }, (_, index) => applyPlan(context, index + 1).meals);
+  const weeks = Array.from({ length: 100 }, (_, index) => applyPlan(context, index + 1).meals);
 
   const recipeIds = weeks.flatMap((meals) => [
     ...new Set(meals.flatMap(({ recipeId }) => recipeId ?? [])),
   ]);
-  expect(getMaxUseCount(recipeIds)).toBeLessThanOrEqual(10);
+  expect(getMaxUseCount(recipeIds)).toBeLessThanOrEqual(50);
 });
