@@ -8,7 +8,7 @@ import type { DateFormatter } from '@/utils/formatDate';
 import { formatAllergenList } from '@/utils/formatText';
 import { DIET_LABELS, FOOD_GROUP_LABELS, getLabel, TEXTURE_LABELS } from '@/utils/labels';
 import { html, type Html } from './html';
-import { renderDocument, renderFoodNames, renderNames } from './reportLayout';
+import { NONE_RECORDED, renderDocument, renderFoodNames, renderNames } from './reportLayout';
 import { renderRestrictions } from './restrictions';
 
 /** Keeps a usual sheet on one page. The foods to avoid are never shortened. */
@@ -42,7 +42,7 @@ function renderOtherAgeHazards({ ageHazards }: DaycareSheet): Html {
 }
 
 function renderEatenFoods({ eatenFoods: foods, reportedFoodIds }: DaycareSheet): Html {
-  if (foods.length === 0) return html`<p>None recorded.</p>`;
+  if (foods.length === 0) return NONE_RECORDED;
 
   const paragraphs = Object.entries(FOOD_GROUP_LABELS).map(([group, label]) => {
     const groupFoods = foods.filter((food) => food.group === group);

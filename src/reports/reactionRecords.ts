@@ -11,7 +11,7 @@ import { formatMinutes } from '@/utils/formatMinutes';
 import { formatAllergenList, formatCount } from '@/utils/formatText';
 import { AMOUNT_LABELS, REACTION_LABELS } from '@/utils/labels';
 import { html, type Html } from './html';
-import { renderNames } from './reportLayout';
+import { NONE_RECORDED, renderNames } from './reportLayout';
 
 const NOT_RECORDED = html`<small>Not recorded</small>`;
 
@@ -121,6 +121,6 @@ export function renderReactionRecords(
   reactions: ReportedReaction[],
   formatter: DateFormatter,
 ): Html {
-  if (reactions.length === 0) return html`<p>None recorded.</p>`;
+  if (reactions.length === 0) return NONE_RECORDED;
   return html`${reactions.map((reaction) => renderRecord(reaction, formatter))}`;
 }

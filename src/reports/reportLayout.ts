@@ -36,6 +36,8 @@ const STYLES = `
   .moderate, .paused { color: ${colors.yellow}; font-weight: bold; }
 `;
 
+export const NONE_RECORDED = html`<p>None recorded.</p>`;
+
 interface Column<Row> {
   title: string;
   widthPercent: number;
@@ -43,7 +45,7 @@ interface Column<Row> {
 }
 
 export function renderTable<Row>(columns: Column<Row>[], rows: Row[]): Html {
-  if (rows.length === 0) return html`<p>None recorded.</p>`;
+  if (rows.length === 0) return NONE_RECORDED;
 
   const headerCells = columns.map(
     ({ title, widthPercent }) => html`<th style="width: ${widthPercent}%">${title}</th>`,

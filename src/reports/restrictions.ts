@@ -6,6 +6,7 @@ import {
 import type { ExclusionCause } from '@/domain/feedingSummary/exclusions';
 import { formatAllergenList, formatList } from '@/utils/formatText';
 import { html, type Html } from './html';
+import { NONE_RECORDED } from './reportLayout';
 
 /** A long list gives fewer examples for each exclusion, to leave room for the emergency plan. */
 const EXAMPLE_COUNTS = { shortList: 8, longList: 4 };
@@ -33,7 +34,7 @@ function renderExclusion(exclusion: DetailedExclusion, exampleCount: number): Ht
 }
 
 export function renderRestrictions(exclusions: DetailedExclusion[]): Html {
-  if (exclusions.length === 0) return html`<p>None recorded.</p>`;
+  if (exclusions.length === 0) return NONE_RECORDED;
   const exampleCount =
     exclusions.length > MAX_SHORT_LIST_LENGTH ? EXAMPLE_COUNTS.longList : EXAMPLE_COUNTS.shortList;
   return html`<ul>

@@ -1,5 +1,6 @@
 import { getWordStem, normalizeText } from '@shared/words';
 import { removeDuplicates } from './collections';
+import { memoizeByKey } from './memoize';
 
 /** Thai, Japanese, Chinese and Korean, which do not separate the words of a name. */
 const UNSPACED_SCRIPTS = /[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]/;
@@ -24,13 +25,7 @@ export function buildSearchIndex<Item>(
   getTerms: (item: Item) => string[],
 ): SearchIndex<Item> {
   // Recipes share most of their terms, so each distinct term is normalized once.
-  const normalizedTerms = new Map<string, string>();
-
-  function normalizeTerm(term: string): string {
-    const normalizedTerm = normalizedTerms.get(term) ?? normalizeText(term);
-    normalizedTerms.set(term, normalizedTerm);
-    return normalizedTerm;
-  }
+  const normalizeTerm = memoizeByKey(normalizeText, (term) => term);
 
   return items.map((item) => ({
     item,

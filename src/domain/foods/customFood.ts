@@ -1,7 +1,8 @@
 import { listContainedAllergenIds } from '@shared/ingredients';
 import { normalizeText } from '@shared/words';
 import type { AllergenId, CustomFood, DishIngredient } from '@/lib/types';
-import { getChangedFields, indexBy, removeDuplicates } from '@/utils/collections';
+import { getChangedFields, removeDuplicates } from '@/utils/collections';
+import { mergeListEdit } from '@/utils/listEdits';
 import { countCharacters, sanitizeText } from '@/utils/text';
 import { collectFieldErrors, type FieldErrors } from '@/utils/validation';
 import { getIngredientKey, listManualAllergenIds } from './dishIngredients';
@@ -98,15 +99,10 @@ export function editCustomFood(
   const values = {
     ...storedDraft,
     ...getChangedFields(baseDraft, draft),
-    allergenIds: applyListEdit(
-      storedDraft.allergenIds,
-      baseDraft.allergenIds,
-      draft.allergenIds,
-      String,
-    ),
-    ingredients: applyListEdit(
-      stored.ingredients,
+    allergenIds: mergeListEdit(baseDraft.allergenIds, storedDraft.allergenIds, draft.allergenIds),
+    ingredients: mergeListEdit(
       baseDraft.ingredients ?? [],
+      stored.ingredients,
       (draft.ingredients ?? []).map((ingredient) => ({
         ...ingredient,
         addedAt: now.toISOString(),
@@ -115,21 +111,6 @@ export function editCustomFood(
     ),
   };
   return { ...stored, ...getStoredValues(values, now) };
-}
-
-function applyListEdit<Item>(
-  storedItems: Item[],
-  baseItems: Item[],
-  editedItems: Item[],
-  getKey: (item: Item) => string,
-): Item[] {
-  const baseByKey = indexBy(baseItems, getKey);
-  const editedByKey = indexBy(editedItems, getKey);
-  const knownByKey = indexBy([...baseItems, ...storedItems], getKey);
-  return [
-    ...storedItems.filter((item) => editedByKey.has(getKey(item)) || !baseByKey.has(getKey(item))),
-    ...editedItems.filter((item) => !knownByKey.has(getKey(item))),
-  ];
 }
 
 function getStoredValues(

@@ -46,10 +46,10 @@ export function formatVerdictLabel(verdict: Verdict): string {
 /** Returns a label that names the responsible ingredients, for a subject that has several. */
 export function formatVerdictSummary(verdict: Verdict): string {
   const label = formatVerdictLabel(verdict);
-  if (verdict.level === 'dont_give') return `${label}: ${formatMainSubjects(verdict)}`;
+  if (verdict.level === 'dont_give') return `${label}: ${formatSubjects(listMainReasons(verdict))}`;
   if (verdict.level !== 'first_allergen') return label;
   const firstTastes = listFirstTastes(verdict);
-  if (firstTastes.length === 0) return `${label} ${formatMainSubjects(verdict)}`;
+  if (firstTastes.length === 0) return `${label} ${formatSubjects(listMainReasons(verdict))}`;
   return `First taste of ${formatSubjects(firstTastes)}`;
 }
 
@@ -67,9 +67,8 @@ export function explainVerdict(verdict: Verdict, babyName: string): VerdictText 
 }
 
 /** Leaves out lesser reasons, so that an allergy is not followed by "Wait until 12 months". */
-export function explainLevel({ level, reasons }: Verdict, babyName: string): string | undefined {
-  const mainReasons = reasons.filter((reason) => getReasonLevel(reason) === level);
-  return explainVerdict({ level, reasons: mainReasons }, babyName)?.message;
+export function explainLevel(verdict: Verdict, babyName: string): string | undefined {
+  return explainVerdict({ ...verdict, reasons: listMainReasons(verdict) }, babyName)?.message;
 }
 
 export function explainUnknownIngredients({ reasons }: Verdict): VerdictText | null {
@@ -103,13 +102,14 @@ export function formatFoodName(food: FoodSummary): string {
 }
 
 function formatCautionTitle(verdict: Verdict, babyName: string): string {
-  if (verdict.level === 'dont_give') return `Not for ${babyName}: ${formatMainSubjects(verdict)}`;
+  if (verdict.level === 'dont_give')
+    return `Not for ${babyName}: ${formatSubjects(listMainReasons(verdict))}`;
   if (verdict.level === 'too_early') return `Too early for ${babyName}`;
   return formatVerdictLabel(verdict);
 }
 
-function formatMainSubjects({ level, reasons }: Verdict): string {
-  return formatSubjects(reasons.filter((reason) => getReasonLevel(reason) === level));
+function listMainReasons({ level, reasons }: Verdict): VerdictReason[] {
+  return reasons.filter((reason) => getReasonLevel(reason) === level);
 }
 
 function formatSubjects(reasons: VerdictReason[]): string {

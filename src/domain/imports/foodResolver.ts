@@ -1,6 +1,7 @@
 import { listContainedAllergenIds } from '@shared/ingredients';
 import { getWordStem, normalizeText } from '@shared/words';
 import type { CustomFood } from '@/lib/types';
+import { memoizeByKey } from '@/utils/memoize';
 import { capitalizeText } from '@/utils/text';
 import { createDishForm, resolveDish, type DishSources } from '@/domain/dishes/dishForm';
 import {
@@ -39,7 +40,6 @@ export function createFoodResolver(
   const { catalog } = sources;
   const index = buildFoodIndex(catalog);
   const storedFoods = listCustomFoods(catalog);
-  const foodsByText = new Map<string, ResolvedFood>();
   const unmatchedByStem = new Map<string, ResolvedFood>();
 
   function findMergeTarget(foodId: string): FoodSummary | undefined {
@@ -93,16 +93,13 @@ export function createFoodResolver(
     return { ...summarizeCustomFood(newFood), newFood, isUnmatched: false };
   }
 
-  return ({ text, exported }) => {
-    const cacheKey = exported ? `${exported.foodId}\n${text}` : text;
-    const food =
-      foodsByText.get(cacheKey) ??
-      (exported?.definition
+  return memoizeByKey(
+    ({ text, exported }: FileFood) =>
+      exported?.definition
         ? resolveExported(exported.foodId, exported.definition)
-        : resolveName(text));
-    foodsByText.set(cacheKey, food);
-    return food;
-  };
+        : resolveName(text),
+    ({ text, exported }) => (exported ? `${exported.foodId}\n${text}` : text),
+  );
 }
 
 function toKnownFood(food: FoodSummary): ResolvedFood {

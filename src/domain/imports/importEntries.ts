@@ -1,4 +1,5 @@
 import { normalizeText } from '@shared/words';
+import { memoizeByKey } from '@/utils/memoize';
 import { forEachInSlices, type ProgressListener } from '@/utils/timeSlices';
 import { removeAmount } from '@/domain/foods/foodList';
 import type { ResolvedFood } from './foodResolver';
@@ -24,14 +25,8 @@ export async function listImportEntries(
   onProgress: ProgressListener,
 ): Promise<ImportEntry[]> {
   const entries: ImportEntry[] = [];
-  const namesByText = new Map<string, string>();
+  const getName = memoizeByKey((text: string) => normalizeText(removeAmount(text)), String);
   const repeatCounts = new Map<string, number>();
-
-  function getName(text: string): string {
-    const name = namesByText.get(text) ?? normalizeText(removeAmount(text));
-    namesByText.set(text, name);
-    return name;
-  }
 
   function addEntries(row: DatedRow): void {
     let mealKey: string | undefined;

@@ -107,7 +107,7 @@ export async function readImportRows(
       const isChildMissing = children.length > 1 && row.childKey === '';
       const result = isChildMissing
         ? 'noChild'
-        : (findCellFault(row, table.headers.length, fewestCellCount) ??
+        : (findCellError(row, table.headers.length, fewestCellCount) ??
           createDatedRow(row, layout, dateOrder, limits));
       if (typeof result === 'string') omittedRows.push(createOmittedRow(row, result));
       else rows.push(result);
@@ -167,7 +167,7 @@ function assertHasDatedFood(foodRows: FoodRow[]): void {
   );
 }
 
-function findCellFault(
+function findCellError(
   { cells, foods }: FoodRow,
   columnCount: number,
   fewestCellCount: number,

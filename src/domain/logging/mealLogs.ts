@@ -6,8 +6,9 @@ import {
 import { NO_REACTION } from '@/domain/reactions/reactionRecord';
 import { hasReaction } from '@/domain/reactions/reactions';
 import type { FoodLog } from '@/lib/types';
-import { hasSameJson, indexBy } from '@/utils/collections';
+import { hasSameJson } from '@/utils/collections';
 import { hasTimeOfDay, type RecordedTime } from '@/utils/dates';
+import { upsertItems } from '@/utils/listEdits';
 import { getFoodValues } from './foodValues';
 import {
   getBaseDraft,
@@ -183,5 +184,5 @@ function correctBaby(draft: MealDraft, mealLogs: FoodLog[], storedLogs: FoodLog[
 
 /** Of several logs with one id, the last wins. */
 function replaceLogs(logs: FoodLog[], replacements: FoodLog[]): FoodLog[] {
-  return [...indexBy([...logs, ...replacements], (log) => log.id).values()];
+  return upsertItems(logs, replacements, (log) => log.id);
 }

@@ -1,13 +1,14 @@
 import type { PlannedMeal } from '@/lib/types';
-import { groupBy, indexBy } from '@/utils/collections';
+import { groupBy } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
+import { upsertItems } from '@/utils/listEdits';
 import { findStorage } from './leftovers';
 import type { PlanContext } from './planContext';
 import { formatSlotKey, getBatchKey, sortBySlot } from './plannedMeals';
 
 /** Returns `context` as it is once `records` are saved. */
 export function applyRecords(context: PlanContext, records: PlannedMeal[]): PlanContext {
-  return { ...context, meals: mergeRecords(context.meals, records) };
+  return { ...context, meals: upsertItems(context.meals, records, formatSlotKey) };
 }
 
 /**
@@ -22,14 +23,14 @@ export function repairBatches(
   const slotKeys = new Set(records.map(formatSlotKey));
   const replacedMeals = context.meals.filter((meal) => slotKeys.has(formatSlotKey(meal)));
   const batchKeys = new Set([...replacedMeals, ...records].map(getBatchKey));
-  const portions = mergeRecords(context.meals, records).filter(
+  const portions = upsertItems(context.meals, records, formatSlotKey).filter(
     (meal) => meal.cookingDate !== null && batchKeys.has(getBatchKey(meal)),
   );
   const corrections = [...groupBy(sortBySlot(portions), getBatchKey).values()]
     .flatMap((batch) => listCorrections(context, batch, batch[0].date))
     .filter(({ date }) => date >= context.today)
     .map((meal) => ({ ...meal, updatedAt: now.toISOString() }));
-  return mergeRecords(records, corrections);
+  return upsertItems(records, corrections, formatSlotKey);
 }
 
 function listCorrections(
@@ -48,8 +49,4 @@ function listCorrections(
     }
   }
   return corrections;
-}
-
-function mergeRecords(meals: PlannedMeal[], records: PlannedMeal[]): PlannedMeal[] {
-  return [...indexBy([...meals, ...records], formatSlotKey).values()];
 }

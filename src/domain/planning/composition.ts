@@ -1,8 +1,10 @@
 import { isAllergenExposure, type FoodSummary } from '@/domain/foods/catalog';
-import type { AllergenId } from '@/lib/types';
+import type { AllergenId, FoodGroup } from '@/lib/types';
 
 /** Later than any edit of a dish, so that all of its present ingredients count. */
 const MAX_INSTANT = '9999-12-31T23:59:59.999Z';
+
+export const PRODUCE_GROUPS: FoodGroup[] = ['vegetable', 'fruit'];
 
 /** What foods that are served together contribute to the week. */
 export type Composition = {

@@ -6,9 +6,10 @@ import { createFoodItem } from '@/domain/logging/mealItems';
 import { getRecipeSubject } from '@/domain/recipes/recipeListing';
 import { getVariantForBabies } from '@/domain/recipes/recipeVariants';
 import { isContentLocked } from '@/domain/subscription/premium';
-import type { FoodGroup, Recipe } from '@/lib/types';
+import type { Recipe } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
 import type { IsoDate } from '@/utils/dates';
+import { PRODUCE_GROUPS } from './composition';
 import { createDishContent, createRecipeContent } from './dishContent';
 import { findMealRecipe } from './mealProblems';
 import { summarizeMeal, type MealSummary } from './mealSummary';
@@ -23,7 +24,6 @@ import { findSlotMeal, listSlotKeys, type SlotTarget } from './slotRecords';
 import { isFoodPlannable } from './suitability';
 
 const SIDE_CHOICE_COUNT = 10;
-const PRODUCE_GROUPS: FoodGroup[] = ['fruit', 'vegetable'];
 
 /** An alternative or a search result, as it applies to the baby with the strictest verdict. */
 export type MealChoice = {

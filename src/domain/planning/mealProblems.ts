@@ -13,7 +13,13 @@ import { findStorage } from './leftovers';
 import { matchLoggedMeals } from './loggedMeals';
 import { exceedsNewFoodLimit } from './newFoodLimit';
 import { getPlanBaby, getProfileOn, type PlanContext } from './planContext';
-import { formatSlotKey, getBatchKey, sortBySlot, type MealContent } from './plannedMeals';
+import {
+  formatSlotKey,
+  getBatchKey,
+  listSingleFoodIds,
+  sortBySlot,
+  type MealContent,
+} from './plannedMeals';
 import {
   fitsRecipeTexture,
   isFoodPlannable,
@@ -150,7 +156,7 @@ function fitsMealTexture(
   { meal, recipe }: CheckedMeal,
 ): boolean {
   if (recipe && !fitsRecipeTexture(profile, recipe)) return false;
-  return (meal.cookingDate === null ? meal.foodIds : meal.sideFoodIds)
+  return listSingleFoodIds(meal)
     .flatMap((foodId) => foodsById.get(foodId) ?? [])
     .every(
       (food) => listFittingServings(profile, food, (id) => isFoodPlannable(profile, id)).length > 0,

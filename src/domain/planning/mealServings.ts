@@ -9,6 +9,7 @@ import {
   type PlanBaby,
   type PlanContext,
 } from './planContext';
+import { listSingleFoodIds } from './plannedMeals';
 import { findRetryServing } from './retries';
 import { fitsTexture, isPlannable } from './suitability';
 
@@ -27,7 +28,7 @@ export function listFoodServings(context: PlanContext, meal: PlannedMeal): FoodS
   const isStepDay = listBabyMeals(context, meal.babyId).some(
     ({ date, allergenStep }) => date === meal.date && allergenStep,
   );
-  return (meal.cookingDate === null ? meal.foodIds : meal.sideFoodIds).map((foodId) => {
+  return listSingleFoodIds(meal).map((foodId) => {
     const food = getFood(context.catalog, foodId);
     const verdict = getFoodVerdict(profile, food);
     const libraryFood = isCaution(verdict.level) ? undefined : context.foodsById.get(foodId);

@@ -15,7 +15,7 @@ import {
 } from './mealTitle';
 import { listNewFoodIds } from './newFoodLimit';
 import { getPlanBaby, getProfileOn, type PlanContext } from './planContext';
-import type { MealContent } from './plannedMeals';
+import { listSingleFoodIds, type MealContent } from './plannedMeals';
 import { findRetryServing } from './retries';
 
 export type MealTag = {
@@ -95,7 +95,7 @@ function listTags(
   }
 
   function createTag(type: 'retry' | 'new', food: FoodSummary): MealTag {
-    const isServedAlone = meal.cookingDate === null || meal.sideFoodIds.includes(food.id);
+    const isServedAlone = listSingleFoodIds(meal).includes(food.id);
     const libraryFood = isServedAlone ? context.foodsById.get(food.id) : undefined;
     const label = `${capitalizeText(formatFoodName(food))}, ${type === 'new' ? 'new' : 'to retry'}`;
     const advice = (libraryFood && findRetryServing(baby, libraryFood)?.text) ?? null;

@@ -54,6 +54,11 @@ export function removeSides<Content extends MealContent>(content: Content): Cont
   return { ...content, foodIds, sideFoodIds: [] };
 }
 
+/** Returns the foods that are not part of the meal's recipe or dish. */
+export function listSingleFoodIds({ cookingDate, foodIds, sideFoodIds }: MealContent): string[] {
+  return cookingDate === null ? foodIds : sideFoodIds;
+}
+
 /** A null `content` empties the slot. */
 export function createPlannedMeal(
   { babyId, date, slot }: SlotKey,

@@ -2,7 +2,7 @@ import type { AcknowledgedReaction, FoodLog } from '@/lib/types';
 import { exceedsReaction, isPausingReaction, type ReactionValues } from './reactions';
 
 /** One log's reaction, as a doctor heard of it. */
-export type ReportedReaction = ReactionValues & { logId: string };
+export type AcknowledgeableReaction = ReactionValues & { logId: string };
 
 /**
  * Returns the logs behind a pause. A log that has gained severity or a symptom since its
@@ -17,7 +17,7 @@ export function getPausingLogs(logs: FoodLog[], acknowledged: AcknowledgedReacti
 }
 
 export function isAcknowledged(
-  reported: ReportedReaction,
+  reported: AcknowledgeableReaction,
   acknowledged: AcknowledgedReaction[],
 ): boolean {
   return acknowledged.some(
@@ -28,7 +28,7 @@ export function isAcknowledged(
 
 export function acknowledgeReactions(
   acknowledged: AcknowledgedReaction[],
-  reactions: ReportedReaction[],
+  reactions: AcknowledgeableReaction[],
 ): AcknowledgedReaction[] {
   const newEntries = reactions
     .filter((reported) => !isAcknowledged(reported, acknowledged))

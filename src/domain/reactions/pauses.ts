@@ -1,8 +1,9 @@
 import type { AllergenId, FoodLog } from '@/lib/types';
-import { indexBy, removeDuplicates } from '@/utils/collections';
+import { removeDuplicates } from '@/utils/collections';
 import { getAllergenStatuses } from '@/domain/allergens/allergenState';
 import { getFood, type FoodSummary } from '@/domain/foods/catalog';
 import { isFoodPaused, type FeedingHistory } from '@/domain/foods/feedingHistory';
+import { upsertItems } from '@/utils/listEdits';
 
 /** What reactions have paused. A manual pause is not included. */
 export type Pauses = { allergenIds: AllergenId[]; foods: FoodSummary[] };
@@ -32,8 +33,7 @@ export function getMealPauses(history: FeedingHistory, mealId: string): Pauses {
 
 /** Returns the pauses that would end if `changedLogs` (edited, new or deleted) were saved. */
 export function getEndedPauses(history: FeedingHistory, changedLogs: FoodLog[]): Pauses {
-  const logsById = indexBy([...history.reactionLogs, ...changedLogs], (log) => log.id);
-  const reactionLogs = [...logsById.values()].filter(
+  const reactionLogs = upsertItems(history.reactionLogs, changedLogs, (log) => log.id).filter(
     (log) => log.babyId === history.baby.id && !log.deleted,
   );
   const before = getPauses(history);

@@ -1,6 +1,7 @@
 import { mergeNoteEdit } from '@/domain/logging/notes';
 import type { FoodLog, Reaction } from '@/lib/types';
-import { hasSameJson, removeDuplicates } from '@/utils/collections';
+import { hasSameJson } from '@/utils/collections';
+import { mergeListEdit } from '@/utils/listEdits';
 import { serializeOnset } from './onset';
 import { createReactionDraft, getSeverity, type ReactionDraft } from './reactionDraft';
 import { readReaction, type ReactionRecord } from './reactionRecord';
@@ -40,12 +41,6 @@ export function getReactionChanges(
     );
   }
   return changes;
-}
-
-/** Applies the additions and removals between `base` and `edited` to `stored`. */
-function mergeListEdit<Item>(base: Item[], stored: Item[], edited: Item[]): Item[] {
-  const keptItems = stored.filter((item) => edited.includes(item) || !base.includes(item));
-  return removeDuplicates([...keptItems, ...edited.filter((item) => !base.includes(item))]);
 }
 
 function mergeSeverityEdit(base: Reaction, stored: Reaction, edited: Reaction): Reaction {

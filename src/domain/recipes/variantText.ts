@@ -1,8 +1,7 @@
 import { formatFoodName } from '@/domain/foods/verdictText';
 import type { Substitution } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
-import { formatList } from '@/utils/formatText';
-import { getAllergenLabel } from '@/utils/labels';
+import { formatAllergenList, formatList } from '@/utils/formatText';
 import type { RecipeListing } from './recipeListing';
 
 /** Returns "oat drink instead of milk", for use after "with". */
@@ -22,7 +21,7 @@ export function formatVariantLabel({ replacedFoods, allergenIds }: RecipeListing
   const names = replacedFoods.flatMap((food) => {
     const removedIds = food.allergenIds.filter((id) => !allergenIds.includes(id));
     if (removedIds.length === 0) return formatFoodName(food);
-    return removedIds.map((id) => getAllergenLabel(id).toLowerCase());
+    return removedIds.map((id) => formatAllergenList([id]));
   });
   return `Without ${formatList(removeDuplicates(names))}`;
 }

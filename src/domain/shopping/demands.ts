@@ -4,7 +4,7 @@ import { toBaseAmount, type Measure } from '@/domain/measures/amounts';
 import { countBatchServings } from '@/domain/planning/batchServings';
 import type { CheckedMeal } from '@/domain/planning/mealProblems';
 import type { PlanContext } from '@/domain/planning/planContext';
-import { getBatchKey } from '@/domain/planning/plannedMeals';
+import { getBatchKey, listSingleFoodIds } from '@/domain/planning/plannedMeals';
 import { isContentLocked } from '@/domain/subscription/premium';
 import type { Ingredient, PlannedMeal } from '@/lib/types';
 import { groupBy, type NonEmptyArray } from '@/utils/collections';
@@ -44,7 +44,7 @@ function listPortionDemands(
   { catalog, today }: PlanContext,
   { meal, problem, loggedMeal }: CheckedMeal,
 ): Demand[] {
-  return (meal.cookingDate === null ? meal.foodIds : meal.sideFoodIds).map((foodId) => {
+  return listSingleFoodIds(meal).map((foodId) => {
     const food = getFood(catalog, foodId);
     return {
       date: meal.date,

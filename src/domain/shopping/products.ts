@@ -49,7 +49,7 @@ export function getUnlinkedProduct(name: string): Product {
 
 export function getIngredientProduct(food: FoodSummary, ingredientName: string): Product {
   const product = getFoodProduct(food);
-  const name = removePreparation(food, ingredientName);
+  const name = removePreparationClauses(food, ingredientName);
   const usualForms = listUsualForms(product);
   const impliedForms = usualForms.filter((form) => IMPLIED_FORMS.includes(form));
   const forms = listForms([name, ...impliedForms].join(' '));
@@ -66,7 +66,7 @@ export function getIngredientProduct(food: FoodSummary, ingredientName: string):
 /** True for "Cooked rice", which is bought dry, and false for cooked beets. */
 export function isCookedFromDry(food: FoodSummary, ingredientName: string): boolean {
   const forms = listForms(
-    `${removePreparation(food, ingredientName)} ${getFoodProduct(food).name}`,
+    `${removePreparationClauses(food, ingredientName)} ${getFoodProduct(food).name}`,
   );
   return food.aisle === 'pantry' && forms.includes('cooked') && !forms.includes('canned');
 }
@@ -87,7 +87,7 @@ function getFormAisle(food: FoodSummary, forms: string[]): Aisle {
 }
 
 /** Returns "Boneless, skinless chicken thighs" for "Boneless, skinless chicken thighs, diced". */
-function removePreparation(food: FoodSummary, ingredientName: string): string {
+function removePreparationClauses(food: FoodSummary, ingredientName: string): string {
   const clauses = ingredientName.replace(/ \(.*?\)/g, '').split(', ');
   const nouns = getFoodSearchTerms(food).map((term) =>
     getWordStem(term.toLowerCase().replace(/^.* /, '')),

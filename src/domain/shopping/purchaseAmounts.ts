@@ -54,7 +54,7 @@ export function getPurchaseAmount(ingredient: Ingredient, { food, aisle }: Produ
 }
 
 /** Such an amount is bought in whole pieces. */
-export function isCounted({ unit }: Measure): boolean {
+export function isCountUnit({ unit }: Measure): boolean {
   return !UNCOUNTED_UNITS.includes(unit);
 }
 
@@ -75,7 +75,7 @@ export function formatPurchaseAmounts(amounts: Measure[], system: MeasurementSys
 }
 
 function formatTotal({ qty, unit }: Measure, system: MeasurementSystem): string {
-  if (isCounted({ qty, unit })) return formatKitchenAmount({ qty: roundUpToStep(qty, 1), unit });
+  if (isCountUnit({ qty, unit })) return formatKitchenAmount({ qty: roundUpToStep(qty, 1), unit });
   if (unit === UNKNOWN_AMOUNT.unit) return 'extra';
   if (unit === 'tsp') return formatSpoons(roundUpToStep(qty, qty < 3 ? 1 / 4 : 1.5));
   if (system === 'metric') {

@@ -5,7 +5,7 @@ import { PLAN_DAY_COUNT } from '@/domain/planning/plannedMeals';
 import type { Stock, StockLot } from '@/lib/types';
 import { addCalendarDays, countDaysBetween, type IsoDate } from '@/utils/dates';
 import type { Demand } from './demands';
-import { isCounted } from './purchaseAmounts';
+import { isCountUnit } from './purchaseAmounts';
 import { getConversionFactor } from './unitConversion';
 
 /** A plan context holds this many days of past meals, so no lot can be accounted for any longer. */
@@ -127,7 +127,7 @@ function addTick(
     endDate,
   }));
   const surplusLots = sumOpenAmounts(shortages)
-    .filter(isCounted)
+    .filter(isCountUnit)
     .map(({ qty, unit }) => ({
       tickNumber,
       qty: roundUpToStep(qty, 1) - qty,

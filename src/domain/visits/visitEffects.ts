@@ -15,6 +15,7 @@ import type {
   VisitOutcome,
 } from '@/lib/types';
 import { hasSameJson, indexBy, removeDuplicates } from '@/utils/collections';
+import { upsertItems } from '@/utils/listEdits';
 import {
   updateAllergenAcknowledgements,
   updateFoodAcknowledgements,
@@ -56,8 +57,7 @@ export function applyVisitEffects(history: FeedingHistory, effects: VisitEffects
 }
 
 function replaceProgress(history: FeedingHistory, records: AllergenProgress[]): FeedingHistory {
-  const recordsById = indexBy([...history.progress, ...records], ({ allergenId }) => allergenId);
-  return { ...history, progress: [...recordsById.values()] };
+  return { ...history, progress: upsertItems(history.progress, records, (row) => row.allergenId) };
 }
 
 /** Returns the allergens' outcomes that `otherOutcomes` answers differently, or lacks. */

@@ -1,7 +1,7 @@
 import { isFoodEaten } from '@/domain/foods/feedingHistory';
 import type { AllergenId, PlanSlot } from '@/lib/types';
 import { MEAL_TYPES_BY_SLOT } from '../plannedMeals';
-import { canRetry, isCounted, type DayState } from './dayState';
+import { canRetry, isPlannedByDay, type DayState } from './dayState';
 import type { FoodOption, Option } from './options';
 import type { DraftDay } from './weekDraft';
 
@@ -82,7 +82,7 @@ export function scoreFood(state: DayState, slot: PlanSlot, option: FoodOption): 
   let score = option.baseScore + scoreVariety(state, option.id) + scoreCompanions(state, option);
   if (option.food.needsCooking && !day.isCookingDay) score += WEIGHTS.cookingOnFreeDay;
   const { aisle } = option.food;
-  const isNew = option.newFoods.length > 0 && !isCounted(state, option.id);
+  const isNew = option.newFoods.length > 0 && !isPlannedByDay(state, option.id);
   if (day.isBeforeShopping && (isNew || aisle === 'meat_fish')) {
     score += WEIGHTS.purchaseBeforeShopping;
   }
@@ -98,7 +98,7 @@ export function scoreFood(state: DayState, slot: PlanSlot, option: FoodOption): 
 export function scoreCompanions(state: DayState, { companionIds, food }: FoodOption): number {
   if (companionIds.length === 0 || food.isTopping) return 0;
   const areKnown = companionIds.every(
-    (id) => isFoodEaten(state.draft.baby.profile, id) || isCounted(state, id),
+    (id) => isFoodEaten(state.draft.baby.profile, id) || isPlannedByDay(state, id),
   );
   return areKnown ? 0 : WEIGHTS.unknownCompanion;
 }

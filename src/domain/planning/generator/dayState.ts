@@ -68,12 +68,12 @@ export function isAllowed(state: DayState, option: Option): boolean {
 /** A food counts as new on the first day that has it. */
 export function countNewFoods(state: DayState, { newFoods }: Option): number {
   let count = 0;
-  for (const food of newFoods) if (!food.isSeasoning && !isCounted(state, food.id)) count += 1;
+  for (const food of newFoods) if (!food.isSeasoning && !isPlannedByDay(state, food.id)) count += 1;
   return count;
 }
 
 /** Reports whether the food is planned or reserved on or before the day. */
-export function isCounted({ day, dayIndexesByFoodId }: DayState, id: string): boolean {
+export function isPlannedByDay({ day, dayIndexesByFoodId }: DayState, id: string): boolean {
   return (dayIndexesByFoodId.get(id)?.[0] ?? Infinity) <= day.index || day.reservedIds.includes(id);
 }
 

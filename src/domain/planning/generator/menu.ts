@@ -115,8 +115,8 @@ function getOrCreate<Key, Value>(
 
 function createFoodFilter(profile: FeedingProfile): FoodFilter {
   const results = new Map<string, boolean>();
-  const judgeFood = (foodId: string): boolean => isFoodPlannable(profile, foodId);
-  return { profile, isPermitted: (foodId) => getOrCreate(results, foodId, judgeFood) };
+  const checkFood = (foodId: string): boolean => isFoodPlannable(profile, foodId);
+  return { profile, isPermitted: (foodId) => getOrCreate(results, foodId, checkFood) };
 }
 
 function listFoodOptions(

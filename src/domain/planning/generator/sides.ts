@@ -3,7 +3,7 @@ import { isFoodLiked } from '@/domain/foods/feedingHistory';
 import { listSpecies } from '@/domain/foods/foodSources';
 import type { AllergenId, FoodGroup, PlanSlot } from '@/lib/types';
 import { isNewFood } from '../allergenSteps';
-import { isGround, isSubstantial } from '../composition';
+import { isGround, isSubstantial, PRODUCE_GROUPS } from '../composition';
 import { addSide, MEAL_TYPES_BY_SLOT } from '../plannedMeals';
 import { CHOPPED_FOOD_STAGE } from '../suitability';
 import { findBest, fitsSlot, isTastingDay, scoreFood, scoreNeeds } from './dayScores';
@@ -14,8 +14,6 @@ import { hasRole, isGoodSide, isPoorPair } from './pairings';
 import { createDraftMeal, type DraftDay, type DraftMeal, type WeekDraft } from './weekDraft';
 
 const MAX_SIDE_COUNT = 2;
-
-const PRODUCE_ROLES: FoodGroup[] = ['vegetable', 'fruit'];
 
 const WEIGHTS = {
   needsCooking: -3,
@@ -116,7 +114,7 @@ export function addReservedSide(state: DayState, slot: PlanSlot, candidate: Cand
     ({ id, food }) =>
       day.reservedIds.includes(id) &&
       !dayIndexesByFoodId.has(id) &&
-      PRODUCE_ROLES.includes(food.group),
+      PRODUCE_GROUPS.includes(food.group),
   );
   const option = listSides(state, [meal], options).find(({ isSuitable }) => isSuitable)?.option;
   if (!option) return candidate;
@@ -131,11 +129,11 @@ function listExpectedRoles(
   const isOnFullMeals = age.stage >= CHOPPED_FOOD_STAGE;
   if (content.allergenStep) return isOnFullMeals ? [['grain']] : [];
   if (content.cookingDate === null || MEAL_TYPES_BY_SLOT[slot] === 'snack') return [];
-  if (slot === 'breakfast') return [['grain', 'dairy', 'protein'], PRODUCE_ROLES];
+  if (slot === 'breakfast') return [['grain', 'dairy', 'protein'], PRODUCE_GROUPS];
   const hasProtein = composition.foods.some(
     ({ group }) => group === 'protein' || group === 'dairy',
   );
-  return isOnFullMeals && !hasProtein ? [['protein'], PRODUCE_ROLES] : [PRODUCE_ROLES];
+  return isOnFullMeals && !hasProtein ? [['protein'], PRODUCE_GROUPS] : [PRODUCE_GROUPS];
 }
 
 function listAllergenSides(state: DayState, allergenId: AllergenId): Side[] {
