@@ -1,16 +1,26 @@
+import { createReadCache } from '@/db/readCache';
 import { createTaskQueue } from '@/lib/taskQueue';
 
 export type SqlValue = string | number | null;
 
-/** What a query function receives: the database, or a transaction on it. */
-export interface Queryable {
+interface Statements {
+  /** Every write must use this method, since only it invalidates cached reads. */
   runAsync(sql: string, parameters: SqlValue[]): Promise<{ changes: number }>;
   getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
   getFirstAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row | null>;
 }
 
+/** What a query function receives: the database, or a transaction on it. */
+export interface Queryable extends Statements {
+  /**
+   * Like `selectJson`, but runs `sql` again only after a write to a table that it names. The array
+   * keeps its identity until its values change, and must not be mutated.
+   */
+  selectCachedJson<Value>(sql: string, parameters: SqlValue[]): Promise<Value[]>;
+}
+
 /** The subset of expo-sqlite's `SQLiteDatabase` that the app uses. */
-export interface Database extends Queryable {
+export interface Database extends Statements {
   execAsync(sql: string): Promise<void>;
   withTransactionAsync(task: () => Promise<void>): Promise<void>;
   closeAsync(): Promise<void>;
@@ -23,7 +33,7 @@ export interface DatabaseStore {
 
 /** A `task` must query through its parameter: a query on the database itself would deadlock. */
 export interface QueuedDatabase extends Queryable {
-  runTransaction(task: (transaction: Queryable) => Promise<void>): Promise<void>;
+  runTransaction<Result>(task: (transaction: Queryable) => Promise<Result>): Promise<Result>;
   /** Runs several reads with no write between them. */
   readSnapshot<Result>(task: (snapshot: Queryable) => Promise<Result>): Promise<Result>;
   /** Leaves no deleted row in the file's free space or in its write-ahead log. */
@@ -37,14 +47,44 @@ export interface QueuedDatabase extends Queryable {
  */
 export function createQueuedDatabase(database: Database): QueuedDatabase {
   const enqueueTask = createTaskQueue();
+  const readCache = createReadCache();
+  const connection: Queryable = {
+    runAsync: (sql, parameters) => {
+      readCache.invalidate(sql);
+      return database.runAsync(sql, parameters);
+    },
+    getAllAsync: (sql, parameters) => database.getAllAsync(sql, parameters),
+    getFirstAsync: (sql, parameters) => database.getFirstAsync(sql, parameters),
+    selectCachedJson: (sql, parameters) =>
+      readCache.read(sql, parameters, () => selectJson(connection, sql, parameters)),
+  };
+
+  async function runTransaction<Result>(
+    task: (transaction: Queryable) => Promise<Result>,
+  ): Promise<Result> {
+    try {
+      // expo-sqlite does not return the task's result.
+      let result: Result | undefined;
+      await database.withTransactionAsync(async () => {
+        result = await task(connection);
+      });
+      return result as Result;
+    } catch (error) {
+      // Reads inside the transaction may have cached rows that are now rolled back.
+      readCache.invalidateAll();
+      throw error;
+    }
+  }
 
   return {
-    runAsync: (sql, parameters) => enqueueTask(() => database.runAsync(sql, parameters)),
-    getAllAsync: (sql, parameters) => enqueueTask(() => database.getAllAsync(sql, parameters)),
-    getFirstAsync: (sql, parameters) => enqueueTask(() => database.getFirstAsync(sql, parameters)),
-    runTransaction: (task) =>
-      enqueueTask(() => database.withTransactionAsync(() => task(database))),
-    readSnapshot: (task) => enqueueTask(() => task(database)),
+    runAsync: (sql, parameters) => enqueueTask(() => connection.runAsync(sql, parameters)),
+    getAllAsync: (sql, parameters) => enqueueTask(() => connection.getAllAsync(sql, parameters)),
+    getFirstAsync: (sql, parameters) =>
+      enqueueTask(() => connection.getFirstAsync(sql, parameters)),
+    selectCachedJson: (sql, parameters) =>
+      enqueueTask(() => connection.selectCachedJson(sql, parameters)),
+    runTransaction: (task) => enqueueTask(() => runTransaction(task)),
+    readSnapshot: (task) => enqueueTask(() => task(connection)),
     purgeDeletedRows: () =>
       enqueueTask(() => database.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
     close: () => enqueueTask(() => database.closeAsync()),

@@ -7,15 +7,14 @@ export interface FavoriteChange {
 }
 
 /** Returns the newest favorite first. */
-export async function selectFavoriteRecipeIds(database: Queryable): Promise<string[]> {
-  const rows = await database.getAllAsync<{ recipe_id: string }>(
-    `SELECT recipe_id
+export function selectFavoriteRecipeIds(database: Queryable): Promise<string[]> {
+  return database.selectCachedJson(
+    `SELECT json_quote(recipe_id) AS data
      FROM favorites
      WHERE is_favorite
      ORDER BY created_at DESC, recipe_id`,
     [],
   );
-  return rows.map((row) => row.recipe_id);
 }
 
 export async function queueFavoriteChange(

@@ -1,4 +1,4 @@
-import { selectJson, type Queryable, type SqlValue } from '@/db/database';
+import { selectJson, type Queryable } from '@/db/database';
 import type { IsoDate } from '@/utils/dates';
 import type { LogAggregate } from '@/domain/foods/feedingHistory';
 import type { FoodLog } from '@/lib/types';
@@ -6,8 +6,7 @@ import type { FoodLog } from '@/lib/types';
 /** Returns one aggregate per logged food, most recently offered first. */
 export function selectLogAggregates(database: Queryable, babyId: string): Promise<LogAggregate[]> {
   // With a single max(), SQLite takes the bare column `local_date` from that row.
-  return selectJson(
-    database,
+  return database.selectCachedJson(
     `SELECT json_object(
        'foodId', food_id,
        'offerCount', count(*),
@@ -38,7 +37,7 @@ export function selectLogAggregates(database: Queryable, babyId: string): Promis
 }
 
 export function selectBabyLogs(database: Queryable, babyId: string): Promise<FoodLog[]> {
-  return selectLogs(database, 'baby_id = ?', [babyId]);
+  return selectJson(database, buildLogsSql('baby_id = ?'), [babyId]);
 }
 
 /** Both dates are inclusive, and refer to the date at the location of each log. */
@@ -48,7 +47,7 @@ export function selectLogsBetween(
   startDate: IsoDate,
   endDate: IsoDate,
 ): Promise<FoodLog[]> {
-  return selectLogs(database, 'baby_id = ? AND local_date BETWEEN ? AND ?', [
+  return selectJson(database, buildLogsSql('baby_id = ? AND local_date BETWEEN ? AND ?'), [
     babyId,
     startDate,
     endDate,
@@ -61,7 +60,10 @@ export function selectLogsSince(
   babyId: string,
   startDate: IsoDate,
 ): Promise<FoodLog[]> {
-  return selectLogs(database, 'baby_id = ? AND local_date >= ?', [babyId, startDate]);
+  return database.selectCachedJson(buildLogsSql('baby_id = ? AND local_date >= ?'), [
+    babyId,
+    startDate,
+  ]);
 }
 
 export function selectLogsOfFoods(
@@ -70,16 +72,16 @@ export function selectLogsOfFoods(
   foodIds: string[],
 ): Promise<FoodLog[]> {
   const condition = 'baby_id = ? AND food_id IN (SELECT value FROM json_each(?))';
-  return selectLogs(database, condition, [babyId, JSON.stringify(foodIds)]);
+  return database.selectCachedJson(buildLogsSql(condition), [babyId, JSON.stringify(foodIds)]);
 }
 
 /** Returns the logs of every baby that shared the meal. */
 export function selectMealLogs(database: Queryable, mealId: string): Promise<FoodLog[]> {
-  return selectLogs(database, 'meal_id = ?', [mealId]);
+  return selectJson(database, buildLogsSql('meal_id = ?'), [mealId]);
 }
 
 export function selectReactionLogs(database: Queryable, babyId: string): Promise<FoodLog[]> {
-  return selectLogs(database, 'baby_id = ? AND has_reaction', [babyId]);
+  return database.selectCachedJson(buildLogsSql('baby_id = ? AND has_reaction'), [babyId]);
 }
 
 /** Returns all of the baby's logs in the meals that have a reaction. */
@@ -89,7 +91,7 @@ export function selectReactionMealLogs(database: Queryable, babyId: string): Pro
     FROM food_logs
     WHERE baby_id = ? AND NOT deleted AND has_reaction
   )`;
-  return selectLogs(database, condition, [babyId]);
+  return selectJson(database, buildLogsSql(condition), [babyId]);
 }
 
 /** Also returns deleted logs, so that their deletion can be undone. */
@@ -104,18 +106,10 @@ export function selectLogsById(database: Queryable, logIds: string[]): Promise<F
   );
 }
 
-/** Returns the logs that meet the SQL `condition` and are not deleted, newest first. */
-function selectLogs(
-  database: Queryable,
-  condition: string,
-  parameters: SqlValue[],
-): Promise<FoodLog[]> {
-  return selectJson(
-    database,
-    `SELECT data
-     FROM food_logs
-     WHERE NOT deleted AND ${condition}
-     ORDER BY eaten_at DESC, meal_id, food_id`,
-    parameters,
-  );
+/** Selects the logs that meet the SQL `condition` and are not deleted, newest first. */
+function buildLogsSql(condition: string): string {
+  return `SELECT data
+    FROM food_logs
+    WHERE NOT deleted AND ${condition}
+    ORDER BY eaten_at DESC, meal_id, food_id`;
 }

@@ -1,4 +1,5 @@
-import { selectFirstJson, type Queryable } from '@/db/database';
+import { dequal } from 'dequal';
+import type { Queryable } from '@/db/database';
 
 type KeyOf<Schema> = keyof Schema & string;
 
@@ -15,17 +16,15 @@ interface KeyValueTable<Schema> {
   getAll(database: Queryable): Promise<Partial<Schema>>;
 }
 
-/** Gives typed access to a table of `key` and JSON `data`. `Schema` maps each key to its type. */
+/**
+ * Gives typed access to a small table of `key` and JSON `data`, which is read whole and cached.
+ * `Schema` maps each key to its type.
+ */
 export function defineKeyValueTable<Schema>(tableName: string): KeyValueTable<Schema> {
-  return {
-    get(database, key) {
-      return selectFirstJson(
-        database,
-        `SELECT data
-         FROM ${tableName}
-         WHERE key = ?`,
-        [key],
-      );
+  const table: KeyValueTable<Schema> = {
+    async get(database, key) {
+      const values = await table.getAll(database);
+      return Object.hasOwn(values, key) ? (values[key] ?? null) : null;
     },
     async set(database, key, value) {
       await database.runAsync(
@@ -35,13 +34,9 @@ export function defineKeyValueTable<Schema>(tableName: string): KeyValueTable<Sc
       );
     },
     async setIfChanged(database, key, value) {
-      const { changes } = await database.runAsync(
-        `INSERT INTO ${tableName} (key, data)
-         VALUES (?, ?)
-         ON CONFLICT DO UPDATE SET data = excluded.data WHERE data <> excluded.data`,
-        [key, JSON.stringify(value)],
-      );
-      return changes > 0;
+      const hasChanged = !dequal(await table.get(database, key), value);
+      if (hasChanged) await table.set(database, key, value);
+      return hasChanged;
     },
     async delete(database, key) {
       await database.runAsync(
@@ -51,12 +46,13 @@ export function defineKeyValueTable<Schema>(tableName: string): KeyValueTable<Sc
       );
     },
     async getAll(database) {
-      const values = await selectFirstJson<Partial<Schema>>(
-        database,
+      const [values] = await database.selectCachedJson<Partial<Schema>>(
         `SELECT json_group_object(key, json(data)) AS data
          FROM ${tableName}`,
+        [],
       );
       return values ?? {};
     },
   };
+  return table;
 }

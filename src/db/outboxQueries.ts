@@ -48,7 +48,7 @@ export async function selectNextBatch(
   snapshot: Queryable,
   maxEntryCount: number,
 ): Promise<OutboxBatch | null> {
-  for (const type of RECORD_TYPES) {
+  for (const type of await selectPendingTypes(snapshot)) {
     const entries = await selectJson<PendingEntry>(
       snapshot,
       `SELECT json_object(
@@ -67,6 +67,17 @@ export async function selectNextBatch(
     if (entries.length > 0) return { type, entries };
   }
   return null;
+}
+
+/** In push order. */
+function selectPendingTypes(snapshot: Queryable): Promise<RecordType[]> {
+  return snapshot.selectCachedJson(
+    `SELECT json_quote(value) AS data
+     FROM json_each(?)
+     WHERE EXISTS (SELECT 1 FROM outbox WHERE record_type = value AND error IS NULL)
+     ORDER BY key`,
+    [JSON.stringify(RECORD_TYPES)],
+  );
 }
 
 /** Deletes the entries that are still at the given version, and returns their count. */

@@ -26,6 +26,9 @@ export const UNSENT_FILE_COUNT = `(
   WHERE photo_id NOT IN (SELECT record_key FROM outbox WHERE record_type = 'reactionPhotos')
 )`;
 
+/** A subquery. */
+export const REJECTED_FILE_COUNT = `(SELECT count(*) FROM ${UNSENT_FILES} WHERE is_upload_rejected)`;
+
 export async function countUnsentFiles(database: Queryable): Promise<number> {
   const row = await database.getFirstAsync<{ count: number }>(
     `SELECT ${UNSENT_FILE_COUNT} AS count`,
@@ -79,15 +82,6 @@ export function selectDownloadIds(database: Queryable): Promise<string[]> {
      FROM ${ATTACHED_PHOTOS}
      WHERE file_status = 'stored' AND photo_id NOT IN (SELECT photo_id FROM photo_files)
      ORDER BY created_at DESC`,
-  );
-}
-
-export function selectRejectedUploadIds(database: Queryable): Promise<string[]> {
-  return selectPhotoIds(
-    database,
-    `SELECT photo_id
-     FROM ${UNSENT_FILES}
-     WHERE is_upload_rejected`,
   );
 }
 

@@ -21,6 +21,17 @@ export const ATTACHED_PHOTOS = `(
   GROUP BY photo.record_key
 )`;
 
+/** Also counts a removed photo. Every file has a photo. */
+export async function selectHasPhotos(database: Queryable): Promise<boolean> {
+  const rows = await database.selectCachedJson(
+    `SELECT 'true' AS data
+     FROM reaction_photos
+     LIMIT 1`,
+    [],
+  );
+  return rows.length > 0;
+}
+
 /** Oldest first. Leaves out a photo whose file was erased both here and on the server. */
 export function selectAttachedPhotos(
   database: Queryable,

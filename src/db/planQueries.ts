@@ -1,4 +1,4 @@
-import { selectFirstJson, selectJson, type Queryable } from '@/db/database';
+import type { Queryable } from '@/db/database';
 import type { FoodLog, PlannedMeal, PlanSettings } from '@/lib/types';
 import type { IsoDate } from '@/utils/dates';
 
@@ -7,8 +7,7 @@ export function selectPlannedMeals(
   database: Queryable,
   startDate: IsoDate,
 ): Promise<PlannedMeal[]> {
-  return selectJson(
-    database,
+  return database.selectCachedJson(
     `SELECT data
      FROM planned_meals
      WHERE meal_date >= ?
@@ -22,28 +21,28 @@ export async function hasUpcomingMeals(
   babyId: string,
   today: IsoDate,
 ): Promise<boolean> {
-  const row = await database.getFirstAsync(
-    `SELECT 1
+  const rows = await database.selectCachedJson(
+    `SELECT 'true' AS data
      FROM planned_meals
      WHERE baby_id = ? AND meal_date >= ? AND NOT data ->> 'deleted'
      LIMIT 1`,
     [babyId, today],
   );
-  return row !== null;
+  return rows.length > 0;
 }
 
 /** Returns null until a parent has changed a setting. */
-export function selectPlanSettings(
+export async function selectPlanSettings(
   database: Queryable,
   babyId: string,
 ): Promise<PlanSettings | null> {
-  return selectFirstJson(
-    database,
+  const [settings] = await database.selectCachedJson<PlanSettings>(
     `SELECT data
      FROM plan_settings
      WHERE record_key = ?`,
     [babyId],
   );
+  return settings ?? null;
 }
 
 export async function selectFirstLogDate(
@@ -51,15 +50,15 @@ export async function selectFirstLogDate(
   babyId: string,
   ignoredFoodIds: string[],
 ): Promise<IsoDate | null> {
-  const row = await database.getFirstAsync<{ date: IsoDate }>(
-    `SELECT local_date AS date
+  const [date] = await database.selectCachedJson<IsoDate>(
+    `SELECT json_quote(local_date) AS data
      FROM food_logs
      WHERE baby_id = ? AND NOT deleted AND food_id NOT IN (SELECT value FROM json_each(?))
      ORDER BY local_date
      LIMIT 1`,
     [babyId, JSON.stringify(ignoredFoodIds)],
   );
-  return row?.date ?? null;
+  return date ?? null;
 }
 
 /** Returns the latest log of each of `foodIds`. */
@@ -69,8 +68,7 @@ export function selectLatestLogs(
   foodIds: string[],
 ): Promise<FoodLog[]> {
   // With a single max(), SQLite takes the bare column `data` from that row.
-  return selectJson(
-    database,
+  return database.selectCachedJson(
     `SELECT data, max(eaten_at)
      FROM food_logs
      WHERE baby_id = ? AND NOT deleted AND food_id IN (SELECT value FROM json_each(?))

@@ -59,12 +59,15 @@ export function selectReceiptResult(
   );
 }
 
-export function selectLatestReceiptResult(database: Queryable): Promise<ReceiptResult | null> {
-  return selectFirstJson(
-    database,
+export async function selectLatestReceiptResult(
+  database: Queryable,
+): Promise<ReceiptResult | null> {
+  const [result] = await database.selectCachedJson<ReceiptResult>(
     `SELECT result AS data
      FROM receipts
      ORDER BY id DESC
      LIMIT 1`,
+    [],
   );
+  return result ?? null;
 }

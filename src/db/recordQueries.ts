@@ -1,4 +1,4 @@
-import { selectFirstJson, selectJson, type Queryable } from '@/db/database';
+import type { Queryable } from '@/db/database';
 import type {
   AllergenProgress,
   Baby,
@@ -11,47 +11,40 @@ import type {
 
 /** Returns the babies that are not deleted, in order of creation. */
 export function selectBabies(database: Queryable): Promise<Baby[]> {
-  return selectJson(
-    database,
+  return database.selectCachedJson(
     `SELECT data
      FROM babies
      WHERE NOT deleted
      ORDER BY created_at, record_key`,
+    [],
   );
 }
 
 export function selectBabyTombstones(database: Queryable): Promise<BabyTombstone[]> {
-  return selectJson(
-    database,
+  return database.selectCachedJson(
     `SELECT data
      FROM babies
      WHERE deleted`,
+    [],
   );
 }
 
 /** Returns null for a deleted baby. */
-export function selectBaby(database: Queryable, babyId: string): Promise<Baby | null> {
-  return selectFirstJson(
-    database,
-    `SELECT data
-     FROM babies
-     WHERE record_key = ? AND NOT deleted`,
-    [babyId],
-  );
+export async function selectBaby(database: Queryable, babyId: string): Promise<Baby | null> {
+  return (await selectBabies(database)).find(({ id }) => id === babyId) ?? null;
 }
 
 export function selectCustomFoods(database: Queryable): Promise<CustomFood[]> {
-  return selectJson(
-    database,
+  return database.selectCachedJson(
     `SELECT data
      FROM custom_foods
      ORDER BY record_key`,
+    [],
   );
 }
 
 export function selectFoodStates(database: Queryable, babyId: string): Promise<FoodState[]> {
-  return selectJson(
-    database,
+  return database.selectCachedJson(
     `SELECT data
      FROM food_states
      WHERE baby_id = ?
@@ -61,8 +54,7 @@ export function selectFoodStates(database: Queryable, babyId: string): Promise<F
 }
 
 export function selectProgress(database: Queryable, babyId: string): Promise<AllergenProgress[]> {
-  return selectJson(
-    database,
+  return database.selectCachedJson(
     `SELECT data
      FROM allergen_progress
      WHERE baby_id = ?
@@ -73,8 +65,7 @@ export function selectProgress(database: Queryable, babyId: string): Promise<All
 
 /** Returns the visits that are not deleted, newest first. */
 export function selectDoctorVisits(database: Queryable, babyId: string): Promise<DoctorVisit[]> {
-  return selectJson(
-    database,
+  return database.selectCachedJson(
     `SELECT data
      FROM doctor_visits
      WHERE baby_id = ? AND NOT deleted
@@ -85,11 +76,11 @@ export function selectDoctorVisits(database: Queryable, babyId: string): Promise
 
 /** Returns the contacts that are not deleted, in order of creation. */
 export function selectContacts(database: Queryable): Promise<Contact[]> {
-  return selectJson(
-    database,
+  return database.selectCachedJson(
     `SELECT data
      FROM contacts
      WHERE NOT deleted
      ORDER BY data ->> 'createdAt', record_key`,
+    [],
   );
 }

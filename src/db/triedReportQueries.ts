@@ -6,19 +6,19 @@ export async function selectHasHistory(
   babyId: string,
   minFoodCount: number,
 ): Promise<boolean> {
-  const row = await database.getFirstAsync(
-    `SELECT 1
+  const rows = await database.selectCachedJson(
+    `SELECT 'true' AS data
      FROM (SELECT DISTINCT food_id FROM food_logs WHERE baby_id = ? AND NOT deleted LIMIT 1 OFFSET ?)
      UNION ALL
-     SELECT 1
+     SELECT 'true'
      FROM food_states
      WHERE baby_id = ? AND data ->> 'triedReportedAt' IS NOT NULL
      UNION ALL
-     SELECT 1
+     SELECT 'true'
      FROM allergen_progress
      WHERE baby_id = ? AND data ->> 'toleranceReportedAt' IS NOT NULL
      LIMIT 1`,
     [babyId, minFoodCount - 1, babyId, babyId],
   );
-  return row !== null;
+  return rows.length > 0;
 }

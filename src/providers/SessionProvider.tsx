@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useRenewalCheck } from '@/hooks/subscription/useSubscription';
+import { useExpiryCheck, useRenewalCheck } from '@/hooks/subscription/useSubscription';
 import { useSyncTriggers } from '@/hooks/session/useSyncTriggers';
 import { useTipNotifications } from '@/hooks/profile/useTipNotifications';
 import type { Session } from '@/services/session';
@@ -8,6 +8,7 @@ import { SessionQueryProvider } from './SessionQueryProvider';
 function SessionEffects(): null {
   useSyncTriggers();
   useRenewalCheck();
+  useExpiryCheck();
   useTipNotifications();
   return null;
 }

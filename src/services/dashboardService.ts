@@ -1,4 +1,3 @@
-import { hasUpcomingMeals } from '@/db/planQueries';
 import type { BabyAge } from '@/domain/babies/age';
 import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { listDashboardArticles } from '@/domain/advice/articles';
@@ -16,10 +15,9 @@ import { countFoodsByTab, type TrackerCounts } from '@/domain/tracker/tracker';
 import type { Article } from '@/lib/types';
 import { loadTimeline } from '@/services/allergenService';
 import { listContent } from '@/services/contentService';
-import { loadDayMenu, type DayMenu } from '@/services/dayMenuService';
+import { getDayMenu, type DayMenu } from '@/services/dayMenuService';
 import { hasPremium } from '@/services/entitlementService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';
-import { loadPlanContext } from '@/services/planContextService';
 import { loadRecipeListings } from '@/services/recipeService';
 import type { Session } from '@/services/session';
 import { loadSuggestion } from '@/services/suggestionService';
@@ -60,10 +58,7 @@ export async function getDashboard(
   now: Date,
 ): Promise<Dashboard> {
   const today = toIsoDate(now);
-  const hasPlan = await hasUpcomingMeals(session.database, babyId, today);
-  const context = hasPlan ? await loadPlanContext(session, now) : null;
-  const planBaby = context?.babies.find((other) => other.profile.baby.id === babyId);
-  const profile = planBaby?.profile ?? (await loadFeedingProfile(session, babyId, today));
+  const profile = await loadFeedingProfile(session, babyId, today);
   const { baby, age } = profile;
   const isPremium = await hasPremium(session, now);
   const tips = await listContent(session, 'tips');
@@ -77,7 +72,7 @@ export async function getDashboard(
     counts: { tried, liked, toRetry },
     pauses: getPauses(profile, profile.allergenStatuses),
     namesToLeaveOut: listNamesToLeaveOut(profile),
-    menu: age.phase === 'not_ready' ? null : await loadDayMenu(session, profile, context, now),
+    menu: await getDayMenu(session, babyId, now),
     dailyTip: getDailyTip(tips ?? [], baby, today, isPremium),
     articles: listDashboardArticles(articles ?? [], age, today, isPremium),
     isContentMissing: !prompts || !tips || !articles,

@@ -1,10 +1,9 @@
 import { selectLogsSince } from '@/db/foodLogQueries';
+import { hasUpcomingMeals } from '@/db/planQueries';
 import { getDailyAmounts, type DailyAmounts } from '@/domain/dashboard/dailyAmounts';
 import { listTasteWatches, type TasteWatch } from '@/domain/dashboard/tasteWatch';
-import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { buildLogEntries, groupIntoMeals, type Meal } from '@/domain/logging/meals';
 import { listAllergenDays, type AllergenDays } from '@/domain/planning/allergenDays';
-import type { PlanContext } from '@/domain/planning/planContext';
 import { PLAN_DAY_COUNT } from '@/domain/planning/plannedMeals';
 import {
   buildPlanDay,
@@ -13,8 +12,10 @@ import {
   type PlanDay,
 } from '@/domain/planning/weekView';
 import { listContent } from '@/services/contentService';
+import { loadFeedingProfile } from '@/services/feedingProfileService';
+import { loadPlanContext } from '@/services/planContextService';
 import type { Session } from '@/services/session';
-import { getLogDate, getPeriodStart, listDates } from '@/utils/dates';
+import { getLogDate, getPeriodStart, listDates, toIsoDate } from '@/utils/dates';
 
 export type DayMenu = {
   /** Null if the baby has no planned meal from today on. */
@@ -27,15 +28,19 @@ export type DayMenu = {
   tasteWatches: TasteWatch[];
 };
 
-/** `context` is null for a baby who has no plan. */
-export async function loadDayMenu(
+/** Returns null under 4 months. */
+export async function getDayMenu(
   session: Session,
-  profile: FeedingProfile,
-  context: PlanContext | null,
+  babyId: string,
   now: Date,
-): Promise<DayMenu> {
-  const { baby, today, catalog } = profile;
-  const week = context && checkWeek(context, baby.id);
+): Promise<DayMenu | null> {
+  const today = toIsoDate(now);
+  const hasPlan = await hasUpcomingMeals(session.database, babyId, today);
+  const context = hasPlan ? await loadPlanContext(session, now) : null;
+  const profile = await loadFeedingProfile(session, babyId, today);
+  if (profile.age.phase === 'not_ready') return null;
+
+  const week = context && checkWeek(context, babyId);
   const plan = week && {
     ...buildPlanDay(context, week, today),
     problemCount: week.problemCount,
@@ -43,7 +48,7 @@ export async function loadDayMenu(
   };
 
   const startDate = getPeriodStart(today, PLAN_DAY_COUNT);
-  const recentLogs = await selectLogsSince(session.database, baby.id, startDate);
+  const recentLogs = await selectLogsSince(session.database, babyId, startDate);
   const plannedLogIds = new Set(plan?.meals.flatMap(({ loggedMeal }) => loggedMeal?.logIds ?? []));
   const unplannedLogs = recentLogs.filter(
     (log) => getLogDate(log) === today && !plannedLogIds.has(log.id),
@@ -55,7 +60,9 @@ export async function loadDayMenu(
     week?.allergenDays ?? listAllergenDays({ profile, recentLogs }, allergens, [], dates);
   return {
     plan,
-    unplannedMeals: groupIntoMeals(buildLogEntries(unplannedLogs, catalog, recipes)).reverse(),
+    unplannedMeals: groupIntoMeals(
+      buildLogEntries(unplannedLogs, profile.catalog, recipes),
+    ).reverse(),
     allergenDays,
     dailyAmounts: getDailyAmounts(profile),
     tasteWatches: listTasteWatches(profile, recentLogs, now),

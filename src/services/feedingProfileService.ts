@@ -3,12 +3,34 @@ import { selectLogAggregates, selectReactionLogs } from '@/db/foodLogQueries';
 import { selectFoodStates, selectProgress } from '@/db/recordQueries';
 import type { IsoDate } from '@/utils/dates';
 import type { Catalog } from '@/domain/foods/catalog';
-import type { FeedingHistory } from '@/domain/foods/feedingHistory';
+import type { FeedingHistory, LogAggregate } from '@/domain/foods/feedingHistory';
 import { buildFeedingProfile, type FeedingProfile } from '@/domain/foods/feedingProfile';
+import type { AllergenProgress, Baby, FoodLog, FoodState } from '@/lib/types';
 import { requireBaby } from '@/services/babyService';
 import { loadCatalog } from '@/services/catalogService';
 import type { Session } from '@/services/session';
 import { indexBy } from '@/utils/collections';
+import { memoizeByIdentity } from '@/utils/memoize';
+
+const getHistory = memoizeByIdentity(
+  (
+    baby: Baby,
+    catalog: Catalog,
+    logAggregates: LogAggregate[],
+    foodStates: FoodState[],
+    progress: AllergenProgress[],
+    reactionLogs: FoodLog[],
+  ): FeedingHistory => ({
+    baby,
+    catalog,
+    logAggregates: indexBy(logAggregates, ({ foodId }) => foodId),
+    foodStates: indexBy(foodStates, ({ foodId }) => foodId),
+    progress,
+    reactionLogs,
+  }),
+);
+
+const getProfile = memoizeByIdentity(buildFeedingProfile);
 
 /** Reads per-food aggregates and the logs with a reaction, never the whole log table. */
 export async function loadFeedingHistory(
@@ -21,22 +43,20 @@ export async function loadFeedingHistory(
   );
 }
 
+/** Returns the same history until one of its records changes. */
 export async function selectFeedingHistory(
   database: Queryable,
   catalog: Catalog,
   babyId: string,
 ): Promise<FeedingHistory> {
-  return {
-    baby: await requireBaby(database, babyId),
+  return getHistory(
+    await requireBaby(database, babyId),
     catalog,
-    logAggregates: indexBy(
-      await selectLogAggregates(database, babyId),
-      (aggregate) => aggregate.foodId,
-    ),
-    foodStates: indexBy(await selectFoodStates(database, babyId), (state) => state.foodId),
-    progress: await selectProgress(database, babyId),
-    reactionLogs: await selectReactionLogs(database, babyId),
-  };
+    await selectLogAggregates(database, babyId),
+    await selectFoodStates(database, babyId),
+    await selectProgress(database, babyId),
+    await selectReactionLogs(database, babyId),
+  );
 }
 
 export async function loadFeedingProfile(
@@ -44,5 +64,14 @@ export async function loadFeedingProfile(
   babyId: string,
   today: IsoDate,
 ): Promise<FeedingProfile> {
-  return buildFeedingProfile(await loadFeedingHistory(session, babyId), today);
+  return getProfile(await loadFeedingHistory(session, babyId), today);
+}
+
+export async function selectFeedingProfile(
+  database: Queryable,
+  catalog: Catalog,
+  babyId: string,
+  today: IsoDate,
+): Promise<FeedingProfile> {
+  return getProfile(await selectFeedingHistory(database, catalog, babyId), today);
 }

@@ -18,6 +18,7 @@ import { loadLogEntries } from '@/services/mealService';
 import { listReactionsOfLogs } from '@/services/reactionService';
 import type { Session } from '@/services/session';
 import { listRecipesWithFood } from '@/services/recipeService';
+import { memoizeByIdentity } from '@/utils/memoize';
 
 export type FoodTracker = Tracker & {
   /** True until the food catalog has been downloaded once. */
@@ -39,6 +40,8 @@ export type FoodDetail = FoodStatus &
     entries: LogEntry[];
   };
 
+const getProfileTracker = memoizeByIdentity(buildTracker);
+
 export async function getTracker(
   session: Session,
   babyId: string,
@@ -46,7 +49,7 @@ export async function getTracker(
 ): Promise<FoodTracker> {
   const profile = await loadFeedingProfile(session, babyId, today);
   const foods = await listContent(session, 'foods');
-  return { ...buildTracker(profile), isContentMissing: foods === null };
+  return { ...getProfileTracker(profile), isContentMissing: foods === null };
 }
 
 /** Returns null for an id that is neither in the catalog nor in the baby's records. */

@@ -6,24 +6,20 @@ import {
   selectPlannedMeals,
   selectPlanSettings,
 } from '@/db/planQueries';
-import { selectBabies, selectCustomFoods } from '@/db/recordQueries';
+import { selectBabies } from '@/db/recordQueries';
 import { listExposureLogs } from '@/domain/allergens/allergenActions';
-import { buildCatalog } from '@/domain/foods/catalog';
-import {
-  buildFeedingProfile,
-  findAllergenInProgress,
-  type FeedingProfile,
-} from '@/domain/foods/feedingProfile';
+import { findAllergenInProgress, type FeedingProfile } from '@/domain/foods/feedingProfile';
 import { listFoodStatuses } from '@/domain/foods/foodStatus';
 import type { PlanBaby, PlanContext, PlanLibrary } from '@/domain/planning/planContext';
 import { PLAN_DAY_COUNT } from '@/domain/planning/plannedMeals';
 import { getPlanPreferences } from '@/domain/planning/planSettings';
+import { selectCatalog } from '@/services/catalogService';
 import { listContent } from '@/services/contentService';
 import { hasPremium } from '@/services/entitlementService';
 import { listFavoriteRecipeIds } from '@/services/favoriteService';
-import { selectFeedingHistory } from '@/services/feedingProfileService';
+import { selectFeedingProfile } from '@/services/feedingProfileService';
 import type { Session } from '@/services/session';
-import { indexBy, removeDuplicates } from '@/utils/collections';
+import { getItemsById, indexBy, removeDuplicates } from '@/utils/collections';
 import { getLogDate, getPeriodStart, toIsoDate, type IsoDate } from '@/utils/dates';
 
 /** Returns null until foods, recipes and allergens have been downloaded once. */
@@ -40,8 +36,8 @@ export async function loadPlanLibrary(session: Session, now: Date): Promise<Plan
   const allergens = await listContent(session, 'allergens');
   if (!foods || !recipes || !allergens) return null;
   return {
-    foodsById: indexBy(foods, ({ id }) => id),
-    recipesById: indexBy(recipes, ({ id }) => id),
+    foodsById: getItemsById(foods),
+    recipesById: getItemsById(recipes),
     allergens,
     isPremium: await hasPremium(session, now),
     favoriteRecipeIds: await listFavoriteRecipeIds(session),
@@ -55,11 +51,11 @@ export async function selectPlanContext(
   now: Date,
 ): Promise<PlanContext> {
   const today = toIsoDate(now);
-  const catalog = buildCatalog([...library.foodsById.values()], await selectCustomFoods(database));
+  const catalog = await selectCatalog(database, library.foodsById);
   const babies: PlanBaby[] = [];
   for (const { id } of await selectBabies(database)) {
-    const history = await selectFeedingHistory(database, catalog, id);
-    babies.push(await selectPlanBaby(database, buildFeedingProfile(history, today)));
+    const profile = await selectFeedingProfile(database, catalog, id, today);
+    babies.push(await selectPlanBaby(database, profile));
   }
   const meals = await selectPlannedMeals(database, getPeriodStart(today, 2 * PLAN_DAY_COUNT));
   // A page of a pull can bring a meal before its baby.

@@ -15,6 +15,16 @@ import { hasPremium } from '@/services/entitlementService';
 import { listFavoriteRecipeIds } from '@/services/favoriteService';
 import { loadFeedingProfile } from '@/services/feedingProfileService';
 import type { Session } from '@/services/session';
+import { memoizeByIdentity } from '@/utils/memoize';
+
+const getProfileCatalog = memoizeByIdentity(buildRecipeCatalog);
+
+const getAccess = memoizeByIdentity(
+  (favoriteRecipeIds: string[], isPremium: boolean): RecipeAccess => ({
+    favoriteRecipeIds,
+    isPremium,
+  }),
+);
 
 /** Returns null until the recipes have been downloaded once. */
 export async function getRecipeCatalog(
@@ -26,7 +36,7 @@ export async function getRecipeCatalog(
   if (!recipes) return null;
 
   const profile = await loadFeedingProfile(session, babyId, toIsoDate(now));
-  return buildRecipeCatalog(profile, recipes, await loadRecipeAccess(session, now));
+  return getProfileCatalog(profile, recipes, await loadRecipeAccess(session, now));
 }
 
 /** Returns null for a recipe that was withdrawn or is not downloaded yet. */
@@ -78,6 +88,5 @@ export async function loadRecipeListings(
 }
 
 async function loadRecipeAccess(session: Session, now: Date): Promise<RecipeAccess> {
-  const isPremium = await hasPremium(session, now);
-  return { isPremium, favoriteRecipeIds: await listFavoriteRecipeIds(session) };
+  return getAccess(await listFavoriteRecipeIds(session), await hasPremium(session, now));
 }

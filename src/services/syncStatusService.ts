@@ -1,4 +1,3 @@
-import { selectRejectedUploadIds } from '@/db/photoFileQueries';
 import { serverCacheTable } from '@/db/stateTables';
 import { selectUnsyncedCounts, type UnsyncedCounts } from '@/db/unsyncedCountQueries';
 import type { Session } from '@/services/session';
@@ -8,16 +7,13 @@ const FLUSH_TIMEOUT_MS = 8_000;
 
 export interface SyncStatus extends SyncActivity, UnsyncedCounts {
   lastSyncedAt: string | null;
-  /** The pending photo files that the server refused. */
-  rejectedPhotoCount: number;
 }
 
 export async function getSyncStatus(session: Session): Promise<SyncStatus> {
   const { database } = session;
   const counts = await selectUnsyncedCounts(database);
   const lastSyncedAt = await serverCacheTable.get(database, 'lastSyncedAt');
-  const rejectedPhotoCount = (await selectRejectedUploadIds(database)).length;
-  return { ...getActivity(session), ...counts, lastSyncedAt, rejectedPhotoCount };
+  return { ...getActivity(session), ...counts, lastSyncedAt };
 }
 
 /** Tries to send the pending changes. Resolves when that has succeeded, failed or timed out. */

@@ -1,5 +1,6 @@
 import { findDueAllergen } from '@/domain/dashboard/dueAllergen';
 import { combineDateAndTime, listNotificationTimes } from '@/domain/dashboard/tipSchedule';
+import { getProfileOn } from '@/domain/planning/planContext';
 import { createTaskQueue } from '@/lib/taskQueue';
 import type { LocalNotification, Notifications } from '@/platform/types';
 import { listDailyTips } from '@/services/adviceService';
@@ -32,6 +33,7 @@ export async function buildTipSchedule(
     session,
     activeBabyId,
     toIsoDate(nextNotification.date),
+    toIsoDate(now),
   );
   const body = [reminder, nextNotification.body].filter(Boolean).join('\n');
   return [{ ...nextNotification, body }, ...laterNotifications];
@@ -42,11 +44,13 @@ async function findAllergenReminder(
   session: Session,
   activeBabyId: string,
   date: IsoDate,
+  today: IsoDate,
 ): Promise<string | null> {
   const allergens = (await listContent(session, 'allergens')) ?? [];
   const babies = sortByKeys(await listBabies(session), ({ id }) => [Number(id !== activeBabyId)]);
   for (const { id, name } of babies) {
-    const allergen = findDueAllergen(await loadFeedingProfile(session, id, date), allergens);
+    const profile = await loadFeedingProfile(session, id, today);
+    const allergen = findDueAllergen({ ...getProfileOn(profile, date), today: date }, allergens);
     if (allergen) return `It’s a good day to offer ${name} ${allergen.name.toLowerCase()} again.`;
   }
   return null;

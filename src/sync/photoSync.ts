@@ -9,7 +9,7 @@ import {
   selectUploadIds,
   updateDetachmentTimes,
 } from '@/db/photoFileQueries';
-import { markFileStored, selectUnlistedLogIds } from '@/db/photoQueries';
+import { markFileStored, selectHasPhotos, selectUnlistedLogIds } from '@/db/photoQueries';
 import { writeLocalChanges } from '@/db/recordWrites';
 import { hasErrorCode, isOfflineError, isPermanentError } from '@/lib/apiClient';
 import type { SyncContext } from '@/sync/syncContext';
@@ -19,6 +19,8 @@ export const DETACHED_FILE_RETENTION_MINUTES = 10;
 
 export async function syncPhotoFiles(context: SyncContext, now: Date): Promise<void> {
   const { database } = context;
+  if (!(await selectHasPhotos(database))) return;
+
   await database.runTransaction(async (transaction) => {
     await addUnlistedLogs(transaction, now);
     await deleteExpiredFiles(transaction, now);

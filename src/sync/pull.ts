@@ -27,9 +27,8 @@ export async function pullChanges(context: SyncContext): Promise<PullSummary> {
       const page = await api.get('/changes', {
         query: { householdId: context.user.householdId, since },
       });
-      await database.runTransaction((transaction) => storePage(transaction, page));
-
-      if (hasChanges(page)) hasStoredChanges = true;
+      const needsStoring = page.cursor !== since || hasRows(page);
+      if (needsStoring && (await storePage(context, page))) hasStoredChanges = true;
       if (page.members) hasMemberChanges = true;
       if (page.hasMore) continue;
 
@@ -44,10 +43,9 @@ export async function pullChanges(context: SyncContext): Promise<PullSummary> {
 
 /** Runs after the last page, since any page can hold a merged food's records. */
 async function completePull({ database, changes }: SyncContext): Promise<void> {
-  let hasRecordChanges = false;
-  await database.runTransaction(async (transaction) => {
+  const hasRecordChanges = await database.runTransaction(async (transaction) => {
     const hasChangedHousehold = await completeHouseholdChange(transaction);
-    hasRecordChanges = (await reconcileCustomFoods(transaction)) || hasChangedHousehold;
+    return (await reconcileCustomFoods(transaction)) || hasChangedHousehold;
   });
   if (hasRecordChanges) changes.emit('household');
 }
@@ -64,13 +62,20 @@ async function hasOtherInvitations(
   );
 }
 
-async function storePage(transaction: Queryable, page: Changes): Promise<void> {
-  for (const type of RECORD_TYPES) await storeServerRows(transaction, type, getRows(page, type));
-  if (page.members) await serverCacheTable.set(transaction, 'members', page.members);
-  await serverCacheTable.set(transaction, 'changesCursor', page.cursor);
+/** Returns false for a page that only repeats this phone's own push. */
+function storePage({ database }: SyncContext, page: Changes): Promise<boolean> {
+  return database.runTransaction(async (transaction) => {
+    let hasChanges = page.members !== null;
+    for (const type of RECORD_TYPES) {
+      if (await storeServerRows(transaction, type, getRows(page, type))) hasChanges = true;
+    }
+    if (page.members) await serverCacheTable.set(transaction, 'members', page.members);
+    await serverCacheTable.set(transaction, 'changesCursor', page.cursor);
+    return hasChanges;
+  });
 }
 
-function hasChanges(page: Changes): boolean {
+function hasRows(page: Changes): boolean {
   return page.members !== null || RECORD_TYPES.some((type) => getRows(page, type).length > 0);
 }
 

@@ -49,11 +49,10 @@ export async function pushOutbox(context: SyncContext, options: PushOptions = {}
     if (!batch) return;
 
     const results = await sendBatch(context, batch, options);
-    await database.runTransaction((transaction) => applyResults(transaction, batch, results));
-    // The screens already show accepted records, so a long queue reloads only the pending count.
-    const isBulkAcceptance =
-      results.length === MAX_BATCH_SIZE && results.every(({ status }) => status === 'accepted');
-    changes.emit(isBulkAcceptance ? 'syncStatus' : 'household');
+    const hasChanges = await database.runTransaction((transaction) =>
+      applyResults(transaction, batch, results),
+    );
+    changes.emit(hasChanges ? 'household' : 'syncStatus');
   }
 }
 
@@ -104,11 +103,12 @@ function pairWithEntries(batch: OutboxBatch, results: PushResult[]): (PendingEnt
   });
 }
 
+/** Returns false if the server stored every record as the screens already show it. */
 async function applyResults(
   transaction: Queryable,
   batch: OutboxBatch,
   results: PushResult[],
-): Promise<void> {
+): Promise<boolean> {
   const entries = pairWithEntries(batch, results);
   const storedEdits = entries.filter(({ error, returnedRow }) => !error && !returnedRow);
   const storedReturns = entries.filter(({ error, returnedRow }) => !error && returnedRow);
@@ -121,11 +121,12 @@ async function applyResults(
   if (rejections.length > 0) await flagUnchangedEntries(transaction, rejections);
 
   const serverRows = results.flatMap((result) => result.item ?? []);
-  await storeServerRows(transaction, batch.type, serverRows);
+  const hasRecordChanges = await storeServerRows(transaction, batch.type, serverRows);
 
   const hasRekeyedRecord = entries.some(
     ({ record, item }) =>
       item && getRecordKey(batch.type, item) !== getRecordKey(batch.type, record),
   );
   if (hasRekeyedRecord) await deleteRekeyedRecords(transaction);
+  return hasRecordChanges || hasRekeyedRecord || rejections.length > 0;
 }

@@ -1,18 +1,25 @@
-/** Runs `task` for one call of a key at a time. All calls during a run share one run after it. */
+/**
+ * Runs `task` for one call of a key at a time. All calls during a run share one run after it, and
+ * each resolves once no run of its key remains.
+ */
 export function coalesceByKey(
   task: (key: string) => Promise<unknown>,
 ): (key: string) => Promise<void> {
-  const runningKeys = new Set<string>();
+  const runsByKey = new Map<string, Promise<void>>();
   const pendingKeys = new Set<string>();
 
-  return async (key) => {
-    pendingKeys.add(key);
-    if (runningKeys.has(key)) return;
-    runningKeys.add(key);
+  async function runPendingTasks(key: string): Promise<void> {
     try {
       while (pendingKeys.delete(key)) await task(key);
     } finally {
-      runningKeys.delete(key);
+      runsByKey.delete(key);
     }
+  }
+
+  return (key) => {
+    pendingKeys.add(key);
+    const run = runsByKey.get(key) ?? runPendingTasks(key);
+    runsByKey.set(key, run);
+    return run;
   };
 }

@@ -1,3 +1,5 @@
+import { memoizeByIdentity } from './memoize';
+
 export type NonEmptyArray<Item> = [Item, ...Item[]];
 
 /** Groups and their items keep the input order. Hermes has no Map.groupBy. */
@@ -18,6 +20,11 @@ export function groupBy<Item, Key>(
 export function indexBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item> {
   return new Map(items.map((item) => [getKey(item), item]));
 }
+
+/** Returns the same map for the same array. */
+export const getItemsById = memoizeByIdentity(
+  <Item extends { id: string }>(items: Item[]): Map<string, Item> => indexBy(items, ({ id }) => id),
+);
 
 export function removeDuplicates<Item>(items: Item[]): Item[] {
   return [...new Set(items)];

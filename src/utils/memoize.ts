@@ -11,3 +11,39 @@ export function memoizeByKey<Input, Output extends object | string>(
     return output;
   };
 }
+
+interface MemoBranches<Output> {
+  get(input: unknown): MemoNode<Output> | undefined;
+  set(input: unknown, branch: MemoNode<Output>): void;
+}
+
+interface MemoNode<Output> {
+  objectBranches?: MemoBranches<Output>;
+  primitiveBranches?: MemoBranches<Output>;
+  result?: { output: Output };
+}
+
+/**
+ * Returns a function that calls the pure function `compute` once for each list of identical
+ * arguments. An output is released with any of its object arguments, and must not be mutated.
+ */
+export function memoizeByIdentity<Inputs extends [object, ...unknown[]], Output>(
+  compute: (...inputs: Inputs) => Output,
+): (...inputs: Inputs) => Output {
+  const root: MemoNode<Output> = {};
+  return (...inputs) => {
+    const node = inputs.reduce<MemoNode<Output>>(getBranch, root);
+    node.result ??= { output: compute(...inputs) };
+    return node.result.output;
+  };
+}
+
+function getBranch<Output>(node: MemoNode<Output>, input: unknown): MemoNode<Output> {
+  const branches: MemoBranches<Output> =
+    typeof input === 'object' && input !== null
+      ? (node.objectBranches ??= new WeakMap())
+      : (node.primitiveBranches ??= new Map());
+  const branch = branches.get(input) ?? {};
+  branches.set(input, branch);
+  return branch;
+}

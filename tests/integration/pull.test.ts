@@ -1,5 +1,6 @@
+import { openMealDraft, saveMeal } from '@/services/mealService';
 import type { ChangeScope } from '@/sync/syncContext';
-import { buildFoodLog } from '@tests/support/factories';
+import { BABY_ID, buildFoodLog, NOW } from '@tests/support/factories';
 import { listStoredRecords } from '@tests/support/storedRecords';
 import { dropRequest, runInFlight, sendRequest } from '@tests/support/testNetwork';
 import { createDevicePair, createDeviceWithBaby } from './devices';
@@ -26,15 +27,46 @@ describe('pull', () => {
     expect(listener).toHaveBeenCalledWith('household');
   });
 
-  it('reports one household change for many batches, and one for many pages', async () => {
-    const device = await createDeviceWithBaby();
-    await device.save({ foodLogs: Array.from({ length: 1_499 }, () => buildFoodLog()) });
+  it('reports one household change for many pages', async () => {
+    const { first, second } = await createDevicePair();
+    await first.save({ foodLogs: Array.from({ length: 1_499 }, () => buildFoodLog()) });
+    await first.sync();
     const scopes: ChangeScope[] = [];
-    device.session.changes.subscribe((scope) => scopes.push(scope));
+    second.session.changes.subscribe((scope) => scopes.push(scope));
 
-    await device.sync();
+    await second.sync();
 
-    expect(scopes.filter((scope) => scope === 'household')).toHaveLength(2);
+    expect(scopes.filter((scope) => scope === 'household')).toHaveLength(1);
+  });
+
+  it('reports no data change when the server returns a saved meal', async () => {
+    const device = await createDeviceWithBaby();
+    const draft = await openMealDraft(
+      device.session,
+      { babyId: BABY_ID, foodIds: ['banana'] },
+      NOW,
+    );
+    await saveMeal(device.session, draft, async () => true, NOW);
+    const scopes = new Set<ChangeScope>();
+    device.session.changes.subscribe((scope) => scopes.add(scope));
+
+    const routes = await device.network.recordRoutes(() => device.sync());
+
+    expect(routes).toEqual(['PUT /foodlogs', 'GET /changes']);
+    expect(scopes).toEqual(new Set(['syncStatus']));
+  });
+
+  it('reports a household change when the server merges a pushed log', async () => {
+    const { first, second, log } = await createDevicePair();
+    await first.save({ foodLogs: [{ ...log, reaction: 'moderate' }] });
+    await first.sync();
+    await second.save({ foodLogs: [{ ...log, note: 'Held the spoon' }] });
+    const listener = jest.fn();
+    second.session.changes.subscribe(listener);
+
+    await second.sync();
+
+    expect(listener).toHaveBeenCalledWith('household');
   });
 
   it('resumes after the last stored page', async () => {

@@ -1,6 +1,7 @@
 import { useSession } from '@/contexts/SessionContext';
 import type { AllergenDays } from '@/domain/planning/allergenDays';
 import { getDashboard, type Dashboard } from '@/services/dashboardService';
+import { getDayMenu } from '@/services/dayMenuService';
 import { skipSuggestion } from '@/services/suggestionService';
 import { useAsyncAction, type AsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
@@ -13,9 +14,13 @@ export function useDashboard(babyId: string): Query<Dashboard> {
   );
 }
 
-/** Shares the Dashboard's query, so that another tab costs no second read. */
 export function useAllergenDays(babyId: string): AllergenDays[] {
-  return useDashboard(babyId).data?.menu?.allergenDays ?? [];
+  const today = useToday();
+  const query = useSessionQuery(
+    ['allergenDays', babyId, today],
+    async (session) => (await getDayMenu(session, babyId, new Date()))?.allergenDays ?? [],
+  );
+  return query.data ?? [];
 }
 
 export function useSkipSuggestion(babyId: string): AsyncAction<[foodId: string]> {

@@ -1,10 +1,9 @@
-import { useEffect } from 'react';
-import useSWR, { useSWRConfig, type SWRConfiguration } from 'swr';
+import { useLayoutEffect } from 'react';
+import useSWR, { unstable_serialize, type SWRConfiguration } from 'swr';
+import { useMountedQueries } from '@/contexts/QueryCacheContext';
 import { useSession } from '@/contexts/SessionContext';
 import { MissingBabyError } from '@/services/babyService';
 import type { Session } from '@/services/session';
-import { useOnForeground } from '@/hooks/ui/useOnForeground';
-import { coalesceByKey } from '@/utils/coalesce';
 
 /** Queries whose key starts with this name also reload when a sync starts or ends. */
 export const SYNC_STATUS_QUERY = 'syncStatus';
@@ -26,25 +25,18 @@ export function useSessionQuery<Data>(
   options?: Pick<SWRConfiguration, 'keepPreviousData'>,
 ): Query<Data> {
   const session = useSession();
-  const { data, error, mutate } = useSWR<Data, unknown>(key, () => readData(session), options);
+  const mountedQueries = useMountedQueries();
+  const cacheKey = unstable_serialize(key);
+  const followsSyncStatus = key[0] === SYNC_STATUS_QUERY;
+  const { data, error, mutate } = useSWR<Data, unknown>(cacheKey, () => readData(session), options);
+
+  useLayoutEffect(() => {
+    const query = { cacheKey, followsSyncStatus };
+    mountedQueries.add(query);
+    return () => void mountedQueries.delete(query);
+  }, [mountedQueries, cacheKey, followsSyncStatus]);
+
   // After a sync removes a baby, its screens can reload before the list of babies replaces them.
   const isBabyRemoved = data !== undefined && error instanceof MissingBabyError;
   return { data, error: isBabyRemoved ? undefined : error, reload: () => void mutate() };
-}
-
-export function useQueryRevalidation(): void {
-  const session = useSession();
-  const { cache, mutate } = useSWRConfig();
-
-  useEffect(() => {
-    // SWR discards a read when another of its key starts, so an edit would show only after its sync.
-    const reloadQuery = coalesceByKey((key) => mutate(key));
-    return session.changes.subscribe((scope) => {
-      if (scope === 'syncStatus') void mutate((key) => (key as QueryKey)[0] === SYNC_STATUS_QUERY);
-      else for (const key of cache.keys()) void reloadQuery(key);
-    });
-  }, [session, cache, mutate]);
-
-  // Results that depend on the time, such as a subscription's expiry, become stale in the background.
-  useOnForeground(() => void mutate(() => true));
 }

@@ -3,7 +3,7 @@ import { usePlatformServices } from '@/contexts/PlatformServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useOnForeground } from '@/hooks/ui/useOnForeground';
 import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
-import { useToday } from '@/hooks/ui/useToday';
+import { useHasPassed, useToday } from '@/hooks/ui/useToday';
 import {
   getSubscription,
   submitRenewalReceipt,
@@ -15,6 +15,17 @@ export function useSubscription(): Query<Subscription> {
   return useSessionQuery(['subscription', today], (session) =>
     getSubscription(session, new Date()),
   );
+}
+
+/** Reloads the screens when the subscription ends while the app is open. */
+export function useExpiryCheck(): void {
+  const { changes } = useSession();
+  const { data: subscription } = useSubscription();
+  const hasExpired = useHasPassed(subscription?.expiresAt ?? null);
+
+  useEffect(() => {
+    if (hasExpired) changes.emit('account');
+  }, [hasExpired, changes]);
 }
 
 /** Sends the store's current receipt on start and on each return to the foreground. */

@@ -20,6 +20,9 @@ export function useToday(): IsoDate {
 }
 
 /** Re-renders once the clock reaches `instant`. */
-export function useHasPassed(instant: string): boolean {
-  return useSyncExternalStore(subscribeToClock, () => Date.now() >= Date.parse(instant));
+export function useHasPassed(instant: string | null): boolean {
+  return useSyncExternalStore(
+    subscribeToClock,
+    () => instant !== null && Date.now() >= Date.parse(instant),
+  );
 }

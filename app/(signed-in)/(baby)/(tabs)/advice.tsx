@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AdviceBrowser } from '@/components/advice/AdviceBrowser';
+import { TabContent } from '@/components/navigation/TabContent';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { QueryView } from '@/components/ui/feedback/QueryView';
 import { Screen } from '@/components/ui/layout/Screen';
@@ -17,20 +18,22 @@ export default function AdviceScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title="Advice" />
-      <QueryView query={articleListingsQuery}>
-        {(articleListings) => (
-          <QueryView query={questionsQuery}>
-            {(questions) => (
-              <AdviceBrowser
-                key={stage}
-                articleListings={articleListings}
-                questions={questions}
-                initialStage={stage}
-              />
-            )}
-          </QueryView>
-        )}
-      </QueryView>
+      <TabContent>
+        <QueryView query={articleListingsQuery}>
+          {(articleListings) => (
+            <QueryView query={questionsQuery}>
+              {(questions) => (
+                <AdviceBrowser
+                  key={stage}
+                  articleListings={articleListings}
+                  questions={questions}
+                  initialStage={stage}
+                />
+              )}
+            </QueryView>
+          )}
+        </QueryView>
+      </TabContent>
     </Screen>
   );
 }

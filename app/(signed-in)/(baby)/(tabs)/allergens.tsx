@@ -3,6 +3,7 @@ import { OtherFoodsSection } from '@/components/allergens/OtherFoodsSection';
 import { Timeline } from '@/components/allergens/Timeline';
 import { TimelineShortcuts } from '@/components/allergens/TimelineShortcuts';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
+import { TabContent } from '@/components/navigation/TabContent';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { DoctorDisclaimer } from '@/components/reactions/DoctorDisclaimer';
 import { QueryView } from '@/components/ui/feedback/QueryView';
@@ -20,21 +21,23 @@ export default function AllergenTimelineScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title="Allergens" />
-      <ScreenContent refreshControl={refreshControl}>
-        <TimelineShortcuts />
-        <QueryView query={timelineQuery}>
-          {(timeline) =>
-            timeline ? (
-              <Timeline timeline={timeline} />
-            ) : (
-              <DownloadRetry title="The timeline isn’t on this phone yet" />
-            )
-          }
-        </QueryView>
-        <OtherFoodsSection />
-        <VisitsRow />
-        <DoctorDisclaimer />
-      </ScreenContent>
+      <TabContent>
+        <ScreenContent refreshControl={refreshControl}>
+          <TimelineShortcuts />
+          <QueryView query={timelineQuery}>
+            {(timeline) =>
+              timeline ? (
+                <Timeline timeline={timeline} />
+              ) : (
+                <DownloadRetry title="The timeline isn’t on this phone yet" />
+              )
+            }
+          </QueryView>
+          <OtherFoodsSection />
+          <VisitsRow />
+          <DoctorDisclaimer />
+        </ScreenContent>
+      </TabContent>
     </Screen>
   );
 }

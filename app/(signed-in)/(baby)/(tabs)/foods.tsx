@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { LogFoodButton } from '@/components/logging/LogFoodButton';
+import { TabContent } from '@/components/navigation/TabContent';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { TrackerList } from '@/components/tracker/TrackerList';
 import { useTrackerFilter } from '@/components/tracker/useTrackerFilter';
@@ -15,12 +16,16 @@ export default function FoodTrackerScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title="Foods" />
-      <QueryView query={trackerQuery}>
-        {(tracker) =>
-          filter && <TrackerList tracker={tracker} filter={filter} onFilterChange={updateFilter} />
-        }
-      </QueryView>
-      <LogFoodButton />
+      <TabContent>
+        <QueryView query={trackerQuery}>
+          {(tracker) =>
+            filter && (
+              <TrackerList tracker={tracker} filter={filter} onFilterChange={updateFilter} />
+            )
+          }
+        </QueryView>
+        <LogFoodButton />
+      </TabContent>
     </Screen>
   );
 }

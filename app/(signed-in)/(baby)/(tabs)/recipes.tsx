@@ -1,5 +1,6 @@
 import { useReducer, type ReactElement } from 'react';
 import { DownloadRetry } from '@/components/content/DownloadRetry';
+import { TabContent } from '@/components/navigation/TabContent';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { RecipeBrowser } from '@/components/recipes/RecipeBrowser';
 import { QueryView } from '@/components/ui/feedback/QueryView';
@@ -19,17 +20,23 @@ export default function RecipesScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title="Recipes" />
-      <QueryView query={catalogQuery}>
-        {(catalog) =>
-          catalog ? (
-            <RecipeBrowser key={`${baby.id}:${linkCount}`} catalog={catalog} babyName={baby.name} />
-          ) : (
-            <ScreenContent>
-              <DownloadRetry title="The recipe book isn’t on this phone yet" />
-            </ScreenContent>
-          )
-        }
-      </QueryView>
+      <TabContent>
+        <QueryView query={catalogQuery}>
+          {(catalog) =>
+            catalog ? (
+              <RecipeBrowser
+                key={`${baby.id}:${linkCount}`}
+                catalog={catalog}
+                babyName={baby.name}
+              />
+            ) : (
+              <ScreenContent>
+                <DownloadRetry title="The recipe book isn’t on this phone yet" />
+              </ScreenContent>
+            )
+          }
+        </QueryView>
+      </TabContent>
     </Screen>
   );
 }
