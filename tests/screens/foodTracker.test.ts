@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFood, buildFoodLog } from '@tests/support/factories';
 import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
@@ -11,6 +11,18 @@ describe('Food Tracker', () => {
     expect(await screen.findByText('Offered twice · Yesterday')).toBeOnTheScreen();
     expect(screen.getByText('Mild')).toBeOnTheScreen();
     expect(screen.getByLabelText('Loved')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [358, 'Search foods'],
+    [130, 'Search'],
+  ])('gives a search field %d points wide the placeholder %s', async (width, placeholder) => {
+    await renderApp('/foods');
+    const field = await screen.findByLabelText('Search foods');
+
+    fireEvent(field, 'layout', { nativeEvent: { layout: { width } } });
+
+    expect(field).toHaveProp('placeholder', placeholder);
   });
 
   it('opens on the tab of a Dashboard count', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { enterForeground } from '@tests/support/appState';
 import { buildArticle, buildFoodLog, buildRecipe } from '@tests/support/factories';
-import { fillField, tapButton } from '@tests/support/gestures';
+import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderApp } from '@tests/support/renderApp';
 import { listRenderedControls } from '@tests/support/renderCounts';
 
@@ -33,4 +34,26 @@ describe('a keystroke that keeps the results', () => {
       'Add “bana”',
     ]);
   });
+});
+
+describe('a saved meal', () => {
+  it('renders only the menu of Today', async () => {
+    await renderApp('/', SEED);
+    await tapButton('Log food');
+    await tapByRole('checkbox', 'Banana');
+
+    expect(await listRenderedControls(() => tapButton('Save'))).toEqual(['Plan my week', 'Banana']);
+  });
+});
+
+describe('a return to the foreground with nothing new', () => {
+  it.each(['/', '/foods', '/allergens', '/recipes', '/advice'])(
+    'renders nothing of %s',
+    async (path) => {
+      await renderApp(path, SEED);
+      await screen.findAllByText(/^(Banana|Egg)/);
+
+      expect(await listRenderedControls(enterForeground)).toEqual([]);
+    },
+  );
 });

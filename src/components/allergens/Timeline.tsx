@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AlreadyTriedButton } from '@/components/triedFoods/AlreadyTriedButton';
-import { useActiveBaby } from '@/contexts/BabiesContext';
-import { useAllergenDays } from '@/hooks/dashboard/useDashboard';
+import type { AllergenDays } from '@/domain/planning/allergenDays';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import type { AllergenTimeline } from '@/services/allergenService';
 import { AllergenDaysLegend } from './AllergenDaysLegend';
@@ -11,11 +10,11 @@ import { TimelineSummary } from './TimelineSummary';
 
 interface TimelineProps {
   timeline: AllergenTimeline;
+  allergenDays: AllergenDays[];
 }
 
-export function Timeline({ timeline }: TimelineProps): ReactElement {
+export function Timeline({ timeline, allergenDays }: TimelineProps): ReactElement {
   const dateFormatter = useDateFormatter();
-  const allergenDays = useAllergenDays(useActiveBaby().id);
 
   return (
     <>

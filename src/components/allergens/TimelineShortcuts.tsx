@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ShortcutRow, type Shortcut } from '@/components/navigation/ShortcutRow';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 
@@ -10,8 +10,8 @@ const SHORTCUTS: Shortcut[] = [
   { label: 'Emergency', icon: 'medkit', tone: 'red', path: '/urgent-notice' },
 ];
 
-export function TimelineShortcuts(): ReactElement {
+export const TimelineShortcuts = memo(function TimelineShortcuts(): ReactElement {
   const isCompact = useIsCompactLayout(MIN_SINGLE_ROW_WIDTH);
 
   return <ShortcutRow shortcuts={SHORTCUTS} isStacked={!isCompact} />;
-}
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { FoodTile } from '@/components/foods/FoodTile';
+import { memoByValue } from '@/components/ui/memoByValue';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import type { FoodSuggestion } from '@/domain/dashboard/suggestion';
 import { useSkipSuggestion } from '@/hooks/dashboard/useDashboard';
@@ -20,7 +21,9 @@ interface SuggestionCardProps {
   suggestion: FoodSuggestion;
 }
 
-export function SuggestionCard({ suggestion }: SuggestionCardProps): ReactElement {
+export const SuggestionCard = memoByValue(function SuggestionCard({
+  suggestion,
+}: SuggestionCardProps): ReactElement {
   const { food, serving } = suggestion;
   const skipSuggestion = useSkipSuggestion(useActiveBaby().id);
 
@@ -36,4 +39,4 @@ export function SuggestionCard({ suggestion }: SuggestionCardProps): ReactElemen
       onAction={() => skipSuggestion.run(food.id)}
     />
   );
-}
+});

@@ -36,6 +36,7 @@ export function MealSearchResults({
 }: MealSearchResultsProps): ReactElement {
   const foodSearch = useFoodSearch(context.catalog, query);
   const recipeCatalog = useSearchableRecipes(babyId, includesRecipes).data;
+  const areRecipesPending = includesRecipes && recipeCatalog === undefined;
   const recipeSearch = recipeCatalog && searchRecipes(recipeCatalog.index, query);
   const foodContents = foodSearch.foods
     .slice(0, includesRecipes ? MAX_FOOD_COUNT : undefined)
@@ -47,7 +48,7 @@ export function MealSearchResults({
     .flatMap(({ recipe }) => context.recipesById.get(recipe.id) ?? [])
     .map((recipe) => createVariantContent(context, target, recipe));
 
-  if (recipeCatalog !== undefined && foodContents.length + recipeContents.length === 0) {
+  if (!areRecipesPending && foodContents.length + recipeContents.length === 0) {
     return (
       <EmptyState
         pictureId="magnifying_glass"

@@ -3,6 +3,7 @@ import { useOpenLogSheet } from '@/components/logging/useOpenLogSheet';
 import { Button } from '@/components/ui/buttons/Button';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { Badge } from '@/components/ui/display/Badge';
+import { memoByValue } from '@/components/ui/memoByValue';
 import { useActiveBaby } from '@/contexts/BabiesContext';
 import { useOpenOverlay } from '@/contexts/OverlayContext';
 import { MEAL_PROBLEM_TEXTS, MEAL_SLOT_NAMES } from '@/domain/planning/planText';
@@ -22,7 +23,10 @@ interface PlannedMealRowProps {
   action: 'log' | 'swap';
 }
 
-export function PlannedMealRow({ menuMeal, action }: PlannedMealRowProps): ReactElement {
+export const PlannedMealRow = memoByValue(function PlannedMealRow({
+  menuMeal,
+  action,
+}: PlannedMealRowProps): ReactElement {
   const { meal, recipe, summary, verdict, problem, loggedMeal, siblingShares } = menuMeal;
   const baby = useActiveBaby();
   const openOverlay = useOpenOverlay();
@@ -84,4 +88,4 @@ export function PlannedMealRow({ menuMeal, action }: PlannedMealRowProps): React
       }
     />
   );
-}
+});

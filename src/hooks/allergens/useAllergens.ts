@@ -1,4 +1,5 @@
 import { useSession } from '@/contexts/SessionContext';
+import type { AllergenDays } from '@/domain/planning/allergenDays';
 import {
   performAllergenAction,
   type AllergenActionRequest,
@@ -11,14 +12,22 @@ import {
   type AllergenStep,
   type AllergenTimeline,
 } from '@/services/allergenService';
+import { getDayMenu } from '@/services/dayMenuService';
 import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
 import { useToday } from '@/hooks/ui/useToday';
 
-export function useAllergenTimeline(babyId: string): Query<AllergenTimeline | null> {
+interface TimelineWithDays {
+  timeline: AllergenTimeline | null;
+  allergenDays: AllergenDays[];
+}
+
+/** One query reads both, so that the rows appear with their dots. */
+export function useAllergenTimeline(babyId: string): Query<TimelineWithDays> {
   const today = useToday();
-  return useSessionQuery(['allergenTimeline', babyId, today], (session) =>
-    getAllergenTimeline(session, babyId, today),
-  );
+  return useSessionQuery(['allergenTimeline', babyId, today], async (session) => ({
+    timeline: await getAllergenTimeline(session, babyId, today),
+    allergenDays: (await getDayMenu(session, babyId, new Date()))?.allergenDays ?? [],
+  }));
 }
 
 export function useAllergenStep(babyId: string, allergenId: string): Query<AllergenStep | null> {

@@ -1,7 +1,5 @@
 import { useSession } from '@/contexts/SessionContext';
-import type { AllergenDays } from '@/domain/planning/allergenDays';
 import { getDashboard, type Dashboard } from '@/services/dashboardService';
-import { getDayMenu } from '@/services/dayMenuService';
 import { skipSuggestion } from '@/services/suggestionService';
 import { useAsyncAction, type AsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useSessionQuery, type Query } from '@/hooks/session/useSessionQuery';
@@ -12,15 +10,6 @@ export function useDashboard(babyId: string): Query<Dashboard> {
   return useSessionQuery(['dashboard', babyId, today], (session) =>
     getDashboard(session, babyId, new Date()),
   );
-}
-
-export function useAllergenDays(babyId: string): AllergenDays[] {
-  const today = useToday();
-  const query = useSessionQuery(
-    ['allergenDays', babyId, today],
-    async (session) => (await getDayMenu(session, babyId, new Date()))?.allergenDays ?? [],
-  );
-  return query.data ?? [];
 }
 
 export function useSkipSuggestion(babyId: string): AsyncAction<[foodId: string]> {

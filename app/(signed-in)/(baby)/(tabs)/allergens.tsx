@@ -17,6 +17,7 @@ import { useAllergenTimeline } from '@/hooks/allergens/useAllergens';
 export default function AllergenTimelineScreen(): ReactElement {
   const timelineQuery = useAllergenTimeline(useActiveBaby().id);
   const refreshControl = useSyncRefreshControl();
+  const isLoading = timelineQuery.data === undefined && !timelineQuery.error;
 
   return (
     <Screen>
@@ -25,17 +26,21 @@ export default function AllergenTimelineScreen(): ReactElement {
         <ScreenContent refreshControl={refreshControl}>
           <TimelineShortcuts />
           <QueryView query={timelineQuery}>
-            {(timeline) =>
+            {({ timeline, allergenDays }) =>
               timeline ? (
-                <Timeline timeline={timeline} />
+                <Timeline timeline={timeline} allergenDays={allergenDays} />
               ) : (
                 <DownloadRetry title="The timeline isn’t on this phone yet" />
               )
             }
           </QueryView>
-          <OtherFoodsSection />
-          <VisitsRow />
-          <DoctorDisclaimer />
+          {!isLoading && (
+            <>
+              <OtherFoodsSection />
+              <VisitsRow />
+              <DoctorDisclaimer />
+            </>
+          )}
         </ScreenContent>
       </TabContent>
     </Screen>
