@@ -1,6 +1,6 @@
 import { selectShoppingRecords } from '@/db/shoppingQueries';
-import { buildCatalog, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
 import { buildFoodIndex } from '@/domain/foods/foodIndex';
+import type { PlanContext } from '@/domain/planning/planContext';
 import { buildHouseholdList, type HouseholdList } from '@/domain/shopping/householdList';
 import type { PlannedLine, ShoppingLine, TextMatchers } from '@/domain/shopping/lines';
 import {
@@ -10,14 +10,12 @@ import {
   validateItemList,
   type RecordValues,
 } from '@/domain/shopping/typedItems';
-import type { Food, ShoppingRecord, Stock } from '@/lib/types';
-import { listContent } from '@/services/contentService';
+import type { ShoppingRecord, Stock } from '@/lib/types';
 import { getLabelIndex } from '@/services/labelService';
 import { loadPlanContext } from '@/services/planContextService';
 import { saveRecords, updateRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 import { indexBy } from '@/utils/collections';
-import type { SearchIndex } from '@/utils/search';
 import { assertValid } from '@/utils/validation';
 
 export type LoadedList = HouseholdList & { isContentMissing: boolean };
@@ -27,15 +25,11 @@ export type ItemsUndo = RecordValues[];
 
 const NO_MATCHERS: TextMatchers = { foodIndexes: [], labelIndex: null };
 
-/** A content list keeps its identity until it changes, so an index is built once per download. */
-const libraryIndexes = new WeakMap<Food[], SearchIndex<FoodSummary>>();
-
 export async function loadHouseholdList(session: Session, now: Date): Promise<LoadedList> {
   const context = await loadPlanContext(session, now);
   const records = await selectShoppingRecords(session.database);
   const hasTypedItems = records.some(({ text }) => text !== null);
-  const matchers =
-    context && hasTypedItems ? await loadMatchers(session, context.catalog) : NO_MATCHERS;
+  const matchers = context && hasTypedItems ? await loadMatchers(session, context) : NO_MATCHERS;
   return { ...buildHouseholdList(context, records, matchers), isContentMissing: context === null };
 }
 
@@ -146,10 +140,11 @@ function markDeleted(item: RecordValues): RecordValues {
   return { ...item, status: 'deleted' };
 }
 
-async function loadMatchers(session: Session, catalog: Catalog): Promise<TextMatchers> {
-  const foods = (await listContent(session, 'foods')) ?? [];
-  const libraryIndex = libraryIndexes.get(foods) ?? buildFoodIndex(buildCatalog(foods, []));
-  libraryIndexes.set(foods, libraryIndex);
+async function loadMatchers(
+  session: Session,
+  { catalog, foodsById }: PlanContext,
+): Promise<TextMatchers> {
+  const libraryIndex = buildFoodIndex(foodsById);
   const customIndex = buildFoodIndex(new Map([...catalog].filter(([, food]) => food.custom)));
   return { foodIndexes: [customIndex, libraryIndex], labelIndex: await getLabelIndex(session) };
 }

@@ -23,7 +23,8 @@ export async function loadSuggestion(
     getPeriodStart(today, daysInWeek),
   );
   const skippedFoodIds = await listSkippedFoodIds(session, baby.id, today);
-  return getSuggestedFood(rankSuggestions(profile, foods, weekLogs), skippedFoodIds);
+  const suggestions = rankSuggestions(profile, foods, weekLogs, skippedFoodIds.length + 1);
+  return getSuggestedFood(suggestions, skippedFoodIds);
 }
 
 /** "Show another": skips `foodId` for the rest of the day, on this device. */

@@ -30,6 +30,21 @@ export function removeDuplicates<Item>(items: Item[]): Item[] {
   return [...new Set(items)];
 }
 
+/** Returns the first `maxCount` results of `mapItem` that are not null, and maps no later item. */
+export function mapFirstMatches<Item, Result>(
+  items: Item[],
+  maxCount: number,
+  mapItem: (item: Item) => Result | null,
+): Result[] {
+  const results: Result[] = [];
+  for (const item of items) {
+    if (results.length >= maxCount) break;
+    const result = mapItem(item);
+    if (result !== null) results.push(result);
+  }
+  return results;
+}
+
 /** The last chunk can be shorter than `chunkSize`. */
 export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, chunkIndex) =>

@@ -1,5 +1,6 @@
 import { getWordStem } from '@shared/words';
 import { removeDuplicates } from './collections';
+import { memoizeByIdentity } from './memoize';
 import { listIndexedTerms, type SearchIndex } from './search';
 import { buildVocabulary, findClosestWords, splitJoinedWords, type Vocabulary } from './spelling';
 
@@ -9,7 +10,9 @@ const MIN_PARTIAL_WORD_LENGTH = 5;
 const MAX_CORRECTION_COUNT = 3;
 
 /** Most indexes never meet a misspelling, so each vocabulary is built on first use. */
-const vocabularies = new WeakMap<SearchIndex<unknown>, Vocabulary>();
+const getVocabulary = memoizeByIdentity((index: SearchIndex<unknown>): Vocabulary =>
+  buildVocabulary(listIndexedTerms(index).join(' ').split(' ')),
+);
 
 /**
  * Returns the likeliest spellings of a query of normalized `words`, using the words of `index`.
@@ -22,13 +25,6 @@ export function listCorrectedQueries(index: SearchIndex<unknown>, words: string[
     spellingsByWord.map((spellings) => spellings[spellingIndex] ?? spellings[0]).join(' '),
   );
   return removeDuplicates(queries);
-}
-
-function getVocabulary(index: SearchIndex<unknown>): Vocabulary {
-  const vocabulary =
-    vocabularies.get(index) ?? buildVocabulary(listIndexedTerms(index).join(' ').split(' '));
-  vocabularies.set(index, vocabulary);
-  return vocabulary;
 }
 
 function listSpellings(vocabulary: Vocabulary, word: string): string[] {

@@ -1,6 +1,6 @@
 import { getWordStem, normalizeText } from '@shared/words';
 import { removeDuplicates } from './collections';
-import { memoizeByKey } from './memoize';
+import { memoizeByIdentity, memoizeByKey } from './memoize';
 
 /** Thai, Japanese, Chinese and Korean, which do not separate the words of a name. */
 const UNSPACED_SCRIPTS = /[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]/;
@@ -16,17 +16,17 @@ type SearchEntry<Item> = {
 
 export type SearchIndex<Item> = SearchEntry<Item>[];
 
-/** An index is rebuilt after each write and often never searched, so these are built on first use. */
-const termTables = new WeakMap<SearchIndex<unknown>, Map<string, number[]>>();
+/** An index is rebuilt after each write and often never searched, so this is built on first use. */
+const getTermTable = memoizeByIdentity(buildTermTable);
+
+/** Indexes share most of their terms, so each distinct term is normalized once. */
+const normalizeTerm = memoizeByKey(normalizeText, (term) => term);
 
 /** `getTerms` returns the item's name first, then its aliases. */
 export function buildSearchIndex<Item>(
   items: Item[],
   getTerms: (item: Item) => string[],
 ): SearchIndex<Item> {
-  // Recipes share most of their terms, so each distinct term is normalized once.
-  const normalizeTerm = memoizeByKey(normalizeText, (term) => term);
-
   return items.map((item) => ({
     item,
     terms: `\n ${getTerms(item).map(normalizeTerm).join(' \n ')} \n`,
@@ -69,10 +69,7 @@ export function listIndexedTerms(index: SearchIndex<unknown>): string[] {
 }
 
 /** Maps each term to the indexes of the entries that have it. */
-function getTermTable(index: SearchIndex<unknown>): Map<string, number[]> {
-  const cachedTable = termTables.get(index);
-  if (cachedTable) return cachedTable;
-
+function buildTermTable(index: SearchIndex<unknown>): Map<string, number[]> {
   const table = new Map<string, number[]>();
   index.forEach(({ terms }, entryIndex) => {
     for (const term of terms.trim().split(' \n ')) {
@@ -81,7 +78,6 @@ function getTermTable(index: SearchIndex<unknown>): Map<string, number[]> {
       else table.set(term, [entryIndex]);
     }
   });
-  termTables.set(index, table);
   return table;
 }
 

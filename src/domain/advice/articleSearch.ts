@@ -2,6 +2,7 @@ import { normalizeText } from '@shared/words';
 import { TODDLER_STAGE } from '@/domain/babies/age';
 import type { Article, ArticleTopic, Stage } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
+import { memoizeByIdentity } from '@/utils/memoize';
 
 const SAFETY_TOPICS: ArticleTopic[] = ['gagging_choking', 'allergens'];
 
@@ -29,7 +30,9 @@ const INFLECTED_WORD = new RegExp(`^(\\w{2,}?(\\w))\\2?${SUFFIXES}$`);
 type SearchableListing = { article: Article; isLocked: boolean };
 
 /** Bodies are long and often never searched, so each is normalized on first use. */
-const normalizedFieldsByArticle = new WeakMap<Article, string[]>();
+const getNormalizedFields = memoizeByIdentity(({ title, summary, body }: Article): string[] =>
+  [title, summary, body ?? ''].map(normalizeText),
+);
 
 /**
  * Returns the listings that have a form of every word of `query`. A match in the title ranks above
@@ -81,9 +84,6 @@ function buildWordPattern(word: string): RegExp {
 }
 
 function getSearchedFields({ article, isLocked }: SearchableListing): string[] {
-  const fields =
-    normalizedFieldsByArticle.get(article) ??
-    [article.title, article.summary, article.body ?? ''].map(normalizeText);
-  normalizedFieldsByArticle.set(article, fields);
+  const fields = getNormalizedFields(article);
   return isLocked ? fields.slice(0, -1) : fields;
 }

@@ -1,5 +1,5 @@
 import type { Food, FoodGroup, FoodLog, Serving } from '@/lib/types';
-import { groupBy, rotateItems, sortByKeys } from '@/utils/collections';
+import { groupBy, mapFirstMatches, rotateItems, sortByKeys } from '@/utils/collections';
 import { getFood, type FoodSummary } from '@/domain/foods/catalog';
 import { getEpochDay } from '@/utils/dates';
 import { isFoodTried } from '@/domain/foods/feedingHistory';
@@ -26,13 +26,14 @@ export type FoodSuggestion = {
 const SUGGESTED_GROUPS: FoodGroup[] = ['vegetable', 'protein', 'grain', 'fruit', 'dairy'];
 
 /**
- * Returns every candidate for the next food, best first. The groups alternate, starting with the
- * one that has the fewest offers in `weekLogs` (the last 7 days).
+ * Returns the candidates for the next food, best first. The groups alternate, starting with the one
+ * that has the fewest offers in `weekLogs` (the last 7 days).
  */
 export function rankSuggestions(
   profile: FeedingProfile,
   foods: Food[],
   weekLogs: FoodLog[],
+  maxCountPerGroup = Infinity,
 ): FoodSuggestion[] {
   const logsByGroup = groupBy(weekLogs, (log) => getFood(profile.catalog, log.foodId).group);
   const countOffers = (group: FoodGroup): number => logsByGroup.get(group)?.length ?? 0;
@@ -40,11 +41,9 @@ export function rankSuggestions(
   const mealFoods = listMealFoods(foods);
   const rankedSuggestions = sortByKeys(SUGGESTED_GROUPS, (group) => [countOffers(group)]).flatMap(
     (group) =>
-      rankCandidates(profile, mealFoods, group)
-        .flatMap(
-          (food) => buildSuggestion(profile, food, countOffers(group) === minOfferCount) ?? [],
-        )
-        .map((suggestion, rank) => ({ suggestion, rank })),
+      mapFirstMatches(rankCandidates(profile, mealFoods, group), maxCountPerGroup, (food) =>
+        buildSuggestion(profile, food, countOffers(group) === minOfferCount),
+      ).map((suggestion, rank) => ({ suggestion, rank })),
   );
   return sortByKeys(rankedSuggestions, ({ rank }) => [rank]).map(({ suggestion }) => suggestion);
 }

@@ -3,6 +3,7 @@ import { rotateItems, sortByKeys } from '@/utils/collections';
 import { getBabyAge, SOLIDS_START_MONTHS } from '@/domain/babies/age';
 import { addCalendarMonths, countDaysBetween, toIsoDate, type IsoDate } from '@/utils/dates';
 import { isContentLocked } from '@/domain/subscription/premium';
+import { memoizeByIdentity } from '@/utils/memoize';
 
 export type DailyTip = {
   date: IsoDate;
@@ -14,17 +15,13 @@ export type DailyTip = {
 
 type TipCycle = Omit<DailyTip, 'date'>[];
 
-/** The notification schedule reads one cycle for each of 30 days. The key is stage and entitlement. */
-const cyclesByTips = new WeakMap<Tip[], Record<string, TipCycle>>();
+/** The notification schedule reads one cycle for each of 30 days. */
+const getTipCycle = memoizeByIdentity(buildTipCycle);
 
 /** Both tips are null under 4 months, and for a stage that has no tips. */
 export function getDailyTip(tips: Tip[], baby: Baby, date: IsoDate, isPremium: boolean): DailyTip {
   const { stage, phase } = getBabyAge(baby, date);
-  const cycles = cyclesByTips.get(tips) ?? {};
-  cyclesByTips.set(tips, cycles);
-  const cycle = (cycles[`${stage}:${isPremium}`] ??= buildTipCycle(tips, stage, isPremium));
-
-  const [day] = rotateItems(cycle, getDayIndex(baby, date));
+  const [day] = rotateItems(getTipCycle(tips, stage, isPremium), getDayIndex(baby, date));
   if (!day || phase === 'not_ready') return { date, tip: null, lockedTip: null };
   return { date, ...day };
 }

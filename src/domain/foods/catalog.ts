@@ -3,6 +3,7 @@ import type { AllergenId, CustomFood, Food, FoodGroup, FoodLog } from '@/lib/typ
 import { indexBy, removeDuplicates, sortByKeys } from '@/utils/collections';
 import { capitalizeText } from '@/utils/text';
 import { EARLIEST_SOLIDS_MONTHS } from '@/domain/babies/age';
+import { memoizeByIdentity } from '@/utils/memoize';
 import { CUSTOM_FOOD_ID_PREFIX, isCustomFoodListed } from './customFood';
 import { combineDiets } from './diets';
 import {
@@ -185,11 +186,16 @@ export function sortFoodsByName(foods: FoodSummary[]): FoodSummary[] {
   return [...foods].sort((first, second) => nameCollator.compare(first.name, second.name));
 }
 
+/** In name order. */
+export const listSelectableFoods = memoizeByIdentity((catalog: Catalog): FoodSummary[] =>
+  sortFoodsByName([...catalog.values()].filter(isSelectableFood)),
+);
+
 /** Returns "Cashew" for "Cashew (ground)". */
 export function getPlainFoodName({ name }: FoodSummary): string {
   return removeNameQualifier(name);
 }
 
-export function getFoodSearchTerms(food: FoodSummary): string[] {
-  return removeDuplicates([food.name, getPlainFoodName(food), ...food.aliases]);
-}
+export const getFoodSearchTerms = memoizeByIdentity((food: FoodSummary): string[] =>
+  removeDuplicates([food.name, getPlainFoodName(food), ...food.aliases]),
+);

@@ -1,7 +1,10 @@
 import { getWordStem, normalizeText, removeNameLabel } from '@shared/words';
+import { memoizeByIdentity } from '@/utils/memoize';
 import { getFood, getFoodSearchTerms, type Catalog, type FoodSummary } from './catalog';
 
-const nameKeysByFood = new WeakMap<FoodSummary, string[]>();
+const getNameKeys = memoizeByIdentity((food: FoodSummary): string[] =>
+  getFoodSearchTerms(food).map((term) => getWordStem(normalizeText(term))),
+);
 
 /** Reports whether `food` is a custom food with the name or an alias of `otherFood`. */
 export function isCustomDuplicate(food: FoodSummary, otherFood: FoodSummary): boolean {
@@ -21,12 +24,4 @@ export function findLibraryDuplicate(catalog: Catalog, foodId: string): FoodSumm
 function hasLabelledName(food: FoodSummary, otherFood: FoodSummary): boolean {
   const name = removeNameLabel(food.name);
   return name !== food.name && normalizeText(name) === normalizeText(otherFood.name);
-}
-
-function getNameKeys(food: FoodSummary): string[] {
-  const keys =
-    nameKeysByFood.get(food) ??
-    getFoodSearchTerms(food).map((term) => getWordStem(normalizeText(term)));
-  nameKeysByFood.set(food, keys);
-  return keys;
 }

@@ -1,13 +1,7 @@
+import { memoizeByIdentity } from '@/utils/memoize';
 import { buildSearchIndex, type SearchIndex } from '@/utils/search';
-import {
-  getFoodSearchTerms,
-  isSelectableFood,
-  sortFoodsByName,
-  type Catalog,
-  type FoodSummary,
-} from './catalog';
+import { getFoodSearchTerms, listSelectableFoods, type Catalog, type FoodSummary } from './catalog';
 
-export function buildFoodIndex(catalog: Catalog): SearchIndex<FoodSummary> {
-  const foods = sortFoodsByName([...catalog.values()].filter(isSelectableFood));
-  return buildSearchIndex(foods, getFoodSearchTerms);
-}
+export const buildFoodIndex = memoizeByIdentity((catalog: Catalog): SearchIndex<FoodSummary> =>
+  buildSearchIndex(listSelectableFoods(catalog), getFoodSearchTerms),
+);

@@ -1,6 +1,7 @@
 import { meetsMinimumAge } from '@/domain/babies/age';
 import type { Allergen, AllergenId } from '@/lib/types';
 import { groupBy, sortByKeys } from '@/utils/collections';
+import { memoizeByIdentity } from '@/utils/memoize';
 import type { FoodSummary } from './catalog';
 import { matchesDiet } from './diets';
 import { hasOnlyCatalogIngredients } from './dishIngredients';
@@ -53,20 +54,23 @@ export type VerdictSubject = {
 
 const CAUTION_LEVELS: VerdictLevel[] = ['dont_give', 'ask_doctor', 'too_early', 'not_in_diet'];
 
+/** Recipes and servings share most of their foods. */
+const listFoodReasons = memoizeByIdentity(
+  (profile: FeedingProfile, food: FoodSummary): VerdictReason[] => [
+    ...listIngredientReasons(profile, food),
+    ...listNoveltyReasons(profile, food),
+  ],
+);
+
 export function getVerdict(profile: FeedingProfile, givenSubject: VerdictSubject): Verdict {
   const subject = expandDishes(profile.catalog, givenSubject);
   const { foods, traceFoods = [], allergenIds = [], unknownIngredients = [], limits } = subject;
   const { otherIngredients = [], precautionaryFoods = [], precautionaryAllergenIds = [] } = subject;
   // This runs for every row of a list, where loops are cheaper than chains of flatMap.
   const reasons = listLimitReasons(profile, [...foods, ...traceFoods, ...(limits ? [limits] : [])]);
-  for (const food of foods) {
-    reasons.push(...listIngredientReasons(profile, food), ...listNoveltyReasons(profile, food));
-  }
+  for (const food of foods) reasons.push(...listFoodReasons(profile, food));
   for (const food of traceFoods) {
-    reasons.push(
-      ...listIngredientReasons(profile, food),
-      ...listNoveltyReasons(profile, food).filter(({ type }) => type !== 'new_food'),
-    );
+    reasons.push(...listFoodReasons(profile, food).filter(({ type }) => type !== 'new_food'));
   }
   for (const allergenId of allergenIds) {
     reasons.push(
@@ -84,9 +88,9 @@ export function getVerdict(profile: FeedingProfile, givenSubject: VerdictSubject
   return buildVerdict(reasons, foods.length > 0 ? 'eats_already' : 'new');
 }
 
-export function getFoodVerdict(profile: FeedingProfile, food: FoodSummary): Verdict {
-  return getVerdict(profile, { foods: [food] });
-}
+export const getFoodVerdict = memoizeByIdentity(
+  (profile: FeedingProfile, food: FoodSummary): Verdict => getVerdict(profile, { foods: [food] }),
+);
 
 /** Returns only the cautions about offering an allergen in whichever food the parent chooses. */
 export function getAllergenVerdict(profile: FeedingProfile, allergen: Allergen): Verdict {

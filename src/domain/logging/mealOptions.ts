@@ -1,22 +1,22 @@
 import { normalizeText } from '@shared/words';
 import { hasReaction } from '@/domain/reactions/reactions';
 import type { Baby, CustomFood, Recipe } from '@/lib/types';
-import { removeDuplicates, sortByKeys } from '@/utils/collections';
-import { buildSearchIndex, listExactMatches, type SearchIndex } from '@/utils/search';
+import { mapFirstMatches, removeDuplicates, sortByKeys } from '@/utils/collections';
+import { listExactMatches, type SearchIndex } from '@/utils/search';
 import { EARLIEST_SOLIDS_MONTHS } from '@/domain/babies/age';
 import {
   addCustomFoods,
   getFood,
-  getFoodSearchTerms,
   isSelectableFood,
   listCustomFoods,
-  sortFoodsByName,
+  listSelectableFoods,
   type Catalog,
   type FoodSummary,
 } from '@/domain/foods/catalog';
 import { findCustomFoodByName } from '@/domain/foods/customFood';
 import { listTriedFoods } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
+import { buildFoodIndex } from '@/domain/foods/foodIndex';
 import { searchFoodIndex, type SearchResults } from '@/domain/foods/foodSearch';
 import type { MealDraft } from './mealDraft';
 import type { Meal } from './meals';
@@ -60,13 +60,12 @@ export function buildMealOptions(
   recentMeals: Meal[],
 ): MealOptions {
   const { catalog } = activeProfile;
-  const foods = sortFoodsByName([...catalog.values()].filter(isSelectableFood));
   return {
     catalog,
     recipes,
     mealShortcuts: listMealShortcuts(activeProfile, recipes, recentMeals),
-    foodIndex: buildSearchIndex(foods, getFoodSearchTerms),
-    shortcutFoods: listShortcutFoods(activeProfile, foods),
+    foodIndex: buildFoodIndex(catalog),
+    shortcutFoods: listShortcutFoods(activeProfile),
     profiles,
   };
 }
@@ -172,15 +171,17 @@ function listBabyWarnings(profile: FeedingProfile, foods: FoodSummary[]): MealWa
     : warnings;
 }
 
-function listShortcutFoods(profile: FeedingProfile, foods: FoodSummary[]): FoodSummary[] {
-  const firstFoods = foods.filter(
+function listShortcutFoods(profile: FeedingProfile): FoodSummary[] {
+  const firstFoods = listSelectableFoods(profile.catalog).filter(
     (food) =>
       food.status === 'published' &&
       food.minAgeMonths === EARLIEST_SOLIDS_MONTHS &&
       !food.isStapleDrink,
   );
-  return removeDuplicates([...listTriedFoods(profile), ...firstFoods])
+  const foods = removeDuplicates([...listTriedFoods(profile), ...firstFoods])
     .filter((food) => !food.isSeasoning && !food.custom?.record.ingredients.length)
-    .filter((food) => isSelectableFood(food) && getFoodVerdict(profile, food).level !== 'dont_give')
-    .slice(0, SHORTCUT_FOOD_COUNT);
+    .filter(isSelectableFood);
+  return mapFirstMatches(foods, SHORTCUT_FOOD_COUNT, (food) =>
+    getFoodVerdict(profile, food).level === 'dont_give' ? null : food,
+  );
 }

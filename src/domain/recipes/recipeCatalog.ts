@@ -2,7 +2,7 @@ import { getFood } from '@/domain/foods/catalog';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { getFoodVerdict, isRecommendable, type Verdict } from '@/domain/foods/verdict';
 import type { Recipe } from '@/lib/types';
-import { memoizeByKey } from '@/utils/memoize';
+import { memoizeByIdentity, memoizeByKey } from '@/utils/memoize';
 import type { SearchIndex } from '@/utils/search';
 import { getDefaultRecipeFilter, passesExclusions, type RecipeFilter } from './recipeFilter';
 import { buildRecipeListing, type RecipeAccess, type RecipeListing } from './recipeListing';
@@ -18,18 +18,29 @@ export type RecipeCatalog = {
   getIndex: (filter: RecipeFilter) => SearchIndex<RecipeListing>;
 };
 
+/** Under the baby's default filter. Today and Recipes share the result. */
+export const listVariants = memoizeByIdentity(
+  (profile: FeedingProfile, recipes: Recipe[], access: RecipeAccess): RecipeListing[] =>
+    buildVariants(profile, recipes, access, getDefaultRecipeFilter(profile)),
+);
+
 export function buildRecipeCatalog(
   profile: FeedingProfile,
   recipes: Recipe[],
   access: RecipeAccess,
 ): RecipeCatalog {
+  const defaultFilter = getDefaultRecipeFilter(profile);
   const getIndex = memoizeByKey(
-    (filter: RecipeFilter) =>
-      buildRecipeIndex(rankRecipes(profile, listVariants(profile, recipes, access, filter))),
+    (filter: RecipeFilter) => {
+      const listings =
+        filter === defaultFilter
+          ? listVariants(profile, recipes, access)
+          : buildVariants(profile, recipes, access, filter);
+      return buildRecipeIndex(rankRecipes(profile, listings));
+    },
     ({ diet, excludedAllergenIds, excludedFoods }) =>
       [diet, excludedAllergenIds, excludedFoods.map(({ id }) => id)].join('/'),
   );
-  const defaultFilter = getDefaultRecipeFilter(profile);
   return { index: getIndex(defaultFilter), defaultFilter, getIndex };
 }
 
@@ -37,11 +48,11 @@ export function buildRecipeCatalog(
  * Lists each recipe once: with substitutes for the foods that `filter` leaves out or the baby
  * cannot have yet or, if it lacks one of them, as written. A substitute always suits the baby.
  */
-export function listVariants(
+function buildVariants(
   profile: FeedingProfile,
   recipes: Recipe[],
   access: RecipeAccess,
-  filter = getDefaultRecipeFilter(profile),
+  filter: RecipeFilter,
 ): RecipeListing[] {
   const checkFood = memoizeByKey((foodId: string) => {
     const food = getFood(profile.catalog, foodId);

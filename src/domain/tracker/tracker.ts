@@ -1,7 +1,7 @@
 import type { FoodGroup } from '@/lib/types';
 import { groupBy, indexBy, sortByKeys } from '@/utils/collections';
 import { buildSearchIndex, type SearchIndex } from '@/utils/search';
-import { getFoodSearchTerms, isSelectableFood, sortFoodsByName } from '@/domain/foods/catalog';
+import { getFoodSearchTerms, isSelectableFood, listSelectableFoods } from '@/domain/foods/catalog';
 import { isFoodTried, listTriedFoods } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { searchFoodIndex } from '@/domain/foods/foodSearch';
@@ -49,7 +49,7 @@ export function countFoodsByTab(statuses: FoodStatus[]): TrackerCounts {
 }
 
 export function buildTracker(profile: FeedingProfile): Tracker {
-  const selectableFoods = sortFoodsByName([...profile.catalog.values()].filter(isSelectableFood));
+  const selectableFoods = listSelectableFoods(profile.catalog);
   const statuses = listFoodStatuses(profile, [
     ...listTriedFoods(profile),
     ...selectableFoods.filter((food) => !isFoodTried(profile, food.id)),

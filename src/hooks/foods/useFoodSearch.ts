@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { Catalog, FoodSummary } from '@/domain/foods/catalog';
 import { buildFoodIndex } from '@/domain/foods/foodIndex';
 import { searchFoodIndex } from '@/domain/foods/foodSearch';
@@ -14,7 +13,7 @@ interface FoodSearch {
 }
 
 export function useFoodSearch(catalog: Catalog, query: string): FoodSearch {
-  const index = useMemo(() => buildFoodIndex(catalog), [catalog]);
+  const index = buildFoodIndex(catalog);
   const { matches, nearMatches } = searchFoodIndex(index, query, (food) => food.allergenIds);
 
   return {
