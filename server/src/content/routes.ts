@@ -2,6 +2,7 @@ import { createRoute, z } from '@hono/zod-openapi';
 import type { AppDependencies } from '../dependencies.js';
 import { resolveEntitlement } from '../entitlement/renewals.js';
 import { sendCompressedJson } from '../http/compression.js';
+import { INITIAL_CURSOR } from '../http/cursors.js';
 import { ApiError } from '../http/errors.js';
 import {
   createRouter,
@@ -15,6 +16,7 @@ import {
   PULLED_TYPES,
   pullContentChanges,
 } from './changes.js';
+import { FullDownloadCache } from './fullDownloads.js';
 import { findHealthInfo } from './healthInfo.js';
 import { conditionCodeSchema } from './schemas.js';
 import { healthInfoSchema, WIRE_SCHEMAS } from './wireSchemas.js';
@@ -33,6 +35,7 @@ const getHealthInfoRoute = createRoute({
 export function createContentRoutes(dependencies: AppDependencies): Router {
   const { pool } = dependencies;
   const router = createRouter();
+  const fullDownloads = new FullDownloadCache(pool);
 
   for (const type of PULLED_TYPES) {
     const itemSchema: z.ZodType<{ id: string }> = WIRE_SCHEMAS[type];
@@ -55,7 +58,12 @@ export function createContentRoutes(dependencies: AppDependencies): Router {
       const { since } = c.req.valid('query');
       const { entitlement } = await resolveEntitlement(dependencies, c.var.user);
       const cursors = await getContentCursors(pool, entitlement === 'premium');
-      const changes = await pullContentChanges(pool, { type, since, cursor: cursors[type] });
+      const cursor = cursors[type];
+      if (since === INITIAL_CURSOR) {
+        const { text, gzippedText } = await fullDownloads.getDownload(type, entitlement, cursor);
+        return sendCompressedJson<z.infer<typeof changesSchema>>(c, text, gzippedText);
+      }
+      const changes = await pullContentChanges(pool, { type, since, cursor });
       return sendCompressedJson<z.infer<typeof changesSchema>>(c, JSON.stringify(changes));
     });
   }

@@ -11,6 +11,10 @@ const gzipAsync = promisify(gzip);
 
 type JsonResponse<Body> = Response & TypedResponse<Body, 200, 'json'>;
 
+export function gzipText(text: string): Promise<Uint8Array<ArrayBuffer>> {
+  return gzipAsync(text, GZIP_OPTIONS);
+}
+
 function acceptsGzip(c: Context): boolean {
   return (
     accepts(c, { header: 'Accept-Encoding', supports: ['gzip'], default: 'identity' }) === 'gzip'
@@ -24,9 +28,10 @@ function acceptsGzip(c: Context): boolean {
 export async function sendCompressedJson<Body>(
   c: Context,
   text: string,
+  gzippedText?: Uint8Array<ArrayBuffer>,
 ): Promise<JsonResponse<Body>> {
   const isCompressed = text.length >= MIN_COMPRESSED_LENGTH && acceptsGzip(c);
-  const content = isCompressed ? await gzipAsync(text, GZIP_OPTIONS) : text;
+  const content = isCompressed ? (gzippedText ?? (await gzipText(text))) : text;
   if (isCompressed) c.header('Content-Encoding', 'gzip');
   const headers = { 'Content-Type': 'application/json', Vary: 'Accept-Encoding' };
   return c.newResponse(content, 200, headers) as JsonResponse<Body>;

@@ -7,7 +7,7 @@ export interface CursorPosition {
   revision: number;
 }
 
-const INITIAL_CURSOR = '0';
+export const INITIAL_CURSOR = '0';
 
 export const cursorSchema = z
   .string()
