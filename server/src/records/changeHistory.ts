@@ -5,7 +5,7 @@ const MAX_APPLIED_EDIT_COUNT = 20;
 const MAX_EPOCH_REVISION_COUNT = 1_000_000;
 
 /** Lets a phone that lost the response repeat or continue its push without a conflict. */
-export interface AppliedEdit {
+interface AppliedEdit {
   /** The id of the push's last edit. */
   id: string;
   revision: number;

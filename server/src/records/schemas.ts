@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { createArraySchema } from '../http/schemas.js';
 import type { Stored } from './record.js';
 
-export const MAX_PUSHED_EDIT_COUNT = 20;
+const MAX_PUSHED_EDIT_COUNT = 20;
 const MAX_FIELD_COUNT = 64;
 
 const revisionSchema = z.int().nonnegative();

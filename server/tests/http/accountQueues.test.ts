@@ -42,7 +42,7 @@ async function listStartTimes(requests: { userId: string; durationMs: number }[]
 
   const startTimes = requests.map(async ({ userId, durationMs }) => {
     const response = await app.request(`/?userId=${userId}&durationMs=${durationMs}`);
-    return response.json();
+    return Number(await response.text());
   });
   await vi.runAllTimersAsync();
   return Promise.all(startTimes);
