@@ -3,6 +3,9 @@ import { bodyLimit } from 'hono/body-limit';
 import { HTTPException } from 'hono/http-exception';
 import { ApiError } from './errors.js';
 
+/** One character and a separator, so a usual batch is too short to need counting. */
+const MIN_VALUE_LENGTH = 2;
+
 /** Returns null for a chunked body. */
 export function getDeclaredByteCount(c: Context): number | null {
   return c.req.header('Transfer-Encoding') ? null : Number(c.req.header('Content-Length') ?? 0);
@@ -60,7 +63,8 @@ export function limitValueCount(
     const text = await c.req.text().catch((cause: unknown) => {
       throw new HTTPException(400, { message: 'The request body is incomplete', cause });
     });
-    if (text.length >= maxCount && VALUE_COUNTERS[format](text, maxCount) > maxCount) {
+    const isLongEnough = text.length >= maxCount * MIN_VALUE_LENGTH;
+    if (isLongEnough && VALUE_COUNTERS[format](text, maxCount) > maxCount) {
       throw new ApiError(
         'payload_too_large',
         `The request body must have at most ${maxCount} values`,
