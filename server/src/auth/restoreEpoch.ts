@@ -12,6 +12,11 @@ export function getKnownEpoch(c: Context): number | null {
   throw new ApiError('invalid_request', `${EPOCH_HEADER} must have 1 to 16 digits`);
 }
 
+/** Valid for a push or a pull, before which every later release has learned its epoch. */
+export function isRelease1Phone(c: Context): boolean {
+  return getKnownEpoch(c) === null;
+}
+
 /** Refuses a phone that has not seen the last restore, before a response can replace its data. */
 export const requireCurrentEpoch: MiddlewareHandler<AppEnv> = async (c, next) => {
   const knownEpoch = getKnownEpoch(c);

@@ -1,4 +1,5 @@
 import { createRoute, z } from '@hono/zod-openapi';
+import { isRelease1Phone } from '../auth/restoreEpoch.js';
 import type { AppDependencies } from '../dependencies.js';
 import { assertHousehold } from '../households/access.js';
 import { hasTransferredHousehold } from '../households/transfers.js';
@@ -13,6 +14,7 @@ import { createArraySchema, instantSchema, uuidSchema } from '../http/schemas.js
 import { createStoredSchema, pushFieldsSchema } from '../records/schemas.js';
 import { deliverBatch } from './deliverBatch.js';
 import { pushBatch, pushTransferredBatch } from './pushBatch.js';
+import { pushRelease1Babies } from './release1Merges.js';
 import { RESOURCES, type RecordType } from './resources.js';
 import { pushStatusSchema } from './schemas.js';
 
@@ -83,6 +85,9 @@ export function registerBatchRoute<Type extends RecordType>(
       return c.json({ results }, 200);
     }
     assertHousehold(c.var.user, householdId);
+    if (type === 'babies' && isRelease1Phone(c)) {
+      return c.json({ results: await pushRelease1Babies(pool, c.var.user, items) }, 200);
+    }
     return c.json({ results: await pushBatch(pool, c.var.user, compiledResource, items) }, 200);
   });
 }

@@ -1,4 +1,5 @@
 import { createRoute } from '@hono/zod-openapi';
+import { isRelease1Phone } from '../auth/restoreEpoch.js';
 import type { AppDependencies } from '../dependencies.js';
 import { assertHousehold } from '../households/access.js';
 import { sendCompressedJson } from '../http/compression.js';
@@ -10,6 +11,7 @@ import {
 } from '../http/router.js';
 import { registerBatchRoute } from './batchRoute.js';
 import { pullChanges } from './pullChanges.js';
+import { convertPageForRelease1 } from './release1Merges.js';
 import { RECORD_TYPES } from './resources.js';
 import { changesQuerySchema, changesSchema, type Changes } from './schemas.js';
 
@@ -34,7 +36,8 @@ export function createSyncRoutes(dependencies: AppDependencies): Router {
   router.openapi(pullChangesRoute, async (c) => {
     const { householdId, since } = c.req.valid('query');
     assertHousehold(c.var.user, householdId);
-    return sendCompressedJson<Changes>(c, await pullChanges(pool, c.var, since, clock.now()));
+    const page = await pullChanges(pool, c.var, since, clock.now());
+    return sendCompressedJson<Changes>(c, isRelease1Phone(c) ? convertPageForRelease1(page) : page);
   });
 
   return router;

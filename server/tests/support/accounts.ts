@@ -32,6 +32,11 @@ export async function signIn(server: SignInServer, email = generateEmail()): Pro
   return { ...body, api: server.api.withHeaders({ Authorization: `Bearer ${body.token}` }) };
 }
 
+/** Adds the header that tells later releases from 1.0. The household must have had no restore. */
+export function asCurrentRelease(account: Account): Account {
+  return { ...account, api: account.api.withHeaders({ 'Spoonlet-Epoch': '0' }) };
+}
+
 /** Submits a fake receipt that expires `dayCount` days after the server's current time. */
 export function subscribe(
   server: TestServer,

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { BabyRecord } from '../../src/babies/schemas.js';
 import type { PushResult } from '../../src/sync/batchResolver.js';
-import type { Account } from '../support/accounts.js';
+import { asCurrentRelease, type Account } from '../support/accounts.js';
 import { createSharedHousehold } from '../support/households.js';
 import { DUPLICATE_ID } from '../support/joining.js';
 import {
@@ -27,9 +27,9 @@ const BOTH_ORDERS = [
 
 /** The member has added DUPLICATE_ID beside the owner's baby. */
 async function createDuplicates(): Promise<{ owner: Account; member: Account }> {
-  const household = await createSharedHousehold(server);
-  await storeRecord(household.member, '/babies', buildBaby({ id: DUPLICATE_ID, name: 'Bean' }));
-  return household;
+  const { owner, member } = await createSharedHousehold(server);
+  await storeRecord(member, '/babies', buildBaby({ id: DUPLICATE_ID, name: 'Bean' }));
+  return { owner: asCurrentRelease(owner), member: asCurrentRelease(member) };
 }
 
 async function pushTombstone(
