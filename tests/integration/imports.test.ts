@@ -138,6 +138,16 @@ describe('a file that two parents imported into their own babies', () => {
     expect(await listReactions(partner)).toBe('moderate,moderate');
   });
 
+  it('is in the diary once when a copy is pushed after the merge', async () => {
+    const { owner: offlineDevice, partner } = await createImporters();
+    await joinHousehold(await signInAgain(offlineDevice), partner, [MERGE_CHOICE]);
+
+    await syncInOrder(offlineDevice, partner);
+
+    expect(await listReactions(partner)).toBe('none,none,moderate,moderate,none,none,none');
+    expect(await listLogs(offlineDevice.session)).toEqual(await listLogs(partner.session));
+  });
+
   it('is in the diary once after the owner merges the babies', async () => {
     const { owner, partner } = await createImporters();
     await joinHousehold(owner, partner, [{ babyId: DUPLICATE_ID, mergeIntoBabyId: null }]);

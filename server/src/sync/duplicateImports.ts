@@ -1,8 +1,11 @@
+import type { BabyRecord } from '../babies/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { findDuplicateImports, type LogReferences } from '../foodLogs/duplicateImports.js';
 import { listRows, upsertRows } from '../records/queries.js';
+import type { SyncedRecord } from '../records/record.js';
 import { updateRow } from '../records/updateRow.js';
 import { CHUNK_SIZE } from './moveRows.js';
+import type { ParsedItem } from './parseItem.js';
 import { RESOURCES } from './resources.js';
 
 interface BabyKey {
@@ -23,6 +26,22 @@ async function loadLogReferences(
     photoLogIds: new Set(photoRows.flatMap(({ record }) => record.logIds)),
     clearedLogIds: new Set(acknowledgements.map(({ logId }) => logId)),
   };
+}
+
+/** Returns the survivors of merges for whom `items` adds imported logs, which may repeat others. */
+export function listImportingSurvivorIds(
+  items: ParsedItem<SyncedRecord>[],
+  babies: BabyRecord[],
+): string[] {
+  const survivorIds = babies.flatMap((baby) => (baby.deleted && baby.mergedIntoBabyId) || []);
+  return [...new Set(survivorIds)].filter((babyId) =>
+    items.some((item) => isNewImport(item, babyId)),
+  );
+}
+
+function isNewImport(item: ParsedItem<SyncedRecord>, babyId: string): boolean {
+  if (!item.isValid || item.pushFields.baseRevision !== null) return false;
+  return item.record.babyId === babyId && Boolean(item.record.importMetadata);
 }
 
 /**

@@ -10,6 +10,7 @@ import type { SyncedResource } from '../records/resource.js';
 import type { User } from '../user.js';
 import { applyBabyRemovals } from './babyRemovals.js';
 import { BatchResolver, type PushResult, type Resolution } from './batchResolver.js';
+import { deleteDuplicateImports, listImportingSurvivorIds } from './duplicateImports.js';
 import { listItemKeys, parseItem, type ParsedItem } from './parseItem.js';
 import { getBatchSnapshot, upsertRowsIfUnchanged, type BatchSnapshot } from './pushQueries.js';
 import { followBabyMerges, followTransfer } from './redirectItems.js';
@@ -72,10 +73,13 @@ export async function storeItems<Item extends SyncedRecord>(
   if (rows.length === 0) return results;
 
   await upsertRows(client, resource, householdId, rows);
-  const lastRevision =
+  let lastRevision =
     resource.table === RESOURCES.babies.table
       ? await applyBabyRemovals(client, householdId, batch.babyRows, revision)
       : revision;
+  for (const babyId of listImportingSurvivorIds(batch.items, batch.babies)) {
+    lastRevision = await deleteDuplicateImports(client, { householdId, babyId }, lastRevision);
+  }
   await setRevision(client, householdId, lastRevision);
   await eraseDetachedPhotoFiles(client, householdId, lastRevision);
   return results;
@@ -96,6 +100,7 @@ async function storeNewItems<Item extends SyncedRecord>(
 
   const batch = await loadBatch(pool, user.householdId, resource, items);
   if (batch.storedRows.length > 0) return null;
+  if (listImportingSurvivorIds(batch.items, batch.babies).length > 0) return null;
 
   const { results, ...changes } = await resolveBatch(pool, user, resource, batch);
   const isStored = await upsertRowsIfUnchanged(pool, resource, user, batch.revision, changes);
