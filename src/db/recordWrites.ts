@@ -11,6 +11,13 @@ import {
 } from '@/db/recordTypes';
 import { getChangedFields, indexBy } from '@/utils/collections';
 
+interface RecordEdit {
+  key: string;
+  record: SyncedRecord;
+  /** Null for a new record. */
+  fields: string[] | null;
+}
+
 /**
  * Stores local edits with their outbox entries. A record that differs only in `updatedAt` is
  * skipped. Editing a flagged record queues it again.
@@ -58,6 +65,15 @@ async function writeLocalRecords(
       fields: listEditedFields(storedByKey.get(key), record, editableFields),
     }))
     .filter(({ fields }) => fields === null || fields.length > 0);
+  await writeEdits(transaction, type, edits);
+}
+
+/** Stores each record as an edit of its `fields`, whether or not their values changed. */
+export async function writeEdits(
+  transaction: Queryable,
+  type: RecordType,
+  edits: RecordEdit[],
+): Promise<void> {
   if (edits.length === 0) return;
 
   // A record without an outbox entry equals the server's row, which its new entry preserves.

@@ -10,10 +10,17 @@ export interface UnsyncedCounts {
   rejectedPhotoCount: number;
 }
 
+/** A log that is queued only to confirm its reaction is part of a new photo, which counts once. */
+const IS_PHOTO_CONFIRMATION = `(
+  record_type = 'foodLogs' AND NOT is_return_pending
+  AND coalesce(server_row ->> 'reaction', 'none') <> 'none'
+  AND NOT EXISTS (SELECT 1 FROM json_each(edits) WHERE value -> 'fields' <> '["isRuledOut"]')
+)`;
+
 export async function selectUnsyncedCounts(database: Queryable): Promise<UnsyncedCounts> {
   const [counts] = await database.selectCachedJson<UnsyncedCounts>(
     `SELECT json_object(
-       'pendingCount', (SELECT count(*) FROM outbox WHERE error IS NULL)
+       'pendingCount', (SELECT count(*) FROM outbox WHERE error IS NULL AND NOT ${IS_PHOTO_CONFIRMATION})
          + ${UNSENT_FILE_COUNT}
          + (SELECT count(*) FROM favorites WHERE is_pending)
          + (SELECT count(*) FROM questions WHERE status = 'sending')

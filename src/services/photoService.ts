@@ -1,8 +1,9 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Queryable } from '@/db/database';
+import { selectLogsById } from '@/db/foodLogQueries';
 import { insertFile, requeueRejectedUploads, selectFile } from '@/db/photoFileQueries';
 import { selectAttachedPhotos, selectPhotosById } from '@/db/photoQueries';
-import { writeLocalChanges } from '@/db/recordWrites';
+import { writeEdits, writeLocalChanges } from '@/db/recordWrites';
 import type { NewPhoto, PhotoEdits } from '@/domain/photos/photoEdits';
 import { toJpegUri, type AttachedPhoto } from '@/domain/photos/photos';
 import type { FoodLog, ReactionPhoto } from '@/lib/types';
@@ -53,11 +54,12 @@ async function writeNewPhotos(
   const [firstLog] = reactionLogs;
   if (!firstLog) return;
 
+  const logIds = reactionLogs.map((log) => log.id);
   const reactionPhotos = photos.map(({ id }, index): ReactionPhoto => ({
     id,
     babyId: firstLog.babyId,
     mealId: firstLog.mealId,
-    logIds: reactionLogs.map((log) => log.id),
+    logIds,
     fileStatus: 'pending',
     // Distinct times keep the photos in the order in which they were added.
     createdAt: addMilliseconds(now, index).toISOString(),
@@ -65,5 +67,16 @@ async function writeNewPhotos(
     deleted: false,
   }));
   await writeLocalChanges(transaction, { reactionPhotos });
+  await confirmSuspects(transaction, logIds, now);
   for (const { id, base64 } of photos) await insertFile(transaction, id, base64);
+}
+
+/** Makes the reaction outrank its deletion by a phone that has not seen the new photo. */
+async function confirmSuspects(transaction: Queryable, logIds: string[], now: Date): Promise<void> {
+  const edits = (await selectLogsById(transaction, logIds)).map((log) => ({
+    key: log.id,
+    record: { ...log, updatedAt: now.toISOString() },
+    fields: ['isRuledOut'],
+  }));
+  await writeEdits(transaction, 'foodLogs', edits);
 }

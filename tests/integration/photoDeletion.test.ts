@@ -155,6 +155,22 @@ describe('a reaction that returns', () => {
   });
 });
 
+describe.each([
+  { action: 'deleted the log', edit: { deleted: true } },
+  { action: 'deleted the reaction', edit: { reaction: 'none' as const } },
+])('a photo that a phone had not seen when it $action', ({ edit }) => {
+  it.each(['before', 'after'])('keeps its reaction if it arrives %s that', async (order) => {
+    const { owner, member, log } = await createReactionPair();
+    await addPhoto(member.session, log);
+    await owner.save({ foodLogs: [{ ...log, ...edit, updatedAt: '2030-01-01T00:00:00.000Z' }] });
+
+    if (order === 'before') await syncWithFiles(member);
+    await syncWithFiles(owner, member, owner);
+
+    expect(await listPhotoStatuses(owner.session, log.babyId)).toEqual(['synced']);
+  });
+});
+
 describe('a meal that moves to the twin', () => {
   const twin = buildBaby({ id: randomUUID() });
 

@@ -63,7 +63,7 @@ describe('adding photos to a reaction', () => {
     expect(await listPhotoIds(session)).toEqual(['c', 'a', 'b']);
   });
 
-  it('queues no log', async () => {
+  it('counts as one unsynced change', async () => {
     const session = await createTwinSession([eggLog, pearLog]);
     const { pendingCount } = await getSyncStatus(session);
 

@@ -28,9 +28,18 @@ function hasUnseenReaction(side: Side<FoodLog>, other: Side<FoodLog>): boolean {
   return side.hasUnknownChanges && includesReactionField(otherFields);
 }
 
-/** Undoes each change of `other` that would hide a reaction of `side` that it had not seen. */
+/** A phone that adds a photo to a reaction confirms its logs as suspects, by touching `isRuledOut`. */
+function hasUnseenConfirmation({ record, changedFields }: Side<FoodLog>): boolean {
+  return !record.deleted && hasReaction(record) && changedFields.includes('isRuledOut');
+}
+
+/**
+ * Undoes each change of `other` that would hide a reaction of `side` that it had not seen. A
+ * reaction that was only confirmed follows a move to another baby, as its photo does.
+ */
 function keepUnseenReaction(merged: FoodLog, side: Side<FoodLog>, other: Side<FoodLog>): FoodLog {
-  if (!hasUnseenReaction(side, other)) return merged;
+  const isUnseen = hasUnseenReaction(side, other);
+  if (!isUnseen && !hasUnseenConfirmation(side)) return merged;
 
   const { record, changedFields } = side;
   const log = { ...merged, deleted: false };
@@ -39,7 +48,7 @@ function keepUnseenReaction(merged: FoodLog, side: Side<FoodLog>, other: Side<Fo
   }
   if (log.amount === 'none') log.amount = record.amount;
   const isOwnMoveUndone = changedFields.includes('babyId') && hasUnseenReaction(other, side);
-  if (!isOwnMoveUndone) log.babyId = record.babyId;
+  if (isUnseen && !isOwnMoveUndone) log.babyId = record.babyId;
   return applySeverityFloor(log);
 }
 
