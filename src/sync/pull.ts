@@ -5,6 +5,7 @@ import { storeServerRows } from '@/db/serverRowWrites';
 import { serverCacheTable } from '@/db/stateTables';
 import type { Changes } from '@/lib/types';
 import { reconcileCustomFoods } from '@/sync/customFoodRecords';
+import { mayHidePauses } from '@/sync/partialMerges';
 import type { SyncContext } from '@/sync/syncContext';
 
 /** The `since` value that requests everything. */
@@ -15,21 +16,31 @@ export interface PullSummary {
   hasInvitationChanges: boolean;
 }
 
-/** Pulls every page since the stored cursor. A page commits with its cursor, so a pull can resume. */
+/**
+ * Pulls every page since the stored cursor. A page commits with its cursor, so a pull can resume.
+ * One that may hide a pause commits only together with all later pages.
+ */
 export async function pullChanges(context: SyncContext): Promise<PullSummary> {
   const { api, database, changes } = context;
   let hasMemberChanges = false;
   let hasStoredChanges = false;
+  let since = (await serverCacheTable.get(database, 'changesCursor')) ?? INITIAL_CURSOR;
+  let pendingPages: Changes[] = [];
+  let isDeferring = false;
 
   try {
     while (true) {
-      const since = (await serverCacheTable.get(database, 'changesCursor')) ?? INITIAL_CURSOR;
       const page = await api.get('/changes', {
         query: { householdId: context.user.householdId, since },
       });
-      const needsStoring = page.cursor !== since || hasRows(page);
-      if (needsStoring && (await storePage(context, page))) hasStoredChanges = true;
+      if (page.cursor !== since || hasRows(page)) pendingPages.push(page);
       if (page.members) hasMemberChanges = true;
+      since = page.cursor;
+      isDeferring = page.hasMore && (isDeferring || (await mayHidePauses(database, page)));
+      if (isDeferring) continue;
+
+      if (await storePages(context, pendingPages)) hasStoredChanges = true;
+      pendingPages = [];
       if (page.hasMore) continue;
 
       await completePull(context);
@@ -50,27 +61,29 @@ async function completePull({ database, changes }: SyncContext): Promise<void> {
   if (hasRecordChanges) changes.emit('household');
 }
 
-/** A server of release 1.0 sends no `invitationIds`. */
 async function hasOtherInvitations(
   database: Queryable,
-  { invitationIds }: Partial<Changes>,
+  { invitationIds }: Changes,
 ): Promise<boolean> {
-  if (!invitationIds) return false;
   const cached = (await serverCacheTable.get(database, 'receivedInvitations')) ?? [];
   return (
     cached.length !== invitationIds.length || cached.some(({ id }) => !invitationIds.includes(id))
   );
 }
 
-/** Returns false for a page that only repeats this phone's own push. */
-function storePage({ database }: SyncContext, page: Changes): Promise<boolean> {
+/** Returns false for pages that only repeat this phone's own push. */
+async function storePages({ database }: SyncContext, pages: Changes[]): Promise<boolean> {
+  if (pages.length === 0) return false;
+
   return database.runTransaction(async (transaction) => {
-    let hasChanges = page.members !== null;
-    for (const type of RECORD_TYPES) {
-      if (await storeServerRows(transaction, type, getRows(page, type))) hasChanges = true;
+    let hasChanges = pages.some((page) => page.members !== null);
+    for (const page of pages) {
+      for (const type of RECORD_TYPES) {
+        if (await storeServerRows(transaction, type, getRows(page, type))) hasChanges = true;
+      }
+      if (page.members) await serverCacheTable.set(transaction, 'members', page.members);
+      await serverCacheTable.set(transaction, 'changesCursor', page.cursor);
     }
-    if (page.members) await serverCacheTable.set(transaction, 'members', page.members);
-    await serverCacheTable.set(transaction, 'changesCursor', page.cursor);
     return hasChanges;
   });
 }

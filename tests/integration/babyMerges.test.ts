@@ -24,8 +24,13 @@ import {
   NOW,
 } from '@tests/support/factories';
 import type { TestDevice } from '@tests/support/testDevice';
-import { dropResponse, respondWithError } from '@tests/support/testNetwork';
-import { createDeviceWithBaby, createMember } from './devices';
+import {
+  dropRequest,
+  dropResponse,
+  respondWithError,
+  sendRequest,
+} from '@tests/support/testNetwork';
+import { createDeviceWithBaby, createMember, signInAgain } from './devices';
 import {
   DUPLICATE_ID,
   DUPLICATE_MERGE,
@@ -102,6 +107,35 @@ describe('merging two babies', () => {
     await syncInOrder(member, owner);
     expect(await readAllRecords(member)).toEqual(await readAllRecords(owner));
   });
+
+  it.each([
+    { description: 'between a moved reaction and the tombstone', movedCount: 996, laterCount: 0 },
+    { description: 'between the tombstone and a moved pause', movedCount: 0, laterCount: 1_000 },
+  ])(
+    'keeps the pauses of a phone whose pull ends $description',
+    async ({ movedCount, laterCount }) => {
+      const pause = buildProgress({ babyId, allergenId: 'soy', state: 'paused' });
+      const reaction = buildFoodLog({ babyId, foodId: 'egg', reaction: 'moderate' });
+      const movedLogs = Array.from({ length: movedCount }, () => buildFoodLog({ babyId }));
+      await owner.save({ foodLogs: [reaction, ...movedLogs], progress: [pause] });
+      await syncInOrder(owner, member);
+      await mergeBabies(owner.session, DUPLICATE_MERGE, NOW);
+      if (laterCount > 0) {
+        const foodLogs = Array.from({ length: laterCount }, () => buildFoodLog());
+        const progress = [{ ...pause, babyId: BABY_ID, toleranceReportedAt: NOW.toISOString() }];
+        await owner.save({ foodLogs, progress });
+        await owner.sync();
+      }
+      member.network.intercept('GET /changes', sendRequest, dropRequest);
+
+      await expect(member.sync()).rejects.toMatchObject({ code: 'network_error' });
+
+      expect(await getAllergenState(member, 'egg', babyId)).toBe('paused');
+      expect(await getAllergenState(member, 'soy', babyId)).toBe('paused');
+      await member.sync();
+      expect(await readAllRecords(member)).toEqual(await readAllRecords(owner));
+    },
+  );
 
   it('saves a visit whose form was opened before the merge', async () => {
     const snapshot = await openVisit(member.session, { babyId }, NOW);
@@ -210,6 +244,25 @@ describe('deleting a baby', () => {
     expect(await listLoggedFoodIds(member)).toEqual([]);
     expect(await getSyncStatus(owner.session)).toMatchObject({ pendingCount: 0, flaggedCount: 0 });
   });
+
+  it.each(['before', 'after'])(
+    'removes that log from a third phone when its move arrives %s the deletion',
+    async (order) => {
+      const log = buildFoodLog({ foodId: 'egg' });
+      await owner.save({ foodLogs: [log] });
+      await syncInOrder(owner, member);
+      const thirdDevice = await signInAgain(member);
+      await member.save({ foodLogs: [{ ...log, babyId }] });
+      await deleteBaby(owner.session, babyId, NOW);
+
+      if (order === 'before') await member.sync();
+      await syncInOrder(owner, member, member, owner, thirdDevice);
+
+      for (const device of [owner, member, thirdDevice]) {
+        expect(await listLoggedFoodIds(device)).toEqual([]);
+      }
+    },
+  );
 
   it('keeps a reaction that such a phone added to the log meanwhile', async () => {
     const log = buildFoodLog({ foodId: 'egg' });

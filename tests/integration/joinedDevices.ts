@@ -40,8 +40,12 @@ export async function joinHousehold(
   return invitee;
 }
 
-export async function getAllergenState({ session }: TestDevice, allergenId: AllergenId) {
-  return getAllergenStatus(await loadFeedingProfile(session, BABY_ID, TODAY), allergenId).state;
+export async function getAllergenState(
+  { session }: TestDevice,
+  allergenId: AllergenId,
+  babyId = BABY_ID,
+) {
+  return getAllergenStatus(await loadFeedingProfile(session, babyId, TODAY), allergenId).state;
 }
 
 export async function listLoggedFoodIds({ session }: TestDevice, babyId = BABY_ID) {

@@ -19,7 +19,13 @@ async function createDeviceWithLaterRecords() {
     type,
     records.map((record) => ({ ...record, revision: 1 })),
   ]);
-  const page = { ...Object.fromEntries(rowLists), members: null, cursor: '1', hasMore: false };
+  const page = {
+    ...Object.fromEntries(rowLists),
+    members: null,
+    invitationIds: [],
+    cursor: '1',
+    hasMore: false,
+  };
   device.network.intercept('GET /changes', respondWithJson(page));
   await device.sync();
   return device;

@@ -175,7 +175,12 @@ describe('account deletion', () => {
     await renderApp('/profile/delete-account', { user: { role: 'member' }, routes });
     await tapButton('Delete my account');
     Object.assign(routes, ONLINE_ROUTES, {
-      'GET /changes': respondWithJson({ members: [OWNER], cursor: '1', hasMore: false }),
+      'GET /changes': respondWithJson({
+        members: [OWNER],
+        invitationIds: [],
+        cursor: '1',
+        hasMore: false,
+      }),
       'POST /account/reconcile': respondWithAccount({ role: 'owner' }),
       'DELETE /account': respondWithError(409, 'role_changed'),
     });

@@ -81,6 +81,7 @@ export const ONLINE_ROUTES: Record<string, AxiosAdapter> = {
     foodStates: [],
     progress: [],
     members: null,
+    invitationIds: [],
     cursor: '1',
     hasMore: false,
   }),
