@@ -5,8 +5,8 @@ import { getRetryDelayMs } from '@/sync/backoff';
 const SYNC_INTERVAL_MS = 30_000;
 
 /**
- * `household` covers the shared records, members and invitations. `personal` adds the account,
- * favorites and questions. `full` also adds the subscription and content.
+ * `household` covers the shared records and members. `personal` adds the account, entitlement,
+ * invitations, favorites and questions. `full` also adds receipts and content.
  */
 export type SyncScope = 'household' | 'personal' | 'full';
 

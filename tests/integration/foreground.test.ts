@@ -10,7 +10,7 @@ import { createDevicePair, createDeviceWithBaby } from './devices';
 describe('a foreground sync with nothing new', () => {
   let device: TestDevice;
 
-  beforeEach(async () => {
+  beforeAll(async () => {
     device = await createDeviceWithBaby();
     for (const conditionCode of ['Z91.010', 'Z91.018', 'K52.21']) {
       await getHealthInfo(device.session, conditionCode);
@@ -21,22 +21,20 @@ describe('a foreground sync with nothing new', () => {
     await device.restart();
   });
 
+  it('writes only the time of the sync, and reports no data change', async () => {
+    const listener = jest.fn();
+    device.session.changes.subscribe(listener);
+
+    expect(await countWrittenRows(device.session, () => device.sync('full'))).toBe(1);
+    expect(listener.mock.calls).toEqual([['syncStatus'], ['syncStatus']]);
+  });
+
   it('makes three requests', async () => {
     expect(await device.network.recordRoutes(() => device.sync('full'))).toEqual([
       'GET /changes',
       'POST /account/reconcile',
       'GET /overview',
     ]);
-  });
-
-  it('writes only the time of the sync, and reports no data change', async () => {
-    const listener = jest.fn();
-    device.session.changes.subscribe(listener);
-
-    expect(await countWrittenRows(device.session, () => device.sync('full'))).toBeLessThanOrEqual(
-      2,
-    );
-    expect(listener.mock.calls).toEqual([['syncStatus'], ['syncStatus']]);
   });
 });
 
