@@ -80,17 +80,16 @@ function selectPendingTypes(snapshot: Queryable): Promise<RecordType[]> {
   );
 }
 
-/** Deletes the entries that are still at the given version, and returns their count. */
+/** Deletes the entries that are still at the given version. */
 export async function deleteUnchangedEntries(
   transaction: Queryable,
   entries: EntryVersion[],
-): Promise<number> {
-  const { changes } = await transaction.runAsync(
+): Promise<void> {
+  await transaction.runAsync(
     `DELETE FROM outbox
      WHERE (id, version) IN (SELECT value ->> 'id', value ->> 'version' FROM json_each(?))`,
     [JSON.stringify(entries, ['id', 'version'])],
   );
-  return changes;
 }
 
 /** Deletes the entries whose row was returned, unless they have edits to push next. */

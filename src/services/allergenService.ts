@@ -1,4 +1,3 @@
-import { selectLogsOfFoods } from '@/db/foodLogQueries';
 import {
   ACTIONS_BY_STATE,
   checkAllergenAction,
@@ -22,9 +21,9 @@ import { findAllergenInProgress, type FeedingProfile } from '@/domain/foods/feed
 import type { FoodStatus } from '@/domain/foods/foodStatus';
 import type { LogEntry } from '@/domain/logging/meals';
 import type { ReactionEvent } from '@/domain/reactions/reactionHistory';
-import type { Allergen, AllergenId, FoodLog } from '@/lib/types';
+import type { Allergen, AllergenId } from '@/lib/types';
 import { findContentItem, listContent } from '@/services/contentService';
-import { loadFeedingProfile } from '@/services/feedingProfileService';
+import { loadFeedingProfile, selectAllergenLogs } from '@/services/feedingProfileService';
 import { loadLogEntries } from '@/services/mealService';
 import { listReactionsOfLogs } from '@/services/reactionService';
 import type { Session } from '@/services/session';
@@ -68,7 +67,7 @@ export async function getAllergenStep(
   if (!allergen) return null;
 
   const profile = await loadFeedingProfile(session, babyId, today);
-  const logs = await loadAllergenLogs(session, profile, allergen.id);
+  const logs = await selectAllergenLogs(session.database, profile, allergen.id);
   const exposure = getExposure(profile, allergen.id, logs);
   const entry = buildTimelineEntry(profile, allergen, exposure);
   return {
@@ -103,16 +102,9 @@ export async function loadExposure(
   profile: FeedingProfile,
   allergenId: AllergenId,
 ): Promise<Exposure> {
-  return getExposure(profile, allergenId, await loadAllergenLogs(session, profile, allergenId));
-}
-
-function loadAllergenLogs(
-  session: Session,
-  profile: FeedingProfile,
-  allergenId: AllergenId,
-): Promise<FoodLog[]> {
-  const foodIds = profile.recordedFoods
-    .filter((food) => food.allergenIds.includes(allergenId))
-    .map((food) => food.id);
-  return selectLogsOfFoods(session.database, profile.baby.id, foodIds);
+  return getExposure(
+    profile,
+    allergenId,
+    await selectAllergenLogs(session.database, profile, allergenId),
+  );
 }

@@ -17,8 +17,8 @@ import type { CustomFood } from '@/lib/types';
 import { findContentItem } from '@/services/contentService';
 import { loadFeedingHistory } from '@/services/feedingProfileService';
 import type { ConfirmPauseEnd } from '@/services/mealService';
-import { updateRecords } from '@/services/recordService';
-import { publishLocalChange, type Session } from '@/services/session';
+import { runRecordTransaction, updateRecords } from '@/services/recordService';
+import type { Session } from '@/services/session';
 import { reconcileCustomFoods } from '@/sync/customFoodRecords';
 import { assertValid } from '@/utils/validation';
 
@@ -88,13 +88,12 @@ export async function mergeCustomFood(
   );
   if (!isConfirmed) return false;
 
-  await session.database.runTransaction(async (transaction) => {
+  await runRecordTransaction(session, async (transaction) => {
     const food = await requireCustomFood(transaction, sourceId);
     const mergedFood = { ...food, mergedIntoFoodId: targetId, updatedAt: now.toISOString() };
     await writeLocalChanges(transaction, { customFoods: [mergedFood] });
     await reconcileCustomFoods(transaction);
   });
-  publishLocalChange(session, 'household');
   return true;
 }
 

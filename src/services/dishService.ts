@@ -2,9 +2,8 @@ import type { DishSources } from '@/domain/dishes/dishForm';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { groupAsDish } from '@/domain/logging/draftItems';
 import type { CustomFood } from '@/lib/types';
-import { listBabies } from '@/services/babyService';
 import { loadCatalog } from '@/services/catalogService';
-import { loadFeedingProfile } from '@/services/feedingProfileService';
+import { loadHouseholdProfiles } from '@/services/feedingProfileService';
 import { getLabelIndex } from '@/services/labelService';
 import { openMealDraft, saveMeal } from '@/services/mealService';
 import type { Session } from '@/services/session';
@@ -14,11 +13,10 @@ import type { IsoDate } from '@/utils/dates';
 export type DishOptions = DishSources & { profiles: FeedingProfile[] };
 
 export async function getDishOptions(session: Session, today: IsoDate): Promise<DishOptions> {
-  const babies = await listBabies(session);
   return {
     catalog: await loadCatalog(session),
     labelIndex: await getLabelIndex(session),
-    profiles: await Promise.all(babies.map(({ id }) => loadFeedingProfile(session, id, today))),
+    profiles: await loadHouseholdProfiles(session, today),
   };
 }
 

@@ -1,11 +1,11 @@
 import type { Queryable } from '@/db/database';
-import { selectLogAggregates, selectReactionLogs } from '@/db/foodLogQueries';
-import { selectFoodStates, selectProgress } from '@/db/recordQueries';
+import { selectLogAggregates, selectLogsOfFoods, selectReactionLogs } from '@/db/foodLogQueries';
+import { selectBabies, selectFoodStates, selectProgress } from '@/db/recordQueries';
 import type { IsoDate } from '@/utils/dates';
 import type { Catalog } from '@/domain/foods/catalog';
 import type { FeedingHistory, LogAggregate } from '@/domain/foods/feedingHistory';
 import { buildFeedingProfile, type FeedingProfile } from '@/domain/foods/feedingProfile';
-import type { AllergenProgress, Baby, FoodLog, FoodState } from '@/lib/types';
+import type { AllergenId, AllergenProgress, Baby, FoodLog, FoodState } from '@/lib/types';
 import { requireBaby } from '@/services/babyService';
 import { loadCatalog } from '@/services/catalogService';
 import type { Session } from '@/services/session';
@@ -74,4 +74,40 @@ export async function selectFeedingProfile(
   today: IsoDate,
 ): Promise<FeedingProfile> {
   return getProfile(await selectFeedingHistory(database, catalog, babyId), today);
+}
+
+/** Returns one profile for each baby, in order of creation. */
+export async function loadHouseholdProfiles(
+  session: Session,
+  today: IsoDate,
+): Promise<FeedingProfile[]> {
+  const catalog = await loadCatalog(session);
+  return session.database.readSnapshot((snapshot) =>
+    selectHouseholdProfiles(snapshot, catalog, today),
+  );
+}
+
+export async function selectHouseholdProfiles(
+  database: Queryable,
+  catalog: Catalog,
+  today: IsoDate,
+): Promise<FeedingProfile[]> {
+  const profiles: FeedingProfile[] = [];
+  for (const { id } of await selectBabies(database)) {
+    profiles.push(await selectFeedingProfile(database, catalog, id, today));
+  }
+  return profiles;
+}
+
+/** Returns the baby's logs of every food with the allergen, newest first. */
+export function selectAllergenLogs(
+  database: Queryable,
+  profile: FeedingProfile,
+  allergenId: AllergenId,
+): Promise<FoodLog[]> {
+  const foodIds = profile.recordedFoods
+    .filter((food) => food.allergenIds.includes(allergenId))
+    .map((food) => food.id);
+  // The order of `recordedFoods` changes with each meal, and would give each read a new cache key.
+  return selectLogsOfFoods(database, profile.baby.id, foodIds.sort());
 }

@@ -7,6 +7,7 @@ import {
 import { getRecordKey } from '@/db/recordTypes';
 import { removeRecord } from '@/db/recordWrites';
 import { storeServerRows } from '@/db/serverRowWrites';
+import { runRecordTransaction } from '@/services/recordService';
 import { publishLocalChange, type Session } from '@/services/session';
 
 /** Returns the records that the server refused. Saving an edit to one queues it again. */
@@ -20,12 +21,11 @@ export async function retryFlaggedRecord(session: Session, entryId: number): Pro
 }
 
 export async function retryAllFlaggedRecords(session: Session): Promise<void> {
-  await session.database.runTransaction(async (transaction) => {
+  await runRecordTransaction(session, async (transaction) => {
     for (const { entryId } of await selectFlaggedRecords(transaction)) {
       await unflagEntry(transaction, entryId);
     }
   });
-  publishLocalChange(session, 'household');
 }
 
 /**

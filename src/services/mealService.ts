@@ -2,6 +2,7 @@ import { selectLogsWithIngredients } from '@/db/customFoodQueries';
 import type { Queryable } from '@/db/database';
 import { selectLogsById, selectLogsSince, selectMealLogs } from '@/db/foodLogQueries';
 import { selectCustomFoods } from '@/db/recordQueries';
+import { writeLocalChanges } from '@/db/recordWrites';
 import { getLogDate, getPeriodStart, toIsoDate, type IsoDate } from '@/utils/dates';
 import { getBabyAge } from '@/domain/babies/age';
 import { listNewFoodsToStore } from '@/domain/dishes/newFoods';
@@ -33,9 +34,13 @@ import type { FoodLog, Recipe } from '@/lib/types';
 import { listBabies, requireBaby } from '@/services/babyService';
 import { loadCatalog } from '@/services/catalogService';
 import { listContent } from '@/services/contentService';
-import { loadFeedingHistory, loadFeedingProfile } from '@/services/feedingProfileService';
+import {
+  loadFeedingHistory,
+  loadFeedingProfile,
+  loadHouseholdProfiles,
+} from '@/services/feedingProfileService';
 import { writePhotoEdits } from '@/services/photoService';
-import { updateRecords } from '@/services/recordService';
+import { runRecordTransaction, updateRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 import { removeDuplicates } from '@/utils/collections';
 
@@ -55,12 +60,7 @@ export async function getMealOptions(
   today: IsoDate,
 ): Promise<MealOptions> {
   const activeProfile = await loadFeedingProfile(session, activeBabyId, today);
-  const babies = await listBabies(session);
-  const profiles = await Promise.all(
-    babies.map(({ id }) =>
-      id === activeBabyId ? activeProfile : loadFeedingProfile(session, id, today),
-    ),
-  );
+  const profiles = await loadHouseholdProfiles(session, today);
   const startDate = getPeriodStart(today, RECENT_MEAL_DAY_COUNT);
   const recentLogs = await selectLogsSince(session.database, activeBabyId, startDate);
   const recipes = await listRecipes(session);
@@ -98,19 +98,24 @@ export async function saveMeal(
   now: Date,
 ): Promise<SavedMeal | null> {
   assertValid(validateMealDraft(draft, await listBabies(session), now));
-  let save = await prepareSave(session, session.database, draft, now);
-  if (isEditDraft(draft) && !(await confirmEndedPauses(session, save.foodLogs, confirmPauseEnd))) {
-    return null;
+  if (isEditDraft(draft)) {
+    const { foodLogs } = await prepareSave(session, session.database, draft, now);
+    if (!(await confirmEndedPauses(session, foodLogs, confirmPauseEnd))) return null;
   }
 
-  // The logs are built again, because a pull or another save can commit before the transaction.
-  await updateRecords(session, async (transaction) => {
-    save = await prepareSave(session, transaction, draft, now);
-    await writePhotoEdits(transaction, save.suspectLogs, draft, now);
+  // An edit's logs are built again, because a pull or another save can commit before the transaction.
+  return runRecordTransaction(session, async (transaction) => {
+    const { foodLogs, suspectLogs, savedMeal } = await prepareSave(
+      session,
+      transaction,
+      draft,
+      now,
+    );
+    await writePhotoEdits(transaction, suspectLogs, draft, now);
     const customFoods = listNewFoodsToStore(draft, await selectCustomFoods(transaction), now);
-    return { customFoods, foodLogs: save.foodLogs };
+    await writeLocalChanges(transaction, { customFoods, foodLogs });
+    return savedMeal;
   });
-  return save.savedMeal;
 }
 
 /** Returns false, and deletes nothing, if the parent declines. `restoreLogs` is the undo. */

@@ -1,12 +1,11 @@
 import type { Queryable } from '@/db/database';
-import { selectLogsOfFoods, selectLogsSince } from '@/db/foodLogQueries';
+import { selectLogsSince } from '@/db/foodLogQueries';
 import {
   selectFirstLogDate,
   selectLatestLogs,
   selectPlannedMeals,
   selectPlanSettings,
 } from '@/db/planQueries';
-import { selectBabies } from '@/db/recordQueries';
 import { listExposureLogs } from '@/domain/allergens/allergenActions';
 import { findAllergenInProgress, type FeedingProfile } from '@/domain/foods/feedingProfile';
 import { listFoodStatuses } from '@/domain/foods/foodStatus';
@@ -17,7 +16,7 @@ import { selectCatalog } from '@/services/catalogService';
 import { listContent } from '@/services/contentService';
 import { hasPremium } from '@/services/entitlementService';
 import { listFavoriteRecipeIds } from '@/services/favoriteService';
-import { selectFeedingProfile } from '@/services/feedingProfileService';
+import { selectAllergenLogs, selectHouseholdProfiles } from '@/services/feedingProfileService';
 import type { Session } from '@/services/session';
 import { getItemsById, indexBy, removeDuplicates } from '@/utils/collections';
 import { getLogDate, getPeriodStart, toIsoDate, type IsoDate } from '@/utils/dates';
@@ -53,8 +52,7 @@ export async function selectPlanContext(
   const today = toIsoDate(now);
   const catalog = await selectCatalog(database, library.foodsById);
   const babies: PlanBaby[] = [];
-  for (const { id } of await selectBabies(database)) {
-    const profile = await selectFeedingProfile(database, catalog, id, today);
+  for (const profile of await selectHouseholdProfiles(database, catalog, today)) {
     babies.push(await selectPlanBaby(database, profile));
   }
   const meals = await selectPlannedMeals(database, getPeriodStart(today, 2 * PLAN_DAY_COUNT));
@@ -80,7 +78,10 @@ async function selectPlanBaby(database: Queryable, profile: FeedingProfile): Pro
     preferences: getPlanPreferences(await selectPlanSettings(database, baby.id)),
     firstLogDate: await selectFirstLogDate(database, baby.id, drinkIds),
     recentLogs: await selectLogsSince(database, baby.id, getPeriodStart(today, PLAN_DAY_COUNT)),
-    retryLogs: indexBy(await selectLatestLogs(database, baby.id, retryIds), ({ foodId }) => foodId),
+    retryLogs: indexBy(
+      await selectLatestLogs(database, baby.id, retryIds.sort()),
+      ({ foodId }) => foodId,
+    ),
     exposureDates: await selectExposureDates(database, profile),
   };
 }
@@ -91,9 +92,6 @@ async function selectExposureDates(
 ): Promise<IsoDate[]> {
   const allergenId = findAllergenInProgress(profile)?.allergenId;
   if (!allergenId) return [];
-  const foodIds = profile.recordedFoods
-    .filter(({ allergenIds }) => allergenIds.includes(allergenId))
-    .map(({ id }) => id);
-  const logs = await selectLogsOfFoods(database, profile.baby.id, foodIds);
+  const logs = await selectAllergenLogs(database, profile, allergenId);
   return removeDuplicates(listExposureLogs(profile, allergenId, logs).map(getLogDate));
 }

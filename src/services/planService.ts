@@ -1,5 +1,6 @@
 import { selectPlanSettings } from '@/db/planQueries';
 import { selectBabies } from '@/db/recordQueries';
+import { writeLocalChanges } from '@/db/recordWrites';
 import {
   buildTimeline,
   findNextStep,
@@ -21,7 +22,7 @@ import {
 import { ValidationError } from '@/lib/validationError';
 import { requireBaby } from '@/services/babyService';
 import { loadPlanContext, loadPlanLibrary, selectPlanContext } from '@/services/planContextService';
-import { updateRecords } from '@/services/recordService';
+import { runRecordTransaction, updateRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 
 const SEED_RANGE = 2 ** 31;
@@ -69,15 +70,13 @@ export async function editPlan(session: Session, edit: PlanEdit, now: Date): Pro
   if (!library) {
     throw new ValidationError({ library: 'Connect once to download the foods and recipes.' });
   }
-  let changes: SlotChange[] = [];
-  await updateRecords(session, async (transaction) => {
+  return runRecordTransaction(session, async (transaction) => {
     const context = await selectPlanContext(transaction, library, now);
     const records = edit(context, { seed: now.getTime() % SEED_RANGE, now });
     const plannedMeals = repairBatches(context, records, now);
-    changes = plannedMeals.map((after) => ({ before: findRecord(context, after), after }));
-    return { plannedMeals };
+    await writeLocalChanges(transaction, { plannedMeals });
+    return plannedMeals.map((after) => ({ before: findRecord(context, after), after }));
   });
-  return changes;
 }
 
 /** The cooking days and the adults are saved for every baby, since a household has one kitchen. */

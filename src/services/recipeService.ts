@@ -9,11 +9,10 @@ import {
 import type { RecipeAccess, RecipeListing } from '@/domain/recipes/recipeListing';
 import { listSuitableRecipes } from '@/domain/recipes/recipeRanking';
 import type { PlannedSubstitution, Recipe } from '@/lib/types';
-import { listBabies } from '@/services/babyService';
 import { findContentItem, listContent } from '@/services/contentService';
 import { hasPremium } from '@/services/entitlementService';
 import { listFavoriteRecipeIds } from '@/services/favoriteService';
-import { loadFeedingProfile } from '@/services/feedingProfileService';
+import { loadFeedingProfile, loadHouseholdProfiles } from '@/services/feedingProfileService';
 import type { Session } from '@/services/session';
 import { memoizeByIdentity } from '@/utils/memoize';
 
@@ -52,10 +51,8 @@ export async function getRecipeDetail(
 
   const today = toIsoDate(now);
   const profile = await loadFeedingProfile(session, babyId, today);
-  const siblings = (await listBabies(session)).filter(({ id }) => id !== babyId);
-  const siblingProfiles = await Promise.all(
-    siblings.map(({ id }) => loadFeedingProfile(session, id, today)),
-  );
+  const profiles = await loadHouseholdProfiles(session, today);
+  const siblingProfiles = profiles.filter(({ baby }) => baby.id !== babyId);
   const access = await loadRecipeAccess(session, now);
   return buildRecipeDetail([profile, ...siblingProfiles], recipe, access, substitutions);
 }

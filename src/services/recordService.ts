@@ -12,12 +12,21 @@ export function saveRecords(session: Session, changes: RecordChanges): Promise<v
  * Saves changes that depend on stored records. `buildChanges` reads them through `transaction`, so
  * no pull can commit between the read and the write.
  */
-export async function updateRecords(
+export function updateRecords(
   session: Session,
   buildChanges: (transaction: Queryable) => Promise<RecordChanges>,
 ): Promise<void> {
-  await session.database.runTransaction(async (transaction) => {
-    await writeLocalChanges(transaction, await buildChanges(transaction));
-  });
+  return runRecordTransaction(session, async (transaction) =>
+    writeLocalChanges(transaction, await buildChanges(transaction)),
+  );
+}
+
+/** Like `updateRecords`, for a `task` that writes in several steps or returns a result. */
+export async function runRecordTransaction<Result>(
+  session: Session,
+  task: (transaction: Queryable) => Promise<Result>,
+): Promise<Result> {
+  const result = await session.database.runTransaction(task);
   publishLocalChange(session, 'household');
+  return result;
 }

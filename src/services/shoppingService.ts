@@ -1,3 +1,4 @@
+import { writeLocalChanges } from '@/db/recordWrites';
 import { selectShoppingRecords } from '@/db/shoppingQueries';
 import { buildFoodIndex } from '@/domain/foods/foodIndex';
 import type { PlanContext } from '@/domain/planning/planContext';
@@ -13,7 +14,7 @@ import {
 import type { ShoppingRecord, Stock } from '@/lib/types';
 import { getLabelIndex } from '@/services/labelService';
 import { loadPlanContext } from '@/services/planContextService';
-import { saveRecords, updateRecords } from '@/services/recordService';
+import { runRecordTransaction, saveRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 import { indexBy } from '@/utils/collections';
 import { assertValid } from '@/utils/validation';
@@ -120,20 +121,19 @@ function setItemStatus(
   );
 }
 
-async function changeTypedItems(
+function changeTypedItems(
   session: Session,
   buildItems: (records: ShoppingRecord[]) => RecordValues[],
   now: Date,
 ): Promise<ItemsUndo> {
-  let undo: ItemsUndo = [];
-  await updateRecords(session, async (transaction) => {
+  return runRecordTransaction(session, async (transaction) => {
     const records = await selectShoppingRecords(transaction);
     const recordsById = indexBy(records, ({ id }) => id);
     const items = buildItems(records);
-    undo = items.map((item) => recordsById.get(item.id) ?? markDeleted(item));
-    return { shoppingItems: items.map((item) => ({ ...item, updatedAt: now.toISOString() })) };
+    const shoppingItems = items.map((item) => ({ ...item, updatedAt: now.toISOString() }));
+    await writeLocalChanges(transaction, { shoppingItems });
+    return items.map((item) => recordsById.get(item.id) ?? markDeleted(item));
   });
-  return undo;
 }
 
 function markDeleted(item: RecordValues): RecordValues {

@@ -4,9 +4,8 @@ import { getProfileOn } from '@/domain/planning/planContext';
 import { createTaskQueue } from '@/lib/taskQueue';
 import type { LocalNotification, Notifications } from '@/platform/types';
 import { listDailyTips } from '@/services/adviceService';
-import { listBabies } from '@/services/babyService';
 import { listContent } from '@/services/contentService';
-import { loadFeedingProfile } from '@/services/feedingProfileService';
+import { loadHouseholdProfiles } from '@/services/feedingProfileService';
 import { getPreference } from '@/services/preferenceService';
 import type { Session } from '@/services/session';
 import { sortByKeys } from '@/utils/collections';
@@ -47,9 +46,9 @@ async function findAllergenReminder(
   today: IsoDate,
 ): Promise<string | null> {
   const allergens = (await listContent(session, 'allergens')) ?? [];
-  const babies = sortByKeys(await listBabies(session), ({ id }) => [Number(id !== activeBabyId)]);
-  for (const { id, name } of babies) {
-    const profile = await loadFeedingProfile(session, id, today);
+  const profiles = await loadHouseholdProfiles(session, today);
+  for (const profile of sortByKeys(profiles, ({ baby }) => [Number(baby.id !== activeBabyId)])) {
+    const { name } = profile.baby;
     const allergen = findDueAllergen({ ...getProfileOn(profile, date), today: date }, allergens);
     if (allergen) return `It’s a good day to offer ${name} ${allergen.name.toLowerCase()} again.`;
   }

@@ -7,7 +7,7 @@ import { listNewFoodsToStore } from '@/domain/dishes/newFoods';
 import { addCustomFoods } from '@/domain/foods/catalog';
 import { isCustomFoodListed } from '@/domain/foods/customFood';
 import type { FeedingHistory } from '@/domain/foods/feedingHistory';
-import { buildFeedingProfile, type FeedingProfile } from '@/domain/foods/feedingProfile';
+import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { getSiblingReport } from '@/domain/triedFoods/siblingReport';
 import { isEntryReportable } from '@/domain/triedFoods/toleranceOptions';
 import { createTriedDraft, type TriedDraft } from '@/domain/triedFoods/triedDraft';
@@ -24,16 +24,18 @@ import {
   type ReportChange,
   type ReportEntry,
 } from '@/domain/triedFoods/triedReport';
-import { listBabies } from '@/services/babyService';
 import { loadCatalog } from '@/services/catalogService';
 import { listContent } from '@/services/contentService';
 import {
   loadFeedingHistory,
   loadFeedingProfile,
+  loadHouseholdProfiles,
   selectFeedingHistory,
+  selectFeedingProfile,
 } from '@/services/feedingProfileService';
 import { getPreference, setPreference } from '@/services/preferenceService';
-import { publishLocalChange, type Session } from '@/services/session';
+import { runRecordTransaction } from '@/services/recordService';
+import type { Session } from '@/services/session';
 import { toIsoDate, type IsoDate } from '@/utils/dates';
 
 /** With logs of this many foods, Today no longer prompts for a report. */
@@ -58,13 +60,10 @@ export async function getTriedReportOptions(
   today: IsoDate,
 ): Promise<TriedReportOptions | null> {
   if (!(await listContent(session, 'foods'))) return null;
-  const otherBabies = (await listBabies(session)).filter(({ id }) => id !== babyId);
-  const siblings = await Promise.all(
-    otherBabies.map(({ id }) => loadFeedingProfile(session, id, today)),
-  );
+  const profiles = await loadHouseholdProfiles(session, today);
   return {
     profile: await loadFeedingProfile(session, babyId, today),
-    siblings: siblings.filter(({ age }) => age.phase !== 'not_ready'),
+    siblings: profiles.filter(({ baby, age }) => baby.id !== babyId && age.phase !== 'not_ready'),
   };
 }
 
@@ -78,25 +77,23 @@ export async function saveTriedReport(
   const loadedCatalog = await loadCatalog(session);
   const undo: TriedReportUndo = { changesByBabyId: new Map(), createdFoodIds: [] };
 
-  await session.database.runTransaction(async (transaction) => {
+  await runRecordTransaction(session, async (transaction) => {
     undo.createdFoodIds = await writeNewFoods(transaction, draft, now);
     const catalog = addCustomFoods(loadedCatalog, await selectCustomFoods(transaction));
     for (const targetId of [babyId, ...siblingIds]) {
-      const history = await selectFeedingHistory(transaction, catalog, targetId);
-      const profile = buildFeedingProfile(history, toIsoDate(now));
+      const profile = await selectFeedingProfile(transaction, catalog, targetId, toIsoDate(now));
       const requestedChanges =
         targetId === babyId
           ? listReportChanges(baseReport, report, now)
           : listReportChanges(EMPTY_REPORT, getSiblingReport(profile, report), now);
       const changes = requestedChanges.filter((change) => isChangeApplicable(profile, change));
-      await writeReportChanges(transaction, history, changes, now);
+      await writeReportChanges(transaction, profile, changes, now);
       undo.changesByBabyId.set(
         targetId,
-        changes.map((change) => buildRestoringChange(history, change)),
+        changes.map((change) => buildRestoringChange(profile, change)),
       );
     }
   });
-  publishLocalChange(session, 'household');
   return undo;
 }
 
@@ -122,7 +119,7 @@ export async function undoTriedReport(
   now: Date,
 ): Promise<void> {
   const catalog = await loadCatalog(session);
-  await session.database.runTransaction(async (transaction) => {
+  await runRecordTransaction(session, async (transaction) => {
     for (const [babyId, changes] of changesByBabyId) {
       await writeReportChanges(
         transaction,
@@ -139,7 +136,6 @@ export async function undoTriedReport(
       });
     }
   });
-  publishLocalChange(session, 'household');
 }
 
 export async function isTriedPromptDue(session: Session, babyId: string): Promise<boolean> {

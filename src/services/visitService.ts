@@ -2,7 +2,6 @@ import { getSurvivorId } from '@shared/babyMerges';
 import type { Queryable } from '@/db/database';
 import { selectBabyTombstones, selectDoctorVisits } from '@/db/recordQueries';
 import type { Catalog } from '@/domain/foods/catalog';
-import { buildFeedingProfile } from '@/domain/foods/feedingProfile';
 import {
   applyVisitDraft,
   buildNewVisit,
@@ -16,7 +15,7 @@ import { getVisitEffects } from '@/domain/visits/visitEffects';
 import { summarizeVisit, type VisitSummary } from '@/domain/visits/visitSummary';
 import type { DoctorVisit } from '@/lib/types';
 import { loadCatalog } from '@/services/catalogService';
-import { selectFeedingHistory } from '@/services/feedingProfileService';
+import { selectFeedingProfile } from '@/services/feedingProfileService';
 import { updateRecords } from '@/services/recordService';
 import type { Session } from '@/services/session';
 import { toIsoDate } from '@/utils/dates';
@@ -94,9 +93,8 @@ async function selectVisitContext(
   babyId: string,
   now: Date,
 ): Promise<Omit<VisitSnapshot, 'visit'>> {
-  const history = await selectFeedingHistory(database, catalog, babyId);
   return {
-    profile: buildFeedingProfile(history, toIsoDate(now)),
+    profile: await selectFeedingProfile(database, catalog, babyId, toIsoDate(now)),
     storedVisits: await selectDoctorVisits(database, babyId),
   };
 }

@@ -19,6 +19,7 @@ export async function syncHousehold(context: SyncContext): Promise<HouseholdSync
       await reconcileAccount(context);
     } else if (hasErrorCode(error, 'cursor_expired')) {
       await context.database.runTransaction(requeueAllRecords);
+      context.changes.emit('household');
     } else {
       throw error;
     }
