@@ -85,3 +85,14 @@ test('photo transfer states', async ({ phone, secondPhone }) => {
   await expect(secondPhone.getByText('Waiting for the phone that added it')).toBeVisible();
   await captureScreen(secondPhone, 'photos-remote-pending');
 });
+
+test('a reaction that was open when the app ended behind the camera', async ({ phone }) => {
+  await openEditor(phone);
+  await phone.tapButton('Take photo');
+  await expect(phone.getByRole('button', 'Allow')).toBeVisible();
+
+  await phone.launchApp('/');
+
+  await expect(phone.page.getByText('This isn’t saved yet')).toBeVisible();
+  await captureScreen(phone, 'photo-recovered-meal');
+});
