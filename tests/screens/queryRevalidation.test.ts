@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import * as foodService from '@/services/foodService';
-import { TWIN } from '@tests/support/accountFixtures';
+import { EMPTY_OVERVIEW, TWIN } from '@tests/support/accountFixtures';
 import { enterForeground } from '@tests/support/appState';
-import { BABY_ID, buildBaby, buildFoodLog, NOW } from '@tests/support/factories';
+import { BABY_ID, buildBaby, buildFood, buildFoodLog, NOW } from '@tests/support/factories';
 import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import type { AppOptions } from '@tests/support/renderApp';
 import { renderOnlineApp } from '@tests/support/renderOnlineApp';
-import { dropRequest } from '@tests/support/testNetwork';
+import { dropRequest, respondWithJson } from '@tests/support/testNetwork';
 import { PREMIUM_OAT_BARS } from '@tests/support/testRecipes';
 
 const WARNING = /Don’t give/;
@@ -61,6 +61,20 @@ describe('a tab that missed a change', () => {
     await tapByRole('tab', 'Advice');
     await tapButton('Switch baby, now Léa');
     await tapByRole('radio', /Noé/);
+
+    await tapByRole('tab', 'Foods');
+
+    expect(screen.getByText(WARNING)).toBeVisible();
+  });
+
+  it('shows the answer after a content change', async () => {
+    const { routes } = await renderYogurtRow({ baby: { knownAllergenIds: ['soy'] } });
+    await tapByRole('tab', 'Advice');
+    const contentCursors = { ...EMPTY_OVERVIEW.contentCursors, foods: '2' };
+    const items = [buildFood({ id: 'yogurt', name: 'Yogurt', allergenIds: ['milk', 'soy'] })];
+    routes['GET /overview'] = respondWithJson({ ...EMPTY_OVERVIEW, contentCursors });
+    routes['GET /content/foods'] = respondWithJson({ items, removedIds: [], cursor: '2' });
+    await enterForeground();
 
     await tapByRole('tab', 'Foods');
 

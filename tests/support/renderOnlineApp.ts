@@ -31,14 +31,15 @@ export async function renderOnlineApp(path: string, options: AppOptions = {}) {
     return respondWithJson({ ...page, invitationIds: [] })(config);
   };
 
+  const routes: Record<string, AxiosAdapter> = {
+    ...ONLINE_ROUTES,
+    'PUT /foodlogs': acceptLogs,
+    'GET /changes': sendChanges,
+    ...options.routes,
+  };
   await renderApp(path, {
     ...options,
-    routes: {
-      ...ONLINE_ROUTES,
-      'PUT /foodlogs': acceptLogs,
-      'GET /changes': sendChanges,
-      ...options.routes,
-    },
+    routes,
     async prepareSession(session) {
       await options.prepareSession?.(session);
       await session.database.runAsync('DELETE FROM outbox', []);
@@ -46,6 +47,7 @@ export async function renderOnlineApp(path: string, options: AppOptions = {}) {
   });
 
   return {
+    routes,
     /** Saves `changes` as another phone would, and waits for the periodic sync. */
     async pullPartnerChanges(changes: RecordChanges) {
       for (const [type, records] of Object.entries(changes)) storeOnServer(type, records);
