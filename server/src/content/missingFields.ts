@@ -6,7 +6,8 @@ function isRecord(value: unknown): value is Record<string, unknown> {
 }
 
 function fillDefaults(schema: z.core.$ZodType, value: unknown): unknown {
-  if (schema instanceof z.ZodDefault && value === undefined) return schema.def.defaultValue;
+  if (value === undefined && schema instanceof z.ZodDefault) return schema.def.defaultValue;
+  if (typeof value !== 'object') return value;
   if (schema instanceof z.ZodDefault || schema instanceof z.ZodNullable) {
     return fillDefaults(schema.unwrap(), value);
   }

@@ -11,10 +11,11 @@ import type {
 } from './contentTypes.js';
 import { applyFoodChange, assessFoodChange } from './foodChanges.js';
 import { listFoodEffects } from './foodEffects.js';
+import { loadRuleContext } from './loadRuleContext.js';
 import { changeItemId, storeItems } from './queries.js';
 import type { FieldIssue } from './rules/issues.js';
 import { findItemIssues } from './rules/itemRules.js';
-import { loadRuleContext, type RuleContext } from './rules/ruleContext.js';
+import type { RuleContext } from './rules/ruleContext.js';
 import { computeEffectsDigest, type SaveEffect } from './saveEffects.js';
 import { listTermEffects } from './termEffects.js';
 

@@ -14,11 +14,12 @@ import {
 } from './contentTypes.js';
 import { releaseUnusedRevision, withContentRevision } from './counter.js';
 import { assessRecipes, propagateAllergenChange, updateAffectedRecipes } from './foodChanges.js';
+import { loadRuleContext } from './loadRuleContext.js';
 import { listItems, listItemsWithoutDefaults, storeItems } from './queries.js';
 import { loadRecipeFoods } from './recipeFoods.js';
 import type { FieldIssue } from './rules/issues.js';
 import { findItemIssues } from './rules/itemRules.js';
-import { loadRuleContext, type RuleContext } from './rules/ruleContext.js';
+import type { RuleContext } from './rules/ruleContext.js';
 import { buildStarterItem, mergeStarterItem } from './starterItems.js';
 
 /** Recipes come after the foods that their computed fields derive from. */

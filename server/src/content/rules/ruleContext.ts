@@ -1,7 +1,5 @@
-import type { Queryable } from '../../db/pool.js';
 import { buildPhraseIndex, type PhraseEntry, type PhraseIndex } from '../../shared/phraseIndex.js';
 import type { ContentItem, ContentStatus, ContentType } from '../contentTypes.js';
-import { listItems } from '../queries.js';
 import type { AllergenInput, FoodInput } from '../schemas.js';
 import type { TermInput } from '../termSchema.js';
 import type { AllergenId, Diet } from '../vocabulary.js';
@@ -28,37 +26,21 @@ export interface RuleContext extends RuleSources {
   termIndex: TermIndex;
 }
 
+function buildLibraryIndex({ terms, foods }: RuleSources): TermIndex {
+  const sentFoods = [...foods.values()].filter(({ status }) => status !== 'draft');
+  return buildPhraseIndex(terms, sentFoods);
+}
+
 export function buildRuleContext(sources: RuleSources): RuleContext {
-  const sentFoods = [...sources.foods.values()].filter(({ status }) => status !== 'draft');
-  return {
-    ...sources,
-    index: buildPhraseIndex(sources.terms, sentFoods),
-    termIndex: buildPhraseIndex(sources.terms, []),
-  };
-}
-
-async function listPublishedData<Type extends ContentType>(
-  client: Queryable,
-  type: Type,
-): Promise<ContentItem<Type>['data'][]> {
-  const items = await listItems(client, type);
-  return items.filter(({ status }) => status === 'published').map(({ data }) => data);
-}
-
-export async function loadRuleContext(client: Queryable): Promise<RuleContext> {
-  const foods = await listItems(client, 'foods');
-  return buildRuleContext({
-    foods: new Map(foods.map(({ data, status }) => [data.id, { ...data, status }])),
-    terms: await listPublishedData(client, 'terms'),
-    allergens: await listPublishedData(client, 'allergens'),
-    publishedConditionCodes: (await listPublishedData(client, 'health')).map(({ id }) => id),
-  });
+  const termIndex = buildPhraseIndex(sources.terms, []);
+  return { ...sources, index: buildLibraryIndex(sources), termIndex };
 }
 
 /** Returns the context as it will be once `foods` are stored. */
 export function replaceFoods(context: RuleContext, foods: LibraryFood[]): RuleContext {
   const entries = foods.map((food) => [food.id, food] as const);
-  return buildRuleContext({ ...context, foods: new Map([...context.foods, ...entries]) });
+  const sources = { ...context, foods: new Map([...context.foods, ...entries]) };
+  return { ...sources, index: buildLibraryIndex(sources) };
 }
 
 /** Omits an id that no complete food has. */
