@@ -11,6 +11,8 @@ describe('a stage 3 tip', () => {
     SUGGESTION,
     'A spoon of honey in porridge soothes a cough.',
     'Honey helps with teething.',
+    'Stir in 0.5 tsp honey.',
+    'Add .5 tsp honey.',
     'Use no sugar. Afterwards offer pear with honey.',
   ])('"%s" is refused', (body) => {
     expect(findPublishingIssues('tips', buildTip({ stage: 3, body }))).toMatchObject([

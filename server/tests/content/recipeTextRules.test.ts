@@ -57,6 +57,12 @@ it('refuses honey in an ingredient’s unit', () => {
   expect(findIssues({ ingredients }, 'pear')).toMatchObject([{ path: 'ingredients.0.unit' }]);
 });
 
+it('allows a decimal amount of salt only in the adults’ share', () => {
+  const steps = ['For the adults, add 0.5 tsp salt.', 'Add 0.5 tsp salt.'];
+
+  expect(findIssues({ steps })).toMatchObject([{ path: 'steps.1' }]);
+});
+
 describe('a step', () => {
   it.each([
     ['Drizzle with honey.', 'honey'],

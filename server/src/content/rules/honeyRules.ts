@@ -1,5 +1,6 @@
 import { listIssues, type FieldIssue } from './issues.js';
 import { listMentions } from './mentions.js';
+import { SENTENCE_PATTERN } from './proseTokens.js';
 import type { RuleContext } from './ruleContext.js';
 
 const HONEY_MIN_AGE_MONTHS = 12;
@@ -29,7 +30,7 @@ export function findHoneyIssues(
 ): FieldIssue[] {
   if (minAgeMonths >= HONEY_MIN_AGE_MONTHS) return [];
   return Object.entries(textsByPath).flatMap(([path, text]) => {
-    const sentence = text?.split(/[.!?\n]/).find((part) => suggestsHoney(context, part));
+    const sentence = text?.match(SENTENCE_PATTERN)?.find((part) => suggestsHoney(context, part));
     if (!sentence) return [];
     return listIssues(
       path,

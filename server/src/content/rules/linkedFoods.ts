@@ -4,6 +4,7 @@ import type { FoodInput } from '../schemas.js';
 import { isStageBeforeAge } from '../stages.js';
 import { isDietWithin, type AllergenId, type Stage } from '../vocabulary.js';
 import { listMentions, type Mention } from './mentions.js';
+import { SENTENCE_PATTERN } from './proseTokens.js';
 import { listWithSources, type RuleContext } from './ruleContext.js';
 
 /** The foods that a text is linked to, and so may name. */
@@ -60,7 +61,7 @@ function isAmbiguous({ text, previousTexts }: Mention): boolean {
 }
 
 function removeFamilySeasonings(text: string): string {
-  return text.replace(/[^.!?]+/g, (sentence) =>
+  return text.replace(SENTENCE_PATTERN, (sentence) =>
     FAMILY_SEASONING_PATTERN.test(sentence)
       ? sentence.replace(SEASONING_PATTERN, 'item')
       : sentence,

@@ -5,6 +5,9 @@ import { correctSpelling } from './misspellings.js';
 
 type Token = PhraseToken<{ group: string }>;
 
+/** The point of an amount, such as 0.5 or .5, does not end a sentence. */
+export const SENTENCE_PATTERN = /(?:(?<!\p{L})\.\d|[^.!?\n])+/gu;
+
 /** Warnings and comparisons. Like "no", each excludes only the food that follows it. */
 const NEGATIONS = [
   /(?<!why )\b(never|not|don[’']t)( (add|use|give|offer|serve|need|sweeten with|with))?\b(?! \w+[- ]free)/g,
