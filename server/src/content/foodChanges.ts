@@ -3,13 +3,7 @@ import type { Queryable } from '../db/pool.js';
 import { computeRecipeFields, listFoodIds } from './computedFields.js';
 import type { Authorship, StoredItem } from './contentTypes.js';
 import { formatAllergens } from './labels.js';
-import {
-  clearRecipeReviews,
-  listItems,
-  listRecipesWithFood,
-  storeItems,
-  updateComputedFields,
-} from './queries.js';
+import { listItems, listRecipesWithFood } from './queries.js';
 import { isHazardousRecipe } from './rules/recipeRules.js';
 import {
   listDerivedFoods,
@@ -20,6 +14,7 @@ import {
 } from './rules/ruleContext.js';
 import type { FoodInput } from './schemas.js';
 import { isDietWithin } from './vocabulary.js';
+import { clearRecipeReviews, storeItems, updateComputedFields } from './writes.js';
 
 interface RecipeAssessment {
   recipes: StoredItem<'recipes'>[];

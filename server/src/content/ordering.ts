@@ -1,7 +1,7 @@
 import { getOnlyRow, type Queryable } from '../db/pool.js';
 import type { ContentType } from './contentTypes.js';
 import type { Stage } from './vocabulary.js';
-import { NEXT_REVISION } from './queries.js';
+import { NEXT_REVISION } from './writes.js';
 
 /** The field that orders a type, and its value for the first item. Tips are ordered per stage. */
 const ORDER_FIELDS = {

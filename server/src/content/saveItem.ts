@@ -12,12 +12,12 @@ import type {
 import { applyFoodChange, assessFoodChange } from './foodChanges.js';
 import { listFoodEffects } from './foodEffects.js';
 import { loadRuleContext } from './loadRuleContext.js';
-import { changeItemId, storeItems } from './queries.js';
 import type { FieldIssue } from './rules/issues.js';
 import { findItemIssues } from './rules/itemRules.js';
 import type { RuleContext } from './rules/ruleContext.js';
 import { computeEffectsDigest, type SaveEffect } from './saveEffects.js';
 import { listTermEffects } from './termEffects.js';
+import { changeItemId, storeItems } from './writes.js';
 
 /** `resolve` closes a reviewer's change request. */
 export const REVIEW_ACTIONS = ['review', 'unreview', 'resolve'] as const;

@@ -15,12 +15,13 @@ import {
 import { releaseUnusedRevision, withContentRevision } from './counter.js';
 import { assessRecipes, propagateAllergenChange, updateAffectedRecipes } from './foodChanges.js';
 import { loadRuleContext } from './loadRuleContext.js';
-import { listItems, listItemsWithoutDefaults, storeItems } from './queries.js';
+import { listItems, listItemsWithoutDefaults } from './queries.js';
 import { loadRecipeFoods } from './recipeFoods.js';
 import type { FieldIssue } from './rules/issues.js';
 import { findItemIssues } from './rules/itemRules.js';
 import type { RuleContext } from './rules/ruleContext.js';
 import { buildStarterItem, mergeStarterItem } from './starterItems.js';
+import { storeItems } from './writes.js';
 
 /** Recipes come after the foods that their computed fields derive from. */
 const SEEDING_ORDER = [

@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import type { ChangeRequest, EditableItem, ReviewState } from '../../content/contentTypes.js';
 import type { FieldIssue } from '../../content/rules/issues.js';
-import { storeReviewState } from '../../content/queries.js';
+import { storeReviewState } from '../../content/writes.js';
 import type { Queryable } from '../../db/pool.js';
 import type { FormValues, TextField } from '../forms/fields.js';
 import { validateInput } from '../forms/validation.js';
