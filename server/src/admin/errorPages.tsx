@@ -1,8 +1,6 @@
 import type { ErrorHandler } from 'hono';
-import { HTTPException } from 'hono/http-exception';
-import { routePath } from 'hono/route';
 import type { Logger } from 'pino';
-import { toApiError } from '../http/errorHandler.js';
+import { reportPageError } from '../http/errorHandler.js';
 import { PublicLayout } from './components/PublicLayout.js';
 import { readEditorFormValues } from './forms/EditorForm.js';
 import { RetryPage } from './RetryPage.js';
@@ -50,18 +48,13 @@ const ERRORS_BY_STATUS: Record<number, typeof UNEXPECTED_ERROR> = {
 
 export function createErrorPageHandler(logger: Logger): ErrorHandler {
   return async (error, c) => {
-    const apiError = toApiError(error);
-    const { status } = error instanceof HTTPException ? error : apiError;
-    if (status >= 500) {
-      const details = { err: error.cause ?? error, method: c.req.method, route: routePath(c) };
-      logger.error(details, 'Editor site request failed');
-    }
+    const { status, code } = reportPageError(c, error, logger, 'Editor site request failed');
     c.status(status);
     const isSignedOut = status === 401;
     const values = isSignedOut || status >= 500 ? await readEditorFormValues(c.req) : null;
     if (values) return c.render(<RetryPage values={values} isSignedOut={isSignedOut} />);
     if (isSignedOut) return c.redirect(SIGN_IN_PATH, 303);
-    const page = apiError.body.code === 'mail_unavailable' ? MAIL_ERROR : ERRORS_BY_STATUS[status];
+    const page = code === 'mail_unavailable' ? MAIL_ERROR : ERRORS_BY_STATUS[status];
     return c.render(
       <PublicLayout {...(page ?? UNEXPECTED_ERROR)}>
         <a class="button primary" href="/admin">

@@ -22,6 +22,16 @@ export function listFoodIds(recipe: Pick<RecipeOutline, 'ingredients'>): string[
   return [...new Set(recipe.ingredients.flatMap(({ foodId }) => foodId ?? []))];
 }
 
+/** For each replaced food, the first of `substitutions` applies. */
+export function replaceIngredients<Row extends { foodId: string | null }>(
+  ingredients: Row[],
+  substitutions: (NoInfer<Row> & { replacedFoodId: string })[],
+): Row[] {
+  return ingredients.map(
+    (row) => substitutions.find(({ replacedFoodId }) => replacedFoodId === row.foodId) ?? row,
+  );
+}
+
 /** Throws on a linked food that `foodsById` lacks, since skipping it would drop its allergens. */
 export function computeRecipeFields(
   recipe: RecipeOutline,

@@ -21,7 +21,7 @@ export function withContentRevision<Result>(
 }
 
 /**
- * Undoes the increment if no item took the new revision, so that phones' cursors stay current.
+ * Undoes the increment if no item took the new revision, so that a repeated seed changes no row.
  * `client` must come from withContentRevision, and must write nothing afterwards.
  */
 export async function releaseUnusedRevision(client: Queryable): Promise<void> {

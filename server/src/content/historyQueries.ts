@@ -1,4 +1,4 @@
-import { getOnlyRow, type Queryable } from '../db/pool.js';
+import { countRows, type Queryable } from '../db/pool.js';
 import type { Authorship, ContentStatus, ItemData, ItemKey, ReviewState } from './contentTypes.js';
 import { VERSION_COLUMNS } from './queries.js';
 
@@ -42,14 +42,8 @@ export function listHistoryEntries(
   );
 }
 
-export async function countHistoryEntries(client: Queryable, key: ItemKey): Promise<number> {
-  const result = await client.query<{ count: number }>(
-    `SELECT count(*)
-     FROM content_history
-     WHERE type = $1 AND id = $2`,
-    [key.type, key.id],
-  );
-  return getOnlyRow(result).count;
+export function countHistoryEntries(client: Queryable, key: ItemKey): Promise<number> {
+  return countRows(client, 'FROM content_history WHERE type = $1 AND id = $2', [key.type, key.id]);
 }
 
 /** `version` is the text that a form submitted. */

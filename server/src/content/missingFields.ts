@@ -31,27 +31,27 @@ export function fillFromDefaults<Data>(stored: Data, schema: z.ZodType): Data {
   return fillDefaults(schema, stored) as Data;
 }
 
-function fillStarterValues(stored: unknown, starter: unknown): unknown {
-  if (Array.isArray(stored) && Array.isArray(starter)) {
-    const isCompletionOf = (row: unknown, starterRow: unknown): boolean =>
-      isDeepStrictEqual(fillStarterValues(row, starterRow), starterRow);
+function fillSourceValues(stored: unknown, source: unknown): unknown {
+  if (Array.isArray(stored) && Array.isArray(source)) {
+    const isCompletionOf = (row: unknown, sourceRow: unknown): boolean =>
+      isDeepStrictEqual(fillSourceValues(row, sourceRow), sourceRow);
     return stored.map(
-      (row): unknown => starter.find((starterRow) => isCompletionOf(row, starterRow)) ?? row,
+      (row): unknown => source.find((sourceRow) => isCompletionOf(row, sourceRow)) ?? row,
     );
   }
-  if (isRecord(stored) && isRecord(starter)) {
+  if (isRecord(stored) && isRecord(source)) {
     const entries = Object.entries(stored).map(
-      ([name, value]) => [name, fillStarterValues(value, starter[name])] as const,
+      ([name, value]) => [name, fillSourceValues(value, source[name])] as const,
     );
-    return { ...starter, ...Object.fromEntries(entries) };
+    return { ...source, ...Object.fromEntries(entries) };
   }
   return stored;
 }
 
 /**
- * Copies the fields that `stored` lacks from `starter`. A list row, such as a serving, is filled
+ * Copies the fields that `stored` lacks from `source`. A list row, such as a serving, is filled
  * only from a row that is otherwise equal, since the new field may describe the row's text.
  */
-export function fillFromStarter<Data>(stored: Data, starter: Data): Data {
-  return fillStarterValues(stored, starter) as Data;
+export function fillFromSource<Data>(stored: Data, source: Data): Data {
+  return fillSourceValues(stored, source) as Data;
 }

@@ -1,4 +1,4 @@
-import { getOnlyRow, type Queryable } from '../db/pool.js';
+import { countRows, type Queryable } from '../db/pool.js';
 import {
   INPUT_SCHEMAS,
     type ContentType,
@@ -64,7 +64,7 @@ export async function listItemsWithoutDefaults(
   return rows;
 }
 
-/** Returns the complete items with `ids`, or all of the type, in display order. */
+/** Returns the complete items with `ids` in that order, or all of the type in display order. */
 export function listItems<Type extends ContentType>(
   client: Queryable,
   type: Type,
@@ -74,7 +74,7 @@ export function listItems<Type extends ContentType>(
     client,
     `FROM content_items
      WHERE type = $1 AND ($2::text[] IS NULL OR id = ANY ($2))
-     ORDER BY sort_key, id`,
+     ORDER BY array_position($2, id), sort_key, id`,
     [type, ids],
   );
 }
@@ -155,12 +155,6 @@ export function listRecipesWithFood(
   );
 }
 
-export async function countRecipesWithFood(client: Queryable, foodId: string): Promise<number> {
-  const result = await client.query<{ count: number }>(
-    `SELECT count(*)
-     FROM content_items
-     WHERE ${IS_RECIPE_WITH_FOOD}`,
-    [foodId],
-  );
-  return getOnlyRow(result).count;
+export function countRecipesWithFood(client: Queryable, foodId: string): Promise<number> {
+  return countRows(client, `FROM content_items WHERE ${IS_RECIPE_WITH_FOOD}`, [foodId]);
 }

@@ -137,9 +137,8 @@ async function propagateAllergenChanges(
   authorship: Authorship,
 ): Promise<void> {
   const previousFoodsById = new Map(previousFoods.map(({ id, data }) => [id, data]));
-  for (const { id, data: food } of await listItems(client, 'foods', [
-    ...previousFoodsById.keys(),
-  ])) {
+  const foods = await listItems(client, 'foods', [...previousFoodsById.keys()]);
+  for (const { id, data: food } of foods) {
     const previousFood = previousFoodsById.get(id);
     await propagateAllergenChange(client, { food, previousFood }, authorship);
   }

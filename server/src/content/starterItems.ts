@@ -1,9 +1,9 @@
 import { hasChangedAdvice, listChangedFields } from './changedFields.js';
 import { INPUT_SCHEMAS, type ContentItem, type ContentType } from './contentTypes.js';
-import { fillFromDefaults, fillFromStarter } from './missingFields.js';
+import { fillFromDefaults, fillFromSource } from './missingFields.js';
 import { pickOrderFields } from './ordering.js';
 
-export interface StarterMerge {
+interface StarterMerge {
   item: ContentItem;
   /** The fields in which an edited item still differs from the starter item. */
   skippedFields: string[];
@@ -36,7 +36,7 @@ export function mergeStarterItem(stored: ContentItem, starter: ContentItem['data
   const schema = INPUT_SCHEMAS[stored.type];
   const starterData = { ...starter, ...pickOrderFields(stored.data) };
   const data = stored.isEdited
-    ? fillFromDefaults(fillFromStarter(stored.data, starter), schema)
+    ? fillFromDefaults(fillFromSource(stored.data, starter), schema)
     : starterData;
   const skippedFields = listChangedFields(data, starterData);
   const isReviewOutdated = hasChangedAdvice(fillFromDefaults(stored.data, schema), data);

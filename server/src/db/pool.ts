@@ -85,3 +85,9 @@ export function getOnlyRow<Row>({ rows }: { rows: Row[] }): Row {
   }
   return row;
 }
+
+/** Counts the rows of a query given from its FROM clause on. */
+export async function countRows(client: Queryable, clauses: string, parameters: unknown[] = []): Promise<number> {
+  const text = `SELECT count(*) FROM (SELECT ${clauses}) AS matches`;
+  return getOnlyRow(await client.query<{ count: number }>(text, parameters)).count;
+}

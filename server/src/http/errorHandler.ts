@@ -9,10 +9,25 @@ function sendError(c: Context, error: ApiError): Response {
   return c.json(error.body, error.status, error.headers);
 }
 
-export function toApiError(error: Error): ApiError {
+function toApiError(error: Error): ApiError {
   if (error instanceof ApiError) return error;
   if (isDatabaseUnavailable(error)) return createDatabaseUnavailableError(error);
   return new ApiError('internal_error', 'Internal server error', { cause: error });
+}
+
+/** Returns the status and code for a web page's error, and logs a server error as `message`. */
+export function reportPageError(
+  c: Context,
+  error: Error,
+  logger: Logger,
+  message: string,
+): { status: HTTPException['status']; code: ErrorBody['code'] } {
+  const apiError = toApiError(error);
+  const { status } = error instanceof HTTPException ? error : apiError;
+  if (status >= 500) {
+    logger.error({ err: error.cause ?? error, method: c.req.method, route: routePath(c) }, message);
+  }
+  return { status, code: apiError.body.code };
 }
 
 export function handleNotFound(c: Context): Response {

@@ -1,4 +1,4 @@
-import type { Queryable } from '../db/pool.js';
+import { getOnlyRow, type Queryable } from '../db/pool.js';
 import type { ReactionPhoto } from './schemas.js';
 
 /** True unless `photo` was removed, or none of its logs is in a meal with a reaction. */
@@ -51,16 +51,14 @@ export async function countFiles(
   householdId: string,
   { babyId, mealId }: ReactionPhoto,
 ): Promise<FileCounts> {
-  const { rows } = await client.query<{ isSameReaction: boolean }>(
-    `SELECT baby_id = $2 AND meal_id = $3 AS "isSameReaction"
+  const result = await client.query<FileCounts>(
+    `SELECT count(*) AS "householdFileCount",
+       count(*) FILTER (WHERE baby_id = $2 AND meal_id = $3) AS "reactionFileCount"
      FROM reaction_photos
      WHERE household_id = $1 AND file_status = 'stored'`,
     [householdId, babyId, mealId],
   );
-  return {
-    householdFileCount: rows.length,
-    reactionFileCount: rows.filter((row) => row.isSameReaction).length,
-  };
+  return getOnlyRow(result);
 }
 
 export async function findFile(

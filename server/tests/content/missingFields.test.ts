@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { describe, expect, it } from 'vitest';
-import { fillFromDefaults, fillFromStarter } from '../../src/content/missingFields.js';
+import { fillFromDefaults, fillFromSource } from '../../src/content/missingFields.js';
 
 const schema: z.ZodType<object> = z.object({
   name: z.string().max(4),
@@ -28,7 +28,7 @@ describe('fillFromDefaults', () => {
   });
 });
 
-describe('fillFromStarter', () => {
+describe('fillFromSource', () => {
   const starter = {
     name: 'Oats',
     terms: ['avena'],
@@ -36,19 +36,19 @@ describe('fillFromStarter', () => {
   };
 
   it('copies only the missing fields', () => {
-    const data = fillFromStarter<object>({ name: 'Rolled oats' }, starter);
+    const data = fillFromSource<object>({ name: 'Rolled oats' }, starter);
 
     expect(data).toMatchObject({ name: 'Rolled oats', terms: ['avena'] });
   });
 
   it('keeps a list that an editor emptied', () => {
-    expect(fillFromStarter<object>({ terms: [] }, starter)).toHaveProperty('terms', []);
+    expect(fillFromSource<object>({ terms: [] }, starter)).toHaveProperty('terms', []);
   });
 
   it('fills an unchanged row at any index, and no other row', () => {
     const stored = { servings: { 1: [{ text: 'With water' }, { text: 'With milk' }] } };
 
-    expect(fillFromStarter<object>(stored, starter)).toHaveProperty('servings.1', [
+    expect(fillFromSource<object>(stored, starter)).toHaveProperty('servings.1', [
       { text: 'With water' },
       { text: 'With milk', foodIds: ['milk'] },
     ]);

@@ -23,8 +23,7 @@ export function createDishPictureRoutes({ pool }: AppDependencies): AdminRouter 
     const dishShape = c.req.param('shape');
     if (!isDishShape(dishShape)) throw new HTTPException(404);
     const query = c.req.query();
-    const foodIds = parseFoodIds(query.foodIds);
-    const items = await listItems(pool, 'foods', foodIds);
+        const items = await listItems(pool, 'foods', parseFoodIds(query.foodIds));
     const recipe = {
       id: query.recipeId ?? '',
       dishShape,
@@ -33,7 +32,7 @@ export function createDishPictureRoutes({ pool }: AppDependencies): AdminRouter 
       textures: query.textures?.split(',') ?? [],
       featuredFoodIds: parseFoodIds(query.featuredFoodIds),
     };
-    const foods = foodIds.flatMap((foodId) => items.find(({ id }) => id === foodId)?.data ?? []);
+    const foods = items.map(({ data }) => data);
     return c.body(buildDishPicture(recipe, foods), 200, {
       'Content-Type': 'image/svg+xml',
       // The live preview requests the same picture after each keystroke.

@@ -1,6 +1,6 @@
 import type { ContentType, EditableItem } from '../../content/contentTypes.js';
 import { selectEditableItems } from '../../content/queries.js';
-import { getOnlyRow, type Queryable } from '../../db/pool.js';
+import { countRows, type Queryable } from '../../db/pool.js';
 import type { FormValues } from '../forms/fields.js';
 import { getCountLimit, getOffset, PAGE_SIZE, pageNumberSchema, type Page } from '../paging.js';
 
@@ -28,7 +28,7 @@ export async function loadItemPage(
 ): Promise<Page<EditableItem>> {
   const pageNumber = pageNumberSchema.parse(query.get('page'));
   const parameters = [type, ...FILTER_NAMES.map((name) => query.get(name)?.trim() || null)];
-  const [rows, countResult] = await Promise.all([
+  const [rows, rowCount] = await Promise.all([
     selectEditableItems(
       client,
       `${MATCHING_ITEMS}
@@ -37,11 +37,7 @@ export async function loadItemPage(
        LIMIT $8 OFFSET $9`,
       [...parameters, PAGE_SIZE, getOffset(pageNumber)],
     ),
-    client.query<{ count: number }>(
-      `SELECT count(*)
-       FROM (SELECT ${MATCHING_ITEMS} LIMIT $8) AS matches`,
-      [...parameters, getCountLimit(pageNumber)],
-    ),
+    countRows(client, `${MATCHING_ITEMS} LIMIT $8`, [...parameters, getCountLimit(pageNumber)]),
   ]);
-  return { rows, pageNumber, rowCount: getOnlyRow(countResult).count };
+  return { rows, pageNumber, rowCount };
 }

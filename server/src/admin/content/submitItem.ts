@@ -30,7 +30,7 @@ interface AttributedSubmission extends Submission {
   updatedAt: Date;
 }
 
-export type SubmitResult = SaveResult | { outcome: 'conflict'; conflict: EditConflict };
+type SubmitResult = SaveResult | { outcome: 'conflict'; conflict: EditConflict };
 
 const STATUSES_BY_INTENT: Partial<Record<SaveIntent, ContentStatus>> = {
   publish: 'published',

@@ -100,7 +100,7 @@ export type Field =
 /** Fields by the name of the property that they edit. */
 export type Fields = Record<string, Field>;
 
-export interface FormSection extends SectionHeading {
+interface FormSection extends SectionHeading {
   fields: Fields;
 }
 

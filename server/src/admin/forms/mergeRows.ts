@@ -4,7 +4,7 @@ import { listHunks, type Hunk } from './hunks.js';
 export type Side = 'baseline' | 'stored' | 'submitted';
 
 /** A row to copy from one side, or a row that both editors changed, by its index on each side. */
-export type MergedRow = { side: Side; index: number } | Record<Side, number>;
+type MergedRow = { side: Side; index: number } | Record<Side, number>;
 
 interface RowEdit extends Hunk {
   side: Side;

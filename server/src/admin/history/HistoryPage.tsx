@@ -17,7 +17,7 @@ import { ChangeList } from './ChangeList.js';
 import { listHistoryEvents } from './historyEvents.js';
 import { getRestoredVersion, listVersionChanges } from './versions.js';
 
-export interface HistoryRow {
+interface HistoryRow {
   entry: HistoryEntry;
   previous: HistoryEntry | undefined;
 }

@@ -3,7 +3,7 @@ import type { ContentStatus } from '../../content/contentTypes.js';
 import type { HistoryEntry } from '../../content/historyQueries.js';
 import type { Tone } from '../components/Badge.js';
 
-export interface HistoryEvent {
+interface HistoryEvent {
   label: string;
   tone: Tone;
   /** A reviewer's words. */

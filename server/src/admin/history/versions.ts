@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { INPUT_SCHEMAS } from '../../content/contentTypes.js';
 import type { HistoryEntry } from '../../content/historyQueries.js';
-import { fillFromDefaults, fillFromStarter } from '../../content/missingFields.js';
+import { fillFromDefaults, fillFromSource } from '../../content/missingFields.js';
 import { listFieldChanges, type FieldChange } from '../forms/fieldChanges.js';
 import type { Fields, FormValues } from '../forms/fields.js';
 import { toFormValues } from '../forms/formValues.js';
@@ -15,7 +15,7 @@ export function getVersionValues(fields: Fields, { type, data }: Version): FormV
 
 /** A field that did not exist at `earlier` keeps its current value. */
 export function getRestoredVersion(earlier: Version, current: Version): Version {
-  return { type: earlier.type, data: fillFromStarter(earlier.data, current.data) };
+  return { type: earlier.type, data: fillFromSource(earlier.data, current.data) };
 }
 
 export function listVersionChanges(fields: Fields, before: Version, after: Version): FieldChange[] {

@@ -34,14 +34,11 @@ function ProfileFacts({ baby }: { baby: BabyProfile }): JSX.Element {
 export function BabyFacts({ baby }: Pick<InboxQuestion, 'baby'>): JSX.Element {
   if (!baby) return <p class="muted">No baby is attached to this question.</p>;
   if (!('exclusions' in baby)) return <ProfileFacts baby={baby} />;
-  const names = groupExclusions(baby);
+  const exclusionFacts = groupExclusions(baby).map(([label, names]) => [label, <NameList names={names} />] as const);
   const valuesByLabel = {
     'Age when asked': formatAgeInMonths(baby),
     'Feeding style': FEEDING_STYLE_LABELS[baby.feedingStyle],
-    Allergies: <NameList names={names.allergies} />,
-    Paused: <NameList names={names.paused} />,
-    'Ask doctor first': <NameList names={names.doctorChecks} />,
-    Avoids: <NameList names={names.avoided} />,
+    ...Object.fromEntries(exclusionFacts),
     Eczema: ECZEMA_LABELS[baby.eczemaSeverity],
     Diet: DIET_LABELS[baby.diet],
   };

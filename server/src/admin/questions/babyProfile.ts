@@ -3,16 +3,19 @@ import type { BabySummary } from '../../questions/schemas.js';
 import type { BabyProfile, InboxQuestion } from './queries.js';
 
 type ExclusionCause = BabySummary['exclusions'][number]['cause'];
-type ExclusionGroup = 'allergies' | 'paused' | 'doctorChecks' | 'avoided';
 
-const CAUSES: Record<ExclusionCause, { group: ExclusionGroup; qualifier?: string }> = {
-  allergy: { group: 'allergies' },
-  fpies: { group: 'allergies', qualifier: 'FPIES' },
-  paused: { group: 'paused' },
-  doctor_check: { group: 'doctorChecks' },
-  intolerance: { group: 'avoided', qualifier: 'intolerance' },
-  family_choice: { group: 'avoided', qualifier: 'family choice' },
-  avoided: { group: 'avoided' },
+const GROUP_LABELS = ['Allergies', 'Paused', 'Ask doctor first', 'Avoids'] as const;
+
+type GroupLabel = (typeof GROUP_LABELS)[number];
+
+const CAUSES: Record<ExclusionCause, { group: GroupLabel; qualifier?: string }> = {
+  allergy: { group: 'Allergies' },
+  fpies: { group: 'Allergies', qualifier: 'FPIES' },
+  paused: { group: 'Paused' },
+  doctor_check: { group: 'Ask doctor first' },
+  intolerance: { group: 'Avoids', qualifier: 'intolerance' },
+  family_choice: { group: 'Avoids', qualifier: 'family choice' },
+  avoided: { group: 'Avoids' },
 };
 
 export const ECZEMA_LABELS: Record<BabySummary['eczemaSeverity'], string> = {
@@ -35,18 +38,15 @@ export function formatAgeInMonths({
   return correctedAgeMonths === null ? age : `${age} (${correctedAgeMonths} corrected)`;
 }
 
-export function groupExclusions({ exclusions }: BabySummary): Record<ExclusionGroup, string[]> {
-  const names: Record<ExclusionGroup, string[]> = {
-    allergies: [],
-    paused: [],
-    doctorChecks: [],
-    avoided: [],
-  };
-  for (const { name, cause } of exclusions) {
-    const { group, qualifier } = CAUSES[cause];
-    names[group].push(qualifier ? `${name} (${qualifier})` : name);
-  }
-  return names;
+export function groupExclusions({ exclusions }: BabySummary): [GroupLabel, names: string[]][] {
+  return GROUP_LABELS.map((label) => [
+    label,
+    exclusions.flatMap(({ name, cause }) => {
+      const { group, qualifier } = CAUSES[cause];
+      if (group !== label) return [];
+      return qualifier ? `${name} (${qualifier})` : name;
+    }),
+  ]);
 }
 
 function listRestrictionTexts(baby: BabyProfile | BabySummary): string[] {
@@ -55,13 +55,7 @@ function listRestrictionTexts(baby: BabyProfile | BabySummary): string[] {
     return [allergens ? `Allergic to at least ${allergens}` : 'Allergies not sent'];
   }
   if (baby.exclusions.length === 0) return ['No known allergies'];
-  const { allergies, paused, doctorChecks, avoided } = groupExclusions(baby);
-  return Object.entries({
-    Allergies: allergies,
-    Paused: paused,
-    'Ask doctor first': doctorChecks,
-    Avoids: avoided,
-  })
+  return groupExclusions(baby)
     .filter(([, names]) => names.length > 0)
     .map(([label, names]) => `${label}: ${names.join(', ')}`);
 }

@@ -1,6 +1,6 @@
 import { CORRECTION_END_MONTHS, PRETERM_THRESHOLD_DAYS } from '../../babies/correctedAge.js';
 import type { AllergenId, ReviewerRole } from '../../content/vocabulary.js';
-import { getOnlyRow, type Queryable } from '../../db/pool.js';
+import { countRows, type Queryable } from '../../db/pool.js';
 import type { BabySummary } from '../../questions/schemas.js';
 
 export type InboxTab = 'open' | 'answered';
@@ -49,25 +49,15 @@ const TAB_CLAUSES: Record<InboxTab, { condition: string; order: string }> = {
 };
 
 /** Counts up to `limit`, or every question without one. */
-export async function countQuestions(
+export function countQuestions(
   client: Queryable,
   tab: InboxTab,
   limit: number | null = null,
 ): Promise<number> {
-  const result = await client.query<{ count: number }>(
-    `SELECT count(*)
-     FROM (
-       SELECT
-       FROM questions
-       WHERE ${TAB_CLAUSES[tab].condition}
-       LIMIT $1
-     ) AS matches`,
-    [limit],
-  );
-  return getOnlyRow(result).count;
+  return countRows(client, `FROM questions WHERE ${TAB_CLAUSES[tab].condition} LIMIT $1`, [limit]);
 }
 
-export async function listQuestions(
+export async function listInboxQuestions(
   client: Queryable,
   tab: InboxTab,
   { limit, offset }: { limit: number; offset: number },

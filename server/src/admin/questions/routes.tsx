@@ -13,13 +13,13 @@ import { InboxPage } from './InboxPage.js';
 import {
   countQuestions,
   findQuestion,
-  listQuestions,
+  listInboxQuestions,
   storeAnswer,
   type InboxQuestion,
 } from './queries.js';
 import { QuestionPage } from './QuestionPage.js';
 
-export function createQuestionRoutes({ pool, clock }: AppDependencies): AdminRouter {
+export function createInboxRoutes({ pool, clock }: AppDependencies): AdminRouter {
   const router = new Hono<AdminEnv>();
 
   async function loadQuestion(c: AdminContext): Promise<InboxQuestion> {
@@ -32,7 +32,7 @@ export function createQuestionRoutes({ pool, clock }: AppDependencies): AdminRou
     const tab = c.req.query('tab') === 'answered' ? 'answered' : 'open';
     const pageNumber = pageNumberSchema.parse(c.req.query('page'));
     const [rows, rowCount] = await Promise.all([
-      listQuestions(pool, tab, { limit: PAGE_SIZE, offset: getOffset(pageNumber) }),
+      listInboxQuestions(pool, tab, { limit: PAGE_SIZE, offset: getOffset(pageNumber) }),
       countQuestions(pool, tab, getCountLimit(pageNumber)),
     ]);
     if (rows.length === 0 && pageNumber > 1) return c.redirect(`/admin/questions?tab=${tab}`);

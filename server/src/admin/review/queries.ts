@@ -1,7 +1,7 @@
 import type { EditableItem, ItemKey } from '../../content/contentTypes.js';
 import { selectEditableItems } from '../../content/queries.js';
 import type { ReviewerRole } from '../../content/vocabulary.js';
-import { getOnlyRow, type Queryable } from '../../db/pool.js';
+import { countRows, getOnlyRow, type Queryable } from '../../db/pool.js';
 import { getOffset, PAGE_SIZE } from '../paging.js';
 
 /** By the column risk_rank. */
@@ -75,13 +75,8 @@ export async function findNextItem(
   return rows[0];
 }
 
-export async function countChangeRequests(client: Queryable): Promise<number> {
-  const result = await client.query<{ count: number }>(
-    `SELECT count(*)
-     FROM content_items
-     WHERE review_state = 'requested'`,
-  );
-  return getOnlyRow(result).count;
+export function countChangeRequests(client: Queryable): Promise<number> {
+  return countRows(client, `FROM content_items WHERE review_state = 'requested'`);
 }
 
 /** Returns a page of the items that need a change, highest risk first. */

@@ -2,7 +2,7 @@ import { indexPhrases, listPhrases } from '../../shared/phraseIndex.js';
 import type { AllergenId } from '../vocabulary.js';
 
 /** What some words mean whatever editors do to the label terms and the foods. */
-export interface FixedTerm {
+interface FixedTerm {
   allergenIds: AllergenId[];
   minAgeMonths: number;
 }

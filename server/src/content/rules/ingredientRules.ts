@@ -13,7 +13,7 @@ import {
 import { listMentions, type Mention } from './mentions.js';
 import type { RuleContext } from './ruleContext.js';
 
-export type IngredientLink = Pick<RecipeInput['ingredients'][number], 'name' | 'foodId'>;
+type IngredientLink = Pick<RecipeInput['ingredients'][number], 'name' | 'foodId'>;
 
 /** Matches "Warm water, to thin", but not "Coconut water", "Water chestnut" or "Water or milk". */
 const WATER_PATTERN =

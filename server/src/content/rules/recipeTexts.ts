@@ -6,7 +6,7 @@ import { checkText, createLinkScope, isDish, isMixture, listStems } from './link
 import type { Mention } from './mentions.js';
 import { listFoods, type RuleContext } from './ruleContext.js';
 
-export interface RecipeText {
+interface RecipeText {
   path: string;
   /** Names the field in a message. */
   label: string;

@@ -1,4 +1,5 @@
 import { createTermReplacer } from '../../shared/substitutionTerms.js';
+import { replaceIngredients } from '../computedFields.js';
 import type { RecipeInput } from '../schemas.js';
 import { findIngredientIssues } from './ingredientRules.js';
 import { listIssues, prefixPaths, type FieldIssue } from './issues.js';
@@ -46,9 +47,7 @@ function findVariantIssues(
   const replaceTerm = createTermReplacer(substitutions);
   const variant = {
     title: replaceTerm(recipe.title),
-    ingredients: recipe.ingredients.map(
-      (row) => substitutions.find(({ replacedFoodId }) => replacedFoodId === row.foodId) ?? row,
-    ),
+    ingredients: replaceIngredients(recipe.ingredients, substitutions),
   };
   const texts = [
     {

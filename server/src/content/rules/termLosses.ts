@@ -6,7 +6,7 @@ import { ALLERGEN_LABELS } from '../labels.js';
 import type { RuleContext, RuleItem, TermEntry, TermIndex } from './ruleContext.js';
 
 /** A phrase that will warn of less on a label. */
-export interface TermLoss {
+interface TermLoss {
   phrase: string;
   /** The names of the allergens, or "Honey". */
   warnings: string[];

@@ -95,9 +95,8 @@ export const allergenDefinition: ContentDefinition<'allergens'> = {
     return createFields(await loadSummaryOptions(client), targets);
   },
   async renderPreview(allergen, { client, stored }) {
-    const foods = await listItems(client, 'foods', allergen.stepFoodIds);
-    const stepFoods = allergen.stepFoodIds.flatMap((id) => foods.filter((food) => food.id === id));
-    const picture = ALLERGEN_PICTURES[allergenIdSchema.parse(stored?.id)];
+    const stepFoods = await listItems(client, 'foods', allergen.stepFoodIds);
+        const picture = ALLERGEN_PICTURES[allergenIdSchema.parse(stored?.id)];
     return <AllergenPreview allergen={allergen} picture={picture} stepFoods={stepFoods} />;
   },
 };

@@ -15,10 +15,8 @@ markdown.core.ruler.push('demote_headings', ({ tokens }) => {
   for (const token of tokens) if (token.type.startsWith('heading_')) token.tag = 'h4';
 });
 
-function listPublishedTitles(ids: string[], items: StoredItem[]): string[] {
-  return ids
-    .flatMap((id) => items.filter((item) => item.id === id && item.status === 'published'))
-    .map(({ title }) => title);
+function listPublishedTitles(items: StoredItem[]): string[] {
+  return items.filter(({ status }) => status === 'published').map(({ title }) => title);
 }
 
 interface ArticlePreviewProps {
@@ -44,11 +42,11 @@ export function ArticlePreview({ article, foods, recipes }: ArticlePreviewProps)
       <div class="prose">{raw(markdown.render(body))}</div>
       <PreviewList
         title="Foods in this article"
-        lines={listPublishedTitles(article.foodIds, foods)}
+        lines={listPublishedTitles(foods)}
       />
       <PreviewList
         title="Recipes in this article"
-        lines={listPublishedTitles(article.recipeIds, recipes)}
+        lines={listPublishedTitles(recipes)}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import { computeRecipeFields, listFoodIds } from '../../../content/computedFields.js';
+import { computeRecipeFields, listFoodIds, replaceIngredients } from '../../../content/computedFields.js';
 import { DIET_LABELS, TEXTURE_LABELS } from '../../../content/labels.js';
 import type { FoodInput } from '../../../content/schemas.js';
 import { formatFraction } from '../../../shared/fractions.js';
@@ -37,12 +37,17 @@ function DishScene({ recipeId, recipe, foodsById }: RecipePreviewProps): JSX.Ele
   );
 }
 
-function ComputedFacts({ recipe, foodsById }: RecipeProps): JSX.Element {
-  const foodIds = listFoodIds(recipe);
+interface ComputedFactsProps extends RecipeProps {
+  substitutions?: SubstitutionDraft[];
+}
+
+function ComputedFacts({ recipe, foodsById, substitutions = [] }: ComputedFactsProps): JSX.Element {
+  const ingredients = replaceIngredients(recipe.ingredients, substitutions);
+  const foodIds = listFoodIds({ ingredients });
   if (foodIds.length === 0 || !foodIds.every((foodId) => foodsById.has(foodId))) {
     return <p class="muted">Link the ingredients to foods to see the allergens and minimum age.</p>;
   }
-  const outline = { stage: recipe.stage ?? 1, ingredients: recipe.ingredients };
+  const outline = { stage: recipe.stage ?? 1, ingredients };
   const { allergenIds, minAgeMonths, diet } = computeRecipeFields(outline, foodsById);
   const valuesByLabel = {
     Allergens: <AllergenBadges allergenIds={allergenIds} />,
@@ -61,14 +66,6 @@ function Ingredient({ qty, unit, name }: RecipeDraft['ingredients'][number]): JS
   );
 }
 
-/** For each replaced food, the first of `substitutions` applies. */
-function replaceIngredients(recipe: RecipeDraft, substitutions: SubstitutionDraft[]): RecipeDraft {
-  const ingredients = recipe.ingredients.map(
-    (row) => substitutions.find(({ replacedFoodId }) => replacedFoodId === row.foodId) ?? row,
-  );
-  return { ...recipe, ingredients };
-}
-
 interface VariantProps extends RecipeProps {
   substitution: SubstitutionDraft;
 }
@@ -82,7 +79,7 @@ function Variant({ recipe, foodsById, substitution }: VariantProps): JSX.Element
           <Ingredient {...substitution} />
         </p>
       </div>
-      <ComputedFacts recipe={replaceIngredients(recipe, [substitution])} foodsById={foodsById} />
+      <ComputedFacts recipe={recipe} substitutions={[substitution]} foodsById={foodsById} />
       <PreviewList title="The text then reads" lines={listVariantLines(recipe, substitution)} />
     </div>
   );
@@ -94,7 +91,7 @@ function CombinedVariant({ recipe, foodsById }: RecipeProps): JSX.Element | null
   return (
     <div class="preview-variant">
       <h4>With the substitutes together</h4>
-      <ComputedFacts recipe={replaceIngredients(recipe, substitutions)} foodsById={foodsById} />
+      <ComputedFacts recipe={recipe} substitutions={substitutions} foodsById={foodsById} />
     </div>
   );
 }
