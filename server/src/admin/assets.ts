@@ -7,33 +7,18 @@ import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono, type MiddlewareHandler } from 'hono';
 import { etag } from 'hono/etag';
 import { HTTPException } from 'hono/http-exception';
-import { colorSchema } from '../content/schemas.js';
 import { buildCutPicture } from '../shared/cuts/cutPicture.js';
 import { isCutShape } from '../shared/cuts/cutShapes.js';
-import { DEFAULT_TINT } from './pictures.js';
+import { tintSchema } from './pictures.js';
 
 const PUBLIC_DIRECTORY = fileURLToPath(new URL('../../public', import.meta.url));
-const ILLUSTRATION_DIRECTORY = path.join(PUBLIC_DIRECTORY, 'illustrations');
+const PICTURE_DIRECTORY = path.join(PUBLIC_DIRECTORY, 'illustrations', 'pictures');
 
 const FONT_MODULES = [
   '@fontsource/inter/files/inter-latin-400-normal.woff2',
   '@fontsource/inter/files/inter-latin-600-normal.woff2',
   '@fontsource/quicksand/files/quicksand-latin-700-normal.woff2',
 ];
-
-const tintSchema = colorSchema.catch(DEFAULT_TINT);
-
-/** Maps "set/id" to the picture's file, which is an SVG or a WebP. */
-function indexPictureFiles(): Map<string, string> {
-  const filesByKey = new Map<string, string>();
-  for (const set of readdirSync(ILLUSTRATION_DIRECTORY)) {
-    const directory = path.join(ILLUSTRATION_DIRECTORY, set);
-    for (const fileName of readdirSync(directory)) {
-      filesByKey.set(`${set}/${path.parse(fileName).name}`, path.join(directory, fileName));
-    }
-  }
-  return filesByKey;
-}
 
 function setCacheControl(directives: string): MiddlewareHandler {
   return async (c, next) => {
@@ -66,9 +51,14 @@ export function createAssetRoutes(): Hono {
     return c.body(svg, 200, { 'Content-Type': 'image/svg+xml' });
   });
 
-  const pictureFiles = indexPictureFiles();
-  router.get('/illustrations/:set/:id', cacheForOneDay, async (c) => {
-    const file = pictureFiles.get(`${c.req.param('set')}/${c.req.param('id')}`);
+  const pictureFiles = new Map(
+    readdirSync(PICTURE_DIRECTORY).map((name) => [
+      path.parse(name).name,
+      path.join(PICTURE_DIRECTORY, name),
+    ]),
+  );
+  router.get('/illustrations/pictures/:id', cacheForOneDay, async (c) => {
+    const file = pictureFiles.get(c.req.param('id'));
     if (file?.endsWith('.webp')) {
       return c.body(await readFile(file), 200, { 'Content-Type': 'image/webp' });
     }

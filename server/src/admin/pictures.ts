@@ -3,6 +3,7 @@ import {
   dishShapeSchema,
   illustrationIdSchema,
 } from '../content/illustrationIds.js';
+import { colorSchema } from '../content/schemas.js';
 import type { PicturedServing } from '../shared/cuts/ingredients.js';
 
 /** `pictures` is a directory of public/illustrations. Cuts and dishes are drawn on request. */
@@ -37,6 +38,8 @@ export interface PictureReference {
 }
 
 export const DEFAULT_TINT = '#F8A04B';
+
+export const tintSchema = colorSchema.catch(DEFAULT_TINT);
 
 export function getPictureUrl({ set = 'pictures', id, color, context }: PictureReference): string {
   const directory = set === 'dishes' ? 'dish-pictures' : `assets/illustrations/${set}`;

@@ -1,10 +1,10 @@
 import { countRows, type Queryable } from '../db/pool.js';
 import {
   INPUT_SCHEMAS,
-    type ContentType,
+  type ContentType,
   type EditableItem,
-    type ItemKey,
-    type StoredItem,
+  type ItemKey,
+  type StoredItem,
 } from './contentTypes.js';
 import { fillFromDefaults } from './missingFields.js';
 

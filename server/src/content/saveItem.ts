@@ -130,15 +130,10 @@ export function canBeIncomplete(change: Omit<ItemChange, 'data'>): boolean {
 /** Stores a half-filled form. `change` must pass `canBeIncomplete`. */
 export async function saveIncompleteItem(
   client: Queryable,
-  { type, id, data, status, stored, note, updatedAt, updatedBy }: IncompleteChange,
+  { stored, note, ...change }: IncompleteChange,
 ): Promise<SaveResult> {
   const item: IncompleteItem = {
-    type,
-    id,
-    data,
-    status,
-    updatedAt,
-    updatedBy,
+    ...change,
     isComplete: false,
     isEdited: true,
     computedFields: null,
@@ -146,5 +141,5 @@ export async function saveIncompleteItem(
     changeRequest: stored?.changeRequest ?? null,
   };
   await storeItems(client, [item], note);
-  return { outcome: 'saved', id };
+  return { outcome: 'saved', id: item.id };
 }

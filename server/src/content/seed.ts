@@ -10,7 +10,6 @@ import {
   type ContentLibrary,
   type ContentType,
   type ItemKey,
-  type StoredItem,
 } from './contentTypes.js';
 import { releaseUnusedRevision, withContentRevision } from './counter.js';
 import { assessRecipes, propagateAllergenChange, updateAffectedRecipes } from './foodChanges.js';
@@ -131,19 +130,6 @@ async function findEditedItemIssues(client: Queryable, context: RuleContext): Pr
   return issues;
 }
 
-async function propagateAllergenChanges(
-  client: Queryable,
-  previousFoods: StoredItem<'foods'>[],
-  authorship: Authorship,
-): Promise<void> {
-  const previousFoodsById = new Map(previousFoods.map(({ id, data }) => [id, data]));
-  const foods = await listItems(client, 'foods', [...previousFoodsById.keys()]);
-  for (const { id, data: food } of foods) {
-    const previousFood = previousFoodsById.get(id);
-    await propagateAllergenChange(client, { food, previousFood }, authorship);
-  }
-}
-
 async function applyLibrary(
   client: Queryable,
   library: ContentLibrary,
@@ -158,8 +144,11 @@ async function applyLibrary(
     await storeItems(client, items);
     plans.push(plan);
   }
-  await propagateAllergenChanges(client, previousFoods, authorship);
   const context = await loadRuleContext(client);
+  for (const { id, data: previousFood } of previousFoods) {
+    const food = context.foods.get(id);
+    if (food) await propagateAllergenChange(client, { food, previousFood }, authorship);
+  }
   return {
     addedCount: plans.flatMap((plan) => plan.addedItems).length,
     updatedCount: plans.flatMap((plan) => plan.updatedItems).length,

@@ -1,6 +1,12 @@
 import type { Queryable } from '../db/pool.js';
 import type { RecipeComputedFields } from './computedFields.js';
-import type { Authorship, ContentItem, IncompleteItem, ItemKey, ReviewState } from './contentTypes.js';
+import type {
+  Authorship,
+  ContentItem,
+  IncompleteItem,
+  ItemKey,
+  ReviewState,
+} from './contentTypes.js';
 import { IS_RECIPE_WITH_FOOD } from './queries.js';
 
 /** Makes phones download the item, unless it is a draft or was never published. */

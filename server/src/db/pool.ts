@@ -87,7 +87,11 @@ export function getOnlyRow<Row>({ rows }: { rows: Row[] }): Row {
 }
 
 /** Counts the rows of a query given from its FROM clause on. */
-export async function countRows(client: Queryable, clauses: string, parameters: unknown[] = []): Promise<number> {
+export async function countRows(
+  client: Queryable,
+  clauses: string,
+  parameters: unknown[] = [],
+): Promise<number> {
   const text = `SELECT count(*) FROM (SELECT ${clauses}) AS matches`;
   return getOnlyRow(await client.query<{ count: number }>(text, parameters)).count;
 }

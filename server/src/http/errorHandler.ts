@@ -9,7 +9,7 @@ function sendError(c: Context, error: ApiError): Response {
   return c.json(error.body, error.status, error.headers);
 }
 
-function toApiError(error: Error): ApiError {
+export function toApiError(error: Error): ApiError {
   if (error instanceof ApiError) return error;
   if (isDatabaseUnavailable(error)) return createDatabaseUnavailableError(error);
   return new ApiError('internal_error', 'Internal server error', { cause: error });

@@ -1,11 +1,11 @@
 import { Hono } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import { listItems } from '../../content/queries.js';
-import { colorSchema, RECIPE_LIST_LIMITS, slugSchema } from '../../content/schemas.js';
+import { RECIPE_LIST_LIMITS, slugSchema } from '../../content/schemas.js';
 import type { AppDependencies } from '../../dependencies.js';
 import { buildDishPicture } from '../../shared/dishes/dishPicture.js';
 import { isDishShape } from '../../shared/dishes/dishShapes.js';
-import { DEFAULT_TINT } from '../pictures.js';
+import { tintSchema } from '../pictures.js';
 import type { AdminEnv, AdminRouter } from '../router.js';
 
 /** Drops what is no id, such as a half-typed name in an unsaved form. */
@@ -23,11 +23,11 @@ export function createDishPictureRoutes({ pool }: AppDependencies): AdminRouter 
     const dishShape = c.req.param('shape');
     if (!isDishShape(dishShape)) throw new HTTPException(404);
     const query = c.req.query();
-        const items = await listItems(pool, 'foods', parseFoodIds(query.foodIds));
+    const items = await listItems(pool, 'foods', parseFoodIds(query.foodIds));
     const recipe = {
       id: query.recipeId ?? '',
       dishShape,
-      color: colorSchema.catch(DEFAULT_TINT).parse(query.color),
+      color: tintSchema.parse(query.color),
       stage: Number(query.stage),
       textures: query.textures?.split(',') ?? [],
       featuredFoodIds: parseFoodIds(query.featuredFoodIds),

@@ -34,7 +34,9 @@ function ProfileFacts({ baby }: { baby: BabyProfile }): JSX.Element {
 export function BabyFacts({ baby }: Pick<InboxQuestion, 'baby'>): JSX.Element {
   if (!baby) return <p class="muted">No baby is attached to this question.</p>;
   if (!('exclusions' in baby)) return <ProfileFacts baby={baby} />;
-  const exclusionFacts = groupExclusions(baby).map(([label, names]) => [label, <NameList names={names} />] as const);
+  const exclusionFacts = groupExclusions(baby).map(
+    ([label, names]) => [label, <NameList names={names} />] as const,
+  );
   const valuesByLabel = {
     'Age when asked': formatAgeInMonths(baby),
     'Feeding style': FEEDING_STYLE_LABELS[baby.feedingStyle],

@@ -96,7 +96,7 @@ export const allergenDefinition: ContentDefinition<'allergens'> = {
   },
   async renderPreview(allergen, { client, stored }) {
     const stepFoods = await listItems(client, 'foods', allergen.stepFoodIds);
-        const picture = ALLERGEN_PICTURES[allergenIdSchema.parse(stored?.id)];
+    const picture = ALLERGEN_PICTURES[allergenIdSchema.parse(stored?.id)];
     return <AllergenPreview allergen={allergen} picture={picture} stepFoods={stepFoods} />;
   },
 };

@@ -40,14 +40,8 @@ export function ArticlePreview({ article, foods, recipes }: ArticlePreviewProps)
       />
       <PreviewText title="In short" text={summary} tone="blue" />
       <div class="prose">{raw(markdown.render(body))}</div>
-      <PreviewList
-        title="Foods in this article"
-        lines={listPublishedTitles(foods)}
-      />
-      <PreviewList
-        title="Recipes in this article"
-        lines={listPublishedTitles(recipes)}
-      />
+      <PreviewList title="Foods in this article" lines={listPublishedTitles(foods)} />
+      <PreviewList title="Recipes in this article" lines={listPublishedTitles(recipes)} />
     </>
   );
 }

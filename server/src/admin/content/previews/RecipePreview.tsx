@@ -1,5 +1,9 @@
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import { computeRecipeFields, listFoodIds, replaceIngredients } from '../../../content/computedFields.js';
+import {
+  computeRecipeFields,
+  listFoodIds,
+  replaceIngredients,
+} from '../../../content/computedFields.js';
 import { DIET_LABELS, TEXTURE_LABELS } from '../../../content/labels.js';
 import type { FoodInput } from '../../../content/schemas.js';
 import { formatFraction } from '../../../shared/fractions.js';
