@@ -13,9 +13,8 @@ import {
 import { enterForeground } from '@tests/support/appState';
 import { BABY_ID, buildBaby, buildFoodLog } from '@tests/support/factories';
 import { fillField, tapButton } from '@tests/support/gestures';
-import { renderApp, type AppOptions } from '@tests/support/renderApp';
+import { getAppSession, renderApp, type AppOptions } from '@tests/support/renderApp';
 import { dropRequest, respondWithError, respondWithJson } from '@tests/support/testNetwork';
-import { createTestSession } from '@tests/support/testSession';
 
 const CAREGIVERS_PATH = '/profile/caregivers';
 const EXPIRES_AT = new Date(2027, 0, 16, 12).toISOString();
@@ -114,9 +113,9 @@ describe('a received invitation', () => {
       ...ONLINE_ROUTES,
       'POST /invitations/invitation/decline': respondWithJson({}),
     };
-    const { databaseStore } = await renderApp('/', { babies: [], routes });
+    await renderApp('/', { babies: [], routes });
     await fillField('Name', 'Noé');
-    await storeInvitation(await createTestSession({ databaseStore }));
+    await storeInvitation(getAppSession());
     Object.assign(routes, { 'GET /overview': dropRequest });
     await enterForeground();
     await tapButton('Decline');

@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import type { DatabaseStore } from '@/db/database';
 import { selectBabyLogs } from '@/db/foodLogQueries';
 import { storeServerRows } from '@/db/serverRowWrites';
 import { deleteBaby } from '@/services/babyService';
@@ -8,16 +7,14 @@ import { enterForeground } from '@tests/support/appState';
 import { BABY_ID, buildBaby, buildFoodLog, NOW } from '@tests/support/factories';
 import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { renderLogSheet } from '@tests/support/logSheet';
-import { renderApp } from '@tests/support/renderApp';
-import { createSqlJsDatabaseStore } from '@tests/support/sqlJsDatabase';
+import { getAppSession, renderApp } from '@tests/support/renderApp';
 import { respondWithError } from '@tests/support/testNetwork';
-import { createTestSession } from '@tests/support/testSession';
 
 const REMOVAL_MESSAGE = 'Léa is no longer on this phone, so this wasn’t saved.';
 
 /** Stores the tombstone as a sync would, and reloads the app's queries. */
-async function removeBaby(databaseStore: DatabaseStore, babyId = BABY_ID) {
-  await deleteBaby(await createTestSession({ databaseStore }), babyId, NOW);
+async function removeBaby(babyId = BABY_ID) {
+  await deleteBaby(getAppSession(), babyId, NOW);
   await enterForeground();
 }
 
@@ -26,24 +23,20 @@ describe('a baby that is deleted on another phone', () => {
     { sheetName: 'Log sheet', path: '/', buttonName: 'Log food' },
     { sheetName: 'reaction sheet', path: '/reactions/report', buttonName: /^Banana/ },
   ])('closes the $sheetName with an explanation', async ({ path, buttonName }) => {
-    const { databaseStore } = await renderApp(path, { foodLogs: [buildFoodLog()] });
+    await renderApp(path, { foodLogs: [buildFoodLog()] });
     await tapButton(buttonName);
 
-    await removeBaby(databaseStore);
+    await removeBaby();
 
     expect(await screen.findByText(REMOVAL_MESSAGE)).toBeOnTheScreen();
     expect(await screen.findByText('Meet your baby')).toBeVisible();
   });
 
   it('does not block a shared meal from being saved for the other baby', async () => {
-    const databaseStore = createSqlJsDatabaseStore();
-    const listLogs = await renderLogSheet({
-      babies: [buildBaby(), TWIN],
-      services: { databaseStore },
-    });
+    const listLogs = await renderLogSheet({ babies: [buildBaby(), TWIN] });
     await tapByRole('checkbox', 'Noé');
     await tapByRole('checkbox', 'Banana');
-    await removeBaby(databaseStore, TWIN.id);
+    await removeBaby(TWIN.id);
 
     await tapButton('Save');
 
@@ -51,10 +44,10 @@ describe('a baby that is deleted on another phone', () => {
   });
 
   it('replaces its edit form with an explanation', async () => {
-    const { databaseStore } = await renderApp(`/babies/${BABY_ID}`);
+    await renderApp(`/babies/${BABY_ID}`);
     await fillField('Name', 'Léa Rose');
 
-    await removeBaby(databaseStore);
+    await removeBaby();
 
     expect(await screen.findByText('We can’t find this baby')).toBeVisible();
   });
@@ -64,8 +57,8 @@ describe('a baby that is merged on another phone', () => {
   const babies = [buildBaby(), TWIN];
 
   /** Stores the tombstone as a pull would. Returns a function that lists the survivor's logs. */
-  async function mergeBaby(databaseStore: DatabaseStore) {
-    const { database } = await createTestSession({ databaseStore });
+  async function mergeBaby() {
+    const { database } = getAppSession();
     const tombstone = { id: BABY_ID, mergedIntoBabyId: TWIN.id, updatedAt: NOW.toISOString() };
     await database.runTransaction((transaction) =>
       storeServerRows(transaction, 'babies', [{ ...tombstone, deleted: true, revision: 9 }]),
@@ -80,7 +73,7 @@ describe('a baby that is merged on another phone', () => {
     await tapByRole('checkbox', 'Banana');
     await tapByRole('radio', 'Mild');
 
-    const listLogs = await mergeBaby(databaseStore);
+    const listLogs = await mergeBaby();
     await screen.findByText('What did Noé eat?');
     await tapButton('Save');
 
@@ -89,11 +82,11 @@ describe('a baby that is merged on another phone', () => {
 
   it('gives the open reaction sheet to the survivor', async () => {
     const foodLogs = [buildFoodLog()];
-    const { databaseStore } = await renderApp('/reactions/report', { babies, foodLogs });
+    await renderApp('/reactions/report', { babies, foodLogs });
     await tapButton(/^Banana/);
     await tapByRole('radio', 'Mild');
 
-    const listLogs = await mergeBaby(databaseStore);
+    const listLogs = await mergeBaby();
     await screen.findByText('Noé’s reaction');
     await tapButton('Save');
 
@@ -101,10 +94,10 @@ describe('a baby that is merged on another phone', () => {
   });
 
   it('keeps the selection of Already tried', async () => {
-    const { databaseStore } = await renderApp('/already-tried', { babies });
+    await renderApp('/already-tried', { babies });
     await tapByRole('checkbox', 'Banana');
 
-    await mergeBaby(databaseStore);
+    await mergeBaby();
     await screen.findByText('What has Noé tried?');
 
     expect(screen.getByRole('checkbox', { name: 'Banana' })).toBeChecked();

@@ -4,6 +4,7 @@ import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { PlatformServicesContext } from '@/contexts/PlatformServicesContext';
 import { serverCacheTable } from '@/db/stateTables';
 import type { PlatformServices } from '@/platform/types';
+import { getSessionManager } from '@/providers/sessionManagers';
 import type { Session } from '@/services/session';
 import { NOW } from '@tests/support/factories';
 import { createSeededSession, type SessionSeed } from '@tests/support/seededSession';
@@ -30,7 +31,10 @@ async function storeSignedInSession(services: PlatformServices, options: AppOpti
   await services.tokenStore.set(JSON.stringify({ token: session.token, user: session.user }));
 }
 
+let mountedServices: PlatformServices;
+
 function mountApp(path: string, services: PlatformServices) {
+  mountedServices = services;
   renderRouter('app', {
     initialUrl: path,
     wrapper: ({ children }) => (
@@ -52,6 +56,15 @@ export async function renderApp(path: string, options: AppOptions = {}) {
   jest.useFakeTimers({ now: NOW });
   mountApp(path, services);
   return services;
+}
+
+/** Returns the running app's session. A write through another session would bypass its read cache. */
+export function getAppSession(): Session {
+  const state = getSessionManager(mountedServices).getState();
+  if (state.status !== 'signedIn') {
+    throw new Error(`state.status must be signedIn, received ${state.status}`);
+  }
+  return state.session;
 }
 
 /** Mounts the app again in the same runtime, as Android does for a new activity. */
