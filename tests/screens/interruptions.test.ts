@@ -68,8 +68,7 @@ describe('a baby that is merged on another phone', () => {
   }
 
   it('gives the open Log sheet to the survivor', async () => {
-    const databaseStore = createSqlJsDatabaseStore();
-    await renderLogSheet({ babies, services: { databaseStore } });
+    await renderLogSheet({ babies });
     await tapByRole('checkbox', 'Banana');
     await tapByRole('radio', 'Mild');
 
