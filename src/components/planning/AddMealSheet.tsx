@@ -27,7 +27,7 @@ export function AddMealSheet({
 
   return (
     <PlanSheet baby={baby} title={`Add to ${baby.name}’s ${formatDate(date, 'weekday')}`}>
-      {(context) => (
+      {({ context }) => (
         <>
           <RadioChips label="Meal" options={options} value={slot} onChange={setSlot} />
           <MealPicker context={context} baby={baby} position={{ date, slot }} />

@@ -33,7 +33,7 @@ export function AddSideSheet({ baby, target }: AddSideSheetProps): ReactElement 
 
   return (
     <PlanSheet baby={baby} title="Add a side">
-      {(context) => (
+      {({ context }) => (
         <>
           <SearchField label="Search for a side" value={query} onChangeText={setQuery} />
           {query.trim() === '' ? (

@@ -47,7 +47,7 @@ export function AddToPlanSheet({ baby, recipe }: AddToPlanSheetProps): ReactElem
 
   return (
     <PlanSheet baby={baby} title={`Add to ${baby.name}’s week`}>
-      {(context) => (
+      {({ context }) => (
         <>
           <AppText color="muted">{recipe.title}</AppText>
           <SiblingSwitches

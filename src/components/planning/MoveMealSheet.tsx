@@ -34,7 +34,7 @@ export function MoveMealSheet({ baby, source, title }: MoveMealSheetProps): Reac
 
   return (
     <PlanSheet baby={baby} title={`Move ${formatList(names)}’s ${formatSlotName(source.slot)}`}>
-      {(context) => (
+      {({ context }) => (
         <>
           <AppText color="muted">{title}</AppText>
           <SlotPicker

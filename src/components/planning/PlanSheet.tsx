@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useCloseOnBabyRemoval } from '@/components/babies/useCloseOnBabyRemoval';
 import { Sheet } from '@/components/ui/overlays/Sheet';
-import type { PlanContext } from '@/domain/planning/planContext';
 import type { Baby } from '@/lib/types';
+import type { PlanOverview } from '@/services/planService';
 import { PlanQueryView } from './PlanQueryView';
 import { usePlanOverview } from '@/hooks/planning/usePlanOverview';
 
@@ -10,7 +10,7 @@ interface PlanSheetProps {
   baby: Baby;
   title: string;
   isFullHeight?: boolean;
-  children: (context: PlanContext) => ReactNode;
+  children: (overview: PlanOverview) => ReactNode;
 }
 
 /** A sheet whose content follows the stored plan, also while another phone changes it. */
@@ -25,7 +25,7 @@ export function PlanSheet({
 
   return (
     <Sheet title={title} isFullHeight={isFullHeight}>
-      <PlanQueryView query={overviewQuery}>{({ context }) => children(context)}</PlanQueryView>
+      <PlanQueryView query={overviewQuery}>{children}</PlanQueryView>
     </Sheet>
   );
 }

@@ -49,7 +49,7 @@ export const PlannedMealRow = memoByValue(function PlannedMealRow({
 
   function openDetails(): void {
     if ((recipe || meal.dishId) && meal.sideFoodIds.length === 0) openMainDish(menuMeal);
-    else openOverlay(<MealServingSheet baby={baby} menuMeal={menuMeal} />);
+    else openOverlay(<MealServingSheet baby={baby} position={meal} />);
   }
 
   const problemText = problem && problem !== 'verdict' ? MEAL_PROBLEM_TEXTS[problem] : null;

@@ -13,7 +13,7 @@ interface SwapSheetProps {
 export function SwapSheet({ baby, position }: SwapSheetProps): ReactElement {
   return (
     <PlanSheet baby={baby} title={`Swap ${baby.name}’s ${formatSlotName(position.slot)}`}>
-      {(context) => <MealPicker context={context} baby={baby} position={position} />}
+      {({ context }) => <MealPicker context={context} baby={baby} position={position} />}
     </PlanSheet>
   );
 }

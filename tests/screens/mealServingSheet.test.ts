@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native';
+import { buildFoodLog, buildProgress } from '@tests/support/factories';
+import { tapButton } from '@tests/support/gestures';
+import { buildPlannedMeal } from '@tests/support/planRecords';
+import { renderOnlineApp } from '@tests/support/renderOnlineApp';
+
+const STEP_ADVICE = /about ¼ tsp, mixed well/;
+const MILK_STEP_MEAL = buildPlannedMeal({
+  foodIds: ['banana', 'yogurt'],
+  allergenStep: { allergenId: 'milk', foodId: 'yogurt', dayNumber: 1, amount: '¼ tsp' },
+});
+
+async function openServingSheet() {
+  const app = await renderOnlineApp('/plan', {
+    foodLogs: [buildFoodLog({ foodId: 'banana' })],
+    plannedMeals: [MILK_STEP_MEAL],
+    progress: [buildProgress({ allergenId: 'milk', state: 'in_progress' })],
+  });
+  await tapButton('Banana with a taste of yogurt');
+  await screen.findByText(STEP_ADVICE);
+  return app;
+}
+
+it('replaces an allergen step’s amount with a warning when a partner’s reaction arrives', async () => {
+  const { pullPartnerChanges } = await openServingSheet();
+
+  await pullPartnerChanges({
+    foodLogs: [buildFoodLog({ foodId: 'yogurt', reaction: 'moderate' })],
+  });
+
+  expect(screen.queryByText(STEP_ADVICE)).toBeNull();
+  expect(screen.getByText('Not for Léa: milk and yogurt')).toBeVisible();
+});
+
+it('reports a meal that a partner removed', async () => {
+  const { pullPartnerChanges } = await openServingSheet();
+
+  await pullPartnerChanges({ plannedMeals: [{ ...MILK_STEP_MEAL, deleted: true }] });
+
+  expect(screen.getByText('This meal is no longer in the plan.')).toBeVisible();
+});
