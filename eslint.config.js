@@ -48,6 +48,15 @@ const standInSelectors = [
   message: 'Stand-ins belong to the dev entry point.',
 }));
 
+// Jest and browsers accept a string in any view. Prettier writes a stray space as {' '}.
+const rawTextSelectors = [
+  'JSXText[value=/\\S/]',
+  'JSXExpressionContainer > Literal[value=type(string)]',
+].map((selector) => ({
+  selector: `:matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > ${selector}`,
+  message: 'React Native renders a string only inside a Text component.',
+}));
+
 module.exports = defineConfig([
   globalIgnores([
     'server',
@@ -80,7 +89,12 @@ module.exports = defineConfig([
     files: SHIPPED_SOURCE,
     rules: {
       'no-restricted-imports': ['error', { patterns: sharedImportPatterns }],
-      'no-restricted-syntax': ['error', ...missingHermesApis, ...standInSelectors],
+      'no-restricted-syntax': [
+        'error',
+        ...missingHermesApis,
+        ...standInSelectors,
+        ...rawTextSelectors,
+      ],
     },
   },
   restrictImports(['app/**', 'src/components/**'], ['@/services/*', ...STORAGE_LAYERS]),

@@ -18,7 +18,7 @@ function Placeholders(): ReactElement {
             <View className="h-3 w-3/4 rounded-full bg-gray-tint" />
           </View>
         </Card>
-      ))}{' '}
+      ))}
     </>
   );
 }
