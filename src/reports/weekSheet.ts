@@ -2,7 +2,12 @@ import { listNamesToLeaveOut } from '@/domain/feedingSummary/feedingSummary';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { MEAL_SLOTS } from '@/domain/planning/plannedMeals';
 import { formatStorageNote, MEAL_SLOT_NAMES } from '@/domain/planning/planText';
-import type { MenuMeal, PlanDay } from '@/domain/planning/weekView';
+import {
+  findServableStep,
+  isMealServable,
+  type MenuMeal,
+  type PlanDay,
+} from '@/domain/planning/weekView';
 import type { PlanSlot } from '@/lib/types';
 import type { DateFormatter } from '@/utils/formatDate';
 import { formatList } from '@/utils/formatText';
@@ -21,8 +26,11 @@ const STYLES = `
   .week .notes { padding-top: 0; font-style: italic; }
 `;
 
-function renderMeal({ summary, recipe, problem }: MenuMeal): Html {
-  if (problem) return html`<s>${summary.title}</s><br /><span class="avoid">Don’t serve</span>`;
+function renderMeal(menuMeal: MenuMeal): Html {
+  const { summary, recipe } = menuMeal;
+  if (!isMealServable(menuMeal)) {
+    return html`<s>${summary.title}</s><br /><span class="avoid">Don’t serve</span>`;
+  }
   const details = [
     summary.preparation,
     ...(recipe?.appliedSubstitutions ?? []).map(
@@ -41,8 +49,8 @@ function renderSlot({ meals, isDaycareDay }: PlanDay, slot: PlanSlot): Html {
 
 function renderDay(day: PlanDay, slots: PlanSlot[], { formatDate }: DateFormatter): Html {
   const stepAdvice = day.meals
-    .flatMap(({ summary, problem }) => (problem ? [] : summary.tags))
-    .flatMap(({ type, advice }) => (type === 'allergen_step' ? html`<b>${advice}</b> ` : []));
+    .flatMap((menuMeal) => findServableStep(menuMeal) ?? [])
+    .map(({ advice }) => html`<b>${advice}</b> `);
   const storageTexts = day.notes.map((note) =>
     formatStorageNote(note, (date) => formatDate(date, 'weekday')),
   );

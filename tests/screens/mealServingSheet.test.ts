@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { buildFoodLog, buildProgress } from '@tests/support/factories';
+import { toLogTime } from '@/domain/logging/mealTime';
+import { buildFoodLog, buildProgress, NOW } from '@tests/support/factories';
 import { tapButton } from '@tests/support/gestures';
 import { buildPlannedMeal } from '@tests/support/planRecords';
 import { renderOnlineApp } from '@tests/support/renderOnlineApp';
 
 const STEP_ADVICE = /about ¼ tsp, mixed well/;
+const REACTION = { foodId: 'yogurt', reaction: 'moderate' } as const;
 const MILK_STEP_MEAL = buildPlannedMeal({
   foodIds: ['banana', 'yogurt'],
   allergenStep: { allergenId: 'milk', foodId: 'yogurt', dayNumber: 1, amount: '¼ tsp' },
@@ -21,16 +23,20 @@ async function openServingSheet() {
   return app;
 }
 
-it('replaces an allergen step’s amount with a warning when a partner’s reaction arrives', async () => {
-  const { pullPartnerChanges } = await openServingSheet();
+it.each([
+  ['an earlier meal', buildFoodLog(REACTION)],
+  ['this meal', buildFoodLog({ ...REACTION, ...toLogTime(NOW) })],
+])(
+  'replaces the step’s amount with a warning after a partner logs a reaction to %s',
+  async (_, log) => {
+    const { pullPartnerChanges } = await openServingSheet();
 
-  await pullPartnerChanges({
-    foodLogs: [buildFoodLog({ foodId: 'yogurt', reaction: 'moderate' })],
-  });
+    await pullPartnerChanges({ foodLogs: [log] });
 
-  expect(screen.queryByText(STEP_ADVICE)).toBeNull();
-  expect(screen.getByText('Not for Léa: milk and yogurt')).toBeVisible();
-});
+    expect(screen.queryByText(STEP_ADVICE)).toBeNull();
+    expect(screen.getByText('Not for Léa: milk and yogurt')).toBeVisible();
+  },
+);
 
 it('reports a meal that a partner removed', async () => {
   const { pullPartnerChanges } = await openServingSheet();

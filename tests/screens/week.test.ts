@@ -105,6 +105,7 @@ it('names the substitutions of a planned variant', async () => {
 
   await renderWeek({
     recipes: [YOGURT_OATS],
+    foodLogs: [buildFoodLog({ foodId: 'oats' })],
     plannedMeals: [buildPlannedMeal({ ...content, isChosen: true })],
   });
 
@@ -119,6 +120,26 @@ it('adds a recipe to the plan from its screen', async () => {
   await tapButton(/^Breakfast/);
 
   expect(await screen.findByText('Added to Monday’s breakfast')).toBeOnTheScreen();
+});
+
+it('prints no amount for an allergen step that was logged with a reaction', async () => {
+  const allergenStep = {
+    allergenId: 'milk',
+    foodId: 'yogurt',
+    dayNumber: 1,
+    amount: '¼ tsp',
+  } as const;
+  const { documentSharing } = await renderWeek({
+    plannedMeals: [buildPlannedMeal({ foodIds: ['yogurt'], allergenStep })],
+    foodLogs: [buildFoodLog({ foodId: 'yogurt', reaction: 'moderate', ...toLogTime(NOW) })],
+  });
+  await screen.findByText(/Lunch · Liked/);
+
+  await tapButton(/^Print the week/);
+
+  const markup = jest.mocked(documentSharing.sharePdf).mock.lastCall?.[1];
+  expect(markup).toContain('Don’t serve');
+  expect(markup).not.toContain('¼ tsp');
 });
 
 it('prints a marked meal as one not to serve', async () => {

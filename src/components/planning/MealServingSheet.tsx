@@ -8,7 +8,7 @@ import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import type { SlotPosition } from '@/domain/planning/mealEdits';
 import { listFoodServings } from '@/domain/planning/mealServings';
 import type { PlanContext } from '@/domain/planning/planContext';
-import type { MenuMeal } from '@/domain/planning/weekView';
+import { findServableStep, type MenuMeal } from '@/domain/planning/weekView';
 import { openFoodDetail } from '@/lib/navigation';
 import type { Baby } from '@/lib/types';
 import { getLabel, TEXTURE_LABELS } from '@/utils/labels';
@@ -26,14 +26,14 @@ interface MealServingsProps {
 }
 
 function MealServings({ context, baby, menuMeal }: MealServingsProps): ReactElement {
-  const { meal, recipe, summary, verdict, problem } = menuMeal;
+  const { meal, recipe, summary, verdict } = menuMeal;
   const { close } = useCurrentOverlay();
-  const stepTag = summary.tags.find(({ type }) => type === 'allergen_step');
+  const stepTag = findServableStep(menuMeal);
   const chevron = <Icon name="chevron-forward" size={18} color="muted" />;
 
   return (
     <>
-      {stepTag?.advice && !problem ? (
+      {stepTag?.advice ? (
         <Notice tone="blue" icon="shield-outline" title={stepTag.label} message={stepTag.advice} />
       ) : (
         <VerdictNotice verdict={verdict} babyName={baby.name} />

@@ -3,7 +3,7 @@ import { isWholeDish } from '@/domain/logging/mealItems';
 import { listMealItems, type Meal } from '@/domain/logging/meals';
 import { readFoodValues } from '@/domain/logging/recordedValues';
 import { MEAL_SLOT_NAMES, NEW_FOOD_LIMIT_NOTE } from '@/domain/planning/planText';
-import type { MenuMeal, SiblingShare } from '@/domain/planning/weekView';
+import { findServableStep, type MenuMeal, type SiblingShare } from '@/domain/planning/weekView';
 import type { RecipeVariant } from '@/domain/recipes/recipeVariants';
 import { formatSubstitutions } from '@/domain/recipes/variantText';
 import type { PlanSlot } from '@/lib/types';
@@ -32,11 +32,10 @@ export function formatVariantNote(recipe: RecipeVariant | null): string | null {
   return `With ${formatSubstitutions(recipe.appliedSubstitutions)}.`;
 }
 
-export function formatMealNote({ summary, recipe, isOverNewFoodLimit }: MenuMeal): string | null {
-  const stepTag = summary.tags.find(({ type }) => type === 'allergen_step');
+export function formatMealNote(menuMeal: MenuMeal): string | null {
   const sentences = [
-    stepTag?.advice ?? formatVariantNote(recipe),
-    isOverNewFoodLimit && NEW_FOOD_LIMIT_NOTE,
+    findServableStep(menuMeal)?.advice ?? formatVariantNote(menuMeal.recipe),
+    menuMeal.isOverNewFoodLimit && NEW_FOOD_LIMIT_NOTE,
   ];
   return sentences.filter(Boolean).join(' ') || null;
 }

@@ -1,4 +1,5 @@
 import { getFood, type FoodSummary } from '@/domain/foods/catalog';
+import { isCaution } from '@/domain/foods/verdict';
 import type { MealPrefill } from '@/domain/logging/mealDraft';
 import type { PlanSlot, PlannedMeal } from '@/lib/types';
 import { sortByKeys } from '@/utils/collections';
@@ -7,7 +8,7 @@ import { listAllergenDays, type AllergenDays } from './allergenDays';
 import { countBatchServings } from './batchServings';
 import { getMealComposition } from './mealComposition';
 import { checkPlan, type CheckedMeal } from './mealProblems';
-import { summarizeMeal, type MealSummary } from './mealSummary';
+import { summarizeMeal, type MealSummary, type MealTag } from './mealSummary';
 import { hasTooManyNewFoods } from './newFoodLimit';
 import { getPlanBaby, type PlanContext } from './planContext';
 import { listUpcomingMeals } from './planEdits';
@@ -118,6 +119,17 @@ export function buildPlanDay(
     ),
     leadFood: findLeadFood(context, meals),
   };
+}
+
+/** A logged or past meal has no `problem`, even after a reaction to it. */
+export function isMealServable({ problem, verdict }: MenuMeal): boolean {
+  return !problem && !isCaution(verdict.level);
+}
+
+/** Returns the tag with the allergen step's amount, unless the meal must not be served. */
+export function findServableStep(menuMeal: MenuMeal): MealTag | null {
+  if (!isMealServable(menuMeal)) return null;
+  return menuMeal.summary.tags.find(({ type }) => type === 'allergen_step') ?? null;
 }
 
 function buildMenuMeal(
