@@ -33,6 +33,7 @@ export default function ModerateReactionScreen(): ReactElement {
   const { babies } = useBabies();
   const openReactionSheet = useOpenReactionSheet();
   const events = reactionsQuery.data?.flatMap((mealReaction) => mealReaction.events) ?? [];
+  const affectedBabies = reactionsQuery.data?.map((mealReaction) => mealReaction.baby) ?? [];
   const topicsByCode = indexBy(
     events.flatMap((event) => event.healthTopics),
     (topic) => topic.conditionCode,
@@ -45,7 +46,7 @@ export default function ModerateReactionScreen(): ReactElement {
         <PageIntro
           pictureId="stethoscope"
           tone="blue"
-          title={`Call ${formatDoctor(babies)} today`}
+          title={`Call ${formatDoctor(affectedBabies.length > 0 ? affectedBabies : babies)} today`}
           message="You did well to notice. A photo of any skin changes will help."
         />
         <MealPauseNotices query={reactionsQuery} />

@@ -149,6 +149,15 @@ describe('Report a reaction', () => {
     expect(screen.getByText('Call Léa’s doctor today')).toBeVisible();
   });
 
+  it('names the twin who reacted on the moderate screen', async () => {
+    await renderApp('/moderate-reaction?mealId=breakfast', {
+      babies: [buildBaby(), TWIN],
+      foodLogs: [buildFoodLog({ mealId: 'breakfast', babyId: TWIN.id, reaction: 'moderate' })],
+    });
+
+    expect(await screen.findByText('Call Noé’s doctor today')).toBeVisible();
+  });
+
   it('shows a mild reaction in the history with its delay and the rest of the meal', async () => {
     await openReportSheet();
 
