@@ -7,7 +7,7 @@ import { OMELET } from '@tests/support/testRecipes';
 
 function renderList(options: AppOptions = {}) {
   return renderApp('/shopping', {
-    recipes: [OMELET],
+    recipes: [{ ...OMELET, audience: 'baby' }],
     plannedMeals: [planRecipe(OMELET, 1)],
     ...options,
   });
@@ -41,7 +41,7 @@ it('opens the recipe that needs a line', async () => {
 });
 
 it('opens a family recipe at the servings that the list buys', async () => {
-  await renderList({ recipes: [{ ...OMELET, audience: 'family' }] });
+  await renderList({ recipes: [OMELET] });
 
   await tapButton('Meals with Egg');
   await tapButton(/Make 1 serving/);
