@@ -1,5 +1,4 @@
 import cluster from 'node:cluster';
-import { createApp } from './app.js';
 import { parseProductionConfig } from './config.js';
 import { assertMigrated } from './db/migrationStatus.js';
 import { connectPool } from './db/pool.js';
@@ -29,6 +28,8 @@ await runMain(async () => {
     logger,
     config,
   };
+  // Imported here, so that a supervisor does not load the routes.
+  const { createApp } = await import('./app.js');
   const app = createApp(dependencies);
   await runServer(app, dependencies, (port) => logger.info({ port }, 'Listening'));
   cluster.worker?.disconnect();

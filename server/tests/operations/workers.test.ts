@@ -24,7 +24,8 @@ function waitForLogLines(getOutput: () => string, message: string, lineCount: nu
   }, WAIT_OPTIONS);
 }
 
-describe('a server with two workers', () => {
+// A test starts up to four processes in sequence.
+describe('a server with two workers', { timeout: 120_000 }, () => {
   it('replaces a worker that crashes', async () => {
     const { api, getOutput } = await startProductionServer(databaseUrl, smtp, SETTINGS);
     const pids = await waitForLogLines(getOutput, 'Listening', 2);
