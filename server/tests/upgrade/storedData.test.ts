@@ -60,8 +60,28 @@ it.each(['allergen_progress', 'food_states'])(
   },
 );
 
+function isContentResponse({ path }: { path: string }): boolean {
+  return path.startsWith('/content/');
+}
+
 it.each(RELEASE_RESPONSES)('answers GET $path to the $role as 1.0 did', async (expected) => {
   const api = server.api.withHeaders({ Authorization: `Bearer ${expected.token}` });
+  // A content cursor is opaque, and follows only the published items of its own type.
+  const body = isContentResponse(expected)
+    ? { ...(expected.body as object), cursor: expect.any(String) }
+    : expected.body;
 
-  expect(await api.get(expected.path)).toMatchObject({ status: 200, body: expected.body });
+  expect(await api.get(expected.path)).toMatchObject({ status: 200, body });
 });
+
+it.each(RELEASE_RESPONSES.filter(isContentResponse))(
+  'continues from the cursor that 1.0 returned for $path',
+  async ({ path, token, body }) => {
+    const api = server.api.withHeaders({ Authorization: `Bearer ${token}` });
+    const { cursor } = body as { cursor: string };
+
+    const response = await api.get(path.replace('since=0', `since=${cursor}`));
+
+    expect(response).toMatchObject({ status: 200, body: { items: [], removedIds: [] } });
+  },
+);
