@@ -68,7 +68,7 @@ it.each(RELEASE_RESPONSES)('answers GET $path to the $role as 1.0 did', async (e
   const api = server.api.withHeaders({ Authorization: `Bearer ${expected.token}` });
   // A content cursor is opaque, and follows only the published items of its own type.
   const body = isContentResponse(expected)
-    ? { ...(expected.body as object), cursor: expect.any(String) }
+    ? { ...(expected.body as object), cursor: expect.any(String) as unknown }
     : expected.body;
 
   expect(await api.get(expected.path)).toMatchObject({ status: 200, body });
