@@ -57,11 +57,21 @@ const toastConfig: ToastConfig = {
   error: (toastProps) => <ToastCard {...toastProps} />,
 };
 
+/** On Android the slide runs on the JavaScript thread, and the default spring settles slowly. */
+const SLIDE_ANIMATION = { type: 'timing', duration: 150 } as const;
+
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   // The library avoids the keyboard on iOS only, and an edge-to-edge Android window does not resize.
   const keyboardHeight = useKeyboardHeight();
   const bottomOffset = insets.bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET);
 
-  return <Toast config={toastConfig} position="bottom" bottomOffset={bottomOffset} />;
+  return (
+    <Toast
+      config={toastConfig}
+      position="bottom"
+      bottomOffset={bottomOffset}
+      animationConfig={SLIDE_ANIMATION}
+    />
+  );
 }
