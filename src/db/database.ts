@@ -56,7 +56,7 @@ export function createQueuedDatabase(database: Database): QueuedDatabase {
     getAllAsync: (sql, parameters) => database.getAllAsync(sql, parameters),
     getFirstAsync: (sql, parameters) => database.getFirstAsync(sql, parameters),
     selectCachedJson: (sql, parameters) =>
-      readCache.read(sql, parameters, () => selectJson(connection, sql, parameters)),
+      readCache.read(sql, parameters, () => database.getAllAsync(sql, parameters)),
   };
 
   async function runTransaction<Result>(

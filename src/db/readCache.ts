@@ -6,15 +6,21 @@ const WRITTEN_TABLE_PATTERN =
 /** For each table with a trigger, the tables that its triggers write. */
 export const TRIGGERED_TABLES: Record<string, string[]> = { reaction_photos: ['photo_files'] };
 
+type RowSelector = () => Promise<{ data: string }[]>;
+
 interface CacheEntry {
   sql: string;
-  result: unknown;
+  values: unknown[];
+  valuesByJson: Map<string, unknown>;
   isValid: boolean;
 }
 
 interface ReadCache {
-  /** Calls `runRead` unless the result is cached. An equal result keeps its former identity. */
-  read<Result>(sql: string, parameters: unknown[], runRead: () => Promise<Result>): Promise<Result>;
+  /**
+   * Returns the parsed rows of `selectRows`, which is not called if they are cached. An unchanged
+   * row is not parsed again, and an equal result keeps its former identity.
+   */
+  read<Value>(sql: string, parameters: unknown[], selectRows: RowSelector): Promise<Value[]>;
   /** Invalidates the reads that name a table of `writeSql`, or all if its table is not recognized. */
   invalidate(writeSql: string): void;
   invalidateAll(): void;
@@ -24,21 +30,26 @@ export function createReadCache(): ReadCache {
   const entries = new Map<string, CacheEntry>();
   let invalidationCount = 0;
 
-  async function read<Result>(
+  async function read<Value>(
     sql: string,
     parameters: unknown[],
-    runRead: () => Promise<Result>,
-  ): Promise<Result> {
+    selectRows: RowSelector,
+  ): Promise<Value[]> {
     const key = sql + JSON.stringify(parameters);
     const entry = entries.get(key);
-    if (entry?.isValid) return entry.result as Result;
+    if (entry?.isValid) return entry.values as Value[];
 
     const initialCount = invalidationCount;
-    const newResult = await runRead();
-    const result = entry && dequal(entry.result, newResult) ? (entry.result as Result) : newResult;
+    const valuesByJson = new Map<string, unknown>();
+    const newValues = (await selectRows()).map(({ data }) => {
+      const value: unknown = entry?.valuesByJson.get(data) ?? JSON.parse(data);
+      valuesByJson.set(data, value);
+      return value;
+    });
+    const values = entry && dequal(entry.values, newValues) ? entry.values : newValues;
     // One transaction can issue a write, or fail, while its own read is pending.
-    entries.set(key, { sql, result, isValid: invalidationCount === initialCount });
-    return result;
+    entries.set(key, { sql, values, valuesByJson, isValid: invalidationCount === initialCount });
+    return values as Value[];
   }
 
   function invalidate(writeSql: string): void {

@@ -60,6 +60,14 @@ describe('a cached read', () => {
     expect(await selectBabies(database)).toEqual([]);
   });
 
+  it('keeps the identity of an unchanged row when another is added', async () => {
+    const { database, cachedBabies } = await createDatabase();
+
+    await writeLocalChanges(database, { babies: [buildBaby({ id: 'twin' })] });
+
+    expect(await selectBabies(database)).toContain(cachedBabies[0]);
+  });
+
   it('keeps its identity after a write that changes none of its values', async () => {
     const { database, cachedBabies } = await createDatabase();
 
