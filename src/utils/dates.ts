@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { daysInWeek, millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
@@ -26,9 +25,13 @@ export function toIsoDate(date: Date): IsoDate {
   return formatISO(date, { representation: 'date' });
 }
 
+function toUtcDate(date: Date): IsoDate {
+  return date.toISOString().slice(0, 10);
+}
+
 /** Returns the start of `date` in the device's time zone. */
 export function parseIsoDate(date: IsoDate): Date {
-  return parseISO(date);
+  return new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8)));
 }
 
 export function isIsoDate(value: string): boolean {
@@ -36,7 +39,7 @@ export function isIsoDate(value: string): boolean {
 }
 
 export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {
-  return toIsoDate(addDays(parseIsoDate(date), dayCount));
+  return toUtcDate(new Date(Date.parse(date) + dayCount * millisecondsInDay));
 }
 
 /** A result on a missing day (Feb 31) falls on the month's last day. */
@@ -67,7 +70,7 @@ export function toWallClock(instant: string, utcOffsetMinutes: number): Date {
 
 /** Returns the calendar date at the location of the log, whatever the device's time zone. */
 export function getLogDate({ eatenAt, utcOffsetMinutes }: LogTime): IsoDate {
-  return toWallClock(eatenAt, utcOffsetMinutes).toISOString().slice(0, 10);
+  return toUtcDate(toWallClock(eatenAt, utcOffsetMinutes));
 }
 
 /** Returns the days since 1970-01-01: the rotation offset of choices that change daily. */
