@@ -3,15 +3,15 @@ import type { TimelineEntry } from '@/domain/allergens/allergenTimeline';
 import { listDashboardArticles } from '@/domain/advice/articles';
 import { toIsoDate } from '@/utils/dates';
 import { listNamesToLeaveOut } from '@/domain/feedingSummary/feedingSummary';
-import { listTriedFoods } from '@/domain/foods/feedingHistory';
+import { isFoodLiked, listTriedFoods } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
-import { listFoodStatuses } from '@/domain/foods/foodStatus';
+import { isFoodToRetry } from '@/domain/foods/foodStatus';
 import { getPauses, type Pauses } from '@/domain/reactions/pauses';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
 import { recommendRecipes } from '@/domain/recipes/recipeRanking';
 import type { FoodSuggestion } from '@/domain/dashboard/suggestion';
 import { getDailyTip, type DailyTip } from '@/domain/dashboard/tips';
-import { countFoodsByTab, type TrackerCounts } from '@/domain/tracker/tracker';
+import type { TrackerCounts } from '@/domain/tracker/tracker';
 import type { Article } from '@/lib/types';
 import { loadTimeline } from '@/services/allergenService';
 import { listContent } from '@/services/contentService';
@@ -64,12 +64,15 @@ export async function getDashboard(
   const tips = await listContent(session, 'tips');
   const articles = await listContent(session, 'articles');
   const prompts = age.phase === 'not_ready' ? NO_PROMPTS : await loadPrompts(session, profile, now);
-  const triedStatuses = listFoodStatuses(profile, listTriedFoods(profile));
-  const { tried, liked, toRetry } = countFoodsByTab(triedStatuses);
+  const triedFoods = listTriedFoods(profile);
   return {
     ...(prompts ?? NO_PROMPTS),
     age,
-    counts: { tried, liked, toRetry },
+    counts: {
+      tried: triedFoods.length,
+      liked: triedFoods.filter(({ id }) => isFoodLiked(profile, id)).length,
+      toRetry: triedFoods.filter((food) => isFoodToRetry(profile, food)).length,
+    },
     pauses: getPauses(profile, profile.allergenStatuses),
     namesToLeaveOut: listNamesToLeaveOut(profile),
     menu: await getDayMenu(session, babyId, now),

@@ -8,7 +8,7 @@ import {
 } from '@/db/planQueries';
 import { listExposureLogs } from '@/domain/allergens/allergenActions';
 import { findAllergenInProgress, type FeedingProfile } from '@/domain/foods/feedingProfile';
-import { listFoodStatuses } from '@/domain/foods/foodStatus';
+import { isFoodToRetry } from '@/domain/foods/foodStatus';
 import type { PlanBaby, PlanContext, PlanLibrary } from '@/domain/planning/planContext';
 import { PLAN_DAY_COUNT } from '@/domain/planning/plannedMeals';
 import { getPlanPreferences } from '@/domain/planning/planSettings';
@@ -70,9 +70,7 @@ export async function selectPlanContext(
 async function selectPlanBaby(database: Queryable, profile: FeedingProfile): Promise<PlanBaby> {
   const { baby, today, recordedFoods } = profile;
   const drinkIds = recordedFoods.filter(({ isStapleDrink }) => isStapleDrink).map(({ id }) => id);
-  const retryIds = listFoodStatuses(profile, recordedFoods)
-    .filter(({ isToRetry }) => isToRetry)
-    .map(({ food }) => food.id);
+  const retryIds = recordedFoods.filter((food) => isFoodToRetry(profile, food)).map(({ id }) => id);
   return {
     profile,
     preferences: getPlanPreferences(await selectPlanSettings(database, baby.id)),

@@ -6,8 +6,11 @@ export function memoizeByKey<Input, Output extends object | string>(
   const outputs = new Map<string, Output>();
   return (input) => {
     const key = getKey(input);
-    const output = outputs.get(key) ?? compute(input);
-    outputs.set(key, output);
+    let output = outputs.get(key);
+    if (output === undefined) {
+      output = compute(input);
+      outputs.set(key, output);
+    }
     return output;
   };
 }
@@ -43,7 +46,10 @@ function getBranch<Output>(node: MemoNode<Output>, input: unknown): MemoNode<Out
     typeof input === 'object' && input !== null
       ? (node.objectBranches ??= new WeakMap())
       : (node.primitiveBranches ??= new Map());
-  const branch = branches.get(input) ?? {};
-  branches.set(input, branch);
+  let branch = branches.get(input);
+  if (!branch) {
+    branch = {};
+    branches.set(input, branch);
+  }
   return branch;
 }

@@ -22,15 +22,19 @@ const getTermTable = memoizeByIdentity(buildTermTable);
 /** Indexes share most of their terms, so each distinct term is normalized once. */
 const normalizeTerm = memoizeByKey(normalizeText, (term) => term);
 
-/** `getTerms` returns the item's name first, then its aliases. */
+const joinTerms = memoizeByIdentity(
+  (terms: string[]): string => `\n ${terms.map(normalizeTerm).join(' \n ')} \n`,
+);
+
+/**
+ * `getTerms` returns the item's name first, then its aliases. A rebuild is cheap if it returns the
+ * same arrays again.
+ */
 export function buildSearchIndex<Item>(
   items: Item[],
   getTerms: (item: Item) => string[],
 ): SearchIndex<Item> {
-  return items.map((item) => ({
-    item,
-    terms: `\n ${getTerms(item).map(normalizeTerm).join(' \n ')} \n`,
-  }));
+  return items.map((item) => ({ item, terms: joinTerms(getTerms(item)) }));
 }
 
 /**

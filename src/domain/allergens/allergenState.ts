@@ -68,15 +68,17 @@ export type AllergenStatus = ResolvedState & {
  * name. No other code interprets a stored state.
  */
 export function getAllergenStatuses(history: FeedingHistory): AllergenStatus[] {
-  const recordedFoods = listRecordedFoods(history);
+  const allergenFoods = listRecordedFoods(history).filter(
+    (food) => food.allergenIds.length > 0 || food.custom,
+  );
   const allergenIds = removeDuplicates([
     ...ALLERGEN_IDS,
     ...history.baby.knownAllergenIds,
     ...history.progress.map((progress) => progress.allergenId),
-    ...recordedFoods.flatMap((food) => food.allergenIds),
+    ...allergenFoods.flatMap((food) => food.allergenIds),
   ]);
   return pauseLaterStarts(
-    allergenIds.map((allergenId) => buildAllergenStatus(history, recordedFoods, allergenId)),
+    allergenIds.map((allergenId) => buildAllergenStatus(history, allergenFoods, allergenId)),
   );
 }
 

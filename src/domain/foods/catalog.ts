@@ -87,9 +87,9 @@ export function addCustomFoods(baseCatalog: Catalog, customFoods: CustomFood[]):
   return catalog;
 }
 
-export function listCustomFoods(catalog: Catalog): CustomFood[] {
-  return [...catalog.values()].flatMap((food) => food.custom?.record ?? []);
-}
+export const listCustomFoods = memoizeByIdentity((catalog: Catalog): CustomFood[] =>
+  [...catalog.values()].flatMap((food) => food.custom?.record ?? []),
+);
 
 export function findMergeTargetId(catalog: Catalog, foodId: string): string | null {
   return catalog.get(foodId)?.custom?.record.mergedIntoFoodId ?? null;

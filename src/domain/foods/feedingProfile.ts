@@ -69,6 +69,13 @@ function listEatenSpecies(history: FeedingHistory, recordedFoods: FoodSummary[])
   return [...loggedFoods, ...reportedFoods].filter((food) => food.isSpecies);
 }
 
+/** Verdicts read ages in whole months and are cached by profile, so equal months keep `profile`. */
+export function getProfileAtAge(profile: FeedingProfile, age: BabyAge): FeedingProfile {
+  const { feedingMonths, actual } = profile.age;
+  const hasSameMonths = age.feedingMonths === feedingMonths && age.actual.months === actual.months;
+  return hasSameMonths ? profile : { ...profile, age };
+}
+
 export function getAllergenStatus(profile: FeedingProfile, allergenId: AllergenId): AllergenStatus {
   const status = profile.allergenStatuses.find((entry) => entry.allergenId === allergenId);
   // A food that the baby has no record of can name an allergen from a later release.

@@ -11,6 +11,7 @@ export function isMultiSpeciesAllergen(allergenId: AllergenId): boolean {
 /** Returns `food`, followed by every food that it is made from, directly or not. */
 export function listFoodWithSources(catalog: Catalog, food: FoodSummary): FoodSummary[] {
   const foods = [food];
+  if (food.sourceFoodIds.length === 0) return foods;
   // The loop also visits the foods that it appends.
   for (const { sourceFoodIds } of foods) {
     for (const sourceId of sourceFoodIds) {

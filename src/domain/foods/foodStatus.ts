@@ -35,32 +35,34 @@ type RetryOverride = Pick<FoodState, 'retryOverride' | 'retryOverrideAt'>;
 export function getFoodStatus(profile: FeedingProfile, food: FoodSummary): FoodStatus {
   const aggregate = profile.logAggregates.get(food.id);
   const isTried = isFoodTried(profile, food.id);
-  const verdict = getFoodVerdict(profile, food);
   const reactions = getFoodReactionLogs(profile, food.id).map((log) => log.reaction);
-  const canRetry =
-    aggregate !== undefined &&
-    !food.isStapleDrink &&
-    !food.isSeasoning &&
-    verdict.level !== 'dont_give' &&
-    !isAvoidedAtAge(profile, food);
   return {
     food,
     offerCount: aggregate?.offerCount ?? 0,
     lastOfferedDate: aggregate?.latestLog.date ?? null,
     latestLiking: aggregate?.latestLiking ?? null,
     worstReaction: getWorstReaction(reactions),
-    verdict,
+    verdict: getFoodVerdict(profile, food),
     isTried,
     isReported: isFoodReported(profile, food.id),
     isLiked: isFoodLiked(profile, food.id),
-    isToRetry: canRetry && isRetryDue(aggregate, profile.foodStates.get(food.id)),
+    isToRetry: isFoodToRetry(profile, food),
     isNotYet: !isTried && isSelectableFood(food) && meetsMinimumAge(food, profile.age),
-    canRetry,
+    canRetry: canRetryFood(profile, food),
   };
 }
 
 export function listFoodStatuses(profile: FeedingProfile, foods: FoodSummary[]): FoodStatus[] {
   return foods.map((food) => getFoodStatus(profile, food));
+}
+
+export function isFoodToRetry(profile: FeedingProfile, food: FoodSummary): boolean {
+  const aggregate = profile.logAggregates.get(food.id);
+  return (
+    aggregate !== undefined &&
+    isRetryDue(aggregate, profile.foodStates.get(food.id)) &&
+    canRetryFood(profile, food)
+  );
 }
 
 /** The override is dated no earlier than the latest log, which another clock may have written. */
@@ -74,6 +76,16 @@ export function buildRetryOverride(
     retryOverride: isToRetry ? 'retry' : 'done',
     retryOverrideAt: getLatestIsoValue([instant, aggregate?.latestLog.eatenAt ?? instant]),
   };
+}
+
+function canRetryFood(profile: FeedingProfile, food: FoodSummary): boolean {
+  return (
+    profile.logAggregates.has(food.id) &&
+    !food.isStapleDrink &&
+    !food.isSeasoning &&
+    getFoodVerdict(profile, food).level !== 'dont_give' &&
+    !isAvoidedAtAge(profile, food)
+  );
 }
 
 /** A minimum age above the usual start of solids marks a hazard, such as honey or whole nuts. */

@@ -11,11 +11,16 @@ import { listAllergiesSharingAllergen, listAllergiesSharingSource } from './rela
 
 /** Returns the restrictions of the food itself and of its sources, whatever its allergens. */
 function listSourceReasons(profile: FeedingProfile, ingredient: FoodSummary): FoodReason[] {
-  if (profile.sourceRestrictions.size === 0) return [];
-  return listFoodWithSources(profile.catalog, ingredient)
+  const { catalog, sourceRestrictions, duplicateRestrictions } = profile;
+  if (sourceRestrictions.size === 0) return [];
+  const sources = listFoodWithSources(catalog, ingredient);
+  if (!sources.some(({ id }) => sourceRestrictions.has(id) || duplicateRestrictions.has(id))) {
+    return [];
+  }
+  return sources
     .flatMap(({ id }) => [
-      ...(profile.sourceRestrictions.get(id) ?? []),
-      ...(profile.duplicateRestrictions.get(id) ?? []),
+      ...(sourceRestrictions.get(id) ?? []),
+      ...(duplicateRestrictions.get(id) ?? []),
     ])
     .filter(
       ({ restriction, food }) =>
@@ -35,8 +40,10 @@ export function listIngredientReasons(profile: FeedingProfile, food: FoodSummary
   for (const allergenId of food.allergenIds) {
     reasons.push(...listContainedAllergenReasons(profile, allergenId, food));
   }
-  reasons.push(...listSourceReasons(profile, food), ...listAllergiesSharingSource(profile, food));
-  return reasons;
+  return reasons.concat(
+    listSourceReasons(profile, food),
+    listAllergiesSharingSource(profile, food),
+  );
 }
 
 /** `food` is the ingredient that has the allergen, or null when no food of the catalog does. */

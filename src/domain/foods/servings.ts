@@ -2,7 +2,7 @@ import type { FeedingStyle, Food, Serving, Stage } from '@/lib/types';
 import { SOLIDS_START_MONTHS, STAGE_MONTHS } from '@/domain/babies/age';
 import { sortByKeys } from '@/utils/collections';
 import { getFood } from './catalog';
-import type { FeedingProfile } from './feedingProfile';
+import { getProfileAtAge, type FeedingProfile } from './feedingProfile';
 import { isTextureSuggestible, listStyleTextures } from './textures';
 import {
   getFoodVerdict,
@@ -51,7 +51,7 @@ export function getStageServings(profile: FeedingProfile, food: Food, stage: Sta
 
   // The named foods are judged at the age at which the baby can first have this serving.
   const feedingMonths = Math.max(stageMonths, food.minAgeMonths);
-  const servingProfile = { ...profile, age: { ...age, feedingMonths } };
+  const servingProfile = getProfileAtAge(profile, { ...age, feedingMonths });
   const candidates = food.servingByStage[stage]
     .filter(({ texture }) => stage !== age.stage || isTextureSuggestible(texture, age))
     .map((serving) => {

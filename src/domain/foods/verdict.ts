@@ -56,18 +56,17 @@ const CAUTION_LEVELS: VerdictLevel[] = ['dont_give', 'ask_doctor', 'too_early', 
 
 /** Recipes and servings share most of their foods. */
 const listFoodReasons = memoizeByIdentity(
-  (profile: FeedingProfile, food: FoodSummary): VerdictReason[] => [
-    ...listIngredientReasons(profile, food),
-    ...listNoveltyReasons(profile, food),
-  ],
+  (profile: FeedingProfile, food: FoodSummary): VerdictReason[] =>
+    listIngredientReasons(profile, food).concat(listNoveltyReasons(profile, food)),
 );
 
 export function getVerdict(profile: FeedingProfile, givenSubject: VerdictSubject): Verdict {
   const subject = expandDishes(profile.catalog, givenSubject);
   const { foods, traceFoods = [], allergenIds = [], unknownIngredients = [], limits } = subject;
   const { otherIngredients = [], precautionaryFoods = [], precautionaryAllergenIds = [] } = subject;
+  const foodLimits: Limits[] = foods;
+  const reasons = listLimitReasons(profile, foodLimits.concat(traceFoods, limits ?? []));
   // This runs for every row of a list, where loops are cheaper than chains of flatMap.
-  const reasons = listLimitReasons(profile, [...foods, ...traceFoods, ...(limits ? [limits] : [])]);
   for (const food of foods) reasons.push(...listFoodReasons(profile, food));
   for (const food of traceFoods) {
     reasons.push(...listFoodReasons(profile, food).filter(({ type }) => type !== 'new_food'));
@@ -146,16 +145,12 @@ function rankDistinctReasons(reasons: VerdictReason[]): VerdictReason[] {
 
 function listLimitReasons({ age, baby }: FeedingProfile, allLimits: Limits[]): VerdictReason[] {
   const reasons: VerdictReason[] = [];
-  const minAgeMonths = Math.max(...allLimits.map((limits) => limits.minAgeMonths));
-  const ageLimit = allLimits.find((limits) => limits.minAgeMonths === minAgeMonths);
-  if (ageLimit && !meetsMinimumAge(ageLimit, age)) {
+  if (allLimits.some((limits) => !meetsMinimumAge(limits, age))) {
+    const { minAgeMonths, minAgeReason } = allLimits.reduce((highest, limits) =>
+      limits.minAgeMonths > highest.minAgeMonths ? limits : highest,
+    );
     const correctedMonths = age.corrected?.months ?? null;
-    reasons.push({
-      type: 'age',
-      minAgeMonths,
-      minAgeReason: ageLimit.minAgeReason,
-      correctedMonths,
-    });
+    reasons.push({ type: 'age', minAgeMonths, minAgeReason, correctedMonths });
   }
   if (allLimits.some((limits) => !matchesDiet(limits, baby.diet))) {
     reasons.push({ type: 'diet', diet: baby.diet });

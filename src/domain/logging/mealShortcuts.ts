@@ -1,6 +1,6 @@
 import type { Recipe } from '@/lib/types';
-import { groupBy, type NonEmptyArray } from '@/utils/collections';
-import { getFood, isSelectableFood } from '@/domain/foods/catalog';
+import { groupBy, mapFirstMatches, type NonEmptyArray } from '@/utils/collections';
+import { getFood, isSelectableFood, listCustomFoods } from '@/domain/foods/catalog';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { getVerdict } from '@/domain/foods/verdict';
 import { createFoodItem, getCurrentItem, isWholeDish, type MealItem } from './mealItems';
@@ -31,17 +31,16 @@ export function listMealShortcuts(
   }
 
   function selectShortcuts(itemLists: MealItem[][]): MealShortcut[] {
-    return removeRepeats(itemLists.flatMap(createShortcuts))
-      .filter(isAvailable)
-      .slice(0, SHORTCUT_COUNT);
+    const shortcuts = removeRepeats(itemLists.flatMap(createShortcuts));
+    return mapFirstMatches(shortcuts, SHORTCUT_COUNT, (shortcut) =>
+      isAvailable(shortcut) ? shortcut : null,
+    );
   }
 
   const meals = recentMeals.map((meal) =>
     listMealItems(meal).map((item) => getCurrentItem({ catalog, recipes }, item)),
   );
-  const ownItems = [...catalog.values()]
-    .filter((food) => food.custom)
-    .map(({ id }) => createFoodItem(catalog, id));
+  const ownItems = listCustomFoods(catalog).map(({ id }) => createFoodItem(catalog, id));
   return removeRepeats([
     ...selectShortcuts(listDishes(meals.flat())),
     ...selectShortcuts(meals.filter((items) => items.length > 1)),

@@ -1,8 +1,9 @@
 import { getBabyAge } from '@/domain/babies/age';
 import type { Catalog } from '@/domain/foods/catalog';
-import type { FeedingProfile } from '@/domain/foods/feedingProfile';
+import { getProfileAtAge, type FeedingProfile } from '@/domain/foods/feedingProfile';
 import type { Allergen, Food, FoodLog, PlannedMeal, Recipe } from '@/lib/types';
 import type { IsoDate } from '@/utils/dates';
+import { memoizeByIdentity } from '@/utils/memoize';
 import type { PlanPreferences } from './planSettings';
 
 /** The content, and what the account can open of it. */
@@ -43,10 +44,11 @@ export function getPlanBaby({ babies }: PlanContext, babyId: string): PlanBaby {
   return baby;
 }
 
-/** Returns today's history with the age that the baby has on `date`. */
-export function getProfileOn(profile: FeedingProfile, date: IsoDate): FeedingProfile {
-  return date === profile.today ? profile : { ...profile, age: getBabyAge(profile.baby, date) };
-}
+/** Returns today's history with the age in months that the baby has on `date`. */
+export const getProfileOn = memoizeByIdentity(
+  (profile: FeedingProfile, date: IsoDate): FeedingProfile =>
+    date === profile.today ? profile : getProfileAtAge(profile, getBabyAge(profile.baby, date)),
+);
 
 /** Leaves out the emptied slots. */
 export function listBabyMeals({ meals }: PlanContext, babyId: string): PlannedMeal[] {

@@ -57,14 +57,18 @@ function buildVariants(
   const checkFood = memoizeByKey((foodId: string) => {
     const food = getFood(profile.catalog, foodId);
     const verdict = getFoodVerdict(profile, food);
-    return { verdict, isExcluded: !passesExclusions({ ...food, verdict }, filter) };
+    const { diet, allergenIds } = food;
+    const isIncluded = passesExclusions({ diet, allergenIds, verdict }, filter);
+    return {
+      isSuitable: isIncluded && isRecommendable(verdict),
+      isShownAsWritten: isIncluded && isFilterable(verdict),
+    };
   }, String);
 
   return recipes.map((recipe) => {
     function isPermitted(foodId: string): boolean {
-      const { verdict, isExcluded } = checkFood(foodId);
-      if (isExcluded) return false;
-      return isRecommendable(verdict) || (recipe.foodIds.includes(foodId) && isFilterable(verdict));
+      const { isSuitable, isShownAsWritten } = checkFood(foodId);
+      return isSuitable || (isShownAsWritten && recipe.foodIds.includes(foodId));
     }
 
     const substitutions = recipe.substitutions.length > 0 && findSubstitutions(recipe, isPermitted);

@@ -1,6 +1,7 @@
 import { isSpoonTexture } from '@/domain/foods/textures';
 import type { AllergenId, Recipe, Substitution } from '@/lib/types';
 import { removeDuplicates } from '@/utils/collections';
+import { memoizeByIdentity } from '@/utils/memoize';
 import { SOLIDS_START_MONTHS, STAGE_MONTHS } from '@/domain/babies/age';
 import { getFood, type Catalog, type FoodSummary } from '@/domain/foods/catalog';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
@@ -16,10 +17,8 @@ import { applySubstitutions, type RecipeVariant } from './recipeVariants';
 /** The state of the user that recipe screens depend on. */
 export type RecipeAccess = { isPremium: boolean; favoriteRecipeIds: string[] };
 
-/** A recipe as it applies to one baby and one user. */
-export type RecipeListing = {
-  recipe: RecipeVariant;
-  originalTitle: string;
+/** The part of a listing that no log changes. */
+type VariantSummary = {
   /** The foods of the recipe as written that the variant leaves out. */
   replacedFoods: FoodSummary[];
   foods: FoodSummary[];
@@ -27,10 +26,20 @@ export type RecipeListing = {
   allergenIds: AllergenId[];
   /** Can exceed `recipe.minAgeMonths`, since the minimum for finger food is 6 months. */
   minAgeMonths: number;
+};
+
+/** A recipe as it applies to one baby and one user. */
+export type RecipeListing = VariantSummary & {
+  recipe: RecipeVariant;
+  originalTitle: string;
   verdict: Verdict;
   isLocked: boolean;
   isFavorite: boolean;
 };
+
+export const getRecipeSubject = memoizeByIdentity(buildRecipeSubject);
+
+const getVariantSummary = memoizeByIdentity(summarizeVariant);
 
 export function buildRecipeListing(
   profile: FeedingProfile,
@@ -39,17 +48,17 @@ export function buildRecipeListing(
   access: RecipeAccess,
 ): RecipeListing {
   const recipe = applySubstitutions(profile.catalog, original, substitutions);
-  const subject = getRecipeSubject(profile.catalog, recipe);
-  const { foods, limits } = subject;
+  const summary = getVariantSummary(profile.catalog, recipe);
+  // A spread of `summary` would cost a third of this function, which runs for every recipe.
   return {
     recipe,
     originalTitle: original.title,
-    replacedFoods: substitutions.map((row) => getFood(profile.catalog, row.replacedFoodId)),
-    foods,
-    featuredFoods: recipe.featuredFoodIds.map((foodId) => getFood(profile.catalog, foodId)),
-    allergenIds: removeDuplicates([recipe, ...foods].flatMap((item) => item.allergenIds)),
-    minAgeMonths: limits.minAgeMonths,
-    verdict: getVerdict(profile, subject),
+    replacedFoods: summary.replacedFoods,
+    foods: summary.foods,
+    featuredFoods: summary.featuredFoods,
+    allergenIds: summary.allergenIds,
+    minAgeMonths: summary.minAgeMonths,
+    verdict: getVerdict(profile, getRecipeSubject(profile.catalog, recipe)),
     isLocked: isContentLocked(recipe, access.isPremium),
     isFavorite: access.favoriteRecipeIds.includes(recipe.id),
   };
@@ -61,7 +70,18 @@ export function isRecipeSuitable(profiles: FeedingProfile[], recipe: Recipe): bo
   );
 }
 
-export function getRecipeSubject(
+function summarizeVariant(catalog: Catalog, recipe: RecipeVariant): VariantSummary {
+  const { foods, limits } = getRecipeSubject(catalog, recipe);
+  return {
+    replacedFoods: recipe.appliedSubstitutions.map((row) => getFood(catalog, row.replacedFoodId)),
+    foods,
+    featuredFoods: recipe.featuredFoodIds.map((foodId) => getFood(catalog, foodId)),
+    allergenIds: removeDuplicates([recipe, ...foods].flatMap((item) => item.allergenIds)),
+    minAgeMonths: limits.minAgeMonths,
+  };
+}
+
+function buildRecipeSubject(
   catalog: Catalog,
   recipe: Recipe,
 ): Required<Pick<VerdictSubject, 'foods' | 'allergenIds' | 'limits'>> {

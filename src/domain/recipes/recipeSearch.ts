@@ -1,7 +1,8 @@
 import { normalizeText } from '@shared/words';
-import { getFoodSearchTerms } from '@/domain/foods/catalog';
+import { getFoodSearchTerms, type FoodSummary } from '@/domain/foods/catalog';
 import { searchFoodIndex } from '@/domain/foods/foodSearch';
 import type { MealOccasion, Recipe } from '@/lib/types';
+import { memoizeByIdentity } from '@/utils/memoize';
 import { buildSearchIndex, type SearchIndex } from '@/utils/search';
 import { hasFeature, type RecipeFeature } from './recipeFeatures';
 import type { RecipeListing } from './recipeListing';
@@ -24,14 +25,20 @@ const CATEGORY_PATTERNS: [ListingPredicate, RegExp][] = [
 /** What a query has around a category, as in "ideas for lunch with lentils". */
 const STOP_WORDS = /\b(a|and|baby|for|ideas?|or|recipes?|with)\b/g;
 
-/** Indexes the title, the ingredients' foods and the categories, which a locked recipe also has. */
-export function buildRecipeIndex(listings: RecipeListing[]): SearchIndex<RecipeListing> {
-  return buildSearchIndex(listings, ({ recipe, foods, originalTitle }) => [
+const listSearchTerms = memoizeByIdentity(
+  (recipe: Recipe, foods: FoodSummary[], originalTitle: string): string[] => [
     recipe.title,
     ...(originalTitle === recipe.title ? [] : [originalTitle]),
-    ...foods.flatMap(getFoodSearchTerms),
+    ...foods.flatMap((food) => getFoodSearchTerms(food)),
     ...listCategories(recipe),
-  ]);
+  ],
+);
+
+/** Indexes the title, the ingredients' foods and the categories, which a locked recipe also has. */
+export function buildRecipeIndex(listings: RecipeListing[]): SearchIndex<RecipeListing> {
+  return buildSearchIndex(listings, ({ recipe, foods, originalTitle }) =>
+    listSearchTerms(recipe, foods, originalTitle),
+  );
 }
 
 /** Returns the matches of `query` or, if it has none, its near matches. */

@@ -6,11 +6,14 @@ import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { getFoodVerdict, isRecommendable } from '@/domain/foods/verdict';
 import type { Ingredient, PlannedSubstitution, Recipe, Substitution } from '@/lib/types';
 import { removeDuplicates, type NonEmptyArray } from '@/utils/collections';
+import { memoizeByIdentity } from '@/utils/memoize';
 
 /** A recipe whose every field reflects `appliedSubstitutions`. With none, it is as written. */
 export type RecipeVariant = Recipe & { appliedSubstitutions: Substitution[] };
 
 type RecipeLimits = Pick<Recipe, 'allergenIds' | 'diet' | 'minAgeMonths'>;
+
+const getVariant = memoizeByIdentity(buildVariant);
 
 /** Returns the variant that all of the babies can have or, if there is none, the recipe as written. */
 export function getVariantForBabies(
@@ -80,11 +83,19 @@ export function getVariantTitle({ title }: Recipe, substitutions: Substitution[]
   return substitutions.length === 0 ? title : createTermReplacer(substitutions)(title);
 }
 
-/** `substitutions` holds at most one row per replaced food. */
+/** `substitutions` holds at most one row per replaced food. The same rows give the same object. */
 export function applySubstitutions(
   catalog: Catalog,
   recipe: Recipe,
   substitutions: Substitution[],
+): RecipeVariant {
+  return getVariant(catalog, recipe, ...substitutions);
+}
+
+function buildVariant(
+  catalog: Catalog,
+  recipe: Recipe,
+  ...substitutions: Substitution[]
 ): RecipeVariant {
   if (substitutions.length === 0) return { ...recipe, appliedSubstitutions: [] };
 

@@ -38,7 +38,7 @@ const TAB_PREDICATES: Record<TrackerTab, (status: FoodStatus) => boolean> = {
   notYet: (status) => status.isNotYet,
 };
 
-export function countFoodsByTab(statuses: FoodStatus[]): TrackerCounts {
+function countFoodsByTab(statuses: FoodStatus[]): TrackerCounts {
   return {
     all: statuses.filter(TAB_PREDICATES.all).length,
     tried: statuses.filter(TAB_PREDICATES.tried).length,

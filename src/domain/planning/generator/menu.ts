@@ -1,7 +1,7 @@
 import type { BabyAge } from '@/domain/babies/age';
 import type { FoodSummary } from '@/domain/foods/catalog';
 import { isFoodTried } from '@/domain/foods/feedingHistory';
-import type { FeedingProfile } from '@/domain/foods/feedingProfile';
+import { getProfileAtAge, type FeedingProfile } from '@/domain/foods/feedingProfile';
 import { getVerdict } from '@/domain/foods/verdict';
 import { getRecipeSubject } from '@/domain/recipes/recipeListing';
 import { findSubstitutions, replaceRecipeFoods } from '@/domain/recipes/recipeVariants';
@@ -59,7 +59,7 @@ export function createMenuSource(context: PlanContext, menuOptions: MenuOptions)
 
   function getFilter({ profile }: PlanBaby, age = profile.age): FoodFilter {
     const key = `${profile.baby.id}/${age.stage}/${age.phase}`;
-    return getOrCreate(filters, key, () => createFoodFilter({ ...profile, age }));
+    return getOrCreate(filters, key, () => createFoodFilter(getProfileAtAge(profile, age)));
   }
 
   return (baby, age) =>
