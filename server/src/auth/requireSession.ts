@@ -4,7 +4,7 @@ import type { AppDependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import type { AppEnv } from '../http/router.js';
 import { getKnownEpoch } from './restoreEpoch.js';
-import { extendSession, findSession } from './sessions.js';
+import { createSessionLoader, extendSession } from './sessions.js';
 
 function createSessionError(code: 'unauthorized' | 'account_deleted'): ApiError {
   return new ApiError(code, 'Authorization must hold an unexpired bearer token', {
@@ -18,19 +18,23 @@ export function requireSession({
   clock,
   logger,
 }: AppDependencies): MiddlewareHandler<AppEnv> {
+  const loadSession = createSessionLoader(pool, clock);
+
   return async (c, next) => {
     const token = c.req.header('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
     if (!token) throw createSessionError('unauthorized');
 
-    const session = await findSession(pool, token, clock.now());
+    const session = await loadSession(token);
     if (!session) {
       const isDeleted = await wasAccountDeleted(pool, token, getKnownEpoch(c) ?? 0);
       throw createSessionError(isDeleted ? 'account_deleted' : 'unauthorized');
     }
-    // A read-only database must still serve reads.
-    await extendSession(pool, token, session.expiresAt, clock.now()).catch((err: unknown) => {
-      logger.warn({ err }, 'Failed to extend a session');
-    });
+    if (session.needsExtension) {
+      // A read-only database must still serve reads.
+      await extendSession(pool, token, clock.now()).catch((err: unknown) => {
+        logger.warn({ err }, 'Failed to extend a session');
+      });
+    }
 
     c.set('user', session.user);
     c.set('sessionToken', token);

@@ -18,11 +18,11 @@ export function isRelease1Phone(c: Context): boolean {
 }
 
 /** Refuses a phone that has not seen the last restore, before a response can replace its data. */
-export const requireCurrentEpoch: MiddlewareHandler<AppEnv> = async (c, next) => {
+export const requireCurrentEpoch: MiddlewareHandler<AppEnv> = (c, next) => {
   const knownEpoch = getKnownEpoch(c);
-  if (knownEpoch !== null && knownEpoch !== c.var.syncState.epoch) {
+  if (knownEpoch !== null && knownEpoch !== c.get('syncState').epoch) {
     const message = `${EPOCH_HEADER} ${knownEpoch} has ended; call POST /account/reconcile`;
     throw new ApiError('server_restored', message);
   }
-  await next();
+  return next();
 };

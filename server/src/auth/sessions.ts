@@ -1,5 +1,7 @@
 import { USER_COLUMNS } from '../account/queries.js';
+import { createBatchLoader } from '../db/batchLoader.js';
 import type { Queryable } from '../db/pool.js';
+import type { Clock } from '../dependencies.js';
 import type { SyncState } from '../http/router.js';
 import { generateToken, hashSecret } from '../secrets.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
@@ -23,48 +25,56 @@ export async function createSession(client: Queryable, userId: string, now: Date
 interface Session {
   user: User;
   syncState: SyncState;
-  expiresAt: Date;
+  needsExtension: boolean;
 }
 
 /** Returns null for an unknown or expired `token`. */
-export async function findSession(
-  client: Queryable,
-  token: string,
-  now: Date,
-): Promise<Session | null> {
-  const { rows } = await client.query<User & SyncState & { expiresAt: Date }>({
-    name: 'find_session',
-    text: `SELECT account.*, cursor_epoch AS epoch, revision,
-                  EXISTS (SELECT FROM invitations WHERE email = account.email) AS "mayBeInvited"
-           FROM (
-             SELECT ${USER_COLUMNS}, expires_at AS "expiresAt"
-             FROM sessions
-             JOIN users ON users.id = sessions.user_id
-             WHERE token_hash = $1 AND expires_at > $2
-           ) AS account
-           JOIN households ON households.id = "householdId"`,
-    values: [hashSecret(token), now],
-  });
-  if (!rows[0]) return null;
+export type SessionLoader = (token: string) => Promise<Session | null>;
 
-  const { expiresAt, epoch, revision, mayBeInvited, ...user } = rows[0];
-  return { user, syncState: { epoch, revision, mayBeInvited }, expiresAt };
+/** Yields one row per hash. $1 is JSON, because PostgreSQL would plan anew for every short array. */
+const SELECT_SESSIONS = `
+  SELECT (
+    SELECT json_build_object(
+      'user', account,
+      'syncState', json_build_object(
+        'epoch', cursor_epoch,
+        'revision', revision,
+        'mayBeInvited', EXISTS (SELECT FROM invitations WHERE email = account.email)
+      ),
+      'needsExtension', expires_at <= $3
+    )
+    FROM sessions
+    JOIN (SELECT ${USER_COLUMNS} FROM users) AS account ON account.id = user_id
+    JOIN households ON households.id = "householdId"
+    WHERE token_hash = token.hash AND expires_at > $2
+  ) AS session
+  FROM json_array_elements_text($1) WITH ORDINALITY AS token (hash)
+  ORDER BY ordinality`;
+
+async function findSessions(
+  client: Queryable,
+  tokens: string[],
+  now: Date,
+): Promise<(Session | null)[]> {
+  const extensionThreshold = addMilliseconds(now, SESSION_LIFETIME_MS - EXTENSION_INTERVAL_MS);
+  const { rows } = await client.query<{ session: Session | null }>(
+    { name: 'find_sessions', text: SELECT_SESSIONS },
+    [JSON.stringify(tokens.map(hashSecret)), now.toISOString(), extensionThreshold.toISOString()],
+  );
+  return rows.map((row) => row.session);
 }
 
-export async function extendSession(
-  client: Queryable,
-  token: string,
-  expiresAt: Date,
-  now: Date,
-): Promise<void> {
-  const extendedExpiresAt = addMilliseconds(now, SESSION_LIFETIME_MS);
-  if (extendedExpiresAt < addMilliseconds(expiresAt, EXTENSION_INTERVAL_MS)) return;
+/** Requests that arrive together share one statement. */
+export function createSessionLoader(client: Queryable, clock: Clock): SessionLoader {
+  return createBatchLoader((tokens) => findSessions(client, tokens, clock.now()));
+}
 
+export async function extendSession(client: Queryable, token: string, now: Date): Promise<void> {
   await client.query(
     `UPDATE sessions
      SET expires_at = $2
      WHERE token_hash = $1`,
-    [hashSecret(token), extendedExpiresAt],
+    [hashSecret(token), addMilliseconds(now, SESSION_LIFETIME_MS)],
   );
 }
 

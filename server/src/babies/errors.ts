@@ -1,6 +1,8 @@
 import type { ErrorBody } from '../http/errors.js';
 import type { BabyRecord } from './schemas.js';
 
+export type BabyState = Pick<BabyRecord, 'id' | 'deleted'>;
+
 export function createDeletedBabyError(babyId: string): ErrorBody {
   return { code: 'baby_deleted', message: `Baby ${babyId} was deleted` };
 }
@@ -10,7 +12,7 @@ function createMissingBabyError(babyId: string): ErrorBody {
 }
 
 /** Returns an error if `babyId` is missing from `babies` or deleted. */
-export function findBabyError(babies: BabyRecord[], babyId: string): ErrorBody | undefined {
+export function findBabyError(babies: BabyState[], babyId: string): ErrorBody | undefined {
   const baby = babies.find(({ id }) => id === babyId);
   if (!baby) return createMissingBabyError(babyId);
   return baby.deleted ? createDeletedBabyError(babyId) : undefined;

@@ -34,12 +34,12 @@ export function buildRowSelect(resource: RecordTable, condition: string): string
           WHERE household_id = $1 AND (${condition})`;
 }
 
-/** Returns a condition for buildRowSelect. Its parameters, from $2 on, are those of listKeyValues. */
-export function buildKeyCondition(resource: RecordTable): string {
+/** Returns a condition on `stored`, which takes the values of listKeyValues from `firstParameter` on. */
+export function buildKeyCondition(resource: RecordTable, firstParameter = 2): string {
   function buildCondition(field: string, index: number): string {
     const [name, sqlType] = getColumn(resource, field);
     // The subquery hides the array's length. PostgreSQL would plan anew for every short array.
-    return `stored.${name} = ANY(ARRAY(SELECT unnest($${index + 2}::${sqlType}[])))`;
+    return `stored.${name} = ANY(ARRAY(SELECT unnest($${firstParameter + index}::${sqlType}[])))`;
   }
 
   const { groupField } = resource;
@@ -48,20 +48,29 @@ export function buildKeyCondition(resource: RecordTable): string {
   return `${keyConditions.join(' AND ')} OR ${groupCondition}`;
 }
 
-/** Writes $2, a result of serializeRows, into household $1, if `condition` holds. */
-export function buildUpsert(resource: RecordTable, condition = 'true'): string {
-  const columns = Object.entries<Column>({
+function listRowColumns(resource: RecordTable): [field: string, column: Column][] {
+  return Object.entries<Column>({
     ...resource.columns,
     revision: ['revision', 'bigint'],
     history: ['change_history', 'json'],
   });
+}
+
+/** Inserts `rowsParameter`, a result of serializeRows, into household $1. A WHERE clause may follow. */
+export function buildInsert(resource: RecordTable, rowsParameter: string): string {
+  const columns = listRowColumns(resource);
   const names = columns.map(([, [name]]) => name);
   const definitions = columns.map(([field, [, sqlType]]) => `"${field}" ${sqlType}`);
-  const keyNames = listKeyFields(resource).map((field) => getColumn(resource, field)[0]);
   return `INSERT INTO ${resource.table} (household_id, ${names.join(', ')})
           SELECT $1, item.*
-          FROM json_to_recordset($2) AS item (${definitions.join(', ')})
-          WHERE ${condition}
+          FROM json_to_recordset(${rowsParameter}) AS item (${definitions.join(', ')})`;
+}
+
+/** Writes $2, a result of serializeRows, into household $1. */
+export function buildUpsert(resource: RecordTable): string {
+  const keyNames = listKeyFields(resource).map((field) => getColumn(resource, field)[0]);
+  const assignments = listRowColumns(resource).map(([, [name]]) => `${name} = excluded.${name}`);
+  return `${buildInsert(resource, '$2')}
           ON CONFLICT (household_id, ${keyNames.join(', ')}) DO UPDATE
-          SET ${names.map((name) => `${name} = excluded.${name}`).join(', ')}`;
+          SET ${assignments.join(', ')}`;
 }

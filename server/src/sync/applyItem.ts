@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { findBabyError } from '../babies/errors.js';
-import type { BabyRecord } from '../babies/schemas.js';
+import { findBabyError, type BabyState } from '../babies/errors.js';
 import type { ErrorBody } from '../http/errors.js';
 import {
   addAppliedEdit,
@@ -23,7 +22,7 @@ import type { ValidItem } from './parseItem.js';
 
 export interface ItemContext<Item> extends Pick<Write<Item>, 'user' | 'memberIds' | 'storedGroup'> {
   resource: SyncedResource<Item>;
-  babies: BabyRecord[];
+  babies: BabyState[];
   storedRow: Row<Item> | undefined;
   /** The batch's first revision. The rows that one batch creates count as created together. */
   firstRevision: number;

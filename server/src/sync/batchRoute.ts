@@ -73,21 +73,23 @@ export function registerBatchRoute<Type extends RecordType>(
 
   router.openAPIRegistry.registerPath(documentedRoute);
   router.openapi(servedRoute, async (c) => {
+    const { user, syncState } = c.var;
     const { householdId, sentAt, items } = c.req.valid('json');
-    if (await hasTransferredHousehold(pool, c.var.user, householdId)) {
+    if (await hasTransferredHousehold(pool, user, householdId)) {
       const batch = { formerHouseholdId: householdId, items };
-      const results = await pushTransferredBatch(pool, c.var.user, compiledResource, batch);
+      const results = await pushTransferredBatch(pool, user, compiledResource, batch);
       return c.json({ results }, 200);
     }
     if (sentAt) {
       const delivery = { householdId, sentAt, items };
-      const results = await deliverBatch(pool, c.var.user, compiledResource, delivery, clock.now());
+      const results = await deliverBatch(pool, user, compiledResource, delivery, clock.now());
       return c.json({ results }, 200);
     }
-    assertHousehold(c.var.user, householdId);
+    assertHousehold(user, householdId);
     if (type === 'babies' && isRelease1Phone(c)) {
-      return c.json({ results: await pushRelease1Babies(pool, c.var.user, items) }, 200);
+      return c.json({ results: await pushRelease1Babies(pool, user, items) }, 200);
     }
-    return c.json({ results: await pushBatch(pool, c.var.user, compiledResource, items) }, 200);
+    const results = await pushBatch(pool, user, compiledResource, items, syncState.revision);
+    return c.json({ results }, 200);
   });
 }

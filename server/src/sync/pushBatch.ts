@@ -1,4 +1,5 @@
 import type { Pool } from 'pg';
+import type { BabyState } from '../babies/errors.js';
 import type { BabyRecord } from '../babies/schemas.js';
 import type { Queryable } from '../db/pool.js';
 import { withHouseholdLock } from '../households/access.js';
@@ -12,32 +13,41 @@ import { applyBabyRemovals } from './babyRemovals.js';
 import { BatchResolver, type PushResult, type Resolution } from './batchResolver.js';
 import { deleteDuplicateImports, listImportingSurvivorIds } from './duplicateImports.js';
 import { listItemKeys, parseItem, type ParsedItem } from './parseItem.js';
-import { getBatchSnapshot, upsertRowsIfUnchanged, type BatchSnapshot } from './pushQueries.js';
+import { getBatchSnapshot, insertRowsConditionally, type BatchSnapshot } from './pushQueries.js';
 import { followBabyMerges, followTransfer } from './redirectItems.js';
 import { RESOURCES } from './resources.js';
 
 /** Even a new row of these tables can require further writes in its transaction. */
 const TABLES_WITH_SIDE_EFFECTS = [RESOURCES.babies.table, RESOURCES.reactionPhotos.table];
 
-interface Batch<Item> extends BatchSnapshot<Item> {
+interface Batch<Item> extends Omit<BatchSnapshot<Item>, 'babyRows'> {
   items: ParsedItem<Item>[];
+  babies: BabyState[];
+}
+
+interface LoadedBatch<Item> extends Batch<Item>, BatchSnapshot<Item> {
   babies: BabyRecord[];
 }
 
-/** Stores a batch in the user's household, and returns one result per input, in order. */
+/**
+ * Stores a batch in the user's household, and returns one result per input, in order. `revision` is
+ * the household's, and must come from the statement that read `sessionUser`.
+ */
 export async function pushBatch<Item extends SyncedRecord>(
   pool: Pool,
   sessionUser: User,
   resource: SyncedResource<Item>,
   inputs: unknown[],
+  revision?: number,
 ): Promise<PushResult<Item>[]> {
   const items = inputs.map((input) => parseItem(resource, input));
 
-  return (
-    (await storeNewItems(pool, sessionUser, resource, items)) ??
-    withHouseholdLock(pool, sessionUser, (client, { user }) =>
-      storeItems(client, user, resource, items),
-    )
+  if (revision !== undefined && isInsertOnly(resource, items)) {
+    const results = await storeNewItems(pool, sessionUser, resource, items, revision);
+    if (results) return results;
+  }
+  return withHouseholdLock(pool, sessionUser, (client, { user }) =>
+    storeItems(client, user, resource, items),
   );
 }
 
@@ -85,26 +95,37 @@ export async function storeItems<Item extends SyncedRecord>(
   return results;
 }
 
+/** A new imported log can also delete a duplicate. */
+function isInsertOnly<Item extends SyncedRecord>(
+  resource: SyncedResource<Item>,
+  items: ParsedItem<Item>[],
+): boolean {
+  if (TABLES_WITH_SIDE_EFFECTS.includes(resource.table)) return false;
+  return items.every(
+    (item) => item.isValid && item.pushFields.baseRevision === null && !item.record.importMetadata,
+  );
+}
+
 /**
- * Stores the usual batch, which only adds rows, with one read and one conditional write in place of
- * a transaction. Returns null, having written nothing, if the batch needs storeItems.
+ * Stores the usual batch in one statement, by resolving it as if its babies existed and its rows
+ * did not. Returns null, having written nothing, if that was wrong or `revision` is outdated.
  */
 async function storeNewItems<Item extends SyncedRecord>(
   pool: Pool,
   user: User,
   resource: SyncedResource<Item>,
   items: ParsedItem<Item>[],
+  revision: number,
 ): Promise<PushResult<Item>[] | null> {
-  const areNew = items.every((item) => item.isValid && item.pushFields.baseRevision === null);
-  if (!areNew || TABLES_WITH_SIDE_EFFECTS.includes(resource.table)) return null;
+  const records = items.filter((item) => item.isValid).map((item) => item.record);
+  const babyIds = resource.getBabyId ? [...new Set(records.map(resource.getBabyId))] : [];
+  const babies = babyIds.map((id) => ({ id, deleted: false }));
 
-  const batch = await loadBatch(pool, user.householdId, resource, items);
-  if (batch.storedRows.length > 0) return null;
-  if (listImportingSurvivorIds(batch.items, batch.babies).length > 0) return null;
-
-  const { results, ...changes } = await resolveBatch(pool, user, resource, batch);
-  const isStored = await upsertRowsIfUnchanged(pool, resource, user, batch.revision, changes);
-  return isStored ? results : null;
+  const batch = { items, babies, revision, storedRows: [] };
+  const resolution = await resolveBatch(pool, user, resource, batch);
+  const preconditions = { householdId: user.householdId, revision, babyIds, keys: records };
+  const isStored = await insertRowsConditionally(pool, resource, preconditions, resolution);
+  return isStored ? resolution.results : null;
 }
 
 async function loadBatch<Item extends SyncedRecord>(
@@ -112,7 +133,7 @@ async function loadBatch<Item extends SyncedRecord>(
   householdId: string,
   resource: SyncedResource<Item>,
   pushedItems: ParsedItem<Item>[],
-): Promise<Batch<Item>> {
+): Promise<LoadedBatch<Item>> {
   const snapshot = await getBatchSnapshot(client, resource, householdId, listItemKeys(pushedItems));
   const babies = snapshot.babyRows.map(({ record }) => record);
   const items = followBabyMerges(resource, pushedItems, babies);

@@ -10,8 +10,7 @@ import {
   type SelectedRow,
 } from '../records/queries.js';
 import type { Row, SyncedResource } from '../records/resource.js';
-import { buildKeyCondition, buildRowSelect, buildUpsert } from '../records/sql.js';
-import type { User } from '../user.js';
+import { buildInsert, buildKeyCondition, buildRowSelect } from '../records/sql.js';
 import { RESOURCES } from './resources.js';
 
 /** What a batch needs to know of its household, as it was at `revision`. */
@@ -52,40 +51,55 @@ export async function getBatchSnapshot<Item>(
   };
 }
 
-/**
- * Stores `changes` and returns true, unless the user's membership has changed or the household is
- * past `expectedRevision`. The statement takes the same locks as lockMembership.
- */
-export async function upsertRowsIfUnchanged<Item>(
+/** What a batch was resolved against, without having read it. */
+interface BatchPreconditions {
+  householdId: string;
+  /** The household is still at this revision, so its records and its members are unchanged. */
+  revision: number;
+  /** The household has these babies, undeleted. */
+  babyIds: string[];
+  /** The household has no row of these keys or of their groups. */
+  keys: RecordKey[];
+}
+
+/** Stores `changes` under the household's lock and returns true, unless a precondition is false. */
+export async function insertRowsConditionally<Item>(
   client: Queryable,
   resource: SyncedResource<Item>,
-  user: User,
-  expectedRevision: number,
+  preconditions: BatchPreconditions,
   changes: { rows: Row<Item>[]; revision: number },
 ): Promise<boolean> {
   const statement = getStatement(
-    `upsert_if_unchanged_${resource.table}`,
+    `insert_conditionally_${resource.table}`,
     () => `
       WITH
-        unchanged AS (
-          SELECT households.id
-          FROM households
-          JOIN users ON users.household_id = households.id
-          WHERE households.id = $1 AND users.id = $3 AND role = $4 AND revision = $5
-          FOR NO KEY UPDATE OF households, users
+        updated_household AS (
+          UPDATE households
+          SET revision = $3
+          WHERE id = $1
+            AND revision = $4
+            AND $5 <@ ARRAY(SELECT id FROM babies WHERE household_id = $1 AND NOT deleted)
+            AND NOT EXISTS (
+              SELECT
+              FROM ${resource.table} AS stored
+              WHERE household_id = $1 AND (${buildKeyCondition(resource, 6)})
+            )
+          RETURNING id
         ),
-        upserted AS (${buildUpsert(resource, 'EXISTS (SELECT FROM unchanged)')})
-      UPDATE households
-      SET revision = $6
-      WHERE id = (SELECT id FROM unchanged)`,
+        inserted_rows AS (
+          ${buildInsert(resource, '$2')}
+          WHERE EXISTS (SELECT FROM updated_household)
+        )
+      SELECT
+      FROM updated_household`,
   );
   const { rowCount } = await client.query(statement, [
-    user.householdId,
+    preconditions.householdId,
     serializeRows(changes.rows),
-    user.id,
-    user.role,
-    expectedRevision,
     changes.revision,
+    preconditions.revision,
+    preconditions.babyIds,
+    ...listKeyValues(resource, preconditions.keys),
   ]);
   return rowCount === 1;
 }

@@ -35,7 +35,7 @@ export function createSyncRoutes(dependencies: AppDependencies): Router {
 
   router.openapi(pullChangesRoute, async (c) => {
     const { householdId, since } = c.req.valid('query');
-    assertHousehold(c.var.user, householdId);
+    assertHousehold(c.get('user'), householdId);
     const page = await pullChanges(pool, c.var, since, clock.now());
     return sendCompressedJson<Changes>(c, isRelease1Phone(c) ? convertPageForRelease1(page) : page);
   });

@@ -1,4 +1,6 @@
-import { describe, expect, it } from 'vitest';
+import { setImmediate } from 'node:timers/promises';
+import { describe, expect, it, vi } from 'vitest';
+import { createSessionLoader } from '../../src/auth/sessions.js';
 import { DAY_MS } from '../../src/time.js';
 import { signIn } from '../support/accounts.js';
 import { findTablesContaining } from '../support/databaseState.js';
@@ -69,5 +71,49 @@ describe('a session', () => {
     await first.api.post('/auth/signout');
 
     expect(await second.api.get('/account')).toMatchObject({ status: 200 });
+  });
+});
+
+describe('simultaneous session lookups', () => {
+  const loadSession = createSessionLoader(server.pool, server.clock);
+
+  it("each return their own token's user", async () => {
+    const first = await signIn(server);
+    const second = await signIn(server);
+    const tokens = [second.token, 'unknown', first.token, second.token];
+
+    const sessions = await Promise.all(tokens.map(loadSession));
+
+    expect(sessions).toMatchObject([
+      { user: second.user },
+      null,
+      { user: first.user },
+      { user: second.user },
+    ]);
+  });
+
+  it('share one statement', async () => {
+    const query = vi.spyOn(server.pool, 'query');
+
+    await Promise.all(['first', 'second'].map(loadSession));
+
+    expect(query).toHaveBeenCalledTimes(1);
+  });
+
+  it('do not share a statement that has started', async () => {
+    const query = vi.spyOn(server.pool, 'query');
+
+    await Promise.all([loadSession('token'), setImmediate('token').then(loadSession)]);
+
+    expect(query).toHaveBeenCalledTimes(2);
+  });
+
+  it('fail together, without affecting a later one', async () => {
+    vi.spyOn(server.pool, 'query').mockRejectedValueOnce(new Error('Connection terminated'));
+
+    const results = await Promise.allSettled(['first', 'second'].map(loadSession));
+
+    expect(results).toMatchObject([{ status: 'rejected' }, { status: 'rejected' }]);
+    expect(await loadSession('third')).toBeNull();
   });
 });
