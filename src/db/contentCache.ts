@@ -81,7 +81,9 @@ function applyChanges(
 ): { items: ContentItem[]; changedItems: ContentItem[]; deletedIds: string[] } {
   const itemsById = indexBy(cachedItems, (item) => item.id);
   const receivedIds = new Set(changes.items.map((item) => item.id));
-  const changedItems = changes.items.filter((item) => !hasSameJson(item, itemsById.get(item.id)));
+  const changedItems = changes.items.filter(
+    (item) => !itemsById.has(item.id) || !hasSameJson(item, itemsById.get(item.id)),
+  );
   const deletedIds = changes.isWholeList
     ? [...itemsById.keys()].filter((id) => !receivedIds.has(id))
     : changes.removedIds.filter((id) => itemsById.has(id));
