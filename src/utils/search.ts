@@ -14,9 +14,14 @@ type SearchEntry<Item> = {
   terms: string;
 };
 
-export type SearchIndex<Item> = SearchEntry<Item>[];
+export type SearchIndex<Item> = {
+  items: Item[];
+  /** Returns the item's name first, then its aliases. */
+  getTerms(item: Item): string[];
+};
 
-/** An index is rebuilt after each write and often never searched, so this is built on first use. */
+// An index is rebuilt after each write and often never searched, so both are built on first use.
+const getEntries = memoizeByIdentity(buildEntries);
 const getTermTable = memoizeByIdentity(buildTermTable);
 
 /** Indexes share most of their terms, so each distinct term is normalized once. */
@@ -26,15 +31,12 @@ const joinTerms = memoizeByIdentity(
   (terms: string[]): string => `\n ${terms.map(normalizeTerm).join(' \n ')} \n`,
 );
 
-/**
- * `getTerms` returns the item's name first, then its aliases. A rebuild is cheap if it returns the
- * same arrays again.
- */
+/** If `getTerms` returns the same array again, a later index reuses its normalized form. */
 export function buildSearchIndex<Item>(
   items: Item[],
   getTerms: (item: Item) => string[],
 ): SearchIndex<Item> {
-  return items.map((item) => ({ item, terms: joinTerms(getTerms(item)) }));
+  return { items, getTerms };
 }
 
 /**
@@ -43,7 +45,7 @@ export function buildSearchIndex<Item>(
  */
 export function searchItems<Item>(index: SearchIndex<Item>, query: string): Item[] {
   const normalizedQuery = normalizeText(query);
-  if (normalizedQuery === '') return index.map((entry) => entry.item);
+  if (normalizedQuery === '') return [...index.items];
 
   const words = normalizedQuery.split(' ');
   const entries = words.reduce(
@@ -52,7 +54,7 @@ export function searchItems<Item>(index: SearchIndex<Item>, query: string): Item
       word.length < MIN_PART_LENGTH && wordIndex < words.length - 1
         ? filterByWord(matches, `${word} `)
         : filterByWord(matches, word),
-    index,
+    getEntries(index),
   );
   return rankEntries(entries, normalizedQuery, new Set(listExactMatches(index, query)));
 }
@@ -63,7 +65,7 @@ export function listExactMatches<Item>(index: SearchIndex<Item>, query: string):
   const termTable = getTermTable(index);
   const terms = [normalizedQuery, `${normalizedQuery}s`, ...listSingularForms(normalizedQuery)];
   return removeDuplicates(terms.flatMap((term) => termTable.get(term) ?? []))
-    .flatMap((entryIndex) => index[entryIndex] ?? [])
+    .flatMap((entryIndex) => getEntries(index)[entryIndex] ?? [])
     .map(({ item }) => item);
 }
 
@@ -72,10 +74,14 @@ export function listIndexedTerms(index: SearchIndex<unknown>): string[] {
   return [...getTermTable(index).keys()];
 }
 
+function buildEntries<Item>({ items, getTerms }: SearchIndex<Item>): SearchEntry<Item>[] {
+  return items.map((item) => ({ item, terms: joinTerms(getTerms(item)) }));
+}
+
 /** Maps each term to the indexes of the entries that have it. */
 function buildTermTable(index: SearchIndex<unknown>): Map<string, number[]> {
   const table = new Map<string, number[]>();
-  index.forEach(({ terms }, entryIndex) => {
+  getEntries(index).forEach(({ terms }, entryIndex) => {
     for (const term of terms.trim().split(' \n ')) {
       const entryIndexes = table.get(term);
       if (entryIndexes) entryIndexes.push(entryIndex);
@@ -91,7 +97,7 @@ function listSingularForms(text: string): string[] {
 }
 
 /** Keeps the entries with a word that starts with `word`, is its singular, or ends with either. */
-function filterByWord<Item>(entries: SearchIndex<Item>, word: string): SearchIndex<Item> {
+function filterByWord<Item>(entries: SearchEntry<Item>[], word: string): SearchEntry<Item>[] {
   const prefix = UNSPACED_SCRIPTS.test(word) ? word.trim() : ` ${word}`;
   if (word.trim().length < MIN_PART_LENGTH) {
     return entries.filter(({ terms }) => terms.includes(prefix));
@@ -106,7 +112,7 @@ function filterByWord<Item>(entries: SearchIndex<Item>, word: string): SearchInd
 }
 
 function rankEntries<Item>(
-  entries: SearchIndex<Item>,
+  entries: SearchEntry<Item>[],
   query: string,
   exactItems: Set<Item>,
 ): Item[] {

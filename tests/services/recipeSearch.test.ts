@@ -47,7 +47,8 @@ const recipes = [
 async function listIds(query: string, overrides: Partial<RecipeFilter> = {}, library = recipes) {
   const session = await createSeededSession({ foods, recipes: library });
   const catalog = await getRecipeCatalog(session, BABY_ID, NOW);
-  return filterRecipes(catalog?.index ?? [], { ...EMPTY_RECIPE_FILTER, ...overrides }, query)
+  if (!catalog) throw new Error('The session has no recipes');
+  return filterRecipes(catalog.index, { ...EMPTY_RECIPE_FILTER, ...overrides }, query)
     .map(({ recipe }) => recipe.id)
     .sort();
 }

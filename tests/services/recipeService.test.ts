@@ -82,7 +82,7 @@ describe('exclusions', () => {
 
     const catalog = await getRecipeCatalog(session, BABY_ID, NOW);
 
-    expect(filterFavorites(catalog?.index ?? [], '')).toMatchObject([
+    expect(catalog && filterFavorites(catalog.index, '')).toMatchObject([
       { verdict: { level: 'dont_give' } },
     ]);
   });

@@ -57,12 +57,16 @@ export function buildTracker(profile: FeedingProfile): Tracker {
   const statusesByFoodId = indexBy(statuses, ({ food }) => food.id);
   return {
     counts: countFoodsByTab(statuses),
-    index: buildSearchIndex(statuses, (status) => getFoodSearchTerms(status.food)),
+    index: buildSearchIndex(statuses, getStatusTerms),
     statusesByGroup: groupBy(
       selectableFoods.flatMap((food) => statusesByFoodId.get(food.id) ?? []),
       ({ food }) => food.group,
     ),
   };
+}
+
+function getStatusTerms({ food }: FoodStatus): string[] {
+  return getFoodSearchTerms(food);
 }
 
 export function hasQuery(filter: TrackerFilter): boolean {
