@@ -57,7 +57,7 @@ describe('amounts', () => {
 
   it.each<[string[], IngredientRow, IngredientRow]>([
     [['Tahini, 2 tbsp'], [1, 'tbsp', 'Tahini', 'tahini'], [3, 'tsp', 'Tahini', 'tahini']],
-    [['Carrots, 1 + 200 g'], [200, 'g', 'Carrots', 'carrot'], [1, '', 'Carrots', 'carrot']],
+    [['Carrots, 1 whole + 200 g'], [200, 'g', 'Carrots', 'carrot'], [1, '', 'Carrots', 'carrot']],
     [['Onions, 2'], ONION, [2, 'tbsp', 'Onion, grated', 'onion']],
     [
       ['Garlic, 3 cloves'],
@@ -301,6 +301,25 @@ describe('aisles and notes', () => {
     ]);
     expect(listLineNotes(await findLine(session, 'Olive oil'))).toEqual(['For a meal to replace']);
     expect(listLineNotes(await findLine(session, 'Red lentils'))).toEqual([]);
+  });
+
+  it('does not mark an item that an unaffected meal needs too', async () => {
+    const dal = buildRecipeWith('Dal', [LENTILS, [1, 'tsp', 'Olive oil', 'olive-oil']]);
+    const session = await createPlan([toast, dal], {
+      foodLogs: [buildFoodLog({ foodId: 'onion', reaction: 'moderate' })],
+    });
+
+    expect(listLineNotes(await findLine(session, 'Olive oil'))).toEqual([]);
+  });
+
+  it('keeps only the caution on an item of a batch that a twin can still eat', async () => {
+    const session = await createPlan([toast], {
+      babies: TWINS,
+      plannedMeals: TWINS.map(({ id }) => planRecipe(toast, 0, { babyId: id })),
+      foodLogs: [buildFoodLog({ foodId: 'onion', reaction: 'moderate' })],
+    });
+
+    expect(listLineNotes(await findLine(session, 'Onions'))).toEqual(['Not for Léa: onion']);
   });
 
   it('shares the open lines as text, with their label hints', async () => {

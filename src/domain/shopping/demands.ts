@@ -24,7 +24,7 @@ type DemandSource = {
   servings: number | null;
   /** It is cooked or eaten already. */
   isUsed: boolean;
-  /** One of its meals should be replaced. */
+  /** All of its meals should be replaced. */
   isAffected: boolean;
 };
 
@@ -71,7 +71,7 @@ function listBatchDemands(
     date,
     meal,
     isUsed: date < today || batch.some(({ loggedMeal }) => loggedMeal !== null),
-    isAffected: batch.some(({ problem }) => problem !== null),
+    isAffected: batch.every(({ problem }) => problem !== null),
   };
 
   if (meal.dishId !== null) {

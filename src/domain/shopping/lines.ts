@@ -33,7 +33,7 @@ export type PlannedLine = LineFields & {
   /** Those of the coming meals, in date order. */
   demands: NonEmptyArray<Demand>;
   coverage: Coverage;
-  /** A meal that needs it should be replaced. */
+  /** Every meal that needs it should be replaced. */
   isAffected: boolean;
 };
 
@@ -73,7 +73,7 @@ export function buildPlannedLine(
     labelHint: isPackaged ? formatLabelHint(exclusions, food) : null,
     demands,
     coverage,
-    isAffected: demands.some(({ isAffected }) => isAffected),
+    isAffected: demands.every(({ isAffected }) => isAffected),
   };
 }
 

@@ -58,7 +58,7 @@ export function isCountUnit({ unit }: Measure): boolean {
   return !UNCOUNTED_UNITS.includes(unit);
 }
 
-/** Returns the total, rounded up, as in "1 + 200 g". It is empty if no amount is known. */
+/** Returns the total, rounded up, as in "1 whole + 200 g". It is empty if no amount is known. */
 export function formatPurchaseAmounts(amounts: Measure[], system: MeasurementSystem): string {
   if (amounts.every(({ unit }) => unit === UNKNOWN_AMOUNT.unit)) return '';
   const isLiquid = amounts.some(({ unit }) => unit === 'ml');
@@ -69,8 +69,11 @@ export function formatPurchaseAmounts(amounts: Measure[], system: MeasurementSys
         : { qty, unit },
     ),
   );
+  // In "2 + 2 oz", the count would read as ounces.
+  const hasOtherUnit = totals.some(({ unit }) => unit !== '' && unit !== UNKNOWN_AMOUNT.unit);
+  const countUnit = hasOtherUnit ? 'whole' : '';
   return sortByKeys(totals, ({ unit }) => [UNCOUNTED_UNITS.indexOf(unit)])
-    .map((total) => formatTotal(total, system))
+    .map(({ qty, unit }) => formatTotal({ qty, unit: unit || countUnit }, system))
     .join(' + ');
 }
 
