@@ -1,7 +1,11 @@
 import { listNamesToLeaveOut } from '@/domain/feedingSummary/feedingSummary';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { MEAL_SLOTS } from '@/domain/planning/plannedMeals';
-import { formatStorageNote, MEAL_SLOT_NAMES } from '@/domain/planning/planText';
+import {
+  formatStorageNote,
+  MEAL_SLOT_NAMES,
+  NEW_FOOD_LIMIT_NOTE,
+} from '@/domain/planning/planText';
 import {
   findServableStep,
   isMealServable,
@@ -51,6 +55,9 @@ function renderDay(day: PlanDay, slots: PlanSlot[], { formatDate }: DateFormatte
   const stepAdvice = day.meals
     .flatMap((menuMeal) => findServableStep(menuMeal) ?? [])
     .map(({ advice }) => html`<b>${advice}</b> `);
+  const newFoodCaution =
+    day.meals.some(({ isOverNewFoodLimit }) => isOverNewFoodLimit) &&
+    html`<b>${NEW_FOOD_LIMIT_NOTE}</b> `;
   const storageTexts = day.notes.map((note) =>
     formatStorageNote(note, (date) => formatDate(date, 'weekday')),
   );
@@ -63,7 +70,9 @@ function renderDay(day: PlanDay, slots: PlanSlot[], { formatDate }: DateFormatte
       ${slots.map((slot) => renderSlot(day, slot))}
     </tr>
     <tr>
-      <td class="notes" colspan="${slots.length}">${stepAdvice}${storageTexts.join(' ')}</td>
+      <td class="notes" colspan="${slots.length}">
+        ${stepAdvice}${newFoodCaution}${storageTexts.join(' ')}
+      </td>
     </tr>
   </tbody>`;
 }
