@@ -16,6 +16,7 @@ const RELEASED_CHECKSUMS = [
   'aa265676b45e9d85f051553ca6056dec44ed64651e4c5c94448875dcd207c04f',
   'beb0f8806b50260e85b5125783fd0ad7628dad578319701bb697e9b712856dd8',
   '251fa26b791279b9f935f875cfa1d895b0eaa16eab03b13c21989e3a3aad0c2d',
+  '203602ac2ace9da706ab39e0924d6d8dd92e143b21f3a4553bc677974303a3f1',
 ];
 
 async function listExecutedMigrations(): Promise<string[]> {

@@ -27,6 +27,7 @@ const RELEASED_CHECKSUMS = {
   '0115_shopping_items.sql': '072c0f18d8a74f7cdcaf7d109ddc07b294f3073f9642f4d62045491683260234',
   '0116_question_summaries.sql': 'dd6d71f3ddb0163a7e585773f7223ca407e1e4e04f771bcdb427833f8ff5f858',
   '0117_custom_products.sql': '499ed0a435642ad99f9fc4d7a80a279eba367d46ff999c301cf3f6c7c20165fc',
+  '0118_deletion_tokens.sql': '8fc3ce36a45c4ab4511a4a3363b814ec5e63672e5a0151ea8e5b45d9bfa6cf00',
 };
 
 const fileNames = (await readdir(MIGRATIONS_DIRECTORY)).toSorted();
