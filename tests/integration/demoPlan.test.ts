@@ -2,11 +2,11 @@ import axios from 'axios';
 import { listBabies } from '@/services/babyService';
 import { getPlanOverview } from '@/services/planService';
 import { getOnlyItem } from '@tests/support/getOnlyItem';
-import { createDevice } from './devices';
+import { createStarterDevice } from './devices';
 
 it('gives the demo account a plan without a problem or a shortfall', async () => {
-  const device = createDevice();
-  await axios.post(`${process.env.TEST_SERVER_URL}/dev/demo-accounts`, { email: device.email });
+  const device = createStarterDevice();
+  await axios.post(`${device.serverUrl}/dev/demo-accounts`, { email: device.email });
   const { session } = await device.signIn();
   const baby = getOnlyItem(await listBabies(session));
 

@@ -23,9 +23,14 @@ export function createDevice(email?: string): TestDevice {
   return new TestDevice(requireSetting(process.env.TEST_SERVER_URL), email);
 }
 
-/** Returns a signed-in device of a new account that has synced the default baby. */
-export async function createDeviceWithBaby(): Promise<TestDevice> {
-  const device = await createDevice().signIn();
+/** Like `createDevice`, on the server that has the whole starter library. */
+export function createStarterDevice(): TestDevice {
+  return new TestDevice(requireSetting(process.env.TEST_STARTER_SERVER_URL));
+}
+
+/** Signs `device` in and syncs the default baby. */
+export async function createDeviceWithBaby(device = createDevice()): Promise<TestDevice> {
+  await device.signIn();
   await device.save({ babies: [buildBaby()] });
   await device.sync();
   return device;
@@ -33,7 +38,7 @@ export async function createDeviceWithBaby(): Promise<TestDevice> {
 
 /** Signs `device`'s account in on another phone, which then holds what the server has. */
 export function signInAgain(device: TestDevice): Promise<TestDevice> {
-  return createDevice(device.email).signIn();
+  return new TestDevice(device.serverUrl, device.email).signIn();
 }
 
 /** Returns two devices of one account that have both synced the default baby and `log`. */

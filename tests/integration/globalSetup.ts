@@ -1,13 +1,15 @@
 import { startServerProcess, type ServerProcess } from '../support/serverProcess';
+import { startSmallServer } from './smallServer';
 
 declare global {
-  var sharedServer: ServerProcess | undefined;
+  var sharedServers: ServerProcess[];
 }
 
-/** Test files run in other processes, so they get the server's details from the environment. */
-export default async function startSharedServer(): Promise<void> {
-  const server = await startServerProcess();
-  globalThis.sharedServer = server;
+/** Test files run in other processes, so they get the servers' details from the environment. */
+export default async function startSharedServers(): Promise<void> {
+  const [server, starterServer] = await Promise.all([startSmallServer(), startServerProcess()]);
+  globalThis.sharedServers = [server, starterServer];
   process.env.TEST_SERVER_URL = server.url;
   process.env.TEST_DATABASE_NAME = server.databaseName;
+  process.env.TEST_STARTER_SERVER_URL = starterServer.url;
 }

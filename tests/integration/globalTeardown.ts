@@ -1,3 +1,3 @@
-export default async function stopSharedServer(): Promise<void> {
-  await globalThis.sharedServer?.stop();
+export default async function stopSharedServers(): Promise<void> {
+  await Promise.all(globalThis.sharedServers.map((server) => server.stop()));
 }

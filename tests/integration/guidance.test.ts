@@ -6,12 +6,12 @@ import { listContent } from '@/services/contentService';
 import type { Session } from '@/services/session';
 import { listDates } from '@/utils/dates';
 import { buildBaby, NOW } from '@tests/support/factories';
-import { createDevice } from './devices';
+import { createStarterDevice } from './devices';
 
 let session: Session;
 
 beforeAll(async () => {
-  ({ session } = await createDevice().signIn());
+  ({ session } = await createStarterDevice().signIn());
 });
 
 it.each<[string, Stage, string]>([

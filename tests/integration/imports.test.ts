@@ -8,7 +8,7 @@ import { BABY_ID, buildBaby, NOW, TODAY } from '@tests/support/factories';
 import { importCsv, readImportFixture, undoLatestImport } from '@tests/support/imports';
 import { editLogs, listLogs } from '@tests/support/mealEdits';
 import type { TestDevice } from '@tests/support/testDevice';
-import { createDevice, createDeviceWithBaby, signInAgain } from './devices';
+import { createDeviceWithBaby, createStarterDevice, signInAgain } from './devices';
 import {
   DUPLICATE_ID,
   DUPLICATE_MERGE,
@@ -22,7 +22,7 @@ const CSV = readImportFixture('huckleberry');
 const LATER_TIME = new Date(NOW.getTime() + 60_000);
 
 async function createSessions() {
-  const first = await createDeviceWithBaby();
+  const first = await createDeviceWithBaby(createStarterDevice());
   const second = await signInAgain(first);
 
   async function syncDevices() {
@@ -78,8 +78,8 @@ it('adds nothing after its baby is merged into another, and can still be undone'
 
 describe('a file that two parents imported into their own babies', () => {
   async function createImporters(partnerSeverity: Reaction = 'moderate') {
-    const owner = await createDeviceWithBaby();
-    const partner = await createDevice().signIn();
+    const owner = await createDeviceWithBaby(createStarterDevice());
+    const partner = await createStarterDevice().signIn();
     await partner.save({ babies: [buildBaby({ id: DUPLICATE_ID })] });
     await importCsv(owner.session, CSV);
     await importCsv(partner.session, CSV, {

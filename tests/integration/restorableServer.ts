@@ -1,12 +1,9 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
+import { Pool } from 'pg';
 import { dropDatabase, executeSql, getDatabaseUrl } from '@tests/support/postgres';
-import {
-  SERVER_DIRECTORY,
-  startServerProcess,
-  type ServerProcess,
-} from '@tests/support/serverProcess';
+import type { ServerProcess } from '@tests/support/serverProcess';
 import { TestDevice } from '@tests/support/testDevice';
+import { expireCursors } from '../../server/src/sync/expireCursors';
+import { startSmallServer } from './smallServer';
 
 /** Gives a test file a server of its own, since a restore affects every account. */
 export function setUpRestorableServer() {
@@ -14,7 +11,7 @@ export function setUpRestorableServer() {
   const backupNames = new Set<string>();
 
   beforeAll(async () => {
-    server = await startServerProcess();
+    server = await startSmallServer();
   });
   afterAll(async () => {
     await Promise.all([...backupNames].map(dropDatabase));
@@ -47,14 +44,8 @@ export function setUpRestorableServer() {
       'postgres',
       `ALTER DATABASE ${databaseName}_${label} RENAME TO ${databaseName}`,
     );
-    await promisify(execFile)(
-      process.execPath,
-      ['--import', 'tsx', 'src/commands/expireCursors.ts'],
-      {
-        cwd: SERVER_DIRECTORY,
-        env: { ...process.env, DATABASE_URL: getDatabaseUrl(databaseName) },
-      },
-    );
+    const pool = new Pool({ connectionString: getDatabaseUrl(databaseName) });
+    await expireCursors(pool, new Date()).finally(() => pool.end());
   }
 
   async function setReadOnly(isReadOnly: boolean): Promise<void> {

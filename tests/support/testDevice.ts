@@ -23,7 +23,7 @@ export class TestDevice {
   manager: SessionManager;
 
   constructor(
-    private readonly serverUrl: string,
+    readonly serverUrl: string,
     readonly email = generateEmail(),
   ) {
     this.manager = this.createManager();
