@@ -1,44 +1,34 @@
-import { getOnlyRow, type Queryable } from '../db/pool.js';
-import type { ContentInputs, ContentType } from './contentTypes.js';
-import { listItems } from './queries.js';
-import { buildRuleContext, type RuleContext } from './rules/ruleContext.js';
+import { isDeepStrictEqual } from 'node:util';
+import type { Queryable } from '../db/pool.js';
+import type { ContentStatus } from './contentTypes.js';
+import { createItemCache } from './itemCache.js';
+import { buildRuleContext, type RuleContext, type RuleSources } from './rules/ruleContext.js';
 
-let cached: { digest: string; context: RuleContext } | undefined;
+const listFoods = createItemCache('foods', ({ data, status }) => ({ ...data, status }));
+const listTerms = createItemCache('terms', (item) => item);
+const listAllergens = createItemCache('allergens', (item) => item);
+const listHealthInfo = createItemCache('health', (item) => item);
 
-/** Changes with any write to these rows by any process, since xmin is a row's last transaction. */
-async function getSourceDigest(client: Queryable): Promise<string> {
-  const result = await client.query<{ digest: string }>(
-    `SELECT coalesce(md5(string_agg(concat_ws(' ', id, version, xmin), ',' ORDER BY type, id)), '')
-       AS digest
-     FROM content_items
-     WHERE type IN ('foods', 'terms', 'allergens', 'health')`,
-  );
-  return getOnlyRow(result).digest;
-}
+let cached: { sources: RuleSources; context: RuleContext } | undefined;
 
-async function listPublishedData<Type extends ContentType>(
-  client: Queryable,
-  type: Type,
-): Promise<ContentInputs[Type][]> {
-  const items = await listItems(client, type);
+function selectPublishedData<Data>(items: { data: Data; status: ContentStatus }[]): Data[] {
   return items.filter(({ status }) => status === 'published').map(({ data }) => data);
 }
 
 /**
  * Reuses the last context while its rows are unchanged, because building one blocks the event loop.
- * `client` must come from withContentRevision, whose lock keeps the digest and the rows consistent.
+ * `client` must come from withContentRevision, whose lock keeps its statements consistent.
  */
 export async function loadRuleContext(client: Queryable): Promise<RuleContext> {
-  const digest = await getSourceDigest(client);
-  if (cached?.digest === digest) return cached.context;
-
-  const foods = await listItems(client, 'foods');
-  const context = buildRuleContext({
-    foods: new Map(foods.map(({ data, status }) => [data.id, { ...data, status }])),
-    terms: await listPublishedData(client, 'terms'),
-    allergens: await listPublishedData(client, 'allergens'),
-    publishedConditionCodes: (await listPublishedData(client, 'health')).map(({ id }) => id),
-  });
-  cached = { digest, context };
-  return context;
+  const foods = await listFoods(client);
+  const sources = {
+    foods: new Map(foods.map((food) => [food.id, food])),
+    terms: selectPublishedData(await listTerms(client)),
+    allergens: selectPublishedData(await listAllergens(client)),
+    publishedConditionCodes: selectPublishedData(await listHealthInfo(client)).map(({ id }) => id),
+  };
+  if (!cached || !isDeepStrictEqual(sources, cached.sources)) {
+    cached = { sources, context: buildRuleContext(sources) };
+  }
+  return cached.context;
 }

@@ -36,6 +36,30 @@ it.each([
   expect([...(await loadContext()).foods.values()]).toMatchObject(expectedFoods);
 });
 
+it('reuses a food after a change to another', async () => {
+  const { foods } = await loadContext();
+
+  await publishItems(server, { foods: [buildFood({ id: 'quince', name: 'Quince' })] });
+
+  expect((await loadContext()).foods.get('pear')).toBe(foods.get('pear'));
+});
+
+it('reuses the index after a change to a field that it lacks', async () => {
+  const { index } = await loadContext();
+
+  await server.pool.query(`UPDATE content_items SET data = data || '{"generalNote": "Peel it."}'`);
+
+  expect((await loadContext()).index).toBe(index);
+});
+
+it("indexes a food's changed allergens", async () => {
+  await loadContext();
+
+  await server.pool.query(`UPDATE content_items SET data = data || '{"allergenIds": ["egg"]}'`);
+
+  expect((await loadContext()).index.phrases.get('pear')).toMatchObject({ allergenIds: ['egg'] });
+});
+
 it('reads an added allergen', async () => {
   await loadContext();
 

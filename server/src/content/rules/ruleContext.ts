@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { buildPhraseIndex, type PhraseEntry, type PhraseIndex } from '../../shared/phraseIndex.js';
 import type { ContentItem, ContentStatus, ContentType } from '../contentTypes.js';
 import type { AllergenInput, FoodInput } from '../schemas.js';
@@ -9,7 +10,7 @@ export type LibraryFood = FoodInput & { status: ContentStatus };
 export type TermEntry = PhraseEntry<AllergenId, Diet>;
 export type TermIndex = PhraseIndex<TermEntry>;
 
-interface RuleSources {
+export interface RuleSources {
   /** Every complete food, by id. */
   foods: ReadonlyMap<string, LibraryFood>;
   /** The published terms. */
@@ -26,13 +27,38 @@ export interface RuleContext extends RuleSources {
   termIndex: TermIndex;
 }
 
+type IndexedFood = Pick<
+  FoodInput,
+  'id' | 'name' | 'aliases' | 'allergenIds' | 'isSpecies' | 'isLowInAllergenProtein' | 'diet'
+>;
+type IndexInputs = [terms: TermInput[], foods: IndexedFood[]];
+
+/** Returns a buildPhraseIndex that reuses its last index, since few edits change an indexed field. */
+function createIndexCache(): (...inputs: IndexInputs) => TermIndex {
+  let cached: { inputs: IndexInputs; index: TermIndex } | undefined;
+  return (...inputs) => {
+    if (!cached || !isDeepStrictEqual(inputs, cached.inputs)) {
+      cached = { inputs, index: buildPhraseIndex(...inputs) };
+    }
+    return cached.index;
+  };
+}
+
+const getTermIndex = createIndexCache();
+const getLibraryIndex = createIndexCache();
+
+function pickIndexedFields(food: FoodInput): IndexedFood {
+  const { id, name, aliases, allergenIds, isSpecies, isLowInAllergenProtein, diet } = food;
+  return { id, name, aliases, allergenIds, isSpecies, isLowInAllergenProtein, diet };
+}
+
 function buildLibraryIndex({ terms, foods }: RuleSources): TermIndex {
   const sentFoods = [...foods.values()].filter(({ status }) => status !== 'draft');
-  return buildPhraseIndex(terms, sentFoods);
+  return getLibraryIndex(terms, sentFoods.map(pickIndexedFields));
 }
 
 export function buildRuleContext(sources: RuleSources): RuleContext {
-  const termIndex = buildPhraseIndex(sources.terms, []);
+  const termIndex = getTermIndex(sources.terms, []);
   return { ...sources, index: buildLibraryIndex(sources), termIndex };
 }
 
