@@ -4,7 +4,7 @@ import { ApiError } from '../http/errors.js';
 import type { User } from '../user.js';
 import { assertOwner, withHouseholdLock } from './access.js';
 import { moveUser, type Membership } from './memberships.js';
-import { createHousehold, listMembers, markMembersChanged } from './queries.js';
+import { createHousehold, listMembers } from './queries.js';
 import type { Member } from './schemas.js';
 
 export function getMember(members: Member[], userId: string): Member {
@@ -37,6 +37,5 @@ export function removeMember(pool: Pool, sessionUser: User, userId: string): Pro
       throw new ApiError('owner_cannot_leave', `User ${userId} owns the household`);
     }
     await moveToNewHousehold(client, { id: userId, householdId: user.householdId });
-    await markMembersChanged(client, user.householdId);
   });
 }

@@ -2,26 +2,29 @@ import { getOnlyRow, type Queryable } from '../db/pool.js';
 import { eraseDetachedBabySummaries } from '../questions/queries.js';
 import { hashSecret } from '../secrets.js';
 import type { Role, User } from '../user.js';
+import { markMembersChanged } from './queries.js';
 
 export type Membership = Pick<User, 'id' | 'householdId'>;
 
-interface Destination {
+export interface Destination {
   householdId: string;
   role: Role;
   /** For a move that a restore undid, the time by which it had happened. Defaults to now. */
   movedAt?: Date;
+  invitationId?: string;
 }
 
 /** Moves a user to another household, and records the end of `membership` for their phones. */
 export async function moveUser(
   client: Queryable,
   membership: Membership,
-  { householdId, role, movedAt }: Destination,
+  { householdId, role, movedAt, invitationId }: Destination,
 ): Promise<void> {
   await client.query(
     `WITH moved_user AS (
        UPDATE users
-       SET household_id = $3, role = $4, joined_at = least($5, clock_timestamp())
+       SET household_id = $3, role = $4, joined_at = least($5, clock_timestamp()),
+           accepted_invitation_id = $6
        WHERE id = $1
        RETURNING id, joined_at
      )
@@ -30,8 +33,9 @@ export async function moveUser(
      FROM moved_user
      ON CONFLICT (user_id, household_id_hash) DO UPDATE
      SET ended_at = excluded.ended_at`,
-    [membership.id, hashSecret(membership.householdId), householdId, role, movedAt],
+    [membership.id, hashSecret(membership.householdId), householdId, role, movedAt, invitationId],
   );
+  await markMembersChanged(client, membership.householdId);
   await eraseDetachedBabySummaries(client, householdId);
 }
 

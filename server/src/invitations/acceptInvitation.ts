@@ -4,12 +4,12 @@ import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
 import { lockHousehold } from '../households/access.js';
 import { listOtherMembers } from '../households/members.js';
-import { moveUser } from '../households/memberships.js';
+import { moveUser, type Destination } from '../households/memberships.js';
 import { deleteHousehold, lockHouseholds, markMembersChanged } from '../households/queries.js';
 import { ApiError } from '../http/errors.js';
 import type { User } from '../user.js';
 import { createInvitationNotFoundError } from './errors.js';
-import { deleteReceivedInvitation, getInvitingHouseholdId } from './queries.js';
+import { deleteReceivedInvitation, findJoinedUser, getInvitingHouseholdId } from './queries.js';
 import type { JoinObstacle } from './schemas.js';
 
 const OBSTACLE_MESSAGES: Record<JoinObstacle, string> = {
@@ -34,13 +34,11 @@ export async function findJoinObstacle(
 export async function joinHousehold(
   client: Queryable,
   user: User,
-  householdId: string,
-  movedAt?: Date,
+  { householdId, invitationId, movedAt }: Omit<Destination, 'role'>,
 ): Promise<User> {
-  await moveUser(client, user, { householdId, role: 'member', movedAt });
+  await moveUser(client, user, { householdId, role: 'member', invitationId, movedAt });
   await markMembersChanged(client, householdId);
   if (user.role === 'owner') await deleteHousehold(client, user.householdId);
-  else await markMembersChanged(client, user.householdId);
   return { ...user, householdId, role: 'member' };
 }
 
@@ -64,6 +62,26 @@ export async function consumeInvitation(
   return { user, householdId };
 }
 
+/**
+ * Runs `join` in a transaction. If it is refused because another request has already accepted the
+ * invitation, returns the user as they are now.
+ */
+export async function runJoinOnce(
+  pool: Pool,
+  sessionUser: User,
+  invitationId: string,
+  join: (client: Queryable) => Promise<User>,
+): Promise<User> {
+  try {
+    return await withTransaction(pool, join);
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    const joinedUser = await findJoinedUser(pool, sessionUser.id, invitationId);
+    if (!joinedUser) throw error;
+    return joinedUser;
+  }
+}
+
 /** Joins without any record, since release 1.0 does not tell its user that records would move. */
 export function acceptInvitation(
   pool: Pool,
@@ -71,9 +89,9 @@ export function acceptInvitation(
   invitationId: string,
   now: Date,
 ): Promise<User> {
-  return withTransaction(pool, async (client) => {
+  return runJoinOnce(pool, sessionUser, invitationId, async (client) => {
     const request = { invitationId, bringsBabies: false };
     const { user, householdId } = await consumeInvitation(client, sessionUser, request, now);
-    return joinHousehold(client, user, householdId);
+    return joinHousehold(client, user, { householdId, invitationId });
   });
 }

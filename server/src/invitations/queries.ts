@@ -1,3 +1,4 @@
+import { USER_COLUMNS } from '../account/queries.js';
 import { getOnlyRow, type Queryable } from '../db/pool.js';
 import type { SentInvitation } from '../households/schemas.js';
 import { SENT_INVITATION_COLUMNS } from '../households/sentInvitations.js';
@@ -41,6 +42,21 @@ export async function getInvitingHouseholdId(
   );
   if (!rows[0]) throw createInvitationNotFoundError(invitationId);
   return rows[0].householdId;
+}
+
+/** Returns the user if `invitationId` brought them into their current household. */
+export async function findJoinedUser(
+  client: Queryable,
+  userId: string,
+  invitationId: string,
+): Promise<User | null> {
+  const { rows } = await client.query<User>(
+    `SELECT ${USER_COLUMNS}
+     FROM users
+     WHERE id = $1 AND accepted_invitation_id = $2`,
+    [userId, invitationId],
+  );
+  return rows[0] ?? null;
 }
 
 /** Inviting an address again renews its invitation. */

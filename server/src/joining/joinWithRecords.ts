@@ -4,10 +4,8 @@ import { updateUser } from '../account/queries.js';
 import { findBabyError } from '../babies/errors.js';
 import { listBabies, listBabyRecords } from '../babies/queries.js';
 import type { Baby, BabyRecord } from '../babies/schemas.js';
-import { withTransaction } from '../db/transaction.js';
-import { listOwnTransfers } from '../households/transfers.js';
 import { ApiError } from '../http/errors.js';
-import { consumeInvitation, joinHousehold } from '../invitations/acceptInvitation.js';
+import { consumeInvitation, joinHousehold, runJoinOnce } from '../invitations/acceptInvitation.js';
 import type { User } from '../user.js';
 import type { BabyChoice, JoinRequest } from './schemas.js';
 import { transferHousehold } from './transferHousehold.js';
@@ -27,16 +25,13 @@ function getChosenBabyId(baby: Baby, choices: BabyChoice[], familyBabies: BabyRe
 }
 
 /** Moves the user and the household that they own into the inviting one. A retry changes nothing. */
-export async function joinWithRecords(
+export function joinWithRecords(
   pool: Pool,
   sessionUser: User,
   { invitationId, displayName, choices }: JoinRequest & { invitationId: string },
   now: Date,
 ): Promise<User> {
-  const transfers = await listOwnTransfers(pool, sessionUser);
-  if (transfers.some((transfer) => transfer.invitationId === invitationId)) return sessionUser;
-
-  return withTransaction(pool, async (client) => {
+  return runJoinOnce(pool, sessionUser, invitationId, async (client) => {
     const request = { invitationId, bringsBabies: true };
     const { householdId } = await consumeInvitation(client, sessionUser, request, now);
     const user = await updateUser(client, sessionUser.id, { displayName });
@@ -49,6 +44,6 @@ export async function joinWithRecords(
       );
       await transferHousehold(client, user, { householdId, invitationId, chosenBabyIds });
     }
-    return joinHousehold(client, user, householdId);
+    return joinHousehold(client, user, { householdId, invitationId });
   });
 }

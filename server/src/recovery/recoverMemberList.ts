@@ -2,7 +2,7 @@ import type { Pool } from 'pg';
 import { withHouseholdLock } from '../households/access.js';
 import { moveToNewHousehold } from '../households/members.js';
 import { getJoinTime } from '../households/memberships.js';
-import { listMembers, markMembersChanged } from '../households/queries.js';
+import { listMembers } from '../households/queries.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
 import type { User } from '../user.js';
 import { advanceReportTime, replaceReadmissions } from './queries.js';
@@ -32,7 +32,6 @@ export function recoverMemberList(
       const isUnlisted = role === 'member' && !known.memberEmails.includes(email);
       if (isUnlisted && (await getJoinTime(client, userId)) <= asOf) {
         await moveToNewHousehold(client, { id: userId, householdId }, asOf);
-        await markMembersChanged(client, householdId);
       }
     }
 

@@ -5,13 +5,7 @@ import { withTransaction } from '../db/transaction.js';
 import { lockHousehold, withHouseholdLock } from '../households/access.js';
 import { listOtherMembers, moveToNewHousehold } from '../households/members.js';
 import { getJoinTime, hasMembershipEndedSince } from '../households/memberships.js';
-import {
-  hasHousehold,
-  listMembers,
-  lockHouseholds,
-  markMembersChanged,
-  setOwner,
-} from '../households/queries.js';
+import { hasHousehold, listMembers, lockHouseholds, setOwner } from '../households/queries.js';
 import { ApiError } from '../http/errors.js';
 import { joinHousehold } from '../invitations/acceptInvitation.js';
 import { deleteReceivedInvitation } from '../invitations/queries.js';
@@ -22,7 +16,6 @@ import type { Checkpoint } from './schemas.js';
 
 async function startOwnHousehold(client: Queryable, user: User, movedAt?: Date): Promise<User> {
   const householdId = await moveToNewHousehold(client, user, movedAt);
-  await markMembersChanged(client, user.householdId);
   return { ...user, householdId, role: 'owner' };
 }
 
@@ -75,7 +68,8 @@ function readmitUser(
     const wasPending = await deleteReceivedInvitation(client, user, invitationId);
     if (!wasPending) return null;
     if (hasTransfer) await repeatTransfer(client, user, known, readmission);
-    return joinHousehold(client, user, householdId, memberAsOf ?? undefined);
+    const movedAt = memberAsOf ?? undefined;
+    return joinHousehold(client, user, { householdId, invitationId, movedAt });
   });
 }
 

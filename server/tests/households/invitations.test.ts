@@ -126,7 +126,7 @@ describe('accepting an invitation', () => {
 
     await invitee.api.post(`/invitations/${id}/accept`);
 
-    expect(await findTablesContaining(server.pool, id)).toEqual([]);
+    expect(await findTablesContaining(server.pool, id)).toEqual(['users']);
     expect(await findTablesContaining(server.pool, invitee.user.householdId)).toEqual([]);
   });
 
