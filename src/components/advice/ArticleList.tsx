@@ -44,11 +44,11 @@ export function ArticleList({
 
   return (
     <SearchableList
-      data={rows}
-      keyExtractor={({ article }) => article.id}
-      renderItem={({ item }) => <ArticleRow {...item} showsStage={showsStage} />}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      rows={rows}
+      getRowKey={({ article }) => article.id}
+      renderRow={(row) => <ArticleRow {...row} showsStage={showsStage} />}
+      header={header}
+      emptyState={emptyState}
     />
   );
 }

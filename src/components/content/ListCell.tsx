@@ -21,5 +21,5 @@ export function ListCell({ index, onLayout, ...viewProps }: ListCellProps): Reac
     if (listRef.current?.getLayout(index)) onLayout?.(event);
   }
 
-  return <View {...viewProps} onLayout={forwardLayout} />;
+  return <View {...viewProps} cssInterop={false} onLayout={forwardLayout} />;
 }

@@ -1,5 +1,4 @@
-import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { SearchableList } from '@/components/content/SearchableList';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
@@ -21,25 +20,24 @@ export function RecipeGrid({ listings, header, emptyState }: RecipeGridProps): R
   const columnCount = useIsCompactLayout() ? 1 : 2;
   const cardWidth = (width - 2 * GUTTER - (columnCount - 1) * COLUMN_GAP) / columnCount;
 
-  const renderRow = useCallback(
-    ({ item: row }: ListRenderItemInfo<RecipeListing[]>) => (
+  function renderRow(row: RecipeListing[]): ReactElement {
+    return (
       <View className="flex-row justify-between p-1.5">
         {row.map((listing, columnIndex) => (
           <RecipeTile key={columnIndex} listing={listing} width={cardWidth} />
         ))}
       </View>
-    ),
-    [cardWidth],
-  );
+    );
+  }
 
   // With `numColumns`, FlashList 2.0 keeps stale row heights after a search, and cards overlap.
   return (
     <SearchableList
-      data={splitIntoChunks(listings, columnCount)}
-      renderItem={renderRow}
-      keyExtractor={(row) => row.map(({ recipe }) => recipe.id).join()}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      rows={splitIntoChunks(listings, columnCount)}
+      renderRow={renderRow}
+      getRowKey={(row) => row.map(({ recipe }) => recipe.id).join()}
+      header={header}
+      emptyState={emptyState}
     />
   );
 }

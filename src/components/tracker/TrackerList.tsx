@@ -37,13 +37,13 @@ export function TrackerList({ tracker, filter, onFilterChange }: TrackerListProp
 
   return (
     <SearchableList
-      data={items}
-      renderItem={({ item }) => (
+      rows={items}
+      renderRow={(item) => (
         <TrackerItemView item={item} tileWidth={tileWidth} dateFormatter={dateFormatter} />
       )}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      ListHeaderComponent={
+      getRowKey={(item) => item.key}
+      getRowType={(item) => item.type}
+      header={
         <View className="gap-2.5 px-1.5 pb-2.5 pt-1">
           <SearchField
             label="Search foods"
@@ -62,12 +62,12 @@ export function TrackerList({ tracker, filter, onFilterChange }: TrackerListProp
           {isGrid && <NotReadyNotice />}
         </View>
       }
-      ListEmptyComponent={
+      emptyState={
         tracker.isContentMissing || areRecipesPending ? null : (
           <TrackerEmptyState filter={filter} onFilterChange={onFilterChange} />
         )
       }
-      ListFooterComponent={
+      footer={
         <View className="pb-24">
           {tracker.isContentMissing && (
             <DownloadRetry title="The food guide isn’t on this phone yet" />
