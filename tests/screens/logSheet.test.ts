@@ -3,7 +3,7 @@ import 'expo-router/testing-library';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import * as dashboardContentModule from '@/components/dashboard/DashboardContent';
-import { buildFoodLog, NOW } from '@tests/support/factories';
+import { buildFood, buildFoodLog, NOW } from '@tests/support/factories';
 import { answerPicker, fillField, tapButton, tapByRole } from '@tests/support/gestures';
 import { FOOD_SEARCH_LABEL, renderLogSheet, selectFood } from '@tests/support/logSheet';
 import { createSqlJsDatabaseStore } from '@tests/support/sqlJsDatabase';
@@ -157,6 +157,51 @@ describe('fields', () => {
     await fillField(FOOD_SEARCH_LABEL, 'pea');
 
     expect(renderDashboard).not.toHaveBeenCalled();
+  });
+});
+
+describe('a long list of foods', () => {
+  const foods = [...'ABCDEFGHI'].map((letter) =>
+    buildFood({ id: `berry_${letter}`, name: `Berry ${letter}`, minAgeMonths: 4 }),
+  );
+  const countChips = () => screen.getAllByRole('checkbox').length;
+  const countResults = () => screen.getAllByText(/^Berry/).length;
+
+  it('mounts the last chips once the row scrolls', async () => {
+    await renderLogSheet({ foods });
+    expect(countChips()).toBe(8);
+
+    fireEvent.scroll(screen.getByLabelText('Berry A'));
+
+    expect(countChips()).toBe(9);
+  });
+
+  it('mounts the last chips if the first ones leave nothing to scroll', async () => {
+    await renderLogSheet({ foods });
+
+    fireEvent(screen.getByLabelText('Berry A'), 'contentSizeChange', 300, 96);
+
+    expect(countChips()).toBe(9);
+  });
+
+  it('shows five search results, and the others on request', async () => {
+    await renderLogSheet({ foods });
+    await fillField(FOOD_SEARCH_LABEL, 'ber');
+    expect(countResults()).toBe(5);
+
+    await tapButton('Show more foods');
+
+    expect(countResults()).toBe(9);
+  });
+
+  it('returns to five results for the next search', async () => {
+    await renderLogSheet({ foods });
+    await fillField(FOOD_SEARCH_LABEL, 'ber');
+    await tapButton('Show more foods');
+
+    await fillField(FOOD_SEARCH_LABEL, 'berr');
+
+    expect(countResults()).toBe(5);
   });
 });
 

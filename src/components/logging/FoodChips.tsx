@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { FoodIllustration } from '@/components/illustrations/FoodIllustration';
 import { Icon } from '@/components/ui/display/Icon';
 import { Chip } from '@/components/ui/forms/Chip';
-import { HorizontalList } from '@/components/ui/layout/HorizontalList';
+import { LazyHorizontalList } from '@/components/ui/layout/LazyHorizontalList';
 import { addItem, listDraftItems, removeItem } from '@/domain/logging/draftItems';
 import type { MealDraft } from '@/domain/logging/mealDraft';
 import { createFoodItem, type MealItem } from '@/domain/logging/mealItems';
@@ -15,6 +15,8 @@ import { formatTruncatedList } from '@/utils/formatText';
 
 const SHORTCUT_ROW_INDEXES = [0, 1];
 const MAX_NAME_COUNT = 3;
+const INITIAL_FOOD_COUNT = 8;
+const INITIAL_MEAL_COUNT = 2;
 
 function formatShortcut({ items }: MealShortcut): string {
   const names = items.map(({ name }) => name);
@@ -78,31 +80,36 @@ export function FoodChips({ form, options, addedItems, onNewDish }: FoodChipsPro
           <View className="flex-row flex-wrap gap-2">{otherItems.map(renderItem)}</View>
         )}
         {foodItems.length > 0 && (
-          <HorizontalList>
-            <View className="gap-2">
-              {SHORTCUT_ROW_INDEXES.map((rowIndex) => (
-                <View key={rowIndex} className="flex-row gap-2">
-                  {foodItems
-                    .filter((_, index) => index % SHORTCUT_ROW_INDEXES.length === rowIndex)
-                    .map(renderItem)}
-                </View>
-              ))}
-            </View>
-          </HorizontalList>
+          <LazyHorizontalList initialItemCount={INITIAL_FOOD_COUNT}>
+            {(maxItemCount) => (
+              <View className="gap-2">
+                {SHORTCUT_ROW_INDEXES.map((rowIndex) => (
+                  <View key={rowIndex} className="flex-row gap-2">
+                    {foodItems
+                      .slice(0, maxItemCount)
+                      .filter((_, index) => index % SHORTCUT_ROW_INDEXES.length === rowIndex)
+                      .map(renderItem)}
+                  </View>
+                ))}
+              </View>
+            )}
+          </LazyHorizontalList>
         )}
       </View>
       {!isPrefilled && (
-        <HorizontalList>
-          <View role="group" aria-label="Dishes and meals" className="flex-row gap-2">
-            <Chip
-              label="New dish"
-              accessibilityLabel="New dish or product"
-              leading={<Icon name="add" size={20} color="link" />}
-              onPress={onNewDish}
-            />
-            {mealShortcuts.map(renderShortcut)}
-          </View>
-        </HorizontalList>
+        <LazyHorizontalList initialItemCount={INITIAL_MEAL_COUNT}>
+          {(maxItemCount) => (
+            <View role="group" aria-label="Dishes and meals" className="flex-row gap-2">
+              <Chip
+                label="New dish"
+                accessibilityLabel="New dish or product"
+                leading={<Icon name="add" size={20} color="link" />}
+                onPress={onNewDish}
+              />
+              {mealShortcuts.slice(0, maxItemCount).map(renderShortcut)}
+            </View>
+          )}
+        </LazyHorizontalList>
       )}
     </View>
   );

@@ -21,9 +21,7 @@ export const FoodSearchRow = memoByValue(function FoodSearchRow({
   return (
     <FoodRow
       food={food}
-
       badge={verdict && needsAttention(verdict) && <VerdictBadge verdict={verdict} />}
-
       trailing={<Icon name="add-circle-outline" size={24} color="link" />}
       onPress={() => onSelect(food.id)}
     />
