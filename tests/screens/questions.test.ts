@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { screen } from 'expo-router/testing-library';
 import { upsertQuestions } from '@/db/questionQueries';
 import type { LocalQuestion } from '@/domain/advice/questions';
-import { fillField, tapButton } from '@tests/support/gestures';
-import { renderApp } from '@tests/support/renderApp';
+import { fillField, tapButton, tapByRole } from '@tests/support/gestures';
+import { getAppSession, renderApp } from '@tests/support/renderApp';
 
 const QUESTION_TEXT = 'Is two spoonfuls enough?';
 
@@ -32,6 +32,24 @@ async function typeQuestion(text: string) {
   await tapButton(/Replies appear here/);
   await fillField('Your question', text);
 }
+
+describe('opening Advice', () => {
+  it.each([
+    ['waiting', 1],
+    ['answered', 0],
+  ] as const)('with a question that is %s starts %i syncs', async (status, expectedCount) => {
+    await renderApp('/', {
+      prepareSession: ({ database }) => upsertQuestions(database, [buildQuestion({ status })]),
+    });
+    await screen.findByText('On the menu');
+    const requestSync = jest.spyOn(getAppSession().sync, 'requestSync');
+
+    await tapByRole('tab', 'Advice');
+    await screen.findByText(QUESTION_TEXT);
+
+    expect(requestSync).toHaveBeenCalledTimes(expectedCount);
+  });
+});
 
 describe('Ask a question', () => {
   it('queues the question while offline', async () => {

@@ -20,14 +20,20 @@ interface QuestionActions {
   discardQuestion: (questionId: string) => Promise<void>;
 }
 
-/** Checks for answers when the screen gains focus, since the periodic sync does not pull them. */
+/** Checks for an awaited answer when the screen gains focus, since the periodic sync pulls none. */
 export function useQuestions(): Query<LocalQuestion[]> {
   const { sync } = useSession();
-  useFocusEffect(useCallback(() => void sync.requestSync('personal'), [sync]));
-
-  return useSessionQuery(['questions'], async (session) =>
+  const query = useSessionQuery(['questions'], async (session) =>
     sortQuestionsByActivity(await listQuestions(session)),
   );
+  const isAnswerAwaited = query.data?.some(({ status }) => status === 'waiting');
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isAnswerAwaited) void sync.requestSync('personal');
+    }, [sync, isAnswerAwaited]),
+  );
+  return query;
 }
 
 export function useQuestionActions(): QuestionActions {
