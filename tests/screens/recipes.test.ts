@@ -123,6 +123,16 @@ describe('Recipes', () => {
     expect(listCardTitles()).toEqual(['Porridge']);
   });
 
+  it('enables the heart of a favorite that a search moves into another recipe’s card', async () => {
+    await renderRecipes({
+      prepareSession: (session) => setFavorite(session, OMELET.id, true, NOW),
+    });
+
+    await fillField(SEARCH_LABEL, 'omelet');
+
+    expect(screen.getByRole('checkbox', { name: 'Favorite: Omelet' })).toBeEnabled();
+  });
+
   it('keeps a favorite that contains a known allergen, with a warning', async () => {
     await renderRecipes({
       prepareSession: (session) => setFavorite(session, YOGURT_BOWL.id, true, NOW),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/display/Icon';
 import type { RecipeListing } from '@/domain/recipes/recipeListing';
@@ -20,7 +20,14 @@ export function FavoriteButton({ listing, size }: FavoriteButtonProps): ReactEle
   const { recipe, isFavorite } = listing;
   const { classes, iconSize } = sizes[size];
   const toggleFavorite = useToggleFavorite(listing);
-  const hasJustChanged = useHasJustChanged(isFavorite);
+  // A list reuses this button for other recipes, which is no change of theirs.
+  const [toggledRecipeId, setToggledRecipeId] = useState<string | null>(null);
+  const hasJustChanged = useHasJustChanged(isFavorite) && toggledRecipeId === recipe.id;
+
+  function handlePress(): void {
+    setToggledRecipeId(recipe.id);
+    void toggleFavorite.run();
+  }
 
   return (
     <Pressable
@@ -28,7 +35,7 @@ export function FavoriteButton({ listing, size }: FavoriteButtonProps): ReactEle
       aria-label={`Favorite: ${recipe.title}`}
       aria-checked={isFavorite}
       disabled={hasJustChanged}
-      onPress={() => toggleFavorite.run()}
+      onPress={handlePress}
       className="h-11 w-11 items-center justify-center active:opacity-60"
     >
       <View className={`items-center justify-center rounded-full bg-surface ${classes}`}>
