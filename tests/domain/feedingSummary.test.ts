@@ -152,8 +152,8 @@ it('keeps new species of an introduced allergen under not yet', async () => {
 });
 
 it.each<[string[], SessionSeed]>([
-  [['honey', 'new allergens'], {}],
-  [['new allergens'], { baby: { birthDate: '2025-10-01' } }],
+  [['honey', 'unplanned new allergens'], {}],
+  [['unplanned new allergens'], { baby: { birthDate: '2025-10-01' } }],
   [['all solid food'], { baby: { birthDate: '2026-11-01' } }],
   [['milk', 'oats'], { baby: { knownAllergenIds: ['milk'] }, foodStates: [OAT_FPIES] }],
   [['meat', 'seafood'], { baby: { diet: 'vegetarian' } }],

@@ -60,7 +60,8 @@ export function listNamesToLeaveOut(profile: FeedingProfile): string[] {
   if (names.length > 0) return names;
 
   const hazardNames = listAgeHazards(profile).slice(0, NAMED_HAZARD_COUNT).map(formatFoodName);
-  return [...hazardNames, 'new allergens'];
+  // Today shows these names above a menu that can introduce an allergen.
+  return [...hazardNames, 'unplanned new allergens'];
 }
 
 /** The notes name no kind of formula, since the app does not know which one the baby has. */
