@@ -95,7 +95,8 @@ export function selectReactionMealLogs(database: Queryable, babyId: string): Pro
 }
 
 /** Also returns deleted logs, so that their deletion can be undone. */
-export function selectLogsById(database: Queryable, logIds: string[]): Promise<FoodLog[]> {
+export async function selectLogsById(database: Queryable, logIds: string[]): Promise<FoodLog[]> {
+  if (logIds.length === 0) return [];
   return selectJson(
     database,
     `SELECT data

@@ -1,5 +1,5 @@
 import type { Queryable } from '@/db/database';
-import { ATTACHED_PHOTOS } from '@/db/photoQueries';
+import { ATTACHED_PHOTOS, UNLISTED_LOGS } from '@/db/photoQueries';
 
 /** The files that this phone holds and the server lacks. */
 const UNSENT_FILES = `(
@@ -101,6 +101,21 @@ export async function requeueRejectedUploads(database: Queryable): Promise<void>
      WHERE is_upload_rejected`,
     [],
   );
+}
+
+/** Reports whether every photo lists its reaction's logs, and no file is or was detached. */
+export async function selectAreAttachmentsCurrent(database: Queryable): Promise<boolean> {
+  const rows = await database.selectCachedJson(
+    `SELECT 'true' AS data
+     FROM ${UNLISTED_LOGS}
+     UNION ALL
+     SELECT 'true'
+     FROM photo_files
+     WHERE detached_at IS NOT NULL OR photo_id NOT IN (SELECT photo_id FROM ${ATTACHED_PHOTOS})
+     LIMIT 1`,
+    [],
+  );
+  return rows.length === 0;
 }
 
 /**

@@ -21,6 +21,15 @@ export const ATTACHED_PHOTOS = `(
   GROUP BY photo.record_key
 )`;
 
+/** A subquery with the suspected logs of each photo's reaction that its `logIds` lack. */
+export const UNLISTED_LOGS = `(
+  SELECT photo_id, record, log.record_key AS log_id
+  FROM ${ATTACHED_PHOTOS}
+  CROSS JOIN food_logs AS log USING (meal_id, baby_id)
+  WHERE NOT log.deleted AND log.has_reaction
+    AND log.record_key NOT IN (SELECT value FROM json_each(record, '$.logIds'))
+)`;
+
 /** Also counts a removed photo. Every file has a photo. */
 export async function selectHasPhotos(database: Queryable): Promise<boolean> {
   const rows = await database.selectCachedJson(
@@ -72,11 +81,8 @@ export function selectUnlistedLogIds(
 ): Promise<{ photo: ReactionPhoto; logIds: string[] }[]> {
   return selectJson(
     database,
-    `SELECT json_object('photo', json(record), 'logIds', json_group_array(log.record_key)) AS data
-     FROM ${ATTACHED_PHOTOS}
-     CROSS JOIN food_logs AS log USING (meal_id, baby_id)
-     WHERE NOT log.deleted AND log.has_reaction
-       AND log.record_key NOT IN (SELECT value FROM json_each(record, '$.logIds'))
+    `SELECT json_object('photo', json(record), 'logIds', json_group_array(log_id)) AS data
+     FROM ${UNLISTED_LOGS}
      GROUP BY photo_id`,
   );
 }

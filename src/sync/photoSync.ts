@@ -4,6 +4,7 @@ import {
   deleteFilesDetachedBefore,
   insertFile,
   markUploadRejected,
+  selectAreAttachmentsCurrent,
   selectDownloadIds,
   selectFile,
   selectUploadIds,
@@ -21,10 +22,12 @@ export async function syncPhotoFiles(context: SyncContext, now: Date): Promise<v
   const { database } = context;
   if (!(await selectHasPhotos(database))) return;
 
-  await database.runTransaction(async (transaction) => {
-    await addUnlistedLogs(transaction, now);
-    await deleteExpiredFiles(transaction, now);
-  });
+  if (!(await selectAreAttachmentsCurrent(database))) {
+    await database.runTransaction(async (transaction) => {
+      await addUnlistedLogs(transaction, now);
+      await deleteExpiredFiles(transaction, now);
+    });
+  }
 
   await runTransfers(context, [
     ...(await selectUploadIds(database)).map((id) => () => uploadFile(context, id)),

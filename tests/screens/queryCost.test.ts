@@ -1,16 +1,46 @@
 import { act, screen } from 'expo-router/testing-library';
 import * as tabContentModule from '@/components/navigation/TabContent';
+import { markFileStored } from '@/db/photoQueries';
 import * as allergenState from '@/domain/allergens/allergenState';
 import * as dashboardService from '@/services/dashboardService';
-import { respondWithAccount } from '@tests/support/accountFixtures';
+import { respondWithAccount, TWIN } from '@tests/support/accountFixtures';
 import { enterForeground } from '@tests/support/appState';
-import { buildArticle, buildFoodLog, buildProgress, buildTip } from '@tests/support/factories';
+import {
+  buildArticle,
+  buildBaby,
+  buildFoodLog,
+  buildProgress,
+  buildTip,
+} from '@tests/support/factories';
 import { tapButton, tapByRole } from '@tests/support/gestures';
+import { addPhoto } from '@tests/support/photos';
+import { buildPlannedMeal } from '@tests/support/planRecords';
+import type { AppOptions } from '@tests/support/renderApp';
 import { renderOnlineApp } from '@tests/support/renderOnlineApp';
 import { createSqlJsDatabaseStore } from '@tests/support/sqlJsDatabase';
 import { OMELET, PORRIDGE } from '@tests/support/testRecipes';
 
 const OTHER_TABS = ['Foods', 'Allergens', 'Recipes', 'Advice'];
+
+const BABIES = [buildBaby(), TWIN];
+const REACTION_LOG = buildFoodLog({ foodId: 'egg', reaction: 'mild' });
+
+const WITH_PLAN: AppOptions = {
+  plannedMeals: BABIES.map(({ id }) => buildPlannedMeal({ babyId: id, foodIds: ['pear'] })),
+};
+const WITH_TWINS: AppOptions = {
+  babies: BABIES,
+  progress: BABIES.map(({ id }) =>
+    buildProgress({ babyId: id, allergenId: 'egg', state: 'in_progress' }),
+  ),
+};
+const WITH_PHOTO: AppOptions = {
+  foodLogs: [REACTION_LOG],
+  async prepareSession(session) {
+    const photo = await addPhoto(session, REACTION_LOG);
+    await markFileStored(session.database, photo.id, 1);
+  },
+};
 
 const renderTabContent = jest.spyOn(tabContentModule, 'TabContent');
 // Each build of a profile calls this once.
@@ -34,7 +64,7 @@ async function visitTabs(tabNames: string[]) {
 }
 
 /** Returns the work from the tap on Save until its sync has ended. */
-async function saveMealAfterVisiting(tabNames: string[]) {
+async function saveMealAfterVisiting(tabNames: string[], household: AppOptions = {}) {
   const databaseStore = createSqlJsDatabaseStore();
   await renderOnlineApp('/', {
     services: { databaseStore },
@@ -44,10 +74,12 @@ async function saveMealAfterVisiting(tabNames: string[]) {
     recipes: [OMELET, PORRIDGE],
     tips: [buildTip({ stage: 2 })],
     articles: [buildArticle()],
+    ...household,
   });
   await visitTabs([...tabNames, 'Today']);
   await tapButton('Log food');
   await tapByRole('checkbox', 'Banana');
+  if (household.babies) await tapByRole('checkbox', TWIN.name);
   await waitUntilSettled();
 
   let statementCount = 0;
@@ -76,6 +108,20 @@ it.each([
 
     expect(statementCount).toBeLessThanOrEqual(45);
     expect(counts).toEqual({ tabRenderCount: 1, profileCount: 1, dashboardCount: 1 });
+  },
+);
+
+it.each([
+  ['a plan', WITH_PLAN],
+  ['twins', WITH_TWINS],
+  ['a photo', WITH_PHOTO],
+  ['a plan, twins and a photo', { ...WITH_PLAN, ...WITH_TWINS, ...WITH_PHOTO }],
+])(
+  'saves and syncs a meal in at most 45 statements in a household with %s',
+  async (_name, household) => {
+    const { statementCount } = await saveMealAfterVisiting([], household);
+
+    expect(statementCount).toBeLessThanOrEqual(45);
   },
 );
 
