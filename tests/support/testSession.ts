@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { AxiosAdapter } from 'axios';
 import type { ContentByType, ContentType } from '@/db/contentCache';
 import type { DatabaseStore } from '@/db/database';
+import { getDatabaseName, openDatabase } from '@/db/openDatabase';
 import type { User } from '@/lib/types';
 import { openSession, type Session } from '@/services/session';
 import { createSqlJsDatabaseStore } from '@tests/support/sqlJsDatabase';
@@ -23,15 +24,33 @@ interface TestSessionOptions {
   databaseStore?: DatabaseStore;
 }
 
+let migratedFile: Promise<Uint8Array> | undefined;
+
+async function createMigratedFile(): Promise<Uint8Array> {
+  const store = createSqlJsDatabaseStore();
+  await openDatabase(store, TEST_USER.id);
+  return store.exportFile(getDatabaseName(TEST_USER.id));
+}
+
+/** Property tests open hundreds of sessions, so the migrations run once per test file. */
+async function createMigratedStore(userId: string): Promise<DatabaseStore> {
+  migratedFile ??= createMigratedFile();
+  const store = createSqlJsDatabaseStore();
+  await store.importFile(getDatabaseName(userId), await migratedFile);
+  return store;
+}
+
 /** Opens a real session on an empty in-memory database. By default it has no connection. */
-export function createTestSession({
-  user,
+export async function createTestSession({
+  user: userOverrides,
   adapter = dropRequest,
-  databaseStore = createSqlJsDatabaseStore(),
+  databaseStore,
 }: TestSessionOptions = {}): Promise<Session> {
+  const user = { ...TEST_USER, ...userOverrides };
+  databaseStore ??= await createMigratedStore(user.id);
   return openSession(
     { httpConfig: { adapter }, databaseStore, generateId: randomUUID, deleteExports: () => {} },
-    { token: 'test-token', user: { ...TEST_USER, ...user } },
+    { token: 'test-token', user },
   );
 }
 
