@@ -1,6 +1,6 @@
 import { Pool } from 'pg';
 import { dropDatabase, executeSql, getDatabaseUrl } from '@tests/support/postgres';
-import type { ServerProcess } from '@tests/support/serverProcess';
+import { STARTUP_TIMEOUT_MS, type ServerProcess } from '@tests/support/serverProcess';
 import { TestDevice } from '@tests/support/testDevice';
 import { expireCursors } from '../../server/src/sync/expireCursors';
 import { startSmallServer } from './smallServer';
@@ -12,7 +12,7 @@ export function setUpRestorableServer() {
 
   beforeAll(async () => {
     server = await startSmallServer();
-  });
+  }, STARTUP_TIMEOUT_MS);
   afterAll(async () => {
     await Promise.all([...backupNames].map(dropDatabase));
     await server.stop();

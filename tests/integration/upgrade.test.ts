@@ -13,6 +13,7 @@ import { createReleaseDevice, RELEASE_RESULTS } from '@tests/support/releaseFixt
 import {
   SERVER_DIRECTORY,
   startServerProcess,
+  STARTUP_TIMEOUT_MS,
   type ServerProcess,
 } from '@tests/support/serverProcess';
 import { listStoredRecords } from '@tests/support/storedRecords';
@@ -38,7 +39,7 @@ beforeAll(async () => {
   await upgradedDevice.sync('full');
   newDevice = await new TestDevice(server.url, upgradedDevice.email).signIn();
   await newDevice.sync('personal');
-});
+}, STARTUP_TIMEOUT_MS);
 
 afterAll(() => server.stop());
 

@@ -8,7 +8,8 @@ import { dropDatabase, executeSql, getDatabaseUrl } from './postgres';
 
 export const SERVER_DIRECTORY = path.resolve(__dirname, '..', '..', 'server');
 
-const STARTUP_TIMEOUT_MS = 45_000;
+/** Seeding the starter library takes about 20 s of CPU time, beside the other test workers. */
+export const STARTUP_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 100;
 
 export interface ServerProcess {
