@@ -11,12 +11,29 @@ const BROWSER_ONLY_RULES = [
   'aria-hidden-focus',
 ];
 
+const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
+
+async function createAxeBuilder(page: Page): Promise<AxeBuilder> {
+  // Each analysis evaluates `axeSource` twice, so a page that has axe gets an empty statement.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  return new AxeBuilder({ page, axeSource: isAxeLoaded ? ';' : undefined })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode();
+}
+
+async function listViolations(builder: AxeBuilder): Promise<string[]> {
+  const { violations } = await builder.analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+}
+
 /** Returns one line per element that violates a WCAG A or AA rule. */
 export async function findWcagViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(WCAG_TAGS)
-    .disableRules(BROWSER_ONLY_RULES)
-    .setLegacyMode()
-    .analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+  const builder = await createAxeBuilder(page);
+  return listViolations(builder.withTags(WCAG_TAGS).disableRules(BROWSER_ONLY_RULES));
+}
+
+/** Checks only the WCAG rules whose result depends on the color scheme. */
+export async function findColorViolations(page: Page): Promise<string[]> {
+  const builder = await createAxeBuilder(page);
+  return listViolations(builder.withRules(COLOR_RULES));
 }

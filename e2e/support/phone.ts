@@ -27,6 +27,8 @@ export class Phone {
     // An incognito context sends each SQLite page write to the browser process, which is far slower.
     const context = await browserType.launchPersistentContext('', {
       ...launchOptions,
+      // An app window has no address bar, whose popups cost seconds of CPU time per launch.
+      args: ['--app=data:,', ...(launchOptions?.args ?? [])],
       baseURL: getAppUrl(),
       viewport: PHONE_VIEWPORT,
       timezoneId: process.env.TZ,
@@ -35,7 +37,7 @@ export class Phone {
       (apiUrl) => localStorage.setItem('spoonlet.apiUrl', apiUrl),
       getServerUrl(),
     );
-    return new Phone(await context.newPage());
+    return new Phone(context.pages()[0] ?? (await context.waitForEvent('page')));
   }
 
   /** Starts the app cold, at `path`. */
