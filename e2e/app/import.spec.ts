@@ -18,7 +18,7 @@ test('a long export imports once, with progress, and can be undone after a resta
   await phone.tapButton('Import 300 meals');
   await progressBar;
   await expect(phone.getByText('420 logs added')).toBeVisible();
-  await expect(phone.getByText(/^Egg, Wheat and Bread\./)).toBeVisible();
+  await expect(phone.getByText(/^Paused after a reaction: egg, wheat and bread$/)).toBeVisible();
 
   await phone.launchApp('/import');
   await chooseImportFile(phone, csv);

@@ -39,7 +39,7 @@ export async function previewImport(
   const labelIndex = await getLabelIndex(session);
   if (!labelIndex) {
     throw createFileError(
-      'The food library isn’t on this phone yet. Connect once to download it, then choose the file again.',
+      'The food guide isn’t on this phone yet. Connect once to download it, then choose the file again.',
     );
   }
   const { birthDate } = await requireBaby(session.database, babyId);

@@ -38,6 +38,10 @@ export function isIsoDate(value: string): boolean {
   return /^\d{4}-\d{2}-\d{2}$/.test(value) && isValid(parseISO(value));
 }
 
+export function hasSameYear(date: IsoDate, otherDate: IsoDate): boolean {
+  return date.slice(0, 4) === otherDate.slice(0, 4);
+}
+
 export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {
   return toUtcDate(new Date(Date.parse(date) + dayCount * millisecondsInDay));
 }

@@ -3,6 +3,7 @@ import {
   countDaysBetween,
   getLogDate,
   getUtcOffsetMinutes,
+  hasSameYear,
   hasTimeOfDay,
   toWallClock,
   type IsoDate,
@@ -64,8 +65,7 @@ export function createDateFormatter(locale: DateLocale, today: IsoDate): DateFor
     if (elapsedDays === 0) return 'Today';
     if (elapsedDays === 1) return 'Yesterday';
     if (elapsedDays > 1 && elapsedDays < daysInWeek) return formatDate(date, 'weekday');
-    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-    return formatDate(date, isCurrentYear ? 'monthDay' : 'full');
+    return formatDate(date, hasSameYear(date, today) ? 'monthDay' : 'full');
   }
 
   function formatTime(instant: string, utcOffsetMinutes: number): string {

@@ -49,7 +49,7 @@ it('names no author in a family of one', async () => {
 it('logs a meal again', async () => {
   await renderApp('/diary', { foodLogs: BREAKFAST });
 
-  await tapButton('Log this meal again');
+  await tapButton('Log again');
   await tapButton('Save');
 
   expect(await screen.findByRole('radio', { name: 'Saturday, 2 meals' })).toBeVisible();

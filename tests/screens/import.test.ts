@@ -26,7 +26,7 @@ it('asks its questions, then imports with the chosen severity and match', async 
   await tapButton('Import 1 meal');
 
   expect(await screen.findByText('1 log added')).toBeOnTheScreen();
-  expect(screen.queryByText('Paused after a reaction')).toBeNull();
+  expect(screen.queryByText(/Paused after a reaction/)).toBeNull();
 });
 
 it('says why a file is refused', async () => {

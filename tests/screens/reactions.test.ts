@@ -134,7 +134,7 @@ describe('Report a reaction', () => {
     await tapByRole('checkbox', 'Swollen lips or face');
     await tapButton('Save');
 
-    expect(await screen.findByText('Egg and Oats are paused')).toBeVisible();
+    expect(await screen.findByText('Egg and oats are paused')).toBeVisible();
     expect(screen.getByText('Call emergency services now if you see')).toBeVisible();
   });
 

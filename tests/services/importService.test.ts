@@ -62,7 +62,7 @@ describe('an import', () => {
   it('is refused until the library is on the phone', async () => {
     const emptySession = await createStarterSession({ isContentMissing: true });
 
-    await expect(previewCsv(emptySession, HUCKLEBERRY)).rejects.toThrow('food library');
+    await expect(previewCsv(emptySession, HUCKLEBERRY)).rejects.toThrow('food guide');
   });
 
   it('pauses the allergens of a reaction left unanswered', async () => {

@@ -11,6 +11,7 @@ import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { useDismissSevereAlert } from '@/hooks/alerts/useSevereAlert';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import type { SevereAlert } from '@/services/severeAlertService';
 
 interface SevereAlertSheetProps {
@@ -21,6 +22,7 @@ export function SevereAlertSheet({ alert }: SevereAlertSheetProps): ReactElement
   const { baby, meal, symptoms } = alert;
   const { isClosing, close } = useCurrentOverlay();
   const { formatLogTime } = useDateFormatter();
+  const isCompact = useIsCompactLayout();
   const dismissAlert = useAsyncAction(useDismissSevereAlert());
   const handleClosing = useEffectEvent(() => dismissAlert.run(alert));
 
@@ -40,13 +42,14 @@ export function SevereAlertSheet({ alert }: SevereAlertSheetProps): ReactElement
     </>
   );
 
+  // Large text would push a footer that is not pinned, with its call button, off the screen.
   return (
-    <Sheet title={`${baby.name}’s reaction is severe`} footer={footer}>
+    <Sheet title={`${baby.name}’s reaction is severe`} isFullHeight={isCompact} footer={footer}>
       <Notice
         tone="red"
         icon="warning"
         title={symptoms.length > 0 ? formatSymptoms(symptoms) : 'Marked as severe'}
-        message={`After ${formatMealFoods(meal)} · ${formatLogTime(meal)}`}
+        message={`After ${formatMealFoods(meal).toLowerCase()} · ${formatLogTime(meal)}`}
       />
       <AppText>
         This includes what was entered on another phone. If {baby.name} hasn’t had medical help yet,

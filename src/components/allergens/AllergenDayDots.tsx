@@ -25,14 +25,13 @@ export function AllergenDayDots({ days }: AllergenDayDotsProps): ReactElement {
   const { eatenDates, plannedDates } = days;
 
   return (
-    <View className="min-h-2 flex-row items-center gap-0.5">
+    <View className="flex-row flex-wrap justify-center gap-0.5">
       {eatenDates.map((date) => (
         <DayDot key={date} type="eaten" />
       ))}
       {plannedDates.map((date) => (
         <DayDot key={date} type="planned" />
       ))}
-      {eatenDates.length + plannedDates.length === 0 && <DayDot type="none" />}
     </View>
   );
 }

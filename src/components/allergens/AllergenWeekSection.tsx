@@ -9,7 +9,7 @@ import type { AllergenDays } from '@/domain/planning/allergenDays';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { openAllergenStep } from '@/lib/navigation';
 import { getAllergenLabel } from '@/utils/labels';
-import { AllergenDayDots } from './AllergenDayDots';
+import { AllergenDayDots, DayDot } from './AllergenDayDots';
 import { AllergenDaysLegend } from './AllergenDaysLegend';
 import { formatAllergenDays } from './allergenDaysText';
 
@@ -44,7 +44,13 @@ export const AllergenWeekSection = memoByValue(function AllergenWeekSection({
             >
               <AllergenIllustration allergenId={days.allergenId} size={34} />
               <AppText variant="captionStrong">{getAllergenLabel(days.allergenId)}</AppText>
-              <AllergenDayDots days={days} />
+              <View className="min-h-2 w-[36px] items-center justify-center">
+                {days.eatenDates.length + days.plannedDates.length > 0 ? (
+                  <AllergenDayDots days={days} />
+                ) : (
+                  <DayDot type="none" />
+                )}
+              </View>
             </Pressable>
           ))}
         </View>

@@ -8,6 +8,9 @@ import { addCalendarMonths } from '@/utils/dates';
 import type { DraftForm } from '@/hooks/ui/useDraftForm';
 import { useToday } from '@/hooks/ui/useToday';
 
+/** In a narrower window, half a row is too short for a date. */
+const MIN_TWO_FIELD_WIDTH = 360;
+
 interface BabyIdentityFieldsProps {
   form: DraftForm<BabyDraft>;
 }
@@ -16,7 +19,7 @@ export function BabyIdentityFields({ form }: BabyIdentityFieldsProps): ReactElem
   const today = useToday();
 
   return (
-    <Columns>
+    <Columns minWidth={MIN_TWO_FIELD_WIDTH}>
       <TextField
         label="Name"
         placeholder="First name"

@@ -68,7 +68,7 @@ export function DiaryMeal({ meal, dateFormatter }: DiaryMealProps): ReactElement
           <Button
             variant="link"
             icon="repeat"
-            label="Log this meal again"
+            label="Log again"
             onPress={() => openLogSheet({ babyId: meal.babyId, pastItems: items })}
           />
           {items.length > 1 && <SaveAsDishButton meal={meal} />}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/buttons/Button';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { useOpenDatePicker } from '@/components/ui/forms/useOpenDatePicker';
-import { addCalendarDays, type IsoDate } from '@/utils/dates';
+import { addCalendarDays, hasSameYear, type IsoDate } from '@/utils/dates';
 import type { DiaryWeek } from '@/domain/diary/diary';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { useToday } from '@/hooks/ui/useToday';
@@ -23,7 +23,8 @@ export function WeekNavigator({
   const today = useToday();
   const { formatDate } = useDateFormatter();
   const openDatePicker = useOpenDatePicker();
-  const rangeText = `${formatDate(week.startDate, 'monthDay')} – ${formatDate(week.endDate)}`;
+  const endStyle = hasSameYear(week.endDate, today) ? 'monthDay' : 'full';
+  const rangeText = `${formatDate(week.startDate, 'monthDay')} – ${formatDate(week.endDate, endStyle)}`;
 
   function moveByWeeks(weekCount: number): void {
     const date = addCalendarDays(selectedDate, weekCount * daysInWeek);

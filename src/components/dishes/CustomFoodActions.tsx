@@ -44,10 +44,10 @@ export function CustomFoodActions({ food }: CustomFoodActionsProps): ReactElemen
         onPress={() => openDishEditor(food)}
       />
       <ListRow
-        title="Merge into a library food"
+        title="Merge with a food in our guide"
         subtitle={
           libraryFood
-            ? `The library has ${libraryFood.name} too. Merge if yours is the same.`
+            ? `We have ${libraryFood.name} too. Merge if yours is the same.`
             : 'For a typo or a duplicate'
         }
         leading={<IconTile icon="git-merge" tone="blue" />}

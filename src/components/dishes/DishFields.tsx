@@ -69,9 +69,7 @@ export function DishFields({ form, options }: DishFieldsProps): ReactElement {
         multiline
         label="What’s in it?"
         placeholder={
-          initialKeys.length > 0
-            ? 'Add more ingredients'
-            : 'Type the ingredients, or paste or scan a label'
+          initialKeys.length > 0 ? 'Add more ingredients' : 'Type, paste or scan the ingredients'
         }
         value={values.labelText}
         error={labelCheck.status === 'tooLong' ? LABEL_TOO_LONG_MESSAGE : errors.labelText}

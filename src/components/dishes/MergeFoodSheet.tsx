@@ -42,8 +42,8 @@ export function MergeFoodSheet({ food }: MergeFoodSheetProps): ReactElement {
 
   return (
     <Sheet isFullHeight title={`Merge “${food.name}”`}>
-      <AppText color="muted">Choose the library food that it really is.</AppText>
-      <SearchField label="Search the library" value={query} onChangeText={setQuery} />
+      <AppText color="muted">Which food in our guide is it?</AppText>
+      <SearchField label="Search the food guide" value={query} onChangeText={setQuery} />
       <QueryView query={optionsQuery}>
         {({ catalog }) => (
           <LibraryFoodResults catalog={catalog} query={query} onSelect={mergeInto.run} />

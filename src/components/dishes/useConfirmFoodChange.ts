@@ -8,7 +8,7 @@ export function useConfirmFoodChange(confirmLabel: string): ConfirmPauseEnd {
   return (pauses) =>
     requestConfirmation({
       title: 'This will end a pause',
-      message: `A reaction to this food paused ${formatPauses(pauses).toLowerCase()}. Go on only if that wasn’t in it at the time.`,
+      message: `A reaction to this food paused ${formatPauses(pauses)}. Go on only if that wasn’t in it at the time.`,
       confirmLabel,
       cancelLabel: 'Keep the pause',
       isDestructive: true,

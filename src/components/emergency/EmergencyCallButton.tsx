@@ -6,12 +6,16 @@ import { ErrorNotice } from '@/components/ui/feedback/ErrorNotice';
 import { Icon } from '@/components/ui/display/Icon';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { useEmergencyNumber } from '@/hooks/emergency/useEmergencyNumber';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { hideToast } from '@/lib/toast';
+
+const UNKNOWN_NUMBER_TEXT = 'Call your local emergency number';
 
 /** The phone's settings can differ from where the family is, so the local number is named too. */
 export function EmergencyCallButton(): ReactElement {
   const [hasCallFailed, setHasCallFailed] = useState(false);
   const phoneNumber = useEmergencyNumber();
+  const isCompact = useIsCompactLayout();
 
   // A toast from an earlier action could cover this button.
   useEffect(hideToast, []);
@@ -23,11 +27,13 @@ export function EmergencyCallButton(): ReactElement {
   }
 
   if (phoneNumber === null) {
-    return (
+    return isCompact ? (
+      <Notice tone="red" icon="call" message={UNKNOWN_NUMBER_TEXT} />
+    ) : (
       <Notice
         tone="red"
         icon="call"
-        title="Call your local emergency number"
+        title={UNKNOWN_NUMBER_TEXT}
         message="Dial it from any phone and ask for an ambulance."
       />
     );
@@ -52,7 +58,7 @@ export function EmergencyCallButton(): ReactElement {
         />
       ) : (
         <AppText variant="caption" color="muted" className="text-center">
-          or your local emergency number
+          {isCompact ? 'or your local number' : 'or your local emergency number'}
         </AppText>
       )}
     </View>

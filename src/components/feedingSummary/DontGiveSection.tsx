@@ -29,7 +29,9 @@ export function DontGiveSection({ overview }: DontGiveSectionProps): ReactElemen
       {exclusions.length > 0 ? (
         <ExclusionList exclusions={exclusions} />
       ) : (
-        <AppText color="muted">No allergy, pause or avoided food is recorded.</AppText>
+        <AppText variant="caption" color="muted" className="-mt-1">
+          No allergy, pause or avoided food is recorded.
+        </AppText>
       )}
       {stapleDrinkNotes.map((note) => (
         <Notice key={note} {...VERDICT_STYLES.ask_doctor} message={note} />

@@ -15,7 +15,7 @@ export function CustomFoodCard({ food }: CustomFoodCardProps): ReactElement {
 
   if (mergedIntoFoodId !== null) {
     return (
-      <Notice tone="blue" icon="git-merge" message="This food was merged into a library food.">
+      <Notice tone="blue" icon="git-merge" message="This food was merged with one in our guide.">
         <Button
           variant="link"
           label="Open that food"

@@ -39,8 +39,8 @@ export function ImportDone({
           <Notice
             tone="yellow"
             icon="pause-circle"
-            title="Paused after a reaction"
-            message={`${formatPauses(pauses)}. If your doctor has cleared any since, record that visit in Allergens.`}
+            title={`Paused after a reaction: ${formatPauses(pauses)}`}
+            message="Already cleared by your doctor? Record that visit in Allergens."
           />
         )}
         <Button variant="link" label="Undo, or import another file" onPress={onRestart} />

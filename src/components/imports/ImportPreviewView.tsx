@@ -9,7 +9,7 @@ import type { FoodSummary } from '@/domain/foods/catalog';
 import { NO_CHOICES, type ImportChoices } from '@/domain/imports/importedLogs';
 import type { ImportPreview } from '@/domain/imports/importPreview';
 import type { Reaction } from '@/lib/types';
-import { formatCount, formatList } from '@/utils/formatText';
+import { formatCount } from '@/utils/formatText';
 import { ImportSummaryCard } from './ImportSummaryCard';
 import { OmittedRowItem } from './OmittedRowItem';
 import { PagedSection } from './PagedSection';
@@ -105,7 +105,7 @@ export function ImportPreviewView({
             tone="blue"
             icon="information-circle"
             title="Skipped"
-            message={`${formatList(skippedParts)}.`}
+            message={skippedParts.join('\n')}
           />
         )}
         {logCount > 0 && <Button variant="link" label="Choose another file" onPress={onCancel} />}

@@ -30,11 +30,11 @@ export function MatchFoodSheet({ name, onSelect }: MatchFoodSheetProps): ReactEl
       isFullHeight
       title={`What is “${name}”?`}
       footer={
-        <Button variant="outline" label="Keep as our own food" onPress={() => selectFood(null)} />
+        <Button variant="outline" label="Keep as your own food" onPress={() => selectFood(null)} />
       }
     >
       <AppText color="muted">Your choice applies to every row with this name.</AppText>
-      <SearchField label="Search the library" value={query} onChangeText={setQuery} />
+      <SearchField label="Search the food guide" value={query} onChangeText={setQuery} />
       <QueryView query={optionsQuery}>
         {({ catalog }) => (
           <LibraryFoodResults catalog={catalog} query={query} onSelect={selectFood} />

@@ -9,6 +9,7 @@ import type { RecordedTime } from '@/utils/dates';
 import { formatMinutes } from '@/utils/formatMinutes';
 import { formatList } from '@/utils/formatText';
 import { getAllergenLabel } from '@/utils/labels';
+import { capitalizeText } from '@/utils/text';
 
 /** Matches "Oats" and "Tree nuts", but not "Hummus" or "Watercress". */
 const PLURAL_NAME_PATTERN = /[^su]s$/;
@@ -28,12 +29,13 @@ function listPausedNames({ allergenIds, foods }: Pauses): string[] {
   return removeDuplicates([...allergenNames, ...foods.map((food) => food.name)]);
 }
 
+/** Returns the names for use inside a sentence. */
 export function formatPauses(pauses: Pauses): string {
-  return formatList(listPausedNames(pauses));
+  return formatList(listPausedNames(pauses)).toLowerCase();
 }
 
 export function formatPauseSummary(pauses: Pauses): string {
-  const subject = formatPauses(pauses);
+  const subject = capitalizeText(formatPauses(pauses));
   const isPlural = listPausedNames(pauses).length > 1 || PLURAL_NAME_PATTERN.test(subject);
   return `${subject} ${isPlural ? 'are' : 'is'} paused`;
 }

@@ -7,7 +7,7 @@ export function useConfirmPauseEnd(confirmLabel: string): ConfirmPauseEnd {
   return (pauses) =>
     requestConfirmation({
       title: 'This will end a pause',
-      message: `This reaction paused ${formatPauses(pauses).toLowerCase()}. Without it, the pause will end. Go on only if it was logged by mistake.`,
+      message: `This reaction paused ${formatPauses(pauses)}. Without it, the pause will end. Go on only if it was logged by mistake.`,
       confirmLabel,
       cancelLabel: 'Keep the pause',
       isDestructive: true,

@@ -17,6 +17,7 @@ import { PlannedLineSheet } from './PlannedLineSheet';
 import { TypedItemSheet } from './TypedItemSheet';
 
 export const LINE_PICTURE_SIZE = 32;
+const MIN_PICTURE_WIDTH = 350;
 
 interface LineRowProps {
   line: ShoppingLine;
@@ -29,6 +30,7 @@ export function LineRow({ line, system, formatWeekday }: LineRowProps): ReactEle
   const openOverlay = useOpenOverlay();
   const toggleLine = useToggleLine(line);
   const isCompact = useIsCompactLayout();
+  const hasPicture = !useIsCompactLayout(MIN_PICTURE_WIDTH);
   const isPlanned = line.type === 'planned';
   const amount = isPlanned ? formatLineAmount(line, system) : '';
   const textColor = isChecked ? 'muted' : 'text';
@@ -54,7 +56,7 @@ export function LineRow({ line, system, formatWeekday }: LineRowProps): ReactEle
           size={26}
           color={isChecked ? 'green' : 'muted'}
         />
-        {!isCompact && picture}
+        {hasPicture && picture}
         <View className="flex-1 items-start gap-0.5">
           <View className={`w-full flex-row justify-between gap-x-3 ${wrapClass}`}>
             <AppText

@@ -64,7 +64,7 @@ export function ShoppingLines({ list }: ShoppingLinesProps): ReactElement {
           pictureId="shopping_cart"
           tone="green"
           title="Nothing to buy yet"
-          message="Plan some meals and their ingredients gather here, by aisle. Everyone in the family shares this list."
+          message="Plan some meals, and their ingredients appear here by aisle. Everyone in the family shares this list."
         >
           <Button
             variant="tinted"

@@ -34,6 +34,8 @@ export function FoodsStep({
   const isKeyboardVisible = useKeyboardHeight() > 0;
   const isCompact = useIsCompactLayout();
   const foodCount = listReportedFoodIds(draft.report).length;
+  const continueLabel =
+    foodCount > 0 ? `Continue with ${formatCount(foodCount, 'food')}` : 'Continue to allergens';
   const importLink = (
     <Button
       variant="link"
@@ -54,7 +56,7 @@ export function FoodsStep({
             <AppText color="muted">Tap what you remember. No dates needed.</AppText>
             <SearchField
               label="Search, or paste a list"
-              lineCount={draft.list || isCompact ? 2 : 1}
+              lineCount={draft.list ? 2 : 1}
               value={draft.query}
               onChangeText={(query) =>
                 onDraftChange((current) => setDraftQuery(current, query, foodOptions.index))
@@ -71,11 +73,8 @@ export function FoodsStep({
       />
       <ActionFooter>
         <Button
-          label={
-            foodCount > 0
-              ? `Continue with ${formatCount(foodCount, 'food')}`
-              : 'Continue to allergens'
-          }
+          label={isCompact ? 'Continue' : continueLabel}
+          accessibilityLabel={continueLabel}
           onPress={onContinue}
         />
         {!isKeyboardVisible && !isCompact && <View className="-mb-2 -mt-1.5">{importLink}</View>}

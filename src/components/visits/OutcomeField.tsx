@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AllergenIllustration } from '@/components/illustrations/AllergenIllustration';
 import { FoodIllustration } from '@/components/illustrations/FoodIllustration';
 import { AppText } from '@/components/ui/display/AppText';
@@ -18,6 +18,10 @@ import type { VisitOutcome } from '@/lib/types';
 import { VISIT_ANSWER_STYLES } from './visitStyles';
 import { formatOutcomeEffect, formatVisitReaction } from './visitText';
 
+/** In a narrower window, the full labels do not fit one row. */
+const MIN_FULL_LABEL_WIDTH = 360;
+const SHORT_ANSWER_LABELS = { ...VISIT_ANSWER_LABELS, allergy: 'Allergy' };
+
 interface OutcomeFieldProps {
   outcome: VisitOutcome;
   /** The profile as saving would leave it. */
@@ -28,6 +32,7 @@ interface OutcomeFieldProps {
 export function OutcomeField({ outcome, preview, onChange }: OutcomeFieldProps): ReactElement {
   const { catalog } = preview;
   const dateFormatter = useDateFormatter();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH;
   const isAllergen = outcome.type === 'allergen';
   const name = getOutcomeName(catalog, outcome);
   const title =
@@ -64,7 +69,7 @@ export function OutcomeField({ outcome, preview, onChange }: OutcomeFieldProps):
       </View>
       <SegmentedControl
         label={name}
-        options={createOptions(VISIT_ANSWER_LABELS)}
+        options={createOptions(isNarrow ? SHORT_ANSWER_LABELS : VISIT_ANSWER_LABELS)}
         value={outcome.answer}
         onChange={(answer) => onChange({ ...outcome, answer })}
       />

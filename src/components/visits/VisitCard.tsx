@@ -7,6 +7,7 @@ import { VISIT_ANSWER_LABELS } from '@/domain/visits/visitOutcomes';
 import type { VisitSummary } from '@/domain/visits/visitSummary';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import { formatList } from '@/utils/formatText';
+import { capitalizeText } from '@/utils/text';
 import { VISIT_ANSWER_STYLES } from './visitStyles';
 
 interface VisitCardProps {
@@ -28,7 +29,7 @@ export function VisitCard({ visit, onPress }: VisitCardProps): ReactElement {
       {visit.answers.map(({ answer, names }) => (
         <View key={answer} className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Badge {...VISIT_ANSWER_STYLES[answer]} label={VISIT_ANSWER_LABELS[answer]} />
-          <AppText className="shrink">{formatList(names)}</AppText>
+          <AppText className="shrink">{capitalizeText(formatList(names).toLowerCase())}</AppText>
         </View>
       ))}
       {visit.note !== null && <AppText color="muted">{visit.note}</AppText>}

@@ -38,8 +38,8 @@ function formatAllergenEffect(
   if (pauseCause === 'reaction') return 'It stays paused for a newer reaction.';
   return {
     not_started: 'You can start it once solids begin.',
-    in_progress: 'Goes on as In progress.',
-    introduced: 'Counts as Introduced.',
+    in_progress: 'Its introduction continues.',
+    introduced: 'It counts as introduced.',
     paused: 'Waits its turn: one allergen at a time. Resume it when you’re ready.',
   }[state];
 }

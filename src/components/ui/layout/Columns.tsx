@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 
 interface ColumnsProps {
+  /** The narrowest window that fits the columns at 100% text. */
+  minWidth?: number;
   children: ReactNode;
 }
 
 /** Equal columns that stack when the text is too large for them. */
-export function Columns({ children }: ColumnsProps): ReactElement {
-  const isCompact = useIsCompactLayout();
+export function Columns({ minWidth, children }: ColumnsProps): ReactElement {
+  const isCompact = useIsCompactLayout(minWidth);
   const columns = Children.toArray(children).filter(isValidElement);
 
   return (
