@@ -3,7 +3,7 @@ import { getServerUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { sendQuestion } from '../support/questions';
-import { captureScreen, scrollToHeading } from '../support/screenshots';
+import { captureScreen, captureSection } from '../support/screenshots';
 
 /** Empties the body of each new question, so that the server rejects it. */
 async function invalidateQuestionRequests({ page }: Phone): Promise<void> {
@@ -28,8 +28,7 @@ test('articles', async ({ phone }) => {
   await expect(phone.getByRole('heading', 'What to do')).toBeVisible();
   await captureScreen(phone, 'article');
 
-  await scrollToHeading(phone, 'What to do');
-  await captureScreen(phone, 'article-body');
+  await captureSection(phone, 'article-body', 'What to do');
 
   await phone.launchApp('/articles/four-relaxed-meals-a-day');
   await expect(phone.getByRole('button', 'Unlock with Premium')).toBeVisible();
@@ -42,11 +41,9 @@ test('article links', async ({ phone }) => {
   await expect(phone.getByText('In short')).toBeVisible();
   await captureScreen(phone, 'article-summary');
 
-  await scrollToHeading(phone, 'Where this comes from');
-  await captureScreen(phone, 'article-cautions');
+  await captureSection(phone, 'article-cautions', 'Where this comes from');
 
-  await scrollToHeading(phone, 'Foods in this article');
-  await captureScreen(phone, 'article-links');
+  await captureSection(phone, 'article-links', 'Foods in this article');
 });
 
 test('question form', async ({ phone }) => {

@@ -1,7 +1,7 @@
 import { buildFoodLog, buildProgress } from '@tests/support/factories';
 import { createAccount, createDemoAccount, getPastDate, getPastInstant } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, scrollToHeading } from '../support/screenshots';
+import { captureScreen, captureSection } from '../support/screenshots';
 
 test('allergen timeline and a step in progress', async ({ phone }) => {
   await phone.signIn(await createDemoAccount());
@@ -12,10 +12,8 @@ test('allergen timeline and a step in progress', async ({ phone }) => {
   await phone.tapButton(/^Fish, In progress/);
   await expect(phone.getByText('Log fish')).toBeVisible();
   await captureScreen(phone, 'allergen-in-progress');
-  await scrollToHeading(phone, 'How to introduce it');
-  await captureScreen(phone, 'allergen-guide');
-  await scrollToHeading(phone, 'Foods that contain it');
-  await captureScreen(phone, 'allergen-foods');
+  await captureSection(phone, 'allergen-guide', 'How to introduce it');
+  await captureSection(phone, 'allergen-foods', 'Foods that contain it');
   await phone.tapButton('Log fish');
   await captureScreen(phone, 'allergen-food-choice');
   await phone.tapButton('Close');
@@ -91,8 +89,7 @@ test('allergens that are due again', async ({ phone }) => {
     buildProgress({ allergenId: 'sesame', state: 'introduced' }),
   ];
   await phone.signIn(await createAccount({ foodLogs, progress }));
-  await scrollToHeading(phone, 'It’s been a little while');
-  await captureScreen(phone, 'dashboard-reoffer');
+  await captureSection(phone, 'dashboard-reoffer', 'It’s been a little while');
 
   await phone.tap('tab', 'Allergens');
   await expect(phone.getByText('2 of 9')).toBeVisible();

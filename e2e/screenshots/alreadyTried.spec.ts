@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildBaby, buildFoodLog, buildFoodState } from '@tests/support/factories';
 import { createAccount, getPastDate, getPastInstant } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, scrollToHeading } from '../support/screenshots';
+import { captureScreen, captureSection } from '../support/screenshots';
 
 const SEARCH_LABEL = 'Search, or paste a list';
 
@@ -33,8 +33,7 @@ test('already tried', async ({ phone }) => {
   await expect(phone.getByText('Reported by you').first()).toBeVisible();
   await captureScreen(phone, 'already-tried-tracker');
   await phone.tapButton(/^Apple/);
-  await scrollToHeading(phone, 'History');
-  await captureScreen(phone, 'already-tried-food-detail');
+  await captureSection(phone, 'already-tried-food-detail', 'History');
   await phone.tapButton('Back');
   await phone.tap('tab', 'Allergens');
   await captureScreen(phone, 'already-tried-timeline');

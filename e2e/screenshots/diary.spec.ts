@@ -1,6 +1,6 @@
 import { createAccount, createDemoAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
+import { captureElement, captureScreen } from '../support/screenshots';
 
 test('diary and reports', async ({ phone }) => {
   await phone.signIn(await createDemoAccount());
@@ -18,8 +18,7 @@ test('diary and reports', async ({ phone }) => {
   await phone.tap('radio', 'Whole week');
   await captureScreen(phone, 'diary-week');
 
-  await phone.getByText('Shellfish').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'diary-week-allergens');
+  await captureElement(phone, 'diary-week-allergens', phone.getByText('Shellfish'));
 
   await phone.tapButton('Reports');
   await expect(phone.getByText('For the doctor')).toBeVisible();

@@ -3,7 +3,7 @@ import { createAccount, createDemoAccount, getPastInstant } from '../support/acc
 import { LABEL_FIELD, openNewDishSheet } from '../support/dishes';
 import { expect, test } from '../support/fixtures';
 import { openLogSheet, saveLogSheet } from '../support/logSheet';
-import { captureScreen } from '../support/screenshots';
+import { captureElement, captureScreen } from '../support/screenshots';
 
 const LABEL =
   'Organic pear purée (52%), bananas, whole grain oat flour, whey, camucamu. May contain sesame.';
@@ -45,8 +45,7 @@ test('dish', async ({ phone }) => {
   await saveLogSheet(phone);
 
   await phone.launchApp('/diary');
-  await phone.getByRole('button', /^Family dal/).scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'dish-diary');
+  await captureElement(phone, 'dish-diary', phone.getByRole('button', /^Family dal/));
 
   await phone.tapButton(/^Family dal/);
   await captureScreen(phone, 'dish-detail');
@@ -57,7 +56,7 @@ test('merge of a custom food', async ({ phone }) => {
   const foodLogs = [buildFoodLog({ foodId: food.id, eatenAt: getPastInstant({ days: 1 }) })];
   await phone.signIn(await createAccount({ customFoods: [food], foodLogs }));
   await phone.launchApp('/foods/custom%3Aavacado');
-  await phone.tapButton(/^Merge into a library food/);
+  await phone.tapButton(/^Merge with a food in our guide/);
   await expect(phone.getByRole('button', /^Avocado/)).toBeVisible();
   await captureScreen(phone, 'dish-merge');
 
@@ -75,6 +74,6 @@ test('names that the library has', async ({ phone }) => {
   await captureScreen(phone, 'dish-own-version');
 
   await phone.launchApp('/foods/custom:khichdi');
-  await phone.getByText('The library has Khichdi too').waitFor();
+  await phone.getByText('We have Khichdi too').waitFor();
   await captureScreen(phone, 'dish-library-duplicate');
 });

@@ -1,13 +1,12 @@
 import { createAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, scrollToHeading } from '../support/screenshots';
+import { captureScreen, captureSection } from '../support/screenshots';
 
 test('the Urgent Notice and CPR, signed out', async ({ phone }) => {
   await phone.launchApp();
   await phone.tapButton('Emergency help');
   await captureScreen(phone, 'urgent-notice');
-  await scrollToHeading(phone, 'Afterward');
-  await captureScreen(phone, 'urgent-notice-positions');
+  await captureSection(phone, 'urgent-notice-positions', 'Afterward');
   await phone.tapButton('Show CPR steps');
   await captureScreen(phone, 'cpr');
 });
@@ -18,10 +17,8 @@ test('choking first aid', async ({ phone }) => {
   await phone.tapButton('Choking? First aid');
   await captureScreen(phone, 'first-aid');
   await phone.tap('radio', '12 months and up');
-  await scrollToHeading(phone, 'If it’s choking');
-  await captureScreen(phone, 'first-aid-child');
-  await scrollToHeading(phone, 'Not responding? Start CPR');
-  await captureScreen(phone, 'first-aid-cpr');
+  await captureSection(phone, 'first-aid-child', 'If it’s choking');
+  await captureSection(phone, 'first-aid-cpr', 'Not responding? Start CPR');
 });
 
 test('emergency help in an unknown region', async ({ phone }) => {

@@ -30,7 +30,7 @@ test('loading', async ({ phone }) => {
 test('failed read', async ({ phone }) => {
   await openDashboard(phone);
   await disableDatabase(phone, 'throw');
-  await phone.tap('tab', 'Allergens');
+  await phone.tapButton('Diary');
   await expect(phone.getByRole('heading', 'This didn’t load').last()).toBeVisible();
   await captureScreen(phone, 'read-failed');
 });

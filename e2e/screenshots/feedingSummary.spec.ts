@@ -1,7 +1,7 @@
 import { buildFoodLog, buildFoodState, buildProgress } from '@tests/support/factories';
 import { createAccount, getPastInstant } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, scrollToHeading } from '../support/screenshots';
+import { captureElement, captureScreen, captureSection } from '../support/screenshots';
 
 const EATEN_FOOD_IDS = [
   'banana',
@@ -47,8 +47,7 @@ test('what the baby can eat', async ({ phone }) => {
   await captureScreen(phone, 'contact-form-error');
   await phone.fillField('Phone number', '555-0142');
   await phone.tapButton('Save');
-  await scrollToHeading(phone, 'Eats already');
-  await captureScreen(phone, 'feeding-summary-contacts');
+  await captureSection(phone, 'feeding-summary-contacts', 'Eats already');
 
   await phone.fillField('Check a food or paste a label', 'oat');
   await captureScreen(phone, 'food-check');
@@ -67,8 +66,7 @@ test('foods to avoid', async ({ phone }) => {
   await phone.signIn(await createAccountWithExclusions());
   await phone.tap('tab', 'Allergens');
   await expect(phone.getByText('5 of 9')).toBeVisible();
-  await scrollToHeading(phone, 'Other foods to leave out');
-  await captureScreen(phone, 'allergens-other-foods');
+  await captureSection(phone, 'allergens-other-foods', 'Other foods to leave out');
 
   await phone.tapButton('Edit foods to avoid');
   await phone.tap('checkbox', 'No pork');
@@ -78,6 +76,5 @@ test('foods to avoid', async ({ phone }) => {
   await phone.tapButton(/^Red lentils/);
   await captureScreen(phone, 'avoid-reason');
   await phone.tapButton(/^Allergy/);
-  await phone.getByRole('button', 'Delete Léa').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'baby-avoided-foods');
+  await captureElement(phone, 'baby-avoided-foods', phone.getByRole('button', 'Delete Léa'));
 });

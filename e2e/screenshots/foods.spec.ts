@@ -3,7 +3,7 @@ import { createAccount, createDemoAccount, getPastDate, getPastInstant } from '.
 import { expect, test } from '../support/fixtures';
 import { swipeLogRow } from '../support/logSheet';
 import type { Phone } from '../support/phone';
-import { captureScreen, scrollToHeading } from '../support/screenshots';
+import { captureScreen, captureSection, scrollToHeading } from '../support/screenshots';
 
 async function captureFood(phone: Phone, foodId: string, name: string) {
   await phone.launchApp(`/foods/${encodeURIComponent(foodId)}`);
@@ -67,8 +67,7 @@ test('food detail', async ({ phone }) => {
   await captureScreen(phone, 'food-close-up');
   await captureFood(phone, 'avocado', 'food');
 
-  await scrollToHeading(phone, 'Make it with avocado');
-  await captureScreen(phone, 'food-recipes');
+  await captureSection(phone, 'food-recipes', 'Make it with avocado');
 
   await scrollToHeading(phone, 'History');
   await swipeLogRow(phone);

@@ -3,7 +3,7 @@ import { BABY_ID, buildBaby } from '@tests/support/factories';
 import { createAccount, fetchCredentials, generateEmail, getPastDate } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { addMember, createClientFor, inviteCaregiver, setDisplayName } from '../support/households';
-import { captureScreen } from '../support/screenshots';
+import { captureElement, captureScreen } from '../support/screenshots';
 
 const birthDate = getPastDate({ months: 7, days: 17 });
 
@@ -68,8 +68,7 @@ test('an owner who has caregivers and a duplicate', async ({ phone }) => {
   await captureScreen(phone, 'baby-new-shared');
   await phone.tapButton('Back');
   await phone.tapButton(/^Léa-Marie/);
-  await phone.getByRole('button', /^Delete/).scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'baby-edit-duplicate');
+  await captureElement(phone, 'baby-edit-duplicate', phone.getByRole('button', /^Delete/));
   await phone.tapButton('Merge with a duplicate');
   await phone.tap('radio', /^Léa/);
   await captureScreen(phone, 'baby-merge');

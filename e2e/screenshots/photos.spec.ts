@@ -5,7 +5,7 @@ import { createAccount, getPastInstant } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { choosePhotos, drawRashJpeg, printDoctorReport } from '../support/photos';
-import { captureScreen, OUTPUT_DIRECTORY } from '../support/screenshots';
+import { captureElement, captureScreen } from '../support/screenshots';
 
 const FILE_URL_PATTERN = '**/photos/*/file';
 
@@ -30,8 +30,7 @@ function buildReactionLogs(): FoodLog[] {
 }
 
 async function captureField(phone: Phone, name: string): Promise<void> {
-  await phone.getByRole('button', 'Remove this reaction').scrollIntoViewIfNeeded();
-  await captureScreen(phone, name);
+  await captureElement(phone, name, phone.getByRole('button', 'Remove this reaction'));
 }
 
 async function openEditor(phone: Phone): Promise<string> {

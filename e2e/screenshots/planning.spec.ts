@@ -1,10 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { buildBaby, buildFoodLog } from '@tests/support/factories';
-import { createAccount, createDemoAccount, getPastDate, getPastInstant } from '../support/accounts';
+import { buildPlannedMeal } from '@tests/support/planRecords';
+import {
+  createAccount,
+  createAuthorizedClient,
+  createDemoAccount,
+  fetchCredentials,
+  getPastDate,
+  getPastInstant,
+} from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { logFood } from '../support/logSheet';
 import { createToddlerAccount, planWeekFromToday, selectPlanDay } from '../support/plans';
-import { captureScreen, scrollToHeading } from '../support/screenshots';
+import { captureScreen, captureSection } from '../support/screenshots';
 
 test('the week and its sheets', async ({ phone }) => {
   await phone.signIn(await createDemoAccount());
@@ -53,8 +61,7 @@ test('a toddler’s week', async ({ phone }) => {
   await planWeekFromToday(phone);
   await captureScreen(phone, 'dashboard-planned');
   await phone.tapButton('This week');
-  await scrollToHeading(phone, 'Allergens this week');
-  await captureScreen(phone, 'plan-actions');
+  await captureSection(phone, 'plan-actions', 'Allergens this week');
   await phone.tapButton(/^Clear/);
   await captureScreen(phone, 'plan-empty');
 });
@@ -87,4 +94,33 @@ test('Today after a first taste', async ({ phone }) => {
   await captureScreen(phone, 'dashboard-first-taste');
   await phone.tapButton(/^A day at this age/);
   await captureScreen(phone, 'dashboard-daily-amounts');
+});
+
+test('a meal of several new foods, which a partner removes', async ({ phone }) => {
+  const meal = buildPlannedMeal({
+    date: getPastDate({ days: 0 }),
+    slot: 'dinner',
+    foodIds: ['avocado', 'banana', 'pear'],
+    isChosen: true,
+  });
+  const email = await createAccount({ plannedMeals: [meal] });
+  await phone.signIn(email);
+  await phone.tapButton('This week');
+  await expect(phone.getByRole('button', 'Swap dinner')).toBeVisible();
+  await expect(phone.getByText('Several foods are new on this day')).toBeVisible();
+  await captureScreen(phone, 'plan-new-food-caution');
+
+  await phone.tapButton(/^Avocado/);
+  await phone.goOffline();
+  const credentials = await fetchCredentials(email);
+  const updatedAt = new Date().toISOString();
+  await createAuthorizedClient(credentials).put('/plannedmeals', {
+    body: {
+      householdId: credentials.user.householdId,
+      items: [{ ...meal, updatedAt, deleted: true, baseRevision: null }],
+    },
+  });
+  await phone.goOnline();
+  await expect(phone.getByText('This meal is no longer in the plan.')).toBeVisible();
+  await captureScreen(phone, 'plan-serving-removed');
 });

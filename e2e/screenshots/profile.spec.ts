@@ -2,14 +2,8 @@ import { createAccount, createDemoAccount, generateEmail } from '../support/acco
 import { expect, test } from '../support/fixtures';
 import { addMember } from '../support/households';
 import { logFood } from '../support/logSheet';
-import type { Phone } from '../support/phone';
 import { fulfillWithError } from '../support/responses';
-import { captureScreen, scrollToHeading } from '../support/screenshots';
-
-async function captureSection(phone: Phone, heading: string, name: string): Promise<void> {
-  await scrollToHeading(phone, heading);
-  await captureScreen(phone, name);
-}
+import { captureScreen, captureSection } from '../support/screenshots';
 
 test('profile', async ({ phone }) => {
   await phone.signIn(await createDemoAccount());
@@ -25,13 +19,13 @@ test('profile', async ({ phone }) => {
   await phone.tap('switch', 'Daily tip');
   await phone.tapButton('Deny');
   await expect(phone.getByRole('button', 'Open settings')).toBeVisible();
-  await captureSection(phone, 'Notifications', 'profile-tip-denied');
+  await captureSection(phone, 'profile-tip-denied', 'Notifications');
 
   await phone.tap('switch', 'Daily tip');
   await phone.tapButton('Allow');
   await expect(phone.getByText('Every day at')).toBeVisible();
-  await captureSection(phone, 'Notifications', 'profile-tip-on');
-  await captureSection(phone, 'Account', 'profile-account');
+  await captureSection(phone, 'profile-tip-on', 'Notifications');
+  await captureSection(phone, 'profile-account', 'Account');
 
   await phone.tapButton('Credits');
   await captureScreen(phone, 'profile-credits');
@@ -51,7 +45,7 @@ test('unsynced and flagged records', async ({ phone }) => {
   await logFood(phone, { foodName: 'Egg', reaction: 'mild' });
   await phone.tapButton(/^Profile/);
   await expect(phone.getByText('You’re offline')).toBeVisible();
-  await captureSection(phone, 'Sync', 'profile-offline');
+  await captureSection(phone, 'profile-offline', 'Sync');
 
   await phone.tapButton('Sign out');
   await captureScreen(phone, 'profile-sign-out-unsynced');

@@ -3,7 +3,7 @@ import { buildBaby, buildFoodLog } from '@tests/support/factories';
 import { createAccount, createDemoAccount, getPastInstant } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
-import { captureScreen } from '../support/screenshots';
+import { captureElement, captureScreen } from '../support/screenshots';
 
 async function openReportSheet(phone: Phone, babyName: string): Promise<void> {
   const eggLog = buildFoodLog({ foodId: 'egg', eatenAt: getPastInstant({ minutes: 90 }) });
@@ -17,8 +17,7 @@ async function openReportSheet(phone: Phone, babyName: string): Promise<void> {
 }
 
 async function captureEditorEnd(phone: Phone, name: string): Promise<void> {
-  await phone.getByRole('button', 'Remove this reaction').scrollIntoViewIfNeeded();
-  await captureScreen(phone, name);
+  await captureElement(phone, name, phone.getByRole('button', 'Remove this reaction'));
 }
 
 test('reaction history and recent meals', async ({ phone }) => {
@@ -83,8 +82,7 @@ test('severe reaction', async ({ phone }) => {
 
   await phone.tapButton('Save');
   await expect(phone.getByText('Your log is saved.')).toBeVisible();
-  await phone.getByText('Spoonlet can’t diagnose').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'urgent-notice-paused');
+  await captureElement(phone, 'urgent-notice-paused', phone.getByText('Spoonlet can’t diagnose'));
   await phone.tapButton(/^Add to Léa’s reaction/);
   await expect(phone.getByText('Ruled out: Banana')).toBeVisible();
   await captureScreen(phone, 'reactions-severe');
@@ -116,6 +114,5 @@ test('health info', async ({ phone }) => {
   await phone.tapButton('About reactions to egg');
   await expect(phone.getByRole('heading', 'About egg allergy')).toBeVisible();
   await captureScreen(phone, 'health-info');
-  await phone.getByText('Spoonlet can’t diagnose').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'health-info-source');
+  await captureElement(phone, 'health-info-source', phone.getByText('Spoonlet can’t diagnose'));
 });

@@ -4,12 +4,11 @@ import { getServerUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { addSubscription } from '../support/households';
 import { openRecipe, searchRecipes } from '../support/recipes';
-import { captureScreen, scrollToHeading } from '../support/screenshots';
+import { captureElement, captureScreen, captureSection } from '../support/screenshots';
 
 test('recipe list', async ({ phone }) => {
   await phone.signIn(await createDemoAccount());
-  await phone.getByText('min read').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'dashboard-recipes');
+  await captureElement(phone, 'dashboard-recipes', phone.getByText('min read'));
 
   await phone.tapButton('See all recipes');
   await expect(phone.getByRole('button', 'Filters')).toBeVisible();
@@ -46,8 +45,7 @@ test('recipe detail', async ({ phone }) => {
   await captureScreen(phone, 'recipe');
 
   await phone.tap('checkbox', /Rolled oats/);
-  await scrollToHeading(phone, 'Ingredients');
-  await captureScreen(phone, 'recipe-steps');
+  await captureSection(phone, 'recipe-steps', 'Ingredients');
 });
 
 test('recipe warnings with a long name', async ({ phone }) => {
@@ -63,8 +61,7 @@ test('recipe warnings with a long name', async ({ phone }) => {
   await expect(phone.getByText('has a known allergy to milk')).toBeVisible();
   await captureScreen(phone, 'recipe-warning');
 
-  await scrollToHeading(phone, 'Ingredients');
-  await captureScreen(phone, 'recipe-new-foods');
+  await captureSection(phone, 'recipe-new-foods', 'Ingredients');
 });
 
 test('recipe variants', async ({ phone }) => {
@@ -75,8 +72,7 @@ test('recipe variants', async ({ phone }) => {
   await openRecipe(phone, 'Strawberry coconut yogurt');
   await captureScreen(phone, 'recipe-variant');
 
-  await scrollToHeading(phone, 'Ingredients');
-  await captureScreen(phone, 'recipe-swaps');
+  await captureSection(phone, 'recipe-swaps', 'Ingredients');
 
   await phone.tapButton('See the original');
   await expect(phone.getByText('has a known allergy to milk')).toBeVisible();
