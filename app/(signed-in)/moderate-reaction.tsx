@@ -23,7 +23,7 @@ import { indexBy } from '@/utils/collections';
 
 const NEXT_STEPS = [
   'Stop the food until you’ve talked to the doctor.',
-  'Stay close for 2 hours, and watch for vomiting for up to 4.',
+  'Stay close for 2 hours, and watch for vomiting for up to 4 hours.',
   'If it gets worse, or shows in a second part of the body, call emergency services.',
 ];
 

@@ -33,7 +33,7 @@ export function InvitationView({ invitation }: InvitationViewProps): ReactElemen
         <Banner
           picture={<Illustration id="party_popper" size={52} />}
           title="You’re invited"
-          message={`There’s a seat for you at the family table, until ${expiryDate}.`}
+          message={`There’s a seat for you at the family table. Join by ${expiryDate}.`}
         />
         <RowGroup>
           <ListRow

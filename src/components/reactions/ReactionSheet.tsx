@@ -74,7 +74,8 @@ export function ReactionSheet({
       }
     >
       <AppText color="muted">
-        After {formatList(itemNames)} · {formatLogTime(getMealTime(initialDraft, new Date()))}
+        After {formatList(itemNames).toLowerCase()} ·{' '}
+        {formatLogTime(getMealTime(initialDraft, new Date()))}
       </AppText>
       <ReactionEditor isInitiallyExpanded label="How strong is it?" form={form} catalog={catalog} />
       {/* Release 1.0 stored a reaction's note in the meal's note. */}

@@ -1,17 +1,22 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { FoodTile } from '@/components/foods/FoodTile';
+import type { ReactElement, ReactNode } from 'react';
+import { MealItemTile } from '@/components/foods/MealItemTile';
 import { Button } from '@/components/ui/buttons/Button';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { RowGroup } from '@/components/ui/layout/RowGroup';
 import { Section } from '@/components/ui/layout/Section';
-import type { Meal } from '@/domain/logging/meals';
+import { listMealItems, type Meal } from '@/domain/logging/meals';
 import { useDateFormatter } from '@/hooks/ui/useDateFormatter';
 import type { Baby } from '@/lib/types';
 import { REACTION_LABELS } from '@/utils/labels';
 import { formatMealFoods } from './reactionText';
 import { useOpenReactionSheet } from './useOpenReactionSheet';
+
+function renderMealTile(meal: Meal): ReactNode {
+  const [firstItem] = listMealItems(meal);
+  return firstItem && <MealItemTile meal={meal} item={firstItem} />;
+}
 
 interface RecentMealListProps {
   baby: Baby;
@@ -48,7 +53,7 @@ export function RecentMealList({ baby, meals, onLogMeal }: RecentMealListProps):
             title={formatMealFoods(meal)}
             titleVariant="item"
             subtitle={formatMealCaption(meal)}
-            leading={<FoodTile food={meal.entries[0].food} size="small" />}
+            leading={renderMealTile(meal)}
             onPress={() => openReactionSheet(meal.logIds)}
           />
         ))}

@@ -37,6 +37,9 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { classes, color } = variants[variant];
+  const isLink = variant === 'link' || variant === 'destructiveLink';
+  // No frame joins a link's icon to a label that wraps, so the label stays beside it.
+  const alignmentClass = isLink && icon ? 'text-left' : 'text-center';
   const opacityClass = isDisabled ? 'opacity-50' : 'opacity-100';
 
   return (
@@ -50,7 +53,7 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isLoading && icon && <Icon name={icon} color={color} />}
-      <AppText variant="label" color={color} className="shrink text-center">
+      <AppText variant="label" color={color} className={`shrink ${alignmentClass}`}>
         {label}
       </AppText>
     </Pressable>

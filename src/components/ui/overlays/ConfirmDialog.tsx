@@ -48,19 +48,19 @@ export function ConfirmDialog({
         className="max-h-full w-full max-w-96 rounded-sheet bg-surface"
       >
         <ScrollView alwaysBounceVertical={false}>
-          <View className="gap-2 p-5 pb-3">
+          <View className="gap-2 p-5 pb-2">
             <OverlayTitle>{title}</OverlayTitle>
-            <AppText color="muted" className="mb-3">
-              {message}
-            </AppText>
-            <Button
-              variant={isDestructive ? 'destructive' : 'primary'}
-              label={confirmLabel}
-              onPress={() => submitAnswer(true)}
-            />
-            <Button variant="link" label={cancelLabel} onPress={() => submitAnswer(false)} />
+            <AppText color="muted">{message}</AppText>
           </View>
         </ScrollView>
+        <View className="gap-2 px-5 py-3">
+          <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            onPress={() => submitAnswer(true)}
+          />
+          <Button variant="link" label={cancelLabel} onPress={() => submitAnswer(false)} />
+        </View>
       </View>
     </View>
   );
