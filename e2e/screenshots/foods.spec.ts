@@ -71,7 +71,7 @@ test('food detail', async ({ phone }) => {
 
   await scrollToHeading(phone, 'History');
   await swipeLogRow(phone);
-  await captureScreen(phone, 'food-history');
+  await captureSection(phone, 'food-history', 'History');
 });
 
 test('the answer for related foods', async ({ phone }) => {
@@ -102,7 +102,7 @@ test('paused food', async ({ phone }) => {
 
   await phone.tapButton('Edit');
   await expect(phone.getByRole('heading', 'Edit log')).toBeInViewport();
-  await captureScreen(phone, 'log-edit');
+  await captureScreen(phone, 'log-edit-reaction');
 
   await phone.tapButton('Close');
   await phone
@@ -110,6 +110,7 @@ test('paused food', async ({ phone }) => {
     .first()
     .click();
   await phone.tapButton('Delete');
+  await expect(phone.getByText('This will end a pause')).toBeVisible();
   await captureScreen(phone, 'food-pause-end');
 });
 

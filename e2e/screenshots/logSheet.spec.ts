@@ -3,7 +3,7 @@ import { buildBaby, buildFoodLog } from '@tests/support/factories';
 import { createAccount, createDemoAccount, getPastDate, getPastInstant } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { openLogSheet, saveLogSheet, selectFood } from '../support/logSheet';
-import { captureScreen } from '../support/screenshots';
+import { captureElement, captureScreen } from '../support/screenshots';
 
 test('log sheet', async ({ phone }) => {
   await phone.signIn(await createDemoAccount());
@@ -12,7 +12,10 @@ test('log sheet', async ({ phone }) => {
   await captureScreen(phone, 'log-sheet');
 
   await phone.fillField('Search or add a food', 'pe');
-  await captureScreen(phone, 'log-search');
+  const moreButton = phone.getByRole('button', 'Show more foods');
+  await captureElement(phone, 'log-search', moreButton);
+  await moreButton.click();
+  await captureScreen(phone, 'log-search-more');
 
   await phone.fillField('Search or add a food', 'avacado');
   await captureScreen(phone, 'log-near-match');

@@ -71,18 +71,23 @@ test('photo transfer states', async ({ phone, secondPhone }) => {
   await expect(phone.getByRole('button', 'View photo 2')).toBeVisible();
   await phone.tapButton('Save');
   await expect(phone.getByRole('button', /^View photo 2. Saved/).locator('img')).toBeVisible();
-  await captureScreen(phone, 'photos-upload-pending');
+  await captureElement(
+    phone,
+    'photos-upload-pending',
+    phone.getByText('Saved on this phone, waiting'),
+  );
 
   // The server refuses an empty file.
   await phone.page.route(FILE_URL_PATTERN, (route) => route.continue({ postData: { base64: '' } }));
   await phone.goOnline();
   await expect(phone.getByRole('button', /^View photo \d. Only on this phone/)).toHaveCount(2);
-  await captureScreen(phone, 'photos-upload-rejected');
+  await captureElement(phone, 'photos-upload-rejected', phone.getByText('Only on this phone'));
 
   await secondPhone.signIn(email);
   await secondPhone.tapButton('Reactions');
-  await expect(secondPhone.getByText('Waiting for the phone that added it')).toBeVisible();
-  await captureScreen(secondPhone, 'photos-remote-pending');
+  const pendingText = secondPhone.getByText('Waiting for the phone that added it');
+  await expect(pendingText).toBeVisible();
+  await captureElement(secondPhone, 'photos-remote-pending', pendingText);
 });
 
 test('a reaction that was open when the app ended behind the camera', async ({ phone }) => {

@@ -16,10 +16,6 @@ async function openReportSheet(phone: Phone, babyName: string): Promise<void> {
   await phone.tapButton(/^Banana and Egg/);
 }
 
-async function captureEditorEnd(phone: Phone, name: string): Promise<void> {
-  await captureElement(phone, name, phone.getByRole('button', 'Remove this reaction'));
-}
-
 test('reaction history and recent meals', async ({ phone }) => {
   await phone.signIn(await createDemoAccount());
   await phone.tapButton('Reactions');
@@ -68,17 +64,21 @@ test('severe reaction', async ({ phone }) => {
   await phone.tap('checkbox', 'Banana');
   await phone.tapButton('When it started');
   await phone.tap('radio', '30 min later');
-  await captureEditorEnd(phone, 'reaction-onset');
+  await captureElement(phone, 'reaction-onset', phone.getByRole('radio', '30 min later'));
 
   await phone.tapButton('How long it lasted');
   await phone.tap('radio', '1 hr');
   await phone.tapButton('What was given or done');
   await phone.tap('checkbox', 'Called the doctor');
-  await captureEditorEnd(phone, 'reaction-treatments');
+  await captureElement(
+    phone,
+    'reaction-treatments',
+    phone.getByRole('checkbox', 'Called the doctor'),
+  );
 
   await phone.tapButton('Reaction note');
   await phone.fillField('Anything else for the doctor?', 'Three times, then slept.');
-  await captureEditorEnd(phone, 'reaction-note');
+  await captureElement(phone, 'reaction-note', phone.getByRole('textbox', /^Anything else/));
 
   await phone.tapButton('Save');
   await expect(phone.getByText('Your log is saved.')).toBeVisible();
@@ -88,6 +88,7 @@ test('severe reaction', async ({ phone }) => {
   await captureScreen(phone, 'reactions-severe');
 
   await phone.tapButton('Edit reaction to Egg');
+  await expect(phone.getByRole('button', 'Save')).toBeInViewport();
   await captureScreen(phone, 'reaction-edit');
   await phone.tapButton('Remove this reaction');
   await captureScreen(phone, 'reaction-removal');

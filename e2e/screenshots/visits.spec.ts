@@ -2,7 +2,7 @@ import { buildFoodLog, buildProgress } from '@tests/support/factories';
 import { createAccount, getPastInstant } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
-import { captureScreen } from '../support/screenshots';
+import { captureElement, captureScreen } from '../support/screenshots';
 
 function buildReactionMeal(foodIds: string[]) {
   const log = buildFoodLog({
@@ -23,7 +23,11 @@ test('a doctor’s visit', async ({ phone }) => {
     buildProgress({ state: 'introduced', introducedAt: getPastInstant({ days: 20 }) }),
   ];
   await phone.signIn(await createAccount({ foodLogs, progress }));
-  await captureScreen(phone, 'dashboard-doctor-reminder');
+  await captureElement(
+    phone,
+    'dashboard-doctor-reminder',
+    phone.getByRole('button', /^Talk to your doctor/),
+  );
   await phone.tap('tab', 'Allergens');
   await phone.tapButton(/^Doctor’s visits/);
   await expect(phone.getByText('No visits recorded')).toBeVisible();
