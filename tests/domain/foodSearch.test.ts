@@ -63,8 +63,8 @@ describe('a match among the starter foods', () => {
   it('does not find goat cheese for "oat"', () => {
     expect(listOfferedIds('oat')).toEqual([
       'oats',
-      'oat-drink',
       'oat-ring-cereal',
+      'oat-drink',
       'infant-oat-cereal',
     ]);
   });

@@ -167,6 +167,21 @@ describe('shortcut foods', () => {
 });
 
 describe('searchFoods', () => {
+  it('lists tried foods first among equal matches, then common ones', async () => {
+    const options = await loadOptions({
+      foods: [
+        buildFood({ id: 'pea_drink', name: 'Pea drink' }),
+        buildFood({ id: 'peas', name: 'Peas', isCommon: true }),
+        buildFood({ id: 'persimmon', name: 'Persimmon' }),
+      ],
+      foodLogs: [buildFoodLog({ foodId: 'persimmon' })],
+    });
+
+    const { matches } = searchFoods(options, 'pe');
+
+    expect(matches.map(({ id }) => id)).toEqual(['persimmon', 'peas', 'pea_drink']);
+  });
+
   it.each([
     [' Fufu ', 'Fufu'],
     ['Ban', 'Ban'],

@@ -14,7 +14,7 @@ import {
   type FoodSummary,
 } from '@/domain/foods/catalog';
 import { findCustomFoodByName } from '@/domain/foods/customFood';
-import { listTriedFoods } from '@/domain/foods/feedingHistory';
+import { isFoodTried, listTriedFoods } from '@/domain/foods/feedingHistory';
 import type { FeedingProfile } from '@/domain/foods/feedingProfile';
 import { buildFoodIndex } from '@/domain/foods/foodIndex';
 import { searchFoodIndex, type SearchResults } from '@/domain/foods/foodSearch';
@@ -82,18 +82,36 @@ export function addNewFoods(options: MealOptions, newFoods: CustomFood[]): MealO
 }
 
 /** A custom food that is archived or not stored yet is found by its whole name only. */
-export function searchFoods({ catalog, foodIndex }: MealOptions, query: string): FoodSearchResults {
+export function searchFoods(options: MealOptions, query: string): FoodSearchResults {
+  const { catalog, foodIndex } = options;
   const results = searchFoodIndex(foodIndex, query, (food) => food.allergenIds);
+  const matches = rankFamiliarFoods(options, results.matches, query);
   const customFood = findCustomFoodByName(listCustomFoods(catalog), query);
   if (customFood) {
-    const otherMatches = results.matches.filter(({ id }) => id !== customFood.id);
+    const otherMatches = matches.filter(({ id }) => id !== customFood.id);
     return {
       matches: [getFood(catalog, customFood.id), ...otherMatches],
       nearMatches: [],
       newFoodName: null,
     };
   }
-  return { ...results, newFoodName: getNewFoodName(catalog, foodIndex, query.trim()) };
+  return { ...results, matches, newFoodName: getNewFoodName(catalog, foodIndex, query.trim()) };
+}
+
+/** The sheet shows few matches, so an unfinished name leads to tried foods, then common ones. */
+function rankFamiliarFoods(
+  { foodIndex, profiles }: MealOptions,
+  matches: FoodSummary[],
+  query: string,
+): FoodSummary[] {
+  const exactMatches = listExactMatches(foodIndex, query);
+  const namePrefix = normalizeText(query);
+  return sortByKeys(matches, (food) => {
+    if (exactMatches.includes(food)) return [0];
+    if (!normalizeText(food.name).startsWith(namePrefix)) return [2];
+    const isTried = profiles.some((profile) => isFoodTried(profile, food.id));
+    return [1, Number(!isTried), Number(!food.isCommon)];
+  });
 }
 
 /** A family's pizza can have other allergens than the library's, so it gets a name of its own. */
