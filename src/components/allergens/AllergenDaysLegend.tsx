@@ -24,13 +24,15 @@ interface AllergenDaysLegendProps {
 
 export function AllergenDaysLegend({ allergenDays, note }: AllergenDaysLegendProps): ReactElement {
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 border-t border-border pt-2.5">
-      <LegendItem type="eaten" />
-      {allergenDays.some(({ plannedDates }) => plannedDates.length > 0) && (
-        <LegendItem type="planned" />
-      )}
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-border pt-2.5">
+      <View className="shrink flex-row flex-wrap gap-x-3">
+        <LegendItem type="eaten" />
+        {allergenDays.some(({ plannedDates }) => plannedDates.length > 0) && (
+          <LegendItem type="planned" />
+        )}
+      </View>
       {note !== undefined && (
-        <AppText variant="caption" color="muted" className="ml-auto shrink">
+        <AppText variant="caption" color="muted" className="shrink">
           {note}
         </AppText>
       )}

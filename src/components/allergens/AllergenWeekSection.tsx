@@ -26,7 +26,8 @@ export const AllergenWeekSection = memoByValue(function AllergenWeekSection({
   allergenDays,
   note,
 }: AllergenWeekSectionProps): ReactNode {
-  const widthClass = useIsCompactLayout(MIN_FIVE_COLUMN_WIDTH) ? 'min-w-[25%] px-1' : 'w-1/5';
+  const narrowWidthClass = useIsCompactLayout() ? 'w-1/2' : 'w-1/4';
+  const widthClass = useIsCompactLayout(MIN_FIVE_COLUMN_WIDTH) ? narrowWidthClass : 'w-1/5';
   const justifyClass = allergenDays.length > COLUMN_COUNT ? 'justify-start' : 'justify-around';
 
   if (allergenDays.length === 0) return null;
