@@ -184,6 +184,16 @@ describe('a long list of foods', () => {
     expect(countChips()).toBe(9);
   });
 
+  it('keeps a selected chip from the end of the row in view after a search', async () => {
+    await renderLogSheet({ foods });
+    fireEvent.scroll(screen.getByLabelText('Berry A'));
+    await tapByRole('checkbox', 'Berry I');
+
+    await selectFood('Berry B');
+
+    expect(screen.getByRole('checkbox', { name: 'Berry I' })).toBeChecked();
+  });
+
   it('shows five search results, and the others on request', async () => {
     await renderLogSheet({ foods });
     await fillField(FOOD_SEARCH_LABEL, 'ber');

@@ -26,7 +26,7 @@ function formatShortcut({ items }: MealShortcut): string {
 interface FoodChipsProps {
   form: DraftForm<MealDraft>;
   options: MealOptions;
-  /** The items that were prefilled or searched for. They keep their chip when deselected. */
+  /** The items that were prefilled, or selected at a search. They keep their chip when deselected. */
   addedItems: MealItem[];
   onNewDish: () => void;
 }

@@ -43,11 +43,11 @@ export function MealFoodsField({
     onSearchingChange(text.trim() !== '');
   }
 
-  /** The keyboard stays open for the next food. */
+  /** The keyboard stays open for the next food. Earlier choices join it, since the rows scroll back. */
   const addFood = useStableCallback((foodId: string) => {
     const item = createFoodItem(catalog, foodId);
     update(addItem(draft, item));
-    setAddedItems([...addedItems, item]);
+    setAddedItems([...addedItems, ...items, item]);
     changeSearchText('');
   });
 
