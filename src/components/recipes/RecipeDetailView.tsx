@@ -63,6 +63,7 @@ export function RecipeDetailView({
             {secondaryAction}
             <Button
               label="Log as eaten"
+              variant={verdict.level === 'dont_give' ? 'outline' : 'primary'}
               onPress={() => openLogSheet({ babyId: baby.id, ...mealPrefill })}
             />
           </Columns>
