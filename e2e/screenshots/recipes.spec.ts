@@ -18,7 +18,8 @@ test('recipe list', async ({ phone }) => {
   await captureScreen(phone, 'recipes-filters');
   await phone.tapButton('Close');
 
-  await searchRecipes(phone, 'tahini');
+  await searchRecipes(phone, 'goguma sticks');
+  await expect(phone.getByText('Nothing fits these filters')).toBeVisible();
   await captureScreen(phone, 'recipes-hidden-by-filters');
 
   await phone.tapButton(/^Remove filter: No /);
