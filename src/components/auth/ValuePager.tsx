@@ -3,6 +3,7 @@ import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/display/AppText';
 import { GradientPanel } from '@/components/ui/layout/GradientPanel';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { VALUE_PAGES, type ValuePageContent } from './valuePages';
 import { ValueScene } from './ValueScene';
 
@@ -13,7 +14,8 @@ interface ValuePageProps {
 function ValuePage({ page }: ValuePageProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const sceneSize = Math.min(width * 0.86, height * 0.42);
+  const sceneHeightRatio = useIsCompactLayout() ? 0.2 : 0.42;
+  const sceneSize = Math.min(width * 0.86, height * sceneHeightRatio);
 
   return (
     <View className="grow" style={{ width }}>

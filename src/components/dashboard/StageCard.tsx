@@ -5,6 +5,7 @@ import { GradientPanel } from '@/components/ui/layout/GradientPanel';
 import { memoByValue } from '@/components/ui/memoByValue';
 import type { BabyAge } from '@/domain/babies/age';
 import { formatAgeSpan } from '@/domain/babies/formatAgeSpan';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import type { Dashboard } from '@/services/dashboardService';
 import { STAGE_NAMES } from '@/utils/labels';
 import { FoodCounts } from './FoodCounts';
@@ -18,6 +19,7 @@ export const StageCard = memoByValue(function StageCard({
   age,
   counts,
 }: StageCardProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   const isReady = age.phase !== 'not_ready';
 
   return (
@@ -33,7 +35,11 @@ export const StageCard = memoByValue(function StageCard({
           {formatAgeSpan(age.actual)}
         </AppText>
         {age.corrected && (
-          <AppText variant="caption" color="on-primary" className="max-w-44">
+          <AppText
+            variant="caption"
+            color="on-primary"
+            className={isCompact ? 'max-w-full' : 'max-w-44'}
+          >
             Corrected age: {formatAgeSpan(age.corrected)}
           </AppText>
         )}

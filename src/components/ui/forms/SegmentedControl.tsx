@@ -39,12 +39,12 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 min-w-11 grow items-center justify-center rounded-control border px-1 active:opacity-70 ${fillClasses} ${opacityClass}`}
+            className={`min-h-11 min-w-11 max-w-full grow items-center justify-center rounded-control border px-1 active:opacity-70 ${fillClasses} ${opacityClass}`}
           >
             <AppText
               variant="control"
               color={isSelected ? 'text' : 'muted'}
-              className="text-center"
+              className="max-w-full text-center"
             >
               {option.label}
             </AppText>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useCurrentOverlay } from '@/contexts/OverlayContext';
 import { useBackPress } from '@/hooks/ui/useBackPress';
+import { useIsCompactLayout } from '@/hooks/ui/useIsCompactLayout';
 import { AppText } from '@/components/ui/display/AppText';
 import { Button } from '@/components/ui/buttons/Button';
 import { OverlayTitle } from './OverlayTitle';
@@ -27,6 +28,8 @@ export function ConfirmDialog({
   onAnswer,
 }: ConfirmDialogProps): ReactNode {
   const { isClosing, close } = useCurrentOverlay();
+  // Large text scrolls under the buttons.
+  const dividerClass = useIsCompactLayout() ? 'border-t' : 'border-t-0';
 
   function submitAnswer(isConfirmed: boolean): void {
     close();
@@ -47,13 +50,13 @@ export function ConfirmDialog({
         onAccessibilityEscape={() => submitAnswer(false)}
         className="max-h-full w-full max-w-96 rounded-sheet bg-surface"
       >
-        <ScrollView alwaysBounceVertical={false}>
+        <ScrollView alwaysBounceVertical={false} persistentScrollbar>
           <View className="gap-2 p-5 pb-2">
             <OverlayTitle>{title}</OverlayTitle>
             <AppText color="muted">{message}</AppText>
           </View>
         </ScrollView>
-        <View className="gap-2 px-5 py-3">
+        <View className={`gap-2 border-border px-5 py-3 ${dividerClass}`}>
           <Button
             variant={isDestructive ? 'destructive' : 'primary'}
             label={confirmLabel}

@@ -79,7 +79,9 @@ export function Sheet({
         </OverlayTitle>
         {headerAction}
       </View>
-      <IconButton variant="plain" icon="close" label="Close" onPress={dismissSheet} />
+      <View className="self-start">
+        <IconButton variant="plain" icon="close" label="Close" onPress={dismissSheet} />
+      </View>
     </View>
   );
   const footerBar = footer ? (
