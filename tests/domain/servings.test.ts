@@ -1,4 +1,4 @@
-import { getStageServings } from '@/domain/foods/servings';
+import { buildFoodGuide, getStageServings } from '@/domain/foods/servings';
 import type { Food, Stage } from '@/lib/types';
 import { buildFood, buildFoodState } from '@tests/support/factories';
 import { buildServingsNaming } from '@tests/support/relatedFoods';
@@ -61,6 +61,19 @@ describe('a serving that names another food', () => {
     });
 
     expect(getStageServings(await loadSeededProfile(), food, 2).hiddenCount).toBe(1);
+  });
+
+  it('gives way to the first stage’s spoon food if it was the only idea', async () => {
+    const food = buildFood();
+    food.servingByStage[2] = buildServingsNaming('cheddar')[2].filter(
+      ({ foodIds }) => foodIds.length > 0,
+    );
+    const profile = await loadSeededProfile({ baby: { knownAllergenIds: ['milk'] } });
+
+    expect(buildFoodGuide(profile, food).stages[2]).toMatchObject({
+      servings: [{ texture: 'mashed', foodIds: [] }],
+      hiddenCount: 1,
+    });
   });
 
   it('marks a first allergen', async () => {

@@ -3,7 +3,7 @@ import { SOLIDS_START_MONTHS, STAGE_MONTHS } from '@/domain/babies/age';
 import { sortByKeys } from '@/utils/collections';
 import { getFood } from './catalog';
 import { getProfileAtAge, type FeedingProfile } from './feedingProfile';
-import { isTextureSuggestible, listStyleTextures } from './textures';
+import { isSpoonTexture, isTextureSuggestible, listStyleTextures } from './textures';
 import {
   getFoodVerdict,
   getVerdict,
@@ -30,12 +30,21 @@ export function buildFoodGuide(profile: FeedingProfile, food: Food): FoodGuide {
   return {
     ...food,
     stages: {
-      1: getStageServings(profile, food, 1),
-      2: getStageServings(profile, food, 2),
-      3: getStageServings(profile, food, 3),
-      4: getStageServings(profile, food, 4),
+      1: getGuideServings(profile, food, 1),
+      2: getGuideServings(profile, food, 2),
+      3: getGuideServings(profile, food, 3),
+      4: getGuideServings(profile, food, 4),
     },
   };
+}
+
+/** If every idea of `stage` is hidden, the first stage's spoon foods still suit an older baby. */
+function getGuideServings(profile: FeedingProfile, food: Food, stage: Stage): StageServings {
+  const { servings, hiddenCount } = getStageServings(profile, food, stage);
+  if (servings.length > 0 || hiddenCount === 0) return { servings, hiddenCount };
+
+  const firstServings = getStageServings(profile, food, 1).servings;
+  return { servings: firstServings.filter(({ texture }) => isSpoonTexture(texture)), hiddenCount };
 }
 
 /**
